@@ -1,0 +1,74 @@
+const unshipped = {
+  group: ['**/dev/**', '**/test/**'],
+  message: 'Shipped code never imports dev/ or test/.',
+};
+const phoneOnly = {
+  group: ['**/native/*', '!@react-navigation/**'],
+  message: 'Only index.js imports the phone adapters.',
+};
+const server = {
+  group: ['**/functions/src/**', 'firebase-admin', 'firebase-admin/*'],
+  message: 'The app reaches the server through callServer.',
+};
+const above = (...folders) => ({
+  group: folders.map(folder => `**/${folder}/**`),
+  message: 'Imports go one way: screens → store → services → domain.',
+});
+const firebase = {
+  group: ['firebase/*'],
+  message: 'Firebase access lives in src/services.',
+};
+const allIcons = {
+  name: 'lucide-react-native',
+  allowTypeImports: true,
+  message: 'Import each icon by its own path; the root adds megabytes.',
+};
+
+const forbid = (files, ...patterns) => ({
+  files,
+  parser: '@typescript-eslint/parser',
+  plugins: ['@typescript-eslint'],
+  rules: {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      {paths: [allIcons], patterns: [unshipped, ...patterns]},
+    ],
+  },
+});
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['dist/', 'lib/', 'android/', 'ios/', 'test-results/'],
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      rules: {'@typescript-eslint/no-explicit-any': 'error'},
+    },
+    forbid(['index.js', 'src/native/**'], server),
+    forbid(
+      ['App.tsx', 'src/{components,context,navigation,screens,utils,i18n}/**'],
+      phoneOnly,
+      server,
+      firebase,
+    ),
+    forbid(
+      ['src/store/**'],
+      phoneOnly,
+      server,
+      firebase,
+      above('screens', 'components'),
+    ),
+    forbid(
+      ['src/services/**'],
+      phoneOnly,
+      server,
+      above('screens', 'components', 'store'),
+    ),
+    forbid(['functions/src/**'], above('src')),
+    forbid(['domain/**'], above('src'), {
+      group: ['react', 'react-*', 'firebase', 'firebase*'],
+      message: 'domain/ is pure: no React and no Firebase.',
+    }),
+  ],
+};
