@@ -1,0 +1,43 @@
+import {z} from 'zod';
+import {languageSchema, type Language} from '../language';
+import {residenceSchema, type Residence} from '../places';
+import {defineCall} from '../serverCall';
+import {timeZoneSchema} from '../time';
+
+export type Role = 'patient' | 'therapist' | 'verifier';
+
+/** `users/{id}` */
+export interface User {
+  id: string;
+  role: Role;
+  displayName: string;
+  email: string;
+  country: Residence;
+  language: Language;
+  timezone: string;
+  createdAt: number;
+  deletedAt?: number;
+}
+
+export const NAME_MAX = 80;
+
+export const personNameSchema = z
+  .string()
+  .overwrite(name => name.replace(/\s+/g, ' '))
+  .trim()
+  .normalize()
+  .min(1, 'account.nameMissing')
+  .max(NAME_MAX, 'account.nameTooLong');
+
+export const chooseRoleCall = defineCall()({
+  name: 'chooseRole',
+  roles: 'newcomer',
+  input: z.strictObject({
+    role: z.enum(['patient', 'therapist'], 'account.roleMissing'),
+    displayName: personNameSchema,
+    country: residenceSchema,
+    adult: z.boolean().refine(Boolean, 'account.adultsOnly'),
+    language: languageSchema,
+    timezone: timeZoneSchema,
+  }),
+});

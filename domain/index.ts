@@ -1,0 +1,1 @@
+export {listFreeSlots} from './scheduling/slots';

@@ -1,0 +1,27 @@
+type CommonRefusal =
+  | 'signedOut'
+  | 'notAllowed'
+  | 'accountClosed'
+  | 'invalidInput'
+  | 'tooManyRequests'
+  | 'notFound'
+  | 'therapistUnavailable'
+  | 'offline'
+  | 'unexpected';
+
+type AccountRefusal =
+  'signInFailed' | 'roleAlreadyChosen' | 'consentMissing' | 'consentOutdated';
+
+/** Every reason to say no. The app has a translation of each, which `tsc` checks. */
+export type RefusalCode = CommonRefusal | AccountRefusal;
+
+/** An expected no. It carries a code and never any of the user's text. */
+export class Refusal extends Error {
+  readonly code: RefusalCode;
+
+  constructor(code: RefusalCode) {
+    super(code);
+    this.name = 'Refusal';
+    this.code = code;
+  }
+}

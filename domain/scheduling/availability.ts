@@ -1,0 +1,36 @@
+import {z} from 'zod';
+import {dateSchema, timeZoneSchema} from '../time';
+
+export const MINUTES_IN_DAY = 1440;
+export const MAX_RULES = 70;
+export const MAX_EXCEPTIONS = 800;
+
+const minuteSchema = z.int().min(0).max(MINUTES_IN_DAY);
+
+const ruleSchema = z.strictObject({
+  /** 0 is Sunday. */
+  weekday: z.int().min(0).max(6),
+  startMinute: minuteSchema,
+  endMinute: minuteSchema,
+  /** False keeps the block without offering it. */
+  active: z.boolean().optional(),
+});
+
+const exceptionSchema = z.strictObject({
+  date: dateSchema,
+  /** A blocked exception with no minutes covers its whole date. */
+  blocked: z.boolean(),
+  startMinute: minuteSchema.optional(),
+  endMinute: minuteSchema.optional(),
+});
+
+/** `availability/{therapistId}`. Minutes are wall-clock minutes in `timezone`. */
+export const availabilitySchema = z.object({
+  timezone: timeZoneSchema,
+  rules: z.array(ruleSchema).max(MAX_RULES),
+  exceptions: z.array(exceptionSchema).max(MAX_EXCEPTIONS),
+});
+
+export type AvailabilityRule = z.infer<typeof ruleSchema>;
+export type AvailabilityException = z.infer<typeof exceptionSchema>;
+export type Availability = z.infer<typeof availabilitySchema>;
