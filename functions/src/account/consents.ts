@@ -1,0 +1,57 @@
+import {
+  CONSENT_VERSIONS,
+  grantConsentsCall,
+  missingConsents,
+  type ConsentPurpose,
+  type Consents,
+} from '../../../domain/account/consent';
+import {Refusal} from '../../../domain/refusal';
+import {defineCollection} from '../core/collection';
+import type {Context} from '../core/context';
+import {handle} from '../core/endpoint';
+
+export const consents = defineCollection<Consents>('consents');
+
+export async function hasConsents(
+  {db}: Context,
+  userId: string,
+  needed: readonly ConsentPurpose[],
+): Promise<boolean> {
+  const given = await consents(db).doc(userId).get();
+  return missingConsents(given.data(), needed).length === 0;
+}
+
+export async function requireConsents(
+  context: Context,
+  userId: string,
+  needed: readonly ConsentPurpose[],
+): Promise<void> {
+  if (!(await hasConsents(context, userId, needed))) {
+    throw new Refusal('consentMissing');
+  }
+}
+
+export const grantConsents = handle(
+  grantConsentsCall,
+  async ({db, now}, patient, {versions, language}) => {
+    const purposes = Object.keys(versions) as ConsentPurpose[];
+    if (
+      purposes.some(purpose => versions[purpose] !== CONSENT_VERSIONS[purpose])
+    ) {
+      throw new Refusal('consentOutdated');
+    }
+    await db.runTransaction(async transaction => {
+      const given = await transaction.get(consents(db).doc(patient.id));
+      const added = missingConsents(given.data(), purposes).map(purpose => ({
+        purpose,
+        version: CONSENT_VERSIONS[purpose],
+        language,
+        grantedAt: now(),
+      }));
+      transaction.set(given.ref, {
+        grants: [...(given.data()?.grants ?? []), ...added],
+      });
+    });
+    return null;
+  },
+);

@@ -1,0 +1,16 @@
+import {account} from './account';
+import type {Area} from './core/area';
+import {scheduling} from './scheduling';
+import {threads} from './threads';
+
+const areas: Area[] = Object.values({
+  account,
+  scheduling,
+  threads,
+});
+
+export const endpoints = areas.flatMap(area => area.endpoints ?? []);
+export const jobs = areas.flatMap(area => area.jobs ?? []);
+export const followers = areas.flatMap(area => area.followers ?? []);
+export const webhooks = areas.flatMap(area => area.webhooks ?? []);
+export const commands = areas.flatMap(area => area.commands ?? []);

@@ -1,0 +1,56 @@
+import type {IncomingHttpHeaders} from 'node:http';
+import type {Context} from './context';
+import type {Endpoint} from './endpoint';
+
+/** Scheduled work. It may run twice, or stop halfway. */
+export interface Job {
+  name: string;
+  /** In Cloud Scheduler's words, such as `every 5 minutes`. */
+  schedule: string;
+  run(context: Context): Promise<void>;
+}
+
+export const WATCHED = {
+  onBookingWrite: 'bookings',
+  onAvailabilityWrite: 'availability',
+} as const;
+
+/**
+ * Work that follows a document's change. Triggers come at least once and in
+ * any order, so a follower is given only the id and reads the present state.
+ */
+export interface Follower {
+  collection: (typeof WATCHED)[keyof typeof WATCHED];
+  /** `params` holds the other wildcards of a subcollection's path. */
+  run(
+    context: Context,
+    id: string,
+    params?: Record<string, string>,
+  ): Promise<void>;
+}
+
+/** A request from an outside service. A refusal answers 400, any other failure 500. */
+export interface Webhook {
+  name: string;
+  run(
+    context: Context,
+    request: {rawBody: Buffer; headers: IncomingHttpHeaders},
+  ): Promise<void>;
+}
+
+/** Run by the operator with `npm run operator`. It returns what to print, and throws what went wrong. */
+export interface Command {
+  name: string;
+  /** Its arguments, as the help shows them. */
+  usage: string;
+  run(context: Context, args: string[]): Promise<string>;
+}
+
+/** What one folder of the server deploys. */
+export interface Area {
+  endpoints?: Endpoint[];
+  jobs?: Job[];
+  followers?: Follower[];
+  webhooks?: Webhook[];
+  commands?: Command[];
+}

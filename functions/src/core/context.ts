@@ -1,0 +1,22 @@
+import type {App} from 'firebase-admin/app';
+import {getAuth, type Auth} from 'firebase-admin/auth';
+import {getFirestore, type Firestore} from 'firebase-admin/firestore';
+import {smtpMail, type MailGateway} from '../gateways/mail';
+import type {Settings} from './settings';
+
+/** All that a handler may touch, the clock included. */
+export interface Context {
+  db: Firestore;
+  auth: Auth;
+  now: () => number;
+  settings: Settings;
+  mail: MailGateway;
+}
+
+export const createContext = (app: App, settings: Settings): Context => ({
+  db: getFirestore(app),
+  auth: getAuth(app),
+  now: Date.now,
+  settings,
+  mail: smtpMail(settings),
+});

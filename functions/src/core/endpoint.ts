@@ -1,0 +1,65 @@
+import type {z} from 'zod';
+import type {User} from '../../../domain/account/user';
+import {Refusal} from '../../../domain/refusal';
+import type {Call} from '../../../domain/serverCall';
+import {users} from '../account/users';
+import type {Context} from './context';
+import {countCall} from './rateLimit';
+
+type Caller<Roles> = Roles extends 'newcomer' ? {id: string} : User;
+
+export interface Endpoint<Output = unknown> {
+  call: Call;
+  run(
+    context: Context,
+    userId: string | undefined,
+    data: unknown,
+  ): Promise<Output>;
+}
+
+/**
+ * Puts a call's checks before its handler: sign-in, input, rate and role.
+ * The role comes from the database, since an ID token outlives a change to it.
+ */
+export function handle<
+  Input extends z.ZodType,
+  Output,
+  Roles extends Call['roles'],
+>(
+  call: Call<Input, Output> & {roles: Roles},
+  handler: (
+    context: Context,
+    caller: Caller<Roles>,
+    input: z.output<Input>,
+  ) => Promise<NoInfer<Output>>,
+): Endpoint<Output> {
+  const {roles}: Call = call;
+  return {
+    call,
+    async run(context, userId, data) {
+      if (!userId) {
+        throw new Refusal('signedOut');
+      }
+      const input = call.input.safeParse(data);
+      if (!input.success) {
+        throw new Refusal('invalidInput');
+      }
+      const [account] = await Promise.all([
+        users(context.db).doc(userId).get(),
+        countCall(context, call, userId),
+      ]);
+      const user = account.data();
+      if (user?.deletedAt) {
+        throw new Refusal('accountClosed');
+      }
+      if (roles !== 'newcomer' && !(user && roles.includes(user.role))) {
+        throw new Refusal('notAllowed');
+      }
+      return handler(
+        context,
+        (user ?? {id: userId}) as Caller<Roles>,
+        input.data,
+      );
+    },
+  };
+}

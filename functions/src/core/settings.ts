@@ -1,0 +1,28 @@
+import {z} from 'zod';
+import {parseSettings} from '../../../domain/settings';
+
+const required = z.string().min(1);
+
+const settingsSchema = z.object({
+  /** 32 random bytes in base64. It encrypts what the server itself must be able to read. */
+  SERVER_KEY: z.base64().length(44),
+  STRIPE_SECRET_KEY: required,
+  STRIPE_WEBHOOK_SECRET: required,
+  STRIPE_API_URL: z.url().default('https://api.stripe.com'),
+  PLATFORM_FEE_PERCENT: z.coerce.number().min(0).max(100).default(15),
+  SMTP_URL: z.url(),
+  MAIL_FROM: required,
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Kept in Secret Manager. The other settings come from `functions/.env`. */
+export const SECRET_SETTINGS: (keyof Settings)[] = [
+  'SERVER_KEY',
+  'STRIPE_SECRET_KEY',
+  'STRIPE_WEBHOOK_SECRET',
+  'SMTP_URL',
+];
+
+export const readSettings = (environment: object): Settings =>
+  parseSettings(settingsSchema, environment);

@@ -1,0 +1,113 @@
+import {onDocumentWritten} from 'firebase-functions/firestore';
+import {
+  HttpsError,
+  onCall,
+  onRequest,
+  type CallableRequest,
+  type FunctionsErrorCode,
+} from 'firebase-functions/https';
+import {onSchedule} from 'firebase-functions/scheduler';
+import {Refusal, type RefusalCode} from '../../domain/refusal';
+import {FUNCTIONS_REGION, isDeployedAlone} from '../../domain/serverCall';
+import {endpoints, followers, jobs, webhooks} from './areas';
+import {WATCHED, type Webhook} from './core/area';
+import type {Context} from './core/context';
+import type {Endpoint} from './core/endpoint';
+import {logFailure} from './core/log';
+import {once} from './core/once';
+
+const STATUS: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
+  signedOut: 'unauthenticated',
+  notAllowed: 'permission-denied',
+  accountClosed: 'permission-denied',
+  invalidInput: 'invalid-argument',
+  tooManyRequests: 'resource-exhausted',
+  notFound: 'not-found',
+};
+
+/** Builds every Cloud Function around the context that an entry point hands in. */
+export function createFunctions(
+  makeContext: () => Context,
+  secrets: string[] = [],
+) {
+  const context = once(makeContext);
+  const options = {region: FUNCTIONS_REGION, secrets};
+
+  const callable = (find: (request: CallableRequest) => Endpoint | undefined) =>
+    onCall(options, async request => {
+      const endpoint = find(request);
+      // Outside the try, so that a missing setting reaches the log by name.
+      const ready = context();
+      try {
+        if (!endpoint) {
+          throw new Refusal('notFound');
+        }
+        return await endpoint.run(ready, request.auth?.uid, request.data);
+      } catch (failure) {
+        if (failure instanceof Refusal) {
+          const {code} = failure;
+          throw new HttpsError(STATUS[code] ?? 'failed-precondition', code, {
+            code,
+          });
+        }
+        logFailure(endpoint?.call.name ?? 'api', failure);
+        throw new HttpsError('internal', 'unexpected', {code: 'unexpected'});
+      }
+    });
+
+  const trigger = (collection: string) =>
+    onDocumentWritten(
+      {...options, document: `${collection}/{id}`, retry: true},
+      async event => {
+        const {id = '', ...params}: Record<string, string> = event.params;
+        const outcomes = await Promise.allSettled(
+          followers
+            .filter(follower => follower.collection === collection)
+            .map(follower => follower.run(context(), id, params)),
+        );
+        const failures = outcomes.filter(
+          outcome => outcome.status === 'rejected',
+        );
+        failures.forEach(({reason}) => logFailure(event.document, reason));
+        if (failures.length > 0) {
+          throw new Error(`Following ${event.document} will be tried again`);
+        }
+      },
+    );
+
+  const receiver = (webhook: Webhook) =>
+    onRequest(options, async (request, response) => {
+      try {
+        await webhook.run(context(), request);
+        response.sendStatus(200);
+      } catch (failure) {
+        logFailure(webhook.name, failure);
+        response.sendStatus(failure instanceof Refusal ? 400 : 500);
+      }
+    });
+
+  const shared = endpoints.filter(({call}) => !isDeployedAlone(call));
+
+  return Object.fromEntries([
+    [
+      'api',
+      callable(({rawRequest}) =>
+        shared.find(({call}) => rawRequest.path.endsWith(`/${call.name}`)),
+      ),
+    ],
+    ...endpoints
+      .filter(({call}) => isDeployedAlone(call))
+      .map(endpoint => [endpoint.call.name, callable(() => endpoint)]),
+    ...jobs.map(({name, schedule, run}) => [
+      name,
+      onSchedule({...options, schedule, timeoutSeconds: 540}, () =>
+        run(context()),
+      ),
+    ]),
+    ...Object.entries(WATCHED).map(([name, collection]) => [
+      name,
+      trigger(collection),
+    ]),
+    ...webhooks.map(webhook => [webhook.name, receiver(webhook)]),
+  ]);
+}

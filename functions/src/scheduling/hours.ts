@@ -1,0 +1,57 @@
+import type {DocumentSnapshot, Firestore} from 'firebase-admin/firestore';
+import {
+  availabilitySchema,
+  type Availability,
+} from '../../../domain/scheduling/availability';
+import {busyAt, type Schedule} from '../../../domain/scheduling/schedule';
+import {BOOKABLE_DAYS, listFreeSlots} from '../../../domain/scheduling/slots';
+import type {Listing} from '../../../domain/therapist/listing';
+import {DAY} from '../../../domain/time';
+import {defineCollection} from '../core/collection';
+import {listings} from '../directory/listings';
+
+export const availability = defineCollection<Availability>('availability');
+export const schedules = defineCollection<Schedule>('schedules');
+
+export interface Hours {
+  /** Missing unless the therapist is approved. */
+  listing: Listing | undefined;
+  offered: Availability | undefined;
+  /** Its `updateTime` is the precondition for taking a slot. */
+  schedule: DocumentSnapshot<Schedule, Schedule>;
+}
+
+/** All that decides whether a therapist can be booked, in one round trip. */
+export async function readHours(
+  db: Firestore,
+  therapistId: string,
+): Promise<Hours> {
+  const [listing, offered, schedule] = (await db.getAll(
+    listings(db).doc(therapistId),
+    availability(db).doc(therapistId),
+    schedules(db).doc(therapistId),
+  )) as [DocumentSnapshot<Listing>, DocumentSnapshot, Hours['schedule']];
+  return {
+    listing: listing.data(),
+    // Security rules cannot look inside a list, so what the owner wrote is checked here.
+    offered: availabilitySchema.safeParse(offered.data()).data,
+    schedule,
+  };
+}
+
+/** Free starts from `from` until `to`, never past the bookable days. */
+export const freeSlots = (
+  {offered, schedule}: Hours,
+  now: number,
+  from = now,
+  to = Infinity,
+): number[] =>
+  offered
+    ? listFreeSlots({
+        ...offered,
+        now,
+        from,
+        to: Math.min(to, now + BOOKABLE_DAYS * DAY),
+        busy: busyAt(schedule.data(), now),
+      })
+    : [];

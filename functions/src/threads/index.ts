@@ -1,0 +1,4 @@
+import type {Area} from '../core/area';
+import {linkPeople} from './linkPeople';
+
+export const threads: Area = {followers: [linkPeople]};

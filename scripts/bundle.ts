@@ -1,0 +1,56 @@
+import {execFileSync} from 'node:child_process';
+import {mkdirSync, readFileSync, statSync} from 'node:fs';
+import {relative, sep} from 'node:path';
+
+const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+};
+
+const run = (command: string, args: string[]) =>
+  execFileSync(command, args, {stdio: ['ignore', 'ignore', 'inherit']});
+
+for (const platform of ['android', 'ios']) {
+  const folder = `dist/${platform}`;
+  const bundle = `${folder}/index.bundle`;
+  mkdirSync(folder, {recursive: true});
+  run('node_modules/.bin/react-native', [
+    'bundle',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    '--entry-file=index.js',
+    `--bundle-output=${bundle}`,
+    `--sourcemap-output=${bundle}.map`,
+    `--assets-dest=${folder}`,
+  ]);
+
+  const {sources}: {sources: string[]} = JSON.parse(
+    readFileSync(`${bundle}.map`, 'utf8'),
+  );
+  const strays = sources
+    .map(source => relative('.', source))
+    .filter(
+      source =>
+        source.startsWith(`dev${sep}`) || source.startsWith(`test${sep}`),
+    );
+  if (strays.length > 0) {
+    console.error(
+      `The ${platform} bundle holds files that must not ship: ${strays.join(', ')}`,
+    );
+    process.exit(1);
+  }
+
+  run(`node_modules/hermes-compiler/hermesc/${HERMESC[process.platform]}`, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-output-source-map',
+    `-out=${bundle}.hbc`,
+    bundle,
+  ]);
+  const megabytes = (statSync(`${bundle}.hbc`).size / 1e6).toFixed(2);
+  console.log(
+    `${platform}: ${sources.length} modules, ${megabytes} MB of Hermes bytecode`,
+  );
+}

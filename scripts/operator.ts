@@ -1,0 +1,4 @@
+import {productionContext} from '../functions/src/productionContext';
+import {runOperatorCommand} from './runOperatorCommand';
+
+runOperatorCommand(productionContext);

@@ -1,0 +1,23 @@
+import {commands} from '../functions/src/areas';
+import type {Context} from '../functions/src/core/context';
+
+export async function runOperatorCommand(
+  makeContext: () => Context,
+): Promise<void> {
+  const [asked, ...args] = process.argv.slice(2);
+  try {
+    const command = commands.find(({name}) => name === asked);
+    if (!command) {
+      throw new Error(
+        [
+          'Commands:',
+          ...commands.map(({name, usage}) => `  ${name} ${usage}`),
+        ].join('\n'),
+      );
+    }
+    console.log(await command.run(makeContext(), args));
+  } catch (failure) {
+    console.error((failure as Error).message);
+    process.exitCode = 1;
+  }
+}
