@@ -1,0 +1,29 @@
+// Hermes lacks what these three provide, and later imports need it as they load.
+import 'react-native-get-random-values';
+import 'fast-text-encoding';
+import 'intl-pluralrules';
+
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {AppRegistry} from 'react-native';
+import {App} from './App';
+import {name} from './app.json';
+import {connectBackend} from './src/native/backend';
+import {DatePicker} from './src/native/DatePicker';
+import {createGoogleAccount} from './src/native/googleAccount';
+import {readSettings} from './src/native/settings';
+import {forgetSharedFiles, shareFile} from './src/native/shareFile';
+
+const settings = readSettings();
+const storage = createAsyncStorage('amaina');
+
+/** @type {import('./src/services/services').Services} */
+const services = {
+  backend: connectBackend(settings),
+  storage,
+  googleAccount: createGoogleAccount(settings),
+  shareFile,
+  forgetSharedFiles,
+  DatePicker,
+};
+
+AppRegistry.registerComponent(name, () => () => <App services={services} />);

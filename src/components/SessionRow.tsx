@@ -1,0 +1,68 @@
+import {useNavigation} from '@react-navigation/native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Video from 'lucide-react-native/icons/video';
+import {useTranslation} from 'react-i18next';
+import {
+  canJoin,
+  otherParty,
+  type Booking,
+  type BookingStatus,
+} from '../../domain/booking/booking';
+import type {Tone} from '../context/ThemeContext';
+import {useUser} from '../store/store';
+import {useFormat} from '../utils/useFormat';
+import {Button} from './Button';
+import {ListRow} from './ListRow';
+import {Tag} from './Tag';
+
+const TONES: Record<BookingStatus, Tone> = {
+  held: 'warning',
+  confirmed: 'success',
+  completed: 'info',
+  cancelled: 'neutral',
+  refunded: 'neutral',
+  no_show: 'warning',
+};
+
+export function StatusTag({status}: {status: BookingStatus}) {
+  const {t} = useTranslation();
+  return <Tag tone={TONES[status]} label={t(`sessions.status.${status}`)} />;
+}
+
+interface SessionRowProps {
+  booking: Booking;
+  now: number;
+  /** In a list of one day, the row gives only the time. */
+  withinDay?: boolean;
+}
+
+export function SessionRow({booking, now, withinDay}: SessionRowProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const {name} = otherParty(booking, useUser().id);
+  const joinable = canJoin(booking, now);
+  const tagged = booking.status !== 'confirmed' || !(withinDay || joinable);
+
+  return (
+    <ListRow
+      icon={withinDay ? Video : Calendar}
+      title={
+        withinDay
+          ? format.time(booking.startAt)
+          : format.dayAndTime(booking.startAt, now)
+      }
+      subtitle={name}
+      trailing={tagged && <StatusTag status={booking.status} />}
+      action={
+        joinable && (
+          <Button
+            label={t('sessions.joinShort')}
+            aria-label={t('sessions.joinWith', {name})}
+            onPress={() => navigation.navigate('Room', {bookingId: booking.id})}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {useState} from 'react';
+import {TextInput, View, type TextInputProps} from 'react-native';
+import {useStyles, useTheme} from '../context/ThemeContext';
+import {Field, inputStyles, type FieldProps} from './Field';
+
+/** There is no `maxLength`: it would cut pasted text without a word. A schema names the limit. */
+interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'maxLength' | 'onFocus'> {
+  icon?: LucideIcon;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  icon: Icon,
+  onBlur,
+  style,
+  ...input
+}: TextFieldProps) {
+  const styles = useStyles(inputStyles);
+  const {colors} = useTheme();
+  const [focused, setFocused] = useState(false);
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          !!error && styles.invalid,
+        ]}>
+        {Icon && <Icon size={20} color={colors.muted} />}
+        <TextInput
+          aria-label={label ?? input.placeholder}
+          placeholderTextColor={colors.muted}
+          onFocus={() => setFocused(true)}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.multiline, style]}
+          {...input}
+        />
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,32 @@
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig} from 'react-native-toast-message';
+import type {Tone} from '../context/ThemeContext';
+import {Banner} from './Banner';
+
+const toastIn =
+  (tone: Tone): ToastConfig[string] =>
+  ({text1, isVisible}) =>
+    isVisible && text1 ? (
+      <View style={styles.toast}>
+        <Banner tone={tone} text={text1} />
+      </View>
+    ) : null;
+
+const config: ToastConfig = {
+  success: toastIn('success'),
+  danger: toastIn('danger'),
+};
+
+/** Under the header, so that a toast never covers Crisis. */
+const BELOW_HEADER = 68;
+
+export function ToastHost() {
+  return (
+    <Toast config={config} topOffset={useSafeAreaInsets().top + BELOW_HEADER} />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {width: '100%', maxWidth: 520, paddingHorizontal: 16},
+});

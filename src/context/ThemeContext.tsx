@@ -1,0 +1,56 @@
+import {createContext, useContext, useMemo, type ReactNode} from 'react';
+import {useColorScheme} from 'react-native';
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+  PaperProvider,
+  configureFonts,
+  type MD3Theme,
+} from 'react-native-paper';
+import {darkTheme, lightTheme, type Theme} from './theme';
+
+const ThemeContext = createContext(lightTheme);
+
+function paperThemeOf({isDark, colors, tones, fonts}: Theme): MD3Theme {
+  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    fonts: configureFonts({config: {fontFamily: fonts.regular}}),
+    colors: {
+      ...base.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      background: colors.background,
+      surface: colors.card,
+      surfaceVariant: tones.neutral.fill,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.muted,
+      outline: colors.outline,
+      outlineVariant: colors.border,
+      error: tones.danger.ink,
+      backdrop: colors.scrim,
+    },
+  };
+}
+
+export function ThemeProvider({children}: {children: ReactNode}) {
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+    </ThemeContext>
+  );
+}
+
+export const useTheme = (): Theme => useContext(ThemeContext);
+
+export function useStyles<Styles>(
+  themedStyles: (theme: Theme) => Styles,
+): Styles {
+  const theme = useTheme();
+  return useMemo(() => themedStyles(theme), [themedStyles, theme]);
+}
+
+export type {Theme, Tone} from './theme';

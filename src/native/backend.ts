@@ -1,0 +1,23 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {initializeApp} from 'firebase/app';
+import {getReactNativePersistence, initializeAuth} from 'firebase/auth';
+import {getFirestore} from 'firebase/firestore';
+import {getFunctions} from 'firebase/functions';
+import {FUNCTIONS_REGION} from '../../domain/serverCall';
+import type {Backend} from '../services/backend';
+import type {Settings} from './settings';
+
+export function connectBackend(settings: Settings): Backend {
+  const app = initializeApp({
+    apiKey: settings.FIREBASE_API_KEY,
+    projectId: settings.FIREBASE_PROJECT_ID,
+    appId: settings.FIREBASE_APP_ID,
+  });
+  return {
+    auth: initializeAuth(app, {
+      persistence: getReactNativePersistence(createAsyncStorage('sign-in')),
+    }),
+    db: getFirestore(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
+  };
+}

@@ -1,0 +1,25 @@
+import {ChooseRoleScreen} from '../screens/account/ChooseRoleScreen';
+import {OpeningScreen} from '../screens/account/OpeningScreen';
+import {WelcomeScreen} from '../screens/account/WelcomeScreen';
+import {CrisisScreen} from '../screens/crisis/CrisisScreen';
+import {useAppSelector} from '../store/store';
+import {Stack, stackOptions} from './navigators';
+
+export function EntryNavigator() {
+  const status = useAppSelector(state => state.account.status);
+
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      {status === 'loading' && (
+        <Stack.Screen name="Opening" component={OpeningScreen} />
+      )}
+      {status === 'signedOut' && (
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+      )}
+      {status === 'needsRole' && (
+        <Stack.Screen name="ChooseRole" component={ChooseRoleScreen} />
+      )}
+      <Stack.Screen name="Crisis" component={CrisisScreen} />
+    </Stack.Navigator>
+  );
+}

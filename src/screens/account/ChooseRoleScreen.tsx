@@ -1,0 +1,115 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {chooseRoleCall} from '../../../domain/account/user';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Choice} from '../../components/Choice';
+import {Field} from '../../components/Field';
+import {Column} from '../../components/Layout';
+import {Screen} from '../../components/Screen';
+import {SelectField} from '../../components/SelectField';
+import {Text} from '../../components/Text';
+import {TextField} from '../../components/TextField';
+import {useChooseRoleMutation, useSignOutMutation} from '../../store/account';
+import {useAppSelector} from '../../store/store';
+import {device} from '../../utils/device';
+import {describeFailure} from '../../utils/toast';
+import {useCountryOptions} from '../../utils/useCountryOptions';
+import {useFormat} from '../../utils/useFormat';
+
+const ROLES = [
+  {value: 'patient', icon: HeartHandshake},
+  {value: 'therapist', icon: BriefcaseMedical},
+] as const;
+
+export function ChooseRoleScreen() {
+  const {t} = useTranslation();
+  const {language, timeZone} = useFormat();
+  const countries = useCountryOptions();
+  const [chooseRole, {isLoading, error}] = useChooseRoleMutation();
+  const [signOut] = useSignOutMutation();
+  const displayName = useAppSelector(({account}) =>
+    account.status === 'needsRole' ? account.suggestedName : '',
+  );
+  const {control, handleSubmit} = useForm({
+    resolver: zodResolver(chooseRoleCall.input),
+    defaultValues: {
+      displayName,
+      country: device.country,
+      adult: false,
+      language,
+      timezone: timeZone,
+    },
+  });
+  const role = useController({control, name: 'role'});
+  const name = useController({control, name: 'displayName'});
+  const country = useController({control, name: 'country'});
+  const adult = useController({control, name: 'adult'});
+
+  return (
+    <Screen
+      footer={
+        <>
+          {error && <Banner tone="danger" text={describeFailure(error)} />}
+          <Field error={adult.fieldState.error?.message}>
+            <Choice
+              role="checkbox"
+              label={t('account.adult')}
+              selected={adult.field.value}
+              onPress={() => adult.field.onChange(!adult.field.value)}
+            />
+          </Field>
+          <Button
+            label={t('common.continue')}
+            busy={isLoading}
+            onPress={handleSubmit(choice => chooseRole(choice))}
+          />
+        </>
+      }>
+      <Text variant="title" role="heading" aria-level={2}>
+        {t('account.joinTitle')}
+      </Text>
+      <Field
+        label={t('account.role')}
+        hint={t('account.roleHint')}
+        error={role.fieldState.error?.message}>
+        <Column role="radiogroup" aria-label={t('account.role')}>
+          {ROLES.map(({value, icon}) => (
+            <Choice
+              key={value}
+              role="radio"
+              icon={icon}
+              label={t(`account.roles.${value}.title`)}
+              description={t(`account.roles.${value}.text`)}
+              selected={role.field.value === value}
+              onPress={() => role.field.onChange(value)}
+            />
+          ))}
+        </Column>
+      </Field>
+      <TextField
+        label={t('account.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        value={name.field.value}
+        onChangeText={name.field.onChange}
+        error={name.fieldState.error?.message}
+      />
+      <SelectField
+        label={t('account.country')}
+        hint={t('account.countryHint')}
+        options={countries.anywhere}
+        value={country.field.value}
+        onChange={country.field.onChange}
+      />
+      <Button
+        variant="text"
+        label={t('account.otherAccount')}
+        onPress={signOut}
+      />
+    </Screen>
+  );
+}

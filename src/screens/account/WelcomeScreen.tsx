@@ -1,0 +1,62 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Lock from 'lucide-react-native/icons/lock';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Chip} from '../../components/Chip';
+import {IconLine} from '../../components/IconLine';
+import {Column, Row} from '../../components/Layout';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useSignInMutation} from '../../store/account';
+import {describeFailure} from '../../utils/toast';
+import {useLanguage} from '../../utils/useLanguage';
+import {CalmSea} from './CalmSea';
+
+export function WelcomeScreen() {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const [signIn, {isLoading, error}] = useSignInMutation();
+
+  return (
+    <Screen
+      hero={<CalmSea />}
+      footer={
+        <>
+          {error && <Banner tone="danger" text={describeFailure(error)} />}
+          <Button
+            label={t('account.signIn')}
+            busy={isLoading}
+            onPress={signIn}
+          />
+        </>
+      }>
+      <Column>
+        <Text variant="title" role="heading" aria-level={2}>
+          {t('account.headline')}
+        </Text>
+        <Text color="muted">{t('account.tagline')}</Text>
+      </Column>
+      <Card>
+        <IconLine icon={BadgeCheck}>{t('account.promises.verified')}</IconLine>
+        <IconLine icon={HeartHandshake}>
+          {t('account.promises.matched')}
+        </IconLine>
+        <IconLine icon={Lock}>{t('account.promises.private')}</IconLine>
+      </Card>
+      <Row wrap role="radiogroup" aria-label={t('account.language')}>
+        {language.options.map(({value, label}) => (
+          <Chip
+            key={value}
+            role="radio"
+            label={label}
+            selected={value === language.value}
+            onPress={() => language.onChange(value)}
+          />
+        ))}
+      </Row>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Users from 'lucide-react-native/icons/users';
+import Wind from 'lucide-react-native/icons/wind';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CRISIS_HELP} from '../../../domain/crisis/table';
+import {ELSEWHERE} from '../../../domain/places';
+import {Banner} from '../../components/Banner';
+import {Card} from '../../components/Card';
+import {IconLine} from '../../components/IconLine';
+import {Column} from '../../components/Layout';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {SelectField} from '../../components/SelectField';
+import {Text} from '../../components/Text';
+import {useCountryOptions} from '../../utils/useCountryOptions';
+import {CallRow} from './CallRow';
+import {useHomeCountry} from './useHomeCountry';
+
+export function CrisisScreen() {
+  const {t} = useTranslation();
+  const countries = useCountryOptions();
+  const [country, setCountry] = useState(useHomeCountry());
+  const help = country === ELSEWHERE ? null : CRISIS_HELP[country];
+
+  return (
+    <Screen title={t('crisis.title')}>
+      <Column>
+        <Text variant="title" role="heading" aria-level={2}>
+          {t('crisis.heading')}
+        </Text>
+        <Text color="muted">{t('crisis.intro')}</Text>
+      </Column>
+      <SelectField
+        label={t('crisis.country')}
+        options={countries.anywhere}
+        value={country}
+        onChange={setCountry}
+      />
+      {help ? (
+        <>
+          <Section title={t('crisis.emergency')}>
+            {help.emergency.map(entry => (
+              <Card key={entry.number}>
+                <CallRow entry={entry} />
+              </Card>
+            ))}
+          </Section>
+          <Section title={t('crisis.support')}>
+            {help.lines.map(entry => (
+              <Card key={entry.number}>
+                <CallRow entry={entry} />
+              </Card>
+            ))}
+            {help.lines.length === 0 && <Banner text={t('crisis.noLine')} />}
+          </Section>
+        </>
+      ) : (
+        <Banner tone="warning" text={t('crisis.elsewhere')} />
+      )}
+      <Section title={t('crisis.meanwhile')}>
+        <Card>
+          <IconLine icon={Users}>{t('crisis.steps.company')}</IconLine>
+          <IconLine icon={ShieldCheck}>{t('crisis.steps.distance')}</IconLine>
+          <IconLine icon={Wind}>{t('crisis.steps.breathe')}</IconLine>
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

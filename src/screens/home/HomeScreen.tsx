@@ -1,0 +1,73 @@
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import {useTranslation} from 'react-i18next';
+import type {Booking} from '../../../domain/booking/booking';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {Loaded} from '../../components/Loaded';
+import {ProfileHeader} from '../../components/ProfileHeader';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {SessionRow} from '../../components/SessionRow';
+import {Text} from '../../components/Text';
+import {useUser} from '../../store/store';
+import {capitalize, useFormat} from '../../utils/useFormat';
+import {useNow} from '../../utils/useNow';
+import {NextSessionCard} from './NextSessionCard';
+import {usePatientSessions} from './usePatientSessions';
+
+export function HomeScreen() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {displayName} = useUser();
+  const now = useNow();
+  const {query, next, later, past, showMorePast} = usePatientSessions(now);
+  const rowOf = (booking: Booking) => (
+    <SessionRow key={booking.id} booking={booking} now={now} />
+  );
+
+  return (
+    <Screen
+      onRefresh={query.refetch}
+      hero={
+        <ProfileHeader
+          name={displayName}
+          title={t('sessions.greeting', {name: displayName.split(' ')[0]})}>
+          <Text variant="small" color="muted">
+            {capitalize(format.date(now, 'long'))}
+          </Text>
+        </ProfileHeader>
+      }>
+      <Loaded query={query} skeletonRows={2}>
+        {() =>
+          next ? (
+            <NextSessionCard booking={next} now={now} />
+          ) : (
+            <Card>
+              <EmptyState
+                icon={CalendarHeart}
+                title={t('sessions.none')}
+                text={t('sessions.noneText')}
+              />
+            </Card>
+          )
+        }
+      </Loaded>
+      {later.length > 0 && (
+        <Section title={t('sessions.later')}>{later.map(rowOf)}</Section>
+      )}
+      {past.length > 0 && (
+        <Section title={t('sessions.past')}>
+          {past.map(rowOf)}
+          {showMorePast && (
+            <Button
+              variant="text"
+              label={t('common.showMore')}
+              onPress={showMorePast}
+            />
+          )}
+        </Section>
+      )}
+    </Screen>
+  );
+}

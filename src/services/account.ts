@@ -1,0 +1,120 @@
+import {
+  GoogleAuthProvider,
+  onAuthStateChanged,
+  signInWithCredential,
+} from 'firebase/auth';
+import {doc, updateDoc} from 'firebase/firestore';
+import type {z} from 'zod';
+import type {Consents} from '../../domain/account/consent';
+import {chooseRoleCall, type User} from '../../domain/account/user';
+import {Refusal, type RefusalCode} from '../../domain/refusal';
+import {callServer, currentUserId, refusalCodeOf} from './backend';
+import type {Services} from './services';
+import {watchDocument} from './watch';
+
+export type AccountState =
+  | {status: 'loading'; refusal?: RefusalCode}
+  | {status: 'signedOut'}
+  | {status: 'needsRole'; suggestedName: string}
+  | {status: 'ready'; user: User};
+
+const USER_KEY = 'account.v1';
+
+/** Follows who is signed in. The last known account is kept on the device, so the app opens offline. */
+export function watchAccount(
+  {backend, storage}: Services,
+  onState: (state: AccountState) => void,
+): () => void {
+  let stopUser = () => {};
+  const stopAuth = onAuthStateChanged(backend.auth, async identity => {
+    stopUser();
+    if (!identity) {
+      onState({status: 'signedOut'});
+      return;
+    }
+    const known: User | null = JSON.parse(
+      (await storage.getItem(USER_KEY)) ?? 'null',
+    );
+    if (backend.auth.currentUser !== identity) {
+      return;
+    }
+    onState(
+      known?.id === identity.uid
+        ? {status: 'ready', user: known}
+        : {status: 'loading'},
+    );
+    stopUser = watchDocument<User>(doc(backend.db, 'users', identity.uid))(
+      user => {
+        if (user) {
+          storage.setItem(USER_KEY, JSON.stringify(user));
+          onState({status: 'ready', user});
+        } else {
+          onState({
+            status: 'needsRole',
+            suggestedName: identity.displayName ?? '',
+          });
+        }
+      },
+      failure => onState({status: 'loading', refusal: refusalCodeOf(failure)}),
+    );
+  });
+  return () => {
+    stopAuth();
+    stopUser();
+  };
+}
+
+export async function signInWithGoogle({
+  backend,
+  googleAccount,
+}: Services): Promise<void> {
+  try {
+    const idToken = await googleAccount.signIn();
+    if (idToken) {
+      await signInWithCredential(
+        backend.auth,
+        GoogleAuthProvider.credential(idToken),
+      );
+    }
+  } catch (failure) {
+    // Otherwise the next try would skip the chooser and offer the same account.
+    await googleAccount.signOut();
+    throw new Refusal(
+      refusalCodeOf(failure) === 'offline' ? 'offline' : 'signInFailed',
+    );
+  }
+}
+
+export async function chooseRole(
+  {backend}: Services,
+  choice: z.input<typeof chooseRoleCall.input>,
+): Promise<void> {
+  await callServer(backend, chooseRoleCall, choice);
+  // The role's claim shows only in a new token.
+  await backend.auth.currentUser?.getIdToken(true);
+}
+
+export type Preferences = Partial<
+  Pick<User, 'country' | 'language' | 'timezone'>
+>;
+
+export const savePreferences = (
+  {backend}: Services,
+  preferences: Preferences,
+): Promise<void> =>
+  updateDoc(doc(backend.db, 'users', currentUserId(backend)), preferences);
+
+export async function signOut({
+  backend,
+  storage,
+  googleAccount,
+  forgetSharedFiles,
+}: Services): Promise<void> {
+  await backend.auth.signOut();
+  await storage.clear();
+  await forgetSharedFiles();
+  await googleAccount.signOut();
+}
+
+export const watchConsents = ({backend}: Services) =>
+  watchDocument<Consents>(doc(backend.db, 'consents', currentUserId(backend)));

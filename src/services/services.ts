@@ -1,0 +1,47 @@
+import type {ComponentType} from 'react';
+import type {Backend} from './backend';
+
+/** The part of AsyncStorage that the app uses. */
+export interface DeviceStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+  clear(): Promise<void>;
+}
+
+export interface GoogleAccount {
+  /** A Google ID token, or null when the person closes the chooser. */
+  signIn(): Promise<string | null>;
+  signOut(): Promise<void>;
+}
+
+export interface SharedFile {
+  /** With its extension. */
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+export interface DatePickerProps {
+  /** These three are calendar dates, such as `2027-01-07`. */
+  value: string;
+  min?: string;
+  max?: string;
+  title: string;
+  onPick(date: string): void;
+  onClose(): void;
+}
+
+/** All that the app needs from outside itself. An entry point builds it and hands it to `App`. */
+export interface Services {
+  backend: Backend;
+  storage: DeviceStorage;
+  googleAccount: GoogleAccount;
+  /** Opens the share sheet. False when the person closed it. */
+  shareFile(file: SharedFile): Promise<boolean>;
+  /** Removes the copies that sharing left on the device. */
+  forgetSharedFiles(): Promise<void>;
+  /** The platform's date picker, open for as long as it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
+}

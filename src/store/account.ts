@@ -1,0 +1,46 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {grantConsentsCall} from '../../domain/account/consent';
+import {
+  chooseRole,
+  savePreferences,
+  signInWithGoogle,
+  signOut,
+  watchConsents,
+  type AccountState,
+} from '../services/account';
+import {api, fromServer, fromService} from './api';
+import {live} from './live';
+
+/** `justJoined` is true from choosing a role until the app is next opened. */
+type Account = AccountState & {justJoined: boolean};
+
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState: {status: 'loading', justJoined: false} as Account,
+  reducers: {
+    accountChanged: (before, {payload}: PayloadAction<AccountState>) => ({
+      ...payload,
+      justJoined:
+        payload.status === 'ready' &&
+        (before.justJoined || before.status === 'needsRole'),
+    }),
+  },
+});
+
+export const {
+  useSignInMutation,
+  useChooseRoleMutation,
+  useSavePreferencesMutation,
+  useSignOutMutation,
+  useConsentsQuery,
+  useGrantConsentsMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    signIn: build.mutation(fromService(signInWithGoogle)),
+    chooseRole: build.mutation(fromService(chooseRole)),
+    savePreferences: build.mutation(fromService(savePreferences)),
+    signOut: build.mutation(fromService(signOut)),
+    consents: build.query(live(watchConsents)),
+    grantConsents: build.mutation(fromServer(grantConsentsCall)),
+  }),
+});

@@ -1,0 +1,64 @@
+import type {BaseQueryApi} from '@reduxjs/toolkit/query';
+import {SECOND} from '../../domain/time';
+import type {Services} from '../services/services';
+import type {Watch} from '../services/watch';
+import {api, failureOf, type Failure} from './api';
+
+const FIRST_ANSWER_WAIT = 20 * SECOND;
+
+/** An endpoint that keeps its cache entry in step with a listener, for as long as the entry lives. */
+export function live<Result, Arg = void>(
+  watch: (services: Services, arg: Arg) => Watch<Result>,
+) {
+  const stops = new Map<string, () => void>();
+  const stop = (arg: Arg) => {
+    stops.get(JSON.stringify(arg))?.();
+    stops.delete(JSON.stringify(arg));
+  };
+
+  return {
+    queryFn: (arg: NoInfer<Arg>, {extra, dispatch, endpoint}: BaseQueryApi) =>
+      new Promise<{data: Result} | {error: Failure}>(resolve => {
+        // The base API's type knows no endpoint's name: areas inject them later.
+        const endpointName = endpoint as never;
+        let settled = false;
+        const settle: typeof resolve = outcome => {
+          settled = true;
+          clearTimeout(waiting);
+          resolve(outcome);
+        };
+        const giveUp = () => settle({error: {refusal: 'offline'}});
+        const waiting = setTimeout(giveUp, FIRST_ANSWER_WAIT);
+
+        stop(arg);
+        const stopWatching = watch(extra as Services, arg)(
+          value =>
+            settled
+              ? dispatch(
+                  api.util.upsertQueryEntries([
+                    {endpointName, arg, value} as never,
+                  ]),
+                )
+              : settle({data: value}),
+          thrown =>
+            settled
+              ? dispatch(
+                  api.util.prefetch(endpointName, arg as never, {force: true}),
+                )
+              : settle({error: failureOf(thrown)}),
+        );
+        stops.set(JSON.stringify(arg), () => {
+          stopWatching();
+          giveUp();
+        });
+      }).catch((thrown: unknown) => ({error: failureOf(thrown)})),
+
+    async onCacheEntryAdded(
+      arg: NoInfer<Arg>,
+      {cacheEntryRemoved}: {cacheEntryRemoved: Promise<void>},
+    ) {
+      await cacheEntryRemoved;
+      stop(arg);
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {watchAccount} from '../services/account';
+import {watchConnection} from '../services/connection';
+import type {Services} from '../services/services';
+import {accountSlice} from './account';
+import {api} from './api';
+
+const reducer = combineSlices(api, accountSlice);
+
+export function createStore(services: Services) {
+  const store = configureStore({
+    reducer,
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument: services},
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(api.middleware),
+    // The store holds clinical text in the clear.
+    devTools: false,
+  });
+
+  watchAccount(services, account =>
+    store.dispatch(accountSlice.actions.accountChanged(account)),
+  );
+
+  const {onOnline, onOffline} = api.internalActions;
+  watchConnection(services, online =>
+    store.dispatch(online ? onOnline() : onOffline()),
+  );
+
+  return store;
+}
+
+export type Store = ReturnType<typeof createStore>;
+
+export const useAppSelector =
+  useSelector.withTypes<ReturnType<Store['getState']>>();
+export const useAppDispatch = useDispatch.withTypes<Store['dispatch']>();
+
+export const useOnline = (): boolean =>
+  useAppSelector(state => state.api.config.online);
+
+/** The signed-in user, or null on the screens that come before one. */
+export const useOptionalUser = () =>
+  useAppSelector(({account}) =>
+    account.status === 'ready' ? account.user : null,
+  );
+
+/** For the screens inside a role's navigator. */
+export function useUser() {
+  const user = useOptionalUser();
+  // A dialog lives in a portal, and draws once more after its account has gone.
+  const [first] = useState(user);
+  const known = user ?? first;
+  if (!known) {
+    throw new Error('This screen needs a signed-in user');
+  }
+  return known;
+}

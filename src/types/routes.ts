@@ -1,0 +1,48 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Home: undefined;
+  Dashboard: undefined;
+};
+
+/** Every screen that opens over the tabs. Each role's navigator registers its own share. */
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Opening: undefined;
+  Welcome: undefined;
+  ChooseRole: undefined;
+  Crisis: undefined;
+
+  Questionnaire: undefined;
+  Matches: undefined;
+  Browse: undefined;
+  TherapistProfile: {therapistId: string};
+
+  Checkout: {therapistId: string; startAt: number};
+  SessionDetail: {bookingId: string};
+  Payments: undefined;
+  Earnings: undefined;
+
+  Room: {bookingId: string};
+
+  ProfileEditor: undefined;
+  ProfilePreview: undefined;
+
+  Availability: undefined;
+  PatientDetail: {patientId: string};
+
+  Thread: {threadId: string};
+  NoteEditor: {patientId: string; bookingId?: string; noteId?: string};
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

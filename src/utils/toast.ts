@@ -1,0 +1,18 @@
+import Toast from 'react-native-toast-message';
+import {i18n} from '../i18n';
+import {refusalCodeOf} from '../services/backend';
+
+/** The one path from anything thrown to words that a person can act on. */
+export const describeFailure = (failure: unknown): string =>
+  // A newer server can send a code that this version has no words for.
+  i18n.t([`refusals.${refusalCodeOf(failure)}`, 'refusals.unexpected']);
+
+export const showFailure = (failure: unknown): void =>
+  Toast.show({
+    type: 'danger',
+    text1: describeFailure(failure),
+    visibilityTime: 6000,
+  });
+
+export const showSuccess = (text: string): void =>
+  Toast.show({type: 'success', text1: text});
