@@ -1,0 +1,28 @@
+import {initializeApp} from 'firebase/app';
+import {
+  browserLocalPersistence,
+  connectAuthEmulator,
+  initializeAuth,
+} from 'firebase/auth';
+import {connectFirestoreEmulator, getFirestore} from 'firebase/firestore';
+import {connectFunctionsEmulator, getFunctions} from 'firebase/functions';
+import {FUNCTIONS_REGION} from '../../../domain/serverCall';
+import type {Backend} from '../../../src/services/backend';
+import {HOST, PROJECT_ID, portsFrom} from '../../addresses';
+
+export function connectEmulators(phone: string): Backend {
+  const ports = portsFrom(Number(location.port));
+  const app = initializeApp(
+    {projectId: PROJECT_ID, apiKey: 'development'},
+    phone,
+  );
+  const auth = initializeAuth(app, {persistence: browserLocalPersistence});
+  const db = getFirestore(app);
+  const functions = getFunctions(app, FUNCTIONS_REGION);
+  connectAuthEmulator(auth, `http://${HOST}:${ports.auth}`, {
+    disableWarnings: true,
+  });
+  connectFirestoreEmulator(db, HOST, ports.firestore);
+  connectFunctionsEmulator(functions, HOST, ports.functions);
+  return {auth, db, functions};
+}

@@ -1,0 +1,72 @@
+import type {GoogleAccount} from '../../../src/services/services';
+import {readPanel} from '../panel/requests';
+import {systemDialog} from './systemDialog';
+
+const ROLE_ORDER = [undefined, 'patient', 'verifier', 'therapist'];
+
+/** Stands in for Google's account chooser. The Auth emulator takes JSON as an ID token. */
+export const googleAccount: GoogleAccount = {
+  async signIn() {
+    const {accounts, faults} = await readPanel();
+    accounts.sort(
+      (a, b) => ROLE_ORDER.indexOf(a.role) - ROLE_ORDER.indexOf(b.role),
+    );
+
+    const chosen = await systemDialog<{name: string; email: string}>(
+      'Choose an account',
+      answer => (
+        <form
+          action={form =>
+            answer({
+              name: String(form.get('name')),
+              email: String(form.get('email')).toLowerCase(),
+            })
+          }>
+          <h2>Choose an account</h2>
+          <small>This stands in for Google.</small>
+          <div className="accounts">
+            {accounts.map(account => (
+              <button
+                key={account.id}
+                type="button"
+                onClick={() => answer(account)}>
+                {account.name}
+                <small>
+                  {account.role ?? 'no role yet'} · {account.email}
+                </small>
+              </button>
+            ))}
+          </div>
+          <h3>Or make a new one</h3>
+          <label>
+            Name <input name="name" required />
+          </label>
+          <label>
+            E-mail <input name="email" type="email" required />
+          </label>
+          <div className="buttons">
+            <button>Create account</button>
+            <button type="button" onClick={() => answer(null)}>
+              Cancel
+            </button>
+          </div>
+        </form>
+      ),
+    );
+
+    if (!chosen) {
+      return null;
+    }
+    return faults.some(({name, on}) => name === 'signInRefused' && on)
+      ? 'refused'
+      : JSON.stringify({
+          sub: chosen.email,
+          email: chosen.email,
+          email_verified: true,
+          name: chosen.name,
+        });
+  },
+
+  // The chooser remembers no one.
+  async signOut() {},
+};

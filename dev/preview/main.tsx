@@ -1,0 +1,27 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {createRoot} from 'react-dom/client';
+import {App} from '../../App';
+import type {Services} from '../../src/services/services';
+import {connectEmulators} from './device/backend';
+import {DatePicker} from './device/DatePicker';
+import {googleAccount} from './device/googleAccount';
+import {claimPhone} from './device/phone';
+import {shareFile} from './device/shareFile';
+import {Panel} from './panel/Panel';
+
+const phone = await claimPhone();
+
+const services: Services = {
+  backend: connectEmulators(phone),
+  storage: createAsyncStorage(phone),
+  googleAccount,
+  shareFile,
+  // A download belongs to the person, and the page keeps no copy.
+  forgetSharedFiles: async () => {},
+  DatePicker,
+};
+
+createRoot(document.getElementById('root')!).render(
+  <App services={services} />,
+);
+createRoot(document.getElementById('panel')!).render(<Panel phone={phone} />);

@@ -1,0 +1,72 @@
+import {Router, json, type ErrorRequestHandler} from 'express';
+import type {Role} from '../../domain/account/user';
+import {MINUTE} from '../../domain/time';
+import {users} from '../../functions/src/account/users';
+import type {Ports} from '../addresses';
+import {bookSession} from '../samples/sessions';
+import type {StandIns} from '../standIns';
+import type {ReceivedMail} from '../standIns/mail';
+import {devContext} from './devContext';
+import {jobNames, runJob} from './jobs';
+
+export interface PanelState {
+  accounts: {id: string; name: string; email: string; role?: Role}[];
+  jobs: string[];
+  faults: {name: string; label: string; on: boolean}[];
+  mail: ReceivedMail[];
+}
+
+/** What the preview's panel and account chooser ask for. */
+export function panelRoutes(ports: Ports, standIns: StandIns): Router {
+  const context = devContext(ports);
+  const routes = Router().use(json());
+
+  routes.get('/', async (_, response) => {
+    const [identities, joined] = await Promise.all([
+      context.auth.listUsers(),
+      users(context.db).get(),
+    ]);
+    const roles = new Map(joined.docs.map(user => [user.id, user.data().role]));
+    response.json({
+      accounts: identities.users
+        .map(({uid, displayName = '', email = ''}) => ({
+          id: uid,
+          name: displayName,
+          email,
+          role: roles.get(uid),
+        }))
+        .sort((a, b) => a.name.localeCompare(b.name)),
+      jobs: jobNames,
+      faults: Object.entries(standIns.faults).map(([name, label]) => ({
+        name,
+        label,
+        on: standIns.broken.has(name),
+      })),
+      mail: standIns.mail.state.inbox,
+    } satisfies PanelState);
+  });
+
+  routes.post(
+    '/session',
+    async ({body: {patientId, therapistId}}, response) => {
+      const startAt = (Math.floor(Date.now() / MINUTE) + 9) * MINUTE;
+      response.json(
+        await bookSession(context, {patientId, therapistId, startAt}),
+      );
+    },
+  );
+
+  routes.post('/job', async ({body: {name}}, response) => {
+    await runJob(ports, name);
+    response.json({});
+  });
+
+  routes.post('/fault', ({body: {name, on}}, response) => {
+    standIns.broken[on ? 'add' : 'delete'](name);
+    response.json({});
+  });
+
+  return routes.use(((failure, _request, response, _next) => {
+    response.status(500).json({problem: String(failure)});
+  }) satisfies ErrorRequestHandler);
+}
