@@ -1,0 +1,28 @@
+import {accountOf, describeAccess} from '../support/rules';
+
+describeAccess({
+  path: 'users/patient',
+  data: accountOf('patient'),
+  change: {language: 'pt', country: 'BR', timezone: 'America/Sao_Paulo'},
+  allow: {get: ['patient'], update: ['patient']},
+  refused: {
+    'a role': {role: 'verifier'},
+    'a deletion time': {deletedAt: 1},
+    'an e-mail address': {email: 'other@example.com'},
+    'a creation time': {createdAt: 2},
+    'an unknown field': {admin: true},
+    'an empty name': {displayName: ''},
+    'an overlong name': {displayName: 'a'.repeat(81)},
+    'an unknown language': {language: 'xx'},
+    'a time zone that is not text': {timezone: 5},
+  },
+});
+
+describeAccess({
+  path: 'consents/patient',
+  data: {grants: []},
+  allow: {get: ['patient']},
+});
+describeAccess({path: 'callCounts/patient', data: {count: 1}});
+describeAccess({path: 'jobCursors/job', data: {after: 'a'}});
+describeAccess({path: 'anythingElse/patient', data: {patientId: 'patient'}});

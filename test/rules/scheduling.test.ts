@@ -1,0 +1,38 @@
+import {PARTIES, SIGNED_IN, asParty, describeAccess} from '../support/rules';
+
+const monday = {weekday: 1, startMinute: 480, endMinute: 720};
+const hours = {timezone: 'America/Bogota', rules: [], exceptions: []};
+
+describeAccess({
+  path: 'therapistListings/therapist',
+  data: {name: 'Sara', priceMinor: 4500},
+  allow: {get: SIGNED_IN},
+});
+
+describeAccess({
+  path: 'availability/therapist',
+  data: hours,
+  change: {rules: [monday]},
+  allow: {get: ['therapist'], create: ['therapist'], update: ['therapist']},
+  refused: {
+    'an unknown field': {taken: []},
+    'rules that are not a list': {rules: 'always'},
+    'more than 70 rules': {rules: Array(71).fill(monday)},
+    'an empty time zone': {timezone: ''},
+  },
+});
+
+describeAccess({
+  path: 'availability/patient',
+  data: hours,
+  allow: {get: ['patient']},
+});
+describeAccess({path: 'schedules/therapist', data: {taken: []}});
+
+describeAccess({
+  path: 'bookings/booking',
+  data: {...PARTIES, status: 'held'},
+  change: {status: 'confirmed'},
+  filter: asParty,
+  allow: {get: ['patient', 'therapist'], list: ['patient', 'therapist']},
+});

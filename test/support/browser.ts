@@ -1,0 +1,48 @@
+import {test as base, expect} from '@playwright/test';
+import {devContext} from '../../dev/stack/devContext';
+import {runJob} from '../../dev/stack/jobs';
+import {ports} from './environment';
+import {peopleIn} from './people';
+import {openPhone} from './phone';
+
+export {expect};
+
+export const test = base.extend({
+  /** `newPhone(user?, contextOptions?)`. A test fails if the app on any of its phones throws. */
+  newPhone: async ({browser}, provide) => {
+    const phones = [];
+    await provide(async (user, options) => {
+      const phone = await openPhone(browser, options);
+      phones.push(phone);
+      if (user) {
+        await phone.signIn(user);
+      }
+      return phone;
+    });
+    await Promise.all(phones.map(phone => phone.context.close()));
+    expect(phones.flatMap(phone => phone.crashes)).toEqual([]);
+  },
+
+  /** The emulated project that every browser test shares. */
+  server: async ({request}, provide) => {
+    const context = devContext(ports);
+    const broken = new Set();
+    const setFault = (name, on) =>
+      request.post('/stand-ins/panel/fault', {data: {name, on}});
+    await provide({
+      ...peopleIn(context),
+      context,
+      read: async path => (await context.db.doc(path).get()).data(),
+      runJob: name => runJob(ports, name),
+      mailTo: async ({email}) =>
+        (await (await request.get('/stand-ins/panel')).json()).mail.filter(
+          ({to}) => to === email,
+        ),
+      fault(name, on = true) {
+        broken.add(name);
+        return setFault(name, on);
+      },
+    });
+    await Promise.all([...broken].map(name => setFault(name, false)));
+  },
+});

@@ -1,0 +1,3 @@
+import {pointAtEmulators} from '../../dev/stack/pointAtEmulators';
+
+export const ports = pointAtEmulators(4800);
