@@ -1,0 +1,51 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {ConfirmSheet} from '../components/ConfirmSheet';
+
+/** Asks before Back or a swipe drops unsaved edits. The screen draws `sheet`. */
+export function useLeaveGuard(unsaved: boolean) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [attempt, setAttempt] = useState<NavigationAction>();
+  const released = useRef(false);
+
+  usePreventRemove(unsaved, ({data: {action}}) => {
+    if (released.current) {
+      navigation.dispatch(action);
+    } else {
+      Keyboard.dismiss();
+      setAttempt(action);
+    }
+  });
+
+  return {
+    /** Goes back with no question, as after a save. */
+    leave() {
+      released.current = true;
+      navigation.goBack();
+    },
+    sheet: attempt ? (
+      <ConfirmSheet
+        visible
+        title={t('common.leave.title')}
+        text={t('common.leave.text')}
+        confirm={{
+          variant: 'danger',
+          label: t('common.leave.discard'),
+          onPress() {
+            setAttempt(undefined);
+            navigation.dispatch(attempt);
+          },
+        }}
+        closeLabel={t('common.leave.stay')}
+        onClose={() => setAttempt(undefined)}
+      />
+    ) : null,
+  };
+}
