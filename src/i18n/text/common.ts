@@ -33,6 +33,12 @@ export const es = {
     offline: 'No pudimos conectar. Revisa tu conexión e inténtalo de nuevo.',
     unexpected: 'Algo falló de nuestro lado. Inténtalo de nuevo.',
   },
+  leave: {
+    title: '¿Salir sin guardar?',
+    text: 'Tienes cambios sin guardar. Si sales ahora, se perderán.',
+    discard: 'Salir sin guardar',
+    stay: 'Seguir editando',
+  },
 };
 
 export const en: typeof es = {
@@ -68,6 +74,12 @@ export const en: typeof es = {
     therapistUnavailable: 'This profile is no longer available.',
     offline: 'We couldn’t connect. Check your connection and try again.',
     unexpected: 'Something went wrong on our side. Please try again.',
+  },
+  leave: {
+    title: 'Leave without saving?',
+    text: 'You have unsaved changes. If you leave now, they will be lost.',
+    discard: 'Leave without saving',
+    stay: 'Keep editing',
   },
 };
 
@@ -105,5 +117,11 @@ export const pt: typeof es = {
     therapistUnavailable: 'Este perfil não está mais disponível.',
     offline: 'Não foi possível conectar. Confira sua conexão e tente de novo.',
     unexpected: 'Algo deu errado do nosso lado. Tente de novo.',
+  },
+  leave: {
+    title: 'Sair sem salvar?',
+    text: 'Você tem alterações não salvas. Se sair agora, elas serão perdidas.',
+    discard: 'Sair sem salvar',
+    stay: 'Continuar editando',
   },
 };
