@@ -1,3 +1,4 @@
+import {NO_ATTENDANCE} from '../../domain/booking/attendance';
 import {SESSION_MINUTES, type Booking} from '../../domain/booking/booking';
 import {users} from '../../functions/src/account/users';
 import {bookings} from '../../functions/src/booking/bookings';
@@ -29,6 +30,7 @@ export async function bookSession(
     paymentId: null,
     roomName: reference.id,
     holdExpiresAt: null,
+    attendance: NO_ATTENDANCE,
     createdAt: now(),
   };
   await reference.set(booking);

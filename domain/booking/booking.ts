@@ -1,5 +1,6 @@
 import type {Currency} from '../money';
 import {MINUTE} from '../time';
+import type {Attendance} from './attendance';
 
 export const SESSION_MINUTES = 50;
 export const JOIN_EARLY_MINUTES = 10;
@@ -31,6 +32,7 @@ export interface Booking {
   paymentId: string | null;
   roomName: string;
   holdExpiresAt: number | null;
+  attendance: Attendance;
   createdAt: number;
 }
 
