@@ -1,0 +1,2 @@
+export type CalendarRefusal =
+  'calendarNotGranted' | 'calendarScopesMissing' | 'calendarUnreachable';

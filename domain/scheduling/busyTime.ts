@@ -1,0 +1,13 @@
+import {z} from 'zod';
+import {defineCall} from '../serverCall';
+import type {Interval} from './intervals';
+
+/** A therapist with no free slot in this many days is told so. */
+export const LOW_AVAILABILITY_DAYS = 7;
+
+/** The caller's own taken time, so that the app can list the slots of hours that are not saved yet. */
+export const listBusyTimeCall = defineCall<{busy: Interval[]}>()({
+  name: 'listBusyTime',
+  roles: ['therapist'],
+  input: z.strictObject({}),
+});

@@ -1,0 +1,33 @@
+import {
+  listBusyTime,
+  saveAvailability,
+  saveTimezone,
+  watchAvailability,
+} from '../services/availability';
+import {fromService} from './api';
+import {live} from './live';
+import {slotsApi} from './sessions';
+
+export const {
+  useAvailabilityQuery,
+  useSaveAvailabilityMutation,
+  useSaveTimezoneMutation,
+  useBusyTimeQuery,
+} = slotsApi.injectEndpoints({
+  endpoints: build => ({
+    availability: build.query(live(watchAvailability)),
+    saveAvailability: build.mutation({
+      ...fromService(saveAvailability),
+      invalidatesTags: ['Slots'],
+    }),
+    saveTimezone: build.mutation({
+      ...fromService(saveTimezone),
+      invalidatesTags: ['Slots'],
+    }),
+    busyTime: build.query({
+      ...fromService(listBusyTime),
+      providesTags: ['Slots'],
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
