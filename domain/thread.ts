@@ -1,3 +1,5 @@
+import {fold} from './text';
+
 /** `threads/{id}`: the link between a therapist and a patient, which their first paid session makes. */
 export interface Thread {
   id: string;
@@ -8,6 +10,15 @@ export interface Thread {
   createdAt: number;
   /** The thread's creation until someone writes. */
   lastMessageAt: number;
+  /** The patient's name without case or accents, to order by. */
+  sortName: string;
+  /** Every beginning of every word in that name, since Firestore has no text search. */
+  nameKeys: Record<string, true>;
+  /** Kept here so that a list of patients reads no bookings. */
+  sessionsCompleted: number;
+  firstSessionAt: number | null;
+  lastSessionAt: number | null;
+  nextSessionAt: number | null;
 }
 
 export const threadIdOf = ({
@@ -15,3 +26,26 @@ export const threadIdOf = ({
   patientId,
 }: Pick<Thread, 'therapistId' | 'patientId'>): string =>
   `${therapistId}_${patientId}`;
+
+const wordsOf = (text: string): string[] =>
+  fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+
+/** A longer word is cut to this in a name and in a search alike. */
+const KEY_LETTERS = 20;
+
+export const nameKeysOf = (name: string): Thread['nameKeys'] =>
+  Object.fromEntries(
+    wordsOf(name).flatMap(word =>
+      [...word]
+        .slice(0, KEY_LETTERS)
+        .map((_, last, letters) => [letters.slice(0, last + 1).join(''), true]),
+    ),
+  );
+
+const MOST_SEARCH_WORDS = 8;
+
+/** The keys that a name must all have to answer a search. */
+export const searchKeysOf = (search: string): string[] =>
+  wordsOf(search)
+    .slice(0, MOST_SEARCH_WORDS)
+    .map(word => [...word].slice(0, KEY_LETTERS).join(''));

@@ -23,6 +23,8 @@ export interface SessionRange {
   order: 'asc' | 'desc';
   count: number;
   statuses?: BookingStatus[];
+  /** Narrows a therapist's sessions to one patient. */
+  patientId?: string;
 }
 
 export const watchSessions = (
@@ -34,12 +36,14 @@ export const watchSessions = (
     order,
     count,
     statuses = SESSION_STATUSES,
+    patientId,
   }: SessionRange,
 ) =>
   watchQuery<Booking>(
     query(
       collection(backend.db, 'bookings'),
       where(`${as}Id`, '==', currentUserId(backend)),
+      ...(patientId ? [where('patientId', '==', patientId)] : []),
       where('status', 'in', statuses),
       where('startAt', '>=', from),
       where('startAt', '<', to),

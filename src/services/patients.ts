@@ -1,0 +1,58 @@
+import {
+  FieldPath,
+  collection,
+  getCountFromServer,
+  limit,
+  orderBy,
+  query,
+  where,
+  type QueryConstraint,
+} from 'firebase/firestore';
+import type {Thread} from '../../domain/thread';
+import {currentUserId} from './backend';
+import type {Services} from './services';
+import {watchQuery} from './watch';
+
+const ownPatients = ({backend}: Services, ...constraints: QueryConstraint[]) =>
+  query(
+    collection(backend.db, 'threads'),
+    where('therapistId', '==', currentUserId(backend)),
+    ...constraints,
+  );
+
+const watchOwn = (services: Services, ...constraints: QueryConstraint[]) =>
+  watchQuery<Thread>(ownPatients(services, ...constraints));
+
+/** A search comes back in no order: Firestore joins any equalities with no index of ours, but cannot also sort them. */
+export const watchPatients = (
+  services: Services,
+  {keys, count}: {keys: string[]; count: number},
+) =>
+  watchOwn(
+    services,
+    ...(keys.length > 0
+      ? keys.map(key => where(new FieldPath('nameKeys', key), '==', true))
+      : [orderBy('sortName')]),
+    limit(count),
+  );
+
+/** A list of one or none, because the rules refuse to get a thread that does not exist yet. */
+export const watchPatient = (services: Services, patientId: string) =>
+  watchOwn(services, where('patientId', '==', patientId));
+
+export const watchFirstSessions = (
+  services: Services,
+  {from, to}: {from: number; to: number},
+) =>
+  watchOwn(
+    services,
+    where('firstSessionAt', '>=', from),
+    where('firstSessionAt', '<', to),
+  );
+
+export const watchNewestPatient = (services: Services) =>
+  watchOwn(services, orderBy('createdAt', 'desc'), limit(1));
+
+/** A count cannot be listened to, so it is asked for again with each newest patient. */
+export const countPatients = async (services: Services, _newestId: string) =>
+  (await getCountFromServer(ownPatients(services))).data().count;
