@@ -1,0 +1,35 @@
+import {endOf} from '../booking/booking';
+import {dayNumber, firstInstantFrom, localDate} from '../time';
+import {MINUTES_IN_DAY, type Availability} from './availability';
+import {mergeIntervals, overlaps, type Interval} from './intervals';
+import {hoursOn} from './weeklyHours';
+
+/** Whether a whole session lies in open, unblocked hours. It need not start on their grid. */
+export function isWithinHours(
+  {timezone, rules, exceptions}: Availability,
+  startAt: number,
+): boolean {
+  const session = {start: startAt, end: endOf(startAt)};
+  const date = localDate(startAt, timezone);
+  const instantsOf = ({start, end}: Interval): Interval => ({
+    start: firstInstantFrom(dayNumber(date), start, timezone),
+    end: firstInstantFrom(dayNumber(date), end, timezone),
+  });
+  const exceptional = (blocked: boolean): Interval[] =>
+    exceptions
+      .filter(
+        exception => exception.date === date && exception.blocked === blocked,
+      )
+      .map(({startMinute = 0, endMinute = blocked ? MINUTES_IN_DAY : 0}) => ({
+        start: startMinute,
+        end: endMinute,
+      }));
+  const usual = hoursOn(rules, new Date(date).getUTCDay());
+
+  return (
+    mergeIntervals([...(usual.open ? usual.blocks : []), ...exceptional(false)])
+      .map(instantsOf)
+      .some(({start, end}) => start <= session.start && session.end <= end) &&
+    !exceptional(true).some(minutes => overlaps(instantsOf(minutes), session))
+  );
+}

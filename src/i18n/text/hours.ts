@@ -1,0 +1,187 @@
+export const es = {
+  title: 'Horarios',
+  weekly: 'Cada semana',
+  firstStep: 'Activa un día, ajusta sus horas y cópialas a los demás.',
+  closed: 'No atiendes',
+  addBlock: '{{day}}: añadir horas',
+  removeBlock: 'Quitar estas horas',
+  copyFrom: '{{day}}: copiar a otros días',
+  copyText:
+    'Los días que elijas tendrán estas mismas horas, en lugar de las suyas.',
+  copy: 'Copiar',
+  start: 'Desde',
+  end: 'Hasta',
+  date: 'Fecha',
+  firstDay: 'Primer día',
+  lastDay: 'Último día',
+  add: 'Añadir',
+  gridHint: 'Ofrecemos una sesión de 50 minutos cada hora, desde el inicio.',
+  endsBeforeStart:
+    'La hora final debe ser posterior a la inicial. Para pasar de la medianoche, añade horas al día siguiente.',
+  tooShort: 'Deja al menos 50 minutos, lo que dura una sesión.',
+  lastBeforeFirst: 'El último día no puede ser anterior al primero.',
+  runTooLong: 'Puedes marcar hasta un año de una vez.',
+  tooManyBlocks:
+    'Una semana admite hasta {{most}} tramos. Une o quita algunos.',
+  tooManyChanges: 'Caben hasta {{most}} fechas con cambios. Quita algunas.',
+  changes: {
+    title: 'Cambios por fecha',
+    onDayOff: 'No se ofrecen: es día libre',
+    extra: {
+      action: 'Horas extra',
+      name: 'Horas extra, {{times}}',
+      text: 'Abre horas solo para una fecha, además de las de cada semana.',
+    },
+    blocked: {
+      action: 'Bloquear horas',
+      name: 'Bloqueado, {{times}}',
+      text: 'Nadie podrá reservar en ese tramo. El resto del día sigue igual.',
+    },
+    daysOff: {
+      action: 'Días libres',
+      name: 'Libre todo el día',
+      text: 'Nadie podrá reservar en esos días, ambos incluidos.',
+    },
+  },
+  preview: 'Así quedan tus horas',
+  previewText:
+    'Lo que se podrá reservar, sin contar tus sesiones ni tus horas ocupadas.',
+  noSlots: 'Sin horas libres',
+  showDays: 'Ver {{days}} días',
+  save: 'Guardar horarios',
+  saved: 'Horarios guardados',
+  needsConnection: 'Podrás guardar cuando vuelva la conexión.',
+  outside_one: 'Una sesión queda fuera de tu horario',
+  outside_other: '{{count}} sesiones quedan fuera de tu horario',
+  outsideText_one:
+    'Sigue confirmada: cambiar tus horas no cancela nada. Si no puedes atenderla, cancélala desde la agenda.',
+  outsideText_other:
+    'Siguen confirmadas: cambiar tus horas no cancela nada. Si no puedes atender alguna, cancélala desde la agenda.',
+  saveAnyway: 'Entendido, guardar',
+  zone: 'Zona horaria',
+};
+
+export const en: typeof es = {
+  title: 'Hours',
+  weekly: 'Every week',
+  firstStep: 'Turn on a day, set its hours and copy them to the others.',
+  closed: 'Not working',
+  addBlock: '{{day}}: add hours',
+  removeBlock: 'Remove these hours',
+  copyFrom: '{{day}}: copy to other days',
+  copyText:
+    'The days you choose will have these same hours in place of their own.',
+  copy: 'Copy',
+  start: 'From',
+  end: 'Until',
+  date: 'Date',
+  firstDay: 'First day',
+  lastDay: 'Last day',
+  add: 'Add',
+  gridHint: 'We offer a 50-minute session every hour, from the start.',
+  endsBeforeStart:
+    'The end must come after the start. To go past midnight, add hours to the next day.',
+  tooShort: 'Leave at least 50 minutes, the length of a session.',
+  lastBeforeFirst: 'The last day cannot come before the first.',
+  runTooLong: 'You can mark up to a year at once.',
+  tooManyBlocks: 'A week takes up to {{most}} blocks. Join or remove some.',
+  tooManyChanges: 'There is room for {{most}} changed dates. Remove some.',
+  changes: {
+    title: 'Changes by date',
+    onDayOff: 'Not offered: a day off',
+    extra: {
+      action: 'Extra hours',
+      name: 'Extra hours, {{times}}',
+      text: 'Open hours on one date only, on top of your weekly ones.',
+    },
+    blocked: {
+      action: 'Block hours',
+      name: 'Blocked, {{times}}',
+      text: 'No one can book in that stretch. The rest of the day stays the same.',
+    },
+    daysOff: {
+      action: 'Days off',
+      name: 'Off all day',
+      text: 'No one can book on those days, first and last included.',
+    },
+  },
+  preview: 'Your resulting slots',
+  previewText: 'What can be booked, leaving out your sessions and busy hours.',
+  noSlots: 'No free slots',
+  showDays: 'Show {{days}} days',
+  save: 'Save hours',
+  saved: 'Hours saved',
+  needsConnection: 'You can save once you are back online.',
+  outside_one: 'One session falls outside your hours',
+  outside_other: '{{count}} sessions fall outside your hours',
+  outsideText_one:
+    'It stays confirmed: changing your hours cancels nothing. If you cannot make it, cancel it from the agenda.',
+  outsideText_other:
+    'They stay confirmed: changing your hours cancels nothing. If you cannot make one, cancel it from the agenda.',
+  saveAnyway: 'Got it, save',
+  zone: 'Time zone',
+};
+
+export const pt: typeof es = {
+  title: 'Horários',
+  weekly: 'Toda semana',
+  firstStep: 'Ative um dia, ajuste os horários e copie para os outros.',
+  closed: 'Sem atendimento',
+  addBlock: '{{day}}: adicionar horário',
+  removeBlock: 'Remover este horário',
+  copyFrom: '{{day}}: copiar para outros dias',
+  copyText:
+    'Os dias que você escolher terão estes mesmos horários, no lugar dos atuais.',
+  copy: 'Copiar',
+  start: 'Das',
+  end: 'Até',
+  date: 'Data',
+  firstDay: 'Primeiro dia',
+  lastDay: 'Último dia',
+  add: 'Adicionar',
+  gridHint:
+    'Oferecemos uma sessão de 50 minutos a cada hora, a partir do início.',
+  endsBeforeStart:
+    'O fim deve ser depois do início. Para passar da meia-noite, adicione um horário no dia seguinte.',
+  tooShort: 'Deixe pelo menos 50 minutos, a duração de uma sessão.',
+  lastBeforeFirst: 'O último dia não pode ser antes do primeiro.',
+  runTooLong: 'Você pode marcar até um ano de uma vez.',
+  tooManyBlocks:
+    'Uma semana aceita até {{most}} faixas. Junte ou remova algumas.',
+  tooManyChanges: 'Cabem até {{most}} datas com mudanças. Remova algumas.',
+  changes: {
+    title: 'Mudanças por data',
+    onDayOff: 'Não oferecido: é folga',
+    extra: {
+      action: 'Horário extra',
+      name: 'Horário extra, {{times}}',
+      text: 'Abra um horário só em uma data, além dos de toda semana.',
+    },
+    blocked: {
+      action: 'Bloquear horário',
+      name: 'Bloqueado, {{times}}',
+      text: 'Ninguém poderá agendar nessa faixa. O resto do dia continua igual.',
+    },
+    daysOff: {
+      action: 'Dias de folga',
+      name: 'Folga o dia todo',
+      text: 'Ninguém poderá agendar nesses dias, incluindo o primeiro e o último.',
+    },
+  },
+  preview: 'Como ficam seus horários',
+  previewText:
+    'O que poderá ser agendado, sem contar suas sessões e horários ocupados.',
+  noSlots: 'Sem horários livres',
+  showDays: 'Ver {{days}} dias',
+  save: 'Salvar horários',
+  saved: 'Horários salvos',
+  needsConnection: 'Você poderá salvar quando a conexão voltar.',
+  outside_one: 'Uma sessão fica fora do seu horário',
+  outside_other: '{{count}} sessões ficam fora do seu horário',
+  outsideText_one:
+    'Ela continua confirmada: mudar seus horários não cancela nada. Se não puder atender, cancele pela agenda.',
+  outsideText_other:
+    'Elas continuam confirmadas: mudar seus horários não cancela nada. Se não puder atender alguma, cancele pela agenda.',
+  saveAnyway: 'Entendi, salvar',
+  zone: 'Fuso horário',
+};

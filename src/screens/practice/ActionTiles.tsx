@@ -1,0 +1,39 @@
+import type {LucideIcon} from 'lucide-react-native';
+import {StyleSheet} from 'react-native';
+import {Card} from '../../components/Card';
+import {Row} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {useTheme} from '../../context/ThemeContext';
+
+interface ActionTilesProps {
+  actions: {icon: LucideIcon; label: string; onPress(): void}[];
+}
+
+export function ActionTiles({actions}: ActionTilesProps) {
+  const {colors} = useTheme();
+
+  return (
+    <Row wrap gap={12} style={styles.tiles}>
+      {actions.map(({icon: Icon, label, onPress}) => (
+        <Card key={label} onPress={onPress} style={styles.tile}>
+          <Icon size={28} color={colors.primary} />
+          <Text variant="tag" centered>
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: {alignItems: 'stretch'},
+  tile: {
+    flexGrow: 1,
+    flexBasis: 80,
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 6,
+    paddingVertical: 14,
+  },
+});

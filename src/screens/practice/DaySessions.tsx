@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import type {Booking} from '../../../domain/booking/booking';
+import {SessionRow} from '../../components/SessionRow';
+import {useFirstSessionsQuery} from '../../store/patients';
+
+interface DaySessionsProps {
+  sessions: Booking[];
+  /** The range that the screen shows, so that its days share one listener. */
+  range: {from: number; to: number};
+  now: number;
+}
+
+/** One day's sessions, with a patient's first marked as such. */
+export function DaySessions({sessions, range, now}: DaySessionsProps) {
+  const {t} = useTranslation();
+  const newcomers = useFirstSessionsQuery(range).data ?? [];
+  const isFirst = ({patientId, startAt}: Booking) =>
+    newcomers.some(
+      patient =>
+        patient.patientId === patientId && patient.firstSessionAt === startAt,
+    );
+
+  return sessions.map(booking => (
+    <SessionRow
+      key={booking.id}
+      booking={booking}
+      now={now}
+      remark={isFirst(booking) ? t('practice.firstSession') : undefined}
+      withinDay
+    />
+  ));
+}

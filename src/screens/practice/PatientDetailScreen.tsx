@@ -1,0 +1,83 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import {useTranslation} from 'react-i18next';
+import {threadIdOf, type Thread} from '../../../domain/thread';
+import {Loaded} from '../../components/Loaded';
+import {ProfileHeader} from '../../components/ProfileHeader';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {usePatientQuery} from '../../store/patients';
+import {useUser} from '../../store/store';
+import type {ScreenProps} from '../../types/routes';
+import {useFormat} from '../../utils/useFormat';
+import {ActionTiles} from './ActionTiles';
+import {SessionHistory} from './SessionHistory';
+
+function PatientHeader({patient}: {patient: Thread}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {
+    patientName,
+    createdAt,
+    sessionsCompleted: count,
+    nextSessionAt,
+  } = patient;
+
+  return (
+    <ProfileHeader
+      name={patientName}
+      stats={[
+        {value: String(count), label: t('practice.patient.completed', {count})},
+        ...(nextSessionAt
+          ? [
+              {
+                value: format.date(nextSessionAt, 'short'),
+                label: t('practice.patient.next'),
+              },
+            ]
+          : []),
+      ]}>
+      <Text variant="small" color="muted">
+        {t('practice.patient.since', {
+          month: format.date(createdAt, 'monthAndYear'),
+        })}
+      </Text>
+    </ProfileHeader>
+  );
+}
+
+export function PatientDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'PatientDetail'>) {
+  const {t} = useTranslation();
+  const {patientId} = route.params;
+  const threadId = threadIdOf({patientId, therapistId: useUser().id});
+  const query = usePatientQuery(patientId);
+  const patient = query.data?.[0];
+
+  return (
+    <Screen
+      title={t('practice.patient.title')}
+      hero={patient && <PatientHeader patient={patient} />}>
+      <Loaded query={query} skeletonRows={1}>
+        {() => null}
+      </Loaded>
+      <ActionTiles
+        actions={[
+          {
+            icon: MessageCircle,
+            label: t('practice.patient.message'),
+            onPress: () => navigation.navigate('Thread', {threadId}),
+          },
+          {
+            icon: NotebookPen,
+            label: t('practice.patient.writeNote'),
+            onPress: () => navigation.navigate('NoteEditor', {patientId}),
+          },
+        ]}
+      />
+      {patient && <SessionHistory patientId={patientId} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import {useTranslation} from 'react-i18next';
+import {LOW_AVAILABILITY_DAYS} from '../../../domain/scheduling/busyTime';
+import {listFreeSlots} from '../../../domain/scheduling/slots';
+import {DAY} from '../../../domain/time';
+import {Banner} from '../../components/Banner';
+import {useAvailabilityQuery} from '../../store/availability';
+import {useCalendarLinkQuery} from '../../store/calendar';
+import {useTakenTime} from './useTakenTime';
+
+/** What keeps patients from booking well: no free hour, or a calendar that we can no longer read. */
+export function PracticeAlerts({now}: {now: number}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const hours = useAvailabilityQuery().data;
+  const link = useCalendarLinkQuery().data;
+  const busy = useTakenTime(now, LOW_AVAILABILITY_DAYS).busy.data ?? [];
+  const to = now + LOW_AVAILABILITY_DAYS * DAY;
+  const isFull =
+    hours === null ||
+    (hours && listFreeSlots({...hours, now, from: now, to, busy}).length === 0);
+  const onPress = () => navigation.navigate('Availability');
+
+  return (
+    <>
+      {isFull && (
+        <Banner
+          tone="warning"
+          icon={CalendarX}
+          text={t('practice.noFreeHours', {days: LOW_AVAILABILITY_DAYS})}
+          action={{label: t('practice.openHours'), onPress}}
+        />
+      )}
+      {link?.failure?.problem === 'accessLost' && (
+        <Banner
+          tone="warning"
+          text={t('practice.calendarLost')}
+          action={{label: t('practice.review'), onPress}}
+        />
+      )}
+    </>
+  );
+}

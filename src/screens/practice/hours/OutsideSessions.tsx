@@ -1,0 +1,25 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type {Booking} from '../../../../domain/booking/booking';
+import {formatTime} from '../../../../domain/formatTime';
+import {localDate} from '../../../../domain/time';
+import {IconLine} from '../../../components/IconLine';
+import {capitalize, useFormat} from '../../../utils/useFormat';
+
+interface OutsideSessionsProps {
+  sessions: Booking[];
+  /** The zone of the hours that they are read against. */
+  timezone: string;
+}
+
+export function OutsideSessions({sessions, timezone}: OutsideSessionsProps) {
+  const format = useFormat();
+
+  return sessions.map(({id, startAt, patientName}) => {
+    const date = format.date(localDate(startAt, timezone), 'medium');
+    return (
+      <IconLine key={id} icon={CalendarClock} variant="label">
+        {`${capitalize(date)}, ${formatTime(startAt, timezone)} · ${patientName}`}
+      </IconLine>
+    );
+  });
+}

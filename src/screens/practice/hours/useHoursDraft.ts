@@ -1,0 +1,61 @@
+import {useState} from 'react';
+import {
+  MAX_EXCEPTIONS,
+  MAX_RULES,
+  type Availability,
+} from '../../../../domain/scheduling/availability';
+import {listChanges} from '../../../../domain/scheduling/dateChanges';
+import {WEEKDAYS, hoursOn} from '../../../../domain/scheduling/weeklyHours';
+import {localDate} from '../../../../domain/time';
+import {useAvailabilityQuery} from '../../../store/availability';
+import {device} from '../../../utils/device';
+
+const NO_HOURS: Availability = {
+  timezone: device.timeZone,
+  rules: [],
+  exceptions: [],
+};
+
+/** The same for hours that differ only in the order they are stored in. */
+const fingerprint = ({timezone, rules, exceptions}: Availability) =>
+  JSON.stringify([
+    timezone,
+    WEEKDAYS.map(weekday => hoursOn(rules, weekday)),
+    listChanges(exceptions),
+  ]);
+
+/** Past dates go with each save, so the document never fills up. */
+function withoutPast(hours: Availability, now: number): Availability {
+  const today = localDate(now, hours.timezone);
+  return {
+    ...hours,
+    exceptions: hours.exceptions.filter(({date}) => date >= today),
+  };
+}
+
+function limitPassed({rules, exceptions}: Availability) {
+  if (rules.length > MAX_RULES) {
+    return {key: 'hours.tooManyBlocks', most: MAX_RULES} as const;
+  }
+  return exceptions.length > MAX_EXCEPTIONS
+    ? ({key: 'hours.tooManyChanges', most: MAX_EXCEPTIONS} as const)
+    : undefined;
+}
+
+/** The saved hours with unsaved edits over them. A part that is not edited keeps following the server. */
+export function useHoursDraft(now: number) {
+  const query = useAvailabilityQuery();
+  const [edits, setEdits] = useState<Partial<Availability>>({});
+  const saved = query.data ?? NO_HOURS;
+  const hours = withoutPast({...saved, ...edits}, now);
+  const loaded = query.data === undefined ? undefined : hours;
+
+  return {
+    query: {...query, data: loaded, currentData: loaded},
+    hours,
+    unsaved: fingerprint(hours) !== fingerprint(withoutPast(saved, now)),
+    limit: limitPassed(hours),
+    edit: (change: Partial<Availability>) =>
+      setEdits(before => ({...before, ...change})),
+  };
+}
