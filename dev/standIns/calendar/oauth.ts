@@ -1,7 +1,6 @@
 import {Router, urlencoded} from 'express';
+import {GOOGLE_CLIENT} from '../../settings';
 import {revokeAccess, type CalendarState} from './state';
-
-export const GOOGLE_CLIENT = {id: 'development', secret: 'development only'};
 
 /** Google's token and revocation endpoints. */
 export const oauthRoutes = (state: CalendarState): Router =>
