@@ -1,5 +1,12 @@
-import {endOf} from '../booking/booking';
-import {dayNumber, firstInstantFrom, localDate} from '../time';
+import {SESSION_MINUTES, endOf} from '../booking/booking';
+import {
+  DAY,
+  MINUTE,
+  dayNumber,
+  firstInstantFrom,
+  localDate,
+  wallClock,
+} from '../time';
 import {MINUTES_IN_DAY, type Availability} from './availability';
 import {mergeIntervals, overlaps, type Interval} from './intervals';
 import {hoursOn} from './weeklyHours';
@@ -25,11 +32,16 @@ export function isWithinHours(
         end: endMinute,
       }));
   const usual = hoursOn(rules, new Date(date).getUTCDay());
+  // A window is measured on the wall clock and a blocked range in real time, as when slots are listed.
+  const minute = (wallClock(startAt, timezone) % DAY) / MINUTE;
 
   return (
-    mergeIntervals([...(usual.open ? usual.blocks : []), ...exceptional(false)])
-      .map(instantsOf)
-      .some(({start, end}) => start <= session.start && session.end <= end) &&
+    mergeIntervals([
+      ...(usual.open ? usual.blocks : []),
+      ...exceptional(false),
+    ]).some(
+      ({start, end}) => start <= minute && minute + SESSION_MINUTES <= end,
+    ) &&
     !exceptional(true).some(minutes => overlaps(instantsOf(minutes), session))
   );
 }

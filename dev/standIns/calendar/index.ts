@@ -51,14 +51,15 @@ export function calendarStandIn({broken}: StandInOptions) {
     .get('/google/accounts/:email/events', ({params}, response) =>
       response.json(eventsOf(params.email)),
     )
-    .use(['/google/oauth', '/calendar/v3'], (_request, response, next) =>
-      broken.has('calendarDown') ? response.sendStatus(503) : next(),
-    )
-    .use('/google/oauth', (_request, _response, next) => {
+    .use(['/google/oauth', '/calendar/v3'], (_request, response, next) => {
       if (broken.has('calendarRevoked')) {
         state.grants = [];
       }
-      next();
+      if (broken.has('calendarDown')) {
+        response.sendStatus(503);
+      } else if (!broken.has('calendarSilent')) {
+        next();
+      }
     })
     .use('/google/oauth', oauthRoutes(state))
     .use('/calendar/v3', apiRoutes(state, broken));
@@ -68,6 +69,7 @@ export function calendarStandIn({broken}: StandInOptions) {
     routes,
     faults: {
       calendarDown: 'Google Calendar is down',
+      calendarSilent: 'Google Calendar never answers',
       calendarRevoked: 'Google revokes calendar access',
       calendarRateLimited: 'Google Calendar limits every other request',
       calendarUnreadable: 'Google cannot read a calendar’s busy time',
