@@ -1,4 +1,10 @@
 import {expect} from '@playwright/test';
+import {HOUR, addDays, localDate, startOfDate} from '../../domain/time';
+
+const ZONE = 'America/Bogota';
+
+export const dateIn = days => addDays(localDate(Date.now(), ZONE), days);
+export const hourOn = (date, hour) => startOfDate(date, ZONE) + hour * HOUR;
 
 const OTHER_DAYS = [
   'Martes',

@@ -48,6 +48,10 @@ export function calendarStandIn({broken}: StandInOptions) {
         response.json({});
       },
     )
+    .delete('/google/accounts/:email/consent', ({params}, response) => {
+      revokeAccess(state, params.email);
+      response.json({});
+    })
     .get('/google/accounts/:email/events', ({params}, response) =>
       response.json(eventsOf(params.email)),
     )
