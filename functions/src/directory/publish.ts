@@ -1,10 +1,54 @@
+import {FieldValue} from 'firebase-admin/firestore';
+import {packRow, rowOf} from '../../../domain/directory/row';
 import type {Listing} from '../../../domain/therapist/listing';
 import type {Context} from '../core/context';
+import {readHours, unbookedSlots} from '../scheduling/hours';
 import {listings} from './listings';
+import {shardOf} from './shards';
+
+/**
+ * Brings a therapist's row in line with their listing, hours and schedule. It
+ * reads again after writing, so that of two racing refreshes the later writer
+ * ends on the present state. A transaction would lock the schedule against holds.
+ */
+export async function refreshDirectoryRow(
+  {db, now}: Context,
+  therapistId: string,
+): Promise<void> {
+  const time = now();
+  const readRow = async () => {
+    const hours = await readHours(db, therapistId);
+    return hours.listing
+      ? packRow(rowOf(hours.listing, unbookedSlots(hours, time)), time)
+      : null;
+  };
+
+  let written: string | null | undefined;
+  for (let row = await readRow(); row !== written; row = await readRow()) {
+    await shardOf(db, therapistId).set(
+      {[therapistId]: row ?? FieldValue.delete()},
+      {merge: true},
+    );
+    written = row;
+  }
+}
 
 export async function publishListing(
-  {db}: Context,
+  context: Context,
   listing: Listing,
 ): Promise<void> {
-  await listings(db).doc(listing.id).set(listing);
+  await listings(context.db).doc(listing.id).set(listing);
+  await refreshDirectoryRow(context, listing.id);
+}
+
+/** In one write, since the daily renewal visits only the rows that have a listing. */
+export async function withdrawListing(
+  {db}: Context,
+  therapistId: string,
+): Promise<void> {
+  await db
+    .batch()
+    .delete(listings(db).doc(therapistId))
+    .set(shardOf(db, therapistId), {[therapistId]: FieldValue.delete()}, {merge: true})
+    .commit();
 }

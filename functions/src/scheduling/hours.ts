@@ -55,3 +55,18 @@ export const freeSlots = (
         busy: busyAt(schedule.data(), now),
       })
     : [];
+
+/** The free starts once every hold has lapsed. */
+export const unbookedSlots = (
+  {offered, schedule}: Hours,
+  now: number,
+): number[] =>
+  offered
+    ? listFreeSlots({
+        ...offered,
+        now,
+        from: now,
+        to: now + BOOKABLE_DAYS * DAY,
+        busy: busyAt(schedule.data(), Infinity),
+      })
+    : [];

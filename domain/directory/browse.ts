@@ -1,0 +1,71 @@
+import {z} from 'zod';
+import {NAME_MAX} from '../account/user';
+import {idSchema} from '../id';
+import {languageSchema} from '../language';
+import {defineCall} from '../serverCall';
+import {searchFor} from '../text';
+import {specialtySchema, type Listing} from '../therapist/listing';
+import {instantSchema} from '../time';
+import {bandSchema} from './bands';
+import {isFreeThisWeek, soonestSlot, type Row} from './row';
+
+export const BROWSE_PAGE = 10;
+
+/** What a card in a list of therapists shows. */
+export interface Offer {
+  listing: Listing;
+  nextSlot: number | null;
+}
+
+export const searchSchema = z.string().trim().max(NAME_MAX, 'account.nameTooLong');
+
+const filtersSchema = z.strictObject({
+  search: searchSchema.optional(),
+  specialty: specialtySchema.optional(),
+  language: languageSchema.optional(),
+  /** The dearest band to show. */
+  budget: bandSchema.optional(),
+  freeThisWeek: z.boolean().optional(),
+});
+export type Filters = z.infer<typeof filtersSchema>;
+
+/** The end of a page. Every page is ordered as of the first one's time, so the passing of a slot moves no one. */
+const cursorSchema = z.strictObject({
+  asOf: instantSchema,
+  slot: z.int(),
+  id: idSchema,
+});
+export type Cursor = z.infer<typeof cursorSchema>;
+
+export interface BrowsePage {
+  offers: Offer[];
+  next: Cursor | null;
+}
+
+export const browseTherapistsCall = defineCall<BrowsePage>()({
+  name: 'browseTherapists',
+  roles: ['patient'],
+  input: filtersSchema.extend({after: cursorSchema.nullish()}),
+  hourlyLimit: 1000,
+});
+
+export function filterBy(
+  {search = '', specialty, language, budget, freeThisWeek}: Filters,
+  now: number,
+): (row: Row) => boolean {
+  // "Restrepo, Camila" and "maria-jose" find their people too.
+  const hasName = searchFor(search.replace(/[-.,;'’]/g, ' '));
+  return row =>
+    hasName(row.foldedName) &&
+    (!specialty || row.specialties.includes(specialty)) &&
+    (!language || row.languages.includes(language)) &&
+    (!budget || row.band <= budget) &&
+    (!freeThisWeek || isFreeThisWeek(row, now));
+}
+
+type Place = Pick<Cursor, 'slot' | 'id'>;
+
+export const placeOf = (row: Row): Place => ({slot: soonestSlot(row), id: row.id});
+
+export const soonestFirst = (a: Place, b: Place): number =>
+  a.slot - b.slot || Number(a.id > b.id) - Number(a.id < b.id);

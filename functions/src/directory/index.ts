@@ -1,0 +1,9 @@
+import type {Area} from '../core/area';
+import {browseTherapists} from './browseTherapists';
+import {followBookings, followHours, renewDirectory} from './upkeep';
+
+export const directory: Area = {
+  endpoints: [browseTherapists],
+  followers: [followBookings, followHours],
+  jobs: [renewDirectory],
+};

@@ -1,0 +1,31 @@
+import {bookings} from '../booking/bookings';
+import type {Follower, Job} from '../core/area';
+import {scanResumably} from '../core/paging';
+import {listings} from './listings';
+import {refreshDirectoryRow} from './publish';
+
+export const followHours: Follower = {
+  collection: 'availability',
+  run: refreshDirectoryRow,
+};
+
+/** Rows ignore holds, so taking one, releasing it or letting it lapse changes none. */
+export const followBookings: Follower = {
+  collection: 'bookings',
+  async run(context, bookingId) {
+    const booking = (await bookings(context.db).doc(bookingId).get()).data();
+    if (booking && booking.status !== 'held') {
+      await refreshDirectoryRow(context, booking.therapistId);
+    }
+  },
+};
+
+/** Moves each row's packed slots on by a day, and mends any row that a failure left behind. */
+export const renewDirectory: Job = {
+  name: 'renewDirectory',
+  schedule: 'every 24 hours',
+  run: context =>
+    scanResumably(renewDirectory.name, listings(context.db).select(), ({id}) =>
+      refreshDirectoryRow(context, id),
+    ),
+};
