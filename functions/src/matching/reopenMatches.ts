@@ -1,0 +1,31 @@
+import {highestScoreFirst, reopenMatchesCall} from '../../../domain/matching/matches';
+import {fitFor} from '../../../domain/matching/ranking';
+import {handle} from '../core/endpoint';
+import {readCurrent} from '../directory/current';
+import {keptMatches, readAnswers} from './collections';
+
+/** The same people as last time, with today's price, next slot and score. */
+export const reopenMatches = handle(
+  reopenMatchesCall,
+  async ({db, now}, patient) => {
+    const [document, answers] = await Promise.all([
+      keptMatches(db).doc(patient.id).get(),
+      readAnswers(db, patient.id),
+    ]);
+    const kept = document.data();
+    if (!kept || !answers) {
+      return null;
+    }
+
+    const picks = new Map(kept.picks.map(pick => [pick.therapistId, pick]));
+    const fitOf = fitFor(answers, patient.timezone, now());
+    const current = await readCurrent(db, [...picks.keys()], now());
+    const matches = current.map(({offer, row}) => {
+      const {score} = fitOf(row);
+      const pick = picks.get(row.id);
+      // A reason explains the score that it was written for.
+      return {...offer, score, reason: pick?.score === score ? pick.reason : ''};
+    });
+    return {summary: kept.summary, matches: matches.sort(highestScoreFirst)};
+  },
+);
