@@ -1,7 +1,29 @@
+import {
+  browseTherapistsCall,
+  type BrowsePage,
+  type Cursor,
+  type Filters,
+} from '../../domain/directory/browse';
 import {watchListing} from '../services/listings';
-import {api} from './api';
+import {fromServer} from './api';
 import {live} from './live';
+import {slotsApi} from './sessions';
 
-export const {useListingQuery} = api.injectEndpoints({
-  endpoints: build => ({listing: build.query(live(watchListing))}),
-});
+const browse = fromServer(browseTherapistsCall);
+
+export const {useListingQuery, useBrowseInfiniteQuery} =
+  slotsApi.injectEndpoints({
+    endpoints: build => ({
+      listing: build.query(live(watchListing)),
+      browse: build.infiniteQuery<BrowsePage, Filters, Cursor | null>({
+        queryFn: ({queryArg, pageParam}, queryApi) =>
+          browse.queryFn({...queryArg, after: pageParam}, queryApi),
+        infiniteQueryOptions: {
+          initialPageParam: null,
+          getNextPageParam: page => page.next,
+        },
+        providesTags: ['Slots'],
+        keepUnusedDataFor: 0,
+      }),
+    }),
+  });

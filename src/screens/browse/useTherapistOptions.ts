@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {BANDS, ceilingOf} from '../../../domain/directory/bands';
+import {LANGUAGES} from '../../../domain/language';
+import {COUNTRIES, ELSEWHERE} from '../../../domain/places';
+import {SPECIALTIES} from '../../../domain/therapist/listing';
+import {useUser} from '../../store/store';
+import {useFormat} from '../../utils/useFormat';
+
+/** What a patient can ask of a therapist, in the patient's language and currency. */
+export function useTherapistOptions() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {country} = useUser();
+  const currency = country === ELSEWHERE ? 'USD' : COUNTRIES[country].currency;
+
+  return {
+    specialties: SPECIALTIES.map(value => ({value, label: t(`terms.specialties.${value}`)})),
+    languages: LANGUAGES.map(value => ({value, label: t(`terms.languages.${value}`)})),
+    budgets: BANDS.map(value => {
+      const ceiling = ceilingOf(value, currency);
+      return {
+        value,
+        label: Number.isFinite(ceiling)
+          ? t('finding.upTo', {price: format.money(ceiling, currency)})
+          : t('finding.noLimit'),
+      };
+    }),
+  };
+}

@@ -1,0 +1,43 @@
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {useListingQuery} from '../../store/listings';
+import type {ScreenProps} from '../../types/routes';
+import {TherapistProfileView} from './TherapistProfileView';
+
+export function TherapistProfileScreen({navigation, route}: ScreenProps<'TherapistProfile'>) {
+  const {t} = useTranslation();
+  const {therapistId} = route.params;
+  const query = useListingQuery(therapistId);
+  const seeOthers = (
+    <Button
+      variant="outline"
+      label={t('finding.profile.seeOthers')}
+      onPress={() => navigation.popTo('Browse')}
+    />
+  );
+
+  return query.currentData ? (
+    <TherapistProfileView
+      key={therapistId}
+      listing={query.currentData}
+      whenFull={seeOthers}
+      onBook={startAt => navigation.navigate('Checkout', {therapistId, startAt})}
+    />
+  ) : (
+    <Screen title={t('finding.profile.title')}>
+      <Loaded
+        query={query}
+        empty={
+          <EmptyState icon={UserRoundX} tone="neutral" title={t('finding.profile.gone')}>
+            {seeOthers}
+          </EmptyState>
+        }>
+        {() => null}
+      </Loaded>
+    </Screen>
+  );
+}

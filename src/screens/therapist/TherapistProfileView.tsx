@@ -1,0 +1,107 @@
+import {useIsFocused} from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Languages from 'lucide-react-native/icons/languages';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SESSION_MINUTES} from '../../../domain/booking/booking';
+import type {Listing} from '../../../domain/therapist/listing';
+import {MINUTE} from '../../../domain/time';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {IconLine} from '../../components/IconLine';
+import {Loaded} from '../../components/Loaded';
+import {ProfileHeader} from '../../components/ProfileHeader';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useSlotsQuery} from '../../store/sessions';
+import {useFormat} from '../../utils/useFormat';
+import {useNow} from '../../utils/useNow';
+import {SlotCalendar} from './SlotCalendar';
+import {SpecialtyTags} from './SpecialtyTags';
+import {useBookLabel} from './useBookLabel';
+
+interface TherapistProfileViewProps {
+  listing: Listing;
+  title?: string;
+  /** Drawn above the bio. */
+  notice?: ReactNode;
+  /** The next step to offer when no slot is free. */
+  whenFull?: ReactNode;
+  /** Without it, as in a therapist's own preview, nothing can be booked. */
+  onBook?(startAt: number): void;
+}
+
+/** A therapist as patients see them. */
+export function TherapistProfileView({
+  listing,
+  title,
+  notice,
+  whenFull,
+  onBook,
+}: TherapistProfileViewProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const query = useSlotsQuery(
+    {therapistId: listing.id},
+    {pollingInterval: useIsFocused() ? MINUTE : 0},
+  );
+  const [tapped, setTapped] = useState<number>();
+  // The choice goes when its hour is taken or passes.
+  const chosen = query.data?.slots.find(slot => slot === tapped && slot > now);
+  const bookLabel = useBookLabel(chosen, now);
+
+  return (
+    <Screen
+      title={title ?? t('finding.profile.title')}
+      onRefresh={query.refetch}
+      hero={
+        <ProfileHeader
+          name={listing.name}
+          photo={listing.photo}
+          stats={[
+            {
+              value: format.money(listing.priceMinor, listing.currency),
+              label: t('finding.profile.perSession'),
+            },
+            {
+              value: t('finding.profile.minutes', {minutes: SESSION_MINUTES}),
+              label: t('finding.profile.byVideo'),
+            },
+          ]}>
+          <IconLine icon={BadgeCheck} variant="small" color="primary">
+            {`${t('finding.verified')} · ${t(`terms.countries.${listing.licenseCountry}`)}`}
+          </IconLine>
+          <IconLine icon={Languages} variant="small" color="muted">
+            {listing.languages.map(code => t(`terms.languages.${code}`)).join(' · ')}
+          </IconLine>
+        </ProfileHeader>
+      }
+      footer={
+        query.data?.slots.length !== 0 && (
+          <Button
+            label={bookLabel}
+            disabled={!chosen || !onBook}
+            onPress={() => chosen && onBook?.(chosen)}
+          />
+        )
+      }>
+      {notice}
+      <Card>
+        <Text>{listing.bio}</Text>
+        <SpecialtyTags specialties={listing.specialties} />
+      </Card>
+      <Loaded query={query} skeletonRows={2}>
+        {({slots}) => (
+          <SlotCalendar
+            slots={slots}
+            now={now}
+            value={chosen}
+            onChange={setTapped}
+            whenFull={whenFull}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
