@@ -17,7 +17,10 @@ export interface Offer {
   nextSlot: number | null;
 }
 
-export const searchSchema = z.string().trim().max(NAME_MAX, 'account.nameTooLong');
+export const searchSchema = z
+  .string()
+  .trim()
+  .max(NAME_MAX, 'account.nameTooLong');
 
 const filtersSchema = z.strictObject({
   search: searchSchema.optional(),
@@ -65,7 +68,10 @@ export function filterBy(
 
 type Place = Pick<Cursor, 'slot' | 'id'>;
 
-export const placeOf = (row: Row): Place => ({slot: soonestSlot(row), id: row.id});
+export const placeOf = (row: Row): Place => ({
+  slot: soonestSlot(row),
+  id: row.id,
+});
 
 export const soonestFirst = (a: Place, b: Place): number =>
   a.slot - b.slot || Number(a.id > b.id) - Number(a.id < b.id);

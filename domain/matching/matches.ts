@@ -59,9 +59,17 @@ export function chooseMatches(
   }
   return {
     summary: advice?.summary ?? '',
-    matches: [...picked, ...[...rest.values()].map(one => ({...one, reason: ''}))]
+    matches: [
+      ...picked,
+      ...[...rest.values()].map(one => ({...one, reason: ''})),
+    ]
       .slice(0, MATCH_COUNT)
-      .map(({listing, nextSlot, score, reason}) => ({listing, nextSlot, score, reason}))
+      .map(({listing, nextSlot, score, reason}) => ({
+        listing,
+        nextSlot,
+        score,
+        reason,
+      }))
       .sort(highestScoreFirst),
   };
 }

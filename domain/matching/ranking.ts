@@ -5,7 +5,12 @@ import type {Specialty} from '../therapist/listing';
 import {DAY, dayNumber, firstInstantFrom, localDate} from '../time';
 import type {Answers} from './questionnaire';
 
-const WEIGHTS = {specialty: 0.5, language: 0.2, budget: 0.15, availability: 0.15};
+const WEIGHTS = {
+  specialty: 0.5,
+  language: 0.2,
+  budget: 0.15,
+  availability: 0.15,
+};
 const MAIN_CONCERN_WEIGHT = 3;
 
 /** Hours on the patient's clock in which a session starts. */
@@ -51,7 +56,10 @@ function hoursThisWeek(
   const today = dayNumber(localDate(now, timeZone));
   return Array.from({length: WEEK / DAY + 1}, (_, ahead) => ({
     start: firstInstantFrom(today + ahead, start * 60, timeZone),
-    end: Math.min(firstInstantFrom(today + ahead, end * 60, timeZone), now + WEEK),
+    end: Math.min(
+      firstInstantFrom(today + ahead, end * 60, timeZone),
+      now + WEEK,
+    ),
   }));
 }
 

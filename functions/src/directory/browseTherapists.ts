@@ -29,7 +29,9 @@ export const browseTherapists = handle(
         .slice(seen, seen + BROWSE_PAGE - offers.length)
         .map(({id}) => id);
       const current = await readCurrent(db, ids, now());
-      offers.push(...current.filter(({row}) => wanted(row)).map(({offer}) => offer));
+      offers.push(
+        ...current.filter(({row}) => wanted(row)).map(({offer}) => offer),
+      );
       seen += ids.length;
     }
 

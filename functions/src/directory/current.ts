@@ -21,6 +21,9 @@ export async function readCurrent(
       return [];
     }
     const slots = freeSlots(hours, now);
-    return {offer: {listing, nextSlot: slots[0] ?? null}, row: rowOf(listing, slots)};
+    return {
+      offer: {listing, nextSlot: slots[0] ?? null},
+      row: rowOf(listing, slots),
+    };
   });
 }

@@ -49,6 +49,10 @@ export async function withdrawListing(
   await db
     .batch()
     .delete(listings(db).doc(therapistId))
-    .set(shardOf(db, therapistId), {[therapistId]: FieldValue.delete()}, {merge: true})
+    .set(
+      shardOf(db, therapistId),
+      {[therapistId]: FieldValue.delete()},
+      {merge: true},
+    )
     .commit();
 }

@@ -8,7 +8,9 @@ import {
 import {defineCollection} from '../core/collection';
 
 export const keptMatches = defineCollection<KeptMatches>('matches');
-export const responses = defineCollection<QuestionnaireResponse>('questionnaireResponses');
+export const responses = defineCollection<QuestionnaireResponse>(
+  'questionnaireResponses',
+);
 
 export async function readAnswers(
   db: Firestore,

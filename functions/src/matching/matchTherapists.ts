@@ -1,5 +1,8 @@
 import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
-import {chooseMatches, matchTherapistsCall} from '../../../domain/matching/matches';
+import {
+  chooseMatches,
+  matchTherapistsCall,
+} from '../../../domain/matching/matches';
 import {fitFor} from '../../../domain/matching/ranking';
 import {Refusal} from '../../../domain/refusal';
 import {requireConsents} from '../account/consents';

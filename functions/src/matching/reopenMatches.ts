@@ -1,4 +1,7 @@
-import {highestScoreFirst, reopenMatchesCall} from '../../../domain/matching/matches';
+import {
+  highestScoreFirst,
+  reopenMatchesCall,
+} from '../../../domain/matching/matches';
 import {fitFor} from '../../../domain/matching/ranking';
 import {handle} from '../core/endpoint';
 import {readCurrent} from '../directory/current';
@@ -24,7 +27,11 @@ export const reopenMatches = handle(
       const {score} = fitOf(row);
       const pick = picks.get(row.id);
       // A reason explains the score that it was written for.
-      return {...offer, score, reason: pick?.score === score ? pick.reason : ''};
+      return {
+        ...offer,
+        score,
+        reason: pick?.score === score ? pick.reason : '',
+      };
     });
     return {summary: kept.summary, matches: matches.sort(highestScoreFirst)};
   },

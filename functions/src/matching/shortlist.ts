@@ -37,5 +37,10 @@ export async function readShortlist(
   return checked
     .sort(bestFirst)
     .slice(0, SHORTLIST_COUNT)
-    .map(({offer, row, score, fitsTime}) => ({...offer, band: row.band, score, fitsTime}));
+    .map(({offer, row, score, fitsTime}) => ({
+      ...offer,
+      band: row.band,
+      score,
+      fitsTime,
+    }));
 }

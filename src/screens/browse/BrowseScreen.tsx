@@ -18,7 +18,8 @@ import {useTherapistOptions} from './useTherapistOptions';
 export function BrowseScreen() {
   const {t} = useTranslation();
   const {specialties, languages, budgets} = useTherapistOptions();
-  const {query, offers, search, filters, isFiltered, filter, clear} = useBrowse();
+  const {query, offers, search, filters, isFiltered, filter, clear} =
+    useBrowse();
 
   const noOne = (
     <EmptyState
@@ -35,7 +36,9 @@ export function BrowseScreen() {
   const results = (
     <>
       <TherapistCards offers={offers} onOutdated={query.refetch} />
-      {query.isError && <Banner tone="warning" text={describeFailure(query.error)} />}
+      {query.isError && (
+        <Banner tone="warning" text={describeFailure(query.error)} />
+      )}
       {query.hasNextPage && (
         <Button
           variant="outline"

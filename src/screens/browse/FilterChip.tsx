@@ -26,7 +26,10 @@ export function FilterChip<Value>({
       {open && (
         <OptionSheet
           title={title}
-          options={[{value: undefined, label: t('finding.browse.any')}, ...options]}
+          options={[
+            {value: undefined, label: t('finding.browse.any')},
+            ...options,
+          ]}
           onClose={() => setOpen(false)}
           {...choice}
         />

@@ -31,7 +31,11 @@ export function useBrowse() {
   return {
     query,
     offers: [...offers.values()],
-    search: {value: typed, onChangeText: setTyped, error: error?.issues[0]?.message},
+    search: {
+      value: typed,
+      onChangeText: setTyped,
+      error: error?.issues[0]?.message,
+    },
     filters,
     isFiltered: Object.values(filters).some(Boolean),
     filter: (change: Filters) => setFilters(before => ({...before, ...change})),

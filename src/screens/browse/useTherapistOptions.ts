@@ -14,8 +14,14 @@ export function useTherapistOptions() {
   const currency = country === ELSEWHERE ? 'USD' : COUNTRIES[country].currency;
 
   return {
-    specialties: SPECIALTIES.map(value => ({value, label: t(`terms.specialties.${value}`)})),
-    languages: LANGUAGES.map(value => ({value, label: t(`terms.languages.${value}`)})),
+    specialties: SPECIALTIES.map(value => ({
+      value,
+      label: t(`terms.specialties.${value}`),
+    })),
+    languages: LANGUAGES.map(value => ({
+      value,
+      label: t(`terms.languages.${value}`),
+    })),
     budgets: BANDS.map(value => {
       const ceiling = ceilingOf(value, currency);
       return {

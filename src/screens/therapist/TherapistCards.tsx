@@ -15,7 +15,9 @@ interface TherapistCardsProps {
 export function TherapistCards({offers, onOutdated}: TherapistCardsProps) {
   const now = useNow();
   const focused = useIsFocused();
-  const outdated = offers.some(({nextSlot}) => nextSlot !== null && nextSlot <= now);
+  const outdated = offers.some(
+    ({nextSlot}) => nextSlot !== null && nextSlot <= now,
+  );
 
   useEffect(() => {
     if (focused && outdated) {

@@ -8,7 +8,10 @@ import {useListingQuery} from '../../store/listings';
 import type {ScreenProps} from '../../types/routes';
 import {TherapistProfileView} from './TherapistProfileView';
 
-export function TherapistProfileScreen({navigation, route}: ScreenProps<'TherapistProfile'>) {
+export function TherapistProfileScreen({
+  navigation,
+  route,
+}: ScreenProps<'TherapistProfile'>) {
   const {t} = useTranslation();
   const {therapistId} = route.params;
   const query = useListingQuery(therapistId);
@@ -25,14 +28,19 @@ export function TherapistProfileScreen({navigation, route}: ScreenProps<'Therapi
       key={therapistId}
       listing={query.currentData}
       whenFull={seeOthers}
-      onBook={startAt => navigation.navigate('Checkout', {therapistId, startAt})}
+      onBook={startAt =>
+        navigation.navigate('Checkout', {therapistId, startAt})
+      }
     />
   ) : (
     <Screen title={t('finding.profile.title')}>
       <Loaded
         query={query}
         empty={
-          <EmptyState icon={UserRoundX} tone="neutral" title={t('finding.profile.gone')}>
+          <EmptyState
+            icon={UserRoundX}
+            tone="neutral"
+            title={t('finding.profile.gone')}>
             {seeOthers}
           </EmptyState>
         }>

@@ -73,7 +73,9 @@ export function TherapistProfileView({
             {`${t('finding.verified')} · ${t(`terms.countries.${listing.licenseCountry}`)}`}
           </IconLine>
           <IconLine icon={Languages} variant="small" color="muted">
-            {listing.languages.map(code => t(`terms.languages.${code}`)).join(' · ')}
+            {listing.languages
+              .map(code => t(`terms.languages.${code}`))
+              .join(' · ')}
           </IconLine>
         </ProfileHeader>
       }

@@ -1,0 +1,113 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
+import {answersSchema} from '../../../domain/matching/questionnaire';
+import {Button} from '../../components/Button';
+import {Choice} from '../../components/Choice';
+import {ConsentChoices, useConsentForm} from '../../components/ConsentChoices';
+import {Column} from '../../components/Layout';
+import {Progress} from '../../components/Progress';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useSubmitAnswersMutation} from '../../store/matching';
+import type {ScreenProps} from '../../types/routes';
+import {useLeaveGuard} from '../../utils/useLeaveGuard';
+import {CrisisCard} from '../crisis/CrisisCard';
+import {SubmitAnswers} from './SubmitAnswers';
+import {useQuestions} from './useQuestions';
+
+export function QuestionnaireScreen({
+  navigation,
+}: ScreenProps<'Questionnaire'>) {
+  const {t} = useTranslation();
+  const {questions, answers, started, atRisk} = useQuestions();
+  const consents = useConsentForm([...REQUIRED_CONSENTS, 'assistant']);
+  const [submitAnswers] = useSubmitAnswersMutation();
+  const [step, setStep] = useState(0);
+
+  // The consents that are still missing make a step after the last question.
+  const question = questions[step];
+  const name = question?.name ?? 'consents';
+  const total = questions.length;
+  const isLast = step >= total - (consents.missing.length > 0 ? 0 : 1);
+  const unanswered = question?.choices.every(choice => !choice.selected);
+  const offerHelp = name === 'selfHarm' && atRisk;
+
+  const guard = useLeaveGuard(step === 0 && started);
+  // Every kind of Back, the phone's own included, goes to the question before.
+  usePreventRemove(step > 0, ({data: {action}}) =>
+    ['GO_BACK', 'POP'].includes(action.type)
+      ? setStep(step - 1)
+      : navigation.dispatch(action),
+  );
+
+  const submit = async () => {
+    await consents.submit();
+    await submitAnswers(answersSchema.parse(answers)).unwrap();
+    // Someone who has opened Crisis meanwhile is not taken away from it.
+    if (navigation.isFocused()) {
+      navigation.popTo('Matches');
+    }
+  };
+
+  return (
+    <Screen
+      key={step}
+      title={t('matching.questionnaire')}
+      footer={
+        isLast ? (
+          <SubmitAnswers
+            disabled={unanswered}
+            consented={consents.complete}
+            onSubmit={submit}
+          />
+        ) : (
+          <Button
+            label={t('common.continue')}
+            disabled={unanswered}
+            onPress={() => setStep(step + 1)}
+          />
+        )
+      }>
+      <Progress
+        label={
+          question
+            ? t('matching.progress', {number: step + 1, total})
+            : t('matching.lastStep')
+        }
+        done={Math.min(step + 1, total)}
+        total={total}
+      />
+      <Column>
+        <Text variant="title" role="heading" aria-level={2}>
+          {t(`matching.${name}.title`)}
+        </Text>
+        <Text color="muted">{t(`matching.${name}.hint`)}</Text>
+      </Column>
+      {question ? (
+        <Column role="radiogroup" aria-label={t(`matching.${name}.title`)}>
+          {question.choices.map(choice => (
+            <Choice key={choice.label} role="radio" {...choice} />
+          ))}
+        </Column>
+      ) : (
+        <ConsentChoices form={consents} />
+      )}
+      {offerHelp && (
+        <>
+          <CrisisCard />
+          <Text color="muted">{t('matching.selfHarm.goOn')}</Text>
+        </>
+      )}
+      {(step === 0 || !question) && (
+        <Button
+          variant="text"
+          label={t('matching.skip')}
+          onPress={() => navigation.navigate('Browse')}
+        />
+      )}
+      {guard.sheet}
+    </Screen>
+  );
+}

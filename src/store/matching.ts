@@ -1,0 +1,38 @@
+import {reopenMatchesCall} from '../../domain/matching/matches';
+import {submitAnswers, watchResponse} from '../services/matching';
+import {fromServer, fromService} from './api';
+import {live} from './live';
+import {slotsApi} from './sessions';
+
+const matchesApi = slotsApi.injectEndpoints({
+  endpoints: build => ({
+    matches: build.query({
+      ...fromServer(reopenMatchesCall),
+      providesTags: ['Slots'],
+    }),
+  }),
+});
+
+export const {
+  useMatchesQuery,
+  useQuestionnaireQuery,
+  useSubmitAnswersMutation,
+} = matchesApi.injectEndpoints({
+  endpoints: build => ({
+    questionnaire: build.query(live(watchResponse)),
+    submitAnswers: build.mutation({
+      ...fromService(submitAnswers),
+      async onQueryStarted(_answers, {dispatch, queryFulfilled}) {
+        // The screen that asked shows a failure.
+        const result = await queryFulfilled.catch(() => null);
+        if (result) {
+          dispatch(
+            matchesApi.util.upsertQueryEntries([
+              {endpointName: 'matches', arg: {}, value: result.data},
+            ]),
+          );
+        }
+      },
+    }),
+  }),
+});

@@ -1,0 +1,82 @@
+import {expect} from '@playwright/test';
+
+export const cardsOn = phone =>
+  phone.page.getByTestId(/^therapist-/).filter({visible: true});
+
+export const cardOf = (phone, therapist) =>
+  phone.page.getByTestId(`therapist-${therapist.id}`).filter({visible: true});
+
+/** From Home to a therapist's profile. Fewer than ten others may share the name. */
+export async function openProfile(phone, therapist) {
+  await phone.button(/^Buscar terapeuta/).click();
+  await phone.field('Buscar por nombre').fill(therapist.displayName);
+  await expect(cardOf(phone, therapist)).toBeVisible();
+  await expect(
+    cardsOn(phone).filter({hasNotText: therapist.displayName}),
+  ).toHaveCount(0);
+  await cardOf(phone, therapist).click();
+}
+
+/** From a profile to Checkout, at `startAt` or else the first hour of the second free day. Returns the start. */
+export async function chooseSlot(phone, startAt?) {
+  const {page} = phone;
+  if (startAt) {
+    const date = await page.evaluate(
+      at => new Date(at).toLocaleDateString('sv'),
+      startAt,
+    );
+    await page.getByTestId(`day-${date}`).click();
+  } else {
+    await phone.button('Siguiente día libre').click();
+  }
+  const slot = page.getByTestId(startAt ? `slot-${startAt}` : /^slot-/).first();
+  const chosen = Number((await slot.getAttribute('data-testid')).slice(5));
+  await slot.click();
+  await phone.button(/^Reservar /).click();
+  return chosen;
+}
+
+/** From Home to Checkout. Returns the start. */
+export async function reachCheckout(phone, therapist, startAt?) {
+  await openProfile(phone, therapist);
+  return chooseSlot(phone, startAt);
+}
+
+/** The label to tap at each of the ten steps. */
+export const REPLIES = {
+  mood: 'Regular',
+  anxiety: 'Bastante',
+  sleep: 'Mal',
+  selfHarm: 'No',
+  mainConcern: 'Ansiedad',
+  secondConcern: 'Estrés laboral',
+  gender: 'Me da igual',
+  language: 'Español',
+  budget: /^Hasta 140\.000/,
+  timeOfDay: 'Por la tarde',
+};
+
+/** Answers one question after another, and stays on the last of them. */
+export async function reply(phone, labels) {
+  for (const [index, label] of labels.entries()) {
+    if (index > 0) {
+      await phone.button('Continuar').click();
+    }
+    await phone.radio(label).click();
+  }
+}
+
+/** From Home to Matches, for a patient who has the required consents and not yet the assistant's. */
+export async function answerQuestionnaire(
+  phone,
+  {assistant = false, ...replies} = {},
+) {
+  await phone.button(/^Encontrar mi terapeuta/).click();
+  await reply(phone, Object.values({...REPLIES, ...replies}));
+  await phone.button('Continuar').click();
+  if (assistant) {
+    await phone.checkbox(/asistente de IA/).click();
+  }
+  await phone.button('Ver mis terapeutas').click();
+  await expect(cardsOn(phone).first()).toBeVisible();
+}
