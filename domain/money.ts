@@ -53,3 +53,11 @@ export const formatMoney = (
   currency: Currency,
   language: string,
 ): string => `${formatAmount(minor, currency, language)}\u00a0${currency}`;
+
+/** `120000.00`, as a bank or a spreadsheet reads an amount. */
+export const plainAmount = (minor: number, currency: Currency): string =>
+  (minor / minorPerUnit(currency)).toFixed(CURRENCY_DECIMALS[currency]);
+
+/** A percentage with up to two decimals, rounded down to a whole minor unit. */
+export const percentOf = (minor: number, percent: number): number =>
+  Math.floor((minor * Math.round(percent * 100)) / 10_000);

@@ -17,6 +17,8 @@ export const SESSION_STATUSES: BookingStatus[] = [
   'refunded',
 ];
 
+export type Side = 'patient' | 'therapist';
+
 /** `bookings/{id}`. A hold that is never paid is deleted, so `cancelled` always means a paid session. */
 export interface Booking {
   id: string;
@@ -33,6 +35,7 @@ export interface Booking {
   roomName: string;
   holdExpiresAt: number | null;
   attendance: Attendance;
+  cancellation?: {by: Side; at: number};
   createdAt: number;
 }
 
@@ -52,7 +55,7 @@ export const canJoin = (
 export function sideOf(
   booking: Pick<Booking, 'patientId' | 'therapistId'>,
   userId: string,
-): 'patient' | 'therapist' | null {
+): Side | null {
   if (booking.patientId === userId) {
     return 'patient';
   }

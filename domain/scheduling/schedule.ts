@@ -1,3 +1,4 @@
+import {endOf, type Booking} from '../booking/booking';
 import type {Interval} from './intervals';
 
 export interface TakenInterval extends Interval {
@@ -13,13 +14,24 @@ export interface Schedule {
   external?: {busy: Interval[]; checkedAt: number};
 }
 
+export const intervalOf = (
+  {id, startAt}: Pick<Booking, 'id' | 'startAt'>,
+  expiresAt: number | null,
+): TakenInterval => ({
+  bookingId: id,
+  start: startAt,
+  end: endOf(startAt),
+  expiresAt,
+});
+
 /** A lapsed hold frees its slot by this comparison alone, with no job having run. */
+export const isLive = ({expiresAt}: TakenInterval, now: number): boolean =>
+  expiresAt === null || expiresAt >= now;
+
 export const busyAt = (
   schedule: Schedule | undefined,
   now: number,
 ): Interval[] => [
-  ...(schedule?.taken ?? []).filter(
-    ({expiresAt}) => expiresAt === null || expiresAt >= now,
-  ),
+  ...(schedule?.taken ?? []).filter(taken => isLive(taken, now)),
   ...(schedule?.external?.busy ?? []),
 ];

@@ -1,0 +1,159 @@
+import {Router, urlencoded, type Request, type RequestHandler} from 'express';
+import {SECOND} from '../../../domain/time';
+import type {StandInOptions} from '../standIn';
+import {ProcessorError, createProcessor} from './processor';
+import {createWebhooks} from './webhooks';
+
+type Ask = Request<{id: string}>;
+type Act = (request: Ask) => object;
+
+function replyTo(request: Ask, act: Act) {
+  try {
+    return {status: 200, body: structuredClone(act(request))};
+  } catch (failure) {
+    if (!(failure instanceof ProcessorError)) {
+      throw failure;
+    }
+    const {status, type, code} = failure;
+    return {status, body: {error: {type, code, message: code}}};
+  }
+}
+
+const refuse =
+  (...reason: ConstructorParameters<typeof ProcessorError>): Act =>
+  () => {
+    throw new ProcessorError(...reason);
+  };
+
+/** The part of Stripe's HTTP API that the server's adapter and a card sheet use. */
+export function cardsStandIn(options: StandInOptions) {
+  const {broken} = options;
+  const webhooks = createWebhooks(options);
+  const processor = createProcessor(webhooks.announce);
+  const replays = new Map<
+    string,
+    {asked: string; reply: ReturnType<typeof replyTo>}
+  >();
+
+  /** A key replays its first answer, even a failure, and refuses other parameters. */
+  function replyOnce(request: Ask, act: Act) {
+    const key = request.get('idempotency-key');
+    if (!key) {
+      return replyTo(request, act);
+    }
+    const asked = JSON.stringify([request.path, request.body]);
+    const first = replays.get(key) ?? {asked, reply: replyTo(request, act)};
+    replays.set(key, first);
+    return first.asked === asked
+      ? first.reply
+      : replyTo(request, refuse(400, 'parameters_differ', 'idempotency_error'));
+  }
+
+  function replyToServer(request: Ask, act: Act) {
+    if (!request.get('authorization')?.startsWith('Bearer sk_test_')) {
+      return replyTo(request, refuse(401, 'secret_key_required'));
+    }
+    return broken.has('cardsDown')
+      ? replyTo(request, refuse(503, 'unavailable', 'api_error'))
+      : replyOnce(request, act);
+  }
+
+  const forServer =
+    (act: Act): RequestHandler<{id: string}> =>
+    (request, response) => {
+      const {status, body} = replyToServer(request, act);
+      if (request.method === 'POST' && broken.has('cardRepliesLost')) {
+        request.socket.destroy();
+      } else {
+        response.status(status).set('stripe-should-retry', 'false').json(body);
+      }
+    };
+
+  const forCardholder =
+    (act: Act): RequestHandler<{id: string}> =>
+    (request, response) => {
+      const {client_secret: secret} =
+        processor.state.intents[request.params.id] ?? {};
+      const {status, body} = replyTo(
+        request,
+        secret === request.body.client_secret
+          ? act
+          : refuse(401, 'client_secret_invalid'),
+      );
+      response.status(status).json(body);
+    };
+
+  const intent = '/v1/payment_intents/:id';
+  const routes = Router()
+    .use(['/v1/payment_intents', '/v1/refunds'], urlencoded({extended: true}))
+    .post(
+      '/v1/payment_intents',
+      forServer(({body}) => processor.create(body)),
+    )
+    .get(
+      intent,
+      forServer(({params}) => processor.find(params.id)),
+    )
+    .post(
+      `${intent}/capture`,
+      forServer(({params}) => processor.capture(params.id)),
+    )
+    .post(
+      `${intent}/cancel`,
+      forServer(({params}) => processor.cancel(params.id)),
+    )
+    .post(
+      `${intent}/confirm`,
+      forCardholder(({params, body}) =>
+        processor.confirm(
+          params.id,
+          body.payment_method_data.card.number,
+          body.quiet === 'true',
+        ),
+      ),
+    )
+    .post(
+      `${intent}/challenge`,
+      forCardholder(({params, body}) =>
+        processor.challenge(params.id, body.approved === 'true'),
+      ),
+    )
+    .post(
+      '/v1/refunds',
+      forServer(({body}) => {
+        if (broken.has('refundsFail')) {
+          throw new ProcessorError(500, 'internal', 'api_error');
+        }
+        return processor.refund(body);
+      }),
+    )
+    .get(
+      '/v1/refunds',
+      forServer(({query}) => ({
+        object: 'list',
+        has_more: false,
+        data: processor.refundsOf(String(query.payment_intent)),
+      })),
+    );
+
+  const later =
+    options.functionUrl &&
+    setInterval(() => {
+      processor.finishRefunds();
+      webhooks.deliver();
+    }, 30 * SECOND);
+
+  return {
+    state: processor.state,
+    faults: {
+      cardsDown: 'The card processor is down',
+      cardRepliesLost: 'The card processor acts, but its replies are lost',
+      refundsFail: 'The card processor fails on refunds',
+      webhooksLate: 'The card processor holds back its webhooks',
+    },
+    routes,
+    outbox: webhooks.outbox,
+    finishRefunds: processor.finishRefunds,
+    close: () => clearInterval(later),
+  };
+}

@@ -1,0 +1,189 @@
+import {randomBytes} from 'node:crypto';
+import type Stripe from 'stripe';
+import {MAX_CHARGE_MINOR} from '../../../domain/money';
+import {TEST_CARDS} from './testCards';
+
+type Intent = Pick<
+  Stripe.PaymentIntent,
+  | 'id'
+  | 'object'
+  | 'amount'
+  | 'amount_received'
+  | 'currency'
+  | 'capture_method'
+  | 'client_secret'
+  | 'metadata'
+  | 'status'
+> & {
+  last_payment_error: {type: 'card_error'; code: string} | null;
+  card?: string;
+};
+
+type Refund = Pick<
+  Stripe.Refund,
+  'id' | 'object' | 'amount' | 'currency' | 'metadata' | 'status'
+> & {
+  payment_intent: string;
+};
+
+export type Announce = (
+  type: Stripe.Event.Type,
+  object: Intent | Refund,
+) => void;
+
+export class ProcessorError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    readonly type = 'invalid_request_error',
+  ) {
+    super(code);
+  }
+}
+
+export const newId = (prefix: string) =>
+  `${prefix}_${randomBytes(12).toString('hex')}`;
+
+const LEAST_CHARGE_MINOR = 50;
+
+/** The processor's own books: payment intents, refunds, and the moves that each allows. */
+export function createProcessor(announce: Announce) {
+  const state = {
+    intents: {} as Record<string, Intent>,
+    refunds: [] as Refund[],
+  };
+
+  function find(id: string, ...allowed: Intent['status'][]): Intent {
+    const intent = Object.hasOwn(state.intents, id) && state.intents[id];
+    if (!intent) {
+      throw new ProcessorError(404, 'resource_missing');
+    }
+    if (allowed.length > 0 && !allowed.includes(intent.status)) {
+      throw new ProcessorError(400, 'payment_intent_unexpected_state');
+    }
+    return intent;
+  }
+
+  function capture(id: string) {
+    const intent = find(id, 'requires_capture');
+    intent.status = 'succeeded';
+    intent.amount_received = intent.amount;
+    return intent;
+  }
+
+  function authorise(intent: Intent, quiet = false) {
+    intent.status = 'requires_capture';
+    if (!quiet) {
+      announce('payment_intent.amount_capturable_updated', intent);
+    }
+    return intent.capture_method === 'manual' ? intent : capture(intent.id);
+  }
+
+  function decline(intent: Intent, code: string): never {
+    intent.status = 'requires_payment_method';
+    intent.last_payment_error = {type: 'card_error', code};
+    announce('payment_intent.payment_failed', intent);
+    throw new ProcessorError(402, code, 'card_error');
+  }
+
+  const refundsOf = (id: string) =>
+    state.refunds.filter(refund => refund.payment_intent === id).reverse();
+
+  return {
+    state,
+    find,
+    capture,
+    refundsOf,
+
+    create(params: Stripe.PaymentIntentCreateParams): Intent {
+      const amount = Number(params.amount);
+      if (!Number.isInteger(amount)) {
+        throw new ProcessorError(400, 'parameter_invalid_integer');
+      }
+      if (amount < LEAST_CHARGE_MINOR || amount > MAX_CHARGE_MINOR) {
+        throw new ProcessorError(
+          400,
+          amount > MAX_CHARGE_MINOR ? 'amount_too_large' : 'amount_too_small',
+        );
+      }
+      const id = newId('pi');
+      return (state.intents[id] = {
+        id,
+        object: 'payment_intent',
+        amount,
+        amount_received: 0,
+        currency: params.currency,
+        capture_method: params.capture_method ?? 'automatic',
+        client_secret: newId(`${id}_secret`),
+        metadata: (params.metadata ?? {}) as Stripe.Metadata,
+        status: 'requires_payment_method',
+        last_payment_error: null,
+      });
+    },
+
+    confirm(id: string, card: string, quiet: boolean) {
+      const intent = find(id, 'requires_payment_method', 'requires_action');
+      intent.card = card;
+      intent.last_payment_error = null;
+      if (card === TEST_CARDS.secure.number) {
+        intent.status = 'requires_action';
+        return intent;
+      }
+      return card === TEST_CARDS.declined.number
+        ? decline(intent, 'card_declined')
+        : authorise(intent, quiet);
+    },
+
+    challenge(id: string, approved: boolean) {
+      const intent = find(id, 'requires_action');
+      return approved
+        ? authorise(intent)
+        : decline(intent, 'payment_intent_authentication_failure');
+    },
+
+    cancel(id: string) {
+      const intent = find(
+        id,
+        'requires_payment_method',
+        'requires_action',
+        'requires_capture',
+      );
+      intent.status = 'canceled';
+      return intent;
+    },
+
+    refund({payment_intent: id = '', metadata}: Stripe.RefundCreateParams) {
+      const {amount, currency, card} = find(id, 'succeeded');
+      if (refundsOf(id).some(({status}) => status !== 'failed')) {
+        throw new ProcessorError(400, 'charge_already_refunded');
+      }
+      const refund: Refund = {
+        id: newId('re'),
+        object: 'refund',
+        amount,
+        currency,
+        payment_intent: id,
+        metadata: (metadata ?? {}) as Stripe.Metadata,
+        status: card === TEST_CARDS.slowRefund.number ? 'pending' : 'succeeded',
+      };
+      state.refunds.push(refund);
+      return refund;
+    },
+
+    /** The banks' late word: a slow refund arrives, and one to a closed card comes back. */
+    finishRefunds() {
+      for (const refund of state.refunds) {
+        const {card} = find(refund.payment_intent);
+        const status =
+          card === TEST_CARDS.failedRefund.number ? 'failed' : 'succeeded';
+        if (refund.status !== status) {
+          refund.status = status;
+          announce(
+            status === 'failed' ? 'refund.failed' : 'refund.updated',
+            refund,
+          );
+        }
+      }
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import {z} from 'zod';
+import {idSchema} from '../id';
+import type {Currency} from '../money';
+import {defineCall} from '../serverCall';
+import {MINUTE, instantSchema} from '../time';
+
+export const HOLD_MINUTES = 10;
+
+/** A hold never outlasts its session's start. */
+export const holdExpiry = (startAt: number, now: number): number =>
+  Math.min(now + HOLD_MINUTES * MINUTE, startAt);
+
+/** `checkouts/{patientId}`: the one hold that a patient has not yet paid for or given up. */
+export interface Hold {
+  bookingId: string;
+  therapistId: string;
+  startAt: number;
+  priceMinor: number;
+  currency: Currency;
+  expiresAt: number;
+}
+
+export const bookingInput = z.strictObject({bookingId: idSchema});
+
+/** The answer carries the server's time, so that a phone with a wrong clock still counts down right. */
+export const createHoldCall = defineCall<Hold & {serverNow: number}>()({
+  name: 'createHold',
+  roles: ['patient'],
+  input: z.strictObject({therapistId: idSchema, startAt: instantSchema}),
+  hourlyLimit: 60,
+});
+
+export const releaseHoldCall = defineCall()({
+  name: 'releaseHold',
+  roles: ['patient'],
+  input: bookingInput,
+});
+
+/** The secret opens the card sheet. It is null when the session turns out to be paid already. */
+export const startPaymentCall = defineCall<{clientSecret: string | null}>()({
+  name: 'startPayment',
+  roles: ['patient'],
+  input: bookingInput,
+  hourlyLimit: 30,
+});
+
+export const confirmBookingCall = defineCall()({
+  name: 'confirmBooking',
+  roles: ['patient'],
+  input: bookingInput,
+  hourlyLimit: 120,
+});

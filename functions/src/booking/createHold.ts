@@ -1,0 +1,101 @@
+import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
+import type {User} from '../../../domain/account/user';
+import {SESSION_MINUTES, endOf} from '../../../domain/booking/booking';
+import {
+  createHoldCall,
+  holdExpiry,
+  type Hold,
+} from '../../../domain/booking/checkout';
+import {Refusal} from '../../../domain/refusal';
+import {intervalOf} from '../../../domain/scheduling/schedule';
+import {MINUTE} from '../../../domain/time';
+import {requireConsents} from '../account/consents';
+import {refreshBusyIfStale} from '../calendar/busy';
+import type {Context} from '../core/context';
+import {handle} from '../core/endpoint';
+import {readHours} from '../scheduling/hours';
+import {bookings} from './bookings';
+import {retryOnConflict} from './conflicts';
+import {draftBooking} from './draftBooking';
+import {checkouts, payments} from './payments';
+import {settlePayment} from './settlePayment';
+import {takeInterval} from './takeInterval';
+
+type Slot = Pick<Hold, 'therapistId' | 'startAt'>;
+
+const ownSessionsAround = ({db}: Context, patientId: string, startAt: number) =>
+  bookings(db)
+    .where('patientId', '==', patientId)
+    .where('status', '==', 'confirmed')
+    .where('startAt', '>', startAt - SESSION_MINUTES * MINUTE)
+    .where('startAt', '<', endOf(startAt))
+    .limit(1)
+    .get();
+
+async function holdSlot(
+  context: Context,
+  patient: User,
+  slot: Slot,
+): Promise<Hold> {
+  const {db, now} = context;
+  const {therapistId, startAt} = slot;
+  const [known, checkout, overlapping] = await Promise.all([
+    readHours(db, therapistId),
+    checkouts(db).doc(patient.id).get(),
+    ownSessionsAround(context, patient.id, startAt),
+    requireConsents(context, patient.id, REQUIRED_CONSENTS),
+  ]);
+
+  const earlier = checkout.data();
+  if (earlier) {
+    const isSame =
+      earlier.therapistId === therapistId && earlier.startAt === startAt;
+    if (isSame && earlier.expiresAt > now()) {
+      return earlier;
+    }
+    const left = await settlePayment(context, earlier.bookingId, {
+      release: true,
+    });
+    if (left?.status === 'pending') {
+      throw new Refusal('paymentInProgress');
+    }
+    return holdSlot(context, patient, slot);
+  }
+  if (!overlapping.empty) {
+    throw new Refusal('ownSessionOverlaps');
+  }
+
+  const hours = await refreshBusyIfStale(context, known);
+  const {listing, offered} = hours;
+  if (!listing || !offered) {
+    throw new Refusal(listing ? 'slotTaken' : 'therapistUnavailable');
+  }
+  const expiresAt = holdExpiry(startAt, now());
+  const {booking, payment} = draftBooking(context, {
+    patient,
+    listing,
+    timezone: offered.timezone,
+    startAt,
+    expiresAt,
+  });
+  const {id, priceMinor, currency} = booking;
+  const hold = {...slot, bookingId: id, priceMinor, currency, expiresAt};
+
+  const batch = db.batch();
+  takeInterval(batch, hours, intervalOf(booking, expiresAt), now());
+  await batch
+    .create(checkout.ref, hold)
+    .create(bookings(db).doc(id), booking)
+    .create(payments(db).doc(id), payment)
+    .commit();
+  return hold;
+}
+
+/** Asking again for the same slot gives the same hold, with no more time. Asking for another gives up the first. */
+export const createHold = handle(
+  createHoldCall,
+  async (context, patient, slot) => ({
+    ...(await retryOnConflict(() => holdSlot(context, patient, slot))),
+    serverNow: context.now(),
+  }),
+);

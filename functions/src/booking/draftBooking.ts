@@ -1,0 +1,67 @@
+import type {User} from '../../../domain/account/user';
+import {NO_ATTENDANCE} from '../../../domain/booking/attendance';
+import {SESSION_MINUTES, type Booking} from '../../../domain/booking/booking';
+import type {Payment} from '../../../domain/booking/payment';
+import {monthOf} from '../../../domain/earnings/ledger';
+import {percentOf} from '../../../domain/money';
+import type {Listing} from '../../../domain/therapist/listing';
+import {localDate} from '../../../domain/time';
+import type {Context} from '../core/context';
+import {bookings} from './bookings';
+
+interface Terms {
+  patient: User;
+  listing: Listing;
+  /** The therapist's. */
+  timezone: string;
+  startAt: number;
+  expiresAt: number;
+}
+
+/** A held booking and its unpaid payment, at the listed price. Nothing is written. */
+export function draftBooking(
+  {db, now, settings}: Context,
+  {patient, listing, timezone, startAt, expiresAt}: Terms,
+): {booking: Booking; payment: Payment} {
+  const {id} = bookings(db).doc();
+  const {priceMinor, currency} = listing;
+  const shared = {
+    id,
+    patientId: patient.id,
+    therapistId: listing.id,
+    therapistName: listing.name,
+    startAt,
+    currency,
+    createdAt: now(),
+  };
+  return {
+    booking: {
+      ...shared,
+      patientName: patient.displayName,
+      durationMin: SESSION_MINUTES,
+      status: 'held',
+      priceMinor,
+      paymentId: id,
+      roomName: id,
+      holdExpiresAt: expiresAt,
+      attendance: NO_ATTENDANCE,
+    },
+    payment: {
+      ...shared,
+      bookingId: id,
+      month: monthOf(localDate(startAt, timezone)),
+      amountMinor: priceMinor,
+      platformFeeMinor: percentOf(priceMinor, settings.PLATFORM_FEE_PERCENT),
+      status: 'pending',
+      failure: null,
+      providerRef: null,
+      pinned: false,
+      paidAt: null,
+      refund: null,
+      share: null,
+      receiptNumber: null,
+      settleAt: expiresAt,
+      mailReceiptAt: null,
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import type {Area} from '../core/area';
+import {cancelBooking, quoteCancellation} from './cancel';
+import {createHold} from './createHold';
+import {listFailedRefunds, retryRefund} from './failedRefunds';
+import {onBookingEnd, sweepPayments} from './jobs';
+import {confirmBooking, releaseHold, startPayment} from './pay';
+import {issueReceipt} from './receipts';
+import {paymentWebhook} from './webhook';
+
+export const booking: Area = {
+  endpoints: [
+    createHold,
+    releaseHold,
+    startPayment,
+    confirmBooking,
+    quoteCancellation,
+    cancelBooking,
+  ],
+  jobs: [sweepPayments, onBookingEnd],
+  followers: [{collection: 'bookings', run: issueReceipt}],
+  webhooks: [paymentWebhook],
+  commands: [listFailedRefunds, retryRefund],
+};

@@ -1,0 +1,83 @@
+import {
+  confirmBookingCall,
+  releaseHoldCall,
+  startPaymentCall,
+} from '../../../domain/booking/checkout';
+import type {Payment} from '../../../domain/booking/payment';
+import {Refusal} from '../../../domain/refusal';
+import type {Context} from '../core/context';
+import {handle} from '../core/endpoint';
+import {retryOnConflict} from './conflicts';
+import {changePayment, readPayment} from './payments';
+import {settlePayment} from './settlePayment';
+
+/** Someone else's payment looks the same as none. */
+async function settleOwn(
+  context: Context,
+  patientId: string,
+  id: string,
+  options?: {release: boolean},
+) {
+  const read = await readPayment(context.db, id);
+  return read?.payment.patientId === patientId
+    ? settlePayment(context, id, options)
+    : undefined;
+}
+
+const refusalOf = (payment: Payment | undefined) =>
+  new Refusal(payment?.failure ?? 'holdExpired');
+
+/** A secret is given out only once its charge is on record, so a charge that we lose track of can never be paid. */
+async function secretFor({db, cards, now}: Context, id: string) {
+  const read = await readPayment(db, id);
+  if (!read || read.payment.failure) {
+    throw refusalOf(read?.payment);
+  }
+  const {payment} = read;
+  if (payment.pinned) {
+    return null;
+  }
+  if (payment.providerRef) {
+    return (await cards.read(payment.providerRef)).clientSecret;
+  }
+  const {ref, clientSecret} = await cards.open(payment);
+  await changePayment(db, read, {providerRef: ref, settleAt: now()}).commit();
+  return clientSecret;
+}
+
+export const startPayment = handle(
+  startPaymentCall,
+  async (context, patient, {bookingId}) => {
+    if (!(await settleOwn(context, patient.id, bookingId))) {
+      throw new Refusal('holdExpired');
+    }
+    return {
+      clientSecret: await retryOnConflict(() => secretFor(context, bookingId)),
+    };
+  },
+);
+
+export const confirmBooking = handle(
+  confirmBookingCall,
+  async (context, patient, {bookingId}) => {
+    const payment = await settleOwn(context, patient.id, bookingId);
+    if (!payment || payment.failure) {
+      throw refusalOf(payment);
+    }
+    if (payment.status === 'pending') {
+      throw new Refusal(
+        payment.pinned ? 'paymentInProgress' : 'paymentIncomplete',
+      );
+    }
+    return null;
+  },
+);
+
+/** If the card was already accepted, the session is confirmed instead: the patient has paid for it. */
+export const releaseHold = handle(
+  releaseHoldCall,
+  async (context, patient, {bookingId}) => {
+    await settleOwn(context, patient.id, bookingId, {release: true});
+    return null;
+  },
+);

@@ -1,0 +1,65 @@
+import {
+  FieldValue,
+  type Firestore,
+  type Timestamp,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
+import type {Hold} from '../../../domain/booking/checkout';
+import type {Payment} from '../../../domain/booking/payment';
+import {
+  FIGURE_NAMES,
+  earningsIdOf,
+  figuresOf,
+  type MonthEarnings,
+} from '../../../domain/earnings/ledger';
+import {defineCollection} from '../core/collection';
+
+export const payments = defineCollection<Payment>('payments');
+export const checkouts = defineCollection<Hold>('checkouts');
+const earnings = defineCollection<MonthEarnings>('earnings');
+
+export interface PaymentAsRead {
+  payment: Payment;
+  lastUpdateTime: Timestamp;
+}
+
+export async function readPayment(
+  db: Firestore,
+  id: string,
+): Promise<PaymentAsRead | undefined> {
+  const snapshot = await payments(db).doc(id).get();
+  const payment = snapshot.data();
+  return (
+    payment &&
+    snapshot.updateTime && {payment, lastUpdateTime: snapshot.updateTime}
+  );
+}
+
+/**
+ * The one way to change a payment. The batch commits only if the payment is
+ * still as read, and moves its month's earnings by exactly the difference.
+ */
+export function changePayment(
+  db: Firestore,
+  {payment, lastUpdateTime}: PaymentAsRead,
+  changes: Partial<Omit<Payment, 'therapistId' | 'month' | 'currency'>>,
+  batch: WriteBatch = db.batch(),
+): WriteBatch {
+  batch.update(payments(db).doc(payment.id), changes, {lastUpdateTime});
+
+  const before = figuresOf(payment);
+  const after = figuresOf({...payment, ...changes});
+  if (FIGURE_NAMES.some(name => before[name] !== after[name])) {
+    const {therapistId, month, currency} = payment;
+    const moves = FIGURE_NAMES.map(name => [
+      name,
+      FieldValue.increment(after[name] - before[name]),
+    ]);
+    batch.set(
+      earnings(db).doc(earningsIdOf(payment)),
+      {therapistId, month, currency, ...Object.fromEntries(moves)},
+      {merge: true},
+    );
+  }
+  return batch;
+}
