@@ -1,0 +1,80 @@
+export const es = {
+  title: 'Pagos',
+  linkText: 'Tus recibos y reembolsos',
+  none: 'Aún no tienes pagos',
+  noneText: 'Cuando reserves una sesión, su recibo aparecerá aquí.',
+  findTherapist: 'Buscar terapeuta',
+  receipt: 'Recibo',
+  numberPending: 'En preparación',
+  sessionOn: 'Fecha de la sesión',
+  paidOn: 'Fecha de pago',
+  totalPaid: 'Total pagado',
+  standings: {
+    paid: 'Pagado',
+    refundPending: 'Reembolso en curso',
+    refunded: 'Reembolsado',
+    refundFailed: 'Reembolso fallido',
+  },
+  refunds: {
+    refundPending:
+      'Tu reembolso de {{amount}} está en curso. No tienes que hacer nada.',
+    refunded:
+      'Te devolvimos {{amount}}. Tu banco puede tardar de 5 a 10 días hábiles en mostrarlo.',
+    refundFailed:
+      'Tu banco no aceptó el reembolso de {{amount}}. Te lo seguimos debiendo: responde al correo de tu recibo y lo resolveremos.',
+  },
+};
+
+export const en: typeof es = {
+  title: 'Payments',
+  linkText: 'Your receipts and refunds',
+  none: 'No payments yet',
+  noneText: 'When you book a session, its receipt will appear here.',
+  findTherapist: 'Find a therapist',
+  receipt: 'Receipt',
+  numberPending: 'Being prepared',
+  sessionOn: 'Session date',
+  paidOn: 'Date paid',
+  totalPaid: 'Total paid',
+  standings: {
+    paid: 'Paid',
+    refundPending: 'Refund on its way',
+    refunded: 'Refunded',
+    refundFailed: 'Refund failed',
+  },
+  refunds: {
+    refundPending:
+      'Your refund of {{amount}} is on its way. There is nothing you need to do.',
+    refunded:
+      'We refunded {{amount}}. Your bank may take 5 to 10 working days to show it.',
+    refundFailed:
+      'Your bank didn’t accept the refund of {{amount}}. We still owe it to you: reply to your receipt e-mail and we’ll sort it out.',
+  },
+};
+
+export const pt: typeof es = {
+  title: 'Pagamentos',
+  linkText: 'Seus recibos e reembolsos',
+  none: 'Você ainda não tem pagamentos',
+  noneText: 'Quando você reservar uma sessão, o recibo aparecerá aqui.',
+  findTherapist: 'Buscar terapeuta',
+  receipt: 'Recibo',
+  numberPending: 'Em preparação',
+  sessionOn: 'Data da sessão',
+  paidOn: 'Data do pagamento',
+  totalPaid: 'Total pago',
+  standings: {
+    paid: 'Pago',
+    refundPending: 'Reembolso a caminho',
+    refunded: 'Reembolsado',
+    refundFailed: 'Reembolso falhou',
+  },
+  refunds: {
+    refundPending:
+      'Seu reembolso de {{amount}} está a caminho. Você não precisa fazer nada.',
+    refunded:
+      'Devolvemos {{amount}}. Seu banco pode levar de 5 a 10 dias úteis para mostrar.',
+    refundFailed:
+      'Seu banco não aceitou o reembolso de {{amount}}. Continuamos devendo esse valor: responda ao e-mail do recibo e vamos resolver.',
+  },
+};

@@ -1,0 +1,115 @@
+import Lock from 'lucide-react-native/icons/lock';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useTransition} from 'react';
+import {useTranslation} from 'react-i18next';
+import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
+import {Avatar} from '../../components/Avatar';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {ConsentChoices, useConsentForm} from '../../components/ConsentChoices';
+import {Fact} from '../../components/Fact';
+import {IconLine} from '../../components/IconLine';
+import {Column, Row} from '../../components/Layout';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
+import {useListingQuery} from '../../store/listings';
+import {useOnline} from '../../store/store';
+import type {ScreenProps} from '../../types/routes';
+import {showFailure} from '../../utils/toast';
+import {useFormat} from '../../utils/useFormat';
+import {CancellationTerms} from './CancellationTerms';
+import {CheckoutActions} from './CheckoutActions';
+import {Confirmation} from './Confirmation';
+import {SessionFacts} from './SessionFacts';
+import {useCheckout} from './useCheckout';
+
+export function CheckoutScreen({
+  route: {params: slot},
+}: ScreenProps<'Checkout'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  const listing = useListingQuery(slot.therapistId);
+  const consents = useConsentForm(REQUIRED_CONSENTS);
+  const [consenting, startConsenting] = useTransition();
+  const consented = consents.missing.length === 0;
+  const checkout = useCheckout(slot, online && consented);
+
+  if (checkout.hold && checkout.confirmed) {
+    return (
+      <Confirmation hold={checkout.hold} therapistName={listing.data?.name} />
+    );
+  }
+  return (
+    <Screen
+      title={t('booking.title')}
+      footer={
+        <>
+          {!online && (
+            <Banner tone="neutral" icon={WifiOff} text={t('booking.offline')} />
+          )}
+          {consented ? (
+            <CheckoutActions checkout={checkout} />
+          ) : (
+            <Button
+              label={t('common.continue')}
+              busy={consenting}
+              disabled={!online || !consents.complete}
+              onPress={() =>
+                startConsenting(() => consents.submit().catch(showFailure))
+              }
+            />
+          )}
+        </>
+      }>
+      <Loaded query={listing} skeletonRows={2}>
+        {therapist => {
+          const {priceMinor, currency} = checkout.hold ?? therapist;
+          return (
+            <Card>
+              <Row gap={12}>
+                <Avatar
+                  name={therapist.name}
+                  photo={therapist.photo}
+                  size={48}
+                />
+                <Column grow gap={0}>
+                  <Text variant="small" color="muted">
+                    {t('booking.sessionWith')}
+                  </Text>
+                  <Text variant="heading">{therapist.name}</Text>
+                </Column>
+              </Row>
+              <SessionFacts startAt={slot.startAt} />
+              <Fact
+                total
+                label={t('booking.total')}
+                value={format.money(priceMinor, currency)}
+              />
+            </Card>
+          );
+        }}
+      </Loaded>
+      {consented ? (
+        <>
+          <CancellationTerms startAt={slot.startAt} />
+          <IconLine icon={Lock} variant="small" color="muted">
+            {t('booking.cardSafe')}
+          </IconLine>
+        </>
+      ) : (
+        <Section title={t('booking.consents')}>
+          <Loaded
+            query={consents.query}
+            skeletonRows={2}
+            empty={<ConsentChoices form={consents} />}>
+            {() => <ConsentChoices form={consents} />}
+          </Loaded>
+        </Section>
+      )}
+    </Screen>
+  );
+}

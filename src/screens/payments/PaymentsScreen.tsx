@@ -1,0 +1,97 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {standingOf, type Payment} from '../../../domain/booking/payment';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {Fact} from '../../components/Fact';
+import {Column, Row} from '../../components/Layout';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {Tag} from '../../components/Tag';
+import {Text} from '../../components/Text';
+import {usePaymentsQuery} from '../../store/payments';
+import type {ScreenProps} from '../../types/routes';
+import {useFormat} from '../../utils/useFormat';
+import {STANDING_TONES} from './Receipt';
+
+const PAGE = 20;
+
+function PaymentCard({payment, onPress}: {payment: Payment; onPress(): void}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {therapistName, startAt, receiptNumber, amountMinor, currency} =
+    payment;
+  const standing = standingOf(payment);
+
+  return (
+    <Card onPress={onPress}>
+      <Row spread wrap>
+        <Text variant="heading">{format.money(amountMinor, currency)}</Text>
+        <Tag
+          tone={STANDING_TONES[standing]}
+          label={t(`payments.standings.${standing}`)}
+        />
+      </Row>
+      <Column gap={4}>
+        <Fact label={t('booking.sessionWith')} value={therapistName} />
+        <Fact
+          label={t('payments.sessionOn')}
+          value={format.date(startAt, 'withYear')}
+        />
+        <Fact
+          label={t('payments.receipt')}
+          value={receiptNumber ?? t('payments.numberPending')}
+        />
+      </Column>
+    </Card>
+  );
+}
+
+export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
+  const {t} = useTranslation();
+  const [count, setCount] = useState(PAGE);
+  const history = usePaymentsQuery(count + 1);
+
+  return (
+    <Screen title={t('payments.title')} onRefresh={history.refetch}>
+      <Loaded
+        query={history}
+        empty={
+          <EmptyState
+            icon={ReceiptText}
+            title={t('payments.none')}
+            text={t('payments.noneText')}>
+            <Button
+              label={t('payments.findTherapist')}
+              onPress={() => navigation.navigate('Browse')}
+            />
+          </EmptyState>
+        }>
+        {payments => (
+          <>
+            {payments.slice(0, count).map(payment => (
+              <PaymentCard
+                key={payment.id}
+                payment={payment}
+                onPress={() =>
+                  navigation.navigate('SessionDetail', {
+                    bookingId: payment.bookingId,
+                  })
+                }
+              />
+            ))}
+            {payments.length > count && (
+              <Button
+                variant="text"
+                label={t('common.showMore')}
+                onPress={() => setCount(count + PAGE)}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

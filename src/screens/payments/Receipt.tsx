@@ -1,0 +1,46 @@
+import {useTranslation} from 'react-i18next';
+import {
+  standingOf,
+  type Payment,
+  type PaymentStanding,
+} from '../../../domain/booking/payment';
+import {Banner} from '../../components/Banner';
+import {Fact} from '../../components/Fact';
+import type {Tone} from '../../context/ThemeContext';
+import {useFormat} from '../../utils/useFormat';
+
+export const STANDING_TONES: Record<PaymentStanding, Tone> = {
+  paid: 'success',
+  refundPending: 'warning',
+  refunded: 'info',
+  refundFailed: 'danger',
+};
+
+/** What a patient paid, and where its refund is if there is one. */
+export function Receipt({payment}: {payment: Payment}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {receiptNumber, paidAt, createdAt, amountMinor, currency} = payment;
+  const standing = standingOf(payment);
+  const amount = format.money(amountMinor, currency);
+
+  return (
+    <>
+      <Fact
+        label={t('payments.receipt')}
+        value={receiptNumber ?? t('payments.numberPending')}
+      />
+      <Fact
+        label={t('payments.paidOn')}
+        value={format.date(paidAt ?? createdAt, 'withYear')}
+      />
+      <Fact total label={t('payments.totalPaid')} value={amount} />
+      {standing !== 'paid' && (
+        <Banner
+          tone={STANDING_TONES[standing]}
+          text={t(`payments.refunds.${standing}`, {amount})}
+        />
+      )}
+    </>
+  );
+}

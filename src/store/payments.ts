@@ -1,0 +1,45 @@
+import {
+  cancelBookingCall,
+  quoteCancellationCall,
+} from '../../domain/booking/cancellation';
+import {releaseHoldCall} from '../../domain/booking/checkout';
+import {
+  holdSlot,
+  payForHold,
+  watchPayment,
+  watchPayments,
+} from '../services/payments';
+import {fromServer, fromService} from './api';
+import {live} from './live';
+import {slotsApi} from './sessions';
+
+const movesSlots = {invalidatesTags: () => ['Slots' as const]};
+
+export const {
+  useHoldSlotMutation,
+  useReleaseHoldMutation,
+  usePayForHoldMutation,
+  useCancellationQuoteQuery,
+  useCancelBookingMutation,
+  usePaymentQuery,
+  usePaymentsQuery,
+} = slotsApi.injectEndpoints({
+  endpoints: build => ({
+    holdSlot: build.mutation({...fromService(holdSlot), ...movesSlots}),
+    releaseHold: build.mutation({
+      ...fromServer(releaseHoldCall),
+      ...movesSlots,
+    }),
+    payForHold: build.mutation(fromService(payForHold)),
+    cancellationQuote: build.query({
+      ...fromServer(quoteCancellationCall),
+      keepUnusedDataFor: 0,
+    }),
+    cancelBooking: build.mutation({
+      ...fromServer(cancelBookingCall),
+      ...movesSlots,
+    }),
+    payment: build.query(live(watchPayment)),
+    payments: build.query(live(watchPayments)),
+  }),
+});
