@@ -1,0 +1,1 @@
+export type CallRefusal = 'roomNotOpenYet' | 'roomClosed' | 'sessionCalledOff';

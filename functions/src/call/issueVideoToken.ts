@@ -1,0 +1,30 @@
+import {sideOf} from '../../../domain/booking/booking';
+import {
+  issueVideoTokenCall,
+  roomClosesAt,
+  roomRefusal,
+} from '../../../domain/call/room';
+import {Refusal} from '../../../domain/refusal';
+import {bookings} from '../booking/bookings';
+import {handle} from '../core/endpoint';
+import {rooms} from './rooms';
+import {iceSettings} from './turn';
+
+export const issueVideoToken = handle(
+  issueVideoTokenCall,
+  async ({db, now, settings}, caller, {bookingId}) => {
+    const booking = (await bookings(db).doc(bookingId).get()).data();
+    if (!booking || !sideOf(booking, caller.id)) {
+      throw new Refusal('notFound');
+    }
+    const refusal = roomRefusal(booking, now());
+    if (refusal) {
+      throw new Refusal(refusal);
+    }
+
+    const {roomName, patientId, therapistId, startAt} = booking;
+    const closesAt = roomClosesAt(startAt);
+    await rooms(db).doc(roomName).set({patientId, therapistId, closesAt});
+    return {roomName, issuedAt: now(), ...iceSettings(settings, closesAt)};
+  },
+);

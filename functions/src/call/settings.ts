@@ -1,0 +1,15 @@
+import {z} from 'zod';
+
+export const turnSettings = {
+  /** Separated by commas. With `none`, a call connects only where the two networks allow a direct path. */
+  TURN_URLS: z
+    .string()
+    .trim()
+    .transform(text => (text === 'none' ? [] : text.split(/\s*,\s*/)))
+    .pipe(
+      z.array(z.string().regex(/^turns?:[^\s/?]+(\?transport=(udp|tcp))?$/)),
+    ),
+  TURN_SECRET: z.string().min(16),
+  /** Sends every call through the relay, so that neither person learns the other's IP address. */
+  TURN_RELAY_ONLY: z.stringbool().default(false),
+};
