@@ -1,0 +1,202 @@
+import type {Negotiation} from '../../../domain/call/signal';
+import {SECOND} from '../../../domain/time';
+import type {Connection, Statistic, Track} from './device';
+
+/** A short gap often heals by itself. */
+const HEALING_WAIT = 2 * SECOND;
+/** How long a round may take to connect. It doubles with each one that does not. */
+const FIRST_ROUND_WAIT = 8 * SECOND;
+const LONGEST_ROUND_WAIT = 32 * SECOND;
+
+type Kind = 'audio' | 'video';
+export type Outgoing = Record<Kind, Track | null>;
+
+interface LinkOptions {
+  connection: Connection;
+  /** Only one side ever offers, so two offers cannot cross. */
+  offers: boolean;
+  outgoing: Outgoing;
+  send(message: Negotiation): void;
+  onConnected(connected: boolean): void;
+  onFailure(failure: unknown): void;
+}
+
+/** One peer connection: it negotiates, and restarts ICE until it is connected. */
+export class Link {
+  private readonly options: LinkOptions;
+  private readonly connection: Connection;
+  private outgoing: Outgoing;
+  private round = 0;
+  /** The last round whose remote description is set. */
+  private describedRound = 0;
+  private earlyCandidates: Negotiation[] = [];
+  private steps = Promise.resolve();
+  private roundWait = FIRST_ROUND_WAIT;
+  private restartTimer?: ReturnType<typeof setTimeout>;
+  private closed = false;
+
+  constructor(options: LinkOptions) {
+    const {connection} = options;
+    this.options = options;
+    this.connection = connection;
+    this.outgoing = options.outgoing;
+
+    connection.addEventListener('connectionstatechange', () => this.onState());
+    connection.addEventListener('icecandidate', event => {
+      if (event.candidate?.candidate) {
+        const {candidate, sdpMid, sdpMLineIndex} = event.candidate;
+        this.send({
+          type: 'candidate',
+          round: this.round,
+          candidate: {candidate, sdpMid, sdpMLineIndex},
+        });
+      }
+    });
+
+    if (options.offers) {
+      this.inTurn(async () => {
+        // Video is negotiated even with no camera, so turning one on needs no new offer.
+        connection.addTransceiver('audio', {direction: 'sendrecv'});
+        connection.addTransceiver('video', {direction: 'sendrecv'});
+        await this.attachTracks();
+        await this.offer();
+      });
+    }
+  }
+
+  receive(message: Negotiation): void {
+    this.inTurn(() => this.apply(message));
+  }
+
+  setOutgoing(outgoing: Outgoing): void {
+    this.outgoing = outgoing;
+    this.inTurn(() => this.attachTracks());
+  }
+
+  incoming(kind: Kind): Track | null {
+    return this.transceiver(kind)?.receiver.track ?? null;
+  }
+
+  async statistics(): Promise<Statistic[]> {
+    const entries: Statistic[] = [];
+    // A connection that closes meanwhile has none to give.
+    const report = await this.connection.getStats().catch(() => null);
+    report?.forEach(entry => entries.push(entry));
+    return entries;
+  }
+
+  close(): void {
+    this.closed = true;
+    clearTimeout(this.restartTimer);
+    this.connection.close();
+  }
+
+  private inTurn(step: () => Promise<void>): void {
+    this.steps = this.steps
+      .then(() => (this.closed ? undefined : step()))
+      .catch(failure => {
+        if (!this.closed) {
+          this.options.onFailure(failure);
+        }
+      });
+  }
+
+  private send(message: Negotiation): void {
+    if (!this.closed) {
+      this.options.send(message);
+    }
+  }
+
+  private get connected(): boolean {
+    return this.connection.connectionState === 'connected';
+  }
+
+  private transceiver(kind: Kind) {
+    return this.connection
+      .getTransceivers()
+      .find(({receiver}) => receiver.track?.kind === kind);
+  }
+
+  private async attachTracks(): Promise<void> {
+    for (const kind of ['audio', 'video'] as const) {
+      const transceiver = this.transceiver(kind);
+      if (transceiver) {
+        transceiver.direction = 'sendrecv';
+        await transceiver.sender.replaceTrack(this.outgoing[kind]);
+      }
+    }
+  }
+
+  private async offer(): Promise<void> {
+    const offer = await this.connection.createOffer({
+      iceRestart: this.round > 0,
+    });
+    const round = ++this.round;
+    await this.connection.setLocalDescription(offer);
+    this.send({type: 'offer', round, sdp: offer.sdp ?? ''});
+  }
+
+  private async answer(round: number): Promise<void> {
+    await this.attachTracks();
+    const answer = await this.connection.createAnswer();
+    this.round = round;
+    await this.connection.setLocalDescription(answer);
+    this.send({type: 'answer', round, sdp: answer.sdp ?? ''});
+  }
+
+  private async apply(message: Negotiation): Promise<void> {
+    const {type, round} = message;
+    if (type === 'candidate') {
+      if (round > this.describedRound) {
+        this.earlyCandidates.push(message);
+      } else if (round === this.describedRound) {
+        // One address that this device cannot use leaves the others to try.
+        await this.connection
+          .addIceCandidate(message.candidate)
+          .catch(() => {});
+      }
+    } else if (round > this.describedRound) {
+      await this.connection.setRemoteDescription({type, sdp: message.sdp});
+      this.describedRound = round;
+      if (type === 'offer') {
+        await this.answer(round);
+      } else {
+        this.restartAfter(this.roundWait);
+        this.roundWait = Math.min(2 * this.roundWait, LONGEST_ROUND_WAIT);
+      }
+      for (const candidate of this.earlyCandidates.splice(0)) {
+        await this.apply(candidate);
+      }
+    }
+  }
+
+  private onState(): void {
+    if (this.closed) {
+      return;
+    }
+    if (this.connected) {
+      clearTimeout(this.restartTimer);
+      this.restartTimer = undefined;
+      this.roundWait = FIRST_ROUND_WAIT;
+    } else if (this.restartTimer === undefined) {
+      this.restartAfter(HEALING_WAIT);
+    }
+    this.options.onConnected(this.connected);
+  }
+
+  private restartAfter(wait: number): void {
+    if (!this.options.offers) {
+      return;
+    }
+    clearTimeout(this.restartTimer);
+    this.restartTimer = setTimeout(() => {
+      this.restartTimer = undefined;
+      this.inTurn(async () => {
+        // An unanswered offer waits in Firestore for whoever is offline, so another would add nothing.
+        if (!this.connected && this.describedRound === this.round) {
+          await this.offer();
+        }
+      });
+    }, wait);
+  }
+}

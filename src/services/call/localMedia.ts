@@ -1,0 +1,158 @@
+import type {CallDevice, Capture, Facing} from './device';
+import {Observable} from './observable';
+
+/** Enough for a face, and light on a modest phone and its data plan. */
+const PICTURE = {width: 640, height: 480, frameRate: 24};
+
+export type Source = 'microphone' | 'camera';
+export type Obstacle = 'denied' | 'unavailable';
+
+export interface MediaState {
+  /** False until the system has answered for both devices. */
+  asked: boolean;
+  microphone: Capture | null;
+  camera: Capture | null;
+  obstacles: Partial<Record<Source, Obstacle>>;
+  facing: Facing;
+  muted: boolean;
+  audioOnly: boolean;
+}
+
+const CLOSED: MediaState = {
+  asked: false,
+  microphone: null,
+  camera: null,
+  obstacles: {},
+  facing: 'user',
+  muted: false,
+  audioOnly: false,
+};
+
+/** This person's microphone and camera, from the check before joining until hanging up. */
+export class LocalMedia extends Observable<MediaState> {
+  private readonly device: Pick<CallDevice, 'capture'>;
+  private steps = Promise.resolve();
+  private isOpen = false;
+  private resumesCamera = false;
+
+  constructor(device: Pick<CallDevice, 'capture'>) {
+    super(CLOSED);
+    this.device = device;
+  }
+
+  /** Asks for whichever device is not yet open. */
+  open(): Promise<void> {
+    this.isOpen = true;
+    return this.inTurn(async () => {
+      await this.start('microphone');
+      await this.start('camera');
+      this.update({asked: this.isOpen});
+    });
+  }
+
+  close(): void {
+    const {microphone, camera} = this.state;
+    this.isOpen = false;
+    this.resumesCamera = false;
+    this.update(CLOSED);
+    microphone?.release();
+    camera?.release();
+  }
+
+  setMuted(muted: boolean): void {
+    if (this.state.microphone) {
+      this.state.microphone.track.enabled = !muted;
+    }
+    this.update({muted});
+  }
+
+  /** A camera that is off is released, so the phone's indicator goes out. */
+  setCamera(on: boolean): Promise<void> {
+    return this.inTurn(async () => {
+      if (on) {
+        this.update({audioOnly: false});
+        await this.start('camera');
+      } else {
+        this.stopCamera();
+      }
+    });
+  }
+
+  flipCamera(): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.state.camera) {
+        // Most phones cannot open two cameras at once.
+        this.stopCamera();
+        this.update({
+          facing: this.state.facing === 'user' ? 'environment' : 'user',
+        });
+        await this.start('camera');
+      }
+    });
+  }
+
+  /** Leaving audio only brings the camera back only if it was on before. */
+  setAudioOnly(audioOnly: boolean): Promise<void> {
+    return this.inTurn(() => {
+      this.update({audioOnly});
+      return this.pauseCamera(audioOnly);
+    });
+  }
+
+  setSuspended(suspended: boolean): Promise<void> {
+    return this.inTurn(() =>
+      this.pauseCamera(suspended || this.state.audioOnly),
+    );
+  }
+
+  private async pauseCamera(paused: boolean): Promise<void> {
+    if (paused && this.state.camera) {
+      this.stopCamera();
+      this.resumesCamera = true;
+    } else if (!paused && this.resumesCamera) {
+      this.resumesCamera = false;
+      await this.start('camera');
+    }
+  }
+
+  /** One step at a time, so that quick taps cannot leave a camera open and forgotten. */
+  private inTurn(step: () => Promise<void>): Promise<void> {
+    return (this.steps = this.steps.then(step));
+  }
+
+  private stopCamera(): void {
+    const {camera} = this.state;
+    this.resumesCamera = false;
+    this.update({camera: null});
+    camera?.release();
+  }
+
+  private async start(source: Source): Promise<void> {
+    if (!this.isOpen || this.state[source]) {
+      return;
+    }
+    const outcome = await this.device
+      .capture(
+        source === 'microphone'
+          ? {audio: true}
+          : {video: {...PICTURE, facingMode: this.state.facing}},
+      )
+      .then<Capture | Obstacle, Obstacle>(
+        capture => capture ?? 'denied',
+        () => 'unavailable',
+      );
+    const [capture, obstacle] =
+      typeof outcome === 'string' ? [null, outcome] : [outcome, undefined];
+    if (!this.isOpen) {
+      capture?.release();
+      return;
+    }
+    if (capture && source === 'microphone') {
+      capture.track.enabled = !this.state.muted;
+    }
+    this.update({
+      [source]: capture,
+      obstacles: {...this.state.obstacles, [source]: obstacle},
+    });
+  }
+}

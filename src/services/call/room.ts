@@ -1,0 +1,73 @@
+import type {Booking} from '../../../domain/booking/booking';
+import {
+  checkInCall,
+  issueVideoTokenCall,
+  type VideoToken,
+} from '../../../domain/call/room';
+import {callServer, currentUserId} from '../backend';
+import type {Services} from '../services';
+import {keepCheckingIn} from './checkIns';
+import type {LocalMedia} from './localMedia';
+import {Meeting, type Interruption, type MeetingState} from './meeting';
+import {roomSignalling} from './signalling';
+
+/** The server's leave to enter a session's room. */
+export interface Admission {
+  booking: Booking;
+  token: VideoToken;
+  /** Added to this device's clock, it gives the server's. */
+  clockOffset: number;
+}
+
+export async function requestAdmission(
+  {backend}: Services,
+  booking: Booking,
+): Promise<Admission> {
+  const token = await callServer(backend, issueVideoTokenCall, {
+    bookingId: booking.id,
+  });
+  return {booking, token, clockOffset: token.issuedAt - Date.now()};
+}
+
+interface Stay {
+  admission: Admission;
+  media: LocalMedia;
+  onChange(state: MeetingState): void;
+  onInterrupted(interruption: Interruption): void;
+}
+
+/** Enters the room, and returns the way to leave it. */
+export function enterRoom(
+  services: Services,
+  {admission, media, onChange, onInterrupted}: Stay,
+): () => void {
+  const {backend, callDevice} = services;
+  const {booking, token, clockOffset} = admission;
+  const {roomName, iceServers, iceTransportPolicy} = token;
+
+  const meeting = new Meeting({
+    signalling: roomSignalling(services, roomName),
+    media,
+    offers: booking.therapistId === currentUserId(backend),
+    connect: () =>
+      callDevice.connect({
+        // react-native-webrtc writes to each entry, and the store has frozen these.
+        iceServers: iceServers.map(server => ({...server})),
+        iceTransportPolicy,
+      }),
+    onInterrupted,
+  });
+  const stops = [
+    meeting.subscribe(() => onChange(meeting.getState())),
+    keepCheckingIn({
+      meeting,
+      startAt: booking.startAt,
+      serverNow: () => Date.now() + clockOffset,
+      checkIn: connected =>
+        callServer(backend, checkInCall, {bookingId: booking.id, connected}),
+    }),
+    () => meeting.leave(),
+    callDevice.enterCallMode(),
+  ];
+  return () => stops.forEach(stop => stop());
+}
