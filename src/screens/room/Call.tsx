@@ -1,0 +1,82 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Booking} from '../../../domain/booking/booking';
+import {roomRefusal} from '../../../domain/call/room';
+import {SECOND} from '../../../domain/time';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {Screen} from '../../components/Screen';
+import {useServices} from '../../context/ServicesContext';
+import type {LocalMedia} from '../../services/call/localMedia';
+import {WAITING} from '../../services/call/meeting';
+import {enterRoom, type Admission} from '../../services/call/room';
+import {useNow} from '../../utils/useNow';
+import type {Ending} from './CallEnded';
+import {CallNotices} from './CallNotices';
+import {Controls} from './Controls';
+import {SessionClock} from './SessionClock';
+import {Stage} from './Stage';
+
+interface CallProps {
+  booking: Booking;
+  /** The other person's. */
+  name: string;
+  media: LocalMedia;
+  admission: Admission;
+  onEnd(ending: Ending): void;
+}
+
+export function Call({booking, name, media, admission, onEnd}: CallProps) {
+  const {t} = useTranslation();
+  const services = useServices();
+  const now = useNow(5 * SECOND) + admission.clockOffset;
+  const [meeting, setMeeting] = useState(WAITING);
+  const [leaving, setLeaving] = useState(false);
+  const hangUp = () => onEnd({reason: 'hungUp'});
+
+  useEffect(
+    () =>
+      enterRoom(services, {
+        admission,
+        media,
+        onChange: setMeeting,
+        onInterrupted: onEnd,
+      }),
+    [services, admission, media, onEnd],
+  );
+
+  // Nothing cuts a call under way, but nobody is left waiting in a room that the other can no longer enter.
+  const alone = meeting.phase === 'waiting' || meeting.phase === 'left';
+  const refusal = alone && roomRefusal(booking, now);
+  useEffect(() => {
+    if (refusal === 'roomClosed' || refusal === 'sessionCalledOff') {
+      onEnd({reason: refusal});
+    }
+  }, [refusal, onEnd]);
+
+  usePreventRemove(true, () => setLeaving(true));
+
+  return (
+    <Screen
+      title={name}
+      scroll={false}
+      footer={<Controls media={media} onHangUp={hangUp} />}>
+      <Stage name={name} meeting={meeting} media={media}>
+        <SessionClock startAt={booking.startAt} now={now} />
+        <CallNotices name={name} meeting={meeting} media={media} />
+      </Stage>
+      <ConfirmSheet
+        visible={leaving}
+        title={t('call.leave.title')}
+        text={t('call.leave.text')}
+        confirm={{
+          variant: 'danger',
+          label: t('call.leave.confirm'),
+          onPress: hangUp,
+        }}
+        closeLabel={t('call.leave.stay')}
+        onClose={() => setLeaving(false)}
+      />
+    </Screen>
+  );
+}

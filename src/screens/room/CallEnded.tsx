@@ -1,0 +1,87 @@
+import {useNavigation} from '@react-navigation/native';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Booking} from '../../../domain/booking/booking';
+import {roomRefusal} from '../../../domain/call/room';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import type {Interruption} from '../../services/call/meeting';
+import {useUser} from '../../store/store';
+import type {ScreenProps} from '../../types/routes';
+import {describeFailure} from '../../utils/toast';
+import {useNow} from '../../utils/useNow';
+
+export type Ending =
+  Interruption | {reason: 'hungUp' | 'roomClosed' | 'sessionCalledOff'};
+
+interface CallEndedProps {
+  booking: Booking;
+  ending: Ending;
+  onRejoin(): void;
+}
+
+export function CallEnded({booking, ending, onRejoin}: CallEndedProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation<ScreenProps<'Room'>['navigation']>();
+  const now = useNow();
+  const isTherapist = useUser().id === booking.therapistId;
+  const {id: bookingId, patientId} = booking;
+  const {reason} = ending;
+  const missed = reason === 'roomClosed' || reason === 'sessionCalledOff';
+
+  return (
+    <Screen
+      title={t('call.title')}
+      footer={
+        <>
+          {isTherapist && (
+            <Button
+              icon={NotebookPen}
+              label={t('call.ended.writeNote')}
+              onPress={() =>
+                navigation.replace('NoteEditor', {patientId, bookingId})
+              }
+            />
+          )}
+          <Button
+            variant={isTherapist ? 'text' : 'primary'}
+            label={t('common.done')}
+            onPress={navigation.goBack}
+          />
+        </>
+      }>
+      <View style={styles.middle}>
+        {ending.reason === 'failed' && (
+          <Banner tone="danger" text={describeFailure(ending.failure)} />
+        )}
+        <EmptyState
+          icon={PhoneOff}
+          title={t(`call.ended.${reason}`)}
+          text={t('call.ended.text')}>
+          {missed && (
+            <Button
+              variant="outline"
+              label={t('call.ended.seeSession')}
+              onPress={() => navigation.replace('SessionDetail', {bookingId})}
+            />
+          )}
+          {!roomRefusal(booking, now) && (
+            <Button
+              variant="outline"
+              label={t('call.ended.rejoin')}
+              onPress={onRejoin}
+            />
+          )}
+        </EmptyState>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: {flexGrow: 1, justifyContent: 'center'},
+});

@@ -1,0 +1,107 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Lock from 'lucide-react-native/icons/lock';
+import Mic from 'lucide-react-native/icons/mic';
+import Video from 'lucide-react-native/icons/video';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Booking} from '../../../domain/booking/booking';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {IconLine} from '../../components/IconLine';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import type {LocalMedia} from '../../services/call/localMedia';
+import type {Admission} from '../../services/call/room';
+import {useAdmissionMutation} from '../../store/call';
+import {useOnline} from '../../store/store';
+import {describeFailure} from '../../utils/toast';
+import {useFormat} from '../../utils/useFormat';
+import {Controls} from './Controls';
+import {DeviceHelp} from './DeviceHelp';
+import {MicrophoneCheck} from './MicrophoneCheck';
+import {SelfView} from './SelfView';
+import {useMediaState} from './useLocalMedia';
+
+interface LobbyProps {
+  booking: Booking;
+  /** The other person's. */
+  name: string;
+  media: LocalMedia;
+  onAdmitted(admission: Admission): void;
+}
+
+/** The check of camera and microphone before joining. */
+export function Lobby({booking, name, media, onAdmitted}: LobbyProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  const {asked, microphone, camera, muted, obstacles} = useMediaState(media);
+  const [requestAdmission, request] = useAdmissionMutation();
+  const blocked = obstacles.microphone ? 'microphone' : 'camera';
+  const obstacle = obstacles[blocked];
+  const withVideo = camera !== null || !asked;
+
+  const join = async () => {
+    const {data} = await requestAdmission(booking);
+    if (data) {
+      onAdmitted(data);
+    }
+  };
+
+  return (
+    <Screen
+      title={t('call.lobby.title')}
+      footer={
+        !obstacles.microphone && (
+          <>
+            {request.error && (
+              <Banner tone="danger" text={describeFailure(request.error)} />
+            )}
+            <Button
+              icon={withVideo ? Video : Mic}
+              label={t(
+                withVideo ? 'call.lobby.join' : 'call.lobby.joinByAudio',
+              )}
+              busy={request.isLoading}
+              disabled={!asked || !online}
+              onPress={join}
+            />
+          </>
+        )
+      }>
+      {obstacle && (
+        <DeviceHelp
+          source={blocked}
+          obstacle={obstacle}
+          onRetry={() => media.open()}
+        />
+      )}
+      {!obstacles.microphone && (
+        <Card>
+          {!obstacle && <SelfView media={media} style={styles.preview} />}
+          {!asked && (
+            <Text variant="small" color="muted" centered>
+              {t('call.lobby.asking')}
+            </Text>
+          )}
+          {asked && !obstacle && <Controls media={media} />}
+          {asked && microphone && (
+            <MicrophoneCheck track={microphone.track} muted={muted} />
+          )}
+        </Card>
+      )}
+      <Card>
+        <Text variant="strong">{t('call.lobby.sessionWith', {name})}</Text>
+        <IconLine icon={Clock} variant="small">
+          {`${format.sessionTime(booking.startAt)} · ${format.zone}`}
+        </IconLine>
+        <IconLine icon={Lock} variant="small">
+          {t('call.lobby.private')}
+        </IconLine>
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({preview: {aspectRatio: 4 / 3}});
