@@ -8,8 +8,8 @@ export interface Track {
 }
 
 interface Description {
-  type: 'offer' | 'answer' | 'pranswer' | 'rollback';
-  sdp?: string;
+  type: 'offer' | 'answer';
+  sdp: string;
 }
 
 interface Transceiver {
@@ -43,8 +43,8 @@ export interface Connection {
     options: {direction: 'sendrecv'},
   ): Transceiver;
   getTransceivers(): Transceiver[];
-  createOffer(options: {iceRestart: boolean}): Promise<Description>;
-  createAnswer(): Promise<Description>;
+  createOffer(options: {iceRestart: boolean}): Promise<{sdp?: string}>;
+  createAnswer(): Promise<{sdp?: string}>;
   setLocalDescription(description: Description): Promise<void>;
   setRemoteDescription(description: Description): Promise<void>;
   addIceCandidate(candidate: Candidate): Promise<void>;

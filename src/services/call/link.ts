@@ -128,20 +128,20 @@ export class Link {
   }
 
   private async offer(): Promise<void> {
-    const offer = await this.connection.createOffer({
+    const {sdp = ''} = await this.connection.createOffer({
       iceRestart: this.round > 0,
     });
     const round = ++this.round;
-    await this.connection.setLocalDescription(offer);
-    this.send({type: 'offer', round, sdp: offer.sdp ?? ''});
+    await this.connection.setLocalDescription({type: 'offer', sdp});
+    this.send({type: 'offer', round, sdp});
   }
 
   private async answer(round: number): Promise<void> {
     await this.attachTracks();
-    const answer = await this.connection.createAnswer();
+    const {sdp = ''} = await this.connection.createAnswer();
     this.round = round;
-    await this.connection.setLocalDescription(answer);
-    this.send({type: 'answer', round, sdp: answer.sdp ?? ''});
+    await this.connection.setLocalDescription({type: 'answer', sdp});
+    this.send({type: 'answer', round, sdp});
   }
 
   private async apply(message: Negotiation): Promise<void> {

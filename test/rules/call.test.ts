@@ -1,0 +1,50 @@
+import {doc, serverTimestamp, setDoc} from 'firebase/firestore';
+import {HOUR} from '../../domain/time';
+import {
+  PARTIES,
+  clientOf,
+  describeAccess,
+  isAllowed,
+  resetTo,
+} from '../support/rules';
+
+const room = {...PARTIES, closesAt: Date.now() + HOUR};
+const both = ['patient', 'therapist'];
+const signalFrom = senderId => ({
+  senderId,
+  sealed: 'sealed text',
+  sentAt: serverTimestamp(),
+});
+
+describeAccess({path: 'rooms/room', data: room});
+
+describeAccess({
+  path: 'rooms/room/signals/signal',
+  data: signalFrom('patient'),
+  given: {'rooms/room': room},
+  allow: {get: both, list: both, create: ['patient']},
+  refused: {
+    'an unknown field': {sdp: 'v=0'},
+    'a signal in the other’s name': {senderId: 'therapist'},
+    'a time of its own': {sentAt: new Date(0)},
+    'an oversized signal': {sealed: 'x'.repeat(60_001)},
+  },
+});
+
+test('a room takes signals only after the server opens it and until it closes', async () => {
+  await resetTo({
+    'rooms/open': room,
+    'rooms/closed': {...room, closesAt: Date.now() - 1},
+  });
+  const canSignalIn = name =>
+    isAllowed(
+      setDoc(
+        doc(clientOf('therapist'), `rooms/${name}/signals/signal`),
+        signalFrom('therapist'),
+      ),
+    );
+
+  expect(await canSignalIn('open')).toBe(true);
+  expect(await canSignalIn('closed')).toBe(false);
+  expect(await canSignalIn('unopened')).toBe(false);
+});
