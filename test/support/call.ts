@@ -1,0 +1,67 @@
+import {expect} from '@playwright/test';
+
+/** Keeps every peer connection and captured track of a page, for a test to look at. It lasts until a restart. */
+export const observeMedia = ({page}) =>
+  page.evaluate(() => {
+    window.connections = [];
+    window.captured = [];
+    window.RTCPeerConnection = new Proxy(window.RTCPeerConnection, {
+      construct(Connection, args) {
+        window.connections.push(new Connection(...args));
+        return window.connections.at(-1);
+      },
+    });
+    const devices = navigator.mediaDevices;
+    devices.getUserMedia = new Proxy(devices.getUserMedia, {
+      async apply(getUserMedia, _, args) {
+        const stream = await getUserMedia.apply(devices, args);
+        window.captured.push(...stream.getTracks());
+        return stream;
+      },
+    });
+  });
+
+/** From Home or the Dashboard to the check before joining. */
+export async function openLobby(phone) {
+  await observeMedia(phone);
+  await phone.button(/^Entrar a la sesión/).click();
+}
+
+export async function joinCall(phone) {
+  await openLobby(phone);
+  await phone.button('Entrar ahora').click();
+}
+
+export const statistics = ({page}) =>
+  page.evaluate(async () => [
+    ...((await window.connections.at(-1)?.getStats())?.values() ?? []),
+  ]);
+
+async function expectGrowing(phone, kind, field) {
+  const read = async () =>
+    (await statistics(phone)).find(
+      entry => entry.type === 'inbound-rtp' && entry.kind === kind,
+    )?.[field] ?? 0;
+  const before = await read();
+  await expect.poll(read, {timeout: 30_000}).toBeGreaterThan(before);
+}
+
+/** The other's picture is on screen, and new frames of it are being decoded. */
+export async function expectVideo(phone, name) {
+  const video = phone.page
+    .getByRole('img', {name: `Imagen de ${name}`})
+    .locator('video');
+  await expect(video).toBeVisible({timeout: 60_000});
+  await expect(video).not.toHaveJSProperty('videoWidth', 0, {timeout: 30_000});
+  await expectGrowing(phone, 'video', 'framesDecoded');
+}
+
+export const expectSound = phone =>
+  expectGrowing(phone, 'audio', 'totalAudioEnergy');
+
+export const openDevices = ({page}) =>
+  page.evaluate(() =>
+    window.captured
+      .filter(track => track.readyState === 'live')
+      .map(track => track.kind),
+  );
