@@ -61,6 +61,35 @@ service cloud.firestore {
       allow get: if signedIn();
     }
 
+    match /questionnaireResponses/{patientId} {
+      // There is no field for the question on self-harm: its answer never leaves the phone.
+      function areAnswers(answers) {
+        return hasExactly(answers, ['mood', 'anxiety', 'sleep', 'mainConcern', 'secondConcern',
+            'gender', 'language', 'budget', 'timeOfDay'])
+          && [answers.mood, answers.anxiety, answers.sleep, answers.budget].hasOnly([1, 2, 3, 4, 5])
+          && isText(answers.mainConcern, 1, 20)
+          && isText(answers.secondConcern, 1, 20)
+          && answers.gender in ['female', 'male', 'nonBinary', 'any']
+          && answers.language in ['es', 'en', 'pt']
+          && answers.timeOfDay in ['morning', 'afternoon', 'evening', 'any'];
+      }
+
+      allow get, delete: if isUser(patientId);
+      allow create, update: if isUser(patientId)
+        && hasRole('patient')
+        && exists(/databases/$(database)/documents/consents/$(patientId))
+        && hasExactly(written(), ['patientId', 'answers', 'moodScore', 'primarySpecialty', 'completedAt'])
+        && written().patientId == patientId
+        && areAnswers(written().answers)
+        && written().moodScore == written().answers.mood
+        && written().primarySpecialty == written().answers.mainConcern
+        && written().completedAt is int;
+    }
+
+    match /matches/{patientId} {
+      allow get: if isUser(patientId);
+    }
+
     match /availability/{therapistId} {
       allow get: if isUser(therapistId);
       allow create, update: if isUser(therapistId)

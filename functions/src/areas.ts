@@ -1,10 +1,14 @@
 import {account} from './account';
 import type {Area} from './core/area';
+import {directory} from './directory';
+import {matching} from './matching';
 import {scheduling} from './scheduling';
 import {threads} from './threads';
 
 const areas: Area[] = Object.values({
   account,
+  directory,
+  matching,
   scheduling,
   threads,
 });

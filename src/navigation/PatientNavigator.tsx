@@ -1,7 +1,12 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import {useTranslation} from 'react-i18next';
+import {BrowseScreen} from '../screens/browse/BrowseScreen';
 import {CrisisScreen} from '../screens/crisis/CrisisScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
+import {MatchesScreen} from '../screens/matching/MatchesScreen';
+import {QuestionnaireScreen} from '../screens/matching/QuestionnaireScreen';
+import {useFirstQuestionnaire} from '../screens/matching/useFirstQuestionnaire';
+import {TherapistProfileScreen} from '../screens/therapist/TherapistProfileScreen';
 import {
   Stack,
   Tabs,
@@ -12,6 +17,7 @@ import {
 
 function PatientTabs() {
   const {t} = useTranslation();
+  useFirstQuestionnaire();
 
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
@@ -29,6 +35,13 @@ export function PatientNavigator() {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={PatientTabs} />
       <Stack.Screen name="Crisis" component={CrisisScreen} />
+      <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
+      <Stack.Screen name="Matches" component={MatchesScreen} />
+      <Stack.Screen name="Browse" component={BrowseScreen} />
+      <Stack.Screen
+        name="TherapistProfile"
+        component={TherapistProfileScreen}
+      />
     </Stack.Navigator>
   );
 }

@@ -19,7 +19,7 @@ test('a newcomer chooses a role, must be an adult, and stays signed in after a r
   await phone.radio('Perú').click();
   await phone.checkbox('Tengo 18 años o más').click();
   await phone.button('Continuar').click();
-  await expect(phone.text('Te damos la bienvenida')).toBeHidden();
+  await expect(phone.heading('Cuestionario')).toBeVisible();
 
   const {uid} = await server.context.auth.getUserByEmail(email);
   expect(await server.read(`users/${uid}`)).toMatchObject({

@@ -13,6 +13,7 @@ import {Text} from '../../components/Text';
 import {useUser} from '../../store/store';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
+import {FindTherapist} from '../matching/FindTherapist';
 import {NextSessionCard} from './NextSessionCard';
 import {usePatientSessions} from './usePatientSessions';
 
@@ -47,8 +48,9 @@ export function HomeScreen() {
               <EmptyState
                 icon={CalendarHeart}
                 title={t('sessions.none')}
-                text={t('sessions.noneText')}
-              />
+                text={t('sessions.noneText')}>
+                <FindTherapist prominent />
+              </EmptyState>
             </Card>
           )
         }
@@ -56,6 +58,7 @@ export function HomeScreen() {
       {later.length > 0 && (
         <Section title={t('sessions.later')}>{later.map(rowOf)}</Section>
       )}
+      {next && <FindTherapist />}
       {past.length > 0 && (
         <Section title={t('sessions.past')}>
           {past.map(rowOf)}
