@@ -100,6 +100,14 @@ service cloud.firestore {
         && written().exceptions is list && written().exceptions.size() <= 800;
     }
 
+    match /calendarLinks/{therapistId} {
+      allow get: if isUser(therapistId);
+    }
+
+    match /notifications/{noticeId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
     match /bookings/{bookingId} {
       allow read: if isParty(resource.data);
     }

@@ -7,20 +7,26 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name} from './app.json';
+import {createAuthorizeCalendar} from './src/native/authorizeCalendar';
 import {connectBackend} from './src/native/backend';
 import {DatePicker} from './src/native/DatePicker';
 import {createGoogleAccount} from './src/native/googleAccount';
+import {createNoticeTray} from './src/native/noticeTray';
 import {readSettings} from './src/native/settings';
 import {forgetSharedFiles, shareFile} from './src/native/shareFile';
+import {createPushGateway} from './src/services/push';
 
 const settings = readSettings();
+const backend = connectBackend(settings);
 const storage = createAsyncStorage('amaina');
 
 /** @type {import('./src/services/services').Services} */
 const services = {
-  backend: connectBackend(settings),
+  backend,
   storage,
   googleAccount: createGoogleAccount(settings),
+  authorizeCalendar: createAuthorizeCalendar(settings),
+  push: createPushGateway({backend, storage}, createNoticeTray()),
   shareFile,
   forgetSharedFiles,
   DatePicker,

@@ -1,6 +1,8 @@
 import {readSettings, type Settings} from '../functions/src/core/settings';
 import {HOST, type Ports} from './addresses';
 
+export const GOOGLE_CLIENT = {id: 'development', secret: 'development only'};
+
 /** Points the server's real adapters at the stand-ins. */
 export const devSettings = (
   ports: Pick<Ports, 'standIns' | 'smtp'>,
@@ -10,6 +12,11 @@ export const devSettings = (
     STRIPE_SECRET_KEY: 'sk_test_development',
     STRIPE_WEBHOOK_SECRET: 'whsec_development',
     STRIPE_API_URL: `http://${HOST}:${ports.standIns}`,
+    GOOGLE_WEB_CLIENT_ID: GOOGLE_CLIENT.id,
+    GOOGLE_CLIENT_SECRET: GOOGLE_CLIENT.secret,
+    GOOGLE_CALENDAR_URL: `http://${HOST}:${ports.standIns}`,
+    GOOGLE_TOKEN_URL: `http://${HOST}:${ports.standIns}/google/oauth/token`,
+    GOOGLE_REVOKE_URL: `http://${HOST}:${ports.standIns}/google/oauth/revoke`,
     SMTP_URL: `smtp://${HOST}:${ports.smtp}`,
     MAIL_FROM: 'Amaina <hola@amaina.example>',
   });

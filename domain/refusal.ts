@@ -1,3 +1,5 @@
+import type {CalendarRefusal} from './calendar/refusals';
+
 type CommonRefusal =
   | 'signedOut'
   | 'notAllowed'
@@ -13,7 +15,7 @@ type AccountRefusal =
   'signInFailed' | 'roleAlreadyChosen' | 'consentMissing' | 'consentOutdated';
 
 /** Every reason to say no. The app has a translation of each, which `tsc` checks. */
-export type RefusalCode = CommonRefusal | AccountRefusal;
+export type RefusalCode = CommonRefusal | AccountRefusal | CalendarRefusal;
 
 /** An expected no. It carries a code and never any of the user's text. */
 export class Refusal extends Error {

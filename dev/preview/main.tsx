@@ -1,20 +1,27 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {createRoot} from 'react-dom/client';
 import {App} from '../../App';
+import {createPushGateway} from '../../src/services/push';
 import type {Services} from '../../src/services/services';
+import {authorizeCalendar} from './device/authorizeCalendar';
 import {connectEmulators} from './device/backend';
 import {DatePicker} from './device/DatePicker';
 import {googleAccount} from './device/googleAccount';
+import {noticeTray} from './device/noticeTray';
 import {claimPhone} from './device/phone';
 import {shareFile} from './device/shareFile';
 import {Panel} from './panel/Panel';
 
 const phone = await claimPhone();
+const backend = connectEmulators(phone);
+const storage = createAsyncStorage(phone);
 
 const services: Services = {
-  backend: connectEmulators(phone),
-  storage: createAsyncStorage(phone),
+  backend,
+  storage,
   googleAccount,
+  authorizeCalendar,
+  push: createPushGateway({backend, storage}, noticeTray),
   shareFile,
   // A download belongs to the person, and the page keeps no copy.
   forgetSharedFiles: async () => {},

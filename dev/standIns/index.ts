@@ -2,6 +2,7 @@ import express from 'express';
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
 import {HOST, type Ports} from '../addresses';
+import {calendarStandIn} from './calendar';
 import {mailStandIn} from './mail';
 import type {StandIn, StandInOptions} from './standIn';
 
@@ -17,8 +18,13 @@ export async function startStandIns({
 }: Placement = {}) {
   const options: StandInOptions = {broken: new Set(), functionUrl};
   const services = {
-    // The account chooser lives in the browser, and asks for this switch.
+    // The account chooser and the notice tray live in the browser, and ask for these switches.
+    tray: {
+      state: {},
+      faults: {notificationsDenied: 'The phone denies notifications'},
+    },
     google: {state: {}, faults: {signInRefused: 'Google refuses the sign-in'}},
+    calendar: calendarStandIn(options),
     mail: await mailStandIn(options, ports.smtp),
   };
   const all = Object.entries<StandIn>(services);

@@ -1,7 +1,9 @@
 import {account} from './account';
+import {calendar} from './calendar';
 import type {Area} from './core/area';
 import {directory} from './directory';
 import {matching} from './matching';
+import {practice} from './practice';
 import {scheduling} from './scheduling';
 import {threads} from './threads';
 
@@ -9,6 +11,8 @@ const areas: Area[] = Object.values({
   account,
   directory,
   matching,
+  calendar,
+  practice,
   scheduling,
   threads,
 });

@@ -34,9 +34,11 @@ interface SessionRowProps {
   now: number;
   /** In a list of one day, the row gives only the time. */
   withinDay?: boolean;
+  /** A few words after the name. */
+  remark?: string;
 }
 
-export function SessionRow({booking, now, withinDay}: SessionRowProps) {
+export function SessionRow({booking, now, withinDay, remark}: SessionRowProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -52,7 +54,7 @@ export function SessionRow({booking, now, withinDay}: SessionRowProps) {
           ? format.time(booking.startAt)
           : format.dayAndTime(booking.startAt, now)
       }
-      subtitle={name}
+      subtitle={remark ? `${name} · ${remark}` : name}
       trailing={tagged && <StatusTag status={booking.status} />}
       action={
         joinable && (

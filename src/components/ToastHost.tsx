@@ -14,6 +14,7 @@ const toastIn =
     ) : null;
 
 const config: ToastConfig = {
+  info: toastIn('info'),
   success: toastIn('success'),
   danger: toastIn('danger'),
 };

@@ -9,10 +9,24 @@ import {Sheet} from '../components/Sheet';
 import {useTheme} from '../context/ThemeContext';
 import type {DatePickerProps} from '../services/services';
 
-const dateOf = (picked: Date) => formatISO(picked, {representation: 'date'});
+const MODES = {
+  date: {
+    display: 'inline',
+    read: (date: string) => parseISO(date),
+    write: (picked: Date) => formatISO(picked, {representation: 'date'}),
+  },
+  time: {
+    display: 'spinner',
+    // Any date will do on which no clock changes.
+    read: (time: string) => parseISO(`2025-01-15T${time}`),
+    write: (picked: Date) =>
+      formatISO(picked, {representation: 'time'}).slice(0, 5),
+  },
+} as const;
 
 /** Android's picker is a dialog of its own. The one on iOS is a view, which needs a sheet. */
 export function DatePicker({
+  mode = 'date',
   value,
   min,
   max,
@@ -22,8 +36,10 @@ export function DatePicker({
 }: DatePickerProps) {
   const {t, i18n} = useTranslation();
   const {isDark, colors} = useTheme();
-  const [shown, setShown] = useState(() => parseISO(value));
+  const {display, read, write} = MODES[mode];
+  const [shown, setShown] = useState(() => read(value));
   const range = {
+    mode,
     value: shown,
     minimumDate: min ? parseISO(min) : undefined,
     maximumDate: max ? parseISO(max) : undefined,
@@ -32,20 +48,21 @@ export function DatePicker({
   return Platform.OS === 'android' ? (
     <DateTimePicker
       {...range}
-      onValueChange={(_, picked) => onPick(dateOf(picked))}
+      is24Hour
+      onValueChange={(_, picked) => onPick(write(picked))}
       onDismiss={onClose}
     />
   ) : (
     <Sheet visible title={title} onClose={onClose}>
       <DateTimePicker
         {...range}
-        display="inline"
+        display={display}
         locale={i18n.language}
         accentColor={colors.primary}
         themeVariant={isDark ? 'dark' : 'light'}
         onValueChange={(_, picked) => setShown(picked)}
       />
-      <Button label={t('common.done')} onPress={() => onPick(dateOf(shown))} />
+      <Button label={t('common.done')} onPress={() => onPick(write(shown))} />
     </Sheet>
   );
 }

@@ -1,7 +1,13 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import House from 'lucide-react-native/icons/house';
+import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {CrisisScreen} from '../screens/crisis/CrisisScreen';
+import {AgendaScreen} from '../screens/practice/AgendaScreen';
 import {DashboardScreen} from '../screens/practice/DashboardScreen';
+import {AvailabilityScreen} from '../screens/practice/hours/AvailabilityScreen';
+import {PatientDetailScreen} from '../screens/practice/PatientDetailScreen';
+import {PatientsScreen} from '../screens/practice/PatientsScreen';
 import {
   Stack,
   Tabs,
@@ -9,16 +15,28 @@ import {
   tabOptions,
   useTabBarOptions,
 } from './navigators';
+import {useNotices} from './useNotices';
 
 function TherapistTabs() {
   const {t} = useTranslation();
+  useNotices();
 
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
       <Tabs.Screen
         name="Dashboard"
         component={DashboardScreen}
-        options={tabOptions(t('sessions.tab'), Calendar)}
+        options={tabOptions(t('practice.home'), House)}
+      />
+      <Tabs.Screen
+        name="Agenda"
+        component={AgendaScreen}
+        options={tabOptions(t('practice.agenda.title'), Calendar)}
+      />
+      <Tabs.Screen
+        name="Patients"
+        component={PatientsScreen}
+        options={tabOptions(t('practice.patients.title'), Users)}
       />
     </Tabs.Navigator>
   );
@@ -28,6 +46,8 @@ export function TherapistNavigator() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={TherapistTabs} />
+      <Stack.Screen name="Availability" component={AvailabilityScreen} />
+      <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
       <Stack.Screen name="Crisis" component={CrisisScreen} />
     </Stack.Navigator>
   );

@@ -1,5 +1,7 @@
 import type {ComponentType} from 'react';
 import type {Backend} from './backend';
+import type {AuthorizeCalendar} from './calendar';
+import type {PushGateway} from './push';
 
 /** The part of AsyncStorage that the app uses. */
 export interface DeviceStorage {
@@ -24,7 +26,8 @@ export interface SharedFile {
 }
 
 export interface DatePickerProps {
-  /** These three are calendar dates, such as `2027-01-07`. */
+  mode?: 'date' | 'time';
+  /** These three are calendar dates, such as `2027-01-07`. A time has only a value, such as `09:30`. */
   value: string;
   min?: string;
   max?: string;
@@ -38,6 +41,8 @@ export interface Services {
   backend: Backend;
   storage: DeviceStorage;
   googleAccount: GoogleAccount;
+  authorizeCalendar: AuthorizeCalendar;
+  push: PushGateway;
   /** Opens the share sheet. False when the person closed it. */
   shareFile(file: SharedFile): Promise<boolean>;
   /** Removes the copies that sharing left on the device. */

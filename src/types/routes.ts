@@ -4,6 +4,8 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 export type TabRoutes = {
   Home: undefined;
   Dashboard: undefined;
+  Agenda: undefined;
+  Patients: undefined;
 };
 
 /** Every screen that opens over the tabs. Each role's navigator registers its own share. */

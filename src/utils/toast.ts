@@ -16,3 +16,6 @@ export const showFailure = (failure: unknown): void =>
 
 export const showSuccess = (text: string): void =>
   Toast.show({type: 'success', text1: text});
+
+export const showInfo = (text: string): void =>
+  Toast.show({type: 'info', text1: text, visibilityTime: 8000});

@@ -3,6 +3,7 @@ import type {DatePickerProps} from '../../../src/services/services';
 import {systemDialog} from './systemDialog';
 
 export function DatePicker({
+  mode = 'date',
   value,
   min,
   max,
@@ -11,14 +12,14 @@ export function DatePicker({
   onClose,
 }: DatePickerProps) {
   const open = useEffectEvent(async () => {
-    const date = await systemDialog<string>('Pick a date', answer => (
+    const date = await systemDialog<string>(`Pick a ${mode}`, answer => (
       <form action={form => answer(String(form.get('date')))}>
         <h2>{title}</h2>
         <label>
-          Date{' '}
+          {mode === 'date' ? 'Date' : 'Time'}{' '}
           <input
             name="date"
-            type="date"
+            type={mode}
             required
             defaultValue={value}
             min={min}

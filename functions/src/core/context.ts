@@ -1,7 +1,10 @@
 import type {App} from 'firebase-admin/app';
 import {getAuth, type Auth} from 'firebase-admin/auth';
 import {getFirestore, type Firestore} from 'firebase-admin/firestore';
+import type {CalendarGateway} from '../gateways/calendar';
+import {googleCalendar} from '../gateways/googleCalendar';
 import {smtpMail, type MailGateway} from '../gateways/mail';
+import {firestorePush, type PushGateway} from '../gateways/push';
 import type {Settings} from './settings';
 
 /** All that a handler may touch, the clock included. */
@@ -10,6 +13,8 @@ export interface Context {
   auth: Auth;
   now: () => number;
   settings: Settings;
+  calendar: CalendarGateway;
+  push: PushGateway;
   mail: MailGateway;
 }
 
@@ -18,5 +23,7 @@ export const createContext = (app: App, settings: Settings): Context => ({
   auth: getAuth(app),
   now: Date.now,
   settings,
+  calendar: googleCalendar(settings),
+  push: firestorePush(getFirestore(app)),
   mail: smtpMail(settings),
 });

@@ -10,6 +10,11 @@ const settingsSchema = z.object({
   STRIPE_WEBHOOK_SECRET: required,
   STRIPE_API_URL: z.url().default('https://api.stripe.com'),
   PLATFORM_FEE_PERCENT: z.coerce.number().min(0).max(100).default(15),
+  GOOGLE_WEB_CLIENT_ID: required,
+  GOOGLE_CLIENT_SECRET: required,
+  GOOGLE_CALENDAR_URL: z.url().default('https://www.googleapis.com'),
+  GOOGLE_TOKEN_URL: z.url().default('https://oauth2.googleapis.com/token'),
+  GOOGLE_REVOKE_URL: z.url().default('https://oauth2.googleapis.com/revoke'),
   SMTP_URL: z.url(),
   MAIL_FROM: required,
 });
@@ -21,6 +26,7 @@ export const SECRET_SETTINGS: (keyof Settings)[] = [
   'SERVER_KEY',
   'STRIPE_SECRET_KEY',
   'STRIPE_WEBHOOK_SECRET',
+  'GOOGLE_CLIENT_SECRET',
   'SMTP_URL',
 ];
 

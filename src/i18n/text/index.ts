@@ -1,7 +1,11 @@
 export * as account from './account';
+export * as calendar from './calendar';
 export * as common from './common';
 export * as crisis from './crisis';
 export * as finding from './finding';
 export * as matching from './matching';
+export * as hours from './hours';
+export * as notices from './notices';
+export * as practice from './practice';
 export * as sessions from './sessions';
 export * as terms from './terms';
