@@ -1,58 +1,96 @@
+import {useNavigation} from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
+import Eye from 'lucide-react-native/icons/eye';
+import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {canJoin} from '../../../domain/booking/booking';
 import {HOUR, addDays, startOfDate} from '../../../domain/time';
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
-import {ProfileHeader} from '../../components/ProfileHeader';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
-import {SessionRow} from '../../components/SessionRow';
-import {useSessionsQuery} from '../../store/sessions';
-import {useUser} from '../../store/store';
+import {slotsApi, useSessionsQuery} from '../../store/sessions';
+import {useAppDispatch} from '../../store/store';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
+import {ActionTiles} from './ActionTiles';
+import {DashboardHeader} from './DashboardHeader';
+import {DaySessions} from './DaySessions';
+import {PracticeAlerts} from './PracticeAlerts';
+import {MOST_SESSIONS_IN_DAY} from './useTakenTime';
 
 export function DashboardScreen() {
   const {t} = useTranslation();
   const format = useFormat();
-  const {displayName} = useUser();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const now = useNow();
   const today = format.dateOf(now);
   // An hour to each side, because a session across midnight can be joined from either day.
-  const sessions = useSessionsQuery({
-    as: 'therapist',
+  const range = {
     from: startOfDate(today, format.timeZone) - HOUR,
     to: startOfDate(addDays(today, 1), format.timeZone) + HOUR,
+  };
+  const near = useSessionsQuery({
+    ...range,
+    as: 'therapist',
+    statuses: ['confirmed', 'completed', 'no_show'],
     order: 'asc',
-    count: 100,
+    count: 2 * MOST_SESSIONS_IN_DAY,
   });
+  const sessions = near.data?.filter(
+    booking =>
+      format.dateOf(booking.startAt) === today || canJoin(booking, now),
+  );
+
+  const refresh = () => {
+    dispatch(slotsApi.util.invalidateTags(['Slots']));
+    return near.refetch();
+  };
 
   return (
     <Screen
-      onRefresh={sessions.refetch}
-      hero={<ProfileHeader name={displayName} />}>
+      onRefresh={refresh}
+      hero={<DashboardHeader sessionsToday={sessions?.length} now={now} />}>
+      <PracticeAlerts now={now} />
+      <ActionTiles
+        actions={[
+          {
+            icon: Clock,
+            label: t('hours.title'),
+            onPress: () => navigation.navigate('Availability'),
+          },
+          {
+            icon: Wallet,
+            label: t('practice.earnings'),
+            onPress: () => navigation.navigate('Earnings'),
+          },
+          {
+            icon: Eye,
+            label: t('practice.viewProfile'),
+            onPress: () => navigation.navigate('ProfilePreview'),
+          },
+        ]}
+      />
       <Section title={t('sessions.today')} aside={capitalize(format.zone)}>
-        <Loaded query={sessions}>
-          {near => {
-            const shown = near.filter(
-              booking =>
-                format.dateOf(booking.startAt) === today ||
-                canJoin(booking, now),
-            );
-            return shown.length > 0 ? (
-              shown.map(booking => (
-                <SessionRow
-                  key={booking.id}
-                  booking={booking}
-                  now={now}
-                  withinDay
-                />
-              ))
+        <Loaded query={near} skeletonRows={2}>
+          {() =>
+            sessions?.length ? (
+              <DaySessions sessions={sessions} range={range} now={now} />
             ) : (
-              <EmptyState icon={Coffee} title={t('sessions.noneToday')} />
-            );
-          }}
+              <EmptyState icon={Coffee} title={t('sessions.noneToday')}>
+                <Button
+                  variant="text"
+                  label={t('practice.seeComingDays')}
+                  onPress={() =>
+                    navigation.navigate('Tabs', {screen: 'Agenda'})
+                  }
+                />
+              </EmptyState>
+            )
+          }
         </Loaded>
       </Section>
     </Screen>
