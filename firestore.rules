@@ -108,6 +108,20 @@ service cloud.firestore {
       allow read: if isUser(resource.data.userId);
     }
 
+    match /rooms/{roomName}/signals/{signalId} {
+      function room() {
+        return get(/databases/$(database)/documents/rooms/$(roomName)).data;
+      }
+
+      allow read: if isParty(room());
+      allow create: if isParty(room())
+        && request.time.toMillis() < room().closesAt
+        && hasExactly(written(), ['senderId', 'sealed', 'sentAt'])
+        && isUser(written().senderId)
+        && isText(written().sealed, 1, 60000)
+        && written().sentAt == request.time;
+    }
+
     match /bookings/{bookingId} {
       allow read: if isParty(resource.data);
     }

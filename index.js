@@ -9,6 +9,7 @@ import {App} from './App';
 import {name} from './app.json';
 import {createAuthorizeCalendar} from './src/native/authorizeCalendar';
 import {connectBackend} from './src/native/backend';
+import {callDevice} from './src/native/callDevice';
 import {DatePicker} from './src/native/DatePicker';
 import {createGoogleAccount} from './src/native/googleAccount';
 import {createNoticeTray} from './src/native/noticeTray';
@@ -27,6 +28,7 @@ const services = {
   googleAccount: createGoogleAccount(settings),
   authorizeCalendar: createAuthorizeCalendar(settings),
   push: createPushGateway({backend, storage}, createNoticeTray()),
+  callDevice,
   shareFile,
   forgetSharedFiles,
   DatePicker,

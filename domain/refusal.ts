@@ -1,4 +1,5 @@
 import type {CalendarRefusal} from './calendar/refusals';
+import type {CallRefusal} from './call/refusals';
 
 type CommonRefusal =
   | 'signedOut'
@@ -15,7 +16,8 @@ type AccountRefusal =
   'signInFailed' | 'roleAlreadyChosen' | 'consentMissing' | 'consentOutdated';
 
 /** Every reason to say no. The app has a translation of each, which `tsc` checks. */
-export type RefusalCode = CommonRefusal | AccountRefusal | CalendarRefusal;
+export type RefusalCode =
+  CommonRefusal | AccountRefusal | CalendarRefusal | CallRefusal;
 
 /** An expected no. It carries a code and never any of the user's text. */
 export class Refusal extends Error {

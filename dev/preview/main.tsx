@@ -5,6 +5,7 @@ import {createPushGateway} from '../../src/services/push';
 import type {Services} from '../../src/services/services';
 import {authorizeCalendar} from './device/authorizeCalendar';
 import {connectEmulators} from './device/backend';
+import {callDevice} from './device/callDevice';
 import {DatePicker} from './device/DatePicker';
 import {googleAccount} from './device/googleAccount';
 import {noticeTray} from './device/noticeTray';
@@ -22,6 +23,7 @@ const services: Services = {
   googleAccount,
   authorizeCalendar,
   push: createPushGateway({backend, storage}, noticeTray),
+  callDevice,
   shareFile,
   // A download belongs to the person, and the page keeps no copy.
   forgetSharedFiles: async () => {},

@@ -1,5 +1,6 @@
 import {account} from './account';
 import {calendar} from './calendar';
+import {call} from './call';
 import type {Area} from './core/area';
 import {directory} from './directory';
 import {matching} from './matching';
@@ -13,6 +14,7 @@ const areas: Area[] = Object.values({
   matching,
   calendar,
   practice,
+  call,
   scheduling,
   threads,
 });

@@ -7,6 +7,7 @@ import {MatchesScreen} from '../screens/matching/MatchesScreen';
 import {QuestionnaireScreen} from '../screens/matching/QuestionnaireScreen';
 import {useFirstQuestionnaire} from '../screens/matching/useFirstQuestionnaire';
 import {TherapistProfileScreen} from '../screens/therapist/TherapistProfileScreen';
+import {RoomScreen} from '../screens/room/RoomScreen';
 import {
   Stack,
   Tabs,
@@ -34,6 +35,7 @@ export function PatientNavigator() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={PatientTabs} />
+      <Stack.Screen name="Room" component={RoomScreen} />
       <Stack.Screen name="Crisis" component={CrisisScreen} />
       <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
       <Stack.Screen name="Matches" component={MatchesScreen} />

@@ -8,6 +8,7 @@ import {DashboardScreen} from '../screens/practice/DashboardScreen';
 import {AvailabilityScreen} from '../screens/practice/hours/AvailabilityScreen';
 import {PatientDetailScreen} from '../screens/practice/PatientDetailScreen';
 import {PatientsScreen} from '../screens/practice/PatientsScreen';
+import {RoomScreen} from '../screens/room/RoomScreen';
 import {
   Stack,
   Tabs,
@@ -48,6 +49,7 @@ export function TherapistNavigator() {
       <Stack.Screen name="Tabs" component={TherapistTabs} />
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+      <Stack.Screen name="Room" component={RoomScreen} />
       <Stack.Screen name="Crisis" component={CrisisScreen} />
     </Stack.Navigator>
   );

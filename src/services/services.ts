@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 import type {Backend} from './backend';
 import type {AuthorizeCalendar} from './calendar';
 import type {PushGateway} from './push';
+import type {CallDevice} from './call/device';
 
 /** The part of AsyncStorage that the app uses. */
 export interface DeviceStorage {
@@ -43,6 +44,7 @@ export interface Services {
   googleAccount: GoogleAccount;
   authorizeCalendar: AuthorizeCalendar;
   push: PushGateway;
+  callDevice: CallDevice;
   /** Opens the share sheet. False when the person closed it. */
   shareFile(file: SharedFile): Promise<boolean>;
   /** Removes the copies that sharing left on the device. */

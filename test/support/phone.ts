@@ -1,4 +1,3 @@
-import {expect} from '@playwright/test';
 import {phoneOptions} from './chromium';
 
 /** One person's phone: a browser context with the app open, and the ways a person finds things on it. */
@@ -27,9 +26,7 @@ export async function openPhone(browser, options = {}) {
     async signIn({email}) {
       await page.getByRole('button', {name: /Google/}).click();
       await page.getByRole('button', {name: email}).click();
-      await expect(
-        phone.button(/^(Tu cuenta|Your account|Sua conta)$/),
-      ).toBeVisible();
+      await phone.button(/^(Tu cuenta|Your account|Sua conta)$/).waitFor();
     },
 
     /** Makes a Google account, and stops at the choice of role. */

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {parseSettings} from '../../../domain/settings';
+import {turnSettings} from '../call/settings';
 
 const required = z.string().min(1);
 
@@ -17,6 +18,7 @@ const settingsSchema = z.object({
   GOOGLE_REVOKE_URL: z.url().default('https://oauth2.googleapis.com/revoke'),
   SMTP_URL: z.url(),
   MAIL_FROM: required,
+  ...turnSettings,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -24,6 +26,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 /** Kept in Secret Manager. The other settings come from `functions/.env`. */
 export const SECRET_SETTINGS: (keyof Settings)[] = [
   'SERVER_KEY',
+  'TURN_SECRET',
   'STRIPE_SECRET_KEY',
   'STRIPE_WEBHOOK_SECRET',
   'GOOGLE_CLIENT_SECRET',

@@ -1,5 +1,6 @@
 export * as account from './account';
 export * as calendar from './calendar';
+export * as call from './call';
 export * as common from './common';
 export * as crisis from './crisis';
 export * as finding from './finding';
