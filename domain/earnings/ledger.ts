@@ -59,3 +59,7 @@ export function addMonths(month: string, months: number): string {
   first.setUTCMonth(first.getUTCMonth() + months);
   return monthOf(first.toISOString());
 }
+
+/** Amounts in different currencies cannot be compared, so sessions decide. */
+export const busiestFirst = (months: MonthEarnings[]): MonthEarnings[] =>
+  [...months].sort((a, b) => b.sessions - a.sessions);

@@ -16,7 +16,7 @@ import {defineCollection} from '../core/collection';
 
 export const payments = defineCollection<Payment>('payments');
 export const checkouts = defineCollection<Hold>('checkouts');
-const earnings = defineCollection<MonthEarnings>('earnings');
+export const earnings = defineCollection<MonthEarnings>('earnings');
 
 export interface PaymentAsRead {
   payment: Payment;

@@ -1,7 +1,7 @@
 export const es = {
   title: 'Ingresos',
-  none: 'Aún no tienes ingresos',
-  noneText: 'Aparecerán aquí con tu primera sesión reservada.',
+  none: 'Sin ingresos en este mes',
+  noneText: 'Cada sesión reservada aparece aquí, en el mes en que se da.',
   earlier: 'Mes anterior',
   later: 'Mes siguiente',
   sessions_one: '{{count}} sesión',
@@ -66,8 +66,9 @@ export const es = {
 
 export const en: typeof es = {
   title: 'Earnings',
-  none: 'No earnings yet',
-  noneText: 'They will appear here with your first booked session.',
+  none: 'No earnings in this month',
+  noneText:
+    'Each booked session appears here, in the month when it takes place.',
   earlier: 'Previous month',
   later: 'Next month',
   sessions_one: '{{count}} session',
@@ -132,8 +133,8 @@ export const en: typeof es = {
 
 export const pt: typeof es = {
   title: 'Ganhos',
-  none: 'Você ainda não tem ganhos',
-  noneText: 'Eles aparecerão aqui com sua primeira sessão reservada.',
+  none: 'Sem ganhos neste mês',
+  noneText: 'Cada sessão reservada aparece aqui, no mês em que acontece.',
   earlier: 'Mês anterior',
   later: 'Próximo mês',
   sessions_one: '{{count}} sessão',

@@ -1,0 +1,181 @@
+import {createHash} from 'node:crypto';
+import {writeFile} from 'node:fs/promises';
+import {toCsv} from '../../../domain/csv';
+import {figuresOf} from '../../../domain/earnings/ledger';
+import type {Payout} from '../../../domain/earnings/payout';
+import {idSchema} from '../../../domain/id';
+import {plainAmount} from '../../../domain/money';
+import {retryOnConflict} from '../booking/conflicts';
+import {changePayment, earnings, payments} from '../booking/payments';
+import type {Command} from '../core/area';
+import type {Context} from '../core/context';
+import {openAccount, payoutDetails} from './payoutDetails';
+import {payoutBatches, payouts, transfersOf} from './payouts';
+
+/** Any more wait for the next batch. */
+const MOST_SESSIONS_PER_TRANSFER = 240;
+
+type Payee = Pick<Payout, 'therapistId' | 'currency'>;
+
+/** Eighteen letters and digits, which fit a bank's reference field. */
+const referenceOf = (batch: string, {therapistId, currency}: Payee) =>
+  `AM${createHash('sha256').update(`${batch}/${therapistId}/${currency}`).digest('hex').slice(0, 16).toUpperCase()}`;
+
+/** The transfer and its sessions change in one write, so no session can be in two transfers. */
+async function addTransfer(
+  {db, now}: Context,
+  name: string,
+  payee: Payee,
+  encryptedAccount: string,
+) {
+  const {therapistId, currency} = payee;
+  const [open, transfer, owed] = await Promise.all([
+    payoutBatches(db).doc(name).get(),
+    payouts(db).doc(referenceOf(name, payee)).get(),
+    payments(db)
+      .where('therapistId', '==', therapistId)
+      .where('currency', '==', currency)
+      .where('share', '==', 'owed')
+      .limit(MOST_SESSIONS_PER_TRANSFER)
+      .get(),
+  ]);
+  const {closed = true, transfers = 0} = open.data() ?? {};
+  if (closed || transfer.exists || owed.empty) {
+    return;
+  }
+
+  const batch = db.batch();
+  for (const session of owed.docs) {
+    changePayment(
+      db,
+      {payment: session.data(), lastUpdateTime: session.updateTime},
+      {share: 'batched'},
+      batch,
+    );
+  }
+  await batch
+    .update(
+      open.ref,
+      {transfers: transfers + 1},
+      {lastUpdateTime: open.updateTime},
+    )
+    .create(transfer.ref, {
+      id: transfer.id,
+      batch: name,
+      therapistId,
+      currency,
+      amountMinor: owed.docs.reduce(
+        (sum, session) => sum + figuresOf(session.data()).netMinor,
+        0,
+      ),
+      paymentIds: owed.docs.map(({id}) => id),
+      status: 'pending',
+      encryptedAccount,
+      createdAt: now(),
+      markedAt: null,
+    })
+    .commit();
+}
+
+/** Fills and closes a batch, or finishes one that was cut short. It gives the ids of those who could not be paid. */
+export async function gatherBatch(
+  context: Context,
+  name: string,
+): Promise<string[]> {
+  const {db} = context;
+  const batch = payoutBatches(db).doc(name);
+  const closed = await retryOnConflict(async () => {
+    const known = (await batch.get()).data();
+    if (!known) {
+      await batch.create({transfers: 0, closed: false});
+    }
+    return known?.closed;
+  });
+  if (closed) {
+    return [];
+  }
+
+  const withoutAccount = new Set<string>();
+  for (const month of (await earnings(db).where('owedMinor', '>', 0).get())
+    .docs) {
+    const payee = month.data();
+    const details = (
+      await payoutDetails(db).doc(payee.therapistId).get()
+    ).data();
+    if (details && !details.bounced) {
+      await retryOnConflict(() =>
+        addTransfer(context, name, payee, details.encryptedAccount),
+      );
+    } else {
+      withoutAccount.add(payee.therapistId);
+    }
+  }
+  await batch.update({closed: true});
+  return [...withoutAccount];
+}
+
+const COLUMNS = [
+  'reference',
+  'amount',
+  'currency',
+  'holder',
+  'tax_id',
+  'country',
+  'bank',
+  'account_type',
+  'account',
+];
+
+function rowOf(
+  context: Context,
+  {id, amountMinor, currency, therapistId, encryptedAccount}: Payout,
+) {
+  const {holder, taxId, country, bank, kind, number} = openAccount(
+    context,
+    therapistId,
+    encryptedAccount,
+  );
+  return [
+    id,
+    plainAmount(amountMinor, currency),
+    currency,
+    holder,
+    taxId,
+    country,
+    bank,
+    kind,
+    number,
+  ];
+}
+
+export const gatherPayouts: Command = {
+  name: 'gather-payouts',
+  usage: '<batch name> <file.csv>',
+  async run(context, [asked, file]) {
+    const name = idSchema.safeParse(asked).data;
+    if (!name || !file) {
+      throw new Error(
+        'Give a batch name of letters, digits and dashes, such as 2027-02, and a file to write.',
+      );
+    }
+    const withoutAccount = await gatherBatch(context, name);
+    const transfers = await transfersOf(context.db, name);
+    await writeFile(
+      file,
+      toCsv([COLUMNS, ...transfers.map(transfer => rowOf(context, transfer))]),
+      {mode: 0o600},
+    );
+
+    return [
+      `Transfers in batch ${name}: ${transfers.length}. Written to ${file}.`,
+      ...transfers
+        .filter(({status}) => status !== 'pending')
+        .map(
+          ({id, status}) => `Do not send ${id} again: it is marked ${status}.`,
+        ),
+      ...withoutAccount.map(
+        id => `Therapist ${id} is owed money and has no working account.`,
+      ),
+    ].join('\n');
+  },
+};

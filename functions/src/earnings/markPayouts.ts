@@ -1,0 +1,81 @@
+import {retryOnConflict} from '../booking/conflicts';
+import {changePayment, readPayment} from '../booking/payments';
+import type {Command} from '../core/area';
+import type {Context} from '../core/context';
+import {payoutDetails} from './payoutDetails';
+import {payouts, transfersOf} from './payouts';
+
+type Mark = 'paid' | 'bounced';
+
+/** A paid transfer can still bounce. A bounced one is final, since its sessions may be in a later transfer. */
+async function markTransfer({db, now}: Context, id: string, status: Mark) {
+  const stored = await payouts(db).doc(id).get();
+  const transfer = stored.data();
+  if (
+    !transfer ||
+    transfer.status === status ||
+    transfer.status === 'bounced'
+  ) {
+    return `${id} was already marked ${transfer?.status}.`;
+  }
+
+  const batch = db
+    .batch()
+    .update(
+      stored.ref,
+      {status, markedAt: now()},
+      {lastUpdateTime: stored.updateTime},
+    );
+  const sessions = await Promise.all(
+    transfer.paymentIds.map(paymentId => readPayment(db, paymentId)),
+  );
+  for (const read of sessions.filter(session => session !== undefined)) {
+    changePayment(
+      db,
+      read,
+      {share: status === 'paid' ? 'paid' : 'owed'},
+      batch,
+    );
+  }
+  const details = await payoutDetails(db).doc(transfer.therapistId).get();
+  if (
+    status === 'bounced' &&
+    details.data()?.encryptedAccount === transfer.encryptedAccount
+  ) {
+    batch.update(
+      details.ref,
+      {bounced: true},
+      {lastUpdateTime: details.updateTime},
+    );
+  }
+  await batch.commit();
+  return `${id} is marked ${status}.`;
+}
+
+export const markPayouts: Command = {
+  name: 'mark-payouts',
+  usage: '<batch name> paid [reference…] | <batch name> bounced <reference…>',
+  async run(context, [name, status, ...references]) {
+    if (
+      !name ||
+      (status !== 'paid' && (status !== 'bounced' || references.length === 0))
+    ) {
+      throw new Error(`Usage: ${markPayouts.name} ${markPayouts.usage}`);
+    }
+    const known = (await transfersOf(context.db, name)).map(({id}) => id);
+    const unknown = references.filter(id => !known.includes(id));
+    if (known.length === 0 || unknown.length > 0) {
+      throw new Error(
+        `Batch ${name} has no transfer ${unknown.join(', ') || 'at all'}. Nothing was marked.`,
+      );
+    }
+
+    const lines = [];
+    for (const id of references.length > 0 ? references : known) {
+      lines.push(
+        await retryOnConflict(() => markTransfer(context, id, status)),
+      );
+    }
+    return lines.join('\n');
+  },
+};

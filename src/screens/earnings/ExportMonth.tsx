@@ -1,0 +1,59 @@
+import Download from 'lucide-react-native/icons/download';
+import {useTranslation} from 'react-i18next';
+import type {Payment} from '../../../domain/booking/payment';
+import {toCsv} from '../../../domain/csv';
+import {figuresOf} from '../../../domain/earnings/ledger';
+import {plainAmount} from '../../../domain/money';
+import {Button} from '../../components/Button';
+import {useServices} from '../../context/ServicesContext';
+import {useReadMonthPaymentsMutation} from '../../store/earnings';
+import {showFailure} from '../../utils/toast';
+import {useFormat} from '../../utils/useFormat';
+
+const AMOUNTS = ['gross', 'refunds', 'fee', 'net'] as const;
+
+/** The file is for an accountant, so it names no patient. */
+export function ExportMonth({month}: {month: string}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {shareFile} = useServices();
+  const [readPayments, {isLoading}] = useReadMonthPaymentsMutation();
+
+  const heading = [
+    t('payments.sessionOn'),
+    t('payments.receipt'),
+    t('earnings.currency'),
+    ...AMOUNTS.map(name => t(`earnings.${name}`)),
+    t('earnings.state'),
+  ];
+  const rowOf = (payment: Payment) => [
+    `${format.dateOf(payment.startAt)} ${format.time(payment.startAt)}`,
+    payment.receiptNumber ?? '',
+    payment.currency,
+    ...AMOUNTS.map(name =>
+      plainAmount(figuresOf(payment)[`${name}Minor`], payment.currency),
+    ),
+    payment.refund
+      ? t('payments.standings.refunded')
+      : t(`earnings.shares.${payment.share ?? 'upcoming'}`),
+  ];
+
+  async function share() {
+    const payments = await readPayments(month).unwrap();
+    await shareFile({
+      name: `amaina-${month}.csv`,
+      mimeType: 'text/csv',
+      text: toCsv([heading, ...payments.map(rowOf)]),
+    });
+  }
+
+  return (
+    <Button
+      variant="outline"
+      icon={Download}
+      label={t('earnings.export')}
+      busy={isLoading}
+      onPress={() => share().catch(showFailure)}
+    />
+  );
+}

@@ -1,0 +1,134 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import Lock from 'lucide-react-native/icons/lock';
+import {Controller, useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {TextInputProps} from 'react-native';
+import type {User} from '../../../domain/account/user';
+import {
+  ACCOUNT_FORMATS,
+  ACCOUNT_KINDS,
+  bankAccountSchema,
+  type BankAccount,
+} from '../../../domain/earnings/bankAccount';
+import {countrySchema} from '../../../domain/places';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import type {FieldProps} from '../../components/Field';
+import {IconLine} from '../../components/IconLine';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {SelectField} from '../../components/SelectField';
+import {TextField} from '../../components/TextField';
+import {
+  usePayoutDetailsQuery,
+  useSavePayoutDetailsMutation,
+} from '../../store/earnings';
+import {useUser} from '../../store/store';
+import {describeFailure, showSuccess} from '../../utils/toast';
+import {useCountryOptions} from '../../utils/useCountryOptions';
+import {useLeaveGuard} from '../../utils/useLeaveGuard';
+
+const blankAccount = ({country, displayName}: User): BankAccount => ({
+  country: countrySchema.catch('ES').parse(country),
+  holder: displayName,
+  taxId: '',
+  bank: '',
+  kind: 'savings',
+  number: '',
+});
+
+export function PayoutAccountScreen() {
+  const {t} = useTranslation();
+  const countries = useCountryOptions();
+  const details = usePayoutDetailsQuery({});
+  const [save, {isLoading, error}] = useSavePayoutDetailsMutation();
+  const {control, handleSubmit, formState} = useForm({
+    resolver: zodResolver(bankAccountSchema),
+    defaultValues: blankAccount(useUser()),
+    values: details.data?.account ?? undefined,
+    resetOptions: {keepDirtyValues: true},
+  });
+  const country = useController({control, name: 'country'}).field;
+  const kind = useController({control, name: 'kind'}).field;
+  const guard = useLeaveGuard(formState.isDirty);
+
+  const submit = handleSubmit(async account => {
+    if (!(await save(account)).error) {
+      showSuccess(t('earnings.account.saved'));
+      guard.leave();
+    }
+  });
+
+  const textField = (
+    name: 'holder' | 'taxId' | 'bank' | 'number',
+    props: FieldProps & Pick<TextInputProps, 'autoCapitalize'>,
+  ) => (
+    <Controller
+      control={control}
+      name={name}
+      render={({field, fieldState}) => (
+        <TextField
+          {...props}
+          label={props.label ?? t(`earnings.account.${name}`)}
+          autoCorrect={false}
+          value={field.value}
+          onChangeText={field.onChange}
+          error={fieldState.error?.message}
+        />
+      )}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('earnings.account.title')}
+      footer={
+        details.data && (
+          <>
+            {error && <Banner tone="danger" text={describeFailure(error)} />}
+            <Button
+              label={t('common.save')}
+              busy={isLoading}
+              onPress={submit}
+            />
+          </>
+        )
+      }>
+      <Loaded query={details}>
+        {() => (
+          <>
+            <SelectField
+              label={t('earnings.account.country')}
+              options={countries.served}
+              value={country.value}
+              onChange={country.onChange}
+            />
+            {textField('number', {
+              label: ACCOUNT_FORMATS[country.value]?.name,
+              autoCapitalize: 'characters',
+            })}
+            {textField('bank', {
+              hint: t('earnings.account.bankHint'),
+              autoCapitalize: 'words',
+            })}
+            {textField('taxId', {autoCapitalize: 'characters'})}
+            {textField('holder', {autoCapitalize: 'words'})}
+            <SelectField
+              label={t('earnings.account.kind')}
+              options={ACCOUNT_KINDS.map(value => ({
+                value,
+                label: t(`earnings.account.kinds.${value}`),
+              }))}
+              value={kind.value}
+              onChange={kind.onChange}
+            />
+            <IconLine icon={Lock} variant="small" color="muted">
+              {t('earnings.account.privacy')}
+            </IconLine>
+          </>
+        )}
+      </Loaded>
+      {guard.sheet}
+    </Screen>
+  );
+}

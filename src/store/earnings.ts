@@ -1,0 +1,51 @@
+import {
+  readPayoutDetailsCall,
+  savePayoutDetailsCall,
+} from '../../domain/earnings/bankAccount';
+import {
+  busiestFirst,
+  monthOf,
+  type MonthEarnings,
+} from '../../domain/earnings/ledger';
+import {localDate} from '../../domain/time';
+import {
+  readMonthPayments,
+  watchEarnings,
+  watchPayouts,
+} from '../services/earnings';
+import {device} from '../utils/device';
+import {useNow} from '../utils/useNow';
+import {api, fromServer, fromService} from './api';
+import {live} from './live';
+
+export const {
+  useEarningsQuery,
+  usePayoutsQuery,
+  useReadMonthPaymentsMutation,
+  usePayoutDetailsQuery,
+  useSavePayoutDetailsMutation,
+} = api.enhanceEndpoints({addTagTypes: ['PayoutDetails']}).injectEndpoints({
+  endpoints: build => ({
+    earnings: build.query(live(watchEarnings)),
+    payouts: build.query(live(watchPayouts)),
+    readMonthPayments: build.mutation(fromService(readMonthPayments)),
+    payoutDetails: build.query({
+      ...fromServer(readPayoutDetailsCall),
+      providesTags: ['PayoutDetails'],
+    }),
+    savePayoutDetails: build.mutation({
+      ...fromServer(savePayoutDetailsCall),
+      invalidatesTags: ['PayoutDetails'],
+    }),
+  }),
+});
+
+export const useThisMonth = (): string =>
+  monthOf(localDate(useNow(), device.timeZone));
+
+/** This month in the currency with the most sessions: null with none, undefined while it loads. */
+export function useMonthEarnings(): MonthEarnings | null | undefined {
+  const month = useThisMonth();
+  const {currentData} = useEarningsQuery({from: month, to: month});
+  return currentData && (busiestFirst(currentData)[0] ?? null);
+}
