@@ -45,6 +45,13 @@ export const es = {
     breathe: 'Respira despacio, soltando el aire poco a poco.',
   },
   more: 'Más ayuda u otro país',
+  offer: {
+    text: 'Parece un momento muy difícil. Hay alguien con quien hablar ahora.',
+    open: 'Ver líneas de ayuda',
+    dismiss: 'Ahora no',
+    private:
+      'Esta sugerencia la hace tu teléfono. No avisamos a nadie, y lo que escribes sigue siendo privado.',
+  },
 };
 
 export const en: typeof es = {
@@ -94,6 +101,13 @@ export const en: typeof es = {
     breathe: 'Breathe slowly, letting the air out little by little.',
   },
   more: 'More help, or another country',
+  offer: {
+    text: 'This sounds like a very hard moment. There is someone to talk to now.',
+    open: 'See helplines',
+    dismiss: 'Not now',
+    private:
+      'This suggestion comes from your phone. We tell no one, and what you write stays private.',
+  },
 };
 
 export const pt: typeof es = {
@@ -144,4 +158,11 @@ export const pt: typeof es = {
     breathe: 'Respire devagar, soltando o ar aos poucos.',
   },
   more: 'Mais ajuda ou outro país',
+  offer: {
+    text: 'Parece um momento muito difícil. Há alguém com quem falar agora.',
+    open: 'Ver linhas de ajuda',
+    dismiss: 'Agora não',
+    private:
+      'Esta sugestão vem do seu telefone. Não avisamos ninguém, e o que você escreve continua privado.',
+  },
 };

@@ -1,0 +1,30 @@
+import type {Spelling} from './spelling';
+
+/**
+ * Themes that say little alone and much together. Each counts once, and the
+ * light ones are common in ordinary sadness.
+ */
+export const HINT_WEIGHTS = {
+  death: 2,
+  means: 2,
+  ending: 2,
+  leaveTaking: 2,
+  despair: 2,
+  burden: 2,
+  resolve: 1,
+  pain: 1,
+  isolation: 1,
+};
+export const ENOUGH_HINTS = 4;
+
+export type Hints = Record<keyof typeof HINT_WEIGHTS, string[]>;
+
+/** All that the detector knows of one language, in the notation of `notation.ts`. */
+export interface LanguageRules {
+  spelling: Spelling;
+  /** Idioms, denials and lookalikes. Only their own words are set aside: the rest is still read. */
+  harmless: string[];
+  /** Any one of these is enough. */
+  signs: string[];
+  hints: Hints;
+}

@@ -1,0 +1,64 @@
+export interface Spelling {
+  /** Letters that sound alike, each with the one that stands for them. Applied in order. */
+  sounds: [RegExp, string][];
+  /** A word or phrase as the rules write it, and the other ways that people type it. */
+  variants: Record<string, string>;
+  /** Words that add only emphasis. They are dropped, so that no rule has to allow for them. */
+  fillers: string;
+  /** Recognised with one letter wrong, missing, added or swapped. None is one slip from a common word. */
+  oftenMistyped: string;
+  /** Recognised with letters hidden by `*`, as the mistyped ones also are. */
+  oftenMasked: string;
+}
+
+const list = (words: string) => words.trim().split(/\s+/);
+
+/** One spelling for all that sound alike, however far their letters are stretched. */
+export const soundOf = (word: string, {sounds}: Spelling): string =>
+  sounds
+    .reduce((sound, [letters, one]) => sound.replace(letters, one), word)
+    .replace(/([a-z])(?=\1)/g, '');
+
+function isOneSlipFrom(typed: string, word: string): boolean {
+  if (Math.abs(typed.length - word.length) > 1 || typed[0] !== word[0]) {
+    return false;
+  }
+  let same = 0;
+  while (same < word.length && typed[same] === word[same]) {
+    same += 1;
+  }
+  const [rest, wanted] = [typed.slice(same), word.slice(same)];
+  return (
+    rest.slice(1) === wanted.slice(1) ||
+    rest.slice(1) === wanted ||
+    rest === wanted.slice(1) ||
+    `${rest[1]}${rest[0]}${rest.slice(2)}` === wanted
+  );
+}
+
+const isMaskOf = (typed: string, word: string): boolean =>
+  typed.length === word.length &&
+  [...typed].every((letter, at) => letter === '*' || letter === word[at]);
+
+/** Respells a typed word as a language's rules know it: no word, one or several, each followed by a space. */
+export function respeller(spelling: Spelling): (typed: string) => string {
+  const sound = (word: string) => soundOf(word, spelling);
+  const mistyped = list(spelling.oftenMistyped).map(sound);
+  const masked = list(`${spelling.oftenMasked} ${spelling.oftenMistyped}`);
+  const known = new Map<string, string>();
+  mistyped.forEach(word => known.set(word, `${word} `));
+  list(spelling.fillers).forEach(word => known.set(sound(word), ''));
+  Object.entries(spelling.variants).forEach(([phrase, variants]) =>
+    list(variants).forEach(word => known.set(sound(word), `${sound(phrase)} `)),
+  );
+
+  return typed => {
+    const unmasked =
+      typed.includes('*') && masked.find(word => isMaskOf(typed, word));
+    const heard = sound(unmasked || typed);
+    return (
+      known.get(heard) ??
+      `${mistyped.find(word => isOneSlipFrom(heard, word)) ?? heard} `
+    );
+  };
+}
