@@ -122,6 +122,18 @@ service cloud.firestore {
         && written().sentAt == request.time;
     }
 
+    match /payments/{paymentId} {
+      allow read: if isParty(resource.data);
+    }
+
+    match /earnings/{earningsId} {
+      allow read: if isUser(resource.data.therapistId);
+    }
+
+    match /payouts/{payoutId} {
+      allow read: if isUser(resource.data.therapistId);
+    }
+
     match /bookings/{bookingId} {
       allow read: if isParty(resource.data);
     }

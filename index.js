@@ -10,6 +10,7 @@ import {name} from './app.json';
 import {createAuthorizeCalendar} from './src/native/authorizeCalendar';
 import {connectBackend} from './src/native/backend';
 import {callDevice} from './src/native/callDevice';
+import {createCardSheet} from './src/native/cardSheet';
 import {DatePicker} from './src/native/DatePicker';
 import {createGoogleAccount} from './src/native/googleAccount';
 import {createNoticeTray} from './src/native/noticeTray';
@@ -29,6 +30,7 @@ const services = {
   authorizeCalendar: createAuthorizeCalendar(settings),
   push: createPushGateway({backend, storage}, createNoticeTray()),
   callDevice,
+  cardSheet: createCardSheet(settings),
   shareFile,
   forgetSharedFiles,
   DatePicker,

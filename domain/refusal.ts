@@ -1,3 +1,4 @@
+import type {BookingRefusal} from './booking/refusals';
 import type {CalendarRefusal} from './calendar/refusals';
 import type {CallRefusal} from './call/refusals';
 
@@ -17,7 +18,11 @@ type AccountRefusal =
 
 /** Every reason to say no. The app has a translation of each, which `tsc` checks. */
 export type RefusalCode =
-  CommonRefusal | AccountRefusal | CalendarRefusal | CallRefusal;
+  | CommonRefusal
+  | AccountRefusal
+  | BookingRefusal
+  | CalendarRefusal
+  | CallRefusal;
 
 /** An expected no. It carries a code and never any of the user's text. */
 export class Refusal extends Error {

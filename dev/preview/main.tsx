@@ -6,6 +6,7 @@ import type {Services} from '../../src/services/services';
 import {authorizeCalendar} from './device/authorizeCalendar';
 import {connectEmulators} from './device/backend';
 import {callDevice} from './device/callDevice';
+import {cardSheet} from './device/cardSheet';
 import {DatePicker} from './device/DatePicker';
 import {googleAccount} from './device/googleAccount';
 import {noticeTray} from './device/noticeTray';
@@ -24,6 +25,7 @@ const services: Services = {
   authorizeCalendar,
   push: createPushGateway({backend, storage}, noticeTray),
   callDevice,
+  cardSheet,
   shareFile,
   // A download belongs to the person, and the page keeps no copy.
   forgetSharedFiles: async () => {},

@@ -3,6 +3,7 @@ import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
 import {HOST, type Ports} from '../addresses';
 import {calendarStandIn} from './calendar';
+import {cardsStandIn} from './cards';
 import {mailStandIn} from './mail';
 import type {StandIn, StandInOptions} from './standIn';
 
@@ -25,6 +26,7 @@ export async function startStandIns({
     },
     google: {state: {}, faults: {signInRefused: 'Google refuses the sign-in'}},
     calendar: calendarStandIn(options),
+    cards: cardsStandIn(options),
     mail: await mailStandIn(options, ports.smtp),
   };
   const all = Object.entries<StandIn>(services);

@@ -1,8 +1,10 @@
 import {account} from './account';
+import {booking} from './booking';
 import {calendar} from './calendar';
 import {call} from './call';
 import type {Area} from './core/area';
 import {directory} from './directory';
+import {earnings} from './earnings';
 import {matching} from './matching';
 import {practice} from './practice';
 import {scheduling} from './scheduling';
@@ -15,6 +17,8 @@ const areas: Area[] = Object.values({
   calendar,
   practice,
   call,
+  booking,
+  earnings,
   scheduling,
   threads,
 });

@@ -1,11 +1,14 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import {useTranslation} from 'react-i18next';
+import {CheckoutScreen} from '../screens/booking/CheckoutScreen';
+import {SessionDetailScreen} from '../screens/booking/SessionDetailScreen';
 import {BrowseScreen} from '../screens/browse/BrowseScreen';
 import {CrisisScreen} from '../screens/crisis/CrisisScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {MatchesScreen} from '../screens/matching/MatchesScreen';
 import {QuestionnaireScreen} from '../screens/matching/QuestionnaireScreen';
 import {useFirstQuestionnaire} from '../screens/matching/useFirstQuestionnaire';
+import {PaymentsScreen} from '../screens/payments/PaymentsScreen';
 import {TherapistProfileScreen} from '../screens/therapist/TherapistProfileScreen';
 import {RoomScreen} from '../screens/room/RoomScreen';
 import {
@@ -36,6 +39,9 @@ export function PatientNavigator() {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={PatientTabs} />
       <Stack.Screen name="Room" component={RoomScreen} />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} />
+      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen name="Payments" component={PaymentsScreen} />
       <Stack.Screen name="Crisis" component={CrisisScreen} />
       <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
       <Stack.Screen name="Matches" component={MatchesScreen} />

@@ -2,7 +2,10 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import House from 'lucide-react-native/icons/house';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
+import {SessionDetailScreen} from '../screens/booking/SessionDetailScreen';
 import {CrisisScreen} from '../screens/crisis/CrisisScreen';
+import {EarningsScreen} from '../screens/earnings/EarningsScreen';
+import {PayoutAccountScreen} from '../screens/earnings/PayoutAccountScreen';
 import {AgendaScreen} from '../screens/practice/AgendaScreen';
 import {DashboardScreen} from '../screens/practice/DashboardScreen';
 import {AvailabilityScreen} from '../screens/practice/hours/AvailabilityScreen';
@@ -50,6 +53,9 @@ export function TherapistNavigator() {
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
       <Stack.Screen name="Room" component={RoomScreen} />
+      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen name="Earnings" component={EarningsScreen} />
+      <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
       <Stack.Screen name="Crisis" component={CrisisScreen} />
     </Stack.Navigator>
   );

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {Backend} from './backend';
 import type {AuthorizeCalendar} from './calendar';
+import type {CardSheet} from './payments';
 import type {PushGateway} from './push';
 import type {CallDevice} from './call/device';
 
@@ -42,6 +43,7 @@ export interface Services {
   backend: Backend;
   storage: DeviceStorage;
   googleAccount: GoogleAccount;
+  cardSheet: CardSheet;
   authorizeCalendar: AuthorizeCalendar;
   push: PushGateway;
   callDevice: CallDevice;

@@ -25,6 +25,7 @@ export type Routes = {
   SessionDetail: {bookingId: string};
   Payments: undefined;
   Earnings: undefined;
+  PayoutAccount: undefined;
 
   Room: {bookingId: string};
 

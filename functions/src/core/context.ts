@@ -4,7 +4,9 @@ import {getFirestore, type Firestore} from 'firebase-admin/firestore';
 import type {CalendarGateway} from '../gateways/calendar';
 import {googleCalendar} from '../gateways/googleCalendar';
 import {smtpMail, type MailGateway} from '../gateways/mail';
+import type {PaymentGateway} from '../gateways/payments';
 import {firestorePush, type PushGateway} from '../gateways/push';
+import {stripePayments} from '../gateways/stripe';
 import type {Settings} from './settings';
 
 /** All that a handler may touch, the clock included. */
@@ -15,6 +17,7 @@ export interface Context {
   settings: Settings;
   calendar: CalendarGateway;
   push: PushGateway;
+  cards: PaymentGateway;
   mail: MailGateway;
 }
 
@@ -25,5 +28,6 @@ export const createContext = (app: App, settings: Settings): Context => ({
   settings,
   calendar: googleCalendar(settings),
   push: firestorePush(getFirestore(app)),
+  cards: stripePayments(settings),
   mail: smtpMail(settings),
 });

@@ -1,12 +1,15 @@
 export * as account from './account';
+export * as booking from './booking';
 export * as calendar from './calendar';
 export * as call from './call';
 export * as common from './common';
 export * as crisis from './crisis';
+export * as earnings from './earnings';
 export * as finding from './finding';
-export * as matching from './matching';
 export * as hours from './hours';
+export * as matching from './matching';
 export * as notices from './notices';
+export * as payments from './payments';
 export * as practice from './practice';
 export * as sessions from './sessions';
 export * as terms from './terms';

@@ -14,6 +14,7 @@ import {useUser} from '../../store/store';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
 import {FindTherapist} from '../matching/FindTherapist';
+import {PaymentsLink} from '../payments/PaymentsLink';
 import {NextSessionCard} from './NextSessionCard';
 import {usePatientSessions} from './usePatientSessions';
 
@@ -71,6 +72,7 @@ export function HomeScreen() {
           )}
         </Section>
       )}
+      {(next || later.length > 0 || past.length > 0) && <PaymentsLink />}
     </Screen>
   );
 }
