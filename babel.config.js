@@ -5,4 +5,8 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Leaves out the parts of Paper that nothing imports.
+    production: {plugins: ['react-native-paper/babel']},
+  },
 };

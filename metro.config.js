@@ -1,3 +1,7 @@
 const {getDefaultConfig} = require('@react-native/metro-config');
+const {withSentryConfig} = require('@sentry/react-native/metro');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = withSentryConfig(getDefaultConfig(__dirname), {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+});

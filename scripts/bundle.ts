@@ -1,6 +1,6 @@
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync, statSync} from 'node:fs';
-import {relative, sep} from 'node:path';
+import {bundleFaults} from './bundleFaults';
 
 const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -23,24 +23,8 @@ for (const platform of ['android', 'ios']) {
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${bundle}.map`,
     `--assets-dest=${folder}`,
+    ...process.argv.slice(2),
   ]);
-
-  const {sources}: {sources: string[]} = JSON.parse(
-    readFileSync(`${bundle}.map`, 'utf8'),
-  );
-  const strays = sources
-    .map(source => relative('.', source))
-    .filter(
-      source =>
-        source.startsWith(`dev${sep}`) || source.startsWith(`test${sep}`),
-    );
-  if (strays.length > 0) {
-    console.error(
-      `The ${platform} bundle holds files that must not ship: ${strays.join(', ')}`,
-    );
-    process.exit(1);
-  }
-
   run(`node_modules/hermes-compiler/hermesc/${HERMESC[process.platform]}`, [
     '-O',
     '-w',
@@ -49,8 +33,17 @@ for (const platform of ['android', 'ios']) {
     `-out=${bundle}.hbc`,
     bundle,
   ]);
-  const megabytes = (statSync(`${bundle}.hbc`).size / 1e6).toFixed(2);
-  console.log(
-    `${platform}: ${sources.length} modules, ${megabytes} MB of Hermes bytecode`,
+
+  const {sources}: {sources: string[]} = JSON.parse(
+    readFileSync(`${bundle}.map`, 'utf8'),
   );
+  const {size} = statSync(`${bundle}.hbc`);
+  console.log(
+    `${platform}: ${sources.length} modules, ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`,
+  );
+  const faults = bundleFaults(sources, size);
+  if (faults.length > 0) {
+    console.error(`The ${platform} bundle must not ship: ${faults.join('; ')}`);
+    process.exit(1);
+  }
 }
