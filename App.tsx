@@ -9,6 +9,7 @@ import {ToastHost} from './src/components/ToastHost';
 import {ServicesContext} from './src/context/ServicesContext';
 import {ThemeProvider} from './src/context/ThemeContext';
 import './src/i18n';
+import {CrashBoundary} from './src/navigation/CrashBoundary';
 import {Gate} from './src/navigation/Gate';
 import type {Services} from './src/services/services';
 import {createStore} from './src/store/store';
@@ -24,10 +25,12 @@ export function App({services}: {services: Services}) {
             <StoreProvider store={store}>
               <ThemeProvider>
                 <StatusBar barStyle="light-content" />
-                <Portal.Host>
-                  <Gate />
-                </Portal.Host>
-                <ToastHost />
+                <CrashBoundary onCrash={services.reportCrash}>
+                  <Portal.Host>
+                    <Gate />
+                  </Portal.Host>
+                  <ToastHost />
+                </CrashBoundary>
               </ThemeProvider>
             </StoreProvider>
           </ServicesContext>

@@ -3,13 +3,16 @@ import {z} from 'zod';
 import {parseSettings} from '../../domain/settings';
 
 /** Read from `.env` when the native app is built. None is a secret. */
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   FIREBASE_API_KEY: z.string(),
   FIREBASE_PROJECT_ID: z.string(),
   FIREBASE_APP_ID: z.string(),
   GOOGLE_WEB_CLIENT_ID: z.string(),
   GOOGLE_IOS_CLIENT_ID: z.string(),
-  STRIPE_PUBLISHABLE_KEY: z.string(),
+  /** The iOS client id with its parts reversed. Info.plist registers it for Google's return. */
+  GOOGLE_IOS_URL_SCHEME: z.string().startsWith('com.googleusercontent.apps.'),
+  STRIPE_PUBLISHABLE_KEY: z.string().startsWith('pk_'),
+  SENTRY_DSN: z.url(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
