@@ -11,6 +11,7 @@ import {createAuthorizeCalendar} from './src/native/authorizeCalendar';
 import {connectBackend} from './src/native/backend';
 import {callDevice} from './src/native/callDevice';
 import {createCardSheet} from './src/native/cardSheet';
+import {startCrashReports} from './src/native/crashReports';
 import {DatePicker} from './src/native/DatePicker';
 import {createGoogleAccount} from './src/native/googleAccount';
 import {createNoticeTray} from './src/native/noticeTray';
@@ -19,6 +20,7 @@ import {forgetSharedFiles, shareFile} from './src/native/shareFile';
 import {createPushGateway} from './src/services/push';
 
 const settings = readSettings();
+const reportCrash = startCrashReports(settings);
 const backend = connectBackend(settings);
 const storage = createAsyncStorage('amaina');
 
@@ -31,6 +33,7 @@ const services = {
   push: createPushGateway({backend, storage}, createNoticeTray()),
   callDevice,
   cardSheet: createCardSheet(settings),
+  reportCrash,
   shareFile,
   forgetSharedFiles,
   DatePicker,

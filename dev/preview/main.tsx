@@ -26,6 +26,7 @@ const services: Services = {
   push: createPushGateway({backend, storage}, noticeTray),
   callDevice,
   cardSheet,
+  reportCrash: console.error,
   shareFile,
   // A download belongs to the person, and the page keeps no copy.
   forgetSharedFiles: async () => {},

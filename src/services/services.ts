@@ -47,6 +47,8 @@ export interface Services {
   authorizeCalendar: AuthorizeCalendar;
   push: PushGateway;
   callDevice: CallDevice;
+  /** Tells the team of an error that a screen could not survive. */
+  reportCrash(error: unknown): void;
   /** Opens the share sheet. False when the person closed it. */
   shareFile(file: SharedFile): Promise<boolean>;
   /** Removes the copies that sharing left on the device. */

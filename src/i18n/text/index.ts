@@ -3,6 +3,7 @@ export * as booking from './booking';
 export * as calendar from './calendar';
 export * as call from './call';
 export * as common from './common';
+export * as crash from './crash';
 export * as crisis from './crisis';
 export * as earnings from './earnings';
 export * as finding from './finding';
