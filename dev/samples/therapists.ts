@@ -1,3 +1,4 @@
+import {createHash, randomUUID} from 'node:crypto';
 import type {User} from '../../domain/account/user';
 import {COUNTRIES} from '../../domain/places';
 import type {
@@ -5,10 +6,16 @@ import type {
   AvailabilityRule,
 } from '../../domain/scheduling/availability';
 import type {Listing} from '../../domain/therapist/listing';
+import {afterSubmitting, profileFrom} from '../../domain/verification/profile';
+import {afterVerdict} from '../../domain/verification/review';
 import type {Context} from '../../functions/src/core/context';
+import {encrypt} from '../../functions/src/core/encryption';
 import {publishListing} from '../../functions/src/directory/publish';
 import {availability} from '../../functions/src/scheduling/hours';
+import {chunkOf, fileOf} from '../../functions/src/verification/files';
+import {writeProfile} from '../../functions/src/verification/profiles';
 import {createAccount, type SampleAccount} from './accounts';
+import {samplePdf} from './documents';
 
 export type SampleTherapist = Omit<SampleAccount, 'role'> &
   Partial<Availability> & {listing?: Partial<Listing>};
@@ -23,6 +30,51 @@ export const weekly = (
     startMinute: fromHour * 60,
     endMinute: toHour * 60,
   }));
+
+export const sampleLicense = (therapistId: string): string =>
+  String(createHash('sha256').update(therapistId).digest().readUIntBE(0, 3));
+
+/** In one write and with no call, because nearly every test starts from an approved therapist. */
+async function approveAndPublish(context: Context, listing: Listing) {
+  const {db, settings, now} = context;
+  const {id, ...shown} = listing;
+  const licenseNumber = sampleLicense(id);
+  const pdf = samplePdf(
+    'Licencia profesional',
+    shown.name,
+    `N.º ${licenseNumber}`,
+  );
+  const document = {
+    id: randomUUID(),
+    name: 'licencia.pdf',
+    type: 'pdf' as const,
+    size: pdf.length,
+  };
+  const file = fileOf(db, id, document.id);
+  const chunk = chunkOf(file, 0);
+  const blank = profileFrom(id, null);
+  const pending = afterSubmitting(
+    blank,
+    {...shown, licenseNumber, documents: [document]},
+    now(),
+  );
+  await db.runTransaction(async transaction => {
+    transaction.set(file, {
+      ownerId: id,
+      document,
+      chunksReceived: 1,
+      discardAt: null,
+    });
+    transaction.set(chunk, {encrypted: encrypt(settings, chunk.path, pdf)});
+    writeProfile(
+      context,
+      transaction,
+      blank,
+      afterVerdict(pending, 'approve', ''),
+    );
+  });
+  await publishListing(context, listing);
+}
 
 /** An approved therapist with published hours, by default 08:00 to 20:00 every day. */
 export async function createTherapist(
@@ -43,7 +95,7 @@ export async function createTherapist(
   await availability(context.db)
     .doc(therapist.id)
     .set({timezone: therapist.timezone, rules, exceptions});
-  await publishListing(context, {
+  await approveAndPublish(context, {
     id: therapist.id,
     name: therapist.displayName,
     photo: null,

@@ -1,0 +1,90 @@
+import {base64} from '@scure/base';
+import {Refusal} from '../../../domain/refusal';
+import {
+  DOCUMENT_MAX_BYTES,
+  DOCUMENT_TYPES,
+} from '../../../domain/verification/documents';
+import {PHOTO} from '../../../domain/verification/form';
+import type {DeviceFiles} from '../../../src/services/profileFiles';
+import './files.css';
+import {systemDialog} from './systemDialog';
+
+const chooseFile = (accept: string) =>
+  new Promise<File | undefined>(resolve => {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept,
+    });
+    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
+    input.click();
+  });
+
+/** The browser's file chooser stands in for both pickers, and a dialog for the viewer. */
+export const files: DeviceFiles = {
+  /** With no cropper, it takes the middle square. */
+  async pickPhoto() {
+    const file = await chooseFile('image/*');
+    if (!file) {
+      return null;
+    }
+    const image = await createImageBitmap(file).catch(() => {
+      throw new Refusal('photoUnusable');
+    });
+    const {pixels, quality} = PHOTO;
+    const side = Math.min(image.width, image.height);
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: pixels,
+      height: pixels,
+    });
+    canvas
+      .getContext('2d')
+      ?.drawImage(
+        image,
+        (image.width - side) / 2,
+        (image.height - side) / 2,
+        side,
+        side,
+        0,
+        0,
+        pixels,
+        pixels,
+      );
+    return canvas.toDataURL('image/jpeg', quality).replace(/^.*,/, '');
+  },
+
+  async pickDocument() {
+    const file = await chooseFile('application/pdf,image/*');
+    if (!file) {
+      return null;
+    }
+    if (file.size > DOCUMENT_MAX_BYTES) {
+      throw new Refusal('documentTooLarge');
+    }
+    return {
+      name: file.name,
+      base64: base64.encode(new Uint8Array(await file.arrayBuffer())),
+    };
+  },
+
+  async view(file) {
+    const address = URL.createObjectURL(
+      new Blob([new Uint8Array(base64.decode(file.base64))], {
+        type: DOCUMENT_TYPES[file.type].mimeType,
+      }),
+    );
+    systemDialog('Document viewer', close => (
+      <form className="viewer" action={() => close(null)}>
+        <h2>{file.name}</h2>
+        {file.type === 'pdf' ? (
+          <iframe title={file.name} src={address} />
+        ) : (
+          <img alt={file.name} src={address} />
+        )}
+        <button>Close</button>
+      </form>
+    )).then(() => URL.revokeObjectURL(address));
+  },
+
+  // Closing the dialog drops the only copy.
+  async forgetViewed() {},
+};

@@ -1,0 +1,103 @@
+import {z} from 'zod';
+import {idSchema} from '../id';
+import {defineCall} from '../serverCall';
+
+export const MOST_DOCUMENTS = 5;
+export const DOCUMENT_MAX_BYTES = 10 * 1024 * 1024;
+/** 512 KiB less two bytes: a multiple of three, so that base64 is cut and joined without decoding it. */
+export const CHUNK_BYTES = 512 * 1024 - 2;
+const CHUNK_CHARACTERS = (CHUNK_BYTES / 3) * 4;
+const FILE_NAME_MAX = 120;
+
+/** `signature` is how a file of that type begins. */
+export const DOCUMENT_TYPES = {
+  pdf: {mimeType: 'application/pdf', signature: [0x25, 0x50, 0x44, 0x46, 0x2d]},
+  jpeg: {mimeType: 'image/jpeg', signature: [0xff, 0xd8, 0xff]},
+  png: {
+    mimeType: 'image/png',
+    signature: [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a],
+  },
+};
+export type DocumentType = keyof typeof DOCUMENT_TYPES;
+
+/** A whole, stored file. Its content never changes. */
+export interface CredentialDocument {
+  id: string;
+  name: string;
+  type: DocumentType;
+  size: number;
+}
+
+/** From the content, since a name or a declared type can be anything. */
+export const documentTypeOf = (bytes: Uint8Array): DocumentType | undefined =>
+  (Object.keys(DOCUMENT_TYPES) as DocumentType[]).find(type =>
+    DOCUMENT_TYPES[type].signature.every((byte, at) => bytes[at] === byte),
+  );
+
+export const chunkCount = (size: number): number =>
+  Math.ceil(size / CHUNK_BYTES);
+
+export const MOST_CHUNKS = chunkCount(DOCUMENT_MAX_BYTES);
+
+export const sizeOfBase64 = (base64: string): number =>
+  (base64.length / 4) * 3 - (base64.slice(-2).split('=').length - 1);
+
+/** The calls that upload one file, in order. */
+export function chunksOf(
+  documentId: string,
+  {name, base64}: {name: string; base64: string},
+) {
+  const size = sizeOfBase64(base64);
+  return Array.from({length: chunkCount(size)}, (_, index) => ({
+    documentId,
+    name,
+    size,
+    index,
+    base64: base64.slice(
+      index * CHUNK_CHARACTERS,
+      (index + 1) * CHUNK_CHARACTERS,
+    ),
+  }));
+}
+
+const chunkIndexSchema = z
+  .int()
+  .min(0)
+  .max(MOST_CHUNKS - 1);
+
+/** The last chunk adds the document to the caller's profile. */
+export const uploadDocumentChunkCall = defineCall()({
+  name: 'uploadDocumentChunk',
+  roles: ['therapist'],
+  input: z.strictObject({
+    documentId: z.uuid(),
+    name: z
+      .string()
+      .min(1)
+      .max(1000)
+      .overwrite(name => [...name].slice(0, FILE_NAME_MAX).join('')),
+    size: z.int().min(1),
+    index: chunkIndexSchema,
+    base64: z.base64().min(1).max(CHUNK_CHARACTERS),
+  }),
+  hourlyLimit: 4 * MOST_DOCUMENTS * MOST_CHUNKS,
+});
+
+/** Takes a document out of the form, or drops an upload that broke. */
+export const removeDocumentCall = defineCall()({
+  name: 'removeDocument',
+  roles: ['therapist'],
+  input: z.strictObject({documentId: z.uuid()}),
+  hourlyLimit: 100,
+});
+
+export const readDocumentChunkCall = defineCall<{base64: string}>()({
+  name: 'readDocumentChunk',
+  roles: ['therapist', 'verifier'],
+  input: z.strictObject({
+    therapistId: idSchema,
+    documentId: z.uuid(),
+    index: chunkIndexSchema,
+  }),
+  hourlyLimit: 3000,
+});

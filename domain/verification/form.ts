@@ -1,0 +1,113 @@
+import {z} from 'zod';
+import {personNameSchema, type User} from '../account/user';
+import {LANGUAGES, languageSchema} from '../language';
+import {currencySchema} from '../money';
+import {COUNTRIES, ELSEWHERE, countrySchema} from '../places';
+import {defineCall} from '../serverCall';
+import {genderSchema, specialtySchema} from '../therapist/listing';
+import {readSessionPrice} from '../therapist/price';
+import {sizeOfBase64} from './documents';
+
+export const BIO_MAX = 1000;
+export const MOST_SPECIALTIES = 6;
+const PHOTO_MAX_BYTES = 40_000;
+/** A square of this size and JPEG quality is about half of the limit. */
+export const PHOTO = {pixels: 320, quality: 0.7};
+
+export const photoSchema = z
+  .base64()
+  // A JPEG's first three bytes.
+  .startsWith('/9j/')
+  .refine(photo => sizeOfBase64(photo) <= PHOTO_MAX_BYTES);
+
+export const bioLength = (bio: string): number => [...bio.trim()].length;
+
+const isDistinct = (list: string[]) => new Set(list).size === list.length;
+
+const priceFieldsSchema = z.object({
+  price: z.string(),
+  currency: currencySchema,
+});
+
+/** The profile form's rules, for the screen and the server alike. The price stays as it was typed. */
+export const profileFormSchema = z
+  .strictObject({
+    name: personNameSchema,
+    photo: photoSchema.nullable(),
+    bio: z
+      .string()
+      .trim()
+      .min(1, 'profile.errors.bioMissing')
+      .refine(bio => bioLength(bio) <= BIO_MAX, 'profile.errors.bioTooLong'),
+    gender: genderSchema.nullable(),
+    specialties: z
+      .array(specialtySchema)
+      .min(1, 'profile.errors.specialtiesMissing')
+      .max(MOST_SPECIALTIES, 'profile.errors.tooManySpecialties')
+      .refine(isDistinct),
+    languages: z
+      .array(languageSchema)
+      .min(1, 'profile.errors.languagesMissing')
+      .max(LANGUAGES.length)
+      .refine(isDistinct),
+    ...priceFieldsSchema.shape,
+    licenseCountry: countrySchema
+      .nullable()
+      .refine(Boolean, 'profile.errors.countryMissing'),
+    licenseNumber: z
+      .string()
+      .normalize('NFKC')
+      .trim()
+      .regex(/\d/, 'profile.errors.licenseMissing')
+      .max(40, 'profile.errors.licenseTooLong'),
+  })
+  .superRefine(({price, currency}, context) => {
+    const reading = readSessionPrice(price, currency);
+    if (typeof reading !== 'number') {
+      context.addIssue({
+        code: 'custom',
+        path: ['price'],
+        message: `profile.priceProblems.${reading}`,
+      });
+    }
+  });
+
+export type ProfileForm = z.input<typeof profileFormSchema>;
+
+export function blankForm({displayName, country, language}: User): ProfileForm {
+  const served = country === ELSEWHERE ? null : country;
+  return {
+    name: displayName,
+    photo: null,
+    bio: '',
+    gender: null,
+    specialties: [],
+    languages: [language],
+    price: '',
+    currency: served ? COUNTRIES[served].currency : 'USD',
+    licenseCountry: served,
+    licenseNumber: '',
+  };
+}
+
+/** Sends the form with the documents uploaded so far. */
+export const submitProfileCall = defineCall<{inReview: boolean}>()({
+  name: 'submitProfile',
+  roles: ['therapist'],
+  input: profileFormSchema,
+  hourlyLimit: 30,
+});
+
+/** Goes back to the approved name, licence and documents, and gives the form as it then stands. */
+export const revertProfileCall = defineCall<ProfileForm>()({
+  name: 'revertProfile',
+  roles: ['therapist'],
+  input: z.strictObject({}),
+  hourlyLimit: 30,
+});
+
+export const readPlatformFeeCall = defineCall<{percent: number}>()({
+  name: 'readPlatformFee',
+  roles: ['therapist'],
+  input: z.strictObject({}),
+});

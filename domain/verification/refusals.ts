@@ -1,0 +1,11 @@
+export type VerificationRefusal =
+  | 'documentType'
+  | 'documentTooLarge'
+  | 'documentUnreadable'
+  | 'tooManyDocuments'
+  | 'documentsMissing'
+  | 'uploadBroken'
+  | 'noDocumentViewer'
+  | 'photoUnusable'
+  | 'photosDenied'
+  | 'revisionChanged';

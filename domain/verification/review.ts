@@ -1,0 +1,93 @@
+import {z} from 'zod';
+import {idSchema} from '../id';
+import {defineCall} from '../serverCall';
+import {
+  credentialsOf,
+  type ProfileStatus,
+  type Submission,
+  type TherapistProfile,
+} from './profile';
+
+export const VERDICTS = ['approve', 'reject', 'suspend', 'reinstate'] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+export const needsReason = (verdict: Verdict): boolean =>
+  verdict === 'reject' || verdict === 'suspend';
+
+export function verdictsFor({
+  status,
+  waitingSince,
+}: TherapistProfile): Verdict[] {
+  const open = {
+    approve: waitingSince !== null,
+    reject: waitingSince !== null,
+    suspend: status === 'approved',
+    reinstate: status === 'suspended',
+  };
+  return VERDICTS.filter(verdict => open[verdict]);
+}
+
+/** Deciding on a change of credentials neither unlists a therapist nor lifts a suspension. */
+export function afterVerdict(
+  profile: TherapistProfile,
+  verdict: Verdict,
+  reason: string,
+): TherapistProfile {
+  const {approved, submitted, status} = profile;
+  const changes: Record<Verdict, Partial<TherapistProfile>> = {
+    approve: {
+      status: approved ? status : 'approved',
+      approved: submitted && credentialsOf(submitted),
+      waitingSince: null,
+    },
+    reject: {
+      status: approved ? status : 'rejected',
+      rejectReason: reason,
+      waitingSince: null,
+    },
+    suspend: {status: 'suspended', suspendReason: reason},
+    reinstate: {status: 'approved', suspendReason: null},
+  };
+  return {...profile, ...changes[verdict], revision: profile.revision + 1};
+}
+
+export interface PastDecision {
+  verdict: Verdict;
+  revision: number;
+  reason: string;
+  verifierName: string;
+  at: number;
+}
+
+export interface Review {
+  profile: TherapistProfile & {submitted: Submission};
+  /** Other accounts that claim this licence. */
+  sameLicense: {id: string; name: string; status: ProfileStatus}[];
+  /** The latest first. */
+  decisions: PastDecision[];
+}
+
+/** A snapshot and not a listener, so that nothing changes under the verifier's eyes. */
+export const openReviewCall = defineCall<Review>()({
+  name: 'openReview',
+  roles: ['verifier'],
+  input: z.strictObject({therapistId: idSchema}),
+});
+
+export const decideProfileCall = defineCall()({
+  name: 'decideProfile',
+  roles: ['verifier'],
+  input: z
+    .strictObject({
+      therapistId: idSchema,
+      /** The revision that the verifier was shown. */
+      revision: z.int().min(0),
+      verdict: z.enum(VERDICTS),
+      reason: z.string().trim().max(500, 'review.reasonTooLong'),
+    })
+    .refine(({verdict, reason}) => reason !== '' || !needsReason(verdict), {
+      path: ['reason'],
+      error: 'review.reasonMissing',
+    }),
+  hourlyLimit: 300,
+});

@@ -1,0 +1,25 @@
+import type {Area} from '../core/area';
+import {
+  readDocumentChunk,
+  removeDocument,
+  uploadDocumentChunk,
+} from './documents';
+import {decideProfile, openReview} from './review';
+import {sweepProfiles} from './settle';
+import {readPlatformFee, revertProfile, submitProfile} from './submit';
+import {grantVerifier, removeVerifier} from './verifiers';
+
+export const verification: Area = {
+  endpoints: [
+    submitProfile,
+    revertProfile,
+    readPlatformFee,
+    uploadDocumentChunk,
+    removeDocument,
+    readDocumentChunk,
+    openReview,
+    decideProfile,
+  ],
+  jobs: [sweepProfiles],
+  commands: [grantVerifier, removeVerifier],
+};

@@ -1,0 +1,92 @@
+import type {Transaction} from 'firebase-admin/firestore';
+import {fold} from '../../../domain/text';
+import {nameKeysOf} from '../../../domain/thread';
+import {
+  licenseKeyOf,
+  profileFrom,
+  publicListing,
+  type TherapistProfile,
+} from '../../../domain/verification/profile';
+import {defineCollection} from '../core/collection';
+import type {Context} from '../core/context';
+import {listings} from '../directory/listings';
+import {fileOf} from './files';
+
+interface StoredProfile extends TherapistProfile {
+  /** These three are what verifiers look a profile up by. */
+  licenseKeys: string[];
+  nameKeys: Record<string, true>;
+  sortName: string;
+  /** True from a new revision until the directory and the bookings have followed it. */
+  unsettled: boolean;
+}
+
+export const profiles =
+  defineCollection<Partial<StoredProfile>>('therapistProfiles');
+
+export async function readProfile(
+  {db}: Context,
+  therapistId: string,
+  transaction?: Transaction,
+): Promise<TherapistProfile> {
+  const reference = profiles(db).doc(therapistId);
+  const stored = await (transaction?.get(reference) ?? reference.get());
+  return profileFrom(therapistId, stored.data());
+}
+
+const documentsInUse = ({documents, submitted, approved}: TherapistProfile) =>
+  new Set(
+    [
+      ...documents,
+      ...(submitted?.documents ?? []),
+      ...(approved?.documents ?? []),
+    ].map(({id}) => id),
+  );
+
+export function writeListing(
+  {db}: Context,
+  transaction: Transaction,
+  profile: TherapistProfile,
+): void {
+  const reference = listings(db).doc(profile.id);
+  const listing = publicListing(profile);
+  if (listing) {
+    transaction.set(reference, listing);
+  } else {
+    transaction.delete(reference);
+  }
+}
+
+/**
+ * Writes a profile that this transaction read, and discards the files that it no longer
+ * uses. A new revision takes its listing with it, and leaves the rest to `settleProfile`.
+ */
+export function writeProfile(
+  context: Context,
+  transaction: Transaction,
+  before: TherapistProfile,
+  after: TherapistProfile,
+): void {
+  const {db, now} = context;
+  const isRevised = after.revision !== before.revision;
+  const claims = [after.approved, after.submitted].filter(
+    claim => claim !== null,
+  );
+  const names = claims.map(({name}) => name).join(' ');
+  transaction.set(profiles(db).doc(after.id), {
+    ...after,
+    licenseKeys: claims.map(licenseKeyOf),
+    nameKeys: nameKeysOf(names),
+    sortName: fold(claims[0]?.name ?? ''),
+    ...(isRevised && {unsettled: true}),
+  });
+  if (isRevised) {
+    writeListing(context, transaction, after);
+  }
+  const kept = documentsInUse(after);
+  for (const id of documentsInUse(before)) {
+    if (!kept.has(id)) {
+      transaction.update(fileOf(db, after.id, id), {discardAt: now()});
+    }
+  }
+}

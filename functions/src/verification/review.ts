@@ -1,0 +1,97 @@
+import {Refusal} from '../../../domain/refusal';
+import {licenseKeyOf, profileFrom} from '../../../domain/verification/profile';
+import {
+  afterVerdict,
+  decideProfileCall,
+  openReviewCall,
+  verdictsFor,
+} from '../../../domain/verification/review';
+import {users} from '../account/users';
+import {audit, auditTrail} from '../audit/auditLog';
+import {handle} from '../core/endpoint';
+import {profiles, readProfile, writeProfile} from './profiles';
+import {settleOrLeaveToJob, settleProfile} from './settle';
+
+const MOST_DECISIONS = 50;
+const MOST_WITH_ONE_LICENSE = 10;
+
+export const openReview = handle(
+  openReviewCall,
+  async (context, _verifier, {therapistId}) => {
+    const profile = await readProfile(context, therapistId);
+    const {submitted} = profile;
+    if (!submitted) {
+      throw new Refusal('notFound');
+    }
+    const [claimants, trail] = await Promise.all([
+      profiles(context.db)
+        .where('licenseKeys', 'array-contains', licenseKeyOf(submitted))
+        .limit(MOST_WITH_ONE_LICENSE)
+        .get(),
+      auditTrail(context, therapistId, 'profileDecided', MOST_DECISIONS),
+    ]);
+    return {
+      profile: {...profile, submitted},
+      sameLicense: claimants.docs
+        .filter(({id}) => id !== therapistId)
+        .map(claimant => profileFrom(claimant.id, claimant.data()))
+        .map(other => ({
+          id: other.id,
+          name: (other.approved ?? other.submitted)?.name ?? '',
+          status: other.status,
+        })),
+      decisions: trail
+        .map(({details, at}) => ({...details, at}))
+        .sort((a, b) => b.revision - a.revision),
+    };
+  },
+);
+
+export const decideProfile = handle(
+  decideProfileCall,
+  async (context, verifier, {therapistId, revision, verdict, reason}) => {
+    const {db} = context;
+    // A suspension that was cut short finishes before it can be lifted.
+    if (
+      verdict === 'reinstate' &&
+      (await profiles(db).doc(therapistId).get()).data()?.unsettled
+    ) {
+      await settleProfile(context, therapistId);
+    }
+    await db.runTransaction(async transaction => {
+      const profile = await readProfile(context, therapistId, transaction);
+      const account = await transaction.get(users(db).doc(therapistId));
+      if (!account.exists || account.data()?.deletedAt) {
+        throw new Refusal('therapistUnavailable');
+      }
+      if (
+        profile.revision !== revision ||
+        !verdictsFor(profile).includes(verdict)
+      ) {
+        throw new Refusal('revisionChanged');
+      }
+      const after = afterVerdict(profile, verdict, reason);
+      writeProfile(context, transaction, profile, after);
+      if (verdict === 'approve' && after.approved) {
+        transaction.update(account.ref, {displayName: after.approved.name});
+      }
+      await audit(
+        context,
+        {
+          action: 'profileDecided',
+          actorId: verifier.id,
+          subjectId: therapistId,
+          details: {
+            verdict,
+            revision,
+            reason,
+            verifierName: verifier.displayName,
+          },
+        },
+        transaction,
+      );
+    });
+    await settleOrLeaveToJob(context, therapistId);
+    return null;
+  },
+);

@@ -1,0 +1,93 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  needsReason,
+  verdictsFor,
+  type Verdict,
+} from '../../../domain/verification/review';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Column, Row} from '../../components/Layout';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {useReviewQuery} from '../../store/profile';
+import type {ScreenProps} from '../../types/routes';
+import {ApplicantCard} from './ApplicantCard';
+import {CredentialsReview} from './CredentialsReview';
+import {DecisionSheet} from './DecisionSheet';
+import {PastDecisions} from './PastDecisions';
+
+export function ReviewScreen({navigation, route}: ScreenProps<'Review'>) {
+  const {t} = useTranslation();
+  // A silent refetch could swap the revision between reading it and deciding on it.
+  const review = useReviewQuery(route.params, {refetchOnReconnect: false});
+  const [verdict, setVerdict] = useState<Verdict>();
+  const [reason, setReason] = useState('');
+  const [wasOvertaken, setWasOvertaken] = useState(false);
+  const profile = review.data?.profile;
+  const verdicts = profile ? verdictsFor(profile).reverse() : [];
+
+  return (
+    <Screen
+      title={t('review.title')}
+      footer={
+        (verdicts.length > 0 || wasOvertaken) && (
+          <>
+            {wasOvertaken && (
+              <Banner tone="warning" text={t('refusals.revisionChanged')} />
+            )}
+            <Row wrap>
+              {verdicts.map(option => (
+                <Button
+                  key={option}
+                  variant={needsReason(option) ? 'danger' : 'primary'}
+                  label={t(`review.${option}.action`)}
+                  disabled={review.isFetching}
+                  onPress={() => setVerdict(option)}
+                  style={styles.verdict}
+                />
+              ))}
+            </Row>
+          </>
+        )
+      }>
+      <Loaded query={review}>
+        {shown => (
+          <>
+            <Row wrap gap={16} style={styles.columns}>
+              <Column style={styles.column}>
+                <ApplicantCard profile={shown.profile} />
+              </Column>
+              <Column gap={16} style={styles.column}>
+                <CredentialsReview {...shown} />
+              </Column>
+            </Row>
+            <PastDecisions decisions={shown.decisions} />
+          </>
+        )}
+      </Loaded>
+      {verdict && profile && (
+        <DecisionSheet
+          profile={profile}
+          verdict={verdict}
+          reason={reason}
+          onReasonChange={setReason}
+          onDecided={navigation.goBack}
+          onOvertaken={() => {
+            setVerdict(undefined);
+            setWasOvertaken(true);
+            review.refetch();
+          }}
+          onClose={() => setVerdict(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: {alignItems: 'flex-start'},
+  column: {flexGrow: 1, flexShrink: 1, flexBasis: 300},
+  verdict: {flexGrow: 1, flexBasis: 120},
+});

@@ -1,0 +1,51 @@
+import {removeDocumentCall} from '../../domain/verification/documents';
+import {
+  readPlatformFeeCall,
+  revertProfileCall,
+  submitProfileCall,
+} from '../../domain/verification/form';
+import {
+  decideProfileCall,
+  openReviewCall,
+} from '../../domain/verification/review';
+import {
+  readUnsentDraft,
+  saveDraft,
+  watchOwnProfile,
+  watchProfiles,
+} from '../services/profile';
+import {pickPhoto} from '../services/profileFiles';
+import {api, fromServer, fromService} from './api';
+import {live} from './live';
+
+export const {
+  useOwnProfileQuery,
+  useUnsentDraftQuery,
+  useSaveProfileDraftMutation,
+  usePlatformFeeQuery,
+  usePickPhotoMutation,
+  useRemoveDocumentMutation,
+  useSubmitProfileMutation,
+  useRevertProfileMutation,
+  useProfilesQuery,
+  useReviewQuery,
+  useDecideProfileMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    ownProfile: build.query(live(watchOwnProfile)),
+    unsentDraft: build.query({
+      ...fromService(readUnsentDraft),
+      keepUnusedDataFor: 0,
+    }),
+    saveProfileDraft: build.mutation(fromService(saveDraft)),
+    platformFee: build.query(fromServer(readPlatformFeeCall)),
+    pickPhoto: build.mutation(fromService(pickPhoto)),
+    removeDocument: build.mutation(fromServer(removeDocumentCall)),
+    submitProfile: build.mutation(fromServer(submitProfileCall)),
+    revertProfile: build.mutation(fromServer(revertProfileCall)),
+    // Each search is a listener of its own.
+    profiles: build.query({...live(watchProfiles), keepUnusedDataFor: 5}),
+    review: build.query({...fromServer(openReviewCall), keepUnusedDataFor: 0}),
+    decideProfile: build.mutation(fromServer(decideProfileCall)),
+  }),
+});
