@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {AppState, Platform, StyleSheet} from 'react-native';
-import InCallManager from 'react-native-incall-manager';
 import {
   PERMISSIONS,
   RESULTS,
@@ -15,6 +14,7 @@ import {
   type MediaStreamTrack,
 } from 'react-native-webrtc';
 import type {CallDevice, VideoViewProps} from '../services/call/device';
+import {enterCallMode} from './callMode';
 
 const {ANDROID, IOS} = PERMISSIONS;
 const onAndroid = Platform.OS === 'android';
@@ -64,11 +64,7 @@ export const callDevice: CallDevice = {
 
   connect: settings => new RTCPeerConnection(settings),
 
-  enterCallMode() {
-    // In video mode it keeps the screen on, and prefers a headset, then the speaker.
-    InCallManager.start({media: 'video'});
-    return () => InCallManager.stop();
-  },
+  enterCallMode,
 
   watchCameraSuspended(onChange) {
     const watching = AppState.addEventListener('change', state =>

@@ -106,6 +106,7 @@ export const es = {
     roomClosed: 'Esta sesión ya terminó.',
     sessionCalledOff: 'Esta sesión ya no está reservada.',
   },
+  underWay: 'Llamada en curso',
 };
 
 export const en: typeof es = {
@@ -216,6 +217,7 @@ export const en: typeof es = {
     roomClosed: 'This session is over.',
     sessionCalledOff: 'This session is no longer booked.',
   },
+  underWay: 'Call in progress',
 };
 
 export const pt: typeof es = {
@@ -326,4 +328,5 @@ export const pt: typeof es = {
     roomClosed: 'Esta sessão já terminou.',
     sessionCalledOff: 'Esta sessão não está mais reservada.',
   },
+  underWay: 'Chamada em andamento',
 };

@@ -7,6 +7,7 @@ import {SECOND} from '../../../domain/time';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Screen} from '../../components/Screen';
 import {useServices} from '../../context/ServicesContext';
+import {i18n} from '../../i18n';
 import type {LocalMedia} from '../../services/call/localMedia';
 import {WAITING} from '../../services/call/meeting';
 import {enterRoom, type Admission} from '../../services/call/room';
@@ -39,6 +40,7 @@ export function Call({booking, name, media, admission, onEnd}: CallProps) {
       enterRoom(services, {
         admission,
         media,
+        notice: i18n.t('call.underWay'),
         onChange: setMeeting,
         onInterrupted: onEnd,
       }),
@@ -61,10 +63,13 @@ export function Call({booking, name, media, admission, onEnd}: CallProps) {
       title={name}
       scroll={false}
       footer={<Controls media={media} onHangUp={hangUp} />}>
-      <Stage name={name} meeting={meeting} media={media}>
-        <SessionClock startAt={booking.startAt} now={now} />
-        <CallNotices name={name} meeting={meeting} media={media} />
-      </Stage>
+      <Stage
+        name={name}
+        meeting={meeting}
+        media={media}
+        clock={<SessionClock startAt={booking.startAt} now={now} />}
+        notices={<CallNotices name={name} meeting={meeting} media={media} />}
+      />
       <ConfirmSheet
         visible={leaving}
         title={t('call.leave.title')}

@@ -1,13 +1,16 @@
 import Headphones from 'lucide-react-native/icons/headphones';
 import VideoOff from 'lucide-react-native/icons/video-off';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {SECOND} from '../../../domain/time';
 import {Banner} from '../../components/Banner';
 import {useServices} from '../../context/ServicesContext';
 import type {LocalMedia} from '../../services/call/localMedia';
 import type {MeetingState} from '../../services/call/meeting';
 import {showFailure} from '../../utils/toast';
 import {useMediaState} from './useLocalMedia';
+
+const READING_TIME = 10 * SECOND;
 
 interface CallNoticesProps {
   name: string;
@@ -21,7 +24,11 @@ export function CallNotices({name, meeting, media}: CallNoticesProps) {
   const {callDevice} = useServices();
   const {audioOnly, obstacles} = useMediaState(media);
   // Whoever joined without a camera has been told why, and is told again only on trying it.
-  const [explained] = useState(obstacles);
+  const [explained, setExplained] = useState(obstacles);
+  useEffect(() => {
+    const timer = setTimeout(() => setExplained(obstacles), READING_TIME);
+    return () => clearTimeout(timer);
+  }, [obstacles]);
 
   if (audioOnly) {
     return (

@@ -84,8 +84,11 @@ export interface CallDevice {
   openSettings(): Promise<unknown>;
   /** The connection plays the sound that it receives. */
   connect(settings: IceSettings): Connection;
-  /** Keeps the screen awake and sends sound to the speaker or a headset, until the answer is called. */
-  enterCallMode(): () => void;
+  /**
+   * Keeps the screen awake, sends sound to the speaker or a headset, and keeps
+   * the microphone while the app is out of sight. It returns the way to stop.
+   */
+  enterCallMode(notice: string): () => void;
   /** Reports when the system takes the camera from an app that is out of sight, and when it gives it back. */
   watchCameraSuspended(onChange: (suspended: boolean) => void): () => void;
   /** Fills its parent. */

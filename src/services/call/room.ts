@@ -32,6 +32,8 @@ export async function requestAdmission(
 interface Stay {
   admission: Admission;
   media: LocalMedia;
+  /** What the system shows while the call goes on out of sight. */
+  notice: string;
   onChange(state: MeetingState): void;
   onInterrupted(interruption: Interruption): void;
 }
@@ -39,7 +41,7 @@ interface Stay {
 /** Enters the room, and returns the way to leave it. */
 export function enterRoom(
   services: Services,
-  {admission, media, onChange, onInterrupted}: Stay,
+  {admission, media, notice, onChange, onInterrupted}: Stay,
 ): () => void {
   const {backend, callDevice} = services;
   const {booking, token, clockOffset} = admission;
@@ -67,7 +69,7 @@ export function enterRoom(
         callServer(backend, checkInCall, {bookingId: booking.id, connected}),
     }),
     () => meeting.leave(),
-    callDevice.enterCallMode(),
+    callDevice.enterCallMode(notice),
   ];
   return () => stops.forEach(stop => stop());
 }
