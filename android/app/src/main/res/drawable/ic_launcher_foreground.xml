@@ -1,0 +1,23 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="58"
+    android:viewportHeight="58">
+    <group android:translateX="17" android:translateY="17.3">
+        <path
+            android:pathData="M2 6q2.5-4 5 0t5 0 5 0 5 0"
+            android:strokeColor="#FFFFFF"
+            android:strokeLineCap="round"
+            android:strokeWidth="2" />
+        <path
+            android:pathData="M2 12.8q2.5-2.4 5 0t5 0 5 0 5 0"
+            android:strokeColor="#FFFFFF"
+            android:strokeLineCap="round"
+            android:strokeWidth="2" />
+        <path
+            android:pathData="M2 19q2.5-0.8 5 0t5 0 5 0 5 0"
+            android:strokeColor="#FFFFFF"
+            android:strokeLineCap="round"
+            android:strokeWidth="2" />
+    </group>
+</vector>
