@@ -3,35 +3,40 @@ import {spanish} from './es';
 import {compile} from './notation';
 import {portuguese} from './pt';
 import {ENOUGH_HINTS, HINT_WEIGHTS, type LanguageRules} from './rules';
-import {respeller} from './spelling';
+import {respeller, sounder} from './spelling';
+import {NO_MATCH} from './steps';
 import {wordsOf} from './words';
 
 const SET_ASIDE = '-';
 
 function readerOf({spelling, ...rules}: LanguageRules) {
+  const sound = sounder(spelling);
   const respell = respeller(spelling);
-  const harmless = compile(rules.harmless, spelling);
+  const harmless = compile(rules.harmless, sound);
   const patterns = Object.entries({sign: rules.signs, ...rules.hints}).map(
-    ([name, phrases]) => ({name, pattern: compile(phrases, spelling)}),
+    ([name, phrases]) => ({name, match: compile(phrases, sound).match}),
   );
 
   return {
-    withoutHarmless(words: string[]): string[] {
-      const respelled = words.map(respell);
-      const struck = ` ${respelled.join('')}`.replace(harmless, phrase =>
-        SET_ASIDE.repeat(phrase.length),
+    withoutHarmless(typed: string[]): string[] {
+      const respelled = typed.map(respell);
+      const words = respelled.flat();
+      const origins = respelled.flatMap((parts, index) =>
+        parts.map(() => index),
       );
-      let at = 1;
-      return words.map((word, index) => {
-        const kept = struck[at] === SET_ASIDE ? SET_ASIDE : word;
-        at += respelled[index]?.length ?? 0;
-        return kept;
-      });
+      const struck = new Set(
+        words.flatMap((_, at) =>
+          origins.slice(at, Math.max(at, harmless.match(words, at))),
+        ),
+      );
+      return typed.map((word, index) => (struck.has(index) ? SET_ASIDE : word));
     },
-    findings(words: string[]): string[] {
-      const text = ` ${words.map(respell).join('')}`;
+    findings(typed: string[]): string[] {
+      const words = typed.flatMap(respell);
       return patterns
-        .filter(({pattern}) => text.search(pattern) >= 0)
+        .filter(({match}) =>
+          words.some((_, at) => match(words, at) !== NO_MATCH),
+        )
         .map(({name}) => name);
     },
   };

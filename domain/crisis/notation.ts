@@ -1,4 +1,42 @@
-import {soundOf, type Spelling} from './spelling';
+import {
+  NO_MATCH,
+  either,
+  end,
+  gap,
+  numberAbove,
+  where,
+  wordLike,
+  type Step,
+} from './steps';
+
+/** A part of a rule, waiting for what follows it. */
+type Part = (next: Step) => Step;
+
+const SIGNS: Record<string, Part> = {
+  _: next => gap(3, next, '.'),
+  '…': next => gap(12, next),
+  '.': next => either([wordLike('.', next), wordLike(',', next)]),
+  '#': next => numberAbove(5, next),
+};
+
+const peek =
+  (offset: number, wanted: boolean) =>
+  (inner: Part): Part =>
+  next => {
+    const {match} = inner(end);
+    return where(
+      (words, at) => (match(words, at + offset) !== NO_MATCH) === wanted,
+      next,
+    );
+  };
+
+const BRACKETS: Record<string, (inner: Part) => Part> = {
+  '(': inner => inner,
+  '[': inner => next => either([inner(next), next]),
+  '=(': peek(0, true),
+  '!(': peek(0, false),
+  '<!(': peek(-1, false),
+};
 
 /**
  * Rules are phrases in ordinary spelling, without accents or apostrophes:
@@ -12,33 +50,47 @@ import {soundOf, type Spelling} from './spelling';
  *
  * Nothing repeats without a bound, so matching takes time in step with the text.
  */
-const SYMBOLS: Record<string, string> = {
-  '(': '(?:',
-  ')': ')',
-  '[': '(?:',
-  ']': ')?',
-  '|': '|',
-  '!(': '(?!',
-  '=(': '(?=',
-  _: '(?:[^ .]+ ){0,3}?',
-  '…': '(?:[^ ]+ ){0,12}?',
-  '.': '[.,] ',
-  '#': '(?:[6-9]|\\d{2,5}) ',
-};
+export function compile(
+  rules: string[],
+  sound: (word: string) => string,
+): Step {
+  const tokens = rules.join('|').match(/[a-z*]+|(?:<!|!|=)\(|\S/g) ?? [];
+  let at = 0;
 
-const translate = (rule: string, spelling: Spelling): string =>
-  rule.replace(
-    /<!\(([^)]*)\)|([a-z*]+)|[!=]\(|[^a-z]/g,
-    (symbol, notAfter?: string, word?: string) => {
-      if (notAfter) {
-        return `(?<! (?:${translate(notAfter, spelling)}))`;
+  function readChoice(): Part {
+    let parts: Part[] = [];
+    const branches = [parts];
+    for (
+      let token = tokens[at++];
+      token && !')]'.includes(token);
+      token = tokens[at++]
+    ) {
+      if (token === '|') {
+        parts = [];
+        branches.push(parts);
+      } else {
+        parts.push(readPart(token));
       }
-      return word
-        ? `${soundOf(word, spelling).replace(/\*/g, '\\w*')} `
-        : (SYMBOLS[symbol] ?? '');
-    },
-  );
+    }
+    return next =>
+      either(
+        branches.map(branch =>
+          branch.reduceRight((rest, part) => part(rest), next),
+        ),
+      );
+  }
 
-/** Finds any of the rules, from the start of a word, in text that was respelled the same way. */
-export const compile = (rules: string[], spelling: Spelling): RegExp =>
-  new RegExp(`(?<= )(?:${translate(rules.join('|'), spelling)})`, 'g');
+  function readPart(token: string): Part {
+    return (
+      BRACKETS[token]?.(readChoice()) ??
+      SIGNS[token] ??
+      (next => wordLike(sound(token), next))
+    );
+  }
+
+  const choice = readChoice();
+  if (at !== tokens.length + 1) {
+    throw new Error('A crisis rule has unbalanced brackets');
+  }
+  return choice(end);
+}

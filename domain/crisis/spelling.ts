@@ -13,11 +13,13 @@ export interface Spelling {
 
 const list = (words: string) => words.trim().split(/\s+/);
 
-/** One spelling for all that sound alike, however far their letters are stretched. */
-export const soundOf = (word: string, {sounds}: Spelling): string =>
-  sounds
-    .reduce((sound, [letters, one]) => sound.replace(letters, one), word)
-    .replace(/([a-z])(?=\1)/g, '');
+/** Gives one spelling to all that sound alike, however far their letters are stretched. */
+export const sounder =
+  ({sounds}: Spelling) =>
+  (word: string): string =>
+    sounds
+      .reduce((sound, [letters, one]) => sound.replace(letters, one), word)
+      .replace(/([a-z])(?=\1)/g, '');
 
 function isOneSlipFrom(typed: string, word: string): boolean {
   if (Math.abs(typed.length - word.length) > 1 || typed[0] !== word[0]) {
@@ -40,16 +42,16 @@ const isMaskOf = (typed: string, word: string): boolean =>
   typed.length === word.length &&
   [...typed].every((letter, at) => letter === '*' || letter === word[at]);
 
-/** Respells a typed word as a language's rules know it: no word, one or several, each followed by a space. */
-export function respeller(spelling: Spelling): (typed: string) => string {
-  const sound = (word: string) => soundOf(word, spelling);
-  const mistyped = list(spelling.oftenMistyped).map(sound);
+/** Respells a typed word as a language's rules know it: as no word, one or several. */
+export function respeller(spelling: Spelling): (typed: string) => string[] {
+  const sound = sounder(spelling);
+  const heardIn = (words: string) => list(words).map(sound);
+  const mistyped = heardIn(spelling.oftenMistyped);
   const masked = list(`${spelling.oftenMasked} ${spelling.oftenMistyped}`);
-  const known = new Map<string, string>();
-  mistyped.forEach(word => known.set(word, `${word} `));
-  list(spelling.fillers).forEach(word => known.set(sound(word), ''));
+  const known = new Map(mistyped.map(word => [word, [word]]));
+  heardIn(spelling.fillers).forEach(word => known.set(word, []));
   Object.entries(spelling.variants).forEach(([phrase, variants]) =>
-    list(variants).forEach(word => known.set(sound(word), `${sound(phrase)} `)),
+    heardIn(variants).forEach(word => known.set(word, heardIn(phrase))),
   );
 
   return typed => {
@@ -57,8 +59,9 @@ export function respeller(spelling: Spelling): (typed: string) => string {
       typed.includes('*') && masked.find(word => isMaskOf(typed, word));
     const heard = sound(unmasked || typed);
     return (
-      known.get(heard) ??
-      `${mistyped.find(word => isOneSlipFrom(heard, word)) ?? heard} `
+      known.get(heard) ?? [
+        mistyped.find(word => isOneSlipFrom(heard, word)) ?? heard,
+      ]
     );
   };
 }

@@ -10,7 +10,7 @@ const idioms = [
   `(shoot* ${MYSELF} in the foot|cut* ${MYSELF} (some|off|a|short)|burn* ${MYSELF} out|drown* ${MYSELF} in (work|music|books)|shoot (him|her|them|me) (a|an))`,
   '(mom|mum|mother|parents|boss|teacher|coach|sister|friend|dentist|trainer|therapist) [is|are] (going to|will|would) kill me =(when|if|for|because|lol|lmao|haha*)',
   '(job|work|heat|stress|deadline*|exam*|commute|class|workout|diet|schedule|week|anxiety|it|this|that) [is|are] (going to|will|would|might) kill me',
-  '(kill|murder|strangle) (me|him|her|them|my *) … (lol|lmao|haha*|jk)',
+  '(kill|murder|strangle) (me|him|her|them|my !(self) *) =(… (lol|lmao|haha*|jk))',
   '((career|political|social|financial) suicide|suicide (squad|mission|sprints|drills|doors|bomb*)|overdos* (on|of) (sugar|coffee|caffeine|chocolate|cuteness|netflix|candy))',
   '((it|that|grief|reality|news|this) [all|finally|still] (hit|hits) me|(hit|hits|hitting) me (up|hard|that|like|so hard that i cried)|beat* me (at|in) !(the face|the head|home|night|front))',
 ];

@@ -4,7 +4,7 @@ export const spelling: Spelling = {
   sounds: [
     // Or squeezing its letters would leave "nose".
     [/noo+se/g, 'nuse'],
-    [/c(?=[ei])/g, 's'],
+    [/c{1,9}(?=[ei])/g, 's'],
   ],
   variants: {
     'i am': 'im',

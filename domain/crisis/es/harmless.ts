@@ -12,7 +12,7 @@ const idioms = [
   'matar* (el|la|las|los|dos|un|una) (tiempo|rato|hambre|aburrimiento|ganas|horas|pajaros|gusanillo|mosquito*|cucaracha*|arana)',
   '(mama|madre|papas|padres|vieja|jefe|jefa|profe*|entrenador*|nutri*|amiga|hermana|dentista|psicolog*) me (va a|van a|quiere) matar =(cuando|si|por|porque|jaja*|. jaja*)',
   '(trabajo|calor|frio|estres|ansiedad|dolor|tesis|examen*|uni|universidad|rutina|espera|insomnio|dieta|trafico|semana|horario|cafe) _ (me (va a|van a) matar|(va a|van a) matarme|me mato)',
-  'me (va a|van a) matar … (jaja*|jeje*|xd)',
+  'me (va a|van a) matar =(… (jaja*|jeje*|xd))',
   '(chiste|meme|video|final|eso|escena|frase|comentario) me mato',
   '(mision|escuadron|ritmo|plan|comando|atentado) suicida',
   'suicidio (politico|social|profesional|laboral|economico|financiero|academico)',

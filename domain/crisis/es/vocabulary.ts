@@ -2,11 +2,11 @@ import type {Spelling} from '../spelling';
 
 export const spelling: Spelling = {
   sounds: [
-    [/ch/g, 'x'],
+    [/c{1,9}h+/g, 'x'],
     [/h/g, ''],
-    [/ll(?=[aeiou*])/g, 'y'],
-    [/c(?=[ei])|z/g, 's'],
-    [/qu?|c/g, 'k'],
+    [/l{2,9}(?=[aeiou*])/g, 'y'],
+    [/c{1,9}(?=[ei])|z/g, 's'],
+    [/qu*|c/g, 'k'],
     [/g(?=[ei])/g, 'j'],
     [/v/g, 'b'],
   ],

@@ -10,7 +10,7 @@ const idioms = [
   'matar [a|o|as|essa|minha] (saudade*|tempo|aula*|fome|sede|vontade|curiosidade|charada|barata*)',
   '(mae|pais|chefe|prof*|amiga|irma|nutri*|personal|dentista|psicolog*) (vai|vao|quer) me matar =(quando|se|por|porque|k|rs*|haha*)',
   '(trabalho|calor|frio|estresse|ansiedade|dor|tcc|prova*|faculdade|rotina|espera|insonia|dieta|transito|semana|saudade|isso|treino|o que) [ainda|vai|vao|ainda vai] me matar !(se eu)',
-  '(vai|vao) me matar … (k|rs*|haha*)',
+  '(vai|vao) me matar =(… (k|rs*|haha*))',
   '((missao|esquadrao) suicida|suicidio (politico|social|profissional|financeiro)|overdose de (acucar|cafe*|fofura|chocolate|informacao|serie*))',
   'me (bate|bateu) (um|uma|aquel*|a|o) !(vez)',
 ];

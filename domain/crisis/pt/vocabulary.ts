@@ -2,10 +2,10 @@ import type {Spelling} from '../spelling';
 
 export const spelling: Spelling = {
   sounds: [
-    [/ch/g, 'x'],
-    [/^h/, ''],
-    [/c(?=[ei])|z/g, 's'],
-    [/qu?|c/g, 'k'],
+    [/c{1,9}h+/g, 'x'],
+    [/^h+/, ''],
+    [/c{1,9}(?=[ei])|z/g, 's'],
+    [/qu*|c/g, 'k'],
     // Speech drops an infinitive's r, and so does chat: "quero morre".
     [/(?<=..[aei])r+$/, ''],
   ],
