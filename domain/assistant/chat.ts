@@ -1,0 +1,45 @@
+import {z} from 'zod';
+import {languageSchema, type Language} from '../language';
+import {defineCall} from '../serverCall';
+
+/** Characters in one turn, the patient's or the assistant's. */
+export const TURN_MAX = 2000;
+export const RECENT_TURNS = 11;
+export const REPLIES_PER_HOUR = 60;
+
+export const turnSchema = z.strictObject({
+  role: z.enum(['user', 'assistant']),
+  text: z.string().trim().min(1).max(TURN_MAX),
+});
+export type Turn = z.infer<typeof turnSchema>;
+
+export interface Reply {
+  text: string;
+  crisisFlag: boolean;
+}
+
+/** The handler counts the hourly limit itself, after it has looked for a crisis. */
+export const assistantReplyCall = defineCall<Reply>()({
+  name: 'assistantReply',
+  roles: ['patient'],
+  input: z.strictObject({
+    language: languageSchema,
+    /** Oldest first, ending with the one to answer. */
+    turns: z
+      .array(turnSchema)
+      .max(RECENT_TURNS)
+      .refine(turns => turns[turns.length - 1]?.role === 'user'),
+  }),
+});
+
+const CARING_WORDS: Record<Language, string> = {
+  es: 'Gracias por contármelo. Lo que describes es serio y merece la ayuda de una persona ahora mismo. Si tú o alguien más corre peligro, llama a uno de estos números. Si puedes, pide a alguien de confianza que te acompañe.',
+  en: 'Thank you for telling me. What you describe is serious, and deserves a person’s help right now. If you or someone else is in danger, call one of these numbers. If you can, ask someone you trust to be with you.',
+  pt: 'Agradeço por me contar. O que você descreve é sério e merece a ajuda de uma pessoa agora mesmo. Se você ou alguém corre perigo, ligue para um destes números. Se puder, peça a alguém de confiança que fique com você.',
+};
+
+/** The only answer to a crisis, whoever noticed it. A model never words this one. */
+export const crisisReply = (language: Language): Reply => ({
+  text: CARING_WORDS[language],
+  crisisFlag: true,
+});

@@ -1,0 +1,1 @@
+export type AssistantRefusal = 'assistantUnavailable';

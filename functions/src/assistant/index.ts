@@ -1,0 +1,4 @@
+import type {Area} from '../core/area';
+import {assistantReply} from './assistantReply';
+
+export const assistant: Area = {endpoints: [assistantReply]};

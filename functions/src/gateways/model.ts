@@ -1,0 +1,65 @@
+import {z} from 'zod';
+import type {Turn} from '../../../domain/assistant/chat';
+import type {Settings} from '../core/settings';
+
+export interface Question<Answer> {
+  name: string;
+  instructions: string;
+  turns: Turn[];
+  answer: z.ZodType<Answer>;
+  timeoutMs: number;
+}
+
+export interface ModelGateway {
+  /** Throws unless an answer of the right shape comes in time. */
+  ask<Answer>(question: Question<Answer>): Promise<Answer>;
+}
+
+const choice = z.object({message: z.object({content: z.string()})});
+const completion = z.object({choices: z.tuple([choice], choice)});
+
+/** Speaks the chat-completions protocol, as llama.cpp, vLLM and Ollama do. */
+export const chatCompletions = ({
+  ASSISTANT_URL,
+  ASSISTANT_MODEL,
+  ASSISTANT_KEY,
+}: Settings): ModelGateway => ({
+  async ask({name, instructions, turns, answer, timeoutMs}) {
+    const schema = z.toJSONSchema(answer);
+    const response = await fetch(
+      `${ASSISTANT_URL.replace(/\/$/, '')}/chat/completions`,
+      {
+        method: 'POST',
+        signal: AbortSignal.timeout(timeoutMs),
+        // A patient's words go to the address in settings and no further.
+        redirect: 'error',
+        headers: {
+          'content-type': 'application/json',
+          ...(ASSISTANT_KEY && {authorization: `Bearer ${ASSISTANT_KEY}`}),
+        },
+        body: JSON.stringify({
+          model: ASSISTANT_MODEL,
+          temperature: 0.4,
+          max_tokens: 600,
+          response_format: {type: 'json_schema', json_schema: {name, schema}},
+          messages: [
+            // Some servers enforce the schema without ever showing it to the model.
+            {
+              role: 'system',
+              content: `${instructions}\n\nAnswer with one JSON object of this schema, and nothing else:\n${JSON.stringify(schema)}`,
+            },
+            ...turns.map(({role, text}) => ({role, content: text})),
+          ],
+        }),
+      },
+    );
+    const body = await response.text();
+    if (!response.ok) {
+      throw Object.assign(new Error('The model server refused'), {
+        code: response.status,
+      });
+    }
+    const [{message}] = completion.parse(JSON.parse(body)).choices;
+    return answer.parse(JSON.parse(message.content));
+  },
+});
