@@ -25,7 +25,7 @@ function refuse(failure: unknown): never {
     throw failure;
   }
   throw new Refusal(
-    failure.code === 'outage' ? 'calendarUnreachable' : 'calendarNotGranted',
+    failure.problem === 'outage' ? 'calendarUnreachable' : 'calendarNotGranted',
   );
 }
 

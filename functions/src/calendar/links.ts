@@ -83,7 +83,7 @@ export async function withConnection(
     logFailure(`calendarLinks/${therapistId}`, failure);
     await updateLink(context, connection, {
       state: 'error',
-      failure: {problem: failure.code, at: context.now()},
+      failure: {problem: failure.problem, at: context.now()},
     });
   }
 }

@@ -7,11 +7,14 @@ export interface CalendarEvent extends Interval {
 
 /** The only way in which a calendar's methods fail. It holds nothing of the request, which carries a token. */
 export class CalendarFailure extends Error {
-  readonly code: CalendarProblem;
+  readonly problem: CalendarProblem;
+  /** The HTTP status, for the log. */
+  readonly code?: number;
 
-  constructor(code: CalendarProblem) {
-    super(code);
+  constructor(problem: CalendarProblem, code?: number) {
+    super(problem);
     this.name = 'CalendarFailure';
+    this.problem = problem;
     this.code = code;
   }
 }

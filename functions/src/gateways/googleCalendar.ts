@@ -28,6 +28,7 @@ interface GoogleFailure {
 function fail({response}: GoogleFailure): never {
   throw new CalendarFailure(
     response?.data?.error === 'invalid_grant' ? 'accessLost' : 'outage',
+    response?.status,
   );
 }
 
@@ -129,7 +130,10 @@ export function googleCalendar(settings: Settings): CalendarGateway {
         oauth2TokenUrl: settings.GOOGLE_TOKEN_URL,
         oauth2RevokeUrl: settings.GOOGLE_REVOKE_URL,
       },
-      transporterOptions: {signal: AbortSignal.timeout(patience)},
+      transporterOptions: {
+        fetchImplementation: fetch,
+        signal: AbortSignal.timeout(patience),
+      },
     });
 
   return {
