@@ -1,5 +1,6 @@
 import {readSettings, type Settings} from '../functions/src/core/settings';
 import {HOST, type Ports} from './addresses';
+import {modelSettings} from './modelSettings';
 
 export const GOOGLE_CLIENT = {id: 'development', secret: 'development only'};
 
@@ -17,6 +18,7 @@ export const devSettings = (
     GOOGLE_CALENDAR_URL: `http://${HOST}:${ports.standIns}`,
     GOOGLE_TOKEN_URL: `http://${HOST}:${ports.standIns}/google/oauth/token`,
     GOOGLE_REVOKE_URL: `http://${HOST}:${ports.standIns}/google/oauth/revoke`,
+    ...modelSettings(ports.standIns, process.env.AMAINA_MODEL),
     SMTP_URL: `smtp://${HOST}:${ports.smtp}`,
     MAIL_FROM: 'Amaina <hola@amaina.example>',
     // Two browsers on one machine need no relay. `npm run test:relay` names one.

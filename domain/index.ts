@@ -1,1 +1,2 @@
+export {detectCrisis} from './crisis/detectCrisis';
 export {listFreeSlots} from './scheduling/slots';

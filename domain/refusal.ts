@@ -1,3 +1,4 @@
+import type {AssistantRefusal} from './assistant/refusals';
 import type {BookingRefusal} from './booking/refusals';
 import type {CalendarRefusal} from './calendar/refusals';
 import type {CallRefusal} from './call/refusals';
@@ -20,6 +21,7 @@ type AccountRefusal =
 export type RefusalCode =
   | CommonRefusal
   | AccountRefusal
+  | AssistantRefusal
   | BookingRefusal
   | CalendarRefusal
   | CallRefusal;

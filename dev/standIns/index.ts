@@ -5,6 +5,7 @@ import {HOST, type Ports} from '../addresses';
 import {calendarStandIn} from './calendar';
 import {cardsStandIn} from './cards';
 import {mailStandIn} from './mail';
+import {modelStandIn} from './model';
 import type {StandIn, StandInOptions} from './standIn';
 
 interface Placement extends Pick<StandInOptions, 'functionUrl'> {
@@ -27,6 +28,7 @@ export async function startStandIns({
     google: {state: {}, faults: {signInRefused: 'Google refuses the sign-in'}},
     calendar: calendarStandIn(options),
     cards: cardsStandIn(options),
+    model: modelStandIn(options),
     mail: await mailStandIn(options, ports.smtp),
   };
   const all = Object.entries<StandIn>(services);

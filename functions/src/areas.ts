@@ -1,4 +1,5 @@
 import {account} from './account';
+import {assistant} from './assistant';
 import {booking} from './booking';
 import {calendar} from './calendar';
 import {call} from './call';
@@ -14,6 +15,7 @@ const areas: Area[] = Object.values({
   account,
   directory,
   matching,
+  assistant,
   calendar,
   practice,
   call,

@@ -4,6 +4,7 @@ import {getFirestore, type Firestore} from 'firebase-admin/firestore';
 import type {CalendarGateway} from '../gateways/calendar';
 import {googleCalendar} from '../gateways/googleCalendar';
 import {smtpMail, type MailGateway} from '../gateways/mail';
+import {chatCompletions, type ModelGateway} from '../gateways/model';
 import type {PaymentGateway} from '../gateways/payments';
 import {firestorePush, type PushGateway} from '../gateways/push';
 import {stripePayments} from '../gateways/stripe';
@@ -19,6 +20,7 @@ export interface Context {
   push: PushGateway;
   cards: PaymentGateway;
   mail: MailGateway;
+  model: ModelGateway;
 }
 
 export const createContext = (app: App, settings: Settings): Context => ({
@@ -30,4 +32,5 @@ export const createContext = (app: App, settings: Settings): Context => ({
   push: firestorePush(getFirestore(app)),
   cards: stripePayments(settings),
   mail: smtpMail(settings),
+  model: chatCompletions(settings),
 });

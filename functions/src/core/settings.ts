@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {parseSettings} from '../../../domain/settings';
+import {assistantSettings} from '../assistant/settings';
 import {turnSettings} from '../call/settings';
 
 const required = z.string().min(1);
@@ -19,6 +20,7 @@ const settingsSchema = z.object({
   SMTP_URL: z.url(),
   MAIL_FROM: required,
   ...turnSettings,
+  ...assistantSettings,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -31,6 +33,7 @@ export const SECRET_SETTINGS: (keyof Settings)[] = [
   'STRIPE_WEBHOOK_SECRET',
   'GOOGLE_CLIENT_SECRET',
   'SMTP_URL',
+  'ASSISTANT_KEY',
 ];
 
 export const readSettings = (environment: object): Settings =>
