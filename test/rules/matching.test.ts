@@ -1,0 +1,44 @@
+import {responseOf} from '../../domain/matching/questionnaire';
+import {ANSWERS} from '../support/answers';
+import {describeAccess} from '../support/rules';
+
+const owner = ['patient'];
+const withAnswers = answers => ({answers: {...ANSWERS, ...answers}});
+
+describeAccess({
+  path: 'questionnaireResponses/patient',
+  data: responseOf('patient', ANSWERS, 1),
+  change: {completedAt: 2},
+  given: {'consents/patient': {grants: [{purpose: 'healthData'}]}},
+  allow: {get: owner, create: owner, update: owner, delete: owner},
+  refused: {
+    'the self-harm answer': withAnswers({selfHarm: 'yes'}),
+    'an unknown field': {selfHarm: 'yes'},
+    'a rating off the scale': withAnswers({sleep: 6}),
+    'free text as a concern': withAnswers({secondConcern: 'x'.repeat(21)}),
+    'an unknown language': withAnswers({language: 'fr'}),
+    'a mood that is not the answer': {moodScore: 1},
+    'another patient’s id': {patientId: 'strangerPatient'},
+  },
+});
+
+// A patient who has not consented, and a therapist.
+for (const [actor, given] of [
+  ['strangerPatient', {}],
+  ['therapist', {'consents/therapist': {grants: [{purpose: 'healthData'}]}}],
+]) {
+  describeAccess({
+    path: `questionnaireResponses/${actor}`,
+    data: responseOf(actor, ANSWERS, 1),
+    given,
+    allow: {get: [actor], delete: [actor]},
+  });
+}
+
+describeAccess({
+  path: 'matches/patient',
+  data: {patientId: 'patient', picks: [{therapistId: 'therapist', score: 1}]},
+  allow: {get: owner},
+});
+
+describeAccess({path: 'directory/0', data: {therapist: '[]'}});
