@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {zoneCity} from '../../../../domain/formatTime';
-import {COUNTRIES} from '../../../../domain/places';
-import {SelectField} from '../../../components/SelectField';
-import {useFormat} from '../../../utils/useFormat';
+import {zoneCity} from '../../domain/formatTime';
+import {COUNTRIES} from '../../domain/places';
+import {SelectField} from './SelectField';
+import {useFormat} from '../utils/useFormat';
 
 const SERVED = Object.values(COUNTRIES).flatMap(({zones}) => zones);
 
