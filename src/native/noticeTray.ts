@@ -7,6 +7,7 @@ import notifee, {
   type NotificationSettings,
 } from 'react-native-notify-kit';
 import type {Notice} from '../../domain/notices/notice';
+import {lightTheme} from '../context/theme';
 import {i18n} from '../i18n';
 import type {NoticeTray} from '../services/push';
 import {describeNotice} from '../utils/describeNotice';
@@ -54,6 +55,8 @@ export function createNoticeTray(): NoticeTray {
         data: {notice: JSON.stringify(notice)},
         android: {
           channelId,
+          smallIcon: 'ic_notification',
+          color: lightTheme.colors.primary,
           visibility: AndroidVisibility.PRIVATE,
           pressAction: {id: 'default'},
         },

@@ -19,7 +19,7 @@ const CALENDAR_TITLE = 'Amaina';
 const EVENT_TITLES: Record<Language, string> = {
   es: 'Sesión en Amaina',
   en: 'Amaina session',
-  pt: 'Sessão no Amaina',
+  pt: 'Sessão na Amaina',
 };
 
 const eventOf = ({id, startAt}: Booking): CalendarEvent => ({

@@ -1,11 +1,14 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useTranslation} from 'react-i18next';
+import {formatAmount} from '../../../domain/money';
 import {IconLine} from '../../components/IconLine';
 import {ProfileHeader} from '../../components/ProfileHeader';
+import {useMonthEarnings} from '../../store/earnings';
 import {useListingQuery} from '../../store/listings';
 import {usePatientCount} from '../../store/patients';
 import {useUser} from '../../store/store';
+import {useFormat} from '../../utils/useFormat';
 
 const UNKNOWN = '–';
 
@@ -14,11 +17,24 @@ interface DashboardHeaderProps {
   now: number;
 }
 
-export function DashboardHeader({sessionsToday}: DashboardHeaderProps) {
+export function DashboardHeader({sessionsToday, now}: DashboardHeaderProps) {
   const {t} = useTranslation();
+  const format = useFormat();
   const {id, displayName} = useUser();
   const listing = useListingQuery(id).data;
   const patients = usePatientCount();
+  const earned = useMonthEarnings();
+  const currency = (earned ?? listing)?.currency;
+  const earnings = currency && {
+    value:
+      earned === undefined
+        ? UNKNOWN
+        : formatAmount(earned?.netMinor ?? 0, currency, format.language),
+    label: t('practice.stats.earned', {
+      currency,
+      month: format.date(now, 'month'),
+    }),
+  };
 
   return (
     <ProfileHeader
@@ -33,6 +49,7 @@ export function DashboardHeader({sessionsToday}: DashboardHeaderProps) {
           value: String(patients ?? UNKNOWN),
           label: t('practice.stats.patients', {count: patients ?? 0}),
         },
+        ...(earnings ? [earnings] : []),
       ]}>
       {listing && (
         <IconLine icon={BadgeCheck} variant="small" color="primary">

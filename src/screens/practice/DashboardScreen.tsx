@@ -15,6 +15,7 @@ import {slotsApi, useSessionsQuery} from '../../store/sessions';
 import {useAppDispatch} from '../../store/store';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
+import {ProfileStatus} from '../profile/ProfileStatus';
 import {ActionTiles} from './ActionTiles';
 import {DashboardHeader} from './DashboardHeader';
 import {DaySessions} from './DaySessions';
@@ -54,6 +55,7 @@ export function DashboardScreen() {
     <Screen
       onRefresh={refresh}
       hero={<DashboardHeader sessionsToday={sessions?.length} now={now} />}>
+      <ProfileStatus />
       <PracticeAlerts now={now} />
       <ActionTiles
         actions={[

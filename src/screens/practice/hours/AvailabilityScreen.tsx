@@ -9,6 +9,7 @@ import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
+import {TimeZoneField} from '../../../components/TimeZoneField';
 import {useServices} from '../../../context/ServicesContext';
 import {useSaveAvailabilityMutation} from '../../../store/availability';
 import {useCalendarLinkQuery} from '../../../store/calendar';
@@ -21,7 +22,6 @@ import {CalendarCard} from './CalendarCard';
 import {DateChanges} from './DateChanges';
 import {OutsideSessions} from './OutsideSessions';
 import {SlotPreview} from './SlotPreview';
-import {TimeZoneField} from './TimeZoneField';
 import {useHoursDraft} from './useHoursDraft';
 import {WeeklyHours} from './WeeklyHours';
 
