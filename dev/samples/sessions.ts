@@ -1,39 +1,66 @@
-import {NO_ATTENDANCE} from '../../domain/booking/attendance';
-import {SESSION_MINUTES, type Booking} from '../../domain/booking/booking';
+import type {Booking} from '../../domain/booking/booking';
+import {intervalOf} from '../../domain/scheduling/schedule';
+import {DAY, MINUTE} from '../../domain/time';
 import {users} from '../../functions/src/account/users';
 import {bookings} from '../../functions/src/booking/bookings';
+import {retryOnConflict} from '../../functions/src/booking/conflicts';
+import {draftBooking} from '../../functions/src/booking/draftBooking';
+import {payments} from '../../functions/src/booking/payments';
+import {issueReceipt} from '../../functions/src/booking/receipts';
+import {settlePayment} from '../../functions/src/booking/settlePayment';
+import {writeInterval} from '../../functions/src/booking/takeInterval';
 import type {Context} from '../../functions/src/core/context';
-import {listings} from '../../functions/src/directory/listings';
+import {readHours, schedules} from '../../functions/src/scheduling/hours';
 import {linkPeople} from '../../functions/src/threads/linkPeople';
+import {presentCard, type TestCard} from '../standIns/cards/testCards';
 
-/** A confirmed session at any time, on the therapist's grid or not. */
+type SampleSession = Pick<Booking, 'patientId' | 'therapistId' | 'startAt'> & {
+  card?: TestCard;
+};
+
+/** A confirmed session at any time, on the therapist's grid or not, charged at the processor's stand-in. */
 export async function bookSession(
-  context: Context,
-  session: Pick<Booking, 'patientId' | 'therapistId' | 'startAt'>,
+  present: Context,
+  {patientId, therapistId, startAt, card = 'accepted'}: SampleSession,
 ): Promise<Booking> {
-  const {db, now} = context;
-  const patient = (await users(db).doc(session.patientId).get()).data();
-  const listing = (await listings(db).doc(session.therapistId).get()).data();
+  const {db, cards, settings} = present;
+  // A session that is starting or over was paid for beforehand. Its receipt is numbered and not mailed.
+  const paidAt = startAt > present.now() ? present.now() : startAt - 2 * DAY;
+  const context = {...present, now: () => paidAt, mail: {async send() {}}};
+
+  const [account, {listing, offered}] = await Promise.all([
+    users(db).doc(patientId).get(),
+    readHours(db, therapistId),
+  ]);
+  const patient = account.data();
   if (!patient || !listing) {
     throw new Error('A session needs a patient and an approved therapist');
   }
-  const reference = bookings(db).doc();
-  const booking: Booking = {
-    ...session,
-    id: reference.id,
-    patientName: patient.displayName,
-    therapistName: listing.name,
-    durationMin: SESSION_MINUTES,
-    status: 'confirmed',
-    priceMinor: listing.priceMinor,
-    currency: listing.currency,
-    paymentId: null,
-    roomName: reference.id,
-    holdExpiresAt: null,
-    attendance: NO_ATTENDANCE,
-    createdAt: now(),
-  };
-  await reference.set(booking);
-  await linkPeople.run(context, booking.id);
-  return booking;
+  const {booking, payment} = draftBooking(context, {
+    patient,
+    listing,
+    timezone: offered?.timezone ?? patient.timezone,
+    startAt,
+    expiresAt: present.now() + MINUTE,
+  });
+  const {id} = booking;
+
+  const {ref, clientSecret} = await cards.open(payment);
+  await presentCard(settings.STRIPE_API_URL, clientSecret, card, {quiet: true});
+  await retryOnConflict(async () => {
+    const batch = db
+      .batch()
+      .create(bookings(db).doc(id), booking)
+      .create(payments(db).doc(id), {
+        ...payment,
+        providerRef: ref,
+        pinned: true,
+      });
+    const schedule = await schedules(db).doc(therapistId).get();
+    writeInterval(batch, schedule, id, intervalOf(booking, null), paidAt);
+    await batch.commit();
+  });
+  await settlePayment(context, id);
+  await Promise.all([issueReceipt(context, id), linkPeople.run(present, id)]);
+  return {...booking, status: 'confirmed', holdExpiresAt: null};
 }
