@@ -1,0 +1,69 @@
+import {answerChallenge, presentCard} from '../../dev/standIns/cards/testCards';
+import {signedWebhook} from '../../dev/standIns/cards/webhooks';
+import {
+  cancelBooking,
+  quoteCancellation,
+} from '../../functions/src/booking/cancel';
+import {createHold} from '../../functions/src/booking/createHold';
+import {sweepPayments} from '../../functions/src/booking/jobs';
+import {confirmBooking, startPayment} from '../../functions/src/booking/pay';
+import {paymentWebhook} from '../../functions/src/booking/webhook';
+import {listSlots} from '../../functions/src/scheduling/listSlots';
+
+/** The steps of a checkout as the app takes them, against a world's handlers. */
+export function payingIn(world) {
+  const processor = () => world.context.settings.STRIPE_API_URL;
+  const steps = {
+    async hold(patient, therapist, startAt) {
+      const hold = await world.call(createHold, patient, {
+        therapistId: therapist.id,
+        startAt,
+      });
+      return {...hold, patient};
+    },
+    async start({patient, bookingId}) {
+      return (await world.call(startPayment, patient, {bookingId}))
+        .clientSecret;
+    },
+    present: (secret, card = 'accepted') =>
+      presentCard(processor(), secret, card),
+    challenge: (secret, approved) =>
+      answerChallenge(processor(), secret, approved),
+    confirm: ({patient, bookingId}) =>
+      world.call(confirmBooking, patient, {bookingId}),
+
+    /** Stops where the card sheet closes. */
+    async authorise(patient, therapist, startAt, card) {
+      const hold = await steps.hold(patient, therapist, startAt);
+      await steps.present(await steps.start(hold), card);
+      return hold;
+    },
+    async book(...slot) {
+      const hold = await steps.authorise(...slot);
+      await steps.confirm(hold);
+      return hold;
+    },
+    async cancel(user, {bookingId}) {
+      const quote = await world.call(quoteCancellation, user, {bookingId});
+      await world.call(cancelBooking, user, {bookingId, ...quote});
+      return quote.refundMinor;
+    },
+
+    sweep: () => sweepPayments.run(world.context),
+    deliver: event => paymentWebhook.run(world.context, signedWebhook(event)),
+    deliverWebhooks: () =>
+      Promise.all(world.standIns.cards.outbox.map(steps.deliver)),
+
+    booking: ({bookingId}) => world.read(`bookings/${bookingId}`),
+    payment: ({bookingId}) => world.read(`payments/${bookingId}`),
+    intents: () => Object.values(world.standIns.cards.state.intents),
+    refunds: () => world.standIns.cards.state.refunds,
+    async isFree(therapist, startAt) {
+      const {slots} = await world.call(listSlots, therapist, {
+        therapistId: therapist.id,
+      });
+      return slots.includes(startAt);
+    },
+  };
+  return steps;
+}
