@@ -42,7 +42,7 @@ function HoursZone() {
 export function PriceStep({control}: StepProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const fee = usePlatformFeeQuery().data;
+  const fee = usePlatformFeeQuery({}).data;
   const currency = useController({control, name: 'currency'}).field;
   const price = useController({control, name: 'price'});
   const reading = readSessionPrice(price.field.value, currency.value);
