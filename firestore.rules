@@ -57,6 +57,32 @@ service cloud.firestore {
       allow get: if isUser(userId);
     }
 
+    match /therapistProfiles/{therapistId} {
+      // Looser than the form's rules, so that an unfinished or overlong answer is kept. Nothing is published from a draft.
+      function isDraft(draft) {
+        return hasExactly(draft, ['name', 'photo', 'bio', 'gender', 'specialties', 'languages', 'price', 'currency', 'licenseCountry', 'licenseNumber'])
+          && isText(draft.name, 0, 500)
+          && (draft.photo == null || isText(draft.photo, 1, 53336))
+          && isText(draft.bio, 0, 20000)
+          && draft.gender in [null, 'female', 'male', 'nonBinary']
+          && draft.specialties is list && draft.specialties.size() <= 6 && isText(draft.specialties.join(''), 0, 120)
+          && draft.languages is list && draft.languages.size() <= 3 && draft.languages.hasOnly(['es', 'en', 'pt'])
+          && isText(draft.price, 0, 500)
+          && isText(draft.currency, 3, 3)
+          && (draft.licenseCountry == null || isText(draft.licenseCountry, 2, 2))
+          && isText(draft.licenseNumber, 0, 500);
+      }
+
+      function isOwnDraft() {
+        return isUser(therapistId) && hasRole('therapist') && isDraft(written().draft);
+      }
+
+      allow get: if isUser(therapistId);
+      allow read: if hasRole('verifier');
+      allow create: if isOwnDraft() && hasExactly(written(), ['draft']);
+      allow update: if isOwnDraft() && changesOnly(['draft']);
+    }
+
     match /therapistListings/{therapistId} {
       allow get: if signedIn();
     }

@@ -13,6 +13,7 @@ import {callDevice} from './src/native/callDevice';
 import {createCardSheet} from './src/native/cardSheet';
 import {startCrashReports} from './src/native/crashReports';
 import {DatePicker} from './src/native/DatePicker';
+import {createDeviceFiles} from './src/native/files';
 import {createGoogleAccount} from './src/native/googleAccount';
 import {createNoticeTray} from './src/native/noticeTray';
 import {readSettings} from './src/native/settings';
@@ -34,6 +35,7 @@ const services = {
   callDevice,
   cardSheet: createCardSheet(settings),
   reportCrash,
+  files: createDeviceFiles(),
   shareFile,
   forgetSharedFiles,
   DatePicker,

@@ -1,2 +1,3 @@
 export {detectCrisis} from './crisis/detectCrisis';
 export {listFreeSlots} from './scheduling/slots';
+export {parsePrice} from './therapist/price';

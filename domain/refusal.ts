@@ -2,6 +2,7 @@ import type {AssistantRefusal} from './assistant/refusals';
 import type {BookingRefusal} from './booking/refusals';
 import type {CalendarRefusal} from './calendar/refusals';
 import type {CallRefusal} from './call/refusals';
+import type {VerificationRefusal} from './verification/refusals';
 
 type CommonRefusal =
   | 'signedOut'
@@ -24,7 +25,8 @@ export type RefusalCode =
   | AssistantRefusal
   | BookingRefusal
   | CalendarRefusal
-  | CallRefusal;
+  | CallRefusal
+  | VerificationRefusal;
 
 /** An expected no. It carries a code and never any of the user's text. */
 export class Refusal extends Error {

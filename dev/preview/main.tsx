@@ -8,6 +8,7 @@ import {connectEmulators} from './device/backend';
 import {callDevice} from './device/callDevice';
 import {cardSheet} from './device/cardSheet';
 import {DatePicker} from './device/DatePicker';
+import {files} from './device/files';
 import {googleAccount} from './device/googleAccount';
 import {noticeTray} from './device/noticeTray';
 import {claimPhone} from './device/phone';
@@ -27,6 +28,7 @@ const services: Services = {
   callDevice,
   cardSheet,
   reportCrash: console.error,
+  files,
   shareFile,
   // A download belongs to the person, and the page keeps no copy.
   forgetSharedFiles: async () => {},

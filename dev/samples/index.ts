@@ -1,4 +1,5 @@
 import type {Context} from '../../functions/src/core/context';
+import {seedQueue} from './applicants';
 import {createPatient} from './patients';
 import {ROSTER} from './roster';
 import {createTherapist} from './therapists';
@@ -11,6 +12,7 @@ export async function seedSamples(context: Context): Promise<void> {
   for (const therapist of ROSTER) {
     await createTherapist(context, therapist);
   }
+  await seedQueue(context);
   await createPatient(context, {displayName: 'Lucía Mora'});
   await createPatient(context, {displayName: 'Tomás Vidal', country: 'ES'});
 }

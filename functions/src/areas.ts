@@ -10,6 +10,7 @@ import {matching} from './matching';
 import {practice} from './practice';
 import {scheduling} from './scheduling';
 import {threads} from './threads';
+import {verification} from './verification';
 
 const areas: Area[] = Object.values({
   account,
@@ -23,6 +24,7 @@ const areas: Area[] = Object.values({
   earnings,
   scheduling,
   threads,
+  verification,
 });
 
 export const endpoints = areas.flatMap(area => area.endpoints ?? []);

@@ -7,6 +7,7 @@ import {EntryNavigator} from './EntryNavigator';
 import {PatientNavigator} from './PatientNavigator';
 import {TherapistNavigator} from './TherapistNavigator';
 import {useAccountPreferences} from './useAccountPreferences';
+import {VerifierNavigator} from './VerifierNavigator';
 
 /** Shows the navigator of whoever is signed in. */
 export function Gate() {
@@ -34,6 +35,7 @@ export function Gate() {
       {!user && <EntryNavigator />}
       {user?.role === 'patient' && <PatientNavigator />}
       {user?.role === 'therapist' && <TherapistNavigator />}
+      {user?.role === 'verifier' && <VerifierNavigator />}
     </NavigationContainer>
   );
 }

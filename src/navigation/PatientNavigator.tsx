@@ -7,7 +7,6 @@ import {CrisisScreen} from '../screens/crisis/CrisisScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {MatchesScreen} from '../screens/matching/MatchesScreen';
 import {QuestionnaireScreen} from '../screens/matching/QuestionnaireScreen';
-import {useFirstQuestionnaire} from '../screens/matching/useFirstQuestionnaire';
 import {PaymentsScreen} from '../screens/payments/PaymentsScreen';
 import {TherapistProfileScreen} from '../screens/therapist/TherapistProfileScreen';
 import {RoomScreen} from '../screens/room/RoomScreen';
@@ -18,10 +17,11 @@ import {
   tabOptions,
   useTabBarOptions,
 } from './navigators';
+import {useOnboarding} from './useOnboarding';
 
 function PatientTabs() {
   const {t} = useTranslation();
-  useFirstQuestionnaire();
+  useOnboarding('Questionnaire');
 
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>

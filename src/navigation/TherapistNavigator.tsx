@@ -11,6 +11,8 @@ import {DashboardScreen} from '../screens/practice/DashboardScreen';
 import {AvailabilityScreen} from '../screens/practice/hours/AvailabilityScreen';
 import {PatientDetailScreen} from '../screens/practice/PatientDetailScreen';
 import {PatientsScreen} from '../screens/practice/PatientsScreen';
+import {ProfileEditorScreen} from '../screens/profile/ProfileEditorScreen';
+import {ProfilePreviewScreen} from '../screens/profile/ProfilePreviewScreen';
 import {RoomScreen} from '../screens/room/RoomScreen';
 import {
   Stack,
@@ -20,10 +22,12 @@ import {
   useTabBarOptions,
 } from './navigators';
 import {useNotices} from './useNotices';
+import {useOnboarding} from './useOnboarding';
 
 function TherapistTabs() {
   const {t} = useTranslation();
   useNotices();
+  useOnboarding('ProfileEditor');
 
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
@@ -50,6 +54,8 @@ export function TherapistNavigator() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={TherapistTabs} />
+      <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+      <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
       <Stack.Screen name="Room" component={RoomScreen} />

@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 import type {Backend} from './backend';
 import type {AuthorizeCalendar} from './calendar';
 import type {CardSheet} from './payments';
+import type {DeviceFiles} from './profileFiles';
 import type {PushGateway} from './push';
 import type {CallDevice} from './call/device';
 
@@ -49,6 +50,7 @@ export interface Services {
   callDevice: CallDevice;
   /** Tells the team of an error that a screen could not survive. */
   reportCrash(error: unknown): void;
+  files: DeviceFiles;
   /** Opens the share sheet. False when the person closed it. */
   shareFile(file: SharedFile): Promise<boolean>;
   /** Removes the copies that sharing left on the device. */

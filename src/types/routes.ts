@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Listing} from '../../domain/therapist/listing';
 
 export type TabRoutes = {
   Home: undefined;
@@ -30,7 +31,9 @@ export type Routes = {
   Room: {bookingId: string};
 
   ProfileEditor: undefined;
-  ProfilePreview: undefined;
+  ProfilePreview: {draft: Listing} | undefined;
+  Queue: undefined;
+  Review: {therapistId: string};
 
   Availability: undefined;
   PatientDetail: {patientId: string};

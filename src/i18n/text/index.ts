@@ -12,5 +12,7 @@ export * as matching from './matching';
 export * as notices from './notices';
 export * as payments from './payments';
 export * as practice from './practice';
+export * as profile from './profile';
+export * as review from './review';
 export * as sessions from './sessions';
 export * as terms from './terms';
