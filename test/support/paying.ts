@@ -10,6 +10,15 @@ import {confirmBooking, startPayment} from '../../functions/src/booking/pay';
 import {paymentWebhook} from '../../functions/src/booking/webhook';
 import {listSlots} from '../../functions/src/scheduling/listSlots';
 
+export const BANK_ACCOUNT = {
+  country: 'CO',
+  holder: 'Sara Quintero',
+  taxId: '1020304050',
+  bank: 'Bancolombia',
+  kind: 'savings',
+  number: '03112345678',
+};
+
 /** The steps of a checkout as the app takes them, against a world's handlers. */
 export function payingIn(world) {
   const processor = () => world.context.settings.STRIPE_API_URL;

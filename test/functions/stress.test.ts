@@ -1,0 +1,26 @@
+import {runStress} from '../stress/stress';
+
+jest.mock('firebase-functions/logger');
+
+test('a short stress run leaves our books and the processor’s in agreement', async () => {
+  const {violations, books, outcomes} = await runStress({
+    seed: 1,
+    operations: 150,
+  });
+
+  expect(violations).toEqual([]);
+  expect(books.bookings.length).toBeGreaterThan(5);
+  expect(outcomes.crashed).toBeGreaterThan(0);
+});
+
+test('the stress run fails when a booking is confirmed without pinning and capturing', async () => {
+  const {violations} = await runStress({
+    seed: 1,
+    operations: 25,
+    without: 'pinning',
+  });
+
+  expect(violations).toContainEqual(
+    expect.stringMatching(/was not charged its price once/),
+  );
+});

@@ -1,0 +1,132 @@
+import {weekly} from '../../dev/samples/therapists';
+import {HOUR, MINUTE} from '../../domain/time';
+import {onBookingEnd} from '../../functions/src/booking/jobs';
+import {releaseHold} from '../../functions/src/booking/pay';
+import {checkIn} from '../../functions/src/call/checkIn';
+import {gatherBatch} from '../../functions/src/earnings/gatherPayouts';
+import {markPayouts} from '../../functions/src/earnings/markPayouts';
+
+/** Few enough for patients to fight over, on both sides of the 24-hour line. */
+const HOURS_AHEAD = [1, 2, 3, 24, 25, 26];
+
+/** Open all day, with starts on the hour or on the half hour. */
+export const allDay = shifted =>
+  weekly([0, 1, 2, 3, 4, 5, 6], shifted ? 0.5 : 0, 24);
+
+const any = (list, pick) => list[pick % list.length];
+const recent = (list, pick) => any(list.slice(-8), pick);
+
+async function hold({pay, scene, world}, {picks: [who, whom, when]}) {
+  const therapist = any(scene.therapists, whom);
+  const hour =
+    (Math.floor(world.clock.now / HOUR) + any(HOURS_AHEAD, when)) * HOUR;
+  const held = await pay.hold(
+    any(scene.patients, who),
+    therapist,
+    hour + (therapist.shifted ? 30 * MINUTE : 0),
+  );
+  scene.holds.push(held);
+  return held;
+}
+
+async function payFor({pay, scene}, held, {card, coin}) {
+  const secret = await pay.start(held);
+  if (secret && (await pay.present(secret, card)) === 'requires_action') {
+    await pay.challenge(secret, coin);
+  }
+  scene.sessions.push(held);
+}
+
+/** Runs on one of the latest holds or sessions, once there is one. */
+const onRecent = (list, act) => async (stage, choices) => {
+  const chosen = recent(stage.scene[list], choices.picks[0]);
+  return chosen && act(stage, chosen, choices);
+};
+
+/** Each operation with its weight. */
+export const OPERATIONS = {
+  hold: [8, hold],
+  book: [
+    24,
+    async (stage, choices) => {
+      const held = await hold(stage, choices);
+      await payFor(stage, held, choices);
+      await stage.pay.confirm(held);
+    },
+  ],
+  payAndVanish: [8, onRecent('holds', payFor)],
+  confirm: [6, onRecent('holds', ({pay}, held) => pay.confirm(held))],
+  release: [
+    5,
+    onRecent('holds', ({world}, {patient, bookingId}) =>
+      world.call(releaseHold, patient, {bookingId}),
+    ),
+  ],
+  cancel: [
+    12,
+    onRecent('sessions', ({pay}, session, {coin}) =>
+      pay.cancel(coin ? session.patient : {id: session.therapistId}, session),
+    ),
+  ],
+  webhook: [
+    12,
+    async ({pay, world}, {picks: [pick], coin}) => {
+      const event = (coin ? any : recent)(world.standIns.cards.outbox, pick);
+      return event && pay.deliver(event);
+    },
+  ],
+  attend: [
+    6,
+    async ({scene, world}, {coin}) => {
+      const {now} = world.clock;
+      const begun = scene.sessions.filter(
+        ({startAt}) => startAt <= now && now < startAt + HOUR,
+      );
+      await Promise.allSettled(
+        begun.map(({patient, therapistId, bookingId}) =>
+          world.call(checkIn, coin ? patient : {id: therapistId}, {
+            bookingId,
+            connected: true,
+          }),
+        ),
+      );
+    },
+  ],
+  clockJump: [
+    6,
+    async ({world}, {picks: [pick]}) => {
+      world.clock.now += any([1, 4, 11, 11, 45, 200], pick) * MINUTE;
+    },
+  ],
+  moveHours: [
+    2,
+    async ({scene, world}, {picks: [pick], coin}) => {
+      const therapist = any(scene.therapists, pick);
+      therapist.shifted = coin;
+      await world.context.db
+        .doc(`availability/${therapist.id}`)
+        .update({rules: allDay(coin)});
+    },
+  ],
+  banksAnswer: [2, async ({world}) => world.standIns.cards.finishRefunds()],
+  sweep: [2, ({pay}) => pay.sweep()],
+  endSessions: [3, ({world}) => onBookingEnd.run(world.context)],
+  gatherPayouts: [
+    2,
+    ({world}, {picks: [pick]}) => gatherBatch(world.context, `batch-${pick}`),
+  ],
+  markPayout: [
+    2,
+    async ({scene, world}, {picks: [pick], coin}) => {
+      const transfer = any(await world.list('payouts'), pick);
+      if (transfer) {
+        await markPayouts.run(world.context, [
+          transfer.batch,
+          coin ? 'paid' : 'bounced',
+          transfer.id,
+        ]);
+        await scene.saveAccount({id: transfer.therapistId});
+      }
+    },
+  ],
+};

@@ -1,0 +1,51 @@
+import './quietLogs';
+
+import {parseArgs} from 'node:util';
+import {startStack} from '../../dev/stack';
+import {runCommand} from '../../dev/stack/lifetime';
+import {SetupProblem} from '../../dev/stack/prerequisites';
+import {ports} from '../support/environment';
+import {WITHOUT_GUARD} from './faults';
+import {runStress} from './stress';
+
+const MOST_SHOWN = 20;
+const GUARDS = Object.keys(WITHOUT_GUARD);
+
+runCommand(async () => {
+  const {seed, operations, without} = parseArgs({
+    options: {
+      seed: {type: 'string', default: '1'},
+      operations: {type: 'string', default: '2000'},
+      without: {type: 'string'},
+    },
+  }).values;
+  if (
+    ![seed, operations].every(count => /^\d+$/.test(count)) ||
+    (without && !GUARDS.includes(without))
+  ) {
+    throw new SetupProblem(
+      `Usage: npm run stress -- [--seed N] [--operations N] [--without ${GUARDS.join('|')}]`,
+    );
+  }
+
+  await startStack(ports, {preview: 'none'});
+  console.log(`Running ${operations} operations from seed ${seed}…`);
+  const {outcomes, books, violations} = await runStress({
+    seed: Number(seed),
+    operations: Number(operations),
+    without,
+  });
+
+  console.table(outcomes);
+  const {bookings, intents, refunds, payouts} = books;
+  console.log(
+    `Checked ${bookings.length} bookings, ${intents.length} payment intents, ${refunds.length} refunds and ${payouts.length} transfers.`,
+  );
+  console.log(
+    [
+      ...violations.slice(0, MOST_SHOWN),
+      `Violations: ${violations.length}`,
+    ].join('\n'),
+  );
+  return violations.length === 0 ? 0 : 1;
+});

@@ -1,0 +1,126 @@
+import fc from 'fast-check';
+import {TEST_CARDS} from '../../dev/standIns/cards/testCards';
+import {Refusal} from '../../domain/refusal';
+import {HOUR} from '../../domain/time';
+import {onBookingEnd} from '../../functions/src/booking/jobs';
+import {savePayoutDetails} from '../../functions/src/earnings/payoutDetails';
+import {BANK_ACCOUNT, payingIn} from '../support/paying';
+import {createWorld} from '../support/world';
+import {readBooks, violationsIn} from './checks';
+import {WITHOUT_GUARD, runWithFault} from './faults';
+import {OPERATIONS, allDay} from './operations';
+
+const AT_ONCE = 8;
+const PATIENTS = 12;
+const PRICES = [
+  {priceMinor: 35_000, currency: 'CLP'},
+  {priceMinor: 12_000_000, currency: 'COP'},
+  {priceMinor: 4599, currency: 'EUR'},
+];
+
+const weighted = entries =>
+  fc.oneof(
+    ...entries.map(([value, weight]) => ({
+      arbitrary: fc.constant(value),
+      weight,
+    })),
+  );
+
+const anyOperation = fc.record({
+  name: weighted(
+    Object.entries(OPERATIONS).map(([name, [weight]]) => [name, weight]),
+  ),
+  picks: fc.tuple(fc.nat(9999), fc.nat(9999), fc.nat(9999)),
+  coin: fc.boolean(),
+  card: fc.constantFrom('accepted', 'accepted', ...Object.keys(TEST_CARDS)),
+  // A double tap, or a retry that overtakes the request it repeats.
+  copies: weighted([
+    [1, 3],
+    [2, 1],
+  ]),
+  faultKind: weighted([
+    [null, 7],
+    ['crash', 2],
+    ['lostReply', 1],
+  ]),
+  faultStep: fc.integer({min: 1, max: 9}),
+});
+
+async function setScene(world) {
+  const saveAccount = therapist =>
+    world.call(savePayoutDetails, therapist, BANK_ACCOUNT);
+  const therapists = await Promise.all(
+    PRICES.map(listing => world.therapist({listing, rules: allDay(false)})),
+  );
+  const patients = await Promise.all(
+    Array.from({length: PATIENTS}, () => world.patient()),
+  );
+  await Promise.all(therapists.map(saveAccount));
+  return {therapists, patients, saveAccount, holds: [], sessions: []};
+}
+
+/** Time passes, the processor's retries get through, and the jobs run undisturbed. */
+async function comeToRest(world) {
+  const pay = payingIn(world);
+  world.clock.now += 2 * HOUR;
+  await pay.sweep();
+  await onBookingEnd.run(world.context);
+  world.standIns.cards.finishRefunds();
+  world.clock.now += HOUR;
+  await pay.sweep();
+  await onBookingEnd.run(world.context);
+  // Only a webhook tells of a refund that fails after it succeeded. The sweep must manage all the rest alone.
+  for (const event of world.standIns.cards.outbox.filter(sent =>
+    sent.includes('refund.failed'),
+  )) {
+    await pay.deliver(event);
+  }
+}
+
+/** The seed fixes the operations and their faults. How they interleave differs from run to run. */
+export async function runStress({seed, operations, without}) {
+  const world = await createWorld();
+  if (without) {
+    world.context = WITHOUT_GUARD[without](world.context);
+  }
+  const scene = await setScene(world);
+  const outcomes = {};
+  const surprises = [];
+
+  async function perform({name, faultKind, faultStep, ...choices}) {
+    const fault = faultKind && {kind: faultKind, step: faultStep};
+    const outcome = await runWithFault(world.context, fault, context => {
+      const faulty = {
+        ...world,
+        context,
+        call: (endpoint, user, input) => endpoint.run(context, user.id, input),
+      };
+      return OPERATIONS[name][1](
+        {world: faulty, pay: payingIn(faulty), scene},
+        choices,
+      );
+    }).catch(failure => {
+      if (!(failure instanceof Refusal)) {
+        surprises.push(`${name} threw ${failure}`);
+      }
+      return failure.code;
+    });
+    outcomes[outcome] = (outcomes[outcome] ?? 0) + 1;
+  }
+
+  const queue = fc
+    .sample(anyOperation, {seed, numRuns: operations, unbiased: true})
+    .values();
+  await Promise.all(
+    Array.from({length: AT_ONCE}, async () => {
+      for (const operation of queue) {
+        await Promise.all(Array(operation.copies).fill(operation).map(perform));
+      }
+    }),
+  );
+
+  await comeToRest(world);
+  const books = await readBooks(world);
+  await world.close();
+  return {outcomes, books, violations: [...surprises, ...violationsIn(books)]};
+}
