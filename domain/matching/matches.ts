@@ -34,6 +34,8 @@ export interface KeptMatches {
   patientId: string;
   summary: string;
   picks: {therapistId: string; score: number; reason: string}[];
+  /** The `completedAt` of the questionnaire that they answer. */
+  answeredAt: number;
   createdAt: number;
 }
 
@@ -82,7 +84,7 @@ export const matchTherapistsCall = defineCall<MatchList>()({
   hourlyLimit: 30,
 });
 
-/** Null for a patient who has never been matched. */
+/** Null until the patient's latest answers have been matched. */
 export const reopenMatchesCall = defineCall<MatchList | null>()({
   name: 'reopenMatches',
   roles: ['patient'],

@@ -5,25 +5,22 @@ import {
   type Filters,
 } from '../../domain/directory/browse';
 import {watchListing} from '../services/listings';
-import {fromServer} from './api';
+import {api, fromServer} from './api';
 import {live} from './live';
-import {slotsApi} from './sessions';
 
 const browse = fromServer(browseTherapistsCall);
 
-export const {useListingQuery, useBrowseInfiniteQuery} =
-  slotsApi.injectEndpoints({
-    endpoints: build => ({
-      listing: build.query(live(watchListing)),
-      browse: build.infiniteQuery<BrowsePage, Filters, Cursor | null>({
-        queryFn: ({queryArg, pageParam}, queryApi) =>
-          browse.queryFn({...queryArg, after: pageParam}, queryApi),
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: page => page.next,
-        },
-        providesTags: ['Slots'],
-        keepUnusedDataFor: 0,
-      }),
+export const {useListingQuery, useBrowseInfiniteQuery} = api.injectEndpoints({
+  endpoints: build => ({
+    listing: build.query(live(watchListing)),
+    browse: build.infiniteQuery<BrowsePage, Filters, Cursor | null>({
+      queryFn: ({queryArg, pageParam}, queryApi) =>
+        browse.queryFn({...queryArg, after: pageParam}, queryApi),
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: page => page.next,
+      },
+      keepUnusedDataFor: 0,
     }),
-  });
+  }),
+});

@@ -1,15 +1,11 @@
 import {reopenMatchesCall} from '../../domain/matching/matches';
 import {submitAnswers, watchResponse} from '../services/matching';
-import {fromServer, fromService} from './api';
+import {api, fromServer, fromService} from './api';
 import {live} from './live';
-import {slotsApi} from './sessions';
 
-const matchesApi = slotsApi.injectEndpoints({
+const matchesApi = api.injectEndpoints({
   endpoints: build => ({
-    matches: build.query({
-      ...fromServer(reopenMatchesCall),
-      providesTags: ['Slots'],
-    }),
+    matches: build.query(fromServer(reopenMatchesCall)),
   }),
 });
 

@@ -105,12 +105,10 @@ test('reopened matches are the same people as they stand today', async () => {
   expect(await world.call(reopenMatches, patient)).toEqual(first);
 
   const {picks} = await world.read(`matches/${patient.id}`);
-  await world.context.db
-    .doc(`matches/${patient.id}`)
-    .update({
-      summary: 'Resumen',
-      picks: picks.map(pick => ({...pick, reason: 'Tiene horas'})),
-    });
+  await world.context.db.doc(`matches/${patient.id}`).update({
+    summary: 'Resumen',
+    picks: picks.map(pick => ({...pick, reason: 'Tiene horas'})),
+  });
   await world.therapist();
   await withdrawListing(world.context, suspended.id);
   await world.context.db.doc(`availability/${busy.id}`).update({rules: []});
@@ -128,6 +126,15 @@ test('reopened matches are the same people as they stand today', async () => {
       {listing: {id: busy.id}, nextSlot: null, score: 0.85, reason: ''},
     ],
   });
+});
+
+test('matches are not reopened under newer answers', async () => {
+  const patient = await patientWhoAnswered();
+  await world.call(matchTherapists, patient);
+  world.clock.now += MINUTE;
+  await saveAnswers(world.context, patient, {mainConcern: 'grief'});
+
+  expect(await world.call(reopenMatches, patient)).toBeNull();
 });
 
 test('with no approved therapist the list is empty', async () => {

@@ -12,10 +12,12 @@ export const responses = defineCollection<QuestionnaireResponse>(
   'questionnaireResponses',
 );
 
-export async function readAnswers(
+/** The patient wrote it, and the security rules do not know the specialties, so it is checked here. */
+export async function readResponse(
   db: Firestore,
   patientId: string,
-): Promise<Answers | undefined> {
-  const response = await responses(db).doc(patientId).get();
-  return answersSchema.safeParse(response.data()?.answers).data;
+): Promise<{answers: Answers; answeredAt: number} | undefined> {
+  const response = (await responses(db).doc(patientId).get()).data();
+  const answers = answersSchema.safeParse(response?.answers).data;
+  return response && answers && {answers, answeredAt: response.completedAt};
 }

@@ -6,26 +6,29 @@ import {
 import {fitFor} from '../../../domain/matching/ranking';
 import {Refusal} from '../../../domain/refusal';
 import {requireConsents} from '../account/consents';
+import {adviseOnMatches} from '../assistant/adviseOnMatches';
 import {handle} from '../core/endpoint';
-import {keptMatches, readAnswers} from './collections';
+import {keptMatches, readResponse} from './collections';
 import {readShortlist} from './shortlist';
 
 export const matchTherapists = handle(
   matchTherapistsCall,
   async (context, patient) => {
     const {db} = context;
-    const [answers] = await Promise.all([
-      readAnswers(db, patient.id),
+    const [response] = await Promise.all([
+      readResponse(db, patient.id),
       requireConsents(context, patient.id, REQUIRED_CONSENTS),
     ]);
-    if (!answers) {
+    if (!response) {
       throw new Refusal('notFound');
     }
 
+    const {answers, answeredAt} = response;
     const now = context.now();
     const fitOf = fitFor(answers, patient.timezone, now);
     const shortlist = await readShortlist(db, fitOf, now);
-    const chosen = chooseMatches(shortlist);
+    const advice = await adviseOnMatches(context, patient, answers, shortlist);
+    const chosen = chooseMatches(shortlist, advice);
 
     await keptMatches(db)
       .doc(patient.id)
@@ -37,6 +40,7 @@ export const matchTherapists = handle(
           score,
           reason,
         })),
+        answeredAt,
         createdAt: now,
       });
     return chosen;

@@ -5,23 +5,23 @@ import {
 import {fitFor} from '../../../domain/matching/ranking';
 import {handle} from '../core/endpoint';
 import {readCurrent} from '../directory/current';
-import {keptMatches, readAnswers} from './collections';
+import {keptMatches, readResponse} from './collections';
 
 /** The same people as last time, with today's price, next slot and score. */
 export const reopenMatches = handle(
   reopenMatchesCall,
   async ({db, now}, patient) => {
-    const [document, answers] = await Promise.all([
+    const [document, response] = await Promise.all([
       keptMatches(db).doc(patient.id).get(),
-      readAnswers(db, patient.id),
+      readResponse(db, patient.id),
     ]);
     const kept = document.data();
-    if (!kept || !answers) {
+    if (!kept || !response || kept.answeredAt !== response.answeredAt) {
       return null;
     }
 
     const picks = new Map(kept.picks.map(pick => [pick.therapistId, pick]));
-    const fitOf = fitFor(answers, patient.timezone, now());
+    const fitOf = fitFor(response.answers, patient.timezone, now());
     const current = await readCurrent(db, [...picks.keys()], now());
     const matches = current.map(({offer, row}) => {
       const {score} = fitOf(row);

@@ -23,7 +23,7 @@ export const es = {
   noPreference: 'Me da igual',
   consents: {
     title: 'Antes de enviar tus respuestas',
-    hint: 'Todavía no han salido de tu teléfono. Tú decides qué autorizas.',
+    hint: 'Solo salen de tu teléfono con tu permiso.',
     required: 'Para continuar, marca los permisos que no son opcionales.',
   },
   mood: {
@@ -106,7 +106,7 @@ export const en: typeof es = {
   noPreference: 'No preference',
   consents: {
     title: 'Before your answers are sent',
-    hint: 'They haven’t left your phone yet. You decide what to allow.',
+    hint: 'They leave your phone only with your consent.',
     required: 'To continue, tick the consents that are not optional.',
   },
   mood: {
@@ -190,7 +190,7 @@ export const pt: typeof es = {
   noPreference: 'Tanto faz',
   consents: {
     title: 'Antes de enviar suas respostas',
-    hint: 'Elas ainda não saíram do seu celular. Você decide o que autoriza.',
+    hint: 'Elas só saem do seu celular com a sua autorização.',
     required: 'Para continuar, marque as autorizações que não são opcionais.',
   },
   mood: {

@@ -4,11 +4,12 @@ import type {Offer} from '../../../domain/directory/browse';
 import type {Match} from '../../../domain/matching/matches';
 import {Column} from '../../components/Layout';
 import {useNow} from '../../utils/useNow';
+import {useOnReturn} from '../../utils/useOnReturn';
 import {TherapistCard} from './TherapistCard';
 
 interface TherapistCardsProps {
   offers: (Offer | Match)[];
-  /** Called when a card's next slot has passed. */
+  /** Called when a card's next slot has passed, and on coming back to the list. */
   onOutdated(): unknown;
 }
 
@@ -19,6 +20,7 @@ export function TherapistCards({offers, onOutdated}: TherapistCardsProps) {
     ({nextSlot}) => nextSlot !== null && nextSlot <= now,
   );
 
+  useOnReturn(onOutdated);
   useEffect(() => {
     if (focused && outdated) {
       onOutdated();
