@@ -27,8 +27,11 @@ export function useLeaveGuard(unsaved: boolean) {
   return {
     /** Goes back with no question, as after a save. */
     leave() {
-      released.current = true;
-      navigation.goBack();
+      // A slow save can end after the person has gone elsewhere.
+      if (navigation.isFocused()) {
+        released.current = true;
+        navigation.goBack();
+      }
     },
     sheet: attempt ? (
       <ConfirmSheet

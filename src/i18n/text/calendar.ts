@@ -3,7 +3,7 @@ export const es = {
   promise:
     'Tus horas ocupadas dejan de ofrecerse y tus sesiones aparecen en tu calendario. No leemos tus eventos ni escribimos nombres de pacientes.',
   connecting: 'Conectando con Google…',
-  lastSync: 'Última sincronización: {{when}}',
+  lastSync: 'Última sincronización · {{when}}',
   neverSynced: 'Aún no se ha sincronizado.',
   syncNow: 'Sincronizar ahora',
   reconnect: 'Volver a conectar',
@@ -29,7 +29,7 @@ export const en: typeof es = {
   promise:
     'Your busy hours stop being offered, and your sessions appear in your calendar. We neither read your events nor write patients’ names.',
   connecting: 'Connecting to Google…',
-  lastSync: 'Last synced: {{when}}',
+  lastSync: 'Last synced · {{when}}',
   neverSynced: 'Not synced yet.',
   syncNow: 'Sync now',
   reconnect: 'Reconnect',
@@ -55,7 +55,7 @@ export const pt: typeof es = {
   promise:
     'Seus horários ocupados deixam de ser oferecidos e suas sessões aparecem na sua agenda. Não lemos seus eventos nem escrevemos nomes de pacientes.',
   connecting: 'Conectando ao Google…',
-  lastSync: 'Última sincronização: {{when}}',
+  lastSync: 'Última sincronização · {{when}}',
   neverSynced: 'Ainda não foi sincronizada.',
   syncNow: 'Sincronizar agora',
   reconnect: 'Reconectar',

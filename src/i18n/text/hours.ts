@@ -29,12 +29,12 @@ export const es = {
     onDayOff: 'No se ofrecen: es día libre',
     extra: {
       action: 'Horas extra',
-      name: 'Horas extra, {{times}}',
+      name: '{{times}} · horas extra',
       text: 'Abre horas solo para una fecha, además de las de cada semana.',
     },
     blocked: {
       action: 'Bloquear horas',
-      name: 'Bloqueado, {{times}}',
+      name: '{{times}} · bloqueado',
       text: 'Nadie podrá reservar en ese tramo. El resto del día sigue igual.',
     },
     daysOff: {
@@ -91,12 +91,12 @@ export const en: typeof es = {
     onDayOff: 'Not offered: a day off',
     extra: {
       action: 'Extra hours',
-      name: 'Extra hours, {{times}}',
+      name: '{{times}} · extra hours',
       text: 'Open hours on one date only, on top of your weekly ones.',
     },
     blocked: {
       action: 'Block hours',
-      name: 'Blocked, {{times}}',
+      name: '{{times}} · blocked',
       text: 'No one can book in that stretch. The rest of the day stays the same.',
     },
     daysOff: {
@@ -154,12 +154,12 @@ export const pt: typeof es = {
     onDayOff: 'Não oferecido: é folga',
     extra: {
       action: 'Horário extra',
-      name: 'Horário extra, {{times}}',
+      name: '{{times}} · horário extra',
       text: 'Abra um horário só em uma data, além dos de toda semana.',
     },
     blocked: {
       action: 'Bloquear horário',
-      name: 'Bloqueado, {{times}}',
+      name: '{{times}} · bloqueado',
       text: 'Ninguém poderá agendar nessa faixa. O resto do dia continua igual.',
     },
     daysOff: {

@@ -31,8 +31,8 @@ export const es = {
   patients: {
     title: 'Pacientes',
     search: 'Buscar por nombre',
-    next: 'Próxima: {{when}}',
-    last: 'Última: {{when}}',
+    next: 'Próxima · {{when}}',
+    last: 'Última · {{when}}',
     nothingBooked: 'Sin sesiones reservadas',
     empty: 'Aún no tienes pacientes',
     emptyText:
@@ -88,8 +88,8 @@ export const en: typeof es = {
   patients: {
     title: 'Patients',
     search: 'Search by name',
-    next: 'Next: {{when}}',
-    last: 'Last: {{when}}',
+    next: 'Next · {{when}}',
+    last: 'Last · {{when}}',
     nothingBooked: 'No sessions booked',
     empty: 'No patients yet',
     emptyText:
@@ -145,8 +145,8 @@ export const pt: typeof es = {
   patients: {
     title: 'Pacientes',
     search: 'Buscar por nome',
-    next: 'Próxima: {{when}}',
-    last: 'Última: {{when}}',
+    next: 'Próxima · {{when}}',
+    last: 'Última · {{when}}',
     nothingBooked: 'Sem sessões agendadas',
     empty: 'Você ainda não tem pacientes',
     emptyText:
