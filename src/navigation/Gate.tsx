@@ -1,5 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useEffect} from 'react';
+import type {User} from '../../domain/account/user';
 import {useTheme} from '../context/ThemeContext';
 import {api} from '../store/api';
 import {useAppDispatch, useAppSelector, useOptionalUser} from '../store/store';
@@ -9,11 +10,20 @@ import {TherapistNavigator} from './TherapistNavigator';
 import {useAccountPreferences} from './useAccountPreferences';
 import {VerifierNavigator} from './VerifierNavigator';
 
+/** Someone new starts on their first task, with the tabs beneath it. */
+const firstVisitOf = ({role}: User) => ({
+  index: 1,
+  routes: [
+    {name: 'Tabs'},
+    {name: role === 'patient' ? 'Questionnaire' : 'ProfileEditor'},
+  ],
+});
+
 /** Shows the navigator of whoever is signed in. */
 export function Gate() {
   const {isDark, colors} = useTheme();
   const dispatch = useAppDispatch();
-  const status = useAppSelector(state => state.account.status);
+  const {status, justJoined} = useAppSelector(state => state.account);
   const user = useOptionalUser();
   useAccountPreferences(user);
 
@@ -26,6 +36,8 @@ export function Gate() {
 
   return (
     <NavigationContainer
+      key={user?.id}
+      initialState={justJoined && user ? firstVisitOf(user) : undefined}
       theme={{
         ...DefaultTheme,
         dark: isDark,

@@ -17,11 +17,9 @@ import {
   tabOptions,
   useTabBarOptions,
 } from './navigators';
-import {useOnboarding} from './useOnboarding';
 
 function PatientTabs() {
   const {t} = useTranslation();
-  useOnboarding('Questionnaire');
 
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
