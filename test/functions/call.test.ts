@@ -52,6 +52,14 @@ test('only the booking’s two people get a video token or check in', async () =
   await expect(checksIn(stranger)).rejects.toThrow('notFound');
 });
 
+test('a suspended therapist gets no token, even before the session is cancelled', async () => {
+  atMinute(0);
+  await world.context.db
+    .doc(`therapistProfiles/${therapist.id}`)
+    .set({status: 'suspended'}, {merge: true});
+  expect(await answerTo(therapist)).toBe('notAllowed');
+});
+
 test('the room opens 10 minutes before and closes at minute 50, to the millisecond', async () => {
   for (const [minute, milliseconds, answer] of [
     [-10, -1, 'roomNotOpenYet'],
