@@ -4,6 +4,7 @@ import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
 } from 'react-native-notify-kit';
+import {lightTheme} from '../context/theme';
 
 const onAndroid = Platform.OS === 'android';
 
@@ -22,6 +23,8 @@ async function holdMicrophone(notice: string): Promise<void> {
     title: notice,
     android: {
       channelId,
+      smallIcon: 'ic_notification',
+      color: lightTheme.colors.primary,
       ongoing: true,
       pressAction: {id: 'default'},
       asForegroundService: true,

@@ -241,11 +241,11 @@ export const pt: typeof es = {
   denied: {
     camera: {
       title: 'Falta a permissão da câmera',
-      text: 'Abra as configurações, procure as permissões do Amaina e ative Câmera. Você também pode entrar só com áudio.',
+      text: 'Abra as configurações, procure as permissões da Amaina e ative Câmera. Você também pode entrar só com áudio.',
     },
     microphone: {
       title: 'Falta a permissão do microfone',
-      text: 'Você precisa dele para entrar. Abra as configurações, procure as permissões do Amaina e ative Microfone e, se quiser, Câmera.',
+      text: 'Você precisa dele para entrar. Abra as configurações, procure as permissões da Amaina e ative Microfone e, se quiser, Câmera.',
     },
   },
   unavailable: {
