@@ -1,4 +1,4 @@
 import {buildSync} from 'esbuild';
-import {functionsBuild} from './functionsBuild';
+import {productionBuild} from './functionsBuild';
 
-buildSync(functionsBuild('functions/src/index.ts', 'functions/lib/index.js'));
+buildSync(productionBuild);

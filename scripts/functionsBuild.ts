@@ -15,3 +15,8 @@ export const functionsBuild = (
   supported: {'dynamic-import': false},
   logOverride: {'commonjs-variable-in-esm': 'silent'},
 });
+
+export const productionBuild = functionsBuild(
+  'functions/src/index.ts',
+  'functions/lib/index.js',
+);

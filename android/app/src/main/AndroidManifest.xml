@@ -71,5 +71,8 @@
 
         <!-- react-native-webrtc's screen sharing, which the app never uses. -->
         <service android:name="com.oney.WebRTCModule.MediaProjectionService" tools:node="remove" />
+
+        <!-- Only for taking photos. It claims the authority through which blob-util opens a document. -->
+        <provider android:name="com.reactnative.ivpusic.imagepicker.IvpusicImagePickerFileProvider" android:authorities="${applicationId}.provider" tools:node="remove" />
     </application>
 </manifest>
