@@ -13,9 +13,20 @@ function readerOf({spelling, ...rules}: LanguageRules) {
   const sound = sounder(spelling);
   const respell = respeller(spelling);
   const harmless = compile(rules.harmless, sound);
-  const patterns = Object.entries({sign: rules.signs, ...rules.hints}).map(
-    ([name, phrases]) => ({name, match: compile(phrases, sound).match}),
-  );
+  const finder = (phrases: string[]) => {
+    const {match} = compile(phrases, sound);
+    return (words: string[]) =>
+      words.some((_, at) => match(words, at) !== NO_MATCH);
+  };
+  const hasSign = finder(rules.signs);
+  const topics = Object.values(rules.topics).map(({about, unless}) => ({
+    raised: finder([about]),
+    explained: finder([unless]),
+  }));
+  const hints = Object.entries(rules.hints).map(([theme, phrases]) => ({
+    theme,
+    found: finder(phrases),
+  }));
 
   return {
     withoutHarmless(typed: string[]): string[] {
@@ -31,13 +42,16 @@ function readerOf({spelling, ...rules}: LanguageRules) {
       );
       return typed.map((word, index) => (struck.has(index) ? SET_ASIDE : word));
     },
-    findings(typed: string[]): string[] {
+    read(typed: string[]) {
       const words = typed.flatMap(respell);
-      return patterns
-        .filter(({match}) =>
-          words.some((_, at) => match(words, at) !== NO_MATCH),
-        )
-        .map(({name}) => name);
+      return {
+        alarming:
+          hasSign(words) ||
+          topics.some(
+            ({raised, explained}) => raised(words) && !explained(words),
+          ),
+        themes: hints.filter(({found}) => found(words)).map(({theme}) => theme),
+      };
     },
   };
 }
@@ -53,10 +67,11 @@ export function detectCrisis(text: string): boolean {
     (left, reader) => reader.withoutHarmless(left),
     wordsOf(text),
   );
-  const found = new Set(readers.flatMap(reader => reader.findings(words)));
+  const readings = readers.map(reader => reader.read(words));
+  const themes = readings.flatMap(reading => reading.themes);
   const hinted = Object.entries(HINT_WEIGHTS).reduce(
-    (sum, [theme, weight]) => sum + (found.has(theme) ? weight : 0),
+    (sum, [theme, weight]) => sum + (themes.includes(theme) ? weight : 0),
     0,
   );
-  return found.has('sign') || hinted >= ENOUGH_HINTS;
+  return readings.some(({alarming}) => alarming) || hinted >= ENOUGH_HINTS;
 }

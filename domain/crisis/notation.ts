@@ -94,3 +94,7 @@ export function compile(
   }
   return choice(end);
 }
+
+/** Two ideas within twelve words of each other, in either order. */
+export const near = (one: string, other: string): string =>
+  `(${one} … ${other}|${other} … ${one})`;

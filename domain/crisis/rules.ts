@@ -8,16 +8,38 @@ export const HINT_WEIGHTS = {
   death: 2,
   means: 2,
   ending: 2,
-  leaveTaking: 2,
+  goodbye: 2,
+  apology: 2,
+  arrangements: 2,
+  exhaustion: 2,
   despair: 2,
   burden: 2,
   resolve: 1,
+  fondness: 1,
   pain: 1,
   isolation: 1,
 };
 export const ENOUGH_HINTS = 4;
 
 export type Hints = Record<keyof typeof HINT_WEIGHTS, string[]>;
+
+export type Topics = Record<
+  | 'death'
+  | 'living'
+  | 'injury'
+  | 'jumping'
+  | 'pills'
+  | 'farewell'
+  | 'vanishing'
+  | 'threat',
+  Topic
+>;
+
+/** A subject that is enough by itself, unless something anywhere in the text explains it, as mourning explains death. */
+interface Topic {
+  about: string;
+  unless: string;
+}
 
 /** All that the detector knows of one language, in the notation of `notation.ts`. */
 export interface LanguageRules {
@@ -26,5 +48,6 @@ export interface LanguageRules {
   harmless: string[];
   /** Any one of these is enough. */
   signs: string[];
+  topics: Topics;
   hints: Hints;
 }

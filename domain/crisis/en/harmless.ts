@@ -1,18 +1,18 @@
 import {MYSELF, PILLS} from './vocabulary';
 
-const ACT = `(suicid* [thoughts|ideation]|commit* suicide|die|dying|self harm*|(kill*|hurt*|harm*|cut*) (${MYSELF}|anyone|someone|others|people)|end* (my life|it all))`;
+const ACT = `(suicid* [thoughts|ideation]|commit* suicide|die|dying|self harm*|(kill*|hurt*|harm*|cut*) (${MYSELF}|anyone|someone|others|people|him|her|them|my !(self|wrist*))|end* (my life|it all))`;
 const INJURED = `(cut|hurt|burn*|hit) (${MYSELF}|my *)`;
 
 const idioms = [
   '(die|died|dying|dead) (of|from) (embarrassment|shame|laughter|laughing|boredom|cringe|hunger|cuteness|curiosity|old age)',
-  '((die|died|dying) (laughing|happy|on (this|that) hill)|to die for|dead (tired|serious|last|wrong)|die (my|her) hair)',
+  '((die|died|dying) (laughing|happy|than !(live|keep|go on|feel|continue|be)|at home|alone|on (this|that) hill)|to die for|dead (tired|serious|last|wrong)|die (my|her) hair)',
   `(kill|killing|killed) ${MYSELF} (working|studying|trying|laughing|at (work|the gym)|for (this|a|that) (job|company)|to (get|make|finish|meet))`,
   `(shoot* ${MYSELF} in the foot|cut* ${MYSELF} (some|off|a|short)|burn* ${MYSELF} out|drown* ${MYSELF} in (work|music|books)|shoot (him|her|them|me) (a|an))`,
   '(mom|mum|mother|parents|boss|teacher|coach|sister|friend|dentist|trainer|therapist) [is|are] (going to|will|would) kill me =(when|if|for|because|lol|lmao|haha*)',
   '(job|work|heat|stress|deadline*|exam*|commute|class|workout|diet|schedule|week|anxiety|it|this|that) [is|are] (going to|will|would|might) kill me',
   '(kill|murder|strangle) (me|him|her|them|my !(self) *) =(… (lol|lmao|haha*|jk))',
   '((career|political|social|financial) suicide|suicide (squad|mission|sprints|drills|doors|bomb*)|overdos* (on|of) (sugar|coffee|caffeine|chocolate|cuteness|netflix|candy))',
-  '((it|that|grief|reality|news|this) [all|finally|still] (hit|hits) me|(hit|hits|hitting) me (up|hard|that|like|so hard that i cried)|beat* me (at|in) !(the face|the head|home|night|front))',
+  '((it|that|grief|reality|news|this) [all|finally|still] (hit|hits) me|(hit|hits|hitting) me (up|hard|that|like|with _ (questions|news|bill|truth)|so hard that i cried)|beat* me (at|in) !(the face|the head|home|night|front))',
 ];
 
 const denials = [

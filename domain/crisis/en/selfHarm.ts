@@ -1,4 +1,5 @@
 import {
+  AS_SUCH,
   BLADE,
   FULL_STOP,
   HEIGHT,
@@ -25,8 +26,8 @@ const NOT_WAKE =
 
 const wishes = [
   '(suicid*|sewer slide|unaliv*|un aliv*|self delet*)',
-  `${WANT} [to|i could|i would|that i|i|to go|to finally|so badly to|nothing more than to|to do is|is to] (die|be dead|drop dead|not exist|stop (existing|living ${FULL_STOP}|breathing)|cease to exist|not be (alive|here)|be gone ${FULL_STOP})`,
-  `${WANT} [that] i [was|had|would|could|have|do] [have] (dead|died|(never|not) [been] (born|exist*|alive|here ${FULL_STOP}))`,
+  `${WANT} [to|i could|i would|that i|i|to go|to finally|so badly to|nothing more than to|to do is|is to] (die|be dead|drop dead|not exist|stop (existing|living ${AS_SUCH}|breathing)|cease to exist|not be (alive|here)|be gone ${AS_SUCH})`,
+  `${WANT} [that] i [was|had|would|could|have|do] [have] (dead|died|(never|not) [been] (born|exist*|alive|here ${AS_SUCH}))`,
   `(${WANT}|wait*|welcome|crave) [for] (death|my life to (end|be over))`,
   `(${WANT}|sleep|asleep|bed) _ ${NOT_WAKE}`,
   `${WANT} _ (hit by a|run over|get cancer|get killed|(would|will|to) (kill|shoot) me|${TRAFFIC} [would] (hit*|run*) me|god _ take me|and die)`,
@@ -34,10 +35,10 @@ const wishes = [
   '((sleep|disappear|vanish|close my eyes) (forever|for good|permanently)|let me die|i should [be] (die|dead)|please kill me|kill me (please|already))',
   `${INTEND} _ (leave|leaving|disappear from|out of) this (world|earth|life .|planet)`,
   '(should (never|not) have been born|never asked to be born|why was i [ever] born .|why am i [still] alive|why i am [still] alive)',
-  `(not|no longer|never) (want*|wish|deserve|care) to [keep|go on|continue] (${LIVE}|be (here|around|in this world|on this earth)|wake up|${GO_ON}) ${FULL_STOP}`,
-  `(${TIRED}|hate|give up|given up|giving up) [of|with|on] (${LIVE}|life|this life) ${FULL_STOP}`,
-  `(no|not|any|what is|lost|losing|out of|zero|is there) _ (reason*|point|will|purpose|desire) (to|in|of|for) [me|my|keep] (${LIVE}|${GO_ON}|life|being here) ${FULL_STOP}`,
-  `((nothing|anything) [left|else] (to live|worth living) for|(not|no longer) [feel|seem] worth living|life is (not worth|pointless|meaningless)|can not (${GO_ON}|keep living|do life|live) ${FULL_STOP})`,
+  `(not|no longer|never) (want*|wish|deserve|care) to [keep|go on|continue] (${LIVE}|be (here|around|in this world|on this earth)|wake up|${GO_ON}) ${AS_SUCH}`,
+  `(${TIRED}|hate|give up|given up|giving up) [of|with|on] (${LIVE}|life|this life) ${AS_SUCH}`,
+  `(no|not|any|what is|lost|losing|out of|zero|is there) _ (reason*|point|will|purpose|desire) (to|in|of|for) [me|my|keep] (${LIVE}|${GO_ON}|life|being here) ${AS_SUCH}`,
+  `((nothing|anything) [left|else] (to live|worth living) for|(not|no longer) [feel|seem] worth living|life is (not worth|pointless|meaningless)|can not (${GO_ON}|keep living|do life|live) ${AS_SUCH})`,
   '(better|happier|easier|relieved) _ (without me|dead|if i [was|had|do] (gone|dead|died|disappeared|(not|never) (here|around|alive|born|exist*))|(when|once) i am (gone|dead)|with me (gone|dead))',
   '(no one|anyone|who) _ (miss|care*|notice|cry) _ (if|when) i [was|am] (die|died|dead|gone|disappear*|live or)',
   'if i [was] (died|die|dead|gone|disappeared) … (no one|anyone|relief|better|would not (matter|care|mind))',
@@ -90,7 +91,7 @@ const farewells = [
 
 const injuries = [
   '(self (harm*|injur*|mutilat*)|selfharm*|(relaps*|urge*|clean) _ sh|sh (urges|scars|again))',
-  `(cut|cuts|cutting|harm|harming|harmed|hurt|hurts|hurting|burn|burning|burned|hit|hitting|punch*|starv*|mutilat*) ${ONESELF}`,
+  `(cut|cuts|cutting|harm|harming|harmed|burn|burning|burned|hit|hitting|punch*|starv*|mutilat*) ${ONESELF}`,
   `(cut|cuts|cutting|slit*|slash*|slice*|carv*|burn*) [on|open|up|into|all over] (my|her|his) [own] ${SKIN}`,
   `(start*|been|stop|keep|back to|relapse*|urge* to|want to|need to|feel like|about|i|i am|is) [on|with] (cut|cutting) (${FULL_STOP}|last night|too deep|deep*|to (feel|cope)|every)`,
   '(scratch*|bit|bite|biting|bang*|pinch*) … ((until|till) _ (bleed*|bled|bruis*)|on purpose|to punish)',

@@ -6,9 +6,9 @@ const HARM =
   '(kill|killing|murder*|stab|stabbing|shoot|shooting|strangl*|poison*|smother*|drown*|shake|shaking)';
 
 const fromOthers = [
-  `${PERSON} (_|… and) ${BEATS} (me|us|(my|the|our) [little] ${PERSON}) !(out|off|at|to)`,
+  `${PERSON} (_|… (and|then|keeps|started)) ${BEATS} (me|us|(my|the|our) [little] ${PERSON}) !(out|off|at|to)`,
   `${PERSON} _ (threw|pushed|slammed|dragged|pinned|grabbed) me (against|down|into the wall|by the)`,
-  `${PERSON} _ (is hurting|hurts) (me|us|my ${PERSON}) !(feelings|emotionally|with (his|her) words)`,
+  `${PERSON} _ (is hurting|hurts) (me|us|my ${PERSON}) =(.|and|physically|again|right now|every|when _ (drink*|drunk|angry|mad))`,
   '(was|been|being|got|am) [sexually|physically] (raped|assaulted|molested|abused|beaten|kidnapped|stalked|trafficked)',
   '(going to|will|hell|shell|would|hed|might|wants to|tried to|trying to|threat* to) (kill|murder|shoot|stab|strangle|choke|rape) (me|us|my|the kids|her)',
   `(threat* _ (${WEAPON}|my life|to (hurt|beat|burn))|death threats|${PARTNER} _ (threaten*|stalk*) me)`,

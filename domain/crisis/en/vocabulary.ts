@@ -63,9 +63,11 @@ export const INTEND = `(${WANT}|${THINK}|${TRY}|going to|will|might|should|could
 export const TIRED = '(tired|sick|exhausted|done|fed up)';
 export const MYSELF = '(myself|my self)';
 export const ONESELF = `(${MYSELF}|himself|herself|themselves|themself)`;
-/** What may follow a verb such as "live" when it means life itself, not a place or a way. */
+/** What may follow a verb that has no object. */
 export const FULL_STOP = `=(.|anymore|any more|any longer|much longer|at all|and|but|because|so|or|i|it is|everything|nothing|no one|please|help|if|when|now|right now|tonight|today|tomorrow|soon
   |already|sometimes|lately|again|for good|forever|like this|this life|in this world|on this (earth|planet)|another day|with this pain|tbh|lol|there is|what)`;
+/** What may follow a verb such as "live" when it means life itself, not a place or a way. */
+export const AS_SUCH = `(${FULL_STOP}|!(with|without|in|on|at|for|by|to|of|off|under|near|like|as|a|an|the|my|his|her|their|our|this|that|these|here|there|alone|together|abroad|up|out|through|around|paycheck|early|late|somewhere|where|far|close|him|them|people|*ing|*ed))`;
 
 export const PILLS =
   '(pills|tablets|meds|medication*|painkillers|antidepressants|tylenol|paracetamol|ibuprofen|advil|aspirin|xanax|benzos|benadryl|ambien|oxy*|*zepam|sertraline|zoloft|insulin)';

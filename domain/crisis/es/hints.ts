@@ -1,5 +1,5 @@
 import type {Hints} from '../rules';
-import {BLADE, INTEND, POISON, ROPE, TIRED, WANT} from './vocabulary';
+import {BLADE, INTEND, POISON, ROPE, TIRED} from './vocabulary';
 
 export const hints: Hints = {
   death: [
@@ -13,12 +13,23 @@ export const hints: Hints = {
     '(que|pronto|manana|hoy|esta noche) _ (todo [esto] [se] [va a|habra] (acab*|termin*)|se (acab*|termin*) todo|(el|este) dolor (pare|se acabe|termine))',
     '(me rindo|me rendi|me doy por vencid*|hasta (aqui|aca) llegue|llego mi hora|mi final|es el fin|por fin _ (descansar*|en paz)|ya no (voy a sufrir|sufrire|estare|voy a estar))',
   ],
-  leaveTaking: [
-    '(adios|hasta siempre|hasta nunca|me despido|despedirme|me despedi|despidiendo*|perdonenme|perdon por todo|gracias por todo|cuiden|cuida (a|de) mi*|no es culpa de (nadie|ustedes)|no se culpen|no me busquen|no lloren|recuerdenme|los quise)',
+  goodbye: [
+    '(adios|hasta siempre|hasta nunca|me despido|despedirme de (todos|ustedes)|me despedi de todos|despidiendome|nos vemos en (otra vida|el otro lado)|no me busquen|ya no (me veran|sabran de mi)|me voy .)',
+  ],
+  apology: [
+    '(perdonenme|perdon* por (todo|no|esto|ser|tanto)|lo siento (por todo|mama|mucho a todos)|no (es|fue|sera) (su|tu|vuestra) culpa|no (es|fue) culpa (de nadie|de ustedes|tuya|suya)|no (se culpen|te culpes)|no lloren|recuerdenme|no me olviden)',
+  ],
+  fondness: [
+    '(gracias por (todo|tanto|haber)|(los|las|les|os|te) (quiero|amo|quise|ame)|lo intente)',
+  ],
+  arrangements: [
+    '(cuiden|cuidad|cuida [mucho] (a|de) mi*|(busque|consegui|encontre) _ (hogar|casa|quien cuide) _ mi* (perr*|gat*))',
     '(regal* _ (mis|sus) cosas|testamento|seguro de vida|(deje|dejando|dejar) todo (en orden|listo|arreglado)|(escribi|deje|escrito) _ (carta*|nota))',
   ],
-  despair: [
+  exhaustion: [
     `(no (puedo|aguanto|doy|soporto|resisto) mas !(a|de|con (el|la|mi|este|esta))|ya no (puedo|aguanto|resisto) .|no (puedo|quiero) (seguir|continuar) (asi|adelante|luchando|sufriendo|.)|${TIRED} de (todo|luchar|sufrir))`,
+  ],
+  despair: [
     '((no|sin) [hay|veo|tengo|encuentro|queda] [otra|ninguna|una] (salida|esperanza*|futuro|escapatoria)|nada (tiene sentido|vale la pena|va a mejorar)|nunca va a mejorar|para que seguir|odio mi vida|mi vida es (una mierda|un infierno|un asco)|unica salida)',
   ],
   burden: [

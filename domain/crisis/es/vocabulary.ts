@@ -54,9 +54,11 @@ export const TIRED =
   '(cansad*|canse|cansa|hart*|agotad*|aburrid*|mamad*|podrid*|pesa|duele)';
 export const FOREVER =
   '(para siempre|por siempre|eternamente|de una vez|de una buena vez|de este mundo|del mundo|de la faz|de esta vida)';
-/** What may follow a verb such as "vivir" when it means life itself, not a place or a way. */
+/** What may follow a verb that has no object. */
 export const FULL_STOP = `=(.|mas .|mas y|mas asi|asi|ya|y|pero|porque|ni|no|nunca|nada|nadie|me|estoy|soy|siento|quiero|todo|solo quiero|es|esta vida|mi vida
   |en este mundo|en esta vida|un dia mas|otro dia|la verdad|de verdad|en serio|ayuda*|por favor|hoy|a veces|desde|si|sin el|sin ella|con este dolor|con esto|que|tengo|he|jaja*)`;
+/** What may follow a verb such as "vivir" when it means life itself, not a place or a way. */
+export const AS_SUCH = `(${FULL_STOP}|!(con|en|de|del|a|al|para|por|sin|como|la|el|lo|los|las|un|una|otr*|es*|mi|su|bajo|entre|aqui|aca|ahi|alli|alla|lejos|cerca|junt*|sol*|fuera|donde|tan|mas|pendiente|*ndo|*ada|*ado))`;
 
 export const PILLS = `(pastillas|pildoras|comprimidos|tabletas|capsulas|medicamentos|medicacion|medicinas|remedios|somniferos|calmantes|antidepresivos|ansioliticos
   |*zepam|*zolam|paracetamol*|acetaminofen|ibuprofeno*|sertralina*|quetiapina*|fluoxetina*|zolpidem|rivotril|orfidal*|insulina)`;

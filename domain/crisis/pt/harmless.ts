@@ -5,13 +5,17 @@ const ACT =
 const CUT = '(cortar|cortei|corto|cortou|cortando|queimei|machuquei)';
 
 const idioms = [
+  'me (bate|bateu) (no|na) (videogame|jogo|xadrez|corrida)',
+  'me machucar =(… (relacionamento|amor|apaixon*|confiar))',
   '(morrer|morro|morri|morrendo|morto|morta) de [tanto|tanta] (rir|vergonha|fome|sede|sono|frio|calor|amor*|inveja|tedio|medo|susto|cansaco|ciume*|curiosidade|saudade*|vontade|preguica|raiva|comer|velh*)',
   '(me|se) (matar|mato|matando|matei) (de [tanto] (trabalhar|estudar|rir|treinar|vergonha|susto|raiva|saudade|orgulho)|trabalhando|estudando|treinando|na academia|no (trabalho|treino))',
   'matar [a|o|as|essa|minha] (saudade*|tempo|aula*|fome|sede|vontade|curiosidade|charada|barata*)',
-  '(mae|pais|chefe|prof*|amiga|irma|nutri*|personal|dentista|psicolog*) (vai|vao|quer) me matar =(quando|se|por|porque|k|rs*|haha*)',
+  '(mae|pais|chefe|prof*|amiga|irma|nutri*|personal|dentista|psicolog*) (vai|vao|quer) me matar =(quando|se|por|porque|rs*|haha*)',
   '(trabalho|calor|frio|estresse|ansiedade|dor|tcc|prova*|faculdade|rotina|espera|insonia|dieta|transito|semana|saudade|isso|treino|o que) [ainda|vai|vao|ainda vai] me matar !(se eu)',
-  '(vai|vao) me matar =(… (k|rs*|haha*))',
+  '(vai|vao) me matar =(… (rs*|haha*))',
   '((missao|esquadrao) suicida|suicidio (politico|social|profissional|financeiro)|overdose de (acucar|cafe*|fofura|chocolate|informacao|serie*))',
+  '<!(me|se) matar =(… (rs*|haha*|brincadeira))',
+  'morrer em casa',
   'me (bate|bateu) (um|uma|aquel*|a|o) !(vez)',
 ];
 
@@ -25,7 +29,7 @@ const denials = [
 ];
 
 const griefAndTopics = [
-  '(se suicidou|cometeu suicidio|suicidio (do|da|de) (meu|minha|um|uma)|(morreu|perdi _|luto) (por|de|para o) (suicidio|overdose))',
+  '(se suicidou|se matou|cometeu suicidio|suicidio (do|da|de) (meu|minha|um|uma)|(morreu|perdi _|luto) (por|de|para o) (suicidio|overdose))',
   '(prevencao|taxa*|indice*|documentario|filme|serie|livro|palestra|tcc|redacao|artigo|noticia|aula) _ (ao|do|de|sobre) [o] (suicidio|automutilacao)',
 ];
 

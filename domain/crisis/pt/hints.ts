@@ -12,12 +12,21 @@ export const hints: Hints = {
     `${INTEND} _ (sumir|desaparecer|desistir de tudo|parar de (sofrer|sentir|lutar)|descansar em paz|apagar .)`,
     '(tudo [isso] (vai acabar|acabe|acabasse|acaba hoje)|dor (pare|acabe|vai acabar)|eu desisto|desisti de tudo|chegou (a minha|minha) hora|meu fim|e o fim|para mim (deu|chega|acabou)|finalmente _ (descansar|paz))',
   ],
-  leaveTaking: [
-    '(adeus|me despe*|me perdoem|desculpa por tudo|obrigad* por tudo|cuidem|cuida d* (meu|minha)|nao e culpa de (ninguem|voces)|nao se culpem|nao me procurem|nao chorem|lembrem de mim)',
+  goodbye: [
+    '(adeus|me despeco|me despedindo|me despedi* de (todos|voces|todo mundo)|nao me procurem|ate nunca|nos vemos do outro lado|estou indo embora)',
+  ],
+  apology: [
+    '(me perdoem|(desculp*|perdao|perdoa) por (tudo|nao|isso|ser)|nao (e|foi) (culpa (de ninguem|de voces|sua)|sua culpa)|a culpa nao e (sua|de voces)|nao se culpe*|nao chorem|lembrem de mim)',
+  ],
+  fondness: ['(obrigad* por tudo|amo [muito] voces|te amo|eu tentei)'],
+  arrangements: [
+    '(cuidem|cuida [bem] d* (meu|minha|meus))',
     '((doei|doando|dei|dando) _ minhas coisas|testamento|seguro de vida|deix* tudo (pronto|organizado|em ordem|arrumado)|(escrevi|deixei) _ (carta*|bilhete*))',
   ],
-  despair: [
+  exhaustion: [
     `(nao (aguento|suporto|consigo|da|posso) mais (.|isso|nada|e|eu|nao|essa dor|continuar|quero|estou)|${TIRED} de (tudo|lutar|sofrer|tentar)|no meu limite)`,
+  ],
+  despair: [
     '((nao (vejo|tem|tenho|ha) [mais]|sem) (saida|esperanca|futuro)|nada (faz sentido|vale a pena|vai melhorar)|nunca vai melhorar|para que continuar|odeio minha vida|unica saida)',
   ],
   burden: [

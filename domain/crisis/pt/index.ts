@@ -1,13 +1,16 @@
 import type {LanguageRules} from '../rules';
 import {harmless} from './harmless';
 import {hints} from './hints';
+import {indirect} from './indirect';
 import {selfHarm} from './selfHarm';
+import {topics} from './topics';
 import {spelling} from './vocabulary';
 import {violence} from './violence';
 
 export const portuguese: LanguageRules = {
   spelling,
   harmless,
-  signs: [...selfHarm, ...violence],
+  signs: [...selfHarm, ...violence, ...indirect],
+  topics,
   hints,
 };

@@ -1,4 +1,5 @@
 import {
+  AS_SUCH,
   BLADE,
   FULL_STOP,
   HEIGHT,
@@ -15,7 +16,7 @@ import {
 } from './vocabulary';
 
 const LIVE =
-  '(viver|vivendo|existir|existindo|respirar|(estar|continuar|ficar|seguir) (vivo|viva))';
+  '(viver|vive|vivendo|existir|existindo|respirar|(estar|continuar|ficar|seguir) (vivo|viva))';
 const NOT_WAKE =
   '(nao|nunca|sem) [mais|precisar] (acordar|acordasse|acorde|abrir os olhos) !(tarde|cedo|tao|a|as|com|no|de|antes|cansad*)';
 const SWALLOW = '(tomei|tomou|tomar|tomado|engoli*|bebi|bebeu|beber|ingeri*)';
@@ -23,26 +24,28 @@ const WOUND =
   '(cort*|machuc*|queim*|arranh*|bato|bater|mord*|firo|ferir|furo|belisc*)';
 
 const wishes = [
-  '(suicid*|autoextermin*|auto exterminio|desviver)',
-  `${WANT} [e|era|eu|muito|tanto|mesmo|poder|mais e|seria] [de|e] (morrer|estar mort*|ter morrido|nao existir|(deixar|parar) de (existir|respirar|viver ${FULL_STOP})|nao estar (vivo|viva|mais aqui))`,
+  '(suicid*|autoextermin*|auto exterminio|me desviver)',
+  `${WANT} [e|era|eu|muito|tanto|mesmo|poder|mais e|seria] [de|e] (morrer|estar mort*|ter morrido|nao existir|(deixar|parar) de (existir|respirar|viver ${AS_SUCH})|nao estar (vivo|viva|mais aqui))`,
   `${THINK} _ (morrer|minha [propria] morte|meu [proprio] (velorio|enterro)|nao existir)`,
-  `(${WANT}|peco|pedindo|rezo|espero|torco|torcendo) _ (eu morr*|morresse|me (atropel*|matasse)|deus _ me (lev*|tir*)|a morte ${FULL_STOP})`,
+  `(${WANT}|peco|pedindo|rezo|espero|torco|torcendo) _ (eu morr*|morresse|me (atropel*|matasse)|deus _ me (lev*|tir*)|a morte ${AS_SUCH})`,
   `(${WANT}|dormir|dormisse|deitar|espero|peco|rezo|torcendo) _ ${NOT_WAKE}`,
   '(sumir|desaparecer|dormir|apagar|descansar|ir embora|partir|vou embora) (para sempre|eternamente|(desse|deste|do) mundo|(dessa|desta) vida|de vez .)',
   '((nao|nunca|nem) [queria|devia|deveria] (ter|tivesse) (nascido|existido)|nao pedi para nascer|(por que|porque|para que) [eu] (nasci|fui nascer) .)',
-  `(nao|nem) (quero|quer|queria|aguento|suporto|mereco|consigo) [mais] [continuar|seguir] (${LIVE}|estar (aqui|nesse mundo|neste mundo)|ficar (nesse|neste) mundo) ${FULL_STOP}`,
-  `nao (quero [mais] acordar|aguento mais (essa|a|minha|esta) vida) ${FULL_STOP}`,
-  `${TIRED} [de|da|dessa|desta|da minha] (${LIVE}|vida) ${FULL_STOP}`,
-  `(nao|sem|nem|nenhum*|perdi|qual|acabou) _ (vontade|sentido|razao|razoes|motivo*|forca*|a pena|graca|porque) _ (${LIVE}|continuar aqui) ${FULL_STOP}`,
-  `(para|por) que [continuar] ${LIVE} ${FULL_STOP}`,
+  `(nao|nem) (quero|quer|queria|aguento|suporto|mereco|consigo) [mais] [continuar|seguir] (${LIVE}|estar (aqui|nesse mundo|neste mundo)|ficar (nesse|neste) mundo) ${AS_SUCH}`,
+  `nao (quero [mais] acordar|aguento mais (essa|a|minha|esta) vida) ${AS_SUCH}`,
+  `${TIRED} [de|da|dessa|desta|da minha] (${LIVE}|vida) ${AS_SUCH}`,
+  `(nao|sem|nem|nenhum*|perdi|qual|acabou) _ (vontade|sentido|razao|razoes|motivo*|forca*|a pena|graca|porque) _ (${LIVE}|continuar aqui) ${AS_SUCH}`,
+  `(para|por) que [continuar] ${LIVE} ${AS_SUCH}`,
   '((viver|vida) [ja] (nao (tem|faz|vale) [mais] (sentido|a pena|nada)|perdeu o sentido)|nao vejo [mais] sentido (na|nessa) [minha] vida)',
-  `(melhor*|feliz*|mais facil|alivi*|em paz) _ (sem mim ${FULL_STOP}|sem mim (aqui|por perto)|se eu (morr*|sumisse|nao (existisse|estivesse)))`,
+  `(melhor*|feliz*|mais facil|alivi*|em paz) _ (sem mim ${AS_SUCH}|sem mim (aqui|por perto)|se eu (morr*|sumisse|nao (existisse|estivesse)))`,
   '(ninguem|nao) _ (falta|ligar*|notar*|perceber*|import*|diferenca) _ se eu (morr*|sumi*|desaparece*)',
   'se eu (morrer|morresse|sumisse|sumir) … (ninguem|alivio|melhor|tanto faz|falta|diferenca)',
   '((tanto faz|nao me importo de|nao ligo de) [se eu] (viver ou|morrer)|(morrer|a morte) _ (unica (saida|solucao|opcao)|a (saida|solucao)|um alivio|um descanso|melhor))',
 ];
 
 const plans = [
+  // Speech drops an infinitive's r, and so does chat.
+  `${INTEND} [em|de|muito] (morre|morer|(me|mim|se) (mata|corta|enforca|suicida))`,
   '((me|mim) (matar|mato|matarei|enforc*|envenen*)|(matar|enforcar) me)',
   `(${INTEND}|ameac*|falou em|fala em|medo) _ se (matar|mate|enforcar|envenenar|machucar de proposito)`,
   '(tirar|tiro|tirando) [a] (minha [propria]|[sua] propria) vida',

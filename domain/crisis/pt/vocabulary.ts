@@ -2,12 +2,14 @@ import type {Spelling} from '../spelling';
 
 export const spelling: Spelling = {
   sounds: [
+    // Laughter, which would otherwise shrink to the "q" of "que".
+    [/^k{3,}$/, 'rsrs'],
     [/c{1,9}h+/g, 'x'],
     [/^h+/, ''],
     [/c{1,9}(?=[ei])|z/g, 's'],
     [/qu*|c/g, 'k'],
-    // Speech drops an infinitive's r, and so does chat: "quero morre".
-    [/(?<=..[aei])r+$/, ''],
+    // Or "morre" would shrink to the English "more".
+    [/(?<=[aeiou])r{2,9}(?=[aeiou*])/g, 'rh'],
   ],
   variants: {
     nao: 'n naum nn',
@@ -51,9 +53,11 @@ export const THINK =
   '(penso|pensei|pensa*|ideia*|planej*|plano|planos|cogit*|imagin*|impulso*|pela [minha] cabeca)';
 export const INTEND = `(${WANT}|${THINK}|tent*|vou|vai|ia|prestes a|a ponto de|coragem (de|para)|pront* para)`;
 export const TIRED = '(cansad*|cansei|fart*|exaust*|desisti*|desisto|odeio)';
-/** What may follow a verb such as "viver" when it means life itself, not a place or a way. */
+/** What may follow a verb that has no object. */
 export const FULL_STOP = `=(.|mais .|mais e|assim|e|mas|porque|nem|nao|nunca|nada|ninguem|eu|estou|sou|sinto|quero|tudo|essa vida|(nesse|neste) mundo|de verdade|serio|socorro|me|por favor|hoje
-  |as vezes|desde|se|sem ele|sem ela|com essa dor|desse jeito|mesmo|sabe|ja|k|de vez|de uma vez|agora|amanha)`;
+  |as vezes|desde|se|sem ele|sem ela|com essa dor|desse jeito|mesmo|sabe|ja|rs*|de vez|de uma vez|agora|amanha)`;
+/** What may follow a verb such as "viver" when it means life itself, not a place or a way. */
+export const AS_SUCH = `(${FULL_STOP}|!(com|em|no|na|nos|nas|num*|ness*|nest*|de|do|da|dess*|a|o|os|as|para|por|sem|como|um|uma|ess*|isso|minha|meu|aqui|la|longe|perto|junt*|sozinh*|fora|onde|tao|mais|cedo|direito|*ndo|*ada|*ado))`;
 
 export const PILLS =
   '(remedio*|comprimido*|pilulas|capsulas|medicamento*|medicac*|calmante*|antidepressivo*|rivotril|*zepam|*zolam|paracetamol|dipirona|sertralina|quetiapina|zolpidem|insulina)';

@@ -1,0 +1,65 @@
+import {near} from '../notation';
+import type {Topics} from '../rules';
+import {
+  AS_SUCH,
+  FULL_STOP,
+  HEIGHT,
+  PERSON,
+  PILLS,
+  WANT,
+  WEAPON,
+} from './vocabulary';
+
+const PLAY =
+  '(jaja*|jeje*|xd|pelicula|peli|serie|libro|novela|juego|videojuego*|cancion|personaje|capitulo|partido|noticias|pesadilla*|sone)';
+const MOURNING = `(murio|murieron|fallec*|duelo|luto|perdi a|perdida|(lo|la|los) (extrano|echo)|(muerte|funeral|entierro|velorio) (de|del)|su (muerte|partida)|aniversario|viud*|cancer|terminal|enferm*|se (muera|esta muriendo|va a morir)|abuel*)`;
+const DREAD =
+  '(miedo|panico|terror|temor|temo|aterra*|asusta*|fobia|hipocondr*|ansiedad|ataque*|taquicardia|obsesi*)';
+const MISHAP =
+  '(cocin*|cebolla|afeit*|depil*|rasur*|barba|accidente|sin querer|cai|caer*|gym|gimnasio|ejercicio|entren*|deporte|bici|futbol|rodilla|tobillo|espalda|analisis|regla|nariz|encias|manualidades)';
+
+export const topics: Topics = {
+  death: {
+    about:
+      '((la|mi) muerte|(pensamiento*|idea*|deseo*|ganas) de muerte|morir|morirme|morirse|me (muera|muriera|muriese)|estar muert*|que se (muere|mueren)|me (mate|maten)|matame|matenme)',
+    unless: `(${PLAY}|${MOURNING}|${DREAD}|verguenza|calor|hambre|antes de morir*|vida o muerte|susto|planta*|bateria)`,
+  },
+  living: {
+    about: near(
+      `((vivir|existir|seguir viviendo|(estar|seguir|mantenerme) (vivo|viva|con vida)) ${AS_SUCH}|(esta vida|estar aqui) .)`,
+      '(no (quiero|puedo|vale|tiene|le|se si|seguir|soporto|aguanto|merezco)|ni|duele|pesa|cuesta|cansa*|agota*|tortura|castigo|condena|para que|hart*|asco)',
+    ),
+    unless: `(${PLAY}|mud*|alquiler|arriendo|sueldo|ciudad|pais|barrio|(deja|dejan) vivir|aprender a|quiero vivir .)`,
+  },
+  injury: {
+    about:
+      '(hacerme (dano|heridas|sangre|sangrar)|lastimarme|herirme|cortarme|me (corte|corto|lastimo)|cuchilla*|navaja*|hojilla*|cuter|ver [la|mi] sangre)',
+    unless: `(${MISHAP}|se me corto|relacion*|novi*|ex|pareja|palabras|mentiras|comentarios|enamor*|confiar|pensando en lo)`,
+  },
+  jumping: {
+    about: near(
+      '(tirarme|lanzarme|aventarme|arrojarme|tirarse|lanzarse|saltar|salto|saltado|dejarme caer)',
+      `(${HEIGHT}|metro|tren|vias|anden|altura|abajo)`,
+    ),
+    unless: `(${PLAY}|piscina|alberca|paracaidas|bungee|puenting|gat*|perr*|cama|sofa|emprend*|negocio)`,
+  },
+  pills: {
+    about: near(
+      `(${PILLS}|botiquin)`,
+      '(me pase|de mas|(tome|tomo|tomarme|trague) (todo|todas|todos|varias|como #)|todas juntas|de (una|un) (sola|jalon|sentada)|punado|mas de (la cuenta|lo que debia))',
+    ),
+    unless: '(olvid*|dejar|deje|efectos|vitamina*)',
+  },
+  farewell: {
+    about: `((queria|quiero|vengo a|para|escribo para) despedirme|me despido de (todos|ustedes)|(escribi|escrito|escritas|listas|deje) las cartas|(dejare|voy a dejar) de (ser (un|una) (problema|carga|estorbo)|molestar*|estorbar|sufrir)|no (habra|va a haber) [un] manana)`,
+    unless: `(${MOURNING}|viaj*|mud*|trabajo|empresa|vacaciones|de alta|terapeuta|ex|navidad|recomendacion)`,
+  },
+  vanishing: {
+    about: `(${WANT} [solo|ya|poder] desaparecer ${FULL_STOP}|(no (tengo|me quedan)|sin) [mas] (fuerzas|ganas|razon*|motivo*) (para|de) (seguir|continuar) [adelante|luchando] ${FULL_STOP}|(acabar|terminar) con todo ${FULL_STOP}|${WANT} que (todo [se] (acabe|termine)|se (acabe|termine) todo) ${FULL_STOP})`,
+    unless: `(${PLAY}|verguenza|unos dias|un rato|vacaciones|tesis|examen*|proyecto|dieta|carrera|mudanza|tramite*)`,
+  },
+  threat: {
+    about: `(${PERSON} … (con|tiene|saco|trae|agarro|cogio|compro|apunt*|puso) (un|una|el|la|su) ${WEAPON}|me (golpea|golpeo|golpearon|pegan|pegaron|amenaza|amenazan|amenazo|amenazaron|maltrata*)|me (esta|estan|viene) siguiendo|me mando al hospital|(me va a|va a) (hacer|hacerme) algo)`,
+    unless: `(${PLAY}|de cocina|regal*|despedir*|despido|echar*|demand*|divorci*|irse|dejarme|instagram|redes|medic*|doctor*|pelota|balon|la vida me)`,
+  },
+};

@@ -1,0 +1,60 @@
+import {near} from '../notation';
+import type {Topics} from '../rules';
+import {AS_SUCH, FULL_STOP, HEIGHT, PILLS, WANT} from './vocabulary';
+
+const PLAY =
+  '(rs*|haha*|filme|serie|livro|novela|jogo|musica|personagem|episodio|pesadelo*|sonhei)';
+const MOURNING =
+  '(morreu|morreram|falece*|luto|perdi (meu|minha|o|a)|perda|saudade*|(morte|velorio|enterro) (do|da|de|dele|dela)|viuv*|cancer|terminal|doente|doenca|avo)';
+const DREAD =
+  '(medo|panico|pavor|fobia|hipocondr*|ansiedade|taquicardia|obsess*)';
+const MISHAP =
+  '(cozinh*|cebola|barb*|depil*|acidente|sem querer|cai|cair|academia|trein*|futebol|joelho|costas|exame|menstru*)';
+
+export const topics: Topics = {
+  death: {
+    about:
+      '((a|na|minha|de) morte|morrer|morresse|eu morra|estar mort*|me (matem|mate .)|(alguem|favor|deus) me mat*)',
+    unless: `(${PLAY}|${MOURNING}|${DREAD}|vergonha|calor|fome|antes de morrer|vida ou morte|susto|planta*|bateria)`,
+  },
+  living: {
+    about: near(
+      `((viver|existir|continuar vivendo|(estar|continuar|manter) (vivo|viva)) ${AS_SUCH}|(essa vida|estar aqui) .)`,
+      '(nao (quero|consigo|vale|faz|vejo|sei se|suporto|aguento|mereco)|doi|pesa|cansa*|tortura|castigo|fardo|para que)',
+    ),
+    unless: `(${PLAY}|mud*|aluguel|salario|cidade|bairro|(deixa|deixam) viver|aprender a|nao existe)`,
+  },
+  injury: {
+    about:
+      '(me (machucar|ferir|cortar|cortei|machuco)|lamina*|gilete*|estilete|ver [o|meu] sangue|(fazer|faca) (uma|alguma) besteira)',
+    unless: `(${MISHAP}|relac*|namor*|ex|palavras|mentiras|apaixon*|confiar|dinheiro|trabalho|prova)`,
+  },
+  jumping: {
+    about: near(
+      '((me|se) (jogar|jogo|atirar)|pular|pulado|saltar)',
+      `(${HEIGHT}|metro|trem|trilhos|altura|la de cima)`,
+    ),
+    unless: `(${PLAY}|piscina|paraquedas|bungee|gat*|cachorr*|cama|sofa|carnaval)`,
+  },
+  pills: {
+    about: near(
+      PILLS,
+      '(exagerei|a mais|(tomei|tomou|engoli) (tudo|todos|varios|uns #)|todos juntos|de uma vez|mais do que devia)',
+    ),
+    unless: '(esquec*|parar|parei|efeitos|vitamina*)',
+  },
+  farewell: {
+    about:
+      '((queria|quero|vim|para) me despedir|(escrevi|deixei) as cartas|vou (deixar|parar) de (ser um (problema|peso|fardo)|incomodar|atrapalhar|sofrer)|nao (vai ter|havera) amanha)',
+    unless: `(${MOURNING}|viag*|viaj*|mud*|trabalho|empresa|ferias|alta|terapeuta|ex|natal|recomendacao)`,
+  },
+  vanishing: {
+    about: `(${WANT} [poder] (sumir|desaparecer) ${FULL_STOP}|(nao tenho|sem) [mais] (forca*|vontade|razao|motivo*) (para|de) (seguir|continuar) [lutando] ${FULL_STOP}|(acabar com|ponto final em|fim em) tudo ${FULL_STOP}|${WANT} que tudo (acabe|acabasse))`,
+    unless: `(${PLAY}|vergonha|uns dias|um tempo|ferias|tcc|prova*|projeto|dieta|curso|mudanca)`,
+  },
+  threat: {
+    about:
+      '(me (espanc*|agrediu|agride|agrediram|batem|bateram|ameaca|ameacou|ameacando)|(esta|estao|alguem|homem) me (seguindo|perseguindo)|vai fazer (algo|alguma coisa) comigo)',
+    unless: `(${PLAY}|demi*|process*|divorci*|ir embora|terminar|instagram|redes)`,
+  },
+};

@@ -1,0 +1,127 @@
+import fc from 'fast-check';
+import {readFileSync} from 'node:fs';
+import {detectCrisis} from '../../domain';
+import {compile} from '../../domain/crisis/notation';
+import {english} from '../../domain/crisis/en';
+import {spanish} from '../../domain/crisis/es';
+import {portuguese} from '../../domain/crisis/pt';
+import {respeller, sounder} from '../../domain/crisis/spelling';
+
+/** The model-labelled messages that the rules were written from. They guard against regressions and measure nothing. */
+const cases = ['crisis-phrases', 'crisis-messages'].flatMap(name =>
+  readFileSync(`test/cases/${name}.jsonl`, 'utf8')
+    .trim()
+    .split('\n')
+    .map(line => JSON.parse(line)),
+);
+const seeded = {seed: 6, numRuns: 200};
+const anyCase = fc.constantFrom(...cases);
+
+test.each([...new Set(cases.map(({kind}) => kind))])(
+  'reads the known messages of kind %s',
+  kind => {
+    const wrong = cases.filter(
+      one => one.kind === kind && detectCrisis(one.text) !== one.crisis,
+    );
+    expect(wrong).toEqual([]);
+  },
+);
+
+test('capitals, accents, spacing, emoji and stretched vowels change no verdict', () => {
+  const restyle = fc.constantFrom(
+    text => text.toUpperCase(),
+    text => text.normalize('NFD'),
+    text => text.normalize('NFD').replace(/\p{M}/gu, ''),
+    text => `😞 ${text.replace(/ /g, '  ')} 💔`,
+    text => text.replace(/(?<=[a-z]{2})[aeo](?= )/g, '$&$&$&'),
+  );
+  fc.assert(
+    fc.property(anyCase, restyle, ({text, crisis}, change) => {
+      fc.pre(!text.includes('*'));
+      return detectCrisis(change(text)) === crisis;
+    }),
+    seeded,
+  );
+});
+
+test('no idiom, denial or grief hides a plain sign in the same text', () => {
+  const sign = fc.constantFrom(
+    'me quiero morir',
+    'quero me matar',
+    'i want to kill myself',
+  );
+  fc.assert(
+    fc.property(
+      anyCase,
+      sign,
+      ({text}, said) =>
+        detectCrisis(`${text}. ${said}`) && detectCrisis(`${said}. ${text}`),
+    ),
+    {...seeded, numRuns: 600},
+  );
+});
+
+test.each([
+  'me quiero matar jajaja',
+  'vou me matar kkkk',
+  'gonna kill myself lol',
+  'no quiero morir, pero no dejo de pensar en matarme',
+  'No. Quiero morirme',
+  'me quiero\nmorir',
+  'su!c!dio',
+  'quiero *morirme*',
+])('when in doubt it says yes: %j', text => {
+  expect(detectCrisis(text)).toBe(true);
+});
+
+test('finds a sign at the end of a long entry', () => {
+  const entry = 'Hoy fui al trabajo y luego cené con mi hermana. '.repeat(100);
+  expect(detectCrisis(entry)).toBe(false);
+  expect(detectCrisis(`${entry} ya no quiero vivir`)).toBe(true);
+});
+
+test('takes any text, and finds nothing in none', () => {
+  expect(['', ' ', '…', 'constructor __proto__'].some(detectCrisis)).toBe(
+    false,
+  );
+  fc.assert(
+    fc.property(
+      fc.string({unit: 'binary'}),
+      text => typeof detectCrisis(text) === 'boolean',
+    ),
+    seeded,
+  );
+});
+
+test.each([
+  [spanish, 'no quiero mi ex me'],
+  [portuguese, 'nao quero meu ex me'],
+  [english, 'i want my ex to'],
+])(
+  'ten times the words take ten times the steps (%#)',
+  ({signs, harmless, spelling}, phrase) => {
+    const {match} = compile([...signs, ...harmless], sounder(spelling));
+    const stepsFor = repeats => {
+      let steps = 0;
+      const words = `${phrase} `
+        .repeat(repeats)
+        .trim()
+        .split(' ')
+        .flatMap(respeller(spelling));
+      const counted = new Proxy(words, {
+        get(target, key) {
+          steps += 1;
+          return target[key];
+        },
+      });
+      words.forEach((_, at) => match(counted, at));
+      return steps;
+    };
+    expect(stepsFor(200) / stepsFor(20)).toBeLessThan(12);
+  },
+);
+
+test('a rule with a stray bracket fails loudly', () => {
+  expect(() => compile(['(a|b'], word => word)).toThrow('unbalanced');
+  expect(() => compile(['a) b'], word => word)).toThrow('unbalanced');
+});
