@@ -10,7 +10,7 @@ test('a patient skips the questionnaire, then pages, searches and filters', asyn
   server,
 }) => {
   const phone = await newPhone(await server.patient());
-  await phone.button('Encontrar mi terapeuta').click();
+  await phone.button('Ayúdame a elegir').click();
   await phone.radio('Mal').click();
   await phone.button('Prefiero buscar por mi cuenta').click();
 

@@ -84,8 +84,8 @@ test('the self-harm answer shows the Crisis card offline, blocks nothing, and is
   server,
 }) => {
   const patient = await server.patient();
-  const phone = await newPhone(patient);
-  await phone.button('Encontrar mi terapeuta').click();
+  const phone = await newPhone(patient, {viewport: {width: 320, height: 568}});
+  await phone.button('Ayúdame a elegir').click();
   const sent = [];
   phone.page.on('request', request => sent.push(request.postData() ?? ''));
   await reply(phone, replies.slice(0, 3));

@@ -71,7 +71,7 @@ export async function answerQuestionnaire(
   phone,
   {assistant = false, ...replies} = {},
 ) {
-  await phone.button(/^Encontrar mi terapeuta/).click();
+  await phone.button(/^Ayúdame a elegir/).click();
   await reply(phone, Object.values({...REPLIES, ...replies}));
   await phone.button('Continuar').click();
   if (assistant) {

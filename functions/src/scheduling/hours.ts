@@ -45,6 +45,7 @@ export const freeSlots = (
   now: number,
   from = now,
   to = Infinity,
+  busy = busyAt(schedule.data(), now),
 ): number[] =>
   offered
     ? listFreeSlots({
@@ -52,21 +53,10 @@ export const freeSlots = (
         now,
         from,
         to: Math.min(to, now + BOOKABLE_DAYS * DAY),
-        busy: busyAt(schedule.data(), now),
+        busy,
       })
     : [];
 
 /** The free starts once every hold has lapsed. */
-export const unbookedSlots = (
-  {offered, schedule}: Hours,
-  now: number,
-): number[] =>
-  offered
-    ? listFreeSlots({
-        ...offered,
-        now,
-        from: now,
-        to: now + BOOKABLE_DAYS * DAY,
-        busy: busyAt(schedule.data(), Infinity),
-      })
-    : [];
+export const unbookedSlots = (hours: Hours, now: number): number[] =>
+  freeSlots(hours, now, now, Infinity, busyAt(hours.schedule.data(), Infinity));

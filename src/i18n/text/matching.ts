@@ -1,5 +1,5 @@
 export const es = {
-  start: 'Encontrar mi terapeuta',
+  start: 'Ayúdame a elegir',
   startHint: 'Diez preguntas, unos dos minutos',
   title: 'Terapeutas para ti',
   reopenHint: 'Según tus últimas respuestas',
@@ -83,7 +83,7 @@ export const es = {
 };
 
 export const en: typeof es = {
-  start: 'Find my therapist',
+  start: 'Help me choose',
   startHint: 'Ten questions, about two minutes',
   title: 'Therapists for you',
   reopenHint: 'From your latest answers',
@@ -166,7 +166,7 @@ export const en: typeof es = {
 };
 
 export const pt: typeof es = {
-  start: 'Encontrar terapeuta para mim',
+  start: 'Ajude-me a escolher',
   startHint: 'Dez perguntas, cerca de dois minutos',
   title: 'Terapeutas para você',
   reopenHint: 'Conforme suas últimas respostas',

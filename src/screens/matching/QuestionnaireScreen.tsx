@@ -53,7 +53,8 @@ export function QuestionnaireScreen({
 
   return (
     <Screen
-      key={step}
+      // A new key scrolls to the top, where a new question or the Crisis card starts.
+      key={`${step} ${offerHelp}`}
       title={t('matching.questionnaire')}
       footer={
         isLast ? (
@@ -70,6 +71,12 @@ export function QuestionnaireScreen({
           />
         )
       }>
+      {offerHelp && (
+        <>
+          <CrisisCard />
+          <Text color="muted">{t('matching.selfHarm.goOn')}</Text>
+        </>
+      )}
       <Progress
         label={
           question
@@ -94,12 +101,7 @@ export function QuestionnaireScreen({
       ) : (
         <ConsentChoices form={consents} />
       )}
-      {offerHelp && (
-        <>
-          <CrisisCard />
-          <Text color="muted">{t('matching.selfHarm.goOn')}</Text>
-        </>
-      )}
+
       {(step === 0 || !question) && (
         <Button
           variant="text"

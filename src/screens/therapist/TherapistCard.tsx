@@ -11,6 +11,7 @@ import {Column, Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {useStyles, type Theme} from '../../context/ThemeContext';
 import {useFormat} from '../../utils/useFormat';
+import {LanguageLine} from './LanguageLine';
 import {SpecialtyTags} from './SpecialtyTags';
 
 interface TherapistCardProps extends Offer {
@@ -47,6 +48,9 @@ export function TherapistCard({
             <IconLine icon={BadgeCheck} variant="small" color="primary">
               {t('finding.verified')}
             </IconLine>
+            {!listing.languages.includes(format.language) && (
+              <LanguageLine languages={listing.languages} />
+            )}
           </Column>
           {score !== undefined && (
             <View

@@ -1,6 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Languages from 'lucide-react-native/icons/languages';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SESSION_MINUTES} from '../../../domain/booking/booking';
@@ -16,6 +15,7 @@ import {Text} from '../../components/Text';
 import {useSlotsQuery} from '../../store/sessions';
 import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
+import {LanguageLine} from './LanguageLine';
 import {SlotCalendar} from './SlotCalendar';
 import {SpecialtyTags} from './SpecialtyTags';
 import {useBookLabel} from './useBookLabel';
@@ -72,11 +72,7 @@ export function TherapistProfileView({
           <IconLine icon={BadgeCheck} variant="small" color="primary">
             {`${t('finding.verified')} · ${t(`terms.countries.${listing.licenseCountry}`)}`}
           </IconLine>
-          <IconLine icon={Languages} variant="small" color="muted">
-            {listing.languages
-              .map(code => t(`terms.languages.${code}`))
-              .join(' · ')}
-          </IconLine>
+          <LanguageLine languages={listing.languages} />
         </ProfileHeader>
       }
       footer={
