@@ -3,6 +3,7 @@ import {COUNTRIES, type Country} from '../../domain/places';
 import {fold} from '../../domain/text';
 import {users} from '../../functions/src/account/users';
 import type {Context} from '../../functions/src/core/context';
+import {sampleKeyOf} from './keys';
 
 export type SampleAccount = Pick<User, 'role' | 'displayName'> &
   Partial<User> & {country?: Country};
@@ -11,7 +12,7 @@ export type SampleAccount = Pick<User, 'role' | 'displayName'> &
 export const sampleId = (name: string): string =>
   fold(name).replace(/\W+/g, '-');
 
-/** An account that has signed in with Google and chosen its role. */
+/** An account that has signed in with Google, chosen its role and published its key. */
 export async function createAccount(
   {db, auth, now}: Context,
   sample: SampleAccount,
@@ -44,6 +45,10 @@ export async function createAccount(
       ],
     },
   ]);
-  await users(db).doc(id).set(user);
+  await db
+    .batch()
+    .set(users(db).doc(id), user)
+    .set(db.doc(`publicKeys/${id}`), {keys: [sampleKeyOf(id).publicKey]})
+    .commit();
   return user;
 }

@@ -5,6 +5,8 @@ import type {Watch} from '../services/watch';
 import {api, failureOf, type Failure} from './api';
 
 const FIRST_ANSWER_WAIT = 20 * SECOND;
+/** A listener that answers from the device and is then refused would otherwise start again without pause. */
+const RELISTEN_WAIT = 2 * SECOND;
 
 /** An endpoint that keeps its cache entry in step with a listener, for as long as the entry lives. */
 export function live<Result, Arg = void>(
@@ -22,12 +24,17 @@ export function live<Result, Arg = void>(
         // The base API's type knows no endpoint's name: areas inject them later.
         const endpointName = endpoint as never;
         let settled = false;
+        let relistening: ReturnType<typeof setTimeout> | undefined;
         const settle: typeof resolve = outcome => {
           settled = true;
           clearTimeout(waiting);
           resolve(outcome);
         };
         const giveUp = () => settle({error: {refusal: 'offline'}});
+        const listenAgain = () =>
+          dispatch(
+            api.util.prefetch(endpointName, arg as never, {force: true}),
+          );
         const waiting = setTimeout(giveUp, FIRST_ANSWER_WAIT);
 
         stop(arg);
@@ -40,15 +47,18 @@ export function live<Result, Arg = void>(
                   ]),
                 )
               : settle({data: value}),
-          thrown =>
-            settled
-              ? dispatch(
-                  api.util.prefetch(endpointName, arg as never, {force: true}),
-                )
-              : settle({error: failureOf(thrown)}),
+          thrown => {
+            if (settled) {
+              clearTimeout(relistening);
+              relistening = setTimeout(listenAgain, RELISTEN_WAIT);
+            } else {
+              settle({error: failureOf(thrown)});
+            }
+          },
         );
         stops.set(JSON.stringify(arg), () => {
           stopWatching();
+          clearTimeout(relistening);
           giveUp();
         });
       }).catch((thrown: unknown) => ({error: failureOf(thrown)})),

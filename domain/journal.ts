@@ -1,0 +1,54 @@
+import {z} from 'zod';
+import {addDays, dateSchema} from './time';
+
+export const ENTRY_MAX = 5000;
+export const CHART_DAYS = 30;
+
+export const MOODS = [1, 2, 3, 4, 5] as const;
+export type Mood = (typeof MOODS)[number];
+
+export const EMOTIONS = [
+  'calm',
+  'joy',
+  'gratitude',
+  'hope',
+  'tiredness',
+  'stress',
+  'anxiety',
+  'sadness',
+  'anger',
+  'fear',
+  'loneliness',
+  'guilt',
+] as const;
+
+export const journalEntrySchema = z.object({
+  date: dateSchema,
+  mood: z.literal(MOODS),
+  // Not an enum: an entry with a later release's tag must still open.
+  tags: z.array(z.string()),
+  text: z.string(),
+});
+
+export type JournalEntry = z.infer<typeof journalEntrySchema>;
+
+export const firstChartDay = (today: string): string =>
+  addDays(today, 1 - CHART_DAYS);
+
+export const meanOf = (values: number[]): number | null =>
+  values.length > 0
+    ? values.reduce((sum, value) => sum + value) / values.length
+    : null;
+
+/** Each of the last 30 days with its mean mood, which is null on a day with no entry. */
+export const moodByDay = (
+  entries: Pick<JournalEntry, 'date' | 'mood'>[],
+  today: string,
+) =>
+  Array.from({length: CHART_DAYS}, (_, day) => {
+    const date = addDays(firstChartDay(today), day);
+    const moods = entries
+      .filter(entry => entry.date === date)
+      .map(({mood}) => mood);
+    return {date, mood: meanOf(moods)};
+  });

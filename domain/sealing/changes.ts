@@ -1,0 +1,83 @@
+import type {SealedList} from './lists';
+
+/** An entry, a note or a message, as a screen sees it. */
+export interface Item<Content = unknown> {
+  id: string;
+  /** Its place in the list, which runs from newest to oldest. */
+  at: number;
+  authorId: string;
+  /** The ids of the latest changes that made it, oldest first. */
+  revisions: string[];
+  /** Null when no key on this phone opens it. */
+  content: Content | null;
+  state: 'queued' | 'refused' | 'sent';
+}
+
+/** A save or a deletion that waits in the queue. */
+export interface Change {
+  id: string;
+  list: SealedList;
+  itemId: string;
+  /** Where the text goes if another phone changed the item first. */
+  copyId: string;
+  /** The revision that was edited, or null for a new item. */
+  base: string | null;
+  at: number;
+  /** Null deletes. */
+  content: unknown;
+  refused?: boolean;
+}
+
+type Stored = Pick<Item, 'id' | 'revisions'>;
+
+const REVISIONS_KEPT = 50;
+
+export const revisionOf = ({revisions}: Stored): string | null =>
+  revisions[revisions.length - 1] ?? null;
+
+/**
+ * The item that a change writes or deletes, or null when there is nothing to do.
+ * It only ever replaces the revision that its author saw, and a replay does nothing.
+ */
+export function targetOf(change: Change, stored: Stored[]): Stored | null {
+  const ids = [change.itemId, change.copyId, change.id];
+  const found = stored.filter(({id}) => ids.includes(id));
+  if (found.some(({revisions}) => revisions.includes(change.id))) {
+    return null;
+  }
+  const edited = found.find(item => revisionOf(item) === change.base);
+  if (edited) {
+    return {
+      id: edited.id,
+      revisions: [...edited.revisions, change.id].slice(-REVISIONS_KEPT),
+    };
+  }
+  const free = ids.find(id => !found.some(item => item.id === id));
+  return change.content === null || !free
+    ? null
+    : {id: free, revisions: [change.id]};
+}
+
+/** A list as it will be once the server has the change. */
+export function applyChange(
+  items: Item[],
+  change: Change,
+  mark: Pick<Item, 'authorId' | 'state'>,
+): Item[] {
+  const target = targetOf(change, items);
+  if (!target) {
+    return items;
+  }
+  const {at, content} = change;
+  const others = items.filter(({id}) => id !== target.id);
+  if (content !== null) {
+    return [{...target, ...mark, at, content}, ...others].sort(
+      (a, b) => b.at - a.at,
+    );
+  }
+  return mark.state === 'refused'
+    ? items.map(item =>
+        item.id === target.id ? {...item, ...target, ...mark} : item,
+      )
+    : others;
+}

@@ -1,0 +1,2 @@
+export type SealingRefusal =
+  'keyMissing' | 'peerKeyMissing' | 'codeNotYours' | 'deviceStorageFailed';

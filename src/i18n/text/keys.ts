@@ -1,0 +1,216 @@
+export const es = {
+  title: 'Código de recuperación',
+  why: 'Lo que escribes en Amaina se cifra en tu teléfono con una clave que solo tú tienes. Si cambias de teléfono o cierras sesión, este código es la única forma de volver a leerlo.',
+  keepSafe:
+    'Anótalo o guárdalo en tu gestor de contraseñas. No podemos recuperarlo y nunca te lo pediremos fuera de la app.',
+  saveFile: 'Guardar como archivo',
+  confirmSaved: 'Ya guardé mi código',
+  later: 'Más tarde',
+  reminder: 'Guarda tu código de recuperación para no perder lo que escribes.',
+  seeCode: 'Ver mi código',
+  beforeNote: 'Antes de tu primera nota, guarda este código',
+  limitsTitle: 'Qué protege tu clave',
+  limits:
+    'Nadie en Amaina puede leer diarios, mensajes, notas clínicas ni el historial del asistente. El servidor sí ve cuándo escribes y a quién, el cuestionario, las reservas y el texto que el asistente está respondiendo. Quien tenga tu cuenta y tu código podrá leer también lo antiguo. La clave de otra persona se acepta la primera vez, y te avisamos si cambia.',
+  lockedTitle: 'Este teléfono necesita tu código',
+  lockedText:
+    'Lo privado se cifra con una clave que aún no está aquí. Escribe tu código de recuperación para traerla.',
+  outdated:
+    'Creaste una clave nueva en otro teléfono. Aquí puedes leer lo anterior; para escribir necesitas el código nuevo.',
+  enterCode: 'Escribir código',
+  enterOldCode: 'Encontré un código anterior',
+  codeHint:
+    'Son 8 grupos de 8 caracteres. Da igual si usas mayúsculas, espacios o guiones.',
+  unlock: 'Desbloquear',
+  unlocked: 'Listo. Tu clave ya está en este teléfono.',
+  problems: {
+    character: 'El código no lleva «{{character}}». Revisa ese carácter.',
+    length: 'El código tiene 64 caracteres y escribiste {{length}}.',
+    group: 'Hay un error en el grupo {{group}}. Revísalo.',
+    checksum: 'Algún carácter no coincide. Revisa el código entero.',
+  },
+  lost: 'Perdí mi código',
+  newTitle: '¿Empezar con una clave nueva?',
+  newText:
+    'Podrás escribir y entrar a tus sesiones, pero no leer aquí lo que cifró la clave perdida. Lo conservamos por si el código aparece. Las personas con quienes hablas mantienen su historial y verán que tu clave cambió.',
+  newConfirm: 'Crear clave nueva',
+  peerChanged:
+    'La clave de {{name}} cambió. Suele pasar al perder el código de recuperación. Si no lo esperabas, confírmalo en la próxima sesión.',
+  understood: 'Entendido',
+  unreadable: 'No se puede abrir con las claves de este teléfono.',
+  queued: 'Por sincronizar',
+  refused:
+    'El servidor no aceptó este cambio. Sigue guardado en este teléfono.',
+  discard: 'Descartar',
+  discardTitle: '¿Descartar este cambio?',
+  cannotUndo: 'No se puede deshacer.',
+  draftRestored: 'Recuperamos lo que estabas escribiendo.',
+  draftWaiting: 'Dejaste un borrador sin guardar.',
+  counter: '{{length}} de {{max}}',
+  over_one: 'Sobra {{count}} carácter: el límite es {{max}}.',
+  over_other: 'Sobran {{count}} caracteres: el límite es {{max}}.',
+  signOut: {
+    title: 'Antes de cerrar sesión',
+    text: 'Al cerrar sesión borramos todo lo tuyo de este teléfono.',
+    unsent_one:
+      'Tienes {{count}} texto sin enviar o sin guardar, y se perderá.',
+    unsent_other:
+      'Tienes {{count}} textos sin enviar o sin guardar, y se perderán.',
+    unsavedCode:
+      'Aún no guardas tu código de recuperación. Sin él no podrás volver a leer lo que escribiste.',
+    anyway: 'Cerrar sesión de todos modos',
+  },
+  refusals: {
+    keyMissing: 'Este teléfono necesita tu código de recuperación.',
+    peerKeyMissing:
+      'La otra persona debe abrir Amaina una vez para activar su clave.',
+    codeNotYours: 'El código está bien escrito, pero es de otra cuenta.',
+    deviceStorageFailed:
+      'No pudimos guardar en este teléfono. Libera espacio e inténtalo de nuevo.',
+  },
+};
+
+export const en: typeof es = {
+  title: 'Recovery code',
+  why: 'What you write in Amaina is encrypted on your phone with a key that only you have. If you change phones or sign out, this code is the only way to read it again.',
+  keepSafe:
+    'Write it down or keep it in your password manager. We can’t recover it, and will never ask for it outside the app.',
+  saveFile: 'Save as a file',
+  confirmSaved: 'I’ve saved my code',
+  later: 'Later',
+  reminder: 'Save your recovery code so you never lose what you write.',
+  seeCode: 'See my code',
+  beforeNote: 'Before your first note, save this code',
+  limitsTitle: 'What your key protects',
+  limits:
+    'No one at Amaina can read journals, messages, clinical notes or the assistant’s history. The server does see when you write and to whom, the questionnaire, bookings and the text that the assistant is answering. Anyone with your account and your code can read the past too. Another person’s key is accepted the first time, and we tell you if it changes.',
+  lockedTitle: 'This phone needs your code',
+  lockedText:
+    'What’s private is encrypted with a key that isn’t here yet. Enter your recovery code to bring it over.',
+  outdated:
+    'You started a new key on another phone. You can read what came before here; to write, you need the new code.',
+  enterCode: 'Enter code',
+  enterOldCode: 'I found an earlier code',
+  codeHint:
+    'It’s 8 groups of 8 characters. Capitals, spaces and dashes don’t matter.',
+  unlock: 'Unlock',
+  unlocked: 'Done. Your key is on this phone.',
+  problems: {
+    character: 'The code has no “{{character}}”. Check that character.',
+    length: 'The code has 64 characters, and you typed {{length}}.',
+    group: 'There’s a typo in group {{group}}. Check it.',
+    checksum: 'A character doesn’t match. Check the whole code.',
+  },
+  lost: 'I lost my code',
+  newTitle: 'Start with a new key?',
+  newText:
+    'You’ll be able to write and join your sessions, but not to read here what the lost key encrypted. We keep it in case the code turns up. The people you talk to keep their history and will see that your key changed.',
+  newConfirm: 'Create a new key',
+  peerChanged:
+    '{{name}}’s key changed. That usually means a lost recovery code. If you didn’t expect it, check in your next session.',
+  understood: 'Got it',
+  unreadable: 'This can’t be opened with the keys on this phone.',
+  queued: 'Waiting to sync',
+  refused:
+    'The server didn’t accept this change. It’s still saved on this phone.',
+  discard: 'Discard',
+  discardTitle: 'Discard this change?',
+  cannotUndo: 'This can’t be undone.',
+  draftRestored: 'We kept what you were writing.',
+  draftWaiting: 'You left a draft unsaved.',
+  counter: '{{length}} of {{max}}',
+  over_one: '{{count}} character too many: the limit is {{max}}.',
+  over_other: '{{count}} characters too many: the limit is {{max}}.',
+  signOut: {
+    title: 'Before you sign out',
+    text: 'Signing out erases everything of yours from this phone.',
+    unsent_one:
+      'You have {{count}} unsent or unsaved text, and it will be lost.',
+    unsent_other:
+      'You have {{count}} unsent or unsaved texts, and they will be lost.',
+    unsavedCode:
+      'You haven’t saved your recovery code. Without it you won’t be able to read what you wrote again.',
+    anyway: 'Sign out anyway',
+  },
+  refusals: {
+    keyMissing: 'This phone needs your recovery code.',
+    peerKeyMissing:
+      'The other person needs to open Amaina once to set up their key.',
+    codeNotYours:
+      'That code is well formed, but it belongs to another account.',
+    deviceStorageFailed:
+      'We couldn’t save on this phone. Free some space and try again.',
+  },
+};
+
+export const pt: typeof es = {
+  title: 'Código de recuperação',
+  why: 'O que você escreve no Amaina é criptografado no seu telefone com uma chave que só você tem. Se trocar de telefone ou sair da conta, este código é a única forma de voltar a ler.',
+  keepSafe:
+    'Anote ou guarde no seu gerenciador de senhas. Não podemos recuperá-lo e nunca o pediremos fora do app.',
+  saveFile: 'Salvar como arquivo',
+  confirmSaved: 'Já guardei meu código',
+  later: 'Mais tarde',
+  reminder: 'Guarde seu código de recuperação para não perder o que escreve.',
+  seeCode: 'Ver meu código',
+  beforeNote: 'Antes da sua primeira nota, guarde este código',
+  limitsTitle: 'O que sua chave protege',
+  limits:
+    'Ninguém no Amaina pode ler diários, mensagens, notas clínicas nem o histórico do assistente. O servidor vê quando você escreve e para quem, o questionário, as reservas e o texto que o assistente está respondendo. Quem tiver sua conta e seu código poderá ler também o que é antigo. A chave de outra pessoa é aceita na primeira vez, e avisamos se ela mudar.',
+  lockedTitle: 'Este telefone precisa do seu código',
+  lockedText:
+    'O que é privado é criptografado com uma chave que ainda não está aqui. Digite seu código de recuperação para trazê-la.',
+  outdated:
+    'Você criou uma chave nova em outro telefone. Aqui você pode ler o que veio antes; para escrever, precisa do código novo.',
+  enterCode: 'Digitar código',
+  enterOldCode: 'Encontrei um código anterior',
+  codeHint:
+    'São 8 grupos de 8 caracteres. Maiúsculas, espaços e hifens não importam.',
+  unlock: 'Desbloquear',
+  unlocked: 'Pronto. Sua chave já está neste telefone.',
+  problems: {
+    character: 'O código não tem “{{character}}”. Confira esse caractere.',
+    length: 'O código tem 64 caracteres, e você digitou {{length}}.',
+    group: 'Há um erro no grupo {{group}}. Confira.',
+    checksum: 'Algum caractere não confere. Revise o código inteiro.',
+  },
+  lost: 'Perdi meu código',
+  newTitle: 'Começar com uma chave nova?',
+  newText:
+    'Você poderá escrever e entrar nas sessões, mas não ler aqui o que a chave perdida criptografou. Guardamos tudo caso o código apareça. As pessoas com quem você fala mantêm o histórico e verão que sua chave mudou.',
+  newConfirm: 'Criar chave nova',
+  peerChanged:
+    'A chave de {{name}} mudou. Isso costuma acontecer quando se perde o código de recuperação. Se você não esperava, confirme na próxima sessão.',
+  understood: 'Entendi',
+  unreadable: 'Não é possível abrir com as chaves deste telefone.',
+  queued: 'Aguardando sincronização',
+  refused:
+    'O servidor não aceitou esta alteração. Ela continua salva neste telefone.',
+  discard: 'Descartar',
+  discardTitle: 'Descartar esta alteração?',
+  cannotUndo: 'Não é possível desfazer.',
+  draftRestored: 'Recuperamos o que você estava escrevendo.',
+  draftWaiting: 'Você deixou um rascunho sem salvar.',
+  counter: '{{length}} de {{max}}',
+  over_one: 'Há {{count}} caractere a mais: o limite é {{max}}.',
+  over_other: 'Há {{count}} caracteres a mais: o limite é {{max}}.',
+  signOut: {
+    title: 'Antes de sair',
+    text: 'Ao sair, apagamos tudo o que é seu deste telefone.',
+    unsent_one:
+      'Você tem {{count}} texto não enviado ou não salvo, e ele será perdido.',
+    unsent_other:
+      'Você tem {{count}} textos não enviados ou não salvos, e eles serão perdidos.',
+    unsavedCode:
+      'Você ainda não guardou seu código de recuperação. Sem ele, não poderá voltar a ler o que escreveu.',
+    anyway: 'Sair mesmo assim',
+  },
+  refusals: {
+    keyMissing: 'Este telefone precisa do seu código de recuperação.',
+    peerKeyMissing:
+      'A outra pessoa precisa abrir o Amaina uma vez para ativar a chave.',
+    codeNotYours: 'O código está correto, mas é de outra conta.',
+    deviceStorageFailed:
+      'Não conseguimos salvar neste telefone. Libere espaço e tente de novo.',
+  },
+};

@@ -1,0 +1,129 @@
+import {v4 as uuid} from 'uuid';
+import type {Change} from '../../../domain/sealing/changes';
+import {nameOf, type SealedList} from '../../../domain/sealing/lists';
+import {MINUTE, SECOND} from '../../../domain/time';
+import {observable} from './observable';
+import type {SealedStorage} from './sealedStorage';
+import {takeTurns} from './takeTurns';
+
+type Queued = Change & {order: number};
+
+export type NewChange = Pick<Change, 'list' | 'at' | 'content'> &
+  Partial<Pick<Change, 'itemId' | 'base'>>;
+
+/** It throws when the change is worth trying again. */
+export type Deliver = (change: Change) => Promise<'sent' | 'refused'>;
+
+const FIRST_RETRY = 2 * SECOND;
+
+/** The one offline queue. A change is on the device before `add` returns, and leaves only once the server has it. */
+export function openQueue(storage: SealedStorage, deliver: Deliver) {
+  const changes = observable<Queued[]>([]);
+  const editing = takeTurns();
+  const sending = takeTurns();
+  let running = false;
+  let wait = FIRST_RETRY;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const find = (id: string | null) =>
+    changes.get().find(change => change.id === id);
+  const without = (id: string) =>
+    changes.get().filter(change => change.id !== id);
+  const show = (all: Queued[]) =>
+    changes.set(all.sort((a, b) => a.order - b.order));
+
+  async function put(change: Queued) {
+    await storage.write(`queue/${change.id}`, change);
+    show([...without(change.id), change]);
+  }
+
+  async function discard(id: string) {
+    await storage.remove(`queue/${id}`);
+    show(without(id));
+  }
+
+  const load = () =>
+    editing(async () => {
+      const names = await storage.namesIn('queue');
+      const stored = await Promise.all(
+        names.map(name => storage.read<Queued>(name)),
+      );
+      show(stored.filter(change => change !== null));
+    });
+
+  const flush = (): Promise<void> =>
+    sending(async () => {
+      clearTimeout(timer);
+      // A list waits behind its own undelivered change, and behind no other list's.
+      const stalled = new Set<string>();
+      for (const change of changes.get()) {
+        if (running && !change.refused && !stalled.has(nameOf(change.list))) {
+          try {
+            const outcome = await deliver(change);
+            await (outcome === 'sent'
+              ? discard(change.id)
+              : put({...change, refused: true}));
+            wait = FIRST_RETRY;
+          } catch {
+            stalled.add(nameOf(change.list));
+          }
+        }
+      }
+      if (running && stalled.size > 0) {
+        timer = setTimeout(flush, wait);
+        wait = Math.min(2 * wait, MINUTE);
+      }
+    });
+
+  return {
+    changes,
+    load,
+
+    add: ({itemId, base = null, ...rest}: NewChange) =>
+      editing(async () => {
+        const id = uuid();
+        const before = find(base);
+        await put({
+          ...rest,
+          id,
+          itemId: before?.itemId ?? itemId ?? id,
+          copyId: before?.copyId ?? id,
+          base: before?.refused ? before.base : base,
+          order: Math.max(0, ...changes.get().map(({order}) => order)) + 1,
+        });
+        if (before?.refused) {
+          await discard(before.id);
+        }
+        flush();
+      }),
+
+    retry: (id: string) =>
+      editing(async () => {
+        const change = find(id);
+        if (change) {
+          await put({...change, refused: false});
+          flush();
+        }
+      }),
+
+    discard,
+
+    /** Waits for the change that is on its way, so that none arrives afterwards. */
+    discardList: (list: SealedList) =>
+      sending(() =>
+        Promise.all(
+          changes
+            .get()
+            .filter(change => nameOf(change.list) === nameOf(list))
+            .map(({id}) => discard(id)),
+        ),
+      ),
+
+    /** It runs while there is a connection and a key to seal with. */
+    setRunning(next: boolean): Promise<void> {
+      running = next;
+      wait = FIRST_RETRY;
+      return flush();
+    },
+  };
+}

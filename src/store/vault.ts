@@ -1,0 +1,82 @@
+import {createSlice, type Dispatch, type PayloadAction} from '@reduxjs/toolkit';
+import type {Services} from '../services/services';
+import {NO_KEYS, type KeyState} from '../services/vault/keyring';
+import {clearList, watchSealedList} from '../services/vault/lists';
+import {
+  trustPeerKey,
+  trustedPeerKey,
+  watchPeerKeys,
+} from '../services/vault/peers';
+import {
+  closeVault,
+  openVault,
+  vaultOf,
+  type Vault,
+} from '../services/vault/vault';
+import {api, fromService} from './api';
+import {live} from './live';
+
+/** Only facts about the keys. The keys themselves stay in the vault. */
+export const keysSlice = createSlice({
+  name: 'keys',
+  initialState: NO_KEYS,
+  reducers: {keysChanged: (_, {payload}: PayloadAction<KeyState>) => payload},
+});
+
+/** Keeps the vault of whoever is signed in open, and its state in the store. */
+export function connectVault(services: Services, dispatch: Dispatch) {
+  const show = (keys: KeyState) =>
+    dispatch(keysSlice.actions.keysChanged(keys));
+  let last: {userId?: string; online?: boolean} = {};
+  let vault: Vault | undefined;
+  let stop: (() => void) | undefined;
+
+  return (userId: string | undefined, online: boolean) => {
+    const before = last;
+    last = {userId, online};
+    if (userId !== before.userId) {
+      stop?.();
+      closeVault(services);
+      vault = userId ? openVault(services, userId) : undefined;
+      show(NO_KEYS);
+      stop = vault?.keyring.state.watch(show);
+    }
+    if (userId !== before.userId || online !== before.online) {
+      vault?.setOnline(online);
+    }
+  };
+}
+
+async function countUnsent(services: Services): Promise<number> {
+  const {storage} = vaultOf(services);
+  return (await Promise.all(['queue', 'drafts'].map(storage.namesIn))).flat()
+    .length;
+}
+
+export const {
+  useSealedListQuery,
+  useClearListMutation,
+  useStartNewKeyMutation,
+  useCountUnsentMutation,
+  usePeerKeysQuery,
+  useTrustedPeerKeyQuery,
+  useTrustPeerKeyMutation,
+} = api.enhanceEndpoints({addTagTypes: ['TrustedKey']}).injectEndpoints({
+  endpoints: build => ({
+    sealedList: build.query({...live(watchSealedList), keepUnusedDataFor: 5}),
+    clearList: build.mutation(fromService(clearList)),
+    startNewKey: build.mutation(
+      fromService(services => vaultOf(services).keyring.startNew()),
+    ),
+    countUnsent: build.mutation(fromService(countUnsent)),
+    peerKeys: build.query(live(watchPeerKeys)),
+    trustedPeerKey: build.query({
+      ...fromService(trustedPeerKey),
+      providesTags: ['TrustedKey'],
+    }),
+    trustPeerKey: build.mutation({
+      ...fromService(trustPeerKey),
+      invalidatesTags: ['TrustedKey'],
+    }),
+  }),
+});

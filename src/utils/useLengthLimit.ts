@@ -1,0 +1,17 @@
+import {useTranslation} from 'react-i18next';
+import {lengthOf} from '../../domain/sealing/lists';
+
+const NEAR = 0.9;
+
+/** A field's counter as its text nears a limit, and its error past it. Nothing is ever cut. */
+export function useLengthLimit(text: string, max: number) {
+  const {t} = useTranslation();
+  const length = lengthOf(text);
+
+  return {
+    counter:
+      length >= max * NEAR ? t('keys.counter', {length, max}) : undefined,
+    error:
+      length > max ? t('keys.over', {count: length - max, max}) : undefined,
+  };
+}
