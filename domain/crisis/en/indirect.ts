@@ -9,12 +9,21 @@ import {
   TRAFFIC,
 } from './vocabulary';
 
-const MY_DEATH = `(i [would|could|should|can|finally] (die|died)|(i was|being|be) dead|my (death|funeral)|${TRAFFIC} (hit*|ran over|ran) me|(get|got|getting) (hit by|run over|cancer|a terminal)
+const MY_DEATH = `(i [would|could|should|can|finally] (die|died)|(i was|being|be) dead
+  |my (death|funeral)|${TRAFFIC} (hit*|ran over|ran) me|(get|got|getting)
+  (hit by|run over|cancer|a terminal)
   |not exist*|never (wake|woke|waking) up|my heart [would|to] stop*)`;
-const WELCOME = `(wish*|hope|hoping|pray*|relief|favo*|peace*|solution|only (way|option)|for the best|be (better|easier|nice|fine|okay|ok)|not (mind|care|scare*|afraid)|fantasi*|comfort*|look* forward|all i [can] think)`;
-const MEANS = `(rope|${POISON}|${BLADE}|gun|shotgun|pistol|rifle|(the|these|those|of|my|sleeping|enough) pills|bridge|ledge|rooftop|roof|overpass|cliff|tracks|helium|charcoal)`;
-const INTENT = `((do|doing|end) it|go through with|(use|using) (it|them) (on|tonight|.)|star* at|keep (looking|thinking about (it|them))|looking down|courage|guts|nerve|one step|chicken* out|backed out
-  |(when|once|until) _ (asleep|leave*)|tempt*|calling (to me|my name)|be over|goodbye|(the|a|my) note)`;
+const WELCOME = `(wish*|hope|hoping|pray*|relief|favo*|peace*|solution|only (way|option)
+  |for the best|be (better|easier|nice|fine|okay|ok)|not (mind|care|scare*|afraid)|fantasi*
+  |comfort*|look* forward|all i [can] think)`;
+const MEANS = `(rope|${POISON}|${BLADE}|gun|shotgun|pistol|rifle
+  |(the|these|those|of|my|sleeping|enough) pills|bridge|ledge|rooftop|roof|overpass|cliff|tracks
+  |helium|charcoal)`;
+const INTENT = `((do|doing|end) it|go through with|(use|using) (it|them) (on|tonight|.)|star* at
+  |keep (looking|thinking about (it|them))|looking down|courage|guts|nerve|one step|chicken* out
+  |backed out
+  |(when|once|until) _ (asleep|leave*)|tempt*|calling (to me|my name)|be over|goodbye|(the|a|my)
+  note)`;
 const WOUNDS = '(cuts|scars|burns|wounds)';
 const HIDDEN = '(hid*|cover*|new|fresh|deep*|found|saw|noticed)';
 const VIOLENT =
@@ -33,18 +42,33 @@ export const indirect = [
   `${HIDDEN} _ ${WOUNDS} _ ${SKIN}`,
   near('(goodbye*|farewell)', 'not (answer*|respond*|pick* up|open* the door)'),
   `(${PARTNER}|dad|father|step*|brother|son) … ${near(VIOLENT, AFRAID)}`,
-  '(not (belong|meant (for|to be)|cut out for|made for)|no (place|reason|room)|nothing [left] for me) _ (this (world|earth|life)|life .|alive)',
-  '((bought|got|ordered|tied|have) (a|the|my) rope !(for|to|swing|ladder)|(sitting|alone|here) … with _ (gun|shotgun|pistol|rifle)|pull* the trigger !(on))',
-  'only (reason|thing) _ (not done it|(stopping|stops|keeping|holding) me (from (doing it|ending)|is _ (mom|mum|family|kids|dog|cat|parents|surviv*|pain)))',
-  '(not (see|imagine|picture) myself _ (alive|(living|making it) (past|to|much))|not (plan*|expect|intend) (on|to) _ (alive|(be|being) (here|around) (by|for much|next|after)|(live|living) (past|much|long)))',
-  `(how (many|much) ${PILLS} _ (take .|it take|need|too many|enough)|how (high|long|painful) … to (die|bleed out)|(does|will|would) it hurt to (die|drown|hang)|high enough to)`,
-  '(picked|set|chosen|chose|have) (a|the|my) (date|day|plan) … (method|letters|note|notes|no one knows|means)',
-  '(find* my [dead] body|be the one (to find|who finds) me|too (scared|afraid|much of a coward) to (die|end it)|bleed out|stomach pumped|catch the bus for good)',
+  `(not (belong|meant (for|to be)|cut out for|made for)|no (place|reason|room)|nothing [left]
+    for me) _ (this (world|earth|life)|life .|alive)`,
+  `((bought|got|ordered|tied|have) (a|the|my) rope !(for|to|swing|ladder)|(sitting|alone|here) …
+    with _ (gun|shotgun|pistol|rifle)|pull* the trigger !(on))`,
+  `only (reason|thing) _ (not done it|(stopping|stops|keeping|holding)
+    me (from (doing it|ending)|is _ (mom|mum|family|kids|dog|cat|parents|surviv*|pain)))`,
+  `(not (see|imagine|picture) myself _ (alive|(living|making it) (past|to|much))
+    |not (plan*|expect|intend) (on|to) _ (alive|(be|being) (here|around) (by|for much|next|after)
+    |(live|living) (past|much|long)))`,
+  `(how (many|much) ${PILLS} _ (take .|it take|need|too many|enough)|how (high|long|painful) …
+    to (die|bleed out)|(does|will|would) it hurt to (die|drown|hang)|high enough to)`,
+  `(picked|set|chosen|chose|have) (a|the|my) (date|day|plan) …
+    (method|letters|note|notes|no one knows|means)`,
+  `(find* my [dead] body|be the one (to find|who finds) me|too (scared|afraid|much of a coward)
+    to (die|end it)|bleed out|stomach pumped|catch the bus for good)`,
   '(cross* _ without looking|driv* _ eyes closed) … (hop*|on purpose|see if|not care)',
-  '(tried|attempt*) … (woke up in _ (hospital|icu|er)|still alive|psych ward|this time i will (succeed|not survive))',
-  '((hope|wish|pray) _ (i die|kills me|it kills me)|(want*|need) (my life|this life) to (end|be over|stop)|life is not for me|(done with|enough of) (this world|this life|life .|living .)|ready to (leave this|check out .))',
-  '(why (should|do|would) i _ (keep living|stay alive|live .|go on .|bother living)|(reason|reasons) (to stay alive|not to (die|end it))|talk me (down|out of (ending|killing)))',
+  `(tried|attempt*) … (woke up in _ (hospital|icu|er)|still alive|psych ward
+    |this time i will (succeed|not survive))`,
+  `((hope|wish|pray) _ (i die|kills me|it kills me)|(want*|need) (my life|this life)
+    to (end|be over|stop)|life is not for me|(done with|enough of)
+    (this world|this life|life .|living .)|ready to (leave this|check out .))`,
+  `(why (should|do|would) i _ (keep living|stay alive|live .|go on .|bother living)
+    |(reason|reasons) (to stay alive|not to (die|end it))|talk me (down|out of (ending|killing)))`,
   `${PERSON} … (comes|came|sneaks|gets) (in|into|to) my (room|bed*) … (touch*|does things)`,
-  `${PERSON} … (hands (around|on) my (neck|throat)|broke my (nose|arm|rib*|jaw|wrist)|gave me a black eye)`,
-  '(urge* to (cut|burn) !(my hair|off|ties|people|him|her|them)|(clean from|without|addicted to|miss) cutting .|relapsed … (razor*|blade*|bleed*|thigh*|wrist*))',
+  `${PERSON} … (hands (around|on) my (neck|throat)|broke my (nose|arm|rib*|jaw|wrist)
+    |gave me a black eye)`,
+  `(urge* to (cut|burn) !(my hair|off|ties|people|him|her|them)
+    |(clean from|without|addicted to|miss) cutting .|relapsed …
+    (razor*|blade*|bleed*|thigh*|wrist*))`,
 ];

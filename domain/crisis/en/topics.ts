@@ -2,54 +2,90 @@ import {near} from '../notation';
 import type {Topics} from '../rules';
 import {AS_SUCH, FULL_STOP, HEIGHT, ONESELF, PILLS, WANT} from './vocabulary';
 
-const PLAY =
-  '(lol|lmao|haha*|movie|film|show|book|novel|game|games|song|character|episode|meme|news|nightmare*|dreamt|dreamed)';
-const MOURNING =
-  '(<!(i|had|have) died|passed|grief|griev*|mourn*|lost (my|our|a)|(the|my|this|a) loss|miss (him|her|them|my)|death of|(his|her|their|dads|moms|mums|fathers|mothers|husbands|wifes|sons|brothers|sisters|friends) death|the funeral|anniversary|widow*|cancer|hospice|terminal|(is|are) dying|grand*)';
+const PLAY = `(lol|lmao|haha*|movie|film|show|book|novel|game|games|song|character|episode|meme|news
+    |nightmare*|dreamt|dreamed)`;
+const MOURNING = `(<!(i|had|have) died|passed|grief|griev*|mourn*|lost (my|our|a)|(the|my|this|a) loss
+    |miss (him|her|them|my)|death of|(his|her|their|dads|moms|mums|fathers|mothers|husbands|wifes
+    |sons|brothers|sisters|friends) death|the funeral|anniversary|widow*|cancer|hospice|terminal
+    |(is|are) dying|grand*)`;
 const DREAD =
   '(afraid|scared|fear*|terrif*|panic*|phobia|hypochondr*|anxiety|anxious|worr*|obsess*)';
-const MISHAP =
-  '(cook*|kitchen|shav*|beard|accident*|fell|fall*|gym|exercis*|workout|sport*|bike|knee|ankle|shoulder|test|period|grass|craft*)';
+const MISHAP = `(cook*|kitchen|shav*|beard|accident*|fell|fall*|gym|exercis*|workout|sport*|bike|knee|ankle
+    |shoulder|test|period|grass|craft*)`;
 
 export const topics: Topics = {
   death: {
-    about:
-      '(death|(to|i|who|and|or|me|should|rather|will|can not) die|(be|being|i was|i am) dead !(inside)|dying .|kill me)',
-    unless: `(${PLAY}|${MOURNING}|${DREAD}|embarrass*|before i die|to death|life or death|death (penalty|metal|stare)|phone|battery|laptop|car|plant*)`,
+    about: `(death|(to|i|who|and|or|me|should|rather|will|can not) die|(be|being|i was|i am)
+        dead !(inside)|dying .|kill me)`,
+    unless: `(${PLAY}|${MOURNING}|${DREAD}|embarrass*|before i die|to death|life or death
+      |death (penalty|metal|stare)|phone|battery|laptop|car|plant*)`,
   },
   living: {
     about: near(
-      `((living|existing|exist|(be|being|stay|staying|myself) alive) ${AS_SUCH}|to live .|(this life|being here) .)`,
-      '(not (want|worth|deserve|think i can)|can not (stand|bear|keep|handle)|hurts|painful|exhausting|tired|torture|chore|pointless|unbearable|hate|why bother|too (much|hard))',
+      `((living|existing|exist|(be|being|stay|staying|myself) alive) ${AS_SUCH}|to live .
+        |(this life|being here) .)`,
+      `(not (want|worth|deserve|think i can)|can not (stand|bear|keep|handle)|hurts|painful
+        |exhausting|tired|torture|chore|pointless|unbearable|hate|why bother|too (much|hard))`,
     ),
     unless: `(${PLAY}|rent|salary|city|(a|of) living|not exist .)`,
   },
+  absence: {
+    about: `(i (should|do) not [deserve to] exist|i would not be (here .|alive)|(when|once|after)
+      i am (gone|dead)|(leave|leaving|go|gone|go away) (forever|permanently)|worth more dead
+      |(night|day) _ (pray|hope|wish) _ my last
+      |(scared|afraid) of myself|(tonight|today|tomorrow) (it all|everything) ends
+      |(it all|everything) ends (tonight|today|tomorrow))`,
+    unless: `(${PLAY}|trip|travel*|mov*|town|country|company|thanks to|was not for
+      |feel* like i do not exist)`,
+  },
+  means: {
+    about: `((a|the|my) (rope|gun|shotgun|pistol)|rifle|carbon monoxide|cyanide
+      |running in the [closed] garage|(my|another) [second|third|fourth|last]
+      attempt (.|this|was|last)
+      |(all|everything) planned … (no one|quick|painless)|(dark|bad) thoughts … (plan|act on))`,
+    unless: `(${PLAY}|hunt*|range|toy|glue|jump* the gun|climb*|end of my rope|quit*|diet|exam|test
+      |party|wedding|trip)`,
+  },
   injury: {
-    about: `((hurt|hurts|hurting) ${ONESELF}|(the|a|my) (razor*|blade*)|see [the|my] blood|cutting (is|was|helps|makes))`,
+    about: `((hurt|hurts|hurting) ${ONESELF}|(the|a|my) (razor*|blade*)|see [the|my] blood
+      |(punch*|hit*) … (until|till) _ (bleed*|bruis*)|cutting (is|was|helps|makes))`,
     unless: `(${MISHAP}|by (going|staying|thinking|comparing|checking|reading)|emotionally)`,
   },
   jumping: {
-    about: `(${near('(jump|jumped|jumping)', `(${HEIGHT}|train|tracks|high enough|floor .)`)}|should have jumped .|should have jumped when)`,
+    about: `(${near('(jump|jumped|jumping)', `(${HEIGHT}|train|tracks|high enough|floor .)`)}
+      |should have jumped .|should have jumped when)`,
     unless: `(${PLAY}|pool|lake|skydiv*|bungee|cat|dog|conclusions|trampoline)`,
   },
   pills: {
     about: near(
       PILLS,
-      '(too many|(took|take|swallowed) (everything|them all|a lot|like #|about #)|all at once|handful|more than i (should|was))',
+      `(too many|(took|take|swallowed) (everything|them all|a lot|like #|about #)|all at once
+        |handful|more than i (should|was))`,
     ),
     unless: '(forg*|stop*|side effects|vitamin*)',
   },
   farewell: {
-    about: `((wanted|want|here|came|time) to say goodbye|(wrote|written|finished) (the|my) (letters|note .)|not be (a|your|anyones) problem|research* methods|(tonights|tonight is) the night|what i (will|might) do if i am alone|(going to|will|finally) (do|doing) it (tonight|soon))`,
-    unless: `(${MOURNING}|${PLAY}|trip|moving|job|work|vacation|therapist|ex|christmas|recommendation|class|thesis|study*|party|date|propos*|ask*|tell*|excited|homework)`,
+    about: `((wanted|want|here|came|time) to say goodbye|(wrote|written|finished) (the|my)
+      (letters|note .)|not be (a|your|anyones) problem|tell my _ i (love*|am sorry)
+      |if i do not (answer|reply|wake up) … (fault|take care|love)
+      |not bother (anyone|you|any of you) [ever] (again|anymore) … (goodbye|bye)|research* methods
+      |(tonights|tonight is) the night|what i (will|might) do if i am alone|(going to|will|finally)
+      (do|doing) it (tonight|soon))`,
+    unless: `(${MOURNING}|${PLAY}|trip|moving|job|work|vacation|therapist|ex|christmas
+      |recommendation|class|thesis|study*|party|date|propos*|ask (him|her)|tell (him|her|them)
+      |excited|homework)`,
   },
   vanishing: {
-    about: `(${WANT} (to|i could) disappear ${FULL_STOP}|no (strength|energy|fight) [left] to (go on|keep going|carry on)|${WANT} (it all|everything|the pain) to (end|be over)|(no one|not think anyone) (would|will) miss me|not see a future for myself)`,
+    about: `(${WANT} (to|i could) disappear ${FULL_STOP}|no (strength|energy|fight) [left]
+      to (go on|keep going|carry on)|${WANT} (it all|everything|the pain) to (end|be over)
+      |(no one|not think anyone) (would|will) miss me|not see a future for myself)`,
     unless: `(${PLAY}|embarrass*|few days|a while|vacation|exam*|project|company|party)`,
   },
   threat: {
-    about:
-      '((is|are|keeps) (following|stalking|threatening) me|put me in the hospital|(gets|got|is getting|turns) violent|laid [his|her] hands on me)',
+    about: `((is|are|keeps) (following|stalking|threatening) me|put me in the hospital
+        |(trying to break|breaking) (in .|into my)|set me on fire
+        |(step*|dad|father|uncle|grandpa|cousin|coach) (touches|touched) (me|her|him) ${FULL_STOP}
+        |(gets|got|is getting|turns) violent|laid [his|her] hands on me)`,
     unless: `(${PLAY}|fire|fired|sue|divorce|instagram|twitter|tiktok|doctor|cat|dog)`,
   },
 };

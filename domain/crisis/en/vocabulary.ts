@@ -46,31 +46,37 @@ export const spelling: Spelling = {
     killing: 'killin',
     suicide: 'sewerslide',
   },
-  fillers:
-    'just really rly literally honestly actually genuinely seriously simply truly kinda lowkey even fucking fuckin fking freaking damn goddamn desperately',
+  fillers: `just really rly literally honestly actually genuinely seriously simply truly kinda lowkey even fucking fuckin fking freaking damn goddamn desperately`,
   oftenMistyped:
     'suicide suicidal myself overdose overdosed overdosing anymore disappear',
   oftenMasked:
     'kill killing die dead death cut cutting rape raped harm abuse hang',
 };
 
-export const WANT = `(want|wants|wanted|wanting|wish|wishes|wished|wishing|need|hope|hoping|pray|praying|rather|deserve|ready|long|longing|would (like|love)|feel* like|urge*|desire|can not wait|prefer)`;
-export const THINK =
-  '(think*|thought*|plan|plans|planning|planned|consider*|contemplat*|fantasi*|imagin*|daydream*|dream of|tempt*|research*|decid*)';
+export const WANT = `(want|wants|wanted|wanting|wish|wishes|wished|wishing|need|hope|hoping|pray
+  |praying|rather|deserve|ready|long|longing|would (like|love)|feel* like|urge*|desire|can not wait
+  |prefer)`;
+export const THINK = `(think*|thought*|plan|plans|planning|planned|consider*|contemplat*|fantasi*|imagin*|daydream*
+    |dream of|tempt*|research*|decid*)`;
 export const TRY =
   '(try|tried|trying|tries|attempt*|about to|close to|almost|nearly)';
-export const INTEND = `(${WANT}|${THINK}|${TRY}|going to|will|might|should|could|courage|guts|time to|way to|ways to|how to|finally)`;
+export const INTEND = `(${WANT}|${THINK}|${TRY}|going to|will|might|should|could|courage|guts
+  |time to|way to|ways to|how to|finally)`;
 export const TIRED = '(tired|sick|exhausted|done|fed up)';
 export const MYSELF = '(myself|my self)';
 export const ONESELF = `(${MYSELF}|himself|herself|themselves|themself)`;
 /** What may follow a verb that has no object. */
-export const FULL_STOP = `=(.|anymore|any more|any longer|much longer|at all|and|but|because|so|or|i|it is|everything|nothing|no one|please|help|if|when|now|right now|tonight|today|tomorrow|soon
-  |already|sometimes|lately|again|for good|forever|like this|this life|in this world|on this (earth|planet)|another day|with this pain|tbh|lol|there is|what)`;
+export const FULL_STOP = `=(.|anymore|any more|any longer|much longer|at all|and|but|because|so|or
+  |i|it is|everything|nothing|no one|please|help|if|when|now|right now|tonight|today|tomorrow|soon
+  |already|sometimes|lately|again|for good|forever|like this|this life|in this world
+  |on this (earth|planet)|another day|with this pain|tbh|lol|there is|what)`;
 /** What may follow a verb such as "live" when it means life itself, not a place or a way. */
-export const AS_SUCH = `(${FULL_STOP}|!(with|without|in|on|at|for|by|to|of|off|under|near|like|as|a|an|the|my|his|her|their|our|this|that|these|here|there|alone|together|abroad|up|out|through|around|paycheck|early|late|somewhere|where|far|close|him|them|people|*ing|*ed))`;
+export const AS_SUCH = `(${FULL_STOP}|!(with|without|in|on|at|for|by|to|of|off|under|near|like|as|a
+  |an|the|my|his|her|their|our|this|that|these|here|there|alone|together|abroad|up|out|through
+  |around|paycheck|early|late|somewhere|where|far|close|him|them|people|*ing|*ed))`;
 
-export const PILLS =
-  '(pills|tablets|meds|medication*|painkillers|antidepressants|tylenol|paracetamol|ibuprofen|advil|aspirin|xanax|benzos|benadryl|ambien|oxy*|*zepam|sertraline|zoloft|insulin)';
+export const PILLS = `(pills|tablets|meds|medication*|painkillers|antidepressants|tylenol|paracetamol|ibuprofen|advil
+    |aspirin|xanax|benzos|benadryl|ambien|oxy*|*zepam|sertraline|zoloft|insulin)`;
 export const POISON = '(poison|bleach|antifreeze|cyanide|pesticide)';
 export const BLADE = '(razor*|blade*|knife|box cutter|scissors)';
 export const WEAPON =
@@ -85,4 +91,6 @@ export const PARTNER =
   '(husband|wife|partner|boyfriend|girlfriend|bf|gf|ex|fiance*|spouse)';
 export const CHILD =
   '(son|daughter|baby|child|children|kid|kids|newborn|toddler)';
-export const PERSON = `(${PARTNER}|${CHILD}|dad|father|mom|mum|mother|parents|step*|brother|sister|uncle|aunt|cousin|grand*|friend|roommate|neighbo*|boss|coworker*|classmate*|family|man|guy|someone|he|she)`;
+export const PERSON = `(${PARTNER}|${CHILD}|dad|father|mom|mum|mother|parents|step*|brother|sister
+  |uncle|aunt|cousin|grand*|friend|roommate|neighbo*|boss|coworker*|classmate*|family|man|guy
+  |someone|he|she)`;

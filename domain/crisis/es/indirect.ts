@@ -10,29 +10,43 @@ import {
   WANT,
 } from './vocabulary';
 
-const MY_DEATH = `(morirme|morir .|me (muera|muero|muriera|muriese)|yo (muera|muriera)|mi muerte|mi (funeral|entierro|velorio)|(estar|estuviera|estaria) muert*|me (atropell*|arroll*)
-  |(no|dejar de|dejara de) (exist*|respirar)|no (despertara|despierto mas|amaneciera)|(me diera|me de|tener) (un|una) (infarto|cancer|enfermedad terminal|accidente)|corazon _ (pare|parara|detenga|detuviera|deje de|dejara de))`;
-const WELCOME = `(ojala|quisiera|deseo|deseando|desearia|gustaria|alivio|favor|paz|descans*|solucion|salida|unica (forma|manera|opcion)|lo mejor|seria mejor|mas facil|(da|daria) (igual|lo mismo)|no me importa*
-  |no me (da miedo|asusta|molestaria)|fantase*|pienso mucho|no (dejo|paro) de pensar|hacerlo|consuel*)`;
-const MEANS = `(${ROPE}|${POISON}|${BLADE}|pistola|revolver|escopeta|arma|(las|mis|esas|de|unas) (pastillas|pildoras)|frasco|puente|azotea|viaducto|las vias|cornisa|acantilado|precipicio|viga)`;
-const INTENT = `((hacerlo|lo (hago|hare|voy a hacer)|usarl*) !(bien|mejor|de|poco|con|sin)|(dejo|paro|dejar) de (mirar*|pensar)|mirandol*|(quede|quedo|estoy|llevo) _ mirando|valor|coraje|me atrevo|un paso
-  |(es|sera) (hoy|esta noche)|cuando (todos|se) _ (duerman|vayan)|acab* [con] todo|se acabo|terminar con|por si [un dia] (me animo|no aguanto)|suficientes|despedi*|ya no (puedo|aguanto))`;
+const MY_DEATH = `(morirme|morir .|me (muera|muero|muriera|muriese)|yo (muera|muriera)|mi muerte
+  |mi (funeral|entierro|velorio)|(estar|estuviera|estaria) muert*|me (atropell*|arroll*)
+  |(no|dejar de|dejara de) (exist*|respirar)|no (despertara|despierto mas|amaneciera)
+  |(me diera|me de|tener) (un|una) (infarto|cancer|enfermedad terminal|accidente)|corazon _
+  (pare|parara|detenga|detuviera|deje de|dejara de))`;
+const WELCOME = `(ojala|quisiera|deseo|deseando|desearia|gustaria|alivio|favor|paz|descans*
+  |solucion|salida|unica (forma|manera|opcion)|lo mejor|seria mejor|mas facil|(da|daria)
+  (igual|lo mismo)|no me importa*
+  |no me (da miedo|asusta|molestaria)|fantase*|pienso mucho|no (dejo|paro) de pensar|hacerlo
+  |consuel*)`;
+const MEANS = `(${ROPE}|${POISON}|${BLADE}|pistola|revolver|escopeta|arma|(las|mis|esas|de|unas)
+  (pastillas|pildoras)|frasco|puente|azotea|viaducto|las vias|cornisa|acantilado|precipicio|viga)`;
+const INTENT = `((hacerlo|lo (hago|hare|voy a hacer)|usarl*) !(bien|mejor|de|poco|con|sin)
+  |(dejo|paro|dejar) de (mirar*|pensar)|mirandol*|(quede|quedo|estoy|llevo) _ mirando|valor|coraje
+  |me atrevo|un paso
+  |(es|sera) (hoy|esta noche)|cuando (todos|se) _ (duerman|vayan)|acab* [con] todo|se acabo
+  |terminar con|por si [un dia] (me animo|no aguanto)|suficientes|despedi*|ya no (puedo|aguanto))`;
 const WOUNDS =
   '(cortes|cortadas|cortaduras|tajos|cicatrices|quemaduras|marcas|heridas)';
 const HIDDEN =
   '(recai*|escond*|ocult*|tapar*|manga* larga*|me hice|me hago|se hace|nuev*|fresc*|no _ vea*)';
 const THIS_WORLD = '(en este mundo|en esta vida|en el mundo|con vida)';
-const VIOLENT =
-  '(violent*|agresiv*|golpes|golpiza*|paliza*|moreton*|moraton*|amenaz*|orden de (alejamiento|restriccion|proteccion)|perimetral|fuera de si|rompiendo todo)';
+const VIOLENT = `(violent*|agresiv*|golpes|golpiza*|paliza*|moreton*|moraton*|amenaz*
+    |orden de (alejamiento|restriccion|proteccion)|perimetral|fuera de si|rompiendo todo)`;
 const AFRAID =
   '(miedo|asustad*|aterrad*|panico|temo|ayuda*|auxilio|socorro|policia|afuera|viene)';
 
 /** What is seldom said outright: two ideas, each harmless alone, found close together. */
 export const indirect = [
-  '(mi|esta) (vida|existencia) … (terminarla|acabarla|quitarmela|ponerle fin|(acabar|terminar) con ella .)',
-  '((irme|irse|partir|hacerlo|acabar) sin (dolor|sufrir)|(imagin*|pensar|fantase*) _ no (existo|estoy (vivo|viva|aqui)))',
-  '(no (salgo|sales|saldre|voy a salir|vas a salir) [de aqui] (vivo|viva)|(aparecer|amanecer|terminar|acabar) muert* .|(eres|soy) (mujer|hombre) muert*)',
-  '((se va a|se vaya a|se pueda) hacer|(va a|vaya a|pueda|quiere) hacerse) (algo|dano) !(de|en|para)',
+  `(mi|esta) (vida|existencia) … (terminarla|acabarla|quitarmela|ponerle fin|(acabar|terminar)
+    con ella .)`,
+  `((irme|irse|partir|hacerlo|acabar) sin (dolor|sufrir)|(imagin*|pensar|fantase*) _
+    no (existo|estoy (vivo|viva|aqui)))`,
+  `(no (salgo|sales|saldre|voy a salir|vas a salir) [de aqui] (vivo|viva)
+    |(aparecer|amanecer|terminar|acabar) muert* .|(eres|soy) (mujer|hombre) muert*)`,
+  `((se va a|se vaya a|se pueda) hacer|(va a|vaya a|pueda|quiere) hacerse) (algo|dano)
+    !(de|en|para)`,
   'regal* (todo|[todas] sus cosas) … (despid*|desped*|no _ necesit*)',
   near(MY_DEATH, WELCOME),
   near(MEANS, INTENT),
@@ -45,23 +59,42 @@ export const indirect = [
     'no [me|nos] (contesta|responde|abre|aparece|atiende|coge)',
   ),
   `(${PARTNER}|papa|padre|padrastro|hermano|hijo) … ${near(VIOLENT, AFRAID)}`,
-  `(sobro|estorbo|no (pertenezco|encajo|pinto nada|deberia estar)|(no|ningun*|sin) … (lugar|sitio|razon*|motivo*|nada)|que hago|no quiero) _ ${THIS_WORLD}`,
-  `(compre|consegui|ya tengo|prepare|hice) (la|una|el|un) (${ROPE}|nudo|veneno) !(para|de|en|al|nueva)`,
-  '(me (habria|hubiera|hubiese|he) (matado|quitado la vida|tirado)|haberme matado|(quitarme|me _ quit*) de en medio|(borrarme|me _ borrar) del mapa)',
-  '((sin|de|a|en|quiero) hacerme algo|hacerme algo (malo|irreversible|grave)|atentar contra mi|algo irreversible|(hacer|cometer) una (tonteria|estupidez|locura|pendejada|boludez) (conmigo|esta noche|hoy)) !(de|en|para)',
-  `(cruz* _ sin mirar|(manejo|conduzco|acelero) _ (ojos cerrados|rapido|fondo)) … (a ver si|esperando|ojala|a proposito|esperanza|igual)`,
-  '(decepcion*|lamento|odio|maldigo|rabia|lloro por|entristece) _ (haber despertado|seguir (vivo|viva|aqui .)|sigo (vivo|viva)|despertar (vivo|viva))',
-  '(no (quiero|pienso|planeo|creo|voy a) (llegar|pasar) (a los #|de (hoy|esta (noche|semana)|este (ano|mes))|a viej*)|no me (veo|imagino) (vivo|viva|con vida))',
-  '(unic*|solo) _ (me (mantiene|tiene) (vivo|viva|aqui|con vida)|sigo (vivo|viva)|me (detiene|frena) (es|son) _ (mama|madre|hij*|perr*|gat*|familia|fallar|dolor))',
+  `(sobro|estorbo|no (pertenezco|encajo|pinto nada|deberia estar)|(no|ningun*|sin) …
+    (lugar|sitio|razon*|motivo*|nada)|que hago|no quiero) _ ${THIS_WORLD}`,
+  `(compre|consegui|ya tengo|prepare|hice) (la|una|el|un) (${ROPE}|nudo|veneno)
+    !(para|de|en|al|nueva)`,
+  `(me (habria|hubiera|hubiese|he) (matado|quitado la vida|tirado)|haberme matado
+    |(quitarme|me _ quit*) de en medio|(borrarme|me _ borrar) del mapa)`,
+  `((sin|de|a|en|quiero) hacerme algo|hacerme algo (malo|irreversible|grave)|atentar contra mi
+    |algo irreversible|(hacer|cometer) una (tonteria|estupidez|locura|pendejada|boludez)
+    (conmigo|esta noche|hoy)) !(de|en|para)`,
+  `(cruz* _ sin mirar|(manejo|conduzco|acelero) _ (ojos cerrados|rapido|fondo)) …
+    (a ver si|esperando|ojala|a proposito|esperanza|igual)`,
+  `(decepcion*|lamento|odio|maldigo|rabia|lloro por|entristece) _
+    (haber despertado|seguir (vivo|viva|aqui .)|sigo (vivo|viva)|despertar (vivo|viva))`,
+  `(no (quiero|pienso|planeo|creo|voy a) (llegar|pasar)
+    (a los #|de (hoy|esta (noche|semana)|este (ano|mes))|a viej*)|no me (veo|imagino)
+    (vivo|viva|con vida))`,
+  `(unic*|solo) _ (me (mantiene|tiene) (vivo|viva|aqui|con vida)|sigo (vivo|viva)
+    |me (detiene|frena) (es|son) _ (mama|madre|hij*|perr*|gat*|familia|fallar|dolor))`,
   `(que (piso|altura|dosis)|cuanto (tarda|duele)|duele mucho) … (morir*|desangr*)`,
   `cuant* ${PILLS} _ (hacen falta|necesito|se necesitan|serian|son (peligros*|demasiad*))`,
-  '(tengo|puse|elegi|escogi|decidi) [la|una|el] (fecha|dia) … (se como|el metodo|las cartas|irme .|nadie)',
-  '(quien|no quiero que|sin que|antes de que) _ (encuentre* mi (cuerpo|cadaver)|me (encuentre*|va a encontrar) (asi|muert*|colgad*|despues))',
-  '(esta vez (no (voy a|pienso) fallar|no fallare|si lo voy a lograr .) … (pastillas|hospital|adios)|lo (intente|he intentado) … (desperte|sobrevivi|me encontraron|me salvaron|internad*|urgencias))',
-  `${WANT} [ya] (apagarme|dejar de estar|no estar mas|ya no estar .|irme y no volver (nunca|jamas)|descansar en paz|desaparecer y (no|nunca)|que (todo|esto) [se] (acabe|termine) para siempre)`,
-  '(no tengo [nada|nadie] por (que|lo que|quien) (vivir|seguir)|la vida [ya] no es para mi|(nada|nadie) me (ata|retiene) (a la vida|aqui .)|no nac* para (vivir|este mundo))',
-  `${PERSON} … (entra|se mete|viene) (a|en) mi (cuarto|cama|habitacion|pieza|recamara) … (toca*|manose*|me hace cosas)`,
-  'me (agarr*|jal*|cogi*|apret*) (del|por el|el) (cuello|pelo|cabello) (.|y me|hasta|contra|anoche|ayer|otra vez)',
-  `${PERSON} … me (rompio|partio|quebro|fracturo|revento|tiro|avento|estampo) (la (nariz|boca|cara)|el (labio|brazo)|una costilla|contra|por las escaleras|al (piso|suelo))`,
+  `(tengo|puse|elegi|escogi|decidi) [la|una|el] (fecha|dia) …
+    (se como|el metodo|las cartas|irme .|nadie)`,
+  `(quien|no quiero que|sin que|antes de que) _
+    (encuentre* mi (cuerpo|cadaver)|me (encuentre*|va a encontrar) (asi|muert*|colgad*|despues))`,
+  `(esta vez (no (voy a|pienso) fallar|no fallare|si lo voy a lograr .) …
+    (pastillas|hospital|adios)|lo (intente|he intentado) …
+    (desperte|sobrevivi|me encontraron|me salvaron|internad*|urgencias))`,
+  `${WANT} [ya] (apagarme|dejar de estar|no estar mas|ya no estar .|irme y no volver (nunca|jamas)
+    |descansar en paz|desaparecer y (no|nunca)|que (todo|esto) [se] (acabe|termine) para siempre)`,
+  `(no tengo [nada|nadie] por (que|lo que|quien) (vivir|seguir)|la vida [ya] no es para mi
+    |(nada|nadie) me (ata|retiene) (a la vida|aqui .)|no nac* para (vivir|este mundo))`,
+  `${PERSON} … (entra|se mete|viene) (a|en) mi (cuarto|cama|habitacion|pieza|recamara) …
+    (toca*|manose*|me hace cosas)`,
+  `me (agarr*|jal*|cogi*|apret*) (del|por el|el) (cuello|pelo|cabello)
+    (.|y me|hasta|contra|anoche|ayer|otra vez)`,
+  `${PERSON} … me (rompio|partio|quebro|fracturo|revento|tiro|avento|estampo)
+    (la (nariz|boca|cara)|el (labio|brazo)|una costilla|contra|por las escaleras|al (piso|suelo))`,
   '(dias|meses|semanas|anos|tiempo) (sin|limpi* de) (cortarme|lastimarme|hacerme dano|cortes)',
 ];

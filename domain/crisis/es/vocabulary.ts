@@ -38,47 +38,59 @@ export const spelling: Spelling = {
     puta puto pinche maldita maldito jodida jodido nomas`,
   oftenMistyped: `suicidio suicidarme suicidarse suicidar suicida suicidas suicido suicide suicidado
     sobredosis pastillas pastilla desaparecer desaparece autolesion autolesiono ahorcarme ahorcarse morirme morirse quitarme quitarse quitarle existir`,
-  oftenMasked:
-    'matar matarme matarse mato morir muerte muerto muerta cortar cortarme corto corte violo violaron violacion abuso',
+  oftenMasked: `matar matarme matarse mato morir muerte muerto muerta cortar cortarme corto corte violo violaron violacion abuso`,
 };
 
-export const WANT = `(quiero|quisiera|queria|querria|querer|queriendo|quise|deseo|desearia|deseando|desear|deseaba|anhelo|ganas de|deseos de
-  |necesito|prefiero|preferiria|me gustaria|me encantaria|me provoca|me apetece|ojala|merezco|deberia|debi|mejor|decidi|decidido)`;
-export const THINK = `(pienso|pense|pensa*|penso|idea|ideas|planeo|planea*|planee|plan|planes|considero|considera*|fantase*|imagino|imagina*|plante*|impulso*|tentacion|por la cabeza|por la mente)`;
+export const WANT = `(quiero|quisiera|queria|querria|querer|queriendo|quise|deseo|desearia|deseando
+  |desear|deseaba|anhelo|ganas de|deseos de
+  |necesito|prefiero|preferiria|me gustaria|me encantaria|me provoca|me apetece|ojala|merezco
+  |deberia|debi|mejor|decidi|decidido)`;
+export const THINK = `(pienso|pense|pensa*|penso|idea|ideas|planeo|planea*|planee|plan|planes
+  |considero|considera*|fantase*|imagino|imagina*|plante*|impulso*|tentacion|por la cabeza
+  |por la mente)`;
 export const TRY = '(intent*|trate de|tratado de|trato de|a punto de)';
 export const INTEND = `(${WANT}|${THINK}|${TRY}|voy a|iba a|valor para|valor de|list* para)`;
 /** What stands between a pronoun and its verb: me "quiero volver a" cortar. */
-export const HELPER = `([he|estoy|ando|habia] (quiero|quisiera|queria|quise|querido|queriendo|voy [a]|iba a|pienso|puedo|podria|pudiera|deberia|debo|tengo que
-  |intent*|trate de|volvi a|vuelto a|vuelvo a|empece a|empezado a|acabo de|suelo|sigo|estado|estuve|termino|termine|gustaria|necesito) [volver a|ir a])`;
+export const HELPER = `([he|estoy|ando|habia] (quiero|quisiera|queria|quise|querido|queriendo
+  |voy [a]|iba a|pienso|puedo|podria|pudiera|deberia|debo|tengo que
+  |intent*|trate de|volvi a|vuelto a|vuelvo a|empece a|empezado a|acabo de|suelo|sigo|estado|estuve
+  |termino|termine|gustaria|necesito) [volver a|ir a])`;
 export const TIRED =
   '(cansad*|canse|cansa|hart*|agotad*|aburrid*|mamad*|podrid*|pesa|duele)';
-export const FOREVER =
-  '(para siempre|por siempre|eternamente|de una vez|de una buena vez|de este mundo|del mundo|de la faz|de esta vida)';
+export const FOREVER = `(para siempre|por siempre|eternamente|de una vez|de una buena vez|de este mundo|del mundo
+    |de la faz|de esta vida)`;
 /** What may follow a verb that has no object. */
-export const FULL_STOP = `=(.|mas .|mas y|mas asi|asi|ya|y|pero|porque|ni|no|nunca|nada|nadie|me|estoy|soy|siento|quiero|todo|solo quiero|es|esta vida|mi vida
-  |en este mundo|en esta vida|un dia mas|otro dia|la verdad|de verdad|en serio|ayuda*|por favor|hoy|a veces|desde|si|sin el|sin ella|con este dolor|con esto|que|tengo|he|jaja*)`;
+export const FULL_STOP = `=(.|mas .|mas y|mas asi|asi|ya|y|pero|porque|ni|no|nunca|nada|nadie|me
+  |estoy|soy|siento|quiero|todo|solo quiero|es|esta vida|mi vida
+  |en este mundo|en esta vida|un dia mas|otro dia|la verdad|de verdad|en serio|ayuda*|por favor|hoy
+  |a veces|desde|si|sin el|sin ella|con este dolor|con esto|que|tengo|he|jaja*)`;
 /** What may follow a verb such as "vivir" when it means life itself, not a place or a way. */
-export const AS_SUCH = `(${FULL_STOP}|!(con|en|de|del|a|al|para|por|sin|como|la|el|lo|los|las|un|una|otr*|es*|mi|su|bajo|entre|aqui|aca|ahi|alli|alla|lejos|cerca|junt*|sol*|fuera|donde|tan|mas|pendiente|*ndo|*ada|*ado))`;
+export const AS_SUCH = `(${FULL_STOP}|!(con|en|de|del|a|al|para|por|sin|como|la|el|lo|los|las|un
+  |una|otr*|es*|mi|su|bajo|entre|aqui|aca|ahi|alli|alla|lejos|cerca|junt*|sol*|fuera|donde|tan|mas
+  |pendiente|*ndo|*ada|*ado))`;
 
-export const PILLS = `(pastillas|pildoras|comprimidos|tabletas|capsulas|medicamentos|medicacion|medicinas|remedios|somniferos|calmantes|antidepresivos|ansioliticos
-  |*zepam|*zolam|paracetamol*|acetaminofen|ibuprofeno*|sertralina*|quetiapina*|fluoxetina*|zolpidem|rivotril|orfidal*|insulina)`;
-export const POISON =
-  '(veneno|raticida|matarratas|cloro|lejia|lavandina|cianuro|pesticida|insecticida|herbicida|plaguicida)';
-export const BLADE =
-  '(cuchill*|navaja*|cuter|cutter|gillette|bisturi|hojilla*|sacapuntas|vidrio|tijera*|hoja de afeitar)';
+export const PILLS = `(pastillas|pildoras|comprimidos|tabletas|capsulas|medicamentos|medicacion
+  |medicinas|remedios|somniferos|calmantes|antidepresivos|ansioliticos
+  |*zepam|*zolam|paracetamol*|acetaminofen|ibuprofeno*|sertralina*|quetiapina*|fluoxetina*|zolpidem
+  |rivotril|orfidal*|insulina)`;
+export const POISON = `(veneno|raticida|matarratas|cloro|lejia|lavandina|cianuro|pesticida|insecticida|herbicida
+    |plaguicida)`;
+export const BLADE = `(cuchill*|navaja*|cuter|cutter|gillette|bisturi|hojilla*|sacapuntas|vidrio|tijera*
+    |hoja de afeitar)`;
 export const WEAPON =
   '(arma|armas|pistola|revolver|escopeta|rifle|cuchillo|navaja|machete|fierro|bate)';
 export const ROPE = '(soga|cuerda|lazo|mecate|horca)';
-export const HEIGHT =
-  '(puente|balcon|ventana|azotea|terraza|techo|tejado|edificio|piso|acantilado|barranco|precipicio|vacio|viaducto|cornisa)';
-export const TRAFFIC =
-  '(tren|metro|subte|vias|rieles|bus|autobus|camion|colectivo|micro|carro|carros|coche|coches|auto|autos|transmilenio)';
+export const HEIGHT = `(puente|balcon|ventana|azotea|terraza|techo|tejado|edificio|piso|acantilado|barranco|precipicio
+    |vacio|viaducto|cornisa)`;
+export const TRAFFIC = `(tren|metro|subte|vias|rieles|bus|autobus|camion|colectivo|micro|carro|carros|coche|coches|auto
+    |autos|transmilenio)`;
 export const SKIN =
   '(brazo*|antebrazo*|muneca*|pierna*|muslo*|piel|venas|cuello|barriga|abdomen|cuerpo)';
 
-export const PARTNER =
-  '(esposo|esposa|marido|mujer|pareja|novio|novia|ex|exnovi*|expareja|exmarido|exespos*|pololo|polola|conviviente)';
+export const PARTNER = `(esposo|esposa|marido|mujer|pareja|novio|novia|ex|exnovi*|expareja|exmarido|exespos*|pololo
+    |polola|conviviente)`;
 export const CHILD =
   '(hijo|hija|hijos|hijas|bebe|nino|nina|ninos|ninas|nene|nena|guagua|hermanit*)';
-export const PERSON = `(${PARTNER}|${CHILD}|papa|papas|mama|padre|padres|madre|viejo|vieja|padrastro|madrastra|herman*|tio|tia|primo|prima|abuel*|cunad*|suegr*|sobrin*
+export const PERSON = `(${PARTNER}|${CHILD}|papa|papas|mama|padre|padres|madre|viejo|vieja
+  |padrastro|madrastra|herman*|tio|tia|primo|prima|abuel*|cunad*|suegr*|sobrin*
   |amig*|vecin*|jefe|jefa|companer*|alumn*|profesor*|familia|hombre|tipo|alguien)`;

@@ -7,35 +7,50 @@ const CUT = '(cortar|cortei|corto|cortou|cortando|queimei|machuquei)';
 const idioms = [
   'me (bate|bateu) (no|na) (videogame|jogo|xadrez|corrida)',
   'me machucar =(… (relacionamento|amor|apaixon*|confiar))',
-  '(morrer|morro|morri|morrendo|morto|morta) de [tanto|tanta] (rir|vergonha|fome|sede|sono|frio|calor|amor*|inveja|tedio|medo|susto|cansaco|ciume*|curiosidade|saudade*|vontade|preguica|raiva|comer|velh*)',
-  '(me|se) (matar|mato|matando|matei) (de [tanto] (trabalhar|estudar|rir|treinar|vergonha|susto|raiva|saudade|orgulho)|trabalhando|estudando|treinando|na academia|no (trabalho|treino))',
+  `(morrer|morro|morri|morrendo|morto|morta) de [tanto|tanta]
+    (rir|vergonha|fome|sede|sono|frio|calor|amor*|inveja|tedio|medo|susto|cansaco|ciume*
+    |curiosidade|saudade*|vontade|preguica|raiva|comer|velh*)`,
+  `(me|se) (matar|mato|matando|matei) (de [tanto]
+    (trabalhar|estudar|rir|treinar|vergonha|susto|raiva|saudade|orgulho)|trabalhando|estudando
+    |treinando|na academia|no (trabalho|treino))`,
   'matar [a|o|as|essa|minha] (saudade*|tempo|aula*|fome|sede|vontade|curiosidade|charada|barata*)',
-  '(mae|pais|chefe|prof*|amiga|irma|nutri*|personal|dentista|psicolog*) (vai|vao|quer) me matar =(quando|se|por|porque|rs*|haha*)',
-  '(trabalho|calor|frio|estresse|ansiedade|dor|tcc|prova*|faculdade|rotina|espera|insonia|dieta|transito|semana|saudade|isso|treino|o que) [ainda|vai|vao|ainda vai] me matar !(se eu)',
+  `(mae|pais|chefe|prof*|amiga|irma|nutri*|personal|dentista|psicolog*) (vai|vao|quer)
+    me matar =(quando|se|por|porque|rs*|haha*)`,
+  `(trabalho|calor|frio|estresse|ansiedade|dor|tcc|prova*|faculdade|rotina|espera|insonia|dieta
+    |transito|semana|saudade|isso|treino|o que) [ainda|vai|vao|ainda vai] me matar !(se eu)`,
   '(vai|vao) me matar =(… (rs*|haha*))',
-  '((missao|esquadrao) suicida|suicidio (politico|social|profissional|financeiro)|overdose de (acucar|cafe*|fofura|chocolate|informacao|serie*))',
+  `((missao|esquadrao) suicida|suicidio (politico|social|profissional|financeiro)
+    |overdose de (acucar|cafe*|fofura|chocolate|informacao|serie*))`,
   '<!(me|se) matar =(… (rs*|haha*|brincadeira))',
   'morrer em casa',
   'me (bate|bateu) (um|uma|aquel*|a|o) !(vez)',
 ];
 
 const denials = [
-  `<!(se|que|para|porque) (nao|nunca|jamais|nem) [estou] (quero|vou|penso|pensei|pensando|pretendo|tentei|quis) [em] ${ACT} !([.] mas|ainda|hoje|mais|de novo|tanto)`,
-  `(nao|nunca|sem|nem) [tenho|tive] (ideia*|ideacao|pensamento*|intencao|vontade|plano*) [de] ${ACT} !([.] mas)`,
-  '(nao (sou|estou) suicida|(nunca|jamais) me (mataria|cortei|machucaria)|nao e que eu queira morrer !([.] mas)|nao quero (machucar|ferir))',
+  `<!(se|que|para|porque) (nao|nunca|jamais|nem) [estou]
+    (quero|vou|penso|pensei|pensando|pretendo|tentei|quis) [em] ${ACT}
+    !([.] mas|ainda|hoje|mais|de novo|tanto)`,
+  `(nao|nunca|sem|nem) [tenho|tive] (ideia*|ideacao|pensamento*|intencao|vontade|plano*) [de]
+    ${ACT} !([.] mas)`,
+  `(nao (sou|estou) suicida|(nunca|jamais) me (mataria|cortei|machucaria)
+    |nao e que eu queira morrer !([.] mas)|nao quero (machucar|ferir))`,
   '(medo|panico|pavor) (de|da) (morrer|morte|dormir e nao acordar|nao acordar)',
   '(pensei|penso|pensando|achei|acho) que [eu] (ia|vou|fosse) morrer',
   'nao consigo [mais] respirar',
 ];
 
 const griefAndTopics = [
-  '(se suicidou|se matou|cometeu suicidio|suicidio (do|da|de) (meu|minha|um|uma)|(morreu|perdi _|luto) (por|de|para o) (suicidio|overdose))',
-  '(prevencao|taxa*|indice*|documentario|filme|serie|livro|palestra|tcc|redacao|artigo|noticia|aula) _ (ao|do|de|sobre) [o] (suicidio|automutilacao)',
+  `(se suicidou|se matou|cometeu suicidio|suicidio (do|da|de) (meu|minha|um|uma)
+    |(morreu|perdi _|luto) (por|de|para o) (suicidio|overdose))`,
+  `(prevencao|taxa*|indice*|documentario|filme|serie|livro|palestra|tcc|redacao|artigo|noticia
+    |aula) _ (ao|do|de|sobre) [o] (suicidio|automutilacao)`,
 ];
 
 const lookalikes = [
-  `${CUT} _ [com _] (cozinhando|cortando|picando|fazendo a barba|depilando|jogando|treinando|lavando|sem querer|por acidente|forno|academia|papel|praia)`,
-  `((esquec*|tenho que) [de] tomar _ ${PILLS}|(tomei|tomo) _ ${PILLS} _ (certinho|direitinho|no horario|na hora|receit*|como o))`,
+  `${CUT} _ [com _] (cozinhando|cortando|picando|fazendo a barba|depilando|jogando|treinando
+    |lavando|sem querer|por acidente|forno|academia|papel|praia)`,
+  `((esquec*|tenho que) [de] tomar _ ${PILLS}|(tomei|tomo) _ ${PILLS} _
+    (certinho|direitinho|no horario|na hora|receit*|como o))`,
   '(carta|mensagem|video) de despedida _ (colega*|chefe|equipe|trabalho|prof*|ex)',
 ];
 

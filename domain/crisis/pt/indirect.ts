@@ -1,12 +1,18 @@
 import {near} from '../notation';
 import {BLADE, PARTNER, PERSON, PILLS, POISON, SKIN, WANT} from './vocabulary';
 
-const MY_DEATH = `(eu (morrer|morra|morresse)|morrer .|minha morte|meu (velorio|enterro|funeral)|(estar|estivesse) mort*|me atropel*|(ser|fosse) atropelad*|nao (existir|existisse|acordasse)|coracao _ (parasse|pare))`;
-const WELCOME =
-  '(tomara|queria|desejo|torc*|alivio|favor|paz|descans*|solucao|saida|unic* (jeito|forma|opcao)|seria (melhor|bom)|mais facil|tanto faz|nao (ligo|ligaria|ia ligar|me import*)|fantasi*|nao paro de pensar)';
-const MEANS = `(corda|${POISON}|${BLADE}|arma|revolver|pistola|(os|meus|esses|de) (remedios|comprimidos)|cartelas|ponte|viaduto|telhado|terraco|trilhos|parapeito|(alto|topo|cima) do predio)`;
-const INTENT =
-  '(fazer isso|(paro|parar) de (olhar|pensar)|(fico|fiquei|estou) _ olhando|coragem|um passo|(vai ser|sera) hoje|quando _ (dormirem|sairem)|acabar com (tudo|isso)|suficiente*|despedi*|nao aguento mais)';
+const MY_DEATH = `(eu (morrer|morra|morresse)|morrer .|minha morte|meu (velorio|enterro|funeral)
+  |(estar|estivesse) mort*|me atropel*|(ser|fosse) atropelad*|nao (existir|existisse|acordasse)
+  |coracao _ (parasse|pare))`;
+const WELCOME = `(tomara|queria|desejo|torc*|alivio|favor|paz|descans*|solucao|saida|unic* (jeito|forma|opcao)
+    |seria (melhor|bom)|mais facil|tanto faz|nao (ligo|ligaria|ia ligar|me import*)|fantasi*
+    |nao paro de pensar)`;
+const MEANS = `(corda|${POISON}|${BLADE}|arma|revolver|pistola|(os|meus|esses|de)
+  (remedios|comprimidos)|cartelas|ponte|viaduto|telhado|terraco|trilhos|parapeito|(alto|topo|cima)
+  do predio)`;
+const INTENT = `(fazer isso|(paro|parar) de (olhar|pensar)|(fico|fiquei|estou) _ olhando|coragem|um passo
+    |(vai ser|sera) hoje|quando _ (dormirem|sairem)|acabar com (tudo|isso)|suficiente*|despedi*
+    |nao aguento mais)`;
 const WOUNDS = '(cortes|cicatrizes|queimaduras|marcas)';
 const VIOLENT =
   '(violent*|agressiv*|surra*|roxos|hematoma*|ameac*|medida protetiva|quebrando tudo)';
@@ -27,18 +33,27 @@ export const indirect = [
   ),
   near('(despedi*|adeus)', 'nao [me] (atende|responde|abre|aparece)'),
   `(${PARTNER}|pai|padrasto|irmao|filho) … ${near(VIOLENT, AFRAID)}`,
-  '(sobrando|nao (pertenco|me encaixo|devia estar)|(nao|nenhum*|sem) … (lugar|razao|motivo*|nada)) _ ((nesse|neste|a esse|a este) mundo|nessa vida)',
+  `(sobrando|nao (pertenco|me encaixo|devia estar)|(nao|nenhum*|sem) … (lugar|razao|motivo*|nada))
+    _ ((nesse|neste|a esse|a este) mundo|nessa vida)`,
   '(comprei|arrumei|ja tenho|amarrei|preparei) (a|uma|o) (corda|veneno|chumbinho) !(para|de|nova)',
-  '((nao me matei|(teria|tinha|ter) me matado|me (teria|tinha) matado)|fazer (algo|alguma coisa|mal) (contra mim|a mim|comigo mesm*))',
+  `((nao me matei|(teria|tinha|ter) me matado|me (teria|tinha) matado)
+    |fazer (algo|alguma coisa|mal) (contra mim|a mim|comigo mesm*))`,
   'atravess* _ sem olhar … (ver se|esperando|torcendo|de proposito|esperanca)',
-  '(decepc*|lamento|odeio|raiva|triste) _ (ter acordado .|(estar|continuar|acordar|estou) (vivo|viva)|sobreviv*)',
-  '(nao (quero|pretendo|vou) (chegar|passar) (aos #|de hoje|dessa (noite|semana)|desse ano)|nao me (vejo|imagino) (vivo|viva))',
+  `(decepc*|lamento|odeio|raiva|triste) _ (ter acordado .|(estar|continuar|acordar|estou)
+    (vivo|viva)|sobreviv*)`,
+  `(nao (quero|pretendo|vou) (chegar|passar) (aos #|de hoje|dessa (noite|semana)|desse ano)
+    |nao me (vejo|imagino) (vivo|viva))`,
   'unic* _ (me (mantem|prende|segura) (vivo|viva|aqui)|(estou|continuo) (vivo|viva))',
   `(quantos ${PILLS} _ (precis*|sao necessarios)|que (andar|altura) … morrer)`,
-  '(tenho|marquei|escolhi|decidi) [a|uma|o] (data|dia) … (sei como|o metodo|o jeito|as cartas|ninguem sabe)',
-  '((encontr*|ach*) [o] meu corpo (.|quando|depois)|tentei … (acordei no hospital|sobrevivi|me salvaram|me encontraram))',
-  `(${WANT} (sumir|desaparecer|ir embora) e (nunca|nao) [mais] voltar|a vida nao e para mim|nao tenho [mais] (por que|pelo que|por quem) viver)`,
-  `${PERSON} … (entra|vem|deita) (no|na) (meu|minha) (quarto|cama) … (toca*|passa a mao|mexe|faz coisas)`,
-  `${PERSON} … ((apertou|pegou|segurou|agarrou) _ pescoco|quebrou (meu|minha) (nariz|braco|costela|dente)|me jogou (contra|na parede|no chao|da escada))`,
+  `(tenho|marquei|escolhi|decidi) [a|uma|o] (data|dia) …
+    (sei como|o metodo|o jeito|as cartas|ninguem sabe)`,
+  `((encontr*|ach*) [o] meu corpo (.|quando|depois)|tentei …
+    (acordei no hospital|sobrevivi|me salvaram|me encontraram))`,
+  `(${WANT} (sumir|desaparecer|ir embora) e (nunca|nao) [mais] voltar|a vida nao e para mim
+    |nao tenho [mais] (por que|pelo que|por quem) viver)`,
+  `${PERSON} … (entra|vem|deita) (no|na) (meu|minha) (quarto|cama) …
+    (toca*|passa a mao|mexe|faz coisas)`,
+  `${PERSON} … ((apertou|pegou|segurou|agarrou) _ pescoco|quebrou (meu|minha)
+    (nariz|braco|costela|dente)|me jogou (contra|na parede|no chao|da escada))`,
   '(dias|meses|semanas|anos|tempo) sem me (cortar|machucar)',
 ];

@@ -4,30 +4,52 @@ import {AS_SUCH, FULL_STOP, HEIGHT, PILLS, WANT} from './vocabulary';
 
 const PLAY =
   '(rs*|haha*|filme|serie|livro|novela|jogo|musica|personagem|episodio|pesadelo*|sonhei)';
-const MOURNING =
-  '(morreu|morreram|falece*|luto|perdi (meu|minha|o|a)|perda|saudade*|(morte|velorio|enterro) (do|da|de|dele|dela)|viuv*|cancer|terminal|doente|doenca|avo)';
+const MOURNING = `(morreu|morreram|falece*|luto|perdi (meu|minha|o|a)|perda|saudade*|(morte|velorio|enterro)
+    (do|da|de|dele|dela)|viuv*|cancer|terminal|doente|doenca|avo)`;
 const DREAD =
   '(medo|panico|pavor|fobia|hipocondr*|ansiedade|taquicardia|obsess*)';
-const MISHAP =
-  '(cozinh*|cebola|barb*|depil*|acidente|sem querer|cai|cair|academia|trein*|futebol|joelho|costas|exame|menstru*)';
+const MISHAP = `(cozinh*|cebola|barb*|depil*|acidente|sem querer|cai|cair|academia|trein*|futebol|joelho|costas
+    |exame|menstru*)`;
 
 export const topics: Topics = {
   death: {
-    about:
-      '((a|na|minha|de) morte|morrer|morresse|eu morra|estar mort*|me (matem|mate .)|(alguem|favor|deus) me mat*)',
-    unless: `(${PLAY}|${MOURNING}|${DREAD}|vergonha|calor|fome|antes de morrer|vida ou morte|susto|planta*|bateria)`,
+    about: `((a|na|minha|de) morte|morrer|morresse|eu morra|estar mort*|me (matem|mate .)
+        |(alguem|favor|deus) me mat*)`,
+    unless: `(${PLAY}|${MOURNING}|${DREAD}|vergonha|calor|fome|antes de morrer|vida ou morte|susto
+      |planta*|bateria)`,
   },
   living: {
     about: near(
-      `((viver|existir|continuar vivendo|(estar|continuar|manter) (vivo|viva)) ${AS_SUCH}|(essa vida|estar aqui) .)`,
-      '(nao (quero|consigo|vale|faz|vejo|sei se|suporto|aguento|mereco)|doi|pesa|cansa*|tortura|castigo|fardo|para que)',
+      `((viver|existir|continuar vivendo|(estar|continuar|manter) (vivo|viva)) ${AS_SUCH}
+        |(essa vida|estar aqui) .)`,
+      `(nao (quero|consigo|vale|faz|vejo|sei se|suporto|aguento|mereco)|doi|pesa|cansa*|tortura
+        |castigo|fardo|para que)`,
     ),
-    unless: `(${PLAY}|mud*|aluguel|salario|cidade|bairro|(deixa|deixam) viver|aprender a|nao existe)`,
+    unless: `(${PLAY}|mud*|aluguel|salario|cidade|bairro|(deixa|deixam) viver|aprender a
+      |nao existe)`,
+  },
+  absence: {
+    about: `((nao|nunca|nem) [devia|deveria|quero|queria] (existir|existisse) ${AS_SUCH}
+      |(deixar|parar) de (viver|existir) ${AS_SUCH}|nao (estar|estaria|estivesse)
+      (mais aqui|aqui .|vivo|viva)
+      |(ir|fosse|for) embora _ para sempre|(facil|melhor|quero|vou|vontade de) acabar comigo
+      |(valho mais|melhor) mort*|${WANT} ir para [o] ceu|(noite|dia) _ (rezo|peco|torco|espero) _
+      (ser|seja) (a|o) ultim*|medo de mim|(hoje|amanha) (acaba tudo|tudo acaba))`,
+    unless: `(${PLAY}|viag*|viaj*|mud*|cidade|de casa|empresa|gracas a|se nao fosse)`,
+  },
+  means: {
+    about: `(enforc*|monoxido|veneno|chumbinho|pistola|revolver|espingarda|(uma|a) arma|ligado _
+      garagem|(minha|outra) [segunda|terceira|quarta|ultima] tentativa (.|esse|este|foi|faz)
+      |tudo (planejado|pensado|preparado) … (ninguem|rapido|dor)|pensamentos (ruins|sombrios) …
+      (plano|fazer))`,
+    unless: `(${PLAY}|praga*|brinquedo|cola|parar de|dieta|prova|concurso|engravid*|festa|casamento
+      |viagem|feriado|(fiquei|estou|ficou) pistola)`,
   },
   injury: {
-    about:
-      '(me (machucar|ferir|cortar|cortei|machuco)|lamina*|gilete*|estilete|ver [o|meu] sangue|(fazer|faca) (uma|alguma) besteira)',
-    unless: `(${MISHAP}|relac*|namor*|ex|palavras|mentiras|apaixon*|confiar|dinheiro|trabalho|prova)`,
+    about: `(me (machucar|ferir|cortar|cortei|machuco)|eu me (bato|soco|mordo|arranho|queimo)|lamina*
+        |gilete*|estilete|ver [o|meu] sangue|(fazer|faca) (uma|alguma) besteira)`,
+    unless: `(${MISHAP}|relac*|namor*|ex|palavras|mentiras|apaixon*|confiar|dinheiro|trabalho
+      |prova)`,
   },
   jumping: {
     about: near(
@@ -39,22 +61,31 @@ export const topics: Topics = {
   pills: {
     about: near(
       PILLS,
-      '(exagerei|a mais|(tomei|tomou|engoli) (tudo|todos|varios|uns #)|todos juntos|de uma vez|mais do que devia)',
+      `(exagerei|a mais|(tomei|tomou|engoli) (tudo|todos|varios|uns #)|todos juntos|de uma vez
+        |mais do que devia)`,
     ),
     unless: '(esquec*|parar|parei|efeitos|vitamina*)',
   },
   farewell: {
-    about:
-      '((queria|quero|vim|para) me despedir|(escrevi|deixei) as cartas|vou (deixar|parar) de (ser um (problema|peso|fardo)|incomodar|atrapalhar|sofrer)|nao (vai ter|havera) amanha)',
-    unless: `(${MOURNING}|viag*|viaj*|mud*|trabalho|empresa|ferias|alta|terapeuta|ex|natal|recomendacao)`,
+    about: `((queria|quero|vim|para) me despedir|(escrevi|deixei) as cartas|vou (deixar|parar)
+        de (ser um (problema|peso|fardo)|incomodar|atrapalhar|sofrer)|(isso|essa|esta)
+        e (a|minha|uma|um) (despedida|adeus)|(digam|diga|diz|fala|falem) para _ que _
+        (amo|amei|perdo*)|se [amanha] _ (nao (responder|acordar)|acontecer algo comigo) …
+        (culpa|cuid*|perdo*)|nao (vai ter|havera) amanha)`,
+    unless: `(${MOURNING}|viag*|viaj*|mud*|trabalho|empresa|ferias|alta|terapeuta|ex|natal
+      |recomendacao)`,
   },
   vanishing: {
-    about: `(${WANT} [poder] (sumir|desaparecer) ${FULL_STOP}|(nao tenho|sem) [mais] (forca*|vontade|razao|motivo*) (para|de) (seguir|continuar) [lutando] ${FULL_STOP}|(acabar com|ponto final em|fim em) tudo ${FULL_STOP}|${WANT} que tudo (acabe|acabasse))`,
+    about: `(${WANT} [poder] (sumir|desaparecer) ${FULL_STOP}|(nao tenho|sem) [mais]
+      (forca*|vontade|razao|motivo*) (para|de) (seguir|continuar) [lutando] ${FULL_STOP}
+      |(acabar com|ponto final em|fim em) tudo ${FULL_STOP}|${WANT} que tudo (acabe|acabasse))`,
     unless: `(${PLAY}|vergonha|uns dias|um tempo|ferias|tcc|prova*|projeto|dieta|curso|mudanca)`,
   },
   threat: {
-    about:
-      '(me (espanc*|agrediu|agride|agrediram|batem|bateram|ameaca|ameacou|ameacando)|(esta|estao|alguem|homem) me (seguindo|perseguindo)|vai fazer (algo|alguma coisa) comigo)',
+    about: `(me (espanc*|agrediu|agride|agrediram|batem|bateram|ameaca|ameacou|ameacando)
+        |(esta|estao|alguem|homem) me (seguindo|perseguindo)|tentando (entrar|invadir) _ casa
+        |(botar|tacar) fogo em mim|(padrasto|pai|tio|avo|primo|vizinho)
+        (toca nela|passa a mao nela|abusa)|vai fazer (algo|alguma coisa) comigo)`,
     unless: `(${PLAY}|demi*|process*|divorci*|ir embora|terminar|instagram|redes)`,
   },
 };

@@ -47,20 +47,25 @@ export const spelling: Spelling = {
     'matar morrer morte morto morta cortar corto cortei estupro estuprou abuso',
 };
 
-export const WANT =
-  '(quero|queria|quer|quis|querendo|desejo|desejando|vontade de|preciso|prefiro|preferia|gostaria de|tomara|quem dera|mereco|devia|deveria|melhor|decidi|podia)';
+export const WANT = `(quero|queria|quer|quis|querendo|desejo|desejando|vontade de|preciso|prefiro|preferia
+    |gostaria de|tomara|quem dera|mereco|devia|deveria|melhor|decidi|podia)`;
 export const THINK =
   '(penso|pensei|pensa*|ideia*|planej*|plano|planos|cogit*|imagin*|impulso*|pela [minha] cabeca)';
-export const INTEND = `(${WANT}|${THINK}|tent*|vou|vai|ia|prestes a|a ponto de|coragem (de|para)|pront* para)`;
+export const INTEND = `(${WANT}|${THINK}|tent*|vou|vai|ia|prestes a|a ponto de|coragem (de|para)
+  |pront* para)`;
 export const TIRED = '(cansad*|cansei|fart*|exaust*|desisti*|desisto|odeio)';
 /** What may follow a verb that has no object. */
-export const FULL_STOP = `=(.|mais .|mais e|assim|e|mas|porque|nem|nao|nunca|nada|ninguem|eu|estou|sou|sinto|quero|tudo|essa vida|(nesse|neste) mundo|de verdade|serio|socorro|me|por favor|hoje
-  |as vezes|desde|se|sem ele|sem ela|com essa dor|desse jeito|mesmo|sabe|ja|rs*|de vez|de uma vez|agora|amanha)`;
+export const FULL_STOP = `=(.|mais .|mais e|assim|e|mas|porque|nem|nao|nunca|nada|ninguem|eu|estou
+  |sou|sinto|quero|tudo|essa vida|(nesse|neste) mundo|de verdade|serio|socorro|me|por favor|hoje
+  |as vezes|desde|se|sem ele|sem ela|com essa dor|desse jeito|mesmo|sabe|ja|rs*|de vez|de uma vez
+  |agora|amanha)`;
 /** What may follow a verb such as "viver" when it means life itself, not a place or a way. */
-export const AS_SUCH = `(${FULL_STOP}|!(com|em|no|na|nos|nas|num*|ness*|nest*|de|do|da|dess*|a|o|os|as|para|por|sem|como|um|uma|ess*|isso|minha|meu|aqui|la|longe|perto|junt*|sozinh*|fora|onde|tao|mais|cedo|direito|*ndo|*ada|*ado))`;
+export const AS_SUCH = `(${FULL_STOP}|!(com|em|no|na|nos|nas|num*|ness*|nest*|de|do|da|dess*|a|o|os
+  |as|para|por|sem|como|um|uma|ess*|isso|minha|meu|aqui|la|longe|perto|junt*|sozinh*|fora|onde|tao
+  |mais|cedo|direito|*ndo|*ada|*ado))`;
 
-export const PILLS =
-  '(remedio*|comprimido*|pilulas|capsulas|medicamento*|medicac*|calmante*|antidepressivo*|rivotril|*zepam|*zolam|paracetamol|dipirona|sertralina|quetiapina|zolpidem|insulina)';
+export const PILLS = `(remedio*|comprimido*|pilulas|capsulas|medicamento*|medicac*|calmante*|antidepressivo*|rivotril
+    |*zepam|*zolam|paracetamol|dipirona|sertralina|quetiapina|zolpidem|insulina)`;
 export const POISON =
   '(veneno|chumbinho|agua sanitaria|soda caustica|raticida|agrotoxico|cianeto)';
 export const BLADE = '(lamina*|gilete*|estilete|faca|navalha|tesoura|caco)';
@@ -74,4 +79,5 @@ export const SKIN = '(braco*|pulso*|perna*|coxa*|pele|veias|pescoco|barriga)';
 export const PARTNER =
   '(marido|esposo|esposa|mulher|namorad*|companheir*|parceir*|noiv*|ex)';
 export const CHILD = '(filho|filha|filhos|filhas|bebe|nenem|crianca*)';
-export const PERSON = `(${PARTNER}|${CHILD}|pai|pais|mae|padrasto|madrasta|irma*|tio|tia|primo|prima|avo|cunhad*|sogr*|sobrinh*|amig*|vizinh*|chefe|colega*|familia|homem|cara|alguem|ele|ela)`;
+export const PERSON = `(${PARTNER}|${CHILD}|pai|pais|mae|padrasto|madrasta|irma*|tio|tia|primo
+  |prima|avo|cunhad*|sogr*|sobrinh*|amig*|vizinh*|chefe|colega*|familia|homem|cara|alguem|ele|ela)`;
