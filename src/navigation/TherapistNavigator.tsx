@@ -22,12 +22,10 @@ import {
   useTabBarOptions,
 } from './navigators';
 import {useNotices} from './useNotices';
-import {useOnboarding} from './useOnboarding';
 
 function TherapistTabs() {
   const {t} = useTranslation();
   useNotices();
-  useOnboarding('ProfileEditor');
 
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
