@@ -98,6 +98,9 @@ export const writeChange = (
         const {ref} = message;
         if (!message.exists()) {
           const key = currentPairKey(keyring, peer.data()?.keys ?? []);
+          if (!key) {
+            throw new Refusal('peerKeyMissing');
+          }
           transaction.set(ref, {
             senderId: userId,
             sentAt: serverTimestamp(),

@@ -3,7 +3,6 @@ import {
   type AccountKey,
   type SealingKey,
 } from '../../../domain/sealing/keys';
-import {Refusal} from '../../../domain/refusal';
 import type {Keyring} from './keyring';
 
 // The key exchange is the slow step, so each is done once.
@@ -25,13 +24,8 @@ export const allPairKeys = (
     .held()
     .flatMap(mine => peerKeys.flatMap(theirs => pairKey(mine, theirs) ?? []));
 
-export function currentPairKey(
+export const currentPairKey = (
   keyring: Keyring,
   peerKeys: string[],
-): SealingKey {
-  const key = pairKey(keyring.current(), peerKeys[peerKeys.length - 1] ?? '');
-  if (!key) {
-    throw new Refusal('peerKeyMissing');
-  }
-  return key;
-}
+): SealingKey | null =>
+  pairKey(keyring.current(), peerKeys[peerKeys.length - 1] ?? '');

@@ -1,54 +1,71 @@
-import {doc, getDocFromServer} from 'firebase/firestore';
-import {seal, unseal, type Place} from '../../../domain/sealing/envelope';
+import {doc} from 'firebase/firestore';
+import {seal, unseal} from '../../../domain/sealing/envelope';
 import type {PublishedKeys} from '../../../domain/sealing/keys';
 import type {Services} from '../services';
-import {watchDocument} from '../watch';
+import {watchDocument, type Watch} from '../watch';
 import {allPairKeys, currentPairKey} from './pair';
 import {remembered} from './remembered';
 import {vaultOf} from './vault';
+
+const watchPublished = ({backend}: Services, peerId: string) =>
+  watchDocument<PublishedKeys>(doc(backend.db, 'publicKeys', peerId));
 
 export const watchPeerKeys = (services: Services, peerId: string) =>
   remembered(
     services,
     `publicKeys/${peerId}`,
-    watchDocument<PublishedKeys>(
-      doc(services.backend.db, 'publicKeys', peerId),
-    ),
+    watchPublished(services, peerId),
   );
 
-/** Seals for one other person and opens what they sealed. It needs a connection. */
-export async function pairWith(services: Services, peerId: string) {
-  const {keyring, userId} = vaultOf(services);
-  const readKeys = async (): Promise<string[]> =>
-    (
-      await getDocFromServer(doc(services.backend.db, 'publicKeys', peerId))
-    ).data()?.keys ?? [];
-  let peerKeys = await readKeys();
-  const open = (place: Place, envelope: string) =>
-    unseal(allPairKeys(keyring, peerKeys), place, envelope);
-
-  return {
-    seal: (path: string, content: unknown): string =>
-      seal(
-        currentPairKey(keyring, peerKeys),
-        {path, senderId: userId},
-        content,
-      ),
-
-    /** Null when it does not open, even with a key that they have started since. */
-    async open(path: string, envelope: string): Promise<unknown> {
-      const place = {path, senderId: peerId};
-      const content = open(place, envelope);
-      if (content !== null) {
-        return content;
-      }
-      peerKeys = await readKeys();
-      return open(place, envelope);
-    },
-  };
+/** Seals for one other person, and opens what they sealed. */
+export interface Pair {
+  /** Changes when either of the two starts a new key. */
+  id: string;
+  seal(path: string, content: unknown): string;
+  /** Null when it does not open. */
+  open(path: string, envelope: string): unknown;
 }
 
-export type Pair = Awaited<ReturnType<typeof pairWith>>;
+/** Null while either person's key is missing. It answers again whenever the pair changes. */
+export const watchPair =
+  (services: Services, peerId: string): Watch<Pair | null> =>
+  (onValue, onFailure) => {
+    const {keyring, userId} = vaultOf(services);
+    let peerKeys: string[] | undefined;
+    let lastId: string | null | undefined;
+
+    function answer() {
+      if (!peerKeys) {
+        return;
+      }
+      const key =
+        keyring.state.get().status === 'ready'
+          ? currentPairKey(keyring, peerKeys)
+          : null;
+      const all = allPairKeys(keyring, peerKeys);
+      if (lastId !== (key && key.id)) {
+        lastId = key && key.id;
+        onValue(
+          key && {
+            id: key.id,
+            seal: (path, content) =>
+              seal(key, {path, senderId: userId}, content),
+            open: (path, envelope) =>
+              unseal(all, {path, senderId: peerId}, envelope),
+          },
+        );
+      }
+    }
+
+    const stops = [
+      keyring.state.watch(answer),
+      watchPublished(services, peerId)(found => {
+        peerKeys = found?.keys ?? [];
+        answer();
+      }, onFailure),
+    ];
+    return () => stops.forEach(stop => stop());
+  };
 
 interface PeerKey {
   peerId: string;
