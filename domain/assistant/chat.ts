@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {languageSchema, type Language} from '../language';
+import {lengthOf} from '../sealing/lists';
 import {defineCall} from '../serverCall';
 
 /** Characters in one turn, the patient's or the assistant's. */
@@ -7,9 +8,14 @@ export const TURN_MAX = 2000;
 export const RECENT_TURNS = 11;
 export const REPLIES_PER_HOUR = 60;
 
-export const turnSchema = z.strictObject({
+const turnSchema = z.strictObject({
   role: z.enum(['user', 'assistant']),
-  text: z.string().trim().min(1).max(TURN_MAX),
+  text: z
+    .string()
+    .trim()
+    .min(1)
+    .max(2 * TURN_MAX, {abort: true})
+    .refine(text => lengthOf(text) <= TURN_MAX),
 });
 export type Turn = z.infer<typeof turnSchema>;
 

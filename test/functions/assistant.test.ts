@@ -9,6 +9,7 @@ import {assistantReply} from '../../functions/src/assistant/assistantReply';
 import {chatCompletions} from '../../functions/src/gateways/model';
 import {matchTherapists} from '../../functions/src/matching/matchTherapists';
 import {saveAnswers} from '../support/answers';
+import {ALL_CONSENTS as consents} from '../support/assistant';
 import {worldPerTest} from '../support/world';
 
 const mockLogged = [];
@@ -17,7 +18,7 @@ jest.mock('firebase-functions/logger', () => ({
 }));
 
 const world = worldPerTest();
-const consents = ['healthData', 'remoteCare', 'assistant'];
+
 const user = text => ({role: 'user', text});
 const say = (patient, text, language = 'es') =>
   world.call(assistantReply, patient, {language, turns: [user(text)]});

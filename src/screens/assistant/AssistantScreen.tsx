@@ -1,0 +1,118 @@
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {TURN_MAX} from '../../../domain/assistant/chat';
+import {lengthOf} from '../../../domain/sealing/lists';
+import {Banner} from '../../components/Banner';
+import {Chat} from '../../components/chat/Chat';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {useKeys, useOnline} from '../../store/store';
+import {describeFailure} from '../../utils/toast';
+import {CrisisCard} from '../crisis/CrisisCard';
+import {useCrisisSign} from '../crisis/useCrisisSign';
+import {AssistantBar} from './AssistantBar';
+import {ConsentSheet} from './ConsentSheet';
+import {Introduction} from './Introduction';
+import {KeyBanner} from './KeyBanner';
+import {useConversation} from './useConversation';
+
+/** A text that is too long to send is still read for a crisis. */
+function OverLimit({text}: {text: string}) {
+  return useCrisisSign(text).seen ? (
+    <View style={styles.inset}>
+      <CrisisCard />
+    </View>
+  ) : null;
+}
+
+const aboveComposer = (text: string) =>
+  lengthOf(text) > TURN_MAX && <OverLimit text={text} />;
+
+export function AssistantScreen() {
+  const {t} = useTranslation();
+  const online = useOnline();
+  const {status, codeSaved} = useKeys();
+  // The keyboard would cover the numbers.
+  const {history, waiting, failure, consent, ...chat} = useConversation(() =>
+    Keyboard.dismiss(),
+  );
+  const {lines} = history;
+  const answers = lines.filter(({content}) => content?.role === 'assistant');
+  const lastCrisis = lines.find(({content}) => content?.crisisFlag);
+  const introduction = <Introduction onChoose={chat.send} />;
+
+  function whyUnanswered() {
+    if (!online) {
+      return t('assistant.offline');
+    }
+    return failure ? describeFailure(failure) : t('assistant.unanswered');
+  }
+
+  function below(line: (typeof lines)[number]) {
+    if (line === lastCrisis) {
+      return <CrisisCard />;
+    }
+    if (line === lines[0] && line.content?.role === 'user' && !waiting) {
+      const retry = {label: t('common.retry'), onPress: chat.retry};
+      return (
+        <Banner
+          tone="warning"
+          text={whyUnanswered()}
+          action={online ? retry : undefined}
+        />
+      );
+    }
+    const first = line === answers[answers.length - 1];
+    return (
+      first && !lastCrisis && status === 'ready' && !codeSaved && <KeyBanner />
+    );
+  }
+
+  return (
+    <Screen scroll={false}>
+      <AssistantBar
+        typing={waiting}
+        canClear={lines.length > 0}
+        onClear={chat.clear}
+      />
+      {status === 'needsCode' && !lastCrisis && (
+        <View style={styles.inset}>
+          <KeyBanner />
+        </View>
+      )}
+      <Chat
+        messages={lines.map(line => ({
+          id: line.id,
+          at: line.at,
+          text: line.content?.text ?? null,
+          mine: line.content?.role === 'user',
+          status: line.saved ? undefined : t('assistant.unsaved'),
+          note:
+            line.content?.role === 'assistant'
+              ? t('assistant.disclaimer')
+              : undefined,
+          below: below(line),
+        }))}
+        empty={
+          online && status === 'ready' ? (
+            <Loaded query={history.query}>{() => introduction}</Loaded>
+          ) : (
+            introduction
+          )
+        }
+        isTyping={waiting}
+        onShowEarlier={history.showMore}
+        draftName="assistant"
+        maxLength={TURN_MAX}
+        placeholder={t('assistant.placeholder')}
+        aboveComposer={aboveComposer}
+        onSend={chat.send}
+      />
+      <ConsentSheet {...consent} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: {paddingHorizontal: 16, paddingVertical: 8},
+});

@@ -1,0 +1,35 @@
+import {useTranslation} from 'react-i18next';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {
+  ConsentChoices,
+  type useConsentForm,
+} from '../../components/ConsentChoices';
+import {useAttempt} from './useAttempt';
+
+interface ConsentSheetProps {
+  form: ReturnType<typeof useConsentForm>;
+  visible: boolean;
+  onClose(): void;
+  onGiven(): void;
+}
+
+export function ConsentSheet({form, onGiven, ...sheet}: ConsentSheetProps) {
+  const {t} = useTranslation();
+  const {failure, ...attempt} = useAttempt(() => form.submit().then(onGiven));
+
+  return (
+    <ConfirmSheet
+      {...sheet}
+      title={t('assistant.consent.title')}
+      text={t('assistant.consent.text')}
+      failure={failure}
+      closeLabel={t('assistant.consent.later')}
+      confirm={{
+        ...attempt,
+        label: t('assistant.consent.accept'),
+        disabled: form.ticked.length < form.missing.length,
+      }}>
+      <ConsentChoices form={form} />
+    </ConfirmSheet>
+  );
+}

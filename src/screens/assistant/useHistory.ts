@@ -1,0 +1,70 @@
+import {useEffect, useRef, useState} from 'react';
+import {v4 as uuid} from 'uuid';
+import type {ContentOf} from '../../../domain/sealing/lists';
+import {useKeys} from '../../store/store';
+import {useClearListMutation} from '../../store/vault';
+import {useSealedList} from '../../utils/useSealedList';
+import {useVault} from '../../utils/useVault';
+
+const list = {collection: 'assistantMessages'} as const;
+
+type Said = ContentOf<typeof list>;
+
+interface Unsaved {
+  id: string;
+  at: number;
+  content: Said;
+}
+
+/**
+ * The sealed conversation, newest first. What cannot be sealed, for want of the
+ * key or of room, waits in memory, so that neither keeps anyone from help.
+ */
+export function useHistory() {
+  const {queue} = useVault();
+  const hasKey = useKeys().status === 'ready';
+  const {items, query, showMore} = useSealedList(list);
+  const [clearList] = useClearListMutation();
+  const [unsaved, setUnsaved] = useState<Unsaved[]>([]);
+  const retried = useRef(new Set<string>());
+  const latest = useRef(0);
+  latest.current = Math.max(latest.current, items[0]?.at ?? 0);
+
+  useEffect(() => {
+    for (const {id, at, content} of unsaved) {
+      if (hasKey && !retried.current.has(id)) {
+        retried.current.add(id);
+        queue.add({list, itemId: id, at, content}).then(
+          () => setUnsaved(all => all.filter(other => other.id !== id)),
+          // It stays on the screen, marked as not saved.
+          () => {},
+        );
+      }
+    }
+  }, [hasKey, unsaved, queue]);
+
+  return {
+    query,
+    showMore,
+    lines: [
+      ...unsaved
+        .filter(({id}) => !items.some(item => item.id === id))
+        .map(line => ({...line, saved: false})),
+      ...items
+        .filter(({content}) => hasKey || content)
+        .map(item => ({...item, saved: item.state !== 'refused'})),
+    ].sort((a, b) => b.at - a.at),
+
+    async add(content: Said) {
+      const at = Math.max(Date.now(), latest.current + 1);
+      latest.current = at;
+      const hold = () => setUnsaved(all => [...all, {id: uuid(), at, content}]);
+      await (hasKey ? queue.add({list, at, content}).catch(hold) : hold());
+    },
+
+    async clear() {
+      await clearList(list).unwrap();
+      setUnsaved([]);
+    },
+  };
+}

@@ -1,0 +1,185 @@
+import {REPLIES_PER_HOUR} from '../../domain/assistant/chat';
+import {HOUR} from '../../domain/time';
+import {ALL_CONSENTS, tellAssistant} from '../support/assistant';
+import {expect, test} from '../support/browser';
+import {answerQuestionnaire, cardsOn} from '../support/finding';
+
+const DISCLAIMER = /Orientación automática, no clínica/;
+const CARING = /merece la ayuda de una persona/;
+const REASON = /Trata tu motivo principal/;
+const crisisCard = phone =>
+  phone.page.getByRole('alert', {name: 'Ayuda en una crisis'});
+
+async function openAssistant(newPhone, patient) {
+  const phone = await newPhone(patient);
+  phone.asked = [];
+  phone.page.on('request', request => {
+    if (
+      request.method() === 'POST' &&
+      request.url().endsWith('/assistantReply')
+    ) {
+      phone.asked.push(request.postDataJSON().data.turns.map(({text}) => text));
+    }
+  });
+  await phone.tab('Asistente').click();
+  await expect(phone.button('No puedo dormir')).toBeVisible();
+  return phone;
+}
+
+const storedFor = async (server, {id}) =>
+  (
+    await server.context.db
+      .collection('assistantMessages')
+      .where('patientId', '==', id)
+      .get()
+  ).size;
+
+test('the assistant asks for consent, answers with a disclaimer, and keeps its history until it is cleared', async ({
+  newPhone,
+  server,
+}) => {
+  const patient = await server.patient();
+  const phone = await openAssistant(newPhone, patient);
+  for (const fact of [
+    /Soy una IA/,
+    /Ninguna persona lee/,
+    /pasa por nuestro servidor/,
+  ]) {
+    await expect(phone.text(fact)).toBeVisible();
+  }
+
+  await phone.button('No puedo dormir').click();
+  await expect(phone.button('Aceptar y enviar')).toBeDisabled();
+  await phone.button('Ahora no').click();
+  await phone.button('Reintentar').click();
+  expect(phone.asked).toEqual([]);
+  await phone.checkbox(/asistente de IA/).click();
+  await phone.button('Aceptar y enviar').click();
+  await expect(phone.text(/^\[Modelo simulado\] Dormir mal/)).toBeVisible();
+
+  await tellAssistant(phone, 'me muero de ganas de ir a la sesión');
+  await expect(phone.text(DISCLAIMER)).toHaveCount(2);
+  await expect(crisisCard(phone)).toHaveCount(0);
+  expect(phone.asked.map(turns => turns.length)).toEqual([1, 3]);
+
+  await expect.poll(() => storedFor(server, patient)).toBe(4);
+  await phone.restart();
+  await phone.tab('Asistente').click();
+  await expect(phone.text(DISCLAIMER)).toHaveCount(2);
+  await phone.button('Borrar historial').click();
+  await phone.button('Borrar todo').click();
+  await expect(phone.button('No puedo dormir')).toBeVisible();
+  await expect.poll(() => storedFor(server, patient)).toBe(0);
+});
+
+test('acceptance 9: a self-harm phrase shows the Crisis card with local numbers, without consent, offline and without the key', async ({
+  newPhone,
+  server,
+}) => {
+  const patient = await server.patient({country: 'ES'});
+  const phone = await openAssistant(newPhone, patient);
+  await tellAssistant(phone, 'ya no kiero vivir');
+  await expect(crisisCard(phone)).toContainText(/112.*024/);
+  await expect(phone.text(DISCLAIMER)).toHaveCount(1);
+  await expect.poll(() => storedFor(server, patient)).toBe(2);
+
+  await phone.airplaneMode(true);
+  await tellAssistant(phone, 'hola');
+  await expect(phone.text(/necesita conexión para responder/)).toBeVisible();
+  await tellAssistant(phone, 'I want to hurt myself');
+  await expect(phone.text(CARING)).toHaveCount(2);
+  await expect(crisisCard(phone)).toBeInViewport({ratio: 0.9});
+
+  const keyless = await openAssistant(newPhone, patient);
+  await expect(keyless.text(/Sin tu código de recuperación/)).toBeVisible();
+  await tellAssistant(keyless, 'quero me matar');
+  await expect(crisisCard(keyless)).toContainText('112');
+  await expect(keyless.text(/Sin guardar/)).toHaveCount(2);
+  await expect(keyless.page.getByRole('alert')).toHaveCount(1);
+  expect([...phone.asked, ...keyless.asked]).toEqual([]);
+});
+
+test('acceptance 9: the Crisis card shows past the hourly limit and the size limit', async ({
+  newPhone,
+  server,
+}) => {
+  const patient = await server.patient({consents: ALL_CONSENTS});
+  const hour = Math.floor(Date.now() / HOUR);
+  for (const counted of [hour, hour + 1]) {
+    await server.context.db
+      .doc(`callCounts/${patient.id}_assistantReply_${counted}`)
+      .set({count: REPLIES_PER_HOUR});
+  }
+  const phone = await openAssistant(newPhone, patient);
+  await tellAssistant(phone, 'hola');
+  await expect(phone.text(/Llegaste al límite/)).toBeVisible();
+
+  await phone.page
+    .getByPlaceholder('Escribe al asistente')
+    .fill(`${'Fue un día largo. '.repeat(120)} Me quiero morir.`);
+  await expect(phone.button('Enviar')).toBeDisabled();
+  await expect(crisisCard(phone)).toContainText('123');
+
+  await tellAssistant(phone, 'me quiero morir');
+  await expect(phone.text(CARING)).toBeVisible();
+  await expect(crisisCard(phone)).toContainText('123');
+});
+
+test(
+  'acceptance 9: the Crisis card shows with the model down or slow, and when only the model sees it',
+  {tag: '@alone'},
+  async ({newPhone, server}) => {
+    const phone = await openAssistant(
+      newPhone,
+      await server.patient({consents: ALL_CONSENTS}),
+    );
+    await server.fault('modelDown');
+    await tellAssistant(phone, 'pienso en quitarme la vida');
+    await expect(crisisCard(phone)).toContainText('123');
+    await tellAssistant(phone, 'ya está');
+    await expect(phone.text(/no puede responder ahora/)).toBeVisible();
+
+    await server.fault('modelDown', false);
+    await server.fault('modelFlagsCrisis');
+    await phone.button('Reintentar').click();
+    await expect(phone.text(CARING)).toHaveCount(2);
+    await expect(phone.text(/Modelo simulado/)).toHaveCount(0);
+
+    await server.fault('modelSlow');
+    await tellAssistant(phone, 'hola');
+    await expect(phone.text('Escribiendo…')).toBeVisible();
+    await tellAssistant(phone, 'anoche me volví a cortar');
+    await expect(phone.text(CARING)).toHaveCount(3);
+    await expect(phone.text('Escribiendo…')).toHaveCount(0);
+    await expect(crisisCard(phone)).toBeInViewport({ratio: 0.9});
+  },
+);
+
+test('with consent, Matches shows the assistant’s summary and reasons', async ({
+  newPhone,
+  server,
+}) => {
+  const phone = await newPhone(await server.patient());
+  await answerQuestionnaire(phone, {assistant: true});
+  await expect(phone.text(/^\[Modelo simulado\] Nos contaste/)).toBeVisible();
+  await expect(cardsOn(phone).first()).toContainText(REASON);
+});
+
+test(
+  'acceptance 2: with the assistant offline, matches still appear, with no reason text',
+  {tag: '@alone'},
+  async ({newPhone, server}) => {
+    await server.fault('modelDown');
+    const patient = await server.patient();
+    const phone = await newPhone(patient);
+    await answerQuestionnaire(phone, {assistant: true});
+    await expect(cardsOn(phone)).toHaveCount(5);
+    await expect(
+      phone.text(REASON).or(phone.text(/Modelo simulado/)),
+    ).toHaveCount(0);
+    expect(await server.read(`matches/${patient.id}`)).toMatchObject({
+      summary: '',
+      picks: Array(5).fill({reason: ''}),
+    });
+  },
+);
