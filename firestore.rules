@@ -160,6 +160,89 @@ service cloud.firestore {
       allow read: if isUser(resource.data.therapistId);
     }
 
+    // Keys are only ever added: the other party needs the old ones to read.
+    match /publicKeys/{userId} {
+      function addsOneKeyTo(before) {
+        let added = written().keys[before.size()];
+        return hasExactly(written(), ['keys'])
+          && before.size() < 100
+          && written().keys == before.concat([added])
+          && added.matches('[A-Za-z0-9+/]{43}=');
+      }
+
+      allow get: if signedIn();
+      allow create: if isUser(userId) && addsOneKeyTo([]);
+      allow update: if isUser(userId) && addsOneKeyTo(resource.data.keys);
+    }
+
+    // A character takes at most six bytes of JSON, and so eight of base64.
+    function isEnvelope(value, characters) {
+      return isText(value, 1, characters * 8 + 1000)
+        && value.matches('[0-9]+[.][0-9a-f-]+[.][A-Za-z0-9+/=]+');
+    }
+
+    function isSealedItem(ownerFields, characters) {
+      return hasExactly(written(), ownerFields.concat(['at', 'updatedAt', 'revisions', 'sealed']))
+        && written().at is int && written().updatedAt is int
+        && written().revisions is list && isText(written().revisions.join(''), 1, 2000)
+        && isEnvelope(written().sealed, characters);
+    }
+
+    // The offline queue looks for a document before it writes one.
+    function isAbsentOrOwn(ownerField) {
+      return signedIn() && (resource == null || isUser(resource.data[ownerField]));
+    }
+
+    function writesOwn(role) {
+      return isAbsentOrOwn(role + 'Id') && isUser(written()[role + 'Id']) && hasRole(role);
+    }
+
+    match /journalEntries/{entryId} {
+      allow get: if isAbsentOrOwn('patientId');
+      allow list, delete: if isUser(resource.data.patientId);
+      allow create, update: if writesOwn('patient') && isSealedItem(['patientId'], 5000);
+    }
+
+    match /assistantMessages/{messageId} {
+      allow get: if isAbsentOrOwn('patientId');
+      allow list, delete: if isUser(resource.data.patientId);
+      allow create: if writesOwn('patient') && isSealedItem(['patientId'], 5000);
+    }
+
+    match /clinicalNotes/{noteId} {
+      allow get: if isAbsentOrOwn('therapistId');
+      allow list, delete: if isUser(resource.data.therapistId);
+      allow create, update: if writesOwn('therapist')
+        && isSealedItem(['therapistId', 'patientId'], 20000)
+        && exists(/databases/$(database)/documents/threads/$(request.auth.uid + '_' + written().patientId));
+    }
+
+    match /threads/{threadId} {
+      function inThread() {
+        return isParty(get(/databases/$(database)/documents/threads/$(threadId)).data);
+      }
+
+      allow read: if isParty(resource.data);
+
+      match /messages/{messageId} {
+        allow read: if inThread();
+        allow create: if inThread()
+          && (hasRole('patient') || hasRole('therapist'))
+          && hasExactly(written(), ['senderId', 'sentAt', 'sealed'])
+          && isUser(written().senderId)
+          && written().sentAt == request.time
+          && isEnvelope(written().sealed, 4000);
+      }
+
+      match /readMarkers/{userId} {
+        allow read: if inThread();
+        allow create, update: if isUser(userId) && inThread()
+          && hasExactly(written(), ['readUpTo'])
+          && written().readUpTo is int
+          && written().readUpTo <= request.time.toMillis();
+      }
+    }
+
     match /bookings/{bookingId} {
       allow read: if isParty(resource.data);
     }

@@ -15,6 +15,7 @@ import {startCrashReports} from './src/native/crashReports';
 import {DatePicker} from './src/native/DatePicker';
 import {createDeviceFiles} from './src/native/files';
 import {createGoogleAccount} from './src/native/googleAccount';
+import {keyStore} from './src/native/keyStore';
 import {createNoticeTray} from './src/native/noticeTray';
 import {readSettings} from './src/native/settings';
 import {forgetSharedFiles, shareFile} from './src/native/shareFile';
@@ -29,6 +30,7 @@ const storage = createAsyncStorage('amaina');
 const services = {
   backend,
   storage,
+  keyStore,
   googleAccount: createGoogleAccount(settings),
   authorizeCalendar: createAuthorizeCalendar(settings),
   push: createPushGateway({backend, storage}, createNoticeTray()),

@@ -2,6 +2,7 @@ import type {AssistantRefusal} from './assistant/refusals';
 import type {BookingRefusal} from './booking/refusals';
 import type {CalendarRefusal} from './calendar/refusals';
 import type {CallRefusal} from './call/refusals';
+import type {SealingRefusal} from './sealing/refusals';
 import type {VerificationRefusal} from './verification/refusals';
 
 type CommonRefusal =
@@ -26,6 +27,7 @@ export type RefusalCode =
   | BookingRefusal
   | CalendarRefusal
   | CallRefusal
+  | SealingRefusal
   | VerificationRefusal;
 
 /** An expected no. It carries a code and never any of the user's text. */

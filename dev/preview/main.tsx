@@ -10,6 +10,7 @@ import {cardSheet} from './device/cardSheet';
 import {DatePicker} from './device/DatePicker';
 import {files} from './device/files';
 import {googleAccount} from './device/googleAccount';
+import {createKeyStore} from './device/keyStore';
 import {noticeTray} from './device/noticeTray';
 import {claimPhone} from './device/phone';
 import {shareFile} from './device/shareFile';
@@ -22,6 +23,7 @@ const storage = createAsyncStorage(phone);
 const services: Services = {
   backend,
   storage,
+  keyStore: createKeyStore(phone, backend),
   googleAccount,
   authorizeCalendar,
   push: createPushGateway({backend, storage}, noticeTray),

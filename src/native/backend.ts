@@ -18,6 +18,7 @@ export function connectBackend(settings: Settings): Backend {
       persistence: getReactNativePersistence(createAsyncStorage('sign-in')),
     }),
     db: getFirestore(app),
+    openDatabase: () => getFirestore(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

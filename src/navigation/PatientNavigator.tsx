@@ -5,6 +5,7 @@ import {SessionDetailScreen} from '../screens/booking/SessionDetailScreen';
 import {BrowseScreen} from '../screens/browse/BrowseScreen';
 import {CrisisScreen} from '../screens/crisis/CrisisScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
+import {RecoveryCodeScreen} from '../screens/keys/RecoveryCodeScreen';
 import {MatchesScreen} from '../screens/matching/MatchesScreen';
 import {QuestionnaireScreen} from '../screens/matching/QuestionnaireScreen';
 import {PaymentsScreen} from '../screens/payments/PaymentsScreen';
@@ -40,6 +41,7 @@ export function PatientNavigator() {
       <Stack.Screen name="Checkout" component={CheckoutScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="Payments" component={PaymentsScreen} />
+      <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
       <Stack.Screen name="Crisis" component={CrisisScreen} />
       <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
       <Stack.Screen name="Matches" component={MatchesScreen} />

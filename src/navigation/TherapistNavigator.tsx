@@ -6,6 +6,7 @@ import {SessionDetailScreen} from '../screens/booking/SessionDetailScreen';
 import {CrisisScreen} from '../screens/crisis/CrisisScreen';
 import {EarningsScreen} from '../screens/earnings/EarningsScreen';
 import {PayoutAccountScreen} from '../screens/earnings/PayoutAccountScreen';
+import {RecoveryCodeScreen} from '../screens/keys/RecoveryCodeScreen';
 import {AgendaScreen} from '../screens/practice/AgendaScreen';
 import {DashboardScreen} from '../screens/practice/DashboardScreen';
 import {AvailabilityScreen} from '../screens/practice/hours/AvailabilityScreen';
@@ -60,6 +61,7 @@ export function TherapistNavigator() {
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
+      <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
       <Stack.Screen name="Crisis" component={CrisisScreen} />
     </Stack.Navigator>
   );

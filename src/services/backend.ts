@@ -7,7 +7,9 @@ import {callPath, type Call} from '../../domain/serverCall';
 
 export interface Backend {
   auth: Auth;
+  /** Replaced at sign-out, so read it when it is needed. */
   db: Firestore;
+  openDatabase(): Firestore;
   functions: Functions;
 }
 

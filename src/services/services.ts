@@ -15,6 +15,13 @@ export interface DeviceStorage {
   clear(): Promise<void>;
 }
 
+/** The keychain, which holds one text for each account. */
+export interface KeyStore {
+  read(userId: string): Promise<string | null>;
+  write(userId: string, keys: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
 export interface GoogleAccount {
   /** A Google ID token, or null when the person closes the chooser. */
   signIn(): Promise<string | null>;
@@ -43,6 +50,7 @@ export interface DatePickerProps {
 export interface Services {
   backend: Backend;
   storage: DeviceStorage;
+  keyStore: KeyStore;
   googleAccount: GoogleAccount;
   cardSheet: CardSheet;
   authorizeCalendar: AuthorizeCalendar;

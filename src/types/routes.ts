@@ -38,6 +38,7 @@ export type Routes = {
   Availability: undefined;
   PatientDetail: {patientId: string};
 
+  RecoveryCode: undefined;
   Thread: {threadId: string};
   NoteEditor: {patientId: string; bookingId?: string; noteId?: string};
 };

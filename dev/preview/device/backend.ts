@@ -17,12 +17,15 @@ export function connectEmulators(phone: string): Backend {
     phone,
   );
   const auth = initializeAuth(app, {persistence: browserLocalPersistence});
-  const db = getFirestore(app);
+  const openDatabase = () => {
+    const db = getFirestore(app);
+    connectFirestoreEmulator(db, HOST, ports.firestore);
+    return db;
+  };
   const functions = getFunctions(app, FUNCTIONS_REGION);
   connectAuthEmulator(auth, `http://${HOST}:${ports.auth}`, {
     disableWarnings: true,
   });
-  connectFirestoreEmulator(db, HOST, ports.firestore);
   connectFunctionsEmulator(functions, HOST, ports.functions);
-  return {auth, db, functions};
+  return {auth, db: openDatabase(), openDatabase, functions};
 }
