@@ -1,8 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSignOutMutation} from '../store/account';
 import {useOptionalUser} from '../store/store';
 import {useLanguage} from '../utils/useLanguage';
 import {Avatar} from './Avatar';
@@ -12,13 +13,19 @@ import {SelectField} from './SelectField';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useSignOut} from './useSignOut';
 
 export function AccountMenu() {
   const {t} = useTranslation();
   const user = useOptionalUser();
   const language = useLanguage();
-  const [signOut] = useSignOutMutation();
+  const navigation = useNavigation();
+  const signOut = useSignOut();
   const [open, setOpen] = useState(false);
+  const closeAnd = (next: () => unknown) => () => {
+    setOpen(false);
+    next();
+  };
 
   if (!user) {
     return null;
@@ -45,13 +52,22 @@ export function AccountMenu() {
           </Column>
         </Row>
         <SelectField label={t('account.language')} {...language} />
+        {user.role !== 'verifier' && (
+          <Button
+            variant="outline"
+            icon={KeyRound}
+            label={t('keys.title')}
+            onPress={closeAnd(() => navigation.navigate('RecoveryCode'))}
+          />
+        )}
         <Button
           variant="danger"
           icon={LogOut}
           label={t('account.signOut')}
-          onPress={signOut}
+          onPress={closeAnd(signOut.start)}
         />
       </Sheet>
+      {signOut.sheet}
     </>
   );
 }

@@ -3,13 +3,14 @@ import {
   onAuthStateChanged,
   signInWithCredential,
 } from 'firebase/auth';
-import {doc, updateDoc} from 'firebase/firestore';
+import {doc, terminate, updateDoc} from 'firebase/firestore';
 import type {z} from 'zod';
 import type {Consents} from '../../domain/account/consent';
 import {chooseRoleCall, type User} from '../../domain/account/user';
 import {Refusal, type RefusalCode} from '../../domain/refusal';
 import {callServer, currentUserId, refusalCodeOf} from './backend';
 import type {Services} from './services';
+import {closeVault} from './vault/vault';
 import {watchDocument} from './watch';
 
 export type AccountState =
@@ -104,16 +105,22 @@ export const savePreferences = (
 ): Promise<void> =>
   updateDoc(doc(backend.db, 'users', currentUserId(backend)), preferences);
 
-export async function signOut({
-  backend,
-  storage,
-  googleAccount,
-  forgetSharedFiles,
-}: Services): Promise<void> {
+/** Leaves nothing of the account on the phone. One step's failure does not spare the others' data. */
+export async function signOut(services: Services): Promise<void> {
+  const {backend, storage, keyStore, googleAccount, forgetSharedFiles} =
+    services;
   await backend.auth.signOut();
-  await storage.clear();
-  await forgetSharedFiles();
-  await googleAccount.signOut();
+  closeVault(services);
+  // Firestore keeps documents and unsent writes in memory for as long as its instance lives.
+  const ended = terminate(backend.db);
+  backend.db = backend.openDatabase();
+  await Promise.all([
+    ended,
+    keyStore.clear(),
+    storage.clear(),
+    forgetSharedFiles(),
+    googleAccount.signOut(),
+  ]);
 }
 
 export const watchConsents = ({backend}: Services) =>

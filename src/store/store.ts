@@ -6,8 +6,9 @@ import {watchConnection} from '../services/connection';
 import type {Services} from '../services/services';
 import {accountSlice} from './account';
 import {api} from './api';
+import {connectVault, keysSlice} from './vault';
 
-const reducer = combineSlices(api, accountSlice);
+const reducer = combineSlices(api, accountSlice, keysSlice);
 
 export function createStore(services: Services) {
   const store = configureStore({
@@ -20,6 +21,17 @@ export function createStore(services: Services) {
       }).concat(api.middleware),
     // The store holds clinical text in the clear.
     devTools: false,
+  });
+
+  const followAccount = connectVault(services, store.dispatch);
+  store.subscribe(() => {
+    const {account, api: cache} = store.getState();
+    const user = account.status === 'ready' ? account.user : undefined;
+    // A verifier has nothing to seal.
+    followAccount(
+      user?.role === 'verifier' ? undefined : user?.id,
+      cache.config.online,
+    );
   });
 
   watchAccount(services, account =>
@@ -42,6 +54,8 @@ export const useAppDispatch = useDispatch.withTypes<Store['dispatch']>();
 
 export const useOnline = (): boolean =>
   useAppSelector(state => state.api.config.online);
+
+export const useKeys = () => useAppSelector(state => state.keys);
 
 /** The signed-in user, or null on the screens that come before one. */
 export const useOptionalUser = () =>
