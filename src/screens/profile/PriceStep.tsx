@@ -8,7 +8,7 @@ import {Fact} from '../../components/Fact';
 import {Field} from '../../components/Field';
 import {SelectField} from '../../components/SelectField';
 import {TextField} from '../../components/TextField';
-import {TimeZoneField} from '../practice/hours/TimeZoneField';
+import {TimeZoneField} from '../../components/TimeZoneField';
 import {
   useAvailabilityQuery,
   useSaveTimezoneMutation,
