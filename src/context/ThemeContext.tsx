@@ -1,8 +1,7 @@
 import {createContext, useContext, useMemo, type ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
 import {
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme,
   PaperProvider,
   configureFonts,
   type MD3Theme,
@@ -12,12 +11,13 @@ import {darkTheme, lightTheme, type Theme} from './theme';
 const ThemeContext = createContext(lightTheme);
 
 function paperThemeOf({isDark, colors, tones, fonts}: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    // Importing MD3LightTheme or MD3DarkTheme would bundle all of Paper.
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({config: {fontFamily: fonts.regular}}),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       background: colors.background,
