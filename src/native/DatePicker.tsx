@@ -1,7 +1,9 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import {formatISO} from 'date-fns/formatISO';
 import {parseISO} from 'date-fns/parseISO';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {Button} from '../components/Button';
@@ -24,38 +26,51 @@ const MODES = {
   },
 } as const;
 
-/** Android's picker is a dialog of its own. The one on iOS is a view, which needs a sheet. */
-export function DatePicker({
-  mode = 'date',
-  value,
-  min,
-  max,
-  title,
-  onPick,
-  onClose,
-}: DatePickerProps) {
+const rangeOf = ({min, max}: DatePickerProps) => ({
+  minimumDate: min ? parseISO(min) : undefined,
+  maximumDate: max ? parseISO(max) : undefined,
+});
+
+function AndroidDialog(props: DatePickerProps) {
+  const {mode = 'date', value, onPick, onClose} = props;
+  const pick = useEffectEvent((picked: Date) =>
+    onPick(MODES[mode].write(picked)),
+  );
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...rangeOf(props),
+      mode,
+      value: MODES[mode].read(value),
+      is24Hour: true,
+      onValueChange: (_, picked) => pick(picked),
+      onDismiss: onClose,
+    }),
+  );
+
+  // Once only: opening it again would undo a choice that is not yet confirmed.
+  useEffect(() => {
+    open();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+
+  return null;
+}
+
+function IosSheet(props: DatePickerProps) {
+  const {mode = 'date', value, title, onPick, onClose} = props;
   const {t, i18n} = useTranslation();
   const {isDark, colors} = useTheme();
   const {display, read, write} = MODES[mode];
   const [shown, setShown] = useState(() => read(value));
-  const range = {
-    mode,
-    value: shown,
-    minimumDate: min ? parseISO(min) : undefined,
-    maximumDate: max ? parseISO(max) : undefined,
-  };
 
-  return Platform.OS === 'android' ? (
-    <DateTimePicker
-      {...range}
-      is24Hour
-      onValueChange={(_, picked) => onPick(write(picked))}
-      onDismiss={onClose}
-    />
-  ) : (
+  return (
     <Sheet visible title={title} onClose={onClose}>
       <DateTimePicker
-        {...range}
+        {...rangeOf(props)}
+        mode={mode}
+        value={shown}
         display={display}
         locale={i18n.language}
         accentColor={colors.primary}
@@ -66,3 +81,10 @@ export function DatePicker({
     </Sheet>
   );
 }
+
+export const DatePicker = (props: DatePickerProps) =>
+  Platform.OS === 'android' ? (
+    <AndroidDialog {...props} />
+  ) : (
+    <IosSheet {...props} />
+  );

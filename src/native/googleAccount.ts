@@ -15,7 +15,11 @@ export const createGoogleAccount = (settings: Settings): GoogleAccount => {
     async signIn() {
       configure();
       await GoogleSignin.hasPlayServices();
-      return (await GoogleSignin.signIn()).data?.idToken ?? null;
+      const {data} = await GoogleSignin.signIn();
+      if (data && !data.idToken) {
+        throw new Error('Google gave no ID token');
+      }
+      return data?.idToken ?? null;
     },
     async signOut() {
       await GoogleSignin.signOut();
