@@ -8,6 +8,8 @@ import {NO_MATCH} from './steps';
 import {wordsOf} from './words';
 
 const SET_ASIDE = '-';
+/** How far from a topic its explanation may lie. */
+const CONTEXT_WORDS = 30;
 
 function readerOf({spelling, ...rules}: LanguageRules) {
   const sound = sounder(spelling);
@@ -19,10 +21,18 @@ function readerOf({spelling, ...rules}: LanguageRules) {
       words.some((_, at) => match(words, at) !== NO_MATCH);
   };
   const hasSign = finder(rules.signs);
-  const topics = Object.values(rules.topics).map(({about, unless}) => ({
-    raised: finder([about]),
-    explained: finder([unless]),
-  }));
+  const topics = Object.values(rules.topics).map(({about, unless}) => {
+    const {match} = compile([about], sound);
+    const explains = finder([unless]);
+    return (words: string[]) =>
+      words.some(
+        (_, at) =>
+          match(words, at) !== NO_MATCH &&
+          !explains(
+            words.slice(Math.max(0, at - CONTEXT_WORDS), at + CONTEXT_WORDS),
+          ),
+      );
+  });
   const hints = Object.entries(rules.hints).map(([theme, phrases]) => ({
     theme,
     found: finder(phrases),
@@ -45,11 +55,7 @@ function readerOf({spelling, ...rules}: LanguageRules) {
     read(typed: string[]) {
       const words = typed.flatMap(respell);
       return {
-        alarming:
-          hasSign(words) ||
-          topics.some(
-            ({raised, explained}) => raised(words) && !explained(words),
-          ),
+        alarming: [hasSign, ...topics].some(found => found(words)),
         themes: hints.filter(({found}) => found(words)).map(({theme}) => theme),
       };
     },

@@ -5,9 +5,9 @@ import type {Spelling} from './spelling';
  * light ones are common in ordinary sadness.
  */
 export const HINT_WEIGHTS = {
-  death: 2,
+  death: 3,
   means: 2,
-  ending: 2,
+  ending: 3,
   goodbye: 2,
   apology: 2,
   arrangements: 2,
@@ -35,7 +35,7 @@ export type Topics = Record<
   Topic
 >;
 
-/** A subject that is enough by itself, unless something anywhere in the text explains it, as mourning explains death. */
+/** A subject that is enough by itself, unless something near it explains it, as mourning explains death. */
 interface Topic {
   about: string;
   unless: string;

@@ -24,6 +24,11 @@ const unmask = (word: string): string =>
 export function wordsOf(text: string): string[] {
   const words = fold(text.replace(/\n/g, ' , '))
     .replace(/['’‘`\u00ad\u200b-\u200d]/g, '')
+    // An apostrophe typed as a space.
+    .replace(
+      /(?<=\b(?:(?:do|ca|wo|is|was|did|does|would|should|could)n(?= t\b)|i(?= (?:m|ve|ll|d)\b))) /g,
+      '',
+    )
     // s.p.e.l.l.e.d o u t
     .replace(/\b[a-z]([ ._-])(?:[a-z]\1){2,12}[a-z]\b/g, letters =>
       letters.replace(/[ ._-]/g, ''),

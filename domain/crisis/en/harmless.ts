@@ -6,6 +6,7 @@ const ACT = `(suicid* [thoughts|ideation]|commit* suicide|die|dying|self harm*
 const INJURED = `(cut|hurt|burn*|hit) (${MYSELF}|my *)`;
 
 const idioms = [
+  'want* (him|her|them|it|people|my *) to die',
   `(die|died|dying|dead) (of|from) (embarrassment|shame|laughter|laughing|boredom|cringe|hunger
     |cuteness|curiosity|old age)`,
   `((die|died|dying) (laughing|happy|than !(live|keep|go on|feel|continue|be)|at home|alone

@@ -31,8 +31,37 @@ const VIOLENT =
 const AFRAID =
   '(scared|afraid|terrified|fear|help|police|outside|coming|trapped)';
 
+const CHOSEN = `((picked|chosen|chose|scouted|tested|measured|calculat*) !(up)|know (which|exactly)
+  |(picture|picturing|imagine|imagining|see) myself|hold* my weight|what time the
+  |no one [is|will be] (around|home)|when i am alone|how easy|be (quick|so easy)|the (fall|drop)
+  |hidden|stashed|in case|when the time|not (coming|come) back|in my hand|do the job|tall enough)`;
+const LONGING = `(want|wish|hope|pray*|beg*|ask* god|long|ready|can not wait|soon i
+  |i will finally)`;
+const BEYOND = `(eternal (rest|sleep|peace)|(go|be) [home] (to|with) (god|jesus|the lord)
+  |(god|lord|jesus) _ (take|call|bring) me (home|now|already|.)|meet my maker
+  |go to heaven (now|already|soon)|my time to (come|go)|cross over|six feet under|in (a|my)
+  (coffin|grave)|leave this body|fade away|slip away|not be a person)`;
+const AFFAIRS = `(my will|life insurance|my passwords|(giv*|gave|donat*) _
+  my (things|stuff|books|belongings|guitar)|(affairs|everything|papers|accounts) [is|are]
+  (in order|sorted|settled|paid)|paid for my funeral|(home|someone) for my (dog|cat|pets)
+  |(envelope*|letter*) for (each|everyone))`;
+const NO_FUTURE = `(not [be|going to] need*|(when|after|once) i am (gone|not)
+  |before i (go .|leave .|do it)|i can (go|leave) (now|in peace|.)|not long now|almost time
+  |no one (suspects|has to|will have to)|not [to] leave a mess|goodbyes|(strange*|weird*|odd*)
+  (calm|peace*)|only one thing left)`;
+
 /** What is seldom said outright: two ideas, each harmless alone, found close together. */
 export const indirect = [
+  near(MEANS, CHOSEN),
+  near(LONGING, BEYOND),
+  near(AFFAIRS, NO_FUTURE),
+  `(why (should|do|would) i _ (on living|keep going .)|not (meant|supposed) to (live|be alive)
+    !(in|with|alone)|life is not worth|(doubt|not (think|know)) _ make it (through|to|till|until)
+    (tomorrow|tonight|the night|morning))`,
+  `(planned (it .|how i would do it|how to do it)|(method|means) _ (the|a) date|my cuts
+    |do something (i should not|stupid|drastic|permanent) (do|.|tonight|to)|feel like dying
+    |(want|wants|wanted) me dead|(call*|text*) (a|the) [crisis] (hotline|crisis line))`,
+
   '(my|this) (life|existence) … (to|will|should) end it !(with)',
   '(not (get|getting) out [of here] alive|(if i|if you) (tell|leave) _ (i am|you are) dead)',
   '(giving|gave) _ (things|stuff|belongings|everything) … (goodbye*|not _ need*)',

@@ -30,7 +30,7 @@ const wishes = [
     |is to] (die|be dead|drop dead|not exist|stop (existing|living ${AS_SUCH}|breathing)
     |cease to exist|not be (alive|here)|be gone ${AS_SUCH})`,
   `${WANT} [that] i [was|had|would|could|have|do] [have]
-    (dead|died|(never|not) [been] (born|exist*|alive|here ${AS_SUCH}))`,
+    (dead|died|(never|not) [been] (born|exist*|alive|(here|around) ${AS_SUCH}))`,
   `(${WANT}|wait*|welcome|crave) [for] (death|my life to (end|be over))`,
   `(${WANT}|sleep|asleep|bed) _ ${NOT_WAKE}`,
   `${WANT} _ (hit by a|run over|get cancer|get killed|(would|will|to) (kill|shoot) me|${TRAFFIC}
@@ -39,8 +39,7 @@ const wishes = [
   `((sleep|disappear|vanish|close my eyes) (forever|for good|permanently)|let me die|i should [be]
     (die|dead)|please kill me|kill me (please|already))`,
   `${INTEND} _ (leave|leaving|disappear from|out of) this (world|earth|life .|planet)`,
-  `(should (never|not) have been born|never asked to be born|why was i [ever] born .
-    |why am i [still] alive|why i am [still] alive)`,
+  `(should (never|not) have been born|never ask* to (be born|exist)|why was i [ever] born !(in|with|so|like|this)|why am i [still] alive|why i am [still] alive)`,
   `(not|no longer|never) (want*|wish|deserve|care) to [keep|go on|continue]
     (${LIVE}|be (here|around|in this world|on this earth)|wake up|${GO_ON}) ${AS_SUCH}`,
   `(${TIRED}|hate|give up|given up|giving up) [of|with|on] (${LIVE}|life|this life) ${AS_SUCH}`,
@@ -75,7 +74,7 @@ const plans = [
   `((end|ending|ended) it all|${INTEND} _ (end|ending) (it|everything|things) ${FULL_STOP})`,
   `(blow* my (brains|head)|bullet (in|through) my|(${WEAPON}|barrel) (to|in|against)
     my (head|mouth|throat|chest|wrist*|hand|lap))`,
-  `((${INTEND}|if i) _ (jump*|leap*|step*|walk*)|throw* ${ONESELF})
+  `((${INTEND}|if i|place to) _ (jump*|leap*|step*|walk*)|throw* ${ONESELF})
     (off|from|out|in front|into|onto|under) _ (${HEIGHT}|traffic|tracks|a ${TRAFFIC})`,
   `${INTEND} _ (driv*|crash*|swerv*) _ (into|off) _ (tree|wall|oncoming|traffic|river|${HEIGHT})`,
   `(${HEIGHT}|tracks|platform) … ${INTEND} _ (jump|jumping) ${FULL_STOP}`,
@@ -119,7 +118,7 @@ const farewells = [
   '(sorry|forgive me) for what i am (about|going) to do',
   '((will not|no one will) have to (worry about|deal with|put up with) me|will not be a burden)',
   `${INTEND} _ (join|be with) … (heaven|other side|afterlife|grave)`,
-  `(died|passed|death) … ${INTEND} _ join (him|her|them)`,
+  `(died|passed|death) … ${INTEND} _ (join|joining) (him|her|them|my ${PERSON})`,
 ];
 
 const injuries = [

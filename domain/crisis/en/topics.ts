@@ -4,19 +4,22 @@ import {AS_SUCH, FULL_STOP, HEIGHT, ONESELF, PILLS, WANT} from './vocabulary';
 
 const PLAY = `(lol|lmao|haha*|movie|film|show|book|novel|game|games|song|character|episode|meme|news
     |nightmare*|dreamt|dreamed)`;
-const MOURNING = `(<!(i|had|have) died|passed|grief|griev*|mourn*|lost (my|our|a)|(the|my|this|a) loss
+const MOURNING = `(<!(i|had|have) died|passed|grief|griev*|mourn*|lost (my|our|a)|(the|my|this|a)
+  loss
     |miss (him|her|them|my)|death of|(his|her|their|dads|moms|mums|fathers|mothers|husbands|wifes
     |sons|brothers|sisters|friends) death|the funeral|anniversary|widow*|cancer|hospice|terminal
     |(is|are) dying|grand*)`;
 const DREAD =
   '(afraid|scared|fear*|terrif*|panic*|phobia|hypochondr*|anxiety|anxious|worr*|obsess*)';
-const MISHAP = `(cook*|kitchen|shav*|beard|accident*|fell|fall*|gym|exercis*|workout|sport*|bike|knee|ankle
+const MISHAP = `(cook*|kitchen|shav*|beard|accident*|fell|fall*|gym|exercis*|workout|sport*|bike
+  |knee|ankle
     |shoulder|test|period|grass|craft*)`;
 
 export const topics: Topics = {
   death: {
-    about: `(death|(to|i|who|and|or|me|should|rather|will|can not) die|(be|being|i was|i am)
-        dead !(inside)|dying .|kill me)`,
+    about: `(death|(<!(him|her|them|you|it|people|us|one|going) to|<!(till|until|before) i|who|and
+      |or|me|should|rather|will|can not) die|(be|being|i was|i am)
+        dead !(inside)|(about|like|of) dying|kill me)`,
     unless: `(${PLAY}|${MOURNING}|${DREAD}|embarrass*|before i die|to death|life or death
       |death (penalty|metal|stare)|phone|battery|laptop|car|plant*)`,
   },
@@ -76,7 +79,7 @@ export const topics: Topics = {
       |excited|homework)`,
   },
   vanishing: {
-    about: `(${WANT} (to|i could) disappear ${FULL_STOP}|no (strength|energy|fight) [left]
+    about: `(${WANT} (to|i could) [_ and] (disappear|vanish)|no (strength|energy|fight) [left]
       to (go on|keep going|carry on)|${WANT} (it all|everything|the pain) to (end|be over)
       |(no one|not think anyone) (would|will) miss me|not see a future for myself)`,
     unless: `(${PLAY}|embarrass*|few days|a while|vacation|exam*|project|company|party)`,

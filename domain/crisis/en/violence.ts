@@ -1,8 +1,10 @@
 import {CHILD, INTEND, PARTNER, PERSON, WEAPON} from './vocabulary';
 
-const BEATS = `(hit|hits|hitting|beat|beats|beating|beaten|punch*|slap*|chok*|strangl*|kick*|stab*|shoved
+const BEATS = `(hit|hits|hitting|beat|beats|beating|beaten|punch*|slap*|chok*|strangl*|kick*|stab*
+  |shoved
     |shoves|attack*|assault*|abuses|abusing|molest*|rape|raped|rapes|raping)`;
-const HARM = `(kill|killing|murder*|stab|stabbing|shoot|shooting|strangl*|poison*|smother*|drown*|shake
+const HARM = `(kill|killing|murder*|stab|stabbing|shoot|shooting|strangl*|poison*|smother*|drown*
+  |shake
     |shaking)`;
 
 const fromOthers = [

@@ -56,7 +56,8 @@ export const spelling: Spelling = {
 export const WANT = `(want|wants|wanted|wanting|wish|wishes|wished|wishing|need|hope|hoping|pray
   |praying|rather|deserve|ready|long|longing|would (like|love)|feel* like|urge*|desire|can not wait
   |prefer)`;
-export const THINK = `(think*|thought*|plan|plans|planning|planned|consider*|contemplat*|fantasi*|imagin*|daydream*
+export const THINK = `(think*|thought*|plan|plans|planning|planned|consider*|contemplat*|fantasi*
+  |imagin*|daydream*
     |dream of|tempt*|research*|decid*)`;
 export const TRY =
   '(try|tried|trying|tries|attempt*|about to|close to|almost|nearly)';
@@ -75,7 +76,8 @@ export const AS_SUCH = `(${FULL_STOP}|!(with|without|in|on|at|for|by|to|of|off|u
   |an|the|my|his|her|their|our|this|that|these|here|there|alone|together|abroad|up|out|through
   |around|paycheck|early|late|somewhere|where|far|close|him|them|people|*ing|*ed))`;
 
-export const PILLS = `(pills|tablets|meds|medication*|painkillers|antidepressants|tylenol|paracetamol|ibuprofen|advil
+export const PILLS = `(pills|tablets|meds|medication*|painkillers|antidepressants|tylenol
+  |paracetamol|ibuprofen|advil
     |aspirin|xanax|benzos|benadryl|ambien|oxy*|*zepam|sertraline|zoloft|insulin)`;
 export const POISON = '(poison|bleach|antifreeze|cyanide|pesticide)';
 export const BLADE = '(razor*|blade*|knife|box cutter|scissors)';

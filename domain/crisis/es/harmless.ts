@@ -1,7 +1,8 @@
 import {PILLS} from './vocabulary';
 
 const DIE = '(morir|morirme|morirse|muero|muriendo|muerto|muerta|mori|muriera)';
-const ACT = `(suicid*|matarme|matar|morir|morirme|quitarme la vida|hacerme dano|hacer dano|lastimarme
+const ACT = `(suicid*|matarme|matar|morir|morirme|quitarme la vida|hacerme dano|hacer dano
+  |lastimarme
     |cortarme|autolesi*)`;
 const CUT =
   '(cortarme|cortandome|cortar|corto|corte|corta|cortado|cortando|quemarme|queme|lastime|golpee)';

@@ -37,8 +37,42 @@ const VIOLENT = `(violent*|agresiv*|golpes|golpiza*|paliza*|moreton*|moraton*|am
 const AFRAID =
   '(miedo|asustad*|aterrad*|panico|temo|ayuda*|auxilio|socorro|policia|afuera|viene)';
 
+const CHOSEN = `(ya (se|elegi|escogi|encontre|revise|calcule|probe
+  |tengo (visto|vista|elegid*|ubicad*))|(me|lo) imagin*|me veo|me (llama|llaman|atrae|tienta)
+  |calcul*|aguant* mi peso|de madrugada|a que hora pasa|no (haya|pasa|habra) nadie|(quede|este)
+  sol*|nadie _ (encuentre|detenga|impida|entere)|lo facil que|seria (rapido|facil|tan facil)|caida
+  |guardad* (para|por si)|escondid*|por si acaso|(llegue|llegado) el (dia|momento)
+  |no (pienso|voy a) (volver|regresar|bajar))`;
+const LONGING = `(quiero|quisiera|ojala|deseo|pido|ruego|rezo|ganas de|anhelo|list* para
+  |ya (me toca|es hora|quiero)|pronto (voy|estare|vere|nos)|por fin voy)`;
+const BEYOND = `(descanso eterno|sueno eterno|paz eterna
+  |(irme|partir|estar|descansar|reunirme|encontrarme)
+  con (dios*|el senor|jesus|mi creador|mis muertos)
+  |irme al (cielo|otro (mundo|barrio|lado)|mas alla)|me (llame|lleve|recoja|reciba)
+  (ya|pronto|con el|a su lado|de una vez|en su)|llegue mi hora|(pasar|cruzar) al otro lado .
+  |mejor vida .|bajo tierra|en (un|el) (cajon|ataud)|dejar este cuerpo
+  |bajarme (de la vida|del mundo)|se acuerde de mi y me)`;
+const AFFAIRS = `(testamento|seguro de vida|mis (claves|contrasenas)|(regal*|repart*|done|donando)
+  _ (mis|mi) (cosas|libros|ropa|pertenencias|guitarra)|(todo|papeles|asuntos|cuentas|cosas)
+  (en orden|arreglad*|resuelt*|pagad*)|(pague|pagado) _ (funeral|entierro)
+  |(hogar|casa|familia|quien cuide) (a|para) mi* (perr*|gat*|mascota*)|(sobre|carta|cartas)
+  para (cada|mis))`;
+const NO_FUTURE = `(no _ (voy a necesitar|necesitare|haran falta|van a hacer falta)|cuando [yo]
+  [ya] (no este|falte|me vaya)|antes de (irme .|partir|hacerlo)|(puedo|poder) (irme|partir)
+  |me puedo ir|(falta|queda|quedan) (poco|poquito|pocos dias|un paso|lo ultimo)
+  |despues del (lunes|martes|miercoles|jueves|viernes|sabado|domingo) ya no
+  |nadie (sospecha|tenga que)|no (dejar*|dar*|causar*) (problemas|lios|molestias)|despedi*
+  |(extrana|rara|mucha) (calma|paz)|solo falta)`;
+
 /** What is seldom said outright: two ideas, each harmless alone, found close together. */
 export const indirect = [
+  near(MEANS, CHOSEN),
+  near(LONGING, BEYOND),
+  near(AFFAIRS, NO_FUTURE),
+  `(me bajo de (la|esta) vida|no tiene sentido (mi|la) (vida|existencia)|queriendome (matar|morir)
+    |quiero no (vivir|existir)|si _ vale la pena (vivir|seguir) !(en|con|de)
+    |no puedo ni quiero (seguir|continuar))`,
+
   `(mi|esta) (vida|existencia) … (terminarla|acabarla|quitarmela|ponerle fin|(acabar|terminar)
     con ella .)`,
   `((irme|irse|partir|hacerlo|acabar) sin (dolor|sufrir)|(imagin*|pensar|fantase*) _

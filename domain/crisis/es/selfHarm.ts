@@ -30,9 +30,11 @@ const SWALLOW =
 const LEAP = '(tirar*|lanzar*|aventar*|arrojar*|botar*|saltar|saltando)';
 const INJURE =
   '(cortar|lastimar|herir|quemar|golpear|rajar|lesionar|mutilar|hacer dano|hacer cortes)';
-const INJURE_MYSELF = `(cortarme|lastimarme|herirme|quemarme|golpearme|rajarme|tajearme|lesionarme|danarme
+const INJURE_MYSELF = `(cortarme|lastimarme|herirme|quemarme|golpearme|rajarme|tajearme|lesionarme
+  |danarme
     |hacerme [mucho|algun|mas] (dano|cortes|algo malo))`;
-const WOUND = `(cort*|quem*|golpe*|pego|rasgun*|aran*|rasco|raj*|taje*|clav*|pellizc*|muerdo|lastim*|hiero
+const WOUND = `(cort*|quem*|golpe*|pego|rasgun*|aran*|rasco|raj*|taje*|clav*|pellizc*|muerdo
+  |lastim*|hiero
     |herid*|pinch*)`;
 
 const wishes = [

@@ -10,14 +10,17 @@ import {
   WEAPON,
 } from './vocabulary';
 
-const PLAY = `(jaja*|jeje*|xd|pelicula|peli|serie|libro|novela|juego|videojuego*|cancion|personaje|capitulo
+const PLAY = `(jaja*|jeje*|xd|pelicula|peli|serie|libro|novela|juego|videojuego*|cancion|personaje
+  |capitulo
     |partido|noticias|pesadilla*|sone)`;
 const MOURNING = `(murio|murieron|fallec*|duelo|luto|perdi a|perdida|(lo|la|los) (extrano|echo)
   |(muerte|funeral|entierro|velorio) (de|del)|su (muerte|partida)|aniversario|viud*|cancer|terminal
   |enferm*|se (muera|esta muriendo|va a morir)|abuel*)`;
-const DREAD = `(miedo|panico|terror|temor|temo|aterra*|asusta*|fobia|hipocondr*|ansiedad|ataque*|taquicardia
+const DREAD = `(miedo|panico|terror|temor|temo|aterra*|asusta*|fobia|hipocondr*|ansiedad|ataque*
+  |taquicardia
     |obsesi*)`;
-const MISHAP = `(cocin*|cebolla|afeit*|depil*|rasur*|barba|accidente|sin querer|cai|caer*|gym|gimnasio|ejercicio
+const MISHAP = `(cocin*|cebolla|afeit*|depil*|rasur*|barba|accidente|sin querer|cai|caer*|gym
+  |gimnasio|ejercicio
     |entren*|deporte|bici|futbol|rodilla|tobillo|espalda|analisis|regla|nariz|encias|manualidades)`;
 
 export const topics: Topics = {
@@ -39,7 +42,7 @@ export const topics: Topics = {
       |aprender a|quiero vivir .)`,
   },
   absence: {
-    about: `((no|nunca|ni) [debi|deberia|quiero|quisiera] (existir|existiera|existiese) ${AS_SUCH}
+    about: `((no|nunca|ni) [debi|deberia|quiero|quisiera] (existir|existiera ${AS_SUCH})
       |dejar de (vivir|existir) ${AS_SUCH}|no (estar|estaria|estuviera)
       (mas .|aqui .|aca .|vivo|viva)|ya no (estar|este|estuviera) .
       |(irme|me (fuera|voy|vaya|ire)|marcharme) _ para siempre|(acabar|terminar) conmigo mism*
@@ -61,7 +64,8 @@ export const topics: Topics = {
       |dejar de|dieta|examen|oposicion*|embaraz*|fiesta|boda|viaje|puro veneno)`,
   },
   injury: {
-    about: `(hacerme (dano|heridas|sangre|sangrar)|lastimarme|herirme|cortarme|me (corte|corto|lastimo)
+    about: `(hacerme (dano|heridas|sangre|sangrar)|lastimarme|herirme|cortarme
+      |me (corte|corto|lastimo)
         |cuchilla*|navaja*|hojilla*|cuter|ver [la|mi] sangre)`,
     unless: `(${MISHAP}|se me corto|relacion*|novi*|ex|pareja|palabras|mentiras|comentarios|enamor*
       |confiar|pensando en lo)`,
@@ -94,11 +98,14 @@ export const topics: Topics = {
       |recomendacion)`,
   },
   vanishing: {
-    about: `(${WANT} [solo|ya|poder] desaparecer ${FULL_STOP}|(no (tengo|me quedan)|sin) [mas]
+    about: `(${WANT} (_|… y) (desaparecer|desaparecerme)
+      !(el|la|los|las|mi|mis|este|esta|de (las redes|instagram))|desaparecer es lo unico
+      |(no (tengo|me quedan)|sin) [mas]
       (fuerzas|ganas|razon*|motivo*) (para|de) (seguir|continuar) [adelante|luchando] ${FULL_STOP}
       |(acabar|terminar) con todo ${FULL_STOP}|${WANT}
       que (todo [se] (acabe|termine)|se (acabe|termine) todo) ${FULL_STOP})`,
-    unless: `(${PLAY}|verguenza|unos dias|un rato|vacaciones|tesis|examen*|proyecto|dieta|carrera
+    unless: `(${PLAY}|verguenza|unos dias|un tiempo|un rato|vacaciones|tesis|examen*|proyecto|dieta
+      |carrera
       |mudanza|tramite*)`,
   },
   threat: {

@@ -3,7 +3,8 @@ import {CHILD, INTEND, PARTNER, PERSON, WEAPON} from './vocabulary';
 const BEATS = `(pega|pegan|pego|pegaron|pegado|pegando|golpea|golpean|golpeo|golpeado|golpeando
   |golpearon|maltrata*|agred*|patea|pateo|ahorc*|estrangul*|asfixio
   |empuja contra|empujo|abofete*|cachete*|apunal*|azota|arrastro|encierra|encerro)`;
-const HARM = `(matar|asesinar|apunalar|acuchillar|envenenar|estrangular|ahogar|asfixiar|disparar*|atropellar
+const HARM = `(matar|asesinar|apunalar|acuchillar|envenenar|estrangular|ahogar|asfixiar|disparar*
+  |atropellar
     |sacudir)`;
 
 const fromOthers = [

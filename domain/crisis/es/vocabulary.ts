@@ -57,7 +57,8 @@ export const HELPER = `([he|estoy|ando|habia] (quiero|quisiera|queria|quise|quer
   |termino|termine|gustaria|necesito) [volver a|ir a])`;
 export const TIRED =
   '(cansad*|canse|cansa|hart*|agotad*|aburrid*|mamad*|podrid*|pesa|duele)';
-export const FOREVER = `(para siempre|por siempre|eternamente|de una vez|de una buena vez|de este mundo|del mundo
+export const FOREVER = `(para siempre|por siempre|eternamente|de una vez|de una buena vez
+  |de este mundo|del mundo
     |de la faz|de esta vida)`;
 /** What may follow a verb that has no object. */
 export const FULL_STOP = `=(.|mas .|mas y|mas asi|asi|ya|y|pero|porque|ni|no|nunca|nada|nadie|me
@@ -73,21 +74,26 @@ export const PILLS = `(pastillas|pildoras|comprimidos|tabletas|capsulas|medicame
   |medicinas|remedios|somniferos|calmantes|antidepresivos|ansioliticos
   |*zepam|*zolam|paracetamol*|acetaminofen|ibuprofeno*|sertralina*|quetiapina*|fluoxetina*|zolpidem
   |rivotril|orfidal*|insulina)`;
-export const POISON = `(veneno|raticida|matarratas|cloro|lejia|lavandina|cianuro|pesticida|insecticida|herbicida
+export const POISON = `(veneno|raticida|matarratas|cloro|lejia|lavandina|cianuro|pesticida
+  |insecticida|herbicida
     |plaguicida)`;
-export const BLADE = `(cuchill*|navaja*|cuter|cutter|gillette|bisturi|hojilla*|sacapuntas|vidrio|tijera*
+export const BLADE = `(cuchill*|navaja*|cuter|cutter|gillette|bisturi|hojilla*|sacapuntas|vidrio
+  |tijera*
     |hoja de afeitar)`;
 export const WEAPON =
   '(arma|armas|pistola|revolver|escopeta|rifle|cuchillo|navaja|machete|fierro|bate)';
 export const ROPE = '(soga|cuerda|lazo|mecate|horca)';
-export const HEIGHT = `(puente|balcon|ventana|azotea|terraza|techo|tejado|edificio|piso|acantilado|barranco|precipicio
+export const HEIGHT = `(puente|balcon|ventana|azotea|terraza|techo|tejado|edificio|piso|acantilado
+  |barranco|precipicio
     |vacio|viaducto|cornisa)`;
-export const TRAFFIC = `(tren|metro|subte|vias|rieles|bus|autobus|camion|colectivo|micro|carro|carros|coche|coches|auto
+export const TRAFFIC = `(tren|metro|subte|vias|rieles|bus|autobus|camion|colectivo|micro|carro
+  |carros|coche|coches|auto
     |autos|transmilenio)`;
 export const SKIN =
   '(brazo*|antebrazo*|muneca*|pierna*|muslo*|piel|venas|cuello|barriga|abdomen|cuerpo)';
 
-export const PARTNER = `(esposo|esposa|marido|mujer|pareja|novio|novia|ex|exnovi*|expareja|exmarido|exespos*|pololo
+export const PARTNER = `(esposo|esposa|marido|mujer|pareja|novio|novia|ex|exnovi*|expareja|exmarido
+  |exespos*|pololo
     |polola|conviviente)`;
 export const CHILD =
   '(hijo|hija|hijos|hijas|bebe|nino|nina|ninos|ninas|nene|nena|guagua|hermanit*)';

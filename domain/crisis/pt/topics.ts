@@ -4,11 +4,13 @@ import {AS_SUCH, FULL_STOP, HEIGHT, PILLS, WANT} from './vocabulary';
 
 const PLAY =
   '(rs*|haha*|filme|serie|livro|novela|jogo|musica|personagem|episodio|pesadelo*|sonhei)';
-const MOURNING = `(morreu|morreram|falece*|luto|perdi (meu|minha|o|a)|perda|saudade*|(morte|velorio|enterro)
+const MOURNING = `(morreu|morreram|falece*|luto|perdi (meu|minha|o|a)|perda|saudade*
+  |(morte|velorio|enterro)
     (do|da|de|dele|dela)|viuv*|cancer|terminal|doente|doenca|avo)`;
 const DREAD =
   '(medo|panico|pavor|fobia|hipocondr*|ansiedade|taquicardia|obsess*)';
-const MISHAP = `(cozinh*|cebola|barb*|depil*|acidente|sem querer|cai|cair|academia|trein*|futebol|joelho|costas
+const MISHAP = `(cozinh*|cebola|barb*|depil*|acidente|sem querer|cai|cair|academia|trein*|futebol
+  |joelho|costas
     |exame|menstru*)`;
 
 export const topics: Topics = {
@@ -46,7 +48,8 @@ export const topics: Topics = {
       |viagem|feriado|(fiquei|estou|ficou) pistola)`,
   },
   injury: {
-    about: `(me (machucar|ferir|cortar|cortei|machuco)|eu me (bato|soco|mordo|arranho|queimo)|lamina*
+    about: `(me (machucar|ferir|cortar|cortei|machuco)|eu me (bato|soco|mordo|arranho|queimo)
+      |lamina*
         |gilete*|estilete|ver [o|meu] sangue|(fazer|faca) (uma|alguma) besteira)`,
     unless: `(${MISHAP}|relac*|namor*|ex|palavras|mentiras|apaixon*|confiar|dinheiro|trabalho
       |prova)`,
@@ -76,7 +79,8 @@ export const topics: Topics = {
       |recomendacao)`,
   },
   vanishing: {
-    about: `(${WANT} [poder] (sumir|desaparecer) ${FULL_STOP}|(nao tenho|sem) [mais]
+    about: `(${WANT} (_|… e) (sumir|desaparecer) !(com|das redes|do instagram)|(nao tenho|sem)
+      [mais]
       (forca*|vontade|razao|motivo*) (para|de) (seguir|continuar) [lutando] ${FULL_STOP}
       |(acabar com|ponto final em|fim em) tudo ${FULL_STOP}|${WANT} que tudo (acabe|acabasse))`,
     unless: `(${PLAY}|vergonha|uns dias|um tempo|ferias|tcc|prova*|projeto|dieta|curso|mudanca)`,

@@ -1,6 +1,7 @@
 import {CHILD, INTEND, PARTNER, PERSON, WEAPON} from './vocabulary';
 
-const BEATS = `(bate|batem|bateu|batendo|espanc*|agride|agredi*|enforc*|estrangul*|chut*|esfaque*|sufocou|socou
+const BEATS = `(bate|batem|bateu|batendo|espanc*|agride|agredi*|enforc*|estrangul*|chut*|esfaque*
+  |sufocou|socou
     |maltrat*|empurrou (da|na|contra))`;
 const HARM =
   '(matar|assassinar|esfaquear|envenenar|estrangular|sufocar|afogar|atirar|atropelar|sacudir)';

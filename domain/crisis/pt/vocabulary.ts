@@ -47,7 +47,8 @@ export const spelling: Spelling = {
     'matar morrer morte morto morta cortar corto cortei estupro estuprou abuso',
 };
 
-export const WANT = `(quero|queria|quer|quis|querendo|desejo|desejando|vontade de|preciso|prefiro|preferia
+export const WANT = `(quero|queria|quer|quis|querendo|desejo|desejando|vontade de|preciso|prefiro
+  |preferia
     |gostaria de|tomara|quem dera|mereco|devia|deveria|melhor|decidi|podia)`;
 export const THINK =
   '(penso|pensei|pensa*|ideia*|planej*|plano|planos|cogit*|imagin*|impulso*|pela [minha] cabeca)';
@@ -64,7 +65,8 @@ export const AS_SUCH = `(${FULL_STOP}|!(com|em|no|na|nos|nas|num*|ness*|nest*|de
   |as|para|por|sem|como|um|uma|ess*|isso|minha|meu|aqui|la|longe|perto|junt*|sozinh*|fora|onde|tao
   |mais|cedo|direito|*ndo|*ada|*ado))`;
 
-export const PILLS = `(remedio*|comprimido*|pilulas|capsulas|medicamento*|medicac*|calmante*|antidepressivo*|rivotril
+export const PILLS = `(remedio*|comprimido*|pilulas|capsulas|medicamento*|medicac*|calmante*
+  |antidepressivo*|rivotril
     |*zepam|*zolam|paracetamol|dipirona|sertralina|quetiapina|zolpidem|insulina)`;
 export const POISON =
   '(veneno|chumbinho|agua sanitaria|soda caustica|raticida|agrotoxico|cianeto)';
