@@ -4,7 +4,7 @@ import {useVault} from './useVault';
 
 /** Unsaved writing, sealed on the device as it is typed. It is undefined while loading and null when there is none. */
 export function useDraft<Draft>(name: string) {
-  const {storage} = useVault();
+  const {storage, keyring} = useVault();
   const path = `drafts/${name}`;
   const [draft, setDraft] = useState<Draft | null>();
   const latest = useRef<Draft | null>(null);
@@ -35,7 +35,8 @@ export function useDraft<Draft>(name: string) {
   function change(next: Draft | null) {
     setDraft(next);
     latest.current = next;
-    if (!writing.current) {
+    // The assistant can be written to without the key, and its draft then lives only in memory.
+    if (!writing.current && keyring.held().length > 0) {
       persist();
     }
   }
