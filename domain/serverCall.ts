@@ -4,10 +4,14 @@ import type {Role} from './account/user';
 export const FUNCTIONS_REGION = 'us-east1';
 
 /** One server call, as both the app and the server know it. */
-export interface Call<Input extends z.ZodType = z.ZodType, Output = unknown> {
+export interface Call<
+  Input extends z.ZodType = z.ZodType,
+  Output = unknown,
+  Roles = readonly Role[] | 'newcomer',
+> {
   name: string;
   /** Who may call. A newcomer is signed in and may not have chosen a role yet. */
-  roles: readonly Role[] | 'newcomer';
+  roles: Roles;
   input: Input;
   /** Calls that one user may make in an hour. */
   hourlyLimit?: number;
@@ -18,8 +22,8 @@ export interface Call<Input extends z.ZodType = z.ZodType, Output = unknown> {
 export const defineCall =
   <Output = null>() =>
   <Input extends z.ZodType, const Roles extends Call['roles']>(
-    call: Call<Input, Output> & {roles: Roles},
-  ): Call<Input, Output> & {roles: Roles} =>
+    call: Call<Input, Output, Roles>,
+  ): Call<Input, Output, Roles> =>
     call;
 
 /** The busiest calls deploy alone and scale alone. The rest share `api` and its warm instances. */

@@ -26,7 +26,7 @@ export function handle<
   Output,
   Roles extends Call['roles'],
 >(
-  call: Call<Input, Output> & {roles: Roles},
+  call: Call<Input, Output, Roles>,
   handler: (
     context: Context,
     caller: Caller<Roles>,
