@@ -120,7 +120,9 @@ export async function seedTherapists({db, now}, count, seed) {
     await batch.commit();
   }
   await Promise.all(
-    Object.entries(shards).map(([path, rows]) => db.doc(path).set(rows)),
+    Object.entries(shards).map(([path, rows]) =>
+      db.doc(path).set(rows, {merge: true}),
+    ),
   );
 }
 
