@@ -1,0 +1,71 @@
+/**
+ * Every query that filters or sorts, by the file that makes it. A bare field is
+ * compared for equality; `+` and `-` mark the one that is sorted or ranged over, and its direction.
+ */
+export const QUERIES = {
+  'functions/src/audit/auditLog.ts': ['auditLog: subjectId action -at'],
+  'functions/src/booking/cancel.ts': [
+    'bookings: patientId status +startAt',
+    'bookings: therapistId status +startAt',
+  ],
+  'functions/src/booking/createHold.ts': [
+    'bookings: patientId status +startAt',
+  ],
+  'functions/src/booking/failedRefunds.ts': ['payments: refund.status'],
+  'functions/src/booking/jobs.ts': [
+    'payments: +settleAt',
+    'payments: +mailReceiptAt',
+    'bookings: status +startAt',
+  ],
+  'functions/src/calendar/events.ts': ['bookings: therapistId status +startAt'],
+  'functions/src/call/rooms.ts': ['rooms: +closesAt'],
+  'functions/src/earnings/gatherPayouts.ts': [
+    'payments: therapistId currency share',
+    'earnings: +owedMinor',
+  ],
+  'functions/src/earnings/payouts.ts': ['payouts: batch'],
+  'functions/src/threads/linkPeople.ts': [
+    'bookings: therapistId patientId status +startAt',
+    'bookings: therapistId patientId status -startAt',
+  ],
+  'functions/src/verification/files.ts': [
+    'credentialFiles: +discardAt',
+    'credentialFiles: ownerId +discardAt',
+  ],
+  'functions/src/verification/review.ts': ['therapistProfiles: licenseKeys'],
+  'functions/src/verification/settle.ts': ['therapistProfiles: unsettled'],
+  'src/services/call/signalling.ts': ['signals: +sentAt'],
+  'src/services/earnings.ts': [
+    'earnings: therapistId +month',
+    'payouts: therapistId -createdAt',
+    'payments: therapistId month',
+  ],
+  'src/services/patients.ts': [
+    'threads: therapistId nameKeys',
+    'threads: therapistId patientId',
+    'threads: therapistId +sortName',
+    'threads: therapistId +firstSessionAt',
+    'threads: therapistId -createdAt',
+  ],
+  'src/services/payments.ts': ['payments: patientId -paidAt'],
+  'src/services/profile.ts': [
+    'therapistProfiles: +waitingSince',
+    'therapistProfiles: status +sortName',
+    'therapistProfiles: nameKeys',
+  ],
+  'src/services/push.ts': ['notifications: userId -createdAt'],
+  'src/services/sessions.ts': [
+    'bookings: patientId status +startAt',
+    'bookings: patientId status -startAt',
+    'bookings: therapistId status +startAt',
+    'bookings: therapistId status -startAt',
+    'bookings: therapistId patientId status +startAt',
+    'bookings: therapistId patientId status -startAt',
+  ],
+  'src/services/vault/documents.ts': [
+    'messages: -sentAt',
+    'journalEntries: patientId -at',
+    'assistantMessages: patientId -at',
+    'clinicalNotes: therapistId patientId -at',
+  ],
+};
