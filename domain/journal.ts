@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {addDays, dateSchema} from './time';
+import {DAY, addDays, dateSchema} from './time';
 
 export const ENTRY_MAX = 5000;
 export const CHART_DAYS = 30;
@@ -52,3 +52,7 @@ export const moodByDay = (
       .map(({mood}) => mood);
     return {date, mood: meanOf(moods)};
   });
+
+/** Entries sort by their date, then by the time of day at which they were first written. */
+export const placeOfEntry = (date: string, writtenAt: number): number =>
+  Date.parse(date) + (writtenAt % DAY);

@@ -1,5 +1,7 @@
 import {z} from 'zod';
+import {otherParty} from '../booking/booking';
 import {journalEntrySchema} from '../journal';
+import type {Thread} from '../thread';
 
 export const MESSAGE_MAX = 4000;
 export const NOTE_MAX = 20_000;
@@ -28,6 +30,18 @@ export type SealedList =
 export type ContentOf<List extends SealedList> = z.infer<
   (typeof CONTENT_SCHEMAS)[List['collection']]
 >;
+
+export const JOURNAL = {collection: 'journalEntries'} as const;
+
+export const notesOn = (patientId: string) =>
+  ({collection: 'clinicalNotes', patientId}) as const;
+
+export const messagesOf = (thread: Thread, userId: string) =>
+  ({
+    collection: 'messages',
+    threadId: thread.id,
+    peerId: otherParty(thread, userId).id,
+  }) as const;
 
 export const pathOf = (list: SealedList): string =>
   list.collection === 'messages'

@@ -29,6 +29,7 @@ export const es = {
     read: 'Leído',
     refused: 'No enviado',
   },
+  find: 'Buscar terapeuta',
 };
 
 export const en: typeof es = {
@@ -60,6 +61,7 @@ export const en: typeof es = {
     read: 'Read',
     refused: 'Not sent',
   },
+  find: 'Find a therapist',
 };
 
 export const pt: typeof es = {
@@ -94,4 +96,5 @@ export const pt: typeof es = {
     read: 'Lida',
     refused: 'Não enviada',
   },
+  find: 'Buscar terapeuta',
 };

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {endOf} from '../../../domain/booking/booking';
 import {DAY} from '../../../domain/time';
+import {useHomeSessionsQuery} from '../../store/homeSessions';
 import {useSessionsQuery} from '../../store/sessions';
 
 const MOST_UPCOMING = 100;
@@ -11,7 +12,7 @@ export function usePatientSessions(now: number) {
   const [pastCount, setPastCount] = useState(PAST_PAGE);
   // The two listeners meet at a point that moves once a day; the clock sorts the rest with no new read.
   const cut = (Math.floor(now / DAY) - 1) * DAY;
-  const query = useSessionsQuery({
+  const query = useHomeSessionsQuery({
     as: 'patient',
     from: cut,
     order: 'asc',

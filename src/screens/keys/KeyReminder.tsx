@@ -20,12 +20,13 @@ export function useAskToSaveCode(): () => void {
   };
 }
 
-/** Says that the code is still to be saved, or that this phone needs a newer one. */
-export function KeyReminder() {
+/** Says that the code is still to be saved, or that this phone needs a newer one. A phone with no key is left to `KeyGate`, unless `evenIfLocked`. */
+export function KeyReminder({evenIfLocked}: {evenIfLocked?: boolean}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {status, canRead, codeSaved, asked} = useKeys();
-  const outdated = status === 'needsCode' && canRead;
+  const outdated = status === 'needsCode' && (canRead || evenIfLocked);
+  const need = canRead ? 'keys.outdated' : 'keys.lockedText';
 
   if (!outdated && (codeSaved || !asked)) {
     return null;
@@ -34,7 +35,7 @@ export function KeyReminder() {
     <Banner
       tone="warning"
       icon={KeyRound}
-      text={t(outdated ? 'keys.outdated' : 'keys.reminder')}
+      text={t(outdated ? need : 'keys.reminder')}
       action={{
         label: t(outdated ? 'keys.enterCode' : 'keys.seeCode'),
         onPress: () => navigation.navigate('RecoveryCode'),

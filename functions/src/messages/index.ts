@@ -1,0 +1,4 @@
+import type {Area} from '../core/area';
+import {noteLastMessage} from './noteLastMessage';
+
+export const messages: Area = {followers: [noteLastMessage]};

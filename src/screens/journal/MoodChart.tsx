@@ -1,0 +1,108 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import List from 'lucide-react-native/icons/list';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {LineChart} from 'react-native-chart-kit/v2';
+import {
+  meanOf,
+  moodByDay,
+  type JournalEntry,
+  type Mood,
+} from '../../../domain/journal';
+import {Card} from '../../components/Card';
+import {IconButton} from '../../components/IconButton';
+import {Column, Row} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {useTheme} from '../../context/ThemeContext';
+import {capitalize, useFormat} from '../../utils/useFormat';
+
+const HEIGHT = 180;
+
+export function MoodChart({
+  entries,
+  today,
+}: {
+  entries: JournalEntry[];
+  today: string;
+}) {
+  const {t} = useTranslation();
+  const {colors, fonts} = useTheme();
+  const format = useFormat();
+  const [width, setWidth] = useState(0);
+  const [asList, setAsList] = useState(false);
+  const days = moodByDay(entries, today);
+  const logged = days.flatMap(({date, mood}) => (mood ? {date, mood} : []));
+  const mean = meanOf(logged.map(({mood}) => mood));
+  const nameOf = (mood: number) => t(`terms.moods.${Math.round(mood) as Mood}`);
+
+  if (mean === null) {
+    return <Text color="muted">{t('journal.chartEmpty')}</Text>;
+  }
+  return (
+    <Card>
+      <Row>
+        <Column grow>
+          <Text variant="small" color="muted">
+            {t('journal.summary', {
+              count: logged.length,
+              mood: nameOf(mean).toLowerCase(),
+            })}
+          </Text>
+        </Column>
+        <IconButton
+          icon={asList ? ChartLine : List}
+          label={t(asList ? 'journal.asChart' : 'journal.asList')}
+          onPress={() => setAsList(!asList)}
+        />
+      </Row>
+      {asList ? (
+        logged.reverse().map(({date, mood}) => (
+          <Row key={date} spread accessible>
+            <Text variant="small">
+              {capitalize(format.date(date, 'medium'))}
+            </Text>
+            <Text variant="label">{nameOf(mood)}</Text>
+          </Row>
+        ))
+      ) : (
+        <View
+          aria-hidden
+          testID="mood-chart"
+          style={styles.chart}
+          onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
+          {width > 0 && (
+            <LineChart
+              data={days.map(({date, mood}) => ({
+                day: format.date(date, 'short'),
+                mood,
+              }))}
+              xKey="day"
+              yKey="mood"
+              width={width}
+              height={HEIGHT}
+              yDomain={[1, 5]}
+              formatYLabel={nameOf}
+              connectNulls={false}
+              dots={{radius: 3.5, fill: colors.primary, strokeWidth: 0}}
+              showHorizontalGridLines
+              legend={false}
+              theme={{
+                background: colors.card,
+                plotBackground: colors.card,
+                grid: colors.border,
+                axis: colors.border,
+                text: colors.muted,
+                mutedText: colors.muted,
+                series: [colors.primary],
+                typography: {fontFamily: fonts.regular, axisLabelSize: 12},
+              }}
+            />
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({chart: {height: HEIGHT}});

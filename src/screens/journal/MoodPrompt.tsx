@@ -1,0 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Section} from '../../components/Section';
+import {KeyReminder} from '../keys/KeyReminder';
+import {MoodPicker} from './MoodPicker';
+
+/** On Home: a tap on a face starts a journal entry. */
+export function MoodPrompt() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Section title={t('journal.howToday')}>
+      <MoodPicker onPick={mood => navigation.navigate('EntryEditor', {mood})} />
+      <KeyReminder />
+    </Section>
+  );
+}

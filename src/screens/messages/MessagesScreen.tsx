@@ -1,0 +1,91 @@
+import {useNavigation} from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import {useTranslation} from 'react-i18next';
+import {otherParty} from '../../../domain/booking/booking';
+import type {Conversation} from '../../../domain/conversation';
+import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {ListRow} from '../../components/ListRow';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {Section} from '../../components/Section';
+import {Tag} from '../../components/Tag';
+import {useUser} from '../../store/store';
+import {useFormat} from '../../utils/useFormat';
+import {useNow} from '../../utils/useNow';
+import {KeyReminder} from '../keys/KeyReminder';
+import {useConversations} from './useConversations';
+
+function ConversationRow({thread, now}: {thread: Conversation; now: number}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {id} = useUser();
+  const {name} = otherParty(thread, id);
+  const when = useFormat().dayAndTime(thread.lastMessageAt, now);
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} size={48} />}
+      title={name}
+      subtitle={
+        thread.lastSenderId
+          ? t(
+              thread.lastSenderId === id
+                ? 'messages.youWrote'
+                : 'messages.theyWrote',
+              {when},
+            )
+          : t('messages.start')
+      }
+      trailing={thread.unreadBy === id && <Tag label={t('messages.unread')} />}
+      onPress={() => navigation.navigate('Thread', {threadId: thread.id})}
+    />
+  );
+}
+
+export function MessagesScreen() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const isPatient = useUser().role === 'patient';
+  const {query, conversations, showMore} = useConversations();
+
+  return (
+    <Screen>
+      <KeyReminder />
+      <Section title={t('messages.title')}>
+        <Loaded
+          query={query}
+          empty={
+            <EmptyState
+              icon={MessageCircle}
+              title={t('messages.none')}
+              text={t(
+                `messages.noneText.${isPatient ? 'patient' : 'therapist'}`,
+              )}>
+              {isPatient && (
+                <Button
+                  label={t('messages.find')}
+                  onPress={() => navigation.navigate('Browse')}
+                />
+              )}
+            </EmptyState>
+          }>
+          {() =>
+            conversations.map(thread => (
+              <ConversationRow key={thread.id} thread={thread} now={now} />
+            ))
+          }
+        </Loaded>
+        {showMore && (
+          <Button
+            variant="text"
+            label={t('common.showMore')}
+            onPress={showMore}
+          />
+        )}
+      </Section>
+    </Screen>
+  );
+}

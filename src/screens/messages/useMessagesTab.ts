@@ -1,0 +1,29 @@
+import type {BottomTabNavigationOptions} from '@react-navigation/bottom-tabs';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import {useTranslation} from 'react-i18next';
+import {useTheme} from '../../context/ThemeContext';
+import {tabOptions} from '../../navigation/navigators';
+import {useUnreadConversationsQuery} from '../../store/conversations';
+import {useUser} from '../../store/store';
+
+/** The Messages tab, with the number of unread conversations as its badge. */
+export function useMessagesTab(): BottomTabNavigationOptions {
+  const {t} = useTranslation();
+  const {colors, fonts} = useTheme();
+  const count = useUnreadConversationsQuery(useUser().role).data?.length;
+  const plain = tabOptions(t('messages.title'), MessageCircle);
+
+  return count
+    ? {
+        ...plain,
+        tabBarBadge: count,
+        tabBarAccessibilityLabel: t('messages.unreadTab', {count}),
+        tabBarBadgeStyle: {
+          backgroundColor: colors.primary,
+          color: colors.onPrimary,
+          fontFamily: fonts.bold,
+          fontSize: 12,
+        },
+      }
+    : plain;
+}

@@ -1,0 +1,109 @@
+import {useNavigation} from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {Field} from '../../components/Field';
+import {Screen} from '../../components/Screen';
+import {Skeleton} from '../../components/Skeleton';
+import {useKeys} from '../../store/store';
+import {showFailure, showSuccess} from '../../utils/toast';
+import {KeyReminder, useAskToSaveCode} from '../keys/KeyReminder';
+import {DiscardSheet} from './DiscardSheet';
+import type {Editor} from './useEditor';
+
+interface EditorScreenProps<Fields> {
+  editor: Editor<Fields>;
+  words: 'journal' | 'notes';
+  /** Why it cannot be saved as it is. Shown by Save once that has been tried. */
+  problem?: string;
+  /** Its place in the list, where that is not the time of writing. */
+  at?: number;
+  children: ReactNode;
+}
+
+export function EditorScreen<Fields>({
+  editor,
+  words,
+  problem,
+  at,
+  children,
+}: EditorScreenProps<Fields>) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const canWrite = useKeys().status === 'ready';
+  const askToSaveCode = useAskToSaveCode();
+  const [asking, setAsking] = useState<'delete' | 'discard'>();
+  const [tried, setTried] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const stopAsking = () => setAsking(undefined);
+
+  async function finish(content: Fields | null) {
+    setBusy(true);
+    stopAsking();
+    try {
+      await editor.submit(content, at);
+      navigation.goBack();
+      if (content) {
+        showSuccess(t(`${words}.saved`));
+        askToSaveCode();
+      }
+    } catch (failure) {
+      showFailure(failure);
+      setBusy(false);
+    }
+  }
+
+  return (
+    <Screen
+      title={t(editor.exists ? `${words}.edit` : `${words}.new`)}
+      footer={
+        <Field error={tried ? problem : undefined}>
+          <Button
+            label={t('common.save')}
+            busy={busy}
+            disabled={editor.loading || !canWrite}
+            onPress={() => (problem ? setTried(true) : finish(editor.fields))}
+          />
+        </Field>
+      }>
+      {!canWrite && <KeyReminder />}
+      {editor.restored && (
+        <Banner
+          text={t('keys.draftRestored')}
+          action={{
+            label: t('keys.discard'),
+            onPress: () => setAsking('discard'),
+          }}
+        />
+      )}
+      {editor.loading ? <Skeleton /> : children}
+      {editor.exists && canWrite && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t(`${words}.delete`)}
+          onPress={() => setAsking('delete')}
+        />
+      )}
+      <ConfirmSheet
+        visible={asking === 'delete'}
+        title={t(`${words}.deleteTitle`)}
+        text={t('keys.cannotUndo')}
+        confirm={{
+          variant: 'danger',
+          label: t('common.delete'),
+          onPress: () => finish(null),
+        }}
+        onClose={stopAsking}
+      />
+      <DiscardSheet
+        visible={asking === 'discard'}
+        onDiscard={editor.discardDraft}
+        onClose={stopAsking}
+      />
+    </Screen>
+  );
+}
