@@ -15,6 +15,7 @@ import {KeyGate} from '../keys/KeyGate';
 import {CrisisOffer} from '../crisis/CrisisOffer';
 import {EditorScreen} from '../sealed/EditorScreen';
 import {useEditor} from '../sealed/useEditor';
+import {MoodPicker} from './MoodPicker';
 
 function EntryEditor({entryId, mood: tapped}: Routes['EntryEditor']) {
   const {t} = useTranslation();

@@ -10,6 +10,7 @@ import {
   type Firestore,
   type Timestamp,
 } from 'firebase/firestore';
+import {Refusal} from '../../../domain/refusal';
 import {
   targetOf,
   type Change,
