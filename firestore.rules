@@ -239,6 +239,7 @@ service cloud.firestore {
         allow create, update: if isUser(userId) && inThread()
           && hasExactly(written(), ['readUpTo'])
           && written().readUpTo is int
+          && (resource == null || written().readUpTo >= resource.data.readUpTo)
           && written().readUpTo <= request.time.toMillis();
       }
     }

@@ -63,7 +63,7 @@ export function sideOf(
 }
 
 export const otherParty = (
-  booking: Booking,
+  booking: Pick<Booking, `${'patient' | 'therapist'}${'Id' | 'Name'}`>,
   userId: string,
 ): {id: string; name: string} =>
   booking.patientId === userId

@@ -7,6 +7,7 @@ import type {Area} from './core/area';
 import {directory} from './directory';
 import {earnings} from './earnings';
 import {matching} from './matching';
+import {messages} from './messages';
 import {practice} from './practice';
 import {scheduling} from './scheduling';
 import {threads} from './threads';
@@ -24,6 +25,7 @@ const areas: Area[] = Object.values({
   earnings,
   scheduling,
   threads,
+  messages,
   verification,
 });
 

@@ -3,8 +3,14 @@ import {useEffect} from 'react';
 import type {User} from '../../domain/account/user';
 import {useTheme} from '../context/ThemeContext';
 import {api} from '../store/api';
-import {useAppDispatch, useAppSelector, useOptionalUser} from '../store/store';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useKeys,
+  useOptionalUser,
+} from '../store/store';
 import {EntryNavigator} from './EntryNavigator';
+import {OfflineCopies} from './OfflineCopies';
 import {PatientNavigator} from './PatientNavigator';
 import {TherapistNavigator} from './TherapistNavigator';
 import {useAccountPreferences} from './useAccountPreferences';
@@ -25,6 +31,7 @@ export function Gate() {
   const dispatch = useAppDispatch();
   const {status, justJoined} = useAppSelector(state => state.account);
   const user = useOptionalUser();
+  const {canRead} = useKeys();
   useAccountPreferences(user);
 
   // After the last account's screens have gone, so that none of them asks again.
@@ -45,6 +52,7 @@ export function Gate() {
       }}
       documentTitle={{enabled: false}}>
       {!user && <EntryNavigator />}
+      {user && canRead && <OfflineCopies />}
       {user?.role === 'patient' && <PatientNavigator />}
       {user?.role === 'therapist' && <TherapistNavigator />}
       {user?.role === 'verifier' && <VerifierNavigator />}

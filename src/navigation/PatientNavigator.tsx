@@ -1,3 +1,4 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Calendar from 'lucide-react-native/icons/calendar';
 import {useTranslation} from 'react-i18next';
 import {CheckoutScreen} from '../screens/booking/CheckoutScreen';
@@ -5,7 +6,12 @@ import {SessionDetailScreen} from '../screens/booking/SessionDetailScreen';
 import {BrowseScreen} from '../screens/browse/BrowseScreen';
 import {CrisisScreen} from '../screens/crisis/CrisisScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
+import {EntryEditorScreen} from '../screens/journal/EntryEditorScreen';
+import {JournalScreen} from '../screens/journal/JournalScreen';
 import {RecoveryCodeScreen} from '../screens/keys/RecoveryCodeScreen';
+import {MessagesScreen} from '../screens/messages/MessagesScreen';
+import {ThreadScreen} from '../screens/messages/ThreadScreen';
+import {useMessagesTab} from '../screens/messages/useMessagesTab';
 import {MatchesScreen} from '../screens/matching/MatchesScreen';
 import {QuestionnaireScreen} from '../screens/matching/QuestionnaireScreen';
 import {PaymentsScreen} from '../screens/payments/PaymentsScreen';
@@ -21,6 +27,7 @@ import {
 
 function PatientTabs() {
   const {t} = useTranslation();
+  const messagesTab = useMessagesTab();
 
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
@@ -28,6 +35,16 @@ function PatientTabs() {
         name="Home"
         component={HomeScreen}
         options={tabOptions(t('sessions.tab'), Calendar)}
+      />
+      <Tabs.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={messagesTab}
+      />
+      <Tabs.Screen
+        name="Journal"
+        component={JournalScreen}
+        options={tabOptions(t('journal.title'), BookOpen)}
       />
     </Tabs.Navigator>
   );
@@ -41,6 +58,8 @@ export function PatientNavigator() {
       <Stack.Screen name="Checkout" component={CheckoutScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="Payments" component={PaymentsScreen} />
+      <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
+      <Stack.Screen name="Thread" component={ThreadScreen} />
       <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
       <Stack.Screen name="Crisis" component={CrisisScreen} />
       <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />

@@ -7,6 +7,10 @@ import {CrisisScreen} from '../screens/crisis/CrisisScreen';
 import {EarningsScreen} from '../screens/earnings/EarningsScreen';
 import {PayoutAccountScreen} from '../screens/earnings/PayoutAccountScreen';
 import {RecoveryCodeScreen} from '../screens/keys/RecoveryCodeScreen';
+import {MessagesScreen} from '../screens/messages/MessagesScreen';
+import {ThreadScreen} from '../screens/messages/ThreadScreen';
+import {useMessagesTab} from '../screens/messages/useMessagesTab';
+import {NoteEditorScreen} from '../screens/notes/NoteEditorScreen';
 import {AgendaScreen} from '../screens/practice/AgendaScreen';
 import {DashboardScreen} from '../screens/practice/DashboardScreen';
 import {AvailabilityScreen} from '../screens/practice/hours/AvailabilityScreen';
@@ -26,6 +30,7 @@ import {useNotices} from './useNotices';
 
 function TherapistTabs() {
   const {t} = useTranslation();
+  const messagesTab = useMessagesTab();
   useNotices();
 
   return (
@@ -45,6 +50,11 @@ function TherapistTabs() {
         component={PatientsScreen}
         options={tabOptions(t('practice.patients.title'), Users)}
       />
+      <Tabs.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={messagesTab}
+      />
     </Tabs.Navigator>
   );
 }
@@ -61,6 +71,8 @@ export function TherapistNavigator() {
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
+      <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+      <Stack.Screen name="Thread" component={ThreadScreen} />
       <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
       <Stack.Screen name="Crisis" component={CrisisScreen} />
     </Stack.Navigator>

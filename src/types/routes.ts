@@ -1,9 +1,12 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Mood} from '../../domain/journal';
 import type {Listing} from '../../domain/therapist/listing';
 
 export type TabRoutes = {
   Home: undefined;
+  Messages: undefined;
+  Journal: undefined;
   Dashboard: undefined;
   Agenda: undefined;
   Patients: undefined;
@@ -39,6 +42,7 @@ export type Routes = {
   PatientDetail: {patientId: string};
 
   RecoveryCode: undefined;
+  EntryEditor: {entryId?: string; mood?: Mood};
   Thread: {threadId: string};
   NoteEditor: {patientId: string; bookingId?: string; noteId?: string};
 };

@@ -13,6 +13,7 @@ export interface Job {
 export const WATCHED = {
   onBookingWrite: 'bookings',
   onAvailabilityWrite: 'availability',
+  onThreadActivity: 'threads/{threadId}/{part}',
 } as const;
 
 /**

@@ -15,6 +15,7 @@ import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
 import {FindTherapist} from '../matching/FindTherapist';
 import {PaymentsLink} from '../payments/PaymentsLink';
+import {MoodPrompt} from '../journal/MoodPrompt';
 import {NextSessionCard} from './NextSessionCard';
 import {usePatientSessions} from './usePatientSessions';
 
@@ -56,6 +57,7 @@ export function HomeScreen() {
           )
         }
       </Loaded>
+      <MoodPrompt />
       {later.length > 0 && (
         <Section title={t('sessions.later')}>{later.map(rowOf)}</Section>
       )}
