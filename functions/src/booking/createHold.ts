@@ -13,7 +13,8 @@ import {requireConsents} from '../account/consents';
 import {refreshBusyIfStale} from '../calendar/busy';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
-import {readHours} from '../scheduling/hours';
+import {once} from '../core/once';
+import {readHours, type Hours} from '../scheduling/hours';
 import {bookings} from './bookings';
 import {retryOnConflict} from './conflicts';
 import {draftBooking} from './draftBooking';
@@ -32,40 +33,14 @@ const ownSessionsAround = ({db}: Context, patientId: string, startAt: number) =>
     .limit(1)
     .get();
 
-async function holdSlot(
+async function writeHold(
   context: Context,
   patient: User,
   slot: Slot,
+  hours: Hours,
 ): Promise<Hold> {
   const {db, now} = context;
-  const {therapistId, startAt} = slot;
-  const [known, checkout, overlapping] = await Promise.all([
-    readHours(db, therapistId),
-    checkouts(db).doc(patient.id).get(),
-    ownSessionsAround(context, patient.id, startAt),
-    requireConsents(context, patient.id, REQUIRED_CONSENTS),
-  ]);
-
-  const earlier = checkout.data();
-  if (earlier) {
-    const isSame =
-      earlier.therapistId === therapistId && earlier.startAt === startAt;
-    if (isSame && earlier.expiresAt > now()) {
-      return earlier;
-    }
-    const left = await settlePayment(context, earlier.bookingId, {
-      release: true,
-    });
-    if (left?.status === 'pending') {
-      throw new Refusal('paymentInProgress');
-    }
-    return holdSlot(context, patient, slot);
-  }
-  if (!overlapping.empty) {
-    throw new Refusal('ownSessionOverlaps');
-  }
-
-  const hours = await refreshBusyIfStale(context, known);
+  const {startAt} = slot;
   const {listing, offered} = hours;
   if (!listing || !offered) {
     throw new Refusal(listing ? 'slotTaken' : 'therapistUnavailable');
@@ -84,18 +59,64 @@ async function holdSlot(
   const batch = db.batch();
   takeInterval(batch, hours, intervalOf(booking, expiresAt), now());
   await batch
-    .create(checkout.ref, hold)
+    .create(checkouts(db).doc(patient.id), hold)
     .create(bookings(db).doc(id), booking)
     .create(payments(db).doc(id), payment)
     .commit();
   return hold;
 }
 
+function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
+  const {db, now} = context;
+  const {therapistId, startAt} = slot;
+  // A rival's write changes neither of these, so a conflict does not repeat them.
+  const checkPatient = once(() =>
+    Promise.all([
+      ownSessionsAround(context, patient.id, startAt),
+      requireConsents(context, patient.id, REQUIRED_CONSENTS),
+    ]),
+  );
+
+  return retryOnConflict(async () => {
+    const [hours, checkout, [overlapping]] = await Promise.all([
+      readHours(db, therapistId),
+      checkouts(db).doc(patient.id).get(),
+      checkPatient(),
+    ]);
+
+    const earlier = checkout.data();
+    if (earlier) {
+      const isSame =
+        earlier.therapistId === therapistId && earlier.startAt === startAt;
+      if (isSame && earlier.expiresAt > now()) {
+        return earlier;
+      }
+      const left = await settlePayment(context, earlier.bookingId, {
+        release: true,
+      });
+      if (left?.status === 'pending') {
+        throw new Refusal('paymentInProgress');
+      }
+      return holdSlot(context, patient, slot);
+    }
+    if (!overlapping.empty) {
+      throw new Refusal('ownSessionOverlaps');
+    }
+
+    return writeHold(
+      context,
+      patient,
+      slot,
+      await refreshBusyIfStale(context, hours),
+    );
+  });
+}
+
 /** Asking again for the same slot gives the same hold, with no more time. Asking for another gives up the first. */
 export const createHold = handle(
   createHoldCall,
   async (context, patient, slot) => ({
-    ...(await retryOnConflict(() => holdSlot(context, patient, slot))),
+    ...(await holdSlot(context, patient, slot)),
     serverNow: context.now(),
   }),
 );
