@@ -38,14 +38,23 @@ export async function holdSlot(
   return {...hold, expiresAt: Date.now() + hold.expiresAt - serverNow};
 }
 
+interface PaymentAttempt extends Pick<CardRequest, 'payLabel'> {
+  bookingId: string;
+  /** On a slow connection, Checkout can close before the sheet is ready. */
+  hasLeft(): boolean;
+}
+
 /** Safe to repeat: a card that was already accepted is not asked for again. */
 export async function payForHold(
   {backend, cardSheet}: Services,
-  {bookingId, payLabel}: {bookingId: string; payLabel: string},
+  {bookingId, payLabel, hasLeft}: PaymentAttempt,
 ): Promise<'confirmed' | 'closed'> {
   const {clientSecret} = await callServer(backend, startPaymentCall, {
     bookingId,
   });
+  if (hasLeft()) {
+    return 'closed';
+  }
   if (clientSecret && !(await cardSheet.present({clientSecret, payLabel}))) {
     return 'closed';
   }

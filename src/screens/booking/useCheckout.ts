@@ -67,7 +67,11 @@ export function useCheckout(
   async function pay(held: Hold | undefined) {
     if (held) {
       setState({step: 'pay'});
-      await payForHold({bookingId: held.bookingId, payLabel: payLabelOf(held)})
+      await payForHold({
+        bookingId: held.bookingId,
+        payLabel: payLabelOf(held),
+        hasLeft: () => !lastRequest.current,
+      })
         .unwrap()
         .catch(failure => fail(failure, 'pay'));
     }
@@ -94,6 +98,7 @@ export function useCheckout(
       lastRequest.current?.then(
         ({data}) => data && releaseHold({bookingId: data.bookingId}),
       );
+      lastRequest.current = undefined;
     },
     [releaseHold],
   );
