@@ -1,3 +1,5 @@
+import type {Side} from './booking';
+
 /** Who came to a session, by the server's clock. Each instant is written once. */
 export interface Attendance {
   /** Each side's first check-in at or after the start. */
@@ -19,7 +21,7 @@ export const NO_ATTENDANCE: Attendance = {
 /** A booking's attendance after one more check-in. */
 export function withCheckIn(
   {attendance, startAt}: {attendance: Attendance; startAt: number},
-  {side, connected}: {side: 'patient' | 'therapist'; connected: boolean},
+  {side, connected}: {side: Side; connected: boolean},
   now: number,
 ): Attendance {
   const next = {...attendance};

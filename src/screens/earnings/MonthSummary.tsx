@@ -1,12 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import type {MonthEarnings} from '../../../domain/earnings/ledger';
 import {Card} from '../../components/Card';
-import {Fact} from '../../components/Fact';
-import {Column} from '../../components/Layout';
+import {Column, Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {useTheme} from '../../context/ThemeContext';
 import {useFormat} from '../../utils/useFormat';
 import {NetBreakdown} from './NetBreakdown';
+
+const SHARES = [
+  ['paid', 'paidOutMinor'],
+  ['owed', 'owedMinor'],
+  ['upcoming', 'upcomingMinor'],
+] as const;
 
 export function MonthSummary({earnings}: {earnings: MonthEarnings}) {
   const {t} = useTranslation();
@@ -26,21 +31,21 @@ export function MonthSummary({earnings}: {earnings: MonthEarnings}) {
             {money(earnings.netMinor)}
           </Text>
         </Column>
+        <Column gap={4}>
+          {SHARES.map(([share, figure]) => (
+            <Row key={share} accessible spread wrap gap={0}>
+              <Text variant="small" color="onBar">
+                {t(`earnings.shares.${share}`)}
+              </Text>
+              <Text variant="label" color="onBar">
+                {money(earnings[figure])}
+              </Text>
+            </Row>
+          ))}
+        </Column>
       </Card>
       <Card>
         <NetBreakdown figures={earnings} currency={currency} />
-        <Fact
-          label={t('earnings.shares.paid')}
-          value={money(earnings.paidOutMinor)}
-        />
-        <Fact
-          label={t('earnings.shares.owed')}
-          value={money(earnings.owedMinor)}
-        />
-        <Fact
-          label={t('earnings.shares.upcoming')}
-          value={money(earnings.upcomingMinor)}
-        />
       </Card>
     </Column>
   );

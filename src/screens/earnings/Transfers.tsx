@@ -35,7 +35,7 @@ export function Transfers() {
                 key={id}
                 icon={ArrowDownToLine}
                 title={format.money(amountMinor, currency)}
-                subtitle={`${format.date(createdAt, 'withYear')} · ${id}`}
+                subtitle={`${format.date(createdAt, 'withYear')}\n${id}`}
                 trailing={
                   <Tag
                     tone={TONES[status]}

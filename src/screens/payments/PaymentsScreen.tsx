@@ -35,7 +35,7 @@ function PaymentCard({payment, onPress}: {payment: Payment; onPress(): void}) {
         />
       </Row>
       <Column gap={4}>
-        <Fact label={t('booking.sessionWith')} value={therapistName} />
+        <Text>{therapistName}</Text>
         <Fact
           label={t('payments.sessionOn')}
           value={format.date(startAt, 'withYear')}
