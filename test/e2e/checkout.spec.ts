@@ -1,0 +1,128 @@
+import {MINUTE} from '../../domain/time';
+import {expect, test} from '../support/browser';
+import {chooseCard, payAtCheckout, payButton} from '../support/checkout';
+import {chooseSlot, openProfile, reachCheckout} from '../support/finding';
+
+const statusesIn = async (server, collection, therapist) => {
+  const {docs} = await server.context.db
+    .collection(collection)
+    .where('therapistId', '==', therapist.id)
+    .get();
+  return docs.map(document => document.get('status')).sort();
+};
+
+test('acceptance 3: two patients try to pay for one slot, one is confirmed and the other sees that it is taken', async ({
+  newPhone,
+  server,
+}) => {
+  const therapist = await server.therapist({displayName: 'Olga Disputada'});
+  const phones = await Promise.all(
+    [1, 2].map(async () => {
+      const phone = await newPhone(await server.patient());
+      await openProfile(phone, therapist);
+      await phone.button('Siguiente día libre').click();
+      await phone.page
+        .getByTestId(/^slot-/)
+        .first()
+        .click();
+      return phone;
+    }),
+  );
+
+  const outcomes = await Promise.all(
+    phones.map(async phone => {
+      await phone.button(/^Reservar /).click();
+      const taken = phone.text('Esa hora ya está ocupada');
+      await expect(taken.or(payButton(phone))).toBeVisible();
+      if (await taken.isVisible()) {
+        await expect(phone.button('Elegir otra hora')).toBeEnabled();
+        return 'taken';
+      }
+      await payAtCheckout(phone);
+      await phone.button('Ver mis sesiones').click();
+      await expect(phone.text('Tu próxima sesión')).toBeVisible();
+      return 'booked';
+    }),
+  );
+
+  expect(outcomes.sort()).toEqual(['booked', 'taken']);
+  expect(await statusesIn(server, 'bookings', therapist)).toEqual([
+    'confirmed',
+  ]);
+  expect(await statusesIn(server, 'payments', therapist)).toEqual([
+    'succeeded',
+  ]);
+});
+
+test('a patient gives the consents, is declined, passes 3-D Secure with another card and gets a receipt', async ({
+  newPhone,
+  server,
+}) => {
+  const patient = await server.patient({consents: []});
+  const therapist = await server.therapist({
+    displayName: 'Berta Cobranza',
+    country: 'CL',
+    listing: {priceMinor: 35_000},
+  });
+  const phone = await newPhone(patient);
+  await reachCheckout(phone, therapist);
+
+  await phone.checkbox(/datos de salud/).click();
+  await expect(phone.button('Continuar')).toBeDisabled();
+  await phone.checkbox(/a distancia/).click();
+  await phone.button('Continuar').click();
+  await phone.button('Pagar 35.000 CLP').click();
+  await chooseCard(phone, 'declined');
+  await expect(phone.text('Tu banco no aceptó el pago')).toBeVisible();
+  expect(await statusesIn(server, 'bookings', therapist)).toEqual([]);
+
+  await phone.button('Probar con otra tarjeta').click();
+  await chooseCard(phone, 'secure');
+  await phone.button('Approve').click();
+  await expect(phone.heading('Tu sesión está reservada')).toBeVisible();
+
+  await expect.poll(() => server.mailTo(patient)).toHaveLength(1);
+  const [{subject}] = await server.mailTo(patient);
+  await phone.button('Ver mis sesiones').click();
+  await phone.button(/^Pagos/).click();
+  await expect(phone.button(/35\.000\sCLP/)).toContainText(
+    subject.split(' ').pop(),
+  );
+});
+
+test('a hold counts down, waits out being offline, ends on leaving, and is confirmed by the webhook when the phone’s request is lost', async ({
+  newPhone,
+  server,
+}) => {
+  const therapist = await server.therapist({displayName: 'Nuria Espera'});
+  const phone = await newPhone();
+  await phone.page.clock.install();
+  await phone.signIn(await server.patient());
+  const startAt = await reachCheckout(phone, therapist);
+  const countdown = phone.page.getByRole('timer');
+  await expect(countdown).toContainText(/ [89]:\d\d/);
+
+  await phone.airplaneMode(true);
+  await expect(
+    phone.text('Necesitas conexión para reservar y pagar'),
+  ).toBeVisible();
+  await expect(payButton(phone)).toBeDisabled();
+  await phone.page.clock.fastForward(11 * MINUTE);
+  await phone.airplaneMode(false);
+  await expect(phone.text('Se acabó el tiempo para pagar')).toBeVisible();
+  await phone.button('Apartarla de nuevo').click();
+  // The phone's clock is now eleven minutes fast.
+  await expect(countdown).toContainText(/ [7-9]:\d\d/);
+
+  await phone.button('Atrás').click();
+  await expect
+    .poll(() => statusesIn(server, 'bookings', therapist))
+    .toEqual([]);
+
+  await chooseSlot(phone, startAt);
+  await phone.page.route('**/confirmBooking', route => route.abort());
+  await payAtCheckout(phone);
+  expect(await statusesIn(server, 'payments', therapist)).toEqual([
+    'succeeded',
+  ]);
+});
