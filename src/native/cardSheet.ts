@@ -1,10 +1,12 @@
 import {
   PaymentSheetError,
   confirmPaymentSheetPayment,
+  handleURLCallback,
   initPaymentSheet,
   initStripe,
   presentPaymentSheet,
 } from '@stripe/stripe-react-native';
+import {Linking} from 'react-native';
 import {Refusal} from '../../domain/refusal';
 import {darkTheme, lightTheme} from '../context/theme';
 import type {CardSheet} from '../services/payments';
@@ -18,31 +20,35 @@ const appearance = {
   },
 };
 
-export const createCardSheet = ({
-  STRIPE_PUBLISHABLE_KEY,
-}: Settings): CardSheet => ({
-  async present({clientSecret, payLabel}) {
-    await initStripe({publishableKey: STRIPE_PUBLISHABLE_KEY});
-    const prepared = await initPaymentSheet({
-      paymentIntentClientSecret: clientSecret,
-      merchantDisplayName: 'Amaina',
-      primaryButtonLabel: payLabel,
-      appearance,
-      // The one-step sheet stays open after a decline, when the hold is already released.
-      customFlow: true,
-    });
-    if (prepared.error) {
-      throw new Refusal('paymentsUnavailable');
-    }
+export function createCardSheet({STRIPE_PUBLISHABLE_KEY}: Settings): CardSheet {
+  // On iOS, this closes the web page on which some banks check a payment.
+  Linking.addEventListener('url', ({url}) => handleURLCallback(url));
 
-    const {error, didCancel} = await presentPaymentSheet();
-    if (didCancel || error?.code === PaymentSheetError.Canceled) {
-      return false;
-    }
-    if (error) {
-      throw new Refusal('paymentsUnavailable');
-    }
-    const confirmed = await confirmPaymentSheetPayment();
-    return confirmed.error?.code !== PaymentSheetError.Canceled;
-  },
-});
+  return {
+    async present({clientSecret, payLabel}) {
+      await initStripe({publishableKey: STRIPE_PUBLISHABLE_KEY});
+      const prepared = await initPaymentSheet({
+        paymentIntentClientSecret: clientSecret,
+        merchantDisplayName: 'Amaina',
+        primaryButtonLabel: payLabel,
+        returnURL: 'amaina://stripe-redirect',
+        appearance,
+        // The one-step sheet stays open after a decline, when the hold is already released.
+        customFlow: true,
+      });
+      if (prepared.error) {
+        throw new Refusal('paymentsUnavailable');
+      }
+
+      const {error, didCancel} = await presentPaymentSheet();
+      if (didCancel || error?.code === PaymentSheetError.Canceled) {
+        return false;
+      }
+      if (error) {
+        throw new Refusal('paymentsUnavailable');
+      }
+      const confirmed = await confirmPaymentSheetPayment();
+      return confirmed.error?.code !== PaymentSheetError.Canceled;
+    },
+  };
+}
