@@ -11,7 +11,8 @@ import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
-import {slotsApi, useSessionsQuery} from '../../store/sessions';
+import {useHomeSessionsQuery} from '../../store/homeSessions';
+import {slotsApi} from '../../store/sessions';
 import {useAppDispatch} from '../../store/store';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
@@ -34,7 +35,7 @@ export function DashboardScreen() {
     from: startOfDate(today, format.timeZone) - HOUR,
     to: startOfDate(addDays(today, 1), format.timeZone) + HOUR,
   };
-  const near = useSessionsQuery({
+  const near = useHomeSessionsQuery({
     ...range,
     as: 'therapist',
     statuses: ['confirmed', 'completed', 'no_show'],

@@ -10,6 +10,7 @@ import {usePatientQuery} from '../../store/patients';
 import {useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {useFormat} from '../../utils/useFormat';
+import {PatientNotes} from '../notes/PatientNotes';
 import {ActionTiles} from './ActionTiles';
 import {SessionHistory} from './SessionHistory';
 
@@ -78,6 +79,7 @@ export function PatientDetailScreen({
         ]}
       />
       {patient && <SessionHistory patientId={patientId} />}
+      <PatientNotes patientId={patientId} />
     </Screen>
   );
 }
