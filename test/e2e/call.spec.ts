@@ -1,3 +1,4 @@
+import {accountKeyOf, newSecret} from '../../domain/sealing/keys';
 import {MINUTE} from '../../domain/time';
 import {expect, test} from '../support/browser';
 import {
@@ -19,13 +20,14 @@ async function sessionIn(minutes, {newPhone, server}, elenasPhone) {
     newPhone(patient, elenasPhone),
     newPhone(therapist),
   ]);
-  const {id} = await server.session(
+  const {id, roomName} = await server.session(
     patient,
     therapist,
     Date.now() + minutes * MINUTE,
   );
   return {
     patient,
+    roomName,
     elena,
     sara,
     booking: server.context.db.doc(`bookings/${id}`),
@@ -199,4 +201,42 @@ test('a call survives a killed app, a poor connection, and a dropped one after m
       before.localCertificateId,
     );
   });
+});
+
+test('someone without their key starts a new one while the other waits, and the signalling stays sealed', async ({
+  newPhone,
+  server,
+}) => {
+  const {patient, roomName, elena, sara, expectBothSee} = await sessionIn(2, {
+    newPhone,
+    server,
+  });
+  const {db} = server.context;
+  const published = `publicKeys/${patient.id}`;
+  const {keys} = await server.read(published);
+  await db
+    .doc(published)
+    .set({keys: [...keys, accountKeyOf(newSecret()).publicKey]});
+  const signals = async () =>
+    (await db.collection(`rooms/${roomName}/signals`).get()).docs;
+
+  await joinCall(sara);
+  await expect.poll(async () => (await signals()).length).toBeGreaterThan(0);
+  await sara.button('Entendido').click();
+  await expect(sara.text('La clave de Elena Paz cambió')).toBeHidden();
+
+  await openLobby(elena);
+  await elena.button('Perdí mi código').click();
+  await elena.button('Crear clave nueva').click();
+  await elena.button('Entrar ahora').click();
+
+  await expectBothSee();
+  await expect(sara.text('La clave de Elena Paz cambió')).toBeVisible();
+  for (const signal of await signals()) {
+    const sealed = signal.get('sealed');
+    const decoded = Buffer.from(sealed.split('.').at(-1), 'base64');
+    expect(`${sealed} ${decoded}`).not.toMatch(
+      /fingerprint|candidate|presence/,
+    );
+  }
 });

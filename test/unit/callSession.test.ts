@@ -3,7 +3,7 @@ import {UNMEASURED, judgeQuality} from '../../domain/call/quality';
 import {MINUTE} from '../../domain/time';
 import {keepCheckingIn} from '../../src/services/call/checkIns';
 import {LocalMedia} from '../../src/services/call/localMedia';
-import {Observable} from '../../src/services/call/observable';
+import {observable} from '../../src/services/vault/observable';
 import {fakeHardware} from '../support/webrtc';
 
 describe('microphone and camera', () => {
@@ -60,9 +60,9 @@ describe('microphone and camera', () => {
       for (const wasOn of [true, false]) {
         await media.setCamera(wasOn);
         await media[pause](true);
-        expect(media.getState().camera).toBeNull();
+        expect(media.state.get().camera).toBeNull();
         await media[pause](false);
-        expect(media.getState().camera !== null).toBe(wasOn);
+        expect(media.state.get().camera !== null).toBe(wasOn);
       }
     },
   );
@@ -89,7 +89,7 @@ describe('check-ins', () => {
   afterEach(() => jest.useRealTimers());
 
   function openRoom(startAt, checkIn) {
-    const meeting = new Observable({phase: 'waiting'});
+    const meeting = {state: observable({phase: 'waiting'})};
     keepCheckingIn({meeting, startAt, serverNow: Date.now, checkIn});
     return meeting;
   }
@@ -107,7 +107,7 @@ describe('check-ins', () => {
       'reconnecting',
       'connected',
     ]) {
-      meeting.update({phase});
+      meeting.state.set({phase});
     }
     await jest.advanceTimersByTimeAsync(MINUTE);
 

@@ -12,6 +12,7 @@ import type {LocalMedia} from '../../services/call/localMedia';
 import {WAITING} from '../../services/call/meeting';
 import {enterRoom, type Admission} from '../../services/call/room';
 import {useNow} from '../../utils/useNow';
+import {KeyChangeNotice} from '../keys/KeyChangeNotice';
 import type {Ending} from './CallEnded';
 import {CallNotices} from './CallNotices';
 import {Controls} from './Controls';
@@ -20,19 +21,19 @@ import {Stage} from './Stage';
 
 interface CallProps {
   booking: Booking;
-  /** The other person's. */
-  name: string;
+  peer: {id: string; name: string};
   media: LocalMedia;
   admission: Admission;
   onEnd(ending: Ending): void;
 }
 
-export function Call({booking, name, media, admission, onEnd}: CallProps) {
+export function Call({booking, peer, media, admission, onEnd}: CallProps) {
   const {t} = useTranslation();
   const services = useServices();
   const now = useNow(5 * SECOND) + admission.clockOffset;
   const [meeting, setMeeting] = useState(WAITING);
   const [leaving, setLeaving] = useState(false);
+  const {name} = peer;
   const hangUp = () => onEnd({reason: 'hungUp'});
 
   useEffect(
@@ -68,7 +69,12 @@ export function Call({booking, name, media, admission, onEnd}: CallProps) {
         meeting={meeting}
         media={media}
         clock={<SessionClock startAt={booking.startAt} now={now} />}
-        notices={<CallNotices name={name} meeting={meeting} media={media} />}
+        notices={
+          <>
+            <KeyChangeNotice peer={peer} />
+            <CallNotices name={name} meeting={meeting} media={media} />
+          </>
+        }
       />
       <ConfirmSheet
         visible={leaving}

@@ -17,6 +17,7 @@ import {useAdmissionMutation} from '../../store/call';
 import {useOnline} from '../../store/store';
 import {describeFailure} from '../../utils/toast';
 import {useFormat} from '../../utils/useFormat';
+import {KeyChangeNotice} from '../keys/KeyChangeNotice';
 import {Controls} from './Controls';
 import {DeviceHelp} from './DeviceHelp';
 import {MicrophoneCheck} from './MicrophoneCheck';
@@ -25,14 +26,13 @@ import {useMediaState} from './useLocalMedia';
 
 interface LobbyProps {
   booking: Booking;
-  /** The other person's. */
-  name: string;
+  peer: {id: string; name: string};
   media: LocalMedia;
   onAdmitted(admission: Admission): void;
 }
 
 /** The check of camera and microphone before joining. */
-export function Lobby({booking, name, media, onAdmitted}: LobbyProps) {
+export function Lobby({booking, peer, media, onAdmitted}: LobbyProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const online = useOnline();
@@ -70,6 +70,7 @@ export function Lobby({booking, name, media, onAdmitted}: LobbyProps) {
           </>
         )
       }>
+      <KeyChangeNotice peer={peer} />
       {obstacle && (
         <DeviceHelp
           source={blocked}
@@ -92,7 +93,9 @@ export function Lobby({booking, name, media, onAdmitted}: LobbyProps) {
         </Card>
       )}
       <Card>
-        <Text variant="strong">{t('call.lobby.sessionWith', {name})}</Text>
+        <Text variant="strong">
+          {t('call.lobby.sessionWith', {name: peer.name})}
+        </Text>
         <IconLine icon={Clock} variant="small">
           {`${format.sessionTime(booking.startAt)} · ${format.zone}`}
         </IconLine>

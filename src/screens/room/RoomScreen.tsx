@@ -7,6 +7,7 @@ import type {Admission} from '../../services/call/room';
 import {useBookingQuery} from '../../store/sessions';
 import {useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
+import {KeyGate} from '../keys/KeyGate';
 import {Call} from './Call';
 import {CallEnded, type Ending} from './CallEnded';
 import {Lobby} from './Lobby';
@@ -20,9 +21,9 @@ interface VisitProps {
 /** From the check before joining until hanging up, with one microphone and camera throughout. */
 function Visit({booking, onEnd}: VisitProps) {
   const media = useLocalMedia();
-  const {name} = otherParty(booking, useUser().id);
+  const peer = otherParty(booking, useUser().id);
   const [admission, setAdmission] = useState<Admission>();
-  const shared = {booking, media, name};
+  const shared = {booking, media, peer};
 
   return admission ? (
     <Call {...shared} admission={admission} onEnd={onEnd} />
@@ -53,5 +54,9 @@ export function RoomScreen({route}: ScreenProps<'Room'>) {
       />
     );
   }
-  return <Visit booking={booking} onEnd={setEnding} />;
+  return (
+    <KeyGate title={t('call.lobby.title')}>
+      <Visit booking={booking} onEnd={setEnding} />
+    </KeyGate>
+  );
 }

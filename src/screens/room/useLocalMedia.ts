@@ -22,4 +22,4 @@ export function useLocalMedia(): LocalMedia {
 }
 
 export const useMediaState = (media: LocalMedia) =>
-  useSyncExternalStore(media.subscribe, media.getState);
+  useSyncExternalStore(media.state.watch, media.state.get);

@@ -5,7 +5,7 @@ const TICK = SECOND;
 const RETRY_WAIT = 5 * SECOND;
 
 interface CheckInOptions {
-  meeting: Pick<Meeting, 'getState' | 'subscribe'>;
+  meeting: Pick<Meeting, 'state'>;
   startAt: number;
   serverNow(): number;
   checkIn(connected: boolean): Promise<unknown>;
@@ -36,7 +36,7 @@ export function keepCheckingIn({
   const review = () => {
     const wasConnected = connected;
     const hadStarted = started;
-    connected = meeting.getState().phase === 'connected';
+    connected = meeting.state.get().phase === 'connected';
     started = serverNow() >= startAt;
     if ((connected && !wasConnected) || (started && !hadStarted)) {
       deliver(connected);
@@ -45,12 +45,11 @@ export function keepCheckingIn({
 
   // A tick, because one long timer falls behind while a phone sleeps.
   const timer = setInterval(review, TICK);
-  const unsubscribe = meeting.subscribe(review);
-  review();
+  const stopWatching = meeting.state.watch(review);
 
   return () => {
     stopped = true;
     clearInterval(timer);
-    unsubscribe();
+    stopWatching();
   };
 }

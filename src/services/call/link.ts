@@ -1,5 +1,6 @@
 import type {Negotiation} from '../../../domain/call/signal';
 import {SECOND} from '../../../domain/time';
+import {takeTurns} from '../vault/takeTurns';
 import type {Connection, Statistic, Track} from './device';
 
 /** A short gap often heals by itself. */
@@ -30,7 +31,7 @@ export class Link {
   /** The last round whose remote description is set. */
   private describedRound = 0;
   private earlyCandidates: Negotiation[] = [];
-  private steps = Promise.resolve();
+  private readonly turns = takeTurns();
   private roundWait = FIRST_ROUND_WAIT;
   private restartTimer?: ReturnType<typeof setTimeout>;
   private closed = false;
@@ -92,13 +93,13 @@ export class Link {
   }
 
   private inTurn(step: () => Promise<void>): void {
-    this.steps = this.steps
-      .then(() => (this.closed ? undefined : step()))
-      .catch(failure => {
+    this.turns(async () => (this.closed ? undefined : step())).catch(
+      failure => {
         if (!this.closed) {
           this.options.onFailure(failure);
         }
-      });
+      },
+    );
   }
 
   private send(message: Negotiation): void {

@@ -1,5 +1,6 @@
+import {observable} from '../vault/observable';
+import {takeTurns} from '../vault/takeTurns';
 import type {CallDevice, Capture, Facing} from './device';
-import {Observable} from './observable';
 
 /** Enough for a face, and light on a modest phone and its data plan. */
 const PICTURE = {width: 640, height: 480, frameRate: 24};
@@ -29,14 +30,16 @@ const CLOSED: MediaState = {
 };
 
 /** This person's microphone and camera, from the check before joining until hanging up. */
-export class LocalMedia extends Observable<MediaState> {
+export class LocalMedia {
+  /** Outside the store, because a track is a live object. */
+  readonly state = observable(CLOSED);
   private readonly device: Pick<CallDevice, 'capture'>;
-  private steps = Promise.resolve();
+  /** Quick taps must not leave a camera open and forgotten. */
+  private readonly inTurn = takeTurns();
   private isOpen = false;
   private resumesCamera = false;
 
   constructor(device: Pick<CallDevice, 'capture'>) {
-    super(CLOSED);
     this.device = device;
   }
 
@@ -51,7 +54,7 @@ export class LocalMedia extends Observable<MediaState> {
   }
 
   close(): void {
-    const {microphone, camera} = this.state;
+    const {microphone, camera} = this.state.get();
     this.isOpen = false;
     this.resumesCamera = false;
     this.update(CLOSED);
@@ -60,8 +63,9 @@ export class LocalMedia extends Observable<MediaState> {
   }
 
   setMuted(muted: boolean): void {
-    if (this.state.microphone) {
-      this.state.microphone.track.enabled = !muted;
+    const {microphone} = this.state.get();
+    if (microphone) {
+      microphone.track.enabled = !muted;
     }
     this.update({muted});
   }
@@ -80,11 +84,11 @@ export class LocalMedia extends Observable<MediaState> {
 
   flipCamera(): Promise<void> {
     return this.inTurn(async () => {
-      if (this.state.camera) {
+      if (this.state.get().camera) {
         // Most phones cannot open two cameras at once.
         this.stopCamera();
         this.update({
-          facing: this.state.facing === 'user' ? 'environment' : 'user',
+          facing: this.state.get().facing === 'user' ? 'environment' : 'user',
         });
         await this.start('camera');
       }
@@ -101,12 +105,12 @@ export class LocalMedia extends Observable<MediaState> {
 
   setSuspended(suspended: boolean): Promise<void> {
     return this.inTurn(() =>
-      this.pauseCamera(suspended || this.state.audioOnly),
+      this.pauseCamera(suspended || this.state.get().audioOnly),
     );
   }
 
   private async pauseCamera(paused: boolean): Promise<void> {
-    if (paused && this.state.camera) {
+    if (paused && this.state.get().camera) {
       this.stopCamera();
       this.resumesCamera = true;
     } else if (!paused && this.resumesCamera) {
@@ -115,27 +119,26 @@ export class LocalMedia extends Observable<MediaState> {
     }
   }
 
-  /** One step at a time, so that quick taps cannot leave a camera open and forgotten. */
-  private inTurn(step: () => Promise<void>): Promise<void> {
-    return (this.steps = this.steps.then(step));
+  private update(change: Partial<MediaState>): void {
+    this.state.set({...this.state.get(), ...change});
   }
 
   private stopCamera(): void {
-    const {camera} = this.state;
+    const {camera} = this.state.get();
     this.resumesCamera = false;
     this.update({camera: null});
     camera?.release();
   }
 
   private async start(source: Source): Promise<void> {
-    if (!this.isOpen || this.state[source]) {
+    if (!this.isOpen || this.state.get()[source]) {
       return;
     }
     const outcome = await this.device
       .capture(
         source === 'microphone'
           ? {audio: true}
-          : {video: {...PICTURE, facingMode: this.state.facing}},
+          : {video: {...PICTURE, facingMode: this.state.get().facing}},
       )
       .then<Capture | Obstacle, Obstacle>(
         capture => capture ?? 'denied',
@@ -148,11 +151,11 @@ export class LocalMedia extends Observable<MediaState> {
       return;
     }
     if (capture && source === 'microphone') {
-      capture.track.enabled = !this.state.muted;
+      capture.track.enabled = !this.state.get().muted;
     }
     this.update({
       [source]: capture,
-      obstacles: {...this.state.obstacles, [source]: obstacle},
+      obstacles: {...this.state.get().obstacles, [source]: obstacle},
     });
   }
 }

@@ -1,10 +1,10 @@
 import {v4 as uuid} from 'uuid';
 import type {Presence, Signal} from '../../../domain/call/signal';
+import {observable} from '../vault/observable';
 import type {Connection, Track} from './device';
 import {Link, type Outgoing} from './link';
 import type {LocalMedia} from './localMedia';
 import {watchQuality} from './meters';
-import {Observable} from './observable';
 
 export interface SignalListener {
   /** From now on the other's signals can be read. It is called again when the key that seals them changes. */
@@ -43,19 +43,20 @@ const ALONE = {other: null, video: null, poor: false};
 export const WAITING: MeetingState = {phase: 'waiting', ...ALONE};
 
 /** One person's stay in a room. It keeps a link to the other's latest visit. */
-export class Meeting extends Observable<MeetingState> {
+export class Meeting {
+  readonly state = observable(WAITING);
   private readonly options: MeetingOptions;
   private readonly stops: (() => void)[];
   private readonly pastVisits = new Set<string>();
   private visit = uuid();
   private peer: {visit: string; link: Link; stopMeter(): void} | null = null;
   private toldPresence = '';
+  private hasLeft = false;
 
   constructor(options: MeetingOptions) {
-    super(WAITING);
     this.options = options;
     this.stops = [
-      options.media.subscribe(() => this.shareMedia()),
+      options.media.state.watch(() => this.shareMedia()),
       options.signalling.listen({
         onReady: () => this.arrive(),
         onSignal: (signal, sender) => this.receive(signal, sender),
@@ -65,15 +66,20 @@ export class Meeting extends Observable<MeetingState> {
   }
 
   leave(): void {
-    if (this.stops.length > 0) {
-      this.stops.splice(0).forEach(stop => stop());
+    if (!this.hasLeft) {
+      this.hasLeft = true;
+      this.stops.forEach(stop => stop());
       this.send({type: 'goodbye'});
       this.dropPeer();
     }
   }
 
+  private update(change: Partial<MeetingState>): void {
+    this.state.set({...this.state.get(), ...change});
+  }
+
   private arrive(): void {
-    if (this.state.phase !== 'connected') {
+    if (!this.hasLeft && this.state.get().phase !== 'connected') {
       this.dropPeer();
       this.pastVisits.add(this.visit);
       this.visit = uuid();
@@ -83,7 +89,7 @@ export class Meeting extends Observable<MeetingState> {
   }
 
   private receive({from, to, body}: Signal, sender: 'self' | 'other'): void {
-    if (from === this.visit || this.pastVisits.has(from)) {
+    if (this.hasLeft || from === this.visit || this.pastVisits.has(from)) {
       return;
     }
     if (sender === 'self') {
@@ -123,7 +129,7 @@ export class Meeting extends Observable<MeetingState> {
       onConnected: connected => {
         if (connected) {
           this.update({phase: 'connected', video: link.incoming('video')});
-        } else if (this.state.phase === 'connected') {
+        } else if (this.state.get().phase === 'connected') {
           this.update({phase: 'reconnecting'});
         }
       },
@@ -146,15 +152,15 @@ export class Meeting extends Observable<MeetingState> {
   }
 
   private presence(): Presence {
-    const {muted, camera, audioOnly} = this.options.media.getState();
+    const {muted, camera, audioOnly} = this.options.media.state.get();
     return {muted, cameraOn: camera !== null, audioOnly};
   }
 
   private outgoing(): Outgoing {
-    const {microphone, camera} = this.options.media.getState();
+    const {microphone, camera} = this.options.media.state.get();
     return {
       audio: microphone?.track ?? null,
-      video: this.state.other?.audioOnly ? null : (camera?.track ?? null),
+      video: this.state.get().other?.audioOnly ? null : (camera?.track ?? null),
     };
   }
 
@@ -178,13 +184,13 @@ export class Meeting extends Observable<MeetingState> {
 
   /** Sound and picture do not pass through Firestore, so a connected call outlives its room. */
   private onSignallingFailure(failure: unknown): void {
-    if (this.state.phase !== 'connected') {
+    if (this.state.get().phase !== 'connected') {
       this.interrupt({reason: 'failed', failure});
     }
   }
 
   private interrupt(interruption: Interruption): void {
-    if (this.stops.length > 0) {
+    if (!this.hasLeft) {
       this.leave();
       this.options.onInterrupted(interruption);
     }

@@ -1,4 +1,4 @@
-import type {Booking} from '../../../domain/booking/booking';
+import {otherParty, type Booking} from '../../../domain/booking/booking';
 import {
   checkInCall,
   issueVideoTokenCall,
@@ -46,11 +46,16 @@ export function enterRoom(
   const {backend, callDevice} = services;
   const {booking, token, clockOffset} = admission;
   const {roomName, iceServers, iceTransportPolicy} = token;
+  const userId = currentUserId(backend);
 
   const meeting = new Meeting({
-    signalling: roomSignalling(services, roomName),
+    signalling: roomSignalling(
+      services,
+      roomName,
+      otherParty(booking, userId).id,
+    ),
     media,
-    offers: booking.therapistId === currentUserId(backend),
+    offers: booking.therapistId === userId,
     connect: () =>
       callDevice.connect({
         // react-native-webrtc writes to each entry, and the store has frozen these.
@@ -60,7 +65,7 @@ export function enterRoom(
     onInterrupted,
   });
   const stops = [
-    meeting.subscribe(() => onChange(meeting.getState())),
+    meeting.state.watch(onChange),
     keepCheckingIn({
       meeting,
       startAt: booking.startAt,

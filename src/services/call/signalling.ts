@@ -8,8 +8,11 @@ import {
   setDoc,
 } from 'firebase/firestore';
 import {signalSchema} from '../../../domain/call/signal';
-import {currentUserId} from '../backend';
+import {seal, unseal} from '../../../domain/sealing/envelope';
+import {pairKeyOf, type SealingKey} from '../../../domain/sealing/keys';
 import type {Services} from '../services';
+import {watchPeerKeys} from '../vault/peers';
+import {vaultOf} from '../vault/vault';
 import {watchQuery} from '../watch';
 import type {Signalling} from './meeting';
 
@@ -22,40 +25,75 @@ interface StoredSignal {
   sealed: string;
 }
 
+/**
+ * A room's signals, sealed for the pair. An offer holds the fingerprint of the
+ * call's own encryption, so whoever cannot seal one cannot step into the call.
+ */
 export function roomSignalling(
-  {backend}: Services,
+  services: Services,
   roomName: string,
+  peerId: string,
 ): Signalling {
-  const signals = collection(backend.db, 'rooms', roomName, 'signals');
-  const userId = currentUserId(backend);
+  const signals = collection(services.backend.db, 'rooms', roomName, 'signals');
+  const {keyring, userId} = vaultOf(services);
+  const ownKey = keyring.current();
+  const placeOf = (id: string, senderId: string) => ({
+    path: `${signals.path}/${id}`,
+    senderId,
+  });
+  // From the other's latest key only, so that a phone they have lost cannot join as them.
+  let key: SealingKey | null = null;
+
+  const open = ({id, senderId, sealed}: StoredSignal) =>
+    signalSchema.safeParse(key && unseal([key], placeOf(id, senderId), sealed))
+      .data;
 
   return {
-    send: signal =>
-      setDoc(doc(signals), {
-        senderId: userId,
-        sealed: JSON.stringify(signal),
-        sentAt: serverTimestamp(),
-      }),
+    async send(signal) {
+      // Someone with no key yet cannot be in the room to hear it.
+      if (key) {
+        const reference = doc(signals);
+        await setDoc(reference, {
+          senderId: userId,
+          sealed: seal(key, placeOf(reference.id, userId), signal),
+          sentAt: serverTimestamp(),
+        });
+      }
+    },
 
     listen({onReady, onSignal, onFailure}) {
       let seen: Set<string> | undefined;
-      return watchQuery<StoredSignal>(
-        query(signals, orderBy('sentAt'), limitToLast(MOST_SIGNALS)),
-      )(stored => {
-        if (!seen) {
-          seen = new Set(stored.map(({id}) => id));
-          onReady();
+      const reportIfReady = () => seen && key && onReady();
+
+      const stopKeys = watchPeerKeys(services, peerId)(published => {
+        const [latest = ''] = published?.keys.slice(-1) ?? [];
+        const next = pairKeyOf(ownKey, latest);
+        if (next?.id !== key?.id) {
+          key = next;
+          reportIfReady();
         }
-        for (const {id, senderId, sealed} of stored) {
-          if (!seen.has(id)) {
-            seen.add(id);
-            onSignal(
-              signalSchema.parse(JSON.parse(sealed)),
-              senderId === userId ? 'self' : 'other',
-            );
+      }, onFailure);
+
+      const stopSignals = watchQuery<StoredSignal>(
+        query(signals, orderBy('sentAt'), limitToLast(MOST_SIGNALS)),
+      )(all => {
+        if (!seen) {
+          seen = new Set(all.map(({id}) => id));
+          reportIfReady();
+        }
+        for (const stored of all) {
+          const signal = !seen.has(stored.id) && open(stored);
+          seen.add(stored.id);
+          if (signal) {
+            onSignal(signal, stored.senderId === userId ? 'self' : 'other');
           }
         }
       }, onFailure);
+
+      return () => {
+        stopKeys();
+        stopSignals();
+      };
     },
   };
 }
