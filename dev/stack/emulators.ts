@@ -61,6 +61,8 @@ function isolatedEnvironment(): NodeJS.ProcessEnv {
     TMPDIR: home,
     XDG_CONFIG_HOME: home,
     NO_UPDATE_NOTIFIER: '1',
+    // The CLI asks npm for the newest firebase-functions at every load.
+    npm_config_offline: 'true',
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     // The emulator starts a process for each concurrent request.
