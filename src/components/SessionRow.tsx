@@ -56,6 +56,9 @@ export function SessionRow({booking, now, withinDay, remark}: SessionRowProps) {
       }
       subtitle={remark ? `${name} · ${remark}` : name}
       trailing={tagged && <StatusTag status={booking.status} />}
+      onPress={() =>
+        navigation.navigate('SessionDetail', {bookingId: booking.id})
+      }
       action={
         joinable && (
           <Button
