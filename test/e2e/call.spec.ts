@@ -85,7 +85,8 @@ test('acceptance 6: nine minutes before a session, Join is enabled and each pers
       await expect.poll(() => openDevices(phone)).toEqual([]);
     }
     await expect(elena.button('Escribir una nota')).toBeHidden();
-    await expect(sara.button('Escribir una nota')).toBeVisible();
+    await sara.button('Escribir una nota').click();
+    await expect(sara.field('Nota')).toBeVisible();
   });
 });
 

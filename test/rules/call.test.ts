@@ -12,7 +12,7 @@ const room = {...PARTIES, closesAt: Date.now() + HOUR};
 const both = ['patient', 'therapist'];
 const signalFrom = senderId => ({
   senderId,
-  sealed: 'sealed text',
+  sealed: '1.0a-0b.c2VhbGVk',
   sentAt: serverTimestamp(),
 });
 
@@ -27,7 +27,8 @@ describeAccess({
     'an unknown field': {sdp: 'v=0'},
     'a signal in the other’s name': {senderId: 'therapist'},
     'a time of its own': {sentAt: new Date(0)},
-    'an oversized signal': {sealed: 'x'.repeat(60_001)},
+    'an oversized signal': {sealed: '1.0a-0b.'.padEnd(57_001, 'x')},
+    'a signal in the clear': {sealed: '{"sdp":"v=0"}'},
   },
 });
 
