@@ -1,6 +1,8 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Calendar from 'lucide-react-native/icons/calendar';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useTranslation} from 'react-i18next';
+import {AssistantScreen} from '../screens/assistant/AssistantScreen';
 import {CheckoutScreen} from '../screens/booking/CheckoutScreen';
 import {SessionDetailScreen} from '../screens/booking/SessionDetailScreen';
 import {BrowseScreen} from '../screens/browse/BrowseScreen';
@@ -45,6 +47,11 @@ function PatientTabs() {
         name="Journal"
         component={JournalScreen}
         options={tabOptions(t('journal.title'), BookOpen)}
+      />
+      <Tabs.Screen
+        name="Assistant"
+        component={AssistantScreen}
+        options={tabOptions(t('assistant.tab'), Sparkles)}
       />
     </Tabs.Navigator>
   );

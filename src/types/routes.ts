@@ -7,6 +7,7 @@ export type TabRoutes = {
   Home: undefined;
   Messages: undefined;
   Journal: undefined;
+  Assistant: undefined;
   Dashboard: undefined;
   Agenda: undefined;
   Patients: undefined;

@@ -1,4 +1,5 @@
 export * as account from './account';
+export * as assistant from './assistant';
 export * as booking from './booking';
 export * as calendar from './calendar';
 export * as call from './call';
