@@ -144,7 +144,7 @@ service cloud.firestore {
         && request.time.toMillis() < room().closesAt
         && hasExactly(written(), ['senderId', 'sealed', 'sentAt'])
         && isUser(written().senderId)
-        && isText(written().sealed, 1, 60000)
+        && isEnvelope(written().sealed, 7000)
         && written().sentAt == request.time;
     }
 
