@@ -5,7 +5,7 @@ import {turnSettings} from '../call/settings';
 
 const required = z.string().min(1);
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   /** 32 random bytes in base64. It encrypts what the server itself must be able to read. */
   SERVER_KEY: z.base64().length(44),
   STRIPE_SECRET_KEY: required,
