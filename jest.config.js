@@ -1,15 +1,43 @@
+const swc = [
+  '@swc/jest',
+  {jsc: {target: 'es2022', transform: {react: {runtime: 'automatic'}}}},
+];
+
 const project = name => ({
   displayName: name,
-  testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+  testMatch: [`<rootDir>/test/${name}/**/*.test.ts?(x)`],
   roots: ['<rootDir>/test'],
-  transform: {'\\.m?[jt]sx?$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+});
+
+const inNode = name => ({
+  ...project(name),
+  transform: {'\\.m?[jt]sx?$': swc},
   // These are published as ES modules only.
   transformIgnorePatterns: ['/node_modules/(?!(@noble|@scure|uuid)/)'],
   setupFiles: ['<rootDir>/test/support/environment.ts'],
 });
 
+const phone = {
+  ...project('phone'),
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  // Babel is many times slower, so it gets only what may hold Flow or JSX.
+  transform: {
+    '\\.(tsx?|mjs)$|/node_modules/(?!@?react-native).*\\.js$': swc,
+    '\\.js$': 'babel-jest',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!.*(react-native|react-navigation|redux|immer|firebase|@sentry|@noble|@scure|uuid))',
+  ],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/support/nativeModules.ts',
+  ],
+  clearMocks: true,
+};
+
 module.exports = {
-  projects: ['unit', 'rules', 'functions'].map(project),
+  projects: [...['unit', 'rules', 'functions'].map(inNode), phone],
   testTimeout: 60_000,
   verbose: true,
 };

@@ -1,0 +1,54 @@
+import {Platform} from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import notifee from 'react-native-notify-kit';
+import {request} from 'react-native-permissions';
+import {mediaDevices} from 'react-native-webrtc';
+
+Platform.OS = 'android';
+const {callDevice} = require('../../src/native/callDevice');
+
+function streamOf(...tracks) {
+  const stream = {getTracks: () => tracks, release: jest.fn()};
+  mediaDevices.getUserMedia.mockResolvedValueOnce(stream);
+  return stream;
+}
+
+test.each(['denied', 'blocked'])(
+  'a camera that is %s is never opened',
+  async answer => {
+    request.mockResolvedValueOnce(answer);
+    expect(await callDevice.capture({video: {}})).toBeNull();
+    expect(request.mock.calls).toEqual([['android.permission.CAMERA']]);
+    expect(mediaDevices.getUserMedia).not.toHaveBeenCalled();
+  },
+);
+
+test('the microphone opens without Bluetooth, and is released with its stream', async () => {
+  request.mockResolvedValueOnce('granted').mockResolvedValueOnce('denied');
+  const stream = streamOf('voice');
+  const {track, release} = await callDevice.capture({audio: true});
+  expect(track).toBe('voice');
+  expect(request).toHaveBeenLastCalledWith(
+    'android.permission.BLUETOOTH_CONNECT',
+  );
+
+  release();
+  expect(stream.release).toHaveBeenCalled();
+});
+
+test('a stream with no track is no capture', async () => {
+  streamOf();
+  expect(await callDevice.capture({video: {}})).toBeNull();
+});
+
+test('hanging up at once stops the microphone service only after it has started', async () => {
+  const stopped = new Promise(resolve =>
+    notifee.stopForegroundService.mockImplementationOnce(() =>
+      resolve(notifee.displayNotification.mock.lastCall),
+    ),
+  );
+  callDevice.enterCallMode('En sesión')();
+
+  expect(InCallManager.stop).toHaveBeenCalled();
+  expect(await stopped).toMatchObject([{android: {asForegroundService: true}}]);
+});

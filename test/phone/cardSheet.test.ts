@@ -1,0 +1,63 @@
+import {
+  confirmPaymentSheetPayment,
+  handleURLCallback,
+  initPaymentSheet,
+  presentPaymentSheet,
+} from '@stripe/stripe-react-native';
+import {Linking} from 'react-native';
+import {createCardSheet} from '../../src/native/cardSheet';
+import {readSettings} from '../../src/native/settings';
+
+const pay = () =>
+  createCardSheet(readSettings()).present({
+    clientSecret: 'pi_1_secret',
+    payLabel: 'Pagar',
+  });
+const CANCELED = {error: {code: 'Canceled'}};
+const FAILED = {error: {code: 'Failed'}};
+
+test.each([
+  ['accepted', {}],
+  ['declined', FAILED],
+])('a card that is %s leaves the verdict to the server', async (_, outcome) => {
+  confirmPaymentSheetPayment.mockResolvedValueOnce(outcome);
+  expect(await pay()).toBe(true);
+  expect(initPaymentSheet.mock.lastCall).toMatchObject([
+    {paymentIntentClientSecret: 'pi_1_secret'},
+  ]);
+});
+
+test.each([
+  ['empty', CANCELED],
+  ['with a card typed in', {paymentOption: {label: '4242'}, didCancel: true}],
+])('closing the sheet %s charges nothing', async (_, outcome) => {
+  presentPaymentSheet.mockResolvedValueOnce(outcome);
+  expect(await pay()).toBe(false);
+  expect(confirmPaymentSheetPayment).not.toHaveBeenCalled();
+});
+
+test("closing the bank's check is not a decline", async () => {
+  confirmPaymentSheetPayment.mockResolvedValueOnce(CANCELED);
+  expect(await pay()).toBe(false);
+});
+
+test.each([
+  ['load', initPaymentSheet],
+  ['open', presentPaymentSheet],
+])(
+  'a sheet that cannot %s says that payments are unavailable',
+  async (_, step) => {
+    step.mockResolvedValueOnce(FAILED);
+    await expect(pay()).rejects.toMatchObject({code: 'paymentsUnavailable'});
+  },
+);
+
+test("a bank's page that returns to the app is handed to Stripe", async () => {
+  await pay();
+  const [{returnURL}] = initPaymentSheet.mock.lastCall;
+  expect(returnURL).toMatch(/^amaina:\/\//);
+
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  onLink({url: returnURL});
+  expect(handleURLCallback).toHaveBeenCalledWith(returnURL);
+});

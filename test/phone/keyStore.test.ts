@@ -1,0 +1,40 @@
+import {
+  getAllGenericPasswordServices,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
+import {keyStore} from '../../src/native/keyStore';
+
+test('a missing key is null, and a keychain that fails is never taken for one', async () => {
+  getGenericPassword
+    .mockResolvedValueOnce(false)
+    .mockRejectedValueOnce(new Error('locked'))
+    .mockResolvedValueOnce({password: 'keys'});
+  expect(await keyStore.read('ana')).toBeNull();
+  await expect(keyStore.read('ana')).rejects.toThrow();
+  expect(await keyStore.read('ana')).toBe('keys');
+});
+
+test('a key is kept on this device only, and one that was not stored is a failure', async () => {
+  setGenericPassword.mockResolvedValueOnce(false);
+  await expect(keyStore.write('ana', 'keys')).rejects.toMatchObject({
+    code: 'deviceStorageFailed',
+  });
+  expect(setGenericPassword.mock.lastCall[2].accessible).toMatch(
+    /ThisDeviceOnly$/,
+  );
+});
+
+test("clearing removes every account's keys and nothing else", async () => {
+  getAllGenericPasswordServices.mockResolvedValueOnce([
+    'app.amaina.keys.ana',
+    'auth',
+    'app.amaina.keys.luz',
+  ]);
+  await keyStore.clear();
+  expect(resetGenericPassword.mock.calls.flat()).toEqual([
+    {service: 'app.amaina.keys.ana'},
+    {service: 'app.amaina.keys.luz'},
+  ]);
+});
