@@ -14,6 +14,9 @@ import {
 } from '../../functions/src/verification/submit';
 import {START, worldPerTest} from '../support/world';
 
+// The crashes below are on purpose, and their logs would read as failures.
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 let olga, vera, patient;
 beforeEach(async () => {

@@ -171,6 +171,7 @@ export const es = {
       'No pudimos usar esa foto. Prueba con otra, mejor con un fondo liso.',
     photosDenied: 'Permite el acceso a tus fotos en los ajustes del teléfono.',
   },
+  checkStep: 'Revisa lo que está marcado en este paso.',
 };
 
 export const en: typeof es = {
@@ -344,6 +345,7 @@ export const en: typeof es = {
       'We couldn’t use that photo. Try another, ideally with a plain background.',
     photosDenied: 'Allow access to your photos in the phone’s settings.',
   },
+  checkStep: 'Check what is marked in this step.',
 };
 
 export const pt: typeof es = {
@@ -519,4 +521,5 @@ export const pt: typeof es = {
       'Não foi possível usar essa foto. Tente outra, de preferência com fundo liso.',
     photosDenied: 'Permita o acesso às suas fotos nos ajustes do celular.',
   },
+  checkStep: 'Confira o que está marcado nesta etapa.',
 };

@@ -2,7 +2,6 @@ export const es = {
   queue: 'Verificación',
   oldestFirst: 'Más antiguos primero',
   search: 'Buscar por nombre',
-  sent: 'Recibido: {{when}}',
   shelves: {
     waiting: 'En espera',
     approved: 'Aprobados',
@@ -95,7 +94,6 @@ export const en: typeof es = {
   queue: 'Verification',
   oldestFirst: 'Oldest first',
   search: 'Search by name',
-  sent: 'Received: {{when}}',
   shelves: {
     waiting: 'Waiting',
     approved: 'Approved',
@@ -188,7 +186,6 @@ export const pt: typeof es = {
   queue: 'Verificação',
   oldestFirst: 'Mais antigos primeiro',
   search: 'Buscar por nome',
-  sent: 'Recebido: {{when}}',
   shelves: {
     waiting: 'Na fila',
     approved: 'Aprovados',

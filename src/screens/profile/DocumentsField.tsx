@@ -15,6 +15,7 @@ import {DocumentRow} from '../../components/DocumentRow';
 import {Field} from '../../components/Field';
 import {IconButton} from '../../components/IconButton';
 import {Progress} from '../../components/Progress';
+import {Text} from '../../components/Text';
 import {useRemoveDocumentMutation} from '../../store/profile';
 import {describeFailure} from '../../utils/toast';
 import type {Uploader} from './useUpload';
@@ -67,12 +68,14 @@ export function DocumentsField({
   return (
     <Field
       label={t('profile.documents.title')}
-      hint={t('profile.documents.hint')}
       error={
         required && documents.length === 0 && !isBusy && !failure
           ? t('refusals.documentsMissing')
           : undefined
       }>
+      <Text variant="small" color="muted">
+        {t('profile.documents.hint')}
+      </Text>
       {documents.map(document => (
         <DocumentRow
           key={document.id}

@@ -22,7 +22,7 @@ import {FocusStep} from './FocusStep';
 import {LicenseStep} from './LicenseStep';
 import {PriceStep} from './PriceStep';
 import {RevertChanges} from './RevertChanges';
-import {FIELDS, STEPS, firstUnfinishedStep} from './steps';
+import {FIELDS, STEPS, firstUnfinishedStep, type Step} from './steps';
 import {SummaryStep} from './SummaryStep';
 import {useProfileForm} from './useProfileForm';
 import {useUpload} from './useUpload';
@@ -50,8 +50,13 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
   );
   // A step that was opened from the summary returns to it.
   const [isDetour, setIsDetour] = useState(submitted !== null);
-  const [documentsAsked, setDocumentsAsked] = useState(false);
+  const [stoppedAt, setStoppedAt] = useState<Step>();
   const index = STEPS.indexOf(step);
+  const {errors} = form.formState;
+  // On a small phone the field's own error can be out of sight.
+  const isStopped =
+    FIELDS[step].some(field => errors[field]) ||
+    (step === 'license' && stoppedAt === step && documents.length === 0);
 
   const goBack = () => {
     const previous = isDetour
@@ -60,10 +65,11 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
     return previous ? setStep(previous) : navigation.goBack();
   };
 
-  const check = async (checked: typeof step) => {
+  const check = async (checked: Step) => {
     const lacksDocuments = checked === 'license' && documents.length === 0;
-    setDocumentsAsked(lacksDocuments);
-    return (await form.trigger(FIELDS[checked])) && !lacksDocuments;
+    const passes = (await form.trigger(FIELDS[checked])) && !lacksDocuments;
+    setStoppedAt(passes ? undefined : checked);
+    return passes;
   };
 
   const advance = async () => {
@@ -104,11 +110,18 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
         />
       </>
     ) : (
-      <Button
-        label={t('common.continue')}
-        disabled={step === 'license' && uploader.isBusy}
-        onPress={advance}
-      />
+      <>
+        {isStopped && (
+          <Text variant="small" tone="danger" centered>
+            {t('profile.checkStep')}
+          </Text>
+        )}
+        <Button
+          label={t('common.continue')}
+          disabled={step === 'license' && uploader.isBusy}
+          onPress={advance}
+        />
+      </>
     );
 
   return (
@@ -139,7 +152,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
           <DocumentsField
             profile={profile}
             uploader={uploader}
-            required={documentsAsked}
+            required={stoppedAt === 'license'}
           />
         </>
       )}

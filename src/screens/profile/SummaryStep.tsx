@@ -35,7 +35,7 @@ export function SummaryStep({control, profile, onOpen}: SummaryStepProps) {
   const submission = submissionOf(form, documents);
   const part = (step: Step, ...facts: (string | null)[]) => ({
     title: t(`profile.${step}.title`),
-    subtitle: facts.filter(Boolean).join(' · '),
+    subtitle: facts.filter(Boolean).join('\n'),
     onPress: () => onOpen(step),
   });
 

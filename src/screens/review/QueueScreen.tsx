@@ -48,7 +48,7 @@ function QueueRow({
       title={name}
       subtitle={
         waitingSince
-          ? `${license}\n${t('review.sent', {when: format.dayAndTime(waitingSince, now)})}`
+          ? `${license}\n${format.dayAndTime(waitingSince, now)}`
           : license
       }
       trailing={<StatusTag profile={profile} />}
