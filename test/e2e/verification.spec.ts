@@ -26,7 +26,7 @@ test('a new therapist is rejected, resubmits, is approved, opens hours and is bo
   const next = () => marta.button('Continuar').click();
 
   await test.step('she signs up, and the form keeps her draft through a restart', async () => {
-    await marta.page.getByRole('radio').last().click();
+    await marta.radio(/^Soy terapeuta/).click();
     await marta.checkbox('Tengo 18 años o más').click();
     await next();
     await expect(marta.heading('Sobre ti')).toBeVisible();
