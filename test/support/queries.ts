@@ -24,6 +24,7 @@ export const QUERIES = {
     'earnings: +owedMinor',
   ],
   'functions/src/earnings/payouts.ts': ['payouts: batch'],
+  'functions/src/messages/noteLastMessage.ts': ['messages: -sentAt'],
   'functions/src/threads/linkPeople.ts': [
     'bookings: therapistId patientId status +startAt',
     'bookings: therapistId patientId status -startAt',
@@ -35,6 +36,13 @@ export const QUERIES = {
   'functions/src/verification/review.ts': ['therapistProfiles: licenseKeys'],
   'functions/src/verification/settle.ts': ['therapistProfiles: unsettled'],
   'src/services/call/signalling.ts': ['signals: +sentAt'],
+  'src/services/clinicalRecord.ts': ['bookings: therapistId patientId'],
+  'src/services/conversations.ts': [
+    'threads: patientId -lastMessageAt',
+    'threads: therapistId -lastMessageAt',
+    'threads: patientId unreadBy',
+    'threads: therapistId unreadBy',
+  ],
   'src/services/earnings.ts': [
     'earnings: therapistId +month',
     'payouts: therapistId -createdAt',
