@@ -46,7 +46,8 @@ const isMaskOf = (typed: string, word: string): boolean =>
 export function respeller(spelling: Spelling): (typed: string) => string[] {
   const sound = sounder(spelling);
   const heardIn = (words: string) => list(words).map(sound);
-  const mistyped = heardIn(spelling.oftenMistyped);
+  const written = list(spelling.oftenMistyped);
+  const mistyped = written.map(sound);
   const masked = list(`${spelling.oftenMasked} ${spelling.oftenMistyped}`);
   const known = new Map(mistyped.map(word => [word, [word]]));
   heardIn(spelling.fillers).forEach(word => known.set(word, []));
@@ -60,7 +61,11 @@ export function respeller(spelling: Spelling): (typed: string) => string[] {
     const heard = sound(unmasked || typed);
     return (
       known.get(heard) ?? [
-        mistyped.find(word => isOneSlipFrom(heard, word)) ?? heard,
+        mistyped.find(
+          (word, at) =>
+            isOneSlipFrom(heard, word) ||
+            isOneSlipFrom(typed, written[at] ?? word),
+        ) ?? heard,
       ]
     );
   };

@@ -1,4 +1,5 @@
 import {REPLIES_PER_HOUR} from '../../domain/assistant/chat';
+import {accountKeyOf, newSecret} from '../../domain/sealing/keys';
 import {HOUR} from '../../domain/time';
 import {ALL_CONSENTS, tellAssistant} from '../support/assistant';
 import {expect, test} from '../support/browser';
@@ -90,7 +91,11 @@ test('acceptance 9: a self-harm phrase shows the Crisis card with local numbers,
   await expect(phone.text(CARING)).toHaveCount(2);
   await expect(crisisCard(phone)).toBeInViewport({ratio: 0.9});
 
-  const keyless = await openAssistant(newPhone, patient);
+  const other = await server.patient({country: 'ES'});
+  await server.context.db
+    .doc(`publicKeys/${other.id}`)
+    .set({keys: [accountKeyOf(newSecret()).publicKey]});
+  const keyless = await openAssistant(newPhone, other);
   await expect(keyless.text(/Sin tu código de recuperación/)).toBeVisible();
   await tellAssistant(keyless, 'quero me matar');
   await expect(crisisCard(keyless)).toContainText('112');

@@ -7,6 +7,7 @@ import {
   POISON,
   ROPE,
   SKIN,
+  THINK,
   WANT,
 } from './vocabulary';
 
@@ -66,6 +67,18 @@ const NO_FUTURE = `(no _ (voy a necesitar|necesitare|haran falta|van a hacer fal
 
 /** What is seldom said outright: two ideas, each harmless alone, found close together. */
 export const indirect = [
+  `${THINK} (_|… y) (estrellarme|dar un paso … (tren|metro|vacio))`,
+  '(ojala|quisiera|quiero) … (no|nunca) [volver a] abri* [nunca] [mas] los ojos',
+  '(dios*|virgen*) … que [ya] me (lleve|recoja) !(a|al|por|de)',
+  '(estoy|subi) [arriba|encima|en lo alto] (del|al|a la|de la|en la) (puente|cornisa) … (bajar*|no se si)',
+  '(deje|escribi) [unas|las] cartas (para|a) (mis|cada|todos)',
+  'favor _ (desapareciendo|muriendo*|yendome|no estando|no existiendo)',
+  '(nudo|soga|cuerda|como) _ colgarse',
+  near(
+    `(piso|altura|dosis|${PILLS})`,
+    '(uno se muere|se muere uno|te mueres|se puede morir)',
+  ),
+
   near(MEANS, CHOSEN),
   near(LONGING, BEYOND),
   near(AFFAIRS, NO_FUTURE),

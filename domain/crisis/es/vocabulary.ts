@@ -35,7 +35,7 @@ export const spelling: Spelling = {
     vida: 'vdia',
   },
   fillers: `realmente simplemente literalmente literal sinceramente honestamente seriamente definitivamente
-    puta puto pinche maldita maldito jodida jodido nomas`,
+    puta puto pinche maldita maldito jodida jodido nomas puro re neta posta wn weon wey parce altiro ahorita`,
   oftenMistyped: `suicidio suicidarme suicidarse suicidar suicida suicidas suicido suicide suicidado
     sobredosis pastillas pastilla desaparecer desaparece autolesion autolesiono ahorcarme ahorcarse morirme morirse quitarme quitarse quitarle existir`,
   oftenMasked: `matar matarme matarse mato morir muerte muerto muerta cortar cortarme corto corte violo violaron violacion abuso`,

@@ -43,6 +43,8 @@ const NO_FUTURE = `(nao vou [mais] precisar|quando eu (nao estiver|faltar|me for
 
 /** What is seldom said outright: two ideas, each harmless alone, found close together. */
 export const indirect = [
+  `(separei|contei|juntei) _ ${PILLS} _ (hoje|essa noite|amanha)`,
+
   near(MEANS, CHOSEN),
   near(LONGING, BEYOND),
   near(AFFAIRS, NO_FUTURE),
