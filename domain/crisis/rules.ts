@@ -26,6 +26,8 @@ export type Hints = Record<keyof typeof HINT_WEIGHTS, string[]>;
 export type Topics = Record<
   | 'death'
   | 'living'
+  | 'absence'
+  | 'means'
   | 'injury'
   | 'jumping'
   | 'pills'
