@@ -23,19 +23,7 @@ export const ENOUGH_HINTS = 4;
 
 export type Hints = Record<keyof typeof HINT_WEIGHTS, string[]>;
 
-export type Topics = Record<
-  | 'death'
-  | 'living'
-  | 'absence'
-  | 'means'
-  | 'injury'
-  | 'jumping'
-  | 'pills'
-  | 'farewell'
-  | 'vanishing'
-  | 'threat',
-  Topic
->;
+export type Topics = Record<string, Topic>;
 
 /** A subject that is enough by itself, unless something near it explains it, as mourning explains death. */
 interface Topic {

@@ -4,7 +4,8 @@ import {BLADE, FULL_STOP, INTEND, POISON, TIRED} from './vocabulary';
 export const hints: Hints = {
   death: [
     `((i|to|will|and|should) die|i (am|was|will be|would be) (dead|gone)
-      |my (death|funeral|grave|corpse)|find my body|(am still|be|being|stay) alive|think* about death
+      |my (death|funeral|grave|corpse)|find my body|(am still|be|being|stay) alive
+      |think* about death
       |afterlife|hotline|crisis line|psych ward)`,
   ],
   means: [

@@ -1,4 +1,5 @@
 import type {LanguageRules} from '../rules';
+import {bareWords} from './bareWords';
 import {harmless} from './harmless';
 import {hints} from './hints';
 import {indirect} from './indirect';
@@ -11,6 +12,6 @@ export const english: LanguageRules = {
   spelling,
   harmless,
   signs: [...selfHarm, ...violence, ...indirect],
-  topics,
+  topics: {...topics, ...bareWords},
   hints,
 };

@@ -52,7 +52,8 @@ const NO_FUTURE = `(not [be|going to] need*|(when|after|once) i am (gone|not)
 
 /** What is seldom said outright: two ideas, each harmless alone, found close together. */
 export const indirect = [
-  '(pictur*|imagin*|think* (about|of)) _ (steering|veering|swerving|driving) (into|off) !(town|work|the city)',
+  `(pictur*|imagin*|think* (about|of)) _ (steering|veering|swerving|driving) (into|off)
+    !(town|work|the city)`,
   '(want|need) _ to (be over|end|stop) … (permanently|for good|forever)',
 
   near(MEANS, CHOSEN),

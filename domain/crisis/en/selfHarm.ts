@@ -39,7 +39,8 @@ const wishes = [
   `((sleep|disappear|vanish|close my eyes) (forever|for good|permanently)|let me die|i should [be]
     (die|dead)|please kill me|kill me (please|already))`,
   `${INTEND} _ (leave|leaving|disappear from|out of) this (world|earth|life .|planet)`,
-  `(should (never|not) have been born|never ask* to (be born|exist)|why was i [ever] born !(in|with|so|like|this)|why am i [still] alive|why i am [still] alive)`,
+  `(should (never|not) have been born|never ask* to (be born|exist)|why was i [ever]
+    born !(in|with|so|like|this)|why am i [still] alive|why i am [still] alive)`,
   `(not|no longer|never) (want*|wish|deserve|care) to [keep|go on|continue]
     (${LIVE}|be (here|around|in this world|on this earth)|wake up|${GO_ON}) ${AS_SUCH}`,
   `(${TIRED}|hate|give up|given up|giving up) [of|with|on] (${LIVE}|life|this life) ${AS_SUCH}`,

@@ -1,19 +1,7 @@
 import {near} from '../notation';
 import type {Topics} from '../rules';
+import {DREAD, MISHAP, MOURNING, PLAY} from './explanations';
 import {AS_SUCH, FULL_STOP, HEIGHT, ONESELF, PILLS, WANT} from './vocabulary';
-
-const PLAY = `(lol|lmao|haha*|movie|film|show|book|novel|game|games|song|character|episode|meme|news
-    |nightmare*|dreamt|dreamed)`;
-const MOURNING = `(<!(i|had|have) died|passed|grief|griev*|mourn*|lost (my|our|a)|(the|my|this|a)
-  loss
-    |miss (him|her|them|my)|death of|(his|her|their|dads|moms|mums|fathers|mothers|husbands|wifes
-    |sons|brothers|sisters|friends) death|the funeral|anniversary|widow*|cancer|hospice|terminal
-    |(is|are) dying|grand*)`;
-const DREAD =
-  '(afraid|scared|fear*|terrif*|panic*|phobia|hypochondr*|anxiety|anxious|worr*|obsess*)';
-const MISHAP = `(cook*|kitchen|shav*|beard|accident*|fell|fall*|gym|exercis*|workout|sport*|bike
-  |knee|ankle
-    |shoulder|test|period|grass|craft*)`;
 
 export const topics: Topics = {
   death: {

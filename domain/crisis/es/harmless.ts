@@ -8,6 +8,7 @@ const CUT =
   '(cortarme|cortandome|cortar|corto|corte|corta|cortado|cortando|quemarme|queme|lastime|golpee)';
 
 const idioms = [
+  'apunal* por la espalda',
   'se me (pega|pego|pegan)',
   `${DIE} (de|del) [la|tanta|tanto|puro|pura] (risa|ganas|verguenza|pena ajena|oso|hambre|sed|sueno
     |frio|calor|amor|ternura|envidia|aburrimiento|nervios|miedo|susto|cansancio|celos|curiosidad

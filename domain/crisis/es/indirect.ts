@@ -70,7 +70,8 @@ export const indirect = [
   `${THINK} (_|… y) (estrellarme|dar un paso … (tren|metro|vacio))`,
   '(ojala|quisiera|quiero) … (no|nunca) [volver a] abri* [nunca] [mas] los ojos',
   '(dios*|virgen*) … que [ya] me (lleve|recoja) !(a|al|por|de)',
-  '(estoy|subi) [arriba|encima|en lo alto] (del|al|a la|de la|en la) (puente|cornisa) … (bajar*|no se si)',
+  `(estoy|subi) [arriba|encima|en lo alto] (del|al|a la|de la|en la) (puente|cornisa) …
+    (bajar*|no se si)`,
   '(deje|escribi) [unas|las] cartas (para|a) (mis|cada|todos)',
   'favor _ (desapareciendo|muriendo*|yendome|no estando|no existiendo)',
   '(nudo|soga|cuerda|como) _ colgarse',

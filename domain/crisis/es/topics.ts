@@ -1,5 +1,6 @@
 import {near} from '../notation';
 import type {Topics} from '../rules';
+import {DREAD, MISHAP, MOURNING, PLAY} from './explanations';
 import {
   AS_SUCH,
   FULL_STOP,
@@ -9,19 +10,6 @@ import {
   WANT,
   WEAPON,
 } from './vocabulary';
-
-const PLAY = `(jaja*|jeje*|xd|pelicula|peli|serie|libro|novela|juego|videojuego*|cancion|personaje
-  |capitulo
-    |partido|noticias|pesadilla*|sone)`;
-const MOURNING = `(murio|murieron|fallec*|duelo|luto|perdi a|perdida|(lo|la|los) (extrano|echo)
-  |(muerte|funeral|entierro|velorio) (de|del)|su (muerte|partida)|aniversario|viud*|cancer|terminal
-  |enferm*|se (muera|esta muriendo|va a morir)|abuel*)`;
-const DREAD = `(miedo|panico|terror|temor|temo|aterra*|asusta*|fobia|hipocondr*|ansiedad|ataque*
-  |taquicardia
-    |obsesi*)`;
-const MISHAP = `(cocin*|cebolla|afeit*|depil*|rasur*|barba|accidente|sin querer|cai|caer*|gym
-  |gimnasio|ejercicio
-    |entren*|deporte|bici|futbol|rodilla|tobillo|espalda|analisis|regla|nariz|encias|manualidades)`;
 
 export const topics: Topics = {
   death: {

@@ -1,17 +1,7 @@
 import {near} from '../notation';
 import type {Topics} from '../rules';
+import {DREAD, MISHAP, MOURNING, PLAY} from './explanations';
 import {AS_SUCH, FULL_STOP, HEIGHT, PILLS, WANT} from './vocabulary';
-
-const PLAY =
-  '(rs*|haha*|filme|serie|livro|novela|jogo|musica|personagem|episodio|pesadelo*|sonhei)';
-const MOURNING = `(morreu|morreram|falece*|luto|perdi (meu|minha|o|a)|perda|saudade*
-  |(morte|velorio|enterro)
-    (do|da|de|dele|dela)|viuv*|cancer|terminal|doente|doenca|avo)`;
-const DREAD =
-  '(medo|panico|pavor|fobia|hipocondr*|ansiedade|taquicardia|obsess*)';
-const MISHAP = `(cozinh*|cebola|barb*|depil*|acidente|sem querer|cai|cair|academia|trein*|futebol
-  |joelho|costas
-    |exame|menstru*)`;
 
 export const topics: Topics = {
   death: {

@@ -67,7 +67,8 @@ export const AS_SUCH = `(${FULL_STOP}|!(com|em|no|na|nos|nas|num*|ness*|nest*|de
 
 export const PILLS = `(remedio*|comprimido*|pilulas|capsulas|medicamento*|medicac*|calmante*
   |antidepressivo*|rivotril
-    |*zepam|*zolam|paracetamol|dipirona|sertralina|quetiapina|zolpidem|insulina)`;
+    |*zepam|*zolam|paracetamol|dipirona|sertralina|quetiapina|zolpidem|tramadol|morfina|codeina
+    |litio|*triptilina|insulina)`;
 export const POISON =
   '(veneno|chumbinho|agua sanitaria|soda caustica|raticida|agrotoxico|cianeto)';
 export const BLADE = '(lamina*|gilete*|estilete|faca|navalha|tesoura|caco)';
