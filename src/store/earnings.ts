@@ -1,3 +1,4 @@
+import type {Payment} from '../../domain/booking/payment';
 import {
   readPayoutDetailsCall,
   savePayoutDetailsCall,
@@ -28,7 +29,9 @@ export const {
   endpoints: build => ({
     earnings: build.query(live(watchEarnings)),
     payouts: build.query(live(watchPayouts)),
-    readMonthPayments: build.mutation(fromService(readMonthPayments)),
+    readMonthPayments: build.mutation<Payment[], string>(
+      fromService(readMonthPayments),
+    ),
     payoutDetails: build.query({
       ...fromServer(readPayoutDetailsCall),
       providesTags: ['PayoutDetails'],
