@@ -188,3 +188,21 @@ test(
     });
   },
 );
+
+test('the journal gently offers the Crisis card, offline too, and keeps the text', async ({
+  newPhone,
+  server,
+}) => {
+  const phone = await newPhone(await server.patient());
+  await phone.tab('Diario').click();
+  await phone.button('Nueva entrada').first().click();
+  await phone.airplaneMode(true);
+  const field = phone.field('¿Qué quieres contar?');
+  await field.fill('todos estarían mejor sin mí');
+  await phone.button(/Ver líneas de ayuda/).click();
+  await expect(crisisCard(phone)).toContainText('123');
+  await phone.button('Cerrar').click();
+  await phone.button('Ahora no').click();
+  await expect(phone.button(/Ver líneas de ayuda/)).toHaveCount(0);
+  await expect(field).toHaveValue('todos estarían mejor sin mí');
+});
