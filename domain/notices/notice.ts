@@ -1,9 +1,61 @@
-/** A notice names what happened. The device words it, in its reader's language and zone. */
-export type NoticeContent = {kind: 'lowAvailability'; params: {days: number}};
+import {z} from 'zod';
+import {defineCall} from '../serverCall';
+import {instantSchema} from '../time';
+
+export type ReminderKind = 'reminderDay' | 'reminderSoon';
+
+export type SessionKind =
+  ReminderKind | 'booked' | 'cancelled' | 'refunded' | 'refundFailed';
+
+export type ProfileKind =
+  | 'profileApproved'
+  | 'profileRejected'
+  | 'profileSuspended'
+  | 'profileReinstated';
+
+/** A notice names what happened, and is worded later, in its reader's language and zone. */
+export type NoticeContent =
+  | {kind: SessionKind; params: {bookingId: string; startAt: number}}
+  | {kind: ProfileKind; params: {revision: number}}
+  | {kind: 'message'; params: {threadId: string}}
+  | {kind: 'lowAvailability'; params: {days: number}};
+
+export type NoticeKind = NoticeContent['kind'];
 
 /** `notifications/{id}` */
 export type Notice = NoticeContent & {
   id: string;
   userId: string;
   createdAt: number;
+  read: boolean;
 };
+
+export interface NoticeKey {
+  userId: string;
+  kind: NoticeKind;
+  /** What it is about, such as a date or a booking's id. A person gets each kind once for an occasion. */
+  occasion: string;
+}
+
+export const noticeIdOf = ({userId, kind, occasion}: NoticeKey): string =>
+  `${userId}_${kind}_${occasion}`;
+
+export const MOST_READ_AT_ONCE = 50;
+
+export const readNoticesCall = defineCall()({
+  name: 'readNotices',
+  roles: ['patient', 'therapist'],
+  input: z.strictObject({
+    // Longer than other ids, since a notice's is made of up to three of them.
+    ids: z
+      .array(z.string().regex(/^[A-Za-z0-9][\w-]{0,499}$/))
+      .max(MOST_READ_AT_ONCE),
+  }),
+});
+
+export const readAllNoticesCall = defineCall()({
+  name: 'readAllNotices',
+  roles: ['patient', 'therapist'],
+  /** The newest notice that the person saw. One that has come since stays unread. */
+  input: z.strictObject({upTo: instantSchema}),
+});

@@ -9,10 +9,11 @@ import {AccountMenu} from './AccountMenu';
 import {CrisisButton} from './CrisisButton';
 import {IconButton} from './IconButton';
 import {Logo} from './Logo';
+import {NoticeBell} from './NoticeBell';
 import {Text} from './Text';
 
 export interface HeaderProps {
-  /** With a title the bar has Back. Without one it has the logo and the account menu, as on a tab. */
+  /** With a title the bar has Back. Without one it has the logo, the bell and the account menu, as on a tab. */
   title?: string;
   onBack?(): void;
   /** Icon buttons, before Crisis. */
@@ -25,11 +26,12 @@ export function Header({title, onBack, actions}: HeaderProps) {
   const {colors} = useTheme();
   const navigation = useNavigation();
   const route = useRoute();
+  const isTab = title === undefined;
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.ground}>
       <View style={styles.bar}>
-        {title === undefined ? (
+        {isTab ? (
           <View style={styles.logo}>
             <Logo size={24} color={colors.onBar} />
           </View>
@@ -43,16 +45,18 @@ export function Header({title, onBack, actions}: HeaderProps) {
         )}
         <Text
           role="heading"
-          variant={title === undefined ? 'title' : 'heading'}
+          variant={isTab ? 'title' : 'heading'}
           color="onBar"
-          numberOfLines={2}
+          numberOfLines={isTab ? 1 : 2}
+          adjustsFontSizeToFit={isTab}
           maxFontSizeMultiplier={1.4}
           style={styles.title}>
           {title ?? 'amaina'}
         </Text>
         {actions}
         {route.name !== 'Crisis' && <CrisisButton />}
-        {title === undefined && <AccountMenu />}
+        {isTab && <NoticeBell />}
+        {isTab && <AccountMenu />}
       </View>
     </SafeAreaView>
   );
@@ -66,8 +70,8 @@ const themedStyles = ({colors}: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       paddingLeft: 6,
-      paddingRight: 10,
+      paddingRight: 6,
     },
-    logo: {paddingLeft: 10, paddingRight: 8},
+    logo: {paddingLeft: 10, paddingRight: 4},
     title: {flex: 1, paddingHorizontal: 2},
   });

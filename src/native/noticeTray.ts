@@ -1,25 +1,73 @@
+import {Linking, Platform} from 'react-native';
 import notifee, {
+  AlarmType,
   AndroidImportance,
+  AndroidNotificationSetting,
+  AndroidStyle,
   AndroidVisibility,
   AuthorizationStatus,
   EventType,
+  TriggerType,
   type Event,
-  type NotificationSettings,
+  type Notification,
 } from 'react-native-notify-kit';
 import type {Notice} from '../../domain/notices/notice';
 import {lightTheme} from '../context/theme';
 import {i18n} from '../i18n';
-import type {NoticeTray} from '../services/push';
-import {describeNotice} from '../utils/describeNotice';
+import type {
+  NoticeTray,
+  TrayPermission,
+  WordedNotice,
+} from '../services/noticeTray';
 
-const isAllowed = ({authorizationStatus}: NotificationSettings) =>
-  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+async function permission(): Promise<TrayPermission> {
+  const {authorizationStatus, android} =
+    await notifee.getNotificationSettings();
+  if (authorizationStatus < AuthorizationStatus.AUTHORIZED) {
+    return 'denied';
+  }
+  return android.alarm === AndroidNotificationSetting.DISABLED
+    ? 'inexact'
+    : 'granted';
+}
+
+const notificationOf = async ({
+  title,
+  body,
+  notice,
+}: WordedNotice): Promise<Notification> => ({
+  id: notice.id,
+  title,
+  body,
+  data: {notice: JSON.stringify(notice)},
+  ios: {sound: 'default'},
+  android: {
+    channelId: await notifee.createChannel({
+      id: 'notices',
+      name: i18n.t('notices.title'),
+      importance: AndroidImportance.HIGH,
+      sound: 'default',
+    }),
+    smallIcon: 'ic_notification',
+    color: lightTheme.colors.primary,
+    style: {type: AndroidStyle.BIGTEXT, text: body},
+    visibility: AndroidVisibility.PRIVATE,
+    pressAction: {id: 'default'},
+  },
+});
+
+function noticeIn(notification?: Notification): Notice | undefined {
+  const notice = notification?.data?.notice;
+  return typeof notice === 'string' ? JSON.parse(notice) : undefined;
+}
 
 /** Made as the bundle loads, since the library wants its background handler before any screen. */
 export function createNoticeTray(): NoticeTray {
   let open: ((notice: Notice) => void) | undefined;
   /** A tap that starts the app comes before anyone listens. */
   let waiting: Notice | undefined;
+  /** iOS reports that tap as an event. Android has to be asked, once it has a screen. */
+  let isLaunchKnown = Platform.OS !== 'android';
 
   const handOver = () => {
     if (open && waiting) {
@@ -27,10 +75,16 @@ export function createNoticeTray(): NoticeTray {
       waiting = undefined;
     }
   };
+  const readLaunch = async () => {
+    if (!isLaunchKnown) {
+      isLaunchKnown = true;
+      const launch = await notifee.getInitialNotification();
+      waiting ??= noticeIn(launch?.notification);
+    }
+  };
   const onEvent = async ({type, detail}: Event) => {
-    const notice = detail.notification?.data?.notice;
-    if (type === EventType.PRESS && typeof notice === 'string') {
-      waiting = JSON.parse(notice);
+    if (type === EventType.PRESS) {
+      waiting = noticeIn(detail.notification);
       handOver();
     }
   };
@@ -38,35 +92,36 @@ export function createNoticeTray(): NoticeTray {
   notifee.onBackgroundEvent(onEvent);
 
   return {
-    askPermission: async () => isAllowed(await notifee.requestPermission()),
+    permission,
+    askPermission: () => notifee.requestPermission(),
+    openSettings: async () =>
+      (await permission()) === 'inexact'
+        ? notifee.openAlarmPermissionSettings()
+        : Linking.openSettings(),
 
-    async show(notice) {
-      if (!isAllowed(await notifee.getNotificationSettings())) {
-        return false;
-      }
-      const channelId = await notifee.createChannel({
-        id: 'notices',
-        name: i18n.t('notices.channel'),
-        importance: AndroidImportance.HIGH,
-      });
-      await notifee.displayNotification({
-        ...describeNotice(notice),
-        id: notice.id,
-        data: {notice: JSON.stringify(notice)},
-        android: {
-          channelId,
-          smallIcon: 'ic_notification',
-          color: lightTheme.colors.primary,
-          visibility: AndroidVisibility.PRIVATE,
-          pressAction: {id: 'default'},
-        },
-      });
-      return true;
-    },
+    show: async worded =>
+      notifee.displayNotification(await notificationOf(worded)),
+
+    schedule: async worded =>
+      notifee.createTriggerNotification(await notificationOf(worded), {
+        type: TriggerType.TIMESTAMP,
+        timestamp: worded.notice.createdAt,
+        // Where exact alarms are not allowed, the library sets an inexact one.
+        alarmManager: {type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE},
+      }),
+
+    scheduled: async () =>
+      (await notifee.getTriggerNotifications()).flatMap(({notification}) => {
+        const {title = '', body = ''} = notification;
+        const notice = noticeIn(notification);
+        return notice ? [{title, body, notice}] : [];
+      }),
+
+    remove: id => notifee.cancelNotification(id),
 
     onOpen(listener) {
       open = listener;
-      handOver();
+      readLaunch().then(handOver);
       return () => {
         open = undefined;
       };

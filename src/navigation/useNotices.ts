@@ -1,28 +1,69 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppState} from 'react-native';
 import type {Notice} from '../../domain/notices/notice';
+import {describeNotice} from '../../domain/notices/words';
 import {useServices} from '../context/ServicesContext';
-import {describeNotice} from '../utils/describeNotice';
+import {useOpenNotice} from '../screens/notices/useOpenNotice';
+import type {PushMessage} from '../services/push';
+import {useUnreadNotices} from '../store/notices';
+import {useUser} from '../store/store';
 import {showInfo} from '../utils/toast';
 
 /** Receives notices for as long as a role's tabs are mounted, and opens the screen that each is about. */
 export function useNotices(): void {
+  const {t} = useTranslation();
   const {push} = useServices();
   const navigation = useNavigation();
+  const user = useUser();
+  const unread = useUnreadNotices();
+  const {open, isOnTop, markRead} = useOpenNotice();
+
+  const isInView = useEffectEvent(
+    (notice: Notice) => AppState.currentState === 'active' && isOnTop(notice),
+  );
+
+  const receive = useEffectEvent(({notice, event}: PushMessage) => {
+    if (event === 'opened') {
+      open(notice);
+    } else {
+      const {title, body} = describeNotice(notice, user);
+      showInfo(`${title}. ${body}`, {
+        label: t('notices.open'),
+        onPress: () => open(notice),
+      });
+    }
+  });
 
   useEffect(() => {
-    const open = (notice: Notice) => {
-      switch (notice.kind) {
-        case 'lowAvailability':
-          return navigation.navigate('Availability');
-      }
-    };
-    return push.onMessage(({notice, event}) => {
-      if (event === 'opened') {
-        open(notice);
-      } else if (event === 'withheld') {
-        showInfo(describeNotice(notice).body);
+    const stop = push.onMessage(
+      message => receive(message),
+      notice => isInView(notice),
+    );
+    // Permission may have changed while the app was away.
+    const waking = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        push.refresh();
       }
     });
-  }, [push, navigation]);
+    return () => {
+      stop();
+      waking.remove();
+    };
+  }, [push]);
+
+  // Seeing what a notice is about reads it, by whatever way the person came. A thread has its own marker.
+  useEffect(() => {
+    const readWhatIsInView = () => {
+      const ids = (unread ?? [])
+        .filter(notice => notice.kind !== 'message' && isInView(notice))
+        .map(({id}) => id);
+      if (ids.length > 0) {
+        markRead({ids});
+      }
+    };
+    readWhatIsInView();
+    return navigation.addListener('state', readWhatIsInView);
+  }, [navigation, unread, markRead]);
 }

@@ -5,6 +5,18 @@
   position: fixed;
   position-anchor: --phone;
   inset: anchor(top) anchor(right) auto anchor(left);
+  max-height: 70vh;
+  overflow-y: auto;
+  summary {
+    width: fit-content;
+    margin: auto;
+    padding: 0 12px;
+    border-radius: 0 0 10px 10px;
+    background: #111;
+    color: #fff;
+    font: 11px/16px Inter-SemiBold;
+    cursor: pointer;
+  }
   div {
     display: flex;
     margin: 8px;

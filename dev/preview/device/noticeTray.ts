@@ -1,10 +1,35 @@
 import type {Notice} from '../../../domain/notices/notice';
-import type {NoticeTray} from '../../../src/services/push';
-import {describeNotice} from '../../../src/utils/describeNotice';
-import {readPanel} from '../panel/requests';
+import {SECOND} from '../../../domain/time';
+import type {NoticeTray, WordedNotice} from '../../../src/services/noticeTray';
+import {askPanel, readPanel} from '../panel/requests';
 import './noticeTray.css';
 
-const listeners = new Set<(notice: Notice) => void>();
+const FAULT = 'notificationsDenied';
+
+/** What the phone's system holds. It outlives a reload, as the system outlives the app. */
+const system: {
+  shown: WordedNotice[];
+  scheduled: WordedNotice[];
+  isDenied: boolean;
+  timesAsked: number;
+} = {
+  shown: [],
+  scheduled: [],
+  isDenied: false,
+  timesAsked: 0,
+  ...JSON.parse(sessionStorage.getItem('tray') ?? '{}'),
+};
+
+let open: ((notice: Notice) => void) | undefined;
+/** A tap from before the app listens. */
+let tapped: Notice | undefined;
+
+function handOver() {
+  if (open && tapped) {
+    open(tapped);
+    tapped = undefined;
+  }
+}
 
 const element = <Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
@@ -16,39 +41,74 @@ const element = <Tag extends keyof HTMLElementTagNameMap>(
   return made;
 };
 
-const tray = document.body.appendChild(
-  element('div', {id: 'tray', role: 'log', ariaLabel: 'Notifications'}),
+const shade = document.body.appendChild(element('details', {id: 'tray'}));
+
+function bannerOf({title, body, notice}: WordedNotice) {
+  const tap = () => {
+    shade.open = false;
+    tapped = notice;
+    handOver();
+  };
+  return element(
+    'div',
+    {onclick: () => change(without(notice.id))},
+    element('button', {onclick: tap}, element('strong', {}, title), body),
+    element('button', {ariaLabel: 'Dismiss'}, '×'),
+  );
+}
+
+const without = (id: string) => ({
+  shown: system.shown.filter(({notice}) => notice.id !== id),
+  scheduled: system.scheduled.filter(({notice}) => notice.id !== id),
+});
+
+async function change(changes: Partial<typeof system>) {
+  const {shown} = Object.assign(system, changes);
+  sessionStorage.setItem('tray', JSON.stringify(system));
+  shade.hidden = shown.length === 0;
+  shade.replaceChildren(
+    element('summary', {}, `${shown.length} · ${shown[0]?.title ?? ''}`),
+    ...shown.map(bannerOf),
+  );
+}
+
+function show(worded: WordedNotice) {
+  const {shown, scheduled} = without(worded.notice.id);
+  return change({scheduled, shown: [worded, ...shown]});
+}
+
+change({});
+setInterval(
+  () =>
+    system.scheduled
+      .filter(({notice}) => notice.createdAt <= Date.now())
+      .forEach(show),
+  SECOND,
 );
 
-const isAllowed = async () =>
-  !(await readPanel()).faults.some(
-    ({name, on}) => name === 'notificationsDenied' && on,
-  );
-
-/** Shows a notice over the app, as the phone's own banner would. */
+/** A tab at the phone's top edge, which pulls down as a notification shade does. */
 export const noticeTray: NoticeTray = {
-  askPermission: isAllowed,
-
-  async show(notice) {
-    if (!(await isAllowed())) {
-      return false;
-    }
-    const {title, body} = describeNotice(notice);
-    const open = () => listeners.forEach(listener => listener(notice));
-    const banner: HTMLElement = element(
-      'div',
-      {onclick: () => banner.remove()},
-      element('button', {onclick: open}, element('strong', {}, title), body),
-      element('button', {ariaLabel: 'Dismiss'}, '×'),
+  async permission() {
+    // In airplane mode the last answer stands.
+    system.isDenied = await readPanel().then(
+      ({faults}) => faults.some(({name, on}) => name === FAULT && on),
+      () => system.isDenied,
     );
-    tray.prepend(banner);
-    return true;
+    return system.isDenied ? 'denied' : 'granted';
   },
-
+  askPermission: () => change({timesAsked: system.timesAsked + 1}),
+  openSettings: () => askPanel('fault', {name: FAULT, on: false}),
+  show,
+  schedule: worded =>
+    change({scheduled: [...without(worded.notice.id).scheduled, worded]}),
+  scheduled: async () => system.scheduled,
+  remove: id => change(without(id)),
   onOpen(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
+    open = listener;
+    queueMicrotask(handOver);
+    return () => {
+      open = undefined;
+    };
   },
-
-  clear: () => tray.replaceChildren(),
+  clear: () => change({shown: [], scheduled: []}),
 };

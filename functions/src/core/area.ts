@@ -12,6 +12,8 @@ export interface Job {
 
 export const WATCHED = {
   onBookingWrite: 'bookings',
+  onPaymentWrite: 'payments',
+  onAuditEntry: 'auditLog',
   onAvailabilityWrite: 'availability',
   onThreadActivity: 'threads/{threadId}/{part}',
 } as const;

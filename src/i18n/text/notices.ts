@@ -1,23 +1,135 @@
 export const es = {
-  channel: 'Avisos',
-  lowAvailability: {
-    title: 'Te quedaste sin horas libres',
-    body: 'Nadie puede reservar contigo en los próximos {{days}} días. Abre más horas si quieres.',
+  title: 'Avisos',
+  someUnread: 'Avisos, hay sin leer',
+  unread: 'Sin leer',
+  open: 'Abrir',
+  readAll: 'Marcar todo como leído',
+  none: 'Todo al día',
+  noneText: 'Aquí verás tus reservas, tus recordatorios y los mensajes nuevos.',
+  choose: 'Elegir mis avisos',
+  allow: 'Activar',
+  openSettings: 'Abrir ajustes del teléfono',
+  permission: {
+    granted: 'Este teléfono muestra tus avisos, sin nombres ni contenido.',
+    unasked:
+      'Activa las notificaciones para recibir recordatorios con la app cerrada.',
+    inexact:
+      'Los recordatorios pueden llegar tarde. Permite «Alarmas y recordatorios» para que sean puntuales.',
+    denied:
+      'Las notificaciones están desactivadas. En este teléfono verás los recordatorios solo dentro de la app.',
   },
+  switches: {
+    reminderDay: {
+      label: 'Un día antes',
+      hint: 'Un recordatorio de cada sesión',
+    },
+    reminderSoon: {
+      label: '10 minutos antes',
+      hint: 'Cuando ya puedes entrar',
+    },
+    message: {
+      label: 'Mensajes nuevos',
+      hint: 'Nunca dicen quién escribió ni qué',
+    },
+    lowAvailability: {
+      label: 'Agenda llena',
+      hint: 'Si no te quedan horas en 7 días',
+    },
+    mail: {
+      label: 'También por correo',
+      hint: 'Solo lo que dejes sin leer',
+    },
+  },
+  always:
+    'Siempre te avisamos de reservas, cancelaciones y reembolsos. Una cancelación llega además por correo.',
 };
 
 export const en: typeof es = {
-  channel: 'Notices',
-  lowAvailability: {
-    title: 'You are out of free hours',
-    body: 'No one can book you in the next {{days}} days. Open more hours if you like.',
+  title: 'Notices',
+  someUnread: 'Notices, some unread',
+  unread: 'Unread',
+  open: 'Open',
+  readAll: 'Mark all as read',
+  none: 'All caught up',
+  noneText: 'Your bookings, reminders and new messages will show here.',
+  choose: 'Choose my notices',
+  allow: 'Turn on',
+  openSettings: 'Open phone settings',
+  permission: {
+    granted: 'This phone shows your notices, with no names or content.',
+    unasked: 'Turn on notifications to get reminders while the app is closed.',
+    inexact:
+      'Reminders may come late. Allow “Alarms & reminders” to get them on time.',
+    denied:
+      'Notifications are off. On this phone you will see reminders only inside the app.',
   },
+  switches: {
+    reminderDay: {
+      label: 'A day before',
+      hint: 'A reminder of each session',
+    },
+    reminderSoon: {
+      label: '10 minutes before',
+      hint: 'When you can join',
+    },
+    message: {
+      label: 'New messages',
+      hint: 'They never say who wrote or what',
+    },
+    lowAvailability: {
+      label: 'Full schedule',
+      hint: 'If you have no hours left in 7 days',
+    },
+    mail: {
+      label: 'By e-mail too',
+      hint: 'Only what you leave unread',
+    },
+  },
+  always:
+    'We always tell you of bookings, cancellations and refunds. A cancellation also comes by e-mail.',
 };
 
 export const pt: typeof es = {
-  channel: 'Avisos',
-  lowAvailability: {
-    title: 'Seus horários livres acabaram',
-    body: 'Ninguém pode agendar com você nos próximos {{days}} dias. Abra mais horários se quiser.',
+  title: 'Avisos',
+  someUnread: 'Avisos, há não lidos',
+  unread: 'Não lido',
+  open: 'Abrir',
+  readAll: 'Marcar tudo como lido',
+  none: 'Tudo em dia',
+  noneText: 'Aqui você verá seus agendamentos, lembretes e novas mensagens.',
+  choose: 'Escolher meus avisos',
+  allow: 'Ativar',
+  openSettings: 'Abrir ajustes do telefone',
+  permission: {
+    granted: 'Este telefone mostra seus avisos, sem nomes nem conteúdo.',
+    unasked: 'Ative as notificações para receber lembretes com o app fechado.',
+    inexact:
+      'Os lembretes podem atrasar. Permita “Alarmes e lembretes” para recebê-los na hora.',
+    denied:
+      'As notificações estão desativadas. Neste telefone você verá os lembretes só dentro do app.',
   },
+  switches: {
+    reminderDay: {
+      label: 'Um dia antes',
+      hint: 'Um lembrete de cada sessão',
+    },
+    reminderSoon: {
+      label: '10 minutos antes',
+      hint: 'Quando você já pode entrar',
+    },
+    message: {
+      label: 'Novas mensagens',
+      hint: 'Nunca dizem quem escreveu nem o quê',
+    },
+    lowAvailability: {
+      label: 'Agenda cheia',
+      hint: 'Se não restarem horários em 7 dias',
+    },
+    mail: {
+      label: 'Também por e-mail',
+      hint: 'Só o que ficar sem ler',
+    },
+  },
+  always:
+    'Sempre avisamos sobre agendamentos, cancelamentos e reembolsos. Um cancelamento também chega por e-mail.',
 };

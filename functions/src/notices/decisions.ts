@@ -1,0 +1,29 @@
+import type {ProfileKind} from '../../../domain/notices/notice';
+import type {Verdict} from '../../../domain/verification/review';
+import {auditLog} from '../audit/auditLog';
+import type {Follower} from '../core/area';
+
+const KINDS: Record<Verdict, ProfileKind> = {
+  approve: 'profileApproved',
+  reject: 'profileRejected',
+  suspend: 'profileSuspended',
+  reinstate: 'profileReinstated',
+};
+
+/** Follows the audit log, which holds each decision once. A profile shows only where the last one left it. */
+export const announceDecision: Follower = {
+  collection: 'auditLog',
+  async run({db, push}, id) {
+    const entry = (await auditLog(db).doc(id).get()).data();
+    if (entry?.details && 'verdict' in entry.details) {
+      const {verdict, revision} = entry.details;
+      await push.send({
+        userId: entry.subjectId,
+        kind: KINDS[verdict],
+        occasion: String(revision),
+        params: {revision},
+        createdAt: entry.at,
+      });
+    }
+  },
+};

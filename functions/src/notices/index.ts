@@ -1,0 +1,18 @@
+import type {Area} from '../core/area';
+import {announceDecision} from './decisions';
+import {readAllNotices, readNotices} from './inbox';
+import {mailUnreadNotices} from './mail';
+import {announceMessage} from './messages';
+import {sendReminders} from './reminders';
+import {announceBooking, announceRefund} from './sessions';
+
+export const notices: Area = {
+  endpoints: [readNotices, readAllNotices],
+  jobs: [sendReminders, mailUnreadNotices],
+  followers: [
+    announceBooking,
+    announceRefund,
+    announceMessage,
+    announceDecision,
+  ],
+};

@@ -1,0 +1,114 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import type {User} from '../../../domain/account/user';
+import type {Notice} from '../../../domain/notices/notice';
+import {
+  isOutdated,
+  sessionAnnouncedBy,
+} from '../../../domain/notices/reminders';
+import {describeNotice} from '../../../domain/notices/words';
+import {
+  wants,
+  type NoticePreferences,
+} from '../../../domain/notices/preferences';
+import {DAY, MINUTE} from '../../../domain/time';
+import {bookings} from '../booking/bookings';
+import {retryOnConflict} from '../booking/conflicts';
+import type {Job} from '../core/area';
+import type {Context} from '../core/context';
+import {logFailure} from '../core/log';
+import {forEachDocument} from '../core/paging';
+import type {Mail} from '../gateways/mail';
+import {notifications, readRecipient} from '../gateways/push';
+import {readUpTo} from './messages';
+
+const RETRY_AFTER = 5 * MINUTE;
+const GIVE_UP_AFTER = 3 * DAY;
+
+const FOOTER = {
+  es: 'Abre Amaina para ver los detalles. En Ajustes eliges qué avisos recibes.',
+  en: 'Open Amaina for the details. You choose which notices you get in Settings.',
+  pt: 'Abra a Amaina para ver os detalhes. Em Configurações você escolhe quais avisos recebe.',
+};
+
+function mailOf(notice: Notice, user: User): Mail {
+  const {title, body} = describeNotice(notice, user);
+  return {
+    to: user.email,
+    subject: title,
+    text: `${body}\n\n${FOOTER[user.language]}`,
+  };
+}
+
+async function deservesMail(
+  db: Firestore,
+  notice: Notice,
+  preferences: NoticePreferences,
+): Promise<boolean> {
+  if (notice.kind === 'cancelled') {
+    return true;
+  }
+  if (!preferences.mail || !wants(preferences, notice.kind)) {
+    return false;
+  }
+  if (notice.kind === 'message') {
+    return (
+      notice.createdAt >
+      (await readUpTo(db, notice.params.threadId, notice.userId))
+    );
+  }
+  const session = sessionAnnouncedBy(notice);
+  if (notice.read || !session) {
+    return !notice.read;
+  }
+  const booking = await bookings(db).doc(session.bookingId).get();
+  return booking.data()?.status === 'confirmed';
+}
+
+/** Puts off the next try of a notice that is due, so that only one caller mails it. */
+async function claim({db, now}: Context, id: string): Promise<Notice | null> {
+  const stored = await notifications(db).doc(id).get();
+  const notice = stored.data();
+  if (!notice?.mailAt || notice.mailAt > now()) {
+    return null;
+  }
+  const isLastTry = now() - notice.createdAt > GIVE_UP_AFTER;
+  await stored.ref.update(
+    {mailAt: isLastTry ? null : now() + RETRY_AFTER},
+    {lastUpdateTime: stored.updateTime},
+  );
+  return notice;
+}
+
+/** Mails a notice if that is due. After a failure, the job tries again. */
+export async function mailNotice(context: Context, id: string): Promise<void> {
+  const {db, mail, now} = context;
+  const notice = await retryOnConflict(() => claim(context, id));
+  if (!notice) {
+    return;
+  }
+  try {
+    const recipient = await readRecipient(db, notice.userId);
+    if (
+      recipient &&
+      !isOutdated(notice, now()) &&
+      (await deservesMail(db, notice, recipient.preferences))
+    ) {
+      await mail.send(mailOf(notice, recipient.user));
+    }
+    await notifications(db).doc(id).update({mailAt: null});
+  } catch (failure) {
+    logFailure('mailNotice', failure);
+  }
+}
+
+export const mailUnreadNotices: Job = {
+  name: 'mailUnreadNotices',
+  schedule: 'every 1 minutes',
+  run: context =>
+    forEachDocument(
+      notifications(context.db)
+        .where('mailAt', '<=', context.now())
+        .orderBy('mailAt'),
+      ({id}) => mailNotice(context, id),
+    ),
+};

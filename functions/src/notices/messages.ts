@@ -1,0 +1,71 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import {otherParty} from '../../../domain/booking/booking';
+import {retryOnConflict} from '../booking/conflicts';
+import type {Follower} from '../core/area';
+import {notifications} from '../gateways/push';
+import {threads} from '../threads/threads';
+
+export async function readUpTo(
+  db: Firestore,
+  threadId: string,
+  userId: string,
+): Promise<number> {
+  const marker = threads(db)
+    .doc(threadId)
+    .collection('readMarkers')
+    .doc(userId);
+  return (await marker.get()).get('readUpTo') ?? 0;
+}
+
+/** Deleted and not kept, or a lively conversation would fill the inbox. */
+async function dropWhatWasRead(
+  db: Firestore,
+  threadId: string,
+  userId: string,
+) {
+  const seen = await readUpTo(db, threadId, userId);
+  await retryOnConflict(async () => {
+    const {docs} = await notifications(db)
+      .where('userId', '==', userId)
+      .where('params.threadId', '==', threadId)
+      .get();
+    await Promise.all(
+      docs
+        .filter(notice => notice.data().createdAt <= seen)
+        .map(({ref, updateTime}) => ref.delete({lastUpdateTime: updateTime})),
+    );
+  });
+}
+
+/** The messages that someone has yet to read in a thread share one notice, and so one e-mail. */
+export const announceMessage: Follower = {
+  collection: 'threads/{threadId}/{part}',
+  async run({db, push}, id, {threadId = '', part} = {}) {
+    if (part === 'readMarkers') {
+      return dropWhatWasRead(db, threadId, id);
+    }
+    const reference = threads(db).doc(threadId);
+    const thread = (await reference.get()).data();
+    const message = (
+      await reference.collection('messages').doc(id).get()
+    ).data();
+    if (!thread || !message) {
+      return;
+    }
+    const userId = otherParty(thread, message.senderId).id;
+    const createdAt: number = message.sentAt.toMillis();
+    const seen = await readUpTo(db, threadId, userId);
+    if (createdAt > seen) {
+      await push.send({
+        userId,
+        kind: 'message',
+        occasion: `${threadId}_${seen}`,
+        params: {threadId},
+        createdAt,
+        renews: true,
+      });
+    }
+    // They may have read it in the meantime.
+    await dropWhatWasRead(db, threadId, userId);
+  },
+};

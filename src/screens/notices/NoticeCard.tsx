@@ -1,0 +1,74 @@
+import type {LucideIcon} from 'lucide-react-native';
+import BadgeAlert from 'lucide-react-native/icons/badge-alert';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Clock from 'lucide-react-native/icons/clock';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Video from 'lucide-react-native/icons/video';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Notice, NoticeKind} from '../../../domain/notices/notice';
+import {describeNotice} from '../../../domain/notices/words';
+import {Card} from '../../components/Card';
+import {Column, Row} from '../../components/Layout';
+import {Tag} from '../../components/Tag';
+import {Text} from '../../components/Text';
+import {useTheme, type Tone} from '../../context/ThemeContext';
+import {useFormat} from '../../utils/useFormat';
+
+const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
+  booked: [CalendarCheck, 'success'],
+  cancelled: [CalendarX, 'warning'],
+  refunded: [CreditCard, 'success'],
+  refundFailed: [CreditCard, 'warning'],
+  reminderDay: [CalendarClock, 'info'],
+  reminderSoon: [Video, 'info'],
+  message: [MessageCircle, 'info'],
+  profileApproved: [BadgeCheck, 'success'],
+  profileRejected: [BadgeAlert, 'warning'],
+  profileSuspended: [BadgeAlert, 'warning'],
+  profileReinstated: [BadgeCheck, 'success'],
+  lowAvailability: [Clock, 'warning'],
+};
+
+interface NoticeCardProps {
+  notice: Notice;
+  now: number;
+  onPress(): void;
+}
+
+export function NoticeCard({notice, now, onPress}: NoticeCardProps) {
+  const {t} = useTranslation();
+  const {language, timeZone, dayAndTime} = useFormat();
+  const [Icon, tone] = LOOKS[notice.kind];
+  const {fill, ink} = useTheme().tones[notice.read ? 'neutral' : tone];
+  const {title, body} = describeNotice(notice, {language, timezone: timeZone});
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <View style={[styles.icon, {backgroundColor: fill}]}>
+        <Icon size={20} color={ink} />
+      </View>
+      <Column grow gap={4}>
+        <Text variant={notice.read ? 'body' : 'strong'}>{title}</Text>
+        <Text variant="small" color="muted">
+          {body}
+        </Text>
+        <Row spread wrap>
+          <Text variant="caption" color="muted">
+            {dayAndTime(notice.createdAt, now)}
+          </Text>
+          {!notice.read && <Tag label={t('notices.unread')} />}
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'flex-start'},
+  icon: {padding: 10, borderRadius: 10},
+});

@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {Loaded} from '../../components/Loaded';
+import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
+import {Toggle} from '../../components/Toggle';
+import {
+  useNoticePreferencesQuery,
+  useSaveNoticePreferencesMutation,
+} from '../../store/notices';
+import {useOnline, useUser} from '../../store/store';
+import {showFailure} from '../../utils/toast';
+import {PermissionBanner} from './PermissionBanner';
+
+const SWITCHES = [
+  'reminderDay',
+  'reminderSoon',
+  'message',
+  'lowAvailability',
+  'mail',
+] as const;
+
+export function NoticeSettings() {
+  const {t} = useTranslation();
+  const {role} = useUser();
+  const online = useOnline();
+  const preferences = useNoticePreferencesQuery();
+  const [save] = useSaveNoticePreferencesMutation();
+
+  if (role === 'verifier') {
+    return null;
+  }
+  const switches = SWITCHES.filter(
+    name => name !== 'lowAvailability' || role === 'therapist',
+  );
+
+  return (
+    <Section title={t('notices.title')}>
+      <Card>
+        <PermissionBanner evenIfGranted />
+        <Loaded query={preferences} skeletonRows={2}>
+          {chosen =>
+            switches.map(name => (
+              <Toggle
+                key={name}
+                label={t(`notices.switches.${name}.label`)}
+                on={chosen[name]}
+                disabled={!online}
+                onChange={on =>
+                  save({[name]: on})
+                    .unwrap()
+                    .catch(showFailure)
+                }>
+                <Text>{t(`notices.switches.${name}.label`)}</Text>
+                <Text variant="small" color="muted">
+                  {t(`notices.switches.${name}.hint`)}
+                </Text>
+              </Toggle>
+            ))
+          }
+        </Loaded>
+        <Text variant="caption" color="muted">
+          {t('notices.always')}
+        </Text>
+      </Card>
+    </Section>
+  );
+}

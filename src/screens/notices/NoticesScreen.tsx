@@ -1,0 +1,88 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {
+  useNoticesQuery,
+  useReadAllNoticesMutation,
+  useUnreadNotices,
+} from '../../store/notices';
+import type {ScreenProps} from '../../types/routes';
+import {showFailure} from '../../utils/toast';
+import {useNow} from '../../utils/useNow';
+import {NoticeCard} from './NoticeCard';
+import {PermissionBanner} from './PermissionBanner';
+import {useOpenNotice} from './useOpenNotice';
+
+const PAGE = 20;
+
+export function NoticesScreen({navigation}: ScreenProps<'Notices'>) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const [count, setCount] = useState(PAGE);
+  const inbox = useNoticesQuery({count: count + 1});
+  const newestUnread = useUnreadNotices()?.[0];
+  const [readAll, reading] = useReadAllNoticesMutation();
+  const {open} = useOpenNotice();
+
+  return (
+    <Screen
+      title={t('notices.title')}
+      onRefresh={inbox.refetch}
+      footer={
+        newestUnread && (
+          <Button
+            variant="outline"
+            icon={CheckCheck}
+            label={t('notices.readAll')}
+            busy={reading.isLoading}
+            onPress={() =>
+              readAll({upTo: newestUnread.createdAt})
+                .unwrap()
+                .catch(showFailure)
+            }
+          />
+        )
+      }>
+      <PermissionBanner />
+      <Loaded
+        query={inbox}
+        empty={
+          <EmptyState
+            icon={Bell}
+            title={t('notices.none')}
+            text={t('notices.noneText')}>
+            <Button
+              variant="outline"
+              label={t('notices.choose')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          </EmptyState>
+        }>
+        {notices => (
+          <>
+            {notices.slice(0, count).map(notice => (
+              <NoticeCard
+                key={notice.id}
+                notice={notice}
+                now={now}
+                onPress={() => open(notice)}
+              />
+            ))}
+            {notices.length > count && (
+              <Button
+                variant="text"
+                label={t('common.showMore')}
+                onPress={() => setCount(count + PAGE)}
+              />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
+import type {Notice} from '../../../domain/notices/notice';
+import {useReadNoticesMutation} from '../../store/notices';
+import type {Routes} from '../../types/routes';
+
+type Destination = {
+  [Name in keyof Routes]: {name: Name; params?: Routes[Name]};
+}[keyof Routes];
+
+function destinationOf({kind, params}: Notice): Destination {
+  if ('bookingId' in params) {
+    return {name: 'SessionDetail', params: {bookingId: params.bookingId}};
+  }
+  if (kind === 'message') {
+    return {name: 'Thread', params};
+  }
+  return kind === 'lowAvailability'
+    ? {name: 'Availability'}
+    : {name: 'Tabs', params: {screen: 'Dashboard'}};
+}
+
+/** For a screen of the role's stack. */
+export function useOpenNotice() {
+  const navigation = useNavigation();
+  const [markRead] = useReadNoticesMutation({selectFromResult: () => ({})});
+
+  return useMemo(() => {
+    /** Whether the top screen is the one that a notice is about. A session's room counts as the session. */
+    function isOnTop(notice: Notice): boolean {
+      const {name, params} = destinationOf(notice);
+      const {routes = [], index = 0} = navigation.getState() ?? {};
+      const top = routes[index];
+      const topName = top?.name === 'Room' ? 'SessionDetail' : top?.name;
+      return (
+        name !== 'Tabs' && name === topName && shallowEqual(params, top?.params)
+      );
+    }
+
+    function open(notice: Notice): void {
+      const {name, params} = destinationOf(notice);
+      if (!notice.read) {
+        markRead({ids: [notice.id]});
+      }
+      if (!isOnTop(notice)) {
+        // Pushed, so that one conversation's screen and its unsent text never pass to another.
+        navigation.dispatch(
+          name === 'Tabs'
+            ? CommonActions.navigate(name, params, {pop: true})
+            : StackActions.push(name, params),
+        );
+      }
+    }
+
+    return {open, isOnTop, markRead};
+  }, [navigation, markRead]);
+}

@@ -1,0 +1,36 @@
+import {
+  MOST_READ_AT_ONCE,
+  readAllNoticesCall,
+  readNoticesCall,
+} from '../../domain/notices/notice';
+import {
+  saveNoticePreferences,
+  watchNoticePreferences,
+  watchNotices,
+} from '../services/notices';
+import {api, fromServer, fromService} from './api';
+import {live} from './live';
+
+export const {
+  useNoticesQuery,
+  useReadNoticesMutation,
+  useReadAllNoticesMutation,
+  useNoticePreferencesQuery,
+  useSaveNoticePreferencesMutation,
+  useNoticePermissionQuery,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    notices: build.query(live(watchNotices)),
+    readNotices: build.mutation(fromServer(readNoticesCall)),
+    readAllNotices: build.mutation(fromServer(readAllNoticesCall)),
+    noticePreferences: build.query(live(watchNoticePreferences)),
+    saveNoticePreferences: build.mutation(fromService(saveNoticePreferences)),
+    noticePermission: build.query({
+      ...fromService(({push}) => push.permission()),
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
+
+export const useUnreadNotices = () =>
+  useNoticesQuery({unreadOnly: true, count: MOST_READ_AT_ONCE}).data;
