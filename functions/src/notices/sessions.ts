@@ -62,18 +62,22 @@ export const announceRefund: Follower = {
   collection: 'payments',
   async run({db, push, now}, id) {
     const payment = (await payments(db).doc(id).get()).data();
-    const refund = payment?.refund;
-    if (
-      payment &&
-      (refund?.status === 'succeeded' || refund?.status === 'failed')
-    ) {
-      await push.send({
-        userId: payment.patientId,
-        kind: refund.status === 'succeeded' ? 'refunded' : 'refundFailed',
-        occasion: `${id}_${refund.attempt}`,
-        params: {bookingId: payment.bookingId, startAt: payment.startAt},
-        createdAt: now(),
-      });
+    if (!payment?.refund) {
+      return;
+    }
+    const {patientId: userId, bookingId, startAt, refund} = payment;
+    const about = {
+      userId,
+      occasion: `${id}_${refund.attempt}`,
+      params: {bookingId, startAt},
+      createdAt: now(),
+    };
+    if (refund.status === 'succeeded') {
+      await push.send({...about, kind: 'refunded'});
+    } else if (refund.status === 'failed') {
+      await push.send({...about, kind: 'refundFailed'});
+      // A refund can fail after it succeeded.
+      await markRead(db, userId, [noticeIdOf({...about, kind: 'refunded'})]);
     }
   },
 };
