@@ -134,6 +134,14 @@ service cloud.firestore {
       allow read: if isUser(resource.data.userId);
     }
 
+    match /noticePreferences/{userId} {
+      allow get: if isUser(userId);
+      allow create, update: if isUser(userId)
+        && (hasRole('patient') || hasRole('therapist'))
+        && written().keys().hasOnly(['reminderDay', 'reminderSoon', 'message', 'lowAvailability', 'mail'])
+        && written().values().hasOnly([true, false]);
+    }
+
     match /rooms/{roomName}/signals/{signalId} {
       function room() {
         return get(/databases/$(database)/documents/rooms/$(roomName)).data;

@@ -9,6 +9,7 @@ import {App} from './App';
 import {name} from './app.json';
 import {createAuthorizeCalendar} from './src/native/authorizeCalendar';
 import {connectBackend} from './src/native/backend';
+import {runInBackground} from './src/native/backgroundTask';
 import {callDevice} from './src/native/callDevice';
 import {createCardSheet} from './src/native/cardSheet';
 import {startCrashReports} from './src/native/crashReports';
@@ -33,7 +34,7 @@ const services = {
   keyStore,
   googleAccount: createGoogleAccount(settings),
   authorizeCalendar: createAuthorizeCalendar(settings),
-  push: createPushGateway({backend, storage}, createNoticeTray()),
+  push: createPushGateway({backend, storage, reportCrash}, createNoticeTray()),
   callDevice,
   cardSheet: createCardSheet(settings),
   reportCrash,
@@ -43,4 +44,5 @@ const services = {
   DatePicker,
 };
 
+runInBackground(services.push.refresh);
 AppRegistry.registerComponent(name, () => () => <App services={services} />);

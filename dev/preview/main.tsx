@@ -26,7 +26,10 @@ const services: Services = {
   keyStore: createKeyStore(phone, backend),
   googleAccount,
   authorizeCalendar,
-  push: createPushGateway({backend, storage}, noticeTray),
+  push: createPushGateway(
+    {backend, storage, reportCrash: console.error},
+    noticeTray,
+  ),
   callDevice,
   cardSheet,
   reportCrash: console.error,

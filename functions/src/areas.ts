@@ -8,6 +8,7 @@ import {directory} from './directory';
 import {earnings} from './earnings';
 import {matching} from './matching';
 import {messages} from './messages';
+import {notices} from './notices';
 import {practice} from './practice';
 import {scheduling} from './scheduling';
 import {threads} from './threads';
@@ -26,6 +27,7 @@ const areas: Area[] = Object.values({
   scheduling,
   threads,
   messages,
+  notices,
   verification,
 });
 

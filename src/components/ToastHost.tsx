@@ -6,10 +6,14 @@ import {Banner} from './Banner';
 
 const toastIn =
   (tone: Tone): ToastConfig[string] =>
-  ({text1, isVisible}) =>
+  ({text1, text2: label, onPress, isVisible}) =>
     isVisible && text1 ? (
       <View style={styles.toast}>
-        <Banner tone={tone} text={text1} />
+        <Banner
+          tone={tone}
+          text={text1}
+          action={label ? {label, onPress} : undefined}
+        />
       </View>
     ) : null;
 

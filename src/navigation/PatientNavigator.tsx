@@ -16,6 +16,7 @@ import {ThreadScreen} from '../screens/messages/ThreadScreen';
 import {useMessagesTab} from '../screens/messages/useMessagesTab';
 import {MatchesScreen} from '../screens/matching/MatchesScreen';
 import {QuestionnaireScreen} from '../screens/matching/QuestionnaireScreen';
+import {NoticesScreen} from '../screens/notices/NoticesScreen';
 import {PaymentsScreen} from '../screens/payments/PaymentsScreen';
 import {TherapistProfileScreen} from '../screens/therapist/TherapistProfileScreen';
 import {RoomScreen} from '../screens/room/RoomScreen';
@@ -26,10 +27,12 @@ import {
   tabOptions,
   useTabBarOptions,
 } from './navigators';
+import {useNotices} from './useNotices';
 
 function PatientTabs() {
   const {t} = useTranslation();
   const messagesTab = useMessagesTab();
+  useNotices();
 
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
@@ -61,6 +64,7 @@ export function PatientNavigator() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={PatientTabs} />
+      <Stack.Screen name="Notices" component={NoticesScreen} />
       <Stack.Screen name="Room" component={RoomScreen} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />

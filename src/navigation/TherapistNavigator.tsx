@@ -11,6 +11,7 @@ import {MessagesScreen} from '../screens/messages/MessagesScreen';
 import {ThreadScreen} from '../screens/messages/ThreadScreen';
 import {useMessagesTab} from '../screens/messages/useMessagesTab';
 import {NoteEditorScreen} from '../screens/notes/NoteEditorScreen';
+import {NoticesScreen} from '../screens/notices/NoticesScreen';
 import {AgendaScreen} from '../screens/practice/AgendaScreen';
 import {DashboardScreen} from '../screens/practice/DashboardScreen';
 import {AvailabilityScreen} from '../screens/practice/hours/AvailabilityScreen';
@@ -67,6 +68,7 @@ export function TherapistNavigator() {
       <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+      <Stack.Screen name="Notices" component={NoticesScreen} />
       <Stack.Screen name="Room" component={RoomScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />

@@ -28,7 +28,7 @@ export interface SessionRange {
 }
 
 export const watchSessions = (
-  {backend}: Services,
+  {backend}: Pick<Services, 'backend'>,
   {
     as,
     from = 0,

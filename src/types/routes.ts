@@ -20,6 +20,7 @@ export type Routes = {
   Welcome: undefined;
   ChooseRole: undefined;
   Crisis: undefined;
+  Notices: undefined;
 
   Questionnaire: undefined;
   Matches: undefined;

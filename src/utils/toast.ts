@@ -17,5 +17,17 @@ export const showFailure = (failure: unknown): void =>
 export const showSuccess = (text: string): void =>
   Toast.show({type: 'success', text1: text});
 
-export const showInfo = (text: string): void =>
-  Toast.show({type: 'info', text1: text, visibilityTime: 8000});
+export const showInfo = (
+  text: string,
+  action?: {label: string; onPress(): unknown},
+): void =>
+  Toast.show({
+    type: 'info',
+    text1: text,
+    text2: action?.label,
+    onPress() {
+      Toast.hide();
+      action?.onPress();
+    },
+    visibilityTime: 8000,
+  });

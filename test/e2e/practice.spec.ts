@@ -26,13 +26,14 @@ test(
     await expect(
       phone.text('No tienes horas libres en los próximos 7 días.'),
     ).toBeVisible();
+    await phone.shade.click();
     await expect(phone.button(NOTICE)).toHaveCount(1);
     await phone.button(NOTICE).click();
     await expect(phone.heading('Cada semana')).toBeVisible();
 
     await phone.restart();
     await expect(phone.text('No tienes horas libres')).toBeVisible();
-    await expect(phone.button(NOTICE)).toBeHidden();
+    await expect(phone.tray).not.toContainText(NOTICE);
   },
 );
 
@@ -46,7 +47,7 @@ test(
     const phone = await newPhone(therapist);
 
     await expect(phone.text('Nadie puede reservar contigo')).toBeVisible();
-    await expect(phone.button(NOTICE)).toBeHidden();
+    await expect(phone.tray).not.toContainText(NOTICE);
   },
 );
 

@@ -29,6 +29,8 @@ describe('the low-availability job', () => {
         kind: 'lowAvailability',
         params: {days: 7},
         createdAt: START,
+        read: false,
+        mailAt: START + 6 * HOUR,
       },
     ]);
   });

@@ -61,6 +61,9 @@ jest.mock('@react-native-google-signin/google-signin', () => ({
 jest.mock('@sentry/react-native', () =>
   mockFunctions('init', 'captureException'),
 );
+jest.mock('react-native-background-fetch', () =>
+  mockFunctions('configure', 'finish', 'registerHeadlessTask'),
+);
 jest.mock('react-native-blob-util', () => ({
   fs: {
     dirs: {CacheDir: '/cache'},

@@ -22,6 +22,9 @@ export async function openPhone(browser, options = {}) {
     // Screens further down the stack stay in the page, hidden.
     text: words =>
       page.locator('#root').getByText(words).filter({visible: true}),
+    /** The system's notifications, and the tab that pulls them down. */
+    tray: page.locator('#tray'),
+    shade: page.locator('#tray summary'),
 
     async signIn({email}) {
       await page.getByRole('button', {name: /Google/}).click();

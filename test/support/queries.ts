@@ -25,6 +25,12 @@ export const QUERIES = {
   ],
   'functions/src/earnings/payouts.ts': ['payouts: batch'],
   'functions/src/messages/noteLastMessage.ts': ['messages: -sentAt'],
+  'functions/src/notices/inbox.ts': ['notifications: userId read -createdAt'],
+  'functions/src/notices/mail.ts': ['notifications: +mailAt'],
+  'functions/src/notices/messages.ts': [
+    'notifications: userId params.threadId',
+  ],
+  'functions/src/notices/reminders.ts': ['bookings: status +startAt'],
   'functions/src/threads/linkPeople.ts': [
     'bookings: therapistId patientId status +startAt',
     'bookings: therapistId patientId status -startAt',
@@ -61,7 +67,10 @@ export const QUERIES = {
     'therapistProfiles: status +sortName',
     'therapistProfiles: nameKeys',
   ],
-  'src/services/push.ts': ['notifications: userId -createdAt'],
+  'src/services/notices.ts': [
+    'notifications: userId -createdAt',
+    'notifications: userId read -createdAt',
+  ],
   'src/services/sessions.ts': [
     'bookings: patientId status +startAt',
     'bookings: patientId status -startAt',

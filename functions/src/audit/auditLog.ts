@@ -25,7 +25,7 @@ interface AuditEntry<Done extends Action = Action> {
 
 export const OPERATOR = 'operator';
 
-const auditLog = defineCollection<AuditEntry>('auditLog');
+export const auditLog = defineCollection<AuditEntry>('auditLog');
 
 /** With a transaction, the entry and the change that it records are written together or not at all. */
 export async function audit<Done extends Action>(

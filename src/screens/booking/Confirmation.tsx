@@ -13,6 +13,7 @@ import {Fact} from '../../components/Fact';
 import {IconLine} from '../../components/IconLine';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
+import {useServices} from '../../context/ServicesContext';
 import {useUser} from '../../store/store';
 import {useFormat} from '../../utils/useFormat';
 import {CancellationTerms} from './CancellationTerms';
@@ -28,12 +29,14 @@ export function Confirmation({hold, therapistName}: ConfirmationProps) {
   const format = useFormat();
   const navigation = useNavigation();
   const {email} = useUser();
+  const {push} = useServices();
   const goHome = () =>
     navigation.navigate('Tabs', {screen: 'Home'}, {pop: true});
 
   useEffect(() => {
     trigger('notificationSuccess');
-  }, []);
+    push.register();
+  }, [push]);
 
   return (
     <Screen
