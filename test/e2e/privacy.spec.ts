@@ -2,6 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {HOST, PROJECT_ID} from '../../dev/addresses';
 import {emulatorLog} from '../../dev/stack/emulators';
 import {DAY, MINUTE} from '../../domain/time';
+import {ALL_CONSENTS, tellAssistant} from '../support/assistant';
 import {expect, test} from '../support/browser';
 import {ports} from '../support/environment';
 import {
@@ -44,7 +45,7 @@ test('operator sees no clinical text', async ({newPhone, server, request}) => {
   const MARK = 'zarzamora';
   const marked = where => `${MARK} en ${where}`;
   const [patient, therapist] = [
-    await server.patient(),
+    await server.patient({consents: ALL_CONSENTS}),
     await server.therapist(),
   ];
   await server.session(patient, therapist, Date.now() + 2 * DAY);
@@ -56,6 +57,11 @@ test('operator sees no clinical text', async ({newPhone, server, request}) => {
   await test.step('in the journal', async () => {
     await writeEntry(hers, marked('el diario'));
     await expectStored(server, 'journalEntries', patient, 1);
+  });
+  await test.step('to the assistant', async () => {
+    await hers.tab('Asistente').click();
+    await tellAssistant(hers, marked('el asistente'));
+    await expectStored(server, 'assistantMessages', patient, 2);
   });
   await test.step('in a note', async () => {
     await openPatient(theirs, patient);
