@@ -6,7 +6,7 @@ import {defineCall} from '../serverCall';
 export const CONSENT_VERSIONS = {healthData: 1, remoteCare: 1, assistant: 1};
 
 export type ConsentPurpose = keyof typeof CONSENT_VERSIONS;
-const PURPOSES = Object.keys(CONSENT_VERSIONS) as ConsentPurpose[];
+export const PURPOSES = Object.keys(CONSENT_VERSIONS) as ConsentPurpose[];
 
 export const REQUIRED_CONSENTS: ConsentPurpose[] = ['healthData', 'remoteCare'];
 
@@ -16,12 +16,38 @@ export interface ConsentGrant {
   /** The language that the text was read in. */
   language: Language;
   grantedAt: number;
+  withdrawnAt?: number;
 }
 
-/** `consents/{userId}`. Grants of earlier versions stay, as proof. */
+/** `consents/{userId}`. Withdrawn grants and those of earlier versions stay, as proof. */
 export interface Consents {
   grants: ConsentGrant[];
+  /** The purposes with a grant that stands, for the security rules, which cannot search `grants`. */
+  inForce: ConsentPurpose[];
 }
+
+/** Whether a purpose was last given or withdrawn, in any version. Null if it was never given. */
+export function standingOf(
+  consents: Pick<Consents, 'grants'> | null | undefined,
+  purpose: ConsentPurpose,
+): {state: 'given' | 'withdrawn'; since: number} | null {
+  const last = consents?.grants
+    .filter(grant => grant.purpose === purpose)
+    .pop();
+  if (!last) {
+    return null;
+  }
+  return last.withdrawnAt === undefined
+    ? {state: 'given', since: last.grantedAt}
+    : {state: 'withdrawn', since: last.withdrawnAt};
+}
+
+export const consentsOf = (grants: ConsentGrant[]): Consents => ({
+  grants,
+  inForce: PURPOSES.filter(
+    purpose => standingOf({grants}, purpose)?.state === 'given',
+  ),
+});
 
 export const missingConsents = (
   consents: Consents | null | undefined,
@@ -32,6 +58,7 @@ export const missingConsents = (
       !consents?.grants.some(
         grant =>
           grant.purpose === purpose &&
+          grant.withdrawnAt === undefined &&
           grant.version === CONSENT_VERSIONS[purpose],
       ),
   );
@@ -39,9 +66,17 @@ export const missingConsents = (
 export const grantConsentsCall = defineCall()({
   name: 'grantConsents',
   roles: ['patient'],
+  hourlyLimit: 30,
   input: z.strictObject({
     /** The version of each text that the patient was shown. */
     versions: z.partialRecord(z.enum(PURPOSES), z.int()),
     language: languageSchema,
   }),
+});
+
+/** It has no hourly limit, because a withdrawal is never refused. */
+export const withdrawConsentCall = defineCall()({
+  name: 'withdrawConsent',
+  roles: ['patient'],
+  input: z.strictObject({purpose: z.enum(PURPOSES)}),
 });

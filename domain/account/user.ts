@@ -14,7 +14,9 @@ export interface User {
   email: string;
   country: Residence;
   language: Language;
+  /** The zone of e-mails and notices: the chosen one, or else the phone's. */
   timezone: string;
+  chosenTimezone?: string | null;
   createdAt: number;
   deletedAt?: number;
 }

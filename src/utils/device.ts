@@ -8,3 +8,7 @@ export const device = {
   language: languageOf(locale),
   country: guessResidence(timeZone, locale),
 };
+
+/** Read anew each time, because a phone changes zone as it travels. */
+export const readPhoneZone = (): string =>
+  Intl.DateTimeFormat().resolvedOptions().timeZone;

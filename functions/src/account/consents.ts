@@ -1,5 +1,7 @@
+import type {Transaction} from 'firebase-admin/firestore';
 import {
   CONSENT_VERSIONS,
+  consentsOf,
   grantConsentsCall,
   missingConsents,
   type ConsentPurpose,
@@ -31,6 +33,21 @@ export async function requireConsents(
   }
 }
 
+/** Writes only if the consents still stand, so that slow work cannot bring back what a withdrawal erased. */
+export const writeWithConsents = (
+  {db}: Context,
+  userId: string,
+  needed: readonly ConsentPurpose[],
+  write: (transaction: Transaction) => void,
+): Promise<void> =>
+  db.runTransaction(async transaction => {
+    const given = await transaction.get(consents(db).doc(userId));
+    if (missingConsents(given.data(), needed).length > 0) {
+      throw new Refusal('consentMissing');
+    }
+    write(transaction);
+  });
+
 export const grantConsents = handle(
   grantConsentsCall,
   async ({db, now}, patient, {versions, language}) => {
@@ -48,9 +65,10 @@ export const grantConsents = handle(
         language,
         grantedAt: now(),
       }));
-      transaction.set(given.ref, {
-        grants: [...(given.data()?.grants ?? []), ...added],
-      });
+      transaction.set(
+        given.ref,
+        consentsOf([...(given.data()?.grants ?? []), ...added]),
+      );
     });
     return null;
   },

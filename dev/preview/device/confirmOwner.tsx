@@ -1,0 +1,26 @@
+import type {
+  ConfirmOwner,
+  OwnerAnswer,
+} from '../../../src/services/confirmOwner';
+import {systemDialog} from './systemDialog';
+
+const BUTTONS: [OwnerAnswer, string][] = [
+  ['confirmed', 'Recognise me'],
+  ['tooManyTries', 'Too many wrong tries'],
+  ['noCode', 'This phone has no code'],
+  ['cancelled', 'Cancel'],
+];
+
+/** Stands in for the system's prompt for a face, a fingerprint or the phone's code. */
+export const confirmOwner: ConfirmOwner = async ({title}) =>
+  (await systemDialog<OwnerAnswer>('Screen lock', answer => (
+    <form>
+      <h2>{title}</h2>
+      <small>This stands in for the phone’s biometrics and code.</small>
+      {BUTTONS.map(([value, label]) => (
+        <button key={value} type="button" onClick={() => answer(value)}>
+          {label}
+        </button>
+      ))}
+    </form>
+  ))) ?? 'cancelled';

@@ -1,0 +1,43 @@
+import type {Firestore, Transaction} from 'firebase-admin/firestore';
+import {consentsOf, withdrawConsentCall} from '../../../domain/account/consent';
+import {handle} from '../core/endpoint';
+import {keptMatches, responses} from '../matching/collections';
+import {consents} from './consents';
+
+async function eraseAdvice(
+  db: Firestore,
+  transaction: Transaction,
+  patientId: string,
+) {
+  const kept = await transaction.get(keptMatches(db).doc(patientId));
+  const picks = kept.data()?.picks.map(pick => ({...pick, reason: ''}));
+  if (picks) {
+    transaction.update(kept.ref, {summary: '', picks});
+  }
+}
+
+/** Records the withdrawal together with the erasure of what rested on the consent. Repeating it changes nothing. */
+export const withdrawConsent = handle(
+  withdrawConsentCall,
+  async ({db, now}, {id}, {purpose}) => {
+    await db.runTransaction(async transaction => {
+      const record = await transaction.get(consents(db).doc(id));
+      const grants = record
+        .data()
+        ?.grants.map(grant =>
+          grant.purpose === purpose ? {withdrawnAt: now(), ...grant} : grant,
+        );
+      if (!grants) {
+        return;
+      }
+      if (purpose === 'assistant') {
+        await eraseAdvice(db, transaction, id);
+      } else if (purpose === 'healthData') {
+        transaction.delete(responses(db).doc(id));
+        transaction.delete(keptMatches(db).doc(id));
+      }
+      transaction.set(record.ref, consentsOf(grants));
+    });
+    return null;
+  },
+);

@@ -1,0 +1,89 @@
+export const es = {
+  title: 'Bloquear la app',
+  hint: 'Pide tu rostro, tu huella o el código del teléfono.',
+  when: 'Al abrirla y también',
+  after_one: 'Tras {{count}} minuto sin usarla',
+  after_other: 'Tras {{count}} minutos sin usarla',
+  prompt: 'Confirma que eres tú',
+  needsCode:
+    'Primero activa un código o una huella en los ajustes de tu teléfono. En Android 10 o anterior hace falta la huella.',
+  tooManyTries:
+    'Hubo demasiados intentos. Espera un momento, o bloquea el teléfono y ábrelo con su código.',
+  failed: 'El teléfono no pudo confirmar que eres tú. Inténtalo de nuevo.',
+  locked: 'Amaina está bloqueada',
+  lockedText: 'Todo sigue como lo dejaste.',
+  unlock: 'Desbloquear',
+  crisis: 'Ayuda en crisis',
+  wayOut: {
+    title: 'No puedo desbloquear',
+    text: 'Si el teléfono no reconoce tu rostro o tu huella, toca Desbloquear y elige usar su código. Como último recurso, cierra la sesión y vuelve a entrar con Google: tus reservas y tus pagos se conservan.',
+    warning:
+      'Cerrar la sesión borra de este teléfono tu clave, los borradores y lo que no se haya enviado. Sin tu código de recuperación no podrás volver a leer tus textos privados.',
+    understood: 'Entiendo lo que se borra',
+  },
+  codeGone: {
+    title: 'Tu teléfono ya no tiene bloqueo',
+    text: 'Sin un código o una huella, Amaina no puede comprobar que eres tú. Cuando los actives de nuevo, vuelve a encender el bloqueo en Ajustes.',
+    enter: 'Quitar el bloqueo y entrar',
+  },
+};
+
+export const en: typeof es = {
+  title: 'Lock the app',
+  hint: 'Asks for your face, your fingerprint or the phone’s code.',
+  when: 'On opening, and also',
+  after_one: 'After {{count}} idle minute',
+  after_other: 'After {{count}} idle minutes',
+  prompt: 'Confirm it’s you',
+  needsCode:
+    'First set a code or a fingerprint in your phone’s settings. Android 10 and earlier need the fingerprint.',
+  tooManyTries:
+    'There were too many tries. Wait a moment, or lock the phone and open it with its code.',
+  failed: 'The phone couldn’t confirm it’s you. Try again.',
+  locked: 'Amaina is locked',
+  lockedText: 'Everything is as you left it.',
+  unlock: 'Unlock',
+  crisis: 'Crisis help',
+  wayOut: {
+    title: 'I can’t unlock',
+    text: 'If the phone doesn’t recognise your face or fingerprint, tap Unlock and choose to use its code. As a last resort, sign out and sign in again with Google: your bookings and payments are kept.',
+    warning:
+      'Signing out erases your key, drafts and anything unsent from this phone. Without your recovery code you won’t be able to read your private writing again.',
+    understood: 'I understand what is erased',
+  },
+  codeGone: {
+    title: 'Your phone no longer has a lock',
+    text: 'Without a code or a fingerprint, Amaina can’t check it’s you. Once you set one again, turn the lock back on in Settings.',
+    enter: 'Turn off the lock and go in',
+  },
+};
+
+export const pt: typeof es = {
+  title: 'Bloquear o app',
+  hint: 'Pede seu rosto, sua digital ou o código do celular.',
+  when: 'Ao abrir e também',
+  after_one: 'Após {{count}} minuto sem uso',
+  after_other: 'Após {{count}} minutos sem uso',
+  prompt: 'Confirme que é você',
+  needsCode:
+    'Primeiro ative um código ou uma digital nas configurações do celular. No Android 10 ou anterior, é preciso a digital.',
+  tooManyTries:
+    'Houve tentativas demais. Espere um pouco, ou bloqueie o celular e abra com o código dele.',
+  failed: 'O celular não conseguiu confirmar que é você. Tente de novo.',
+  locked: 'A Amaina está bloqueada',
+  lockedText: 'Tudo continua como você deixou.',
+  unlock: 'Desbloquear',
+  crisis: 'Ajuda em crise',
+  wayOut: {
+    title: 'Não consigo desbloquear',
+    text: 'Se o celular não reconhecer seu rosto ou sua digital, toque em Desbloquear e escolha usar o código dele. Em último caso, saia da conta e entre de novo com o Google: suas reservas e seus pagamentos são mantidos.',
+    warning:
+      'Sair da conta apaga deste celular sua chave, os rascunhos e o que não foi enviado. Sem seu código de recuperação, você não poderá ler seus textos privados de novo.',
+    understood: 'Entendo o que será apagado',
+  },
+  codeGone: {
+    title: 'Seu celular não tem mais bloqueio',
+    text: 'Sem um código ou uma digital, a Amaina não consegue confirmar que é você. Quando ativar de novo, ligue o bloqueio em Configurações.',
+    enter: 'Desligar o bloqueio e entrar',
+  },
+};

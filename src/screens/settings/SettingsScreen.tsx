@@ -1,0 +1,119 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Download from 'lucide-react-native/icons/download';
+import Eye from 'lucide-react-native/icons/eye';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Languages from 'lucide-react-native/icons/languages';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import SunMoon from 'lucide-react-native/icons/sun-moon';
+import UserX from 'lucide-react-native/icons/user-x';
+import {useTranslation} from 'react-i18next';
+import {AccountSummary} from '../../components/AccountSummary';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Screen} from '../../components/Screen';
+import {useSignOut} from '../../components/useSignOut';
+import {THEMES} from '../../services/phoneChoices';
+import {useOnline, useUser} from '../../store/store';
+import type {ScreenProps} from '../../types/routes';
+import {useCountryOptions} from '../../utils/useCountryOptions';
+import {useLanguage} from '../../utils/useLanguage';
+import {usePhoneChoices, useSavePreferences} from '../../utils/usePreferences';
+import {NoticeSettings} from '../notices/NoticeSettings';
+import {LockSettings} from './LockSettings';
+import {ChoiceRow, SettingRow} from './SettingRow';
+import {SettingsCard} from './SettingsCard';
+import {useZoneChoice} from './useZoneChoice';
+
+export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
+  const {t} = useTranslation();
+  const user = useUser();
+  const online = useOnline();
+  const language = useLanguage();
+  const zone = useZoneChoice();
+  const countries = useCountryOptions();
+  const save = useSavePreferences();
+  const phone = usePhoneChoices();
+  const signOut = useSignOut();
+  const isStaff = user.role === 'verifier';
+
+  return (
+    <Screen title={t('settings.title')}>
+      <Card>
+        <AccountSummary user={user} />
+      </Card>
+      <SettingsCard title={t('settings.preferences')}>
+        <ChoiceRow
+          icon={Languages}
+          title={t('account.language')}
+          {...language}
+        />
+        <ChoiceRow
+          icon={MapPin}
+          title={t('account.country')}
+          options={countries.anywhere}
+          value={user.country}
+          onChange={country => save({country})}
+        />
+        <ChoiceRow icon={Clock} title={t('settings.zone')} {...zone} />
+        <ChoiceRow
+          icon={SunMoon}
+          title={t('settings.theme')}
+          options={THEMES.map(value => ({
+            value,
+            label: t(`settings.themes.${value}`),
+          }))}
+          value={phone.theme}
+          onChange={theme => phone.choose({theme})}
+        />
+      </SettingsCard>
+      {!online && <Banner text={t('settings.offline')} />}
+      <NoticeSettings />
+      <LockSettings />
+      <SettingsCard title={t('settings.privacy')}>
+        <SettingRow
+          icon={Eye}
+          title={t('privacy.title')}
+          onPress={() => navigation.navigate('WhoSeesWhat')}
+        />
+        {user.role === 'patient' && (
+          <SettingRow
+            icon={FileCheck}
+            title={t('settings.consents.title')}
+            onPress={() => navigation.navigate('Consents')}
+          />
+        )}
+        {!isStaff && (
+          <SettingRow
+            icon={KeyRound}
+            title={t('keys.title')}
+            onPress={() => navigation.navigate('RecoveryCode')}
+          />
+        )}
+        {!isStaff && (
+          <SettingRow
+            icon={Download}
+            title={t('rights.export.title')}
+            onPress={() => navigation.navigate('ExportData')}
+          />
+        )}
+        {!isStaff && (
+          <SettingRow
+            icon={UserX}
+            title={t('rights.delete.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
+      </SettingsCard>
+      <Button
+        variant="outline"
+        icon={LogOut}
+        label={t('account.signOut')}
+        onPress={signOut.start}
+      />
+      {signOut.sheet}
+    </Screen>
+  );
+}

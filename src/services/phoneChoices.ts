@@ -1,0 +1,40 @@
+import {z} from 'zod';
+import type {Services} from './services';
+
+export const THEMES = ['system', 'light', 'dark'] as const;
+export const LOCK_MINUTES = [1, 5, 15, 30] as const;
+export const USUAL_LOCK_MINUTES = 5;
+
+const choicesSchema = z.object({
+  theme: z.enum(THEMES).default('system'),
+  /** Idle minutes before the app locks. Null when it never does. */
+  lockMinutes: z.literal(LOCK_MINUTES).nullable().default(null),
+});
+
+/** What belongs to this phone and not to the account. */
+export type PhoneChoices = z.output<typeof choicesSchema>;
+
+export const NO_CHOICES = choicesSchema.parse({});
+
+const KEY = 'phone.v1';
+
+export async function readPhoneChoices({
+  storage,
+}: Services): Promise<PhoneChoices> {
+  try {
+    return choicesSchema.parse(
+      JSON.parse((await storage.getItem(KEY)) ?? '{}'),
+    );
+  } catch {
+    // What cannot be read may have asked for the lock.
+    return {...NO_CHOICES, lockMinutes: USUAL_LOCK_MINUTES};
+  }
+}
+
+export async function savePhoneChoices(
+  {storage}: Services,
+  choices: PhoneChoices,
+): Promise<PhoneChoices> {
+  await storage.setItem(KEY, JSON.stringify(choices));
+  return choices;
+}
