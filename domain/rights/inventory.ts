@@ -1,0 +1,114 @@
+/**
+ * How one person's documents are found: by a field that holds their id, by the
+ * document's `id` or its `idPrefix`, or as either `party` to it.
+ */
+type Owner =
+  | 'id'
+  | 'idPrefix'
+  | 'party'
+  | `${'patient' | 'therapist' | 'user' | 'owner' | 'subject'}Id`;
+
+type Purge =
+  | 'delete'
+  | 'keep'
+  /** Deleted once nothing is owed to the person. */
+  | 'whenPaid'
+  /** Deleted once the other party has been purged too. */
+  | 'withLastParty'
+  | 'withParent'
+  /** Already gone: closing removes it, or it expires within the day. */
+  | 'goneBefore';
+
+export interface Decision {
+  /** Absent in a subcollection, and where no document is one person's. */
+  owner?: Owner;
+  parent?: string;
+  export: boolean;
+  /** Fields that the export leaves out: search keys, ciphertext and facts about staff. */
+  omit?: string[];
+  purge: Purge;
+}
+
+/** What the export and the purge do with every collection. Both run from this table; docs/data-rights.md gives the reasons. */
+export const INVENTORY = {
+  users: {owner: 'id', export: true, purge: 'delete'},
+  consents: {owner: 'id', export: true, purge: 'keep'},
+  publicKeys: {owner: 'id', export: true, purge: 'keep'},
+  notifications: {owner: 'userId', export: true, purge: 'delete'},
+  noticePreferences: {owner: 'id', export: true, purge: 'delete'},
+  auditLog: {
+    owner: 'subjectId',
+    export: true,
+    omit: ['actorId', 'details'],
+    purge: 'keep',
+  },
+
+  questionnaireResponses: {owner: 'id', export: true, purge: 'delete'},
+  matches: {owner: 'id', export: true, purge: 'delete'},
+  journalEntries: {owner: 'patientId', export: true, purge: 'delete'},
+  assistantMessages: {owner: 'patientId', export: true, purge: 'delete'},
+
+  // A note names its patient too, and is its author's alone.
+  clinicalNotes: {owner: 'therapistId', export: true, purge: 'delete'},
+  therapistProfiles: {
+    owner: 'id',
+    export: true,
+    omit: ['licenseKeys', 'nameKeys', 'sortName'],
+    purge: 'delete',
+  },
+  therapistListings: {owner: 'id', export: true, purge: 'delete'},
+  credentialFiles: {owner: 'ownerId', export: true, purge: 'delete'},
+  chunks: {parent: 'credentialFiles', export: true, purge: 'withParent'},
+  availability: {owner: 'id', export: true, purge: 'delete'},
+  schedules: {owner: 'id', export: true, purge: 'delete'},
+  calendarLinks: {owner: 'id', export: true, purge: 'delete'},
+  calendarTokens: {owner: 'id', export: false, purge: 'delete'},
+
+  threads: {
+    owner: 'party',
+    export: true,
+    omit: ['nameKeys', 'sortName'],
+    purge: 'withLastParty',
+  },
+  messages: {parent: 'threads', export: true, purge: 'withParent'},
+  readMarkers: {parent: 'threads', export: true, purge: 'withParent'},
+  rooms: {owner: 'party', export: false, purge: 'delete'},
+  signals: {parent: 'rooms', export: false, purge: 'withParent'},
+
+  bookings: {owner: 'party', export: true, purge: 'keep'},
+  payments: {owner: 'party', export: true, purge: 'keep'},
+  earnings: {owner: 'therapistId', export: true, purge: 'keep'},
+  payouts: {
+    owner: 'therapistId',
+    export: true,
+    omit: ['encryptedAccount'],
+    purge: 'keep',
+  },
+  payoutDetails: {
+    owner: 'id',
+    export: true,
+    omit: ['encryptedAccount'],
+    purge: 'whenPaid',
+  },
+  creditors: {owner: 'id', export: false, purge: 'whenPaid'},
+  checkouts: {owner: 'id', export: false, purge: 'delete'},
+  holds: {owner: 'idPrefix', export: false, purge: 'delete'},
+
+  accountChanges: {owner: 'id', export: false, purge: 'delete'},
+  callCounts: {owner: 'idPrefix', export: false, purge: 'delete'},
+  directory: {export: false, purge: 'goneBefore'},
+  payoutBatches: {export: false, purge: 'keep'},
+  receiptSeries: {export: false, purge: 'keep'},
+  jobCursors: {export: false, purge: 'goneBefore'},
+} satisfies Record<string, Decision>;
+
+export type CollectionName = keyof typeof INVENTORY;
+
+export const decisionOn = (name: CollectionName): Decision => INVENTORY[name];
+
+export const collectionsWith = (
+  test: (decision: Decision) => unknown,
+): CollectionName[] =>
+  (Object.keys(INVENTORY) as CollectionName[]).filter(name =>
+    test(decisionOn(name)),
+  );

@@ -1,0 +1,5 @@
+export type RightsRefusal =
+  | 'exportNeeded'
+  | 'payoutAccountNeeded'
+  | 'closingTermsChanged'
+  | 'tooLateToRestore';
