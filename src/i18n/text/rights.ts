@@ -1,0 +1,315 @@
+export const es = {
+  needsConnection: 'Para esto necesitas conexión.',
+  export: {
+    title: 'Exportar mis datos',
+    intro:
+      'Reunimos todo lo tuyo en un archivo JSON, que puedes guardar o llevar a otro servicio.',
+    holds: 'Qué incluye',
+    patient: {
+      account: 'Tu cuenta, tus consentimientos y tus avisos',
+      private: 'Tu diario, tu cuestionario y lo que hablaste con el asistente',
+      sessions: 'Tus sesiones, pagos y reembolsos',
+    },
+    therapist: {
+      account: 'Tu cuenta, tu perfil y tus documentos',
+      private: 'Todas tus notas clínicas',
+      sessions: 'Tus horarios, sesiones, ingresos y datos bancarios',
+    },
+    messages: 'Los mensajes que enviaste y recibiste',
+    inTheClear:
+      'El archivo se descifra en este teléfono y cualquiera que lo tenga podrá leerlo. Guárdalo en un lugar privado.',
+    noNotes:
+      'No incluye las notas clínicas de tu terapeuta, que nadie más puede abrir. Puedes pedirle tu historia clínica.',
+    keyMissing:
+      'A este teléfono le falta un código de recuperación. Sin él, parte de lo privado saldrá cifrado.',
+    enterCode: 'Escribir código',
+    start: 'Crear archivo',
+    progress: 'Reuniendo tus datos: {{percent}} %',
+    shared: 'Listo. El archivo tiene todos tus datos.',
+    unreadable_one:
+      'Creamos el archivo, pero {{count}} elemento sigue cifrado porque este teléfono no tiene su clave.',
+    unreadable_other:
+      'Creamos el archivo, pero {{count}} elementos siguen cifrados porque este teléfono no tiene su clave.',
+    dismissed:
+      'El archivo no se guardó. Créalo de nuevo y elige dónde guardarlo.',
+  },
+  delete: {
+    title: 'Eliminar cuenta',
+    patient: {
+      intro:
+        'Tu cuenta se cierra ahora y se elimina el {{date}}. Antes de ese día puedes entrar y recuperarla.',
+      cancelled:
+        'Se cancelan ahora. Los reembolsos vuelven a la tarjeta con la que pagaste.',
+      erased:
+        'Borramos tu cuenta, tu diario, tu cuestionario y lo que hablaste con el asistente.',
+      shared:
+        'Tu terapeuta conserva tu nombre, sus notas clínicas y la conversación contigo.',
+      kept: 'Por ley guardamos el registro de sesiones, pagos y consentimientos.',
+    },
+    therapist: {
+      intro:
+        'Tu cuenta se cierra y tu perfil se oculta ahora. Se eliminan el {{date}}; antes de ese día puedes entrar y recuperarlos.',
+      cancelled:
+        'Se cancelan ahora. Avisamos a cada paciente y le devolvemos todo su pago.',
+      erased:
+        'Borramos tu cuenta, perfil, documentos, horarios y notas clínicas. Custodiar las historias clínicas sigue siendo tu deber.',
+      shared: 'Cada paciente conserva tu nombre y su conversación contigo.',
+      kept: 'Por ley guardamos el registro de sesiones, pagos, transferencias y verificación.',
+    },
+    sessions: 'Tus próximas sesiones',
+    noSessions: 'No tienes sesiones por cancelar.',
+    refunded: 'Con reembolso',
+    notRefunded: 'Sin reembolso',
+    forfeit_one:
+      '{{count}} sesión empieza en menos de {{hours}} horas y no se reembolsa. Puedes asistir y eliminar tu cuenta después.',
+    forfeit_other:
+      '{{count}} sesiones empiezan en menos de {{hours}} horas y no se reembolsan. Puedes asistir y eliminar tu cuenta después.',
+    money: 'Tu dinero',
+    owed: 'Te debemos',
+    stillPaid:
+      'Te lo transferimos aunque elimines tu cuenta. Hasta que llegue, guardamos tus datos bancarios, tu nombre y tu correo.',
+    addAccount: 'Indicar cuenta bancaria',
+    records: 'Tus datos',
+    exportFirst: 'Exportar antes mis datos',
+    start: 'Eliminar mi cuenta',
+    question: '¿Eliminar tu cuenta?',
+    lastWord:
+      'Tendrás {{days}} días para recuperarla. Después no se puede deshacer.',
+    confirm: 'Sí, eliminar',
+    keep: 'Conservar mi cuenta',
+  },
+  closed: {
+    title: 'Tu cuenta está cerrada',
+    until:
+      'La eliminaremos el {{date}}. Si cambias de idea antes de ese día, puedes recuperarla.',
+    patient:
+      'Al recuperarla vuelven tu diario y tus mensajes. Las sesiones canceladas hay que reservarlas de nuevo.',
+    therapist:
+      'Al recuperarla vuelven tus notas y mensajes, y tu perfil si estaba aprobado. Las sesiones canceladas no vuelven, y Google Calendar se conecta de nuevo en Horarios.',
+    restore: 'Recuperar mi cuenta',
+    restored: 'Tu cuenta está abierta de nuevo.',
+  },
+  peerClosed:
+    '{{name}} cerró su cuenta y ya no recibe mensajes. Puedes seguir leyendo esta conversación.',
+  refusals: {
+    exportNeeded:
+      'Tienes notas clínicas sin exportar. Expórtalas antes de eliminar tu cuenta: debes conservarlas y nadie podrá recuperarlas.',
+    payoutAccountNeeded:
+      'Antes de irte, indica una cuenta bancaria válida para que podamos pagarte.',
+    closingTermsChanged:
+      'Una de tus sesiones ya no tiene reembolso. No cerramos nada: revísalo y confirma de nuevo.',
+    tooLateToRestore:
+      'Pasó el plazo para recuperar esta cuenta y la estamos eliminando. Después podrás crear una nueva.',
+  },
+};
+
+export const en: typeof es = {
+  needsConnection: 'You need a connection for this.',
+  export: {
+    title: 'Export my data',
+    intro:
+      'We gather everything of yours into one JSON file, which you can keep or take to another service.',
+    holds: 'What it holds',
+    patient: {
+      account: 'Your account, consents and notices',
+      private:
+        'Your journal, your questionnaire and your talks with the assistant',
+      sessions: 'Your sessions, payments and refunds',
+    },
+    therapist: {
+      account: 'Your account, profile and documents',
+      private: 'All your clinical notes',
+      sessions: 'Your hours, sessions, earnings and bank details',
+    },
+    messages: 'The messages you sent and received',
+    inTheClear:
+      'The file is decrypted on this phone, and anyone who has it can read it. Keep it somewhere private.',
+    noNotes:
+      'It doesn’t hold your therapist’s clinical notes, which no one else can open. You can ask them for your clinical record.',
+    keyMissing:
+      'This phone is missing a recovery code. Without it, some private items will stay encrypted.',
+    enterCode: 'Enter code',
+    start: 'Create file',
+    progress: 'Gathering your data: {{percent}}%',
+    shared: 'Done. The file holds all your data.',
+    unreadable_one:
+      'We made the file, but {{count}} item is still encrypted because this phone lacks its key.',
+    unreadable_other:
+      'We made the file, but {{count}} items are still encrypted because this phone lacks their key.',
+    dismissed:
+      'The file wasn’t saved. Create it again and choose where to keep it.',
+  },
+  delete: {
+    title: 'Delete account',
+    patient: {
+      intro:
+        'Your account closes now and is deleted on {{date}}. Before that day you can sign in and restore it.',
+      cancelled:
+        'They are cancelled now. Refunds go back to the card you paid with.',
+      erased:
+        'We erase your account, journal, questionnaire and talks with the assistant.',
+      shared:
+        'Your therapist keeps your name, their clinical notes and their conversation with you.',
+      kept: 'By law we keep the record of sessions, payments and consents.',
+    },
+    therapist: {
+      intro:
+        'Your account closes and your profile is hidden now. They are deleted on {{date}}; before that day you can sign in and restore them.',
+      cancelled:
+        'They are cancelled now. We tell each patient and refund them in full.',
+      erased:
+        'We erase your account, profile, documents, hours and clinical notes. Keeping the clinical records remains your duty.',
+      shared: 'Each patient keeps your name and their conversation with you.',
+      kept: 'By law we keep the record of sessions, payments, transfers and verification.',
+    },
+    sessions: 'Your upcoming sessions',
+    noSessions: 'You have no sessions to cancel.',
+    refunded: 'Refunded',
+    notRefunded: 'No refund',
+    forfeit_one:
+      '{{count}} session starts in under {{hours}} hours and won’t be refunded. You can attend it and delete your account afterwards.',
+    forfeit_other:
+      '{{count}} sessions start in under {{hours}} hours and won’t be refunded. You can attend them and delete your account afterwards.',
+    money: 'Your money',
+    owed: 'We owe you',
+    stillPaid:
+      'We transfer it even if you delete your account. Until it arrives, we keep your bank details, name and e-mail.',
+    addAccount: 'Add bank account',
+    records: 'Your records',
+    exportFirst: 'Export my data first',
+    start: 'Delete my account',
+    question: 'Delete your account?',
+    lastWord:
+      'You will have {{days}} days to restore it. After that it can’t be undone.',
+    confirm: 'Yes, delete',
+    keep: 'Keep my account',
+  },
+  closed: {
+    title: 'Your account is closed',
+    until:
+      'We will delete it on {{date}}. If you change your mind before that day, you can restore it.',
+    patient:
+      'Restoring brings back your journal and messages. Cancelled sessions have to be booked again.',
+    therapist:
+      'Restoring brings back your notes and messages, and your profile if it was approved. Cancelled sessions don’t return, and you reconnect Google Calendar under Hours.',
+    restore: 'Restore my account',
+    restored: 'Your account is open again.',
+  },
+  peerClosed:
+    '{{name}} closed their account and no longer gets messages. You can still read this conversation.',
+  refusals: {
+    exportNeeded:
+      'You have clinical notes that aren’t exported. Export them before deleting your account: you must keep them, and no one can bring them back.',
+    payoutAccountNeeded:
+      'Before you go, give us a working bank account so that we can pay you.',
+    closingTermsChanged:
+      'One of your sessions is no longer refundable. Nothing was closed: check it and confirm again.',
+    tooLateToRestore:
+      'The time to restore this account has passed and we are deleting it. Afterwards you can make a new one.',
+  },
+};
+
+export const pt: typeof es = {
+  needsConnection: 'Para isso você precisa de conexão.',
+  export: {
+    title: 'Exportar meus dados',
+    intro:
+      'Reunimos tudo o que é seu em um arquivo JSON, que você pode guardar ou levar para outro serviço.',
+    holds: 'O que inclui',
+    patient: {
+      account: 'Sua conta, seus consentimentos e seus avisos',
+      private: 'Seu diário, seu questionário e suas conversas com o assistente',
+      sessions: 'Suas sessões, pagamentos e reembolsos',
+    },
+    therapist: {
+      account: 'Sua conta, seu perfil e seus documentos',
+      private: 'Todas as suas notas clínicas',
+      sessions: 'Seus horários, sessões, ganhos e dados bancários',
+    },
+    messages: 'As mensagens que você enviou e recebeu',
+    inTheClear:
+      'O arquivo é descriptografado neste celular, e qualquer pessoa que o tiver poderá lê-lo. Guarde-o em um lugar privado.',
+    noNotes:
+      'Não inclui as notas clínicas de quem atende você, que ninguém mais pode abrir. Você pode pedir seu prontuário a essa pessoa.',
+    keyMissing:
+      'Falta um código de recuperação neste celular. Sem ele, parte do conteúdo privado sairá criptografada.',
+    enterCode: 'Digitar código',
+    start: 'Criar arquivo',
+    progress: 'Reunindo seus dados: {{percent}}%',
+    shared: 'Pronto. O arquivo tem todos os seus dados.',
+    unreadable_one:
+      'Criamos o arquivo, mas {{count}} item continua criptografado porque este celular não tem a chave.',
+    unreadable_other:
+      'Criamos o arquivo, mas {{count}} itens continuam criptografados porque este celular não tem a chave.',
+    dismissed:
+      'O arquivo não foi salvo. Crie-o de novo e escolha onde guardar.',
+  },
+  delete: {
+    title: 'Excluir conta',
+    patient: {
+      intro:
+        'Sua conta é encerrada agora e excluída em {{date}}. Antes desse dia você pode entrar e recuperá-la.',
+      cancelled:
+        'São canceladas agora. Os reembolsos voltam para o cartão com que você pagou.',
+      erased:
+        'Apagamos sua conta, seu diário, seu questionário e suas conversas com o assistente.',
+      shared:
+        'Quem atende você fica com seu nome, as notas clínicas e a conversa com você.',
+      kept: 'Por lei, guardamos o registro de sessões, pagamentos e consentimentos.',
+    },
+    therapist: {
+      intro:
+        'Sua conta é encerrada e seu perfil fica oculto agora. Eles são excluídos em {{date}}; antes desse dia você pode entrar e recuperá-los.',
+      cancelled:
+        'São canceladas agora. Avisamos cada paciente e devolvemos todo o pagamento.',
+      erased:
+        'Apagamos sua conta, perfil, documentos, horários e notas clínicas. Guardar os prontuários continua sendo seu dever.',
+      shared: 'Cada paciente fica com seu nome e a conversa com você.',
+      kept: 'Por lei, guardamos o registro de sessões, pagamentos, transferências e verificação.',
+    },
+    sessions: 'Suas próximas sessões',
+    noSessions: 'Você não tem sessões a cancelar.',
+    refunded: 'Com reembolso',
+    notRefunded: 'Sem reembolso',
+    forfeit_one:
+      '{{count}} sessão começa em menos de {{hours}} horas e não será reembolsada. Você pode comparecer e excluir a conta depois.',
+    forfeit_other:
+      '{{count}} sessões começam em menos de {{hours}} horas e não serão reembolsadas. Você pode comparecer e excluir a conta depois.',
+    money: 'Seu dinheiro',
+    owed: 'Devemos a você',
+    stillPaid:
+      'Transferimos mesmo que você exclua a conta. Até o valor chegar, guardamos seus dados bancários, nome e e-mail.',
+    addAccount: 'Informar conta bancária',
+    records: 'Seus dados',
+    exportFirst: 'Exportar meus dados antes',
+    start: 'Excluir minha conta',
+    question: 'Excluir sua conta?',
+    lastWord:
+      'Você terá {{days}} dias para recuperá-la. Depois disso, não dá para desfazer.',
+    confirm: 'Sim, excluir',
+    keep: 'Manter minha conta',
+  },
+  closed: {
+    title: 'Sua conta está encerrada',
+    until:
+      'Vamos excluí-la em {{date}}. Se mudar de ideia antes desse dia, você pode recuperá-la.',
+    patient:
+      'Ao recuperá-la, seu diário e suas mensagens voltam. As sessões canceladas precisam ser agendadas de novo.',
+    therapist:
+      'Ao recuperá-la, suas notas e mensagens voltam, e seu perfil também, se estava aprovado. As sessões canceladas não voltam, e você reconecta o Google Agenda em Horários.',
+    restore: 'Recuperar minha conta',
+    restored: 'Sua conta está aberta de novo.',
+  },
+  peerClosed:
+    '{{name}} encerrou a conta e não recebe mais mensagens. Você ainda pode ler esta conversa.',
+  refusals: {
+    exportNeeded:
+      'Você tem notas clínicas não exportadas. Exporte-as antes de excluir a conta: você deve guardá-las e ninguém poderá recuperá-las.',
+    payoutAccountNeeded:
+      'Antes de sair, informe uma conta bancária válida para podermos pagar você.',
+    closingTermsChanged:
+      'Uma das suas sessões não tem mais reembolso. Nada foi encerrado: confira e confirme de novo.',
+    tooLateToRestore:
+      'O prazo para recuperar esta conta terminou e ela está sendo excluída. Depois você poderá criar uma nova.',
+  },
+};
