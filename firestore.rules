@@ -18,6 +18,11 @@ service cloud.firestore {
       return signedIn() && account.role == role && !('deletedAt' in account);
     }
 
+    // Every write needs this or `hasRole`: a token outlives the closing and the purge of its account.
+    function isOpen() {
+      return signedIn() && !('deletedAt' in get(/databases/$(database)/documents/users/$(request.auth.uid)).data);
+    }
+
     function isParty(data) {
       return isUser(data.patientId) || isUser(data.therapistId);
     }
@@ -100,7 +105,8 @@ service cloud.firestore {
           && answers.timeOfDay in ['morning', 'afternoon', 'evening', 'any'];
       }
 
-      allow get, delete: if isUser(patientId);
+      allow get: if isUser(patientId);
+      allow delete: if isUser(patientId) && isOpen();
       allow create, update: if isUser(patientId)
         && hasRole('patient')
         && exists(/databases/$(database)/documents/consents/$(patientId))
@@ -148,7 +154,7 @@ service cloud.firestore {
       }
 
       allow read: if isParty(room());
-      allow create: if isParty(room())
+      allow create: if isParty(room()) && isOpen()
         && request.time.toMillis() < room().closesAt
         && hasExactly(written(), ['senderId', 'sealed', 'sentAt'])
         && isUser(written().senderId)
@@ -179,8 +185,8 @@ service cloud.firestore {
       }
 
       allow get: if signedIn();
-      allow create: if isUser(userId) && addsOneKeyTo([]);
-      allow update: if isUser(userId) && addsOneKeyTo(resource.data.keys);
+      allow create: if isUser(userId) && isOpen() && addsOneKeyTo([]);
+      allow update: if isUser(userId) && isOpen() && addsOneKeyTo(resource.data.keys);
     }
 
     // A character takes at most six bytes of JSON, and so eight of base64.
@@ -207,19 +213,22 @@ service cloud.firestore {
 
     match /journalEntries/{entryId} {
       allow get: if isAbsentOrOwn('patientId');
-      allow list, delete: if isUser(resource.data.patientId);
+      allow list: if isUser(resource.data.patientId);
+      allow delete: if isUser(resource.data.patientId) && isOpen();
       allow create, update: if writesOwn('patient') && isSealedItem(['patientId'], 5000);
     }
 
     match /assistantMessages/{messageId} {
       allow get: if isAbsentOrOwn('patientId');
-      allow list, delete: if isUser(resource.data.patientId);
+      allow list: if isUser(resource.data.patientId);
+      allow delete: if isUser(resource.data.patientId) && isOpen();
       allow create: if writesOwn('patient') && isSealedItem(['patientId'], 5000);
     }
 
     match /clinicalNotes/{noteId} {
       allow get: if isAbsentOrOwn('therapistId');
-      allow list, delete: if isUser(resource.data.therapistId);
+      allow list: if isUser(resource.data.therapistId);
+      allow delete: if isUser(resource.data.therapistId) && isOpen();
       allow create, update: if writesOwn('therapist')
         && isSealedItem(['therapistId', 'patientId'], 20000)
         && exists(/databases/$(database)/documents/threads/$(request.auth.uid + '_' + written().patientId));
@@ -244,7 +253,7 @@ service cloud.firestore {
 
       match /readMarkers/{userId} {
         allow read: if inThread();
-        allow create, update: if isUser(userId) && inThread()
+        allow create, update: if isUser(userId) && isOpen() && inThread()
           && hasExactly(written(), ['readUpTo'])
           && written().readUpTo is int
           && (resource == null || written().readUpTo >= resource.data.readUpTo)

@@ -15,6 +15,8 @@ export interface Call<
   input: Input;
   /** Calls that one user may make in an hour. */
   hourlyLimit?: number;
+  /** A closed account may call it too. */
+  whileClosed?: boolean;
   /** Never set: it only carries the answer's type. */
   output?: Output;
 }

@@ -19,6 +19,8 @@ export interface Thread {
   firstSessionAt: number | null;
   lastSessionAt: number | null;
   nextSessionAt: number | null;
+  /** Whichever of the two have closed their accounts. */
+  closedBy?: string[];
 }
 
 export const threadIdOf = ({

@@ -10,6 +10,7 @@ import {matching} from './matching';
 import {messages} from './messages';
 import {notices} from './notices';
 import {practice} from './practice';
+import {rights} from './rights';
 import {scheduling} from './scheduling';
 import {threads} from './threads';
 import {verification} from './verification';
@@ -24,6 +25,7 @@ const areas: Area[] = Object.values({
   call,
   booking,
   earnings,
+  rights,
   scheduling,
   threads,
   messages,

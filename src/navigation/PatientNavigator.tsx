@@ -19,6 +19,8 @@ import {QuestionnaireScreen} from '../screens/matching/QuestionnaireScreen';
 import {NoticesScreen} from '../screens/notices/NoticesScreen';
 import {PaymentsScreen} from '../screens/payments/PaymentsScreen';
 import {TherapistProfileScreen} from '../screens/therapist/TherapistProfileScreen';
+import {DeleteAccountScreen} from '../screens/rights/DeleteAccountScreen';
+import {ExportDataScreen} from '../screens/rights/ExportDataScreen';
 import {RoomScreen} from '../screens/room/RoomScreen';
 import {
   Stack,
@@ -65,6 +67,8 @@ export function PatientNavigator() {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={PatientTabs} />
       <Stack.Screen name="Notices" component={NoticesScreen} />
+      <Stack.Screen name="ExportData" component={ExportDataScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Room" component={RoomScreen} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />

@@ -19,6 +19,8 @@ import {PatientDetailScreen} from '../screens/practice/PatientDetailScreen';
 import {PatientsScreen} from '../screens/practice/PatientsScreen';
 import {ProfileEditorScreen} from '../screens/profile/ProfileEditorScreen';
 import {ProfilePreviewScreen} from '../screens/profile/ProfilePreviewScreen';
+import {DeleteAccountScreen} from '../screens/rights/DeleteAccountScreen';
+import {ExportDataScreen} from '../screens/rights/ExportDataScreen';
 import {RoomScreen} from '../screens/room/RoomScreen';
 import {
   Stack,
@@ -69,6 +71,8 @@ export function TherapistNavigator() {
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
       <Stack.Screen name="Notices" component={NoticesScreen} />
+      <Stack.Screen name="ExportData" component={ExportDataScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Room" component={RoomScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />

@@ -8,6 +8,7 @@ import type {z} from 'zod';
 import type {Consents} from '../../domain/account/consent';
 import {chooseRoleCall, type User} from '../../domain/account/user';
 import {Refusal, type RefusalCode} from '../../domain/refusal';
+import {purgeTimeOf} from '../../domain/rights/closing';
 import {callServer, currentUserId, refusalCodeOf} from './backend';
 import type {Services} from './services';
 import {closeVault} from './vault/vault';
@@ -21,21 +22,37 @@ export type AccountState =
 
 const USER_KEY = 'account.v1';
 
+const lastKnown = async ({storage}: Services): Promise<User | null> =>
+  JSON.parse((await storage.getItem(USER_KEY)) ?? 'null');
+
+/** A closed account stays signed in, so that its key survives a change of mind. Once that time is over, the phone's copy goes too. */
+async function forgetIfPurged(services: Services): Promise<boolean> {
+  const deletedAt = (await lastKnown(services))?.deletedAt;
+  const isPurged =
+    deletedAt !== undefined && Date.now() >= purgeTimeOf(deletedAt);
+  if (isPurged) {
+    // First, because signing out leads back here.
+    await services.storage.removeItem(USER_KEY);
+    await signOut(services);
+  }
+  return isPurged;
+}
+
 /** Follows who is signed in. The last known account is kept on the device, so the app opens offline. */
 export function watchAccount(
-  {backend, storage}: Services,
+  services: Services,
   onState: (state: AccountState) => void,
 ): () => void {
+  const {backend, storage} = services;
   let stopUser = () => {};
   const stopAuth = onAuthStateChanged(backend.auth, async identity => {
     stopUser();
     if (!identity) {
       onState({status: 'signedOut'});
+      await forgetIfPurged(services);
       return;
     }
-    const known: User | null = JSON.parse(
-      (await storage.getItem(USER_KEY)) ?? 'null',
-    );
+    const known = await lastKnown(services);
     if (backend.auth.currentUser !== identity) {
       return;
     }
@@ -45,11 +62,11 @@ export function watchAccount(
         : {status: 'loading'},
     );
     stopUser = watchDocument<User>(doc(backend.db, 'users', identity.uid))(
-      user => {
+      async user => {
         if (user) {
           storage.setItem(USER_KEY, JSON.stringify(user));
           onState({status: 'ready', user});
-        } else {
+        } else if (!(await forgetIfPurged(services))) {
           onState({
             status: 'needsRole',
             suggestedName: identity.displayName ?? '',

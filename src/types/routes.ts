@@ -40,6 +40,10 @@ export type Routes = {
   Queue: undefined;
   Review: {therapistId: string};
 
+  ExportData: undefined;
+  DeleteAccount: undefined;
+  ClosedAccount: undefined;
+
   Availability: undefined;
   PatientDetail: {patientId: string};
 

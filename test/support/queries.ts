@@ -31,6 +31,17 @@ export const QUERIES = {
     'notifications: userId params.threadId',
   ],
   'functions/src/notices/reminders.ts': ['bookings: status +startAt'],
+  'functions/src/rights/creditors.ts': [
+    'payments: patientId refund.status',
+    'payouts: therapistId +markedAt',
+  ],
+  'functions/src/rights/purge.ts': ['users: +deletedAt'],
+  'functions/src/rights/terms.ts': [
+    'bookings: patientId status +startAt',
+    'bookings: therapistId status +startAt',
+    'earnings: therapistId +owedMinor',
+    'clinicalNotes: therapistId +updatedAt',
+  ],
   'functions/src/threads/linkPeople.ts': [
     'bookings: therapistId patientId status +startAt',
     'bookings: therapistId patientId status -startAt',

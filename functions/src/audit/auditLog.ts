@@ -9,6 +9,10 @@ interface AuditDetails {
   documentRead: {documentId: string; chunk: number};
   verifierGranted: null;
   verifierRemoved: null;
+  dataExported: {notesUpTo: number};
+  accountClosed: null;
+  accountRestored: null;
+  accountPurged: null;
 }
 
 type Action = keyof AuditDetails;

@@ -49,7 +49,7 @@ export function handle<
         countCall(context, call, userId),
       ]);
       const user = account.data();
-      if (user?.deletedAt) {
+      if (user?.deletedAt && !call.whileClosed) {
         throw new Refusal('accountClosed');
       }
       if (roles !== 'newcomer' && !(user && roles.includes(user.role))) {

@@ -38,19 +38,27 @@ export const readPayoutDetails = handle(
   },
 );
 
+export async function storeAccount(
+  {db, settings}: Context,
+  therapistId: string,
+  account: BankAccount,
+): Promise<void> {
+  const details = payoutDetails(db).doc(therapistId);
+  const encrypted = encrypt(
+    settings,
+    details.path,
+    Buffer.from(JSON.stringify(account)),
+  );
+  await details.set({
+    encryptedAccount: encrypted.toString('base64'),
+    bounced: false,
+  });
+}
+
 export const savePayoutDetails = handle(
   savePayoutDetailsCall,
-  async ({db, settings}, {id}, account) => {
-    const details = payoutDetails(db).doc(id);
-    const encrypted = encrypt(
-      settings,
-      details.path,
-      Buffer.from(JSON.stringify(account)),
-    );
-    await details.set({
-      encryptedAccount: encrypted.toString('base64'),
-      bounced: false,
-    });
+  async (context, {id}, account) => {
+    await storeAccount(context, id, account);
     return null;
   },
 );

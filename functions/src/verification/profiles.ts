@@ -19,6 +19,8 @@ interface StoredProfile extends TherapistProfile {
   sortName: string;
   /** True from a new revision until the directory and the bookings have followed it. */
   unsettled: boolean;
+  /** Holds `waitingSince` while the account is closed. */
+  waitedSince: number;
 }
 
 export const profiles =

@@ -19,5 +19,6 @@ export * as payments from './payments';
 export * as practice from './practice';
 export * as profile from './profile';
 export * as review from './review';
+export * as rights from './rights';
 export * as sessions from './sessions';
 export * as terms from './terms';
