@@ -1,5 +1,10 @@
-import {GrpcStatus} from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  type Firestore,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 import {setTimeout as pause} from 'node:timers/promises';
+import {perDatabase} from '../core/perDatabase';
 
 const MOST_TRIES = 25;
 const CONFLICTS = [
@@ -27,4 +32,29 @@ export async function retryOnConflict<Result>(
       await pause(Math.random() * 20 * (tries - 1));
     }
   }
+}
+
+const commitsUnderWay = perDatabase(() => new Map<string, Promise<unknown>>());
+
+/**
+ * Of two batches with a precondition on the same document, only one can win.
+ * So while this instance has one on its way, the next is not sent: it waits,
+ * then fails as a conflict, and `retryOnConflict` reads again.
+ */
+export async function commitUnlessRivalled(
+  db: Firestore,
+  contested: {path: string},
+  batch: WriteBatch,
+): Promise<void> {
+  const underWay = commitsUnderWay(db);
+  const rival = underWay.get(contested.path);
+  if (rival) {
+    await Promise.allSettled([rival]);
+    throw Object.assign(new Error('Another write came first'), {
+      code: GrpcStatus.ABORTED,
+    });
+  }
+  const commit = batch.commit().finally(() => underWay.delete(contested.path));
+  underWay.set(contested.path, commit);
+  await commit;
 }

@@ -14,9 +14,10 @@ import {refreshBusyIfStale} from '../calendar/busy';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {once} from '../core/once';
+import {readDocument} from '../core/readDocument';
 import {readHours, type Hours} from '../scheduling/hours';
 import {bookings} from './bookings';
-import {retryOnConflict} from './conflicts';
+import {commitUnlessRivalled, retryOnConflict} from './conflicts';
 import {draftBooking} from './draftBooking';
 import {checkouts, payments} from './payments';
 import {settlePayment} from './settlePayment';
@@ -24,7 +25,11 @@ import {takeInterval} from './takeInterval';
 
 type Slot = Pick<Hold, 'therapistId' | 'startAt'>;
 
-const ownSessionsAround = ({db}: Context, patientId: string, startAt: number) =>
+export const ownSessionsAround = (
+  {db}: Context,
+  patientId: string,
+  startAt: number,
+) =>
   bookings(db)
     .where('patientId', '==', patientId)
     .where('status', '==', 'confirmed')
@@ -58,11 +63,11 @@ async function writeHold(
 
   const batch = db.batch();
   takeInterval(batch, hours, intervalOf(booking, expiresAt), now());
-  await batch
+  batch
     .create(checkouts(db).doc(patient.id), hold)
     .create(bookings(db).doc(id), booking)
-    .create(payments(db).doc(id), payment)
-    .commit();
+    .create(payments(db).doc(id), payment);
+  await commitUnlessRivalled(db, hours.schedule.ref, batch);
   return hold;
 }
 
@@ -80,7 +85,7 @@ function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
   return retryOnConflict(async () => {
     const [hours, checkout, [overlapping]] = await Promise.all([
       readHours(db, therapistId),
-      checkouts(db).doc(patient.id).get(),
+      readDocument(checkouts(db).doc(patient.id)),
       checkPatient(),
     ]);
 

@@ -5,6 +5,7 @@ import type {Call} from '../../../domain/serverCall';
 import {users} from '../account/users';
 import type {Context} from './context';
 import {countCall} from './rateLimit';
+import {readDocument} from './readDocument';
 
 type Caller<Roles> = Roles extends 'newcomer' ? {id: string} : User;
 
@@ -45,7 +46,7 @@ export function handle<
         throw new Refusal('invalidInput');
       }
       const [account] = await Promise.all([
-        users(context.db).doc(userId).get(),
+        readDocument(users(context.db).doc(userId)),
         countCall(context, call, userId),
       ]);
       const user = account.data();

@@ -4,6 +4,7 @@ import type {Call} from '../../../domain/serverCall';
 import {HOUR} from '../../../domain/time';
 import {defineCollection} from './collection';
 import type {Context} from './context';
+import {readDocument} from './readDocument';
 
 /** Firestore's TTL policy removes a counter after `expiresAt`. */
 const callCounts = defineCollection<{count: number; expiresAt: Timestamp}>(
@@ -28,7 +29,7 @@ export async function countCall(
     },
     {merge: true},
   );
-  if ((await counter.get()).get('count') > hourlyLimit) {
+  if ((await readDocument(counter)).get('count') > hourlyLimit) {
     throw new Refusal('tooManyRequests');
   }
 }

@@ -8,6 +8,7 @@ import {BOOKABLE_DAYS, listFreeSlots} from '../../../domain/scheduling/slots';
 import type {Listing} from '../../../domain/therapist/listing';
 import {DAY} from '../../../domain/time';
 import {defineCollection} from '../core/collection';
+import {readDocument} from '../core/readDocument';
 import {listings} from '../directory/listings';
 
 export const availability = defineCollection<Availability>('availability');
@@ -26,11 +27,11 @@ export async function readHours(
   db: Firestore,
   therapistId: string,
 ): Promise<Hours> {
-  const [listing, offered, schedule] = (await db.getAll(
-    listings(db).doc(therapistId),
-    availability(db).doc(therapistId),
-    schedules(db).doc(therapistId),
-  )) as [DocumentSnapshot<Listing>, DocumentSnapshot, Hours['schedule']];
+  const [listing, offered, schedule] = await Promise.all([
+    readDocument(listings(db).doc(therapistId)),
+    readDocument(availability(db).doc(therapistId)),
+    readDocument(schedules(db).doc(therapistId)),
+  ]);
   return {
     listing: listing.data(),
     // Security rules cannot look inside a list, so what the owner wrote is checked here.
