@@ -31,7 +31,12 @@ export function createFunctions(
   secrets: string[] = [],
 ) {
   const context = once(makeContext);
-  const options = {region: FUNCTIONS_REGION, secrets};
+  // An instance serves up to 80 requests at once, and its libraries alone fill half of the default 256 MiB.
+  const options = {
+    region: FUNCTIONS_REGION,
+    secrets,
+    memory: '512MiB' as const,
+  };
 
   const callable = (find: (request: CallableRequest) => Endpoint | undefined) =>
     onCall(options, async request => {
