@@ -56,11 +56,12 @@ test('messages are queued, sent once and in order, and read; a refused one holds
   await expect(theirs.tab('sin leer')).toBeHidden();
 
   const published = server.context.db.doc(`publicKeys/${therapist.id}`);
-  const keys = await server.read(published.path);
-  await published.delete();
+  const {keys} = await server.read(published.path);
+  const unusable = Buffer.alloc(32).toString('base64');
+  await published.set({keys: [...keys, unusable]});
   await sendMessage(hers, 'rechazado');
   await expect(bubbles(hers).first()).toHaveText(/rechazado.*No enviado/);
-  await published.set(keys);
+  await published.set({keys: [...keys, unusable, ...keys]});
   await sendMessage(hers, 'cuatro');
   await expect(bubbles(hers).first()).toHaveText(/cuatro.*Enviado/);
   await hers.button('Reintentar').click();
