@@ -45,13 +45,13 @@ export interface VideoToken extends IceSettings {
 export const issueVideoTokenCall = defineCall<VideoToken>()({
   name: 'issueVideoToken',
   roles: ['patient', 'therapist'],
-  input: z.object({bookingId: idSchema}),
+  input: z.strictObject({bookingId: idSchema}),
   hourlyLimit: 120,
 });
 
 export const checkInCall = defineCall()({
   name: 'checkIn',
   roles: ['patient', 'therapist'],
-  input: z.object({bookingId: idSchema, connected: z.boolean()}),
+  input: z.strictObject({bookingId: idSchema, connected: z.boolean()}),
   hourlyLimit: 600,
 });

@@ -2,6 +2,7 @@ import {english} from './en';
 import {spanish} from './es';
 import {compile} from './notation';
 import {portuguese} from './pt';
+import {remembering} from './remembering';
 import {ENOUGH_HINTS, HINT_WEIGHTS, type LanguageRules} from './rules';
 import {respeller, sounder} from './spelling';
 import {NO_MATCH} from './steps';
@@ -12,8 +13,8 @@ const SET_ASIDE = '-';
 const CONTEXT_WORDS = 30;
 
 function readerOf({spelling, ...rules}: LanguageRules) {
-  const sound = sounder(spelling);
-  const respell = respeller(spelling);
+  const sound = remembering(sounder(spelling));
+  const respellAnew = respeller(spelling);
   const harmless = compile(rules.harmless, sound);
   const finder = (phrases: string[]) => {
     const {match} = compile(phrases, sound);
@@ -38,7 +39,8 @@ function readerOf({spelling, ...rules}: LanguageRules) {
     found: finder(phrases),
   }));
 
-  return {
+  // What someone typed is remembered for one text only.
+  return (respell = remembering(respellAnew)) => ({
     withoutHarmless(typed: string[]): string[] {
       const respelled = typed.map(respell);
       const words = respelled.flat();
@@ -59,15 +61,16 @@ function readerOf({spelling, ...rules}: LanguageRules) {
         themes: hints.filter(({found}) => found(words)).map(({theme}) => theme),
       };
     },
-  };
+  });
 }
 
 // Built on first use, to keep it out of the app's start.
-let readers: ReturnType<typeof readerOf>[] | undefined;
+let languages: ReturnType<typeof readerOf>[] | undefined;
 
 /** Whether a text, in any of the three languages or a mix, suggests that someone's life or safety is at risk. */
 export function detectCrisis(text: string): boolean {
-  readers ??= [spanish, portuguese, english].map(readerOf);
+  languages ??= [spanish, portuguese, english].map(readerOf);
+  const readers = languages.map(newReader => newReader());
   // The languages share words, so an idiom of one is set aside for all.
   const words = readers.reduce(
     (left, reader) => reader.withoutHarmless(left),

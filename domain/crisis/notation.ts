@@ -1,5 +1,6 @@
 import {
   NO_MATCH,
+  deferred,
   either,
   end,
   gap,
@@ -75,7 +76,7 @@ export function compile(
     return next =>
       either(
         branches.map(branch =>
-          branch.reduceRight((rest, part) => part(rest), next),
+          branch.reduceRight((rest, part) => deferred(() => part(rest)), next),
         ),
       );
   }

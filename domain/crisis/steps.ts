@@ -44,29 +44,54 @@ export function wordLike(pattern: string, next: Step): Step {
 export const numberAbove = (least: number, next: Step): Step =>
   one(ANY, word => Number(word) > least, next);
 
+/** Built when a text first reaches it. Most of the rules never are. */
+class Deferred implements Step {
+  private readonly build: () => Step;
+  private built?: Step;
+
+  constructor(build: () => Step) {
+    this.build = build;
+  }
+
+  get openings(): string[] {
+    return (this.built ??= this.build()).openings;
+  }
+
+  match(words: string[], at: number): number {
+    return (this.built ??= this.build()).match(words, at);
+  }
+}
+
+export const deferred = (build: () => Step): Step => new Deferred(build);
+
 /** The longest match of several. */
 export function either(branches: Step[]): Step {
   const byOpening = new Map<string, Step[]>();
   for (const branch of branches) {
     for (const opening of branch.openings) {
-      byOpening.set(opening, [...(byOpening.get(opening) ?? []), branch]);
+      const alike = byOpening.get(opening) ?? [];
+      alike.push(branch);
+      byOpening.set(opening, alike);
     }
   }
-  const longest = (opening: string, words: string[], at: number) =>
-    byOpening
-      .get(opening)
-      ?.reduce(
-        (best, branch) => Math.max(best, branch.match(words, at)),
-        NO_MATCH,
-      ) ?? NO_MATCH;
+  const onAny = byOpening.get(ANY);
+  const longest = (fitting: Step[], words: string[], at: number) => {
+    let best = NO_MATCH;
+    for (const branch of fitting) {
+      best = Math.max(best, branch.match(words, at));
+    }
+    return best;
+  };
 
   return {
-    openings: byOpening.has(ANY) ? [ANY] : [...byOpening.keys()],
-    match: (words, at) =>
-      Math.max(
-        longest(openingOf(words[at] ?? '.'), words, at),
-        longest(ANY, words, at),
-      ),
+    openings: onAny ? [ANY] : [...byOpening.keys()],
+    match(words, at) {
+      const onWord = byOpening.get(openingOf(words[at] ?? '.'));
+      return Math.max(
+        onWord ? longest(onWord, words, at) : NO_MATCH,
+        onAny ? longest(onAny, words, at) : NO_MATCH,
+      );
+    },
   };
 }
 

@@ -87,7 +87,9 @@ test('only its patient can release or pay a hold, and a released one cannot be c
   const secret = await pay.start(hold);
   const {bookingId} = hold;
 
-  await world.call(releaseHold, ben, {bookingId});
+  await expect(world.call(releaseHold, ben, {bookingId})).rejects.toMatchObject(
+    {code: 'notFound'},
+  );
   await expect(pay.start({bookingId, patient: ben})).rejects.toThrow(
     'holdExpired',
   );

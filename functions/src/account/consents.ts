@@ -11,6 +11,7 @@ import {Refusal} from '../../../domain/refusal';
 import {defineCollection} from '../core/collection';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
+import {readDocument} from '../core/readDocument';
 
 export const consents = defineCollection<Consents>('consents');
 
@@ -19,7 +20,7 @@ export async function hasConsents(
   userId: string,
   needed: readonly ConsentPurpose[],
 ): Promise<boolean> {
-  const given = await consents(db).doc(userId).get();
+  const given = await readDocument(consents(db).doc(userId));
   return missingConsents(given.data(), needed).length === 0;
 }
 

@@ -77,7 +77,9 @@ export const confirmBooking = handle(
 export const releaseHold = handle(
   releaseHoldCall,
   async (context, patient, {bookingId}) => {
-    await settleOwn(context, patient.id, bookingId, {release: true});
+    if (!(await settleOwn(context, patient.id, bookingId, {release: true}))) {
+      throw new Refusal('notFound');
+    }
     return null;
   },
 );

@@ -18,6 +18,9 @@ import type {Signalling} from './meeting';
 
 /** Far more than can pile up while one side is offline. */
 const MOST_SIGNALS = 200;
+const MOST_TOGETHER = 16;
+
+const signalsSchema = signalSchema.array();
 
 interface StoredSignal {
   id: string;
@@ -45,20 +48,35 @@ export function roomSignalling(
   let key: SealingKey | null = null;
 
   const open = ({id, senderId, sealed}: StoredSignal) =>
-    signalSchema.safeParse(key && unseal([key], placeOf(id, senderId), sealed))
-      .data;
+    signalsSchema.safeParse(key && unseal([key], placeOf(id, senderId), sealed))
+      .data ?? [];
+
+  async function write(together: Signal[]) {
+    // Someone with no key yet cannot be in the room to hear it.
+    if (key && together.length > 0) {
+      const reference = doc(signals);
+      await setDoc(reference, {
+        senderId: userId,
+        sealed: seal(key, placeOf(reference.id, userId), together),
+        sentAt: serverTimestamp(),
+      });
+    }
+  }
+
+  // Candidates come by the dozen and Firestore stores a phone's writes one by one, so those that wait share the next.
+  const candidates: Signal[] = [];
+  const writeCandidates = () => write(candidates.splice(0, MOST_TOGETHER));
+  let lastWrite = Promise.resolve();
 
   return {
-    async send(signal) {
-      // Someone with no key yet cannot be in the room to hear it.
-      if (key) {
-        const reference = doc(signals);
-        await setDoc(reference, {
-          senderId: userId,
-          sealed: seal(key, placeOf(reference.id, userId), signal),
-          sentAt: serverTimestamp(),
-        });
+    send(signal) {
+      if (signal.body.type === 'candidate') {
+        candidates.push(signal);
+        lastWrite = lastWrite.then(writeCandidates, writeCandidates);
+      } else {
+        lastWrite = write([signal]);
       }
+      return lastWrite;
     },
 
     listen({onReady, onSignal, onFailure}) {
@@ -82,9 +100,9 @@ export function roomSignalling(
           reportIfReady();
         }
         for (const stored of all) {
-          const signal = !seen.has(stored.id) && open(stored);
+          const fresh = seen.has(stored.id) ? [] : open(stored);
           seen.add(stored.id);
-          if (signal) {
+          for (const signal of fresh) {
             onSignal(signal, stored.senderId === userId ? 'self' : 'other');
           }
         }
