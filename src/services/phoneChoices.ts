@@ -31,10 +31,7 @@ export async function readPhoneChoices({
   }
 }
 
-export async function savePhoneChoices(
+export const savePhoneChoices = (
   {storage}: Services,
   choices: PhoneChoices,
-): Promise<PhoneChoices> {
-  await storage.setItem(KEY, JSON.stringify(choices));
-  return choices;
-}
+): Promise<void> => storage.setItem(KEY, JSON.stringify(choices));

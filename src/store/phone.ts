@@ -8,7 +8,7 @@ import {
 } from '../services/phoneChoices';
 import type {Services} from '../services/services';
 import {readPhoneZone} from '../utils/device';
-import {accountApi} from './account';
+import {accountApi, accountSlice} from './account';
 import {api, fromService} from './api';
 
 const phoneApi = api.injectEndpoints({
@@ -23,14 +23,18 @@ interface Phone {
   choices: PhoneChoices;
   /** Unknown until the choices have been read. */
   lock: 'unknown' | 'open' | 'locked';
+  signingOut: boolean;
   timeZone: string;
 }
 
 const initialState: Phone = {
   choices: NO_CHOICES,
   lock: 'unknown',
+  signingOut: false,
   timeZone: readPhoneZone(),
 };
+
+const {signOut} = accountApi.endpoints;
 
 export const phoneSlice = createSlice({
   name: 'phone',
@@ -49,16 +53,26 @@ export const phoneSlice = createSlice({
   },
   extraReducers: builder =>
     builder
+      // A sign-in that merely expires leaves its keys on the phone, and so keeps its lock.
+      .addCase(accountSlice.actions.accountChanged, (phone, {payload}) => {
+        if (payload.status === 'signedOut' && phone.signingOut) {
+          phone.choices = NO_CHOICES;
+          phone.lock = 'open';
+          phone.signingOut = false;
+        }
+      })
+      .addMatcher(signOut.matchPending, phone => {
+        phone.signingOut = true;
+      })
+      .addMatcher(signOut.matchRejected, phone => {
+        phone.signingOut = false;
+      })
       .addMatcher(
         phoneApi.endpoints.savePhoneChoices.matchFulfilled,
-        (phone, {payload}) => ({...phone, choices: payload}),
-      )
-      // A sign-in that merely expires leaves its keys on the phone, and so keeps its lock.
-      .addMatcher(accountApi.endpoints.signOut.matchFulfilled, phone => ({
-        ...phone,
-        choices: NO_CHOICES,
-        lock: 'open',
-      })),
+        (phone, {meta}) => {
+          phone.choices = meta.arg.originalArgs;
+        },
+      ),
 });
 
 export const {lockChanged} = phoneSlice.actions;
