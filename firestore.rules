@@ -51,11 +51,13 @@ service cloud.firestore {
       allow get: if isUser(userId);
       allow update: if isUser(userId)
         && !('deletedAt' in resource.data)
-        && changesOnly(['displayName', 'country', 'language', 'timezone'])
+        && changesOnly(['displayName', 'country', 'language', 'timezone', 'chosenTimezone'])
         && isText(written().displayName, 1, 80)
         && written().country.matches('[A-Z]{2}')
         && written().language in ['es', 'en', 'pt']
-        && isTimeZone(written().timezone);
+        && isTimeZone(written().timezone)
+        // A phone that has not yet heard of a chosen zone cannot put its own in its place.
+        && written().get('chosenTimezone', null) in [null, written().timezone];
     }
 
     match /consents/{userId} {
@@ -109,7 +111,7 @@ service cloud.firestore {
       allow delete: if isUser(patientId) && isOpen();
       allow create, update: if isUser(patientId)
         && hasRole('patient')
-        && exists(/databases/$(database)/documents/consents/$(patientId))
+        && 'healthData' in get(/databases/$(database)/documents/consents/$(patientId)).data.inForce
         && hasExactly(written(), ['patientId', 'answers', 'moodScore', 'primarySpecialty', 'completedAt'])
         && written().patientId == patientId
         && areAnswers(written().answers)

@@ -12,6 +12,7 @@ import {connectBackend} from './src/native/backend';
 import {runInBackground} from './src/native/backgroundTask';
 import {callDevice} from './src/native/callDevice';
 import {createCardSheet} from './src/native/cardSheet';
+import {confirmOwner} from './src/native/confirmOwner';
 import {startCrashReports} from './src/native/crashReports';
 import {DatePicker} from './src/native/DatePicker';
 import {createDeviceFiles} from './src/native/files';
@@ -32,6 +33,7 @@ const services = {
   backend,
   storage,
   keyStore,
+  confirmOwner,
   googleAccount: createGoogleAccount(settings),
   authorizeCalendar: createAuthorizeCalendar(settings),
   push: createPushGateway({backend, storage, reportCrash}, createNoticeTray()),

@@ -7,6 +7,7 @@ import {authorizeCalendar} from './device/authorizeCalendar';
 import {connectEmulators} from './device/backend';
 import {callDevice} from './device/callDevice';
 import {cardSheet} from './device/cardSheet';
+import {confirmOwner} from './device/confirmOwner';
 import {DatePicker} from './device/DatePicker';
 import {files} from './device/files';
 import {googleAccount} from './device/googleAccount';
@@ -24,6 +25,7 @@ const services: Services = {
   backend,
   storage,
   keyStore: createKeyStore(phone, backend),
+  confirmOwner,
   googleAccount,
   authorizeCalendar,
   push: createPushGateway(

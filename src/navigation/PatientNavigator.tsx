@@ -22,6 +22,9 @@ import {TherapistProfileScreen} from '../screens/therapist/TherapistProfileScree
 import {DeleteAccountScreen} from '../screens/rights/DeleteAccountScreen';
 import {ExportDataScreen} from '../screens/rights/ExportDataScreen';
 import {RoomScreen} from '../screens/room/RoomScreen';
+import {ConsentsScreen} from '../screens/settings/ConsentsScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {WhoSeesWhatScreen} from '../screens/settings/WhoSeesWhatScreen';
 import {
   Stack,
   Tabs,
@@ -76,6 +79,9 @@ export function PatientNavigator() {
       <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
       <Stack.Screen name="Thread" component={ThreadScreen} />
       <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
+      <Stack.Screen name="Consents" component={ConsentsScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="WhoSeesWhat" component={WhoSeesWhatScreen} />
       <Stack.Screen name="Crisis" component={CrisisScreen} />
       <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
       <Stack.Screen name="Matches" component={MatchesScreen} />

@@ -22,6 +22,8 @@ import {ProfilePreviewScreen} from '../screens/profile/ProfilePreviewScreen';
 import {DeleteAccountScreen} from '../screens/rights/DeleteAccountScreen';
 import {ExportDataScreen} from '../screens/rights/ExportDataScreen';
 import {RoomScreen} from '../screens/room/RoomScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {WhoSeesWhatScreen} from '../screens/settings/WhoSeesWhatScreen';
 import {
   Stack,
   Tabs,
@@ -80,6 +82,8 @@ export function TherapistNavigator() {
       <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
       <Stack.Screen name="Thread" component={ThreadScreen} />
       <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="WhoSeesWhat" component={WhoSeesWhatScreen} />
       <Stack.Screen name="Crisis" component={CrisisScreen} />
     </Stack.Navigator>
   );

@@ -113,7 +113,7 @@ export async function chooseRole(
 }
 
 export type Preferences = Partial<
-  Pick<User, 'country' | 'language' | 'timezone'>
+  Pick<User, 'country' | 'language' | 'timezone' | 'chosenTimezone'>
 >;
 
 export const savePreferences = (

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {Backend} from './backend';
 import type {AuthorizeCalendar} from './calendar';
+import type {ConfirmOwner} from './confirmOwner';
 import type {CardSheet} from './payments';
 import type {DeviceFiles} from './profileFiles';
 import type {PushGateway} from './push';
@@ -51,6 +52,7 @@ export interface Services {
   backend: Backend;
   storage: DeviceStorage;
   keyStore: KeyStore;
+  confirmOwner: ConfirmOwner;
   googleAccount: GoogleAccount;
   cardSheet: CardSheet;
   authorizeCalendar: AuthorizeCalendar;

@@ -27,14 +27,7 @@ export const accountSlice = createSlice({
   },
 });
 
-export const {
-  useSignInMutation,
-  useChooseRoleMutation,
-  useSavePreferencesMutation,
-  useSignOutMutation,
-  useConsentsQuery,
-  useGrantConsentsMutation,
-} = api.injectEndpoints({
+export const accountApi = api.injectEndpoints({
   endpoints: build => ({
     signIn: build.mutation(fromService(signInWithGoogle)),
     chooseRole: build.mutation(fromService(chooseRole)),
@@ -44,3 +37,12 @@ export const {
     grantConsents: build.mutation(fromServer(grantConsentsCall)),
   }),
 });
+
+export const {
+  useSignInMutation,
+  useChooseRoleMutation,
+  useSavePreferencesMutation,
+  useSignOutMutation,
+  useConsentsQuery,
+  useGrantConsentsMutation,
+} = accountApi;

@@ -14,8 +14,8 @@ import {
   watchEarnings,
   watchPayouts,
 } from '../services/earnings';
-import {device} from '../utils/device';
 import {useNow} from '../utils/useNow';
+import {useTimeZone} from '../utils/useTimeZone';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 
@@ -44,7 +44,7 @@ export const {
 });
 
 export const useThisMonth = (): string =>
-  monthOf(localDate(useNow(), device.timeZone));
+  monthOf(localDate(useNow(), useTimeZone()));
 
 /** This month in the currency with the most sessions: null with none, undefined while it loads. */
 export function useMonthEarnings(): MonthEarnings | null | undefined {

@@ -3,7 +3,7 @@ import {submitAnswers, watchResponse} from '../services/matching';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 
-const matchesApi = api.injectEndpoints({
+export const matchesApi = api.injectEndpoints({
   endpoints: build => ({
     matches: build.query(fromServer(reopenMatchesCall)),
   }),

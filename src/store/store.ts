@@ -6,9 +6,10 @@ import {watchConnection} from '../services/connection';
 import type {Services} from '../services/services';
 import {accountSlice} from './account';
 import {api} from './api';
+import {connectPhone, phoneSlice} from './phone';
 import {connectVault, keysSlice} from './vault';
 
-const reducer = combineSlices(api, accountSlice, keysSlice);
+const reducer = combineSlices(api, accountSlice, keysSlice, phoneSlice);
 
 export function createStore(services: Services) {
   const store = configureStore({
@@ -33,6 +34,8 @@ export function createStore(services: Services) {
       cache.config.online,
     );
   });
+
+  connectPhone(services, store.dispatch);
 
   watchAccount(services, account =>
     store.dispatch(accountSlice.actions.accountChanged(account)),

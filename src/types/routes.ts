@@ -47,6 +47,10 @@ export type Routes = {
   Availability: undefined;
   PatientDetail: {patientId: string};
 
+  Settings: undefined;
+  WhoSeesWhat: undefined;
+  Consents: undefined;
+
   RecoveryCode: undefined;
   EntryEditor: {entryId?: string; mood?: Mood};
   Thread: {threadId: string};

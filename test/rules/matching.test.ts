@@ -9,7 +9,7 @@ describeAccess({
   path: 'questionnaireResponses/patient',
   data: responseOf('patient', ANSWERS, 1),
   change: {completedAt: 2},
-  given: {'consents/patient': {grants: [{purpose: 'healthData'}]}},
+  given: {'consents/patient': {inForce: ['healthData']}},
   allow: {get: owner, create: owner, update: owner, delete: owner},
   refused: {
     'the self-harm answer': withAnswers({selfHarm: 'yes'}),
@@ -22,10 +22,11 @@ describeAccess({
   },
 });
 
-// A patient who has not consented, and a therapist.
+// A patient who has not consented, one who has withdrawn, and a therapist.
 for (const [actor, given] of [
   ['strangerPatient', {}],
-  ['therapist', {'consents/therapist': {grants: [{purpose: 'healthData'}]}}],
+  ['patient', {'consents/patient': {inForce: ['remoteCare', 'assistant']}}],
+  ['therapist', {'consents/therapist': {inForce: ['healthData']}}],
 ]) {
   describeAccess({
     path: `questionnaireResponses/${actor}`,

@@ -87,6 +87,7 @@ jest.mock('react-native-keychain', () => ({
   ...mockFunctions(
     'getAllGenericPasswordServices',
     'getGenericPassword',
+    'isPasscodeAuthAvailable',
     'resetGenericPassword',
     'setGenericPassword',
   ),

@@ -5,7 +5,7 @@ import {
 } from '../../../domain/matching/matches';
 import {fitFor} from '../../../domain/matching/ranking';
 import {Refusal} from '../../../domain/refusal';
-import {requireConsents} from '../account/consents';
+import {requireConsents, writeWithConsents} from '../account/consents';
 import {adviseOnMatches} from '../assistant/adviseOnMatches';
 import {handle} from '../core/endpoint';
 import {keptMatches, readResponse} from './collections';
@@ -30,9 +30,9 @@ export const matchTherapists = handle(
     const advice = await adviseOnMatches(context, patient, answers, shortlist);
     const chosen = chooseMatches(shortlist, advice);
 
-    await keptMatches(db)
-      .doc(patient.id)
-      .set({
+    const needed = REQUIRED_CONSENTS.concat(advice ? ['assistant'] : []);
+    await writeWithConsents(context, patient.id, needed, transaction =>
+      transaction.set(keptMatches(db).doc(patient.id), {
         patientId: patient.id,
         summary: chosen.summary,
         picks: chosen.matches.map(({listing, score, reason}) => ({
@@ -42,7 +42,8 @@ export const matchTherapists = handle(
         })),
         answeredAt,
         createdAt: now,
-      });
+      }),
+    );
     return chosen;
   },
 );
