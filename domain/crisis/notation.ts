@@ -39,6 +39,25 @@ const BRACKETS: Record<string, (inner: Part) => Part> = {
   '<!(': peek(-1, false),
 };
 
+const isCloser = (token: string) => token === ')' || token === ']';
+
+/** Where each bracket closes, by where it opens. */
+function closersIn(tokens: string[]): Map<number | undefined, number> {
+  const closers = new Map<number | undefined, number>();
+  const open: number[] = [];
+  tokens.forEach((token, at) => {
+    if (token in BRACKETS) {
+      open.push(at);
+    } else if (isCloser(token)) {
+      closers.set(open.pop(), at);
+    }
+  });
+  if (open.length > 0 || closers.has(undefined)) {
+    throw new Error('A crisis rule has unbalanced brackets');
+  }
+  return closers;
+}
+
 /**
  * Rules are phrases in ordinary spelling, without accents or apostrophes:
  *
@@ -56,44 +75,31 @@ export function compile(
   sound: (word: string) => string,
 ): Step {
   const tokens = rules.join('|').match(/[a-z*]+|(?:<!|!|=)\(|\S/g) ?? [];
-  let at = 0;
+  const closers = closersIn(tokens);
+  const after = (at: number) => (closers.get(at) ?? at) + 1;
 
-  function readChoice(): Part {
-    let parts: Part[] = [];
-    const branches = [parts];
-    for (
-      let token = tokens[at++];
-      token && !')]'.includes(token);
-      token = tokens[at++]
-    ) {
-      if (token === '|') {
-        parts = [];
-        branches.push(parts);
-      } else {
-        parts.push(readPart(token));
+  function branchFrom(at: number, next: Step): Step {
+    const token = tokens[at] ?? ')';
+    if ('|)]'.includes(token)) {
+      return next;
+    }
+    const rest = deferred(() => branchFrom(after(at), next));
+    const part =
+      BRACKETS[token]?.(then => choiceFrom(at + 1, then)) ?? SIGNS[token];
+    return part ? part(rest) : wordLike(sound(token), rest);
+  }
+
+  function choiceFrom(from: number, next: Step): Step {
+    const branches = [branchFrom(from, next)];
+    for (let at = from; !isCloser(tokens[at] ?? ')'); at = after(at)) {
+      if (tokens[at] === '|') {
+        branches.push(branchFrom(at + 1, next));
       }
     }
-    return next =>
-      either(
-        branches.map(branch =>
-          branch.reduceRight((rest, part) => deferred(() => part(rest)), next),
-        ),
-      );
+    return either(branches);
   }
 
-  function readPart(token: string): Part {
-    return (
-      BRACKETS[token]?.(readChoice()) ??
-      SIGNS[token] ??
-      (next => wordLike(sound(token), next))
-    );
-  }
-
-  const choice = readChoice();
-  if (at !== tokens.length + 1) {
-    throw new Error('A crisis rule has unbalanced brackets');
-  }
-  return choice(end);
+  return choiceFrom(0, end);
 }
 
 /** Two ideas within twelve words of each other, in either order. */
