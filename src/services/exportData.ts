@@ -150,6 +150,9 @@ export async function gatherExport(
     }
   }
 
+  // A phone that still waits for its code has not really exported the notes, so their author cannot leave yet.
+  const notes =
+    keyring.state.get().status === 'ready' ? (data.clinicalNotes ?? []) : [];
   return {
     text: exportText({
       format: 'amaina-export/1',
@@ -158,7 +161,7 @@ export async function gatherExport(
       onThisPhone,
     }),
     unreadable,
-    notesUpTo: (data.clinicalNotes ?? []).reduce(
+    notesUpTo: notes.reduce(
       (latest, {updatedAt}) => Math.max(latest, Number(updatedAt)),
       0,
     ),
