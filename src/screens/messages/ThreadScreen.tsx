@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {otherParty} from '../../../domain/booking/booking';
 import {MESSAGE_MAX, messagesOf} from '../../../domain/sealing/lists';
 import type {Thread} from '../../../domain/thread';
+import {Banner} from '../../components/Banner';
 import {Chat} from '../../components/chat/Chat';
 import {EmptyState} from '../../components/EmptyState';
 import {Column} from '../../components/Layout';
@@ -83,7 +84,16 @@ function OpenThread({thread}: {thread: Thread}) {
         maxLength={MESSAGE_MAX}
         onSend={text => add({text}).then(askToSaveCode)}
         aboveComposer={renderOffer}
-        blocked={!canWrite && <KeyReminder />}
+        blocked={
+          thread.closedBy?.includes(peer.id) ? (
+            <Banner
+              tone="neutral"
+              text={t('rights.peerClosed', {name: peer.name})}
+            />
+          ) : (
+            !canWrite && <KeyReminder />
+          )
+        }
       />
     </Screen>
   );
