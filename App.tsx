@@ -9,6 +9,7 @@ import {ToastHost} from './src/components/ToastHost';
 import {ServicesContext} from './src/context/ServicesContext';
 import {ThemeProvider} from './src/context/ThemeContext';
 import './src/i18n';
+import {AppLock} from './src/navigation/AppLock';
 import {CrashBoundary} from './src/navigation/CrashBoundary';
 import {Gate} from './src/navigation/Gate';
 import type {Services} from './src/services/services';
@@ -26,10 +27,12 @@ export function App({services}: {services: Services}) {
               <ThemeProvider>
                 <StatusBar barStyle="light-content" />
                 <CrashBoundary onCrash={services.reportCrash}>
-                  <Portal.Host>
-                    <Gate />
-                  </Portal.Host>
-                  <ToastHost />
+                  <AppLock>
+                    <Portal.Host>
+                      <Gate />
+                    </Portal.Host>
+                    <ToastHost />
+                  </AppLock>
                 </CrashBoundary>
               </ThemeProvider>
             </StoreProvider>

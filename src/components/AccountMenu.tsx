@@ -1,24 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Settings from 'lucide-react-native/icons/settings';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useOptionalUser} from '../store/store';
-import {useLanguage} from '../utils/useLanguage';
+import {AccountSummary} from './AccountSummary';
 import {Avatar} from './Avatar';
 import {Button} from './Button';
-import {Column, Row} from './Layout';
-import {SelectField} from './SelectField';
 import {Sheet} from './Sheet';
-import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useSignOut} from './useSignOut';
 
 export function AccountMenu() {
   const {t} = useTranslation();
   const user = useOptionalUser();
-  const language = useLanguage();
   const navigation = useNavigation();
   const signOut = useSignOut();
   const [open, setOpen] = useState(false);
@@ -27,7 +23,7 @@ export function AccountMenu() {
     next();
   };
 
-  if (!user) {
+  if (!user || user.deletedAt) {
     return null;
   }
   return (
@@ -42,26 +38,15 @@ export function AccountMenu() {
         visible={open}
         title={t('account.menu')}
         onClose={() => setOpen(false)}>
-        <Row gap={12}>
-          <Avatar name={user.displayName} size={48} />
-          <Column grow gap={0}>
-            <Text variant="strong">{user.displayName}</Text>
-            <Text variant="small" color="muted">
-              {user.email}
-            </Text>
-          </Column>
-        </Row>
-        <SelectField label={t('account.language')} {...language} />
-        {user.role !== 'verifier' && (
-          <Button
-            variant="outline"
-            icon={KeyRound}
-            label={t('keys.title')}
-            onPress={closeAnd(() => navigation.navigate('RecoveryCode'))}
-          />
-        )}
+        <AccountSummary user={user} />
         <Button
-          variant="danger"
+          variant="outline"
+          icon={Settings}
+          label={t('settings.title')}
+          onPress={closeAnd(() => navigation.navigate('Settings'))}
+        />
+        <Button
+          variant="text"
           icon={LogOut}
           label={t('account.signOut')}
           onPress={closeAnd(signOut.start)}

@@ -2,6 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import type {Tone} from '../context/ThemeContext';
+import {useLocked} from '../utils/useLocked';
 import {Banner} from './Banner';
 
 const toastIn =
@@ -27,8 +28,11 @@ const config: ToastConfig = {
 const BELOW_HEADER = 68;
 
 export function ToastHost() {
-  return (
-    <Toast config={config} topOffset={useSafeAreaInsets().top + BELOW_HEADER} />
+  const {top} = useSafeAreaInsets();
+
+  // A screen reader would announce a toast even from behind the lock.
+  return useLocked() ? null : (
+    <Toast config={config} topOffset={top + BELOW_HEADER} />
   );
 }
 

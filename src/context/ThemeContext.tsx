@@ -6,6 +6,7 @@ import {
   configureFonts,
   type MD3Theme,
 } from 'react-native-paper';
+import {useAppSelector} from '../store/store';
 import {darkTheme, lightTheme, type Theme} from './theme';
 
 const ThemeContext = createContext(lightTheme);
@@ -34,7 +35,10 @@ function paperThemeOf({isDark, colors, tones, fonts}: Theme): MD3Theme {
 }
 
 export function ThemeProvider({children}: {children: ReactNode}) {
-  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const system = useColorScheme();
+  const chosen = useAppSelector(state => state.phone.choices.theme);
+  const scheme = chosen === 'system' ? system : chosen;
+  const theme = scheme === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
 
   return (

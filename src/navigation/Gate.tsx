@@ -9,6 +9,8 @@ import {
   useKeys,
   useOptionalUser,
 } from '../store/store';
+import {noteActivity} from '../utils/idleness';
+import {ClosedNavigator} from './ClosedNavigator';
 import {EntryNavigator} from './EntryNavigator';
 import {OfflineCopies} from './OfflineCopies';
 import {PatientNavigator} from './PatientNavigator';
@@ -32,6 +34,7 @@ export function Gate() {
   const {status, justJoined} = useAppSelector(state => state.account);
   const user = useOptionalUser();
   const {canRead} = useKeys();
+  const active = user?.deletedAt ? null : user;
   useAccountPreferences(user);
 
   // After the last account's screens have gone, so that none of them asks again.
@@ -43,19 +46,22 @@ export function Gate() {
 
   return (
     <NavigationContainer
-      key={user?.id}
-      initialState={justJoined && user ? firstVisitOf(user) : undefined}
+      key={`${user?.id}/${user?.deletedAt}`}
+      initialState={justJoined && active ? firstVisitOf(active) : undefined}
       theme={{
         ...DefaultTheme,
         dark: isDark,
         colors: {...colors, notification: colors.crisis},
       }}
+      // A screen reader moves between screens with no touch.
+      onStateChange={noteActivity}
       documentTitle={{enabled: false}}>
       {!user && <EntryNavigator />}
-      {user && canRead && <OfflineCopies />}
-      {user?.role === 'patient' && <PatientNavigator />}
-      {user?.role === 'therapist' && <TherapistNavigator />}
-      {user?.role === 'verifier' && <VerifierNavigator />}
+      {user && !active && <ClosedNavigator />}
+      {active && canRead && <OfflineCopies />}
+      {active?.role === 'patient' && <PatientNavigator />}
+      {active?.role === 'therapist' && <TherapistNavigator />}
+      {active?.role === 'verifier' && <VerifierNavigator />}
     </NavigationContainer>
   );
 }

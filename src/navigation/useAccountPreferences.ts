@@ -2,11 +2,12 @@ import {useEffect, useEffectEvent} from 'react';
 import type {User} from '../../domain/account/user';
 import {i18n} from '../i18n';
 import {useSavePreferencesMutation} from '../store/account';
-import {device} from '../utils/device';
+import {useTimeZone} from '../utils/useTimeZone';
 
-/** The app takes the account's language, and the account takes the phone's zone, for its e-mails. */
+/** The app takes the account's language, and the account takes the zone on screen, for its e-mails and notices. */
 export function useAccountPreferences(user: User | null): void {
   const [savePreferences] = useSavePreferencesMutation();
+  const timezone = useTimeZone();
 
   useEffect(() => {
     if (user?.language) {
@@ -15,10 +16,10 @@ export function useAccountPreferences(user: User | null): void {
   }, [user?.language]);
 
   const followPhoneZone = useEffectEvent(() => {
-    if (user && user.timezone !== device.timeZone) {
-      savePreferences({timezone: device.timeZone});
+    if (user && !user.deletedAt && user.timezone !== timezone) {
+      savePreferences({timezone});
     }
   });
-  // Once for each sign-in, or two phones in two zones would correct each other for ever.
-  useEffect(() => followPhoneZone(), [user?.id]);
+  // Only at a start and when this phone moves, or two phones in two zones would correct each other for ever.
+  useEffect(() => followPhoneZone(), [user?.id, timezone]);
 }

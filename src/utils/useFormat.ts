@@ -10,7 +10,7 @@ import {
 import {languageOf} from '../../domain/language';
 import {formatMoney, type Currency} from '../../domain/money';
 import {dayNumber, localDate} from '../../domain/time';
-import {device} from './device';
+import {useTimeZone} from './useTimeZone';
 
 export const capitalize = (text: string): string =>
   text.charAt(0).toUpperCase() + text.slice(1);
@@ -22,7 +22,7 @@ const DAYS_WITHOUT_YEAR = 180;
 export function useFormat() {
   const {t, i18n} = useTranslation();
   const language = languageOf(i18n.language);
-  const {timeZone} = device;
+  const timeZone = useTimeZone();
 
   return useMemo(() => {
     const dateOf = (instant: number) => localDate(instant, timeZone);

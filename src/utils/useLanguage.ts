@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {LANGUAGES, languageOf, type Language} from '../../domain/language';
-import {useSavePreferencesMutation} from '../store/account';
 import {useOptionalUser} from '../store/store';
+import {useSavePreferences} from './usePreferences';
 
 /** The app's language. A change shows at once, and is saved to the account when there is one. */
 export function useLanguage() {
   const {t, i18n} = useTranslation();
   const user = useOptionalUser();
-  const [savePreferences] = useSavePreferencesMutation();
+  const savePreferences = useSavePreferences();
 
   return {
     value: languageOf(i18n.language),

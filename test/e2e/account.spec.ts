@@ -66,9 +66,11 @@ test('the language follows the phone, then the account, and can be changed', asy
 
   await phone.signIn(patient);
   await phone.button('Your account').click();
+  await phone.button('Settings').click();
   await phone.button('Language: English').click();
   await phone.radio('Español').click();
 
+  await phone.button('Atrás').click();
   await expect(phone.text('Hola, Elena')).toBeVisible();
   await expect
     .poll(async () => (await server.read(`users/${patient.id}`)).language)

@@ -19,6 +19,20 @@ describeAccess({
 });
 
 describeAccess({
+  path: 'users/therapist',
+  data: accountOf('therapist'),
+  change: {chosenTimezone: 'America/Lima', timezone: 'America/Lima'},
+  allow: {get: ['therapist'], update: ['therapist']},
+  refused: {
+    'a zone other than the chosen one': {
+      chosenTimezone: 'America/Lima',
+      timezone: 'Europe/Madrid',
+    },
+    'a chosen zone that is not text': {chosenTimezone: 5},
+  },
+});
+
+describeAccess({
   path: 'consents/patient',
   data: {grants: []},
   allow: {get: ['patient']},
