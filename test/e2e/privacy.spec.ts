@@ -168,6 +168,7 @@ test('signing out warns of what would be lost, then leaves nothing on the phone'
   await expect(phone.button('Ver mi código')).toBeVisible();
 
   await phone.button('Tu cuenta').click();
+  await phone.button('Ajustes').click();
   // This write waits in Firestore's own memory.
   await phone.button('Idioma: Español').click();
   await phone.radio('English').click();

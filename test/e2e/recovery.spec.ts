@@ -104,9 +104,11 @@ test('a new key keeps old data, tells the other party, and stops the old phone w
   await fresh.button('Atrás').click();
   await fresh.tab('Diario').click();
   await fresh.button('Tu cuenta').click();
+  await fresh.button('Ajustes').click();
   await fresh.button('Código de recuperación').click();
   await fresh.button('Encontré un código anterior').click();
   await enterCode(fresh, code);
+  await fresh.button('Atrás').click();
   await fresh.button('Atrás').click();
   await expect(card(fresh, 'Mi entrada')).toBeVisible();
 });
