@@ -139,8 +139,10 @@ describe('reminders', () => {
     await runJobsAt(SLOT - DAY - 1);
     expect(await unreadOf(ana)).toEqual([]);
     await runJobsAt(SLOT - DAY);
-    const ids = (await world.list('notifications')).map(({id}) => id);
-    await world.call(readNotices, sara, {ids: [...ids, 'missing']});
+    const ids = (await world.list('notifications'))
+      .filter(({userId}) => userId === sara.id)
+      .map(({id}) => id);
+    await world.call(readNotices, sara, {ids: [...ids, `${sara.id}_missing`]});
     for (const before of [
       DAY - MINUTE,
       20 * HOUR,

@@ -3,6 +3,7 @@ import {
   readAllNoticesCall,
   readNoticesCall,
 } from '../../../domain/notices/notice';
+import {Refusal} from '../../../domain/refusal';
 import {retryOnConflict} from '../booking/conflicts';
 import {handle} from '../core/endpoint';
 import {forEachDocument} from '../core/paging';
@@ -25,6 +26,9 @@ export const markRead = (db: Firestore, userId: string, ids: string[]) =>
 export const readNotices = handle(
   readNoticesCall,
   async ({db}, caller, {ids}) => {
+    if (!ids.every(id => id.startsWith(`${caller.id}_`))) {
+      throw new Refusal('notAllowed');
+    }
     await markRead(db, caller.id, ids);
     return null;
   },
