@@ -4,7 +4,7 @@ import {payAtCheckout} from '../support/checkout';
 import {reachCheckout} from '../support/finding';
 import {bubbles, openThread, sendMessage} from '../support/sealed';
 
-const UNREAD = 'Avisos, hay sin leer';
+const UNREAD = 'Avisos nuevos';
 
 /** What the phone's system holds. */
 const systemOf = ({page}) =>

@@ -1,6 +1,6 @@
 export const es = {
   title: 'Avisos',
-  someUnread: 'Avisos, hay sin leer',
+  someUnread: 'Avisos nuevos',
   unread: 'Sin leer',
   open: 'Abrir',
   readAll: 'Marcar todo como leído',
@@ -46,7 +46,7 @@ export const es = {
 
 export const en: typeof es = {
   title: 'Notices',
-  someUnread: 'Notices, some unread',
+  someUnread: 'New notices',
   unread: 'Unread',
   open: 'Open',
   readAll: 'Mark all as read',
@@ -91,7 +91,7 @@ export const en: typeof es = {
 
 export const pt: typeof es = {
   title: 'Avisos',
-  someUnread: 'Avisos, há não lidos',
+  someUnread: 'Novos avisos',
   unread: 'Não lido',
   open: 'Abrir',
   readAll: 'Marcar tudo como lido',

@@ -58,8 +58,8 @@ export function NoticesScreen({navigation}: ScreenProps<'Notices'>) {
             text={t('notices.noneText')}>
             <Button
               variant="outline"
-              label={t('booking.goHome')}
-              onPress={navigation.goBack}
+              label={t('notices.choose')}
+              onPress={() => navigation.navigate('Settings')}
             />
           </EmptyState>
         }>
