@@ -7,7 +7,6 @@ import {
   type PhoneChoices,
 } from '../services/phoneChoices';
 import type {Services} from '../services/services';
-import {readPhoneZone} from '../utils/device';
 import {accountApi, accountSlice} from './account';
 import {api, fromService} from './api';
 
@@ -26,6 +25,8 @@ interface Phone {
   signingOut: boolean;
   timeZone: string;
 }
+
+const readPhoneZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 const initialState: Phone = {
   choices: NO_CHOICES,

@@ -35,8 +35,8 @@ export function stayActive(): () => void {
 }
 
 export function watchIdleness(limit: number, onIdle: () => void): () => void {
-  lastActive = readClocks();
   watcher = {limit, onIdle};
+  check();
   const ticking = setInterval(check, SECOND);
   const waking = AppState.addEventListener('change', check);
   return () => {

@@ -16,6 +16,7 @@ describe('idleness', () => {
   beforeEach(() => {
     jest.useFakeTimers();
     onIdle = jest.fn();
+    noteActivity();
     stop = watchIdleness(MINUTE, onIdle);
   });
   afterEach(() => {
@@ -40,6 +41,13 @@ describe('idleness', () => {
       expect(onIdle).toHaveBeenCalled();
     },
   );
+
+  test('goes on while nothing watches it, as on the crash screen', () => {
+    stop();
+    jest.advanceTimersByTime(HOUR);
+    stop = watchIdleness(MINUTE, onIdle);
+    expect(onIdle).toHaveBeenCalled();
+  });
 
   test('does not count during a call, and starts anew after it', () => {
     const hangUp = stayActive();

@@ -9,7 +9,8 @@ export const es = {
     'Primero activa un código o una huella en los ajustes de tu teléfono. En Android 10 o anterior hace falta la huella.',
   tooManyTries:
     'Hubo demasiados intentos. Espera un momento, o bloquea el teléfono y ábrelo con su código.',
-  failed: 'El teléfono no pudo confirmar que eres tú. Inténtalo de nuevo.',
+  failed:
+    'El teléfono no pudo confirmar que eres tú. Revisa que tenga un código o una huella e inténtalo de nuevo.',
   locked: 'Amaina está bloqueada',
   lockedText: 'Todo sigue como lo dejaste.',
   unlock: 'Desbloquear',
@@ -39,7 +40,8 @@ export const en: typeof es = {
     'First set a code or a fingerprint in your phone’s settings. Android 10 and earlier need the fingerprint.',
   tooManyTries:
     'There were too many tries. Wait a moment, or lock the phone and open it with its code.',
-  failed: 'The phone couldn’t confirm it’s you. Try again.',
+  failed:
+    'The phone couldn’t confirm it’s you. Check that it has a code or a fingerprint, and try again.',
   locked: 'Amaina is locked',
   lockedText: 'Everything is as you left it.',
   unlock: 'Unlock',
@@ -69,7 +71,8 @@ export const pt: typeof es = {
     'Primeiro ative um código ou uma digital nas configurações do celular. No Android 10 ou anterior, é preciso a digital.',
   tooManyTries:
     'Houve tentativas demais. Espere um pouco, ou bloqueie o celular e abra com o código dele.',
-  failed: 'O celular não conseguiu confirmar que é você. Tente de novo.',
+  failed:
+    'O celular não conseguiu confirmar que é você. Veja se ele tem um código ou uma digital e tente de novo.',
   locked: 'A Amaina está bloqueada',
   lockedText: 'Tudo continua como você deixou.',
   unlock: 'Desbloquear',

@@ -14,6 +14,7 @@ import {Text} from '../../components/Text';
 import {useStyles, useTheme, type Theme} from '../../context/ThemeContext';
 import {lockChanged} from '../../store/phone';
 import {useAppDispatch} from '../../store/store';
+import {noteActivity} from '../../utils/idleness';
 import {usePhoneChoices} from '../../utils/usePreferences';
 import {useOwnerCheck} from './useOwnerCheck';
 import {WayOutSheet} from './WayOutSheet';
@@ -35,8 +36,12 @@ export function LockScreen() {
   const owner = useOwnerCheck();
   const [sheet, setSheet] = useState<'wayOut' | 'noCode'>();
   const closeSheet = () => setSheet(undefined);
-  const open = () => dispatch(lockChanged('open'));
   useFocusEffect(swallowBack);
+
+  function open() {
+    noteActivity();
+    dispatch(lockChanged('open'));
+  }
 
   async function unlock() {
     const answer = await owner.ask();
