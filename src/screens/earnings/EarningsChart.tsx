@@ -6,7 +6,7 @@ import type {MonthEarnings} from '../../../domain/earnings/ledger';
 import {formatAmount, type Currency} from '../../../domain/money';
 import {Card} from '../../components/Card';
 import {Section} from '../../components/Section';
-import {useTheme} from '../../context/ThemeContext';
+import {useChartTheme} from '../../components/useChartTheme';
 import {useFormat} from '../../utils/useFormat';
 
 const HEIGHT = 180;
@@ -23,7 +23,7 @@ export function EarningsChart({
   earnings,
 }: EarningsChartProps) {
   const {t} = useTranslation();
-  const {colors, fonts} = useTheme();
+  const chartTheme = useChartTheme();
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const bars = months.map(month => ({
@@ -55,16 +55,7 @@ export function EarningsChart({
               accessibilityLabel={bars
                 .map(({name, net}) => `${name}: ${format.money(net, currency)}`)
                 .join('; ')}
-              theme={{
-                background: colors.card,
-                plotBackground: colors.card,
-                grid: colors.border,
-                axis: colors.border,
-                text: colors.text,
-                mutedText: colors.muted,
-                series: [colors.primary],
-                typography: {fontFamily: fonts.regular, axisLabelSize: 12},
-              }}
+              theme={chartTheme}
             />
           )}
         </View>

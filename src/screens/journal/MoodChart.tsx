@@ -14,6 +14,7 @@ import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {Column, Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
+import {useChartTheme} from '../../components/useChartTheme';
 import {useTheme} from '../../context/ThemeContext';
 import {capitalize, useFormat} from '../../utils/useFormat';
 
@@ -27,7 +28,8 @@ export function MoodChart({
   today: string;
 }) {
   const {t} = useTranslation();
-  const {colors, fonts} = useTheme();
+  const {colors} = useTheme();
+  const chartTheme = useChartTheme();
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const [asList, setAsList] = useState(false);
@@ -87,16 +89,7 @@ export function MoodChart({
               dots={{radius: 3.5, fill: colors.primary, strokeWidth: 0}}
               showHorizontalGridLines
               legend={false}
-              theme={{
-                background: colors.card,
-                plotBackground: colors.card,
-                grid: colors.border,
-                axis: colors.border,
-                text: colors.muted,
-                mutedText: colors.muted,
-                series: [colors.primary],
-                typography: {fontFamily: fonts.regular, axisLabelSize: 12},
-              }}
+              theme={chartTheme}
             />
           )}
         </View>
