@@ -1,4 +1,3 @@
-import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
@@ -13,6 +12,7 @@ import {Text} from '../../components/Text';
 import {useSubmitAnswersMutation} from '../../store/matching';
 import type {ScreenProps} from '../../types/routes';
 import {useLeaveGuard} from '../../utils/useLeaveGuard';
+import {useStepBack} from '../../utils/useStepBack';
 import {CrisisCard} from '../crisis/CrisisCard';
 import {SubmitAnswers} from './SubmitAnswers';
 import {useQuestions} from './useQuestions';
@@ -35,12 +35,7 @@ export function QuestionnaireScreen({
   const offerHelp = name === 'selfHarm' && atRisk;
 
   const guard = useLeaveGuard(step === 0 && started);
-  // Every kind of Back, the phone's own included, goes to the question before.
-  usePreventRemove(step > 0, ({data: {action}}) =>
-    ['GO_BACK', 'POP'].includes(action.type)
-      ? setStep(step - 1)
-      : navigation.dispatch(action),
-  );
+  useStepBack(step > 0 ? () => setStep(step - 1) : undefined);
 
   const submit = async () => {
     await consents.submit();

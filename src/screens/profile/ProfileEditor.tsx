@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {blankForm, type ProfileForm} from '../../../domain/verification/form';
@@ -16,6 +15,7 @@ import {useServices} from '../../context/ServicesContext';
 import {useSubmitProfileMutation} from '../../store/profile';
 import {useUser} from '../../store/store';
 import {describeFailure, showSuccess} from '../../utils/toast';
+import {useStepBack} from '../../utils/useStepBack';
 import {AboutStep} from './AboutStep';
 import {DocumentsField} from './DocumentsField';
 import {FocusStep} from './FocusStep';
@@ -35,7 +35,6 @@ interface ProfileEditorProps {
 
 export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {push} = useServices();
   const user = useUser();
   const {draft, submitted, approved, documents} = profile;
@@ -58,12 +57,10 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
     FIELDS[step].some(field => errors[field]) ||
     (step === 'license' && stoppedAt === step && documents.length === 0);
 
-  const goBack = () => {
-    const previous = isDetour
-      ? step !== 'summary' && 'summary'
-      : STEPS[index - 1];
-    return previous ? setStep(previous) : navigation.goBack();
-  };
+  const previous = isDetour
+    ? step !== 'summary' && 'summary'
+    : STEPS[index - 1];
+  const leave = useStepBack(previous ? () => setStep(previous) : undefined);
 
   const check = async (checked: Step) => {
     const lacksDocuments = checked === 'license' && documents.length === 0;
@@ -90,9 +87,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
     if (data) {
       showSuccess(t(data.inReview ? 'profile.sent' : 'profile.saved'));
       push.register();
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      leave();
     }
   };
 
@@ -125,11 +120,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
     );
 
   return (
-    <Screen
-      key={step}
-      title={t('profile.title')}
-      onBack={goBack}
-      footer={footer}>
+    <Screen key={step} title={t('profile.title')} footer={footer}>
       {!isDetour && (
         <Progress
           label={t('profile.step', {step: index + 1, steps: STEPS.length})}
