@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStyles, type Theme} from '../context/ThemeContext';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
+import {TapShield} from './TapShield';
 import {Text} from './Text';
 
 interface SheetProps {
@@ -63,6 +64,7 @@ export function Sheet({visible, title, onClose, children}: SheetProps) {
           </ScrollView>
         </View>
       </Modal>
+      <TapShield />
     </Portal>
   );
 }
