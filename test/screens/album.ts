@@ -1,0 +1,45 @@
+import {readdirSync, writeFileSync} from 'node:fs';
+import {filesIn, found, text} from '../support/sources';
+
+export const ALBUM = 'test-results/screens';
+
+/** Both schemes at both widths. The languages are spread over them, so that they cost no further picture. */
+export const LOOKS = [
+  {scheme: 'dark', width: 390, language: 'en'},
+  {scheme: 'dark', width: 320, language: 'es'},
+  {scheme: 'light', width: 320, language: 'pt'},
+  // A tour goes on in the last one.
+  {scheme: 'light', width: 390, language: 'es'},
+];
+
+export const pictureOf = (shot, {scheme, width, language}) =>
+  `${shot}.${scheme}-${width}-${language}.png`;
+
+/** Each is `tour.Route.state`. */
+const shots = () => [
+  ...new Set(found(/^(.+)\.[^.\n]+\.png$/gm, readdirSync(ALBUM).join('\n'))),
+];
+
+export function uncapturedRoutes() {
+  const navigators = filesIn('src/navigation', /\.tsx$/).map(text);
+  const routes = found(/\.Screen\s+name="(\w+)"/g, navigators.join());
+  const captured = ['Tabs', ...shots().map(shot => shot.split('.')[1])];
+  return [...new Set(routes)].filter(route => !captured.includes(route));
+}
+
+/** One page with every picture. Returns how many states it shows. */
+export function writeContactSheet() {
+  const rows = shots().map(shot => {
+    const pictures = LOOKS.map(
+      look => `<img loading="lazy" src="${pictureOf(shot, look)}">`,
+    );
+    return `<h2>${shot}</h2>${pictures.reverse().join(' ')}`;
+  });
+  writeFileSync(
+    `${ALBUM}/index.html`,
+    `<!doctype html><meta charset="utf-8"><title>Amaina’s screens</title>
+<style>body {font: 12px sans-serif; background: #dde2e9} img {vertical-align: top}</style>
+${rows.join('\n')}`,
+  );
+  return rows.length;
+}

@@ -1,0 +1,79 @@
+import axe from 'axe-core';
+import * as areas from '../../src/i18n/text';
+
+export async function barriersOn(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(axe.source);
+  }
+  return page.evaluate(async () => {
+    const {violations} = await window.axe.run('#root', {
+      resultTypes: ['violations'],
+      // It asks for a tab stop that a browser's keyboard needs and a phone does not.
+      rules: {'scrollable-region-focusable': {enabled: false}},
+    });
+    return violations
+      .filter(({impact}) => impact === 'serious' || impact === 'critical')
+      .flatMap(({id, nodes}) =>
+        nodes.map(
+          ({html, any}) =>
+            `${id}: ${any[0]?.message ?? ''} ${html.replace(/ (class|style)="[^"]*"/g, '')}`,
+        ),
+      );
+  });
+}
+
+/** Whatever passes the screen's edge, and any text that passes its box's. A row made to scroll sideways may. */
+export const overflowOn = page =>
+  page.locator('#root').evaluate(root => {
+    const scrollsSideways = element =>
+      element !== root &&
+      (/auto|scroll/.test(window.getComputedStyle(element).overflowX) ||
+        scrollsSideways(element.parentElement));
+    const passes = (element, box) => {
+      const inner = element.getBoundingClientRect();
+      const outer = box.getBoundingClientRect();
+      return inner.left < outer.left - 1 || inner.right > outer.right + 1;
+    };
+    const isFlowingText = element =>
+      element.dir === 'auto' &&
+      window.getComputedStyle(element).position !== 'absolute';
+
+    return [...root.querySelectorAll(':not(svg *)')]
+      .filter(
+        element =>
+          element.checkVisibility({opacityProperty: true}) &&
+          (passes(element, root) ||
+            (isFlowingText(element) &&
+              passes(element, element.parentElement))) &&
+          !scrollsSideways(element.parentElement),
+      )
+      .map(element => `overflow: ${element.textContent || element.tagName}`);
+  });
+
+const AREAS = [...Object.keys(areas), 'refusals'].join('|');
+const UNFINISHED = new RegExp(
+  `\\b(${AREAS})\\.[a-z][\\w.]+|{{.*?}}|\\b(undefined|NaN)\\b|\\[object `,
+  'g',
+);
+
+/** Keys shown or spoken in place of words, and gaps that nothing filled. */
+export async function missingWordsOn(page) {
+  const words = await page
+    .locator('#root')
+    .evaluate(root =>
+      [
+        root.innerText,
+        ...[...root.querySelectorAll('[aria-label]')].map(
+          element => element.ariaLabel,
+        ),
+      ].join('\n'),
+    );
+  return (words.match(UNFINISHED) ?? []).map(key => `untranslated: ${key}`);
+}
+
+/** The browser and Firestore log each request that a tour cuts or has refused. */
+export const isAppError = message =>
+  message.type() === 'error' &&
+  !/^Failed to load resource: (net::|.* status of 40[03])|Could not reach Cloud Firestore/.test(
+    message.text(),
+  );

@@ -1,0 +1,10 @@
+import {defineConfig} from '@playwright/test';
+import base from '../../playwright.config';
+
+export default defineConfig({
+  ...base,
+  testDir: '.',
+  testMatch: '*.tour.ts',
+  timeout: 600_000,
+  projects: [{outputDir: '../../test-results/tours'}],
+});
