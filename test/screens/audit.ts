@@ -7,17 +7,27 @@ export async function barriersOn(page) {
   }
   return page.evaluate(async () => {
     const {violations} = await window.axe.run('#root', {
+      elementRef: true,
       resultTypes: ['violations'],
       // It asks for a tab stop that a browser's keyboard needs and a phone does not.
       rules: {'scrollable-region-focusable': {enabled: false}},
     });
+    // An avatar's initials are a picture, not a label that someone would say aloud.
+    const showsOnlyInitials = ({element}) =>
+      element.textContent ===
+      element.querySelector('[aria-hidden]')?.textContent;
     return violations
       .filter(({impact}) => impact === 'serious' || impact === 'critical')
       .flatMap(({id, nodes}) =>
-        nodes.map(
-          ({html, any}) =>
-            `${id}: ${any[0]?.message ?? ''} ${html.replace(/ (class|style)="[^"]*"/g, '')}`,
-        ),
+        nodes
+          .filter(
+            node =>
+              id !== 'label-content-name-mismatch' || !showsOnlyInitials(node),
+          )
+          .map(
+            ({html, any}) =>
+              `${id}: ${any[0]?.message ?? ''} ${html.replace(/ (class|style)="[^"]*"/g, '')}`,
+          ),
       );
   });
 }

@@ -9,6 +9,8 @@ export {expect};
 
 const HEIGHTS = {320: 568, 390: 800};
 const LONGEST = 2400;
+const FRONT_SCREEN = '[data-testid^=screen-]:not([aria-hidden=true] *)';
+const APP_ALONE = 'body > :not(#root) {display: none !important}';
 
 const painted = page =>
   page.evaluate(
@@ -22,15 +24,12 @@ const painted = page =>
 
 const belowTheFold = page =>
   page
-    .locator('#root')
-    .evaluate(root =>
+    .locator(`${FRONT_SCREEN}, [role=dialog]`)
+    .last()
+    .evaluate(front =>
       Math.max(
         0,
-        ...[
-          ...(root.querySelector('[role=dialog]') ?? root).querySelectorAll(
-            'div',
-          ),
-        ]
+        ...[front, ...front.querySelectorAll('div')]
           .filter(box => window.getComputedStyle(box).overflowY === 'auto')
           .map(box => box.scrollHeight - box.clientHeight),
       ),
@@ -39,8 +38,10 @@ const belowTheFold = page =>
 /** A wide picture is what a phone shows. A narrow one is unrolled to the end of its content. */
 async function wear(page, {scheme, width, language}) {
   const height = HEIGHTS[width];
+  // By itself, because a render that reads the scheme before its event has fired swallows the event.
+  await page.emulateMedia({colorScheme: scheme});
+  await painted(page);
   await Promise.all([
-    page.emulateMedia({colorScheme: scheme}),
     page.setViewportSize({width, height}),
     page.evaluate(code => window.showLanguage(code), language),
   ]);
@@ -59,10 +60,7 @@ const skeletonsOn = page =>
   page.getByRole('progressbar', {name: 'Cargando', exact: true});
 
 async function capture({page}, state) {
-  const screen = page
-    .getByTestId(/^screen-/)
-    .filter({visible: true})
-    .last();
+  const screen = page.locator(FRONT_SCREEN);
   const route = (await screen.getAttribute('data-testid')).replace(
     'screen-',
     '',
@@ -72,7 +70,7 @@ async function capture({page}, state) {
   for (const look of LOOKS) {
     const picture = pictureOf(shot, look);
     await wear(page, look);
-    await page.screenshot({path: `${ALBUM}/${picture}`});
+    await page.screenshot({path: `${ALBUM}/${picture}`, style: APP_ALONE});
     const faults = await Promise.all([
       overflowOn(page),
       missingWordsOn(page),
@@ -89,6 +87,8 @@ const isServer = url =>
 /** Opens a screen while the server is silent, then fails, then is out of reach, and lets it recover. */
 async function captureWaiting(phone, open) {
   const {page} = phone;
+  await open.waitFor();
+  await expect(skeletonsOn(page)).toHaveCount(0);
   let cut;
   const silence = new Promise(resolve => (cut = resolve));
   await page.route(isServer, route => silence.then(() => route.abort()));
