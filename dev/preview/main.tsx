@@ -1,6 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {createRoot} from 'react-dom/client';
 import {App} from '../../App';
+import {i18n} from '../../src/i18n';
 import {createPushGateway} from '../../src/services/push';
 import type {Services} from '../../src/services/services';
 import {authorizeCalendar} from './device/authorizeCalendar';
@@ -41,6 +42,13 @@ const services: Services = {
   forgetSharedFiles: async () => {},
   DatePicker,
 };
+
+// `npm run screens` turns each screen to every language without leaving it.
+Object.assign(window, {
+  async showLanguage(language: string) {
+    await i18n.changeLanguage(language);
+  },
+});
 
 createRoot(document.getElementById('root')!).render(
   <App services={services} />,
