@@ -2,11 +2,14 @@ import type {LucideIcon} from 'lucide-react-native';
 import {useState} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useStyles, useTheme} from '../context/ThemeContext';
+import {noteActivity} from '../utils/idleness';
 import {Field, inputStyles, type FieldProps} from './Field';
 
 /** There is no `maxLength`: it would cut pasted text without a word. A schema names the limit. */
 interface TextFieldProps
-  extends FieldProps, Omit<TextInputProps, 'maxLength' | 'onFocus'> {
+  extends
+    FieldProps,
+    Omit<TextInputProps, 'maxLength' | 'onChange' | 'onFocus'> {
   icon?: LucideIcon;
 }
 
@@ -35,6 +38,7 @@ export function TextField({
         <TextInput
           aria-label={label ?? input.placeholder}
           placeholderTextColor={colors.muted}
+          onChange={noteActivity}
           onFocus={() => setFocused(true)}
           onBlur={event => {
             setFocused(false);

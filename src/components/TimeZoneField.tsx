@@ -1,10 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {zoneCity} from '../../domain/formatTime';
-import {COUNTRIES} from '../../domain/places';
 import {SelectField} from './SelectField';
 import {useFormat} from '../utils/useFormat';
-
-const SERVED = Object.values(COUNTRIES).flatMap(({zones}) => zones);
+import {zoneOptions} from '../utils/zoneOptions';
 
 export function TimeZoneField(field: {
   value: string;
@@ -12,15 +9,7 @@ export function TimeZoneField(field: {
 }) {
   const {t} = useTranslation();
   const {language, timeZone} = useFormat();
-  const byCity = new Map(
-    [...SERVED, timeZone, field.value].map(zone => [
-      zoneCity(zone, language),
-      zone,
-    ]),
-  );
-  const options = [...byCity]
-    .map(([label, value]) => ({label, value}))
-    .sort((a, b) => a.label.localeCompare(b.label));
+  const options = zoneOptions(language, [timeZone, field.value]);
 
   return <SelectField label={t('hours.zone')} options={options} {...field} />;
 }

@@ -5,6 +5,7 @@ import {
   useMarkThreadReadMutation,
   useReadMarkersQuery,
 } from '../../store/conversations';
+import {useLocked} from '../../utils/useLocked';
 
 /** Marks what has arrived as read while the thread is in view, and returns how far the other person has read. */
 export function useReadMarkers(
@@ -14,7 +15,9 @@ export function useReadMarkers(
   const markers = useReadMarkersQuery(threadId).data;
   const [markRead] = useMarkThreadReadMutation();
   const mine = markers?.find(({id}) => id !== peerId)?.readUpTo ?? 0;
-  const due = useIsFocused() && markers !== undefined && lastReceivedAt > mine;
+  const locked = useLocked();
+  const due =
+    useIsFocused() && !locked && markers !== undefined && lastReceivedAt > mine;
 
   useEffect(() => {
     const mark = () => {

@@ -11,6 +11,7 @@ import {i18n} from '../../i18n';
 import type {LocalMedia} from '../../services/call/localMedia';
 import {WAITING} from '../../services/call/meeting';
 import {enterRoom, type Admission} from '../../services/call/room';
+import {stayActive} from '../../utils/idleness';
 import {useNow} from '../../utils/useNow';
 import {KeyChangeNotice} from '../keys/KeyChangeNotice';
 import type {Ending} from './CallEnded';
@@ -57,6 +58,7 @@ export function Call({booking, peer, media, admission, onEnd}: CallProps) {
     }
   }, [refusal, onEnd]);
 
+  useEffect(stayActive, []);
   usePreventRemove(true, () => setLeaving(true));
 
   return (

@@ -8,13 +8,7 @@ import {listChanges} from '../../../../domain/scheduling/dateChanges';
 import {WEEKDAYS, hoursOn} from '../../../../domain/scheduling/weeklyHours';
 import {localDate} from '../../../../domain/time';
 import {useAvailabilityQuery} from '../../../store/availability';
-import {device} from '../../../utils/device';
-
-const NO_HOURS: Availability = {
-  timezone: device.timeZone,
-  rules: [],
-  exceptions: [],
-};
+import {useTimeZone} from '../../../utils/useTimeZone';
 
 /** The same for hours that differ only in the order they are stored in. */
 const fingerprint = ({timezone, rules, exceptions}: Availability) =>
@@ -46,7 +40,8 @@ function limitPassed({rules, exceptions}: Availability) {
 export function useHoursDraft(now: number) {
   const query = useAvailabilityQuery();
   const [edits, setEdits] = useState<Partial<Availability>>({});
-  const saved = query.data ?? NO_HOURS;
+  const timezone = useTimeZone();
+  const saved = query.data ?? {timezone, rules: [], exceptions: []};
   const hours = withoutPast({...saved, ...edits}, now);
   const loaded = query.data === undefined ? undefined : hours;
 
