@@ -55,6 +55,7 @@ export function LockScreen() {
 
   return (
     <ScrollView
+      testID="screen-Lock"
       bounces={false}
       style={styles.screen}
       contentContainerStyle={styles.scrolled}>
