@@ -5,6 +5,7 @@ import {AppState, Keyboard, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {MINUTE} from '../../domain/time';
 import {Logo} from '../components/Logo';
+import {BehindLockContext} from '../context/BehindLockContext';
 import {useStyles, useTheme, type Theme} from '../context/ThemeContext';
 import {CrisisScreen} from '../screens/crisis/CrisisScreen';
 import {LockScreen} from '../screens/lock/LockScreen';
@@ -58,7 +59,7 @@ export function AppLock({children}: {children: ReactNode}) {
         aria-hidden={locked}
         onStartShouldSetResponderCapture={noteTouch}
         style={[styles.app, locked && styles.hidden]}>
-        {children}
+        <BehindLockContext value={locked}>{children}</BehindLockContext>
       </View>
       {(locked || (lockIsOn && away)) && (
         <View testID="cover" style={[StyleSheet.absoluteFill, styles.cover]}>

@@ -40,6 +40,14 @@ test('the lock hides everything but crisis help, after idle time and at a start,
   await leaveIdle(phone, MINUTE);
   await expectLocked(phone);
 
+  await phone.page
+    .getByRole('button', {name: 'Cerrar', exact: true, includeHidden: true})
+    .press('Enter');
+  await phone.page
+    .getByRole('textbox', {includeHidden: true})
+    .first()
+    .press('Backspace');
+
   await phone.button('Ayuda en crisis').click();
   await expect(phone.button(/123/).first()).toBeVisible();
   await phone.button(/: Colombia$/).click();

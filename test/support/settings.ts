@@ -24,10 +24,10 @@ export async function turnLockOn(phone) {
   await openSettings(phone);
   await lockSwitch(phone).click();
   await phone.button('Recognise me').click();
-  await phone.button(/Tras 5 minutos/).click();
-  await phone.radio('Tras 1 minuto sin usarla').click();
+  await phone.button(/tras 5 minutos/).click();
+  await phone.radio(/tras 1 minuto/).click();
   await phone.button('Recognise me').click();
-  await phone.button(/Tras 1 minuto/).waitFor();
+  await phone.button(/tras 1 minuto/).waitFor();
   await phone.button('Atrás').click();
 }
 

@@ -1,9 +1,9 @@
 export const es = {
   title: 'Bloquear la app',
   hint: 'Pide tu rostro, tu huella o el código del teléfono.',
-  when: 'Al abrirla y también',
-  after_one: 'Tras {{count}} minuto sin usarla',
-  after_other: 'Tras {{count}} minutos sin usarla',
+  when: 'Cuándo se bloquea',
+  after_one: 'Al abrirla y tras {{count}} minuto sin uso',
+  after_other: 'Al abrirla y tras {{count}} minutos sin uso',
   prompt: 'Confirma que eres tú',
   needsCode:
     'Primero activa un código o una huella en los ajustes de tu teléfono. En Android 10 o anterior hace falta la huella.',
@@ -32,9 +32,9 @@ export const es = {
 export const en: typeof es = {
   title: 'Lock the app',
   hint: 'Asks for your face, your fingerprint or the phone’s code.',
-  when: 'On opening, and also',
-  after_one: 'After {{count}} idle minute',
-  after_other: 'After {{count}} idle minutes',
+  when: 'When it locks',
+  after_one: 'On opening and after {{count}} idle minute',
+  after_other: 'On opening and after {{count}} idle minutes',
   prompt: 'Confirm it’s you',
   needsCode:
     'First set a code or a fingerprint in your phone’s settings. Android 10 and earlier need the fingerprint.',
@@ -63,9 +63,9 @@ export const en: typeof es = {
 export const pt: typeof es = {
   title: 'Bloquear o app',
   hint: 'Pede seu rosto, sua digital ou o código do celular.',
-  when: 'Ao abrir e também',
-  after_one: 'Após {{count}} minuto sem uso',
-  after_other: 'Após {{count}} minutos sem uso',
+  when: 'Quando bloqueia',
+  after_one: 'Ao abrir e após {{count}} minuto sem uso',
+  after_other: 'Ao abrir e após {{count}} minutos sem uso',
   prompt: 'Confirme que é você',
   needsCode:
     'Primeiro ative um código ou uma digital nas configurações do celular. No Android 10 ou anterior, é preciso a digital.',
