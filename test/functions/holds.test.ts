@@ -135,3 +135,12 @@ test('busy time from the calendar blocks a hold, and outlives booking and cancel
     external,
   });
 });
+
+test('a hold that never reached a card can be released, and released again', async () => {
+  const {bookingId} = await pay.hold(ana, sara, SLOT);
+
+  await world.call(releaseHold, ana, {bookingId});
+  await world.call(releaseHold, ana, {bookingId});
+
+  expect(await pay.isFree(sara, SLOT)).toBe(true);
+});

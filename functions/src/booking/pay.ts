@@ -12,15 +12,10 @@ import {changePayment, readPayment} from './payments';
 import {settlePayment} from './settlePayment';
 
 /** Someone else's payment looks the same as none. */
-async function settleOwn(
-  context: Context,
-  patientId: string,
-  id: string,
-  options?: {release: boolean},
-) {
+async function settleOwn(context: Context, patientId: string, id: string) {
   const read = await readPayment(context.db, id);
   return read?.payment.patientId === patientId
-    ? settlePayment(context, id, options)
+    ? settlePayment(context, id)
     : undefined;
 }
 
@@ -77,9 +72,12 @@ export const confirmBooking = handle(
 export const releaseHold = handle(
   releaseHoldCall,
   async (context, patient, {bookingId}) => {
-    if (!(await settleOwn(context, patient.id, bookingId, {release: true}))) {
+    // A released hold may leave no payment behind, and releasing it again succeeds.
+    const read = await readPayment(context.db, bookingId);
+    if (read && read.payment.patientId !== patient.id) {
       throw new Refusal('notFound');
     }
+    await settlePayment(context, bookingId, {release: true});
     return null;
   },
 );
