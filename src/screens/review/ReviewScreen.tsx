@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -12,6 +12,7 @@ import {Column, Row} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useReviewQuery} from '../../store/profile';
+import {useOnline} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {ApplicantCard} from './ApplicantCard';
 import {CredentialsReview} from './CredentialsReview';
@@ -27,6 +28,14 @@ export function ReviewScreen({navigation, route}: ScreenProps<'Review'>) {
   const [wasOvertaken, setWasOvertaken] = useState(false);
   const profile = review.data?.profile;
   const verdicts = profile ? verdictsFor(profile).reverse() : [];
+
+  const online = useOnline();
+  const loadIfMissing = useEffectEvent(() => {
+    if (online && review.isError && !profile) {
+      review.refetch();
+    }
+  });
+  useEffect(() => loadIfMissing(), [online]);
 
   return (
     <Screen
