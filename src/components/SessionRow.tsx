@@ -34,11 +34,19 @@ interface SessionRowProps {
   now: number;
   /** In a list of one day, the row gives only the time. */
   withinDay?: boolean;
+  /** On one person's own page, the row leaves out their name. */
+  unnamed?: boolean;
   /** A few words after the name. */
   remark?: string;
 }
 
-export function SessionRow({booking, now, withinDay, remark}: SessionRowProps) {
+export function SessionRow({
+  booking,
+  now,
+  withinDay,
+  unnamed,
+  remark,
+}: SessionRowProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -54,7 +62,7 @@ export function SessionRow({booking, now, withinDay, remark}: SessionRowProps) {
           ? format.time(booking.startAt)
           : format.dayAndTime(booking.startAt, now)
       }
-      subtitle={remark ? `${name} · ${remark}` : name}
+      subtitle={[!unnamed && name, remark].filter(Boolean).join(' · ')}
       trailing={tagged && <StatusTag status={booking.status} />}
       onPress={() =>
         navigation.navigate('SessionDetail', {bookingId: booking.id})

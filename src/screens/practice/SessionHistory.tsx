@@ -32,7 +32,12 @@ export function SessionHistory({patientId}: {patientId: string}) {
         {sessions => (
           <>
             {sessions.slice(0, shown).map(booking => (
-              <SessionRow key={booking.id} booking={booking} now={now} />
+              <SessionRow
+                key={booking.id}
+                booking={booking}
+                now={now}
+                unnamed
+              />
             ))}
             {sessions.length > shown && (
               <Button
