@@ -67,7 +67,7 @@ export const en: typeof es = {
     earned: '{{currency}} in {{month}}',
   },
   noFreeHours: 'You have no free hours in the next {{days}} days.',
-  openHours: 'Open hours',
+  openHours: 'Add hours',
   calendarLost: 'Google Calendar has stopped syncing.',
   review: 'Review',
   reviewHours: 'Review my hours',

@@ -7,6 +7,7 @@ import {DAY} from '../../../domain/time';
 import {Banner} from '../../components/Banner';
 import {useAvailabilityQuery} from '../../store/availability';
 import {useCalendarLinkQuery} from '../../store/calendar';
+import {useOwnProfileQuery} from '../../store/profile';
 import {useTakenTime} from './useTakenTime';
 
 /** What keeps patients from booking well: no free hour, or a calendar that we can no longer read. */
@@ -20,11 +21,14 @@ export function PracticeAlerts({now}: {now: number}) {
   const isFull =
     hours === null ||
     (hours && listFreeSlots({...hours, now, from: now, to, busy}).length === 0);
+  // With a profile that is unfinished, rejected or suspended, hours are not the next step.
+  const status = useOwnProfileQuery().data?.status;
+  const needsHours = status === 'approved' || status === 'pending';
   const onPress = () => navigation.navigate('Availability');
 
   return (
     <>
-      {isFull && (
+      {needsHours && isFull && (
         <Banner
           tone="warning"
           icon={CalendarX}
