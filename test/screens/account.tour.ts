@@ -1,15 +1,10 @@
 import {DAY, HOUR} from '../../domain/time';
-import {toggle} from '../support/practice';
 import {withOwnKey} from '../support/sealed';
+import {openSettings, turnLockOn} from '../support/settings';
 import {test} from './camera';
 import {LONG_NAME} from './history';
 
 const elsewhere = {listing: {specialties: ['grief']}};
-
-async function openSettings(phone) {
-  await phone.tap('Tu cuenta');
-  await phone.tap('Ajustes');
-}
 
 test('notices, settings and the lock', async ({newPhone, server}) => {
   const patient = await server.patient({displayName: LONG_NAME});
@@ -38,10 +33,9 @@ test('notices, settings and the lock', async ({newPhone, server}) => {
   await phone.tap('Mantenerlo');
   await phone.back();
 
-  await toggle(phone, 'Bloquear la app').click();
-  await phone.tap('Recognise me');
-  await phone.text('Al abrirla y también').waitFor();
   await phone.shootOffline();
+  await phone.back();
+  await turnLockOn(phone);
   await phone.restart();
   await phone.shoot('locked', 'Amaina está bloqueada');
   await phone.tap('No puedo desbloquear');

@@ -65,7 +65,7 @@ test('hours and earnings', async ({newPhone, server}) => {
   await phone.back();
   await phone.back();
 
-  await phone.shootWaiting(phone.button('Horarios'));
+  await phone.tap('Horarios');
   await phone.shoot('empty', 'Activa un día');
   await toggle(phone, 'Lunes').click();
   await phone.tap('09:00–17:00');

@@ -1,3 +1,4 @@
+import {openSettings} from '../support/settings';
 import {test} from './camera';
 
 test('reviewing', async ({newPhone, server}) => {
@@ -12,7 +13,6 @@ test('reviewing', async ({newPhone, server}) => {
   await phone.back();
   await phone.shootWaiting(phone.text('Suspendidos'));
   await phone.shoot('empty', 'No hay perfiles suspendidos');
-  await phone.tap('Tu cuenta');
-  await phone.tap('Ajustes');
+  await openSettings(phone);
   await phone.shoot('full', 'Preferencias');
 });
