@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import type {Notice} from '../../domain/notices/notice';
@@ -10,6 +10,7 @@ import type {PushMessage} from '../services/push';
 import {useUnreadNotices} from '../store/notices';
 import {useUser} from '../store/store';
 import {showInfo} from '../utils/toast';
+import {useLocked} from '../utils/useLocked';
 
 /** Receives notices for as long as a role's tabs are mounted, and opens the screen that each is about. */
 export function useNotices(): void {
@@ -17,22 +18,36 @@ export function useNotices(): void {
   const {push} = useServices();
   const navigation = useNavigation();
   const user = useUser();
+  const locked = useLocked();
   const unread = useUnreadNotices();
   const {open, isOnTop, markRead} = useOpenNotice();
 
   const isInView = useEffectEvent(
-    (notice: Notice) => AppState.currentState === 'active' && isOnTop(notice),
+    (notice: Notice) =>
+      !locked && AppState.currentState === 'active' && isOnTop(notice),
   );
 
-  const receive = useEffectEvent(({notice, event}: PushMessage) => {
-    if (event === 'opened') {
-      open(notice);
-    } else {
+  /** The latest notice that the system may not show, until the app is unlocked. */
+  const withheld = useRef<Notice>(null);
+  const showWithheld = useEffectEvent(() => {
+    const notice = withheld.current;
+    if (notice && !locked) {
+      withheld.current = null;
       const {title, body} = describeNotice(notice, user);
       showInfo(`${title}. ${body}`, {
         label: t('notices.open'),
         onPress: () => open(notice),
       });
+    }
+  });
+  useEffect(() => showWithheld(), [locked]);
+
+  const receive = useEffectEvent(({notice, event}: PushMessage) => {
+    if (event === 'opened') {
+      open(notice);
+    } else {
+      withheld.current = notice;
+      showWithheld();
     }
   });
 
@@ -65,5 +80,5 @@ export function useNotices(): void {
     };
     readWhatIsInView();
     return navigation.addListener('state', readWhatIsInView);
-  }, [navigation, unread, markRead]);
+  }, [navigation, unread, markRead, locked]);
 }

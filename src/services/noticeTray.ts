@@ -66,10 +66,16 @@ export async function alignReminders(
     );
   const pending = await tray.scheduled();
 
-  for (const {notice} of pending) {
-    if (!wanted.some(({id}) => id === notice.id)) {
-      await tray.remove(notice.id);
-      delete ledger[notice.id];
+  // The ledger also knows those that have rung since.
+  const set = new Set([
+    ...pending.map(({notice}) => notice.id),
+    ...Object.keys(ledger).filter(id => ledger[id]?.stage === 'scheduled'),
+  ]);
+
+  for (const id of set) {
+    if (!wanted.some(reminder => reminder.id === id)) {
+      await tray.remove(id);
+      delete ledger[id];
     }
   }
   for (const reminder of wanted) {

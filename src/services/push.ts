@@ -82,8 +82,8 @@ function watchFacts(
           onKnown(known as TrayFacts);
         }
       },
-      // The SDK outlasts a lost connection by itself, so a listener fails only as the account signs out.
-      () => {},
+      // The SDK outlasts a lost connection by itself, and a refusal is to be expected only at sign-out.
+      failure => backend.auth.currentUser && services.reportCrash(failure),
     );
   }
 

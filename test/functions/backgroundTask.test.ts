@@ -60,6 +60,11 @@ function phoneOf({id}) {
 
 const kindsIn = held => [...held.values()].map(({notice}) => notice.kind);
 const announce = () => announceBooking.run(world.context, session.id);
+function ringFirstAlarm() {
+  const [[id, reminder]] = phone.scheduled;
+  phone.scheduled.delete(id);
+  phone.shown.set(id, reminder);
+}
 
 beforeEach(async () => {
   world.clock.now = Date.now();
@@ -83,6 +88,7 @@ test('it shows a booking once, schedules its reminders, and drops them when it i
     ),
   ).toEqual([DAY, 10 * MINUTE]);
 
+  ringFirstAlarm();
   await pay.cancel(sara, {bookingId: session.id});
   await announce();
   await phone.wake();
@@ -120,10 +126,8 @@ test.each([
   'a reminder rings once when the system’s alarm is %s',
   async (alarm, timesShown) => {
     await phone.wake();
-    const [[id, reminder]] = phone.scheduled;
     if (alarm === 'on time') {
-      phone.scheduled.delete(id);
-      phone.shown.set(id, reminder);
+      ringFirstAlarm();
     }
     world.clock.now = session.startAt - DAY;
     await sendReminders.run(world.context);

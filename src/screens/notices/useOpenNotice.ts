@@ -44,7 +44,8 @@ export function useOpenNotice() {
 
     function open(notice: Notice): void {
       const {name, params} = destinationOf(notice);
-      if (!notice.read) {
+      // Any other is read once its screen is in view, which a locked app's is not.
+      if (name === 'Tabs' && !notice.read) {
         markRead({ids: [notice.id]});
       }
       if (!isOnTop(notice)) {
