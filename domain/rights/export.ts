@@ -26,7 +26,8 @@ export const readExportPageCall = defineCall<{
     ]),
     after: z
       .string()
-      .regex(/^[^/]{1,1500}$/)
+      // Any id that Firestore allows, since a phone chooses some of them.
+      .regex(/^(?!\.\.?$|__.*__$)[^/]{1,1500}$/)
       .nullable(),
   }),
   hourlyLimit: 10_000,
