@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
-import {useState} from 'react';
+import {useContext, useState} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
+import {BehindLockContext} from '../context/BehindLockContext';
 import {useStyles, useTheme} from '../context/ThemeContext';
 import {noteActivity} from '../utils/idleness';
 import {Field, inputStyles, type FieldProps} from './Field';
@@ -24,6 +25,7 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles(inputStyles);
   const {colors} = useTheme();
+  const behindLock = useContext(BehindLockContext);
   const [focused, setFocused] = useState(false);
 
   return (
@@ -46,6 +48,7 @@ export function TextField({
           }}
           style={[styles.input, input.multiline && styles.multiline, style]}
           {...input}
+          readOnly={behindLock || input.readOnly}
         />
       </View>
     </Field>

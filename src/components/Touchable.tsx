@@ -1,3 +1,4 @@
+import {useContext} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -5,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {BehindLockContext} from '../context/BehindLockContext';
 
 interface TouchableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
@@ -12,6 +14,8 @@ interface TouchableProps extends PressableProps {
 
 /** A button unless told otherwise, which shows that it is pressed or disabled. */
 export function Touchable({style, ...props}: TouchableProps) {
+  const behindLock = useContext(BehindLockContext);
+
   return (
     <Pressable
       role="button"
@@ -21,6 +25,7 @@ export function Touchable({style, ...props}: TouchableProps) {
         props.disabled && styles.disabled,
       ]}
       {...props}
+      disabled={behindLock || props.disabled}
     />
   );
 }
