@@ -33,7 +33,10 @@ export const api = createApi({
 export const fromService = <Result, Arg = void>(
   run: (services: Services, arg: Arg) => Promise<Result>,
 ) => ({
-  queryFn: async (arg: NoInfer<Arg>, {extra}: BaseQueryApi) => {
+  queryFn: async (
+    arg: NoInfer<Arg>,
+    {extra}: BaseQueryApi,
+  ): Promise<{data: Result} | {error: Failure}> => {
     try {
       // The cache takes undefined for "no answer", so an empty one is stored as null.
       return {data: ((await run(extra as Services, arg)) ?? null) as Result};
