@@ -1,0 +1,168 @@
+import {CONSENT_VERSIONS} from '../../domain/account/consent';
+import {DAY, HOUR, MINUTE} from '../../domain/time';
+import {followers} from '../../functions/src/areas';
+import {BANK_ACCOUNT, payingIn} from './paying';
+import {samplePdf} from '../../dev/samples/documents';
+import {START} from './world';
+
+/** A patient and a therapist with a session about to start and a hold, and one stranger to them in each role. */
+export async function createScene(world) {
+  const [patient, therapist] = [await world.patient(), await world.therapist()];
+  const session = await world.session(patient, therapist, START + MINUTE);
+  for (const {collection, run} of followers) {
+    if (collection === 'bookings') {
+      await run(world.context, session.id);
+    }
+  }
+  const profile = await world.read(`therapistProfiles/${therapist.id}`);
+  return {
+    patient,
+    therapist,
+    bookingId: session.id,
+    documentId: profile.documents[0].id,
+    hold: await payingIn(world).authorise(
+      patient,
+      therapist,
+      START + DAY + HOUR,
+    ),
+    notices: await world.list('notifications'),
+    strangers: {
+      newcomer: {id: 'newcomer'},
+      patient: await world.patient(),
+      therapist: await world.therapist(),
+      verifier: await world.account('verifier'),
+    },
+  };
+}
+
+const given = input => () => ({input});
+const NO_INPUT = given({});
+const PDF = samplePdf('Licencia');
+
+const ofHold =
+  fromStranger =>
+  ({hold}) => ({input: {bookingId: hold.bookingId}, fromStranger});
+const ofSession =
+  rest =>
+  ({bookingId}) => ({input: {bookingId, ...rest}, fromStranger: 'notFound'});
+/** Any therapist may be named to these calls, so the id that is not the caller's to use is a patient's. */
+const ofPatientAsTherapist =
+  (fromStranger, rest = {}) =>
+  ({patient}) => ({input: {therapistId: patient.id, ...rest}, fromStranger});
+
+/**
+ * A well-formed input for each call, with every field filled in. One that holds
+ * an id names the refusal that a stranger gets, or says that `idsAreOwn`: the
+ * call can only ever look its ids up among the caller's own things.
+ */
+export const CASES = {
+  chooseRole: given({
+    role: 'patient',
+    displayName: 'Noa Ríos',
+    country: 'CO',
+    adult: true,
+    language: 'es',
+    timezone: 'America/Bogota',
+  }),
+  grantConsents: given({versions: CONSENT_VERSIONS, language: 'es'}),
+  withdrawConsent: given({purpose: 'assistant'}),
+  readExportPage: ({patient, therapist}) => ({
+    input: {
+      source: {section: 'messages', threadId: `${therapist.id}_${patient.id}`},
+      after: 'message',
+    },
+    fromStranger: 'notFound',
+  }),
+  recordExport: given({notesUpTo: START}),
+  quoteClosing: NO_INPUT,
+  closeAccount: ({bookingId}) => ({
+    input: {forfeited: [bookingId]},
+    idsAreOwn: true,
+  }),
+  restoreAccount: NO_INPUT,
+
+  matchTherapists: NO_INPUT,
+  reopenMatches: NO_INPUT,
+  browseTherapists: ({patient}) => ({
+    input: {
+      search: 'Sara',
+      specialty: 'anxiety',
+      language: 'es',
+      budget: 2,
+      freeThisWeek: true,
+      after: {asOf: START, slot: START, id: patient.id},
+    },
+    idsAreOwn: true,
+  }),
+  assistantReply: given({
+    language: 'es',
+    turns: [{role: 'user', text: 'Hola'}],
+  }),
+
+  listSlots: ofPatientAsTherapist('therapistUnavailable'),
+  createHold: ofPatientAsTherapist('therapistUnavailable', {
+    startAt: START + DAY + HOUR,
+  }),
+  releaseHold: ofHold('notFound'),
+  startPayment: ofHold('holdExpired'),
+  confirmBooking: ofHold('holdExpired'),
+  quoteCancellation: ofSession({}),
+  cancelBooking: ofSession({refundMinor: 0}),
+  issueVideoToken: ofSession({}),
+  checkIn: ofSession({connected: true}),
+
+  listBusyTime: NO_INPUT,
+  connectCalendar: given({serverAuthCode: 'code'}),
+  syncCalendar: NO_INPUT,
+  disconnectCalendar: NO_INPUT,
+  readPayoutDetails: NO_INPUT,
+  savePayoutDetails: given(BANK_ACCOUNT),
+
+  submitProfile: given({
+    name: 'Sara Quintero',
+    photo: '/9j/AAAA',
+    bio: 'Acompaño a personas adultas.',
+    gender: null,
+    specialties: ['anxiety'],
+    languages: ['es'],
+    price: '120.000',
+    currency: 'COP',
+    licenseCountry: 'CO',
+    licenseNumber: '123456',
+  }),
+  revertProfile: NO_INPUT,
+  readPlatformFee: NO_INPUT,
+  uploadDocumentChunk: ({documentId}) => ({
+    input: {
+      documentId,
+      name: 'licencia.pdf',
+      size: PDF.length,
+      index: 0,
+      base64: PDF.toString('base64'),
+    },
+    idsAreOwn: true,
+  }),
+  removeDocument: ({documentId}) => ({input: {documentId}, idsAreOwn: true}),
+  readDocumentChunk: ({patient, therapist, documentId}, role) =>
+    role === 'verifier'
+      ? {
+          input: {therapistId: patient.id, documentId, index: 0},
+          fromStranger: 'notFound',
+        }
+      : {
+          input: {therapistId: therapist.id, documentId, index: 0},
+          fromStranger: 'notAllowed',
+        },
+  openReview: ofPatientAsTherapist('notFound'),
+  decideProfile: ofPatientAsTherapist('revisionChanged', {
+    revision: 0,
+    verdict: 'suspend',
+    reason: 'Motivo',
+  }),
+
+  readNotices: ({notices}) => ({
+    input: {ids: notices.map(({id}) => id)},
+    fromStranger: 'notAllowed',
+  }),
+  readAllNotices: given({upTo: START}),
+};
