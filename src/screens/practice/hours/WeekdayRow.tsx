@@ -53,7 +53,7 @@ export function WeekdayRow({weekday, hours, onChange}: WeekdayRowProps) {
             blocks: blocks.length > 0 ? blocks : [suggestBlock([])],
           })
         }>
-        <Row spread wrap>
+        <Column gap={0}>
           <Text variant="strong" color={open ? 'text' : 'muted'}>
             {day}
           </Text>
@@ -62,7 +62,7 @@ export function WeekdayRow({weekday, hours, onChange}: WeekdayRowProps) {
               {t('hours.closed')}
             </Text>
           )}
-        </Row>
+        </Column>
       </Toggle>
       {open && (
         <Row gap={0} style={styles.blocks}>
