@@ -120,7 +120,7 @@ export const pt: typeof es = {
     'O assistente precisa de conexão para responder. O botão Crise funciona sem ela.',
   unsaved: 'Não salva',
   locked:
-    'Sem o seu código de recuperação, este telefone não mostra nem salva o histórico.',
+    'Sem o seu código de recuperação, este celular não mostra nem salva o histórico.',
   consent: {
     title: 'Antes de responder',
     text: 'O assistente só recebe a sua mensagem se você permitir.',

@@ -90,7 +90,7 @@ export const pt: typeof es = {
     'Anote como você está, mesmo que seja com uma só palavra. Só você pode ler.',
   emotionsLabel: 'Que emoções você percebe?',
   text: 'O que você quer contar?',
-  private: 'Só você pode ler. Nem quem atende você nem o Amaina veem.',
+  private: 'Só você pode ler. Nem quem atende você nem a Amaina veem.',
   date: 'Data',
   saved: 'Registro salvo',
   delete: 'Excluir registro',

@@ -145,7 +145,7 @@ export const en: typeof es = {
 
 export const pt: typeof es = {
   title: 'Código de recuperação',
-  why: 'O que você escreve no Amaina é criptografado no seu telefone com uma chave que só você tem. Se trocar de telefone ou sair da conta, este código é a única forma de voltar a ler.',
+  why: 'O que você escreve na Amaina é criptografado no seu celular com uma chave que só você tem. Se trocar de celular ou sair da conta, este código é a única forma de voltar a ler.',
   keepSafe:
     'Anote ou guarde no seu gerenciador de senhas. Não podemos recuperá-lo e nunca o pediremos fora do app.',
   saveFile: 'Salvar como arquivo',
@@ -156,18 +156,18 @@ export const pt: typeof es = {
   beforeNote: 'Antes da sua primeira nota, guarde este código',
   limitsTitle: 'O que sua chave protege',
   limits:
-    'Ninguém no Amaina pode ler diários, mensagens, notas clínicas nem o histórico do assistente. O servidor vê quando você escreve e para quem, o questionário, as reservas e o texto que o assistente está respondendo. Quem tiver sua conta e seu código poderá ler também o que é antigo. A chave de outra pessoa é aceita na primeira vez, e avisamos se ela mudar.',
-  lockedTitle: 'Este telefone precisa do seu código',
+    'Ninguém na Amaina pode ler diários, mensagens, notas clínicas nem o histórico do assistente. O servidor vê quando você escreve e para quem, o questionário, as reservas e o texto que o assistente está respondendo. Quem tiver sua conta e seu código poderá ler também o que é antigo. A chave de outra pessoa é aceita na primeira vez, e avisamos se ela mudar.',
+  lockedTitle: 'Este celular precisa do seu código',
   lockedText:
     'O que é privado é criptografado com uma chave que ainda não está aqui. Digite seu código de recuperação para trazê-la.',
   outdated:
-    'Você criou uma chave nova em outro telefone. Aqui você pode ler o que veio antes; para escrever, precisa do código novo.',
+    'Você criou uma chave nova em outro celular. Aqui você pode ler o que veio antes; para escrever, precisa do código novo.',
   enterCode: 'Digitar código',
   enterOldCode: 'Encontrei um código anterior',
   codeHint:
     'São 8 grupos de 8 caracteres. Maiúsculas, espaços e hifens não importam.',
   unlock: 'Desbloquear',
-  unlocked: 'Pronto. Sua chave já está neste telefone.',
+  unlocked: 'Pronto. Sua chave já está neste celular.',
   problems: {
     character: 'O código não tem “{{character}}”. Confira esse caractere.',
     length: 'O código tem 64 caracteres, e você digitou {{length}}.',
@@ -182,10 +182,10 @@ export const pt: typeof es = {
   peerChanged:
     'A chave de {{name}} mudou. Isso costuma acontecer quando se perde o código de recuperação. Se você não esperava, confirme na próxima sessão.',
   understood: 'Entendi',
-  unreadable: 'Não é possível abrir com as chaves deste telefone.',
+  unreadable: 'Não é possível abrir com as chaves deste celular.',
   queued: 'Aguardando sincronização',
   refused:
-    'O servidor não aceitou esta alteração. Ela continua salva neste telefone.',
+    'O servidor não aceitou esta alteração. Ela continua salva neste celular.',
   discard: 'Descartar',
   discardTitle: 'Descartar esta alteração?',
   cannotUndo: 'Não é possível desfazer.',
@@ -196,7 +196,7 @@ export const pt: typeof es = {
   over_other: 'Há {{count}} caracteres a mais: o limite é {{max}}.',
   signOut: {
     title: 'Antes de sair',
-    text: 'Ao sair, apagamos tudo o que é seu deste telefone.',
+    text: 'Ao sair, apagamos tudo o que é seu deste celular.',
     unsent_one:
       'Você tem {{count}} texto não enviado ou não salvo, e ele será perdido.',
     unsent_other:
@@ -206,11 +206,11 @@ export const pt: typeof es = {
     anyway: 'Sair mesmo assim',
   },
   refusals: {
-    keyMissing: 'Este telefone precisa do seu código de recuperação.',
+    keyMissing: 'Este celular precisa do seu código de recuperação.',
     peerKeyMissing:
-      'A outra pessoa precisa abrir o Amaina uma vez para ativar a chave.',
+      'A outra pessoa precisa abrir a Amaina uma vez para ativar a chave.',
     codeNotYours: 'O código está correto, mas é de outra conta.',
     deviceStorageFailed:
-      'Não conseguimos salvar neste telefone. Libere espaço e tente de novo.',
+      'Não conseguimos salvar neste celular. Libere espaço e tente de novo.',
   },
 };

@@ -53,7 +53,7 @@ export const pt: typeof es = {
   edit: 'Nota clínica',
   none: 'Ainda não há notas',
   private:
-    'Só você pode ler suas notas. Nem quem você atende nem o Amaina as veem.',
+    'Só você pode ler suas notas. Nem quem você atende nem a Amaina as veem.',
   text: 'Nota',
   textMissing: 'Escreva a nota antes de salvar.',
   session: 'Sessão',
