@@ -81,9 +81,14 @@ export async function missingWordsOn(page) {
   return (words.match(UNFINISHED) ?? []).map(key => `untranslated: ${key}`);
 }
 
-/** The browser and Firestore log each request that a tour cuts or has refused. */
+const NOT_THE_APP = [
+  // Each request that a tour cuts, and the card that it has declined.
+  /^Failed to load resource: (net::|.* status of 402)/,
+  /Could not reach Cloud Firestore/,
+  // A browser has no Back button of Android's.
+  /^BackHandler is not supported on web/,
+];
+
 export const isAppError = message =>
   message.type() === 'error' &&
-  !/^Failed to load resource: (net::|.* status of 40[03])|Could not reach Cloud Firestore/.test(
-    message.text(),
-  );
+  !NOT_THE_APP.some(words => words.test(message.text()));
