@@ -46,7 +46,7 @@ export function Consequences({terms}: {terms: ClosingTerms}) {
               key={id}
               icon={CalendarX}
               title={format.dayAndTime(startAt, now)}
-              subtitle={`${withName} · ${format.money(priceMinor, currency)}`}
+              subtitle={`${withName}\n${format.money(priceMinor, currency)}`}
               trailing={
                 <Tag
                   tone={refunded ? 'success' : 'warning'}
