@@ -145,7 +145,7 @@ export const en: typeof es = {
   noDecisions: 'This is the profile’s first review.',
   by: 'By {{name}}',
   reason: 'Reason',
-  reasonMissing: 'Give the reason.',
+  reasonMissing: 'Enter a reason.',
   reasonTooLong: 'The reason can have up to 500 characters.',
   decided: 'Decision recorded.',
   approve: {
