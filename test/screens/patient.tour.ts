@@ -95,6 +95,8 @@ test('sessions and payments', async ({newPhone, server}) => {
   await phone.shoot('full', 'Reembolsado');
   await phone.back();
   await phone.shootWaiting(phone.button(/^Terapeutas para ti/));
+  await phone.shoot('empty', 'Aún no tenemos a quién sugerirte');
+  await phone.tap('Buscar de nuevo');
   await phone.shoot('by-formula', '100 %');
 });
 
