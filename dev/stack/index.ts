@@ -17,11 +17,13 @@ interface StackOptions {
   preview: 'live' | 'built' | 'none';
   /** Where data is kept between runs. Without it, none is. */
   dataFolder?: string;
+  /** The source file that exports the functions to emulate. */
+  functionsEntry?: string;
 }
 
-async function buildFunctions(live: boolean): Promise<void> {
+async function buildFunctions(entry: string, live: boolean): Promise<void> {
   const build = await createBuild(
-    functionsBuild('dev/functions/index.ts', 'dev/functions/lib/index.js'),
+    functionsBuild(entry, 'dev/functions/lib/index.js'),
   );
   await build.rebuild();
   await (live ? build.watch() : build.dispose());
@@ -50,11 +52,15 @@ async function startKeptStandIns(
 /** Starts the emulators, the stand-ins and the preview, and resolves when all of them answer. */
 export async function startStack(
   ports: Ports,
-  {preview, dataFolder}: StackOptions,
+  {
+    preview,
+    dataFolder,
+    functionsEntry = 'dev/functions/index.ts',
+  }: StackOptions,
 ): Promise<void> {
   requireJava();
   await requireFreePorts(ports);
-  await buildFunctions(preview === 'live');
+  await buildFunctions(functionsEntry, preview === 'live');
   await startKeptStandIns(ports, dataFolder);
   await Promise.all([
     startEmulators(ports, dataFolder),
