@@ -7,7 +7,7 @@ import {
   serverTimestamp,
   setDoc,
 } from 'firebase/firestore';
-import {signalSchema} from '../../../domain/call/signal';
+import {signalSchema, type Signal} from '../../../domain/call/signal';
 import {seal, unseal} from '../../../domain/sealing/envelope';
 import {pairKeyOf, type SealingKey} from '../../../domain/sealing/keys';
 import type {Services} from '../services';
