@@ -36,6 +36,7 @@ test(
     await phone.button('Atrás').click();
 
     await phone.button('Avisos').click();
+    await phone.button('Activar').click();
     await expect(phone.text('solo dentro de la app')).toBeVisible();
     await expect(phone.button(/^Tu sesión está por empezar/)).toHaveCount(1);
     expect(await systemOf(phone)).toMatchObject({shown: [], scheduled: []});
