@@ -99,14 +99,14 @@ export const pt: typeof es = {
   noneText: 'Aqui você verá seus agendamentos, lembretes e novas mensagens.',
   choose: 'Escolher meus avisos',
   allow: 'Ativar',
-  openSettings: 'Abrir ajustes do telefone',
+  openSettings: 'Abrir ajustes do celular',
   permission: {
-    granted: 'Este telefone mostra seus avisos, sem nomes nem conteúdo.',
+    granted: 'Este celular mostra seus avisos, sem nomes nem conteúdo.',
     unasked: 'Ative as notificações para receber lembretes com o app fechado.',
     inexact:
       'Os lembretes podem atrasar. Permita “Alarmes e lembretes” para recebê-los na hora.',
     denied:
-      'As notificações estão desativadas. Neste telefone você verá os lembretes só dentro do app.',
+      'As notificações estão desativadas. Neste celular você verá os lembretes só dentro do app.',
   },
   switches: {
     reminderDay: {
