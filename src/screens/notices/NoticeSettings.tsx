@@ -51,7 +51,9 @@ export function NoticeSettings() {
                     .unwrap()
                     .catch(showFailure)
                 }>
-                <Text>{t(`notices.switches.${name}.label`)}</Text>
+                <Text variant="strong">
+                  {t(`notices.switches.${name}.label`)}
+                </Text>
                 <Text variant="small" color="muted">
                   {t(`notices.switches.${name}.hint`)}
                 </Text>
