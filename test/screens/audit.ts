@@ -82,8 +82,8 @@ export async function missingWordsOn(page) {
 }
 
 const NOT_THE_APP = [
-  // Each request that a tour cuts, and the card that it has declined.
-  /^Failed to load resource: (net::|.* status of 402)/,
+  // The browser logs each request that a tour cuts or has refused, as with a declined card.
+  /^Failed to load resource: (net::|.* status of 40[02])/,
   /Could not reach Cloud Firestore/,
   // A browser has no Back button of Android's.
   /^BackHandler is not supported on web/,
