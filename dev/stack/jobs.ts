@@ -1,6 +1,9 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {MINUTE} from '../../domain/time';
 import {jobs} from '../../functions/src/areas';
 import type {Ports} from '../addresses';
 import {functionUrl} from './emulators';
+import {isEnding} from './lifetime';
 
 export const jobNames = jobs.map(job => job.name);
 
@@ -20,5 +23,19 @@ export async function runJob(
   }
   if (!ok) {
     throw new Error(`The job ${name} answered ${status}`);
+  }
+}
+
+/** One at a time and spread over the minute, so that they leave the emulator's workers to the app. */
+export async function runJobsEachMinute(ports: Ports): Promise<never> {
+  for (;;) {
+    for (const name of jobNames) {
+      await sleep(MINUTE / jobNames.length);
+      if (!isEnding()) {
+        await runJob(ports, name).catch(
+          failure => isEnding() || console.error(String(failure)),
+        );
+      }
+    }
   }
 }

@@ -7,6 +7,8 @@ let ending: Promise<never> | undefined;
 export const onExit = (cleanup: () => unknown): number =>
   cleanups.push(cleanup);
 
+export const isEnding = (): boolean => ending !== undefined;
+
 export function exit(code: number): Promise<never> {
   return (ending ??= (async () => {
     for (let cleanup = cleanups.pop(); cleanup; cleanup = cleanups.pop()) {
