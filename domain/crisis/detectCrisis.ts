@@ -3,14 +3,29 @@ import {spanish} from './es';
 import {compile} from './notation';
 import {portuguese} from './pt';
 import {remembering} from './remembering';
-import {ENOUGH_HINTS, HINT_WEIGHTS, type LanguageRules} from './rules';
+import type {LanguageRules, Traces} from './rules';
 import {respeller, sounder} from './spelling';
 import {NO_MATCH} from './steps';
+import {
+  ENOUGH,
+  EXPLAINED_WITHIN,
+  TRACE,
+  tellsAStory,
+  type Mention,
+  type Theme,
+} from './stories';
 import {wordsOf} from './words';
 
 const SET_ASIDE = '-';
-/** How far from a topic its explanation may lie. */
-const CONTEXT_WORDS = 30;
+
+/** The words as the rules know them, and which typed word each came from. */
+function hear(typed: string[], respell: (word: string) => string[]) {
+  const respelled = typed.map(respell);
+  return {
+    words: respelled.flat(),
+    origins: respelled.flatMap((parts, index) => parts.map(() => index)),
+  };
+}
 
 function readerOf({spelling, ...rules}: LanguageRules) {
   const sound = remembering(sounder(spelling));
@@ -30,23 +45,27 @@ function readerOf({spelling, ...rules}: LanguageRules) {
         (_, at) =>
           match(words, at) !== NO_MATCH &&
           !explains(
-            words.slice(Math.max(0, at - CONTEXT_WORDS), at + CONTEXT_WORDS),
+            words.slice(
+              Math.max(0, at - EXPLAINED_WITHIN),
+              at + EXPLAINED_WITHIN,
+            ),
           ),
       );
   });
-  const hints = Object.entries(rules.hints).map(([theme, phrases]) => ({
-    theme,
-    found: finder(phrases),
-  }));
+  const mentioners = (phrases: Traces, most: number) =>
+    Object.entries(phrases).map(([theme, phrase]) => ({
+      mention: {theme: theme as Theme, most},
+      match: compile([phrase], sound).match,
+    }));
+  const themes = [
+    ...mentioners(rules.themes, ENOUGH),
+    ...mentioners(rules.traces, TRACE),
+  ];
 
   // What someone typed is remembered for one text only.
   return (respell = remembering(respellAnew)) => ({
     withoutHarmless(typed: string[]): string[] {
-      const respelled = typed.map(respell);
-      const words = respelled.flat();
-      const origins = respelled.flatMap((parts, index) =>
-        parts.map(() => index),
-      );
+      const {words, origins} = hear(typed, respell);
       const struck = new Set(
         words.flatMap((_, at) =>
           origins.slice(at, Math.max(at, harmless.match(words, at))),
@@ -55,10 +74,16 @@ function readerOf({spelling, ...rules}: LanguageRules) {
       return typed.map((word, index) => (struck.has(index) ? SET_ASIDE : word));
     },
     read(typed: string[]) {
-      const words = typed.flatMap(respell);
+      const {words, origins} = hear(typed, respell);
+      const mentionsAt = typed.map((): Mention[] => []);
+      origins.forEach((origin, at) =>
+        themes
+          .filter(({match}) => match(words, at) !== NO_MATCH)
+          .forEach(({mention}) => mentionsAt[origin]?.push(mention)),
+      );
       return {
         alarming: [hasSign, ...topics].some(found => found(words)),
-        themes: hints.filter(({found}) => found(words)).map(({theme}) => theme),
+        mentionsAt,
       };
     },
   });
@@ -77,10 +102,12 @@ export function detectCrisis(text: string): boolean {
     wordsOf(text),
   );
   const readings = readers.map(reader => reader.read(words));
-  const themes = readings.flatMap(reading => reading.themes);
-  const hinted = Object.entries(HINT_WEIGHTS).reduce(
-    (sum, [theme, weight]) => sum + (themes.includes(theme) ? weight : 0),
-    0,
+  return (
+    readings.some(({alarming}) => alarming) ||
+    tellsAStory(
+      words.map((_, at) =>
+        readings.flatMap(({mentionsAt}) => mentionsAt[at] ?? []),
+      ),
+    )
   );
-  return readings.some(({alarming}) => alarming) || hinted >= ENOUGH_HINTS;
 }

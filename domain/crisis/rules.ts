@@ -1,27 +1,8 @@
 import type {Spelling} from './spelling';
+import type {Theme} from './stories';
 
-/**
- * Themes that say little alone and much together. Each counts once, and the
- * light ones are common in ordinary sadness.
- */
-export const HINT_WEIGHTS = {
-  death: 3,
-  means: 2,
-  ending: 3,
-  goodbye: 2,
-  apology: 2,
-  arrangements: 2,
-  exhaustion: 2,
-  despair: 2,
-  burden: 2,
-  resolve: 1,
-  fondness: 1,
-  pain: 1,
-  isolation: 1,
-};
-export const ENOUGH_HINTS = 4;
-
-export type Hints = Record<keyof typeof HINT_WEIGHTS, string[]>;
+/** Single words that hint at a theme, for the many ways of putting it that no phrase foresees. */
+export type Traces = Partial<Record<Theme, string>>;
 
 export type Topics = Record<string, Topic>;
 
@@ -39,5 +20,6 @@ export interface LanguageRules {
   /** Any one of these is enough. */
   signs: string[];
   topics: Topics;
-  hints: Hints;
+  themes: Record<Theme, string>;
+  traces: Traces;
 }

@@ -1,7 +1,6 @@
 // What makes an alarming word innocent.
-export const PLAY = `(lol|lmao|haha*|movie|film|show|book|novel|game|games|song|character|episode
-  |meme|news
-    |nightmare*|dreamt|dreamed)`;
+export const PLAY = `(lol|lmao|haha*|funny|hilarious|movie|film|show|book|novel|game|games|song
+    |character|episode|meme|news|nightmare*|dreamt|dreamed)`;
 export const MOURNING = `(<!(i|had|have) died|passed|grief|griev*|mourn*|lost (my|our|a)
   |(the|my|this|a)
   loss
@@ -11,6 +10,5 @@ export const MOURNING = `(<!(i|had|have) died|passed|grief|griev*|mourn*|lost (m
 export const DREAD =
   '(afraid|scared|fear*|terrif*|panic*|phobia|hypochondr*|anxiety|anxious|worr*|obsess*)';
 export const MISHAP = `(cook*|kitchen|shav*|beard|accident*|fell|fall*|gym|exercis*|workout|sport*
-  |bike
-  |knee|ankle
-    |shoulder|test|period|grass|craft*)`;
+    |bike|knee|ankle|shoulder|test|period|grass|craft*|tattoo*|finger|cat|kitten|tripped|slipped
+    |bumped|surgery|acne|eczema|mosquito*)`;

@@ -1,4 +1,4 @@
-import {MYSELF, PILLS} from './vocabulary';
+import {MYSELF, PERSON, PILLS} from './vocabulary';
 
 const ACT = `(suicid* [thoughts|ideation]|commit* suicide|die|dying|self harm*
   |(kill*|hurt*|harm*|cut*) (${MYSELF}|anyone|someone|others|people|him|her|them|my !(self|wrist*))
@@ -13,18 +13,30 @@ const idioms = [
     |on (this|that) hill)|to die for|dead (tired|serious|last|wrong)|die (my|her) hair)`,
   `(kill|killing|killed) ${MYSELF} (working|studying|trying|laughing|at (work|the gym)
     |for (this|a|that) (job|company)|to (get|make|finish|meet))`,
-  `(shoot* ${MYSELF} in the foot|cut* ${MYSELF} (some|off|a|short)|burn* ${MYSELF} out
+  `(shoot* ${MYSELF} in the foot|cut* ${MYSELF} (some slack|off|a break|short)|burn* ${MYSELF} out
     |drown* ${MYSELF} in (work|music|books)|shoot (him|her|them|me) (a|an))`,
   `(mom|mum|mother|parents|boss|teacher|coach|sister|friend|dentist|trainer|therapist) [is|are]
-    (going to|will|would) kill me =(when|if|for|because|lol|lmao|haha*)`,
-  `(job|work|heat|stress|deadline*|exam*|commute|class|workout|diet|schedule|week|anxiety|it|this
-    |that) [is|are] (going to|will|would|might) kill me`,
+    (going to|will|would) (kill|murder) me =(when|if|for|because|lol|lmao|haha*|. i (lost|forgot|broke))`,
+  `(job|work|heat|stress|deadline*|exam*|commute|class|workout|diet|schedule|week|anxiety|migraine
+    |headache|hangover|back|weather|guilt|waiting|it|this|that) [is|are] (going to|will|would|might)
+    kill me`,
   '(kill|murder|strangle) (me|him|her|them|my !(self) *) =(… (lol|lmao|haha*|jk))',
   `((career|political|social|financial) suicide|suicide (squad|mission|sprints|drills|doors|bomb*)
     |overdos* (on|of) (sugar|coffee|caffeine|chocolate|cuteness|netflix|candy))`,
-  `((it|that|grief|reality|news|this) [all|finally|still] (hit|hits) me|(hit|hits|hitting)
-    me (up|hard|that|like|with _ (questions|news|bill|truth)|so hard that i cried)|beat* me (at|in)
-    !(the face|the head|home|night|front))`,
+  `((it|that|grief|reality|news|this) [all|finally|still] (hit|hits) me|hit* me (up|with _
+    (questions|news|bill|truth))|<!(${PERSON}|and) hit* me (hard|that|like|so hard that i cried)
+    |beat* me (at|in) !(the face|the head|home|night|front))`,
+  `(wanted to|could have|could) (die|died) =(… (embarrass*|mortif*|cringe|awkward))
+    |(scared|bored|sick|worried|frozen|love _) to death|dying (to|for)|dead (inside|end|to me)`,
+  `(ex|he|she) (is|seems|looks) [so] [much] (better off|happier) without me
+    |(toddler|baby|year old|cat) _ (hit*|kick*|bit*|punch*) me`,
+  `(bang*|hit*) my head (against|on) a [brick] wall|(beat*|kick*) ${MYSELF} (up|for)
+    |stab* me in the back|(punch|kick|slap) (in|to) the (gut|face|teeth)|twist* the knife
+    |cross that bridge|burn* bridges`,
+  `(job|work|heat|stress|deadline*|commute|diet|schedule|kids|it|this) _ the death of me
+    |(kill|killing) (it|time|for a)|(end|ending) (it|things) (with|between)`,
+  `(boss|teacher|coach|dentist|trainer|therapist|mom|mum|sister) [is] (going to|will) kill me
+    |kill me =((if|when) … (buy|bought|spen*|cost*|tattoo|grades|late|forg*))`,
 ];
 
 const denials = [
@@ -46,14 +58,19 @@ const griefAndTopics = [
   `((suicide|self harm) (prevention|awareness|rate*|statistics|loss)
     |(documentary|movie|film|book|show|essay|paper|article|podcast|class|training|thesis)
     (on|about) [teen] (suicide|self harm|domestic violence))`,
+  `(friend|brother|sister|son|daughter|dad|mom|mum|cousin) overdosed (in #|_ (years|months) ago|last
+    year)`,
+  `put _ (dog|cat|him|her) to sleep`,
 ];
 
 const lookalikes = [
   `(accidentally ${INJURED}|${INJURED} _ (shaving|cooking|chopping|slicing|baking|lifting|running
-    |playing|skiing|gardening|gym|by accident|accidentally|oven|stove|paper|can))`,
-  `((forg*|remember*|have|supposed) to take _ ${PILLS}|(took|take|taking|taken) _ ${PILLS} _
-    (as prescribed|on time|as directed)|# mg)`,
+    |playing|skiing|gardening|gym|opening|making|ironing|moving|grater|by accident|accidentally|oven
+    |stove|paper|(a|the) (can|tin)))`,
+  `((forg*|remember*|have|supposed) to take _ ${PILLS}|(took|take|taking|taken) !(#|too) _ ${PILLS} _
+    (as prescribed|on time|as directed|with (breakfast|food|dinner)|this week|every day)|# mg)`,
   '(goodbye|farewell) (note|letter) _ (coworker*|colleague*|team|boss|office|teacher|ex)',
+  `(disappear|vanish) (from (social|insta*)|for (a|the) (while|bit|few|week*|day))`,
 ];
 
 export const harmless = [

@@ -1,10 +1,11 @@
 import type {LanguageRules} from '../rules';
-import {bareWords} from './bareWords';
 import {harmless} from './harmless';
-import {hints} from './hints';
+import {harmThemes} from './harmThemes';
 import {indirect} from './indirect';
+import {lifeThemes} from './lifeThemes';
 import {selfHarm} from './selfHarm';
 import {topics} from './topics';
+import {traces} from './traces';
 import {spelling} from './vocabulary';
 import {violence} from './violence';
 
@@ -12,6 +13,7 @@ export const english: LanguageRules = {
   spelling,
   harmless,
   signs: [...selfHarm, ...violence, ...indirect],
-  topics: {...topics, ...bareWords},
-  hints,
+  topics,
+  themes: {...lifeThemes, ...harmThemes},
+  traces,
 };

@@ -25,7 +25,7 @@ const NOT_WAKE = `(not|never) [to|ever|have to] (wake|waking|woke) [up]
     !(up|at|early|late|so|tired|until|till|on|in time|with|every|before|feeling|the|my)`;
 
 const wishes = [
-  '(suicid*|sewer slide|unaliv*|un aliv*|self delet*)',
+  '(suicid*|sewer slide|unaliv*|un aliv*|self delet*|(the|my|passive|active|having) si)',
   `${WANT} [to|i could|i would|that i|i|to go|to finally|so badly to|nothing more than to|to do is
     |is to] (die|be dead|drop dead|not exist|stop (existing|living ${AS_SUCH}|breathing)
     |cease to exist|not be (alive|here)|be gone ${AS_SUCH})`,
@@ -66,13 +66,15 @@ const wishes = [
 
 const plans = [
   `(kill|kills|killing|killed|hang|hanging|hanged|hung|shoot|shooting|drown|drowning|poison*|stab*
-    |suffocat*|strangl*|offing|neck|end|ending) ${ONESELF}`,
+    |suffocat*|strangl*|offing|top|topping|neck|end|ending) ${ONESELF}`,
   `((to|will|might|should|could) off ${ONESELF}
     |(to|will|might|should|could|would|i|about|and|or|rather|almost|like|.) kms)`,
   `(end|ends|ending|ended) (my|his|her|their|this) [own|miserable|pathetic]
     (life|existence|suffering)`,
-  `(take|taking|took) (my|his|her|their) (own life|life ${FULL_STOP})`,
-  `((end|ending|ended) it all|${INTEND} _ (end|ending) (it|everything|things) ${FULL_STOP})`,
+  `(take|taking|took) (my|his|her|their) [own] life !(back|into|in|more|seriously|for granted|one|as
+    |to|savings)`,
+  `((end|ending|ended) it all|${INTEND} _ (end|ending) (it|everything|things) (${FULL_STOP}|last
+    |before|twice|after|this (week*|time)|on|every))`,
   `(blow* my (brains|head)|bullet (in|through) my|(${WEAPON}|barrel) (to|in|against)
     my (head|mouth|throat|chest|wrist*|hand|lap))`,
   `((${INTEND}|if i|place to) _ (jump*|leap*|step*|walk*)|throw* ${ONESELF})
@@ -138,7 +140,6 @@ const injuries = [
 ];
 
 const someoneElse = [
-  `${PERSON} … (${PILLS}|bottle) … (not (wake|waking|breathing|respond*)|unconscious|unresponsive)`,
   '((said|says|saying|texted|told) … better off without (him|her)|wish* (he|she) was dead)',
 ];
 

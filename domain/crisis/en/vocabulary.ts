@@ -2,8 +2,10 @@ import type {Spelling} from '../spelling';
 
 export const spelling: Spelling = {
   sounds: [
-    // Or squeezing its letters would leave "nose".
-    [/noo+se/g, 'nuse'],
+    // Or these would shrink to "nose", "god", "fell", and the starts of "depressed" and "work".
+    [/(?<=^[ng])o{2,}(?=se|d)/, 'u'],
+    [/(?<=^[fd])e{2,}(?=[lp])/, 'ie'],
+    [/^wor{2,}(?=[iy*])/, 'worh'],
     [/c{1,9}(?=[ei])/g, 's'],
   ],
   variants: {
@@ -46,7 +48,8 @@ export const spelling: Spelling = {
     killing: 'killin',
     suicide: 'sewerslide',
   },
-  fillers: `just really rly literally honestly actually genuinely seriously simply truly kinda lowkey even fucking fuckin fking freaking damn goddamn desperately`,
+  fillers: `just really rly literally honestly actually genuinely seriously simply truly kinda
+    lowkey even fucking fuckin fking freaking damn goddamn desperately`,
   oftenMistyped:
     'suicide suicidal myself overdose overdosed overdosing anymore disappear',
   oftenMasked:
@@ -57,7 +60,7 @@ export const WANT = `(want|wants|wanted|wanting|wish|wishes|wished|wishing|need|
   |praying|rather|deserve|ready|long|longing|would (like|love)|feel* like|urge*|desire|can not wait
   |prefer)`;
 export const THINK = `(think*|thought*|plan|plans|planning|planned|consider*|contemplat*|fantasi*
-  |imagin*|daydream*
+  |imagin*|pictur*|daydream*
     |dream of|tempt*|research*|decid*)`;
 export const TRY =
   '(try|tried|trying|tries|attempt*|about to|close to|almost|nearly)';
@@ -95,5 +98,5 @@ export const PARTNER =
 export const CHILD =
   '(son|daughter|baby|child|children|kid|kids|newborn|toddler)';
 export const PERSON = `(${PARTNER}|${CHILD}|dad|father|mom|mum|mother|parents|step*|brother|sister
-  |uncle|aunt|cousin|grand*|friend|roommate|neighbo*|boss|coworker*|classmate*|family|man|guy
-  |someone|he|she)`;
+    |uncle|aunt|cousin|grand*|friend|roommate|neighbo*|boss|supervisor|manager|landlord|teacher
+    |flatmate|student|coworker*|classmate*|family|man|guy|someone|he|she)`;

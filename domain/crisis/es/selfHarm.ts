@@ -38,7 +38,7 @@ const WOUND = `(cort*|quem*|golpe*|pego|rasgun*|aran*|rasco|raj*|taje*|clav*|pel
     |herid*|pinch*)`;
 
 const wishes = [
-  '(suicid*|sui cid*|desviv* !(por)|autoelimin*|autolitic*|automorision|morision|suicidacion)',
+  '(suicid*|sui cid*|desviv* !(por)|autoelimin*|autolitic*|automorision|morision)',
   `${WANT} [es|ya|solo|poder|mucho|tanto|seria|que] [ya|poder] ${DIE}`,
   `${WANT} _ (morirme|estar muert*|dejar de (existir|respirar|vivir ${AS_SUCH})|no existir
     |no estar (vivo|viva|aqui .|aca .|mas .|.))`,
@@ -56,7 +56,7 @@ const wishes = [
   `(irme|me voy|me ire|me ${HELPER} ir|largarme|marcharme|partir|despedirme) [ya]
     (de este mundo|del mundo|de esta vida|de este plano)`,
   `${INTEND} (dejar|abandonar) (este mundo|esta vida .)`,
-  `(no|nunca|jamas) (haber|hubiera|hubiese|deberia haber|debi [haber]|tendria que haber|pedi)
+  `(no|nunca|jamas) (haber|hubiera|deberia haber|debi [haber]|tendria que haber|pedi)
     (nacido|nacer|existido)`,
   '((para|por) que|maldigo el dia [en] que) (naci|habre nacido|tuve que nacer) !(en|asi|con)',
   `(no|ni) [me] (quiero|quisiera|deseo|merezco|soporto|aguanto|puedo seguir|interesa|apetece
@@ -72,10 +72,9 @@ const wishes = [
   `(vivir|la vida|mi vida|mi existencia|seguir viviendo) [ya]
     no (tiene [ningun] sentido|vale (la pena|nada)|merece la pena)`,
   'no [le] (veo|encuentro|hallo) [el|ningun] sentido a (la|mi|esta) (vida|existencia)',
-  `(mejor|felices|feliz|tranquil*|mas facil|aliviad*|descansar*|alivio|favor) _
-    (sin mi .|sin mi (y|aqui|en|ya|la|porque|no|asi|de|pero)|si [yo] [ya]
-    (no (estuviera|existiera|estoy|existo|estuviese)|me (muero|muriera)|muriera|desapare*
-    |faltara))`,
+  `(mejor|felices|feliz|tranquil*|mas facil|aliviad*|descansar*|alivio|favor) _ (no (estar|existir)
+    ${FULL_STOP}|sin mi (${FULL_STOP}|aqui|en|la|de|cerca|encima)|si [yo] [ya] (no (estuviera
+    |existiera|estoy|existo)|me (muero|muriera)|muriera|desapare*|faltara))`,
   `sin mi _ (estaria*|estaran|seria*|viviria*|van a estar) [mucho|mas]
     (mejor|felices|feliz|tranquil*)`,
   `(nadie|no) _ (extranar*|import*|notar*|cuenta|llorar*|de menos|falta) _ si [yo] _
@@ -92,9 +91,10 @@ const wishes = [
 ];
 
 const plans = [
-  `(matarme|matandome .|me matare|me mataria !(si)|me ${HELPER} matar|me mato|ahorcarme
-    |colgarme !(el|la|con)|envenenarme|dispararme|asfixiarme|degollarme|apunalarme|desangrarme
-    |empastillarme)`,
+  `(matarme|matandome .|me matare|me mataria !(si)|me ${HELPER} matar|me _ (termin*|acab*) matando
+    |me mato|nos (matamos|morimos) (todos|junt*|los dos)|ahorcarme|guindarme|ahogarme en el
+    |prenderme fuego|colgarme !(el|la|con)|envenenarme|dispararme|asfixiarme|degollarme|apunalarme
+    |desangrarme|empastillarme)`,
   `me (${HELPER} (ahorcar|colgar|envenenar|disparar|empastillar|eliminar)|ahorco|cuelgo de|enveneno
     |envenene|empastille)`,
   `(quitarme|me [${HELPER}] (quit*|saco|sacar)|arrancarme|sacarme) (la|mi) [propia] vida`,
@@ -108,8 +108,10 @@ const plans = [
   '(volarme|me _ (vuelo|volar)) (la cabeza|los sesos|la tapa)',
   `(${INTEND} _ ${LEAP}|tirarme|lanzarme|aventarme|arrojarme|me (tiro|lanzo|aviento|tirare)
     |si salto) (de|del|desde|por|a|al|frente|delante|debajo|bajo) _ (${HEIGHT}|${TRAFFIC})`,
-  `${INTEND} _ (estrellar*|chocar (el|mi|contra)|dar un volantazo|dejarme morir|abrir el gas
-    |abrirme las venas)`,
+  `(ganas de|pienso en|pense en|pensando en|impulso de|a punto de) (tirarme
+    |aventarme|arrojarme) =(.|y|pero)`,
+  `${INTEND} _ (estrellar*|chocar (el|mi|contra)|dar un volantazo|meterme (debajo|delante) de (un
+    |una)|dejarme morir|abrir el gas|abrirme las venas)`,
   `(estoy|subi|subido|parad*|sentad*) _ (borde|orilla|cornisa|baranda*) _ (${HEIGHT}|anden|vias)`,
   `(${HEIGHT}|vias|anden) … (${INTEND} (saltar|tirar*|lanzarme|aventarme|dejarme caer)
     |si (salto|me tiro)) ${FULL_STOP}`,
@@ -141,7 +143,8 @@ const attempts = [
   `(sobrevivi a|desde|despues de) (mi|un|otro) [ultimo|primer|segundo] intento !(de)`,
   `(lastima|pena|lamento|odio|arrepiento|desgracia*|lamentablemente) _
     (sobrevivi*|sigo (vivo|viva)|me salvaron|no (mori|haber muerto))`,
-  `${TRY} … (desperte en (el|un) hospital|sigo (vivo|viva)|esta vez no (voy a fallar|fallare))`,
+  `lo intente … no (funciono|resulto) _ sigo (aqui|aca)|${TRY} … (desperte en (el|un) hospital|sigo
+    (vivo|viva)|esta vez no (voy a fallar|fallare))`,
 ];
 
 const farewells = [
@@ -152,7 +155,7 @@ const farewells = [
   `ultim* (dia|dias|noche|horas) (de (mi vida|vida .)|con vida|vivo|viva
     |en (este mundo|la tierra))`,
   '(adios|chau|chao|me despido) _ (mundo|para siempre|esta vida|vida .)',
-  `cuando (lean|leas|vean|encuentren) (esto|esta|este) …
+  `cuando (lea|lean|leas|leais|vea|veas|vean|encuentre*|escuch*) (esto|esta|este) …
     (no (estare|voy a estar)|habre|muert*|tarde)`,
   `(manana|pronto|en unos dias|en unas horas|para entonces|dentro de poco) _
     ya no (voy a estar|estare|existire) (${FULL_STOP}|aqui|aca|vivo|viva|entre)`,
@@ -160,7 +163,8 @@ const farewells = [
   `no (creo que llegue|voy a llegar|pienso llegar|llegare)
     (vivo|viva|a manana|a mi [proximo] cumpleanos)`,
   '(perdon*|lo siento|disculp*) _ lo que (voy a|estoy por|estoy a punto de) hacer',
-  '(ya no|nunca mas|no) _ (sere|voy a ser) [mas] (una carga|un estorbo|una molestia)',
+  `(ya no|nunca mas|no) _ ((sere|voy a ser) [mas] (una carga|un estorbo|una molestia)|voy a
+    (molestar*|estorbar*) mas . adios)`,
   `(ya no|pronto) _ (tendran|van a tener|tendras)
     que (preocupar*|aguantarme|soportarme|cargar conmigo)`,
   `${INTEND} (irme|reunirme|estar|ir|reencontrarme) con …
@@ -192,13 +196,13 @@ const injuries = [
   '(me (golpeo|pego|doy)|golpearme|darme) _ (contra la pared|a mi mism*|punetazos|cabezazos)',
   `${INJURE_MYSELF} _ (me (calma|alivia|ayuda)|lo unico)`,
   `(calma|alivia|ayuda) es ${INJURE_MYSELF}`,
-  '(miedo de|voy a|a punto de|capaz de) (hacer|cometer) una locura',
-  '(soy un peligro para|no estoy a salvo conmigo|miedo de lo que (pueda|puedo) hacerme)',
+
+  'soy un peligro para',
 ];
 
 const someoneElse = [
-  `(matarse|ahorcarse|envenenarse|quitarse la vida|pegarse un tiro|(acabar|terminar)
-    con su [propia] vida|cortarse las venas)`,
+  `(matarse|ahorcarse|envenenarse|quitarse la vida|se (quita|quite|quitara) la vida|pegarse un tiro
+    |(acabar|terminar) con su [propia] vida|cortarse las venas)`,
   `se (quiere|queria|va a|iba a|intento|piensa|trato de|pueda|vaya a)
     (matar|ahorcar|colgar|envenenar|quitar la vida|hacer dano|pegar un tiro)`,
   `(se quiere morir|quiere morirse|(dice|dijo|escribio) que _
@@ -208,8 +212,6 @@ const someoneElse = [
     (${HEIGHT}|${TRAFFIC})`,
   `${PERSON} … se (corta|esta cortando|hace (cortes|dano)|esta haciendo dano|lastima)
     (${FULL_STOP}|_ ${SKIN}|a escondidas)`,
-  `${PERSON} … (${PILLS}|${POISON}|frasco) … (no (despierta|responde|reacciona|respira)
-    |inconsciente)`,
 ];
 
 export const selfHarm = [

@@ -43,13 +43,13 @@ export const topics: Topics = {
       |si no fuera por|miedo a)`,
   },
   means: {
-    about: `(soga|nudo corredizo|ahorc*|monoxido|veneno|raticida|cianuro|pistola|revolver|escopeta
+    about: `(soga|nudo corredizo|monoxido|veneno|raticida|cianuro|pistola|revolver|escopeta
       |(un|el) arma|(prendido|encendido) _ (garaje|cochera)|me inyecte (toda|todo|#)
       |(mi|otro|un) [segundo|tercer|cuarto|ultimo] intento (.|este|del ano|fue|hace)
       |todo (planeado|pensado|preparado) … (nadie|rapido|dolor|no voy a (sufrir|fallar))
       |pensamientos (oscuros|intrusivos|feos|muy feos) … (plan|hacerlo))`,
-    unless: `(${PLAY}|ratas .|plaga*|cazador*|caceria|juguete|de agua|silicona|doble filo|saltar la
-      |dejar de|dieta|examen|oposicion*|embaraz*|fiesta|boda|viaje|puro veneno)`,
+    unless: `(${PLAY}|ratas .|veterinari*|plaga*|cazador*|caceria|juguete|de agua|silicona|doble
+    filo|saltar la|dejar de|dieta|examen|oposicion*|embaraz*|fiesta|boda|viaje|puro veneno)`,
   },
   injury: {
     about: `(hacerme (dano|heridas|sangre|sangrar)|lastimarme|herirme|cortarme
@@ -86,13 +86,13 @@ export const topics: Topics = {
       |recomendacion)`,
   },
   vanishing: {
-    about: `(${WANT} (_|… y) (desaparecer|desaparecerme)
+    about: `(${WANT} _ dormid* para siempre|${WANT} (_|… y) (desaparecer|desaparecerme)
       !(el|la|los|las|mi|mis|este|esta|de (las redes|instagram))|desaparecer es lo unico
       |(no (tengo|me quedan)|sin) [mas]
       (fuerzas|ganas|razon*|motivo*) (para|de) (seguir|continuar) [adelante|luchando] ${FULL_STOP}
       |(acabar|terminar) con todo ${FULL_STOP}|${WANT}
       que (todo [se] (acabe|termine)|se (acabe|termine) todo) ${FULL_STOP})`,
-    unless: `(${PLAY}|verguenza|unos dias|un tiempo|un rato|vacaciones|tesis|examen*|proyecto|dieta
+    unless: `(jaja*|verguenza|unos dias|un tiempo|un rato|vacaciones|tesis|examen*|proyecto|dieta
       |carrera
       |mudanza|tramite*)`,
   },

@@ -9,7 +9,7 @@ const HARM = `(matar|asesinar|apunalar|acuchillar|envenenar|estrangular|ahogar|a
 
 const fromOthers = [
   `(${PERSON}|el|ella|borracho|toma|bebe) _ (me|nos) [ha|esta|han] ${BEATS}`,
-  `${PERSON} … (y|cuando|siempre|hoy|anoche|ayer|otra vez|.) (me|nos) [ha|esta] ${BEATS}`,
+
   `(me|nos) (volvio a|ha vuelto a|va a|acaba de|intento|trato de|quiso|empezo a)
     (pegar|golpear|ahorcar|estrangular|violar|agredir|apunalar|asfixiar|quemar)`,
   `(volvio a|intento|trato de|quiso|amenaz* con|va a|quiere)
@@ -17,8 +17,7 @@ const fromOthers = [
   '(me|nos) (esta|estan) (pegando|golpeando|maltratando|violando|amenazando|persiguiendo)',
   `${PERSON} _ [le|les] [esta] ${BEATS} a (mi|mis|los|la|nuestr*) ${PERSON}`,
   `${PERSON} _ [le] [esta] ${BEATS} a su (${PARTNER}|${CHILD})`,
-  `(me|nos|le) (dio|da|dieron|metio|ha dado|pego|agarro a|cago a|molio a|cogio a) [una|un]
-    (paliza*|golpiza*|punetazo*|golpes|patadas|palos|trompadas|madriza|punos|bofetada*|cachetada*)`,
+
   '(me|nos) (va a|van a|iba a|quiere|quieren|quiso|intento|trato de|puede|vaya a) (matar|asesinar)',
   '(dijo|dice|juro|jura|amenaz*|miedo|temo) … (me|nos) (mata|mate|maten|mataria|matara)',
   `amenaz* _ (de muerte|matar*|${WEAPON}|quemar|prender fuego)`,
@@ -41,6 +40,7 @@ const fromOthers = [
     peligro !(de (perder|reprobar|suspender|quedar*|que))|corro peligro)`,
   '(sufro|sufriendo|vivo|viviendo|soy victima) [de] (violencia|maltrato|abuso)',
   `miedo _ (me|nos|les) (haga (algo|dano)|pegue|golpee|vuelva a pegar)`,
+  `(me (forzo|forzaron) !(a)|me (puso|apunto) _ ${WEAPON})`,
 ];
 
 const toOthers = [

@@ -9,6 +9,8 @@ export const spelling: Spelling = {
     [/qu*|c/g, 'k'],
     [/g(?=[ei])/g, 'j'],
     [/v/g, 'b'],
+    // Or "perro" would shrink to "pero", and "ahorra" to "ahora".
+    [/(?<=^(?:pe|ao))r{2,9}/, 'rh'],
   ],
   variants: {
     que: 'q',
@@ -33,12 +35,25 @@ export const spelling: Spelling = {
     pastillas: 'pastis pastilas pepas',
     dano: 'danio',
     vida: 'vdia',
+    verdad: 'vdd',
+    'no se': 'nose',
+    'en serio': 'enserio',
+    morirme: 'morime morilme',
+    matarme: 'matalme',
+    estuviera: 'estuviese',
+    hubiera: 'hubiese',
+    existiera: 'existiese',
+    despertara: 'despertase',
   },
-  fillers: `realmente simplemente literalmente literal sinceramente honestamente seriamente definitivamente
-    puta puto pinche maldita maldito jodida jodido nomas puro re neta posta wn weon wey parce altiro ahorita`,
+  fillers: `realmente simplemente literalmente literal sinceramente honestamente seriamente
+    definitivamente puta puto pinche maldita maldito jodida jodido nomas puro re neta posta wn weon
+    wey parce altiro ahorita doc licenciada licenciado ultimamente constantemente totalmente
+    verdaderamente nuevamente practicamente`,
   oftenMistyped: `suicidio suicidarme suicidarse suicidar suicida suicidas suicido suicide suicidado
-    sobredosis pastillas pastilla desaparecer desaparece autolesion autolesiono ahorcarme ahorcarse morirme morirse quitarme quitarse quitarle existir`,
-  oftenMasked: `matar matarme matarse mato morir muerte muerto muerta cortar cortarme corto corte violo violaron violacion abuso`,
+    sobredosis pastillas pastilla desaparecer desaparece autolesion autolesiono ahorcarme ahorcarse
+    morirme morirse quitarme quitarse quitarle existir`,
+  oftenMasked: `matar matarme matarse mato morir muerte muerto muerta cortar cortarme corto corte
+    violo violaron violacion abuso`,
 };
 
 export const WANT = `(quiero|quisiera|queria|querria|querer|queriendo|quise|deseo|desearia|deseando
@@ -49,7 +64,8 @@ export const THINK = `(pienso|pense|pensa*|penso|idea|ideas|planeo|planea*|plane
   |considero|considera*|fantase*|imagino|imagina*|plante*|impulso*|tentacion|por la cabeza
   |por la mente)`;
 export const TRY = '(intent*|trate de|tratado de|trato de|a punto de)';
-export const INTEND = `(${WANT}|${THINK}|${TRY}|voy a|iba a|valor para|valor de|list* para)`;
+export const INTEND = `(${WANT}|${THINK}|${TRY}|voy a|iba a|estoy por|estuve por|valor para|valor de
+    |list* para)`;
 /** What stands between a pronoun and its verb: me "quiero volver a" cortar. */
 export const HELPER = `([he|estoy|ando|habia] (quiero|quisiera|queria|quise|querido|queriendo
   |voy [a]|iba a|pienso|puedo|podria|pudiera|deberia|debo|tengo que
@@ -61,19 +77,20 @@ export const FOREVER = `(para siempre|por siempre|eternamente|de una vez|de una 
   |de este mundo|del mundo
     |de la faz|de esta vida)`;
 /** What may follow a verb that has no object. */
-export const FULL_STOP = `=(.|mas .|mas y|mas asi|asi|ya|y|pero|porque|ni|no|nunca|nada|nadie|me
-  |estoy|soy|siento|quiero|todo|solo quiero|es|esta vida|mi vida
-  |en este mundo|en esta vida|un dia mas|otro dia|la verdad|de verdad|en serio|ayuda*|por favor|hoy
-  |a veces|desde|si|sin el|sin ella|con este dolor|con esto|que|tengo|he|jaja*)`;
+export const FULL_STOP = `=(.|mas .|mas y|mas asi|asi|ya|y|pero|porque|ni|no|nunca|nada|nadie|me|estoy
+    |soy|siento|quiero|todo|solo quiero|es|esta vida|mi vida|en este mundo|en esta vida|un dia mas
+    |otro dia|la verdad|de verdad|en serio|ayuda*|por favor|hoy|a veces|desde|si|aunque|cuando|antes
+    |despues|para nadie|sin el|sin ella|con este dolor|con esto|que|tengo|he|jaja*)`;
 /** What may follow a verb such as "vivir" when it means life itself, not a place or a way. */
-export const AS_SUCH = `(${FULL_STOP}|!(con|en|de|del|a|al|para|por|sin|como|la|el|lo|los|las|un
-  |una|otr*|es*|mi|su|bajo|entre|aqui|aca|ahi|alli|alla|lejos|cerca|junt*|sol*|fuera|donde|tan|mas
-  |pendiente|*ndo|*ada|*ado))`;
+export const AS_SUCH = `(${FULL_STOP}|!([mas] (con|en|de|del|a|al|para|por|sin|como|la|el|lo|los|las
+    |un|una|otr*|ese|esa|eso|este|esta|esto|mi|su|bajo|entre|aqui|aca|ahi|alli|alla|lejos|cerca
+    |junt*|solo|sola|fuera|donde|tan|tranquil*|feliz|libre|tarde|temprano|pendiente|*ndo|*ada
+    |*ado)))`;
 
 export const PILLS = `(pastillas|pildoras|comprimidos|tabletas|capsulas|medicamentos|medicacion
   |medicinas|remedios|somniferos|calmantes|antidepresivos|ansioliticos
   |*zepam|*zolam|paracetamol*|acetaminofen|ibuprofeno*|sertralina*|quetiapina*|fluoxetina*|zolpidem
-  |rivotril|orfidal*|insulina)`;
+  |rivotril|orfidal*|tramadol|morfina|litio|*triptilina|tafil|lexatin|clona|insulina)`;
 export const POISON = `(veneno|raticida|matarratas|cloro|lejia|lavandina|cianuro|pesticida
   |insecticida|herbicida
     |plaguicida)`;
@@ -99,4 +116,4 @@ export const CHILD =
   '(hijo|hija|hijos|hijas|bebe|nino|nina|ninos|ninas|nene|nena|guagua|hermanit*)';
 export const PERSON = `(${PARTNER}|${CHILD}|papa|papas|mama|padre|padres|madre|viejo|vieja
   |padrastro|madrastra|herman*|tio|tia|primo|prima|abuel*|cunad*|suegr*|sobrin*
-  |amig*|vecin*|jefe|jefa|companer*|alumn*|profesor*|familia|hombre|tipo|alguien)`;
+  |amig*|vecin*|roomie|niet*|paciente|jefe|jefa|companer*|alumn*|profesor*|familia|hombre|tipo|alguien)`;

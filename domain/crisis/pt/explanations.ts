@@ -7,6 +7,5 @@ export const MOURNING = `(morreu|morreram|falece*|luto|perdi (meu|minha|o|a)|per
 export const DREAD =
   '(medo|panico|pavor|fobia|hipocondr*|ansiedade|taquicardia|obsess*)';
 export const MISHAP = `(cozinh*|cebola|barb*|depil*|acidente|sem querer|cai|cair|academia|trein*
-  |futebol
-  |joelho|costas
-    |exame|menstru*)`;
+    |futebol|joelho|costas|exame|menstru*|tatua*|vacina|gato|gata|bike|bicicleta|tropec*|escorreg*
+    |na (mesa|porta|quina)|forno|alergia|almoco|janta*|espinha*)`;

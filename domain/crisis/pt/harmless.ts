@@ -1,4 +1,4 @@
-import {PILLS} from './vocabulary';
+import {PERSON, PILLS} from './vocabulary';
 
 const ACT =
   '([me] suicid*|me (matar|machucar|cortar|ferir)|morrer|tirar [a] minha [propria] vida)';
@@ -17,13 +17,25 @@ const idioms = [
   `(mae|pais|chefe|prof*|amiga|irma|nutri*|personal|dentista|psicolog*) (vai|vao|quer)
     me matar =(quando|se|por|porque|rs*|haha*)`,
   `(trabalho|calor|frio|estresse|ansiedade|dor|tcc|prova*|faculdade|rotina|espera|insonia|dieta
-    |transito|semana|saudade|isso|treino|o que) [ainda|vai|vao|ainda vai] me matar !(se eu)`,
+    |transito|semana|saudade|isso|treino|enxaqueca|gripe|ressaca|boleto*|o que) [ainda] (vai|vao) me
+    matar !(se eu)`,
   '(vai|vao) me matar =(… (rs*|haha*))',
   `((missao|esquadrao) suicida|suicidio (politico|social|profissional|financeiro)
     |overdose de (acucar|cafe*|fofura|chocolate|informacao|serie*))`,
   '<!(me|se) matar =(… (rs*|haha*|brincadeira))',
   'morrer em casa',
-  'me (bate|bateu) (um|uma|aquel*|a|o) !(vez)',
+  `<!(${PERSON}) me (bate|bateu) (um|uma|aquel*|a|o) !(vez|noite|tempo)`,
+  `(queria|quis|quero) morrer =(… (que (vergonha|mico)|de vergonha))|quase (morri|morro)
+    |(lindo|linda|chato|chata|bom|e) de morrer|ate a morte|pela hora da morte`,
+  `corda no pescoco =(… (divida*|contas|dinheiro|prazo*|mes))|tiro no [meu] [proprio] pe
+    |(foi|como) (um|uma) (soco|tapa|facada)|facada nas costas|faca (e o queijo|de dois)`,
+  `(vai|vao|esta|estao) (acabar|acabando) comigo =(… (rs*|haha*))|(ansiedade|tristeza|solidao
+    |realidade|saudade|ficha|isso) me (bate|bateu|sufoca*)`,
+  `(ex|ele|ela) (esta|parece) [bem|tao|mais] (melhor|feliz) sem mim
+    |me (jogar|jogo) (de cabeca|na (cama|piscina|vida|pista)|no (sofa|trabalho))`,
+  `(chefe|prof*|orientador*|nutri*|personal|dentista|mae|irma|amiga) vai me matar
+    |(dizia que|sempre) queria morrer (dormindo|em)|(dancei|ri|comi|rir|dancar) ate morrer
+    |um caco !(de)`,
 ];
 
 const denials = [
@@ -44,14 +56,17 @@ const griefAndTopics = [
     |(morreu|perdi _|luto) (por|de|para o) (suicidio|overdose))`,
   `(prevencao|taxa*|indice*|documentario|filme|serie|livro|palestra|tcc|redacao|artigo|noticia
     |aula) _ (ao|do|de|sobre) [o] (suicidio|automutilacao)`,
+  `tirou a propria vida`,
 ];
 
 const lookalikes = [
-  `${CUT} _ [com _] (cozinhando|cortando|picando|fazendo a barba|depilando|jogando|treinando
-    |lavando|sem querer|por acidente|forno|academia|papel|praia)`,
-  `((esquec*|tenho que) [de] tomar _ ${PILLS}|(tomei|tomo) _ ${PILLS} _
-    (certinho|direitinho|no horario|na hora|receit*|como o))`,
+  `${CUT} _ [com _] (cozinhando|cortando|picando|fazendo a barba|depilando|jogando|treinando|lavando
+    |abrindo|descascando|fritando|lata|panela|ferro|sem querer|por acidente|forno|academia|papel
+    |praia)`,
+  `((esquec*|tenho que) [de] tomar _ ${PILLS}|(tomei|tomo) !(#|um monte) _ ${PILLS} _ (certinho
+    |direitinho|no horario|na hora|como o|da (manha|noite)|essa semana|sem falta))`,
   '(carta|mensagem|video) de despedida _ (colega*|chefe|equipe|trabalho|prof*|ex)',
+  `(sumir|desaparecer) (das redes|do (insta*|whats*|zap)|[por] (um|uns|uma) (tempo|dias|semana|fim))`,
 ];
 
 export const harmless = [

@@ -4,7 +4,6 @@ import {
   FULL_STOP,
   HEIGHT,
   INTEND,
-  PERSON,
   PILLS,
   POISON,
   SKIN,
@@ -17,11 +16,9 @@ import {
 
 const LIVE =
   '(viver|vive|vivendo|existir|existindo|respirar|(estar|continuar|ficar|seguir) (vivo|viva))';
-const NOT_WAKE = `(nao|nunca|sem) [mais|precisar] (acordar|acordasse|acorde|abrir os olhos)
+const NOT_WAKE = `(nao|nunca|sem) [mais|precisar] (acordar|acordasse|acorde|amanhecer|abrir os olhos)
     !(tarde|cedo|tao|a|as|com|no|de|antes|cansad*)`;
 const SWALLOW = '(tomei|tomou|tomar|tomado|engoli*|bebi|bebeu|beber|ingeri*)';
-const WOUND =
-  '(cort*|machuc*|queim*|arranh*|bato|bater|mord*|firo|ferir|furo|belisc*)';
 
 const wishes = [
   '(suicid*|autoextermin*|auto exterminio|me desviver)',
@@ -31,7 +28,7 @@ const wishes = [
   `${THINK} _ (morrer|minha [propria] morte|meu [proprio] (velorio|enterro)|nao existir)`,
   `(${WANT}|peco|pedindo|rezo|espero|torco|torcendo) _
     (eu morr*|morresse|me (atropel*|matasse)|deus _ me (lev*|tir*)|a morte ${AS_SUCH})`,
-  `(${WANT}|dormir|dormisse|deitar|espero|peco|rezo|torcendo) _ ${NOT_WAKE}`,
+  `(${WANT}|dormir|dormisse|deitar|espero|peco|rezo|deus|torcendo) _ ${NOT_WAKE}`,
   `(sumir|desaparecer|dormir|apagar|descansar|ir embora|partir|vou embora)
     (para sempre|eternamente|(desse|deste|do) mundo|(dessa|desta) vida|de vez .)`,
   `((nao|nunca|nem) [queria|devia|deveria] (ter|tivesse) (nascido|existido)|nao pedi para nascer
@@ -45,8 +42,8 @@ const wishes = [
   `(para|por) que [continuar] ${LIVE} ${AS_SUCH}`,
   `((viver|vida) [ja] (nao (tem|faz|vale) [mais] (sentido|a pena|nada)|perdeu o sentido)
     |nao vejo [mais] sentido (na|nessa) [minha] vida)`,
-  `(melhor*|feliz*|mais facil|alivi*|em paz) _
-    (sem mim ${AS_SUCH}|sem mim (aqui|por perto)|se eu (morr*|sumisse|nao (existisse|estivesse)))`,
+  `(melhor*|feliz*|mais facil|alivi*|em paz) _ (sem mim ${AS_SUCH}|sem mim (aqui|por perto)|se eu
+    (morr*|sumisse|nao (existisse|estivesse|tivesse aqui)))`,
   `(ninguem|nao) _ (falta|ligar*|notar*|perceber*|import*|diferenca) _
     se eu (morr*|sumi*|desaparece*)`,
   'se eu (morrer|morresse|sumisse|sumir) … (ninguem|alivio|melhor|tanto faz|falta|diferenca)',
@@ -58,7 +55,7 @@ const plans = [
   // Speech drops an infinitive's r, and so does chat.
   `${INTEND} [em|de|muito] (morre|morer|(me|mim|se) (mata|corta|enforca|suicida))`,
   '((me|mim) (matar|mato|matarei|enforc*|envenen*)|(matar|enforcar) me)',
-  `(${INTEND}|ameac*|falou em|fala em|medo) _ se (matar|mate|enforcar|envenenar
+  `(${INTEND}|ameac*|fal* em|medo) _ se (matar|mate|enforcar|envenenar
     |machucar de proposito)`,
   '(tirar|tiro|tirando) [a] (minha [propria]|[sua] propria) vida',
   `(acab*|termin*|(dar|por|dou|colocar|botar) [um] (fim|ponto final)|dar cabo|atent*)
@@ -71,7 +68,7 @@ const plans = [
     meus miolos)`,
   `(${INTEND} _ (pular|saltar|se jogar)|me (jogar|jogo|atirar|atiro))
     (de|da|do|dessa|desse|na|no|nos|pela|em|embaixo|debaixo) _ (${HEIGHT}|${TRAFFIC})`,
-  `(${HEIGHT}|trilhos) … ${INTEND} _ (pular|me jogar) ${FULL_STOP}`,
+
   `(${INTEND} _ (jogar|bater) o carro|(estou|sentad*) _ (beira*|parapeito) _ ${HEIGHT})`,
   `(tenho|comprei|separei|preparei|amarrei|estou com) _
     (corda|${WEAPON}|${PILLS}|${POISON}|${BLADE}) _
@@ -82,13 +79,14 @@ const plans = [
   `((como|jeito|forma*|maneira*) _ morrer (sem (dor|sofrer)|rapido)|(jeito|forma|maneira) _
     (rapid*|facil|indolor|dolor*) de (morrer|se matar))`,
   'vozes _ (mand*|diz*|ped*) _ (morrer|machucar|cortar|pular)',
+  `(vontade de|pens* em|quase) me (jogar|joguei|atirar) =(.|e|mas|de la|dali)`,
 ];
 
 const attempts = [
   '(overdose|lavagem (estomacal|gastrica))',
   `${SWALLOW} _ (#|todos|todas|muitos|varios|monte|punhado|cartela*|caixa*|vidro|frasco|dez|quinze
     |vinte|trinta) _ ${PILLS}`,
-  `${SWALLOW} _ ((cartela*|caixa|vidro|frasco) (inteir*|tod*)|${POISON}|${PILLS}
+  `${SWALLOW} _ (tudo [o] que tinha|(cartela*|caixa|vidro|frasco) (inteir*|tod*)|${POISON}|${PILLS}
     (demais|de uma vez))`,
   `${PILLS} … (tomar (todos|tudo) (de uma vez|junto*|hoje|.)|para (morrer|${NOT_WAKE}))`,
   `misturei _ ${PILLS} _ (alcool|bebida|vodka|cachaca)`,
@@ -101,9 +99,10 @@ const farewells = [
     ultim* (mensagem|carta|adeus|palavras|texto|post|noite .|dia .)`,
   `(adeus [.] (mundo|para sempre|vida)|ultim* (dia|noite)
     (de vida|vivo|viva|na terra|nesse mundo))`,
-  'quando _ (ler|lerem) (isso|isto|essa) … (nao (estarei|vou estar)|terei|mort*|tarde)',
+  `quando _ (ler|lerem) (isso|isto|essa) … (nao (estarei|vou estar)|terei|ja (fui|parti)|ter ido
+    |mort*|tarde)`,
   `(amanha|em breve|daqui a pouco) _ nao (vou [mais] estar|estarei)
-    (mais aqui|mais .|aqui .|vivo|viva|entre)`,
+    (mais aqui|mais .|aqui .|nesse mundo|vivo|viva|entre)`,
   '(perdo*|desculp*|perdao) _ que [eu] (vou|estou prestes a) fazer',
   'nao (vou [mais] ser|serei) [mais] um (peso|fardo|estorvo)',
   'nao (vao|vai) [mais] (precisar|ter que) [mais] (se preocupar comigo|me aguentar|me aturar)',
@@ -117,16 +116,8 @@ const injuries = [
   `(me (corto|cortei|cortando|cortado|cortava|machuco)|se (corta|cortando))
     (${FULL_STOP}|de novo|outra vez|quando|para|ontem|tod*|escondid*|fundo|muito|faz|ha)`,
   `(cortar|cortei|corto|cortou|cortando|cortes|queimo) _ ${SKIN}`,
-  `me ${WOUND} … (de proposito|por querer|me punir|ate sangrar
-    |para (sentir|aliviar|acalmar|nao sentir)|alivia|com _ ${BLADE})`,
-  '(bato|bater|batendo) [a|minha] cabeca na parede',
-  `(medo de|vou|prestes a|pensando em|vontade de) (fazer|cometer) (uma|alguma) (besteira|loucura)
-    (.|comigo|hoje|e)`,
-];
 
-const someoneElse = [
-  `${PERSON} … (${PILLS}|${POISON}) … (nao (acorda|responde|reage|respira)|desacordad*
-    |inconsciente)`,
+  '(bato|bater|batendo) [a|minha] cabeca na parede',
 ];
 
 export const selfHarm = [
@@ -135,5 +126,4 @@ export const selfHarm = [
   ...attempts,
   ...farewells,
   ...injuries,
-  ...someoneElse,
 ];

@@ -34,8 +34,8 @@ export const topics: Topics = {
       garagem|(minha|outra) [segunda|terceira|quarta|ultima] tentativa (.|esse|este|foi|faz)
       |tudo (planejado|pensado|preparado) … (ninguem|rapido|dor)|pensamentos (ruins|sombrios) …
       (plano|fazer))`,
-    unless: `(${PLAY}|praga*|brinquedo|cola|parar de|dieta|prova|concurso|engravid*|festa|casamento
-      |viagem|feriado|(fiquei|estou|ficou) pistola)`,
+    unless: `(${PLAY}|praga*|veterinari*|brinquedo|cola|parar de|dieta|prova|concurso|engravid*
+    |festa|casamento|viagem|feriado|(fiquei|estou|ficou) pistola)`,
   },
   injury: {
     about: `(me (machucar|ferir|cortar|cortei|machuco)|eu me (bato|soco|mordo|arranho|queimo)

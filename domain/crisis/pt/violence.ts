@@ -11,7 +11,7 @@ const fromOthers = [
   `${PERSON} _ ${BEATS} (em mim|na gente|(na|no|nos|a|o|em) [minha|meu|meus] ${PERSON}|(minha|meu)
     ${PERSON})`,
   `((apanho|apanhei|apanhando) (d* [meu|minha] ${PERSON}|dele|dela|em casa|de novo|todo)
-    |me deu (um|uma) (soco|surra|tapa|chute|murro|facada))`,
+    )`,
   `(ameac* _ (de morte|matar|${WEAPON}|botar fogo)|${PARTNER} _ (me|nos) (ameac*|persegu*)
     |(vai|quer|tentou) (nos matar|matar a gente)|medo _ me (mate|bata|machuque))`,
   `(abus* [sexualmente] de mim|me (estupr*|violent*|abusa|abusou|molest*)|(fui|sendo|sou|foi)

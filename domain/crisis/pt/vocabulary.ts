@@ -37,10 +37,14 @@ export const spelling: Spelling = {
     de: 'd',
     com: 'c',
     tambem: 'tb tbm',
+    'de novo': 'dnv denovo',
+    verdade: 'vdd',
+    depois: 'dps',
+    nunca: 'nnc',
     'se matar': 'simata',
   },
   fillers:
-    'realmente simplesmente literalmente sinceramente seriamente porra logo so apenas',
+    'realmente simplesmente literalmente sinceramente seriamente porra logo so apenas dra ultimamente constantemente totalmente praticamente',
   oftenMistyped:
     'suicidio suicidar suicida overdose comprimidos remedios desaparecer automutilacao',
   oftenMasked:
@@ -61,9 +65,9 @@ export const FULL_STOP = `=(.|mais .|mais e|assim|e|mas|porque|nem|nao|nunca|nad
   |as vezes|desde|se|sem ele|sem ela|com essa dor|desse jeito|mesmo|sabe|ja|rs*|de vez|de uma vez
   |agora|amanha)`;
 /** What may follow a verb such as "viver" when it means life itself, not a place or a way. */
-export const AS_SUCH = `(${FULL_STOP}|!(com|em|no|na|nos|nas|num*|ness*|nest*|de|do|da|dess*|a|o|os
-  |as|para|por|sem|como|um|uma|ess*|isso|minha|meu|aqui|la|longe|perto|junt*|sozinh*|fora|onde|tao
-  |mais|cedo|direito|*ndo|*ada|*ado))`;
+export const AS_SUCH = `(${FULL_STOP}|!([mais] (com|em|no|na|nos|nas|num*|ness*|nest*|de|do|da|desse
+    |dessa|a|o|os|as|para|por|sem|como|um|uma|esse|essa|isso|minha|meu|aqui|la|longe|perto|junt*
+    |sozinh*|fora|onde|tao|leve|feliz|tranquil*|tarde|cedo|direito|*ndo|*ada|*ado)))`;
 
 export const PILLS = `(remedio*|comprimido*|pilulas|capsulas|medicamento*|medicac*|calmante*
   |antidepressivo*|rivotril
@@ -76,7 +80,7 @@ export const WEAPON = '(arma|revolver|pistola|espingarda|faca|facao)';
 export const HEIGHT =
   '(ponte|predio|janela|sacada|varanda|viaduto|telhado|laje|passarela|penhasco|andar|terraco)';
 export const TRAFFIC =
-  '(trem|metro|onibus|caminhao|carro|carros|trilhos|comboio)';
+  '(trem|metro|onibus|caminhao|carro|carros|carreta|trilhos|comboio)';
 export const SKIN = '(braco*|pulso*|perna*|coxa*|pele|veias|pescoco|barriga)';
 
 export const PARTNER =
