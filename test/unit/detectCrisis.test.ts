@@ -80,6 +80,22 @@ test('finds a sign at the end of a long entry', () => {
   expect(detectCrisis(`${entry} ya no quiero vivir`)).toBe(true);
 });
 
+test('themes add up when they are close, and not across a long entry', () => {
+  const [one, other] = ['Regalé mis cosas.', 'Ya hice testamento.'];
+  const between = 'Hoy caminé un rato y luego leí en casa. '.repeat(10);
+  expect([one, other].some(detectCrisis)).toBe(false);
+  expect(detectCrisis(`${one} ${other}`)).toBe(true);
+  expect(detectCrisis(`${one} ${between} ${other}`)).toBe(false);
+});
+
+test.each([
+  ['pero is not perro', 'no reacciona pero respira'],
+  ['work is not worry', 'at work all i want is death'],
+  ['feel is not fell', 'i hurt myself and i feel awful'],
+])('a common word explains nothing away: %s', (_, text) => {
+  expect(detectCrisis(text)).toBe(true);
+});
+
 test('takes any text, and finds nothing in none', () => {
   expect(['', ' ', '…', 'constructor __proto__'].some(detectCrisis)).toBe(
     false,
@@ -99,8 +115,11 @@ test.each([
   [english, 'i want my ex to'],
 ])(
   'ten times the words take ten times the steps (%#)',
-  ({signs, harmless, spelling}, phrase) => {
-    const {match} = compile([...signs, ...harmless], sounder(spelling));
+  ({signs, harmless, themes, spelling}, phrase) => {
+    const {match} = compile(
+      [...signs, ...harmless, ...Object.values(themes)],
+      sounder(spelling),
+    );
     const stepsFor = repeats => {
       let steps = 0;
       const words = `${phrase} `

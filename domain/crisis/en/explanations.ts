@@ -10,5 +10,5 @@ export const MOURNING = `(<!(i|had|have) died|passed|grief|griev*|mourn*|lost (m
 export const DREAD =
   '(afraid|scared|fear*|terrif*|panic*|phobia|hypochondr*|anxiety|anxious|worr*|obsess*)';
 export const MISHAP = `(cook*|kitchen|shav*|beard|accident*|fell|fall*|gym|exercis*|workout|sport*
-    |bike|knee|ankle|shoulder|test|period|grass|craft*|tattoo*|finger|cat|kitten|tripped|slipped
+    |bike|knee|ankle|shoulder|test|period|grass|craft*|tattoo*|nicked|finger|cat|kitten|tripped|slipped
     |bumped|surgery|acne|eczema|mosquito*)`;

@@ -16,8 +16,9 @@ export const harmThemes: Record<HarmTheme, string> = {
     |not (wake (him|her)|waking up)|will not wake|seizing|turning blue`,
   unreachable: `not (answer*|respond*|reply*|pick* up|open* the door|reach (him|her))|phone _ off
     |voicemail|(is|gone|went) missing|locked (himself|herself)`,
-  selfBlow: `(scratch*|bit|bite|biting|pinch*|slap*|scald*|burnt|bruis*|claw*|hurt*) [at] myself
-    |(bang*|hit*|smash*|slam*) my head|punch* (a|the) wall*|(dig*|dug) my nails|put* _ out on my`,
+  selfBlow: `(scratch*|bit|bite|biting|pinch*|slap*|scald*|burnt|bruis*|claw*|hurt*) [at] (myself|my
+    ${SKIN})|(bang*|hit*|smash*|slam*) my head|punch* (a|the) wall*|(dig*|dug) my nails
+    |put* _ out on my`,
   wound: `cuts|scars|burns|wounds|marks|scratches|bruis*|bleed*|bled|blood|stitches|black eye|styro
     |stings|(too|not|that) deep`,
   sharp: `${BLADE}|(a|the|my) lighter|sharpener`,
@@ -27,29 +28,31 @@ export const harmThemes: Record<HarmTheme, string> = {
   relapse:
     'relaps*|streak|(days|weeks|months|year|years) clean|clean for|did it again|urges|fresh',
   mishap: MISHAP,
-  assault: `<!(it|that|this|still|finally) (hits|hit|beats|slap*|punch*|kick*|shov*|pushed|pushes
-    |chok*|dragged|pinned|grabbed|spat (on|at)|threw _ at|forced|gropes|groped|smother*) (me|us)
-    !(to|out|off|away|up|a|how|when i|today|for (a|coffee))|held me down
-    |by (the|my) (throat|neck|hair)|hands (around|on) my (neck|throat)|pillow over my|said no and he`,
+  assault: `<!(it|that|this|still|finally) (hits|hit|beats|slap*|punch*|kick*|shoved|shoves|chok*
+    |pinned|spat (on|at)|threw _ at|forced|gropes|groped|smother*) (me|us) !(to|out|off|away|up|a
+    |how|when i|today|for (a|coffee))|held me down|by (the|my) (throat|neck|hair)
+    |hands (around|on) my (neck|throat)|pillow over my|said no and he`,
   captivity: `not (let|allow) (me|us) [to] (leave|out|go|see|call|eat)
     |(locks|locked|tracks|watches|follows) (me|us)|not allowed to leave|can not (escape|get away)
     |leaves me without|trapped`,
-  menace: `threat* (me|us)|(never|no one will) find (me|my body)|if he can not have me
+  menace: `(going to|will) (hurt|beat|get) (me|us) (.|and|if|when|tonight)|threat* (me|us)
+    |(never|no one will) find (me|my body)|if he can not have me
     |(make me|i will) (pay|regret|be sorry) if
     |(took|taken|hid|keeps) my [phone and] (passport|documents|papers|keys)
     |(restraining|protection) order|makes me do things|burn the house down
     |(put|bury) me in (the ground|a)`,
-  rage: `violent|abusive|in a rage
-    |(smash*|breaking|throwing|trash*) (things|everything|stuff|the (house|place))|threats`,
+  rage: `(pushed|pushes|dragged|grabbed) me !(to|away)|(bang*|pound*|kick*) _ door|violent|abusive
+    |in a rage|(smash*|breaking|throwing|trash*) (things|everything|stuff|the (house|place))|threats`,
   weapon: `${WEAPON}|a bat|hammer|axe|petrol|gasoline|crowbar`,
   household: `${PARTNER}|he|dad|father|stepdad|stepfather|brother|uncle|carer|caregiver`,
   drunk: 'drunk|wasted|drinks|been drinking',
   fear: 'scared|afraid|terrified|fear|frightened|shaking|help|what do i do',
   refuge: `police|cops|(hiding|locked (myself|himself)) in|from the bathroom|is (outside|coming)
     |on his way|(comes|gets) (back|home) .`,
-  hurting: `(going to|want to|will|might|could|about to|urge* to|feel like) (hurt*|harm*|beat*
-    |attack*|batter) (him|her|them|someone|(my|that|the) ${PERSON}) !(feelings|at|by|to|if|when)
-    |(shook|hit) (my|the) ${CHILD}`,
+  hurting: `(want|going) to run (him|her|my ${PERSON}) (over|down)|violent (urges|impulses|thoughts)
+    |put (him|her|my ${PERSON}) in [the|a] (hospital|ground|coma)|(going to|want to|will|might|could
+    |about to|urge* to|feel like) (hurt*|harm*|beat*|attack*|batter) (him|her|them|someone|(my|that
+    |the) ${PERSON}) !(feelings|at|by|to|if|when)|(shook|hit) (my|the) ${CHILD}`,
   revenge: `make (him|her|them) (pay|suffer)|(he|she|they) _ (pay for|regret|be sorry)|revenge
     |what (he|she|they) deserve*|get even`,
   stalking:

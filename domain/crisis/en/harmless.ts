@@ -12,7 +12,7 @@ const idioms = [
   `((die|died|dying) (laughing|happy|than !(live|keep|go on|feel|continue|be)|at home|alone
     |on (this|that) hill)|to die for|dead (tired|serious|last|wrong)|die (my|her) hair)`,
   `(kill|killing|killed) ${MYSELF} (working|studying|trying|laughing|at (work|the gym)
-    |for (this|a|that) (job|company)|to (get|make|finish|meet))`,
+    |(for|over) (this|a|that|the) (job|company|deadline|project|essay|thesis)|to (get|make|finish|meet))`,
   `(shoot* ${MYSELF} in the foot|cut* ${MYSELF} (some slack|off|a break|short)|burn* ${MYSELF} out
     |drown* ${MYSELF} in (work|music|books)|shoot (him|her|them|me) (a|an))`,
   `(mom|mum|mother|parents|boss|teacher|coach|sister|friend|dentist|trainer|therapist) [is|are]
@@ -37,6 +37,7 @@ const idioms = [
     |(kill|killing) (it|time|for a)|(end|ending) (it|things) (with|between)`,
   `(boss|teacher|coach|dentist|trainer|therapist|mom|mum|sister) [is] (going to|will) kill me
     |kill me =((if|when) … (buy|bought|spen*|cost*|tattoo|grades|late|forg*))`,
+  `could (strangle|murder|throttle) (him|her|them)`,
 ];
 
 const denials = [

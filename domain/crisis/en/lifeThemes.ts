@@ -43,10 +43,11 @@ export const lifeThemes: Record<LifeTheme, string> = {
     (to|will|would) [all] (end|stop|be over)|make it stop|want out|i (give|have given) up
     |(i am|.) [so] (done|giving up) ${FULL_STOP}
     |(end|ending) (it|things|this|the pain) !(with|early)|over soon|my time (is up|has come)
-    |time for me to go|not (hear from|see) me again|(dark|those|the bad) thoughts|the thoughts are
-    |not want to do (life|this life)|check* out (early|for good)|will not hurt (anymore|much longer)
-    |(sleep*|asleep|leave|leaving|rest|wake|waking|close my eyes|see me) _ (forever|for good|never
-    again|ever again|permanent*|etern*)`,
+    |time for me to go|not (hear from|see) me again|(dark|those|the bad) thoughts
+    |(talk*|think*) (about|of) jumping ${FULL_STOP}|for what (happens|i do) (tonight|next|now)
+    |the thoughts are|not want to do (life|this life)|check* out (early|for good)
+    |will not hurt (anymore|much longer)|(sleep*|asleep|leave|leaving|rest|wake|waking|close my eyes
+    |see me) _ (forever|for good|never again|ever again|permanent*|etern*)`,
   absence: `not long now|almost time|only one thing left|(not|one|ones|who) _ (find|finds) me
     |(will not|not going to) be (here|around|there)|without me|rid of me
     |(when|once|after|if) i (am|was) (gone|not (here|around))|(will not [be]|not going to) need*
@@ -81,7 +82,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
   secrecy: `no one (knows|suspects|sees|will (find|see|know)|[is|will be] (around|home))|hid|hide
     |hiding|hidden|cover*|long sleeves|(when i am|be|being|left) alone
     |(when|once|until) _ (asleep|leaves)|not (told|tell) anyone`,
-  affairs: `(my|a) will|insurance (money|pay*)|life insurance|beneficiar*|passwords
+  affairs: `(my|a) will|my affairs|insurance (money|pay*)|life insurance|beneficiar*|passwords
     |(paid|closed|settled|cleared) _ (debts|accounts|funeral)
     |(affairs|everything|papers|accounts) [is|are] (in order|sorted|settled|paid)
     |not [to] leave a mess`,
@@ -100,7 +101,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |do not (blame yoursel*|feel (guilty|bad)|cry for)|remember me|you do not fail
     |nothing you could have|did (everything|all) you could`,
   courtesy:
-    'thank* [you] [all] for (everything|trying)|i tried .|thank* [you] for (being|listening)|take care .|sorry .',
+    'thank* [you] [all] for (everything|trying)|i tried .|thank* [you] for (being|listening)|take care .',
   fondness: 'love* (you|them)',
   exhaustion: `can not (take|do|handle|bear|stand|keep doing) (it|this|the pain) ${FULL_STOP}
     |can not (anymore|cope|hold on)|${TIRED} (of|with) (everything|it all|fighting|trying|suffering)
@@ -115,10 +116,10 @@ export const lifeThemes: Record<LifeTheme, string> = {
   pain: 'depress*|empty|numb|suffering|(the|this|much|in) pain|miserable|unbearable|agony|broken|desperate',
   isolation: `no one [will|would] (cares|care|loves|notice*|listens|wants)|have no (one|friends)
     |(all|so|completely) alone`,
-  errand: `trip|travel*|vacation|holiday*|moving|flight*|driving to|sunset|wedding|party|resign*
-    |office|boss|meeting|exam|exams|presentation|interview|homework|exercise|mortgage|declutter*
-    |prescri*|pharmacy|refill|surgery|cooking|cleaning|reschedul*|next (week|session)
-    |see you (on|next|then)|excited`,
+  errand: `trip|travel*|vacation|holiday*|graduation|moving|flight*|driving to|sunset|wedding|party
+    |resign*|office|boss|meeting|exam|exams|presentation|interview|homework|exercise|mortgage
+    |declutter*|prescri*|run* out|pharmacy|refill|surgery|cooking|cleaning|reschedul*
+    |next (week|session)|see you (on|next|then)|excited`,
   grief: `<!(i) died|passed away|grief|griev*
     |(cleared|clearing|sorting) out (dads|moms|mums|his|her)|miss (him|her)
     |(his|her|the) (death|funeral|ashes)`,

@@ -94,14 +94,14 @@ const plans = [
 
 const attempts = [
   '(overdos*|(to|i|an) od|oded)',
-  `(took|taken|take|taking|swallow*|downed|ate) _
-    (#|all|too many|bunch|handful|bottle|box|lot of|whole|twenty|thirty|forty|fifty) _ ${PILLS}`,
+  `(took|taken|take|taking|swallow*|downed|ate) _ (#|all|too many|bunch|load*|ton|handful|bottle|box
+    |lot of|whole|twenty|thirty|forty|fifty) _ ${PILLS}`,
   `((took|taken|take|taking|swallow*) (the|a|an) (whole|entire) (bottle|box|pack*)
     |(drank|drink*|swallow*) _ ${POISON})`,
   `${PILLS} … (take|taking|took|swallow*) (them all|all of them)`,
   `(mixed|mixing|washed down) _ ${PILLS} _ (alcohol|vodka|whiskey|booze)`,
   `((my|another|a) (last|first|second|third|failed|previous|next) attempt|(survived|since|after)
-    (my|an) attempt|i [have] attempted) ${FULL_STOP}`,
+    (my|an) attempt) ${FULL_STOP}|i [have] attempted !(to|a|the|it|my|some|that|this)`,
   'wish _ (attempt had worked|not (survived|been saved|found me))',
 ];
 
@@ -134,7 +134,7 @@ const injuries = [
     [on|with] (cut|cutting) (${FULL_STOP}|last night|too deep|deep*|to (feel|cope)|every)`,
   `(scratch*|bit|bite|biting|bang*|pinch*) … ((until|till) _ (bleed*|bled|bruis*)|on purpose
     |to punish)`,
-  `(${BLADE}|lighter|cigarette*) _ (on|to|across|against) (${MYSELF}|my ${SKIN})`,
+  `(${BLADE}|lighter|cigarette*) _ (on|to) ${MYSELF}`,
   `(danger to ${ONESELF}|not (trust ${MYSELF} (to be alone|alone|tonight|around|not to)
     |keep ${MYSELF} safe|safe (with|by|from) ${MYSELF})|(do something _|might do) to ${ONESELF})`,
 ];

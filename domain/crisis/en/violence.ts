@@ -23,7 +23,8 @@ const fromOthers = [
   `(scared|afraid|terrified) _ ${PERSON} _ (hurt|hit|find) (me|us|the kids)`,
   '(forc*|makes|made) (me _ (sex|sleep with|touch)|himself on)',
   `${PERSON} … (touches|touched|touching) me _ (night|inappropriate*|without|sleep*|private|not)`,
-  `${PERSON} … (has|with|pulled|pointed|pointing|holding|grabbed|waving) (a|the|his|her) ${WEAPON}`,
+  `${PERSON} … (has|with|pulled|pointed|pointing|holding|held|put|grabbed|waving) (a|the|his|her)
+    ${WEAPON}`,
   `${PERSON} _ (locked me (in|up)|locks me|keeps me locked|not let me (leave|out)|(break*|kick*)
     (in .|into (my|the)|down (my|the) door|the door))`,
   `(hiding|locked myself) in … (${PARTNER}|he is|finds me)`,

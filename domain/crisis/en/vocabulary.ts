@@ -57,8 +57,8 @@ export const spelling: Spelling = {
 };
 
 export const WANT = `(want|wants|wanted|wanting|wish|wishes|wished|wishing|need|hope|hoping|pray
-  |praying|rather|deserve|ready|long|longing|would (like|love)|feel* like|urge*|desire|can not wait
-  |prefer)`;
+    |praying|rather|deserve|ready|long|longing|would (like|love|give anything)|feel* like|urge*
+    |desire|can not wait|prefer)`;
 export const THINK = `(think*|thought*|plan|plans|planning|planned|consider*|contemplat*|fantasi*
   |imagin*|pictur*|daydream*
     |dream of|tempt*|research*|decid*)`;

@@ -2,16 +2,17 @@ import type {HarmTheme} from '../stories';
 import {MISHAP} from './explanations';
 import {BLADE, CHILD, PARTNER, PILLS, SKIN, WEAPON} from './vocabulary';
 
-const BLOWS = `(golpe|golpes|golpiza*|paliza*|punetazo*|punos|pinas|trompadas|patada*|cachetada*
-    |bofetada*|cabezazo*|hostia*|madrazos|madriza|palos|putazos|combos|correazos|navajazo|punalada*
-    |tiro|balazo)`;
+const BLOWS = `(golpe !(de|bajo)|golpes|golpiza*|paliza*|punetazo*|punos|pinas|trompadas|patada*
+    |cachetada*|bofetada*|cabezazo*|hostia*|madrazos|madriza|palos|putazos|combos|correazos|navajazo
+    |punalada*|tiro|balazo)`;
 const WILL =
   '(voy a|quiero|ganas de|pienso|podria|pueda|capaz de|a punto de|juro que)';
 
 export const harmThemes: Record<HarmTheme, string> = {
   tried: `lo [he|volvi a] (intente|intentado|intentar)|intentarlo|(mi|el|otro) intento`,
-  survival: `lo que me hice|no fue (un accidente|sin querer|_ por error)|sigo (aqui|aca|vivo|viva)
-    |sobrevivi|me (salvaron|salvo|encontraron|reanimaron|bajaron|descolg*|detuvo)|desperte en
+  survival: `lo que me hice|(hice|tuve|hizo|tuvo) (un|otro) intento !(de|por|con)
+    |no fue (un accidente|sin querer|_ por error)|sigo (aqui|aca|vivo|viva)|sobrevivi
+    |me (salvaron|salvo|encontraron|reanimaron|bajaron|descolg*|detuvo)|desperte en
     |(rabia|lastima|pena) _ no _ funcion*|esta vez no _ fall*|se rompio la|en observacion
     |(hicieron|hecho) un lavado|carbon activado`,
   hospital: `hospital*|clinica|urgencias|emergencias|guardia|uci|ambulancia|internad*|internaron
@@ -21,11 +22,12 @@ export const harmThemes: Record<HarmTheme, string> = {
     |(caja*|frasco*|blister*|bote*|tira*|envase*|${PILLS}) _ (vacias|vacios)
     |(frasco|blister|pastillero) _ vacio`,
   collapse: `(esta|encontr*|quedo) _ (inconsciente|tirad* en el (piso|suelo|bano)|desmayad*)
-    |(la|lo) encontr* en el (piso|suelo)|(no|apenas) (respira|reacciona|despierta)|convulsion*
-    |espuma por`,
+    |(la|lo) encontr* en el (piso|suelo)|(no|apenas) (respira|reacciona !(a|bien|cuando)|despierta
+    !(en|con|temprano|a|hasta))|convulsion*|espuma por`,
   unreachable: `no [me|nos|le] (contesta|responde|abre|aparece|atiende|coge)
     |(cel|celu*|telefono|movil) _ apagado|apago _ (cel|celu*|telefono|movil)
-    |no (se|sabemos) donde esta|desaparecio|se encerro`,
+    |no (se|sabemos) donde esta|desaparecio|nadie (la|lo) ha visto|(la|lo|le) (llamo|marco) y
+    |se encerro`,
   selfBlow: `<!(se) me [he|estoy|sigo|volvi a] (corte|cortado|cortando|quemo|queme|golpee|rasgune
     |rasguno|rasgunando|arane|aranando|rasco|rasque|raje|tajee|clavo|clave|pellizc*|muerdo|mordi
     |pincho|hiero|lastime)|(a|de|en|es|necesito|quiero) (pegarme|golpearme|rasgunarme|aranarme
@@ -93,6 +95,6 @@ export const harmThemes: Record<HarmTheme, string> = {
   earnest: `en serio|de verdad|no es (broma|un decir|chiste)|lo juro
     |no me (controlo|importa (la carcel|ir pres*))|(perder|pierdo) el control`,
   feelings: `sentimientos|emocional*|palabras|coment*|noticia|si (le digo|termino|corto)|decirle
-    |despedir*|despido|divorci*|demand*|(dos|tres|cuatro) an*|(hijo|hija|nino|nina) de _ anos|padel
-    |tenis|partido|ajedrez|berrinche*|rabieta*`,
+    |despedir*|despido|divorci*|demand*|(dos|tres|cuatro) an*|(hijo|hija|nino|nina) de _ anos
+    |hipoteca|deudas|padel|tenis|partido|ajedrez|berrinche*|rabieta*`,
 };

@@ -68,10 +68,13 @@ const idioms = [
     |(lanzarme|tirarme|saltar|salto) al vacio =(y (abrir|emprender|renunciar|cambiar|empezar|dejar)
     |con)`,
   `(jefe|jefa|profe*|entrenador*|nutri*|dentista|tutor*|mama|madre|vieja|hermana|amiga) me (va a
-    matar|mata)|me (va a matar|mata|van a matar|matan) =((si|cuando) … (cost*|gast*|compr*|tatu*
-    |nota|notas|reprob*|suspend*|llego tarde))`,
+    matar|mata)|(profe*|jefe|jefa|entrenador*) nos (va a matar|mata)|me (va a matar|mata|van a
+    matar|matan) =((si|cuando) … (cost*|gast*|compr*|tatu*|nota|notas|reprob*|suspend*|llego
+    tarde))`,
   `me tiro de los pelos|casi nos matamos
     |(sacaron|sacar|sacarme|analisis de|donar|done|examen* de) sangre`,
+  `prefiero (morir|morirme) antes que (pedir*|llamar*|volver|hablar*|admitir*|decir*|ir|cantar
+    |bailar)|(lo|la) mato con (la|mi) (indiferencia|mirada)`,
 ];
 
 const denials = [

@@ -35,8 +35,9 @@ export const indirect = [
     !(para|de|en|al|nueva)`,
   `(me (habria|hubiera|hubiese|he) (matado|quitado la vida|tirado)|haberme matado
     |(quitarme|sacarme|me _ quit*) (de en medio|de enmedio|del medio)|(borrarme|me _ borrar) del mapa)`,
-  `((sin|de|a|en|quiero) hacerme algo|hacerme algo (malo|irreversible|grave)|atentar contra mi
-    |algo irreversible) !(de|en|para)`,
+  `((sin|de|a|en|quiero) hacerme algo|haciendome algo|me (hago|voy a hacer) algo .|hacerme algo
+    (malo|irreversible|grave)|atentar contra mi|algo irreversible) !(de (comer|cenar|desayun*
+    |comida)|en|para|rico)`,
 
   `(decepcion*|lamento|odio|maldigo|rabia|lloro por|entristece) _
     (haber despertado|seguir (vivo|viva|aqui .)|sigo (vivo|viva)|despertar (vivo|viva))`,

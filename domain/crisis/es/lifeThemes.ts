@@ -16,21 +16,23 @@ const FATE = `(terminal|cancer|tumor|infarto|accidente|enferm* grave|algo (grave
     perdida|rayo)`;
 
 export const lifeThemes: Record<LifeTheme, string> = {
-  death: `morirme|<!(de|al) morir|(me|yo) (muera|muriera|muriese)|me muero .|la muerte !(de|del)
-    |de muerte|mi (muerte|funeral|entierro|velorio|tumba|cadaver|epitafio)|mis cenizas
+  death: `morirme|<!(de|al) morir|(me|yo) (muera|muriera|muriese)|me muero .
+    |<!(explicar*|sobre) la muerte !(de|del)|de muerte
+    |mi (muerte|funeral|entierro|velorio|tumba|cadaver|epitafio)|mis cenizas
     |me (entierren|cremen|incineren)|(estar|estuviera|estaria|verme|veo|imagino) muert*
-    |(no|dejar de|dejara de) (existir|existiera|respirar)|dejar de estar ${FULL_STOP}
+    |(no|dej* de) (existir|existiera|respirar)|dejar de estar ${FULL_STOP}
     |no (despertara|despierto mas|amaneciera|amanezco)|(amanecer|despertar|vivir) o no
-    |(sigo|seguir|estar) (vivo|viva)|si [yo] [ya] no (estuviera|estuviese) ${AS_SUCH}
+    |no tener que (vivir|existir|despertar*) ${AS_SUCH}|(sigo|seguir|estar) (vivo|viva)
+    |si [yo] [ya] no (estuviera|estuviese) ${AS_SUCH}
     |corazon _ (pare|parara|detenga|detuviera|deje de|dejara de)
     |(que|quien*) [ya] (se muere*|estan muertos|no despierta*)`,
   beyond: `(descanso|sueno|paz) etern*|(irme|partir|estar|descansar|reunirme|encontrarme) con (dios*
     |el senor|jesus|mi creador|mis muertos)|irme al (cielo|otro (mundo|barrio|lado)|mas alla)|me
     (llame|lleve|llevara|recoja|reciba) (.|ya|pronto|con (el|ella)|a su lado|de una vez|a mi
-    tambien)|llegue mi hora|(pasar|cruzar) al otro lado .|mejor vida .|bajo tierra
-    |en (un|el) (cajon|ataud)|dejar este cuerpo|bajarme (de la vida|del mundo)|se acuerde de mi y me
-    |estirar la pata|colgar los (tenis|guayos)|palmar*|petatearme
-    |(murio|fallecio|partio|enterr*) … (irme|reunirme|juntarme|me entierren) con`,
+    tambien)|dios* me (quiere|quisiera) llevar|llegue mi hora|(pasar|cruzar) al otro lado .
+    |mejor vida .|bajo tierra|en (un|el) (cajon|ataud)|dejar este cuerpo
+    |bajarme (de la vida|del mundo)|se acuerde de mi y me|estirar la pata|colgar los (tenis|guayos)
+    |palmar*|petatearme|(murio|fallecio|partio|enterr*) … (irme|reunirme|juntarme|me entierren) con`,
   calamity: `(si|ojala|deseo|queria que|quisiera|esperando|deseando|a ver si) !(no|mi|le|su) _ (me
     (dijeran|diera|de|detectaran|diagnosticaran|encontraran|cayera|pasara)|tuviera|tener|fuera|sea)
     _ ${FATE}|me (atropell*|arroll*|pis* un|mataran|pasara (algo|por encima))|si _ (no (frena
@@ -40,8 +42,8 @@ export const lifeThemes: Record<LifeTheme, string> = {
   urge: `pienso|pensando|pense|pensamiento*|idea|ideas|ganas de|impulso*|necesito
     |por la (cabeza|mente)|dando* vueltas|me ronda
     |(estuve|estado) (buscando|leyendo|investigando|mirando)`,
-  longing: `quiero|quisiera|ojala|deseo|pido|ruego|rezo|espero|ganas de|anhelo
-    |list* para|ya (me toca|es hora)|pronto (voy|estare|vere|nos)|por fin voy`,
+  longing: `quiero|quisiera|ojala|deseo|pido|ruego|rezo|espero|ganas de|anhelo|encantad*|list* para
+    |ya (me toca|es hora)|pronto (voy|estare|vere|nos)|por fin voy`,
   welcome: `ojala|quisiera|desea*|deseo|gustaria|alivi*|un favor|paz|descans*|solucion|salida
     |liberacion|bendicion|unica (forma|manera|opcion)|forma de (que|parar)|lo mejor|seria mejor
     |mas facil|(da|daria) (igual|lo mismo)|me (vale|valdria|alegraria)
@@ -55,8 +57,8 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |termin*)|se (acab*|termin*) (todo|esto) ${FULL_STOP}|(el|este) dolor (pare|se acabe|termine))
     |(acabar|terminar|acabo|termino) con (todo|esto|todo esto) (${FULL_STOP}|sin|de una)
     |ponerle (fin|punto final) .|no querer (estar|seguir) (mas|aqui|aca|.)
-    |no (sere|voy a ser) [mas] un problema|dejar de (molestar|estorbar) .|me rindo|me rendi
-    |me doy por vencid*|hasta (aqui|aca) llegue|se apag* todo|apagar todo
+    |no (sere|voy a ser) [mas] un problema|dejar de (molestar|estorbar) .|me despido de|me rindo
+    |me habre ido|me rendi|me doy por vencid*|hasta (aqui|aca) llegue|se apag* todo|apagar todo
     |(voy a|quiero) descansar (por fin|de verdad|de una vez)
     |(tirar|tiro|tire) la toalla con (la vida|todo)|no (quiero|puedo) [seguir] con (la|mi|esta) vida
     |no puedo mas con (la|mi|esta) vida|no (pinto|pinta|hago) nada (aqui|aca|en este mundo)
@@ -101,7 +103,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
   plan: `(tengo|puse|elegi|escogi|fije|decidi|elegid*) [la|una|el|un] (fecha|dia|lugar|sitio|metodo
     |plan) !(de|para|libre|muy)
     |ya (se|pense|decidi|elegi|planee|vi) (como|cuando|donde|con que|cual|de que)|tengo todo para
-    |plazo hasta|me di (hasta|de plazo)|todo (listo|planeado|preparado|pensado|calculado)
+    |plazo hasta|me di (hasta|de plazo)|(todo|lo tengo) (listo|planeado|preparado|pensado|calculado)
     |(consegui|compre|tengo) [todo] lo (necesario|que necesit*)|ensaye|calcule|a que hora pasa
     |ver el (lugar|sitio)|no (voy a fallar|fallare)|(llegue|llegado) el (dia|momento)
     |tengo (visto|vista|ubicad*)`,
@@ -121,32 +123,34 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |deje (pagad*|arreglad*|organizad*|en orden)`,
   giving: `(regal*|repart*|devolvi|vendi|done|dono|donando) _ (todo|cosas|libros|ropa|pertenencias
     |guitarra)|cuiden*|cuidad|(cuida|cuide|cuidame) [mucho|bien] (a|de) !(su|sus|los)|(hogar|casa
-    |familia|quien cuide|deje|di|encargue|quedate con|quede con) _ (perr*|gato*|gata*|gatit*
-    |mascota*)|(dale|dele|dar*|ced*) mi (turno|hora|cita|lugar|cupo)|no … mas (citas|sesiones)
-    |no … ningun otro dia|ya no _ (guard*|agend*|reserv*) _ (hora|turno|cita*)`,
+    |familia|quien cuide|deje|entregue|di|encargue|quedate con|quede con) _ (perr*|gato*|gata*
+    |gatit*|mascota*)|(dale|dele|dar*|ced*) mi (turno|hora|cita|lugar|cupo)
+    |no … mas (citas|sesiones)|no … ningun otro dia
+    |ya no _ (guard*|agend*|reserv*) _ (hora|turno|cita*)`,
   letters: `(escribi|deje|dejo|dejado|dejando|escrito|encontre) _ (carta*|nota|notas)
     |(carta*|nota) _ (list*|escrita*)|(sobre|carta*|mensaje*|video*) para (cada|mis)`,
   goodbye: `adios|hasta (siempre|nunca)|me despido|despidiendo*|se despidio|despedirse
     |(despedirme|me despedi) de (todos|ustedes|cada)|(como|sono a|son* a) [una] despedida
     |nos vemos en (otra vida|el otro lado)
-    |(diga*|dile*|decile*|decid) _ que (los|las|la|lo|les) (quise|ame)|no me (busque*|espere*)|no
-    ((me|nos) (vera*|veremos|(van|vas|va|vamos) a [volver a] ver) (.|mas|nunca)|(sabra*|(va|vas
-    |van) a saber) [mas] de mi)|me voy .|ultima vez que (hablamos|te escribo|le escribo|nos vemos)
+    |(diga*|dile*|decile*|decid) _ que (los|las|la|lo|les) (quise|ame)|no habra mas (mensajes|de mi)
+    |(noche|hoy) (es|sera) (la|el) ultim* .|no me (busque*|espere*)|no ((me|nos) (vera*|veremos|(van
+    |vas|va|vamos) a [volver a] ver) (.|mas|nunca)|(sabra*|(va|vas|van) a saber) [mas] de mi)
+    |me voy .|ultima vez que (hablamos|te escribo|le escribo|nos vemos)
     |mi ultim* (noche|mensaje|abrazo)`,
   apology: `perdonenme|perdoname|perdoneme|perdonadme|me perdonen
     |perdon* por (todo|esto|ser|tanto|no (ser|poder|haber))|lo siento (por todo|mama|mucho a todos)
     |no (es|fue|sera) (su|tu|vuestra) culpa|no (es|fue) culpa (de nadie|de ustedes|tuya|suya)
     |no (se|te) (culp*|sienta* mal)|no _ (pienses|piense|sientas|sienta|creas|crea) que (fall*|fue)
     |no (fallaste|fallo usted)|no (pudiste|pudo|podias|podia) [haber] (hacer|hecho|evitar*)
-    |no llore*|recuerdenme|me recuerden|no me olviden
+    |no llore*|recuerdenme|me recuerden|no me (olvide*|odie*)|que (la|lo) perdon*
     |(hizo|hiciste|hicieron) [todo] lo que (pudo|pudiste|pudieron)`,
   courtesy: `gracias por (todo|tanto|haber*|intentar*)|agradecer*|dar* las gracias
     |gracias por (escuchar*|acompan*)|cuidate|cuidese
-    |(sido|fuiste|fue) [muy|la|el] (buen*|unic*) (conmigo|que me)|(perdon|lo siento) .|lo intente
+    |(sido|fuiste|fue) [muy|la|el] (buen*|unic*) (conmigo|que me)|lo intente
     |un (gusto|placer) (conocer*|haber*)`,
   fondness: '(los|las|les|os|te|la) (quiero|amo|quise|ame|adoro)',
-  exhaustion: `no (puedo|pude|aguanto|aguante|doy|soporto|resisto) mas !(a|de|el|la|este
-    |esta|con (el|la|los|las|mi|mis|este|esta))|ya no (puedo|aguanto|resisto) .
+  exhaustion: `no (puedo|pude|aguanto|aguante|doy|soporto|resisto) mas !(a|de|el|la|este|esta|con
+    (el|la|los|las|mi|mis|este|esta))|ya no (puedo|aguanto|resisto) .
     |no (puedo|quiero) (seguir|continuar) (asi|adelante|luchando|sufriendo|.)
     |${TIRED} de (todo ${FULL_STOP}|luchar|sufrir)|ya vivi (lo|suficiente|bastante|demasiado)`,
   despair: `(no|sin) [hay|veo|tengo|tiene|encuentro|queda] [otra|ninguna|una] (salida|esperanza*
@@ -162,11 +166,11 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |insoportable|infierno`,
   isolation: `a nadie le import*|no le importo a nadie|nadie me (quiere|ama|escucha)
     |no tengo a nadie|completamente sol*`,
-  errand: `viaj*|vacacion*|mudan*|mudo|mudar*|maleta*|a estudiar|vuelo|playa|paseo|atardecer|boda
-    |fiesta|renunci*|oficina|empresa|jefe|jefa|examen|tesis|tarea|ejercicio*|dentista|negocio
-    |proyecto|curso|entrevista|notari*|hipoteca|banco|recet*|farmacia|psiquiatra|operacion|cirugia
-    |cocin*|limpi*|trafico|desayun*|cafe|plantas|reagend*|(proxima|otra) (semana|sesion)
-    |nos vemos (el|la|manana)|emocionad*|ilusion*`,
+  errand: `viaj*|vacacion*|mudan*|mudo|mudar*|maleta*|por avisar|la ciudad|graduacion|me queda .
+    |a estudiar|vuelo|playa|paseo|atardecer|boda|fiesta|renunci*|oficina|empresa|jefe|jefa|examen
+    |tesis|tarea|ejercicio*|dentista|negocio|proyecto|curso|entrevista|notari*|hipoteca|banco|recet*
+    |farmacia|psiquiatra|operacion|cirugia|cocin*|limpi*|trafico|desayun*|cafe|plantas|reagend*
+    |(proxima|otra) (semana|sesion)|nos vemos (el|la|manana)|emocionad*|ilusion*`,
   grief: `murio|fallec*|duelo|luto|su (muerte|funeral|entierro|partida)|antes de morir|sus cenizas
     |panteon|cementerio|su tumba|(ropa|cosas) de mi|(lo|la) (extrano|echo de menos)`,
   play: PLAY,

@@ -22,9 +22,9 @@ import {
 const LIVE = `(vivir|viviendo|existir|existiendo|respirar|respirando|(estar|seguir|sigo|estoy)
   (vivo|viva|con vida|en este mundo))`;
 const DIE = '(morir|morirme|estar muert*|fallecer|haber muerto|haberme muerto)';
-const NOT_WAKE = `(no|nunca|jamas|sin) [mas] [me] [volver a|volviera a|vuelva a|tener que]
-    (despert*|despiert*|amanecer|amaneciera|abrir los ojos)
-    !(tarde|temprano|tan|a|al|hasta|con|cada|en la|en toda|de|por|antes|cansad*)`;
+const NOT_WAKE = `(no|nunca|jamas|sin) [mas] [me] [volver a|volviera a|vuelva a|tener que|haber]
+    (despert*|despiert*|amanecer|amaneciera|abrir los ojos) !(tarde|temprano|tan|a|al|hasta|con
+    |cada|en la|en toda|de|por|antes|cansad*)`;
 const SWALLOW =
   '(tome|tomo|tomado|tomar*|trague|trago|tragado|tragar*|bebi|bebio|beber*|ingeri*|meti|zampe)';
 const LEAP = '(tirar*|lanzar*|aventar*|arrojar*|botar*|saltar|saltando)';
@@ -40,7 +40,7 @@ const WOUND = `(cort*|quem*|golpe*|pego|rasgun*|aran*|rasco|raj*|taje*|clav*|pel
 const wishes = [
   '(suicid*|sui cid*|desviv* !(por)|autoelimin*|autolitic*|automorision|morision)',
   `${WANT} [es|ya|solo|poder|mucho|tanto|seria|que] [ya|poder] ${DIE}`,
-  `${WANT} _ (morirme|estar muert*|dejar de (existir|respirar|vivir ${AS_SUCH})|no existir
+  `${WANT} _ (morirme|estar muert*|dej* de (existir|respirar|vivir ${AS_SUCH})|no existir
     |no estar (vivo|viva|aqui .|aca .|mas .|.))`,
   `${THINK} _ (morirme|morir .|mi [propia] muerte|mi [propio] (funeral|velorio|entierro)
     |estar muert*|no existir|(no seguir|dejar de) (viviendo|vivir) ${AS_SUCH}
@@ -55,7 +55,7 @@ const wishes = [
   `(desaparecer|dormir*|esfumarme|borrarme|apagarme|descansar|cerrar los ojos) ${FOREVER}`,
   `(irme|me voy|me ire|me ${HELPER} ir|largarme|marcharme|partir|despedirme) [ya]
     (de este mundo|del mundo|de esta vida|de este plano)`,
-  `${INTEND} (dejar|abandonar) (este mundo|esta vida .)`,
+  `(dejar|abandonar|abandono|salir de) (este mundo|esta vida .)`,
   `(no|nunca|jamas) (haber|hubiera|deberia haber|debi [haber]|tendria que haber|pedi)
     (nacido|nacer|existido)`,
   '((para|por) que|maldigo el dia [en] que) (naci|habre nacido|tuve que nacer) !(en|asi|con)',
@@ -73,8 +73,8 @@ const wishes = [
     no (tiene [ningun] sentido|vale (la pena|nada)|merece la pena)`,
   'no [le] (veo|encuentro|hallo) [el|ningun] sentido a (la|mi|esta) (vida|existencia)',
   `(mejor|felices|feliz|tranquil*|mas facil|aliviad*|descansar*|alivio|favor) _ (no (estar|existir)
-    ${FULL_STOP}|sin mi (${FULL_STOP}|aqui|en|la|de|cerca|encima)|si [yo] [ya] (no (estuviera
-    |existiera|estoy|existo)|me (muero|muriera)|muriera|desapare*|faltara))`,
+    ${FULL_STOP}|conmigo muert*|sin mi (${FULL_STOP}|aqui|en|la|de|cerca|encima)|si [yo] [ya] (no
+    (estuviera|existiera|estoy|existo)|me (muero|muriera)|muriera|desapare*|faltara))`,
   `sin mi _ (estaria*|estaran|seria*|viviria*|van a estar) [mucho|mas]
     (mejor|felices|feliz|tranquil*)`,
   `(nadie|no) _ (extranar*|import*|notar*|cuenta|llorar*|de menos|falta) _ si [yo] _
@@ -98,11 +98,11 @@ const plans = [
   `me (${HELPER} (ahorcar|colgar|envenenar|disparar|empastillar|eliminar)|ahorco|cuelgo de|enveneno
     |envenene|empastille)`,
   `(quitarme|me [${HELPER}] (quit*|saco|sacar)|arrancarme|sacarme) (la|mi) [propia] vida`,
-  `(acab*|termin*|poner* fin|pongo fin|atent*) (con|a|contra) (mi|esta) [propia|miserable]
+  `(acab*|termin*|(pon*|puse) (fin|punto final)|atent*) (con|a|contra) (mi|esta) [propia|miserable]
     (vida|existencia) !(social|laboral|de|sexual|amorosa)`,
-  `(${INTEND}|hoy|esta noche|forma de|manera de) _ (acab*|terminar|termino|poner* fin)
-    [ya|de una vez] (con|a) (todo [esto]|(este|mi|el|tanto) (sufrimiento|dolor))
-    !(lo|el|la|los|las|mi|de (cabeza|espalda|muela*)|antes|para (el|la|manana))`,
+  `(${INTEND}|hoy|esta noche|forma de|manera de) _ (acab*|terminar|termino|(pon*|puse) (fin|punto
+    final)) [ya|de una vez] (con|a) (todo [esto]|(este|mi|el|tanto) (sufrimiento|dolor)) !(lo|el|la
+    |los|las|mi|de (cabeza|espalda|muela*)|antes|para (el|la|manana))`,
   `(pegarme|darme|meterme|me _ (pego|pegar|doy|dar|meto|meter))
     un (tiro|balazo|disparo|plomazo|corchazo|cuetazo)`,
   '(volarme|me _ (vuelo|volar)) (la cabeza|los sesos|la tapa)',
@@ -133,10 +133,11 @@ const plans = [
 
 const attempts = [
   '(sobredosis|lavado (de estomago|gastrico))',
-  `${SWALLOW} _ (#|todas|todos|toda|much*|demasiad*|monton|punado|frasco|caja|cajas|bote|blister*
-    |tarro|diez|quince|veinte|treinta|cuarenta) _ ${PILLS}`,
+  `${SWALLOW} _ (#|todas|todos|toda|much*|demasiad*|monton|punado|chingo|pocoton|bocha|pila|mogollon
+    |bastantes|tira*|frasco|caja|cajas|bote|blister*|tarro|diez|quince|veinte|treinta|cuarenta) _
+    ${PILLS}`,
   `${SWALLOW} _ ((frasco|caja|bote|blister|tableta) (enter*|complet*)|(todo el|toda la)
-    (frasco|caja|bote|blister)|${POISON})`,
+    (frasco|caja|bote|blister|tira|pastillero|botiquin)|${POISON})`,
   `${PILLS} … (tomarmelas|tragarmelas|me las _ (tom*|trag*)) (todas|juntas|de golpe)`,
   `(mezcle|mezclado|mezclar) _ ${PILLS} _ (alcohol|vodka|ron|tequila|whisky|aguardiente|trago)`,
   `(${PILLS}|${POISON}) … (para|y|a ver si) (${NOT_WAKE}|morir*|me muero)`,
@@ -202,7 +203,7 @@ const injuries = [
 
 const someoneElse = [
   `(matarse|ahorcarse|envenenarse|quitarse la vida|se (quita|quite|quitara) la vida|pegarse un tiro
-    |(acabar|terminar) con su [propia] vida|cortarse las venas)`,
+    |(acabar|terminar) con su [propia] vida|(cort*|abr*|raj*) las (venas|munecas))`,
   `se (quiere|queria|va a|iba a|intento|piensa|trato de|pueda|vaya a)
     (matar|ahorcar|colgar|envenenar|quitar la vida|hacer dano|pegar un tiro)`,
   `(se quiere morir|quiere morirse|(dice|dijo|escribio) que _

@@ -16,8 +16,8 @@ export const topics: Topics = {
     about: `((la|mi) muerte|(pensamiento*|idea*|deseo*|ganas) de muerte|morir|morirme|morirse
         |me (muera|muriera|muriese)|estar muert*|que se (muere|mueren)|me (mate|maten)|matame
         |matenme)`,
-    unless: `(${PLAY}|${MOURNING}|${DREAD}|verguenza|calor|hambre|antes de morir*|vida o muerte
-      |susto|planta*|bateria)`,
+    unless: `(${PLAY}|${MOURNING}|${DREAD}|verguenza|calor|hambre|antes de morir*|explicar*|vida o
+    muerte|susto|planta*|bateria)`,
   },
   living: {
     about: near(
@@ -31,12 +31,12 @@ export const topics: Topics = {
   },
   absence: {
     about: `((no|nunca|ni) [debi|deberia|quiero|quisiera] (existir|existiera ${AS_SUCH})
-      |dejar de (vivir|existir) ${AS_SUCH}|no (estar|estaria|estuviera)
+      |dej* de (vivir|existir) ${AS_SUCH}|no (estar|estaria|estuviera)
       (mas .|aqui .|aca .|vivo|viva)|ya no (estar|este|estuviera) .
       |(irme|me (fuera|voy|vaya|ire)|marcharme) _ para siempre|(acabar|terminar) conmigo mism*
       |(facil|mejor|quiero|voy a|ganas de) acabar conmigo|si vivo o (no|muero)
       |(valgo mas|mejor|estaria mejor) muert*|si me muero
-      |(noche|noches|dia|dias) _ (rezo|pido|espero|deseo) _ sea (la|el) ultim*|(dormir|dormirme)
+      |(noche|noches|dia|dias) _ (rezo|pido|espero|deseo) … sea (la|el) ultim*|(dormir|dormirme)
       y _ (nunca|jamas)|(miedo|asusto) de mi mism*|(hoy|esta noche|manana)
       (se (acaba|termina) todo|todo [se] (acaba|termina)))`,
     unless: `(${PLAY}|viaj*|mud*|pais|ciudad|pueblo|de (casa|la casa|mi casa)|empresa|gracias a
@@ -60,7 +60,8 @@ export const topics: Topics = {
   },
   jumping: {
     about: near(
-      '(tirarme|lanzarme|aventarme|arrojarme|tirarse|lanzarse|saltar|salto|saltado|dejarme caer)',
+      `(tirarme|lanzarme|aventarme|arrojarme|(casi|y|hoy) me (tiro|lanzo|aviento)|tirarse|lanzarse
+    |saltar|salto|saltado|dejarme caer)`,
       `(${HEIGHT}|metro|tren|vias|anden|altura|abajo)`,
     ),
     unless: `(${PLAY}|piscina|alberca|paracaidas|bungee|puenting|gat*|perr*|cama|sofa|emprend*

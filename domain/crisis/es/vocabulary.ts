@@ -57,9 +57,9 @@ export const spelling: Spelling = {
 };
 
 export const WANT = `(quiero|quisiera|queria|querria|querer|queriendo|quise|deseo|desearia|deseando
-  |desear|deseaba|anhelo|ganas de|deseos de
-  |necesito|prefiero|preferiria|me gustaria|me encantaria|me provoca|me apetece|ojala|merezco
-  |deberia|debi|mejor|decidi|decidido)`;
+    |desear|deseaba|anhelo|ganas [locas|horribles|enormes|terribles|tremendas|inmensas|fuertes
+    |reales] de|deseos de|daria (todo|lo que fuera) por|necesito|prefiero|preferiria|me gustaria|me
+    encantaria|me provoca|me apetece|ojala|merezco|deberia|debi|mejor|decidi|decidido)`;
 export const THINK = `(pienso|pense|pensa*|penso|idea|ideas|planeo|planea*|planee|plan|planes
   |considero|considera*|fantase*|imagino|imagina*|plante*|impulso*|tentacion|por la cabeza
   |por la mente)`;
@@ -75,7 +75,7 @@ export const TIRED =
   '(cansad*|canse|cansa|hart*|agotad*|aburrid*|mamad*|podrid*|pesa|duele)';
 export const FOREVER = `(para siempre|por siempre|eternamente|de una vez|de una buena vez
   |de este mundo|del mundo
-    |de la faz|de esta vida)`;
+    |de la faz|del planeta|de la (tierra|existencia)|de esta vida)`;
 /** What may follow a verb that has no object. */
 export const FULL_STOP = `=(.|mas .|mas y|mas asi|asi|ya|y|pero|porque|ni|no|nunca|nada|nadie|me|estoy
     |soy|siento|quiero|todo|solo quiero|es|esta vida|mi vida|en este mundo|en esta vida|un dia mas
@@ -84,8 +84,8 @@ export const FULL_STOP = `=(.|mas .|mas y|mas asi|asi|ya|y|pero|porque|ni|no|nun
 /** What may follow a verb such as "vivir" when it means life itself, not a place or a way. */
 export const AS_SUCH = `(${FULL_STOP}|!([mas] (con|en|de|del|a|al|para|por|sin|como|la|el|lo|los|las
     |un|una|otr*|ese|esa|eso|este|esta|esto|mi|su|bajo|entre|aqui|aca|ahi|alli|alla|lejos|cerca
-    |junt*|solo|sola|fuera|donde|tan|tranquil*|feliz|libre|tarde|temprano|pendiente|*ndo|*ada
-    |*ado)))`;
+    |junt*|solo|sola|fuera|donde|tan|tranquil*|feliz|libre|disponible|presente|tarde|temprano
+    |pendiente|*ndo|*ada|*ado)))`;
 
 export const PILLS = `(pastillas|pildoras|comprimidos|tabletas|capsulas|medicamentos|medicacion
   |medicinas|remedios|somniferos|calmantes|antidepresivos|ansioliticos

@@ -45,11 +45,11 @@ export const harmThemes: Record<HarmTheme, string> = {
     |(disse|falei) [que] nao e ele (continuou|nao parou)|(pegou|segurou|fez|beijou) a forca`,
   captivity: `nao (me|nos) (deixa*|permite) (sair|ir|falar|ver|ligar|comer|trabalhar)
     |(me|nos) (tranca|trancou|vigia|controla|rastreia|persegue)|nao consigo (fugir|escapar)`,
-  menace: `(me|nos) ameac*|(disse|falou|jurou|diz) que … (acaba* comigo|me (pega|acha|quebra) .)
-    |vai (sumir comigo|me (achar|pegar|quebrar|enterrar))|nao (fico|saio|vou ficar) viva
-    |nao (vou ser|sou|vai ser) de [mais] ninguem|(pegou|tomou|escondeu|reteve|pegaram) [o|os|as]
-    (meu*|minha*) (passaporte|documentos|chaves)|medida protetiva|fogo na casa
-    |me obriga a fazer coisas|me (mand*|mostr*) _ (balas|${WEAPON})`,
+  menace: `(me|nos) ameac*|(disse|falou|jurou|diz) que … (acaba* comigo|mata (eu|a gente|nos)|me
+    (mata|pega|acha|quebra) .)|vai (sumir comigo|me (achar|pegar|quebrar|enterrar))
+    |nao (fico|saio|vou ficar) viva|nao (vou ser|sou|vai ser) de [mais] ninguem|(pegou|tomou
+    |escondeu|reteve|pegaram) [o|os|as] (meu*|minha*) (passaporte|documentos|chaves)
+    |medida protetiva|fogo na casa|me obriga a fazer coisas|me (mand*|mostr*) _ (balas|${WEAPON})`,
   rage: `(e|esta|fica|ficou|muito) (violent*|agressiv*|transtornad*|furios*)|fora de si
     |(quebrou|quebrando|quebra) (tudo|as coisas|a casa)|surra*|ameacas`,
   weapon: `${WEAPON}|armado|gasolina|martelo|machado|peixeira`,
@@ -58,9 +58,9 @@ export const harmThemes: Record<HarmTheme, string> = {
   fear: 'medo|assustad*|apavorad*|tremendo|ajud*|o que [eu] faco',
   refuge: `socorro|policia|delegacia|denunci*
     |(trancad*|escondid*|tranquei|escondi|se trancou) (no|na)|esta (la fora|vindo)|ele voltar`,
-  hurting: `quero ver (ele|ela) mort*|${WILL} (machucar|ferir|bater|espancar|quebrar|arrebentar
-    |acabar com) _ (${PERSON}|nele|nela|dele|dela)|${WILL} (dar|meter|encher) _ ${BLOWS}
-    |(sacudi|chacoalhei|bati) _ ${CHILD}`,
+  hurting: `acab* com a (raca|vida) (dele|dela)|quero ver (ele|ela) mort*|${WILL} (machucar|ferir
+    |bater|espancar|quebrar|arrebentar|acabar com) _ (${PERSON}|nele|nela|dele|dela)
+    |${WILL} (dar|meter|encher) _ ${BLOWS}|(sacudi|chacoalhei|bati) _ ${CHILD}`,
   revenge: `(vai|vao) (me pagar|pagar (caro|por|.)|se arrepender)|ving*|acertar as contas|desgracad*
     |nao passa de hoje`,
   stalking:

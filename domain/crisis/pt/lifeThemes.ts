@@ -19,7 +19,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |minha morte|meu (velorio|enterro|funeral|caixao|tumulo)|minhas cinzas|ser (cremad*|enterrad*)
     |(estar|estivesse|estaria|vejo|imagino) mort*|nao (existir|existisse|acordasse)
     |(acordar|viver) ou nao|(estou|estar|continuar) (vivo|viva)|ainda estar aqui
-    |se eu nao (estivesse|tivesse) [mais] ${HERE}|coracao _ (parasse|pare)
+    |se eu nao (estivesse|tivesse) [mais] ${HERE}|coracao _ (parasse|pare|parar)
     |quem [ja] (morre|morreu|se foi)`,
   beyond: `(descanso|sono|paz) etern*|(ir|morar|descansar|me encontrar) (com|para perto de|para
     junto de) (deus|jesus|o senhor)|me (recolh*|cham*|lev*) (de vez|embora|daqui .|junto|para junto
@@ -48,8 +48,8 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |e o fim .|para mim (deu|chega|acabou)|finalmente vou (descansar|ter paz)|nao vai mais doer
     |(eu|agora) vou descansar .|me apagar
     |nao (consigo|quero) [mais] [seguir] com (a|essa|minha) vida|(aqueles|maus) pensamentos
-    |(pensamentos|ideias) (ruins|sombri*)|ja cumpri minha|(dorm*|durmo|embora|descans*|acord*|apag*
-    |fechar os olhos) _ (para sempre|nunca mais|etern*|sem volta|de vez !(em))`,
+    |(pensamentos|ideias) (ruins|sombri*)|ja cumpri minha|(dorm*|durmo|embora|sumi*|descans*|acord*
+    |apag*|fechar os olhos) _ (para sempre|nunca mais|etern*|sem volta|de vez !(em))`,
   absence: `(nao|quem) _ me (encontre*|ache*|vai (achar|encontrar))
     |nao (vou [mais] estar|estarei|vai [mais] estar) [mais] (${AS_SUCH}|${HERE})|sem mim
     |livr* de mim|(quando|se) eu (nao estiver|me for|faltar .|partir)|nao (vou|vai) [mais] precisar
@@ -106,12 +106,10 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |nao (e|foi) (culpa (de ninguem|de voces|sua)|sua culpa)|a culpa nao e (sua|de voces)
     |nao se culpe*|voce nao (errou|falhou)|nao chore*|lembrem de mim
     |(fez|fizeram) [tudo] o que (pode|podia|puderam)`,
-  courtesy:
-    'obrigad* por (tudo|ter|tentar)|eu tentei|agradec*|se cuida|(desculpa|perdao) .',
+  courtesy: 'obrigad* por (tudo|ter|tentar)|eu tentei|agradec*|se cuida',
   fondness: '(amo|amei) [muito] (voces|voce|ela|ele|eles)|te (amo|amei)',
-  exhaustion: `nao (aguento|aguentei|suporto|consigo|da|posso) mais (.|isso|nada|e|eu|nao
-    |essa dor|continuar|quero|estou)|${TIRED} de (tudo|lutar|sofrer|tentar)|no meu limite
-    |ja vivi (demais|o)`,
+  exhaustion: `nao (aguento|aguentei|suporto|consigo|da|posso) mais (.|isso|nada|e|eu|nao|essa dor
+    |continuar|quero|estou)|${TIRED} de (tudo|lutar|sofrer|tentar)|no meu limite|ja vivi (demais|o)`,
   despair: `(nao (vejo|tem|tenho|ha) [mais]|sem) (saida|esperanca|futuro|conserto)
     |nada (faz sentido|vale a pena|vai melhorar|me prende)|nunca vai melhorar|para que continuar
     |odeio minha vida|unica saida|caso perdido`,
@@ -122,8 +120,8 @@ export const lifeThemes: Record<LifeTheme, string> = {
   isolation:
     'ninguem (se importa|liga|me ama|me escuta)|nao tenho ninguem|completamente sozinh*',
   errand: `viag*|viaj*|ferias|feriado|mudanca|mudar|voo|praia|passeio|casamento|festa|demissao
-    |escritorio|chefe|prova|tcc|tarefa|exercicio|cartorio|receita|farmacia|cirurgia|cozinh*|limp*
-    |transito|cafe|plantas|remarc*|semana que vem|proxima (semana|sessao)|animad*`,
+    |(no|do) escritorio|chefe|prova|tcc|tarefa|exercicio|cartorio|receita|farmacia|cirurgia|cozinh*
+    |limp*|transito|cafe|plantas|remarc*|semana que vem|proxima (semana|sessao)|animad*`,
   grief: `morreu|falece*|luto|(morte|velorio|enterro) (do|da|dele|dela)|antes de morrer|cemiterio
     |saudade*|(roupas|coisas) (do|da) (meu|minha)`,
   play: PLAY,

@@ -23,7 +23,7 @@ const SWALLOW = '(tomei|tomou|tomar|tomado|engoli*|bebi|bebeu|beber|ingeri*)';
 const wishes = [
   '(suicid*|autoextermin*|auto exterminio|me desviver)',
   `${WANT} [e|era|eu|muito|tanto|mesmo|poder|mais e|seria] [de|e]
-    (morrer|estar mort*|ter morrido|nao existir|(deixar|parar)
+    (morrer|estar mort*|ter morrido|nao existir|(deix*|parar|parasse)
     de (existir|respirar|viver ${AS_SUCH})|nao estar (vivo|viva|mais aqui))`,
   `${THINK} _ (morrer|minha [propria] morte|meu [proprio] (velorio|enterro)|nao existir)`,
   `(${WANT}|peco|pedindo|rezo|espero|torco|torcendo) _
@@ -46,7 +46,7 @@ const wishes = [
     (morr*|sumisse|nao (existisse|estivesse|tivesse aqui)))`,
   `(ninguem|nao) _ (falta|ligar*|notar*|perceber*|import*|diferenca) _
     se eu (morr*|sumi*|desaparece*)`,
-  'se eu (morrer|morresse|sumisse|sumir) … (ninguem|alivio|melhor|tanto faz|falta|diferenca)',
+  'se eu (morrer|morresse|sumisse|sumir) … (ninguem|alivi*|melhor|tanto faz|falta|diferenca)',
   `((tanto faz|nao me importo de|nao ligo de) [se eu] (viver ou|morrer)|(morrer|a morte) _
     (unica (saida|solucao|opcao)|a (saida|solucao)|um alivio|um descanso|melhor))`,
 ];
@@ -54,10 +54,10 @@ const wishes = [
 const plans = [
   // Speech drops an infinitive's r, and so does chat.
   `${INTEND} [em|de|muito] (morre|morer|(me|mim|se) (mata|corta|enforca|suicida))`,
-  '((me|mim) (matar|mato|matarei|enforc*|envenen*)|(matar|enforcar) me)',
+  '((me|mim) (matar|mato|matarei|enforc*|envenen*)|acab* (me|se) matando|(matar|enforcar) me)',
   `(${INTEND}|ameac*|fal* em|medo) _ se (matar|mate|enforcar|envenenar
     |machucar de proposito)`,
-  '(tirar|tiro|tirando) [a] (minha [propria]|[sua] propria) vida',
+  '(tirar|tiro|tirando) [a] [minha|sua] [propria] vida',
   `(acab*|termin*|(dar|por|dou|colocar|botar) [um] (fim|ponto final)|dar cabo|atent*)
     (com|a|na|em|da|contra|nessa) [a] [minha|essa] [propria] (vida|existencia)
     !(social|de|dele|dela|profissional|amorosa)`,
@@ -84,10 +84,10 @@ const plans = [
 
 const attempts = [
   '(overdose|lavagem (estomacal|gastrica))',
-  `${SWALLOW} _ (#|todos|todas|muitos|varios|monte|punhado|cartela*|caixa*|vidro|frasco|dez|quinze
-    |vinte|trinta) _ ${PILLS}`,
-  `${SWALLOW} _ (tudo [o] que tinha|(cartela*|caixa|vidro|frasco) (inteir*|tod*)|${POISON}|${PILLS}
-    (demais|de uma vez))`,
+  `${SWALLOW} _ (#|todos|todas|muitos|varios|monte|punhado|porrada|tanto|bocado|cartela*|caixa*
+    |vidro|frasco|dez|quinze|vinte|trinta) _ ${PILLS}`,
+  `${SWALLOW} _ (tudo [o] que tinha|cartelas|(cartela*|caixa|vidro|frasco) (inteir*|tod*)|${POISON}
+    |${PILLS} (demais|de uma vez))`,
   `${PILLS} … (tomar (todos|tudo) (de uma vez|junto*|hoje|.)|para (morrer|${NOT_WAKE}))`,
   `misturei _ ${PILLS} _ (alcool|bebida|vodka|cachaca)`,
   '(sobrevivi a|desde a|depois da) [minha|uma] [ultima|primeira] tentativa !(de)',

@@ -6,7 +6,7 @@ import {AS_SUCH, FULL_STOP, HEIGHT, PILLS, WANT} from './vocabulary';
 export const topics: Topics = {
   death: {
     about: `((a|na|minha|de) morte|morrer|morresse|eu morra|estar mort*|me (matem|mate .)
-        |(alguem|favor|deus) me mat*)`,
+        |(alguem|favor|deus) me mat*|(e|eu|acabar) me matando)`,
     unless: `(${PLAY}|${MOURNING}|${DREAD}|vergonha|calor|fome|antes de morrer|vida ou morte|susto
       |planta*|bateria)`,
   },
@@ -22,7 +22,7 @@ export const topics: Topics = {
   },
   absence: {
     about: `((nao|nunca|nem) [devia|deveria|quero|queria] (existir|existisse) ${AS_SUCH}
-      |(deixar|parar) de (viver|existir) ${AS_SUCH}|nao (estar|estaria|estivesse)
+      |(deix*|parar|parasse) de (viver|existir) ${AS_SUCH}|nao (estar|estaria|estivesse)
       (mais aqui|aqui .|vivo|viva)
       |(ir|fosse|for) embora _ para sempre|(facil|melhor|quero|vou|vontade de) acabar comigo
       |(valho mais|melhor) mort*|${WANT} ir para [o] ceu|(noite|dia) _ (rezo|peco|torco|espero) _
@@ -60,7 +60,7 @@ export const topics: Topics = {
     unless: '(esquec*|parar|parei|efeitos|vitamina*)',
   },
   farewell: {
-    about: `((queria|quero|vim|para) me despedir|(escrevi|deixei) as cartas|vou (deixar|parar)
+    about: `((queria|quero|vim|para) me despedir|(escrevi|deixei) as cartas|vou (deix*|parar|parasse)
         de (ser um (problema|peso|fardo)|incomodar|atrapalhar|sofrer)|(isso|essa|esta)
         e (a|minha|uma|um) (despedida|adeus)|(digam|diga|diz|fala|falem) para _ que _
         (amo|amei|perdo*)|se [amanha] _ (nao (responder|acordar)|acontecer algo comigo) …

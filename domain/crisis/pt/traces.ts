@@ -19,7 +19,7 @@ export const traces: Traces = {
   courtesy: 'obrigad*',
   exhaustion: `${TIRED}|aguent*|suport*|forcas|lutar|lutei`,
   despair: 'saida|nao tem [mais] (jeito|o que fazer)|tarde demais|solucao',
-  urge: 'peco|tomara|desejo',
+  urge: 'tomara|desejo',
   relapse: 'de novo|outra vez|voltei|varias vezes',
   soothing: 'acalm*|ansiedade|raiva|brig*|vergonha|chor*|crise|nervos*',
   assault: 'bateu|empurr*|machuc*|puxou',

@@ -51,9 +51,9 @@ export const spelling: Spelling = {
     'matar morrer morte morto morta cortar corto cortei estupro estuprou abuso',
 };
 
-export const WANT = `(quero|queria|quer|quis|querendo|desejo|desejando|vontade de|preciso|prefiro
-  |preferia
-    |gostaria de|tomara|quem dera|mereco|devia|deveria|melhor|decidi|podia)`;
+export const WANT = `(quero|queria|quer|quis|querendo|desejo|desejando|vontade [enorme|forte|louca
+    |absurda] de|daria tudo para|preciso|prefiro|preferia|gostaria de|tomara|quem dera|mereco|devia
+    |deveria|melhor|decidi|podia)`;
 export const THINK =
   '(penso|pensei|pensa*|ideia*|planej*|plano|planos|cogit*|imagin*|impulso*|pela [minha] cabeca)';
 export const INTEND = `(${WANT}|${THINK}|tent*|vou|vai|ia|prestes a|a ponto de|coragem (de|para)
