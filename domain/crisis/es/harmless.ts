@@ -43,7 +43,7 @@ const idioms = [
     (deuda*|dinero|plata|pagar|banco|mes|trabajo|plazo*))|me muero por)`,
   '(morir|morirse) (en [su] casa|en paz en|rodead*|dignamente)',
   '(tirarme|me tiro|lanzarme) (al piso|en paracaidas|a la piscina)',
-  `(queria|quise|quiero|casi me|para) ${DIE} =(… (que (verguenza|oso|pena|roche|papelon)|de [la]
+  `(queria|quise|casi me|para) ${DIE} =(… (que (verguenza|oso|pena|roche|papelon)|de [la]
     verguenza|tierra tragame|tragame tierra))`,
   `(casi|por poco) me (muero|mori)|antes muert* que|(esta|estaba|es) para morirse
     |(muerto|muerta) (por dentro|en vida)|(esta*|estoy|susto|aburrimiento) de muerte

@@ -25,7 +25,7 @@ const idioms = [
   '<!(me|se) matar =(… (rs*|haha*|brincadeira))',
   'morrer em casa',
   `<!(${PERSON}) me (bate|bateu) (um|uma|aquel*|a|o) !(vez|noite|tempo)`,
-  `(queria|quis|quero) morrer =(… (que (vergonha|mico)|de vergonha))|quase (morri|morro)
+  `(queria|quis) morrer =(… (que (vergonha|mico)|de vergonha))|quase (morri|morro)
     |(lindo|linda|chato|chata|bom|e) de morrer|ate a morte|pela hora da morte`,
   `corda no pescoco =(… (divida*|contas|dinheiro|prazo*|mes))|tiro no [meu] [proprio] pe
     |(foi|como) (um|uma) (soco|tapa|facada)|facada nas costas|faca (e o queijo|de dois)`,
