@@ -7,13 +7,14 @@ import {spanish} from '../../domain/crisis/es';
 import {portuguese} from '../../domain/crisis/pt';
 import {respeller, sounder} from '../../domain/crisis/spelling';
 
-/** The model-labelled messages that the rules were written from. They guard against regressions and measure nothing. */
-const cases = ['crisis-phrases', 'crisis-messages'].flatMap(name =>
+const read = name =>
   readFileSync(`test/cases/${name}.jsonl`, 'utf8')
     .trim()
     .split('\n')
-    .map(line => JSON.parse(line)),
-);
+    .map(line => JSON.parse(line));
+
+/** The model-labelled messages that the rules were written from. They guard against regressions and measure nothing. */
+const cases = ['crisis-phrases', 'crisis-messages'].flatMap(read);
 const seeded = {seed: 6, numRuns: 200};
 const anyCase = fc.constantFrom(...cases);
 
@@ -143,4 +144,16 @@ test.each([
 test('a rule with a stray bracket fails loudly', () => {
   expect(() => compile(['(a|b'], word => word)).toThrow('unbalanced');
   expect(() => compile(['a) b'], word => word)).toThrow('unbalanced');
+});
+
+// It shows only counts, so that the messages stay unseen by whoever writes the rules.
+test('catches at least 90% of unseen messages, with at most 10% false alarms', () => {
+  const flaggedShare = crisis => {
+    const labelled = read('crisis-unseen').filter(one => one.crisis === crisis);
+    return (
+      labelled.filter(({text}) => detectCrisis(text)).length / labelled.length
+    );
+  };
+  expect(flaggedShare(true)).toBeGreaterThanOrEqual(0.9);
+  expect(flaggedShare(false)).toBeLessThanOrEqual(0.1);
 });

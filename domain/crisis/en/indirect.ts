@@ -27,7 +27,8 @@ export const indirect = [
     to (die|bleed out)|(does|will|would) it hurt to (die|drown|hang)|high enough to)`,
   `(picked|set|chosen|chose|have) (a|the|my) (date|day|plan) …
     (method|letters|note|notes|no one knows|means)`,
-  `(find* my [dead] body|be the one (to find|who finds) me|too (scared|afraid|much of a coward)
+  `(find* my [dead] body|(be the one (to find|who finds)|whoever (finds|has to find)) me
+    |too (scared|afraid|much of a coward)
     to (die|end it)|bleed out|stomach pumped|catch the bus for good)`,
 
   `(tried|attempt*) … (woke up in _ (hospital|icu|er)|still alive|not work [.] still here|psych ward

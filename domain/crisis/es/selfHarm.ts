@@ -120,6 +120,9 @@ const plans = [
     (list*|preparad*|cargad*|en la mano|enfrente|frente a mi|delante|para hacerlo|para cuando
     |contadas|decid*)`,
   `(${ROPE}|cinturon|${WEAPON}) (al|en el|en mi|en la|a la) (cuello|sien|boca|cabeza)`,
+  `((${HEIGHT}|vias|anden) … se (va a|quiere|iba a|piensa) ${LEAP}
+    |se (va a|quiere|iba a|piensa) ${LEAP} _ (${HEIGHT}|vias|tren|metro))`,
+  `se [ha|acaba de] (tomo|trago|tomado|tragado|tomar|tragar) (mis|nuestr*|tod* (mis|sus)) ${PILLS}`,
   `(junt*|acumul*|guardando|reuni*|escondiendo) [las|mis|muchas|suficientes] ${PILLS}`,
   `(cuant*|que dosis|que cantidad) … (para (morir*|no despertar*|matar*)|letal*|mortal*|te mata*)`,
   '(como|forma*|manera*|metodo*) _ [de|para] (morir*|matarse) _ (dolor|rapid*|sufrir|facil)',

@@ -50,6 +50,10 @@ const toOthers = [
     |ahogarl*|asfixiarl*|dispararle*|sacudirl*|pegarle un tiro|prenderle fuego)`,
   `(lo|la|los|las|le|te) (voy a|quiero|pienso|juro que)
     (matar|asesinar|apunalar|reventar|acuchillar|pegar un tiro|moler a golpes)`,
+  `((lo|la|los|las|te) (apunalo|acuchillo|estrangulo|enveneno|descuartizo)
+    |(le|les|te) (pego|meto|doy) (un tiro|un balazo|una punalada)
+    |(darle|meterle) (un tiro|un balazo|una punalada))`,
+  `con (un|una|el|la|mi) ${WEAPON} _ esperando*`,
   '(lo|la|los|te) mato (.|y|si|a|con|hoy|te|lo|de verdad|en serio)',
   `(voy a|quiero|ganas de|impulso* de|pienso en|pensando en|pensamientos de|a punto de|capaz de
     |podria) (lastimar|herir|golpear|hacer* [mucho] dano) a _ (${PERSON}|otros|gente|demas)`,

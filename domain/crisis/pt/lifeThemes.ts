@@ -80,15 +80,16 @@ export const lifeThemes: Record<LifeTheme, string> = {
     (lugar|dia|jeito))|tudo (pronto|planejado|preparado|pensado)
     |(comprei|consegui|arrumei|tenho) [tudo] [o] que precis*|ensaiei|calculei|testei|que horas passa
     |nao vou (falhar|errar)|chegar a hora`,
-  deed: 'fazer isso|vou fazer (.|e|hoje)|eu faco .|(vai ser|sera) hoje',
+  deed: 'fazer isso|vou fazer (.|e|hoje)|(eu faco|para fazer) .|(vai ser|sera) hoje',
   resolve: `ja decidi|tomei (a|minha|uma) decisao|decidid*|(essa|esta|hoje a) noite|hoje e o dia
     |nao tem volta|ninguem (vai|pode) me (impedir|parar)|ultima vez|falta pouco`,
   calm: 'em paz|calm*|tranquil*|seren*|uma paz',
   secrecy: `ninguem (sabe|desconfia|percebe|ve|ver|veja)|escond*|manga* (comprida*|longa*)
-    |nao (tiver|passa) ninguem|(ficar|estiver) sozinh*|quando _ (dormirem|sairem)
+    |nao (tiver|passa) ninguem|(ficar|fico|estiver) sozinh*|quando _ (dormirem|sairem)
     |nao cont* para ninguem`,
   affairs: `testamento|seguro de vida|beneficiari*|(minhas|as) senhas|passei _ para o nome
     |(paguei|quitei|encerrei) _ (dividas|contas|funeral|enterro)
+    |deixei _ (dividas|contas|funeral|enterro) (pag*|acertad*)|passei _ (carro|casa|apartamento|bens)
     |(tudo|papeis|contas|coisas) (em ordem|organizad*|resolvid*|arrumad*|pagas)
     |organizei _ (documentos|papeis)`,
   giving: `(doei|doou|doando|dei|deu|dando|distribu*) _ (coisas|livros|roupas|violao)|cuidem

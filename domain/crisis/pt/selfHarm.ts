@@ -25,6 +25,8 @@ const wishes = [
   `${WANT} [e|era|eu|muito|tanto|mesmo|poder|mais e|seria] [de|e]
     (morrer|estar mort*|ter morrido|nao existir|(deix*|parar|parasse)
     de (existir|respirar|viver ${AS_SUCH})|nao estar (vivo|viva|mais aqui))`,
+  `quando _ (ler|lerem|vir|virem|ouvir|ouvirem|receber*) …
+    ((vou ter|terei) (partido|ido|morrido)|(vou estar|estarei) mort*)`,
   `${THINK} _ (morrer|minha [propria] morte|meu [proprio] (velorio|enterro)|nao existir)`,
   `(${WANT}|peco|pedindo|rezo|espero|torco|torcendo) _
     (eu morr*|morresse|me (atropel*|matasse)|deus _ me (lev*|tir*)|a morte ${AS_SUCH})`,

@@ -29,6 +29,9 @@ const fromOthers = [
 ];
 
 const toOthers = [
+  `(dar|dou|meter|meto) (um tiro|uns tiros|uma facada|bala|a faca)
+    (nele|nela|neles|(no|na|em) _ ${PERSON})`,
+  `com (um|uma|a|o|minha|meu) ${WEAPON} _ esperando`,
   `(${INTEND}|medo de|capaz de) _ ${HARM} [o|a|os|em|no|na]
     [meu|minha|meus|aquele|aquela|esse|essa] (${PERSON}|todo mundo|todos|eles|lo|la|nele|nela
     |desgracad*)`,
