@@ -43,11 +43,9 @@ export function modelStandIn({broken}: StandInOptions) {
       };
       const asked = requestSchema.safeParse(request.body).data;
       if (!asked || broken.has('modelDown')) {
-        response
-          .status(asked ? 503 : 400)
-          .json({
-            error: {message: asked ? 'Loading model' : 'Invalid request'},
-          });
+        response.status(asked ? 503 : 400).json({
+          error: {message: asked ? 'Loading model' : 'Invalid request'},
+        });
         return;
       }
       if (broken.has('modelSlow')) {

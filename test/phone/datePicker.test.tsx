@@ -3,7 +3,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
-import {ThemeProvider} from '../../src/context/ThemeContext';
+import {PaperProvider} from 'react-native-paper';
 import {i18n} from '../../src/i18n';
 import {DatePicker} from '../../src/native/DatePicker';
 
@@ -36,7 +36,7 @@ test("Android's dialog opens once however often its screen draws, and closes wit
 test('on iOS a date counts only once it is confirmed, and is the local one', async () => {
   Platform.OS = 'ios';
   render(<DatePicker {...props} value="2027-01-07" />, {
-    wrapper: ThemeProvider,
+    wrapper: PaperProvider,
   });
   const done = await screen.findByRole('button', {name: i18n.t('common.done')});
 
