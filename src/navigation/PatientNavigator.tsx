@@ -4,27 +4,17 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useTranslation} from 'react-i18next';
 import {AssistantScreen} from '../screens/assistant/AssistantScreen';
 import {CheckoutScreen} from '../screens/booking/CheckoutScreen';
-import {SessionDetailScreen} from '../screens/booking/SessionDetailScreen';
 import {BrowseScreen} from '../screens/browse/BrowseScreen';
-import {CrisisScreen} from '../screens/crisis/CrisisScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {EntryEditorScreen} from '../screens/journal/EntryEditorScreen';
 import {JournalScreen} from '../screens/journal/JournalScreen';
-import {RecoveryCodeScreen} from '../screens/keys/RecoveryCodeScreen';
 import {MessagesScreen} from '../screens/messages/MessagesScreen';
-import {ThreadScreen} from '../screens/messages/ThreadScreen';
 import {useMessagesTab} from '../screens/messages/useMessagesTab';
 import {MatchesScreen} from '../screens/matching/MatchesScreen';
 import {QuestionnaireScreen} from '../screens/matching/QuestionnaireScreen';
-import {NoticesScreen} from '../screens/notices/NoticesScreen';
 import {PaymentsScreen} from '../screens/payments/PaymentsScreen';
 import {TherapistProfileScreen} from '../screens/therapist/TherapistProfileScreen';
-import {DeleteAccountScreen} from '../screens/rights/DeleteAccountScreen';
-import {ExportDataScreen} from '../screens/rights/ExportDataScreen';
-import {RoomScreen} from '../screens/room/RoomScreen';
 import {ConsentsScreen} from '../screens/settings/ConsentsScreen';
-import {SettingsScreen} from '../screens/settings/SettingsScreen';
-import {WhoSeesWhatScreen} from '../screens/settings/WhoSeesWhatScreen';
 import {
   Stack,
   Tabs,
@@ -32,6 +22,7 @@ import {
   tabOptions,
   useTabBarOptions,
 } from './navigators';
+import {therapyScreens} from './sharedScreens';
 import {useNotices} from './useNotices';
 
 function PatientTabs() {
@@ -69,20 +60,10 @@ export function PatientNavigator() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Tabs" component={PatientTabs} />
-      <Stack.Screen name="Notices" component={NoticesScreen} />
-      <Stack.Screen name="ExportData" component={ExportDataScreen} />
-      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-      <Stack.Screen name="Room" component={RoomScreen} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} />
-      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
       <Stack.Screen name="Payments" component={PaymentsScreen} />
       <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
-      <Stack.Screen name="Thread" component={ThreadScreen} />
-      <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
       <Stack.Screen name="Consents" component={ConsentsScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="WhoSeesWhat" component={WhoSeesWhatScreen} />
-      <Stack.Screen name="Crisis" component={CrisisScreen} />
       <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
       <Stack.Screen name="Matches" component={MatchesScreen} />
       <Stack.Screen name="Browse" component={BrowseScreen} />
@@ -90,6 +71,7 @@ export function PatientNavigator() {
         name="TherapistProfile"
         component={TherapistProfileScreen}
       />
+      {therapyScreens}
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,33 @@
+import {SessionDetailScreen} from '../screens/booking/SessionDetailScreen';
+import {CrisisScreen} from '../screens/crisis/CrisisScreen';
+import {RecoveryCodeScreen} from '../screens/keys/RecoveryCodeScreen';
+import {ThreadScreen} from '../screens/messages/ThreadScreen';
+import {NoticesScreen} from '../screens/notices/NoticesScreen';
+import {DeleteAccountScreen} from '../screens/rights/DeleteAccountScreen';
+import {ExportDataScreen} from '../screens/rights/ExportDataScreen';
+import {RoomScreen} from '../screens/room/RoomScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {WhoSeesWhatScreen} from '../screens/settings/WhoSeesWhatScreen';
+import {Stack} from './navigators';
+
+export const everyonesScreens = (
+  <>
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="WhoSeesWhat" component={WhoSeesWhatScreen} />
+    <Stack.Screen name="Crisis" component={CrisisScreen} />
+  </>
+);
+
+/** What a patient and a therapist both have. */
+export const therapyScreens = (
+  <>
+    <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+    <Stack.Screen name="Room" component={RoomScreen} />
+    <Stack.Screen name="Thread" component={ThreadScreen} />
+    <Stack.Screen name="Notices" component={NoticesScreen} />
+    <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
+    <Stack.Screen name="ExportData" component={ExportDataScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    {everyonesScreens}
+  </>
+);
