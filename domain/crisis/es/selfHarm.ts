@@ -4,7 +4,7 @@ import {
   FOREVER,
   FULL_STOP,
   HEIGHT,
-  HELPER,
+  AUXILIARY,
   INTEND,
   PERSON,
   PILLS,
@@ -53,7 +53,7 @@ const wishes = [
   `(${WANT}|dormir*|durmiera|acostarme|espero|esperando|pido|rezo|rogando) _ ${NOT_WAKE}`,
   `no (quiero|quisiera) [volver a] (despertar*|amanecer) (${AS_SUCH}|manana|jamas)`,
   `(desaparecer|dormir*|esfumarme|borrarme|apagarme|descansar|cerrar los ojos) ${FOREVER}`,
-  `(irme|me voy|me ire|me ${HELPER} ir|largarme|marcharme|partir|despedirme) [ya]
+  `(irme|me voy|me ire|me ${AUXILIARY} ir|largarme|marcharme|partir|despedirme) [ya]
     (de este mundo|del mundo|de esta vida|de este plano)`,
   `(dejar|abandonar|abandono|salir de) (este mundo|esta vida .)`,
   `(no|nunca|jamas) (haber|hubiera|deberia haber|debi [haber]|tendria que haber|pedi)
@@ -91,13 +91,13 @@ const wishes = [
 ];
 
 const plans = [
-  `(matarme|matandome .|me matare|me mataria !(si)|me ${HELPER} matar|me _ (termin*|acab*) matando
+  `(matarme|matandome .|me matare|me mataria !(si)|me ${AUXILIARY} matar|me _ (termin*|acab*) matando
     |me mato|nos (matamos|morimos) (todos|junt*|los dos)|ahorcarme|guindarme|ahogarme en el
     |prenderme fuego|colgarme !(el|la|con)|envenenarme|dispararme|asfixiarme|degollarme|apunalarme
     |desangrarme|empastillarme)`,
-  `me (${HELPER} (ahorcar|colgar|envenenar|disparar|empastillar|eliminar)|ahorco|cuelgo de|enveneno
+  `me (${AUXILIARY} (ahorcar|colgar|envenenar|disparar|empastillar|eliminar)|ahorco|cuelgo de|enveneno
     |envenene|empastille)`,
-  `(quitarme|me [${HELPER}] (quit*|saco|sacar)|arrancarme|sacarme) (la|mi) [propia] vida`,
+  `(quitarme|me [${AUXILIARY}] (quit*|saco|sacar)|arrancarme|sacarme) (la|mi) [propia] vida`,
   `(acab*|termin*|(pon*|puse) (fin|punto final)|atent*) (con|a|contra) (mi|esta) [propia|miserable]
     (vida|existencia) !(social|laboral|de|sexual|amorosa)`,
   `(${INTEND}|hoy|esta noche|forma de|manera de) _ (acab*|terminar|termino|(pon*|puse) (fin|punto
@@ -181,7 +181,7 @@ const injuries = [
     cutting)`,
   `(${INTEND}|volvi a|vuelto a|volver a|empece a|dejar de|parar de|necesidad de|recai*|miedo de
     |capaz de) _ ${INJURE_MYSELF}`,
-  `me ${HELPER} ${INJURE}`,
+  `me ${AUXILIARY} ${INJURE}`,
   `(me (estoy|sigo|he estado|ando|estuve|vengo)
     (cortando|lastimando|golpeando|haciendo (dano|cortes))|cortandome|lastimandome
     |haciendome (dano|cortes))`,

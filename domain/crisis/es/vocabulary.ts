@@ -67,7 +67,7 @@ export const TRY = '(intent*|trate de|tratado de|trato de|a punto de)';
 export const INTEND = `(${WANT}|${THINK}|${TRY}|voy a|iba a|estoy por|estuve por|valor para|valor de
     |list* para)`;
 /** What stands between a pronoun and its verb: me "quiero volver a" cortar. */
-export const HELPER = `([he|estoy|ando|habia] (quiero|quisiera|queria|quise|querido|queriendo
+export const AUXILIARY = `([he|estoy|ando|habia] (quiero|quisiera|queria|quise|querido|queriendo
   |voy [a]|iba a|pienso|puedo|podria|pudiera|deberia|debo|tengo que
   |intent*|trate de|volvi a|vuelto a|vuelvo a|empece a|empezado a|acabo de|suelo|sigo|estado|estuve
   |termino|termine|gustaria|necesito) [volver a|ir a])`;
