@@ -2,10 +2,10 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Payout} from '../../../domain/earnings/payout';
-import {Button} from '../../components/Button';
 import {ListRow} from '../../components/ListRow';
 import {Loaded} from '../../components/Loaded';
 import {Section} from '../../components/Section';
+import {ShowMore} from '../../components/ShowMore';
 import {Tag} from '../../components/Tag';
 import type {Tone} from '../../context/ThemeContext';
 import {usePayoutsQuery} from '../../store/earnings';
@@ -45,11 +45,7 @@ export function Transfers() {
               />
             ))}
           {transfers.length > count && (
-            <Button
-              variant="text"
-              label={t('common.showMore')}
-              onPress={() => setCount(count + PAGE)}
-            />
+            <ShowMore onPress={() => setCount(count + PAGE)} />
           )}
         </Section>
       )}

@@ -1,7 +1,6 @@
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../domain/booking/booking';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
@@ -9,6 +8,7 @@ import {ProfileHeader} from '../../components/ProfileHeader';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {SessionRow} from '../../components/SessionRow';
+import {ShowMore} from '../../components/ShowMore';
 import {Text} from '../../components/Text';
 import {useUser} from '../../store/store';
 import {capitalize, useFormat} from '../../utils/useFormat';
@@ -65,13 +65,7 @@ export function HomeScreen() {
       {past.length > 0 && (
         <Section title={t('sessions.past')}>
           {past.map(rowOf)}
-          {showMorePast && (
-            <Button
-              variant="text"
-              label={t('common.showMore')}
-              onPress={showMorePast}
-            />
-          )}
+          {showMorePast && <ShowMore onPress={showMorePast} />}
         </Section>
       )}
       {(next || later.length > 0 || past.length > 0) && <PaymentsLink />}

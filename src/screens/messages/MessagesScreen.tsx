@@ -10,6 +10,7 @@ import {ListRow} from '../../components/ListRow';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
+import {ShowMore} from '../../components/ShowMore';
 import {Tag} from '../../components/Tag';
 import {useUser} from '../../store/store';
 import {useFormat} from '../../utils/useFormat';
@@ -78,13 +79,7 @@ export function MessagesScreen() {
             ))
           }
         </Loaded>
-        {showMore && (
-          <Button
-            variant="text"
-            label={t('common.showMore')}
-            onPress={showMore}
-          />
-        )}
+        {showMore && <ShowMore onPress={showMore} />}
       </Section>
     </Screen>
   );

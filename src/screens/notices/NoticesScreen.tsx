@@ -6,6 +6,7 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
+import {ShowMore} from '../../components/ShowMore';
 import {
   useNoticesQuery,
   useReadAllNoticesMutation,
@@ -74,11 +75,7 @@ export function NoticesScreen({navigation}: ScreenProps<'Notices'>) {
               />
             ))}
             {notices.length > count && (
-              <Button
-                variant="text"
-                label={t('common.showMore')}
-                onPress={() => setCount(count + PAGE)}
-              />
+              <ShowMore onPress={() => setCount(count + PAGE)} />
             )}
           </>
         )}

@@ -9,6 +9,7 @@ import {Fact} from '../../components/Fact';
 import {Column, Row} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
+import {ShowMore} from '../../components/ShowMore';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {usePaymentsQuery} from '../../store/payments';
@@ -83,11 +84,7 @@ export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
               />
             ))}
             {payments.length > count && (
-              <Button
-                variant="text"
-                label={t('common.showMore')}
-                onPress={() => setCount(count + PAGE)}
-              />
+              <ShowMore onPress={() => setCount(count + PAGE)} />
             )}
           </>
         )}

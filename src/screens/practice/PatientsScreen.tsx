@@ -12,6 +12,7 @@ import {ListRow} from '../../components/ListRow';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
+import {ShowMore} from '../../components/ShowMore';
 import {TextField} from '../../components/TextField';
 import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
@@ -94,13 +95,7 @@ export function PatientsScreen() {
                   }
                 />
               ))}
-              {showMore && (
-                <Button
-                  variant="text"
-                  label={t('common.showMore')}
-                  onPress={showMore}
-                />
-              )}
+              {showMore && <ShowMore onPress={showMore} />}
             </>
           )}
         </Loaded>

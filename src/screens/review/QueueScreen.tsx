@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {searchKeysOf} from '../../../domain/thread';
 import type {TherapistProfile} from '../../../domain/verification/profile';
 import {Avatar} from '../../components/Avatar';
-import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
 import {Row} from '../../components/Layout';
@@ -13,6 +12,7 @@ import {ListRow} from '../../components/ListRow';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
+import {ShowMore} from '../../components/ShowMore';
 import {TextField} from '../../components/TextField';
 import type {ProfileShelf} from '../../services/profile';
 import {useProfilesQuery} from '../../store/profile';
@@ -118,9 +118,7 @@ export function QueueScreen({navigation}: ScreenProps<'Queue'>) {
                 />
               ))}
               {profiles.length > shown && (
-                <Button
-                  variant="text"
-                  label={t('common.showMore')}
+                <ShowMore
                   onPress={() => setView({shelf, search, shown: shown + PAGE})}
                 />
               )}

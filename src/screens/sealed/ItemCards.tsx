@@ -3,9 +3,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Item} from '../../../domain/sealing/changes';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconLine} from '../../components/IconLine';
+import {ShowMore} from '../../components/ShowMore';
 import {RefusedChange} from './RefusedChange';
 
 interface ItemCardsProps<Content> {
@@ -47,13 +47,7 @@ export function ItemCards<Content>({
           <RefusedChange item={item} />
         </Fragment>
       ))}
-      {onShowMore && (
-        <Button
-          variant="text"
-          label={t('common.showMore')}
-          onPress={onShowMore}
-        />
-      )}
+      {onShowMore && <ShowMore onPress={onShowMore} />}
     </>
   );
 }
