@@ -1,4 +1,4 @@
-import {CURRENCY_DECIMALS, minorPerUnit} from '../money';
+import {plainAmount} from '../money';
 import type {Country} from '../places';
 import type {Listing} from '../therapist/listing';
 import {parsePrice} from '../therapist/price';
@@ -82,9 +82,7 @@ export const formOf = ({
   gender,
   specialties,
   languages,
-  price: (priceMinor / minorPerUnit(currency))
-    .toFixed(CURRENCY_DECIMALS[currency])
-    .replace('.00', ''),
+  price: plainAmount(priceMinor, currency).replace('.00', ''),
   currency,
   licenseCountry,
   licenseNumber,
