@@ -5,7 +5,11 @@ import {
   writeBatch,
   type QuerySnapshot,
 } from 'firebase/firestore';
-import {applyChange, type Item} from '../../../domain/sealing/changes';
+import {
+  applyChange,
+  type Change,
+  type Item,
+} from '../../../domain/sealing/changes';
 import {
   nameOf,
   type ContentOf,
@@ -40,6 +44,21 @@ export const watchSealedList =
     let peerKeys: string[] | undefined;
     let known: Item[] | null | undefined;
     let stopped = false;
+    /** What the server has taken and no snapshot has brought back yet. An older snapshot must not undo it. */
+    const unechoed: Change[] = [];
+    const sentBefore = lastSent.get();
+
+    function addSent(change: Change) {
+      const before = known ?? [];
+      const after = applyChange(before, change, {
+        authorId: userId,
+        state: 'sent',
+      });
+      if (after !== before || !documents) {
+        unechoed.push(change);
+      }
+      known = known === undefined ? known : after;
+    }
 
     function show() {
       const waiting = queue.changes
@@ -78,6 +97,7 @@ export const watchSealedList =
         opened.set(stored.id + stored.sealed, item);
         return item;
       });
+      unechoed.splice(0).forEach(addSent);
       storage.cache(cacheNameOf(list), known.slice(0, MOST_CACHED));
       show();
     }
@@ -92,24 +112,18 @@ export const watchSealedList =
       queue.changes.watch(show),
       lastSent.watch(change => {
         if (
-          known !== undefined &&
           change &&
+          change !== sentBefore &&
           nameOf(change.list) === nameOf(list)
         ) {
-          known = applyChange(known ?? [], change, {
-            authorId: userId,
-            state: 'sent',
-          });
+          addSent(change);
         }
       }),
       watchQuery<SealedDocument>(
         newestOf(services.backend.db, userId, list, count + 1),
       )(found => {
-        // A snapshot that only reports a lost connection would undo a change sent a moment ago.
-        if (JSON.stringify(found) !== JSON.stringify(documents)) {
-          documents = found;
-          open();
-        }
+        documents = found;
+        open();
       }, onFailure),
     ];
     if (list.collection === 'messages') {
