@@ -1,6 +1,6 @@
 import {fold} from './text';
 
-/** `threads/{id}`: the link between a therapist and a patient, which their first paid session makes. */
+/** `threads/{id}`: the link between a therapist and a patient, which an accepted invitation or their first paid session makes. */
 export interface Thread {
   id: string;
   patientId: string;
@@ -21,7 +21,19 @@ export interface Thread {
   nextSessionAt: number | null;
   /** Whichever of the two have closed their accounts. */
   closedBy?: string[];
+  /** Present while the patient keeps the conversation closed. */
+  endedAt?: number;
+  archived?: boolean;
+  /** When the patient last went into the therapist's archive, or came out. */
+  filedAt?: number;
 }
+
+/** False once the patient has closed the conversation, or either of the two their account. */
+export const isOpen = ({
+  closedBy = [],
+  endedAt,
+}: Pick<Thread, 'closedBy' | 'endedAt'>): boolean =>
+  closedBy.length === 0 && endedAt === undefined;
 
 export const threadIdOf = ({
   therapistId,
