@@ -8,6 +8,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {Row} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
+import {ShowMore} from '../../components/ShowMore';
 import {TextField} from '../../components/TextField';
 import {describeFailure} from '../../utils/toast';
 import {TherapistCards} from '../therapist/TherapistCards';
@@ -40,12 +41,7 @@ export function BrowseScreen() {
         <Banner tone="warning" text={describeFailure(query.error)} />
       )}
       {query.hasNextPage && (
-        <Button
-          variant="outline"
-          label={t('common.showMore')}
-          busy={query.isFetching}
-          onPress={query.fetchNextPage}
-        />
+        <ShowMore busy={query.isFetching} onPress={query.fetchNextPage} />
       )}
     </>
   );

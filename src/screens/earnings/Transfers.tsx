@@ -1,5 +1,4 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Payout} from '../../../domain/earnings/payout';
 import {ListRow} from '../../components/ListRow';
@@ -10,8 +9,8 @@ import {Tag} from '../../components/Tag';
 import type {Tone} from '../../context/ThemeContext';
 import {usePayoutsQuery} from '../../store/earnings';
 import {useFormat} from '../../utils/useFormat';
+import {usePaging} from '../../utils/usePaging';
 
-const PAGE = 6;
 const TONES: Record<Payout['status'], Tone> = {
   pending: 'warning',
   paid: 'success',
@@ -21,32 +20,29 @@ const TONES: Record<Payout['status'], Tone> = {
 export function Transfers() {
   const {t} = useTranslation();
   const format = useFormat();
-  const [count, setCount] = useState(PAGE);
-  const payouts = usePayoutsQuery(count + 1);
+  const {count, pageOf} = usePaging({first: 6});
+  const payouts = usePayoutsQuery(count);
+  const {items, more} = pageOf(payouts);
 
   return (
     <Loaded query={payouts} empty={null} skeletonRows={1}>
-      {transfers => (
+      {() => (
         <Section title={t('earnings.transfers')}>
-          {transfers
-            .slice(0, count)
-            .map(({id, amountMinor, currency, createdAt, status}) => (
-              <ListRow
-                key={id}
-                icon={ArrowDownToLine}
-                title={format.money(amountMinor, currency)}
-                subtitle={`${format.date(createdAt, 'withYear')}\n${id}`}
-                trailing={
-                  <Tag
-                    tone={TONES[status]}
-                    label={t(`earnings.transferStates.${status}`)}
-                  />
-                }
-              />
-            ))}
-          {transfers.length > count && (
-            <ShowMore onPress={() => setCount(count + PAGE)} />
-          )}
+          {items.map(({id, amountMinor, currency, createdAt, status}) => (
+            <ListRow
+              key={id}
+              icon={ArrowDownToLine}
+              title={format.money(amountMinor, currency)}
+              subtitle={`${format.date(createdAt, 'withYear')}\n${id}`}
+              trailing={
+                <Tag
+                  tone={TONES[status]}
+                  label={t(`earnings.transferStates.${status}`)}
+                />
+              }
+            />
+          ))}
+          <ShowMore {...more} />
         </Section>
       )}
     </Loaded>

@@ -1,5 +1,4 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {standingOf, type Payment} from '../../../domain/booking/payment';
 import {Button} from '../../components/Button';
@@ -15,9 +14,8 @@ import {Text} from '../../components/Text';
 import {usePaymentsQuery} from '../../store/payments';
 import type {ScreenProps} from '../../types/routes';
 import {useFormat} from '../../utils/useFormat';
+import {usePaging} from '../../utils/usePaging';
 import {STANDING_TONES} from './Receipt';
-
-const PAGE = 20;
 
 function PaymentCard({payment, onPress}: {payment: Payment; onPress(): void}) {
   const {t} = useTranslation();
@@ -52,8 +50,9 @@ function PaymentCard({payment, onPress}: {payment: Payment; onPress(): void}) {
 
 export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
   const {t} = useTranslation();
-  const [count, setCount] = useState(PAGE);
-  const history = usePaymentsQuery(count + 1);
+  const {count, pageOf} = usePaging();
+  const history = usePaymentsQuery(count);
+  const {items, more} = pageOf(history);
 
   return (
     <Screen title={t('payments.title')} onRefresh={history.refetch}>
@@ -70,9 +69,9 @@ export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
             />
           </EmptyState>
         }>
-        {payments => (
+        {() => (
           <>
-            {payments.slice(0, count).map(payment => (
+            {items.map(payment => (
               <PaymentCard
                 key={payment.id}
                 payment={payment}
@@ -83,9 +82,7 @@ export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
                 }
               />
             ))}
-            {payments.length > count && (
-              <ShowMore onPress={() => setCount(count + PAGE)} />
-            )}
+            <ShowMore {...more} />
           </>
         )}
       </Loaded>

@@ -1,0 +1,37 @@
+import {useState} from 'react';
+
+const PAGE = 20;
+
+interface PagedQuery<Item> {
+  data?: Item[];
+  currentData?: Item[];
+  isFetching?: boolean;
+}
+
+/** How much of a list is shown. It starts again from `first` whenever `listName` changes, as with a new search. */
+export function usePaging({first = PAGE, listName = ''} = {}) {
+  const [asked, setAsked] = useState({listName, shown: first});
+  if (asked.listName !== listName) {
+    setAsked({listName, shown: first});
+  }
+  const {shown} = asked;
+  const isFirstPage = shown === first;
+
+  return {
+    /** What to ask for: one more than is shown says whether there is another page. */
+    count: shown + 1,
+    isFirstPage,
+    /** `more` is for `ShowMore`. */
+    pageOf<Item>({data = [], currentData, isFetching}: PagedQuery<Item>) {
+      const showMore = () => setAsked({listName, shown: shown + PAGE});
+      const busy = !isFirstPage && isFetching && !currentData;
+      return {
+        items: data.slice(0, shown),
+        more: {
+          busy,
+          onPress: busy || data.length > shown ? showMore : undefined,
+        },
+      };
+    },
+  };
+}
