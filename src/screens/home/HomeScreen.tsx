@@ -24,7 +24,7 @@ export function HomeScreen() {
   const format = useFormat();
   const {displayName} = useUser();
   const now = useNow();
-  const {query, next, later, past, showMorePast} = usePatientSessions(now);
+  const {query, next, later, past} = usePatientSessions(now);
   const rowOf = (booking: Booking) => (
     <SessionRow key={booking.id} booking={booking} now={now} />
   );
@@ -62,13 +62,13 @@ export function HomeScreen() {
         <Section title={t('sessions.later')}>{later.map(rowOf)}</Section>
       )}
       {next && <FindTherapist />}
-      {past.length > 0 && (
+      {past.items.length > 0 && (
         <Section title={t('sessions.past')}>
-          {past.map(rowOf)}
-          {showMorePast && <ShowMore onPress={showMorePast} />}
+          {past.items.map(rowOf)}
+          <ShowMore {...past.more} />
         </Section>
       )}
-      {(next || later.length > 0 || past.length > 0) && <PaymentsLink />}
+      {(next || later.length > 0 || past.items.length > 0) && <PaymentsLink />}
     </Screen>
   );
 }

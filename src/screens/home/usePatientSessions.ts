@@ -1,15 +1,14 @@
-import {useState} from 'react';
 import {endOf} from '../../../domain/booking/booking';
 import {DAY} from '../../../domain/time';
 import {useHomeSessionsQuery} from '../../store/homeSessions';
 import {useSessionsQuery} from '../../store/sessions';
+import {usePaging} from '../../utils/usePaging';
 
 const MOST_UPCOMING = 100;
-const PAST_PAGE = 5;
 
 /** A patient's sessions, split into the next one, later ones and past ones. */
 export function usePatientSessions(now: number) {
-  const [pastCount, setPastCount] = useState(PAST_PAGE);
+  const {count, pageOf} = usePaging({first: 5});
   // The two listeners meet at a point that moves once a day; the clock sorts the rest with no new read.
   const cut = (Math.floor(now / DAY) - 1) * DAY;
   const query = useHomeSessionsQuery({
@@ -22,7 +21,7 @@ export function usePatientSessions(now: number) {
     as: 'patient',
     to: cut,
     order: 'desc',
-    count: pastCount + 1,
+    count,
   });
 
   const recent = query.data ?? [];
@@ -39,10 +38,6 @@ export function usePatientSessions(now: number) {
     query,
     next,
     later: upcoming.filter(booking => booking !== next),
-    past: past.slice(0, pastCount),
-    showMorePast:
-      past.length > pastCount
-        ? () => setPastCount(pastCount + 4 * PAST_PAGE)
-        : undefined,
+    past: pageOf({...older, data: past}),
   };
 }

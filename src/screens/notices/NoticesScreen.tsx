@@ -1,6 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
@@ -15,17 +14,17 @@ import {
 import type {ScreenProps} from '../../types/routes';
 import {showFailure} from '../../utils/toast';
 import {useNow} from '../../utils/useNow';
+import {usePaging} from '../../utils/usePaging';
 import {NoticeCard} from './NoticeCard';
 import {PermissionBanner} from './PermissionBanner';
 import {useOpenNotice} from './useOpenNotice';
 
-const PAGE = 20;
-
 export function NoticesScreen({navigation}: ScreenProps<'Notices'>) {
   const {t} = useTranslation();
   const now = useNow();
-  const [count, setCount] = useState(PAGE);
-  const inbox = useNoticesQuery({count: count + 1});
+  const {count, pageOf} = usePaging();
+  const inbox = useNoticesQuery({count});
+  const {items, more} = pageOf(inbox);
   const newestUnread = useUnreadNotices()?.[0];
   const [readAll, reading] = useReadAllNoticesMutation();
   const {open} = useOpenNotice();
@@ -64,9 +63,9 @@ export function NoticesScreen({navigation}: ScreenProps<'Notices'>) {
             />
           </EmptyState>
         }>
-        {notices => (
+        {() => (
           <>
-            {notices.slice(0, count).map(notice => (
+            {items.map(notice => (
               <NoticeCard
                 key={notice.id}
                 notice={notice}
@@ -74,9 +73,7 @@ export function NoticesScreen({navigation}: ScreenProps<'Notices'>) {
                 onPress={() => open(notice)}
               />
             ))}
-            {notices.length > count && (
-              <ShowMore onPress={() => setCount(count + PAGE)} />
-            )}
+            <ShowMore {...more} />
           </>
         )}
       </Loaded>
