@@ -1,10 +1,10 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {SESSION_STATUSES, type Booking} from '../../../domain/booking/booking';
-import {fold} from '../../../domain/text';
-import {nameKeysOf, threadIdOf} from '../../../domain/thread';
+import {threadIdOf, type Thread} from '../../../domain/thread';
 import {bookings} from '../booking/bookings';
+import {payments} from '../booking/payments';
 import type {Follower} from '../core/area';
-import {threads} from './threads';
+import {indexed, newThread, resumed, threads} from './threads';
 
 /** Four reads, however long the two have worked together. */
 async function summarize(db: Firestore, booking: Booking) {
@@ -27,13 +27,20 @@ async function summarize(db: Firestore, booking: Booking) {
     patientName,
     therapistId,
     therapistName,
-    sortName: fold(patientName),
-    nameKeys: nameKeysOf(patientName),
     sessionsCompleted: count.data().count,
     firstSessionAt: (first ?? next)?.startAt ?? null,
     lastSessionAt: last?.startAt ?? null,
     nextSessionAt: next?.startAt ?? null,
   };
+}
+
+/** By when it was paid, because this also follows every later change to an old session. */
+async function resumeIfBooked(db: Firestore, thread: Thread, booking: Booking) {
+  if (booking.status !== 'confirmed' || !(thread.archived || thread.endedAt)) {
+    return thread;
+  }
+  const payment = await payments(db).doc(booking.id).get();
+  return resumed(thread, payment.data()?.paidAt ?? 0);
 }
 
 export const linkPeople: Follower = {
@@ -43,21 +50,17 @@ export const linkPeople: Follower = {
     if (!booking || !SESSION_STATUSES.includes(booking.status)) {
       return;
     }
-    const thread = threads(db).doc(threadIdOf(booking));
+    const reference = threads(db).doc(threadIdOf(booking));
     await db.runTransaction(async transaction => {
       // The thread's lock puts summaries in order. Bookings are read outside it, so that no payment waits on one.
-      const {exists} = await transaction.get(thread);
+      const before = (await transaction.get(reference)).data();
       const summary = await summarize(db, booking);
-      if (exists) {
-        transaction.update(thread, summary);
-      } else {
-        transaction.create(thread, {
-          ...summary,
-          id: thread.id,
-          createdAt: now(),
-          lastMessageAt: now(),
-        });
-      }
+      transaction.set(
+        reference,
+        before
+          ? await resumeIfBooked(db, indexed({...before, ...summary}), booking)
+          : newThread(summary, now()),
+      );
     });
   },
 };

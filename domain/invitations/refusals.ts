@@ -1,0 +1,7 @@
+export type InvitationRefusal =
+  | 'invitationUnknown'
+  | 'invitationExpired'
+  | 'invitationUsed'
+  | 'invitationWithdrawn'
+  | 'tooManyInvitations'
+  | 'profileNotListed';

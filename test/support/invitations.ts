@@ -1,0 +1,18 @@
+import {linkTo} from '../../domain/invitations/code';
+import {createInvitation} from '../../functions/src/invitations/issue';
+
+export const invite = async ({context}, therapist, label = '') =>
+  (await createInvitation.run(context, therapist.id, {label})).id;
+
+/** Taps an invitation's link while the app is running. */
+export const openLink = (phone, code) => phone.page.goto(`/#${linkTo(code)}`);
+
+export async function enterInvitation(phone, text) {
+  await phone.field('Código de invitación').fill(text);
+  await phone.button('Usar este código').click();
+}
+
+export async function chooseInThread(phone, option) {
+  await phone.button('Opciones de la conversación').click();
+  await phone.button(option).click();
+}
