@@ -10,8 +10,8 @@ export interface Thread {
   createdAt: number;
   /** The thread's creation until someone writes. */
   lastMessageAt: number;
-  /** The patient's name without case or accents, to order by. */
-  sortName: string;
+  /** The patient's name without case or accents, to order by. It is null while they are archived, which takes them off the list. */
+  sortName: string | null;
   /** Every beginning of every word in that name, since Firestore has no text search. */
   nameKeys: Record<string, true>;
   /** Kept here so that a list of patients reads no bookings. */
