@@ -8,4 +8,5 @@ export type VerificationRefusal =
   | 'noDocumentViewer'
   | 'photoUnusable'
   | 'photosDenied'
+  | 'alreadyReported'
   | 'revisionChanged';

@@ -7,6 +7,7 @@ import {
   type Submission,
   type TherapistProfile,
 } from './profile';
+import type {Report, ResolvedReports} from './report';
 
 export const VERDICTS = ['approve', 'reject', 'suspend', 'reinstate'] as const;
 export type Verdict = (typeof VERDICTS)[number];
@@ -65,6 +66,9 @@ export interface Review {
   sameLicense: {id: string; name: string; status: ProfileStatus}[];
   /** The latest first. */
   decisions: PastDecision[];
+  /** The oldest first. */
+  reports: Report[];
+  pastReports: ResolvedReports[];
 }
 
 /** A snapshot and not a listener, so that nothing changes under the verifier's eyes. */

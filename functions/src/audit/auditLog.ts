@@ -1,4 +1,5 @@
 import type {Transaction} from 'firebase-admin/firestore';
+import type {ResolvedReports} from '../../../domain/verification/report';
 import type {PastDecision} from '../../../domain/verification/review';
 import {defineCollection} from '../core/collection';
 import type {Context} from '../core/context';
@@ -6,6 +7,7 @@ import type {Context} from '../core/context';
 /** Each thing that is recorded, with its details. None may hold clinical text. */
 interface AuditDetails {
   profileDecided: Omit<PastDecision, 'at'>;
+  reportsResolved: Omit<ResolvedReports, 'at'>;
   documentRead: {documentId: string; chunk: number};
   verifierGranted: null;
   verifierRemoved: null;

@@ -4,6 +4,7 @@ import {
   removeDocument,
   uploadDocumentChunk,
 } from './documents';
+import {dismissReports, listReports, reportProfile} from './reports';
 import {decideProfile, openReview} from './review';
 import {sweepProfiles} from './settle';
 import {readPlatformFee, revertProfile, submitProfile} from './submit';
@@ -19,6 +20,9 @@ export const verification: Area = {
     readDocumentChunk,
     openReview,
     decideProfile,
+    reportProfile,
+    listReports,
+    dismissReports,
   ],
   jobs: [sweepProfiles],
   commands: [grantVerifier, removeVerifier],

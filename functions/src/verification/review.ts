@@ -10,6 +10,7 @@ import {users} from '../account/users';
 import {audit, auditTrail} from '../audit/auditLog';
 import {handle} from '../core/endpoint';
 import {profiles, readProfile, writeProfile} from './profiles';
+import {oldestOf, readUnsigned, reportsOn, resolveReports} from './reports';
 import {settleOrLeaveToJob, settleProfile} from './settle';
 
 const MOST_DECISIONS = 50;
@@ -23,12 +24,14 @@ export const openReview = handle(
     if (!submitted) {
       throw new Refusal('notFound');
     }
-    const [claimants, trail] = await Promise.all([
+    const [claimants, trail, reports, resolved] = await Promise.all([
       profiles(context.db)
         .where('licenseKeys', 'array-contains', licenseKeyOf(submitted))
         .limit(MOST_WITH_ONE_LICENSE)
         .get(),
       auditTrail(context, therapistId, 'profileDecided', MOST_DECISIONS),
+      readUnsigned(reportsOn(context.db, therapistId)),
+      auditTrail(context, therapistId, 'reportsResolved', MOST_DECISIONS),
     ]);
     return {
       profile: {...profile, submitted},
@@ -43,6 +46,8 @@ export const openReview = handle(
       decisions: trail
         .map(({details, at}) => ({...details, at}))
         .sort((a, b) => b.revision - a.revision),
+      reports,
+      pastReports: resolved.map(({details, at}) => ({...details, at})),
     };
   },
 );
@@ -69,6 +74,15 @@ export const decideProfile = handle(
         !verdictsFor(profile).includes(verdict)
       ) {
         throw new Refusal('revisionChanged');
+      }
+      if (verdict === 'suspend') {
+        const open = await transaction.get(
+          oldestOf(reportsOn(db, therapistId)),
+        );
+        await resolveReports(context, transaction, open.docs, {
+          verifier,
+          outcome: 'suspended',
+        });
       }
       const after = afterVerdict(profile, verdict, reason);
       writeProfile(context, transaction, profile, after);
