@@ -5,8 +5,9 @@ export const es = {
   none: 'Aún no hay conversaciones',
   noneText: {
     patient:
-      'Cuando reserves una sesión podrás escribirle aquí a tu terapeuta.',
-    therapist: 'Cuando alguien reserve contigo podrás escribirle aquí.',
+      'Cuando reserves una sesión o aceptes una invitación podrás escribirle aquí a tu terapeuta.',
+    therapist:
+      'Cuando alguien reserve contigo o acepte tu invitación podrás escribirle aquí.',
   },
   unread: 'Sin leer',
   start: 'Escribe el primer mensaje',
@@ -30,6 +31,10 @@ export const es = {
     refused: 'No enviado',
   },
   find: 'Buscar terapeuta',
+  yours: 'Tu conversación',
+  yoursOpen: 'Puedes escribirle cuando quieras',
+  yoursClosed: 'Está cerrada. Si reservas, se reabre.',
+  noMessages: 'No hay mensajes',
 };
 
 export const en: typeof es = {
@@ -38,8 +43,10 @@ export const en: typeof es = {
   unreadTab_other: 'Messages, {{count}} unread conversations',
   none: 'No conversations yet',
   noneText: {
-    patient: 'Once you book a session, you can write to your therapist here.',
-    therapist: 'Once someone books with you, you can write to them here.',
+    patient:
+      'Once you book a session or accept an invitation, you can write to your therapist here.',
+    therapist:
+      'Once someone books you or accepts your invitation, you can write to them here.',
   },
   unread: 'Unread',
   start: 'Write the first message',
@@ -62,6 +69,10 @@ export const en: typeof es = {
     refused: 'Not sent',
   },
   find: 'Find a therapist',
+  yours: 'Your conversation',
+  yoursOpen: 'You can write whenever you like',
+  yoursClosed: 'It’s closed. Booking reopens it.',
+  noMessages: 'No messages',
 };
 
 export const pt: typeof es = {
@@ -71,9 +82,9 @@ export const pt: typeof es = {
   none: 'Ainda não há conversas',
   noneText: {
     patient:
-      'Quando reservar uma sessão, você poderá escrever aqui para quem vai atender você.',
+      'Quando você agendar uma sessão ou aceitar um convite, poderá conversar aqui com quem atende você.',
     therapist:
-      'Quando alguém reservar com você, poderá escrever para essa pessoa aqui.',
+      'Quando alguém agendar com você ou aceitar seu convite, vocês poderão conversar aqui.',
   },
   unread: 'Não lida',
   start: 'Escreva a primeira mensagem',
@@ -97,4 +108,8 @@ export const pt: typeof es = {
     refused: 'Não enviada',
   },
   find: 'Buscar terapeuta',
+  yours: 'Sua conversa',
+  yoursOpen: 'Você pode escrever quando quiser',
+  yoursClosed: 'Está encerrada. Se você agendar, ela reabre.',
+  noMessages: 'Não há mensagens',
 };

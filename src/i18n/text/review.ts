@@ -6,6 +6,7 @@ export const es = {
     waiting: 'En espera',
     approved: 'Aprobados',
     suspended: 'Suspendidos',
+    reported: 'Reportes',
   },
   empty: {
     waiting: {
@@ -98,6 +99,7 @@ export const en: typeof es = {
     waiting: 'Waiting',
     approved: 'Approved',
     suspended: 'Suspended',
+    reported: 'Reports',
   },
   empty: {
     waiting: {
@@ -190,6 +192,7 @@ export const pt: typeof es = {
     waiting: 'Na fila',
     approved: 'Aprovados',
     suspended: 'Suspensos',
+    reported: 'Denúncias',
   },
   empty: {
     waiting: {

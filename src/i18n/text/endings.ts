@@ -1,0 +1,145 @@
+export const es = {
+  options: 'Opciones de la conversación',
+  viewProfile: 'Ver perfil y horarios',
+  planEnds:
+    'Si hay un plan de sesiones, termina y sus horas sin pagar quedan libres.',
+  paidStay: {
+    patient:
+      'Tus sesiones pagadas siguen en pie. La próxima es el {{date}}, a las {{time}}. Puedes cancelarlas en Sesiones, con reembolso hasta {{hours}} horas antes.',
+    therapist:
+      'Sus sesiones pagadas siguen en tu agenda. La próxima es el {{date}}, a las {{time}}.',
+  },
+  archive: {
+    current: 'En consulta',
+    shelf: 'Archivo',
+    tag: 'En el archivo',
+    none: 'Tu archivo está vacío',
+    noneText:
+      'Cuando termine un proceso, archiva a esa persona desde su ficha. Sus notas y mensajes se conservan.',
+    allArchived: 'No tienes pacientes en consulta',
+    action: 'Archivar paciente',
+    title: '¿Archivar a {{name}}?',
+    text: 'Pasa de tu lista al archivo, con todas sus notas y su historial.',
+    messages: 'Lo que te escriba te sigue llegando a Mensajes.',
+    back: 'Vuelve a tu lista cuando quieras, o si reserva otra sesión.',
+    confirm: 'Sí, archivar',
+    done: '{{name}} pasó a tu archivo.',
+    standing: 'Está en tu archivo.',
+    restore: 'Restaurar',
+    restored: '{{name}} volvió a tu lista.',
+  },
+  close: {
+    action: 'Cerrar conversación',
+    title: '¿Cerrar esta conversación?',
+    text: 'Ni {{name}} ni tú podrán escribir, pero sí leer lo anterior. Verá que la cerraste; no hace falta dar motivos.',
+    unsent: 'Lo que tengas sin enviar no se envía y se queda en este teléfono.',
+    back: 'Solo tú puedes reabrirla, desde aquí o reservando otra sesión.',
+    confirm: 'Sí, cerrar',
+  },
+  closed: {
+    title: 'Conversación cerrada',
+    byYou: 'Cerraste esta conversación.',
+    byPatient:
+      '{{name}} cerró la conversación. Puedes seguir leyéndola, y las sesiones pagadas se mantienen.',
+    reopen: 'Reabrir',
+    draft: 'Tu borrador, sin enviar',
+    findAnother: 'Buscar otro terapeuta',
+  },
+};
+
+export const en: typeof es = {
+  options: 'Conversation options',
+  viewProfile: 'See profile and hours',
+  planEnds: 'If there is a care plan, it ends and its unpaid hours are freed.',
+  paidStay: {
+    patient:
+      'Your paid sessions still stand. The next is on {{date}}, at {{time}}. You can cancel them in Sessions, with a refund until {{hours}} hours before.',
+    therapist:
+      'Their paid sessions stay in your agenda. The next is on {{date}}, at {{time}}.',
+  },
+  archive: {
+    current: 'Current',
+    shelf: 'Archive',
+    tag: 'Archived',
+    none: 'Your archive is empty',
+    noneText:
+      'When therapy ends, archive that person from their page. Their notes and messages are kept.',
+    allArchived: 'You have no current patients',
+    action: 'Archive patient',
+    title: 'Archive {{name}}?',
+    text: 'They move from your list to the archive, with all their notes and history.',
+    messages: 'Whatever they write still reaches you in Messages.',
+    back: 'They return to your list when you choose, or if they book another session.',
+    confirm: 'Yes, archive',
+    done: '{{name}} is now in your archive.',
+    standing: 'In your archive.',
+    restore: 'Restore',
+    restored: '{{name}} is back on your list.',
+  },
+  close: {
+    action: 'Close conversation',
+    title: 'Close this conversation?',
+    text: 'Neither {{name}} nor you will be able to write, but both can still read it. They’ll see that you closed it; no reason is needed.',
+    unsent: 'Anything you haven’t sent stays unsent, on this phone.',
+    back: 'Only you can reopen it, from here or by booking another session.',
+    confirm: 'Yes, close it',
+  },
+  closed: {
+    title: 'Conversation closed',
+    byYou: 'You closed this conversation.',
+    byPatient:
+      '{{name}} closed the conversation. You can still read it, and paid sessions still stand.',
+    reopen: 'Reopen',
+    draft: 'Your unsent draft',
+    findAnother: 'Find another therapist',
+  },
+};
+
+export const pt: typeof es = {
+  options: 'Opções da conversa',
+  viewProfile: 'Ver perfil e horários',
+  planEnds:
+    'Se houver um plano de sessões, ele termina e os horários não pagos são liberados.',
+  paidStay: {
+    patient:
+      'Suas sessões pagas continuam marcadas. A próxima é {{date}}, às {{time}}. Você pode cancelá-las em Sessões, com reembolso até {{hours}} horas antes.',
+    therapist:
+      'As sessões pagas continuam na sua agenda. A próxima é {{date}}, às {{time}}.',
+  },
+  archive: {
+    current: 'Atuais',
+    shelf: 'Arquivo',
+    tag: 'No arquivo',
+    none: 'Seu arquivo está vazio',
+    noneText:
+      'Quando um processo terminar, arquive a pessoa pela ficha dela. As notas e mensagens são mantidas.',
+    allArchived: 'Você não tem pacientes atuais',
+    action: 'Arquivar paciente',
+    title: 'Arquivar {{name}}?',
+    text: 'Sai da sua lista e vai para o arquivo, com todas as notas e o histórico.',
+    messages: 'O que a pessoa escrever continua chegando em Mensagens.',
+    back: 'Volta para a sua lista quando você quiser, ou se agendar outra sessão.',
+    confirm: 'Sim, arquivar',
+    done: '{{name}} foi para o seu arquivo.',
+    standing: 'Está no seu arquivo.',
+    restore: 'Restaurar',
+    restored: '{{name}} voltou para a sua lista.',
+  },
+  close: {
+    action: 'Encerrar conversa',
+    title: 'Encerrar esta conversa?',
+    text: 'Nem {{name}} nem você poderão escrever, mas ainda poderão ler. Verá que você encerrou; não é preciso dar motivos.',
+    unsent: 'O que você ainda não enviou não é enviado e fica neste celular.',
+    back: 'Só você pode reabri-la, por aqui ou agendando outra sessão.',
+    confirm: 'Sim, encerrar',
+  },
+  closed: {
+    title: 'Conversa encerrada',
+    byYou: 'Você encerrou esta conversa.',
+    byPatient:
+      '{{name}} encerrou a conversa. Você ainda pode lê-la, e as sessões pagas continuam marcadas.',
+    reopen: 'Reabrir',
+    draft: 'Seu rascunho, não enviado',
+    findAnother: 'Buscar outro terapeuta',
+  },
+};

@@ -1,0 +1,145 @@
+export const es = {
+  action: 'Reportar este perfil',
+  title: 'Reportar a {{name}}',
+  text: 'Nunca le diremos quién fue. Nuestro equipo ve el motivo, pero no tu nombre ni tus mensajes.',
+  reasons: {
+    falseCredentials: 'Identidad o licencia falsa',
+    misconduct: 'Acoso o conducta indebida',
+    discrimination: 'Trato discriminatorio',
+    confidentiality: 'Rompió la confidencialidad',
+    outsidePayment: 'Pide pagos fuera de la app',
+    missedSessions: 'Falta o llega tarde',
+    misleadingProfile: 'Perfil engañoso u ofensivo',
+  },
+  reasonMissing: 'Elige un motivo.',
+  notForEmergencies:
+    'Un reporte no se atiende al instante. Si estás en peligro, usa el botón Crisis.',
+  send: 'Enviar reporte',
+  sent: 'Recibimos tu reporte. Gracias por avisarnos.',
+  waiting_one: 'Hay {{count}} reporte por revisar.',
+  waiting_other: 'Hay {{count}} reportes por revisar.',
+  see: 'Revisar',
+  none: 'No hay reportes abiertos',
+  noneText: 'Aparecerán aquí cuando alguien reporte un perfil.',
+  open_one: 'Reporte abierto',
+  open_other: '{{count}} reportes abiertos',
+  fromPatient: 'De alguien que es su paciente',
+  fromVisitor: 'De alguien que vio el perfil',
+  onSuspending:
+    'Suspender el perfil cierra sus reportes. Leerá tu motivo: no incluyas fechas ni nada que delate a quien reportó.',
+  dismiss: {
+    action_one: 'Descartar el reporte',
+    action_other: 'Descartar los reportes',
+    title_one: '¿Descartar este reporte?',
+    title_other: '¿Descartar estos {{count}} reportes?',
+    text: 'El perfil sigue como está y no avisamos a nadie. Tu decisión queda registrada.',
+    confirm: 'Sí, descartar',
+  },
+  past: {
+    dismissed_one: 'Reporte descartado',
+    dismissed_other: '{{count}} reportes descartados',
+    suspended_one: 'Reporte atendido',
+    suspended_other: '{{count}} reportes atendidos',
+  },
+  refusals: {
+    alreadyReported: 'Ya reportaste este perfil y aún lo estamos revisando.',
+  },
+};
+
+export const en: typeof es = {
+  action: 'Report this profile',
+  title: 'Report {{name}}',
+  text: 'We never tell them who it was. Our team sees the reason, but not your name or your messages.',
+  reasons: {
+    falseCredentials: 'False identity or licence',
+    misconduct: 'Harassment or misconduct',
+    discrimination: 'Discrimination',
+    confidentiality: 'Broke confidentiality',
+    outsidePayment: 'Asks for payment outside the app',
+    missedSessions: 'Misses sessions or is late',
+    misleadingProfile: 'Misleading or offensive profile',
+  },
+  reasonMissing: 'Choose a reason.',
+  notForEmergencies:
+    'A report isn’t handled at once. If you’re in danger, use the Crisis button.',
+  send: 'Send report',
+  sent: 'We have your report. Thank you for telling us.',
+  waiting_one: '{{count}} report is waiting.',
+  waiting_other: '{{count}} reports are waiting.',
+  see: 'Review',
+  none: 'No open reports',
+  noneText: 'They appear here when someone reports a profile.',
+  open_one: 'Open report',
+  open_other: '{{count}} open reports',
+  fromPatient: 'From one of their patients',
+  fromVisitor: 'From someone who saw the profile',
+  onSuspending:
+    'Suspending the profile closes its reports. They will read your reason: leave out dates and anything that could point to who reported.',
+  dismiss: {
+    action_one: 'Dismiss the report',
+    action_other: 'Dismiss the reports',
+    title_one: 'Dismiss this report?',
+    title_other: 'Dismiss these {{count}} reports?',
+    text: 'The profile stays as it is and no one is notified. Your decision is recorded.',
+    confirm: 'Yes, dismiss',
+  },
+  past: {
+    dismissed_one: 'Report dismissed',
+    dismissed_other: '{{count}} reports dismissed',
+    suspended_one: 'Report upheld',
+    suspended_other: '{{count}} reports upheld',
+  },
+  refusals: {
+    alreadyReported:
+      'You’ve already reported this profile, and we’re still reviewing it.',
+  },
+};
+
+export const pt: typeof es = {
+  action: 'Denunciar este perfil',
+  title: 'Denunciar {{name}}',
+  text: 'Nunca diremos quem foi. Nossa equipe vê o motivo, mas não seu nome nem suas mensagens.',
+  reasons: {
+    falseCredentials: 'Identidade ou registro falso',
+    misconduct: 'Assédio ou conduta imprópria',
+    discrimination: 'Discriminação',
+    confidentiality: 'Quebrou o sigilo',
+    outsidePayment: 'Pede pagamento fora do app',
+    missedSessions: 'Falta ou se atrasa',
+    misleadingProfile: 'Perfil enganoso ou ofensivo',
+  },
+  reasonMissing: 'Escolha um motivo.',
+  notForEmergencies:
+    'Uma denúncia não é atendida na hora. Se você está em perigo, use o botão Crise.',
+  send: 'Enviar denúncia',
+  sent: 'Recebemos sua denúncia. Agradecemos o aviso.',
+  waiting_one: 'Há {{count}} denúncia para analisar.',
+  waiting_other: 'Há {{count}} denúncias para analisar.',
+  see: 'Analisar',
+  none: 'Não há denúncias abertas',
+  noneText: 'Elas aparecem aqui quando alguém denuncia um perfil.',
+  open_one: 'Denúncia aberta',
+  open_other: '{{count}} denúncias abertas',
+  fromPatient: 'De alguém que é paciente',
+  fromVisitor: 'De alguém que viu o perfil',
+  onSuspending:
+    'Suspender o perfil encerra as denúncias. A pessoa lerá seu motivo: não inclua datas nem nada que revele quem denunciou.',
+  dismiss: {
+    action_one: 'Descartar a denúncia',
+    action_other: 'Descartar as denúncias',
+    title_one: 'Descartar esta denúncia?',
+    title_other: 'Descartar estas {{count}} denúncias?',
+    text: 'O perfil continua como está e ninguém é avisado. Sua decisão fica registrada.',
+    confirm: 'Sim, descartar',
+  },
+  past: {
+    dismissed_one: 'Denúncia descartada',
+    dismissed_other: '{{count}} denúncias descartadas',
+    suspended_one: 'Denúncia acolhida',
+    suspended_other: '{{count}} denúncias acolhidas',
+  },
+  refusals: {
+    alreadyReported:
+      'Você já denunciou este perfil, e ainda estamos analisando.',
+  },
+};

@@ -1,0 +1,12 @@
+import {Linking, Share} from 'react-native';
+import type {DeviceLinks} from '../services/invitations';
+
+export const links: DeviceLinks = {
+  watch(onLink) {
+    Linking.getInitialURL().then(link => link && onLink(link));
+    Linking.addEventListener('url', ({url}) => onLink(url));
+  },
+  async share(message) {
+    await Share.share({message});
+  },
+};

@@ -1,0 +1,49 @@
+import Clock from 'lucide-react-native/icons/clock';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import {useTranslation} from 'react-i18next';
+import type {Thread} from '../../../domain/thread';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {IconLine} from '../../components/IconLine';
+import {useCloseThreadMutation} from '../../store/endings';
+import {SessionsAfterEnding} from './SessionsAfterEnding';
+
+export function CloseSheet({
+  thread,
+  onClose,
+}: {
+  thread: Thread;
+  onClose(): void;
+}) {
+  const {t} = useTranslation();
+  const [closeThread, {isLoading, error}] = useCloseThreadMutation();
+  const {therapistId, therapistName: name} = thread;
+
+  async function confirm() {
+    if (!(await closeThread({therapistId})).error) {
+      onClose();
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      title={t('endings.close.title')}
+      text={t('endings.close.text', {name})}
+      failure={error}
+      confirm={{
+        variant: 'danger',
+        label: t('endings.close.confirm'),
+        busy: isLoading,
+        onPress: confirm,
+      }}
+      onClose={onClose}>
+      <SessionsAfterEnding thread={thread} />
+      <IconLine variant="small" icon={Clock}>
+        {t('endings.close.unsent')}
+      </IconLine>
+      <IconLine variant="small" icon={RotateCcw}>
+        {t('endings.close.back')}
+      </IconLine>
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,36 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Repeat from 'lucide-react-native/icons/repeat';
+import {useTranslation} from 'react-i18next';
+import {FREE_CANCELLATION_HOURS} from '../../../domain/booking/cancellation';
+import type {Thread} from '../../../domain/thread';
+import {Banner} from '../../components/Banner';
+import {IconLine} from '../../components/IconLine';
+import {useUser} from '../../store/store';
+import {useFormat} from '../../utils/useFormat';
+
+/** What closing and archiving alike do to paid sessions and to a care plan. */
+export function SessionsAfterEnding({thread}: {thread: Thread}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const side = useUser().role === 'patient' ? 'patient' : 'therapist';
+  const {nextSessionAt} = thread;
+
+  return (
+    <>
+      {nextSessionAt !== null && (
+        <Banner
+          tone="warning"
+          icon={CalendarCheck}
+          text={t(`endings.paidStay.${side}`, {
+            date: format.date(nextSessionAt, 'long'),
+            time: format.time(nextSessionAt),
+            hours: FREE_CANCELLATION_HOURS,
+          })}
+        />
+      )}
+      <IconLine variant="small" icon={Repeat}>
+        {t('endings.planEnds')}
+      </IconLine>
+    </>
+  );
+}
