@@ -40,11 +40,16 @@ export const meanOf = (values: number[]): number | null =>
     ? values.reduce((sum, value) => sum + value) / values.length
     : null;
 
+export interface DayMood {
+  date: string;
+  mood: number | null;
+}
+
 /** Each of the last 30 days with its mean mood, which is null on a day with no entry. */
 export const moodByDay = (
   entries: Pick<JournalEntry, 'date' | 'mood'>[],
   today: string,
-) =>
+): DayMood[] =>
   Array.from({length: CHART_DAYS}, (_, day) => {
     const date = addDays(firstChartDay(today), day);
     const moods = entries

@@ -1,4 +1,4 @@
-import type {SealedList} from './lists';
+import {isShared, type SealedList} from './lists';
 
 /** An entry, a note or a message, as a screen sees it. */
 export interface Item<Content = unknown> {
@@ -11,6 +11,8 @@ export interface Item<Content = unknown> {
   /** Null when no key on this phone opens it. */
   content: Content | null;
   state: 'queued' | 'refused' | 'sent';
+  /** The key that the server's copy is sealed with, once that copy has been read. */
+  keyId?: string;
 }
 
 /** A save or a deletion that waits in the queue. */
@@ -35,17 +37,24 @@ const REVISIONS_KEPT = 50;
 export const revisionOf = ({revisions}: Stored): string | null =>
   revisions[revisions.length - 1] ?? null;
 
+/** The ids under which a change may end up, in order of preference. */
+export const placesOf = ({list, itemId, copyId, id}: Change): string[] =>
+  isShared(list) ? [itemId] : [...new Set([itemId, copyId, id])];
+
 /**
  * The item that a change writes or deletes, or null when there is nothing to do.
  * It only ever replaces the revision that its author saw, and a replay does nothing.
+ * What is shared is the exception: the last word stands, so that a withdrawal always withdraws.
  */
 export function targetOf(change: Change, stored: Stored[]): Stored | null {
-  const ids = [change.itemId, change.copyId, change.id];
+  const ids = placesOf(change);
   const found = stored.filter(({id}) => ids.includes(id));
   if (found.some(({revisions}) => revisions.includes(change.id))) {
     return null;
   }
-  const edited = found.find(item => revisionOf(item) === change.base);
+  const edited = found.find(
+    item => isShared(change.list) || revisionOf(item) === change.base,
+  );
   if (edited) {
     return {
       id: edited.id,

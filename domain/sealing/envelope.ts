@@ -24,6 +24,9 @@ export function seal(key: SealingKey, place: Place, content: unknown): string {
   return [VERSION, key.id, body].join('.');
 }
 
+export const keyIdIn = (envelope: string): string | undefined =>
+  envelope.split('.')[1];
+
 /** The content, or null when the envelope is damaged, too new or for another key. */
 export function unseal(
   keys: SealingKey[],

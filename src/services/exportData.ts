@@ -9,7 +9,12 @@ import {
 } from '../../domain/rights/export';
 import type {CollectionName} from '../../domain/rights/inventory';
 import type {SealingKey} from '../../domain/sealing/keys';
-import {messagesOf, notesOn, type SealedList} from '../../domain/sealing/lists';
+import {
+  messagesOf,
+  notesOn,
+  sharedBetween,
+  type SealedList,
+} from '../../domain/sealing/lists';
 import type {Thread} from '../../domain/thread';
 import type {CredentialDocument} from '../../domain/verification/documents';
 import {callServer} from './backend';
@@ -87,16 +92,20 @@ export async function gatherExport(
     return {...document, content, sealed: undefined, revisions: undefined};
   }
 
+  async function keysWith(peerId: string) {
+    const peer = await getDocFromServer(
+      doc(services.backend.db, 'publicKeys', peerId),
+    );
+    return allPairKeys(keyring, peer.data()?.keys ?? []);
+  }
+
   async function withConversation(thread: ExportedDocument & Thread) {
     const list = messagesOf(thread, userId);
     const parts: Record<string, ExportedDocument[]> = {};
     for (const section of THREAD_SECTIONS) {
       parts[section] = await readAll(services, {section, threadId: thread.id});
     }
-    const peer = await getDocFromServer(
-      doc(services.backend.db, 'publicKeys', list.peerId),
-    );
-    const keys = allPairKeys(keyring, peer.data()?.keys ?? []);
+    const keys = await keysWith(list.peerId);
     const messages = parts.messages?.map(message =>
       unsealed(list, message, keys),
     );
@@ -116,13 +125,23 @@ export async function gatherExport(
         ),
   });
 
-  function complete(section: CollectionName, document: ExportedDocument) {
+  async function complete(section: CollectionName, document: ExportedDocument) {
     switch (section) {
       case 'journalEntries':
       case 'assistantMessages':
+      case 'safetyPlans':
         return unsealed({collection: section}, document);
       case 'clinicalNotes':
         return unsealed(notesOn(String(document.patientId)), document);
+      case 'emergencyDetails':
+      case 'moodSummaries': {
+        const list = sharedBetween(
+          section,
+          document as ExportedDocument & Thread,
+          userId,
+        );
+        return unsealed(list, document, await keysWith(list.peerId));
+      }
       case 'threads':
         return withConversation(document as ExportedDocument & Thread);
       case 'credentialFiles':

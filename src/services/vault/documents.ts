@@ -12,30 +12,27 @@ import {
 } from 'firebase/firestore';
 import {Refusal} from '../../../domain/refusal';
 import {
+  placesOf,
   targetOf,
   type Change,
   type Item,
 } from '../../../domain/sealing/changes';
-import {seal, unseal} from '../../../domain/sealing/envelope';
+import {keyIdIn, seal, unseal} from '../../../domain/sealing/envelope';
 import type {SealingKey} from '../../../domain/sealing/keys';
 import {
   CONTENT_SCHEMAS,
+  isShared,
+  ownerFields,
   pathOf,
-  type OwnList,
   type SealedList,
 } from '../../../domain/sealing/lists';
 import type {Keyring} from './keyring';
 import {currentPairKey} from './pair';
 
-/** A message, or an item that only its author reads. */
+/** A message, or an item that its author can change. */
 export type SealedDocument = {id: string; sealed: string} & (
   {senderId: string; sentAt: Timestamp} | {at: number; revisions: string[]}
 );
-
-const ownerFields = (list: OwnList, userId: string) =>
-  list.collection === 'clinicalNotes'
-    ? {therapistId: userId, patientId: list.patientId}
-    : {patientId: userId};
 
 export const newestOf = (
   db: Firestore,
@@ -51,7 +48,7 @@ export const newestOf = (
           ...Object.entries(ownerFields(list, userId)).map(([field, id]) =>
             where(field, '==', id),
           ),
-          orderBy('at', 'desc'),
+          ...(isShared(list) ? [] : [orderBy('at', 'desc')]),
         ]),
     limit(count),
   );
@@ -70,7 +67,12 @@ export function openDocument(
           at: Math.floor(stored.sentAt.toMillis()),
           revisions: [id],
         }
-      : {authorId: userId, at: stored.at, revisions: stored.revisions};
+      : {
+          authorId: isShared(list) ? list.patientId : userId,
+          at: stored.at,
+          revisions: stored.revisions,
+          keyId: keyIdIn(sealed),
+        };
   const place = {path: `${pathOf(list)}/${id}`, senderId: facts.authorId};
   const {data} = CONTENT_SCHEMAS[list.collection].safeParse(
     unseal(keys, place, sealed),
@@ -90,35 +92,29 @@ export const writeChange = (
     async transaction => {
       const {list, at, content} = change;
       const read = (id: string) => transaction.get(doc(db, pathOf(list), id));
-
-      if (list.collection === 'messages') {
-        const [message, peer] = await Promise.all([
-          read(change.id),
-          transaction.get(doc(db, 'publicKeys', list.peerId)),
-        ]);
-        const {ref} = message;
-        if (!message.exists()) {
-          const key = currentPairKey(keyring, peer.data()?.keys ?? []);
-          if (!key) {
-            throw new Refusal('peerKeyMissing');
-          }
-          transaction.set(ref, {
-            senderId: userId,
-            sentAt: serverTimestamp(),
-            sealed: seal(key, {path: ref.path, senderId: userId}, content),
-          });
+      const [peer, ...found] = await Promise.all([
+        'peerId' in list && transaction.get(doc(db, 'publicKeys', list.peerId)),
+        ...placesOf(change).map(read),
+      ]);
+      const sealedAt = ({path}: {path: string}) => {
+        const key = peer
+          ? currentPairKey(keyring, peer.data()?.keys ?? [])
+          : keyring.current();
+        if (!key) {
+          throw new Refusal('peerKeyMissing');
         }
-        return;
-      }
+        return seal(key, {path, senderId: userId}, content);
+      };
 
-      const found = await Promise.all(
-        [...new Set([change.itemId, change.copyId, change.id])].map(read),
-      );
       const target = targetOf(
         change,
         found
           .filter(item => item.exists())
-          .map(item => ({id: item.id, revisions: item.get('revisions')})),
+          // A message has no revisions but itself.
+          .map(item => ({
+            id: item.id,
+            revisions: item.get('revisions') ?? [item.id],
+          })),
       );
       if (!target) {
         return;
@@ -126,17 +122,19 @@ export const writeChange = (
       const ref = doc(db, pathOf(list), target.id);
       if (content === null) {
         transaction.delete(ref);
+      } else if (list.collection === 'messages') {
+        transaction.set(ref, {
+          senderId: userId,
+          sentAt: serverTimestamp(),
+          sealed: sealedAt(ref),
+        });
       } else {
         transaction.set(ref, {
           ...ownerFields(list, userId),
           at,
           updatedAt: Date.now(),
           revisions: target.revisions,
-          sealed: seal(
-            keyring.current(),
-            {path: ref.path, senderId: userId},
-            content,
-          ),
+          sealed: sealedAt(ref),
         });
       }
     },

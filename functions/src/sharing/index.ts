@@ -1,0 +1,4 @@
+import type {Area} from '../core/area';
+import {announceSummary} from './announceSummary';
+
+export const sharing: Area = {followers: [announceSummary]};

@@ -1,0 +1,32 @@
+import type {SharedList} from '../../domain/sealing/lists';
+import {threadIdOf} from '../../domain/thread';
+import type {Services} from './services';
+import {vaultOf} from './vault/vault';
+
+/** Replaces what is shared, or withdraws it for null. What still waits on this phone is never sent. */
+export async function share(
+  services: Services,
+  {list, content}: {list: SharedList; content: unknown},
+): Promise<void> {
+  const {queue} = vaultOf(services);
+  await queue.discardList(list);
+  await queue.add({list, itemId: threadIdOf(list), at: Date.now(), content});
+}
+
+/** Deletes a therapist's copies of what patients have shared. */
+export async function dropSharedCopies(
+  services: Services,
+  {exceptDetailsOf}: {exceptDetailsOf: string[]},
+): Promise<void> {
+  const {storage} = vaultOf(services);
+  const kept = exceptDetailsOf.map(id => `cache/emergencyDetails/${id}`);
+  const names = await Promise.all(
+    ['cache/emergencyDetails', 'cache/moodSummaries'].map(storage.namesIn),
+  );
+  await Promise.all(
+    names
+      .flat()
+      .filter(name => !kept.includes(name))
+      .map(storage.remove),
+  );
+}
