@@ -29,6 +29,9 @@ export const es = {
     traces: 'Oculta qué dices, no cuándo',
     code: 'Tu código lo abre todo',
     firstUse: 'La primera clave se da por buena',
+    safetyPlan: 'Tu plan de seguridad',
+    youShare: 'Lo que decides compartir',
+    theyShare: 'Lo que deciden compartir',
   },
   facts: {
     journal:
@@ -63,6 +66,12 @@ export const es = {
     code: 'Quien tenga tu cuenta y tu código de recuperación puede leer todo tu historial, también el antiguo. Si pierdes el código y el teléfono, no podemos recuperarlo.',
     firstUse:
       'Tu teléfono confía en la clave de la otra persona la primera vez que la recibe de nuestro servidor. Si después cambia, te avisamos.',
+    safetyPlan:
+      'Aparece en Crisis solo con tu cuenta abierta y la app desbloqueada. Ni tu terapeuta ni Amaina pueden leerlo.',
+    youShare:
+      'Tu ubicación, un contacto de emergencia o un resumen de tu ánimo sin textos. Solo los lee quien elijas, hasta que los retires. Amaina sabe que existen, pero no qué dicen.',
+    theyShare:
+      'Su ubicación, un contacto de emergencia o un resumen de su ánimo, hasta que los retiren. Nunca ves su diario ni su plan de seguridad.',
   },
 };
 
@@ -97,6 +106,9 @@ export const en: typeof es = {
     traces: 'It hides what you say, not when',
     code: 'Your code opens everything',
     firstUse: 'The first key is taken on trust',
+    safetyPlan: 'Your safety plan',
+    youShare: 'What you choose to share',
+    theyShare: 'What they choose to share',
   },
   facts: {
     journal:
@@ -131,6 +143,12 @@ export const en: typeof es = {
     code: 'Anyone with your account and your recovery code can read your whole history, old items too. If you lose both the code and the phone, we can’t get it back.',
     firstUse:
       'Your phone trusts the other person’s key the first time our server hands it over. If it changes later, we tell you.',
+    safetyPlan:
+      'It shows under Crisis only while you are signed in and the app is unlocked. Neither your therapist nor Amaina can read it.',
+    youShare:
+      'Your location, an emergency contact or a summary of your mood with no text. Only the therapist you choose reads them, until you withdraw them. Amaina knows they exist, but not what they say.',
+    theyShare:
+      'Their location, an emergency contact or a summary of their mood, until they withdraw them. You never see their journal or their safety plan.',
   },
 };
 
@@ -165,6 +183,9 @@ export const pt: typeof es = {
     traces: 'Esconde o que você diz, não quando',
     code: 'Seu código abre tudo',
     firstUse: 'A primeira chave é aceita por confiança',
+    safetyPlan: 'Seu plano de segurança',
+    youShare: 'O que você decide compartilhar',
+    theyShare: 'O que decidem compartilhar',
   },
   facts: {
     journal:
@@ -200,5 +221,11 @@ export const pt: typeof es = {
     code: 'Quem tiver sua conta e seu código de recuperação pode ler todo o seu histórico, inclusive o antigo. Se você perder o código e o celular, não podemos recuperá-lo.',
     firstUse:
       'Seu celular confia na chave da outra pessoa na primeira vez que a recebe do nosso servidor. Se ela mudar depois, avisamos.',
+    safetyPlan:
+      'Aparece em Crise só com sua conta aberta e o app desbloqueado. Nem quem atende você nem a Amaina podem ler.',
+    youShare:
+      'Sua localização, um contato de emergência ou um resumo do seu humor sem textos. Só quem você escolher lê, até você retirá-los. A Amaina sabe que existem, mas não o que dizem.',
+    theyShare:
+      'A localização, um contato de emergência ou um resumo do humor, até que os retirem. Você nunca vê o diário nem o plano de segurança.',
   },
 };

@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import Wind from 'lucide-react-native/icons/wind';
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CRISIS_HELP} from '../../../domain/crisis/table';
 import {ELSEWHERE} from '../../../domain/places';
@@ -17,7 +17,8 @@ import {useCountryOptions} from '../../utils/useCountryOptions';
 import {CallRow} from './CallRow';
 import {useHomeCountry} from './useHomeCountry';
 
-export function CrisisScreen() {
+/** The public numbers, which need no account. `children` go below them, so that they never wait or move. */
+export function CrisisScreen({children}: {children?: ReactNode}) {
   const {t} = useTranslation();
   const countries = useCountryOptions();
   const [country, setCountry] = useState(useHomeCountry());
@@ -58,6 +59,7 @@ export function CrisisScreen() {
       ) : (
         <Banner tone="warning" text={t('crisis.elsewhere')} />
       )}
+      {children}
       <Section title={t('crisis.meanwhile')}>
         <Card>
           <IconLine icon={Users}>{t('crisis.steps.company')}</IconLine>

@@ -4,12 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-chart-kit/v2';
-import {
-  meanOf,
-  moodByDay,
-  type JournalEntry,
-  type Mood,
-} from '../../../domain/journal';
+import {meanOf, type DayMood, type Mood} from '../../../domain/journal';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {Column, Row} from '../../components/Layout';
@@ -20,20 +15,13 @@ import {capitalize, useFormat} from '../../utils/useFormat';
 
 const HEIGHT = 180;
 
-export function MoodChart({
-  entries,
-  today,
-}: {
-  entries: JournalEntry[];
-  today: string;
-}) {
+export function MoodChart({days}: {days: DayMood[]}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const chartTheme = useChartTheme();
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const [asList, setAsList] = useState(false);
-  const days = moodByDay(entries, today);
   const logged = days.flatMap(({date, mood}) => (mood ? {date, mood} : []));
   const mean = meanOf(logged.map(({mood}) => mood));
   const nameOf = (mood: number) => t(`terms.moods.${Math.round(mood) as Mood}`);

@@ -1,5 +1,5 @@
 import {usePreventRemove} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../domain/booking/booking';
 import {roomRefusal} from '../../../domain/call/room';
@@ -25,10 +25,19 @@ interface CallProps {
   peer: {id: string; name: string};
   media: LocalMedia;
   admission: Admission;
+  /** A therapist's way to the patient's emergency details. */
+  emergency: ReactNode;
   onEnd(ending: Ending): void;
 }
 
-export function Call({booking, peer, media, admission, onEnd}: CallProps) {
+export function Call({
+  booking,
+  peer,
+  media,
+  admission,
+  emergency,
+  onEnd,
+}: CallProps) {
   const {t} = useTranslation();
   const services = useServices();
   const now = useNow(5 * SECOND) + admission.clockOffset;
@@ -70,7 +79,12 @@ export function Call({booking, peer, media, admission, onEnd}: CallProps) {
         name={name}
         meeting={meeting}
         media={media}
-        clock={<SessionClock startAt={booking.startAt} now={now} />}
+        facts={
+          <>
+            <SessionClock startAt={booking.startAt} now={now} />
+            {emergency}
+          </>
+        }
         notices={
           <>
             <KeyChangeNotice peer={peer} />

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Booking} from '../../../domain/booking/booking';
@@ -21,10 +22,16 @@ export type Ending =
 interface CallEndedProps {
   booking: Booking;
   ending: Ending;
+  emergency: ReactNode;
   onRejoin(): void;
 }
 
-export function CallEnded({booking, ending, onRejoin}: CallEndedProps) {
+export function CallEnded({
+  booking,
+  ending,
+  emergency,
+  onRejoin,
+}: CallEndedProps) {
   const {t} = useTranslation();
   const navigation = useNavigation<ScreenProps<'Room'>['navigation']>();
   const now = useNow();
@@ -54,6 +61,7 @@ export function CallEnded({booking, ending, onRejoin}: CallEndedProps) {
           />
         </>
       }>
+      {emergency}
       <View style={styles.middle}>
         {ending.reason === 'failed' && (
           <Banner tone="danger" text={describeFailure(ending.failure)} />

@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import Video from 'lucide-react-native/icons/video';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Booking} from '../../../domain/booking/booking';
@@ -18,6 +19,7 @@ import {useOnline} from '../../store/store';
 import {describeFailure} from '../../utils/toast';
 import {useFormat} from '../../utils/useFormat';
 import {KeyChangeNotice} from '../keys/KeyChangeNotice';
+import {WhereaboutsLink} from '../sharing/SharingLink';
 import {Controls} from './Controls';
 import {DeviceHelp} from './DeviceHelp';
 import {MicrophoneCheck} from './MicrophoneCheck';
@@ -28,11 +30,19 @@ interface LobbyProps {
   booking: Booking;
   peer: {id: string; name: string};
   media: LocalMedia;
+  /** Null for the patient, who gets the way to change their details. */
+  emergency: ReactNode;
   onAdmitted(admission: Admission): void;
 }
 
 /** The check of camera and microphone before joining. */
-export function Lobby({booking, peer, media, onAdmitted}: LobbyProps) {
+export function Lobby({
+  booking,
+  peer,
+  media,
+  emergency,
+  onAdmitted,
+}: LobbyProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const online = useOnline();
@@ -103,6 +113,7 @@ export function Lobby({booking, peer, media, onAdmitted}: LobbyProps) {
           {t('call.lobby.private')}
         </IconLine>
       </Card>
+      {emergency ?? <WhereaboutsLink pair={booking} />}
     </Screen>
   );
 }

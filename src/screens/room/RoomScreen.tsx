@@ -1,13 +1,17 @@
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {otherParty, type Booking} from '../../../domain/booking/booking';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
+import {Sheet} from '../../components/Sheet';
 import type {Admission} from '../../services/call/room';
 import {useBookingQuery} from '../../store/sessions';
 import {useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
+import {useListed} from '../../utils/useListed';
 import {KeyGate} from '../keys/KeyGate';
+import {EmergencyButton} from '../sharing/EmergencyButton';
+import {EmergencyHelp} from '../sharing/EmergencyHelp';
 import {Call} from './Call';
 import {CallEnded, type Ending} from './CallEnded';
 import {Lobby} from './Lobby';
@@ -15,15 +19,16 @@ import {useLocalMedia} from './useLocalMedia';
 
 interface VisitProps {
   booking: Booking;
+  emergency: ReactNode;
   onEnd(ending: Ending): void;
 }
 
 /** From the check before joining until hanging up, with one microphone and camera throughout. */
-function Visit({booking, onEnd}: VisitProps) {
+function Visit({booking, emergency, onEnd}: VisitProps) {
   const media = useLocalMedia();
   const peer = otherParty(booking, useUser().id);
   const [admission, setAdmission] = useState<Admission>();
-  const shared = {booking, media, peer};
+  const shared = {booking, media, peer, emergency};
 
   return admission ? (
     <Call {...shared} admission={admission} onEnd={onEnd} />
@@ -32,31 +37,57 @@ function Visit({booking, onEnd}: VisitProps) {
   );
 }
 
+/** The emergency sheet is drawn here, so that it stays open when the call beneath it fails. */
+function Room({booking}: {booking: Booking}) {
+  const {t} = useTranslation();
+  const [ending, setEnding] = useState<Ending>();
+  const [helping, setHelping] = useState(false);
+  const emergency =
+    useUser().id === booking.therapistId ? (
+      <EmergencyButton pair={booking} onPress={() => setHelping(true)} />
+    ) : null;
+
+  return (
+    <>
+      {ending ? (
+        <CallEnded
+          booking={booking}
+          ending={ending}
+          emergency={emergency}
+          onRejoin={() => setEnding(undefined)}
+        />
+      ) : (
+        <KeyGate title={t('call.lobby.title')}>
+          <Visit booking={booking} emergency={emergency} onEnd={setEnding} />
+        </KeyGate>
+      )}
+      <Sheet
+        visible={helping}
+        title={t('sharing.help.title')}
+        onClose={() => setHelping(false)}>
+        <EmergencyHelp pair={booking} />
+      </Sheet>
+    </>
+  );
+}
+
 export function RoomScreen({route}: ScreenProps<'Room'>) {
   const {t} = useTranslation();
-  const query = useBookingQuery(route.params.bookingId);
-  const [ending, setEnding] = useState<Ending>();
-  const booking = query.data;
+  const {bookingId} = route.params;
+  const query = useBookingQuery(bookingId);
+  // After a start with no connection, the first screen's copy still leads to the emergency details.
+  const listed = useListed(
+    'homeSessions',
+    (found: Booking[]) => found,
+    bookingId,
+  );
+  const booking = query.data ?? listed;
 
-  if (!booking) {
-    return (
-      <Screen title={t('call.title')}>
-        <Loaded query={query}>{() => null}</Loaded>
-      </Screen>
-    );
-  }
-  if (ending) {
-    return (
-      <CallEnded
-        booking={booking}
-        ending={ending}
-        onRejoin={() => setEnding(undefined)}
-      />
-    );
-  }
-  return (
-    <KeyGate title={t('call.lobby.title')}>
-      <Visit booking={booking} onEnd={setEnding} />
-    </KeyGate>
+  return booking ? (
+    <Room booking={booking} />
+  ) : (
+    <Screen title={t('call.title')}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
   );
 }

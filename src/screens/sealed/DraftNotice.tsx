@@ -2,14 +2,14 @@ import {useFocusEffect} from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {nameOf, type OwnList} from '../../../domain/sealing/lists';
+import {nameOf, type SealedList} from '../../../domain/sealing/lists';
 import {Banner} from '../../components/Banner';
 import {showFailure} from '../../utils/toast';
 import {useVault} from '../../utils/useVault';
 import {NEW_ITEM} from './useEditor';
 
 interface DraftNoticeProps {
-  list: OwnList;
+  list: SealedList;
   onOpen(itemId?: string): void;
 }
 

@@ -16,17 +16,23 @@ import type {Editor} from './useEditor';
 
 interface EditorScreenProps<Fields> {
   editor: Editor<Fields>;
-  words: 'journal' | 'notes';
+  words: 'journal' | 'notes' | 'safety' | 'sharing.emergencyDetails';
+  /** What is saved, where that is not the fields as they were typed. */
+  content?: unknown;
+  saveLabel?: string;
   /** Why it cannot be saved as it is. Shown by Save once that has been tried. */
   problem?: string;
   /** Its place in the list, where that is not the time of writing. */
   at?: number;
-  children: ReactNode;
+  /** A function is told whether Save has been tried. */
+  children: ReactNode | ((tried: boolean) => ReactNode);
 }
 
 export function EditorScreen<Fields>({
   editor,
   words,
+  content: edited = editor.fields,
+  saveLabel,
   problem,
   at,
   children,
@@ -39,8 +45,9 @@ export function EditorScreen<Fields>({
   const [tried, setTried] = useState(false);
   const [busy, setBusy] = useState(false);
   const stopAsking = () => setAsking(undefined);
+  const form = typeof children === 'function' ? children(tried) : children;
 
-  async function finish(content: Fields | null) {
+  async function finish(content: unknown) {
     setBusy(true);
     stopAsking();
     try {
@@ -62,10 +69,10 @@ export function EditorScreen<Fields>({
       footer={
         <Field error={tried ? problem : undefined}>
           <Button
-            label={t('common.save')}
+            label={saveLabel ?? t('common.save')}
             busy={busy}
             disabled={editor.loading || !canWrite}
-            onPress={() => (problem ? setTried(true) : finish(editor.fields))}
+            onPress={() => (problem ? setTried(true) : finish(edited))}
           />
         </Field>
       }>
@@ -79,7 +86,7 @@ export function EditorScreen<Fields>({
           }}
         />
       )}
-      {editor.loading ? <Skeleton /> : children}
+      {editor.loading ? <Skeleton /> : form}
       {editor.exists && canWrite && (
         <Button
           variant="danger"

@@ -1,4 +1,3 @@
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import {Fragment, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,6 +5,7 @@ import type {Item} from '../../../domain/sealing/changes';
 import {Card} from '../../components/Card';
 import {IconLine} from '../../components/IconLine';
 import {ShowMore} from '../../components/ShowMore';
+import {QueuedLine} from './QueuedLine';
 import {RefusedChange} from './RefusedChange';
 
 interface ItemCardsProps<Content> {
@@ -31,11 +31,7 @@ export function ItemCards<Content>({
           {item.content ? (
             <Card onPress={() => onOpen(item.id)}>
               {children(item.content, item.at)}
-              {item.state === 'queued' && (
-                <IconLine icon={CloudUpload} variant="small" color="muted">
-                  {t('keys.queued')}
-                </IconLine>
-              )}
+              {item.state === 'queued' && <QueuedLine />}
             </Card>
           ) : (
             <Card>

@@ -1,67 +1,95 @@
 import {useState} from 'react';
 import {revisionOf, type Item} from '../../../domain/sealing/changes';
-import {nameOf, type OwnList} from '../../../domain/sealing/lists';
+import {
+  nameOf,
+  type OwnList,
+  type SealedList,
+} from '../../../domain/sealing/lists';
 import type {Page} from '../../services/vault/lists';
-import {useAppSelector} from '../../store/store';
 import {useDraft} from '../../utils/useDraft';
+import {useListed} from '../../utils/useListed';
 import {useVault} from '../../utils/useVault';
 
 export const NEW_ITEM = 'new';
 
 interface Draft<Fields> {
   fields: Fields;
+  itemId?: string;
   /** The revision and place of the item when the editing began. */
   base: string | null;
   at?: number;
+  /** Other items whose content is in the fields, and which a save therefore deletes. */
+  absorbed: {itemId: string; base: string | null}[];
 }
 
-/** From the list that opened the editor, so that no clinical text travels in a route. */
-const useListedItem = (itemId?: string) =>
-  useAppSelector(({api}) =>
-    Object.values(api.queries)
-      .flatMap(query =>
-        query?.endpointName === 'sealedList' && query.data
-          ? (query.data as Page).items
-          : [],
-      )
-      .find(({id}) => id === itemId),
-  );
-
-/** Edits an item, or starts one from `blank`. What is typed is a sealed draft until it is saved. */
-export function useEditor<Fields>(
-  list: OwnList,
-  itemId: string | undefined,
-  blank: Fields,
+/**
+ * Edits `fields`, which stand for `items`: one, none yet, or several that a save makes into one.
+ * What is typed is a sealed draft, under `draftName`, until it is saved.
+ */
+export function useEditorOf<Fields>(
+  list: SealedList,
+  {items: [item, ...others], fields}: {items: Item[]; fields: Fields},
+  {
+    itemId = item?.id,
+    draftName = NEW_ITEM,
+  }: {itemId?: string; draftName?: string} = {},
 ) {
   const {queue} = useVault();
-  const [item] = useState(useListedItem(itemId) as Item<Fields> | undefined);
   const [draft, setDraft] = useDraft<Draft<Fields>>(
-    `${nameOf(list)}/${itemId ?? NEW_ITEM}`,
+    `${nameOf(list)}/${draftName}`,
   );
   const [touched, setTouched] = useState(false);
-  const {fields, base, at} = draft ?? {
-    fields: item?.content ?? blank,
+  const editing: Draft<Fields> = {
+    fields,
+    itemId,
     base: item ? revisionOf(item) : null,
     at: item?.at,
+    absorbed: others.map(other => ({
+      itemId: other.id,
+      base: revisionOf(other),
+    })),
+    ...draft,
   };
 
   return {
-    fields,
-    at,
+    fields: editing.fields,
+    at: editing.at,
     loading: draft === undefined,
     exists: itemId !== undefined,
     restored: Boolean(draft) && !touched,
     change(changed: Partial<Fields>) {
       setTouched(true);
-      setDraft({fields: {...fields, ...changed}, base, at});
+      setDraft({...editing, fields: {...editing.fields, ...changed}});
     },
     discardDraft: () => setDraft(null),
     /** Queues the content, or a deletion for null. */
-    async submit(content: Fields | null, place = at ?? Date.now()) {
-      await queue.add({list, itemId, base, at: place, content});
+    async submit(content: unknown, at = editing.at ?? Date.now()) {
+      const {base, absorbed} = editing;
+      await queue.add({list, itemId: editing.itemId, base, at, content});
+      for (const other of absorbed) {
+        await queue.add({list, ...other, at, content: null});
+      }
       setDraft(null);
     },
   };
+}
+
+/** Edits an item of a list, or starts one from `blank`. */
+export function useEditor<Fields>(
+  list: OwnList,
+  itemId: string | undefined,
+  blank: Fields,
+) {
+  // From the list that opened the editor, so that no clinical text travels in a route.
+  const [item] = useState(
+    useListed('sealedList', (page: Page<Fields>) => page.items, itemId),
+  );
+
+  return useEditorOf(
+    list,
+    {items: item ? [item] : [], fields: item?.content ?? blank},
+    {itemId, draftName: itemId},
+  );
 }
 
 export type Editor<Fields> = ReturnType<typeof useEditor<Fields>>;

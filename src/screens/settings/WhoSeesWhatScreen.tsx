@@ -6,7 +6,9 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
@@ -23,6 +25,9 @@ const ICONS = {
   journal: BookOpen,
   ownNotes: BookOpen,
   theirNotes: BookOpen,
+  safetyPlan: LifeBuoy,
+  youShare: Share2,
+  theyShare: Share2,
   history: Sparkles,
   messages: MessageCircle,
   video: Video,
@@ -51,14 +56,14 @@ type Page = [Group, (keyof typeof ICONS)[]][];
 
 const PAGES: Record<Role, Page> = {
   patient: [
-    ['onlyYou', ['journal', 'history']],
-    ['yourTherapist', ['messages', 'video', 'theirNotes']],
+    ['onlyYou', ['journal', 'safetyPlan', 'history']],
+    ['yourTherapist', ['messages', 'video', 'youShare', 'theirNotes']],
     ['amaina', ['account', 'questionnaire', 'bookings', 'assistant']],
     ['limits', ['traces', 'code', 'firstUse']],
   ],
   therapist: [
     ['onlyYou', ['ownNotes']],
-    ['yourPatient', ['messages', 'video']],
+    ['yourPatient', ['messages', 'video', 'theyShare']],
     ['amaina', ['account', 'profile', 'earnings', 'calendar']],
     ['limits', ['traces', 'code', 'firstUse']],
   ],
