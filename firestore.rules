@@ -125,10 +125,15 @@ service cloud.firestore {
     }
 
     match /availability/{therapistId} {
+      function isNotice(hours) {
+        return hours is int && hours >= 0 && hours <= 168;
+      }
+
       allow get: if isUser(therapistId);
       allow create, update: if isUser(therapistId)
         && hasRole('therapist')
-        && hasExactly(written(), ['timezone', 'rules', 'exceptions'])
+        && written().keys().hasOnly(['timezone', 'rules', 'exceptions', 'noticeHours'])
+        && isNotice(written().get('noticeHours', 0))
         && isTimeZone(written().timezone)
         && written().rules is list && written().rules.size() <= 70
         && written().exceptions is list && written().exceptions.size() <= 800;
@@ -261,6 +266,14 @@ service cloud.firestore {
           && (resource == null || written().readUpTo >= resource.data.readUpTo)
           && written().readUpTo <= request.time.toMillis();
       }
+    }
+
+    match /carePlans/{planId} {
+      allow read: if isParty(resource.data);
+    }
+
+    match /waitingList/{entryId} {
+      allow read: if isUser(resource.data.patientId);
     }
 
     match /bookings/{bookingId} {

@@ -2,6 +2,7 @@ import type {AssistantRefusal} from './assistant/refusals';
 import type {BookingRefusal} from './booking/refusals';
 import type {CalendarRefusal} from './calendar/refusals';
 import type {CallRefusal} from './call/refusals';
+import type {PlanRefusal} from './plans/refusals';
 import type {RightsRefusal} from './rights/refusals';
 import type {SealingRefusal} from './sealing/refusals';
 import type {VerificationRefusal} from './verification/refusals';
@@ -28,6 +29,7 @@ export type RefusalCode =
   | BookingRefusal
   | CalendarRefusal
   | CallRefusal
+  | PlanRefusal
   | RightsRefusal
   | SealingRefusal
   | VerificationRefusal;

@@ -1,6 +1,7 @@
 import type {Currency} from '../money';
 import {MINUTE} from '../time';
 import type {Attendance} from './attendance';
+import type {Proposal} from './proposal';
 
 export const SESSION_MINUTES = 50;
 export const JOIN_EARLY_MINUTES = 10;
@@ -36,6 +37,11 @@ export interface Booking {
   holdExpiresAt: number | null;
   attendance: Attendance;
   cancellation?: {by: Side; at: number};
+  proposal?: Proposal;
+  /** Its latest move, and how many it has had. */
+  move?: {from: number; at: number; count: number};
+  /** The care plan, and the hour of it, that it was booked for. */
+  plan?: {id: string; at: number};
   createdAt: number;
 }
 

@@ -3,6 +3,7 @@ import {defineCall} from '../serverCall';
 import {HOUR} from '../time';
 import type {Booking, Side} from './booking';
 import {bookingInput} from './checkout';
+import {isExcused, type WithProposal} from './proposal';
 
 export const FREE_CANCELLATION_HOURS = 24;
 
@@ -10,19 +11,27 @@ export const FREE_CANCELLATION_HOURS = 24;
 export const freeCancellationUntil = (startAt: number): number =>
   startAt - FREE_CANCELLATION_HOURS * HOUR;
 
+type Terms = Pick<Booking, 'startAt'> & WithProposal;
+
+/** Whether a patient can cancel or move a session at no cost. */
+export const isFreeToChange = (booking: Terms, now: number): boolean =>
+  now <= freeCancellationUntil(booking.startAt) || isExcused(booking);
+
 /** Once a session has begun, cancelling could only cost a patient the refund for an absent therapist. */
 export const canCancel = (
-  {status, startAt}: Pick<Booking, 'status' | 'startAt'>,
+  booking: Terms & Pick<Booking, 'status'>,
   by: Side,
   now: number,
-): boolean => status === 'confirmed' && (by === 'therapist' || now < startAt);
+): boolean =>
+  booking.status === 'confirmed' &&
+  (by === 'therapist' || now < booking.startAt || isExcused(booking));
 
 export const refundOnCancelling = (
-  {startAt, priceMinor}: Pick<Booking, 'startAt' | 'priceMinor'>,
+  booking: Terms & Pick<Booking, 'priceMinor'>,
   by: Side,
   now: number,
 ): number =>
-  by === 'therapist' || now <= freeCancellationUntil(startAt) ? priceMinor : 0;
+  by === 'therapist' || isFreeToChange(booking, now) ? booking.priceMinor : 0;
 
 export const quoteCancellationCall = defineCall<{refundMinor: number}>()({
   name: 'quoteCancellation',

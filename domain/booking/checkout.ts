@@ -18,6 +18,7 @@ export interface Hold {
   priceMinor: number;
   currency: Currency;
   expiresAt: number;
+  planId?: string;
 }
 
 export const bookingInput = z.strictObject({bookingId: idSchema});
@@ -26,7 +27,12 @@ export const bookingInput = z.strictObject({bookingId: idSchema});
 export const createHoldCall = defineCall<Hold & {serverNow: number}>()({
   name: 'createHold',
   roles: ['patient'],
-  input: z.strictObject({therapistId: idSchema, startAt: instantSchema}),
+  input: z.strictObject({
+    therapistId: idSchema,
+    startAt: instantSchema,
+    /** The care plan that keeps this hour, and sets its price. */
+    planId: idSchema.optional(),
+  }),
   hourlyLimit: 60,
 });
 

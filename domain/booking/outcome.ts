@@ -1,5 +1,6 @@
 import {MINUTE} from '../time';
 import type {Booking, BookingStatus} from './booking';
+import {isExcused} from './proposal';
 
 export const THERAPIST_GRACE_MINUTES = 15;
 
@@ -9,7 +10,7 @@ export interface Outcome {
   refund: boolean;
 }
 
-type Attended = Pick<Booking, 'attendance' | 'startAt'>;
+type Attended = Pick<Booking, 'attendance' | 'startAt' | 'proposal'>;
 
 export function whoJoined({attendance, startAt}: Attended) {
   const {patientAt, therapistAt, connectedAt} = attendance;
@@ -23,6 +24,9 @@ export function whoJoined({attendance, startAt}: Attended) {
 }
 
 export function outcomeAtEnd(booking: Attended): Outcome {
+  if (isExcused(booking)) {
+    return {status: 'refunded', refund: true};
+  }
   const {patient, therapist} = whoJoined(booking);
   if (!patient) {
     return {status: 'no_show', refund: !therapist};

@@ -1,4 +1,5 @@
 import type {Currency} from '../money';
+import type {Booking} from './booking';
 import type {CheckoutFailure} from './refusals';
 
 export type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'refunded';
@@ -7,7 +8,7 @@ export type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'refunded';
 export type RefundStatus = 'owed' | 'pending' | 'succeeded' | 'failed';
 
 /** `payments/{id}`. A payment has its booking's id. */
-export interface Payment {
+export interface Payment extends Pick<Booking, 'plan'> {
   id: string;
   bookingId: string;
   patientId: string;

@@ -1,12 +1,20 @@
 /** Why a checkout ended with nothing charged. */
 export type CheckoutFailure =
-  'slotTaken' | 'holdExpired' | 'cardDeclined' | 'therapistUnavailable';
+  | 'slotTaken'
+  | 'holdExpired'
+  | 'cardDeclined'
+  | 'therapistUnavailable'
+  | 'planHourGone';
 
 export type BookingRefusal =
   | CheckoutFailure
+  | 'hoursAreOpen'
   | 'ownSessionOverlaps'
   | 'paymentIncomplete'
   | 'paymentInProgress'
   | 'paymentsUnavailable'
   | 'refundChanged'
-  | 'tooLateToCancel';
+  | 'sessionChanged'
+  | 'tooLateToCancel'
+  | 'tooLateToMove'
+  | 'tooSoon';

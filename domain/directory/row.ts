@@ -1,3 +1,4 @@
+import {bookableFrom} from '../scheduling/availability';
 import {fold} from '../text';
 import type {Listing} from '../therapist/listing';
 import {DAY, MINUTE} from '../time';
@@ -43,10 +44,11 @@ type Packed = [
   gender: Row['gender'],
   band: Band,
   minutesSinceLastSlot: number[],
+  noticeHours: number,
 ];
 
 /** One short string. It keeps the slots of the packed span, and the first one after it. */
-export function packRow(row: Row, now: number): string {
+export function packRow(row: Row, now: number, noticeHours: number): string {
   const before = (index: number) => row.slots[index - 1] ?? 0;
   const packed: Packed = [
     row.foldedName,
@@ -57,17 +59,26 @@ export function packRow(row: Row, now: number): string {
     row.slots
       .filter((_, index) => before(index) < now + PACKED_SPAN)
       .map((slot, index) => (slot - before(index)) / MINUTE),
+    noticeHours,
   ];
   return JSON.stringify(packed);
 }
 
-/** Leaves out the slots that have passed since the row was packed. */
+/** Leaves out the slots that have come too near since the row was packed. */
 export function unpackRow(id: string, text: string, now: number): Row {
-  const [foldedName, specialties, languages, gender, band, gaps]: Packed =
-    JSON.parse(text);
+  const [
+    foldedName,
+    specialties,
+    languages,
+    gender,
+    band,
+    gaps,
+    noticeHours,
+  ]: Packed = JSON.parse(text);
+  const from = Math.max(now + 1, bookableFrom({noticeHours}, now));
   let minute = 0;
   const slots = gaps
     .map(gap => (minute += gap) * MINUTE)
-    .filter(slot => slot > now);
+    .filter(slot => slot >= from);
   return {id, foldedName, specialties, languages, gender, band, slots};
 }

@@ -5,7 +5,24 @@ import {instantSchema} from '../time';
 export type ReminderKind = 'reminderDay' | 'reminderSoon';
 
 export type SessionKind =
-  ReminderKind | 'booked' | 'cancelled' | 'refunded' | 'refundFailed';
+  | ReminderKind
+  | 'booked'
+  | 'moved'
+  | 'timeProposed'
+  | 'timeKept'
+  | 'cancelled'
+  | 'refunded'
+  | 'refundFailed';
+
+export type PlanKind =
+  | 'planProposed'
+  | 'planAccepted'
+  | 'planLapsed'
+  | 'planEnded'
+  | 'planSkipped'
+  | 'planPaymentDue'
+  | 'planHourReleased'
+  | 'planClockChange';
 
 export type ProfileKind =
   | 'profileApproved'
@@ -16,6 +33,8 @@ export type ProfileKind =
 /** A notice names what happened, and is worded later, in its reader's language and zone. */
 export type NoticeContent =
   | {kind: SessionKind; params: {bookingId: string; startAt: number}}
+  | {kind: PlanKind; params: {planId: string; startAt: number}}
+  | {kind: 'hourOpened'; params: {therapistId: string}}
   | {kind: ProfileKind; params: {revision: number}}
   | {kind: 'message'; params: {threadId: string}}
   | {kind: 'lowAvailability'; params: {days: number}};

@@ -1,6 +1,12 @@
 import {JOIN_EARLY_MINUTES, endOf, type Booking} from '../booking/booking';
+import {openProposal} from '../booking/proposal';
 import {DAY, MINUTE} from '../time';
-import {noticeIdOf, type Notice, type ReminderKind} from './notice';
+import {
+  noticeIdOf,
+  type Notice,
+  type NoticeKind,
+  type ReminderKind,
+} from './notice';
 
 export const REMINDER_KINDS: ReminderKind[] = ['reminderDay', 'reminderSoon'];
 
@@ -9,13 +15,17 @@ export const REMINDER_LEAD: Record<ReminderKind, number> = {
   reminderSoon: JOIN_EARLY_MINUTES * MINUTE,
 };
 
+/** Each move makes a session a new occasion, with reminders of its own. */
+export const occasionOf = ({id, move}: Booking): string =>
+  move ? `${id}_${move.count}` : id;
+
 /**
  * A session's reminders, each dated when it is due. The server and the phone both
  * build them here, which is how the phone knows one that it has already shown.
  */
 export const remindersOf = (booking: Booking, userId: string): Notice[] =>
   REMINDER_KINDS.map(kind => ({
-    id: noticeIdOf({userId, kind, occasion: booking.id}),
+    id: noticeIdOf({userId, kind, occasion: occasionOf(booking)}),
     userId,
     kind,
     params: {bookingId: booking.id, startAt: booking.startAt},
@@ -23,16 +33,38 @@ export const remindersOf = (booking: Booking, userId: string): Notice[] =>
     read: false,
   })).filter(
     ({createdAt}) =>
-      booking.status === 'confirmed' && createdAt >= booking.createdAt,
+      booking.status === 'confirmed' &&
+      createdAt >= (booking.move?.at ?? booking.createdAt),
   );
 
-/** The session that a notice says is coming, if it says so. */
-export const sessionAnnouncedBy = ({kind, params}: Notice) =>
-  kind === 'booked' || kind === 'reminderDay' || kind === 'reminderSoon'
-    ? params
-    : null;
+/** The kinds that say that a session is coming at their `startAt`. */
+const ANNOUNCING: NoticeKind[] = [
+  'booked',
+  'moved',
+  'timeKept',
+  ...REMINDER_KINDS,
+];
 
-export function isOutdated(notice: Notice, now: number): boolean {
-  const session = sessionAnnouncedBy(notice);
-  return session !== null && endOf(session.startAt) <= now;
+export const isOutdated = ({kind, params}: Notice, now: number): boolean =>
+  ANNOUNCING.includes(kind) &&
+  'startAt' in params &&
+  endOf(params.startAt) <= now;
+
+/** Whether a notice names a time that its session no longer has, or is no longer offered. */
+export function isOvertaken(
+  {kind, params}: Notice,
+  booking: Booking,
+  now: number,
+): boolean {
+  const startAt = 'startAt' in params && params.startAt;
+  const proposal = openProposal(booking, now);
+  if (kind === 'timeProposed') {
+    return proposal?.startAt !== startAt;
+  }
+  return (
+    ANNOUNCING.includes(kind) &&
+    (booking.status !== 'confirmed' ||
+      booking.startAt !== startAt ||
+      (kind === 'timeKept' && proposal !== null))
+  );
 }

@@ -45,6 +45,7 @@ export const INVENTORY = {
 
   questionnaireResponses: {owner: 'id', export: true, purge: 'delete'},
   matches: {owner: 'id', export: true, purge: 'delete'},
+  waitingList: {owner: 'patientId', export: true, purge: 'delete'},
   journalEntries: {owner: 'patientId', export: true, purge: 'delete'},
   assistantMessages: {owner: 'patientId', export: true, purge: 'delete'},
 
@@ -72,6 +73,7 @@ export const INVENTORY = {
   },
   messages: {parent: 'threads', export: true, purge: 'withParent'},
   readMarkers: {parent: 'threads', export: true, purge: 'withParent'},
+  carePlans: {owner: 'party', export: true, purge: 'withLastParty'},
   rooms: {owner: 'party', export: false, purge: 'delete'},
   signals: {parent: 'rooms', export: false, purge: 'withParent'},
 

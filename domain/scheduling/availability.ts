@@ -1,9 +1,11 @@
 import {z} from 'zod';
-import {dateSchema, timeZoneSchema} from '../time';
+import {HOUR, dateSchema, timeZoneSchema} from '../time';
 
 export const MINUTES_IN_DAY = 1440;
 export const MAX_RULES = 70;
 export const MAX_EXCEPTIONS = 800;
+const USUAL_NOTICE_HOURS = 1;
+const MAX_NOTICE_HOURS = 168;
 
 const minuteSchema = z.int().min(0).max(MINUTES_IN_DAY);
 
@@ -29,8 +31,20 @@ export const availabilitySchema = z.object({
   timezone: timeZoneSchema,
   rules: z.array(ruleSchema).max(MAX_RULES),
   exceptions: z.array(exceptionSchema).max(MAX_EXCEPTIONS),
+  /** How long before its start an hour stops being offered. */
+  noticeHours: z.int().min(0).max(MAX_NOTICE_HOURS).optional(),
 });
 
 export type AvailabilityRule = z.infer<typeof ruleSchema>;
 export type AvailabilityException = z.infer<typeof exceptionSchema>;
 export type Availability = z.infer<typeof availabilitySchema>;
+
+type WithNotice = Pick<Availability, 'noticeHours'>;
+
+export const noticeHoursOf = (hours: WithNotice | undefined): number =>
+  hours?.noticeHours ?? USUAL_NOTICE_HOURS;
+
+export const bookableFrom = (
+  hours: WithNotice | undefined,
+  now: number,
+): number => now + noticeHoursOf(hours) * HOUR;

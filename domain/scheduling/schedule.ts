@@ -7,9 +7,16 @@ export interface TakenInterval extends Interval {
   expiresAt: number | null;
 }
 
+/** Hours that are kept for someone who has not paid for them: each start, and when it lapses. */
+export type Reservation = Record<number, number>;
+
+/** By the id of the care plan, or of the booking that was proposed a new time. */
+export type Reservations = Record<string, Reservation>;
+
 /** `schedules/{therapistId}`: all of a therapist's upcoming taken time. No client reads it. */
 export interface Schedule {
   taken: TakenInterval[];
+  reserved?: Reservations;
   /** Busy time in their linked calendar, and when it was last read. */
   external?: {busy: Interval[]; checkedAt: number};
 }
@@ -28,10 +35,33 @@ export const intervalOf = (
 export const isLive = ({expiresAt}: TakenInterval, now: number): boolean =>
   expiresAt === null || expiresAt >= now;
 
+/** The starts that a reservation still keeps. It lapses as a hold does. */
+export const keptBy = (
+  reservation: Reservation | undefined,
+  now: number,
+): number[] =>
+  Object.entries(reservation ?? {}).flatMap(([start, expiresAt]) =>
+    expiresAt >= now ? Number(start) : [],
+  );
+
+/** All busy time, less what is one booking's own. */
 export const busyAt = (
   schedule: Schedule | undefined,
   now: number,
+  ownId?: string,
 ): Interval[] => [
-  ...(schedule?.taken ?? []).filter(taken => isLive(taken, now)),
+  ...(schedule?.taken ?? []).filter(
+    taken => taken.bookingId !== ownId && isLive(taken, now),
+  ),
+  ...Object.entries(schedule?.reserved ?? {})
+    .flatMap(([id, reservation]) =>
+      id === ownId ? [] : keptBy(reservation, now),
+    )
+    .map(start => ({start, end: endOf(start)})),
   ...(schedule?.external?.busy ?? []),
 ];
+
+export const withoutHolds = (schedule: Schedule | undefined): Schedule => ({
+  ...schedule,
+  taken: (schedule?.taken ?? []).filter(({expiresAt}) => expiresAt === null),
+});

@@ -5,6 +5,7 @@ import {defineCall} from '../serverCall';
 import {DAY, MINUTE, dayNumber, firstInstantFrom, instantsOfDay} from '../time';
 import {
   MINUTES_IN_DAY,
+  bookableFrom,
   type Availability,
   type AvailabilityException,
 } from './availability';
@@ -31,7 +32,7 @@ const minutesOf = ({
   end: endMinute ?? MINUTES_IN_DAY,
 });
 
-/** The sorted starts of every session that could be booked in a range. */
+/** The sorted starts of every session that fits in a range. */
 export function listFreeSlots({
   timezone,
   now,
@@ -95,6 +96,14 @@ export function listFreeSlots({
   }
   return withoutClosed(starts, mergeIntervals(closed));
 }
+
+/** The free starts that a patient is offered: after the minimum notice, and within the bookable days. */
+export const listBookableSlots = (query: SlotQuery): number[] =>
+  listFreeSlots({
+    ...query,
+    from: Math.max(query.from, bookableFrom(query, query.now)),
+    to: Math.min(query.to, query.now + BOOKABLE_DAYS * DAY),
+  });
 
 /** Both lists are sorted, so one pass over each is enough. */
 function withoutClosed(starts: number[], closed: Interval[]): number[] {

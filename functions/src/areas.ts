@@ -9,11 +9,13 @@ import {earnings} from './earnings';
 import {matching} from './matching';
 import {messages} from './messages';
 import {notices} from './notices';
+import {plans} from './plans';
 import {practice} from './practice';
 import {rights} from './rights';
 import {scheduling} from './scheduling';
 import {threads} from './threads';
 import {verification} from './verification';
+import {waiting} from './waiting';
 
 const areas: Area[] = Object.values({
   account,
@@ -24,6 +26,8 @@ const areas: Area[] = Object.values({
   practice,
   call,
   booking,
+  plans,
+  waiting,
   earnings,
   rights,
   scheduling,

@@ -27,8 +27,13 @@ export type Routes = {
   Browse: undefined;
   TherapistProfile: {therapistId: string};
 
-  Checkout: {therapistId: string; startAt: number};
+  Checkout: {therapistId: string; startAt: number; planId?: string};
   SessionDetail: {bookingId: string};
+  MoveSession: {bookingId: string};
+  CarePlan: {planId: string};
+  CarePlans: undefined;
+  /** `continues` names the plan whose hour it carries on. */
+  ProposePlan: {patientId: string; continues?: string};
   Payments: undefined;
   Earnings: undefined;
   PayoutAccount: undefined;

@@ -14,6 +14,7 @@ import {Refusal} from '../../../domain/refusal';
 import {MINUTE} from '../../../domain/time';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
+import {endPlansWith} from '../plans/endPlan';
 import {bookings} from './bookings';
 import {closeSession, type Closing} from './closeSession';
 import {settlePayment} from './settlePayment';
@@ -81,7 +82,7 @@ async function cancelFor(context: Context, side: Side, {id, status}: Booking) {
 }
 
 /**
- * Cancels someone's unfinished sessions and holds as if they had done it
+ * Cancels someone's plans, unfinished sessions and holds as if they had done it
  * themselves. Withdraw a therapist's listing first, so that no new one appears.
  */
 export async function cancelFutureSessions(
@@ -90,6 +91,9 @@ export async function cancelFutureSessions(
 ): Promise<void> {
   const failures: unknown[] = [];
   for (const side of ['therapist', 'patient'] as const) {
+    await endPlansWith(context, `${side}Id`, userId, side).catch(failure =>
+      failures.push(failure),
+    );
     const {docs} = await bookings(context.db)
       .where(`${side}Id`, '==', userId)
       .where('status', 'in', ['held', 'confirmed'])

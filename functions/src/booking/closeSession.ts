@@ -1,9 +1,11 @@
 import type {Booking} from '../../../domain/booking/booking';
 import type {Outcome} from '../../../domain/booking/outcome';
+import {hourStateAfter} from '../../../domain/plans/course';
 import {Refusal} from '../../../domain/refusal';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
-import {schedules} from '../scheduling/hours';
+import {followInPlan} from '../plans/planSessions';
+import {readHours} from '../scheduling/hours';
 import {bookings} from './bookings';
 import {retryOnConflict} from './conflicts';
 import {changePayment, readPayment} from './payments';
@@ -42,8 +44,10 @@ export async function closeSession(
         ? {refund: {status: 'owed', attempt: 1}, settleAt: now()}
         : {share: 'owed'},
     ).update(stored.ref, changes, {lastUpdateTime: stored.updateTime});
-    const schedule = await schedules(db).doc(booking.therapistId).get();
-    writeInterval(batch, schedule, id, null, now());
+    const hours = await readHours(db, booking.therapistId);
+    const state = hourStateAfter(closing);
+    const reserved = await followInPlan(context, batch, hours, booking, state);
+    writeInterval(batch, hours.schedule, id, null, now(), reserved);
     await batch.commit();
     return refund;
   });

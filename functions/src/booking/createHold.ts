@@ -6,6 +6,7 @@ import {
   holdExpiry,
   type Hold,
 } from '../../../domain/booking/checkout';
+import type {CarePlan} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import {intervalOf} from '../../../domain/scheduling/schedule';
 import {MINUTE} from '../../../domain/time';
@@ -15,6 +16,7 @@ import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {once} from '../core/once';
 import {readDocument} from '../core/readDocument';
+import {readPlan, requirePayable} from '../plans/planSessions';
 import {readHours, type Hours} from '../scheduling/hours';
 import {bookings} from './bookings';
 import {commitUnlessRivalled, retryOnConflict} from './conflicts';
@@ -23,7 +25,7 @@ import {checkouts, payments} from './payments';
 import {settlePayment} from './settlePayment';
 import {takeInterval} from './takeInterval';
 
-type Slot = Pick<Hold, 'therapistId' | 'startAt'>;
+type Slot = Pick<Hold, 'therapistId' | 'startAt' | 'planId'>;
 
 export const ownSessionsAround = (
   {db}: Context,
@@ -35,7 +37,7 @@ export const ownSessionsAround = (
     .where('status', '==', 'confirmed')
     .where('startAt', '>', startAt - SESSION_MINUTES * MINUTE)
     .where('startAt', '<', endOf(startAt))
-    .limit(1)
+    .select()
     .get();
 
 async function writeHold(
@@ -43,12 +45,16 @@ async function writeHold(
   patient: User,
   slot: Slot,
   hours: Hours,
+  plan: CarePlan | undefined,
 ): Promise<Hold> {
   const {db, now} = context;
-  const {startAt} = slot;
+  const {startAt, planId} = slot;
   const {listing, offered} = hours;
   if (!listing || !offered) {
     throw new Refusal(listing ? 'slotTaken' : 'therapistUnavailable');
+  }
+  if (planId) {
+    requirePayable(plan, {...slot, patientId: patient.id}, now());
   }
   const expiresAt = holdExpiry(startAt, now());
   const {booking, payment} = draftBooking(context, {
@@ -57,12 +63,13 @@ async function writeHold(
     timezone: offered.timezone,
     startAt,
     expiresAt,
+    plan,
   });
   const {id, priceMinor, currency} = booking;
   const hold = {...slot, bookingId: id, priceMinor, currency, expiresAt};
 
   const batch = db.batch();
-  takeInterval(batch, hours, intervalOf(booking, expiresAt), now());
+  takeInterval(batch, hours, intervalOf(booking, expiresAt), now(), {planId});
   batch
     .create(checkouts(db).doc(patient.id), hold)
     .create(bookings(db).doc(id), booking)
@@ -73,7 +80,7 @@ async function writeHold(
 
 function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
   const {db, now} = context;
-  const {therapistId, startAt} = slot;
+  const {therapistId, startAt, planId} = slot;
   // A rival's write changes neither of these, so a conflict does not repeat them.
   const checkPatient = once(() =>
     Promise.all([
@@ -83,8 +90,9 @@ function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
   );
 
   return retryOnConflict(async () => {
-    const [hours, checkout, [overlapping]] = await Promise.all([
+    const [hours, plan, checkout, [overlapping]] = await Promise.all([
       readHours(db, therapistId),
+      readPlan(context, planId),
       readDocument(checkouts(db).doc(patient.id)),
       checkPatient(),
     ]);
@@ -92,7 +100,9 @@ function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
     const earlier = checkout.data();
     if (earlier) {
       const isSame =
-        earlier.therapistId === therapistId && earlier.startAt === startAt;
+        earlier.therapistId === therapistId &&
+        earlier.startAt === startAt &&
+        earlier.planId === planId;
       if (isSame && earlier.expiresAt > now()) {
         return earlier;
       }
@@ -113,6 +123,7 @@ function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
       patient,
       slot,
       await refreshBusyIfStale(context, hours),
+      plan,
     );
   });
 }

@@ -4,6 +4,7 @@ import {SESSION_MINUTES, type Booking} from '../../../domain/booking/booking';
 import type {Payment} from '../../../domain/booking/payment';
 import {monthOf} from '../../../domain/earnings/ledger';
 import {percentOf} from '../../../domain/money';
+import type {CarePlan} from '../../../domain/plans/plan';
 import type {Listing} from '../../../domain/therapist/listing';
 import {localDate} from '../../../domain/time';
 import type {Context} from '../core/context';
@@ -16,15 +17,16 @@ interface Terms {
   timezone: string;
   startAt: number;
   expiresAt: number;
+  plan?: CarePlan;
 }
 
-/** A held booking and its unpaid payment, at the listed price. Nothing is written. */
+/** A held booking and its unpaid payment, at its plan's price or the listed one. Nothing is written. */
 export function draftBooking(
   {db, now, settings}: Context,
-  {patient, listing, timezone, startAt, expiresAt}: Terms,
+  {patient, listing, timezone, startAt, expiresAt, plan}: Terms,
 ): {booking: Booking; payment: Payment} {
   const {id} = bookings(db).doc();
-  const {priceMinor, currency} = listing;
+  const {priceMinor, currency} = plan ?? listing;
   const shared = {
     id,
     patientId: patient.id,
@@ -33,6 +35,7 @@ export function draftBooking(
     startAt,
     currency,
     createdAt: now(),
+    ...(plan && {plan: {id: plan.id, at: startAt}}),
   };
   return {
     booking: {

@@ -3,6 +3,7 @@ import {cancelBooking, quoteCancellation} from './cancel';
 import {createHold} from './createHold';
 import {listFailedRefunds, retryRefund} from './failedRefunds';
 import {onBookingEnd, sweepPayments} from './jobs';
+import {listNewTimes, moveBooking, proposeTime, withdrawProposal} from './move';
 import {confirmBooking, releaseHold, startPayment} from './pay';
 import {issueReceipt} from './receipts';
 import {paymentWebhook} from './webhook';
@@ -15,6 +16,10 @@ export const booking: Area = {
     confirmBooking,
     quoteCancellation,
     cancelBooking,
+    listNewTimes,
+    moveBooking,
+    proposeTime,
+    withdrawProposal,
   ],
   jobs: [sweepPayments, onBookingEnd],
   followers: [{collection: 'bookings', run: issueReceipt}],

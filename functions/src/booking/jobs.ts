@@ -1,5 +1,6 @@
 import {SESSION_MINUTES, endOf} from '../../../domain/booking/booking';
 import {outcomeAtEnd} from '../../../domain/booking/outcome';
+import {openProposal} from '../../../domain/booking/proposal';
 import {MINUTE} from '../../../domain/time';
 import type {Job} from '../core/area';
 import {forEachDocument} from '../core/paging';
@@ -37,7 +38,8 @@ export const onBookingEnd: Job = {
       ({id}) =>
         closeSession(context, id, booking =>
           booking.status === 'confirmed' &&
-          endOf(booking.startAt) <= context.now()
+          endOf(booking.startAt) <= context.now() &&
+          !openProposal(booking, context.now())
             ? outcomeAtEnd(booking)
             : null,
         ),

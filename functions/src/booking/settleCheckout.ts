@@ -1,10 +1,20 @@
 import type {CheckoutFailure} from '../../../domain/booking/refusals';
 import {intervalOf} from '../../../domain/scheduling/schedule';
 import type {Context} from '../core/context';
+import {
+  followInPlan,
+  readPlan,
+  stillAwaitsPayment,
+} from '../plans/planSessions';
 import {readHours, schedules} from '../scheduling/hours';
 import {bookings} from './bookings';
 import {changePayment, checkouts, type PaymentAsRead} from './payments';
-import {canTake, takeInterval, writeInterval} from './takeInterval';
+import {
+  canTake,
+  takeInterval,
+  writeInterval,
+  writeReservations,
+} from './takeInterval';
 
 /** Frees the slot. The failed payment stays due until its charge is cancelled. */
 async function abandon(
@@ -29,23 +39,31 @@ async function abandon(
 /** Pinning and abandoning both change the payment, so only one of them can win. */
 async function pin(context: Context, read: PaymentAsRead) {
   const {db} = context;
-  const hours = await readHours(db, read.payment.therapistId);
+  const planId = read.payment.plan?.id;
+  const [hours, plan] = await Promise.all([
+    readHours(db, read.payment.therapistId),
+    readPlan(context, planId),
+  ]);
   const interval = intervalOf(read.payment, null);
   const now = context.now();
   if (!hours.listing) {
     return abandon(context, read, 'therapistUnavailable');
   }
-  if (!canTake(hours, interval, now)) {
+  if (plan && !stillAwaitsPayment(plan, interval.start)) {
+    return abandon(context, read, 'planHourGone');
+  }
+  if (!canTake(hours, interval, now, planId)) {
     return abandon(context, read, 'slotTaken');
   }
   const batch = changePayment(db, read, {pinned: true});
-  takeInterval(batch, hours, interval, now);
+  takeInterval(batch, hours, interval, now, {planId});
   await batch.commit();
 }
 
-async function confirm({db, now}: Context, read: PaymentAsRead) {
-  const {bookingId, patientId} = read.payment;
-  await changePayment(db, read, {
+async function confirm(context: Context, read: PaymentAsRead) {
+  const {db, now} = context;
+  const {bookingId, patientId, therapistId, plan} = read.payment;
+  const batch = changePayment(db, read, {
     status: 'succeeded',
     paidAt: now(),
     settleAt: null,
@@ -55,8 +73,16 @@ async function confirm({db, now}: Context, read: PaymentAsRead) {
       status: 'confirmed',
       holdExpiresAt: null,
     })
-    .delete(checkouts(db).doc(patientId))
-    .commit();
+    .delete(checkouts(db).doc(patientId));
+  if (plan) {
+    const hours = await readHours(db, therapistId);
+    writeReservations(
+      batch,
+      hours.schedule,
+      await followInPlan(context, batch, hours, read.payment, 'paid'),
+    );
+  }
+  await batch.commit();
 }
 
 async function hasLapsed({db, now}: Context, bookingId: string) {

@@ -1,6 +1,14 @@
-import type {WriteBatch} from 'firebase-admin/firestore';
+import {FieldValue, type WriteBatch} from 'firebase-admin/firestore';
 import {Refusal} from '../../../domain/refusal';
-import {isLive, type TakenInterval} from '../../../domain/scheduling/schedule';
+import {bookableFrom} from '../../../domain/scheduling/availability';
+import {overlaps} from '../../../domain/scheduling/intervals';
+import {
+  busyAt,
+  isLive,
+  keptBy,
+  type Reservations,
+  type TakenInterval,
+} from '../../../domain/scheduling/schedule';
 import {defineCollection} from '../core/collection';
 import {freeSlots, type Hours} from '../scheduling/hours';
 
@@ -11,15 +19,41 @@ const heldIn = (taken: TakenInterval[]) =>
   taken.filter(({expiresAt}) => expiresAt !== null);
 
 /**
- * Sets the time that a booking occupies, or frees it with null, and drops what
- * has lapsed or ended. The batch commits only if the schedule is still as read.
+ * Sets what each of these plans or bookings has reserved. The batch commits only
+ * if the schedule is still as read, and so can write to it only once.
  */
+export function writeReservations(
+  batch: WriteBatch,
+  schedule: Hours['schedule'],
+  reserved: Reservations,
+  taken?: TakenInterval[],
+): void {
+  const kept = Object.fromEntries(
+    Object.entries(reserved).filter(([, starts]) => Object.keys(starts).length),
+  );
+  if (!schedule.exists) {
+    batch.create(schedule.ref, {taken: taken ?? [], reserved: kept});
+    return;
+  }
+  const fields = Object.keys(reserved).map(id => [
+    `reserved.${id}`,
+    kept[id] ?? FieldValue.delete(),
+  ]);
+  batch.update(
+    schedule.ref,
+    {...(taken && {taken}), ...Object.fromEntries(fields)},
+    {lastUpdateTime: schedule.updateTime},
+  );
+}
+
+/** Sets the time that a booking occupies, or frees it with null, and drops what has lapsed or ended. */
 export function writeInterval(
   batch: WriteBatch,
   schedule: Hours['schedule'],
   bookingId: string,
   interval: TakenInterval | null,
   now: number,
+  reserved: Reservations = {},
 ): void {
   const before = schedule.data()?.taken ?? [];
   const kept = before.filter(
@@ -27,11 +61,7 @@ export function writeInterval(
       other.bookingId !== bookingId && other.end > now && isLive(other, now),
   );
   const taken = interval ? [...kept, interval] : kept;
-  if (schedule.exists) {
-    batch.update(schedule.ref, {taken}, {lastUpdateTime: schedule.updateTime});
-  } else {
-    batch.create(schedule.ref, {taken});
-  }
+  writeReservations(batch, schedule, {...reserved, [bookingId]: {}}, taken);
 
   const holdAt = (start: number) =>
     holds(schedule.ref.firestore).doc(`${schedule.id}_${start}`);
@@ -50,18 +80,28 @@ export function writeInterval(
   dropped.forEach(start => batch.delete(holdAt(start)));
 }
 
-/** Whether a booking may have a slot: it is free, or that booking holds it already. */
-export const canTake = (
+/** Whether a booking may have a slot: it holds it already, it is kept for it or its plan, or it is free. */
+export function canTake(
   hours: Hours,
-  {bookingId, start}: TakenInterval,
+  wanted: TakenInterval,
   now: number,
-): boolean =>
-  hours.schedule
-    .data()
-    ?.taken.some(
-      own =>
-        own.bookingId === bookingId && own.start === start && isLive(own, now),
-    ) || freeSlots(hours, now, start, start + 1).length > 0;
+  planId?: string,
+): boolean {
+  const {bookingId, start} = wanted;
+  const schedule = hours.schedule.data();
+  const inTheWay = (schedule?.taken ?? []).filter(
+    taken => isLive(taken, now) && overlaps(taken, wanted),
+  );
+  if (inTheWay.some(taken => taken.bookingId !== bookingId)) {
+    return false;
+  }
+  return (
+    inTheWay.some(own => own.start === start) ||
+    keptBy(schedule?.reserved?.[planId ?? bookingId], now).includes(start) ||
+    freeSlots(hours, now, start, start + 1, busyAt(schedule, now, bookingId))
+      .length > 0
+  );
+}
 
 /** Gives a slot to a booking, in place of any that it had. Every way of getting a therapist's time goes through here. */
 export function takeInterval(
@@ -69,9 +109,13 @@ export function takeInterval(
   hours: Hours,
   interval: TakenInterval,
   now: number,
+  {planId, reserved}: {planId?: string; reserved?: Reservations} = {},
 ): void {
-  if (!canTake(hours, interval, now)) {
-    throw new Refusal('slotTaken');
+  const {bookingId, start} = interval;
+  if (!canTake(hours, interval, now, planId)) {
+    throw new Refusal(
+      start < bookableFrom(hours.offered, now) ? 'tooSoon' : 'slotTaken',
+    );
   }
-  writeInterval(batch, hours.schedule, interval.bookingId, interval, now);
+  writeInterval(batch, hours.schedule, bookingId, interval, now, reserved);
 }

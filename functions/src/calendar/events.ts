@@ -43,9 +43,13 @@ async function mirrorInto(
     await (booking.status === 'confirmed'
       ? account.putEvent(calendarId, event, title)
       : account.deleteEvent(calendarId, event.id));
-    // A cancellation's own write may have reached Google before this one.
+    // A cancellation's or a move's own write may have reached Google before this one.
     const present = (await bookings(db).doc(booking.id).get()).data();
-    if (present && present.status !== booking.status && event.end > now()) {
+    if (
+      present &&
+      endOf(present.startAt) > now() &&
+      (present.status !== booking.status || present.startAt !== booking.startAt)
+    ) {
       await mirror(present);
     }
   };

@@ -13,6 +13,7 @@ export interface Job {
 export const WATCHED = {
   onBookingWrite: 'bookings',
   onPaymentWrite: 'payments',
+  onPlanWrite: 'carePlans',
   onAuditEntry: 'auditLog',
   onAvailabilityWrite: 'availability',
   onThreadActivity: 'threads/{threadId}/{part}',

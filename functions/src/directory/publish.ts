@@ -1,30 +1,39 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {packRow, rowOf} from '../../../domain/directory/row';
+import {noticeHoursOf} from '../../../domain/scheduling/availability';
 import type {Listing} from '../../../domain/therapist/listing';
 import type {Context} from '../core/context';
-import {readHours, unbookedSlots} from '../scheduling/hours';
+import {readHours, unbookedSlots, type Hours} from '../scheduling/hours';
+import {tellWhoWaits} from '../waiting/waitingList';
 import {listings} from './listings';
 import {shardOf} from './shards';
 
+const packedRowOf = (hours: Hours, now: number) =>
+  hours.listing
+    ? packRow(
+        rowOf(hours.listing, unbookedSlots(hours, now)),
+        now,
+        noticeHoursOf(hours.offered),
+      )
+    : null;
+
 /**
- * Brings a therapist's row in line with their listing, hours and schedule. It
- * reads again after writing, so that of two racing refreshes the later writer
- * ends on the present state. A transaction would lock the schedule against holds.
+ * Brings a therapist's row and waiting list in line with their listing, hours and
+ * schedule. It reads again after writing, so that of two racing refreshes the later
+ * writer ends on the present state. A transaction would lock the schedule against holds.
  */
 export async function refreshDirectoryRow(
-  {db, now}: Context,
+  context: Context,
   therapistId: string,
 ): Promise<void> {
-  const time = now();
-  const readRow = async () => {
+  const {db} = context;
+  const time = context.now();
+  for (let written: string | null | undefined; ;) {
     const hours = await readHours(db, therapistId);
-    return hours.listing
-      ? packRow(rowOf(hours.listing, unbookedSlots(hours, time)), time)
-      : null;
-  };
-
-  let written: string | null | undefined;
-  for (let row = await readRow(); row !== written; row = await readRow()) {
+    const row = packedRowOf(hours, time);
+    if (row === written) {
+      return tellWhoWaits(context, hours);
+    }
     await shardOf(db, therapistId).set(
       {[therapistId]: row ?? FieldValue.delete()},
       {merge: true},

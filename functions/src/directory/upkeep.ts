@@ -1,6 +1,7 @@
 import {bookings} from '../booking/bookings';
 import type {Follower, Job} from '../core/area';
 import {scanResumably} from '../core/paging';
+import {readPlan} from '../plans/planSessions';
 import {listings} from './listings';
 import {refreshDirectoryRow} from './publish';
 
@@ -16,6 +17,16 @@ export const followBookings: Follower = {
     const booking = (await bookings(context.db).doc(bookingId).get()).data();
     if (booking && booking.status !== 'held') {
       await refreshDirectoryRow(context, booking.therapistId);
+    }
+  },
+};
+
+export const followPlans: Follower = {
+  collection: 'carePlans',
+  async run(context, planId) {
+    const plan = await readPlan(context, planId);
+    if (plan) {
+      await refreshDirectoryRow(context, plan.therapistId);
     }
   },
 };

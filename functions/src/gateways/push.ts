@@ -28,6 +28,8 @@ export const noticePreferences =
 const USUAL_WAIT = 15 * MINUTE;
 const OTHER_WAITS: Partial<Record<NoticeKind, number>> = {
   cancelled: 0,
+  timeProposed: 0,
+  hourOpened: 0,
   reminderSoon: 5 * MINUTE,
   reminderDay: 2 * HOUR,
   lowAvailability: 6 * HOUR,

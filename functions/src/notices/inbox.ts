@@ -2,6 +2,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {
   readAllNoticesCall,
   readNoticesCall,
+  type Notice,
 } from '../../../domain/notices/notice';
 import {Refusal} from '../../../domain/refusal';
 import {retryOnConflict} from '../booking/conflicts';
@@ -22,6 +23,31 @@ export const markRead = (db: Firestore, userId: string, ids: string[]) =>
       }),
     ),
   );
+
+/**
+ * Lists the unread notices about a session or a plan, and returns the way to take out
+ * of the tray those that are no longer true. Call it before reading their subject,
+ * so that no notice is judged by a state older than itself.
+ */
+export async function noticesAbout(
+  db: Firestore,
+  subject: 'bookingId' | 'planId',
+  id: string,
+) {
+  const {docs} = await notifications(db)
+    .where(`params.${subject}`, '==', id)
+    .where('read', '==', false)
+    .get();
+  return {
+    retire: (isUntrue: (notice: Notice) => boolean) =>
+      Promise.all(
+        docs
+          .map(notice => notice.data())
+          .filter(isUntrue)
+          .map(notice => markRead(db, notice.userId, [notice.id])),
+      ),
+  };
+}
 
 export const readNotices = handle(
   readNoticesCall,

@@ -3,6 +3,7 @@ import {announceDecision} from './decisions';
 import {readAllNotices, readNotices} from './inbox';
 import {mailUnreadNotices} from './mail';
 import {announceMessage} from './messages';
+import {announcePlan} from './plans';
 import {sendReminders} from './reminders';
 import {announceBooking, announceRefund} from './sessions';
 
@@ -12,6 +13,7 @@ export const notices: Area = {
   followers: [
     announceBooking,
     announceRefund,
+    announcePlan,
     announceMessage,
     announceDecision,
   ],

@@ -1,10 +1,6 @@
-import type {Firestore} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/account/user';
 import type {Notice} from '../../../domain/notices/notice';
-import {
-  isOutdated,
-  sessionAnnouncedBy,
-} from '../../../domain/notices/reminders';
+import {isOutdated, isOvertaken} from '../../../domain/notices/reminders';
 import {describeNotice} from '../../../domain/notices/words';
 import {
   wants,
@@ -40,7 +36,7 @@ function mailOf(notice: Notice, user: User): Mail {
 }
 
 async function deservesMail(
-  db: Firestore,
+  {db, now}: Context,
   notice: Notice,
   preferences: NoticePreferences,
 ): Promise<boolean> {
@@ -56,12 +52,13 @@ async function deservesMail(
       (await readUpTo(db, notice.params.threadId, notice.userId))
     );
   }
-  const session = sessionAnnouncedBy(notice);
-  if (notice.read || !session) {
+  if (notice.read || !('bookingId' in notice.params)) {
     return !notice.read;
   }
-  const booking = await bookings(db).doc(session.bookingId).get();
-  return booking.data()?.status === 'confirmed';
+  const booking = (
+    await bookings(db).doc(notice.params.bookingId).get()
+  ).data();
+  return !booking || !isOvertaken(notice, booking, now());
 }
 
 /** Puts off the next try of a notice that is due, so that only one caller mails it. */
@@ -91,7 +88,7 @@ export async function mailNotice(context: Context, id: string): Promise<void> {
     if (
       recipient &&
       !isOutdated(notice, now()) &&
-      (await deservesMail(db, notice, recipient.preferences))
+      (await deservesMail(context, notice, recipient.preferences))
     ) {
       await mail.send(mailOf(notice, recipient.user));
     }

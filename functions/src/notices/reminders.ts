@@ -1,6 +1,7 @@
 import {
   REMINDER_KINDS,
   REMINDER_LEAD,
+  occasionOf,
   remindersOf,
 } from '../../../domain/notices/reminders';
 import {MINUTE} from '../../../domain/time';
@@ -30,7 +31,9 @@ export const sendReminders: Job = {
             [booking.patientId, booking.therapistId]
               .flatMap(userId => remindersOf(booking, userId))
               .filter(reminder => reminder.kind === kind)
-              .map(reminder => push.send({...reminder, occasion: booking.id})),
+              .map(reminder =>
+                push.send({...reminder, occasion: occasionOf(booking)}),
+              ),
           );
         },
       );

@@ -1,19 +1,20 @@
 import {endOf, type Booking} from '../../../domain/booking/booking';
+import {openProposal} from '../../../domain/booking/proposal';
 import {noticeIdOf} from '../../../domain/notices/notice';
-import {REMINDER_KINDS} from '../../../domain/notices/reminders';
+import {isOvertaken, occasionOf} from '../../../domain/notices/reminders';
 import {bookings} from '../booking/bookings';
 import {payments} from '../booking/payments';
 import type {Follower} from '../core/area';
 import type {Context} from '../core/context';
-import {markRead} from './inbox';
+import {markRead, noticesAbout} from './inbox';
 import {mailNotice} from './mail';
 
 async function tellParty(context: Context, booking: Booking, userId: string) {
   const {db, push} = context;
-  const {id, startAt, status, cancellation} = booking;
+  const {id, startAt, status, cancellation, move} = booking;
   const about = {
     userId,
-    occasion: id,
+    occasion: occasionOf(booking),
     params: {bookingId: id, startAt},
     createdAt: context.now(),
   };
@@ -24,35 +25,55 @@ async function tellParty(context: Context, booking: Booking, userId: string) {
       kind: 'cancelled',
       read: booking[`${cancellation.by}Id`] === userId,
     });
-    // Whatever still says that the session is coming leaves the tray.
-    await markRead(
-      db,
-      userId,
-      ['booked' as const, ...REMINDER_KINDS].map(kind =>
-        noticeIdOf({...about, kind}),
-      ),
-    );
     await mailNotice(context, noticeIdOf({...about, kind: 'cancelled'}));
   } else if (status === 'confirmed' && endOf(startAt) > about.createdAt) {
-    // The patient's e-mail is their receipt.
+    // The patient did it themselves, and their e-mail is their receipt.
+    const isPatient = userId === booking.patientId;
     await push.send({
       ...about,
-      kind: 'booked',
-      neverMail: userId === booking.patientId,
+      kind: move ? 'moved' : 'booked',
+      read: isPatient && move !== undefined,
+      neverMail: isPatient,
     });
+  }
+}
+
+async function tellOfProposal({push, now}: Context, booking: Booking) {
+  const {id: bookingId, patientId, startAt, status, proposal} = booking;
+  const about = {
+    userId: patientId,
+    occasion: `${bookingId}_${proposal?.at}`,
+    createdAt: now(),
+  };
+  const open = openProposal(booking, now());
+  if (open) {
+    await push.send({
+      ...about,
+      kind: 'timeProposed',
+      params: {bookingId, startAt: open.startAt},
+    });
+  } else if (
+    proposal?.withdrawn &&
+    status === 'confirmed' &&
+    endOf(startAt) > now()
+  ) {
+    await push.send({...about, kind: 'timeKept', params: {bookingId, startAt}});
   }
 }
 
 export const announceBooking: Follower = {
   collection: 'bookings',
   async run(context, id) {
-    const booking = (await bookings(context.db).doc(id).get()).data();
+    const {db, now} = context;
+    const earlier = await noticesAbout(db, 'bookingId', id);
+    const booking = (await bookings(db).doc(id).get()).data();
     if (booking) {
-      await Promise.all(
-        [booking.patientId, booking.therapistId].map(userId =>
-          tellParty(context, booking, userId),
-        ),
-      );
+      await Promise.all([
+        earlier.retire(notice => isOvertaken(notice, booking, now())),
+        tellParty(context, booking, booking.patientId),
+        tellParty(context, booking, booking.therapistId),
+        tellOfProposal(context, booking),
+      ]);
     }
   },
 };

@@ -3,10 +3,13 @@ import {
   availabilitySchema,
   type Availability,
 } from '../../../domain/scheduling/availability';
-import {busyAt, type Schedule} from '../../../domain/scheduling/schedule';
-import {BOOKABLE_DAYS, listFreeSlots} from '../../../domain/scheduling/slots';
+import {
+  busyAt,
+  withoutHolds,
+  type Schedule,
+} from '../../../domain/scheduling/schedule';
+import {listBookableSlots} from '../../../domain/scheduling/slots';
 import type {Listing} from '../../../domain/therapist/listing';
-import {DAY} from '../../../domain/time';
 import {defineCollection} from '../core/collection';
 import {readDocument} from '../core/readDocument';
 import {listings} from '../directory/listings';
@@ -40,7 +43,7 @@ export async function readHours(
   };
 }
 
-/** Free starts from `from` until `to`, never past the bookable days. */
+/** The starts that can be booked, from `from` until `to`. */
 export const freeSlots = (
   {offered, schedule}: Hours,
   now: number,
@@ -48,16 +51,14 @@ export const freeSlots = (
   to = Infinity,
   busy = busyAt(schedule.data(), now),
 ): number[] =>
-  offered
-    ? listFreeSlots({
-        ...offered,
-        now,
-        from,
-        to: Math.min(to, now + BOOKABLE_DAYS * DAY),
-        busy,
-      })
-    : [];
+  offered ? listBookableSlots({...offered, now, from, to, busy}) : [];
 
 /** The free starts once every hold has lapsed. */
 export const unbookedSlots = (hours: Hours, now: number): number[] =>
-  freeSlots(hours, now, now, Infinity, busyAt(hours.schedule.data(), Infinity));
+  freeSlots(
+    hours,
+    now,
+    now,
+    Infinity,
+    busyAt(withoutHolds(hours.schedule.data()), now),
+  );

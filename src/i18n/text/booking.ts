@@ -51,6 +51,7 @@ export const es = {
     youMissed:
       'No entraste a esta sesión. {{name}} sí estuvo, así que no hay reembolso.',
     theyMissed: '{{name}} no entró. Tú sí estuviste, así que cobras la sesión.',
+    notAgreed: 'No se acordó una nueva hora, así que se reembolsa.',
   },
   refusals: {
     slotTaken: 'Esa hora ya está ocupada. No te cobramos nada.',
@@ -68,6 +69,9 @@ export const es = {
       'El plazo de cancelación gratuita acaba de terminar. La sesión sigue en pie: revisa el reembolso antes de decidir.',
     tooLateToCancel: 'Esta sesión ya no se puede cancelar.',
   },
+  planPrice: 'Precio de tu plan',
+  planDeclined:
+    'Tu banco no aceptó el pago. No te cobramos nada y tu plan te sigue guardando la hora.',
 };
 
 export const en: typeof es = {
@@ -123,6 +127,7 @@ export const en: typeof es = {
     youMissed:
       'You didn’t join this session. {{name}} was there, so there is no refund.',
     theyMissed: '{{name}} didn’t join. You were there, so you are paid for it.',
+    notAgreed: 'No new time was agreed, so it is refunded.',
   },
   refusals: {
     slotTaken: 'That slot is taken. You were not charged.',
@@ -140,6 +145,9 @@ export const en: typeof es = {
       'Free cancellation has just ended. The session still stands: check the refund before you decide.',
     tooLateToCancel: 'This session can no longer be cancelled.',
   },
+  planPrice: 'Your plan’s price',
+  planDeclined:
+    'Your bank did not accept the payment. You were not charged, and your plan still keeps the hour.',
 };
 
 export const pt: typeof es = {
@@ -196,6 +204,7 @@ export const pt: typeof es = {
       'Você não entrou nesta sessão. {{name}} esteve lá, então não há reembolso.',
     theyMissed:
       '{{name}} não entrou. Você esteve lá, então recebe pela sessão.',
+    notAgreed: 'Não foi combinado um novo horário, então ela é reembolsada.',
   },
   refusals: {
     slotTaken: 'Esse horário já está ocupado. Nada foi cobrado.',
@@ -213,4 +222,7 @@ export const pt: typeof es = {
       'O prazo de cancelamento grátis acabou de terminar. A sessão continua marcada: confira o reembolso antes de decidir.',
     tooLateToCancel: 'Esta sessão não pode mais ser cancelada.',
   },
+  planPrice: 'Preço do seu plano',
+  planDeclined:
+    'Seu banco não aceitou o pagamento. Nada foi cobrado e seu plano continua guardando o horário.',
 };

@@ -54,11 +54,20 @@ export const es = {
   outside_one: 'Una sesión queda fuera de tu horario',
   outside_other: '{{count}} sesiones quedan fuera de tu horario',
   outsideText_one:
-    'Sigue confirmada: cambiar tus horas no cancela nada. Si no puedes atenderla, cancélala desde la agenda.',
+    'Sigue en pie: cambiar tus horas no cancela nada. Si no puedes atenderla, ábrela desde la agenda.',
   outsideText_other:
-    'Siguen confirmadas: cambiar tus horas no cancela nada. Si no puedes atender alguna, cancélala desde la agenda.',
+    'Siguen en pie: cambiar tus horas no cancela nada. Si no puedes atender alguna, ábrela desde la agenda.',
   saveAnyway: 'Entendido, guardar',
   zone: 'Zona horaria',
+  notice: {
+    label: 'Antelación mínima',
+    hint: 'Nadie podrá reservar ni mover una sesión a una hora más cercana que esto.',
+    none: 'Ninguna',
+    hours_one: '{{count}} hora',
+    hours_other: '{{count}} horas',
+    days_one: '{{count}} día',
+    days_other: '{{count}} días',
+  },
 };
 
 export const en: typeof es = {
@@ -115,11 +124,20 @@ export const en: typeof es = {
   outside_one: 'One session falls outside your hours',
   outside_other: '{{count}} sessions fall outside your hours',
   outsideText_one:
-    'It stays confirmed: changing your hours cancels nothing. If you cannot make it, cancel it from the agenda.',
+    'It still stands: changing your hours cancels nothing. If you cannot keep it, open it from the agenda.',
   outsideText_other:
-    'They stay confirmed: changing your hours cancels nothing. If you cannot make one, cancel it from the agenda.',
+    'They still stand: changing your hours cancels nothing. If you cannot keep one, open it from the agenda.',
   saveAnyway: 'Got it, save',
   zone: 'Time zone',
+  notice: {
+    label: 'Minimum notice',
+    hint: 'Nobody can book, or move a session to, an hour nearer than this.',
+    none: 'None',
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+  },
 };
 
 export const pt: typeof es = {
@@ -179,9 +197,18 @@ export const pt: typeof es = {
   outside_one: 'Uma sessão fica fora do seu horário',
   outside_other: '{{count}} sessões ficam fora do seu horário',
   outsideText_one:
-    'Ela continua confirmada: mudar seus horários não cancela nada. Se não puder atender, cancele pela agenda.',
+    'Ela continua marcada: mudar seus horários não cancela nada. Se não puder atender, abra-a pela agenda.',
   outsideText_other:
-    'Elas continuam confirmadas: mudar seus horários não cancela nada. Se não puder atender alguma, cancele pela agenda.',
+    'Elas continuam marcadas: mudar seus horários não cancela nada. Se não puder atender alguma, abra-a pela agenda.',
   saveAnyway: 'Entendi, salvar',
   zone: 'Fuso horário',
+  notice: {
+    label: 'Antecedência mínima',
+    hint: 'Ninguém poderá agendar nem remarcar para um horário mais próximo que isso.',
+    none: 'Nenhuma',
+    hours_one: '{{count}} hora',
+    hours_other: '{{count}} horas',
+    days_one: '{{count}} dia',
+    days_other: '{{count}} dias',
+  },
 };

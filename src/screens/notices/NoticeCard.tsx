@@ -7,6 +7,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Video from 'lucide-react-native/icons/video';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -21,6 +22,18 @@ import {useFormat} from '../../utils/useFormat';
 
 const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
   booked: [CalendarCheck, 'success'],
+  moved: [CalendarClock, 'info'],
+  timeProposed: [CalendarClock, 'warning'],
+  timeKept: [CalendarCheck, 'success'],
+  planProposed: [Repeat, 'info'],
+  planAccepted: [Repeat, 'success'],
+  planLapsed: [CalendarX, 'warning'],
+  planEnded: [CalendarX, 'warning'],
+  planSkipped: [CalendarX, 'info'],
+  planPaymentDue: [CreditCard, 'warning'],
+  planHourReleased: [CalendarX, 'warning'],
+  planClockChange: [Clock, 'warning'],
+  hourOpened: [Clock, 'success'],
   cancelled: [CalendarX, 'warning'],
   refunded: [CreditCard, 'success'],
   refundFailed: [CreditCard, 'warning'],

@@ -14,6 +14,12 @@ type Destination = {
 }[keyof Routes];
 
 function destinationOf({kind, params}: Notice): Destination {
+  if ('planId' in params) {
+    return {name: 'CarePlan', params: {planId: params.planId}};
+  }
+  if (kind === 'hourOpened') {
+    return {name: 'TherapistProfile', params};
+  }
   if ('bookingId' in params) {
     return {name: 'SessionDetail', params: {bookingId: params.bookingId}};
   }

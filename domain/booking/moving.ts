@@ -1,0 +1,46 @@
+import {defineCall} from '../serverCall';
+import {instantSchema} from '../time';
+import type {Booking, Side} from './booking';
+import {isFreeToChange} from './cancellation';
+import {bookingInput} from './checkout';
+import {lastAnswerAt} from './proposal';
+
+/** Whether a patient may move a session, or a therapist propose a new time for it. */
+export const canMove = (booking: Booking, by: Side, now: number): boolean =>
+  booking.status === 'confirmed' &&
+  (by === 'patient'
+    ? isFreeToChange(booking, now)
+    : now < lastAnswerAt(booking.startAt));
+
+const moveInput = bookingInput.extend({
+  /** The time that the caller saw, so that a late retry cannot undo a later move. */
+  from: instantSchema,
+  to: instantSchema,
+});
+
+export const listNewTimesCall = defineCall<{slots: number[]}>()({
+  name: 'listNewTimes',
+  roles: ['patient', 'therapist'],
+  input: bookingInput,
+});
+
+/** Moving to the time that the therapist proposed is how a patient accepts it. */
+export const moveBookingCall = defineCall()({
+  name: 'moveBooking',
+  roles: ['patient'],
+  input: moveInput,
+  hourlyLimit: 30,
+});
+
+export const proposeTimeCall = defineCall()({
+  name: 'proposeTime',
+  roles: ['therapist'],
+  input: moveInput,
+  hourlyLimit: 120,
+});
+
+export const withdrawProposalCall = defineCall()({
+  name: 'withdrawProposal',
+  roles: ['therapist'],
+  input: bookingInput,
+});

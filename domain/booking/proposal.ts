@@ -1,0 +1,38 @@
+import {DAY} from '../time';
+import type {Booking} from './booking';
+
+/** A therapist's request to move a session. The new hour is kept for it until `expiresAt`. */
+export interface Proposal {
+  startAt: number;
+  at: number;
+  expiresAt: number;
+  withdrawn: boolean;
+}
+
+export type WithProposal = Pick<Booking, 'proposal' | 'attendance'>;
+
+/** It outlasts the session, so that one made at the last minute can still be answered. */
+export const lastAnswerAt = (startAt: number): number => startAt + DAY;
+
+/** Once a therapist has asked to move a session, its patient pays for it only if they meet after all. */
+export function isExcused({proposal, attendance}: WithProposal): boolean {
+  if (!proposal) {
+    return false;
+  }
+  const {connectedAt} = attendance;
+  return (
+    connectedAt === null || (!proposal.withdrawn && connectedAt <= proposal.at)
+  );
+}
+
+/** The proposal that still waits for the patient's answer. */
+export function openProposal(booking: Booking, now: number): Proposal | null {
+  const {status, proposal} = booking;
+  return status === 'confirmed' &&
+    proposal &&
+    !proposal.withdrawn &&
+    now < proposal.expiresAt &&
+    isExcused(booking)
+    ? proposal
+    : null;
+}

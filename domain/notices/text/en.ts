@@ -1,0 +1,89 @@
+export const en = {
+  booked: {title: 'Session booked', body: 'You have a session on {when}.'},
+  cancelled: {
+    title: 'Session cancelled',
+    body: 'Your session on {when} was cancelled.',
+  },
+  refunded: {
+    title: 'Refund sent',
+    body: 'We returned your payment. Your bank may take a few days to show it.',
+  },
+  refundFailed: {
+    title: 'Your refund is delayed',
+    body: 'We could not return it to your card. We still owe it to you.',
+  },
+  reminderDay: {
+    title: 'A reminder of your session',
+    body: 'It is on {when}.',
+  },
+  reminderSoon: {
+    title: 'Your session is about to start',
+    body: 'You can join now. It is on {when}.',
+  },
+  message: {
+    title: 'You have a new message',
+    body: 'Open the conversation to read it.',
+  },
+  profileApproved: {
+    title: 'Your credentials are verified',
+    body: 'The review is over and all is in order.',
+  },
+  profileRejected: {
+    title: 'Your profile needs changes',
+    body: 'See what is missing and send it again.',
+  },
+  profileSuspended: {
+    title: 'Your profile is no longer shown',
+    body: 'You can see the reason on Home.',
+  },
+  profileReinstated: {
+    title: 'Your profile is shown again',
+    body: 'People can book you again.',
+  },
+  lowAvailability: {
+    title: 'You are out of free hours',
+    body: 'No one can book you in the next {days} days. Open more hours if you like.',
+  },
+  moved: {title: 'Your session has a new time', body: 'It is now on {when}.'},
+  timeProposed: {
+    title: 'You are offered another time',
+    body: 'It would be on {when}. Accept it or take a refund.',
+  },
+  timeKept: {
+    title: 'Your session keeps its time',
+    body: 'It no longer needs to move. It is on {when}.',
+  },
+  planProposed: {
+    title: 'You are offered a regular hour',
+    body: 'It would start on {when}. Look at the plan and decide.',
+  },
+  planAccepted: {title: 'Your plan was accepted', body: 'It starts on {when}.'},
+  planLapsed: {
+    title: 'A proposed plan is off',
+    body: 'It was to start on {when}. Its hours are free again.',
+  },
+  planEnded: {
+    title: 'A plan was ended',
+    body: 'Sessions already paid for still stand. Its other hours are free again.',
+  },
+  planSkipped: {
+    title: 'A week with no session',
+    body: 'There is no session on {when}. The plan goes on.',
+  },
+  planPaymentDue: {
+    title: 'Pay for your next session',
+    body: 'It is on {when}. We keep the hour for you until a day before.',
+  },
+  planHourReleased: {
+    title: 'An unpaid hour was released',
+    body: 'There is no session on {when}.',
+  },
+  planClockChange: {
+    title: 'The clock change moves your sessions',
+    body: 'The next one is on {when}.',
+  },
+  hourOpened: {
+    title: 'An hour has opened',
+    body: 'The profile you were waiting for has free hours. They go to whoever books first.',
+  },
+};

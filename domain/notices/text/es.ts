@@ -1,0 +1,86 @@
+export const es = {
+  booked: {title: 'Sesión reservada', body: 'Tienes una sesión el {when}.'},
+  cancelled: {
+    title: 'Sesión cancelada',
+    body: 'Se canceló tu sesión del {when}.',
+  },
+  refunded: {
+    title: 'Reembolso enviado',
+    body: 'Devolvimos tu pago. Tu banco puede tardar unos días en mostrarlo.',
+  },
+  refundFailed: {
+    title: 'Tu reembolso se retrasó',
+    body: 'No pudimos devolverlo a tu tarjeta. Te lo seguimos debiendo.',
+  },
+  reminderDay: {title: 'Recordatorio de tu sesión', body: 'Es el {when}.'},
+  reminderSoon: {
+    title: 'Tu sesión está por empezar',
+    body: 'Ya puedes entrar. Es el {when}.',
+  },
+  message: {
+    title: 'Tienes un mensaje nuevo',
+    body: 'Abre la conversación para leerlo.',
+  },
+  profileApproved: {
+    title: 'Verificamos tus credenciales',
+    body: 'La revisión terminó y todo está en orden.',
+  },
+  profileRejected: {
+    title: 'Tu perfil necesita cambios',
+    body: 'Mira qué falta y envíalo de nuevo.',
+  },
+  profileSuspended: {
+    title: 'Tu perfil dejó de mostrarse',
+    body: 'Puedes ver el motivo en Inicio.',
+  },
+  profileReinstated: {
+    title: 'Tu perfil vuelve a mostrarse',
+    body: 'Ya pueden reservar contigo otra vez.',
+  },
+  lowAvailability: {
+    title: 'Te quedaste sin horas libres',
+    body: 'Nadie puede reservar contigo en los próximos {days} días. Abre más horas si quieres.',
+  },
+  moved: {title: 'Tu sesión cambió de hora', body: 'Ahora es el {when}.'},
+  timeProposed: {
+    title: 'Te proponen otra hora',
+    body: 'Sería el {when}. Acéptala o pide el reembolso.',
+  },
+  timeKept: {
+    title: 'Tu sesión sigue a su hora',
+    body: 'Ya no hace falta cambiarla. Es el {when}.',
+  },
+  planProposed: {
+    title: 'Te proponen una hora fija',
+    body: 'Empezaría el {when}. Mira el plan y decide.',
+  },
+  planAccepted: {title: 'Aceptaron tu plan', body: 'Empieza el {when}.'},
+  planLapsed: {
+    title: 'Una propuesta de plan quedó sin efecto',
+    body: 'Iba a empezar el {when}. Sus horas quedaron libres.',
+  },
+  planEnded: {
+    title: 'Un plan terminó',
+    body: 'Las sesiones ya pagadas siguen en pie. Las demás horas quedaron libres.',
+  },
+  planSkipped: {
+    title: 'Una semana sin sesión',
+    body: 'No habrá sesión el {when}. El plan continúa.',
+  },
+  planPaymentDue: {
+    title: 'Paga tu próxima sesión',
+    body: 'Es el {when}. Te guardamos la hora hasta un día antes.',
+  },
+  planHourReleased: {
+    title: 'Se liberó una hora sin pagar',
+    body: 'No habrá sesión el {when}.',
+  },
+  planClockChange: {
+    title: 'El cambio de hora mueve tus sesiones',
+    body: 'La próxima será el {when}.',
+  },
+  hourOpened: {
+    title: 'Se abrió una hora',
+    body: 'El perfil que esperabas ya tiene horas libres. Son para quien reserve primero.',
+  },
+};

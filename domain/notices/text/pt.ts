@@ -1,0 +1,92 @@
+export const pt = {
+  booked: {title: 'Sessão agendada', body: 'Você tem uma sessão: {when}.'},
+  cancelled: {
+    title: 'Sessão cancelada',
+    body: 'Sua sessão de {when} foi cancelada.',
+  },
+  refunded: {
+    title: 'Reembolso enviado',
+    body: 'Devolvemos seu pagamento. Seu banco pode levar alguns dias para mostrá-lo.',
+  },
+  refundFailed: {
+    title: 'Seu reembolso atrasou',
+    body: 'Não conseguimos devolvê-lo ao seu cartão. O valor continua sendo seu.',
+  },
+  reminderDay: {
+    title: 'Lembrete da sua sessão',
+    body: 'Está marcada para {when}.',
+  },
+  reminderSoon: {
+    title: 'Sua sessão vai começar',
+    body: 'Você já pode entrar. Está marcada para {when}.',
+  },
+  message: {
+    title: 'Você tem uma nova mensagem',
+    body: 'Abra a conversa para ler.',
+  },
+  profileApproved: {
+    title: 'Verificamos suas credenciais',
+    body: 'A análise terminou e está tudo certo.',
+  },
+  profileRejected: {
+    title: 'Seu perfil precisa de ajustes',
+    body: 'Veja o que falta e envie de novo.',
+  },
+  profileSuspended: {
+    title: 'Seu perfil deixou de aparecer',
+    body: 'Você pode ver o motivo no Início.',
+  },
+  profileReinstated: {
+    title: 'Seu perfil voltou a aparecer',
+    body: 'Já podem agendar com você de novo.',
+  },
+  lowAvailability: {
+    title: 'Seus horários livres acabaram',
+    body: 'Ninguém pode agendar com você nos próximos {days} dias. Abra mais horários se quiser.',
+  },
+  moved: {
+    title: 'Sua sessão mudou de horário',
+    body: 'Agora está marcada para {when}.',
+  },
+  timeProposed: {
+    title: 'Há uma proposta de novo horário',
+    body: 'Seria {when}. Aceite ou peça o reembolso.',
+  },
+  timeKept: {
+    title: 'Sua sessão mantém o horário',
+    body: 'Não é mais preciso remarcar. Continua marcada para {when}.',
+  },
+  planProposed: {
+    title: 'Há uma proposta de horário fixo',
+    body: 'Começaria {when}. Veja o plano e decida.',
+  },
+  planAccepted: {title: 'Seu plano foi aceito', body: 'Começa {when}.'},
+  planLapsed: {
+    title: 'Uma proposta de plano ficou sem efeito',
+    body: 'Começaria {when}. Os horários foram liberados.',
+  },
+  planEnded: {
+    title: 'Um plano foi encerrado',
+    body: 'As sessões já pagas continuam marcadas. Os outros horários foram liberados.',
+  },
+  planSkipped: {
+    title: 'Uma semana sem sessão',
+    body: 'Não haverá sessão {when}. O plano continua.',
+  },
+  planPaymentDue: {
+    title: 'Pague sua próxima sessão',
+    body: 'Será {when}. Guardamos o horário até um dia antes.',
+  },
+  planHourReleased: {
+    title: 'Um horário não pago foi liberado',
+    body: 'Não haverá sessão {when}.',
+  },
+  planClockChange: {
+    title: 'A mudança de hora altera suas sessões',
+    body: 'A próxima será {when}.',
+  },
+  hourOpened: {
+    title: 'Abriu um horário',
+    body: 'O perfil que você esperava tem horários livres. Ficam com quem agendar primeiro.',
+  },
+};

@@ -1,0 +1,49 @@
+import {z} from 'zod';
+import {idSchema} from '../id';
+import {MAX_CHARGE_MINOR, currencySchema} from '../money';
+import {defineCall} from '../serverCall';
+import {instantSchema} from '../time';
+
+export const LEAST_SESSIONS = 2;
+export const MOST_SESSIONS = 24;
+export const ANSWER_DAYS = 7;
+/** Twice a week, with the continuation of each. */
+export const MOST_PLANS_OF_PAIR = 4;
+export const MOST_OPEN_PLANS = 150;
+
+const planInput = z.strictObject({planId: idSchema});
+
+/** The phone chooses the id, so that a retry makes no second plan. */
+export const proposePlanCall = defineCall()({
+  name: 'proposePlan',
+  roles: ['therapist'],
+  input: z.strictObject({
+    planId: z.uuid(),
+    patientId: idSchema,
+    everyWeeks: z.literal([1, 2]),
+    /** The hours that the therapist was shown. If they are no longer the plan's, nothing is proposed. */
+    starts: z.array(instantSchema).min(LEAST_SESSIONS).max(MOST_SESSIONS),
+    priceMinor: z.int().min(1).max(MAX_CHARGE_MINOR),
+    currency: currencySchema,
+  }),
+  hourlyLimit: 120,
+});
+
+export const acceptPlanCall = defineCall()({
+  name: 'acceptPlan',
+  roles: ['patient'],
+  input: planInput,
+});
+
+export const skipPlanHourCall = defineCall()({
+  name: 'skipPlanHour',
+  roles: ['patient', 'therapist'],
+  input: planInput.extend({at: instantSchema}),
+});
+
+/** It also turns down or withdraws a proposal. */
+export const endPlanCall = defineCall()({
+  name: 'endPlan',
+  roles: ['patient', 'therapist'],
+  input: planInput,
+});

@@ -1,0 +1,108 @@
+import type {Side} from '../booking/booking';
+import {formatTime} from '../formatTime';
+import type {Currency} from '../money';
+import type {Rhythm} from '../scheduling/recurrence';
+import type {Reservation} from '../scheduling/schedule';
+import {BOOKABLE_DAYS} from '../scheduling/slots';
+import {DAY, HOUR} from '../time';
+
+export const PAY_BY_HOURS = 24;
+
+export type PlanStatus =
+  'proposed' | 'active' | 'finished' | 'ended' | 'expired';
+
+export const OPEN_STATUSES: PlanStatus[] = ['proposed', 'active'];
+
+export type HourState =
+  /** Kept for the patient, and not yet paid for. */
+  | 'reserved'
+  | 'paid'
+  | 'done'
+  /** Paid for, not attended and not refunded. */
+  | 'missed'
+  /** Given up or refunded. */
+  | 'skipped'
+  /** Not paid for in time. */
+  | 'released'
+  /** Still unpaid when the plan ended. */
+  | 'dropped';
+
+export interface PlanHour {
+  at: number;
+  state: HourState;
+  /** The booking that paid for it, which may have moved since. */
+  session?: {bookingId: string; startAt: number};
+  skippedBy?: Side;
+}
+
+/** `carePlans/{id}`. Its rhythm is in the therapist's zone. */
+export interface CarePlan extends Rhythm {
+  id: string;
+  threadId: string;
+  patientId: string;
+  patientName: string;
+  therapistId: string;
+  therapistName: string;
+  status: PlanStatus;
+  /** How many were agreed. */
+  sessions: number;
+  priceMinor: number;
+  currency: Currency;
+  hours: PlanHour[];
+  createdAt: number;
+  /** When it lapses unless it has been accepted. */
+  expiresAt: number;
+  acceptedAt: number | null;
+  endedBy: Side | null;
+  /** When the job next has something to do for it. */
+  dueAt: number | null;
+}
+
+export const payBy = (at: number): number => at - PAY_BY_HOURS * HOUR;
+
+/** No session is paid for further ahead than any can be booked. */
+export const payFrom = (at: number): number => at - BOOKABLE_DAYS * DAY;
+
+export const isOpenPlan = ({status}: CarePlan): boolean =>
+  OPEN_STATUSES.includes(status);
+
+export const hourAt = ({hours}: CarePlan, at: number): PlanHour | undefined =>
+  hours.find(hour => hour.at === at);
+
+export const hoursIn = (
+  {hours}: CarePlan,
+  ...states: HourState[]
+): PlanHour[] => hours.filter(({state}) => states.includes(state));
+
+export const startOfHour = ({at, session}: PlanHour): number =>
+  session?.startAt ?? at;
+
+export const reservationOf = (plan: CarePlan): Reservation =>
+  Object.fromEntries(
+    hoursIn(plan, 'reserved').map(({at}) => [
+      at,
+      plan.status === 'proposed' ? plan.expiresAt : payBy(at),
+    ]),
+  );
+
+export const progressOf = (plan: CarePlan) => ({
+  done: hoursIn(plan, 'done').length,
+  total: hoursIn(plan, 'done', 'paid', 'reserved', 'dropped').length,
+});
+
+/** The coming hours that a clock change puts at another time of day, in a zone, than the session before. */
+export function clockShiftsIn(
+  plan: CarePlan,
+  timezone: string,
+  now: number,
+): number[] {
+  const kept = hoursIn(plan, 'done', 'missed', 'paid', 'reserved')
+    .filter(hour => startOfHour(hour) === hour.at)
+    .map(({at}) => at);
+  return kept.filter(
+    (at, index) =>
+      at > now &&
+      formatTime(at, timezone) !==
+        formatTime(kept[index - 1] ?? plan.firstAt, timezone),
+  );
+}

@@ -1,0 +1,9 @@
+export type PlanRefusal =
+  | 'planClosed'
+  | 'planHourGone'
+  | 'planHourPaid'
+  | 'planHourTooFar'
+  | 'planHoursChanged'
+  | 'planNeedsThread'
+  | 'planPriceChanged'
+  | 'tooManyPlans';

@@ -1,0 +1,40 @@
+import {newsOfPlan} from '../../../domain/notices/planNews';
+import {users} from '../account/users';
+import type {Follower} from '../core/area';
+import {readPlan} from '../plans/planSessions';
+import {noticesAbout} from './inbox';
+
+export const announcePlan: Follower = {
+  collection: 'carePlans',
+  async run(context, planId) {
+    const {db, push, now} = context;
+    const earlier = await noticesAbout(db, 'planId', planId);
+    const plan = await readPlan(context, planId);
+    if (!plan) {
+      return;
+    }
+    const patient = (await users(db).doc(plan.patientId).get()).data();
+    const news = newsOfPlan(plan, (patient ?? plan).timezone, now());
+
+    await Promise.all(
+      news.map(({kind, to, startAt}) =>
+        push.send({
+          userId: plan[`${to}Id`],
+          kind,
+          params: {planId, startAt},
+          occasion: `${planId}_${startAt}`,
+          createdAt: now(),
+        }),
+      ),
+    );
+    await earlier.retire(
+      ({kind, params}) =>
+        !news.some(
+          item =>
+            item.kind === kind &&
+            'startAt' in params &&
+            item.startAt === params.startAt,
+        ),
+    );
+  },
+};

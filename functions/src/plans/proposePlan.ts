@@ -1,0 +1,115 @@
+import {isDeepStrictEqual} from 'node:util';
+import {
+  ANSWER_DAYS,
+  MOST_OPEN_PLANS,
+  MOST_PLANS_OF_PAIR,
+  proposePlanCall,
+} from '../../../domain/plans/calls';
+import {layOutPlan, startsOf} from '../../../domain/plans/layout';
+import {payBy, type CarePlan} from '../../../domain/plans/plan';
+import {Refusal} from '../../../domain/refusal';
+import type {Rhythm} from '../../../domain/scheduling/recurrence';
+import type {Listing} from '../../../domain/therapist/listing';
+import {priceRange} from '../../../domain/therapist/price';
+import {isOpen, threadIdOf} from '../../../domain/thread';
+import {DAY} from '../../../domain/time';
+import {retryOnConflict} from '../booking/conflicts';
+import {writeReservations} from '../booking/takeInterval';
+import {refreshBusyIfStale} from '../calendar/busy';
+import {handle} from '../core/endpoint';
+import {readDocument} from '../core/readDocument';
+import {readHours, type Hours} from '../scheduling/hours';
+import {threads} from '../threads/threads';
+import {calendarOf, carePlans, openPlansWith, writePlan} from './plans';
+
+type Price = Pick<Listing, 'priceMinor' | 'currency'>;
+
+const isFairPrice = ({priceMinor, currency}: Price, listed: Price) =>
+  currency === listed.currency &&
+  priceMinor <= listed.priceMinor &&
+  priceMinor >= priceRange(currency).least;
+
+/** The rhythm that gives exactly these starts in the therapist's present calendar. */
+function rhythmOf(
+  hours: Hours,
+  starts: number[],
+  everyWeeks: Rhythm['everyWeeks'],
+  now: number,
+): Rhythm {
+  const calendar = calendarOf(hours, now);
+  const [firstAt = 0] = starts;
+  if (calendar && firstAt > now) {
+    const rhythm = {firstAt, everyWeeks, timezone: calendar.offered.timezone};
+    const weeks = layOutPlan(calendar, rhythm, starts.length);
+    if (isDeepStrictEqual(startsOf(weeks), starts)) {
+      return rhythm;
+    }
+  }
+  throw new Refusal('planHoursChanged');
+}
+
+/** The hours are kept from this moment, so that a patient never accepts one that has gone. */
+export const proposePlan = handle(
+  proposePlanCall,
+  (context, {id: therapistId}, input) =>
+    retryOnConflict(async () => {
+      const {db, now} = context;
+      const {planId, patientId, everyWeeks, starts, ...price} = input;
+      const threadId = threadIdOf({therapistId, patientId});
+      const [known, stored, link] = await Promise.all([
+        readHours(db, therapistId),
+        readDocument(carePlans(db).doc(planId)),
+        readDocument(threads(db).doc(threadId)),
+      ]);
+      const thread = link.data();
+      if (!thread || (stored.data()?.threadId ?? threadId) !== threadId) {
+        throw new Refusal('notFound');
+      }
+      if (stored.exists) {
+        return null;
+      }
+      if (!isOpen(thread)) {
+        throw new Refusal('planNeedsThread');
+      }
+      if (!known.listing) {
+        throw new Refusal('notAllowed');
+      }
+      if (!isFairPrice(price, known.listing)) {
+        throw new Refusal('planPriceChanged');
+      }
+
+      const hours = await refreshBusyIfStale(context, known);
+      const rhythm = rhythmOf(hours, starts, everyWeeks, now());
+      if (
+        Object.keys(hours.schedule.data()?.reserved ?? {}).length >=
+          MOST_OPEN_PLANS ||
+        (await openPlansWith(context, 'threadId', threadId)).size >=
+          MOST_PLANS_OF_PAIR
+      ) {
+        throw new Refusal('tooManyPlans');
+      }
+      const plan: CarePlan = {
+        ...rhythm,
+        ...price,
+        id: planId,
+        threadId,
+        patientId,
+        patientName: thread.patientName,
+        therapistId,
+        therapistName: known.listing.name,
+        status: 'proposed',
+        sessions: starts.length,
+        hours: starts.map(at => ({at, state: 'reserved'})),
+        createdAt: now(),
+        expiresAt: Math.min(now() + ANSWER_DAYS * DAY, payBy(rhythm.firstAt)),
+        acceptedAt: null,
+        endedBy: null,
+        dueAt: null,
+      };
+      const batch = db.batch();
+      const reserved = writePlan(batch, stored, plan, now());
+      writeReservations(batch, hours.schedule, reserved);
+      await batch.commit();
+      return null;
+    }),
+);

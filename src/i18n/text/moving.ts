@@ -1,0 +1,178 @@
+export const es = {
+  title: {
+    patient: 'Cambiar la hora',
+    therapist: 'Proponer otra hora',
+  },
+  current: 'Ahora es',
+  explain: {
+    patient:
+      'No hay ningún cobro nuevo, y conservas tu hora hasta tener la nueva.',
+    therapist:
+      'Guardamos las dos horas hasta que {{name}} responda. Podrá aceptar, elegir otra o pedir el reembolso.',
+  },
+  confirm: {
+    patient: 'Cambiar al {{date}}, {{time}}',
+    therapist: 'Proponer el {{date}}, {{time}}',
+  },
+  done: {
+    patient: 'Tu sesión cambió de hora',
+    therapist: 'Propuesta enviada',
+  },
+  was: 'Antes era el {{date}}, {{time}}.',
+  proposal: {
+    title: {
+      patient: '{{name}} te propone otra hora',
+      therapist: 'Le propusiste otra hora a {{name}}',
+    },
+    insteadOf: 'En lugar del {{date}}, {{time}} · {{zone}}',
+    until:
+      'La propuesta vale hasta el {{date}}, {{time}}. Si la sesión no llega a hacerse, se reembolsa.',
+    accept: 'Aceptar la nueva hora',
+    other: 'Elegir otra hora',
+    decline: 'Rechazar y pedir el reembolso',
+    withdraw: 'Retirar la propuesta',
+    closed: {
+      patient:
+        'La otra hora ya no está en pie y tu sesión sigue como estaba. Puedes cambiarla o cancelarla sin costo.',
+      therapist:
+        'La otra hora ya no está en pie y la sesión sigue como estaba. Si no llega a hacerse, se reembolsa.',
+    },
+  },
+  again: {
+    title: 'Reservar de nuevo',
+    sameHour: '{{when}}, con {{name}}',
+    otherHours: 'Ver las horas de {{name}}',
+  },
+  waiting: {
+    join: 'Avísame si se abre una hora',
+    joined:
+      'Te avisaremos una sola vez si se abre una hora en los próximos {{days}} días.',
+    leave: 'Quitar el aviso',
+  },
+  refusals: {
+    sessionChanged: 'Esta sesión acaba de cambiar. Revísala antes de seguir.',
+    tooLateToMove:
+      'Ya pasó el plazo para cambiar esta sesión. Sigue a su hora.',
+    tooSoon: 'Ya falta muy poco para esa hora. Elige una más adelante.',
+    hoursAreOpen: 'Se acaba de abrir una hora. Ya puedes reservarla.',
+  },
+};
+
+export const en: typeof es = {
+  title: {
+    patient: 'Change the time',
+    therapist: 'Propose another time',
+  },
+  current: 'It is now',
+  explain: {
+    patient:
+      'There is no new charge, and you keep your hour until you have the new one.',
+    therapist:
+      'We keep both hours until {{name}} answers. They can accept, choose another or take a refund.',
+  },
+  confirm: {
+    patient: 'Move to {{date}}, {{time}}',
+    therapist: 'Propose {{date}}, {{time}}',
+  },
+  done: {
+    patient: 'Your session has moved',
+    therapist: 'Proposal sent',
+  },
+  was: 'It was on {{date}}, {{time}} before.',
+  proposal: {
+    title: {
+      patient: '{{name}} proposes another time',
+      therapist: 'You proposed another time to {{name}}',
+    },
+    insteadOf: 'Instead of {{date}}, {{time}} · {{zone}}',
+    until:
+      'The proposal holds until {{date}}, {{time}}. If the session never takes place, it is refunded.',
+    accept: 'Accept the new time',
+    other: 'Choose another time',
+    decline: 'Turn it down for a refund',
+    withdraw: 'Withdraw the proposal',
+    closed: {
+      patient:
+        'The other time is off, and your session stands as it was. You can move or cancel it at no cost.',
+      therapist:
+        'The other time is off, and the session stands as it was. If it does not take place, it is refunded.',
+    },
+  },
+  again: {
+    title: 'Book again',
+    sameHour: '{{when}}, with {{name}}',
+    otherHours: 'See {{name}}’s hours',
+  },
+  waiting: {
+    join: 'Tell me when an hour opens',
+    joined:
+      'We will tell you, once, if an hour opens in the next {{days}} days.',
+    leave: 'Stop waiting',
+  },
+  refusals: {
+    sessionChanged:
+      'This session has just changed. Look at it again before you go on.',
+    tooLateToMove: 'It is too late to move this session. It keeps its time.',
+    tooSoon: 'That hour is now too near. Choose a later one.',
+    hoursAreOpen: 'An hour has just opened. You can book it now.',
+  },
+};
+
+export const pt: typeof es = {
+  title: {
+    patient: 'Remarcar',
+    therapist: 'Propor outro horário',
+  },
+  current: 'Hoje está marcada para',
+  explain: {
+    patient: 'Não há nova cobrança, e você mantém seu horário até ter o novo.',
+    therapist:
+      'Guardamos os dois horários até {{name}} responder. A pessoa poderá aceitar, escolher outro ou pedir o reembolso.',
+  },
+  confirm: {
+    patient: 'Remarcar para {{date}}, {{time}}',
+    therapist: 'Propor {{date}}, {{time}}',
+  },
+  done: {
+    patient: 'Sua sessão foi remarcada',
+    therapist: 'Proposta enviada',
+  },
+  was: 'Antes era {{date}}, {{time}}.',
+  proposal: {
+    title: {
+      patient: '{{name}} propõe outro horário',
+      therapist: 'Você propôs outro horário a {{name}}',
+    },
+    insteadOf: 'Em vez de {{date}}, {{time}} · {{zone}}',
+    until:
+      'A proposta vale até {{date}}, {{time}}. Se a sessão não acontecer, será reembolsada.',
+    accept: 'Aceitar o novo horário',
+    other: 'Escolher outro horário',
+    decline: 'Recusar e pedir o reembolso',
+    withdraw: 'Retirar a proposta',
+    closed: {
+      patient:
+        'O outro horário não vale mais e sua sessão continua como estava. Você pode remarcá-la ou cancelá-la sem custo.',
+      therapist:
+        'O outro horário não vale mais e a sessão continua como estava. Se não acontecer, será reembolsada.',
+    },
+  },
+  again: {
+    title: 'Agendar de novo',
+    sameHour: '{{when}}, com {{name}}',
+    otherHours: 'Ver os horários de {{name}}',
+  },
+  waiting: {
+    join: 'Avise-me se abrir um horário',
+    joined:
+      'Avisaremos uma única vez se abrir um horário nos próximos {{days}} dias.',
+    leave: 'Cancelar o aviso',
+  },
+  refusals: {
+    sessionChanged: 'Esta sessão acabou de mudar. Confira antes de continuar.',
+    tooLateToMove:
+      'O prazo para remarcar esta sessão já passou. Ela mantém o horário.',
+    tooSoon: 'Esse horário já está muito próximo. Escolha um mais adiante.',
+    hoursAreOpen: 'Acabou de abrir um horário. Você já pode agendar.',
+  },
+};

@@ -1,0 +1,365 @@
+export const es = {
+  title: 'Plan de sesiones',
+  list: 'Planes',
+  none: 'Aún no tienes planes en marcha',
+  noneText:
+    'Un plan le guarda a un paciente su hora de cada semana. Proponlo desde su ficha.',
+  toPatients: 'Ver mis pacientes',
+  groups: {
+    proposed: 'Esperan respuesta',
+    active: 'En marcha',
+  },
+  yours: 'Tu plan con {{name}}',
+  offered: '{{name}} te propone un plan',
+  seeOffer: 'Ver la propuesta',
+  rhythm: {
+    '1': 'Cada semana',
+    '2': 'Cada dos semanas',
+  },
+  sessions_one: '{{count}} sesión',
+  sessions_other: '{{count}} sesiones',
+  perSession: '{{price}} por sesión',
+  progress_one: '{{done}} de {{count}} sesión',
+  progress_other: '{{done}} de {{count}} sesiones',
+  status: {
+    proposed: 'Propuesto',
+    active: 'En marcha',
+    finished: 'Finalizado',
+    ended: 'Terminado',
+    expired: 'Sin respuesta',
+    declined: 'Sin efecto',
+  },
+  states: {
+    reserved: 'Sin pagar',
+    paid: 'Pagada',
+    done: 'Realizada',
+    missed: 'No realizada',
+    skipped: 'Sin sesión',
+    released: 'Liberada',
+  },
+  ofPlan: 'plan',
+  dates: 'Fechas',
+  next: 'Próxima: {{when}}',
+  pay: 'Pagar la sesión del {{date}}',
+  payBy: 'Te guardamos esa hora hasta el {{date}}, {{time}}.',
+  payFrom: 'Podrás pagar la sesión del {{date}} desde el {{from}}.',
+  releasedAt: 'Si sigue sin pagar el {{date}}, {{time}}, la hora se libera.',
+  terms: {
+    patient:
+      'Aceptar no tiene costo. Pagas cada sesión por separado, hasta {{hours}} horas antes, y puedes saltar una semana o terminar cuando quieras.',
+    therapist:
+      'Nadie más verá estas horas. Cada sesión se paga por separado, y la que siga sin pagar {{hours}} horas antes se libera.',
+  },
+  answerBy: 'La propuesta vale hasta el {{date}}, {{time}}.',
+  clockShift:
+    'Por el cambio de hora, desde el {{date}} será a las {{time}} ({{zone}}).',
+  accept: 'Aceptar el plan',
+  accepted: 'Esas horas ya son tuyas',
+  skip: {
+    action: 'Saltar esta semana',
+    question: '¿Saltar la sesión del {{date}}?',
+    text: 'Esa hora quedará libre y avisaremos a {{name}}. Si hay sitio, el plan suma otra fecha al final.',
+    confirm: 'Sí, saltarla',
+    done: 'Esa semana no habrá sesión',
+  },
+  keep: 'Ahora no',
+  end: {
+    active: {
+      action: 'Terminar el plan',
+      question: '¿Terminar el plan?',
+      text: 'Las horas sin pagar quedarán libres y avisaremos a {{name}}. Las sesiones ya pagadas siguen en pie.',
+      confirm: 'Sí, terminarlo',
+    },
+    patient: {
+      action: 'Rechazar la propuesta',
+      question: '¿Rechazar la propuesta?',
+      text: 'Avisaremos a {{name}}. Podrás seguir reservando sesiones sueltas.',
+      confirm: 'Sí, rechazarla',
+    },
+    therapist: {
+      action: 'Retirar la propuesta',
+      question: '¿Retirar la propuesta?',
+      text: 'Sus horas quedarán libres y avisaremos a {{name}}.',
+      confirm: 'Sí, retirarla',
+    },
+  },
+  continue: 'Proponer su continuación',
+  form: {
+    title: 'Proponer plan',
+    for: 'Para {{name}}',
+    rhythm: 'Frecuencia',
+    sessions: 'Número de sesiones',
+    price: 'Precio por sesión (opcional)',
+    priceHint:
+      'Escribe uno más bajo solo para esta persona, o déjalo vacío para cobrar {{price}}.',
+    aboveListed: 'No puede superar tu precio habitual, {{price}}.',
+    first: 'Primera sesión',
+    firstHint:
+      'Con {{hours}} horas de margen, para que dé tiempo a aceptar y pagar.',
+    otherStart: 'Empezar otro día',
+    passedOver: 'Se salta, porque esa hora no está libre: {{dates}}.',
+    doesNotFit:
+      'En un año solo caben {{fit}} a esa hora. Elige otra hora o menos sesiones.',
+    choose: 'Elige la primera sesión',
+    send: 'Enviar la propuesta',
+    unlisted: 'Podrás proponer planes cuando tu perfil esté publicado',
+  },
+  refusals: {
+    planClosed: 'Esta propuesta ya no está en pie.',
+    planHourGone: 'El plan ya no guarda esa hora. No se cobró nada.',
+    planHourPaid: 'Esa sesión ya está pagada.',
+    planHourTooFar:
+      'Aún falta más de un mes para esa sesión. Podrás pagarla más adelante.',
+    planHoursChanged:
+      'Tu agenda acaba de cambiar. Revisa las fechas y envíala de nuevo.',
+    planNeedsThread: 'Esta persona cerró la conversación o su cuenta.',
+    planPriceChanged:
+      'Tu precio habitual acaba de cambiar. Revisa el del plan.',
+    tooManyPlans:
+      'Caben 4 planes abiertos por paciente y 150 en total. Termina alguno antes.',
+  },
+};
+
+export const en: typeof es = {
+  title: 'Care plan',
+  list: 'Plans',
+  none: 'You have no plans under way',
+  noneText:
+    'A plan keeps a patient’s hour for them, week after week. Propose one from their page.',
+  toPatients: 'See my patients',
+  groups: {
+    proposed: 'Waiting for an answer',
+    active: 'Under way',
+  },
+  yours: 'Your plan with {{name}}',
+  offered: '{{name}} proposes a plan',
+  seeOffer: 'See the proposal',
+  rhythm: {
+    '1': 'Every week',
+    '2': 'Every two weeks',
+  },
+  sessions_one: '{{count}} session',
+  sessions_other: '{{count}} sessions',
+  perSession: '{{price}} a session',
+  progress_one: '{{done}} of {{count}} session',
+  progress_other: '{{done}} of {{count}} sessions',
+  status: {
+    proposed: 'Proposed',
+    active: 'Under way',
+    finished: 'Finished',
+    ended: 'Ended',
+    expired: 'Unanswered',
+    declined: 'Called off',
+  },
+  states: {
+    reserved: 'Unpaid',
+    paid: 'Paid',
+    done: 'Held',
+    missed: 'Not held',
+    skipped: 'Skipped',
+    released: 'Released',
+  },
+  ofPlan: 'plan',
+  dates: 'Dates',
+  next: 'Next: {{when}}',
+  pay: 'Pay for {{date}}',
+  payBy: 'We keep that hour for you until {{date}}, {{time}}.',
+  payFrom: 'You can pay for {{date}} from {{from}}.',
+  releasedAt:
+    'If it is still unpaid on {{date}}, {{time}}, the hour is released.',
+  terms: {
+    patient:
+      'Accepting costs nothing. You pay for each session on its own, up to {{hours}} hours before, and can skip a week or end the plan at any time.',
+    therapist:
+      'Nobody else sees these hours. Each session is paid for on its own, and one still unpaid {{hours}} hours before is released.',
+  },
+  answerBy: 'The proposal holds until {{date}}, {{time}}.',
+  clockShift:
+    'Because the clocks change, from {{date}} it is at {{time}} ({{zone}}).',
+  accept: 'Accept the plan',
+  accepted: 'Those hours are yours',
+  skip: {
+    action: 'Skip this week',
+    question: 'Skip the session of {{date}}?',
+    text: 'That hour will be free, and we will tell {{name}}. Where there is room, the plan adds a date at the end.',
+    confirm: 'Yes, skip it',
+    done: 'There is no session that week',
+  },
+  keep: 'Not now',
+  end: {
+    active: {
+      action: 'End the plan',
+      question: 'End the plan?',
+      text: 'Its unpaid hours will be free, and we will tell {{name}}. Sessions already paid for still stand.',
+      confirm: 'Yes, end it',
+    },
+    patient: {
+      action: 'Turn it down',
+      question: 'Turn the proposal down?',
+      text: 'We will tell {{name}}. You can still book single sessions.',
+      confirm: 'Yes, turn it down',
+    },
+    therapist: {
+      action: 'Withdraw the proposal',
+      question: 'Withdraw the proposal?',
+      text: 'Its hours will be free, and we will tell {{name}}.',
+      confirm: 'Yes, withdraw it',
+    },
+  },
+  continue: 'Propose to carry it on',
+  form: {
+    title: 'Propose a plan',
+    for: 'For {{name}}',
+    rhythm: 'How often',
+    sessions: 'Number of sessions',
+    price: 'Price a session (optional)',
+    priceHint:
+      'Enter a lower one for this person alone, or leave it empty to charge {{price}}.',
+    aboveListed: 'It cannot be above your usual price, {{price}}.',
+    first: 'First session',
+    firstHint:
+      'At least {{hours}} hours ahead, which leaves time to accept and pay.',
+    otherStart: 'Start on another day',
+    passedOver: 'Passed over, since that hour is not free: {{dates}}.',
+    doesNotFit:
+      'Only {{fit}} fit at that hour within a year. Choose another hour or fewer sessions.',
+    choose: 'Choose the first session',
+    send: 'Send the proposal',
+    unlisted: 'You can propose plans once your profile is published',
+  },
+  refusals: {
+    planClosed: 'This proposal no longer holds.',
+    planHourGone: 'The plan no longer keeps that hour. Nothing was charged.',
+    planHourPaid: 'That session is already paid for.',
+    planHourTooFar:
+      'That session is over a month away. You can pay for it later.',
+    planHoursChanged:
+      'Your calendar has just changed. Check the dates and send it again.',
+    planNeedsThread:
+      'This person has closed the conversation or their account.',
+    planPriceChanged: 'Your usual price has just changed. Check the plan’s.',
+    tooManyPlans:
+      'There is room for 4 open plans with a patient, and 150 in all. End one first.',
+  },
+};
+
+export const pt: typeof es = {
+  title: 'Plano de sessões',
+  list: 'Planos',
+  none: 'Você ainda não tem planos em andamento',
+  noneText:
+    'Um plano guarda o horário semanal de um paciente. Proponha pela ficha dele.',
+  toPatients: 'Ver meus pacientes',
+  groups: {
+    proposed: 'Aguardando resposta',
+    active: 'Em andamento',
+  },
+  yours: 'Seu plano com {{name}}',
+  offered: '{{name}} propõe um plano',
+  seeOffer: 'Ver a proposta',
+  rhythm: {
+    '1': 'Toda semana',
+    '2': 'A cada duas semanas',
+  },
+  sessions_one: '{{count}} sessão',
+  sessions_other: '{{count}} sessões',
+  perSession: '{{price}} por sessão',
+  progress_one: '{{done}} de {{count}} sessão',
+  progress_other: '{{done}} de {{count}} sessões',
+  status: {
+    proposed: 'Proposto',
+    active: 'Em andamento',
+    finished: 'Concluído',
+    ended: 'Encerrado',
+    expired: 'Sem resposta',
+    declined: 'Sem efeito',
+  },
+  states: {
+    reserved: 'A pagar',
+    paid: 'Paga',
+    done: 'Realizada',
+    missed: 'Não realizada',
+    skipped: 'Sem sessão',
+    released: 'Liberada',
+  },
+  ofPlan: 'plano',
+  dates: 'Datas',
+  next: 'Próxima: {{when}}',
+  pay: 'Pagar a sessão de {{date}}',
+  payBy: 'Guardamos esse horário até {{date}}, {{time}}.',
+  payFrom: 'Você poderá pagar a sessão de {{date}} a partir de {{from}}.',
+  releasedAt: 'Se não for paga até {{date}}, {{time}}, o horário é liberado.',
+  terms: {
+    patient:
+      'Aceitar não custa nada. Você paga cada sessão separadamente, até {{hours}} horas antes, e pode pular uma semana ou encerrar quando quiser.',
+    therapist:
+      'Ninguém mais verá estes horários. Cada sessão é paga separadamente, e a que não for paga até {{hours}} horas antes é liberada.',
+  },
+  answerBy: 'A proposta vale até {{date}}, {{time}}.',
+  clockShift:
+    'Com a mudança de hora, a partir de {{date}} será às {{time}} ({{zone}}).',
+  accept: 'Aceitar o plano',
+  accepted: 'Esses horários agora são seus',
+  skip: {
+    action: 'Pular esta semana',
+    question: 'Pular a sessão de {{date}}?',
+    text: 'Esse horário ficará livre e avisaremos {{name}}. Se houver vaga, o plano ganha outra data no final.',
+    confirm: 'Sim, pular',
+    done: 'Não haverá sessão nessa semana',
+  },
+  keep: 'Agora não',
+  end: {
+    active: {
+      action: 'Encerrar o plano',
+      question: 'Encerrar o plano?',
+      text: 'Os horários não pagos ficarão livres e avisaremos {{name}}. As sessões já pagas continuam marcadas.',
+      confirm: 'Sim, encerrar',
+    },
+    patient: {
+      action: 'Recusar a proposta',
+      question: 'Recusar a proposta?',
+      text: 'Avisaremos {{name}}. Você poderá continuar agendando sessões avulsas.',
+      confirm: 'Sim, recusar',
+    },
+    therapist: {
+      action: 'Retirar a proposta',
+      question: 'Retirar a proposta?',
+      text: 'Os horários ficarão livres e avisaremos {{name}}.',
+      confirm: 'Sim, retirar',
+    },
+  },
+  continue: 'Propor a continuação',
+  form: {
+    title: 'Propor plano',
+    for: 'Para {{name}}',
+    rhythm: 'Frequência',
+    sessions: 'Número de sessões',
+    price: 'Preço por sessão (opcional)',
+    priceHint:
+      'Digite um mais baixo só para esta pessoa, ou deixe vazio para cobrar {{price}}.',
+    aboveListed: 'Não pode passar do seu preço habitual, {{price}}.',
+    first: 'Primeira sessão',
+    firstHint:
+      'Com {{hours}} horas de antecedência, para dar tempo de aceitar e pagar.',
+    otherStart: 'Começar em outro dia',
+    passedOver: 'Fica de fora, porque o horário não está livre: {{dates}}.',
+    doesNotFit:
+      'Em um ano só cabem {{fit}} nesse horário. Escolha outro horário ou menos sessões.',
+    choose: 'Escolha a primeira sessão',
+    send: 'Enviar a proposta',
+    unlisted: 'Você poderá propor planos quando seu perfil estiver publicado',
+  },
+  refusals: {
+    planClosed: 'Esta proposta não vale mais.',
+    planHourGone: 'O plano não guarda mais esse horário. Nada foi cobrado.',
+    planHourPaid: 'Essa sessão já está paga.',
+    planHourTooFar:
+      'Ainda falta mais de um mês para essa sessão. Você poderá pagar mais adiante.',
+    planHoursChanged:
+      'Sua agenda acabou de mudar. Confira as datas e envie de novo.',
+    planNeedsThread: 'Esta pessoa encerrou a conversa ou a conta.',
+    planPriceChanged: 'Seu preço habitual acabou de mudar. Confira o do plano.',
+    tooManyPlans:
+      'Cabem 4 planos abertos por paciente e 150 no total. Encerre algum antes.',
+  },
+};
