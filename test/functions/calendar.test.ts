@@ -10,8 +10,12 @@ import {writeBookingToCalendar} from '../../functions/src/calendar/events';
 import {syncCalendar, syncCalendars} from '../../functions/src/calendar/sync';
 import {freeSlots, readHours} from '../../functions/src/scheduling/hours';
 import {listSlots} from '../../functions/src/scheduling/listSlots';
+import {continuingIn} from '../support/continuing';
 import {payingIn} from '../support/paying';
 import {START, worldPerTest} from '../support/world';
+
+// Google fails on purpose below.
+jest.mock('firebase-functions/logger');
 
 const world = worldPerTest();
 const paying = payingIn(world);
@@ -282,4 +286,14 @@ describe('events', () => {
     await connect('consulta@example.com');
     expect(written('consulta@example.com')).toHaveLength(1);
   });
+});
+
+test('a moved session keeps its one event, at the new time', async () => {
+  await connect();
+  const session = await book();
+  await continuingIn(world).move(session.patient, session, SLOT + DAY);
+  await follow(session);
+  expect(written().map(({start}) => Date.parse(start.dateTime))).toEqual([
+    SLOT + DAY,
+  ]);
 });

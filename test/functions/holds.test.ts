@@ -112,7 +112,8 @@ test('a hold needs the consents, a listed therapist and an offered hour that the
     pay.hold(ben, await world.account('therapist'), SLOT),
   ).rejects.toThrow('therapistUnavailable');
   await expect(pay.hold(ana, sara, SLOT)).rejects.toThrow('ownSessionOverlaps');
-  for (const startAt of [SLOT + MINUTE, SLOT - 3 * DAY, SLOT + 30 * DAY]) {
+  await expect(pay.hold(ben, sara, SLOT - 3 * DAY)).rejects.toThrow('tooSoon');
+  for (const startAt of [SLOT + MINUTE, SLOT + 30 * DAY]) {
     await expect(pay.hold(ben, sara, startAt)).rejects.toThrow('slotTaken');
   }
   await expect(

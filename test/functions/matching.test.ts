@@ -57,15 +57,17 @@ test('gives the five scores of ranking everyone in at most 75 reads, also from r
   }
 });
 
-test('the next slot follows a hold, its lapse and the clock, with no job having run', async () => {
+test('the next slot follows a hold, its lapse, the minimum notice and the clock, with no job having run', async () => {
   const patient = await patientWhoAnswered();
+  world.clock.now = START - HOUR;
   await hold(await world.therapist({rules: MONDAYS_AT_8}));
   const today = {nextSlot: START + HOUR, score: 1};
   const nextMonday = START + HOUR + 7 * DAY;
 
   for (const [elapsed, expected] of [
-    [0, {nextSlot: nextMonday, score: 0.85}],
-    [10 * MINUTE + 1, today],
+    [-HOUR, {nextSlot: nextMonday, score: 0.85}],
+    [-50 * MINUTE + 1, today],
+    [1, {nextSlot: nextMonday, score: 0.85}],
     [2 * HOUR, {nextSlot: nextMonday, score: 1}],
     [70 * DAY, {nextSlot: START + HOUR + 70 * DAY, score: 1}],
   ]) {

@@ -42,6 +42,9 @@ describe('cancelling', () => {
       PRICE,
     ],
   ])('%s, and the slot reopens', async (_, who, before, refund) => {
+    await world.context.db
+      .doc(`availability/${sara.id}`)
+      .update({noticeHours: 0});
     const session = await pay.book(ana, sara, SLOT);
     world.clock.now = SLOT - before;
 

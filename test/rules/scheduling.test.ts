@@ -12,12 +12,14 @@ describeAccess({
 describeAccess({
   path: 'availability/therapist',
   data: hours,
-  change: {rules: [monday]},
+  change: {rules: [monday], noticeHours: 24},
   allow: {get: ['therapist'], create: ['therapist'], update: ['therapist']},
   refused: {
     'an unknown field': {taken: []},
     'rules that are not a list': {rules: 'always'},
     'more than 70 rules': {rules: Array(71).fill(monday)},
+    'a notice of over a week': {noticeHours: 169},
+    'a notice that is not a number': {noticeHours: '1'},
     'an empty time zone': {timezone: ''},
   },
 });
@@ -35,4 +37,19 @@ describeAccess({
   change: {status: 'confirmed'},
   filter: asParty,
   allow: {get: ['patient', 'therapist'], list: ['patient', 'therapist']},
+});
+
+describeAccess({
+  path: 'carePlans/plan',
+  data: {...PARTIES, status: 'proposed', priceMinor: 4500},
+  change: {priceMinor: 100},
+  filter: asParty,
+  allow: {get: ['patient', 'therapist'], list: ['patient', 'therapist']},
+});
+
+describeAccess({
+  path: 'waitingList/therapist_patient',
+  data: PARTIES,
+  filter: asParty,
+  allow: {get: ['patient'], list: ['patient']},
 });

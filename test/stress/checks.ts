@@ -1,4 +1,5 @@
 import {MINUTE} from '../../domain/time';
+import {checkPlans, checkReservations} from './planChecks';
 
 const sum = (list, amountOf) =>
   list.reduce((total, item) => total + amountOf(item), 0);
@@ -50,7 +51,7 @@ function* checkCharges({bookings, payments, intents, refunds}) {
     }
   }
 
-  for (const {id, status, priceMinor, currency} of bookings) {
+  for (const {id, status, startAt, priceMinor, currency} of bookings) {
     const payment = payments.find(({bookingId}) => bookingId === id);
     const charges = intents.filter(
       intent => intent.metadata.paymentId === id && intent.amount_received > 0,
@@ -63,6 +64,9 @@ function* checkCharges({bookings, payments, intents, refunds}) {
     ) {
       yield `Booking ${id} is ${status} and was not charged its price once`;
       continue;
+    }
+    if (payment.startAt !== startAt) {
+      yield `Booking ${id} moved without its payment`;
     }
     const made = refunds.filter(refund => refund.payment_intent === charge.id);
     const due =
@@ -157,7 +161,11 @@ function* checkReceipts({payments}) {
 /** Our records beside the processor's own. */
 export async function readBooks(world) {
   const {intents, refunds} = world.standIns.cards.state;
-  const books = {intents: Object.values(intents), refunds};
+  const books = {
+    intents: Object.values(intents),
+    refunds,
+    now: world.clock.now,
+  };
   for (const name of [
     'bookings',
     'schedules',
@@ -166,6 +174,7 @@ export async function readBooks(world) {
     'payments',
     'earnings',
     'payouts',
+    'carePlans',
   ]) {
     books[name] = await world.list(name);
   }
@@ -173,6 +182,12 @@ export async function readBooks(world) {
 }
 
 export const violationsIn = books =>
-  [checkTime, checkCharges, checkLedger, checkPayouts, checkReceipts].flatMap(
-    check => [...check(books)],
-  );
+  [
+    checkTime,
+    checkCharges,
+    checkLedger,
+    checkPayouts,
+    checkReceipts,
+    checkPlans,
+    checkReservations,
+  ].flatMap(check => [...check(books)]);

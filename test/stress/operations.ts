@@ -5,9 +5,11 @@ import {releaseHold} from '../../functions/src/booking/pay';
 import {checkIn} from '../../functions/src/call/checkIn';
 import {gatherBatch} from '../../functions/src/earnings/gatherPayouts';
 import {markPayouts} from '../../functions/src/earnings/markPayouts';
+import {advancePlans} from '../../functions/src/plans';
 
-/** Few enough for patients to fight over, on both sides of the 24-hour line. */
-const HOURS_AHEAD = [1, 2, 3, 24, 25, 26];
+/** Few enough for patients to fight over, on both sides of the 24-hour line, and where plans begin. */
+const PLAN_HOURS = [49, 50, 51];
+const HOURS_AHEAD = [2, 3, 4, 24, 25, 26, ...PLAN_HOURS];
 
 /** Open all day, with starts on the hour or on the half hour. */
 export const allDay = shifted =>
@@ -16,14 +18,17 @@ export const allDay = shifted =>
 const any = (list, pick) => list[pick % list.length];
 const recent = (list, pick) => any(list.slice(-8), pick);
 
-async function hold({pay, scene, world}, {picks: [who, whom, when]}) {
+const slotOf = ({world}, therapist, ahead) =>
+  (Math.floor(world.clock.now / HOUR) + ahead) * HOUR +
+  (therapist.shifted ? 30 * MINUTE : 0);
+
+async function hold(stage, {picks: [who, whom, when]}) {
+  const {pay, scene} = stage;
   const therapist = any(scene.therapists, whom);
-  const hour =
-    (Math.floor(world.clock.now / HOUR) + any(HOURS_AHEAD, when)) * HOUR;
   const held = await pay.hold(
     any(scene.patients, who),
     therapist,
-    hour + (therapist.shifted ? 30 * MINUTE : 0),
+    slotOf(stage, therapist, any(HOURS_AHEAD, when)),
   );
   scene.holds.push(held);
   return held;
@@ -43,8 +48,94 @@ const onRecent = (list, act) => async (stage, choices) => {
   return chosen && act(stage, chosen, choices);
 };
 
+function newTimeFor(stage, {therapistId}, {picks}) {
+  const therapist = stage.scene.therapists.find(({id}) => id === therapistId);
+  return slotOf(stage, therapist, any(HOURS_AHEAD, picks[1]));
+}
+
+const MOVES = {
+  move: [
+    10,
+    onRecent('sessions', async (stage, session, choices) => {
+      const proposed = (await stage.pay.booking(session))?.proposal?.startAt;
+      const to =
+        (choices.coin && proposed) || newTimeFor(stage, session, choices);
+      await stage.care.move(session.patient, session, to);
+      session.startAt = to;
+    }),
+  ],
+  proposeTime: [
+    6,
+    onRecent('sessions', (stage, session, choices) =>
+      stage.care.proposeTime(
+        {id: session.therapistId},
+        session,
+        newTimeFor(stage, session, choices),
+      ),
+    ),
+  ],
+  withdrawProposal: [
+    1,
+    onRecent('sessions', ({care}, session) =>
+      care.withdraw({id: session.therapistId}, session),
+    ),
+  ],
+};
+
+const PLANS = {
+  proposePlan: [
+    4,
+    async (stage, {picks: [who, whom, when], coin}) => {
+      const {care, scene} = stage;
+      const [patient, therapist] = [
+        any(scene.patients, who),
+        any(scene.therapists, whom),
+      ];
+      const firstAt = slotOf(stage, therapist, any(PLAN_HOURS, when));
+      const plan = await care.propose(therapist, patient, firstAt, {
+        priceMinor: therapist.planPrice,
+      });
+      scene.plans.push({...plan, patient, therapist});
+      return coin && care.accept(patient, plan);
+    },
+  ],
+  acceptPlan: [
+    3,
+    onRecent('plans', ({care}, plan) => care.accept(plan.patient, plan)),
+  ],
+  payPlanHour: [
+    10,
+    onRecent('plans', async (stage, plan, choices) => {
+      const at = any(plan.starts, choices.picks[1]);
+      const held = await stage.pay.hold(plan.patient, plan.therapist, at, plan);
+      stage.scene.holds.push(held);
+      await payFor(stage, held, choices);
+      await stage.pay.confirm(held);
+    }),
+  ],
+  skipPlanHour: [
+    3,
+    onRecent('plans', ({care}, plan, {picks, coin}) =>
+      care.skip(
+        coin ? plan.patient : plan.therapist,
+        plan,
+        any(plan.starts, picks[1]),
+      ),
+    ),
+  ],
+  endPlan: [
+    1,
+    onRecent('plans', ({care}, plan, {coin}) =>
+      care.end(coin ? plan.patient : plan.therapist, plan),
+    ),
+  ],
+  advancePlans: [1, ({world}) => advancePlans.run(world.context)],
+};
+
 /** Each operation with its weight. */
 export const OPERATIONS = {
+  ...MOVES,
+  ...PLANS,
   hold: [8, hold],
   book: [
     24,

@@ -37,9 +37,10 @@ runCommand(async () => {
   });
 
   console.table(outcomes);
-  const {bookings, intents, refunds, payouts} = books;
+  const {bookings, carePlans, intents, refunds, payouts} = books;
+  const countWith = field => bookings.filter(booking => booking[field]).length;
   console.log(
-    `Checked ${bookings.length} bookings, ${intents.length} payment intents, ${refunds.length} refunds and ${payouts.length} transfers.`,
+    `Checked ${bookings.length} bookings (${countWith('move')} moved, ${countWith('plan')} in ${carePlans.length} plans), ${intents.length} payment intents, ${refunds.length} refunds and ${payouts.length} transfers.`,
   );
   console.log(
     [

@@ -4,6 +4,8 @@ import {Refusal} from '../../domain/refusal';
 import {HOUR} from '../../domain/time';
 import {onBookingEnd} from '../../functions/src/booking/jobs';
 import {savePayoutDetails} from '../../functions/src/earnings/payoutDetails';
+import {advancePlans} from '../../functions/src/plans';
+import {continuingIn} from '../support/continuing';
 import {BANK_ACCOUNT, payingIn} from '../support/paying';
 import {createWorld} from '../support/world';
 import {readBooks, violationsIn} from './checks';
@@ -50,13 +52,23 @@ async function setScene(world) {
   const saveAccount = therapist =>
     world.call(savePayoutDetails, therapist, BANK_ACCOUNT);
   const therapists = await Promise.all(
-    PRICES.map(listing => world.therapist({listing, rules: allDay(false)})),
+    PRICES.map(async listing => ({
+      ...(await world.therapist({listing, rules: allDay(false)})),
+      planPrice: listing.priceMinor - 1000,
+    })),
   );
   const patients = await Promise.all(
     Array.from({length: PATIENTS}, () => world.patient()),
   );
   await Promise.all(therapists.map(saveAccount));
-  return {therapists, patients, saveAccount, holds: [], sessions: []};
+  return {
+    therapists,
+    patients,
+    saveAccount,
+    holds: [],
+    sessions: [],
+    plans: [],
+  };
 }
 
 /** Time passes, the processor's retries get through, and the jobs run undisturbed. */
@@ -69,6 +81,7 @@ async function comeToRest(world) {
   world.clock.now += HOUR;
   await pay.sweep();
   await onBookingEnd.run(world.context);
+  await advancePlans.run(world.context);
   // Only a webhook tells of a refund that fails after it succeeded. The sweep must manage all the rest alone.
   for (const event of world.standIns.cards.outbox.filter(sent =>
     sent.includes('refund.failed'),
@@ -96,7 +109,12 @@ export async function runStress({seed, operations, without}) {
         call: (endpoint, user, input) => endpoint.run(context, user.id, input),
       };
       return OPERATIONS[name][1](
-        {world: faulty, pay: payingIn(faulty), scene},
+        {
+          world: faulty,
+          pay: payingIn(faulty),
+          care: continuingIn(faulty),
+          scene,
+        },
         choices,
       );
     }).catch(failure => {

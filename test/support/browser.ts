@@ -32,6 +32,7 @@ export const test = base.extend({
     await provide({
       ...peopleIn(context),
       context,
+      call: (endpoint, user, input) => endpoint.run(context, user.id, input),
       read: async path => (await context.db.doc(path).get()).data(),
       runJob: name => runJob(ports, name),
       mailTo: async ({email}) =>

@@ -1,6 +1,7 @@
 import {CONSENT_VERSIONS} from '../../domain/account/consent';
 import {DAY, HOUR, MINUTE} from '../../domain/time';
 import {followers} from '../../functions/src/areas';
+import {continuingIn} from './continuing';
 import {BANK_ACCOUNT, payingIn} from './paying';
 import {samplePdf} from '../../dev/samples/documents';
 import {START} from './world';
@@ -25,6 +26,11 @@ export async function createScene(world) {
       therapist,
       START + DAY + HOUR,
     ),
+    plan: await continuingIn(world).agree(
+      therapist,
+      patient,
+      START + 3 * DAY + HOUR,
+    ),
     notices: await world.list('notifications'),
     strangers: {
       newcomer: {id: 'newcomer'},
@@ -45,6 +51,13 @@ const ofHold =
 const ofSession =
   rest =>
   ({bookingId}) => ({input: {bookingId, ...rest}, fromStranger: 'notFound'});
+const ofPlan =
+  rest =>
+  ({plan}) => ({
+    input: {planId: plan.planId, ...rest},
+    fromStranger: 'notFound',
+  });
+const MOVE = {from: START + MINUTE, to: START + 2 * DAY + HOUR};
 /** Any therapist may be named to these calls, so the id that is not the caller's to use is a patient's. */
 const ofPatientAsTherapist =
   (fromStranger, rest = {}) =>
@@ -110,6 +123,16 @@ export const CASES = {
   cancelBooking: ofSession({refundMinor: 0}),
   issueVideoToken: ofSession({}),
   checkIn: ofSession({connected: true}),
+  listNewTimes: ofSession({}),
+  moveBooking: ofSession(MOVE),
+  proposeTime: ofSession(MOVE),
+  withdrawProposal: ofSession({}),
+  waitForHour: ofPatientAsTherapist('therapistUnavailable', {waiting: true}),
+
+  proposePlan: ({plan}) => ({input: plan, fromStranger: 'notFound'}),
+  acceptPlan: ofPlan({}),
+  skipPlanHour: ofPlan({at: START + 3 * DAY + HOUR}),
+  endPlan: ofPlan({}),
 
   listBusyTime: NO_INPUT,
   connectCalendar: given({serverAuthCode: 'code'}),

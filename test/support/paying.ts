@@ -23,10 +23,11 @@ export const BANK_ACCOUNT = {
 export function payingIn(world) {
   const processor = () => world.context.settings.STRIPE_API_URL;
   const steps = {
-    async hold(patient, therapist, startAt) {
+    async hold(patient, therapist, startAt, plan) {
       const hold = await world.call(createHold, patient, {
         therapistId: therapist.id,
         startAt,
+        ...(plan && {planId: plan.planId}),
       });
       return {...hold, patient};
     },
@@ -42,8 +43,8 @@ export function payingIn(world) {
       world.call(confirmBooking, patient, {bookingId}),
 
     /** Stops where the card sheet closes. */
-    async authorise(patient, therapist, startAt, card) {
-      const hold = await steps.hold(patient, therapist, startAt);
+    async authorise(patient, therapist, startAt, card, plan) {
+      const hold = await steps.hold(patient, therapist, startAt, plan);
       await steps.present(await steps.start(hold), card);
       return hold;
     },

@@ -5,6 +5,7 @@ import {packRow, rowOf} from '../../domain/directory/row';
 import {SCALE, TIMES_OF_DAY} from '../../domain/matching/questionnaire';
 import {COUNTRIES, COUNTRY_CODES} from '../../domain/places';
 import {busyAt} from '../../domain/scheduling/schedule';
+import {noticeHoursOf} from '../../domain/scheduling/availability';
 import {listFreeSlots} from '../../domain/scheduling/slots';
 import {GENDERS, SPECIALTIES} from '../../domain/therapist/listing';
 import {DAY, MINUTE} from '../../domain/time';
@@ -99,7 +100,7 @@ function documentsOf(id, trait, now) {
     listing,
     availability,
     taken,
-    row: packRow(rowOf(listing, slots), now),
+    row: packRow(rowOf(listing, slots), now, noticeHoursOf(availability)),
   };
 }
 

@@ -25,12 +25,22 @@ export const QUERIES = {
   ],
   'functions/src/earnings/payouts.ts': ['payouts: batch'],
   'functions/src/messages/noteLastMessage.ts': ['messages: -sentAt'],
-  'functions/src/notices/inbox.ts': ['notifications: userId read -createdAt'],
+  'functions/src/notices/inbox.ts': [
+    'notifications: userId read -createdAt',
+    'notifications: params.bookingId read',
+    'notifications: params.planId read',
+  ],
   'functions/src/notices/mail.ts': ['notifications: +mailAt'],
   'functions/src/notices/messages.ts': [
     'notifications: userId params.threadId',
   ],
   'functions/src/notices/reminders.ts': ['bookings: status +startAt'],
+  'functions/src/plans/index.ts': ['carePlans: +dueAt'],
+  'functions/src/plans/plans.ts': [
+    'carePlans: threadId status',
+    'carePlans: patientId status',
+    'carePlans: therapistId status',
+  ],
   'functions/src/rights/creditors.ts': [
     'payments: patientId refund.status',
     'payouts: therapistId +markedAt',
@@ -52,6 +62,8 @@ export const QUERIES = {
   ],
   'functions/src/verification/review.ts': ['therapistProfiles: licenseKeys'],
   'functions/src/verification/settle.ts': ['therapistProfiles: unsettled'],
+  'functions/src/waiting/index.ts': ['waitingList: +dueAt'],
+  'functions/src/waiting/waitingList.ts': ['waitingList: therapistId'],
   'src/services/call/signalling.ts': ['signals: +sentAt'],
   'src/services/clinicalRecord.ts': ['bookings: therapistId patientId'],
   'src/services/conversations.ts': [

@@ -144,7 +144,8 @@ test('for two days after packing, a row knows its next slot and all of the comin
       minutes,
       fc.nat(2 * DAY),
       fc.string({unit: 'grapheme'}),
-      (starts, elapsed, foldedName) => {
+      fc.integer({min: 1, max: 72}),
+      (starts, elapsed, foldedName, notice) => {
         const slots = starts
           .sort((a, b) => a - b)
           .map(minute => NOW + minute * MINUTE);
@@ -158,10 +159,19 @@ test('for two days after packing, a row knows its next slot and all of the comin
 
         expect(
           essence(
-            unpackRow('sara', packRow(row({slots, foldedName}), NOW), later),
+            unpackRow(
+              'sara',
+              packRow(row({slots, foldedName}), NOW, notice),
+              later,
+            ),
           ),
         ).toEqual(
-          essence(row({slots: slots.filter(slot => slot > later), foldedName})),
+          essence(
+            row({
+              slots: slots.filter(slot => slot >= later + notice * 60 * MINUTE),
+              foldedName,
+            }),
+          ),
         );
       },
     ),
