@@ -94,6 +94,10 @@ service cloud.firestore {
       allow get: if signedIn();
     }
 
+    match /invitations/{code} {
+      allow list: if isUser(resource.data.therapistId);
+    }
+
     match /questionnaireResponses/{patientId} {
       // There is no field for the question on self-harm: its answer never leaves the phone.
       function areAnswers(answers) {
@@ -251,6 +255,7 @@ service cloud.firestore {
       match /messages/{messageId} {
         allow read: if inThread();
         allow create: if inThread()
+          && !('endedAt' in get(/databases/$(database)/documents/threads/$(threadId)).data)
           && (hasRole('patient') || hasRole('therapist'))
           && hasExactly(written(), ['senderId', 'sentAt', 'sealed'])
           && isUser(written().senderId)

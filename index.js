@@ -18,6 +18,7 @@ import {DatePicker} from './src/native/DatePicker';
 import {createDeviceFiles} from './src/native/files';
 import {createGoogleAccount} from './src/native/googleAccount';
 import {keyStore} from './src/native/keyStore';
+import {links} from './src/native/links';
 import {createNoticeTray} from './src/native/noticeTray';
 import {readSettings} from './src/native/settings';
 import {forgetSharedFiles, shareFile} from './src/native/shareFile';
@@ -41,6 +42,7 @@ const services = {
   cardSheet: createCardSheet(settings),
   reportCrash,
   files: createDeviceFiles(),
+  links,
   shareFile,
   forgetSharedFiles,
   DatePicker,

@@ -2,6 +2,7 @@ import type {AssistantRefusal} from './assistant/refusals';
 import type {BookingRefusal} from './booking/refusals';
 import type {CalendarRefusal} from './calendar/refusals';
 import type {CallRefusal} from './call/refusals';
+import type {InvitationRefusal} from './invitations/refusals';
 import type {PlanRefusal} from './plans/refusals';
 import type {RightsRefusal} from './rights/refusals';
 import type {SealingRefusal} from './sealing/refusals';
@@ -29,6 +30,7 @@ export type RefusalCode =
   | BookingRefusal
   | CalendarRefusal
   | CallRefusal
+  | InvitationRefusal
   | PlanRefusal
   | RightsRefusal
   | SealingRefusal

@@ -13,6 +13,7 @@ import {DatePicker} from './device/DatePicker';
 import {files} from './device/files';
 import {googleAccount} from './device/googleAccount';
 import {createKeyStore} from './device/keyStore';
+import {links} from './device/links';
 import {noticeTray} from './device/noticeTray';
 import {claimPhone} from './device/phone';
 import {shareFile} from './device/shareFile';
@@ -37,6 +38,7 @@ const services: Services = {
   cardSheet,
   reportCrash: console.error,
   files,
+  links,
   shareFile,
   // A download belongs to the person, and the page keeps no copy.
   forgetSharedFiles: async () => {},

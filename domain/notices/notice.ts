@@ -36,6 +36,7 @@ export type NoticeContent =
   | {kind: PlanKind; params: {planId: string; startAt: number}}
   | {kind: 'hourOpened'; params: {therapistId: string}}
   | {kind: ProfileKind; params: {revision: number}}
+  | {kind: 'invitationAccepted'; params: {patientId: string}}
   | {kind: 'message'; params: {threadId: string}}
   | {kind: 'lowAvailability'; params: {days: number}};
 

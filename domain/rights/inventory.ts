@@ -74,6 +74,14 @@ export const INVENTORY = {
   messages: {parent: 'threads', export: true, purge: 'withParent'},
   readMarkers: {parent: 'threads', export: true, purge: 'withParent'},
   carePlans: {owner: 'party', export: true, purge: 'withLastParty'},
+  invitations: {
+    owner: 'party',
+    export: true,
+    omit: ['discardAt'],
+    purge: 'delete',
+  },
+  // Never in the therapist's export, though their purge deletes it too.
+  reports: {owner: 'patientId', export: true, purge: 'delete'},
   rooms: {owner: 'party', export: false, purge: 'delete'},
   signals: {parent: 'rooms', export: false, purge: 'withParent'},
 

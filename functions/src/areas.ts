@@ -6,6 +6,7 @@ import {call} from './call';
 import type {Area} from './core/area';
 import {directory} from './directory';
 import {earnings} from './earnings';
+import {invitations} from './invitations';
 import {matching} from './matching';
 import {messages} from './messages';
 import {notices} from './notices';
@@ -32,6 +33,7 @@ const areas: Area[] = Object.values({
   rights,
   scheduling,
   threads,
+  invitations,
   messages,
   notices,
   verification,

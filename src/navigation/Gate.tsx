@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useEffect} from 'react';
 import type {User} from '../../domain/account/user';
 import {useTheme} from '../context/ThemeContext';
+import {InvitationOpener} from '../screens/invitations/InvitationOpener';
 import {api} from '../store/api';
 import {
   useAppDispatch,
@@ -33,6 +34,9 @@ export function Gate() {
   const dispatch = useAppDispatch();
   const {status, justJoined} = useAppSelector(state => state.account);
   const user = useOptionalUser();
+  const isInvited = useAppSelector(
+    ({invitation}) => !!invitation.link && user?.role === 'patient',
+  );
   const {canRead} = useKeys();
   const active = user?.deletedAt ? null : user;
   useAccountPreferences(user);
@@ -47,7 +51,9 @@ export function Gate() {
   return (
     <NavigationContainer
       key={`${user?.id}/${user?.deletedAt}`}
-      initialState={justJoined && active ? firstVisitOf(active) : undefined}
+      initialState={
+        justJoined && active && !isInvited ? firstVisitOf(active) : undefined
+      }
       theme={{
         ...DefaultTheme,
         dark: isDark,
@@ -62,6 +68,7 @@ export function Gate() {
       {active?.role === 'patient' && <PatientNavigator />}
       {active?.role === 'therapist' && <TherapistNavigator />}
       {active?.role === 'verifier' && <VerifierNavigator />}
+      {active && <InvitationOpener />}
     </NavigationContainer>
   );
 }

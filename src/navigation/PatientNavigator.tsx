@@ -6,6 +6,7 @@ import {AssistantScreen} from '../screens/assistant/AssistantScreen';
 import {CheckoutScreen} from '../screens/booking/CheckoutScreen';
 import {BrowseScreen} from '../screens/browse/BrowseScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
+import {InvitationScreen} from '../screens/invitations/InvitationScreen';
 import {EntryEditorScreen} from '../screens/journal/EntryEditorScreen';
 import {JournalScreen} from '../screens/journal/JournalScreen';
 import {MessagesScreen} from '../screens/messages/MessagesScreen';
@@ -66,6 +67,7 @@ export function PatientNavigator() {
       <Stack.Screen name="Consents" component={ConsentsScreen} />
       <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
       <Stack.Screen name="Matches" component={MatchesScreen} />
+      <Stack.Screen name="Invitation" component={InvitationScreen} />
       <Stack.Screen name="Browse" component={BrowseScreen} />
       <Stack.Screen
         name="TherapistProfile"

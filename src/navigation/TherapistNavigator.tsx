@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {EarningsScreen} from '../screens/earnings/EarningsScreen';
 import {PayoutAccountScreen} from '../screens/earnings/PayoutAccountScreen';
+import {InvitationsScreen} from '../screens/invitations/InvitationsScreen';
 import {MessagesScreen} from '../screens/messages/MessagesScreen';
 import {useMessagesTab} from '../screens/messages/useMessagesTab';
 import {NoteEditorScreen} from '../screens/notes/NoteEditorScreen';
@@ -63,6 +64,7 @@ export function TherapistNavigator() {
       <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+      <Stack.Screen name="Invitations" component={InvitationsScreen} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
       <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />

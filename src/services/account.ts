@@ -10,6 +10,7 @@ import {chooseRoleCall, type User} from '../../domain/account/user';
 import {Refusal, type RefusalCode} from '../../domain/refusal';
 import {purgeTimeOf} from '../../domain/rights/closing';
 import {callServer, currentUserId, refusalCodeOf} from './backend';
+import {clearAllButInvitation} from './invitations';
 import type {Services} from './services';
 import {closeVault} from './vault/vault';
 import {watchDocument} from './watch';
@@ -124,8 +125,7 @@ export const savePreferences = (
 
 /** Leaves nothing of the account on the phone. One step's failure does not spare the others' data. */
 export async function signOut(services: Services): Promise<void> {
-  const {backend, storage, keyStore, googleAccount, forgetSharedFiles} =
-    services;
+  const {backend, keyStore, googleAccount, forgetSharedFiles} = services;
   await backend.auth.signOut();
   closeVault(services);
   // Firestore keeps documents and unsent writes in memory for as long as its instance lives.
@@ -134,7 +134,7 @@ export async function signOut(services: Services): Promise<void> {
   await Promise.all([
     ended,
     keyStore.clear(),
-    storage.clear(),
+    clearAllButInvitation(services),
     forgetSharedFiles(),
     googleAccount.signOut(),
   ]);

@@ -37,12 +37,7 @@ export const watchConversations = (
   remembered(
     services,
     'threads',
-    watchOwn(
-      services,
-      role,
-      orderBy('lastMessageAt', 'desc'),
-      limit(count + 1),
-    ),
+    watchOwn(services, role, orderBy('lastMessageAt', 'desc'), limit(count)),
   );
 
 export const watchUnread = (services: Services, role: Role) =>

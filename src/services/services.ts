@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 import type {Backend} from './backend';
 import type {AuthorizeCalendar} from './calendar';
 import type {ConfirmOwner} from './confirmOwner';
+import type {DeviceLinks} from './invitations';
 import type {CardSheet} from './payments';
 import type {DeviceFiles} from './profileFiles';
 import type {PushGateway} from './push';
@@ -61,6 +62,7 @@ export interface Services {
   /** Tells the team of an error that a screen could not survive. */
   reportCrash(error: unknown): void;
   files: DeviceFiles;
+  links: DeviceLinks;
   /** Opens the share sheet. False when the person closed it. */
   shareFile(file: SharedFile): Promise<boolean>;
   /** Removes the copies that sharing left on the device. */

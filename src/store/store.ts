@@ -8,8 +8,15 @@ import {accountSlice} from './account';
 import {api} from './api';
 import {connectPhone, phoneSlice} from './phone';
 import {connectVault, keysSlice} from './vault';
+import {connectInvitation, invitationSlice} from './waitingInvitation';
 
-const reducer = combineSlices(api, accountSlice, keysSlice, phoneSlice);
+const reducer = combineSlices(
+  api,
+  accountSlice,
+  keysSlice,
+  phoneSlice,
+  invitationSlice,
+);
 
 export function createStore(services: Services) {
   const store = configureStore({
@@ -36,6 +43,7 @@ export function createStore(services: Services) {
   });
 
   connectPhone(services, store.dispatch);
+  connectInvitation(services, store).catch(services.reportCrash);
 
   watchAccount(services, account =>
     store.dispatch(accountSlice.actions.accountChanged(account)),

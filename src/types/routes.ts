@@ -26,6 +26,8 @@ export type Routes = {
   Matches: undefined;
   Browse: undefined;
   TherapistProfile: {therapistId: string};
+  Invitation: {link: string};
+  Invitations: undefined;
 
   Checkout: {therapistId: string; startAt: number; planId?: string};
   SessionDetail: {bookingId: string};

@@ -43,6 +43,7 @@ export async function createScene(world) {
 
 const given = input => () => ({input});
 const NO_INPUT = given({});
+const BY_CODE = given({code: '000000000000'});
 const PDF = samplePdf('Licencia');
 
 const ofHold =
@@ -58,6 +59,10 @@ const ofPlan =
     fromStranger: 'notFound',
   });
 const MOVE = {from: START + MINUTE, to: START + 2 * DAY + HOUR};
+const ofPartner = side => scene => ({
+  input: {[`${side}Id`]: scene[side].id},
+  fromStranger: 'notFound',
+});
 /** Any therapist may be named to these calls, so the id that is not the caller's to use is a patient's. */
 const ofPatientAsTherapist =
   (fromStranger, rest = {}) =>
@@ -182,6 +187,23 @@ export const CASES = {
     verdict: 'suspend',
     reason: 'Motivo',
   }),
+  reportProfile: ofPatientAsTherapist('therapistUnavailable', {
+    reason: 'misconduct',
+  }),
+  listReports: NO_INPUT,
+  dismissReports: ({therapist, bookingId}) => ({
+    input: {therapistId: therapist.id, ids: [bookingId]},
+    idsAreOwn: true,
+  }),
+
+  createInvitation: given({label: 'E. P.'}),
+  withdrawInvitation: BY_CODE,
+  previewInvitation: BY_CODE,
+  acceptInvitation: BY_CODE,
+  archivePatient: ofPartner('patient'),
+  restorePatient: ofPartner('patient'),
+  closeThread: ofPartner('therapist'),
+  reopenThread: ofPartner('therapist'),
 
   readNotices: ({notices}) => ({
     input: {ids: notices.map(({id}) => id)},

@@ -24,6 +24,9 @@ export const QUERIES = {
     'earnings: +owedMinor',
   ],
   'functions/src/earnings/payouts.ts': ['payouts: batch'],
+  'functions/src/invitations/issue.ts': [
+    'invitations: therapistId status -expiresAt',
+  ],
   'functions/src/messages/noteLastMessage.ts': ['messages: -sentAt'],
   'functions/src/notices/inbox.ts': [
     'notifications: userId read -createdAt',
@@ -60,6 +63,10 @@ export const QUERIES = {
     'credentialFiles: +discardAt',
     'credentialFiles: ownerId +discardAt',
   ],
+  'functions/src/verification/reports.ts': [
+    'reports: +report.createdAt',
+    'reports: report.therapistId +report.createdAt',
+  ],
   'functions/src/verification/review.ts': ['therapistProfiles: licenseKeys'],
   'functions/src/verification/settle.ts': ['therapistProfiles: unsettled'],
   'functions/src/waiting/index.ts': ['waitingList: +dueAt'],
@@ -77,7 +84,10 @@ export const QUERIES = {
     'payouts: therapistId -createdAt',
     'payments: therapistId month',
   ],
+  'src/services/invitations.ts': ['invitations: therapistId status -expiresAt'],
   'src/services/patients.ts': [
+    'threads: therapistId -filedAt',
+    'threads: therapistId archived -filedAt',
     'threads: therapistId nameKeys',
     'threads: therapistId patientId',
     'threads: therapistId +sortName',

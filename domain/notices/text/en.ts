@@ -86,4 +86,8 @@ export const en = {
     title: 'An hour has opened',
     body: 'The profile you were waiting for has free hours. They go to whoever books first.',
   },
+  invitationAccepted: {
+    title: 'Your invitation was accepted',
+    body: 'You can now write to each other, and they can book you.',
+  },
 };

@@ -83,4 +83,8 @@ export const es = {
     title: 'Se abrió una hora',
     body: 'El perfil que esperabas ya tiene horas libres. Son para quien reserve primero.',
   },
+  invitationAccepted: {
+    title: 'Aceptaron tu invitación',
+    body: 'Ya pueden escribirse, y puede reservar contigo.',
+  },
 };

@@ -89,4 +89,8 @@ export const pt = {
     title: 'Abriu um horário',
     body: 'O perfil que você esperava tem horários livres. Ficam com quem agendar primeiro.',
   },
+  invitationAccepted: {
+    title: 'Seu convite foi aceito',
+    body: 'Vocês já podem conversar, e a pessoa pode agendar com você.',
+  },
 };

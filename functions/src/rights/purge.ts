@@ -13,6 +13,7 @@ import {audit, OPERATOR} from '../audit/auditLog';
 import type {Job} from '../core/area';
 import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';
+import {reportsOn} from '../verification/reports';
 import {creditors, isOwedMoney, keepContact} from './creditors';
 import {forAll, ownedBy, type Person} from './owned';
 import {settleAccount} from './settleAccount';
@@ -79,6 +80,7 @@ async function purgeAccount(context: Context, id: string) {
   await settleAccount(context, id);
   await eraseOwned(context, user, AT_ONCE);
   await eraseUnshared(context, user);
+  await forAll(reportsOn(db, id), ({ref}) => ref.delete());
   if (await isOwedMoney(context, user)) {
     await keepContact(context, user);
   } else {

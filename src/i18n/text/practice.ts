@@ -36,7 +36,7 @@ export const es = {
     nothingBooked: 'Sin sesiones reservadas',
     empty: 'Aún no tienes pacientes',
     emptyText:
-      'Cada persona aparece aquí cuando reserva su primera sesión contigo.',
+      'Cada persona aparece aquí cuando reserva contigo o acepta tu invitación.',
     noMatch: 'Nadie con ese nombre',
     noMatchText: 'Prueba con las primeras letras de su nombre o apellido.',
     clearSearch: 'Borrar la búsqueda',
@@ -93,7 +93,7 @@ export const en: typeof es = {
     nothingBooked: 'No sessions booked',
     empty: 'No patients yet',
     emptyText:
-      'Each person appears here when they book their first session with you.',
+      'Each person appears here once they book you or accept your invitation.',
     noMatch: 'No one by that name',
     noMatchText: 'Try the first letters of their first name or surname.',
     clearSearch: 'Clear the search',
@@ -150,7 +150,7 @@ export const pt: typeof es = {
     nothingBooked: 'Sem sessões agendadas',
     empty: 'Você ainda não tem pacientes',
     emptyText:
-      'Cada pessoa aparece aqui quando agenda a primeira sessão com você.',
+      'Cada pessoa aparece aqui quando agenda com você ou aceita seu convite.',
     noMatch: 'Ninguém com esse nome',
     noMatchText: 'Tente as primeiras letras do nome ou do sobrenome.',
     clearSearch: 'Limpar a busca',

@@ -13,6 +13,7 @@ import {Text} from '../../components/Text';
 import {useUser} from '../../store/store';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
+import {InvitationPrompt} from '../invitations/InvitationPrompt';
 import {FindTherapist} from '../matching/FindTherapist';
 import {PaymentsLink} from '../payments/PaymentsLink';
 import {MoodPrompt} from '../journal/MoodPrompt';
@@ -69,6 +70,7 @@ export function HomeScreen() {
         </Section>
       )}
       {(next || later.length > 0 || past.items.length > 0) && <PaymentsLink />}
+      <InvitationPrompt />
     </Screen>
   );
 }

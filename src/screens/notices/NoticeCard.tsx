@@ -8,6 +8,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Repeat from 'lucide-react-native/icons/repeat';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import Video from 'lucide-react-native/icons/video';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -40,6 +41,7 @@ const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
   reminderDay: [CalendarClock, 'info'],
   reminderSoon: [Video, 'info'],
   message: [MessageCircle, 'info'],
+  invitationAccepted: [UserRoundCheck, 'success'],
   profileApproved: [BadgeCheck, 'success'],
   profileRejected: [BadgeAlert, 'warning'],
   profileSuspended: [BadgeAlert, 'warning'],

@@ -23,6 +23,9 @@ function destinationOf({kind, params}: Notice): Destination {
   if ('bookingId' in params) {
     return {name: 'SessionDetail', params: {bookingId: params.bookingId}};
   }
+  if (kind === 'invitationAccepted') {
+    return {name: 'PatientDetail', params};
+  }
   if (kind === 'message') {
     return {name: 'Thread', params};
   }

@@ -16,6 +16,7 @@ import {slotsApi} from '../../store/sessions';
 import {useAppDispatch} from '../../store/store';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
+import {InviteRow} from '../invitations/InviteRow';
 import {ProfileStatus} from '../profile/ProfileStatus';
 import {ActionTiles} from './ActionTiles';
 import {DashboardHeader} from './DashboardHeader';
@@ -96,6 +97,7 @@ export function DashboardScreen() {
           }
         </Loaded>
       </Section>
+      <InviteRow />
     </Screen>
   );
 }

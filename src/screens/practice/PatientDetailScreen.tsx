@@ -10,6 +10,8 @@ import {usePatientQuery} from '../../store/patients';
 import {useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {useFormat} from '../../utils/useFormat';
+import {ArchivePatient} from '../endings/ArchivePatient';
+import {PatientStanding} from '../endings/PatientStanding';
 import {PatientNotes} from '../notes/PatientNotes';
 import {ActionTiles} from './ActionTiles';
 import {SessionHistory} from './SessionHistory';
@@ -64,6 +66,7 @@ export function PatientDetailScreen({
       <Loaded query={query} skeletonRows={1}>
         {() => null}
       </Loaded>
+      {patient && <PatientStanding patient={patient} />}
       <ActionTiles
         actions={[
           {
@@ -80,6 +83,7 @@ export function PatientDetailScreen({
       />
       {patient && <SessionHistory patientId={patientId} />}
       <PatientNotes patientId={patientId} />
+      {patient && <ArchivePatient patient={patient} />}
     </Screen>
   );
 }

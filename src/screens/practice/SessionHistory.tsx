@@ -3,6 +3,7 @@ import {Loaded} from '../../components/Loaded';
 import {Section} from '../../components/Section';
 import {SessionRow} from '../../components/SessionRow';
 import {ShowMore} from '../../components/ShowMore';
+import {Text} from '../../components/Text';
 import {useSessionsQuery} from '../../store/sessions';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
@@ -26,7 +27,12 @@ export function SessionHistory({patientId}: {patientId: string}) {
     <Section
       title={t('practice.patient.sessions')}
       aside={capitalize(format.zone)}>
-      <Loaded query={history} skeletonRows={2}>
+      <Loaded
+        query={history}
+        skeletonRows={2}
+        empty={
+          <Text color="muted">{t('practice.patients.nothingBooked')}</Text>
+        }>
         {() => (
           <>
             {items.map(booking => (

@@ -6,6 +6,8 @@ import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useListingQuery} from '../../store/listings';
 import type {ScreenProps} from '../../types/routes';
+import {ReportProfile} from '../endings/ReportProfile';
+import {ThreadLink} from '../messages/ThreadLink';
 import {TherapistProfileView} from './TherapistProfileView';
 
 export function TherapistProfileScreen({
@@ -27,11 +29,13 @@ export function TherapistProfileScreen({
     <TherapistProfileView
       key={therapistId}
       listing={query.currentData}
+      notice={<ThreadLink therapistId={therapistId} />}
       whenFull={seeOthers}
       onBook={startAt =>
         navigation.navigate('Checkout', {therapistId, startAt})
-      }
-    />
+      }>
+      <ReportProfile listing={query.currentData} />
+    </TherapistProfileView>
   ) : (
     <Screen title={t('finding.profile.title')}>
       <Loaded

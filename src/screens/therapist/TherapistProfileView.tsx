@@ -29,6 +29,8 @@ interface TherapistProfileViewProps {
   whenFull?: ReactNode;
   /** Without it, as in a therapist's own preview, nothing can be booked. */
   onBook?(startAt: number): void;
+  /** Drawn under the calendar. */
+  children?: ReactNode;
 }
 
 /** A therapist as patients see them. */
@@ -38,6 +40,7 @@ export function TherapistProfileView({
   notice,
   whenFull,
   onBook,
+  children,
 }: TherapistProfileViewProps) {
   const {t} = useTranslation();
   const format = useFormat();
@@ -100,6 +103,7 @@ export function TherapistProfileView({
           />
         )}
       </Loaded>
+      {children}
     </Screen>
   );
 }
