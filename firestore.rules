@@ -236,6 +236,39 @@ service cloud.firestore {
       allow create: if writesOwn('patient') && isSealedItem(['patientId'], 5000);
     }
 
+    match /safetyPlans/{planId} {
+      allow get: if isAbsentOrOwn('patientId');
+      allow list: if isUser(resource.data.patientId);
+      allow delete: if isUser(resource.data.patientId) && isOpen();
+      allow create, update: if writesOwn('patient') && isSealedItem(['patientId'], 5000);
+    }
+
+    // What is shared has its thread's id, which anyone can guess. So a get asks the thread, and tells a stranger nothing.
+    function threadAt(threadId) {
+      return get(/databases/$(database)/documents/threads/$(threadId)).data;
+    }
+
+    function sharesIn(thread) {
+      return writesOwn('patient')
+        && isSealedItem(['therapistId', 'patientId'], 500)
+        && written().patientId == thread.patientId && written().therapistId == thread.therapistId
+        && !('endedAt' in thread) && thread.get('closedBy', []) == [];
+    }
+
+    match /emergencyDetails/{threadId} {
+      allow get: if isParty(threadAt(threadId));
+      allow list: if isParty(resource.data);
+      allow delete: if isUser(threadAt(threadId).patientId) && isOpen();
+      allow create, update: if sharesIn(threadAt(threadId));
+    }
+
+    match /moodSummaries/{threadId} {
+      allow get: if isParty(threadAt(threadId));
+      allow list: if isParty(resource.data);
+      allow delete: if isUser(threadAt(threadId).patientId) && isOpen();
+      allow create, update: if sharesIn(threadAt(threadId));
+    }
+
     match /clinicalNotes/{noteId} {
       allow get: if isAbsentOrOwn('therapistId');
       allow list: if isUser(resource.data.therapistId);

@@ -38,6 +38,7 @@ export type NoticeContent =
   | {kind: ProfileKind; params: {revision: number}}
   | {kind: 'invitationAccepted'; params: {patientId: string}}
   | {kind: 'message'; params: {threadId: string}}
+  | {kind: 'summaryShared'; params: {patientId: string}}
   | {kind: 'lowAvailability'; params: {days: number}};
 
 export type NoticeKind = NoticeContent['kind'];

@@ -48,6 +48,10 @@ export const INVENTORY = {
   waitingList: {owner: 'patientId', export: true, purge: 'delete'},
   journalEntries: {owner: 'patientId', export: true, purge: 'delete'},
   assistantMessages: {owner: 'patientId', export: true, purge: 'delete'},
+  safetyPlans: {owner: 'patientId', export: true, purge: 'delete'},
+  // Lent, where a message is given: they go with the first of the two to leave.
+  emergencyDetails: {owner: 'party', export: true, purge: 'delete'},
+  moodSummaries: {owner: 'party', export: true, purge: 'delete'},
 
   // A note names its patient too, and is its author's alone.
   clinicalNotes: {owner: 'therapistId', export: true, purge: 'delete'},

@@ -14,6 +14,7 @@ import {plans} from './plans';
 import {practice} from './practice';
 import {rights} from './rights';
 import {scheduling} from './scheduling';
+import {sharing} from './sharing';
 import {threads} from './threads';
 import {verification} from './verification';
 import {waiting} from './waiting';
@@ -35,6 +36,7 @@ const areas: Area[] = Object.values({
   threads,
   invitations,
   messages,
+  sharing,
   notices,
   verification,
 });

@@ -1,4 +1,11 @@
-import {JOURNAL, messagesOf, type SealedList} from '../../domain/sealing/lists';
+import {
+  JOURNAL,
+  SAFETY_PLAN,
+  messagesOf,
+  nameOf,
+  sharedBetween,
+  type SealedList,
+} from '../../domain/sealing/lists';
 import {useConversations} from '../screens/messages/useConversations';
 import {useUser} from '../store/store';
 import {useSealedList} from '../utils/useSealedList';
@@ -10,20 +17,24 @@ function Listening({list}: {list: SealedList}) {
   return null;
 }
 
-/** Listens to the journal and the latest conversations, so that the phone has them offline even if they were never opened. */
+/** Listens to the journal, the safety plan and the latest conversations, so that the phone has them offline even if they were never opened. */
 export function OfflineCopies() {
   const {id, role} = useUser();
   const recent = useConversations().conversations.slice(
     0,
     RECENT_CONVERSATIONS,
   );
+  const lists: SealedList[] = recent.map(thread => messagesOf(thread, id));
+  if (role === 'patient') {
+    lists.push(
+      JOURNAL,
+      SAFETY_PLAN,
+      ...recent.flatMap(thread => [
+        sharedBetween('emergencyDetails', thread, id),
+        sharedBetween('moodSummaries', thread, id),
+      ]),
+    );
+  }
 
-  return (
-    <>
-      {role === 'patient' && <Listening list={JOURNAL} />}
-      {recent.map(thread => (
-        <Listening key={thread.id} list={messagesOf(thread, id)} />
-      ))}
-    </>
-  );
+  return lists.map(list => <Listening key={nameOf(list)} list={list} />);
 }

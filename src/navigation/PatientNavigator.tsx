@@ -14,6 +14,9 @@ import {useMessagesTab} from '../screens/messages/useMessagesTab';
 import {MatchesScreen} from '../screens/matching/MatchesScreen';
 import {QuestionnaireScreen} from '../screens/matching/QuestionnaireScreen';
 import {PaymentsScreen} from '../screens/payments/PaymentsScreen';
+import {SafetyPlanScreen} from '../screens/safety/SafetyPlanScreen';
+import {EmergencyDetailsScreen} from '../screens/sharing/EmergencyDetailsScreen';
+import {SharingScreen} from '../screens/sharing/SharingScreen';
 import {TherapistProfileScreen} from '../screens/therapist/TherapistProfileScreen';
 import {ConsentsScreen} from '../screens/settings/ConsentsScreen';
 import {
@@ -64,6 +67,12 @@ export function PatientNavigator() {
       <Stack.Screen name="Checkout" component={CheckoutScreen} />
       <Stack.Screen name="Payments" component={PaymentsScreen} />
       <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
+      <Stack.Screen name="SafetyPlan" component={SafetyPlanScreen} />
+      <Stack.Screen name="Sharing" component={SharingScreen} />
+      <Stack.Screen
+        name="EmergencyDetails"
+        component={EmergencyDetailsScreen}
+      />
       <Stack.Screen name="Consents" component={ConsentsScreen} />
       <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
       <Stack.Screen name="Matches" component={MatchesScreen} />

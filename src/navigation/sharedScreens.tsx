@@ -1,11 +1,11 @@
 import {SessionDetailScreen} from '../screens/booking/SessionDetailScreen';
-import {CrisisScreen} from '../screens/crisis/CrisisScreen';
 import {RecoveryCodeScreen} from '../screens/keys/RecoveryCodeScreen';
 import {ThreadScreen} from '../screens/messages/ThreadScreen';
 import {NoticesScreen} from '../screens/notices/NoticesScreen';
 import {DeleteAccountScreen} from '../screens/rights/DeleteAccountScreen';
 import {ExportDataScreen} from '../screens/rights/ExportDataScreen';
 import {RoomScreen} from '../screens/room/RoomScreen';
+import {OwnCrisisScreen} from '../screens/safety/OwnCrisisScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {WhoSeesWhatScreen} from '../screens/settings/WhoSeesWhatScreen';
 import {Stack} from './navigators';
@@ -14,7 +14,7 @@ export const everyonesScreens = (
   <>
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="WhoSeesWhat" component={WhoSeesWhatScreen} />
-    <Stack.Screen name="Crisis" component={CrisisScreen} />
+    <Stack.Screen name="Crisis" component={OwnCrisisScreen} />
   </>
 );
 

@@ -61,6 +61,9 @@ export type Routes = {
   RecoveryCode: undefined;
   EntryEditor: {entryId?: string; mood?: Mood};
   Thread: {threadId: string};
+  SafetyPlan: undefined;
+  Sharing: {threadId: string};
+  EmergencyDetails: {threadId: string};
   NoteEditor: {patientId: string; bookingId?: string; noteId?: string};
 };
 

@@ -1,4 +1,5 @@
 import {expect, test} from '../support/browser';
+import {dial} from '../support/dial';
 
 async function switchCountry(phone, country) {
   await phone.button(/^Dónde estás/).click();
@@ -12,13 +13,7 @@ test('crisis numbers dial before sign-in and offline', async ({newPhone}) => {
   await phone.button('Crisis').click();
   await expect(phone.button(/Línea 106, 106. Las 24 horas/)).toBeVisible();
 
-  const devtools = await phone.context.newCDPSession(phone.page);
-  await devtools.send('Page.enable');
-  const dialled = new Promise(resolve =>
-    devtools.on('Page.frameRequestedNavigation', ({url}) => resolve(url)),
-  );
-  await phone.button(/Número de emergencias, 123/).click({noWaitAfter: true});
-  expect(await dialled).toBe('tel:123');
+  expect(await dial(phone, /Número de emergencias, 123/)).toBe('tel:123');
 });
 
 test('each country shows its hours, menu options and doubts, and an unlisted one gets general advice', async ({

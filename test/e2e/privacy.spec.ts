@@ -5,6 +5,7 @@ import {DAY, MINUTE} from '../../domain/time';
 import {ALL_CONSENTS, tellAssistant} from '../support/assistant';
 import {expect, test} from '../support/browser';
 import {ports} from '../support/environment';
+import {wholeDatabase, withDecodings} from '../support/operator';
 import {
   bubbles,
   card,
@@ -17,29 +18,6 @@ import {
   writeEntry,
   writeNote,
 } from '../support/sealed';
-
-/** Every document of the project, at any depth, as the operator can read it. */
-async function wholeDatabase(request) {
-  const response = await request.post(
-    `http://${HOST}:${ports.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents:runQuery`,
-    {
-      headers: {authorization: 'Bearer owner'},
-      data: {structuredQuery: {from: [{allDescendants: true}]}},
-    },
-  );
-  return response.text();
-}
-
-/** The text, and what any run of base64 in it decodes to from each of its four alignments. */
-const withDecodings = text =>
-  [
-    text,
-    ...(text.match(/[A-Za-z0-9+/]{12,}/g) ?? []).flatMap(run =>
-      [0, 1, 2, 3].map(skip =>
-        Buffer.from(run.slice(skip), 'base64').toString('latin1'),
-      ),
-    ),
-  ].join('\n');
 
 test('operator sees no clinical text', async ({newPhone, server, request}) => {
   const MARK = 'zarzamora';

@@ -77,6 +77,15 @@ const WRITES = [
     {keys: [key('A'), key('B')]},
   ],
   ...writes('patient', 'journalEntries/one', entry, 'create update delete'),
+  ...writes('patient', 'safetyPlans/one', entry, 'create update delete'),
+  ...['emergencyDetails', 'moodSummaries'].flatMap(name =>
+    writes(
+      'patient',
+      `${name}/therapist_patient`,
+      {...PARTIES, ...item},
+      'create update delete',
+    ),
+  ),
   ...writes('patient', 'assistantMessages/one', entry, 'create delete'),
   ...writes(
     'therapist',

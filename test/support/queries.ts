@@ -117,5 +117,8 @@ export const QUERIES = {
     'journalEntries: patientId -at',
     'assistantMessages: patientId -at',
     'clinicalNotes: therapistId patientId -at',
+    'safetyPlans: patientId -at',
+    'emergencyDetails: therapistId patientId',
+    'moodSummaries: therapistId patientId',
   ],
 };

@@ -90,4 +90,8 @@ export const en = {
     title: 'Your invitation was accepted',
     body: 'You can now write to each other, and they can book you.',
   },
+  summaryShared: {
+    title: 'Something was shared with you',
+    body: 'Open it in Amaina to see it.',
+  },
 };

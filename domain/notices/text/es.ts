@@ -87,4 +87,8 @@ export const es = {
     title: 'Aceptaron tu invitación',
     body: 'Ya pueden escribirse, y puede reservar contigo.',
   },
+  summaryShared: {
+    title: 'Compartieron algo contigo',
+    body: 'Ábrelo en Amaina para verlo.',
+  },
 };

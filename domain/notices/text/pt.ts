@@ -93,4 +93,8 @@ export const pt = {
     title: 'Seu convite foi aceito',
     body: 'Vocês já podem conversar, e a pessoa pode agendar com você.',
   },
+  summaryShared: {
+    title: 'Compartilharam algo com você',
+    body: 'Abra na Amaina para ver.',
+  },
 };

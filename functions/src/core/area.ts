@@ -16,6 +16,7 @@ export const WATCHED = {
   onPlanWrite: 'carePlans',
   onAuditEntry: 'auditLog',
   onAvailabilityWrite: 'availability',
+  onMoodSummaryWrite: 'moodSummaries',
   onThreadActivity: 'threads/{threadId}/{part}',
 } as const;
 

@@ -27,6 +27,8 @@ export * as profile from './profile';
 export * as reports from './reports';
 export * as review from './review';
 export * as rights from './rights';
+export * as safety from './safety';
 export * as sessions from './sessions';
 export * as settings from './settings';
+export * as sharing from './sharing';
 export * as terms from './terms';

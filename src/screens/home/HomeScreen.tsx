@@ -17,6 +17,7 @@ import {InvitationPrompt} from '../invitations/InvitationPrompt';
 import {FindTherapist} from '../matching/FindTherapist';
 import {PaymentsLink} from '../payments/PaymentsLink';
 import {MoodPrompt} from '../journal/MoodPrompt';
+import {SafetyLinks} from '../safety/SafetyLinks';
 import {NextSessionCard} from './NextSessionCard';
 import {usePatientSessions} from './usePatientSessions';
 
@@ -63,6 +64,7 @@ export function HomeScreen() {
         <Section title={t('sessions.later')}>{later.map(rowOf)}</Section>
       )}
       {next && <FindTherapist />}
+      <SafetyLinks />
       {past.items.length > 0 && (
         <Section title={t('sessions.past')}>
           {past.items.map(rowOf)}

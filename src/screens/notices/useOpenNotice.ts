@@ -26,6 +26,9 @@ function destinationOf({kind, params}: Notice): Destination {
   if (kind === 'invitationAccepted') {
     return {name: 'PatientDetail', params};
   }
+  if (kind === 'summaryShared') {
+    return {name: 'PatientDetail', params};
+  }
   if (kind === 'message') {
     return {name: 'Thread', params};
   }

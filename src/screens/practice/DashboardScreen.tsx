@@ -18,6 +18,7 @@ import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
 import {InviteRow} from '../invitations/InviteRow';
 import {ProfileStatus} from '../profile/ProfileStatus';
+import {EmergencyCopies} from '../sharing/EmergencyCopies';
 import {ActionTiles} from './ActionTiles';
 import {DashboardHeader} from './DashboardHeader';
 import {DaySessions} from './DaySessions';
@@ -57,6 +58,7 @@ export function DashboardScreen() {
     <Screen
       onRefresh={refresh}
       hero={<DashboardHeader sessionsToday={sessions?.length} now={now} />}>
+      {near.data && <EmergencyCopies sessions={near.data} />}
       <ProfileStatus />
       <PracticeAlerts now={now} />
       <ActionTiles

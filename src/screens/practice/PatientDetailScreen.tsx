@@ -13,6 +13,7 @@ import {useFormat} from '../../utils/useFormat';
 import {ArchivePatient} from '../endings/ArchivePatient';
 import {PatientStanding} from '../endings/PatientStanding';
 import {PatientNotes} from '../notes/PatientNotes';
+import {PatientShares} from '../sharing/PatientShares';
 import {ActionTiles} from './ActionTiles';
 import {SessionHistory} from './SessionHistory';
 
@@ -81,6 +82,7 @@ export function PatientDetailScreen({
           },
         ]}
       />
+      {patient && <PatientShares pair={patient} />}
       {patient && <SessionHistory patientId={patientId} />}
       <PatientNotes patientId={patientId} />
       {patient && <ArchivePatient patient={patient} />}

@@ -83,7 +83,7 @@ export const watchSealedList =
 
     function open() {
       const keys =
-        list.collection === 'messages'
+        'peerId' in list
           ? peerKeys && allPairKeys(keyring, peerKeys)
           : keyring.held();
       if (!documents || !keys) {
@@ -126,7 +126,7 @@ export const watchSealedList =
         open();
       }, onFailure),
     ];
-    if (list.collection === 'messages') {
+    if ('peerId' in list) {
       stops.push(
         watchPeerKeys(services, list.peerId)(found => {
           peerKeys = found?.keys ?? [];
