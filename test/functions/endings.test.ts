@@ -1,11 +1,13 @@
 import {isOpen} from '../../domain/thread';
 import {DAY, HOUR} from '../../domain/time';
+import {listSlots} from '../../functions/src/scheduling/listSlots';
 import {
   archivePatient,
   restorePatient,
 } from '../../functions/src/threads/archive';
 import {closeThread, reopenThread} from '../../functions/src/threads/close';
 import {linkPeople} from '../../functions/src/threads/linkPeople';
+import {continuingIn} from '../support/continuing';
 import {START, worldPerTest} from '../support/world';
 
 const world = worldPerTest();
@@ -57,3 +59,23 @@ test('a newly paid session undoes both, and a change to an older one neither', a
   });
   expect(isOpen(await thread())).toBe(true);
 });
+
+test.each([
+  ['patient', () => byPatient(closeThread)],
+  ['therapist', () => byTherapist(archivePatient)],
+])(
+  'an ending by the %s ends the plan and frees its unpaid hours',
+  async (endedBy, end) => {
+    const {agree, plan} = continuingIn(world);
+    const agreed = await agree(sara, ana, START + 3 * DAY + 3 * HOUR);
+    const free = async () =>
+      (await world.call(listSlots, ana, {therapistId: sara.id})).slots.filter(
+        slot => agreed.starts.includes(slot),
+      );
+    expect(await free()).toEqual([]);
+
+    await end();
+    expect(await plan(agreed)).toMatchObject({status: 'ended', endedBy});
+    expect(await free()).toEqual(agreed.starts);
+  },
+);
