@@ -2,6 +2,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {
   countPatients,
   watchFirstSessions,
+  watchLastFiled,
   watchNewestPatient,
   watchPatient,
   watchPatients,
@@ -19,15 +20,23 @@ const patientsApi = api.injectEndpoints({
     patient: build.query(live(watchPatient)),
     firstSessions: build.query(live(watchFirstSessions)),
     newestPatient: build.query(live(watchNewestPatient)),
+    lastFiled: build.query(live(watchLastFiled)),
     patientCount: build.query(fromService(countPatients)),
   }),
 });
 
-export const {usePatientsQuery, usePatientQuery, useFirstSessionsQuery} =
-  patientsApi;
+export const {
+  usePatientsQuery,
+  usePatientQuery,
+  useFirstSessionsQuery,
+  useLastFiledQuery,
+} = patientsApi;
 
 export function usePatientCount(): number | undefined {
   const newest = patientsApi.useNewestPatientQuery().data;
-  const count = patientsApi.usePatientCountQuery(newest?.[0]?.id ?? skipToken);
+  const filed = useLastFiledQuery().data;
+  const count = patientsApi.usePatientCountQuery(
+    newest?.[0] && filed ? `${newest[0].id}/${filed[0]?.filedAt}` : skipToken,
+  );
   return newest?.length === 0 ? 0 : count.data;
 }

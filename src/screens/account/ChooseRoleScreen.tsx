@@ -19,6 +19,7 @@ import {device} from '../../utils/device';
 import {describeFailure} from '../../utils/toast';
 import {useCountryOptions} from '../../utils/useCountryOptions';
 import {useFormat} from '../../utils/useFormat';
+import {InvitationPrompt} from '../invitations/InvitationPrompt';
 
 const ROLES = [
   {value: 'patient', icon: HeartHandshake},
@@ -34,9 +35,11 @@ export function ChooseRoleScreen() {
   const displayName = useAppSelector(({account}) =>
     account.status === 'needsRole' ? account.suggestedName : '',
   );
+  const isInvited = useAppSelector(({invitation}) => !!invitation.link);
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(chooseRoleCall.input),
     defaultValues: {
+      role: isInvited ? ('patient' as const) : undefined,
       displayName,
       country: device.country,
       adult: false,
@@ -90,6 +93,7 @@ export function ChooseRoleScreen() {
           ))}
         </Column>
       </Field>
+      {(isInvited || role.field.value === 'patient') && <InvitationPrompt />}
       <TextField
         label={t('account.name')}
         autoComplete="name"

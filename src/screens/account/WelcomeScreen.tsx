@@ -13,6 +13,7 @@ import {Text} from '../../components/Text';
 import {useSignInMutation} from '../../store/account';
 import {describeFailure} from '../../utils/toast';
 import {useLanguage} from '../../utils/useLanguage';
+import {InvitationPrompt} from '../invitations/InvitationPrompt';
 import {CalmSea} from './CalmSea';
 
 export function WelcomeScreen() {
@@ -25,6 +26,7 @@ export function WelcomeScreen() {
       hero={<CalmSea />}
       footer={
         <>
+          <InvitationPrompt />
           {error && <Banner tone="danger" text={describeFailure(error)} />}
           <Button
             label={t('account.signIn')}

@@ -3,6 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useTranslation} from 'react-i18next';
 import {otherParty} from '../../../domain/booking/booking';
 import type {Conversation} from '../../../domain/conversation';
+import {isOpen} from '../../../domain/thread';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
@@ -15,6 +16,7 @@ import {Tag} from '../../components/Tag';
 import {useUser} from '../../store/store';
 import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
+import {InvitationPrompt} from '../invitations/InvitationPrompt';
 import {KeyReminder} from '../keys/KeyReminder';
 import {useConversations} from './useConversations';
 
@@ -24,21 +26,18 @@ function ConversationRow({thread, now}: {thread: Conversation; now: number}) {
   const {id} = useUser();
   const {name} = otherParty(thread, id);
   const when = useFormat().dayAndTime(thread.lastMessageAt, now);
+  const latest = thread.lastSenderId
+    ? t(
+        thread.lastSenderId === id ? 'messages.youWrote' : 'messages.theyWrote',
+        {when},
+      )
+    : t('messages.start');
 
   return (
     <ListRow
       leading={<Avatar name={name} size={48} />}
       title={name}
-      subtitle={
-        thread.lastSenderId
-          ? t(
-              thread.lastSenderId === id
-                ? 'messages.youWrote'
-                : 'messages.theyWrote',
-              {when},
-            )
-          : t('messages.start')
-      }
+      subtitle={isOpen(thread) ? latest : t('endings.closed.title')}
       trailing={thread.unreadBy === id && <Tag label={t('messages.unread')} />}
       onPress={() => navigation.navigate('Thread', {threadId: thread.id})}
     />
@@ -50,7 +49,7 @@ export function MessagesScreen() {
   const navigation = useNavigation();
   const now = useNow();
   const isPatient = useUser().role === 'patient';
-  const {query, conversations, showMore} = useConversations();
+  const {query, conversations, more} = useConversations();
 
   return (
     <Screen>
@@ -66,10 +65,14 @@ export function MessagesScreen() {
                 `messages.noneText.${isPatient ? 'patient' : 'therapist'}`,
               )}>
               {isPatient && (
-                <Button
-                  label={t('messages.find')}
-                  onPress={() => navigation.navigate('Browse')}
-                />
+                <>
+                  {' '}
+                  <Button
+                    label={t('messages.find')}
+                    onPress={() => navigation.navigate('Browse')}
+                  />
+                  <InvitationPrompt />
+                </>
               )}
             </EmptyState>
           }>
@@ -79,7 +82,7 @@ export function MessagesScreen() {
             ))
           }
         </Loaded>
-        {showMore && <ShowMore onPress={showMore} />}
+        <ShowMore {...more} />
       </Section>
     </Screen>
   );

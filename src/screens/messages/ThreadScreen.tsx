@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {otherParty} from '../../../domain/booking/booking';
 import {MESSAGE_MAX, messagesOf} from '../../../domain/sealing/lists';
-import type {Thread} from '../../../domain/thread';
-import {Banner} from '../../components/Banner';
+import {isOpen, type Thread} from '../../../domain/thread';
 import {Chat} from '../../components/chat/Chat';
 import {EmptyState} from '../../components/EmptyState';
 import {Column} from '../../components/Layout';
@@ -17,10 +16,12 @@ import {useKeys, useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {useSealedList} from '../../utils/useSealedList';
 import {CrisisOffer} from '../crisis/CrisisOffer';
+import {ClosedThread} from '../endings/ClosedThread';
 import {KeyChangeNotice} from '../keys/KeyChangeNotice';
 import {KeyGate} from '../keys/KeyGate';
 import {KeyReminder, useAskToSaveCode} from '../keys/KeyReminder';
 import {RefusedChange} from '../sealed/RefusedChange';
+import {ThreadMenu} from './ThreadMenu';
 import {useConversations} from './useConversations';
 import {useReadMarkers} from './useReadMarkers';
 
@@ -31,6 +32,7 @@ function OpenThread({thread}: {thread: Thread}) {
   const canWrite = useKeys().status === 'ready';
   const askToSaveCode = useAskToSaveCode();
   const peer = otherParty(thread, user.id);
+  const draftName = `threads/${thread.id}`;
   const list = messagesOf(thread, user.id);
   const {query, items, showMore, add} = useSealedList(list);
   // What a newer code will open has not been read yet.
@@ -57,7 +59,10 @@ function OpenThread({thread}: {thread: Thread}) {
   );
 
   return (
-    <Screen title={peer.name} scroll={false}>
+    <Screen
+      title={peer.name}
+      actions={user.role === 'patient' && <ThreadMenu thread={thread} />}
+      scroll={false}>
       <Column style={styles.notices}>
         <Text variant="caption" color="muted" centered>
           {t(
@@ -73,25 +78,24 @@ function OpenThread({thread}: {thread: Thread}) {
             {() => (
               <EmptyState
                 icon={LockKeyhole}
-                title={t('messages.start')}
+                title={t(
+                  isOpen(thread) ? 'messages.start' : 'messages.noMessages',
+                )}
                 text={t('messages.private', {name: peer.name})}
               />
             )}
           </Loaded>
         }
         onShowEarlier={showMore}
-        draftName={`threads/${thread.id}`}
+        draftName={draftName}
         maxLength={MESSAGE_MAX}
         onSend={text => add({text}).then(askToSaveCode)}
         aboveComposer={renderOffer}
         blocked={
-          thread.closedBy?.includes(peer.id) ? (
-            <Banner
-              tone="neutral"
-              text={t('rights.peerClosed', {name: peer.name})}
-            />
-          ) : (
+          isOpen(thread) ? (
             !canWrite && <KeyReminder />
+          ) : (
+            <ClosedThread thread={thread} draftName={draftName} />
           )
         }
       />

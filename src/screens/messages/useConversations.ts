@@ -1,18 +1,12 @@
-import {useState} from 'react';
 import {useConversationsQuery} from '../../store/conversations';
 import {useUser} from '../../store/store';
-
-const PAGE = 20;
+import {usePaging} from '../../utils/usePaging';
 
 /** The viewer's conversations, the latest first. */
 export function useConversations() {
-  const [count, setCount] = useState(PAGE);
+  const {count, pageOf} = usePaging();
   const query = useConversationsQuery({role: useUser().role, count});
-  const found = query.data ?? [];
+  const {items, more} = pageOf(query);
 
-  return {
-    query,
-    conversations: found.slice(0, count),
-    showMore: found.length > count ? () => setCount(count + PAGE) : undefined,
-  };
+  return {query, conversations: items, more};
 }

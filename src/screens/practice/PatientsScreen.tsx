@@ -1,43 +1,35 @@
 import {useNavigation} from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Thread} from '../../../domain/thread';
-import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
+import {Chip} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
-import {ListRow} from '../../components/ListRow';
+import {Column, Row} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
 import {ShowMore} from '../../components/ShowMore';
+import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
-import {useFormat} from '../../utils/useFormat';
+import {useLastFiledQuery} from '../../store/patients';
 import {useNow} from '../../utils/useNow';
+import {PatientRow} from './PatientRow';
 import {usePatientSearch} from './usePatientSearch';
 
 export function PatientsScreen() {
   const {t} = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const now = useNow();
   const [search, setSearch] = useState('');
-  const {query, isSearch, patients, showMore} = usePatientSearch(search);
+  const [archived, setArchived] = useState(false);
+  const hasArchive = !!useLastFiledQuery().data?.length;
+  const {query, isSearch, patients, more} = usePatientSearch(search, archived);
 
-  const describe = ({nextSessionAt, lastSessionAt}: Thread) => {
-    if (nextSessionAt) {
-      return t('practice.patients.next', {
-        when: format.dayAndTime(nextSessionAt, now),
-      });
-    }
-    return lastSessionAt
-      ? t('practice.patients.last', {when: format.day(lastSessionAt, now)})
-      : t('practice.patients.nothingBooked');
-  };
-
-  const empty = isSearch ? (
+  const noMatch = (
     <EmptyState
       icon={SearchX}
       tone="neutral"
@@ -49,10 +41,19 @@ export function PatientsScreen() {
         onPress={() => setSearch('')}
       />
     </EmptyState>
+  );
+  const nobody = archived ? (
+    <EmptyState
+      icon={Archive}
+      title={t('endings.archive.none')}
+      text={t('endings.archive.noneText')}
+    />
   ) : (
     <EmptyState
       icon={Users}
-      title={t('practice.patients.empty')}
+      title={t(
+        hasArchive ? 'endings.archive.allArchived' : 'practice.patients.empty',
+      )}
       text={t('practice.patients.emptyText')}>
       <Button
         variant="outline"
@@ -64,7 +65,19 @@ export function PatientsScreen() {
 
   return (
     <Screen onRefresh={query.refetch}>
-      <Section title={t('practice.patients.title')}>
+      <Column gap={12}>
+        <Row spread wrap>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {t('practice.patients.title')}
+          </Text>
+          <Chip
+            selected
+            role="button"
+            icon={UserRoundPlus}
+            label={t('invitations.inviteShort')}
+            onPress={() => navigation.navigate('Invitations')}
+          />
+        </Row>
         <TextField
           icon={Search}
           placeholder={t('practice.patients.search')}
@@ -73,33 +86,37 @@ export function PatientsScreen() {
           value={search}
           onChangeText={setSearch}
         />
-        <Loaded
-          // The last list stays while the next loads, but its emptiness says nothing of the next.
-          query={{
-            ...query,
-            data: patients.length > 0 ? query.data : query.currentData,
-          }}
-          empty={empty}>
+        {hasArchive && !isSearch && (
+          <Row wrap role="radiogroup" aria-label={t('practice.patients.title')}>
+            {[false, true].map(shelf => (
+              <Chip
+                key={String(shelf)}
+                role="radio"
+                label={t(
+                  shelf ? 'endings.archive.shelf' : 'endings.archive.current',
+                )}
+                selected={shelf === archived}
+                onPress={() => setArchived(shelf)}
+              />
+            ))}
+          </Row>
+        )}
+        <Loaded query={query} empty={isSearch ? noMatch : nobody}>
           {() => (
             <>
               {patients.map(patient => (
-                <ListRow
+                <PatientRow
                   key={patient.id}
-                  leading={<Avatar name={patient.patientName} size={44} />}
-                  title={patient.patientName}
-                  subtitle={describe(patient)}
-                  onPress={() =>
-                    navigation.navigate('PatientDetail', {
-                      patientId: patient.patientId,
-                    })
-                  }
+                  patient={patient}
+                  now={now}
+                  inSearch={isSearch}
                 />
               ))}
-              {showMore && <ShowMore onPress={showMore} />}
+              <ShowMore {...more} />
             </>
           )}
         </Loaded>
-      </Section>
+      </Column>
     </Screen>
   );
 }

@@ -1,45 +1,39 @@
 import {useEffect, useState} from 'react';
-import {searchKeysOf} from '../../../domain/thread';
+import {fold} from '../../../domain/text';
+import {searchKeysOf, type Thread} from '../../../domain/thread';
 import {usePatientsQuery} from '../../store/patients';
+import {usePaging} from '../../utils/usePaging';
 
-const PAGE = 20;
 const TYPING_PAUSE = 250;
 
-/** A therapist's patients by name, a page at a time. */
-export function usePatientSearch(search: string) {
-  const [{keys, shown}, setAsked] = useState({
-    keys: [] as string[],
-    shown: PAGE,
-  });
+function byName(a: Thread, b: Thread): number {
+  const [first, second] = [fold(a.patientName), fold(b.patientName)];
+  return Number(first > second) - Number(first < second);
+}
+
+/** A therapist's current or archived patients, a page at a time. A search looks among both. */
+export function usePatientSearch(search: string, archived: boolean) {
+  const [keys, setKeys] = useState<string[]>([]);
+  const isSearch = keys.length > 0;
 
   useEffect(() => {
-    const typed = searchKeysOf(search);
-    if (typed.join() === keys.join()) {
-      return undefined;
-    }
-    const pause = setTimeout(
-      () => setAsked({keys: typed, shown: PAGE}),
-      TYPING_PAUSE,
-    );
+    const pause = setTimeout(() => setKeys(searchKeysOf(search)), TYPING_PAUSE);
     return () => clearTimeout(pause);
-  }, [search, keys]);
+  }, [search]);
 
-  // One more than is shown says whether there is another page.
-  const query = usePatientsQuery({keys, count: shown + 1});
-  const found = query.data ?? [];
+  const {count, isFirstPage, pageOf} = usePaging({
+    listName: `${archived}/${keys.join()}`,
+  });
+  const asked = usePatientsQuery({keys, archived, count});
+  // The last list stays while a search or a longer page loads, but its emptiness says nothing of the next.
+  const keepsLast = (isSearch || !isFirstPage) && asked.data?.length;
+  const query = {...asked, data: keepsLast ? asked.data : asked.currentData};
+  const {items, more} = pageOf(query);
 
   return {
     query,
-    isSearch: keys.length > 0,
-    patients: found
-      .slice(0, shown)
-      .sort(
-        (a, b) =>
-          Number(a.sortName > b.sortName) - Number(a.sortName < b.sortName),
-      ),
-    showMore:
-      found.length > shown
-        ? () => setAsked({keys, shown: shown + PAGE})
-        : undefined,
+    isSearch,
+    patients: isSearch ? items.sort(byName) : items,
+    more,
   };
 }

@@ -7,22 +7,38 @@ import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {useFormat} from '../../utils/useFormat';
 
-export function PastDecisions({decisions}: Pick<Review, 'decisions'>) {
+/** What verifiers have decided on a profile and on its reports, the latest first. */
+export function PastDecisions({
+  decisions,
+  pastReports,
+}: Pick<Review, 'decisions' | 'pastReports'>) {
   const {t} = useTranslation();
   const format = useFormat();
+  const entries = [
+    ...decisions.map(({verdict, ...decision}) => ({
+      ...decision,
+      label: t(`review.${verdict}.past`),
+      tone: needsReason(verdict) ? ('warning' as const) : ('success' as const),
+    })),
+    ...pastReports.map(({outcome, reasons, ...resolution}) => ({
+      ...resolution,
+      label: t(`reports.past.${outcome}`, {count: reasons.length}),
+      tone: 'neutral' as const,
+      reason: [...new Set(reasons)]
+        .map(reason => t(`reports.reasons.${reason}`))
+        .join('\n'),
+    })),
+  ].sort((a, b) => b.at - a.at);
 
   return (
     <Section title={t('review.decisions')}>
-      {decisions.length === 0 && (
+      {entries.length === 0 && (
         <Text color="muted">{t('review.noDecisions')}</Text>
       )}
-      {decisions.map(({revision, verdict, reason, verifierName, at}) => (
-        <Card key={revision}>
+      {entries.map(({label, tone, reason, verifierName, at}, index) => (
+        <Card key={index}>
           <Row wrap spread>
-            <Tag
-              tone={needsReason(verdict) ? 'warning' : 'success'}
-              label={t(`review.${verdict}.past`)}
-            />
+            <Tag tone={tone} label={label} />
             <Text
               variant="small"
               color="muted">{`${format.date(at, 'withYear')}, ${format.time(at)}`}</Text>

@@ -1,85 +1,49 @@
-import Inbox from 'lucide-react-native/icons/inbox';
+import Flag from 'lucide-react-native/icons/flag';
 import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {searchKeysOf} from '../../../domain/thread';
-import type {TherapistProfile} from '../../../domain/verification/profile';
-import {Avatar} from '../../components/Avatar';
+import {Banner} from '../../components/Banner';
 import {Chip} from '../../components/Chip';
-import {EmptyState} from '../../components/EmptyState';
 import {Row} from '../../components/Layout';
-import {ListRow} from '../../components/ListRow';
-import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
-import {ShowMore} from '../../components/ShowMore';
 import {TextField} from '../../components/TextField';
-import type {ProfileShelf} from '../../services/profile';
-import {useProfilesQuery} from '../../store/profile';
-import type {ScreenProps} from '../../types/routes';
-import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
-import {StatusTag} from './StatusTag';
+import {ProfileQueue} from './ProfileQueue';
+import {ReportQueue, useOpenReports} from './ReportQueue';
 
-const SHELVES: ProfileShelf[] = ['waiting', 'approved', 'suspended'];
-const PAGE = 20;
+const SHELVES = ['waiting', 'reported', 'approved', 'suspended'] as const;
+type Shelf = (typeof SHELVES)[number];
 
-function QueueRow({
-  profile,
-  now,
-  onPress,
-}: {
-  profile: TherapistProfile;
-  now: number;
-  onPress(): void;
-}) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const {submitted, approved, waitingSince} = profile;
-
-  if (!submitted) {
-    return null;
-  }
-  const {name, licenseCountry, licenseNumber} = approved ?? submitted;
-  const license = `${t(`terms.countries.${licenseCountry}`)} · ${licenseNumber}`;
-  return (
-    <ListRow
-      leading={<Avatar name={name} photo={submitted.photo} size={44} />}
-      title={name}
-      subtitle={
-        waitingSince
-          ? `${license}\n${format.dayAndTime(waitingSince, now)}`
-          : license
-      }
-      trailing={<StatusTag profile={profile} />}
-      onPress={onPress}
-    />
-  );
-}
-
-export function QueueScreen({navigation}: ScreenProps<'Queue'>) {
+export function QueueScreen() {
   const {t} = useTranslation();
   const now = useNow();
-  const [{shelf, search, shown}, setView] = useState({
-    shelf: 'waiting' as ProfileShelf,
+  const [{shelf, search}, setView] = useState({
+    shelf: 'waiting' as Shelf,
     search: '',
-    shown: PAGE,
   });
   const keys = searchKeysOf(search);
   const list = keys.length > 0 ? 'search' : shelf;
-  const query = useProfilesQuery({shelf, keys, count: shown + 1});
+  const reports = useOpenReports();
+  const count = reports.data?.length ?? 0;
+  const show = (next: Shelf) => setView({shelf: next, search: ''});
 
   return (
-    <Screen onRefresh={query.refetch}>
+    <Screen onRefresh={reports.refetch}>
       <Section
         title={t('review.queue')}
-        aside={list === 'waiting' ? t('review.oldestFirst') : undefined}>
+        aside={
+          list === 'waiting' || list === 'reported'
+            ? t('review.oldestFirst')
+            : undefined
+        }>
         <TextField
           icon={Search}
           placeholder={t('review.search')}
           autoCorrect={false}
           value={search}
-          onChangeText={typed => setView({shelf, search: typed, shown: PAGE})}
+          onChangeText={typed => setView({shelf, search: typed})}
         />
         <Row wrap role="radiogroup" aria-label={t('review.queue')}>
           {SHELVES.map(option => (
@@ -88,43 +52,27 @@ export function QueueScreen({navigation}: ScreenProps<'Queue'>) {
               role="radio"
               label={t(`review.shelves.${option}`)}
               selected={option === list}
-              onPress={() => setView({shelf: option, search: '', shown: PAGE})}
+              onPress={() => show(option)}
             />
           ))}
         </Row>
-        <Loaded
-          // Only a longer page of the same list may show the last one while it loads.
-          query={{
-            ...query,
-            data: shown > PAGE ? query.data : query.currentData,
-          }}
-          empty={
-            <EmptyState
-              icon={Inbox}
-              title={t(`review.empty.${list}.title`)}
-              text={t(`review.empty.${list}.text`)}
-            />
-          }>
-          {profiles => (
-            <>
-              {profiles.slice(0, shown).map(profile => (
-                <QueueRow
-                  key={profile.id}
-                  profile={profile}
-                  now={now}
-                  onPress={() =>
-                    navigation.navigate('Review', {therapistId: profile.id})
-                  }
-                />
-              ))}
-              {profiles.length > shown && (
-                <ShowMore
-                  onPress={() => setView({shelf, search, shown: shown + PAGE})}
-                />
-              )}
-            </>
-          )}
-        </Loaded>
+        {list === 'waiting' && count > 0 && (
+          <Banner
+            tone="warning"
+            icon={Flag}
+            text={t('reports.waiting', {count})}
+            action={{label: t('reports.see'), onPress: () => show('reported')}}
+          />
+        )}
+        {list === 'reported' ? (
+          <ReportQueue now={now} />
+        ) : (
+          <ProfileQueue
+            shelf={list === 'search' ? 'waiting' : list}
+            keys={keys}
+            now={now}
+          />
+        )}
       </Section>
     </Screen>
   );

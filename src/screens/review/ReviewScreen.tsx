@@ -17,6 +17,7 @@ import type {ScreenProps} from '../../types/routes';
 import {ApplicantCard} from './ApplicantCard';
 import {CredentialsReview} from './CredentialsReview';
 import {DecisionSheet} from './DecisionSheet';
+import {OpenReports} from './OpenReports';
 import {PastDecisions} from './PastDecisions';
 
 export function ReviewScreen({navigation, route}: ScreenProps<'Review'>) {
@@ -64,6 +65,9 @@ export function ReviewScreen({navigation, route}: ScreenProps<'Review'>) {
       <Loaded query={review}>
         {shown => (
           <>
+            {shown.reports.length > 0 && (
+              <OpenReports review={shown} onDismissed={navigation.goBack} />
+            )}
             <Row wrap gap={16} style={styles.columns}>
               <Column style={styles.column}>
                 <ApplicantCard profile={shown.profile} />
@@ -72,7 +76,7 @@ export function ReviewScreen({navigation, route}: ScreenProps<'Review'>) {
                 <CredentialsReview {...shown} />
               </Column>
             </Row>
-            <PastDecisions decisions={shown.decisions} />
+            <PastDecisions {...shown} />
           </>
         )}
       </Loaded>
