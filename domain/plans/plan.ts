@@ -77,6 +77,13 @@ export const hoursIn = (
 export const startOfHour = ({at, session}: PlanHour): number =>
   session?.startAt ?? at;
 
+/** For an open plan, which always has an hour to come. */
+export const nextStartOf = (plan: CarePlan): number =>
+  Math.min(...hoursIn(plan, 'reserved', 'paid').map(startOfHour));
+
+export const nextUnpaidOf = (plan: CarePlan): number | undefined =>
+  plan.status === 'active' ? hoursIn(plan, 'reserved')[0]?.at : undefined;
+
 export const reservationOf = (plan: CarePlan): Reservation =>
   Object.fromEntries(
     hoursIn(plan, 'reserved').map(({at}) => [

@@ -109,9 +109,10 @@ export const priceRange = (currency: Currency) => ({
 export function readSessionPrice(
   text: string,
   currency: Currency,
+  most = priceRange(currency).most,
 ): number | PriceProblem {
   const amount = readAmount(text, currency);
-  const {least, most} = priceRange(currency);
+  const {least} = priceRange(currency);
   if (typeof amount !== 'number' || (amount >= least && amount <= most)) {
     return amount;
   }

@@ -8,6 +8,8 @@ import {InvitationsScreen} from '../screens/invitations/InvitationsScreen';
 import {MessagesScreen} from '../screens/messages/MessagesScreen';
 import {useMessagesTab} from '../screens/messages/useMessagesTab';
 import {NoteEditorScreen} from '../screens/notes/NoteEditorScreen';
+import {CarePlansScreen} from '../screens/plans/CarePlansScreen';
+import {ProposePlanScreen} from '../screens/plans/ProposePlanScreen';
 import {AgendaScreen} from '../screens/practice/AgendaScreen';
 import {DashboardScreen} from '../screens/practice/DashboardScreen';
 import {AvailabilityScreen} from '../screens/practice/hours/AvailabilityScreen';
@@ -65,6 +67,8 @@ export function TherapistNavigator() {
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
       <Stack.Screen name="Invitations" component={InvitationsScreen} />
+      <Stack.Screen name="CarePlans" component={CarePlansScreen} />
+      <Stack.Screen name="ProposePlan" component={ProposePlanScreen} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
       <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />

@@ -1,7 +1,9 @@
 import {SessionDetailScreen} from '../screens/booking/SessionDetailScreen';
 import {RecoveryCodeScreen} from '../screens/keys/RecoveryCodeScreen';
 import {ThreadScreen} from '../screens/messages/ThreadScreen';
+import {MoveSessionScreen} from '../screens/moving/MoveSessionScreen';
 import {NoticesScreen} from '../screens/notices/NoticesScreen';
+import {CarePlanScreen} from '../screens/plans/CarePlanScreen';
 import {DeleteAccountScreen} from '../screens/rights/DeleteAccountScreen';
 import {ExportDataScreen} from '../screens/rights/ExportDataScreen';
 import {RoomScreen} from '../screens/room/RoomScreen';
@@ -22,6 +24,8 @@ export const everyonesScreens = (
 export const therapyScreens = (
   <>
     <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+    <Stack.Screen name="MoveSession" component={MoveSessionScreen} />
+    <Stack.Screen name="CarePlan" component={CarePlanScreen} />
     <Stack.Screen name="Room" component={RoomScreen} />
     <Stack.Screen name="Thread" component={ThreadScreen} />
     <Stack.Screen name="Notices" component={NoticesScreen} />

@@ -32,7 +32,7 @@ export interface CardSheet {
 /** The hold's expiry is moved onto this phone's clock. */
 export async function holdSlot(
   {backend}: Services,
-  slot: Pick<Hold, 'therapistId' | 'startAt'>,
+  slot: Pick<Hold, 'therapistId' | 'startAt' | 'planId'>,
 ): Promise<Hold> {
   const {serverNow, ...hold} = await callServer(backend, createHoldCall, slot);
   return {...hold, expiresAt: Date.now() + hold.expiresAt - serverNow};

@@ -11,9 +11,7 @@ import {
 } from '../services/payments';
 import {fromServer, fromService} from './api';
 import {live} from './live';
-import {slotsApi} from './sessions';
-
-const movesSlots = {invalidatesTags: () => ['Slots' as const]};
+import {movesSlots, movingSlots, slotsApi} from './sessions';
 
 export const {
   useHoldSlotMutation,
@@ -26,19 +24,13 @@ export const {
 } = slotsApi.injectEndpoints({
   endpoints: build => ({
     holdSlot: build.mutation({...fromService(holdSlot), ...movesSlots}),
-    releaseHold: build.mutation({
-      ...fromServer(releaseHoldCall),
-      ...movesSlots,
-    }),
+    releaseHold: build.mutation(movingSlots(releaseHoldCall)),
     payForHold: build.mutation(fromService(payForHold)),
     cancellationQuote: build.query({
       ...fromServer(quoteCancellationCall),
       keepUnusedDataFor: 0,
     }),
-    cancelBooking: build.mutation({
-      ...fromServer(cancelBookingCall),
-      ...movesSlots,
-    }),
+    cancelBooking: build.mutation(movingSlots(cancelBookingCall)),
     payment: build.query(live(watchPayment)),
     payments: build.query(live(watchPayments)),
   }),

@@ -1,6 +1,7 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
+import type {Side} from '../../domain/booking/booking';
 import {watchAccount} from '../services/account';
 import {watchConnection} from '../services/connection';
 import type {Services} from '../services/services';
@@ -85,3 +86,7 @@ export function useUser() {
   }
   return known;
 }
+
+/** Which side of their sessions the signed-in person is on. */
+export const useSide = (): Side =>
+  useUser().role === 'patient' ? 'patient' : 'therapist';

@@ -28,7 +28,6 @@ export const es = {
     until:
       'La propuesta vale hasta el {{date}}, {{time}}. Si la sesión no llega a hacerse, se reembolsa.',
     accept: 'Aceptar la nueva hora',
-    other: 'Elegir otra hora',
     decline: 'Rechazar y pedir el reembolso',
     withdraw: 'Retirar la propuesta',
     closed: {
@@ -88,7 +87,6 @@ export const en: typeof es = {
     until:
       'The proposal holds until {{date}}, {{time}}. If the session never takes place, it is refunded.',
     accept: 'Accept the new time',
-    other: 'Choose another time',
     decline: 'Turn it down for a refund',
     withdraw: 'Withdraw the proposal',
     closed: {
@@ -147,7 +145,6 @@ export const pt: typeof es = {
     until:
       'A proposta vale até {{date}}, {{time}}. Se a sessão não acontecer, será reembolsada.',
     accept: 'Aceitar o novo horário',
-    other: 'Escolher outro horário',
     decline: 'Recusar e pedir o reembolso',
     withdraw: 'Retirar a proposta',
     closed: {

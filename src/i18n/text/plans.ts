@@ -5,10 +5,6 @@ export const es = {
   noneText:
     'Un plan le guarda a un paciente su hora de cada semana. Proponlo desde su ficha.',
   toPatients: 'Ver mis pacientes',
-  groups: {
-    proposed: 'Esperan respuesta',
-    active: 'En marcha',
-  },
   yours: 'Tu plan con {{name}}',
   offered: '{{name}} te propone un plan',
   seeOffer: 'Ver la propuesta',
@@ -36,8 +32,8 @@ export const es = {
     missed: 'No realizada',
     skipped: 'Sin sesión',
     released: 'Liberada',
+    proposed: 'Propuesta',
   },
-  ofPlan: 'plan',
   dates: 'Fechas',
   next: 'Próxima: {{when}}',
   pay: 'Pagar la sesión del {{date}}',
@@ -57,9 +53,7 @@ export const es = {
   accepted: 'Esas horas ya son tuyas',
   skip: {
     action: 'Saltar esta semana',
-    question: '¿Saltar la sesión del {{date}}?',
-    text: 'Esa hora quedará libre y avisaremos a {{name}}. Si hay sitio, el plan suma otra fecha al final.',
-    confirm: 'Sí, saltarla',
+    text: 'Si la saltas, la hora queda libre y avisamos a {{name}}. Si hay sitio, el plan suma otra fecha al final.',
     done: 'Esa semana no habrá sesión',
   },
   keep: 'Ahora no',
@@ -92,7 +86,6 @@ export const es = {
     price: 'Precio por sesión (opcional)',
     priceHint:
       'Escribe uno más bajo solo para esta persona, o déjalo vacío para cobrar {{price}}.',
-    aboveListed: 'No puede superar tu precio habitual, {{price}}.',
     first: 'Primera sesión',
     firstHint:
       'Con {{hours}} horas de margen, para que dé tiempo a aceptar y pagar.',
@@ -102,7 +95,10 @@ export const es = {
       'En un año solo caben {{fit}} a esa hora. Elige otra hora o menos sesiones.',
     choose: 'Elige la primera sesión',
     send: 'Enviar la propuesta',
-    unlisted: 'Podrás proponer planes cuando tu perfil esté publicado',
+    unlisted:
+      'Podrás proponer planes cuando tu perfil y tus horarios estén publicados',
+    checkPrice: 'Revisa el precio antes de enviarla.',
+    aboveListed: 'No puede superar tu precio habitual, {{price}}.',
   },
   refusals: {
     planClosed: 'Esta propuesta ya no está en pie.',
@@ -127,10 +123,6 @@ export const en: typeof es = {
   noneText:
     'A plan keeps a patient’s hour for them, week after week. Propose one from their page.',
   toPatients: 'See my patients',
-  groups: {
-    proposed: 'Waiting for an answer',
-    active: 'Under way',
-  },
   yours: 'Your plan with {{name}}',
   offered: '{{name}} proposes a plan',
   seeOffer: 'See the proposal',
@@ -158,8 +150,8 @@ export const en: typeof es = {
     missed: 'Not held',
     skipped: 'Skipped',
     released: 'Released',
+    proposed: 'Proposed',
   },
-  ofPlan: 'plan',
   dates: 'Dates',
   next: 'Next: {{when}}',
   pay: 'Pay for {{date}}',
@@ -180,9 +172,7 @@ export const en: typeof es = {
   accepted: 'Those hours are yours',
   skip: {
     action: 'Skip this week',
-    question: 'Skip the session of {{date}}?',
-    text: 'That hour will be free, and we will tell {{name}}. Where there is room, the plan adds a date at the end.',
-    confirm: 'Yes, skip it',
+    text: 'If you skip it, the hour is freed and we tell {{name}}. Where there is room, the plan adds a date at the end.',
     done: 'There is no session that week',
   },
   keep: 'Not now',
@@ -215,7 +205,6 @@ export const en: typeof es = {
     price: 'Price a session (optional)',
     priceHint:
       'Enter a lower one for this person alone, or leave it empty to charge {{price}}.',
-    aboveListed: 'It cannot be above your usual price, {{price}}.',
     first: 'First session',
     firstHint:
       'At least {{hours}} hours ahead, which leaves time to accept and pay.',
@@ -225,7 +214,10 @@ export const en: typeof es = {
       'Only {{fit}} fit at that hour within a year. Choose another hour or fewer sessions.',
     choose: 'Choose the first session',
     send: 'Send the proposal',
-    unlisted: 'You can propose plans once your profile is published',
+    unlisted:
+      'You can propose plans once your profile and your hours are published',
+    checkPrice: 'Check the price before you send it.',
+    aboveListed: 'It cannot be above your usual price, {{price}}.',
   },
   refusals: {
     planClosed: 'This proposal no longer holds.',
@@ -250,10 +242,6 @@ export const pt: typeof es = {
   noneText:
     'Um plano guarda o horário semanal de um paciente. Proponha pela ficha dele.',
   toPatients: 'Ver meus pacientes',
-  groups: {
-    proposed: 'Aguardando resposta',
-    active: 'Em andamento',
-  },
   yours: 'Seu plano com {{name}}',
   offered: '{{name}} propõe um plano',
   seeOffer: 'Ver a proposta',
@@ -281,8 +269,8 @@ export const pt: typeof es = {
     missed: 'Não realizada',
     skipped: 'Sem sessão',
     released: 'Liberada',
+    proposed: 'Proposta',
   },
-  ofPlan: 'plano',
   dates: 'Datas',
   next: 'Próxima: {{when}}',
   pay: 'Pagar a sessão de {{date}}',
@@ -302,9 +290,7 @@ export const pt: typeof es = {
   accepted: 'Esses horários agora são seus',
   skip: {
     action: 'Pular esta semana',
-    question: 'Pular a sessão de {{date}}?',
-    text: 'Esse horário ficará livre e avisaremos {{name}}. Se houver vaga, o plano ganha outra data no final.',
-    confirm: 'Sim, pular',
+    text: 'Se você pular, o horário fica livre e avisamos {{name}}. Se houver vaga, o plano ganha outra data no final.',
     done: 'Não haverá sessão nessa semana',
   },
   keep: 'Agora não',
@@ -337,7 +323,6 @@ export const pt: typeof es = {
     price: 'Preço por sessão (opcional)',
     priceHint:
       'Digite um mais baixo só para esta pessoa, ou deixe vazio para cobrar {{price}}.',
-    aboveListed: 'Não pode passar do seu preço habitual, {{price}}.',
     first: 'Primeira sessão',
     firstHint:
       'Com {{hours}} horas de antecedência, para dar tempo de aceitar e pagar.',
@@ -347,7 +332,10 @@ export const pt: typeof es = {
       'Em um ano só cabem {{fit}} nesse horário. Escolha outro horário ou menos sessões.',
     choose: 'Escolha a primeira sessão',
     send: 'Enviar a proposta',
-    unlisted: 'Você poderá propor planos quando seu perfil estiver publicado',
+    unlisted:
+      'Você poderá propor planos quando seu perfil e seus horários estiverem publicados',
+    checkPrice: 'Confira o preço antes de enviar.',
+    aboveListed: 'Não pode passar do seu preço habitual, {{price}}.',
   },
   refusals: {
     planClosed: 'Esta proposta não vale mais.',

@@ -16,7 +16,7 @@ export function CheckoutActions({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
-  const {step, refusal, hold, busy, payLabel = ''} = checkout;
+  const {step, refusal, hold, ofPlan, busy, payLabel = ''} = checkout;
 
   const buttons: Record<typeof step, ButtonProps> = {
     hold: {
@@ -31,7 +31,7 @@ export function CheckoutActions({
       onPress: checkout.payWithOtherCard,
     },
     otherHour: {
-      label: t('booking.otherHour'),
+      label: t(ofPlan ? 'common.done' : 'booking.otherHour'),
       disabled: false,
       onPress: navigation.goBack,
     },
@@ -45,7 +45,9 @@ export function CheckoutActions({
             step === 'holdAgain' || step === 'otherHour' ? 'warning' : 'danger'
           }
           text={[
-            describeFailure({refusal}),
+            ofPlan && refusal === 'cardDeclined'
+              ? t('booking.planDeclined')
+              : describeFailure({refusal}),
             ...(step === 'pay' ? [t('booking.neverTwice')] : []),
           ].join(' ')}
         />

@@ -1,3 +1,4 @@
+import {skipToken} from '@reduxjs/toolkit/query';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTransition} from 'react';
@@ -16,6 +17,7 @@ import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {useListingQuery} from '../../store/listings';
+import {usePlanQuery} from '../../store/plans';
 import {useOnline} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {showFailure} from '../../utils/toast';
@@ -33,6 +35,7 @@ export function CheckoutScreen({
   const format = useFormat();
   const online = useOnline();
   const listing = useListingQuery(slot.therapistId);
+  const plan = usePlanQuery(slot.planId ?? skipToken).currentData;
   const consents = useConsentForm(REQUIRED_CONSENTS);
   const [consenting, startConsenting] = useTransition();
   const consented = consents.missing.length === 0;
@@ -67,7 +70,7 @@ export function CheckoutScreen({
       }>
       <Loaded query={listing} skeletonRows={2}>
         {therapist => {
-          const {priceMinor, currency} = checkout.hold ?? therapist;
+          const price = checkout.hold ?? (slot.planId ? plan : therapist);
           return (
             <Card>
               <Row gap={12}>
@@ -84,11 +87,13 @@ export function CheckoutScreen({
                 </Column>
               </Row>
               <SessionFacts startAt={slot.startAt} />
-              <Fact
-                total
-                label={t('booking.total')}
-                value={format.money(priceMinor, currency)}
-              />
+              {price && (
+                <Fact
+                  total
+                  label={t(plan ? 'booking.planPrice' : 'booking.total')}
+                  value={format.money(price.priceMinor, price.currency)}
+                />
+              )}
             </Card>
           );
         }}

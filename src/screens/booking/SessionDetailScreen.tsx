@@ -1,10 +1,8 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Repeat from 'lucide-react-native/icons/repeat';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Video from 'lucide-react-native/icons/video';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {canJoin, otherParty} from '../../../domain/booking/booking';
-import {canCancel} from '../../../domain/booking/cancellation';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Row} from '../../components/Layout';
@@ -14,17 +12,20 @@ import {ProfileHeader} from '../../components/ProfileHeader';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {StatusTag} from '../../components/SessionRow';
+import {Text} from '../../components/Text';
 import {usePaymentQuery} from '../../store/payments';
 import {useBookingQuery} from '../../store/sessions';
-import {useUser} from '../../store/store';
+import {useSide, useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {useNow} from '../../utils/useNow';
 import {SessionShare} from '../earnings/SessionShare';
+import {BookAgain} from '../moving/BookAgain';
+import {ProposalCard} from '../moving/ProposalCard';
 import {Receipt} from '../payments/Receipt';
-import {CancellationTerms} from './CancellationTerms';
-import {CancelSheet} from './CancelSheet';
+import {SessionChanges} from './SessionChanges';
 import {SessionEnding} from './SessionEnding';
 import {SessionFacts} from './SessionFacts';
+import {useMoment} from './useMoment';
 
 export function SessionDetailScreen({
   navigation,
@@ -36,8 +37,9 @@ export function SessionDetailScreen({
   const {bookingId} = route.params;
   const session = useBookingQuery(bookingId);
   const payment = usePaymentQuery(bookingId);
-  const [cancelling, setCancelling] = useState(false);
-  const side = user.role === 'patient' ? 'patient' : 'therapist';
+  const moment = useMoment();
+  const side = useSide();
+  const planId = session.data?.plan?.id;
   const Money = side === 'patient' ? Receipt : SessionShare;
 
   return (
@@ -66,9 +68,16 @@ export function SessionDetailScreen({
         {booking => (
           <>
             <SessionEnding booking={booking} side={side} />
+            <ProposalCard booking={booking} now={now} />
             <Card>
               <SessionFacts startAt={booking.startAt} />
+              {booking.move && (
+                <Text variant="small" color="muted">
+                  {t('moving.was', moment(booking.move.from))}
+                </Text>
+              )}
             </Card>
+            {side === 'patient' && <BookAgain after={booking} now={now} />}
             <Section title={t(`booking.money.${side}`)}>
               <Loaded query={payment} skeletonRows={1}>
                 {paid => (
@@ -93,26 +102,16 @@ export function SessionDetailScreen({
                     )
               }
             />
-            {canCancel(booking, side, now) && (
-              <>
-                {side === 'patient' && (
-                  <CancellationTerms startAt={booking.startAt} />
-                )}
-                <Button
-                  variant="outline"
-                  icon={CalendarX}
-                  label={t('booking.cancel.action')}
-                  onPress={() => setCancelling(true)}
-                />
-                {cancelling && (
-                  <CancelSheet
-                    booking={booking}
-                    side={side}
-                    onClose={() => setCancelling(false)}
-                  />
-                )}
-              </>
+            {planId !== undefined && (
+              <ListRow
+                icon={Repeat}
+                title={t('plans.title')}
+                onPress={() =>
+                  navigation.navigate('CarePlan', {planId}, {pop: true})
+                }
+              />
             )}
+            <SessionChanges booking={booking} side={side} now={now} />
           </>
         )}
       </Loaded>

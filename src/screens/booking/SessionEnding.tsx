@@ -8,12 +8,16 @@ import {
   THERAPIST_GRACE_MINUTES,
   whoJoined,
 } from '../../../domain/booking/outcome';
+import {isExcused} from '../../../domain/booking/proposal';
 import {Banner} from '../../components/Banner';
 import {useFormat} from '../../utils/useFormat';
 
 function endingOf(booking: Booking, side: Side) {
   if (booking.cancellation) {
     return booking.cancellation.by === side ? 'youCancelled' : 'theyCancelled';
+  }
+  if (isExcused(booking)) {
+    return 'notAgreed';
   }
   const {patient, therapist} = whoJoined(booking);
   if (!patient && !therapist) {

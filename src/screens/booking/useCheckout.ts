@@ -20,13 +20,17 @@ const STEP_AFTER: Partial<Record<RefusalCode, Step>> = {
   holdExpired: 'holdAgain',
   cardDeclined: 'otherCard',
   slotTaken: 'otherHour',
+  tooSoon: 'otherHour',
+  planHourGone: 'otherHour',
+  planHourPaid: 'otherHour',
+  planHourTooFar: 'otherHour',
   ownSessionOverlaps: 'otherHour',
   therapistUnavailable: 'otherHour',
 };
 
 /** Holds a slot as soon as the patient is `ready`, takes the payment, and lets the slot go when the screen closes. */
 export function useCheckout(
-  {therapistId, startAt}: Routes['Checkout'],
+  {therapistId, startAt, planId}: Routes['Checkout'],
   ready: boolean,
 ) {
   const {t} = useTranslation();
@@ -49,7 +53,7 @@ export function useCheckout(
   }, []);
 
   const takeHold = useCallback(async () => {
-    const request = holdSlot({therapistId, startAt});
+    const request = holdSlot({therapistId, startAt, planId});
     lastRequest.current = request;
     const {data, error} = await request;
     if (data) {
@@ -59,7 +63,7 @@ export function useCheckout(
       fail(error, 'hold');
     }
     return data;
-  }, [holdSlot, therapistId, startAt, fail]);
+  }, [holdSlot, therapistId, startAt, planId, fail]);
 
   const payLabelOf = ({priceMinor, currency}: Hold) =>
     t('booking.pay', {amount: format.money(priceMinor, currency)});
@@ -105,6 +109,7 @@ export function useCheckout(
 
   return {
     hold,
+    ofPlan: planId !== undefined,
     step,
     refusal,
     busy: holding.isLoading || paying.isLoading,

@@ -18,6 +18,10 @@ import {FindTherapist} from '../matching/FindTherapist';
 import {PaymentsLink} from '../payments/PaymentsLink';
 import {MoodPrompt} from '../journal/MoodPrompt';
 import {SafetyLinks} from '../safety/SafetyLinks';
+import {BookAgain} from '../moving/BookAgain';
+import {ProposalCard} from '../moving/ProposalCard';
+import {PlanCard} from '../plans/PlanCard';
+import {useOpenPlans} from '../plans/useOpenPlans';
 import {NextSessionCard} from './NextSessionCard';
 import {usePatientSessions} from './usePatientSessions';
 
@@ -26,7 +30,10 @@ export function HomeScreen() {
   const format = useFormat();
   const {displayName} = useUser();
   const now = useNow();
-  const {query, next, later, past} = usePatientSessions(now);
+  const {query, recent, next, later, past} = usePatientSessions(now);
+  const {plans} = useOpenPlans(now);
+  const last = past.items.find(({status}) => status === 'completed');
+  const isInCare = next !== undefined || plans.length > 0 || last !== undefined;
   const rowOf = (booking: Booking) => (
     <SessionRow key={booking.id} booking={booking} now={now} />
   );
@@ -43,27 +50,36 @@ export function HomeScreen() {
           </Text>
         </ProfileHeader>
       }>
+      {recent.map(booking => (
+        <ProposalCard key={booking.id} booking={booking} now={now} />
+      ))}
       <Loaded query={query} skeletonRows={2}>
         {() =>
           next ? (
             <NextSessionCard booking={next} now={now} />
           ) : (
-            <Card>
-              <EmptyState
-                icon={CalendarHeart}
-                title={t('sessions.none')}
-                text={t('sessions.noneText')}>
-                <FindTherapist prominent />
-              </EmptyState>
-            </Card>
+            !isInCare && (
+              <Card>
+                <EmptyState
+                  icon={CalendarHeart}
+                  title={t('sessions.none')}
+                  text={t('sessions.noneText')}>
+                  <FindTherapist prominent />
+                </EmptyState>
+              </Card>
+            )
           )
         }
       </Loaded>
+      {plans.map(plan => (
+        <PlanCard key={plan.id} plan={plan} now={now} />
+      ))}
+      {last && <BookAgain after={last} now={now} />}
       <MoodPrompt />
       {later.length > 0 && (
         <Section title={t('sessions.later')}>{later.map(rowOf)}</Section>
       )}
-      {next && <FindTherapist />}
+      {isInCare && <FindTherapist />}
       <SafetyLinks />
       {past.items.length > 0 && (
         <Section title={t('sessions.past')}>

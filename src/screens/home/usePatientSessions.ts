@@ -36,6 +36,7 @@ export function usePatientSessions(now: number) {
 
   return {
     query,
+    recent,
     next,
     later: upcoming.filter(booking => booking !== next),
     past: pageOf({...older, data: past}),

@@ -13,6 +13,7 @@ import {Text} from '../../components/Text';
 import {useSessionsQuery} from '../../store/sessions';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
+import {useOpenPlans} from '../plans/useOpenPlans';
 import {DaySessions} from './DaySessions';
 import {DAYS_IN_WEEK, WeekPager} from './WeekPager';
 
@@ -40,6 +41,13 @@ export function AgendaScreen() {
     order: 'asc',
     count: MOST_IN_WEEK,
   });
+  const reserved = useOpenPlans(now).reserved.filter(
+    ({startAt}) => startAt >= range.from && startAt < range.to,
+  );
+  // Not `data`: another week's sessions would read as seven free days.
+  const inWeek =
+    week.currentData &&
+    [...week.currentData, ...reserved].sort((a, b) => a.startAt - b.startAt);
 
   return (
     <Screen onRefresh={week.refetch}>
@@ -59,8 +67,7 @@ export function AgendaScreen() {
         )}
       </Section>
       <Loaded
-        // Another week's sessions would read as seven free days.
-        query={{...week, data: week.currentData}}
+        query={{...week, data: inWeek}}
         empty={
           <EmptyState
             icon={CalendarDays}

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
 import Eye from 'lucide-react-native/icons/eye';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {canJoin} from '../../../domain/booking/booking';
@@ -67,6 +68,11 @@ export function DashboardScreen() {
             icon: Clock,
             label: t('hours.title'),
             onPress: () => navigation.navigate('Availability'),
+          },
+          {
+            icon: Repeat,
+            label: t('plans.list'),
+            onPress: () => navigation.navigate('CarePlans'),
           },
           {
             icon: Wallet,

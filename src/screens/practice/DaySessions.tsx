@@ -2,9 +2,11 @@ import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../domain/booking/booking';
 import {SessionRow} from '../../components/SessionRow';
 import {useFirstSessionsQuery} from '../../store/patients';
+import {ReservedRow} from '../plans/ReservedRow';
+import type {ReservedHour} from '../plans/useOpenPlans';
 
 interface DaySessionsProps {
-  sessions: Booking[];
+  sessions: (Booking | ReservedHour)[];
   /** The range that the screen shows, so that its days share one listener. */
   range: {from: number; to: number};
   now: number;
@@ -20,13 +22,17 @@ export function DaySessions({sessions, range, now}: DaySessionsProps) {
         patient.patientId === patientId && patient.firstSessionAt === startAt,
     );
 
-  return sessions.map(booking => (
-    <SessionRow
-      key={booking.id}
-      booking={booking}
-      now={now}
-      remark={isFirst(booking) ? t('practice.firstSession') : undefined}
-      withinDay
-    />
-  ));
+  return sessions.map(booking =>
+    'keptBy' in booking ? (
+      <ReservedRow key={booking.id} hour={booking} />
+    ) : (
+      <SessionRow
+        key={booking.id}
+        booking={booking}
+        now={now}
+        remark={isFirst(booking) ? t('practice.firstSession') : undefined}
+        withinDay
+      />
+    ),
+  );
 }

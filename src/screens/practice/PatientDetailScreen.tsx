@@ -1,7 +1,8 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
-import {threadIdOf, type Thread} from '../../../domain/thread';
+import {isOpen, threadIdOf, type Thread} from '../../../domain/thread';
 import {Loaded} from '../../components/Loaded';
 import {ProfileHeader} from '../../components/ProfileHeader';
 import {Screen} from '../../components/Screen';
@@ -10,9 +11,12 @@ import {usePatientQuery} from '../../store/patients';
 import {useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {useFormat} from '../../utils/useFormat';
+import {useNow} from '../../utils/useNow';
 import {ArchivePatient} from '../endings/ArchivePatient';
 import {PatientStanding} from '../endings/PatientStanding';
 import {PatientNotes} from '../notes/PatientNotes';
+import {PlanCard} from '../plans/PlanCard';
+import {useOpenPlans} from '../plans/useOpenPlans';
 import {PatientShares} from '../sharing/PatientShares';
 import {ActionTiles} from './ActionTiles';
 import {SessionHistory} from './SessionHistory';
@@ -59,6 +63,15 @@ export function PatientDetailScreen({
   const threadId = threadIdOf({patientId, therapistId: useUser().id});
   const query = usePatientQuery(patientId);
   const patient = query.data?.[0];
+  const now = useNow();
+  const plans = useOpenPlans(now).plans.filter(
+    plan => plan.patientId === patientId,
+  );
+  const proposePlan = {
+    icon: Repeat,
+    label: t('plans.form.title'),
+    onPress: () => navigation.navigate('ProposePlan', {patientId}),
+  };
 
   return (
     <Screen
@@ -80,8 +93,12 @@ export function PatientDetailScreen({
             label: t('practice.patient.writeNote'),
             onPress: () => navigation.navigate('NoteEditor', {patientId}),
           },
+          ...(patient && !isOpen(patient) ? [] : [proposePlan]),
         ]}
       />
+      {plans.map(plan => (
+        <PlanCard key={plan.id} plan={plan} now={now} unnamed />
+      ))}
       {patient && <PatientShares pair={patient} />}
       {patient && <SessionHistory patientId={patientId} />}
       <PatientNotes patientId={patientId} />

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import {useTranslation} from 'react-i18next';
 import {LOW_AVAILABILITY_DAYS} from '../../../domain/scheduling/busyTime';
-import {listFreeSlots} from '../../../domain/scheduling/slots';
+import {listBookableSlots} from '../../../domain/scheduling/slots';
 import {DAY} from '../../../domain/time';
 import {Banner} from '../../components/Banner';
 import {useAvailabilityQuery} from '../../store/availability';
@@ -20,7 +20,8 @@ export function PracticeAlerts({now}: {now: number}) {
   const to = now + LOW_AVAILABILITY_DAYS * DAY;
   const isFull =
     hours === null ||
-    (hours && listFreeSlots({...hours, now, from: now, to, busy}).length === 0);
+    (hours &&
+      listBookableSlots({...hours, now, from: now, to, busy}).length === 0);
   // With a profile that is unfinished, rejected or suspended, hours are not the next step.
   const status = useOwnProfileQuery().data?.status;
   const needsHours = status === 'approved' || status === 'pending';

@@ -3,11 +3,12 @@ import {DAY, HOUR} from '../../../domain/time';
 import {useBusyTimeQuery} from '../../store/availability';
 import {useCalendarLinkQuery} from '../../store/calendar';
 import {useSessionsQuery} from '../../store/sessions';
+import {useOpenPlans} from '../plans/useOpenPlans';
 
 /** Sessions cannot overlap, so no day holds more. */
 export const MOST_SESSIONS_IN_DAY = 30;
 
-/** A therapist's confirmed sessions of the coming days, and all their busy time. */
+/** A therapist's confirmed sessions of the coming days, their plans' unpaid hours, and all their busy time. */
 export function useTakenTime(now: number, days: number) {
   // The listener's range moves once a day.
   const from = Math.floor(now / DAY) * DAY;
@@ -20,16 +21,18 @@ export function useTakenTime(now: number, days: number) {
     count: (days + 1) * MOST_SESSIONS_IN_DAY,
   });
   const link = useCalendarLinkQuery();
-  // Asked for again after a booking, a cancellation or a sync, and hourly for holds that lapse.
+  const {query: plans, reserved} = useOpenPlans(now);
+  // Asked for again after a change to a session or a plan, or a sync, and hourly for holds that lapse.
   const busy = useBusyTimeQuery(
-    sessions.isLoading || link.isLoading
+    sessions.isLoading || link.isLoading || plans.isLoading
       ? skipToken
       : [
           Math.floor(now / HOUR),
           link.data?.lastSyncAt,
           sessions.data?.map(({startAt}) => startAt),
+          reserved.reduce((sum, {startAt}) => sum + startAt, 0),
         ].join(),
   );
 
-  return {sessions, busy};
+  return {sessions, reserved, busy};
 }

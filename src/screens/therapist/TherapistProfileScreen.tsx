@@ -9,6 +9,7 @@ import type {ScreenProps} from '../../types/routes';
 import {ReportProfile} from '../endings/ReportProfile';
 import {ThreadLink} from '../messages/ThreadLink';
 import {TherapistProfileView} from './TherapistProfileView';
+import {WaitForHour} from './WaitForHour';
 
 export function TherapistProfileScreen({
   navigation,
@@ -30,7 +31,12 @@ export function TherapistProfileScreen({
       key={therapistId}
       listing={query.currentData}
       notice={<ThreadLink therapistId={therapistId} />}
-      whenFull={seeOthers}
+      whenFull={
+        <>
+          <WaitForHour therapistId={therapistId} />
+          {seeOthers}
+        </>
+      }
       onBook={startAt =>
         navigation.navigate('Checkout', {therapistId, startAt})
       }>

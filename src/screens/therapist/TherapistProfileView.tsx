@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SESSION_MINUTES} from '../../../domain/booking/booking';
 import type {Listing} from '../../../domain/therapist/listing';
@@ -19,6 +19,7 @@ import {LanguageLine} from './LanguageLine';
 import {SlotCalendar} from './SlotCalendar';
 import {SpecialtyTags} from './SpecialtyTags';
 import {useBookLabel} from './useBookLabel';
+import {useChosenSlot} from './useChosenSlot';
 
 interface TherapistProfileViewProps {
   listing: Listing;
@@ -49,9 +50,7 @@ export function TherapistProfileView({
     {therapistId: listing.id},
     {pollingInterval: useIsFocused() ? MINUTE : 0},
   );
-  const [tapped, setTapped] = useState<number>();
-  // The choice goes when its hour is taken or passes.
-  const chosen = query.data?.slots.find(slot => slot === tapped && slot > now);
+  const [chosen, choose] = useChosenSlot(query.data?.slots, now);
   const bookLabel = useBookLabel(chosen, now);
 
   return (
@@ -98,7 +97,7 @@ export function TherapistProfileView({
             slots={slots}
             now={now}
             value={chosen}
-            onChange={setTapped}
+            onChange={choose}
             whenFull={whenFull}
           />
         )}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {noticeHoursOf} from '../../../../domain/scheduling/availability';
 import {BOOKABLE_DAYS} from '../../../../domain/scheduling/slots';
 import {isWithinHours} from '../../../../domain/scheduling/withinHours';
 import {localDate} from '../../../../domain/time';
@@ -20,6 +21,7 @@ import {useNow} from '../../../utils/useNow';
 import {useTakenTime} from '../useTakenTime';
 import {CalendarCard} from './CalendarCard';
 import {DateChanges} from './DateChanges';
+import {NoticeField} from './NoticeField';
 import {OutsideSessions} from './OutsideSessions';
 import {SlotPreview} from './SlotPreview';
 import {useHoursDraft} from './useHoursDraft';
@@ -31,7 +33,7 @@ export function AvailabilityScreen() {
   const online = useOnline();
   const now = useNow();
   const {query, hours, unsaved, limit, edit} = useHoursDraft(now);
-  const {sessions, busy} = useTakenTime(now, BOOKABLE_DAYS);
+  const {sessions, reserved, busy} = useTakenTime(now, BOOKABLE_DAYS);
   const [saveAvailability, saving] = useSaveAvailabilityMutation();
   const [confirming, setConfirming] = useState(false);
   const guard = useLeaveGuard(unsaved);
@@ -39,9 +41,9 @@ export function AvailabilityScreen() {
   const [calendarFirst] = useState(
     useCalendarLinkQuery().data?.state === 'error',
   );
-  const outside = (sessions.data ?? []).filter(
-    ({startAt}) => startAt > now && !isWithinHours(hours, startAt),
-  );
+  const outside = [...(sessions.data ?? []), ...reserved]
+    .filter(({startAt}) => startAt > now && !isWithinHours(hours, startAt))
+    .sort((a, b) => a.startAt - b.startAt);
 
   const save = async () => {
     setConfirming(false);
@@ -84,6 +86,10 @@ export function AvailabilityScreen() {
               onChange={exceptions => edit({exceptions})}
             />
             {!calendarFirst && <CalendarCard now={now} />}
+            <NoticeField
+              value={noticeHoursOf(hours)}
+              onChange={noticeHours => edit({noticeHours})}
+            />
             <TimeZoneField
               value={hours.timezone}
               onChange={timezone => edit({timezone})}

@@ -6,7 +6,7 @@ import {IconLine} from '../../../components/IconLine';
 import {capitalize, useFormat} from '../../../utils/useFormat';
 
 interface OutsideSessionsProps {
-  sessions: Booking[];
+  sessions: Pick<Booking, 'id' | 'startAt' | 'patientName'>[];
   /** The zone of the hours that they are read against. */
   timezone: string;
 }

@@ -5,9 +5,9 @@ import type {Availability} from '../../../../domain/scheduling/availability';
 import type {Interval} from '../../../../domain/scheduling/intervals';
 import {
   BOOKABLE_DAYS,
-  listFreeSlots,
+  listBookableSlots,
 } from '../../../../domain/scheduling/slots';
-import {DAY, addDays, localDate, startOfDate} from '../../../../domain/time';
+import {addDays, localDate, startOfDate} from '../../../../domain/time';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Column, Row} from '../../../components/Layout';
@@ -41,15 +41,12 @@ export function SlotPreview({hours, busy, now}: SlotPreviewProps) {
         {t('hours.previewText')}
       </Text>
       {dates.map(date => {
-        const slots = listFreeSlots({
+        const slots = listBookableSlots({
           ...hours,
           busy,
           now,
           from: startOfDate(date, timezone),
-          to: Math.min(
-            startOfDate(addDays(date, 1), timezone),
-            now + BOOKABLE_DAYS * DAY,
-          ),
+          to: startOfDate(addDays(date, 1), timezone),
         });
         return (
           <Column

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {
   MAX_EXCEPTIONS,
   MAX_RULES,
+  noticeHoursOf,
   type Availability,
 } from '../../../../domain/scheduling/availability';
 import {listChanges} from '../../../../domain/scheduling/dateChanges';
@@ -11,9 +12,15 @@ import {useAvailabilityQuery} from '../../../store/availability';
 import {useTimeZone} from '../../../utils/useTimeZone';
 
 /** The same for hours that differ only in the order they are stored in. */
-const fingerprint = ({timezone, rules, exceptions}: Availability) =>
+const fingerprint = ({
+  timezone,
+  rules,
+  exceptions,
+  noticeHours,
+}: Availability) =>
   JSON.stringify([
     timezone,
+    noticeHoursOf({noticeHours}),
     WEEKDAYS.map(weekday => hoursOn(rules, weekday)),
     listChanges(exceptions),
   ]);

@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Booking, Side} from '../../../domain/booking/booking';
+import {canCancel} from '../../../domain/booking/cancellation';
+import {canMove} from '../../../domain/booking/moving';
+import {isExcused, openProposal} from '../../../domain/booking/proposal';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {CancellationTerms} from './CancellationTerms';
+import {CancelSheet} from './CancelSheet';
+
+interface SessionChangesProps {
+  booking: Booking;
+  side: Side;
+  now: number;
+}
+
+/** Moving and cancelling, with their terms. A patient answers an open proposal on its own card. */
+export function SessionChanges({booking, side, now}: SessionChangesProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [cancelling, setCancelling] = useState(false);
+  const proposal = openProposal(booking, now);
+
+  if (!canCancel(booking, side, now) || (proposal && side === 'patient')) {
+    return null;
+  }
+  return (
+    <>
+      {isExcused(booking)
+        ? !proposal && <Banner text={t(`moving.proposal.closed.${side}`)} />
+        : side === 'patient' && <CancellationTerms startAt={booking.startAt} />}
+      {canMove(booking, side, now) && (
+        <Button
+          variant="outline"
+          icon={CalendarClock}
+          label={t(`moving.title.${side}`)}
+          onPress={() =>
+            navigation.navigate('MoveSession', {bookingId: booking.id})
+          }
+        />
+      )}
+      <Button
+        variant="text"
+        icon={CalendarX}
+        label={t('booking.cancel.action')}
+        onPress={() => setCancelling(true)}
+      />
+      {cancelling && (
+        <CancelSheet
+          booking={booking}
+          side={side}
+          onClose={() => setCancelling(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Column} from '../../components/Layout';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {
+  useMoveBookingMutation,
+  useNewTimesQuery,
+  useProposeTimeMutation,
+} from '../../store/moving';
+import {useBookingQuery} from '../../store/sessions';
+import {useOnline, useSide} from '../../store/store';
+import type {ScreenProps} from '../../types/routes';
+import {describeFailure, showSuccess} from '../../utils/toast';
+import {capitalize, useFormat} from '../../utils/useFormat';
+import {useNow} from '../../utils/useNow';
+import {CancellationTerms} from '../booking/CancellationTerms';
+import {useMoment} from '../booking/useMoment';
+import {SlotCalendar} from '../therapist/SlotCalendar';
+import {useChosenSlot} from '../therapist/useChosenSlot';
+import {WaitForHour} from '../therapist/WaitForHour';
+
+/** A patient moves the session here, and a therapist proposes its new time. */
+export function MoveSessionScreen({
+  navigation,
+  route,
+}: ScreenProps<'MoveSession'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const moment = useMoment();
+  const side = useSide();
+  const online = useOnline();
+  const now = useNow();
+  const {bookingId} = route.params;
+  const booking = useBookingQuery(bookingId).data;
+  const times = useNewTimesQuery({bookingId});
+  const [to, choose] = useChosenSlot(times.data?.slots, now);
+  const [send, {isLoading, error}] = {
+    patient: useMoveBookingMutation(),
+    therapist: useProposeTimeMutation(),
+  }[side];
+
+  async function confirm() {
+    if (
+      booking &&
+      to &&
+      !(await send({bookingId, from: booking.startAt, to})).error
+    ) {
+      showSuccess(t(`moving.done.${side}`));
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    }
+  }
+
+  const whenFull =
+    side === 'patient' ? (
+      booking && <WaitForHour therapistId={booking.therapistId} />
+    ) : (
+      <Button
+        variant="outline"
+        label={t('practice.openHours')}
+        onPress={() => navigation.navigate('Availability')}
+      />
+    );
+
+  return (
+    <Screen
+      title={t(`moving.title.${side}`)}
+      onRefresh={times.refetch}
+      footer={
+        <>
+          {error && <Banner tone="danger" text={describeFailure(error)} />}
+          <Button
+            label={
+              to
+                ? t(`moving.confirm.${side}`, moment(to, 'medium'))
+                : t('finding.book.choose')
+            }
+            busy={isLoading}
+            disabled={!to || !booking || !online}
+            onPress={confirm}
+          />
+        </>
+      }>
+      {booking && (
+        <Card>
+          <Column gap={2}>
+            <Text variant="small" color="muted">
+              {t('moving.current')}
+            </Text>
+            <Text variant="heading">
+              {`${capitalize(format.date(booking.startAt, 'long'))}, ${format.time(booking.startAt)}`}
+            </Text>
+          </Column>
+          <Text variant="small" color="muted">
+            {t(`moving.explain.${side}`, {name: booking.patientName})}
+          </Text>
+        </Card>
+      )}
+      <Loaded query={times} skeletonRows={2}>
+        {({slots}) => (
+          <SlotCalendar
+            slots={slots}
+            now={now}
+            value={to}
+            onChange={choose}
+            whenFull={whenFull}
+          />
+        )}
+      </Loaded>
+      {side === 'patient' && to !== undefined && (
+        <CancellationTerms startAt={to} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,151 @@
+import {useNavigation} from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Video from 'lucide-react-native/icons/video';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {useTranslation} from 'react-i18next';
+import {otherParty} from '../../../domain/booking/booking';
+import {planAsOf} from '../../../domain/plans/course';
+import {
+  PAY_BY_HOURS,
+  isOpenPlan,
+  nextUnpaidOf,
+  type CarePlan,
+} from '../../../domain/plans/plan';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {IconLine} from '../../components/IconLine';
+import {Row} from '../../components/Layout';
+import {Loaded} from '../../components/Loaded';
+import {ProfileHeader} from '../../components/ProfileHeader';
+import {Screen} from '../../components/Screen';
+import {Tag} from '../../components/Tag';
+import {Text} from '../../components/Text';
+import {useAcceptPlanMutation, usePlanQuery} from '../../store/plans';
+import {useSide} from '../../store/store';
+import type {ScreenProps} from '../../types/routes';
+import {showFailure, showSuccess} from '../../utils/toast';
+import {useFormat} from '../../utils/useFormat';
+import {useNow} from '../../utils/useNow';
+import {useMoment} from '../booking/useMoment';
+import {ClockShifts} from './ClockShifts';
+import {EndPlan} from './EndPlan';
+import {PayHour} from './PayHour';
+import {PlanHours} from './PlanHours';
+import {PlanProgress} from './PlanProgress';
+import {useOpenPlans} from './useOpenPlans';
+import {useRhythm} from './useRhythm';
+
+function Accept({planId}: {planId: string}) {
+  const {t} = useTranslation();
+  const [accept, {isLoading}] = useAcceptPlanMutation();
+
+  return (
+    <Button
+      label={t('plans.accept')}
+      busy={isLoading}
+      onPress={() =>
+        accept({planId})
+          .unwrap()
+          .then(() => showSuccess(t('plans.accepted')), showFailure)
+      }
+    />
+  );
+}
+
+function PlanView({plan, now}: {plan: CarePlan; now: number}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const moment = useMoment();
+  const navigation = useNavigation();
+  const side = useSide();
+  const rhythm = useRhythm(plan);
+  const {id, patientId, status, acceptedAt} = plan;
+  const unpaid = nextUnpaidOf(plan);
+
+  const nextStep =
+    status === 'proposed' ? (
+      <Accept planId={id} />
+    ) : (
+      unpaid !== undefined && (
+        <PayHour
+          plan={plan}
+          at={unpaid}
+          now={now}
+          onPay={checkout => navigation.navigate('Checkout', checkout)}
+        />
+      )
+    );
+
+  return (
+    <Screen
+      title={t('plans.title')}
+      hero={
+        <ProfileHeader name={otherParty(plan, plan[`${side}Id`]).name}>
+          <Row>
+            <Tag
+              tone={status === 'active' ? 'success' : 'neutral'}
+              label={t(
+                `plans.status.${status === 'ended' && !acceptedAt ? 'declined' : status}`,
+              )}
+            />
+          </Row>
+        </ProfileHeader>
+      }
+      footer={side === 'patient' && nextStep}>
+      <Card>
+        <PlanProgress plan={plan} />
+        <IconLine icon={Repeat}>{rhythm}</IconLine>
+        {!acceptedAt && (
+          <IconLine icon={Video}>
+            {t('plans.sessions', {count: plan.sessions})}
+          </IconLine>
+        )}
+        <IconLine icon={Wallet}>
+          {t('plans.perSession', {
+            price: format.money(plan.priceMinor, plan.currency),
+          })}
+        </IconLine>
+        {status === 'proposed' && (
+          <Text variant="small" color="muted">
+            {t('plans.answerBy', moment(plan.expiresAt))}
+          </Text>
+        )}
+      </Card>
+      {status === 'proposed' && (
+        <Banner text={t(`plans.terms.${side}`, {hours: PAY_BY_HOURS})} />
+      )}
+      <ClockShifts plan={plan} now={now} />
+      <PlanHours plan={plan} now={now} />
+      {side === 'therapist' && ['active', 'finished'].includes(status) && (
+        <Button
+          variant="outline"
+          icon={Repeat}
+          label={t('plans.continue')}
+          onPress={() =>
+            navigation.navigate('ProposePlan', {patientId, continues: id})
+          }
+        />
+      )}
+      {isOpenPlan(plan) && <EndPlan plan={plan} />}
+    </Screen>
+  );
+}
+
+export function CarePlanScreen({route}: ScreenProps<'CarePlan'>) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const {planId} = route.params;
+  const query = usePlanQuery(planId);
+  // The phone keeps its open plans, so one shows at once and offline.
+  const known = useOpenPlans(now).plans.find(({id}) => id === planId);
+  const plan = query.currentData ?? known;
+
+  return plan ? (
+    <PlanView key={planId} plan={planAsOf(plan, now)} now={now} />
+  ) : (
+    <Screen title={t('plans.title')}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useTranslation} from 'react-i18next';
+import {otherParty} from '../../../domain/booking/booking';
+import {
+  nextStartOf,
+  nextUnpaidOf,
+  type CarePlan,
+} from '../../../domain/plans/plan';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {Column, Row} from '../../components/Layout';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {useTheme} from '../../context/ThemeContext';
+import {useSide} from '../../store/store';
+import {useFormat} from '../../utils/useFormat';
+import {ClockShifts} from './ClockShifts';
+import {HourTag} from './HourTag';
+import {PayHour} from './PayHour';
+import {PlanProgress} from './PlanProgress';
+import {useRhythm} from './useRhythm';
+
+const SHIFT_WARNING_DAYS = 21;
+
+interface PlanCardProps {
+  plan: CarePlan;
+  now: number;
+  /** On one patient's own page, the card leaves out their name. */
+  unnamed?: boolean;
+}
+
+export function PlanCard({plan, now, unnamed}: PlanCardProps) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const side = useSide();
+  const rhythm = useRhythm(plan);
+  const {name} = otherParty(plan, plan[`${side}Id`]);
+  const proposed = plan.status === 'proposed';
+  const next = nextStartOf(plan);
+  const unpaid = nextUnpaidOf(plan);
+  const open = () => navigation.navigate('CarePlan', {planId: plan.id});
+  const title = {
+    patient: t(proposed ? 'plans.offered' : 'plans.yours', {name}),
+    therapist: unnamed ? t('plans.title') : name,
+  }[side];
+
+  return (
+    <Card>
+      <Touchable onPress={open}>
+        <Column gap={12}>
+          <Row>
+            <Column grow gap={2}>
+              <Text variant="strong">{title}</Text>
+              <Text variant="small" color="muted">
+                {rhythm}
+              </Text>
+            </Column>
+            <ChevronRight size={20} color={colors.muted} />
+          </Row>
+          <PlanProgress plan={plan} />
+          {side === 'therapist' && (
+            <Row spread wrap>
+              <Text variant="small">
+                {t('plans.next', {when: format.dayAndTime(next, now)})}
+              </Text>
+              <HourTag
+                plan={plan}
+                state={proposed || unpaid === next ? 'reserved' : 'paid'}
+              />
+            </Row>
+          )}
+        </Column>
+      </Touchable>
+      <ClockShifts plan={plan} now={now} withinDays={SHIFT_WARNING_DAYS} />
+      {side === 'patient' && proposed && (
+        <Button label={t('plans.seeOffer')} onPress={open} />
+      )}
+      {side === 'patient' && unpaid !== undefined && (
+        <PayHour
+          plan={plan}
+          at={unpaid}
+          now={now}
+          onPay={checkout => navigation.navigate('Checkout', checkout)}
+        />
+      )}
+    </Card>
+  );
+}

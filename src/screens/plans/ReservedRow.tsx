@@ -1,0 +1,22 @@
+import {useNavigation} from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
+import {ListRow} from '../../components/ListRow';
+import {useFormat} from '../../utils/useFormat';
+import {HourTag} from './HourTag';
+import type {ReservedHour} from './useOpenPlans';
+
+/** A plan's unpaid hour, among a day's sessions. */
+export function ReservedRow({hour}: {hour: ReservedHour}) {
+  const format = useFormat();
+  const navigation = useNavigation();
+
+  return (
+    <ListRow
+      icon={Repeat}
+      title={format.time(hour.startAt)}
+      subtitle={hour.patientName}
+      trailing={<HourTag plan={hour.keptBy} state="reserved" />}
+      onPress={() => navigation.navigate('CarePlan', {planId: hour.keptBy.id})}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import {
+  listNewTimesCall,
+  moveBookingCall,
+  proposeTimeCall,
+  withdrawProposalCall,
+} from '../../domain/booking/moving';
+import {fromServer} from './api';
+import {movingSlots, slotsApi} from './sessions';
+
+export const {
+  useNewTimesQuery,
+  useMoveBookingMutation,
+  useProposeTimeMutation,
+  useWithdrawProposalMutation,
+} = slotsApi.injectEndpoints({
+  endpoints: build => ({
+    newTimes: build.query({
+      ...fromServer(listNewTimesCall),
+      providesTags: ['Slots'],
+      keepUnusedDataFor: 0,
+    }),
+    moveBooking: build.mutation(movingSlots(moveBookingCall)),
+    proposeTime: build.mutation(movingSlots(proposeTimeCall)),
+    withdrawProposal: build.mutation(movingSlots(withdrawProposalCall)),
+  }),
+});
