@@ -30,7 +30,7 @@ const hold = ({id}) =>
         bookingId: 'held',
         start: START + HOUR,
         end: START + 110 * MINUTE,
-        expiresAt: START + 10 * MINUTE,
+        expiresAt: world.clock.now + 10 * MINUTE,
       },
     ],
   });

@@ -17,23 +17,31 @@ export async function openProfile(phone, therapist) {
   await cardOf(phone, therapist).click();
 }
 
+const inView = (phone, id) =>
+  phone.page.getByTestId(id).filter({visible: true});
+
+/** Picks an hour in any calendar of slots. */
+export async function tapSlot(phone, startAt) {
+  const date = await phone.page.evaluate(
+    at => new Date(at).toLocaleDateString('sv'),
+    startAt,
+  );
+  await inView(phone, `day-${date}`).click();
+  await inView(phone, `slot-${startAt}`).click();
+}
+
 /** From a profile to Checkout, at `startAt` or else the first hour of the second free day. Returns the start. */
 export async function chooseSlot(phone, startAt?) {
-  const {page} = phone;
-  if (startAt) {
-    const date = await page.evaluate(
-      at => new Date(at).toLocaleDateString('sv'),
-      startAt,
-    );
-    await page.getByTestId(`day-${date}`).click();
-  } else {
+  if (!startAt) {
     await phone.button('Siguiente día libre').click();
+    const id = await inView(phone, /^slot-/)
+      .first()
+      .getAttribute('data-testid');
+    return chooseSlot(phone, Number(id.slice(5)));
   }
-  const slot = page.getByTestId(startAt ? `slot-${startAt}` : /^slot-/).first();
-  const chosen = Number((await slot.getAttribute('data-testid')).slice(5));
-  await slot.click();
+  await tapSlot(phone, startAt);
   await phone.button(/^Reservar /).click();
-  return chosen;
+  return startAt;
 }
 
 /** From Home to Checkout. Returns the start. */

@@ -95,6 +95,11 @@ export const QUERIES = {
     'threads: therapistId -createdAt',
   ],
   'src/services/payments.ts': ['payments: patientId -paidAt'],
+  'src/services/plans.ts': [
+    'carePlans: patientId status',
+    'carePlans: therapistId status',
+  ],
+  'src/services/waitingList.ts': ['waitingList: patientId therapistId'],
   'src/services/profile.ts': [
     'therapistProfiles: +waitingSince',
     'therapistProfiles: status +sortName',
