@@ -8,10 +8,15 @@ import {card, openPatient} from '../support/sealed';
 
 const at = (daysAhead, hour) => hourOn(dateIn(daysAhead), hour);
 
-const storedFor = async ({context: {db}}, collection, patient) =>
-  (
-    await db.collection(collection).where('patientId', '==', patient.id).get()
-  ).docs.map(document => document.data());
+const storedFor = async (
+  {context: {db}},
+  collection,
+  {id},
+  field = 'patientId',
+) =>
+  (await db.collection(collection).where(field, '==', id).get()).docs.map(
+    document => document.data(),
+  );
 
 test('reschedule keeps one charge', async ({newPhone, server}) => {
   const [ana, sara] = [await server.patient(), await server.therapist()];
@@ -141,7 +146,7 @@ test('a patient waits on a full profile, and is told when a shorter minimum noti
   await theirs.button('Guardar horarios').click();
 
   await expect(hers.radio('10:00–10:50')).toBeVisible();
-  expect(await storedFor(server, 'notifications', ana)).toMatchObject([
-    {kind: 'hourOpened'},
-  ]);
+  expect(await storedFor(server, 'notifications', ana, 'userId')).toMatchObject(
+    [{kind: 'hourOpened'}],
+  );
 });
