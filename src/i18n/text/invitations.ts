@@ -57,7 +57,7 @@ export const es = {
     'Ya aceptaste esta invitación. La conversación está en Mensajes.',
   notPatient: {
     title: 'Las invitaciones son para pacientes',
-    text: 'Abriste una con una cuenta profesional, así que no la usamos y sigue como estaba. Si es para ti, ábrela con otra cuenta de Google.',
+    text: 'Esta cuenta es profesional, así que no usamos la invitación: sigue como estaba. Si es para ti, ábrela con otra cuenta de Google.',
   },
   refusals: {
     invitationUnknown:
@@ -72,6 +72,7 @@ export const es = {
     profileNotListed:
       'Las invitaciones solo se pueden crear y aceptar mientras tu perfil está publicado.',
   },
+  bookFirst: 'Reserva tu primera sesión',
 };
 
 export const en: typeof es = {
@@ -134,7 +135,7 @@ export const en: typeof es = {
     'You’ve already accepted this invitation. The conversation is in Messages.',
   notPatient: {
     title: 'Invitations are for patients',
-    text: 'You opened one with a professional account, so we didn’t use it and it’s as it was. If it’s meant for you, open it with another Google account.',
+    text: 'This is a professional account, so we didn’t use the invitation: it’s as it was. If it’s meant for you, open it with another Google account.',
   },
   refusals: {
     invitationUnknown:
@@ -150,6 +151,7 @@ export const en: typeof es = {
     profileNotListed:
       'Invitations can be created and accepted only while your profile is published.',
   },
+  bookFirst: 'Book your first session',
 };
 
 export const pt: typeof es = {
@@ -212,7 +214,7 @@ export const pt: typeof es = {
     'Você já aceitou este convite. A conversa está em Mensagens.',
   notPatient: {
     title: 'Os convites são para pacientes',
-    text: 'Você abriu um com uma conta profissional, então não o usamos e ele continua como estava. Se for para você, abra com outra conta do Google.',
+    text: 'Esta conta é profissional, então não usamos o convite: ele continua como estava. Se for para você, abra com outra conta do Google.',
   },
   refusals: {
     invitationUnknown:
@@ -227,4 +229,5 @@ export const pt: typeof es = {
     profileNotListed:
       'Os convites só podem ser criados e aceitos enquanto seu perfil está publicado.',
   },
+  bookFirst: 'Agende sua primeira sessão',
 };

@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import type {Thread} from '../../../domain/thread';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
@@ -40,6 +41,9 @@ export function CloseSheet({
       <SessionsAfterEnding thread={thread} />
       <IconLine variant="small" icon={Clock}>
         {t('endings.close.unsent')}
+      </IconLine>
+      <IconLine variant="small" icon={Share2}>
+        {t('sharing.staysAfterClosing')}
       </IconLine>
       <IconLine variant="small" icon={RotateCcw}>
         {t('endings.close.back')}

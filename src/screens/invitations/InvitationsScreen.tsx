@@ -40,8 +40,9 @@ export function InvitationsScreen() {
           <EmptyState
             icon={Ticket}
             title={t('invitations.none')}
-            text={`${t('invitations.noneText')} ${terms}`}
-          />
+            text={t('invitations.noneText')}>
+            <Banner text={terms} />
+          </EmptyState>
         }>
         {invitations => (
           <Section

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import Share2 from 'lucide-react-native/icons/share-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -40,6 +41,15 @@ export function ThreadMenu({thread}: {thread: Thread}) {
           onPress={() => {
             hide();
             navigation.navigate('TherapistProfile', {therapistId});
+          }}
+        />
+        <Button
+          variant="outline"
+          icon={Share2}
+          label={t('sharing.title')}
+          onPress={() => {
+            hide();
+            navigation.navigate('Sharing', {threadId: thread.id});
           }}
         />
         {thread.endedAt === undefined && (

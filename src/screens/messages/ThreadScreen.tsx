@@ -11,18 +11,16 @@ import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useStyles, type Theme} from '../../context/ThemeContext';
-import {useConversationQuery} from '../../store/conversations';
 import {useKeys, useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {useSealedList} from '../../utils/useSealedList';
 import {CrisisOffer} from '../crisis/CrisisOffer';
 import {ClosedThread} from '../endings/ClosedThread';
 import {KeyChangeNotice} from '../keys/KeyChangeNotice';
-import {KeyGate} from '../keys/KeyGate';
 import {KeyReminder, useAskToSaveCode} from '../keys/KeyReminder';
 import {RefusedChange} from '../sealed/RefusedChange';
+import {WithThread} from '../sealed/WithThread';
 import {ThreadMenu} from './ThreadMenu';
-import {useConversations} from './useConversations';
 import {useReadMarkers} from './useReadMarkers';
 
 function OpenThread({thread}: {thread: Thread}) {
@@ -105,21 +103,14 @@ function OpenThread({thread}: {thread: Thread}) {
 
 export function ThreadScreen({route}: ScreenProps<'Thread'>) {
   const {t} = useTranslation();
-  const {threadId} = route.params;
-  const query = useConversationQuery(threadId);
-  const listed = useConversations().conversations.find(
-    ({id}) => id === threadId,
-  );
-  const thread = listed ?? query.currentData;
 
-  return thread ? (
-    <KeyGate toRead title={t('messages.title')}>
-      <OpenThread key={threadId} thread={thread} />
-    </KeyGate>
-  ) : (
-    <Screen title={t('messages.title')}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
+  return (
+    <WithThread
+      toRead
+      threadId={route.params.threadId}
+      title={t('messages.title')}>
+      {thread => <OpenThread thread={thread} />}
+    </WithThread>
   );
 }
 
