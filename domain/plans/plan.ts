@@ -77,9 +77,10 @@ export const hoursIn = (
 export const startOfHour = ({at, session}: PlanHour): number =>
   session?.startAt ?? at;
 
-/** For an open plan, which always has an hour to come. */
-export const nextStartOf = (plan: CarePlan): number =>
-  Math.min(...hoursIn(plan, 'reserved', 'paid').map(startOfHour));
+export const nextHourOf = (plan: CarePlan): PlanHour | undefined =>
+  hoursIn(plan, 'reserved', 'paid').sort(
+    (a, b) => startOfHour(a) - startOfHour(b),
+  )[0];
 
 export const nextUnpaidOf = (plan: CarePlan): number | undefined =>
   plan.status === 'active' ? hoursIn(plan, 'reserved')[0]?.at : undefined;

@@ -105,7 +105,7 @@ test('care plan keeps the hour', async ({newPhone, server}) => {
   await hers.button('Ver mis sesiones').click();
 
   await card(theirs, /Plan de sesiones.*Pagada/).click();
-  await card(theirs, /Sin pagar/)
+  await card(theirs, /Reservada/)
     .first()
     .click();
   await theirs.button('Saltar esta semana').click();

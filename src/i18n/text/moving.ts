@@ -3,7 +3,7 @@ export const es = {
     patient: 'Cambiar la hora',
     therapist: 'Proponer otra hora',
   },
-  current: 'Ahora es',
+  current: 'Hora actual',
   explain: {
     patient:
       'No hay ningún cobro nuevo, y conservas tu hora hasta tener la nueva.',
@@ -36,6 +36,7 @@ export const es = {
       therapist:
         'La otra hora ya no está en pie y la sesión sigue como estaba. Si no llega a hacerse, se reembolsa.',
     },
+    remark: 'otra hora propuesta',
   },
   again: {
     title: 'Reservar de nuevo',
@@ -62,7 +63,7 @@ export const en: typeof es = {
     patient: 'Change the time',
     therapist: 'Propose another time',
   },
-  current: 'It is now',
+  current: 'Present time',
   explain: {
     patient:
       'There is no new charge, and you keep your hour until you have the new one.',
@@ -95,6 +96,7 @@ export const en: typeof es = {
       therapist:
         'The other time is off, and the session stands as it was. If it does not take place, it is refunded.',
     },
+    remark: 'another time proposed',
   },
   again: {
     title: 'Book again',
@@ -121,7 +123,7 @@ export const pt: typeof es = {
     patient: 'Remarcar',
     therapist: 'Propor outro horário',
   },
-  current: 'Hoje está marcada para',
+  current: 'Horário atual',
   explain: {
     patient: 'Não há nova cobrança, e você mantém seu horário até ter o novo.',
     therapist:
@@ -153,6 +155,7 @@ export const pt: typeof es = {
       therapist:
         'O outro horário não vale mais e a sessão continua como estava. Se não acontecer, será reembolsada.',
     },
+    remark: 'outro horário proposto',
   },
   again: {
     title: 'Agendar de novo',

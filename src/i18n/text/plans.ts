@@ -26,13 +26,14 @@ export const es = {
     declined: 'Sin efecto',
   },
   states: {
-    reserved: 'Sin pagar',
+    reserved: 'Reservada',
     paid: 'Pagada',
     done: 'Realizada',
     missed: 'No realizada',
     skipped: 'Sin sesión',
     released: 'Liberada',
     proposed: 'Propuesta',
+    due: 'Sin pagar',
   },
   dates: 'Fechas',
   next: 'Próxima: {{when}}',
@@ -114,6 +115,10 @@ export const es = {
     tooManyPlans:
       'Caben 4 planes abiertos por paciente y 150 en total. Termina alguno antes.',
   },
+  tapHint: {
+    patient: 'Toca una fecha para pagarla o saltarla.',
+    therapist: 'Toca una fecha para saltarla.',
+  },
 };
 
 export const en: typeof es = {
@@ -144,13 +149,14 @@ export const en: typeof es = {
     declined: 'Called off',
   },
   states: {
-    reserved: 'Unpaid',
+    reserved: 'Reserved',
     paid: 'Paid',
     done: 'Held',
     missed: 'Not held',
     skipped: 'Skipped',
     released: 'Released',
     proposed: 'Proposed',
+    due: 'Unpaid',
   },
   dates: 'Dates',
   next: 'Next: {{when}}',
@@ -233,6 +239,10 @@ export const en: typeof es = {
     tooManyPlans:
       'There is room for 4 open plans with a patient, and 150 in all. End one first.',
   },
+  tapHint: {
+    patient: 'Tap a date to pay for it or skip it.',
+    therapist: 'Tap a date to skip it.',
+  },
 };
 
 export const pt: typeof es = {
@@ -263,13 +273,14 @@ export const pt: typeof es = {
     declined: 'Sem efeito',
   },
   states: {
-    reserved: 'A pagar',
+    reserved: 'Reservada',
     paid: 'Paga',
     done: 'Realizada',
     missed: 'Não realizada',
     skipped: 'Sem sessão',
     released: 'Liberada',
     proposed: 'Proposta',
+    due: 'A pagar',
   },
   dates: 'Datas',
   next: 'Próxima: {{when}}',
@@ -349,5 +360,9 @@ export const pt: typeof es = {
     planPriceChanged: 'Seu preço habitual acabou de mudar. Confira o do plano.',
     tooManyPlans:
       'Cabem 4 planos abertos por paciente e 150 no total. Encerre algum antes.',
+  },
+  tapHint: {
+    patient: 'Toque em uma data para pagar ou pular.',
+    therapist: 'Toque em uma data para pular.',
   },
 };

@@ -79,7 +79,6 @@ export function HomeScreen() {
       {later.length > 0 && (
         <Section title={t('sessions.later')}>{later.map(rowOf)}</Section>
       )}
-      {isInCare && <FindTherapist />}
       <SafetyLinks />
       {past.items.length > 0 && (
         <Section title={t('sessions.past')}>
@@ -88,6 +87,7 @@ export function HomeScreen() {
         </Section>
       )}
       {(next || later.length > 0 || past.items.length > 0) && <PaymentsLink />}
+      {isInCare && <FindTherapist />}
       <InvitationPrompt />
     </Screen>
   );

@@ -1,23 +1,41 @@
 import {useTranslation} from 'react-i18next';
-import type {CarePlan, HourState} from '../../../domain/plans/plan';
+import {hourAt, type CarePlan} from '../../../domain/plans/plan';
+import {DAY} from '../../../domain/time';
 import {Tag} from '../../components/Tag';
 import type {Tone} from '../../context/ThemeContext';
 
-const TONES: Partial<Record<HourState, Tone>> = {
-  reserved: 'warning',
+const TONES: Record<string, Tone> = {
+  due: 'warning',
   paid: 'success',
   done: 'info',
 };
 
-export function HourTag({plan, state}: {plan: CarePlan; state: HourState}) {
-  const {t} = useTranslation();
+interface HourTagProps {
+  plan: CarePlan;
+  at: number;
+  now: number;
+}
 
-  return plan.status === 'proposed' ? (
-    <Tag tone="neutral" label={t('plans.states.proposed')} />
-  ) : (
+/** An hour is called unpaid only in its last week: before that, nobody is late. */
+function standingOf({plan, at, now}: HourTagProps) {
+  const state = hourAt(plan, at)?.state ?? 'dropped';
+  if (plan.status === 'proposed') {
+    return 'proposed';
+  }
+  if (state === 'reserved' && at - now < 7 * DAY) {
+    return 'due';
+  }
+  return state === 'dropped' ? 'released' : state;
+}
+
+export function HourTag(hour: HourTagProps) {
+  const {t} = useTranslation();
+  const standing = standingOf(hour);
+
+  return (
     <Tag
-      tone={TONES[state] ?? 'neutral'}
-      label={t(`plans.states.${state === 'dropped' ? 'released' : state}`)}
+      tone={TONES[standing] ?? 'neutral'}
+      label={t(`plans.states.${standing}`)}
     />
   );
 }

@@ -3,7 +3,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {otherParty} from '../../../domain/booking/booking';
 import {
-  nextStartOf,
+  nextHourOf,
+  startOfHour,
   nextUnpaidOf,
   type CarePlan,
 } from '../../../domain/plans/plan';
@@ -39,7 +40,7 @@ export function PlanCard({plan, now, unnamed}: PlanCardProps) {
   const rhythm = useRhythm(plan);
   const {name} = otherParty(plan, plan[`${side}Id`]);
   const proposed = plan.status === 'proposed';
-  const next = nextStartOf(plan);
+  const next = nextHourOf(plan);
   const unpaid = nextUnpaidOf(plan);
   const open = () => navigation.navigate('CarePlan', {planId: plan.id});
   const title = {
@@ -61,15 +62,14 @@ export function PlanCard({plan, now, unnamed}: PlanCardProps) {
             <ChevronRight size={20} color={colors.muted} />
           </Row>
           <PlanProgress plan={plan} />
-          {side === 'therapist' && (
+          {side === 'therapist' && next && (
             <Row spread wrap>
               <Text variant="small">
-                {t('plans.next', {when: format.dayAndTime(next, now)})}
+                {t('plans.next', {
+                  when: format.dayAndTime(startOfHour(next), now),
+                })}
               </Text>
-              <HourTag
-                plan={plan}
-                state={proposed || unpaid === next ? 'reserved' : 'paid'}
-              />
+              <HourTag plan={plan} at={next.at} now={now} />
             </Row>
           )}
         </Column>

@@ -3,13 +3,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   hourAt,
+  nextUnpaidOf,
   startOfHour,
   type CarePlan,
   type PlanHour,
 } from '../../../domain/plans/plan';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
+import {useSide} from '../../store/store';
 import {capitalize, useFormat} from '../../utils/useFormat';
+import {useMoment} from '../booking/useMoment';
 import {HourSheet} from './HourSheet';
 import {HourTag} from './HourTag';
 import {PlanDates} from './PlanDates';
@@ -18,6 +22,8 @@ import {PlanDates} from './PlanDates';
 export function PlanHours({plan, now}: {plan: CarePlan; now: number}) {
   const {t} = useTranslation();
   const format = useFormat();
+  const moment = useMoment();
+  const side = useSide();
   const navigation = useNavigation();
   const [opened, setOpened] = useState<number>();
 
@@ -29,19 +35,33 @@ export function PlanHours({plan, now}: {plan: CarePlan; now: number}) {
     return state === 'reserved' ? () => setOpened(at) : undefined;
   }
 
-  return (
+  const hours = plan.hours.filter(({state}) => state !== 'dropped');
+  const rowOf = (hour: PlanHour) => {
+    const {date, time} = moment(
+      startOfHour(hour),
+      startOfHour(hour) === hour.at ? 'short' : 'medium',
+    );
+    return (
+      <ListRow
+        key={hour.at}
+        title={`${capitalize(date)}, ${time}`}
+        trailing={<HourTag plan={plan} at={hour.at} now={now} />}
+        onPress={openerOf(hour)}
+      />
+    );
+  };
+
+  return hours.length === 0 ? null : (
     <Section title={t('plans.dates')} aside={capitalize(format.zone)}>
+      {nextUnpaidOf(plan) !== undefined && (
+        <Text variant="small" color="muted">
+          {t(`plans.tapHint.${side}`)}
+        </Text>
+      )}
       {plan.acceptedAt ? (
-        plan.hours.map(hour => (
-          <ListRow
-            key={hour.at}
-            title={`${capitalize(format.date(startOfHour(hour), 'medium'))}, ${format.time(startOfHour(hour))}`}
-            trailing={<HourTag plan={plan} state={hour.state} />}
-            onPress={openerOf(hour)}
-          />
-        ))
+        hours.map(rowOf)
       ) : (
-        <PlanDates starts={plan.hours.map(({at}) => at)} />
+        <PlanDates starts={hours.map(({at}) => at)} />
       )}
       {opened !== undefined && hourAt(plan, opened)?.state === 'reserved' && (
         <HourSheet

@@ -6,7 +6,7 @@ import {HourTag} from './HourTag';
 import type {ReservedHour} from './useOpenPlans';
 
 /** A plan's unpaid hour, among a day's sessions. */
-export function ReservedRow({hour}: {hour: ReservedHour}) {
+export function ReservedRow({hour, now}: {hour: ReservedHour; now: number}) {
   const format = useFormat();
   const navigation = useNavigation();
 
@@ -15,7 +15,7 @@ export function ReservedRow({hour}: {hour: ReservedHour}) {
       icon={Repeat}
       title={format.time(hour.startAt)}
       subtitle={hour.patientName}
-      trailing={<HourTag plan={hour.keptBy} state="reserved" />}
+      trailing={<HourTag plan={hour.keptBy} at={hour.startAt} now={now} />}
       onPress={() => navigation.navigate('CarePlan', {planId: hour.keptBy.id})}
     />
   );

@@ -3,7 +3,8 @@ import {planAsOf} from '../../../domain/plans/course';
 import {
   hoursIn,
   isOpenPlan,
-  nextStartOf,
+  nextHourOf,
+  startOfHour,
   type CarePlan,
 } from '../../../domain/plans/plan';
 import {useOpenPlansQuery} from '../../store/plans';
@@ -17,6 +18,11 @@ export interface ReservedHour extends Pick<
   id: string;
   startAt: number;
   keptBy: CarePlan;
+}
+
+function nextStartOf(plan: CarePlan): number {
+  const next = nextHourOf(plan);
+  return next ? startOfHour(next) : plan.firstAt;
 }
 
 /** The viewer's proposed and active plans, the soonest first, and all the hours that they keep. */

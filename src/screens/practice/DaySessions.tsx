@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../domain/booking/booking';
+import {openProposal} from '../../../domain/booking/proposal';
 import {SessionRow} from '../../components/SessionRow';
 import {useFirstSessionsQuery} from '../../store/patients';
 import {ReservedRow} from '../plans/ReservedRow';
@@ -21,16 +22,22 @@ export function DaySessions({sessions, range, now}: DaySessionsProps) {
       patient =>
         patient.patientId === patientId && patient.firstSessionAt === startAt,
     );
+  function remarkOn(booking: Booking) {
+    if (openProposal(booking, now)) {
+      return t('moving.proposal.remark');
+    }
+    return isFirst(booking) ? t('practice.firstSession') : undefined;
+  }
 
   return sessions.map(booking =>
     'keptBy' in booking ? (
-      <ReservedRow key={booking.id} hour={booking} />
+      <ReservedRow key={booking.id} hour={booking} now={now} />
     ) : (
       <SessionRow
         key={booking.id}
         booking={booking}
         now={now}
-        remark={isFirst(booking) ? t('practice.firstSession') : undefined}
+        remark={remarkOn(booking)}
         withinDay
       />
     ),
