@@ -21,6 +21,8 @@ export interface Thread {
   nextSessionAt: number | null;
   /** Whichever of the two have closed their accounts. */
   closedBy?: string[];
+  /** It began with an invitation, and so with no session. */
+  invited?: true;
   /** Present while the patient keeps the conversation closed. */
   endedAt?: number;
   archived?: boolean;

@@ -75,7 +75,9 @@ export const acceptInvitation = handle(
         transaction
           .set(
             reference,
-            thread ? resumed(thread, now()) : newThread(pair, now()),
+            thread
+              ? resumed(thread, now())
+              : {...newThread(pair, now()), invited: true},
           )
           .update(stored.ref, {status: 'accepted', patientId, label: ''});
       }

@@ -72,7 +72,8 @@ export const es = {
     profileNotListed:
       'Las invitaciones solo se pueden crear y aceptar mientras tu perfil está publicado.',
   },
-  bookFirst: 'Reserva tu primera sesión',
+  bookFirst: 'Reservar una sesión',
+  youAccepted: 'Aceptaste su invitación',
 };
 
 export const en: typeof es = {
@@ -151,7 +152,8 @@ export const en: typeof es = {
     profileNotListed:
       'Invitations can be created and accepted only while your profile is published.',
   },
-  bookFirst: 'Book your first session',
+  bookFirst: 'Book a session',
+  youAccepted: 'You accepted their invitation',
 };
 
 export const pt: typeof es = {
@@ -229,5 +231,6 @@ export const pt: typeof es = {
     profileNotListed:
       'Os convites só podem ser criados e aceitos enquanto seu perfil está publicado.',
   },
-  bookFirst: 'Agende sua primeira sessão',
+  bookFirst: 'Agendar uma sessão',
+  youAccepted: 'Você aceitou o convite',
 };
