@@ -17,6 +17,15 @@ const CALL_ANA = 'Llamar a Ana, mi hermana, +57 300 1234567';
 const expectOnPhone = (phone, name) =>
   expect.poll(() => deviceStorageOf(phone)).toContain(name);
 
+async function expectPublicOnly(phone) {
+  await phone.button(/crisis/i).click();
+  await expect(phone.button(EMERGENCY)).toBeVisible();
+  await expect(phone.page.getByTestId('screen-Crisis')).not.toContainText(
+    /plan de seguridad|Ana/,
+  );
+  await phone.button('Atrás').click();
+}
+
 test('safety plan opens offline', async ({newPhone, server}) => {
   const patient = await server.patient();
   const phone = await newPhone(patient);
@@ -44,12 +53,7 @@ test('safety plan opens offline', async ({newPhone, server}) => {
 
   await test.step('after a restart, but never behind the lock', async () => {
     await phone.restart();
-    await phone.button(/crisis/i).click();
-    await expect(phone.button(EMERGENCY)).toBeVisible();
-    await expect(phone.page.getByTestId('screen-Crisis')).not.toContainText(
-      /plan de seguridad|Ana/,
-    );
-    await phone.button('Atrás').click();
+    await expectPublicOnly(phone);
     await unlock(phone);
     await phone.button('Crisis').click();
     await expect(phone.button(CALL_ANA)).toBeVisible();
@@ -58,8 +62,10 @@ test('safety plan opens offline', async ({newPhone, server}) => {
     await expectStored(server, 'safetyPlans', patient, 1);
   });
 
-  await test.step('on a second phone that never opened it', async () => {
-    const second = await newPhone(patient);
+  await test.step('on a second phone that never opened it, once signed in', async () => {
+    const second = await newPhone();
+    await expectPublicOnly(second);
+    await second.signIn(patient);
     await expectOnPhone(second, 'cache/safetyPlans');
     await second.airplaneMode(true);
     await second.restart();

@@ -31,10 +31,10 @@ test('a patient shares emergency details and a mood summary, which only their th
     newPhone(therapist),
   ]);
 
-  await test.step('with nothing shared, the call still finds a country’s number', async () => {
+  await test.step('the call says when nothing is shared', async () => {
     await joinCall(theirs);
     await expect(theirs.button('Colgar')).toBeVisible();
-    await theirs.button('En una emergencia').click();
+    await theirs.button('Emergencia').click();
     await expect(theirs.text('no ha compartido su ubicación')).toBeVisible();
   });
 
@@ -67,7 +67,9 @@ test('a patient shares emergency details and a mood summary, which only their th
     await theirs.button(/^Avisos/).click();
     await card(theirs, 'Compartieron algo contigo').first().click();
     await expect(theirs.text(chart)).toBeVisible();
+    await card(theirs, 'En una emergencia').click();
     await expect(theirs.text(ADDRESS)).toBeVisible();
+    await theirs.button('Cerrar').click();
 
     const database = await wholeDatabase(request);
     expect(database).toContain(`moodSummaries/${therapist.id}_${patient.id}`);
@@ -114,7 +116,7 @@ test('a patient shares emergency details and a mood summary, which only their th
     await theirs.airplaneMode(true);
     await theirs.restart();
     await openLobby(theirs);
-    await theirs.button('Emergencia · Colombia 123').click();
+    await theirs.button('Emergencia: Colombia · 123').click();
     await expect(theirs.text(ADDRESS)).toBeVisible();
     expect(await dial(theirs, /^Llamar a Ana/)).toBe('tel:+573001234567');
   });
@@ -157,6 +159,7 @@ test('a therapist’s new key opens what was shared only once the patient says s
   await theirs.button('Perdí mi código').click();
   await theirs.button('Crear clave nueva').click();
   await theirs.button('Ya guardé mi código').click();
+  await card(theirs, 'En una emergencia').click();
   await expect(theirs.text('que lo comparta de nuevo')).toBeVisible();
 
   await card(hers, 'Compartir con tu terapeuta').click();
@@ -168,6 +171,7 @@ test('a therapist’s new key opens what was shared only once the patient says s
     .update({endedAt: Date.now()});
   await expect(hers.text('Esta conversación está cerrada')).toBeVisible();
   await expect(hers.button('Cambiar mis datos')).toBeHidden();
+  await theirs.button('Cerrar').click();
   await theirs.button('Atrás').click();
   await hers.button('Retirar mis datos').click();
   await hers.button('Sí, retirar').click();

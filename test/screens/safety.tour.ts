@@ -42,11 +42,14 @@ test('sharing', async ({newPhone, server}) => {
   ]);
   await server.session(patient, therapist, Date.now() + 5 * MINUTE);
   await fillJournal(server, patient);
-  const [hers, theirs] = await Promise.all([newPhone(patient), newPhone(therapist)]);
+  const [hers, theirs] = await Promise.all([
+    newPhone(patient),
+    newPhone(therapist),
+  ]);
   await theirs.tap(/^Entrar a la sesión/);
   await theirs.tap('Entrar ahora');
   await theirs.button('Colgar').waitFor();
-  await theirs.tap('En una emergencia');
+  await theirs.tap('Emergencia');
   await theirs.shoot('nothing-shared', 'no ha compartido');
 
   await card(hers, 'Compartir con tu terapeuta').click();
@@ -67,9 +70,9 @@ test('sharing', async ({newPhone, server}) => {
   await theirs.radio('Chile').click();
   await theirs.shoot('emergency-abroad', 'Solo funciona dentro de Chile');
   await theirs.tap('Cerrar');
-  await theirs.shoot('shared', 'Emergencia · Colombia 123');
+  await theirs.shoot('shared', 'Colombia · 123');
   await theirs.tap('Colgar');
-  await theirs.shoot('ended', 'Emergencia · Colombia 123');
+  await theirs.shoot('ended', 'Colombia · 123');
   await theirs.tap('Listo');
   await openPatient(theirs, patient);
   await theirs.shoot('shared', 'Ánimo medio');

@@ -71,14 +71,12 @@ export const es = {
   },
   help: {
     title: 'En una emergencia',
-    titleIn: 'Emergencia · {{country}} {{number}}',
     country: 'País donde está ahora',
     nothing:
       '{{name}} no ha compartido su ubicación ni un contacto. Pregúntale dónde está y quién tiene cerca.',
     unknown:
       'No pudimos comprobar si {{name}} compartió sus datos. Pregúntale dónde está y quién tiene cerca.',
-    notShared:
-      'No ha compartido su ubicación ni un contacto. Si quiere, puede hacerlo desde «Compartir con tu terapeuta».',
+    notShared: 'No ha compartido su ubicación ni un contacto',
     unreadable:
       'Se compartió para una clave tuya que no está en este teléfono. Pide a {{name}} que lo comparta de nuevo.',
     fromHome:
@@ -87,7 +85,10 @@ export const es = {
       'Solo funciona dentro de {{country}}. Desde otro país te atendería un servicio equivocado, o ninguno: pide que llame tu paciente o alguien que esté allí.',
     noNumber:
       'No tenemos un número comprobado para ese país. Pide que tu paciente, o alguien que esté allí, llame a emergencias.',
+    short: 'Emergencia',
+    shared: 'Los datos que compartió y el número de su país',
   },
+  nothing: 'No hay nada compartido.',
 };
 
 export const en: typeof es = {
@@ -164,14 +165,12 @@ export const en: typeof es = {
   },
   help: {
     title: 'In an emergency',
-    titleIn: 'Emergency · {{country}} {{number}}',
     country: 'Country they are in now',
     nothing:
       '{{name}} hasn’t shared a location or a contact. Ask where they are and who is nearby.',
     unknown:
       'We couldn’t check whether {{name}} shared their details. Ask where they are and who is nearby.',
-    notShared:
-      'No location or contact has been shared. If they wish, they can do so from “Share with your therapist”.',
+    notShared: 'No location or contact has been shared',
     unreadable:
       'It was shared for a key of yours that isn’t on this phone. Ask {{name}} to share it again.',
     fromHome:
@@ -180,7 +179,10 @@ export const en: typeof es = {
       'It only works inside {{country}}. From another country you would reach the wrong service, or none: ask your patient or someone there to call.',
     noNumber:
       'We have no checked number for that country. Ask your patient, or someone there, to call the local emergency service.',
+    short: 'Emergency',
+    shared: 'The details they shared and their country’s number',
   },
+  nothing: 'Nothing is shared.',
 };
 
 export const pt: typeof es = {
@@ -256,14 +258,12 @@ export const pt: typeof es = {
   },
   help: {
     title: 'Em uma emergência',
-    titleIn: 'Emergência · {{country}} {{number}}',
     country: 'País onde está agora',
     nothing:
       '{{name}} não compartilhou a localização nem um contato. Pergunte onde está e quem está por perto.',
     unknown:
       'Não conseguimos verificar se {{name}} compartilhou seus dados. Pergunte onde está e quem está por perto.',
-    notShared:
-      'Não compartilhou a localização nem um contato. Se quiser, pode fazer isso em “Compartilhar com quem atende você”.',
+    notShared: 'Não compartilhou a localização nem um contato',
     unreadable:
       'Foi compartilhado para uma chave sua que não está neste celular. Peça a {{name}} que compartilhe de novo.',
     fromHome:
@@ -272,5 +272,8 @@ export const pt: typeof es = {
       'Só funciona dentro do país ({{country}}). De outro país, você cairia no serviço errado, ou em nenhum: peça que a pessoa ou alguém que esteja lá ligue.',
     noNumber:
       'Não temos um número verificado para esse país. Peça que a pessoa, ou alguém que esteja lá, ligue para a emergência.',
+    short: 'Emergência',
+    shared: 'Os dados que compartilhou e o número do país',
   },
+  nothing: 'Não há nada compartilhado.',
 };

@@ -3,17 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {otherParty, type Booking} from '../../../domain/booking/booking';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
-import {Sheet} from '../../components/Sheet';
 import type {Admission} from '../../services/call/room';
 import {useBookingQuery} from '../../store/sessions';
 import {useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {useListed} from '../../utils/useListed';
 import {KeyGate} from '../keys/KeyGate';
-import {EmergencyButton} from '../sharing/EmergencyButton';
-import {EmergencyHelp} from '../sharing/EmergencyHelp';
+import {EmergencySheet} from '../sharing/EmergencySheet';
 import {Call} from './Call';
 import {CallEnded, type Ending} from './CallEnded';
+import {EmergencyButton} from './EmergencyButton';
 import {Lobby} from './Lobby';
 import {useLocalMedia} from './useLocalMedia';
 
@@ -61,12 +60,11 @@ function Room({booking}: {booking: Booking}) {
           <Visit booking={booking} emergency={emergency} onEnd={setEnding} />
         </KeyGate>
       )}
-      <Sheet
+      <EmergencySheet
+        pair={booking}
         visible={helping}
-        title={t('sharing.help.title')}
-        onClose={() => setHelping(false)}>
-        <EmergencyHelp pair={booking} />
-      </Sheet>
+        onClose={() => setHelping(false)}
+      />
     </>
   );
 }

@@ -1,12 +1,12 @@
+import Siren from 'lucide-react-native/icons/siren';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
-import {Loaded} from '../../components/Loaded';
+import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
-import {Text} from '../../components/Text';
 import {useKeys} from '../../store/store';
 import {MoodChart} from '../journal/MoodChart';
-import {EmergencyNumbers} from './EmergencyNumbers';
-import {ReceivedDetails, SealedForOldKey} from './ReceivedDetails';
+import {EmergencySheet} from './EmergencySheet';
+import {SealedForOldKey} from './SealedForOldKey';
 import {SharedWhen} from './SharedWhen';
 import {useShared, type Pair} from './useShared';
 
@@ -15,6 +15,7 @@ export function PatientShares({pair}: {pair: Pair}) {
   const {t} = useTranslation();
   const {query, item: details} = useShared('emergencyDetails', pair);
   const {item: summary} = useShared('moodSummaries', pair);
+  const [helping, setHelping] = useState(false);
   const name = pair.patientName;
 
   // The notes on the same screen ask for the recovery code.
@@ -33,24 +34,19 @@ export function PatientShares({pair}: {pair: Pair}) {
           <SharedWhen item={summary} />
         </Section>
       )}
-      <Section title={t('sharing.help.title')}>
-        <Loaded query={query} skeletonRows={1}>
-          {() =>
-            details ? (
-              <Card>
-                <ReceivedDetails item={details} name={name} />
-                {details.content && (
-                  <EmergencyNumbers country={details.content.country} />
-                )}
-              </Card>
-            ) : (
-              <Text variant="small" color="muted">
-                {t('sharing.help.notShared', {name})}
-              </Text>
-            )
-          }
-        </Loaded>
-      </Section>
+      <ListRow
+        icon={Siren}
+        title={t('sharing.help.title')}
+        subtitle={
+          query.data && t(`sharing.help.${details ? 'shared' : 'notShared'}`)
+        }
+        onPress={() => setHelping(true)}
+      />
+      <EmergencySheet
+        pair={pair}
+        visible={helping}
+        onClose={() => setHelping(false)}
+      />
     </>
   );
 }

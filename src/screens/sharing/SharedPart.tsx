@@ -55,7 +55,11 @@ export function SharedPart({
             {isWithdrawing && (
               <Banner tone="warning" text={t('sharing.withdrawing', {name})} />
             )}
-            {!item && <Text color="muted">{t(`${words}.none`)}</Text>}
+            {!item && !isWithdrawing && (
+              <Text color="muted">
+                {t(isOpen(thread) ? `${words}.none` : 'sharing.nothing')}
+              </Text>
+            )}
             {item && !item.content && (
               <Banner
                 tone="neutral"
