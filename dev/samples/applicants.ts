@@ -7,6 +7,7 @@ import type {Context} from '../../functions/src/core/context';
 import {uploadDocumentChunk} from '../../functions/src/verification/documents';
 import {submitProfile} from '../../functions/src/verification/submit';
 import {createAccount, type SampleAccount} from './accounts';
+import {asOf} from './clock';
 import {samplePdf} from './documents';
 import {sampleLicense} from './therapists';
 
@@ -63,7 +64,7 @@ export async function createApplicant(
 
 /** A verifier and a queue of two. The second claims Camila Restrepo's licence, to show the warning. */
 export async function seedQueue(context: Context): Promise<void> {
-  const ago = (time: number) => ({...context, now: () => context.now() - time});
+  const ago = (time: number) => asOf(context, context.now() - time);
   await createAccount(context, {role: 'verifier', displayName: 'Vera Molina'});
   await createApplicant(ago(2 * DAY), {
     displayName: 'Paloma Iturbe',

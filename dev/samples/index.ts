@@ -1,18 +1,24 @@
 import type {Context} from '../../functions/src/core/context';
 import {seedQueue} from './applicants';
-import {createPatient} from './patients';
+import {seedPractice} from './practice';
 import {ROSTER} from './roster';
 import {createTherapist} from './therapists';
 
-/** Fills an empty project, and leaves one that has accounts alone. */
-export async function seedSamples(context: Context): Promise<void> {
+/** Fills an empty project, and leaves one that has accounts alone. Tests make their own patients, so theirs is not `livedIn`. */
+export async function seedSamples(
+  context: Context,
+  {livedIn}: {livedIn?: boolean} = {},
+): Promise<void> {
   if ((await context.auth.listUsers(1)).users.length > 0) {
     return;
   }
-  for (const therapist of ROSTER) {
-    await createTherapist(context, therapist);
+  const [camila, ...others] = ROSTER;
+  async function seedOthers() {
+    for (const therapist of others) {
+      await createTherapist(context, therapist);
+    }
+    await seedQueue(context);
   }
-  await seedQueue(context);
-  await createPatient(context, {displayName: 'Lucía Mora'});
-  await createPatient(context, {displayName: 'Tomás Vidal', country: 'ES'});
+  await createTherapist(context, camila!);
+  await Promise.all([seedOthers(), livedIn && seedPractice(context)]);
 }

@@ -1,4 +1,5 @@
 import type {Booking} from '../../domain/booking/booking';
+import type {CarePlan} from '../../domain/plans/plan';
 import {intervalOf} from '../../domain/scheduling/schedule';
 import {DAY, MINUTE} from '../../domain/time';
 import {users} from '../../functions/src/account/users';
@@ -13,20 +14,22 @@ import type {Context} from '../../functions/src/core/context';
 import {readHours, schedules} from '../../functions/src/scheduling/hours';
 import {linkPeople} from '../../functions/src/threads/linkPeople';
 import {presentCard, type TestCard} from '../standIns/cards/testCards';
+import {asOf} from './clock';
 
 type SampleSession = Pick<Booking, 'patientId' | 'therapistId' | 'startAt'> & {
   card?: TestCard;
+  plan?: CarePlan;
 };
 
 /** A confirmed session at any time, on the therapist's grid or not, charged at the processor's stand-in. */
 export async function bookSession(
   present: Context,
-  {patientId, therapistId, startAt, card = 'accepted'}: SampleSession,
+  {patientId, therapistId, startAt, plan, card = 'accepted'}: SampleSession,
 ): Promise<Booking> {
   const {db, cards, settings} = present;
   // A session that is starting or over was paid for beforehand. Its receipt is numbered and not mailed.
   const paidAt = startAt > present.now() ? present.now() : startAt - 2 * DAY;
-  const context = {...present, now: () => paidAt, mail: {async send() {}}};
+  const context = asOf(present, paidAt);
 
   const [account, {listing, offered}] = await Promise.all([
     users(db).doc(patientId).get(),
@@ -41,6 +44,7 @@ export async function bookSession(
     listing,
     timezone: offered?.timezone ?? patient.timezone,
     startAt,
+    plan,
     expiresAt: present.now() + MINUTE,
   });
   const {id} = booking;
