@@ -17,6 +17,8 @@ interface StackOptions {
   preview: 'live' | 'built' | 'none';
   /** Where data is kept between runs. Without it, none is. */
   dataFolder?: string;
+  /** Whether the samples include a practice with months of history. */
+  livedIn?: boolean;
   /** The source file that exports the functions to emulate. */
   functionsEntry?: string;
 }
@@ -55,6 +57,7 @@ export async function startStack(
   {
     preview,
     dataFolder,
+    livedIn,
     functionsEntry = 'dev/functions/index.ts',
   }: StackOptions,
 ): Promise<void> {
@@ -74,7 +77,7 @@ export async function startStack(
         method: 'PUT',
       });
     await triggers('disable');
-    await seedSamples(devContext(ports));
+    await seedSamples(devContext(ports), {livedIn});
     await triggers('enable');
   }
 }

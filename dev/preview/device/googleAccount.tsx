@@ -2,15 +2,17 @@ import type {GoogleAccount} from '../../../src/services/services';
 import {readPanel} from '../panel/requests';
 import {systemDialog} from './systemDialog';
 
-const ROLE_ORDER = [undefined, 'patient', 'verifier', 'therapist'];
+const ROLE_ORDER = [undefined, 'verifier', 'patient', 'therapist'];
+/** The README's tour uses these, so they come first. */
+const TOURED = ['camila-restrepo', 'lucia-mora'];
 
 /** Stands in for Google's account chooser. The Auth emulator takes JSON as an ID token. */
 export const googleAccount: GoogleAccount = {
   async signIn() {
     const {accounts, faults} = await readPanel();
-    accounts.sort(
-      (a, b) => ROLE_ORDER.indexOf(a.role) - ROLE_ORDER.indexOf(b.role),
-    );
+    const placeOf = ({id, role}: (typeof accounts)[number]) =>
+      TOURED.includes(id) ? -1 : ROLE_ORDER.indexOf(role);
+    accounts.sort((a, b) => placeOf(a) - placeOf(b));
 
     const chosen = await systemDialog<{name: string; email: string}>(
       'Choose an account',

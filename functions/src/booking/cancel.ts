@@ -19,7 +19,11 @@ import {bookings} from './bookings';
 import {closeSession, type Closing} from './closeSession';
 import {settlePayment} from './settlePayment';
 
-function cancellationBy(by: Side, booking: Booking, at: number): Closing {
+export function cancellationBy(
+  by: Side,
+  booking: Booking,
+  at: number,
+): Closing {
   const refund = refundOnCancelling(booking, by, at) > 0;
   return {
     status: refund ? 'refunded' : 'cancelled',

@@ -11,7 +11,10 @@ const RETRY_AFTER = 10 * MINUTE;
 const RETRY_DAILY_AFTER = DAY;
 
 /** `receiptSeries/{year}` */
-const receiptSeries = defineCollection<{last: number}>('receiptSeries');
+export const receiptSeries = defineCollection<{last: number}>('receiptSeries');
+
+export const receiptNumberOf = (year: number, place: number): string =>
+  `AM-${year}-${String(place).padStart(6, '0')}`;
 
 /** A number is used up in the batch that gives it to a payment, so the series has no gaps. */
 async function nextNumber(db: Firestore, batch: WriteBatch, paidAt: number) {
@@ -23,7 +26,7 @@ async function nextNumber(db: Firestore, batch: WriteBatch, paidAt: number) {
   } else {
     batch.create(series.ref, {last});
   }
-  return `AM-${year}-${String(last).padStart(6, '0')}`;
+  return receiptNumberOf(year, last);
 }
 
 /** Numbers a receipt that is due, and puts off its next try, so that only one caller mails it. */
