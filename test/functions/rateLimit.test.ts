@@ -1,0 +1,57 @@
+import {Firestore} from 'firebase-admin/firestore';
+import {countCall} from '../../functions/src/core/rateLimit';
+import {worldPerTest} from '../support/world';
+
+const world = worldPerTest();
+const LIMITED = {name: 'limited', hourlyLimit: 4};
+
+/** Two function instances, which share only the database. */
+let instances;
+beforeEach(() => {
+  const db = new Firestore({projectId: world.context.db.projectId});
+  instances = [world.context, {...world.context, db}];
+});
+afterEach(() => instances[1].db.terminate());
+
+const callOn = index =>
+  countCall(instances[index], LIMITED, 'elena').then(
+    () => 'served',
+    refusal => refusal.message,
+  );
+
+async function inTurn(indexes) {
+  const outcomes = [];
+  for (const index of indexes) {
+    outcomes.push(await callOn(index));
+  }
+  return outcomes;
+}
+
+const FOUR_OF_SIX = [
+  ...Array(4).fill('served'),
+  ...Array(2).fill('tooManyRequests'),
+];
+
+test('calls to one instance are counted with no read, and those past the limit write nothing', async () => {
+  const reads = jest.spyOn(world.context.db, 'getAll');
+
+  expect(await inTurn([0, 0, 0, 0, 0, 0])).toEqual(FOUR_OF_SIX);
+
+  expect(reads).not.toHaveBeenCalled();
+  expect(await world.list('callCounts')).toMatchObject([{count: 4}]);
+});
+
+test('calls that move between instances share one limit', async () => {
+  expect(await inTurn([0, 1, 1, 0, 1, 0])).toEqual(FOUR_OF_SIX);
+});
+
+test('a burst across instances cannot slip under the limit', async () => {
+  await inTurn([0, 1]);
+
+  const outcomes = await Promise.all([0, 1, 0, 1, 0, 1, 0, 1].map(callOn));
+
+  expect(
+    outcomes.filter(outcome => outcome === 'tooManyRequests').length,
+  ).toBeGreaterThanOrEqual(6);
+  expect(await world.list('callCounts')).toMatchObject([{count: 10}]);
+});
