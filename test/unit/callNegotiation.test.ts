@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {MINUTE, SECOND} from '../../domain/time';
+import {isArrival, newsAfter} from '../../src/services/call/arrival';
 import {Link} from '../../src/services/call/link';
 import {LocalMedia} from '../../src/services/call/localMedia';
 import {Meeting} from '../../src/services/call/meeting';
@@ -24,33 +25,52 @@ function newLink(offers) {
   return {connection, link};
 }
 
-/** A room whose signals wait in each listener's inbox until the test delivers them. */
+/** A room whose signals are timed, stored and heard only when the test says so. */
 function newRoom() {
   const present = new Set();
-  const deliver = async (person, pick = 0) => {
-    const [next] = person.inbox.splice(pick % person.inbox.length, 1);
-    if (next && present.has(person)) {
-      person.listener.onSignal(...next);
+  const timed = [];
+
+  /** A write gets its time first, and may be stored after one that got a later time. */
+  function write(person) {
+    if (person.writing) {
+      person.writing.stored = true;
+      person.writing = null;
+    } else if (person.unsent.length > 0) {
+      const signal = person.unsent.shift();
+      person.writing = {id: `${timed.length}`, side: person.side, signal};
+      timed.push(person.writing);
+      if (isArrival(signal)) {
+        person.newsIn = newsAfter(person.writing.id);
+      }
+    }
+  }
+
+  async function hear({side, newsIn, listener}) {
+    for (const news of newsIn?.(timed.filter(({stored}) => stored)) ?? []) {
+      listener.onSignal(news.signal, news.side === side ? 'self' : 'other');
     }
     await pass();
-  };
+  }
 
   return {
-    deliver,
-    kill: person => present.delete(person),
-    join(side) {
-      const person = {side, inbox: [], interruptions: []};
+    write,
+    hear,
+    signals: () => timed.map(({side, signal}) => `${side} ${signal.body.type}`),
+    kill(person) {
+      if (person?.writing) {
+        write(person);
+      }
+      present.delete(person);
+    },
+    async join(side) {
+      const media = new LocalMedia(fakeHardware());
+      const person = {side, media, unsent: [], interruptions: []};
       person.meeting = new Meeting({
-        offers: side === 'therapist',
-        media: new LocalMedia(fakeHardware()),
+        media,
         connect: () => (person.connection = new FakeConnection()),
         onInterrupted: ({reason}) => person.interruptions.push(reason),
         signalling: {
-          async send(signal) {
-            for (const each of present.has(person) ? present : []) {
-              each.inbox.push([signal, each.side === side ? 'self' : 'other']);
-            }
-          },
+          send: async signal => person.unsent.push(signal),
           listen(listener) {
             present.add(Object.assign(person, {listener}));
             return () => {};
@@ -58,13 +78,21 @@ function newRoom() {
         },
       });
       person.listener.onReady();
+      await pass();
       return person;
     },
     async settle() {
-      const next = () => [...present].find(({inbox}) => inbox.length > 0);
-      for (let person = next(); person; person = next()) {
-        await deliver(person);
-      }
+      const isBusy = ({writing, unsent}) => writing || unsent.length > 0;
+      do {
+        for (const person of present) {
+          while (isBusy(person)) {
+            write(person);
+          }
+        }
+        for (const person of present) {
+          await hear(person);
+        }
+      } while ([...present].some(isBusy));
     },
   };
 }
@@ -117,11 +145,10 @@ test('a drop restarts ICE, again if that fails, but not for a blip or while the 
   expect(connection.offers).toHaveLength(3);
 });
 
-test('two people pair up whoever comes first, however often an app is killed and in whatever order signals arrive', () => {
+test('two people pair up whoever comes first, however often an app is killed and however their signals cross', () => {
   const step = fc.record({
     side: fc.constantFrom('patient', 'therapist'),
     action: fc.nat(9),
-    pick: fc.nat(20),
   });
   return fc.assert(
     fc.asyncProperty(
@@ -129,35 +156,79 @@ test('two people pair up whoever comes first, however often an app is killed and
       async steps => {
         const room = newRoom();
         const people = {};
-        for (const {side, action, pick} of steps) {
+        for (const {side, action} of steps) {
           if (!people[side] || action === 0) {
             room.kill(people[side]);
-            people[side] = room.join(side);
+            people[side] = await room.join(side);
+          } else if (action < 7) {
+            room.write(people[side]);
           } else {
-            // Firestore never puts one visit's signals ahead of an earlier visit's.
-            const {inbox} = people[side];
-            const later = inbox.findIndex(
-              ([{from}]) => from !== inbox[0][0].from,
-            );
-            await room.deliver(people[side], later < 0 ? pick : pick % later);
+            await room.hear(people[side]);
           }
         }
-        people.patient ??= room.join('patient');
-        people.therapist ??= room.join('therapist');
+        people.patient ??= await room.join('patient');
+        people.therapist ??= await room.join('therapist');
         await room.settle();
         expectPaired(people.patient, people.therapist);
       },
     ),
-    {seed: 1, numRuns: 30},
+    {seed: 1, numRuns: 50},
   );
+});
+
+test.each([
+  ['patient', 'therapist'],
+  ['therapist', 'patient'],
+])(
+  'a waiting %s answers the offer that the %s arrives with, and tells of a mute made meanwhile',
+  async (first, second) => {
+    const room = newRoom();
+    const waiting = await room.join(first);
+    waiting.media.setMuted(true);
+    await room.settle();
+    expect(waiting.meeting.state.get().phase).toBe('waiting');
+    const before = room.signals().length;
+
+    const joining = await room.join(second);
+    await room.settle();
+
+    expectPaired(waiting, joining);
+    expect(joining.meeting.state.get().other.muted).toBe(true);
+    expect(
+      room
+        .signals()
+        .slice(before)
+        .filter(signal => !signal.endsWith('candidate')),
+    ).toEqual([
+      `${second} offer`,
+      `${second} presence`,
+      `${first} answer`,
+      `${first} presence`,
+    ]);
+  },
+);
+
+test('a visit goes on hearing once its arrival is too old to be listed', () => {
+  const newsIn = newsAfter('b');
+  const look = ids => newsIn([...ids].map(id => ({id}))).map(({id}) => id);
+
+  expect(['a', 'abc', 'abc', 'cde'].map(look)).toEqual([
+    [],
+    ['c'],
+    [],
+    ['d', 'e'],
+  ]);
 });
 
 test('a call moves to the device that joined last, and the first is told', async () => {
   const room = newRoom();
-  const [therapist, phone] = [room.join('therapist'), room.join('patient')];
+  const [therapist, phone] = [
+    await room.join('therapist'),
+    await room.join('patient'),
+  ];
   await room.settle();
 
-  const tablet = room.join('patient');
+  const tablet = await room.join('patient');
   await room.settle();
 
   expect(phone.interruptions).toEqual(['movedElsewhere']);
@@ -167,7 +238,10 @@ test('a call moves to the device that joined last, and the first is told', async
 
 test('a closed room ends a wait, but not a connected call', async () => {
   const room = newRoom();
-  const [talking, connecting] = [room.join('therapist'), room.join('patient')];
+  const [talking, connecting] = [
+    await room.join('therapist'),
+    await room.join('patient'),
+  ];
   await room.settle();
   talking.connection.becomes('connected');
 

@@ -83,7 +83,7 @@ export interface CallDevice {
   /** Opens the place where a denied permission can be granted. */
   openSettings(): Promise<unknown>;
   /** The connection plays the sound that it receives. */
-  connect(settings: IceSettings): Connection;
+  connect(settings: IceSettings & {bundlePolicy?: 'max-bundle'}): Connection;
   /**
    * Keeps the screen awake, sends sound to the speaker or a headset, and keeps
    * the microphone while the app is out of sight. It returns the way to stop.

@@ -14,7 +14,7 @@ export type Outgoing = Record<Kind, Track | null>;
 
 interface LinkOptions {
   connection: Connection;
-  /** Only one side ever offers, so two offers cannot cross. */
+  /** Only one end of a link ever offers, so two offers cannot cross. */
   offers: boolean;
   outgoing: Outgoing;
   send(message: Negotiation): void;
@@ -132,17 +132,20 @@ export class Link {
     const {sdp = ''} = await this.connection.createOffer({
       iceRestart: this.round > 0,
     });
-    const round = ++this.round;
-    await this.connection.setLocalDescription({type: 'offer', sdp});
-    this.send({type: 'offer', round, sdp});
+    await this.describe('offer', this.round + 1, sdp);
   }
 
   private async answer(round: number): Promise<void> {
     await this.attachTracks();
     const {sdp = ''} = await this.connection.createAnswer();
+    await this.describe('answer', round, sdp);
+  }
+
+  /** It is sent first, so that it travels while this end gets ready, and ahead of its candidates. */
+  private describe(type: 'offer' | 'answer', round: number, sdp: string) {
     this.round = round;
-    await this.connection.setLocalDescription({type: 'answer', sdp});
-    this.send({type: 'answer', round, sdp});
+    this.send({type, round, sdp});
+    return this.connection.setLocalDescription({type, sdp});
   }
 
   private async apply(message: Negotiation): Promise<void> {

@@ -1,21 +1,23 @@
 import {v4 as uuid} from 'uuid';
 import type {Presence, Signal} from '../../../domain/call/signal';
 import {observable} from '../vault/observable';
+import {isArrival} from './arrival';
 import type {Connection, Track} from './device';
 import {Link, type Outgoing} from './link';
 import type {LocalMedia} from './localMedia';
 import {watchQuality} from './meters';
 
 export interface SignalListener {
-  /** From now on the other's signals can be read. It is called again when the key that seals them changes. */
+  /** From now on signals can be sent. It is called again when the key that seals them changes. */
   onReady(): void;
   onSignal(signal: Signal, sender: 'self' | 'other'): void;
   onFailure(failure: unknown): void;
 }
 
 export interface Signalling {
+  /** Signals arrive in the order that they are sent. */
   send(signal: Signal): Promise<unknown>;
-  /** Passes on only what is sent from now on. */
+  /** Passes on only what follows the last arrival sent from here. */
   listen(listener: SignalListener): () => void;
 }
 
@@ -33,7 +35,6 @@ export type Interruption =
 interface MeetingOptions {
   signalling: Signalling;
   media: LocalMedia;
-  offers: boolean;
   connect(): Connection;
   onInterrupted(interruption: Interruption): void;
 }
@@ -42,14 +43,19 @@ const ALONE = {other: null, video: null, poor: false};
 
 export const WAITING: MeetingState = {phase: 'waiting', ...ALONE};
 
-/** One person's stay in a room. It keeps a link to the other's latest visit. */
+/**
+ * One person's stay in a room. It keeps a link to the other's latest visit.
+ * Whoever arrives brings an offer, and whoever was there answers it.
+ */
 export class Meeting {
   readonly state = observable(WAITING);
   private readonly options: MeetingOptions;
   private readonly stops: (() => void)[];
   private readonly pastVisits = new Set<string>();
   private visit = uuid();
-  private peer: {visit: string; link: Link; stopMeter(): void} | null = null;
+  /** Until there is a peer, it holds the offer that this visit arrived with. */
+  private link: Link | null = null;
+  private peer: {visit: string; stopMeter(): void} | null = null;
   private toldPresence = '';
   private hasLeft = false;
 
@@ -70,7 +76,7 @@ export class Meeting {
       this.hasLeft = true;
       this.stops.forEach(stop => stop());
       this.send({type: 'goodbye'});
-      this.dropPeer();
+      this.dropLink();
     }
   }
 
@@ -80,52 +86,60 @@ export class Meeting {
 
   private arrive(): void {
     if (!this.hasLeft && this.state.get().phase !== 'connected') {
-      this.dropPeer();
       this.pastVisits.add(this.visit);
       this.visit = uuid();
       this.update(WAITING);
-      this.send({type: 'presence', presence: this.presence()});
+      this.openLink({offers: true});
     }
   }
 
-  private receive({from, to, body}: Signal, sender: 'self' | 'other'): void {
+  private receive(signal: Signal, sender: 'self' | 'other'): void {
+    const {from, to, body} = signal;
     if (this.hasLeft || from === this.visit || this.pastVisits.has(from)) {
       return;
     }
     if (sender === 'self') {
-      if (to === null && body.type === 'presence') {
+      if (isArrival(signal)) {
         this.interrupt({reason: 'movedElsewhere'});
       }
       return;
     }
-    if (to !== null && to !== this.visit) {
-      return;
-    }
-    if (body.type === 'goodbye') {
-      if (this.peer?.visit === from) {
-        this.dropPeer();
-        this.update({phase: 'left', ...ALONE});
-      }
-      return;
-    }
 
-    const {link} = this.peer?.visit === from ? this.peer : this.meet(from);
-    if (body.type === 'presence') {
-      this.update({other: body.presence});
-      link.setOutgoing(this.outgoing());
-    } else {
-      link.receive(body);
+    if (isArrival(signal)) {
+      this.meet(from, this.openLink({offers: false}));
+    } else if (to === this.visit && this.link && !this.peer) {
+      this.meet(from, this.link);
+    }
+    if (from === this.peer?.visit && (to === null || to === this.visit)) {
+      this.hear(body);
     }
   }
 
-  private meet(visit: string) {
-    this.dropPeer();
-    this.update({phase: 'connecting', ...ALONE});
+  private hear(body: Signal['body']): void {
+    if (body.type === 'goodbye') {
+      this.dropLink();
+      this.update({phase: 'left', ...ALONE});
+    } else if (body.type === 'presence') {
+      this.update({other: body.presence});
+      this.link?.setOutgoing(this.outgoing());
+    } else {
+      this.link?.receive(body);
+    }
+  }
+
+  private openLink({offers}: {offers: boolean}): Link {
+    this.dropLink();
     const link: Link = new Link({
       connection: this.options.connect(),
-      offers: this.options.offers,
+      offers,
       outgoing: this.outgoing(),
-      send: message => this.send(message),
+      send: message => {
+        this.send(message);
+        // Right behind the first description, so that one write carries both.
+        if (!this.toldPresence) {
+          this.tellPresence();
+        }
+      },
       onConnected: connected => {
         if (connected) {
           this.update({phase: 'connected', video: link.incoming('video')});
@@ -135,20 +149,25 @@ export class Meeting {
       },
       onFailure: failure => this.interrupt({reason: 'failed', failure}),
     });
-    const stopMeter = watchQuality(link, poor => this.update({poor}));
-    const peer = (this.peer = {visit, link, stopMeter});
-    this.shareMedia();
-    return peer;
+    this.link = link;
+    return link;
   }
 
-  private dropPeer(): void {
+  private meet(visit: string, link: Link): void {
+    const stopMeter = watchQuality(link, poor => this.update({poor}));
+    this.peer = {visit, stopMeter};
+    this.update({phase: 'connecting', ...ALONE});
+  }
+
+  private dropLink(): void {
     if (this.peer) {
       this.pastVisits.add(this.peer.visit);
       this.peer.stopMeter();
-      this.peer.link.close();
-      this.peer = null;
-      this.toldPresence = '';
     }
+    this.link?.close();
+    this.link = null;
+    this.peer = null;
+    this.toldPresence = '';
   }
 
   private presence(): Presence {
@@ -165,10 +184,13 @@ export class Meeting {
   }
 
   private shareMedia(): void {
-    if (!this.peer) {
-      return;
+    this.link?.setOutgoing(this.outgoing());
+    if (this.toldPresence) {
+      this.tellPresence();
     }
-    this.peer.link.setOutgoing(this.outgoing());
+  }
+
+  private tellPresence(): void {
     const presence = this.presence();
     if (JSON.stringify(presence) !== this.toldPresence) {
       this.toldPresence = JSON.stringify(presence);

@@ -45,22 +45,19 @@ export function enterRoom(
 ): () => void {
   const {backend, callDevice} = services;
   const {booking, token, clockOffset} = admission;
-  const {roomName, iceServers, iceTransportPolicy} = token;
+  const {iceServers, iceTransportPolicy} = token;
   const userId = currentUserId(backend);
 
   const meeting = new Meeting({
-    signalling: roomSignalling(
-      services,
-      roomName,
-      otherParty(booking, userId).id,
-    ),
+    signalling: roomSignalling(services, token, otherParty(booking, userId).id),
     media,
-    offers: booking.therapistId === userId,
     connect: () =>
       callDevice.connect({
         // react-native-webrtc writes to each entry, and the store has frozen these.
         iceServers: iceServers.map(server => ({...server})),
         iceTransportPolicy,
+        // Sound and picture look for one path together, which halves the candidates.
+        bundlePolicy: 'max-bundle',
       }),
     onInterrupted,
   });

@@ -1,4 +1,5 @@
 import {
+  Timestamp,
   collection,
   doc,
   limitToLast,
@@ -6,19 +7,26 @@ import {
   query,
   serverTimestamp,
   setDoc,
+  where,
 } from 'firebase/firestore';
+import type {VideoToken} from '../../../domain/call/room';
 import {signalSchema, type Signal} from '../../../domain/call/signal';
 import {seal, unseal} from '../../../domain/sealing/envelope';
 import {pairKeyOf, type SealingKey} from '../../../domain/sealing/keys';
+import {SECOND} from '../../../domain/time';
 import type {Services} from '../services';
 import {watchPeerKeys} from '../vault/peers';
+import {takeTurns} from '../vault/takeTurns';
 import {vaultOf} from '../vault/vault';
 import {watchQuery} from '../watch';
+import {isArrival, newsAfter} from './arrival';
 import type {Signalling} from './meeting';
 
 /** Far more than can pile up while one side is offline. */
 const MOST_SIGNALS = 200;
 const MOST_TOGETHER = 16;
+/** Far more than a function's clock can differ from Firestore's. */
+const CLOCK_SLACK = SECOND;
 
 const signalsSchema = signalSchema.array();
 
@@ -34,7 +42,7 @@ interface StoredSignal {
  */
 export function roomSignalling(
   services: Services,
-  roomName: string,
+  {roomName, issuedAt}: VideoToken,
   peerId: string,
 ): Signalling {
   const signals = collection(services.backend.db, 'rooms', roomName, 'signals');
@@ -46,15 +54,24 @@ export function roomSignalling(
   });
   // From the other's latest key only, so that a phone they have lost cannot join as them.
   let key: SealingKey | null = null;
+  let newsIn: ReturnType<typeof newsAfter> | null = null;
 
   const open = ({id, senderId, sealed}: StoredSignal) =>
     signalsSchema.safeParse(key && unseal([key], placeOf(id, senderId), sealed))
       .data ?? [];
 
-  async function write(together: Signal[]) {
+  // Firestore stores a phone's writes one by one, so the signals that wait for one share the next.
+  const unsent: Signal[] = [];
+  const inTurn = takeTurns();
+
+  async function write() {
+    const together = unsent.splice(0, MOST_TOGETHER);
     // Someone with no key yet cannot be in the room to hear it.
     if (key && together.length > 0) {
       const reference = doc(signals);
+      if (together.some(isArrival)) {
+        newsIn = newsAfter(reference.id);
+      }
       await setDoc(reference, {
         senderId: userId,
         sealed: seal(key, placeOf(reference.id, userId), together),
@@ -63,46 +80,38 @@ export function roomSignalling(
     }
   }
 
-  // Candidates come by the dozen and Firestore stores a phone's writes one by one, so those that wait share the next.
-  const candidates: Signal[] = [];
-  const writeCandidates = () => write(candidates.splice(0, MOST_TOGETHER));
-  let lastWrite = Promise.resolve();
-
   return {
     send(signal) {
-      if (signal.body.type === 'candidate') {
-        candidates.push(signal);
-        lastWrite = lastWrite.then(writeCandidates, writeCandidates);
-      } else {
-        lastWrite = write([signal]);
+      if (isArrival(signal)) {
+        newsIn = null;
       }
-      return lastWrite;
+      unsent.push(signal);
+      return inTurn(write);
     },
 
     listen({onReady, onSignal, onFailure}) {
-      let seen: Set<string> | undefined;
-      const reportIfReady = () => seen && key && onReady();
-
       const stopKeys = watchPeerKeys(services, peerId)(published => {
         const [latest = ''] = published?.keys.slice(-1) ?? [];
         const next = pairKeyOf(ownKey, latest);
         if (next?.id !== key?.id) {
           key = next;
-          reportIfReady();
+          if (key) {
+            onReady();
+          }
         }
       }, onFailure);
 
       const stopSignals = watchQuery<StoredSignal>(
-        query(signals, orderBy('sentAt'), limitToLast(MOST_SIGNALS)),
+        query(
+          signals,
+          // It leaves out earlier visits, and this phone's writes until the server has timed them.
+          where('sentAt', '>', Timestamp.fromMillis(issuedAt - CLOCK_SLACK)),
+          orderBy('sentAt'),
+          limitToLast(MOST_SIGNALS),
+        ),
       )(all => {
-        if (!seen) {
-          seen = new Set(all.map(({id}) => id));
-          reportIfReady();
-        }
-        for (const stored of all) {
-          const fresh = seen.has(stored.id) ? [] : open(stored);
-          seen.add(stored.id);
-          for (const signal of fresh) {
+        for (const stored of newsIn?.(all) ?? []) {
+          for (const signal of open(stored)) {
             onSignal(signal, stored.senderId === userId ? 'self' : 'other');
           }
         }
