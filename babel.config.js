@@ -1,12 +1,19 @@
+const {version} = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    // Unless it knows the runtime's version, Babel copies its newer helpers into every module.
+    ['module:@react-native/babel-preset', {enableBabelRuntime: version}],
+  ],
   plugins: [
     // zod is published with `export * as`, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
   env: {
-    // Leaves out the parts of Paper that nothing imports.
-    production: {plugins: ['react-native-paper/babel']},
+    // These leave out the parts of Paper and date-fns that nothing imports.
+    production: {
+      plugins: ['react-native-paper/babel', './scripts/bundleDateFnsByPath'],
+    },
   },
 };
