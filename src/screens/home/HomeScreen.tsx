@@ -13,6 +13,10 @@ import {Text} from '../../components/Text';
 import {useUser} from '../../store/store';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
+import {
+  FirstSessionCard,
+  useAwaitedThreads,
+} from '../invitations/FirstSessionCard';
 import {InvitationPrompt} from '../invitations/InvitationPrompt';
 import {FindTherapist} from '../matching/FindTherapist';
 import {PaymentsLink} from '../payments/PaymentsLink';
@@ -33,7 +37,12 @@ export function HomeScreen() {
   const {query, recent, next, later, past} = usePatientSessions(now);
   const {plans} = useOpenPlans(now);
   const last = past.items.find(({status}) => status === 'completed');
-  const isInCare = next !== undefined || plans.length > 0 || last !== undefined;
+  const awaited = useAwaitedThreads();
+  const isInCare =
+    awaited.length > 0 ||
+    next !== undefined ||
+    plans.length > 0 ||
+    last !== undefined;
   const rowOf = (booking: Booking) => (
     <SessionRow key={booking.id} booking={booking} now={now} />
   );
@@ -71,6 +80,9 @@ export function HomeScreen() {
           )
         }
       </Loaded>
+      {awaited.map(thread => (
+        <FirstSessionCard key={thread.id} thread={thread} />
+      ))}
       {plans.map(plan => (
         <PlanCard key={plan.id} plan={plan} now={now} />
       ))}
