@@ -10,6 +10,7 @@ test('a short stress run leaves our books and the processor’s in agreement', a
 
   expect(violations).toEqual([]);
   expect(books.bookings.length).toBeGreaterThan(5);
+  expect(books.carePlans.length).toBeGreaterThan(0);
   expect(outcomes.crashed).toBeGreaterThan(0);
 });
 

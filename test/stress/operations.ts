@@ -48,6 +48,18 @@ const onRecent = (list, act) => async (stage, choices) => {
   return chosen && act(stage, chosen, choices);
 };
 
+/** Runs on one of the sessions that still stand. */
+const onStanding = act => async (stage, choices) => {
+  const {docs} = await stage.world.context.db
+    .collection('bookings')
+    .where('status', '==', 'confirmed')
+    .select()
+    .get();
+  const id = any(docs, choices.picks[0])?.id;
+  const chosen = stage.scene.holds.find(({bookingId}) => bookingId === id);
+  return chosen && act(stage, chosen, choices);
+};
+
 function newTimeFor(stage, {therapistId}, {picks}) {
   const therapist = stage.scene.therapists.find(({id}) => id === therapistId);
   return slotOf(stage, therapist, any(HOURS_AHEAD, picks[1]));
@@ -56,7 +68,7 @@ function newTimeFor(stage, {therapistId}, {picks}) {
 const MOVES = {
   move: [
     10,
-    onRecent('sessions', async (stage, session, choices) => {
+    onStanding(async (stage, session, choices) => {
       const proposed = (await stage.pay.booking(session))?.proposal?.startAt;
       const to =
         (choices.coin && proposed) || newTimeFor(stage, session, choices);
@@ -66,7 +78,7 @@ const MOVES = {
   ],
   proposeTime: [
     6,
-    onRecent('sessions', (stage, session, choices) =>
+    onStanding((stage, session, choices) =>
       stage.care.proposeTime(
         {id: session.therapistId},
         session,
@@ -76,7 +88,7 @@ const MOVES = {
   ],
   withdrawProposal: [
     1,
-    onRecent('sessions', ({care}, session) =>
+    onStanding(({care}, session) =>
       care.withdraw({id: session.therapistId}, session),
     ),
   ],

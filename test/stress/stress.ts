@@ -4,8 +4,10 @@ import {Refusal} from '../../domain/refusal';
 import {HOUR} from '../../domain/time';
 import {onBookingEnd} from '../../functions/src/booking/jobs';
 import {savePayoutDetails} from '../../functions/src/earnings/payoutDetails';
+import {acceptInvitation} from '../../functions/src/invitations/accept';
 import {advancePlans} from '../../functions/src/plans';
 import {continuingIn} from '../support/continuing';
+import {invite} from '../support/invitations';
 import {BANK_ACCOUNT, payingIn} from '../support/paying';
 import {createWorld} from '../support/world';
 import {readBooks, violationsIn} from './checks';
@@ -61,6 +63,16 @@ async function setScene(world) {
     Array.from({length: PATIENTS}, () => world.patient()),
   );
   await Promise.all(therapists.map(saveAccount));
+  // A plan needs a thread, and no trigger runs here to make one.
+  await Promise.all(
+    therapists.flatMap(therapist =>
+      patients.map(async patient =>
+        world.call(acceptInvitation, patient, {
+          code: await invite(world, therapist),
+        }),
+      ),
+    ),
+  );
   return {
     therapists,
     patients,
