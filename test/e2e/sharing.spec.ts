@@ -133,7 +133,12 @@ async function loseKey(phone) {
   await phone.restart();
 }
 
-test('a therapist’s new key opens what was shared only once the patient says so', async ({
+async function startNewKey(phone) {
+  await phone.button('Perdí mi código').click();
+  await phone.button('Crear clave nueva').click();
+}
+
+test('what is shared outlasts either side’s new key, and is withdrawn from a closed thread', async ({
   newPhone,
   server,
 }) => {
@@ -156,14 +161,20 @@ test('a therapist’s new key opens what was shared only once the patient says s
   await loseKey(theirs);
   await openPatient(theirs, patient);
   await theirs.button('Escribir código').click();
-  await theirs.button('Perdí mi código').click();
-  await theirs.button('Crear clave nueva').click();
+  await startNewKey(theirs);
   await theirs.button('Ya guardé mi código').click();
   await card(theirs, 'En una emergencia').click();
   await expect(theirs.text('que lo comparta de nuevo')).toBeVisible();
 
   await card(hers, 'Compartir con tu terapeuta').click();
   await hers.button('Compartir de nuevo').click();
+  await expect(theirs.text(DETAILS.address)).toBeVisible();
+
+  await expect(hers.text('Por sincronizar')).toBeHidden();
+  await loseKey(hers);
+  await card(hers, 'Compartir con tu terapeuta').click();
+  await startNewKey(hers);
+  await expect(hers.text('clave que este teléfono no tiene')).toBeVisible();
   await expect(theirs.text(DETAILS.address)).toBeVisible();
 
   await server.context.db
