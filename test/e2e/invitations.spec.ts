@@ -84,6 +84,7 @@ test('a patient who has an account is told of a typo and of a withdrawn code, an
     .update({status: 'withdrawn'});
   const phone = await newPhone(patient);
 
+  await phone.page.goto('about:blank');
   await openLink(phone, withdrawn);
   await expect(phone.text('retiró esta invitación')).toBeVisible();
   await phone.button('Escribir otro código').click();

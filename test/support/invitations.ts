@@ -4,7 +4,7 @@ import {createInvitation} from '../../functions/src/invitations/issue';
 export const invite = async ({context}, therapist, label = '') =>
   (await createInvitation.run(context, therapist.id, {label})).id;
 
-/** Taps an invitation's link while the app is running. */
+/** Taps an invitation's link on a phone. It starts the app if the page has left it. */
 export const openLink = (phone, code) => phone.page.goto(`/#${linkTo(code)}`);
 
 export async function enterInvitation(phone, text) {
