@@ -8,7 +8,7 @@ const netOf = ({amountMinor, platformFeeMinor}) =>
 const keyOf = ({therapistId, month, currency}) =>
   `${therapistId} ${month} ${currency}`;
 
-function* checkTime({bookings, schedules, holds, checkouts}) {
+function* checkTime({bookings, schedules, holds, checkouts, now}) {
   const kept = bookings.filter(({cancellation}) => !cancellation);
   for (const a of kept) {
     for (const b of kept) {
@@ -26,8 +26,10 @@ function* checkTime({bookings, schedules, holds, checkouts}) {
       schedule.taken.map(({bookingId}) => bookingId),
     ),
   );
-  for (const {id, status} of bookings) {
-    if (taken.delete(id) !== (status === 'confirmed')) {
+  for (const {id, status, startAt, proposal} of bookings) {
+    // Its time is over, and it stays open for the answer to a proposal.
+    const lingers = startAt + 50 * MINUTE <= now && proposal?.expiresAt > now;
+    if (taken.delete(id) !== (status === 'confirmed') && !lingers) {
       yield `Booking ${id} is ${status}, and its schedule disagrees`;
     }
   }
