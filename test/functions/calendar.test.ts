@@ -297,3 +297,15 @@ test('a moved session keeps its one event, at the new time', async () => {
     SLOT + DAY,
   ]);
 });
+
+test('two syncs that both find no calendar of ours leave one', async () => {
+  await connect();
+  await book();
+  const {state} = google();
+  const ours = () => state.calendars.filter(({id}) => id !== sara.email);
+  state.calendars = state.calendars.filter(({id}) => id === sara.email);
+  await Promise.all([1, 2].map(() => world.call(syncCalendar, sara)));
+
+  expect(ours().map(({id}) => id)).toEqual([(await link()).externalCalendarId]);
+  expect(written()).toHaveLength(1);
+});

@@ -118,5 +118,9 @@ export function apiRoutes(state: CalendarState, broken: Set<string>): Router {
         ? next()
         : refuse(response, 404, 'notFound');
     })
+    .delete('/calendars/:calendarId', (_, response) => {
+      state.calendars.splice(state.calendars.indexOf(calendarOf(response)), 1);
+      response.sendStatus(204);
+    })
     .use('/calendars/:calendarId/events', eventRoutes);
 }

@@ -11,7 +11,7 @@ import {bookings} from '../booking/bookings';
 import type {Follower} from '../core/area';
 import type {Context} from '../core/context';
 import type {CalendarAccount, CalendarEvent} from '../gateways/calendar';
-import {updateLink, withConnection, type Connection} from './links';
+import {adoptCalendar, withConnection, type Connection} from './links';
 
 const CALENDAR_TITLE = 'Amaina';
 
@@ -69,7 +69,9 @@ export async function reconcileEvents(
   if (!calendarId || !events) {
     calendarId = await account.createCalendar(CALENDAR_TITLE);
     events = [];
-    await updateLink(context, connection, {externalCalendarId: calendarId});
+    if (!(await adoptCalendar(context, connection, calendarId))) {
+      return account.deleteCalendar(calendarId);
+    }
   }
   const confirmed = await bookings(context.db)
     .where('therapistId', '==', therapistId)

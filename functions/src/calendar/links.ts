@@ -64,6 +64,22 @@ export const updateLink = (
     ),
   );
 
+/** False when another sync gave the link a calendar first. */
+export async function adoptCalendar(
+  context: Context,
+  connection: Connection,
+  externalCalendarId: string,
+): Promise<boolean> {
+  const link = calendarLinks(context.db).doc(connection.therapistId);
+  await writeIfStillConnected(context, connection, async transaction => {
+    const present = (await transaction.get(link)).data();
+    if (present?.externalCalendarId === connection.externalCalendarId) {
+      transaction.update(link, {externalCalendarId});
+    }
+  });
+  return (await link.get()).data()?.externalCalendarId === externalCalendarId;
+}
+
 /** Works on a therapist's calendar, if they have one that we can reach. Google's failure becomes the link's state, and stops nothing else. */
 export async function withConnection(
   context: Context,

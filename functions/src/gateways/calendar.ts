@@ -23,6 +23,7 @@ export interface CalendarAccount {
   /** The busy time of the account's main calendar. */
   listBusy(range: Interval): Promise<Interval[]>;
   createCalendar(title: string): Promise<string>;
+  deleteCalendar(calendarId: string): Promise<void>;
   /** The events that we wrote and that end after `from`. Null when the account has no such calendar. */
   listEvents(calendarId: string, from: number): Promise<CalendarEvent[] | null>;
   /** These two can be repeated. */

@@ -69,6 +69,10 @@ const accountOn = (google: calendar_v3.Calendar): CalendarAccount => ({
     return data.id ?? fail({});
   },
 
+  async deleteCalendar(calendarId) {
+    await google.calendars.delete({calendarId}).catch(nullOn(404, 410));
+  },
+
   async listEvents(calendarId, from) {
     const events: calendar_v3.Schema$Event[] = [];
     let pageToken: string | undefined;
