@@ -6,14 +6,19 @@ import {useOnline} from '../../store/store';
 import {describeFailure} from '../../utils/toast';
 
 interface SubmitAnswersProps {
+  label?: string;
+  /** What to say offline. */
+  needsConnection?: string;
   disabled?: boolean;
   /** Every required consent is given or ticked. */
   consented: boolean;
   onSubmit(): Promise<void>;
 }
 
-/** The questionnaire's last button, under whatever stands in its way. */
+/** The button that ends a form with consents, under whatever stands in its way. */
 export function SubmitAnswers({
+  label,
+  needsConnection,
   disabled,
   consented,
   onSubmit,
@@ -35,7 +40,10 @@ export function SubmitAnswers({
   return (
     <>
       {!online && (
-        <Banner tone="neutral" text={t('matching.needsConnection')} />
+        <Banner
+          tone="neutral"
+          text={needsConnection ?? t('matching.needsConnection')}
+        />
       )}
       {online && attempt && !consented && (
         <Banner tone="danger" text={t('matching.consents.required')} />
@@ -44,7 +52,7 @@ export function SubmitAnswers({
         <Banner tone="danger" text={describeFailure(attempt.failure)} />
       ) : null}
       <Button
-        label={t('matching.submit')}
+        label={label ?? t('matching.submit')}
         busy={attempt?.busy}
         disabled={disabled || !online}
         onPress={submit}
