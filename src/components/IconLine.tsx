@@ -26,5 +26,5 @@ const styles = StyleSheet.create({
   line: {flexDirection: 'row', flexShrink: 1, gap: 6},
   roomy: {gap: 12},
   icon: {paddingTop: 2},
-  text: {flexShrink: 1},
+  text: {flexShrink: 1, minWidth: 0},
 });

@@ -7,7 +7,8 @@ export const es = {
     holds: 'Qué incluye',
     patient: {
       account: 'Tu cuenta, tus consentimientos y tus avisos',
-      private: 'Tu diario, tu cuestionario y lo que hablaste con el asistente',
+      private:
+        'Tu diario, tu plan de seguridad, lo que compartiste, tu cuestionario y lo que hablaste con el asistente',
       sessions: 'Tus sesiones, pagos y reembolsos',
     },
     therapist: {
@@ -41,7 +42,7 @@ export const es = {
       cancelled:
         'Se cancelan ahora. Los reembolsos vuelven a la tarjeta con la que pagaste.',
       erased:
-        'Borramos tu cuenta, tu diario, tu cuestionario y lo que hablaste con el asistente.',
+        'Borramos tu cuenta, tu diario, tu plan de seguridad, lo que compartiste, tu cuestionario y lo que hablaste con el asistente.',
       shared:
         'Tu terapeuta conserva tu nombre, sus notas clínicas y la conversación contigo.',
       kept: 'Por ley guardamos el registro de sesiones, pagos y consentimientos.',
@@ -113,7 +114,7 @@ export const en: typeof es = {
     patient: {
       account: 'Your account, consents and notices',
       private:
-        'Your journal, your questionnaire and your talks with the assistant',
+        'Your journal, your safety plan, what you shared, your questionnaire and your talks with the assistant',
       sessions: 'Your sessions, payments and refunds',
     },
     therapist: {
@@ -147,7 +148,7 @@ export const en: typeof es = {
       cancelled:
         'They are cancelled now. Refunds go back to the card you paid with.',
       erased:
-        'We erase your account, journal, questionnaire and talks with the assistant.',
+        'We erase your account, journal, safety plan, shared items, questionnaire and talks with the assistant.',
       shared:
         'Your therapist keeps your name, their clinical notes and their conversation with you.',
       kept: 'By law we keep the record of sessions, payments and consents.',
@@ -218,7 +219,8 @@ export const pt: typeof es = {
     holds: 'O que inclui',
     patient: {
       account: 'Sua conta, seus consentimentos e seus avisos',
-      private: 'Seu diário, seu questionário e suas conversas com o assistente',
+      private:
+        'Seu diário, seu plano de segurança, o que você compartilhou, seu questionário e suas conversas com o assistente',
       sessions: 'Suas sessões, pagamentos e reembolsos',
     },
     therapist: {
@@ -252,7 +254,7 @@ export const pt: typeof es = {
       cancelled:
         'São canceladas agora. Os reembolsos voltam para o cartão com que você pagou.',
       erased:
-        'Apagamos sua conta, seu diário, seu questionário e suas conversas com o assistente.',
+        'Apagamos sua conta, seu diário, seu plano de segurança, o que você compartilhou, seu questionário e suas conversas com o assistente.',
       shared:
         'Quem atende você fica com seu nome, as notas clínicas e a conversa com você.',
       kept: 'Por lei, guardamos o registro de sessões, pagamentos e consentimentos.',
