@@ -5,7 +5,7 @@ import {readTypedCode, withCheck, type TypingProblem} from '../typedCode';
 import {SECRET_BYTES} from './keys';
 
 const CHECKSUM_BYTES = 3;
-export const CODE_LENGTH = 64;
+const CODE_LENGTH = 64;
 
 /** Eight groups of eight. Each ends in a check character, so a typo can be pointed at. */
 export function recoveryCodeOf(secret: Uint8Array): string[] {

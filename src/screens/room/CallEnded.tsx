@@ -15,6 +15,7 @@ import {useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {describeFailure} from '../../utils/toast';
 import {useNow} from '../../utils/useNow';
+import {BookAgain} from '../moving/BookAgain';
 
 export type Ending =
   Interruption | {reason: 'hungUp' | 'roomClosed' | 'sessionCalledOff'};
@@ -86,6 +87,7 @@ export function CallEnded({
           )}
         </EmptyState>
       </View>
+      {!isTherapist && <BookAgain after={booking} now={now} />}
     </Screen>
   );
 }
