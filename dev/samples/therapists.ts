@@ -10,7 +10,8 @@ import {afterSubmitting, profileFrom} from '../../domain/verification/profile';
 import {afterVerdict} from '../../domain/verification/review';
 import type {Context} from '../../functions/src/core/context';
 import {encrypt} from '../../functions/src/core/encryption';
-import {publishListing} from '../../functions/src/directory/publish';
+import {listings} from '../../functions/src/directory/listings';
+import {refreshDirectoryRow} from '../../functions/src/directory/publish';
 import {availability} from '../../functions/src/scheduling/hours';
 import {chunkOf, fileOf} from '../../functions/src/verification/files';
 import {writeProfile} from '../../functions/src/verification/profiles';
@@ -73,7 +74,8 @@ async function approveAndPublish(context: Context, listing: Listing) {
       afterVerdict(pending, 'approve', ''),
     );
   });
-  await publishListing(context, listing);
+  await listings(db).doc(id).set(listing);
+  await refreshDirectoryRow(context, id);
 }
 
 /** An approved therapist with published hours, by default 08:00 to 20:00 every day. */

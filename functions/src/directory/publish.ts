@@ -1,7 +1,6 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {packRow, rowOf} from '../../../domain/directory/row';
 import {noticeHoursOf} from '../../../domain/scheduling/availability';
-import type {Listing} from '../../../domain/therapist/listing';
 import type {Context} from '../core/context';
 import {readHours, unbookedSlots, type Hours} from '../scheduling/hours';
 import {tellWhoWaits} from '../waiting/waitingList';
@@ -40,14 +39,6 @@ export async function refreshDirectoryRow(
     );
     written = row;
   }
-}
-
-export async function publishListing(
-  context: Context,
-  listing: Listing,
-): Promise<void> {
-  await listings(context.db).doc(listing.id).set(listing);
-  await refreshDirectoryRow(context, listing.id);
 }
 
 /** In one write, since the daily renewal visits only the rows that have a listing. */
