@@ -9,7 +9,8 @@ const HEALING_WAIT = 2 * SECOND;
 const FIRST_ROUND_WAIT = 8 * SECOND;
 const LONGEST_ROUND_WAIT = 32 * SECOND;
 
-type Kind = 'audio' | 'video';
+const KINDS = ['audio', 'video'] as const;
+type Kind = (typeof KINDS)[number];
 export type Outgoing = Record<Kind, Track | null>;
 
 interface LinkOptions {
@@ -59,8 +60,7 @@ export class Link {
         // Video is negotiated even with no camera, so turning one on needs no new offer.
         connection.addTransceiver('audio', {direction: 'sendrecv'});
         connection.addTransceiver('video', {direction: 'sendrecv'});
-        await this.attachTracks();
-        await this.offer();
+        await Promise.all([this.attachTracks(), this.offer()]);
       });
     }
   }
@@ -118,14 +118,17 @@ export class Link {
       .find(({receiver}) => receiver.track?.kind === kind);
   }
 
+  /** The directions are set at once, which is all that a description needs. */
   private async attachTracks(): Promise<void> {
-    for (const kind of ['audio', 'video'] as const) {
-      const transceiver = this.transceiver(kind);
-      if (transceiver) {
-        transceiver.direction = 'sendrecv';
-        await transceiver.sender.replaceTrack(this.outgoing[kind]);
-      }
-    }
+    await Promise.all(
+      KINDS.map(async kind => {
+        const transceiver = this.transceiver(kind);
+        if (transceiver) {
+          transceiver.direction = 'sendrecv';
+          await transceiver.sender.replaceTrack(this.outgoing[kind]);
+        }
+      }),
+    );
   }
 
   private async offer(): Promise<void> {
@@ -136,7 +139,6 @@ export class Link {
   }
 
   private async answer(round: number): Promise<void> {
-    await this.attachTracks();
     const {sdp = ''} = await this.connection.createAnswer();
     await this.describe('answer', round, sdp);
   }
@@ -163,7 +165,7 @@ export class Link {
       await this.connection.setRemoteDescription({type, sdp: message.sdp});
       this.describedRound = round;
       if (type === 'offer') {
-        await this.answer(round);
+        await Promise.all([this.attachTracks(), this.answer(round)]);
       } else {
         this.restartAfter(this.roundWait);
         this.roundWait = Math.min(2 * this.roundWait, LONGEST_ROUND_WAIT);
