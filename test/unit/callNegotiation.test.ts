@@ -10,13 +10,13 @@ jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 const pass = (time = 0) => jest.advanceTimersByTimeAsync(time);
 
-function newLink(offers) {
+function newLink(offers, send = () => {}) {
   const connection = new FakeConnection();
   const link = new Link({
     connection,
     offers,
     outgoing: {audio: null, video: null},
-    send() {},
+    send,
     onConnected() {},
     onFailure(failure) {
       throw failure;
@@ -120,6 +120,23 @@ test('three ICE candidates that arrive before the offer are each added once, aft
   link.receive({type: 'offer', round: 1, sdp: 'offer'});
   await pass();
   expect(connection.added).toEqual(candidatesOf('offer'));
+});
+
+test('a candidate that only dials out is not signalled', async () => {
+  const send = jest.fn();
+  const {connection} = newLink(false, send);
+
+  for (const candidate of [
+    '9 typ host tcptype active',
+    '4000 typ host tcptype passive',
+    '',
+  ]) {
+    connection.listeners.icecandidate({candidate: {candidate}});
+  }
+
+  expect(send.mock.calls).toMatchObject([
+    [{candidate: {candidate: '4000 typ host tcptype passive'}}],
+  ]);
 });
 
 test('a drop restarts ICE, again if that fails, but not for a blip or while the other is away', async () => {

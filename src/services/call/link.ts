@@ -1,4 +1,4 @@
-import type {Negotiation} from '../../../domain/call/signal';
+import type {Candidate, Negotiation} from '../../../domain/call/signal';
 import {SECOND} from '../../../domain/time';
 import {takeTurns} from '../vault/takeTurns';
 import type {Connection, Statistic, Track} from './device';
@@ -12,6 +12,10 @@ const LONGEST_ROUND_WAIT = 32 * SECOND;
 const KINDS = ['audio', 'video'] as const;
 type Kind = (typeof KINDS)[number];
 export type Outgoing = Record<Kind, Track | null>;
+
+/** An active TCP candidate only dials out, so the other end has no use for it. */
+const isReachable = ({candidate}: Candidate) =>
+  Boolean(candidate) && !candidate.includes(' tcptype active');
 
 interface LinkOptions {
   connection: Connection;
@@ -45,7 +49,7 @@ export class Link {
 
     connection.addEventListener('connectionstatechange', () => this.onState());
     connection.addEventListener('icecandidate', event => {
-      if (event.candidate?.candidate) {
+      if (event.candidate && isReachable(event.candidate)) {
         const {candidate, sdpMid, sdpMLineIndex} = event.candidate;
         this.send({
           type: 'candidate',

@@ -4,6 +4,7 @@ import {
   issueVideoTokenCall,
   type VideoToken,
 } from '../../../domain/call/room';
+import {MINUTE} from '../../../domain/time';
 import {callServer, currentUserId} from '../backend';
 import type {Services} from '../services';
 import {keepCheckingIn} from './checkIns';
@@ -28,6 +29,10 @@ export async function requestAdmission(
   });
   return {booking, token, clockOffset: token.issuedAt - Date.now()};
 }
+
+/** An older one is asked for again, since the server may now refuse it. */
+export const isFresh = ({token, clockOffset}: Admission): boolean =>
+  Math.abs(Date.now() + clockOffset - token.issuedAt) < MINUTE;
 
 interface Stay {
   admission: Admission;

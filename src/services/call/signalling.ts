@@ -7,7 +7,7 @@ import {
   query,
   serverTimestamp,
   setDoc,
-  where,
+  startAfter,
 } from 'firebase/firestore';
 import type {VideoToken} from '../../../domain/call/room';
 import {signalSchema, type Signal} from '../../../domain/call/signal';
@@ -34,6 +34,8 @@ interface StoredSignal {
   id: string;
   senderId: string;
   sealed: string;
+  /** Null in this phone's own writes, until the server has timed them. */
+  sentAt: Timestamp | null;
 }
 
 /**
@@ -104,13 +106,13 @@ export function roomSignalling(
       const stopSignals = watchQuery<StoredSignal>(
         query(
           signals,
-          // It leaves out earlier visits, and this phone's writes until the server has timed them.
-          where('sentAt', '>', Timestamp.fromMillis(issuedAt - CLOCK_SLACK)),
           orderBy('sentAt'),
+          startAfter(Timestamp.fromMillis(issuedAt - CLOCK_SLACK)),
           limitToLast(MOST_SIGNALS),
         ),
       )(all => {
-        for (const stored of newsIn?.(all) ?? []) {
+        const timed = all.filter(({sentAt}) => sentAt !== null);
+        for (const stored of newsIn?.(timed) ?? []) {
           for (const signal of open(stored)) {
             onSignal(signal, stored.senderId === userId ? 'self' : 'other');
           }
