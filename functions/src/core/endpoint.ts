@@ -45,9 +45,11 @@ export function handle<
       if (!input.success) {
         throw new Refusal('invalidInput');
       }
+      const reading = readDocument(users(context.db).doc(userId));
       const [account] = await Promise.all([
-        readDocument(users(context.db).doc(userId)),
-        countCall(context, call, userId),
+        reading,
+        // A refusal waits for the read, so that no work outlives its call.
+        countCall(context, call, userId).finally(() => reading),
       ]);
       const user = account.data();
       if (user?.deletedAt && !call.whileClosed) {
