@@ -1,6 +1,8 @@
 import {DAY} from '../../domain/time';
 import {expect, test} from '../support/browser';
+import {joinCall} from '../support/call';
 import {payAtCheckout} from '../support/checkout';
+import {continuingIn} from '../support/continuing';
 import {openProfile, tapSlot} from '../support/finding';
 import {payingIn} from '../support/paying';
 import {dateIn, hourOn} from '../support/practice';
@@ -65,6 +67,22 @@ test('reschedule keeps one charge', async ({newPhone, server}) => {
   expect((await server.read(`checkouts/${ana.id}`)).startAt).toBe(
     proposed + 7 * DAY,
   );
+});
+
+test('someone waiting in the room hears of a proposed time, and is let go once the session moves', async ({
+  newPhone,
+  server,
+}) => {
+  const [ana, sara] = [await server.patient(), await server.therapist()];
+  const {id: bookingId} = await server.session(ana, sara, Date.now());
+  const phone = await newPhone(ana);
+  await joinCall(phone);
+  await phone.button('Colgar').waitFor();
+
+  await continuingIn(server).proposeTime(sara, {bookingId}, at(2, 9));
+  await expect(phone.tray).toContainText('Te proponen otra hora');
+  await continuingIn(server).move(ana, {bookingId}, at(2, 9));
+  await expect(phone.heading('La sesión cambió de hora')).toBeVisible();
 });
 
 test('care plan keeps the hour', async ({newPhone, server}) => {

@@ -99,6 +99,7 @@ export const es = {
     writeNote: 'Escribir una nota',
     rejoin: 'Volver a entrar',
     seeSession: 'Ver la sesión',
+    moved: 'La sesión cambió de hora',
   },
   refusals: {
     roomNotOpenYet:
@@ -210,6 +211,7 @@ export const en: typeof es = {
     writeNote: 'Write a note',
     rejoin: 'Join again',
     seeSession: 'See the session',
+    moved: 'The session has moved',
   },
   refusals: {
     roomNotOpenYet:
@@ -321,6 +323,7 @@ export const pt: typeof es = {
     writeNote: 'Escrever uma nota',
     rejoin: 'Entrar de novo',
     seeSession: 'Ver a sessão',
+    moved: 'A sessão mudou de horário',
   },
   refusals: {
     roomNotOpenYet:

@@ -43,12 +43,15 @@ export function useOpenNotice() {
   const [markRead] = useReadNoticesMutation({selectFromResult: () => ({})});
 
   return useMemo(() => {
-    /** Whether the top screen is the one that a notice is about. A session's room counts as the session. */
+    /** Whether the top screen is the one that a notice is about. A session's room counts as the session, except that it shows no proposed time. */
     function isOnTop(notice: Notice): boolean {
       const {name, params} = destinationOf(notice);
       const {routes = [], index = 0} = navigation.getState() ?? {};
       const top = routes[index];
-      const topName = top?.name === 'Room' ? 'SessionDetail' : top?.name;
+      const topName =
+        top?.name === 'Room' && notice.kind !== 'timeProposed'
+          ? 'SessionDetail'
+          : top?.name;
       return (
         name !== 'Tabs' && name === topName && shallowEqual(params, top?.params)
       );

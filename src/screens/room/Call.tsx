@@ -60,9 +60,14 @@ export function Call({
 
   // Nothing cuts a call under way, but nobody is left waiting in a room that the other can no longer enter.
   const alone = meeting.phase === 'waiting' || meeting.phase === 'left';
-  const refusal = alone && roomRefusal(booking, now);
+  const hasMoved = booking.roomName !== admission.token.roomName;
+  const refusal = alone && (hasMoved ? 'moved' : roomRefusal(booking, now));
   useEffect(() => {
-    if (refusal === 'roomClosed' || refusal === 'sessionCalledOff') {
+    if (
+      refusal === 'moved' ||
+      refusal === 'roomClosed' ||
+      refusal === 'sessionCalledOff'
+    ) {
       onEnd({reason: refusal});
     }
   }, [refusal, onEnd]);

@@ -18,7 +18,8 @@ import {useNow} from '../../utils/useNow';
 import {BookAgain} from '../moving/BookAgain';
 
 export type Ending =
-  Interruption | {reason: 'hungUp' | 'roomClosed' | 'sessionCalledOff'};
+  | Interruption
+  | {reason: 'hungUp' | 'moved' | 'roomClosed' | 'sessionCalledOff'};
 
 interface CallEndedProps {
   booking: Booking;
@@ -39,7 +40,7 @@ export function CallEnded({
   const isTherapist = useUser().id === booking.therapistId;
   const {id: bookingId, patientId} = booking;
   const {reason} = ending;
-  const missed = reason === 'roomClosed' || reason === 'sessionCalledOff';
+  const missed = ['moved', 'roomClosed', 'sessionCalledOff'].includes(reason);
 
   return (
     <Screen
