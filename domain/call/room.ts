@@ -11,12 +11,21 @@ const OVERTIME = HOUR;
 export const roomClosesAt = (startAt: number): number =>
   endOf(startAt) + OVERTIME;
 
-/** Why a booking's room cannot be entered now, or null when it can. */
-export function roomRefusal(
-  booking: Pick<Booking, 'status' | 'startAt' | 'attendance'>,
+type Session = Pick<Booking, 'status' | 'startAt' | 'attendance'>;
+
+/** Past minute 50, whether its call may still be going on. */
+export const canRejoin = (
+  {status, startAt, attendance}: Session,
   now: number,
-): CallRefusal | null {
-  const {status, startAt, attendance} = booking;
+): boolean =>
+  now >= endOf(startAt) &&
+  now < roomClosesAt(startAt) &&
+  (status === 'confirmed' || status === 'completed') &&
+  attendance.connectedAt !== null;
+
+/** Why a booking's room cannot be entered now, or null when it can. */
+export function roomRefusal(booking: Session, now: number): CallRefusal | null {
+  const {status, startAt} = booking;
   if (canJoin(booking, now)) {
     return null;
   }
@@ -25,10 +34,7 @@ export function roomRefusal(
       ? 'roomNotOpenYet'
       : 'sessionCalledOff';
   }
-  const ranOver =
-    (status === 'confirmed' || status === 'completed') &&
-    attendance.connectedAt !== null;
-  return ranOver && now < roomClosesAt(startAt) ? null : 'roomClosed';
+  return canRejoin(booking, now) ? null : 'roomClosed';
 }
 
 export interface IceSettings {

@@ -8,6 +8,7 @@ import {
   type Booking,
   type BookingStatus,
 } from '../../domain/booking/booking';
+import {canRejoin} from '../../domain/call/room';
 import type {Tone} from '../context/ThemeContext';
 import {useUser} from '../store/store';
 import {useFormat} from '../utils/useFormat';
@@ -51,7 +52,8 @@ export function SessionRow({
   const format = useFormat();
   const navigation = useNavigation();
   const {name} = otherParty(booking, useUser().id);
-  const joinable = canJoin(booking, now);
+  const again = canRejoin(booking, now);
+  const joinable = again || canJoin(booking, now);
   const tagged = booking.status !== 'confirmed' || !(withinDay || joinable);
 
   return (
@@ -70,8 +72,11 @@ export function SessionRow({
       action={
         joinable && (
           <Button
-            label={t('sessions.joinShort')}
-            aria-label={t('sessions.joinWith', {name})}
+            variant={again ? 'outline' : 'primary'}
+            label={t(again ? 'sessions.rejoinShort' : 'sessions.joinShort')}
+            aria-label={t(again ? 'sessions.rejoinWith' : 'sessions.joinWith', {
+              name,
+            })}
             onPress={() => navigation.navigate('Room', {bookingId: booking.id})}
           />
         )

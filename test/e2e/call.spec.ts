@@ -5,6 +5,7 @@ import {
   expectSound,
   expectVideo,
   joinCall,
+  observeMedia,
   openDevices,
   openLobby,
   statistics,
@@ -44,11 +45,18 @@ test('acceptance 6: nine minutes before a session, Join is enabled and each pers
   newPhone,
   server,
 }) => {
-  const {elena, sara, expectBothSee} = await sessionIn(9, {newPhone, server});
+  const {elena, sara, roomName, expectBothSee} = await sessionIn(9, {
+    newPhone,
+    server,
+  });
 
   await openLobby(elena);
   await expect(elena.page.getByRole('img', {name: 'Tu imagen'})).toBeVisible();
   await expect(elena.text('Tu micrófono funciona.')).toBeVisible();
+  // The check has its token already, and has sent nothing to the room.
+  const room = server.context.db.doc(`rooms/${roomName}`);
+  await expect.poll(() => server.read(room.path)).toBeDefined();
+  expect((await room.collection('signals').get()).size).toBe(0);
   await elena.button('Entrar ahora').click();
   await expect(elena.text('Esperando a Sara Quintero')).toBeVisible();
   await expect(elena.text(/Empieza en \d min/)).toBeVisible();
@@ -201,6 +209,14 @@ test('a call survives a killed app, a poor connection, and a dropped one after m
     expect((await transport()).localCertificateId).toBe(
       before.localCertificateId,
     );
+  });
+
+  await test.step('the patient’s app is killed past minute 50, and Home leads her back', async () => {
+    await elena.restart();
+    await observeMedia(elena);
+    await elena.button('Volver a la sesión con Sara Quintero').click();
+    await elena.button('Entrar ahora').click();
+    await expectBothSee();
   });
 });
 

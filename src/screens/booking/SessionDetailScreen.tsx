@@ -3,6 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Video from 'lucide-react-native/icons/video';
 import {useTranslation} from 'react-i18next';
 import {canJoin, otherParty} from '../../../domain/booking/booking';
+import {canRejoin} from '../../../domain/call/room';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Row} from '../../components/Layout';
@@ -39,6 +40,7 @@ export function SessionDetailScreen({
   const payment = usePaymentQuery(bookingId);
   const moment = useMoment();
   const side = useSide();
+  const again = session.data && canRejoin(session.data, now);
   const planId = session.data?.plan?.id;
   const Money = side === 'patient' ? Receipt : SessionShare;
 
@@ -56,10 +58,11 @@ export function SessionDetailScreen({
       }
       footer={
         session.data &&
-        canJoin(session.data, now) && (
+        (again || canJoin(session.data, now)) && (
           <Button
+            variant={again ? 'outline' : 'primary'}
             icon={Video}
-            label={t('sessions.join')}
+            label={t(again ? 'call.ended.rejoin' : 'sessions.join')}
             onPress={() => navigation.navigate('Room', {bookingId})}
           />
         )

@@ -34,9 +34,11 @@ export function HomeScreen() {
   const format = useFormat();
   const {displayName} = useUser();
   const now = useNow();
-  const {query, recent, next, later, past} = usePatientSessions(now);
+  const {query, recent, overrunning, next, later, past} =
+    usePatientSessions(now);
   const {plans} = useOpenPlans(now);
-  const last = past.items.find(({status}) => status === 'completed');
+  const ended = [...overrunning, ...past.items];
+  const last = ended.find(({status}) => status === 'completed');
   const awaited = useAwaitedThreads();
   const isInCare =
     awaited.length > 0 ||
@@ -59,6 +61,7 @@ export function HomeScreen() {
           </Text>
         </ProfileHeader>
       }>
+      {overrunning.map(rowOf)}
       {recent.map(booking => (
         <ProposalCard key={booking.id} booking={booking} now={now} />
       ))}
@@ -98,7 +101,7 @@ export function HomeScreen() {
           <ShowMore {...past.more} />
         </Section>
       )}
-      {(next || later.length > 0 || past.items.length > 0) && <PaymentsLink />}
+      {(next || later.length > 0 || ended.length > 0) && <PaymentsLink />}
       {isInCare && <FindTherapist />}
       <InvitationPrompt />
     </Screen>

@@ -5,7 +5,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
-import {canJoin} from '../../../domain/booking/booking';
+import {roomRefusal} from '../../../domain/call/room';
 import {HOUR, addDays, startOfDate} from '../../../domain/time';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
@@ -33,9 +33,9 @@ export function DashboardScreen() {
   const dispatch = useAppDispatch();
   const now = useNow();
   const today = format.dateOf(now);
-  // An hour to each side, because a session across midnight can be joined from either day.
+  // Wider than the day, because a session across midnight can be joined from either day.
   const range = {
-    from: startOfDate(today, format.timeZone) - HOUR,
+    from: startOfDate(today, format.timeZone) - 2 * HOUR,
     to: startOfDate(addDays(today, 1), format.timeZone) + HOUR,
   };
   const near = useHomeSessionsQuery({
@@ -47,7 +47,7 @@ export function DashboardScreen() {
   });
   const sessions = near.data?.filter(
     booking =>
-      format.dateOf(booking.startAt) === today || canJoin(booking, now),
+      format.dateOf(booking.startAt) === today || !roomRefusal(booking, now),
   );
 
   const refresh = () => {
