@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import Video from 'lucide-react-native/icons/video';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Booking} from '../../../domain/booking/booking';
@@ -13,7 +13,7 @@ import {IconLine} from '../../components/IconLine';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import type {LocalMedia} from '../../services/call/localMedia';
-import type {Admission} from '../../services/call/room';
+import {isFresh, type Admission} from '../../services/call/room';
 import {useAdmissionMutation} from '../../store/call';
 import {useOnline} from '../../store/store';
 import {describeFailure} from '../../utils/toast';
@@ -48,14 +48,21 @@ export function Lobby({
   const online = useOnline();
   const {asked, microphone, camera, muted, obstacles} = useMediaState(media);
   const [requestAdmission, request] = useAdmissionMutation();
+  const [requestEarly, {data: early}] = useAdmissionMutation();
   const blocked = obstacles.microphone ? 'microphone' : 'camera';
   const obstacle = obstacles[blocked];
   const withVideo = camera !== null || !asked;
 
+  // Asked for during the check, so that Join seldom waits for it. The other person learns nothing from it.
+  useEffect(() => {
+    requestEarly(booking);
+  }, [requestEarly, booking]);
+
   const join = async () => {
-    const {data} = await requestAdmission(booking);
-    if (data) {
-      onAdmitted(data);
+    const admission =
+      early && isFresh(early) ? early : (await requestAdmission(booking)).data;
+    if (admission) {
+      onAdmitted(admission);
     }
   };
 
