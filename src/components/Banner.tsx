@@ -10,6 +10,7 @@ import {
   type Theme,
   type Tone,
 } from '../context/ThemeContext';
+import {isLargeText, roomForText} from '../utils/textScale';
 import {Row} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -22,7 +23,7 @@ const ICONS: Record<Tone, LucideIcon> = {
   danger: CircleAlert,
 };
 
-interface BannerProps {
+export interface BannerProps {
   text: string;
   tone?: Tone;
   icon?: LucideIcon;
@@ -43,7 +44,7 @@ export function Banner({
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner, {backgroundColor: fill}]}>
-      <Icon size={20} color={ink} />
+      {!isLargeText() && <Icon size={20} color={ink} />}
       <Row grow wrap style={styles.body}>
         <Text variant="small" tone={tone} style={styles.text}>
           {text}
@@ -71,8 +72,9 @@ const themedStyles = ({fonts, radius, touch}: Theme) =>
       borderRadius: radius.card,
     },
     body: {justifyContent: 'flex-end'},
-    text: {flexGrow: 1, flexShrink: 1, flexBasis: 170},
+    text: {flexGrow: 1, flexShrink: 1, flexBasis: roomForText(170)},
     action: {
+      flexShrink: 1,
       minWidth: touch,
       minHeight: touch,
       marginVertical: -10,

@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {useStyles, useTheme, type Theme} from '../context/ThemeContext';
+import {isLargeText} from '../utils/textScale';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -57,7 +58,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
-        Icon && <Icon size={20} color={ink} />
+        Icon && !isLargeText() && <Icon size={20} color={ink} />
       )}
       <Text variant="strong" centered style={[styles.label, {color: ink}]}>
         {label}

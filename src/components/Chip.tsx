@@ -40,7 +40,7 @@ export function Chip({
   );
 }
 
-const themedStyles = ({colors, radius, touch}: Theme) =>
+const themedStyles = ({colors, touch}: Theme) =>
   StyleSheet.create({
     chip: {
       minHeight: touch,
@@ -49,7 +49,8 @@ const themedStyles = ({colors, radius, touch}: Theme) =>
       alignItems: 'center',
       gap: 6,
       paddingHorizontal: 14,
-      borderRadius: radius.round,
+      paddingVertical: 6,
+      borderRadius: touch / 2,
       borderWidth: 1,
       borderColor: colors.outline,
       backgroundColor: colors.card,

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Theme} from '../context/ThemeContext';
+import {roomForText} from '../utils/textScale';
 import {Column} from './Layout';
 import {Text} from './Text';
 
@@ -18,7 +19,7 @@ export function Field({
   hint,
   error,
   children,
-}: FieldProps & {children: ReactNode}) {
+}: FieldProps & {children?: ReactNode}) {
   const {t} = useTranslation();
 
   return (
@@ -69,5 +70,9 @@ export const inputStyles = ({colors, tones, fonts, radius}: Theme) =>
       fontFamily: fonts.regular,
       color: colors.text,
     },
-    multiline: {minHeight: 140, lineHeight: 23, textAlignVertical: 'top'},
+    multiline: {
+      minHeight: roomForText(140),
+      lineHeight: 23,
+      textAlignVertical: 'top',
+    },
   });

@@ -49,7 +49,7 @@ export function Header({title, onBack, actions}: HeaderProps) {
           color="onBar"
           numberOfLines={isTab ? 1 : 2}
           adjustsFontSizeToFit={isTab}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={isTab ? 1 : 1.4}
           style={styles.title}>
           {title ?? 'amaina'}
         </Text>

@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
+import {roomForText} from '../utils/textScale';
 import {Text, type TextProps} from './Text';
 
 /** One fact with its icon. */
@@ -14,7 +15,7 @@ export function IconLine({
 
   return (
     <View style={[styles.line, large && styles.roomy]}>
-      <View style={styles.icon}>
+      <View style={[styles.icon, {height: roomForText(large ? 23 : 20)}]}>
         <Icon size={large ? 20 : 16} color={colors[text.color ?? 'primary']} />
       </View>
       <Text variant={variant} style={styles.text} {...text} />
@@ -25,6 +26,6 @@ export function IconLine({
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', flexShrink: 1, gap: 6},
   roomy: {gap: 12},
-  icon: {paddingTop: 2},
+  icon: {justifyContent: 'center'},
   text: {flexShrink: 1, minWidth: 0},
 });

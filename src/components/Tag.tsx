@@ -23,6 +23,7 @@ export function Tag({label, tone = 'info'}: {label: string; tone?: Tone}) {
 const themedStyles = ({radius}: Theme) =>
   StyleSheet.create({
     tag: {
+      maxWidth: '100%',
       paddingHorizontal: 10,
       paddingVertical: 4,
       borderRadius: radius.round,

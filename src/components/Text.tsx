@@ -3,6 +3,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import {useTheme, type Theme, type Tone} from '../context/ThemeContext';
+import {MOST_TEXT_SCALE} from '../utils/textScale';
 
 const VARIANTS = {
   title: {fontSize: 22, lineHeight: 28, font: 'bold'},
@@ -14,6 +15,9 @@ const VARIANTS = {
   tag: {fontSize: 12, lineHeight: 16, font: 'semibold'},
   caption: {fontSize: 12, lineHeight: 16, font: 'regular'},
 } as const;
+
+/** Headings grow less than body text, so that their words stay whole. */
+const LARGEST_SIZE = 33;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
@@ -40,5 +44,14 @@ export function Text({
     textAlign: centered ? ('center' as const) : undefined,
   };
 
-  return <NativeText style={[look, style]} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={Math.min(
+        MOST_TEXT_SCALE,
+        LARGEST_SIZE / size.fontSize,
+      )}
+      style={[look, style]}
+      {...props}
+    />
+  );
 }

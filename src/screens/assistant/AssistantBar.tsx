@@ -31,7 +31,11 @@ export function AssistantBar({typing, canClear, onClear}: AssistantBarProps) {
         <Text variant="strong" role="heading" aria-level={2}>
           {t('assistant.title')}
         </Text>
-        <Text variant="caption" color="muted" aria-live="polite">
+        <Text
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={1.4}
+          aria-live="polite">
           {t(typing ? 'assistant.typing' : 'assistant.subtitle')}
         </Text>
       </Column>
