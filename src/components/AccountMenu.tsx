@@ -3,7 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Settings from 'lucide-react-native/icons/settings';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useOptionalUser} from '../store/store';
 import {AccountSummary} from './AccountSummary';
 import {Avatar} from './Avatar';
@@ -28,11 +28,10 @@ export function AccountMenu() {
   }
   return (
     <>
-      <Touchable
-        aria-label={t('account.menu')}
-        onPress={() => setOpen(true)}
-        style={styles.target}>
-        <Avatar name={user.displayName} size={32} />
+      <Touchable onPress={() => setOpen(true)} style={styles.target}>
+        <View role="img" aria-label={t('account.menu')}>
+          <Avatar name={user.displayName} size={32} />
+        </View>
       </Touchable>
       <Sheet
         visible={open}

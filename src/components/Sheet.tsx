@@ -1,13 +1,14 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStyles, type Theme} from '../context/ThemeContext';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
+import {ScrollArea} from './ScrollArea';
 import {TapShield} from './TapShield';
 import {Text} from './Text';
 
@@ -57,11 +58,9 @@ export function Sheet({visible, title, onClose, children}: SheetProps) {
               onPress={onClose}
             />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
+          <ScrollArea contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </ScrollArea>
         </View>
       </Modal>
       <TapShield />
