@@ -62,6 +62,7 @@ const shape = {
   /** Content stops growing here on a tablet or in a wide window. */
   readableWidth: 720,
   shadow: '0 1px 3px rgba(15, 30, 45, 0.08)',
+  floatingShadow: '0 4px 16px rgba(10, 20, 25, 0.2)',
 };
 
 export const lightTheme = {

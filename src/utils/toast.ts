@@ -14,8 +14,9 @@ export const showFailure = (failure: unknown): void =>
     visibilityTime: 6000,
   });
 
+/** A confirmation asks for nothing, so it stays low, clear of the heading, and lets touches through. */
 export const showSuccess = (text: string): void =>
-  Toast.show({type: 'success', text1: text});
+  Toast.show({type: 'success', text1: text, position: 'bottom'});
 
 export const showInfo = (
   text: string,
