@@ -1,6 +1,6 @@
-import type {ReactNode} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {describeFailure} from '../utils/toast';
+import {describeFailure, showFailure} from '../utils/toast';
 import {Banner} from './Banner';
 import {Button, type ButtonProps} from './Button';
 import {Sheet} from './Sheet';
@@ -19,17 +19,36 @@ interface ConfirmSheetProps {
 }
 
 export function ConfirmSheet({
+  visible,
+  title,
   text,
   confirm,
   closeLabel,
   failure,
+  onClose,
   children,
-  ...sheet
 }: ConfirmSheetProps) {
   const {t} = useTranslation();
+  // Closed while its action is under way, it keeps waiting out of sight, so that a failure is still told.
+  const [aside, setAside] = useState(false);
+  const settle = useEffectEvent(() => {
+    if (failure) {
+      showFailure(failure);
+    }
+    setAside(false);
+    onClose();
+  });
+  useEffect(() => {
+    if (aside && !confirm.busy) {
+      settle();
+    }
+  }, [aside, confirm.busy]);
 
   return (
-    <Sheet {...sheet}>
+    <Sheet
+      visible={visible && !aside}
+      title={title}
+      onClose={confirm.busy ? () => setAside(true) : onClose}>
       {text ? <Text>{text}</Text> : null}
       {children}
       {failure ? (
@@ -39,7 +58,8 @@ export function ConfirmSheet({
       <Button
         variant="text"
         label={closeLabel ?? t('common.cancel')}
-        onPress={sheet.onClose}
+        disabled={confirm.busy}
+        onPress={onClose}
       />
     </Sheet>
   );
