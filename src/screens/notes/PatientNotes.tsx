@@ -70,7 +70,7 @@ export function PatientNotes({patientId}: {patientId: string}) {
           )
         }
       </Loaded>
-      <ExportRecord patientId={patientId} />
+      {query.data && <ExportRecord patientId={patientId} />}
     </Section>
   );
 }
