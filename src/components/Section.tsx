@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {Column, Row} from './Layout';
 import {Text} from './Text';
 
@@ -12,7 +13,7 @@ interface SectionProps {
 export function Section({title, aside, children}: SectionProps) {
   return (
     <Column gap={12}>
-      <Row spread wrap gap={4}>
+      <Row spread wrap gap={12} style={styles.top}>
         <Text variant="heading" role="heading" aria-level={2}>
           {title}
         </Text>
@@ -26,3 +27,5 @@ export function Section({title, aside, children}: SectionProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({top: {rowGap: 4}});
