@@ -12,7 +12,7 @@ import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
-import {useUser} from '../../store/store';
+import {useSide} from '../../store/store';
 import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
 import {Points} from './Points';
@@ -22,7 +22,7 @@ export function Consequences({terms}: {terms: ClosingTerms}) {
   const {t} = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const side = useUser().role === 'patient' ? 'patient' : 'therapist';
+  const side = useSide();
   const {sessions, owed, needsPayoutAccount, purgeAt} = terms;
 
   return (

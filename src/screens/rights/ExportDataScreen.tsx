@@ -10,7 +10,7 @@ import {Button} from '../../components/Button';
 import {Progress} from '../../components/Progress';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {useKeys, useOnline, useUser} from '../../store/store';
+import {useKeys, useOnline, useSide} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {describeFailure} from '../../utils/toast';
 import {Points} from './Points';
@@ -18,7 +18,7 @@ import {useExport} from './useExport';
 
 export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
   const {t} = useTranslation();
-  const side = useUser().role === 'patient' ? 'patient' : 'therapist';
+  const side = useSide();
   const online = useOnline();
   const keys = useKeys();
   const {state, start} = useExport();
