@@ -1,5 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {createRoot} from 'react-dom/client';
+import {PixelRatio} from 'react-native';
 import {App} from '../../App';
 import {i18n} from '../../src/i18n';
 import {createPushGateway} from '../../src/services/push';
@@ -45,10 +46,13 @@ const services: Services = {
   DatePicker,
 };
 
-// `npm run screens` turns each screen to every language without leaving it.
+// `npm run screens` turns each screen to every language and text size without leaving it.
 Object.assign(window, {
   async showLanguage(language: string) {
     await i18n.changeLanguage(language);
+  },
+  setTextScale(scale: number) {
+    PixelRatio.getFontScale = () => scale;
   },
 });
 

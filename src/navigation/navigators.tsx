@@ -21,6 +21,8 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
   return {
     headerShown: false,
     tabBarHideOnKeyboard: true,
+    // Four labels share the width, and would be cut short.
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarActiveTintColor: colors.primary,
     tabBarInactiveTintColor: colors.muted,

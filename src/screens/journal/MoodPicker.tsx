@@ -44,6 +44,7 @@ export function MoodPicker({value, onPick}: MoodPickerProps) {
             {isField && (
               <Text
                 variant="caption"
+                maxFontSizeMultiplier={1.2}
                 centered
                 color={chosen ? 'onPrimary' : 'muted'}>
                 {name}

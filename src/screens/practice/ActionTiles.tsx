@@ -4,6 +4,7 @@ import {Card} from '../../components/Card';
 import {Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {useTheme} from '../../context/ThemeContext';
+import {roomForText} from '../../utils/textScale';
 
 interface ActionTilesProps {
   actions: {icon: LucideIcon; label: string; onPress(): void}[];
@@ -13,9 +14,12 @@ export function ActionTiles({actions}: ActionTilesProps) {
   const {colors} = useTheme();
 
   return (
-    <Row wrap gap={12} style={styles.tiles}>
+    <Row wrap gap={8} style={styles.tiles}>
       {actions.map(({icon: Icon, label, onPress}) => (
-        <Card key={label} onPress={onPress} style={styles.tile}>
+        <Card
+          key={label}
+          onPress={onPress}
+          style={[styles.tile, {flexBasis: roomForText(64)}]}>
           <Icon size={28} color={colors.primary} />
           <Text variant="tag" centered>
             {label}
@@ -30,10 +34,9 @@ const styles = StyleSheet.create({
   tiles: {alignItems: 'stretch'},
   tile: {
     flexGrow: 1,
-    flexBasis: 80,
     alignItems: 'center',
     gap: 8,
-    paddingHorizontal: 6,
+    paddingHorizontal: 4,
     paddingVertical: 14,
   },
 });

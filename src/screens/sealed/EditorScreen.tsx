@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
 import {useKeys} from '../../store/store';
 import {showFailure, showSuccess} from '../../utils/toast';
+import {useThisScreen} from '../../utils/useThisScreen';
 import {KeyReminder, useAskToSaveCode} from '../keys/KeyReminder';
 import {DiscardSheet} from './DiscardSheet';
 import type {Editor} from './useEditor';
@@ -38,7 +38,7 @@ export function EditorScreen<Fields>({
   children,
 }: EditorScreenProps<Fields>) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {close} = useThisScreen();
   const canWrite = useKeys().status === 'ready';
   const askToSaveCode = useAskToSaveCode();
   const [asking, setAsking] = useState<'delete' | 'discard'>();
@@ -52,7 +52,7 @@ export function EditorScreen<Fields>({
     stopAsking();
     try {
       await editor.submit(content, at);
-      navigation.goBack();
+      close();
       if (content) {
         showSuccess(t(`${words}.saved`));
         askToSaveCode();
@@ -67,14 +67,15 @@ export function EditorScreen<Fields>({
     <Screen
       title={t(editor.exists ? `${words}.edit` : `${words}.new`)}
       footer={
-        <Field error={tried ? problem : undefined}>
+        <>
+          {tried && problem ? <Field error={problem} /> : null}
           <Button
             label={saveLabel ?? t('common.save')}
             busy={busy}
             disabled={editor.loading || !canWrite}
             onPress={() => (problem ? setTried(true) : finish(edited))}
           />
-        </Field>
+        </>
       }>
       {!canWrite && <KeyReminder />}
       {editor.restored && (

@@ -1,9 +1,10 @@
 import {useEffect, useRef, useState} from 'react';
-import {PixelRatio, ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useStyles, type Theme} from '../../context/ThemeContext';
+import {roomForText} from '../../utils/textScale';
 import {useFormat} from '../../utils/useFormat';
 
 const DAY_WIDTH = 50;
@@ -24,7 +25,7 @@ export function DayStrip({label, dates, open, value, onChange}: DayStripProps) {
   const format = useFormat();
   const strip = useRef<ScrollView>(null);
   const [room, setRoom] = useState(0);
-  const width = DAY_WIDTH * Math.max(1, PixelRatio.getFontScale());
+  const width = roomForText(DAY_WIDTH);
   const centre = dates.indexOf(value) * (width + GAP) + width / 2;
 
   useEffect(() => {
