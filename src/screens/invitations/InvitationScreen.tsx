@@ -15,6 +15,7 @@ import {useAppDispatch} from '../../store/store';
 import {invitationLeft} from '../../store/waitingInvitation';
 import type {ScreenProps} from '../../types/routes';
 import {describeFailure} from '../../utils/toast';
+import {useThisScreen} from '../../utils/useThisScreen';
 import {InvitationOffer} from './InvitationOffer';
 import {InvitationPrompt} from './InvitationPrompt';
 
@@ -33,6 +34,7 @@ export function InvitationScreen({
 }: ScreenProps<'Invitation'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const {replaceWith} = useThisScreen();
   const {link} = route.params;
   const reading = readInvitationCode(link);
   const code = 'code' in reading ? reading.code : null;
@@ -54,7 +56,7 @@ export function InvitationScreen({
         code={code}
         preview={query.currentData}
         onAccepted={therapistId =>
-          navigation.replace('TherapistProfile', {therapistId})
+          replaceWith('TherapistProfile', {therapistId})
         }
       />
     );

@@ -66,7 +66,6 @@ export function MessagesScreen() {
               )}>
               {isPatient && (
                 <>
-                  {' '}
                   <Button
                     label={t('messages.find')}
                     onPress={() => navigation.navigate('Browse')}

@@ -62,7 +62,11 @@ function OpenThread({thread}: {thread: Thread}) {
       actions={user.role === 'patient' && <ThreadMenu thread={thread} />}
       scroll={false}>
       <Column style={styles.notices}>
-        <Text variant="caption" color="muted" centered>
+        <Text
+          variant="caption"
+          color="muted"
+          maxFontSizeMultiplier={1.4}
+          centered>
           {t(
             `messages.notForEmergencies.${user.role === 'patient' ? 'patient' : 'therapist'}`,
           )}

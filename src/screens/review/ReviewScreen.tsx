@@ -14,14 +14,16 @@ import {Screen} from '../../components/Screen';
 import {useReviewQuery} from '../../store/profile';
 import {useOnline} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
+import {useThisScreen} from '../../utils/useThisScreen';
 import {ApplicantCard} from './ApplicantCard';
 import {CredentialsReview} from './CredentialsReview';
 import {DecisionSheet} from './DecisionSheet';
 import {OpenReports} from './OpenReports';
 import {PastDecisions} from './PastDecisions';
 
-export function ReviewScreen({navigation, route}: ScreenProps<'Review'>) {
+export function ReviewScreen({route}: ScreenProps<'Review'>) {
   const {t} = useTranslation();
+  const {close} = useThisScreen();
   // A silent refetch could swap the revision between reading it and deciding on it.
   const review = useReviewQuery(route.params, {refetchOnReconnect: false});
   const [verdict, setVerdict] = useState<Verdict>();
@@ -66,7 +68,7 @@ export function ReviewScreen({navigation, route}: ScreenProps<'Review'>) {
         {shown => (
           <>
             {shown.reports.length > 0 && (
-              <OpenReports review={shown} onDismissed={navigation.goBack} />
+              <OpenReports review={shown} onDismissed={close} />
             )}
             <Row wrap gap={16} style={styles.columns}>
               <Column style={styles.column}>
@@ -86,7 +88,7 @@ export function ReviewScreen({navigation, route}: ScreenProps<'Review'>) {
           verdict={verdict}
           reason={reason}
           onReasonChange={setReason}
-          onDecided={navigation.goBack}
+          onDecided={close}
           onOvertaken={() => {
             setVerdict(undefined);
             setWasOvertaken(true);
