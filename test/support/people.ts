@@ -4,8 +4,11 @@ import {createPatient} from '../../dev/samples/patients';
 import {bookSession} from '../../dev/samples/sessions';
 import {createTherapist} from '../../dev/samples/therapists';
 
-/** Makes people and sessions that belong to one test alone. */
+/** Makes people and sessions that belong to one test alone, and calls handlers as them. */
 export const peopleIn = context => ({
+  context,
+  call: (endpoint, user, input = {}) => endpoint.run(context, user?.id, input),
+  read: async path => (await context.db.doc(path).get()).data(),
   patient: (sample = {}) =>
     createPatient(context, {
       id: randomUUID(),

@@ -22,12 +22,8 @@ export async function createWorld(settings = {}) {
 
   return {
     ...peopleIn(context),
-    context,
     clock,
     standIns,
-    call: (endpoint, user, input = {}) =>
-      endpoint.run(context, user?.id, input),
-    read: async path => (await context.db.doc(path).get()).data(),
     list: async path =>
       (await context.db.collection(path).get()).docs.map(document =>
         document.data(),
