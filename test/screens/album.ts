@@ -3,11 +3,13 @@ import {filesIn, found, text} from '../support/sources';
 
 export const ALBUM = 'test-results/screens';
 
-/** Both schemes at both widths. The languages are spread over them, so that they cost no further picture. */
+/** Both schemes at both widths, and text at twice its size. The languages are spread over them, so that they cost no further picture. */
 export const LOOKS = [
-  {scheme: 'dark', width: 390, language: 'en'},
-  {scheme: 'dark', width: 320, language: 'es'},
+  // Styles are made anew with the scheme, so this one stands between two of the other scheme.
+  {scheme: 'dark', width: 360, language: 'es', textScale: 2},
   {scheme: 'light', width: 320, language: 'pt'},
+  {scheme: 'dark', width: 320, language: 'es'},
+  {scheme: 'dark', width: 390, language: 'en'},
   // A tour goes on in the last one.
   {scheme: 'light', width: 390, language: 'es'},
 ];

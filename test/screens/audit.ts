@@ -9,25 +9,14 @@ export async function barriersOn(page) {
     const {violations} = await window.axe.run('#root', {
       elementRef: true,
       resultTypes: ['violations'],
-      // It asks for a tab stop that a browser's keyboard needs and a phone does not.
-      rules: {'scrollable-region-focusable': {enabled: false}},
     });
-    // An avatar's initials are a picture, not a label that someone would say aloud.
-    const showsOnlyInitials = ({element}) =>
-      element.textContent ===
-      element.querySelector('[aria-hidden]')?.textContent;
     return violations
       .filter(({impact}) => impact === 'serious' || impact === 'critical')
       .flatMap(({id, nodes}) =>
-        nodes
-          .filter(
-            node =>
-              id !== 'label-content-name-mismatch' || !showsOnlyInitials(node),
-          )
-          .map(
-            ({html, any}) =>
-              `${id}: ${any[0]?.message ?? ''} ${html.replace(/ (class|style)="[^"]*"/g, '')}`,
-          ),
+        nodes.map(
+          ({html, any}) =>
+            `${id}: ${any[0]?.message ?? ''} ${html.replace(/ (class|style)="[^"]*"/g, '')}`,
+        ),
       );
   });
 }
@@ -92,3 +81,27 @@ const NOT_THE_APP = [
 export const isAppError = message =>
   message.type() === 'error' &&
   !NOT_THE_APP.some(words => words.test(message.text()));
+
+/** Ordinary words that are split over two lines, because their box is too narrow. */
+export const splitWordsOn = page =>
+  page.locator('#root').evaluate(root => {
+    const texts = window.document.createTreeWalker(
+      root,
+      window.NodeFilter.SHOW_TEXT,
+    );
+    const range = window.document.createRange();
+    const split = [];
+    while (texts.nextNode()) {
+      const text = texts.currentNode;
+      for (const word of text.data.matchAll(
+        /(?<=^| )[\p{L}\d.,:]{2,13}(?= |$)/gu,
+      )) {
+        range.setStart(text, word.index);
+        range.setEnd(text, word.index + word[0].length);
+        if (new Set([...range.getClientRects()].map(({top}) => top)).size > 1) {
+          split.push(`split: ${word[0]}`);
+        }
+      }
+    }
+    return split;
+  });

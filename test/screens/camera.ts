@@ -3,58 +3,18 @@ import {SECOND} from '../../domain/time';
 import {test as base, expect} from '../support/browser';
 import {ports} from '../support/environment';
 import {ALBUM, LOOKS, pictureOf} from './album';
-import {barriersOn, isAppError, missingWordsOn, overflowOn} from './audit';
+import {
+  barriersOn,
+  isAppError,
+  missingWordsOn,
+  overflowOn,
+  splitWordsOn,
+} from './audit';
+import {FRONT_SCREEN, hearEveryScheme, wear} from './looks';
 
 export {expect};
 
-const HEIGHTS = {320: 568, 390: 800};
-const LONGEST = 2400;
-const FRONT_SCREEN = '[data-testid^=screen-]:not([aria-hidden=true] *)';
 const APP_ALONE = 'body > :not(#root) {display: none !important}';
-
-const painted = page =>
-  page.evaluate(
-    () =>
-      new Promise(done =>
-        requestAnimationFrame(() =>
-          setTimeout(() => requestAnimationFrame(done)),
-        ),
-      ),
-  );
-
-const belowTheFold = page =>
-  page
-    .locator(`${FRONT_SCREEN}, [role=dialog]`)
-    .last()
-    .evaluate(front =>
-      Math.max(
-        0,
-        ...[front, ...front.querySelectorAll('div')]
-          .filter(box => window.getComputedStyle(box).overflowY === 'auto')
-          .map(box => box.scrollHeight - box.clientHeight),
-      ),
-    );
-
-/** A wide picture is what a phone shows. A narrow one is unrolled to the end of its content. */
-async function wear(page, {scheme, width, language}) {
-  const height = HEIGHTS[width];
-  // By itself, because a render that reads the scheme before its event has fired swallows the event.
-  await page.emulateMedia({colorScheme: scheme});
-  await painted(page);
-  await Promise.all([
-    page.setViewportSize({width, height}),
-    page.evaluate(code => window.showLanguage(code), language),
-  ]);
-  await painted(page);
-  const hidden = width === 320 ? await belowTheFold(page) : 0;
-  if (hidden > 0) {
-    await page.setViewportSize({
-      width,
-      height: Math.min(height + hidden, LONGEST),
-    });
-    await painted(page);
-  }
-}
 
 const skeletonsOn = page =>
   page.getByRole('progressbar', {name: 'Cargando', exact: true});
@@ -73,6 +33,7 @@ async function capture({page}, state) {
     await page.screenshot({path: `${ALBUM}/${picture}`, style: APP_ALONE});
     const faults = await Promise.all([
       overflowOn(page),
+      splitWordsOn(page),
       missingWordsOn(page),
       // Once for each scheme, where all of the content is in sight.
       look.width === 320 ? barriersOn(page) : [],
@@ -87,12 +48,10 @@ const isServer = url =>
 /** Opens a screen while the server is silent, then fails, then is out of reach, and lets it recover. */
 async function captureWaiting(phone, open) {
   const {page} = phone;
-  await open.waitFor();
-  await expect(skeletonsOn(page)).toHaveCount(0);
   let cut;
   const silence = new Promise(resolve => (cut = resolve));
   await page.route(isServer, route => silence.then(() => route.abort()));
-  await open.click();
+  await open();
   await expect(skeletonsOn(page).first()).toBeVisible();
   await capture(phone, 'loading');
 
@@ -110,6 +69,30 @@ async function captureWaiting(phone, open) {
   await expect(phone.button('Reintentar')).toHaveCount(0);
 }
 
+/** Leaves the phone signed in and with its key, but with no copy of the account's data. */
+async function closeAndForgetCopies(page) {
+  await page.route('/closed', route =>
+    route.fulfill({
+      contentType: 'text/html',
+      body: '<link rel="icon" href="data:,">',
+    }),
+  );
+  await page.goto('/closed');
+  await page.evaluate(async () => {
+    const resultOf = request =>
+      new Promise(done => (request.onsuccess = () => done(request.result)));
+    const storage = await resultOf(
+      window.indexedDB.open(window.sessionStorage.getItem('phone')),
+    );
+    const [items] = storage.objectStoreNames;
+    const forgetting = storage.transaction(items, 'readwrite');
+    forgetting
+      .objectStore(items)
+      .delete(window.IDBKeyRange.bound('sealed.', 'sealed/'));
+    await new Promise(done => (forgetting.oncomplete = done));
+  });
+}
+
 export const test = base.extend({
   /** A phone that takes and audits its own pictures. */
   newPhone: async ({newPhone}, provide) => {
@@ -122,6 +105,8 @@ export const test = base.extend({
         message => isAppError(message) && errors.push(message.text()),
       );
       await page.clock.install();
+      await page.addInitScript(hearEveryScheme);
+      await page.reload();
       if (user) {
         await phone.signIn(user);
       }
@@ -141,7 +126,20 @@ export const test = base.extend({
           await phone.airplaneMode(false);
         },
         shootAsItIs: state => capture(phone, state),
-        shootWaiting: open => captureWaiting(phone, open),
+        async shootWaiting(opener) {
+          await opener.waitFor();
+          await expect(skeletonsOn(page)).toHaveCount(0);
+          await captureWaiting(phone, () => opener.click());
+        },
+        async shootStarting(opener) {
+          await expect(skeletonsOn(page)).toHaveCount(0);
+          await closeAndForgetCopies(page);
+          await captureWaiting(phone, async () => {
+            await page.goto('/');
+            await phone.button('Tu cuenta').waitFor();
+            await opener?.click();
+          });
+        },
       });
     });
     expect(errors, 'console errors').toEqual([]);
