@@ -3,6 +3,7 @@ import {DAY, HOUR, MINUTE} from '../../domain/time';
 import {withdrawListing} from '../../functions/src/directory/publish';
 import {matchTherapists} from '../../functions/src/matching/matchTherapists';
 import {reopenMatches} from '../../functions/src/matching/reopenMatches';
+import {closeThread} from '../../functions/src/threads/close';
 import {saveAnswers} from '../support/answers';
 import {
   bestScores,
@@ -161,4 +162,17 @@ test('refuses without consents, without answers, for a therapist and with extra 
     ).rejects.toMatchObject({code});
   }
   expect(await world.list('matches')).toEqual([]);
+});
+
+test('a therapist whose conversation the patient closed is not suggested again', async () => {
+  const patient = await patientWhoAnswered();
+  const [left, other] = [await world.therapist(), await world.therapist()];
+  await world.session(patient, left, START + DAY);
+  await world.call(matchTherapists, patient);
+  await world.call(closeThread, patient, {therapistId: left.id});
+
+  for (const call of [reopenMatches, matchTherapists]) {
+    const {matches} = await world.call(call, patient);
+    expect(matches.map(({listing}) => listing.id)).toEqual([other.id]);
+  }
 });

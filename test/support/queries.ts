@@ -27,6 +27,7 @@ export const QUERIES = {
   'functions/src/invitations/issue.ts': [
     'invitations: therapistId status -expiresAt',
   ],
+  'functions/src/matching/leftTherapists.ts': ['threads: patientId +endedAt'],
   'functions/src/messages/noteLastMessage.ts': ['messages: -sentAt'],
   'functions/src/notices/inbox.ts': [
     'notifications: userId read -createdAt',

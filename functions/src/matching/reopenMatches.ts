@@ -6,14 +6,16 @@ import {fitFor} from '../../../domain/matching/ranking';
 import {handle} from '../core/endpoint';
 import {readCurrent} from '../directory/current';
 import {keptMatches, readResponse} from './collections';
+import {readLeftTherapists} from './leftTherapists';
 
 /** The same people as last time, with today's price, next slot and score. */
 export const reopenMatches = handle(
   reopenMatchesCall,
   async ({db, now}, patient) => {
-    const [document, response] = await Promise.all([
+    const [document, response, left] = await Promise.all([
       keptMatches(db).doc(patient.id).get(),
       readResponse(db, patient.id),
+      readLeftTherapists(db, patient.id),
     ]);
     const kept = document.data();
     if (!kept || !response || kept.answeredAt !== response.answeredAt) {
@@ -21,6 +23,7 @@ export const reopenMatches = handle(
     }
 
     const picks = new Map(kept.picks.map(pick => [pick.therapistId, pick]));
+    left.forEach(id => picks.delete(id));
     const fitOf = fitFor(response.answers, patient.timezone, now());
     const current = await readCurrent(db, [...picks.keys()], now());
     const matches = current.map(({offer, row}) => {

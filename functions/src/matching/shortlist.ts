@@ -19,8 +19,12 @@ export async function readShortlist(
   db: Firestore,
   fitOf: (row: Row) => Fit,
   now: number,
+  except: string[],
 ): Promise<Candidate[]> {
-  const waiting = (await readRows(db, now)).map(fitOf).sort(bestFirst);
+  const waiting = (await readRows(db, now))
+    .filter(({id}) => !except.includes(id))
+    .map(fitOf)
+    .sort(bestFirst);
   const checked: (Fit & {offer: Offer})[] = [];
 
   let count = SHORTLIST_COUNT;
