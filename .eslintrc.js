@@ -45,6 +45,19 @@ module.exports = {
       files: ['*.ts', '*.tsx'],
       rules: {'@typescript-eslint/no-explicit-any': 'error'},
     },
+    {
+      files: ['App.tsx', 'src/**/*.tsx'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > :matches(JSXText[value=/^ +$|\\S/], JSXExpressionContainer[expression.type="Literal"])',
+            message: 'A phone cannot draw a string outside <Text>.',
+          },
+        ],
+      },
+    },
     forbid(['index.js', 'src/native/**'], server),
     forbid(
       ['App.tsx', 'src/{components,context,navigation,screens,utils,i18n}/**'],
