@@ -1,9 +1,11 @@
 import {REPLIES_PER_HOUR} from '../../domain/assistant/chat';
 import {accountKeyOf, newSecret} from '../../domain/sealing/keys';
+import {recoveryCodeOf} from '../../domain/sealing/recoveryCode';
 import {HOUR} from '../../domain/time';
 import {ALL_CONSENTS, tellAssistant} from '../support/assistant';
 import {expect, test} from '../support/browser';
 import {answerQuestionnaire, cardsOn} from '../support/finding';
+import {enterCode, expectStored} from '../support/sealed';
 
 const DISCLAIMER = /Orientación automática, no clínica/;
 const CARING = /merece la ayuda de una persona/;
@@ -22,18 +24,12 @@ async function openAssistant(newPhone, patient) {
       phone.asked.push(request.postDataJSON().data.turns.map(({text}) => text));
     }
   });
+  // The key is asked for before the sessions, and its arrival draws the introduction anew.
+  await expect(phone.text('No tienes sesiones reservadas')).toBeVisible();
   await phone.tab('Asistente').click();
   await expect(phone.button('No puedo dormir')).toBeVisible();
   return phone;
 }
-
-const storedFor = async (server, {id}) =>
-  (
-    await server.context.db
-      .collection('assistantMessages')
-      .where('patientId', '==', id)
-      .get()
-  ).size;
 
 test('the assistant asks for consent, answers with a disclaimer, and keeps its history until it is cleared', async ({
   newPhone,
@@ -63,14 +59,14 @@ test('the assistant asks for consent, answers with a disclaimer, and keeps its h
   await expect(crisisCard(phone)).toHaveCount(0);
   expect(phone.asked.map(turns => turns.length)).toEqual([1, 3]);
 
-  await expect.poll(() => storedFor(server, patient)).toBe(4);
+  await expectStored(server, 'assistantMessages', patient, 4);
   await phone.restart();
   await phone.tab('Asistente').click();
   await expect(phone.text(DISCLAIMER)).toHaveCount(2);
   await phone.button('Borrar historial').click();
   await phone.button('Borrar todo').click();
   await expect(phone.button('No puedo dormir')).toBeVisible();
-  await expect.poll(() => storedFor(server, patient)).toBe(0);
+  await expectStored(server, 'assistantMessages', patient, 0);
 });
 
 test('acceptance 9: a self-harm phrase shows the Crisis card with local numbers, without consent, offline and without the key', async ({
@@ -82,9 +78,10 @@ test('acceptance 9: a self-harm phrase shows the Crisis card with local numbers,
   await tellAssistant(phone, 'ya no kiero vivir');
   await expect(crisisCard(phone)).toContainText(/112.*024/);
   await expect(phone.text(DISCLAIMER)).toHaveCount(1);
-  await expect.poll(() => storedFor(server, patient)).toBe(2);
+  await expectStored(server, 'assistantMessages', patient, 2);
 
   await phone.airplaneMode(true);
+  await expect(phone.text('Sin conexión').first()).toBeVisible();
   await tellAssistant(phone, 'hola');
   await expect(phone.text(/necesita conexión para responder/)).toBeVisible();
   await tellAssistant(phone, 'I want to hurt myself');
@@ -92,15 +89,31 @@ test('acceptance 9: a self-harm phrase shows the Crisis card with local numbers,
   await expect(crisisCard(phone)).toBeInViewport({ratio: 0.9});
 
   const other = await server.patient({country: 'ES'});
+  const secret = newSecret();
   await server.context.db
     .doc(`publicKeys/${other.id}`)
-    .set({keys: [accountKeyOf(newSecret()).publicKey]});
+    .set({keys: [accountKeyOf(secret).publicKey]});
   const keyless = await openAssistant(newPhone, other);
   await expect(keyless.text(/Sin tu código de recuperación/)).toBeVisible();
   await tellAssistant(keyless, 'quero me matar');
   await expect(crisisCard(keyless)).toContainText('112');
   await expect(keyless.text(/Sin guardar/)).toHaveCount(2);
   await expect(keyless.page.getByRole('alert')).toHaveCount(1);
+
+  await test.step('what was said without the key is saved once it is entered', async () => {
+    await expectStored(server, 'assistantMessages', other, 0);
+    await keyless.tab('Diario').click();
+    await enterCode(keyless, recoveryCodeOf(secret).join(''));
+    await expectStored(server, 'assistantMessages', other, 2);
+    await keyless.tab('Asistente').click();
+    await expect(keyless.text(CARING)).toHaveCount(1);
+    await expect(keyless.text(/Sin guardar/)).toHaveCount(0);
+
+    await keyless.restart();
+    await keyless.tab('Asistente').click();
+    await expect(keyless.text('quero me matar')).toHaveCount(1);
+    await expect(crisisCard(keyless)).toContainText('112');
+  });
   expect([...phone.asked, ...keyless.asked]).toEqual([]);
 });
 

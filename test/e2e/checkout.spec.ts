@@ -1,7 +1,13 @@
 import {MINUTE} from '../../domain/time';
 import {expect, test} from '../support/browser';
 import {chooseCard, payAtCheckout, payButton} from '../support/checkout';
-import {chooseSlot, openProfile, reachCheckout} from '../support/finding';
+import {
+  chooseSlot,
+  openProfile,
+  reachCheckout,
+  tapSlot,
+} from '../support/finding';
+import {dateIn, hourOn} from '../support/practice';
 
 const statusesIn = async (server, collection, therapist) => {
   const {docs} = await server.context.db
@@ -16,15 +22,12 @@ test('acceptance 3: two patients try to pay for one slot, one is confirmed and t
   server,
 }) => {
   const therapist = await server.therapist({displayName: 'Olga Disputada'});
+  const startAt = hourOn(dateIn(2), 10);
   const phones = await Promise.all(
     [1, 2].map(async () => {
       const phone = await newPhone(await server.patient());
       await openProfile(phone, therapist);
-      await phone.button('Siguiente día libre').click();
-      await phone.page
-        .getByTestId(/^slot-/)
-        .first()
-        .click();
+      await tapSlot(phone, startAt);
       return phone;
     }),
   );

@@ -5,9 +5,11 @@ import {bubbles, card, expectStored, openPatient} from '../support/sealed';
 /** Two taps on one spot, with the phone's clock held between them. Whatever appears there gets the second. */
 async function doubleTap({page}, target, appears) {
   await target.click({trial: true});
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  // Measured only now, since what loads above the target moves it.
+  await target.hover();
   const {x, y, width, height} = await target.boundingBox();
   const tap = () => page.mouse.click(x + width / 2, y + height / 2);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   await tap();
   await expect(appears).toBeVisible();
   await tap();

@@ -1,7 +1,13 @@
-import {MINUTE, SECOND} from '../../domain/time';
+import {noticeIdOf} from '../../domain/notices/notice';
+import {DAY, MINUTE, SECOND} from '../../domain/time';
 import {expect, test} from '../support/browser';
 import {joinCall, openDevices} from '../support/call';
-import {bubbles, openThread, sendMessage} from '../support/sealed';
+import {
+  bubbles,
+  deviceStorageOf,
+  openThread,
+  sendMessage,
+} from '../support/sealed';
 import {
   leaveIdle,
   lockSwitch,
@@ -20,11 +26,13 @@ async function expectLocked(phone) {
   expect(await app.ariaSnapshot()).not.toMatch(/Elena|secreto|dialog|textbox/);
 }
 
-test('the lock hides everything but crisis help, after idle time and at a start, and loses nothing typed', async ({
+test('the lock hides everything but crisis help, after idle time and at a start, and loses nothing typed and no notice', async ({
   newPhone,
   server,
 }) => {
-  const phone = await newPhone(await server.patient());
+  const patient = await server.patient();
+  const phone = await newPhone(patient);
+  await phone.denyNotifications();
   await turnLockOn(phone);
   await phone.tab('Asistente').click();
   const composer = phone.page.locator('#root').getByRole('textbox');
@@ -58,8 +66,21 @@ test('the lock hides everything but crisis help, after idle time and at a start,
   await unlock(phone, 'Cancel');
   await unlock(phone, 'Too many wrong tries');
   await expect(phone.text('Hubo demasiados intentos')).toBeVisible();
+
+  const {id} = await server.session(
+    patient,
+    await server.therapist(),
+    Date.now() + 2 * DAY,
+  );
+  await expect
+    .poll(() => deviceStorageOf(phone))
+    .toContain(noticeIdOf({userId: patient.id, kind: 'booked', occasion: id}));
+  await expect(phone.page.locator('#root')).not.toContainText(
+    'Sesión reservada',
+  );
   await expectLocked(phone);
   await unlock(phone);
+  await expect(phone.text('Sesión reservada')).toBeVisible();
   await phone.button('Cerrar').click();
   await expect(composer).toHaveValue('Un secreto');
 

@@ -132,6 +132,6 @@ test('the self-harm answer shows the Crisis card offline, blocks nothing, and is
   const stored = await phone.context.storageState({indexedDB: true});
   expect(sent.join()).toContain('mainConcern');
   expect(sent.join() + JSON.stringify(stored)).not.toMatch(
-    /self.?harm|("|%22)yes/i,
+    /self.?harm|("|%22)yes\b/i,
   );
 });

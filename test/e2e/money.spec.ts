@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {HOUR, localDate} from '../../domain/time';
 import {expect, test} from '../support/browser';
+import {zoneFarFromMidnight} from '../support/practice';
 
 async function openCancellation({newPhone, server}, hoursAhead) {
   const patient = await server.patient();
@@ -63,16 +64,16 @@ test('a therapist cancels a session, sees and exports the month’s earnings, an
   newPhone,
   server,
 }) => {
-  const therapist = await server.therapist();
+  const therapist = await server.therapist({timezone: zoneFarFromMidnight()});
   const patient = await server.patient();
   const startAt = Date.now();
-  await server.session(patient, therapist, startAt);
+  const {id} = await server.session(patient, therapist, startAt);
   await server.session(
     await server.patient({displayName: 'Iván Roca'}),
     therapist,
     startAt,
   );
-  const phone = await newPhone(therapist);
+  const phone = await newPhone(therapist, {timezoneId: therapist.timezone});
 
   await phone.button(/^\d\d:\d\d Elena Paz/).click();
   await phone.button('Cancelar la sesión').click();
@@ -85,6 +86,9 @@ test('a therapist cancels a session, sees and exports the month’s earnings, an
   await expect(phone.page.locator('#root')).toContainText(
     'Cobrado240.000 COPReembolsos−120.000 COPComisión de Amaina−18.000 COPNeto102.000 COP',
   );
+  await expect
+    .poll(() => server.read(`payments/${id}`))
+    .toMatchObject({status: 'refunded'});
   const download = phone.page.waitForEvent('download');
   await phone.button('Exportar el mes (CSV)').click();
   const csv = readFileSync(await (await download).path(), 'utf8');

@@ -19,19 +19,21 @@ test(
     const patient = await server.patient();
     await server.fault('notificationsDenied');
     const phone = await newPhone(patient);
-    const {id} = await server.session(
-      patient,
-      await server.therapist(),
-      Date.now() + 9 * MINUTE,
-    );
-    await expect(phone.text('Sesión reservada')).toBeVisible();
+    const therapist = await server.therapist();
+    // Each toast is watched for while its cause runs, which can outlast it.
+    const [{id}] = await Promise.all([
+      server.session(patient, therapist, Date.now() + 9 * MINUTE),
+      expect(phone.text('Sesión reservada')).toBeVisible(),
+    ]);
     await server.context.db
       .doc(`bookings/${id}`)
       .update({createdAt: Date.now() - 5 * MINUTE});
-    await server.runJob('sendReminders');
-
-    await expect(phone.text('Tu sesión está por empezar')).toBeVisible();
-    await phone.button('Abrir').click();
+    await Promise.all([
+      server.runJob('sendReminders'),
+      expect(phone.text('Tu sesión está por empezar'))
+        .toBeVisible()
+        .then(() => phone.button('Abrir').click()),
+    ]);
     await expect(phone.button(/^Cancelar /)).toBeVisible();
     await phone.button('Atrás').click();
 
@@ -66,11 +68,7 @@ test('a first booking asks for permission and sets reminders; a message opens it
   await expect(theirs.tray).not.toContainText(/duermo|Elena/);
 
   // The tap comes while the app still waits to learn who is signed in.
-  let release;
-  const tapped = new Promise(resolve => (release = resolve));
-  await theirs.page.route(/accounts:lookup/, route =>
-    tapped.then(() => route.continue()),
-  );
+  const release = await theirs.holdRequests(/accounts:lookup/);
   await theirs.page.reload();
   await theirs.shade.click();
   await theirs.button(/^Tienes un mensaje nuevo/).click();
@@ -117,7 +115,9 @@ test('the inbox comes a page at a time and can be read at once; signing out clea
   await phone.button('Atrás').click();
   await expect(phone.button('Avisos')).toBeVisible();
 
-  expect(await scheduledOn(phone)).toEqual(['reminderDay', 'reminderSoon']);
+  await expect
+    .poll(() => scheduledOn(phone))
+    .toEqual(['reminderDay', 'reminderSoon']);
   await phone.button('Tu cuenta').click();
   await phone.button('Cerrar sesión').click();
   await expect.poll(() => scheduledOn(phone)).toEqual([]);

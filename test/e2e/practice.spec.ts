@@ -2,7 +2,12 @@ import {formatDate} from '../../domain/formatTime';
 import {fold} from '../../domain/text';
 import {nameKeysOf, threadIdOf} from '../../domain/thread';
 import {expect, test} from '../support/browser';
-import {dateIn, hourOn, openAgenda} from '../support/practice';
+import {
+  dateIn,
+  hourOn,
+  openAgenda,
+  zoneFarFromMidnight,
+} from '../support/practice';
 
 const NOTICE = /Te quedaste sin horas libres/;
 
@@ -11,21 +16,28 @@ test(
   {tag: '@alone'},
   async ({newPhone, server}) => {
     const date = dateIn(2);
+    const timezone = zoneFarFromMidnight();
     const therapist = await server.therapist({
+      timezone,
       rules: [],
       exceptions: [{date, blocked: false, startMinute: 600, endMinute: 660}],
     });
-    const phone = await newPhone(therapist);
+    const patient = await server.patient();
+    const book = hour =>
+      server.session(patient, therapist, hourOn(date, hour, timezone));
+    const phone = await newPhone(therapist, {timezoneId: timezone});
     await expect(phone.text('Perfil publicado')).toBeVisible();
     await expect(phone.text('No tienes horas libres')).toBeHidden();
 
-    await server.session(await server.patient(), therapist, hourOn(date, 10));
+    await book(10);
     await server.runJob('checkAvailability');
     await server.runJob('checkAvailability');
 
     await expect(
       phone.text('No tienes horas libres en los próximos 7 días.'),
     ).toBeVisible();
+    // The other notice is the booking's, whose arrival draws the tray anew.
+    await expect(phone.shade).toHaveText(/^2 · /);
     await phone.shade.click();
     await expect(phone.button(NOTICE)).toHaveCount(1);
     await phone.button(NOTICE).click();
@@ -33,6 +45,9 @@ test(
 
     await phone.restart();
     await expect(phone.text('No tienes horas libres')).toBeVisible();
+    // Had the old notice come back, it would have done so before this one.
+    await book(12);
+    await expect(phone.tray).toContainText('12:00');
     await expect(phone.tray).not.toContainText(NOTICE);
   },
 );

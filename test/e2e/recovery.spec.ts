@@ -25,12 +25,17 @@ async function patientWhoWrote({newPhone, server}, therapist) {
   await openThread(phone, therapist);
   await sendMessage(phone, 'Mi mensaje');
   await expect(bubbles(phone)).toHaveText([/Enviado/]);
+  await expectStored(server, 'journalEntries', patient, 1);
   return {patient, phone, code};
 }
 
 test('recovery code restores a new phone', async ({newPhone, server}) => {
   const therapist = await withOwnKey(server, await server.therapist());
   const office = await newPhone(therapist);
+  // A message to someone with no key yet is refused.
+  await expect
+    .poll(() => server.read(`publicKeys/${therapist.id}`))
+    .toBeDefined();
   const {patient, code} = await patientWhoWrote({newPhone, server}, therapist);
   await openPatient(office, patient);
   await office.button('Escribir nota').click();

@@ -45,11 +45,13 @@ async function openFromSettings(phone, row) {
 }
 
 async function takeExport(phone) {
+  const release = await phone.holdRequests('**/readExportPage');
   const download = phone.page.waitForEvent('download');
   await phone.button('Crear archivo').click();
   await expect(
     phone.page.getByRole('progressbar', {name: 'Reuniendo tus datos'}),
   ).toBeVisible();
+  release();
   return readFile(await (await download).path(), 'utf8');
 }
 
@@ -59,10 +61,11 @@ async function confirmDeletion(phone) {
   await expect(phone.heading('Tu cuenta está cerrada')).toBeVisible();
 }
 
-async function purgeAfter(server, {id}, days) {
-  await server.context.db
-    .doc(`users/${id}`)
-    .update({deletedAt: Date.now() - days * DAY});
+/** Backdates the closing, on the server and on its owner's phone, and runs the job. */
+async function purgeAfter(server, phone, {id}, days) {
+  const deletedAt = Date.now() - days * DAY;
+  await server.context.db.doc(`users/${id}`).update({deletedAt});
+  await expect.poll(() => deviceStorageOf(phone)).toContain(`${deletedAt}`);
   await server.runJob('purgeAccounts');
 }
 
@@ -156,7 +159,7 @@ test(
     });
 
     await test.step('signing in on day 29 offers to restore it', async () => {
-      await purgeAfter(server, patient, 29);
+      await purgeAfter(server, phone, patient, 29);
       const other = await newPhone();
       await other.button(/Google/).click();
       await card(other, patient.email).click();
@@ -167,10 +170,11 @@ test(
     });
 
     await test.step('on day 30 it leaves the server and the phone', async () => {
+      await expect(phone.heading('Hola, Elena')).toBeVisible();
       await openFromSettings(phone, 'Eliminar cuenta');
       await expect(phone.text('No tienes sesiones por cancelar')).toBeVisible();
       await confirmDeletion(phone);
-      await purgeAfter(server, patient, 30);
+      await purgeAfter(server, phone, patient, 30);
       expect(await server.read(`users/${patient.id}`)).toBeUndefined();
       await expect(server.context.auth.getUser(patient.id)).rejects.toThrow(
         'no user record',
@@ -221,7 +225,7 @@ test(
       await server.read(`therapistListings/${therapist.id}`),
     ).toBeUndefined();
 
-    await purgeAfter(server, therapist, 30);
+    await purgeAfter(server, phone, therapist, 30);
     await expectStored(server, 'clinicalNotes', patient, 0);
     const hers = await newPhone(patient);
     await card(hers, 'Con reembolso').click();

@@ -1,8 +1,34 @@
 import {phoneOptions} from './chromium';
 
+/** A finger stays with what it touched. A mouse would miss whatever moves between its press and its release. */
+function pressLikeAFinger() {
+  globalThis.addEventListener(
+    'pointerdown',
+    ({target, pointerId}) => target.setPointerCapture(pointerId),
+    {capture: true},
+  );
+}
+
+/** The app starts each read or write of its storage as the one before ends, so a count of zero means that none waits. */
+function countStorageWork() {
+  const {prototype} = globalThis.IDBDatabase;
+  const {transaction} = prototype;
+  globalThis.storageWork = 0;
+  prototype.transaction = function (...args) {
+    const work = transaction.apply(this, args);
+    globalThis.storageWork++;
+    for (const end of ['complete', 'abort']) {
+      work.addEventListener(end, () => globalThis.storageWork--);
+    }
+    return work;
+  };
+}
+
 /** One person's phone: a browser context with the app open, and the ways a person finds things on it. */
 export async function openPhone(browser, options = {}) {
   const context = await browser.newContext({...phoneOptions, ...options});
+  await context.addInitScript(pressLikeAFinger);
+  await context.addInitScript(countStorageWork);
   const page = await context.newPage();
   const crashes = [];
   page.on('pageerror', error => crashes.push(error.stack ?? error.message));
@@ -43,8 +69,35 @@ export async function openPhone(browser, options = {}) {
 
     airplaneMode: on => context.setOffline(on),
 
+    /** Keeps back the requests to `url` whose body has this text, until the returned function is called. */
+    async holdRequests(url, text = '') {
+      let release;
+      const released = new Promise(resolve => (release = resolve));
+      await page.route(url, async route => {
+        if ((route.request().postData() ?? '').includes(text)) {
+          await released;
+        }
+        await route.fallback();
+      });
+      return release;
+    },
+
+    /** On this phone only, so the test need not run alone. */
+    async denyNotifications() {
+      const panel = await (await page.request.get('/stand-ins/panel')).json();
+      const faults = panel.faults.map(fault => ({
+        ...fault,
+        on: fault.name === 'notificationsDenied',
+      }));
+      await page.route('/stand-ins/panel', route =>
+        route.fulfill({json: {...panel, faults}}),
+      );
+    },
+
     /** Kills the app and opens it again. Its own files load even in airplane mode, as an installed app's do. */
     async restart() {
+      // No person kills an app within milliseconds of their last tap.
+      await page.waitForFunction(() => globalThis.storageWork === 0);
       const installed = url =>
         url.origin === phoneOptions.baseURL &&
         !url.pathname.startsWith('/stand-ins');

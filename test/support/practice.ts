@@ -4,7 +4,14 @@ import {HOUR, addDays, localDate, startOfDate} from '../../domain/time';
 const ZONE = 'America/Bogota';
 
 export const dateIn = days => addDays(localDate(Date.now(), ZONE), days);
-export const hourOn = (date, hour) => startOfDate(date, ZONE) + hour * HOUR;
+export const hourOn = (date, hour, zone = ZONE) =>
+  startOfDate(date, zone) + hour * HOUR;
+
+/** For a test that must end on the day, and in the month, in which it began. */
+export const zoneFarFromMidnight = (now = Date.now()) =>
+  ['Europe/Madrid', ZONE].find(
+    zone => localDate(now, zone) === localDate(now + HOUR, zone),
+  );
 
 const OTHER_DAYS = [
   'Martes',
