@@ -31,6 +31,8 @@ test('a double tap neither answers a question nor skips a step', async ({
 
   await openPatient(phone, patient);
   await phone.button(/Confirmada/).click();
+  // The payment arrives last, and moves what is under it.
+  await phone.text('Neto').waitFor();
   await doubleTap(
     phone,
     phone.button('Cancelar la sesión'),
