@@ -3,9 +3,11 @@ import {runStress} from '../stress/stress';
 jest.mock('firebase-functions/logger');
 
 test('a short stress run leaves our books and the processor’s in agreement', async () => {
+  // This seed's opening holds bookings, a plan and a crash, however the rest interleaves.
   const {violations, books, outcomes} = await runStress({
-    seed: 1,
-    operations: 150,
+    seed: 1931,
+    operations: 175,
+    inTurn: 25,
   });
 
   expect(violations).toEqual([]);
@@ -18,6 +20,7 @@ test('the stress run fails when a booking is confirmed without pinning and captu
   const {violations} = await runStress({
     seed: 1,
     operations: 25,
+    inTurn: 25,
     without: 'pinning',
   });
 

@@ -102,8 +102,11 @@ async function comeToRest(world) {
   }
 }
 
-/** The seed fixes the operations and their faults. How they interleave differs from run to run. */
-export async function runStress({seed, operations, without}) {
+/**
+ * The seed fixes the operations and their faults. How they interleave differs from run
+ * to run, except for the first `inTurn`, which run one by one, so that no rival cuts them short.
+ */
+export async function runStress({seed, operations, inTurn = 0, without}) {
   const world = await createWorld();
   if (without) {
     world.context = WITHOUT_GUARD[without](world.context);
@@ -138,9 +141,15 @@ export async function runStress({seed, operations, without}) {
     outcomes[outcome] = (outcomes[outcome] ?? 0) + 1;
   }
 
-  const queue = fc
-    .sample(anyOperation, {seed, numRuns: operations, unbiased: true})
-    .values();
+  const all = fc.sample(anyOperation, {
+    seed,
+    numRuns: operations,
+    unbiased: true,
+  });
+  for (const operation of all.slice(0, inTurn)) {
+    await perform(operation);
+  }
+  const queue = all.slice(inTurn).values();
   await Promise.all(
     Array.from({length: AT_ONCE}, async () => {
       for (const operation of queue) {
