@@ -4,6 +4,7 @@ import {expect, test} from '../support/browser';
 import {joinCall, openLobby} from '../support/call';
 import {dial} from '../support/dial';
 import {wholeDatabase, withDecodings} from '../support/operator';
+import {zoneFarFromMidnight} from '../support/practice';
 import {DETAILS, PLAN, storePlan, storeShared} from '../support/safety';
 import {
   card,
@@ -27,7 +28,7 @@ test('a patient shares emergency details and a mood summary, which only their th
   await server.session(patient, therapist, Date.now() + 5 * MINUTE);
   await storePlan(server.context, patient);
   const [hers, theirs] = await Promise.all([
-    newPhone(patient),
+    newPhone(patient, {timezoneId: zoneFarFromMidnight()}),
     newPhone(therapist),
   ]);
 
