@@ -13,6 +13,7 @@ import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {SelectField} from '../../components/SelectField';
 import {Text} from '../../components/Text';
+import {isLargeText} from '../../utils/textScale';
 import {useCountryOptions} from '../../utils/useCountryOptions';
 import {CallRow} from './CallRow';
 import {useHomeCountry} from './useHomeCountry';
@@ -23,15 +24,20 @@ export function CrisisScreen({children}: {children?: ReactNode}) {
   const countries = useCountryOptions();
   const [country, setCountry] = useState(useHomeCountry());
   const help = country === ELSEWHERE ? null : CRISIS_HELP[country];
+  // In large text these words would push the emergency number out of sight.
+  const numbersFirst = isLargeText();
+  const welcome = (
+    <Column>
+      <Text variant="title" role="heading" aria-level={2}>
+        {t('crisis.heading')}
+      </Text>
+      <Text color="muted">{t('crisis.intro')}</Text>
+    </Column>
+  );
 
   return (
     <Screen title={t('crisis.title')}>
-      <Column>
-        <Text variant="title" role="heading" aria-level={2}>
-          {t('crisis.heading')}
-        </Text>
-        <Text color="muted">{t('crisis.intro')}</Text>
-      </Column>
+      {!numbersFirst && welcome}
       <SelectField
         label={t('crisis.country')}
         options={countries.anywhere}
@@ -59,6 +65,7 @@ export function CrisisScreen({children}: {children?: ReactNode}) {
       ) : (
         <Banner tone="warning" text={t('crisis.elsewhere')} />
       )}
+      {numbersFirst && welcome}
       {children}
       <Section title={t('crisis.meanwhile')}>
         <Card>
