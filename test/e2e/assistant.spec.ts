@@ -219,3 +219,18 @@ test('the journal gently offers the Crisis card, offline too, and keeps the text
   await expect(phone.button(/Ver líneas de ayuda/)).toHaveCount(0);
   await expect(field).toHaveValue('todos estarían mejor sin mí');
 });
+
+test('a message written before the consents have loaded is answered, and asks for none again', async ({
+  newPhone,
+  server,
+}) => {
+  const phone = await newPhone(await server.patient({consents: ALL_CONSENTS}));
+  await expect(phone.text('No tienes sesiones reservadas')).toBeVisible();
+  const release = await phone.holdRequests(/Listen\/channel/, 'consents');
+  await phone.tab('Asistente').click();
+  await tellAssistant(phone, 'No puedo dormir');
+  await expect(phone.text('Escribiendo…')).toBeVisible();
+  release();
+  await expect(phone.text(/^\[Modelo simulado\] Dormir mal/)).toBeVisible();
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+});

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {
   RECENT_TURNS,
   crisisReply,
@@ -20,6 +20,8 @@ export function useConversation(onCrisis: () => void) {
   const consent = useConsentForm(['assistant']);
   const [requestReply, request] = useAssistantReplyMutation();
   const [askingConsent, setAskingConsent] = useState(false);
+  /** Written before the phone knows whether consent was given. */
+  const [early, setEarly] = useState<Turn[]>();
   const newest = useRef(0);
   const clearedAt = useRef(0);
 
@@ -31,6 +33,7 @@ export function useConversation(onCrisis: () => void) {
 
   function supersede() {
     request.reset();
+    setEarly(undefined);
     return ++newest.current;
   }
 
@@ -58,16 +61,29 @@ export function useConversation(onCrisis: () => void) {
   }
 
   function ask(said: Turn[]) {
-    if (online && consent.missing.length > 0) {
+    if (online && consent.query.isLoading) {
+      setEarly(said);
+    } else if (online && consent.missing.length > 0) {
       setAskingConsent(true);
     } else if (online) {
       fetchReply(said);
     }
   }
 
+  const askEarly = useEffectEvent((said: Turn[]) => {
+    setEarly(undefined);
+    ask(said);
+  });
+  useEffect(() => {
+    if (early && !consent.query.isLoading) {
+      askEarly(early);
+    }
+  }, [early, consent.query.isLoading]);
+
   return {
     history,
     waiting:
+      (early !== undefined && online) ||
       request.isLoading ||
       (request.isSuccess && online && turns[turns.length - 1]?.role === 'user'),
     failure: request.error,
