@@ -4,6 +4,7 @@ import {canJoin, sideOf} from '../../../domain/booking/booking';
 import {checkInCall} from '../../../domain/call/room';
 import {Refusal} from '../../../domain/refusal';
 import {bookings} from '../booking/bookings';
+import {retryOnConflict} from '../booking/conflicts';
 import {handle} from '../core/endpoint';
 
 /** A check-in outside the session's window is accepted and counts for nothing. */
@@ -13,8 +14,9 @@ export const checkIn = handle(
     const reference = bookings(db).doc(bookingId);
     const arrivedAt = now();
 
-    return db.runTransaction(async transaction => {
-      const booking = (await transaction.get(reference)).data();
+    return retryOnConflict(async () => {
+      const stored = await reference.get();
+      const booking = stored.data();
       const side = booking && sideOf(booking, caller.id);
       if (!booking || !side) {
         throw new Refusal('notFound');
@@ -24,7 +26,10 @@ export const checkIn = handle(
         canJoin(booking, arrivedAt) &&
         !isDeepStrictEqual(attendance, {...booking.attendance})
       ) {
-        transaction.update(reference, {attendance});
+        await reference.update(
+          {attendance},
+          {lastUpdateTime: stored.updateTime},
+        );
       }
       return null;
     });

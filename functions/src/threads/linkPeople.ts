@@ -1,9 +1,12 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import {FieldValue, type Firestore} from 'firebase-admin/firestore';
+import {isDeepStrictEqual} from 'node:util';
 import {SESSION_STATUSES, type Booking} from '../../../domain/booking/booking';
 import {threadIdOf, type Thread} from '../../../domain/thread';
 import {bookings} from '../booking/bookings';
+import {retryOnConflict} from '../booking/conflicts';
 import {payments} from '../booking/payments';
 import type {Follower} from '../core/area';
+import type {Context} from '../core/context';
 import {indexed, newThread, resumed, threads} from './threads';
 
 /** Four reads, however long the two have worked together. */
@@ -43,24 +46,41 @@ async function resumeIfBooked(db: Firestore, thread: Thread, booking: Booking) {
   return resumed(thread, payment.data()?.paidAt ?? 0);
 }
 
+/** False when the thread was up to date. */
+async function renewThread({db, now}: Context, booking: Booking) {
+  const stored = await threads(db).doc(threadIdOf(booking)).get();
+  const before = stored.data();
+  const summary = await summarize(db, booking);
+  if (!before) {
+    await stored.ref.create(newThread(summary, now()));
+    return true;
+  }
+  const after = await resumeIfBooked(
+    db,
+    indexed({...before, ...summary}),
+    booking,
+  );
+  // The keys follow from the name.
+  if (
+    isDeepStrictEqual({...after, nameKeys: null}, {...before, nameKeys: null})
+  ) {
+    return false;
+  }
+  await stored.ref.update(
+    {endedAt: FieldValue.delete(), ...after},
+    {lastUpdateTime: stored.updateTime},
+  );
+  return true;
+}
+
+/** It reads again after writing, so that the last writer ends on the present state. In transactions, a burst would deadlock. */
 export const linkPeople: Follower = {
   collection: 'bookings',
-  async run({db, now}, bookingId) {
-    const booking = (await bookings(db).doc(bookingId).get()).data();
-    if (!booking || !SESSION_STATUSES.includes(booking.status)) {
-      return;
+  async run(context, bookingId) {
+    const booking = (await bookings(context.db).doc(bookingId).get()).data();
+    let isDue = booking && SESSION_STATUSES.includes(booking.status);
+    while (booking && isDue) {
+      isDue = await retryOnConflict(() => renewThread(context, booking));
     }
-    const reference = threads(db).doc(threadIdOf(booking));
-    await db.runTransaction(async transaction => {
-      // The thread's lock puts summaries in order. Bookings are read outside it, so that no payment waits on one.
-      const before = (await transaction.get(reference)).data();
-      const summary = await summarize(db, booking);
-      transaction.set(
-        reference,
-        before
-          ? await resumeIfBooked(db, indexed({...before, ...summary}), booking)
-          : newThread(summary, now()),
-      );
-    });
   },
 };
