@@ -25,6 +25,7 @@ export function useFormat() {
   const timeZone = useTimeZone();
 
   return useMemo(() => {
+    const zone = t('common.zone', {city: zoneCity(timeZone, language)});
     const dateOf = (instant: number) => localDate(instant, timeZone);
     const time = (instant: number) => formatTime(instant, timeZone);
     /** Takes an instant or a calendar date. */
@@ -56,11 +57,17 @@ export function useFormat() {
       language,
       timeZone,
       /** `hora de Bogotá` */
-      zone: t('common.zone', {city: zoneCity(timeZone, language)}),
+      zone,
       dateOf,
       date,
       day,
       time,
+      /** An instant's parts, for a sentence to place. */
+      moment: (instant: number, style: DateStyle = 'long') => ({
+        date: date(instant, style),
+        time: time(instant),
+        zone,
+      }),
       dayAndTime: (instant: number, now: number) =>
         `${day(instant, now)}, ${time(instant)}`,
       sessionTime: (startAt: number) =>

@@ -16,10 +16,7 @@ export function CancellationTerms({startAt}: {startAt: number}) {
   return useNow() < deadline ? (
     <Banner
       icon={CalendarCheck}
-      text={t('booking.freeUntil', {
-        date: format.date(deadline, 'long'),
-        time: format.time(deadline),
-      })}
+      text={t('booking.freeUntil', format.moment(deadline))}
     />
   ) : (
     <Banner

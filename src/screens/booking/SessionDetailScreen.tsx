@@ -26,7 +26,7 @@ import {Receipt} from '../payments/Receipt';
 import {SessionChanges} from './SessionChanges';
 import {SessionEnding} from './SessionEnding';
 import {SessionFacts} from './SessionFacts';
-import {useMoment} from './useMoment';
+import {useFormat} from '../../utils/useFormat';
 
 export function SessionDetailScreen({
   navigation,
@@ -38,7 +38,7 @@ export function SessionDetailScreen({
   const {bookingId} = route.params;
   const session = useBookingQuery(bookingId);
   const payment = usePaymentQuery(bookingId);
-  const moment = useMoment();
+  const format = useFormat();
   const side = useSide();
   const again = session.data && canRejoin(session.data, now);
   const planId = session.data?.plan?.id;
@@ -76,20 +76,12 @@ export function SessionDetailScreen({
               <SessionFacts startAt={booking.startAt} />
               {booking.move && (
                 <Text variant="small" color="muted">
-                  {t('moving.was', moment(booking.move.from))}
+                  {t('moving.was', format.moment(booking.move.from))}
                 </Text>
               )}
             </Card>
+            <SessionChanges booking={booking} side={side} now={now} />
             {side === 'patient' && <BookAgain after={booking} now={now} />}
-            <Section title={t(`booking.money.${side}`)}>
-              <Loaded query={payment} skeletonRows={1}>
-                {paid => (
-                  <Card>
-                    <Money payment={paid} />
-                  </Card>
-                )}
-              </Loaded>
-            </Section>
             <ListRow
               icon={UserRound}
               title={t(`booking.seeOther.${side}`)}
@@ -114,7 +106,15 @@ export function SessionDetailScreen({
                 }
               />
             )}
-            <SessionChanges booking={booking} side={side} now={now} />
+            <Section title={t(`booking.money.${side}`)}>
+              <Loaded query={payment} skeletonRows={1}>
+                {paid => (
+                  <Card>
+                    <Money payment={paid} />
+                  </Card>
+                )}
+              </Loaded>
+            </Section>
           </>
         )}
       </Loaded>

@@ -5,14 +5,14 @@ import {FREE_CANCELLATION_HOURS} from '../../../domain/booking/cancellation';
 import type {Thread} from '../../../domain/thread';
 import {Banner} from '../../components/Banner';
 import {IconLine} from '../../components/IconLine';
-import {useUser} from '../../store/store';
+import {useSide} from '../../store/store';
 import {useFormat} from '../../utils/useFormat';
 
 /** What closing and archiving alike do to paid sessions and to a care plan. */
 export function SessionsAfterEnding({thread}: {thread: Thread}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const side = useUser().role === 'patient' ? 'patient' : 'therapist';
+  const side = useSide();
   const {nextSessionAt} = thread;
 
   return (

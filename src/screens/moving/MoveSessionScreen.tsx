@@ -17,8 +17,8 @@ import type {ScreenProps} from '../../types/routes';
 import {describeFailure, showSuccess} from '../../utils/toast';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
+import {useThisScreen} from '../../utils/useThisScreen';
 import {CancellationTerms} from '../booking/CancellationTerms';
-import {useMoment} from '../booking/useMoment';
 import {SlotCalendar} from '../therapist/SlotCalendar';
 import {useChosenSlot} from '../therapist/useChosenSlot';
 import {WaitForHour} from '../therapist/WaitForHour';
@@ -30,9 +30,9 @@ export function MoveSessionScreen({
 }: ScreenProps<'MoveSession'>) {
   const {t} = useTranslation();
   const format = useFormat();
-  const moment = useMoment();
   const side = useSide();
   const online = useOnline();
+  const {close} = useThisScreen();
   const now = useNow();
   const {bookingId} = route.params;
   const booking = useBookingQuery(bookingId).data;
@@ -50,9 +50,7 @@ export function MoveSessionScreen({
       !(await send({bookingId, from: booking.startAt, to})).error
     ) {
       showSuccess(t(`moving.done.${side}`));
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      close();
     }
   }
 
@@ -77,7 +75,7 @@ export function MoveSessionScreen({
           <Button
             label={
               to
-                ? t(`moving.confirm.${side}`, moment(to, 'medium'))
+                ? t(`moving.confirm.${side}`, format.moment(to, 'medium'))
                 : t('finding.book.choose')
             }
             busy={isLoading}

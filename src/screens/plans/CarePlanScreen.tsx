@@ -27,7 +27,6 @@ import type {ScreenProps} from '../../types/routes';
 import {showFailure, showSuccess} from '../../utils/toast';
 import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
-import {useMoment} from '../booking/useMoment';
 import {ClockShifts} from './ClockShifts';
 import {EndPlan} from './EndPlan';
 import {PayHour} from './PayHour';
@@ -56,7 +55,6 @@ function Accept({planId}: {planId: string}) {
 function PlanView({plan, now}: {plan: CarePlan; now: number}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const moment = useMoment();
   const navigation = useNavigation();
   const side = useSide();
   const rhythm = useRhythm(plan);
@@ -108,7 +106,7 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
         </IconLine>
         {status === 'proposed' && (
           <Text variant="small" color="muted">
-            {t('plans.answerBy', moment(plan.expiresAt))}
+            {t('plans.answerBy', format.moment(plan.expiresAt))}
           </Text>
         )}
       </Card>

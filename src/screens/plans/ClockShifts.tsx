@@ -4,7 +4,7 @@ import {clockShiftsIn, type CarePlan} from '../../../domain/plans/plan';
 import {DAY} from '../../../domain/time';
 import {Banner} from '../../components/Banner';
 import {useTimeZone} from '../../utils/useTimeZone';
-import {useMoment} from '../booking/useMoment';
+import {useFormat} from '../../utils/useFormat';
 
 interface ClockShiftsProps {
   plan: CarePlan;
@@ -18,7 +18,7 @@ export function ClockShifts({
   withinDays = Infinity,
 }: ClockShiftsProps) {
   const {t} = useTranslation();
-  const moment = useMoment();
+  const format = useFormat();
 
   return clockShiftsIn(plan, useTimeZone(), now)
     .filter(at => at < now + withinDays * DAY)
@@ -27,7 +27,7 @@ export function ClockShifts({
         key={at}
         tone="warning"
         icon={Clock}
-        text={t('plans.clockShift', moment(at))}
+        text={t('plans.clockShift', format.moment(at))}
       />
     ));
 }

@@ -8,8 +8,7 @@ import {Text} from '../../components/Text';
 import {useSkipPlanHourMutation} from '../../store/plans';
 import {useSide} from '../../store/store';
 import {showSuccess} from '../../utils/toast';
-import {capitalize} from '../../utils/useFormat';
-import {useMoment} from '../booking/useMoment';
+import {capitalize, useFormat} from '../../utils/useFormat';
 import {PayHour} from './PayHour';
 
 interface HourSheetProps {
@@ -23,10 +22,10 @@ interface HourSheetProps {
 export function HourSheet({plan, at, now, onClose}: HourSheetProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const moment = useMoment();
+  const format = useFormat();
   const side = useSide();
   const [skipHour, {isLoading, error}] = useSkipPlanHourMutation();
-  const {date, time} = moment(at);
+  const {date, time} = format.moment(at);
 
   async function skip() {
     if (!(await skipHour({planId: plan.id, at})).error) {
@@ -58,7 +57,7 @@ export function HourSheet({plan, at, now, onClose}: HourSheetProps) {
           }}
         />
       ) : (
-        <Banner text={t('plans.releasedAt', moment(payBy(at)))} />
+        <Banner text={t('plans.releasedAt', format.moment(payBy(at)))} />
       )}
       <Text variant="small">
         {t('plans.skip.text', {name: otherParty(plan, plan[`${side}Id`]).name})}

@@ -5,7 +5,7 @@ import {Button} from '../../components/Button';
 import {Column} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import type {Routes} from '../../types/routes';
-import {useMoment} from '../booking/useMoment';
+import {useFormat} from '../../utils/useFormat';
 
 interface PayHourProps {
   plan: CarePlan;
@@ -16,8 +16,8 @@ interface PayHourProps {
 
 export function PayHour({plan, at, now, onPay}: PayHourProps) {
   const {t} = useTranslation();
-  const moment = useMoment();
-  const {date} = moment(at, 'short');
+  const format = useFormat();
+  const {date} = format.moment(at, 'short');
   const payable = now >= payFrom(at);
 
   return (
@@ -33,8 +33,11 @@ export function PayHour({plan, at, now, onPay}: PayHourProps) {
       )}
       <Text variant="caption" color="muted" centered>
         {payable
-          ? t('plans.payBy', moment(payBy(at)))
-          : t('plans.payFrom', {date, from: moment(payFrom(at), 'short').date})}
+          ? t('plans.payBy', format.moment(payBy(at)))
+          : t('plans.payFrom', {
+              date,
+              from: format.moment(payFrom(at), 'short').date,
+            })}
       </Text>
     </Column>
   );

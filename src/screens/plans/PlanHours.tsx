@@ -13,7 +13,6 @@ import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {useSide} from '../../store/store';
 import {capitalize, useFormat} from '../../utils/useFormat';
-import {useMoment} from '../booking/useMoment';
 import {HourSheet} from './HourSheet';
 import {HourTag} from './HourTag';
 import {PlanDates} from './PlanDates';
@@ -22,7 +21,6 @@ import {PlanDates} from './PlanDates';
 export function PlanHours({plan, now}: {plan: CarePlan; now: number}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const moment = useMoment();
   const side = useSide();
   const navigation = useNavigation();
   const [opened, setOpened] = useState<number>();
@@ -37,7 +35,7 @@ export function PlanHours({plan, now}: {plan: CarePlan; now: number}) {
 
   const hours = plan.hours.filter(({state}) => state !== 'dropped');
   const rowOf = (hour: PlanHour) => {
-    const {date, time} = moment(
+    const {date, time} = format.moment(
       startOfHour(hour),
       startOfHour(hour) === hour.at ? 'short' : 'medium',
     );

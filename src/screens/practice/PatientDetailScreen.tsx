@@ -8,7 +8,7 @@ import {ProfileHeader} from '../../components/ProfileHeader';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {usePatientQuery} from '../../store/patients';
-import {useUser} from '../../store/store';
+import {useOnline, useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
@@ -63,6 +63,8 @@ export function PatientDetailScreen({
   const threadId = threadIdOf({patientId, therapistId: useUser().id});
   const query = usePatientQuery(patientId);
   const patient = query.data?.[0];
+  const online = useOnline();
+  const hasFailed = online && !patient && query.isError;
   const now = useNow();
   const plans = useOpenPlans(now).plans.filter(
     plan => plan.patientId === patientId,
@@ -77,9 +79,11 @@ export function PatientDetailScreen({
     <Screen
       title={t('practice.patient.title')}
       hero={patient && <PatientHeader patient={patient} />}>
-      <Loaded query={query} skeletonRows={1}>
-        {() => null}
-      </Loaded>
+      {online && (
+        <Loaded query={query} skeletonRows={1}>
+          {() => null}
+        </Loaded>
+      )}
       {patient && <PatientStanding patient={patient} />}
       <ActionTiles
         actions={[
@@ -101,7 +105,7 @@ export function PatientDetailScreen({
       ))}
       {patient && <PatientShares pair={patient} />}
       {patient && <SessionHistory patientId={patientId} />}
-      <PatientNotes patientId={patientId} />
+      {!hasFailed && <PatientNotes patientId={patientId} />}
       {patient && <ArchivePatient patient={patient} />}
     </Screen>
   );
