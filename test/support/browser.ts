@@ -19,7 +19,7 @@ export const test = base.extend({
       }
       return phone;
     });
-    await Promise.all(phones.map(phone => phone.context.close()));
+    await Promise.all(phones.map(phone => phone.close()));
     expect(phones.flatMap(phone => phone.crashes)).toEqual([]);
   },
 
