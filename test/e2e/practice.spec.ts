@@ -76,6 +76,7 @@ test('a therapist finds a session on the agenda, and a patient among many by any
   const booking = await server.session(patient, therapist, hourOn(soon, 10));
   await server.session(patient, therapist, hourOn(later, 16));
   const thread = await server.read(`threads/${threadIdOf(booking)}`);
+  const batch = server.context.db.batch();
   for (let number = 10; number < 32; number++) {
     const patientName = `Ana Núñez ${number}`;
     const other = {
@@ -85,8 +86,9 @@ test('a therapist finds a session on the agenda, and a patient among many by any
       sortName: fold(patientName),
       nameKeys: nameKeysOf(patientName),
     };
-    await server.context.db.doc(`threads/${threadIdOf(other)}`).set(other);
+    batch.set(server.context.db.doc(`threads/${threadIdOf(other)}`), other);
   }
+  await batch.commit();
   const phone = await newPhone(therapist);
   const dayOf = date =>
     phone.page.getByRole('group', {name: formatDate(date, 'long', 'es')});

@@ -84,6 +84,8 @@ const textsOf = items => items.map(({content}) => content?.text).sort();
 test('export holds all my data', async ({newPhone, server}) => {
   const {context} = server;
   const {patient, therapist, session} = await pairWithHistory(server);
+  // A hundred commits at once would hold up every other test's.
+  const batch = context.db.batch();
   await Promise.all([
     saveAnswers(context, patient),
     storeSealed(context, patient, 'assistantMessages', {
@@ -93,9 +95,10 @@ test('export holds all my data', async ({newPhone, server}) => {
     }),
     storeEntry(context, patient, '', {sealed: '1.00ff.AAAA'}),
     ...Array.from({length: 100}, (_, day) =>
-      storeEntry(context, patient, `Día ${day}`),
+      storeEntry({...context, batch}, patient, `Día ${day}`),
     ),
   ]);
+  await batch.commit();
   const phone = await newPhone(patient);
   await openThread(phone, therapist);
   await phone.field('Escribe un mensaje').fill('Sin terminar');

@@ -4,16 +4,16 @@ import {sampleKeyOf} from '../../dev/samples/keys';
 import {seal} from '../../domain/sealing/envelope';
 import {pairKeyOf} from '../../domain/sealing/keys';
 
-/** Stores an entry, a note or an assistant's line as its author's phone would. */
+/** Stores an entry, a note or an assistant's line as its author's phone would, in `batch` if there is one. */
 export async function storeSealed(
-  {db, now},
+  {db, now, batch},
   author,
   collection,
   content,
   fields = {},
 ) {
   const item = db.collection(collection).doc(randomUUID());
-  await item.set({
+  const stored = {
     [`${author.role}Id`]: author.id,
     at: now(),
     updatedAt: now(),
@@ -24,7 +24,8 @@ export async function storeSealed(
       content,
     ),
     ...fields,
-  });
+  };
+  await (batch ? batch.set(item, stored) : item.set(stored));
 }
 
 export const storeNote = (context, therapist, patient, text) =>
