@@ -31,9 +31,6 @@ export const test = base.extend({
       request.post('/stand-ins/panel/fault', {data: {name, on}});
     await provide({
       ...peopleIn(context),
-      context,
-      call: (endpoint, user, input) => endpoint.run(context, user.id, input),
-      read: async path => (await context.db.doc(path).get()).data(),
       runJob: name => runJob(ports, name),
       mailTo: async ({email}) =>
         (await (await request.get('/stand-ins/panel')).json()).mail.filter(

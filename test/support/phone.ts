@@ -49,10 +49,11 @@ function trackListeners(page) {
 }
 
 /** One person's phone: a browser context with the app open, and the ways a person finds things on it. */
-export async function openPhone(browser, options = {}) {
+export async function openPhone(browser, options = {}, initScripts = []) {
   const context = await browser.newContext({...phoneOptions, ...options});
-  await context.addInitScript(pressLikeAFinger);
-  await context.addInitScript(countStorageWork);
+  for (const script of [...initScripts, pressLikeAFinger, countStorageWork]) {
+    await context.addInitScript(script);
+  }
   const page = await context.newPage();
   const crashes = [];
   page.on('pageerror', error => crashes.push(error.stack ?? error.message));
