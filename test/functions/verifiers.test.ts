@@ -45,11 +45,17 @@ test('neither command touches a patient or a therapist, and each names its probl
   expect(await world.read(`users/${sara.id}`)).toEqual(sara);
 });
 
-test('a verifier can make no call but those about profiles and licences', () => {
+test('a verifier can make no call but those about profiles, licences and reports', () => {
   expect(
     endpoints
       .filter(({call}) => call.roles.includes('verifier'))
       .map(({call}) => call.name)
       .sort(),
-  ).toEqual(['decideProfile', 'openReview', 'readDocumentChunk']);
+  ).toEqual([
+    'decideProfile',
+    'dismissReports',
+    'listReports',
+    'openReview',
+    'readDocumentChunk',
+  ]);
 });

@@ -10,7 +10,7 @@ import {markRead, noticesAbout} from './inbox';
 import {mailNotice} from './mail';
 
 async function tellParty(context: Context, booking: Booking, userId: string) {
-  const {db, push} = context;
+  const {push} = context;
   const {id, startAt, status, cancellation, move} = booking;
   const about = {
     userId,
