@@ -1,4 +1,5 @@
 export type PlanRefusal =
+  | 'planAlreadySent'
   | 'planClosed'
   | 'planHourGone'
   | 'planHourPaid'

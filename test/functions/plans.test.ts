@@ -85,6 +85,9 @@ test('a proposal passes over a taken week, is made once, and must match the cale
     );
   }
   await Promise.all([propose(draft), propose(draft)]);
+  await expect(propose({...draft, priceMinor: AGREED})).rejects.toThrow(
+    'planAlreadySent',
+  );
   expect(await world.list('carePlans')).toMatchObject([
     {hours: [0, 2, 3].map(index => ({at: week(index)}))},
   ]);

@@ -62,10 +62,18 @@ export const proposePlan = handle(
         readDocument(threads(db).doc(threadId)),
       ]);
       const thread = link.data();
-      if (!thread || (stored.data()?.threadId ?? threadId) !== threadId) {
+      const sent = stored.data();
+      if (!thread || (sent?.threadId ?? threadId) !== threadId) {
         throw new Refusal('notFound');
       }
-      if (stored.exists) {
+      if (sent) {
+        const isRetry = isDeepStrictEqual(
+          [sent.firstAt, sent.sessions, sent.everyWeeks, sent.priceMinor],
+          [starts[0], starts.length, everyWeeks, price.priceMinor],
+        );
+        if (!isRetry) {
+          throw new Refusal('planAlreadySent');
+        }
         return null;
       }
       if (!isOpen(thread)) {

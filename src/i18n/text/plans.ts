@@ -114,6 +114,8 @@ export const es = {
       'Tu precio habitual acaba de cambiar. Revisa el del plan.',
     tooManyPlans:
       'Caben 4 planes abiertos por paciente y 150 en total. Termina alguno antes.',
+    planAlreadySent:
+      'Tu primer envío sí llegó, con otras condiciones. Revísalo en la ficha del paciente.',
   },
   tapHint: {
     patient: 'Toca una fecha para pagarla o saltarla.',
@@ -238,6 +240,8 @@ export const en: typeof es = {
     planPriceChanged: 'Your usual price has just changed. Check the plan’s.',
     tooManyPlans:
       'There is room for 4 open plans with a patient, and 150 in all. End one first.',
+    planAlreadySent:
+      'Your first try did arrive, on other terms. Look at it on the patient’s page.',
   },
   tapHint: {
     patient: 'Tap a date to pay for it or skip it.',
@@ -360,6 +364,8 @@ export const pt: typeof es = {
     planPriceChanged: 'Seu preço habitual acabou de mudar. Confira o do plano.',
     tooManyPlans:
       'Cabem 4 planos abertos por paciente e 150 no total. Encerre algum antes.',
+    planAlreadySent:
+      'Seu primeiro envio chegou, com outras condições. Confira na ficha do paciente.',
   },
   tapHint: {
     patient: 'Toque em uma data para pagar ou pular.',

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {WAITING_DAYS} from '../../../domain/scheduling/waitingList';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {useServices} from '../../context/ServicesContext';
 import {slotsApi} from '../../store/sessions';
 import {useAppDispatch} from '../../store/store';
 import {useWaitForHourMutation, useWaitingQuery} from '../../store/waitingList';
@@ -11,11 +12,14 @@ import {showFailure} from '../../utils/toast';
 
 export function WaitForHour({therapistId}: {therapistId: string}) {
   const {t} = useTranslation();
+  const {push} = useServices();
   const dispatch = useAppDispatch();
   const waiting = !!useWaitingQuery(therapistId).currentData?.length;
   const [waitForHour, {isLoading}] = useWaitForHourMutation();
   const toggle = () =>
-    waitForHour({therapistId, waiting: !waiting}).unwrap().catch(showFailure);
+    waitForHour({therapistId, waiting: !waiting})
+      .unwrap()
+      .then(() => !waiting && push.register(), showFailure);
 
   // A notice about the screen in view does not ring, so the hour itself must appear.
   useEffect(() => {
