@@ -5,7 +5,7 @@ import {Button, type ButtonProps} from './Button';
 export function ShowMore({
   onPress,
   ...button
-}: Partial<Pick<ButtonProps, 'onPress' | 'busy' | 'label'>>) {
+}: Partial<Pick<ButtonProps, 'onPress' | 'busy' | 'disabled' | 'label'>>) {
   const {t} = useTranslation();
 
   return onPress ? (

@@ -3,17 +3,22 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {ConfirmSheet} from '../components/ConfirmSheet';
 
-/** Asks before Back or a swipe drops unsaved edits. The screen draws `sheet`. */
-export function useLeaveGuard(unsaved: boolean) {
+/** Asks before Back or a swipe drops unsaved edits. The screen draws `sheet`, and passes as `typed` what a save sends. */
+export function useLeaveGuard(unsaved: boolean, typed?: unknown) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [attempt, setAttempt] = useState<NavigationAction>();
   const released = useRef(false);
+  const version = JSON.stringify(typed);
+  const latest = useRef(version);
+  useEffect(() => {
+    latest.current = version;
+  }, [version]);
 
   usePreventRemove(unsaved, ({data: {action}}) => {
     if (released.current) {
@@ -27,8 +32,8 @@ export function useLeaveGuard(unsaved: boolean) {
   return {
     /** Goes back with no question, as after a save. */
     leave() {
-      // A slow save can end after the person has gone elsewhere.
-      if (navigation.isFocused()) {
+      // A slow save can end after the person has gone elsewhere, or has edited more.
+      if (navigation.isFocused() && latest.current === version) {
         released.current = true;
         navigation.goBack();
       }

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useOnline} from '../store/store';
 
 const PAGE = 20;
 
@@ -10,6 +11,7 @@ interface PagedQuery<Item> {
 
 /** How much of a list is shown. It starts again from `first` whenever `listName` changes, as with a new search. */
 export function usePaging({first = PAGE, listName = ''} = {}) {
+  const online = useOnline();
   const [asked, setAsked] = useState({listName, shown: first});
   if (asked.listName !== listName) {
     setAsked({listName, shown: first});
@@ -29,6 +31,7 @@ export function usePaging({first = PAGE, listName = ''} = {}) {
         items: data.slice(0, shown),
         more: {
           busy,
+          disabled: !online,
           onPress: busy || data.length > shown ? showMore : undefined,
         },
       };

@@ -1,6 +1,8 @@
 import {DAY} from '../../domain/time';
+import {savePayoutDetails} from '../../functions/src/earnings/payoutDetails';
 import {expect, test} from '../support/browser';
 import {invite, openLink} from '../support/invitations';
+import {BANK_ACCOUNT} from '../support/paying';
 
 /** Keeps the next call of a function on its way. Resolves to the request, to let through or to cut. */
 async function stall({page}, name, start) {
@@ -53,4 +55,27 @@ test('a cancellation that fails after its sheet was closed says so', async ({
   await expect(phone.text('No pudimos conectar')).toBeVisible();
   await phone.button('Cancelar la sesión').click();
   await expect(phone.button('Sí, cancelarla')).toBeEnabled();
+});
+
+test('what is typed during a slow save stays on screen, and the next save sends it', async ({
+  newPhone,
+  server,
+}) => {
+  const therapist = await server.therapist();
+  await server.session(await server.patient(), therapist, Date.now() + DAY);
+  await server.call(savePayoutDetails, therapist, BANK_ACCOUNT);
+  const phone = await newPhone(therapist);
+  await phone.button('Ingresos').click();
+  await phone.button(/Bancolombia/).click();
+  await phone.field('Banco').fill('Davi');
+  const release = await phone.holdRequests('**/savePayoutDetails');
+  await phone.button('Guardar').click();
+  await expect(phone.button('Guardar')).toBeDisabled();
+  await phone.field('Banco').fill('Davivienda');
+  release();
+
+  await expect(phone.button('Guardar')).toBeEnabled();
+  await expect(phone.field('Banco')).toHaveValue('Davivienda');
+  await phone.button('Guardar').click();
+  await expect(phone.button(/Davivienda/)).toBeVisible();
 });

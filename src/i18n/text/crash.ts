@@ -4,7 +4,7 @@ export const es = {
 };
 
 export const en: typeof es = {
-  title: "We couldn't show this screen",
+  title: 'We couldn’t show this screen',
   text: 'The fault is ours. Your sessions and what you had saved are still there.',
 };
 

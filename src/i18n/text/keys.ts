@@ -11,7 +11,7 @@ export const es = {
   beforeNote: 'Antes de tu primera nota, guarda este código',
   limitsTitle: 'Qué protege tu clave',
   limits:
-    'Nadie en Amaina puede leer diarios, mensajes, notas clínicas ni el historial del asistente. El servidor sí ve cuándo escribes y a quién, el cuestionario, las reservas y el texto que el asistente está respondiendo. Quien tenga tu cuenta y tu código podrá leer también lo antiguo. La clave de otra persona se acepta la primera vez, y te avisamos si cambia.',
+    'Nadie en Amaina puede leer diarios, mensajes, notas clínicas ni el historial del asistente.\n\nEl servidor sí ve cuándo escribes y a quién, el cuestionario, las reservas y el texto que el asistente está respondiendo.\n\nQuien tenga tu cuenta y tu código podrá leer también lo antiguo.\n\nLa clave de otra persona se acepta la primera vez, y te avisamos si cambia.',
   lockedTitle: 'Este teléfono necesita tu código',
   lockedText:
     'Lo privado se cifra con una clave que aún no está aquí. Escribe tu código de recuperación para traerla.',
@@ -83,7 +83,7 @@ export const en: typeof es = {
   beforeNote: 'Before your first note, save this code',
   limitsTitle: 'What your key protects',
   limits:
-    'No one at Amaina can read journals, messages, clinical notes or the assistant’s history. The server does see when you write and to whom, the questionnaire, bookings and the text that the assistant is answering. Anyone with your account and your code can read the past too. Another person’s key is accepted the first time, and we tell you if it changes.',
+    'No one at Amaina can read journals, messages, clinical notes or the assistant’s history.\n\nThe server does see when you write and to whom, the questionnaire, bookings and the text that the assistant is answering.\n\nAnyone with your account and your code can read the past too.\n\nAnother person’s key is accepted the first time, and we tell you if it changes.',
   lockedTitle: 'This phone needs your code',
   lockedText:
     'What’s private is encrypted with a key that isn’t here yet. Enter your recovery code to bring it over.',
@@ -156,7 +156,7 @@ export const pt: typeof es = {
   beforeNote: 'Antes da sua primeira nota, guarde este código',
   limitsTitle: 'O que sua chave protege',
   limits:
-    'Ninguém na Amaina pode ler diários, mensagens, notas clínicas nem o histórico do assistente. O servidor vê quando você escreve e para quem, o questionário, as reservas e o texto que o assistente está respondendo. Quem tiver sua conta e seu código poderá ler também o que é antigo. A chave de outra pessoa é aceita na primeira vez, e avisamos se ela mudar.',
+    'Ninguém na Amaina pode ler diários, mensagens, notas clínicas nem o histórico do assistente.\n\nO servidor vê quando você escreve e para quem, o questionário, as reservas e o texto que o assistente está respondendo.\n\nQuem tiver sua conta e seu código poderá ler também o que é antigo.\n\nA chave de outra pessoa é aceita na primeira vez, e avisamos se ela mudar.',
   lockedTitle: 'Este celular precisa do seu código',
   lockedText:
     'O que é privado é criptografado com uma chave que ainda não está aqui. Digite seu código de recuperação para trazê-la.',

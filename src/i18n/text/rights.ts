@@ -165,7 +165,7 @@ export const en: typeof es = {
     },
     sessions: 'Your upcoming sessions',
     noSessions: 'You have no sessions to cancel.',
-    refunded: 'Refunded',
+    refunded: 'With a refund',
     notRefunded: 'No refund',
     forfeit_one:
       '{{count}} session starts in under {{hours}} hours and won’t be refunded. You can attend it and delete your account afterwards.',

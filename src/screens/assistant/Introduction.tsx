@@ -1,12 +1,14 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Server from 'lucide-react-native/icons/server';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import {useTransition} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {IconLine} from '../../components/IconLine';
 import {Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
+import {showFailure} from '../../utils/toast';
 
 const OPENERS = ['anxiety', 'sleep', 'session', 'unsure'] as const;
 
@@ -28,8 +30,13 @@ export function AssistantFacts() {
   );
 }
 
-export function Introduction({onChoose}: {onChoose(text: string): unknown}) {
+export function Introduction({
+  onChoose,
+}: {
+  onChoose(text: string): Promise<void>;
+}) {
   const {t} = useTranslation();
+  const [sending, startSending] = useTransition();
 
   return (
     <>
@@ -40,7 +47,10 @@ export function Introduction({onChoose}: {onChoose(text: string): unknown}) {
             key={opener}
             role="button"
             label={opener}
-            onPress={() => onChoose(opener)}
+            disabled={sending}
+            onPress={() =>
+              startSending(() => onChoose(opener).catch(showFailure))
+            }
           />
         ))}
       </Row>

@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Lock from 'lucide-react-native/icons/lock';
-import {Controller, useController, useForm} from 'react-hook-form';
+import {Controller, useController, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {TextInputProps} from 'react-native';
 import type {User} from '../../../domain/account/user';
@@ -50,7 +50,7 @@ export function PayoutAccountScreen() {
   });
   const country = useController({control, name: 'country'}).field;
   const kind = useController({control, name: 'kind'}).field;
-  const guard = useLeaveGuard(formState.isDirty);
+  const guard = useLeaveGuard(formState.isDirty, useWatch({control}));
 
   const submit = handleSubmit(async account => {
     if (!(await save(account)).error) {

@@ -19,7 +19,7 @@ export function WaitForHour({therapistId}: {therapistId: string}) {
   const toggle = () =>
     waitForHour({therapistId, waiting: !waiting})
       .unwrap()
-      .then(() => !waiting && push.register(), showFailure);
+      .then(() => (waiting ? null : push.register()), showFailure);
 
   // A notice about the screen in view does not ring, so the hour itself must appear.
   useEffect(() => {

@@ -32,11 +32,11 @@ export function AvailabilityScreen() {
   const {push} = useServices();
   const online = useOnline();
   const now = useNow();
-  const {query, hours, unsaved, limit, edit} = useHoursDraft(now);
+  const {query, hours, edits, unsaved, limit, edit} = useHoursDraft(now);
   const {sessions, reserved, busy} = useTakenTime(now, BOOKABLE_DAYS);
   const [saveAvailability, saving] = useSaveAvailabilityMutation();
   const [confirming, setConfirming] = useState(false);
-  const guard = useLeaveGuard(unsaved);
+  const guard = useLeaveGuard(unsaved, edits);
   // Decided on opening, so that the card stays put once it is mended.
   const [calendarFirst] = useState(
     useCalendarLinkQuery().data?.state === 'error',

@@ -55,6 +55,7 @@ export function useHoursDraft(now: number) {
   return {
     query: {...query, data: loaded, currentData: loaded},
     hours,
+    edits,
     unsaved: fingerprint(hours) !== fingerprint(withoutPast(saved, now)),
     limit: limitPassed(hours),
     edit: (change: Partial<Availability>) =>
