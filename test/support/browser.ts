@@ -2,6 +2,7 @@ import {test as base, expect} from '@playwright/test';
 import {devContext} from '../../dev/stack/devContext';
 import {runJob} from '../../dev/stack/jobs';
 import {ports} from './environment';
+import {renewWhenStalled} from './listenChannels';
 import {peopleIn} from './people';
 import {openPhone} from './phone';
 
@@ -11,14 +12,17 @@ export const test = base.extend({
   /** `newPhone(user?, contextOptions?)`. A test fails if the app on any of its phones throws. */
   newPhone: async ({browser}, provide) => {
     const phones = [];
+    const stalls = renewWhenStalled(phones);
     await provide(async (user, options) => {
       const phone = await openPhone(browser, options);
       phones.push(phone);
+      stalls.watch(phone);
       if (user) {
         await phone.signIn(user);
       }
       return phone;
     });
+    stalls.stop();
     await Promise.all(phones.map(phone => phone.close()));
     expect(phones.flatMap(phone => phone.crashes)).toEqual([]);
   },

@@ -1,4 +1,5 @@
 import {phoneOptions} from './chromium';
+import {trackChannels} from './listenChannels';
 
 /** A finger stays with what it touched. A mouse would miss whatever moves between its press and its release. */
 function pressLikeAFinger() {
@@ -24,30 +25,6 @@ function countStorageWork() {
   };
 }
 
-/**
- * The emulator keeps a dead page's listeners, and runs their queries again at every commit.
- * This returns the way to end them, with the request that the SDK sends when it stops.
- */
-function trackListeners(page) {
-  const channels = new Map();
-  page.on('request', request => {
-    const url = new URL(request.url());
-    const id = url.searchParams.get('SID');
-    if (id && url.pathname.endsWith('/Listen/channel')) {
-      const database = url.searchParams.get('database');
-      url.search = new URLSearchParams({
-        VER: 8,
-        database,
-        SID: id,
-        RID: 1,
-        TYPE: 'terminate',
-      });
-      channels.set(id, url);
-    }
-  });
-  return () => Promise.all([...channels.values()].map(url => fetch(url)));
-}
-
 /** One person's phone: a browser context with the app open, and the ways a person finds things on it. */
 export async function openPhone(browser, options = {}, initScripts = []) {
   const context = await browser.newContext({...phoneOptions, ...options});
@@ -57,7 +34,7 @@ export async function openPhone(browser, options = {}, initScripts = []) {
   const page = await context.newPage();
   const crashes = [];
   page.on('pageerror', error => crashes.push(error.stack ?? error.message));
-  const endListeners = trackListeners(page);
+  const endChannels = trackChannels(page);
   await page.goto('/');
 
   const byRole = role => name => page.getByRole(role, {name, exact: true});
@@ -65,7 +42,8 @@ export async function openPhone(browser, options = {}, initScripts = []) {
     page,
     context,
     crashes,
-    close: () => context.close().then(endListeners),
+    endChannels,
+    close: () => context.close().then(endChannels),
     button: byRole('button'),
     radio: byRole('radio'),
     checkbox: byRole('checkbox'),
