@@ -46,7 +46,7 @@ export function ListRow({
         <View style={styles.words}>
           <Text variant="strong">{title}</Text>
           {subtitle ? (
-            <Text variant="small" color="muted" numberOfLines={large ? 6 : 3}>
+            <Text variant="small" color="muted">
               {subtitle}
             </Text>
           ) : null}

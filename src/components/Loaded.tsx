@@ -39,7 +39,7 @@ export function Loaded<Data>({
       <EmptyState
         icon={WifiOff}
         tone="neutral"
-        title={t('common.offline')}
+        title={t('common.needsInternet')}
         text={t('common.loadsWhenOnline')}
       />
     );

@@ -108,6 +108,11 @@ test('a therapist finds a session on the agenda, and a patient among many by any
   await expect(rows).toHaveText([/Zoé/]);
   await phone.field('Buscar por nombre').fill('pérez');
   await phone.button('Borrar la búsqueda').click();
+  await expect(rows).toHaveCount(20);
+  await phone.airplaneMode(true);
+  await expect(phone.button('Ver más')).toBeDisabled();
+  await expect(rows).toHaveCount(20);
+  await phone.airplaneMode(false);
   await phone.button('Ver más').click();
   await expect(rows).toHaveCount(23);
 
