@@ -63,7 +63,7 @@ export const en: typeof es = {
     patient: 'Change the time',
     therapist: 'Propose another time',
   },
-  current: 'Present time',
+  current: 'Currently booked for',
   explain: {
     patient:
       'There is no new charge, and you keep your hour until you have the new one.',

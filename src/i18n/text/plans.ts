@@ -121,6 +121,9 @@ export const es = {
     patient: 'Toca una fecha para pagarla o saltarla.',
     therapist: 'Toca una fecha para saltarla.',
   },
+  held_one: '{{count}} sesión realizada',
+  held_other: '{{count}} sesiones realizadas',
+  noneHeld: 'Sin sesiones realizadas',
 };
 
 export const en: typeof es = {
@@ -210,7 +213,7 @@ export const en: typeof es = {
     for: 'For {{name}}',
     rhythm: 'How often',
     sessions: 'Number of sessions',
-    price: 'Price a session (optional)',
+    price: 'Price per session (optional)',
     priceHint:
       'Enter a lower one for this person alone, or leave it empty to charge {{price}}.',
     first: 'First session',
@@ -247,6 +250,9 @@ export const en: typeof es = {
     patient: 'Tap a date to pay for it or skip it.',
     therapist: 'Tap a date to skip it.',
   },
+  held_one: '{{count}} session held',
+  held_other: '{{count}} sessions held',
+  noneHeld: 'No sessions held',
 };
 
 export const pt: typeof es = {
@@ -371,4 +377,7 @@ export const pt: typeof es = {
     patient: 'Toque em uma data para pagar ou pular.',
     therapist: 'Toque em uma data para pular.',
   },
+  held_one: '{{count}} sessão realizada',
+  held_other: '{{count}} sessões realizadas',
+  noneHeld: 'Nenhuma sessão realizada',
 };
