@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {describeFailure, showFailure} from '../utils/toast';
+import {useLateFailure} from '../utils/useLateFailure';
 import {Banner} from './Banner';
 import {Button, type ButtonProps} from './Button';
 import {Sheet} from './Sheet';
@@ -29,6 +30,7 @@ export function ConfirmSheet({
   children,
 }: ConfirmSheetProps) {
   const {t} = useTranslation();
+  const follow = useLateFailure();
   // Closed while its action is under way, it keeps waiting out of sight, so that a failure is still told.
   const [aside, setAside] = useState(false);
   const settle = useEffectEvent(() => {
@@ -54,7 +56,7 @@ export function ConfirmSheet({
       {failure ? (
         <Banner tone="danger" text={describeFailure(failure)} />
       ) : null}
-      <Button {...confirm} />
+      <Button {...confirm} onPress={() => follow(confirm.onPress)} />
       <Button
         variant="text"
         label={closeLabel ?? t('common.cancel')}

@@ -131,9 +131,23 @@ test('care plan keeps the hour', async ({newPhone, server}) => {
   await expect(hers.text(/^Sin sesión$/)).toBeVisible();
   expect(await free()).toEqual([false, true, false, false]);
 
+  const stalled = new Promise(arrive =>
+    hers.page.route('**/endPlan', arrive, {times: 1}),
+  );
+  await hers.button('Terminar el plan').click();
+  await hers.button('Sí, terminarlo').click();
+  const ending = await stalled;
+  await hers.button('Cerrar').click();
+  await hers.button('Atrás').click();
+  await expect(hers.page.getByTestId('screen-CarePlan')).toHaveCount(0);
+  await ending.abort();
+  await expect(hers.text('No pudimos conectar')).toBeVisible();
+
+  await card(hers, 'Tu plan con Sara Quintero').click();
   await hers.button('Terminar el plan').click();
   await hers.button('Sí, terminarlo').click();
   await expect(theirs.text('Terminado')).toBeVisible();
+  await expect(theirs.text('Sin sesiones realizadas')).toBeVisible();
   expect(await free()).toEqual([false, true, true, true]);
 });
 
