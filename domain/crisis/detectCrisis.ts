@@ -5,7 +5,7 @@ import {portuguese} from './pt';
 import {remembering} from './remembering';
 import type {LanguageRules, Traces} from './rules';
 import {respeller, sounder} from './spelling';
-import {NO_MATCH} from './steps';
+import {NO_MATCH, sortedByOpening} from './steps';
 import {
   ENOUGH,
   EXPLAINED_WITHIN,
@@ -55,12 +55,12 @@ function readerOf({spelling, ...rules}: LanguageRules) {
   const mentioners = (phrases: Traces, most: number) =>
     Object.entries(phrases).map(([theme, phrase]) => ({
       mention: {theme: theme as Theme, most},
-      match: compile([phrase], sound).match,
+      ...compile([phrase], sound),
     }));
-  const themes = [
+  const themes = sortedByOpening([
     ...mentioners(rules.themes, ENOUGH),
     ...mentioners(rules.traces, TRACE),
-  ];
+  ]);
 
   // What someone typed is remembered for one text only.
   return (respell = remembering(respellAnew)) => ({
@@ -78,6 +78,7 @@ function readerOf({spelling, ...rules}: LanguageRules) {
       const mentionsAt = typed.map((): Mention[] => []);
       origins.forEach((origin, at) =>
         themes
+          .fitting(words[at])
           .filter(({match}) => match(words, at) !== NO_MATCH)
           .forEach(({mention}) => mentionsAt[origin]?.push(mention)),
       );

@@ -64,33 +64,37 @@ class Deferred implements Step {
 
 export const deferred = (build: () => Step): Step => new Deferred(build);
 
-/** The longest match of several. */
-export function either(branches: Step[]): Step {
-  const byOpening = new Map<string, Step[]>();
+/** Sorts steps by their openings, so that a word is tried only on those that might start with it. */
+export function sortedByOpening<Branch extends Step>(branches: Branch[]) {
+  const onAny = branches.filter(({openings}) => openings[0] === ANY);
+  const byOpening = new Map<string, Branch[]>();
   for (const branch of branches) {
     for (const opening of branch.openings) {
-      const alike = byOpening.get(opening) ?? [];
+      const alike = byOpening.get(opening) ?? [...onAny];
       alike.push(branch);
       byOpening.set(opening, alike);
     }
   }
-  const onAny = byOpening.get(ANY);
-  const longest = (fitting: Step[], words: string[], at: number) => {
-    let best = NO_MATCH;
-    for (const branch of fitting) {
-      best = Math.max(best, branch.match(words, at));
-    }
-    return best;
+  return {
+    openings: onAny.length > 0 ? [ANY] : [...byOpening.keys()],
+    fitting: (word = '.') => byOpening.get(openingOf(word)) ?? onAny,
   };
+}
+
+/** The longest match of several. */
+export function either(branches: Step[]): Step {
+  const {openings, fitting} = sortedByOpening(branches);
 
   return {
-    openings: onAny ? [ANY] : [...byOpening.keys()],
+    openings,
     match(words, at) {
-      const onWord = byOpening.get(openingOf(words[at] ?? '.'));
-      return Math.max(
-        onWord ? longest(onWord, words, at) : NO_MATCH,
-        onAny ? longest(onAny, words, at) : NO_MATCH,
-      );
+      const candidates = fitting(words[at]);
+      let best = NO_MATCH;
+      // By index, because an interpreter pays for an iterator even over nothing.
+      for (let index = 0; index < candidates.length; index += 1) {
+        best = Math.max(best, candidates[index]!.match(words, at));
+      }
+      return best;
     },
   };
 }

@@ -192,6 +192,7 @@ export function tellsAStory(mentionsAt: Mention[][]): boolean {
   return Object.values(STORIES).some(({about, beside, unless, within}) =>
     mentionsAt.some(
       (mentions, at) =>
+        mentions.length > 0 &&
         weigh(mentions, about) > TRACE &&
         weigh(around(at, within), {...about, ...beside}) -
           weigh(around(at, EXPLAINED_WITHIN), unless) >=
