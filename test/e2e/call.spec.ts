@@ -60,7 +60,14 @@ test('acceptance 6: nine minutes before a session, Join is enabled and each pers
   await elena.button('Entrar ahora').click();
   await expect(elena.text('Esperando a Sara Quintero')).toBeVisible();
   await expect(elena.text(/Empieza en \d min/)).toBeVisible();
+  // Sara presses Join before her token has come, so nothing was got ready.
+  const admit = await sara.holdRequests(/issueVideoToken/);
   await joinCall(sara);
+  await expect(sara.button('Entrar ahora')).toHaveAttribute(
+    'aria-busy',
+    'true',
+  );
+  admit();
   await expectBothSee();
 
   await test.step('each is told of the other’s microphone and camera', async () => {
@@ -174,8 +181,8 @@ test('a call survives a killed app, a poor connection, and a dropped one after m
     await expect(sara.text('Elena Paz pasó a solo audio')).toBeVisible();
     const sent = ({page}) =>
       page.evaluate(() =>
-        window.connections
-          .at(-1)
+        window
+          .callConnection()
           .getSenders()
           .flatMap(({track}) => track?.kind ?? []),
       );

@@ -5,6 +5,8 @@ export const observeMedia = ({page}) =>
   page.evaluate(() => {
     window.connections = [];
     window.captured = [];
+    window.callConnection = () =>
+      window.connections.findLast(each => each.connectionState !== 'closed');
     window.RTCPeerConnection = new Proxy(window.RTCPeerConnection, {
       construct(Connection, args) {
         window.connections.push(new Connection(...args));
@@ -34,7 +36,7 @@ export async function joinCall(phone) {
 
 export const statistics = ({page}) =>
   page.evaluate(async () => [
-    ...((await window.connections.at(-1)?.getStats())?.values() ?? []),
+    ...((await window.callConnection()?.getStats())?.values() ?? []),
   ]);
 
 async function expectGrowing(phone, kind, field) {

@@ -63,6 +63,11 @@ function newRoom() {
       present.delete(person);
     },
     async join(side) {
+      const person = await this.prepare(side);
+      person.meeting.enter();
+      return person;
+    },
+    async prepare(side) {
       const media = new LocalMedia(fakeHardware());
       const person = {side, media, unsent: [], interruptions: []};
       person.meeting = new Meeting({
@@ -224,6 +229,39 @@ test.each([
     ]);
   },
 );
+
+test('nothing is sent before Join, which sends the latest offer and presence alone', async () => {
+  const room = newRoom();
+  const waiting = await room.join('therapist');
+  const checking = await room.prepare('patient');
+  const turnedBack = await room.prepare('patient');
+  checking.media.setMuted(true);
+  // The other person's key changes, so the offer is made again.
+  checking.listener.onReady();
+  turnedBack.meeting.leave();
+  await room.settle();
+  expect(room.signals().filter(sent => sent.startsWith('patient'))).toEqual([]);
+  expect(turnedBack.connection.connectionState).toBe('closed');
+
+  checking.meeting.enter();
+
+  expect(checking.unsent.map(({body}) => body.type).join(' ')).toBe(
+    'offer presence candidate candidate candidate',
+  );
+  await room.settle();
+  expectPaired(waiting, checking);
+  expect(waiting.meeting.state.get().other.muted).toBe(true);
+});
+
+test('a failure before Join is told only to someone who then enters', async () => {
+  const checking = await newRoom().prepare('patient');
+
+  checking.listener.onFailure(new Error('permission-denied'));
+  expect(checking).toMatchObject({interruptions: [], meeting: {isOver: true}});
+
+  checking.meeting.enter();
+  expect(checking).toMatchObject({interruptions: ['failed'], unsent: []});
+});
 
 test('a visit goes on hearing once its arrival is too old to be listed', () => {
   const newsIn = newsAfter('b');

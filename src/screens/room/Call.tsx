@@ -1,16 +1,13 @@
 import {usePreventRemove} from '@react-navigation/native';
-import {useEffect, useState, type ReactNode} from 'react';
+import {useEffect, useState, useSyncExternalStore, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../domain/booking/booking';
 import {roomRefusal} from '../../../domain/call/room';
 import {SECOND} from '../../../domain/time';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Screen} from '../../components/Screen';
-import {useServices} from '../../context/ServicesContext';
-import {i18n} from '../../i18n';
 import type {LocalMedia} from '../../services/call/localMedia';
-import {WAITING} from '../../services/call/meeting';
-import {enterRoom, type Admission} from '../../services/call/room';
+import type {Stay} from '../../services/call/room';
 import {stayActive} from '../../utils/idleness';
 import {useNow} from '../../utils/useNow';
 import {KeyChangeNotice} from '../keys/KeyChangeNotice';
@@ -24,7 +21,7 @@ interface CallProps {
   booking: Booking;
   peer: {id: string; name: string};
   media: LocalMedia;
-  admission: Admission;
+  stay: Stay;
   /** A therapist's way to the patient's emergency details. */
   emergency: ReactNode;
   onEnd(ending: Ending): void;
@@ -34,29 +31,17 @@ export function Call({
   booking,
   peer,
   media,
-  admission,
+  stay,
   emergency,
   onEnd,
 }: CallProps) {
   const {t} = useTranslation();
-  const services = useServices();
+  const {admission} = stay;
   const now = useNow(5 * SECOND) + admission.clockOffset;
-  const [meeting, setMeeting] = useState(WAITING);
+  const meeting = useSyncExternalStore(stay.state.watch, stay.state.get);
   const [leaving, setLeaving] = useState(false);
   const {name} = peer;
   const hangUp = () => onEnd({reason: 'hungUp'});
-
-  useEffect(
-    () =>
-      enterRoom(services, {
-        admission,
-        media,
-        notice: i18n.t('call.underWay'),
-        onChange: setMeeting,
-        onInterrupted: onEnd,
-      }),
-    [services, admission, media, onEnd],
-  );
 
   // Nothing cuts a call under way, but nobody is left waiting in a room that the other can no longer enter.
   const alone = meeting.phase === 'waiting' || meeting.phase === 'left';

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import Mic from 'lucide-react-native/icons/mic';
 import Video from 'lucide-react-native/icons/video';
-import {useEffect, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Booking} from '../../../domain/booking/booking';
@@ -13,8 +13,6 @@ import {IconLine} from '../../components/IconLine';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import type {LocalMedia} from '../../services/call/localMedia';
-import {isFresh, type Admission} from '../../services/call/room';
-import {useAdmissionMutation} from '../../store/call';
 import {useOnline} from '../../store/store';
 import {describeFailure} from '../../utils/toast';
 import {useFormat} from '../../utils/useFormat';
@@ -32,7 +30,8 @@ interface LobbyProps {
   media: LocalMedia;
   /** Null for the patient, who gets the way to change their details. */
   emergency: ReactNode;
-  onAdmitted(admission: Admission): void;
+  request: {isLoading: boolean; error?: unknown};
+  onJoin(): unknown;
 }
 
 /** The check of camera and microphone before joining. */
@@ -41,30 +40,16 @@ export function Lobby({
   peer,
   media,
   emergency,
-  onAdmitted,
+  request,
+  onJoin,
 }: LobbyProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const online = useOnline();
   const {asked, microphone, camera, muted, obstacles} = useMediaState(media);
-  const [requestAdmission, request] = useAdmissionMutation();
-  const [requestEarly, {data: early}] = useAdmissionMutation();
   const blocked = obstacles.microphone ? 'microphone' : 'camera';
   const obstacle = obstacles[blocked];
   const withVideo = camera !== null || !asked;
-
-  // Asked for during the check, so that Join seldom waits for it. The other person learns nothing from it.
-  useEffect(() => {
-    requestEarly(booking);
-  }, [requestEarly, booking]);
-
-  const join = async () => {
-    const admission =
-      early && isFresh(early) ? early : (await requestAdmission(booking)).data;
-    if (admission) {
-      onAdmitted(admission);
-    }
-  };
 
   return (
     <Screen
@@ -72,7 +57,7 @@ export function Lobby({
       footer={
         !obstacles.microphone && (
           <>
-            {request.error && (
+            {request.error !== undefined && (
               <Banner tone="danger" text={describeFailure(request.error)} />
             )}
             <Button
@@ -82,7 +67,7 @@ export function Lobby({
               )}
               busy={request.isLoading}
               disabled={!asked || !online}
-              onPress={join}
+              onPress={onJoin}
             />
           </>
         )

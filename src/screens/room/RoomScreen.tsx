@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {otherParty, type Booking} from '../../../domain/booking/booking';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
-import type {Admission} from '../../services/call/room';
 import {useBookingQuery} from '../../store/sessions';
 import {useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
@@ -15,6 +14,7 @@ import {CallEnded, type Ending} from './CallEnded';
 import {EmergencyButton} from './EmergencyButton';
 import {Lobby} from './Lobby';
 import {useLocalMedia} from './useLocalMedia';
+import {useStay} from './useStay';
 
 interface VisitProps {
   booking: Booking;
@@ -26,13 +26,13 @@ interface VisitProps {
 function Visit({booking, emergency, onEnd}: VisitProps) {
   const media = useLocalMedia();
   const peer = otherParty(booking, useUser().id);
-  const [admission, setAdmission] = useState<Admission>();
+  const {stay, join, request} = useStay(booking, media, onEnd);
   const shared = {booking, media, peer, emergency};
 
-  return admission ? (
-    <Call {...shared} admission={admission} onEnd={onEnd} />
+  return stay ? (
+    <Call {...shared} stay={stay} onEnd={onEnd} />
   ) : (
-    <Lobby {...shared} onAdmitted={setAdmission} />
+    <Lobby {...shared} request={request} onJoin={join} />
   );
 }
 

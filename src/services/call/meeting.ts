@@ -1,5 +1,5 @@
 import {v4 as uuid} from 'uuid';
-import type {Presence, Signal} from '../../../domain/call/signal';
+import type {Negotiation, Presence, Signal} from '../../../domain/call/signal';
 import {observable} from '../vault/observable';
 import {isArrival} from './arrival';
 import type {Connection, Track} from './device';
@@ -41,11 +41,12 @@ interface MeetingOptions {
 
 const ALONE = {other: null, video: null, poor: false};
 
-export const WAITING: MeetingState = {phase: 'waiting', ...ALONE};
+const WAITING: MeetingState = {phase: 'waiting', ...ALONE};
 
 /**
  * One person's stay in a room. It keeps a link to the other's latest visit.
- * Whoever arrives brings an offer, and whoever was there answers it.
+ * Whoever arrives brings an offer, and whoever was there answers it. The offer
+ * is made at once, but nothing leaves the phone until `enter`.
  */
 export class Meeting {
   readonly state = observable(WAITING);
@@ -57,6 +58,9 @@ export class Meeting {
   private link: Link | null = null;
   private peer: {visit: string; stopMeter(): void} | null = null;
   private toldPresence = '';
+  /** What `enter` will send. Null once it has. */
+  private held: Negotiation[] | null = [];
+  private interruption?: Interruption;
   private hasLeft = false;
 
   constructor(options: MeetingOptions) {
@@ -71,11 +75,26 @@ export class Meeting {
     ];
   }
 
+  get isOver(): boolean {
+    return this.hasLeft;
+  }
+
+  enter(): void {
+    const held = this.held ?? [];
+    this.held = null;
+    if (this.interruption) {
+      this.options.onInterrupted(this.interruption);
+    }
+    held.forEach(message => this.negotiate(message));
+  }
+
   leave(): void {
     if (!this.hasLeft) {
       this.hasLeft = true;
       this.stops.forEach(stop => stop());
-      this.send({type: 'goodbye'});
+      if (!this.held) {
+        this.send({type: 'goodbye'});
+      }
       this.dropLink();
     }
   }
@@ -133,13 +152,7 @@ export class Meeting {
       connection: this.options.connect(),
       offers,
       outgoing: this.outgoing(),
-      send: message => {
-        this.send(message);
-        // Right behind the first description, so that one write carries both.
-        if (!this.toldPresence) {
-          this.tellPresence();
-        }
-      },
+      send: message => this.negotiate(message),
       onConnected: connected => {
         if (connected) {
           this.update({phase: 'connected', video: link.incoming('video')});
@@ -168,6 +181,7 @@ export class Meeting {
     this.link = null;
     this.peer = null;
     this.toldPresence = '';
+    this.held &&= [];
   }
 
   private presence(): Presence {
@@ -198,6 +212,18 @@ export class Meeting {
     }
   }
 
+  private negotiate(message: Negotiation): void {
+    if (this.held) {
+      this.held.push(message);
+      return;
+    }
+    this.send(message);
+    // Right behind the first description, so that one write carries both.
+    if (!this.toldPresence) {
+      this.tellPresence();
+    }
+  }
+
   private send(body: Signal['body']): void {
     this.options.signalling
       .send({from: this.visit, to: this.peer?.visit ?? null, body})
@@ -214,7 +240,10 @@ export class Meeting {
   private interrupt(interruption: Interruption): void {
     if (!this.hasLeft) {
       this.leave();
-      this.options.onInterrupted(interruption);
+      this.interruption = interruption;
+      if (!this.held) {
+        this.options.onInterrupted(interruption);
+      }
     }
   }
 }

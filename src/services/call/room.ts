@@ -9,7 +9,7 @@ import {callServer, currentUserId} from '../backend';
 import type {Services} from '../services';
 import {keepCheckingIn} from './checkIns';
 import type {LocalMedia} from './localMedia';
-import {Meeting, type Interruption, type MeetingState} from './meeting';
+import {Meeting, type Interruption} from './meeting';
 import {roomSignalling} from './signalling';
 
 /** The server's leave to enter a session's room. */
@@ -31,23 +31,31 @@ export async function requestAdmission(
 }
 
 /** An older one is asked for again, since the server may now refuse it. */
-export const isFresh = ({token, clockOffset}: Admission): boolean =>
+const isFresh = ({token, clockOffset}: Admission): boolean =>
   Math.abs(Date.now() + clockOffset - token.issuedAt) < MINUTE;
 
-interface Stay {
+interface StayOptions {
   admission: Admission;
   media: LocalMedia;
   /** What the system shows while the call goes on out of sight. */
   notice: string;
-  onChange(state: MeetingState): void;
   onInterrupted(interruption: Interruption): void;
 }
 
-/** Enters the room, and returns the way to leave it. */
-export function enterRoom(
+export interface Stay {
+  admission: Admission;
+  state: Meeting['state'];
+  canEnter(): boolean;
+  /** Entering again does nothing. */
+  enter(): void;
+  leave(): void;
+}
+
+/** Does all that joining needs and that the other person cannot notice: the key, the offer and its addresses. */
+export function prepareStay(
   services: Services,
-  {admission, media, notice, onChange, onInterrupted}: Stay,
-): () => void {
+  {admission, media, notice, onInterrupted}: StayOptions,
+): Stay {
   const {backend, callDevice} = services;
   const {booking, token, clockOffset} = admission;
   const {iceServers, iceTransportPolicy} = token;
@@ -66,17 +74,36 @@ export function enterRoom(
       }),
     onInterrupted,
   });
-  const stops = [
-    meeting.state.watch(onChange),
-    keepCheckingIn({
-      meeting,
-      startAt: booking.startAt,
-      serverNow: () => Date.now() + clockOffset,
-      checkIn: connected =>
-        callServer(backend, checkInCall, {bookingId: booking.id, connected}),
-    }),
-    () => meeting.leave(),
-    callDevice.enterCallMode(notice),
-  ];
-  return () => stops.forEach(stop => stop());
+  const stops: (() => void)[] = [];
+  let atTheDoor = true;
+
+  return {
+    admission,
+    state: meeting.state,
+    canEnter: () => isFresh(admission) && !meeting.isOver,
+    enter() {
+      if (atTheDoor) {
+        atTheDoor = false;
+        meeting.enter();
+        stops.push(
+          keepCheckingIn({
+            meeting,
+            startAt: booking.startAt,
+            serverNow: () => Date.now() + clockOffset,
+            checkIn: connected =>
+              callServer(backend, checkInCall, {
+                bookingId: booking.id,
+                connected,
+              }),
+          }),
+          callDevice.enterCallMode(notice),
+        );
+      }
+    },
+    leave() {
+      atTheDoor = false;
+      meeting.leave();
+      stops.splice(0).forEach(stop => stop());
+    },
+  };
 }
