@@ -1,8 +1,8 @@
-import {useEffect, useState} from 'react';
+import {startTransition, useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {MINUTE} from '../../domain/time';
 
-/** The time, renewed on each whole `step` of the clock and whenever the app comes back. */
+/** The time, renewed on each whole `step` of the clock, also one that passed while the app slept. */
 export function useNow(step = MINUTE): number {
   const [now, setNow] = useState(Date.now);
 
@@ -10,7 +10,10 @@ export function useNow(step = MINUTE): number {
     let timer: ReturnType<typeof setTimeout>;
     const tick = () => {
       const time = Date.now();
-      setNow(time);
+      if (Math.floor(time / step) !== Math.floor(now / step)) {
+        // Every mounted screen redraws at once, which must not hold up a tap or a key.
+        startTransition(() => setNow(time));
+      }
       clearTimeout(timer);
       timer = setTimeout(tick, step - (time % step));
     };
@@ -20,7 +23,7 @@ export function useNow(step = MINUTE): number {
       clearTimeout(timer);
       waking.remove();
     };
-  }, [step]);
+  }, [step, now]);
 
   return now;
 }
