@@ -29,7 +29,55 @@ function refuse(failure: unknown): never {
   );
 }
 
-/** A token that this replaces is not revoked: Google would end the new one with it. */
+/** Left behind, they would no longer follow a cancellation. */
+async function removeUpcomingEvents(
+  {calendar, now}: Context,
+  {refreshToken, externalCalendarId}: Connection,
+): Promise<void> {
+  if (externalCalendarId) {
+    const account = await calendar.open(refreshToken);
+    const events = await account.listEvents(externalCalendarId, now());
+    for (const {id} of events ?? []) {
+      await account.deleteEvent(externalCalendarId, id);
+    }
+  }
+}
+
+/**
+ * Clears and revokes the linked account if a new token is another account's, which it is
+ * when only the old token can see our calendar. Revoking the same account's would end the new token too.
+ */
+async function leaveFormerAccount(
+  context: Context,
+  former: Connection,
+  refreshToken: string,
+): Promise<void> {
+  const {calendar, now} = context;
+  const {externalCalendarId} = former;
+  if (!externalCalendarId) {
+    return;
+  }
+  const seesCalendar = async (token: string) =>
+    (await (
+      await calendar.open(token)
+    ).listEvents(externalCalendarId, now())) !== null;
+  try {
+    if (
+      !(await seesCalendar(refreshToken)) &&
+      (await seesCalendar(former.refreshToken))
+    ) {
+      await removeUpcomingEvents(context, former);
+      await calendar.revoke(former.refreshToken);
+    }
+  } catch (failure) {
+    // An account that is already out of our reach must not keep anyone from leaving it.
+    if (!former.failure && Object(failure).problem !== 'accessLost') {
+      refuse(failure);
+    }
+    logFailure('leaveFormerAccount', failure);
+  }
+}
+
 export const connectCalendar = handle(
   connectCalendarCall,
   async (context, {id}, {serverAuthCode}) => {
@@ -42,6 +90,10 @@ export const connectCalendar = handle(
     }
     if (!refreshToken) {
       throw new Refusal('calendarNotGranted');
+    }
+    const former = await readConnection(context, id);
+    if (former) {
+      await leaveFormerAccount(context, former, refreshToken);
     }
     await db.runTransaction(async transaction => {
       const token = await transaction.get(calendarTokens(db).doc(id));
@@ -69,20 +121,6 @@ export const connectCalendar = handle(
     return null;
   },
 );
-
-/** Left behind, they would no longer follow a cancellation. */
-async function removeUpcomingEvents(
-  {calendar, now}: Context,
-  {refreshToken, externalCalendarId}: Connection,
-): Promise<void> {
-  if (externalCalendarId) {
-    const account = await calendar.open(refreshToken);
-    const events = await account.listEvents(externalCalendarId, now());
-    for (const {id} of events ?? []) {
-      await account.deleteEvent(externalCalendarId, id);
-    }
-  }
-}
 
 /** The token is forgotten only once Google has revoked it. */
 export async function unlinkCalendar(
