@@ -36,7 +36,8 @@ export interface Booking {
   roomName: string;
   holdExpiresAt: number | null;
   attendance: Attendance;
-  cancellation?: {by: Side; at: number};
+  /** By the `processor` when the payment was refunded or disputed there. */
+  cancellation?: {by: Side | 'processor'; at: number};
   proposal?: Proposal;
   /** Its latest move, and how many it has had. */
   move?: {from: number; at: number; count: number};

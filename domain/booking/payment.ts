@@ -28,18 +28,36 @@ export interface Payment extends Pick<Booking, 'plan'> {
   pinned: boolean;
   createdAt: number;
   paidAt: number | null;
-  /** Always of the whole amount. `attempt` rises when the operator retries a failed one. */
+  /** The refund that our rules give, of all that has not gone back yet. `attempt` rises when the operator retries a failed one. */
   refund: {status: RefundStatus; attempt: number} | null;
-  /** Where the therapist's share is. Null until they have earned it. */
+  /** What has gone back to the card or is on its way, by anyone's refund or by a dispute. */
+  returnedMinor?: number;
+  /** Null again once a dispute is won. */
+  dispute?: 'open' | 'lost' | null;
+  /** Where the therapist's share is. Null until they have earned it, and `owed` again if it changes after a transfer. */
   share: 'owed' | 'batched' | 'paid' | null;
+  /** How much of the share is in transfers of each status. Without it, `share` speaks for the whole. */
+  transferredMinor?: {pending: number; paid: number};
   receiptNumber: string | null;
   /** When the sweep next settles this payment, and next mails its receipt. Null with nothing left to do. */
   settleAt: number | null;
   mailReceiptAt: number | null;
 }
 
+export const REFUND_OWED: Payment['refund'] = {status: 'owed', attempt: 1};
+
+/** What the patient has got back or will. A refund of ours counts from when it is owed. */
+export const returnedOf = (payment: Payment): number =>
+  payment.refund ? payment.amountMinor : (payment.returnedMinor ?? 0);
+
 export type PaymentStanding =
-  'paid' | 'refundPending' | 'refunded' | 'refundFailed';
+  | 'paid'
+  | 'refundPending'
+  | 'refunded'
+  | 'partlyRefunded'
+  | 'refundFailed'
+  | 'disputed'
+  | 'chargedBack';
 
 const STANDINGS: Record<RefundStatus, PaymentStanding> = {
   owed: 'refundPending',
@@ -49,5 +67,16 @@ const STANDINGS: Record<RefundStatus, PaymentStanding> = {
 };
 
 /** A charged payment's state, as the patient is told it. */
-export const standingOf = ({refund}: Payment): PaymentStanding =>
-  refund ? STANDINGS[refund.status] : 'paid';
+export function standingOf(payment: Payment): PaymentStanding {
+  const {status, refund, dispute, returnedMinor, amountMinor} = payment;
+  if (dispute) {
+    return dispute === 'open' ? 'disputed' : 'chargedBack';
+  }
+  if (refund) {
+    return STANDINGS[refund.status];
+  }
+  if (returnedMinor === amountMinor) {
+    return status === 'refunded' ? 'refunded' : 'refundPending';
+  }
+  return returnedMinor ? 'partlyRefunded' : 'paid';
+}

@@ -1,15 +1,17 @@
-import type {Payment} from '../booking/payment';
+import {returnedOf, type Payment} from '../booking/payment';
 import type {Currency} from '../money';
 
 export const NO_FIGURES = {
-  /** Paid for and not refunded. */
+  /** Paid for and not wholly refunded. */
   sessions: 0,
   grossMinor: 0,
+  /** With what disputes hold or have taken. */
   refundsMinor: 0,
   feeMinor: 0,
   /** Gross less refunds and the fee. The next three add up to it. */
   netMinor: 0,
   upcomingMinor: 0,
+  /** Below zero when money went back after it was paid out. */
   owedMinor: 0,
   paidOutMinor: 0,
 };
@@ -29,26 +31,73 @@ export interface MonthEarnings extends Figures {
 export const earningsIdOf = ({therapistId, month, currency}: Period): string =>
   `${therapistId}_${month}_${currency}`;
 
-/** What one payment adds to its month. A refund counts from when it is owed, and carries no fee. */
+/** The therapist's share when nothing goes back. */
+export const wholeShareOf = (payment: Payment): number =>
+  payment.amountMinor - payment.platformFeeMinor;
+
+const transferredOf = (payment: Payment) =>
+  payment.transferredMinor ?? {
+    pending: payment.share === 'batched' ? wholeShareOf(payment) : 0,
+    paid: payment.share === 'paid' ? wholeShareOf(payment) : 0,
+  };
+
+/** What one payment adds to its month. Money that goes back carries no fee. */
 export function figuresOf(payment: Payment): Figures {
   const {amountMinor, platformFeeMinor, share} = payment;
   if (payment.paidAt === null) {
     return NO_FIGURES;
   }
-  if (payment.refund) {
-    return {...NO_FIGURES, grossMinor: amountMinor, refundsMinor: amountMinor};
-  }
-  const netMinor = amountMinor - platformFeeMinor;
+  const refundsMinor = returnedOf(payment);
+  const keptMinor = amountMinor - refundsMinor;
+  const feeMinor = Math.floor((platformFeeMinor * keptMinor) / amountMinor);
+  const netMinor = keptMinor - feeMinor;
+  const paidOutMinor = transferredOf(payment).paid;
   return {
-    sessions: 1,
+    sessions: keptMinor > 0 ? 1 : 0,
     grossMinor: amountMinor,
-    refundsMinor: 0,
-    feeMinor: platformFeeMinor,
+    refundsMinor,
+    feeMinor,
     netMinor,
     upcomingMinor: share === null ? netMinor : 0,
-    owedMinor: share === 'owed' || share === 'batched' ? netMinor : 0,
-    paidOutMinor: share === 'paid' ? netMinor : 0,
+    owedMinor: share === null ? 0 : netMinor - paidOutMinor,
+    paidOutMinor,
   };
+}
+
+/** What an earned payment adds to its therapist's next transfer, or takes off it. */
+export function balanceOf(payment: Payment): number {
+  const {pending, paid} = transferredOf(payment);
+  return figuresOf(payment).netMinor - pending - paid;
+}
+
+/** Where an earned share is, once these amounts are added to its transfers. */
+export function shareAfter(
+  payment: Payment,
+  {pending = 0, paid = 0} = {},
+): Pick<Payment, 'share' | 'transferredMinor'> {
+  const before = transferredOf(payment);
+  const transferredMinor = {
+    pending: before.pending + pending,
+    paid: before.paid + paid,
+  };
+  const sent = transferredMinor.pending === 0 ? 'paid' : 'batched';
+  return {
+    share: balanceOf({...payment, transferredMinor}) === 0 ? sent : 'owed',
+    transferredMinor,
+  };
+}
+
+/** A share's state, as the therapist is told it. */
+export function shareStandingOf(payment: Payment) {
+  if (payment.dispute === 'open' && !payment.refund) {
+    return 'disputed';
+  }
+  if (balanceOf(payment) < 0) {
+    return 'overpaid';
+  }
+  return returnedOf(payment) === payment.amountMinor
+    ? 'returned'
+    : (payment.share ?? 'upcoming');
 }
 
 /** `2027-02`, from a calendar date. */

@@ -8,6 +8,8 @@ export interface Payout {
   amountMinor: number;
   currency: Currency;
   paymentIds: string[];
+  /** What each of those payments adds, or takes off. Without it, each adds its whole share. */
+  partsMinor?: number[];
   status: 'pending' | 'paid' | 'bounced';
   /** The account as it was when the batch was gathered, still encrypted. */
   encryptedAccount: string;

@@ -6,6 +6,8 @@ import {checkIn} from '../../functions/src/call/checkIn';
 import {gatherBatch} from '../../functions/src/earnings/gatherPayouts';
 import {markPayouts} from '../../functions/src/earnings/markPayouts';
 import {advancePlans} from '../../functions/src/plans';
+import {OUTSIDE} from './outside';
+import {any, recent} from './picks';
 
 /** Few enough for patients to fight over, on both sides of the 24-hour line, and where plans begin. */
 const PLAN_HOURS = [49, 50, 51];
@@ -14,9 +16,6 @@ const HOURS_AHEAD = [2, 3, 4, 24, 25, 26, ...PLAN_HOURS];
 /** Open all day, with starts on the hour or on the half hour. */
 export const allDay = shifted =>
   weekly([0, 1, 2, 3, 4, 5, 6], shifted ? 0.5 : 0, 24);
-
-const any = (list, pick) => list[pick % list.length];
-const recent = (list, pick) => any(list.slice(-8), pick);
 
 const slotOf = ({world}, therapist, ahead) =>
   (Math.floor(world.clock.now / HOUR) + ahead) * HOUR +
@@ -148,6 +147,7 @@ const PLANS = {
 export const OPERATIONS = {
   ...MOVES,
   ...PLANS,
+  ...OUTSIDE,
   hold: [8, hold],
   book: [
     24,

@@ -37,10 +37,10 @@ runCommand(async () => {
   });
 
   console.table(outcomes);
-  const {bookings, carePlans, intents, refunds, payouts} = books;
+  const {bookings, carePlans, intents, refunds, disputes, payouts} = books;
   const countWith = field => bookings.filter(booking => booking[field]).length;
   console.log(
-    `Checked ${bookings.length} bookings (${countWith('move')} moved, ${countWith('plan')} in ${carePlans.length} plans), ${intents.length} payment intents, ${refunds.length} refunds and ${payouts.length} transfers.`,
+    `Checked ${bookings.length} bookings (${countWith('move')} moved, ${countWith('plan')} in ${carePlans.length} plans), ${intents.length} payment intents, ${refunds.length} refunds, ${disputes.length} disputes and ${payouts.length} transfers.`,
   );
   console.log(
     [

@@ -94,9 +94,9 @@ async function comeToRest(world) {
   await pay.sweep();
   await onBookingEnd.run(world.context);
   await advancePlans.run(world.context);
-  // Only a webhook tells of a refund that fails after it succeeded. The sweep must manage all the rest alone.
-  for (const event of world.standIns.cards.outbox.filter(sent =>
-    sent.includes('refund.failed'),
+  // Only a webhook tells of what began at the processor, or of a refund that fails after it succeeded. The sweep must manage all the rest alone.
+  for (const event of world.standIns.cards.outbox.filter(
+    sent => sent.includes('refund.failed') || !sent.includes('paymentId'),
   )) {
     await pay.deliver(event);
   }

@@ -47,6 +47,7 @@ export const QUERIES = {
   ],
   'functions/src/rights/creditors.ts': [
     'payments: patientId refund.status',
+    'payments: therapistId dispute',
     'payouts: therapistId +markedAt',
   ],
   'functions/src/rights/purge.ts': ['users: +deletedAt'],

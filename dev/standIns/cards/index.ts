@@ -1,7 +1,8 @@
 import {Router, urlencoded, type Request, type RequestHandler} from 'express';
 import {SECOND} from '../../../domain/time';
 import type {StandInOptions} from '../standIn';
-import {ProcessorError, createProcessor} from './processor';
+import {ProcessorError, createProcessor, type Intent} from './processor';
+import {createReversals, type ReversalBooks} from './reversals';
 import {createWebhooks} from './webhooks';
 
 type Ask = Request<{id: string}>;
@@ -29,7 +30,13 @@ const refuse =
 export function cardsStandIn(options: StandInOptions) {
   const {broken} = options;
   const webhooks = createWebhooks(options);
-  const processor = createProcessor(webhooks.announce);
+  const state: ReversalBooks & {intents: Record<string, Intent>} = {
+    intents: {},
+    refunds: [],
+    disputes: [],
+  };
+  const processor = createProcessor(state, webhooks.announce);
+  const reversals = createReversals(state, processor.find, webhooks.announce);
   const replays = new Map<
     string,
     {asked: string; reply: ReturnType<typeof replyTo>}
@@ -72,8 +79,7 @@ export function cardsStandIn(options: StandInOptions) {
   const forCardholder =
     (act: Act): RequestHandler<{id: string}> =>
     (request, response) => {
-      const {client_secret: secret} =
-        processor.state.intents[request.params.id] ?? {};
+      const {client_secret: secret} = state.intents[request.params.id] ?? {};
       const {status, body} = replyTo(
         request,
         secret === request.body.client_secret
@@ -82,6 +88,13 @@ export function cardsStandIn(options: StandInOptions) {
       );
       response.status(status).json(body);
     };
+
+  const listing = (find: (intentId: string) => object[]) =>
+    forServer(({query}) => ({
+      object: 'list',
+      has_more: false,
+      data: find(String(query.payment_intent)),
+    }));
 
   const intent = '/v1/payment_intents/:id';
   const routes = Router()
@@ -124,27 +137,21 @@ export function cardsStandIn(options: StandInOptions) {
         if (broken.has('refundsFail')) {
           throw new ProcessorError(500, 'internal', 'api_error');
         }
-        return processor.refund(body);
+        return reversals.refund(body);
       }),
     )
-    .get(
-      '/v1/refunds',
-      forServer(({query}) => ({
-        object: 'list',
-        has_more: false,
-        data: processor.refundsOf(String(query.payment_intent)),
-      })),
-    );
+    .get('/v1/refunds', listing(reversals.refundsOf))
+    .get('/v1/disputes', listing(reversals.disputesOf));
 
   const later =
     options.functionUrl &&
     setInterval(() => {
-      processor.finishRefunds();
+      reversals.finishRefunds();
       webhooks.deliver();
     }, 30 * SECOND);
 
   return {
-    state: processor.state,
+    state,
     faults: {
       cardsDown: 'The card processor is down',
       cardRepliesLost: 'The card processor acts, but its replies are lost',
@@ -153,7 +160,7 @@ export function cardsStandIn(options: StandInOptions) {
     },
     routes,
     outbox: webhooks.outbox,
-    finishRefunds: processor.finishRefunds,
+    ...reversals,
     close: () => clearInterval(later),
   };
 }

@@ -3,7 +3,7 @@ import type Stripe from 'stripe';
 import {MAX_CHARGE_MINOR} from '../../../domain/money';
 import {TEST_CARDS} from './testCards';
 
-type Intent = Pick<
+export type Intent = Pick<
   Stripe.PaymentIntent,
   | 'id'
   | 'object'
@@ -19,17 +19,7 @@ type Intent = Pick<
   card?: string;
 };
 
-type Refund = Pick<
-  Stripe.Refund,
-  'id' | 'object' | 'amount' | 'currency' | 'metadata' | 'status'
-> & {
-  payment_intent: string;
-};
-
-export type Announce = (
-  type: Stripe.Event.Type,
-  object: Intent | Refund,
-) => void;
+export type Announce = (type: Stripe.Event.Type, object: object) => void;
 
 export class ProcessorError extends Error {
   constructor(
@@ -46,13 +36,11 @@ export const newId = (prefix: string) =>
 
 const LEAST_CHARGE_MINOR = 50;
 
-/** The processor's own books: payment intents, refunds, and the moves that each allows. */
-export function createProcessor(announce: Announce) {
-  const state = {
-    intents: {} as Record<string, Intent>,
-    refunds: [] as Refund[],
-  };
-
+/** Payment intents, and the moves that each allows. */
+export function createProcessor(
+  state: {intents: Record<string, Intent>},
+  announce: Announce,
+) {
   function find(id: string, ...allowed: Intent['status'][]): Intent {
     const intent = Object.hasOwn(state.intents, id) && state.intents[id];
     if (!intent) {
@@ -86,14 +74,9 @@ export function createProcessor(announce: Announce) {
     throw new ProcessorError(402, code, 'card_error');
   }
 
-  const refundsOf = (id: string) =>
-    state.refunds.filter(refund => refund.payment_intent === id).reverse();
-
   return {
-    state,
     find,
     capture,
-    refundsOf,
 
     create(params: Stripe.PaymentIntentCreateParams): Intent {
       const amount = Number(params.amount);
@@ -151,39 +134,7 @@ export function createProcessor(announce: Announce) {
       intent.status = 'canceled';
       return intent;
     },
-
-    refund({payment_intent: id = '', metadata}: Stripe.RefundCreateParams) {
-      const {amount, currency, card} = find(id, 'succeeded');
-      if (refundsOf(id).some(({status}) => status !== 'failed')) {
-        throw new ProcessorError(400, 'charge_already_refunded');
-      }
-      const refund: Refund = {
-        id: newId('re'),
-        object: 'refund',
-        amount,
-        currency,
-        payment_intent: id,
-        metadata: (metadata ?? {}) as Stripe.Metadata,
-        status: card === TEST_CARDS.slowRefund.number ? 'pending' : 'succeeded',
-      };
-      state.refunds.push(refund);
-      return refund;
-    },
-
-    /** The banks' late word: a slow refund arrives, and one to a closed card comes back. */
-    finishRefunds() {
-      for (const refund of state.refunds) {
-        const {card} = find(refund.payment_intent);
-        const status =
-          card === TEST_CARDS.failedRefund.number ? 'failed' : 'succeeded';
-        if (refund.status !== status) {
-          refund.status = status;
-          announce(
-            status === 'failed' ? 'refund.failed' : 'refund.updated',
-            refund,
-          );
-        }
-      }
-    },
   };
 }
+
+export type Processor = ReturnType<typeof createProcessor>;

@@ -16,8 +16,9 @@ import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {endPlansWith} from '../plans/endPlan';
 import {bookings} from './bookings';
-import {closeSession, type Closing} from './closeSession';
+import {closeSession} from './closeSession';
 import {settlePayment} from './settlePayment';
+import type {Closing} from './writeClosing';
 
 export function cancellationBy(
   by: Side,

@@ -1,18 +1,13 @@
 import type {Booking} from '../../../domain/booking/booking';
-import type {Outcome} from '../../../domain/booking/outcome';
-import {hourStateAfter} from '../../../domain/plans/course';
+import {REFUND_OWED} from '../../../domain/booking/payment';
 import {Refusal} from '../../../domain/refusal';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
-import {followInPlan} from '../plans/planSessions';
-import {readHours} from '../scheduling/hours';
 import {bookings} from './bookings';
 import {retryOnConflict} from './conflicts';
 import {changePayment, readPayment} from './payments';
 import {settlePayment} from './settlePayment';
-import {writeInterval} from './takeInterval';
-
-export type Closing = Outcome & Pick<Booking, 'cancellation'>;
+import {writeClosing, type Closing} from './writeClosing';
 
 /**
  * Ends a session in one write: its status, its slot, and who gets the money.
@@ -36,20 +31,15 @@ export async function closeSession(
       return read.payment.refund?.status === 'owed';
     }
 
-    const {refund, ...changes} = closing;
     const batch = changePayment(
       db,
       read,
-      refund
-        ? {refund: {status: 'owed', attempt: 1}, settleAt: now()}
-        : {share: 'owed'},
-    ).update(stored.ref, changes, {lastUpdateTime: stored.updateTime});
-    const hours = await readHours(db, booking.therapistId);
-    const state = hourStateAfter(closing);
-    const reserved = await followInPlan(context, batch, hours, booking, state);
-    writeInterval(batch, hours.schedule, id, null, now(), reserved);
+      closing.refund ? {refund: REFUND_OWED, settleAt: now()} : {share: 'owed'},
+    );
+    const lastUpdateTime = stored.updateTime;
+    await writeClosing(context, batch, {booking, lastUpdateTime}, closing);
     await batch.commit();
-    return refund;
+    return closing.refund;
   });
 
   if (owesRefund) {

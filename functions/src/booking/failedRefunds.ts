@@ -12,9 +12,15 @@ export const listFailedRefunds: Command = {
       .where('refund.status', '==', 'failed')
       .get();
     const lines = docs.map(document => {
-      const {id, amountMinor, currency, providerRef, patientId} =
-        document.data();
-      return `${id}: ${plainAmount(amountMinor, currency)} ${currency}, charge ${providerRef}, patient ${patientId}`;
+      const {
+        id,
+        amountMinor,
+        returnedMinor = 0,
+        currency,
+        providerRef,
+        patientId,
+      } = document.data();
+      return `${id}: ${plainAmount(amountMinor - returnedMinor, currency)} ${currency}, charge ${providerRef}, patient ${patientId}`;
     });
     return lines.join('\n') || 'No refund has failed.';
   },

@@ -8,7 +8,7 @@ import {
   type PaymentAsRead,
 } from './payments';
 import {advanceCheckout} from './settleCheckout';
-import {advanceRefund} from './settleRefund';
+import {advanceReversals} from './settleReversals';
 
 /** More than any payment needs. It stops a loop against a processor that never moves. */
 const MOST_STEPS = 12;
@@ -31,31 +31,47 @@ async function tidyFailure({db, cards}: Context, read: PaymentAsRead) {
   return true;
 }
 
-function advance(context: Context, read: PaymentAsRead, release: boolean) {
-  switch (read.payment.status) {
+interface Occasion {
+  /** Gives up a hold that is still unpaid. */
+  release?: boolean;
+  /** The processor has sent word of this payment. */
+  notified?: boolean;
+}
+
+function advance(
+  context: Context,
+  read: PaymentAsRead,
+  {release = false, notified = false}: Occasion,
+) {
+  const {status, refund, returnedMinor} = read.payment;
+  switch (status) {
     case 'pending':
       return advanceCheckout(context, read, release);
     case 'failed':
       return tidyFailure(context, read);
     default:
-      return advanceRefund(context, read);
+      // A checkout that has just been confirmed does not wait to hear that nothing went back.
+      return (
+        (notified || refund !== null || returnedMinor !== undefined) &&
+        advanceReversals(context, read)
+      );
   }
 }
 
 /**
  * Takes a payment as far as it can go, from what the processor says now. The
  * app, the webhook and the sweep all call it: any number may run at once, and
- * any may stop after any step. `release` gives up a hold that is still unpaid.
+ * any may stop after any step.
  */
 export async function settlePayment(
   context: Context,
   id: string,
-  {release = false} = {},
+  occasion: Occasion = {},
 ): Promise<Payment | undefined> {
   for (let step = 0; step < MOST_STEPS; step++) {
     const {payment, moved} = await retryOnConflict(async () => {
       const read = await readPayment(context.db, id);
-      return {...read, moved: read && (await advance(context, read, release))};
+      return {...read, moved: read && (await advance(context, read, occasion))};
     });
     if (!moved) {
       return payment;

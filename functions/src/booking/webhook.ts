@@ -7,7 +7,7 @@ export const paymentWebhook: Webhook = {
   async run(context, request) {
     const paymentId = await context.cards.paymentIdOfWebhook(request);
     if (paymentId) {
-      await settlePayment(context, paymentId);
+      await settlePayment(context, paymentId, {notified: true});
     }
   },
 };

@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 import {writeFile} from 'node:fs/promises';
 import {toCsv} from '../../../domain/csv';
-import {figuresOf} from '../../../domain/earnings/ledger';
+import {balanceOf, shareAfter} from '../../../domain/earnings/ledger';
 import type {Payout} from '../../../domain/earnings/payout';
 import {idSchema} from '../../../domain/id';
 import {plainAmount} from '../../../domain/money';
@@ -21,7 +21,7 @@ type Payee = Pick<Payout, 'therapistId' | 'currency'>;
 const referenceOf = (batch: string, {therapistId, currency}: Payee) =>
   `AM${createHash('sha256').update(`${batch}/${therapistId}/${currency}`).digest('hex').slice(0, 16).toUpperCase()}`;
 
-/** The transfer and its sessions change in one write, so no session can be in two transfers. */
+/** The transfer and its sessions change in one write, so no share can be sent twice. */
 async function addTransfer(
   {db, now}: Context,
   name: string,
@@ -40,16 +40,20 @@ async function addTransfer(
       .get(),
   ]);
   const {closed = true, transfers = 0} = open.data() ?? {};
-  if (closed || transfer.exists || owed.empty) {
+  const partsMinor = owed.docs.map(session => balanceOf(session.data()));
+  const amountMinor = partsMinor.reduce((sum, part) => sum + part, 0);
+  // What was paid out too much waits until there are earnings to take it from.
+  if (closed || transfer.exists || amountMinor <= 0) {
     return;
   }
 
   const batch = db.batch();
   for (const session of owed.docs) {
+    const payment = session.data();
     changePayment(
       db,
-      {payment: session.data(), lastUpdateTime: session.updateTime},
-      {share: 'batched'},
+      {payment, lastUpdateTime: session.updateTime},
+      shareAfter(payment, {pending: balanceOf(payment)}),
       batch,
     );
   }
@@ -64,11 +68,9 @@ async function addTransfer(
       batch: name,
       therapistId,
       currency,
-      amountMinor: owed.docs.reduce(
-        (sum, session) => sum + figuresOf(session.data()).netMinor,
-        0,
-      ),
+      amountMinor,
       paymentIds: owed.docs.map(({id}) => id),
+      partsMinor,
       status: 'pending',
       encryptedAccount,
       createdAt: now(),

@@ -1,3 +1,4 @@
+import {shareAfter, wholeShareOf} from '../../../domain/earnings/ledger';
 import {retryOnConflict} from '../booking/conflicts';
 import {changePayment, readPayment} from '../booking/payments';
 import type {Command} from '../core/area';
@@ -29,13 +30,15 @@ async function markTransfer({db, now}: Context, id: string, status: Mark) {
   const sessions = await Promise.all(
     transfer.paymentIds.map(paymentId => readPayment(db, paymentId)),
   );
-  for (const read of sessions.filter(session => session !== undefined)) {
-    changePayment(
-      db,
-      read,
-      {share: status === 'paid' ? 'paid' : 'owed'},
-      batch,
-    );
+  for (const [index, read] of sessions.entries()) {
+    if (read) {
+      const part = transfer.partsMinor?.[index] ?? wholeShareOf(read.payment);
+      const moved =
+        status === 'paid'
+          ? {pending: -part, paid: part}
+          : {[transfer.status]: -part};
+      changePayment(db, read, shareAfter(read.payment, moved), batch);
+    }
   }
   const details = await payoutDetails(db).doc(transfer.therapistId).get();
   if (

@@ -1,5 +1,6 @@
 import type {IncomingHttpHeaders} from 'node:http';
-import type {Payment, RefundStatus} from '../../../domain/booking/payment';
+import type {Payment} from '../../../domain/booking/payment';
+import type {Reversal} from '../../../domain/booking/reversals';
 
 export interface Charge {
   ref: string;
@@ -8,8 +9,6 @@ export interface Charge {
   /** `open` is waiting for a card, for 3-D Secure or for the bank. */
   state: 'open' | 'declined' | 'authorised' | 'captured' | 'cancelled';
 }
-
-export type RefundState = Exclude<RefundStatus, 'owed'>;
 
 /**
  * The card processor. Capturing, cancelling and refunding do nothing when the
@@ -23,9 +22,10 @@ export interface PaymentGateway {
   read(ref: string): Promise<Charge>;
   capture(ref: string): Promise<void>;
   cancel(ref: string): Promise<void>;
-  /** Refunds the whole charge. Requests with the same key make one refund. */
+  /** Refunds all that is left of the charge. Requests with the same key make one refund. */
   refund(ref: string, request: {paymentId: string; key: string}): Promise<void>;
-  readRefunds(ref: string): Promise<RefundState[]>;
+  /** Every refund and dispute of the charge, whoever started it. */
+  readReversals(ref: string): Promise<Reversal[]>;
   /** The payment that a webhook is about, if it is one of ours. It refuses a wrong or old signature. */
   paymentIdOfWebhook(request: {
     rawBody: Buffer;

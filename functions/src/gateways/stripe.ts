@@ -1,12 +1,13 @@
 import type Stripe from 'stripe';
 import {z} from 'zod';
+import type {Reversal} from '../../../domain/booking/reversals';
 import {idSchema} from '../../../domain/id';
 import {Refusal} from '../../../domain/refusal';
 import {SECOND} from '../../../domain/time';
 import {logFailure} from '../core/log';
 import {once} from '../core/once';
 import type {Settings} from '../core/settings';
-import type {Charge, PaymentGateway, RefundState} from './payments';
+import type {Charge, PaymentGateway} from './payments';
 
 const CHARGE_STATES: Record<string, Charge['state']> = {
   requires_capture: 'authorised',
@@ -14,10 +15,19 @@ const CHARGE_STATES: Record<string, Charge['state']> = {
   canceled: 'cancelled',
 };
 
-const REFUND_STATES: Record<string, RefundState> = {
+const REFUND_STATES: Record<string, Reversal['state']> = {
   succeeded: 'succeeded',
   failed: 'failed',
   canceled: 'failed',
+};
+
+/** The `warning_` ones are a bank's inquiries, which move no money. */
+const DISPUTE_STATES: Record<string, Reversal['state']> = {
+  lost: 'succeeded',
+  won: 'failed',
+  warning_needs_response: 'failed',
+  warning_under_review: 'failed',
+  warning_closed: 'failed',
 };
 
 const OUTAGES = [
@@ -25,10 +35,21 @@ const OUTAGES = [
   'StripeAPIError',
   'StripeRateLimitError',
 ];
-const MOVED_ON = ['payment_intent_unexpected_state', 'charge_already_refunded'];
+const MOVED_ON = [
+  'payment_intent_unexpected_state',
+  'charge_already_refunded',
+  'charge_disputed',
+  'refund_disputed_payment',
+];
 
 /** Our intents and refunds both carry the payment's id, and nothing else about the session. */
 const ours = z.object({metadata: z.object({paymentId: idSchema})});
+
+const paymentIdOf = (object: unknown) =>
+  ours.safeParse(object).data?.metadata.paymentId;
+
+/** A dispute, or a refund made in the dashboard, names only its intent. */
+const aboutIntent = z.object({payment_intent: z.string()});
 
 const chargeOf = (intent: Stripe.PaymentIntent): Charge => ({
   ref: intent.id,
@@ -38,6 +59,26 @@ const chargeOf = (intent: Stripe.PaymentIntent): Charge => ({
       ? 'declined'
       : (CHARGE_STATES[intent.status] ?? 'open'),
 });
+
+const reversalOfRefund = (refund: Stripe.Refund): Reversal => ({
+  kind: paymentIdOf(refund) ? 'ourRefund' : 'otherRefund',
+  amountMinor: refund.amount,
+  state: REFUND_STATES[refund.status ?? ''] ?? 'pending',
+});
+
+function reversalOfDispute(dispute: Stripe.Dispute): Reversal {
+  const {amount, status, balance_transactions: movements} = dispute;
+  // A dispute is prevented either by blocking it or by paying the cardholder.
+  const prevented = movements.length > 0 ? 'succeeded' : 'failed';
+  return {
+    kind: 'dispute',
+    amountMinor: amount,
+    state:
+      status === 'prevented'
+        ? prevented
+        : (DISPUTE_STATES[status] ?? 'pending'),
+  };
+}
 
 export function stripePayments(settings: Settings): PaymentGateway {
   const client = once(async () => {
@@ -102,11 +143,18 @@ export function stripePayments(settings: Settings): PaymentGateway {
         ),
       ),
 
-    async readRefunds(ref) {
-      const {data} = await ask(({refunds}) =>
-        refunds.list({payment_intent: ref, limit: 100}),
+    async readReversals(ref) {
+      const ofCharge = {payment_intent: ref, limit: 100};
+      const [refunds, disputes] = await ask(stripe =>
+        Promise.all([
+          stripe.refunds.list(ofCharge),
+          stripe.disputes.list(ofCharge),
+        ]),
       );
-      return data.map(({status}) => REFUND_STATES[status ?? ''] ?? 'pending');
+      return [
+        ...refunds.data.map(reversalOfRefund),
+        ...disputes.data.map(reversalOfDispute),
+      ];
     },
 
     async paymentIdOfWebhook({rawBody, headers}) {
@@ -119,7 +167,13 @@ export function stripePayments(settings: Settings): PaymentGateway {
           settings.STRIPE_WEBHOOK_SECRET,
         )
         .catch(() => Promise.reject(new Refusal('notAllowed')));
-      return ours.safeParse(event.data.object).data?.metadata.paymentId;
+      const {object} = event.data;
+      const ref = aboutIntent.safeParse(object).data?.payment_intent;
+      return paymentIdOf(
+        ref
+          ? await ask(({paymentIntents}) => paymentIntents.retrieve(ref))
+          : object,
+      );
     },
   };
 }

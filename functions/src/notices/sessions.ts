@@ -1,4 +1,4 @@
-import {endOf, type Booking} from '../../../domain/booking/booking';
+import {endOf, sideOf, type Booking} from '../../../domain/booking/booking';
 import {openProposal} from '../../../domain/booking/proposal';
 import {noticeIdOf} from '../../../domain/notices/notice';
 import {isOvertaken, occasionOf} from '../../../domain/notices/reminders';
@@ -23,7 +23,7 @@ async function tellParty(context: Context, booking: Booking, userId: string) {
     await push.send({
       ...about,
       kind: 'cancelled',
-      read: booking[`${cancellation.by}Id`] === userId,
+      read: cancellation.by === sideOf(booking, userId),
     });
     await mailNotice(context, noticeIdOf({...about, kind: 'cancelled'}));
   } else if (status === 'confirmed' && endOf(startAt) > about.createdAt) {
@@ -83,7 +83,8 @@ export const announceRefund: Follower = {
   collection: 'payments',
   async run({db, push, now}, id) {
     const payment = (await payments(db).doc(id).get()).data();
-    if (!payment?.refund) {
+    // In a dispute it is the bank that returns the money, and says so.
+    if (!payment?.refund || payment.dispute) {
       return;
     }
     const {patientId: userId, bookingId, startAt, refund} = payment;

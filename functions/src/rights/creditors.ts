@@ -26,21 +26,22 @@ export async function isOwedMoney(
   person: Person,
 ): Promise<boolean> {
   const {db, now} = context;
+  const payments = ownedBy(db, person, 'payments');
   const unsettled =
     person.role === 'patient'
-      ? ownedBy(db, person, 'payments').where('refund.status', 'in', [
-          'owed',
-          'pending',
-          'failed',
-        ])
-      : ownedBy(db, person, 'payouts').where(
-          'markedAt',
-          '>',
-          now() - BOUNCE_WINDOW,
-        );
+      ? [payments.where('refund.status', 'in', ['owed', 'pending', 'failed'])]
+      : [
+          payments.where('dispute', '==', 'open'),
+          ownedBy(db, person, 'payouts').where(
+            'markedAt',
+            '>',
+            now() - BOUNCE_WINDOW,
+          ),
+        ];
+  const found = await Promise.all(unsettled.map(query => query.limit(1).get()));
   return (
-    (await earningsOwed(context, person.id)).length > 0 ||
-    !(await unsettled.limit(1).get()).empty
+    found.some(({empty}) => !empty) ||
+    (await earningsOwed(context, person.id)).length > 0
   );
 }
 

@@ -39,23 +39,25 @@ async function sessionsToCancel({db}: Context, {id, role}: User, at: number) {
     }));
 }
 
-/** What a therapist has earned and not yet been sent. */
+/** What a therapist has earned and not yet been sent, less what they were sent too much. */
 export async function earningsOwed(
   {db}: Context,
   therapistId: string,
 ): Promise<ClosingTerms['owed']> {
   const {docs} = await earnings(db)
     .where('therapistId', '==', therapistId)
-    .where('owedMinor', '>', 0)
+    .where('owedMinor', '!=', 0)
     .get();
   const totals = new Map<Currency, number>();
   for (const {currency, owedMinor} of docs.map(month => month.data())) {
     totals.set(currency, (totals.get(currency) ?? 0) + owedMinor);
   }
-  return [...totals].map(([currency, amountMinor]) => ({
-    currency,
-    amountMinor,
-  }));
+  return [...totals]
+    .map(([currency, amountMinor]) => ({
+      currency,
+      amountMinor,
+    }))
+    .filter(({amountMinor}) => amountMinor > 0);
 }
 
 async function hasUnexportedNotes(context: Context, user: User) {
