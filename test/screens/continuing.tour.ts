@@ -60,7 +60,7 @@ test('a patient takes up a plan', async ({newPhone, server}) => {
   await phone.shootOffline();
   await phone.tap(/Sin pagar/);
   await phone.shoot('hour', 'Si la saltas');
-  await phone.tap('Saltar esta semana');
+  await phone.tap('Saltar esta fecha');
   await phone.back();
   await phone.shoot('plan', 'Pagar la sesión del');
   await phone.tap(/^Pagar la sesión del/);
@@ -90,7 +90,7 @@ test('a therapist proposes', async ({newPhone, server}) => {
   await phone.shootWaiting(phone.button('Proponer plan'));
   await phone.field(/^Precio por sesión/).fill('90 mil');
   await tapSlot(phone, at(4, 17));
-  await phone.shoot('full', 'Se salta');
+  await phone.shoot('full', 'Saltamos');
   await phone.tap('Enviar la propuesta');
   await phone.shoot('plan', 'Plan de sesiones');
   const {docs} = await server.context.db
@@ -100,7 +100,7 @@ test('a therapist proposes', async ({newPhone, server}) => {
   await continuingIn(server).accept(patient, {planId: docs[0].id});
   await phone.tap(/^Plan de sesiones/);
   await phone.shoot('therapist', '0 de 8 sesiones');
-  await phone.tap('Proponer su continuación');
+  await phone.tap('Proponer más sesiones');
   await phone.shoot('carried-on', 'Empezar otro día');
   for (const title of ['Plan de sesiones', 'Elena Paz', 'Pacientes']) {
     await phone.back();

@@ -58,7 +58,7 @@ test('opening a practice', async ({newPhone, server}) => {
 test('hours and earnings', async ({newPhone, server}) => {
   const phone = await newPhone(await server.therapist({listing, rules: []}));
   await phone.shootWaiting(phone.button('Ingresos'));
-  await phone.shoot('empty', 'Sin ingresos en este mes');
+  await phone.shoot('empty', 'Sin ingresos este mes');
   await phone.tap('Añadir cuenta');
   await phone.tap('Guardar');
   await phone.shoot('invalid', 'Escribe el nombre del banco');

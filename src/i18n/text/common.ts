@@ -35,10 +35,11 @@ export const es = {
   },
   leave: {
     title: '¿Salir sin guardar?',
-    text: 'Tienes cambios sin guardar. Si sales ahora, se perderán.',
+    text: 'Si sales ahora, perderás tus cambios.',
     discard: 'Salir sin guardar',
     stay: 'Seguir editando',
   },
+  unconfirmed: 'Tu último cambio quedó sin confirmar.',
 };
 
 export const en: typeof es = {
@@ -77,10 +78,11 @@ export const en: typeof es = {
   },
   leave: {
     title: 'Leave without saving?',
-    text: 'You have unsaved changes. If you leave now, they will be lost.',
+    text: 'If you leave now, you’ll lose your changes.',
     discard: 'Leave without saving',
     stay: 'Keep editing',
   },
+  unconfirmed: 'Your last change wasn’t confirmed.',
 };
 
 export const pt: typeof es = {
@@ -120,8 +122,9 @@ export const pt: typeof es = {
   },
   leave: {
     title: 'Sair sem salvar?',
-    text: 'Você tem alterações não salvas. Se sair agora, elas serão perdidas.',
+    text: 'Se sair agora, você perderá suas alterações.',
     discard: 'Sair sem salvar',
     stay: 'Continuar editando',
   },
+  unconfirmed: 'Sua última alteração não foi confirmada.',
 };

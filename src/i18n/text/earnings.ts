@@ -1,7 +1,7 @@
 export const es = {
   title: 'Ingresos',
-  none: 'Sin ingresos en este mes',
-  noneText: 'Cada sesión reservada aparece aquí, en el mes en que se da.',
+  none: 'Sin ingresos este mes',
+  noneText: 'Cada sesión reservada cuenta en el mes en que se realiza.',
   earlier: 'Mes anterior',
   later: 'Mes siguiente',
   sessions_one: '{{count}} sesión',
@@ -33,7 +33,7 @@ export const es = {
     bounced: 'Devuelta',
   },
   account: {
-    title: 'Cuenta de cobro',
+    title: 'Cuenta bancaria',
     missing: 'Dinos a qué cuenta transferir tus ingresos.',
     add: 'Añadir cuenta',
     bounced:
@@ -52,7 +52,7 @@ export const es = {
       checking: 'Corriente',
     },
     number: 'Número de cuenta',
-    saved: 'Guardamos tu cuenta de cobro.',
+    saved: 'Guardamos tu cuenta bancaria.',
     errors: {
       bank: 'Escribe el nombre del banco, en 80 caracteres o menos.',
       taxId: 'Escribe entre 5 y 20 letras o cifras.',
@@ -61,14 +61,20 @@ export const es = {
       CLABE: 'Esta CLABE no es válida. Revisa sus 18 cifras.',
       CBU: 'Este CBU no es válido. Revisa sus 22 cifras.',
     },
+    check: 'Revisa los datos marcados.',
+    blank: {
+      bank: 'Escribe el nombre del banco.',
+      number: 'Escribe el número de la cuenta.',
+      holder: 'Escribe a nombre de quién está la cuenta.',
+      taxId: 'Escribe el número del documento.',
+    },
   },
 };
 
 export const en: typeof es = {
   title: 'Earnings',
-  none: 'No earnings in this month',
-  noneText:
-    'Each booked session appears here, in the month when it takes place.',
+  none: 'No earnings this month',
+  noneText: 'Each booked session counts in the month when it takes place.',
   earlier: 'Previous month',
   later: 'Next month',
   sessions_one: '{{count}} session',
@@ -81,7 +87,7 @@ export const en: typeof es = {
   state: 'Status',
   chart: 'Net by month',
   shares: {
-    upcoming: 'Sessions to come',
+    upcoming: 'Upcoming sessions',
     owed: 'To be paid out',
     batched: 'On its way',
     paid: 'Paid out',
@@ -100,7 +106,7 @@ export const en: typeof es = {
     bounced: 'Returned',
   },
   account: {
-    title: 'Payout account',
+    title: 'Bank account',
     missing: 'Tell us which account to send your earnings to.',
     add: 'Add account',
     bounced:
@@ -119,7 +125,7 @@ export const en: typeof es = {
       checking: 'Checking',
     },
     number: 'Account number',
-    saved: 'Your payout account is saved.',
+    saved: 'Your bank account is saved.',
     errors: {
       bank: 'Enter the bank’s name, in 80 characters or fewer.',
       taxId: 'Enter 5 to 20 letters or digits.',
@@ -128,13 +134,20 @@ export const en: typeof es = {
       CLABE: 'This CLABE isn’t valid. Check its 18 digits.',
       CBU: 'This CBU isn’t valid. Check its 22 digits.',
     },
+    check: 'Check the marked details.',
+    blank: {
+      bank: 'Enter the bank’s name.',
+      number: 'Enter the account number.',
+      holder: 'Enter the name on the account.',
+      taxId: 'Enter the ID or tax number.',
+    },
   },
 };
 
 export const pt: typeof es = {
   title: 'Ganhos',
   none: 'Sem ganhos neste mês',
-  noneText: 'Cada sessão reservada aparece aqui, no mês em que acontece.',
+  noneText: 'Cada sessão agendada conta no mês em que acontece.',
   earlier: 'Mês anterior',
   later: 'Próximo mês',
   sessions_one: '{{count}} sessão',
@@ -147,7 +160,7 @@ export const pt: typeof es = {
   state: 'Situação',
   chart: 'Líquido por mês',
   shares: {
-    upcoming: 'Sessões por fazer',
+    upcoming: 'Sessões a realizar',
     owed: 'A transferir',
     batched: 'A caminho',
     paid: 'Já transferido',
@@ -166,7 +179,7 @@ export const pt: typeof es = {
     bounced: 'Devolvida',
   },
   account: {
-    title: 'Conta para receber',
+    title: 'Conta bancária',
     missing: 'Informe a conta para onde transferir seus ganhos.',
     add: 'Adicionar conta',
     bounced:
@@ -185,7 +198,7 @@ export const pt: typeof es = {
       checking: 'Corrente',
     },
     number: 'Número da conta',
-    saved: 'Sua conta foi salva.',
+    saved: 'Sua conta bancária foi salva.',
     errors: {
       bank: 'Escreva o nome do banco, em até 80 caracteres.',
       taxId: 'Escreva de 5 a 20 letras ou dígitos.',
@@ -193,6 +206,13 @@ export const pt: typeof es = {
       IBAN: 'Este IBAN não é válido. Confira cada letra e dígito.',
       CLABE: 'Esta CLABE não é válida. Confira os 18 dígitos.',
       CBU: 'Este CBU não é válido. Confira os 22 dígitos.',
+    },
+    check: 'Confira os dados marcados.',
+    blank: {
+      bank: 'Digite o nome do banco.',
+      number: 'Digite o número da conta.',
+      holder: 'Digite em nome de quem está a conta.',
+      taxId: 'Digite o número do documento.',
     },
   },
 };

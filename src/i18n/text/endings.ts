@@ -31,7 +31,7 @@ export const es = {
   close: {
     action: 'Cerrar conversación',
     title: '¿Cerrar esta conversación?',
-    text: 'Ni {{name}} ni tú podrán escribir, pero sí leer lo anterior. Verá que la cerraste; no hace falta dar motivos.',
+    text: 'Nadie podrá escribir, pero lo anterior se podrá leer. {{name}} verá que la cerraste; no hace falta dar motivos.',
     unsent: 'Lo que tengas sin enviar no se envía y se queda en este teléfono.',
     back: 'Solo tú puedes reabrirla, desde aquí o reservando otra sesión.',
     confirm: 'Sí, cerrar',
@@ -49,7 +49,7 @@ export const es = {
 
 export const en: typeof es = {
   options: 'Conversation options',
-  viewProfile: 'See profile and hours',
+  viewProfile: 'See profile and times',
   planEnds: 'If there is a care plan, it ends and its unpaid hours are freed.',
   paidStay: {
     patient:
@@ -79,7 +79,7 @@ export const en: typeof es = {
   close: {
     action: 'Close conversation',
     title: 'Close this conversation?',
-    text: 'Neither {{name}} nor you will be able to write, but both can still read it. They’ll see that you closed it; no reason is needed.',
+    text: 'Neither of you will be able to write, but you can both still read it. {{name}} will see that you closed it; no reason is needed.',
     unsent: 'Anything you haven’t sent stays unsent, on this phone.',
     back: 'Only you can reopen it, from here or by booking another session.',
     confirm: 'Yes, close it',
@@ -128,7 +128,7 @@ export const pt: typeof es = {
   close: {
     action: 'Encerrar conversa',
     title: 'Encerrar esta conversa?',
-    text: 'Nem {{name}} nem você poderão escrever, mas ainda poderão ler. Verá que você encerrou; não é preciso dar motivos.',
+    text: 'Ninguém poderá escrever, mas ainda será possível ler. {{name}} verá que você encerrou; não é preciso dar motivos.',
     unsent: 'O que você ainda não enviou não é enviado e fica neste celular.',
     back: 'Só você pode reabri-la, por aqui ou agendando outra sessão.',
     confirm: 'Sim, encerrar',

@@ -15,7 +15,7 @@ export const es = {
   firstDay: 'Primer día',
   lastDay: 'Último día',
   add: 'Añadir',
-  gridHint: 'Ofrecemos una sesión de 50 minutos cada hora, desde el inicio.',
+  gridHint: 'Cada hora empieza una sesión de 50 minutos.',
   endsBeforeStart:
     'La hora final debe ser posterior a la inicial. Para pasar de la medianoche, añade horas al día siguiente.',
   tooShort: 'Deja al menos 50 minutos, lo que dura una sesión.',
@@ -39,13 +39,13 @@ export const es = {
     },
     daysOff: {
       action: 'Días libres',
-      name: 'Libre todo el día',
+      name: 'No atiendes',
       text: 'Nadie podrá reservar en esos días, ambos incluidos.',
     },
   },
   preview: 'Así quedan tus horas',
   previewText:
-    'Lo que se podrá reservar, sin contar tus sesiones ni tus horas ocupadas.',
+    'Lo que se podrá reservar, ya descontadas tus sesiones y tus horas ocupadas.',
   noSlots: 'Sin horas libres',
   showDays: 'Ver {{days}} días',
   save: 'Guardar horarios',
@@ -61,7 +61,7 @@ export const es = {
   zone: 'Zona horaria',
   notice: {
     label: 'Antelación mínima',
-    hint: 'Nadie podrá reservar ni mover una sesión a una hora más cercana que esto.',
+    hint: 'El margen que necesitas antes de una sesión nueva o cambiada de hora.',
     none: 'Ninguna',
     hours_one: '{{count}} hora',
     hours_other: '{{count}} horas',
@@ -87,7 +87,7 @@ export const en: typeof es = {
   firstDay: 'First day',
   lastDay: 'Last day',
   add: 'Add',
-  gridHint: 'We offer a 50-minute session every hour, from the start.',
+  gridHint: 'A 50-minute session starts every hour.',
   endsBeforeStart:
     'The end must come after the start. To go past midnight, add hours to the next day.',
   tooShort: 'Leave at least 50 minutes, the length of a session.',
@@ -110,13 +110,14 @@ export const en: typeof es = {
     },
     daysOff: {
       action: 'Days off',
-      name: 'Off all day',
+      name: 'Time off',
       text: 'No one can book on those days, first and last included.',
     },
   },
   preview: 'How your hours look',
-  previewText: 'What can be booked, leaving out your sessions and busy hours.',
-  noSlots: 'No free slots',
+  previewText:
+    'What patients can book, once your sessions and busy hours are taken out.',
+  noSlots: 'No free times',
   showDays: 'Show {{days}} days',
   save: 'Save hours',
   saved: 'Hours saved',
@@ -131,7 +132,7 @@ export const en: typeof es = {
   zone: 'Time zone',
   notice: {
     label: 'Minimum notice',
-    hint: 'Nobody can book, or move a session to, an hour nearer than this.',
+    hint: 'How far ahead a session must be booked or moved.',
     none: 'None',
     hours_one: '{{count}} hour',
     hours_other: '{{count}} hours',
@@ -157,8 +158,7 @@ export const pt: typeof es = {
   firstDay: 'Primeiro dia',
   lastDay: 'Último dia',
   add: 'Adicionar',
-  gridHint:
-    'Oferecemos uma sessão de 50 minutos a cada hora, a partir do início.',
+  gridHint: 'A cada hora começa uma sessão de 50 minutos.',
   endsBeforeStart:
     'O fim deve ser depois do início. Para passar da meia-noite, adicione um horário no dia seguinte.',
   tooShort: 'Deixe pelo menos 50 minutos, a duração de uma sessão.',
@@ -182,14 +182,14 @@ export const pt: typeof es = {
     },
     daysOff: {
       action: 'Dias de folga',
-      name: 'Folga o dia todo',
+      name: 'Folga',
       text: 'Ninguém poderá agendar nesses dias, incluindo o primeiro e o último.',
     },
   },
   preview: 'Como ficam seus horários',
   previewText:
-    'O que poderá ser agendado, sem contar suas sessões e horários ocupados.',
-  noSlots: 'Sem horários livres',
+    'O que poderá ser agendado, já descontados suas sessões e seus horários ocupados.',
+  noSlots: 'Sem vagas',
   showDays: 'Ver {{days}} dias',
   save: 'Salvar horários',
   saved: 'Horários salvos',
@@ -204,7 +204,7 @@ export const pt: typeof es = {
   zone: 'Fuso horário',
   notice: {
     label: 'Antecedência mínima',
-    hint: 'Ninguém poderá agendar nem remarcar para um horário mais próximo que isso.',
+    hint: 'O tempo de que você precisa antes de uma sessão nova ou remarcada.',
     none: 'Nenhuma',
     hours_one: '{{count}} hora',
     hours_other: '{{count}} horas',

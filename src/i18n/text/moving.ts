@@ -3,7 +3,7 @@ export const es = {
     patient: 'Cambiar la hora',
     therapist: 'Proponer otra hora',
   },
-  current: 'Hora actual',
+  current: 'Hora actual de la sesión',
   explain: {
     patient:
       'No hay ningún cobro nuevo, y conservas tu hora hasta tener la nueva.',
@@ -66,9 +66,9 @@ export const en: typeof es = {
   current: 'Currently booked for',
   explain: {
     patient:
-      'There is no new charge, and you keep your hour until you have the new one.',
+      'There is no new charge, and you keep this time until the new one is yours.',
     therapist:
-      'We keep both hours until {{name}} answers. They can accept, choose another or take a refund.',
+      'We keep both times until {{name}} answers. They can accept, choose another or take a refund.',
   },
   confirm: {
     patient: 'Move to {{date}}, {{time}}',
@@ -78,7 +78,7 @@ export const en: typeof es = {
     patient: 'Your session has moved',
     therapist: 'Proposal sent',
   },
-  was: 'It was on {{date}}, {{time}} before.',
+  was: 'Moved from {{date}}, {{time}}.',
   proposal: {
     title: {
       patient: '{{name}} proposes another time',
@@ -88,7 +88,7 @@ export const en: typeof es = {
     until:
       'The proposal holds until {{date}}, {{time}}. If the session never takes place, it is refunded.',
     accept: 'Accept the new time',
-    decline: 'Turn it down for a refund',
+    decline: 'Decline and get a refund',
     withdraw: 'Withdraw the proposal',
     closed: {
       patient:
@@ -104,17 +104,17 @@ export const en: typeof es = {
     otherHours: 'See {{name}}’s hours',
   },
   waiting: {
-    join: 'Tell me when an hour opens',
+    join: 'Tell me if a time opens up',
     joined:
-      'We will tell you, once, if an hour opens in the next {{days}} days.',
+      'We’ll tell you, just once, if a time opens up in the next {{days}} days.',
     leave: 'Stop waiting',
   },
   refusals: {
     sessionChanged:
       'This session has just changed. Look at it again before you go on.',
     tooLateToMove: 'It is too late to move this session. It keeps its time.',
-    tooSoon: 'That hour is now too near. Choose a later one.',
-    hoursAreOpen: 'An hour has just opened. You can book it now.',
+    tooSoon: 'That time is now too soon. Choose a later one.',
+    hoursAreOpen: 'A time has just opened up. You can book it now.',
   },
 };
 
@@ -123,7 +123,7 @@ export const pt: typeof es = {
     patient: 'Remarcar',
     therapist: 'Propor outro horário',
   },
-  current: 'Horário atual',
+  current: 'Horário atual da sessão',
   explain: {
     patient: 'Não há nova cobrança, e você mantém seu horário até ter o novo.',
     therapist:

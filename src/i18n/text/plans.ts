@@ -3,7 +3,7 @@ export const es = {
   list: 'Planes',
   none: 'Aún no tienes planes en marcha',
   noneText:
-    'Un plan le guarda a un paciente su hora de cada semana. Proponlo desde su ficha.',
+    'Un plan le guarda a tu paciente la misma hora cada semana. Proponlo desde su ficha.',
   toPatients: 'Ver mis pacientes',
   yours: 'Tu plan con {{name}}',
   offered: '{{name}} te propone un plan',
@@ -20,7 +20,7 @@ export const es = {
   status: {
     proposed: 'Propuesto',
     active: 'En marcha',
-    finished: 'Finalizado',
+    finished: 'Completado',
     ended: 'Terminado',
     expired: 'Sin respuesta',
     declined: 'Sin efecto',
@@ -36,7 +36,7 @@ export const es = {
     due: 'Sin pagar',
   },
   dates: 'Fechas',
-  next: 'Próxima: {{when}}',
+  next: 'Próxima: {{date}}, {{time}}',
   pay: 'Pagar la sesión del {{date}}',
   payBy: 'Te guardamos esa hora hasta el {{date}}, {{time}}.',
   payFrom: 'Podrás pagar la sesión del {{date}} desde el {{from}}.',
@@ -53,7 +53,7 @@ export const es = {
   accept: 'Aceptar el plan',
   accepted: 'Esas horas ya son tuyas',
   skip: {
-    action: 'Saltar esta semana',
+    action: 'Saltar esta fecha',
     text: 'Si la saltas, la hora queda libre y avisamos a {{name}}. Si hay sitio, el plan suma otra fecha al final.',
     done: 'Esa semana no habrá sesión',
   },
@@ -78,7 +78,7 @@ export const es = {
       confirm: 'Sí, retirarla',
     },
   },
-  continue: 'Proponer su continuación',
+  continue: 'Proponer más sesiones',
   form: {
     title: 'Proponer plan',
     for: 'Para {{name}}',
@@ -91,7 +91,8 @@ export const es = {
     firstHint:
       'Con {{hours}} horas de margen, para que dé tiempo a aceptar y pagar.',
     otherStart: 'Empezar otro día',
-    passedOver: 'Se salta, porque esa hora no está libre: {{dates}}.',
+    passedOver:
+      'Saltamos las fechas en que esa hora no está libre ({{dates}}).',
     doesNotFit:
       'En un año solo caben {{fit}} a esa hora. Elige otra hora o menos sesiones.',
     choose: 'Elige la primera sesión',
@@ -124,6 +125,8 @@ export const es = {
   held_one: '{{count}} sesión realizada',
   held_other: '{{count}} sesiones realizadas',
   noneHeld: 'Sin sesiones realizadas',
+  toPatient: 'Ver su ficha',
+  starts: 'Empezaría el {{date}}',
 };
 
 export const en: typeof es = {
@@ -131,7 +134,7 @@ export const en: typeof es = {
   list: 'Plans',
   none: 'You have no plans under way',
   noneText:
-    'A plan keeps a patient’s hour for them, week after week. Propose one from their page.',
+    'A plan keeps the same time for a patient, week after week. Propose one from their page.',
   toPatients: 'See my patients',
   yours: 'Your plan with {{name}}',
   offered: '{{name}} proposes a plan',
@@ -142,13 +145,13 @@ export const en: typeof es = {
   },
   sessions_one: '{{count}} session',
   sessions_other: '{{count}} sessions',
-  perSession: '{{price}} a session',
+  perSession: '{{price}} per session',
   progress_one: '{{done}} of {{count}} session',
   progress_other: '{{done}} of {{count}} sessions',
   status: {
     proposed: 'Proposed',
     active: 'Under way',
-    finished: 'Finished',
+    finished: 'Completed',
     ended: 'Ended',
     expired: 'Unanswered',
     declined: 'Called off',
@@ -156,18 +159,18 @@ export const en: typeof es = {
   states: {
     reserved: 'Reserved',
     paid: 'Paid',
-    done: 'Held',
-    missed: 'Not held',
+    done: 'Completed',
+    missed: 'Missed',
     skipped: 'Skipped',
     released: 'Released',
     proposed: 'Proposed',
     due: 'Unpaid',
   },
   dates: 'Dates',
-  next: 'Next: {{when}}',
+  next: 'Next: {{date}}, {{time}}',
   pay: 'Pay for {{date}}',
-  payBy: 'We keep that hour for you until {{date}}, {{time}}.',
-  payFrom: 'You can pay for {{date}} from {{from}}.',
+  payBy: 'We’ll keep that time for you until {{date}}, {{time}}.',
+  payFrom: 'From {{from}} you can pay for the {{date}} session.',
   releasedAt:
     'If it is still unpaid on {{date}}, {{time}}, the hour is released.',
   terms: {
@@ -178,11 +181,11 @@ export const en: typeof es = {
   },
   answerBy: 'The proposal holds until {{date}}, {{time}}.',
   clockShift:
-    'Because the clocks change, from {{date}} it is at {{time}} ({{zone}}).',
+    'Because the clocks change, sessions start at {{time}} ({{zone}}) from {{date}}.',
   accept: 'Accept the plan',
-  accepted: 'Those hours are yours',
+  accepted: 'Those times are yours',
   skip: {
-    action: 'Skip this week',
+    action: 'Skip this date',
     text: 'If you skip it, the hour is freed and we tell {{name}}. Where there is room, the plan adds a date at the end.',
     done: 'There is no session that week',
   },
@@ -191,7 +194,7 @@ export const en: typeof es = {
     active: {
       action: 'End the plan',
       question: 'End the plan?',
-      text: 'Its unpaid hours will be free, and we will tell {{name}}. Sessions already paid for still stand.',
+      text: 'We’ll release its unpaid dates and tell {{name}}. Sessions already paid for still stand.',
       confirm: 'Yes, end it',
     },
     patient: {
@@ -203,11 +206,11 @@ export const en: typeof es = {
     therapist: {
       action: 'Withdraw the proposal',
       question: 'Withdraw the proposal?',
-      text: 'Its hours will be free, and we will tell {{name}}.',
+      text: 'We’ll release its dates and tell {{name}}.',
       confirm: 'Yes, withdraw it',
     },
   },
-  continue: 'Propose to carry it on',
+  continue: 'Propose more sessions',
   form: {
     title: 'Propose a plan',
     for: 'For {{name}}',
@@ -220,7 +223,7 @@ export const en: typeof es = {
     firstHint:
       'At least {{hours}} hours ahead, which leaves time to accept and pay.',
     otherStart: 'Start on another day',
-    passedOver: 'Passed over, since that hour is not free: {{dates}}.',
+    passedOver: 'We skip the dates when that time isn’t available ({{dates}}).',
     doesNotFit:
       'Only {{fit}} fit at that hour within a year. Choose another hour or fewer sessions.',
     choose: 'Choose the first session',
@@ -250,9 +253,11 @@ export const en: typeof es = {
     patient: 'Tap a date to pay for it or skip it.',
     therapist: 'Tap a date to skip it.',
   },
-  held_one: '{{count}} session held',
-  held_other: '{{count}} sessions held',
-  noneHeld: 'No sessions held',
+  held_one: '{{count}} session completed',
+  held_other: '{{count}} sessions completed',
+  noneHeld: 'No sessions completed',
+  toPatient: 'See their record',
+  starts: 'Would start on {{date}}',
 };
 
 export const pt: typeof es = {
@@ -260,7 +265,7 @@ export const pt: typeof es = {
   list: 'Planos',
   none: 'Você ainda não tem planos em andamento',
   noneText:
-    'Um plano guarda o horário semanal de um paciente. Proponha pela ficha dele.',
+    'Um plano guarda o mesmo horário toda semana. Proponha pela ficha de quem você atende.',
   toPatients: 'Ver meus pacientes',
   yours: 'Seu plano com {{name}}',
   offered: '{{name}} propõe um plano',
@@ -293,10 +298,10 @@ export const pt: typeof es = {
     due: 'A pagar',
   },
   dates: 'Datas',
-  next: 'Próxima: {{when}}',
+  next: 'Próxima: {{date}}, {{time}}',
   pay: 'Pagar a sessão de {{date}}',
   payBy: 'Guardamos esse horário até {{date}}, {{time}}.',
-  payFrom: 'Você poderá pagar a sessão de {{date}} a partir de {{from}}.',
+  payFrom: 'A partir de {{from}}, a sessão de {{date}} poderá ser paga.',
   releasedAt: 'Se não for paga até {{date}}, {{time}}, o horário é liberado.',
   terms: {
     patient:
@@ -310,7 +315,7 @@ export const pt: typeof es = {
   accept: 'Aceitar o plano',
   accepted: 'Esses horários agora são seus',
   skip: {
-    action: 'Pular esta semana',
+    action: 'Pular esta data',
     text: 'Se você pular, o horário fica livre e avisamos {{name}}. Se houver vaga, o plano ganha outra data no final.',
     done: 'Não haverá sessão nessa semana',
   },
@@ -335,7 +340,7 @@ export const pt: typeof es = {
       confirm: 'Sim, retirar',
     },
   },
-  continue: 'Propor a continuação',
+  continue: 'Propor mais sessões',
   form: {
     title: 'Propor plano',
     for: 'Para {{name}}',
@@ -348,7 +353,8 @@ export const pt: typeof es = {
     firstHint:
       'Com {{hours}} horas de antecedência, para dar tempo de aceitar e pagar.',
     otherStart: 'Começar em outro dia',
-    passedOver: 'Fica de fora, porque o horário não está livre: {{dates}}.',
+    passedOver:
+      'Pulamos as datas em que esse horário não está livre ({{dates}}).',
     doesNotFit:
       'Em um ano só cabem {{fit}} nesse horário. Escolha outro horário ou menos sessões.',
     choose: 'Escolha a primeira sessão',
@@ -380,4 +386,6 @@ export const pt: typeof es = {
   held_one: '{{count}} sessão realizada',
   held_other: '{{count}} sessões realizadas',
   noneHeld: 'Nenhuma sessão realizada',
+  toPatient: 'Ver a ficha',
+  starts: 'Começaria em {{date}}',
 };

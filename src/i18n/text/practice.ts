@@ -47,11 +47,12 @@ export const es = {
     completed_zero: 'sesiones realizadas',
     completed_one: 'sesión realizada',
     completed_other: 'sesiones realizadas',
-    next: 'próxima',
+    next: 'próxima sesión',
     message: 'Enviar mensaje',
     writeNote: 'Escribir nota',
     sessions: 'Sesiones',
     earlierSessions: 'Ver sesiones anteriores',
+    readMessages: 'Ver mensajes',
   },
 };
 
@@ -72,7 +73,7 @@ export const en: typeof es = {
   review: 'Review',
   reviewHours: 'Review my hours',
   earnings: 'Earnings',
-  viewProfile: 'View my profile',
+  viewProfile: 'My profile',
   seeComingDays: 'See the coming days',
   firstSession: 'first session',
   agenda: {
@@ -104,11 +105,12 @@ export const en: typeof es = {
     completed_zero: 'sessions held',
     completed_one: 'session held',
     completed_other: 'sessions held',
-    next: 'next',
+    next: 'next session',
     message: 'Send a message',
     writeNote: 'Write a note',
     sessions: 'Sessions',
     earlierSessions: 'Show earlier sessions',
+    readMessages: 'Read messages',
   },
 };
 
@@ -129,7 +131,7 @@ export const pt: typeof es = {
   review: 'Revisar',
   reviewHours: 'Revisar meus horários',
   earnings: 'Ganhos',
-  viewProfile: 'Ver meu perfil',
+  viewProfile: 'Meu perfil',
   seeComingDays: 'Ver os próximos dias',
   firstSession: 'primeira sessão',
   agenda: {
@@ -161,10 +163,11 @@ export const pt: typeof es = {
     completed_zero: 'sessões realizadas',
     completed_one: 'sessão realizada',
     completed_other: 'sessões realizadas',
-    next: 'próxima',
+    next: 'próxima sessão',
     message: 'Enviar mensagem',
     writeNote: 'Escrever nota',
     sessions: 'Sessões',
     earlierSessions: 'Ver sessões anteriores',
+    readMessages: 'Ver mensagens',
   },
 };

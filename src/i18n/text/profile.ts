@@ -3,7 +3,7 @@ export const es = {
   step: 'Paso {{step}} de {{steps}} · Guardamos tu avance',
   submit: 'Enviar a revisión',
   saveChanges: 'Guardar cambios',
-  sent: 'Lo recibimos. Lo revisaremos pronto.',
+  sent: 'Recibimos tu perfil. Lo revisaremos pronto.',
   saved: 'Tu perfil está al día.',
   reason: 'Motivo: {{reason}}',
   about: {
@@ -25,13 +25,13 @@ export const es = {
   },
   focus: {
     title: 'Tu práctica',
-    text: 'Así te sugerimos a quienes más puedes ayudar.',
+    text: 'Con esto mostramos tu perfil a quienes más puedes ayudar.',
     specialties: 'Especialidades',
-    chosen: 'Elegiste {{chosen}} de un máximo de {{most}}.',
+    chosen: 'Elige hasta {{most}}. Llevas {{chosen}}.',
     languages: 'Idiomas en los que atiendes',
   },
   price: {
-    title: 'Tus sesiones',
+    title: 'Tu precio',
     text: 'Un cambio de precio nunca afecta a lo ya reservado.',
     currency: 'Moneda',
     price: 'Precio por sesión de {{minutes}} minutos',
@@ -69,6 +69,7 @@ export const es = {
     opening: 'Abriendo · {{percent}} %',
     count_one: '{{count}} documento',
     count_other: '{{count}} documentos',
+    notUploaded: '{{name}} no se subió.',
   },
   summary: {
     title: 'Revisa tu perfil',
@@ -179,7 +180,7 @@ export const en: typeof es = {
   step: 'Step {{step}} of {{steps}} · Your progress is kept',
   submit: 'Send for review',
   saveChanges: 'Save changes',
-  sent: 'We have it, and will review it soon.',
+  sent: 'We have your profile and will review it soon.',
   saved: 'Your profile is up to date.',
   reason: 'Reason: {{reason}}',
   about: {
@@ -201,13 +202,13 @@ export const en: typeof es = {
   },
   focus: {
     title: 'Your practice',
-    text: 'This is how we suggest you to those you can help most.',
+    text: 'We use this to show your profile to the people you can help most.',
     specialties: 'Specialties',
-    chosen: 'You have chosen {{chosen}} of at most {{most}}.',
+    chosen: 'Choose up to {{most}}. You have {{chosen}}.',
     languages: 'Languages you work in',
   },
   price: {
-    title: 'Your sessions',
+    title: 'Your price',
     text: 'A change of price never affects what is already booked.',
     currency: 'Currency',
     price: 'Price per {{minutes}}-minute session',
@@ -244,6 +245,7 @@ export const en: typeof es = {
     opening: 'Opening · {{percent}}%',
     count_one: '{{count}} document',
     count_other: '{{count}} documents',
+    notUploaded: '{{name}} wasn’t uploaded.',
   },
   summary: {
     title: 'Check your profile',
@@ -353,7 +355,7 @@ export const pt: typeof es = {
   step: 'Etapa {{step}} de {{steps}} · Salvamos seu progresso',
   submit: 'Enviar para análise',
   saveChanges: 'Salvar alterações',
-  sent: 'Recebemos. Vamos analisar em breve.',
+  sent: 'Recebemos seu perfil. Vamos analisar em breve.',
   saved: 'Seu perfil está atualizado.',
   reason: 'Motivo: {{reason}}',
   about: {
@@ -375,13 +377,13 @@ export const pt: typeof es = {
   },
   focus: {
     title: 'Sua prática',
-    text: 'Assim indicamos você a quem mais pode ajudar.',
+    text: 'Com isso, mostramos seu perfil a quem você mais pode ajudar.',
     specialties: 'Especialidades',
-    chosen: 'Você escolheu {{chosen}} de no máximo {{most}}.',
+    chosen: 'Escolha até {{most}}. Você marcou {{chosen}}.',
     languages: 'Idiomas em que você atende',
   },
   price: {
-    title: 'Suas sessões',
+    title: 'Seu preço',
     text: 'Uma mudança de preço nunca afeta o que já foi reservado.',
     currency: 'Moeda',
     price: 'Preço por sessão de {{minutes}} minutos',
@@ -418,6 +420,7 @@ export const pt: typeof es = {
     opening: 'Abrindo · {{percent}}%',
     count_one: '{{count}} documento',
     count_other: '{{count}} documentos',
+    notUploaded: '{{name}} não foi enviado.',
   },
   summary: {
     title: 'Confira seu perfil',

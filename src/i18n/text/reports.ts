@@ -25,8 +25,7 @@ export const es = {
   open_other: '{{count}} reportes abiertos',
   fromPatient: 'De alguien que es su paciente',
   fromVisitor: 'De alguien que vio el perfil',
-  onSuspending:
-    'Suspender el perfil cierra sus reportes. Leerá tu motivo: no incluyas fechas ni nada que delate a quien reportó.',
+  onSuspending: 'Suspender el perfil también cierra sus reportes.',
   dismiss: {
     action_one: 'Descartar el reporte',
     action_other: 'Descartar los reportes',
@@ -44,6 +43,7 @@ export const es = {
   refusals: {
     alreadyReported: 'Ya reportaste este perfil y aún lo estamos revisando.',
   },
+  protectAuthor: 'No incluyas fechas ni nada que delate a quien reportó.',
 };
 
 export const en: typeof es = {
@@ -73,8 +73,7 @@ export const en: typeof es = {
   open_other: '{{count}} open reports',
   fromPatient: 'From one of their patients',
   fromVisitor: 'From someone who saw the profile',
-  onSuspending:
-    'Suspending the profile closes its reports. They will read your reason: leave out dates and anything that could point to who reported.',
+  onSuspending: 'Suspending the profile also closes its reports.',
   dismiss: {
     action_one: 'Dismiss the report',
     action_other: 'Dismiss the reports',
@@ -93,6 +92,8 @@ export const en: typeof es = {
     alreadyReported:
       'You’ve already reported this profile, and we’re still reviewing it.',
   },
+  protectAuthor:
+    'Leave out dates and anything that could point to who reported.',
 };
 
 export const pt: typeof es = {
@@ -122,8 +123,7 @@ export const pt: typeof es = {
   open_other: '{{count}} denúncias abertas',
   fromPatient: 'De alguém que é paciente',
   fromVisitor: 'De alguém que viu o perfil',
-  onSuspending:
-    'Suspender o perfil encerra as denúncias. A pessoa lerá seu motivo: não inclua datas nem nada que revele quem denunciou.',
+  onSuspending: 'Suspender o perfil também encerra as denúncias.',
   dismiss: {
     action_one: 'Descartar a denúncia',
     action_other: 'Descartar as denúncias',
@@ -142,4 +142,5 @@ export const pt: typeof es = {
     alreadyReported:
       'Você já denunciou este perfil, e ainda estamos analisando.',
   },
+  protectAuthor: 'Não inclua datas nem nada que revele quem denunciou.',
 };
