@@ -31,6 +31,11 @@ export function ConfirmSheet({
 }: ConfirmSheetProps) {
   const {t} = useTranslation();
   const follow = useLateFailure();
+  // A failure from before it was closed is not shown again on reopening.
+  const [stale, setStale] = useState<unknown>();
+  if (!visible && failure !== stale) {
+    setStale(failure);
+  }
   // Closed while its action is under way, it keeps waiting out of sight, so that a failure is still told.
   const [aside, setAside] = useState(false);
   const settle = useEffectEvent(() => {
@@ -53,7 +58,7 @@ export function ConfirmSheet({
       onClose={confirm.busy ? () => setAside(true) : onClose}>
       {text ? <Text>{text}</Text> : null}
       {children}
-      {failure ? (
+      {failure && failure !== stale ? (
         <Banner tone="danger" text={describeFailure(failure)} />
       ) : null}
       <Button {...confirm} onPress={() => follow(confirm.onPress)} />

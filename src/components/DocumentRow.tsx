@@ -1,11 +1,12 @@
 import FileImage from 'lucide-react-native/icons/file-image';
 import FileText from 'lucide-react-native/icons/file-text';
-import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CredentialDocument} from '../../domain/verification/documents';
 import {useServices} from '../context/ServicesContext';
 import {downloadDocument} from '../services/profileFiles';
 import {showFailure} from '../utils/toast';
+import {useIsShown} from '../utils/useIsShown';
 import {ListRow} from './ListRow';
 
 const KB = 1024;
@@ -28,16 +29,15 @@ export function DocumentRow({therapistId, document, ...row}: DocumentRowProps) {
   const services = useServices();
   const {files} = services;
   const [share, setShare] = useState<number>();
-  const isShown = useRef(false);
+  const isShown = useIsShown();
   const {name, type, size} = document;
 
-  useEffect(() => {
-    isShown.current = true;
-    return () => {
-      isShown.current = false;
+  useEffect(
+    () => () => {
       files.forgetViewed();
-    };
-  }, [files]);
+    },
+    [files],
+  );
 
   const open = async () => {
     setShare(0);
@@ -48,7 +48,7 @@ export function DocumentRow({therapistId, document, ...row}: DocumentRowProps) {
         document,
         setShare,
       );
-      if (isShown.current) {
+      if (isShown()) {
         await files.view({name, type, base64});
       }
     } catch (failure) {
@@ -61,7 +61,7 @@ export function DocumentRow({therapistId, document, ...row}: DocumentRowProps) {
     <ListRow
       {...row}
       icon={type === 'pdf' ? FileText : FileImage}
-      title={name}
+      title={name.replaceAll('_', ' ')}
       subtitle={
         share === undefined
           ? `${type.toUpperCase()} · ${formatSize(size, i18n.language)}`

@@ -7,12 +7,15 @@ export const describeFailure = (failure: unknown): string =>
   // A newer server can send a code that this version has no words for.
   i18n.t([`refusals.${refusalCodeOf(failure)}`, 'refusals.unexpected']);
 
+const showDanger = (text: string) =>
+  Toast.show({type: 'danger', text1: text, visibilityTime: 6000});
+
 export const showFailure = (failure: unknown): void =>
-  Toast.show({
-    type: 'danger',
-    text1: describeFailure(failure),
-    visibilityTime: 6000,
-  });
+  showDanger(describeFailure(failure));
+
+/** For a failure whose cause is no longer on screen: `what` is a sentence that names it. */
+export const showFailureOf = (what: string, failure: unknown): void =>
+  showDanger(`${what} ${describeFailure(failure)}`);
 
 /** A confirmation asks for nothing, so it stays low, clear of the heading, and lets touches through. */
 export const showSuccess = (text: string): void =>

@@ -16,6 +16,7 @@ import {useOnline, useSide} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {describeFailure, showSuccess} from '../../utils/toast';
 import {capitalize, useFormat} from '../../utils/useFormat';
+import {useLateFailure} from '../../utils/useLateFailure';
 import {useNow} from '../../utils/useNow';
 import {useThisScreen} from '../../utils/useThisScreen';
 import {CancellationTerms} from '../booking/CancellationTerms';
@@ -33,6 +34,7 @@ export function MoveSessionScreen({
   const side = useSide();
   const online = useOnline();
   const {close} = useThisScreen();
+  const follow = useLateFailure();
   const now = useNow();
   const {bookingId} = route.params;
   const booking = useBookingQuery(bookingId).data;
@@ -54,6 +56,7 @@ export function MoveSessionScreen({
     }
   }
 
+  const hasTimes = !!times.data?.slots.length;
   const whenFull =
     side === 'patient' ? (
       booking && <WaitForHour therapistId={booking.therapistId} />
@@ -70,19 +73,21 @@ export function MoveSessionScreen({
       title={t(`moving.title.${side}`)}
       onRefresh={times.refetch}
       footer={
-        <>
-          {error && <Banner tone="danger" text={describeFailure(error)} />}
-          <Button
-            label={
-              to
-                ? t(`moving.confirm.${side}`, format.moment(to, 'medium'))
-                : t('finding.book.choose')
-            }
-            busy={isLoading}
-            disabled={!to || !booking || !online}
-            onPress={confirm}
-          />
-        </>
+        (hasTimes || error) && (
+          <>
+            {error && <Banner tone="danger" text={describeFailure(error)} />}
+            <Button
+              label={
+                to
+                  ? t(`moving.confirm.${side}`, format.moment(to, 'medium'))
+                  : t('finding.book.choose')
+              }
+              busy={isLoading}
+              disabled={!to || !booking || !online}
+              onPress={() => follow(confirm)}
+            />
+          </>
+        )
       }>
       {booking && (
         <Card>

@@ -15,6 +15,7 @@ import {useProposePlanMutation} from '../../store/plans';
 import {useOnline} from '../../store/store';
 import {describeFailure, showSuccess} from '../../utils/toast';
 import {useFormat} from '../../utils/useFormat';
+import {useLateFailure} from '../../utils/useLateFailure';
 import {useLeaveGuard} from '../../utils/useLeaveGuard';
 import {PriceField} from '../profile/PriceField';
 import {DraftDates} from './DraftDates';
@@ -37,6 +38,7 @@ export function PlanForm({
   const draft = usePlanDraft(setting);
   const guard = useLeaveGuard(draft.edited);
   const [proposePlan, {isLoading, error}] = useProposePlanMutation();
+  const follow = useLateFailure();
   const [tried, setTried] = useState(false);
   const {terms, change, proposal} = draft;
   const {priceMinor, currency} = setting.listing;
@@ -66,7 +68,7 @@ export function PlanForm({
             )}
             busy={isLoading}
             disabled={!draft.fits || !online}
-            onPress={send}
+            onPress={() => follow(send)}
           />
         </>
       }>

@@ -15,6 +15,7 @@ import {useServices} from '../../context/ServicesContext';
 import {useSubmitProfileMutation} from '../../store/profile';
 import {useUser} from '../../store/store';
 import {describeFailure, showSuccess} from '../../utils/toast';
+import {useLateFailure} from '../../utils/useLateFailure';
 import {useStepBack} from '../../utils/useStepBack';
 import {AboutStep} from './AboutStep';
 import {DocumentsField} from './DocumentsField';
@@ -42,11 +43,12 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
     unsent ?? draft ?? (submitted ? formOf(submitted) : blankForm(user));
   const {form, save} = useProfileForm(start, unsent !== null);
   const {control} = form;
-  const uploader = useUpload();
+  const follow = useLateFailure();
   const [submit, submitting] = useSubmitProfileMutation();
   const [step, setStep] = useState(() =>
     submitted ? 'summary' : firstUnfinishedStep(start, profile),
   );
+  const uploader = useUpload(step === 'license');
   // A step that was opened from the summary returns to it.
   const [isDetour, setIsDetour] = useState(submitted !== null);
   const [stoppedAt, setStoppedAt] = useState<Step>();
@@ -83,7 +85,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
       await check(unfinished);
       return;
     }
-    const {data} = await submit(form.getValues());
+    const {data} = await follow(() => submit(form.getValues()));
     if (data) {
       showSuccess(t(data.inReview ? 'profile.sent' : 'profile.saved'));
       push.register();

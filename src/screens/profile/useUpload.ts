@@ -1,8 +1,11 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
 import {useServices} from '../../context/ServicesContext';
 import {refusalCodeOf} from '../../services/backend';
 import {uploadDocument, type PickedFile} from '../../services/profileFiles';
+import {showFailureOf} from '../../utils/toast';
+import {useIsShown} from '../../utils/useIsShown';
 
 interface Upload {
   /** Missing when the picker itself refused the file. */
@@ -21,8 +24,10 @@ const FAULTS_OF_THE_FILE = [
 
 export type Uploader = ReturnType<typeof useUpload>;
 
-/** Picks and uploads one document at a time. */
-export function useUpload() {
+/** Picks and uploads one document at a time. With its field out of sight, a failure also comes as a toast. */
+export function useUpload(inSight: boolean) {
+  const {t} = useTranslation();
+  const isShown = useIsShown(inSight);
   const services = useServices();
   const [upload, setUpload] = useState<Upload>({});
 
@@ -42,6 +47,9 @@ export function useUpload() {
         failure,
         retry: isHopeless ? undefined : () => send(documentId, file),
       });
+      if (!isShown()) {
+        showFailureOf(t('profile.documents.notUploaded', {name}), failure);
+      }
     }
   }
 

@@ -16,6 +16,7 @@ import {useSaveAvailabilityMutation} from '../../../store/availability';
 import {useCalendarLinkQuery} from '../../../store/calendar';
 import {useOnline} from '../../../store/store';
 import {describeFailure, showSuccess} from '../../../utils/toast';
+import {useLateFailure} from '../../../utils/useLateFailure';
 import {useLeaveGuard} from '../../../utils/useLeaveGuard';
 import {useNow} from '../../../utils/useNow';
 import {useTakenTime} from '../useTakenTime';
@@ -36,6 +37,7 @@ export function AvailabilityScreen() {
   const {sessions, reserved, busy} = useTakenTime(now, BOOKABLE_DAYS);
   const [saveAvailability, saving] = useSaveAvailabilityMutation();
   const [confirming, setConfirming] = useState(false);
+  const follow = useLateFailure();
   const guard = useLeaveGuard(unsaved, edits);
   // Decided on opening, so that the card stays put once it is mended.
   const [calendarFirst] = useState(
@@ -47,7 +49,7 @@ export function AvailabilityScreen() {
 
   const save = async () => {
     setConfirming(false);
-    if (!(await saveAvailability(hours)).error) {
+    if (!(await follow(() => saveAvailability(hours))).error) {
       showSuccess(t('hours.saved'));
       guard.leave();
       // Someone who has just opened hours will want to hear when they run out.
