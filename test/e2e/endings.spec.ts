@@ -76,6 +76,9 @@ test('a thread is closed and reopened with no word lost, a patient archived and 
   await staff.radio('Reportes').click();
   await card(staff, therapist.displayName).click();
   await expect(staff.text('De alguien que es su paciente')).toBeVisible();
+  await staff.button('Suspender').click();
+  await expect(staff.text('delate a quien reportó')).toBeVisible();
+  await staff.button('Cancelar').click();
   await staff.button('Descartar el reporte').click();
   await staff.button('Sí, descartar').click();
   await expect(staff.radio('Reportes')).toBeChecked();

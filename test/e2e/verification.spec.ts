@@ -10,6 +10,7 @@ import {
   openAgenda,
   publishHours,
 } from '../support/practice';
+import {stallCall} from '../support/stall';
 import {decide, openReview, pdfOf, pickFile} from '../support/verification';
 
 const PRICE = 'Precio por sesión de 50 minutos';
@@ -44,12 +45,12 @@ test('a new therapist is rejected, resubmits, is approved, opens hours and is bo
     await marta.airplaneMode(true);
     await marta.checkbox('Duelo').click();
     await next();
-    await expect(marta.heading('Tus sesiones')).toBeVisible();
+    await expect(marta.heading('Tu precio')).toBeVisible();
 
     await marta.restart();
     await marta.airplaneMode(false);
     await marta.button('Completar mi perfil').click();
-    await expect(marta.heading('Tus sesiones')).toBeVisible();
+    await expect(marta.heading('Tu precio')).toBeVisible();
   });
 
   await test.step('she prices her sessions and sends her licence', async () => {
@@ -90,7 +91,10 @@ test('a new therapist is rejected, resubmits, is approved, opens hours and is bo
     await verifier.button('Rechazar').click();
     await verifier.button('Sí, rechazar').click();
     await expect(verifier.text('Escribe el motivo.')).toBeVisible();
+    await verifier.field('Motivo').fill('La tarjeta');
     await verifier.button('Cancelar').click();
+    await verifier.button('Atrás').click();
+    await verifier.button('Seguir editando').click();
     await decide(verifier, 'Rechazar', 'La tarjeta no se lee.');
 
     await expect(marta.text('Motivo: La tarjeta no se lee.')).toBeVisible();
@@ -210,7 +214,7 @@ test('an approved therapist’s new price is published, while a new name and doc
   await phone.button(/^Sobre ti/).click();
   await phone.field('Nombre completo').fill('Sara Quintero Gil');
   await phone.button('Atrás').click();
-  await phone.button(/^Tus sesiones/).click();
+  await phone.button(/^Tu precio/).click();
   await phone.field(PRICE).fill('135,000');
   await phone.button('Continuar').click();
 
@@ -229,6 +233,16 @@ test('an approved therapist’s new price is published, while a new name and doc
     .where('ownerId', '==', sara.id);
   expect((await stored.get()).size).toBe(1);
   await phone.page.unrouteAll();
+  const chunk = await stallCall(
+    phone,
+    'uploadDocumentChunk',
+    phone.button('Reintentar'),
+  );
+  await phone.button('Atrás').click();
+  await expect(phone.heading('Revisa tu perfil')).toBeVisible();
+  await chunk.abort();
+  await expect(phone.text('máster.pdf no se subió')).toBeVisible();
+  await phone.button(/^Tu licencia/).click();
   await phone.button('Reintentar').click();
   await expect(phone.button('Quitar máster.pdf')).toBeVisible();
   await phone.button('Continuar').click();

@@ -6,6 +6,9 @@ test('reviewing', async ({newPhone, server}) => {
   await phone.shoot('full', 'Paloma Iturbe');
   await phone.shootWaiting(phone.button(/^Esteban Cárdenas/));
   await phone.shoot('full', 'Otra cuenta tiene este número');
+  await phone.tap('Aprobar');
+  await phone.shoot('approving', 'Confirmas que');
+  await phone.tap('Cancelar');
   await phone.tap('Rechazar');
   await phone.tap('Sí, rechazar');
   await phone.shoot('invalid', 'Escribe el motivo.');

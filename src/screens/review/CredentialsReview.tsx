@@ -9,6 +9,7 @@ import {Column} from '../../components/Layout';
 import {Section} from '../../components/Section';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
+import {SameLicense} from './SameLicense';
 
 const NAMED_REGISTERS = ['CO', 'ES', 'MX'] as const;
 
@@ -33,16 +34,7 @@ export function CredentialsReview({
   return (
     <>
       <Section title={t('review.license')}>
-        {sameLicense.map(other => (
-          <Banner
-            key={other.id}
-            tone="warning"
-            text={t('review.sameLicense', {
-              name: other.name,
-              status: t(`review.statuses.${other.status}`).toLowerCase(),
-            })}
-          />
-        ))}
+        <SameLicense sameLicense={sameLicense} />
         <Card>
           {facts.map(([label, read]) => (
             <Column key={label} gap={0}>

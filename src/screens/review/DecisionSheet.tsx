@@ -11,9 +11,10 @@ import {TextField} from '../../components/TextField';
 import {refusalCodeOf} from '../../services/backend';
 import {useDecideProfileMutation} from '../../store/profile';
 import {showSuccess} from '../../utils/toast';
+import {SameLicense} from './SameLicense';
 
 interface DecisionSheetProps {
-  profile: Review['profile'];
+  review: Review;
   verdict: Verdict;
   /** Kept by the screen, so that closing the sheet to look again loses none of it. */
   reason: string;
@@ -25,7 +26,7 @@ interface DecisionSheetProps {
 }
 
 export function DecisionSheet({
-  profile,
+  review: {profile, sameLicense, reports},
   verdict,
   reason,
   onReasonChange,
@@ -71,11 +72,13 @@ export function DecisionSheet({
         busy: isLoading,
         onPress: confirm,
       }}>
+      {!isAdverse && <SameLicense sameLicense={sameLicense} />}
       {isAdverse && (
         // A portal draws a frame late, which would make a controlled field's cursor jump.
         <TextField
           multiline
           label={t('review.reason')}
+          hint={reports.length > 0 ? t('reports.protectAuthor') : undefined}
           defaultValue={reason}
           onChangeText={onReasonChange}
           error={tried ? decision.error?.issues[0]?.message : undefined}

@@ -11,14 +11,16 @@ import type {ProfileShelf} from '../../services/profile';
 import {useProfilesQuery} from '../../store/profile';
 import {useFormat} from '../../utils/useFormat';
 import {usePaging} from '../../utils/usePaging';
-import {StatusTag} from './StatusTag';
+import {StatusTag, standingOf} from './StatusTag';
 
 function QueueRow({
   profile,
+  list,
   now,
   onPress,
 }: {
   profile: TherapistProfile;
+  list: ProfileShelf | 'search';
   now: number;
   onPress(): void;
 }) {
@@ -31,6 +33,8 @@ function QueueRow({
   }
   const {name, licenseCountry, licenseNumber} = approved ?? submitted;
   const license = `${t(`terms.countries.${licenseCountry}`)} · ${licenseNumber}`;
+  const goesWithoutSaying =
+    standingOf(profile) === (list === 'waiting' ? 'pending' : list);
   return (
     <ListRow
       leading={<Avatar name={name} photo={submitted.photo} size={44} />}
@@ -40,7 +44,7 @@ function QueueRow({
           ? `${license}\n${format.dayAndTime(waitingSince, now)}`
           : license
       }
-      trailing={<StatusTag profile={profile} />}
+      trailing={!goesWithoutSaying && <StatusTag profile={profile} />}
       onPress={onPress}
     />
   );
@@ -80,6 +84,7 @@ export function ProfileQueue({shelf, keys, now}: ProfileQueueProps) {
             <QueueRow
               key={profile.id}
               profile={profile}
+              list={list}
               now={now}
               onPress={() =>
                 navigation.navigate('Review', {therapistId: profile.id})

@@ -4,10 +4,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {searchKeysOf} from '../../../domain/thread';
 import {Banner} from '../../components/Banner';
-import {Chip} from '../../components/Chip';
-import {Row} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
+import {Segments} from '../../components/Segments';
 import {TextField} from '../../components/TextField';
 import {useNow} from '../../utils/useNow';
 import {ProfileQueue} from './ProfileQueue';
@@ -45,17 +44,15 @@ export function QueueScreen() {
           value={search}
           onChangeText={typed => setView({shelf, search: typed})}
         />
-        <Row wrap role="radiogroup" aria-label={t('review.queue')}>
-          {SHELVES.map(option => (
-            <Chip
-              key={option}
-              role="radio"
-              label={t(`review.shelves.${option}`)}
-              selected={option === list}
-              onPress={() => show(option)}
-            />
-          ))}
-        </Row>
+        <Segments
+          label={t('review.queue')}
+          options={SHELVES.map(value => ({
+            value,
+            label: t(`review.shelves.${value}`),
+          }))}
+          value={list === 'search' ? undefined : list}
+          onChange={show}
+        />
         {list === 'waiting' && count > 0 && (
           <Banner
             tone="warning"

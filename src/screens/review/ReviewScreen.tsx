@@ -14,7 +14,8 @@ import {Screen} from '../../components/Screen';
 import {useReviewQuery} from '../../store/profile';
 import {useOnline} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
-import {useThisScreen} from '../../utils/useThisScreen';
+import {roomForText} from '../../utils/textScale';
+import {useLeaveGuard} from '../../utils/useLeaveGuard';
 import {ApplicantCard} from './ApplicantCard';
 import {CredentialsReview} from './CredentialsReview';
 import {DecisionSheet} from './DecisionSheet';
@@ -23,7 +24,6 @@ import {PastDecisions} from './PastDecisions';
 
 export function ReviewScreen({route}: ScreenProps<'Review'>) {
   const {t} = useTranslation();
-  const {close} = useThisScreen();
   // A silent refetch could swap the revision between reading it and deciding on it.
   const review = useReviewQuery(route.params, {refetchOnReconnect: false});
   const [verdict, setVerdict] = useState<Verdict>();
@@ -31,6 +31,7 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
   const [wasOvertaken, setWasOvertaken] = useState(false);
   const profile = review.data?.profile;
   const verdicts = profile ? verdictsFor(profile).reverse() : [];
+  const guard = useLeaveGuard(verdicts.length > 0 && reason.trim() !== '');
 
   const online = useOnline();
   const loadIfMissing = useEffectEvent(() => {
@@ -57,7 +58,7 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
                   label={t(`review.${option}.action`)}
                   disabled={review.isFetching}
                   onPress={() => setVerdict(option)}
-                  style={styles.verdict}
+                  style={[styles.verdict, {flexBasis: roomForText(120)}]}
                 />
               ))}
             </Row>
@@ -68,7 +69,7 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
         {shown => (
           <>
             {shown.reports.length > 0 && (
-              <OpenReports review={shown} onDismissed={close} />
+              <OpenReports review={shown} onDismissed={guard.leave} />
             )}
             <Row wrap gap={16} style={styles.columns}>
               <Column style={styles.column}>
@@ -82,13 +83,13 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
           </>
         )}
       </Loaded>
-      {verdict && profile && (
+      {verdict && review.data && (
         <DecisionSheet
-          profile={profile}
+          review={review.data}
           verdict={verdict}
           reason={reason}
           onReasonChange={setReason}
-          onDecided={close}
+          onDecided={guard.leave}
           onOvertaken={() => {
             setVerdict(undefined);
             setWasOvertaken(true);
@@ -97,6 +98,7 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
           onClose={() => setVerdict(undefined)}
         />
       )}
+      {guard.sheet}
     </Screen>
   );
 }
@@ -104,5 +106,5 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
 const styles = StyleSheet.create({
   columns: {alignItems: 'flex-start'},
   column: {flexGrow: 1, flexShrink: 1, flexBasis: 300},
-  verdict: {flexGrow: 1, flexBasis: 120},
+  verdict: {flexGrow: 1},
 });

@@ -12,7 +12,7 @@ const TONES = {
   suspended: 'warning',
 } as const;
 
-function standingOf({status, waitingSince, revision}: TherapistProfile) {
+export function standingOf({status, waitingSince, revision}: TherapistProfile) {
   if (status === 'approved' && waitingSince) {
     return 'changed';
   }
