@@ -101,12 +101,16 @@ test('a therapist cancels a session, sees and exports the month’s earnings, an
   await phone.field('Número de cuenta').fill('031-123456-78');
   await phone.field('Banco').fill('Bancolombia');
   await phone.button('Guardar').click();
-  await expect(
-    phone.text('Escribe entre 5 y 20 letras o cifras'),
-  ).toBeVisible();
+  await expect(phone.text('Escribe el número del documento')).toBeVisible();
   await phone.button('Atrás').click();
   await phone.button('Seguir editando').click();
   await phone.field('Documento de identidad o fiscal').fill('1.020.304.050');
+  await phone.button(/^País del banco/).click();
+  await phone.radio('España').click();
+  await expect(phone.text('Este IBAN no es válido')).toBeVisible();
+  await phone.button(/^País del banco/).click();
+  await phone.radio('Colombia').click();
+  await expect(phone.text('Este IBAN no es válido')).toBeHidden();
   await phone.button('Guardar').click();
   await expect(phone.text('Bancolombia · •••• 5678')).toBeVisible();
   await expect(phone.button('Añadir cuenta')).toBeHidden();

@@ -22,7 +22,12 @@ export function NetBreakdown({
         label={t('earnings.gross')}
         value={money(figures.grossMinor, currency)}
       />
-      <Fact label={t('earnings.refunds')} value={less(figures.refundsMinor)} />
+      {figures.refundsMinor > 0 && (
+        <Fact
+          label={t('earnings.refunds')}
+          value={less(figures.refundsMinor)}
+        />
+      )}
       <Fact label={t('earnings.fee')} value={less(figures.feeMinor)} />
       <Fact
         total

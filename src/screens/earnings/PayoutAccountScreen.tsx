@@ -18,6 +18,7 @@ import {IconLine} from '../../components/IconLine';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {SelectField} from '../../components/SelectField';
+import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {
   usePayoutDetailsQuery,
@@ -26,6 +27,7 @@ import {
 import {useUser} from '../../store/store';
 import {describeFailure, showSuccess} from '../../utils/toast';
 import {useCountryOptions} from '../../utils/useCountryOptions';
+import {useLateFailure} from '../../utils/useLateFailure';
 import {useLeaveGuard} from '../../utils/useLeaveGuard';
 
 const blankAccount = ({country, displayName}: User): BankAccount => ({
@@ -33,7 +35,7 @@ const blankAccount = ({country, displayName}: User): BankAccount => ({
   holder: displayName,
   taxId: '',
   bank: '',
-  kind: 'savings',
+  kind: country === 'ES' ? 'checking' : 'savings',
   number: '',
 });
 
@@ -48,12 +50,17 @@ export function PayoutAccountScreen() {
     values: details.data?.account ?? undefined,
     resetOptions: {keepDirtyValues: true},
   });
-  const country = useController({control, name: 'country'}).field;
+  const country = useController({
+    control,
+    name: 'country',
+    rules: {deps: 'number'},
+  }).field;
   const kind = useController({control, name: 'kind'}).field;
+  const follow = useLateFailure();
   const guard = useLeaveGuard(formState.isDirty, useWatch({control}));
 
   const submit = handleSubmit(async account => {
-    if (!(await save(account)).error) {
+    if (!(await follow(() => save(account))).error) {
       showSuccess(t('earnings.account.saved'));
       guard.leave();
     }
@@ -73,7 +80,12 @@ export function PayoutAccountScreen() {
           autoCorrect={false}
           value={field.value}
           onChangeText={field.onChange}
-          error={fieldState.error?.message}
+          error={
+            fieldState.error &&
+            (field.value.trim()
+              ? fieldState.error.message
+              : t(`earnings.account.blank.${name}`))
+          }
         />
       )}
     />
@@ -86,6 +98,11 @@ export function PayoutAccountScreen() {
         details.data && (
           <>
             {error && <Banner tone="danger" text={describeFailure(error)} />}
+            {Object.keys(formState.errors).length > 0 && (
+              <Text variant="small" tone="danger" centered>
+                {t('earnings.account.check')}
+              </Text>
+            )}
             <Button
               label={t('common.save')}
               busy={isLoading}
@@ -103,16 +120,10 @@ export function PayoutAccountScreen() {
               value={country.value}
               onChange={country.onChange}
             />
-            {textField('number', {
-              label: ACCOUNT_FORMATS[country.value]?.name,
-              autoCapitalize: 'characters',
-            })}
             {textField('bank', {
               hint: t('earnings.account.bankHint'),
               autoCapitalize: 'words',
             })}
-            {textField('taxId', {autoCapitalize: 'characters'})}
-            {textField('holder', {autoCapitalize: 'words'})}
             <SelectField
               label={t('earnings.account.kind')}
               options={ACCOUNT_KINDS.map(value => ({
@@ -122,6 +133,12 @@ export function PayoutAccountScreen() {
               value={kind.value}
               onChange={kind.onChange}
             />
+            {textField('number', {
+              label: ACCOUNT_FORMATS[country.value]?.name,
+              autoCapitalize: 'characters',
+            })}
+            {textField('holder', {autoCapitalize: 'words'})}
+            {textField('taxId', {autoCapitalize: 'characters'})}
             <IconLine icon={Lock} variant="small" color="muted">
               {t('earnings.account.privacy')}
             </IconLine>
