@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Video from 'lucide-react-native/icons/video';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   canJoin,
@@ -41,7 +42,7 @@ interface SessionRowProps {
   remark?: string;
 }
 
-export function SessionRow({
+export const SessionRow = memo(function Session({
   booking,
   now,
   withinDay,
@@ -83,4 +84,4 @@ export function SessionRow({
       }
     />
   );
-}
+});

@@ -7,6 +7,7 @@ import {openProfile, tapSlot} from '../support/finding';
 import {payingIn} from '../support/paying';
 import {dateIn, hourOn} from '../support/practice';
 import {card, openPatient} from '../support/sealed';
+import {stallCall} from '../support/stall';
 
 const at = (daysAhead, hour) => hourOn(dateIn(daysAhead), hour);
 
@@ -47,6 +48,17 @@ test('reschedule keeps one charge', async ({newPhone, server}) => {
 
   await theirs.tab('Agenda').click();
   await card(theirs, /11:00.*Elena Paz/).click();
+  await theirs.button('Proponer otra hora').click();
+  await tapSlot(theirs, proposed);
+  const proposal = await stallCall(
+    theirs,
+    'proposeTime',
+    theirs.button(/^Proponer el .*16:00$/),
+  );
+  await theirs.button('Atrás').click();
+  await expect(theirs.page.getByTestId('screen-MoveSession')).toHaveCount(0);
+  await proposal.abort();
+  await expect(theirs.text('quedó sin confirmar')).toBeVisible();
   await theirs.button('Proponer otra hora').click();
   await tapSlot(theirs, proposed);
   await theirs.button(/^Proponer el .*16:00$/).click();
@@ -126,17 +138,17 @@ test('care plan keeps the hour', async ({newPhone, server}) => {
   await card(theirs, /Reservada/)
     .first()
     .click();
-  await theirs.button('Saltar esta semana').click();
+  await theirs.button('Saltar esta fecha').click();
   await card(hers, 'Tu plan con Sara Quintero').click();
   await expect(hers.text(/^Sin sesión$/)).toBeVisible();
   expect(await free()).toEqual([false, true, false, false]);
 
-  const stalled = new Promise(arrive =>
-    hers.page.route('**/endPlan', arrive, {times: 1}),
-  );
   await hers.button('Terminar el plan').click();
-  await hers.button('Sí, terminarlo').click();
-  const ending = await stalled;
+  const ending = await stallCall(
+    hers,
+    'endPlan',
+    hers.button('Sí, terminarlo'),
+  );
   await hers.button('Cerrar').click();
   await hers.button('Atrás').click();
   await expect(hers.page.getByTestId('screen-CarePlan')).toHaveCount(0);
@@ -145,10 +157,20 @@ test('care plan keeps the hour', async ({newPhone, server}) => {
 
   await card(hers, 'Tu plan con Sara Quintero').click();
   await hers.button('Terminar el plan').click();
+  const retry = await stallCall(hers, 'endPlan', hers.button('Sí, terminarlo'));
+  await retry.abort();
+  const failure = hers.page.getByRole('dialog').getByRole('alert');
+  await expect(failure).toBeVisible();
+  await hers.button('Ahora no').click();
+  await hers.button('Terminar el plan').click();
+  await expect(hers.button('Sí, terminarlo')).toBeVisible();
+  await expect(failure).toBeHidden();
   await hers.button('Sí, terminarlo').click();
   await expect(theirs.text('Terminado')).toBeVisible();
   await expect(theirs.text('Sin sesiones realizadas')).toBeVisible();
   expect(await free()).toEqual([false, true, true, true]);
+  await theirs.button('Ver su ficha').click();
+  await expect(theirs.button('Proponer plan')).toBeVisible();
 });
 
 test('a patient waits on a full profile, and is told when a shorter minimum notice opens an hour', async ({

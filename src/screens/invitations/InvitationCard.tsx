@@ -73,5 +73,5 @@ export function InvitationCard({invitation}: {invitation: Invitation}) {
 
 const styles = StyleSheet.create({
   code: {letterSpacing: 1},
-  action: {flexGrow: 1},
+  action: {flexGrow: 1, paddingHorizontal: 8},
 });

@@ -21,14 +21,16 @@ export function InvitationPrompt({label}: {label?: string}) {
   const waiting = useAppSelector(state => state.invitation.link);
   const [asking, setAsking] = useState(false);
   const [typed, setTyped] = useState('');
-  const [error, setError] = useState<string>();
+  const [tried, setTried] = useState(false);
+  const reading = readInvitationCode(typed);
+  const error =
+    tried && 'problem' in reading
+      ? t(`invitations.problems.${reading.problem}`, {replace: reading})
+      : undefined;
 
   function submit() {
-    const reading = readInvitationCode(typed);
     if ('problem' in reading) {
-      setError(
-        t(`invitations.problems.${reading.problem}`, {replace: reading}),
-      );
+      setTried(true);
     } else {
       setAsking(false);
       setTyped('');
@@ -66,7 +68,7 @@ export function InvitationPrompt({label}: {label?: string}) {
           defaultValue={typed}
           onChangeText={text => {
             setTyped(text);
-            setError(undefined);
+            setTried(false);
           }}
           onSubmitEditing={submit}
         />

@@ -14,6 +14,7 @@ import {useOpenInvitationsQuery} from '../../store/invitations';
 import {useListingQuery} from '../../store/listings';
 import {useUser} from '../../store/store';
 import {useNow} from '../../utils/useNow';
+import {ProfileStatus} from '../profile/ProfileStatus';
 import {InvitationCard} from './InvitationCard';
 import {NewInvitation} from './NewInvitation';
 
@@ -31,7 +32,10 @@ export function InvitationsScreen() {
       onRefresh={query.refetch}
       footer={<NewInvitation disabled={isUnlisted} />}>
       {isUnlisted && (
-        <Banner tone="warning" text={t('refusals.profileNotListed')} />
+        <>
+          <Banner tone="warning" text={t('refusals.profileNotListed')} />
+          <ProfileStatus />
+        </>
       )}
       <Loaded
         query={{...query, data: open}}
@@ -47,10 +51,14 @@ export function InvitationsScreen() {
         {invitations => (
           <Section
             title={t('invitations.open')}
-            aside={t('invitations.ofMost', {
-              open: invitations.length,
-              most: MOST_OPEN_INVITATIONS,
-            })}>
+            aside={
+              invitations.length > MOST_OPEN_INVITATIONS / 2
+                ? t('invitations.ofMost', {
+                    open: invitations.length,
+                    most: MOST_OPEN_INVITATIONS,
+                  })
+                : undefined
+            }>
             <Text variant="small" color="muted">
               {terms}
             </Text>

@@ -58,7 +58,7 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
   const navigation = useNavigation();
   const side = useSide();
   const rhythm = useRhythm(plan);
-  const {id, patientId, status, acceptedAt} = plan;
+  const {id, patientId, therapistId, status, acceptedAt} = plan;
   const unpaid = nextUnpaidOf(plan);
 
   const nextStep =
@@ -74,6 +74,16 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
         />
       )
     );
+  const afterwards = {
+    patient: {
+      label: t('endings.viewProfile'),
+      onPress: () => navigation.navigate('TherapistProfile', {therapistId}),
+    },
+    therapist: {
+      label: t('plans.toPatient'),
+      onPress: () => navigation.navigate('PatientDetail', {patientId}),
+    },
+  }[side];
 
   return (
     <Screen
@@ -125,7 +135,11 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
           }
         />
       )}
-      {isOpenPlan(plan) && <EndPlan plan={plan} />}
+      {isOpenPlan(plan) ? (
+        <EndPlan plan={plan} />
+      ) : (
+        <Button variant="outline" {...afterwards} />
+      )}
     </Screen>
   );
 }

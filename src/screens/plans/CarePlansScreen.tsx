@@ -38,7 +38,7 @@ export function CarePlansScreen({navigation}: ScreenProps<'CarePlans'>) {
             {items.map(plan => (
               <PlanCard key={plan.id} plan={plan} now={now} />
             ))}
-            <ShowMore {...more} />
+            <ShowMore onPress={more.onPress} />
           </>
         )}
       </Loaded>

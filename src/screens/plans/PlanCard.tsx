@@ -65,9 +65,10 @@ export function PlanCard({plan, now, unnamed}: PlanCardProps) {
           {side === 'therapist' && next && (
             <Row spread wrap>
               <Text variant="small">
-                {t('plans.next', {
-                  when: format.dayAndTime(startOfHour(next), now),
-                })}
+                {t(
+                  proposed ? 'plans.starts' : 'plans.next',
+                  format.moment(startOfHour(next), 'short'),
+                )}
               </Text>
               <HourTag plan={plan} at={next.at} now={now} />
             </Row>

@@ -1,12 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
+import {memo} from 'react';
 import {ListRow} from '../../components/ListRow';
 import {useFormat} from '../../utils/useFormat';
 import {HourTag} from './HourTag';
 import type {ReservedHour} from './useOpenPlans';
 
 /** A plan's unpaid hour, among a day's sessions. */
-export function ReservedRow({hour, now}: {hour: ReservedHour; now: number}) {
+export const ReservedRow = memo(function Reserved({
+  hour,
+  now,
+}: {
+  hour: ReservedHour;
+  now: number;
+}) {
   const format = useFormat();
   const navigation = useNavigation();
 
@@ -19,4 +26,4 @@ export function ReservedRow({hour, now}: {hour: ReservedHour; now: number}) {
       onPress={() => navigation.navigate('CarePlan', {planId: hour.keptBy.id})}
     />
   );
-}
+});
