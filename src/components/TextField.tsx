@@ -4,7 +4,7 @@ import {TextInput, View, type TextInputProps} from 'react-native';
 import {BehindLockContext} from '../context/BehindLockContext';
 import {useStyles, useTheme} from '../context/ThemeContext';
 import {noteActivity} from '../utils/idleness';
-import {MOST_TEXT_SCALE} from '../utils/textScale';
+import {MOST_TEXT_SCALE, isLargeText} from '../utils/textScale';
 import {Field, inputStyles, type FieldProps} from './Field';
 
 /** There is no `maxLength`: it would cut pasted text without a word. A schema names the limit. */
@@ -37,7 +37,7 @@ export function TextField({
           focused && styles.focused,
           !!error && styles.invalid,
         ]}>
-        {Icon && <Icon size={20} color={colors.muted} />}
+        {Icon && !isLargeText() && <Icon size={20} color={colors.muted} />}
         <TextInput
           aria-label={label ?? input.placeholder}
           maxFontSizeMultiplier={MOST_TEXT_SCALE}

@@ -3,7 +3,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Thread} from '../../../domain/thread';
+import {isOpen, type Thread} from '../../../domain/thread';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconLine} from '../../components/IconLine';
@@ -36,9 +36,11 @@ function ArchiveSheet({patient, onClose}: {patient: Thread; onClose(): void}) {
       }}
       onClose={onClose}>
       <SessionsAfterEnding thread={patient} />
-      <IconLine variant="small" icon={MessageCircle}>
-        {t('endings.archive.messages')}
-      </IconLine>
+      {isOpen(patient) && (
+        <IconLine variant="small" icon={MessageCircle}>
+          {t('endings.archive.messages')}
+        </IconLine>
+      )}
       <IconLine variant="small" icon={ArchiveRestore}>
         {t('endings.archive.back')}
       </IconLine>

@@ -10,6 +10,7 @@ import {Column} from '../../components/Layout';
 import {TextField} from '../../components/TextField';
 import {useReopenThreadMutation} from '../../store/endings';
 import {useUser} from '../../store/store';
+import {roomForText} from '../../utils/textScale';
 import {showFailure} from '../../utils/toast';
 import {useDraft} from '../../utils/useDraft';
 
@@ -52,7 +53,7 @@ export function ClosedThread({
           multiline
           label={t('endings.closed.draft')}
           value={draft}
-          style={styles.draft}
+          style={[styles.draft, {maxHeight: roomForText(72)}]}
         />
       ) : null}
       <Banner tone="neutral" icon={MessageCircleOff} {...reason} />
@@ -66,4 +67,4 @@ export function ClosedThread({
   );
 }
 
-const styles = StyleSheet.create({draft: {minHeight: 0, maxHeight: 72}});
+const styles = StyleSheet.create({draft: {minHeight: 0}});

@@ -59,17 +59,19 @@ function NoteEditor({
           </Column>
         </Row>
       )}
-      <SelectField
-        label={t('notes.session')}
-        options={[
-          {value: NO_SESSION, label: t('notes.noSession')},
-          ...sessions,
-        ]}
-        value={bookingId ?? NO_SESSION}
-        onChange={id =>
-          editor.change({bookingId: id === NO_SESSION ? null : id})
-        }
-      />
+      {(sessions.length > 0 || !!thread?.lastSessionAt) && (
+        <SelectField
+          label={t('notes.session')}
+          options={[
+            {value: NO_SESSION, label: t('notes.noSession')},
+            ...sessions,
+          ]}
+          value={bookingId ?? NO_SESSION}
+          onChange={id =>
+            editor.change({bookingId: id === NO_SESSION ? null : id})
+          }
+        />
+      )}
       <TextField
         multiline
         label={t('notes.text')}

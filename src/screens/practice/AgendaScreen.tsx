@@ -56,6 +56,7 @@ export function AgendaScreen() {
         aside={capitalize(format.zone)}>
         <WeekPager
           firstDate={firstDate}
+          today={today}
           onChange={date => setChosen(date === today ? undefined : date)}
         />
         {firstDate !== today && (

@@ -69,6 +69,7 @@ export function PatientDetailScreen({
   const plans = useOpenPlans(now).plans.filter(
     plan => plan.patientId === patientId,
   );
+  const isClosed = patient && !isOpen(patient);
   const proposePlan = {
     icon: Repeat,
     label: t('plans.form.title'),
@@ -89,7 +90,9 @@ export function PatientDetailScreen({
         actions={[
           {
             icon: MessageCircle,
-            label: t('practice.patient.message'),
+            label: t(
+              `practice.patient.${isClosed ? 'readMessages' : 'message'}`,
+            ),
             onPress: () => navigation.navigate('Thread', {threadId}),
           },
           {
@@ -97,7 +100,7 @@ export function PatientDetailScreen({
             label: t('practice.patient.writeNote'),
             onPress: () => navigation.navigate('NoteEditor', {patientId}),
           },
-          ...(patient && !isOpen(patient) ? [] : [proposePlan]),
+          ...(isClosed ? [] : [proposePlan]),
         ]}
       />
       {plans.map(plan => (

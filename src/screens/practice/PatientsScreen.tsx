@@ -12,6 +12,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {Column, Row} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
+import {Segments} from '../../components/Segments';
 import {ShowMore} from '../../components/ShowMore';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
@@ -87,19 +88,15 @@ export function PatientsScreen() {
           onChangeText={setSearch}
         />
         {hasArchive && !isSearch && (
-          <Row wrap role="radiogroup" aria-label={t('practice.patients.title')}>
-            {[false, true].map(shelf => (
-              <Chip
-                key={String(shelf)}
-                role="radio"
-                label={t(
-                  shelf ? 'endings.archive.shelf' : 'endings.archive.current',
-                )}
-                selected={shelf === archived}
-                onPress={() => setArchived(shelf)}
-              />
-            ))}
-          </Row>
+          <Segments
+            label={t('practice.patients.title')}
+            options={[
+              {value: false, label: t('endings.archive.current')},
+              {value: true, label: t('endings.archive.shelf')},
+            ]}
+            value={archived}
+            onChange={setArchived}
+          />
         )}
         <Loaded query={query} empty={isSearch ? noMatch : nobody}>
           {() => (

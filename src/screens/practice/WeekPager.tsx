@@ -17,17 +17,19 @@ export const DAYS_IN_WEEK = 7;
 
 interface WeekPagerProps {
   firstDate: string;
+  today: string;
   onChange(firstDate: string): void;
 }
 
-export function WeekPager({firstDate, onChange}: WeekPagerProps) {
+export function WeekPager({firstDate, today, onChange}: WeekPagerProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {DatePicker} = useServices();
   const format = useFormat();
   const [picking, setPicking] = useState(false);
   const lastDate = addDays(firstDate, DAYS_IN_WEEK - 1);
-  const dates = `${format.date(firstDate, 'short')} – ${format.date(lastDate, 'withYear')}`;
+  const isThisYear = lastDate.slice(0, 4) === today.slice(0, 4);
+  const dates = `${format.date(firstDate, 'short')} – ${format.date(lastDate, isThisYear ? 'short' : 'withYear')}`;
 
   return (
     <Card style={styles.pager}>
@@ -66,9 +68,10 @@ export function WeekPager({firstDate, onChange}: WeekPagerProps) {
 }
 
 const styles = StyleSheet.create({
-  pager: {flexDirection: 'row', gap: 0, padding: 4},
+  pager: {flexDirection: 'row', alignItems: 'center', gap: 0, padding: 4},
   dates: {
     flex: 1,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -19,6 +19,15 @@ interface MinutesFieldProps extends FieldProps {
   onChange(minutes: Interval): void;
 }
 
+/** A start at or past the end takes the end along, as a calendar's does. */
+const startingAt = (minute: number, {start, end}: Interval): Interval => ({
+  start: minute,
+  end:
+    minute < end
+      ? end
+      : Math.min(minute + Math.max(end - start, 60), MINUTES_IN_DAY),
+});
+
 /** From what time until what time, within one day. */
 export function MinutesField({value, onChange, ...field}: MinutesFieldProps) {
   const {t} = useTranslation();
@@ -30,7 +39,7 @@ export function MinutesField({value, onChange, ...field}: MinutesFieldProps) {
     setPicking(undefined);
     onChange(
       picking === 'start'
-        ? {...value, start: minute}
+        ? startingAt(minute, value)
         : // A clock has no 24:00, so an end at midnight means the day's end.
           {...value, end: minute || MINUTES_IN_DAY},
     );
