@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 /** The longest gap that Android counts as a double tap. */
-const DOUBLE_TAP = 300;
+export const DOUBLE_TAP = 300;
 
 /** Covers its parent as it appears, so that the second half of a double tap presses nothing unseen. */
 export function TapShield() {
