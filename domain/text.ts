@@ -7,6 +7,10 @@ export const fold = (text: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
+/** Chat and contact apps wrap what is copied from them in marks that have no width. */
+export const withoutInvisibles = (text: string): string =>
+  text.replace(/[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g, '');
+
 /** Tests folded text for every word of a search, in any order. */
 export function searchFor(search: string): (folded: string) => boolean {
   const words = fold(search).split(' ');

@@ -1,3 +1,5 @@
+import {withoutInvisibles} from './text';
+
 /** Crockford's base32, for codes that people read aloud and type. */
 export const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
@@ -19,10 +21,10 @@ export function readTypedCode(
   typed: string,
   length: number,
 ): {code: string} | TypingProblem {
-  const code = typed
+  const code = withoutInvisibles(typed)
     .normalize('NFKC')
     .toUpperCase()
-    .replace(/[\s.,_\u200b-\u2015\u2212-]/g, '')
+    .replace(/[\s.,_\u2010-\u2015\u2212-]/g, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
   const character = [...code].find(letter => !ALPHABET.includes(letter));

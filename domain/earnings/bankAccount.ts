@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {personNameSchema} from '../account/user';
 import {countrySchema, type Country} from '../places';
 import {defineCall} from '../serverCall';
+import {withoutInvisibles} from '../text';
 
 /** The last digit brings the weighted sum of the others to a multiple of ten. */
 const checksOut = (digits: string, weights: number[]) =>
@@ -44,12 +45,15 @@ export const ACCOUNT_FORMATS: Partial<Record<Country, AccountFormat>> = {
   },
 };
 
-/** Letters and digits, without the spaces, dots and dashes that people group them with. */
-const code = (shape: RegExp, error: string) =>
+/** Letters and digits, without the spaces, dots and dashes that people group them with, or the label that a bank's app copies along. */
+const code = (label: RegExp, shape: RegExp, error: string) =>
   z
     .string()
     .overwrite(typed =>
-      typed.replace(/[\s.,/\u2010-\u2015-]/g, '').toUpperCase(),
+      withoutInvisibles(typed)
+        .toUpperCase()
+        .replace(label, '')
+        .replace(/[\s.,/\u2010-\u2015-]/g, ''),
     )
     .regex(shape, {error, abort: true});
 
@@ -59,13 +63,21 @@ export const bankAccountSchema = z
   .strictObject({
     country: countrySchema,
     holder: personNameSchema,
-    taxId: code(/^[A-ZÑ&\d]{5,20}$/, 'earnings.account.errors.taxId'),
+    taxId: code(
+      /^\s*[A-Z.]{2,6}\s?:/,
+      /^[A-ZÑ&\d]{5,20}$/,
+      'earnings.account.errors.taxId',
+    ),
     bank: z
       .string()
       .trim()
       .regex(/^.{1,80}$/, 'earnings.account.errors.bank'),
     kind: z.enum(ACCOUNT_KINDS),
-    number: code(/^[A-Z\d]{5,34}$/, 'earnings.account.errors.number'),
+    number: code(
+      /^\s*(IBAN|CLABE|CBU|CVU)\s?:?/,
+      /^[A-Z\d]{5,34}$/,
+      'earnings.account.errors.number',
+    ),
   })
   .superRefine(({country, number}, issues) => {
     const format = ACCOUNT_FORMATS[country];

@@ -3,6 +3,7 @@ import {
   validatePhoneNumberLength,
 } from 'libphonenumber-js/max';
 import {ELSEWHERE, type Country, type Residence} from '../places';
+import {withoutInvisibles} from '../text';
 
 export type PhoneProblem =
   | {problem: 'character'; character: string}
@@ -24,8 +25,6 @@ const PROBLEMS = {
   INVALID_LENGTH: 'unknown',
 } as const;
 
-/** An address book wraps a copied number in marks of direction. */
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 const SEPARATORS = /[\s.,·/()[\]'"‘’“”\u2010-\u2015\u2212-]/g;
 /** `Cel.`, `Teléfono:` or `tel:`. */
 const LABEL = /^[a-zà-ÿ]{2,}:?/i;
@@ -49,9 +48,8 @@ export function readPhoneNumber(
   typed: string,
   {home, shortCodes}: {home: Residence; shortCodes?: boolean},
 ): {number: string} | PhoneProblem {
-  const text = typed
+  const text = withoutInvisibles(typed)
     .normalize('NFKC')
-    .replace(INVISIBLE, '')
     .replace(WHATSAPP_LINK, '+')
     .replace(SEPARATORS, '')
     .replace(LABEL, '');

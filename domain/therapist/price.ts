@@ -4,7 +4,7 @@ import {
   minorPerUnit,
   type Currency,
 } from '../money';
-import {fold} from '../text';
+import {fold, withoutInvisibles} from '../text';
 
 const PESO = ['$', 'peso', 'pesos'];
 
@@ -55,7 +55,7 @@ const withoutMarks = (text: string, currency: Currency): string =>
     .replace(/^[¤ ]+|([.,]-)?[¤ ]*$/g, '');
 
 function readAmount(text: string, currency: Currency): number | PriceProblem {
-  const typed = fold(text.replace(/[’´]/g, "'"));
+  const typed = fold(withoutInvisibles(text).replace(/[’´]/g, "'"));
   if (!typed) {
     return 'missing';
   }

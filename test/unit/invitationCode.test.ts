@@ -29,6 +29,7 @@ test('a code reads the same in any case, with any separators and with look-alike
     '\n',
     '\u00a0',
     '\u200e',
+    '\u202a',
   );
   check(codes, twelve(gaps), twelve(fc.nat()), (code, before, picks) => {
     const typed = [...code].map((letter, at) => {

@@ -133,7 +133,7 @@ describe.each([
       country,
       number,
       holder: 'Sara',
-      taxId: '12.345.678-k',
+      taxId: 'RUT: 12.345.678-k',
       bank: ' BBVA ',
       kind: 'checking',
     });
@@ -144,6 +144,16 @@ describe.each([
       taxId: '12345678K',
       bank: 'BBVA',
     });
+  });
+
+  test('is read as it is pasted, with its label or invisible marks', () => {
+    for (const pasted of [
+      `${format} ${typed}`,
+      `${format}: ${typed}`,
+      `\u202a${typed}\u202c\u200b`,
+    ]) {
+      expect(parse(pasted).data?.number).toBe(clean);
+    }
   });
 
   test('is refused with any one digit wrong', () => {
