@@ -44,7 +44,7 @@ export const recordExportCall = defineCall()({
   hourlyLimit: 30,
 });
 
-const INSTANT_FIELD = /^(at|start|end)$|(At|UpTo|Since)$/;
+const INSTANT_FIELD = /^(at|from|start|end)$|(At|UpTo|Since)$/;
 
 /** Indented, and with dates in place of epoch milliseconds, so that a person can read it too. */
 export const exportText = (data: object): string =>
