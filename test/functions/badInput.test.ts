@@ -1,4 +1,5 @@
-import {endpoints} from '../../functions/src/areas';
+import {signedWebhook} from '../../dev/standIns/cards/webhooks';
+import {endpoints, webhooks} from '../../functions/src/areas';
 import {CASES, createScene} from '../support/callCases';
 import {createWorld} from '../support/world';
 
@@ -132,6 +133,10 @@ test.each(
     ];
     // Otherwise every spoilt copy would be refused for the same, wrong reason.
     expect(endpoint.call.input.safeParse(input).error).toBeUndefined();
+    // Optional fields too, or they would never be spoilt.
+    expect(Object.keys(input).sort()).toEqual(
+      Object.keys(endpoint.call.input.shape).sort(),
+    );
 
     const before = await everything();
     const wrong = [];
@@ -150,5 +155,33 @@ test.each(
         expect.arrayContaining(before.documents),
       );
     }
+  },
+);
+
+test.each(webhooks)(
+  '$name refuses what is unsigned, malformed or oversized, passes over ids that are not ours, and changes nothing',
+  async ({run}) => {
+    const about = paymentId =>
+      JSON.stringify({data: {object: {metadata: {paymentId}}}});
+    const genuine = signedWebhook(about(scene.bookingId));
+    const before = await everything();
+
+    for (const request of [
+      {...genuine, headers: {}},
+      {...genuine, headers: {'stripe-signature': 't=,v1='}},
+      {...genuine, rawBody: undefined},
+      {...genuine, rawBody: Buffer.alloc(2 ** 22, '[')},
+      signedWebhook('not JSON'),
+    ]) {
+      await expect(run(world.context, request)).rejects.toThrow('notAllowed');
+    }
+    for (const id of [
+      'unknown',
+      ...malformed('a', 'paymentId'),
+      ...oversized('a'),
+    ]) {
+      await run(world.context, signedWebhook(about(id)));
+    }
+    expect(await everything()).toEqual(before);
   },
 );

@@ -118,8 +118,13 @@ export const CASES = {
   }),
 
   listSlots: ofPatientAsTherapist('therapistUnavailable'),
-  createHold: ofPatientAsTherapist('therapistUnavailable', {
-    startAt: START + DAY + HOUR,
+  createHold: ({therapist, plan}) => ({
+    input: {
+      therapistId: therapist.id,
+      startAt: plan.starts[0],
+      planId: plan.planId,
+    },
+    fromStranger: 'notFound',
   }),
   releaseHold: ofHold('notFound'),
   startPayment: ofHold('holdExpired'),
