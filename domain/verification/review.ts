@@ -9,7 +9,7 @@ import {
 } from './profile';
 import type {Report, ResolvedReports} from './report';
 
-export const VERDICTS = ['approve', 'reject', 'suspend', 'reinstate'] as const;
+const VERDICTS = ['approve', 'reject', 'suspend', 'reinstate'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
 export const needsReason = (verdict: Verdict): boolean =>

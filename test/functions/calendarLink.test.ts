@@ -67,13 +67,23 @@ describe('linking', () => {
     expect(written()).toHaveLength(1);
   });
 
-  test('stays connected when Google cannot revoke the token', async () => {
+  test('stays connected when Google cannot remove the events, or cannot revoke the token', async () => {
     await connect();
-    world.standIns.broken.add('calendarDown');
+    await book();
+    const failing = interrupting('deleteEvent', () =>
+      Promise.reject(new CalendarFailure('outage')),
+    );
+    await expect(disconnectCalendar.run(failing, sara.id, {})).rejects.toThrow(
+      'calendarUnreachable',
+    );
+    jest
+      .spyOn(world.context.calendar, 'revoke')
+      .mockRejectedValueOnce(new CalendarFailure('outage'));
     await expect(world.call(disconnectCalendar, sara)).rejects.toThrow(
       'calendarUnreachable',
     );
     expect(await link()).toBeDefined();
+    expect(google().state.grants).toHaveLength(1);
   });
 
   test('a sync that a disconnection overtakes leaves no busy time behind', async () => {

@@ -178,6 +178,7 @@ describe('after the session', () => {
     await hear();
     expect(await month()).toMatchObject({sessions: 0, owedMinor: 0});
     expect(await standing(session)).toBe('refunded');
+    expect(await share(session)).toBe('returned');
     expect((await pay.booking(session)).status).toBe('cancelled');
 
     world.standIns.cards.finishRefunds();
@@ -250,7 +251,7 @@ describe('payouts', () => {
     const next = await gather('d');
     expect(next).toMatchObject(due);
     await mark(next, 'paid');
-    expect(await share(session)).toBe('returned');
+    expect(await share(session)).toBe('paid');
     expect(await world.list('earnings')).toMatchObject([
       {owedMinor: 0, paidOutMinor: 0.75 * SHARE},
       {owedMinor: 0, paidOutMinor: SHARE},

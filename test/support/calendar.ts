@@ -52,6 +52,7 @@ export function calendarPerTest(world) {
   const interrupting = (method, interruption) => ({
     ...world.context,
     calendar: {
+      ...world.context.calendar,
       async open(token) {
         const account = await world.context.calendar.open(token);
         return {

@@ -1,10 +1,10 @@
 import type {Booking} from '../../../domain/booking/booking';
 import {REFUND_OWED} from '../../../domain/booking/payment';
 import {Refusal} from '../../../domain/refusal';
+import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
 import {bookings} from './bookings';
-import {retryOnConflict} from './conflicts';
 import {changePayment, readPayment} from './payments';
 import {settlePayment} from './settlePayment';
 import {writeClosing, type Closing} from './writeClosing';

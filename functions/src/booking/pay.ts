@@ -5,9 +5,9 @@ import {
 } from '../../../domain/booking/checkout';
 import type {Payment} from '../../../domain/booking/payment';
 import {Refusal} from '../../../domain/refusal';
+import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
-import {retryOnConflict} from './conflicts';
 import {changePayment, readPayment} from './payments';
 import {settlePayment} from './settlePayment';
 

@@ -2,8 +2,8 @@ import type {Firestore, WriteBatch} from 'firebase-admin/firestore';
 import {DAY, MINUTE} from '../../../domain/time';
 import {users} from '../account/users';
 import {defineCollection} from '../core/collection';
+import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
-import {retryOnConflict} from './conflicts';
 import {changePayment, payments, readPayment} from './payments';
 import {receiptMail} from './receiptMail';
 

@@ -1,6 +1,6 @@
 import type {Payment} from '../../../domain/booking/payment';
+import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
-import {retryOnConflict} from './conflicts';
 import {
   changePayment,
   payments,

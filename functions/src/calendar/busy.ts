@@ -3,7 +3,7 @@ import {mergeIntervals} from '../../../domain/scheduling/intervals';
 import {BOOKABLE_DAYS} from '../../../domain/scheduling/slots';
 import {DAY, MINUTE, SECOND} from '../../../domain/time';
 import type {Context} from '../core/context';
-import {refreshDirectoryRow} from '../directory/publish';
+import {publishHours} from '../directory/publish';
 import type {CalendarAccount} from '../gateways/calendar';
 import {schedules, type Hours} from '../scheduling/hours';
 import {withConnection, writeIfStillConnected, type Connection} from './links';
@@ -35,7 +35,7 @@ export async function refreshBusy(
     transaction.update(schedule, {external: {busy, checkedAt: context.now()}}),
   );
   if (changed) {
-    await refreshDirectoryRow(context, connection.therapistId);
+    await publishHours(context, connection.therapistId);
   }
 }
 

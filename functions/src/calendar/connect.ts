@@ -8,16 +8,11 @@ import {Refusal} from '../../../domain/refusal';
 import type {Context} from '../core/context';
 import {encrypt} from '../core/encryption';
 import {handle} from '../core/endpoint';
-import {logFailure} from '../core/log';
-import {refreshDirectoryRow} from '../directory/publish';
+import {publishHours} from '../directory/publish';
 import {CalendarFailure} from '../gateways/calendar';
 import {schedules} from '../scheduling/hours';
-import {
-  calendarLinks,
-  calendarTokens,
-  readConnection,
-  type Connection,
-} from './links';
+import {leaveAccount, leaveFormerAccount} from './leave';
+import {calendarLinks, calendarTokens, readConnection} from './links';
 import {syncTherapist} from './sync';
 
 function refuse(failure: unknown): never {
@@ -27,55 +22,6 @@ function refuse(failure: unknown): never {
   throw new Refusal(
     failure.problem === 'outage' ? 'calendarUnreachable' : 'calendarNotGranted',
   );
-}
-
-/** Left behind, they would no longer follow a cancellation. */
-async function removeUpcomingEvents(
-  {calendar, now}: Context,
-  {refreshToken, externalCalendarId}: Connection,
-): Promise<void> {
-  if (externalCalendarId) {
-    const account = await calendar.open(refreshToken);
-    const events = await account.listEvents(externalCalendarId, now());
-    for (const {id} of events ?? []) {
-      await account.deleteEvent(externalCalendarId, id);
-    }
-  }
-}
-
-/**
- * Clears and revokes the linked account if a new token is another account's, which it is
- * when only the old token can see our calendar. Revoking the same account's would end the new token too.
- */
-async function leaveFormerAccount(
-  context: Context,
-  former: Connection,
-  refreshToken: string,
-): Promise<void> {
-  const {calendar, now} = context;
-  const {externalCalendarId} = former;
-  if (!externalCalendarId) {
-    return;
-  }
-  const seesCalendar = async (token: string) =>
-    (await (
-      await calendar.open(token)
-    ).listEvents(externalCalendarId, now())) !== null;
-  try {
-    if (
-      !(await seesCalendar(refreshToken)) &&
-      (await seesCalendar(former.refreshToken))
-    ) {
-      await removeUpcomingEvents(context, former);
-      await calendar.revoke(former.refreshToken);
-    }
-  } catch (failure) {
-    // An account that is already out of our reach must not keep anyone from leaving it.
-    if (!former.failure && Object(failure).problem !== 'accessLost') {
-      refuse(failure);
-    }
-    logFailure('leaveFormerAccount', failure);
-  }
 }
 
 export const connectCalendar = handle(
@@ -93,7 +39,7 @@ export const connectCalendar = handle(
     }
     const former = await readConnection(context, id);
     if (former) {
-      await leaveFormerAccount(context, former, refreshToken);
+      await leaveFormerAccount(context, former, refreshToken).catch(refuse);
     }
     await db.runTransaction(async transaction => {
       const token = await transaction.get(calendarTokens(db).doc(id));
@@ -127,15 +73,12 @@ export async function unlinkCalendar(
   context: Context,
   therapistId: string,
 ): Promise<void> {
-  const {db, calendar} = context;
+  const {db} = context;
   const connection = await readConnection(context, therapistId);
   if (!connection) {
     return;
   }
-  await removeUpcomingEvents(context, connection).catch(failure =>
-    logFailure('removeUpcomingEvents', failure),
-  );
-  await calendar.revoke(connection.refreshToken).catch(refuse);
+  await leaveAccount(context, connection).catch(refuse);
   await db
     .batch()
     .set(calendarTokens(db).doc(therapistId), {
@@ -144,7 +87,7 @@ export async function unlinkCalendar(
     .delete(calendarLinks(db).doc(therapistId))
     .update(schedules(db).doc(therapistId), {external: FieldValue.delete()})
     .commit();
-  await refreshDirectoryRow(context, therapistId);
+  await publishHours(context, therapistId);
 }
 
 export const disconnectCalendar = handle(

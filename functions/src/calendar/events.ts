@@ -8,7 +8,7 @@ import type {Language} from '../../../domain/language';
 import {MINUTE} from '../../../domain/time';
 import {users} from '../account/users';
 import {bookings} from '../booking/bookings';
-import type {Follower} from '../core/area';
+import {followSessions} from '../booking/followSessions';
 import type {Context} from '../core/context';
 import type {CalendarAccount, CalendarEvent} from '../gateways/calendar';
 import {adoptCalendar, withConnection, type Connection} from './links';
@@ -95,15 +95,9 @@ export async function reconcileEvents(
 }
 
 /** A write that Google refuses is not tried again here: the next sync catches up. */
-export const writeBookingToCalendar: Follower = {
-  collection: 'bookings',
-  async run(context, bookingId) {
-    const booking = (await bookings(context.db).doc(bookingId).get()).data();
-    if (
-      !booking ||
-      booking.status === 'held' ||
-      endOf(booking.startAt) <= context.now()
-    ) {
+export const writeBookingToCalendar = followSessions(
+  async (context, booking) => {
+    if (endOf(booking.startAt) <= context.now()) {
       return;
     }
     await withConnection(
@@ -122,4 +116,4 @@ export const writeBookingToCalendar: Follower = {
       },
     );
   },
-};
+);

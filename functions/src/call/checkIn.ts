@@ -4,7 +4,7 @@ import {canJoin, sideOf} from '../../../domain/booking/booking';
 import {checkInCall} from '../../../domain/call/room';
 import {Refusal} from '../../../domain/refusal';
 import {bookings} from '../booking/bookings';
-import {retryOnConflict} from '../booking/conflicts';
+import {retryOnConflict} from '../core/conflicts';
 import {handle} from '../core/endpoint';
 
 /** A check-in outside the session's window is accepted and counts for nothing. */

@@ -1,6 +1,7 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {packRow, rowOf} from '../../../domain/directory/row';
 import {noticeHoursOf} from '../../../domain/scheduling/availability';
+import {renewUntilCurrent} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {readHours, unbookedSlots, type Hours} from '../scheduling/hours';
 import {tellWhoWaits} from '../waiting/waitingList';
@@ -16,29 +17,36 @@ const packedRowOf = (hours: Hours, now: number) =>
       )
     : null;
 
-/**
- * Brings a therapist's row and waiting list in line with their listing, hours and
- * schedule. It reads again after writing, so that of two racing refreshes the later
- * writer ends on the present state. A transaction would lock the schedule against holds.
- */
+/** Brings a therapist's row in line with their listing, hours and schedule, and gives those as it last read them. */
 export async function refreshDirectoryRow(
-  context: Context,
+  {db, now}: Context,
   therapistId: string,
-): Promise<void> {
-  const {db} = context;
-  const time = context.now();
-  for (let written: string | null | undefined; ;) {
-    const hours = await readHours(db, therapistId);
+): Promise<Hours> {
+  const time = now();
+  let hours = await readHours(db, therapistId);
+  let written: string | null | undefined;
+  await renewUntilCurrent(async () => {
     const row = packedRowOf(hours, time);
     if (row === written) {
-      return tellWhoWaits(context, hours);
+      return false;
     }
     await shardOf(db, therapistId).set(
       {[therapistId]: row ?? FieldValue.delete()},
       {merge: true},
     );
+    hours = await readHours(db, therapistId);
     written = row;
-  }
+    return true;
+  });
+  return hours;
+}
+
+/** Makes a change in a therapist's free hours known: in search, and to the patients who wait for one. */
+export async function publishHours(
+  context: Context,
+  therapistId: string,
+): Promise<void> {
+  await tellWhoWaits(context, await refreshDirectoryRow(context, therapistId));
 }
 
 /** In one write, since the daily renewal visits only the rows that have a listing. */

@@ -1,32 +1,26 @@
-import {bookings} from '../booking/bookings';
+import {followSessions} from '../booking/followSessions';
 import type {Follower, Job} from '../core/area';
 import {scanResumably} from '../core/paging';
 import {readPlan} from '../plans/planSessions';
 import {listings} from './listings';
-import {refreshDirectoryRow} from './publish';
+import {publishHours} from './publish';
 
 export const followHours: Follower = {
   collection: 'availability',
-  run: refreshDirectoryRow,
+  run: publishHours,
 };
 
 /** Rows ignore holds, so taking one, releasing it or letting it lapse changes none. */
-export const followBookings: Follower = {
-  collection: 'bookings',
-  async run(context, bookingId) {
-    const booking = (await bookings(context.db).doc(bookingId).get()).data();
-    if (booking && booking.status !== 'held') {
-      await refreshDirectoryRow(context, booking.therapistId);
-    }
-  },
-};
+export const followBookings = followSessions((context, {therapistId}) =>
+  publishHours(context, therapistId),
+);
 
 export const followPlans: Follower = {
   collection: 'carePlans',
   async run(context, planId) {
     const plan = await readPlan(context, planId);
     if (plan) {
-      await refreshDirectoryRow(context, plan.therapistId);
+      await publishHours(context, plan.therapistId);
     }
   },
 };
@@ -37,6 +31,6 @@ export const renewDirectory: Job = {
   schedule: 'every 24 hours',
   run: context =>
     scanResumably(renewDirectory.name, listings(context.db).select(), ({id}) =>
-      refreshDirectoryRow(context, id),
+      publishHours(context, id),
     ),
 };

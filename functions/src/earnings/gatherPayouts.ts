@@ -1,16 +1,15 @@
 import {createHash} from 'node:crypto';
 import {writeFile} from 'node:fs/promises';
-import {toCsv} from '../../../domain/csv';
 import {balanceOf, shareAfter} from '../../../domain/earnings/ledger';
 import type {Payout} from '../../../domain/earnings/payout';
 import {idSchema} from '../../../domain/id';
-import {plainAmount} from '../../../domain/money';
-import {retryOnConflict} from '../booking/conflicts';
 import {changePayment, earnings, payments} from '../booking/payments';
 import type {Command} from '../core/area';
+import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
-import {openAccount, payoutDetails} from './payoutDetails';
+import {payoutDetails} from './payoutDetails';
 import {payoutBatches, payouts, transfersOf} from './payouts';
+import {transferFile} from './transferFile';
 
 /** Any more wait for the next batch. */
 const MOST_SESSIONS_PER_TRANSFER = 240;
@@ -116,40 +115,6 @@ export async function gatherBatch(
   return [...withoutAccount];
 }
 
-const COLUMNS = [
-  'reference',
-  'amount',
-  'currency',
-  'holder',
-  'tax_id',
-  'country',
-  'bank',
-  'account_type',
-  'account',
-];
-
-function rowOf(
-  context: Context,
-  {id, amountMinor, currency, therapistId, encryptedAccount}: Payout,
-) {
-  const {holder, taxId, country, bank, kind, number} = openAccount(
-    context,
-    therapistId,
-    encryptedAccount,
-  );
-  return [
-    id,
-    plainAmount(amountMinor, currency),
-    currency,
-    holder,
-    taxId,
-    country,
-    bank,
-    kind,
-    number,
-  ];
-}
-
 export const gatherPayouts: Command = {
   name: 'gather-payouts',
   usage: '<batch name> <file.csv>',
@@ -162,11 +127,7 @@ export const gatherPayouts: Command = {
     }
     const withoutAccount = await gatherBatch(context, name);
     const transfers = await transfersOf(context.db, name);
-    await writeFile(
-      file,
-      toCsv([COLUMNS, ...transfers.map(transfer => rowOf(context, transfer))]),
-      {mode: 0o600},
-    );
+    await writeFile(file, transferFile(context, transfers), {mode: 0o600});
 
     return [
       `Transfers in batch ${name}: ${transfers.length}. Written to ${file}.`,

@@ -1,7 +1,7 @@
 import {shareAfter, wholeShareOf} from '../../../domain/earnings/ledger';
-import {retryOnConflict} from '../booking/conflicts';
 import {changePayment, readPayment} from '../booking/payments';
 import type {Command} from '../core/area';
+import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {payoutDetails} from './payoutDetails';
 import {payouts, transfersOf} from './payouts';

@@ -13,8 +13,8 @@ import {
 } from '../../../domain/notices/preferences';
 import {HOUR, MINUTE} from '../../../domain/time';
 import {users} from '../account/users';
-import {retryOnConflict} from '../booking/conflicts';
 import {defineCollection} from '../core/collection';
+import {retryOnConflict} from '../core/conflicts';
 
 /** `mailAt` is when its e-mail is next considered, and null once that is settled. */
 export const notifications = defineCollection<Notice & {mailAt: number | null}>(

@@ -4,15 +4,16 @@ import {otherParty} from '../../../domain/booking/booking';
 import type {Conversation} from '../../../domain/conversation';
 import type {Thread} from '../../../domain/thread';
 import type {Follower} from '../core/area';
+import {renewUntilCurrent} from '../core/conflicts';
 import {threads} from '../threads/threads';
 
-/** What the thread should say of its last message, unless it says so already. */
-async function dueSummary(reference: DocumentReference<Thread>) {
+/** False when the thread was up to date. */
+async function renewLastMessage(reference: DocumentReference<Thread>) {
   const thread = (await reference.get()).data();
   const newest = reference.collection('messages').orderBy('sentAt', 'desc');
   const [last] = (await newest.limit(1).get()).docs;
   if (!thread || !last) {
-    return null;
+    return false;
   }
   const {senderId, sentAt} = last.data() as {
     senderId: string;
@@ -25,24 +26,16 @@ async function dueSummary(reference: DocumentReference<Thread>) {
     lastSenderId: senderId,
     unreadBy: marker.get('readUpTo') >= sentAt.toMillis() ? null : reader.id,
   };
-  return isDeepStrictEqual({...thread, ...summary}, {...thread})
-    ? null
-    : summary;
+  if (isDeepStrictEqual({...thread, ...summary}, {...thread})) {
+    return false;
+  }
+  await reference.update(summary);
+  return true;
 }
 
-/**
- * Keeps a thread's order and unread mark on the thread, so that a list of them reads no
- * messages. It reads again after writing, so that the last writer ends on the present
- * state. In transactions, a burst of messages would deadlock on the thread.
- */
+/** Keeps a thread's order and unread mark on the thread, so that a list of them reads no messages. */
 export const noteLastMessage: Follower = {
   collection: 'threads/{threadId}/{part}',
-  async run({db}, _id, {threadId = ''} = {}) {
-    const reference = threads(db).doc(threadId);
-    let summary = await dueSummary(reference);
-    while (summary) {
-      await reference.update(summary);
-      summary = await dueSummary(reference);
-    }
-  },
+  run: ({db}, _id, {threadId = ''} = {}) =>
+    renewUntilCurrent(() => renewLastMessage(threads(db).doc(threadId))),
 };

@@ -5,7 +5,7 @@ import {
   type Notice,
 } from '../../../domain/notices/notice';
 import {Refusal} from '../../../domain/refusal';
-import {retryOnConflict} from '../booking/conflicts';
+import {retryOnConflict} from '../core/conflicts';
 import {handle} from '../core/endpoint';
 import {forEachDocument} from '../core/paging';
 import {notifications} from '../gateways/push';

@@ -1,15 +1,15 @@
 import type {User} from '../../../domain/account/user';
 import type {Notice} from '../../../domain/notices/notice';
-import {isOutdated, isOvertaken} from '../../../domain/notices/reminders';
-import {describeNotice} from '../../../domain/notices/words';
 import {
   wants,
   type NoticePreferences,
 } from '../../../domain/notices/preferences';
+import {isOutdated, isOvertaken} from '../../../domain/notices/reminders';
+import {describeNotice} from '../../../domain/notices/words';
 import {DAY, MINUTE} from '../../../domain/time';
 import {bookings} from '../booking/bookings';
-import {retryOnConflict} from '../booking/conflicts';
 import type {Job} from '../core/area';
+import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
 import {forEachDocument} from '../core/paging';

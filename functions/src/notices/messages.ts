@@ -1,7 +1,7 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {otherParty} from '../../../domain/booking/booking';
-import {retryOnConflict} from '../booking/conflicts';
 import type {Follower} from '../core/area';
+import {retryOnConflict} from '../core/conflicts';
 import {notifications} from '../gateways/push';
 import {threads} from '../threads/threads';
 

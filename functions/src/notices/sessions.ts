@@ -3,6 +3,7 @@ import {openProposal} from '../../../domain/booking/proposal';
 import {noticeIdOf} from '../../../domain/notices/notice';
 import {isOvertaken, occasionOf} from '../../../domain/notices/reminders';
 import {bookings} from '../booking/bookings';
+import {followSessions} from '../booking/followSessions';
 import {payments} from '../booking/payments';
 import type {Follower} from '../core/area';
 import type {Context} from '../core/context';
@@ -61,22 +62,20 @@ async function tellOfProposal({push, now}: Context, booking: Booking) {
   }
 }
 
-export const announceBooking: Follower = {
-  collection: 'bookings',
-  async run(context, id) {
-    const {db, now} = context;
-    const earlier = await noticesAbout(db, 'bookingId', id);
-    const booking = (await bookings(db).doc(id).get()).data();
-    if (booking) {
-      await Promise.all([
-        earlier.retire(notice => isOvertaken(notice, booking, now())),
-        tellParty(context, booking, booking.patientId),
-        tellParty(context, booking, booking.therapistId),
-        tellOfProposal(context, booking),
-      ]);
-    }
-  },
-};
+export const announceBooking = followSessions(async (context, {id}) => {
+  const {db, now} = context;
+  const earlier = await noticesAbout(db, 'bookingId', id);
+  // Read again, so that it is no older than those notices.
+  const booking = (await bookings(db).doc(id).get()).data();
+  if (booking) {
+    await Promise.all([
+      earlier.retire(notice => isOvertaken(notice, booking, now())),
+      tellParty(context, booking, booking.patientId),
+      tellParty(context, booking, booking.therapistId),
+      tellOfProposal(context, booking),
+    ]);
+  }
+});
 
 /** Follows the payment, so that "sent" is said only once the processor has said it. */
 export const announceRefund: Follower = {

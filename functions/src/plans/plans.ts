@@ -8,9 +8,9 @@ import {
 } from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import {busyAt, type Reservations} from '../../../domain/scheduling/schedule';
-import {retryOnConflict} from '../booking/conflicts';
 import {writeReservations} from '../booking/takeInterval';
 import {defineCollection} from '../core/collection';
+import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {readDocument} from '../core/readDocument';
 import {readHours, type Hours} from '../scheduling/hours';

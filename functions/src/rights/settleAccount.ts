@@ -7,7 +7,7 @@ import type {Job} from '../core/area';
 import {defineCollection} from '../core/collection';
 import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';
-import {refreshDirectoryRow, withdrawListing} from '../directory/publish';
+import {publishHours, withdrawListing} from '../directory/publish';
 import {profiles, readProfile, writeListing} from '../verification/profiles';
 import {closingMail} from './closingMail';
 import {forAll, ownedBy} from './owned';
@@ -40,7 +40,7 @@ async function listIfApproved(context: Context, therapistId: string) {
       await readProfile(context, therapistId, transaction),
     ),
   );
-  await refreshDirectoryRow(context, therapistId);
+  await publishHours(context, therapistId);
 }
 
 /** A closed account leaves the verifiers' queue, and a restored one has its old place back. */

@@ -1,11 +1,11 @@
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 import {isDeepStrictEqual} from 'node:util';
-import {SESSION_STATUSES, type Booking} from '../../../domain/booking/booking';
+import type {Booking} from '../../../domain/booking/booking';
 import {threadIdOf, type Thread} from '../../../domain/thread';
 import {bookings} from '../booking/bookings';
-import {retryOnConflict} from '../booking/conflicts';
+import {followSessions} from '../booking/followSessions';
 import {payments} from '../booking/payments';
-import type {Follower} from '../core/area';
+import {renewUntilCurrent} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {indexed, newThread, resumed, threads} from './threads';
 
@@ -73,14 +73,6 @@ async function renewThread({db, now}: Context, booking: Booking) {
   return true;
 }
 
-/** It reads again after writing, so that the last writer ends on the present state. In transactions, a burst would deadlock. */
-export const linkPeople: Follower = {
-  collection: 'bookings',
-  async run(context, bookingId) {
-    const booking = (await bookings(context.db).doc(bookingId).get()).data();
-    let isDue = booking && SESSION_STATUSES.includes(booking.status);
-    while (booking && isDue) {
-      isDue = await retryOnConflict(() => renewThread(context, booking));
-    }
-  },
-};
+export const linkPeople = followSessions((context, booking) =>
+  renewUntilCurrent(() => renewThread(context, booking)),
+);

@@ -3,7 +3,7 @@ import type {Job} from '../core/area';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
 import {forEachDocument} from '../core/paging';
-import {refreshDirectoryRow, withdrawListing} from '../directory/publish';
+import {publishHours, withdrawListing} from '../directory/publish';
 import {deleteDiscardedFiles} from './files';
 import {profiles, readProfile, writeListing} from './profiles';
 
@@ -17,7 +17,7 @@ export async function settleProfile(
     await withdrawListing(context, therapistId);
     await cancelFutureSessions(context, therapistId);
   } else if (status === 'approved') {
-    await refreshDirectoryRow(context, therapistId);
+    await publishHours(context, therapistId);
   }
   await deleteDiscardedFiles(context, therapistId);
 

@@ -1,0 +1,73 @@
+import {
+  GrpcStatus,
+  type Firestore,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
+import {setTimeout as pause} from 'node:timers/promises';
+import {perDatabase} from './perDatabase';
+
+const MOST_TRIES = 25;
+const CONFLICTS = [
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.NOT_FOUND,
+  GrpcStatus.ABORTED,
+];
+
+/**
+ * Runs work that reads, decides, and commits one batch under `lastUpdateTime`
+ * preconditions, again if another writer came first. A transaction would lock
+ * what it reads, and so make every rival for a slot wait for the others.
+ */
+export async function retryOnConflict<Result>(
+  work: () => Promise<Result>,
+): Promise<Result> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await work();
+    } catch (failure) {
+      if (tries === MOST_TRIES || !CONFLICTS.includes(Object(failure).code)) {
+        throw failure;
+      }
+      await pause(Math.random() * 20 * (tries - 1));
+    }
+  }
+}
+
+/**
+ * Keeps a summary in line with its sources. `renew` reads them, writes the summary if
+ * it is behind, and says whether it wrote. Reading again after each write makes the
+ * last of several writers end on the present state, where transactions would deadlock.
+ */
+export async function renewUntilCurrent(
+  renew: () => Promise<boolean>,
+): Promise<void> {
+  if (await retryOnConflict(renew)) {
+    await renewUntilCurrent(renew);
+  }
+}
+
+const commitsUnderWay = perDatabase(() => new Map<string, Promise<unknown>>());
+
+/**
+ * Of two batches with a precondition on the same document, only one can win.
+ * So while this instance has one on its way, the next is not sent: it waits,
+ * then fails as a conflict, and `retryOnConflict` reads again.
+ */
+export async function commitUnlessRivalled(
+  db: Firestore,
+  contested: {path: string},
+  batch: WriteBatch,
+): Promise<void> {
+  const underWay = commitsUnderWay(db);
+  const rival = underWay.get(contested.path);
+  if (rival) {
+    await Promise.allSettled([rival]);
+    throw Object.assign(new Error('Another write came first'), {
+      code: GrpcStatus.ABORTED,
+    });
+  }
+  const commit = batch.commit().finally(() => underWay.delete(contested.path));
+  underWay.set(contested.path, commit);
+  await commit;
+}
