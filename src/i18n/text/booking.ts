@@ -49,8 +49,11 @@ export const es = {
     youWereLate:
       'No entraste en los primeros {{minutes}} minutos y la llamada no conectó, así que se reembolsa.',
     youMissed:
-      'No entraste a esta sesión. {{name}} sí estuvo, así que no hay reembolso.',
-    theyMissed: '{{name}} no entró. Tú sí estuviste, así que cobras la sesión.',
+      'No entraste a esta sesión. {{name}} sí estuvo, así que se cobró.',
+    theyMissed:
+      '{{name}} no entró. Tú sí estuviste, así que la sesión se cobró.',
+    paymentReturned:
+      'Esta sesión se canceló el {{date}} porque se revirtió su pago.',
     notAgreed: 'No se acordó una nueva hora, así que se reembolsa.',
   },
   refusals: {
@@ -125,8 +128,11 @@ export const en: typeof es = {
     youWereLate:
       'You didn’t join in the first {{minutes}} minutes and the call never connected, so it is refunded.',
     youMissed:
-      'You didn’t join this session. {{name}} was there, so there is no refund.',
-    theyMissed: '{{name}} didn’t join. You were there, so you are paid for it.',
+      'You didn’t join this session. {{name}} was there, so it was charged.',
+    theyMissed:
+      '{{name}} didn’t join. You were there, so the session was charged.',
+    paymentReturned:
+      'This session was cancelled on {{date}} because its payment was reversed.',
     notAgreed: 'No new time was agreed, so it is refunded.',
   },
   refusals: {
@@ -201,9 +207,11 @@ export const pt: typeof es = {
     youWereLate:
       'Você não entrou nos primeiros {{minutes}} minutos e a chamada não conectou, então ela é reembolsada.',
     youMissed:
-      'Você não entrou nesta sessão. {{name}} esteve lá, então não há reembolso.',
+      'Você não entrou nesta sessão. {{name}} esteve lá, então ela foi cobrada.',
     theyMissed:
-      '{{name}} não entrou. Você esteve lá, então recebe pela sessão.',
+      '{{name}} não entrou. Você esteve lá, então a sessão foi cobrada.',
+    paymentReturned:
+      'Esta sessão foi cancelada porque o pagamento foi revertido ({{date}}).',
     notAgreed: 'Não foi combinado um novo horário, então ela é reembolsada.',
   },
   refusals: {

@@ -14,6 +14,9 @@ export const es = {
     refundPending: 'Reembolso en curso',
     refunded: 'Reembolsado',
     refundFailed: 'Reembolso fallido',
+    partlyRefunded: 'Reembolso parcial',
+    disputed: 'En disputa',
+    chargedBack: 'Devuelto por tu banco',
   },
   refunds: {
     refundPending:
@@ -22,6 +25,10 @@ export const es = {
       'Te devolvimos {{amount}}. Tu banco puede tardar de 5 a 10 días hábiles en mostrarlo.',
     refundFailed:
       'Tu banco no aceptó el reembolso de {{amount}}. Te lo seguimos debiendo: responde al correo de tu recibo y lo resolveremos.',
+    partlyRefunded:
+      'Te devolvimos {{amount}} de este pago. Tu banco puede tardar de 5 a 10 días hábiles en mostrarlo.',
+    disputed: 'Tu banco está revisando este pago. Aquí verás cómo se resuelve.',
+    chargedBack: 'Tu banco te devolvió el importe en disputa.',
   },
 };
 
@@ -41,6 +48,9 @@ export const en: typeof es = {
     refundPending: 'Refund on its way',
     refunded: 'Refunded',
     refundFailed: 'Refund failed',
+    partlyRefunded: 'Partly refunded',
+    disputed: 'Disputed',
+    chargedBack: 'Returned by your bank',
   },
   refunds: {
     refundPending:
@@ -49,6 +59,11 @@ export const en: typeof es = {
       'We refunded {{amount}}. Your bank may take 5 to 10 working days to show it.',
     refundFailed:
       'Your bank didn’t accept the refund of {{amount}}. We still owe it to you: reply to your receipt e-mail and we’ll sort it out.',
+    partlyRefunded:
+      'We refunded {{amount}} of this payment. Your bank may take 5 to 10 working days to show it.',
+    disputed:
+      'Your bank is reviewing this payment. You’ll see the outcome here.',
+    chargedBack: 'Your bank returned the disputed amount to you.',
   },
 };
 
@@ -68,6 +83,9 @@ export const pt: typeof es = {
     refundPending: 'Reembolso a caminho',
     refunded: 'Reembolsado',
     refundFailed: 'Reembolso falhou',
+    partlyRefunded: 'Reembolso parcial',
+    disputed: 'Em contestação',
+    chargedBack: 'Estornado pelo banco',
   },
   refunds: {
     refundPending:
@@ -76,5 +94,10 @@ export const pt: typeof es = {
       'Devolvemos {{amount}}. Seu banco pode levar de 5 a 10 dias úteis para mostrar.',
     refundFailed:
       'Seu banco não aceitou o reembolso de {{amount}}. Continuamos devendo esse valor: responda ao e-mail do recibo e vamos resolver.',
+    partlyRefunded:
+      'Devolvemos {{amount}} deste pagamento. Seu banco pode levar de 5 a 10 dias úteis para mostrar o valor.',
+    disputed:
+      'Seu banco está analisando este pagamento. Você verá o resultado aqui.',
+    chargedBack: 'Seu banco devolveu a você o valor contestado.',
   },
 };

@@ -13,6 +13,9 @@ import {Banner} from '../../components/Banner';
 import {useFormat} from '../../utils/useFormat';
 
 function endingOf(booking: Booking, side: Side) {
+  if (booking.cancellation?.by === 'processor') {
+    return 'paymentReturned';
+  }
   if (booking.cancellation) {
     return booking.cancellation.by === side ? 'youCancelled' : 'theyCancelled';
   }

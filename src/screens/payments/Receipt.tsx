@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {
+  returnedOf,
   standingOf,
   type Payment,
   type PaymentStanding,
@@ -13,7 +14,10 @@ export const STANDING_TONES: Record<PaymentStanding, Tone> = {
   paid: 'success',
   refundPending: 'warning',
   refunded: 'info',
+  partlyRefunded: 'info',
   refundFailed: 'danger',
+  disputed: 'warning',
+  chargedBack: 'info',
 };
 
 /** What a patient paid, and where its refund is if there is one. */
@@ -38,7 +42,9 @@ export function Receipt({payment}: {payment: Payment}) {
       {standing !== 'paid' && (
         <Banner
           tone={STANDING_TONES[standing]}
-          text={t(`payments.refunds.${standing}`, {amount})}
+          text={t(`payments.refunds.${standing}`, {
+            amount: format.money(returnedOf(payment), currency),
+          })}
         />
       )}
     </>
