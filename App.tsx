@@ -5,6 +5,7 @@ import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {Portal} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
+import {SheetWake} from './src/components/SheetWake';
 import {ToastHost} from './src/components/ToastHost';
 import {ServicesContext} from './src/context/ServicesContext';
 import {ThemeProvider} from './src/context/ThemeContext';
@@ -31,6 +32,7 @@ export function App({services}: {services: Services}) {
                     <Portal.Host>
                       <Gate />
                     </Portal.Host>
+                    <SheetWake />
                     <ToastHost />
                   </AppLock>
                 </CrashBoundary>
