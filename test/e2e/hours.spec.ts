@@ -45,8 +45,10 @@ test('a therapist reshapes their hours, is told which session falls outside, and
   await phone.button('Horas extra').click();
   await pick(phone, 'Fecha', extra);
   await pick(phone, 'Desde', '23:00');
+  await expect(phone.button('Hasta: 24:00')).toBeVisible();
   await pick(phone, 'Hasta', '00:00');
-  await phone.button('Añadir').click();
+  // Save lies right under this button.
+  await phone.button('Añadir').dblclick();
   await phone.button('Bloquear horas').click();
   await pick(phone, 'Fecha', blocked);
   await pick(phone, 'Desde', '10:30');
