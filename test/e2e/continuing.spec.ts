@@ -69,7 +69,7 @@ test('reschedule keeps one charge', async ({newPhone, server}) => {
   expect(await storedFor(server, 'payments', ana)).toMatchObject([
     {providerRef: charge.providerRef, status: 'succeeded', startAt: proposed},
   ]);
-  expect(await server.context.cards.readRefunds(charge.providerRef)).toEqual(
+  expect(await server.context.cards.readReversals(charge.providerRef)).toEqual(
     [],
   );
 

@@ -19,7 +19,7 @@ async function openCancellation({newPhone, server}, hoursAhead) {
     return {
       booking: (await server.read(`bookings/${id}`)).status,
       payment: status,
-      refunds: await server.context.cards.readRefunds(providerRef),
+      refunds: await server.context.cards.readReversals(providerRef),
     };
   };
   return {phone, sheet: phone.page.getByRole('dialog'), records};
@@ -40,7 +40,7 @@ test('acceptance 4: cancelling 25 hours ahead refunds the booking and its paymen
   expect(await records()).toEqual({
     booking: 'refunded',
     payment: 'refunded',
-    refunds: ['succeeded'],
+    refunds: [{kind: 'ourRefund', amountMinor: 12_000_000, state: 'succeeded'}],
   });
 });
 

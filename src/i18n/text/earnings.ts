@@ -18,12 +18,19 @@ export const es = {
     owed: 'Por transferir',
     batched: 'En camino',
     paid: 'Ya transferido',
+    disputed: 'En disputa',
+    overpaid: 'Por descontar',
+    returned: 'Reembolsado',
   },
   shareNotes: {
     upcoming: 'Se suma a tu próxima transferencia cuando termine la sesión.',
     owed: 'Irá en tu próxima transferencia.',
     batched: 'Va en una transferencia en curso.',
     paid: 'Ya te lo transferimos.',
+    disputed:
+      'Este pago está en disputa con el banco. Lo retenido vuelve a ser tuyo si se resuelve a favor.',
+    overpaid:
+      'Hubo un reembolso después de tu transferencia. La diferencia se descuenta de la próxima.',
   },
   export: 'Exportar el mes (CSV)',
   transfers: 'Transferencias',
@@ -91,12 +98,19 @@ export const en: typeof es = {
     owed: 'To be paid out',
     batched: 'On its way',
     paid: 'Paid out',
+    disputed: 'Disputed',
+    overpaid: 'To be deducted',
+    returned: 'Refunded',
   },
   shareNotes: {
     upcoming: 'It joins your next transfer once the session ends.',
     owed: 'It will be in your next transfer.',
     batched: 'It is in a transfer that is on its way.',
     paid: 'It has been paid out to you.',
+    disputed:
+      'This payment is in dispute with the bank. What is held back is yours again if the dispute is won.',
+    overpaid:
+      'There was a refund after your transfer. The difference comes off the next one.',
   },
   export: 'Export the month (CSV)',
   transfers: 'Transfers',
@@ -164,12 +178,19 @@ export const pt: typeof es = {
     owed: 'A transferir',
     batched: 'A caminho',
     paid: 'Já transferido',
+    disputed: 'Em contestação',
+    overpaid: 'A descontar',
+    returned: 'Reembolsado',
   },
   shareNotes: {
     upcoming: 'Entra na sua próxima transferência quando a sessão terminar.',
     owed: 'Irá na sua próxima transferência.',
     batched: 'Está em uma transferência a caminho.',
     paid: 'Já transferimos para você.',
+    disputed:
+      'Este pagamento está em contestação no banco. O valor retido volta a ser seu se a decisão for favorável.',
+    overpaid:
+      'Houve um reembolso depois da sua transferência. A diferença será descontada da próxima.',
   },
   export: 'Exportar o mês (CSV)',
   transfers: 'Transferências',

@@ -2,7 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import {useTranslation} from 'react-i18next';
 import type {Payment} from '../../../domain/booking/payment';
 import {toCsv} from '../../../domain/csv';
-import {figuresOf} from '../../../domain/earnings/ledger';
+import {figuresOf, shareStandingOf} from '../../../domain/earnings/ledger';
 import {plainAmount} from '../../../domain/money';
 import {Button} from '../../components/Button';
 import {useServices} from '../../context/ServicesContext';
@@ -33,9 +33,7 @@ export function ExportMonth({month}: {month: string}) {
     ...AMOUNTS.map(name =>
       plainAmount(figuresOf(payment)[`${name}Minor`], payment.currency),
     ),
-    payment.refund
-      ? t('payments.standings.refunded')
-      : t(`earnings.shares.${payment.share ?? 'upcoming'}`),
+    t(`earnings.shares.${shareStandingOf(payment)}`),
   ];
 
   async function share() {

@@ -35,10 +35,12 @@ export function MonthSummary({earnings}: {earnings: MonthEarnings}) {
           {SHARES.map(([share, figure]) => (
             <Row key={share} accessible spread wrap gap={0}>
               <Text variant="small" color="onBar">
-                {t(`earnings.shares.${share}`)}
+                {t(
+                  `earnings.shares.${earnings[figure] < 0 ? 'overpaid' : share}`,
+                )}
               </Text>
               <Text variant="label" color="onBar">
-                {money(earnings[figure])}
+                {money(Math.abs(earnings[figure]))}
               </Text>
             </Row>
           ))}

@@ -1,20 +1,20 @@
 import {useTranslation} from 'react-i18next';
 import type {Payment} from '../../../domain/booking/payment';
-import {figuresOf} from '../../../domain/earnings/ledger';
+import {figuresOf, shareStandingOf} from '../../../domain/earnings/ledger';
 import {Text} from '../../components/Text';
 import {NetBreakdown} from './NetBreakdown';
 
 /** What one session earns its therapist, and where that money is. */
 export function SessionShare({payment}: {payment: Payment}) {
   const {t} = useTranslation();
-  const {currency, refund, share} = payment;
+  const standing = shareStandingOf(payment);
 
   return (
     <>
-      <NetBreakdown figures={figuresOf(payment)} currency={currency} />
-      {!refund && (
+      <NetBreakdown figures={figuresOf(payment)} currency={payment.currency} />
+      {standing !== 'returned' && (
         <Text variant="small" color="muted">
-          {t(`earnings.shareNotes.${share ?? 'upcoming'}`)}
+          {t(`earnings.shareNotes.${standing}`)}
         </Text>
       )}
     </>
