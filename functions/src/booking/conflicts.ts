@@ -1,1 +1,0 @@
-export {retryOnConflict} from '../core/conflicts';
