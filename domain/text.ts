@@ -1,3 +1,11 @@
+import {z} from 'zod';
+
+const LONGEST_LINE = 1000;
+
+/** A line that is tidied before its length is checked. Normalising takes quadratic time on a run of accents, so a huge one is refused first. */
+export const typedLine = (tooLong: string) =>
+  z.string().max(LONGEST_LINE, {error: tooLong, abort: true});
+
 /** Text without case, accents or spare spaces, for comparing what people type. */
 export const fold = (text: string): string =>
   text

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {languageSchema, type Language} from '../language';
 import {residenceSchema, type Residence} from '../places';
 import {defineCall} from '../serverCall';
+import {typedLine} from '../text';
 import {timeZoneSchema} from '../time';
 
 export type Role = 'patient' | 'therapist' | 'verifier';
@@ -23,8 +24,7 @@ export interface User {
 
 export const NAME_MAX = 80;
 
-export const personNameSchema = z
-  .string()
+export const personNameSchema = typedLine('account.nameTooLong')
   .overwrite(name => name.replace(/\s+/g, ' '))
   .trim()
   .normalize()

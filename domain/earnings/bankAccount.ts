@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {personNameSchema} from '../account/user';
 import {countrySchema, type Country} from '../places';
 import {defineCall} from '../serverCall';
-import {withoutInvisibles} from '../text';
+import {typedLine, withoutInvisibles} from '../text';
 
 /** The last digit brings the weighted sum of the others to a multiple of ten. */
 const checksOut = (digits: string, weights: number[]) =>
@@ -47,8 +47,7 @@ export const ACCOUNT_FORMATS: Partial<Record<Country, AccountFormat>> = {
 
 /** Letters and digits, without the spaces, dots and dashes that people group them with, or the label that a bank's app copies along. */
 const code = (label: RegExp, shape: RegExp, error: string) =>
-  z
-    .string()
+  typedLine(error)
     .overwrite(typed =>
       withoutInvisibles(typed)
         .toUpperCase()

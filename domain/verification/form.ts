@@ -4,6 +4,7 @@ import {LANGUAGES, languageSchema} from '../language';
 import {currencySchema} from '../money';
 import {COUNTRIES, ELSEWHERE, countrySchema} from '../places';
 import {defineCall} from '../serverCall';
+import {typedLine} from '../text';
 import {genderSchema, specialtySchema} from '../therapist/listing';
 import {readSessionPrice} from '../therapist/price';
 import {sizeOfBase64} from './documents';
@@ -25,7 +26,7 @@ export const bioLength = (bio: string): number => [...bio.trim()].length;
 const isDistinct = (list: string[]) => new Set(list).size === list.length;
 
 const priceFieldsSchema = z.object({
-  price: z.string(),
+  price: typedLine('profile.priceProblems.notAPrice'),
   currency: currencySchema,
 });
 
@@ -54,8 +55,7 @@ export const profileFormSchema = z
     licenseCountry: countrySchema
       .nullable()
       .refine(Boolean, 'profile.errors.countryMissing'),
-    licenseNumber: z
-      .string()
+    licenseNumber: typedLine('profile.errors.licenseTooLong')
       .normalize('NFKC')
       .trim()
       .regex(/\d/, 'profile.errors.licenseMissing')

@@ -72,7 +72,9 @@ function oversized(value) {
   }
   return (
     {
-      string: () => [value.padEnd(2 ** 20, 'A'), value.padEnd(2 ** 20, '1')],
+      // Normalising a megabyte of mixed accents would take minutes.
+      string: () =>
+        ['A', '1', '\u0301\u0316'].map(fill => value.padEnd(2 ** 20, fill)),
       number: () => [Number.MAX_VALUE],
     }[typeof value]?.() ?? []
   );
