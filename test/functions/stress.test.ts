@@ -3,9 +3,10 @@ import {runStress} from '../stress/stress';
 jest.mock('firebase-functions/logger');
 
 test('a short stress run leaves our books and the processor’s in agreement', async () => {
-  // This seed's opening holds bookings, a plan and a crash, however the rest interleaves.
+  // This seed's opening holds six bookings, a plan, a crash, a dispute and an outside refund, however the rest interleaves.
+  // A change to the operations or their weights needs a new seed.
   const {violations, books, outcomes} = await runStress({
-    seed: 1931,
+    seed: 1256,
     operations: 175,
     inTurn: 25,
   });
