@@ -64,7 +64,12 @@ test('acceptance 1: a new patient answers the questionnaire and sees up to five 
   await phone.button('Atrás').click();
   await expect(phone.heading('Hola, Ana')).toBeVisible();
   await phone.restart();
+  await phone.page.route('**/reopenMatches', route => route.abort());
   await phone.button('Terapeutas para ti').click();
+  await expect(phone.button('Reintentar')).toBeVisible();
+  await expect(phone.button('Repetir el cuestionario')).toHaveCount(0);
+  await phone.page.unroute('**/reopenMatches');
+  await phone.button('Reintentar').click();
   await expect(cardOf(phone, best)).toContainText('100 %');
 
   await phone.button('Repetir el cuestionario').click();

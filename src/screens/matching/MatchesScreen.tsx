@@ -43,18 +43,20 @@ export function MatchesScreen({navigation}: ScreenProps<'Matches'>) {
           )
         }
       </Loaded>
-      <Column>
-        <Button
-          variant="outline"
-          label={t('matching.retake')}
-          onPress={() => navigation.navigate('Questionnaire')}
-        />
-        <Button
-          variant="text"
-          label={t('matching.seeAll')}
-          onPress={() => navigation.navigate('Browse')}
-        />
-      </Column>
+      {query.data !== undefined && (
+        <Column>
+          <Button
+            variant="outline"
+            label={t('matching.retake')}
+            onPress={() => navigation.navigate('Questionnaire')}
+          />
+          <Button
+            variant="text"
+            label={t('matching.seeAll')}
+            onPress={() => navigation.navigate('Browse')}
+          />
+        </Column>
+      )}
     </Screen>
   );
 }
