@@ -67,6 +67,18 @@ test('the assistant asks for consent, answers with a disclaimer, and keeps its h
   await phone.button('Borrar todo').click();
   await expect(phone.button('No puedo dormir')).toBeVisible();
   await expectStored(server, 'assistantMessages', patient, 0);
+
+  await test.step('an opener tapped twice is sent once', async () => {
+    // The second tap comes after React has drawn the first, and before the phone has stored it.
+    await phone.button('Siento ansiedad').evaluate(async opener => {
+      opener.click();
+      await Promise.resolve();
+      opener.click();
+    });
+    await expect(phone.text(DISCLAIMER)).toHaveCount(1);
+    expect(phone.asked.slice(2)).toEqual([['Siento ansiedad']]);
+    await expectStored(server, 'assistantMessages', patient, 2);
+  });
 });
 
 test('acceptance 9: a self-harm phrase shows the Crisis card with local numbers, without consent, offline and without the key', async ({

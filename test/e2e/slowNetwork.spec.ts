@@ -3,15 +3,7 @@ import {savePayoutDetails} from '../../functions/src/earnings/payoutDetails';
 import {expect, test} from '../support/browser';
 import {invite, openLink} from '../support/invitations';
 import {BANK_ACCOUNT} from '../support/paying';
-
-/** Keeps the next call of a function on its way. Resolves to the request, to let through or to cut. */
-async function stall({page}, name, start) {
-  let arrive;
-  const call = new Promise(resolve => (arrive = resolve));
-  await page.route(`**/${name}`, arrive);
-  await start();
-  return call;
-}
+import {stallCall} from '../support/stall';
 
 test('a late answer takes nobody away from Crisis', async ({
   newPhone,
@@ -20,8 +12,10 @@ test('a late answer takes nobody away from Crisis', async ({
   const code = await invite(server, await server.therapist());
   const phone = await newPhone(await server.patient());
   await openLink(phone, code);
-  const call = await stall(phone, 'acceptInvitation', () =>
-    phone.button('Aceptar invitación').click(),
+  const call = await stallCall(
+    phone,
+    'acceptInvitation',
+    phone.button('Aceptar invitación'),
   );
   await phone.button('Crisis').click();
   await expect(phone.heading('Ayuda ahora')).toBeVisible();
@@ -44,8 +38,10 @@ test('a cancellation that fails after its sheet was closed says so', async ({
   const phone = await newPhone(patient);
   await phone.button(/^Sara Quintero/).click();
   await phone.button('Cancelar la sesión').click();
-  const call = await stall(phone, 'cancelBooking', () =>
-    phone.button('Sí, cancelarla').click(),
+  const call = await stallCall(
+    phone,
+    'cancelBooking',
+    phone.button('Sí, cancelarla'),
   );
   await expect(phone.button('Mantener la sesión')).toBeDisabled();
   await phone.button('Cerrar').click();
