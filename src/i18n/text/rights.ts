@@ -61,6 +61,10 @@ export const es = {
     noSessions: 'No tienes sesiones por cancelar.',
     refunded: 'Con reembolso',
     notRefunded: 'Sin reembolso',
+    plansEnd_one:
+      'Tu plan de sesiones termina y sus horas quedan libres, aunque después recuperes la cuenta.',
+    plansEnd_other:
+      'Tus {{count}} planes de sesiones terminan y sus horas quedan libres, aunque después recuperes la cuenta.',
     forfeit_one:
       '{{count}} sesión empieza en menos de {{hours}} horas y no se reembolsa. Puedes asistir y eliminar tu cuenta después.',
     forfeit_other:
@@ -109,8 +113,8 @@ export const en: typeof es = {
   export: {
     title: 'Export my data',
     intro:
-      'We gather everything of yours into one JSON file, which you can keep or take to another service.',
-    holds: 'What it holds',
+      'We gather all your data into one JSON file, which you can keep or take to another service.',
+    holds: 'What’s included',
     patient: {
       account: 'Your account, consents and notices',
       private:
@@ -144,9 +148,9 @@ export const en: typeof es = {
     title: 'Delete account',
     patient: {
       intro:
-        'Your account closes now and is deleted on {{date}}. Before that day you can sign in and restore it.',
+        'Your account will close right away and be deleted on {{date}}. Before that day you can sign in and restore it.',
       cancelled:
-        'They are cancelled now. Refunds go back to the card you paid with.',
+        'They will be cancelled right away. Refunds go back to the card you paid with.',
       erased:
         'We erase your account, journal, safety plan, shared items, questionnaire and talks with the assistant.',
       shared:
@@ -157,7 +161,7 @@ export const en: typeof es = {
       intro:
         'Your account closes and your profile is hidden now. They are deleted on {{date}}; before that day you can sign in and restore them.',
       cancelled:
-        'They are cancelled now. We tell each patient and refund them in full.',
+        'They will be cancelled right away. We tell each patient and refund them in full.',
       erased:
         'We erase your account, profile, documents, hours and clinical notes. Keeping the clinical records remains your duty.',
       shared: 'Each patient keeps your name and their conversation with you.',
@@ -167,6 +171,10 @@ export const en: typeof es = {
     noSessions: 'You have no sessions to cancel.',
     refunded: 'With a refund',
     notRefunded: 'No refund',
+    plansEnd_one:
+      'Your care plan will end and its hours will be released, even if you restore your account later.',
+    plansEnd_other:
+      'Your {{count}} care plans will end and their hours will be released, even if you restore your account later.',
     forfeit_one:
       '{{count}} session starts in under {{hours}} hours and won’t be refunded. You can attend it and delete your account afterwards.',
     forfeit_other:
@@ -250,9 +258,9 @@ export const pt: typeof es = {
     title: 'Excluir conta',
     patient: {
       intro:
-        'Sua conta é encerrada agora e excluída em {{date}}. Antes desse dia você pode entrar e recuperá-la.',
+        'Sua conta será encerrada agora e excluída em {{date}}. Antes desse dia você pode entrar e recuperá-la.',
       cancelled:
-        'São canceladas agora. Os reembolsos voltam para o cartão com que você pagou.',
+        'Serão canceladas na hora. Os reembolsos voltam para o cartão com que você pagou.',
       erased:
         'Apagamos sua conta, seu diário, seu plano de segurança, o que você compartilhou, seu questionário e suas conversas com o assistente.',
       shared:
@@ -263,7 +271,7 @@ export const pt: typeof es = {
       intro:
         'Sua conta é encerrada e seu perfil fica oculto agora. Eles são excluídos em {{date}}; antes desse dia você pode entrar e recuperá-los.',
       cancelled:
-        'São canceladas agora. Avisamos cada paciente e devolvemos todo o pagamento.',
+        'Serão canceladas na hora. Avisamos cada paciente e devolvemos todo o pagamento.',
       erased:
         'Apagamos sua conta, perfil, documentos, horários e notas clínicas. Guardar os prontuários continua sendo seu dever.',
       shared: 'Cada paciente fica com seu nome e a conversa com você.',
@@ -273,6 +281,10 @@ export const pt: typeof es = {
     noSessions: 'Você não tem sessões a cancelar.',
     refunded: 'Com reembolso',
     notRefunded: 'Sem reembolso',
+    plansEnd_one:
+      'Seu plano de sessões será encerrado e os horários serão liberados, mesmo que você recupere a conta depois.',
+    plansEnd_other:
+      'Seus {{count}} planos de sessões serão encerrados e os horários serão liberados, mesmo que você recupere a conta depois.',
     forfeit_one:
       '{{count}} sessão começa em menos de {{hours}} horas e não será reembolsada. Você pode comparecer e excluir a conta depois.',
     forfeit_other:

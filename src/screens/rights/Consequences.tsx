@@ -15,6 +15,7 @@ import {Text} from '../../components/Text';
 import {useSide} from '../../store/store';
 import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
+import {useOpenPlans} from '../plans/useOpenPlans';
 import {Points} from './Points';
 
 /** What closing does to sessions, money and records. */
@@ -23,6 +24,7 @@ export function Consequences({terms}: {terms: ClosingTerms}) {
   const format = useFormat();
   const now = useNow();
   const side = useSide();
+  const {plans} = useOpenPlans(now);
   const {sessions, owed, needsPayoutAccount, purgeAt} = terms;
 
   return (
@@ -59,6 +61,12 @@ export function Consequences({terms}: {terms: ClosingTerms}) {
           ),
         )}
         <ForfeitWarning terms={terms} />
+        {plans.length > 0 && (
+          <Banner
+            tone="warning"
+            text={t('rights.delete.plansEnd', {count: plans.length})}
+          />
+        )}
       </Section>
       {owed.length > 0 && (
         <Section title={t('rights.delete.money')}>

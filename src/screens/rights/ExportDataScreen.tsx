@@ -47,7 +47,9 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
       {state.step === 'failed' && (
         <Banner tone="danger" text={describeFailure(state.failure)} />
       )}
+      {!online && <Banner tone="neutral" text={t('rights.needsConnection')} />}
       <Button
+        variant={state.step === 'shared' ? 'outline' : 'primary'}
         icon={FileDown}
         label={t('rights.export.start')}
         busy={state.step === 'gathering'}
@@ -60,7 +62,6 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
   return (
     <Screen title={t('rights.export.title')} footer={footer}>
       <Text>{t('rights.export.intro')}</Text>
-      {!online && <Banner tone="neutral" text={t('rights.needsConnection')} />}
       {(keys.status === 'needsCode' || keys.lacksOldKey) && (
         <Banner
           tone="warning"
