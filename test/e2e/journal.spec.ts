@@ -29,6 +29,7 @@ test('acceptance 8: an entry written in airplane mode survives a restart and syn
 
   await phone.restart();
   await expect(phone.text('Sara Quintero')).toBeVisible();
+  await expect(phone.text('Dejaste un borrador sin guardar')).toBeVisible();
   await phone.tab('Diario').click();
   await phone.button('Continuar').click();
   await expect(phone.field(TEXT)).toHaveValue(tooLong);

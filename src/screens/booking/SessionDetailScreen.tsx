@@ -15,9 +15,9 @@ import {Section} from '../../components/Section';
 import {StatusTag} from '../../components/SessionRow';
 import {Text} from '../../components/Text';
 import {usePaymentQuery} from '../../store/payments';
-import {useBookingQuery} from '../../store/sessions';
 import {useSide, useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
+import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
 import {SessionShare} from '../earnings/SessionShare';
 import {BookAgain} from '../moving/BookAgain';
@@ -26,7 +26,7 @@ import {Receipt} from '../payments/Receipt';
 import {SessionChanges} from './SessionChanges';
 import {SessionEnding} from './SessionEnding';
 import {SessionFacts} from './SessionFacts';
-import {useFormat} from '../../utils/useFormat';
+import {useSession} from './useSession';
 
 export function SessionDetailScreen({
   navigation,
@@ -36,13 +36,26 @@ export function SessionDetailScreen({
   const user = useUser();
   const now = useNow();
   const {bookingId} = route.params;
-  const session = useBookingQuery(bookingId);
+  const session = useSession(bookingId, now);
   const payment = usePaymentQuery(bookingId);
   const format = useFormat();
   const side = useSide();
   const again = session.data && canRejoin(session.data, now);
   const planId = session.data?.plan?.id;
   const Money = side === 'patient' ? Receipt : SessionShare;
+  const money = (
+    <Section title={t(`booking.money.${side}`)}>
+      <Loaded query={payment} skeletonRows={1}>
+        {paid => (
+          <Card>
+            <Money payment={paid} />
+          </Card>
+        )}
+      </Loaded>
+    </Section>
+  );
+  // Where a refund stands matters more than what to book next.
+  const moneyFirst = session.data?.status === 'refunded';
 
   return (
     <Screen
@@ -80,6 +93,7 @@ export function SessionDetailScreen({
                 </Text>
               )}
             </Card>
+            {moneyFirst && money}
             <SessionChanges booking={booking} side={side} now={now} />
             {side === 'patient' && <BookAgain after={booking} now={now} />}
             <ListRow
@@ -106,15 +120,7 @@ export function SessionDetailScreen({
                 }
               />
             )}
-            <Section title={t(`booking.money.${side}`)}>
-              <Loaded query={payment} skeletonRows={1}>
-                {paid => (
-                  <Card>
-                    <Money payment={paid} />
-                  </Card>
-                )}
-              </Loaded>
-            </Section>
+            {!moneyFirst && money}
           </>
         )}
       </Loaded>

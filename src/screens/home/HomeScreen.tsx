@@ -26,6 +26,7 @@ import {BookAgain} from '../moving/BookAgain';
 import {ProposalCard} from '../moving/ProposalCard';
 import {PlanCard} from '../plans/PlanCard';
 import {useOpenPlans} from '../plans/useOpenPlans';
+import {firstNameOf} from './firstName';
 import {NextSessionCard} from './NextSessionCard';
 import {usePatientSessions} from './usePatientSessions';
 
@@ -34,17 +35,21 @@ export function HomeScreen() {
   const format = useFormat();
   const {displayName} = useUser();
   const now = useNow();
-  const {query, recent, overrunning, next, later, past} =
+  const {query, recent, overrunning, next, later, calledOff, past} =
     usePatientSessions(now);
   const {plans} = useOpenPlans(now);
   const ended = [...overrunning, ...past.items];
   const last = ended.find(({status}) => status === 'completed');
-  const awaited = useAwaitedThreads();
+  // A plan's own card leads to its first session, at the plan's price.
+  const awaited = useAwaitedThreads().filter(
+    ({therapistId}) => !plans.some(plan => plan.therapistId === therapistId),
+  );
   const isInCare =
     awaited.length > 0 ||
     next !== undefined ||
     plans.length > 0 ||
     last !== undefined;
+  const hasBooked = recent.length > 0 || ended.length > 0;
   const rowOf = (booking: Booking) => (
     <SessionRow key={booking.id} booking={booking} now={now} />
   );
@@ -55,7 +60,7 @@ export function HomeScreen() {
       hero={
         <ProfileHeader
           name={displayName}
-          title={t('sessions.greeting', {name: displayName.split(' ')[0]})}>
+          title={t('sessions.greeting', {name: firstNameOf(displayName)})}>
           <Text variant="small" color="muted">
             {capitalize(format.date(now, 'long'))}
           </Text>
@@ -94,6 +99,11 @@ export function HomeScreen() {
       {later.length > 0 && (
         <Section title={t('sessions.later')}>{later.map(rowOf)}</Section>
       )}
+      {calledOff.length > 0 && (
+        <Section title={t('sessions.calledOff')}>
+          {calledOff.map(rowOf)}
+        </Section>
+      )}
       <SafetyLinks />
       {past.items.length > 0 && (
         <Section title={t('sessions.past')}>
@@ -101,8 +111,12 @@ export function HomeScreen() {
           <ShowMore {...past.more} />
         </Section>
       )}
-      {(next || later.length > 0 || ended.length > 0) && <PaymentsLink />}
-      {isInCare && <FindTherapist />}
+      {(hasBooked || isInCare) && (
+        <Section title={t('sessions.more')}>
+          {hasBooked && <PaymentsLink />}
+          {isInCare && <FindTherapist />}
+        </Section>
+      )}
       <InvitationPrompt />
     </Screen>
   );

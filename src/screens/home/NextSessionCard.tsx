@@ -17,6 +17,7 @@ import {Column, Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useStyles, useTheme, type Theme} from '../../context/ThemeContext';
+import {isLargeText} from '../../utils/textScale';
 import {useFormat} from '../../utils/useFormat';
 
 function describeWait(t: TFunction, wait: number): string | null {
@@ -56,7 +57,7 @@ export function NextSessionCard({
       <Touchable
         onPress={() => navigation.navigate('SessionDetail', {bookingId: id})}>
         <Row gap={12}>
-          <Avatar name={therapistName} size={48} />
+          {!isLargeText() && <Avatar name={therapistName} size={48} />}
           <Column grow gap={0}>
             <Text variant="heading" color="onBar">
               {therapistName}

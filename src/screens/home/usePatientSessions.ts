@@ -7,17 +7,21 @@ import {usePaging} from '../../utils/usePaging';
 
 const MOST_UPCOMING = 100;
 
-/** A patient's sessions, split into those that may be running over, the next one, later ones and past ones. */
-export function usePatientSessions(now: number) {
-  const {count, pageOf} = usePaging({first: 5});
-  // The two listeners meet at a point that moves once a day; the clock sorts the rest with no new read.
-  const cut = (Math.floor(now / DAY) - 1) * DAY;
-  const query = useHomeSessionsQuery({
+/** Starts at a point that moves once a day, so the clock sorts the rest with no new read. */
+export const recentSessionsAt = (now: number) =>
+  ({
     as: 'patient',
-    from: cut,
+    from: (Math.floor(now / DAY) - 1) * DAY,
     order: 'asc',
     count: MOST_UPCOMING,
-  });
+  }) as const;
+
+/** A patient's sessions, split into those that may be running over, the next one, later ones, cancelled ones and past ones. */
+export function usePatientSessions(now: number) {
+  const {count, pageOf} = usePaging({first: 5});
+  const range = recentSessionsAt(now);
+  const cut = range.from;
+  const query = useHomeSessionsQuery(range);
   const older = useSessionsQuery({
     as: 'patient',
     to: cut,
@@ -27,7 +31,7 @@ export function usePatientSessions(now: number) {
 
   const recent = query.data ?? [];
   const upcoming = recent.filter(({startAt}) => endOf(startAt) > now);
-  const next = upcoming.find(({status}) => status === 'confirmed');
+  const confirmed = upcoming.filter(({status}) => status === 'confirmed');
   const overrunning = recent.filter(booking => canRejoin(booking, now));
   const past = [
     ...recent
@@ -41,8 +45,9 @@ export function usePatientSessions(now: number) {
     query,
     recent,
     overrunning,
-    next,
-    later: upcoming.filter(booking => booking !== next),
+    next: confirmed[0],
+    later: confirmed.slice(1),
+    calledOff: upcoming.filter(booking => !confirmed.includes(booking)),
     past: pageOf({...older, data: past}),
   };
 }

@@ -12,6 +12,7 @@ export function EntrySummary({entry, now}: {entry: JournalEntry; now: number}) {
   const {colors} = useTheme();
   const format = useFormat();
   const Face = MOOD_ICONS[entry.mood];
+  const text = entry.text.trim();
   const emotions = EMOTIONS.filter(emotion => entry.tags.includes(emotion));
 
   return (
@@ -25,7 +26,7 @@ export function EntrySummary({entry, now}: {entry: JournalEntry; now: number}) {
           </Text>
         </Column>
       </Row>
-      {entry.text ? <Text numberOfLines={3}>{entry.text}</Text> : null}
+      {text ? <Text numberOfLines={3}>{text}</Text> : null}
       {emotions.length > 0 && (
         <Row wrap gap={6}>
           {emotions.map(emotion => (

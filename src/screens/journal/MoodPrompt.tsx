@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {JOURNAL} from '../../../domain/sealing/lists';
 import {Section} from '../../components/Section';
 import {KeyReminder} from '../keys/KeyReminder';
+import {DraftNotice} from '../sealed/DraftNotice';
 import {MoodPicker} from './MoodPicker';
 
 /** On Home: a tap on a face starts a journal entry. */
@@ -12,6 +14,10 @@ export function MoodPrompt() {
   return (
     <Section title={t('journal.howToday')}>
       <MoodPicker onPick={mood => navigation.navigate('EntryEditor', {mood})} />
+      <DraftNotice
+        list={JOURNAL}
+        onOpen={entryId => navigation.navigate('EntryEditor', {entryId})}
+      />
       <KeyReminder />
     </Section>
   );
