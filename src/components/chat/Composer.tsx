@@ -3,6 +3,7 @@ import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useStyles, type Theme} from '../../context/ThemeContext';
+import {isLargeText, roomForText} from '../../utils/textScale';
 import {showFailure} from '../../utils/toast';
 import {useDraft} from '../../utils/useDraft';
 import {useLengthLimit} from '../../utils/useLengthLimit';
@@ -40,6 +41,7 @@ export function Composer({
   const [leaving, setLeaving] = useState<string>();
   const typedSinceSend = useRef(false);
   const text = (draft !== leaving && draft) || '';
+  const label = placeholder ?? t('messages.placeholder');
   const {counter, error} = useLengthLimit(text, maxLength);
 
   // The field empties at once, but the draft stays on the device until the message is there too.
@@ -73,9 +75,12 @@ export function Composer({
             <TextField
               multiline
               numberOfLines={
-                text.length > ONE_LINE || text.includes('\n') ? 4 : 1
+                roomForText(text.length) > ONE_LINE || text.includes('\n')
+                  ? 4
+                  : 1
               }
-              placeholder={placeholder ?? t('messages.placeholder')}
+              aria-label={label}
+              placeholder={isLargeText() ? t('messages.writeHere') : label}
               hint={counter}
               error={error}
               value={text}

@@ -35,6 +35,7 @@ export const es = {
   yoursOpen: 'Puedes escribirle cuando quieras',
   yoursClosed: 'Está cerrada. Si reservas, se reabre.',
   noMessages: 'No hay mensajes',
+  writeHere: 'Escribe aquí',
 };
 
 export const en: typeof es = {
@@ -73,6 +74,7 @@ export const en: typeof es = {
   yoursOpen: 'You can write whenever you like',
   yoursClosed: 'It’s closed. Booking reopens it.',
   noMessages: 'No messages',
+  writeHere: 'Write here',
 };
 
 export const pt: typeof es = {
@@ -112,4 +114,5 @@ export const pt: typeof es = {
   yoursOpen: 'Você pode escrever quando quiser',
   yoursClosed: 'Está encerrada. Se você agendar, ela reabre.',
   noMessages: 'Não há mensagens',
+  writeHere: 'Escreva aqui',
 };

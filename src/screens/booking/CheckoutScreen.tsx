@@ -20,6 +20,7 @@ import {useListingQuery} from '../../store/listings';
 import {usePlanQuery} from '../../store/plans';
 import {useOnline} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
+import {isLargeText} from '../../utils/textScale';
 import {showFailure} from '../../utils/toast';
 import {useFormat} from '../../utils/useFormat';
 import {CancellationTerms} from './CancellationTerms';
@@ -74,11 +75,13 @@ export function CheckoutScreen({
           return (
             <Card>
               <Row gap={12}>
-                <Avatar
-                  name={therapist.name}
-                  photo={therapist.photo}
-                  size={48}
-                />
+                {!isLargeText() && (
+                  <Avatar
+                    name={therapist.name}
+                    photo={therapist.photo}
+                    size={48}
+                  />
+                )}
                 <Column grow gap={0}>
                   <Text variant="small" color="muted">
                     {t('booking.sessionWith')}

@@ -7,6 +7,7 @@ import {OptionSheet, type Options} from '../../components/OptionSheet';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useTheme} from '../../context/ThemeContext';
+import {isLargeText} from '../../utils/textScale';
 
 interface LabelProps {
   icon: LucideIcon;
@@ -19,7 +20,7 @@ export function SettingLabel({icon: Icon, title, detail}: LabelProps) {
 
   return (
     <Row gap={12} style={styles.label}>
-      <Icon size={22} color={colors.primary} />
+      {!isLargeText() && <Icon size={22} color={colors.primary} />}
       <Column grow gap={0}>
         <Text variant="strong">{title}</Text>
         {detail ? (

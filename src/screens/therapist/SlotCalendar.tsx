@@ -13,6 +13,7 @@ import {Column, Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useStyles, type Theme} from '../../context/ThemeContext';
+import {isLargeText} from '../../utils/textScale';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {DayStrip} from './DayStrip';
 
@@ -102,7 +103,7 @@ export function SlotCalendar({
         aria-label={t('finding.calendar.hour')}
         style={styles.grid}>
         {shown.slots.map(slot => (
-          <View key={slot} style={styles.cell}>
+          <View key={slot} style={[styles.cell, isLargeText() && styles.wide]}>
             <Touchable
               testID={`slot-${slot}`}
               role="radio"
@@ -130,6 +131,7 @@ const themedStyles = ({colors, radius}: Theme) =>
   StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -5},
     cell: {width: '50%', padding: 5},
+    wide: {width: '100%'},
     slot: {
       minHeight: 46,
       justifyContent: 'center',
