@@ -5,10 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Chip} from '../../components/Chip';
 import {IconLine} from '../../components/IconLine';
-import {Column, Row} from '../../components/Layout';
+import {Column} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
+import {Segments} from '../../components/Segments';
 import {Text} from '../../components/Text';
 import {useSignInMutation} from '../../store/account';
 import {describeFailure} from '../../utils/toast';
@@ -48,17 +48,7 @@ export function WelcomeScreen() {
         </IconLine>
         <IconLine icon={Lock}>{t('account.promises.private')}</IconLine>
       </Card>
-      <Row wrap role="radiogroup" aria-label={t('account.language')}>
-        {language.options.map(({value, label}) => (
-          <Chip
-            key={value}
-            role="radio"
-            label={label}
-            selected={value === language.value}
-            onPress={() => language.onChange(value)}
-          />
-        ))}
-      </Row>
+      <Segments label={t('account.language')} {...language} />
     </Screen>
   );
 }

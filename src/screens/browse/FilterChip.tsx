@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../components/Chip';
@@ -18,7 +17,7 @@ export function FilterChip<Value>({
     <>
       <Chip
         role="button"
-        icon={ChevronDown}
+        opens
         label={chosen?.label ?? title}
         selected={!!chosen}
         onPress={() => setOpen(true)}

@@ -64,7 +64,7 @@ export function MessagesScreen() {
               text={t(
                 `messages.noneText.${isPatient ? 'patient' : 'therapist'}`,
               )}>
-              {isPatient && (
+              {isPatient ? (
                 <>
                   <Button
                     label={t('messages.find')}
@@ -72,6 +72,11 @@ export function MessagesScreen() {
                   />
                   <InvitationPrompt />
                 </>
+              ) : (
+                <Button
+                  label={t('invitations.invite')}
+                  onPress={() => navigation.navigate('Invitations')}
+                />
               )}
             </EmptyState>
           }>
