@@ -27,7 +27,7 @@ test('notices, settings and the lock', async ({newPhone, server}) => {
   await phone.shoot('full', 'Solo tú');
   await phone.back();
   await phone.tap('Tus permisos');
-  await phone.shoot('full', 'Sin dar');
+  await phone.shoot('full', 'Sin autorizar');
   await phone.tap(/^Retirar permiso/);
   await phone.shoot('withdrawing', '¿Retirar este permiso?');
   await phone.tap('Mantenerlo');

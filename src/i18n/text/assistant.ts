@@ -48,7 +48,7 @@ export const es = {
 export const en: typeof es = {
   tab: 'Assistant',
   title: 'AI assistant',
-  subtitle: 'No person reads this chat',
+  subtitle: 'No human reads this chat',
   typing: 'Typing…',
   about: 'How it works',
   greeting: 'What would you like to talk about?',

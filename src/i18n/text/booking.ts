@@ -11,7 +11,7 @@ export const es = {
   consents: 'Antes de reservar',
   offline: 'Necesitas conexión para reservar y pagar.',
   hold: 'Apartar esta hora',
-  heldFor: 'Te guardamos esta hora {{time}} min',
+  heldFor: 'Te guardamos esta hora por {{time}} min',
   holdAgain: 'Apartarla de nuevo',
   pay: 'Pagar {{amount}}',
   otherCard: 'Probar con otra tarjeta',
@@ -72,7 +72,7 @@ export const es = {
       'El plazo de cancelación gratuita acaba de terminar. La sesión sigue en pie: revisa el reembolso antes de decidir.',
     tooLateToCancel: 'Esta sesión ya no se puede cancelar.',
   },
-  planPrice: 'Precio de tu plan',
+  planPrice: 'Precio con tu plan',
   planDeclined:
     'Tu banco no aceptó el pago. No te cobramos nada y tu plan te sigue guardando la hora.',
 };
@@ -90,7 +90,7 @@ export const en: typeof es = {
   consents: 'Before you book',
   offline: 'You need a connection to book and pay.',
   hold: 'Hold this time',
-  heldFor: 'This time is yours for {{time}} min',
+  heldFor: 'We’re holding this slot for {{time}} min',
   holdAgain: 'Hold it again',
   pay: 'Pay {{amount}}',
   otherCard: 'Try another card',
@@ -151,7 +151,7 @@ export const en: typeof es = {
       'Free cancellation has just ended. The session still stands: check the refund before you decide.',
     tooLateToCancel: 'This session can no longer be cancelled.',
   },
-  planPrice: 'Your plan’s price',
+  planPrice: 'Price with your plan',
   planDeclined:
     'Your bank did not accept the payment. You were not charged, and your plan still keeps the hour.',
 };
@@ -230,7 +230,7 @@ export const pt: typeof es = {
       'O prazo de cancelamento grátis acabou de terminar. A sessão continua marcada: confira o reembolso antes de decidir.',
     tooLateToCancel: 'Esta sessão não pode mais ser cancelada.',
   },
-  planPrice: 'Preço do seu plano',
+  planPrice: 'Preço com seu plano',
   planDeclined:
     'Seu banco não aceitou o pagamento. Nada foi cobrado e seu plano continua guardando o horário.',
 };

@@ -62,7 +62,7 @@ export const en: typeof es = {
     budget: 'Price',
     freeThisWeek: 'Free this week',
     any: 'Any',
-    none: 'We found no one',
+    none: 'No therapists found',
     widen: 'Try another name or fewer filters.',
     clear: 'Clear the filters',
   },

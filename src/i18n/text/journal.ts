@@ -18,8 +18,8 @@ export const es = {
   deleteTitle: '¿Eliminar esta entrada?',
   chart: 'Tus últimos 30 días',
   chartEmpty: 'No hay entradas en estos días.',
-  summary_one: '{{count}} día con entradas. Ánimo medio: {{mood}}.',
-  summary_other: '{{count}} días con entradas. Ánimo medio: {{mood}}.',
+  summary_one: '{{count}} día con entradas.\nÁnimo medio: {{mood}}.',
+  summary_other: '{{count}} días con entradas.\nÁnimo medio: {{mood}}.',
   asList: 'Ver como lista',
   asChart: 'Ver como gráfica',
   emotions: {
@@ -57,8 +57,8 @@ export const en: typeof es = {
   deleteTitle: 'Delete this entry?',
   chart: 'Your last 30 days',
   chartEmpty: 'No entries in these days.',
-  summary_one: '{{count}} day with entries. Average mood: {{mood}}.',
-  summary_other: '{{count}} days with entries. Average mood: {{mood}}.',
+  summary_one: '{{count}} day with entries.\nAverage mood: {{mood}}.',
+  summary_other: '{{count}} days with entries.\nAverage mood: {{mood}}.',
   asList: 'Show as a list',
   asChart: 'Show as a chart',
   emotions: {
@@ -97,8 +97,8 @@ export const pt: typeof es = {
   deleteTitle: 'Excluir este registro?',
   chart: 'Seus últimos 30 dias',
   chartEmpty: 'Não há registros nestes dias.',
-  summary_one: '{{count}} dia com registros. Humor médio: {{mood}}.',
-  summary_other: '{{count}} dias com registros. Humor médio: {{mood}}.',
+  summary_one: '{{count}} dia com registros.\nHumor médio: {{mood}}.',
+  summary_other: '{{count}} dias com registros.\nHumor médio: {{mood}}.',
   asList: 'Ver como lista',
   asChart: 'Ver como gráfico',
   emotions: {

@@ -48,7 +48,7 @@ export const en: typeof es = {
   crisis: 'Crisis help',
   wayOut: {
     title: 'I can’t unlock',
-    text: 'If the phone doesn’t recognise your face or fingerprint, tap Unlock and choose to use its code. As a last resort, sign out and sign in again with Google: your bookings and payments are kept.',
+    text: 'If your face or fingerprint isn’t recognised, tap Unlock and enter the phone’s passcode. As a last resort, sign out and sign in again with Google: your bookings and payments are kept.',
     warning:
       'Signing out erases your key, drafts and anything unsent from this phone. Without your recovery code you won’t be able to read your private writing again.',
     understood: 'I understand what is erased',
@@ -79,7 +79,7 @@ export const pt: typeof es = {
   crisis: 'Ajuda em crise',
   wayOut: {
     title: 'Não consigo desbloquear',
-    text: 'Se o celular não reconhecer seu rosto ou sua digital, toque em Desbloquear e escolha usar o código dele. Em último caso, saia da conta e entre de novo com o Google: suas reservas e seus pagamentos são mantidos.',
+    text: 'Se o celular não reconhecer seu rosto ou sua digital, toque em Desbloquear e use a senha do aparelho. Em último caso, saia da conta e entre de novo com o Google: suas reservas e seus pagamentos são mantidos.',
     warning:
       'Sair da conta apaga deste celular sua chave, os rascunhos e o que não foi enviado. Sem seu código de recuperação, você não poderá ler seus textos privados de novo.',
     understood: 'Entendo o que será apagado',

@@ -27,7 +27,7 @@ export const es = {
     required: 'Para continuar, marca los permisos que no son opcionales.',
   },
   mood: {
-    title: '¿Cómo te has sentido estas dos semanas?',
+    title: '¿Cómo te has sentido en las últimas dos semanas?',
     hint: 'Con diez preguntas te sugerimos terapeutas. No hay respuestas buenas ni malas.',
   },
   anxiety: {
@@ -100,7 +100,7 @@ export const en: typeof es = {
   progress: 'Question {{number}} of {{total}}',
   lastStep: 'Last step',
   skip: 'I’d rather browse on my own',
-  submit: 'See my therapists',
+  submit: 'See my matches',
   needsConnection:
     'You need a connection to see your suggestions. Your answers are still here.',
   noPreference: 'No preference',
@@ -110,7 +110,7 @@ export const en: typeof es = {
     required: 'To continue, tick the consents that are not optional.',
   },
   mood: {
-    title: 'How have you felt these two weeks?',
+    title: 'How have you felt over the last two weeks?',
     hint: 'Ten questions help us suggest therapists. There are no right or wrong answers.',
   },
   anxiety: {
@@ -194,7 +194,7 @@ export const pt: typeof es = {
     required: 'Para continuar, marque as autorizações que não são opcionais.',
   },
   mood: {
-    title: 'Como você se sentiu nestas duas semanas?',
+    title: 'Como você se sentiu nas últimas duas semanas?',
     hint: 'Com dez perguntas sugerimos terapeutas. Não há respostas certas nem erradas.',
   },
   anxiety: {

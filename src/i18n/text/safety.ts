@@ -28,7 +28,7 @@ export const es = {
     add: 'Añadir a alguien',
     remove: 'Quitar a {{name}}',
     name: 'Nombre',
-    nameExample: 'Ana, mi hermana',
+    nameExample: 'Ej.: Ana, mi tía',
     nameMissing: 'Escribe su nombre.',
     number: 'Teléfono',
     numberHint: 'Si es de otro país, empieza con + y su código.',
@@ -68,7 +68,7 @@ export const en: typeof es = {
   new: 'Safety plan',
   edit: 'Safety plan',
   intro:
-    'Write it calmly, in your own words. It will be there when you tap Crisis, even without internet.',
+    'Take your time, and use your own words. It will be there when you tap Crisis, even without internet.',
   none: 'When you have a calm moment, note what helps you and who to call. It will be here, even without internet.',
   write: 'Write my plan',
   change: 'Edit my plan',
@@ -91,7 +91,7 @@ export const en: typeof es = {
     add: 'Add someone',
     remove: 'Remove {{name}}',
     name: 'Name',
-    nameExample: 'Ana, my sister',
+    nameExample: 'E.g. Aunt Ana',
     nameMissing: 'Enter their name.',
     number: 'Phone number',
     numberHint: 'For another country, start with + and its code.',
@@ -116,7 +116,7 @@ export const en: typeof es = {
   nothingWritten:
     'Write at least one sign, something that helps or someone to call.',
   joined:
-    'You edited the plan on two phones, and we joined both versions. Remove what you don’t need and save it.',
+    'You edited the plan on two phones, and we merged the two versions. Remove what you don’t need and save it.',
   unchecked:
     'We couldn’t check whether you already have a plan. If you do, we’ll add what you write to it.',
   notHere:
@@ -154,7 +154,7 @@ export const pt: typeof es = {
     add: 'Adicionar alguém',
     remove: 'Remover {{name}}',
     name: 'Nome',
-    nameExample: 'Ana, minha irmã',
+    nameExample: 'Ex.: tia Ana',
     nameMissing: 'Escreva o nome.',
     number: 'Telefone',
     numberHint: 'Se for de outro país, comece com + e o código.',

@@ -1,7 +1,7 @@
 export const es = {
   title: 'Lo que compartes',
   with: 'Con quién',
-  private: 'Va cifrado y nadie más puede leerlo, ni siquiera Amaina.',
+  private: 'Nadie más puede leer lo que compartas, ni siquiera Amaina.',
   neverShared: 'Tu diario y tu plan de seguridad siguen siendo solo tuyos.',
   links: {
     all: {
@@ -10,7 +10,7 @@ export const es = {
     },
     mood: {
       title: 'Compartir un resumen',
-      text: 'Tu terapeuta ve la gráfica, nunca lo que escribes',
+      text: 'Si quieres, tu terapeuta verá la gráfica, nunca lo que escribes',
     },
     optional: 'Si quieres, di dónde estás y a quién llamar',
     outdated: 'Tu terapeuta cambió de clave. Compártelos de nuevo.',
@@ -57,7 +57,7 @@ export const es = {
   again: 'Compartir de nuevo',
   editor: {
     intro:
-      'Solo los verá {{name}}, para pedir ayuda si corres peligro. Da únicamente lo que quieras.',
+      'Solo los verá {{name}}, para pedir ayuda si corres peligro. Comparte solo lo que quieras.',
     place: 'Dónde tomas tus sesiones',
     country: 'País',
     address: 'Dirección',
@@ -73,7 +73,7 @@ export const es = {
     title: 'En una emergencia',
     country: 'País donde está ahora',
     nothing:
-      '{{name}} no ha compartido su ubicación ni un contacto. Pregúntale dónde está y quién tiene cerca.',
+      '{{name}} no ha compartido su ubicación ni un contacto. Pregúntale dónde está y a quién tiene cerca.',
     unknown:
       'No pudimos comprobar si {{name}} compartió sus datos. Pregúntale dónde está y quién tiene cerca.',
     notShared: 'No ha compartido su ubicación ni un contacto',
@@ -94,7 +94,7 @@ export const es = {
 export const en: typeof es = {
   title: 'What you share',
   with: 'With whom',
-  private: 'It’s encrypted, and no one else can read it, not even Amaina.',
+  private: 'No one else can read what you share with them, not even Amaina.',
   neverShared: 'Your journal and your safety plan stay yours alone.',
   links: {
     all: {
@@ -103,7 +103,7 @@ export const en: typeof es = {
     },
     mood: {
       title: 'Share a summary',
-      text: 'Your therapist sees the chart, never what you write',
+      text: 'If you choose, your therapist will see the chart, never what you write',
     },
     optional: 'If you like, say where you are and who to call',
     outdated: 'Your therapist’s key changed. Share them again.',
@@ -121,7 +121,7 @@ export const en: typeof es = {
   },
   moodSummaries: {
     title: 'Mood summary',
-    none: 'The chart of your last 30 days, with none of what you wrote. You’ll see it before it goes.',
+    none: 'The chart of your last 30 days, with none of what you wrote. You’ll see it before it is sent.',
     give: 'Prepare a summary',
     change: 'Prepare a new one',
     delete: 'Withdraw the summary',
@@ -150,8 +150,8 @@ export const en: typeof es = {
   again: 'Share again',
   editor: {
     intro:
-      'Only {{name}} will see them, to get help if you are in danger. Give only what you want to.',
-    place: 'Where you take your sessions',
+      'Only {{name}} will see them, to get help if you are in danger. Share only what you want to.',
+    place: 'Where you join your sessions',
     country: 'Country',
     address: 'Address',
     addressHint: 'Street, number, floor and city. We don’t use your GPS.',
@@ -188,7 +188,7 @@ export const en: typeof es = {
 export const pt: typeof es = {
   title: 'O que você compartilha',
   with: 'Com quem',
-  private: 'Vai criptografado e ninguém mais lê, nem a Amaina.',
+  private: 'Ninguém mais pode ler o que você compartilha, nem a Amaina.',
   neverShared: 'Seu diário e seu plano de segurança continuam sendo só seus.',
   links: {
     all: {
@@ -197,7 +197,7 @@ export const pt: typeof es = {
     },
     mood: {
       title: 'Compartilhar um resumo',
-      text: 'Quem atende você vê o gráfico, nunca o que você escreve',
+      text: 'Se quiser, quem atende você verá o gráfico, nunca os seus textos',
     },
     optional: 'Se quiser, diga onde você está e para quem ligar',
     outdated: 'A chave de quem atende você mudou. Compartilhe de novo.',
