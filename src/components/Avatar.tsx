@@ -1,5 +1,6 @@
 import {Image, StyleSheet, View} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
+import {initialsOf} from '../utils/initials';
 import {Text} from './Text';
 
 interface AvatarProps {
@@ -8,17 +9,6 @@ interface AvatarProps {
   photo?: string | null;
   size?: number;
 }
-
-const PARTICLES = /^(de|del|la|las|los|da|das|do|dos|y|e)$/;
-
-const initialsOf = (name: string): string =>
-  name
-    .split(' ')
-    .filter(word => word && !PARTICLES.test(word))
-    .slice(0, 2)
-    .map(([first]) => first)
-    .join('')
-    .toUpperCase();
 
 export function Avatar({name, photo, size = 56}: AvatarProps) {
   const {avatarFills} = useTheme();

@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import {StyleSheet, View} from 'react-native';
 import {useStyles, useTheme, type Theme} from '../context/ThemeContext';
+import {isLargeText} from '../utils/textScale';
 import {Column} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -50,7 +51,7 @@ export function Choice({
           </Text>
         ) : null}
       </Column>
-      {Icon && <Icon size={26} color={colors.primary} />}
+      {Icon && !isLargeText() && <Icon size={26} color={colors.primary} />}
     </Touchable>
   );
 }

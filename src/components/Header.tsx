@@ -73,5 +73,5 @@ const themedStyles = ({colors}: Theme) =>
       paddingRight: 6,
     },
     logo: {paddingLeft: 10, paddingRight: 4},
-    title: {flex: 1, paddingHorizontal: 2},
+    title: {flex: 1, paddingHorizontal: 2, marginVertical: 4},
   });
