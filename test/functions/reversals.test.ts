@@ -91,7 +91,7 @@ describe('before the session', () => {
       upcomingMinor: 0.75 * SHARE,
     });
 
-    await pay.cancel(ana, session);
+    expect(await pay.cancel(ana, session)).toBe(0.75 * PRICE);
     expect(pay.refunds()).toMatchObject([
       {amount: PRICE / 4},
       {amount: 0.75 * PRICE},

@@ -10,6 +10,7 @@ import {
   quoteCancellationCall,
   refundOnCancelling,
 } from '../../../domain/booking/cancellation';
+import type {Payment} from '../../../domain/booking/payment';
 import {Refusal} from '../../../domain/refusal';
 import {MINUTE} from '../../../domain/time';
 import type {Context} from '../core/context';
@@ -17,6 +18,7 @@ import {handle} from '../core/endpoint';
 import {endPlansWith} from '../plans/endPlan';
 import {bookings} from './bookings';
 import {closeSession} from './closeSession';
+import {readPayment} from './payments';
 import {settlePayment} from './settlePayment';
 import type {Closing} from './writeClosing';
 
@@ -33,7 +35,11 @@ export function cancellationBy(
   };
 }
 
-function termsFor(userId: string, booking: Booking | undefined, now: number) {
+function termsFor(
+  userId: string,
+  {booking, payment}: {booking?: Booking; payment?: Payment},
+  now: number,
+) {
   const side = booking && sideOf(booking, userId);
   if (!side || booking.status === 'held') {
     throw new Refusal('notFound');
@@ -41,14 +47,20 @@ function termsFor(userId: string, booking: Booking | undefined, now: number) {
   if (!canCancel(booking, side, now)) {
     throw new Refusal('tooLateToCancel');
   }
-  return {side, refundMinor: refundOnCancelling(booking, side, now)};
+  const dueMinor = refundOnCancelling(booking, side, now);
+  const returnedMinor = payment?.returnedMinor ?? 0;
+  return {side, refundMinor: Math.max(0, dueMinor - returnedMinor)};
 }
 
 export const quoteCancellation = handle(
   quoteCancellationCall,
   async ({db, now}, caller, {bookingId}) => {
-    const booking = (await bookings(db).doc(bookingId).get()).data();
-    return {refundMinor: termsFor(caller.id, booking, now()).refundMinor};
+    const [stored, read] = await Promise.all([
+      bookings(db).doc(bookingId).get(),
+      readPayment(db, bookingId),
+    ]);
+    const session = {booking: stored.data(), payment: read?.payment};
+    return {refundMinor: termsFor(caller.id, session, now()).refundMinor};
   },
 );
 
@@ -56,12 +68,12 @@ export const quoteCancellation = handle(
 export const cancelBooking = handle(
   cancelBookingCall,
   async (context, caller, {bookingId, refundMinor}) => {
-    await closeSession(context, bookingId, booking => {
+    await closeSession(context, bookingId, (booking, payment) => {
       if (booking.cancellation && sideOf(booking, caller.id)) {
         return null;
       }
       const now = context.now();
-      const terms = termsFor(caller.id, booking, now);
+      const terms = termsFor(caller.id, {booking, payment}, now);
       if (terms.refundMinor !== refundMinor) {
         throw new Refusal('refundChanged');
       }

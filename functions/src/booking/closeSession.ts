@@ -1,5 +1,5 @@
 import type {Booking} from '../../../domain/booking/booking';
-import {REFUND_OWED} from '../../../domain/booking/payment';
+import {REFUND_OWED, type Payment} from '../../../domain/booking/payment';
 import {Refusal} from '../../../domain/refusal';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
@@ -11,12 +11,12 @@ import {writeClosing, type Closing} from './writeClosing';
 
 /**
  * Ends a session in one write: its status, its slot, and who gets the money.
- * `decide` sees the booking as it is at that write, and gives null to leave it.
+ * `decide` sees both records as they are at that write, and gives null to leave them.
  */
 export async function closeSession(
   context: Context,
   id: string,
-  decide: (booking: Booking) => Closing | null,
+  decide: (booking: Booking, payment: Payment) => Closing | null,
 ): Promise<void> {
   const {db, now} = context;
   const owesRefund = await retryOnConflict(async () => {
@@ -26,7 +26,7 @@ export async function closeSession(
     if (!booking || !read) {
       throw new Refusal('notFound');
     }
-    const closing = decide(booking);
+    const closing = decide(booking, read.payment);
     if (!closing) {
       return read.payment.refund?.status === 'owed';
     }
