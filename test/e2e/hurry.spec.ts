@@ -57,14 +57,14 @@ test('a double tap neither answers a question nor skips a step', async ({
   await phone.tab('Inicio').click();
   await phone.button('Ver mi perfil').click();
   await phone.button('Editar perfil').click();
-  await phone.button(/^Tus sesiones/).click();
+  await phone.button(/^Tu precio/).click();
   await phone.field(/^Precio por sesión/).fill('13.500');
   await doubleTap(
     phone,
     phone.button('Continuar'),
     phone.button('Guardar cambios'),
   );
-  await phone.button(/^Tus sesiones/).click();
+  await phone.button(/^Tu precio/).click();
   await phone.button('Atrás').click();
   await expect(phone.heading('Revisa tu perfil')).toBeVisible();
   expect(await server.read(`therapistListings/${therapist.id}`)).toMatchObject({

@@ -10,7 +10,7 @@ import {IconLine} from '../../components/IconLine';
 import {Column, Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {useStyles, type Theme} from '../../context/ThemeContext';
-import {isLargeText} from '../../utils/textScale';
+import {isLargeText, roomForText} from '../../utils/textScale';
 import {useFormat} from '../../utils/useFormat';
 import {LanguageLine} from './LanguageLine';
 import {SpecialtyTags} from './SpecialtyTags';
@@ -45,7 +45,7 @@ export function TherapistCard({
       <Identity gap={12}>
         <Avatar name={listing.name} photo={listing.photo} />
         <Row grow={!isLargeText()} wrap gap={4}>
-          <Column gap={2} style={styles.name}>
+          <Column gap={2} style={[styles.name, {flexBasis: roomForText(150)}]}>
             <Text variant="strong">{listing.name}</Text>
             <IconLine icon={BadgeCheck} variant="small" color="primary">
               {t('finding.verified')}
@@ -88,7 +88,7 @@ export function TherapistCard({
 
 const themedStyles = ({colors, radius}: Theme) =>
   StyleSheet.create({
-    name: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
+    name: {flexGrow: 1, flexShrink: 1},
     score: {
       paddingHorizontal: 10,
       paddingVertical: 4,
