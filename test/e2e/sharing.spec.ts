@@ -13,7 +13,7 @@ import {
   openPatient,
   writeEntry,
 } from '../support/sealed';
-import {openSettings, setInFront} from '../support/settings';
+import {leaveIdle, openSettings} from '../support/settings';
 
 test('a patient shares emergency details and a mood summary, which only their therapist reads', async ({
   newPhone,
@@ -188,11 +188,10 @@ test('what is shared outlasts either side’s new key, and is withdrawn from a c
   await hers.button('Retirar mis datos').click();
   await hers.button('Sí, retirar').click();
   await expectStored(server, 'emergencyDetails', patient, 0);
-  // With no session today, the therapist's phone keeps no copy once it looks at its clock again.
+  // With no session today, the therapist's phone keeps no copy past the next minute.
   await expect
     .poll(async () => {
-      await setInFront(theirs, false);
-      await setInFront(theirs, true);
+      await leaveIdle(theirs, MINUTE);
       return deviceStorageOf(theirs);
     })
     .not.toContain('cache/emergencyDetails');
