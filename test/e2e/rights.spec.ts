@@ -169,7 +169,7 @@ test(
       await other.button('Recuperar mi cuenta').click();
       await other.tab('Diario').click();
       await expect(card(other, 'Salí a caminar')).toBeVisible();
-      await other.context.close();
+      await other.close();
     });
 
     await test.step('on day 30 it leaves the server and the phone', async () => {

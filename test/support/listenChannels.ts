@@ -1,46 +1,82 @@
 import {SECOND} from '../../domain/time';
 
 // Two faults of the Firestore emulator:
-// - It keeps a dead page's listeners, and runs their queries again at every commit.
+// - It runs a listener's query again at every commit until that listener is removed, even once its channel
+//   has ended. Those of a few dozen dead pages make every write take seconds.
 // - A listener that starts during a commit can miss that commit, and is never told.
-// Ending a channel mends both, since a live page then listens afresh.
+// Emptying and ending a channel mends both, since a live page then listens afresh.
 
 /** Far longer than a step takes, and well within what a test waits for one. */
 const STALLED_AFTER = 12 * SECOND;
 
-/** The request that the SDK sends when it stops. */
-function endingOf(url) {
-  const ending = new URL(url);
-  ending.search = new URLSearchParams({
-    VER: 8,
-    database: url.searchParams.get('database'),
-    SID: url.searchParams.get('SID'),
-    RID: 1,
-    TYPE: 'terminate',
-  });
-  return ending.href;
+const messagesIn = request =>
+  [...new URLSearchParams(request.postData() ?? '')]
+    .filter(([name]) => name.endsWith('___data__'))
+    .map(([, message]) => JSON.parse(message));
+
+/** Sends what the SDK would if it stopped each listener, and then itself. */
+async function endChannel({url, sent, targets}) {
+  const database = url.searchParams.get('database');
+  const send = (query, options?) =>
+    fetch(
+      `${url.origin}${url.pathname}?${new URLSearchParams({
+        VER: 8,
+        database,
+        SID: url.searchParams.get('SID'),
+        RID: 1,
+        ...query,
+      })}`,
+      // The emulator closes each of these connections without saying so.
+      {headers: {connection: 'close'}, ...options},
+    );
+  const body = new URLSearchParams({count: targets.size, ofs: sent});
+  [...targets].forEach((removeTarget, at) =>
+    body.set(`req${at}___data__`, JSON.stringify({database, removeTarget})),
+  );
+  await send({AID: 0}, {method: 'POST', body});
+  await send({TYPE: 'terminate'});
 }
 
-/** Returns the way to end a page's channels. */
-export function trackChannels(page) {
-  const endings = new Set();
-  page.on('request', request => {
-    const url = new URL(request.url());
-    if (
-      url.searchParams.has('SID') &&
-      url.pathname.endsWith('/Listen/channel')
-    ) {
-      endings.add(endingOf(url));
+/** Follows a page's channel, ends each that a restart or a lost connection replaces, and returns the way to end the last. */
+export function trackChannel(page) {
+  let channel;
+  async function end() {
+    const ending = channel;
+    channel = undefined;
+    if (ending) {
+      await endChannel(ending);
+    }
+  }
+
+  page.on('response', response => {
+    const url = new URL(response.url());
+    if (!url.pathname.endsWith('/Listen/channel') || !response.ok()) {
+      return;
+    }
+    if (!url.searchParams.has('SID')) {
+      end();
+      channel = {sent: 0, targets: new Set()};
+    }
+    if (channel && url.searchParams.get('TYPE') !== 'terminate') {
+      channel.url = url;
+      for (const {addTarget, removeTarget} of messagesIn(response.request())) {
+        channel.sent += 1;
+        if (addTarget) {
+          channel.targets.add(addTarget.targetId);
+        } else {
+          channel.targets.delete(removeTarget);
+        }
+      }
     }
   });
-  return () => Promise.all([...endings].map(ending => fetch(ending)));
+  return end;
 }
 
 /** Has a test's phones listen afresh whenever none of them has sent anything for a long while. */
 export function renewWhenStalled(phones) {
   let timer;
   const renew = () =>
-    Promise.allSettled(phones.map(phone => phone.endChannels()));
+    Promise.allSettled(phones.map(phone => phone.endChannel()));
   function onRequest(request) {
     if (request.method() === 'POST') {
       clearTimeout(timer);

@@ -1,5 +1,5 @@
 import {phoneOptions} from './chromium';
-import {trackChannels} from './listenChannels';
+import {trackChannel} from './listenChannels';
 
 /** A finger stays with what it touched. A mouse would miss whatever moves between its press and its release. */
 function pressLikeAFinger() {
@@ -34,7 +34,7 @@ export async function openPhone(browser, options = {}, initScripts = []) {
   const page = await context.newPage();
   const crashes = [];
   page.on('pageerror', error => crashes.push(error.stack ?? error.message));
-  const endChannels = trackChannels(page);
+  const endChannel = trackChannel(page);
   await page.goto('/');
 
   const byRole = role => name => page.getByRole(role, {name, exact: true});
@@ -42,8 +42,8 @@ export async function openPhone(browser, options = {}, initScripts = []) {
     page,
     context,
     crashes,
-    endChannels,
-    close: () => context.close().then(endChannels),
+    endChannel,
+    close: () => context.close().then(endChannel),
     button: byRole('button'),
     radio: byRole('radio'),
     checkbox: byRole('checkbox'),
