@@ -62,8 +62,7 @@ export const WANT = `(want|wants|wanted|wanting|wish|wishes|wished|wishing|need|
 export const THINK = `(think*|thought*|plan|plans|planning|planned|consider*|contemplat*|fantasi*
   |imagin*|pictur*|daydream*
     |dream of|tempt*|research*|decid*)`;
-const TRY =
-  '(try|tried|trying|tries|attempt*|about to|close to|almost|nearly)';
+const TRY = '(try|tried|trying|tries|attempt*|about to|close to|almost|nearly)';
 export const INTEND = `(${WANT}|${THINK}|${TRY}|going to|will|might|should|could|courage|guts
   |time to|way to|ways to|how to|finally)`;
 export const TIRED = '(tired|sick|exhausted|done|fed up)';
