@@ -38,6 +38,10 @@ const NEVER_IN_THOUSANDS: Currency[] = ['EUR', 'USD'];
 const AMOUNT =
   /^(\d+|[1-9]\d{0,2}(?:'\d{3})?([., '])\d{3}(?:\2\d{3})*)(?:([.,'])(\d{1,2}))?$/;
 
+/** A session takes an hour of the agenda, so people price it by either. */
+const PER_SESSION =
+  /(\/ ?| (por|per|la|a|an) )(sesion|sessao|session|consulta|hora|hour|hr?)$/;
+
 export type PriceProblem =
   | 'missing'
   | 'notAPrice'
@@ -62,10 +66,9 @@ function readAmount(text: string, currency: Currency): number | PriceProblem {
   if (typed.length > 40) {
     return 'notAPrice';
   }
-  const inFull = typed.replace(
-    /^(\D*\d+) ?(mil|k)\b/,
-    (_, start) => `${start}000`,
-  );
+  const inFull = typed
+    .replace(PER_SESSION, '')
+    .replace(/^(\D*\d+) ?(mil|k)\b/, (_, start) => `${start}000`);
   const bare = withoutMarks(inFull, currency);
   const isFigure = (rest: string) => /^\d[\d.,' ]*$/.test(rest);
   if (!isFigure(bare)) {

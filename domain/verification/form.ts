@@ -56,7 +56,8 @@ export const profileFormSchema = z
       .nullable()
       .refine(Boolean, 'profile.errors.countryMissing'),
     licenseNumber: typedLine('profile.errors.licenseTooLong')
-      .normalize('NFKC')
+      // NFKC makes plain digits of wide ones, but would also make `no` of `nº`.
+      .overwrite(text => text.replace(/[^ºª]+/g, run => run.normalize('NFKC')))
       .trim()
       .regex(/\d/, 'profile.errors.licenseMissing')
       .max(40, 'profile.errors.licenseTooLong'),

@@ -263,3 +263,8 @@ describe('a suspension', () => {
     expect(await found()).toHaveLength(1);
   });
 });
+
+test('a licence number keeps its ordinal marks, and wide digits become plain', async () => {
+  await submit({licenseNumber: ' Col. nº １２３４ '});
+  expect((await profile()).submitted.licenseNumber).toBe('Col. nº 1234');
+});

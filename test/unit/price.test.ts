@@ -38,11 +38,20 @@ test.each([
     ['45,50', '45.50 €', '€45,5', "45'50", '45´50 Euros', '45.50EUR'],
   ],
   ['EUR', 120_000, ['1200', '1 200 €', '1.200,00', '1,200.00']],
+  [
+    'EUR',
+    6000,
+    ['60€/h', '60 € / sesión', '60 euros la hora', '€60 per session'],
+  ],
   ['CLP', 35_000, ['35.000', '$35.000.-', '35000,00', '35 mil']],
   ['PYG', 200_000, ['Gs. 200.000', '₲200.000', '200.000 guaraníes']],
   ['MXN', 120_050, ['$1,200.50', '1200.5 M.N.']],
   ['BRL', 18_000, ['R$ 180,00', '180 reais']],
-  ['PEN', 9000, ['S/ 90', 'S/. 90.00', '90 soles']],
+  [
+    'PEN',
+    9000,
+    ['S/ 90', 'S/. 90.00', 'S/ 90 por consulta', '90 soles/hora', '90 soles'],
+  ],
   ['GTQ', 30_000, ['Q300', '300 quetzales', 'GTQ 300']],
 ])('%s %d is read however it is typed', (currency, minor, texts) => {
   expect(texts.filter(text => parsePrice(text, currency) !== minor)).toEqual(
@@ -67,6 +76,8 @@ test.each([
       '€',
       ',50',
       '45%',
+      '200 €/mes',
+      '/h',
       '9'.repeat(30),
       '9'.repeat(5000),
     ],
