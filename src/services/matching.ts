@@ -10,13 +10,23 @@ import {
 } from '../../domain/matching/questionnaire';
 import {callServer, currentUserId, type Backend} from './backend';
 import type {Services} from './services';
+import {remembered} from './vault/remembered';
 import {watchDocument} from './watch';
+
+/** The name of the sealed draft that holds a half-answered questionnaire. */
+export const ANSWERS_DRAFT = 'questionnaire';
 
 const ownResponse = (backend: Backend) =>
   doc(backend.db, 'questionnaireResponses', currentUserId(backend));
 
 export const watchResponse = ({backend}: Services) =>
   watchDocument<QuestionnaireResponse>(ownResponse(backend));
+
+/** The phone keeps this fact, and none of the answers, for a start with no connection. */
+export const watchHasAnswered = (services: Services) =>
+  remembered<boolean>(services, 'hasAnswered', (onValue, onFailure) =>
+    watchResponse(services)(response => onValue(response !== null), onFailure),
+  );
 
 export async function submitAnswers(
   {backend}: Services,

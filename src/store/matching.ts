@@ -1,5 +1,9 @@
 import {reopenMatchesCall} from '../../domain/matching/matches';
-import {submitAnswers, watchResponse} from '../services/matching';
+import {
+  submitAnswers,
+  watchHasAnswered,
+  watchResponse,
+} from '../services/matching';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 
@@ -10,12 +14,14 @@ export const matchesApi = api.injectEndpoints({
 });
 
 export const {
+  useHasAnsweredQuery,
   useMatchesQuery,
   useQuestionnaireQuery,
   useSubmitAnswersMutation,
 } = matchesApi.injectEndpoints({
   endpoints: build => ({
     questionnaire: build.query(live(watchResponse)),
+    hasAnswered: build.query(live(watchHasAnswered)),
     submitAnswers: build.mutation({
       ...fromService(submitAnswers),
       async onQueryStarted(_answers, {dispatch, queryFulfilled}) {

@@ -1,11 +1,12 @@
 import {useEffect, useRef, useState} from 'react';
+import {draftPath} from '../services/vault/sealedStorage';
 import {showFailure} from './toast';
 import {useVault} from './useVault';
 
 /** Unsaved writing, sealed on the device as it is typed. It is undefined while loading and null when there is none. */
 export function useDraft<Draft>(name: string) {
   const {storage, keyring} = useVault();
-  const path = `drafts/${name}`;
+  const path = draftPath(name);
   const [draft, setDraft] = useState<Draft | null>();
   const latest = useRef<Draft | null>(null);
   const writing = useRef(false);

@@ -9,7 +9,11 @@ import {Keyboard} from 'react-native';
 import {ConfirmSheet} from '../components/ConfirmSheet';
 
 /** Asks before Back or a swipe drops unsaved edits. The screen draws `sheet`, and passes as `typed` what a save sends. */
-export function useLeaveGuard(unsaved: boolean, typed?: unknown) {
+export function useLeaveGuard(
+  unsaved: boolean,
+  typed?: unknown,
+  onDiscard?: () => void,
+) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [attempt, setAttempt] = useState<NavigationAction>();
@@ -48,6 +52,7 @@ export function useLeaveGuard(unsaved: boolean, typed?: unknown) {
           label: t('common.leave.discard'),
           onPress() {
             setAttempt(undefined);
+            onDiscard?.();
             navigation.dispatch(attempt);
           },
         }}

@@ -1,8 +1,10 @@
 import {withdrawListing} from '../../functions/src/directory/publish';
 import {expect, test} from '../support/browser';
 import {REPLIES, cardOf, cardsOn, reply} from '../support/finding';
+import {deviceStorageOf} from '../support/sealed';
 
 const replies = Object.values(REPLIES);
+const DRAFT = 'drafts/questionnaire';
 
 test('acceptance 1: a new patient answers the questionnaire and sees up to five approved therapists, sorted by score', async ({
   newPhone,
@@ -63,7 +65,12 @@ test('acceptance 1: a new patient answers the questionnaire and sees up to five 
 
   await phone.button('Atrás').click();
   await expect(phone.heading('Hola, Ana')).toBeVisible();
+  await expect(phone.button('Terapeutas para ti')).toBeVisible();
+  await phone.airplaneMode(true);
   await phone.restart();
+  await expect(phone.button('Terapeutas para ti')).toBeVisible();
+  expect(await deviceStorageOf(phone)).not.toContain(DRAFT);
+  await phone.airplaneMode(false);
   await phone.page.route('**/reopenMatches', route => route.abort());
   await phone.button('Terapeutas para ti').click();
   await expect(phone.button('Reintentar')).toBeVisible();
@@ -90,6 +97,12 @@ test('the self-harm answer shows the Crisis card offline, blocks nothing, and is
 }) => {
   const patient = await server.patient();
   const phone = await newPhone(patient, {viewport: {width: 320, height: 568}});
+  // Nothing is kept on a phone until it has made its key.
+  await expect
+    .poll(() => server.read(`publicKeys/${patient.id}`))
+    .toBeDefined();
+  await phone.restart();
+  await expect.poll(() => deviceStorageOf(phone)).toContain('hasAnswered');
   await phone.button('Ayúdame a elegir').click();
   const sent = [];
   phone.page.on('request', request => sent.push(request.postData() ?? ''));
@@ -101,6 +114,16 @@ test('the self-harm answer shows the Crisis card offline, blocks nothing, and is
   await expect(
     phone.page.getByRole('alert').getByText('123').first(),
   ).toBeInViewport();
+
+  await expect.poll(() => deviceStorageOf(phone)).toContain(DRAFT);
+  await phone.restart();
+  await phone.button('Ayúdame a elegir').click();
+  for (const kept of replies.slice(0, 3)) {
+    await expect(phone.radio(kept)).toBeChecked();
+    await phone.button('Continuar').click();
+  }
+  await expect(phone.radio('Sí')).not.toBeChecked();
+  await phone.radio('Sí').click();
   await phone.button('Continuar').click();
   await reply(phone, replies.slice(4));
   await phone.button('Continuar').click();

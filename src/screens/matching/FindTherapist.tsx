@@ -5,13 +5,16 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Column} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
-import {useQuestionnaireQuery} from '../../store/matching';
+import {useHasAnsweredQuery} from '../../store/matching';
+import {useOnline} from '../../store/store';
 
 /** The two ways to a therapist: quiet rows, or buttons where finding one is the next step. */
 export function FindTherapist({prominent}: {prominent?: boolean}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const answered = !!useQuestionnaireQuery().data;
+  const online = useOnline();
+  // Offline with nothing remembered, it leads to Matches, which waits for the server's word.
+  const answered = useHasAnsweredQuery().data ?? !online;
   const matchTitle = t(answered ? 'matching.title' : 'matching.start');
   const match = () =>
     navigation.navigate(answered ? 'Matches' : 'Questionnaire');

@@ -21,7 +21,7 @@ export function QuestionnaireScreen({
   navigation,
 }: ScreenProps<'Questionnaire'>) {
   const {t} = useTranslation();
-  const {questions, answers, started, atRisk} = useQuestions();
+  const {questions, answers, started, atRisk, dropDraft} = useQuestions();
   const consents = useConsentForm([...REQUIRED_CONSENTS, 'assistant']);
   const [submitAnswers] = useSubmitAnswersMutation();
   const [step, setStep] = useState(0);
@@ -34,12 +34,13 @@ export function QuestionnaireScreen({
   const unanswered = question?.choices.every(choice => !choice.selected);
   const offerHelp = name === 'selfHarm' && atRisk;
 
-  const guard = useLeaveGuard(step === 0 && started);
+  const guard = useLeaveGuard(step === 0 && started, answers, dropDraft);
   useStepBack(step > 0 ? () => setStep(step - 1) : undefined);
 
   const submit = async () => {
     await consents.submit();
     await submitAnswers(answersSchema.parse(answers)).unwrap();
+    dropDraft();
     // Someone who has opened Crisis meanwhile is not taken away from it.
     if (navigation.isFocused()) {
       navigation.popTo('Matches');

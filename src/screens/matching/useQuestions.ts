@@ -12,7 +12,9 @@ import {
 } from '../../../domain/matching/questionnaire';
 import {GENDERS} from '../../../domain/therapist/listing';
 import {MOOD_ICONS} from '../../components/moodIcons';
+import {ANSWERS_DRAFT} from '../../services/matching';
 import {useQuestionnaireQuery} from '../../store/matching';
+import {useDraft} from '../../utils/useDraft';
 import {useFormat} from '../../utils/useFormat';
 import {useTherapistOptions} from '../browse/useTherapistOptions';
 
@@ -46,7 +48,9 @@ export function useQuestions() {
   const {language} = useFormat();
   const {specialties, languages, budgets} = useTherapistOptions();
   const lastTime = useQuestionnaireQuery().data?.answers;
-  const [given, setGiven] = useState<Partial<Answers>>({});
+  const [draft, setDraft] = useDraft<Partial<Answers>>(ANSWERS_DRAFT);
+  const [dropped, setDropped] = useState<Partial<Answers>>({});
+  const given = draft ?? dropped;
   // Kept apart from the answers, so that nothing which sends or stores them can carry it.
   const [selfHarm, setSelfHarm] =
     useState<(typeof SELF_HARM_ANSWERS)[number]>();
@@ -65,7 +69,7 @@ export function useQuestions() {
     choices: options.map(({value, ...option}) => ({
       ...option,
       selected: answers[name] === value,
-      onPress: () => setGiven(before => ({...before, [name]: value})),
+      onPress: () => setDraft({...given, [name]: value}),
     })),
   });
   const badToGood = SCALE.map(value => ({
@@ -115,5 +119,10 @@ export function useQuestions() {
     answers,
     started: Object.keys(given).length > 0,
     atRisk: selfHarm === 'yes',
+    /** Takes the answers off the device. The screen keeps them for as long as it stays open. */
+    dropDraft() {
+      setDropped(given);
+      setDraft(null);
+    },
   };
 }

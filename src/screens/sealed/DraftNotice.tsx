@@ -4,6 +4,7 @@ import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {nameOf, type SealedList} from '../../../domain/sealing/lists';
 import {Banner} from '../../components/Banner';
+import {draftPath} from '../../services/vault/sealedStorage';
 import {showFailure} from '../../utils/toast';
 import {useVault} from '../../utils/useVault';
 import {NEW_ITEM} from './useEditor';
@@ -17,7 +18,7 @@ interface DraftNoticeProps {
 export function DraftNotice({list, onOpen}: DraftNoticeProps) {
   const {t} = useTranslation();
   const {storage} = useVault();
-  const folder = `drafts/${nameOf(list)}`;
+  const folder = draftPath(nameOf(list));
   const [itemId, setItemId] = useState<string>();
 
   useFocusEffect(

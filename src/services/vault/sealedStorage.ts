@@ -4,6 +4,8 @@ import type {DeviceStorage} from '../services';
 import type {Keyring} from './keyring';
 import {takeTurns} from './takeTurns';
 
+export const draftPath = (name: string): string => `drafts/${name}`;
+
 /** One account's part of the device's storage, sealed with its owner's key. */
 export function openSealedStorage(
   storage: DeviceStorage,
