@@ -51,8 +51,7 @@ service cloud.firestore {
       allow get: if isUser(userId);
       allow update: if isUser(userId)
         && !('deletedAt' in resource.data)
-        && changesOnly(['displayName', 'country', 'language', 'timezone', 'chosenTimezone'])
-        && isText(written().displayName, 1, 80)
+        && changesOnly(['country', 'language', 'timezone', 'chosenTimezone'])
         && written().country.matches('[A-Z]{2}')
         && written().language in ['es', 'en', 'pt']
         && isTimeZone(written().timezone)

@@ -43,3 +43,11 @@ export const chooseRoleCall = defineCall()({
     timezone: timeZoneSchema,
   }),
 });
+
+/** A therapist's name changes with their profile, which is verified. */
+export const changeNameCall = defineCall()({
+  name: 'changeName',
+  roles: ['patient'],
+  hourlyLimit: 20,
+  input: z.strictObject({displayName: personNameSchema}),
+});

@@ -5,7 +5,6 @@ import {
 } from 'firebase/auth';
 import {doc, terminate, updateDoc} from 'firebase/firestore';
 import type {z} from 'zod';
-import type {Consents} from '../../domain/account/consent';
 import {chooseRoleCall, type User} from '../../domain/account/user';
 import {Refusal, type RefusalCode} from '../../domain/refusal';
 import {purgeTimeOf} from '../../domain/rights/closing';
@@ -139,6 +138,3 @@ export async function signOut(services: Services): Promise<void> {
     googleAccount.signOut(),
   ]);
 }
-
-export const watchConsents = ({backend}: Services) =>
-  watchDocument<Consents>(doc(backend.db, 'consents', currentUserId(backend)));

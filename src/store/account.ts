@@ -1,13 +1,14 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {grantConsentsCall} from '../../domain/account/consent';
+import {changeNameCall} from '../../domain/account/user';
 import {
   chooseRole,
   savePreferences,
   signInWithGoogle,
   signOut,
-  watchConsents,
   type AccountState,
 } from '../services/account';
+import {watchConsents} from '../services/consents';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 
@@ -31,6 +32,7 @@ export const accountApi = api.injectEndpoints({
   endpoints: build => ({
     signIn: build.mutation(fromService(signInWithGoogle)),
     chooseRole: build.mutation(fromService(chooseRole)),
+    changeName: build.mutation(fromServer(changeNameCall)),
     savePreferences: build.mutation(fromService(savePreferences)),
     signOut: build.mutation(fromService(signOut)),
     consents: build.query(live(watchConsents)),
@@ -41,6 +43,7 @@ export const accountApi = api.injectEndpoints({
 export const {
   useSignInMutation,
   useChooseRoleMutation,
+  useChangeNameMutation,
   useSavePreferencesMutation,
   useSignOutMutation,
   useConsentsQuery,

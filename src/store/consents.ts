@@ -1,11 +1,11 @@
-import {withdrawConsentCall} from '../../domain/account/consent';
-import {api, fromServer} from './api';
+import {withdrawConsent} from '../services/consents';
+import {api, fromService} from './api';
 import {matchesApi} from './matching';
 
 export const {useWithdrawConsentMutation} = api.injectEndpoints({
   endpoints: build => ({
     withdrawConsent: build.mutation({
-      ...fromServer(withdrawConsentCall),
+      ...fromService(withdrawConsent),
       async onQueryStarted(_input, {dispatch, queryFulfilled}) {
         // Also after a failure, which may be only a lost reply.
         await queryFulfilled.catch(() => null);

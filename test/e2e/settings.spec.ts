@@ -3,6 +3,7 @@ import {DAY, HOUR} from '../../domain/time';
 import {responseOf} from '../../domain/matching/questionnaire';
 import {ANSWERS} from '../support/answers';
 import {expect, test} from '../support/browser';
+import {deviceStorageOf} from '../support/sealed';
 import {openSettings, setInFront} from '../support/settings';
 
 const LIGHT_TEXT = 'rgb(255, 255, 255)';
@@ -61,14 +62,52 @@ test('times follow the phone as it travels, until a zone is chosen; country and 
   await expect(phone.heading('Hola, Elena')).toHaveCSS('color', DARK_TEXT);
 });
 
+test('a patient corrects their name, and their therapist’s copies follow', async ({
+  newPhone,
+  server,
+}) => {
+  const patient = await server.patient();
+  const therapist = await server.therapist();
+  await server.session(patient, therapist, Date.now() + 2 * DAY);
+  const phone = await newPhone(patient);
+  await openSettings(phone);
+  await phone.button('Nombre: Elena Paz').click();
+  const name = phone.page.getByRole('dialog').getByRole('textbox');
+  await name.fill(' ');
+  await phone.button('Guardar').click();
+  await expect(phone.text('Escribe tu nombre')).toBeVisible();
+
+  await name.fill('Helena  Paz ');
+  await phone.airplaneMode(true);
+  await expect(phone.text('Lo que escribiste sigue aquí')).toBeVisible();
+  await expect(phone.button('Guardar')).toBeDisabled();
+  await phone.button('Cancelar').click();
+  await phone.airplaneMode(false);
+  await phone.button('Nombre: Elena Paz').click();
+  await phone.button('Guardar').click();
+  await expect(phone.text('Nombre guardado')).toBeVisible();
+  await expect(phone.button('Nombre: Helena Paz')).toBeVisible();
+  await expect
+    .poll(() => server.read(`threads/${therapist.id}_${patient.id}`))
+    .toMatchObject({patientName: 'Helena Paz'});
+});
+
 test('withdrawing a consent says what changes, erases the questionnaire, and can be undone by giving it again', async ({
   newPhone,
   server,
 }) => {
   const patient = await server.patient();
   const answers = `questionnaireResponses/${patient.id}`;
-  await server.context.db.doc(answers).set(responseOf(patient.id, ANSWERS, 1));
   const phone = await newPhone(patient);
+  const onPhone = expect.poll(() => deviceStorageOf(phone));
+  await expect
+    .poll(() => server.read(`publicKeys/${patient.id}`))
+    .toBeDefined();
+  await phone.button('Ayúdame a elegir').click();
+  await phone.radio('Regular').click();
+  await onPhone.toContain('drafts/questionnaire');
+  await server.context.db.doc(answers).set(responseOf(patient.id, ANSWERS, 1));
+  await phone.restart();
   await openSettings(phone);
   await phone.button('Tus permisos').click();
   const health = phone.page.getByRole('group', {name: 'Datos de salud'});
@@ -84,6 +123,7 @@ test('withdrawing a consent says what changes, erases the questionnaire, and can
   await phone.button('Retirar permiso').click();
   await expect(health).toContainText('Retirado');
   expect(await server.read(answers)).toBeUndefined();
+  await onPhone.not.toContain('drafts/questionnaire');
 
   await phone.button('Dar permiso: Datos de salud').click();
   await phone.button('Dar permiso').click();
@@ -97,7 +137,9 @@ test('staff have their own page on who sees what, and no rows that are not their
   const phone = await newPhone(await server.account('verifier'));
   await openSettings(phone);
   await expect(phone.button('Quién ve qué')).toBeVisible();
-  await expect(phone.button(/permisos|recuperación|Eliminar/)).toHaveCount(0);
+  await expect(
+    phone.button(/Nombre|permisos|recuperación|Eliminar/),
+  ).toHaveCount(0);
   await phone.button('Quién ve qué').click();
   await expect(phone.text('Nunca ves pacientes')).toBeVisible();
   await phone.button('Atrás').click();

@@ -23,6 +23,9 @@ test('notices, settings and the lock', async ({newPhone, server}) => {
   await phone.shoot('menu', patient.email);
   await phone.tap('Ajustes');
   await phone.shoot('full', 'Preferencias');
+  await phone.tap(/^Nombre/);
+  await phone.shoot('name', 'Cambiar el nombre');
+  await phone.tap('Cancelar');
   await phone.tap('Quién ve qué');
   await phone.shoot('full', 'Solo tú');
   await phone.back();

@@ -82,6 +82,7 @@ export const CASES = {
     language: 'es',
     timezone: 'America/Bogota',
   }),
+  changeName: given({displayName: 'Noa Ríos'}),
   grantConsents: given({versions: CONSENT_VERSIONS, language: 'es'}),
   withdrawConsent: given({purpose: 'assistant'}),
   readExportPage: ({patient, therapist}) => ({

@@ -3,6 +3,14 @@
  * compared for equality; `+` and `-` mark the one that is sorted or ranged over, and its direction.
  */
 export const QUERIES = {
+  'functions/src/account/names.ts': [
+    'threads: patientId +patientName',
+    'threads: therapistId +therapistName',
+    'bookings: patientId status',
+    'bookings: therapistId status',
+    'carePlans: patientId status',
+    'carePlans: therapistId status',
+  ],
   'functions/src/audit/auditLog.ts': ['auditLog: subjectId action -at'],
   'functions/src/booking/cancel.ts': [
     'bookings: patientId status +startAt',

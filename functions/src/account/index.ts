@@ -1,8 +1,9 @@
 import type {Area} from '../core/area';
 import {chooseRole} from './chooseRole';
 import {grantConsents} from './consents';
+import {changeName} from './names';
 import {withdrawConsent} from './withdrawConsent';
 
 export const account: Area = {
-  endpoints: [chooseRole, grantConsents, withdrawConsent],
+  endpoints: [chooseRole, changeName, grantConsents, withdrawConsent],
 };

@@ -2,6 +2,7 @@ import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 import {isDeepStrictEqual} from 'node:util';
 import type {Booking} from '../../../domain/booking/booking';
 import {threadIdOf, type Thread} from '../../../domain/thread';
+import {users} from '../account/users';
 import {bookings} from '../booking/bookings';
 import {followSessions} from '../booking/followSessions';
 import {payments} from '../booking/payments';
@@ -24,16 +25,26 @@ async function summarize(db: Firestore, booking: Booking) {
       completed.orderBy('startAt', 'desc'),
     ].map(async query => (await query.limit(1).get()).docs[0]?.data()),
   ]);
-  const {patientName, therapistName} = next ?? last ?? booking;
   return {
     patientId,
-    patientName,
     therapistId,
-    therapistName,
     sessionsCompleted: count.data().count,
     firstSessionAt: (first ?? next)?.startAt ?? null,
     lastSessionAt: last?.startAt ?? null,
     nextSessionAt: next?.startAt ?? null,
+  };
+}
+
+/** From the accounts, because a past session keeps the names of its day. A purged account leaves its last one. */
+async function presentNames(db: Firestore, known: Thread | Booking) {
+  const [patient, therapist] = await Promise.all(
+    [known.patientId, known.therapistId].map(async id =>
+      (await users(db).doc(id).get()).data(),
+    ),
+  );
+  return {
+    patientName: patient?.displayName ?? known.patientName,
+    therapistName: therapist?.displayName ?? known.therapistName,
   };
 }
 
@@ -50,7 +61,11 @@ async function resumeIfBooked(db: Firestore, thread: Thread, booking: Booking) {
 async function renewThread({db, now}: Context, booking: Booking) {
   const stored = await threads(db).doc(threadIdOf(booking)).get();
   const before = stored.data();
-  const summary = await summarize(db, booking);
+  const [sessions, names] = await Promise.all([
+    summarize(db, booking),
+    presentNames(db, before ?? booking),
+  ]);
+  const summary = {...sessions, ...names};
   if (!before) {
     await stored.ref.create(newThread(summary, now()));
     return true;

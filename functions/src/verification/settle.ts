@@ -1,3 +1,4 @@
+import {spreadName} from '../account/names';
 import {cancelFutureSessions} from '../booking/cancel';
 import type {Job} from '../core/area';
 import type {Context} from '../core/context';
@@ -7,7 +8,7 @@ import {publishHours, withdrawListing} from '../directory/publish';
 import {deleteDiscardedFiles} from './files';
 import {profiles, readProfile, writeListing} from './profiles';
 
-/** Carries a profile's revision through to search, bookings and files. It is safe to repeat. */
+/** Carries a profile's revision through to search, bookings, the copies of its name and files. It is safe to repeat. */
 export async function settleProfile(
   context: Context,
   therapistId: string,
@@ -19,6 +20,7 @@ export async function settleProfile(
   } else if (status === 'approved') {
     await publishHours(context, therapistId);
   }
+  await spreadName(context, therapistId);
   await deleteDiscardedFiles(context, therapistId);
 
   const isOvertaken = await context.db.runTransaction(async transaction => {

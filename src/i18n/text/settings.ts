@@ -46,6 +46,14 @@ export const es = {
         'La ayuda en crisis sigue disponible. Tu conversación queda cifrada y puedes borrarla en Asistente.',
     },
   },
+  name: {
+    title: 'Nombre',
+    change: 'Cambiar el nombre',
+    hint: 'Así te verán tus terapeutas. Las sesiones pasadas conservan el nombre anterior.',
+    offline:
+      'Necesitas conexión para cambiar tu nombre. Lo que escribiste sigue aquí.',
+    saved: 'Nombre guardado',
+  },
 };
 
 export const en: typeof es = {
@@ -96,6 +104,14 @@ export const en: typeof es = {
         'Crisis help stays available. Your conversation stays encrypted, and you can clear it in Assistant.',
     },
   },
+  name: {
+    title: 'Name',
+    change: 'Change name',
+    hint: 'This is how your therapists will see you. Past sessions keep the earlier name.',
+    offline:
+      'You need a connection to change your name. What you typed is still here.',
+    saved: 'Name saved',
+  },
 };
 
 export const pt: typeof es = {
@@ -145,5 +161,13 @@ export const pt: typeof es = {
       stays:
         'A ajuda em crise continua disponível. Sua conversa fica criptografada, e você pode apagá-la em Assistente.',
     },
+  },
+  name: {
+    title: 'Nome',
+    change: 'Alterar o nome',
+    hint: 'É assim que seus terapeutas verão você. As sessões passadas mantêm o nome anterior.',
+    offline:
+      'Você precisa de conexão para alterar seu nome. O que você escreveu continua aqui.',
+    saved: 'Nome salvo',
   },
 };

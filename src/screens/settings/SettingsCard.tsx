@@ -16,11 +16,9 @@ export function SettingsCard({title, children}: SettingsCardProps) {
   return (
     <Section title={title}>
       <Card style={styles.card}>
-        {Children.map(
-          children,
-          (row, index) =>
-            row && <View style={index > 0 && styles.divided}>{row}</View>,
-        )}
+        {Children.map(Children.toArray(children), (row, index) => (
+          <View style={index > 0 && styles.divided}>{row}</View>
+        ))}
       </Card>
     </Section>
   );

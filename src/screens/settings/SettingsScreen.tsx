@@ -23,6 +23,7 @@ import {useLanguage} from '../../utils/useLanguage';
 import {usePhoneChoices, useSavePreferences} from '../../utils/usePreferences';
 import {NoticeSettings} from '../notices/NoticeSettings';
 import {LockSettings} from './LockSettings';
+import {NameRow} from './NameRow';
 import {ChoiceRow, SettingRow} from './SettingRow';
 import {SettingsCard} from './SettingsCard';
 import {useZoneChoice} from './useZoneChoice';
@@ -45,6 +46,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         <AccountSummary user={user} />
       </Card>
       <SettingsCard title={t('settings.preferences')}>
+        {user.role === 'patient' && <NameRow />}
         <ChoiceRow
           icon={Languages}
           title={t('account.language')}

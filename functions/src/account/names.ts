@@ -1,0 +1,81 @@
+import type {Firestore, WriteBatch} from 'firebase-admin/firestore';
+import {changeNameCall, type User} from '../../../domain/account/user';
+import {OPEN_STATUSES} from '../../../domain/plans/plan';
+import {bookings} from '../booking/bookings';
+import {renewUntilCurrent, retryOnConflict} from '../core/conflicts';
+import type {Context} from '../core/context';
+import {handle} from '../core/endpoint';
+import {carePlans} from '../plans/plans';
+import {indexed, threads} from '../threads/threads';
+import {users} from './users';
+
+const THREADS_AT_ONCE = 100;
+
+/** Commits the batch with a page of the copies that are behind, and says whether there were any. */
+async function commitWithCopies(
+  db: Firestore,
+  {id, role, displayName}: User,
+  batch: WriteBatch,
+): Promise<boolean> {
+  const side = role === 'patient' ? 'patient' : 'therapist';
+  const field = `${side}Name`;
+  const name = {[field]: displayName};
+  const [links, sessions, plans] = await Promise.all([
+    threads(db)
+      .where(`${side}Id`, '==', id)
+      .where(field, '!=', displayName)
+      .limit(THREADS_AT_ONCE)
+      .get(),
+    bookings(db)
+      .where(`${side}Id`, '==', id)
+      .where('status', 'in', ['held', 'confirmed'])
+      .select(field)
+      .get(),
+    carePlans(db)
+      .where(`${side}Id`, '==', id)
+      .where('status', 'in', OPEN_STATUSES)
+      .select(field)
+      .get(),
+  ]);
+  for (const link of links.docs) {
+    const {nameKeys, sortName} = indexed({...link.data(), ...name});
+    batch.update(
+      link.ref,
+      {...name, nameKeys, sortName},
+      {lastUpdateTime: link.updateTime},
+    );
+  }
+  const behind = [...sessions.docs, ...plans.docs].filter(
+    copy => copy.get(field) !== displayName,
+  );
+  for (const {ref} of behind) {
+    batch.update(ref, name);
+  }
+  await batch.commit();
+  return links.size + behind.length > 0;
+}
+
+/** Carries an account's present name to its threads, open plans and coming sessions. It is safe to repeat. */
+export const spreadName = ({db}: Context, userId: string): Promise<void> =>
+  renewUntilCurrent(async () => {
+    const user = (await users(db).doc(userId).get()).data();
+    return user ? commitWithCopies(db, user, db.batch()) : false;
+  });
+
+/** The account and its copies change in one write, so a failure cannot leave them apart. */
+export const changeName = handle(
+  changeNameCall,
+  async (context, patient, name) => {
+    const {db} = context;
+    await retryOnConflict(() =>
+      commitWithCopies(
+        db,
+        {...patient, ...name},
+        db.batch().update(users(db).doc(patient.id), name),
+      ),
+    );
+    // For a copy that was made meanwhile, or a second change that crossed this one.
+    await spreadName(context, patient.id);
+    return null;
+  },
+);
