@@ -1,6 +1,6 @@
 import {useLayoutEffect, useRef, useSyncExternalStore} from 'react';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
-import {observable} from '../services/vault/observable';
+import {observable} from '../services/observable';
 import {DOUBLE_TAP} from './TapShield';
 
 const wake = observable(0);

@@ -1,6 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useSyncExternalStore} from 'react';
-import {observable} from '../services/vault/observable';
+import {observable} from '../services/observable';
 
 const floor = observable(0);
 

@@ -16,7 +16,7 @@ import {
 } from './noticeTray';
 import type {Services} from './services';
 import {watchSessions} from './sessions';
-import {takeTurns} from './vault/takeTurns';
+import {takeTurns} from './takeTurns';
 import {watchDocument, type Watch} from './watch';
 
 export interface PushMessage {

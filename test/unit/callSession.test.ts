@@ -3,7 +3,7 @@ import {UNMEASURED, judgeQuality} from '../../domain/call/quality';
 import {MINUTE} from '../../domain/time';
 import {keepCheckingIn} from '../../src/services/call/checkIns';
 import {LocalMedia} from '../../src/services/call/localMedia';
-import {observable} from '../../src/services/vault/observable';
+import {observable} from '../../src/services/observable';
 import {fakeHardware} from '../support/webrtc';
 
 describe('microphone and camera', () => {

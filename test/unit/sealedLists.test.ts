@@ -1,8 +1,8 @@
 import {seal} from '../../domain/sealing/envelope';
 import {accountKeyOf, newSecret} from '../../domain/sealing/keys';
 import {notesOn} from '../../domain/sealing/lists';
+import {observable} from '../../src/services/observable';
 import {watchSealedList} from '../../src/services/vault/lists';
-import {observable} from '../../src/services/vault/observable';
 import {vaultOf} from '../../src/services/vault/vault';
 import {watchQuery} from '../../src/services/watch';
 

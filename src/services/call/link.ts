@@ -1,6 +1,6 @@
 import type {Candidate, Negotiation} from '../../../domain/call/signal';
 import {SECOND} from '../../../domain/time';
-import {takeTurns} from '../vault/takeTurns';
+import {takeTurns} from '../takeTurns';
 import type {Connection, Statistic, Track} from './device';
 
 /** A short gap often heals by itself. */

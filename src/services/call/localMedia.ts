@@ -1,5 +1,5 @@
-import {observable} from '../vault/observable';
-import {takeTurns} from '../vault/takeTurns';
+import {observable} from '../observable';
+import {takeTurns} from '../takeTurns';
 import type {CallDevice, Capture, Facing} from './device';
 
 /** Enough for a face, and light on a modest phone and its data plan. */

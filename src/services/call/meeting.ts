@@ -1,6 +1,6 @@
 import {v4 as uuid} from 'uuid';
 import type {Negotiation, Presence, Signal} from '../../../domain/call/signal';
-import {observable} from '../vault/observable';
+import {observable} from '../observable';
 import {isArrival} from './arrival';
 import type {Connection, Track} from './device';
 import {Link, type Outgoing} from './link';

@@ -7,10 +7,10 @@ import {
   type AccountKey,
   type PublishedKeys,
 } from '../../../domain/sealing/keys';
+import {observable} from '../observable';
 import type {Services} from '../services';
+import {takeTurns} from '../takeTurns';
 import {watchDocument} from '../watch';
-import {observable} from './observable';
-import {takeTurns} from './takeTurns';
 
 /** What the keychain holds, as JSON. */
 export interface StoredKeys {

@@ -2,9 +2,9 @@ import {v4 as uuid} from 'uuid';
 import type {Change} from '../../../domain/sealing/changes';
 import {nameOf, type SealedList} from '../../../domain/sealing/lists';
 import {MINUTE, SECOND} from '../../../domain/time';
-import {observable} from './observable';
+import {observable} from '../observable';
+import {takeTurns} from '../takeTurns';
 import type {SealedStorage} from './sealedStorage';
-import {takeTurns} from './takeTurns';
 
 type Queued = Change & {order: number};
 

@@ -1,8 +1,8 @@
 import {Refusal} from '../../../domain/refusal';
 import {seal, unseal} from '../../../domain/sealing/envelope';
 import type {DeviceStorage} from '../services';
+import {takeTurns} from '../takeTurns';
 import type {Keyring} from './keyring';
-import {takeTurns} from './takeTurns';
 
 export const draftPath = (name: string): string => `drafts/${name}`;
 

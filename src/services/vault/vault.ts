@@ -6,10 +6,10 @@ import {
 } from '../../../domain/sealing/changes';
 import {nameOf, type SealedList} from '../../../domain/sealing/lists';
 import {refusalCodeOf} from '../backend';
+import {observable} from '../observable';
 import type {Services} from '../services';
 import {writeChange} from './documents';
 import {openKeyring} from './keyring';
-import {observable} from './observable';
 import {openQueue} from './queue';
 import {openSealedStorage} from './sealedStorage';
 
