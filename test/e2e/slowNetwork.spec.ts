@@ -75,3 +75,16 @@ test('what is typed during a slow save stays on screen, and the next save sends 
   await phone.button('Guardar').click();
   await expect(phone.button(/Davivienda/)).toBeVisible();
 });
+
+test('a phone whose stream the server ends goes on hearing of changes', async ({
+  newPhone,
+  server,
+}) => {
+  const patient = await server.patient();
+  const phone = await newPhone(patient);
+  await expect(phone.text('No tienes sesiones')).toBeVisible();
+  await phone.renewChannel();
+
+  await server.session(patient, await server.therapist(), Date.now() + DAY);
+  await expect(phone.text('Tu próxima sesión')).toBeVisible();
+});

@@ -3,8 +3,8 @@ import {SECOND} from '../../domain/time';
 // Two faults of the Firestore emulator:
 // - It runs a listener's query again at every commit until that listener is removed, even once its channel
 //   has ended. Those of a few dozen dead pages make every write take seconds.
-// - A listener that starts during a commit can miss that commit, and is never told.
-// Emptying and ending a channel mends both, since a live page then listens afresh.
+// - A listener that starts during a commit can miss that commit, and is never told. A live page whose
+//   channel ends listens afresh.
 
 /** Far longer than a step takes, and well within what a test waits for one. */
 const STALLED_AFTER = 12 * SECOND;
@@ -14,39 +14,44 @@ const messagesIn = request =>
     .filter(([name]) => name.endsWith('___data__'))
     .map(([, message]) => JSON.parse(message));
 
-/** Sends what the SDK would if it stopped each listener, and then itself. */
-async function endChannel({url, sent, targets}) {
+const send = ({url}, query, options?) =>
+  fetch(
+    `${url.origin}${url.pathname}?${new URLSearchParams({
+      VER: 8,
+      database: url.searchParams.get('database'),
+      SID: url.searchParams.get('SID'),
+      RID: 1,
+      ...query,
+    })}`,
+    // The emulator closes each of these connections without saying so.
+    {headers: {connection: 'close'}, ...options},
+  );
+
+const terminate = channel => send(channel, {TYPE: 'terminate'});
+
+/** Only for a channel that nothing reads: the SDK stops for good on hearing of a removal that it did not ask for. */
+async function emptyAndTerminate(channel) {
+  const {url, sent, targets} = channel;
   const database = url.searchParams.get('database');
-  const send = (query, options?) =>
-    fetch(
-      `${url.origin}${url.pathname}?${new URLSearchParams({
-        VER: 8,
-        database,
-        SID: url.searchParams.get('SID'),
-        RID: 1,
-        ...query,
-      })}`,
-      // The emulator closes each of these connections without saying so.
-      {headers: {connection: 'close'}, ...options},
-    );
   const body = new URLSearchParams({count: targets.size, ofs: sent});
   [...targets].forEach((removeTarget, at) =>
     body.set(`req${at}___data__`, JSON.stringify({database, removeTarget})),
   );
-  await send({AID: 0}, {method: 'POST', body});
-  await send({TYPE: 'terminate'});
+  await send(channel, {AID: 0}, {method: 'POST', body});
+  await terminate(channel);
 }
 
-/** Follows a page's channel, ends each that a restart or a lost connection replaces, and returns the way to end the last. */
+/** Follows a page's channel, and clears each that a restart or a lost connection replaces. */
 export function trackChannel(page) {
   let channel;
-  async function end() {
+  const endingWith = end => async () => {
     const ending = channel;
     channel = undefined;
     if (ending) {
-      await endChannel(ending);
+      await end(ending);
     }
-  }
+  };
+  const clear = endingWith(emptyAndTerminate);
 
   page.on('response', response => {
     const url = new URL(response.url());
@@ -54,7 +59,7 @@ export function trackChannel(page) {
       return;
     }
     if (!url.searchParams.has('SID')) {
-      end();
+      clear();
       channel = {sent: 0, targets: new Set()};
     }
     if (channel && url.searchParams.get('TYPE') !== 'terminate') {
@@ -69,14 +74,14 @@ export function trackChannel(page) {
       }
     }
   });
-  return end;
+  return {clear, renew: endingWith(terminate)};
 }
 
 /** Has a test's phones listen afresh whenever none of them has sent anything for a long while. */
 export function renewWhenStalled(phones) {
   let timer;
   const renew = () =>
-    Promise.allSettled(phones.map(phone => phone.endChannel()));
+    Promise.allSettled(phones.map(phone => phone.renewChannel()));
   function onRequest(request) {
     if (request.method() === 'POST') {
       clearTimeout(timer);

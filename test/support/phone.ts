@@ -34,7 +34,7 @@ export async function openPhone(browser, options = {}, initScripts = []) {
   const page = await context.newPage();
   const crashes = [];
   page.on('pageerror', error => crashes.push(error.stack ?? error.message));
-  const endChannel = trackChannel(page);
+  const channel = trackChannel(page);
   await page.goto('/');
 
   const byRole = role => name => page.getByRole(role, {name, exact: true});
@@ -42,8 +42,8 @@ export async function openPhone(browser, options = {}, initScripts = []) {
     page,
     context,
     crashes,
-    endChannel,
-    close: () => context.close().then(endChannel),
+    renewChannel: channel.renew,
+    close: () => context.close().then(channel.clear),
     button: byRole('button'),
     radio: byRole('radio'),
     checkbox: byRole('checkbox'),
