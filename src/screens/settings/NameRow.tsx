@@ -10,6 +10,7 @@ import {TextField} from '../../components/TextField';
 import {useChangeNameMutation} from '../../store/account';
 import {useOnline, useUser} from '../../store/store';
 import {showSuccess} from '../../utils/toast';
+import {useLateFailure} from '../../utils/useLateFailure';
 import {SettingRow} from './SettingRow';
 
 /** The form belongs to the row, so that what was typed outlasts a closing of the sheet. */
@@ -17,6 +18,7 @@ export function NameRow() {
   const {t} = useTranslation();
   const {displayName} = useUser();
   const online = useOnline();
+  const follow = useLateFailure();
   const [open, setOpen] = useState(false);
   const [changeName, {isLoading, error}] = useChangeNameMutation();
   const {control, handleSubmit} = useForm({
@@ -25,7 +27,7 @@ export function NameRow() {
   });
 
   const save = handleSubmit(async name => {
-    if (!(await changeName(name)).error) {
+    if (!(await follow(() => changeName(name))).error) {
       showSuccess(t('settings.name.saved'));
       setOpen(false);
     }
