@@ -17,6 +17,7 @@ export async function heldSession(server, patient, therapist, daysAgo) {
     .doc(`bookings/${id}`)
     .update({attendance: {patientAt: at, therapistAt: at, connectedAt: at}});
   await closeSession(server.context, id, outcomeAtEnd);
+  return id;
 }
 
 const MOODS = [
