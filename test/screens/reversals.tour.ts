@@ -33,7 +33,7 @@ for (const [state, reversal, toPatient, toTherapist] of [
     'disputed',
     {kind: 'dispute', state: 'pending', part: 1, share: 'owed'},
     ['En disputa', 'Tu banco está revisando'],
-    'en disputa con el banco',
+    /^En disputa$/,
   ],
   [
     'partly-refunded',

@@ -4,13 +4,14 @@ import type {Currency} from '../../../domain/money';
 import {Fact} from '../../components/Fact';
 import {useFormat} from '../../utils/useFormat';
 
-export function NetBreakdown({
-  figures,
-  currency,
-}: {
+interface NetBreakdownProps {
   figures: Figures;
   currency: Currency;
-}) {
+  /** What went back is only held, until a bank decides. */
+  disputed?: boolean;
+}
+
+export function NetBreakdown({figures, currency, disputed}: NetBreakdownProps) {
   const {t} = useTranslation();
   const {money} = useFormat();
   const less = (minor: number) =>
@@ -24,7 +25,7 @@ export function NetBreakdown({
       />
       {figures.refundsMinor > 0 && (
         <Fact
-          label={t('earnings.refunds')}
+          label={t(disputed ? 'earnings.shares.disputed' : 'earnings.refunds')}
           value={less(figures.refundsMinor)}
         />
       )}

@@ -11,7 +11,11 @@ export function SessionShare({payment}: {payment: Payment}) {
 
   return (
     <>
-      <NetBreakdown figures={figuresOf(payment)} currency={payment.currency} />
+      <NetBreakdown
+        figures={figuresOf(payment)}
+        currency={payment.currency}
+        disputed={standing === 'disputed'}
+      />
       {standing !== 'returned' && (
         <Text variant="small" color="muted">
           {t(`earnings.shareNotes.${standing}`)}
