@@ -27,6 +27,25 @@ interface CallProps {
   onEnd(ending: Ending): void;
 }
 
+/** Nothing cuts a call under way, but nobody is left waiting in a room that the other can no longer enter. */
+function reasonToStopWaiting(
+  {state, admission}: Stay,
+  booking: Booking,
+  now: number,
+) {
+  const {phase} = state.get();
+  if (phase !== 'waiting' && phase !== 'left') {
+    return null;
+  }
+  if (booking.roomName !== admission.token.roomName) {
+    return 'moved';
+  }
+  const refusal = roomRefusal(booking, now);
+  return refusal === 'roomClosed' || refusal === 'sessionCalledOff'
+    ? refusal
+    : null;
+}
+
 export function Call({
   booking,
   peer,
@@ -36,26 +55,19 @@ export function Call({
   onEnd,
 }: CallProps) {
   const {t} = useTranslation();
-  const {admission} = stay;
-  const now = useNow(5 * SECOND) + admission.clockOffset;
-  const meeting = useSyncExternalStore(stay.state.watch, stay.state.get);
+  const now = useNow(5 * SECOND) + stay.admission.clockOffset;
   const [leaving, setLeaving] = useState(false);
   const {name} = peer;
   const hangUp = () => onEnd({reason: 'hungUp'});
 
-  // Nothing cuts a call under way, but nobody is left waiting in a room that the other can no longer enter.
-  const alone = meeting.phase === 'waiting' || meeting.phase === 'left';
-  const hasMoved = booking.roomName !== admission.token.roomName;
-  const refusal = alone && (hasMoved ? 'moved' : roomRefusal(booking, now));
+  const reason = useSyncExternalStore(stay.state.watch, () =>
+    reasonToStopWaiting(stay, booking, now),
+  );
   useEffect(() => {
-    if (
-      refusal === 'moved' ||
-      refusal === 'roomClosed' ||
-      refusal === 'sessionCalledOff'
-    ) {
-      onEnd({reason: refusal});
+    if (reason) {
+      onEnd({reason});
     }
-  }, [refusal, onEnd]);
+  }, [reason, onEnd]);
 
   useEffect(stayActive, []);
   usePreventRemove(true, () => setLeaving(true));
@@ -67,7 +79,7 @@ export function Call({
       footer={<Controls media={media} onHangUp={hangUp} />}>
       <Stage
         name={name}
-        meeting={meeting}
+        stay={stay}
         media={media}
         facts={
           <>
@@ -78,7 +90,7 @@ export function Call({
         notices={
           <>
             <KeyChangeNotice peer={peer} />
-            <CallNotices name={name} meeting={meeting} media={media} />
+            <CallNotices name={name} stay={stay} media={media} />
           </>
         }
       />

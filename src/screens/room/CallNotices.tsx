@@ -6,22 +6,24 @@ import {SECOND} from '../../../domain/time';
 import {Banner} from '../../components/Banner';
 import {useServices} from '../../context/ServicesContext';
 import type {LocalMedia} from '../../services/call/localMedia';
-import type {MeetingState} from '../../services/call/meeting';
+import type {Stay} from '../../services/call/room';
 import {showFailure} from '../../utils/toast';
 import {useMediaState} from './useLocalMedia';
+import {useMeeting} from './useMeeting';
 
 const READING_TIME = 10 * SECOND;
 
 interface CallNoticesProps {
   name: string;
-  meeting: MeetingState;
+  stay: Stay;
   media: LocalMedia;
 }
 
 /** The one thing most worth saying about the picture and the connection. */
-export function CallNotices({name, meeting, media}: CallNoticesProps) {
+export function CallNotices({name, stay, media}: CallNoticesProps) {
   const {t} = useTranslation();
   const {callDevice} = useServices();
+  const meeting = useMeeting(stay);
   const {audioOnly, obstacles} = useMediaState(media);
   // Whoever joined without a camera has been told why, and is told again only on trying it.
   const [explained, setExplained] = useState(obstacles);
