@@ -11,6 +11,9 @@ import {
   statistics,
 } from '../support/call';
 
+// One at a time: a call encodes and decodes two pictures with no GPU, and several would starve each other.
+test.describe.configure({mode: 'default'});
+
 /** Elena, a patient, and Sara, her therapist, each signed in, with a session that starts in so many minutes. */
 async function sessionIn(minutes, {newPhone, server}, elenasPhone) {
   const [patient, therapist] = await Promise.all([
@@ -140,6 +143,7 @@ test('a call survives a killed app, a poor connection, and a dropped one after m
   newPhone,
   server,
 }) => {
+  test.slow(true, 'It waits for video five times');
   const {elena, sara, booking, attendance, expectBothSee} = await sessionIn(
     -5,
     {newPhone, server},
