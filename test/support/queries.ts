@@ -8,8 +8,6 @@ export const QUERIES = {
     'threads: therapistId +therapistName',
     'bookings: patientId status',
     'bookings: therapistId status',
-    'carePlans: patientId status',
-    'carePlans: therapistId status',
   ],
   'functions/src/audit/auditLog.ts': ['auditLog: subjectId action -at'],
   'functions/src/booking/cancel.ts': [

@@ -1,11 +1,10 @@
-import type {Firestore, WriteBatch} from 'firebase-admin/firestore';
+import type {WriteBatch} from 'firebase-admin/firestore';
 import {changeNameCall, type User} from '../../../domain/account/user';
-import {OPEN_STATUSES} from '../../../domain/plans/plan';
 import {bookings} from '../booking/bookings';
 import {renewUntilCurrent, retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
-import {carePlans} from '../plans/plans';
+import {openPlansWith} from '../plans/plans';
 import {indexed, threads} from '../threads/threads';
 import {users} from './users';
 
@@ -13,10 +12,11 @@ const THREADS_AT_ONCE = 100;
 
 /** Commits the batch with a page of the copies that are behind, and says whether there were any. */
 async function commitWithCopies(
-  db: Firestore,
+  context: Context,
   {id, role, displayName}: User,
   batch: WriteBatch,
 ): Promise<boolean> {
+  const {db} = context;
   const side = role === 'patient' ? 'patient' : 'therapist';
   const field = `${side}Name`;
   const name = {[field]: displayName};
@@ -31,11 +31,7 @@ async function commitWithCopies(
       .where('status', 'in', ['held', 'confirmed'])
       .select(field)
       .get(),
-    carePlans(db)
-      .where(`${side}Id`, '==', id)
-      .where('status', 'in', OPEN_STATUSES)
-      .select(field)
-      .get(),
+    openPlansWith(context, `${side}Id`, id, field),
   ]);
   for (const link of links.docs) {
     const {nameKeys, sortName} = indexed({...link.data(), ...name});
@@ -56,10 +52,11 @@ async function commitWithCopies(
 }
 
 /** Carries an account's present name to its threads, open plans and coming sessions. It is safe to repeat. */
-export const spreadName = ({db}: Context, userId: string): Promise<void> =>
+export const spreadName = (context: Context, userId: string): Promise<void> =>
   renewUntilCurrent(async () => {
+    const {db} = context;
     const user = (await users(db).doc(userId).get()).data();
-    return user ? commitWithCopies(db, user, db.batch()) : false;
+    return user ? commitWithCopies(context, user, db.batch()) : false;
   });
 
 /** The account and its copies change in one write, so a failure cannot leave them apart. */
@@ -69,7 +66,7 @@ export const changeName = handle(
     const {db} = context;
     await retryOnConflict(() =>
       commitWithCopies(
-        db,
+        context,
         {...patient, ...name},
         db.batch().update(users(db).doc(patient.id), name),
       ),

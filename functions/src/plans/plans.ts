@@ -21,11 +21,12 @@ export const openPlansWith = (
   {db}: Context,
   field: 'threadId' | 'patientId' | 'therapistId',
   id: string,
+  ...selected: string[]
 ) =>
   carePlans(db)
     .where(field, '==', id)
     .where('status', 'in', OPEN_STATUSES)
-    .select()
+    .select(...selected)
     .get();
 
 export const calendarOf = (

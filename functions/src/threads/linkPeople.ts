@@ -8,6 +8,7 @@ import {followSessions} from '../booking/followSessions';
 import {payments} from '../booking/payments';
 import {renewUntilCurrent} from '../core/conflicts';
 import type {Context} from '../core/context';
+import {readDocument} from '../core/readDocument';
 import {indexed, newThread, resumed, threads} from './threads';
 
 /** Four reads, however long the two have worked together. */
@@ -39,7 +40,7 @@ async function summarize(db: Firestore, booking: Booking) {
 async function presentNames(db: Firestore, known: Thread | Booking) {
   const [patient, therapist] = await Promise.all(
     [known.patientId, known.therapistId].map(async id =>
-      (await users(db).doc(id).get()).data(),
+      (await readDocument(users(db).doc(id))).data(),
     ),
   );
   return {
