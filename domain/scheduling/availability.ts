@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {HOUR, dateSchema, timeZoneSchema} from '../time';
+import {HOUR, dateSchema, localDate, timeZoneSchema} from '../time';
 
 export const MINUTES_IN_DAY = 1440;
 export const MAX_RULES = 70;
@@ -38,6 +38,21 @@ export const availabilitySchema = z.object({
 export type AvailabilityRule = z.infer<typeof ruleSchema>;
 export type AvailabilityException = z.infer<typeof exceptionSchema>;
 export type Availability = z.infer<typeof availabilitySchema>;
+
+export const noHoursIn = (timezone: string): Availability => ({
+  timezone,
+  rules: [],
+  exceptions: [],
+});
+
+/** Past dates go with each save, so the document never fills up. */
+export function withoutPast(hours: Availability, now: number): Availability {
+  const today = localDate(now, hours.timezone);
+  return {
+    ...hours,
+    exceptions: hours.exceptions.filter(({date}) => date >= today),
+  };
+}
 
 type WithNotice = Pick<Availability, 'noticeHours'>;
 

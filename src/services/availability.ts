@@ -1,6 +1,8 @@
 import {doc, runTransaction} from 'firebase/firestore';
 import {
   availabilitySchema,
+  noHoursIn,
+  withoutPast,
   type Availability,
 } from '../../domain/scheduling/availability';
 import {listBusyTimeCall} from '../../domain/scheduling/busyTime';
@@ -14,30 +16,30 @@ const ownAvailability = (backend: Backend) =>
 export const watchAvailability = ({backend}: Services) =>
   watchDocument<Availability>(ownAvailability(backend));
 
+interface HoursChange {
+  /** Only what was edited, so that a phone with an old copy undoes nothing else. */
+  edits: Partial<Availability>;
+  /** For a therapist who has no hours yet. */
+  firstZone: string;
+}
+
 /** A transaction fails with no connection, where a plain write would wait and look saved. */
 export const saveAvailability = (
   {backend}: Services,
-  change: Partial<Availability> & Pick<Availability, 'timezone'>,
+  {edits, firstZone}: HoursChange,
 ): Promise<void> =>
   runTransaction(
     backend.db,
     async transaction => {
       const stored = await transaction.get(ownAvailability(backend));
+      const hours = {...noHoursIn(firstZone), ...stored.data(), ...edits};
       transaction.set(
         stored.ref,
-        availabilitySchema.parse({
-          rules: [],
-          exceptions: [],
-          ...stored.data(),
-          ...change,
-        }),
+        availabilitySchema.parse(withoutPast(hours, Date.now())),
       );
     },
     {maxAttempts: 2},
   );
-
-export const saveTimezone = (services: Services, timezone: string) =>
-  saveAvailability(services, {timezone});
 
 /** No client can listen to a schedule, so `_version` names what the caller knows and a new one asks again. */
 export const listBusyTime = async ({backend}: Services, _version: string) =>

@@ -1,7 +1,6 @@
 import {
   listBusyTime,
   saveAvailability,
-  saveTimezone,
   watchAvailability,
 } from '../services/availability';
 import {fromService} from './api';
@@ -11,17 +10,12 @@ import {slotsApi} from './sessions';
 export const {
   useAvailabilityQuery,
   useSaveAvailabilityMutation,
-  useSaveTimezoneMutation,
   useBusyTimeQuery,
 } = slotsApi.injectEndpoints({
   endpoints: build => ({
     availability: build.query(live(watchAvailability)),
     saveAvailability: build.mutation({
       ...fromService(saveAvailability),
-      invalidatesTags: ['Slots'],
-    }),
-    saveTimezone: build.mutation({
-      ...fromService(saveTimezone),
       invalidatesTags: ['Slots'],
     }),
     busyTime: build.query({

@@ -1,4 +1,5 @@
 import {Refusal} from '../../../domain/refusal';
+import {noHoursIn} from '../../../domain/scheduling/availability';
 import {
   readPlatformFeeCall,
   revertProfileCall,
@@ -36,7 +37,7 @@ export const submitProfile = handle(
       }
       // Until a zone is chosen, the form shows the account's.
       if (!hours.exists) {
-        transaction.create(hours.ref, {timezone, rules: [], exceptions: []});
+        transaction.create(hours.ref, noHoursIn(timezone));
       }
       const after = {
         ...afterSubmitting(profile, submission, now()),

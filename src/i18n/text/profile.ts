@@ -39,6 +39,7 @@ export const es = {
     fee: 'Comisión ({{percent}} %)',
     youKeep: 'Tú recibes',
     zoneHint: 'Tus horarios usan esta zona. Un cambio se aplica de inmediato.',
+    zoneNotSaved: 'Tu zona horaria no se guardó.',
   },
   priceProblems: {
     missing: 'Escribe tu precio por sesión.',
@@ -216,6 +217,7 @@ export const en: typeof es = {
     fee: 'Fee ({{percent}}%)',
     youKeep: 'You keep',
     zoneHint: 'Your hours use this zone. A change applies at once.',
+    zoneNotSaved: 'Your time zone wasn’t saved.',
   },
   priceProblems: {
     missing: 'Enter your price per session.',
@@ -391,6 +393,7 @@ export const pt: typeof es = {
     fee: 'Taxa ({{percent}}%)',
     youKeep: 'Você recebe',
     zoneHint: 'Seus horários usam este fuso. Uma mudança vale na hora.',
+    zoneNotSaved: 'Seu fuso horário não foi salvo.',
   },
   priceProblems: {
     missing: 'Digite seu preço por sessão.',

@@ -5,36 +5,28 @@ import {CURRENCIES} from '../../../domain/money';
 import {Field} from '../../components/Field';
 import {SelectField} from '../../components/SelectField';
 import {TimeZoneField} from '../../components/TimeZoneField';
-import {
-  useAvailabilityQuery,
-  useSaveTimezoneMutation,
-} from '../../store/availability';
+import {useAvailabilityQuery} from '../../store/availability';
 import {useUser} from '../../store/store';
 import {describeFailure} from '../../utils/toast';
 import {PriceField} from './PriceField';
 import type {StepProps} from './steps';
+import type {ZoneSave} from './useZoneSave';
 
-/** The zone belongs to the therapist's hours, so it is saved there at once and is no part of the draft. */
-function HoursZone() {
+function HoursZone({saving, failure, save}: ZoneSave) {
   const {t} = useTranslation();
   const user = useUser();
   const {timezone} = useAvailabilityQuery().data ?? user;
-  const [saveTimezone, {error, isLoading, originalArgs}] =
-    useSaveTimezoneMutation();
 
   return (
     <Field
       hint={t('profile.price.zoneHint')}
-      error={error && describeFailure(error)}>
-      <TimeZoneField
-        value={(isLoading && originalArgs) || timezone}
-        onChange={saveTimezone}
-      />
+      error={failure && describeFailure(failure)}>
+      <TimeZoneField value={saving ?? timezone} onChange={save} />
     </Field>
   );
 }
 
-export function PriceStep({control}: StepProps) {
+export function PriceStep({control, zone}: StepProps & {zone: ZoneSave}) {
   const {t} = useTranslation();
   const currency = useController({control, name: 'currency'}).field;
   const price = useController({control, name: 'price'});
@@ -57,7 +49,7 @@ export function PriceStep({control}: StepProps) {
         onChange={price.field.onChange}
         invalid={price.fieldState.invalid}
       />
-      <HoursZone />
+      <HoursZone {...zone} />
     </>
   );
 }

@@ -27,6 +27,7 @@ import {FIELDS, STEPS, firstUnfinishedStep, type Step} from './steps';
 import {SummaryStep} from './SummaryStep';
 import {useProfileForm} from './useProfileForm';
 import {useUpload} from './useUpload';
+import {useZoneSave} from './useZoneSave';
 
 interface ProfileEditorProps {
   profile: TherapistProfile;
@@ -49,6 +50,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
     submitted ? 'summary' : firstUnfinishedStep(start, profile),
   );
   const uploader = useUpload(step === 'license');
+  const zone = useZoneSave(step === 'price');
   // A step that was opened from the summary returns to it.
   const [isDetour, setIsDetour] = useState(submitted !== null);
   const [stoppedAt, setStoppedAt] = useState<Step>();
@@ -102,7 +104,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
         <Button
           label={t(approved ? 'profile.saveChanges' : 'profile.submit')}
           busy={submitting.isLoading}
-          disabled={uploader.isBusy}
+          disabled={uploader.isBusy || zone.isBusy}
           onPress={send}
         />
       </>
@@ -115,6 +117,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
         )}
         <Button
           label={t('common.continue')}
+          busy={step === 'price' && zone.isBusy}
           disabled={step === 'license' && uploader.isBusy}
           onPress={advance}
         />
@@ -138,7 +141,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
       </Column>
       {step === 'about' && <AboutStep control={control} />}
       {step === 'focus' && <FocusStep control={control} />}
-      {step === 'price' && <PriceStep control={control} />}
+      {step === 'price' && <PriceStep control={control} zone={zone} />}
       {step === 'license' && (
         <>
           <LicenseStep control={control} />

@@ -49,7 +49,8 @@ export function AvailabilityScreen() {
 
   const save = async () => {
     setConfirming(false);
-    if (!(await follow(() => saveAvailability(hours))).error) {
+    const change = {edits, firstZone: hours.timezone};
+    if (!(await follow(() => saveAvailability(change))).error) {
       showSuccess(t('hours.saved'));
       guard.leave();
       // Someone who has just opened hours will want to hear when they run out.

@@ -2,12 +2,13 @@ import {useState} from 'react';
 import {
   MAX_EXCEPTIONS,
   MAX_RULES,
+  noHoursIn,
   noticeHoursOf,
+  withoutPast,
   type Availability,
 } from '../../../../domain/scheduling/availability';
 import {listChanges} from '../../../../domain/scheduling/dateChanges';
 import {WEEKDAYS, hoursOn} from '../../../../domain/scheduling/weeklyHours';
-import {localDate} from '../../../../domain/time';
 import {useAvailabilityQuery} from '../../../store/availability';
 import {useTimeZone} from '../../../utils/useTimeZone';
 
@@ -25,15 +26,6 @@ const fingerprint = ({
     listChanges(exceptions),
   ]);
 
-/** Past dates go with each save, so the document never fills up. */
-function withoutPast(hours: Availability, now: number): Availability {
-  const today = localDate(now, hours.timezone);
-  return {
-    ...hours,
-    exceptions: hours.exceptions.filter(({date}) => date >= today),
-  };
-}
-
 function limitPassed({rules, exceptions}: Availability) {
   if (rules.length > MAX_RULES) {
     return {key: 'hours.tooManyBlocks', most: MAX_RULES} as const;
@@ -48,7 +40,7 @@ export function useHoursDraft(now: number) {
   const query = useAvailabilityQuery();
   const [edits, setEdits] = useState<Partial<Availability>>({});
   const timezone = useTimeZone();
-  const saved = query.data ?? {timezone, rules: [], exceptions: []};
+  const saved = query.data ?? noHoursIn(timezone);
   const hours = withoutPast({...saved, ...edits}, now);
   const loaded = query.data === undefined ? undefined : hours;
 
