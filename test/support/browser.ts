@@ -2,6 +2,7 @@ import {test as base, expect} from '@playwright/test';
 import {devContext} from '../../dev/stack/devContext';
 import {runJob} from '../../dev/stack/jobs';
 import {ports} from './environment';
+import {redateLateDocuments} from './lateDocuments';
 import {renewWhenStalled} from './listenChannels';
 import {peopleIn} from './people';
 import {openPhone} from './phone';
@@ -14,7 +15,7 @@ export const test = base.extend({
     const phones = [];
     const stalls = renewWhenStalled(phones);
     await provide(async (user, options) => {
-      const phone = await openPhone(browser, options);
+      const phone = await openPhone(browser, options, [redateLateDocuments]);
       phones.push(phone);
       stalls.watch(phone);
       if (user) {
