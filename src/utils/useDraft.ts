@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {draftPath} from '../services/vault/sealedStorage';
 import {showFailure} from './toast';
 import {useVault} from './useVault';
@@ -8,7 +8,8 @@ export function useDraft<Draft>(name: string) {
   const {storage, keyring} = useVault();
   const path = draftPath(name);
   const [draft, setDraft] = useState<Draft | null>();
-  const latest = useRef<Draft | null>(null);
+  const latest = useRef<Draft | null>(undefined);
+  const written = useRef<Draft | null>(undefined);
   const writing = useRef(false);
 
   useEffect(() => {
@@ -21,25 +22,29 @@ export function useDraft<Draft>(name: string) {
   }, [storage, path]);
 
   // One write at a time, of the newest text: a slow phone skips keystrokes and never falls behind.
-  async function persist() {
+  const persist = useCallback(async () => {
+    if (writing.current || keyring.held().length === 0) {
+      return;
+    }
     writing.current = true;
-    let written: Draft | null | undefined;
-    while (written !== latest.current) {
-      written = latest.current;
+    while (written.current !== latest.current) {
+      written.current = latest.current;
       await (
-        written === null ? storage.remove(path) : storage.write(path, written)
+        written.current === null
+          ? storage.remove(path)
+          : storage.write(path, written.current)
       ).catch(showFailure);
     }
     writing.current = false;
-  }
+  }, [storage, keyring, path]);
+
+  // The assistant and the questionnaire open without the key, and their drafts wait in memory for it.
+  useEffect(() => keyring.state.watch(persist), [keyring, persist]);
 
   function change(next: Draft | null) {
     setDraft(next);
     latest.current = next;
-    // The assistant can be written to without the key, and its draft then lives only in memory.
-    if (!writing.current && keyring.held().length > 0) {
-      persist();
-    }
+    persist();
   }
 
   return [draft, change] as const;

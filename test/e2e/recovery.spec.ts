@@ -1,10 +1,12 @@
-import {newSecret} from '../../domain/sealing/keys';
+import {accountKeyOf, newSecret} from '../../domain/sealing/keys';
 import {recoveryCodeOf} from '../../domain/sealing/recoveryCode';
 import {DAY} from '../../domain/time';
+import {ALL_CONSENTS} from '../support/assistant';
 import {expect, test} from '../support/browser';
 import {
   bubbles,
   card,
+  deviceStorageOf,
   enterCode,
   expectStored,
   openPatient,
@@ -67,6 +69,35 @@ test('recovery code restores a new phone', async ({newPhone, server}) => {
   await theirs.button('Escribir código').click();
   await enterCode(theirs, officeCode);
   await expect(card(theirs, 'Mi nota')).toBeVisible();
+});
+
+test('what a phone heard and what was typed on it before its key came is there at an offline start', async ({
+  newPhone,
+  server,
+}) => {
+  const patient = await server.patient({consents: ALL_CONSENTS});
+  const {secret, publicKey} = accountKeyOf(newSecret());
+  await server.context.db
+    .doc(`publicKeys/${patient.id}`)
+    .set({keys: [publicKey]});
+  await server.session(patient, await server.therapist(), Date.now() + 2 * DAY);
+  const phone = await newPhone(patient);
+  const composer = phone.page.getByPlaceholder('Escribe al asistente');
+  await expect(phone.text('Sara Quintero')).toBeVisible();
+  await phone.tab('Asistente').click();
+  await composer.fill('A medio escribir');
+  await phone.tab('Diario').click();
+  await enterCode(phone, recoveryCodeOf(secret).join(''));
+  // Before the connection goes, because losing it makes each listener answer again.
+  for (const kept of ['cache/sessions', 'drafts/assistant']) {
+    await expect.poll(() => deviceStorageOf(phone)).toContain(kept);
+  }
+
+  await phone.airplaneMode(true);
+  await phone.restart();
+  await expect(phone.text('Sara Quintero')).toBeVisible();
+  await phone.tab('Asistente').click();
+  await expect(composer).toHaveValue('A medio escribir');
 });
 
 test('a new key keeps old data, tells the other party, and stops the old phone writing', async ({

@@ -10,20 +10,33 @@ export const remembered =
     watch: Watch<Value>,
   ): Watch<Value> =>
   (onValue, onFailure) => {
-    const {storage} = vaultOf(services);
-    let waiting = true;
-    storage.read<Value>(`cache/${name}`).then(value => {
-      if (waiting && value !== null) {
+    const {storage, keyring} = vaultOf(services);
+    const path = `cache/${name}`;
+    let answer: Value | undefined;
+    let stopped = false;
+
+    function keep() {
+      if (answer !== undefined) {
+        storage.cache(path, answer);
+      }
+    }
+
+    storage.read<Value>(path).then(value => {
+      if (!stopped && answer === undefined && value !== null) {
         onValue(value);
       }
     }, onFailure);
-    const stop = watch(value => {
-      waiting = false;
-      storage.cache(`cache/${name}`, value);
-      onValue(value);
-    }, onFailure);
+    const stops = [
+      // An answer can come before the phone has a key to seal it with.
+      keyring.state.watch(keep),
+      watch(value => {
+        answer = value;
+        keep();
+        onValue(value);
+      }, onFailure),
+    ];
     return () => {
-      waiting = false;
-      stop();
+      stopped = true;
+      stops.forEach(stop => stop());
     };
   };
