@@ -15,7 +15,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
-  // A test that breaks a stand-in or runs a job would disturb the others, so it is tagged to run alone.
+  // A test that breaks a stand-in, runs a job or fires dozens of triggers would disturb the others, so it is tagged to run alone.
   projects: [
     {
       name: 'together',

@@ -74,42 +74,44 @@ test('messages are queued, sent once and in order, and read; a refused one holds
   ]);
 });
 
-test('a thread that was never opened is there offline, and its earlier pages load online', async ({
-  newPhone,
-  server,
-}) => {
-  const [patient, therapist] = [
-    await server.patient(),
-    await server.therapist(),
-  ];
-  await server.session(patient, therapist, Date.now() + 2 * DAY);
-  const {db} = server.context;
-  const messages = db.collection(
-    `threads/${therapist.id}_${patient.id}/messages`,
-  );
-  const key = pairKeyOf(
-    sampleKeyOf(therapist.id),
-    sampleKeyOf(patient.id).publicKey,
-  );
-  const batch = db.batch();
-  for (let n = 1; n <= 31; n++) {
-    const place = {path: messages.doc().path, senderId: therapist.id};
-    batch.set(db.doc(place.path), {
-      senderId: therapist.id,
-      sentAt: new Date(n),
-      sealed: seal(key, place, {text: `Mensaje ${n}.`}),
-    });
-  }
-  await batch.commit();
-  const phone = await newPhone(patient);
-  await expect.poll(() => deviceStorageOf(phone)).toContain(messages.path);
+// Alone, because each of its messages fires a trigger that other tests' triggers would wait behind.
+test(
+  'a thread that was never opened is there offline, and its earlier pages load online',
+  {tag: '@alone'},
+  async ({newPhone, server}) => {
+    const [patient, therapist] = [
+      await server.patient(),
+      await server.therapist(),
+    ];
+    await server.session(patient, therapist, Date.now() + 2 * DAY);
+    const {db} = server.context;
+    const messages = db.collection(
+      `threads/${therapist.id}_${patient.id}/messages`,
+    );
+    const key = pairKeyOf(
+      sampleKeyOf(therapist.id),
+      sampleKeyOf(patient.id).publicKey,
+    );
+    const batch = db.batch();
+    for (let n = 1; n <= 31; n++) {
+      const place = {path: messages.doc().path, senderId: therapist.id};
+      batch.set(db.doc(place.path), {
+        senderId: therapist.id,
+        sentAt: new Date(n),
+        sealed: seal(key, place, {text: `Mensaje ${n}.`}),
+      });
+    }
+    await batch.commit();
+    const phone = await newPhone(patient);
+    await expect.poll(() => deviceStorageOf(phone)).toContain(messages.path);
 
-  await phone.airplaneMode(true);
-  await phone.restart();
-  await openThread(phone, therapist);
-  await expect(phone.text('Mensaje 31.')).toBeVisible();
-  await expect(phone.text('Mensaje 1.')).toBeHidden();
-  await phone.airplaneMode(false);
-  await phone.button('Ver mensajes anteriores').click();
-  await expect(phone.text('Mensaje 1.')).toBeVisible();
-});
+    await phone.airplaneMode(true);
+    await phone.restart();
+    await openThread(phone, therapist);
+    await expect(phone.text('Mensaje 31.')).toBeVisible();
+    await expect(phone.text('Mensaje 1.')).toBeHidden();
+    await phone.airplaneMode(false);
+    await phone.button('Ver mensajes anteriores').click();
+    await expect(phone.text('Mensaje 1.')).toBeVisible();
+  },
+);
