@@ -15,7 +15,7 @@ import {expectSound, expectVideo, joinCall, statistics} from '../support/call';
 import {launchOptions} from '../support/chromium';
 import {ports} from '../support/environment';
 import {peopleIn} from '../support/people';
-import {openPhone} from '../support/phone';
+import {steadyPhones} from '../support/steadyPhones';
 
 const RELAY_PORT = Math.max(...Object.values(ports)) + 1;
 
@@ -74,6 +74,8 @@ runCommand(async () => {
   await startStack(ports, {preview: 'built'});
   const browser = await chromium.launch(launchOptions);
   onExit(() => browser.close());
+  const phones = steadyPhones(browser);
+  onExit(phones.close);
 
   const people = peopleIn(devContext(ports));
   const pair = [await people.patient(), await people.therapist()];
@@ -81,8 +83,7 @@ runCommand(async () => {
 
   await Promise.all(
     pair.map(async (person, index) => {
-      const phone = await openPhone(browser);
-      await phone.signIn(person);
+      const phone = await phones.open(person);
       await joinCall(phone);
       await expectVideo(phone, pair[1 - index].displayName);
       await expectSound(phone);

@@ -2,30 +2,18 @@ import {test as base, expect} from '@playwright/test';
 import {devContext} from '../../dev/stack/devContext';
 import {runJob} from '../../dev/stack/jobs';
 import {ports} from './environment';
-import {redateLateDocuments} from './lateDocuments';
-import {renewWhenStalled} from './listenChannels';
 import {peopleIn} from './people';
-import {openPhone} from './phone';
+import {steadyPhones} from './steadyPhones';
 
 export {expect};
 
 export const test = base.extend({
   /** `newPhone(user?, contextOptions?)`. A test fails if the app on any of its phones throws. */
   newPhone: async ({browser}, provide) => {
-    const phones = [];
-    const stalls = renewWhenStalled(phones);
-    await provide(async (user, options) => {
-      const phone = await openPhone(browser, options, [redateLateDocuments]);
-      phones.push(phone);
-      stalls.watch(phone);
-      if (user) {
-        await phone.signIn(user);
-      }
-      return phone;
-    });
-    stalls.stop();
-    await Promise.all(phones.map(phone => phone.close()));
-    expect(phones.flatMap(phone => phone.crashes)).toEqual([]);
+    const phones = steadyPhones(browser);
+    await provide(phones.open);
+    await phones.close();
+    expect(phones.crashes()).toEqual([]);
   },
 
   /** The emulated project that every browser test shares. */
