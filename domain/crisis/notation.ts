@@ -39,23 +39,38 @@ const BRACKETS: Record<string, (inner: Part) => Part> = {
   '<!(': peek(-1, false),
 };
 
-const isCloser = (token: string) => token === ')' || token === ']';
+interface Choice {
+  /** Where each of its branches starts. */
+  starts: number[];
+  /** Where the rule goes on after it. */
+  after: number;
+}
 
-/** Where each bracket closes, by where it opens. */
-function closersIn(tokens: string[]): Map<number | undefined, number> {
-  const closers = new Map<number | undefined, number>();
-  const open: number[] = [];
-  tokens.forEach((token, at) => {
-    if (token in BRACKETS) {
-      open.push(at);
-    } else if (isCloser(token)) {
-      closers.set(open.pop(), at);
+/** The whole text's choice and each bracket's, by where its first branch starts. No word is read for this. */
+function choicesIn(text: string): Map<number, Choice> {
+  const whole = {starts: [0], after: text.length};
+  const choices = new Map([[0, whole]]);
+  const around: Choice[] = [];
+  const marks = /[|()[\]]/g;
+  let choice: Choice | undefined = whole;
+  while (choice && marks.test(text)) {
+    const after = marks.lastIndex;
+    const mark = text[after - 1];
+    if (mark === '|') {
+      choice.starts.push(after);
+    } else if (mark === '(' || mark === '[') {
+      around.push(choice);
+      choice = {starts: [after], after};
+      choices.set(after, choice);
+    } else {
+      choice.after = after;
+      choice = around.pop();
     }
-  });
-  if (open.length > 0 || closers.has(undefined)) {
+  }
+  if (choice !== whole) {
     throw new Error('A crisis rule has unbalanced brackets');
   }
-  return closers;
+  return choices;
 }
 
 /**
@@ -74,32 +89,29 @@ export function compile(
   rules: string[],
   sound: (word: string) => string,
 ): Step {
-  const tokens = rules.join('|').match(/[a-z*]+|(?:<!|!|=)\(|\S/g) ?? [];
-  const closers = closersIn(tokens);
-  const after = (at: number) => (closers.get(at) ?? at) + 1;
+  const text = rules.join('|');
+  const choices = choicesIn(text);
+  const tokens = /[a-z*]+|(?:<!|!|=)\(|\S/g;
 
   function branchFrom(at: number, next: Step): Step {
-    const token = tokens[at] ?? ')';
+    tokens.lastIndex = at;
+    const token = tokens.exec(text)?.[0] ?? ')';
     if ('|)]'.includes(token)) {
       return next;
     }
-    const rest = deferred(() => branchFrom(after(at), next));
-    const part =
-      BRACKETS[token]?.(then => choiceFrom(at + 1, then)) ?? SIGNS[token];
+    const choice = choices.get(tokens.lastIndex);
+    const after = choice?.after ?? tokens.lastIndex;
+    const rest = deferred(() => branchFrom(after, next));
+    const part = choice ? BRACKETS[token]?.(oneOf(choice)) : SIGNS[token];
     return part ? part(rest) : wordLike(sound(token), rest);
   }
 
-  function choiceFrom(from: number, next: Step): Step {
-    const branches = [branchFrom(from, next)];
-    for (let at = from; !isCloser(tokens[at] ?? ')'); at = after(at)) {
-      if (tokens[at] === '|') {
-        branches.push(branchFrom(at + 1, next));
-      }
-    }
-    return either(branches);
-  }
+  const oneOf =
+    ({starts}: Choice): Part =>
+    next =>
+      either(starts.map(start => branchFrom(start, next)));
 
-  return choiceFrom(0, end);
+  return oneOf(choices.get(0)!)(end);
 }
 
 /** Two ideas within twelve words of each other, in either order. */

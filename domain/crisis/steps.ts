@@ -83,6 +83,9 @@ export function sortedByOpening<Branch extends Step>(branches: Branch[]) {
 
 /** The longest match of several. */
 export function either(branches: Step[]): Step {
+  if (branches.length === 1) {
+    return branches[0]!;
+  }
   const {openings, fitting} = sortedByOpening(branches);
 
   return {
