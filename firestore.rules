@@ -18,13 +18,34 @@ service cloud.firestore {
       return signedIn() && account.role == role && !('deletedAt' in account);
     }
 
-    // Every write needs this or `hasRole`: a token outlives the closing and the purge of its account.
+    function hasOpenAccount(id) {
+      return !('deletedAt' in get(/databases/$(database)/documents/users/$(id)).data);
+    }
+
+    // Every write needs an open account: a token outlives the closing and the purge of its own.
     function isOpen() {
-      return signedIn() && !('deletedAt' in get(/databases/$(database)/documents/users/$(request.auth.uid)).data);
+      return signedIn() && hasOpenAccount(request.auth.uid);
+    }
+
+    // From the documents that a closing and a suspension write, so that no later step has to run first.
+    function isPractising(therapistId) {
+      let profile = /databases/$(database)/documents/therapistProfiles/$(therapistId);
+      return hasOpenAccount(therapistId)
+        && !(exists(profile) && get(profile).data.get('status', null) == 'suspended');
     }
 
     function isParty(data) {
       return isUser(data.patientId) || isUser(data.therapistId);
+    }
+
+    // For whatever one of the two sends the other. `isParty` alone is for records, such as a booking.
+    function receivesIn(pair) {
+      return isUser(pair.patientId) || (isUser(pair.therapistId) && isPractising(pair.therapistId));
+    }
+
+    // Nothing is sent by, or to, a suspended therapist or a closed account.
+    function sendsIn(pair) {
+      return isParty(pair) && hasOpenAccount(pair.patientId) && isPractising(pair.therapistId);
     }
 
     function written() {
@@ -163,8 +184,8 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/rooms/$(roomName)).data;
       }
 
-      allow read: if isParty(room());
-      allow create: if isParty(room()) && isOpen()
+      allow read: if receivesIn(room());
+      allow create: if sendsIn(room())
         && request.time.toMillis() < room().closesAt
         && hasExactly(written(), ['senderId', 'sealed', 'sentAt'])
         && isUser(written().senderId)
@@ -247,23 +268,33 @@ service cloud.firestore {
       return get(/databases/$(database)/documents/threads/$(threadId)).data;
     }
 
+    function inOpenThread(thread) {
+      return sendsIn(thread) && !('endedAt' in thread) && thread.get('closedBy', []) == [];
+    }
+
+    // A share lasts only while its thread is open. A therapist's list has to name the patient.
+    function readsShare(pair) {
+      return isUser(pair.patientId)
+        || (isUser(pair.therapistId) && inOpenThread(threadAt(pair.therapistId + '_' + pair.patientId)));
+    }
+
     function sharesIn(thread) {
       return writesOwn('patient')
         && isSealedItem(['therapistId', 'patientId'], 500)
         && written().patientId == thread.patientId && written().therapistId == thread.therapistId
-        && !('endedAt' in thread) && thread.get('closedBy', []) == [];
+        && inOpenThread(thread);
     }
 
     match /emergencyDetails/{threadId} {
-      allow get: if isParty(threadAt(threadId));
-      allow list: if isParty(resource.data);
+      allow get: if readsShare(threadAt(threadId));
+      allow list: if readsShare(resource.data);
       allow delete: if isUser(threadAt(threadId).patientId) && isOpen();
       allow create, update: if sharesIn(threadAt(threadId));
     }
 
     match /moodSummaries/{threadId} {
-      allow get: if isParty(threadAt(threadId));
-      allow list: if isParty(resource.data);
+      allow get: if readsShare(threadAt(threadId));
+      allow list: if readsShare(resource.data);
       allow delete: if isUser(threadAt(threadId).patientId) && isOpen();
       allow create, update: if sharesIn(threadAt(threadId));
     }
@@ -278,17 +309,12 @@ service cloud.firestore {
     }
 
     match /threads/{threadId} {
-      function inThread() {
-        return isParty(get(/databases/$(database)/documents/threads/$(threadId)).data);
-      }
-
+      // A suspended therapist reads it too, since it leads to their own notes.
       allow read: if isParty(resource.data);
 
       match /messages/{messageId} {
-        allow read: if inThread();
-        allow create: if inThread()
-          && !('endedAt' in get(/databases/$(database)/documents/threads/$(threadId)).data)
-          && (hasRole('patient') || hasRole('therapist'))
+        allow read: if receivesIn(threadAt(threadId));
+        allow create: if inOpenThread(threadAt(threadId))
           && hasExactly(written(), ['senderId', 'sentAt', 'sealed'])
           && isUser(written().senderId)
           && written().sentAt == request.time
@@ -296,8 +322,8 @@ service cloud.firestore {
       }
 
       match /readMarkers/{userId} {
-        allow read: if inThread();
-        allow create, update: if isUser(userId) && isOpen() && inThread()
+        allow read: if receivesIn(threadAt(threadId));
+        allow create, update: if isUser(userId) && isOpen() && receivesIn(threadAt(threadId))
           && hasExactly(written(), ['readUpTo'])
           && written().readUpTo is int
           && (resource == null || written().readUpTo >= resource.data.readUpTo)

@@ -1,10 +1,16 @@
-import {accountOf, describeAccess} from '../support/rules';
+import {
+  ANY_PATIENT,
+  ANY_THERAPIST,
+  OPEN_THERAPIST,
+  accountOf,
+  describeAccess,
+} from '../support/rules';
 
 describeAccess({
   path: 'users/patient',
   data: accountOf('patient'),
   change: {language: 'pt', country: 'BR', timezone: 'America/Sao_Paulo'},
-  allow: {get: ['patient'], update: ['patient']},
+  allow: {get: ANY_PATIENT, update: ['patient']},
   refused: {
     'a role': {role: 'verifier'},
     'a deletion time': {deletedAt: 1},
@@ -21,7 +27,7 @@ describeAccess({
   path: 'users/therapist',
   data: accountOf('therapist'),
   change: {chosenTimezone: 'America/Lima', timezone: 'America/Lima'},
-  allow: {get: ['therapist'], update: ['therapist']},
+  allow: {get: ANY_THERAPIST, update: OPEN_THERAPIST},
   refused: {
     'a zone other than the chosen one': {
       chosenTimezone: 'America/Lima',
@@ -34,7 +40,7 @@ describeAccess({
 describeAccess({
   path: 'consents/patient',
   data: {grants: []},
-  allow: {get: ['patient']},
+  allow: {get: ANY_PATIENT},
 });
 describeAccess({path: 'callCounts/patient', data: {count: 1}});
 describeAccess({path: 'jobCursors/job', data: {after: 'a'}});

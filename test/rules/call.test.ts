@@ -1,6 +1,7 @@
 import {doc, serverTimestamp, setDoc} from 'firebase/firestore';
 import {HOUR} from '../../domain/time';
 import {
+  RECEIVERS,
   PARTIES,
   clientOf,
   describeAccess,
@@ -9,7 +10,6 @@ import {
 } from '../support/rules';
 
 const room = {...PARTIES, closesAt: Date.now() + HOUR};
-const both = ['patient', 'therapist'];
 const signalFrom = senderId => ({
   senderId,
   sealed: '1.0a-0b.c2VhbGVk',
@@ -22,7 +22,7 @@ describeAccess({
   path: 'rooms/room/signals/signal',
   data: signalFrom('patient'),
   given: {'rooms/room': room},
-  allow: {get: both, list: both, create: ['patient']},
+  allow: {get: RECEIVERS, list: RECEIVERS, create: ['patient']},
   refused: {
     'an unknown field': {sdp: 'v=0'},
     'a signal in the other’s name': {senderId: 'therapist'},

@@ -1,5 +1,11 @@
 import {serverTimestamp} from 'firebase/firestore';
-import {PARTIES, asParty, describeAccess} from '../support/rules';
+import {
+  ANY_THERAPIST,
+  RECEIVERS,
+  PARTIES,
+  asParty,
+  describeAccess,
+} from '../support/rules';
 
 const BOTH = ['patient', 'therapist'];
 const THREAD = 'threads/therapist_patient';
@@ -9,7 +15,7 @@ describeAccess({
   data: {...PARTIES, status: 'accepted'},
   change: {status: 'open'},
   filter: asParty,
-  allow: {list: ['therapist']},
+  allow: {list: ANY_THERAPIST},
 });
 
 describeAccess({
@@ -23,6 +29,6 @@ describe.each(BOTH)('a closed thread, written to by its %s', senderId => {
     path: `${THREAD}/messages/message`,
     data: {senderId, sentAt: serverTimestamp(), sealed: '1.ab12.AAAA'},
     given: {[THREAD]: {...PARTIES, endedAt: 1}},
-    allow: {get: BOTH, list: BOTH},
+    allow: {get: RECEIVERS, list: RECEIVERS},
   });
 });

@@ -1,6 +1,6 @@
 import {responseOf} from '../../domain/matching/questionnaire';
 import {ANSWERS} from '../support/answers';
-import {describeAccess} from '../support/rules';
+import {ANY_PATIENT, ANY_THERAPIST, describeAccess} from '../support/rules';
 
 const owner = ['patient'];
 const withAnswers = answers => ({answers: {...ANSWERS, ...answers}});
@@ -10,7 +10,7 @@ describeAccess({
   data: responseOf('patient', ANSWERS, 1),
   change: {completedAt: 2},
   given: {'consents/patient': {inForce: ['healthData']}},
-  allow: {get: owner, create: owner, update: owner, delete: owner},
+  allow: {get: ANY_PATIENT, create: owner, update: owner, delete: owner},
   refused: {
     'the self-harm answer': withAnswers({selfHarm: 'yes'}),
     'an unknown field': {selfHarm: 'yes'},
@@ -23,23 +23,34 @@ describeAccess({
 });
 
 // A patient who has not consented, one who has withdrawn, and a therapist.
-for (const [actor, given] of [
-  ['strangerPatient', {}],
-  ['patient', {'consents/patient': {inForce: ['remoteCare', 'assistant']}}],
-  ['therapist', {'consents/therapist': {inForce: ['healthData']}}],
+for (const [actor, readers, given] of [
+  ['strangerPatient', ['strangerPatient'], {}],
+  [
+    'patient',
+    ANY_PATIENT,
+    {'consents/patient': {inForce: ['remoteCare', 'assistant']}},
+  ],
+  [
+    'therapist',
+    ANY_THERAPIST,
+    {'consents/therapist': {inForce: ['healthData']}},
+  ],
 ]) {
   describeAccess({
     path: `questionnaireResponses/${actor}`,
     data: responseOf(actor, ANSWERS, 1),
     given,
-    allow: {get: [actor], delete: [actor]},
+    allow: {
+      get: readers,
+      delete: readers.filter(name => !name.startsWith('closed')),
+    },
   });
 }
 
 describeAccess({
   path: 'matches/patient',
   data: {patientId: 'patient', picks: [{therapistId: 'therapist', score: 1}]},
-  allow: {get: owner},
+  allow: {get: ANY_PATIENT},
 });
 
 describeAccess({path: 'directory/0', data: {therapist: '[]'}});

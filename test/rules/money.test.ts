@@ -1,12 +1,18 @@
 import {where} from 'firebase/firestore';
-import {PARTIES, asParty, describeAccess} from '../support/rules';
+import {
+  ANY_PARTY,
+  ANY_THERAPIST,
+  PARTIES,
+  asParty,
+  describeAccess,
+} from '../support/rules';
 
 describeAccess({
   path: 'payments/booking',
   data: {...PARTIES, status: 'pending'},
   change: {status: 'succeeded'},
   filter: asParty,
-  allow: {get: ['patient', 'therapist'], list: ['patient', 'therapist']},
+  allow: {get: ANY_PARTY, list: ANY_PARTY},
 });
 
 for (const path of ['earnings/therapist_2027-02_COP', 'payouts/transfer']) {
@@ -14,7 +20,7 @@ for (const path of ['earnings/therapist_2027-02_COP', 'payouts/transfer']) {
     path,
     data: {therapistId: 'therapist', currency: 'COP'},
     filter: () => [where('therapistId', '==', 'therapist')],
-    allow: {get: ['therapist'], list: ['therapist']},
+    allow: {get: ANY_THERAPIST, list: ANY_THERAPIST},
   });
 }
 

@@ -1,11 +1,11 @@
 import {where} from 'firebase/firestore';
-import {describeAccess} from '../support/rules';
+import {ANY_THERAPIST, describeAccess} from '../support/rules';
 
 describeAccess({
   path: 'calendarLinks/therapist',
   data: {therapistId: 'therapist', state: 'error'},
   change: {state: 'ok'},
-  allow: {get: ['therapist']},
+  allow: {get: ANY_THERAPIST},
 });
 
 describeAccess({path: 'calendarTokens/therapist', data: {encrypted: 'bytes'}});
@@ -15,5 +15,5 @@ describeAccess({
   data: {userId: 'therapist', kind: 'lowAvailability', createdAt: 1},
   change: {createdAt: 2},
   filter: () => [where('userId', '==', 'therapist')],
-  allow: {get: ['therapist'], list: ['therapist']},
+  allow: {get: ANY_THERAPIST, list: ANY_THERAPIST},
 });

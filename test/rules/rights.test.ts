@@ -123,6 +123,7 @@ describe('a closed account can write nothing', () => {
         ),
       );
     }
+    await store({[`users/${actor}`]: account});
 
     expect(allowed).toEqual([true, false, false]);
   });

@@ -6,8 +6,10 @@ import {ADDRESS_MAX} from '../../domain/safety/sharing';
 import {SAFETY_PLAN, sharedBetween} from '../../domain/sealing/lists';
 import {newestOf, writeChange} from '../../src/services/vault/documents';
 import {
+  ANY_PATIENT,
+  RECEIVERS,
   PARTIES,
-  asParty,
+  asPair,
   clientOf,
   describeAccess,
   isAllowed,
@@ -40,18 +42,17 @@ describeAccess({
   data: {...item, patientId: 'patient'},
   given,
   filter: () => [where('patientId', '==', 'patient')],
-  allow: {...writes, get: ['patient'], list: ['patient']},
+  allow: {...writes, get: ANY_PATIENT, list: ANY_PATIENT},
   refused: {...refused, 'a therapist': {therapistId: 'therapist'}},
 });
 
 for (const name of SHARED) {
-  const both = ['patient', 'therapist'];
   describeAccess({
     path: `${name}/${ID}`,
     data: {...item, ...PARTIES},
     given,
-    filter: asParty,
-    allow: {...writes, get: both, list: both},
+    filter: asPair,
+    allow: {...writes, get: RECEIVERS, list: RECEIVERS},
     refused: {...refused, 'another reader': {therapistId: 'strangerTherapist'}},
   });
 }

@@ -1,4 +1,13 @@
-import {PARTIES, SIGNED_IN, asParty, describeAccess} from '../support/rules';
+import {
+  ANY_PARTY,
+  ANY_PATIENT,
+  ANY_THERAPIST,
+  OPEN_THERAPIST,
+  PARTIES,
+  SIGNED_IN,
+  asParty,
+  describeAccess,
+} from '../support/rules';
 
 const monday = {weekday: 1, startMinute: 480, endMinute: 720};
 const hours = {timezone: 'America/Bogota', rules: [], exceptions: []};
@@ -13,7 +22,7 @@ describeAccess({
   path: 'availability/therapist',
   data: hours,
   change: {rules: [monday], noticeHours: 24},
-  allow: {get: ['therapist'], create: ['therapist'], update: ['therapist']},
+  allow: {get: ANY_THERAPIST, create: OPEN_THERAPIST, update: OPEN_THERAPIST},
   refused: {
     'an unknown field': {taken: []},
     'rules that are not a list': {rules: 'always'},
@@ -27,7 +36,7 @@ describeAccess({
 describeAccess({
   path: 'availability/patient',
   data: hours,
-  allow: {get: ['patient']},
+  allow: {get: ANY_PATIENT},
 });
 describeAccess({path: 'schedules/therapist', data: {taken: []}});
 
@@ -36,7 +45,7 @@ describeAccess({
   data: {...PARTIES, status: 'held'},
   change: {status: 'confirmed'},
   filter: asParty,
-  allow: {get: ['patient', 'therapist'], list: ['patient', 'therapist']},
+  allow: {get: ANY_PARTY, list: ANY_PARTY},
 });
 
 describeAccess({
@@ -44,12 +53,12 @@ describeAccess({
   data: {...PARTIES, status: 'proposed', priceMinor: 4500},
   change: {priceMinor: 100},
   filter: asParty,
-  allow: {get: ['patient', 'therapist'], list: ['patient', 'therapist']},
+  allow: {get: ANY_PARTY, list: ANY_PARTY},
 });
 
 describeAccess({
   path: 'waitingList/therapist_patient',
   data: PARTIES,
   filter: asParty,
-  allow: {get: ['patient'], list: ['patient']},
+  allow: {get: ANY_PATIENT, list: ANY_PATIENT},
 });

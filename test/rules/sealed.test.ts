@@ -9,6 +9,11 @@ import {
 } from '../../domain/sealing/lists';
 import {newestOf, writeChange} from '../../src/services/vault/documents';
 import {
+  ANY_PARTY,
+  ANY_PATIENT,
+  ANY_THERAPIST,
+  OPEN_THERAPIST,
+  RECEIVERS,
   PARTIES,
   SIGNED_IN,
   asParty,
@@ -19,7 +24,6 @@ import {
 } from '../support/rules';
 
 const THREAD = 'threads/therapist_patient';
-const BOTH = ['patient', 'therapist'];
 // The stranger treats the same patient, and must still see none of the first therapist's notes.
 const given = {
   [THREAD]: PARTIES,
@@ -33,10 +37,9 @@ const item = {at: 1, updatedAt: 1, revisions: ['first'], sealed};
 const [first, second, third] = ['a', 'b', 'c'].map(
   id => sampleKeyOf(id).publicKey,
 );
-const only = (
-  actor,
-  operations = ['get', 'list', 'create', 'update', 'delete'],
-) => Object.fromEntries(operations.map(operation => [operation, [actor]]));
+const readBy = actors => ({get: actors, list: actors});
+const writtenBy = (actors, operations = ['create', 'update', 'delete']) =>
+  Object.fromEntries(operations.map(operation => [operation, actors]));
 const unsealed = {
   'plain text': {sealed: 'Hoy me sentí mal'},
   'an unknown field': {mood: 2},
@@ -48,7 +51,7 @@ describeAccess({
   data: {...item, patientId: 'patient'},
   given,
   filter: () => [where('patientId', '==', 'patient')],
-  allow: only('patient'),
+  allow: {...readBy(ANY_PATIENT), ...writtenBy(['patient'])},
   refused: {...unsealed, 'another owner': {patientId: 'strangerPatient'}},
 });
 
@@ -56,7 +59,10 @@ describeAccess({
   path: 'assistantMessages/message',
   data: {...item, patientId: 'patient'},
   filter: () => [where('patientId', '==', 'patient')],
-  allow: only('patient', ['get', 'list', 'create', 'delete']),
+  allow: {
+    ...readBy(ANY_PATIENT),
+    ...writtenBy(['patient'], ['create', 'delete']),
+  },
   refused: {'a readable crisis flag': {crisisFlag: true}},
 });
 
@@ -65,7 +71,7 @@ describeAccess({
   data: {...item, ...PARTIES},
   given,
   filter: asParty,
-  allow: only('therapist'),
+  allow: {...readBy(ANY_THERAPIST), ...writtenBy(OPEN_THERAPIST)},
   refused: {
     ...unsealed,
     'another author': {therapistId: 'strangerTherapist'},
@@ -77,14 +83,14 @@ describeAccess({
   path: THREAD,
   data: PARTIES,
   filter: asParty,
-  allow: {get: BOTH, list: BOTH},
+  allow: readBy(ANY_PARTY),
 });
 
 describeAccess({
   path: `${THREAD}/messages/message`,
   data: {senderId: 'patient', sentAt: serverTimestamp(), sealed},
   given,
-  allow: {get: BOTH, list: BOTH, create: ['patient']},
+  allow: {...readBy(RECEIVERS), create: ['patient']},
   refused: {
     ...unsealed,
     'a time of its own': {sentAt: new Date(1)},
@@ -97,7 +103,10 @@ describeAccess({
   data: {readUpTo: 1},
   change: {readUpTo: 2},
   given,
-  allow: {get: BOTH, list: BOTH, ...only('therapist', ['create', 'update'])},
+  allow: {
+    ...readBy(RECEIVERS),
+    ...writtenBy(['therapist'], ['create', 'update']),
+  },
   refused: {'a time to come': {readUpTo: Date.UTC(2200, 0)}},
 });
 
@@ -105,7 +114,7 @@ describeAccess({
   path: 'publicKeys/patient',
   data: {keys: [first]},
   change: {keys: [first, second]},
-  allow: {get: SIGNED_IN, ...only('patient', ['create', 'update'])},
+  allow: {get: SIGNED_IN, ...writtenBy(['patient'], ['create', 'update'])},
   refused: {
     'over an earlier key': {keys: [second, third]},
     'no keys': {keys: []},

@@ -1,6 +1,9 @@
 import {doc, getDoc} from 'firebase/firestore';
 import {blankForm} from '../../domain/verification/form';
 import {
+  ANY_PATIENT,
+  ANY_THERAPIST,
+  OPEN_THERAPIST,
   accountOf,
   clientOf,
   describeAccess,
@@ -15,10 +18,10 @@ describeAccess({
   data: {draft},
   change: {draft: {...draft, bio: 'é'.repeat(1500), specialties: ['grief']}},
   allow: {
-    get: ['therapist', 'verifier'],
+    get: [...ANY_THERAPIST, 'verifier'],
     list: ['verifier'],
     create: ['therapist'],
-    update: ['therapist'],
+    update: OPEN_THERAPIST,
   },
   refused: {
     'a status': {status: 'approved'},
@@ -38,7 +41,7 @@ describeAccess({
 describeAccess({
   path: 'therapistProfiles/patient',
   data: {draft},
-  allow: {get: ['patient', 'verifier'], list: ['verifier']},
+  allow: {get: [...ANY_PATIENT, 'verifier'], list: ['verifier']},
 });
 describeAccess({
   path: 'credentialFiles/therapist_file',

@@ -22,7 +22,30 @@ const ROLES = {
   strangerTherapist: 'therapist',
   verifier: 'verifier',
 };
-export const SIGNED_IN = Object.keys(ROLES);
+
+/** These are `therapist` and `patient` themselves, and so parties to the same documents, after a suspension or a closing. */
+const STATES = {
+  suspendedTherapist: {
+    id: 'therapist',
+    path: 'therapistProfiles/therapist',
+    fields: {status: 'suspended'},
+  },
+  closedTherapist: {
+    id: 'therapist',
+    path: 'users/therapist',
+    fields: {deletedAt: 1},
+  },
+  closedPatient: {id: 'patient', path: 'users/patient', fields: {deletedAt: 1}},
+};
+const idOf = actor => STATES[actor]?.id ?? actor;
+
+export const ANY_PATIENT = ['patient', 'closedPatient'];
+export const OPEN_THERAPIST = ['therapist', 'suspendedTherapist'];
+export const ANY_THERAPIST = [...OPEN_THERAPIST, 'closedTherapist'];
+export const ANY_PARTY = [...ANY_PATIENT, ...ANY_THERAPIST];
+/** Who reads what one of the two sent the other. */
+export const RECEIVERS = [...ANY_PATIENT, 'therapist'];
+export const SIGNED_IN = Object.keys({...ROLES, ...STATES});
 const ACTORS = [...SIGNED_IN, 'signedOut'];
 
 let environment;
@@ -66,13 +89,14 @@ export const store = documents =>
     );
   });
 
+const ACCOUNTS = Object.fromEntries(
+  Object.keys(ROLES).map(id => [`users/${id}`, accountOf(id)]),
+);
+
 /** Empties the project, then stores the actors' accounts and these documents. */
 export async function resetTo(documents = {}) {
   await environment.clearFirestore();
-  await store({
-    ...Object.fromEntries(SIGNED_IN.map(id => [`users/${id}`, accountOf(id)])),
-    ...documents,
-  });
+  await store({...ACCOUNTS, ...documents});
 }
 
 export const isAllowed = attempt =>
@@ -121,9 +145,19 @@ export function describeAccess({
     const permitted = [];
     await store(target);
     for (const actor of actors) {
-      if (await isAllowed(operations[operation](actor, fields))) {
+      const state = STATES[actor];
+      const usual = {...ACCOUNTS, ...given, ...target}[state?.path];
+      if (state) {
+        await store({[state.path]: {...usual, ...state.fields}});
+      }
+      const allowed = await isAllowed(
+        operations[operation](idOf(actor), fields),
+      );
+      if (allowed) {
         permitted.push(actor);
-        await store(target);
+      }
+      if (allowed || state) {
+        await store({...target, ...(state && {[state.path]: usual})});
       }
     }
     return permitted;
@@ -158,3 +192,6 @@ export const asParty = actor => [
     ? where('therapistId', '==', 'therapist')
     : where('patientId', '==', 'patient'),
 ];
+
+export const asPair = () =>
+  Object.entries(PARTIES).map(([field, id]) => where(field, '==', id));
