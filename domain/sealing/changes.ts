@@ -1,4 +1,4 @@
-import {isShared, type SealedList} from './lists';
+import {isShared, nameOf, type SealedList} from './lists';
 
 /** An entry, a note or a message, as a screen sees it. */
 export interface Item<Content = unknown> {
@@ -65,6 +65,36 @@ export function targetOf(change: Change, stored: Stored[]): Stored | null {
   return change.content === null || !free
     ? null
     : {id: free, revisions: [change.id]};
+}
+
+/**
+ * A queue, oldest first, less the content that a later change in it takes back.
+ * Of what is shared only the last word is left. The saves that lead up to a deletion become
+ * deletions too: any of them may have arrived with its reply lost, and the next then removes it.
+ */
+export function withoutWithdrawn<Queued extends Change>(
+  queue: Queued[],
+): Queued[] {
+  const deleted = new Set<string | null>();
+  const sharedLater = new Set<string>();
+  const left: Queued[] = [];
+  for (const change of [...queue].reverse()) {
+    const {id, list, base, content} = change;
+    if (isShared(list)) {
+      if (!sharedLater.has(nameOf(list))) {
+        left.push(change);
+      }
+      sharedLater.add(nameOf(list));
+    } else if (content === null || deleted.has(id)) {
+      deleted.add(base);
+      left.push(
+        content === null ? change : {...change, content: null, refused: false},
+      );
+    } else {
+      left.push(change);
+    }
+  }
+  return left.reverse();
 }
 
 /** A list as it will be once the server has the change. */

@@ -1,23 +1,19 @@
-import {nameOf, type SharedList} from '../../domain/sealing/lists';
+import type {SharedList} from '../../domain/sealing/lists';
 import {threadIdOf} from '../../domain/thread';
 import type {Services} from './services';
 import {vaultOf} from './vault/vault';
 
-/** Replaces what is shared, or withdraws it for null. What still waits on this phone is dropped unsent. */
-export async function share(
+/** Replaces what is shared, or withdraws it for null. */
+export const share = (
   services: Services,
   {list, content}: {list: SharedList; content: unknown},
-): Promise<void> {
-  const {queue} = vaultOf(services);
-  // Not `discardList`, whose wait for a slow connection would hold up a withdrawal.
-  await Promise.all(
-    queue.changes
-      .get()
-      .filter(change => nameOf(change.list) === nameOf(list))
-      .map(({id}) => queue.discard(id)),
-  );
-  await queue.add({list, itemId: threadIdOf(list), at: Date.now(), content});
-}
+): Promise<void> =>
+  vaultOf(services).queue.add({
+    list,
+    itemId: threadIdOf(list),
+    at: Date.now(),
+    content,
+  });
 
 /** Deletes a therapist's copies of what patients have shared. */
 export async function dropSharedCopies(

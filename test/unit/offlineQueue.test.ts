@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import {applyChange, revisionOf} from '../../domain/sealing/changes';
 import {accountKeyOf, newSecret} from '../../domain/sealing/keys';
-import {JOURNAL, notesOn} from '../../domain/sealing/lists';
+import {JOURNAL, notesOn, sharedBetween} from '../../domain/sealing/lists';
 import {openQueue} from '../../src/services/vault/queue';
 import {openSealedStorage} from '../../src/services/vault/sealedStorage';
 
 const key = accountKeyOf(newSecret());
+const PAIR = {patientId: 'me', therapistId: 'therapist'};
 const textsOf = items => items.map(({content}) => content).sort();
 const newServer = () => ({items: [], arrived: new Set()});
 
@@ -22,7 +23,10 @@ async function phoneOn(server) {
   };
   let link = 'down';
 
-  async function deliver(change) {
+  async function deliver(change, throwIfWithdrawn) {
+    await phone.reading?.(change);
+    throwIfWithdrawn();
+    await phone.committing?.(change);
     if (link === 'down' || change.content === 'stuck') {
       throw new Error('No connection');
     }
@@ -83,13 +87,15 @@ const stepsOf = (...actions) =>
     {maxLength: 30, size: 'max'},
   );
 
-test('edits, restarts and dropped connections lose and repeat nothing', () =>
+test('edits, restarts and dropped connections lose and repeat nothing, and send nothing that was deleted', () =>
   fc.assert(
     fc.asyncProperty(stepsOf('add', 'edit', 'edit', 'delete'), async steps => {
       const server = newServer();
       const phone = await phoneOn(server);
       const expected = new Set();
       const written = [];
+      const editedFrom = new Map();
+      const deletedUnsent = new Set();
       for (const [turn, [action, pick]] of steps.entries()) {
         const item =
           action === 'add' ? undefined : phone.sees()[pick % expected.size];
@@ -100,16 +106,24 @@ test('edits, restarts and dropped connections lose and repeat nothing', () =>
         } else if (action !== 'delete') {
           await phone.save(`text ${turn}`, item);
           written.push(`text ${turn}`);
+          editedFrom.set(`text ${turn}`, item?.content);
           expected.add(`text ${turn}`).delete(item?.content);
         } else if (item) {
           await phone.save(null, item);
           expected.delete(item.content);
+          for (let text = item.content; text; text = editedFrom.get(text)) {
+            if (!server.arrived.has(text)) {
+              deletedUnsent.add(text);
+            }
+          }
         }
         expect(textsOf(phone.sees())).toEqual([...expected].sort());
       }
       await phone.connect('up');
       expect(textsOf(server.items)).toEqual([...expected].sort());
-      expect([...server.arrived].filter(Boolean)).toEqual(written);
+      expect([...server.arrived].filter(Boolean)).toEqual(
+        written.filter(text => !deletedUnsent.has(text)),
+      );
       expect(phone.disk.size).toBe(0);
     }),
     {seed: 5, numRuns: 150},
@@ -176,6 +190,91 @@ test('a refused or stuck change keeps its text and holds up no other, and an edi
   await phone.connect('up');
   expect(textsOf(server.items)).toEqual(['fine', 'mended']);
   expect(textsOf(phone.queue.changes.get())).toEqual(['stuck']);
+});
+
+describe.each([
+  ['an address', sharedBetween('emergencyDetails', PAIR, 'me')],
+  ['a mood summary', sharedBetween('moodSummaries', PAIR, 'me')],
+  ['an entry', JOURNAL],
+  ['a note', notesOn('someone')],
+])('%s that is taken back', (_, list) => {
+  let server, phone;
+  const withdraw = () =>
+    phone.save(
+      null,
+      phone.sees().find(({content}) => content === 'secret'),
+      list,
+    );
+  const onSecret = step => change => change.content === 'secret' && step();
+
+  beforeEach(async () => {
+    server = newServer();
+    phone = await phoneOn(server);
+  });
+
+  async function reconnect() {
+    await phone.connect('up');
+    // Again, behind the round that the withdrawal itself began.
+    await phone.connect('up');
+    expect(textsOf(server.items)).not.toContain('secret');
+    expect(phone.disk.size).toBe(0);
+  }
+
+  test('offline is never sent, also after a restart', async () => {
+    await phone.save('secret', undefined, list);
+    await withdraw();
+    await phone.restart();
+    await reconnect();
+    expect(server.arrived).not.toContain('secret');
+  });
+
+  test('is never sent from a disk that still holds both changes', async () => {
+    await phone.save('secret', undefined, list);
+    const [stored] = phone.disk;
+    await withdraw();
+    phone.disk.set(...stored);
+    await phone.restart();
+    await reconnect();
+    expect(server.arrived).not.toContain('secret');
+  });
+
+  test('behind a change that hangs is never sent', async () => {
+    await phone.save('slow', undefined, notesOn('other'));
+    await phone.save('secret', undefined, list);
+    phone.reading = ({content}) => content === 'slow' && withdraw();
+    await reconnect();
+    expect(server.arrived).not.toContain('secret');
+  });
+
+  test('while its own sending hangs is never sent', async () => {
+    await phone.save('secret', undefined, list);
+    phone.reading = onSecret(withdraw);
+    await reconnect();
+    expect(server.arrived).not.toContain('secret');
+  });
+
+  test.each(['up', 'losesReplies'])(
+    'once it has left, on a link that is %s, is removed',
+    async link => {
+      await phone.save('secret', undefined, list);
+      phone.committing = onSecret(withdraw);
+      await phone.connect(link);
+      expect(server.arrived).toContain('secret');
+      await reconnect();
+    },
+  );
+});
+
+test('an address that was replaced offline is never sent, and another therapist still gets theirs', async () => {
+  const server = newServer();
+  const phone = await phoneOn(server);
+  const detailsFor = therapistId =>
+    sharedBetween('emergencyDetails', {...PAIR, therapistId}, 'me');
+  await phone.save('home', undefined, detailsFor('one'));
+  await phone.save('hotel', undefined, detailsFor('other'));
+  await phone.save('office', undefined, detailsFor('one'));
+  await phone.connect('up');
+  expect([...server.arrived]).toEqual(['hotel', 'office']);
 });
 
 test('a full disk fails the save, so the editor keeps the text', async () => {

@@ -86,6 +86,7 @@ export const writeChange = (
   keyring: Keyring,
   userId: string,
   change: Change,
+  throwIfWithdrawn?: () => void,
 ): Promise<void> =>
   runTransaction(
     db,
@@ -96,6 +97,7 @@ export const writeChange = (
         'peerId' in list && transaction.get(doc(db, 'publicKeys', list.peerId)),
         ...placesOf(change).map(read),
       ]);
+      throwIfWithdrawn?.();
       const sealedAt = ({path}: {path: string}) => {
         const key = peer
           ? currentPairKey(keyring, peer.data()?.keys ?? [])

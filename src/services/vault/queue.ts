@@ -1,5 +1,5 @@
 import {v4 as uuid} from 'uuid';
-import type {Change} from '../../../domain/sealing/changes';
+import {withoutWithdrawn, type Change} from '../../../domain/sealing/changes';
 import {nameOf, type SealedList} from '../../../domain/sealing/lists';
 import {MINUTE, SECOND} from '../../../domain/time';
 import {observable} from '../observable';
@@ -11,8 +11,11 @@ type Queued = Change & {order: number};
 export type NewChange = Pick<Change, 'list' | 'at' | 'content'> &
   Partial<Pick<Change, 'itemId' | 'base'>>;
 
-/** It throws when the change is worth trying again. */
-export type Deliver = (change: Change) => Promise<'sent' | 'refused'>;
+/** It throws when the change is worth trying again. Its last step before writing is `throwIfWithdrawn`. */
+export type Deliver = (
+  change: Change,
+  throwIfWithdrawn: () => void,
+) => Promise<'sent' | 'refused'>;
 
 const FIRST_RETRY = 2 * SECOND;
 
@@ -29,17 +32,31 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
     changes.get().find(change => change.id === id);
   const without = (id: string) =>
     changes.get().filter(change => change.id !== id);
-  const show = (all: Queued[]) =>
-    changes.set(all.sort((a, b) => a.order - b.order));
+  const write = (change: Queued) => storage.write(`queue/${change.id}`, change);
+
+  /** What was taken back leaves the queue at once, and the disk after that. */
+  async function show(all: Queued[]) {
+    const left = withoutWithdrawn(all.sort((a, b) => a.order - b.order));
+    const untouched = new Set(left);
+    changes.set(left);
+    await Promise.all(
+      all
+        .filter(change => !untouched.has(change))
+        .map(({id}) => {
+          const emptied = find(id);
+          return emptied ? write(emptied) : storage.remove(`queue/${id}`);
+        }),
+    );
+  }
 
   async function put(change: Queued) {
-    await storage.write(`queue/${change.id}`, change);
-    show([...without(change.id), change]);
+    await write(change);
+    await show([...without(change.id), change]);
   }
 
   async function discard(id: string) {
     await storage.remove(`queue/${id}`);
-    show(without(id));
+    changes.set(without(id));
   }
 
   const load = () =>
@@ -48,21 +65,41 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
       const stored = await Promise.all(
         names.map(name => storage.read<Queued>(name)),
       );
-      show(stored.filter(change => change !== null));
+      await show(stored.filter(change => change !== null));
     });
+
+  async function send(change: Queued) {
+    const isWithdrawn = () => find(change.id) !== change;
+    const outcome = await deliver(change, () => {
+      if (isWithdrawn()) {
+        throw new Error('Withdrawn on its way');
+      }
+    });
+    await editing(async () => {
+      if (outcome === 'sent') {
+        await discard(change.id);
+      } else if (!isWithdrawn()) {
+        await put({...change, refused: true});
+      }
+    });
+  }
 
   const flush = (): Promise<void> =>
     sending(async () => {
       clearTimeout(timer);
       // A list waits behind its own undelivered change, and behind no other list's.
       const stalled = new Set<string>();
-      for (const change of changes.get()) {
-        if (running && !change.refused && !stalled.has(nameOf(change.list))) {
+      for (const {id} of changes.get()) {
+        // As it is now, after the wait for those before it.
+        const change = find(id);
+        if (
+          running &&
+          change &&
+          !change.refused &&
+          !stalled.has(nameOf(change.list))
+        ) {
           try {
-            const outcome = await deliver(change);
-            await (outcome === 'sent'
-              ? discard(change.id)
-              : put({...change, refused: true}));
+            await send(change);
             wait = FIRST_RETRY;
           } catch {
             stalled.add(nameOf(change.list));

@@ -24,9 +24,9 @@ function createVault(services: Services, userId: string) {
   const lastSent = observable<Change | null>(null);
   let online = false;
 
-  const queue = openQueue(storage, async change => {
+  const queue = openQueue(storage, async (change, throwIfWithdrawn) => {
     try {
-      await writeChange(db, keyring, userId, change);
+      await writeChange(db, keyring, userId, change, throwIfWithdrawn);
     } catch (failure) {
       if (FINAL_REFUSALS.includes(refusalCodeOf(failure))) {
         return 'refused';
