@@ -49,21 +49,24 @@ export const consentsOf = (grants: ConsentGrant[]): Consents => ({
   ),
 });
 
+/** The grant that stands for a purpose's present text. */
+export const grantOf = (
+  consents: Consents | null | undefined,
+  purpose: ConsentPurpose,
+): ConsentGrant | undefined =>
+  consents?.grants.find(
+    grant =>
+      grant.purpose === purpose &&
+      grant.withdrawnAt === undefined &&
+      grant.version === CONSENT_VERSIONS[purpose],
+  );
+
 export const missingConsents = (
   consents: Consents | null | undefined,
   needed: readonly ConsentPurpose[],
-): ConsentPurpose[] =>
-  needed.filter(
-    purpose =>
-      !consents?.grants.some(
-        grant =>
-          grant.purpose === purpose &&
-          grant.withdrawnAt === undefined &&
-          grant.version === CONSENT_VERSIONS[purpose],
-      ),
-  );
+): ConsentPurpose[] => needed.filter(purpose => !grantOf(consents, purpose));
 
-export const grantConsentsCall = defineCall()({
+export const grantConsentsCall = defineCall<Consents>()({
   name: 'grantConsents',
   roles: ['patient'],
   hourlyLimit: 30,

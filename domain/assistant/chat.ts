@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {languageSchema, type Language} from '../language';
-import {lengthOf} from '../sealing/lists';
+import {lengthOf, type ContentOf} from '../sealing/lists';
 import {defineCall} from '../serverCall';
 
 /** Characters in one turn, the patient's or the assistant's. */
@@ -18,6 +18,42 @@ const turnSchema = z.strictObject({
     .refine(text => lengthOf(text) <= TURN_MAX),
 });
 export type Turn = z.infer<typeof turnSchema>;
+
+/** The message that a patient asks to have answered. */
+export interface Question {
+  id: string;
+  text: string;
+}
+
+interface Line {
+  id: string;
+  content: ContentOf<{collection: 'assistantMessages'}> | null;
+}
+
+/**
+ * A question, after those turns of the history (oldest first) that were written
+ * or answered under the consent that stands now. No other turn leaves the phone.
+ */
+export function turnsFor(
+  question: Question,
+  history: Line[],
+  grantedAt: number,
+): Turn[] {
+  const consented = new Set(
+    history.flatMap(({id, content}) =>
+      content?.grantedAt === grantedAt ? [id, content.replyTo] : [],
+    ),
+  );
+  const earlier = history.flatMap(({id, content}) =>
+    content && id !== question.id && consented.has(id)
+      ? {role: content.role, text: content.text}
+      : [],
+  );
+  return [
+    ...earlier.slice(1 - RECENT_TURNS),
+    {role: 'user', text: question.text},
+  ];
+}
 
 export interface Reply {
   text: string;

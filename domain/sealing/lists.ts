@@ -17,6 +17,10 @@ export const CONTENT_SCHEMAS = {
     role: z.enum(['user', 'assistant']),
     text: z.string(),
     crisisFlag: z.boolean(),
+    /** Names the consent that it was written under. */
+    grantedAt: z.number().optional(),
+    /** In the server's answer, the id of the message that was sent for it. */
+    replyTo: z.string().optional(),
   }),
   safetyPlans: safetyPlanSchema,
   emergencyDetails: emergencyDetailsSchema,

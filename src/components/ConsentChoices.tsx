@@ -18,6 +18,10 @@ export function useConsentForm(purposes: readonly ConsentPurpose[]) {
   const [grantConsents] = useGrantConsentsMutation();
   const [ticked, setTicked] = useState<ConsentPurpose[]>([]);
   const missing = missingConsents(query.data, purposes);
+  // A tick is spent once its consent is given, so that a withdrawal brings back an empty box.
+  if (ticked.some(purpose => !missing.includes(purpose))) {
+    setTicked(ticked.filter(purpose => missing.includes(purpose)));
+  }
 
   return {
     query,
@@ -34,15 +38,17 @@ export function useConsentForm(purposes: readonly ConsentPurpose[]) {
           ? before.filter(other => other !== purpose)
           : [...before, purpose],
       ),
-    /** Records the ticked ones, and throws if the server does not. */
+    reset: () => setTicked([]),
+    /** Records the ticked ones and answers with all that are given. It throws if the server does not. */
     async submit() {
       const added = missing.filter(purpose => ticked.includes(purpose));
-      if (added.length > 0) {
-        const versions = Object.fromEntries(
-          added.map(purpose => [purpose, CONSENT_VERSIONS[purpose]]),
-        );
-        await grantConsents({versions, language}).unwrap();
+      if (added.length === 0) {
+        return query.data;
       }
+      const versions = Object.fromEntries(
+        added.map(purpose => [purpose, CONSENT_VERSIONS[purpose]]),
+      );
+      return grantConsents({versions, language}).unwrap();
     },
   };
 }

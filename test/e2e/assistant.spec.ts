@@ -5,7 +5,8 @@ import {HOUR} from '../../domain/time';
 import {ALL_CONSENTS, tellAssistant} from '../support/assistant';
 import {expect, test} from '../support/browser';
 import {answerQuestionnaire, cardsOn} from '../support/finding';
-import {enterCode, expectStored} from '../support/sealed';
+import {card, enterCode, expectStored} from '../support/sealed';
+import {openSettings} from '../support/settings';
 
 const DISCLAIMER = /Orientación automática, no clínica/;
 const CARING = /merece la ayuda de una persona/;
@@ -79,6 +80,47 @@ test('the assistant asks for consent, answers with a disclaimer, and keeps its h
     expect(phone.asked.slice(2)).toEqual([['Siento ansiedad']]);
     await expectStored(server, 'assistantMessages', patient, 2);
   });
+});
+
+test('only turns written under consent reach the model, and the box never comes ticked', async ({
+  newPhone,
+  server,
+}) => {
+  const patient = await server.patient();
+  const phone = await openAssistant(newPhone, patient);
+  const box = phone.checkbox(/asistente de IA/);
+  async function answerConsent(text, answer) {
+    await tellAssistant(phone, text);
+    await expect(box).not.toBeChecked();
+    await box.click();
+    await phone.button(answer).click();
+  }
+
+  await tellAssistant(phone, 'me quiero morir');
+  await expect(phone.text(CARING)).toBeVisible();
+  await answerConsent('un secreto', 'Ahora no');
+  await answerConsent('uno', 'Aceptar y enviar');
+  await expect(phone.text(DISCLAIMER)).toHaveCount(2);
+  await tellAssistant(phone, 'dos');
+  await expect(phone.text(DISCLAIMER)).toHaveCount(3);
+
+  await openSettings(phone);
+  await card(phone, 'Tus permisos').click();
+  await phone.button('Retirar permiso: Asistente de IA').click();
+  await phone.button('Retirar permiso').click();
+  await expect(phone.text(/^Retirado el/)).toBeVisible();
+  await phone.button('Atrás').click();
+  await phone.button('Atrás').click();
+  await answerConsent('otro secreto', 'Ahora no');
+  await answerConsent('tres', 'Aceptar y enviar');
+
+  await expect
+    .poll(() => phone.asked)
+    .toEqual([
+      ['uno'],
+      ['uno', expect.stringContaining('Modelo simulado'), 'dos'],
+      ['tres'],
+    ]);
 });
 
 test('acceptance 9: a self-harm phrase shows the Crisis card with local numbers, without consent, offline and without the key', async ({

@@ -58,7 +58,7 @@ export const grantConsents = handle(
     ) {
       throw new Refusal('consentOutdated');
     }
-    await db.runTransaction(async transaction => {
+    return db.runTransaction(async transaction => {
       const given = await transaction.get(consents(db).doc(patient.id));
       const added = missingConsents(given.data(), purposes).map(purpose => ({
         purpose,
@@ -66,11 +66,9 @@ export const grantConsents = handle(
         language,
         grantedAt: now(),
       }));
-      transaction.set(
-        given.ref,
-        consentsOf([...(given.data()?.grants ?? []), ...added]),
-      );
+      const record = consentsOf([...(given.data()?.grants ?? []), ...added]);
+      transaction.set(given.ref, record);
+      return record;
     });
-    return null;
   },
 );

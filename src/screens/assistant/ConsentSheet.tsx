@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import type {Consents} from '../../../domain/account/consent';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {
   ConsentChoices,
@@ -10,7 +11,7 @@ interface ConsentSheetProps {
   form: ReturnType<typeof useConsentForm>;
   visible: boolean;
   onClose(): void;
-  onGiven(): void;
+  onGiven(consents: Consents | null | undefined): void;
 }
 
 export function ConsentSheet({form, onGiven, ...sheet}: ConsentSheetProps) {

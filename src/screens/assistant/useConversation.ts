@@ -1,16 +1,17 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {v4 as uuid} from 'uuid';
+import {grantOf, type Consents} from '../../../domain/account/consent';
 import {
-  RECENT_TURNS,
   crisisReply,
-  type Reply,
-  type Turn,
+  turnsFor,
+  type Question,
 } from '../../../domain/assistant/chat';
 import {detectCrisis} from '../../../domain/crisis/detectCrisis';
 import {useConsentForm} from '../../components/ConsentChoices';
 import {useAssistantReplyMutation} from '../../store/assistant';
 import {useOnline} from '../../store/store';
 import {useFormat} from '../../utils/useFormat';
-import {useHistory} from './useHistory';
+import {useHistory, type Said} from './useHistory';
 
 /** Each message is checked for a crisis on the device, before consent or the network can stand in the way. */
 export function useConversation(onCrisis: () => void) {
@@ -19,17 +20,13 @@ export function useConversation(onCrisis: () => void) {
   const history = useHistory();
   const consent = useConsentForm(['assistant']);
   const [requestReply, request] = useAssistantReplyMutation();
-  const [askingConsent, setAskingConsent] = useState(false);
+  /** What the consent sheet is asking about. */
+  const [unconsented, setUnconsented] = useState<Question>();
   /** Written before the phone knows whether consent was given. */
-  const [early, setEarly] = useState<Turn[]>();
+  const [early, setEarly] = useState<Question>();
   const newest = useRef(0);
   const clearedAt = useRef(0);
-
-  const turns: Turn[] = history.lines
-    .flatMap(({content}) =>
-      content ? {role: content.role, text: content.text} : [],
-    )
-    .reverse();
+  const [last] = history.lines;
 
   function supersede() {
     request.reset();
@@ -37,11 +34,11 @@ export function useConversation(onCrisis: () => void) {
     return ++newest.current;
   }
 
-  async function fetchReply(said: Turn[]) {
+  async function fetchReply(question: Question, grantedAt: number) {
     const number = supersede();
     const {data} = await requestReply({
       language,
-      turns: said.slice(-RECENT_TURNS),
+      turns: turnsFor(question, [...history.lines].reverse(), grantedAt),
     });
     // A later message makes this answer stale, but never its crisis flag.
     if (
@@ -49,30 +46,32 @@ export function useConversation(onCrisis: () => void) {
       number > clearedAt.current &&
       (number === newest.current || data.crisisFlag)
     ) {
-      await answerWith(data);
+      await answerWith({...data, grantedAt, replyTo: question.id});
     }
   }
 
-  function answerWith(reply: Reply) {
+  function answerWith(reply: Omit<Said, 'role'>) {
     if (reply.crisisFlag) {
       onCrisis();
     }
     return history.add({role: 'assistant', ...reply});
   }
 
-  function ask(said: Turn[]) {
-    if (online && consent.query.isLoading) {
-      setEarly(said);
-    } else if (online && consent.missing.length > 0) {
-      setAskingConsent(true);
+  function ask(question: Question, consents = consent.query.data) {
+    const grant = grantOf(consents, 'assistant');
+    if (online && grant) {
+      fetchReply(question, grant.grantedAt);
+    } else if (online && consent.query.isLoading) {
+      setEarly(question);
     } else if (online) {
-      fetchReply(said);
+      consent.reset();
+      setUnconsented(question);
     }
   }
 
-  const askEarly = useEffectEvent((said: Turn[]) => {
+  const askEarly = useEffectEvent((question: Question) => {
     setEarly(undefined);
-    ask(said);
+    ask(question);
   });
   useEffect(() => {
     if (early && !consent.query.isLoading) {
@@ -85,29 +84,33 @@ export function useConversation(onCrisis: () => void) {
     waiting:
       (early !== undefined && online) ||
       request.isLoading ||
-      (request.isSuccess && online && turns[turns.length - 1]?.role === 'user'),
+      (request.isSuccess && online && last?.content?.role === 'user'),
     failure: request.error,
-    retry: () => ask(turns),
+    retry: () => last?.content && ask({id: last.id, text: last.content.text}),
 
     async send(text: string) {
       const crisisFlag = detectCrisis(text);
+      const id = uuid();
+      const grantedAt = grantOf(consent.query.data, 'assistant')?.grantedAt;
       supersede();
-      const kept = history.add({role: 'user', text, crisisFlag});
+      const kept = history.add({role: 'user', text, crisisFlag, grantedAt}, id);
       await Promise.all([
         kept,
         crisisFlag
-          ? answerWith(crisisReply(language))
-          : ask([...turns, {role: 'user', text}]),
+          ? answerWith({...crisisReply(language), grantedAt})
+          : ask({id, text}),
       ]);
     },
 
     consent: {
       form: consent,
-      visible: askingConsent,
-      onClose: () => setAskingConsent(false),
-      onGiven() {
-        setAskingConsent(false);
-        fetchReply(turns);
+      visible: unconsented !== undefined,
+      onClose: () => setUnconsented(undefined),
+      onGiven(consents: Consents | null | undefined) {
+        setUnconsented(undefined);
+        if (unconsented) {
+          ask(unconsented, consents);
+        }
       },
     },
 

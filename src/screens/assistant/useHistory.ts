@@ -8,7 +8,7 @@ import {useVault} from '../../utils/useVault';
 
 const list = {collection: 'assistantMessages'} as const;
 
-type Said = ContentOf<typeof list>;
+export type Said = ContentOf<typeof list>;
 
 interface Unsaved {
   id: string;
@@ -55,11 +55,13 @@ export function useHistory() {
         .map(item => ({...item, saved: item.state !== 'refused'})),
     ].sort((a, b) => b.at - a.at),
 
-    async add(content: Said) {
+    async add(content: Said, id: string = uuid()) {
       const at = Math.max(Date.now(), latest.current + 1);
       latest.current = at;
-      const hold = () => setUnsaved(all => [...all, {id: uuid(), at, content}]);
-      await (hasKey ? queue.add({list, at, content}).catch(hold) : hold());
+      const hold = () => setUnsaved(all => [...all, {id, at, content}]);
+      await (hasKey
+        ? queue.add({list, itemId: id, at, content}).catch(hold)
+        : hold());
     },
 
     async clear() {
