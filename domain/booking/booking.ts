@@ -39,6 +39,8 @@ export interface Booking {
   /** By the `processor` when the payment was refunded or disputed there. */
   cancellation?: {by: Side | 'processor'; at: number};
   proposal?: Proposal;
+  /** Why its patient can cancel it at no cost right up to its start. */
+  refundable?: 'confirmedLate' | 'proposedTime';
   /** Its latest move, and how many it has had. */
   move?: {from: number; at: number; count: number};
   /** The care plan, and the hour of it, that it was booked for. */

@@ -7,15 +7,20 @@ import {isExcused, type WithProposal} from './proposal';
 
 export const FREE_CANCELLATION_HOURS = 24;
 
-/** The last instant at which a patient's cancellation is refunded. */
-export const freeCancellationUntil = (startAt: number): number =>
-  startAt - FREE_CANCELLATION_HOURS * HOUR;
+export type RefundTerms = Pick<Booking, 'startAt' | 'refundable'>;
 
-type Terms = Pick<Booking, 'startAt'> & WithProposal;
+/** The last instant at which a patient's cancellation is refunded. */
+export const freeCancellationUntil = ({
+  startAt,
+  refundable,
+}: RefundTerms): number =>
+  refundable ? startAt : startAt - FREE_CANCELLATION_HOURS * HOUR;
+
+type Terms = RefundTerms & WithProposal;
 
 /** Whether a patient can cancel or move a session at no cost. */
 export const isFreeToChange = (booking: Terms, now: number): boolean =>
-  now <= freeCancellationUntil(booking.startAt) || isExcused(booking);
+  now <= freeCancellationUntil(booking) || isExcused(booking);
 
 /** Once a session has begun, cancelling could only cost a patient the refund for an absent therapist. */
 export const canCancel = (

@@ -1,7 +1,8 @@
+import {z} from 'zod';
 import {defineCall} from '../serverCall';
 import {instantSchema} from '../time';
 import type {Booking, Side} from './booking';
-import {isFreeToChange} from './cancellation';
+import {isFreeToChange, type RefundTerms} from './cancellation';
 import {bookingInput} from './checkout';
 import {lastAnswerAt} from './proposal';
 
@@ -11,6 +12,15 @@ export const canMove = (booking: Booking, by: Side, now: number): boolean =>
   (by === 'patient'
     ? isFreeToChange(booking, now)
     : now < lastAnswerAt(booking.startAt));
+
+/** A time that the therapist proposed stays refundable. Any other has the usual terms. */
+export const termsAfterMove = (
+  {proposal}: Booking,
+  startAt: number,
+): RefundTerms =>
+  proposal?.startAt === startAt
+    ? {startAt, refundable: 'proposedTime'}
+    : {startAt};
 
 const moveInput = bookingInput.extend({
   /** The time that the caller saw, so that a late retry cannot undo a later move. */
@@ -28,7 +38,10 @@ export const listNewTimesCall = defineCall<{slots: number[]}>()({
 export const moveBookingCall = defineCall()({
   name: 'moveBooking',
   roles: ['patient'],
-  input: moveInput,
+  input: moveInput.extend({
+    /** The patient saw it as the proposed time. If it no longer is, nothing moves. */
+    asProposed: z.boolean().optional(),
+  }),
   hourlyLimit: 30,
 });
 

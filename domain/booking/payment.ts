@@ -26,6 +26,10 @@ export interface Payment extends Pick<Booking, 'plan'> {
   providerRef: string | null;
   /** The slot can no longer lapse, so the card may be charged. */
   pinned: boolean;
+  /** The patient left after it was pinned, when only the processor can say whether they were charged. */
+  released?: boolean;
+  /** The processor did not answer while a card may have been waiting. */
+  delayed?: boolean;
   createdAt: number;
   paidAt: number | null;
   /** The refund that our rules give, of all that has not gone back yet. `attempt` rises when the operator retries a failed one. */

@@ -3,6 +3,7 @@ export type CheckoutFailure =
   | 'slotTaken'
   | 'holdExpired'
   | 'cardDeclined'
+  | 'consentMissing'
   | 'therapistUnavailable'
   | 'planHourGone';
 

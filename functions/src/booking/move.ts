@@ -6,6 +6,7 @@ import {
   listNewTimesCall,
   moveBookingCall,
   proposeTimeCall,
+  termsAfterMove,
   withdrawProposalCall,
 } from '../../../domain/booking/moving';
 import {lastAnswerAt, openProposal} from '../../../domain/booking/proposal';
@@ -90,7 +91,7 @@ export const listNewTimes = handle(
 /** One write trades the old slot for the new, so a move that fails leaves the session as it was. The charge is not touched. */
 export const moveBooking = handle(
   moveBookingCall,
-  (context, patient, {bookingId, from, to: startAt}) =>
+  (context, patient, {bookingId, from, to: startAt, asProposed}) =>
     retryOnConflict(async () => {
       const {db, now} = context;
       const [session, around] = await Promise.all([
@@ -102,6 +103,10 @@ export const moveBooking = handle(
         return null;
       }
       const {timezone} = requireMovable(session, from, now());
+      const {refundable} = termsAfterMove(booking, startAt);
+      if (asProposed && !refundable) {
+        throw new Refusal('sessionChanged');
+      }
       if (around.docs.some(({id}) => id !== bookingId)) {
         throw new Refusal('ownSessionOverlaps');
       }
@@ -117,6 +122,7 @@ export const moveBooking = handle(
           startAt,
           move: {from, at: now(), count},
           proposal: FieldValue.delete(),
+          refundable: refundable ?? FieldValue.delete(),
           // A session can be moved after it began, and nothing of that try carries over.
           attendance: NO_ATTENDANCE,
           roomName: `${bookingId}_${count}`,

@@ -1,3 +1,4 @@
+import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
 import {
   confirmBookingCall,
   releaseHoldCall,
@@ -5,6 +6,7 @@ import {
 } from '../../../domain/booking/checkout';
 import type {Payment} from '../../../domain/booking/payment';
 import {Refusal} from '../../../domain/refusal';
+import {hasConsents} from '../account/consents';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
@@ -23,14 +25,21 @@ const refusalOf = (payment: Payment | undefined) =>
   new Refusal(payment?.failure ?? 'holdExpired');
 
 /** A secret is given out only once its charge is on record, so a charge that we lose track of can never be paid. */
-async function secretFor({db, cards, now}: Context, id: string) {
-  const read = await readPayment(db, id);
+async function secretFor(context: Context, patientId: string, id: string) {
+  const {db, cards, now} = context;
+  const [read, consented] = await Promise.all([
+    readPayment(db, id),
+    hasConsents(context, patientId, REQUIRED_CONSENTS),
+  ]);
   if (!read || read.payment.failure) {
     throw refusalOf(read?.payment);
   }
   const {payment} = read;
   if (payment.pinned) {
     return null;
+  }
+  if (!consented) {
+    throw new Refusal('consentMissing');
   }
   if (payment.providerRef) {
     return (await cards.read(payment.providerRef)).clientSecret;
@@ -47,7 +56,9 @@ export const startPayment = handle(
       throw new Refusal('holdExpired');
     }
     return {
-      clientSecret: await retryOnConflict(() => secretFor(context, bookingId)),
+      clientSecret: await retryOnConflict(() =>
+        secretFor(context, patient.id, bookingId),
+      ),
     };
   },
 );
@@ -68,7 +79,7 @@ export const confirmBooking = handle(
   },
 );
 
-/** If the card was already accepted, the session is confirmed instead: the patient has paid for it. */
+/** From here on the card is not captured. One that already was becomes a session that is free to cancel. */
 export const releaseHold = handle(
   releaseHoldCall,
   async (context, patient, {bookingId}) => {

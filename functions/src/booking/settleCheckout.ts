@@ -1,118 +1,57 @@
-import type {CheckoutFailure} from '../../../domain/booking/refusals';
-import {intervalOf} from '../../../domain/scheduling/schedule';
+import {joinOpensAt} from '../../../domain/booking/booking';
 import type {Context} from '../core/context';
-import {
-  followInPlan,
-  readPlan,
-  stillAwaitsPayment,
-} from '../plans/planSessions';
-import {readHours, schedules} from '../scheduling/hours';
+import {readDocument} from '../core/readDocument';
 import {bookings} from './bookings';
-import {changePayment, checkouts, type PaymentAsRead} from './payments';
-import {
-  canTake,
-  takeInterval,
-  writeInterval,
-  writeReservations,
-} from './takeInterval';
+import {abandon, confirm, pin, refundUnconfirmed} from './checkoutSteps';
+import {changePayment, payments, type PaymentAsRead} from './payments';
 
-/** Frees the slot. The failed payment stays due until its charge is cancelled. */
-async function abandon(
-  {db, now}: Context,
-  read: PaymentAsRead,
-  failure: CheckoutFailure,
-) {
-  const {bookingId, patientId, therapistId} = read.payment;
-  const schedule = await schedules(db).doc(therapistId).get();
-  const batch = changePayment(db, read, {
-    status: 'failed',
-    failure,
-    settleAt: now(),
-  });
-  writeInterval(batch, schedule, bookingId, null, now());
-  await batch
-    .delete(bookings(db).doc(bookingId))
-    .delete(checkouts(db).doc(patientId))
-    .commit();
-}
-
-/** Pinning and abandoning both change the payment, so only one of them can win. */
-async function pin(context: Context, read: PaymentAsRead) {
-  const {db} = context;
-  const planId = read.payment.plan?.id;
-  const [hours, plan] = await Promise.all([
-    readHours(db, read.payment.therapistId),
-    readPlan(context, planId),
-  ]);
-  const interval = intervalOf(read.payment, null);
-  const now = context.now();
-  if (!hours.listing) {
-    return abandon(context, read, 'therapistUnavailable');
-  }
-  if (plan && !stillAwaitsPayment(plan, interval.start)) {
-    return abandon(context, read, 'planHourGone');
-  }
-  if (!canTake(hours, interval, now, planId)) {
-    return abandon(context, read, 'slotTaken');
-  }
-  const batch = changePayment(db, read, {pinned: true});
-  takeInterval(batch, hours, interval, now, {planId});
-  await batch.commit();
-}
-
-async function confirm(context: Context, read: PaymentAsRead) {
-  const {db, now} = context;
-  const {bookingId, patientId, therapistId, plan} = read.payment;
-  const batch = changePayment(db, read, {
-    status: 'succeeded',
-    paidAt: now(),
-    settleAt: null,
-    mailReceiptAt: now(),
-  })
-    .update(bookings(db).doc(bookingId), {
-      status: 'confirmed',
-      holdExpiresAt: null,
-    })
-    .delete(checkouts(db).doc(patientId));
-  if (plan) {
-    const hours = await readHours(db, therapistId);
-    writeReservations(
-      batch,
-      hours.schedule,
-      await followInPlan(context, batch, hours, read.payment, 'paid'),
-    );
-  }
-  await batch.commit();
-}
-
-async function hasLapsed({db, now}: Context, bookingId: string) {
-  const booking = (await bookings(db).doc(bookingId).get()).data();
-  return now() > (booking?.holdExpiresAt ?? Infinity);
-}
-
-/** Takes a pending payment one step along authorise, pin, capture, confirm. False when it has to wait. */
-export async function advanceCheckout(
+/** A pinned payment may have a capture on its way, so it fails only once the processor has cancelled it. */
+async function captureOrFail(
   context: Context,
   read: PaymentAsRead,
-  release: boolean,
-): Promise<boolean> {
-  const {cards, now} = context;
-  const {providerRef, pinned, startAt, bookingId} = read.payment;
-  const charge = providerRef ? await cards.read(providerRef) : undefined;
+  {ref, abandoned}: {ref: string; abandoned: boolean},
+) {
+  const failure = abandoned ? 'holdExpired' : await pin(context, read);
+  if (!failure) {
+    await context.cards.capture(ref);
+  } else if (read.payment.pinned) {
+    await context.cards.cancel(ref);
+  } else {
+    await abandon(context, read, failure);
+  }
+}
 
+async function followCharge(context: Context, read: PaymentAsRead) {
+  const {db, cards, now} = context;
+  const {bookingId, startAt, providerRef, pinned, released, delayed} =
+    read.payment;
+  const stored = await readDocument(bookings(db).doc(bookingId));
+  const booking = stored.data();
+  if (!booking) {
+    // Another caller has failed the payment since it was read.
+    return true;
+  }
+  const isAbandoned = () =>
+    released || now() > (booking.holdExpiresAt ?? Infinity);
+  if (!pinned && isAbandoned()) {
+    await abandon(context, read, 'holdExpired');
+    return true;
+  }
+
+  const charge = providerRef ? await cards.read(providerRef) : undefined;
+  const abandoned = isAbandoned();
   switch (charge?.state) {
     case 'authorised':
-      if (!pinned) {
-        await pin(context, read);
-      } else if (now() <= startAt) {
-        await cards.capture(charge.ref);
-      } else {
-        // An outage outlasted the start: nobody pays for a session that they could not join.
-        await cards.cancel(charge.ref);
-      }
+      await captureOrFail(context, read, {ref: charge.ref, abandoned});
       return true;
     case 'captured':
-      await confirm(context, read);
+      if (abandoned && now() >= joinOpensAt(startAt)) {
+        // Too late for the patient to hear of it and either come or cancel.
+        const lastUpdateTime = stored.updateTime;
+        await refundUnconfirmed(context, read, {booking, lastUpdateTime});
+      } else {
+        await confirm(context, read, {late: delayed || abandoned});
+      }
       return true;
     case 'declined':
       await abandon(context, read, 'cardDeclined');
@@ -121,10 +60,34 @@ export async function advanceCheckout(
       await abandon(context, read, 'holdExpired');
       return true;
     default:
-      if (pinned || !(release || (await hasLapsed(context, bookingId)))) {
-        return false;
+      if (delayed) {
+        // No card has come yet, so the outage kept nobody waiting.
+        await changePayment(db, read, {delayed: false}).commit();
       }
-      await abandon(context, read, 'holdExpired');
-      return true;
+      return false;
+  }
+}
+
+/** Takes a pending payment one step along authorise, pin, capture, confirm. False when it has to wait. */
+export async function advanceCheckout(
+  context: Context,
+  read: PaymentAsRead,
+  release: boolean,
+): Promise<boolean> {
+  const {db} = context;
+  const {pinned, released, delayed} = read.payment;
+  if (release && !released) {
+    await (pinned
+      ? changePayment(db, read, {released: true}).commit()
+      : abandon(context, read, 'holdExpired'));
+    return true;
+  }
+  try {
+    return await followCharge(context, read);
+  } catch (failure) {
+    if (Object(failure).code === 'paymentsUnavailable' && !delayed) {
+      await payments(db).doc(read.payment.id).update({delayed: true});
+    }
+    throw failure;
   }
 }

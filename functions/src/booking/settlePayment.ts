@@ -1,6 +1,7 @@
 import type {Payment} from '../../../domain/booking/payment';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
+import {logFailure} from '../core/log';
 import {
   changePayment,
   payments,
@@ -13,14 +14,22 @@ import {advanceReversals} from './settleReversals';
 /** More than any payment needs. It stops a loop against a processor that never moves. */
 const MOST_STEPS = 12;
 
-/** A charge stays payable until it is cancelled. A hold that never reached a card leaves no record. */
+/**
+ * A charge stays payable until it is cancelled, which in an outage is left to the
+ * sweep: the result is known either way. A hold that never reached a card leaves no record.
+ */
 async function tidyFailure({db, cards}: Context, read: PaymentAsRead) {
   const {payment, lastUpdateTime} = read;
   if (payment.settleAt === null) {
     return false;
   }
   if (payment.providerRef) {
-    await cards.cancel(payment.providerRef);
+    try {
+      await cards.cancel(payment.providerRef);
+    } catch (failure) {
+      logFailure(`payments/${payment.id}`, failure);
+      return false;
+    }
     await changePayment(db, read, {settleAt: null}).commit();
   } else {
     await db
@@ -32,7 +41,7 @@ async function tidyFailure({db, cards}: Context, read: PaymentAsRead) {
 }
 
 interface Occasion {
-  /** Gives up a hold that is still unpaid. */
+  /** Gives up a hold, and records that before it asks the processor anything. */
   release?: boolean;
   /** The processor has sent word of this payment. */
   notified?: boolean;

@@ -1,3 +1,4 @@
+import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
 import {sideOf, type Side} from '../../../domain/booking/booking';
 import {
   acceptPlanCall,
@@ -7,6 +8,7 @@ import {
 import {ended, planAsOf, withHour} from '../../../domain/plans/course';
 import {hourAt, isOpenPlan, type CarePlan} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
+import {requireConsents} from '../account/consents';
 import {handle} from '../core/endpoint';
 import {calendarOf, changePlan} from './plans';
 
@@ -22,6 +24,7 @@ function sideIn(plan: CarePlan, userId: string): Side {
 export const acceptPlan = handle(
   acceptPlanCall,
   async (context, patient, {planId}) => {
+    await requireConsents(context, patient.id, REQUIRED_CONSENTS);
     await changePlan(context, planId, (plan, {listing}) => {
       const now = context.now();
       sideIn(plan, patient.id);

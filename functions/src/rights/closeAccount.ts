@@ -37,7 +37,7 @@ const trySettling = (context: Context, id: string) =>
     logFailure('settleAccount', failure),
   );
 
-/** A card that was already accepted becomes a session here, so that the terms count it. */
+/** A card that was already charged becomes a session here, so that the terms count it. */
 async function endCheckout(context: Context, patientId: string) {
   const hold = (await checkouts(context.db).doc(patientId).get()).data();
   const payment =

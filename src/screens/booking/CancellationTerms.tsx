@@ -11,7 +11,7 @@ import {useNow} from '../../utils/useNow';
 export function CancellationTerms({startAt}: {startAt: number}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const deadline = freeCancellationUntil(startAt);
+  const deadline = freeCancellationUntil({startAt});
 
   return useNow() < deadline ? (
     <Banner
