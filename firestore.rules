@@ -205,19 +205,30 @@ service cloud.firestore {
       allow read: if isUser(resource.data.therapistId);
     }
 
-    // Keys are only ever added: the other party needs the old ones to read.
-    match /publicKeys/{userId} {
-      function addsOneKeyTo(before) {
-        let added = written().keys[before.size()];
-        return hasExactly(written(), ['keys'])
-          && before.size() < 100
-          && written().keys == before.concat([added])
-          && added.matches('[A-Za-z0-9+/]{43}=');
-      }
+    // Keys are only ever added: what an old one sealed must stay readable.
+    function addsOneKey(most, pattern) {
+      let before = resource == null ? [] : resource.data.keys;
+      let added = written().keys[before.size()];
+      return hasExactly(written(), ['keys'])
+        && before.size() < most
+        && written().keys == before.concat([added])
+        && added.matches(pattern);
+    }
 
+    match /publicKeys/{userId} {
       allow get: if signedIn();
-      allow create: if isUser(userId) && isOpen() && addsOneKeyTo([]);
-      allow update: if isUser(userId) && isOpen() && addsOneKeyTo(resource.data.keys);
+      allow create, update: if isUser(userId) && isOpen() && addsOneKey(100, '[A-Za-z0-9+/]{43}=');
+    }
+
+    match /carriedKeys/{userId} {
+      allow get: if isUser(userId);
+      allow create, update: if isUser(userId) && isOpen()
+        && addsOneKey(500, '[0-9]{1,3}[.][0-9a-f]{1,16}[.][A-Za-z0-9+/=]{1,200}');
+    }
+
+    // A purged account's phones can no longer sign in, and must still learn of it.
+    match /purgedAccounts/{userId} {
+      allow get: if true;
     }
 
     // A character takes at most six bytes of JSON, and so eight of base64.

@@ -76,6 +76,7 @@ async function workTogether() {
     db
       .doc(`threads/${sara.id}_${ana.id}/readMarkers/${sara.id}`)
       .set({readUpTo: START}),
+    db.doc(`carriedKeys/${ana.id}`).set({keys: ['1.00ff.AAAA']}),
     db.doc('rooms/one').set({patientId: ana.id, therapistId: sara.id}),
     db.doc('rooms/one/signals/one').set({senderId: ana.id}),
     ...[ana, sara].map(({id}) =>
@@ -84,7 +85,13 @@ async function workTogether() {
   ]);
 }
 
-const KEPT = ['auditLog', 'bookings', 'payments', 'publicKeys'];
+const KEPT = [
+  'auditLog',
+  'bookings',
+  'payments',
+  'publicKeys',
+  'purgedAccounts',
+];
 const CONVERSATION = ['threads', 'messages', 'readMarkers'];
 
 test('a patient’s purge spares notes, consents, billing and the conversation, which goes with the therapist’s', async () => {

@@ -76,6 +76,14 @@ const WRITES = [
     {keys: [key('A')]},
     {keys: [key('A'), key('B')]},
   ],
+  ...writes('patient', 'carriedKeys/patient', {keys: [sealed]}, 'create'),
+  [
+    'update',
+    'carriedKeys/patient',
+    'patient',
+    {keys: [sealed]},
+    {keys: [sealed, sealed]},
+  ],
   ...writes('patient', 'journalEntries/one', entry, 'create update delete'),
   ...writes('patient', 'safetyPlans/one', entry, 'create update delete'),
   ...['emergencyDetails', 'moodSummaries'].flatMap(name =>

@@ -57,6 +57,7 @@ export const QUERIES = {
     'payouts: therapistId +markedAt',
   ],
   'functions/src/rights/purge.ts': ['users: +deletedAt'],
+  'functions/src/rights/purgedAccounts.ts': ['auditLog: action'],
   'functions/src/rights/terms.ts': [
     'bookings: patientId status +startAt',
     'bookings: therapistId status +startAt',

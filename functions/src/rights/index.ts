@@ -3,6 +3,7 @@ import {closeAccount, restoreAccount} from './closeAccount';
 import {listCreditors, setCreditorAccount} from './creditors';
 import {readExportPage, recordExport} from './exportData';
 import {purgeAccounts} from './purge';
+import {markPurgedAccounts} from './purgedAccounts';
 import {settleAccounts} from './settleAccount';
 import {quoteClosing} from './terms';
 
@@ -15,5 +16,5 @@ export const rights: Area = {
     restoreAccount,
   ],
   jobs: [settleAccounts, purgeAccounts],
-  commands: [listCreditors, setCreditorAccount],
+  commands: [listCreditors, setCreditorAccount, markPurgedAccounts],
 };

@@ -16,6 +16,7 @@ import {forEachDocument} from '../core/paging';
 import {reportsOn} from '../verification/reports';
 import {creditors, isOwedMoney, keepContact} from './creditors';
 import {forAll, ownedBy, type Person} from './owned';
+import {purgedAccounts} from './purgedAccounts';
 import {settleAccount} from './settleAccount';
 
 /** The account's own document is what brings the job back after a crash, so it goes apart and last. */
@@ -88,6 +89,7 @@ async function purgeAccount(context: Context, id: string) {
   }
   await db.runTransaction(async transaction => {
     transaction.delete(users(db).doc(id), {exists: true});
+    transaction.set(purgedAccounts(db).doc(id), {});
     await audit(
       context,
       {
