@@ -5,6 +5,7 @@ import {
   REQUIRED_CONSENTS,
   missingConsents,
   type ConsentPurpose,
+  type Consents,
 } from '../../domain/account/consent';
 import {useConsentsQuery, useGrantConsentsMutation} from '../store/account';
 import {useFormat} from '../utils/useFormat';
@@ -39,16 +40,17 @@ export function useConsentForm(purposes: readonly ConsentPurpose[]) {
           : [...before, purpose],
       ),
     reset: () => setTicked([]),
-    /** Records the ticked ones and answers with all that are given. It throws if the server does not. */
-    async submit() {
+    /** Records the ticked ones, and throws if the server does not. `onGiven` need not wait for the query to hear of it. */
+    async submit(onGiven?: (consents: Consents | null | undefined) => void) {
       const added = missing.filter(purpose => ticked.includes(purpose));
-      if (added.length === 0) {
-        return query.data;
-      }
       const versions = Object.fromEntries(
         added.map(purpose => [purpose, CONSENT_VERSIONS[purpose]]),
       );
-      return grantConsents({versions, language}).unwrap();
+      const given =
+        added.length > 0
+          ? await grantConsents({versions, language}).unwrap()
+          : query.data;
+      onGiven?.(given);
     },
   };
 }

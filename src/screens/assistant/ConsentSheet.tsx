@@ -16,7 +16,7 @@ interface ConsentSheetProps {
 
 export function ConsentSheet({form, onGiven, ...sheet}: ConsentSheetProps) {
   const {t} = useTranslation();
-  const {failure, ...attempt} = useAttempt(() => form.submit().then(onGiven));
+  const {failure, ...attempt} = useAttempt(() => form.submit(onGiven));
 
   return (
     <ConfirmSheet
