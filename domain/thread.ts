@@ -28,6 +28,8 @@ export interface Thread {
   archived?: boolean;
   /** When the patient last went into the therapist's archive, or came out. */
   filedAt?: number;
+  /** When the latest plans were proposed, as far back as their limit looks. */
+  plansProposedAt?: number[];
 }
 
 /** False once the patient has closed the conversation, or either of the two their account. */

@@ -10,6 +10,8 @@ export const ANSWER_DAYS = 7;
 /** Twice a week, with the continuation of each. */
 export const MOST_PLANS_OF_PAIR = 4;
 export const MOST_OPEN_PLANS = 150;
+/** To one patient. Each of a pair's plans can be withdrawn and sent again. */
+export const MOST_PLANS_A_WEEK = 2 * MOST_PLANS_OF_PAIR;
 
 const planInput = z.strictObject({planId: idSchema});
 

@@ -6,5 +6,7 @@ export type PlanRefusal =
   | 'planHourTooFar'
   | 'planHoursChanged'
   | 'planNeedsThread'
+  | 'planPatientArchived'
   | 'planPriceChanged'
+  | 'tooManyPlanProposals'
   | 'tooManyPlans';

@@ -1,17 +1,5 @@
 import {Refusal} from '../../domain/refusal';
-
-/** A database whose batches pass through `alter` first. Every write that moves money or time is a batch. */
-const withBatches = (db, alter) =>
-  new Proxy(db, {
-    get(real, name) {
-      if (name === 'batch') {
-        return () => alter(real.batch());
-      }
-      return typeof real[name] === 'function'
-        ? real[name].bind(real)
-        : real[name];
-    },
-  });
+import {aroundWrites, withBatches} from '../support/interleave';
 
 /** Calls `after` once each commit and each request to the processor has taken effect. */
 function afterEachStep(context, after) {
@@ -30,9 +18,7 @@ function afterEachStep(context, after) {
         watched(request),
       ]),
     ),
-    db: withBatches(context.db, batch =>
-      Object.assign(batch, {commit: watched(batch.commit.bind(batch))}),
-    ),
+    db: aroundWrites(context.db, write => watched(write)()),
   };
 }
 

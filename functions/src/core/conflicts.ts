@@ -14,6 +14,12 @@ const CONFLICTS = [
   GrpcStatus.ABORTED,
 ];
 
+/** Throwing it makes `retryOnConflict` start again. */
+export const conflict = (): Error =>
+  Object.assign(new Error('Another write came first'), {
+    code: GrpcStatus.ABORTED,
+  });
+
 /**
  * Runs work that reads, decides, and commits one batch under `lastUpdateTime`
  * preconditions, again if another writer came first. A transaction would lock
@@ -63,9 +69,7 @@ export async function commitUnlessRivalled(
   const rival = underWay.get(contested.path);
   if (rival) {
     await Promise.allSettled([rival]);
-    throw Object.assign(new Error('Another write came first'), {
-      code: GrpcStatus.ABORTED,
-    });
+    throw conflict();
   }
   const commit = batch.commit().finally(() => underWay.delete(contested.path));
   underWay.set(contested.path, commit);

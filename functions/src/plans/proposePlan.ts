@@ -2,6 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {
   ANSWER_DAYS,
   MOST_OPEN_PLANS,
+  MOST_PLANS_A_WEEK,
   MOST_PLANS_OF_PAIR,
   proposePlanCall,
 } from '../../../domain/plans/calls';
@@ -11,7 +12,7 @@ import {Refusal} from '../../../domain/refusal';
 import type {Rhythm} from '../../../domain/scheduling/recurrence';
 import type {Listing} from '../../../domain/therapist/listing';
 import {priceRange} from '../../../domain/therapist/price';
-import {isOpen, threadIdOf} from '../../../domain/thread';
+import {isOpen, threadIdOf, type Thread} from '../../../domain/thread';
 import {DAY} from '../../../domain/time';
 import {writeReservations} from '../booking/takeInterval';
 import {refreshBusyIfStale} from '../calendar/busy';
@@ -48,7 +49,25 @@ function rhythmOf(
   throw new Refusal('planHoursChanged');
 }
 
-/** The hours are kept from this moment, so that a patient never accepts one that has gone. */
+/** Refuses unless the thread can take one more proposal, and counts it there. */
+function withProposal(thread: Thread, now: number) {
+  if (!isOpen(thread)) {
+    throw new Refusal('planNeedsThread');
+  }
+  if (thread.archived) {
+    throw new Refusal('planPatientArchived');
+  }
+  const recent = thread.plansProposedAt?.filter(at => at > now - 7 * DAY) ?? [];
+  if (recent.length >= MOST_PLANS_A_WEEK) {
+    throw new Refusal('tooManyPlanProposals');
+  }
+  return {plansProposedAt: [...recent, now]};
+}
+
+/**
+ * The hours are kept from this moment, so that a patient never accepts one that has gone.
+ * It commits only if the thread is still as read, and every ending changes the thread.
+ */
 export const proposePlan = handle(
   proposePlanCall,
   (context, {id: therapistId}, input) =>
@@ -76,9 +95,7 @@ export const proposePlan = handle(
         }
         return null;
       }
-      if (!isOpen(thread)) {
-        throw new Refusal('planNeedsThread');
-      }
+      const counted = withProposal(thread, now());
       if (!known.listing) {
         throw new Refusal('notAllowed');
       }
@@ -114,7 +131,9 @@ export const proposePlan = handle(
         endedBy: null,
         dueAt: null,
       };
-      const batch = db.batch();
+      const batch = db
+        .batch()
+        .update(link.ref, counted, {lastUpdateTime: link.updateTime});
       const reserved = writePlan(batch, stored, plan, now());
       writeReservations(batch, hours.schedule, reserved);
       await batch.commit();

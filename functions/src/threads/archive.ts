@@ -1,15 +1,14 @@
 import {archivePatientCall, restorePatientCall} from '../../../domain/endings';
 import {threadIdOf} from '../../../domain/thread';
 import {handle} from '../core/endpoint';
-import {endPlansWith} from '../plans/endPlan';
+import {endWithPlans} from './endWithPlans';
 import {changeThread, filed} from './threads';
 
 export const archivePatient = handle(
   archivePatientCall,
-  async (context, therapist, {patientId}) => {
+  (context, therapist, {patientId}) => {
     const id = threadIdOf({therapistId: therapist.id, patientId});
-    await endPlansWith(context, 'threadId', id, 'therapist');
-    return changeThread(context, id, thread =>
+    return endWithPlans(context, id, 'therapist', thread =>
       filed(thread, true, context.now()),
     );
   },

@@ -1,16 +1,14 @@
 import {closeThreadCall, reopenThreadCall} from '../../../domain/endings';
 import {threadIdOf} from '../../../domain/thread';
 import {handle} from '../core/endpoint';
-import {endPlansWith} from '../plans/endPlan';
+import {endWithPlans} from './endWithPlans';
 import {changeThread, reopened} from './threads';
 
-/** The plans end first, so that a failure never leaves one running behind a thread that looks finished. */
 export const closeThread = handle(
   closeThreadCall,
-  async (context, patient, {therapistId}) => {
+  (context, patient, {therapistId}) => {
     const id = threadIdOf({therapistId, patientId: patient.id});
-    await endPlansWith(context, 'threadId', id, 'patient');
-    return changeThread(context, id, thread => ({
+    return endWithPlans(context, id, 'patient', thread => ({
       ...thread,
       endedAt: context.now(),
     }));

@@ -111,6 +111,10 @@ export const es = {
     planHoursChanged:
       'Tu agenda acaba de cambiar. Revisa las fechas y envíala de nuevo.',
     planNeedsThread: 'Esta persona cerró la conversación o su cuenta.',
+    planPatientArchived:
+      'Esta persona está en tu archivo. Sácala de ahí para proponerle un plan.',
+    tooManyPlanProposals:
+      'Ya le propusiste 8 planes en 7 días, que es el máximo. Podrás enviar otro en unos días.',
     planPriceChanged:
       'Tu precio habitual acaba de cambiar. Revisa el del plan.',
     tooManyPlans:
@@ -243,6 +247,10 @@ export const en: typeof es = {
       'Your calendar has just changed. Check the dates and send it again.',
     planNeedsThread:
       'This person has closed the conversation or their account.',
+    planPatientArchived:
+      'This person is in your archive. Restore them to propose a plan.',
+    tooManyPlanProposals:
+      'You have proposed 8 plans to this person in 7 days, which is the limit. You can send another in a few days.',
     planPriceChanged: 'Your usual price has just changed. Check the plan’s.',
     tooManyPlans:
       'There is room for 4 open plans with a patient, and 150 in all. End one first.',
@@ -373,6 +381,10 @@ export const pt: typeof es = {
     planHoursChanged:
       'Sua agenda acabou de mudar. Confira as datas e envie de novo.',
     planNeedsThread: 'Esta pessoa encerrou a conversa ou a conta.',
+    planPatientArchived:
+      'Esta pessoa está no seu arquivo. Tire-a de lá para propor um plano.',
+    tooManyPlanProposals:
+      'Você já propôs 8 planos a esta pessoa em 7 dias, que é o limite. Poderá enviar outro em alguns dias.',
     planPriceChanged: 'Seu preço habitual acabou de mudar. Confira o do plano.',
     tooManyPlans:
       'Cabem 4 planos abertos por paciente e 150 no total. Encerre algum antes.',

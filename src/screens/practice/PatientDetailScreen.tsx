@@ -100,7 +100,7 @@ export function PatientDetailScreen({
             label: t('practice.patient.writeNote'),
             onPress: () => navigation.navigate('NoteEditor', {patientId}),
           },
-          ...(isClosed ? [] : [proposePlan]),
+          ...(isClosed || patient?.archived ? [] : [proposePlan]),
         ]}
       />
       {plans.map(plan => (
