@@ -8,15 +8,23 @@ export interface PlanNews {
   to: Side;
   /** The hour that it is about, or the plan's first. */
   startAt: number;
+  /** What the other side can repeat shares a notice for the pair or the plan, which tells of the latest. */
+  repeats?: {occasion: string; at: number};
 }
 
 const otherThan = (side: Side): Side =>
   side === 'patient' ? 'therapist' : 'patient';
 
+const repeating = (occasion: string, at: number | undefined) =>
+  at === undefined ? undefined : {occasion, at};
+
 function* aboutStatus(plan: CarePlan): Generator<PlanNews> {
   const {status, acceptedAt, endedBy, firstAt: startAt} = plan;
+  const repeats = acceptedAt
+    ? undefined
+    : repeating(plan.threadId, plan.updatedAt);
   if (status === 'proposed') {
-    yield {kind: 'planProposed', to: 'patient', startAt};
+    yield {kind: 'planProposed', to: 'patient', startAt, repeats};
   } else if (status === 'active') {
     yield {kind: 'planAccepted', to: 'therapist', startAt};
   } else if (status !== 'finished') {
@@ -24,7 +32,24 @@ function* aboutStatus(plan: CarePlan): Generator<PlanNews> {
       kind: acceptedAt ? 'planEnded' : 'planLapsed',
       to: otherThan(endedBy ?? 'patient'),
       startAt,
+      repeats,
     };
+  }
+}
+
+function* aboutSkips(plan: CarePlan, now: number): Generator<PlanNews> {
+  for (const side of ['patient', 'therapist'] as const) {
+    const [latest] = plan.hours
+      .filter(({at, skippedBy}) => at > now && skippedBy === side)
+      .sort((a, b) => (b.skippedAt ?? 0) - (a.skippedAt ?? 0));
+    if (latest) {
+      yield {
+        kind: 'planSkipped',
+        to: otherThan(side),
+        startAt: latest.at,
+        repeats: repeating(plan.id, latest.skippedAt),
+      };
+    }
   }
 }
 
@@ -33,10 +58,9 @@ function* aboutHours(
   patientZone: string,
   now: number,
 ): Generator<PlanNews> {
-  for (const {at: startAt, state, skippedBy} of plan.hours) {
-    if (startAt > now && skippedBy) {
-      yield {kind: 'planSkipped', to: otherThan(skippedBy), startAt};
-    } else if (startAt > now && state === 'released') {
+  yield* aboutSkips(plan, now);
+  for (const {at: startAt, state} of plan.hours) {
+    if (startAt > now && state === 'released') {
       yield {kind: 'planHourReleased', to: 'patient', startAt};
       yield {kind: 'planHourReleased', to: 'therapist', startAt};
     }

@@ -94,5 +94,6 @@ function milestonesOf(plan: CarePlan): number[] {
 export function planToStore(plan: CarePlan, now: number): CarePlan {
   const present = planAsOf(plan, now - RECORD_DELAY);
   const coming = milestonesOf(present).filter(at => at > now);
-  return {...present, dueAt: coming.length > 0 ? Math.min(...coming) : null};
+  const dueAt = coming.length > 0 ? Math.min(...coming) : null;
+  return {...present, dueAt, updatedAt: now};
 }

@@ -33,6 +33,7 @@ export interface PlanHour {
   /** The booking that paid for it, which may have moved since. */
   session?: {bookingId: string; startAt: number};
   skippedBy?: Side;
+  skippedAt?: number;
 }
 
 /** `carePlans/{id}`. Its rhythm is in the therapist's zone. */
@@ -50,6 +51,7 @@ export interface CarePlan extends Rhythm {
   currency: Currency;
   hours: PlanHour[];
   createdAt: number;
+  updatedAt?: number;
   /** When it lapses unless it has been accepted. */
   expiresAt: number;
   acceptedAt: number | null;

@@ -68,7 +68,7 @@ export const en = {
   },
   planSkipped: {
     title: 'A week with no session',
-    body: 'There is no session on {when}. The plan goes on.',
+    body: 'There is no session on {when}. The plan goes on: check its dates.',
   },
   planPaymentDue: {
     title: 'Pay for your next session',

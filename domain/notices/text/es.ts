@@ -65,7 +65,7 @@ export const es = {
   },
   planSkipped: {
     title: 'Una semana sin sesión',
-    body: 'No habrá sesión el {when}. El plan continúa.',
+    body: 'No habrá sesión el {when}. El plan continúa: revisa sus fechas.',
   },
   planPaymentDue: {
     title: 'Paga tu próxima sesión',

@@ -71,7 +71,7 @@ export const pt = {
   },
   planSkipped: {
     title: 'Uma semana sem sessão',
-    body: 'Não haverá sessão {when}. O plano continua.',
+    body: 'Não haverá sessão {when}. O plano continua: confira as datas.',
   },
   planPaymentDue: {
     title: 'Pague sua próxima sessão',

@@ -1,4 +1,5 @@
 import type {Firestore} from 'firebase-admin/firestore';
+import {isDeepStrictEqual} from 'node:util';
 import {
   noticeIdOf,
   type Notice,
@@ -16,10 +17,13 @@ import {users} from '../account/users';
 import {defineCollection} from '../core/collection';
 import {retryOnConflict} from '../core/conflicts';
 
-/** `mailAt` is when its e-mail is next considered, and null once that is settled. */
-export const notifications = defineCollection<Notice & {mailAt: number | null}>(
-  'notifications',
-);
+type StoredNotice = Notice & {
+  /** When its e-mail is next considered, and null once that is settled. */
+  mailAt: number | null;
+  mailedAt?: number;
+};
+
+export const notifications = defineCollection<StoredNotice>('notifications');
 
 export const noticePreferences =
   defineCollection<Partial<NoticePreferences>>('noticePreferences');
@@ -35,13 +39,34 @@ const OTHER_WAITS: Partial<Record<NoticeKind, number>> = {
   lowAvailability: 6 * HOUR,
 };
 
+const BETWEEN_MAILS = HOUR;
+
+type Mailable = Pick<StoredNotice, 'kind' | 'createdAt' | 'mailedAt'>;
+
+const firstMailAt = ({kind, createdAt}: Mailable) =>
+  createdAt + (OTHER_WAITS[kind] ?? USUAL_WAIT);
+
+/** A renewed notice names another time, so it is e-mailed again. That of a message has no more to say. */
+export const nextMailAt = (notice: Mailable): number | null =>
+  notice.kind === 'message'
+    ? null
+    : Math.max(firstMailAt(notice), (notice.mailedAt ?? 0) + BETWEEN_MAILS);
+
+type News = Pick<Notice, 'createdAt' | 'params'>;
+
+/** Whether the first is of a later event than the second. */
+export const isNewer = (one: News, other: News): boolean =>
+  one.createdAt === other.createdAt
+    ? !isDeepStrictEqual(one.params, other.params)
+    : one.createdAt > other.createdAt;
+
 export type Push = NoticeContent &
   NoticeKey & {
     createdAt: number;
     /** For what the person did themselves: it is kept in their inbox, and does not ring. */
     read?: boolean;
     neverMail?: boolean;
-    /** A later one for the same occasion rings again, and brings no second e-mail. */
+    /** A later one for the same occasion takes its place, and rings again. */
     renews?: boolean;
   };
 
@@ -65,23 +90,24 @@ export async function readRecipient(db: Firestore, userId: string) {
 export const firestorePush = (db: Firestore): PushGateway => ({
   send: ({occasion, read = false, neverMail, renews, ...notice}) =>
     retryOnConflict(async () => {
-      const {userId, kind, createdAt} = notice;
+      const {userId, kind} = notice;
       const id = noticeIdOf({userId, kind, occasion});
       const stored = await notifications(db).doc(id).get();
       const sent = stored.data();
-      if (sent && !(renews && createdAt > sent.createdAt)) {
+      if (sent && !(renews && isNewer(notice, sent))) {
         return;
       }
       const recipient = await readRecipient(db, userId);
       if (!recipient || !wants(recipient.preferences, kind)) {
         return;
       }
-      const mailAt = neverMail
-        ? null
-        : createdAt + (OTHER_WAITS[kind] ?? USUAL_WAIT);
+      const due = sent
+        ? (sent.mailAt ?? nextMailAt({...sent, ...notice}))
+        : firstMailAt(notice);
+      const mailAt = neverMail ? null : due;
       await (sent
         ? stored.ref.update(
-            {createdAt, read},
+            {...notice, read, mailAt},
             {lastUpdateTime: stored.updateTime},
           )
         : stored.ref.create({...notice, id, read, mailAt}));

@@ -8,20 +8,28 @@ import {Refusal} from '../../../domain/refusal';
 import {retryOnConflict} from '../core/conflicts';
 import {handle} from '../core/endpoint';
 import {forEachDocument} from '../core/paging';
-import {notifications} from '../gateways/push';
+import {isNewer, notifications} from '../gateways/push';
+
+const markReadIf = (
+  db: Firestore,
+  id: string,
+  test: (notice: Notice) => boolean,
+) =>
+  retryOnConflict(async () => {
+    const stored = await notifications(db).doc(id).get();
+    const notice = stored.data();
+    if (notice && !notice.read && test(notice)) {
+      await stored.ref.update(
+        {read: true},
+        {lastUpdateTime: stored.updateTime},
+      );
+    }
+  });
 
 /** Passes over an id that is missing or someone else's. */
 export const markRead = (db: Firestore, userId: string, ids: string[]) =>
   Promise.all(
-    ids.map(id =>
-      retryOnConflict(async () => {
-        const reference = notifications(db).doc(id);
-        const notice = (await reference.get()).data();
-        if (notice?.userId === userId && !notice.read) {
-          await reference.update({read: true});
-        }
-      }),
-    ),
+    ids.map(id => markReadIf(db, id, notice => notice.userId === userId)),
   );
 
 /**
@@ -44,7 +52,9 @@ export async function noticesAbout(
         docs
           .map(notice => notice.data())
           .filter(isUntrue)
-          .map(notice => markRead(db, notice.userId, [notice.id])),
+          .map(untrue =>
+            markReadIf(db, untrue.id, notice => !isNewer(notice, untrue)),
+          ),
       ),
   };
 }

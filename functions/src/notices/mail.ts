@@ -14,7 +14,12 @@ import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
 import {forEachDocument} from '../core/paging';
 import type {Mail} from '../gateways/mail';
-import {notifications, readRecipient} from '../gateways/push';
+import {
+  isNewer,
+  nextMailAt,
+  notifications,
+  readRecipient,
+} from '../gateways/push';
 import {readUpTo} from './messages';
 
 const RETRY_AFTER = 5 * MINUTE;
@@ -76,6 +81,22 @@ async function claim({db, now}: Context, id: string): Promise<Notice | null> {
   return notice;
 }
 
+/** A notice that was renewed since its claim still has an e-mail to come. */
+async function settle({db, now}: Context, claimed: Notice, wasMailed: boolean) {
+  const stored = await notifications(db).doc(claimed.id).get();
+  const notice = stored.data();
+  if (notice) {
+    const record = wasMailed ? {mailedAt: now()} : {};
+    const mailAt = isNewer(notice, claimed)
+      ? nextMailAt({...notice, ...record})
+      : null;
+    await stored.ref.update(
+      {...record, mailAt},
+      {lastUpdateTime: stored.updateTime},
+    );
+  }
+}
+
 /** Mails a notice if that is due. After a failure, the job tries again. */
 export async function mailNotice(context: Context, id: string): Promise<void> {
   const {db, mail, now} = context;
@@ -85,14 +106,14 @@ export async function mailNotice(context: Context, id: string): Promise<void> {
   }
   try {
     const recipient = await readRecipient(db, notice.userId);
-    if (
-      recipient &&
+    const isMailed =
+      recipient !== null &&
       !isOutdated(notice, now()) &&
-      (await deservesMail(context, notice, recipient.preferences))
-    ) {
+      (await deservesMail(context, notice, recipient.preferences));
+    if (isMailed) {
       await mail.send(mailOf(notice, recipient.user));
     }
-    await notifications(db).doc(id).update({mailAt: null});
+    await retryOnConflict(() => settle(context, notice, isMailed));
   } catch (failure) {
     logFailure('mailNotice', failure);
   }

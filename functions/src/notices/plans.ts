@@ -17,13 +17,14 @@ export const announcePlan: Follower = {
     const news = newsOfPlan(plan, (patient ?? plan).timezone, now());
 
     await Promise.all(
-      news.map(({kind, to, startAt}) =>
+      news.map(({kind, to, startAt, repeats}) =>
         push.send({
           userId: plan[`${to}Id`],
           kind,
           params: {planId, startAt},
-          occasion: `${planId}_${startAt}`,
-          createdAt: now(),
+          occasion: repeats?.occasion ?? `${planId}_${startAt}`,
+          createdAt: repeats?.at ?? now(),
+          renews: repeats !== undefined,
         }),
       ),
     );
