@@ -28,7 +28,11 @@ const moveInput = bookingInput.extend({
   to: instantSchema,
 });
 
-export const listNewTimesCall = defineCall<{slots: number[]}>()({
+/** With the server's time, so that a phone with a wrong clock still says which moves give up the refund. */
+export const listNewTimesCall = defineCall<{
+  slots: number[];
+  serverNow: number;
+}>()({
   name: 'listNewTimes',
   roles: ['patient', 'therapist'],
   input: bookingInput,

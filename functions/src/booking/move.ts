@@ -84,6 +84,7 @@ export const listNewTimes = handle(
       slots: hours.listing
         ? newTimesFor(booking, side, hours, context.now())
         : [],
+      serverNow: context.now(),
     };
   },
 );

@@ -36,7 +36,7 @@ export const es = {
       changes:
         'No podrás reservar sesiones ni recibir nuevas sugerencias de terapeutas hasta que vuelvas a darlo.',
       stays:
-        'Tus sesiones ya reservadas siguen en pie. Si no quieres asistir, cancélalas en Sesiones: con 24 horas o más de antelación te devolvemos todo.',
+        'Tus sesiones ya reservadas siguen en pie. Si no quieres asistir, cancélalas en Sesiones, donde cada una indica hasta cuándo es gratis.',
     },
     assistant: {
       name: 'Asistente de IA',
@@ -94,7 +94,7 @@ export const en: typeof es = {
       changes:
         'You won’t be able to book sessions or get new therapist suggestions until you give it again.',
       stays:
-        'Sessions you’ve already booked still stand. If you don’t want to attend, cancel them in Sessions: 24 hours or more ahead, you get a full refund.',
+        'Sessions you’ve already booked still stand. If you don’t want to attend, cancel them in Sessions, where each shows until when that is free.',
     },
     assistant: {
       name: 'AI assistant',
@@ -152,7 +152,7 @@ export const pt: typeof es = {
       changes:
         'Você não poderá reservar sessões nem receber novas sugestões de terapeutas até autorizar de novo.',
       stays:
-        'As sessões já reservadas continuam valendo. Se não quiser participar, cancele em Sessões: com 24 horas ou mais de antecedência, devolvemos tudo.',
+        'As sessões já reservadas continuam valendo. Se não quiser participar, cancele em Sessões, onde cada uma mostra até quando isso é grátis.',
     },
     assistant: {
       name: 'Assistente de IA',

@@ -21,6 +21,7 @@ import {ProfileHeader} from '../../components/ProfileHeader';
 import {Screen} from '../../components/Screen';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
+import {refusalCodeOf} from '../../services/backend';
 import {useAcceptPlanMutation, usePlanQuery} from '../../store/plans';
 import {useSide} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
@@ -38,6 +39,14 @@ import {useRhythm} from './useRhythm';
 function Accept({planId}: {planId: string}) {
   const {t} = useTranslation();
   const [accept, {isLoading}] = useAcceptPlanMutation();
+  const navigation = useNavigation();
+
+  function refused(failure: unknown) {
+    showFailure(failure);
+    if (refusalCodeOf(failure) === 'consentMissing' && navigation.isFocused()) {
+      navigation.navigate('Consents');
+    }
+  }
 
   return (
     <Button
@@ -46,7 +55,7 @@ function Accept({planId}: {planId: string}) {
       onPress={() =>
         accept({planId})
           .unwrap()
-          .then(() => showSuccess(t('plans.accepted')), showFailure)
+          .then(() => showSuccess(t('plans.accepted')), refused)
       }
     />
   );
