@@ -23,6 +23,5 @@ export const devSettings = (
     MAIL_FROM: 'Amaina <hola@amaina.example>',
     // Two browsers on one machine need no relay. `npm run test:relay` names one.
     TURN_URLS: process.env.AMAINA_RELAY ?? 'none',
-    TURN_RELAY_ONLY: String('AMAINA_RELAY' in process.env),
     TURN_SECRET: 'development-only-relay',
   });

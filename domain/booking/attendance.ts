@@ -1,35 +1,33 @@
 import type {Side} from './booking';
 
-/** Who came to a session, by the server's clock. Each instant is written once. */
+export interface TimeInRoom {
+  arrivedAt: number | null;
+  totalMs: number;
+  /** The part that counts towards having kept the appointment. */
+  waitedMs: number;
+}
+
+export interface SessionTimes extends Record<Side, TimeInRoom> {
+  connectedMs: number;
+  /** How long both were in the room, connected or not. */
+  togetherMs: number;
+}
+
+/** What a booking keeps of its check-ins, by the server's clock. It changes at most three times, since each write fires triggers. */
 export interface Attendance {
-  /** Each side's first check-in at or after the start. */
-  patientAt: number | null;
-  therapistAt: number | null;
-  /**
-   * When the patient's room first reported the call connected. The therapist's
-   * report is not taken, because it would let an absent one claim the fee.
-   */
+  /** When the patient's room first reported a connection. */
   connectedAt: number | null;
+  /** Whether the call has lasted long enough to be a session. */
+  met?: boolean;
+  /** Written when the session ends. */
+  times?: SessionTimes;
+  /** Version 1 kept only each side's first check-in from the start on, and `connectedAt`. */
+  patientAt?: number | null;
+  therapistAt?: number | null;
 }
 
-export const NO_ATTENDANCE: Attendance = {
-  patientAt: null,
-  therapistAt: null,
-  connectedAt: null,
-};
+export const NO_ATTENDANCE: Attendance = {connectedAt: null};
 
-/** A booking's attendance after one more check-in. */
-export function withCheckIn(
-  {attendance, startAt}: {attendance: Attendance; startAt: number},
-  {side, connected}: {side: Side; connected: boolean},
-  now: number,
-): Attendance {
-  const next = {...attendance};
-  if (now >= startAt) {
-    next[`${side}At`] ??= now;
-  }
-  if (connected && side === 'patient') {
-    next.connectedAt ??= now;
-  }
-  return next;
-}
+/** In version 1 any connection was a meeting. */
+export const hasMet = ({met, connectedAt}: Attendance): boolean =>
+  met ?? connectedAt !== null;

@@ -1,8 +1,15 @@
 import {MINUTE} from '../time';
+import type {SessionTimes, TimeInRoom} from './attendance';
 import type {Booking, BookingStatus} from './booking';
-import {isExcused} from './proposal';
+import {isExcused, type WithProposal} from './proposal';
 
-export const THERAPIST_GRACE_MINUTES = 15;
+/** Connected for so long in all, the two have had their session. */
+export const MEETING_MINUTES = 10;
+/** Both in the room for so long with no connection, the call has failed. */
+export const FAILED_CALL_MINUTES = 2;
+/** Someone who is there for `WAIT_MINUTES` of the first `GRACE_MINUTES` has kept the appointment. */
+export const WAIT_MINUTES = 10;
+export const GRACE_MINUTES = 15;
 
 /** How a paid session closes. Without a refund, the therapist earns. */
 export interface Outcome {
@@ -10,26 +17,54 @@ export interface Outcome {
   refund: boolean;
 }
 
-type Attended = Pick<Booking, 'attendance' | 'startAt' | 'proposal'>;
+export const OUTCOMES = {
+  notAgreed: {status: 'refunded', refund: true},
+  met: {status: 'completed', refund: false},
+  callFailed: {status: 'refunded', refund: true},
+  patientMissed: {status: 'no_show', refund: false},
+  neverMet: {status: 'refunded', refund: true},
+  bothMissed: {status: 'no_show', refund: true},
+} satisfies Record<string, Outcome>;
 
-export function whoJoined({attendance, startAt}: Attended) {
-  const {patientAt, therapistAt, connectedAt} = attendance;
-  const inTime =
-    therapistAt !== null &&
-    therapistAt <= startAt + THERAPIST_GRACE_MINUTES * MINUTE;
-  return {
-    patient: connectedAt !== null || patientAt !== null,
-    therapist: connectedAt !== null || inTime,
-  };
+export type Verdict = keyof typeof OUTCOMES;
+
+export const isMeeting = ({connectedMs}: SessionTimes): boolean =>
+  connectedMs >= MEETING_MINUTES * MINUTE;
+
+export const waitLeft = ({waitedMs}: TimeInRoom): number =>
+  Math.max(0, WAIT_MINUTES * MINUTE - waitedMs);
+
+/** The first that fits decides. */
+export function verdictOn(booking: WithProposal, times: SessionTimes): Verdict {
+  const {patient, therapist, connectedMs, togetherMs} = times;
+  if (isExcused(booking)) {
+    return 'notAgreed';
+  }
+  if (isMeeting(times)) {
+    return 'met';
+  }
+  if (togetherMs - connectedMs >= FAILED_CALL_MINUTES * MINUTE) {
+    return 'callFailed';
+  }
+  if (waitLeft(therapist) === 0 && waitLeft(patient) > 0) {
+    return 'patientMissed';
+  }
+  return patient.arrivedAt === null ? 'bothMissed' : 'neverMet';
 }
 
-export function outcomeAtEnd(booking: Attended): Outcome {
-  if (isExcused(booking)) {
-    return {status: 'refunded', refund: true};
+/** Why a session that nobody cancelled ended as it did. */
+export function pastVerdict(booking: Booking): Verdict {
+  const {status, startAt, attendance} = booking;
+  if (attendance.times) {
+    return verdictOn(booking, attendance.times);
   }
-  const {patient, therapist} = whoJoined(booking);
-  if (!patient) {
-    return {status: 'no_show', refund: !therapist};
+  // Version 1 ended it, and asked of a therapist only that they came in time.
+  if (status === 'no_show') {
+    const lateBy = (attendance.therapistAt ?? Infinity) - startAt;
+    return lateBy <= GRACE_MINUTES * MINUTE ? 'patientMissed' : 'bothMissed';
   }
-  return {status: therapist ? 'completed' : 'refunded', refund: !therapist};
+  if (status === 'completed') {
+    return 'met';
+  }
+  return isExcused(booking) ? 'notAgreed' : 'neverMet';
 }

@@ -1,4 +1,5 @@
 import {DAY} from '../time';
+import {hasMet} from './attendance';
 import type {Booking} from './booking';
 
 /** A therapist's request to move a session. The new hour is kept for it until `expiresAt`. */
@@ -19,10 +20,8 @@ export function isExcused({proposal, attendance}: WithProposal): boolean {
   if (!proposal) {
     return false;
   }
-  const {connectedAt} = attendance;
-  return (
-    connectedAt === null || (!proposal.withdrawn && connectedAt <= proposal.at)
-  );
+  const cameInCall = (attendance.connectedAt ?? Infinity) <= proposal.at;
+  return !hasMet(attendance) || (cameInCall && !proposal.withdrawn);
 }
 
 /** The proposal that still waits for the patient's answer. */

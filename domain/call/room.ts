@@ -54,10 +54,3 @@ export const issueVideoTokenCall = defineCall<VideoToken>()({
   input: z.strictObject({bookingId: idSchema}),
   hourlyLimit: 120,
 });
-
-export const checkInCall = defineCall()({
-  name: 'checkIn',
-  roles: ['patient', 'therapist'],
-  input: z.strictObject({bookingId: idSchema, connected: z.boolean()}),
-  hourlyLimit: 600,
-});

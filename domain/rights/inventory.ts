@@ -86,6 +86,12 @@ export const INVENTORY = {
   },
   // Never in the therapist's export, though their purge deletes it too.
   reports: {owner: 'patientId', export: true, purge: 'delete'},
+  checkIns: {
+    owner: 'party',
+    export: true,
+    omit: ['discardAt'],
+    purge: 'delete',
+  },
   rooms: {owner: 'party', export: false, purge: 'delete'},
   signals: {parent: 'rooms', export: false, purge: 'withParent'},
 

@@ -166,9 +166,8 @@ test('a call survives a killed app, a poor connection, and a dropped one after m
     await expectBothSee();
     await expect(elena.text(/Quedan 4\d min/)).toBeVisible();
     await expect.poll(attendance).toEqual({
-      patientAt: expect.any(Number),
-      therapistAt: expect.any(Number),
       connectedAt: expect.any(Number),
+      met: false,
     });
   });
 

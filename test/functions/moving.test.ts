@@ -2,9 +2,9 @@ import {weekly} from '../../dev/samples/therapists';
 import {DAY, HOUR, MINUTE} from '../../domain/time';
 import {onBookingEnd} from '../../functions/src/booking/jobs';
 import {listNewTimes, moveBooking} from '../../functions/src/booking/move';
-import {checkIn} from '../../functions/src/call/checkIn';
 import {sendReminders} from '../../functions/src/notices/reminders';
 import {announceBooking} from '../../functions/src/notices/sessions';
+import {MEETING, THERAPISTS_WAIT, attend} from '../support/attending';
 import {continuingIn} from '../support/continuing';
 import {payingIn} from '../support/paying';
 import {START, worldPerTest} from '../support/world';
@@ -23,8 +23,7 @@ beforeEach(async () => {
 });
 
 const free = () => Promise.all([OLD, NEW].map(at => pay.isFree(sara, at)));
-const join = (user, connected) =>
-  world.call(checkIn, user, {bookingId: session.bookingId, connected});
+const visit = stay => attend(world, session.bookingId, stay);
 async function statusAfterJobAt(instant) {
   world.clock.now = instant;
   await onBookingEnd.run(world.context);
@@ -130,9 +129,6 @@ describe('a therapist’s proposal an hour before', () => {
     await care.move(ana, session, NEW);
     expect(await free()).toEqual([true, false]);
     expect(await unreadOf(ana)).toEqual([]);
-
-    world.clock.now = NEW - HOUR;
-    expect(await pay.cancel(ana, session)).toBe(0);
   });
 
   test('can be turned down for a full refund', async () => {
@@ -147,8 +143,7 @@ describe('a therapist’s proposal an hour before', () => {
   });
 
   test('can still be accepted after the old time, with attendance afresh', async () => {
-    world.clock.now = OLD;
-    await join(sara, false);
+    await visit(THERAPISTS_WAIT);
     expect(await statusAfterJobAt(OLD + 5 * HOUR)).toBe('confirmed');
     await care.move(ana, session, NEW);
     await statusAfterJobAt(NEW + HOUR);
@@ -161,8 +156,7 @@ describe('a therapist’s proposal an hour before', () => {
       if (fate === 'withdrawn') {
         await care.withdraw(sara, session);
       }
-      world.clock.now = OLD;
-      await join(sara, false);
+      await visit(THERAPISTS_WAIT);
       expect(await statusAfterJobAt(OLD + DAY)).toBe('refunded');
       expect(await pay.isFree(sara, NEW)).toBe(true);
     },
@@ -178,9 +172,15 @@ describe('a therapist’s proposal an hour before', () => {
     ]);
   });
 
+  test('still stands after a call too short to be the session', async () => {
+    await visit(['patient', 0, 3, 0]);
+    await care.move(ana, session, NEW);
+    await visit(['patient', 0, 8, 0]);
+    expect(await statusAfterJobAt(NEW + HOUR)).toBe('refunded');
+  });
+
   test('counts for nothing if they meet after all', async () => {
-    world.clock.now = OLD + MINUTE;
-    await join(ana, true);
+    await visit(MEETING);
     await expect(pay.cancel(ana, session)).rejects.toThrow('tooLateToCancel');
     await expect(care.move(ana, session, NEW)).rejects.toThrow('tooLateToMove');
     expect(await statusAfterJobAt(OLD + HOUR)).toBe('completed');

@@ -1,10 +1,10 @@
 import {DAY, HOUR, MINUTE} from '../../domain/time';
 import {cancelFutureSessions} from '../../functions/src/booking/cancel';
 import {onBookingEnd} from '../../functions/src/booking/jobs';
-import {checkIn} from '../../functions/src/call/checkIn';
 import {announcePlan} from '../../functions/src/notices/plans';
 import {advancePlans} from '../../functions/src/plans';
 import {proposePlan} from '../../functions/src/plans/proposePlan';
+import {MEETING, attend} from '../support/attending';
 import {continuingIn} from '../support/continuing';
 import {payingIn} from '../support/paying';
 import {START, worldPerTest} from '../support/world';
@@ -177,8 +177,7 @@ test('a paid week moves, is refunded or takes place as any session, and the plan
   expect(await freeWeeks()).toEqual([0, 1, 3]);
 
   for (const {bookingId} of [first, await book(2)]) {
-    world.clock.now = (await pay.booking({bookingId})).startAt;
-    await world.call(checkIn, ana, {bookingId, connected: true});
+    await attend(world, bookingId, MEETING);
     world.clock.now += HOUR;
     await onBookingEnd.run(world.context);
   }

@@ -11,6 +11,7 @@ import {transfersOf} from '../../functions/src/earnings/payouts';
 import {announceBooking} from '../../functions/src/notices/sessions';
 import {isOwedMoney} from '../../functions/src/rights/creditors';
 import {earningsOwed} from '../../functions/src/rights/terms';
+import {MEETING, attend} from '../support/attending';
 import {continuingIn} from '../support/continuing';
 import {BANK_ACCOUNT, payingIn} from '../support/paying';
 import {START, worldPerTest} from '../support/world';
@@ -147,10 +148,7 @@ test('a call that has connected is not cut off, earns nothing, and cannot become
     await pay.book(ana, sara, SLOT + HOUR),
   ];
   for (const session of sessions) {
-    world.clock.now = session.startAt;
-    await world.context.db
-      .doc(`bookings/${session.bookingId}`)
-      .update({'attendance.connectedAt': session.startAt});
+    await attend(world, session.bookingId, MEETING);
     refundOutside(session);
     await hear();
     expect((await pay.booking(session)).status).toBe('confirmed');

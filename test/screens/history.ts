@@ -1,5 +1,5 @@
+import {sampleEnding} from '../../dev/samples/attendance';
 import {sampleKeyOf} from '../../dev/samples/keys';
-import {outcomeAtEnd} from '../../domain/booking/outcome';
 import {seal} from '../../domain/sealing/envelope';
 import {closeSession} from '../../functions/src/booking/closeSession';
 import {dateIn, hourOn} from '../support/practice';
@@ -13,10 +13,7 @@ export const LONG_TEXT =
 export async function heldSession(server, patient, therapist, daysAgo) {
   const at = hourOn(dateIn(-daysAgo), 17);
   const {id} = await server.session(patient, therapist, at);
-  await server.context.db
-    .doc(`bookings/${id}`)
-    .update({attendance: {patientAt: at, therapistAt: at, connectedAt: at}});
-  await closeSession(server.context, id, outcomeAtEnd);
+  await closeSession(server.context, id, () => sampleEnding(at));
   return id;
 }
 

@@ -186,10 +186,12 @@ export const OPERATIONS = {
         ({startAt}) => startAt <= now && now < startAt + HOUR,
       );
       await Promise.allSettled(
-        begun.map(({patient, therapistId, bookingId}) =>
+        begun.map(({patient, therapistId, bookingId, startAt}) =>
           world.call(checkIn, coin ? patient : {id: therapistId}, {
             bookingId,
-            connected: true,
+            visitId: 'visit',
+            connectedMs: now - startAt,
+            present: true,
           }),
         ),
       );

@@ -133,7 +133,7 @@ export const CASES = {
   quoteCancellation: ofSession({}),
   cancelBooking: ofSession({refundMinor: 0}),
   issueVideoToken: ofSession({}),
-  checkIn: ofSession({connected: true}),
+  checkIn: ofSession({visitId: 'visit', connectedMs: 0, present: true}),
   listNewTimes: ofSession({}),
   moveBooking: ofSession(MOVE),
   proposeTime: ofSession(MOVE),

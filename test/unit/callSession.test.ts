@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {UNMEASURED, judgeQuality} from '../../domain/call/quality';
-import {MINUTE} from '../../domain/time';
+import {MINUTE, SECOND} from '../../domain/time';
 import {keepCheckingIn} from '../../src/services/call/checkIns';
 import {LocalMedia} from '../../src/services/call/localMedia';
 import {observable} from '../../src/services/observable';
@@ -88,41 +88,64 @@ describe('check-ins', () => {
   beforeEach(() => jest.useFakeTimers({now: 0}));
   afterEach(() => jest.useRealTimers());
 
-  function openRoom(startAt, checkIn) {
+  function openRoom(checkIn = jest.fn().mockResolvedValue(null)) {
     const meeting = {state: observable({phase: 'waiting'})};
-    keepCheckingIn({meeting, startAt, serverNow: Date.now, checkIn});
-    return meeting;
+    const onOutlook = jest.fn();
+    return {
+      onOutlook,
+      leave: keepCheckingIn({meeting, serverNow: Date.now, checkIn, onOutlook}),
+      sent: field => checkIn.mock.calls.map(([report]) => report[field]),
+      spend(seconds, phase = 'waiting') {
+        meeting.state.set({phase});
+        return jest.advanceTimersByTimeAsync(seconds * SECOND);
+      },
+    };
   }
 
-  test('a room that opened early checks in at the start, and whenever the call connects', async () => {
-    const checkIn = jest.fn().mockResolvedValue(null);
-    const meeting = openRoom(9 * MINUTE, checkIn);
+  test('a room reports its running total each minute, at each change and on leaving, whatever its clock is set to', async () => {
+    const {spend, leave, sent} = openRoom();
+    await spend(70);
+    await spend(90, 'connected');
+    jest.setSystemTime(99 * MINUTE);
+    await spend(20, 'reconnecting');
+    await spend(10, 'connected');
+    leave();
+    await spend(300, 'connected');
 
-    await jest.advanceTimersByTimeAsync(9 * MINUTE - 1);
-    expect(checkIn).not.toHaveBeenCalled();
-    await jest.advanceTimersByTimeAsync(1);
-    for (const phase of [
-      'connecting',
-      'connected',
-      'reconnecting',
-      'connected',
-    ]) {
-      meeting.state.set({phase});
-    }
-    await jest.advanceTimersByTimeAsync(MINUTE);
-
-    expect(checkIn.mock.calls.flat()).toEqual([false, true, true]);
+    expect(sent('connectedMs')).toEqual([0, 0, 1, 60e3, 90e3, 90e3, 100e3]);
+    expect(new Set(sent('visitId')).size).toBe(1);
   });
 
-  test('one that fails is sent until it arrives', async () => {
-    const checkIn = jest
-      .fn()
-      .mockRejectedValueOnce(new Error('offline'))
-      .mockRejectedValueOnce(new Error('offline'))
-      .mockResolvedValue(null);
-    openRoom(0, checkIn);
+  test('the last one is sent until it arrives, and claims no more time', async () => {
+    const checkIn = jest.fn().mockResolvedValue(null);
+    const {spend, leave, sent} = openRoom(checkIn);
+    await spend(30, 'connected');
+    checkIn
+      .mockRejectedValueOnce(new Error())
+      .mockRejectedValueOnce(new Error());
+    leave();
+    await spend(300, 'connected');
 
-    await jest.advanceTimersByTimeAsync(MINUTE);
-    expect(checkIn).toHaveBeenCalledTimes(3);
+    expect(sent('present').slice(2)).toEqual([true, false, false]);
+    expect(sent('connectedMs').slice(2)).toEqual([30e3, 30e3, 30e3]);
+  });
+
+  test('one that hangs does not hold up the next', async () => {
+    const {spend, sent} = openRoom(jest.fn(() => new Promise(() => {})));
+    await spend(120);
+    expect(sent('present')).toHaveLength(3);
+  });
+
+  test('the server is asked again as soon as a wait is up', async () => {
+    const stayUntil = 80 * SECOND;
+    const {spend, onOutlook} = openRoom(
+      jest.fn(async () => ({
+        stayUntil: Date.now() < stayUntil ? stayUntil : null,
+      })),
+    );
+    await spend(79);
+    expect(onOutlook).toHaveBeenLastCalledWith({stayUntil});
+    await spend(2);
+    expect(onOutlook).toHaveBeenLastCalledWith({stayUntil: null});
   });
 });

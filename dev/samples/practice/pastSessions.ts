@@ -1,7 +1,6 @@
 import type {User} from '../../../domain/account/user';
-import {NO_ATTENDANCE} from '../../../domain/booking/attendance';
 import type {Booking} from '../../../domain/booking/booking';
-import {outcomeAtEnd, type Outcome} from '../../../domain/booking/outcome';
+import type {Outcome} from '../../../domain/booking/outcome';
 import {addMonths} from '../../../domain/earnings/ledger';
 import type {CarePlan} from '../../../domain/plans/plan';
 import {DAY, HOUR} from '../../../domain/time';
@@ -18,6 +17,7 @@ import {gatherBatch} from '../../../functions/src/earnings/gatherPayouts';
 import {markPayouts} from '../../../functions/src/earnings/markPayouts';
 import {savePayoutDetails} from '../../../functions/src/earnings/payoutDetails';
 import {readHours} from '../../../functions/src/scheduling/hours';
+import {sampleEnding} from '../attendance';
 import {asOf} from '../clock';
 import {THERAPIST} from './caseload';
 
@@ -37,13 +37,9 @@ type Draft = ReturnType<typeof draftBooking>;
 /** Of every 29 sessions, one is missed, one is cancelled too late, and one is called off by each side. */
 function endingOf(booking: Booking, turn: number) {
   const at = booking.startAt;
-  const attended = (attendance: Booking['attendance']) => ({
-    attendance,
-    ...outcomeAtEnd({...booking, attendance}),
-  });
   switch (turn % 29) {
     case 5:
-      return attended({...NO_ATTENDANCE, therapistAt: at});
+      return sampleEnding(at, {patient: 0, therapist: 15});
     case 11:
       return cancellationBy('patient', booking, at - 3 * HOUR);
     case 18:
@@ -51,7 +47,7 @@ function endingOf(booking: Booking, turn: number) {
     case 26:
       return cancellationBy('therapist', booking, at - DAY);
     default:
-      return attended({patientAt: at, therapistAt: at, connectedAt: at});
+      return sampleEnding(at);
   }
 }
 

@@ -1,10 +1,12 @@
 import {SESSION_MINUTES, endOf} from '../../../domain/booking/booking';
-import {outcomeAtEnd} from '../../../domain/booking/outcome';
 import {openProposal} from '../../../domain/booking/proposal';
+import {areBothThere, outcomeAtEnd} from '../../../domain/call/visits';
 import {MINUTE} from '../../../domain/time';
 import type {Job} from '../core/area';
+import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';
 import {bookings} from './bookings';
+import {readCheckIns, visitsTo} from './checkIns';
 import {closeSession} from './closeSession';
 import {payments} from './payments';
 import {issueReceipt} from './receipts';
@@ -26,6 +28,22 @@ export const sweepPayments: Job = {
   },
 };
 
+/** It waits for the answer to a proposed time, and for a late call that may yet last long enough. */
+async function endByAttendance(context: Context, id: string) {
+  const now = context.now();
+  const log = await readCheckIns(context.db, id);
+  await closeSession(context, id, booking => {
+    const visits = visitsTo(booking, log.data());
+    const outcome = outcomeAtEnd(booking, visits);
+    return booking.status === 'confirmed' &&
+      endOf(booking.startAt) <= now &&
+      !openProposal(booking, now) &&
+      (outcome.attendance.met || !areBothThere(visits, now))
+      ? outcome
+      : null;
+  });
+}
+
 export const onBookingEnd: Job = {
   name: 'onBookingEnd',
   schedule: 'every 2 minutes',
@@ -35,13 +53,6 @@ export const onBookingEnd: Job = {
         .where('status', '==', 'confirmed')
         .where('startAt', '<=', context.now() - SESSION_MINUTES * MINUTE)
         .orderBy('startAt'),
-      ({id}) =>
-        closeSession(context, id, booking =>
-          booking.status === 'confirmed' &&
-          endOf(booking.startAt) <= context.now() &&
-          !openProposal(booking, context.now())
-            ? outcomeAtEnd(booking)
-            : null,
-        ),
+      ({id}) => endByAttendance(context, id),
     ),
 };

@@ -8,7 +8,8 @@ import {readHours} from '../scheduling/hours';
 import {bookings} from './bookings';
 import {writeInterval} from './takeInterval';
 
-export type Closing = Outcome & Pick<Booking, 'cancellation'>;
+export type Closing = Outcome &
+  Partial<Pick<Booking, 'cancellation' | 'attendance'>>;
 
 /** Adds a session's end to the batch that changes its payment: its status, its slot and its plan's hour. */
 export async function writeClosing(
@@ -18,10 +19,14 @@ export async function writeClosing(
   closing: Closing,
 ): Promise<void> {
   const {db, now} = context;
-  const {status, cancellation} = closing;
+  const {status, cancellation, attendance} = closing;
   batch.update(
     bookings(db).doc(booking.id),
-    {status, ...(cancellation && {cancellation})},
+    {
+      status,
+      ...(cancellation && {cancellation}),
+      ...(attendance && {attendance}),
+    },
     {lastUpdateTime},
   );
   const hours = await readHours(db, booking.therapistId);

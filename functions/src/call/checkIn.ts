@@ -1,37 +1,63 @@
-import {isDeepStrictEqual} from 'node:util';
-import {withCheckIn} from '../../../domain/booking/attendance';
-import {canJoin, sideOf} from '../../../domain/booking/booking';
-import {checkInCall} from '../../../domain/call/room';
+import {Timestamp} from 'firebase-admin/firestore';
+import {hasMet} from '../../../domain/booking/attendance';
+import {sideOf} from '../../../domain/booking/booking';
+import {checkInCall} from '../../../domain/call/checkIn';
+import {outlookFor} from '../../../domain/call/outlook';
+import {roomRefusal} from '../../../domain/call/room';
+import {tally, withCheckIn} from '../../../domain/call/visits';
 import {Refusal} from '../../../domain/refusal';
+import {DAY} from '../../../domain/time';
 import {bookings} from '../booking/bookings';
+import {readCheckIns, visitsTo} from '../booking/checkIns';
 import {retryOnConflict} from '../core/conflicts';
 import {handle} from '../core/endpoint';
+import {readDocument} from '../core/readDocument';
 
-/** A check-in outside the session's window is accepted and counts for nothing. */
+const KEPT_FOR = 30 * DAY;
+
+/** A check-in to a room that is not open is accepted and counts for nothing. */
 export const checkIn = handle(
   checkInCall,
-  ({db, now}, caller, {bookingId, connected}) => {
-    const reference = bookings(db).doc(bookingId);
+  ({db, now}, caller, {bookingId, ...report}) => {
     const arrivedAt = now();
 
     return retryOnConflict(async () => {
-      const stored = await reference.get();
-      const booking = stored.data();
+      const [session, log] = await Promise.all([
+        readDocument(bookings(db).doc(bookingId)),
+        readCheckIns(db, bookingId),
+      ]);
+      const booking = session.data();
       const side = booking && sideOf(booking, caller.id);
       if (!booking || !side) {
         throw new Refusal('notFound');
       }
-      const attendance = withCheckIn(booking, {side, connected}, arrivedAt);
-      if (
-        canJoin(booking, arrivedAt) &&
-        !isDeepStrictEqual(attendance, {...booking.attendance})
-      ) {
-        await reference.update(
-          {attendance},
-          {lastUpdateTime: stored.updateTime},
-        );
+      if (roomRefusal(booking, arrivedAt)) {
+        return null;
       }
-      return null;
+
+      const {patientId, therapistId, roomName, startAt} = booking;
+      const visits = withCheckIn(
+        booking,
+        visitsTo(booking, log.data()),
+        {...report, side},
+        arrivedAt,
+      );
+      const discardAt = Timestamp.fromMillis(startAt + KEPT_FOR);
+      const record = {patientId, therapistId, roomName, visits, discardAt};
+      const batch = log.exists
+        ? db.batch().update(log.ref, record, {lastUpdateTime: log.updateTime})
+        : db.batch().create(log.ref, record);
+
+      const {attendance} = tally(booking, visits);
+      if (
+        attendance.connectedAt !== booking.attendance.connectedAt ||
+        hasMet(attendance) !== hasMet(booking.attendance)
+      ) {
+        const asRead = {lastUpdateTime: session.updateTime};
+        batch.update(session.ref, {attendance}, asRead);
+      }
+      await batch.commit();
+      return outlookFor(side, booking, visits, arrivedAt);
     });
   },
 );

@@ -10,6 +10,6 @@ export const turnSettings = {
       z.array(z.string().regex(/^turns?:[^\s/?]+(\?transport=(udp|tcp))?$/)),
     ),
   TURN_SECRET: z.string().min(16),
-  /** Sends every call through the relay, so that neither person learns the other's IP address. */
-  TURN_RELAY_ONLY: z.stringbool().default(false),
+  /** Where there is a relay, sends every call through it, so that neither person learns the other's IP address. */
+  TURN_RELAY_ONLY: z.stringbool().default(true),
 };

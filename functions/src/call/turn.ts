@@ -8,12 +8,15 @@ export function iceSettings(
   {TURN_URLS: urls, TURN_SECRET, TURN_RELAY_ONLY}: Settings,
   expiresAt: number,
 ): IceSettings {
+  if (urls.length === 0) {
+    return {iceServers: [], iceTransportPolicy: 'all'};
+  }
   const username = `${Math.ceil(expiresAt / SECOND)}:${randomUUID()}`;
   const credential = createHmac('sha1', TURN_SECRET)
     .update(username)
     .digest('base64');
   return {
-    iceServers: urls.length > 0 ? [{urls, username, credential}] : [],
+    iceServers: [{urls, username, credential}],
     iceTransportPolicy: TURN_RELAY_ONLY ? 'relay' : 'all',
   };
 }

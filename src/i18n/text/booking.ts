@@ -43,15 +43,16 @@ export const es = {
   endings: {
     youCancelled: 'Cancelaste esta sesión el {{date}}.',
     theyCancelled: '{{name}} canceló esta sesión el {{date}}.',
-    nobodyCame: 'Nadie entró a tiempo a esta sesión, así que se reembolsa.',
-    theyWereLate:
-      '{{name}} no llegó a tiempo. Lo sentimos: te devolvemos todo.',
-    youWereLate:
-      'No entraste en los primeros {{minutes}} minutos y la llamada no conectó, así que se reembolsa.',
+    bothMissed:
+      'Nadie esperó lo suficiente en esta sesión, así que se reembolsa.',
+    neverMet:
+      'No llegaron a hablar {{minutes}} minutos, así que la sesión se reembolsa por completo.',
+    callFailed:
+      'La llamada no conectó o no se mantuvo, así que la sesión se reembolsa por completo.',
     youMissed:
-      'No entraste a esta sesión. {{name}} sí estuvo, así que se cobró.',
+      'Faltaste a esta sesión o no te quedaste. {{name}} sí estuvo, así que se cobró.',
     theyMissed:
-      '{{name}} no entró. Tú sí estuviste, así que la sesión se cobró.',
+      '{{name}} faltó o no se quedó. Tú sí estuviste, así que la sesión se cobró.',
     paymentReturned:
       'Esta sesión se canceló el {{date}} porque se revirtió su pago.',
     notAgreed: 'No se acordó una nueva hora, así que se reembolsa.',
@@ -122,15 +123,16 @@ export const en: typeof es = {
   endings: {
     youCancelled: 'You cancelled this session on {{date}}.',
     theyCancelled: '{{name}} cancelled this session on {{date}}.',
-    nobodyCame: 'Nobody joined this session in time, so it is refunded.',
-    theyWereLate:
-      '{{name}} didn’t arrive in time. We’re sorry: you get a full refund.',
-    youWereLate:
-      'You didn’t join in the first {{minutes}} minutes and the call never connected, so it is refunded.',
+    bothMissed:
+      'Nobody waited long enough for this session, so it is refunded.',
+    neverMet:
+      'You two didn’t get {{minutes}} minutes together, so the session is refunded in full.',
+    callFailed:
+      'The call didn’t connect or didn’t hold, so the session is refunded in full.',
     youMissed:
-      'You didn’t join this session. {{name}} was there, so it was charged.',
+      'You missed this session or didn’t stay. {{name}} was there, so it was charged.',
     theyMissed:
-      '{{name}} didn’t join. You were there, so the session was charged.',
+      '{{name}} missed it or didn’t stay. You were there, so the session was charged.',
     paymentReturned:
       'This session was cancelled on {{date}} because its payment was reversed.',
     notAgreed: 'No new time was agreed, so it is refunded.',
@@ -201,15 +203,16 @@ export const pt: typeof es = {
   endings: {
     youCancelled: 'Você cancelou esta sessão ({{date}}).',
     theyCancelled: '{{name}} cancelou esta sessão ({{date}}).',
-    nobodyCame: 'Ninguém entrou a tempo nesta sessão, então ela é reembolsada.',
-    theyWereLate:
-      '{{name}} não chegou a tempo. Sentimos muito: vamos devolver tudo.',
-    youWereLate:
-      'Você não entrou nos primeiros {{minutes}} minutos e a chamada não conectou, então ela é reembolsada.',
+    bothMissed:
+      'Ninguém esperou o suficiente nesta sessão, então ela é reembolsada.',
+    neverMet:
+      'Vocês não chegaram a conversar por {{minutes}} minutos, então a sessão é reembolsada por inteiro.',
+    callFailed:
+      'A chamada não conectou ou não se manteve, então a sessão é reembolsada por inteiro.',
     youMissed:
-      'Você não entrou nesta sessão. {{name}} esteve lá, então ela foi cobrada.',
+      'Você faltou a esta sessão ou não ficou. {{name}} esteve lá, então ela foi cobrada.',
     theyMissed:
-      '{{name}} não entrou. Você esteve lá, então a sessão foi cobrada.',
+      '{{name}} faltou ou não ficou. Você esteve lá, então a sessão foi cobrada.',
     paymentReturned:
       'Esta sessão foi cancelada porque o pagamento foi revertido ({{date}}).',
     notAgreed: 'Não foi combinado um novo horário, então ela é reembolsada.',

@@ -1,5 +1,6 @@
 export * as account from './account';
 export * as assistant from './assistant';
+export * as attendance from './attendance';
 export * as booking from './booking';
 export * as calendar from './calendar';
 export * as call from './call';

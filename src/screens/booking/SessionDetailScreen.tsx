@@ -23,6 +23,7 @@ import {SessionShare} from '../earnings/SessionShare';
 import {BookAgain} from '../moving/BookAgain';
 import {ProposalCard} from '../moving/ProposalCard';
 import {Receipt} from '../payments/Receipt';
+import {SessionAttendance} from './SessionAttendance';
 import {SessionChanges} from './SessionChanges';
 import {SessionEnding} from './SessionEnding';
 import {SessionFacts} from './SessionFacts';
@@ -93,6 +94,7 @@ export function SessionDetailScreen({
                 </Text>
               )}
             </Card>
+            <SessionAttendance booking={booking} />
             {moneyFirst && money}
             <SessionChanges booking={booking} side={side} now={now} />
             {side === 'patient' && <BookAgain after={booking} now={now} />}

@@ -4,11 +4,7 @@ import {
   type Booking,
   type Side,
 } from '../../../domain/booking/booking';
-import {
-  THERAPIST_GRACE_MINUTES,
-  whoJoined,
-} from '../../../domain/booking/outcome';
-import {isExcused} from '../../../domain/booking/proposal';
+import {MEETING_MINUTES, pastVerdict} from '../../../domain/booking/outcome';
 import {Banner} from '../../components/Banner';
 import {useFormat} from '../../utils/useFormat';
 
@@ -19,35 +15,28 @@ function endingOf(booking: Booking, side: Side) {
   if (booking.cancellation) {
     return booking.cancellation.by === side ? 'youCancelled' : 'theyCancelled';
   }
-  if (isExcused(booking)) {
-    return 'notAgreed';
+  const verdict = pastVerdict(booking);
+  if (verdict === 'patientMissed') {
+    return side === 'patient' ? 'youMissed' : 'theyMissed';
   }
-  const {patient, therapist} = whoJoined(booking);
-  if (!patient && !therapist) {
-    return 'nobodyCame';
-  }
-  if (patient) {
-    return side === 'patient' ? 'theyWereLate' : 'youWereLate';
-  }
-  return side === 'patient' ? 'youMissed' : 'theyMissed';
+  return verdict === 'met' ? null : verdict;
 }
 
 /** Why a session did not take place. */
 export function SessionEnding({booking, side}: {booking: Booking; side: Side}) {
   const {t} = useTranslation();
   const format = useFormat();
+  const ending =
+    !['held', 'confirmed'].includes(booking.status) && endingOf(booking, side);
 
-  if (!['cancelled', 'refunded', 'no_show'].includes(booking.status)) {
-    return null;
-  }
-  return (
+  return ending ? (
     <Banner
       tone="neutral"
-      text={t(`booking.endings.${endingOf(booking, side)}`, {
+      text={t(`booking.endings.${ending}`, {
         name: otherParty(booking, booking[`${side}Id`]).name,
         date: format.date(booking.cancellation?.at ?? booking.startAt, 'long'),
-        minutes: THERAPIST_GRACE_MINUTES,
+        minutes: MEETING_MINUTES,
       })}
     />
-  );
+  ) : null;
 }

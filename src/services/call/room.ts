@@ -1,11 +1,9 @@
 import {otherParty, type Booking} from '../../../domain/booking/booking';
-import {
-  checkInCall,
-  issueVideoTokenCall,
-  type VideoToken,
-} from '../../../domain/call/room';
+import {checkInCall, type Outlook} from '../../../domain/call/checkIn';
+import {issueVideoTokenCall, type VideoToken} from '../../../domain/call/room';
 import {MINUTE} from '../../../domain/time';
 import {callServer, currentUserId} from '../backend';
+import {observable} from '../observable';
 import type {Services} from '../services';
 import {keepCheckingIn} from './checkIns';
 import type {LocalMedia} from './localMedia';
@@ -45,6 +43,7 @@ interface StayOptions {
 export interface Stay {
   admission: Admission;
   state: Meeting['state'];
+  outlook: ReturnType<typeof observable<Outlook | null>>;
   canEnter(): boolean;
   /** Entering again does nothing. */
   enter(): void;
@@ -74,12 +73,14 @@ export function prepareStay(
       }),
     onInterrupted,
   });
+  const outlook = observable<Outlook | null>(null);
   const stops: (() => void)[] = [];
   let atTheDoor = true;
 
   return {
     admission,
     state: meeting.state,
+    outlook,
     canEnter: () => isFresh(admission) && !meeting.isOver,
     enter() {
       if (atTheDoor) {
@@ -88,13 +89,13 @@ export function prepareStay(
         stops.push(
           keepCheckingIn({
             meeting,
-            startAt: booking.startAt,
             serverNow: () => Date.now() + clockOffset,
-            checkIn: connected =>
+            checkIn: report =>
               callServer(backend, checkInCall, {
                 bookingId: booking.id,
-                connected,
+                ...report,
               }),
+            onOutlook: outlook.set,
           }),
           callDevice.enterCallMode(notice),
         );
