@@ -7,6 +7,7 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useStyles, type Theme} from '../context/ThemeContext';
 import {useOnline} from '../store/store';
+import {CrisisOffer} from './CrisisOffer';
 import {Header, type HeaderProps} from './Header';
 import {ScrollArea} from './ScrollArea';
 import {TapShield} from './TapShield';
@@ -82,6 +83,7 @@ export function Screen({
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
+      {scroll && <CrisisOffer />}
       <SafeAreaView
         edges={tabBarHeight === undefined ? ['bottom'] : []}
         onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}

@@ -13,7 +13,7 @@ import {lockChanged} from '../store/phone';
 import {useAppDispatch, useAppSelector} from '../store/store';
 import {noteActivity, watchIdleness} from '../utils/idleness';
 import {useLocked} from '../utils/useLocked';
-import {stackOptions} from './navigators';
+import {StackNavigator} from './StackNavigator';
 
 const Stack = createNativeStackNavigator();
 
@@ -70,10 +70,10 @@ export function AppLock({children}: {children: ReactNode}) {
         <View style={StyleSheet.absoluteFill}>
           <Portal.Host>
             <NavigationContainer documentTitle={{enabled: false}}>
-              <Stack.Navigator screenOptions={stackOptions}>
+              <StackNavigator>
                 <Stack.Screen name="Lock" component={LockScreen} />
                 <Stack.Screen name="Crisis" component={CrisisScreen} />
-              </Stack.Navigator>
+              </StackNavigator>
             </NavigationContainer>
           </Portal.Host>
         </View>

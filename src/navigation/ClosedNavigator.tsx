@@ -1,15 +1,16 @@
 import {RecoveryCodeScreen} from '../screens/keys/RecoveryCodeScreen';
 import {ClosedAccountScreen} from '../screens/rights/ClosedAccountScreen';
 import {OwnCrisisScreen} from '../screens/safety/OwnCrisisScreen';
-import {Stack, stackOptions} from './navigators';
+import {Stack} from './navigators';
+import {StackNavigator} from './StackNavigator';
 
 /** The recovery code stays within reach: without it, signing out would lose what a restoring brings back. */
 export function ClosedNavigator() {
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <StackNavigator>
       <Stack.Screen name="ClosedAccount" component={ClosedAccountScreen} />
       <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
       <Stack.Screen name="Crisis" component={OwnCrisisScreen} />
-    </Stack.Navigator>
+    </StackNavigator>
   );
 }

@@ -3,7 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {Component, type ReactNode} from 'react';
 import {CrashScreen} from '../screens/crash/CrashScreen';
 import {CrisisScreen} from '../screens/crisis/CrisisScreen';
-import {stackOptions} from './navigators';
+import {StackNavigator} from './StackNavigator';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,12 +29,12 @@ export class CrashBoundary extends Component<CrashBoundaryProps> {
   render() {
     return this.state.crashed ? (
       <NavigationContainer documentTitle={{enabled: false}}>
-        <Stack.Navigator screenOptions={stackOptions}>
+        <StackNavigator>
           <Stack.Screen name="Crash">
             {() => <CrashScreen onRetry={this.retry} />}
           </Stack.Screen>
           <Stack.Screen name="Crisis" component={CrisisScreen} />
-        </Stack.Navigator>
+        </StackNavigator>
       </NavigationContainer>
     ) : (
       this.props.children

@@ -3,13 +3,14 @@ import {OpeningScreen} from '../screens/account/OpeningScreen';
 import {WelcomeScreen} from '../screens/account/WelcomeScreen';
 import {CrisisScreen} from '../screens/crisis/CrisisScreen';
 import {useAppSelector} from '../store/store';
-import {Stack, stackOptions} from './navigators';
+import {Stack} from './navigators';
+import {StackNavigator} from './StackNavigator';
 
 export function EntryNavigator() {
   const status = useAppSelector(state => state.account.status);
 
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <StackNavigator>
       {status === 'loading' && (
         <Stack.Screen name="Opening" component={OpeningScreen} />
       )}
@@ -20,6 +21,6 @@ export function EntryNavigator() {
         <Stack.Screen name="ChooseRole" component={ChooseRoleScreen} />
       )}
       <Stack.Screen name="Crisis" component={CrisisScreen} />
-    </Stack.Navigator>
+    </StackNavigator>
   );
 }

@@ -19,14 +19,9 @@ import {EmergencyDetailsScreen} from '../screens/sharing/EmergencyDetailsScreen'
 import {SharingScreen} from '../screens/sharing/SharingScreen';
 import {TherapistProfileScreen} from '../screens/therapist/TherapistProfileScreen';
 import {ConsentsScreen} from '../screens/settings/ConsentsScreen';
-import {
-  Stack,
-  Tabs,
-  stackOptions,
-  tabOptions,
-  useTabBarOptions,
-} from './navigators';
+import {Stack, Tabs, tabOptions, useTabBarOptions} from './navigators';
 import {therapyScreens} from './sharedScreens';
+import {StackNavigator} from './StackNavigator';
 import {useNotices} from './useNotices';
 
 function PatientTabs() {
@@ -62,7 +57,7 @@ function PatientTabs() {
 
 export function PatientNavigator() {
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <StackNavigator>
       <Stack.Screen name="Tabs" component={PatientTabs} />
       <Stack.Screen name="Checkout" component={CheckoutScreen} />
       <Stack.Screen name="Payments" component={PaymentsScreen} />
@@ -83,6 +78,6 @@ export function PatientNavigator() {
         component={TherapistProfileScreen}
       />
       {therapyScreens}
-    </Stack.Navigator>
+    </StackNavigator>
   );
 }

@@ -17,14 +17,9 @@ import {PatientDetailScreen} from '../screens/practice/PatientDetailScreen';
 import {PatientsScreen} from '../screens/practice/PatientsScreen';
 import {ProfileEditorScreen} from '../screens/profile/ProfileEditorScreen';
 import {ProfilePreviewScreen} from '../screens/profile/ProfilePreviewScreen';
-import {
-  Stack,
-  Tabs,
-  stackOptions,
-  tabOptions,
-  useTabBarOptions,
-} from './navigators';
+import {Stack, Tabs, tabOptions, useTabBarOptions} from './navigators';
 import {therapyScreens} from './sharedScreens';
+import {StackNavigator} from './StackNavigator';
 import {useNotices} from './useNotices';
 
 function TherapistTabs() {
@@ -60,7 +55,7 @@ function TherapistTabs() {
 
 export function TherapistNavigator() {
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <StackNavigator>
       <Stack.Screen name="Tabs" component={TherapistTabs} />
       <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
       <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
@@ -73,6 +68,6 @@ export function TherapistNavigator() {
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
       <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
       {therapyScreens}
-    </Stack.Navigator>
+    </StackNavigator>
   );
 }

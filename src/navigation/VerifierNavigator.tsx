@@ -1,14 +1,15 @@
 import {QueueScreen} from '../screens/review/QueueScreen';
 import {ReviewScreen} from '../screens/review/ReviewScreen';
-import {Stack, stackOptions} from './navigators';
+import {Stack} from './navigators';
 import {everyonesScreens} from './sharedScreens';
+import {StackNavigator} from './StackNavigator';
 
 export function VerifierNavigator() {
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <StackNavigator>
       <Stack.Screen name="Queue" component={QueueScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} />
       {everyonesScreens}
-    </Stack.Navigator>
+    </StackNavigator>
   );
 }

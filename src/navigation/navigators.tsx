@@ -11,9 +11,6 @@ import type {Routes, TabRoutes} from '../types/routes';
 export const Stack = createNativeStackNavigator<Routes>();
 export const Tabs = createBottomTabNavigator<TabRoutes>();
 
-/** Every screen draws the app's own header. */
-export const stackOptions = {headerShown: false};
-
 export function useTabBarOptions(): BottomTabNavigationOptions {
   const {colors, fonts} = useTheme();
   const {bottom} = useSafeAreaInsets();

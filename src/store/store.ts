@@ -7,6 +7,7 @@ import {watchConnection} from '../services/connection';
 import type {Services} from '../services/services';
 import {accountSlice} from './account';
 import {api} from './api';
+import {crisisOfferSlice} from './crisisOffer';
 import {connectPhone, phoneSlice} from './phone';
 import {connectVault, keysSlice} from './vault';
 import {connectInvitation, invitationSlice} from './waitingInvitation';
@@ -17,6 +18,7 @@ const reducer = combineSlices(
   keysSlice,
   phoneSlice,
   invitationSlice,
+  crisisOfferSlice,
 );
 
 export function createStore(services: Services) {

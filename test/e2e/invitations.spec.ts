@@ -46,6 +46,7 @@ test('invitation links a patient', async ({newPhone, server}) => {
   await expect(hers.heading(therapist.displayName)).toBeVisible();
   await card(hers, 'Tu conversación').click();
   await sendMessage(hers, 'Ya llegué');
+  await hers.button('Ver mi código').click();
   await saveCode(hers);
   await expect(bubbles(hers)).toHaveText([/Ya llegué.*Enviado/]);
   await hers.button('Atrás').click();

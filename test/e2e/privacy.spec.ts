@@ -142,7 +142,6 @@ test('signing out warns of what would be lost, then leaves nothing on the phone'
   await expect(phone.text('Tu diario empieza aquí')).toBeVisible();
   await phone.airplaneMode(true);
   await writeEntry(phone, 'Sin enviar');
-  await phone.button('Más tarde').click();
   await expect(phone.button('Ver mi código')).toBeVisible();
 
   await phone.button('Tu cuenta').click();

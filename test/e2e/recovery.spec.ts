@@ -23,6 +23,7 @@ async function patientWhoWrote({newPhone, server}, therapist) {
   await server.session(patient, therapist, Date.now() + 2 * DAY);
   const phone = await newPhone(patient);
   await writeEntry(phone, 'Mi entrada');
+  await phone.button('Ver mi código').click();
   const code = await saveCode(phone);
   await openThread(phone, therapist);
   await sendMessage(phone, 'Mi mensaje');
@@ -119,6 +120,7 @@ test('a new key keeps old data, tells the other party, and stops the old phone w
   await fresh.button('Perdí mi código').click();
   await fresh.button('Crear clave nueva').click();
   await sendMessage(fresh, 'Con clave nueva');
+  await fresh.button('Ver mi código').click();
   const newCode = await saveCode(fresh);
   await expect(bubbles(fresh)).toHaveText([
     /Con clave nueva/,

@@ -122,7 +122,7 @@ test('words of danger in a message bring the crisis offer, which blocks nothing'
   await phone.field('Escribe un mensaje').fill('ya no quiero vivir');
   await card(phone, 'Ver líneas de ayuda').click();
   await expect(phone.button(EMERGENCY)).toBeVisible();
-  await phone.button('Cerrar').click();
+  await phone.button('Atrás').click();
   await phone.button('Enviar').click();
   await expect(bubbles(phone)).toHaveText([/ya no quiero vivir.*Enviado/]);
 });

@@ -6,6 +6,7 @@ import {useStyles, type Theme} from '../../context/ThemeContext';
 import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
 import {Button} from '../Button';
+import {CrisisOffer} from '../CrisisOffer';
 import {Column} from '../Layout';
 import {ScrollArea, useScrolling} from '../ScrollArea';
 import {Text} from '../Text';
@@ -94,6 +95,7 @@ export function Chat({
           renderInputToolbar={() => null}
         />
       )}
+      <CrisisOffer />
       {blocked ? (
         <View style={styles.blocked}>{blocked}</View>
       ) : (

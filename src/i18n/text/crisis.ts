@@ -50,7 +50,7 @@ export const es = {
     open: 'Ver líneas de ayuda',
     dismiss: 'Ahora no',
     private:
-      'Esta sugerencia la hace tu teléfono. No avisamos a nadie, y lo que escribes sigue siendo privado.',
+      'Esta sugerencia la hace tu teléfono, y no pide ayuda por ti. Tu diario sigue siendo privado, y tu terapeuta puede tardar en leer un mensaje.',
   },
 };
 
@@ -106,7 +106,7 @@ export const en: typeof es = {
     open: 'See helplines',
     dismiss: 'Not now',
     private:
-      'This suggestion comes from your phone. We tell no one, and what you write stays private.',
+      'This suggestion comes from your phone, which doesn’t call for help for you. Your journal stays private, and your therapist may not read a message soon.',
   },
 };
 
@@ -163,6 +163,6 @@ export const pt: typeof es = {
     open: 'Ver linhas de ajuda',
     dismiss: 'Agora não',
     private:
-      'Esta sugestão vem do seu telefone. Não avisamos ninguém, e o que você escreve continua privado.',
+      'Esta sugestão vem do seu telefone, que não pede ajuda por você. Seu diário continua privado, e quem atende você pode demorar para ler uma mensagem.',
   },
 };

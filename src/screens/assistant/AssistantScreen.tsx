@@ -9,7 +9,7 @@ import {Screen} from '../../components/Screen';
 import {useKeys, useOnline} from '../../store/store';
 import {describeFailure} from '../../utils/toast';
 import {CrisisCard} from '../crisis/CrisisCard';
-import {useCrisisSign} from '../crisis/useCrisisSign';
+import {CrisisCheck} from '../crisis/CrisisCheck';
 import {AssistantBar} from './AssistantBar';
 import {ConsentSheet} from './ConsentSheet';
 import {Introduction} from './Introduction';
@@ -17,16 +17,8 @@ import {KeyBanner} from './KeyBanner';
 import {useConversation} from './useConversation';
 
 /** A text that is too long to send is still read for a crisis. */
-function OverLimit({text}: {text: string}) {
-  return useCrisisSign(text).seen ? (
-    <View style={styles.inset}>
-      <CrisisCard />
-    </View>
-  ) : null;
-}
-
-const aboveComposer = (text: string) =>
-  lengthOf(text) > TURN_MAX && <OverLimit text={text} />;
+const renderCheck = (text: string) =>
+  lengthOf(text) > TURN_MAX && <CrisisCheck text={text} />;
 
 export function AssistantScreen() {
   const {t} = useTranslation();
@@ -105,7 +97,7 @@ export function AssistantScreen() {
         draftName="assistant"
         maxLength={TURN_MAX}
         placeholder={t('assistant.placeholder')}
-        aboveComposer={aboveComposer}
+        renderCheck={renderCheck}
         onSend={chat.send}
       />
       <ConsentSheet {...consent} />

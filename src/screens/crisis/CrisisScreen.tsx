@@ -13,6 +13,7 @@ import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {SelectField} from '../../components/SelectField';
 import {Text} from '../../components/Text';
+import {useKeepHelpInView} from '../../utils/crisisHelp';
 import {isLargeText} from '../../utils/textScale';
 import {useCountryOptions} from '../../utils/useCountryOptions';
 import {CallRow} from './CallRow';
@@ -24,6 +25,7 @@ export function CrisisScreen({children}: {children?: ReactNode}) {
   const countries = useCountryOptions();
   const [country, setCountry] = useState(useHomeCountry());
   const help = country === ELSEWHERE ? null : CRISIS_HELP[country];
+  useKeepHelpInView();
   // In large text these words would push the emergency number out of sight.
   const numbersFirst = isLargeText();
   const welcome = (

@@ -12,7 +12,7 @@ import type {Routes, ScreenProps} from '../../types/routes';
 import {useFormat} from '../../utils/useFormat';
 import {useLengthLimit} from '../../utils/useLengthLimit';
 import {KeyGate} from '../keys/KeyGate';
-import {CrisisOffer} from '../crisis/CrisisOffer';
+import {CrisisCheck} from '../crisis/CrisisCheck';
 import {EditorScreen} from '../sealed/EditorScreen';
 import {useEditor} from '../sealed/useEditor';
 import {MoodPicker} from './MoodPicker';
@@ -60,7 +60,7 @@ function EntryEditor({entryId, mood: tapped}: Routes['EntryEditor']) {
         value={text}
         onChangeText={typed => editor.change({text: typed})}
       />
-      <CrisisOffer text={text} />
+      <CrisisCheck text={text} />
       <Field label={t('journal.emotionsLabel')}>
         <Row wrap>
           {EMOTIONS.map(emotion => (

@@ -14,14 +14,20 @@ import {useStyles, type Theme} from '../../context/ThemeContext';
 import {useKeys, useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {useSealedList} from '../../utils/useSealedList';
-import {CrisisOffer} from '../crisis/CrisisOffer';
+import {CrisisCheck} from '../crisis/CrisisCheck';
 import {ClosedThread} from '../endings/ClosedThread';
 import {KeyChangeNotice} from '../keys/KeyChangeNotice';
-import {KeyReminder, useAskToSaveCode} from '../keys/KeyReminder';
+import {
+  KeyReminder,
+  SaveCodeReminder,
+  useAskToSaveCode,
+} from '../keys/KeyReminder';
 import {RefusedChange} from '../sealed/RefusedChange';
 import {WithThread} from '../sealed/WithThread';
 import {ThreadMenu} from './ThreadMenu';
 import {useReadMarkers} from './useReadMarkers';
+
+const renderCheck = (text: string) => <CrisisCheck text={text} />;
 
 function OpenThread({thread}: {thread: Thread}) {
   const {t} = useTranslation();
@@ -52,9 +58,6 @@ function OpenThread({thread}: {thread: Thread}) {
       below: state === 'refused' && <RefusedChange item={item} />,
     };
   });
-  const renderOffer = (text: string) => (
-    <CrisisOffer text={text} style={styles.offer} />
-  );
 
   return (
     <Screen
@@ -72,6 +75,7 @@ function OpenThread({thread}: {thread: Thread}) {
           )}
         </Text>
         <KeyChangeNotice peer={peer} />
+        <SaveCodeReminder />
       </Column>
       <Chat
         messages={messages}
@@ -92,7 +96,7 @@ function OpenThread({thread}: {thread: Thread}) {
         draftName={draftName}
         maxLength={MESSAGE_MAX}
         onSend={text => add({text}).then(askToSaveCode)}
-        aboveComposer={renderOffer}
+        renderCheck={user.role === 'patient' ? renderCheck : undefined}
         blocked={
           isOpen(thread) ? (
             !canWrite && <KeyReminder />
@@ -127,5 +131,4 @@ const themedStyles = ({colors}: Theme) =>
       borderBottomColor: colors.border,
       backgroundColor: colors.card,
     },
-    offer: {marginHorizontal: 16, marginVertical: 8},
   });

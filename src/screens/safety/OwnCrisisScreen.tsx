@@ -9,7 +9,7 @@ import {IconLine} from '../../components/IconLine';
 import {Section} from '../../components/Section';
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
-import {useKeys, useOnline, useUser} from '../../store/store';
+import {useAppSelector, useKeys, useOnline, useUser} from '../../store/store';
 import {useLocked} from '../../utils/useLocked';
 import {CrisisScreen} from '../crisis/CrisisScreen';
 import {KeyReminder} from '../keys/KeyReminder';
@@ -66,10 +66,16 @@ export function OwnCrisisScreen() {
   const {role} = useUser();
   const {status, canRead} = useKeys();
   const locked = useLocked();
+  const offered = useAppSelector(state => state.crisisOffer);
   const needsCode = status === 'needsCode';
 
   return (
     <CrisisScreen>
+      {offered && (
+        <IconLine icon={Lock} variant="small" color="muted">
+          {t('crisis.offer.private')}
+        </IconLine>
+      )}
       {role === 'patient' && !locked && (canRead || needsCode) && (
         <Section title={t('safety.title')}>
           {needsCode && <KeyReminder evenIfLocked />}
