@@ -34,6 +34,8 @@ export const INVENTORY = {
   users: {owner: 'id', export: true, purge: 'delete'},
   consents: {owner: 'id', export: true, purge: 'keep'},
   publicKeys: {owner: 'id', export: true, purge: 'keep'},
+  carriedKeys: {owner: 'id', export: false, purge: 'delete'},
+  purgedAccounts: {owner: 'id', export: false, purge: 'keep'},
   notifications: {owner: 'userId', export: true, purge: 'delete'},
   noticePreferences: {owner: 'id', export: true, purge: 'delete'},
   auditLog: {

@@ -32,4 +32,5 @@ export * as safety from './safety';
 export * as sessions from './sessions';
 export * as settings from './settings';
 export * as sharing from './sharing';
+export * as signOut from './signOut';
 export * as terms from './terms';
