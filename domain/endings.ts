@@ -1,11 +1,14 @@
 import {z} from 'zod';
 import {idSchema} from './id';
 import {defineCall} from './serverCall';
+import type {Thread} from './thread';
+import {DAY} from './time';
 
 const onPatient = (name: string) =>
   defineCall()({
     name,
     roles: ['therapist'],
+    whileSuspended: true,
     input: z.strictObject({patientId: idSchema}),
     hourlyLimit: 300,
   });
@@ -23,3 +26,15 @@ const onThread = (name: string) =>
 
 export const closeThreadCall = onThread('closeThread');
 export const reopenThreadCall = onThread('reopenThread');
+
+const OFFER_ANOTHER_FOR = 30 * DAY;
+
+/** Of a patient's threads, one whose therapist left lately, unless the patient closed it or has found someone since. */
+export const lostTherapist = (threads: Thread[], now: number) =>
+  threads.find(
+    ({therapistLeftAt, endedAt}) =>
+      therapistLeftAt !== undefined &&
+      endedAt === undefined &&
+      now < therapistLeftAt + OFFER_ANOTHER_FOR &&
+      threads.every(({createdAt}) => createdAt <= therapistLeftAt),
+  );

@@ -12,6 +12,7 @@ type CommonRefusal =
   | 'signedOut'
   | 'notAllowed'
   | 'accountClosed'
+  | 'suspended'
   | 'invalidInput'
   | 'tooManyRequests'
   | 'notFound'

@@ -17,6 +17,8 @@ export interface Call<
   hourlyLimit?: number;
   /** A closed account may call it too. */
   whileClosed?: boolean;
+  /** A suspended therapist may call it too, since it reaches no patient. */
+  whileSuspended?: boolean;
   /** Never set: it only carries the answer's type. */
   output?: Output;
 }

@@ -19,8 +19,10 @@ export interface Thread {
   firstSessionAt: number | null;
   lastSessionAt: number | null;
   nextSessionAt: number | null;
-  /** Whichever of the two have closed their accounts. */
+  /** Whichever of the two have closed their accounts or are suspended. */
   closedBy?: string[];
+  /** Since when the therapist has been among them. */
+  therapistLeftAt?: number;
   /** It began with an invitation, and so with no session. */
   invited?: true;
   /** Present while the patient keeps the conversation closed. */
@@ -32,12 +34,17 @@ export interface Thread {
   plansProposedAt?: number[];
 }
 
-/** False once the patient has closed the conversation, or either of the two their account. */
+/** False once the patient has closed the conversation, or either of the two has left. */
 export const isOpen = ({
   closedBy = [],
   endedAt,
 }: Pick<Thread, 'closedBy' | 'endedAt'>): boolean =>
   closedBy.length === 0 && endedAt === undefined;
+
+export const hasTherapistLeft = ({
+  closedBy = [],
+  therapistId,
+}: Thread): boolean => closedBy.includes(therapistId);
 
 export const threadIdOf = ({
   therapistId,

@@ -25,6 +25,7 @@ export interface CalendarLink {
 export const connectCalendarCall = defineCall()({
   name: 'connectCalendar',
   roles: ['therapist'],
+  whileSuspended: true,
   input: z.strictObject({serverAuthCode: z.string().min(1).max(2048)}),
   hourlyLimit: 20,
 });
@@ -32,6 +33,7 @@ export const connectCalendarCall = defineCall()({
 export const syncCalendarCall = defineCall()({
   name: 'syncCalendar',
   roles: ['therapist'],
+  whileSuspended: true,
   input: z.strictObject({}),
   hourlyLimit: 60,
 });
@@ -39,6 +41,7 @@ export const syncCalendarCall = defineCall()({
 export const disconnectCalendarCall = defineCall()({
   name: 'disconnectCalendar',
   roles: ['therapist'],
+  whileSuspended: true,
   input: z.strictObject({}),
   hourlyLimit: 20,
 });

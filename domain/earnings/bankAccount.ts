@@ -100,12 +100,14 @@ export interface PayoutDetails {
 export const readPayoutDetailsCall = defineCall<PayoutDetails>()({
   name: 'readPayoutDetails',
   roles: ['therapist'],
+  whileSuspended: true,
   input: z.strictObject({}),
 });
 
 export const savePayoutDetailsCall = defineCall()({
   name: 'savePayoutDetails',
   roles: ['therapist'],
+  whileSuspended: true,
   input: bankAccountSchema,
   hourlyLimit: 20,
 });

@@ -34,6 +34,7 @@ const byCode = z.strictObject({code: codeSchema});
 export const withdrawInvitationCall = defineCall()({
   name: 'withdrawInvitation',
   roles: ['therapist'],
+  whileSuspended: true,
   input: byCode,
   hourlyLimit: 200,
 });

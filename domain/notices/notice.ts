@@ -38,6 +38,7 @@ export type NoticeContent =
   | {kind: ProfileKind; params: {revision: number}}
   | {kind: 'invitationAccepted'; params: {patientId: string}}
   | {kind: 'message'; params: {threadId: string}}
+  | {kind: 'therapistUnavailable'; params: {threadId: string}}
   | {kind: 'summaryShared'; params: {patientId: string}}
   | {kind: 'lowAvailability'; params: {days: number}};
 
@@ -66,6 +67,7 @@ export const MOST_READ_AT_ONCE = 50;
 export const readNoticesCall = defineCall()({
   name: 'readNotices',
   roles: ['patient', 'therapist'],
+  whileSuspended: true,
   input: z.strictObject({
     // Longer than other ids, since a notice's is made of up to three of them.
     ids: z
@@ -77,6 +79,7 @@ export const readNoticesCall = defineCall()({
 export const readAllNoticesCall = defineCall()({
   name: 'readAllNotices',
   roles: ['patient', 'therapist'],
+  whileSuspended: true,
   /** The newest notice that the person saw. One that has come since stays unread. */
   input: z.strictObject({upTo: instantSchema}),
 });

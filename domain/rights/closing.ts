@@ -36,12 +36,14 @@ export const forfeitedIn = ({sessions}: ClosingTerms): string[] =>
 export const quoteClosingCall = defineCall<ClosingTerms>()({
   name: 'quoteClosing',
   roles: ['patient', 'therapist'],
+  whileSuspended: true,
   input: z.strictObject({}),
 });
 
 export const closeAccountCall = defineCall()({
   name: 'closeAccount',
   roles: ['patient', 'therapist'],
+  whileSuspended: true,
   input: z.strictObject({
     /** The sessions that the person agreed to lose unrefunded. If there is another, nothing is closed. */
     forfeited: z.array(idSchema).max(100),
@@ -52,6 +54,7 @@ export const closeAccountCall = defineCall()({
 export const restoreAccountCall = defineCall()({
   name: 'restoreAccount',
   roles: ['patient', 'therapist'],
+  whileSuspended: true,
   input: z.strictObject({}),
   hourlyLimit: 20,
   whileClosed: true,

@@ -19,6 +19,7 @@ export const readExportPageCall = defineCall<{
 }>()({
   name: 'readExportPage',
   roles: ['patient', 'therapist'],
+  whileSuspended: true,
   input: z.strictObject({
     source: z.union([
       z.strictObject({section: z.enum(EXPORT_SECTIONS)}),
@@ -37,6 +38,7 @@ export const readExportPageCall = defineCall<{
 export const recordExportCall = defineCall()({
   name: 'recordExport',
   roles: ['patient', 'therapist'],
+  whileSuspended: true,
   input: z.strictObject({
     /** The latest `updatedAt` among the clinical notes in the file. */
     notesUpTo: z.int().min(0),

@@ -9,5 +9,6 @@ export const LOW_AVAILABILITY_DAYS = 7;
 export const listBusyTimeCall = defineCall<{busy: Interval[]}>()({
   name: 'listBusyTime',
   roles: ['therapist'],
+  whileSuspended: true,
   input: z.strictObject({}),
 });

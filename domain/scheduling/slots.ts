@@ -120,5 +120,6 @@ function withoutClosed(starts: number[], closed: Interval[]): number[] {
 export const listSlotsCall = defineCall<{slots: number[]}>()({
   name: 'listSlots',
   roles: ['patient', 'therapist'],
+  whileSuspended: true,
   input: z.strictObject({therapistId: idSchema}),
 });

@@ -69,6 +69,7 @@ const chunkIndexSchema = z
 export const uploadDocumentChunkCall = defineCall()({
   name: 'uploadDocumentChunk',
   roles: ['therapist'],
+  whileSuspended: true,
   input: z.strictObject({
     documentId: z.uuid(),
     name: z
@@ -87,6 +88,7 @@ export const uploadDocumentChunkCall = defineCall()({
 export const removeDocumentCall = defineCall()({
   name: 'removeDocument',
   roles: ['therapist'],
+  whileSuspended: true,
   input: z.strictObject({documentId: z.uuid()}),
   hourlyLimit: 100,
 });
@@ -94,6 +96,7 @@ export const removeDocumentCall = defineCall()({
 export const readDocumentChunkCall = defineCall<{base64: string}>()({
   name: 'readDocumentChunk',
   roles: ['therapist', 'verifier'],
+  whileSuspended: true,
   input: z.strictObject({
     therapistId: idSchema,
     documentId: z.uuid(),

@@ -95,6 +95,7 @@ export function blankForm({displayName, country, language}: User): ProfileForm {
 export const submitProfileCall = defineCall<{inReview: boolean}>()({
   name: 'submitProfile',
   roles: ['therapist'],
+  whileSuspended: true,
   input: profileFormSchema,
   hourlyLimit: 30,
 });
@@ -103,6 +104,7 @@ export const submitProfileCall = defineCall<{inReview: boolean}>()({
 export const revertProfileCall = defineCall<ProfileForm>()({
   name: 'revertProfile',
   roles: ['therapist'],
+  whileSuspended: true,
   input: z.strictObject({}),
   hourlyLimit: 30,
 });
@@ -110,5 +112,6 @@ export const revertProfileCall = defineCall<ProfileForm>()({
 export const readPlatformFeeCall = defineCall<{percent: number}>()({
   name: 'readPlatformFee',
   roles: ['therapist'],
+  whileSuspended: true,
   input: z.strictObject({}),
 });

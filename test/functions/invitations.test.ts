@@ -117,7 +117,7 @@ test('only a listed therapist invites, and their codes rest while they are suspe
     'profileNotListed',
   );
   await decide('suspend');
-  await expect(invite(world, sara)).rejects.toThrow('profileNotListed');
+  await expect(invite(world, sara)).rejects.toThrow('suspended');
   await expectRefused('therapistUnavailable');
 
   await decide('reinstate');

@@ -44,4 +44,5 @@ describeAccess({
 });
 describeAccess({path: 'callCounts/patient', data: {count: 1}});
 describeAccess({path: 'jobCursors/job', data: {after: 'a'}});
+describeAccess({path: 'migrations/name', data: {at: 1}});
 describeAccess({path: 'anythingElse/patient', data: {patientId: 'patient'}});

@@ -34,11 +34,11 @@ export const en = {
   },
   profileSuspended: {
     title: 'Your profile is no longer shown',
-    body: 'You can see the reason on Home.',
+    body: 'Home has the reason, and what changes.',
   },
   profileReinstated: {
     title: 'Your profile is shown again',
-    body: 'People can book you again.',
+    body: 'People can write to you and book you again.',
   },
   lowAvailability: {
     title: 'You are out of free hours',
@@ -64,7 +64,7 @@ export const en = {
   },
   planEnded: {
     title: 'A plan was ended',
-    body: 'Sessions already paid for still stand. Its other hours are free again.',
+    body: 'Its unpaid hours are free again.',
   },
   planSkipped: {
     title: 'A week with no session',
@@ -93,5 +93,9 @@ export const en = {
   summaryShared: {
     title: 'Something was shared with you',
     body: 'Open it in Amaina to see it.',
+  },
+  therapistUnavailable: {
+    title: 'Someone you talked with is no longer available',
+    body: 'See what happens next. We can help you find someone else.',
   },
 };

@@ -31,11 +31,11 @@ export const es = {
   },
   profileSuspended: {
     title: 'Tu perfil dejó de mostrarse',
-    body: 'Puedes ver el motivo en Inicio.',
+    body: 'En Inicio puedes ver el motivo y qué cambia.',
   },
   profileReinstated: {
     title: 'Tu perfil vuelve a mostrarse',
-    body: 'Ya pueden reservar contigo otra vez.',
+    body: 'Ya pueden escribirte y reservar contigo otra vez.',
   },
   lowAvailability: {
     title: 'Te quedaste sin horas libres',
@@ -61,7 +61,7 @@ export const es = {
   },
   planEnded: {
     title: 'Un plan terminó',
-    body: 'Las sesiones ya pagadas siguen en pie. Las demás horas quedaron libres.',
+    body: 'Sus horas sin pagar quedaron libres.',
   },
   planSkipped: {
     title: 'Una semana sin sesión',
@@ -90,5 +90,9 @@ export const es = {
   summaryShared: {
     title: 'Compartieron algo contigo',
     body: 'Ábrelo en Amaina para verlo.',
+  },
+  therapistUnavailable: {
+    title: 'Alguien con quien hablabas ya no está disponible',
+    body: 'Te contamos qué sigue y te ayudamos a encontrar a otra persona.',
   },
 };

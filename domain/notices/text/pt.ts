@@ -34,11 +34,11 @@ export const pt = {
   },
   profileSuspended: {
     title: 'Seu perfil deixou de aparecer',
-    body: 'Você pode ver o motivo no Início.',
+    body: 'No Início você pode ver o motivo e o que muda.',
   },
   profileReinstated: {
     title: 'Seu perfil voltou a aparecer',
-    body: 'Já podem agendar com você de novo.',
+    body: 'Já podem escrever e agendar com você de novo.',
   },
   lowAvailability: {
     title: 'Seus horários livres acabaram',
@@ -67,7 +67,7 @@ export const pt = {
   },
   planEnded: {
     title: 'Um plano foi encerrado',
-    body: 'As sessões já pagas continuam marcadas. Os outros horários foram liberados.',
+    body: 'Os horários não pagos foram liberados.',
   },
   planSkipped: {
     title: 'Uma semana sem sessão',
@@ -96,5 +96,9 @@ export const pt = {
   summaryShared: {
     title: 'Compartilharam algo com você',
     body: 'Abra na Amaina para ver.',
+  },
+  therapistUnavailable: {
+    title: 'Alguém com quem você conversava não está mais disponível',
+    body: 'Veja o que acontece agora. Ajudamos você a encontrar outra pessoa.',
   },
 };

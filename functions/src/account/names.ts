@@ -1,5 +1,6 @@
 import type {WriteBatch} from 'firebase-admin/firestore';
 import {changeNameCall, type User} from '../../../domain/account/user';
+import {hasTherapistLeft} from '../../../domain/thread';
 import {bookings} from '../booking/bookings';
 import {renewUntilCurrent, retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
@@ -33,7 +34,9 @@ async function commitWithCopies(
       .get(),
     openPlansWith(context, `${side}Id`, id, field),
   ]);
-  for (const link of links.docs) {
+  // A new name passes neither to nor from a therapist who is suspended or closed.
+  const inContact = links.docs.filter(link => !hasTherapistLeft(link.data()));
+  for (const link of inContact) {
     const {nameKeys, sortName} = indexed({...link.data(), ...name});
     batch.update(
       link.ref,
@@ -48,7 +51,7 @@ async function commitWithCopies(
     batch.update(ref, name);
   }
   await batch.commit();
-  return links.size + behind.length > 0;
+  return inContact.length + behind.length > 0;
 }
 
 /** Carries an account's present name to its threads, open plans and coming sessions. It is safe to repeat. */

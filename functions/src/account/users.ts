@@ -1,4 +1,20 @@
+import type {Firestore} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/account/user';
 import {defineCollection} from '../core/collection';
+import {readDocument} from '../core/readDocument';
 
 export const users = defineCollection<User>('users');
+
+export async function isSuspended(db: Firestore, userId: string) {
+  const profile = await readDocument(db.doc(`therapistProfiles/${userId}`));
+  return profile.get('status') === 'suspended';
+}
+
+/** False for an account that is suspended, closed or purged. It is what the rules ask too. */
+export async function isActive(db: Firestore, userId: string) {
+  const [account, suspended] = await Promise.all([
+    readDocument(users(db).doc(userId)),
+    isSuspended(db, userId),
+  ]);
+  return account.exists && !account.data()?.deletedAt && !suspended;
+}

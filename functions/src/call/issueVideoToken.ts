@@ -7,7 +7,6 @@ import {
 import {Refusal} from '../../../domain/refusal';
 import {bookings} from '../booking/bookings';
 import {handle} from '../core/endpoint';
-import {readProfile} from '../verification/profiles';
 import {rooms} from './rooms';
 import {iceSettings} from './turn';
 
@@ -15,14 +14,7 @@ export const issueVideoToken = handle(
   issueVideoTokenCall,
   async (context, caller, {bookingId}) => {
     const {db, now, settings} = context;
-    const [stored, profile] = await Promise.all([
-      bookings(db).doc(bookingId).get(),
-      caller.role === 'therapist' ? readProfile(context, caller.id) : null,
-    ]);
-    if (profile?.status === 'suspended') {
-      throw new Refusal('notAllowed');
-    }
-    const booking = stored.data();
+    const booking = (await bookings(db).doc(bookingId).get()).data();
     if (!booking || !sideOf(booking, caller.id)) {
       throw new Refusal('notFound');
     }

@@ -2,7 +2,7 @@ import type {z} from 'zod';
 import type {User} from '../../../domain/account/user';
 import {Refusal} from '../../../domain/refusal';
 import type {Call} from '../../../domain/serverCall';
-import {users} from '../account/users';
+import {isSuspended, users} from '../account/users';
 import type {Context} from './context';
 import {countCall} from './rateLimit';
 import {readDocument} from './readDocument';
@@ -19,7 +19,7 @@ export interface Endpoint<Output = unknown> {
 }
 
 /**
- * Puts a call's checks before its handler: sign-in, input, rate and role.
+ * Puts a call's checks before its handler: sign-in, input, rate, role and suspension.
  * The role comes from the database, since an ID token outlives a change to it.
  */
 export function handle<
@@ -35,6 +35,8 @@ export function handle<
   ) => Promise<NoInfer<Output>>,
 ): Endpoint<Output> {
   const {roles}: Call = call;
+  const barsSuspended =
+    roles !== 'newcomer' && roles.includes('therapist') && !call.whileSuspended;
   return {
     call,
     async run(context, userId, data) {
@@ -45,8 +47,11 @@ export function handle<
       if (!input.success) {
         throw new Refusal('invalidInput');
       }
-      const reading = readDocument(users(context.db).doc(userId));
-      const [account] = await Promise.all([
+      const reading = Promise.all([
+        readDocument(users(context.db).doc(userId)),
+        barsSuspended && isSuspended(context.db, userId),
+      ]);
+      const [[account, suspended]] = await Promise.all([
         reading,
         // A refusal waits for the read, so that no work outlives its call.
         countCall(context, call, userId).finally(() => reading),
@@ -57,6 +62,9 @@ export function handle<
       }
       if (roles !== 'newcomer' && !(user && roles.includes(user.role))) {
         throw new Refusal('notAllowed');
+      }
+      if (suspended) {
+        throw new Refusal('suspended');
       }
       return handler(
         context,

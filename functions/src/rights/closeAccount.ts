@@ -14,6 +14,7 @@ import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {logFailure} from '../core/log';
 import {listings} from '../directory/listings';
+import {settleThreads} from '../threads/settleThreads';
 import {accountChanges, cancelAsOf, settleAccount} from './settleAccount';
 import {closingTerms} from './terms';
 
@@ -82,7 +83,8 @@ export const restoreAccount = handle(
     if (!deletedAt) {
       return null;
     }
-    // They were told that their sessions are cancelled, so none may outlive a closing that was cut short.
+    // They were told that their sessions are cancelled and their shares withdrawn, so none may outlive a closing that was cut short.
+    await settleThreads(context, id);
     await cancelAsOf(context, id, deletedAt);
     await db.runTransaction(async transaction => {
       const account = await transaction.get(users(db).doc(id));

@@ -10,6 +10,7 @@ import {audit} from '../audit/auditLog';
 import {handle} from '../core/endpoint';
 import {openAccount} from '../earnings/payoutDetails';
 import {threads} from '../threads/threads';
+import {exportable} from './exportable';
 import {ownedBy, pageOf} from './owned';
 
 async function ownThread(db: Firestore, userId: string, threadId: string) {
@@ -32,7 +33,8 @@ export const readExportPage = handle(
         : ownedBy(db, caller, section),
       after,
     );
-    const documents = docs.map(document => {
+    const permitted = await exportable(db, caller, section, docs);
+    const documents = permitted.map(document => {
       const fields = document.data();
       if (section === 'payoutDetails') {
         fields.account = openAccount(

@@ -8,9 +8,9 @@ import {defineCollection} from '../core/collection';
 import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';
 import {publishHours, withdrawListing} from '../directory/publish';
+import {settleThreads} from '../threads/settleThreads';
 import {profiles, readProfile, writeListing} from '../verification/profiles';
 import {closingMail} from './closingMail';
-import {forAll, ownedBy} from './owned';
 
 /** `accountChanges/{userId}` exists from a closing or a restoring until the job has seen it through. */
 export const accountChanges = defineCollection<{at: number}>('accountChanges');
@@ -22,15 +22,6 @@ export const cancelAsOf = (
   deletedAt: number,
 ): Promise<void> =>
   cancelFutureSessions({...context, now: () => deletedAt}, userId);
-
-const markThreads = ({db}: Context, user: User) =>
-  forAll(ownedBy(db, user, 'threads').select(), ({ref}) =>
-    ref.update({
-      closedBy: user.deletedAt
-        ? FieldValue.arrayUnion(user.id)
-        : FieldValue.arrayRemove(user.id),
-    }),
-  );
 
 async function listIfApproved(context: Context, therapistId: string) {
   await context.db.runTransaction(async transaction =>
@@ -75,7 +66,7 @@ export async function settleAccount(
     await (user.deletedAt ? withdrawListing : listIfApproved)(context, userId);
     await followInQueue(context, user);
   }
-  await markThreads(context, user);
+  await settleThreads(context, userId);
   if (user.deletedAt) {
     await cancelAsOf(context, userId, user.deletedAt);
     await unlinkCalendar(context, userId);

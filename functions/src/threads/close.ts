@@ -1,5 +1,6 @@
 import {closeThreadCall, reopenThreadCall} from '../../../domain/endings';
-import {threadIdOf} from '../../../domain/thread';
+import {Refusal} from '../../../domain/refusal';
+import {hasTherapistLeft, threadIdOf} from '../../../domain/thread';
 import {handle} from '../core/endpoint';
 import {endWithPlans} from './endWithPlans';
 import {changeThread, reopened} from './threads';
@@ -21,6 +22,11 @@ export const reopenThread = handle(
     changeThread(
       context,
       threadIdOf({therapistId, patientId: patient.id}),
-      reopened,
+      thread => {
+        if (hasTherapistLeft(thread)) {
+          throw new Refusal('therapistUnavailable');
+        }
+        return reopened(thread);
+      },
     ),
 );

@@ -1,7 +1,11 @@
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 import {isDeepStrictEqual} from 'node:util';
 import type {Booking} from '../../../domain/booking/booking';
-import {threadIdOf, type Thread} from '../../../domain/thread';
+import {
+  hasTherapistLeft,
+  threadIdOf,
+  type Thread,
+} from '../../../domain/thread';
 import {users} from '../account/users';
 import {bookings} from '../booking/bookings';
 import {followSessions} from '../booking/followSessions';
@@ -66,14 +70,13 @@ async function renewThread({db, now}: Context, booking: Booking) {
     summarize(db, booking),
     presentNames(db, before ?? booking),
   ]);
-  const summary = {...sessions, ...names};
   if (!before) {
-    await stored.ref.create(newThread(summary, now()));
+    await stored.ref.create(newThread({...sessions, ...names}, now()));
     return true;
   }
   const after = await resumeIfBooked(
     db,
-    indexed({...before, ...summary}),
+    indexed({...before, ...sessions, ...(!hasTherapistLeft(before) && names)}),
     booking,
   );
   // The keys follow from the name.

@@ -1,6 +1,12 @@
 import {Refusal} from '../../../domain/refusal';
+import {SHARES} from '../../../domain/safety/sharing';
 import {fold} from '../../../domain/text';
-import {nameKeysOf, threadIdOf, type Thread} from '../../../domain/thread';
+import {
+  isOpen,
+  nameKeysOf,
+  threadIdOf,
+  type Thread,
+} from '../../../domain/thread';
 import {defineCollection} from '../core/collection';
 import type {Context} from '../core/context';
 
@@ -51,6 +57,7 @@ export function resumed(thread: Thread, cameBackAt: number): Thread {
     : open;
 }
 
+/** A thread that ends up closed loses what was shared in it, in the same write. */
 export const changeThread = (
   {db}: Context,
   id: string,
@@ -62,6 +69,10 @@ export const changeThread = (
     if (!thread) {
       throw new Refusal('notFound');
     }
-    transaction.set(stored.ref, change(thread));
+    const changed = change(thread);
+    transaction.set(stored.ref, changed);
+    if (!isOpen(changed)) {
+      SHARES.forEach(name => transaction.delete(db.collection(name).doc(id)));
+    }
     return null;
   });

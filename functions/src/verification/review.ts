@@ -6,7 +6,7 @@ import {
   openReviewCall,
   verdictsFor,
 } from '../../../domain/verification/review';
-import {users} from '../account/users';
+import {isSuspended, users} from '../account/users';
 import {audit, auditTrail} from '../audit/auditLog';
 import {handle} from '../core/endpoint';
 import {profiles, readProfile, writeProfile} from './profiles';
@@ -56,11 +56,8 @@ export const decideProfile = handle(
   decideProfileCall,
   async (context, verifier, {therapistId, revision, verdict, reason}) => {
     const {db} = context;
-    // A suspension that was cut short finishes before it can be lifted.
-    if (
-      verdict === 'reinstate' &&
-      (await profiles(db).doc(therapistId).get()).data()?.unsettled
-    ) {
+    // A suspension is seen through before it is lifted, so that no session or share outlives it.
+    if (verdict === 'reinstate' && (await isSuspended(db, therapistId))) {
       await settleProfile(context, therapistId);
     }
     await db.runTransaction(async transaction => {

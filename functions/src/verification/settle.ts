@@ -5,10 +5,11 @@ import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
 import {forEachDocument} from '../core/paging';
 import {publishHours, withdrawListing} from '../directory/publish';
+import {settleThreads} from '../threads/settleThreads';
 import {deleteDiscardedFiles} from './files';
 import {profiles, readProfile, writeListing} from './profiles';
 
-/** Carries a profile's revision through to search, bookings, the copies of its name and files. It is safe to repeat. */
+/** Carries a profile's revision through to search, threads, bookings, the copies of its name and files. It is safe to repeat. */
 export async function settleProfile(
   context: Context,
   therapistId: string,
@@ -16,8 +17,10 @@ export async function settleProfile(
   const {status, revision} = await readProfile(context, therapistId);
   if (status === 'suspended') {
     await withdrawListing(context, therapistId);
+    await settleThreads(context, therapistId);
     await cancelFutureSessions(context, therapistId);
   } else if (status === 'approved') {
+    await settleThreads(context, therapistId);
     await publishHours(context, therapistId);
   }
   await spreadName(context, therapistId);

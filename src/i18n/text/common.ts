@@ -25,6 +25,7 @@ export const es = {
     signedOut: 'Tu acceso caducó. Vuelve a entrar.',
     notAllowed: 'Tu cuenta no tiene acceso a esto.',
     accountClosed: 'Esta cuenta está cerrada.',
+    suspended: 'No puedes hacer esto mientras tu perfil esté suspendido.',
     invalidInput: 'Algún dato no es válido. Revísalo e inténtalo de nuevo.',
     tooManyRequests:
       'Llegaste al límite de intentos por hora. Prueba más tarde.',
@@ -69,6 +70,7 @@ export const en: typeof es = {
     signedOut: 'Your sign-in has expired. Please sign in again.',
     notAllowed: 'Your account doesn’t have access to this.',
     accountClosed: 'This account is closed.',
+    suspended: 'You can’t do this while your profile is suspended.',
     invalidInput: 'Something you entered isn’t valid. Check it and try again.',
     tooManyRequests: 'You’ve reached the hourly limit. Please try again later.',
     notFound: 'We couldn’t find that.',
@@ -112,6 +114,7 @@ export const pt: typeof es = {
     signedOut: 'Seu acesso expirou. Entre novamente.',
     notAllowed: 'Sua conta não tem acesso a isto.',
     accountClosed: 'Esta conta está encerrada.',
+    suspended: 'Você não pode fazer isso enquanto seu perfil estiver suspenso.',
     invalidInput: 'Algum dado não é válido. Confira e tente de novo.',
     tooManyRequests:
       'Você atingiu o limite de tentativas por hora. Tente mais tarde.',

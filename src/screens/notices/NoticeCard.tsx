@@ -9,6 +9,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Repeat from 'lucide-react-native/icons/repeat';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Video from 'lucide-react-native/icons/video';
 import {useTranslation} from 'react-i18next';
@@ -43,6 +44,7 @@ const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
   reminderSoon: [Video, 'info'],
   message: [MessageCircle, 'info'],
   invitationAccepted: [UserRoundCheck, 'success'],
+  therapistUnavailable: [UserRoundX, 'warning'],
   summaryShared: [Share2, 'info'],
   profileApproved: [BadgeCheck, 'success'],
   profileRejected: [BadgeAlert, 'warning'],

@@ -29,7 +29,7 @@ function destinationOf({kind, params}: Notice): Destination {
   if (kind === 'summaryShared') {
     return {name: 'PatientDetail', params};
   }
-  if (kind === 'message') {
+  if ('threadId' in params) {
     return {name: 'Thread', params};
   }
   return kind === 'lowAvailability'
