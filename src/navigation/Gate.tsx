@@ -17,6 +17,7 @@ import {OfflineCopies} from './OfflineCopies';
 import {PatientNavigator} from './PatientNavigator';
 import {TherapistNavigator} from './TherapistNavigator';
 import {useAccountPreferences} from './useAccountPreferences';
+import {useCutOff} from './useCutOff';
 import {VerifierNavigator} from './VerifierNavigator';
 
 /** Someone new starts on their first task, with the tabs beneath it. */
@@ -39,6 +40,7 @@ export function Gate() {
   );
   const {canRead} = useKeys();
   const active = user?.deletedAt ? null : user;
+  const isCutOff = useCutOff(user);
   useAccountPreferences(user);
 
   // After the last account's screens have gone, so that none of them asks again.
@@ -64,7 +66,7 @@ export function Gate() {
       documentTitle={{enabled: false}}>
       {!user && <EntryNavigator />}
       {user && !active && <ClosedNavigator />}
-      {active && canRead && <OfflineCopies />}
+      {active && canRead && !isCutOff && <OfflineCopies />}
       {active?.role === 'patient' && <PatientNavigator />}
       {active?.role === 'therapist' && <TherapistNavigator />}
       {active?.role === 'verifier' && <VerifierNavigator />}

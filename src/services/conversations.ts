@@ -12,6 +12,7 @@ import type {Role} from '../../domain/account/user';
 import type {Conversation, ReadMarker} from '../../domain/conversation';
 import {currentUserId} from './backend';
 import type {Services} from './services';
+import {whileInContact} from './vault/contact';
 import {remembered} from './vault/remembered';
 import {watchDocument, watchQuery} from './watch';
 
@@ -62,7 +63,11 @@ const markersOf = ({backend}: Services, threadId: string) =>
 
 export function watchReadMarkers(services: Services, threadId: string) {
   const markers = markersOf(services, threadId);
-  return remembered(services, markers.path, watchQuery<ReadMarker>(markers));
+  return remembered(
+    services,
+    markers.path,
+    whileInContact(services, threadId, watchQuery<ReadMarker>(markers)),
+  );
 }
 
 export const markRead = (

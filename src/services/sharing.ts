@@ -1,3 +1,4 @@
+import {SHARES} from '../../domain/safety/sharing';
 import type {SharedList} from '../../domain/sealing/lists';
 import {threadIdOf} from '../../domain/thread';
 import type {Services} from './services';
@@ -23,7 +24,7 @@ export async function dropSharedCopies(
   const {storage} = vaultOf(services);
   const kept = exceptDetailsOf.map(id => `cache/emergencyDetails/${id}`);
   const names = await Promise.all(
-    ['cache/emergencyDetails', 'cache/moodSummaries'].map(storage.namesIn),
+    SHARES.map(name => storage.namesIn(`cache/${name}`)),
   );
   await Promise.all(
     names

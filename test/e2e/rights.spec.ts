@@ -72,9 +72,9 @@ async function purgeAfter(server, phone, {id}, days) {
 async function expectConversationKept(phone, departed) {
   await openThread(phone, departed);
   await expect(bubbles(phone)).toHaveText([/Allí nos vemos/, /Hasta el lunes/]);
-  await expect(
-    phone.text(`${departed.displayName} cerró su cuenta`),
-  ).toBeVisible();
+  const words =
+    departed.role === 'patient' ? 'cerró su cuenta' : 'ya no está disponible';
+  await expect(phone.text(`${departed.displayName} ${words}`)).toBeVisible();
   await expect(phone.field('Escribe un mensaje')).toBeHidden();
   await phone.button('Atrás').click();
 }

@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {DAY, MINUTE} from '../../domain/time';
+import {closeThread, reopenThread} from '../../functions/src/threads/close';
 import {expect, test} from '../support/browser';
 import {joinCall, openLobby} from '../support/call';
 import {dial} from '../support/dial';
@@ -139,7 +140,7 @@ async function startNewKey(phone) {
   await phone.button('Crear clave nueva').click();
 }
 
-test('what is shared outlasts either side’s new key, and is withdrawn from a closed thread', async ({
+test('what is shared outlasts either side’s new key, and is withdrawn by closing the thread', async ({
   newPhone,
   server,
 }) => {
@@ -178,16 +179,18 @@ test('what is shared outlasts either side’s new key, and is withdrawn from a c
   await expect(hers.text('clave que este teléfono no tiene')).toBeVisible();
   await expect(theirs.text(DETAILS.address)).toBeVisible();
 
-  await server.context.db
-    .doc(`threads/${therapist.id}_${patient.id}`)
-    .update({endedAt: Date.now()});
+  await server.call(closeThread, patient, {therapistId: therapist.id});
   await expect(hers.text('Esta conversación está cerrada')).toBeVisible();
-  await expect(hers.button('Cambiar mis datos')).toBeHidden();
+  await expect(hers.button(/mis datos$/)).toBeHidden();
+  await expect(theirs.text('no ha compartido su ubicación')).toBeVisible();
+
+  await server.call(reopenThread, patient, {therapistId: therapist.id});
+  await hers.button('Añadir mis datos').click();
+  await hers.field('Dirección').fill('Carrera 7');
+  await hers.button('Compartir').click();
+  await expect(theirs.text('Carrera 7')).toBeVisible();
   await theirs.button('Cerrar').click();
   await theirs.button('Atrás').click();
-  await hers.button('Retirar mis datos').click();
-  await hers.button('Sí, retirar').click();
-  await expectStored(server, 'emergencyDetails', patient, 0);
   // With no session today, the therapist's phone keeps no copy past the next minute.
   await expect
     .poll(async () => {

@@ -1,4 +1,5 @@
 import {MINUTE} from '../../domain/time';
+import {closeThread} from '../../functions/src/threads/close';
 import {ANA, DETAILS, PLAN, storePlan} from '../support/safety';
 import {card, openPatient} from '../support/sealed';
 import {test} from './camera';
@@ -79,13 +80,12 @@ test('sharing', async ({newPhone, server}) => {
 
   await hers.tap('Retirar el resumen');
   await hers.shoot('withdrawing', 'dejará de verlo');
-  await server.context.db
-    .doc(`threads/${therapist.id}_${patient.id}`)
-    .update({endedAt: Date.now()});
-  await hers.text('Esta conversación está cerrada').waitFor();
   await hers.airplaneMode(true);
   await hers.tap('Sí, retirar');
-  await hers.shoot('closed-offline', 'Se retirará en cuanto');
+  await hers.shoot('withdrawn-offline', 'Se retirará en cuanto');
+  await hers.airplaneMode(false);
+  await server.call(closeThread, patient, {therapistId: therapist.id});
+  await hers.shoot('closed', 'Lo que compartiste se retiró');
   await hers.airplaneMode(false);
   await hers.back();
   await hers.tap(/^Entrar a la sesión/);

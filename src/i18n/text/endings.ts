@@ -45,6 +45,22 @@ export const es = {
     draft: 'Tu borrador, sin enviar',
     findAnother: 'Buscar otro terapeuta',
   },
+  unavailable: {
+    title: '{{name}} ya no está disponible',
+    text: 'Lo sentimos. Si tenías sesiones por venir, se cancelan y te devolvemos todo su valor. Cuando quieras, te ayudamos a encontrar a alguien más.',
+    thread:
+      '{{name}} ya no está disponible en Amaina y no recibe mensajes. Aún puedes leer esta conversación.',
+    sharing:
+      '{{name}} ya no está disponible en Amaina y no puede ver nada de lo que compartiste.',
+  },
+  suspended: {
+    title: 'Tu perfil está suspendido',
+    messages:
+      'Mientras tanto no puedes leer ni enviar mensajes, y los que no habían salido se descartaron. Tus pacientes saben que ya no estás disponible, pero no por qué.',
+    toNotes: 'Ver mis pacientes y notas',
+    patient:
+      'Con tu perfil suspendido no puedes contactar a esta persona ni ver lo que te escribió o compartió. Tus notas siguen siendo tuyas.',
+  },
 };
 
 export const en: typeof es = {
@@ -92,6 +108,22 @@ export const en: typeof es = {
     reopen: 'Reopen',
     draft: 'Your unsent draft',
     findAnother: 'Find another therapist',
+  },
+  unavailable: {
+    title: '{{name}} is no longer available',
+    text: 'We’re sorry. Any sessions you had coming up are cancelled and refunded in full. Whenever you’re ready, we’ll help you find someone else.',
+    thread:
+      '{{name}} is no longer available on Amaina and doesn’t get messages. You can still read this conversation.',
+    sharing:
+      '{{name}} is no longer available on Amaina and can’t see anything you shared.',
+  },
+  suspended: {
+    title: 'Your profile is suspended',
+    messages:
+      'Meanwhile you can’t read or send messages, and any that hadn’t left were discarded. Your patients know that you are no longer available, but not why.',
+    toNotes: 'See my patients and notes',
+    patient:
+      'While your profile is suspended you can’t contact this person or see what they wrote or shared. Your notes are still yours.',
   },
 };
 
@@ -141,5 +173,21 @@ export const pt: typeof es = {
     reopen: 'Reabrir',
     draft: 'Seu rascunho, não enviado',
     findAnother: 'Buscar outro terapeuta',
+  },
+  unavailable: {
+    title: '{{name}} não está mais disponível',
+    text: 'Sentimos muito. Se você tinha sessões marcadas, elas são canceladas com reembolso integral. Quando quiser, ajudamos você a encontrar outra pessoa.',
+    thread:
+      '{{name}} não está mais disponível na Amaina e não recebe mensagens. Você ainda pode ler esta conversa.',
+    sharing:
+      '{{name}} não está mais disponível na Amaina e não pode ver nada do que você compartilhou.',
+  },
+  suspended: {
+    title: 'Seu perfil está suspenso',
+    messages:
+      'Enquanto isso, você não pode ler nem enviar mensagens, e as que não tinham saído foram descartadas. Seus pacientes sabem que você não está mais disponível, mas não o motivo.',
+    toNotes: 'Ver meus pacientes e notas',
+    patient:
+      'Com o perfil suspenso, você não pode contatar esta pessoa nem ver o que ela escreveu ou compartilhou. Suas notas continuam sendo suas.',
   },
 };

@@ -112,7 +112,7 @@ export const es = {
     },
     suspended: {
       title: 'Tu perfil está suspendido',
-      text: 'No apareces en las búsquedas ni recibes reservas. Tus próximas sesiones se cancelan con reembolso.',
+      text: 'No recibes reservas, y tus próximas sesiones se cancelan con reembolso. No puedes contactar a tus pacientes ni ver sus mensajes o lo que compartieron. Conservas tus notas y tus ingresos, y puedes exportar tus datos.',
       action: 'Actualizar mis datos',
     },
     changePending: {
@@ -289,7 +289,7 @@ export const en: typeof es = {
     },
     suspended: {
       title: 'Your profile is suspended',
-      text: 'You don’t appear in search and can’t be booked. Your upcoming sessions are cancelled and refunded.',
+      text: 'You can’t be booked, and your upcoming sessions are cancelled and refunded. You can’t contact your patients, or see their messages or what they shared. You keep your notes and earnings, and can export your data.',
       action: 'Update my details',
     },
     changePending: {
@@ -465,7 +465,7 @@ export const pt: typeof es = {
     },
     suspended: {
       title: 'Seu perfil está suspenso',
-      text: 'Você não aparece nas buscas nem recebe reservas. Suas próximas sessões são canceladas com reembolso.',
+      text: 'Você não recebe reservas, e suas próximas sessões são canceladas com reembolso. Não pode contatar seus pacientes nem ver as mensagens ou o que compartilharam. Você mantém suas notas e seus ganhos, e pode exportar seus dados.',
       action: 'Atualizar meus dados',
     },
     changePending: {

@@ -17,6 +17,8 @@ export const es = {
       sessions: 'Tus horarios, sesiones, ingresos y datos bancarios',
     },
     messages: 'Los mensajes que enviaste y recibiste',
+    ownMessages:
+      'Los mensajes que enviaste. Los de tus pacientes quedan fuera mientras tu perfil esté suspendido',
     inTheClear:
       'El archivo se descifra en este teléfono y cualquiera que lo tenga podrá leerlo. Guárdalo en un lugar privado.',
     noNotes:
@@ -44,7 +46,7 @@ export const es = {
       erased:
         'Borramos tu cuenta, tu diario, tu plan de seguridad, lo que compartiste, tu cuestionario y lo que hablaste con el asistente.',
       shared:
-        'Tu terapeuta conserva tu nombre, sus notas clínicas y la conversación contigo.',
+        'Tu terapeuta conserva tu nombre, sus notas clínicas y la conversación contigo. Tus datos de emergencia y tu resumen de ánimo se retiran de inmediato.',
       kept: 'Por ley guardamos el registro de sesiones, pagos y consentimientos.',
     },
     therapist: {
@@ -54,7 +56,8 @@ export const es = {
         'Se cancelan ahora. Avisamos a cada paciente y le devolvemos todo su pago.',
       erased:
         'Borramos tu cuenta, perfil, documentos, horarios y notas clínicas. Custodiar las historias clínicas sigue siendo tu deber.',
-      shared: 'Cada paciente conserva tu nombre y su conversación contigo.',
+      shared:
+        'Cada paciente conserva tu nombre y su conversación contigo, y sabrá que ya no estás disponible. Lo que te compartió se retira de inmediato.',
       kept: 'Por ley guardamos el registro de sesiones, pagos, transferencias y verificación.',
     },
     sessions: 'Tus próximas sesiones',
@@ -127,6 +130,8 @@ export const en: typeof es = {
       sessions: 'Your hours, sessions, earnings and bank details',
     },
     messages: 'The messages you sent and received',
+    ownMessages:
+      'The messages you sent. Your patients’ are left out while your profile is suspended',
     inTheClear:
       'The file is decrypted on this phone, and anyone who has it can read it. Keep it somewhere private.',
     noNotes:
@@ -154,7 +159,7 @@ export const en: typeof es = {
       erased:
         'We erase your account, journal, safety plan, shared items, questionnaire and talks with the assistant.',
       shared:
-        'Your therapist keeps your name, their clinical notes and their conversation with you.',
+        'Your therapist keeps your name, their clinical notes and their conversation with you. Your emergency details and mood summary are withdrawn right away.',
       kept: 'By law we keep the record of sessions, payments and consents.',
     },
     therapist: {
@@ -164,7 +169,8 @@ export const en: typeof es = {
         'They will be cancelled right away. We tell each patient and refund them in full.',
       erased:
         'We erase your account, profile, documents, hours and clinical notes. Keeping the clinical records remains your duty.',
-      shared: 'Each patient keeps your name and their conversation with you.',
+      shared:
+        'Each patient keeps your name and their conversation with you, and is told that you are no longer available. What they shared is withdrawn right away.',
       kept: 'By law we keep the record of sessions, payments, transfers and verification.',
     },
     sessions: 'Your upcoming sessions',
@@ -237,6 +243,8 @@ export const pt: typeof es = {
       sessions: 'Seus horários, sessões, ganhos e dados bancários',
     },
     messages: 'As mensagens que você enviou e recebeu',
+    ownMessages:
+      'As mensagens que você enviou. As dos seus pacientes ficam de fora enquanto seu perfil estiver suspenso',
     inTheClear:
       'O arquivo é descriptografado neste celular, e qualquer pessoa que o tiver poderá lê-lo. Guarde-o em um lugar privado.',
     noNotes:
@@ -264,7 +272,7 @@ export const pt: typeof es = {
       erased:
         'Apagamos sua conta, seu diário, seu plano de segurança, o que você compartilhou, seu questionário e suas conversas com o assistente.',
       shared:
-        'Quem atende você fica com seu nome, as notas clínicas e a conversa com você.',
+        'Quem atende você fica com seu nome, as notas clínicas e a conversa com você. Seus dados de emergência e seu resumo de humor são retirados na hora.',
       kept: 'Por lei, guardamos o registro de sessões, pagamentos e consentimentos.',
     },
     therapist: {
@@ -274,7 +282,8 @@ export const pt: typeof es = {
         'Serão canceladas na hora. Avisamos cada paciente e devolvemos todo o pagamento.',
       erased:
         'Apagamos sua conta, perfil, documentos, horários e notas clínicas. Guardar os prontuários continua sendo seu dever.',
-      shared: 'Cada paciente fica com seu nome e a conversa com você.',
+      shared:
+        'Cada paciente fica com seu nome e a conversa com você, e saberá que você não está mais disponível. O que compartilhou é retirado na hora.',
       kept: 'Por lei, guardamos o registro de sessões, pagamentos, transferências e verificação.',
     },
     sessions: 'Suas próximas sessões',

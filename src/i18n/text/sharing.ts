@@ -48,9 +48,9 @@ export const es = {
   withdrawing:
     'Se retirará en cuanto haya conexión. Hasta entonces, {{name}} puede ver lo que ya recibió.',
   closed:
-    'Esta conversación está cerrada. Puedes retirar lo que compartiste, pero no compartir nada nuevo.',
-  staysAfterClosing:
-    'Si compartiste datos de emergencia o un resumen de ánimo, seguirá viéndolos hasta que los retires en «Lo que compartes».',
+    'Esta conversación está cerrada. Lo que compartiste se retiró, y no puedes compartir nada nuevo.',
+  withdrawnOnClosing:
+    'Si compartiste datos de emergencia o un resumen de ánimo, se retiran y dejará de verlos.',
   ownKeyChanged:
     'Lo compartiste con una clave que este teléfono no tiene. {{name}} lo conserva, y puedes cambiarlo o retirarlo.',
   theirKeyChanged: 'La clave nueva de {{name}} no abre esto.',
@@ -141,9 +141,9 @@ export const en: typeof es = {
   withdrawing:
     'It will be withdrawn as soon as there is a connection. Until then, {{name}} can see what they already received.',
   closed:
-    'This conversation is closed. You can withdraw what you shared, but not share anything new.',
-  staysAfterClosing:
-    'If you shared emergency details or a mood summary, they stay visible until you withdraw them under “What you share”.',
+    'This conversation is closed. What you shared was withdrawn, and you can’t share anything new.',
+  withdrawnOnClosing:
+    'If you shared emergency details or a mood summary, they are withdrawn and can no longer be seen.',
   ownKeyChanged:
     'You shared it with a key that this phone doesn’t have. {{name}} still has it, and you can replace or withdraw it.',
   theirKeyChanged: '{{name}}’s new key doesn’t open this.',
@@ -235,9 +235,9 @@ export const pt: typeof es = {
   withdrawing:
     'Será retirado assim que houver conexão. Até lá, {{name}} pode ver o que já recebeu.',
   closed:
-    'Esta conversa está encerrada. Você pode retirar o que compartilhou, mas não compartilhar nada novo.',
-  staysAfterClosing:
-    'Se você compartilhou dados de emergência ou um resumo de humor, eles continuam visíveis até você retirá-los em “O que você compartilha”.',
+    'Esta conversa está encerrada. O que você compartilhou foi retirado, e não é possível compartilhar nada novo.',
+  withdrawnOnClosing:
+    'Se você compartilhou dados de emergência ou um resumo de humor, eles são retirados e deixam de ficar visíveis.',
   ownKeyChanged:
     'Você compartilhou com uma chave que este celular não tem. {{name}} ainda o tem, e você pode substituí-lo ou retirá-lo.',
   theirKeyChanged: 'A chave nova de {{name}} não abre isto.',

@@ -43,7 +43,7 @@ export function CloseSheet({
         {t('endings.close.unsent')}
       </IconLine>
       <IconLine variant="small" icon={Share2}>
-        {t('sharing.staysAfterClosing')}
+        {t('sharing.withdrawnOnClosing')}
       </IconLine>
       <IconLine variant="small" icon={RotateCcw}>
         {t('endings.close.back')}

@@ -30,6 +30,7 @@ export function ClosedThread({
   const peer = otherParty(thread, user.id);
   const peerLeft = thread.closedBy?.includes(peer.id);
   const isPatient = user.role === 'patient';
+  const left = isPatient ? 'endings.unavailable.thread' : 'rights.peerClosed';
 
   const reopen = () =>
     reopenThread({therapistId: thread.therapistId}).unwrap().catch(showFailure);
@@ -40,7 +41,7 @@ export function ClosedThread({
           action: {label: t('endings.closed.reopen'), onPress: reopen},
         }
       : {
-          text: t(peerLeft ? 'rights.peerClosed' : 'endings.closed.byPatient', {
+          text: t(peerLeft ? left : 'endings.closed.byPatient', {
             name: peer.name,
           }),
         };

@@ -1,16 +1,20 @@
 import Archive from 'lucide-react-native/icons/archive';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import {useTranslation} from 'react-i18next';
 import type {Thread} from '../../../domain/thread';
 import {Banner} from '../../components/Banner';
 import {useRestorePatientMutation} from '../../store/endings';
+import {useSuspended} from '../../store/suspension';
 import {showFailure, showSuccess} from '../../utils/toast';
 
-/** Tells a therapist that this patient is archived, or has closed the conversation. */
+/** Tells a therapist that this patient is archived, and why they cannot be reached. */
 export function PatientStanding({patient}: {patient: Thread}) {
   const {t} = useTranslation();
   const [restorePatient] = useRestorePatientMutation();
+  const suspended = useSuspended();
   const {patientId, patientName: name} = patient;
+  const hasLeft = patient.closedBy?.includes(patientId);
 
   const restore = () =>
     restorePatient({patientId})
@@ -29,11 +33,20 @@ export function PatientStanding({patient}: {patient: Thread}) {
           action={{label: t('endings.archive.restore'), onPress: restore}}
         />
       )}
-      {patient.endedAt !== undefined && (
+      {suspended && (
+        <Banner
+          tone="warning"
+          icon={CirclePause}
+          text={t('endings.suspended.patient')}
+        />
+      )}
+      {!suspended && (hasLeft || patient.endedAt !== undefined) && (
         <Banner
           tone="neutral"
           icon={MessageCircleOff}
-          text={t('endings.closed.byPatient', {name})}
+          text={t(hasLeft ? 'rights.peerClosed' : 'endings.closed.byPatient', {
+            name,
+          })}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../domain/booking/booking';
+import {lostTherapist} from '../../../domain/endings';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
@@ -19,6 +20,7 @@ import {
 } from '../invitations/FirstSessionCard';
 import {InvitationPrompt} from '../invitations/InvitationPrompt';
 import {FindTherapist} from '../matching/FindTherapist';
+import {useConversations} from '../messages/useConversations';
 import {PaymentsLink} from '../payments/PaymentsLink';
 import {MoodPrompt} from '../journal/MoodPrompt';
 import {SafetyLinks} from '../safety/SafetyLinks';
@@ -28,6 +30,7 @@ import {PlanCard} from '../plans/PlanCard';
 import {useOpenPlans} from '../plans/useOpenPlans';
 import {firstNameOf} from './firstName';
 import {NextSessionCard} from './NextSessionCard';
+import {TherapistLeftCard} from './TherapistLeftCard';
 import {usePatientSessions} from './usePatientSessions';
 
 export function HomeScreen() {
@@ -49,6 +52,7 @@ export function HomeScreen() {
     next !== undefined ||
     plans.length > 0 ||
     last !== undefined;
+  const lost = lostTherapist(useConversations().conversations, now);
   const hasBooked = recent.length > 0 || ended.length > 0;
   const rowOf = (booking: Booking) => (
     <SessionRow key={booking.id} booking={booking} now={now} />
@@ -75,7 +79,8 @@ export function HomeScreen() {
           next ? (
             <NextSessionCard booking={next} now={now} />
           ) : (
-            !isInCare && (
+            !isInCare &&
+            !lost && (
               <Card>
                 <EmptyState
                   icon={CalendarHeart}
@@ -88,6 +93,7 @@ export function HomeScreen() {
           )
         }
       </Loaded>
+      {lost && <TherapistLeftCard thread={lost} />}
       {awaited.map(thread => (
         <FirstSessionCard key={thread.id} thread={thread} />
       ))}

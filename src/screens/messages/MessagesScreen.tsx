@@ -14,10 +14,12 @@ import {Section} from '../../components/Section';
 import {ShowMore} from '../../components/ShowMore';
 import {Tag} from '../../components/Tag';
 import {useUser} from '../../store/store';
+import {useSuspended} from '../../store/suspension';
 import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
 import {InvitationPrompt} from '../invitations/InvitationPrompt';
 import {KeyReminder} from '../keys/KeyReminder';
+import {MessagesSuspended} from './MessagesSuspended';
 import {useConversations} from './useConversations';
 
 function ConversationRow({thread, now}: {thread: Conversation; now: number}) {
@@ -51,6 +53,9 @@ export function MessagesScreen() {
   const isPatient = useUser().role === 'patient';
   const {query, conversations, more} = useConversations();
 
+  if (useSuspended()) {
+    return <MessagesSuspended />;
+  }
   return (
     <Screen>
       <KeyReminder />

@@ -12,6 +12,7 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useStyles, type Theme} from '../../context/ThemeContext';
 import {useKeys, useUser} from '../../store/store';
+import {useSuspended} from '../../store/suspension';
 import type {ScreenProps} from '../../types/routes';
 import {useSealedList} from '../../utils/useSealedList';
 import {CrisisCheck} from '../crisis/CrisisCheck';
@@ -24,6 +25,7 @@ import {
 } from '../keys/KeyReminder';
 import {RefusedChange} from '../sealed/RefusedChange';
 import {WithThread} from '../sealed/WithThread';
+import {MessagesSuspended} from './MessagesSuspended';
 import {ThreadMenu} from './ThreadMenu';
 import {useReadMarkers} from './useReadMarkers';
 
@@ -112,6 +114,9 @@ function OpenThread({thread}: {thread: Thread}) {
 export function ThreadScreen({route}: ScreenProps<'Thread'>) {
   const {t} = useTranslation();
 
+  if (useSuspended()) {
+    return <MessagesSuspended title={t('messages.title')} />;
+  }
   return (
     <WithThread
       toRead

@@ -5,15 +5,17 @@ import {useTheme} from '../../context/ThemeContext';
 import {tabOptions} from '../../navigation/navigators';
 import {useUnreadConversationsQuery} from '../../store/conversations';
 import {useUser} from '../../store/store';
+import {useSuspended} from '../../store/suspension';
 
 /** The Messages tab, with the number of unread conversations as its badge. */
 export function useMessagesTab(): BottomTabNavigationOptions {
   const {t} = useTranslation();
   const {colors, fonts} = useTheme();
   const count = useUnreadConversationsQuery(useUser().role).data?.length;
+  const suspended = useSuspended();
   const plain = tabOptions(t('messages.title'), MessageCircle);
 
-  return count
+  return count && !suspended
     ? {
         ...plain,
         tabBarBadge: count,

@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {usePatientQuery} from '../../store/patients';
 import {useOnline, useUser} from '../../store/store';
+import {useSuspended} from '../../store/suspension';
 import type {ScreenProps} from '../../types/routes';
 import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
@@ -69,7 +70,13 @@ export function PatientDetailScreen({
   const plans = useOpenPlans(now).plans.filter(
     plan => plan.patientId === patientId,
   );
-  const isClosed = patient && !isOpen(patient);
+  const suspended = useSuspended();
+  const isClosed = suspended || (patient && !isOpen(patient));
+  const openThread = {
+    icon: MessageCircle,
+    label: t(`practice.patient.${isClosed ? 'readMessages' : 'message'}`),
+    onPress: () => navigation.navigate('Thread', {threadId}),
+  };
   const proposePlan = {
     icon: Repeat,
     label: t('plans.form.title'),
@@ -88,13 +95,7 @@ export function PatientDetailScreen({
       {patient && <PatientStanding patient={patient} />}
       <ActionTiles
         actions={[
-          {
-            icon: MessageCircle,
-            label: t(
-              `practice.patient.${isClosed ? 'readMessages' : 'message'}`,
-            ),
-            onPress: () => navigation.navigate('Thread', {threadId}),
-          },
+          ...(suspended ? [] : [openThread]),
           {
             icon: NotebookPen,
             label: t('practice.patient.writeNote'),
@@ -106,7 +107,7 @@ export function PatientDetailScreen({
       {plans.map(plan => (
         <PlanCard key={plan.id} plan={plan} now={now} unnamed />
       ))}
-      {patient && <PatientShares pair={patient} />}
+      {patient && !suspended && <PatientShares pair={patient} />}
       {patient && <SessionHistory patientId={patientId} />}
       {!hasFailed && <PatientNotes patientId={patientId} />}
       {patient && <ArchivePatient patient={patient} />}

@@ -11,6 +11,7 @@ import {Progress} from '../../components/Progress';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useKeys, useOnline, useSide} from '../../store/store';
+import {useSuspended} from '../../store/suspension';
 import type {ScreenProps} from '../../types/routes';
 import {describeFailure} from '../../utils/toast';
 import {Points} from './Points';
@@ -21,6 +22,7 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
   const side = useSide();
   const online = useOnline();
   const keys = useKeys();
+  const messages = useSuspended() ? 'ownMessages' : 'messages';
   const {state, start} = useExport();
 
   const footer = (
@@ -77,7 +79,7 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
         points={[
           [UserRound, t(`rights.export.${side}.account`)],
           [BookOpen, t(`rights.export.${side}.private`)],
-          [MessageCircle, t('rights.export.messages')],
+          [MessageCircle, t(`rights.export.${messages}`)],
           [Calendar, t(`rights.export.${side}.sessions`)],
         ]}
       />

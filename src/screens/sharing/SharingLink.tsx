@@ -11,9 +11,7 @@ import {useShared, type Pair} from './useShared';
 export function SharingLink({about}: {about: 'all' | 'mood'}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {conversations} = useConversations();
-  const [latest] = about === 'all' ? conversations : [];
-  const thread = conversations.find(isOpen) ?? latest;
+  const thread = useConversations().conversations.find(isOpen);
 
   return thread ? (
     <ListRow

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
-import {isOpen, type Thread} from '../../../domain/thread';
+import {hasTherapistLeft, isOpen, type Thread} from '../../../domain/thread';
 import {Avatar} from '../../components/Avatar';
 import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
@@ -44,6 +44,24 @@ function DetailsSharing({thread}: {thread: Thread}) {
   );
 }
 
+function SharingClosed({thread}: {thread: Thread}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  return hasTherapistLeft(thread) ? (
+    <Banner
+      tone="neutral"
+      text={t('endings.unavailable.sharing', {name: thread.therapistName})}
+      action={{
+        label: t('endings.closed.findAnother'),
+        onPress: () => navigation.navigate('Browse'),
+      }}
+    />
+  ) : (
+    <Banner tone="neutral" text={t('sharing.closed')} />
+  );
+}
+
 export function SharingScreen({navigation, route}: ScreenProps<'Sharing'>) {
   const {t} = useTranslation();
   const therapists = useConversations().conversations.map(
@@ -74,7 +92,7 @@ export function SharingScreen({navigation, route}: ScreenProps<'Sharing'>) {
             {isOpen(thread) ? (
               <KeyChangeNotice peer={{id, name}} />
             ) : (
-              <Banner tone="neutral" text={t('sharing.closed')} />
+              <SharingClosed thread={thread} />
             )}
             <DetailsSharing thread={thread} />
             <MoodSharing thread={thread} />

@@ -16,8 +16,10 @@ import {
   type OwnList,
   type SealedList,
 } from '../../../domain/sealing/lists';
+import {threadIdOf} from '../../../domain/thread';
 import type {Services} from '../services';
 import {watchQuery, type Watch} from '../watch';
+import {whileInContact} from './contact';
 import {newestOf, openDocument, type SealedDocument} from './documents';
 import {allPairKeys} from './pair';
 import {watchPeerKeys} from './peers';
@@ -29,6 +31,19 @@ const BATCH = 100;
 export interface Page<Content = unknown> {
   items: Item<Content>[];
   hasMore: boolean;
+}
+
+function watchNewest(services: Services, list: SealedList, count: number) {
+  const watch = watchQuery<SealedDocument>(
+    newestOf(services.backend.db, vaultOf(services).userId, list, count),
+  );
+  return 'peerId' in list
+    ? whileInContact(
+        services,
+        'threadId' in list ? list.threadId : threadIdOf(list),
+        watch,
+      )
+    : watch;
 }
 
 /** A list's newest items, opened: the device's copy until the server answers, with what is queued on top. */
@@ -86,14 +101,15 @@ export const watchSealedList =
         'peerId' in list
           ? peerKeys && allPairKeys(keyring, peerKeys)
           : keyring.held();
-      if (!documents || !keys) {
+      // An empty list needs no key, so a withdrawn copy never waits for one.
+      if (!documents || (!keys && documents.length > 0)) {
         return;
       }
       known = documents.map(stored => {
         const before = opened.get(stored.id + stored.sealed);
         const item = before?.content
           ? before
-          : openDocument(keys, userId, list, stored);
+          : openDocument(keys ?? [], userId, list, stored);
         opened.set(stored.id + stored.sealed, item);
         return item;
       });
@@ -119,8 +135,10 @@ export const watchSealedList =
           addSent(change);
         }
       }),
-      watchQuery<SealedDocument>(
-        newestOf(services.backend.db, userId, list, count + 1),
+      watchNewest(
+        services,
+        list,
+        count + 1,
       )(found => {
         documents = found;
         open();

@@ -59,6 +59,16 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
     changes.set(without(id));
   }
 
+  const discardWhere = (test: (change: Change) => boolean) =>
+    editing(() =>
+      Promise.all(
+        changes
+          .get()
+          .filter(test)
+          .map(({id}) => discard(id)),
+      ),
+    );
+
   const load = () =>
     editing(async () => {
       const names = await storage.namesIn('queue');
@@ -144,16 +154,12 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
       }),
 
     discard,
+    discardWhere,
 
     /** Waits for the change that is on its way, so that none arrives afterwards. */
     discardList: (list: SealedList) =>
       sending(() =>
-        Promise.all(
-          changes
-            .get()
-            .filter(change => nameOf(change.list) === nameOf(list))
-            .map(({id}) => discard(id)),
-        ),
+        discardWhere(change => nameOf(change.list) === nameOf(list)),
       ),
 
     /** It runs while there is a connection and a key to seal with. */

@@ -54,6 +54,8 @@ function createVault(services: Services, userId: string) {
     storage,
     queue,
     lastSent,
+    /** True for a therapist who is suspended or has closed their account. */
+    cutOff: observable(false),
     setOnline(next: boolean) {
       online = next;
       if (online && keyring.state.get().status === 'failed') {
