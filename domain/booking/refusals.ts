@@ -13,6 +13,7 @@ export type BookingRefusal =
   | 'ownSessionOverlaps'
   | 'paymentIncomplete'
   | 'paymentInProgress'
+  | 'paymentRefunded'
   | 'paymentsUnavailable'
   | 'refundChanged'
   | 'sessionChanged'

@@ -150,6 +150,7 @@ describe('a session that is confirmed late', () => {
     world.clock.now = SOON - 10 * MINUTE;
     await recover();
 
+    await expect(pay.confirm(hold)).rejects.toThrow('paymentRefunded');
     expect((await pay.booking(hold)).status).toBe('refunded');
     expect(pay.refunds()).toMatchObject([{amount: hold.priceMinor}]);
     expect(await world.list('earnings')).toMatchObject([{netMinor: 0}]);

@@ -75,6 +75,9 @@ export const confirmBooking = handle(
         payment.pinned ? 'paymentInProgress' : 'paymentIncomplete',
       );
     }
+    if (payment.refund) {
+      throw new Refusal('paymentRefunded');
+    }
     return null;
   },
 );

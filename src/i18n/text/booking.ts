@@ -6,6 +6,19 @@ export const es = {
   freeUntil: 'Cancelación gratuita hasta el {{date}}, {{time}}.',
   notRefundable:
     'Faltan menos de {{hours}} horas: si cancelas esta sesión, no habrá reembolso.',
+  refundable: {
+    confirmedLate:
+      'Tu pago tardó en confirmarse, así que puedes cancelar gratis hasta que empiece la sesión.',
+    proposedTime:
+      'Esta hora la propuso tu terapeuta, así que puedes cancelar gratis hasta que empiece la sesión.',
+    therapist: '{{name}} puede cancelar esta sesión gratis hasta que empiece.',
+  },
+  cost: {
+    lateOrMissed: 'Si cancelas después o faltas, pagas la sesión completa.',
+    missed: 'Si faltas, pagas la sesión completa.',
+    refunded:
+      'Si falta tu terapeuta o la llamada no conecta, te devolvemos todo.',
+  },
   cardSafe:
     'Los datos de tu tarjeta van directo al procesador de pagos. Amaina no ve su número.',
   consents: 'Antes de reservar',
@@ -16,6 +29,15 @@ export const es = {
   pay: 'Pagar {{amount}}',
   otherCard: 'Probar con otra tarjeta',
   otherHour: 'Elegir otra hora',
+  holdReleased:
+    'Ya no te guardamos esta hora y no te cobramos nada. Si sigue libre, puedes apartarla de nuevo.',
+  confirming: {
+    online:
+      'Estamos confirmando tu pago. Si sales antes, anulamos la reserva, salvo que ya esté cobrada.',
+    offline:
+      'Estamos confirmando tu pago. Sabrás el resultado en cuanto vuelva la señal: no hace falta pagar de nuevo.',
+    check: 'Comprobar mi pago',
+  },
   neverTwice: 'No te cobraremos dos veces.',
   confirmed: 'Tu sesión está reservada',
   receiptTo: 'Te enviaremos el recibo a {{email}}.',
@@ -60,13 +82,15 @@ export const es = {
   refusals: {
     slotTaken: 'Esa hora ya está ocupada. No te cobramos nada.',
     holdExpired:
-      'Se acabó el tiempo para pagar. Si la hora sigue libre, puedes apartarla de nuevo.',
+      'Se acabó el tiempo para pagar y no te cobramos nada. Si la hora sigue libre, puedes apartarla de nuevo.',
     cardDeclined:
       'Tu banco no aceptó el pago. No te cobramos nada y la hora quedó libre.',
     ownSessionOverlaps: 'Ya tienes una sesión a esa hora.',
     paymentIncomplete: 'El pago no se completó. Inténtalo de nuevo.',
     paymentInProgress:
       'Tu banco aún está procesando tu pago. Espera un momento.',
+    paymentRefunded:
+      'Esta sesión no sigue en pie. Te devolvemos todo lo que pagaste.',
     paymentsUnavailable:
       'El servicio de pagos no responde. Inténtalo en un momento.',
     refundChanged:
@@ -86,6 +110,20 @@ export const en: typeof es = {
   freeUntil: 'Free cancellation until {{date}}, {{time}}.',
   notRefundable:
     'It is less than {{hours}} hours away: if you cancel this session, there is no refund.',
+  refundable: {
+    confirmedLate:
+      'Your payment was confirmed late, so you can cancel free until the session starts.',
+    proposedTime:
+      'Your therapist proposed this time, so you can cancel free until the session starts.',
+    therapist: '{{name}} can cancel this session free until it starts.',
+  },
+  cost: {
+    lateOrMissed:
+      'If you cancel later or miss the session, you pay the full price.',
+    missed: 'If you miss the session, you pay the full price.',
+    refunded:
+      'If your therapist doesn’t come or the call won’t connect, you get a full refund.',
+  },
   cardSafe:
     'Your card details go straight to the payment processor. Amaina never sees the number.',
   consents: 'Before you book',
@@ -96,6 +134,15 @@ export const en: typeof es = {
   pay: 'Pay {{amount}}',
   otherCard: 'Try another card',
   otherHour: 'Choose another time',
+  holdReleased:
+    'We’re no longer holding this slot, and you were not charged. If it is still free, you can hold it again.',
+  confirming: {
+    online:
+      'We’re confirming your payment. If you leave first, we call off the booking, unless it has already been charged.',
+    offline:
+      'We’re confirming your payment. You’ll see the result as soon as you’re back online: there is no need to pay again.',
+    check: 'Check my payment',
+  },
   neverTwice: 'You won’t be charged twice.',
   confirmed: 'Your session is booked',
   receiptTo: 'We’ll send the receipt to {{email}}.',
@@ -140,13 +187,14 @@ export const en: typeof es = {
   refusals: {
     slotTaken: 'That slot is taken. You were not charged.',
     holdExpired:
-      'The time to pay ran out. If the slot is still free, you can hold it again.',
+      'The time to pay ran out, and you were not charged. If the slot is still free, you can hold it again.',
     cardDeclined:
       'Your bank declined the payment. You were not charged, and the slot was released.',
     ownSessionOverlaps: 'You already have a session at that time.',
     paymentIncomplete: 'The payment didn’t go through. Try again.',
     paymentInProgress:
       'Your bank is still processing your payment. Give it a moment.',
+    paymentRefunded: 'This session is off. We’re refunding all that you paid.',
     paymentsUnavailable:
       'The payment service isn’t answering. Try again in a moment.',
     refundChanged:
@@ -166,6 +214,19 @@ export const pt: typeof es = {
   freeUntil: 'Cancelamento grátis até {{date}}, {{time}}.',
   notRefundable:
     'Faltam menos de {{hours}} horas: se você cancelar esta sessão, não haverá reembolso.',
+  refundable: {
+    confirmedLate:
+      'Seu pagamento demorou a ser confirmado, então você pode cancelar grátis até o início da sessão.',
+    proposedTime:
+      'Este horário foi proposto por quem atende você, então você pode cancelar grátis até o início da sessão.',
+    therapist: '{{name}} pode cancelar esta sessão grátis até o início.',
+  },
+  cost: {
+    lateOrMissed: 'Se cancelar depois ou faltar, você paga a sessão inteira.',
+    missed: 'Se faltar, você paga a sessão inteira.',
+    refunded:
+      'Se quem atende você faltar ou a chamada não conectar, devolvemos tudo.',
+  },
   cardSafe:
     'Os dados do seu cartão vão direto para o processador de pagamentos. A Amaina não vê o número.',
   consents: 'Antes de reservar',
@@ -176,6 +237,15 @@ export const pt: typeof es = {
   pay: 'Pagar {{amount}}',
   otherCard: 'Tentar outro cartão',
   otherHour: 'Escolher outro horário',
+  holdReleased:
+    'Não estamos mais segurando este horário e nada foi cobrado. Se continuar livre, você pode segurá-lo de novo.',
+  confirming: {
+    online:
+      'Estamos confirmando seu pagamento. Se você sair antes, anulamos a reserva, a menos que já tenha sido cobrada.',
+    offline:
+      'Estamos confirmando seu pagamento. Você saberá o resultado assim que o sinal voltar: não é preciso pagar de novo.',
+    check: 'Verificar meu pagamento',
+  },
   neverTwice: 'Não vamos cobrar duas vezes.',
   confirmed: 'Sua sessão está reservada',
   receiptTo: 'Vamos enviar o recibo para {{email}}.',
@@ -220,13 +290,15 @@ export const pt: typeof es = {
   refusals: {
     slotTaken: 'Esse horário já está ocupado. Nada foi cobrado.',
     holdExpired:
-      'O tempo para pagar acabou. Se o horário continuar livre, você pode segurá-lo de novo.',
+      'O tempo para pagar acabou e nada foi cobrado. Se o horário continuar livre, você pode segurá-lo de novo.',
     cardDeclined:
       'Seu banco não aceitou o pagamento. Nada foi cobrado e o horário foi liberado.',
     ownSessionOverlaps: 'Você já tem uma sessão nesse horário.',
     paymentIncomplete: 'O pagamento não foi concluído. Tente de novo.',
     paymentInProgress:
       'Seu banco ainda está processando seu pagamento. Aguarde um momento.',
+    paymentRefunded:
+      'Esta sessão não vai acontecer. Vamos devolver tudo o que você pagou.',
     paymentsUnavailable:
       'O serviço de pagamentos não responde. Tente em instantes.',
     refundChanged:

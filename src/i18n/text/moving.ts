@@ -8,7 +8,7 @@ export const es = {
     patient:
       'No hay ningún cobro nuevo, y conservas tu hora hasta tener la nueva.',
     therapist:
-      'Guardamos las dos horas hasta que {{name}} responda. Podrá aceptar, elegir otra o pedir el reembolso.',
+      'Guardamos las dos horas hasta que {{name}} responda. Podrá aceptar, elegir otra o pedir el reembolso. Si acepta, podrá cancelar gratis hasta el inicio.',
   },
   confirm: {
     patient: 'Cambiar al {{date}}, {{time}}',
@@ -18,6 +18,13 @@ export const es = {
     patient: 'Tu sesión cambió de hora',
     therapist: 'Propuesta enviada',
   },
+  refund: {
+    kept: 'Con esta hora puedes cancelar gratis hasta que empiece. Si faltas sin cancelar, se cobra.',
+    usual: 'Con esta hora puedes cancelar gratis hasta el {{date}}, {{time}}.',
+    shortened:
+      'Con esta hora ya solo podrás cancelar gratis hasta el {{date}}, {{time}}.',
+    lost: 'Faltan menos de {{hours}} horas: con esta hora pierdes el reembolso y no podrás volver a cambiarla.',
+  },
   was: 'Antes era el {{date}}, {{time}}.',
   proposal: {
     title: {
@@ -26,7 +33,7 @@ export const es = {
     },
     insteadOf: 'En lugar del {{date}}, {{time}} · {{zone}}',
     until:
-      'La propuesta vale hasta el {{date}}, {{time}}. Si la sesión no llega a hacerse, se reembolsa.',
+      'La propuesta vale hasta el {{date}}, {{time}}. Si queda sin respuesta y la sesión no llega a hacerse, se reembolsa.',
     accept: 'Aceptar la nueva hora',
     decline: 'Rechazar y pedir el reembolso',
     withdraw: 'Retirar la propuesta',
@@ -68,7 +75,7 @@ export const en: typeof es = {
     patient:
       'There is no new charge, and you keep this time until the new one is yours.',
     therapist:
-      'We keep both times until {{name}} answers. They can accept, choose another or take a refund.',
+      'We keep both times until {{name}} answers. They can accept, choose another or take a refund. If they accept, they can cancel free until the start.',
   },
   confirm: {
     patient: 'Move to {{date}}, {{time}}',
@@ -78,6 +85,13 @@ export const en: typeof es = {
     patient: 'Your session has moved',
     therapist: 'Proposal sent',
   },
+  refund: {
+    kept: 'With this time you can cancel free until it starts. If you miss it without cancelling, it is charged.',
+    usual: 'With this time you can cancel free until {{date}}, {{time}}.',
+    shortened:
+      'With this time you can cancel free only until {{date}}, {{time}}.',
+    lost: 'It is less than {{hours}} hours away: with this time you give up the refund and can’t move again.',
+  },
   was: 'Moved from {{date}}, {{time}}.',
   proposal: {
     title: {
@@ -86,7 +100,7 @@ export const en: typeof es = {
     },
     insteadOf: 'Instead of {{date}}, {{time}} · {{zone}}',
     until:
-      'The proposal holds until {{date}}, {{time}}. If the session never takes place, it is refunded.',
+      'The proposal holds until {{date}}, {{time}}. If it goes unanswered and the session never takes place, the session is refunded.',
     accept: 'Accept the new time',
     decline: 'Decline and get a refund',
     withdraw: 'Withdraw the proposal',
@@ -127,7 +141,7 @@ export const pt: typeof es = {
   explain: {
     patient: 'Não há nova cobrança, e você mantém seu horário até ter o novo.',
     therapist:
-      'Guardamos os dois horários até {{name}} responder. A pessoa poderá aceitar, escolher outro ou pedir o reembolso.',
+      'Guardamos os dois horários até {{name}} responder. A pessoa poderá aceitar, escolher outro ou pedir o reembolso. Se aceitar, poderá cancelar grátis até o início.',
   },
   confirm: {
     patient: 'Remarcar para {{date}}, {{time}}',
@@ -137,6 +151,13 @@ export const pt: typeof es = {
     patient: 'Sua sessão foi remarcada',
     therapist: 'Proposta enviada',
   },
+  refund: {
+    kept: 'Com este horário você pode cancelar grátis até o início. Se faltar sem cancelar, a sessão é cobrada.',
+    usual: 'Com este horário você pode cancelar grátis até {{date}}, {{time}}.',
+    shortened:
+      'Com este horário você só poderá cancelar grátis até {{date}}, {{time}}.',
+    lost: 'Faltam menos de {{hours}} horas: com este horário você perde o reembolso e não poderá remarcar de novo.',
+  },
   was: 'Antes era {{date}}, {{time}}.',
   proposal: {
     title: {
@@ -145,7 +166,7 @@ export const pt: typeof es = {
     },
     insteadOf: 'Em vez de {{date}}, {{time}} · {{zone}}',
     until:
-      'A proposta vale até {{date}}, {{time}}. Se a sessão não acontecer, será reembolsada.',
+      'A proposta vale até {{date}}, {{time}}. Se ficar sem resposta e a sessão não acontecer, haverá reembolso.',
     accept: 'Aceitar o novo horário',
     decline: 'Recusar e pedir o reembolso',
     withdraw: 'Retirar a proposta',

@@ -18,6 +18,17 @@ export const es = {
     disputed: 'En disputa',
     chargedBack: 'Devuelto por tu banco',
   },
+  attempt: {
+    confirming:
+      'Estamos confirmando tu último pago. Verás aquí el resultado: no hace falta pagar de nuevo.',
+    confirmingFor:
+      'Estamos confirmando tu pago de la sesión del {{date}}, {{time}}. Verás aquí el resultado: no hace falta pagar de nuevo.',
+    notCharged:
+      'La sesión del {{date}}, {{time}}, no quedó reservada y no te cobramos nada. Si tu banco muestra un cargo pendiente, desaparecerá.',
+    refunded:
+      'La sesión del {{date}}, {{time}}, no sigue en pie. Te devolvemos todo lo que pagaste.',
+    dismiss: 'Entendido',
+  },
   refunds: {
     refundPending:
       'Tu reembolso de {{amount}} está en curso. No tienes que hacer nada.',
@@ -51,6 +62,17 @@ export const en: typeof es = {
     partlyRefunded: 'Partly refunded',
     disputed: 'Disputed',
     chargedBack: 'Returned by your bank',
+  },
+  attempt: {
+    confirming:
+      'We’re confirming your last payment. You’ll see the result here: there is no need to pay again.',
+    confirmingFor:
+      'We’re confirming your payment for the session on {{date}}, {{time}}. You’ll see the result here: there is no need to pay again.',
+    notCharged:
+      'The session on {{date}}, {{time}}, was not booked, and you were not charged. If your bank shows a pending charge, it will drop off.',
+    refunded:
+      'The session on {{date}}, {{time}}, is off. We’re refunding all that you paid.',
+    dismiss: 'Got it',
   },
   refunds: {
     refundPending:
@@ -86,6 +108,17 @@ export const pt: typeof es = {
     partlyRefunded: 'Reembolso parcial',
     disputed: 'Em contestação',
     chargedBack: 'Estornado pelo banco',
+  },
+  attempt: {
+    confirming:
+      'Estamos confirmando seu último pagamento. Você verá o resultado aqui: não é preciso pagar de novo.',
+    confirmingFor:
+      'Estamos confirmando seu pagamento da sessão de {{date}}, {{time}}. Você verá o resultado aqui: não é preciso pagar de novo.',
+    notCharged:
+      'A sessão de {{date}}, {{time}}, não foi reservada e nada foi cobrado. Se o seu banco mostrar uma cobrança pendente, ela vai sumir.',
+    refunded:
+      'A sessão de {{date}}, {{time}}, não vai acontecer. Vamos devolver tudo o que você pagou.',
+    dismiss: 'Entendi',
   },
   refunds: {
     refundPending:
