@@ -28,6 +28,7 @@ export * as profile from './profile';
 export * as reports from './reports';
 export * as review from './review';
 export * as rights from './rights';
+export * as risk from './risk';
 export * as safety from './safety';
 export * as sessions from './sessions';
 export * as settings from './settings';
