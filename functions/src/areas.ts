@@ -9,6 +9,7 @@ import {earnings} from './earnings';
 import {invitations} from './invitations';
 import {matching} from './matching';
 import {messages} from './messages';
+import {migrations} from './migrations';
 import {notices} from './notices';
 import {plans} from './plans';
 import {practice} from './practice';
@@ -39,6 +40,7 @@ const areas: Area[] = Object.values({
   sharing,
   notices,
   verification,
+  migrations,
 });
 
 export const endpoints = areas.flatMap(area => area.endpoints ?? []);

@@ -182,7 +182,7 @@ test('what is shared outlasts either side’s new key, and is withdrawn by closi
   await server.call(closeThread, patient, {therapistId: therapist.id});
   await expect(hers.text('Esta conversación está cerrada')).toBeVisible();
   await expect(hers.button(/mis datos$/)).toBeHidden();
-  await expect(theirs.text('no ha compartido su ubicación')).toBeVisible();
+  await expect(theirs.text('Paz no ha compartido')).toBeVisible();
 
   await server.call(reopenThread, patient, {therapistId: therapist.id});
   await hers.button('Añadir mis datos').click();

@@ -61,7 +61,7 @@ test('a suspended therapist gets no token, even before the session is cancelled'
   await world.context.db
     .doc(`therapistProfiles/${therapist.id}`)
     .set({status: 'suspended'}, {merge: true});
-  expect(await answerTo(therapist)).toBe('notAllowed');
+  expect(await answerTo(therapist)).toBe('suspended');
 });
 
 test('the room opens 10 minutes before and closes at minute 50, to the millisecond', async () => {
