@@ -39,6 +39,8 @@ export interface Booking {
   /** By the `processor` when the payment was refunded or disputed there. */
   cancellation?: {by: Side | 'processor'; at: number};
   proposal?: Proposal;
+  /** When each of its proposals was made, the earlier ones too. */
+  proposedAt?: number[];
   /** Why its patient can cancel it at no cost right up to its start. */
   refundable?: 'confirmedLate' | 'proposedTime';
   /** Its latest move, and how many it has had. */

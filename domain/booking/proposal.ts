@@ -8,6 +8,7 @@ export interface Proposal {
   at: number;
   expiresAt: number;
   withdrawn: boolean;
+  withdrawnAt?: number;
 }
 
 export type WithProposal = Pick<Booking, 'proposal' | 'attendance'>;

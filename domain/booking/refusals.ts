@@ -1,6 +1,9 @@
+import type {LimitRefusal} from './limits';
+
 /** Why a checkout ended with nothing charged. */
 export type CheckoutFailure =
   | 'slotTaken'
+  | 'ownSessionOverlaps'
   | 'holdExpired'
   | 'cardDeclined'
   | 'consentMissing'
@@ -9,8 +12,8 @@ export type CheckoutFailure =
 
 export type BookingRefusal =
   | CheckoutFailure
+  | LimitRefusal
   | 'hoursAreOpen'
-  | 'ownSessionOverlaps'
   | 'paymentIncomplete'
   | 'paymentInProgress'
   | 'paymentRefunded'

@@ -47,6 +47,7 @@ export const INVENTORY = {
 
   questionnaireResponses: {owner: 'id', export: true, purge: 'delete'},
   matches: {owner: 'id', export: true, purge: 'delete'},
+  bookingActivity: {owner: 'id', export: true, purge: 'delete'},
   waitingList: {owner: 'patientId', export: true, purge: 'delete'},
   journalEntries: {owner: 'patientId', export: true, purge: 'delete'},
   assistantMessages: {owner: 'patientId', export: true, purge: 'delete'},

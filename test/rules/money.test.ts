@@ -27,6 +27,7 @@ for (const path of ['earnings/therapist_2027-02_COP', 'payouts/transfer']) {
 for (const path of [
   'holds/therapist_1',
   'checkouts/patient',
+  'bookingActivity/patient',
   'receiptSeries/2027',
   'payoutDetails/therapist',
   'payoutBatches/february',

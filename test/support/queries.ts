@@ -14,14 +14,18 @@ export const QUERIES = {
     'bookings: patientId status +startAt',
     'bookings: therapistId status +startAt',
   ],
-  'functions/src/booking/createHold.ts': [
-    'bookings: patientId status +startAt',
-  ],
   'functions/src/booking/failedRefunds.ts': ['payments: refund.status'],
   'functions/src/booking/jobs.ts': [
     'payments: +settleAt',
     'payments: +mailReceiptAt',
     'bookings: status +startAt',
+  ],
+  'functions/src/booking/patientSchedule.ts': [
+    'bookings: patientId status +startAt',
+    'carePlans: patientId status',
+  ],
+  'functions/src/booking/proposalLimit.ts': [
+    'bookings: therapistId patientId status +startAt',
   ],
   'functions/src/calendar/events.ts': ['bookings: therapistId status +startAt'],
   'functions/src/call/rooms.ts': ['rooms: +closesAt'],

@@ -6,6 +6,7 @@ import {
 import type {Booking} from '../../../domain/booking/booking';
 import {REFUND_OWED, type Payment} from '../../../domain/booking/payment';
 import type {CheckoutFailure} from '../../../domain/booking/refusals';
+import {clashOf} from '../../../domain/plans/commitments';
 import {intervalOf} from '../../../domain/scheduling/schedule';
 import {consents} from '../account/consents';
 import type {Context} from '../core/context';
@@ -17,6 +18,7 @@ import {
 } from '../plans/planSessions';
 import {readHours, schedules} from '../scheduling/hours';
 import {bookings} from './bookings';
+import {readPatientSchedule, takePatientTime} from './patientSchedule';
 import {changePayment, checkouts, type PaymentAsRead} from './payments';
 import {
   canTake,
@@ -55,12 +57,13 @@ export async function pin(
   read: PaymentAsRead,
 ): Promise<CheckoutFailure | null> {
   const {db} = context;
-  const {patientId, therapistId, pinned} = read.payment;
+  const {id, patientId, therapistId, startAt, pinned} = read.payment;
   const planId = read.payment.plan?.id;
-  const [hours, plan, stored] = await Promise.all([
+  const [hours, plan, stored, own] = await Promise.all([
     readHours(db, therapistId),
     readPlan(context, planId),
     readDocument(consents(db).doc(patientId)),
+    readPatientSchedule(context, patientId),
   ]);
   const given = stored.data();
   const interval = intervalOf(read.payment, null);
@@ -77,6 +80,10 @@ export async function pin(
   if (!canTake(hours, interval, now, planId)) {
     return 'slotTaken';
   }
+  const wanted = {startAt, id, planId};
+  if (clashOf(own.commitments, wanted)) {
+    return 'ownSessionOverlaps';
+  }
   // A batch can check only what it writes, so the consents are written as they are.
   const batch = changePayment(db, read, {pinned: true}).update(
     stored.ref,
@@ -85,6 +92,7 @@ export async function pin(
   );
   if (!pinned) {
     takeInterval(batch, hours, interval, now, {planId});
+    takePatientTime(batch, own, wanted);
   }
   await batch.commit();
   return null;

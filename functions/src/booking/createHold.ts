@@ -1,15 +1,17 @@
+import type {WriteBatch} from 'firebase-admin/firestore';
 import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
 import type {User} from '../../../domain/account/user';
-import {SESSION_MINUTES, endOf} from '../../../domain/booking/booking';
 import {
   createHoldCall,
   holdExpiry,
   type Hold,
 } from '../../../domain/booking/checkout';
+import {limitOnBooking, limitOnHolding} from '../../../domain/booking/limits';
+import {clashOf, commitmentsOf} from '../../../domain/plans/commitments';
 import type {CarePlan} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import {intervalOf} from '../../../domain/scheduling/schedule';
-import {MINUTE} from '../../../domain/time';
+import {DAY} from '../../../domain/time';
 import {requireConsents} from '../account/consents';
 import {refreshBusyIfStale} from '../calendar/busy';
 import {commitUnlessRivalled, retryOnConflict} from '../core/conflicts';
@@ -21,27 +23,52 @@ import {readPlan, requirePayable} from '../plans/planSessions';
 import {readHours, type Hours} from '../scheduling/hours';
 import {bookings} from './bookings';
 import {draftBooking} from './draftBooking';
+import {
+  listOwn,
+  readActivity,
+  writeActivity,
+  type ActivityAsRead,
+} from './patientSchedule';
 import {checkouts, payments} from './payments';
 import {settlePayment} from './settlePayment';
 import {takeInterval} from './takeInterval';
 
 type Slot = Pick<Hold, 'therapistId' | 'startAt' | 'planId'>;
 
-export const ownSessionsAround = (
-  {db}: Context,
-  patientId: string,
-  startAt: number,
-) =>
-  bookings(db)
-    .where('patientId', '==', patientId)
-    .where('status', '==', 'confirmed')
-    .where('startAt', '>', startAt - SESSION_MINUTES * MINUTE)
-    .where('startAt', '<', endOf(startAt))
-    .select()
-    .get();
+type Own = Awaited<ReturnType<typeof listOwn>>;
+
+/**
+ * Refuses a hold that the patient has no time or allowance for, and counts it. A move
+ * or a plan that slips in beside it is caught when it is pinned, before any charge.
+ */
+export function admitHold(
+  batch: WriteBatch,
+  {own, activity}: {own: Own; activity: ActivityAsRead},
+  {therapistId, startAt, planId}: Slot,
+  now: number,
+): void {
+  // A patient has one hold, so any other that was listed is gone by now.
+  const others = commitmentsOf(own, now).filter(({kind}) => kind !== 'hold');
+  if (clashOf(others, {startAt, planId})) {
+    throw new Refusal('ownSessionOverlaps');
+  }
+  // A plan keeps its hour anyway, so holding it takes nothing from anyone.
+  if (!planId) {
+    const hold = {therapistId, startAt, at: now};
+    const lastDay =
+      activity.data()?.holds.filter(({at}) => at > now - DAY) ?? [];
+    const limit =
+      limitOnBooking(own.bookings, now) ?? limitOnHolding(lastDay, hold);
+    if (limit) {
+      throw new Refusal(limit);
+    }
+    writeActivity(batch, activity, [...lastDay, hold]);
+  }
+}
 
 async function writeHold(
   context: Context,
+  batch: WriteBatch,
   patient: User,
   slot: Slot,
   hours: Hours,
@@ -68,7 +95,6 @@ async function writeHold(
   const {id, priceMinor, currency} = booking;
   const hold = {...slot, bookingId: id, priceMinor, currency, expiresAt};
 
-  const batch = db.batch();
   takeInterval(batch, hours, intervalOf(booking, expiresAt), now(), {planId});
   batch
     .create(checkouts(db).doc(patient.id), hold)
@@ -84,16 +110,17 @@ function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
   // A rival's write changes neither of these, so a conflict does not repeat them.
   const checkPatient = once(() =>
     Promise.all([
-      ownSessionsAround(context, patient.id, startAt),
+      listOwn(context, patient.id),
       requireConsents(context, patient.id, REQUIRED_CONSENTS),
     ]),
   );
 
   return retryOnConflict(async () => {
-    const [hours, plan, checkout, [overlapping]] = await Promise.all([
+    const [hours, plan, checkout, activity, [own]] = await Promise.all([
       readHours(db, therapistId),
       readPlan(context, planId),
       readDocument(checkouts(db).doc(patient.id)),
+      readActivity(context, patient.id),
       checkPatient(),
     ]);
 
@@ -114,12 +141,12 @@ function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
       }
       return holdSlot(context, patient, slot);
     }
-    if (!overlapping.empty) {
-      throw new Refusal('ownSessionOverlaps');
-    }
 
+    const batch = db.batch();
+    admitHold(batch, {own, activity}, slot, now());
     return writeHold(
       context,
+      batch,
       patient,
       slot,
       await refreshBusyIfStale(context, hours),

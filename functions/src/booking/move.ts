@@ -1,6 +1,7 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {NO_ATTENDANCE} from '../../../domain/booking/attendance';
 import {sideOf, type Booking, type Side} from '../../../domain/booking/booking';
+import {limitOnMoving, proposalTimesOf} from '../../../domain/booking/limits';
 import {
   canMove,
   listNewTimesCall,
@@ -22,8 +23,9 @@ import {readDocument} from '../core/readDocument';
 import {followInPlan} from '../plans/planSessions';
 import {freeSlots, readHours, type Hours} from '../scheduling/hours';
 import {bookings} from './bookings';
-import {ownSessionsAround} from './createHold';
+import {readPatientSchedule, takePatientTime} from './patientSchedule';
 import {changePayment, readPayment} from './payments';
+import {requireRoomForProposal} from './proposalLimit';
 import {takeInterval, writeReservations} from './takeInterval';
 
 async function readOwnSession({db}: Context, userId: string, id: string) {
@@ -51,6 +53,10 @@ function requireMovable(
   }
   if (!canMove(booking, side, now)) {
     throw new Refusal('tooLateToMove');
+  }
+  const limit = limitOnMoving(booking, side);
+  if (limit) {
+    throw new Refusal(limit);
   }
   if (!hours.listing || !hours.offered) {
     throw new Refusal('therapistUnavailable');
@@ -95,9 +101,9 @@ export const moveBooking = handle(
   (context, patient, {bookingId, from, to: startAt, asProposed}) =>
     retryOnConflict(async () => {
       const {db, now} = context;
-      const [session, around] = await Promise.all([
+      const [session, own] = await Promise.all([
         readOwnSession(context, patient.id, bookingId),
-        ownSessionsAround(context, patient.id, startAt),
+        readPatientSchedule(context, patient.id),
       ]);
       const {ref, asRead, booking, paid} = session;
       if (booking.status === 'confirmed' && booking.startAt === startAt) {
@@ -107,9 +113,6 @@ export const moveBooking = handle(
       const {refundable} = termsAfterMove(booking, startAt);
       if (asProposed && !refundable) {
         throw new Refusal('sessionChanged');
-      }
-      if (around.docs.some(({id}) => id !== bookingId)) {
-        throw new Refusal('ownSessionOverlaps');
       }
 
       const hours = await refreshBusyIfStale(context, session.hours);
@@ -130,6 +133,7 @@ export const moveBooking = handle(
         },
         asRead,
       );
+      takePatientTime(batch, own, {startAt, id: bookingId});
       const moved = {...booking, startAt};
       takeInterval(batch, hours, intervalOf(moved, null), now(), {
         reserved: await followInPlan(context, batch, hours, moved, 'paid'),
@@ -151,6 +155,7 @@ export const proposeTime = handle(
       }
       requireMovable(session, from, context.now());
       const hours = await refreshBusyIfStale(context, session.hours);
+      await requireRoomForProposal(context, booking);
       const at = context.now();
       if (!newTimesFor(booking, side, hours, at).includes(startAt)) {
         throw new Refusal('slotTaken');
@@ -158,7 +163,10 @@ export const proposeTime = handle(
 
       const expiresAt = Math.min(startAt, lastAnswerAt(from));
       const proposal = {startAt, at, expiresAt, withdrawn: false};
-      const batch = context.db.batch().update(ref, {proposal}, asRead);
+      const proposedAt = [...proposalTimesOf(booking), at];
+      const batch = context.db
+        .batch()
+        .update(ref, {proposal, proposedAt}, asRead);
       writeReservations(batch, hours.schedule, {
         [bookingId]: {[startAt]: expiresAt},
       });
@@ -179,7 +187,11 @@ export const withdrawProposal = handle(
       if (!booking.proposal || booking.status !== 'confirmed') {
         throw new Refusal('sessionChanged');
       }
-      const proposal = {...booking.proposal, withdrawn: true};
+      const proposal = {
+        withdrawnAt: context.now(),
+        ...booking.proposal,
+        withdrawn: true,
+      };
       const batch = context.db.batch().update(ref, {proposal}, asRead);
       writeReservations(batch, hours.schedule, {[bookingId]: {}});
       await batch.commit();

@@ -1,4 +1,5 @@
 import {endOf, sideOf, type Booking} from '../../../domain/booking/booking';
+import {proposalTimesOf} from '../../../domain/booking/limits';
 import {openProposal} from '../../../domain/booking/proposal';
 import {noticeIdOf} from '../../../domain/notices/notice';
 import {isOvertaken, occasionOf} from '../../../domain/notices/reminders';
@@ -33,18 +34,21 @@ async function tellParty(context: Context, booking: Booking, userId: string) {
     await push.send({
       ...about,
       kind: move ? 'moved' : 'booked',
+      // Each move renews the notice of the first.
+      ...(move && {occasion: `${id}_1`, createdAt: move.at, renews: true}),
       read: isPatient && move !== undefined,
       neverMail: isPatient,
     });
   }
 }
 
+/** Each proposal renews the notice of the session's first, and so does each withdrawal. */
 async function tellOfProposal({push, now}: Context, booking: Booking) {
   const {id: bookingId, patientId, startAt, status, proposal} = booking;
   const about = {
     userId: patientId,
-    occasion: `${bookingId}_${proposal?.at}`,
-    createdAt: now(),
+    occasion: `${bookingId}_${proposalTimesOf(booking)[0]}`,
+    renews: true,
   };
   const open = openProposal(booking, now());
   if (open) {
@@ -52,13 +56,19 @@ async function tellOfProposal({push, now}: Context, booking: Booking) {
       ...about,
       kind: 'timeProposed',
       params: {bookingId, startAt: open.startAt},
+      createdAt: open.at,
     });
   } else if (
     proposal?.withdrawn &&
     status === 'confirmed' &&
     endOf(startAt) > now()
   ) {
-    await push.send({...about, kind: 'timeKept', params: {bookingId, startAt}});
+    await push.send({
+      ...about,
+      kind: 'timeKept',
+      params: {bookingId, startAt},
+      createdAt: proposal.withdrawnAt ?? proposal.at,
+    });
   }
 }
 

@@ -5,12 +5,14 @@ import {
   endPlanCall,
   skipPlanHourCall,
 } from '../../../domain/plans/calls';
-import {ended, planAsOf, withHour} from '../../../domain/plans/course';
+import {ended, planAsOf} from '../../../domain/plans/course';
 import {hourAt, isOpenPlan, type CarePlan} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import {requireConsents} from '../account/consents';
+import {readPatientSchedule, takePatientTime} from '../booking/patientSchedule';
 import {handle} from '../core/endpoint';
-import {calendarOf, changePlan} from './plans';
+import {changePlan} from './plans';
+import {changeHour} from './planSessions';
 
 /** Someone else's plan looks the same as none. */
 function sideIn(plan: CarePlan, userId: string): Side {
@@ -25,7 +27,7 @@ export const acceptPlan = handle(
   acceptPlanCall,
   async (context, patient, {planId}) => {
     await requireConsents(context, patient.id, REQUIRED_CONSENTS);
-    await changePlan(context, planId, (plan, {listing}) => {
+    await changePlan(context, planId, async (plan, {listing}, batch) => {
       const now = context.now();
       sideIn(plan, patient.id);
       if (plan.status === 'active') {
@@ -34,6 +36,11 @@ export const acceptPlan = handle(
       if (planAsOf(plan, now).status !== 'proposed' || !listing) {
         throw new Refusal('planClosed');
       }
+      takePatientTime(
+        batch,
+        await readPatientSchedule(context, patient.id),
+        ...plan.hours.map(({at}) => ({startAt: at, id: planId})),
+      );
       return {...plan, status: 'active', acceptedAt: now};
     });
     return null;
@@ -44,7 +51,7 @@ export const acceptPlan = handle(
 export const skipPlanHour = handle(
   skipPlanHourCall,
   async (context, caller, {planId, at}) => {
-    await changePlan(context, planId, (plan, hours) => {
+    await changePlan(context, planId, (plan, hours, batch) => {
       const now = context.now();
       const skippedBy = sideIn(plan, caller.id);
       const state = hourAt(planAsOf(plan, now), at)?.state;
@@ -60,11 +67,12 @@ export const skipPlanHour = handle(
       if (isBeingCharged) {
         throw new Refusal('planHourPaid');
       }
-      return withHour(
-        plan,
-        {at, state: 'skipped', skippedBy},
-        calendarOf(hours, now),
-      );
+      return changeHour(context, batch, hours, plan, {
+        at,
+        state: 'skipped',
+        skippedBy,
+        skippedAt: now,
+      });
     });
     return null;
   },

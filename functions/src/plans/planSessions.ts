@@ -6,9 +6,11 @@ import {
   payFrom,
   type CarePlan,
   type HourState,
+  type PlanHour,
 } from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import type {Reservations} from '../../../domain/scheduling/schedule';
+import {readPatientSchedule, writeActivity} from '../booking/patientSchedule';
 import type {Context} from '../core/context';
 import {readDocument} from '../core/readDocument';
 import type {Hours} from '../scheduling/hours';
@@ -43,24 +45,50 @@ export const stillAwaitsPayment = (plan: CarePlan, at: number): boolean =>
   ['reserved', 'released'].includes(hourAt(plan, at)?.state ?? '') &&
   plan.status !== 'ended';
 
+/** The plan with one hour changed. A skipped week is made up at an hour that both people have free. */
+export async function changeHour(
+  context: Context,
+  batch: WriteBatch,
+  hours: Hours,
+  plan: CarePlan,
+  hour: PlanHour,
+): Promise<CarePlan> {
+  const calendar = calendarOf(hours, context.now());
+  if (hour.state !== 'skipped' || !calendar) {
+    return withHour(plan, hour);
+  }
+  const {activity, commitments} = await readPatientSchedule(
+    context,
+    plan.patientId,
+  );
+  writeActivity(batch, activity);
+  return withHour(plan, hour, {
+    ...calendar,
+    busy: [...calendar.busy, ...commitments],
+  });
+}
+
 /** Has the batch that changes a session change its plan too, if it has one. What this returns goes to the schedule. */
 export async function followInPlan(
-  {db, now}: Context,
+  context: Context,
   batch: WriteBatch,
   hours: Hours,
   {id, startAt, plan: part}: Pick<Booking, 'id' | 'startAt' | 'plan'>,
   state: HourState,
 ): Promise<Reservations> {
+  const {db, now} = context;
   const stored = part && (await readDocument(carePlans(db).doc(part.id)));
   const plan = stored?.data();
   if (!part || !stored || !plan) {
     return {};
   }
-  const changed = withHour(
+  const changed = await changeHour(
+    context,
+    batch,
+    hours,
     // A late card can still win the last hour of a plan that was taken for finished.
     plan.status === 'finished' ? {...plan, status: 'active'} : plan,
     {at: part.at, state, session: {bookingId: id, startAt}},
-    calendarOf(hours, now()),
   );
   return writePlan(batch, stored, changed, now());
 }

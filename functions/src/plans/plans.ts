@@ -53,12 +53,16 @@ export function writePlan(
 
 /**
  * Changes a plan and the hours that it keeps in one write. `decide` sees both as
- * they are at that write, and gives null to leave them.
+ * they are at that write, may add to it, and gives null to leave them.
  */
 export const changePlan = (
   {db, now}: Context,
   id: string,
-  decide: (plan: CarePlan, hours: Hours) => CarePlan | null,
+  decide: (
+    plan: CarePlan,
+    hours: Hours,
+    batch: WriteBatch,
+  ) => CarePlan | null | Promise<CarePlan | null>,
 ): Promise<void> =>
   retryOnConflict(async () => {
     const stored = await readDocument(carePlans(db).doc(id));
@@ -67,9 +71,9 @@ export const changePlan = (
       throw new Refusal('notFound');
     }
     const hours = await readHours(db, plan.therapistId);
-    const changed = decide(plan, hours);
+    const batch = db.batch();
+    const changed = await decide(plan, hours, batch);
     if (changed) {
-      const batch = db.batch();
       const reserved = writePlan(batch, stored, changed, now());
       writeReservations(batch, hours.schedule, reserved);
       await batch.commit();

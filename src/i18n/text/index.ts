@@ -14,6 +14,7 @@ export * as hours from './hours';
 export * as invitations from './invitations';
 export * as journal from './journal';
 export * as keys from './keys';
+export * as limits from './limits';
 export * as lock from './lock';
 export * as matching from './matching';
 export * as messages from './messages';

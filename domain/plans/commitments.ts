@@ -1,0 +1,63 @@
+import {endOf, type Booking} from '../booking/booking';
+import {overlaps, type Interval} from '../scheduling/intervals';
+import {keptBy} from '../scheduling/schedule';
+import {reservationOf, type CarePlan} from './plan';
+
+/** Time that a patient has agreed to spend, with any therapist. What is only proposed to them takes none. */
+export interface Commitment extends Interval {
+  kind: 'session' | 'hold' | 'planHour';
+  /** The booking's or the plan's. */
+  id: string;
+  therapistName: string;
+}
+
+const commitment = (
+  kind: Commitment['kind'],
+  {id, therapistName}: Booking | CarePlan,
+  start: number,
+): Commitment => ({kind, id, therapistName, start, end: endOf(start)});
+
+/** A lapsed hold is left out unless it is among the `pinned`, whose card may still be charged. */
+export function commitmentsOf(
+  own: {bookings: Booking[]; plans: CarePlan[]; pinned?: string[]},
+  now: number,
+): Commitment[] {
+  const isLiveHold = ({id, status, holdExpiresAt}: Booking) =>
+    status === 'held' &&
+    ((holdExpiresAt ?? 0) >= now || own.pinned?.includes(id));
+  return [
+    ...own.bookings
+      .filter(({status}) => status === 'confirmed')
+      .map(booking => commitment('session', booking, booking.startAt)),
+    ...own.bookings
+      .filter(isLiveHold)
+      .map(booking => commitment('hold', booking, booking.startAt)),
+    ...own.plans
+      .filter(({status}) => status === 'active')
+      .flatMap(plan =>
+        keptBy(reservationOf(plan), now).map(start =>
+          commitment('planHour', plan, start),
+        ),
+      ),
+  ];
+}
+
+export interface WantedTime {
+  startAt: number;
+  /** The booking or the plan that wants it, which is never in its own way. */
+  id?: string;
+  /** The plan that keeps it already, so that only another booking can be in its way. */
+  planId?: string;
+}
+
+/** What a patient already has at a time that they want. */
+export const clashOf = (
+  commitments: Commitment[],
+  {startAt, id, planId}: WantedTime,
+): Commitment | undefined =>
+  commitments.find(
+    other =>
+      other.id !== id &&
+      !(planId && other.kind === 'planHour') &&
+      overlaps(other, {start: startAt, end: endOf(startAt)}),
+  );
