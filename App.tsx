@@ -13,11 +13,18 @@ import './src/i18n';
 import {AppLock} from './src/navigation/AppLock';
 import {CrashBoundary} from './src/navigation/CrashBoundary';
 import {Gate} from './src/navigation/Gate';
+import {keepSheetsBehindLock} from './src/navigation/systemSheets';
 import type {Services} from './src/services/services';
-import {createStore} from './src/store/store';
+import {createStore, type Store} from './src/store/store';
 
-export function App({services}: {services: Services}) {
-  const [store] = useState(() => createStore(services));
+function start(device: Services): {services: Services; store: Store} {
+  const services = keepSheetsBehindLock(device, () => store);
+  const store = createStore(services);
+  return {services, store};
+}
+
+export function App(props: {services: Services}) {
+  const [{services, store}] = useState(() => start(props.services));
 
   return (
     <GestureHandlerRootView>

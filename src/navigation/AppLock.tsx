@@ -11,7 +11,7 @@ import {CrisisScreen} from '../screens/crisis/CrisisScreen';
 import {LockScreen} from '../screens/lock/LockScreen';
 import {lockChanged} from '../store/phone';
 import {useAppDispatch, useAppSelector} from '../store/store';
-import {noteActivity, watchIdleness} from '../utils/idleness';
+import {isAway, noteActivity, watchIdleness} from '../utils/idleness';
 import {useLocked} from '../utils/useLocked';
 import {StackNavigator} from './StackNavigator';
 
@@ -21,10 +21,6 @@ function watchAppState(onChange: () => void) {
   const watching = AppState.addEventListener('change', onChange);
   return () => watching.remove();
 }
-
-const isAway = () =>
-  AppState.currentState === 'background' ||
-  AppState.currentState === 'inactive';
 
 function noteTouch() {
   noteActivity();

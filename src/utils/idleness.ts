@@ -1,6 +1,10 @@
 import {AppState} from 'react-native';
 import {SECOND} from '../../domain/time';
 
+export const isAway = () =>
+  AppState.currentState === 'background' ||
+  AppState.currentState === 'inactive';
+
 const readClocks = () => ({wall: Date.now(), steady: performance.now()});
 
 let lastActive = readClocks();

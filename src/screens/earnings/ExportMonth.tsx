@@ -5,10 +5,10 @@ import {toCsv} from '../../../domain/csv';
 import {figuresOf, shareStandingOf} from '../../../domain/earnings/ledger';
 import {plainAmount} from '../../../domain/money';
 import {Button} from '../../components/Button';
-import {useServices} from '../../context/ServicesContext';
 import {useReadMonthPaymentsMutation} from '../../store/earnings';
 import {showFailure} from '../../utils/toast';
 import {useFormat} from '../../utils/useFormat';
+import {useShareFile} from '../../utils/useShareFile';
 
 const AMOUNTS = ['gross', 'refunds', 'fee', 'net'] as const;
 
@@ -16,7 +16,7 @@ const AMOUNTS = ['gross', 'refunds', 'fee', 'net'] as const;
 export function ExportMonth({month}: {month: string}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {shareFile} = useServices();
+  const shareFile = useShareFile();
   const [readPayments, {isLoading}] = useReadMonthPaymentsMutation();
 
   const heading = [

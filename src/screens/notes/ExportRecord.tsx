@@ -8,6 +8,7 @@ import {useServices} from '../../context/ServicesContext';
 import {readRecord} from '../../services/clinicalRecord';
 import {showFailure} from '../../utils/toast';
 import {useFormat} from '../../utils/useFormat';
+import {useShareFile} from '../../utils/useShareFile';
 
 const underlined = (title: string, mark: string) =>
   `${title}\n${mark.repeat(title.length)}`;
@@ -16,6 +17,7 @@ const underlined = (title: string, mark: string) =>
 export function ExportRecord({patientId}: {patientId: string}) {
   const {t} = useTranslation();
   const services = useServices();
+  const shareFile = useShareFile();
   const format = useFormat();
   const [busy, setBusy] = useState(false);
   const when = (instant: number) =>
@@ -43,7 +45,7 @@ export function ExportRecord({patientId}: {patientId: string}) {
         return `${underlined(when(at) + about, '-')}\n${content?.text ?? t('keys.unreadable')}`;
       }),
     ];
-    await services.shareFile({
+    await shareFile({
       name: `${fold(thread.patientName).replace(/\W+/g, '-')}-${format.dateOf(Date.now())}.txt`,
       mimeType: 'text/plain',
       text: `${blocks.join('\n\n')}\n`,

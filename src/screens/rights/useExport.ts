@@ -1,9 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useServices} from '../../context/ServicesContext';
 import {gatherExport} from '../../services/exportData';
 import {useRecordExportMutation} from '../../store/rights';
 import {useFormat} from '../../utils/useFormat';
+import {useShareFile} from '../../utils/useShareFile';
 
 type ExportState =
   | {step: 'idle' | 'dismissed'}
@@ -15,7 +15,7 @@ type ExportState =
 export function useExport() {
   const services = useServices();
   const format = useFormat();
-  const navigation = useNavigation();
+  const shareFile = useShareFile();
   const [recordExport] = useRecordExportMutation();
   const [state, setState] = useState<ExportState>({step: 'idle'});
 
@@ -24,14 +24,11 @@ export function useExport() {
       setState({step: 'gathering', percent: Math.round(100 * share)});
     show(0);
     const {text, unreadable, notesUpTo} = await gatherExport(services, show);
-    // Someone who has left the screen is not interrupted by a share sheet.
-    const shared =
-      navigation.isFocused() &&
-      (await services.shareFile({
-        name: `amaina-${format.dateOf(Date.now())}.json`,
-        mimeType: 'application/json',
-        text,
-      }));
+    const shared = await shareFile({
+      name: `amaina-${format.dateOf(Date.now())}.json`,
+      mimeType: 'application/json',
+      text,
+    });
     if (!shared) {
       return {step: 'dismissed'};
     }

@@ -1,0 +1,78 @@
+import {AppState} from 'react-native';
+import type {DatePickerProps, Services} from '../services/services';
+import type {Store} from '../store/store';
+import {isAway, noteActivity} from '../utils/idleness';
+import {useLocked} from '../utils/useLocked';
+
+function signedInOn(store: Store) {
+  const {account} = store.getState();
+  return account.status === 'ready' ? account.user.id : undefined;
+}
+
+function isInSight(store: Store) {
+  const isOpen = () => store.getState().phone.lock === 'open';
+  if (!signedInOn(store) || isAway() || !isOpen()) {
+    return false;
+  }
+  // It locks now if the idle time ran out while the app's timers were paused.
+  noteActivity();
+  return isOpen();
+}
+
+/** True once the app is in front and unlocked. False if whoever is signed in leaves first. */
+const whenInSight = (store: Store) =>
+  new Promise<boolean>(resolve => {
+    const userId = signedInOn(store);
+    const waking = AppState.addEventListener('change', check);
+    const unsubscribe = store.subscribe(check);
+
+    function check() {
+      const hasLeft = !userId || signedInOn(store) !== userId;
+      if (hasLeft || isInSight(store)) {
+        waking.remove();
+        unsubscribe();
+        resolve(!hasLeft);
+      }
+    }
+    check();
+  });
+
+/**
+ * The system draws its sheets above the app, lock and all. These services make each one wait for
+ * the unlock, and answer as if it had been closed when the person signs out instead.
+ */
+export function keepSheetsBehindLock(
+  services: Services,
+  store: () => Store,
+): Services {
+  const {files, links, push, cardSheet, DatePicker} = services;
+  const waiting =
+    <Args extends unknown[], Answer>(
+      open: (...args: Args) => Promise<Answer>,
+      closed: NoInfer<Answer>,
+    ) =>
+    async (...args: Args) =>
+      (await whenInSight(store())) ? open(...args) : closed;
+
+  return {
+    ...services,
+    shareFile: waiting(services.shareFile, false),
+    authorizeCalendar: waiting(services.authorizeCalendar, null),
+    links: {...links, share: waiting(links.share, undefined)},
+    push: {...push, register: waiting(push.register, null)},
+    files: {
+      ...files,
+      view: waiting(files.view, undefined),
+      pickPhoto: waiting(files.pickPhoto, null),
+      pickDocument: waiting(files.pickDocument, null),
+    },
+    // It does not wait, because its hold may lapse before the unlock.
+    cardSheet: {
+      present: async request =>
+        isInSight(store()) && cardSheet.present(request),
+    },
+    DatePicker: function UnlessLocked(props: DatePickerProps) {
+      return useLocked() ? null : <DatePicker {...props} />;
+    },
+  };
+}
