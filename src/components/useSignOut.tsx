@@ -1,61 +1,84 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSignOutMutation} from '../store/account';
-import {useKeys} from '../store/store';
-import {useCountUnsentMutation} from '../store/vault';
+import {useServices} from '../context/ServicesContext';
+import {signOut} from '../services/signOut';
+import type {Loss} from '../services/signOutLosses';
+import {rereadChoices} from '../store/phone';
+import {useAppDispatch, useKeys} from '../store/store';
+import {showFailure} from '../utils/toast';
 import {Banner} from './Banner';
 import {ConfirmSheet} from './ConfirmSheet';
 
-/** Signs out, after a warning if that would lose unsent work or the only copy of the key. The owner draws `sheet`. */
+/** Not a mutation, because signing out empties the cache halfway through. */
+export function useSignOutAttempt() {
+  const services = useServices();
+  const dispatch = useAppDispatch();
+  const [busy, setBusy] = useState(false);
+
+  async function attempt(warnedOf: Parameters<typeof signOut>[1]) {
+    setBusy(true);
+    try {
+      return await signOut(services, warnedOf);
+    } finally {
+      await rereadChoices(services, dispatch);
+      setBusy(false);
+    }
+  }
+
+  return {attempt, busy};
+}
+
+/** Signs out, after a warning if that would lose unsent work or the only copy of a key. The owner draws `sheet`. */
 export function useSignOut() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {status, codeSaved} = useKeys();
-  const [signOut, {isLoading, error}] = useSignOutMutation();
-  const [countUnsent, {data: unsent = 0}] = useCountUnsentMutation();
-  const [warning, setWarning] = useState(false);
-  const unsavedCode = status === 'ready' && !codeSaved;
+  const {canRead} = useKeys();
+  const {attempt, busy} = useSignOutAttempt();
+  const [losses, setLosses] = useState<Loss[]>([]);
+  const proceed = () => attempt(losses).then(setLosses, showFailure);
 
-  function showCode() {
-    setWarning(false);
-    navigation.navigate('RecoveryCode');
+  const seeCode = {
+    label: t('keys.seeCode'),
+    onPress() {
+      setLosses([]);
+      navigation.navigate('RecoveryCode');
+    },
+  };
+
+  function describe(loss: Loss) {
+    switch (loss.kind) {
+      case 'unsent':
+        return {text: t('signOut.unsent', {count: loss.count})};
+      case 'withdrawal':
+        return {text: t(`signOut.withdrawal.${loss.of}`)};
+      case 'unreadKey':
+        return {text: t('signOut.unreadKey')};
+      default:
+        return {
+          text: t(`signOut.${loss.kind}`),
+          action: canRead ? seeCode : undefined,
+        };
+    }
   }
 
   return {
-    async start() {
-      if ((await countUnsent()).data || unsavedCode) {
-        setWarning(true);
-      } else {
-        signOut();
-      }
-    },
+    start: proceed,
     sheet: (
       <ConfirmSheet
-        visible={warning}
-        title={t('keys.signOut.title')}
-        text={t('keys.signOut.text')}
-        failure={error}
+        visible={losses.length > 0}
+        title={t('signOut.title')}
+        text={t('signOut.text')}
         confirm={{
           variant: 'danger',
-          label: t('keys.signOut.anyway'),
-          busy: isLoading,
-          onPress: signOut,
+          label: t('signOut.anyway'),
+          busy,
+          onPress: proceed,
         }}
-        onClose={() => setWarning(false)}>
-        {unsent > 0 && (
-          <Banner
-            tone="warning"
-            text={t('keys.signOut.unsent', {count: unsent})}
-          />
-        )}
-        {unsavedCode && (
-          <Banner
-            tone="warning"
-            text={t('keys.signOut.unsavedCode')}
-            action={{label: t('keys.seeCode'), onPress: showCode}}
-          />
-        )}
+        onClose={() => setLosses([])}>
+        {losses.map(describe).map(banner => (
+          <Banner key={banner.text} tone="warning" {...banner} />
+        ))}
       </ConfirmSheet>
     ),
   };

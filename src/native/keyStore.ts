@@ -11,16 +11,22 @@ import type {KeyStore} from '../services/services';
 
 const PREFIX = 'app.amaina.keys.';
 
-/** An entry per account, so that signing in after an expired session overwrites no one's only key. */
 export const keyStore: KeyStore = {
-  async read(userId) {
-    const entry = await getGenericPassword({service: PREFIX + userId});
+  async names() {
+    // Otherwise iOS would prompt for the app lock's guarded entry.
+    return (await getAllGenericPasswordServices({skipUIAuth: true}))
+      .filter(service => service.startsWith(PREFIX))
+      .map(service => service.slice(PREFIX.length));
+  },
+
+  async read(name) {
+    const entry = await getGenericPassword({service: PREFIX + name});
     return entry ? entry.password : null;
   },
 
-  async write(userId, keys) {
-    const stored = await setGenericPassword(userId, keys, {
-      service: PREFIX + userId,
+  async write(name, text) {
+    const stored = await setGenericPassword(name, text, {
+      service: PREFIX + name,
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
       storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
@@ -29,11 +35,7 @@ export const keyStore: KeyStore = {
     }
   },
 
-  async clear() {
-    for (const service of await getAllGenericPasswordServices()) {
-      if (service.startsWith(PREFIX)) {
-        await resetGenericPassword({service});
-      }
-    }
+  async remove(name) {
+    await resetGenericPassword({service: PREFIX + name});
   },
 };

@@ -2,17 +2,17 @@ import {
   GoogleAuthProvider,
   onAuthStateChanged,
   signInWithCredential,
+  type UserInfo,
 } from 'firebase/auth';
-import {doc, terminate, updateDoc} from 'firebase/firestore';
+import {doc, updateDoc} from 'firebase/firestore';
 import type {z} from 'zod';
 import {chooseRoleCall, type User} from '../../domain/account/user';
 import {Refusal, type RefusalCode} from '../../domain/refusal';
-import {purgeTimeOf} from '../../domain/rights/closing';
+import {keepLastUser, readLastUser} from './accountData';
 import {callServer, currentUserId, refusalCodeOf} from './backend';
-import {clearAllButInvitation} from './invitations';
 import type {Services} from './services';
-import {closeVault} from './vault/vault';
-import {watchDocument} from './watch';
+import {accountsLeftBehind, eraseOncePurged} from './signOut';
+import {onceRead, watchDocument} from './watch';
 
 export type AccountState =
   | {status: 'loading'; refusal?: RefusalCode}
@@ -20,65 +20,90 @@ export type AccountState =
   | {status: 'needsRole'; suggestedName: string}
   | {status: 'ready'; user: User};
 
-const USER_KEY = 'account.v1';
+interface AccountListeners {
+  onState(state: AccountState): void;
+  /** An account was purged, and is now gone from this phone too. */
+  onErased(): void;
+}
 
-const lastKnown = async ({storage}: Services): Promise<User | null> =>
-  JSON.parse((await storage.getItem(USER_KEY)) ?? 'null');
-
-/** A closed account stays signed in, so that its key survives a change of mind. Once that time is over, the phone's copy goes too. */
-async function forgetIfPurged(services: Services): Promise<boolean> {
-  const deletedAt = (await lastKnown(services))?.deletedAt;
-  const isPurged =
-    deletedAt !== undefined && Date.now() >= purgeTimeOf(deletedAt);
-  if (isPurged) {
-    // First, because signing out leads back here.
-    await services.storage.removeItem(USER_KEY);
-    await signOut(services);
-  }
-  return isPurged;
+function watchOwnAccount(
+  services: Services,
+  {uid, displayName}: UserInfo,
+  {onState, onErased}: AccountListeners,
+) {
+  const onFailure = (failure: unknown) =>
+    onState({status: 'loading', refusal: refusalCodeOf(failure)});
+  let stopAsking = () => {};
+  const stop = watchDocument<User>(doc(services.backend.db, 'users', uid))(
+    user => {
+      stopAsking();
+      if (user) {
+        keepLastUser(services, user);
+        onState({status: 'ready', user});
+      } else {
+        // A token outlives its account's purge by up to an hour.
+        stopAsking = eraseOncePurged(services, uid)(
+          erased =>
+            erased
+              ? onErased()
+              : onState({
+                  status: 'needsRole',
+                  suggestedName: displayName ?? '',
+                }),
+          onFailure,
+        );
+      }
+    },
+    onFailure,
+  );
+  return () => {
+    stop();
+    stopAsking();
+  };
 }
 
 /** Follows who is signed in. The last known account is kept on the device, so the app opens offline. */
 export function watchAccount(
   services: Services,
-  onState: (state: AccountState) => void,
+  listeners: AccountListeners,
 ): () => void {
-  const {backend, storage} = services;
-  let stopUser = () => {};
-  const stopAuth = onAuthStateChanged(backend.auth, async identity => {
-    stopUser();
-    if (!identity) {
+  const {onState, onErased} = listeners;
+  let stops: (() => void)[] = [];
+  const stopWatching = () => {
+    stops.forEach(stop => stop());
+    stops = [];
+  };
+
+  const stopAuth = onAuthStateChanged(services.backend.auth, async identity => {
+    stopWatching();
+    const own = stops;
+    if (identity) {
+      const known = await readLastUser(services);
+      if (own !== stops) {
+        return;
+      }
+      onState(
+        known?.id === identity.uid
+          ? {status: 'ready', user: known}
+          : {status: 'loading'},
+      );
+      own.push(watchOwnAccount(services, identity, listeners));
+    } else {
       onState({status: 'signedOut'});
-      await forgetIfPurged(services);
-      return;
     }
-    const known = await lastKnown(services);
-    if (backend.auth.currentUser !== identity) {
-      return;
+    const others = await accountsLeftBehind(services);
+    for (const id of own === stops ? others : []) {
+      own.push(
+        eraseOncePurged(services, id)(
+          erased => erased && onErased(),
+          services.reportCrash,
+        ),
+      );
     }
-    onState(
-      known?.id === identity.uid
-        ? {status: 'ready', user: known}
-        : {status: 'loading'},
-    );
-    stopUser = watchDocument<User>(doc(backend.db, 'users', identity.uid))(
-      async user => {
-        if (user) {
-          storage.setItem(USER_KEY, JSON.stringify(user));
-          onState({status: 'ready', user});
-        } else if (!(await forgetIfPurged(services))) {
-          onState({
-            status: 'needsRole',
-            suggestedName: identity.displayName ?? '',
-          });
-        }
-      },
-      failure => onState({status: 'loading', refusal: refusalCodeOf(failure)}),
-    );
   });
   return () => {
     stopAuth();
-    stopUser();
+    stopWatching();
   };
 }
 
@@ -120,21 +145,6 @@ export const savePreferences = (
   {backend}: Services,
   preferences: Preferences,
 ): Promise<void> =>
-  updateDoc(doc(backend.db, 'users', currentUserId(backend)), preferences);
-
-/** Leaves nothing of the account on the phone. One step's failure does not spare the others' data. */
-export async function signOut(services: Services): Promise<void> {
-  const {backend, keyStore, googleAccount, forgetSharedFiles} = services;
-  await backend.auth.signOut();
-  closeVault(services);
-  // Firestore keeps documents and unsent writes in memory for as long as its instance lives.
-  const ended = terminate(backend.db);
-  backend.db = backend.openDatabase();
-  await Promise.all([
-    ended,
-    keyStore.clear(),
-    clearAllButInvitation(services),
-    forgetSharedFiles(),
-    googleAccount.signOut(),
-  ]);
-}
+  onceRead(doc(backend.db, 'users', currentUserId(backend)), account =>
+    updateDoc(account, preferences),
+  );

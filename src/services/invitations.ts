@@ -29,16 +29,12 @@ export const watchOpenInvitations = ({backend}: Services) =>
   );
 
 /** Not sealed, because it comes before the account and its key. */
-const KEY = 'invitation.v1';
+export const INVITATION_KEY = 'invitation.v1';
 
-export const readKeptInvitation = ({storage}: Services) => storage.getItem(KEY);
+export const readKeptInvitation = ({storage}: Services) =>
+  storage.getItem(INVITATION_KEY);
 
 export const keepInvitation = ({storage}: Services, link: string | null) =>
-  link ? storage.setItem(KEY, link) : storage.removeItem(KEY);
-
-/** An invitation belongs to no account yet, so it outlives a change to another Google account. */
-export async function clearAllButInvitation(services: Services): Promise<void> {
-  const link = await readKeptInvitation(services).catch(() => null);
-  await services.storage.clear();
-  await keepInvitation(services, link);
-}
+  link
+    ? storage.setItem(INVITATION_KEY, link)
+    : storage.removeItem(INVITATION_KEY);

@@ -15,7 +15,7 @@ import {
 import {hasWords} from '../../domain/notices/words';
 import {currentUserId} from './backend';
 import type {Services} from './services';
-import {watchDocument, watchQuery, type Watch} from './watch';
+import {onceRead, watchDocument, watchQuery, type Watch} from './watch';
 
 type Connected = Pick<Services, 'backend'>;
 
@@ -57,4 +57,7 @@ export const watchNoticePreferences =
 export const saveNoticePreferences = (
   services: Connected,
   changes: Partial<NoticePreferences>,
-): Promise<void> => setDoc(ownPreferences(services), changes, {merge: true});
+): Promise<void> =>
+  onceRead(ownPreferences(services), own =>
+    setDoc(own, changes, {merge: true}),
+  );

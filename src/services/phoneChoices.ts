@@ -16,14 +16,14 @@ export type PhoneChoices = z.output<typeof choicesSchema>;
 
 export const NO_CHOICES = choicesSchema.parse({});
 
-const KEY = 'phone.v1';
+export const CHOICES_KEY = 'phone.v1';
 
 export async function readPhoneChoices({
   storage,
 }: Services): Promise<PhoneChoices> {
   try {
     return choicesSchema.parse(
-      JSON.parse((await storage.getItem(KEY)) ?? '{}'),
+      JSON.parse((await storage.getItem(CHOICES_KEY)) ?? '{}'),
     );
   } catch {
     // What cannot be read may have asked for the lock.
@@ -34,4 +34,4 @@ export async function readPhoneChoices({
 export const savePhoneChoices = (
   {storage}: Services,
   choices: PhoneChoices,
-): Promise<void> => storage.setItem(KEY, JSON.stringify(choices));
+): Promise<void> => storage.setItem(CHOICES_KEY, JSON.stringify(choices));

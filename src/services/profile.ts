@@ -15,12 +15,14 @@ import {
 } from '../../domain/verification/profile';
 import {currentUserId} from './backend';
 import type {Services} from './services';
-import {watchDocument, watchQuery, type Watch} from './watch';
+import {onceRead, watchDocument, watchQuery, type Watch} from './watch';
 
 const PROFILES = 'therapistProfiles';
 
+export const PROFILE_DRAFT_PREFIX = 'profileDraft.v1.';
+
 const unsentKey = ({backend}: Services) =>
-  `profileDraft.v1.${currentUserId(backend)}`;
+  PROFILE_DRAFT_PREFIX + currentUserId(backend);
 
 export const watchOwnProfile =
   ({backend}: Services): Watch<TherapistProfile> =>
@@ -42,7 +44,7 @@ export async function saveDraft(
   const text = JSON.stringify(draft);
   await Promise.all([
     storage.setItem(key, text),
-    setDoc(profile, {draft}, {merge: true}),
+    onceRead(profile, () => setDoc(profile, {draft}, {merge: true})),
   ]);
   if ((await storage.getItem(key)) === text) {
     await storage.removeItem(key);

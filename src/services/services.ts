@@ -14,14 +14,14 @@ export interface DeviceStorage {
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<string[]>;
-  clear(): Promise<void>;
 }
 
-/** The keychain, which holds one text for each account. */
+/** The keychain, as texts by name. */
 export interface KeyStore {
-  read(userId: string): Promise<string | null>;
-  write(userId: string, keys: string): Promise<void>;
-  clear(): Promise<void>;
+  names(): Promise<string[]>;
+  read(name: string): Promise<string | null>;
+  write(name: string, text: string): Promise<void>;
+  remove(name: string): Promise<void>;
 }
 
 export interface GoogleAccount {

@@ -51,3 +51,27 @@ export const watchQuery =
       ),
       onFailure,
     );
+
+/**
+ * Every write of part of a document goes through this, and waits until the SDK has the whole. Were
+ * the write acknowledged first, the SDK would drop the server's copy as outdated, and tell listeners,
+ * as the server's word, that the document is missing or has only the written fields.
+ */
+export const onceRead = (
+  reference: DocumentReference,
+  write: (reference: DocumentReference) => Promise<void>,
+): Promise<void> =>
+  new Promise((resolve, reject) => {
+    const stop = onSnapshot(
+      reference,
+      {includeMetadataChanges: true},
+      snapshot => {
+        if (!snapshot.metadata.fromCache || snapshot.exists()) {
+          // An executor turns a throw into a rejection, and runs while this listener still holds the document.
+          resolve(new Promise(settle => settle(write(reference))));
+          stop();
+        }
+      },
+      reject,
+    );
+  });

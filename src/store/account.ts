@@ -5,7 +5,6 @@ import {
   chooseRole,
   savePreferences,
   signInWithGoogle,
-  signOut,
   type AccountState,
 } from '../services/account';
 import {watchConsents} from '../services/consents';
@@ -28,13 +27,12 @@ export const accountSlice = createSlice({
   },
 });
 
-export const accountApi = api.injectEndpoints({
+const accountApi = api.injectEndpoints({
   endpoints: build => ({
     signIn: build.mutation(fromService(signInWithGoogle)),
     chooseRole: build.mutation(fromService(chooseRole)),
     changeName: build.mutation(fromServer(changeNameCall)),
     savePreferences: build.mutation(fromService(savePreferences)),
-    signOut: build.mutation(fromService(signOut)),
     consents: build.query(live(watchConsents)),
     grantConsents: build.mutation(fromServer(grantConsentsCall)),
   }),
@@ -45,7 +43,6 @@ export const {
   useChooseRoleMutation,
   useChangeNameMutation,
   useSavePreferencesMutation,
-  useSignOutMutation,
   useConsentsQuery,
   useGrantConsentsMutation,
 } = accountApi;

@@ -7,7 +7,6 @@ import {
   type PhoneChoices,
 } from '../services/phoneChoices';
 import type {Services} from '../services/services';
-import {accountApi, accountSlice} from './account';
 import {api, fromService} from './api';
 
 const phoneApi = api.injectEndpoints({
@@ -22,7 +21,6 @@ interface Phone {
   choices: PhoneChoices;
   /** Unknown until the choices have been read. */
   lock: 'unknown' | 'open' | 'locked';
-  signingOut: boolean;
   timeZone: string;
 }
 
@@ -31,11 +29,8 @@ const readPhoneZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 const initialState: Phone = {
   choices: NO_CHOICES,
   lock: 'unknown',
-  signingOut: false,
   timeZone: readPhoneZone(),
 };
-
-const {signOut} = accountApi.endpoints;
 
 export const phoneSlice = createSlice({
   name: 'phone',
@@ -45,6 +40,12 @@ export const phoneSlice = createSlice({
       phone.choices = payload;
       phone.lock = payload.lockMinutes ? 'locked' : 'open';
     },
+    choicesRead(phone, {payload}: PayloadAction<PhoneChoices>) {
+      phone.choices = payload;
+      if (!payload.lockMinutes) {
+        phone.lock = 'open';
+      }
+    },
     lockChanged(phone, {payload}: PayloadAction<'open' | 'locked'>) {
       phone.lock = payload;
     },
@@ -53,30 +54,19 @@ export const phoneSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder
-      // A sign-in that merely expires leaves its keys on the phone, and so keeps its lock.
-      .addCase(accountSlice.actions.accountChanged, (phone, {payload}) => {
-        if (payload.status === 'signedOut' && phone.signingOut) {
-          phone.choices = NO_CHOICES;
-          phone.lock = 'open';
-          phone.signingOut = false;
-        }
-      })
-      .addMatcher(signOut.matchPending, phone => {
-        phone.signingOut = true;
-      })
-      .addMatcher(signOut.matchRejected, phone => {
-        phone.signingOut = false;
-      })
-      .addMatcher(
-        phoneApi.endpoints.savePhoneChoices.matchFulfilled,
-        (phone, {meta}) => {
-          phone.choices = meta.arg.originalArgs;
-        },
-      ),
+    builder.addMatcher(
+      phoneApi.endpoints.savePhoneChoices.matchFulfilled,
+      (phone, {meta}) => {
+        phone.choices = meta.arg.originalArgs;
+      },
+    ),
 });
 
 export const {lockChanged} = phoneSlice.actions;
+
+/** After an account is erased from the phone. The choices go with the last one. */
+export const rereadChoices = async (services: Services, dispatch: Dispatch) =>
+  dispatch(phoneSlice.actions.choicesRead(await readPhoneChoices(services)));
 
 export function connectPhone(services: Services, dispatch: Dispatch): void {
   const {started, zoneRead} = phoneSlice.actions;

@@ -8,7 +8,7 @@ import type {Services} from '../services/services';
 import {accountSlice} from './account';
 import {api} from './api';
 import {crisisOfferSlice} from './crisisOffer';
-import {connectPhone, phoneSlice} from './phone';
+import {connectPhone, phoneSlice, rereadChoices} from './phone';
 import {connectVault, keysSlice} from './vault';
 import {connectInvitation, invitationSlice} from './waitingInvitation';
 
@@ -48,9 +48,11 @@ export function createStore(services: Services) {
   connectPhone(services, store.dispatch);
   connectInvitation(services, store).catch(services.reportCrash);
 
-  watchAccount(services, account =>
-    store.dispatch(accountSlice.actions.accountChanged(account)),
-  );
+  watchAccount(services, {
+    onState: account =>
+      store.dispatch(accountSlice.actions.accountChanged(account)),
+    onErased: () => rereadChoices(services, store.dispatch),
+  });
 
   const {onOnline, onOffline} = api.internalActions;
   watchConnection(services, online =>

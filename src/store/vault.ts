@@ -47,17 +47,10 @@ export function connectVault(services: Services, dispatch: Dispatch) {
   };
 }
 
-async function countUnsent(services: Services): Promise<number> {
-  const {storage} = vaultOf(services);
-  return (await Promise.all(['queue', 'drafts'].map(storage.namesIn))).flat()
-    .length;
-}
-
 export const {
   useSealedListQuery,
   useClearListMutation,
   useStartNewKeyMutation,
-  useCountUnsentMutation,
   usePeerKeysQuery,
   useTrustedPeerKeyQuery,
   useTrustPeerKeyMutation,
@@ -68,7 +61,6 @@ export const {
     startNewKey: build.mutation(
       fromService(services => vaultOf(services).keyring.startNew()),
     ),
-    countUnsent: build.mutation(fromService(countUnsent)),
     peerKeys: build.query(live(watchPeerKeys)),
     trustedPeerKey: build.query({
       ...fromService(trustedPeerKey),

@@ -132,13 +132,6 @@ test('a new key keeps old data, tells the other party, and stops the old phone w
   await office.button('Entendido').click();
   await expect(office.text('La clave de Elena Paz cambió')).toBeHidden();
 
-  await expect(bubbles(old)).toHaveText([/No se puede abrir/, /Mi mensaje/]);
-  await expect(old.field('Escribe un mensaje')).toBeHidden();
-  await old.button('Escribir código').click();
-  await enterCode(old, newCode);
-  await expect(old.field('Escribe un mensaje')).toBeVisible();
-  await expect(bubbles(old)).toHaveText([/Con clave nueva/, /Mi mensaje/]);
-
   await fresh.button('Atrás').click();
   await fresh.tab('Diario').click();
   await fresh.button('Tu cuenta').click();
@@ -149,4 +142,11 @@ test('a new key keeps old data, tells the other party, and stops the old phone w
   await fresh.button('Atrás').click();
   await fresh.button('Atrás').click();
   await expect(card(fresh, 'Mi entrada')).toBeVisible();
+
+  await expect(bubbles(old)).toHaveText([/No se puede abrir/, /Mi mensaje/]);
+  await expect(old.field('Escribe un mensaje')).toBeHidden();
+  await old.button('Escribir código').click();
+  await enterCode(old, newCode);
+  await expect(old.field('Escribe un mensaje')).toBeVisible();
+  await expect(bubbles(old)).toHaveText([/Con clave nueva/, /Mi mensaje/]);
 });

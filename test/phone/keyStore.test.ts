@@ -26,15 +26,19 @@ test('a key is kept on this device only, and one that was not stored is a failur
   );
 });
 
-test("clearing removes every account's keys and nothing else", async () => {
+test('it lists and removes its own entries only, with no prompt', async () => {
   getAllGenericPasswordServices.mockResolvedValueOnce([
     'app.amaina.keys.ana',
     'auth',
-    'app.amaina.keys.luz',
+    'app.amaina.keys.luz.1',
   ]);
-  await keyStore.clear();
+  expect(await keyStore.names()).toEqual(['ana', 'luz.1']);
+  expect(getAllGenericPasswordServices).toHaveBeenCalledWith({
+    skipUIAuth: true,
+  });
+
+  await keyStore.remove('luz.1');
   expect(resetGenericPassword.mock.calls.flat()).toEqual([
-    {service: 'app.amaina.keys.ana'},
-    {service: 'app.amaina.keys.luz'},
+    {service: 'app.amaina.keys.luz.1'},
   ]);
 });

@@ -2,12 +2,16 @@ import {base64} from '@scure/base';
 import {doc, getDocFromServer} from 'firebase/firestore';
 import type {Backend} from '../../../src/services/backend';
 import type {KeyStore} from '../../../src/services/services';
-import type {StoredKeys} from '../../../src/services/vault/keyring';
+import type {KeychainEntry} from '../../../src/services/vault/keychain';
 import {sampleKeyOf} from '../../samples/keys';
 
 /** Stands in for the keychain. Every phone has the sample accounts' keys; an account made by hand needs its code. */
 export function createKeyStore(phone: string, backend: Backend): KeyStore {
   const prefix = `keychain/${phone}/`;
+  const names = () =>
+    Object.keys(localStorage)
+      .filter(name => name.startsWith(prefix))
+      .map(name => name.slice(prefix.length));
 
   async function handInSampleKey(userId: string) {
     const {secret, publicKey} = sampleKeyOf(userId);
@@ -17,7 +21,7 @@ export function createKeyStore(phone: string, backend: Backend): KeyStore {
       published.includes(publicKey) &&
       backend.auth.currentUser?.uid === userId
     ) {
-      const keys: StoredKeys = {
+      const keys: KeychainEntry = {
         secrets: [base64.encode(secret)],
         published,
         saved: [publicKey],
@@ -27,16 +31,17 @@ export function createKeyStore(phone: string, backend: Backend): KeyStore {
   }
 
   return {
-    async read(userId) {
-      if (!localStorage.getItem(prefix + userId)) {
-        await handInSampleKey(userId);
+    names: async () => names(),
+    async read(name) {
+      if (
+        name === backend.auth.currentUser?.uid &&
+        !names().some(held => held.startsWith(name))
+      ) {
+        await handInSampleKey(name).catch(() => {});
       }
-      return localStorage.getItem(prefix + userId);
+      return localStorage.getItem(prefix + name);
     },
-    write: async (userId, keys) => localStorage.setItem(prefix + userId, keys),
-    clear: async () =>
-      Object.keys(localStorage)
-        .filter(name => name.startsWith(prefix))
-        .forEach(name => localStorage.removeItem(name)),
+    write: async (name, text) => localStorage.setItem(prefix + name, text),
+    remove: async name => localStorage.removeItem(prefix + name),
   };
 }

@@ -49,17 +49,20 @@ export const es = {
   counter: '{{length}} de {{max}}',
   over_one: 'Sobra {{count}} carácter: el límite es {{max}}.',
   over_other: 'Sobran {{count}} caracteres: el límite es {{max}}.',
-  signOut: {
-    title: 'Antes de cerrar sesión',
-    text: 'Al cerrar sesión borramos todo lo tuyo de este teléfono.',
-    unsent_one:
-      'Tienes {{count}} texto sin enviar o sin guardar, y se perderá.',
-    unsent_other:
-      'Tienes {{count}} textos sin enviar o sin guardar, y se perderán.',
-    unsavedCode:
-      'Aún no guardas tu código de recuperación. Sin él no podrás volver a leer lo que escribiste.',
-    anyway: 'Cerrar sesión de todos modos',
+  earlier: {
+    title: 'Claves anteriores',
+    name: 'Código de la clave {{number}}',
+    unsaved: 'Sin guardar. Puede que solo esté en este teléfono.',
+    saved: 'Ya lo guardaste.',
+    carried: 'Incluido en un código más reciente.',
+    opens: 'Este código abre lo que escribiste y recibiste con esa clave.',
+    confirmSaved: 'Ya guardé este código',
   },
+  newCode: 'Tu código nuevo',
+  carryOver:
+    'Creaste una clave nueva en otro teléfono. Escribe aquí su código: podrás volver a escribir, y ese código abrirá también lo anterior en cualquier teléfono.',
+  keychainFailed:
+    'No pudimos leer la clave que guarda este teléfono. No hemos borrado nada.',
   refusals: {
     keyMissing: 'Este teléfono necesita tu código de recuperación.',
     peerKeyMissing:
@@ -121,17 +124,20 @@ export const en: typeof es = {
   counter: '{{length}} of {{max}}',
   over_one: '{{count}} character too many: the limit is {{max}}.',
   over_other: '{{count}} characters too many: the limit is {{max}}.',
-  signOut: {
-    title: 'Before you sign out',
-    text: 'Signing out erases everything of yours from this phone.',
-    unsent_one:
-      'You have {{count}} unsent or unsaved text, and it will be lost.',
-    unsent_other:
-      'You have {{count}} unsent or unsaved texts, and they will be lost.',
-    unsavedCode:
-      'You haven’t saved your recovery code. Without it you won’t be able to read what you wrote again.',
-    anyway: 'Sign out anyway',
+  earlier: {
+    title: 'Earlier keys',
+    name: 'Code for key {{number}}',
+    unsaved: 'Not saved. It may be on this phone only.',
+    saved: 'You’ve saved it.',
+    carried: 'Included in a newer code.',
+    opens: 'This code opens what you wrote and received with that key.',
+    confirmSaved: 'I’ve saved this code',
   },
+  newCode: 'Your new code',
+  carryOver:
+    'You started a new key on another phone. Enter its code here: you’ll be able to write again, and that code will open what came before too, on any phone.',
+  keychainFailed:
+    'We couldn’t read the key that this phone keeps. We haven’t erased anything.',
   refusals: {
     keyMissing: 'This phone needs your recovery code.',
     peerKeyMissing:
@@ -194,17 +200,20 @@ export const pt: typeof es = {
   counter: '{{length}} de {{max}}',
   over_one: 'Há {{count}} caractere a mais: o limite é {{max}}.',
   over_other: 'Há {{count}} caracteres a mais: o limite é {{max}}.',
-  signOut: {
-    title: 'Antes de sair',
-    text: 'Ao sair, apagamos tudo o que é seu deste celular.',
-    unsent_one:
-      'Você tem {{count}} texto não enviado ou não salvo, e ele será perdido.',
-    unsent_other:
-      'Você tem {{count}} textos não enviados ou não salvos, e eles serão perdidos.',
-    unsavedCode:
-      'Você ainda não guardou seu código de recuperação. Sem ele, não poderá voltar a ler o que escreveu.',
-    anyway: 'Sair mesmo assim',
+  earlier: {
+    title: 'Chaves anteriores',
+    name: 'Código da chave {{number}}',
+    unsaved: 'Não guardado. Pode estar só neste celular.',
+    saved: 'Você já guardou.',
+    carried: 'Incluído em um código mais recente.',
+    opens: 'Este código abre o que você escreveu e recebeu com essa chave.',
+    confirmSaved: 'Já guardei este código',
   },
+  newCode: 'Seu código novo',
+  carryOver:
+    'Você criou uma chave nova em outro celular. Digite o código dela aqui: você poderá voltar a escrever, e esse código abrirá também o que veio antes, em qualquer celular.',
+  keychainFailed:
+    'Não conseguimos ler a chave guardada neste celular. Não apagamos nada.',
   refusals: {
     keyMissing: 'Este celular precisa do seu código de recuperação.',
     peerKeyMissing:

@@ -19,7 +19,7 @@ export const es = {
     title: 'No puedo desbloquear',
     text: 'Si el teléfono no reconoce tu rostro o tu huella, toca Desbloquear y elige usar su código. Como último recurso, cierra la sesión y vuelve a entrar con Google: tus reservas y tus pagos se conservan.',
     warning:
-      'Cerrar la sesión borra de este teléfono tu clave, los borradores y lo que no se haya enviado. Sin tu código de recuperación no podrás volver a leer tus textos privados.',
+      'Cerrar la sesión borra de este teléfono las claves, los borradores y los cambios sin enviar de todas las cuentas. Sin tu código de recuperación no podrás volver a leer tus textos privados.',
     understood: 'Entiendo lo que se borra',
   },
   codeGone: {
@@ -50,7 +50,7 @@ export const en: typeof es = {
     title: 'I can’t unlock',
     text: 'If your face or fingerprint isn’t recognised, tap Unlock and enter the phone’s passcode. As a last resort, sign out and sign in again with Google: your bookings and payments are kept.',
     warning:
-      'Signing out erases your key, drafts and anything unsent from this phone. Without your recovery code you won’t be able to read your private writing again.',
+      'Signing out erases every account’s keys, drafts and unsent changes from this phone. Without your recovery code you won’t be able to read your private writing again.',
     understood: 'I understand what is erased',
   },
   codeGone: {
@@ -81,7 +81,7 @@ export const pt: typeof es = {
     title: 'Não consigo desbloquear',
     text: 'Se o celular não reconhecer seu rosto ou sua digital, toque em Desbloquear e use a senha do aparelho. Em último caso, saia da conta e entre de novo com o Google: suas reservas e seus pagamentos são mantidos.',
     warning:
-      'Sair da conta apaga deste celular sua chave, os rascunhos e o que não foi enviado. Sem seu código de recuperação, você não poderá ler seus textos privados de novo.',
+      'Sair da conta apaga deste celular as chaves, os rascunhos e as alterações não enviadas de todas as contas. Sem seu código de recuperação, você não poderá ler seus textos privados de novo.',
     understood: 'Entendo o que será apagado',
   },
   codeGone: {

@@ -13,7 +13,8 @@ import {Screen} from '../../components/Screen';
 import {SelectField} from '../../components/SelectField';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
-import {useChooseRoleMutation, useSignOutMutation} from '../../store/account';
+import {useSignOut} from '../../components/useSignOut';
+import {useChooseRoleMutation} from '../../store/account';
 import {useAppSelector} from '../../store/store';
 import {device} from '../../utils/device';
 import {describeFailure} from '../../utils/toast';
@@ -31,7 +32,7 @@ export function ChooseRoleScreen() {
   const {language, timeZone} = useFormat();
   const countries = useCountryOptions();
   const [chooseRole, {isLoading, error}] = useChooseRoleMutation();
-  const [signOut] = useSignOutMutation();
+  const signOut = useSignOut();
   const displayName = useAppSelector(({account}) =>
     account.status === 'needsRole' ? account.suggestedName : '',
   );
@@ -112,8 +113,9 @@ export function ChooseRoleScreen() {
       <Button
         variant="text"
         label={t('account.otherAccount')}
-        onPress={signOut}
+        onPress={signOut.start}
       />
+      {signOut.sheet}
     </Screen>
   );
 }

@@ -2,13 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Screen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
-import {useSignOutMutation} from '../../store/account';
+import {useSignOut} from '../../components/useSignOut';
 import {useAppSelector} from '../../store/store';
 
 /** Shown while the account loads. It has the header, so Crisis is there from the first frame. */
 export function OpeningScreen() {
   const {t} = useTranslation();
-  const [signOut] = useSignOutMutation();
+  const signOut = useSignOut();
   const refusal = useAppSelector(({account}) =>
     account.status === 'loading' ? account.refusal : undefined,
   );
@@ -19,11 +19,12 @@ export function OpeningScreen() {
         <Banner
           tone="danger"
           text={t(`refusals.${refusal}`)}
-          action={{label: t('account.signOut'), onPress: signOut}}
+          action={{label: t('account.signOut'), onPress: signOut.start}}
         />
       ) : (
         <Skeleton />
       )}
+      {signOut.sheet}
     </Screen>
   );
 }

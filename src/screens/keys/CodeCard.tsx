@@ -8,9 +8,16 @@ import {Text} from '../../components/Text';
 import {useServices} from '../../context/ServicesContext';
 import {showFailure} from '../../utils/toast';
 
-export function CodeCard({secret}: {secret: Uint8Array}) {
+interface CodeCardProps {
+  secret: Uint8Array;
+  /** An earlier key's, so that its file does not replace the current one. */
+  number?: number;
+}
+
+export function CodeCard({secret, number}: CodeCardProps) {
   const {t} = useTranslation();
   const {shareFile} = useServices();
+  const title = number ? t('keys.earlier.name', {number}) : t('keys.title');
   const code = recoveryCodeOf(secret)
     .map((group, at) => group + (at % 2 ? '\n' : ' '))
     .join('')
@@ -18,9 +25,9 @@ export function CodeCard({secret}: {secret: Uint8Array}) {
 
   const saveFile = () =>
     shareFile({
-      name: 'amaina.txt',
+      name: number ? `amaina-${number}.txt` : 'amaina.txt',
       mimeType: 'text/plain',
-      text: `Amaina · ${t('keys.title')}\n\n${code}\n\n${t('keys.why')}\n`,
+      text: `Amaina · ${title}\n\n${code}\n\n${t('keys.why')}\n`,
     }).catch(showFailure);
 
   return (

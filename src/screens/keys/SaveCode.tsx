@@ -10,6 +10,7 @@ import {showFailure} from '../../utils/toast';
 import {useVault} from '../../utils/useVault';
 import {CodeCard} from './CodeCard';
 import {CodeForm} from './CodeForm';
+import {EarlierKeys} from './EarlierKeys';
 
 interface SaveCodeProps {
   /** With it, the person may put this off. It is also called once they have confirmed. */
@@ -48,6 +49,7 @@ export function SaveCode({onLeave, children}: SaveCodeProps) {
       {children}
       <Text>{t('keys.why')}</Text>
       <CodeCard secret={key.secret} />
+      <EarlierKeys />
       {lacksOldKey && (
         <Button
           variant="text"

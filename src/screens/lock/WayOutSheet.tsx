@@ -3,12 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Choice} from '../../components/Choice';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {useSignOutMutation} from '../../store/account';
+import {useSignOutAttempt} from '../../components/useSignOut';
 
-/** Signs out from behind the lock. Its warning is the same for everyone, so it tells a stranger nothing. */
+/** Signs out from behind the lock, which can go only with every key that it guards. Its warning is the same for everyone, so it tells a stranger nothing. */
 export function WayOutSheet({onClose}: {onClose(): void}) {
   const {t} = useTranslation();
-  const [signOut, {isLoading, error}] = useSignOutMutation();
+  const {attempt, busy} = useSignOutAttempt();
+  const [failure, setFailure] = useState<unknown>();
   const [understood, setUnderstood] = useState(false);
 
   return (
@@ -16,13 +17,13 @@ export function WayOutSheet({onClose}: {onClose(): void}) {
       visible
       title={t('lock.wayOut.title')}
       text={t('lock.wayOut.text')}
-      failure={error}
+      failure={failure}
       confirm={{
         variant: 'danger',
         label: t('account.signOut'),
         disabled: !understood,
-        busy: isLoading,
-        onPress: signOut,
+        busy,
+        onPress: () => attempt('everything').catch(setFailure),
       }}
       onClose={onClose}>
       <Banner tone="warning" text={t('lock.wayOut.warning')} />

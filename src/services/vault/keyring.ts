@@ -1,6 +1,6 @@
-import {base64} from '@scure/base';
-import {doc, runTransaction} from 'firebase/firestore';
+import {doc, runTransaction, type DocumentReference} from 'firebase/firestore';
 import {Refusal} from '../../../domain/refusal';
+import {carryKey, type CarriedKeys} from '../../../domain/sealing/carriedKeys';
 import {
   accountKeyOf,
   newSecret,
@@ -11,15 +11,13 @@ import {observable} from '../observable';
 import type {Services} from '../services';
 import {takeTurns} from '../takeTurns';
 import {watchDocument} from '../watch';
+import {openHeldKeys, type KeyBackup} from './heldKeys';
 
-/** What the keychain holds, as JSON. */
-export interface StoredKeys {
-  secrets: string[];
-  /** The account's public keys as last seen, so that the app opens offline. */
-  published: string[];
-  /** The public keys whose recovery code the person has. */
-  saved: string[];
-  asked?: boolean;
+export interface EarlierKey {
+  publicKey: string;
+  /** The account's first key is 1. */
+  number: number;
+  backup: KeyBackup;
 }
 
 export interface KeyState {
@@ -28,8 +26,12 @@ export interface KeyState {
   canRead: boolean;
   /** An earlier key is missing, so some old items will not open. */
   lacksOldKey: boolean;
+  /** The keys on this phone that a newer one has replaced. */
+  earlierKeys: EarlierKey[];
+  /** The keychain did not give back all that it should hold. */
+  keychainFailed: boolean;
   codeSaved: boolean;
-  /** The person has saved something private, and was then shown the code. */
+  /** The person has saved something private, and is reminded of the code from then on. */
   asked: boolean;
 }
 
@@ -37,90 +39,136 @@ export const NO_KEYS: KeyState = {
   status: 'loading',
   canRead: false,
   lacksOldKey: false,
+  earlierKeys: [],
+  keychainFailed: false,
   codeSaved: false,
   asked: false,
 };
 
-/** The keys of one account on this phone. The first is made silently. */
-export function openKeyring(
-  {backend: {db}, keyStore}: Services,
-  userId: string,
-) {
-  const reference = doc(db, 'publicKeys', userId);
+/** Gives the list as the server then has it. A transaction, so that no listener hears of it before that. */
+const append = (list: DocumentReference, key: string, onlyIfFirst = false) =>
+  runTransaction(list.firestore, async transaction => {
+    const keys: string[] = (await transaction.get(list)).data()?.keys ?? [];
+    if (keys.includes(key) || (onlyIfFirst && keys.length > 0)) {
+      return keys;
+    }
+    transaction.set(list, {keys: [...keys, key]});
+    return [...keys, key];
+  });
+
+/** Keeps one account's keys on this phone in step with the server. The first is made silently. */
+export function openKeyring(services: Services, userId: string) {
+  const publicKeys = doc(services.backend.db, 'publicKeys', userId);
+  const carriedKeys = doc(services.backend.db, 'carriedKeys', userId);
+  const held = openHeldKeys(services, userId);
   const state = observable(NO_KEYS);
   const inTurn = takeTurns();
-  let stored: StoredKeys = {secrets: [], published: [], saved: []};
-  let held: AccountKey[] = [];
+  // Apart, so that a slow network holds up no confirmation.
+  const carrying = takeTurns();
   let closed = false;
-  let stopWatching = () => {};
+  let stopPublished: (() => void) | undefined;
+  let stopCarried: (() => void) | undefined;
 
-  const heldAs = (publicKey?: string) =>
-    held.find(key => key.publicKey === publicKey);
-  const current = () => heldAs(stored.published[stored.published.length - 1]);
+  const isPublished = ({publicKey}: AccountKey) =>
+    held.facts().published.includes(publicKey);
+  const current = () => held.find(held.facts().published.slice(-1)[0]);
   const fail = () => {
     if (state.get().status === 'loading') {
       state.set({...NO_KEYS, status: 'failed'});
     }
   };
 
-  function adopt(next: StoredKeys) {
-    stored = next;
-    held = next.secrets.map(
-      (secret, at) => held[at] ?? accountKeyOf(base64.decode(secret)),
-    );
-    if (next.published.length > 0) {
+  async function keep(change?: Parameters<typeof held.keep>[0]) {
+    await held.keep(change);
+    const {published, saved, asked} = held.facts();
+    const earlier = published.slice(0, -1);
+    if (published.length > 0) {
       state.set({
         status: current() ? 'ready' : 'needsCode',
-        canRead: next.published.some(heldAs),
-        lacksOldKey: !next.published.slice(0, -1).every(heldAs),
-        codeSaved: next.saved.some(key => key === current()?.publicKey),
-        asked: next.asked ?? false,
+        canRead: published.some(held.find),
+        lacksOldKey: !earlier.every(held.find),
+        earlierKeys: earlier.filter(held.find).map(publicKey => ({
+          publicKey,
+          number: published.indexOf(publicKey) + 1,
+          backup: held.backupOf(publicKey),
+        })),
+        keychainFailed: held.keychainFailed(),
+        codeSaved: saved.some(key => key === current()?.publicKey),
+        asked,
       });
     }
   }
 
-  async function keep(change: Partial<StoredKeys>) {
-    if (closed) {
-      throw new Refusal('signedOut');
-    }
-    const next = {...stored, ...change};
-    await keyStore.write(userId, JSON.stringify(next));
-    adopt(next);
+  const markSaved = ({publicKey}: AccountKey) =>
+    keep({saved: [...held.facts().saved, publicKey]});
+
+  /** A new key is started when a code was lost, so no earlier code counts as saved any longer. */
+  const keepPublished = (published: string[]) =>
+    keep(
+      published.length > held.facts().published.length
+        ? {published, saved: []}
+        : {},
+    );
+
+  const keepCarried = (carried: string[]) =>
+    inTurn(async () => {
+      if (carried.length > held.facts().carried.length) {
+        await keep({carried});
+      }
+    });
+
+  /** The secret is in the keychain before anyone can seal with its public half. One that an earlier try left there is used. */
+  async function addKey({onlyIfFirst}: {onlyIfFirst: boolean}) {
+    const key =
+      held.all().find(one => !isPublished(one)) ?? accountKeyOf(newSecret());
+    await held.add(key);
+    await keepPublished(await append(publicKeys, key.publicKey, onlyIfFirst));
   }
 
-  /** The secret is in the keychain before anyone can seal with its public half. */
-  async function addKey({onlyIfFirst}: {onlyIfFirst: boolean}) {
-    const {secret, publicKey} = accountKeyOf(newSecret());
-    await keep({secrets: [...stored.secrets, base64.encode(secret)]});
-    const published = await runTransaction(db, async transaction => {
-      const keys: string[] =
-        (await transaction.get(reference)).data()?.keys ?? [];
-      if (keys.includes(publicKey) || (onlyIfFirst && keys.length > 0)) {
-        return keys;
+  /** Seals each earlier key with the newest one here. After a failure it stays unsaved, until the next connection tries again. */
+  function carryOver() {
+    carrying(async () => {
+      const [newest, ...earlier] = held.all().filter(isPublished).reverse();
+      for (const key of earlier) {
+        if (newest && !held.carriedBy(newest).includes(key)) {
+          await keepCarried(
+            await append(carriedKeys, carryKey(userId, key, newest)),
+          );
+        }
       }
-      transaction.set(reference, {keys: [...keys, publicKey]});
-      return [...keys, publicKey];
-    });
-    await keep({published});
+    }).catch(() => {});
   }
+
+  const readKeys = () =>
+    held
+      .read()
+      .then(() => keep())
+      .then(carryOver);
 
   async function follow(published: string[]) {
-    if (published.length === 0 && stored.published.length === 0) {
+    if (published.length === 0 && held.facts().published.length === 0) {
       await addKey({onlyIfFirst: true});
-    } else if (published.length > stored.published.length) {
-      await keep({published});
+    } else if (published.length > held.facts().published.length) {
+      await keepPublished(published);
+    }
+    if (!published.every(held.find)) {
+      // The keychain may answer now.
+      await readKeys();
+    }
+    if (published.length > 1 && !closed) {
+      stopCarried ??= watchDocument<CarriedKeys>(carriedKeys)(
+        found => keepCarried(found?.keys ?? []).then(carryOver, fail),
+        () => (stopCarried = undefined),
+      );
     }
   }
 
   const load = () =>
     inTurn(async () => {
-      const json = await keyStore.read(userId);
-      if (json) {
-        adopt(JSON.parse(json));
-      }
-      stopWatching();
+      await readKeys();
+      stopPublished?.();
       if (!closed) {
-        stopWatching = watchDocument<PublishedKeys>(reference)(
+        stopPublished = watchDocument<PublishedKeys>(publicKeys)(
           found => inTurn(() => follow(found?.keys ?? [])).catch(fail),
           fail,
         );
@@ -131,7 +179,8 @@ export function openKeyring(
     state,
     loaded: load(),
     reload: load,
-    held: () => held,
+    held: held.all,
+    find: held.find,
 
     /** The key that new content is sealed with. */
     current(): AccountKey {
@@ -144,27 +193,25 @@ export function openKeyring(
 
     restore: (secret: Uint8Array) =>
       inTurn(async () => {
-        const {publicKey} = accountKeyOf(secret);
-        if (!stored.published.includes(publicKey)) {
+        const key = accountKeyOf(secret);
+        if (!isPublished(key)) {
           throw new Refusal('codeNotYours');
         }
-        await keep({
-          secrets: [...new Set([...stored.secrets, base64.encode(secret)])],
-          saved: [...stored.saved, publicKey],
-        });
-      }),
+        await held.add(key);
+        await markSaved(key);
+      }).then(carryOver),
 
-    startNew: () => inTurn(() => addKey({onlyIfFirst: false})),
+    startNew: () => inTurn(() => addKey({onlyIfFirst: false})).then(carryOver),
 
-    markSaved: ({publicKey}: AccountKey) =>
-      inTurn(() => keep({saved: [...stored.saved, publicKey]})),
+    markSaved: (key: AccountKey) => inTurn(() => markSaved(key)),
 
     markAsked: () => inTurn(() => keep({asked: true})),
 
     close() {
       closed = true;
-      held = [];
-      stopWatching();
+      held.close();
+      stopPublished?.();
+      stopCarried?.();
     },
   };
 }

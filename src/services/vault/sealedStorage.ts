@@ -4,6 +4,8 @@ import type {DeviceStorage} from '../services';
 import {takeTurns} from '../takeTurns';
 import type {Keyring} from './keyring';
 
+export const SEALED_PREFIX = 'sealed.v1/';
+
 export const draftPath = (name: string): string => `drafts/${name}`;
 
 /** One account's part of the device's storage, sealed with its owner's key. */
@@ -12,7 +14,7 @@ export function openSealedStorage(
   keyring: Pick<Keyring, 'loaded' | 'held'>,
   userId: string,
 ) {
-  const prefix = `sealed.v1/${userId}/`;
+  const prefix = `${SEALED_PREFIX}${userId}/`;
   const placeOf = (name: string) => ({path: prefix + name, senderId: userId});
   const inTurn = takeTurns();
   inTurn(() => keyring.loaded);

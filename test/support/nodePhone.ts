@@ -1,0 +1,152 @@
+import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
+import {deleteApp, initializeApp} from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  disableNetwork,
+  enableNetwork,
+  getFirestore,
+  setLogLevel,
+} from 'firebase/firestore';
+import {randomUUID} from 'node:crypto';
+import {readFileSync} from 'node:fs';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {watchAccount} from '../../src/services/account';
+import {closeVault, openVault} from '../../src/services/vault/vault';
+
+/** Repeats a check until it passes. */
+export async function eventually(check) {
+  for (const end = Date.now() + 30_000; Date.now() < end; await sleep(20)) {
+    try {
+      return await check();
+    } catch {}
+  }
+  return check();
+}
+
+/** `faults` answers the next reads and listings: `null` as an empty keychain would, or `throw`. */
+function createKeychain() {
+  const entries = new Map();
+  const keychain = {entries, faults: [], failsToAdd: false};
+  const answer = (value, nothing) => {
+    const fault = keychain.faults.shift();
+    if (fault === 'throw') {
+      throw new Error('The keychain is locked');
+    }
+    return fault === 'null' ? nothing : value;
+  };
+  return Object.assign(keychain, {
+    names: async () => answer([...entries.keys()], []),
+    read: async name => answer(entries.get(name) ?? null, null),
+    // As on iOS, which deletes and then adds.
+    async write(name, text) {
+      entries.delete(name);
+      if (keychain.failsToAdd) {
+        throw new Error('The keychain is full');
+      }
+      entries.set(name, text);
+    },
+    remove: async name => entries.delete(name),
+  });
+}
+
+function createPhone(projectId) {
+  const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
+  const stored = new Map();
+  const apps = [];
+  let onIdentity, stopWatching;
+
+  const auth = {
+    currentUser: null,
+    onAuthStateChanged(listener) {
+      (onIdentity = listener)(auth.currentUser);
+      return () => {};
+    },
+    async signOut() {
+      onIdentity((auth.currentUser = null));
+    },
+  };
+  function openDatabase() {
+    apps.push(initializeApp({projectId}, randomUUID()));
+    const db = getFirestore(apps.at(-1));
+    const sub = auth.currentUser?.uid;
+    connectFirestoreEmulator(db, host, Number(port), {
+      mockUserToken: sub && {sub},
+    });
+    return db;
+  }
+
+  const phone = {
+    stored,
+    keychain: createKeychain(),
+    keys: () => phone.vault.keyring.state.get(),
+    until: keys => eventually(() => expect(phone.keys()).toMatchObject(keys)),
+    reconnect: () => enableNetwork(phone.services.backend.db),
+    /** All that the device holds. */
+    contents: () => JSON.stringify([...stored, ...phone.keychain.entries]),
+
+    /** Kills the app and opens it as this person, or with the sign-in expired. */
+    async start(user, {offline} = {}) {
+      await phone.stop();
+      auth.currentUser = user && {uid: user.id};
+      const {services} = phone;
+      services.backend.db = openDatabase();
+      if (offline) {
+        await disableNetwork(services.backend.db);
+      }
+      phone.states = [];
+      stopWatching = watchAccount(services, {
+        onErased() {},
+        onState(state) {
+          phone.states.push(state);
+          if (state.status === 'ready') {
+            phone.vault ??= openVault(services, state.user.id);
+          }
+        },
+      });
+      return phone;
+    },
+
+    async stop() {
+      stopWatching?.();
+      closeVault(phone.services);
+      phone.vault = undefined;
+      await Promise.all(apps.splice(0).map(deleteApp));
+    },
+  };
+  phone.services = {
+    backend: {auth, openDatabase},
+    keyStore: phone.keychain,
+    storage: {
+      getItem: async key => stored.get(key) ?? null,
+      setItem: async (key, value) => stored.set(key, value),
+      removeItem: async key => stored.delete(key),
+      getAllKeys: async () => [...stored.keys()],
+    },
+    googleAccount: {signOut: jest.fn()},
+    forgetSharedFiles: jest.fn(),
+    reportCrash: jest.fn(),
+  };
+  return phone;
+}
+
+/** The app's services with no screens: the real Firestore SDK under the real rules, and a device in memory. */
+export function phonesIn(world) {
+  const phones = [];
+  beforeEach(async () => {
+    setLogLevel('silent');
+    await initializeTestEnvironment({
+      projectId: world.context.db.projectId,
+      firestore: {rules: readFileSync('firestore.rules', 'utf8')},
+    });
+  });
+  afterEach(async () => {
+    for (const phone of phones.splice(0)) {
+      await phone.stop();
+      expect(phone.services.reportCrash).not.toHaveBeenCalled();
+    }
+  });
+  return () => {
+    phones.push(createPhone(world.context.db.projectId));
+    return phones.at(-1);
+  };
+}
