@@ -2,30 +2,23 @@ import {
   cancelBookingCall,
   quoteCancellationCall,
 } from '../../domain/booking/cancellation';
-import {releaseHoldCall} from '../../domain/booking/checkout';
 import {
-  holdSlot,
-  payForHold,
   watchPayment,
   watchPayments,
+  watchPendingPayments,
 } from '../services/payments';
-import {fromServer, fromService} from './api';
+import {fromServer} from './api';
 import {live} from './live';
-import {movesSlots, movingSlots, slotsApi} from './sessions';
+import {movingSlots, slotsApi} from './sessions';
 
 export const {
-  useHoldSlotMutation,
-  useReleaseHoldMutation,
-  usePayForHoldMutation,
   useCancellationQuoteQuery,
   useCancelBookingMutation,
   usePaymentQuery,
   usePaymentsQuery,
+  usePendingPaymentsQuery,
 } = slotsApi.injectEndpoints({
   endpoints: build => ({
-    holdSlot: build.mutation({...fromService(holdSlot), ...movesSlots}),
-    releaseHold: build.mutation(movingSlots(releaseHoldCall)),
-    payForHold: build.mutation(fromService(payForHold)),
     cancellationQuote: build.query({
       ...fromServer(quoteCancellationCall),
       keepUnusedDataFor: 0,
@@ -33,5 +26,6 @@ export const {
     cancelBooking: build.mutation(movingSlots(cancelBookingCall)),
     payment: build.query(live(watchPayment)),
     payments: build.query(live(watchPayments)),
+    pendingPayments: build.query(live(watchPendingPayments)),
   }),
 });

@@ -1,6 +1,12 @@
 import {MINUTE} from '../../domain/time';
 import {expect, test} from '../support/browser';
-import {chooseCard, payAtCheckout, payButton} from '../support/checkout';
+import {
+  chooseCard,
+  leaveCheckout,
+  payAtCheckout,
+  payButton,
+  payUnheard,
+} from '../support/checkout';
 import {
   chooseSlot,
   openProfile,
@@ -128,4 +134,56 @@ test('a hold counts down, waits out being offline, ends on leaving, and is confi
   expect(await statusesIn(server, 'payments', therapist)).toEqual([
     'succeeded',
   ]);
+});
+
+test('a phone that loses its signal after the card says that the payment is being confirmed, and its leaving outlives a restart', async ({
+  newPhone,
+  server,
+}) => {
+  const therapist = await server.therapist({displayName: 'Inés Incierta'});
+  const phone = await newPhone();
+  await phone.page.clock.install();
+  await phone.signIn(await server.patient());
+  await reachCheckout(phone, therapist);
+  await payUnheard(phone);
+  await phone.airplaneMode(true);
+  await phone.page.clock.fastForward(11 * MINUTE);
+  await expect(phone.text('en cuanto vuelva la señal: no hace')).toBeVisible();
+  await expect(phone.text(/Se acabó el tiempo|no te cobramos/i)).toHaveCount(0);
+
+  await leaveCheckout(phone);
+  await expect(phone.text('Estamos confirmando tu')).toBeVisible();
+  await phone.restart();
+  await expect(phone.text('Estamos confirmando tu')).toBeVisible();
+
+  await phone.airplaneMode(false);
+  await expect(phone.text('no te cobramos nada')).toBeVisible();
+  expect(await statusesIn(server, 'payments', therapist)).toEqual(['failed']);
+  await phone.button('Entendido').click();
+  await expect(phone.text('no te cobramos nada')).toHaveCount(0);
+});
+
+test('a patient who waits out the processor is told on both phones, and can cancel free @alone', async ({
+  newPhone,
+  server,
+}) => {
+  const therapist = await server.therapist({displayName: 'Rosa Tardía'});
+  const patient = await server.patient();
+  const phone = await newPhone(patient);
+  await reachCheckout(phone, therapist);
+  await payButton(phone).click();
+  await phone.page.getByRole('dialog', {name: 'Card sheet'}).waitFor();
+  await server.fault('cardsDown');
+  await chooseCard(phone);
+  await expect(phone.text('Estamos confirmando tu pago')).toBeVisible();
+  const other = await newPhone(patient);
+  await expect(other.text('Estamos confirmando tu pago')).toBeVisible();
+
+  await server.fault('cardsDown', false);
+  await server.runJob('sweepPayments');
+  await expect(
+    phone.text('puedes cancelar gratis hasta que empiece la sesión'),
+  ).toBeVisible();
+  await expect(other.text('Tu próxima sesión')).toBeVisible();
+  await expect(other.text('Estamos confirmando')).toHaveCount(0);
 });

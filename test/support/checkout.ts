@@ -1,4 +1,11 @@
 import {expect} from '@playwright/test';
+import {weekly} from '../../dev/samples/therapists';
+import {HOUR} from '../../domain/time';
+
+/** Rules that offer an hour on both sides of the refund deadline, at any time of day. */
+export const ALWAYS_OPEN = weekly([0, 1, 2, 3, 4, 5, 6], 0, 24);
+
+export const inHours = hours => (Math.ceil(Date.now() / HOUR) + hours) * HOUR;
 
 export const payButton = phone =>
   phone.page.locator('#root').getByRole('button', {name: /^Pagar /});
@@ -24,4 +31,27 @@ export async function payAtCheckout(phone, card = 'accepted') {
   await payButton(phone).click();
   await chooseCard(phone, card);
   await expect(phone.heading('Tu sesión está reservada')).toBeVisible();
+}
+
+/** The processor accepts the card, and neither its webhook nor the phone tells the server. */
+export async function payUnheard(phone) {
+  await phone.page.route('**/confirmBooking', route => route.abort());
+  await phone.page.route('**/payment_intents/*/confirm', route =>
+    route.continue({
+      postData: route.request().postData().replace('quiet=false', 'quiet=true'),
+    }),
+  );
+  await payButton(phone).click();
+  await chooseCard(phone);
+  await expect(phone.text('Estamos confirmando tu pago')).toBeVisible();
+}
+
+/** Back to Home, by the way that `reachCheckout` came. */
+export async function leaveCheckout(phone) {
+  for (const screen of ['Checkout', 'TherapistProfile', 'Browse']) {
+    await phone.page
+      .getByTestId(`screen-${screen}`)
+      .getByRole('button', {name: 'Atrás'})
+      .click();
+  }
 }

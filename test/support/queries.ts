@@ -107,7 +107,10 @@ export const QUERIES = {
     'threads: therapistId +firstSessionAt',
     'threads: therapistId -createdAt',
   ],
-  'src/services/payments.ts': ['payments: patientId -paidAt'],
+  'src/services/payments.ts': [
+    'payments: patientId status',
+    'payments: patientId -paidAt',
+  ],
   'src/services/plans.ts': [
     'carePlans: patientId status',
     'carePlans: therapistId status',

@@ -3,20 +3,29 @@ import {useTranslation} from 'react-i18next';
 import {
   FREE_CANCELLATION_HOURS,
   freeCancellationUntil,
+  type RefundTerms,
 } from '../../../domain/booking/cancellation';
 import {Banner} from '../../components/Banner';
 import {useFormat} from '../../utils/useFormat';
-import {useNow} from '../../utils/useNow';
 
-export function CancellationTerms({startAt}: {startAt: number}) {
+interface CancellationTermsProps {
+  terms: RefundTerms;
+  now: number;
+}
+
+export function CancellationTerms({terms, now}: CancellationTermsProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const deadline = freeCancellationUntil({startAt});
+  const deadline = freeCancellationUntil(terms);
 
-  return useNow() < deadline ? (
+  return now < deadline ? (
     <Banner
       icon={CalendarCheck}
-      text={t('booking.freeUntil', format.moment(deadline))}
+      text={
+        terms.refundable
+          ? t(`booking.refundable.${terms.refundable}`)
+          : t('booking.freeUntil', format.moment(deadline))
+      }
     />
   ) : (
     <Banner

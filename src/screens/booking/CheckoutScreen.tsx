@@ -1,9 +1,11 @@
 import {skipToken} from '@reduxjs/toolkit/query';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTransition} from 'react';
 import {useTranslation} from 'react-i18next';
 import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
+import {freeCancellationUntil} from '../../../domain/booking/cancellation';
 import {Avatar} from '../../components/Avatar';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -23,6 +25,7 @@ import type {ScreenProps} from '../../types/routes';
 import {isLargeText} from '../../utils/textScale';
 import {showFailure} from '../../utils/toast';
 import {useFormat} from '../../utils/useFormat';
+import {useNow} from '../../utils/useNow';
 import {CancellationTerms} from './CancellationTerms';
 import {CheckoutActions} from './CheckoutActions';
 import {Confirmation} from './Confirmation';
@@ -41,10 +44,22 @@ export function CheckoutScreen({
   const [consenting, startConsenting] = useTransition();
   const consented = consents.missing.length === 0;
   const checkout = useCheckout(slot, online && consented);
+  const {hold, step} = checkout;
+  const now = useNow() + (hold?.clockSkew ?? 0);
+  const terms = <CancellationTerms terms={slot} now={now} />;
+  const isRefundable = now < freeCancellationUntil(slot);
 
-  if (checkout.hold && checkout.confirmed) {
+  if (hold && step === 'confirmed') {
     return (
-      <Confirmation hold={checkout.hold} therapistName={listing.data?.name} />
+      <Confirmation
+        hold={hold}
+        therapistName={listing.data?.name}
+        terms={
+          checkout.session && (
+            <CancellationTerms terms={checkout.session} now={now} />
+          )
+        }
+      />
     );
   }
   return (
@@ -52,11 +67,14 @@ export function CheckoutScreen({
       title={t('booking.title')}
       footer={
         <>
-          {!online && (
+          {!online && step !== 'confirming' && (
             <Banner tone="neutral" icon={WifiOff} text={t('booking.offline')} />
           )}
-          {consented ? (
-            <CheckoutActions checkout={checkout} />
+          {consented || step === 'confirming' ? (
+            <CheckoutActions
+              checkout={checkout}
+              warning={!isRefundable && terms}
+            />
           ) : (
             <Button
               label={t('common.continue')}
@@ -71,7 +89,7 @@ export function CheckoutScreen({
       }>
       <Loaded query={listing} skeletonRows={2}>
         {therapist => {
-          const price = checkout.hold ?? (slot.planId ? plan : therapist);
+          const price = hold ?? (slot.planId ? plan : therapist);
           return (
             <Card>
               <Row gap={12}>
@@ -103,7 +121,10 @@ export function CheckoutScreen({
       </Loaded>
       {consented ? (
         <>
-          <CancellationTerms startAt={slot.startAt} />
+          {isRefundable && terms}
+          <IconLine icon={CalendarX} variant="small" color="muted">
+            {`${t(`booking.cost.${isRefundable ? 'lateOrMissed' : 'missed'}`)} ${t('booking.cost.refunded')}`}
+          </IconLine>
           <IconLine icon={Lock} variant="small" color="muted">
             {t('booking.cardSafe')}
           </IconLine>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import UserRound from 'lucide-react-native/icons/user-round';
-import {useEffect} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {trigger} from 'react-native-haptic-feedback';
 import {JOIN_EARLY_MINUTES} from '../../../domain/booking/booking';
@@ -16,15 +16,15 @@ import {Text} from '../../components/Text';
 import {useServices} from '../../context/ServicesContext';
 import {useUser} from '../../store/store';
 import {useFormat} from '../../utils/useFormat';
-import {CancellationTerms} from './CancellationTerms';
 import {SessionFacts} from './SessionFacts';
 
 interface ConfirmationProps {
   hold: Hold;
   therapistName: string | undefined;
+  terms: ReactNode;
 }
 
-export function Confirmation({hold, therapistName}: ConfirmationProps) {
+export function Confirmation({hold, therapistName, terms}: ConfirmationProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -62,7 +62,7 @@ export function Confirmation({hold, therapistName}: ConfirmationProps) {
           value={format.money(hold.priceMinor, hold.currency)}
         />
       </Card>
-      <CancellationTerms startAt={hold.startAt} />
+      {terms}
       <Text variant="small" color="muted" centered>
         {t('booking.receiptTo', {email})}
       </Text>

@@ -18,6 +18,22 @@ interface SessionChangesProps {
   now: number;
 }
 
+function Terms({booking, side, now}: SessionChangesProps) {
+  const {t} = useTranslation();
+  const {refundable, startAt, patientName: name} = booking;
+
+  if (isExcused(booking)) {
+    return <Banner text={t(`moving.proposal.closed.${side}`)} />;
+  }
+  if (side === 'patient') {
+    return <CancellationTerms terms={booking} now={now} />;
+  }
+  return (
+    refundable &&
+    now < startAt && <Banner text={t('booking.refundable.therapist', {name})} />
+  );
+}
+
 /** Moving and cancelling, with their terms. A patient answers an open proposal on its own card. */
 export function SessionChanges({booking, side, now}: SessionChangesProps) {
   const {t} = useTranslation();
@@ -30,9 +46,7 @@ export function SessionChanges({booking, side, now}: SessionChangesProps) {
   }
   return (
     <>
-      {isExcused(booking)
-        ? !proposal && <Banner text={t(`moving.proposal.closed.${side}`)} />
-        : side === 'patient' && <CancellationTerms startAt={booking.startAt} />}
+      {!proposal && <Terms booking={booking} side={side} now={now} />}
       {canMove(booking, side, now) && (
         <Button
           variant="outline"

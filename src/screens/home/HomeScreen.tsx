@@ -14,6 +14,7 @@ import {Text} from '../../components/Text';
 import {useUser} from '../../store/store';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
+import {PendingPayment} from '../booking/PendingPayment';
 import {
   FirstSessionCard,
   useAwaitedThreads,
@@ -70,6 +71,7 @@ export function HomeScreen() {
           </Text>
         </ProfileHeader>
       }>
+      <PendingPayment />
       {overrunning.map(rowOf)}
       {recent.map(booking => (
         <ProposalCard key={booking.id} booking={booking} now={now} />

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {clockSkew} from '../../../domain/time';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -19,10 +20,10 @@ import {capitalize, useFormat} from '../../utils/useFormat';
 import {useLateFailure} from '../../utils/useLateFailure';
 import {useNow} from '../../utils/useNow';
 import {useThisScreen} from '../../utils/useThisScreen';
-import {CancellationTerms} from '../booking/CancellationTerms';
 import {SlotCalendar} from '../therapist/SlotCalendar';
 import {useChosenSlot} from '../therapist/useChosenSlot';
 import {WaitForHour} from '../therapist/WaitForHour';
+import {MoveTerms} from './MoveTerms';
 
 /** A patient moves the session here, and a therapist proposes its new time. */
 export function MoveSessionScreen({
@@ -35,10 +36,14 @@ export function MoveSessionScreen({
   const online = useOnline();
   const {close} = useThisScreen();
   const follow = useLateFailure();
-  const now = useNow();
   const {bookingId} = route.params;
   const booking = useBookingQuery(bookingId).data;
   const times = useNewTimesQuery({bookingId});
+  const now =
+    useNow() +
+    (times.data && times.fulfilledTimeStamp
+      ? clockSkew(times.data.serverNow, times.fulfilledTimeStamp)
+      : 0);
   const [to, choose] = useChosenSlot(times.data?.slots, now);
   const [send, {isLoading, error}] = {
     patient: useMoveBookingMutation(),
@@ -46,11 +51,12 @@ export function MoveSessionScreen({
   }[side];
 
   async function confirm() {
-    if (
-      booking &&
-      to &&
-      !(await send({bookingId, from: booking.startAt, to})).error
-    ) {
+    if (!booking || !to) {
+      return;
+    }
+    const asProposed = side === 'patient' && to === booking.proposal?.startAt;
+    const move = {bookingId, from: booking.startAt, to};
+    if (!(await send({...move, ...(asProposed && {asProposed})})).error) {
       showSuccess(t(`moving.done.${side}`));
       close();
     }
@@ -76,6 +82,9 @@ export function MoveSessionScreen({
         (hasTimes || error) && (
           <>
             {error && <Banner tone="danger" text={describeFailure(error)} />}
+            {side === 'patient' && booking && to !== undefined && (
+              <MoveTerms booking={booking} to={to} now={now} />
+            )}
             <Button
               label={
                 to
@@ -115,9 +124,6 @@ export function MoveSessionScreen({
           />
         )}
       </Loaded>
-      {side === 'patient' && to !== undefined && (
-        <CancellationTerms startAt={to} />
-      )}
     </Screen>
   );
 }

@@ -29,11 +29,12 @@ function Answers({booking, to}: {booking: Booking; to: number}) {
 
   return (
     <>
+      <Text variant="small">{t('moving.refund.kept')}</Text>
       <Button
         label={t('moving.proposal.accept')}
         busy={isLoading}
         onPress={() =>
-          move({bookingId, from, to})
+          move({bookingId, from, to, asProposed: true})
             .unwrap()
             .then(() => showSuccess(t('moving.done.patient')), showFailure)
         }
