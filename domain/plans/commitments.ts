@@ -44,7 +44,7 @@ export function commitmentsOf(
 
 export interface WantedTime {
   startAt: number;
-  /** The booking or the plan that wants it, which is never in its own way. */
+  /** The booking or the plan that wants it, which is never in its own way. With none it is a new hold, which replaces any other. */
   id?: string;
   /** The plan that keeps it already, so that only another booking can be in its way. */
   planId?: string;
@@ -58,6 +58,6 @@ export const clashOf = (
   commitments.find(
     other =>
       other.id !== id &&
-      !(planId && other.kind === 'planHour') &&
+      {session: true, hold: !!id, planHour: !planId}[other.kind] &&
       overlaps(other, {start: startAt, end: endOf(startAt)}),
   );

@@ -47,9 +47,7 @@ export function admitHold(
   {therapistId, startAt, planId}: Slot,
   now: number,
 ): void {
-  // A patient has one hold, so any other that was listed is gone by now.
-  const others = commitmentsOf(own, now).filter(({kind}) => kind !== 'hold');
-  if (clashOf(others, {startAt, planId})) {
+  if (clashOf(commitmentsOf(own, now), {startAt, planId})) {
     throw new Refusal('ownSessionOverlaps');
   }
   // A plan keeps its hour anyway, so holding it takes nothing from anyone.

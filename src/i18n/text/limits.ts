@@ -10,6 +10,20 @@ import {
 } from '../../../domain/booking/limits';
 
 export const es = {
+  slot: {
+    session: 'Ya tienes sesión',
+    hold: 'Ya la apartaste',
+    planHour: 'Hora de tu plan',
+  },
+  clash: {
+    session: 'Se cruza con tu sesión del {{date}}, {{time}}, con {{name}}.',
+    hold: 'Se cruza con la hora que apartaste para el {{date}}, {{time}}, con {{name}}.',
+    planHour:
+      'Se cruza con la hora de tu plan del {{date}}, {{time}}, con {{name}}.',
+    open: 'Verla',
+    dates:
+      'Ya tienes esa hora ocupada ({{dates}}). Libérala para aceptar el plan, o pídele otra a {{name}}, que no ve tus otras sesiones.',
+  },
   refusals: {
     tooManySessions: `Ya tienes ${MOST_OPEN_SESSIONS} sesiones por delante, que es el máximo. Podrás reservar otra después de la próxima.`,
     tooManyCancellations: `Cancelaste ${MOST_FREE_CANCELLATIONS} sesiones en los últimos ${CANCELLATION_DAYS} días, que es el máximo. Podrás reservar otra a los ${CANCELLATION_DAYS} días de la primera cancelación. Tus sesiones, planes y reembolsos no cambian.`,
@@ -22,6 +36,21 @@ export const es = {
 };
 
 export const en: typeof es = {
+  slot: {
+    session: 'You have a session',
+    hold: 'You are holding it',
+    planHour: 'Your plan’s hour',
+  },
+  clash: {
+    session:
+      'It clashes with your session on {{date}}, {{time}}, with {{name}}.',
+    hold: 'It clashes with the slot you are holding on {{date}}, {{time}}, with {{name}}.',
+    planHour:
+      'It clashes with your plan’s hour on {{date}}, {{time}}, with {{name}}.',
+    open: 'See it',
+    dates:
+      'You already have that hour taken on {{dates}}. Free it to accept the plan, or ask for another. {{name}} can’t see your other sessions.',
+  },
   refusals: {
     tooManySessions: `You have ${MOST_OPEN_SESSIONS} sessions coming up, which is the limit. You can book another after your next one.`,
     tooManyCancellations: `You have cancelled ${MOST_FREE_CANCELLATIONS} sessions in the last ${CANCELLATION_DAYS} days, which is the limit. You can book again ${CANCELLATION_DAYS} days after the first of those cancellations. Your sessions, plans and refunds stay as they are.`,
@@ -34,6 +63,20 @@ export const en: typeof es = {
 };
 
 export const pt: typeof es = {
+  slot: {
+    session: 'Você já tem sessão',
+    hold: 'Você já o segurou',
+    planHour: 'Horário do seu plano',
+  },
+  clash: {
+    session: 'Coincide com sua sessão de {{date}}, {{time}}, com {{name}}.',
+    hold: 'Coincide com o horário que você segurou para {{date}}, {{time}}, com {{name}}.',
+    planHour:
+      'Coincide com o horário do seu plano de {{date}}, {{time}}, com {{name}}.',
+    open: 'Ver',
+    dates:
+      'Você já tem esse horário ocupado ({{dates}}). Libere-o para aceitar o plano, ou peça outro a {{name}}, que não vê suas outras sessões.',
+  },
   refusals: {
     tooManySessions: `Você já tem ${MOST_OPEN_SESSIONS} sessões pela frente, que é o limite. Poderá reservar outra depois da próxima.`,
     tooManyCancellations: `Você cancelou ${MOST_FREE_CANCELLATIONS} sessões nos últimos ${CANCELLATION_DAYS} dias, que é o limite. Poderá reservar outra ${CANCELLATION_DAYS} dias depois do primeiro cancelamento. Suas sessões, planos e reembolsos não mudam.`,

@@ -2,9 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../domain/booking/booking';
+import {clashOf} from '../../../domain/plans/commitments';
 import {sameHourAgain} from '../../../domain/scheduling/recurrence';
 import {isOpen, threadIdOf} from '../../../domain/thread';
 import {ListRow} from '../../components/ListRow';
+import {useCommitments} from '../../store/commitments';
 import {useSlotsQuery} from '../../store/sessions';
 import {useFormat} from '../../utils/useFormat';
 import {usePatientSessions} from '../home/usePatientSessions';
@@ -23,7 +25,10 @@ function SameHour({after, now}: BookAgainProps) {
   const {therapistId, therapistName: name} = after;
   const slots = useSlotsQuery({therapistId});
   const wanted = sameHourAgain(after.startAt, format.timeZone, now);
-  const startAt = slots.currentData?.slots.find(slot => slot === wanted);
+  const commitments = useCommitments(now);
+  const startAt = slots.currentData?.slots.find(
+    slot => slot === wanted && !clashOf(commitments, {startAt: slot}),
+  );
 
   return slots.error ? null : (
     <ListRow

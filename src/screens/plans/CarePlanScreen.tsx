@@ -4,6 +4,7 @@ import Video from 'lucide-react-native/icons/video';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {otherParty} from '../../../domain/booking/booking';
+import {clashOf} from '../../../domain/plans/commitments';
 import {planAsOf} from '../../../domain/plans/course';
 import {
   PAY_BY_HOURS,
@@ -14,6 +15,7 @@ import {
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {ClashBanner} from '../../components/ClashBanner';
 import {IconLine} from '../../components/IconLine';
 import {Row} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
@@ -22,6 +24,7 @@ import {Screen} from '../../components/Screen';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {refusalCodeOf} from '../../services/backend';
+import {useCommitments} from '../../store/commitments';
 import {useAcceptPlanMutation, usePlanQuery} from '../../store/plans';
 import {useSide} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
@@ -36,7 +39,7 @@ import {PlanProgress} from './PlanProgress';
 import {useOpenPlans} from './useOpenPlans';
 import {useRhythm} from './useRhythm';
 
-function Accept({planId}: {planId: string}) {
+function Accept({planId, disabled}: {planId: string; disabled: boolean}) {
   const {t} = useTranslation();
   const [accept, {isLoading}] = useAcceptPlanMutation();
   const navigation = useNavigation();
@@ -52,6 +55,7 @@ function Accept({planId}: {planId: string}) {
     <Button
       label={t('plans.accept')}
       busy={isLoading}
+      disabled={disabled}
       onPress={() =>
         accept({planId})
           .unwrap()
@@ -69,10 +73,17 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
   const rhythm = useRhythm(plan);
   const {id, patientId, therapistId, status, acceptedAt} = plan;
   const unpaid = nextUnpaidOf(plan);
+  const commitments = useCommitments(now);
+  const clashAt = (startAt: number) => clashOf(commitments, {startAt, id});
+  const clashing = plan.hours.map(({at}) => at).filter(clashAt);
+  const [clash] = clashing.map(clashAt);
 
   const nextStep =
     status === 'proposed' ? (
-      <Accept planId={id} />
+      <>
+        {clash && <ClashBanner clash={clash} />}
+        <Accept planId={id} disabled={!!clash} />
+      </>
     ) : (
       unpaid !== undefined && (
         <PayHour
@@ -133,7 +144,7 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
         <Banner text={t(`plans.terms.${side}`, {hours: PAY_BY_HOURS})} />
       )}
       <ClockShifts plan={plan} now={now} />
-      <PlanHours plan={plan} now={now} />
+      <PlanHours plan={plan} now={now} clashing={clashing} />
       {side === 'therapist' && ['active', 'finished'].includes(status) && (
         <Button
           variant="outline"

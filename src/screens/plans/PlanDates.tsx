@@ -7,9 +7,11 @@ import {useFormat} from '../../utils/useFormat';
 /** A proposal's dates at a glance. */
 export function PlanDates({
   starts,
+  clashing = [],
   children,
 }: {
   starts: number[];
+  clashing?: number[];
   children?: ReactNode;
 }) {
   const format = useFormat();
@@ -20,6 +22,7 @@ export function PlanDates({
         {starts.map(at => (
           <Tag
             key={at}
+            tone={clashing.includes(at) ? 'warning' : 'info'}
             label={`${format.date(at, 'short')}, ${format.time(at)}`}
           />
         ))}

@@ -17,8 +17,15 @@ import {HourSheet} from './HourSheet';
 import {HourTag} from './HourTag';
 import {PlanDates} from './PlanDates';
 
+interface PlanHoursProps {
+  plan: CarePlan;
+  now: number;
+  /** The proposed hours at which the patient has something else. */
+  clashing: number[];
+}
+
 /** Each of a plan's weeks. A paid one opens its session, and an unpaid one can be paid or skipped. */
-export function PlanHours({plan, now}: {plan: CarePlan; now: number}) {
+export function PlanHours({plan, now, clashing}: PlanHoursProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const side = useSide();
@@ -59,7 +66,16 @@ export function PlanHours({plan, now}: {plan: CarePlan; now: number}) {
       {plan.acceptedAt ? (
         hours.map(rowOf)
       ) : (
-        <PlanDates starts={hours.map(({at}) => at)} />
+        <PlanDates starts={hours.map(({at}) => at)} clashing={clashing}>
+          {clashing.length > 0 && (
+            <Text variant="small" color="muted">
+              {t('limits.clash.dates', {
+                dates: clashing.map(at => format.date(at, 'short')).join(', '),
+                name: plan.therapistName,
+              })}
+            </Text>
+          )}
+        </PlanDates>
       )}
       {opened !== undefined && hourAt(plan, opened)?.state === 'reserved' && (
         <HourSheet

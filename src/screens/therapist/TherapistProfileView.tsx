@@ -50,7 +50,7 @@ export function TherapistProfileView({
     {therapistId: listing.id},
     {pollingInterval: useIsFocused() ? MINUTE : 0},
   );
-  const [chosen, choose] = useChosenSlot(query.data?.slots, now);
+  const [chosen, choose, clashAt] = useChosenSlot(query.data?.slots, now);
   const bookLabel = useBookLabel(chosen, now);
 
   return (
@@ -98,6 +98,7 @@ export function TherapistProfileView({
             now={now}
             value={chosen}
             onChange={choose}
+            clashAt={clashAt}
             whenFull={whenFull}
           />
         )}

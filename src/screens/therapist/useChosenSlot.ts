@@ -1,7 +1,19 @@
 import {useState} from 'react';
+import {clashOf} from '../../../domain/plans/commitments';
+import {useCommitments} from '../../store/commitments';
 
-/** The choice goes when its hour is taken or passes. */
-export function useChosenSlot(slots: number[] | undefined, now: number) {
+/** The choice of a slot for a new session, or for the one that moves. It goes when its hour passes, or either person's is taken. */
+export function useChosenSlot(
+  slots: number[] | undefined,
+  now: number,
+  bookingId?: string,
+) {
   const [tapped, choose] = useState<number>();
-  return [slots?.find(slot => slot === tapped && slot > now), choose] as const;
+  const commitments = useCommitments(now);
+  const clashAt = (startAt: number) =>
+    clashOf(commitments, {startAt, id: bookingId});
+  const chosen = slots?.find(
+    slot => slot === tapped && slot > now && !clashAt(slot),
+  );
+  return [chosen, choose, clashAt] as const;
 }
