@@ -7,6 +7,7 @@ import {
   type SealedList,
 } from '../../domain/sealing/lists';
 import {useConversations} from '../screens/messages/useConversations';
+import {RiskCheck} from '../screens/risk/RiskCheck';
 import {useUser} from '../store/store';
 import {useSealedList} from '../utils/useSealedList';
 
@@ -17,13 +18,11 @@ function Listening({list}: {list: SealedList}) {
   return null;
 }
 
-/** Listens to the journal, the safety plan and the latest conversations, so that the phone has them offline even if they were never opened. */
+/** Listens to the journal, the safety plan and the latest conversations, so that the phone has them offline even if they were never opened. A therapist's also keeps its risk marks current. */
 export function OfflineCopies() {
   const {id, role} = useUser();
-  const recent = useConversations().conversations.slice(
-    0,
-    RECENT_CONVERSATIONS,
-  );
+  const {query, conversations} = useConversations();
+  const recent = conversations.slice(0, RECENT_CONVERSATIONS);
   const lists: SealedList[] = recent.map(thread => messagesOf(thread, id));
   if (role === 'patient') {
     lists.push(
@@ -36,5 +35,12 @@ export function OfflineCopies() {
     );
   }
 
-  return lists.map(list => <Listening key={nameOf(list)} list={list} />);
+  return (
+    <>
+      {lists.map(list => (
+        <Listening key={nameOf(list)} list={list} />
+      ))}
+      {role === 'therapist' && query.data && <RiskCheck latest={query.data} />}
+    </>
+  );
 }

@@ -1,5 +1,11 @@
 import {writeSealed} from '../../dev/samples/sealed';
-import {SAFETY_PLAN, sharedBetween} from '../../domain/sealing/lists';
+import {
+  SAFETY_PLAN,
+  messagesOf,
+  sharedBetween,
+} from '../../domain/sealing/lists';
+import {noteLastMessage} from '../../functions/src/messages/noteLastMessage';
+import {newThread, threads} from '../../functions/src/threads/threads';
 
 export const ANA = {name: 'Ana, mi hermana', number: '+57 300 1234567'};
 
@@ -29,3 +35,31 @@ export const storeShared = ({db}, patient, therapist, collection, content) =>
     ),
     content,
   );
+
+/** A new patient of this therapist's, whose messages are still unread. */
+export async function patientWhoSaid(
+  server,
+  therapist,
+  {texts, at = Date.now() - texts.length, ...sample},
+) {
+  const {db} = server.context;
+  const patient = await server.patient(sample);
+  const thread = newThread(
+    {
+      patientId: patient.id,
+      patientName: patient.displayName,
+      therapistId: therapist.id,
+      therapistName: therapist.displayName,
+    },
+    at,
+  );
+  await threads(db).doc(thread.id).set(thread);
+  const list = messagesOf(thread, patient.id);
+  await Promise.all(
+    texts.map((text, turn) =>
+      writeSealed(db, patient.id, list, {text}, at + turn),
+    ),
+  );
+  await noteLastMessage.run(server.context, '', {threadId: thread.id});
+  return patient;
+}

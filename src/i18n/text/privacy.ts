@@ -32,6 +32,8 @@ export const es = {
     safetyPlan: 'Tu plan de seguridad',
     youShare: 'Lo que decides compartir',
     theyShare: 'Lo que deciden compartir',
+    yourRisk: 'Un mensaje que hable de un riesgo',
+    theirRisk: 'Los mensajes que hablen de un riesgo',
   },
   facts: {
     journal:
@@ -72,6 +74,10 @@ export const es = {
       'Tu ubicación, un contacto de emergencia o un resumen de tu ánimo sin textos. Solo los lee quien elijas, hasta que los retires. Amaina sabe que existen, pero no qué dicen.',
     theyShare:
       'Su ubicación, un contacto de emergencia o un resumen de su ánimo, hasta que los retiren. Nunca ves su diario ni su plan de seguridad.',
+    yourRisk:
+      'El teléfono de tu terapeuta puede destacarlo cuando abra la app. Amaina no se entera y nadie vigila el chat: si necesitas ayuda ahora, toca Crisis.',
+    theirRisk:
+      'Tu teléfono los señala por sus palabras, solo con la app abierta, y puede pasar alguno por alto. Ni Amaina ni tu paciente ven la señal, y no le prometemos que alguien vigile el chat.',
   },
 };
 
@@ -109,6 +115,8 @@ export const en: typeof es = {
     safetyPlan: 'Your safety plan',
     youShare: 'What you choose to share',
     theyShare: 'What they choose to share',
+    yourRisk: 'A message that speaks of a risk',
+    theirRisk: 'Messages that speak of a risk',
   },
   facts: {
     journal:
@@ -149,6 +157,10 @@ export const en: typeof es = {
       'Your location, an emergency contact or a summary of your mood with no text. Only the therapist you choose reads them, until you withdraw them. Amaina knows they exist, but not what they say.',
     theyShare:
       'Their location, an emergency contact or a summary of their mood, until they withdraw them. You never see their journal or their safety plan.',
+    yourRisk:
+      'Your therapist’s phone may highlight it when they open the app. Amaina isn’t told and nobody watches the chat: if you need help now, tap Crisis.',
+    theirRisk:
+      'Your phone marks them by their words, only while the app is open, and can miss one. Neither Amaina nor your patient sees the mark, and we don’t promise them that anyone watches the chat.',
   },
 };
 
@@ -186,6 +198,8 @@ export const pt: typeof es = {
     safetyPlan: 'Seu plano de segurança',
     youShare: 'O que você decide compartilhar',
     theyShare: 'O que decidem compartilhar',
+    yourRisk: 'Uma mensagem que fale de um risco',
+    theirRisk: 'As mensagens que falem de um risco',
   },
   facts: {
     journal:
@@ -227,5 +241,9 @@ export const pt: typeof es = {
       'Sua localização, um contato de emergência ou um resumo do seu humor sem textos. Só quem você escolher lê, até você retirá-los. A Amaina sabe que existem, mas não o que dizem.',
     theyShare:
       'A localização, um contato de emergência ou um resumo do humor, até que os retirem. Você nunca vê o diário nem o plano de segurança.',
+    yourRisk:
+      'O telefone de quem atende você pode destacá-la quando essa pessoa abrir o app. A Amaina não fica sabendo e ninguém vigia o chat: se precisar de ajuda agora, toque em Crise.',
+    theirRisk:
+      'Seu telefone as sinaliza pelas palavras, só com o app aberto, e pode deixar passar alguma. Nem a Amaina nem quem você atende vê o sinal, e não prometemos que alguém vigie o chat.',
   },
 };

@@ -19,6 +19,8 @@ import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
 import {InvitationPrompt} from '../invitations/InvitationPrompt';
 import {KeyReminder} from '../keys/KeyReminder';
+import {RiskRow} from '../risk/RiskRow';
+import {useRiskMarks} from '../risk/useRisk';
 import {MessagesSuspended} from './MessagesSuspended';
 import {useConversations} from './useConversations';
 
@@ -46,10 +48,28 @@ function ConversationRow({thread, now}: {thread: Conversation; now: number}) {
   );
 }
 
+/** Marked threads come first, however far down their last message would put them. */
+function Inbox({conversations}: {conversations: Conversation[]}) {
+  const now = useNow();
+  const marks = useRiskMarks();
+
+  return (
+    <>
+      {marks.map(mark => (
+        <RiskRow key={mark.id} mark={mark} title={mark.patientName} now={now} />
+      ))}
+      {conversations
+        .filter(thread => !marks.some(({id}) => id === thread.id))
+        .map(thread => (
+          <ConversationRow key={thread.id} thread={thread} now={now} />
+        ))}
+    </>
+  );
+}
+
 export function MessagesScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const now = useNow();
   const isPatient = useUser().role === 'patient';
   const {query, conversations, more} = useConversations();
 
@@ -85,11 +105,7 @@ export function MessagesScreen() {
               )}
             </EmptyState>
           }>
-          {() =>
-            conversations.map(thread => (
-              <ConversationRow key={thread.id} thread={thread} now={now} />
-            ))
-          }
+          {() => <Inbox conversations={conversations} />}
         </Loaded>
         <ShowMore {...more} />
       </Section>

@@ -6,6 +6,7 @@ import {MESSAGE_MAX, messagesOf} from '../../../domain/sealing/lists';
 import {isOpen, type Thread} from '../../../domain/thread';
 import {Chat} from '../../components/chat/Chat';
 import {EmptyState} from '../../components/EmptyState';
+import {IconButton} from '../../components/IconButton';
 import {Column} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
@@ -23,6 +24,9 @@ import {
   SaveCodeReminder,
   useAskToSaveCode,
 } from '../keys/KeyReminder';
+import {RiskBanner, RiskNote} from '../risk/ThreadRisk';
+import {useEmergencySheet} from '../risk/useEmergencySheet';
+import {useRiskyMessages} from '../risk/useRisk';
 import {RefusedChange} from '../sealed/RefusedChange';
 import {WithThread} from '../sealed/WithThread';
 import {MessagesSuspended} from './MessagesSuspended';
@@ -46,6 +50,8 @@ function OpenThread({thread}: {thread: Thread}) {
     ({authorId, content}) => authorId === peer.id && (content || canWrite),
   );
   const peerReadUpTo = useReadMarkers(list, received?.at);
+  const risky = useRiskyMessages(thread, items);
+  const emergency = useEmergencySheet(thread);
 
   const messages = items.map(item => {
     const {id, at, state, content} = item;
@@ -57,14 +63,24 @@ function OpenThread({thread}: {thread: Thread}) {
       mine,
       text: content && content.text,
       status: mine ? t(`messages.states.${read ? 'read' : state}`) : undefined,
-      below: state === 'refused' && <RefusedChange item={item} />,
+      below: risky.includes(id) ? (
+        <RiskNote onDetails={emergency.button.onPress} />
+      ) : (
+        state === 'refused' && <RefusedChange item={item} />
+      ),
     };
   });
 
   return (
     <Screen
       title={peer.name}
-      actions={user.role === 'patient' && <ThreadMenu thread={thread} />}
+      actions={
+        user.role === 'patient' ? (
+          <ThreadMenu thread={thread} />
+        ) : (
+          <IconButton {...emergency.button} color="onBar" />
+        )
+      }
       scroll={false}>
       <Column style={styles.notices}>
         <Text
@@ -76,6 +92,7 @@ function OpenThread({thread}: {thread: Thread}) {
             `messages.notForEmergencies.${user.role === 'patient' ? 'patient' : 'therapist'}`,
           )}
         </Text>
+        <RiskBanner thread={thread} />
         <KeyChangeNotice peer={peer} />
         <SaveCodeReminder />
       </Column>
@@ -107,6 +124,7 @@ function OpenThread({thread}: {thread: Thread}) {
           )
         }
       />
+      {emergency.sheet}
     </Screen>
   );
 }

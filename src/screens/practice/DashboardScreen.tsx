@@ -19,6 +19,7 @@ import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
 import {InviteRow} from '../invitations/InviteRow';
 import {ProfileStatus} from '../profile/ProfileStatus';
+import {PendingRisks} from '../risk/PendingRisks';
 import {EmergencyCopies} from '../sharing/EmergencyCopies';
 import {ActionTiles} from './ActionTiles';
 import {DashboardHeader} from './DashboardHeader';
@@ -60,6 +61,7 @@ export function DashboardScreen() {
       onRefresh={refresh}
       hero={<DashboardHeader sessionsToday={sessions?.length} now={now} />}>
       {near.data && <EmergencyCopies sessions={near.data} />}
+      <PendingRisks now={now} />
       <ProfileStatus />
       <PracticeAlerts now={now} />
       <ActionTiles

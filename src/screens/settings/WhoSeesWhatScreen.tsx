@@ -10,6 +10,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import Video from 'lucide-react-native/icons/video';
@@ -30,6 +31,8 @@ const ICONS = {
   theyShare: Share2,
   history: Sparkles,
   messages: MessageCircle,
+  yourRisk: TriangleAlert,
+  theirRisk: TriangleAlert,
   video: Video,
   account: User,
   questionnaire: ClipboardList,
@@ -57,13 +60,16 @@ type Page = [Group, (keyof typeof ICONS)[]][];
 const PAGES: Record<Role, Page> = {
   patient: [
     ['onlyYou', ['journal', 'safetyPlan', 'history']],
-    ['yourTherapist', ['messages', 'video', 'youShare', 'theirNotes']],
+    [
+      'yourTherapist',
+      ['messages', 'yourRisk', 'video', 'youShare', 'theirNotes'],
+    ],
     ['amaina', ['account', 'questionnaire', 'bookings', 'assistant']],
     ['limits', ['traces', 'code', 'firstUse']],
   ],
   therapist: [
     ['onlyYou', ['ownNotes']],
-    ['yourPatient', ['messages', 'video', 'theyShare']],
+    ['yourPatient', ['messages', 'theirRisk', 'video', 'theyShare']],
     ['amaina', ['account', 'profile', 'earnings', 'calendar']],
     ['limits', ['traces', 'code', 'firstUse']],
   ],

@@ -1,0 +1,34 @@
+import {useEffect, useState, useSyncExternalStore} from 'react';
+import type {Thread} from '../../../domain/thread';
+import {useServices} from '../../context/ServicesContext';
+import type {RiskMark} from '../../services/risk/marks';
+import {riskOf, type Message} from '../../services/risk/risk';
+import {useSide} from '../../store/store';
+import {useVault} from '../../utils/useVault';
+
+export const useRisk = () => riskOf(useServices(), useVault());
+
+/** What a therapist has yet to review. A patient has none. */
+export function useRiskMarks(): RiskMark[] {
+  const {marks} = useRisk();
+  return useSyncExternalStore(marks.watch, marks.get);
+}
+
+/** On a therapist's phone, the ids of those messages that may speak of a risk, as each is found. */
+export function useRiskyMessages(thread: Thread, messages: Message[]) {
+  const {suggestsRisk} = useRisk();
+  const isTherapist = useSide() === 'therapist';
+  const [risky, setRisky] = useState<string[]>([]);
+
+  useEffect(() => {
+    (isTherapist ? messages : []).forEach(async message => {
+      if (await suggestsRisk(thread, message)) {
+        setRisky(ids =>
+          ids.includes(message.id) ? ids : [...ids, message.id],
+        );
+      }
+    });
+  }, [isTherapist, suggestsRisk, thread, messages]);
+
+  return risky;
+}
