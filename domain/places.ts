@@ -56,20 +56,3 @@ export const countrySchema = z.enum(COUNTRY_CODES);
 export const ELSEWHERE = 'ZZ';
 export const residenceSchema = z.enum([...COUNTRY_CODES, ELSEWHERE]);
 export type Residence = z.infer<typeof residenceSchema>;
-
-/** Where a phone probably is. Its zone says more than its locale, which is often `es-ES` or `en-US` anywhere. */
-export function guessResidence(timeZone: string, locale: string): Residence {
-  // Comparing cities also matches old spellings such as America/Buenos_Aires.
-  const city = `/${timeZone.split('/').pop()}`;
-  return (
-    COUNTRY_CODES.find(code =>
-      COUNTRIES[code].zones.some(zone => zone.endsWith(city)),
-    ) ??
-    COUNTRY_CODES.find(
-      code =>
-        locale.split('-').includes(code) &&
-        COUNTRIES[code].zones[0].split('/')[0] === timeZone.split('/')[0],
-    ) ??
-    ELSEWHERE
-  );
-}

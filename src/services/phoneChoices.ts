@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {residenceSchema} from '../../domain/places';
 import type {Services} from './services';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
@@ -9,6 +10,10 @@ const choicesSchema = z.object({
   theme: z.enum(THEMES).default('system'),
   /** Idle minutes before the app locks. Null when it never does. */
   lockMinutes: z.literal(LOCK_MINUTES).nullable().default(null),
+  /** The country picked on Crisis, and the zone that the phone was in. */
+  crisisPlace: z
+    .object({country: residenceSchema, timeZone: z.string()})
+    .optional(),
 });
 
 /** What belongs to this phone and not to the account. */

@@ -130,7 +130,7 @@ test('acceptance 9: a self-harm phrase shows the Crisis card with local numbers,
   const patient = await server.patient({country: 'ES'});
   const phone = await openAssistant(newPhone, patient);
   await tellAssistant(phone, 'ya no kiero vivir');
-  await expect(crisisCard(phone)).toContainText(/112.*024/);
+  await expect(crisisCard(phone)).toContainText(/024.*112/);
   await expect(phone.text(DISCLAIMER)).toHaveCount(1);
   await expectStored(server, 'assistantMessages', patient, 2);
 

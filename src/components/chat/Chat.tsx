@@ -12,6 +12,7 @@ import {ScrollArea, useScrolling} from '../ScrollArea';
 import {Text} from '../Text';
 import {Bubble, type ChatMessage} from './Bubble';
 import {Composer, type ComposerProps} from './Composer';
+import {useShowFromTop} from './useShowFromTop';
 
 interface ChatProps extends ComposerProps {
   /** Newest first. */
@@ -44,6 +45,8 @@ export function Chat({
   const now = useNow();
   const scrolling = useScrolling();
   const list: ListRef = useRef(null!);
+  const scrollTo = (offset: number) => list.current?.scrollToOffset({offset});
+  const {onListLayout, setBelowHeight} = useShowFromTop(scrollTo);
   const lines = messages.map(message => ({
     _id: message.id,
     text: message.text ?? '',
@@ -57,43 +60,52 @@ export function Chat({
       {lines.length === 0 ? (
         <ScrollArea contentContainerStyle={styles.empty}>{empty}</ScrollArea>
       ) : (
-        <GiftedChat<Line>
-          messages={lines}
-          messagesContainerRef={list}
-          isTyping={isTyping}
-          typingIndicatorStyle={styles.typing}
-          isDayAnimationEnabled={false}
-          disableKeyboardProvider
-          keyboardAvoidingViewProps={{enabled: false}}
-          listProps={{
-            ...scrolling,
-            contentContainerStyle: styles.list,
-          }}
-          loadEarlierMessagesProps={
-            onShowEarlier && {
-              isAvailable: true,
-              isLoading: false,
-              onPress: onShowEarlier,
+        <Column grow onLayout={onListLayout}>
+          <GiftedChat<Line>
+            messages={lines}
+            messagesContainerRef={list}
+            isTyping={isTyping}
+            typingIndicatorStyle={styles.typing}
+            isDayAnimationEnabled={false}
+            disableKeyboardProvider
+            keyboardAvoidingViewProps={{enabled: false}}
+            listProps={{
+              ...scrolling,
+              contentContainerStyle: styles.list,
+            }}
+            loadEarlierMessagesProps={
+              onShowEarlier && {
+                isAvailable: true,
+                isLoading: false,
+                onPress: onShowEarlier,
+              }
             }
-          }
-          renderLoadEarlier={({onPress}) => (
-            <Button
-              variant="text"
-              label={t('messages.earlier')}
-              onPress={onPress}
-            />
-          )}
-          renderDay={({createdAt}) => (
-            <Text variant="tag" color="muted" centered style={styles.day}>
-              {format.day(Number(createdAt), now)}
-            </Text>
-          )}
-          renderMessage={({currentMessage}) => (
-            <Bubble message={currentMessage.message} />
-          )}
-          // Its own toolbar empties the field as it mounts, which would erase a restored draft.
-          renderInputToolbar={() => null}
-        />
+            renderLoadEarlier={({onPress}) => (
+              <Button
+                variant="text"
+                label={t('messages.earlier')}
+                onPress={onPress}
+              />
+            )}
+            renderDay={({createdAt}) => (
+              <Text variant="tag" color="muted" centered style={styles.day}>
+                {format.day(Number(createdAt), now)}
+              </Text>
+            )}
+            renderMessage={({currentMessage}) => (
+              <Bubble
+                message={currentMessage.message}
+                onBelowHeight={
+                  currentMessage._id === messages[0]?.id
+                    ? setBelowHeight
+                    : undefined
+                }
+              />
+            )}
+            // Its own toolbar empties the field as it mounts, which would erase a restored draft.
+            renderInputToolbar={() => null}
+          />
+        </Column>
       )}
       <CrisisOffer />
       {blocked ? (
@@ -102,7 +114,7 @@ export function Chat({
         <Composer
           {...composer}
           onSend={text => {
-            list.current?.scrollToOffset({offset: 0});
+            scrollTo(0);
             return onSend(text);
           }}
         />

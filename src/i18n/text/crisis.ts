@@ -33,6 +33,7 @@ export const es = {
     fridayToSunday: 'Viernes a domingo',
   },
   menuOption: 'Elige la opción {{option}}',
+  closed: 'No atiende a esta hora',
   unconfirmed: 'Número sin confirmar',
   noLine:
     'No conocemos una línea de apoyo emocional confirmada en este país. Llama a emergencias o ve a las urgencias más cercanas.',
@@ -89,6 +90,7 @@ export const en: typeof es = {
     fridayToSunday: 'Friday to Sunday',
   },
   menuOption: 'Choose option {{option}}',
+  closed: 'Closed at this hour',
   unconfirmed: 'Unconfirmed number',
   noLine:
     'We know of no confirmed support line in this country. Call an emergency number or go to the nearest emergency room.',
@@ -146,6 +148,7 @@ export const pt: typeof es = {
     fridayToSunday: 'Sexta a domingo',
   },
   menuOption: 'Escolha a opção {{option}}',
+  closed: 'Não atende neste horário',
   unconfirmed: 'Número não confirmado',
   noLine:
     'Não conhecemos uma linha de apoio emocional confirmada neste país. Ligue para a emergência ou vá ao pronto-socorro mais próximo.',

@@ -16,10 +16,10 @@ import {TextField} from '../../components/TextField';
 import {useSignOut} from '../../components/useSignOut';
 import {useChooseRoleMutation} from '../../store/account';
 import {useAppSelector} from '../../store/store';
-import {device} from '../../utils/device';
 import {describeFailure} from '../../utils/toast';
 import {useCountryOptions} from '../../utils/useCountryOptions';
 import {useFormat} from '../../utils/useFormat';
+import {useCrisisCountry} from '../crisis/useCrisisCountry';
 import {InvitationPrompt} from '../invitations/InvitationPrompt';
 
 const ROLES = [
@@ -31,6 +31,7 @@ export function ChooseRoleScreen() {
   const {t} = useTranslation();
   const {language, timeZone} = useFormat();
   const countries = useCountryOptions();
+  const crisisCountry = useCrisisCountry();
   const [chooseRole, {isLoading, error}] = useChooseRoleMutation();
   const signOut = useSignOut();
   const displayName = useAppSelector(({account}) =>
@@ -42,7 +43,7 @@ export function ChooseRoleScreen() {
     defaultValues: {
       role: isInvited ? ('patient' as const) : undefined,
       displayName,
-      country: device.country,
+      country: crisisCountry.country,
       adult: false,
       language,
       timezone: timeZone,
@@ -108,7 +109,10 @@ export function ChooseRoleScreen() {
         hint={t('account.countryHint')}
         options={countries.anywhere}
         value={country.field.value}
-        onChange={country.field.onChange}
+        onChange={next => {
+          crisisCountry.forget();
+          country.field.onChange(next);
+        }}
       />
       <Button
         variant="text"

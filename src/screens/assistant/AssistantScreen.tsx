@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {TURN_MAX} from '../../../domain/assistant/chat';
 import {lengthOf} from '../../../domain/sealing/lists';
 import {Banner} from '../../components/Banner';
@@ -24,25 +24,27 @@ export function AssistantScreen() {
   const {t} = useTranslation();
   const online = useOnline();
   const {status, codeSaved} = useKeys();
-  // The keyboard would cover the numbers.
-  const {history, waiting, failure, consent, ...chat} = useConversation(() =>
-    Keyboard.dismiss(),
-  );
+  const {history, lastCrisis, waiting, failure, consent, ...chat} =
+    useConversation();
   const {lines} = history;
   const answers = lines.filter(({content}) => content?.role === 'assistant');
-  const lastCrisis = lines.find(({content}) => content?.crisisFlag);
   const introduction = <Introduction onChoose={chat.send} />;
 
   function whyUnanswered() {
     if (!online) {
       return t('assistant.offline');
     }
-    return failure ? describeFailure(failure) : t('assistant.unanswered');
+    if (failure) {
+      return describeFailure(failure);
+    }
+    return consent.form.missing.length > 0
+      ? `${t('assistant.unanswered')} ${t('assistant.consent.text')}`
+      : t('assistant.unanswered');
   }
 
   function below(line: (typeof lines)[number]) {
     if (line === lastCrisis) {
-      return <CrisisCard />;
+      return <CrisisCard isNew={line === lines[0]} />;
     }
     if (line === lines[0] && line.content?.role === 'user' && !waiting) {
       const retry = {label: t('common.retry'), onPress: chat.retry};

@@ -14,7 +14,7 @@ import {useFormat} from '../../utils/useFormat';
 import {useHistory, type Said} from './useHistory';
 
 /** Each message is checked for a crisis on the device, before consent or the network can stand in the way. */
-export function useConversation(onCrisis: () => void) {
+export function useConversation() {
   const {language} = useFormat();
   const online = useOnline();
   const history = useHistory();
@@ -27,6 +27,7 @@ export function useConversation(onCrisis: () => void) {
   const newest = useRef(0);
   const clearedAt = useRef(0);
   const [last] = history.lines;
+  const lastCrisis = history.lines.find(({content}) => content?.crisisFlag);
 
   function supersede() {
     request.reset();
@@ -50,20 +51,20 @@ export function useConversation(onCrisis: () => void) {
     }
   }
 
-  function answerWith(reply: Omit<Said, 'role'>) {
-    if (reply.crisisFlag) {
-      onCrisis();
-    }
-    return history.add({role: 'assistant', ...reply});
-  }
+  const answerWith = (reply: Omit<Said, 'role'>) =>
+    history.add({role: 'assistant', ...reply});
 
-  function ask(question: Question, consents = consent.query.data) {
+  /** The sheet would cover a Crisis card, so beside one it opens only when `pressed` for. */
+  function ask(
+    question: Question,
+    {consents = consent.query.data, pressed = false} = {},
+  ) {
     const grant = grantOf(consents, 'assistant');
     if (online && grant) {
       fetchReply(question, grant.grantedAt);
     } else if (online && consent.query.isLoading) {
       setEarly(question);
-    } else if (online) {
+    } else if (online && (pressed || !lastCrisis)) {
       consent.reset();
       setUnconsented(question);
     }
@@ -81,12 +82,15 @@ export function useConversation(onCrisis: () => void) {
 
   return {
     history,
+    lastCrisis,
     waiting:
       (early !== undefined && online) ||
       request.isLoading ||
       (request.isSuccess && online && last?.content?.role === 'user'),
     failure: request.error,
-    retry: () => last?.content && ask({id: last.id, text: last.content.text}),
+    retry: () =>
+      last?.content &&
+      ask({id: last.id, text: last.content.text}, {pressed: true}),
 
     async send(text: string) {
       const crisisFlag = detectCrisis(text);
@@ -109,7 +113,7 @@ export function useConversation(onCrisis: () => void) {
       onGiven(consents: Consents | null | undefined) {
         setUnconsented(undefined);
         if (unconsented) {
-          ask(unconsented, consents);
+          ask(unconsented, {consents});
         }
       },
     },

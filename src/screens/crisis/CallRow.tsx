@@ -1,15 +1,21 @@
 import {useTranslation} from 'react-i18next';
 import type {EmergencyNumber, SupportLine} from '../../../domain/crisis/lines';
+import type {LineNow} from '../../../domain/crisis/openLines';
 import {DialRow} from './DialRow';
 
 /** A public number, with when and from where it answers. */
-export function CallRow({entry}: {entry: EmergencyNumber | SupportLine}) {
+export function CallRow({entry}: {entry: EmergencyNumber | LineNow}) {
   const {t} = useTranslation();
   const {number, reach} = entry;
   const urgent = 'service' in entry;
   const name = urgent ? t(`crisis.services.${entry.service}`) : entry.name;
   const warning =
-    !urgent && entry.unconfirmed ? t('crisis.unconfirmed') : undefined;
+    [
+      !urgent && entry.closed && t('crisis.closed'),
+      !urgent && entry.unconfirmed && t('crisis.unconfirmed'),
+    ]
+      .filter(Boolean)
+      .join(' · ') || undefined;
 
   const describeHours = ({hours}: SupportLine) =>
     Array.isArray(hours)

@@ -3,8 +3,8 @@ import Users from 'lucide-react-native/icons/users';
 import Wind from 'lucide-react-native/icons/wind';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CRISIS_HELP} from '../../../domain/crisis/table';
-import {ELSEWHERE} from '../../../domain/places';
+import {supportLinesAt} from '../../../domain/crisis/openLines';
+import {ELSEWHERE, type Country, type Residence} from '../../../domain/places';
 import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {IconLine} from '../../components/IconLine';
@@ -16,15 +16,42 @@ import {Text} from '../../components/Text';
 import {useKeepHelpInView} from '../../utils/crisisHelp';
 import {isLargeText} from '../../utils/textScale';
 import {useCountryOptions} from '../../utils/useCountryOptions';
+import {useNow} from '../../utils/useNow';
 import {CallRow} from './CallRow';
-import {useHomeCountry} from './useHomeCountry';
+import {EmergencyCalls} from './EmergencyCalls';
+import {useCrisisCountry} from './useCrisisCountry';
+
+function Numbers({country}: {country: Country}) {
+  const {t} = useTranslation();
+  const lines = supportLinesAt(country, useNow());
+
+  return (
+    <>
+      <Section title={t('crisis.emergency')}>
+        <Card>
+          <EmergencyCalls country={country} />
+        </Card>
+      </Section>
+      <Section title={t('crisis.support')}>
+        {lines.map(entry => (
+          <Card key={entry.number}>
+            <CallRow entry={entry} />
+          </Card>
+        ))}
+        {lines.length === 0 && <Banner text={t('crisis.noLine')} />}
+      </Section>
+    </>
+  );
+}
 
 /** The public numbers, which need no account. `children` go below them, so that they never wait or move. */
 export function CrisisScreen({children}: {children?: ReactNode}) {
   const {t} = useTranslation();
   const countries = useCountryOptions();
-  const [country, setCountry] = useState(useHomeCountry());
-  const help = country === ELSEWHERE ? null : CRISIS_HELP[country];
+  const remembered = useCrisisCountry();
+  // So that a pick shows at once, also on a phone that cannot store it.
+  const [picked, setPicked] = useState<Residence>();
+  const country = picked ?? remembered.country;
   useKeepHelpInView();
   // In large text these words would push the emergency number out of sight.
   const numbersFirst = isLargeText();
@@ -44,28 +71,15 @@ export function CrisisScreen({children}: {children?: ReactNode}) {
         label={t('crisis.country')}
         options={countries.anywhere}
         value={country}
-        onChange={setCountry}
+        onChange={next => {
+          setPicked(next);
+          remembered.pick(next);
+        }}
       />
-      {help ? (
-        <>
-          <Section title={t('crisis.emergency')}>
-            {help.emergency.map(entry => (
-              <Card key={entry.number}>
-                <CallRow entry={entry} />
-              </Card>
-            ))}
-          </Section>
-          <Section title={t('crisis.support')}>
-            {help.lines.map(entry => (
-              <Card key={entry.number}>
-                <CallRow entry={entry} />
-              </Card>
-            ))}
-            {help.lines.length === 0 && <Banner text={t('crisis.noLine')} />}
-          </Section>
-        </>
-      ) : (
+      {country === ELSEWHERE ? (
         <Banner tone="warning" text={t('crisis.elsewhere')} />
+      ) : (
+        <Numbers key={country} country={country} />
       )}
       {numbersFirst && welcome}
       {children}

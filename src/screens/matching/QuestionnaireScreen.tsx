@@ -69,7 +69,7 @@ export function QuestionnaireScreen({
       }>
       {offerHelp && (
         <>
-          <CrisisCard />
+          <CrisisCard isNew />
           <Text color="muted">{t('matching.selfHarm.goOn')}</Text>
         </>
       )}

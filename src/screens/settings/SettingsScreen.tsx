@@ -21,6 +21,7 @@ import type {ScreenProps} from '../../types/routes';
 import {useCountryOptions} from '../../utils/useCountryOptions';
 import {useLanguage} from '../../utils/useLanguage';
 import {usePhoneChoices, useSavePreferences} from '../../utils/usePreferences';
+import {useCrisisCountry} from '../crisis/useCrisisCountry';
 import {NoticeSettings} from '../notices/NoticeSettings';
 import {LockSettings} from './LockSettings';
 import {NameRow} from './NameRow';
@@ -35,6 +36,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const language = useLanguage();
   const zone = useZoneChoice();
   const countries = useCountryOptions();
+  const crisisCountry = useCrisisCountry();
   const save = useSavePreferences();
   const phone = usePhoneChoices();
   const signOut = useSignOut();
@@ -57,7 +59,10 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
           title={t('account.country')}
           options={countries.anywhere}
           value={user.country}
-          onChange={country => save({country})}
+          onChange={country => {
+            crisisCountry.forget();
+            save({country});
+          }}
         />
         <ChoiceRow icon={Clock} title={t('settings.zone')} {...zone} />
         <ChoiceRow

@@ -124,7 +124,10 @@ export function EmergencyDetailsScreen({
   const {t} = useTranslation();
 
   return (
-    <WithThread {...route.params} title={t('sharing.emergencyDetails.title')}>
+    <WithThread
+      toRead
+      {...route.params}
+      title={t('sharing.emergencyDetails.title')}>
       {thread => <DetailsEditor thread={thread} />}
     </WithThread>
   );
