@@ -125,7 +125,7 @@ test('a therapist’s phone drops its copies when the account is closed from ano
   await expect.poll(() => deviceStorageOf(theirs)).not.toMatch(FROM_PATIENT);
 });
 
-test('an address that is withdrawn in the editor, offline, is never sent', async ({
+test('an address that is withdrawn in the editor, offline, is named on signing out and never sent', async ({
   newPhone,
   server,
 }) => {
@@ -151,6 +151,14 @@ test('an address that is withdrawn in the editor, offline, is never sent', async
   await hers.button('Retirar mis datos').click();
   await hers.button('Eliminar').click();
   await expect(hers.text('Se retirará en cuanto')).toBeVisible();
+
+  await hers.restart();
+  await hers.button('Tu cuenta').click();
+  await hers.button('Cerrar sesión').click();
+  await expect(
+    hers.text('Dejaste de compartir tus datos de emergencia'),
+  ).toBeVisible();
+  await hers.button('Cancelar').click();
 
   await hers.airplaneMode(false);
   await expect.poll(() => deviceStorageOf(hers)).not.toContain('/queue/');

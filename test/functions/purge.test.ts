@@ -143,9 +143,9 @@ test('a therapist’s purge that crashes again and again still ends with nothing
   await purgeAfter(HOUR);
   await purgeAfter(HOUR);
 
-  // The patient's own matches hold the id alone.
+  // The patient's own matches and notices hold the id alone.
   expect(await naming(sara.id)).toEqual(
-    [...KEPT, ...CONVERSATION, 'earnings', 'matches'].sort(),
+    [...KEPT, ...CONVERSATION, 'earnings', 'matches', 'notifications'].sort(),
   );
   expect(
     (await world.list('auditLog')).filter(

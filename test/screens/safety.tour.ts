@@ -84,10 +84,10 @@ test('sharing', async ({newPhone, server}) => {
   await hers.tap('Sí, retirar');
   await hers.shoot('withdrawn-offline', 'Se retirará en cuanto');
   await hers.airplaneMode(false);
-  await server.call(closeThread, patient, {therapistId: therapist.id});
-  await hers.shoot('closed', 'Lo que compartiste se retiró');
-  await hers.airplaneMode(false);
   await hers.back();
   await hers.tap(/^Entrar a la sesión/);
   await hers.shoot('patient-lobby', DETAILS.address);
+  await card(hers, 'Datos de emergencia').click();
+  await server.call(closeThread, patient, {therapistId: therapist.id});
+  await hers.shoot('closed', 'Lo que compartiste se retiró');
 });

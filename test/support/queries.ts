@@ -39,6 +39,11 @@ export const QUERIES = {
   ],
   'functions/src/matching/leftTherapists.ts': ['threads: patientId +endedAt'],
   'functions/src/messages/noteLastMessage.ts': ['messages: -sentAt'],
+  'functions/src/migrations/closeThreads.ts': [
+    'therapistProfiles: status',
+    'users: +deletedAt',
+    'threads: +endedAt',
+  ],
   'functions/src/notices/inbox.ts': [
     'notifications: userId read -createdAt',
     'notifications: params.bookingId read',
@@ -67,6 +72,11 @@ export const QUERIES = {
     'bookings: therapistId status +startAt',
     'earnings: therapistId +owedMinor',
     'clinicalNotes: therapistId +updatedAt',
+  ],
+  'functions/src/threads/settleThreads.ts': [
+    'threads: closedBy',
+    'threads: patientId',
+    'threads: therapistId',
   ],
   'functions/src/threads/linkPeople.ts': [
     'bookings: therapistId patientId status +startAt',
