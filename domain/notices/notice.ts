@@ -7,6 +7,7 @@ export type ReminderKind = 'reminderDay' | 'reminderSoon';
 export type SessionKind =
   | ReminderKind
   | 'booked'
+  | 'confirmedLate'
   | 'moved'
   | 'timeProposed'
   | 'timeKept'

@@ -40,6 +40,7 @@ export const remindersOf = (booking: Booking, userId: string): Notice[] =>
 /** The kinds that say that a session is coming at their `startAt`. */
 const ANNOUNCING: NoticeKind[] = [
   'booked',
+  'confirmedLate',
   'moved',
   'timeKept',
   ...REMINDER_KINDS,

@@ -2,8 +2,11 @@ import {DAY, HOUR, MINUTE} from '../../domain/time';
 import {grantConsents} from '../../functions/src/account/consents';
 import {withdrawConsent} from '../../functions/src/account/withdrawConsent';
 import {releaseHold} from '../../functions/src/booking/pay';
+import {mailUnreadNotices} from '../../functions/src/notices/mail';
+import {announceBooking} from '../../functions/src/notices/sessions';
 import {quoteClosing} from '../../functions/src/rights/terms';
 import {continuingIn} from '../support/continuing';
+import {overtakenBy} from '../support/interleave';
 import {payingIn} from '../support/paying';
 import {START, worldPerTest} from '../support/world';
 
@@ -40,18 +43,6 @@ async function payInto(fault, startAt = SOON, plan) {
 function recover() {
   world.standIns.broken.clear();
   return Promise.all([pay.deliverWebhooks(), pay.sweep()]);
-}
-
-/** Runs `rival` between the next batch's reads and its commit. */
-function beforeNextCommit(rival) {
-  const {db} = world.context;
-  const batch = db.batch();
-  const commit = batch.commit.bind(batch);
-  jest
-    .spyOn(db, 'batch')
-    .mockReturnValueOnce(
-      Object.assign(batch, {commit: () => rival().then(commit)}),
-    );
 }
 
 async function agreePlan() {
@@ -112,15 +103,14 @@ describe('a capture that never reached the processor', () => {
   }
 
   test.each([
-    ['the patient has left', releaseInOutage],
-    ['the hold has lapsed', lapse],
+    ['the patient has left', () => releaseInOutage().then(pay.sweep)],
+    ['the hold has lapsed', () => lapse().then(pay.sweep)],
     [
       'the patient leaves during the sweep',
-      () => beforeNextCommit(releaseInOutage),
+      () => payingIn(overtakenBy(world, releaseInOutage)).sweep(),
     ],
-  ])('is not sent again if %s', async (_, leave) => {
-    await leave();
-    await pay.sweep();
+  ])('is not sent again if %s', async (_, leaveAndSweep) => {
+    await leaveAndSweep();
 
     expect(pay.intents()).toMatchObject([NOT_CHARGED]);
     expect(await pay.isFree(sara, SOON)).toBe(true);
@@ -143,6 +133,20 @@ describe('a session that is confirmed late', () => {
     ]);
     expect(await pay.cancel(ana, hold)).toBe(hold.priceMinor);
     expect(pay.refunds()).toMatchObject([{amount: hold.priceMinor}]);
+  });
+
+  test('is announced to its patient, with the way out', async () => {
+    const {bookingId} = await payInto('cardsDown');
+    await recover();
+    await announceBooking.run(world.context, bookingId);
+    await mailUnreadNotices.run(world.context);
+
+    expect(world.standIns.mail.state.inbox).toContainEqual(
+      expect.objectContaining({
+        to: ana.email,
+        text: expect.stringContaining('cancélala gratis'),
+      }),
+    );
   });
 
   test('is refunded unasked once it is too late to come', async () => {
@@ -203,9 +207,9 @@ describe('a consent that is withdrawn during a hold', () => {
 
   test('wins against a payment that had already read it', async () => {
     const hold = await pay.authorise(ana, sara, SOON);
-    beforeNextCommit(withdraw);
+    const overtaken = payingIn(overtakenBy(world, withdraw));
 
-    await expect(pay.confirm(hold)).rejects.toThrow('consentMissing');
+    await expect(overtaken.confirm(hold)).rejects.toThrow('consentMissing');
     expect(pay.intents()).toMatchObject([NOT_CHARGED]);
   });
 

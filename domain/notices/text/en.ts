@@ -1,5 +1,9 @@
 export const en = {
   booked: {title: 'Session booked', body: 'You have a session on {when}.'},
+  confirmedLate: {
+    title: 'Your session was confirmed late',
+    body: 'It is on {when}. If it no longer suits you, cancel it free before it starts.',
+  },
   cancelled: {
     title: 'Session cancelled',
     body: 'Your session on {when} was cancelled.',

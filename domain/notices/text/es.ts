@@ -1,5 +1,9 @@
 export const es = {
   booked: {title: 'Sesión reservada', body: 'Tienes una sesión el {when}.'},
+  confirmedLate: {
+    title: 'Tu sesión se confirmó con retraso',
+    body: 'Es el {when}. Si ya no te sirve, cancélala gratis antes de que empiece.',
+  },
   cancelled: {
     title: 'Sesión cancelada',
     body: 'Se canceló tu sesión del {when}.',

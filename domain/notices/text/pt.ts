@@ -1,5 +1,9 @@
 export const pt = {
   booked: {title: 'Sessão agendada', body: 'Você tem uma sessão: {when}.'},
+  confirmedLate: {
+    title: 'Sua sessão foi confirmada com atraso',
+    body: 'Está marcada para {when}. Se não servir mais, cancele grátis antes do início.',
+  },
   cancelled: {
     title: 'Sessão cancelada',
     body: 'Sua sessão de {when} foi cancelada.',

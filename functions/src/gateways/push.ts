@@ -32,6 +32,7 @@ export const noticePreferences =
 const USUAL_WAIT = 15 * MINUTE;
 const OTHER_WAITS: Partial<Record<NoticeKind, number>> = {
   cancelled: 0,
+  confirmedLate: 0,
   timeProposed: 0,
   hourOpened: 0,
   reminderSoon: 5 * MINUTE,

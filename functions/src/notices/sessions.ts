@@ -29,8 +29,12 @@ async function tellParty(context: Context, booking: Booking, userId: string) {
     });
     await mailNotice(context, noticeIdOf({...about, kind: 'cancelled'}));
   } else if (status === 'confirmed' && endOf(startAt) > about.createdAt) {
-    // The patient did it themselves, and their e-mail is their receipt.
     const isPatient = userId === booking.patientId;
+    if (isPatient && booking.refundable === 'confirmedLate') {
+      await push.send({...about, kind: 'confirmedLate'});
+      return;
+    }
+    // The patient did it themselves, and their e-mail is their receipt.
     await push.send({
       ...about,
       kind: move ? 'moved' : 'booked',

@@ -5,7 +5,7 @@ export const es = {
     'Si hay un plan de sesiones, termina y sus horas sin pagar quedan libres.',
   paidStay: {
     patient:
-      'Tus sesiones pagadas siguen en pie. La próxima es el {{date}}, a las {{time}}. Puedes cancelarlas en Sesiones, con reembolso hasta {{hours}} horas antes.',
+      'Tus sesiones pagadas siguen en pie. La próxima es el {{date}}, a las {{time}}. Puedes cancelarlas en Sesiones, donde cada una indica hasta cuándo es gratis.',
     therapist:
       'Sus sesiones pagadas siguen en tu agenda. La próxima es el {{date}}, a las {{time}}.',
   },
@@ -69,7 +69,7 @@ export const en: typeof es = {
   planEnds: 'If there is a care plan, it ends and its unpaid hours are freed.',
   paidStay: {
     patient:
-      'Your paid sessions still stand. The next is on {{date}}, at {{time}}. You can cancel them in Sessions, with a refund until {{hours}} hours before.',
+      'Your paid sessions still stand. The next is on {{date}}, at {{time}}. You can cancel them in Sessions, where each shows until when that is free.',
     therapist:
       'Their paid sessions stay in your agenda. The next is on {{date}}, at {{time}}.',
   },
@@ -134,7 +134,7 @@ export const pt: typeof es = {
     'Se houver um plano de sessões, ele termina e os horários não pagos são liberados.',
   paidStay: {
     patient:
-      'Suas sessões pagas continuam marcadas. A próxima é {{date}}, às {{time}}. Você pode cancelá-las em Sessões, com reembolso até {{hours}} horas antes.',
+      'Suas sessões pagas continuam marcadas. A próxima é {{date}}, às {{time}}. Você pode cancelá-las em Sessões, onde cada uma mostra até quando isso é grátis.',
     therapist:
       'As sessões pagas continuam na sua agenda. A próxima é {{date}}, às {{time}}.',
   },

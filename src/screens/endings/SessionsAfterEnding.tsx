@@ -1,7 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
-import {FREE_CANCELLATION_HOURS} from '../../../domain/booking/cancellation';
 import type {Thread} from '../../../domain/thread';
 import {Banner} from '../../components/Banner';
 import {IconLine} from '../../components/IconLine';
@@ -24,7 +23,6 @@ export function SessionsAfterEnding({thread}: {thread: Thread}) {
           text={t(`endings.paidStay.${side}`, {
             date: format.date(nextSessionAt, 'long'),
             time: format.time(nextSessionAt),
-            hours: FREE_CANCELLATION_HOURS,
           })}
         />
       )}

@@ -25,6 +25,7 @@ import {useFormat} from '../../utils/useFormat';
 
 const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
   booked: [CalendarCheck, 'success'],
+  confirmedLate: [CalendarCheck, 'warning'],
   moved: [CalendarClock, 'info'],
   timeProposed: [CalendarClock, 'warning'],
   timeKept: [CalendarCheck, 'success'],
