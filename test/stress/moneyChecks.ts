@@ -78,6 +78,18 @@ function* checkCharges({bookings, payments, intents}) {
   }
 }
 
+function* checkAbandoned({bookings, payments, abandonedCaptures = []}) {
+  for (const id of abandonedCaptures) {
+    yield `Payment ${id} was captured after its checkout was abandoned`;
+  }
+  for (const {id, status, move, refundable} of bookings) {
+    const {released} = payments.find(({bookingId}) => bookingId === id);
+    if (released && status === 'confirmed' && !move && !refundable) {
+      yield `Booking ${id} was confirmed after its patient left, and is not free to cancel`;
+    }
+  }
+}
+
 function refundStatusOf({isDue, isWhole, states, requests}) {
   if (!isDue) {
     return undefined;
@@ -165,6 +177,7 @@ function* checkReceipts({payments}) {
 
 export const MONEY_CHECKS = [
   checkCharges,
+  checkAbandoned,
   checkRefunds,
   checkLedger,
   checkPayouts,
