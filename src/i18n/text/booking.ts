@@ -85,7 +85,8 @@ export const es = {
       'Se acabó el tiempo para pagar y no te cobramos nada. Si la hora sigue libre, puedes apartarla de nuevo.',
     cardDeclined:
       'Tu banco no aceptó el pago. No te cobramos nada y la hora quedó libre.',
-    ownSessionOverlaps: 'Ya tienes una sesión a esa hora.',
+    ownSessionOverlaps:
+      'Ya tienes una sesión o una reserva a esa hora. No se cobró nada.',
     paymentIncomplete: 'El pago no se completó. Inténtalo de nuevo.',
     paymentInProgress:
       'Tu banco aún está procesando tu pago. Espera un momento.',
@@ -190,7 +191,8 @@ export const en: typeof es = {
       'The time to pay ran out, and you were not charged. If the slot is still free, you can hold it again.',
     cardDeclined:
       'Your bank declined the payment. You were not charged, and the slot was released.',
-    ownSessionOverlaps: 'You already have a session at that time.',
+    ownSessionOverlaps:
+      'You already have a session or a reserved hour at that time. Nothing was charged.',
     paymentIncomplete: 'The payment didn’t go through. Try again.',
     paymentInProgress:
       'Your bank is still processing your payment. Give it a moment.',
@@ -293,7 +295,8 @@ export const pt: typeof es = {
       'O tempo para pagar acabou e nada foi cobrado. Se o horário continuar livre, você pode segurá-lo de novo.',
     cardDeclined:
       'Seu banco não aceitou o pagamento. Nada foi cobrado e o horário foi liberado.',
-    ownSessionOverlaps: 'Você já tem uma sessão nesse horário.',
+    ownSessionOverlaps:
+      'Você já tem uma sessão ou uma reserva nesse horário. Nada foi cobrado.',
     paymentIncomplete: 'O pagamento não foi concluído. Tente de novo.',
     paymentInProgress:
       'Seu banco ainda está processando seu pagamento. Aguarde um momento.',

@@ -31,7 +31,11 @@ function Refused({checkout}: {checkout: Checkout}) {
 
   return (
     <Banner
-      tone={step === 'holdAgain' || step === 'otherHour' ? 'warning' : 'danger'}
+      tone={
+        ['holdAgain', 'otherHour', 'leave'].includes(step)
+          ? 'warning'
+          : 'danger'
+      }
       text={[
         explain(),
         ...(step === 'pay' ? [t('booking.neverTwice')] : []),
@@ -55,6 +59,11 @@ export function CheckoutActions({checkout, warning}: CheckoutActionsProps) {
   if (step === 'confirmed') {
     return null;
   }
+  const leave = {
+    label: t('common.done'),
+    disabled: false,
+    onPress: navigation.goBack,
+  };
   const buttons: Record<typeof step, ButtonProps> = {
     hold: {
       label: t(refusal && !busy ? 'common.retry' : 'booking.hold'),
@@ -72,11 +81,8 @@ export function CheckoutActions({checkout, warning}: CheckoutActionsProps) {
       icon: CreditCard,
       onPress: checkout.payWithOtherCard,
     },
-    otherHour: {
-      label: t(ofPlan ? 'common.done' : 'booking.otherHour'),
-      disabled: false,
-      onPress: navigation.goBack,
-    },
+    otherHour: ofPlan ? leave : {...leave, label: t('booking.otherHour')},
+    leave,
   };
 
   return (

@@ -5,6 +5,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking, Side} from '../../../domain/booking/booking';
 import {canCancel} from '../../../domain/booking/cancellation';
+import {limitOnMoving} from '../../../domain/booking/limits';
 import {canMove} from '../../../domain/booking/moving';
 import {isExcused, openProposal} from '../../../domain/booking/proposal';
 import {Banner} from '../../components/Banner';
@@ -40,6 +41,8 @@ export function SessionChanges({booking, side, now}: SessionChangesProps) {
   const navigation = useNavigation();
   const [cancelling, setCancelling] = useState(false);
   const proposal = openProposal(booking, now);
+  const movable = canMove(booking, side, now);
+  const limit = limitOnMoving(booking, side);
 
   if (!canCancel(booking, side, now) || (proposal && side === 'patient')) {
     return null;
@@ -47,7 +50,10 @@ export function SessionChanges({booking, side, now}: SessionChangesProps) {
   return (
     <>
       {!proposal && <Terms booking={booking} side={side} now={now} />}
-      {canMove(booking, side, now) && (
+      {movable && limit && (
+        <Banner tone="neutral" text={t(`refusals.${limit}`)} />
+      )}
+      {movable && !limit && (
         <Button
           variant="outline"
           icon={CalendarClock}

@@ -26,7 +26,8 @@ type Step =
   | 'confirmed'
   | 'holdAgain'
   | 'otherCard'
-  | 'otherHour';
+  | 'otherHour'
+  | 'leave';
 
 interface State {
   step: Step;
@@ -45,6 +46,10 @@ const STEP_AFTER: Partial<Record<RefusalCode, Step>> = {
   planHourTooFar: 'otherHour',
   ownSessionOverlaps: 'otherHour',
   therapistUnavailable: 'otherHour',
+  tooManyHoldsOfSlot: 'otherHour',
+  tooManyHolds: 'leave',
+  tooManySessions: 'leave',
+  tooManyCancellations: 'leave',
 };
 
 function stateAfter(failure: unknown, otherwise: Step): State {

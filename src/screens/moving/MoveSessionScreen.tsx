@@ -44,7 +44,11 @@ export function MoveSessionScreen({
     (times.data && times.fulfilledTimeStamp
       ? clockSkew(times.data.serverNow, times.fulfilledTimeStamp)
       : 0);
-  const [to, choose] = useChosenSlot(times.data?.slots, now);
+  const [to, choose, clashAt] = useChosenSlot(
+    times.data?.slots,
+    now,
+    bookingId,
+  );
   const [send, {isLoading, error}] = {
     patient: useMoveBookingMutation(),
     therapist: useProposeTimeMutation(),
@@ -120,6 +124,7 @@ export function MoveSessionScreen({
             now={now}
             value={to}
             onChange={choose}
+            clashAt={clashAt}
             whenFull={whenFull}
           />
         )}

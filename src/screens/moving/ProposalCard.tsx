@@ -5,12 +5,15 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {otherParty, type Booking} from '../../../domain/booking/booking';
 import {openProposal} from '../../../domain/booking/proposal';
+import {clashOf} from '../../../domain/plans/commitments';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {ClashBanner} from '../../components/ClashBanner';
 import {IconLine} from '../../components/IconLine';
 import {Column} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {useStyles, type Theme} from '../../context/ThemeContext';
+import {useCommitments} from '../../store/commitments';
 import {
   useMoveBookingMutation,
   useWithdrawProposalMutation,
@@ -20,19 +23,31 @@ import {showFailure, showSuccess} from '../../utils/toast';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {CancelSheet} from '../booking/CancelSheet';
 
-function Answers({booking, to}: {booking: Booking; to: number}) {
+interface AnswersProps {
+  booking: Booking;
+  to: number;
+  now: number;
+}
+
+function Answers({booking, to, now}: AnswersProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [move, {isLoading}] = useMoveBookingMutation();
   const [declining, setDeclining] = useState(false);
   const {id: bookingId, startAt: from} = booking;
+  const clash = clashOf(useCommitments(now), {startAt: to, id: bookingId});
 
   return (
     <>
-      <Text variant="small">{t('moving.refund.kept')}</Text>
+      {clash ? (
+        <ClashBanner clash={clash} />
+      ) : (
+        <Text variant="small">{t('moving.refund.kept')}</Text>
+      )}
       <Button
         label={t('moving.proposal.accept')}
         busy={isLoading}
+        disabled={!!clash}
         onPress={() =>
           move({bookingId, from, to, asProposed: true})
             .unwrap()
@@ -99,7 +114,7 @@ export function ProposalCard({booking, now}: {booking: Booking; now: number}) {
         </Text>
       </Column>
       {side === 'patient' ? (
-        <Answers booking={booking} to={proposal.startAt} />
+        <Answers booking={booking} to={proposal.startAt} now={now} />
       ) : (
         <Withdraw bookingId={booking.id} />
       )}
