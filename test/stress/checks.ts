@@ -1,20 +1,38 @@
-import {MINUTE} from '../../domain/time';
+import {DAY, MINUTE} from '../../domain/time';
+import {checkOutcomes} from './attendance';
+import {checkEndings} from './endings';
 import {MONEY_CHECKS} from './moneyChecks';
 import {checkPlans, checkReservations} from './planChecks';
+import {checkFollowers} from './triggers';
 
-function* checkTime({bookings, schedules, holds, checkouts, now}) {
-  const kept = bookings.filter(({cancellation}) => !cancellation);
+function* checkOverlaps({bookings, carePlans, now}) {
+  const kept = [
+    ...bookings.filter(({cancellation}) => !cancellation),
+    ...carePlans
+      .filter(({status}) => status === 'active')
+      .flatMap(plan =>
+        plan.hours
+          .filter(({at, state}) => state === 'reserved' && at >= now + DAY)
+          .map(({at}) => ({...plan, startAt: at})),
+      ),
+  ];
   for (const a of kept) {
     for (const b of kept) {
+      const side = ['therapist', 'patient'].find(
+        one => a[`${one}Id`] === b[`${one}Id`],
+      );
       if (
         a.id < b.id &&
-        a.therapistId === b.therapistId &&
+        side &&
         Math.abs(a.startAt - b.startAt) < 50 * MINUTE
       ) {
-        yield `Bookings ${a.id} and ${b.id} overlap`;
+        yield `${a.id} and ${b.id} overlap for their ${side}`;
       }
     }
   }
+}
+
+function* checkSchedules({bookings, schedules, holds, checkouts, now}) {
   const taken = new Set(
     schedules.flatMap(schedule =>
       schedule.taken.map(({bookingId}) => bookingId),
@@ -33,12 +51,18 @@ function* checkTime({bookings, schedules, holds, checkouts, now}) {
 }
 
 /** Our records beside the processor's own. */
-export async function readBooks(world) {
+export async function readBooks(world, {visits, abandonedCaptures}) {
   const {intents, refunds, disputes} = world.standIns.cards.state;
   const books = {
     intents: Object.values(intents),
     refunds,
     disputes,
+    abandonedCaptures,
+    visits: new Map(
+      await Promise.all(
+        [...visits].map(async ([room, played]) => [room, await played]),
+      ),
+    ),
     now: world.clock.now,
   };
   for (const name of [
@@ -50,6 +74,10 @@ export async function readBooks(world) {
     'earnings',
     'payouts',
     'carePlans',
+    'threads',
+    'users',
+    'therapistProfiles',
+    'notifications',
   ]) {
     books[name] = await world.list(name);
   }
@@ -57,6 +85,13 @@ export async function readBooks(world) {
 }
 
 export const violationsIn = books =>
-  [checkTime, ...MONEY_CHECKS, checkPlans, checkReservations].flatMap(check => [
-    ...check(books),
-  ]);
+  [
+    checkOverlaps,
+    checkSchedules,
+    ...MONEY_CHECKS,
+    checkPlans,
+    checkReservations,
+    checkOutcomes,
+    checkEndings,
+    checkFollowers,
+  ].flatMap(check => [...check(books)]);

@@ -1,17 +1,18 @@
 import {weekly} from '../../dev/samples/therapists';
 import {HOUR, MINUTE} from '../../domain/time';
-import {onBookingEnd} from '../../functions/src/booking/jobs';
 import {releaseHold} from '../../functions/src/booking/pay';
-import {checkIn} from '../../functions/src/call/checkIn';
 import {gatherBatch} from '../../functions/src/earnings/gatherPayouts';
 import {markPayouts} from '../../functions/src/earnings/markPayouts';
 import {advancePlans} from '../../functions/src/plans';
+import {ATTENDANCE} from './attendance';
+import {ENDINGS, endThread} from './endings';
 import {OUTSIDE} from './outside';
-import {any, recent} from './picks';
+import {any, atOnce, recent} from './picks';
+import {TRIGGERS} from './triggers';
 
 /** Few enough for patients to fight over, on both sides of the 24-hour line, and where plans begin. */
 const PLAN_HOURS = [49, 50, 51];
-const HOURS_AHEAD = [2, 3, 4, 24, 25, 26, ...PLAN_HOURS];
+const HOURS_AHEAD = [2, 3, 4, 5, 6, 7, 24, 25, 26, ...PLAN_HOURS];
 
 /** Open all day, with starts on the hour or on the half hour. */
 export const allDay = shifted =>
@@ -39,6 +40,12 @@ async function payFor({pay, scene}, held, {card, coin}) {
     await pay.challenge(secret, coin);
   }
   scene.sessions.push(held);
+}
+
+async function book(stage, choices) {
+  const held = await hold(stage, choices);
+  await payFor(stage, held, choices);
+  await stage.pay.confirm(held);
 }
 
 /** Runs on one of the latest holds or sessions, once there is one. */
@@ -72,7 +79,6 @@ const MOVES = {
       const to =
         (choices.coin && proposed) || newTimeFor(stage, session, choices);
       await stage.care.move(session.patient, session, to);
-      session.startAt = to;
     }),
   ],
   proposeTime: [
@@ -103,9 +109,12 @@ const PLANS = {
         any(scene.therapists, whom),
       ];
       const firstAt = slotOf(stage, therapist, any(PLAN_HOURS, when));
-      const plan = await care.propose(therapist, patient, firstAt, {
-        priceMinor: therapist.planPrice,
-      });
+      const plan = await care.propose(
+        therapist,
+        patient,
+        firstAt,
+        therapist.planPrice,
+      );
       scene.plans.push({...plan, patient, therapist});
       return coin && care.accept(patient, plan);
     },
@@ -143,27 +152,50 @@ const PLANS = {
   advancePlans: [1, ({world}) => advancePlans.run(world.context)],
 };
 
+/** Pairs that chance would seldom bring together. */
+const RACES = {
+  wantOneHourTwice: [
+    4,
+    onStanding((stage, session, choices) => {
+      const [, when, whom] = choices.picks;
+      const who = stage.scene.patients.indexOf(session.patient);
+      const [, rival] = choices.coin ? OPERATIONS.book : PLANS.proposePlan;
+      return atOnce(
+        stage.care.move(
+          session.patient,
+          session,
+          newTimeFor(stage, session, choices),
+        ),
+        rival(stage, {...choices, coin: true, picks: [who, whom, when]}),
+      );
+    }),
+  ],
+  endWhileProposing: [
+    1,
+    (stage, choices) =>
+      atOnce(PLANS.proposePlan[1](stage, choices), endThread(stage, choices)),
+  ],
+};
+
 /** Each operation with its weight. */
 export const OPERATIONS = {
   ...MOVES,
   ...PLANS,
   ...OUTSIDE,
+  ...ATTENDANCE,
+  ...ENDINGS,
+  ...TRIGGERS,
+  ...RACES,
   hold: [8, hold],
-  book: [
-    24,
-    async (stage, choices) => {
-      const held = await hold(stage, choices);
-      await payFor(stage, held, choices);
-      await stage.pay.confirm(held);
-    },
-  ],
+  book: [30, book],
   payAndVanish: [8, onRecent('holds', payFor)],
   confirm: [6, onRecent('holds', ({pay}, held) => pay.confirm(held))],
   release: [
     5,
-    onRecent('holds', ({world}, {patient, bookingId}) =>
-      world.call(releaseHold, patient, {bookingId}),
-    ),
+    onRecent('holds', async ({world}, held) => {
+      await world.call(releaseHold, held.patient, {bookingId: held.bookingId});
+      held.released = true;
+    }),
   ],
   cancel: [
     12,
@@ -178,29 +210,11 @@ export const OPERATIONS = {
       return event && pay.deliver(event);
     },
   ],
-  attend: [
-    6,
-    async ({scene, world}, {coin}) => {
-      const {now} = world.clock;
-      const begun = scene.sessions.filter(
-        ({startAt}) => startAt <= now && now < startAt + HOUR,
-      );
-      await Promise.allSettled(
-        begun.map(({patient, therapistId, bookingId, startAt}) =>
-          world.call(checkIn, coin ? patient : {id: therapistId}, {
-            bookingId,
-            visitId: 'visit',
-            connectedMs: now - startAt,
-            present: true,
-          }),
-        ),
-      );
-    },
-  ],
+  // A checkout does not survive a long jump, so those are few.
   clockJump: [
-    6,
+    3,
     async ({world}, {picks: [pick]}) => {
-      world.clock.now += any([1, 4, 11, 11, 45, 200], pick) * MINUTE;
+      world.clock.now += any([1, 4, 4, 11, 130, 500], pick) * MINUTE;
     },
   ],
   moveHours: [
@@ -215,7 +229,6 @@ export const OPERATIONS = {
   ],
   banksAnswer: [2, async ({world}) => world.standIns.cards.finishRefunds()],
   sweep: [2, ({pay}) => pay.sweep()],
-  endSessions: [3, ({world}) => onBookingEnd.run(world.context)],
   gatherPayouts: [
     2,
     ({world}, {picks: [pick]}) => gatherBatch(world.context, `batch-${pick}`),

@@ -1,2 +1,8 @@
 export const any = (list, pick) => list[pick % list.length];
 export const recent = (list, pick) => any(list.slice(-8), pick);
+
+/** Waits for them all, so that none outlives its operation, and then fails as the first did. */
+export async function atOnce(...work) {
+  await Promise.allSettled(work);
+  await Promise.all(work);
+}

@@ -5,6 +5,7 @@ import {startStack} from '../../dev/stack';
 import {runCommand} from '../../dev/stack/lifetime';
 import {SetupProblem} from '../../dev/stack/prerequisites';
 import {ports} from '../support/environment';
+import {judgedIn} from './attendance';
 import {WITHOUT_GUARD} from './faults';
 import {runStress} from './stress';
 
@@ -40,7 +41,7 @@ runCommand(async () => {
   const {bookings, carePlans, intents, refunds, disputes, payouts} = books;
   const countWith = field => bookings.filter(booking => booking[field]).length;
   console.log(
-    `Checked ${bookings.length} bookings (${countWith('move')} moved, ${countWith('plan')} in ${carePlans.length} plans), ${intents.length} payment intents, ${refunds.length} refunds, ${disputes.length} disputes and ${payouts.length} transfers.`,
+    `Checked ${bookings.length} bookings (${countWith('move')} moved, ${countWith('plan')} in ${carePlans.length} plans, ${judgedIn(books).length} ended by attendance), ${intents.length} payment intents, ${refunds.length} refunds, ${disputes.length} disputes and ${payouts.length} transfers.`,
   );
   console.log(
     [

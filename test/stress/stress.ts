@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import {TEST_CARDS} from '../../dev/standIns/cards/testCards';
 import {Refusal} from '../../domain/refusal';
 import {HOUR} from '../../domain/time';
-import {onBookingEnd} from '../../functions/src/booking/jobs';
 import {savePayoutDetails} from '../../functions/src/earnings/payoutDetails';
 import {acceptInvitation} from '../../functions/src/invitations/accept';
 import {advancePlans} from '../../functions/src/plans';
@@ -10,9 +9,13 @@ import {continuingIn} from '../support/continuing';
 import {invite} from '../support/invitations';
 import {BANK_ACCOUNT, payingIn} from '../support/paying';
 import {createWorld} from '../support/world';
+import {endSessions} from './attendance';
+import {watchingCaptures} from './captures';
 import {readBooks, violationsIn} from './checks';
+import {settleEndings} from './endings';
 import {WITHOUT_GUARD, runWithFault} from './faults';
 import {OPERATIONS, allDay} from './operations';
+import {deliverAll, recordEvents} from './triggers';
 
 const AT_ONCE = 8;
 const PATIENTS = 12;
@@ -56,14 +59,14 @@ async function setScene(world) {
   const therapists = await Promise.all(
     PRICES.map(async listing => ({
       ...(await world.therapist({listing, rules: allDay(false)})),
-      planPrice: listing.priceMinor - 1000,
+      planPrice: {...listing, priceMinor: listing.priceMinor - 1000},
     })),
   );
   const patients = await Promise.all(
     Array.from({length: PATIENTS}, () => world.patient()),
   );
   await Promise.all(therapists.map(saveAccount));
-  // A plan needs a thread, and no trigger runs here to make one.
+  // A plan needs a thread.
   await Promise.all(
     therapists.flatMap(therapist =>
       patients.map(async patient =>
@@ -76,7 +79,11 @@ async function setScene(world) {
   return {
     therapists,
     patients,
+    verifier: await world.account('verifier'),
+    undisturbed: world.context,
     saveAccount,
+    visits: new Map(),
+    abandonedCaptures: [],
     holds: [],
     sessions: [],
     plans: [],
@@ -84,15 +91,17 @@ async function setScene(world) {
 }
 
 /** Time passes, the processor's retries get through, and the jobs run undisturbed. */
-async function comeToRest(world) {
+async function comeToRest(stage) {
+  const {world} = stage;
   const pay = payingIn(world);
+  await settleEndings(stage);
   world.clock.now += 2 * HOUR;
   await pay.sweep();
-  await onBookingEnd.run(world.context);
+  await endSessions(stage);
   world.standIns.cards.finishRefunds();
   world.clock.now += HOUR;
   await pay.sweep();
-  await onBookingEnd.run(world.context);
+  await endSessions(stage);
   await advancePlans.run(world.context);
   // Only a webhook tells of what began at the processor, or of a refund that fails after it succeeded. The sweep must manage all the rest alone.
   for (const event of world.standIns.cards.outbox.filter(
@@ -100,6 +109,7 @@ async function comeToRest(world) {
   )) {
     await pay.deliver(event);
   }
+  await deliverAll(stage);
 }
 
 /**
@@ -111,13 +121,16 @@ export async function runStress({seed, operations, inTurn = 0, without}) {
   if (without) {
     world.context = WITHOUT_GUARD[without](world.context);
   }
-  const scene = await setScene(world);
+  const events = new Map();
+  world.context = recordEvents(world.context, events);
+  const scene = {...(await setScene(world)), events, seed};
   const outcomes = {};
   const surprises = [];
 
   async function perform({name, faultKind, faultStep, ...choices}) {
     const fault = faultKind && {kind: faultKind, step: faultStep};
-    const outcome = await runWithFault(world.context, fault, context => {
+    const watched = watchingCaptures(world, scene);
+    const outcome = await runWithFault(watched, fault, context => {
       const faulty = {
         ...world,
         context,
@@ -158,8 +171,8 @@ export async function runStress({seed, operations, inTurn = 0, without}) {
     }),
   );
 
-  await comeToRest(world);
-  const books = await readBooks(world);
+  await comeToRest({world, scene});
+  const books = await readBooks(world, scene);
   await world.close();
   return {outcomes, books, violations: [...surprises, ...violationsIn(books)]};
 }

@@ -43,8 +43,8 @@ export function continuingIn(world) {
         patientId: patient.id,
         everyWeeks,
         starts: startsOf(weeks),
-        priceMinor: hours.listing.priceMinor,
-        currency: hours.listing.currency,
+        priceMinor: hours.listing?.priceMinor,
+        currency: hours.listing?.currency,
         ...price,
       };
     },
