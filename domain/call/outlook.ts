@@ -1,7 +1,7 @@
 import type {Side} from '../booking/booking';
 import {waitLeft} from '../booking/outcome';
 import type {Outlook} from './checkIn';
-import {tally, waitCountsUntil, type Attended, type Visit} from './visits';
+import {graceEndsAt, tally, type Attended, type Visit} from './visits';
 
 /** It plays the wait out, so the advice cannot differ from the rule. */
 export function outlookFor(
@@ -12,13 +12,18 @@ export function outlookFor(
 ): Outlook {
   const {startAt} = booking;
   const {times, verdict} = tally(booking, visits);
-  const end = Math.min(
-    Math.max(now, startAt) + waitLeft(times[side]),
-    waitCountsUntil(startAt, side, times.togetherMs),
-  );
-  if (end <= now || verdict === 'met' || verdict === 'callFailed') {
-    return {stayUntil: null, verdict};
-  }
-  const wait = {id: 'wait', side, start: now, end, connectedMs: 0};
-  return {stayUntil: end, verdict: tally(booking, [...visits, wait]).verdict};
+  const afterStaying = (end: number) =>
+    tally(booking, [
+      ...visits,
+      {id: 'wait', side, start: now, end, connectedMs: 0},
+    ]);
+
+  const enough = Math.max(now, startAt) + waitLeft(times[side]);
+  const end =
+    waitLeft(afterStaying(enough).times[side]) === 0
+      ? enough
+      : graceEndsAt(startAt);
+  return end <= now || verdict === 'met' || verdict === 'callFailed'
+    ? {stayUntil: null, verdict}
+    : {stayUntil: end, verdict: afterStaying(end).verdict};
 }

@@ -38,6 +38,9 @@ export const signalSchema = z.object({
   to: z.string().nullable(),
   body: z.union([
     z.object({type: z.literal('presence'), presence: presenceSchema}),
+    /** `wait` puts an arrival on hold, and `decline` turns it away. */
+    z.object({type: z.literal('wait')}),
+    z.object({type: z.literal('decline')}),
     z.object({type: z.literal('goodbye')}),
     negotiationSchema,
   ]),

@@ -6,7 +6,7 @@ import {
   isMeeting,
   verdictOn,
 } from '../booking/outcome';
-import {mergeIntervals, type Interval} from '../scheduling/intervals';
+import {mergeIntervals, overlaps, type Interval} from '../scheduling/intervals';
 import {MINUTE} from '../time';
 import {CHECK_IN_INTERVAL, type CheckIn} from './checkIn';
 
@@ -88,15 +88,8 @@ export function version1Visits({startAt, attendance}: Attended): Visit[] {
   );
 }
 
-/** A patient who found the therapist there is not at fault if the therapist then leaves, so all of their wait counts. */
-export const waitCountsUntil = (
-  startAt: number,
-  side: Side,
-  togetherMs: number,
-): number =>
-  side === 'patient' && togetherMs > 0
-    ? endOf(startAt)
-    : startAt + GRACE_MINUTES * MINUTE;
+export const graceEndsAt = (startAt: number): number =>
+  startAt + GRACE_MINUTES * MINUTE;
 
 function timesOf(startAt: number, visits: Visit[]): SessionTimes {
   const visitsOf = (side: Side) => visits.filter(visit => visit.side === side);
@@ -114,13 +107,19 @@ function timesOf(startAt: number, visits: Visit[]): SessionTimes {
       ),
     ),
   );
+  // A patient who found the therapist there is not at fault if the therapist then leaves.
+  const countsUntil = (side: Side, stretch: Interval) =>
+    side === 'patient' &&
+    there.therapist.some(other => overlaps(other, stretch))
+      ? endOf(startAt)
+      : graceEndsAt(startAt);
   const timeOf = (side: Side) => ({
     arrivedAt: visitsOf(side)[0]?.start ?? null,
     totalMs: Math.max(togetherMs, timeWithin(there[side], -Infinity, Infinity)),
-    waitedMs: timeWithin(
-      there[side],
-      startAt,
-      waitCountsUntil(startAt, side, togetherMs),
+    waitedMs: sum(
+      there[side].map(stretch =>
+        timeWithin([stretch], startAt, countsUntil(side, stretch)),
+      ),
     ),
   });
   return {

@@ -7,6 +7,7 @@ import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useStyles, type Theme} from '../context/ThemeContext';
 import {useOnline} from '../store/store';
+import {CallBar} from './CallBar';
 import {CrisisOffer} from './CrisisOffer';
 import {Header, type HeaderProps} from './Header';
 import {ScrollArea} from './ScrollArea';
@@ -59,6 +60,7 @@ export function Screen({
       behavior="padding"
       style={styles.screen}>
       <Header {...header} />
+      <CallBar />
       {!online && (
         <Text
           role="status"

@@ -78,7 +78,9 @@ export const SessionRow = memo(function Session({
             aria-label={t(again ? 'sessions.rejoinWith' : 'sessions.joinWith', {
               name,
             })}
-            onPress={() => navigation.navigate('Room', {bookingId: booking.id})}
+            onPress={() =>
+              navigation.navigate('Room', {bookingId: booking.id}, {pop: true})
+            }
           />
         )
       }

@@ -14,7 +14,7 @@ import {
   type MediaStreamTrack,
 } from 'react-native-webrtc';
 import type {CallDevice, VideoViewProps} from '../services/call/device';
-import {enterCallMode} from './callMode';
+import {enterCallMode, ring} from './callMode';
 
 const {ANDROID, IOS} = PERMISSIONS;
 const onAndroid = Platform.OS === 'android';
@@ -65,6 +65,7 @@ export const callDevice: CallDevice = {
   connect: settings => new RTCPeerConnection(settings),
 
   enterCallMode,
+  ring,
 
   watchCameraSuspended(onChange) {
     const watching = AppState.addEventListener('change', state =>

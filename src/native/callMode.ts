@@ -7,6 +7,11 @@ import notifee, {
 import {lightTheme} from '../context/theme';
 
 const onAndroid = Platform.OS === 'android';
+const LOOK = {
+  smallIcon: 'ic_notification',
+  color: lightTheme.colors.primary,
+  pressAction: {id: 'default'},
+};
 
 // The service has no work of its own, and lasts until it is stopped.
 notifee.registerForegroundService(() => new Promise(() => {}));
@@ -23,10 +28,8 @@ async function holdMicrophone(notice: string): Promise<void> {
     title: notice,
     android: {
       channelId,
-      smallIcon: 'ic_notification',
-      color: lightTheme.colors.primary,
+      ...LOOK,
       ongoing: true,
-      pressAction: {id: 'default'},
       asForegroundService: true,
       foregroundServiceTypes: [
         AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE,
@@ -43,5 +46,29 @@ export function enterCallMode(notice: string): () => void {
   return () => {
     InCallManager.stop();
     holding?.then(() => notifee.stopForegroundService());
+  };
+}
+
+export function ring(notice: string): () => void {
+  const id = 'knock';
+  const sound = 'default';
+  const shown = notifee
+    .createChannel({
+      id,
+      name: notice,
+      sound,
+      importance: AndroidImportance.HIGH,
+    })
+    .then(channelId =>
+      notifee.displayNotification({
+        id,
+        title: notice,
+        ios: {sound},
+        android: {channelId, ...LOOK},
+      }),
+    );
+
+  return () => {
+    shown.then(() => notifee.cancelNotification(id));
   };
 }

@@ -11,6 +11,7 @@ import {
   useOptionalUser,
 } from '../store/store';
 import {noteActivity} from '../utils/idleness';
+import {CallProvider} from './CallProvider';
 import {ClosedNavigator} from './ClosedNavigator';
 import {EntryNavigator} from './EntryNavigator';
 import {OfflineCopies} from './OfflineCopies';
@@ -67,8 +68,10 @@ export function Gate() {
       {!user && <EntryNavigator />}
       {user && !active && <ClosedNavigator />}
       {active && canRead && !isCutOff && <OfflineCopies />}
-      {active?.role === 'patient' && <PatientNavigator />}
-      {active?.role === 'therapist' && <TherapistNavigator />}
+      <CallProvider>
+        {active?.role === 'patient' && <PatientNavigator />}
+        {active?.role === 'therapist' && <TherapistNavigator />}
+      </CallProvider>
       {active?.role === 'verifier' && <VerifierNavigator />}
       {active && <InvitationOpener />}
     </NavigationContainer>

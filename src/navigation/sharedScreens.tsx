@@ -26,7 +26,11 @@ export const therapyScreens = (
     <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
     <Stack.Screen name="MoveSession" component={MoveSessionScreen} />
     <Stack.Screen name="CarePlan" component={CarePlanScreen} />
-    <Stack.Screen name="Room" component={RoomScreen} />
+    <Stack.Screen
+      name="Room"
+      component={RoomScreen}
+      getId={({params}) => params.bookingId}
+    />
     <Stack.Screen name="Thread" component={ThreadScreen} />
     <Stack.Screen name="Notices" component={NoticesScreen} />
     <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />

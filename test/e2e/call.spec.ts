@@ -1,5 +1,5 @@
 import {accountKeyOf, newSecret} from '../../domain/sealing/keys';
-import {MINUTE} from '../../domain/time';
+import {HOUR, MINUTE} from '../../domain/time';
 import {expect, test} from '../support/browser';
 import {
   expectSound,
@@ -8,8 +8,10 @@ import {
   observeMedia,
   openDevices,
   openLobby,
+  openReminder,
   statistics,
 } from '../support/call';
+import {suspend} from '../support/suspension';
 
 // One at a time: a call encodes and decodes two pictures with no GPU, and several would starve each other.
 test.describe.configure({mode: 'default'});
@@ -31,6 +33,7 @@ async function sessionIn(minutes, {newPhone, server}, elenasPhone) {
   );
   return {
     patient,
+    therapist,
     roomName,
     elena,
     sara,
@@ -266,4 +269,155 @@ test('someone without their key starts a new one while the other waits, and the 
       /fingerprint|candidate|presence/,
     );
   }
+});
+
+const barOn = phone => phone.button(/Volver a la sala$/);
+
+const linksOf = ({page}) =>
+  page.evaluate(
+    () =>
+      window.connections.filter(
+        each => each.connectionState !== 'closed' && each.remoteDescription,
+      ).length,
+  );
+
+test('a phone holds one call', async ({newPhone, server}) => {
+  test.slow(true, 'It waits for video three times');
+  const {therapist, elena, sara, expectBothSee} = await sessionIn(-41, {
+    newPhone,
+    server,
+  });
+  await Promise.all([joinCall(elena), joinCall(sara)]);
+  await expectBothSee();
+  const nextPatient = await server.patient({displayName: 'Marta Gil'});
+  const next = await server.session(
+    nextPatient,
+    therapist,
+    Date.now() + 9.5 * MINUTE,
+  );
+  const marta = await newPhone(nextPatient);
+  const rejoin = async phone => {
+    await phone.button('Volver a entrar').click();
+    await phone.button('Entrar ahora').click();
+  };
+  const expectElenaOnHold = async () => {
+    await expect(elena.text('Sara Quintero te deje entrar')).toBeVisible();
+    expect([await linksOf(elena), await linksOf(sara)]).toEqual([0, 0]);
+  };
+
+  await test.step('whoever hung up can be turned away, or let back in', async () => {
+    await elena.button('Colgar').click();
+    await rejoin(elena);
+    await expectElenaOnHold();
+    await sara.button('Ahora no').click();
+    await expect(elena.text('no puede retomar la llamada')).toBeVisible();
+    expect(await openDevices(elena)).toEqual([]);
+    await rejoin(elena);
+    await sara.button('Dejar entrar').click();
+    await expectBothSee();
+  });
+
+  await test.step('over the room, a bar says what is live and who waits', async () => {
+    await openReminder(sara, server, next);
+    await expect(barOn(sara)).toHaveText(
+      /En llamada con Elena Paz.*Cámara y micrófono encendidos/,
+    );
+    await elena.button('Colgar').click();
+    await rejoin(elena);
+    await expectElenaOnHold();
+    await expect(barOn(sara)).toContainText('Te espera en la sala Elena Paz');
+  });
+
+  await test.step('joining the next session asks, then ends the first call', async () => {
+    await sara.button('Entrar a la sesión').click();
+    await expect(sara.text('una llamada a la vez')).toBeVisible();
+    expect(await openDevices(sara)).toEqual(['audio', 'video']);
+    await sara.button('Colgar y continuar').click();
+    await sara.button('Entrar ahora').click();
+    await joinCall(marta);
+    await expectVideo(marta, 'Sara Quintero');
+    await expect(elena.text('Sara Quintero salió de la llamada')).toBeVisible();
+    expect([await linksOf(elena), await linksOf(sara)]).toEqual([0, 1]);
+    expect(await openDevices(sara)).toEqual(['audio', 'video']);
+
+    await sara.button('Colgar').click();
+    await expect.poll(() => openDevices(sara)).toEqual([]);
+    expect(await linksOf(sara)).toBe(0);
+  });
+});
+
+test('a room behind Crisis lets nobody in, and a suspension ends its call without closing the help', async ({
+  newPhone,
+  server,
+}) => {
+  const {therapist, elena, sara, expectBothSee} = await sessionIn(0, {
+    newPhone,
+    server,
+  });
+  await openLobby(elena);
+  await elena.button('Apagar la cámara').waitFor();
+  await elena.button('Crisis').click();
+  await expect(barOn(elena)).toContainText('Cámara y micrófono encendidos');
+  await barOn(elena).click();
+  await elena.button('Entrar ahora').click();
+  await expect(elena.text(/Espera hasta las \d.*se reembolsa/)).toBeVisible();
+
+  await elena.button('Crisis').click();
+  await joinCall(sara);
+  await expect(sara.text('Elena Paz te deje entrar')).toBeVisible();
+  await expect(sara.text(/Espera hasta las \d.*cobrarás/)).toBeVisible();
+  await barOn(elena).click();
+  await expectBothSee();
+
+  await elena.button('Crisis').click();
+  await suspend(server, therapist);
+  for (const phone of [elena, sara]) {
+    await expect.poll(() => openDevices(phone)).toEqual([]);
+  }
+  await expect(barOn(elena)).toBeHidden();
+  await expect(elena.text('123').first()).toBeVisible();
+  await elena.button('Atrás').click();
+  await expect(elena.heading('La sesión se canceló')).toBeVisible();
+});
+
+test('a call outlives its screen, and not a sign-out', async ({
+  newPhone,
+  server,
+}) => {
+  const therapist = await server.therapist();
+  const sessionAt = async startAt =>
+    server.session(await server.patient(), therapist, startAt);
+  await sessionAt(Date.now());
+  const sara = await newPhone(therapist);
+  async function goHomeByNotice(revision) {
+    await sara.button('Colgar').waitFor();
+    await openReminder(
+      sara,
+      server,
+      await sessionAt(Date.now() + revision * HOUR),
+    );
+    await server.context.push.send({
+      userId: therapist.id,
+      kind: 'profileApproved',
+      params: {revision},
+      occasion: `again${revision}`,
+      createdAt: Date.now(),
+      neverMail: true,
+    });
+    await sara.shade.click();
+    await sara
+      .button(/^Verificamos tus credenciales/)
+      .first()
+      .click();
+    await sara.button('Tu cuenta').waitFor();
+  }
+
+  await joinCall(sara);
+  await goHomeByNotice(1);
+  await barOn(sara).click();
+  await goHomeByNotice(2);
+  expect(await openDevices(sara)).toEqual(['audio', 'video']);
+  await sara.button('Tu cuenta').click();
+  await sara.button('Cerrar sesión').click();
+  await expect.poll(() => openDevices(sara)).toEqual([]);
 });

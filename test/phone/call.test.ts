@@ -52,3 +52,19 @@ test('hanging up at once stops the microphone service only after it has started'
   expect(InCallManager.stop).toHaveBeenCalled();
   expect(await stopped).toMatchObject([{android: {asForegroundService: true}}]);
 });
+
+test('a ring is heard, and is withdrawn only after it was shown', async () => {
+  const withdrawn = new Promise(resolve =>
+    notifee.cancelNotification.mockImplementationOnce(id =>
+      resolve([id, ...notifee.displayNotification.mock.lastCall]),
+    ),
+  );
+  callDevice.ring('Te esperan')();
+
+  const [id, shown] = await withdrawn;
+  expect(shown).toMatchObject({
+    id,
+    title: 'Te esperan',
+    ios: {sound: 'default'},
+  });
+});

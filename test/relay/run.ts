@@ -68,6 +68,14 @@ async function pathOf(phone) {
   );
 }
 
+/** The kind of each address that the other sent, with the address that it says it stands for. */
+async function addressesLearntBy({page}) {
+  const sdp = await page.evaluate(
+    () => window.callConnection().remoteDescription.sdp,
+  );
+  return [...new Set(sdp.match(/(?<= typ )\w+( raddr \S+)?/g))];
+}
+
 runCommand(async () => {
   process.env.AMAINA_RELAY = `turn:${HOST}:${RELAY_PORT}?transport=udp`;
   startCoturn();
@@ -88,8 +96,11 @@ runCommand(async () => {
       await expectVideo(phone, pair[1 - index].displayName);
       await expectSound(phone);
       await expect.poll(() => pathOf(phone)).toEqual(['relay', 'relay']);
+      expect(await addressesLearntBy(phone)).toEqual(['relay raddr 0.0.0.0']);
     }),
   );
-  console.log('✓ a relay-only call carries sound and video through coturn');
+  console.log(
+    '✓ by default a call goes through coturn, and shows no phone’s address',
+  );
   return 0;
 });

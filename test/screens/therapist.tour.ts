@@ -1,5 +1,7 @@
+import {sampleEnding} from '../../dev/samples/attendance';
 import {HOUR, MINUTE} from '../../domain/time';
-import {expectVideo, openLobby} from '../support/call';
+import {closeSession} from '../../functions/src/booking/closeSession';
+import {expectVideo, openLobby, openReminder} from '../support/call';
 import {dateIn, hourOn, toggle} from '../support/practice';
 import {card} from '../support/sealed';
 import {pdfOf, pickFile} from '../support/verification';
@@ -123,7 +125,7 @@ test('a working week', async ({newPhone, server}) => {
 test('a call, from both sides', async ({newPhone, server}) => {
   const patient = await server.patient({displayName: LONG_NAME});
   const therapist = await server.therapist({listing});
-  await server.session(patient, therapist, Date.now());
+  const session = await server.session(patient, therapist, Date.now());
   const [phone, hers] = await Promise.all([
     newPhone(therapist),
     newPhone(patient, {permissions: ['microphone', 'local-network-access']}),
@@ -132,12 +134,36 @@ test('a call, from both sides', async ({newPhone, server}) => {
   await hers.shoot('patient-camera-denied', 'Falta el permiso de la cámara');
   await openLobby(phone);
   await phone.shoot('lobby', 'Entrar ahora');
-  await phone.tap('Entrar ahora');
-  await phone.shoot('waiting', 'Esperando a');
   await hers.tap('Entrar solo con audio');
+  await hers.shoot('patient-waiting', 'Espera hasta las');
+  await hers.tap('Crisis');
+  await hers.shoot('patient-wait-paused', 'para que tu espera cuente');
+  await phone.tap('Entrar ahora');
+  await phone.shoot('on-hold', 'te deje entrar');
+  await hers.shoot('patient-awaited', 'Te espera en la sala');
+  await hers.tap(/Volver a la sala$/);
   await expectVideo(hers, therapist.displayName);
   await hers.shoot('patient-in-call', 'Colgar');
   await hers.tap('Colgar');
+  await hers.shoot('patient-ended', 'puede cobrarse');
+  await hers.tap('Volver a entrar');
+  await hers.tap('Entrar solo con audio');
+  await phone.shoot('letting-in', 'quiere volver a entrar');
+
+  await openReminder(
+    phone,
+    server,
+    await server.session(await server.patient(), therapist, Date.now()),
+  );
+  await phone.tap('Entrar a la sesión');
+  await phone.shoot('in-another-call', 'una llamada a la vez');
+  await phone.tap('Seguir en la llamada');
   await phone.tap('Colgar');
   await phone.shoot('ended', 'Saliste de la llamada');
+
+  await closeSession(server.context, session.id, () =>
+    sampleEnding(session.startAt, {patient: 3, therapist: 6}),
+  );
+  await hers.tap('Ver la sesión');
+  await hers.shoot('never-met', 'Asistencia');
 });

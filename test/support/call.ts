@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {occasionOf} from '../../domain/notices/reminders';
 
 /** Keeps every peer connection and captured track of a page, for a test to look at. It lasts until a restart. */
 export const observeMedia = ({page}) =>
@@ -32,6 +33,23 @@ export async function openLobby(phone) {
 export async function joinCall(phone) {
   await openLobby(phone);
   await phone.button('Entrar ahora').click();
+}
+
+/** Sends the therapist a session's reminder, and taps it, which opens the session over whatever is in front. */
+export async function openReminder(phone, {context}, booking) {
+  await context.push.send({
+    userId: booking.therapistId,
+    kind: 'reminderSoon',
+    params: {bookingId: booking.id, startAt: booking.startAt},
+    occasion: occasionOf(booking),
+    createdAt: Date.now(),
+    neverMail: true,
+  });
+  await phone.shade.click();
+  await phone.tray
+    .getByRole('button', {name: /^Tu sesión está por empezar/})
+    .first()
+    .click();
 }
 
 export const statistics = ({page}) =>

@@ -49,15 +49,20 @@ test('the outcome is the first row of the table that fits, counted minute by min
       minutes.filter(
         (who, n) => isThere(side, who) && first + n >= from && first + n < to,
       ).length;
-    const patientHas = count('both') + count('connected') > 0 ? 50 : 15;
+    const foundTherapist = n =>
+      [minutes.slice(n), minutes.slice(0, n + 1).reverse()].some(way =>
+        ['both', 'connected'].includes(way.find(who => who !== 'patient')),
+      );
+    const patientWaited = minutes.filter(
+      (who, n) =>
+        isThere('patient', who) &&
+        first + n >= 0 &&
+        (first + n < 15 || foundTherapist(n)),
+    ).length;
     const rows = [
       [count('connected') >= 10, 'completed', false],
       [count('both') >= 2, 'refunded', true],
-      [
-        there('therapist', 0, 15) >= 10 && there('patient', 0, patientHas) < 10,
-        'no_show',
-        false,
-      ],
+      [there('therapist', 0, 15) >= 10 && patientWaited < 10, 'no_show', false],
       [there('patient', -10, 50) > 0, 'refunded', true],
       [true, 'no_show', true],
     ];
@@ -154,6 +159,12 @@ test.each([
   ['bothMissed', ['therapist', 0, 6], ['therapist', 0, 6]],
   ['patientMissed', ['therapist', 0, 12], ['patient', 13, 50]],
   ['neverMet', ['therapist', 0, 12], ['patient', 8, 18, 8, 12]],
+  [
+    'patientMissed',
+    ['therapist', 0, 15],
+    ['patient', 1, 2],
+    ['patient', 30, 45],
+  ],
 ])('%s after %j %j', (verdict, ...visits) => {
   expect(after(...visits).verdict).toBe(verdict);
 });

@@ -69,6 +69,7 @@ export const callDevice: CallDevice = {
 
   // A browser stays awake during a call, picks its own speaker, and lets a hidden tab keep the camera.
   enterCallMode: () => () => {},
+  ring: () => () => {},
   watchCameraSuspended: () => () => {},
 
   VideoView,

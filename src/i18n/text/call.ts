@@ -56,7 +56,7 @@ export const es = {
   theyMuted: '{{name}} silenció su micrófono',
   waiting: {
     title: 'Esperando a {{name}}',
-    text: 'Quédate aquí. La llamada empezará en cuanto entre.',
+    text: 'Quédate en esta pantalla. La llamada empezará en cuanto entre.',
   },
   connecting: {
     title: 'Conectando con {{name}}',
@@ -70,6 +70,38 @@ export const es = {
     title: '{{name}} salió de la llamada',
     text: 'Puedes colgar, o esperar aquí por si vuelve.',
   },
+  knocking: {
+    title: '{{name}} quiere volver a entrar',
+    text: 'No te ve ni te oye hasta que le dejes entrar.',
+    letIn: 'Dejar entrar',
+    decline: 'Ahora no',
+  },
+  onHold: {
+    title: 'Esperando a que {{name}} te deje entrar',
+    text: 'Le avisamos de que estás aquí. Aún no te ve ni te oye.',
+  },
+  busy: {
+    title: 'Tu sala con {{name}} sigue abierta',
+    text: 'Solo puedes estar en una llamada a la vez. Cuelga para entrar a tu sesión con {{name}}.',
+    hangUp: 'Colgar y continuar',
+  },
+  bar: {
+    lobby: 'Vuelve para entrar a tu sesión',
+    open: 'Tu sala con {{name}} sigue abierta',
+    connected: 'En llamada con {{name}}',
+    paused: 'Vuelve a la sala para que tu espera cuente',
+    knocking: 'Te espera en la sala {{name}}',
+    back: 'Volver a la sala',
+    seen: {
+      heard: 'Cámara y micrófono encendidos',
+      muted: 'Cámara encendida, micrófono silenciado',
+    },
+    unseen: {
+      heard: 'Micrófono encendido, cámara apagada',
+      muted: 'Micrófono silenciado, cámara apagada',
+    },
+  },
+  awaited: 'Te esperan en la llamada',
   clock: {
     startsIn: 'Empieza en {{minutes}} min',
     left_one: 'Queda {{count}} min',
@@ -85,13 +117,14 @@ export const es = {
   },
   leave: {
     title: '¿Salir de la llamada?',
-    text: 'Podrás volver a entrar mientras dure la sesión.',
+    text: 'Podrás volver mientras la sala siga abierta. Si {{name}} sigue dentro, tendrá que dejarte entrar.',
     confirm: 'Salir de la llamada',
     stay: 'Seguir en la llamada',
   },
   ended: {
     hungUp: 'Saliste de la llamada',
-    movedElsewhere: 'La llamada sigue en tu otro dispositivo',
+    movedElsewhere: 'La llamada pasó a tu otro dispositivo',
+    declined: '{{name}} no puede retomar la llamada ahora',
     failed: 'La llamada se interrumpió',
     roomClosed: 'La sesión terminó',
     sessionCalledOff: 'La sesión se canceló',
@@ -168,7 +201,7 @@ export const en: typeof es = {
   theyMuted: '{{name}} is muted',
   waiting: {
     title: 'Waiting for {{name}}',
-    text: 'Stay here. The call starts as soon as they join.',
+    text: 'Stay on this screen. The call starts as soon as they join.',
   },
   connecting: {
     title: 'Connecting to {{name}}',
@@ -182,6 +215,38 @@ export const en: typeof es = {
     title: '{{name}} left the call',
     text: 'You can hang up, or wait here in case they come back.',
   },
+  knocking: {
+    title: '{{name}} wants to come back in',
+    text: 'They can’t see or hear you until you let them in.',
+    letIn: 'Let in',
+    decline: 'Not now',
+  },
+  onHold: {
+    title: 'Waiting for {{name}} to let you in',
+    text: 'We’ve told them you’re here. They can’t see or hear you yet.',
+  },
+  busy: {
+    title: 'Your room with {{name}} is still open',
+    text: 'You can be in one call at a time. Hang up to join your session with {{name}}.',
+    hangUp: 'Hang up and continue',
+  },
+  bar: {
+    lobby: 'Go back to join your session',
+    open: 'Your room with {{name}} is still open',
+    connected: 'In a call with {{name}}',
+    paused: 'Go back to the room so that your wait counts',
+    knocking: 'Waiting for you: {{name}}',
+    back: 'Back to the room',
+    seen: {
+      heard: 'Camera and microphone on',
+      muted: 'Camera on, microphone muted',
+    },
+    unseen: {
+      heard: 'Microphone on, camera off',
+      muted: 'Microphone muted, camera off',
+    },
+  },
+  awaited: 'Someone is waiting for you in the call',
   clock: {
     startsIn: 'Starts in {{minutes}} min',
     left_one: '{{count}} min left',
@@ -197,13 +262,14 @@ export const en: typeof es = {
   },
   leave: {
     title: 'Leave the call?',
-    text: 'You can join again while the session lasts.',
+    text: 'You can come back while the room is open. If {{name}} is still in it, they will have to let you in.',
     confirm: 'Leave the call',
     stay: 'Stay in the call',
   },
   ended: {
     hungUp: 'You left the call',
     movedElsewhere: 'The call moved to your other device',
+    declined: '{{name}} can’t resume the call right now',
     failed: 'The call was interrupted',
     roomClosed: 'The session is over',
     sessionCalledOff: 'The session was cancelled',
@@ -280,7 +346,7 @@ export const pt: typeof es = {
   theyMuted: '{{name}} silenciou o microfone',
   waiting: {
     title: 'Aguardando {{name}}',
-    text: 'Fique aqui. A chamada começa assim que a pessoa entrar.',
+    text: 'Fique nesta tela. A chamada começa assim que a pessoa entrar.',
   },
   connecting: {
     title: 'Conectando com {{name}}',
@@ -294,6 +360,38 @@ export const pt: typeof es = {
     title: '{{name}} saiu da chamada',
     text: 'Você pode encerrar ou esperar aqui, caso a pessoa volte.',
   },
+  knocking: {
+    title: '{{name}} quer entrar de novo',
+    text: 'A pessoa não vê nem ouve você até você deixar entrar.',
+    letIn: 'Deixar entrar',
+    decline: 'Agora não',
+  },
+  onHold: {
+    title: 'Aguardando {{name}} deixar você entrar',
+    text: 'Avisamos que você está aqui. A pessoa ainda não vê nem ouve você.',
+  },
+  busy: {
+    title: 'Sua sala com {{name}} continua aberta',
+    text: 'Você só pode estar em uma chamada por vez. Encerre para entrar na sua sessão com {{name}}.',
+    hangUp: 'Encerrar e continuar',
+  },
+  bar: {
+    lobby: 'Volte para entrar na sua sessão',
+    open: 'Sua sala com {{name}} continua aberta',
+    connected: 'Em chamada com {{name}}',
+    paused: 'Volte à sala para que sua espera conte',
+    knocking: 'Espera por você: {{name}}',
+    back: 'Voltar à sala',
+    seen: {
+      heard: 'Câmera e microfone ligados',
+      muted: 'Câmera ligada, microfone silenciado',
+    },
+    unseen: {
+      heard: 'Microfone ligado, câmera desligada',
+      muted: 'Microfone silenciado, câmera desligada',
+    },
+  },
+  awaited: 'Alguém espera por você na chamada',
   clock: {
     startsIn: 'Começa em {{minutes}} min',
     left_one: 'Resta {{count}} min',
@@ -309,13 +407,14 @@ export const pt: typeof es = {
   },
   leave: {
     title: 'Sair da chamada?',
-    text: 'Você pode entrar de novo enquanto durar a sessão.',
+    text: 'Você pode voltar enquanto a sala estiver aberta. Se {{name}} continuar nela, terá que deixar você entrar.',
     confirm: 'Sair da chamada',
     stay: 'Continuar na chamada',
   },
   ended: {
     hungUp: 'Você saiu da chamada',
-    movedElsewhere: 'A chamada continua no seu outro aparelho',
+    movedElsewhere: 'A chamada passou para o seu outro aparelho',
+    declined: '{{name}} não pode retomar a chamada agora',
     failed: 'A chamada foi interrompida',
     roomClosed: 'A sessão terminou',
     sessionCalledOff: 'A sessão foi cancelada',

@@ -77,7 +77,9 @@ export function SessionDetailScreen({
             variant={again ? 'outline' : 'primary'}
             icon={Video}
             label={t(again ? 'call.ended.rejoin' : 'sessions.join')}
-            onPress={() => navigation.navigate('Room', {bookingId})}
+            onPress={() =>
+              navigation.navigate('Room', {bookingId}, {pop: true})
+            }
           />
         )
       }>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
-import type {ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Booking} from '../../../domain/booking/booking';
@@ -10,19 +10,20 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
-import type {Interruption} from '../../services/call/meeting';
+import {CallContext} from '../../context/CallContext';
+import type {Ending} from '../../services/call/callSession';
+import type {Stay} from '../../services/call/room';
 import {useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {describeFailure} from '../../utils/toast';
 import {useNow} from '../../utils/useNow';
 import {BookAgain} from '../moving/BookAgain';
-
-export type Ending =
-  | Interruption
-  | {reason: 'hungUp' | 'moved' | 'roomClosed' | 'sessionCalledOff'};
+import {Advice} from './Advice';
 
 interface CallEndedProps {
   booking: Booking;
+  peer: {name: string};
+  stay: Stay | null;
   ending: Ending;
   emergency: ReactNode;
   onRejoin(): void;
@@ -30,17 +31,21 @@ interface CallEndedProps {
 
 export function CallEnded({
   booking,
+  peer: {name},
+  stay,
   ending,
   emergency,
   onRejoin,
 }: CallEndedProps) {
   const {t} = useTranslation();
   const navigation = useNavigation<ScreenProps<'Room'>['navigation']>();
-  const now = useNow();
+  const now = useNow() + (stay?.admission.clockOffset ?? 0);
+  const hasAnotherCall = Boolean(useContext(CallContext)?.current);
   const isTherapist = useUser().id === booking.therapistId;
   const {id: bookingId, patientId} = booking;
   const {reason} = ending;
   const missed = ['moved', 'roomClosed', 'sessionCalledOff'].includes(reason);
+  const isOpen = !roomRefusal(booking, now);
 
   return (
     <Screen
@@ -70,8 +75,8 @@ export function CallEnded({
         )}
         <EmptyState
           icon={PhoneOff}
-          title={t(`call.ended.${reason}`)}
-          text={t('call.ended.text')}>
+          title={t(`call.ended.${reason}`, {name})}
+          text={hasAnotherCall ? undefined : t('call.ended.text')}>
           {missed && (
             <Button
               variant="outline"
@@ -79,7 +84,7 @@ export function CallEnded({
               onPress={() => navigation.replace('SessionDetail', {bookingId})}
             />
           )}
-          {!roomRefusal(booking, now) && (
+          {isOpen && (
             <Button
               variant="outline"
               label={t('call.ended.rejoin')}
@@ -87,6 +92,9 @@ export function CallEnded({
             />
           )}
         </EmptyState>
+        {stay && isOpen && !missed && reason !== 'movedElsewhere' && (
+          <Advice name={name} stay={stay} hasLeft />
+        )}
       </View>
       {!isTherapist && <BookAgain after={booking} now={now} />}
     </Screen>

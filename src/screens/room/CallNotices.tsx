@@ -8,8 +8,7 @@ import {useServices} from '../../context/ServicesContext';
 import type {LocalMedia} from '../../services/call/localMedia';
 import type {Stay} from '../../services/call/room';
 import {showFailure} from '../../utils/toast';
-import {useMediaState} from './useLocalMedia';
-import {useMeeting} from './useMeeting';
+import {useObservable} from '../../utils/useObservable';
 
 const READING_TIME = 10 * SECOND;
 
@@ -23,8 +22,8 @@ interface CallNoticesProps {
 export function CallNotices({name, stay, media}: CallNoticesProps) {
   const {t} = useTranslation();
   const {callDevice} = useServices();
-  const meeting = useMeeting(stay);
-  const {audioOnly, obstacles} = useMediaState(media);
+  const meeting = useObservable(stay.state);
+  const {audioOnly, obstacles} = useObservable(media.state);
   // Whoever joined without a camera has been told why, and is told again only on trying it.
   const [explained, setExplained] = useState(obstacles);
   useEffect(() => {

@@ -11,7 +11,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useTheme, type Theme} from '../../context/ThemeContext';
 import type {LocalMedia} from '../../services/call/localMedia';
-import {useMediaState} from './useLocalMedia';
+import {useObservable} from '../../utils/useObservable';
 
 const looksOf = ({colors, tones}: Theme) => ({
   on: tones.info,
@@ -63,7 +63,7 @@ interface ControlsProps {
 
 export function Controls({media, onHangUp}: ControlsProps) {
   const {t} = useTranslation();
-  const {muted, camera} = useMediaState(media);
+  const {muted, camera} = useObservable(media.state);
 
   return (
     <View style={styles.controls}>

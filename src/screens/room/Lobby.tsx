@@ -12,41 +12,36 @@ import {Card} from '../../components/Card';
 import {IconLine} from '../../components/IconLine';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import type {LocalMedia} from '../../services/call/localMedia';
+import type {CallSession} from '../../services/call/callSession';
 import {useOnline} from '../../store/store';
 import {describeFailure} from '../../utils/toast';
 import {useFormat} from '../../utils/useFormat';
+import {useObservable} from '../../utils/useObservable';
 import {KeyChangeNotice} from '../keys/KeyChangeNotice';
 import {WhereaboutsLink} from '../sharing/SharingLink';
 import {Controls} from './Controls';
 import {DeviceHelp} from './DeviceHelp';
 import {MicrophoneCheck} from './MicrophoneCheck';
 import {SelfView} from './SelfView';
-import {useMediaState} from './useLocalMedia';
 
 interface LobbyProps {
   booking: Booking;
   peer: {id: string; name: string};
-  media: LocalMedia;
+  call: CallSession;
   /** Null for the patient, who gets the way to change their details. */
   emergency: ReactNode;
-  request: {isLoading: boolean; error?: unknown};
-  onJoin(): unknown;
 }
 
 /** The check of camera and microphone before joining. */
-export function Lobby({
-  booking,
-  peer,
-  media,
-  emergency,
-  request,
-  onJoin,
-}: LobbyProps) {
+export function Lobby({booking, peer, call, emergency}: LobbyProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const online = useOnline();
-  const {asked, microphone, camera, muted, obstacles} = useMediaState(media);
+  const {joining, failure} = useObservable(call.state);
+  const {media} = call;
+  const {asked, microphone, camera, muted, obstacles} = useObservable(
+    media.state,
+  );
   const blocked = obstacles.microphone ? 'microphone' : 'camera';
   const obstacle = obstacles[blocked];
   const withVideo = camera !== null || !asked;
@@ -57,17 +52,17 @@ export function Lobby({
       footer={
         !obstacles.microphone && (
           <>
-            {request.error !== undefined && (
-              <Banner tone="danger" text={describeFailure(request.error)} />
+            {failure !== undefined && (
+              <Banner tone="danger" text={describeFailure(failure)} />
             )}
             <Button
               icon={withVideo ? Video : Mic}
               label={t(
                 withVideo ? 'call.lobby.join' : 'call.lobby.joinByAudio',
               )}
-              busy={request.isLoading}
+              busy={joining}
               disabled={!asked || !online}
-              onPress={onJoin}
+              onPress={() => call.join(t('call.underWay'))}
             />
           </>
         )

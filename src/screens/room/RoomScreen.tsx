@@ -1,45 +1,81 @@
-import {useState, type ReactNode} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {otherParty, type Booking} from '../../../domain/booking/booking';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
+import type {CallSession} from '../../services/call/callSession';
 import {useBookingQuery} from '../../store/sessions';
 import {useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {useListed} from '../../utils/useListed';
+import {useObservable} from '../../utils/useObservable';
 import {KeyGate} from '../keys/KeyGate';
 import {EmergencySheet} from '../sharing/EmergencySheet';
 import {Call} from './Call';
-import {CallEnded, type Ending} from './CallEnded';
+import {CallEnded} from './CallEnded';
+import {Doorway} from './Doorway';
 import {EmergencyButton} from './EmergencyButton';
 import {Lobby} from './Lobby';
-import {useLocalMedia} from './useLocalMedia';
-import {useStay} from './useStay';
 
-interface VisitProps {
+interface CallViewProps {
+  call: CallSession;
   booking: Booking;
   emergency: ReactNode;
-  onEnd(ending: Ending): void;
+  onStartOver(): void;
 }
 
-/** From the check before joining until hanging up, with one microphone and camera throughout. */
-function Visit({booking, emergency, onEnd}: VisitProps) {
-  const media = useLocalMedia();
+function CallView({call, booking, emergency, onStartOver}: CallViewProps) {
+  const {isOver, ending, stay: joined} = useObservable(call.state);
+  // Deferred, so that the offer leaves before the call's screen is drawn.
+  const stay = useDeferredValue(joined);
   const peer = otherParty(booking, useUser().id);
-  const {stay, join, request} = useStay(booking, media, onEnd);
-  const shared = {booking, media, peer, emergency};
+  const shared = {booking, peer, emergency};
 
+  useFocusEffect(useCallback(() => call.show(), [call]));
+  useLayoutEffect(() => {
+    if (isOver && !ending) {
+      onStartOver();
+    }
+  }, [isOver, ending, onStartOver]);
+  // A call outlives its screen, but the check before it does not.
+  useEffect(
+    () => () => {
+      if (!call.state.get().stay) {
+        call.end();
+      }
+    },
+    [call],
+  );
+
+  if (ending) {
+    return (
+      <CallEnded
+        {...shared}
+        stay={joined}
+        ending={ending}
+        onRejoin={onStartOver}
+      />
+    );
+  }
   return stay ? (
-    <Call {...shared} stay={stay} onEnd={onEnd} />
+    <Call {...shared} call={call} stay={stay} />
   ) : (
-    <Lobby {...shared} request={request} onJoin={join} />
+    <Lobby {...shared} call={call} />
   );
 }
 
 /** The emergency sheet is drawn here, so that it stays open when the call beneath it fails. */
 function Room({booking}: {booking: Booking}) {
   const {t} = useTranslation();
-  const [ending, setEnding] = useState<Ending>();
+  const [call, setCall] = useState<CallSession>();
   const [helping, setHelping] = useState(false);
   const emergency =
     useUser().id === booking.therapistId ? (
@@ -48,16 +84,16 @@ function Room({booking}: {booking: Booking}) {
 
   return (
     <>
-      {ending ? (
-        <CallEnded
+      {call ? (
+        <CallView
+          call={call}
           booking={booking}
-          ending={ending}
           emergency={emergency}
-          onRejoin={() => setEnding(undefined)}
+          onStartOver={() => setCall(undefined)}
         />
       ) : (
         <KeyGate title={t('call.lobby.title')}>
-          <Visit booking={booking} emergency={emergency} onEnd={setEnding} />
+          <Doorway booking={booking} onOpen={setCall} />
         </KeyGate>
       )}
       <EmergencySheet

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 import {Avatar} from '../../components/Avatar';
+import {Button} from '../../components/Button';
 import {Column, Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {useServices} from '../../context/ServicesContext';
@@ -10,10 +11,10 @@ import {useStyles, useTheme, type Theme} from '../../context/ThemeContext';
 import type {LocalMedia} from '../../services/call/localMedia';
 import type {Stay} from '../../services/call/room';
 import {useOnline} from '../../store/store';
+import {useObservable} from '../../utils/useObservable';
+import {Advice} from './Advice';
 import {Pill} from './Pill';
 import {SelfView} from './SelfView';
-import {useMediaState} from './useLocalMedia';
-import {useMeeting} from './useMeeting';
 
 interface StageProps {
   name: string;
@@ -32,11 +33,14 @@ export function Stage({name, stay, media, facts, notices}: StageProps) {
   const {colors} = useTheme();
   const {VideoView} = useServices().callDevice;
   const online = useOnline();
-  const meeting = useMeeting(stay);
+  const meeting = useObservable(stay.state);
   const {other, video} = meeting;
-  const audioOnly = useMediaState(media).audioOnly || other?.audioOnly;
+  const audioOnly = useObservable(media.state).audioOnly || other?.audioOnly;
   // The phone knows that its network is gone some seconds before the connection does.
   const phase = online ? meeting.phase : 'reconnecting';
+  const hasFailed = useObservable(stay.outlook)?.verdict === 'callFailed';
+  const isAlone =
+    phase === 'connecting' ? hasFailed : online && phase !== 'connected';
   const picture =
     phase === 'connected' && other?.cameraOn && !audioOnly && video;
 
@@ -70,6 +74,19 @@ export function Stage({name, stay, media, facts, notices}: StageProps) {
           {(phase === 'connecting' || phase === 'reconnecting') && (
             <ActivityIndicator aria-hidden color={colors.primary} />
           )}
+          {phase === 'knocking' && (
+            <Row wrap style={styles.answers}>
+              <Button
+                label={t('call.knocking.letIn')}
+                onPress={() => stay.answerKnock(true)}
+              />
+              <Button
+                variant="outline"
+                label={t('call.knocking.decline')}
+                onPress={() => stay.answerKnock(false)}
+              />
+            </Row>
+          )}
           {phase === 'connected' && !picture && (
             <Text centered>
               {audioOnly ? name : t('call.theirCameraOff', {name})}
@@ -84,6 +101,7 @@ export function Stage({name, stay, media, facts, notices}: StageProps) {
           </Column>
           {!audioOnly && <SelfView media={media} style={styles.self} />}
         </Row>
+        {isAlone && <Advice name={name} stay={stay} />}
         {notices}
       </ScrollView>
     </View>
@@ -100,6 +118,7 @@ const themedStyles = ({colors}: Theme) =>
       justifyContent: 'center',
       paddingHorizontal: 12,
     },
+    answers: {justifyContent: 'center'},
     bottom: {alignItems: 'flex-end'},
     self: {width: 90, height: 120, borderWidth: 2, borderColor: colors.card},
   });

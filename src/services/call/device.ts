@@ -89,6 +89,8 @@ export interface CallDevice {
    * the microphone while the app is out of sight. It returns the way to stop.
    */
   enterCallMode(notice: string): () => void;
+  /** Calls the person back from another app. It returns the way to withdraw that. */
+  ring(notice: string): () => void;
   /** Reports when the system takes the camera from an app that is out of sight, and when it gives it back. */
   watchCameraSuspended(onChange: (suspended: boolean) => void): () => void;
   /** Fills its parent. */

@@ -1,36 +1,15 @@
 import {v4 as uuid} from 'uuid';
-import type {Negotiation, Presence, Signal} from '../../../domain/call/signal';
+import type {Presence, Signal} from '../../../domain/call/signal';
+import {SECOND} from '../../../domain/time';
 import {observable} from '../observable';
 import {isArrival} from './arrival';
-import type {Connection, Track} from './device';
+import type {Connection} from './device';
 import {Link, type Outgoing} from './link';
 import type {LocalMedia} from './localMedia';
+import {alone, type Interruption, type MeetingState} from './meetingState';
 import {watchQuality} from './meters';
-
-export interface SignalListener {
-  /** From now on signals can be sent. It is called again when the key that seals them changes. */
-  onReady(): void;
-  onSignal(signal: Signal, sender: 'self' | 'other'): void;
-  onFailure(failure: unknown): void;
-}
-
-export interface Signalling {
-  /** Signals arrive in the order that they are sent. */
-  send(signal: Signal): Promise<unknown>;
-  /** Passes on only what follows the last arrival sent from here. */
-  listen(listener: SignalListener): () => void;
-}
-
-export interface MeetingState {
-  phase: 'waiting' | 'connecting' | 'connected' | 'reconnecting' | 'left';
-  other: Presence | null;
-  video: Track | null;
-  poor: boolean;
-}
-
-/** Why a call ended without this person hanging up. */
-export type Interruption =
-  {reason: 'movedElsewhere'} | {reason: 'failed'; failure: unknown};
+import {Outbox} from './outbox';
+import type {Signalling} from './signalling';
 
 interface MeetingOptions {
   signalling: Signalling;
@@ -39,29 +18,36 @@ interface MeetingOptions {
   onInterrupted(interruption: Interruption): void;
 }
 
-const ALONE = {other: null, video: null, poor: false};
-
-const WAITING: MeetingState = {phase: 'waiting', ...ALONE};
+/** Out of sight, a dropped connection may heal for so long. Any later it would be a surprise. */
+const LONGEST_GAP = 30 * SECOND;
 
 /**
  * One person's stay in a room. It keeps a link to the other's latest visit.
  * Whoever arrives brings an offer, and whoever was there answers it. The offer
- * is made at once, but nothing leaves the phone until `enter`.
+ * is made at once, but nothing leaves the phone until `enter`. Someone who
+ * cannot be let in yet is put on hold, and is let in by arriving again.
  */
 export class Meeting {
-  readonly state = observable(WAITING);
+  readonly state = observable(alone('waiting'));
   private readonly options: MeetingOptions;
   private readonly stops: (() => void)[];
   private readonly pastVisits = new Set<string>();
   private visit = uuid();
   /** Until there is a peer, it holds the offer that this visit arrived with. */
   private link: Link | null = null;
-  private peer: {visit: string; stopMeter(): void} | null = null;
-  private toldPresence = '';
-  /** What `enter` will send. Null once it has. */
-  private held: Negotiation[] | null = [];
+  private stopMeter?: () => void;
+  /** The other's visit. While either is on hold, there is no link to it. */
+  private peer: string | null = null;
+  private readonly outbox = new Outbox(
+    body => this.send(body),
+    () => this.presence(),
+  );
   private interruption?: Interruption;
   private hasLeft = false;
+  private inSight = true;
+  private otherHungUp = false;
+  /** Runs while a dropped connection may still heal. */
+  private gap?: ReturnType<typeof setTimeout>;
 
   constructor(options: MeetingOptions) {
     this.options = options;
@@ -80,23 +66,47 @@ export class Meeting {
   }
 
   enter(): void {
-    const held = this.held ?? [];
-    this.held = null;
+    this.outbox.open();
     if (this.interruption) {
       this.options.onInterrupted(this.interruption);
     }
-    held.forEach(message => this.negotiate(message));
+  }
+
+  setInSight(inSight: boolean): void {
+    this.inSight = inSight;
+    if (this.isOpen && this.peer && !this.link) {
+      this.arrive();
+    }
+    this.holdIfUnseen();
+  }
+
+  /** Answers someone who hung up and has come back. */
+  answerKnock(letIn: boolean): void {
+    if (this.state.get().phase !== 'knocking') {
+      return;
+    }
+    if (letIn) {
+      this.otherHungUp = false;
+      this.arrive();
+    } else {
+      this.send({type: 'decline'});
+      this.seeOff();
+    }
   }
 
   leave(): void {
     if (!this.hasLeft) {
       this.hasLeft = true;
       this.stops.forEach(stop => stop());
-      if (!this.held) {
+      if (this.outbox.isOpen) {
         this.send({type: 'goodbye'});
       }
       this.dropLink();
     }
+  }
+
+  private get isOpen(): boolean {
+    return this.inSight && !this.otherHungUp;
   }
 
   private update(change: Partial<MeetingState>): void {
@@ -107,7 +117,8 @@ export class Meeting {
     if (!this.hasLeft && this.state.get().phase !== 'connected') {
       this.pastVisits.add(this.visit);
       this.visit = uuid();
-      this.update(WAITING);
+      this.peer = null;
+      this.update(alone(this.otherHungUp ? 'left' : 'waiting'));
       this.openLink({offers: true});
     }
   }
@@ -124,20 +135,27 @@ export class Meeting {
       return;
     }
 
-    if (isArrival(signal)) {
-      this.meet(from, this.openLink({offers: false}));
-    } else if (to === this.visit && this.link && !this.peer) {
-      this.meet(from, this.link);
+    if (body.type === 'goodbye') {
+      // It may have crossed this phone's arriving again.
+      if (this.peer ? from === this.peer : to && this.pastVisits.has(to)) {
+        this.seeOff();
+      }
+      return;
     }
-    if (from === this.peer?.visit && (to === null || to === this.visit)) {
+    if (isArrival(signal) || (to === this.visit && !this.peer)) {
+      this.meet(signal);
+    }
+    if (from === this.peer && (to === null || to === this.visit)) {
       this.hear(body);
     }
   }
 
-  private hear(body: Signal['body']): void {
-    if (body.type === 'goodbye') {
+  private hear(body: Exclude<Signal['body'], {type: 'goodbye'}>): void {
+    if (body.type === 'wait') {
       this.dropLink();
-      this.update({phase: 'left', ...ALONE});
+      this.update(alone(this.otherHungUp ? 'knocking' : 'onHold'));
+    } else if (body.type === 'decline') {
+      this.interrupt({reason: 'declined'});
     } else if (body.type === 'presence') {
       this.update({other: body.presence});
       this.link?.setOutgoing(this.outgoing());
@@ -152,36 +170,80 @@ export class Meeting {
       connection: this.options.connect(),
       offers,
       outgoing: this.outgoing(),
-      send: message => this.negotiate(message),
-      onConnected: connected => {
-        if (connected) {
-          this.update({phase: 'connected', video: link.incoming('video')});
-        } else if (this.state.get().phase === 'connected') {
-          this.update({phase: 'reconnecting'});
-        }
-      },
+      send: message => this.outbox.negotiate(message),
+      onConnected: connected => this.onConnected(link, connected),
       onFailure: failure => this.interrupt({reason: 'failed', failure}),
     });
     this.link = link;
     return link;
   }
 
-  private meet(visit: string, link: Link): void {
-    const stopMeter = watchQuality(link, poor => this.update({poor}));
-    this.peer = {visit, stopMeter};
-    this.update({phase: 'connecting', ...ALONE});
+  private onConnected(link: Link, connected: boolean): void {
+    if (connected) {
+      this.closeGap();
+      this.update({phase: 'connected', video: link.incoming('video')});
+    } else if (this.state.get().phase === 'connected') {
+      this.update({phase: 'reconnecting'});
+      this.gap = setTimeout(() => {
+        this.closeGap();
+        this.holdIfUnseen();
+      }, LONGEST_GAP);
+    }
+  }
+
+  private closeGap(): void {
+    clearTimeout(this.gap);
+    this.gap = undefined;
+  }
+
+  private meet(signal: Signal): void {
+    this.forgetPeer();
+    this.peer = signal.from;
+    if (!this.isOpen) {
+      return this.putOnHold('knocking');
+    }
+    const link = isArrival(signal) ? this.openLink({offers: false}) : this.link;
+    if (link) {
+      this.stopMeter = watchQuality(link, poor => this.update({poor}));
+      this.update(alone('connecting'));
+    }
+  }
+
+  private holdIfUnseen(): void {
+    const isLive = this.state.get().phase === 'connected' || this.gap;
+    if (!this.inSight && this.peer && this.link && !isLive) {
+      this.putOnHold(
+        this.state.get().phase === 'connecting' ? 'knocking' : 'waiting',
+      );
+    }
+  }
+
+  private putOnHold(phase: 'knocking' | 'waiting'): void {
+    this.dropLink();
+    this.update(alone(phase));
+    this.send({type: 'wait'});
+  }
+
+  private seeOff(): void {
+    this.otherHungUp = true;
+    this.forgetPeer();
+    this.dropLink();
+    this.update(alone('left'));
+  }
+
+  private forgetPeer(): void {
+    if (this.peer) {
+      this.pastVisits.add(this.peer);
+    }
+    this.peer = null;
   }
 
   private dropLink(): void {
-    if (this.peer) {
-      this.pastVisits.add(this.peer.visit);
-      this.peer.stopMeter();
-    }
+    this.closeGap();
+    this.stopMeter?.();
     this.link?.close();
     this.link = null;
-    this.peer = null;
-    this.toldPresence = '';
-    this.held &&= [];
+    this.outbox.reset();
   }
 
   private presence(): Presence {
@@ -199,34 +261,12 @@ export class Meeting {
 
   private shareMedia(): void {
     this.link?.setOutgoing(this.outgoing());
-    if (this.toldPresence) {
-      this.tellPresence();
-    }
-  }
-
-  private tellPresence(): void {
-    const presence = this.presence();
-    if (JSON.stringify(presence) !== this.toldPresence) {
-      this.toldPresence = JSON.stringify(presence);
-      this.send({type: 'presence', presence});
-    }
-  }
-
-  private negotiate(message: Negotiation): void {
-    if (this.held) {
-      this.held.push(message);
-      return;
-    }
-    this.send(message);
-    // Right behind the first description, so that one write carries both.
-    if (!this.toldPresence) {
-      this.tellPresence();
-    }
+    this.outbox.updatePresence();
   }
 
   private send(body: Signal['body']): void {
     this.options.signalling
-      .send({from: this.visit, to: this.peer?.visit ?? null, body})
+      .send({from: this.visit, to: this.peer, body})
       .catch(failure => this.onSignallingFailure(failure));
   }
 
@@ -241,7 +281,7 @@ export class Meeting {
     if (!this.hasLeft) {
       this.leave();
       this.interruption = interruption;
-      if (!this.held) {
+      if (this.outbox.isOpen) {
         this.options.onInterrupted(interruption);
       }
     }

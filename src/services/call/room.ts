@@ -7,7 +7,8 @@ import {observable} from '../observable';
 import type {Services} from '../services';
 import {keepCheckingIn} from './checkIns';
 import type {LocalMedia} from './localMedia';
-import {Meeting, type Interruption} from './meeting';
+import {Meeting} from './meeting';
+import type {Interruption} from './meetingState';
 import {roomSignalling} from './signalling';
 
 /** The server's leave to enter a session's room. */
@@ -35,8 +36,6 @@ const isFresh = ({token, clockOffset}: Admission): boolean =>
 interface StayOptions {
   admission: Admission;
   media: LocalMedia;
-  /** What the system shows while the call goes on out of sight. */
-  notice: string;
   onInterrupted(interruption: Interruption): void;
 }
 
@@ -45,15 +44,16 @@ export interface Stay {
   state: Meeting['state'];
   outlook: ReturnType<typeof observable<Outlook | null>>;
   canEnter(): boolean;
-  /** Entering again does nothing. */
-  enter(): void;
+  enter(notice: string): void;
+  setInSight(inSight: boolean): void;
+  answerKnock(letIn: boolean): void;
   leave(): void;
 }
 
 /** Does all that joining needs and that the other person cannot notice: the key, the offer and its addresses. */
 export function prepareStay(
   services: Services,
-  {admission, media, notice, onInterrupted}: StayOptions,
+  {admission, media, onInterrupted}: StayOptions,
 ): Stay {
   const {backend, callDevice} = services;
   const {booking, token, clockOffset} = admission;
@@ -65,8 +65,7 @@ export function prepareStay(
     media,
     connect: () =>
       callDevice.connect({
-        // react-native-webrtc writes to each entry, and the store has frozen these.
-        iceServers: iceServers.map(server => ({...server})),
+        iceServers,
         iceTransportPolicy,
         // Sound and picture look for one path together, which halves the candidates.
         bundlePolicy: 'max-bundle',
@@ -75,35 +74,52 @@ export function prepareStay(
   });
   const outlook = observable<Outlook | null>(null);
   const stops: (() => void)[] = [];
-  let atTheDoor = true;
+  let inSight = false;
+  let entered = false;
+  let endVisit: (() => void) | undefined;
+
+  /** Time counts only while the other person could reach this one. */
+  function reviewVisit() {
+    const reachable = inSight || meeting.state.get().phase === 'connected';
+    if (entered && reachable) {
+      endVisit ??= keepCheckingIn({
+        meeting,
+        serverNow: () => Date.now() + clockOffset,
+        checkIn: report =>
+          callServer(backend, checkInCall, {bookingId: booking.id, ...report}),
+        onOutlook: outlook.set,
+      });
+    } else {
+      endVisit?.();
+      endVisit = undefined;
+    }
+  }
 
   return {
     admission,
     state: meeting.state,
     outlook,
     canEnter: () => isFresh(admission) && !meeting.isOver,
-    enter() {
-      if (atTheDoor) {
-        atTheDoor = false;
-        meeting.enter();
-        stops.push(
-          keepCheckingIn({
-            meeting,
-            serverNow: () => Date.now() + clockOffset,
-            checkIn: report =>
-              callServer(backend, checkInCall, {
-                bookingId: booking.id,
-                ...report,
-              }),
-            onOutlook: outlook.set,
-          }),
-          callDevice.enterCallMode(notice),
-        );
-      }
+    enter(notice) {
+      entered = true;
+      meeting.enter();
+      stops.push(
+        meeting.state.watch(reviewVisit),
+        callDevice.enterCallMode(notice),
+      );
     },
+    setInSight(seen) {
+      inSight = seen;
+      meeting.setInSight(seen);
+      reviewVisit();
+    },
+    answerKnock: letIn => meeting.answerKnock(letIn),
     leave() {
-      atTheDoor = false;
+      entered = false;
       meeting.leave();
+      // The last check-in brings the one that holds from now on.
+      outlook.set(null);
+      reviewVisit();
       stops.splice(0).forEach(stop => stop());
     },
   };

@@ -20,7 +20,20 @@ import {watchPeerKeys} from '../vault/peers';
 import {vaultOf} from '../vault/vault';
 import {watchQuery} from '../watch';
 import {isArrival, newsAfter} from './arrival';
-import type {Signalling} from './meeting';
+
+export interface SignalListener {
+  /** From now on signals can be sent. It is called again when the key that seals them changes. */
+  onReady(): void;
+  onSignal(signal: Signal, sender: 'self' | 'other'): void;
+  onFailure(failure: unknown): void;
+}
+
+export interface Signalling {
+  /** Signals arrive in the order that they are sent. */
+  send(signal: Signal): Promise<unknown>;
+  /** Passes on only what follows the last arrival sent from here. */
+  listen(listener: SignalListener): () => void;
+}
 
 /** Far more than can pile up while one side is offline. */
 const MOST_SIGNALS = 200;

@@ -1,0 +1,100 @@
+import {useCallback, useEffect, useMemo, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Booking} from '../../domain/booking/booking';
+import {Refusal} from '../../domain/refusal';
+import {CallContext} from '../context/CallContext';
+import {useServices} from '../context/ServicesContext';
+import {CallSession} from '../services/call/callSession';
+import type {Stay} from '../services/call/room';
+import {observable} from '../services/observable';
+import {useBookingQuery} from '../store/sessions';
+import {useKeys, useOnline} from '../store/store';
+import {useSuspended} from '../store/suspension';
+import {stayActive} from '../utils/idleness';
+import {useLocked} from '../utils/useLocked';
+import {useObservable} from '../utils/useObservable';
+
+/** No bar can be seen from another app, so the system says that someone waits. */
+function Doorbell({stay}: {stay: Stay}) {
+  const {t} = useTranslation();
+  const {callDevice} = useServices();
+  const {phase} = useObservable(stay.state);
+
+  useEffect(() => {
+    if (phase === 'knocking') {
+      return callDevice.ring(t('call.awaited'));
+    }
+  }, [callDevice, phase, t]);
+
+  return null;
+}
+
+/** Keeps a call in step with its booking, whichever screen is in front. */
+function Upkeep({call}: {call: CallSession}) {
+  const online = useOnline();
+  const {booking, stay, inBackground} = useObservable(call.state);
+  const latest = useBookingQuery(booking.id).currentData;
+
+  useEffect(() => {
+    if (latest) {
+      call.follow(latest);
+    }
+  }, [call, latest]);
+  useEffect(() => {
+    if (online) {
+      call.prepare();
+    }
+  }, [call, booking, online]);
+  useEffect(() => (stay ? stayActive() : undefined), [stay]);
+
+  return stay && inBackground ? <Doorbell stay={stay} /> : null;
+}
+
+/** Owns the phone's one call. It ends at the lock, with the key, and when a sign-out, a closing or a crash unmounts this. */
+export function CallProvider({children}: {children: ReactNode}) {
+  const services = useServices();
+  const hasKey = useKeys().status === 'ready';
+  const locked = useLocked();
+  const suspended = useSuspended();
+  const [slot] = useState(() => observable<CallSession | null>(null));
+  const current = useObservable(slot);
+
+  useEffect(() => {
+    if (hasKey && !locked) {
+      return () => slot.get()?.end();
+    }
+  }, [slot, hasKey, locked]);
+  // A suspension cancels no session whose time is up, though its call may be running over.
+  useEffect(() => {
+    if (suspended) {
+      current?.end({reason: 'failed', failure: new Refusal('suspended')});
+    }
+  }, [current, suspended]);
+
+  const open = useCallback(
+    (booking: Booking) => {
+      const held = slot.get();
+      if (held?.state.get().booking.id === booking.id) {
+        return held;
+      }
+      held?.end();
+      const call = new CallSession(services, booking);
+      call.state.watch(({isOver}) => {
+        if (isOver && slot.get() === call) {
+          slot.set(null);
+        }
+      });
+      slot.set(call);
+      return call;
+    },
+    [services, slot],
+  );
+  const calls = useMemo(() => ({current, open}), [current, open]);
+
+  return (
+    <CallContext value={calls}>
+      {children}
+      {current && <Upkeep call={current} />}
+    </CallContext>
+  );
+}
