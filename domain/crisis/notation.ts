@@ -1,76 +1,44 @@
-import {
-  NO_MATCH,
-  deferred,
-  either,
-  end,
-  gap,
-  numberAbove,
-  where,
-  wordLike,
-  type Step,
-} from './steps';
+import {remembering} from './remembering';
+import {RuleTree, type Phrase} from './ruleTree';
+import {gap, optional, pause, where, wordLike, type Step} from './steps';
 
-/** A part of a rule, waiting for what follows it. */
-type Part = (next: Step) => Step;
+const UNBALANCED = 'A crisis rule has unbalanced brackets';
+const TOKEN = /[a-z*]+|(?:<!|!|=)\(|\S/;
+const BRACKET = /[()[\]]/g;
+const MARK = /[|()[\]]/g;
 
-const SIGNS: Record<string, Part> = {
-  _: next => gap(3, next, '.'),
-  '…': next => gap(12, next),
-  '.': next => either([wordLike('.', next), wordLike(',', next)]),
-  '#': next => numberAbove(5, next),
-};
+const opens = (mark?: string) => mark === '(' || mark === '[';
 
-const peek =
-  (offset: number, wanted: boolean) =>
-  (inner: Part): Part =>
-  next => {
-    const {match} = inner(end);
-    return where(
-      (words, at) => (match(words, at + offset) !== NO_MATCH) === wanted,
-      next,
-    );
-  };
-
-const BRACKETS: Record<string, (inner: Part) => Part> = {
-  '(': inner => inner,
-  '[': inner => next => either([inner(next), next]),
-  '=(': peek(0, true),
-  '!(': peek(0, false),
-  '<!(': peek(-1, false),
-};
-
-interface Choice {
-  /** Where each of its branches starts. */
-  starts: number[];
-  /** Where the rule goes on after it. */
-  after: number;
+/** Where a rule goes on after the bracket that opened just before `from`. */
+function afterBracket(text: string, from: number): number {
+  BRACKET.lastIndex = from;
+  for (let depth = 1; depth > 0;) {
+    if (!BRACKET.test(text)) {
+      throw new Error(UNBALANCED);
+    }
+    depth += opens(text[BRACKET.lastIndex - 1]) ? 1 : -1;
+  }
+  return BRACKET.lastIndex;
 }
 
-/** The whole text's choice and each bracket's, by where its first branch starts. No word is read for this. */
-function choicesIn(text: string): Map<number, Choice> {
-  const whole = {starts: [0], after: text.length};
-  const choices = new Map([[0, whole]]);
-  const around: Choice[] = [];
-  const marks = /[|()[\]]/g;
-  let choice: Choice | undefined = whole;
-  while (choice && marks.test(text)) {
-    const after = marks.lastIndex;
-    const mark = text[after - 1];
-    if (mark === '|') {
-      choice.starts.push(after);
-    } else if (mark === '(' || mark === '[') {
-      around.push(choice);
-      choice = {starts: [after], after};
-      choices.set(after, choice);
+/** Cuts a rule at each `|` outside its brackets. */
+function phrasesOf<Meaning>({text, meaning}: Phrase<Meaning>) {
+  const phrases: Phrase<Meaning>[] = [];
+  let start = 0;
+  MARK.lastIndex = 0;
+  while (MARK.test(text)) {
+    const after = MARK.lastIndex;
+    if (text[after - 1] === '|') {
+      phrases.push({text: text.slice(start, after - 1), meaning});
+      start = after;
+    } else if (opens(text[after - 1])) {
+      MARK.lastIndex = afterBracket(text, after);
     } else {
-      choice.after = after;
-      choice = around.pop();
+      throw new Error(UNBALANCED);
     }
   }
-  if (choice !== whole) {
-    throw new Error('A crisis rule has unbalanced brackets');
-  }
-  return choices;
+  phrases.push({text: text.slice(start), meaning});
+  return phrases;
 }
 
 /**
@@ -84,34 +52,66 @@ function choicesIn(text: string): Map<number, Choice> {
  *     #         a number above five
  *
  * Nothing repeats without a bound, so matching takes time in step with the text.
+ * A word or a bracket is read once, however many rules it is written into.
  */
-export function compile(
-  rules: string[],
-  sound: (word: string) => string,
-): Step {
-  const text = rules.join('|');
-  const choices = choicesIn(text);
-  const tokens = /[a-z*]+|(?:<!|!|=)\(|\S/g;
-
-  function branchFrom(at: number, next: Step): Step {
-    tokens.lastIndex = at;
-    const token = tokens.exec(text)?.[0] ?? ')';
-    if ('|)]'.includes(token)) {
-      return next;
+export function compiler(sound: (word: string) => string) {
+  const stepOf = remembering((token): Step => {
+    switch (token[0]) {
+      case '(':
+        return oneOf(token.slice(1, -1));
+      case '[':
+        return optional(oneOf(token.slice(1, -1)));
+      case '=':
+        return peek(token, 0, true);
+      case '!':
+        return peek(token, 0, false);
+      case '<':
+        return peek(token, -1, false);
+      case '_':
+        return gap(3, '.');
+      case '…':
+        return gap(12);
+      case '.':
+        return pause;
+      default:
+        return wordLike(sound(token));
     }
-    const choice = choices.get(tokens.lastIndex);
-    const after = choice?.after ?? tokens.lastIndex;
-    const rest = deferred(() => branchFrom(after, next));
-    const part = choice ? BRACKETS[token]?.(oneOf(choice)) : SIGNS[token];
-    return part ? part(rest) : wordLike(sound(token), rest);
+  });
+
+  function read(text: string) {
+    const first = TOKEN.exec(text);
+    if (!first) {
+      return undefined;
+    }
+    const after = first.index + first[0].length;
+    const end = opens(text[after - 1]) ? afterBracket(text, after) : after;
+    return {step: stepOf(text.slice(first.index, end)), rest: text.slice(end)};
   }
 
-  const oneOf =
-    ({starts}: Choice): Part =>
-    next =>
-      either(starts.map(start => branchFrom(start, next)));
+  function peek(token: string, offset: number, wanted: boolean): Step {
+    let bracket: Step | undefined;
+    return where((words, at) => {
+      bracket ??= stepOf(token.slice(token.indexOf('(')));
+      const isThere = bracket.ends(words, at + offset).length > 0;
+      return isThere === wanted;
+    });
+  }
 
-  return oneOf(choices.get(0)!)(end);
+  function oneOf(text: string): Step {
+    const tree = new RuleTree(phrasesOf({text, meaning: true}), read);
+    return {
+      openings: tree.openings(),
+      optional: false,
+      ends(words, at) {
+        const ends: number[] = [];
+        tree.find(words, at, end => ends.includes(end) || ends.push(end));
+        return ends;
+      },
+    };
+  }
+
+  return <Meaning>(rules: Phrase<Meaning>[]) =>
+    new RuleTree(rules.flatMap(phrasesOf), read);
 }
 
 /** Two ideas within twelve words of each other, in either order. */

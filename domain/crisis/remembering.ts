@@ -2,8 +2,11 @@
 export function remembering<Answer>(work: (word: string) => Answer) {
   const answers = new Map<string, Answer>();
   return (word: string): Answer => {
-    const answer = answers.get(word) ?? work(word);
-    answers.set(word, answer);
+    let answer = answers.get(word);
+    if (answer === undefined) {
+      answer = work(word);
+      answers.set(word, answer);
+    }
     return answer;
   };
 }

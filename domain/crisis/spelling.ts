@@ -1,3 +1,5 @@
+import {remembering} from './remembering';
+
 export interface Spelling {
   /** Letters that sound alike, each with the one that stands for them. Applied in order. */
   sounds: [RegExp, string][];
@@ -10,6 +12,10 @@ export interface Spelling {
   /** Recognised with letters hidden by `*`, as the mistyped ones also are. */
   oftenMasked: string;
 }
+
+/** The rules know every number above a few as one word. */
+const FEW = 5;
+const MANY = '#';
 
 const list = (words: string) => words.trim().split(/\s+/);
 
@@ -46,26 +52,34 @@ const isMaskOf = (typed: string, word: string): boolean =>
 export function respeller(spelling: Spelling): (typed: string) => string[] {
   const sound = sounder(spelling);
   const heardIn = (words: string) => list(words).map(sound);
-  const written = list(spelling.oftenMistyped);
-  const mistyped = written.map(sound);
+  const mistyped = list(spelling.oftenMistyped).map(written => ({
+    written,
+    heard: sound(written),
+  }));
+  const mistypedWith = remembering(initial =>
+    mistyped.filter(({heard}) => heard[0] === initial),
+  );
   const masked = list(`${spelling.oftenMasked} ${spelling.oftenMistyped}`);
-  const known = new Map(mistyped.map(word => [word, [word]]));
+  const known = new Map(mistyped.map(({heard}) => [heard, [heard]]));
   heardIn(spelling.fillers).forEach(word => known.set(word, []));
   Object.entries(spelling.variants).forEach(([phrase, variants]) =>
     heardIn(variants).forEach(word => known.set(word, heardIn(phrase))),
   );
 
   return typed => {
+    if (Number(typed) > FEW) {
+      return [MANY];
+    }
     const unmasked =
       typed.includes('*') && masked.find(word => isMaskOf(typed, word));
     const heard = sound(unmasked || typed);
     return (
       known.get(heard) ?? [
-        mistyped.find(
-          (word, at) =>
-            isOneSlipFrom(heard, word) ||
-            isOneSlipFrom(typed, written[at] ?? word),
-        ) ?? heard,
+        mistypedWith(heard.slice(0, 1)).find(
+          word =>
+            isOneSlipFrom(heard, word.heard) ||
+            isOneSlipFrom(typed, word.written),
+        )?.heard ?? heard,
       ]
     );
   };

@@ -1,126 +1,70 @@
-export const NO_MATCH = -1;
-
-/** The rest of a rule, from some point in it on. */
+/** One step of a rule: a word, a gap, or a whole bracket. */
 export interface Step {
-  /** The first letters of each word that it can start on, so that a choice tries only the branches that might fit. */
+  /** The first letters of each word that it can start on, so that a word tries only the steps that might fit. */
   openings: string[];
-  /** Where the match ends, or `NO_MATCH`. */
-  match(words: string[], at: number): number;
+  /** Whether the step after it may start where it does. */
+  optional: boolean;
+  /** Each place where it can end. */
+  ends(words: string[], at: number): readonly number[];
 }
 
-const ANY = '';
+/** The opening of a step that can start on any word. */
+export const ANY = '';
 const OPENING = 3;
-const openingOf = (word: string) => word.slice(0, OPENING);
+export const openingOf = (word: string) => word.slice(0, OPENING);
 
-export const end: Step = {openings: [ANY], match: (_, at) => at};
+const NOWHERE: readonly number[] = [];
 
-const one = (
-  opening: string,
-  fits: (word: string) => boolean,
-  next: Step,
-): Step => ({
-  openings: [opening],
-  match(words, at) {
-    const found = words[at];
-    return found !== undefined && fits(found)
-      ? next.match(words, at + 1)
-      : NO_MATCH;
+const one = (openings: string[], fits: (word: string) => boolean): Step => ({
+  openings,
+  optional: false,
+  ends(words, at) {
+    const word = words[at];
+    return word !== undefined && fits(word) ? [at + 1] : NOWHERE;
   },
 });
 
 /** A word, of which `*` leaves the beginning or the ending open. */
-export function wordLike(pattern: string, next: Step): Step {
-  const letters = pattern.replace('*', '');
+export function wordLike(pattern: string): Step {
   if (pattern.startsWith('*')) {
-    return one(ANY, word => word.endsWith(letters), next);
+    const ending = pattern.slice(1);
+    return one([ANY], word => word.endsWith(ending));
   }
   if (pattern.endsWith('*')) {
-    const opening = letters.length < OPENING ? ANY : openingOf(letters);
-    return one(opening, word => word.startsWith(letters), next);
+    const stem = pattern.slice(0, -1);
+    const opening = stem.length < OPENING ? ANY : openingOf(stem);
+    return one([opening], word => word.startsWith(stem));
   }
-  return one(openingOf(letters), word => word === letters, next);
+  return one([openingOf(pattern)], word => word === pattern);
 }
 
-export const numberAbove = (least: number, next: Step): Step =>
-  one(ANY, word => Number(word) > least, next);
+export const pause = one(['.', ','], word => word === '.' || word === ',');
 
-/** Built when a text first reaches it. Most of the rules never are. */
-class Deferred implements Step {
-  private readonly build: () => Step;
-  private built?: Step;
-
-  constructor(build: () => Step) {
-    this.build = build;
-  }
-
-  get openings(): string[] {
-    return (this.built ??= this.build()).openings;
-  }
-
-  match(words: string[], at: number): number {
-    return (this.built ??= this.build()).match(words, at);
-  }
-}
-
-export const deferred = (build: () => Step): Step => new Deferred(build);
-
-/** Sorts steps by their openings, so that a word is tried only on those that might start with it. */
-export function sortedByOpening<Branch extends Step>(branches: Branch[]) {
-  const onAny = branches.filter(({openings}) => openings[0] === ANY);
-  const byOpening = new Map<string, Branch[]>();
-  for (const branch of branches) {
-    for (const opening of branch.openings) {
-      const alike = byOpening.get(opening) ?? [...onAny];
-      alike.push(branch);
-      byOpening.set(opening, alike);
-    }
-  }
-  return {
-    openings: onAny.length > 0 ? [ANY] : [...byOpening.keys()],
-    fitting: (word = '.') => byOpening.get(openingOf(word)) ?? onAny,
-  };
-}
-
-/** The longest match of several. */
-export function either(branches: Step[]): Step {
-  if (branches.length === 1) {
-    return branches[0]!;
-  }
-  const {openings, fitting} = sortedByOpening(branches);
-
-  return {
-    openings,
-    match(words, at) {
-      const candidates = fitting(words[at]);
-      let best = NO_MATCH;
-      // By index, because an interpreter pays for an iterator even over nothing.
-      for (let index = 0; index < candidates.length; index += 1) {
-        best = Math.max(best, candidates[index]!.match(words, at));
-      }
-      return best;
-    },
-  };
-}
-
-/** Skips as few words as it can: `most` at most, and never a `barrier`. */
-export const gap = (most: number, next: Step, barrier?: string): Step => ({
+/** Skips up to `most` words, and never a `barrier`. */
+export const gap = (most: number, barrier?: string): Step => ({
   openings: [ANY],
-  match(words, from) {
-    for (let at = from; at <= from + most; at += 1) {
-      const matched = next.match(words, at);
-      if (matched !== NO_MATCH || words[at] === barrier) {
-        return matched;
-      }
+  optional: true,
+  ends(words, from) {
+    const ends = [from];
+    const last = Math.min(from + most, words.length);
+    for (let at = from; at < last && words[at] !== barrier; at += 1) {
+      ends.push(at + 1);
     }
-    return NO_MATCH;
+    return ends;
   },
+});
+
+export const optional = (step: Step): Step => ({
+  openings: step.openings,
+  optional: true,
+  ends: (words, at) => [at].concat(step.ends(words, at)),
 });
 
 /** Goes on only where a condition holds, and takes no word itself. */
 export const where = (
   holds: (words: string[], at: number) => boolean,
-  next: Step,
 ): Step => ({
-  openings: next.openings,
-  match: (words, at) => (holds(words, at) ? next.match(words, at) : NO_MATCH),
+  openings: [],
+  optional: true,
+  ends: (words, at) => (holds(words, at) ? [at] : NOWHERE),
 });

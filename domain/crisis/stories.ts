@@ -173,30 +173,40 @@ const STORIES: Record<string, Story> = {
 export interface Mention {
   theme: Theme;
   most: number;
+  at: number;
 }
 
-function weigh(mentions: Mention[], weights: Weights = {}): number {
-  const found: Weights = {};
-  for (const {theme, most} of mentions) {
-    const weight = Math.min(most, weights[theme] ?? 0);
-    found[theme] = Math.max(found[theme] ?? 0, weight);
-  }
-  return Object.values(found).reduce((sum, weight) => sum + weight, 0);
+/** What the mentions close to a word add up to. */
+function weigh(
+  mentions: Mention[],
+  weights: Weights,
+  centre: number,
+  within: number,
+): number {
+  const counted: Weights = {};
+  let sum = 0;
+  mentions.forEach(({theme, most, at}) => {
+    if (at >= centre - within && at <= centre + within) {
+      const before = counted[theme] ?? 0;
+      const weight = Math.max(before, Math.min(most, weights[theme] ?? 0));
+      counted[theme] = weight;
+      sum += weight - before;
+    }
+  });
+  return sum;
 }
 
-/** Whether any story is told, given what is mentioned at each word. */
-export function tellsAStory(mentionsAt: Mention[][]): boolean {
-  const around = (at: number, words: number) =>
-    mentionsAt.slice(Math.max(0, at - words), at + words + 1).flat();
-
-  return Object.values(STORIES).some(({about, beside, unless, within}) =>
-    mentionsAt.some(
-      (mentions, at) =>
-        mentions.length > 0 &&
-        weigh(mentions, about) > TRACE &&
-        weigh(around(at, within), {...about, ...beside}) -
-          weigh(around(at, EXPLAINED_WITHIN), unless) >=
+export const tellsAStory = (mentions: Mention[]): boolean =>
+  Object.values(STORIES).some(({about, beside, unless = {}, within}) => {
+    const weights = {...about, ...beside};
+    const telling = mentions.filter(({theme}) => theme in weights);
+    const explaining = mentions.filter(({theme}) => theme in unless);
+    return telling.some(
+      ({theme, most, at}) =>
+        most > TRACE &&
+        theme in about &&
+        weigh(telling, weights, at, within) -
+          weigh(explaining, unless, at, EXPLAINED_WITHIN) >=
           ENOUGH,
-    ),
-  );
-}
+    );
+  });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {readFileSync} from 'node:fs';
 import {detectCrisis} from '../../domain';
-import {compile} from '../../domain/crisis/notation';
+import {compiler} from '../../domain/crisis/notation';
 import {english} from '../../domain/crisis/en';
 import {spanish} from '../../domain/crisis/es';
 import {portuguese} from '../../domain/crisis/pt';
@@ -117,9 +117,8 @@ test.each([
 ])(
   'ten times the words take ten times the steps (%#)',
   ({signs, harmless, themes, spelling}, phrase) => {
-    const {match} = compile(
-      [...signs, ...harmless, ...Object.values(themes)],
-      sounder(spelling),
+    const rules = compiler(sounder(spelling))(
+      [...signs, ...harmless, ...Object.values(themes)].map(text => ({text})),
     );
     const stepsFor = repeats => {
       let steps = 0;
@@ -134,7 +133,7 @@ test.each([
           return target[key];
         },
       });
-      words.forEach((_, at) => match(counted, at));
+      words.forEach((_, at) => rules.find(counted, at, () => {}));
       return steps;
     };
     expect(stepsFor(200) / stepsFor(20)).toBeLessThan(12);
@@ -142,8 +141,9 @@ test.each([
 );
 
 test('a rule with a stray bracket fails loudly', () => {
-  expect(() => compile(['(a|b'], word => word)).toThrow('unbalanced');
-  expect(() => compile(['a) b'], word => word)).toThrow('unbalanced');
+  const compile = compiler(word => word);
+  expect(() => compile([{text: '(a|b'}])).toThrow('unbalanced');
+  expect(() => compile([{text: 'a) b'}])).toThrow('unbalanced');
 });
 
 // It shows only counts, so that the messages stay unseen by whoever writes the rules.

@@ -75,7 +75,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
     !(for|with|off|to)|know (which|exactly|how and|when and)
     |(all|everything) [is] (planned|set|ready|in place)|(got|have|bought) (what|everything) i need
     |(practice|dry|test) run|rehears*|tested|measured|calculated|what time the|when the time`,
-  deed: '(do|doing) it !(for|with|right|well|all|myself)|go* through with',
+  deed: '(do|doing) it !(for|with|right|well|all|myself)|(go|going|gone) through with',
   resolve: `made (up my mind|my decision|[my] peace)|decided|tonight|today is the day|last time
     |this is it|(can not|no one can) stop me|no going back`,
   calm: 'at peace|calm*|peaceful|lighter',

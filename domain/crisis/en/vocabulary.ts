@@ -80,7 +80,8 @@ export const AS_SUCH = `(${FULL_STOP}|!(with|without|in|on|at|for|by|to|of|off|u
 
 export const PILLS = `(pills|tablets|meds|medication*|painkillers|antidepressants|tylenol
   |paracetamol|ibuprofen|advil
-    |aspirin|xanax|benzos|benadryl|ambien|oxy*|*zepam|sertraline|zoloft|tramadol|morphine|codeine
+    |aspirin|xanax|benzos|benadryl|ambien|oxy*|clonazepam|diazepam|lorazepam
+    |temazepam|sertraline|zoloft|tramadol|morphine|codeine
     |lithium|fentanyl|insulin)`;
 export const POISON = '(poison|bleach|antifreeze|cyanide|pesticide)';
 export const BLADE = '(razor*|blade*|knife|box cutter|scissors)';

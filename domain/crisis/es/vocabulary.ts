@@ -72,7 +72,7 @@ export const AUXILIARY = `([he|estoy|ando|habia] (quiero|quisiera|queria|quise|q
   |intent*|trate de|volvi a|vuelto a|vuelvo a|empece a|empezado a|acabo de|suelo|sigo|estado|estuve
   |termino|termine|gustaria|necesito) [volver a|ir a])`;
 export const TIRED =
-  '(cansad*|canse|cansa|hart*|agotad*|aburrid*|mamad*|podrid*|pesa|duele)';
+  '(cansad*|canse|cansa|harto|harta|hartos|harte|agotad*|aburrid*|mamad*|podrid*|pesa|duele)';
 export const FOREVER = `(para siempre|por siempre|eternamente|de una vez|de una buena vez
   |de este mundo|del mundo
     |de la faz|del planeta|de la (tierra|existencia)|de esta vida)`;
@@ -89,8 +89,9 @@ export const AS_SUCH = `(${FULL_STOP}|!([mas] (con|en|de|del|a|al|para|por|sin|c
 
 export const PILLS = `(pastillas|pildoras|comprimidos|tabletas|capsulas|medicamentos|medicacion
   |medicinas|remedios|somniferos|calmantes|antidepresivos|ansioliticos
-  |*zepam|*zolam|paracetamol*|acetaminofen|ibuprofeno*|sertralina*|quetiapina*|fluoxetina*|zolpidem
-  |rivotril|orfidal*|tramadol|morfina|litio|*triptilina|tafil|lexatin|clona|insulina)`;
+  |clonazepam|diazepam|lorazepam|bromazepam|lormetazepam|alprazolam|midazolam
+  |paracetamol*|acetaminofen|ibuprofeno*|sertralina*|quetiapina*|fluoxetina*|zolpidem
+  |rivotril|orfidal*|tramadol|morfina|litio|amitriptilina|tafil|lexatin|clona|insulina)`;
 export const POISON = `(veneno|raticida|matarratas|cloro|lejia|lavandina|cianuro|pesticida
   |insecticida|herbicida
     |plaguicida)`;

@@ -1,6 +1,6 @@
 // What makes an alarming word innocent.
 export const PLAY =
-  '(rs*|haha*|filme|serie|livro|novela|jogo|musica|personagem|episodio|pesadelo*|sonhei)';
+  '(rs|rsrs*|haha*|filme|serie|livro|novela|jogo|musica|personagem|episodio|pesadelo*|sonhei)';
 export const MOURNING = `(morreu|morreram|falece*|luto|perdi (meu|minha|o|a)|perda|saudade*
   |(morte|velorio|enterro)
     (do|da|de|dele|dela)|viuv*|cancer|terminal|doente|doenca|avo)`;

@@ -71,8 +71,9 @@ export const AS_SUCH = `(${FULL_STOP}|!([mais] (com|em|no|na|nos|nas|num*|ness*|
 
 export const PILLS = `(remedio*|comprimido*|pilulas|capsulas|medicamento*|medicac*|calmante*
   |antidepressivo*|rivotril
-    |*zepam|*zolam|paracetamol|dipirona|sertralina|quetiapina|zolpidem|tramadol|morfina|codeina
-    |litio|*triptilina|insulina)`;
+    |clonazepam|diazepam|lorazepam|bromazepam|alprazolam|midazolam
+    |paracetamol|dipirona|sertralina|quetiapina|zolpidem|tramadol|morfina|codeina
+    |litio|amitriptilina|insulina)`;
 export const POISON =
   '(veneno|chumbinho|agua sanitaria|soda caustica|raticida|agrotoxico|cianeto)';
 export const BLADE = '(lamina*|gilete*|estilete|faca|navalha|tesoura|caco)';

@@ -1,0 +1,98 @@
+import {compiler} from './notation';
+import {remembering} from './remembering';
+import type {LanguageRules, Traces} from './rules';
+import type {RuleTree} from './ruleTree';
+import {respeller, sounder} from './spelling';
+import {
+  ENOUGH,
+  EXPLAINED_WITHIN,
+  TRACE,
+  type Mention,
+  type Theme,
+} from './stories';
+
+const SET_ASIDE = '-';
+
+type Finding =
+  | {is: 'sign'}
+  | {is: 'topic'; unless: string}
+  | {is: 'theme'; theme: Theme; most: number};
+
+/** The words as the rules know them, and which typed word each came from. */
+function hear(typed: string[], respell: (word: string) => string[]) {
+  const words: string[] = [];
+  const origins: number[] = [];
+  typed.forEach((word, origin) =>
+    respell(word).forEach(heard => {
+      words.push(heard);
+      origins.push(origin);
+    }),
+  );
+  return {words, origins};
+}
+
+function isNear(phrases: RuleTree<unknown>, words: string[], centre: number) {
+  const around = words.slice(
+    Math.max(0, centre - EXPLAINED_WITHIN),
+    centre + EXPLAINED_WITHIN,
+  );
+  let found = false;
+  around.forEach((_, at) => phrases.find(around, at, () => (found = true)));
+  return found;
+}
+
+/** Compiles one language's rules, and gives a new reader of them for each text. */
+export function readerOf({spelling, ...rules}: LanguageRules) {
+  const compile = compiler(sounder(spelling));
+  const respellAnew = respeller(spelling);
+  const rule = (text: string, meaning: Finding) => ({text, meaning});
+  const mentioning = (phrases: Traces, most: number) =>
+    Object.entries(phrases).map(([theme, text]) =>
+      rule(text, {is: 'theme', theme: theme as Theme, most}),
+    );
+  const harmless = compile(rules.harmless.map(text => ({text, meaning: true})));
+  const explanation = remembering(text => compile([{text, meaning: true}]));
+  const findings = compile([
+    ...rules.signs.map(text => rule(text, {is: 'sign'})),
+    ...Object.values(rules.topics).map(({about, unless}) =>
+      rule(about, {is: 'topic', unless}),
+    ),
+    ...mentioning(rules.themes, ENOUGH),
+    ...mentioning(rules.traces, TRACE),
+  ]);
+
+  // What someone typed is remembered for one text only.
+  return (respell = remembering(respellAnew)) => ({
+    withoutHarmless(typed: string[]): string[] {
+      const {words, origins} = hear(typed, respell);
+      const left = [...typed];
+      words.forEach((_, at) =>
+        harmless.find(words, at, end =>
+          origins.slice(at, end).forEach(origin => (left[origin] = SET_ASIDE)),
+        ),
+      );
+      return left;
+    },
+    read(typed: string[]) {
+      const {words, origins} = hear(typed, respell);
+      const mentions: Mention[] = [];
+      let alarming = false;
+      origins.forEach((origin, at) =>
+        findings.find(words, at, (_, finding) => {
+          if (finding.is === 'theme') {
+            mentions.push({
+              theme: finding.theme,
+              most: finding.most,
+              at: origin,
+            });
+          } else {
+            alarming ||=
+              finding.is === 'sign' ||
+              !isNear(explanation(finding.unless), words, at);
+          }
+        }),
+      );
+      return {alarming, mentions};
+    },
+  });
+}
