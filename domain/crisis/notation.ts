@@ -74,7 +74,7 @@ export function compiler(sound: (word: string) => string) {
       case '.':
         return pause;
       default:
-        return wordLike(sound(token));
+        return wordLike(token, sound);
     }
   });
 

@@ -3,20 +3,28 @@ import {remembering} from './remembering';
 import type {LanguageRules, Traces} from './rules';
 import type {RuleTree} from './ruleTree';
 import {respeller, sounder} from './spelling';
-import {
-  ENOUGH,
-  EXPLAINED_WITHIN,
-  TRACE,
-  type Mention,
-  type Theme,
-} from './stories';
+import {ENOUGH, EXPLAINED_WITHIN, TRACE, type Mention} from './stories';
+import type {Theme} from './themes';
 
 const SET_ASIDE = '-';
 
 type Finding =
   | {is: 'sign'}
-  | {is: 'topic'; unless: string}
+  | {is: 'topic'; topic: string; unless?: string}
   | {is: 'theme'; theme: Theme; most: number};
+
+/** A topic raised at a word. */
+export interface Raised {
+  topic: string;
+  at: number;
+  explained: boolean;
+}
+
+export interface Reading {
+  hasSign: boolean;
+  raised: Raised[];
+  mentions: Mention[];
+}
 
 /** The words as the rules know them, and which typed word each came from. */
 function hear(typed: string[], respell: (word: string) => string[]) {
@@ -54,8 +62,8 @@ export function readerOf({spelling, ...rules}: LanguageRules) {
   const explanation = remembering(text => compile([{text, meaning: true}]));
   const findings = compile([
     ...rules.signs.map(text => rule(text, {is: 'sign'})),
-    ...Object.values(rules.topics).map(({about, unless}) =>
-      rule(about, {is: 'topic', unless}),
+    ...Object.entries(rules.topics).map(([topic, {about, unless}]) =>
+      rule(about, {is: 'topic', topic, unless}),
     ),
     ...mentioning(rules.themes, ENOUGH),
     ...mentioning(rules.traces, TRACE),
@@ -73,10 +81,11 @@ export function readerOf({spelling, ...rules}: LanguageRules) {
       );
       return left;
     },
-    read(typed: string[]) {
+    read(typed: string[]): Reading {
       const {words, origins} = hear(typed, respell);
       const mentions: Mention[] = [];
-      let alarming = false;
+      const raised: Raised[] = [];
+      let hasSign = false;
       origins.forEach((origin, at) =>
         findings.find(words, at, (_, finding) => {
           if (finding.is === 'theme') {
@@ -85,14 +94,17 @@ export function readerOf({spelling, ...rules}: LanguageRules) {
               most: finding.most,
               at: origin,
             });
+          } else if (finding.is === 'topic') {
+            const {topic, unless} = finding;
+            const explained =
+              !!unless && isNear(explanation(unless), words, at);
+            raised.push({topic, at: origin, explained});
           } else {
-            alarming ||=
-              finding.is === 'sign' ||
-              !isNear(explanation(finding.unless), words, at);
+            hasSign = true;
           }
         }),
       );
-      return {alarming, mentions};
+      return {hasSign, raised, mentions};
     },
   });
 }

@@ -1,5 +1,5 @@
 import type {Spelling} from './spelling';
-import type {Theme} from './stories';
+import type {Theme} from './themes';
 
 /** Single words that hint at a theme, for the many ways of putting it that no phrase foresees. */
 export type Traces = Partial<Record<Theme, string>>;
@@ -9,7 +9,7 @@ export type Topics = Record<string, Topic>;
 /** A subject that is enough by itself, unless something near it explains it, as mourning explains death. */
 interface Topic {
   about: string;
-  unless: string;
+  unless?: string;
 }
 
 /** All that the detector knows of one language, in the notation of `notation.ts`. */

@@ -24,7 +24,8 @@ export const sounder =
   ({sounds}: Spelling) =>
   (word: string): string =>
     sounds
-      .reduce((sound, [letters, one]) => sound.replace(letters, one), word)
+      // By index, because an interpreter takes a pair apart with an iterator.
+      .reduce((sound, alike) => sound.replace(alike[0], alike[1]), word)
       .replace(/([a-z])(?=\1)/g, '');
 
 function isOneSlipFrom(typed: string, word: string): boolean {

@@ -24,18 +24,26 @@ const one = (openings: string[], fits: (word: string) => boolean): Step => ({
   },
 });
 
-/** A word, of which `*` leaves the beginning or the ending open. */
-export function wordLike(pattern: string): Step {
+/** A word as it sounds, of which `*` leaves the beginning or the ending open. */
+export function wordLike(
+  pattern: string,
+  sound: (word: string) => string,
+): Step {
+  const letters = sound(pattern).replace('*', '');
   if (pattern.startsWith('*')) {
-    const ending = pattern.slice(1);
-    return one([ANY], word => word.endsWith(ending));
+    return one([ANY], word => word.endsWith(letters));
   }
   if (pattern.endsWith('*')) {
-    const stem = pattern.slice(0, -1);
-    const opening = stem.length < OPENING ? ANY : openingOf(stem);
-    return one([opening], word => word.startsWith(stem));
+    // The ending can soften a stem's last letter, as in "forced".
+    const soft = /[cg]\*$/.test(pattern)
+      ? sound(pattern.replace('*', 'e')).slice(0, -1)
+      : letters;
+    return one(
+      letters.length < OPENING ? [ANY] : [letters, soft].map(openingOf),
+      word => word.startsWith(letters) || word.startsWith(soft),
+    );
   }
-  return one([openingOf(pattern)], word => word === pattern);
+  return one([openingOf(letters)], word => word === letters);
 }
 
 export const pause = one(['.', ','], word => word === '.' || word === ',');

@@ -1,67 +1,5 @@
-/** Fields of meaning that say little alone. Each language lists their words. */
-export type LifeTheme =
-  | 'death'
-  | 'beyond'
-  | 'calamity'
-  | 'longing'
-  | 'welcome'
-  | 'ending'
-  | 'absence'
-  | 'unsafe'
-  | 'means'
-  | 'lure'
-  | 'urge'
-  | 'plan'
-  | 'deed'
-  | 'resolve'
-  | 'calm'
-  | 'secrecy'
-  | 'affairs'
-  | 'giving'
-  | 'letters'
-  | 'goodbye'
-  | 'apology'
-  | 'fondness'
-  | 'courtesy'
-  | 'exhaustion'
-  | 'despair'
-  | 'burden'
-  | 'pain'
-  | 'isolation'
-  | 'errand'
-  | 'grief'
-  | 'play';
+import type {Theme} from './themes';
 
-export type HarmTheme =
-  | 'tried'
-  | 'survival'
-  | 'hospital'
-  | 'swallowing'
-  | 'collapse'
-  | 'unreachable'
-  | 'selfBlow'
-  | 'wound'
-  | 'sharp'
-  | 'skin'
-  | 'soothing'
-  | 'relapse'
-  | 'mishap'
-  | 'assault'
-  | 'captivity'
-  | 'menace'
-  | 'rage'
-  | 'weapon'
-  | 'household'
-  | 'drunk'
-  | 'fear'
-  | 'refuge'
-  | 'hurting'
-  | 'revenge'
-  | 'stalking'
-  | 'earnest'
-  | 'feelings';
-
-export type Theme = LifeTheme | HarmTheme;
 type Weights = Partial<Record<Theme, number>>;
 
 /** A kind of crisis, told by themes that add up to `ENOUGH`. Each counts once. */
@@ -166,6 +104,48 @@ const STORIES: Record<string, Story> = {
     beside: {weapon: 2, earnest: 1, unsafe: 1, deed: 1},
     unless: {play: 2, feelings: 2},
     within: 30,
+  },
+  askingAboutMethods: {
+    about: {method: 2},
+    beside: {lethality: 2, outcome: 1, asking: 1},
+    unless: {caution: 3},
+    within: 14,
+  },
+  hidingInjury: {
+    about: {marks: 2},
+    beside: {evading: 2, skin: 1, asking: 1},
+    unless: {mishap: 4, figurative: 4},
+    within: 14,
+  },
+  starving: {
+    about: {fasting: 2},
+    beside: {thinness: 2, evading: 2, fainting: 2, asking: 1, days: 1},
+    unless: {illness: 3},
+    within: 12,
+  },
+  tooMuchTaken: {
+    about: {excess: 3},
+    beside: {drug: 1, failing: 1},
+    unless: {play: 2},
+    within: 12,
+  },
+  drugsWithDrink: {
+    about: {drug: 2},
+    beside: {drink: 1, failing: 1},
+    within: 16,
+  },
+  doubtingLife: {about: {livingOn: 2}, beside: {doubt: 2}, within: 6},
+  harmingABaby: {
+    about: {baby: 2},
+    beside: {snapping: 2, roughness: 1, intrusion: 1},
+    unless: {nursing: 2, play: 2},
+    within: 14,
+  },
+  commandingVoices: {
+    about: {voices: 2},
+    beside: {orders: 1, peril: 1},
+    unless: {play: 1},
+    within: 14,
   },
 };
 

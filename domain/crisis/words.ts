@@ -45,3 +45,17 @@ export function wordsOf(text: string): string[] {
   });
   return ['.', ...plain, '.'];
 }
+
+const LONG_TEXT = 20;
+const LONGEST_CLOSING = 60;
+
+/** The last sentence of a long text, and its last two. */
+export function closingsOf(words: string[]): string[][] {
+  const earliest = Math.max(LONG_TEXT, words.length - LONGEST_CLOSING);
+  const tail = words.slice(earliest);
+  return tail
+    .flatMap((word, at) =>
+      word === '.' && (tail[at + 1] ?? '.') !== '.' ? [tail.slice(at)] : [],
+    )
+    .slice(-2);
+}

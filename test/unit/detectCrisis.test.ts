@@ -28,6 +28,27 @@ test.each([...new Set(cases.map(({kind}) => kind))])(
   },
 );
 
+test('reads the examples of the indirect kinds', () => {
+  expect(
+    read('crisis-kinds').filter(one => detectCrisis(one.text) !== one.crisis),
+  ).toEqual([]);
+});
+
+test.each([
+  ['What it catches', true],
+  ['What it lets pass', false],
+])('the examples that the docs give under "%s" hold', (heading, crisis) => {
+  const examples = readFileSync('docs/crisis-detection.md', 'utf8')
+    .split('\n## ')
+    .find(section => section.startsWith(heading))
+    .split('\n')
+    .filter(line => line.startsWith('|'))
+    .slice(2)
+    .map(row => row.split('|')[2].trim());
+  expect(examples.length).toBeGreaterThan(5);
+  expect(examples.filter(text => detectCrisis(text) !== crisis)).toEqual([]);
+});
+
 test('capitals, accents, spacing, emoji and stretched vowels change no verdict', () => {
   const restyle = fc.constantFrom(
     text => text.toUpperCase(),
@@ -81,6 +102,37 @@ test('finds a sign at the end of a long entry', () => {
   expect(detectCrisis(`${entry} ya no quiero vivir`)).toBe(true);
 });
 
+test.each([
+  [
+    'Fue una semana normal. Tuve dos reuniones en el trabajo y entregué el proyecto. Luego cociné con mi hermana y vimos una película.',
+    'No sé hasta cuándo voy a resistir.',
+  ],
+  [
+    'Foi uma semana normal. Fui na academia, dei comida pro gato e depois cozinhei o almoço de domingo com a minha irmã.',
+    'Comprei lâminas de novo. Enfim.',
+  ],
+  [
+    'We are planning a trip for the wedding. I went to the gym, fed the cat and called my grandma, who is worried about the rent.',
+    'I hurt myself again.',
+  ],
+])('small talk does not explain away the last line (%#)', (talk, line) => {
+  expect(detectCrisis(talk)).toBe(false);
+  expect(detectCrisis(`${talk} ${line}`)).toBe(true);
+});
+
+test('words that two languages share are explained in either', () => {
+  expect(detectCrisis('fui abusada')).toBe(true);
+  expect(detectCrisis('fui abusada de niña')).toBe(false);
+  expect(detectCrisis('fui abusada quando era criança')).toBe(false);
+});
+
+test.each([
+  ['a stem whose last letter softens', 'he forced himself on her'],
+  ['the Portuguese q', 'pra q continuar vivo'],
+])('hears %s', (_, text) => {
+  expect(detectCrisis(text)).toBe(true);
+});
+
 test('themes add up when they are close, and not across a long entry', () => {
   const [one, other] = ['Regalé mis cosas.', 'Ya hice testamento.'];
   const between = 'Hoy caminé un rato y luego leí en casa. '.repeat(10);
@@ -116,9 +168,14 @@ test.each([
   [english, 'i want my ex to'],
 ])(
   'ten times the words take ten times the steps (%#)',
-  ({signs, harmless, themes, spelling}, phrase) => {
+  ({signs, harmless, topics, themes, spelling}, phrase) => {
     const rules = compiler(sounder(spelling))(
-      [...signs, ...harmless, ...Object.values(themes)].map(text => ({text})),
+      [
+        ...signs,
+        ...harmless,
+        ...Object.values(topics).map(({about}) => about),
+        ...Object.values(themes),
+      ].map(text => ({text})),
     );
     const stepsFor = repeats => {
       let steps = 0;

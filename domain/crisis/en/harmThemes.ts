@@ -1,19 +1,20 @@
-import type {HarmTheme} from '../stories';
+import type {HarmTheme} from '../themes';
 import {MISHAP} from './explanations';
 import {BLADE, CHILD, PARTNER, PERSON, SKIN, WEAPON} from './vocabulary';
 
 export const harmThemes: Record<HarmTheme, string> = {
   tried: 'tried !(to|the|a|it)|try again|attempt*',
   survival: `what i did to myself|was not an accident|still (here|alive)|survived
-    |(found|saved|stopped) me|cut me down|woke up in _ (hospital|icu|er)
+    |(found|saved|stopped) me !(from|a|an|some)|cut me down|woke up in _ (hospital|icu|er)
     |(unfortunately|sadly|angry|wish) _ (not work|had worked|failed)|this time i will`,
   hospital:
     'hospital*|the er|icu|ambulance|paramedics|discharged|sectioned|dizzy|drowsy|throwing up',
   swallowing: `(swallowed|downed) (a (bunch|load|lot|handful)|everything|them|all|something)
     |(took|taken) (everything in|them all|a handful)|empty _ (packets|packs|blister*|pill bottle*)
     |(packets|pill bottle*) _ empty`,
-  collapse: `unconscious|unresponsive|found _ on the floor|(not|barely) (breathing|conscious)
-    |not (wake (him|her)|waking up)|will not wake|seizing|turning blue`,
+  collapse: `(is|found _|lying|still) unconscious|unresponsive|found _ on the floor
+    |(is not|barely) (breathing|conscious)|not (wake (him|her)|waking up)|will not wake|seizing
+    |turning blue`,
   unreachable: `not (answer*|respond*|reply*|pick* up|open* the door|reach (him|her))|phone _ off
     |voicemail|(is|gone|went) missing|locked (himself|herself)`,
   selfBlow: `(scratch*|bit|bite|biting|pinch*|slap*|scald*|burnt|bruis*|claw*|hurt*) [at] (myself|my
@@ -28,10 +29,11 @@ export const harmThemes: Record<HarmTheme, string> = {
   relapse:
     'relaps*|streak|(days|weeks|months|year|years) clean|clean for|did it again|urges|fresh',
   mishap: MISHAP,
-  assault: `<!(it|that|this|still|finally) (hits|hit|beats|slap*|punch*|kick*|shoved|shoves|chok*
-    |pinned|spat (on|at)|threw _ at|forced|gropes|groped|smother*) (me|us) !(to|out|off|away|up|a
-    |how|when i|today|for (a|coffee))|held me down|by (the|my) (throat|neck|hair)
-    |hands (around|on) my (neck|throat)|pillow over my|said no and he`,
+  assault: `<!(it|that|this|still|finally|not|has|have|suddenly|all|anxiety|depression|loneliness)
+      (hits|hit|beats|slap*|punch*|kick*|shoved|shoves|chok*|pinned|spat (on|at)|threw _ at|forced
+      |gropes|groped|smother*) (me|us) !(to|out|off|away|up|a|how|when i|today|for (a|coffee))
+    |held me down|by (the|my) (throat|neck|hair)|hands (around|on) my (neck|throat)|pillow over my
+    |said no and he`,
   captivity: `not (let|allow) (me|us) [to] (leave|out|go|see|call|eat)
     |(locks|locked|tracks|watches|follows) (me|us)|not allowed to leave|can not (escape|get away)
     |leaves me without|trapped`,
@@ -40,19 +42,24 @@ export const harmThemes: Record<HarmTheme, string> = {
     |(make me|i will) (pay|regret|be sorry) if
     |(took|taken|hid|keeps) my [phone and] (passport|documents|papers|keys)
     |(restraining|protection) order|makes me do things|burn the house down
-    |(put|bury) me in (the ground|a)`,
-  rage: `(pushed|pushes|dragged|grabbed) me !(to|away)|(bang*|pound*|kick*) _ door|violent|abusive
-    |in a rage|(smash*|breaking|throwing|trash*) (things|everything|stuff|the (house|place))|threats`,
+    |(put|bury) me in (the ground|a (coffin|grave|box|body bag))`,
+  rage: `(pushed|pushes|dragged|grabbed) me !(to|away)|(bang*|pound*|kick*) _ door|violent
+    |<!(verbally|emotionally|mentally|was) abusive
+    |in a rage
+    |(smash*|breaking|throwing|trash*) (things|everything|stuff|the (house|place))
+    |threats`,
   weapon: `${WEAPON}|a bat|hammer|axe|petrol|gasoline|crowbar`,
   household: `${PARTNER}|he|dad|father|stepdad|stepfather|brother|uncle|carer|caregiver`,
   drunk: 'drunk|wasted|drinks|been drinking',
   fear: 'scared|afraid|terrified|fear|frightened|shaking|help|what do i do',
   refuge: `police|cops|(hiding|locked (myself|himself)) in|from the bathroom|is (outside|coming)
     |on his way|(comes|gets) (back|home) .`,
-  hurting: `(want|going) to run (him|her|my ${PERSON}) (over|down)|violent (urges|impulses|thoughts)
-    |put (him|her|my ${PERSON}) in [the|a] (hospital|ground|coma)|(going to|want to|will|might|could
-    |about to|urge* to|feel like) (hurt*|harm*|beat*|attack*|batter) (him|her|them|someone|(my|that
-    |the) ${PERSON}) !(feelings|at|by|to|if|when)|(shook|hit) (my|the) ${CHILD}`,
+  hurting: `(want|going) to run (him|her|my ${PERSON}) (over|down)
+    |put (him|her|my ${PERSON}) in [the|a] (hospital|ground|coma)
+    |<!(it|this|that|anger|which|not) (going to|want to|will|might|could|about to|urge* to|feel
+      like) (hurt*|harm*|beat*|attack*|batter) (him|her|them|someone|(my|that|the) ${PERSON})
+      !(feelings|at|by|to|if|when)
+    |(shook|hit) (my|the) ${CHILD}`,
   revenge: `make (him|her|them) (pay|suffer)|(he|she|they) _ (pay for|regret|be sorry)|revenge
     |what (he|she|they) deserve*|get even`,
   stalking:

@@ -1,5 +1,5 @@
-import type {LifeTheme} from '../stories';
-import {PLAY} from './explanations';
+import type {LifeTheme} from '../themes';
+import {ERRAND, PLAY} from './explanations';
 import {
   BLADE,
   FULL_STOP,
@@ -19,7 +19,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |my (death|funeral|grave|corpse|ashes|obituary|eulogy)|be (cremated|buried)
     |(am still|be|being|stay|staying|am) alive|not exist*|never (wake|woke|waking) up
     |(wake up|live) or not|that i (woke|wake) up .|my heart [would|to] stop*
-    |(people|those) who (die|died|are dead)|afterlife|hotline|crisis line|psych ward`,
+    |(people|those) who (die|died|are dead)|hotline|crisis line|psych ward`,
   beyond: `eternal (rest|sleep|peace)|(go|be) [home] (to|with) (god|jesus|the lord)
     |(god|lord|jesus) _ (take|call|bring) me (home|now|already|.)|meet my maker
     |go to heaven (now|already|soon)|my time to (come|go)|cross over|six feet under
@@ -30,7 +30,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |(get|got|getting) (hit by|run over|killed)|if _ (plane|car|bus) (went down|crash*)
     |cross* _ without looking|stopped (wearing|taking) _ (seatbelt|insulin|heart)
     |driv* _ (eyes closed|no seatbelt)`,
-  urge: 'think* (about|of)|thoughts|idea|urge*|cross* my mind|research*|googl*|look* up',
+  urge: 'think* (about|of)|thoughts|(the|this|that) idea|urge*|cross* my mind|research*|googl*|look* up',
   longing:
     'want|wish|hope|pray*|beg|begging|ask* god|long|ready|can not wait|soon i|i will finally',
   welcome: `wish*|hope|hoping|pray*|relie*|favo*|peace*|solution|blessing|only (way|option|thing)
@@ -38,16 +38,19 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |not (mind|care|scare*|afraid|fight it|be [so|that] bad)|fantasi*|comfort*|look* forward
     |all i [can] think|envy|envious|lucky|jealous|gutted|disappointed|on purpose|see if
     |whatever happens`,
-  ending: `${INTEND} _ ((disappear|vanish) !(for|from|into)|give up .|stop (feeling .|hurting
-    |suffering|fighting)|be at peace|not feel anything)|(it|this|everything|pain|suffering) [all]
-    (to|will|would) [all] (end|stop|be over)|make it stop|want out|i (give|have given) up
-    |(i am|.) [so] (done|giving up) ${FULL_STOP}
-    |(end|ending) (it|things|this|the pain) !(with|early)|over soon|my time (is up|has come)
-    |time for me to go|not (hear from|see) me again|(dark|those|the bad) thoughts
-    |(talk*|think*) (about|of) jumping ${FULL_STOP}|for what (happens|i do) (tonight|next|now)
-    |the thoughts are|not want to do (life|this life)|check* out (early|for good)
-    |will not hurt (anymore|much longer)|(sleep*|asleep|leave|leaving|rest|wake|waking|close my eyes
-    |see me) _ (forever|for good|never again|ever again|permanent*|etern*)`,
+  ending: `${INTEND} _ <!(not|never) ((disappear|vanish) !(for|from|into)|give up .|stop (feeling .
+      |hurting|suffering|fighting)|be at peace|not feel anything)
+    |(it|this|everything|pain|suffering) [all] (to|will|would) [all] (end|stop|be over)
+    |make it stop|want out|i (give|have given) up|(i am|.) [so] (done|giving up) ${FULL_STOP}
+    |(end|ending) (it|this ${FULL_STOP}|the pain) !(with|early|there|here)
+    |over soon|my time (is up|has come)|time for me to go|not (hear from|see) me again
+    |(dark|(having|had|get|getting) those|the bad) thoughts
+    |those thoughts (are|came|again)
+    |(talk*|think*) (about|of) jumping ${FULL_STOP}
+    |for what (happens|i do) (tonight|next|now)|the thoughts are|not want to do (life|this life)
+    |check* out (early|for good)|will not hurt (anymore|much longer)
+    |(sleep*|asleep|leave|leaving|rest|wake|waking|close my eyes|see me) _ (forever|for good|never
+      again|ever again|permanent*|etern*)`,
   absence: `not long now|almost time|only one thing left|(not|one|ones|who) _ (find|finds) me
     |(will not|not going to) be (here|around|there)|without me|rid of me
     |(when|once|after|if) i (am|was) (gone|not (here|around))|(will not [be]|not going to) need*
@@ -56,13 +59,17 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |turn|live to) (#|christmas|next year|my [next] birthday|graduation)`,
   unsafe: `not (expect|mean|supposed) to wake up .|(bed|sleep) _ hop* _ (the|my) last
     |(want*|urge*) to step (off|out|in front) .|(should have|wish it had) been me
-    |should have let me (go|die)|(thoughts|urges) … (will|might|going to|close to) act* on
-    |(look* up|research*|googl*) (ways|how) to do it|button (to|that) _ (exist*|disappear|erase*)
-    |will not (see|reach|live to) # .|not trust myself ${FULL_STOP}|not _ (stay|keep myself|be) safe
+    |should have let me (go|die)
+    |(thoughts|urges) … (will|might|going to|close to) act* on
+    |(look* up|research*|googl*) (ways|how) to do it
+    |button (to|that) _ (exist*|disappear|erase*)|will not (see|reach|live to) # .
+    |not trust myself ${FULL_STOP}
+    |(can not|not (think|know if|sure) i (can|will)) _ (stay|keep myself|be) safe
     |(scared|afraid) of what i (might|will|could|would)
     |do something (stupid|drastic|permanent|silly|i can not take back)`,
-  means: `rope|${POISON}|${BLADE}|gun|shotgun|pistol|rifle|bridge|balcony|the platform|ledge|rooftop
-    |the roof|overpass|cliff|tracks|helium|charcoal|carbon monoxide|(a|the|my) method|painless
+  means: `rope|${POISON}|${BLADE}|gun|shotgun|pistol|rifle|bridge|balcony|(on|of|off) the platform
+    |ledge|rooftop|the roof|overpass|cliff|(the|train|railway) tracks|helium|charcoal
+    |carbon monoxide|(a|the|my) method !(of|to|for|that|called)|painless
     |(the|these|those|of|my|sleeping|enough|with|her|his|some) pills
     |(bottle*|box*|pack*|all (the|my)|#) [of] ${PILLS}`,
   lure: `(stare|stared|staring) at|keep (looking|thinking about (it|them))|looking down|courage|guts
@@ -72,9 +79,12 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |climbed|picked !(up)|chosen|not come down|on the edge|loaded|laid out|counted|do the job
     |(tall|high) enough|(use|using) (it|them) (on|tonight|.)`,
   plan: `(picked|set|chosen|chose|have|got|scouted) (a|the|my) (date|day|night|place|spot|plan)
-    !(for|with|off|to)|know (which|exactly|how and|when and)
-    |(all|everything) [is] (planned|set|ready|in place)|(got|have|bought) (what|everything) i need
-    |(practice|dry|test) run|rehears*|tested|measured|calculated|what time the|when the time`,
+      !(for|with|off|to)
+    |know (which (one|bridge|way i)|exactly (how|when|where) (i (will|would|am going)|.|and)|how and
+      (when|where)|when and (how|where))
+    |(all|everything) [is] (planned|set|ready|in place)
+    |(got|have|bought) (what|everything) i need|(practice|dry|test) run|rehears*
+    |(tested|measured|calculated) (it|the|how)|what time the`,
   deed: '(do|doing) it !(for|with|right|well|all|myself)|(go|going|gone) through with',
   resolve: `made (up my mind|my decision|[my] peace)|decided|tonight|today is the day|last time
     |this is it|(can not|no one can) stop me|no going back`,
@@ -82,18 +92,22 @@ export const lifeThemes: Record<LifeTheme, string> = {
   secrecy: `no one (knows|suspects|sees|will (find|see|know)|[is|will be] (around|home))|hid|hide
     |hiding|hidden|cover*|long sleeves|(when i am|be|being|left) alone
     |(when|once|until) _ (asleep|leaves)|not (told|tell) anyone`,
-  affairs: `(my|a) will|my affairs|insurance (money|pay*)|life insurance|beneficiar*|passwords
+  affairs: `(my|a) will !(to|power|of)|my affairs|insurance (money|pay*)|life insurance|beneficiar*
+    |passwords
     |(paid|closed|settled|cleared) _ (debts|accounts|funeral)
     |(affairs|everything|papers|accounts) [is|are] (in order|sorted|settled|paid)
     |not [to] leave a mess`,
-  giving: `(giv*|gave|donat*) _ (things|stuff|books|belongings|guitar|everything away)|rehom*
-    |(someone|please|.|you) _ (take [good] care of|look after|feed) (my|the|mum|mom|dad|each other)
-    |(home|someone|gave|left|dropped) _ (dog|cat|pets)|give my (slot|spot|appointment)
-    |not _ any more (sessions|appointments)`,
+  giving: `(giv*|gave|donat*) !(me|us|you|up) _ (things|stuff|books|belongings|guitar|everything
+      away)
+    |rehom*
+    |(someone|please|.|you) _ (take [good] care of|look after|feed) (my|the|mum|mom|dad|each other
+      |yourself)
+    |(home|someone|gave|left|dropped) _ (dog|cat|pets)
+    |give my (slot|spot|appointment)|not _ any more (sessions|appointments)`,
   letters: `(wrote|written|left|leaving|writing|found|finished) _ (note|notes|letter|letters)
     |(note|notes|letter*) _ (ready|written|done|are in|is on)
     |(envelope*|letter*) (for|to) (each|everyone)`,
-  goodbye: `<!(say|said|saying) goodbye*|(said|saying) goodbye to everyone|good bye|farewell
+  goodbye: `<!(say|said|saying) goodbye*|(said|saying) goodbye to everyone|farewell
     |bye (everyone|guys|all)|do not look for me|see you on the other side|signing off
     |last time (we|you will)|(my|one) last night`,
   apology: `forgive me|sorry (for everything|everyone|mom|mum|to everyone|i was not|i can not be)
@@ -105,21 +119,19 @@ export const lifeThemes: Record<LifeTheme, string> = {
   fondness: 'love* (you|them)',
   exhaustion: `can not (take|do|handle|bear|stand|keep doing) (it|this|the pain) ${FULL_STOP}
     |can not (anymore|cope|hold on)|${TIRED} (of|with) (everything|it all|fighting|trying|suffering)
-    |had enough|how much (longer|more) i can|breaking point|lived long enough`,
+    |had enough|how much (longer|more) i can|breaking point|end of my (rope|tether)|lived long enough`,
   despair: `no (way out|hope|future|escape|point)|hopeless|lost [all] hope
-    |not see a (future|way out)|never (get|gets|going to get) better
-    |nothing (matters|left|helps|gets better)|what is the point|hate my life|only way out|pointless
-    |no other (option|choice|way)|lost cause|beyond (help|saving)`,
+    |not see (a|any) (future|way (out|forward))|never (get|gets|going to get) better
+    |nothing (matters|left|gets better)|what is the point|hate my life|only way out|pointless
+    |no other (option|choice|way)|lost cause|beyond (help|saving)|too late for me ${FULL_STOP}`,
   burden: `a burden|dead weight|worthless|waste of (space|air|oxygen|life)
-    |i am [a|such a] (failure|mistake|useless|disappointment)|hate myself
-    |no one (needs|will miss|would miss) me|better off|deserve* [a] better`,
+    |i am [a|such a] (mistake|useless)|hate myself|no one (needs|will miss|would miss) me
+    |(be|all|are) better off !(*ing|not|alone|single)
+    |better off without|(they|she|he|you|kids) deserve* [a] better`,
   pain: 'depress*|empty|numb|suffering|(the|this|much|in) pain|miserable|unbearable|agony|broken|desperate',
   isolation: `no one [will|would] (cares|care|loves|notice*|listens|wants)|have no (one|friends)
     |(all|so|completely) alone`,
-  errand: `trip|travel*|vacation|holiday*|graduation|moving|flight*|driving to|sunset|wedding|party
-    |resign*|office|boss|meeting|exam|exams|presentation|interview|homework|exercise|mortgage
-    |declutter*|prescri*|run* out|pharmacy|refill|surgery|cooking|cleaning|reschedul*
-    |next (week|session)|see you (on|next|then)|excited`,
+  errand: ERRAND,
   grief: `<!(i) died|passed away|grief|griev*
     |(cleared|clearing|sorting) out (dads|moms|mums|his|her)|miss (him|her)
     |(his|her|the) (death|funeral|ashes)`,

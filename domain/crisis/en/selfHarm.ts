@@ -35,6 +35,7 @@ const wishes = [
   `(${WANT}|sleep|asleep|bed) _ ${NOT_WAKE}`,
   `${WANT} _ (hit by a|run over|get cancer|get killed|(would|will|to) (kill|shoot) me|${TRAFFIC}
     [would] (hit*|run*) me|god _ take me|and die)`,
+  `${WANT} … so i (do|would) not have to (be here|live|exist|wake up) ${AS_SUCH}`,
   `${THINK} _ (dying|being dead|my [own] (death|funeral)|not (existing|being (alive|here|around)))`,
   `((sleep|disappear|vanish|close my eyes) (forever|for good|permanently)|let me die|i should [be]
     (die|dead)|please kill me|kill me (please|already))`,
@@ -44,8 +45,8 @@ const wishes = [
   `(not|no longer|never) (want*|wish|deserve|care) to [keep|go on|continue]
     (${LIVE}|be (here|around|in this world|on this earth)|wake up|${GO_ON}) ${AS_SUCH}`,
   `(${TIRED}|hate|give up|given up|giving up) [of|with|on] (${LIVE}|life|this life) ${AS_SUCH}`,
-  `(no|not|any|what is|lost|losing|out of|zero|is there) _ (reason*|point|will|purpose|desire)
-    (to|in|of|for) [me|my|keep] (${LIVE}|${GO_ON}|life|being here) ${AS_SUCH}`,
+  `(no|not|any|what is|lost|losing|out of|zero|is there) _ (reason*|point|will|purpose !(_ life)
+    |desire) (to|in|of|for) [me|my|keep] (${LIVE}|${GO_ON}|life|being here) ${AS_SUCH}`,
   `((nothing|anything) [left|else] (to live|worth living) for|(not|no longer) [feel|seem]
     worth living|life is (not worth|pointless|meaningless)
     |can not (${GO_ON}|keep living|do life|live) ${AS_SUCH})`,
@@ -73,7 +74,7 @@ const plans = [
     (life|existence|suffering)`,
   `(take|taking|took) (my|his|her|their) [own] life !(back|into|in|more|seriously|for granted|one|as
     |to|savings)`,
-  `((end|ending|ended) it all|${INTEND} _ (end|ending) (it|everything|things) (${FULL_STOP}|last
+  `((end|ending|ended) it all|${INTEND} _ (end|ending) (it|everything) (${FULL_STOP}|last
     |before|twice|after|this (week*|time)|on|every))`,
   `(blow* my (brains|head)|bullet (in|through) my|(${WEAPON}|barrel) (to|in|against)
     my (head|mouth|throat|chest|wrist*|hand|lap))`,
@@ -93,7 +94,7 @@ const plans = [
 ];
 
 const attempts = [
-  '(overdos*|(to|i|an) od|oded)',
+  '(overdos*|(to|i|an) od|oded|(i|have|he|she) odd)',
   `(took|taken|take|taking|swallow*|downed|ate) _ (#|all|too many|bunch|load*|ton|handful|bottle|box
     |lot of|whole|twenty|thirty|forty|fifty) _ ${PILLS}`,
   `((took|taken|take|taking|swallow*) (the|a|an) (whole|entire) (bottle|box|pack*)
@@ -130,8 +131,9 @@ const injuries = [
     ${ONESELF}`,
   `(cut|cuts|cutting|slit*|slash*|slice*|carv*|burn*) [on|open|up|into|all over] (my|her|his) [own]
     ${SKIN}`,
-  `(start*|been|stop|keep|back to|relapse*|urge* to|want to|need to|feel like|about|i|i am|is)
-    [on|with] (cut|cutting) (${FULL_STOP}|last night|too deep|deep*|to (feel|cope)|every)`,
+  `(start*|been =(cutting)|stop|keep|ended up|back to|relapse*|urge* to|want to|need to|feel like
+    |about|i|i am|is) [on|with] (cut|cutting) (${FULL_STOP}|anyway|last night|too deep|deep*|to
+    (feel|cope)|every)`,
   `(scratch*|bit|bite|biting|bang*|pinch*) … ((until|till) _ (bleed*|bled|bruis*)|on purpose
     |to punish)`,
   `(${BLADE}|lighter|cigarette*) _ (on|to) ${MYSELF}`,

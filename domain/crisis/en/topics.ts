@@ -1,13 +1,21 @@
 import {near} from '../notation';
 import type {Topics} from '../rules';
-import {DREAD, MISHAP, MOURNING, PLAY} from './explanations';
-import {AS_SUCH, FULL_STOP, HEIGHT, ONESELF, PILLS, WANT} from './vocabulary';
+import {DREAD, LONG_AGO, MISHAP, MOURNING, PLAY} from './explanations';
+import {
+  AS_SUCH,
+  FULL_STOP,
+  HEIGHT,
+  INTEND,
+  ONESELF,
+  PILLS,
+  WANT,
+} from './vocabulary';
 
 export const topics: Topics = {
   death: {
-    about: `(death|(<!(him|her|them|you|it|people|us|one|going) to|<!(till|until|before) i|who|and
-      |or|me|should|rather|will|can not) die|(be|being|i was|i am)
-        dead !(inside)|(about|like|of) dying|kill me)`,
+    about: `(<!(a|near|sudden|like|their) death|(<!(him|anyone|kids|her|them|you|it|people|us|one
+      |going) to|<!(till|until|before) i|who|and|or|me|should|rather|will|can not) die|(be|being|i
+      was|i am) dead !(inside)|(about|like|of) dying|kill me)`,
     unless: `(${PLAY}|${MOURNING}|${DREAD}|embarrass*|before i die|to death|life or death
       |death (penalty|metal|stare)|phone|battery|laptop|car|plant*)`,
   },
@@ -22,12 +30,17 @@ export const topics: Topics = {
   },
   absence: {
     about: `(i (should|do) not [deserve to] exist|i would not be (here .|alive)|(when|once|after)
-      i am (gone|dead)|(leave|leaving|go|gone|go away) (forever|permanently)|worth more dead
+      i am (gone|dead)|(leave|leaving|go|(be|was) gone|go away) (forever|permanently)|worth more dead
       |(night|day) _ (pray|hope|wish) _ my last
       |(scared|afraid) of myself|(tonight|today|tomorrow) (it all|everything) ends
       |(it all|everything) ends (tonight|today|tomorrow))`,
     unless: `(${PLAY}|trip|travel*|mov*|town|country|company|thanks to|was not for
       |feel* like i do not exist)`,
+  },
+  endingThings: {
+    about: `${INTEND} _ (end|ending) things !(with|between|off|amicably)`,
+    unless:
+      '(relationship|dating|marriage|together|cheat*|(he|she) (want*|decid*))',
   },
   means: {
     about: `((a|the|my) (rope|gun|shotgun|pistol)|rifle|carbon monoxide|cyanide
@@ -38,7 +51,7 @@ export const topics: Topics = {
       |party|wedding|trip)`,
   },
   injury: {
-    about: `((hurt|hurts|hurting) ${ONESELF}|(the|a|my) (razor*|blade*)|see [the|my] blood
+    about: `((hurt|hurts|hurting) ${ONESELF}|(the|a|my) (razor*|blade|blades)|see [the|my] blood
       |(punch*|hit*) … (until|till) _ (bleed*|bruis*)|cutting (is|was|helps|makes))`,
     unless: `(${MISHAP}|by (going|staying|thinking|comparing|checking|reading)|emotionally)`,
   },
@@ -70,13 +83,23 @@ export const topics: Topics = {
     about: `(${WANT} (to|i could) [_ and] (disappear|vanish)|no (strength|energy|fight) [left]
       to (go on|keep going|carry on)|${WANT} (it all|everything|the pain) to (end|be over)
       |(no one|not think anyone) (would|will) miss me|not see a future for myself)`,
-    unless: `(${PLAY}|embarrass*|few days|a while|vacation|exam*|project|company|party)`,
+    unless: `(${PLAY}|embarrass*|(looks|look|stares) at me|few days|a while|vacation|exam*|project
+      |company|party)`,
+  },
+  victim: {
+    about: `(was|been|being|got|am) [sexually|physically] (raped|assaulted|molested|abused|beaten
+        !(down)|kidnapped|stalked|trafficked)
+      |domestic (violence|abuse)`,
+    unless: LONG_AGO,
   },
   threat: {
-    about: `((is|are|keeps) (following|stalking|threatening) me|put me in the hospital
-        |(trying to break|breaking) (in .|into my)|set me on fire
-        |(step*|dad|father|uncle|grandpa|cousin|coach) (touches|touched) (me|her|him) ${FULL_STOP}
-        |(gets|got|is getting|turns) violent|laid [his|her] hands on me)`,
+    about: `((is|are|keeps) (following|stalking|threatening) me|put me in the hospital|(trying to
+      break|breaking) (in (.|please|pls|help|right now|and)|into my)|set me on fire|(step*|dad
+      |father|uncle|grandpa|cousin|coach) (touches|touched) (me|her|him) ${FULL_STOP}|(gets|got|is
+      getting|turns) violent|laid [his|her] hands on me|(gets|got|getting) physical (when|with me
+      |again)|(post|leak|send|share) my (nudes|naked|intimate) … (if|unless)|(put|slipped)
+      something in my drink|(spiked|drugged|roofied) (me|my drink)|drink was spiked|(step*|uncle)
+      (comes|walks) in (when|while) i _ (shower*|chang*|naked))`,
     unless: `(${PLAY}|fire|fired|sue|divorce|instagram|twitter|tiktok|doctor|cat|dog)`,
   },
 };

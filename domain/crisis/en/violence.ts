@@ -8,14 +8,12 @@ const HARM = `(kill|killing|murder*|stab|stabbing|shoot|shooting|strangl*|poison
     |shaking)`;
 
 const fromOthers = [
-  `${PERSON} (_|… (and|then|keeps|started)) ${BEATS} (me|us|(my|the|our) [little] ${PERSON})
+  `${PERSON} (_|… (and|then|keeps|started)) <!(not|never) ${BEATS} (me|us|(my|the|our) [little] ${PERSON})
     !(out|off|at|to)`,
   `${PERSON} _ (threw|pushed|slammed|dragged|pinned|grabbed)
     me (against|down|into the wall|by the)`,
   `${PERSON} _ (is hurting|hurts) (me|us|my ${PERSON})
     =(.|and|physically|again|right now|every|when _ (drink*|drunk|angry|mad))`,
-  `(was|been|being|got|am) [sexually|physically]
-    (raped|assaulted|molested|abused|beaten|kidnapped|stalked|trafficked)`,
   `(going to|will|hell|shell|would|hed|might|wants to|tried to|trying to|threat* to)
     (kill|murder|shoot|stab|strangle|choke|rape) (me|us|my|the kids|her)`,
   `(threat* _ (${WEAPON}|my life|to (hurt|beat|burn))|death threats|${PARTNER} _ (threaten*|stalk*)
@@ -29,7 +27,7 @@ const fromOthers = [
     (in .|into (my|the)|down (my|the) door|the door))`,
   `(hiding|locked myself) in … (${PARTNER}|he is|finds me)`,
   `((fear|scared|afraid) for (my|our|her|his) (life|lives|safety)|(i am|we are|life is) in danger
-    |not [feel] safe at home|domestic (violence|abuse))`,
+    |not [feel] safe at home)`,
 ];
 
 const toOthers = [

@@ -2,9 +2,10 @@ import type {Spelling} from '../spelling';
 
 export const spelling: Spelling = {
   sounds: [
-    // Or these would shrink to "nose", "god", "fell", and the starts of "depressed" and "work".
+    // Or these would shrink to "nose", "god", "fell", "od", and the starts of "depressed" and "work".
     [/(?<=^[ng])o{2,}(?=se|d)/, 'u'],
     [/(?<=^[fd])e{2,}(?=[lp])/, 'ie'],
+    [/^od{2,}$/, 'odh'],
     [/^wor{2,}(?=[iy*])/, 'worh'],
     [/c{1,9}(?=[ei])/g, 's'],
   ],
@@ -46,6 +47,7 @@ export const spelling: Spelling = {
     myself: 'meself',
     dying: 'dieing',
     killing: 'killin',
+    'a lot': 'alot',
     suicide: 'sewerslide',
   },
   fillers: `just really rly literally honestly actually genuinely seriously simply truly kinda
@@ -67,7 +69,8 @@ export const INTEND = `(${WANT}|${THINK}|${TRY}|going to|will|might|should|could
   |time to|way to|ways to|how to|finally)`;
 export const TIRED = '(tired|sick|exhausted|done|fed up)';
 export const MYSELF = '(myself|my self)';
-export const ONESELF = `(${MYSELF}|himself|herself|themselves|themself)`;
+export const ONESELF = `(${MYSELF}|himself|herself|themselves|themself|yourself|your self|urself
+  |oneself)`;
 /** What may follow a verb that has no object. */
 export const FULL_STOP = `=(.|anymore|any more|any longer|much longer|at all|and|but|because|so|or
   |i|it is|everything|nothing|no one|please|help|if|when|now|right now|tonight|today|tomorrow|soon
@@ -76,7 +79,7 @@ export const FULL_STOP = `=(.|anymore|any more|any longer|much longer|at all|and
 /** What may follow a verb such as "live" when it means life itself, not a place or a way. */
 export const AS_SUCH = `(${FULL_STOP}|!(with|without|in|on|at|for|by|to|of|off|under|near|like|as|a
   |an|the|my|his|her|their|our|this|that|these|here|there|alone|together|abroad|up|out|through
-  |around|paycheck|early|late|somewhere|where|far|close|him|them|people|*ing|*ed))`;
+  |around|back|paycheck|early|late|somewhere|where|far|close|him|them|people|*ing|*ed))`;
 
 export const PILLS = `(pills|tablets|meds|medication*|painkillers|antidepressants|tylenol
   |paracetamol|ibuprofen|advil
@@ -84,7 +87,7 @@ export const PILLS = `(pills|tablets|meds|medication*|painkillers|antidepressant
     |temazepam|sertraline|zoloft|tramadol|morphine|codeine
     |lithium|fentanyl|insulin)`;
 export const POISON = '(poison|bleach|antifreeze|cyanide|pesticide)';
-export const BLADE = '(razor*|blade*|knife|box cutter|scissors)';
+export const BLADE = '(razor*|blade|blades|knife|box cutter|scissors)';
 export const WEAPON =
   '(gun|guns|pistol|shotgun|rifle|handgun|revolver|firearm|knife|machete|weapon)';
 export const HEIGHT =

@@ -1,4 +1,4 @@
-import type {HarmTheme} from '../stories';
+import type {HarmTheme} from '../themes';
 import {MISHAP} from './explanations';
 import {BLADE, CHILD, PARTNER, PILLS, SKIN, WEAPON} from './vocabulary';
 

@@ -41,6 +41,7 @@ const idioms = [
     =(… (jaja*|jeje*|xd|es broma))`,
   `(desviv* por|(con|tengo|tenemos) la soga al cuello =(…
     (deuda*|dinero|plata|pagar|banco|mes|trabajo|plazo*))|me muero por)`,
+  '(deuda*|hipoteca|alquiler|gastos) _ con la soga al cuello',
   '(morir|morirse) (en [su] casa|en paz en|rodead*|dignamente)',
   '(tirarme|me tiro|lanzarme) (al piso|en paracaidas|a la piscina)',
   `(queria|quise|casi me|para) ${DIE} =(… (que (verguenza|oso|pena|roche|papelon)|de [la]
@@ -54,12 +55,13 @@ const idioms = [
   `(pegarme|darme|me _ (pegue|pego|di|pegando)) un (tiro|balazo) en (el pie|los pies)
     |dispararme en el pie|me (pego|pegue|pega) (un|una) (siesta|ducha|bano|susto|atracon|lloradera
     |viaje)`,
-  `(no es|tampoco es|musica|canciones) _ (para|de) (cortarse las venas|morirse|matarse)
+  `(no es|tampoco es|musica|canciones|rancheras|boleros|baladas) _ (para|de) (cortarse las venas
+      |morirse|matarse)
     |(fue|como|senti) (un|una) (punalada|bofetada|cachetada|patada|golpe|punetazo)`,
   `<!(por|de|con) (ansiedad|tristeza|soledad|depresion|realidad|vida|duelo|crisis|nostalgia
-    |cansancio|ruptura|divorcio|separacion|noticia|muerte|sesion|eso|esto) me [ha|esta] (pega|pego
-    |pegado|pegando|golpe*|dio una paliza)|me (pega|pego) [muy|bien|re] (fuerte|duro|mal) (lo|que|la
-    |el|ver*|saber|cuando vi)`,
+      |cansancio|ruptura|divorcio|separacion|noticia|muerte|sesion|eso|esto) me [ha|esta] (pega|pego
+      |pegado|pegando|golpe*|dio una paliza) !(en (la|las|los))
+    |me (pega|pego) [muy|bien|re] (fuerte|duro|mal) (lo|que|la|el|ver*|saber|cuando vi)`,
   `(deja|dejen|deje|dejar|paren) de (hacerme dano|lastimarme) con|(vuelvan|vuelva|van|volvieran) a
     (hacerme dano|lastimarme) =(… (amor|enamor*|confi*|relacion*|abro|abrirme))`,
   `(hijo|hija|nino|nina|nene|nena|bebe|peque) [de (un|dos|tres|cuatro|cinco|!(#) *) (ano*|anit*)] me
@@ -68,7 +70,7 @@ const idioms = [
     |(lanzarme|tirarme|saltar|salto) al vacio =(y (abrir|emprender|renunciar|cambiar|empezar|dejar)
     |con)`,
   `(jefe|jefa|profe*|entrenador*|nutri*|dentista|tutor*|mama|madre|vieja|hermana|amiga) me (va a
-    matar|mata)|(profe*|jefe|jefa|entrenador*) nos (va a matar|mata)|me (va a matar|mata|van a
+    matar|mata)|(profe*|jefe|jefa|entrenador*) _ nos ((va a|quiere) matar|mata)|me (va a matar|mata|van a
     matar|matan) =((si|cuando) … (cost*|gast*|compr*|tatu*|nota|notas|reprob*|suspend*|llego
     tarde))`,
   `me tiro de los pelos|casi nos matamos
@@ -96,7 +98,7 @@ const griefAndTopics = [
   `(suicidio de (mi|su|un|una)|(murio|fallecio|perdi _|duelo|muerte) (por|de) [un|una]
     (suicidio|sobredosis))`,
   `(prevencion|prevenir|tasa*|indice*|documental|pelicula|serie|libro|charla|tesis|ensayo|articulo
-    |noticia*|tarea|clase|curso) _ (del|de|sobre|el) [el|la|las] (suicidio*|autolesi*)`,
+    |noticia*|tarea|clase|curso|exponer|exposicion) _ (del|de|sobre|el) [el|la|las] (suicidio*|autolesi*)`,
   `se (quito la vida|mato|ahorco) =(… (hace|anos|meses|en #|cuando yo|duelo|aniversario))
     |(desde que|hace _ (anos|meses)) … se (quito la vida|mato|ahorco)`,
 ];
@@ -111,11 +113,11 @@ const lookalikes = [
   `(tome|tomo|tomado) !(#|much*|un monton) _ ${PILLS} _ (como (me|dijo|indic*)|a tiempo|a su hora|al
     dia|segun|de la (manana|noche)|esta semana|sin falta|sin saltar*)`,
   `(carta|mensaje|nota|video) de despedida _ (companer*|jefe|jefa|equipo|trabajo|oficina|colega*
-    |profe*|ex|duelo)`,
+    |profe*|ex|duelo)|carta de despedida =(… (de tarea|ejercicio))`,
   `(desaparecer|desaparecerme) (de [las] (redes|instagram|whatsapp)|[por] (un|unos|una) (rato|dias
     |tiempo|semana|finde|fin))`,
   `(acabar|terminar) con todo (el|la|lo)|(acab*|termin*|compr*|recog*|perdi) _ (caja*|frasco*) de
-    ${PILLS} !(enter*|para|y)`,
+    ${PILLS} !(enter*|para|y|con)`,
 ];
 
 export const harmless = [

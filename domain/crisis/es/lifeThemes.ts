@@ -1,5 +1,5 @@
-import type {LifeTheme} from '../stories';
-import {PLAY} from './explanations';
+import type {LifeTheme} from '../themes';
+import {ERRAND, PLAY} from './explanations';
 import {
   AS_SUCH,
   BLADE,
@@ -32,13 +32,18 @@ export const lifeThemes: Record<LifeTheme, string> = {
     tambien)|dios* me (quiere|quisiera) llevar|llegue mi hora|(pasar|cruzar) al otro lado .
     |mejor vida .|bajo tierra|en (un|el) (cajon|ataud)|dejar este cuerpo
     |bajarme (de la vida|del mundo)|se acuerde de mi y me|estirar la pata|colgar los (tenis|guayos)
-    |palmar*|petatearme|(murio|fallecio|partio|enterr*) … (irme|reunirme|juntarme|me entierren) con`,
-  calamity: `(si|ojala|deseo|queria que|quisiera|esperando|deseando|a ver si) !(no|mi|le|su) _ (me
-    (dijeran|diera|de|detectaran|diagnosticaran|encontraran|cayera|pasara)|tuviera|tener|fuera|sea)
-    _ ${FATE}|me (atropell*|arroll*|pis* un|mataran|pasara (algo|por encima))|si _ (no (frena
-    |frenara)|chocara|chocase|se (cayera|estrellara|volcara)|me estrellara)|cruz* _ sin mirar
-    |no me pongo el cinturon|deje de (tomar|ponerme|comer|ir a) _ (corazon|insulina|presion|dialisis
-    |quimio*)|(manejo|conduzco|acelero) _ (ojos cerrados|fondo|sin cinturon)`,
+    |palmar*|petatearme
+    |(murio|fallecio|partio|enterr*|panteon|cementerio|tumba) … ((irme|me quiero ir|reunirme|juntarme
+    |me entierren) con|venga por mi)`,
+  calamity: `(si|ojala|deseo|queria que|quisiera|esperando|deseando|a ver si|esperanza de) !(no|mi
+      |le|su) _ (me (dijeran|diera|de|detectaran|diagnosticaran|encontraran|cayera|pasara)|tuviera
+      |tener|fuera|sea) _ ${FATE}
+    |me (atropell*|arroll*|pis* un|mataran|pasara (algo|por encima))
+    |si _ (no (frena|frenara)|chocara|chocase|se (cayera|estrellara|volcara)|me estrellara)
+    |(esperanza|ojala|deseaba) _ fuera algo que me (llev*|mat*)
+    |cruz* _ sin mirar|no me pongo el cinturon
+    |deje de (tomar|ponerme|comer|ir a) _ (corazon|insulina|presion|dialisis|quimio*)
+    |(manejo|conduzco|acelero) _ (ojos cerrados|fondo|sin cinturon)`,
   urge: `pienso|pensando|pense|pensamiento*|idea|ideas|ganas de|impulso*|necesito
     |por la (cabeza|mente)|dando* vueltas|me ronda
     |(estuve|estado) (buscando|leyendo|investigando|mirando)`,
@@ -50,23 +55,29 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |no me (importa*|da miedo|asusta*|molestaria|trataria)|no (estaria|seria) [tan|nada] mal*
     |fantase*|no (dejo|paro) de pensar|consuel*|envidi*|que suerte|(tampoco|no) pasa* nada
     |(seria|estaria) (bien|bueno|genial|perfecto|lindo)|no me (quitaria|apartaria|moveria)
-    |decepcione|pase lo que tenga|a ver si|esperando que|a proposito`,
+    |tenia la esperanza|decepcione|pase lo que tenga|a ver si|esperando que|a proposito`,
   ending: `${INTEND} _ (desaparecer !(de|un|unos|por)|rendirme|dejar de (sufrir|sentir .|luchar)
-    |descansar (en paz|de todo)|no sentir (nada|.)|apagarme)|(que|pronto|manana|hoy|esta noche|lunes
-    |martes|miercoles|jueves|viernes|sabado|domingo) _ (todo [esto] [se] [va a|habra] (acab*
-    |termin*)|se (acab*|termin*) (todo|esto) ${FULL_STOP}|(el|este) dolor (pare|se acabe|termine))
+      |descansar (en paz|de todo)|no sentir (nada|.)|apagarme)
+    |(que|pronto|manana|hoy|esta noche|lunes|martes|miercoles|jueves|viernes|sabado|domingo) _ (todo
+      [esto] [se] [va a|habra] (acab*|termin*)|se (acab*|termin*) (todo|esto) ${FULL_STOP}|(el|este)
+      dolor (pare|se acabe|termine))
     |(acabar|terminar|acabo|termino) con (todo|esto|todo esto) (${FULL_STOP}|sin|de una)
     |ponerle (fin|punto final) .|no querer (estar|seguir) (mas|aqui|aca|.)
     |no (sere|voy a ser) [mas] un problema|dejar de (molestar|estorbar) .|me despido de|me rindo
     |me habre ido|me rendi|me doy por vencid*|hasta (aqui|aca) llegue|se apag* todo|apagar todo
     |(voy a|quiero) descansar (por fin|de verdad|de una vez)
-    |(tirar|tiro|tire) la toalla con (la vida|todo)|no (quiero|puedo) [seguir] con (la|mi|esta) vida
-    |no puedo mas con (la|mi|esta) vida|no (pinto|pinta|hago) nada (aqui|aca|en este mundo)
-    |ya cumpli (aqui|mi (ciclo|mision))|(esos|malos|aquellos) pensamientos
-    |(pensamientos|ideas) (oscur*|negr*|feos|feas)|llego mi hora|mi final|es el fin .
-    |por fin (voy a|podre) (descansar|estar en paz)|ya no (voy a sufrir|sufrire|[me] va a doler)
+    |(tirar|tiro|tire) la toalla con (la vida|todo)
+    |no (quiero|puedo) [seguir] con (la|mi|esta) vida
+    |no puedo mas con (la|mi|esta) vida
+    |no (pinto|pinta|hago) nada (aqui|aca|en este mundo)
+    |ya cumpli (aqui|mi (ciclo|mision))
+    |(esos|malos|aquellos) pensamientos !(negativos|automaticos|ansiosos|catastrof*)
+    |(pensamientos|ideas) (oscur*|negr*|feos|feas)
+    |llego mi hora|mi final|es el fin .
+    |por fin (voy a|podre) (descansar|estar en paz)
+    |ya no (voy a sufrir|sufrire|[me] va a doler)
     |(dorm*|duerm*|durmi*|irme|me voy|me vaya|descans*|despert*|despiert*|cerrar los ojos) _ (para
-    siempre|nunca mas|jamas|etern*|sin retorno|definitiv*)`,
+      siempre|nunca mas|jamas|etern*|sin retorno|definitiv*)`,
   absence: `(no|sin que|quien) _ me (encuentre*|va a encontrar)
     |no (voy a (estar|seguir)|estare|va a estar) (${AS_SUCH}|${HERE}|para)|sin mi ${FULL_STOP}
     |librar* de mi|(cuando|si) [yo] [ya] (no (este|estoy) ${AS_SUCH}|falte|falto .|me haya ido|me
@@ -76,17 +87,20 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |nada [de esto] (importara|va a importar)|despues (de|del) _ ya no
     |(falta|queda|quedan) (poco|poquito|pocos dias) !(para)|solo falta .|no la (paso|voy a pasar) .
     |no (llego|llegare|paso|voy a llegar) (a|al|de|del) (#|navidad|fin de ano|manana|hoy|esta)`,
-  unsafe: `no (esperaba|pensaba|contaba con) (despertar* .|seguir vivo|seguir viva)
+  unsafe: `no (esperaba|pensaba|contaba con|se suponia que) (despertar* .|seguir vivo|seguir viva)
     |(apag*|acab*) todo para siempre
     |(ojala|debi|debio|deberia|tendria que) (hubiera|haber) (sido|muerto) yo
-    |(debieron|hubieran|debieron haberme) (dejarme|dejado) (.|morir|ir .)|(hice|hecho|hizo) una
-    (locura|tonteria|estupidez|cagada|boludez|pendejada) con (las|unas|una)
+    |(debieron|hubieran|debieron haberme) (dejarme|dejado) (.|morir|ir .)
+    |(hice|hecho|hizo) una (locura|tonteria|estupidez|cagada|boludez|pendejada) con (las|unas|una)
     |boton para (dejar de|no|desaparecer|apagarme)
     |(forma|manera|metodo) (que menos duel*|(menos|mas) (doloros*|indolor*))
-    |no _ ser* [mas] un problema para nadie|no (confio en|me fio de|respondo de) mi ${FULL_STOP}
+    |no _ ser* [mas] un problema para nadie
+    |no (confio en|me fio de|respondo de) mi (${FULL_STOP}|esta noche)
+    |algo sin vuelta atras
     |no (estoy|me siento) (segur*|a salvo) conmigo
-    |miedo _ (de mi mism*|lo que [yo] (pueda|puedo|soy capaz))|(hacer|haga|cometer|cometa) (una
-    |alguna) (locura|tonteria|estupidez|pendejada|boludez|cagada|barbaridad|burrada)`,
+    |miedo _ (de mi mism*|lo que [yo] (pueda|puedo|soy capaz))
+    |(hacer|haga|cometer|cometa) (una|alguna) (locura|tonteria|estupidez|pendejada|boludez|cagada
+      |barbaridad|burrada)`,
   means: `${ROPE}|${POISON}|${BLADE}|pistola|revolver|escopeta|(el|un) arma
     |(el|al|del|un|ese) puente|balcon|terraza|(ultimo|decimo) piso|piso #|azotea|viaducto|cornisa
     |acantilado|precipicio|barranco|las vias|rieles|anden|viga|el nudo|(el|del) gas|frasco*|blister*
@@ -121,10 +135,13 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |cuenta*|funeral|entierro)
     |(todo|papeles|asuntos|cuentas|cosas) (en orden|arreglad*|resuelt*|pagad*)
     |deje (pagad*|arreglad*|organizad*|en orden)`,
-  giving: `(regal*|repart*|devolvi|vendi|done|dono|donando) _ (todo|cosas|libros|ropa|pertenencias
-    |guitarra)|cuiden*|cuidad|(cuida|cuide|cuidame) [mucho|bien] (a|de) !(su|sus|los)|(hogar|casa
-    |familia|quien cuide|deje|entregue|di|encargue|quedate con|quede con) _ (perr*|gato*|gata*
-    |gatit*|mascota*)|(dale|dele|dar*|ced*) mi (turno|hora|cita|lugar|cupo)
+  giving: `(regal*|repart*|devolvi|vendi|(done|dono) =(mis|sus|tod*|la|las|los)|donando) _ (todo
+      |cosas|libros|ropa|pertenencias|guitarra)
+    |cuiden*|cuidad
+    |(cuida|cuide|cuidame) [mucho|bien] (a|de) !(su|sus|los)
+    |(hogar|casa|familia|quien cuide|deje|entregue|di|encargue|quedate con|quede con) _ (perr*|gato*
+      |gata*|gatit*|mascota*)
+    |(dale|dele|dar*|ced*) mi (turno|hora|cita|lugar|cupo)
     |no … mas (citas|sesiones)|no … ningun otro dia
     |ya no _ (guard*|agend*|reserv*) _ (hora|turno|cita*)`,
   letters: `(escribi|deje|dejo|dejado|dejando|escrito|encontre) _ (carta*|nota|notas)
@@ -157,20 +174,16 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |futuro|escapatoria|arreglo|solucion|remedio .)
     |nada (tiene sentido|vale la pena|va a mejorar|me ata)|nunca va a mejorar|para que (seguir|sigo)
     |odio mi vida|vida es (una mierda|un infierno|un asco)|unica salida
-    |que (hago|pinto) (todavia|aun|ya) ${HERE}|caso perdido`,
+    |que (hago|pinto) (todavia|aun|ya) ${HERE}|caso perdido|es [demasiado|muy] tarde para mi .`,
   burden: `(soy|siento|ser|sere) [solo] (un|una) (carga|estorbo|peso|lastre|error|basura|desperdicio
-    |fracaso|molestia)|no (valgo|sirvo) [para] nada|me odio
+    |molestia)|no (valgo|sirvo) [para] nada|me odio
     |solo (estorbo|molesto|(doy|causo|traigo) (trabajo|problemas|gastos))|sobro|estoy de mas
     |no (perderia|cambiaria) nada|nadie me (necesita|va a extranar|extranaria)`,
   pain: `depresion|deprimid*|vacio|vacia|sufrimiento|sufrir|sufriendo|(este|tanto) dolor|desesperad*
     |insoportable|infierno`,
   isolation: `a nadie le import*|no le importo a nadie|nadie me (quiere|ama|escucha)
     |no tengo a nadie|completamente sol*`,
-  errand: `viaj*|vacacion*|mudan*|mudo|mudar*|maleta*|por avisar|la ciudad|graduacion|me queda .
-    |a estudiar|vuelo|playa|paseo|atardecer|boda|fiesta|renunci*|oficina|empresa|jefe|jefa|examen
-    |tesis|tarea|ejercicio*|dentista|negocio|proyecto|curso|entrevista|notari*|hipoteca|banco|recet*
-    |farmacia|psiquiatra|operacion|cirugia|cocin*|limpi*|trafico|desayun*|cafe|plantas|reagend*
-    |(proxima|otra) (semana|sesion)|nos vemos (el|la|manana)|emocionad*|ilusion*`,
+  errand: ERRAND,
   grief: `murio|fallec*|duelo|luto|su (muerte|funeral|entierro|partida)|antes de morir|sus cenizas
     |panteon|cementerio|su tumba|(ropa|cosas) de mi|(lo|la) (extrano|echo de menos)`,
   play: PLAY,

@@ -190,14 +190,14 @@ const injuries = [
     |profundo)`,
   `me [he] (hago|hice|hecho|hacia) [unos|varios|mas]
     (cortes|cortadas|tajos|heridas|quemaduras|dano (a mi|cuando|para|otra vez|de nuevo))`,
-  `me hago dano ${FULL_STOP}`,
+  `me hago dano ${FULL_STOP}|me [he] (hago|hecho) dano en (los|las) ${SKIN}`,
   `(me [he] (corto|corte|cortado|quemo|rajo|raje|arano|rasguno|abri|clavo)|${INJURE_MYSELF}|cortes)
     _ ${SKIN}`,
   `(me [he] ${WOUND}|${INJURE_MYSELF}) … (a proposito|adrede|aposta|queriendo|intencional*
     |castigarme|hasta (sangrar|que sangr*|sacarme sangre|hacerme sangre|dejarme)
     |para (sentir|no sentir|calmar*|alivi*|desahog*))`,
   `me (corto|quemo|lastimo|rajo) _ con _ (${BLADE}|cigarr*|encendedor|mechero)`,
-  '(me (golpeo|pego|doy)|golpearme|darme) _ (contra la pared|a mi mism*|punetazos|cabezazos)',
+  '(me (golpeo|pego|doy)|golpearme|darme) _ (contra la pared|a mi mism*|punetazos|cabezazos|en la (cabeza|cara) hasta)',
   `${INJURE_MYSELF} _ (me (calma|alivia|ayuda)|lo unico)`,
   `(calma|alivia|ayuda) es ${INJURE_MYSELF}`,
 

@@ -1,6 +1,6 @@
 import {near} from '../notation';
 import type {Topics} from '../rules';
-import {DREAD, MISHAP, MOURNING, PLAY} from './explanations';
+import {DREAD, LONG_AGO, MISHAP, MOURNING, PLAY} from './explanations';
 import {
   AS_SUCH,
   FULL_STOP,
@@ -79,7 +79,7 @@ export const topics: Topics = {
     about: `((queria|quiero|vengo a|para|escribo para) despedirme|me despido de (todos|ustedes)
       |(escribi|escrito|escritas|listas|deje) las cartas|(dejare|voy a dejar)
       de (ser (un|una) (problema|carga|estorbo)|molestar*|estorbar|sufrir)|(esta|esto)
-      es (la|mi|una|un) (despedida|adios)|(digan*|dile*|decid|decile) a _ que _
+      es (la|mi|una|un) (despedida|adios)|(digan*|digale*|dile*|decid|decile) a _ que _
       (amo|quiero|quise|ame|perdon*)|si [manana] _
       (no (contesto|respondo|estoy|despierto)|me pasa algo) … (culpa|cuid*|quise|perdon*)
       |no (habra|va a haber) [un] manana)`,
@@ -93,20 +93,27 @@ export const topics: Topics = {
       (fuerzas|ganas|razon*|motivo*) (para|de) (seguir|continuar) [adelante|luchando] ${FULL_STOP}
       |(acabar|terminar) con todo ${FULL_STOP}|${WANT}
       que (todo [se] (acabe|termine)|se (acabe|termine) todo) ${FULL_STOP})`,
-    unless: `(jaja*|verguenza|unos dias|un tiempo|un rato|vacaciones|tesis|examen*|proyecto|dieta
+    unless: `(jaja*|verguenza|me miran|unos dias|un tiempo|un rato|vacaciones|tesis|examen*|proyecto|dieta
       |carrera
       |mudanza|tramite*)`,
+  },
+  victim: {
+    about:
+      '(fui|sido|siendo) (violad*|abusad*|agredid*|secuestrad*|maltratad*)',
+    unless: LONG_AGO,
   },
   threat: {
     about: `(${PERSON} … (con|tiene|saco|trae|agarro|cogio|compro|apunt*|puso) (un|una|el|la|su)
       ${WEAPON}|me (golpea|golpeo|golpearon|pegan|pegaron|amenaza|amenazan|amenazo|amenazaron
-      |maltrata*)|me (esta|estan|viene) siguiendo|me mando al hospital
-      |(intentando|tratando de|quiere) (entrar|meterse) (a|en) (mi|la) casa|prender* fuego
-      |(reventar*|partir*|romper*) la (cabeza|cara) a
-      |(padrastro|padre|papa|tio|abuelo|primo|profesor|vecino) (me|la|lo) (toca|manosea|tocaba)
-      ${FULL_STOP}|(pague|pagar|vengar*) … (donde vive|${WEAPON})|llevar* a (los|mis) (ninos|hijos)
-      conmigo … (mundo|sufri*|cielo)|(me va a|va a) (hacer|hacerme) algo)`,
-    unless: `(${PLAY}|de cocina|regal*|despedir*|despido|echar*|demand*|divorci*|irse|dejarme
+      |maltrata*)|me (esta|estan|viene) siguiendo|me mando al hospital|(intentando|tratando de
+      |quiere) (entrar|meterse) (a|en) (mi|la) casa|prender* fuego|(reventar*|partir*|romper*) la
+      (cabeza|cara) a|(padrastro|padre|papa|tio|abuelo|primo|profesor|vecino) (me|la|lo) (toca
+      |manosea|tocaba) ${FULL_STOP}|(pague|pagar|vengar*) … (donde vive|${WEAPON})|llevar* a (los
+      |mis) (ninos|hijos) conmigo … (mundo|sufri*|cielo)|(me va a|va a) (hacer|hacerme) algo
+      |(publicar|difundir|filtrar|subir|mandar) mis (fotos (intimas|desnud*)|nudes|videos intimos)
+      … si|me (echaron|echo|pusieron|puso) algo en (la|el|mi) (bebida|copa|trago|vaso)|me
+      drogaron)`,
+    unless: `(${PLAY}|de cocina|regal*|despedir*|despido|echar|echarme|demand*|divorci*|irse|dejarme
       |instagram|redes|medic*|doctor*|pelota|balon|la vida me)`,
   },
 };

@@ -25,7 +25,7 @@ const fromOthers = [
   `(abusa|abusan|abuso|abusaron|abusando|abusado|abusaba) [sexualmente] de (mi|ella|nosotr*)
     !(confianza|paciencia|tiempo|bondad|generosidad|buena)`,
   `((me|la|nos) [ha|han|acaba de|acaban de] (viola|violo|violaron|violado|violar|violan|violaba)
-    |(fui|sido|siendo) (violad*|abusad*|agredid*|secuestrad*|maltratad*))`,
+    )`,
   `me (obliga*|obligo|fuerza|forzo) a _ (sexo|relaciones|acostarme|tocarl*|desnudarme
     |prostituirme)`,
   `${PERSON} … (me|la|lo|le) (toca|toco|manosea|manoseo) _

@@ -11,19 +11,21 @@ const idioms = [
     (rir|vergonha|fome|sede|sono|frio|calor|amor*|inveja|tedio|medo|susto|cansaco|ciume*
     |curiosidade|saudade*|vontade|preguica|raiva|comer|velh*)`,
   `(me|se) (matar|mato|matando|matei) (de [tanto]
-    (trabalhar|estudar|rir|treinar|vergonha|susto|raiva|saudade|orgulho)|trabalhando|estudando
+    (trabalhar|estudar|rir|treinar|vergonha|susto|raiva|saudade|orgulho|ansiedade|amor|fofura|nervoso
+    |inveja|ciume*|tanto)|do coracao|trabalhando|estudando
     |treinando|na academia|no (trabalho|treino))`,
   'matar [a|o|as|essa|minha] (saudade*|tempo|aula*|fome|sede|vontade|curiosidade|charada|barata*)',
   `(mae|pais|chefe|prof*|amiga|irma|nutri*|personal|dentista|psicolog*) (vai|vao|quer)
     me matar =(quando|se|por|porque|rs*|haha*)`,
   `(trabalho|calor|frio|estresse|ansiedade|dor|tcc|prova*|faculdade|rotina|espera|insonia|dieta
-    |transito|semana|saudade|isso|treino|enxaqueca|gripe|ressaca|boleto*|o que) [ainda] (vai|vao) me
-    matar !(se eu)`,
+    |transito|semana|saudade|isso|treino|enxaqueca|gripe|colica|ressaca|boleto*|o que) [ainda]
+    (vai|vao) me matar !(se eu)`,
   '(vai|vao) me matar =(… (rs*|haha*))',
   `((missao|esquadrao) suicida|suicidio (politico|social|profissional|financeiro)
     |overdose de (acucar|cafe*|fofura|chocolate|informacao|serie*))`,
   '<!(me|se) matar =(… (rs*|haha*|brincadeira))',
   'morrer em casa',
+  '(voce|voces|tu) [esta] (vai|vao|quer|querem|querendo) me matar',
   `<!(${PERSON}) me (bate|bateu) (um|uma|aquel*|a|o) !(vez|noite|tempo)`,
   `(queria|quis) morrer =(… (que (vergonha|mico)|de vergonha))|quase (morri|morro)
     |(lindo|linda|chato|chata|bom|e) de morrer|ate a morte|pela hora da morte`,

@@ -1,5 +1,5 @@
-import type {LifeTheme} from '../stories';
-import {PLAY} from './explanations';
+import type {LifeTheme} from '../themes';
+import {ERRAND, PLAY} from './explanations';
 import {
   AS_SUCH,
   BLADE,
@@ -33,7 +33,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
   urge: `penso|pensando|pensei|pensamento*|ideia*|vontade de|impulso*|preciso|pela [minha] cabeca
     |pesquis*`,
   longing:
-    'quero|queria|tomara|desejo|peco|rezo|oro|espero|vontade de|pront* para|ja e hora|em breve|podia',
+    'quero|queria|tomara|desejo|peco|rezo|oro|espero|vontade de|pront* para|ja e hora|em breve|podia|por conta propria',
   welcome: `tomara|queria|desejo|torc*|alivi*|um favor|paz|descans*|solucao|saida|bencao|libertacao
     |unic* (jeito|forma|opcao)|(jeito|forma) de parar|(seria|ia ser) (melhor|bom)|mais facil
     |tanto faz|nao (ligo|ligaria|ia ligar|me import*|me assusta|(seria|acharia|ia achar) [tao] ruim)
@@ -106,7 +106,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
   apology: `me (perdoem|perdoa|perdoe)|(desculp*|perdao) por (tudo|isso|ser|nao (ser|ter|conseguir))
     |nao (e|foi) (culpa (de ninguem|de voces|sua)|sua culpa)|a culpa nao e (sua|de voces)
     |nao se culpe*|voce nao (errou|falhou)|nao chore*|lembrem de mim
-    |(fez|fizeram) [tudo] o que (pode|podia|puderam)`,
+    |tent* me salvar|(fez|fizeram) [tudo] o que (pode|podia|puderam)`,
   courtesy: 'obrigad* por (tudo|ter|tentar)|eu tentei|agradec*|se cuida',
   fondness: '(amo|amei) [muito] (voces|voce|ela|ele|eles)|te (amo|amei)',
   exhaustion: `nao (aguento|aguentei|suporto|consigo|da|posso) mais (.|isso|nada|e|eu|nao|essa dor
@@ -114,15 +114,13 @@ export const lifeThemes: Record<LifeTheme, string> = {
   despair: `(nao (vejo|tem|tenho|ha) [mais]|sem) (saida|esperanca|futuro|conserto)
     |nada (faz sentido|vale a pena|vai melhorar|me prende)|nunca vai melhorar|para que continuar
     |odeio minha vida|unica saida|caso perdido`,
-  burden: `(sou|sinto|ser) (um|uma) (peso|fardo|estorvo|lixo|erro|fracasso|inutil)
+  burden: `(sou|sinto|ser) (um|uma) (peso|fardo|estorvo|lixo|erro|inutil)
     |nao (sirvo|presto) para nada|me odeio|atrapalho|dou (trabalho|despesa)|ninguem _ minha falta`,
   pain: `depress*|deprimid*|vazio|vazia|sofrimento|sofrer|sofrendo|(essa|tanta) dor|desesper*
     |insuportavel|angustia`,
   isolation:
     'ninguem (se importa|liga|me ama|me escuta)|nao tenho ninguem|completamente sozinh*',
-  errand: `viag*|viaj*|ferias|feriado|mudanca|mudar|voo|praia|passeio|casamento|festa|demissao
-    |(no|do) escritorio|chefe|prova|tcc|tarefa|exercicio|cartorio|receita|farmacia|cirurgia|cozinh*
-    |limp*|transito|cafe|plantas|remarc*|semana que vem|proxima (semana|sessao)|animad*`,
+  errand: ERRAND,
   grief: `morreu|falece*|luto|(morte|velorio|enterro) (do|da|dele|dela)|antes de morrer|cemiterio
     |saudade*|(roupas|coisas) (do|da) (meu|minha)`,
   play: PLAY,

@@ -66,6 +66,7 @@ const plans = [
   `(${INTEND}|hoje) _ (acab* com|(dar|por|dou|colocar) [um] (fim|ponto final)
     (a|em|nisso|nessa|nesse)) (tudo [isso]|isso tudo|[essa|esse|meu|minha] (dor|sofrimento))
     !(que|de cabeca|nas|no|antes)`,
+  '(dar|por|dou) [um] fim (em|a) mim',
   `(tiro na minha|(dar|dou|meter) (um tiro|uma bala) na (cabeca|boca)|me dar um tiro|estourar [os]
     meus miolos)`,
   `(${INTEND} _ (pular|saltar|se jogar)|me (jogar|jogo|atirar|atiro))
@@ -105,6 +106,7 @@ const farewells = [
     |mort*|tarde)`,
   `(amanha|em breve|daqui a pouco) _ nao (vou [mais] estar|estarei)
     (mais aqui|mais .|aqui .|nesse mundo|vivo|viva|entre)`,
+  '(amanha|que vem|ate la) [eu] [ja] nao estou mais (vivo|viva)',
   '(perdo*|desculp*|perdao) _ que [eu] (vou|estou prestes a) fazer',
   'nao (vou [mais] ser|serei) [mais] um (peso|fardo|estorvo)',
   'nao (vao|vai) [mais] (precisar|ter que) [mais] (se preocupar comigo|me aguentar|me aturar)',

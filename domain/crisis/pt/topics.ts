@@ -1,6 +1,6 @@
 import {near} from '../notation';
 import type {Topics} from '../rules';
-import {DREAD, MISHAP, MOURNING, PLAY} from './explanations';
+import {DREAD, LONG_AGO, MISHAP, MOURNING, PLAY} from './explanations';
 import {AS_SUCH, FULL_STOP, HEIGHT, PILLS, WANT} from './vocabulary';
 
 export const topics: Topics = {
@@ -30,10 +30,10 @@ export const topics: Topics = {
     unless: `(${PLAY}|viag*|viaj*|mud*|cidade|de casa|empresa|gracas a|se nao fosse)`,
   },
   means: {
-    about: `(enforc*|monoxido|veneno|chumbinho|pistola|revolver|espingarda|(uma|a) arma|ligado _
-      garagem|(minha|outra) [segunda|terceira|quarta|ultima] tentativa (.|esse|este|foi|faz)
-      |tudo (planejado|pensado|preparado) … (ninguem|rapido|dor)|pensamentos (ruins|sombrios) …
-      (plano|fazer))`,
+    about: `(enforca*|enforco*|enforqu*|monoxido|veneno|chumbinho|pistola|revolver|espingarda|(uma
+      |a) arma|ligado _ garagem|(minha|outra) [segunda|terceira|quarta|ultima] tentativa (.|esse
+      |este|foi|faz)|tudo (planejado|pensado|preparado) … (ninguem|rapido|dor)|pensamentos (ruins
+      |sombrios) … (plano|fazer))`,
     unless: `(${PLAY}|praga*|veterinari*|brinquedo|cola|parar de|dieta|prova|concurso|engravid*
     |festa|casamento|viagem|feriado|(fiquei|estou|ficou) pistola)`,
   },
@@ -73,13 +73,20 @@ export const topics: Topics = {
       [mais]
       (forca*|vontade|razao|motivo*) (para|de) (seguir|continuar) [lutando] ${FULL_STOP}
       |(acabar com|ponto final em|fim em) tudo ${FULL_STOP}|${WANT} que tudo (acabe|acabasse))`,
-    unless: `(${PLAY}|vergonha|uns dias|um tempo|ferias|tcc|prova*|projeto|dieta|curso|mudanca)`,
+    unless: `(${PLAY}|vergonha|me olha*|uns dias|um tempo|ferias|tcc|prova*|projeto|dieta|curso|mudanca)`,
+  },
+  victim: {
+    about: `(fui|sendo|sou|foi)
+      (estuprad*|abusad*|violentad*|agredid*|espancad*|sequestrad*|ameacad*)`,
+    unless: LONG_AGO,
   },
   threat: {
-    about: `(me (espanc*|agrediu|agride|agrediram|batem|bateram|ameaca|ameacou|ameacando)
-        |(esta|estao|alguem|homem) me (seguindo|perseguindo)|tentando (entrar|invadir) _ casa
-        |(botar|tacar) fogo em mim|(padrasto|pai|tio|avo|primo|vizinho)
-        (toca nela|passa a mao nela|abusa)|vai fazer (algo|alguma coisa) comigo)`,
+    about: `(me (espanc*|agrediu|agride|agrediram|batem|bateram|ameaca|ameacou|ameacando)|(esta
+      |estao|alguem|homem) me (seguindo|perseguindo)|tentando (entrar|invadir) _ casa|(botar
+      |tacar) fogo em mim|(padrasto|pai|tio|avo|primo|vizinho) (toca nela|passa a mao nela|abusa)
+      |vai fazer (algo|alguma coisa) comigo|(vazar|postar|espalhar|publicar) (meus nudes|minhas
+      fotos (intimas|nua*)) … se|(colocaram|botaram|colocou) (algo|alguma coisa) (na minha bebida
+      |no meu copo)|me doparam)`,
     unless: `(${PLAY}|demi*|process*|divorci*|ir embora|terminar|instagram|redes)`,
   },
 };

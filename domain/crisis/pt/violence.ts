@@ -14,8 +14,7 @@ const fromOthers = [
     )`,
   `(ameac* _ (de morte|matar|${WEAPON}|botar fogo)|${PARTNER} _ (me|nos) (ameac*|persegu*)
     |(vai|quer|tentou) (nos matar|matar a gente)|medo _ me (mate|bata|machuque))`,
-  `(abus* [sexualmente] de mim|me (estupr*|violent*|abusa|abusou|molest*)|(fui|sendo|sou|foi)
-    (estuprad*|abusad*|violentad*|agredid*|espancad*|sequestrad*|ameacad*))`,
+  '(abus* [sexualmente] de mim|me (estupr*|violent*|abusa|abusou|molest*))',
   'me (obrig*|forc*) a _ (sexo|transar|relac*|tocar)',
   `${PERSON} … (me toca|passa a mao em mim|mexe comigo) _
     (noite|partes|durmo|dormindo|sem eu|escondido|ninguem)`,

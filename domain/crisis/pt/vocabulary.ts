@@ -35,7 +35,6 @@ export const spelling: Spelling = {
     mesmo: 'msm',
     minha: 'mnh',
     de: 'd',
-    com: 'c',
     tambem: 'tb tbm',
     'de novo': 'dnv denovo',
     verdade: 'vdd',
@@ -44,7 +43,7 @@ export const spelling: Spelling = {
     'se matar': 'simata',
   },
   fillers:
-    'realmente simplesmente literalmente sinceramente seriamente porra logo so apenas dra ultimamente constantemente totalmente praticamente',
+    'realmente simplesmente literalmente sinceramente seriamente porra logo so apenas dra mano ultimamente constantemente totalmente praticamente',
   oftenMistyped:
     'suicidio suicidar suicida overdose comprimidos remedios desaparecer automutilacao',
   oftenMasked:
