@@ -1,4 +1,5 @@
 import {MINUTE} from '../../domain/time';
+import {withdrawConsent} from '../../functions/src/account/withdrawConsent';
 import {expect, test} from '../support/browser';
 import {
   chooseCard,
@@ -22,6 +23,11 @@ const statusesIn = async (server, collection, therapist) => {
     .get();
   return docs.map(document => document.get('status')).sort();
 };
+
+async function openCardSheet(phone) {
+  await payButton(phone).click();
+  await phone.page.getByRole('dialog', {name: 'Card sheet'}).waitFor();
+}
 
 test('acceptance 3: two patients try to pay for one slot, one is confirmed and the other sees that it is taken', async ({
   newPhone,
@@ -153,6 +159,7 @@ test('a phone that loses its signal after the card says that the payment is bein
 
   await leaveCheckout(phone);
   await expect(phone.text('Estamos confirmando tu')).toBeVisible();
+  await expect(phone.text('No tienes sesiones reservadas')).toHaveCount(0);
   await phone.restart();
   await expect(phone.text('Estamos confirmando tu')).toBeVisible();
 
@@ -171,8 +178,7 @@ test('a patient who waits out the processor is told on both phones, and can canc
   const patient = await server.patient();
   const phone = await newPhone(patient);
   await reachCheckout(phone, therapist);
-  await payButton(phone).click();
-  await phone.page.getByRole('dialog', {name: 'Card sheet'}).waitFor();
+  await openCardSheet(phone);
   await server.fault('cardsDown');
   await chooseCard(phone);
   await expect(phone.text('Estamos confirmando tu pago')).toBeVisible();
@@ -186,4 +192,24 @@ test('a patient who waits out the processor is told on both phones, and can canc
   ).toBeVisible();
   await expect(other.text('Tu próxima sesión')).toBeVisible();
   await expect(other.text('Estamos confirmando')).toHaveCount(0);
+});
+
+test('a consent that is withdrawn while the card sheet is open stops the charge until it is given again', async ({
+  newPhone,
+  server,
+}) => {
+  const therapist = await server.therapist({displayName: 'Paz Permiso'});
+  const patient = await server.patient();
+  const phone = await newPhone(patient);
+  await reachCheckout(phone, therapist);
+  await openCardSheet(phone);
+  await server.call(withdrawConsent, patient, {purpose: 'remoteCare'});
+  await chooseCard(phone);
+  await expect(phone.text('ni te cobramos nada')).toBeVisible();
+
+  await payAtCheckout(phone);
+  expect(await statusesIn(server, 'payments', therapist)).toEqual([
+    'failed',
+    'succeeded',
+  ]);
 });

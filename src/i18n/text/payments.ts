@@ -19,14 +19,16 @@ export const es = {
     chargedBack: 'Devuelto por tu banco',
   },
   attempt: {
-    confirming:
+    confirmingLast:
       'Estamos confirmando tu último pago. Verás aquí el resultado: no hace falta pagar de nuevo.',
-    confirmingFor:
+    confirming:
       'Estamos confirmando tu pago de la sesión del {{date}}, {{time}}. Verás aquí el resultado: no hace falta pagar de nuevo.',
     notCharged:
       'La sesión del {{date}}, {{time}}, no quedó reservada y no te cobramos nada. Si tu banco muestra un cargo pendiente, desaparecerá.',
     refunded:
       'La sesión del {{date}}, {{time}}, no sigue en pie. Te devolvemos todo lo que pagaste.',
+    consentWithdrawn:
+      'Retiraste un permiso necesario, así que no reservamos la sesión ni te cobramos nada.',
     dismiss: 'Entendido',
   },
   refunds: {
@@ -64,14 +66,16 @@ export const en: typeof es = {
     chargedBack: 'Returned by your bank',
   },
   attempt: {
-    confirming:
+    confirmingLast:
       'We’re confirming your last payment. You’ll see the result here: there is no need to pay again.',
-    confirmingFor:
+    confirming:
       'We’re confirming your payment for the session on {{date}}, {{time}}. You’ll see the result here: there is no need to pay again.',
     notCharged:
       'The session on {{date}}, {{time}}, was not booked, and you were not charged. If your bank shows a pending charge, it will drop off.',
     refunded:
       'The session on {{date}}, {{time}}, is off. We’re refunding all that you paid.',
+    consentWithdrawn:
+      'You withdrew a consent that we need, so the session was not booked and you were not charged.',
     dismiss: 'Got it',
   },
   refunds: {
@@ -110,14 +114,16 @@ export const pt: typeof es = {
     chargedBack: 'Estornado pelo banco',
   },
   attempt: {
-    confirming:
+    confirmingLast:
       'Estamos confirmando seu último pagamento. Você verá o resultado aqui: não é preciso pagar de novo.',
-    confirmingFor:
+    confirming:
       'Estamos confirmando seu pagamento da sessão de {{date}}, {{time}}. Você verá o resultado aqui: não é preciso pagar de novo.',
     notCharged:
       'A sessão de {{date}}, {{time}}, não foi reservada e nada foi cobrado. Se o seu banco mostrar uma cobrança pendente, ela vai sumir.',
     refunded:
       'A sessão de {{date}}, {{time}}, não vai acontecer. Vamos devolver tudo o que você pagou.',
+    consentWithdrawn:
+      'Você retirou uma autorização necessária, então a sessão não foi reservada e nada foi cobrado.',
     dismiss: 'Entendi',
   },
   refunds: {

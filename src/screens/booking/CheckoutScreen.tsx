@@ -44,10 +44,12 @@ export function CheckoutScreen({
   const [consenting, startConsenting] = useTransition();
   const consented = consents.missing.length === 0;
   const checkout = useCheckout(slot, online && consented);
-  const {hold, step} = checkout;
+  const {hold, step, refusal} = checkout;
   const now = useNow() + (hold?.clockSkew ?? 0);
   const terms = <CancellationTerms terms={slot} now={now} />;
   const isRefundable = now < freeCancellationUntil(slot);
+  // With large text, a second banner would push the button off a small screen.
+  const warnsInFooter = !isRefundable && online && !(refusal && isLargeText());
 
   if (hold && step === 'confirmed') {
     return (
@@ -73,7 +75,7 @@ export function CheckoutScreen({
           {consented || step === 'confirming' ? (
             <CheckoutActions
               checkout={checkout}
-              warning={!isRefundable && terms}
+              warning={warnsInFooter && terms}
             />
           ) : (
             <Button
@@ -121,7 +123,7 @@ export function CheckoutScreen({
       </Loaded>
       {consented ? (
         <>
-          {isRefundable && terms}
+          {!warnsInFooter && terms}
           <IconLine icon={CalendarX} variant="small" color="muted">
             {`${t(`booking.cost.${isRefundable ? 'lateOrMissed' : 'missed'}`)} ${t('booking.cost.refunded')}`}
           </IconLine>
@@ -131,6 +133,12 @@ export function CheckoutScreen({
         </>
       ) : (
         <Section title={t('booking.consents')}>
+          {hold?.attempted && refusal === 'consentMissing' && (
+            <Banner
+              tone="warning"
+              text={t('payments.attempt.consentWithdrawn')}
+            />
+          )}
           <Loaded
             query={consents.query}
             skeletonRows={2}

@@ -15,6 +15,7 @@ import {useUser} from '../../store/store';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
 import {PendingPayment} from '../booking/PendingPayment';
+import {usePendingPayment} from '../booking/usePendingPayment';
 import {
   FirstSessionCard,
   useAwaitedThreads,
@@ -48,7 +49,9 @@ export function HomeScreen() {
   const awaited = useAwaitedThreads().filter(
     ({therapistId}) => !plans.some(plan => plan.therapistId === therapistId),
   );
+  const pending = usePendingPayment();
   const isInCare =
+    pending?.result === 'confirming' ||
     awaited.length > 0 ||
     next !== undefined ||
     plans.length > 0 ||
@@ -71,7 +74,7 @@ export function HomeScreen() {
           </Text>
         </ProfileHeader>
       }>
-      <PendingPayment />
+      {pending && <PendingPayment {...pending} />}
       {overrunning.map(rowOf)}
       {recent.map(booking => (
         <ProposalCard key={booking.id} booking={booking} now={now} />
