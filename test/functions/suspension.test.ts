@@ -1,6 +1,6 @@
 import {lostTherapist} from '../../domain/endings';
 import {SHARES} from '../../domain/safety/sharing';
-import {isOpen} from '../../domain/thread';
+import {isOpen, threadIdOf} from '../../domain/thread';
 import {DAY, HOUR, MINUTE} from '../../domain/time';
 import {changeName} from '../../functions/src/account/names';
 import {endpoints} from '../../functions/src/areas';
@@ -18,6 +18,7 @@ import {
   settleProfile,
   sweepProfiles,
 } from '../../functions/src/verification/settle';
+import {readReleased, restoreDatabase} from '../support/released';
 import {storeMessage, storeNote} from '../support/rights';
 import {DETAILS, storeShared} from '../support/safety';
 import {reinstate, suspend} from '../support/suspension';
@@ -293,10 +294,18 @@ describe('as version 1 stored it', () => {
     expect(await exported(sara, 'emergencyDetails')).toEqual([]);
   });
 
-  test('an open thread keeps its shares, and the migration runs once', async () => {
+  test('the released database keeps the shares of its open threads, and is migrated once', async () => {
+    await restoreDatabase(world.context, readReleased('v1/server').documents);
     await runMigrations.run(world.context);
     await ended();
     await runMigrations.run(world.context);
-    expect(await shares()).toHaveLength(2);
+
+    expect((await world.list('emergencyDetails')).map(threadIdOf)).toEqual([
+      threadId,
+      'sara_ana',
+    ]);
+    expect(await told()).toMatchObject([
+      {userId: 'ana', params: {threadId: 'mateo_ana'}},
+    ]);
   });
 });

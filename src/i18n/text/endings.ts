@@ -52,6 +52,8 @@ export const es = {
       '{{name}} ya no está disponible en Amaina y no recibe mensajes. Aún puedes leer esta conversación.',
     sharing:
       '{{name}} ya no está disponible en Amaina y no puede ver nada de lo que compartiste.',
+    closing:
+      'Seguirá cerrada aunque {{name}} vuelva a Amaina. Podrás seguir leyéndola.',
   },
   suspended: {
     title: 'Tu perfil está suspendido',
@@ -116,6 +118,8 @@ export const en: typeof es = {
       '{{name}} is no longer available on Amaina and doesn’t get messages. You can still read this conversation.',
     sharing:
       '{{name}} is no longer available on Amaina and can’t see anything you shared.',
+    closing:
+      'It will stay closed even if {{name}} returns to Amaina. You can still read it.',
   },
   suspended: {
     title: 'Your profile is suspended',
@@ -181,6 +185,8 @@ export const pt: typeof es = {
       '{{name}} não está mais disponível na Amaina e não recebe mensagens. Você ainda pode ler esta conversa.',
     sharing:
       '{{name}} não está mais disponível na Amaina e não pode ver nada do que você compartilhou.',
+    closing:
+      'Ela continuará encerrada mesmo que {{name}} volte à Amaina. Você ainda poderá lê-la.',
   },
   suspended: {
     title: 'Seu perfil está suspenso',

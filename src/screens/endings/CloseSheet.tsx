@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
-import type {Thread} from '../../../domain/thread';
+import {hasTherapistLeft, type Thread} from '../../../domain/thread';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconLine} from '../../components/IconLine';
 import {useCloseThreadMutation} from '../../store/endings';
@@ -29,7 +29,12 @@ export function CloseSheet({
     <ConfirmSheet
       visible
       title={t('endings.close.title')}
-      text={t('endings.close.text', {name})}
+      text={t(
+        hasTherapistLeft(thread)
+          ? 'endings.unavailable.closing'
+          : 'endings.close.text',
+        {name},
+      )}
       failure={error}
       confirm={{
         variant: 'danger',
