@@ -1,6 +1,7 @@
 import {AppState} from 'react-native';
 import type {DatePickerProps, Services} from '../services/services';
 import type {Store} from '../store/store';
+import {isCrisisHelpInView, watchCrisisHelp} from '../utils/crisisHelp';
 import {isAway, noteActivity} from '../utils/idleness';
 import {useLocked} from '../utils/useLocked';
 
@@ -11,7 +12,7 @@ function signedInOn(store: Store) {
 
 function isInSight(store: Store) {
   const isOpen = () => store.getState().phone.lock === 'open';
-  if (!signedInOn(store) || isAway() || !isOpen()) {
+  if (!signedInOn(store) || isAway() || !isOpen() || isCrisisHelpInView()) {
     return false;
   }
   // It locks now if the idle time ran out while the app's timers were paused.
@@ -19,23 +20,27 @@ function isInSight(store: Store) {
   return isOpen();
 }
 
-/** True once the app is in front and unlocked. False if whoever is signed in leaves first. */
-const whenInSight = (store: Store) =>
-  new Promise<boolean>(resolve => {
-    const userId = signedInOn(store);
-    const waking = AppState.addEventListener('change', check);
-    const unsubscribe = store.subscribe(check);
+/** True once the app is in front and unlocked, with no crisis help to cover. False if whoever is signed in leaves first. */
+function whenInSight(store: Store): Promise<boolean> {
+  const userId = signedInOn(store);
+  const stops: (() => void)[] = [];
 
+  return new Promise<boolean>(resolve => {
     function check() {
       const hasLeft = !userId || signedInOn(store) !== userId;
       if (hasLeft || isInSight(store)) {
-        waking.remove();
-        unsubscribe();
         resolve(!hasLeft);
       }
     }
-    check();
-  });
+    const waking = AppState.addEventListener('change', check);
+    // The last also checks at once.
+    stops.push(
+      () => waking.remove(),
+      store.subscribe(check),
+      watchCrisisHelp(check),
+    );
+  }).finally(() => stops.forEach(stop => stop()));
+}
 
 /**
  * The system draws its sheets above the app, lock and all. These services make each one wait for

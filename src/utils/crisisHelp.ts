@@ -6,19 +6,22 @@ import {
 import {useCallback, useContext, useSyncExternalStore} from 'react';
 import {Keyboard} from 'react-native';
 import {BehindLockContext} from '../context/BehindLockContext';
+import {observable} from '../services/observable';
 import {holdToasts} from './toast';
 
-let inView = 0;
+const inView = observable(0);
 
 /** Whether the Crisis screen or a new Crisis card is in front. */
-export const isCrisisHelpInView = (): boolean => inView > 0;
+export const isCrisisHelpInView = (): boolean => inView.get() > 0;
+
+export const watchCrisisHelp = inView.watch;
 
 function keepInView(): () => void {
   Keyboard.dismiss();
   const releaseToasts = holdToasts();
-  inView += 1;
+  inView.set(inView.get() + 1);
   return () => {
-    inView -= 1;
+    inView.set(inView.get() - 1);
     releaseToasts();
   };
 }

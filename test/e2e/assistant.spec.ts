@@ -5,7 +5,7 @@ import {HOUR} from '../../domain/time';
 import {ALL_CONSENTS, tellAssistant} from '../support/assistant';
 import {expect, test} from '../support/browser';
 import {answerQuestionnaire, cardsOn} from '../support/finding';
-import {card, enterCode, expectStored} from '../support/sealed';
+import {bubbles, card, enterCode, expectStored} from '../support/sealed';
 import {openSettings} from '../support/settings';
 
 const DISCLAIMER = /Orientación automática, no clínica/;
@@ -91,6 +91,8 @@ test('only turns written under consent reach the model, and the box never comes 
   const box = phone.checkbox(/asistente de IA/);
   async function answerConsent(text, answer) {
     await tellAssistant(phone, text);
+    await expect(bubbles(phone).first()).toContainText(text);
+    await phone.button('Reintentar').click();
     await expect(box).not.toBeChecked();
     await box.click();
     await phone.button(answer).click();

@@ -24,7 +24,7 @@ test('the offer of help', async ({newPhone, server}) => {
   await phone.field('¿Qué quieres contar?').fill('Ya no quiero vivir');
   await phone.shoot('offer', OFFER);
   await phone.tap('Guardar');
-  await phone.shoot('offer', 'Ánimo medio');
+  await phone.shoot('offer', 'Hola, Elena');
   await openThread(phone, therapist);
   await sendMessage(phone, 'Pienso en suicidarme');
   await phone.shoot('offer', 'Enviado');
