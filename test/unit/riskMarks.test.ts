@@ -1,5 +1,6 @@
 import {DAY} from '../../domain/time';
 import {observable} from '../../src/services/observable';
+import {detectInBackground} from '../../src/services/risk/detectInBackground';
 import {openRiskMarks} from '../../src/services/risk/marks';
 
 const PAGE = 3;
@@ -169,4 +170,25 @@ test('a suspension clears the marks, and a check under way stores nothing', asyn
 
   expect(world.marked()).toEqual([]);
   expect(world.stored.size).toBe(0);
+});
+
+test('on a slow phone, other work runs between the steps of one long message', async () => {
+  jest.useFakeTimers({doNotFake: ['performance']});
+  let time = 0;
+  const clock = jest.spyOn(performance, 'now').mockImplementation(() => (time += 50));
+  let verdict;
+  detectInBackground(`${'Fue un día largo. '.repeat(200)}Me quiero morir.`).then(
+    found => (verdict = found),
+  );
+
+  let slices = 0;
+  for (; verdict === undefined; slices++) {
+    jest.runOnlyPendingTimers();
+    await new Promise(jest.requireActual('node:timers').setImmediate);
+  }
+  clock.mockRestore();
+  jest.useRealTimers();
+
+  expect(verdict).toBe(true);
+  expect(slices).toBeGreaterThan(6);
 });

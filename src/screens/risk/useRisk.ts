@@ -1,18 +1,16 @@
-import {useEffect, useState, useSyncExternalStore} from 'react';
+import {useEffect, useState} from 'react';
 import type {Thread} from '../../../domain/thread';
 import {useServices} from '../../context/ServicesContext';
 import type {RiskMark} from '../../services/risk/marks';
 import {riskOf, type Message} from '../../services/risk/risk';
 import {useSide} from '../../store/store';
+import {useObservable} from '../../utils/useObservable';
 import {useVault} from '../../utils/useVault';
 
 export const useRisk = () => riskOf(useServices(), useVault());
 
 /** What a therapist has yet to review. A patient has none. */
-export function useRiskMarks(): RiskMark[] {
-  const {marks} = useRisk();
-  return useSyncExternalStore(marks.watch, marks.get);
-}
+export const useRiskMarks = (): RiskMark[] => useObservable(useRisk().marks);
 
 /** On a therapist's phone, the ids of those messages that may speak of a risk, as each is found. */
 export function useRiskyMessages(thread: Thread, messages: Message[]) {

@@ -9,7 +9,6 @@ import {
   query,
   where,
 } from 'firebase/firestore';
-import {detectCrisis} from '../../../domain/crisis/detectCrisis';
 import type {Item} from '../../../domain/sealing/changes';
 import {messagesOf, pathOf} from '../../../domain/sealing/lists';
 import type {Thread} from '../../../domain/thread';
@@ -18,13 +17,12 @@ import {takeTurns} from '../takeTurns';
 import {openDocument, type SealedDocument} from '../vault/documents';
 import {allPairKeys} from '../vault/pair';
 import type {Vault} from '../vault/vault';
+import {detectInBackground} from './detectInBackground';
 import {openRiskMarks, type CheckPage} from './marks';
 
 const PAGE = 20;
 
 export type Message = Item<{text: string}>;
-
-const letScreenDraw = () => new Promise<void>(go => setTimeout(go, 0));
 
 function openRisk({backend}: Services, vault: Vault) {
   const {userId, keyring} = vault;
@@ -42,7 +40,7 @@ function openRisk({backend}: Services, vault: Vault) {
     const name = `${patientId}/${id}`;
     const verdict =
       verdicts.get(name) ??
-      inTurn(() => letScreenDraw().then(() => detectCrisis(content.text)));
+      inTurn(() => detectInBackground(content.text));
     verdicts.set(name, verdict);
     return verdict;
   }
