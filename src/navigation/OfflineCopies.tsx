@@ -6,9 +6,9 @@ import {
   sharedBetween,
   type SealedList,
 } from '../../domain/sealing/lists';
-import {useConversations} from '../screens/messages/useConversations';
 import {RiskCheck} from '../screens/risk/RiskCheck';
 import {useUser} from '../store/store';
+import {useConversations} from '../utils/useConversations';
 import {useSealedList} from '../utils/useSealedList';
 
 const RECENT_CONVERSATIONS = 5;

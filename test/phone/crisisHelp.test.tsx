@@ -73,7 +73,12 @@ test('toasts and the system’s sheets wait until crisis help is left', async ()
   const shown = jest.spyOn(Toast, 'show');
   const opened = jest.fn(async () => true);
   const {push, cardSheet} = keepSheetsBehindLock(
-    {files: {}, links: {}, push: {register: opened}, cardSheet: {present: opened}},
+    {
+      files: {},
+      links: {},
+      push: {register: opened},
+      cardSheet: {present: opened},
+    },
     () => store,
   );
   function Help() {

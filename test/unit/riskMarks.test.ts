@@ -175,11 +175,13 @@ test('a suspension clears the marks, and a check under way stores nothing', asyn
 test('on a slow phone, other work runs between the steps of one long message', async () => {
   jest.useFakeTimers({doNotFake: ['performance']});
   let time = 0;
-  const clock = jest.spyOn(performance, 'now').mockImplementation(() => (time += 50));
+  const clock = jest
+    .spyOn(performance, 'now')
+    .mockImplementation(() => (time += 50));
   let verdict;
-  detectInBackground(`${'Fue un día largo. '.repeat(200)}Me quiero morir.`).then(
-    found => (verdict = found),
-  );
+  detectInBackground(
+    `${'Fue un día largo. '.repeat(200)}Me quiero morir.`,
+  ).then(found => (verdict = found));
 
   let slices = 0;
   for (; verdict === undefined; slices++) {

@@ -12,6 +12,7 @@ import {SessionRow} from '../../components/SessionRow';
 import {ShowMore} from '../../components/ShowMore';
 import {Text} from '../../components/Text';
 import {useUser} from '../../store/store';
+import {useConversations} from '../../utils/useConversations';
 import {capitalize, useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
 import {PendingPayment} from '../booking/PendingPayment';
@@ -22,7 +23,6 @@ import {
 } from '../invitations/FirstSessionCard';
 import {InvitationPrompt} from '../invitations/InvitationPrompt';
 import {FindTherapist} from '../matching/FindTherapist';
-import {useConversations} from '../messages/useConversations';
 import {PaymentsLink} from '../payments/PaymentsLink';
 import {MoodPrompt} from '../journal/MoodPrompt';
 import {SafetyLinks} from '../safety/SafetyLinks';

@@ -7,7 +7,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
-import {useConversations} from '../messages/useConversations';
+import {useConversations} from '../../utils/useConversations';
 
 /** The threads that an invitation opened, and in which nothing is booked yet. */
 export const useAwaitedThreads = (): Thread[] =>

@@ -15,6 +15,7 @@ import {ShowMore} from '../../components/ShowMore';
 import {Tag} from '../../components/Tag';
 import {useUser} from '../../store/store';
 import {useSuspended} from '../../store/suspension';
+import {useConversations} from '../../utils/useConversations';
 import {useFormat} from '../../utils/useFormat';
 import {useNow} from '../../utils/useNow';
 import {InvitationPrompt} from '../invitations/InvitationPrompt';
@@ -22,7 +23,6 @@ import {KeyReminder} from '../keys/KeyReminder';
 import {RiskRow} from '../risk/RiskRow';
 import {useRiskMarks} from '../risk/useRisk';
 import {MessagesSuspended} from './MessagesSuspended';
-import {useConversations} from './useConversations';
 
 function ConversationRow({thread, now}: {thread: Conversation; now: number}) {
   const {t} = useTranslation();

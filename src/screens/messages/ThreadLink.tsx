@@ -3,7 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useTranslation} from 'react-i18next';
 import {isOpen} from '../../../domain/thread';
 import {ListRow} from '../../components/ListRow';
-import {useConversations} from './useConversations';
+import {useConversations} from '../../utils/useConversations';
 
 /** The way from a therapist's profile to the conversation with them, where there is one. */
 export function ThreadLink({therapistId}: {therapistId: string}) {

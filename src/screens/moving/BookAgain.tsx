@@ -8,9 +8,9 @@ import {isOpen, threadIdOf} from '../../../domain/thread';
 import {ListRow} from '../../components/ListRow';
 import {useCommitments} from '../../store/commitments';
 import {useSlotsQuery} from '../../store/sessions';
+import {useConversations} from '../../utils/useConversations';
 import {useFormat} from '../../utils/useFormat';
 import {usePatientSessions} from '../home/usePatientSessions';
-import {useConversations} from '../messages/useConversations';
 import {useOpenPlans} from '../plans/useOpenPlans';
 
 interface BookAgainProps {

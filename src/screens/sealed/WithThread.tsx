@@ -3,8 +3,8 @@ import type {Thread} from '../../../domain/thread';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useConversationQuery} from '../../store/conversations';
+import {useConversations} from '../../utils/useConversations';
 import {KeyGate} from '../keys/KeyGate';
-import {useConversations} from '../messages/useConversations';
 
 interface WithThreadProps {
   threadId: string;

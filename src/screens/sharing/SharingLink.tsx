@@ -4,7 +4,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import {isOpen, threadIdOf} from '../../../domain/thread';
 import {ListRow} from '../../components/ListRow';
-import {useConversations} from '../messages/useConversations';
+import {useConversations} from '../../utils/useConversations';
 import {useShared, type Pair} from './useShared';
 
 /** Leads a patient who has a therapist to what they share. */

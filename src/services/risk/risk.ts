@@ -39,8 +39,7 @@ function openRisk({backend}: Services, vault: Vault) {
     }
     const name = `${patientId}/${id}`;
     const verdict =
-      verdicts.get(name) ??
-      inTurn(() => detectInBackground(content.text));
+      verdicts.get(name) ?? inTurn(() => detectInBackground(content.text));
     verdicts.set(name, verdict);
     return verdict;
   }

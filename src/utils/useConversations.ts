@@ -1,6 +1,6 @@
-import {useConversationsQuery} from '../../store/conversations';
-import {useUser} from '../../store/store';
-import {usePaging} from '../../utils/usePaging';
+import {useConversationsQuery} from '../store/conversations';
+import {useUser} from '../store/store';
+import {usePaging} from './usePaging';
 
 /** The viewer's conversations, the latest first. */
 export function useConversations() {
