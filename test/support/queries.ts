@@ -135,6 +135,7 @@ export const QUERIES = {
     'notifications: userId -createdAt',
     'notifications: userId read -createdAt',
   ],
+  'src/services/risk/risk.ts': ['messages: +sentAt'],
   'src/services/sessions.ts': [
     'bookings: patientId status +startAt',
     'bookings: patientId status -startAt',
