@@ -8,14 +8,13 @@ export interface Commitment extends Interval {
   kind: 'session' | 'hold' | 'planHour';
   /** The booking's or the plan's. */
   id: string;
-  therapistName: string;
 }
 
 const commitment = (
   kind: Commitment['kind'],
-  {id, therapistName}: Booking | CarePlan,
+  {id}: Booking | CarePlan,
   start: number,
-): Commitment => ({kind, id, therapistName, start, end: endOf(start)});
+): Commitment => ({kind, id, start, end: endOf(start)});
 
 /** A lapsed hold is left out unless it is among the `pinned`, whose card may still be charged. */
 export function commitmentsOf(

@@ -9,7 +9,7 @@ export function ClashBanner({clash}: {clash: Commitment}) {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const {kind, id, start, therapistName: name} = clash;
+  const {kind, id, start} = clash;
   const open = {
     session: StackActions.push('SessionDetail', {bookingId: id}),
     planHour: StackActions.push('CarePlan', {planId: id}),
@@ -19,7 +19,7 @@ export function ClashBanner({clash}: {clash: Commitment}) {
   return (
     <Banner
       tone="warning"
-      text={t(`limits.clash.${kind}`, {...format.moment(start, 'short'), name})}
+      text={t(`limits.clash.${kind}`, format.moment(start, 'short'))}
       action={
         open && {
           label: t('limits.clash.open'),

@@ -1,5 +1,6 @@
+import {MOST_HOLDS_A_DAY, MOST_MOVES} from '../../domain/booking/limits';
 import {continuingIn} from '../support/continuing';
-import {openProfile, tapSlot} from '../support/finding';
+import {openProfile, reachCheckout, tapSlot} from '../support/finding';
 import {dateIn, hourOn} from '../support/practice';
 import {card, openPatient} from '../support/sealed';
 import {test} from './camera';
@@ -71,6 +72,41 @@ test('a patient takes up a plan', async ({newPhone, server}) => {
   await phone.shoot('ending', 'Las horas sin pagar');
   await phone.tap('Sí, terminarlo');
   await phone.shoot('ended', 'Terminado');
+});
+
+test('a patient meets their own hours and the limits', async ({
+  newPhone,
+  server,
+}) => {
+  const patient = await server.patient({displayName: 'Lucía Mora'});
+  const sara = await server.therapist({displayName: 'Irene Solano Vidal'});
+  const other = await server.therapist({displayName: LONG_NAME});
+  const care = continuingIn(server);
+  const {id: bookingId} = await server.session(patient, sara, at(3, 17));
+  await server.session(patient, other, at(5, 9));
+  await care.agree(other, patient, at(5, 10));
+  await care.propose(sara, patient, at(12, 10), {sessions: 6});
+  await care.proposeTime(sara, {bookingId}, at(5, 9));
+  const phone = await newPhone(patient);
+  await phone.shoot('new-time-clashes', 'Se cruza con tu sesión');
+  await phone.tap('Elegir otra hora');
+  await tapSlot(phone, at(5, 8));
+  await phone.shoot('own-hours', 'Hora de tu plan');
+  await phone.tap(/^Cambiar al/);
+  await phone.tap('Ver la propuesta');
+  await phone.shoot('clashes', 'Ya tienes esa hora ocupada');
+  await phone.back();
+
+  const {db} = server.context;
+  await db.doc(`bookings/${bookingId}`).update({'move.count': MOST_MOVES});
+  await phone.tap(/^Irene Solano Vidal.*08:00/);
+  await phone.shoot('moved-enough', 'puede cambiar de hora hasta');
+  await phone.back();
+  await db
+    .doc(`bookingActivity/${patient.id}`)
+    .update({holds: Array(MOST_HOLDS_A_DAY).fill({at: Date.now()})});
+  await reachCheckout(phone, sara, at(6, 9));
+  await phone.shoot('limit', 'que es el máximo');
 });
 
 test('a therapist proposes', async ({newPhone, server}) => {

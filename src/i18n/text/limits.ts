@@ -16,10 +16,9 @@ export const es = {
     planHour: 'Hora de tu plan',
   },
   clash: {
-    session: 'Se cruza con tu sesión del {{date}}, {{time}}, con {{name}}.',
-    hold: 'Se cruza con la hora que apartaste para el {{date}}, {{time}}, con {{name}}.',
-    planHour:
-      'Se cruza con la hora de tu plan del {{date}}, {{time}}, con {{name}}.',
+    session: 'Se cruza con tu sesión del {{date}}, {{time}}.',
+    hold: 'Se cruza con la hora que apartaste para el {{date}}, {{time}}.',
+    planHour: 'Se cruza con la hora de tu plan del {{date}}, {{time}}.',
     open: 'Verla',
     dates:
       'Ya tienes esa hora ocupada ({{dates}}). Libérala para aceptar el plan, o pídele otra a {{name}}, que no ve tus otras sesiones.',
@@ -42,11 +41,9 @@ export const en: typeof es = {
     planHour: 'Your plan’s hour',
   },
   clash: {
-    session:
-      'It clashes with your session on {{date}}, {{time}}, with {{name}}.',
-    hold: 'It clashes with the slot you are holding on {{date}}, {{time}}, with {{name}}.',
-    planHour:
-      'It clashes with your plan’s hour on {{date}}, {{time}}, with {{name}}.',
+    session: 'It clashes with your session on {{date}}, {{time}}.',
+    hold: 'It clashes with the slot you are holding on {{date}}, {{time}}.',
+    planHour: 'It clashes with your plan’s hour on {{date}}, {{time}}.',
     open: 'See it',
     dates:
       'You already have that hour taken on {{dates}}. Free it to accept the plan, or ask for another. {{name}} can’t see your other sessions.',
@@ -69,10 +66,9 @@ export const pt: typeof es = {
     planHour: 'Horário do seu plano',
   },
   clash: {
-    session: 'Coincide com sua sessão de {{date}}, {{time}}, com {{name}}.',
-    hold: 'Coincide com o horário que você segurou para {{date}}, {{time}}, com {{name}}.',
-    planHour:
-      'Coincide com o horário do seu plano de {{date}}, {{time}}, com {{name}}.',
+    session: 'Coincide com sua sessão de {{date}}, {{time}}.',
+    hold: 'Coincide com o horário que você segurou para {{date}}, {{time}}.',
+    planHour: 'Coincide com o horário do seu plano de {{date}}, {{time}}.',
     open: 'Ver',
     dates:
       'Você já tem esse horário ocupado ({{dates}}). Libere-o para aceitar o plano, ou peça outro a {{name}}, que não vê suas outras sessões.',
