@@ -1,9 +1,12 @@
 import {DAY, HOUR} from '../../domain/time';
+import {acceptInvitation} from '../../functions/src/invitations/accept';
 import {closeAccount} from '../../functions/src/rights/closeAccount';
 import {archivePatient} from '../../functions/src/threads/archive';
 import {closeThread} from '../../functions/src/threads/close';
+import {decideProfile} from '../../functions/src/verification/review';
 import {continuingIn} from '../support/continuing';
 import {overtakenBy} from '../support/interleave';
+import {invite} from '../support/invitations';
 import {payingIn} from '../support/paying';
 import {START, worldPerTest} from '../support/world';
 
@@ -13,7 +16,7 @@ const world = worldPerTest();
 let ana, sara;
 beforeEach(async () => {
   [ana, sara] = await Promise.all([world.patient(), world.therapist()]);
-  await world.session(ana, sara, START + 2 * DAY);
+  await world.call(acceptInvitation, ana, {code: await invite(world, sara)});
 });
 
 const propose = within => continuingIn(within).propose(sara, ana, FIRST);
@@ -27,6 +30,13 @@ const OF_ACCOUNT = Object.entries({
   'the patient’s closing': ({call}) => call(closeAccount, ana, {forfeited: []}),
   'the therapist’s closing': ({call}) =>
     call(closeAccount, sara, {forfeited: []}),
+  'a suspension': async ({call, account, read}) =>
+    call(decideProfile, await account('verifier'), {
+      therapistId: sara.id,
+      revision: (await read(`therapistProfiles/${sara.id}`)).revision,
+      verdict: 'suspend',
+      reason: 'Quejas repetidas.',
+    }),
 });
 
 test.each([...OF_THREAD, ...OF_ACCOUNT])(

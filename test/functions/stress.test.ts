@@ -1,3 +1,4 @@
+import {judgedIn} from '../stress/attendance';
 import {runStress} from '../stress/stress';
 
 jest.mock('firebase-functions/logger');
@@ -14,6 +15,7 @@ test('a short stress run leaves our books and the processor’s in agreement', a
   expect(violations).toEqual([]);
   expect(books.bookings.length).toBeGreaterThan(3);
   expect(books.carePlans.length).toBeGreaterThan(0);
+  expect(judgedIn(books).length).toBeGreaterThan(0);
   expect(outcomes.crashed).toBeGreaterThan(0);
 });
 

@@ -1,6 +1,6 @@
 import {DAY, MINUTE} from '../../domain/time';
 import {checkOutcomes} from './attendance';
-import {checkEndings} from './endings';
+import {checkEndings, readStanding} from './endings';
 import {MONEY_CHECKS} from './moneyChecks';
 import {checkPlans, checkReservations} from './planChecks';
 import {checkFollowers} from './triggers';
@@ -29,6 +29,16 @@ function* checkOverlaps({bookings, carePlans, now}) {
         yield `${a.id} and ${b.id} overlap for their ${side}`;
       }
     }
+  }
+}
+
+/** For the middle of a run, before a cancellation hides an overlap. A reading can straddle a write, so it takes two to prove one. */
+export async function failOnOverlap(world) {
+  const read = async () => [...checkOverlaps(await readStanding(world))];
+  const [first, second] = [await read(), await read()];
+  const overlap = first.find(one => second.includes(one));
+  if (overlap) {
+    throw new Error(overlap);
   }
 }
 

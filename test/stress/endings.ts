@@ -49,7 +49,7 @@ export function* checkEndings(books) {
   }
 }
 
-async function readStanding({context: {db, now}}) {
+export async function readStanding({context: {db, now}}) {
   const read = async (name, statuses) =>
     (await db.collection(name).where('status', 'in', statuses).get()).docs.map(
       one => one.data(),

@@ -4,7 +4,10 @@ import {releaseHold} from '../../functions/src/booking/pay';
 import {gatherBatch} from '../../functions/src/earnings/gatherPayouts';
 import {markPayouts} from '../../functions/src/earnings/markPayouts';
 import {advancePlans} from '../../functions/src/plans';
+import {continuingIn} from '../support/continuing';
+import {overtakenBy} from '../support/interleave';
 import {ATTENDANCE} from './attendance';
+import {failOnOverlap} from './checks';
 import {ENDINGS, endThread} from './endings';
 import {OUTSIDE} from './outside';
 import {any, atOnce, recent} from './picks';
@@ -152,24 +155,46 @@ const PLANS = {
   advancePlans: [1, ({world}) => advancePlans.run(world.context)],
 };
 
+/** A patient moves a session to an hour just as they take it with another therapist. */
+async function wantOneHourTwice(stage, {picks: [who, whom, when]}) {
+  const {care, pay, scene, world} = stage;
+  const patient = any(scene.patients, who);
+  const [one, other] = [whom, whom + 1].map(pick =>
+    any(scene.therapists, pick),
+  );
+  const wantedWith = therapist => slotOf(stage, therapist, 52 + (when % 20));
+
+  async function byMoving(therapist) {
+    const ahead = (therapist === one ? 72 : 92) + (when % 20);
+    const held = await pay.book(
+      patient,
+      therapist,
+      slotOf(stage, therapist, ahead),
+    );
+    scene.holds.push(held);
+    return (within = world) =>
+      continuingIn(within).move(patient, held, wantedWith(therapist));
+  }
+  async function byPlan(therapist) {
+    const plan = await care.propose(
+      therapist,
+      patient,
+      wantedWith(therapist),
+      therapist.planPrice,
+    );
+    return () => care.accept(patient, plan);
+  }
+  const byBooking = therapist => () =>
+    pay.book(patient, therapist, wantedWith(therapist));
+
+  const move = await byMoving(one);
+  const rival = await any([byMoving, byPlan, byBooking], when)(other);
+  await move(overtakenBy(world, rival)).finally(() => failOnOverlap(world));
+}
+
 /** Pairs that chance would seldom bring together. */
 const RACES = {
-  wantOneHourTwice: [
-    4,
-    onStanding((stage, session, choices) => {
-      const [, when, whom] = choices.picks;
-      const who = stage.scene.patients.indexOf(session.patient);
-      const [, rival] = choices.coin ? OPERATIONS.book : PLANS.proposePlan;
-      return atOnce(
-        stage.care.move(
-          session.patient,
-          session,
-          newTimeFor(stage, session, choices),
-        ),
-        rival(stage, {...choices, coin: true, picks: [who, whom, when]}),
-      );
-    }),
-  ],
+  wantOneHourTwice: [4, wantOneHourTwice],
   endWhileProposing: [
     1,
     (stage, choices) =>

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {TEST_CARDS} from '../../dev/standIns/cards/testCards';
 import {Refusal} from '../../domain/refusal';
-import {HOUR} from '../../domain/time';
+import {DAY, HOUR} from '../../domain/time';
 import {savePayoutDetails} from '../../functions/src/earnings/payoutDetails';
 import {acceptInvitation} from '../../functions/src/invitations/accept';
 import {advancePlans} from '../../functions/src/plans';
@@ -172,7 +172,15 @@ export async function runStress({seed, operations, inTurn = 0, without}) {
   );
 
   await comeToRest({world, scene});
+  const atRest = violationsIn(await readBooks(world, scene));
+  // Most sessions are still to come, so the books are checked again when they are over.
+  world.clock.now += 2 * DAY;
+  await comeToRest({world, scene});
   const books = await readBooks(world, scene);
   await world.close();
-  return {outcomes, books, violations: [...surprises, ...violationsIn(books)]};
+  return {
+    outcomes,
+    books,
+    violations: [...new Set([...surprises, ...atRest, ...violationsIn(books)])],
+  };
 }
