@@ -78,7 +78,7 @@ function* checkCharges({bookings, payments, intents}) {
   }
 }
 
-function* checkAbandoned({bookings, payments, abandonedCaptures = []}) {
+function* checkAbandoned({bookings, payments, abandonedCaptures}) {
   for (const id of abandonedCaptures) {
     yield `Payment ${id} was captured after its checkout was abandoned`;
   }
