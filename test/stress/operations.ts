@@ -4,14 +4,12 @@ import {releaseHold} from '../../functions/src/booking/pay';
 import {gatherBatch} from '../../functions/src/earnings/gatherPayouts';
 import {markPayouts} from '../../functions/src/earnings/markPayouts';
 import {advancePlans} from '../../functions/src/plans';
-import {continuingIn} from '../support/continuing';
-import {overtakenBy} from '../support/interleave';
 import {ATTENDANCE} from './attendance';
-import {failOnOverlap} from './checks';
 import {ENDINGS, endThread} from './endings';
 import {OUTSIDE} from './outside';
-import {any, atOnce, recent} from './picks';
+import {any, atOnce, recent, slotOf} from './picks';
 import {TRIGGERS} from './triggers';
+import {wantOneHourTwice} from './wantOneHourTwice';
 
 /** Few enough for patients to fight over, on both sides of the 24-hour line, and where plans begin. */
 const PLAN_HOURS = [49, 50, 51];
@@ -20,10 +18,6 @@ const HOURS_AHEAD = [2, 3, 4, 5, 6, 7, 24, 25, 26, ...PLAN_HOURS];
 /** Open all day, with starts on the hour or on the half hour. */
 export const allDay = shifted =>
   weekly([0, 1, 2, 3, 4, 5, 6], shifted ? 0.5 : 0, 24);
-
-const slotOf = ({world}, therapist, ahead) =>
-  (Math.floor(world.clock.now / HOUR) + ahead) * HOUR +
-  (therapist.shifted ? 30 * MINUTE : 0);
 
 async function hold(stage, {picks: [who, whom, when]}) {
   const {pay, scene} = stage;
@@ -154,43 +148,6 @@ const PLANS = {
   ],
   advancePlans: [1, ({world}) => advancePlans.run(world.context)],
 };
-
-/** A patient moves a session to an hour just as they take it with another therapist. */
-async function wantOneHourTwice(stage, {picks: [who, whom, when]}) {
-  const {care, pay, scene, world} = stage;
-  const patient = any(scene.patients, who);
-  const [one, other] = [whom, whom + 1].map(pick =>
-    any(scene.therapists, pick),
-  );
-  const wantedWith = therapist => slotOf(stage, therapist, 52 + (when % 20));
-
-  async function byMoving(therapist) {
-    const ahead = (therapist === one ? 72 : 92) + (when % 20);
-    const held = await pay.book(
-      patient,
-      therapist,
-      slotOf(stage, therapist, ahead),
-    );
-    scene.holds.push(held);
-    return (within = world) =>
-      continuingIn(within).move(patient, held, wantedWith(therapist));
-  }
-  async function byPlan(therapist) {
-    const plan = await care.propose(
-      therapist,
-      patient,
-      wantedWith(therapist),
-      therapist.planPrice,
-    );
-    return () => care.accept(patient, plan);
-  }
-  const byBooking = therapist => () =>
-    pay.book(patient, therapist, wantedWith(therapist));
-
-  const move = await byMoving(one);
-  const rival = await any([byMoving, byPlan, byBooking], when)(other);
-  await move(overtakenBy(world, rival)).finally(() => failOnOverlap(world));
-}
 
 /** Pairs that chance would seldom bring together. */
 const RACES = {

@@ -1,3 +1,5 @@
+import {HOUR, MINUTE} from '../../domain/time';
+
 export const any = (list, pick) => list[pick % list.length];
 export const recent = (list, pick) => any(list.slice(-8), pick);
 
@@ -6,3 +8,7 @@ export async function atOnce(...work) {
   await Promise.allSettled(work);
   await Promise.all(work);
 }
+
+export const slotOf = ({world}, therapist, ahead) =>
+  (Math.floor(world.clock.now / HOUR) + ahead) * HOUR +
+  (therapist.shifted ? 30 * MINUTE : 0);

@@ -135,7 +135,7 @@ export const CASES = {
   issueVideoToken: ofSession({}),
   checkIn: ofSession({visitId: 'visit', connectedMs: 0, present: true}),
   listNewTimes: ofSession({}),
-  moveBooking: ofSession(MOVE),
+  moveBooking: ofSession({...MOVE, asProposed: false}),
   proposeTime: ofSession(MOVE),
   withdrawProposal: ofSession({}),
   waitForHour: ofPatientAsTherapist('therapistUnavailable', {waiting: true}),
