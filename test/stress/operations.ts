@@ -1,5 +1,5 @@
 import {weekly} from '../../dev/samples/therapists';
-import {HOUR, MINUTE} from '../../domain/time';
+import {MINUTE} from '../../domain/time';
 import {releaseHold} from '../../functions/src/booking/pay';
 import {gatherBatch} from '../../functions/src/earnings/gatherPayouts';
 import {markPayouts} from '../../functions/src/earnings/markPayouts';
