@@ -36,15 +36,20 @@ export function EmergencyCalls({country}: {country: Country}) {
               )}
               onPress={() => dial(number)}
               style={styles.tile}>
+              <Text variant="tag" color="onCrisis" centered>
+                {name}
+              </Text>
               <Row gap={6}>
                 <Phone size={16} color={colors.onCrisis} />
                 <Text variant="title" color="onCrisis">
                   {number}
                 </Text>
               </Row>
-              <Text variant="tag" color="onCrisis" centered>
-                {[name, ...notes].join('\n')}
-              </Text>
+              {notes.map(note => (
+                <Text key={note} variant="caption" color="onCrisis" centered>
+                  {note}
+                </Text>
+              ))}
             </Touchable>
           );
         })}
@@ -61,6 +66,7 @@ const themedStyles = ({colors, radius}: Theme) =>
       flexGrow: 1,
       flexBasis: roomForText(80),
       alignItems: 'center',
+      justifyContent: 'center',
       paddingHorizontal: 4,
       paddingVertical: 8,
       borderRadius: radius.control,

@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import type {RiskMark} from '../../services/risk/marks';
+import {isLargeText} from '../../utils/textScale';
 import {useFormat} from '../../utils/useFormat';
 import {useEmergencySheet} from './useEmergencySheet';
 
@@ -27,7 +29,16 @@ export function RiskRow({mark, title, now}: RiskRowProps) {
       subtitle={`${t('risk.mark')}\n${when}`}
       action={
         <>
-          <IconButton {...emergency.button} color="crisis" />
+          {isLargeText() ? (
+            <Button
+              {...emergency.button}
+              variant="danger"
+              aria-label={emergency.button.label}
+              label={t('risk.details')}
+            />
+          ) : (
+            <IconButton {...emergency.button} color="crisis" />
+          )}
           {emergency.sheet}
         </>
       }
