@@ -146,6 +146,10 @@ export async function runStress({seed, operations, inTurn = 0, without}) {
         choices,
       );
     }).catch(failure => {
+      // The emulator can time out all of the transactions that want one document. None of them has written.
+      if (/Transaction lock timeout/.test(failure.message)) {
+        return 'lockTimeout';
+      }
       if (!(failure instanceof Refusal)) {
         surprises.push(`${name} threw ${failure}`);
       }

@@ -45,7 +45,10 @@ export function payingIn(world) {
     /** Stops where the card sheet closes. */
     async authorise(patient, therapist, startAt, card, plan) {
       const hold = await steps.hold(patient, therapist, startAt, plan);
-      await steps.present(await steps.start(hold), card);
+      const secret = await steps.start(hold);
+      if (secret) {
+        await steps.present(secret, card);
+      }
       return hold;
     },
     async book(...slot) {
