@@ -15,7 +15,8 @@ test('reviewing', async ({newPhone, server}) => {
   await phone.tap('Cancelar');
   await phone.back();
   await phone.shootWaiting(phone.text('Suspendidos'));
-  await phone.shoot('empty', 'No hay perfiles suspendidos');
+  await phone.field('Buscar por nombre').fill('Nadie');
+  await phone.shoot('empty', 'No hay perfiles con ese nombre');
   await openSettings(phone);
   await phone.shoot('full', 'Preferencias');
 });
