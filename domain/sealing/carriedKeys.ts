@@ -18,6 +18,11 @@ const placeOf = (userId: string) => ({
   senderId: userId,
 });
 
+/** Exactly 32 bytes, in base64. */
+const isSecret = (value: unknown): value is string =>
+  typeof value === 'string' &&
+  /^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/.test(value);
+
 export const carryKey = (
   userId: string,
   earlier: AccountKey,
@@ -50,7 +55,3 @@ export function keysCarriedBy(
   keys.forEach(follow);
   return [...found.values()];
 }
-
-const isSecret = (value: unknown): value is string =>
-  typeof value === 'string' &&
-  /^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/.test(value);

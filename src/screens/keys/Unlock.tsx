@@ -39,7 +39,7 @@ export function Unlock() {
         <EmptyState
           icon={KeyRound}
           title={t('keys.lockedTitle')}
-          text={t('keys.lockedText')}
+          text={keychainFailed ? undefined : t('keys.lockedText')}
         />
       )}
       <CodeForm />

@@ -166,6 +166,9 @@ export function openKeyring(services: Services, userId: string) {
   const load = () =>
     inTurn(async () => {
       await readKeys();
+      if (held.keychainFailed()) {
+        fail();
+      }
       stopPublished?.();
       if (!closed) {
         stopPublished = watchDocument<PublishedKeys>(publicKeys)(
