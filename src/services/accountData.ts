@@ -1,5 +1,6 @@
 import type {User} from '../../domain/account/user';
 import {INVITATION_KEY} from './invitations';
+import {PAYMENT_ATTEMPT_PREFIX} from './paymentAttempt';
 import {CHOICES_KEY} from './phoneChoices';
 import {PROFILE_DRAFT_PREFIX} from './profile';
 import type {Services} from './services';
@@ -9,7 +10,12 @@ import {SEALED_PREFIX} from './vault/sealedStorage';
 
 const USER_KEY = 'account.v1';
 /** In storage, each is followed by its account's id. */
-const OWNED = [SEALED_PREFIX, KEY_FACTS_PREFIX, PROFILE_DRAFT_PREFIX];
+const OWNED = [
+  SEALED_PREFIX,
+  KEY_FACTS_PREFIX,
+  PROFILE_DRAFT_PREFIX,
+  PAYMENT_ATTEMPT_PREFIX,
+];
 
 export const readLastUser = async ({storage}: Services): Promise<User | null> =>
   JSON.parse((await storage.getItem(USER_KEY)) ?? 'null');

@@ -8,8 +8,10 @@ export interface PaymentAttempt {
   left: boolean;
 }
 
+export const PAYMENT_ATTEMPT_PREFIX = 'paymentAttempt.v1/';
+
 const keyOf = ({backend}: Services) =>
-  `paymentAttempt.v1/${currentUserId(backend)}`;
+  PAYMENT_ATTEMPT_PREFIX + currentUserId(backend);
 
 export const readPaymentAttempt = async (
   services: Services,

@@ -119,6 +119,7 @@ describe('a phone that never heard of the closing', () => {
 
   test('clears it under someone else’s sign-in, and nothing of theirs', async () => {
     const luz = await signInWithOwnKey(await world.patient());
+    phone.stored.set(`paymentAttempt.v1/${ana.id}`, '{}');
     phone.stored.set('phone.v1', '{"theme":"dark"}');
     await closeAndPurge();
     await expectErased();
