@@ -71,7 +71,9 @@ function Bar({call, status}: {call: CallSession; status: keyof typeof TONES}) {
 
 function JoinedBar({call, stay}: {call: CallSession; stay: Stay}) {
   const {phase} = useObservable(stay.state);
-  const alone = useObservable(stay.outlook)?.stayUntil ? 'paused' : 'open';
+  const mustWait = useObservable(stay.outlook)?.stayUntil;
+  // Nobody is urged away from crisis help for the sake of a fee.
+  const alone = useRoute().name !== 'Crisis' && mustWait ? 'paused' : 'open';
   const isTogether = phase === 'connected' || phase === 'knocking';
 
   return <Bar call={call} status={isTogether ? phase : alone} />;

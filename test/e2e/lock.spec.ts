@@ -1,7 +1,7 @@
 import {noticeIdOf} from '../../domain/notices/notice';
 import {DAY, MINUTE, SECOND} from '../../domain/time';
 import {expect, test} from '../support/browser';
-import {joinCall, openDevices} from '../support/call';
+import {openDevices, openLobby} from '../support/call';
 import {
   bubbles,
   deviceStorageOf,
@@ -140,7 +140,13 @@ test('a call is never locked, and a message is not read behind the lock', async 
 
   await elena.button('Atrás').click();
   await elena.tab('Sesiones').click();
-  await joinCall(elena);
+  await openLobby(elena);
+  await elena.button('Apagar la cámara').waitFor();
+  await leaveIdle(elena, MINUTE);
+  await expectLocked(elena);
+  expect(await openDevices(elena)).toEqual([]);
+  await unlock(elena);
+  await elena.button('Entrar ahora').click();
   await elena.button('Colgar').waitFor();
   await leaveIdle(elena, 10 * MINUTE);
   expect(await openDevices(elena)).toContain('audio');

@@ -137,7 +137,7 @@ test('a call, from both sides', async ({newPhone, server}) => {
   await hers.tap('Entrar solo con audio');
   await hers.shoot('patient-waiting', 'Espera hasta las');
   await hers.tap('Crisis');
-  await hers.shoot('patient-wait-paused', 'para que tu espera cuente');
+  await hers.shoot('patient-room-open', 'sigue abierta');
   await phone.tap('Entrar ahora');
   await phone.shoot('on-hold', 'te deje entrar');
   await hers.shoot('patient-awaited', 'Te espera en la sala');
@@ -149,15 +149,6 @@ test('a call, from both sides', async ({newPhone, server}) => {
   await hers.tap('Volver a entrar');
   await hers.tap('Entrar solo con audio');
   await phone.shoot('letting-in', 'quiere volver a entrar');
-
-  await openReminder(
-    phone,
-    server,
-    await server.session(await server.patient(), therapist, Date.now()),
-  );
-  await phone.tap('Entrar a la sesión');
-  await phone.shoot('in-another-call', 'una llamada a la vez');
-  await phone.tap('Seguir en la llamada');
   await phone.tap('Colgar');
   await phone.shoot('ended', 'Saliste de la llamada');
 
@@ -166,4 +157,19 @@ test('a call, from both sides', async ({newPhone, server}) => {
   );
   await hers.tap('Ver la sesión');
   await hers.shoot('never-met', 'Asistencia');
+});
+
+test('the next session, during a call', async ({newPhone, server}) => {
+  const therapist = await server.therapist({listing});
+  const phone = await newPhone(therapist);
+  const now = Date.now();
+  const sessionIn = async minutes =>
+    server.session(await server.patient(), therapist, now + minutes * MINUTE);
+  await sessionIn(-41);
+  await openLobby(phone);
+  await phone.tap('Entrar ahora');
+  await phone.shoot('waiting', 'No hace falta que esperes');
+  await openReminder(phone, server, await sessionIn(9.5));
+  await phone.tap('Entrar a la sesión');
+  await phone.shoot('in-another-call', 'una llamada a la vez');
 });

@@ -40,7 +40,9 @@ export function Stage({name, stay, media, facts, notices}: StageProps) {
   const phase = online ? meeting.phase : 'reconnecting';
   const hasFailed = useObservable(stay.outlook)?.verdict === 'callFailed';
   const isAlone =
-    phase === 'connecting' ? hasFailed : online && phase !== 'connected';
+    phase === 'connecting'
+      ? hasFailed
+      : online && phase !== 'connected' && phase !== 'knocking';
   const picture =
     phase === 'connected' && other?.cameraOn && !audioOnly && video;
 
