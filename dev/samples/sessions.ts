@@ -64,6 +64,8 @@ export async function bookSession(
     writeInterval(batch, schedule, id, intervalOf(booking, null), paidAt);
     await batch.commit();
   });
+  // Captured here, since a sample need not pass the checks of a checkout.
+  await cards.capture(ref);
   await settlePayment(context, id);
   await Promise.all([issueReceipt(context, id), linkPeople.run(present, id)]);
   return {...booking, status: 'confirmed', holdExpiresAt: null};
