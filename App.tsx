@@ -14,7 +14,7 @@ import {AppLock} from './src/navigation/AppLock';
 import {CrashBoundary} from './src/navigation/CrashBoundary';
 import {Gate} from './src/navigation/Gate';
 import {keepSheetsBehindLock} from './src/navigation/systemSheets';
-import type {Services} from './src/services/services';
+import type {Services} from './src/services/core/services';
 import {createStore, type Store} from './src/store/store';
 
 function start(device: Services): {services: Services; store: Store} {

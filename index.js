@@ -22,14 +22,14 @@ import {links} from './src/native/links';
 import {createNoticeTray} from './src/native/noticeTray';
 import {readSettings} from './src/native/settings';
 import {forgetSharedFiles, shareFile} from './src/native/shareFile';
-import {createPushGateway} from './src/services/push';
+import {createPushGateway} from './src/services/notices/push';
 
 const settings = readSettings();
 const reportCrash = startCrashReports(settings);
 const backend = connectBackend(settings);
 const storage = createAsyncStorage('amaina');
 
-/** @type {import('./src/services/services').Services} */
+/** @type {import('./src/services/core/services').Services} */
 const services = {
   backend,
   storage,

@@ -1,3 +1,3 @@
-export {detectCrisis} from './crisis/detectCrisis';
+export {detectCrisis} from './safety/detection/detectCrisis';
 export {listFreeSlots} from './scheduling/slots';
-export {parsePrice} from './therapist/price';
+export {parsePrice} from './directory/price';

@@ -1,10 +1,10 @@
 import type {AssistantRefusal} from './assistant/refusals';
 import type {BookingRefusal} from './booking/refusals';
-import type {CalendarRefusal} from './calendar/refusals';
+import type {CalendarRefusal} from './scheduling/calendar/refusals';
 import type {CallRefusal} from './call/refusals';
-import type {InvitationRefusal} from './invitations/refusals';
+import type {InvitationRefusal} from './patients/refusals';
 import type {PlanRefusal} from './plans/refusals';
-import type {RightsRefusal} from './rights/refusals';
+import type {RightsRefusal} from './privacy/refusals';
 import type {SealingRefusal} from './sealing/refusals';
 import type {VerificationRefusal} from './verification/refusals';
 

@@ -1,7 +1,7 @@
 import './stayLocal';
 
 import {initializeApp} from 'firebase-admin/app';
-import {SECOND} from '../../domain/time';
+import {SECOND} from '../../domain/core/time';
 import {createContext} from '../../functions/src/core/context';
 import {once} from '../../functions/src/core/once';
 import {createFunctions} from '../../functions/src/createFunctions';

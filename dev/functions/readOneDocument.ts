@@ -1,6 +1,6 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {onCall} from 'firebase-functions/https';
-import {FUNCTIONS_REGION} from '../../domain/serverCall';
+import {FUNCTIONS_REGION} from '../../domain/core/serverCall';
 
 /** The least that a callable can do, which `npm run bench` times the real ones against. */
 export const readOneDocument = (db: () => Firestore) =>

@@ -1,6 +1,6 @@
 import type {User} from '../../domain/account/user';
-import {COUNTRIES, type Country} from '../../domain/places';
-import {fold} from '../../domain/text';
+import {COUNTRIES, type Country} from '../../domain/core/places';
+import {fold} from '../../domain/core/text';
 import {users} from '../../functions/src/account/users';
 import type {Context} from '../../functions/src/core/context';
 import {sampleKeyOf} from './keys';

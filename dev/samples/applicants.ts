@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {User} from '../../domain/account/user';
-import {DAY, HOUR} from '../../domain/time';
+import {DAY, HOUR} from '../../domain/core/time';
 import {chunksOf} from '../../domain/verification/documents';
 import {blankForm, type ProfileForm} from '../../domain/verification/form';
 import type {Context} from '../../functions/src/core/context';

@@ -1,7 +1,7 @@
 import {NO_ATTENDANCE} from '../../domain/booking/attendance';
 import type {Side} from '../../domain/booking/booking';
 import {outcomeAtEnd, type Visit} from '../../domain/call/visits';
-import {MINUTE} from '../../domain/time';
+import {MINUTE} from '../../domain/core/time';
 
 /** Each came at the start and stayed for so many minutes, connected while both were there. */
 export const sampleVisits = (

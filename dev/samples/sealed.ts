@@ -9,7 +9,7 @@ import {
   type ContentOf,
   type SealedList,
 } from '../../domain/sealing/lists';
-import {threadIdOf} from '../../domain/thread';
+import {threadIdOf} from '../../domain/messages/thread';
 import {sampleKeyOf} from './keys';
 
 /** Stores an item of any sealed list as a sample account's phone would. */

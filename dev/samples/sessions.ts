@@ -1,18 +1,18 @@
 import type {Booking} from '../../domain/booking/booking';
 import type {CarePlan} from '../../domain/plans/plan';
 import {intervalOf} from '../../domain/scheduling/schedule';
-import {DAY, MINUTE} from '../../domain/time';
+import {DAY, MINUTE} from '../../domain/core/time';
 import {users} from '../../functions/src/account/users';
 import {bookings} from '../../functions/src/booking/bookings';
 import {draftBooking} from '../../functions/src/booking/draftBooking';
-import {payments} from '../../functions/src/booking/payments';
-import {issueReceipt} from '../../functions/src/booking/receipts';
+import {payments} from '../../functions/src/payments/payments';
+import {issueReceipt} from '../../functions/src/payments/receipts';
 import {settlePayment} from '../../functions/src/booking/settlePayment';
-import {writeInterval} from '../../functions/src/booking/takeInterval';
+import {writeInterval} from '../../functions/src/scheduling/takeInterval';
 import {retryOnConflict} from '../../functions/src/core/conflicts';
 import type {Context} from '../../functions/src/core/context';
 import {readHours, schedules} from '../../functions/src/scheduling/hours';
-import {linkPeople} from '../../functions/src/threads/linkPeople';
+import {linkPeople} from '../../functions/src/messages/linkPeople';
 import {presentCard, type TestCard} from '../standIns/cards/testCards';
 import {asOf} from './clock';
 

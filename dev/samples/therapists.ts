@@ -1,11 +1,11 @@
 import {createHash, randomUUID} from 'node:crypto';
 import type {User} from '../../domain/account/user';
-import {COUNTRIES} from '../../domain/places';
+import {COUNTRIES} from '../../domain/core/places';
 import type {
   Availability,
   AvailabilityRule,
 } from '../../domain/scheduling/availability';
-import type {Listing} from '../../domain/therapist/listing';
+import type {Listing} from '../../domain/directory/listing';
 import {afterSubmitting, profileFrom} from '../../domain/verification/profile';
 import {afterVerdict} from '../../domain/verification/review';
 import type {Context} from '../../functions/src/core/context';

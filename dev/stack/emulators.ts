@@ -11,7 +11,7 @@ import {
 import {tmpdir} from 'node:os';
 import {dirname, join, resolve} from 'node:path';
 import {createInterface} from 'node:readline';
-import {FUNCTIONS_REGION} from '../../domain/serverCall';
+import {FUNCTIONS_REGION} from '../../domain/core/serverCall';
 import {HOST, PROJECT_ID, type Ports} from '../addresses';
 import {fail, onExit} from './lifetime';
 import {SetupProblem, findFirebase} from './prerequisites';

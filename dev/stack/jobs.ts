@@ -1,5 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {MINUTE} from '../../domain/time';
+import {MINUTE} from '../../domain/core/time';
 import {jobs} from '../../functions/src/areas';
 import type {Ports} from '../addresses';
 import {functionUrl} from './emulators';

@@ -1,6 +1,6 @@
 import {Router, json, type ErrorRequestHandler} from 'express';
 import type {Role} from '../../domain/account/user';
-import {MINUTE} from '../../domain/time';
+import {MINUTE} from '../../domain/core/time';
 import {users} from '../../functions/src/account/users';
 import type {Ports} from '../addresses';
 import {bookSession} from '../samples/sessions';

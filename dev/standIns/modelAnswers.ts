@@ -1,6 +1,6 @@
-import type {Language} from '../../domain/language';
-import {MATCH_COUNT} from '../../domain/matching/matches';
-import {fold} from '../../domain/text';
+import type {Language} from '../../domain/core/language';
+import {MATCH_COUNT} from '../../domain/directory/matching/matches';
+import {fold} from '../../domain/core/text';
 import type {MatchBrief} from '../../functions/src/assistant/adviseOnMatches';
 
 const es = {

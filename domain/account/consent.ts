@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {languageSchema, type Language} from '../language';
-import {defineCall} from '../serverCall';
+import {languageSchema, type Language} from '../core/language';
+import {defineCall} from '../core/serverCall';
 
 /** Raise a purpose's version whenever its text changes: everyone is then asked again. */
 export const CONSENT_VERSIONS = {healthData: 1, remoteCare: 1, assistant: 1};

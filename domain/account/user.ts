@@ -1,9 +1,9 @@
 import {z} from 'zod';
-import {languageSchema, type Language} from '../language';
-import {residenceSchema, type Residence} from '../places';
-import {defineCall} from '../serverCall';
-import {typedLine} from '../text';
-import {timeZoneSchema} from '../time';
+import {languageSchema, type Language} from '../core/language';
+import {residenceSchema, type Residence} from '../core/places';
+import {defineCall} from '../core/serverCall';
+import {typedLine} from '../core/text';
+import {timeZoneSchema} from '../core/time';
 
 export type Role = 'patient' | 'therapist' | 'verifier';
 

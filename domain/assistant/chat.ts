@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import {languageSchema, type Language} from '../language';
+import {languageSchema, type Language} from '../core/language';
 import {lengthOf, type ContentOf} from '../sealing/lists';
-import {defineCall} from '../serverCall';
+import {defineCall} from '../core/serverCall';
 
 /** Characters in one turn, the patient's or the assistant's. */
 export const TURN_MAX = 2000;

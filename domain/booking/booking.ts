@@ -1,5 +1,5 @@
-import type {Currency} from '../money';
-import {MINUTE} from '../time';
+import type {Currency} from '../core/money';
+import {MINUTE} from '../core/time';
 import type {Attendance} from './attendance';
 import type {Proposal} from './proposal';
 

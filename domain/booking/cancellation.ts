@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {defineCall} from '../serverCall';
-import {HOUR} from '../time';
+import {defineCall} from '../core/serverCall';
+import {HOUR} from '../core/time';
 import type {Booking, Side} from './booking';
 import {bookingInput} from './checkout';
 import {isExcused, type WithProposal} from './proposal';

@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {idSchema} from '../id';
-import type {Currency} from '../money';
-import {defineCall} from '../serverCall';
-import {MINUTE, instantSchema} from '../time';
+import {idSchema} from '../core/id';
+import type {Currency} from '../core/money';
+import {defineCall} from '../core/serverCall';
+import {MINUTE, instantSchema} from '../core/time';
 
 export const HOLD_MINUTES = 10;
 

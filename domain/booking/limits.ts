@@ -1,4 +1,4 @@
-import {DAY} from '../time';
+import {DAY} from '../core/time';
 import type {Booking, Side} from './booking';
 import type {Hold} from './checkout';
 import {isExcused} from './proposal';

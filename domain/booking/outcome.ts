@@ -1,4 +1,4 @@
-import {MINUTE} from '../time';
+import {MINUTE} from '../core/time';
 import type {SessionTimes, TimeInRoom} from './attendance';
 import type {Booking, BookingStatus} from './booking';
 import {isExcused, type WithProposal} from './proposal';

@@ -1,4 +1,4 @@
-import {DAY} from '../time';
+import {DAY} from '../core/time';
 import {hasMet} from './attendance';
 import type {Booking} from './booking';
 

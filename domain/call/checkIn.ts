@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import type {Verdict} from '../booking/outcome';
-import {idSchema} from '../id';
-import {defineCall} from '../serverCall';
-import {MINUTE} from '../time';
+import {idSchema} from '../core/id';
+import {defineCall} from '../core/serverCall';
+import {MINUTE} from '../core/time';
 
 export const CHECK_IN_INTERVAL = MINUTE;
 

@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {canJoin, endOf, joinOpensAt, type Booking} from '../booking/booking';
-import {idSchema} from '../id';
-import {defineCall} from '../serverCall';
-import {HOUR} from '../time';
+import {idSchema} from '../core/id';
+import {defineCall} from '../core/serverCall';
+import {HOUR} from '../core/time';
 import type {CallRefusal} from './refusals';
 
 /** How long after its end a call that has connected can still reconnect. */

@@ -7,7 +7,7 @@ import {
   verdictOn,
 } from '../booking/outcome';
 import {mergeIntervals, overlaps, type Interval} from '../scheduling/intervals';
-import {MINUTE} from '../time';
+import {MINUTE} from '../core/time';
 import {CHECK_IN_INTERVAL, type CheckIn} from './checkIn';
 
 /** One lost check-in does not break a visit. */

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {minorPerUnit, type Currency} from '../money';
+import {minorPerUnit, type Currency} from '../core/money';
 
 /** Price bands, cheapest first. The last has no ceiling. */
 export const BANDS = [1, 2, 3, 4, 5] as const;

@@ -1,11 +1,11 @@
 import {z} from 'zod';
 import {NAME_MAX} from '../account/user';
-import {idSchema} from '../id';
-import {languageSchema} from '../language';
-import {defineCall} from '../serverCall';
-import {searchFor} from '../text';
-import {specialtySchema, type Listing} from '../therapist/listing';
-import {instantSchema} from '../time';
+import {idSchema} from '../core/id';
+import {languageSchema} from '../core/language';
+import {defineCall} from '../core/serverCall';
+import {searchFor} from '../core/text';
+import {specialtySchema, type Listing} from './listing';
+import {instantSchema} from '../core/time';
 import {bandSchema} from './bands';
 import {isFreeThisWeek, soonestSlot, type Row} from './row';
 

@@ -1,7 +1,7 @@
 import {bookableFrom} from '../scheduling/availability';
-import {fold} from '../text';
-import type {Listing} from '../therapist/listing';
-import {DAY, MINUTE} from '../time';
+import {fold} from '../core/text';
+import type {Listing} from './listing';
+import {DAY, MINUTE} from '../core/time';
 import {bandOf, type Band} from './bands';
 
 export const WEEK = 7 * DAY;

@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {defineCall} from '../serverCall';
-import {instantSchema} from '../time';
+import {defineCall} from '../core/serverCall';
+import {instantSchema} from '../core/time';
 
 export type ReminderKind = 'reminderDay' | 'reminderSoon';
 

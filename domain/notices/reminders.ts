@@ -1,6 +1,6 @@
 import {JOIN_EARLY_MINUTES, endOf, type Booking} from '../booking/booking';
 import {openProposal} from '../booking/proposal';
-import {DAY, MINUTE} from '../time';
+import {DAY, MINUTE} from '../core/time';
 import {
   noticeIdOf,
   type Notice,

@@ -1,6 +1,6 @@
-import {formatDate, formatTime, zoneCity} from '../formatTime';
-import type {Language} from '../language';
-import {localDate} from '../time';
+import {formatDate, formatTime, zoneCity} from '../core/formatTime';
+import type {Language} from '../core/language';
+import {localDate} from '../core/time';
 import type {NoticeContent, NoticeKind} from './notice';
 import {en} from './text/en';
 import {es} from './text/es';

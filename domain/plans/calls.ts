@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {idSchema} from '../id';
-import {MAX_CHARGE_MINOR, currencySchema} from '../money';
-import {defineCall} from '../serverCall';
-import {instantSchema} from '../time';
+import {idSchema} from '../core/id';
+import {MAX_CHARGE_MINOR, currencySchema} from '../core/money';
+import {defineCall} from '../core/serverCall';
+import {instantSchema} from '../core/time';
 
 export const LEAST_SESSIONS = 2;
 export const MOST_SESSIONS = 24;

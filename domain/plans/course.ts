@@ -1,7 +1,7 @@
 import type {Side} from '../booking/booking';
 import {HOLD_MINUTES} from '../booking/checkout';
 import type {Outcome} from '../booking/outcome';
-import {DAY, MINUTE} from '../time';
+import {DAY, MINUTE} from '../core/time';
 import {hourAfter, type Calendar} from './layout';
 import {
   hoursIn,

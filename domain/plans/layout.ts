@@ -2,7 +2,7 @@ import type {Availability} from '../scheduling/availability';
 import type {Interval} from '../scheduling/intervals';
 import {turnsOf, type Rhythm, type Turn} from '../scheduling/recurrence';
 import {listFreeSlots} from '../scheduling/slots';
-import {DAY, HOUR} from '../time';
+import {DAY, HOUR} from '../core/time';
 import type {CarePlan} from './plan';
 
 /** Time to read a proposal and pay before its first hour would be released. */

@@ -1,10 +1,10 @@
 import type {Side} from '../booking/booking';
-import {formatTime} from '../formatTime';
-import type {Currency} from '../money';
+import {formatTime} from '../core/formatTime';
+import type {Currency} from '../core/money';
 import type {Rhythm} from '../scheduling/recurrence';
 import type {Reservation} from '../scheduling/schedule';
 import {BOOKABLE_DAYS} from '../scheduling/slots';
-import {DAY, HOUR} from '../time';
+import {DAY, HOUR} from '../core/time';
 
 export const PAY_BY_HOURS = 24;
 

@@ -2,8 +2,8 @@ import {
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
 } from 'libphonenumber-js/max';
-import {ELSEWHERE, type Country, type Residence} from '../places';
-import {withoutInvisibles} from '../text';
+import {ELSEWHERE, type Country, type Residence} from '../core/places';
+import {withoutInvisibles} from '../core/text';
 
 export type PhoneProblem =
   | {problem: 'character'; character: string}

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {fold} from '../text';
+import {fold} from '../core/text';
 
 export const PLAN_TEXT_MAX = 2000;
 export const NAME_MAX = 80;

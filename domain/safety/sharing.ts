@@ -1,7 +1,7 @@
 import {z} from 'zod';
-import {CHART_DAYS} from '../journal';
-import {residenceSchema} from '../places';
-import {dateSchema} from '../time';
+import {CHART_DAYS} from '../journal/entry';
+import {residenceSchema} from '../core/places';
+import {dateSchema} from '../core/time';
 import {personSchema} from './plan';
 
 /** The collections of what a patient shares. Each document has its thread's id. */

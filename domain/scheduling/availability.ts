@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {HOUR, dateSchema, localDate, timeZoneSchema} from '../time';
+import {HOUR, dateSchema, localDate, timeZoneSchema} from '../core/time';
 
 export const MINUTES_IN_DAY = 1440;
 export const MAX_RULES = 70;

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {defineCall} from '../serverCall';
+import {defineCall} from '../core/serverCall';
 import type {Interval} from './intervals';
 
 /** A therapist with no free slot in this many days is told so. */

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {addDays, dateSchema, dayNumber} from '../time';
+import {addDays, dateSchema, dayNumber} from '../core/time';
 import type {AvailabilityException} from './availability';
 import {minutesSchema, openMinutesSchema} from './weeklyHours';
 

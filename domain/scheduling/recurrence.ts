@@ -1,4 +1,4 @@
-import {DAY, MINUTE, dateOfDay, instantsOfDay, wallClock} from '../time';
+import {DAY, MINUTE, dateOfDay, instantsOfDay, wallClock} from '../core/time';
 
 /** An hour that comes back at the same wall-clock time of a zone. */
 export interface Rhythm {

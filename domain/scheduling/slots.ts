@@ -1,8 +1,14 @@
 import {z} from 'zod';
 import {SESSION_MINUTES} from '../booking/booking';
-import {idSchema} from '../id';
-import {defineCall} from '../serverCall';
-import {DAY, MINUTE, dayNumber, firstInstantFrom, instantsOfDay} from '../time';
+import {idSchema} from '../core/id';
+import {defineCall} from '../core/serverCall';
+import {
+  DAY,
+  MINUTE,
+  dayNumber,
+  firstInstantFrom,
+  instantsOfDay,
+} from '../core/time';
 import {
   MINUTES_IN_DAY,
   bookableFrom,

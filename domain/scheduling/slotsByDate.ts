@@ -1,4 +1,4 @@
-import {DAY, addDays, dayNumber, localDate, startOfDate} from '../time';
+import {DAY, addDays, dayNumber, localDate, startOfDate} from '../core/time';
 import {BOOKABLE_DAYS} from './slots';
 
 /** Each bookable date in a zone, from today on, with the slots on it that are still to come. */

@@ -6,7 +6,7 @@ import {
   firstInstantFrom,
   localDate,
   wallClock,
-} from '../time';
+} from '../core/time';
 import {MINUTES_IN_DAY, type Availability} from './availability';
 import {mergeIntervals, overlaps, type Interval} from './intervals';
 import {hoursOn} from './weeklyHours';

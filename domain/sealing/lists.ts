@@ -1,9 +1,9 @@
 import {z} from 'zod';
 import {otherParty} from '../booking/booking';
-import {journalEntrySchema} from '../journal';
+import {journalEntrySchema} from '../journal/entry';
 import {safetyPlanSchema} from '../safety/plan';
 import {emergencyDetailsSchema, moodSummarySchema} from '../safety/sharing';
-import type {Thread} from '../thread';
+import type {Thread} from '../messages/thread';
 
 export const MESSAGE_MAX = 4000;
 export const NOTE_MAX = 20_000;

@@ -1,7 +1,7 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import {concatBytes} from '@noble/hashes/utils.js';
 import {base32crockford} from '@scure/base';
-import {readTypedCode, withCheck, type TypingProblem} from '../typedCode';
+import {readTypedCode, withCheck, type TypingProblem} from '../core/typedCode';
 import {SECRET_BYTES} from './keys';
 
 const CHECKSUM_BYTES = 3;

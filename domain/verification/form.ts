@@ -1,12 +1,12 @@
 import {z} from 'zod';
 import {personNameSchema, type User} from '../account/user';
-import {LANGUAGES, languageSchema} from '../language';
-import {currencySchema} from '../money';
-import {COUNTRIES, ELSEWHERE, countrySchema} from '../places';
-import {defineCall} from '../serverCall';
-import {typedLine} from '../text';
-import {genderSchema, specialtySchema} from '../therapist/listing';
-import {readSessionPrice} from '../therapist/price';
+import {LANGUAGES, languageSchema} from '../core/language';
+import {currencySchema} from '../core/money';
+import {COUNTRIES, ELSEWHERE, countrySchema} from '../core/places';
+import {defineCall} from '../core/serverCall';
+import {typedLine} from '../core/text';
+import {genderSchema, specialtySchema} from '../directory/listing';
+import {readSessionPrice} from '../directory/price';
 import {sizeOfBase64} from './documents';
 
 export const BIO_MAX = 1000;

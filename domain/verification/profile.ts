@@ -1,7 +1,7 @@
-import {plainAmount} from '../money';
-import type {Country} from '../places';
-import type {Listing} from '../therapist/listing';
-import {parsePrice} from '../therapist/price';
+import {plainAmount} from '../core/money';
+import type {Country} from '../core/places';
+import type {Listing} from '../directory/listing';
+import {parsePrice} from '../directory/price';
 import type {CredentialDocument} from './documents';
 import {profileFormSchema, type ProfileForm} from './form';
 

@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {idSchema} from '../id';
-import {defineCall} from '../serverCall';
+import {idSchema} from '../core/id';
+import {defineCall} from '../core/serverCall';
 
 /** A report has no free text, because a verifier must never see what happens in therapy. */
 export const REPORT_REASONS = [

@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {idSchema} from '../id';
-import {defineCall} from '../serverCall';
+import {idSchema} from '../core/id';
+import {defineCall} from '../core/serverCall';
 import {
   credentialsOf,
   type ProfileStatus,

@@ -8,7 +8,7 @@ import {
 } from 'firebase-functions/https';
 import {onSchedule} from 'firebase-functions/scheduler';
 import {Refusal, type RefusalCode} from '../../domain/refusal';
-import {FUNCTIONS_REGION, isDeployedAlone} from '../../domain/serverCall';
+import {FUNCTIONS_REGION, isDeployedAlone} from '../../domain/core/serverCall';
 import {endpoints, followers, jobs, webhooks} from './areas';
 import {WATCHED, type Webhook} from './core/area';
 import type {Context} from './core/context';

@@ -13,7 +13,7 @@ import type {CallSession} from '../services/call/callSession';
 import type {Stay} from '../services/call/room';
 import {useUser} from '../store/store';
 import {isLargeText} from '../utils/textScale';
-import {useObservable} from '../utils/useObservable';
+import {useObservable} from '../hooks/useObservable';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 

@@ -1,7 +1,7 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Commitment} from '../../domain/plans/commitments';
-import {useFormat} from '../utils/useFormat';
+import {useFormat} from '../hooks/useFormat';
 import {Banner} from './Banner';
 
 /** Says what a patient already has at a proposed time, and leads to where that can be changed. */

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {describeFailure, showFailure} from '../utils/toast';
-import {useLateFailure} from '../utils/useLateFailure';
+import {useLateFailure} from '../hooks/useLateFailure';
 import {Banner} from './Banner';
 import {Button, type ButtonProps} from './Button';
 import {Sheet} from './Sheet';

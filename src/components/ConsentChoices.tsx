@@ -8,7 +8,7 @@ import {
   type Consents,
 } from '../../domain/account/consent';
 import {useConsentsQuery, useGrantConsentsMutation} from '../store/account';
-import {useFormat} from '../utils/useFormat';
+import {useFormat} from '../hooks/useFormat';
 import {Choice} from './Choice';
 import {Column} from './Layout';
 

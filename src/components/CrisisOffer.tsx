@@ -12,7 +12,7 @@ import {Column, Row} from './Layout';
 import {TapShield} from './TapShield';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-import {useToastsAboveOffer} from './useToastFloor';
+import {useToastsAboveOffer} from '../hooks/useToastFloor';
 
 function Offer() {
   const {t} = useTranslation();

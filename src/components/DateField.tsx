@@ -1,7 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import {useState} from 'react';
 import {useServices} from '../context/ServicesContext';
-import {capitalize, useFormat} from '../utils/useFormat';
+import {capitalize, useFormat} from '../hooks/useFormat';
 import type {FieldProps} from './Field';
 import {PickerField} from './PickerField';
 

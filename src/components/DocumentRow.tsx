@@ -4,9 +4,9 @@ import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CredentialDocument} from '../../domain/verification/documents';
 import {useServices} from '../context/ServicesContext';
-import {downloadDocument} from '../services/profileFiles';
+import {downloadDocument} from '../services/verification/profileFiles';
 import {showFailure} from '../utils/toast';
-import {useIsShown} from '../utils/useIsShown';
+import {useIsShown} from '../hooks/useIsShown';
 import {ListRow} from './ListRow';
 
 const KB = 1024;

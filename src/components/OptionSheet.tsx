@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {fold, searchFor} from '../../domain/text';
+import {fold, searchFor} from '../../domain/core/text';
 import {Choice} from './Choice';
 import {Column} from './Layout';
 import {Sheet} from './Sheet';

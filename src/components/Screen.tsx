@@ -13,7 +13,7 @@ import {Header, type HeaderProps} from './Header';
 import {ScrollArea} from './ScrollArea';
 import {TapShield} from './TapShield';
 import {Text} from './Text';
-import {useToastsAbove} from './useToastFloor';
+import {useToastsAbove} from '../hooks/useToastFloor';
 
 /** Content that scrolls by itself ends in its own controls, as a chat does. */
 const COMPOSER_HEIGHT = 68;

@@ -12,7 +12,7 @@ import {
 import {canRejoin} from '../../domain/call/room';
 import type {Tone} from '../context/ThemeContext';
 import {useUser} from '../store/store';
-import {useFormat} from '../utils/useFormat';
+import {useFormat} from '../hooks/useFormat';
 import {Button} from './Button';
 import {ListRow} from './ListRow';
 import {Tag} from './Tag';

@@ -1,6 +1,6 @@
 import {useLayoutEffect, useRef, useSyncExternalStore} from 'react';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
-import {observable} from '../services/observable';
+import {observable} from '../services/core/observable';
 import {DOUBLE_TAP} from './TapShield';
 
 const wake = observable(0);

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {SelectField} from './SelectField';
-import {useFormat} from '../utils/useFormat';
+import {useFormat} from '../hooks/useFormat';
 import {zoneOptions} from '../utils/zoneOptions';
 
 export function TimeZoneField(field: {

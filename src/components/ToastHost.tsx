@@ -8,9 +8,9 @@ import {
   type Theme,
   type Tone,
 } from '../context/ThemeContext';
-import {useLocked} from '../utils/useLocked';
+import {useLocked} from '../hooks/useLocked';
 import {Banner, type BannerProps} from './Banner';
-import {useToastFloor} from './useToastFloor';
+import {useToastFloor} from '../hooks/useToastFloor';
 
 function FloatingBanner({
   low,

@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import type {Services} from '../services/services';
+import type {Services} from '../services/core/services';
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,6 +1,6 @@
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
-import {LANGUAGES, type Language} from '../../domain/language';
+import {LANGUAGES, type Language} from '../../domain/core/language';
 import {device} from '../utils/device';
 import * as areas from './text';
 

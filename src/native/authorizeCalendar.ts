@@ -1,5 +1,5 @@
 import {GoogleSignin} from '@react-native-google-signin/google-signin';
-import type {AuthorizeCalendar} from '../services/calendar';
+import type {AuthorizeCalendar} from '../services/scheduling/calendar';
 import type {Settings} from './settings';
 
 export const createAuthorizeCalendar =

@@ -3,8 +3,8 @@ import {initializeApp} from 'firebase/app';
 import {getReactNativePersistence, initializeAuth} from 'firebase/auth';
 import {getFirestore} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
-import {FUNCTIONS_REGION} from '../../domain/serverCall';
-import type {Backend} from '../services/backend';
+import {FUNCTIONS_REGION} from '../../domain/core/serverCall';
+import type {Backend} from '../services/core/backend';
 import type {Settings} from './settings';
 
 export function connectBackend(settings: Settings): Backend {

@@ -13,7 +13,7 @@ import {
   mediaDevices,
   type MediaStreamTrack,
 } from 'react-native-webrtc';
-import type {CallDevice, VideoViewProps} from '../services/call/device';
+import type {CallDevice, VideoViewProps} from '../services/device/callDevice';
 import {enterCallMode, ring} from './callMode';
 
 const {ANDROID, IOS} = PERMISSIONS;

@@ -9,7 +9,7 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import type {ConfirmOwner, OwnerAnswer} from '../services/confirmOwner';
+import type {ConfirmOwner, OwnerAnswer} from '../services/device/confirmOwner';
 
 const service = 'app.amaina.lock';
 

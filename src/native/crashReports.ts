@@ -1,5 +1,5 @@
 import {captureException, init} from '@sentry/react-native';
-import type {Services} from '../services/services';
+import type {Services} from '../services/core/services';
 import {scrubReport} from './scrubReport';
 import type {Settings} from './settings';
 

@@ -18,7 +18,7 @@ import type {
   NoticeTray,
   TrayPermission,
   WordedNotice,
-} from '../services/noticeTray';
+} from '../services/device/noticeTray';
 
 async function permission(): Promise<TrayPermission> {
   const {authorizationStatus, android} =

@@ -1,6 +1,6 @@
 import Config from 'react-native-config';
 import {z} from 'zod';
-import {parseSettings} from '../../domain/settings';
+import {parseSettings} from '../../domain/core/settings';
 
 /** Read from `.env` when the native app is built. None is a secret. */
 export const settingsSchema = z.object({

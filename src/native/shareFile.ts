@@ -1,6 +1,6 @@
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
-import type {Services} from '../services/services';
+import type {Services} from '../services/core/services';
 
 const {fs} = BlobUtil;
 const FOLDER = `${fs.dirs.CacheDir}/shared`;

@@ -6,13 +6,13 @@ import {CallContext} from '../context/CallContext';
 import {useServices} from '../context/ServicesContext';
 import {CallSession} from '../services/call/callSession';
 import type {Stay} from '../services/call/room';
-import {observable} from '../services/observable';
+import {observable} from '../services/core/observable';
 import {useBookingQuery} from '../store/sessions';
 import {useKeys, useOnline} from '../store/store';
 import {useSuspended} from '../store/suspension';
 import {stayActive} from '../utils/idleness';
-import {useLocked} from '../utils/useLocked';
-import {useObservable} from '../utils/useObservable';
+import {useLocked} from '../hooks/useLocked';
+import {useObservable} from '../hooks/useObservable';
 
 /** No bar can be seen from another app, so the system says that someone waits. */
 function Doorbell({stay}: {stay: Stay}) {

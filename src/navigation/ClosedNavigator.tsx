@@ -1,6 +1,6 @@
-import {RecoveryCodeScreen} from '../screens/keys/RecoveryCodeScreen';
-import {ClosedAccountScreen} from '../screens/rights/ClosedAccountScreen';
-import {OwnCrisisScreen} from '../screens/safety/OwnCrisisScreen';
+import {RecoveryCodeScreen} from '../screens/sealing/keys/RecoveryCodeScreen';
+import {ClosedAccountScreen} from '../screens/privacy/ClosedAccountScreen';
+import {OwnCrisisScreen} from '../screens/safety/plan/OwnCrisisScreen';
 import {Stack} from './navigators';
 import {StackNavigator} from './StackNavigator';
 

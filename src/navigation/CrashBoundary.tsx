@@ -1,8 +1,8 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {Component, type ReactNode} from 'react';
-import {CrashScreen} from '../screens/crash/CrashScreen';
-import {CrisisScreen} from '../screens/crisis/CrisisScreen';
+import {CrashScreen} from '../screens/home/CrashScreen';
+import {CrisisScreen} from '../screens/safety/crisis/CrisisScreen';
 import {StackNavigator} from './StackNavigator';
 
 const Stack = createNativeStackNavigator();

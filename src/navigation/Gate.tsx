@@ -2,7 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useEffect} from 'react';
 import type {User} from '../../domain/account/user';
 import {useTheme} from '../context/ThemeContext';
-import {InvitationOpener} from '../screens/invitations/InvitationOpener';
+import {InvitationOpener} from '../screens/patients/invitations/InvitationOpener';
 import {api} from '../store/api';
 import {
   useAppDispatch,

@@ -6,10 +6,10 @@ import {
   sharedBetween,
   type SealedList,
 } from '../../domain/sealing/lists';
-import {RiskCheck} from '../screens/risk/RiskCheck';
+import {RiskCheck} from '../screens/safety/risk/RiskCheck';
 import {useUser} from '../store/store';
-import {useConversations} from '../utils/useConversations';
-import {useSealedList} from '../utils/useSealedList';
+import {useConversations} from '../hooks/useConversations';
+import {useSealedList} from '../hooks/useSealedList';
 
 const RECENT_CONVERSATIONS = 5;
 

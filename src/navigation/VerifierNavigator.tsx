@@ -1,5 +1,5 @@
-import {QueueScreen} from '../screens/review/QueueScreen';
-import {ReviewScreen} from '../screens/review/ReviewScreen';
+import {QueueScreen} from '../screens/verification/verifier/QueueScreen';
+import {ReviewScreen} from '../screens/verification/verifier/ReviewScreen';
 import {Stack} from './navigators';
 import {everyonesScreens} from './sharedScreens';
 import {StackNavigator} from './StackNavigator';

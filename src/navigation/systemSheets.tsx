@@ -1,9 +1,9 @@
 import {AppState} from 'react-native';
-import type {DatePickerProps, Services} from '../services/services';
+import type {DatePickerProps, Services} from '../services/core/services';
 import type {Store} from '../store/store';
 import {isCrisisHelpInView, watchCrisisHelp} from '../utils/crisisHelp';
 import {isAway, noteActivity} from '../utils/idleness';
-import {useLocked} from '../utils/useLocked';
+import {useLocked} from '../hooks/useLocked';
 
 function signedInOn(store: Store) {
   const {account} = store.getState();

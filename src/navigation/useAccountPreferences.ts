@@ -2,7 +2,7 @@ import {useEffect, useEffectEvent} from 'react';
 import type {User} from '../../domain/account/user';
 import {i18n} from '../i18n';
 import {useSavePreferencesMutation} from '../store/account';
-import {useTimeZone} from '../utils/useTimeZone';
+import {useTimeZone} from '../hooks/useTimeZone';
 
 /** The app takes the account's language, and the account takes the zone on screen, for its e-mails and notices. */
 export function useAccountPreferences(user: User | null): void {

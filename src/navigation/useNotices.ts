@@ -6,11 +6,11 @@ import type {Notice} from '../../domain/notices/notice';
 import {describeNotice} from '../../domain/notices/words';
 import {useServices} from '../context/ServicesContext';
 import {useOpenNotice} from '../screens/notices/useOpenNotice';
-import type {PushMessage} from '../services/push';
+import type {PushMessage} from '../services/notices/push';
 import {useUnreadNotices} from '../store/notices';
 import {useUser} from '../store/store';
 import {showInfo} from '../utils/toast';
-import {useLocked} from '../utils/useLocked';
+import {useLocked} from '../hooks/useLocked';
 
 /** Receives notices for as long as a role's tabs are mounted, and opens the screen that each is about. */
 export function useNotices(): void {

@@ -6,8 +6,8 @@ import {
   savePreferences,
   signInWithGoogle,
   type AccountState,
-} from '../services/account';
-import {watchConsents} from '../services/consents';
+} from '../services/account/account';
+import {watchConsents} from '../services/account/consents';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 

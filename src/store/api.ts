@@ -5,9 +5,9 @@ import {
 } from '@reduxjs/toolkit/query/react';
 import type {z} from 'zod';
 import type {RefusalCode} from '../../domain/refusal';
-import type {Call} from '../../domain/serverCall';
-import {callServer, refusalCodeOf} from '../services/backend';
-import type {Services} from '../services/services';
+import type {Call} from '../../domain/core/serverCall';
+import {callServer, refusalCodeOf} from '../services/core/backend';
+import type {Services} from '../services/core/services';
 
 /** How every query and mutation fails. */
 export interface Failure {

@@ -2,7 +2,7 @@ import {
   listBusyTime,
   saveAvailability,
   watchAvailability,
-} from '../services/availability';
+} from '../services/scheduling/availability';
 import {fromService} from './api';
 import {live} from './live';
 import {slotsApi} from './sessions';

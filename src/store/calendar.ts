@@ -1,8 +1,11 @@
 import {
   disconnectCalendarCall,
   syncCalendarCall,
-} from '../../domain/calendar/link';
-import {connectCalendar, watchCalendarLink} from '../services/calendar';
+} from '../../domain/scheduling/calendar/link';
+import {
+  connectCalendar,
+  watchCalendarLink,
+} from '../services/scheduling/calendar';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 

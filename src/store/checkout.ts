@@ -3,12 +3,16 @@ import {
   confirmBookingCall,
   releaseHoldCall,
 } from '../../domain/booking/checkout';
-import {enterCard, holdSlot, settlePaymentAttempt} from '../services/checkout';
+import {
+  enterCard,
+  holdSlot,
+  settlePaymentAttempt,
+} from '../services/booking/checkout';
 import {
   forgetPaymentAttempt,
   leavePaymentAttempt,
   readPaymentAttempt,
-} from '../services/paymentAttempt';
+} from '../services/booking/paymentAttempt';
 import {api, fromServer, fromService} from './api';
 import {movesSlots, movingSlots, slotsApi} from './sessions';
 

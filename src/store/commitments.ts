@@ -1,6 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {commitmentsOf, type Commitment} from '../../domain/plans/commitments';
-import {DAY} from '../../domain/time';
+import {DAY} from '../../domain/core/time';
 import {useOpenPlansQuery} from './plans';
 import {useSessionsQuery} from './sessions';
 import {useSide} from './store';

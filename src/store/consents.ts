@@ -1,4 +1,4 @@
-import {withdrawConsent} from '../services/consents';
+import {withdrawConsent} from '../services/account/consents';
 import {api, fromService} from './api';
 import {matchesApi} from './matching';
 

@@ -4,7 +4,7 @@ import {
   watchConversations,
   watchReadMarkers,
   watchUnread,
-} from '../services/conversations';
+} from '../services/messages/conversations';
 import {api, fromService} from './api';
 import {live} from './live';
 

@@ -1,21 +1,21 @@
-import type {Payment} from '../../domain/booking/payment';
+import type {Payment} from '../../domain/payments/payment';
 import {
   readPayoutDetailsCall,
   savePayoutDetailsCall,
-} from '../../domain/earnings/bankAccount';
+} from '../../domain/payments/earnings/bankAccount';
 import {
   busiestFirst,
   monthOf,
   type MonthEarnings,
-} from '../../domain/earnings/ledger';
-import {localDate} from '../../domain/time';
+} from '../../domain/payments/earnings/ledger';
+import {localDate} from '../../domain/core/time';
 import {
   readMonthPayments,
   watchEarnings,
   watchPayouts,
-} from '../services/earnings';
-import {useNow} from '../utils/useNow';
-import {useTimeZone} from '../utils/useTimeZone';
+} from '../services/payments/earnings';
+import {useNow} from '../hooks/useNow';
+import {useTimeZone} from '../hooks/useTimeZone';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 

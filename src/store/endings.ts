@@ -3,7 +3,7 @@ import {
   closeThreadCall,
   reopenThreadCall,
   restorePatientCall,
-} from '../../domain/endings';
+} from '../../domain/messages/calls';
 import {api, fromServer} from './api';
 
 export const {

@@ -1,8 +1,8 @@
-import {watchSessions, type SessionRange} from '../services/sessions';
-import {remembered} from '../services/vault/remembered';
+import {watchSessions, type SessionRange} from '../services/booking/sessions';
+import {remembered} from '../services/sealing/remembered';
 import type {Booking} from '../../domain/booking/booking';
-import type {Services} from '../services/services';
-import type {Watch} from '../services/watch';
+import type {Services} from '../services/core/services';
+import type {Watch} from '../services/core/watch';
 import {api} from './api';
 import {live} from './live';
 

@@ -3,8 +3,8 @@ import {
   createInvitationCall,
   previewInvitationCall,
   withdrawInvitationCall,
-} from '../../domain/invitations/invitation';
-import {watchOpenInvitations} from '../services/invitations';
+} from '../../domain/patients/invitation';
+import {watchOpenInvitations} from '../services/patients/invitations';
 import {api, fromServer} from './api';
 import {live} from './live';
 

@@ -4,7 +4,7 @@ import {
   type Cursor,
   type Filters,
 } from '../../domain/directory/browse';
-import {watchListing} from '../services/listings';
+import {watchListing} from '../services/directory/listings';
 import {api, fromServer} from './api';
 import {live} from './live';
 

@@ -1,7 +1,7 @@
 import type {BaseQueryApi} from '@reduxjs/toolkit/query';
-import {SECOND} from '../../domain/time';
-import type {Services} from '../services/services';
-import type {Watch} from '../services/watch';
+import {SECOND} from '../../domain/core/time';
+import type {Services} from '../services/core/services';
+import type {Watch} from '../services/core/watch';
 import {api, failureOf, type Failure} from './api';
 
 const FIRST_ANSWER_WAIT = 20 * SECOND;

@@ -1,9 +1,9 @@
-import {reopenMatchesCall} from '../../domain/matching/matches';
+import {reopenMatchesCall} from '../../domain/directory/matching/matches';
 import {
   submitAnswers,
   watchHasAnswered,
   watchResponse,
-} from '../services/matching';
+} from '../services/directory/matching';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 

@@ -3,7 +3,7 @@ import {
   moveBookingCall,
   proposeTimeCall,
   withdrawProposalCall,
-} from '../../domain/booking/moving';
+} from '../../domain/booking/reschedule';
 import {fromServer} from './api';
 import {movingSlots, slotsApi} from './sessions';
 

@@ -7,7 +7,7 @@ import {
   saveNoticePreferences,
   watchNoticePreferences,
   watchNotices,
-} from '../services/notices';
+} from '../services/notices/notices';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 

@@ -6,7 +6,7 @@ import {
   watchNewestPatient,
   watchPatient,
   watchPatients,
-} from '../services/patients';
+} from '../services/patients/patients';
 import {api, fromService} from './api';
 import {live} from './live';
 

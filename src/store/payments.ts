@@ -6,7 +6,7 @@ import {
   watchPayment,
   watchPayments,
   watchPendingPayments,
-} from '../services/payments';
+} from '../services/payments/payments';
 import {fromServer} from './api';
 import {live} from './live';
 import {movingSlots, slotsApi} from './sessions';

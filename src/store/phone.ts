@@ -5,8 +5,8 @@ import {
   readPhoneChoices,
   savePhoneChoices,
   type PhoneChoices,
-} from '../services/phoneChoices';
-import type {Services} from '../services/services';
+} from '../services/account/phoneChoices';
+import type {Services} from '../services/core/services';
 import {api, fromService} from './api';
 
 const phoneApi = api.injectEndpoints({

@@ -4,7 +4,7 @@ import {
   proposePlanCall,
   skipPlanHourCall,
 } from '../../domain/plans/calls';
-import {watchOpenPlans, watchPlan} from '../services/plans';
+import {watchOpenPlans, watchPlan} from '../services/plans/plans';
 import {live} from './live';
 import {movingSlots, slotsApi} from './sessions';
 

@@ -13,8 +13,8 @@ import {
   saveDraft,
   watchOwnProfile,
   watchProfiles,
-} from '../services/profile';
-import {pickPhoto} from '../services/profileFiles';
+} from '../services/verification/profile';
+import {pickPhoto} from '../services/verification/profileFiles';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 

@@ -2,8 +2,8 @@ import {
   closeAccountCall,
   quoteClosingCall,
   restoreAccountCall,
-} from '../../domain/rights/closing';
-import {recordExportCall} from '../../domain/rights/export';
+} from '../../domain/privacy/accountClosure';
+import {recordExportCall} from '../../domain/privacy/export';
 import {api, fromServer} from './api';
 
 export const {

@@ -1,7 +1,7 @@
 import type {z} from 'zod';
 import {listSlotsCall} from '../../domain/scheduling/slots';
-import type {Call} from '../../domain/serverCall';
-import {watchBooking, watchSessions} from '../services/sessions';
+import type {Call} from '../../domain/core/serverCall';
+import {watchBooking, watchSessions} from '../services/booking/sessions';
 import {api, fromServer} from './api';
 import {live} from './live';
 

@@ -1,4 +1,4 @@
-import {dropSharedCopies, share} from '../services/sharing';
+import {dropSharedCopies, share} from '../services/safety/sharing';
 import {api, fromService} from './api';
 
 export const {useShareMutation, useDropSharedCopiesMutation} =

@@ -1,4 +1,4 @@
-import {setCutOff, watchSuspended} from '../services/suspension';
+import {setCutOff, watchSuspended} from '../services/verification/suspension';
 import {api, fromService} from './api';
 import {live} from './live';
 import {useOptionalUser} from './store';

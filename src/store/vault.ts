@@ -1,18 +1,18 @@
 import {createSlice, type Dispatch, type PayloadAction} from '@reduxjs/toolkit';
-import type {Services} from '../services/services';
-import {NO_KEYS, type KeyState} from '../services/vault/keyring';
-import {clearList, watchSealedList} from '../services/vault/lists';
+import type {Services} from '../services/core/services';
+import {NO_KEYS, type KeyState} from '../services/sealing/keyring';
+import {clearList, watchSealedList} from '../services/sealing/lists';
 import {
   trustPeerKey,
   trustedPeerKey,
   watchPeerKeys,
-} from '../services/vault/peers';
+} from '../services/sealing/peers';
 import {
   closeVault,
   openVault,
   vaultOf,
   type Vault,
-} from '../services/vault/vault';
+} from '../services/sealing/vault';
 import {api, fromService} from './api';
 import {live} from './live';
 

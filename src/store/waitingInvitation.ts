@@ -1,7 +1,10 @@
 import {createSlice, type Dispatch, type PayloadAction} from '@reduxjs/toolkit';
-import {isInvitationLink} from '../../domain/invitations/code';
-import {keepInvitation, readKeptInvitation} from '../services/invitations';
-import type {Services} from '../services/services';
+import {isInvitationLink} from '../../domain/patients/invitationCode';
+import {
+  keepInvitation,
+  readKeptInvitation,
+} from '../services/patients/invitations';
+import type {Services} from '../services/core/services';
 
 /** The invitation that was opened or typed on this phone, until its screen is left. */
 interface Waiting {

@@ -1,5 +1,5 @@
 import {waitForHourCall} from '../../domain/scheduling/waitingList';
-import {watchWaiting} from '../services/waitingList';
+import {watchWaiting} from '../services/scheduling/waitingList';
 import {live} from './live';
 import {movingSlots, slotsApi} from './sessions';
 

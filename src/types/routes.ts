@@ -1,7 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {Mood} from '../../domain/journal';
-import type {Listing} from '../../domain/therapist/listing';
+import type {Mood} from '../../domain/journal/entry';
+import type {Listing} from '../../domain/directory/listing';
 
 export type TabRoutes = {
   Home: undefined;

@@ -6,7 +6,7 @@ import {
 import {useCallback, useContext, useSyncExternalStore} from 'react';
 import {Keyboard} from 'react-native';
 import {BehindLockContext} from '../context/BehindLockContext';
-import {observable} from '../services/observable';
+import {observable} from '../services/core/observable';
 import {holdToasts} from './toast';
 
 const inView = observable(0);

@@ -1,5 +1,5 @@
-import {guessResidence} from '../../domain/guessResidence';
-import {languageOf} from '../../domain/language';
+import {guessResidence} from '../../domain/core/guessResidence';
+import {languageOf} from '../../domain/core/language';
 
 const {locale, timeZone} = Intl.DateTimeFormat().resolvedOptions();
 

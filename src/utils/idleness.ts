@@ -1,5 +1,5 @@
 import {AppState} from 'react-native';
-import {SECOND} from '../../domain/time';
+import {SECOND} from '../../domain/core/time';
 
 export const isAway = () =>
   AppState.currentState === 'background' ||

@@ -1,6 +1,6 @@
 import Toast, {type ToastShowParams} from 'react-native-toast-message';
 import {i18n} from '../i18n';
-import {refusalCodeOf} from '../services/backend';
+import {refusalCodeOf} from '../services/core/backend';
 
 /** The one path from anything thrown to words that a person can act on. */
 export const describeFailure = (failure: unknown): string =>

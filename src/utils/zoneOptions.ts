@@ -1,6 +1,6 @@
-import {zoneCity} from '../../domain/formatTime';
-import type {Language} from '../../domain/language';
-import {COUNTRIES} from '../../domain/places';
+import {zoneCity} from '../../domain/core/formatTime';
+import type {Language} from '../../domain/core/language';
+import {COUNTRIES} from '../../domain/core/places';
 
 const SERVED = Object.values(COUNTRIES).flatMap(({zones}) => zones);
 

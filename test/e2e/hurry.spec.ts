@@ -1,4 +1,4 @@
-import {DAY} from '../../domain/time';
+import {DAY} from '../../domain/core/time';
 import {expect, test} from '../support/browser';
 import {bubbles, card, expectStored, openPatient} from '../support/sealed';
 

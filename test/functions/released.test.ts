@@ -1,5 +1,5 @@
-import {EXPORT_SECTIONS} from '../../domain/rights/export';
-import {DAY, HOUR, MINUTE} from '../../domain/time';
+import {EXPORT_SECTIONS} from '../../domain/privacy/export';
+import {DAY, HOUR, MINUTE} from '../../domain/core/time';
 import {endpoints, followers, jobs} from '../../functions/src/areas';
 import {continuingIn} from '../support/continuing';
 import {BANK_ACCOUNT, payingIn} from '../support/paying';

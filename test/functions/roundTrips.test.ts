@@ -1,4 +1,4 @@
-import {DAY, HOUR} from '../../domain/time';
+import {DAY, HOUR} from '../../domain/core/time';
 import {createHold} from '../../functions/src/booking/createHold';
 import {readDocument} from '../../functions/src/core/readDocument';
 import {START, worldPerTest} from '../support/world';

@@ -1,8 +1,8 @@
 import {seedPractice} from '../../dev/samples/practice';
 import {ROSTER} from '../../dev/samples/roster';
 import {createTherapist} from '../../dev/samples/therapists';
-import {figuresOf} from '../../domain/earnings/ledger';
-import {DAY, localDate} from '../../domain/time';
+import {figuresOf} from '../../domain/payments/earnings/ledger';
+import {DAY, localDate} from '../../domain/core/time';
 import {listSlots} from '../../functions/src/scheduling/listSlots';
 import {payingIn} from '../support/paying';
 import {START, worldPerTest} from '../support/world';

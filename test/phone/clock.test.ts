@@ -1,7 +1,7 @@
 import {act, renderHook} from '@testing-library/react-native';
 import {AppState} from 'react-native';
-import {HOUR, MINUTE, SECOND} from '../../domain/time';
-import {useNow} from '../../src/utils/useNow';
+import {HOUR, MINUTE, SECOND} from '../../domain/core/time';
+import {useNow} from '../../src/hooks/useNow';
 
 const NOON = Date.UTC(2027, 0, 7, 12);
 

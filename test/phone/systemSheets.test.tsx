@@ -2,7 +2,7 @@ import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {act, render, screen} from '@testing-library/react-native';
 import {AppState, Text} from 'react-native';
 import {Provider} from 'react-redux';
-import {MINUTE} from '../../domain/time';
+import {MINUTE} from '../../domain/core/time';
 import {keepSheetsBehindLock} from '../../src/navigation/systemSheets';
 import {accountSlice} from '../../src/store/account';
 import {lockChanged, phoneSlice} from '../../src/store/phone';

@@ -1,4 +1,4 @@
-import {DAY, HOUR} from '../../domain/time';
+import {DAY, HOUR} from '../../domain/core/time';
 import {withOwnKey} from '../support/sealed';
 import {openSettings, turnLockOn} from '../support/settings';
 import {test} from './camera';

@@ -1,5 +1,5 @@
 import {basename} from 'node:path';
-import {SECOND} from '../../domain/time';
+import {SECOND} from '../../domain/core/time';
 import {test as base, expect} from '../support/browser';
 import {ports} from '../support/environment';
 import {ALBUM, LOOKS, pictureOf} from './album';

@@ -1,4 +1,4 @@
-import {HOUR} from '../../domain/time';
+import {HOUR} from '../../domain/core/time';
 import {tellAssistant} from '../support/assistant';
 import {DETAILS, patientWhoSaid, storeShared} from '../support/safety';
 import {card, openThread, sendMessage, withOwnKey} from '../support/sealed';

@@ -1,5 +1,5 @@
-import {DAY} from '../../domain/time';
-import {acceptInvitation} from '../../functions/src/invitations/accept';
+import {DAY} from '../../domain/core/time';
+import {acceptInvitation} from '../../functions/src/patients/acceptInvitation';
 import {reportProfile} from '../../functions/src/verification/reports';
 import {
   chooseInThread,

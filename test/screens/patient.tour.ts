@@ -1,4 +1,4 @@
-import {MINUTE} from '../../domain/time';
+import {MINUTE} from '../../domain/core/time';
 import {saveAnswers} from '../support/answers';
 import {tellAssistant} from '../support/assistant';
 import {chooseCard, payButton} from '../support/checkout';

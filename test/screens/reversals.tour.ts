@@ -1,6 +1,9 @@
-import {recordOfReversals} from '../../domain/booking/reversals';
-import {shareAfter} from '../../domain/earnings/ledger';
-import {changePayment, readPayment} from '../../functions/src/booking/payments';
+import {recordOfReversals} from '../../domain/payments/reversals';
+import {shareAfter} from '../../domain/payments/earnings/ledger';
+import {
+  changePayment,
+  readPayment,
+} from '../../functions/src/payments/payments';
 import {retryOnConflict} from '../../functions/src/core/conflicts';
 import {openPatient} from '../support/sealed';
 import {test} from './camera';

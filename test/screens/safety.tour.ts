@@ -1,5 +1,5 @@
-import {MINUTE} from '../../domain/time';
-import {closeThread} from '../../functions/src/threads/close';
+import {MINUTE} from '../../domain/core/time';
+import {closeThread} from '../../functions/src/messages/closeThread';
 import {ANA, DETAILS, PLAN, storePlan} from '../support/safety';
 import {card, openPatient} from '../support/sealed';
 import {test} from './camera';

@@ -1,4 +1,4 @@
-import {DAY} from '../../domain/time';
+import {DAY} from '../../domain/core/time';
 import {chooseInThread} from '../support/invitations';
 import {storeMessage, storeNote} from '../support/rights';
 import {card, openPatient} from '../support/sealed';

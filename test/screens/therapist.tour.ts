@@ -1,5 +1,5 @@
 import {sampleEnding} from '../../dev/samples/attendance';
-import {HOUR, MINUTE} from '../../domain/time';
+import {HOUR, MINUTE} from '../../domain/core/time';
 import {closeSession} from '../../functions/src/booking/closeSession';
 import {expectVideo, openLobby, openReminder} from '../support/call';
 import {dateIn, hourOn, toggle} from '../support/practice';

@@ -1,4 +1,4 @@
-import {DAY, MINUTE} from '../../domain/time';
+import {DAY, MINUTE} from '../../domain/core/time';
 import {checkOutcomes} from './attendance';
 import {checkEndings, readStanding} from './endings';
 import {MONEY_CHECKS} from './moneyChecks';

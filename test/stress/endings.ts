@@ -1,15 +1,18 @@
-import {forfeitedIn} from '../../domain/rights/closing';
+import {forfeitedIn} from '../../domain/privacy/accountClosure';
 import {
   closeAccount,
   restoreAccount,
-} from '../../functions/src/rights/closeAccount';
-import {settleAccounts} from '../../functions/src/rights/settleAccount';
-import {quoteClosing} from '../../functions/src/rights/terms';
+} from '../../functions/src/privacy/closeAccount';
+import {settleAccounts} from '../../functions/src/privacy/settleAccount';
+import {quoteClosing} from '../../functions/src/privacy/terms';
 import {
   archivePatient,
   restorePatient,
-} from '../../functions/src/threads/archive';
-import {closeThread, reopenThread} from '../../functions/src/threads/close';
+} from '../../functions/src/patients/archive';
+import {
+  closeThread,
+  reopenThread,
+} from '../../functions/src/messages/closeThread';
 import {decideProfile} from '../../functions/src/verification/review';
 import {sweepProfiles} from '../../functions/src/verification/settle';
 import {any} from './picks';

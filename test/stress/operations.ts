@@ -1,8 +1,8 @@
 import {weekly} from '../../dev/samples/therapists';
-import {MINUTE} from '../../domain/time';
+import {MINUTE} from '../../domain/core/time';
 import {releaseHold} from '../../functions/src/booking/pay';
-import {gatherBatch} from '../../functions/src/earnings/gatherPayouts';
-import {markPayouts} from '../../functions/src/earnings/markPayouts';
+import {gatherBatch} from '../../functions/src/payments/gatherPayouts';
+import {markPayouts} from '../../functions/src/payments/markPayouts';
 import {advancePlans} from '../../functions/src/plans';
 import {ATTENDANCE} from './attendance';
 import {ENDINGS, endThread} from './endings';

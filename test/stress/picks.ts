@@ -1,4 +1,4 @@
-import {HOUR, MINUTE} from '../../domain/time';
+import {HOUR, MINUTE} from '../../domain/core/time';
 
 export const any = (list, pick) => list[pick % list.length];
 export const recent = (list, pick) => any(list.slice(-8), pick);

@@ -1,4 +1,4 @@
-import {MINUTE} from '../../domain/time';
+import {MINUTE} from '../../domain/core/time';
 
 /** What the schedules keep is exactly what plans and proposals promise, and nobody else has those hours. */
 export function* checkReservations({bookings, carePlans, schedules, now}) {

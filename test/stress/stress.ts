@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {TEST_CARDS} from '../../dev/standIns/cards/testCards';
 import {Refusal} from '../../domain/refusal';
-import {DAY, HOUR} from '../../domain/time';
-import {savePayoutDetails} from '../../functions/src/earnings/payoutDetails';
-import {acceptInvitation} from '../../functions/src/invitations/accept';
+import {DAY, HOUR} from '../../domain/core/time';
+import {savePayoutDetails} from '../../functions/src/payments/payoutDetails';
+import {acceptInvitation} from '../../functions/src/patients/acceptInvitation';
 import {advancePlans} from '../../functions/src/plans';
 import {continuingIn} from '../support/continuing';
 import {invite} from '../support/invitations';

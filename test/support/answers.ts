@@ -1,5 +1,5 @@
-import {responseOf} from '../../domain/matching/questionnaire';
-import {responses} from '../../functions/src/matching/collections';
+import {responseOf} from '../../domain/directory/matching/questionnaire';
+import {responses} from '../../functions/src/directory/matching/collections';
 
 /** A patient whom a default test therapist suits in full. */
 export const ANSWERS = {

@@ -1,9 +1,9 @@
 import {weekly} from '../../dev/samples/therapists';
-import {CALENDAR_SCOPES} from '../../domain/calendar/link';
-import {HOUR} from '../../domain/time';
-import {connectCalendar} from '../../functions/src/calendar/connect';
-import {writeBookingToCalendar} from '../../functions/src/calendar/events';
-import {syncCalendars} from '../../functions/src/calendar/sync';
+import {CALENDAR_SCOPES} from '../../domain/scheduling/calendar/link';
+import {HOUR} from '../../domain/core/time';
+import {connectCalendar} from '../../functions/src/scheduling/calendar/connect';
+import {writeBookingToCalendar} from '../../functions/src/scheduling/calendar/events';
+import {syncCalendars} from '../../functions/src/scheduling/calendar/sync';
 import {listSlots} from '../../functions/src/scheduling/listSlots';
 import {payingIn} from './paying';
 

@@ -1,5 +1,5 @@
 import {CONSENT_VERSIONS} from '../../domain/account/consent';
-import {DAY, HOUR, MINUTE} from '../../domain/time';
+import {DAY, HOUR, MINUTE} from '../../domain/core/time';
 import {followers} from '../../functions/src/areas';
 import {continuingIn} from './continuing';
 import {BANK_ACCOUNT, payingIn} from './paying';

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {MINUTE} from '../../domain/time';
+import {MINUTE} from '../../domain/core/time';
 
 /**
  * The check-ins that rooms send, in order of time. A visit is `[side, from, to, connectedFrom,

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import {weekly} from '../../dev/samples/therapists';
-import {HOUR} from '../../domain/time';
+import {HOUR} from '../../domain/core/time';
 
 /** Rules that offer an hour on both sides of the refund deadline, at any time of day. */
 export const ALWAYS_OPEN = weekly([0, 1, 2, 3, 4, 5, 6], 0, 24);

@@ -4,7 +4,7 @@ import {
   moveBooking,
   proposeTime,
   withdrawProposal,
-} from '../../functions/src/booking/move';
+} from '../../functions/src/booking/reschedule';
 import {
   acceptPlan,
   endPlan,

@@ -1,5 +1,5 @@
-import {linkTo} from '../../domain/invitations/code';
-import {createInvitation} from '../../functions/src/invitations/issue';
+import {linkTo} from '../../domain/patients/invitationCode';
+import {createInvitation} from '../../functions/src/patients/issueInvitation';
 
 export const invite = async ({context}, therapist, label = '') =>
   (await createInvitation.run(context, therapist.id, {label})).id;

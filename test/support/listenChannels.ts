@@ -1,4 +1,4 @@
-import {SECOND} from '../../domain/time';
+import {SECOND} from '../../domain/core/time';
 
 // Two faults of the Firestore emulator:
 // - It runs a listener's query again at every commit until that listener is removed, even once its channel

@@ -10,8 +10,8 @@ import {
 import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {watchAccount} from '../../src/services/account';
-import {closeVault, openVault} from '../../src/services/vault/vault';
+import {watchAccount} from '../../src/services/account/account';
+import {closeVault, openVault} from '../../src/services/sealing/vault';
 
 /** Repeats a check until it passes. */
 export async function eventually(check) {

@@ -2,13 +2,16 @@ import fc from 'fast-check';
 import {weekly} from '../../dev/samples/therapists';
 import {BANDS, bandOf, ceilingOf} from '../../domain/directory/bands';
 import {packRow, rowOf} from '../../domain/directory/row';
-import {SCALE, TIMES_OF_DAY} from '../../domain/matching/questionnaire';
-import {COUNTRIES, COUNTRY_CODES} from '../../domain/places';
+import {
+  SCALE,
+  TIMES_OF_DAY,
+} from '../../domain/directory/matching/questionnaire';
+import {COUNTRIES, COUNTRY_CODES} from '../../domain/core/places';
 import {busyAt} from '../../domain/scheduling/schedule';
 import {noticeHoursOf} from '../../domain/scheduling/availability';
 import {listFreeSlots} from '../../domain/scheduling/slots';
-import {GENDERS, SPECIALTIES} from '../../domain/therapist/listing';
-import {DAY, MINUTE} from '../../domain/time';
+import {GENDERS, SPECIALTIES} from '../../domain/directory/listing';
+import {DAY, MINUTE} from '../../domain/core/time';
 import {shardOf} from '../../functions/src/directory/shards';
 
 const oneOf = values => fc.constantFrom(...values);

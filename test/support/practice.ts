@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {HOUR, addDays, localDate, startOfDate} from '../../domain/time';
+import {HOUR, addDays, localDate, startOfDate} from '../../domain/core/time';
 
 const ZONE = 'America/Bogota';
 

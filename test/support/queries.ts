@@ -9,7 +9,7 @@ export const QUERIES = {
     'bookings: patientId status',
     'bookings: therapistId status',
   ],
-  'functions/src/audit/auditLog.ts': ['auditLog: subjectId action -at'],
+  'functions/src/core/auditLog.ts': ['auditLog: subjectId action -at'],
   'functions/src/booking/cancel.ts': [
     'bookings: patientId status +startAt',
     'bookings: therapistId status +startAt',
@@ -27,17 +27,21 @@ export const QUERIES = {
   'functions/src/booking/proposalLimit.ts': [
     'bookings: therapistId patientId status +startAt',
   ],
-  'functions/src/calendar/events.ts': ['bookings: therapistId status +startAt'],
+  'functions/src/scheduling/calendar/events.ts': [
+    'bookings: therapistId status +startAt',
+  ],
   'functions/src/call/rooms.ts': ['rooms: +closesAt'],
-  'functions/src/earnings/gatherPayouts.ts': [
+  'functions/src/payments/gatherPayouts.ts': [
     'payments: therapistId currency share',
     'earnings: +owedMinor',
   ],
-  'functions/src/earnings/payouts.ts': ['payouts: batch'],
-  'functions/src/invitations/issue.ts': [
+  'functions/src/payments/payouts.ts': ['payouts: batch'],
+  'functions/src/patients/issueInvitation.ts': [
     'invitations: therapistId status -expiresAt',
   ],
-  'functions/src/matching/leftTherapists.ts': ['threads: patientId +endedAt'],
+  'functions/src/directory/matching/leftTherapists.ts': [
+    'threads: patientId +endedAt',
+  ],
   'functions/src/messages/noteLastMessage.ts': ['messages: -sentAt'],
   'functions/src/migrations/closeThreads.ts': [
     'therapistProfiles: status',
@@ -60,25 +64,25 @@ export const QUERIES = {
     'carePlans: patientId status',
     'carePlans: therapistId status',
   ],
-  'functions/src/rights/creditors.ts': [
+  'functions/src/privacy/creditors.ts': [
     'payments: patientId refund.status',
     'payments: therapistId dispute',
     'payouts: therapistId +markedAt',
   ],
-  'functions/src/rights/purge.ts': ['users: +deletedAt'],
-  'functions/src/rights/purgedAccounts.ts': ['auditLog: action'],
-  'functions/src/rights/terms.ts': [
+  'functions/src/privacy/purge.ts': ['users: +deletedAt'],
+  'functions/src/privacy/purgedAccounts.ts': ['auditLog: action'],
+  'functions/src/privacy/terms.ts': [
     'bookings: patientId status +startAt',
     'bookings: therapistId status +startAt',
     'earnings: therapistId +owedMinor',
     'clinicalNotes: therapistId +updatedAt',
   ],
-  'functions/src/threads/settleThreads.ts': [
+  'functions/src/messages/settleThreads.ts': [
     'threads: closedBy',
     'threads: patientId',
     'threads: therapistId',
   ],
-  'functions/src/threads/linkPeople.ts': [
+  'functions/src/messages/linkPeople.ts': [
     'bookings: therapistId patientId status +startAt',
     'bookings: therapistId patientId status -startAt',
   ],
@@ -93,22 +97,24 @@ export const QUERIES = {
   'functions/src/verification/review.ts': ['therapistProfiles: licenseKeys'],
   'functions/src/verification/settle.ts': ['therapistProfiles: unsettled'],
   'functions/src/waiting/index.ts': ['waitingList: +dueAt'],
-  'functions/src/waiting/waitingList.ts': ['waitingList: therapistId'],
+  'functions/src/scheduling/waitingList.ts': ['waitingList: therapistId'],
   'src/services/call/signalling.ts': ['signals: +sentAt'],
-  'src/services/clinicalRecord.ts': ['bookings: therapistId patientId'],
-  'src/services/conversations.ts': [
+  'src/services/record/clinicalRecord.ts': ['bookings: therapistId patientId'],
+  'src/services/messages/conversations.ts': [
     'threads: patientId -lastMessageAt',
     'threads: therapistId -lastMessageAt',
     'threads: patientId unreadBy',
     'threads: therapistId unreadBy',
   ],
-  'src/services/earnings.ts': [
+  'src/services/payments/earnings.ts': [
     'earnings: therapistId +month',
     'payouts: therapistId -createdAt',
     'payments: therapistId month',
   ],
-  'src/services/invitations.ts': ['invitations: therapistId status -expiresAt'],
-  'src/services/patients.ts': [
+  'src/services/patients/invitations.ts': [
+    'invitations: therapistId status -expiresAt',
+  ],
+  'src/services/patients/patients.ts': [
     'threads: therapistId -filedAt',
     'threads: therapistId archived -filedAt',
     'threads: therapistId nameKeys',
@@ -117,26 +123,28 @@ export const QUERIES = {
     'threads: therapistId +firstSessionAt',
     'threads: therapistId -createdAt',
   ],
-  'src/services/payments.ts': [
+  'src/services/payments/payments.ts': [
     'payments: patientId status',
     'payments: patientId -paidAt',
   ],
-  'src/services/plans.ts': [
+  'src/services/plans/plans.ts': [
     'carePlans: patientId status',
     'carePlans: therapistId status',
   ],
-  'src/services/waitingList.ts': ['waitingList: patientId therapistId'],
-  'src/services/profile.ts': [
+  'src/services/scheduling/waitingList.ts': [
+    'waitingList: patientId therapistId',
+  ],
+  'src/services/verification/profile.ts': [
     'therapistProfiles: +waitingSince',
     'therapistProfiles: status +sortName',
     'therapistProfiles: nameKeys',
   ],
-  'src/services/notices.ts': [
+  'src/services/notices/notices.ts': [
     'notifications: userId -createdAt',
     'notifications: userId read -createdAt',
   ],
-  'src/services/risk/risk.ts': ['messages: +sentAt'],
-  'src/services/sessions.ts': [
+  'src/services/safety/risk.ts': ['messages: +sentAt'],
+  'src/services/booking/sessions.ts': [
     'bookings: patientId status +startAt',
     'bookings: patientId status -startAt',
     'bookings: therapistId status +startAt',
@@ -144,7 +152,7 @@ export const QUERIES = {
     'bookings: therapistId patientId status +startAt',
     'bookings: therapistId patientId status -startAt',
   ],
-  'src/services/vault/documents.ts': [
+  'src/services/sealing/documents.ts': [
     'messages: -sentAt',
     'journalEntries: patientId -at',
     'assistantMessages: patientId -at',

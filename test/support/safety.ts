@@ -5,7 +5,7 @@ import {
   sharedBetween,
 } from '../../domain/sealing/lists';
 import {noteLastMessage} from '../../functions/src/messages/noteLastMessage';
-import {newThread, threads} from '../../functions/src/threads/threads';
+import {newThread, threads} from '../../functions/src/messages/threads';
 
 export const ANA = {name: 'Ana, mi hermana', number: '+57 300 1234567'};
 

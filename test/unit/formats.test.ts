@@ -1,13 +1,13 @@
 import {canJoin} from '../../domain/booking/booking';
-import {formatDate, zoneCity} from '../../domain/formatTime';
-import {formatMoney} from '../../domain/money';
-import {fold, searchFor} from '../../domain/text';
-import {MINUTE, localDate, startOfDate} from '../../domain/time';
+import {formatDate, zoneCity} from '../../domain/core/formatTime';
+import {formatMoney} from '../../domain/core/money';
+import {fold, searchFor} from '../../domain/core/text';
+import {MINUTE, localDate, startOfDate} from '../../domain/core/time';
 import {callInZone} from '../support/inZone';
 
 test('a device in Madrid shows 2027-03-28T07:00Z in Bogotá time as 02:00', () => {
   expect(
-    callInZone('Europe/Madrid', 'domain/formatTime', 'formatTime', [
+    callInZone('Europe/Madrid', 'domain/core/formatTime', 'formatTime', [
       [Date.parse('2027-03-28T07:00Z'), 'America/Bogota'],
     ]),
   ).toEqual(['02:00']);

@@ -2,7 +2,7 @@ import {existsSync} from 'node:fs';
 import plist from 'plist';
 import xcode from 'xcode';
 import {name} from '../../app.json';
-import {LANGUAGES} from '../../domain/language';
+import {LANGUAGES} from '../../domain/core/language';
 import {FONTS, adapters, malformedXmlIn, png} from '../support/nativeProjects';
 import {found, text} from '../support/sources';
 

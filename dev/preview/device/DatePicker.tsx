@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
-import type {DatePickerProps} from '../../../src/services/services';
+import type {DatePickerProps} from '../../../src/services/core/services';
 import {systemDialog} from './systemDialog';
 
 export function DatePicker({

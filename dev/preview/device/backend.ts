@@ -6,8 +6,8 @@ import {
 } from 'firebase/auth';
 import {connectFirestoreEmulator, getFirestore} from 'firebase/firestore';
 import {connectFunctionsEmulator, getFunctions} from 'firebase/functions';
-import {FUNCTIONS_REGION} from '../../../domain/serverCall';
-import type {Backend} from '../../../src/services/backend';
+import {FUNCTIONS_REGION} from '../../../domain/core/serverCall';
+import type {Backend} from '../../../src/services/core/backend';
 import {HOST, PROJECT_ID, portsFrom} from '../../addresses';
 
 export function connectEmulators(phone: string): Backend {

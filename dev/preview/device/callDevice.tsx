@@ -2,7 +2,7 @@ import {useEffect, useRef, type CSSProperties} from 'react';
 import type {
   CallDevice,
   VideoViewProps,
-} from '../../../src/services/call/device';
+} from '../../../src/services/device/callDevice';
 import {systemDialog} from './systemDialog';
 
 const FILL: CSSProperties = {

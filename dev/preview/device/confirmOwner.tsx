@@ -1,7 +1,7 @@
 import type {
   ConfirmOwner,
   OwnerAnswer,
-} from '../../../src/services/confirmOwner';
+} from '../../../src/services/device/confirmOwner';
 import {systemDialog} from './systemDialog';
 
 const BUTTONS: [OwnerAnswer, string][] = [

@@ -1,4 +1,4 @@
-import type {GoogleAccount} from '../../../src/services/services';
+import type {GoogleAccount} from '../../../src/services/core/services';
 import {readPanel} from '../panel/requests';
 import {systemDialog} from './systemDialog';
 

@@ -1,8 +1,8 @@
 import {base64} from '@scure/base';
 import {doc, getDocFromServer} from 'firebase/firestore';
-import type {Backend} from '../../../src/services/backend';
-import type {KeyStore} from '../../../src/services/services';
-import type {KeychainEntry} from '../../../src/services/vault/keychain';
+import type {Backend} from '../../../src/services/core/backend';
+import type {KeyStore} from '../../../src/services/core/services';
+import type {KeychainEntry} from '../../../src/services/sealing/keychain';
 import {sampleKeyOf} from '../../samples/keys';
 
 /** Stands in for the keychain. Every phone has the sample accounts' keys; an account made by hand needs its code. */

@@ -1,6 +1,9 @@
 import type {Notice} from '../../../domain/notices/notice';
-import {SECOND} from '../../../domain/time';
-import type {NoticeTray, WordedNotice} from '../../../src/services/noticeTray';
+import {SECOND} from '../../../domain/core/time';
+import type {
+  NoticeTray,
+  WordedNotice,
+} from '../../../src/services/device/noticeTray';
 import {askPanel, readPanel} from '../panel/requests';
 import './noticeTray.css';
 

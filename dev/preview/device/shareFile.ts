@@ -1,4 +1,4 @@
-import type {Services} from '../../../src/services/services';
+import type {Services} from '../../../src/services/core/services';
 
 /** A download stands in for the share sheet. */
 export const shareFile: Services['shareFile'] = async ({

@@ -1,5 +1,5 @@
-import type {Country} from '../../../domain/places';
-import {DAY, HOUR, MINUTE, startOfDate} from '../../../domain/time';
+import type {Country} from '../../../domain/core/places';
+import {DAY, HOUR, MINUTE, startOfDate} from '../../../domain/core/time';
 import type {Concern} from './notes';
 
 export const THERAPIST = {

@@ -1,9 +1,9 @@
 import {messagesOf} from '../../../domain/sealing/lists';
-import type {Thread} from '../../../domain/thread';
-import {HOUR, MINUTE} from '../../../domain/time';
+import type {Thread} from '../../../domain/messages/thread';
+import {HOUR, MINUTE} from '../../../domain/core/time';
 import type {Context} from '../../../functions/src/core/context';
 import {noteLastMessage} from '../../../functions/src/messages/noteLastMessage';
-import {threads} from '../../../functions/src/threads/threads';
+import {threads} from '../../../functions/src/messages/threads';
 import {writeSealed} from '../sealed';
 
 /** The patient begins, and the two take turns. A last line of the patient's is still unread. */

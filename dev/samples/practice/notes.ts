@@ -1,6 +1,6 @@
 import type {Booking} from '../../../domain/booking/booking';
 import {notesOn} from '../../../domain/sealing/lists';
-import {MINUTE} from '../../../domain/time';
+import {MINUTE} from '../../../domain/core/time';
 import type {Context} from '../../../functions/src/core/context';
 import {writeSealed} from '../sealed';
 

@@ -1,14 +1,18 @@
 import type {User} from '../../../domain/account/user';
-import {moodByDay, placeOfEntry, type Mood} from '../../../domain/journal';
+import {
+  moodByDay,
+  placeOfEntry,
+  type Mood,
+} from '../../../domain/journal/entry';
 import {
   JOURNAL,
   SAFETY_PLAN,
   sharedBetween,
 } from '../../../domain/sealing/lists';
-import {threadIdOf} from '../../../domain/thread';
-import {DAY, HOUR, addDays, localDate} from '../../../domain/time';
+import {threadIdOf} from '../../../domain/messages/thread';
+import {DAY, HOUR, addDays, localDate} from '../../../domain/core/time';
 import type {Context} from '../../../functions/src/core/context';
-import {announceSummary} from '../../../functions/src/sharing/announceSummary';
+import {announceSummary} from '../../../functions/src/safety/announceSummary';
 import {writeSealed} from '../sealed';
 
 const ENTRIES: [daysAgo: number, Mood, tags: string[], text: string][] = [

@@ -1,21 +1,24 @@
 import type {User} from '../../../domain/account/user';
 import type {Booking} from '../../../domain/booking/booking';
 import type {Outcome} from '../../../domain/booking/outcome';
-import {addMonths} from '../../../domain/earnings/ledger';
+import {addMonths} from '../../../domain/payments/earnings/ledger';
 import type {CarePlan} from '../../../domain/plans/plan';
-import {DAY, HOUR} from '../../../domain/time';
+import {DAY, HOUR} from '../../../domain/core/time';
 import {bookings} from '../../../functions/src/booking/bookings';
 import {cancellationBy} from '../../../functions/src/booking/cancel';
 import {draftBooking} from '../../../functions/src/booking/draftBooking';
-import {changePayment, payments} from '../../../functions/src/booking/payments';
+import {
+  changePayment,
+  payments,
+} from '../../../functions/src/payments/payments';
 import {
   receiptNumberOf,
   receiptSeries,
-} from '../../../functions/src/booking/receipts';
+} from '../../../functions/src/payments/receipts';
 import type {Context} from '../../../functions/src/core/context';
-import {gatherBatch} from '../../../functions/src/earnings/gatherPayouts';
-import {markPayouts} from '../../../functions/src/earnings/markPayouts';
-import {savePayoutDetails} from '../../../functions/src/earnings/payoutDetails';
+import {gatherBatch} from '../../../functions/src/payments/gatherPayouts';
+import {markPayouts} from '../../../functions/src/payments/markPayouts';
+import {savePayoutDetails} from '../../../functions/src/payments/payoutDetails';
 import {readHours} from '../../../functions/src/scheduling/hours';
 import {sampleEnding} from '../attendance';
 import {asOf} from '../clock';

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {hourStateAfter, withHour} from '../../../domain/plans/course';
 import type {CarePlan} from '../../../domain/plans/plan';
-import {DAY} from '../../../domain/time';
+import {DAY} from '../../../domain/core/time';
 import type {Context} from '../../../functions/src/core/context';
 import {announcePlan} from '../../../functions/src/notices/plans';
 import {acceptPlan} from '../../../functions/src/plans/answers';

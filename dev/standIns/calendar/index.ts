@@ -1,6 +1,6 @@
 import {Router, json} from 'express';
 import {randomUUID} from 'node:crypto';
-import {CALENDAR_SCOPES} from '../../../domain/calendar/link';
+import {CALENDAR_SCOPES} from '../../../domain/scheduling/calendar/link';
 import type {StandInOptions} from '../standIn';
 import {apiRoutes} from './api';
 import {oauthRoutes} from './oauth';

@@ -1,4 +1,4 @@
-import {startOfDate} from '../../../domain/time';
+import {startOfDate} from '../../../domain/core/time';
 
 type Moment = {dateTime: string} | {date: string};
 

@@ -1,5 +1,5 @@
 import {Router, urlencoded, type Request, type RequestHandler} from 'express';
-import {SECOND} from '../../../domain/time';
+import {SECOND} from '../../../domain/core/time';
 import type {StandInOptions} from '../standIn';
 import {ProcessorError, createProcessor, type Intent} from './processor';
 import {createReversals, type ReversalBooks} from './reversals';

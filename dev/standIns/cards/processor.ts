@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import type Stripe from 'stripe';
-import {MAX_CHARGE_MINOR} from '../../../domain/money';
+import {MAX_CHARGE_MINOR} from '../../../domain/core/money';
 import {TEST_CARDS} from './testCards';
 
 export type Intent = Pick<

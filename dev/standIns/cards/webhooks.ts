@@ -1,5 +1,5 @@
 import {createHmac} from 'node:crypto';
-import {SECOND} from '../../../domain/time';
+import {SECOND} from '../../../domain/core/time';
 import {devSettings} from '../../settings';
 import type {StandInOptions} from '../standIn';
 import {newId, type Announce} from './processor';

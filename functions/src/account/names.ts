@@ -1,12 +1,12 @@
 import type {WriteBatch} from 'firebase-admin/firestore';
 import {changeNameCall, type User} from '../../../domain/account/user';
-import {hasTherapistLeft} from '../../../domain/thread';
+import {hasTherapistLeft} from '../../../domain/messages/thread';
 import {bookings} from '../booking/bookings';
 import {renewUntilCurrent, retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {openPlansWith} from '../plans/plans';
-import {indexed, threads} from '../threads/threads';
+import {indexed, threads} from '../messages/threads';
 import {users} from './users';
 
 const THREADS_AT_ONCE = 100;

@@ -1,7 +1,7 @@
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {consentsOf, withdrawConsentCall} from '../../../domain/account/consent';
 import {handle} from '../core/endpoint';
-import {keptMatches, responses} from '../matching/collections';
+import {keptMatches, responses} from '../directory/matching/collections';
 import {consents} from './consents';
 
 async function eraseAdvice(

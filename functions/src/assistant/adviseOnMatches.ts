@@ -1,8 +1,11 @@
 import {z} from 'zod';
 import type {User} from '../../../domain/account/user';
-import type {Candidate, MatchAdvice} from '../../../domain/matching/matches';
-import type {Answers} from '../../../domain/matching/questionnaire';
-import {DAY} from '../../../domain/time';
+import type {
+  Candidate,
+  MatchAdvice,
+} from '../../../domain/directory/matching/matches';
+import type {Answers} from '../../../domain/directory/matching/questionnaire';
+import {DAY} from '../../../domain/core/time';
 import {hasConsents} from '../account/consents';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';

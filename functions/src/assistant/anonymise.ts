@@ -1,5 +1,5 @@
 import type {User} from '../../../domain/account/user';
-import {fold} from '../../../domain/text';
+import {fold} from '../../../domain/core/text';
 
 const EMAIL = /[^\s@]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63}){1,5}/g;
 const PARTICLES = [

@@ -6,7 +6,7 @@ import {
   crisisReply,
   type Turn,
 } from '../../../domain/assistant/chat';
-import {detectCrisis} from '../../../domain/crisis/detectCrisis';
+import {detectCrisis} from '../../../domain/safety/detection/detectCrisis';
 import {Refusal} from '../../../domain/refusal';
 import {requireConsents} from '../account/consents';
 import {handle} from '../core/endpoint';

@@ -1,5 +1,5 @@
-import type {Language} from '../../../domain/language';
-import {MATCH_COUNT} from '../../../domain/matching/matches';
+import type {Language} from '../../../domain/core/language';
+import {MATCH_COUNT} from '../../../domain/directory/matching/matches';
 
 const VOICES: Record<Language, string> = {
   es: 'Spanish, using "tú"',

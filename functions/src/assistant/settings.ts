@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {SECOND} from '../../../domain/time';
+import {SECOND} from '../../../domain/core/time';
 
 /** Under the minute that a function may run. */
 const wait = z.coerce

@@ -10,15 +10,15 @@ import {
   quoteCancellationCall,
   refundOnCancelling,
 } from '../../../domain/booking/cancellation';
-import type {Payment} from '../../../domain/booking/payment';
+import type {Payment} from '../../../domain/payments/payment';
 import {Refusal} from '../../../domain/refusal';
-import {MINUTE} from '../../../domain/time';
+import {MINUTE} from '../../../domain/core/time';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {endPlansWith} from '../plans/endPlan';
 import {bookings} from './bookings';
 import {closeSession} from './closeSession';
-import {readPayment} from './payments';
+import {readPayment} from '../payments/payments';
 import {settlePayment} from './settlePayment';
 import type {Closing} from './writeClosing';
 

@@ -4,7 +4,7 @@ import {
   missingConsents,
 } from '../../../domain/account/consent';
 import type {Booking} from '../../../domain/booking/booking';
-import {REFUND_OWED, type Payment} from '../../../domain/booking/payment';
+import {REFUND_OWED, type Payment} from '../../../domain/payments/payment';
 import type {CheckoutFailure} from '../../../domain/booking/refusals';
 import {clashOf} from '../../../domain/plans/commitments';
 import {intervalOf} from '../../../domain/scheduling/schedule';
@@ -19,13 +19,17 @@ import {
 import {readHours, schedules} from '../scheduling/hours';
 import {bookings} from './bookings';
 import {readPatientSchedule, takePatientTime} from './patientSchedule';
-import {changePayment, checkouts, type PaymentAsRead} from './payments';
+import {
+  changePayment,
+  checkouts,
+  type PaymentAsRead,
+} from '../payments/payments';
 import {
   canTake,
   takeInterval,
   writeInterval,
   writeReservations,
-} from './takeInterval';
+} from '../scheduling/takeInterval';
 import {writeClosing} from './writeClosing';
 
 /** Frees the slot. The failed payment stays due until its charge is cancelled. */

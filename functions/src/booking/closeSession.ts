@@ -1,11 +1,11 @@
 import type {Booking} from '../../../domain/booking/booking';
-import {REFUND_OWED, type Payment} from '../../../domain/booking/payment';
+import {REFUND_OWED, type Payment} from '../../../domain/payments/payment';
 import {Refusal} from '../../../domain/refusal';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
 import {bookings} from './bookings';
-import {changePayment, readPayment} from './payments';
+import {changePayment, readPayment} from '../payments/payments';
 import {settlePayment} from './settlePayment';
 import {writeClosing, type Closing} from './writeClosing';
 

@@ -11,9 +11,9 @@ import {clashOf, commitmentsOf} from '../../../domain/plans/commitments';
 import type {CarePlan} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import {intervalOf} from '../../../domain/scheduling/schedule';
-import {DAY} from '../../../domain/time';
+import {DAY} from '../../../domain/core/time';
 import {requireConsents} from '../account/consents';
-import {refreshBusyIfStale} from '../calendar/busy';
+import {refreshBusyIfStale} from '../scheduling/calendar/busy';
 import {commitUnlessRivalled, retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
@@ -29,9 +29,9 @@ import {
   writeActivity,
   type ActivityAsRead,
 } from './patientSchedule';
-import {checkouts, payments} from './payments';
+import {checkouts, payments} from '../payments/payments';
 import {settlePayment} from './settlePayment';
-import {takeInterval} from './takeInterval';
+import {takeInterval} from '../scheduling/takeInterval';
 
 type Slot = Pick<Hold, 'therapistId' | 'startAt' | 'planId'>;
 

@@ -1,7 +1,7 @@
-import {idSchema} from '../../../domain/id';
-import {plainAmount} from '../../../domain/money';
+import {idSchema} from '../../../domain/core/id';
+import {plainAmount} from '../../../domain/core/money';
 import type {Command} from '../core/area';
-import {changePayment, payments, readPayment} from './payments';
+import {changePayment, payments, readPayment} from '../payments/payments';
 import {settlePayment} from './settlePayment';
 
 export const listFailedRefunds: Command = {

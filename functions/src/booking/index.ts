@@ -3,9 +3,14 @@ import {cancelBooking, quoteCancellation} from './cancel';
 import {createHold} from './createHold';
 import {listFailedRefunds, retryRefund} from './failedRefunds';
 import {onBookingEnd, sweepPayments} from './jobs';
-import {listNewTimes, moveBooking, proposeTime, withdrawProposal} from './move';
+import {
+  listNewTimes,
+  moveBooking,
+  proposeTime,
+  withdrawProposal,
+} from './reschedule';
 import {confirmBooking, releaseHold, startPayment} from './pay';
-import {issueReceipt} from './receipts';
+import {issueReceipt} from '../payments/receipts';
 import {paymentWebhook} from './webhook';
 
 export const booking: Area = {

@@ -1,15 +1,15 @@
 import {SESSION_MINUTES, endOf} from '../../../domain/booking/booking';
 import {openProposal} from '../../../domain/booking/proposal';
 import {areBothThere, outcomeAtEnd} from '../../../domain/call/visits';
-import {MINUTE} from '../../../domain/time';
+import {MINUTE} from '../../../domain/core/time';
 import type {Job} from '../core/area';
 import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';
 import {bookings} from './bookings';
 import {readCheckIns, visitsTo} from './checkIns';
 import {closeSession} from './closeSession';
-import {payments} from './payments';
-import {issueReceipt} from './receipts';
+import {payments} from '../payments/payments';
+import {issueReceipt} from '../payments/receipts';
 import {settlePayment} from './settlePayment';
 
 /** Finishes what a crash, an outage or a closed app left: payments, lapsed holds, refunds and receipts. */

@@ -8,13 +8,13 @@ import {
   type WantedTime,
 } from '../../../domain/plans/commitments';
 import {Refusal} from '../../../domain/refusal';
-import {DAY} from '../../../domain/time';
+import {DAY} from '../../../domain/core/time';
 import {defineCollection} from '../core/collection';
 import type {Context} from '../core/context';
 import {readDocument} from '../core/readDocument';
 import {carePlans} from '../plans/plans';
 import {bookings} from './bookings';
-import {readPayment} from './payments';
+import {readPayment} from '../payments/payments';
 
 /** `bookingActivity/{patientId}`. It changes with every write that takes some of the patient's time. */
 interface BookingActivity {

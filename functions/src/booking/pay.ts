@@ -4,13 +4,13 @@ import {
   releaseHoldCall,
   startPaymentCall,
 } from '../../../domain/booking/checkout';
-import type {Payment} from '../../../domain/booking/payment';
+import type {Payment} from '../../../domain/payments/payment';
 import {Refusal} from '../../../domain/refusal';
 import {hasConsents} from '../account/consents';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
-import {changePayment, readPayment} from './payments';
+import {changePayment, readPayment} from '../payments/payments';
 import {settlePayment} from './settlePayment';
 
 /** Someone else's payment looks the same as none. */

@@ -4,7 +4,7 @@ import {
   proposalTimesOf,
 } from '../../../domain/booking/limits';
 import {Refusal} from '../../../domain/refusal';
-import {DAY} from '../../../domain/time';
+import {DAY} from '../../../domain/core/time';
 import type {Context} from '../core/context';
 import {bookings} from './bookings';
 

@@ -3,7 +3,11 @@ import type {Context} from '../core/context';
 import {readDocument} from '../core/readDocument';
 import {bookings} from './bookings';
 import {abandon, confirm, pin, refundUnconfirmed} from './checkoutSteps';
-import {changePayment, payments, type PaymentAsRead} from './payments';
+import {
+  changePayment,
+  payments,
+  type PaymentAsRead,
+} from '../payments/payments';
 
 /** A pinned payment may have a capture on its way, so it fails only once the processor has cancelled it. */
 async function captureOrFail(

@@ -1,4 +1,4 @@
-import type {Payment} from '../../../domain/booking/payment';
+import type {Payment} from '../../../domain/payments/payment';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
@@ -7,7 +7,7 @@ import {
   payments,
   readPayment,
   type PaymentAsRead,
-} from './payments';
+} from '../payments/payments';
 import {advanceCheckout} from './settleCheckout';
 import {advanceReversals} from './settleReversals';
 

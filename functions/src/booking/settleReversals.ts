@@ -1,14 +1,14 @@
 import {isDeepStrictEqual} from 'node:util';
-import {REFUND_OWED} from '../../../domain/booking/payment';
+import {REFUND_OWED} from '../../../domain/payments/payment';
 import {
   isRefundToRequest,
   recordOfReversals,
-} from '../../../domain/booking/reversals';
-import {shareAfter} from '../../../domain/earnings/ledger';
-import {HOUR} from '../../../domain/time';
+} from '../../../domain/payments/reversals';
+import {shareAfter} from '../../../domain/payments/earnings/ledger';
+import {HOUR} from '../../../domain/core/time';
 import type {Context} from '../core/context';
 import {bookings} from './bookings';
-import {changePayment, type PaymentAsRead} from './payments';
+import {changePayment, type PaymentAsRead} from '../payments/payments';
 import {writeClosing} from './writeClosing';
 
 /** A session whose money has gone back is called off, unless the two have already met. False if it is left alone. */

@@ -6,7 +6,7 @@ import type {Context} from '../core/context';
 import {followInPlan} from '../plans/planSessions';
 import {readHours} from '../scheduling/hours';
 import {bookings} from './bookings';
-import {writeInterval} from './takeInterval';
+import {writeInterval} from '../scheduling/takeInterval';
 
 export type Closing = Outcome &
   Partial<Pick<Booking, 'cancellation' | 'attendance'>>;

@@ -6,7 +6,7 @@ import {outlookFor} from '../../../domain/call/outlook';
 import {roomRefusal} from '../../../domain/call/room';
 import {tally, withCheckIn} from '../../../domain/call/visits';
 import {Refusal} from '../../../domain/refusal';
-import {DAY} from '../../../domain/time';
+import {DAY} from '../../../domain/core/time';
 import {bookings} from '../booking/bookings';
 import {readCheckIns, visitsTo} from '../booking/checkIns';
 import {retryOnConflict} from '../core/conflicts';

@@ -1,6 +1,6 @@
 import {createHmac, randomUUID} from 'node:crypto';
 import type {IceSettings} from '../../../domain/call/room';
-import {SECOND} from '../../../domain/time';
+import {SECOND} from '../../../domain/core/time';
 import type {Settings} from '../core/settings';
 
 /** Credentials in the form that coturn's `use-auth-secret` checks. The name is random, so its log names nobody. */

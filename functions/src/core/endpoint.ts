@@ -1,7 +1,7 @@
 import type {z} from 'zod';
 import type {User} from '../../../domain/account/user';
 import {Refusal} from '../../../domain/refusal';
-import type {Call} from '../../../domain/serverCall';
+import type {Call} from '../../../domain/core/serverCall';
 import {isSuspended, users} from '../account/users';
 import type {Context} from './context';
 import {countCall} from './rateLimit';

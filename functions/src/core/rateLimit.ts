@@ -4,8 +4,8 @@ import {
   type DocumentReference,
 } from 'firebase-admin/firestore';
 import {Refusal} from '../../../domain/refusal';
-import type {Call} from '../../../domain/serverCall';
-import {HOUR} from '../../../domain/time';
+import type {Call} from '../../../domain/core/serverCall';
+import {HOUR} from '../../../domain/core/time';
 import {defineCollection} from './collection';
 import type {Context} from './context';
 import {perDatabase} from './perDatabase';

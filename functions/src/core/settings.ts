@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {parseSettings} from '../../../domain/settings';
+import {parseSettings} from '../../../domain/core/settings';
 import {assistantSettings} from '../assistant/settings';
 import {turnSettings} from '../call/settings';
 

@@ -4,7 +4,7 @@ import {noticeHoursOf} from '../../../domain/scheduling/availability';
 import {renewUntilCurrent} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {readHours, unbookedSlots, type Hours} from '../scheduling/hours';
-import {tellWhoWaits} from '../waiting/waitingList';
+import {tellWhoWaits} from '../scheduling/waitingList';
 import {listings} from './listings';
 import {shardOf} from './shards';
 

@@ -1,4 +1,4 @@
-import type {CalendarProblem} from '../../../domain/calendar/link';
+import type {CalendarProblem} from '../../../domain/scheduling/calendar/link';
 import type {Interval} from '../../../domain/scheduling/intervals';
 
 export interface CalendarEvent extends Interval {

@@ -1,5 +1,5 @@
 import type {calendar_v3} from '@googleapis/calendar';
-import {SECOND} from '../../../domain/time';
+import {SECOND} from '../../../domain/core/time';
 import type {Settings} from '../core/settings';
 import {
   CalendarFailure,

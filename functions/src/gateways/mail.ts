@@ -1,4 +1,4 @@
-import {SECOND} from '../../../domain/time';
+import {SECOND} from '../../../domain/core/time';
 import {once} from '../core/once';
 import type {Settings} from '../core/settings';
 

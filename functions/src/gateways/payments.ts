@@ -1,6 +1,6 @@
 import type {IncomingHttpHeaders} from 'node:http';
-import type {Payment} from '../../../domain/booking/payment';
-import type {Reversal} from '../../../domain/booking/reversals';
+import type {Payment} from '../../../domain/payments/payment';
+import type {Reversal} from '../../../domain/payments/reversals';
 
 export interface Charge {
   ref: string;

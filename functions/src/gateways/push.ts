@@ -12,7 +12,7 @@ import {
   wants,
   type NoticePreferences,
 } from '../../../domain/notices/preferences';
-import {HOUR, MINUTE} from '../../../domain/time';
+import {HOUR, MINUTE} from '../../../domain/core/time';
 import {users} from '../account/users';
 import {defineCollection} from '../core/collection';
 import {retryOnConflict} from '../core/conflicts';

@@ -1,9 +1,9 @@
 import type Stripe from 'stripe';
 import {z} from 'zod';
-import type {Reversal} from '../../../domain/booking/reversals';
-import {idSchema} from '../../../domain/id';
+import type {Reversal} from '../../../domain/payments/reversals';
+import {idSchema} from '../../../domain/core/id';
 import {Refusal} from '../../../domain/refusal';
-import {SECOND} from '../../../domain/time';
+import {SECOND} from '../../../domain/core/time';
 import {logFailure} from '../core/log';
 import {once} from '../core/once';
 import type {Settings} from '../core/settings';

@@ -1,11 +1,11 @@
 import type {DocumentReference, Timestamp} from 'firebase-admin/firestore';
 import {isDeepStrictEqual} from 'node:util';
 import {otherParty} from '../../../domain/booking/booking';
-import type {Conversation} from '../../../domain/conversation';
-import type {Thread} from '../../../domain/thread';
+import type {Conversation} from '../../../domain/messages/conversation';
+import type {Thread} from '../../../domain/messages/thread';
 import type {Follower} from '../core/area';
 import {renewUntilCurrent} from '../core/conflicts';
-import {threads} from '../threads/threads';
+import {threads} from './threads';
 
 /** False when the thread was up to date. */
 async function renewLastMessage(reference: DocumentReference<Thread>) {

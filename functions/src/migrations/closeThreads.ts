@@ -1,7 +1,7 @@
 import {users} from '../account/users';
 import type {Context} from '../core/context';
-import {forEveryThread, settleThreads} from '../threads/settleThreads';
-import {changeThread, threads} from '../threads/threads';
+import {forEveryThread, settleThreads} from '../messages/settleThreads';
+import {changeThread, threads} from '../messages/threads';
 import {profiles} from '../verification/profiles';
 
 /** Version 1 left a suspended therapist's threads open, told no patient, and kept the shares of a closed thread. */

@@ -6,7 +6,7 @@ import {
 } from '../../../domain/notices/preferences';
 import {isOutdated, isOvertaken} from '../../../domain/notices/reminders';
 import {describeNotice} from '../../../domain/notices/words';
-import {DAY, MINUTE} from '../../../domain/time';
+import {DAY, MINUTE} from '../../../domain/core/time';
 import {bookings} from '../booking/bookings';
 import type {Job} from '../core/area';
 import {retryOnConflict} from '../core/conflicts';

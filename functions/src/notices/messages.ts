@@ -3,7 +3,7 @@ import {otherParty} from '../../../domain/booking/booking';
 import type {Follower} from '../core/area';
 import {retryOnConflict} from '../core/conflicts';
 import {notifications} from '../gateways/push';
-import {threads} from '../threads/threads';
+import {threads} from '../messages/threads';
 
 export async function readUpTo(
   db: Firestore,

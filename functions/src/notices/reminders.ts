@@ -4,7 +4,7 @@ import {
   occasionOf,
   remindersOf,
 } from '../../../domain/notices/reminders';
-import {MINUTE} from '../../../domain/time';
+import {MINUTE} from '../../../domain/core/time';
 import {bookings} from '../booking/bookings';
 import type {Job} from '../core/area';
 import {forEachDocument} from '../core/paging';

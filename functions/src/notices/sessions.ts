@@ -5,7 +5,7 @@ import {noticeIdOf} from '../../../domain/notices/notice';
 import {isOvertaken, occasionOf} from '../../../domain/notices/reminders';
 import {bookings} from '../booking/bookings';
 import {followSessions} from '../booking/followSessions';
-import {payments} from '../booking/payments';
+import {payments} from '../payments/payments';
 import type {Follower} from '../core/area';
 import type {Context} from '../core/context';
 import {markRead, noticesAbout} from './inbox';

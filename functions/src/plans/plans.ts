@@ -8,7 +8,7 @@ import {
 } from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import {busyAt, type Reservations} from '../../../domain/scheduling/schedule';
-import {writeReservations} from '../booking/takeInterval';
+import {writeReservations} from '../scheduling/takeInterval';
 import {defineCollection} from '../core/collection';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';

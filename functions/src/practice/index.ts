@@ -1,6 +1,6 @@
 import type {Area} from '../core/area';
-import {checkAvailability} from './checkAvailability';
-import {listBusyTime} from './listBusyTime';
+import {checkAvailability} from '../scheduling/checkAvailability';
+import {listBusyTime} from '../scheduling/listBusyTime';
 
 export const practice: Area = {
   endpoints: [listBusyTime],

@@ -9,7 +9,7 @@ import {
   type Schedule,
 } from '../../../domain/scheduling/schedule';
 import {listBookableSlots} from '../../../domain/scheduling/slots';
-import type {Listing} from '../../../domain/therapist/listing';
+import type {Listing} from '../../../domain/directory/listing';
 import {defineCollection} from '../core/collection';
 import {readDocument} from '../core/readDocument';
 import {listings} from '../directory/listings';

@@ -1,7 +1,7 @@
 import type {Area} from '../core/area';
-import {archivePatient, restorePatient} from './archive';
-import {closeThread, reopenThread} from './close';
-import {linkPeople} from './linkPeople';
+import {archivePatient, restorePatient} from '../patients/archive';
+import {closeThread, reopenThread} from '../messages/closeThread';
+import {linkPeople} from '../messages/linkPeople';
 
 export const threads: Area = {
   endpoints: [archivePatient, restorePatient, closeThread, reopenThread],

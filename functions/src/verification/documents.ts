@@ -1,5 +1,5 @@
 import {Refusal} from '../../../domain/refusal';
-import {MINUTE} from '../../../domain/time';
+import {MINUTE} from '../../../domain/core/time';
 import {
   CHUNK_BYTES,
   DOCUMENT_MAX_BYTES,
@@ -10,7 +10,7 @@ import {
   removeDocumentCall,
   uploadDocumentChunkCall,
 } from '../../../domain/verification/documents';
-import {audit} from '../audit/auditLog';
+import {audit} from '../core/auditLog';
 import {decrypt, encrypt} from '../core/encryption';
 import {handle} from '../core/endpoint';
 import {chunkOf, deleteDiscardedFiles, fileOf} from './files';

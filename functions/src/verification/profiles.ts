@@ -1,6 +1,6 @@
 import type {Transaction} from 'firebase-admin/firestore';
-import {fold} from '../../../domain/text';
-import {nameKeysOf} from '../../../domain/thread';
+import {fold} from '../../../domain/core/text';
+import {nameKeysOf} from '../../../domain/messages/thread';
 import {
   licenseKeyOf,
   profileFrom,

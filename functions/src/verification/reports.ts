@@ -7,7 +7,7 @@ import type {
 import {randomUUID} from 'node:crypto';
 import type {User} from '../../../domain/account/user';
 import {Refusal} from '../../../domain/refusal';
-import {threadIdOf} from '../../../domain/thread';
+import {threadIdOf} from '../../../domain/messages/thread';
 import {
   MOST_REPORTS,
   dismissReportsCall,
@@ -16,11 +16,11 @@ import {
   type Report,
   type ResolvedReports,
 } from '../../../domain/verification/report';
-import {audit} from '../audit/auditLog';
+import {audit} from '../core/auditLog';
 import {defineCollection} from '../core/collection';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
-import {threads} from '../threads/threads';
+import {threads} from '../messages/threads';
 import {readProfile} from './profiles';
 
 /** `reports/{therapistId}_{patientId}`, while it is open. Only `report` ever reaches a verifier. */

@@ -7,7 +7,7 @@ import {
   verdictsFor,
 } from '../../../domain/verification/review';
 import {isSuspended, users} from '../account/users';
-import {audit, auditTrail} from '../audit/auditLog';
+import {audit, auditTrail} from '../core/auditLog';
 import {handle} from '../core/endpoint';
 import {profiles, readProfile, writeProfile} from './profiles';
 import {oldestOf, readUnsigned, reportsOn, resolveReports} from './reports';

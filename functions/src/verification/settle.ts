@@ -5,7 +5,7 @@ import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
 import {forEachDocument} from '../core/paging';
 import {publishHours, withdrawListing} from '../directory/publish';
-import {settleThreads} from '../threads/settleThreads';
+import {settleThreads} from '../messages/settleThreads';
 import {deleteDiscardedFiles} from './files';
 import {profiles, readProfile, writeListing} from './profiles';
 

@@ -1,6 +1,6 @@
-import {ELSEWHERE} from '../../../domain/places';
+import {ELSEWHERE} from '../../../domain/core/places';
 import {users} from '../account/users';
-import {OPERATOR, audit} from '../audit/auditLog';
+import {OPERATOR, audit} from '../core/auditLog';
 import type {Command} from '../core/area';
 import type {Context} from '../core/context';
 

@@ -4,12 +4,16 @@ import {
   WAITING_DAYS,
   waitForHourCall,
 } from '../../../domain/scheduling/waitingList';
-import {DAY, MINUTE} from '../../../domain/time';
+import {DAY, MINUTE} from '../../../domain/core/time';
 import type {Area, Job} from '../core/area';
 import {handle} from '../core/endpoint';
 import {forEachDocument} from '../core/paging';
 import {readHours} from '../scheduling/hours';
-import {hasOpenHour, tellWhoWaits, waitingList} from './waitingList';
+import {
+  hasOpenHour,
+  tellWhoWaits,
+  waitingList,
+} from '../scheduling/waitingList';
 
 export const waitForHour = handle(
   waitForHourCall,

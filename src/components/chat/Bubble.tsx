@@ -2,7 +2,7 @@ import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStyles, type Theme} from '../../context/ThemeContext';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 import {Text} from '../Text';
 
 export interface ChatMessage {

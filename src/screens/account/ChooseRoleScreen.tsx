@@ -17,10 +17,10 @@ import {useSignOut} from '../../components/useSignOut';
 import {useChooseRoleMutation} from '../../store/account';
 import {useAppSelector} from '../../store/store';
 import {describeFailure} from '../../utils/toast';
-import {useCountryOptions} from '../../utils/useCountryOptions';
-import {useFormat} from '../../utils/useFormat';
-import {useCrisisCountry} from '../crisis/useCrisisCountry';
-import {InvitationPrompt} from '../invitations/InvitationPrompt';
+import {useCountryOptions} from '../../hooks/useCountryOptions';
+import {useFormat} from '../../hooks/useFormat';
+import {useCrisisCountry} from '../../hooks/useCrisisCountry';
+import {InvitationPrompt} from '../../components/InvitationPrompt';
 
 const ROLES = [
   {value: 'patient', icon: HeartHandshake},

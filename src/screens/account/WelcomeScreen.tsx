@@ -12,8 +12,8 @@ import {Segments} from '../../components/Segments';
 import {Text} from '../../components/Text';
 import {useSignInMutation} from '../../store/account';
 import {describeFailure} from '../../utils/toast';
-import {useLanguage} from '../../utils/useLanguage';
-import {InvitationPrompt} from '../invitations/InvitationPrompt';
+import {useLanguage} from '../../hooks/useLanguage';
+import {InvitationPrompt} from '../../components/InvitationPrompt';
 import {CalmSea} from './CalmSea';
 
 export function WelcomeScreen() {

@@ -6,11 +6,11 @@ import {
   turnsFor,
   type Question,
 } from '../../../domain/assistant/chat';
-import {detectCrisis} from '../../../domain/crisis/detectCrisis';
+import {detectCrisis} from '../../../domain/safety/detection/detectCrisis';
 import {useConsentForm} from '../../components/ConsentChoices';
 import {useAssistantReplyMutation} from '../../store/assistant';
 import {useOnline} from '../../store/store';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 import {useHistory, type Said} from './useHistory';
 
 /** Each message is checked for a crisis on the device, before consent or the network can stand in the way. */

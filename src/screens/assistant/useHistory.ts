@@ -3,8 +3,8 @@ import {v4 as uuid} from 'uuid';
 import type {ContentOf} from '../../../domain/sealing/lists';
 import {useKeys} from '../../store/store';
 import {useClearListMutation} from '../../store/vault';
-import {useSealedList} from '../../utils/useSealedList';
-import {useVault} from '../../utils/useVault';
+import {useSealedList} from '../../hooks/useSealedList';
+import {useVault} from '../../hooks/useVault';
 
 const list = {collection: 'assistantMessages'} as const;
 

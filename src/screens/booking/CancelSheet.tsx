@@ -9,7 +9,7 @@ import {
   useCancelBookingMutation,
   useCancellationQuoteQuery,
 } from '../../store/payments';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 
 interface CancelSheetProps {
   booking: Booking;

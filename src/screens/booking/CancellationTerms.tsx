@@ -6,7 +6,7 @@ import {
   type RefundTerms,
 } from '../../../domain/booking/cancellation';
 import {Banner} from '../../components/Banner';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 
 interface CancellationTermsProps {
   terms: RefundTerms;

@@ -3,7 +3,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SECOND} from '../../../domain/time';
+import {SECOND} from '../../../domain/core/time';
 import {Banner} from '../../components/Banner';
 import {Button, type ButtonProps} from '../../components/Button';
 import {useOnline} from '../../store/store';

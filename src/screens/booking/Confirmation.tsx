@@ -15,7 +15,7 @@ import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useServices} from '../../context/ServicesContext';
 import {useUser} from '../../store/store';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 import {SessionFacts} from './SessionFacts';
 
 interface ConfirmationProps {

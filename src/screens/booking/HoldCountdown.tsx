@@ -1,10 +1,10 @@
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {MINUTE, SECOND} from '../../../domain/time';
+import {MINUTE, SECOND} from '../../../domain/core/time';
 import {IconLine} from '../../components/IconLine';
 import {Row} from '../../components/Layout';
-import {useNow} from '../../utils/useNow';
+import {useNow} from '../../hooks/useNow';
 
 export function HoldCountdown({expiresAt}: {expiresAt: number}) {
   const {t} = useTranslation();

@@ -7,7 +7,7 @@ import {
   useForgetPaymentAttemptMutation,
   useSettlePaymentAttemptMutation,
 } from '../../store/checkout';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 import type {usePendingPayment} from './usePendingPayment';
 import {usePolling} from './usePolling';
 

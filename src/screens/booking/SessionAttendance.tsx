@@ -6,12 +6,12 @@ import {
   MEETING_MINUTES,
   WAIT_MINUTES,
 } from '../../../domain/booking/outcome';
-import {MINUTE} from '../../../domain/time';
+import {MINUTE} from '../../../domain/core/time';
 import {Card} from '../../components/Card';
 import {Fact} from '../../components/Fact';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 
 /** What decided how a session ended, in the same words for both people. */
 export function SessionAttendance({booking}: {booking: Booking}) {

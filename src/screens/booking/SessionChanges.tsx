@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import type {Booking, Side} from '../../../domain/booking/booking';
 import {canCancel} from '../../../domain/booking/cancellation';
 import {limitOnMoving} from '../../../domain/booking/limits';
-import {canMove} from '../../../domain/booking/moving';
+import {canMove} from '../../../domain/booking/reschedule';
 import {isExcused, openProposal} from '../../../domain/booking/proposal';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';

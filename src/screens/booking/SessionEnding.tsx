@@ -6,7 +6,7 @@ import {
 } from '../../../domain/booking/booking';
 import {MEETING_MINUTES, pastVerdict} from '../../../domain/booking/outcome';
 import {Banner} from '../../components/Banner';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 
 function endingOf(booking: Booking, side: Side) {
   if (booking.cancellation?.by === 'processor') {

@@ -4,7 +4,7 @@ import Video from 'lucide-react-native/icons/video';
 import {useTranslation} from 'react-i18next';
 import {SESSION_MINUTES} from '../../../domain/booking/booking';
 import {IconLine} from '../../components/IconLine';
-import {capitalize, useFormat} from '../../utils/useFormat';
+import {capitalize, useFormat} from '../../hooks/useFormat';
 
 export function SessionFacts({startAt}: {startAt: number}) {
   const {t} = useTranslation();

@@ -2,8 +2,8 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RefusalCode} from '../../../domain/refusal';
-import {refusalCodeOf} from '../../services/backend';
-import {isResultUnknown, type OwnHold} from '../../services/checkout';
+import {refusalCodeOf} from '../../services/core/backend';
+import {isResultUnknown, type OwnHold} from '../../services/booking/checkout';
 import {
   useConfirmBookingMutation,
   useEnterCardMutation,
@@ -15,7 +15,7 @@ import {
 import {usePendingPaymentsQuery} from '../../store/payments';
 import {useBookingQuery} from '../../store/sessions';
 import type {Routes} from '../../types/routes';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 import {usePolling} from './usePolling';
 
 /** What the patient can do next. While `confirming`, nobody knows yet whether they have paid. */

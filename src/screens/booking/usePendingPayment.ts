@@ -1,5 +1,5 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import type {Payment} from '../../../domain/booking/payment';
+import type {Payment} from '../../../domain/payments/payment';
 import {usePaymentAttemptQuery} from '../../store/checkout';
 import {usePaymentQuery, usePendingPaymentsQuery} from '../../store/payments';
 

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {MINUTE, SECOND} from '../../../domain/time';
+import {MINUTE, SECOND} from '../../../domain/core/time';
 import {useOnline} from '../../store/store';
 
 const FIRST_PAUSE = 2 * SECOND;

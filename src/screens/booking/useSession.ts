@@ -2,7 +2,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {useHomeSessionsQuery} from '../../store/homeSessions';
 import {useBookingQuery} from '../../store/sessions';
 import {useOnline, useSide} from '../../store/store';
-import {recentSessionsAt} from '../home/usePatientSessions';
+import {recentSessionsAt} from '../../hooks/usePatientSessions';
 
 /** One session. Offline, the copy that a patient's Home shows will do. */
 export function useSession(bookingId: string, now: number) {

@@ -1,20 +1,20 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EMOTIONS, ENTRY_MAX, placeOfEntry} from '../../../domain/journal';
+import {EMOTIONS, ENTRY_MAX, placeOfEntry} from '../../../domain/journal/entry';
 import {JOURNAL} from '../../../domain/sealing/lists';
-import {wallClock} from '../../../domain/time';
+import {wallClock} from '../../../domain/core/time';
 import {Chip} from '../../components/Chip';
 import {DateField} from '../../components/DateField';
 import {Field} from '../../components/Field';
 import {Row} from '../../components/Layout';
 import {TextField} from '../../components/TextField';
 import type {Routes, ScreenProps} from '../../types/routes';
-import {useFormat} from '../../utils/useFormat';
-import {useLengthLimit} from '../../utils/useLengthLimit';
-import {KeyGate} from '../keys/KeyGate';
-import {CrisisCheck} from '../crisis/CrisisCheck';
-import {EditorScreen} from '../sealed/EditorScreen';
-import {useEditor} from '../sealed/useEditor';
+import {useFormat} from '../../hooks/useFormat';
+import {useLengthLimit} from '../../hooks/useLengthLimit';
+import {KeyGate} from '../sealing/keys/KeyGate';
+import {CrisisCheck} from '../safety/crisis/CrisisCheck';
+import {EditorScreen} from '../sealing/items/EditorScreen';
+import {useEditor} from '../sealing/items/useEditor';
 import {MoodPicker} from './MoodPicker';
 
 function EntryEditor({entryId, mood: tapped}: Routes['EntryEditor']) {

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {EMOTIONS, type JournalEntry} from '../../../domain/journal';
+import {EMOTIONS, type JournalEntry} from '../../../domain/journal/entry';
 import {Column, Row} from '../../components/Layout';
 import {MOOD_ICONS} from '../../components/moodIcons';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {useTheme} from '../../context/ThemeContext';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 
 export function EntrySummary({entry, now}: {entry: JournalEntry; now: number}) {
   const {t} = useTranslation();

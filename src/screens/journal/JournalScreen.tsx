@@ -8,15 +8,15 @@ import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
-import {useNow} from '../../utils/useNow';
-import {KeyGate} from '../keys/KeyGate';
-import {KeyReminder} from '../keys/KeyReminder';
-import {DraftNotice} from '../sealed/DraftNotice';
-import {ItemCards} from '../sealed/ItemCards';
-import {SharingLink} from '../sharing/SharingLink';
+import {useNow} from '../../hooks/useNow';
+import {KeyGate} from '../sealing/keys/KeyGate';
+import {KeyReminder} from '../sealing/keys/KeyReminder';
+import {DraftNotice} from '../sealing/items/DraftNotice';
+import {ItemCards} from '../sealing/items/ItemCards';
+import {SharingLink} from '../safety/sharing/SharingLink';
 import {EntrySummary} from './EntrySummary';
-import {MoodChart} from './MoodChart';
-import {useJournal} from './useJournal';
+import {MoodChart} from '../../components/MoodChart';
+import {useJournal} from '../../hooks/useJournal';
 
 function Journal() {
   const {t} = useTranslation();

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {MOODS, type Mood} from '../../../domain/journal';
+import {MOODS, type Mood} from '../../../domain/journal/entry';
 import {Card} from '../../components/Card';
 import {MOOD_ICONS} from '../../components/moodIcons';
 import {Text} from '../../components/Text';

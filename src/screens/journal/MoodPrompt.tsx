@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {JOURNAL} from '../../../domain/sealing/lists';
 import {Section} from '../../components/Section';
-import {KeyReminder} from '../keys/KeyReminder';
-import {DraftNotice} from '../sealed/DraftNotice';
+import {KeyReminder} from '../sealing/keys/KeyReminder';
+import {DraftNotice} from '../sealing/items/DraftNotice';
 import {MoodPicker} from './MoodPicker';
 
 /** On Home: a tap on a face starts a journal entry. */

@@ -7,12 +7,12 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import type {Thread} from '../../../domain/thread';
+import type {Thread} from '../../../domain/messages/thread';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/Sheet';
-import {CloseSheet} from '../endings/CloseSheet';
-import {ReportSheet} from '../endings/ReportSheet';
+import {CloseSheet} from './CloseSheet';
+import {ReportSheet} from '../directory/therapist/ReportSheet';
 
 /** What a patient can do about a conversation, from its header. */
 export function ThreadMenu({thread}: {thread: Thread}) {

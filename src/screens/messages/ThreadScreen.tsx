@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {otherParty} from '../../../domain/booking/booking';
 import {MESSAGE_MAX, messagesOf} from '../../../domain/sealing/lists';
-import {isOpen, type Thread} from '../../../domain/thread';
+import {isOpen, type Thread} from '../../../domain/messages/thread';
 import {Chat} from '../../components/chat/Chat';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
@@ -15,20 +15,20 @@ import {useStyles, type Theme} from '../../context/ThemeContext';
 import {useKeys, useUser} from '../../store/store';
 import {useSuspended} from '../../store/suspension';
 import type {ScreenProps} from '../../types/routes';
-import {useSealedList} from '../../utils/useSealedList';
-import {CrisisCheck} from '../crisis/CrisisCheck';
-import {ClosedThread} from '../endings/ClosedThread';
-import {KeyChangeNotice} from '../keys/KeyChangeNotice';
+import {useSealedList} from '../../hooks/useSealedList';
+import {CrisisCheck} from '../safety/crisis/CrisisCheck';
+import {ClosedThread} from './ClosedThread';
+import {KeyChangeNotice} from '../sealing/keys/KeyChangeNotice';
 import {
   KeyReminder,
   SaveCodeReminder,
   useAskToSaveCode,
-} from '../keys/KeyReminder';
-import {RiskBanner, RiskNote} from '../risk/ThreadRisk';
-import {useEmergencySheet} from '../risk/useEmergencySheet';
-import {useRiskyMessages} from '../risk/useRisk';
-import {RefusedChange} from '../sealed/RefusedChange';
-import {WithThread} from '../sealed/WithThread';
+} from '../sealing/keys/KeyReminder';
+import {RiskBanner, RiskNote} from '../safety/risk/ThreadRisk';
+import {useEmergencySheet} from '../safety/risk/useEmergencySheet';
+import {useRiskyMessages} from '../safety/risk/useRisk';
+import {RefusedChange} from '../sealing/items/RefusedChange';
+import {WithThread} from '../sealing/items/WithThread';
 import {MessagesSuspended} from './MessagesSuspended';
 import {ThreadMenu} from './ThreadMenu';
 import {useReadMarkers} from './useReadMarkers';

@@ -5,7 +5,7 @@ import {
   useMarkThreadReadMutation,
   useReadMarkersQuery,
 } from '../../store/conversations';
-import {useLocked} from '../../utils/useLocked';
+import {useLocked} from '../../hooks/useLocked';
 
 /** Marks what has arrived as read while the thread is in view, and returns how far the other person has read. */
 export function useReadMarkers(

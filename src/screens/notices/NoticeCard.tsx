@@ -21,7 +21,7 @@ import {Column, Row} from '../../components/Layout';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {useTheme, type Tone} from '../../context/ThemeContext';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 
 const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
   booked: [CalendarCheck, 'success'],

@@ -13,8 +13,8 @@ import {
 } from '../../store/notices';
 import type {ScreenProps} from '../../types/routes';
 import {showFailure} from '../../utils/toast';
-import {useNow} from '../../utils/useNow';
-import {usePaging} from '../../utils/usePaging';
+import {useNow} from '../../hooks/useNow';
+import {usePaging} from '../../hooks/usePaging';
 import {NoticeCard} from './NoticeCard';
 import {PermissionBanner} from './PermissionBanner';
 import {useOpenNotice} from './useOpenNotice';

@@ -1,6 +1,6 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {useTranslation} from 'react-i18next';
-import {standingOf, type Payment} from '../../../domain/booking/payment';
+import {standingOf, type Payment} from '../../../domain/payments/payment';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
@@ -13,8 +13,8 @@ import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {usePaymentsQuery} from '../../store/payments';
 import type {ScreenProps} from '../../types/routes';
-import {useFormat} from '../../utils/useFormat';
-import {usePaging} from '../../utils/usePaging';
+import {useFormat} from '../../hooks/useFormat';
+import {usePaging} from '../../hooks/usePaging';
 import {STANDING_TONES} from './Receipt';
 
 function PaymentCard({payment, onPress}: {payment: Payment; onPress(): void}) {

@@ -4,11 +4,11 @@ import {
   standingOf,
   type Payment,
   type PaymentStanding,
-} from '../../../domain/booking/payment';
+} from '../../../domain/payments/payment';
 import {Banner} from '../../components/Banner';
 import {Fact} from '../../components/Fact';
 import type {Tone} from '../../context/ThemeContext';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 
 export const STANDING_TONES: Record<PaymentStanding, Tone> = {
   paid: 'success',

@@ -23,20 +23,20 @@ import {ProfileHeader} from '../../components/ProfileHeader';
 import {Screen} from '../../components/Screen';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
-import {refusalCodeOf} from '../../services/backend';
+import {refusalCodeOf} from '../../services/core/backend';
 import {useCommitments} from '../../store/commitments';
 import {useAcceptPlanMutation, usePlanQuery} from '../../store/plans';
 import {useSide} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
 import {showFailure, showSuccess} from '../../utils/toast';
-import {useFormat} from '../../utils/useFormat';
-import {useNow} from '../../utils/useNow';
+import {useFormat} from '../../hooks/useFormat';
+import {useNow} from '../../hooks/useNow';
 import {ClockShifts} from './ClockShifts';
 import {EndPlan} from './EndPlan';
 import {PayHour} from './PayHour';
 import {PlanHours} from './PlanHours';
 import {PlanProgress} from './PlanProgress';
-import {useOpenPlans} from './useOpenPlans';
+import {useOpenPlans} from '../../hooks/useOpenPlans';
 import {useRhythm} from './useRhythm';
 
 function Accept({planId, disabled}: {planId: string; disabled: boolean}) {

@@ -6,10 +6,10 @@ import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {ShowMore} from '../../components/ShowMore';
 import type {ScreenProps} from '../../types/routes';
-import {useNow} from '../../utils/useNow';
-import {usePaging} from '../../utils/usePaging';
+import {useNow} from '../../hooks/useNow';
+import {usePaging} from '../../hooks/usePaging';
 import {PlanCard} from './PlanCard';
-import {useOpenPlans} from './useOpenPlans';
+import {useOpenPlans} from '../../hooks/useOpenPlans';
 
 export function CarePlansScreen({navigation}: ScreenProps<'CarePlans'>) {
   const {t} = useTranslation();

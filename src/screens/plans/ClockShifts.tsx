@@ -1,10 +1,10 @@
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
 import {clockShiftsIn, type CarePlan} from '../../../domain/plans/plan';
-import {DAY} from '../../../domain/time';
+import {DAY} from '../../../domain/core/time';
 import {Banner} from '../../components/Banner';
-import {useTimeZone} from '../../utils/useTimeZone';
-import {useFormat} from '../../utils/useFormat';
+import {useTimeZone} from '../../hooks/useTimeZone';
+import {useFormat} from '../../hooks/useFormat';
 
 interface ClockShiftsProps {
   plan: CarePlan;

@@ -4,8 +4,8 @@ import {LEAD_HOURS} from '../../../domain/plans/layout';
 import {Button} from '../../components/Button';
 import {Field} from '../../components/Field';
 import {Text} from '../../components/Text';
-import {useFormat} from '../../utils/useFormat';
-import {SlotCalendar} from '../therapist/SlotCalendar';
+import {useFormat} from '../../hooks/useFormat';
+import {SlotCalendar} from '../scheduling/slots/SlotCalendar';
 import {PlanDates} from './PlanDates';
 import type {usePlanDraft} from './usePlanDraft';
 

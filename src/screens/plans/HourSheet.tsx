@@ -8,7 +8,7 @@ import {Text} from '../../components/Text';
 import {useSkipPlanHourMutation} from '../../store/plans';
 import {useSide} from '../../store/store';
 import {showSuccess} from '../../utils/toast';
-import {capitalize, useFormat} from '../../utils/useFormat';
+import {capitalize, useFormat} from '../../hooks/useFormat';
 import {PayHour} from './PayHour';
 
 interface HourSheetProps {

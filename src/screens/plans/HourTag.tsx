@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {hourAt, type CarePlan} from '../../../domain/plans/plan';
-import {DAY} from '../../../domain/time';
+import {DAY} from '../../../domain/core/time';
 import {Tag} from '../../components/Tag';
 import type {Tone} from '../../context/ThemeContext';
 

@@ -5,7 +5,7 @@ import {Button} from '../../components/Button';
 import {Column} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import type {Routes} from '../../types/routes';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 
 interface PayHourProps {
   plan: CarePlan;

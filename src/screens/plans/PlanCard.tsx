@@ -15,7 +15,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useSide} from '../../store/store';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 import {ClockShifts} from './ClockShifts';
 import {HourTag} from './HourTag';
 import {PayHour} from './PayHour';

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {Card} from '../../components/Card';
 import {Row} from '../../components/Layout';
 import {Tag} from '../../components/Tag';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 
 /** A proposal's dates at a glance. */
 export function PlanDates({

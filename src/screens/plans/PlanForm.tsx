@@ -14,10 +14,10 @@ import {usePatientQuery} from '../../store/patients';
 import {useProposePlanMutation} from '../../store/plans';
 import {useOnline} from '../../store/store';
 import {describeFailure, showSuccess} from '../../utils/toast';
-import {useFormat} from '../../utils/useFormat';
-import {useLateFailure} from '../../utils/useLateFailure';
-import {useLeaveGuard} from '../../utils/useLeaveGuard';
-import {PriceField} from '../profile/PriceField';
+import {useFormat} from '../../hooks/useFormat';
+import {useLateFailure} from '../../hooks/useLateFailure';
+import {useLeaveGuard} from '../../components/useLeaveGuard';
+import {PriceField} from '../../components/PriceField';
 import {DraftDates} from './DraftDates';
 import {usePlanDraft, type PlanSetting} from './usePlanDraft';
 

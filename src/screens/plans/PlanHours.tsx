@@ -12,7 +12,7 @@ import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {useSide} from '../../store/store';
-import {capitalize, useFormat} from '../../utils/useFormat';
+import {capitalize, useFormat} from '../../hooks/useFormat';
 import {HourSheet} from './HourSheet';
 import {HourTag} from './HourTag';
 import {PlanDates} from './PlanDates';

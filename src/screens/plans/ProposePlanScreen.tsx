@@ -11,8 +11,8 @@ import {useListingQuery} from '../../store/listings';
 import {usePlanQuery} from '../../store/plans';
 import {useUser} from '../../store/store';
 import type {ScreenProps} from '../../types/routes';
-import {useNow} from '../../utils/useNow';
-import {useTakenTime} from '../practice/useTakenTime';
+import {useNow} from '../../hooks/useNow';
+import {useTakenTime} from '../../hooks/useTakenTime';
 import {PlanForm} from './PlanForm';
 
 export function ProposePlanScreen({route}: ScreenProps<'ProposePlan'>) {

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {memo} from 'react';
 import {ListRow} from '../../components/ListRow';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 import {HourTag} from './HourTag';
-import type {ReservedHour} from './useOpenPlans';
+import type {ReservedHour} from '../../hooks/useOpenPlans';
 
 /** A plan's unpaid hour, among a day's sessions. */
 export const ReservedRow = memo(function Reserved({

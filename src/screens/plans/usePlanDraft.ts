@@ -9,12 +9,12 @@ import {
 } from '../../../domain/plans/layout';
 import type {CarePlan} from '../../../domain/plans/plan';
 import {BOOKABLE_DAYS} from '../../../domain/scheduling/slots';
-import type {Listing} from '../../../domain/therapist/listing';
-import {readSessionPrice} from '../../../domain/therapist/price';
-import {DAY} from '../../../domain/time';
-import {formatAmount} from '../../../domain/money';
-import {useFormat} from '../../utils/useFormat';
-import {useChosenSlot} from '../therapist/useChosenSlot';
+import type {Listing} from '../../../domain/directory/listing';
+import {readSessionPrice} from '../../../domain/directory/price';
+import {DAY} from '../../../domain/core/time';
+import {formatAmount} from '../../../domain/core/money';
+import {useFormat} from '../../hooks/useFormat';
+import {useChosenSlot} from '../scheduling/slots/useChosenSlot';
 
 const USUAL_SESSIONS = 8;
 

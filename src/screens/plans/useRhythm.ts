@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {hoursIn, type CarePlan} from '../../../domain/plans/plan';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 
 /** `Cada semana · jueves, 10:00`, as the plan's next hour reads in the viewer's zone. */
 export function useRhythm(plan: CarePlan): string {

@@ -15,7 +15,7 @@ import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {useGrantConsentsMutation} from '../../store/account';
 import {useWithdrawConsentMutation} from '../../store/consents';
-import {useFormat} from '../../utils/useFormat';
+import {useFormat} from '../../hooks/useFormat';
 
 interface ConsentCardProps {
   purpose: ConsentPurpose;

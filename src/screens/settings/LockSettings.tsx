@@ -8,9 +8,9 @@ import {
   LOCK_MINUTES,
   USUAL_LOCK_MINUTES,
   type PhoneChoices,
-} from '../../services/phoneChoices';
-import {usePhoneChoices} from '../../utils/usePreferences';
-import {useOwnerCheck} from '../lock/useOwnerCheck';
+} from '../../services/account/phoneChoices';
+import {usePhoneChoices} from '../../hooks/usePreferences';
+import {useOwnerCheck} from '../account/useOwnerCheck';
 import {ChoiceRow, SettingLabel} from './SettingRow';
 import {SettingsCard} from './SettingsCard';
 

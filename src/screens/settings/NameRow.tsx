@@ -10,7 +10,7 @@ import {TextField} from '../../components/TextField';
 import {useChangeNameMutation} from '../../store/account';
 import {useOnline, useUser} from '../../store/store';
 import {showSuccess} from '../../utils/toast';
-import {useLateFailure} from '../../utils/useLateFailure';
+import {useLateFailure} from '../../hooks/useLateFailure';
 import {SettingRow} from './SettingRow';
 
 /** The form belongs to the row, so that what was typed outlasts a closing of the sheet. */

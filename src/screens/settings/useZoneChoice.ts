@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {zoneCity} from '../../../domain/formatTime';
+import {zoneCity} from '../../../domain/core/formatTime';
 import {useAppSelector, useUser} from '../../store/store';
-import {useFormat} from '../../utils/useFormat';
-import {useSavePreferences} from '../../utils/usePreferences';
+import {useFormat} from '../../hooks/useFormat';
+import {useSavePreferences} from '../../hooks/usePreferences';
 import {zoneOptions} from '../../utils/zoneOptions';
 
 /** The account's zone as a choice, in which null follows the phone. */

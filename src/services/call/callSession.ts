@@ -1,8 +1,8 @@
 import type {Booking} from '../../../domain/booking/booking';
 import {roomRefusal} from '../../../domain/call/room';
-import {SECOND} from '../../../domain/time';
-import {observable} from '../observable';
-import type {Services} from '../services';
+import {SECOND} from '../../../domain/core/time';
+import {observable} from '../core/observable';
+import type {Services} from '../core/services';
 import {LocalMedia} from './localMedia';
 import type {Interruption} from './meetingState';
 import {prepareStay, requestAdmission, type Stay} from './room';

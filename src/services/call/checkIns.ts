@@ -4,7 +4,7 @@ import {
   type CheckIn,
   type Outlook,
 } from '../../../domain/call/checkIn';
-import {MINUTE, SECOND} from '../../../domain/time';
+import {MINUTE, SECOND} from '../../../domain/core/time';
 import type {Meeting} from './meeting';
 
 const RETRY_WAIT = 5 * SECOND;

@@ -1,7 +1,7 @@
 import type {Candidate, Negotiation} from '../../../domain/call/signal';
-import {SECOND} from '../../../domain/time';
-import {takeTurns} from '../takeTurns';
-import type {Connection, Statistic, Track} from './device';
+import {SECOND} from '../../../domain/core/time';
+import {takeTurns} from '../core/mutex';
+import type {Connection, Statistic, Track} from '../device/callDevice';
 
 /** A short gap often heals by itself. */
 const HEALING_WAIT = 2 * SECOND;

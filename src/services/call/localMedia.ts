@@ -1,6 +1,6 @@
-import {observable} from '../observable';
-import {takeTurns} from '../takeTurns';
-import type {CallDevice, Capture, Facing} from './device';
+import {observable} from '../core/observable';
+import {takeTurns} from '../core/mutex';
+import type {CallDevice, Capture, Facing} from '../device/callDevice';
 
 /** Enough for a face, and light on a modest phone and its data plan. */
 const PICTURE = {width: 640, height: 480, frameRate: 24};

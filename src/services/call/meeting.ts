@@ -1,9 +1,9 @@
 import {v4 as uuid} from 'uuid';
 import type {Presence, Signal} from '../../../domain/call/signal';
-import {SECOND} from '../../../domain/time';
-import {observable} from '../observable';
+import {SECOND} from '../../../domain/core/time';
+import {observable} from '../core/observable';
 import {isArrival} from './arrival';
-import type {Connection} from './device';
+import type {Connection} from '../device/callDevice';
 import {Link, type Outgoing} from './link';
 import type {LocalMedia} from './localMedia';
 import {alone, type Interruption, type MeetingState} from './meetingState';

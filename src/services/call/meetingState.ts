@@ -1,5 +1,5 @@
 import type {Presence} from '../../../domain/call/signal';
-import type {Track} from './device';
+import type {Track} from '../device/callDevice';
 
 export type Phase =
   | 'waiting'

@@ -1,6 +1,6 @@
 import {UNMEASURED, judgeQuality} from '../../../domain/call/quality';
-import {SECOND} from '../../../domain/time';
-import type {CallDevice, Statistic, Track} from './device';
+import {SECOND} from '../../../domain/core/time';
+import type {CallDevice, Statistic, Track} from '../device/callDevice';
 import {Link} from './link';
 
 const QUALITY_INTERVAL = 2 * SECOND;

@@ -1,10 +1,10 @@
 import {otherParty, type Booking} from '../../../domain/booking/booking';
 import {checkInCall, type Outlook} from '../../../domain/call/checkIn';
 import {issueVideoTokenCall, type VideoToken} from '../../../domain/call/room';
-import {MINUTE} from '../../../domain/time';
-import {callServer, currentUserId} from '../backend';
-import {observable} from '../observable';
-import type {Services} from '../services';
+import {MINUTE} from '../../../domain/core/time';
+import {callServer, currentUserId} from '../core/backend';
+import {observable} from '../core/observable';
+import type {Services} from '../core/services';
 import {keepCheckingIn} from './checkIns';
 import type {LocalMedia} from './localMedia';
 import {Meeting} from './meeting';

@@ -13,12 +13,12 @@ import type {VideoToken} from '../../../domain/call/room';
 import {signalSchema, type Signal} from '../../../domain/call/signal';
 import {seal, unseal} from '../../../domain/sealing/envelope';
 import {pairKeyOf, type SealingKey} from '../../../domain/sealing/keys';
-import {SECOND} from '../../../domain/time';
-import type {Services} from '../services';
-import {takeTurns} from '../takeTurns';
-import {watchPeerKeys} from '../vault/peers';
-import {vaultOf} from '../vault/vault';
-import {watchQuery} from '../watch';
+import {SECOND} from '../../../domain/core/time';
+import type {Services} from '../core/services';
+import {takeTurns} from '../core/mutex';
+import {watchPeerKeys} from '../sealing/peers';
+import {vaultOf} from '../sealing/vault';
+import {watchQuery} from '../core/watch';
 import {isArrival, newsAfter} from './arrival';
 
 export interface SignalListener {

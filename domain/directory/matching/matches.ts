@@ -1,0 +1,92 @@
+import {z} from 'zod';
+import type {Band} from '../bands';
+import type {Offer} from '../browse';
+import {defineCall} from '../../core/serverCall';
+import type {Fit} from './ranking';
+
+export const MATCH_COUNT = 5;
+export const SHORTLIST_COUNT = 10;
+
+/** One of the best ten by the formula. */
+export interface Candidate extends Offer, Pick<Fit, 'score' | 'fitsTime'> {
+  band: Band;
+}
+
+/** The assistant's choice among the candidates, its favourite first. */
+export interface MatchAdvice {
+  summary: string;
+  picks: {therapistId: string; reason: string}[];
+}
+
+export interface Match extends Offer {
+  score: number;
+  /** Empty without the assistant, as the summary is. */
+  reason: string;
+}
+
+export interface MatchList {
+  summary: string;
+  matches: Match[];
+}
+
+/** `matches/{patientId}`: who was suggested last. What can change about them is read afresh. */
+export interface KeptMatches {
+  patientId: string;
+  summary: string;
+  picks: {therapistId: string; score: number; reason: string}[];
+  /** The `completedAt` of the questionnaire that they answer. */
+  answeredAt: number;
+  createdAt: number;
+}
+
+export const highestScoreFirst = (a: Match, b: Match): number =>
+  b.score - a.score;
+
+/**
+ * The five to show, always sorted by score: advice picks them and orders ties.
+ * Advice that names a stranger, someone twice or no one is dropped whole.
+ */
+export function chooseMatches(
+  shortlist: Candidate[],
+  advice: MatchAdvice | null = null,
+): MatchList {
+  const rest = new Map(shortlist.map(one => [one.listing.id, one]));
+  const picked = (advice?.picks ?? []).flatMap(({therapistId, reason}) => {
+    const candidate = rest.get(therapistId);
+    rest.delete(therapistId);
+    return candidate ? {...candidate, reason} : [];
+  });
+  if (advice && (picked.length === 0 || picked.length < advice.picks.length)) {
+    return chooseMatches(shortlist);
+  }
+  return {
+    summary: advice?.summary ?? '',
+    matches: [
+      ...picked,
+      ...[...rest.values()].map(one => ({...one, reason: ''})),
+    ]
+      .slice(0, MATCH_COUNT)
+      .map(({listing, nextSlot, score, reason}) => ({
+        listing,
+        nextSlot,
+        score,
+        reason,
+      }))
+      .sort(highestScoreFirst),
+  };
+}
+
+/** Matches by the caller's stored questionnaire, and keeps the result. */
+export const matchTherapistsCall = defineCall<MatchList>()({
+  name: 'matchTherapists',
+  roles: ['patient'],
+  input: z.strictObject({}),
+  hourlyLimit: 30,
+});
+
+/** Null until the patient's latest answers have been matched. */
+export const reopenMatchesCall = defineCall<MatchList | null>()({
+  name: 'reopenMatches',
+  roles: ['patient'],
+  input: z.strictObject({}),
+});

@@ -1,0 +1,76 @@
+import {fold} from '../core/text';
+
+/** `threads/{id}`: the link between a therapist and a patient, which an accepted invitation or their first paid session makes. */
+export interface Thread {
+  id: string;
+  patientId: string;
+  patientName: string;
+  therapistId: string;
+  therapistName: string;
+  createdAt: number;
+  /** The thread's creation until someone writes. */
+  lastMessageAt: number;
+  /** The patient's name without case or accents, to order by. It is null while they are archived, which takes them off the list. */
+  sortName: string | null;
+  /** Every beginning of every word in that name, since Firestore has no text search. */
+  nameKeys: Record<string, true>;
+  /** Kept here so that a list of patients reads no bookings. */
+  sessionsCompleted: number;
+  firstSessionAt: number | null;
+  lastSessionAt: number | null;
+  nextSessionAt: number | null;
+  /** Whichever of the two have closed their accounts or are suspended. */
+  closedBy?: string[];
+  /** Since when the therapist has been among them. */
+  therapistLeftAt?: number;
+  /** It began with an invitation, and so with no session. */
+  invited?: true;
+  /** Present while the patient keeps the conversation closed. */
+  endedAt?: number;
+  archived?: boolean;
+  /** When the patient last went into the therapist's archive, or came out. */
+  filedAt?: number;
+  /** When the latest plans were proposed, as far back as their limit looks. */
+  plansProposedAt?: number[];
+}
+
+/** False once the patient has closed the conversation, or either of the two has left. */
+export const isOpen = ({
+  closedBy = [],
+  endedAt,
+}: Pick<Thread, 'closedBy' | 'endedAt'>): boolean =>
+  closedBy.length === 0 && endedAt === undefined;
+
+export const hasTherapistLeft = ({
+  closedBy = [],
+  therapistId,
+}: Thread): boolean => closedBy.includes(therapistId);
+
+export const threadIdOf = ({
+  therapistId,
+  patientId,
+}: Pick<Thread, 'therapistId' | 'patientId'>): string =>
+  `${therapistId}_${patientId}`;
+
+const wordsOf = (text: string): string[] =>
+  fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+
+/** A longer word is cut to this in a name and in a search alike. */
+const KEY_LETTERS = 20;
+
+export const nameKeysOf = (name: string): Thread['nameKeys'] =>
+  Object.fromEntries(
+    wordsOf(name).flatMap(word =>
+      [...word]
+        .slice(0, KEY_LETTERS)
+        .map((_, last, letters) => [letters.slice(0, last + 1).join(''), true]),
+    ),
+  );
+
+const MOST_SEARCH_WORDS = 8;
+
+/** The keys that a name must all have to answer a search. */
+export const searchKeysOf = (search: string): string[] =>
+  wordsOf(search)
+    .slice(0, MOST_SEARCH_WORDS)
+    .map(word => [...word].slice(0, KEY_LETTERS).join(''));

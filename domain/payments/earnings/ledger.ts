@@ -1,0 +1,114 @@
+import {returnedOf, type Payment} from '../payment';
+import type {Currency} from '../../core/money';
+
+export const NO_FIGURES = {
+  /** Paid for and not wholly refunded. */
+  sessions: 0,
+  grossMinor: 0,
+  /** With what disputes hold or have taken. */
+  refundsMinor: 0,
+  feeMinor: 0,
+  /** Gross less refunds and the fee. The next three add up to it. */
+  netMinor: 0,
+  upcomingMinor: 0,
+  /** Below zero when money went back after it was paid out. */
+  owedMinor: 0,
+  paidOutMinor: 0,
+};
+
+export type Figures = typeof NO_FIGURES;
+export const FIGURE_NAMES = Object.keys(NO_FIGURES) as (keyof Figures)[];
+
+type Period = Pick<Payment, 'therapistId' | 'month' | 'currency'>;
+
+/** `earnings/{id}`: the sum of `figuresOf` over one therapist's payments of one month and currency. */
+export interface MonthEarnings extends Figures {
+  therapistId: string;
+  month: string;
+  currency: Currency;
+}
+
+export const earningsIdOf = ({therapistId, month, currency}: Period): string =>
+  `${therapistId}_${month}_${currency}`;
+
+/** The therapist's share when nothing goes back. */
+export const wholeShareOf = (payment: Payment): number =>
+  payment.amountMinor - payment.platformFeeMinor;
+
+const transferredOf = (payment: Payment) =>
+  payment.transferredMinor ?? {
+    pending: payment.share === 'batched' ? wholeShareOf(payment) : 0,
+    paid: payment.share === 'paid' ? wholeShareOf(payment) : 0,
+  };
+
+/** What one payment adds to its month. Money that goes back carries no fee. */
+export function figuresOf(payment: Payment): Figures {
+  const {amountMinor, platformFeeMinor, share} = payment;
+  if (payment.paidAt === null) {
+    return NO_FIGURES;
+  }
+  const refundsMinor = returnedOf(payment);
+  const keptMinor = amountMinor - refundsMinor;
+  const feeMinor = Math.floor((platformFeeMinor * keptMinor) / amountMinor);
+  const netMinor = keptMinor - feeMinor;
+  const paidOutMinor = transferredOf(payment).paid;
+  return {
+    sessions: keptMinor > 0 ? 1 : 0,
+    grossMinor: amountMinor,
+    refundsMinor,
+    feeMinor,
+    netMinor,
+    upcomingMinor: share === null ? netMinor : 0,
+    owedMinor: share === null ? 0 : netMinor - paidOutMinor,
+    paidOutMinor,
+  };
+}
+
+/** What an earned payment adds to its therapist's next transfer, or takes off it. */
+export function balanceOf(payment: Payment): number {
+  const {pending, paid} = transferredOf(payment);
+  return figuresOf(payment).netMinor - pending - paid;
+}
+
+/** Where an earned share is, once these amounts are added to its transfers. */
+export function shareAfter(
+  payment: Payment,
+  {pending = 0, paid = 0} = {},
+): Pick<Payment, 'share' | 'transferredMinor'> {
+  const before = transferredOf(payment);
+  const transferredMinor = {
+    pending: before.pending + pending,
+    paid: before.paid + paid,
+  };
+  const sent = transferredMinor.pending === 0 ? 'paid' : 'batched';
+  return {
+    share: balanceOf({...payment, transferredMinor}) === 0 ? sent : 'owed',
+    transferredMinor,
+  };
+}
+
+/** A share's state, as the therapist is told it. */
+export function shareStandingOf(payment: Payment) {
+  if (payment.dispute === 'open' && !payment.refund) {
+    return 'disputed';
+  }
+  if (balanceOf(payment) < 0) {
+    return 'overpaid';
+  }
+  return returnedOf(payment) === payment.amountMinor
+    ? 'returned'
+    : (payment.share ?? 'upcoming');
+}
+
+/** `2027-02`, from a calendar date. */
+export const monthOf = (date: string): string => date.slice(0, 7);
+
+export function addMonths(month: string, months: number): string {
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return monthOf(first.toISOString());
+}
+
+/** Amounts in different currencies cannot be compared, so sessions decide. */
+export const busiestFirst = (months: MonthEarnings[]): MonthEarnings[] =>
+  [...months].sort((a, b) => b.sessions - a.sessions);

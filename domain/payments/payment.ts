@@ -1,0 +1,86 @@
+import type {Currency} from '../core/money';
+import type {Booking} from '../booking/booking';
+import type {CheckoutFailure} from '../booking/refusals';
+
+export type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'refunded';
+
+/** `owed` is ours: the refund is due and the processor has not yet accepted it. */
+export type RefundStatus = 'owed' | 'pending' | 'succeeded' | 'failed';
+
+/** `payments/{id}`. A payment has its booking's id. */
+export interface Payment extends Pick<Booking, 'plan'> {
+  id: string;
+  bookingId: string;
+  patientId: string;
+  therapistId: string;
+  therapistName: string;
+  startAt: number;
+  /** The session's month in the therapist's zone, as `2027-02`. Earnings count it there. */
+  month: string;
+  amountMinor: number;
+  currency: Currency;
+  /** Fixed at the hold, so a later change of the setting leaves it alone. */
+  platformFeeMinor: number;
+  status: PaymentStatus;
+  failure: CheckoutFailure | null;
+  providerRef: string | null;
+  /** The slot can no longer lapse, so the card may be charged. */
+  pinned: boolean;
+  /** The patient left after it was pinned, when only the processor can say whether they were charged. */
+  released?: boolean;
+  /** The processor did not answer while a card may have been waiting. */
+  delayed?: boolean;
+  createdAt: number;
+  paidAt: number | null;
+  /** The refund that our rules give, of all that has not gone back yet. `attempt` rises when the operator retries a failed one. */
+  refund: {status: RefundStatus; attempt: number} | null;
+  /** What has gone back to the card or is on its way, by anyone's refund or by a dispute. */
+  returnedMinor?: number;
+  /** Null again once a dispute is won. */
+  dispute?: 'open' | 'lost' | null;
+  /** Where the therapist's share is. Null until they have earned it, and `owed` again if it changes after a transfer. */
+  share: 'owed' | 'batched' | 'paid' | null;
+  /** How much of the share is in transfers of each status. Without it, `share` speaks for the whole. */
+  transferredMinor?: {pending: number; paid: number};
+  receiptNumber: string | null;
+  /** When the sweep next settles this payment, and next mails its receipt. Null with nothing left to do. */
+  settleAt: number | null;
+  mailReceiptAt: number | null;
+}
+
+export const REFUND_OWED: Payment['refund'] = {status: 'owed', attempt: 1};
+
+/** What the patient has got back or will. A refund of ours counts from when it is owed. */
+export const returnedOf = (payment: Payment): number =>
+  payment.refund ? payment.amountMinor : (payment.returnedMinor ?? 0);
+
+export type PaymentStanding =
+  | 'paid'
+  | 'refundPending'
+  | 'refunded'
+  | 'partlyRefunded'
+  | 'refundFailed'
+  | 'disputed'
+  | 'chargedBack';
+
+const STANDINGS: Record<RefundStatus, PaymentStanding> = {
+  owed: 'refundPending',
+  pending: 'refundPending',
+  succeeded: 'refunded',
+  failed: 'refundFailed',
+};
+
+/** A charged payment's state, as the patient is told it. */
+export function standingOf(payment: Payment): PaymentStanding {
+  const {status, refund, dispute, returnedMinor, amountMinor} = payment;
+  if (dispute) {
+    return dispute === 'open' ? 'disputed' : 'chargedBack';
+  }
+  if (refund) {
+    return STANDINGS[refund.status];
+  }
+  if (returnedMinor === amountMinor) {
+    return status === 'refunded' ? 'refunded' : 'refundPending';
+  }
+  return returnedMinor ? 'partlyRefunded' : 'paid';
+}

@@ -1,0 +1,200 @@
+import {FieldValue} from 'firebase-admin/firestore';
+import {NO_ATTENDANCE} from '../../../domain/booking/attendance';
+import {sideOf, type Booking, type Side} from '../../../domain/booking/booking';
+import {limitOnMoving, proposalTimesOf} from '../../../domain/booking/limits';
+import {
+  canMove,
+  listNewTimesCall,
+  moveBookingCall,
+  proposeTimeCall,
+  termsAfterMove,
+  withdrawProposalCall,
+} from '../../../domain/booking/reschedule';
+import {lastAnswerAt, openProposal} from '../../../domain/booking/proposal';
+import {monthOf} from '../../../domain/payments/earnings/ledger';
+import {Refusal} from '../../../domain/refusal';
+import {busyAt, intervalOf} from '../../../domain/scheduling/schedule';
+import {localDate} from '../../../domain/core/time';
+import {refreshBusyIfStale} from '../scheduling/calendar/busy';
+import {retryOnConflict} from '../core/conflicts';
+import type {Context} from '../core/context';
+import {handle} from '../core/endpoint';
+import {readDocument} from '../core/readDocument';
+import {followInPlan} from '../plans/planSessions';
+import {freeSlots, readHours, type Hours} from '../scheduling/hours';
+import {bookings} from './bookings';
+import {readPatientSchedule, takePatientTime} from './patientSchedule';
+import {changePayment, readPayment} from '../payments/payments';
+import {requireRoomForProposal} from './proposalLimit';
+import {takeInterval, writeReservations} from '../scheduling/takeInterval';
+
+async function readOwnSession({db}: Context, userId: string, id: string) {
+  const [stored, paid] = await Promise.all([
+    readDocument(bookings(db).doc(id)),
+    readPayment(db, id),
+  ]);
+  const booking = stored.data();
+  const side = booking && sideOf(booking, userId);
+  if (!side || !paid || booking.status === 'held') {
+    throw new Refusal('notFound');
+  }
+  const hours = await readHours(db, booking.therapistId);
+  const asRead = {lastUpdateTime: stored.updateTime};
+  return {ref: stored.ref, asRead, booking, paid, side, hours};
+}
+
+function requireMovable(
+  {booking, side, hours}: {booking: Booking; side: Side; hours: Hours},
+  from: number,
+  now: number,
+) {
+  if (booking.startAt !== from || booking.status !== 'confirmed') {
+    throw new Refusal('sessionChanged');
+  }
+  if (!canMove(booking, side, now)) {
+    throw new Refusal('tooLateToMove');
+  }
+  const limit = limitOnMoving(booking, side);
+  if (limit) {
+    throw new Refusal(limit);
+  }
+  if (!hours.listing || !hours.offered) {
+    throw new Refusal('therapistUnavailable');
+  }
+  return hours.offered;
+}
+
+/** The minimum notice protects the therapist, so it does not bind them. */
+function newTimesFor(booking: Booking, by: Side, hours: Hours, now: number) {
+  const {offered, schedule} = hours;
+  return freeSlots(
+    by === 'therapist' && offered
+      ? {...hours, offered: {...offered, noticeHours: 0}}
+      : hours,
+    now,
+    now,
+    Infinity,
+    busyAt(schedule.data(), now, booking.id),
+  ).filter(slot => slot !== booking.startAt);
+}
+
+export const listNewTimes = handle(
+  listNewTimesCall,
+  async (context, caller, {bookingId}) => {
+    const {booking, side, hours} = await readOwnSession(
+      context,
+      caller.id,
+      bookingId,
+    );
+    return {
+      slots: hours.listing
+        ? newTimesFor(booking, side, hours, context.now())
+        : [],
+      serverNow: context.now(),
+    };
+  },
+);
+
+/** One write trades the old slot for the new, so a move that fails leaves the session as it was. The charge is not touched. */
+export const moveBooking = handle(
+  moveBookingCall,
+  (context, patient, {bookingId, from, to: startAt, asProposed}) =>
+    retryOnConflict(async () => {
+      const {db, now} = context;
+      const [session, own] = await Promise.all([
+        readOwnSession(context, patient.id, bookingId),
+        readPatientSchedule(context, patient.id),
+      ]);
+      const {ref, asRead, booking, paid} = session;
+      if (booking.status === 'confirmed' && booking.startAt === startAt) {
+        return null;
+      }
+      const {timezone} = requireMovable(session, from, now());
+      const {refundable} = termsAfterMove(booking, startAt);
+      if (asProposed && !refundable) {
+        throw new Refusal('sessionChanged');
+      }
+
+      const hours = await refreshBusyIfStale(context, session.hours);
+      const count = (booking.move?.count ?? 0) + 1;
+      const batch = changePayment(db, paid, {
+        startAt,
+        month: monthOf(localDate(startAt, timezone)),
+      }).update(
+        ref,
+        {
+          startAt,
+          move: {from, at: now(), count},
+          proposal: FieldValue.delete(),
+          refundable: refundable ?? FieldValue.delete(),
+          // A session can be moved after it began, and nothing of that try carries over.
+          attendance: NO_ATTENDANCE,
+          roomName: `${bookingId}_${count}`,
+        },
+        asRead,
+      );
+      takePatientTime(batch, own, {startAt, id: bookingId});
+      const moved = {...booking, startAt};
+      takeInterval(batch, hours, intervalOf(moved, null), now(), {
+        reserved: await followInPlan(context, batch, hours, moved, 'paid'),
+      });
+      await batch.commit();
+      return null;
+    }),
+);
+
+/** The session keeps its slot, and the proposed one is kept for it too. */
+export const proposeTime = handle(
+  proposeTimeCall,
+  (context, therapist, {bookingId, from, to: startAt}) =>
+    retryOnConflict(async () => {
+      const session = await readOwnSession(context, therapist.id, bookingId);
+      const {ref, asRead, booking, side} = session;
+      if (openProposal(booking, context.now())?.startAt === startAt) {
+        return null;
+      }
+      requireMovable(session, from, context.now());
+      const hours = await refreshBusyIfStale(context, session.hours);
+      await requireRoomForProposal(context, booking);
+      const at = context.now();
+      if (!newTimesFor(booking, side, hours, at).includes(startAt)) {
+        throw new Refusal('slotTaken');
+      }
+
+      const expiresAt = Math.min(startAt, lastAnswerAt(from));
+      const proposal = {startAt, at, expiresAt, withdrawn: false};
+      const proposedAt = [...proposalTimesOf(booking), at];
+      const batch = context.db
+        .batch()
+        .update(ref, {proposal, proposedAt}, asRead);
+      writeReservations(batch, hours.schedule, {
+        [bookingId]: {[startAt]: expiresAt},
+      });
+      await batch.commit();
+      return null;
+    }),
+);
+
+export const withdrawProposal = handle(
+  withdrawProposalCall,
+  (context, therapist, {bookingId}) =>
+    retryOnConflict(async () => {
+      const {ref, asRead, booking, hours} = await readOwnSession(
+        context,
+        therapist.id,
+        bookingId,
+      );
+      if (!booking.proposal || booking.status !== 'confirmed') {
+        throw new Refusal('sessionChanged');
+      }
+      const proposal = {
+        withdrawnAt: context.now(),
+        ...booking.proposal,
+        withdrawn: true,
+      };
+      const batch = context.db.batch().update(ref, {proposal}, asRead);
+      writeReservations(batch, hours.schedule, {[bookingId]: {}});
+      await batch.commit();
+      return null;
+    }),
+);

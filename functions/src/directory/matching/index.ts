@@ -1,0 +1,5 @@
+import type {Area} from '../../core/area';
+import {matchTherapists} from './matchTherapists';
+import {reopenMatches} from './reopenMatches';
+
+export const matching: Area = {endpoints: [matchTherapists, reopenMatches]};

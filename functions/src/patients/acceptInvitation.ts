@@ -1,0 +1,95 @@
+import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
+import {
+  acceptInvitationCall,
+  previewInvitationCall,
+  type Invitation,
+  type InvitationPreview,
+} from '../../../domain/patients/invitation';
+import {Refusal} from '../../../domain/refusal';
+import {threadIdOf} from '../../../domain/messages/thread';
+import {requireConsents} from '../account/consents';
+import type {Context} from '../core/context';
+import {handle} from '../core/endpoint';
+import {listings} from '../directory/listings';
+import {newThread, resumed, threads} from '../messages/threads';
+import {invitations} from './invitations';
+
+/** Refuses an invitation that this patient cannot use, with the reason. */
+async function examine(
+  {db, now}: Context,
+  invitation: Invitation | undefined,
+  patientId: string,
+): Promise<InvitationPreview> {
+  if (!invitation) {
+    throw new Refusal('invitationUnknown');
+  }
+  const {status, expiresAt, therapistId} = invitation;
+  const accepted = invitation.patientId === patientId;
+  if (status === 'withdrawn') {
+    throw new Refusal('invitationWithdrawn');
+  }
+  if (status === 'accepted' && !accepted) {
+    throw new Refusal('invitationUsed');
+  }
+  if (status === 'open' && now() >= expiresAt) {
+    throw new Refusal('invitationExpired');
+  }
+  const listing = (await listings(db).doc(therapistId).get()).data();
+  if (!listing) {
+    throw new Refusal('therapistUnavailable');
+  }
+  return {listing, accepted};
+}
+
+export const previewInvitation = handle(
+  previewInvitationCall,
+  async (context, patient, {code}) => {
+    const stored = await invitations(context.db).doc(code).get();
+    return examine(context, stored.data(), patient.id);
+  },
+);
+
+/** Accepting again changes nothing, so a lost reply is safe to retry. */
+export const acceptInvitation = handle(
+  acceptInvitationCall,
+  async (context, patient, {code}) => {
+    const {db, now, push} = context;
+    const patientId = patient.id;
+    await requireConsents(context, patientId, REQUIRED_CONSENTS);
+    const therapistId = await db.runTransaction(async transaction => {
+      const stored = await transaction.get(invitations(db).doc(code));
+      const {listing, accepted} = await examine(
+        context,
+        stored.data(),
+        patientId,
+      );
+      if (!accepted) {
+        const pair = {
+          patientId,
+          patientName: patient.displayName,
+          therapistId: listing.id,
+          therapistName: listing.name,
+        };
+        const reference = threads(db).doc(threadIdOf(pair));
+        const thread = (await transaction.get(reference)).data();
+        transaction
+          .set(
+            reference,
+            thread
+              ? resumed(thread, now())
+              : {...newThread(pair, now()), invited: true},
+          )
+          .update(stored.ref, {status: 'accepted', patientId, label: ''});
+      }
+      return listing.id;
+    });
+    await push.send({
+      userId: therapistId,
+      kind: 'invitationAccepted',
+      occasion: code,
+      params: {patientId},
+      createdAt: now(),
+    });
+    return null;
+  },
+);

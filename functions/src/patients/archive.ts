@@ -1,0 +1,28 @@
+import {
+  archivePatientCall,
+  restorePatientCall,
+} from '../../../domain/messages/calls';
+import {threadIdOf} from '../../../domain/messages/thread';
+import {handle} from '../core/endpoint';
+import {endWithPlans} from '../messages/endWithPlans';
+import {changeThread, filed} from '../messages/threads';
+
+export const archivePatient = handle(
+  archivePatientCall,
+  (context, therapist, {patientId}) => {
+    const id = threadIdOf({therapistId: therapist.id, patientId});
+    return endWithPlans(context, id, 'therapist', thread =>
+      filed(thread, true, context.now()),
+    );
+  },
+);
+
+export const restorePatient = handle(
+  restorePatientCall,
+  (context, therapist, {patientId}) => {
+    const id = threadIdOf({therapistId: therapist.id, patientId});
+    return changeThread(context, id, thread =>
+      filed(thread, false, context.now()),
+    );
+  },
+);

@@ -1,0 +1,77 @@
+import {Timestamp} from 'firebase-admin/firestore';
+import {randomBytes} from 'node:crypto';
+import {
+  RANDOM_LETTERS,
+  codeFrom,
+} from '../../../domain/patients/invitationCode';
+import {
+  INVITATION_DAYS,
+  MOST_OPEN_INVITATIONS,
+  createInvitationCall,
+  withdrawInvitationCall,
+  type Invitation,
+} from '../../../domain/patients/invitation';
+import {Refusal} from '../../../domain/refusal';
+import {DAY} from '../../../domain/core/time';
+import {handle} from '../core/endpoint';
+import {listings} from '../directory/listings';
+import {invitations} from './invitations';
+
+/** For this long, a late patient is told that their code expired and not that it never existed. */
+const KEPT_AFTER_EXPIRY = 30 * DAY;
+
+export const createInvitation = handle(
+  createInvitationCall,
+  async ({db, now}, therapist, {label}) => {
+    const [listing, open] = await Promise.all([
+      listings(db).doc(therapist.id).get(),
+      invitations(db)
+        .where('therapistId', '==', therapist.id)
+        .where('status', '==', 'open')
+        .where('expiresAt', '>', now())
+        .orderBy('expiresAt', 'desc')
+        .count()
+        .get(),
+    ]);
+    if (!listing.exists) {
+      throw new Refusal('profileNotListed');
+    }
+    if (open.data().count >= MOST_OPEN_INVITATIONS) {
+      throw new Refusal('tooManyInvitations');
+    }
+    const invitation: Invitation = {
+      id: codeFrom(randomBytes(RANDOM_LETTERS)),
+      therapistId: therapist.id,
+      label,
+      status: 'open',
+      patientId: null,
+      createdAt: now(),
+      expiresAt: now() + INVITATION_DAYS * DAY,
+    };
+    const discardAt = Timestamp.fromMillis(
+      invitation.expiresAt + KEPT_AFTER_EXPIRY,
+    );
+    await invitations(db)
+      .doc(invitation.id)
+      .create({...invitation, discardAt});
+    return invitation;
+  },
+);
+
+export const withdrawInvitation = handle(
+  withdrawInvitationCall,
+  async ({db}, therapist, {code}) => {
+    await db.runTransaction(async transaction => {
+      const stored = await transaction.get(invitations(db).doc(code));
+      const invitation = stored.data();
+      if (invitation?.therapistId !== therapist.id) {
+        throw new Refusal('invitationUnknown');
+      }
+      if (invitation.status === 'accepted') {
+        throw new Refusal('invitationUsed');
+      }
+      transaction.update(stored.ref, {status: 'withdrawn', label: ''});
+    });
+    return null;
+  },
+);

@@ -1,0 +1,93 @@
+import {readFile} from 'node:fs/promises';
+import {z} from 'zod';
+import type {Role, User} from '../../../domain/account/user';
+import {savePayoutDetailsCall} from '../../../domain/payments/earnings/bankAccount';
+import {idSchema} from '../../../domain/core/id';
+import {DAY} from '../../../domain/core/time';
+import type {Command} from '../core/area';
+import {defineCollection} from '../core/collection';
+import type {Context} from '../core/context';
+import {decrypt, encrypt} from '../core/encryption';
+import {storeAccount} from '../payments/payoutDetails';
+import {ownedBy, type Person} from './owned';
+import {earningsOwed} from './terms';
+
+/** A transfer that was marked paid can still come back. */
+const BOUNCE_WINDOW = 30 * DAY;
+
+/** `creditors/{userId}`: how to reach someone who was purged while money was still theirs. */
+export const creditors = defineCollection<{
+  role: Role;
+  encryptedContact: Buffer;
+}>('creditors');
+
+export async function isOwedMoney(
+  context: Context,
+  person: Person,
+): Promise<boolean> {
+  const {db, now} = context;
+  const payments = ownedBy(db, person, 'payments');
+  const unsettled =
+    person.role === 'patient'
+      ? [payments.where('refund.status', 'in', ['owed', 'pending', 'failed'])]
+      : [
+          payments.where('dispute', '==', 'open'),
+          ownedBy(db, person, 'payouts').where(
+            'markedAt',
+            '>',
+            now() - BOUNCE_WINDOW,
+          ),
+        ];
+  const found = await Promise.all(unsettled.map(query => query.limit(1).get()));
+  return (
+    found.some(({empty}) => !empty) ||
+    (await earningsOwed(context, person.id)).length > 0
+  );
+}
+
+export async function keepContact(
+  {db, settings}: Context,
+  {id, role, displayName, email}: User,
+): Promise<void> {
+  const creditor = creditors(db).doc(id);
+  const contact = Buffer.from(JSON.stringify({displayName, email}));
+  await creditor.set({
+    role,
+    encryptedContact: encrypt(settings, creditor.path, contact),
+  });
+}
+
+export const listCreditors: Command = {
+  name: 'creditors',
+  usage: '',
+  async run({db, settings}) {
+    const lines = (await creditors(db).get()).docs.map(creditor => {
+      const {role, encryptedContact} = creditor.data();
+      return `${creditor.id}: ${role} ${decrypt(settings, creditor.ref.path, encryptedContact)}`;
+    });
+    return lines.join('\n') || 'No purged account is owed money.';
+  },
+};
+
+/** Anyone who still has an account changes their own details in the app. */
+export const setCreditorAccount: Command = {
+  name: 'set-creditor-account',
+  usage: '<therapist id> <account.json>',
+  async run(context, [asked, file]) {
+    const id = idSchema.safeParse(asked).data;
+    const creditor = id && (await creditors(context.db).doc(id).get()).data();
+    if (!creditor || creditor.role !== 'therapist' || !file) {
+      throw new Error(
+        'Give the id of a therapist that creditors lists, and a file with their bank account.',
+      );
+    }
+    const account = savePayoutDetailsCall.input.safeParse(
+      JSON.parse(await readFile(file, 'utf8')),
+    );
+    if (!account.success) {
+      throw new Error(z.prettifyError(account.error));
+    }
+    await storeAccount(context, id, account.data);
+    return `The next batch pays ${id} at this account.`;
+  },
+};

@@ -1,0 +1,66 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import {sideOf} from '../../../domain/booking/booking';
+import {Refusal} from '../../../domain/refusal';
+import {
+  readExportPageCall,
+  recordExportCall,
+} from '../../../domain/privacy/export';
+import {decisionOn} from '../../../domain/privacy/inventory';
+import {audit} from '../core/auditLog';
+import {handle} from '../core/endpoint';
+import {openAccount} from '../payments/payoutDetails';
+import {threads} from '../messages/threads';
+import {exportable} from './exportable';
+import {ownedBy, pageOf} from './owned';
+
+async function ownThread(db: Firestore, userId: string, threadId: string) {
+  const stored = await threads(db).doc(threadId).get();
+  const thread = stored.data();
+  if (!thread || !sideOf(thread, userId)) {
+    throw new Refusal('notFound');
+  }
+  return stored.ref;
+}
+
+export const readExportPage = handle(
+  readExportPageCall,
+  async (context, caller, {source, after}) => {
+    const {db} = context;
+    const {section} = source;
+    const {docs, next} = await pageOf(
+      'threadId' in source
+        ? (await ownThread(db, caller.id, source.threadId)).collection(section)
+        : ownedBy(db, caller, section),
+      after,
+    );
+    const permitted = await exportable(db, caller, section, docs);
+    const documents = permitted.map(document => {
+      const fields = document.data();
+      if (section === 'payoutDetails') {
+        fields.account = openAccount(
+          context,
+          caller.id,
+          fields.encryptedAccount,
+        );
+      } else if (section === 'messages') {
+        fields.sentAt = fields.sentAt.toMillis();
+      }
+      decisionOn(section).omit?.forEach(field => delete fields[field]);
+      return {id: document.id, ...fields};
+    });
+    return {documents, next};
+  },
+);
+
+export const recordExport = handle(
+  recordExportCall,
+  async (context, {id}, details) => {
+    await audit(context, {
+      action: 'dataExported',
+      actorId: id,
+      subjectId: id,
+      details,
+    });
+    return null;
+  },
+);

@@ -1,0 +1,57 @@
+import {
+  FieldPath,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
+import type {User} from '../../../domain/account/user';
+import {
+  decisionOn,
+  type CollectionName,
+} from '../../../domain/privacy/inventory';
+
+export type Person = Pick<User, 'id' | 'role'>;
+
+const PAGE_SIZE = 100;
+
+/** One person's documents in a collection, found as the inventory says. */
+export function ownedBy(
+  db: Firestore,
+  {id, role}: Person,
+  name: CollectionName,
+): Query {
+  const all = db.collection(name);
+  const {owner} = decisionOn(name);
+  switch (owner) {
+    case undefined:
+      throw new RangeError(`No document of ${name} is one person's`);
+    case 'id':
+      return all.where(FieldPath.documentId(), '==', id);
+    case 'idPrefix':
+      return all
+        .where(FieldPath.documentId(), '>=', `${id}_`)
+        .where(FieldPath.documentId(), '<', `${id}_\uf8ff`);
+    default:
+      return all.where(owner === 'party' ? `${role}Id` : owner, '==', id);
+  }
+}
+
+/** In id order, which needs no composite index. */
+export async function pageOf(query: Query, after: string | null) {
+  const page = query.orderBy(FieldPath.documentId()).limit(PAGE_SIZE);
+  const {docs} = await (after ? page.startAfter(after) : page).get();
+  return {docs, next: docs[PAGE_SIZE - 1]?.id ?? null};
+}
+
+/** Unlike a sweep it stops at a failure, so that its caller never takes half the work for all of it. */
+export async function forAll(
+  query: Query,
+  work: (document: QueryDocumentSnapshot) => Promise<unknown>,
+  after: string | null = null,
+): Promise<void> {
+  const {docs, next} = await pageOf(query, after);
+  await Promise.all(docs.map(work));
+  if (next) {
+    await forAll(query, work, next);
+  }
+}

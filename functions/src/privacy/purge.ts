@@ -1,0 +1,127 @@
+import type {DocumentReference} from 'firebase-admin/firestore';
+import type {User} from '../../../domain/account/user';
+import {otherParty} from '../../../domain/booking/booking';
+import {
+  purgeTimeOf,
+  RESTORE_DAYS,
+} from '../../../domain/privacy/accountClosure';
+import {
+  collectionsWith,
+  type CollectionName,
+} from '../../../domain/privacy/inventory';
+import type {Thread} from '../../../domain/messages/thread';
+import {DAY} from '../../../domain/core/time';
+import {users} from '../account/users';
+import {audit, OPERATOR} from '../core/auditLog';
+import type {Job} from '../core/area';
+import type {Context} from '../core/context';
+import {forEachDocument} from '../core/paging';
+import {reportsOn} from '../verification/reports';
+import {creditors, isOwedMoney, keepContact} from './creditors';
+import {forAll, ownedBy, type Person} from './owned';
+import {purgedAccounts} from './purgedAccounts';
+import {settleAccount} from './settleAccount';
+
+/** The account's own document is what brings the job back after a crash, so it goes apart and last. */
+const AT_ONCE = collectionsWith(({purge}) => purge === 'delete').filter(
+  name => name !== 'users',
+);
+const SHARED = collectionsWith(({purge}) => purge === 'withLastParty');
+const WHEN_PAID = collectionsWith(({purge}) => purge === 'whenPaid');
+
+/** Children first: without their parent, nothing would find them again. */
+async function erase(document: DocumentReference) {
+  for (const child of collectionsWith(
+    ({parent}) => parent === document.parent.id,
+  )) {
+    await document.firestore.recursiveDelete(document.collection(child));
+  }
+  await document.delete();
+}
+
+async function eraseOwned(
+  {db}: Context,
+  person: Person,
+  names: CollectionName[],
+) {
+  for (const name of names) {
+    await forAll(ownedBy(db, person, name).select(), ({ref}) => erase(ref));
+  }
+}
+
+/** In a transaction, which waits for a restoring that began in the last instant. */
+const readAccount = ({db}: Context, id: string) =>
+  db.runTransaction(async transaction =>
+    (await transaction.get(users(db).doc(id))).data(),
+  );
+
+const isDue = ({now}: Context, {deletedAt}: User) =>
+  deletedAt !== undefined && now() >= purgeTimeOf(deletedAt);
+
+async function eraseUnshared(context: Context, user: User) {
+  for (const name of SHARED) {
+    await forAll(ownedBy(context.db, user, name), async shared => {
+      const {id} = otherParty(shared.data() as Thread, user.id);
+      const other = await readAccount(context, id);
+      if (!other || isDue(context, other)) {
+        await erase(shared.ref);
+      }
+    });
+  }
+}
+
+async function purgeAccount(context: Context, id: string) {
+  const {db, auth} = context;
+  const user = await readAccount(context, id);
+  if (!user || !isDue(context, user)) {
+    return;
+  }
+  await auth.deleteUser(id).catch((failure: {code?: string}) => {
+    if (failure.code !== 'auth/user-not-found') {
+      throw failure;
+    }
+  });
+  await settleAccount(context, id);
+  await eraseOwned(context, user, AT_ONCE);
+  await eraseUnshared(context, user);
+  await forAll(reportsOn(db, id), ({ref}) => ref.delete());
+  if (await isOwedMoney(context, user)) {
+    await keepContact(context, user);
+  } else {
+    await eraseOwned(context, user, WHEN_PAID);
+  }
+  await db.runTransaction(async transaction => {
+    transaction.delete(users(db).doc(id), {exists: true});
+    transaction.set(purgedAccounts(db).doc(id), {});
+    await audit(
+      context,
+      {
+        action: 'accountPurged',
+        actorId: OPERATOR,
+        subjectId: id,
+        details: null,
+      },
+      transaction,
+    );
+  });
+}
+
+export const purgeAccounts: Job = {
+  name: 'purgeAccounts',
+  schedule: 'every 60 minutes',
+  async run(context) {
+    const {db, now} = context;
+    await forEachDocument(
+      users(db)
+        .where('deletedAt', '<=', now() - RESTORE_DAYS * DAY)
+        .orderBy('deletedAt'),
+      ({id}) => purgeAccount(context, id),
+    );
+    await forEachDocument(creditors(db), async creditor => {
+      const person = {id: creditor.id, role: creditor.data().role};
+      if (!(await isOwedMoney(context, person))) {
+        await eraseOwned(context, person, WHEN_PAID);
+      }
+    });
+  },
+};

@@ -1,0 +1,63 @@
+import {isDeepStrictEqual} from 'node:util';
+import {mergeIntervals} from '../../../../domain/scheduling/intervals';
+import {BOOKABLE_DAYS} from '../../../../domain/scheduling/slots';
+import {DAY, MINUTE, SECOND} from '../../../../domain/core/time';
+import type {Context} from '../../core/context';
+import {publishHours} from '../../directory/publish';
+import type {CalendarAccount} from '../../gateways/calendar';
+import {schedules, type Hours} from '../hours';
+import {withConnection, writeIfStillConnected, type Connection} from './links';
+
+const STALE_AFTER = 2 * MINUTE;
+const PATIENCE_BEFORE_HOLD = 5 * SECOND;
+/** Past the bookable days, so that what is known outlasts two weeks of lost access. */
+const DAYS_READ = BOOKABLE_DAYS + 15;
+
+export async function refreshBusy(
+  context: Context,
+  connection: Connection,
+  account: CalendarAccount,
+): Promise<void> {
+  const askedAt = context.now();
+  // Google cuts busy time at the range's edges. Whole days keep an unchanged calendar's answer the same.
+  const start = Math.floor(askedAt / DAY) * DAY;
+  const busy = mergeIntervals(
+    await account.listBusy({start, end: start + DAYS_READ * DAY}),
+  );
+  const schedule = schedules(context.db).doc(connection.therapistId);
+  const known = (await schedule.get()).data()?.external;
+  const changed = !isDeepStrictEqual(known?.busy, busy);
+  // Every write to the schedule makes rivals for a slot start again, so one that adds nothing is left out.
+  if (!changed && known && known.checkedAt >= askedAt) {
+    return;
+  }
+  await writeIfStillConnected(context, connection, transaction =>
+    transaction.update(schedule, {external: {busy, checkedAt: context.now()}}),
+  );
+  if (changed) {
+    await publishHours(context, connection.therapistId);
+  }
+}
+
+/** The hours with fresh busy time, or with what is known when Google fails. With no linked calendar it reads nothing. */
+export async function refreshBusyIfStale(
+  context: Context,
+  hours: Hours,
+): Promise<Hours> {
+  const isStale = (at: number) => context.now() - at > STALE_AFTER;
+  const external = hours.schedule.data()?.external;
+  if (!external || !isStale(external.checkedAt)) {
+    return hours;
+  }
+  await withConnection(context, hours.schedule.id, async connection => {
+    // During an outage, not every patient has to wait to find that out.
+    if (!connection.failure || isStale(connection.failure.at)) {
+      const account = await context.calendar.open(
+        connection.refreshToken,
+        PATIENCE_BEFORE_HOLD,
+      );
+      await refreshBusy(context, connection, account);
+    }
+  });
+  return {...hours, schedule: await hours.schedule.ref.get()};
+}

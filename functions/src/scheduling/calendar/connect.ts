@@ -1,0 +1,99 @@
+import {FieldValue} from 'firebase-admin/firestore';
+import {
+  CALENDAR_SCOPES,
+  connectCalendarCall,
+  disconnectCalendarCall,
+} from '../../../../domain/scheduling/calendar/link';
+import {Refusal} from '../../../../domain/refusal';
+import type {Context} from '../../core/context';
+import {encrypt} from '../../core/encryption';
+import {handle} from '../../core/endpoint';
+import {publishHours} from '../../directory/publish';
+import {CalendarFailure} from '../../gateways/calendar';
+import {schedules} from '../hours';
+import {leaveAccount, leaveFormerAccount} from './leave';
+import {calendarLinks, calendarTokens, readConnection} from './links';
+import {syncTherapist} from './sync';
+
+function refuse(failure: unknown): never {
+  if (!(failure instanceof CalendarFailure)) {
+    throw failure;
+  }
+  throw new Refusal(
+    failure.problem === 'outage' ? 'calendarUnreachable' : 'calendarNotGranted',
+  );
+}
+
+export const connectCalendar = handle(
+  connectCalendarCall,
+  async (context, {id}, {serverAuthCode}) => {
+    const {db, settings, calendar} = context;
+    const {refreshToken, scopes} = await calendar
+      .redeem(serverAuthCode)
+      .catch(refuse);
+    if (!CALENDAR_SCOPES.every(scope => scopes.includes(scope))) {
+      throw new Refusal('calendarScopesMissing');
+    }
+    if (!refreshToken) {
+      throw new Refusal('calendarNotGranted');
+    }
+    const former = await readConnection(context, id);
+    if (former) {
+      await leaveFormerAccount(context, former, refreshToken).catch(refuse);
+    }
+    await db.runTransaction(async transaction => {
+      const token = await transaction.get(calendarTokens(db).doc(id));
+      const link = await transaction.get(calendarLinks(db).doc(id));
+      const schedule = await transaction.get(schedules(db).doc(id));
+      transaction.set(token.ref, {
+        encrypted: encrypt(settings, token.ref.path, Buffer.from(refreshToken)),
+      });
+      transaction.set(link.ref, {
+        therapistId: id,
+        externalCalendarId: token.data()?.formerCalendarId ?? null,
+        refreshTokenRef: token.ref.path,
+        lastSyncAt: null,
+        ...link.data(),
+        state: 'ok',
+        failure: null,
+      });
+      transaction.set(schedule.ref, {
+        taken: [],
+        external: {busy: [], checkedAt: 0},
+        ...schedule.data(),
+      });
+    });
+    await syncTherapist(context, id);
+    return null;
+  },
+);
+
+/** The token is forgotten only once Google has revoked it. */
+export async function unlinkCalendar(
+  context: Context,
+  therapistId: string,
+): Promise<void> {
+  const {db} = context;
+  const connection = await readConnection(context, therapistId);
+  if (!connection) {
+    return;
+  }
+  await leaveAccount(context, connection).catch(refuse);
+  await db
+    .batch()
+    .set(calendarTokens(db).doc(therapistId), {
+      formerCalendarId: connection.externalCalendarId,
+    })
+    .delete(calendarLinks(db).doc(therapistId))
+    .update(schedules(db).doc(therapistId), {external: FieldValue.delete()})
+    .commit();
+  await publishHours(context, therapistId);
+}
+
+export const disconnectCalendar = handle(
+  disconnectCalendarCall,
+  async (context, {id}) => {
+    await unlinkCalendar(context, id);
+    return null;
+  },
+);

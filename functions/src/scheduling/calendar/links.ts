@@ -1,0 +1,105 @@
+import type {Timestamp, Transaction} from 'firebase-admin/firestore';
+import type {CalendarLink} from '../../../../domain/scheduling/calendar/link';
+import {defineCollection} from '../../core/collection';
+import type {Context} from '../../core/context';
+import {decrypt} from '../../core/encryption';
+import {logFailure} from '../../core/log';
+import {CalendarFailure} from '../../gateways/calendar';
+
+export const calendarLinks = defineCollection<CalendarLink>('calendarLinks');
+
+/** After a disconnection only the calendar's id is left, so that connecting again makes no second calendar. */
+export const calendarTokens = defineCollection<{
+  encrypted?: Buffer;
+  formerCalendarId?: string | null;
+}>('calendarTokens');
+
+export interface Connection extends CalendarLink {
+  refreshToken: string;
+  /** Changes when the therapist reconnects or disconnects. */
+  version: Timestamp;
+}
+
+export async function readConnection(
+  {db, settings}: Context,
+  therapistId: string,
+): Promise<Connection | null> {
+  const token = await calendarTokens(db).doc(therapistId).get();
+  const encrypted = token.data()?.encrypted;
+  if (!encrypted || !token.updateTime) {
+    return null;
+  }
+  const link = (await calendarLinks(db).doc(therapistId).get()).data();
+  return link
+    ? {
+        ...link,
+        refreshToken: decrypt(settings, token.ref.path, encrypted).toString(),
+        version: token.updateTime,
+      }
+    : null;
+}
+
+/** Drops the result of work that a disconnection or a reconnection overtook. */
+export const writeIfStillConnected = (
+  {db}: Context,
+  {therapistId, version}: Connection,
+  write: (transaction: Transaction) => unknown,
+): Promise<void> =>
+  db.runTransaction(async transaction => {
+    const token = await transaction.get(calendarTokens(db).doc(therapistId));
+    if (token.updateTime?.isEqual(version)) {
+      await write(transaction);
+    }
+  });
+
+export const updateLink = (
+  context: Context,
+  connection: Connection,
+  change: Partial<CalendarLink>,
+): Promise<void> =>
+  writeIfStillConnected(context, connection, transaction =>
+    transaction.update(
+      calendarLinks(context.db).doc(connection.therapistId),
+      change,
+    ),
+  );
+
+/** False when another sync gave the link a calendar first. */
+export async function adoptCalendar(
+  context: Context,
+  connection: Connection,
+  externalCalendarId: string,
+): Promise<boolean> {
+  const link = calendarLinks(context.db).doc(connection.therapistId);
+  await writeIfStillConnected(context, connection, async transaction => {
+    const present = (await transaction.get(link)).data();
+    if (present?.externalCalendarId === connection.externalCalendarId) {
+      transaction.update(link, {externalCalendarId});
+    }
+  });
+  return (await link.get()).data()?.externalCalendarId === externalCalendarId;
+}
+
+/** Works on a therapist's calendar, if they have one that we can reach. Google's failure becomes the link's state, and stops nothing else. */
+export async function withConnection(
+  context: Context,
+  therapistId: string,
+  work: (connection: Connection) => Promise<void>,
+): Promise<void> {
+  const connection = await readConnection(context, therapistId);
+  if (!connection || connection.failure?.problem === 'accessLost') {
+    return;
+  }
+  try {
+    await work(connection);
+  } catch (failure) {
+    if (!(failure instanceof CalendarFailure)) {
+      throw failure;
+    }
+    logFailure(`calendarLinks/${therapistId}`, failure);
+    await updateLink(context, connection, {
+      state: 'error',
+      failure: {problem: failure.problem, at: context.now()},
+    });
+  }
+}

@@ -1,0 +1,37 @@
+import {syncCalendarCall} from '../../../../domain/scheduling/calendar/link';
+import type {Job} from '../../core/area';
+import type {Context} from '../../core/context';
+import {handle} from '../../core/endpoint';
+import {scanResumably} from '../../core/paging';
+import {refreshBusy} from './busy';
+import {reconcileEvents} from './events';
+import {calendarLinks, updateLink, withConnection} from './links';
+
+export const syncTherapist = (
+  context: Context,
+  therapistId: string,
+): Promise<void> =>
+  withConnection(context, therapistId, async connection => {
+    const account = await context.calendar.open(connection.refreshToken);
+    await refreshBusy(context, connection, account);
+    await reconcileEvents(context, connection, account);
+    await updateLink(context, connection, {
+      state: 'ok',
+      failure: null,
+      lastSyncAt: context.now(),
+    });
+  });
+
+export const syncCalendar = handle(syncCalendarCall, async (context, {id}) => {
+  await syncTherapist(context, id);
+  return null;
+});
+
+export const syncCalendars: Job = {
+  name: 'syncCalendars',
+  schedule: 'every 15 minutes',
+  run: context =>
+    scanResumably(syncCalendars.name, calendarLinks(context.db), ({id}) =>
+      syncTherapist(context, id),
+    ),
+};

@@ -1,0 +1,64 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {ConfirmSheet} from './ConfirmSheet';
+
+/** Asks before Back or a swipe drops unsaved edits. The screen draws `sheet`, and passes as `typed` what a save sends. */
+export function useLeaveGuard(
+  unsaved: boolean,
+  typed?: unknown,
+  onDiscard?: () => void,
+) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [attempt, setAttempt] = useState<NavigationAction>();
+  const released = useRef(false);
+  const version = JSON.stringify(typed);
+  const latest = useRef(version);
+  useEffect(() => {
+    latest.current = version;
+  }, [version]);
+
+  usePreventRemove(unsaved, ({data: {action}}) => {
+    if (released.current) {
+      navigation.dispatch(action);
+    } else {
+      Keyboard.dismiss();
+      setAttempt(action);
+    }
+  });
+
+  return {
+    /** Goes back with no question, as after a save. */
+    leave() {
+      // A slow save can end after the person has gone elsewhere, or has edited more.
+      if (navigation.isFocused() && latest.current === version) {
+        released.current = true;
+        navigation.goBack();
+      }
+    },
+    sheet: attempt ? (
+      <ConfirmSheet
+        visible
+        title={t('common.leave.title')}
+        text={t('common.leave.text')}
+        confirm={{
+          variant: 'danger',
+          label: t('common.leave.discard'),
+          onPress() {
+            setAttempt(undefined);
+            onDiscard?.();
+            navigation.dispatch(attempt);
+          },
+        }}
+        closeLabel={t('common.leave.stay')}
+        onClose={() => setAttempt(undefined)}
+      />
+    ) : null,
+  };
+}

@@ -1,0 +1,38 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {DAY, HOUR} from '../../domain/core/time';
+import {useBusyTimeQuery} from '../store/availability';
+import {useCalendarLinkQuery} from '../store/calendar';
+import {useSessionsQuery} from '../store/sessions';
+import {useOpenPlans} from './useOpenPlans';
+
+/** Sessions cannot overlap, so no day holds more. */
+export const MOST_SESSIONS_IN_DAY = 30;
+
+/** A therapist's confirmed sessions of the coming days, their plans' unpaid hours, and all their busy time. */
+export function useTakenTime(now: number, days: number) {
+  // The listener's range moves once a day.
+  const from = Math.floor(now / DAY) * DAY;
+  const sessions = useSessionsQuery({
+    as: 'therapist',
+    statuses: ['confirmed'],
+    from,
+    to: from + (days + 1) * DAY,
+    order: 'asc',
+    count: (days + 1) * MOST_SESSIONS_IN_DAY,
+  });
+  const link = useCalendarLinkQuery();
+  const {query: plans, reserved} = useOpenPlans(now);
+  // Asked for again after a change to a session or a plan, or a sync, and hourly for holds that lapse.
+  const busy = useBusyTimeQuery(
+    sessions.isLoading || link.isLoading || plans.isLoading
+      ? skipToken
+      : [
+          Math.floor(now / HOUR),
+          link.data?.lastSyncAt,
+          sessions.data?.map(({startAt}) => startAt),
+          reserved.reduce((sum, {startAt}) => sum + startAt, 0),
+        ].join(),
+  );
+
+  return {sessions, reserved, busy};
+}

@@ -1,6 +1,0 @@
-import type {Residence} from '../../../domain/places';
-import {useOptionalUser} from '../../store/store';
-import {device} from '../../utils/device';
-
-export const useHomeCountry = (): Residence =>
-  useOptionalUser()?.country ?? device.country;

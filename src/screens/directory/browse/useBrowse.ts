@@ -1,0 +1,47 @@
+import {useEffect, useState} from 'react';
+import {searchSchema, type Filters} from '../../../../domain/directory/browse';
+import {useBrowseInfiniteQuery} from '../../../store/listings';
+
+const TYPING_PAUSE = 300;
+
+export function useBrowse() {
+  const [typed, setTyped] = useState('');
+  const [filters, setFilters] = useState<Filters>({});
+  const {data: search, error} = searchSchema.safeParse(typed);
+  const query = useBrowseInfiniteQuery(filters);
+
+  useEffect(() => {
+    if (search === undefined) {
+      return;
+    }
+    const pause = setTimeout(
+      () => setFilters(before => ({...before, search: search || undefined})),
+      TYPING_PAUSE,
+    );
+    return () => clearTimeout(pause);
+  }, [search]);
+
+  // A booking between two pages can move someone from one to the next.
+  const offers = new Map(
+    query.data?.pages
+      .flatMap(page => page.offers)
+      .map(offer => [offer.listing.id, offer]),
+  );
+
+  return {
+    query,
+    offers: [...offers.values()],
+    search: {
+      value: typed,
+      onChangeText: setTyped,
+      error: error?.issues[0]?.message,
+    },
+    filters,
+    isFiltered: Object.values(filters).some(Boolean),
+    filter: (change: Filters) => setFilters(before => ({...before, ...change})),
+    clear() {
+      setTyped('');
+      setFilters({});
+    },
+  };
+}

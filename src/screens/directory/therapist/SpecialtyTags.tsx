@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+import type {Specialty} from '../../../../domain/directory/listing';
+import {Row} from '../../../components/Layout';
+import {Tag} from '../../../components/Tag';
+
+export function SpecialtyTags({specialties}: {specialties: Specialty[]}) {
+  const {t} = useTranslation();
+
+  return (
+    <Row wrap>
+      {specialties.map(specialty => (
+        <Tag key={specialty} label={t(`terms.specialties.${specialty}`)} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,37 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
+import type {Offer} from '../../../../domain/directory/browse';
+import type {Match} from '../../../../domain/directory/matching/matches';
+import {Column} from '../../../components/Layout';
+import {useNow} from '../../../hooks/useNow';
+import {useOnReturn} from '../../../hooks/useOnReturn';
+import {TherapistCard} from './TherapistCard';
+
+interface TherapistCardsProps {
+  offers: (Offer | Match)[];
+  /** Called when a card's next slot has passed, and on coming back to the list. */
+  onOutdated(): unknown;
+}
+
+export function TherapistCards({offers, onOutdated}: TherapistCardsProps) {
+  const now = useNow();
+  const focused = useIsFocused();
+  const outdated = offers.some(
+    ({nextSlot}) => nextSlot !== null && nextSlot <= now,
+  );
+
+  useOnReturn(onOutdated);
+  useEffect(() => {
+    if (focused && outdated) {
+      onOutdated();
+    }
+  }, [focused, outdated, now, onOutdated]);
+
+  return (
+    <Column gap={12}>
+      {offers.map(offer => (
+        <TherapistCard key={offer.listing.id} now={now} {...offer} />
+      ))}
+    </Column>
+  );
+}

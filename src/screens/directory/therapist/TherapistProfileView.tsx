@@ -1,0 +1,109 @@
+import {useIsFocused} from '@react-navigation/native';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SESSION_MINUTES} from '../../../../domain/booking/booking';
+import type {Listing} from '../../../../domain/directory/listing';
+import {MINUTE} from '../../../../domain/core/time';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {IconLine} from '../../../components/IconLine';
+import {Loaded} from '../../../components/Loaded';
+import {ProfileHeader} from '../../../components/ProfileHeader';
+import {Screen} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
+import {useSlotsQuery} from '../../../store/sessions';
+import {useFormat} from '../../../hooks/useFormat';
+import {useNow} from '../../../hooks/useNow';
+import {LanguageLine} from './LanguageLine';
+import {SlotCalendar} from '../../scheduling/slots/SlotCalendar';
+import {SpecialtyTags} from './SpecialtyTags';
+import {useBookLabel} from './useBookLabel';
+import {useChosenSlot} from '../../scheduling/slots/useChosenSlot';
+
+interface TherapistProfileViewProps {
+  listing: Listing;
+  title?: string;
+  /** Drawn above the bio. */
+  notice?: ReactNode;
+  /** The next step to offer when no slot is free. */
+  whenFull?: ReactNode;
+  /** Without it, as in a therapist's own preview, nothing can be booked. */
+  onBook?(startAt: number): void;
+  /** Drawn under the calendar. */
+  children?: ReactNode;
+}
+
+/** A therapist as patients see them. */
+export function TherapistProfileView({
+  listing,
+  title,
+  notice,
+  whenFull,
+  onBook,
+  children,
+}: TherapistProfileViewProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const query = useSlotsQuery(
+    {therapistId: listing.id},
+    {pollingInterval: useIsFocused() ? MINUTE : 0},
+  );
+  const [chosen, choose, clashAt] = useChosenSlot(query.data?.slots, now);
+  const bookLabel = useBookLabel(chosen, now);
+
+  return (
+    <Screen
+      title={title ?? t('finding.profile.title')}
+      onRefresh={query.refetch}
+      hero={
+        <ProfileHeader
+          name={listing.name}
+          photo={listing.photo}
+          stats={[
+            {
+              value: format.money(listing.priceMinor, listing.currency),
+              label: t('finding.profile.perSession'),
+            },
+            {
+              value: t('finding.profile.minutes', {minutes: SESSION_MINUTES}),
+              label: t('finding.profile.byVideo'),
+            },
+          ]}>
+          <IconLine icon={BadgeCheck} variant="small" color="primary">
+            {`${t('finding.verified')} · ${t(`terms.countries.${listing.licenseCountry}`)}`}
+          </IconLine>
+          <LanguageLine languages={listing.languages} />
+        </ProfileHeader>
+      }
+      footer={
+        query.data?.slots.length !== 0 && (
+          <Button
+            label={bookLabel}
+            disabled={!chosen || !onBook}
+            onPress={() => chosen && onBook?.(chosen)}
+          />
+        )
+      }>
+      {notice}
+      <Card>
+        <Text>{listing.bio}</Text>
+        <SpecialtyTags specialties={listing.specialties} />
+      </Card>
+      <Loaded query={query} skeletonRows={2}>
+        {({slots}) => (
+          <SlotCalendar
+            slots={slots}
+            now={now}
+            value={chosen}
+            onChange={choose}
+            clashAt={clashAt}
+            whenFull={whenFull}
+          />
+        )}
+      </Loaded>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,134 @@
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import {useTranslation} from 'react-i18next';
+import type {Booking} from '../../../../domain/booking/booking';
+import {lostTherapist} from '../../../../domain/messages/calls';
+import {Card} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
+import {Loaded} from '../../../components/Loaded';
+import {ProfileHeader} from '../../../components/ProfileHeader';
+import {Screen} from '../../../components/Screen';
+import {Section} from '../../../components/Section';
+import {SessionRow} from '../../../components/SessionRow';
+import {ShowMore} from '../../../components/ShowMore';
+import {Text} from '../../../components/Text';
+import {useUser} from '../../../store/store';
+import {useConversations} from '../../../hooks/useConversations';
+import {capitalize, useFormat} from '../../../hooks/useFormat';
+import {useNow} from '../../../hooks/useNow';
+import {PendingPayment} from '../../booking/PendingPayment';
+import {usePendingPayment} from '../../booking/usePendingPayment';
+import {
+  FirstSessionCard,
+  useAwaitedThreads,
+} from '../../patients/invitations/FirstSessionCard';
+import {InvitationPrompt} from '../../../components/InvitationPrompt';
+import {FindTherapist} from '../../directory/matching/FindTherapist';
+import {PaymentsLink} from '../../payments/PaymentsLink';
+import {MoodPrompt} from '../../journal/MoodPrompt';
+import {SafetyLinks} from './SafetyLinks';
+import {BookAgain} from '../../booking/BookAgain';
+import {ProposalCard} from '../../booking/ProposalCard';
+import {PlanCard} from '../../plans/PlanCard';
+import {useOpenPlans} from '../../../hooks/useOpenPlans';
+import {firstNameOf} from './firstName';
+import {NextSessionCard} from './NextSessionCard';
+import {TherapistLeftCard} from './TherapistLeftCard';
+import {usePatientSessions} from '../../../hooks/usePatientSessions';
+
+export function HomeScreen() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {displayName} = useUser();
+  const now = useNow();
+  const {query, recent, overrunning, next, later, calledOff, past} =
+    usePatientSessions(now);
+  const {plans} = useOpenPlans(now);
+  const ended = [...overrunning, ...past.items];
+  const last = ended.find(({status}) => status === 'completed');
+  // A plan's own card leads to its first session, at the plan's price.
+  const awaited = useAwaitedThreads().filter(
+    ({therapistId}) => !plans.some(plan => plan.therapistId === therapistId),
+  );
+  const pending = usePendingPayment();
+  const isInCare =
+    pending?.result === 'confirming' ||
+    awaited.length > 0 ||
+    next !== undefined ||
+    plans.length > 0 ||
+    last !== undefined;
+  const lost = lostTherapist(useConversations().conversations, now);
+  const hasBooked = recent.length > 0 || ended.length > 0;
+  const rowOf = (booking: Booking) => (
+    <SessionRow key={booking.id} booking={booking} now={now} />
+  );
+
+  return (
+    <Screen
+      onRefresh={query.refetch}
+      hero={
+        <ProfileHeader
+          name={displayName}
+          title={t('sessions.greeting', {name: firstNameOf(displayName)})}>
+          <Text variant="small" color="muted">
+            {capitalize(format.date(now, 'long'))}
+          </Text>
+        </ProfileHeader>
+      }>
+      {pending && <PendingPayment {...pending} />}
+      {overrunning.map(rowOf)}
+      {recent.map(booking => (
+        <ProposalCard key={booking.id} booking={booking} now={now} />
+      ))}
+      <Loaded query={query} skeletonRows={2}>
+        {() =>
+          next ? (
+            <NextSessionCard booking={next} now={now} />
+          ) : (
+            !isInCare &&
+            !lost && (
+              <Card>
+                <EmptyState
+                  icon={CalendarHeart}
+                  title={t('sessions.none')}
+                  text={t('sessions.noneText')}>
+                  <FindTherapist prominent />
+                </EmptyState>
+              </Card>
+            )
+          )
+        }
+      </Loaded>
+      {lost && <TherapistLeftCard thread={lost} />}
+      {awaited.map(thread => (
+        <FirstSessionCard key={thread.id} thread={thread} />
+      ))}
+      {plans.map(plan => (
+        <PlanCard key={plan.id} plan={plan} now={now} />
+      ))}
+      {last && <BookAgain after={last} now={now} />}
+      <MoodPrompt />
+      {later.length > 0 && (
+        <Section title={t('sessions.later')}>{later.map(rowOf)}</Section>
+      )}
+      {calledOff.length > 0 && (
+        <Section title={t('sessions.calledOff')}>
+          {calledOff.map(rowOf)}
+        </Section>
+      )}
+      <SafetyLinks />
+      {past.items.length > 0 && (
+        <Section title={t('sessions.past')}>
+          {past.items.map(rowOf)}
+          <ShowMore {...past.more} />
+        </Section>
+      )}
+      {(hasBooked || isInCare) && (
+        <Section title={t('sessions.more')}>
+          {hasBooked && <PaymentsLink />}
+          {isInCare && <FindTherapist />}
+        </Section>
+      )}
+      <InvitationPrompt />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import {useTranslation} from 'react-i18next';
+import {LOW_AVAILABILITY_DAYS} from '../../../../domain/scheduling/busyTime';
+import {listBookableSlots} from '../../../../domain/scheduling/slots';
+import {DAY} from '../../../../domain/core/time';
+import {Banner} from '../../../components/Banner';
+import {useAvailabilityQuery} from '../../../store/availability';
+import {useCalendarLinkQuery} from '../../../store/calendar';
+import {useOwnProfileQuery} from '../../../store/profile';
+import {useTakenTime} from '../../../hooks/useTakenTime';
+
+/** What keeps patients from booking well: no free hour, or a calendar that we can no longer read. */
+export function PracticeAlerts({now}: {now: number}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const hours = useAvailabilityQuery().data;
+  const link = useCalendarLinkQuery().data;
+  const busy = useTakenTime(now, LOW_AVAILABILITY_DAYS).busy.data ?? [];
+  const to = now + LOW_AVAILABILITY_DAYS * DAY;
+  const isFull =
+    hours === null ||
+    (hours &&
+      listBookableSlots({...hours, now, from: now, to, busy}).length === 0);
+  // With a profile that is unfinished, rejected or suspended, hours are not the next step.
+  const status = useOwnProfileQuery().data?.status;
+  const needsHours = status === 'approved' || status === 'pending';
+  const onPress = () => navigation.navigate('Availability');
+
+  return (
+    <>
+      {needsHours && isFull && (
+        <Banner
+          tone="warning"
+          icon={CalendarX}
+          text={t('practice.noFreeHours', {days: LOW_AVAILABILITY_DAYS})}
+          action={{label: t('practice.openHours'), onPress}}
+        />
+      )}
+      {link?.failure?.problem === 'accessLost' && (
+        <Banner
+          tone="warning"
+          text={t('practice.calendarLost')}
+          action={{label: t('practice.review'), onPress}}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {otherParty} from '../../../domain/booking/booking';
+import type {Thread} from '../../../domain/messages/thread';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Column} from '../../components/Layout';
+import {TextField} from '../../components/TextField';
+import {useReopenThreadMutation} from '../../store/endings';
+import {useUser} from '../../store/store';
+import {roomForText} from '../../utils/textScale';
+import {showFailure} from '../../utils/toast';
+import {useDraft} from '../../hooks/useDraft';
+
+/** Takes the composer's place. Whatever was being typed stays in sight, and is back in the composer on reopening. */
+export function ClosedThread({
+  thread,
+  draftName,
+}: {
+  thread: Thread;
+  draftName: string;
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  const [draft] = useDraft<string>(draftName);
+  const [reopenThread] = useReopenThreadMutation();
+  const peer = otherParty(thread, user.id);
+  const peerLeft = thread.closedBy?.includes(peer.id);
+  const isPatient = user.role === 'patient';
+  const left = isPatient ? 'endings.unavailable.thread' : 'rights.peerClosed';
+
+  const reopen = () =>
+    reopenThread({therapistId: thread.therapistId}).unwrap().catch(showFailure);
+  const reason =
+    isPatient && !peerLeft
+      ? {
+          text: t('endings.closed.byYou'),
+          action: {label: t('endings.closed.reopen'), onPress: reopen},
+        }
+      : {
+          text: t(peerLeft ? left : 'endings.closed.byPatient', {
+            name: peer.name,
+          }),
+        };
+
+  return (
+    <Column>
+      {draft ? (
+        <TextField
+          readOnly
+          multiline
+          label={t('endings.closed.draft')}
+          value={draft}
+          style={[styles.draft, {maxHeight: roomForText(72)}]}
+        />
+      ) : null}
+      <Banner tone="neutral" icon={MessageCircleOff} {...reason} />
+      {isPatient && (
+        <Button
+          label={t('endings.closed.findAnother')}
+          onPress={() => navigation.navigate('Browse')}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({draft: {minHeight: 0}});

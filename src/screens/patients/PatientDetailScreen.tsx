@@ -1,0 +1,116 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Repeat from 'lucide-react-native/icons/repeat';
+import {useTranslation} from 'react-i18next';
+import {isOpen, threadIdOf, type Thread} from '../../../domain/messages/thread';
+import {Loaded} from '../../components/Loaded';
+import {ProfileHeader} from '../../components/ProfileHeader';
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {usePatientQuery} from '../../store/patients';
+import {useOnline, useUser} from '../../store/store';
+import {useSuspended} from '../../store/suspension';
+import type {ScreenProps} from '../../types/routes';
+import {useFormat} from '../../hooks/useFormat';
+import {useNow} from '../../hooks/useNow';
+import {ArchivePatient} from './ArchivePatient';
+import {PatientStanding} from './PatientStanding';
+import {PatientNotes} from '../record/PatientNotes';
+import {PlanCard} from '../plans/PlanCard';
+import {useOpenPlans} from '../../hooks/useOpenPlans';
+import {PatientShares} from '../safety/sharing/PatientShares';
+import {ActionTiles} from '../../components/ActionTiles';
+import {SessionHistory} from './SessionHistory';
+
+function PatientHeader({patient}: {patient: Thread}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {
+    patientName,
+    createdAt,
+    sessionsCompleted: count,
+    nextSessionAt,
+  } = patient;
+
+  return (
+    <ProfileHeader
+      name={patientName}
+      stats={[
+        {value: String(count), label: t('practice.patient.completed', {count})},
+        ...(nextSessionAt
+          ? [
+              {
+                value: format.date(nextSessionAt, 'short'),
+                label: t('practice.patient.next'),
+              },
+            ]
+          : []),
+      ]}>
+      <Text variant="small" color="muted">
+        {t('practice.patient.since', {
+          month: format.date(createdAt, 'monthAndYear'),
+        })}
+      </Text>
+    </ProfileHeader>
+  );
+}
+
+export function PatientDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'PatientDetail'>) {
+  const {t} = useTranslation();
+  const {patientId} = route.params;
+  const threadId = threadIdOf({patientId, therapistId: useUser().id});
+  const query = usePatientQuery(patientId);
+  const patient = query.data?.[0];
+  const online = useOnline();
+  const hasFailed = online && !patient && query.isError;
+  const now = useNow();
+  const plans = useOpenPlans(now).plans.filter(
+    plan => plan.patientId === patientId,
+  );
+  const suspended = useSuspended();
+  const isClosed = suspended || (patient && !isOpen(patient));
+  const openThread = {
+    icon: MessageCircle,
+    label: t(`practice.patient.${isClosed ? 'readMessages' : 'message'}`),
+    onPress: () => navigation.navigate('Thread', {threadId}),
+  };
+  const proposePlan = {
+    icon: Repeat,
+    label: t('plans.form.title'),
+    onPress: () => navigation.navigate('ProposePlan', {patientId}),
+  };
+
+  return (
+    <Screen
+      title={t('practice.patient.title')}
+      hero={patient && <PatientHeader patient={patient} />}>
+      {online && (
+        <Loaded query={query} skeletonRows={1}>
+          {() => null}
+        </Loaded>
+      )}
+      {patient && <PatientStanding patient={patient} />}
+      <ActionTiles
+        actions={[
+          ...(suspended ? [] : [openThread]),
+          {
+            icon: NotebookPen,
+            label: t('practice.patient.writeNote'),
+            onPress: () => navigation.navigate('NoteEditor', {patientId}),
+          },
+          ...(isClosed || patient?.archived ? [] : [proposePlan]),
+        ]}
+      />
+      {plans.map(plan => (
+        <PlanCard key={plan.id} plan={plan} now={now} unnamed />
+      ))}
+      {patient && !suspended && <PatientShares pair={patient} />}
+      {patient && <SessionHistory patientId={patientId} />}
+      {!hasFailed && <PatientNotes patientId={patientId} />}
+      {patient && <ArchivePatient patient={patient} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,119 @@
+import {useNavigation} from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import Users from 'lucide-react-native/icons/users';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Chip} from '../../components/Chip';
+import {EmptyState} from '../../components/EmptyState';
+import {Column, Row} from '../../components/Layout';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {Segments} from '../../components/Segments';
+import {ShowMore} from '../../components/ShowMore';
+import {Text} from '../../components/Text';
+import {TextField} from '../../components/TextField';
+import {useLastFiledQuery} from '../../store/patients';
+import {useNow} from '../../hooks/useNow';
+import {PatientRow} from './PatientRow';
+import {usePatientSearch} from './usePatientSearch';
+
+export function PatientsScreen() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const [search, setSearch] = useState('');
+  const [archived, setArchived] = useState(false);
+  const hasArchive = !!useLastFiledQuery().data?.length;
+  const {query, isSearch, patients, more} = usePatientSearch(search, archived);
+
+  const noMatch = (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title={t('practice.patients.noMatch')}
+      text={t('practice.patients.noMatchText')}>
+      <Button
+        variant="text"
+        label={t('practice.patients.clearSearch')}
+        onPress={() => setSearch('')}
+      />
+    </EmptyState>
+  );
+  const nobody = archived ? (
+    <EmptyState
+      icon={Archive}
+      title={t('endings.archive.none')}
+      text={t('endings.archive.noneText')}
+    />
+  ) : (
+    <EmptyState
+      icon={Users}
+      title={t(
+        hasArchive ? 'endings.archive.allArchived' : 'practice.patients.empty',
+      )}
+      text={t('practice.patients.emptyText')}>
+      <Button
+        variant="outline"
+        label={t('practice.reviewHours')}
+        onPress={() => navigation.navigate('Availability')}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <Screen onRefresh={query.refetch}>
+      <Column gap={12}>
+        <Row spread wrap>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {t('practice.patients.title')}
+          </Text>
+          <Chip
+            selected
+            role="button"
+            icon={UserRoundPlus}
+            label={t('invitations.inviteShort')}
+            onPress={() => navigation.navigate('Invitations')}
+          />
+        </Row>
+        <TextField
+          icon={Search}
+          placeholder={t('practice.patients.search')}
+          autoCorrect={false}
+          enterKeyHint="search"
+          value={search}
+          onChangeText={setSearch}
+        />
+        {hasArchive && !isSearch && (
+          <Segments
+            label={t('practice.patients.title')}
+            options={[
+              {value: false, label: t('endings.archive.current')},
+              {value: true, label: t('endings.archive.shelf')},
+            ]}
+            value={archived}
+            onChange={setArchived}
+          />
+        )}
+        <Loaded query={query} empty={isSearch ? noMatch : nobody}>
+          {() => (
+            <>
+              {patients.map(patient => (
+                <PatientRow
+                  key={patient.id}
+                  patient={patient}
+                  now={now}
+                  inSearch={isSearch}
+                />
+              ))}
+              <ShowMore {...more} />
+            </>
+          )}
+        </Loaded>
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {createInvitationCall} from '../../../../domain/patients/invitation';
+import {Button} from '../../../components/Button';
+import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {TextField} from '../../../components/TextField';
+import {useCreateInvitationMutation} from '../../../store/invitations';
+import {useShareInvitation} from './useShareInvitation';
+
+export function NewInvitation({disabled}: {disabled: boolean}) {
+  const {t} = useTranslation();
+  const share = useShareInvitation();
+  const [create, {isLoading, error, reset}] = useCreateInvitationMutation();
+  const [asking, setAsking] = useState(false);
+  const [label, setLabel] = useState('');
+  const input = createInvitationCall.input.safeParse({label});
+
+  async function confirm() {
+    const invitation = input.success && (await create(input.data)).data;
+    if (invitation) {
+      setAsking(false);
+      setLabel('');
+      await share(invitation);
+    }
+  }
+
+  return (
+    <>
+      <Button
+        icon={UserRoundPlus}
+        label={t('invitations.new')}
+        disabled={disabled}
+        onPress={() => {
+          reset();
+          setAsking(true);
+        }}
+      />
+      <ConfirmSheet
+        visible={asking}
+        title={t('invitations.new')}
+        failure={error}
+        confirm={{
+          label: t('invitations.create'),
+          busy: isLoading,
+          onPress: confirm,
+        }}
+        onClose={() => setAsking(false)}>
+        <TextField
+          label={t('invitations.label')}
+          hint={t('invitations.labelHint')}
+          error={input.error?.issues[0]?.message}
+          autoCapitalize="words"
+          autoComplete="off"
+          defaultValue={label}
+          onChangeText={setLabel}
+        />
+      </ConfirmSheet>
+    </>
+  );
+}

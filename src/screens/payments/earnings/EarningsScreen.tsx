@@ -1,0 +1,101 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  addMonths,
+  busiestFirst,
+} from '../../../../domain/payments/earnings/ledger';
+import {Card} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
+import {IconButton} from '../../../components/IconButton';
+import {Column, Row} from '../../../components/Layout';
+import {Loaded} from '../../../components/Loaded';
+import {Screen} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
+import {useEarningsQuery, useThisMonth} from '../../../store/earnings';
+import {capitalize, useFormat} from '../../../hooks/useFormat';
+import {EarningsChart} from './EarningsChart';
+import {ExportMonth} from './ExportMonth';
+import {MonthSummary} from './MonthSummary';
+import {PayoutAccountRow, PayoutAccountWarning} from './PayoutAccountRow';
+import {Transfers} from './Transfers';
+
+const CHART_MONTHS = 6;
+/** Thirty bookable days can reach from January into March. */
+const MONTHS_AHEAD = 2;
+
+export function EarningsScreen() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [offset, setOffset] = useState(0);
+  const month = addMonths(useThisMonth(), offset);
+  const from = addMonths(month, 1 - CHART_MONTHS);
+  const months = Array.from({length: CHART_MONTHS}, (_, index) =>
+    addMonths(from, index),
+  );
+  const query = useEarningsQuery({from, to: month});
+
+  return (
+    <Screen title={t('earnings.title')} onRefresh={query.refetch}>
+      <PayoutAccountWarning />
+      <Row>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('earnings.earlier')}
+          onPress={() => setOffset(offset - 1)}
+        />
+        <Column grow>
+          <Text variant="heading" role="heading" aria-level={2} centered>
+            {capitalize(format.date(`${month}-01`, 'monthAndYear'))}
+          </Text>
+        </Column>
+        <IconButton
+          icon={ChevronRight}
+          label={t('earnings.later')}
+          disabled={offset === MONTHS_AHEAD}
+          onPress={() => setOffset(offset + 1)}
+        />
+      </Row>
+      <Loaded query={{...query, data: query.currentData}}>
+        {earnings => {
+          const shown = busiestFirst(
+            earnings.filter(row => row.month === month),
+          );
+          const charted = new Set(
+            earnings.filter(row => row.netMinor > 0).map(row => row.currency),
+          );
+          return (
+            <>
+              {shown.map(row => (
+                <MonthSummary key={row.currency} earnings={row} />
+              ))}
+              {shown.length > 0 ? (
+                <ExportMonth month={month} />
+              ) : (
+                <Card>
+                  <EmptyState
+                    icon={Wallet}
+                    title={t('earnings.none')}
+                    text={t('earnings.noneText')}
+                  />
+                </Card>
+              )}
+              {[...charted].map(currency => (
+                <EarningsChart
+                  key={currency}
+                  months={months}
+                  currency={currency}
+                  earnings={earnings}
+                />
+              ))}
+              <Transfers />
+            </>
+          );
+        }}
+      </Loaded>
+      <PayoutAccountRow />
+    </Screen>
+  );
+}

@@ -1,0 +1,151 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import Lock from 'lucide-react-native/icons/lock';
+import {Controller, useController, useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {TextInputProps} from 'react-native';
+import type {User} from '../../../../domain/account/user';
+import {
+  ACCOUNT_FORMATS,
+  ACCOUNT_KINDS,
+  bankAccountSchema,
+  type BankAccount,
+} from '../../../../domain/payments/earnings/bankAccount';
+import {countrySchema} from '../../../../domain/core/places';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import type {FieldProps} from '../../../components/Field';
+import {IconLine} from '../../../components/IconLine';
+import {Loaded} from '../../../components/Loaded';
+import {Screen} from '../../../components/Screen';
+import {SelectField} from '../../../components/SelectField';
+import {Text} from '../../../components/Text';
+import {TextField} from '../../../components/TextField';
+import {
+  usePayoutDetailsQuery,
+  useSavePayoutDetailsMutation,
+} from '../../../store/earnings';
+import {useUser} from '../../../store/store';
+import {describeFailure, showSuccess} from '../../../utils/toast';
+import {useCountryOptions} from '../../../hooks/useCountryOptions';
+import {useLateFailure} from '../../../hooks/useLateFailure';
+import {useLeaveGuard} from '../../../components/useLeaveGuard';
+
+const blankAccount = ({country, displayName}: User): BankAccount => ({
+  country: countrySchema.catch('ES').parse(country),
+  holder: displayName,
+  taxId: '',
+  bank: '',
+  kind: country === 'ES' ? 'checking' : 'savings',
+  number: '',
+});
+
+export function PayoutAccountScreen() {
+  const {t} = useTranslation();
+  const countries = useCountryOptions();
+  const details = usePayoutDetailsQuery({});
+  const [save, {isLoading, error}] = useSavePayoutDetailsMutation();
+  const {control, handleSubmit, formState} = useForm({
+    resolver: zodResolver(bankAccountSchema),
+    defaultValues: blankAccount(useUser()),
+    values: details.data?.account ?? undefined,
+    resetOptions: {keepDirtyValues: true},
+  });
+  const country = useController({
+    control,
+    name: 'country',
+    rules: {deps: 'number'},
+  }).field;
+  const kind = useController({control, name: 'kind'}).field;
+  const follow = useLateFailure();
+  const guard = useLeaveGuard(formState.isDirty, useWatch({control}));
+
+  const submit = handleSubmit(async account => {
+    if (!(await follow(() => save(account))).error) {
+      showSuccess(t('earnings.account.saved'));
+      guard.leave();
+    }
+  });
+
+  const textField = (
+    name: 'holder' | 'taxId' | 'bank' | 'number',
+    props: FieldProps & Pick<TextInputProps, 'autoCapitalize'>,
+  ) => (
+    <Controller
+      control={control}
+      name={name}
+      render={({field, fieldState}) => (
+        <TextField
+          {...props}
+          label={props.label ?? t(`earnings.account.${name}`)}
+          autoCorrect={false}
+          value={field.value}
+          onChangeText={field.onChange}
+          error={
+            fieldState.error &&
+            (field.value.trim()
+              ? fieldState.error.message
+              : t(`earnings.account.blank.${name}`))
+          }
+        />
+      )}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('earnings.account.title')}
+      footer={
+        details.data && (
+          <>
+            {error && <Banner tone="danger" text={describeFailure(error)} />}
+            {Object.keys(formState.errors).length > 0 && (
+              <Text variant="small" tone="danger" centered>
+                {t('earnings.account.check')}
+              </Text>
+            )}
+            <Button
+              label={t('common.save')}
+              busy={isLoading}
+              onPress={submit}
+            />
+          </>
+        )
+      }>
+      <Loaded query={details}>
+        {() => (
+          <>
+            <SelectField
+              label={t('earnings.account.country')}
+              options={countries.served}
+              value={country.value}
+              onChange={country.onChange}
+            />
+            {textField('bank', {
+              hint: t('earnings.account.bankHint'),
+              autoCapitalize: 'words',
+            })}
+            <SelectField
+              label={t('earnings.account.kind')}
+              options={ACCOUNT_KINDS.map(value => ({
+                value,
+                label: t(`earnings.account.kinds.${value}`),
+              }))}
+              value={kind.value}
+              onChange={kind.onChange}
+            />
+            {textField('number', {
+              label: ACCOUNT_FORMATS[country.value]?.name,
+              autoCapitalize: 'characters',
+            })}
+            {textField('holder', {autoCapitalize: 'words'})}
+            {textField('taxId', {autoCapitalize: 'characters'})}
+            <IconLine icon={Lock} variant="small" color="muted">
+              {t('earnings.account.privacy')}
+            </IconLine>
+          </>
+        )}
+      </Loaded>
+      {guard.sheet}
+    </Screen>
+  );
+}

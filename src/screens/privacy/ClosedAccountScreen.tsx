@@ -1,0 +1,70 @@
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import {useTranslation} from 'react-i18next';
+import {purgeTimeOf} from '../../../domain/privacy/accountClosure';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {Screen} from '../../components/Screen';
+import {useSignOut} from '../../components/useSignOut';
+import {useRestoreAccountMutation} from '../../store/rights';
+import {useUser} from '../../store/store';
+import {describeFailure, showSuccess} from '../../utils/toast';
+import {useFormat} from '../../hooks/useFormat';
+import {useNow} from '../../hooks/useNow';
+
+export function ClosedAccountScreen() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const {role, deletedAt = now} = useUser();
+  const signOut = useSignOut();
+  const [restoreAccount, {isLoading, error}] = useRestoreAccountMutation();
+  const purgeAt = purgeTimeOf(deletedAt);
+  const restorable = now < purgeAt;
+
+  async function restore() {
+    if (!(await restoreAccount({})).error) {
+      showSuccess(t('rights.closed.restored'));
+    }
+  }
+
+  const footer = (
+    <>
+      {error && <Banner tone="danger" text={describeFailure(error)} />}
+      {restorable && (
+        <Button
+          label={t('rights.closed.restore')}
+          busy={isLoading}
+          onPress={restore}
+        />
+      )}
+      <Button
+        variant="outline"
+        label={t('account.signOut')}
+        onPress={signOut.start}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <EmptyState
+        icon={DoorClosed}
+        title={t('rights.closed.title')}
+        text={
+          restorable
+            ? t('rights.closed.until', {date: format.date(purgeAt, 'withYear')})
+            : t('refusals.tooLateToRestore')
+        }
+      />
+      {restorable && (
+        <Banner
+          text={t(
+            `rights.closed.${role === 'patient' ? 'patient' : 'therapist'}`,
+          )}
+        />
+      )}
+      {signOut.sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {fold} from '../../../domain/core/text';
+import {Button} from '../../components/Button';
+import {Field} from '../../components/Field';
+import {useServices} from '../../context/ServicesContext';
+import {readRecord} from '../../services/record/clinicalRecord';
+import {showFailure} from '../../utils/toast';
+import {useFormat} from '../../hooks/useFormat';
+import {useShareFile} from '../../hooks/useShareFile';
+
+const underlined = (title: string, mark: string) =>
+  `${title}\n${mark.repeat(title.length)}`;
+
+/** Shares one patient's sessions and notes as a text file, oldest first. */
+export function ExportRecord({patientId}: {patientId: string}) {
+  const {t} = useTranslation();
+  const services = useServices();
+  const shareFile = useShareFile();
+  const format = useFormat();
+  const [busy, setBusy] = useState(false);
+  const when = (instant: number) =>
+    `${format.date(instant, 'withYear')}, ${format.time(instant)}`;
+
+  async function share() {
+    const {thread, sessions, notes} = await readRecord(services, patientId);
+    const blocks = [
+      underlined(t('notes.record.title', {name: thread.patientName}), '='),
+      t('notes.record.author', {name: thread.therapistName}),
+      t('notes.record.exported', {when: when(Date.now()), zone: format.zone}),
+      underlined(t('sessions.tab'), '='),
+      sessions
+        .map(
+          ({startAt, status}) =>
+            `${when(startAt)} · ${t(`sessions.status.${status}`)}`,
+        )
+        .join('\n'),
+      underlined(t('notes.title'), '='),
+      ...notes.map(({at, content}) => {
+        const session = sessions.find(({id}) => id === content?.bookingId);
+        const about = session
+          ? ` · ${t('notes.ofSession', {when: when(session.startAt)})}`
+          : '';
+        return `${underlined(when(at) + about, '-')}\n${content?.text ?? t('keys.unreadable')}`;
+      }),
+    ];
+    await shareFile({
+      name: `${fold(thread.patientName).replace(/\W+/g, '-')}-${format.dateOf(Date.now())}.txt`,
+      mimeType: 'text/plain',
+      text: `${blocks.join('\n\n')}\n`,
+    });
+  }
+
+  return (
+    <Field hint={t('notes.exportHint')}>
+      <Button
+        variant="outline"
+        icon={FileDown}
+        label={t('notes.export')}
+        busy={busy}
+        onPress={async () => {
+          setBusy(true);
+          await share().catch(showFailure);
+          setBusy(false);
+        }}
+      />
+    </Field>
+  );
+}

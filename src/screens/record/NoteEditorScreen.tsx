@@ -1,0 +1,107 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {NOTE_MAX, notesOn} from '../../../domain/sealing/lists';
+import {threadIdOf} from '../../../domain/messages/thread';
+import {Avatar} from '../../components/Avatar';
+import {Column, Row} from '../../components/Layout';
+import {SelectField} from '../../components/SelectField';
+import {Text} from '../../components/Text';
+import {TextField} from '../../components/TextField';
+import {useConversationQuery} from '../../store/conversations';
+import {useKeys, useUser} from '../../store/store';
+import type {Routes, ScreenProps} from '../../types/routes';
+import {useFormat} from '../../hooks/useFormat';
+import {useLengthLimit} from '../../hooks/useLengthLimit';
+import {useNow} from '../../hooks/useNow';
+import {KeyGate} from '../sealing/keys/KeyGate';
+import {SaveCode} from '../sealing/keys/SaveCode';
+import {EditorScreen} from '../sealing/items/EditorScreen';
+import {useEditor} from '../sealing/items/useEditor';
+import {usePastSessions} from './usePastSessions';
+
+const NO_SESSION = 'none';
+
+function NoteEditor({
+  patientId,
+  noteId,
+  bookingId: offered,
+}: Routes['NoteEditor']) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const thread = useConversationQuery(
+    threadIdOf({patientId, therapistId: useUser().id}),
+  ).data;
+  const editor = useEditor(notesOn(patientId), noteId, {
+    text: '',
+    bookingId: offered ?? null,
+  });
+  const {text, bookingId} = editor.fields;
+  const {counter, error} = useLengthLimit(text, NOTE_MAX);
+  const sessions = usePastSessions(patientId).map(({id, startAt}) => ({
+    value: id,
+    label: format.dayAndTime(startAt, now),
+  }));
+  if (bookingId && !sessions.some(({value}) => value === bookingId)) {
+    sessions.push({value: bookingId, label: t('notes.tied')});
+  }
+
+  return (
+    <EditorScreen
+      editor={editor}
+      words="notes"
+      problem={text.trim() ? error : t('notes.textMissing')}>
+      {thread && (
+        <Row gap={12}>
+          <Avatar name={thread.patientName} size={44} />
+          <Column grow>
+            <Text variant="heading">{thread.patientName}</Text>
+          </Column>
+        </Row>
+      )}
+      {(sessions.length > 0 || !!thread?.lastSessionAt) && (
+        <SelectField
+          label={t('notes.session')}
+          options={[
+            {value: NO_SESSION, label: t('notes.noSession')},
+            ...sessions,
+          ]}
+          value={bookingId ?? NO_SESSION}
+          onChange={id =>
+            editor.change({bookingId: id === NO_SESSION ? null : id})
+          }
+        />
+      )}
+      <TextField
+        multiline
+        label={t('notes.text')}
+        hint={counter ?? t('notes.private')}
+        error={error}
+        value={text}
+        onChangeText={typed => editor.change({text: typed})}
+        style={styles.text}
+      />
+    </EditorScreen>
+  );
+}
+
+export function NoteEditorScreen({route}: ScreenProps<'NoteEditor'>) {
+  const {t} = useTranslation();
+  const {status, codeSaved} = useKeys();
+
+  return (
+    <KeyGate toRead title={t('notes.edit')}>
+      {status === 'ready' && !codeSaved ? (
+        <SaveCode>
+          <Text variant="title" role="heading" aria-level={2}>
+            {t('keys.beforeNote')}
+          </Text>
+        </SaveCode>
+      ) : (
+        <NoteEditor {...route.params} />
+      )}
+    </KeyGate>
+  );
+}
+
+const styles = StyleSheet.create({text: {minHeight: 260}});

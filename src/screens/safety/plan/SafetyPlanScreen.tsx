@@ -1,0 +1,97 @@
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import {useTranslation} from 'react-i18next';
+import {
+  MOST_PEOPLE,
+  NOBODY,
+  PLAN_TEXT_MAX,
+} from '../../../../domain/safety/plan';
+import {SAFETY_PLAN} from '../../../../domain/sealing/lists';
+import {Banner} from '../../../components/Banner';
+import {IconLine} from '../../../components/IconLine';
+import {Column} from '../../../components/Layout';
+import {Text} from '../../../components/Text';
+import {TextField} from '../../../components/TextField';
+import {useOnline} from '../../../store/store';
+import {useLengthLimit} from '../../../hooks/useLengthLimit';
+import {KeyGate} from '../../sealing/keys/KeyGate';
+import {EditorScreen} from '../../sealing/items/EditorScreen';
+import {useEditorOf} from '../../sealing/items/useEditor';
+import {PeopleFields} from './PeopleFields';
+import {usePersonReader} from './usePersonReader';
+import {useSafetyPlan} from './useSafetyPlan';
+
+function PlanEditor() {
+  const {t} = useTranslation();
+  const {query, versions, plan} = useSafetyPlan();
+  const onItsWay = useOnline() && query.isLoading;
+  const editor = useEditorOf(SAFETY_PLAN, {
+    items: versions,
+    fields: versions.length > 0 ? plan : {...plan, people: [NOBODY]},
+  });
+  const {signs, helps, people} = editor.fields;
+  const limits = {
+    signs: useLengthLimit(signs, PLAN_TEXT_MAX),
+    helps: useLengthLimit(helps, PLAN_TEXT_MAX),
+  };
+  const read = usePersonReader({shortCodes: true});
+  const ready = people.map(typed => read(typed).person);
+  const problem = [
+    limits.signs.error,
+    limits.helps.error,
+    ready.includes(undefined) && t('safety.checkPeople'),
+    people.length > MOST_PEOPLE &&
+      t('safety.tooManyPeople', {max: MOST_PEOPLE}),
+    !(signs + helps).trim() &&
+      !ready.some(Boolean) &&
+      t('safety.nothingWritten'),
+  ].find(Boolean);
+
+  return (
+    <EditorScreen
+      editor={{...editor, loading: editor.loading || onItsWay}}
+      words="safety"
+      content={{signs, helps, people: ready.filter(Boolean)}}
+      problem={problem || undefined}>
+      {tried => (
+        <>
+          {!query.data && <Banner text={t('safety.unchecked')} />}
+          {versions.length > 1 && <Banner text={t('safety.joined')} />}
+          <Column>
+            <Text>{t('safety.intro')}</Text>
+            <IconLine icon={LockKeyhole} variant="small" color="muted">
+              {t('journal.private')}
+            </IconLine>
+          </Column>
+          {(['signs', 'helps'] as const).map(part => (
+            <TextField
+              key={part}
+              multiline
+              label={t(`safety.${part}.title`)}
+              placeholder={t(`safety.${part}.example`)}
+              hint={limits[part].counter ?? t(`safety.${part}.hint`)}
+              error={limits[part].error}
+              value={editor.fields[part]}
+              onChangeText={text => editor.change({[part]: text})}
+            />
+          ))}
+          <PeopleFields
+            people={people}
+            read={read}
+            tried={tried}
+            onChange={next => editor.change({people: next})}
+          />
+        </>
+      )}
+    </EditorScreen>
+  );
+}
+
+export function SafetyPlanScreen() {
+  const {t} = useTranslation();
+
+  return (
+    <KeyGate toRead title={t('safety.new')}>
+      <PlanEditor />
+    </KeyGate>
+  );
+}

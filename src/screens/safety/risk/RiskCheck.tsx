@@ -1,0 +1,23 @@
+import {useEffect} from 'react';
+import type {Conversation} from '../../../../domain/messages/conversation';
+import {useUnreadConversationsQuery} from '../../../store/conversations';
+import {useKeys, useOnline} from '../../../store/store';
+import {useNow} from '../../../hooks/useNow';
+import {useRisk} from './useRisk';
+
+/** Has a therapist's phone check what is new in their unread and latest threads. What fails is tried again each minute. */
+export function RiskCheck({latest}: {latest: Conversation[]}) {
+  const {check} = useRisk();
+  const unread = useUnreadConversationsQuery('therapist').data;
+  const online = useOnline();
+  const keys = useKeys();
+  const now = useNow();
+
+  useEffect(() => {
+    if (online && unread) {
+      check([...latest, ...unread], now);
+    }
+  }, [check, latest, unread, online, keys, now]);
+
+  return null;
+}

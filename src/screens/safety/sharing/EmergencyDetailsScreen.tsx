@@ -1,0 +1,136 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {ELSEWHERE} from '../../../../domain/core/places';
+import {NOBODY} from '../../../../domain/safety/plan';
+import {ADDRESS_MAX} from '../../../../domain/safety/sharing';
+import {isOpen, type Thread} from '../../../../domain/messages/thread';
+import {Chip} from '../../../components/Chip';
+import {Field} from '../../../components/Field';
+import {Row} from '../../../components/Layout';
+import {Section} from '../../../components/Section';
+import {SelectField} from '../../../components/SelectField';
+import {Text} from '../../../components/Text';
+import {TextField} from '../../../components/TextField';
+import type {ScreenProps} from '../../../types/routes';
+import {useCountryOptions} from '../../../hooks/useCountryOptions';
+import {useLengthLimit} from '../../../hooks/useLengthLimit';
+import {useNow} from '../../../hooks/useNow';
+import {useHomeCountry} from '../../../hooks/useHomeCountry';
+import {PersonFields} from '../plan/PersonFields';
+import {usePersonReader} from '../plan/usePersonReader';
+import {useSafetyPlan} from '../plan/useSafetyPlan';
+import {EditorScreen} from '../../sealing/items/EditorScreen';
+import {useEditorOf} from '../../sealing/items/useEditor';
+import {WithThread} from '../../sealing/items/WithThread';
+import {useShared} from './useShared';
+
+function DetailsEditor({thread}: {thread: Thread}) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const countries = useCountryOptions();
+  const {list, item} = useShared('emergencyDetails', thread);
+  const fields = {
+    country: useHomeCountry(),
+    address: '',
+    ...item?.content,
+    contact: item?.content?.contact ?? NOBODY,
+  };
+  const editor = useEditorOf(
+    list,
+    {items: item ? [item] : [], fields},
+    {itemId: thread.id},
+  );
+  const {country, address, contact} = editor.fields;
+  const {counter, error} = useLengthLimit(address, ADDRESS_MAX);
+  const reading = usePersonReader()(contact);
+  const suggested = useSafetyPlan().plan.people.filter(({number}) =>
+    number.startsWith('+'),
+  );
+  const problem = [
+    !isOpen(thread) && t('sharing.closed'),
+    error,
+    reading.nameError,
+    reading.numberError,
+  ].find(Boolean);
+
+  return (
+    <EditorScreen
+      editor={{...editor, exists: Boolean(item)}}
+      words="sharing.emergencyDetails"
+      saveLabel={t('sharing.editor.share')}
+      content={{country, address: address.trim(), contact: reading.person}}
+      at={now}
+      problem={problem || undefined}>
+      {tried => (
+        <>
+          <Text>{t('sharing.editor.intro', {name: thread.therapistName})}</Text>
+          <Section title={t('sharing.editor.place')}>
+            <SelectField
+              label={t('sharing.editor.country')}
+              options={countries.anywhere}
+              value={country}
+              onChange={next => editor.change({country: next})}
+            />
+            <TextField
+              multiline
+              label={t('sharing.editor.address')}
+              hint={
+                counter ??
+                t(
+                  `sharing.editor.${country === ELSEWHERE ? 'addressAbroad' : 'addressHint'}`,
+                )
+              }
+              error={error}
+              value={address}
+              onChangeText={text => editor.change({address: text})}
+              style={styles.address}
+            />
+          </Section>
+          <Section title={t('sharing.editor.contact')}>
+            <Text variant="small" color="muted">
+              {t('sharing.editor.contactHint')}
+            </Text>
+            {suggested.length > 0 && (
+              <Field label={t('sharing.editor.fromPlan')}>
+                <Row wrap>
+                  {suggested.map((person, at) => (
+                    <Chip
+                      key={at}
+                      role="button"
+                      label={person.name}
+                      selected={person.number === reading.number}
+                      onPress={() => editor.change({contact: person})}
+                    />
+                  ))}
+                </Row>
+              </Field>
+            )}
+            <PersonFields
+              typed={contact}
+              reading={reading}
+              tried={tried}
+              onChange={typed => editor.change({contact: typed})}
+            />
+          </Section>
+        </>
+      )}
+    </EditorScreen>
+  );
+}
+
+export function EmergencyDetailsScreen({
+  route,
+}: ScreenProps<'EmergencyDetails'>) {
+  const {t} = useTranslation();
+
+  return (
+    <WithThread
+      toRead
+      {...route.params}
+      title={t('sharing.emergencyDetails.title')}>
+      {thread => <DetailsEditor thread={thread} />}
+    </WithThread>
+  );
+}
+
+const styles = StyleSheet.create({address: {minHeight: 94}});

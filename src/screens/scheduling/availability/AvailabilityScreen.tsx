@@ -1,0 +1,120 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {noticeHoursOf} from '../../../../domain/scheduling/availability';
+import {BOOKABLE_DAYS} from '../../../../domain/scheduling/slots';
+import {isWithinHours} from '../../../../domain/scheduling/withinHours';
+import {localDate} from '../../../../domain/core/time';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {Loaded} from '../../../components/Loaded';
+import {Screen} from '../../../components/Screen';
+import {Section} from '../../../components/Section';
+import {TimeZoneField} from '../../../components/TimeZoneField';
+import {useServices} from '../../../context/ServicesContext';
+import {useSaveAvailabilityMutation} from '../../../store/availability';
+import {useCalendarLinkQuery} from '../../../store/calendar';
+import {useOnline} from '../../../store/store';
+import {describeFailure, showSuccess} from '../../../utils/toast';
+import {useLateFailure} from '../../../hooks/useLateFailure';
+import {useLeaveGuard} from '../../../components/useLeaveGuard';
+import {useNow} from '../../../hooks/useNow';
+import {useTakenTime} from '../../../hooks/useTakenTime';
+import {CalendarCard} from './CalendarCard';
+import {DateChanges} from './DateChanges';
+import {NoticeField} from './NoticeField';
+import {OutsideSessions} from './OutsideSessions';
+import {SlotPreview} from './SlotPreview';
+import {useHoursDraft} from './useHoursDraft';
+import {WeeklyHours} from './WeeklyHours';
+
+export function AvailabilityScreen() {
+  const {t} = useTranslation();
+  const {push} = useServices();
+  const online = useOnline();
+  const now = useNow();
+  const {query, hours, edits, unsaved, limit, edit} = useHoursDraft(now);
+  const {sessions, reserved, busy} = useTakenTime(now, BOOKABLE_DAYS);
+  const [saveAvailability, saving] = useSaveAvailabilityMutation();
+  const [confirming, setConfirming] = useState(false);
+  const follow = useLateFailure();
+  const guard = useLeaveGuard(unsaved, edits);
+  // Decided on opening, so that the card stays put once it is mended.
+  const [calendarFirst] = useState(
+    useCalendarLinkQuery().data?.state === 'error',
+  );
+  const outside = [...(sessions.data ?? []), ...reserved]
+    .filter(({startAt}) => startAt > now && !isWithinHours(hours, startAt))
+    .sort((a, b) => a.startAt - b.startAt);
+
+  const save = async () => {
+    setConfirming(false);
+    const change = {edits, firstZone: hours.timezone};
+    if (!(await follow(() => saveAvailability(change))).error) {
+      showSuccess(t('hours.saved'));
+      guard.leave();
+      // Someone who has just opened hours will want to hear when they run out.
+      push.register();
+    }
+  };
+
+  const footer = unsaved && (
+    <>
+      {limit && (
+        <Banner tone="danger" text={t(limit.key, {most: limit.most})} />
+      )}
+      {saving.error && (
+        <Banner tone="danger" text={describeFailure(saving.error)} />
+      )}
+      {!online && <Banner tone="neutral" text={t('hours.needsConnection')} />}
+      <Button
+        label={t('hours.save')}
+        busy={saving.isLoading}
+        disabled={!online || !!limit || sessions.isLoading}
+        onPress={outside.length > 0 ? () => setConfirming(true) : save}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('hours.title')} footer={footer}>
+      <Loaded query={query} skeletonRows={5}>
+        {() => (
+          <>
+            {calendarFirst && <CalendarCard now={now} />}
+            <WeeklyHours hours={hours} onChange={rules => edit({rules})} />
+            <DateChanges
+              exceptions={hours.exceptions}
+              today={localDate(now, hours.timezone)}
+              onChange={exceptions => edit({exceptions})}
+            />
+            {!calendarFirst && <CalendarCard now={now} />}
+            <NoticeField
+              value={noticeHoursOf(hours)}
+              onChange={noticeHours => edit({noticeHours})}
+            />
+            <TimeZoneField
+              value={hours.timezone}
+              onChange={timezone => edit({timezone})}
+            />
+            <Section title={t('hours.preview')}>
+              <Loaded query={busy} skeletonRows={1}>
+                {taken => <SlotPreview hours={hours} busy={taken} now={now} />}
+              </Loaded>
+            </Section>
+          </>
+        )}
+      </Loaded>
+      <ConfirmSheet
+        visible={confirming}
+        title={t('hours.outside', {count: outside.length})}
+        text={t('hours.outsideText', {count: outside.length})}
+        confirm={{label: t('hours.saveAnyway'), onPress: save}}
+        closeLabel={t('common.leave.stay')}
+        onClose={() => setConfirming(false)}>
+        <OutsideSessions sessions={outside} timezone={hours.timezone} />
+      </ConfirmSheet>
+      {guard.sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import {useState} from 'react';
+import {clashOf} from '../../../../domain/plans/commitments';
+import {useCommitments} from '../../../store/commitments';
+
+/** The choice of a slot for a new session, or for the one that moves. It goes when its hour passes, or either person's is taken. */
+export function useChosenSlot(
+  slots: number[] | undefined,
+  now: number,
+  bookingId?: string,
+) {
+  const [tapped, choose] = useState<number>();
+  const commitments = useCommitments(now);
+  const clashAt = (startAt: number) =>
+    clashOf(commitments, {startAt, id: bookingId});
+  const chosen = slots?.find(
+    slot => slot === tapped && slot > now && !clashAt(slot),
+  );
+  return [chosen, choose, clashAt] as const;
+}

@@ -1,0 +1,117 @@
+import Trash from 'lucide-react-native/icons/trash';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {Field} from '../../../components/Field';
+import {Screen} from '../../../components/Screen';
+import {Skeleton} from '../../../components/Skeleton';
+import {useKeys} from '../../../store/store';
+import {showFailure, showSuccess} from '../../../utils/toast';
+import {useThisScreen} from '../../../hooks/useThisScreen';
+import {KeyReminder, useAskToSaveCode} from '../keys/KeyReminder';
+import {DiscardSheet} from './DiscardSheet';
+import type {Editor} from './useEditor';
+
+interface EditorScreenProps<Fields> {
+  editor: Editor<Fields>;
+  words: 'journal' | 'notes' | 'safety' | 'sharing.emergencyDetails';
+  /** What is saved, where that is not the fields as they were typed. */
+  content?: unknown;
+  saveLabel?: string;
+  /** Why it cannot be saved as it is. Shown by Save once that has been tried. */
+  problem?: string;
+  /** Its place in the list, where that is not the time of writing. */
+  at?: number;
+  /** A function is told whether Save has been tried. */
+  children: ReactNode | ((tried: boolean) => ReactNode);
+}
+
+export function EditorScreen<Fields>({
+  editor,
+  words,
+  content: edited = editor.fields,
+  saveLabel,
+  problem,
+  at,
+  children,
+}: EditorScreenProps<Fields>) {
+  const {t} = useTranslation();
+  const {close} = useThisScreen();
+  const canWrite = useKeys().status === 'ready';
+  const askToSaveCode = useAskToSaveCode();
+  const [asking, setAsking] = useState<'delete' | 'discard'>();
+  const [tried, setTried] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const stopAsking = () => setAsking(undefined);
+  const form = typeof children === 'function' ? children(tried) : children;
+
+  async function finish(content: unknown) {
+    setBusy(true);
+    stopAsking();
+    try {
+      await editor.submit(content, at);
+      close();
+      if (content) {
+        showSuccess(t(`${words}.saved`));
+        askToSaveCode();
+      }
+    } catch (failure) {
+      showFailure(failure);
+      setBusy(false);
+    }
+  }
+
+  return (
+    <Screen
+      title={t(editor.exists ? `${words}.edit` : `${words}.new`)}
+      footer={
+        <>
+          {tried && problem ? <Field error={problem} /> : null}
+          <Button
+            label={saveLabel ?? t('common.save')}
+            busy={busy}
+            disabled={editor.loading || !canWrite}
+            onPress={() => (problem ? setTried(true) : finish(edited))}
+          />
+        </>
+      }>
+      {!canWrite && <KeyReminder />}
+      {editor.restored && (
+        <Banner
+          text={t('keys.draftRestored')}
+          action={{
+            label: t('keys.discard'),
+            onPress: () => setAsking('discard'),
+          }}
+        />
+      )}
+      {editor.loading ? <Skeleton /> : form}
+      {editor.exists && canWrite && (
+        <Button
+          variant="danger"
+          icon={Trash}
+          label={t(`${words}.delete`)}
+          onPress={() => setAsking('delete')}
+        />
+      )}
+      <ConfirmSheet
+        visible={asking === 'delete'}
+        title={t(`${words}.deleteTitle`)}
+        text={t('keys.cannotUndo')}
+        confirm={{
+          variant: 'danger',
+          label: t('common.delete'),
+          onPress: () => finish(null),
+        }}
+        onClose={stopAsking}
+      />
+      <DiscardSheet
+        visible={asking === 'discard'}
+        onDiscard={editor.discardDraft}
+        onClose={stopAsking}
+      />
+    </Screen>
+  );
+}

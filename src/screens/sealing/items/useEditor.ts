@@ -1,0 +1,95 @@
+import {useState} from 'react';
+import {revisionOf, type Item} from '../../../../domain/sealing/changes';
+import {
+  nameOf,
+  type OwnList,
+  type SealedList,
+} from '../../../../domain/sealing/lists';
+import type {Page} from '../../../services/sealing/lists';
+import {useDraft} from '../../../hooks/useDraft';
+import {useListed} from '../../../hooks/useListed';
+import {useVault} from '../../../hooks/useVault';
+
+export const NEW_ITEM = 'new';
+
+interface Draft<Fields> {
+  fields: Fields;
+  itemId?: string;
+  /** The revision and place of the item when the editing began. */
+  base: string | null;
+  at?: number;
+  /** Other items whose content is in the fields, and which a save therefore deletes. */
+  absorbed: {itemId: string; base: string | null}[];
+}
+
+/**
+ * Edits `fields`, which stand for `items`: one, none yet, or several that a save makes into one.
+ * What is typed is a sealed draft, under `draftName`, until it is saved.
+ */
+export function useEditorOf<Fields>(
+  list: SealedList,
+  {items: [item, ...others], fields}: {items: Item[]; fields: Fields},
+  {
+    itemId = item?.id,
+    draftName = NEW_ITEM,
+  }: {itemId?: string; draftName?: string} = {},
+) {
+  const {queue} = useVault();
+  const [draft, setDraft] = useDraft<Draft<Fields>>(
+    `${nameOf(list)}/${draftName}`,
+  );
+  const [touched, setTouched] = useState(false);
+  const editing: Draft<Fields> = {
+    fields,
+    itemId,
+    base: item ? revisionOf(item) : null,
+    at: item?.at,
+    absorbed: others.map(other => ({
+      itemId: other.id,
+      base: revisionOf(other),
+    })),
+    ...draft,
+  };
+
+  return {
+    fields: editing.fields,
+    at: editing.at,
+    loading: draft === undefined,
+    exists: itemId !== undefined,
+    restored: Boolean(draft) && !touched,
+    change(changed: Partial<Fields>) {
+      setTouched(true);
+      setDraft({...editing, fields: {...editing.fields, ...changed}});
+    },
+    discardDraft: () => setDraft(null),
+    /** Queues the content, or a deletion for null. */
+    async submit(content: unknown, at = editing.at ?? Date.now()) {
+      const {base, absorbed} = editing;
+      await queue.add({list, itemId: editing.itemId, base, at, content});
+      for (const other of absorbed) {
+        await queue.add({list, ...other, at, content: null});
+      }
+      setDraft(null);
+    },
+  };
+}
+
+/** Edits an item of a list, or starts one from `blank`. */
+export function useEditor<Fields>(
+  list: OwnList,
+  itemId: string | undefined,
+  blank: Fields,
+) {
+  // From the list that opened the editor, so that no clinical text travels in a route.
+  const [item] = useState(
+    useListed('sealedList', (page: Page<Fields>) => page.items, itemId),
+  );
+
+  return useEditorOf(
+    list,
+    {items: item ? [item] : [], fields: item?.content ?? blank},
+    {itemId, draftName: itemId},
+  );
+}
+
+export type Editor<Fields> = ReturnType<typeof useEditor<Fields>>;

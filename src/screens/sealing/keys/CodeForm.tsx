@@ -1,0 +1,47 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {readRecoveryCode} from '../../../../domain/sealing/recoveryCode';
+import {Button} from '../../../components/Button';
+import {TextField} from '../../../components/TextField';
+import {describeFailure, showSuccess} from '../../../utils/toast';
+import {useVault} from '../../../hooks/useVault';
+
+export function CodeForm({onDone}: {onDone?(): void}) {
+  const {t} = useTranslation();
+  const {keyring} = useVault();
+  const [typed, setTyped] = useState('');
+  const [error, setError] = useState<string>();
+
+  async function unlock() {
+    const reading = readRecoveryCode(typed);
+    if ('problem' in reading) {
+      setError(t(`keys.problems.${reading.problem}`, {replace: reading}));
+      return;
+    }
+    try {
+      await keyring.restore(reading.secret);
+      showSuccess(t('keys.unlocked'));
+      onDone?.();
+    } catch (failure) {
+      setError(describeFailure(failure));
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        multiline
+        label={t('keys.title')}
+        hint={t('keys.codeHint')}
+        error={error}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <Button label={t('keys.unlock')} onPress={unlock} />
+    </>
+  );
+}

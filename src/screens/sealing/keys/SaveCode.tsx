@@ -1,0 +1,73 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
+import {Screen} from '../../../components/Screen';
+import {Section} from '../../../components/Section';
+import {Sheet} from '../../../components/Sheet';
+import {Text} from '../../../components/Text';
+import {useKeys} from '../../../store/store';
+import {showFailure} from '../../../utils/toast';
+import {useVault} from '../../../hooks/useVault';
+import {CodeCard} from './CodeCard';
+import {CodeForm} from './CodeForm';
+import {EarlierKeys} from './EarlierKeys';
+
+interface SaveCodeProps {
+  /** With it, the person may put this off. It is also called once they have confirmed. */
+  onLeave?(): void;
+  children?: ReactNode;
+}
+
+/** Shows the recovery code, and asks until the person says that they have saved it. */
+export function SaveCode({onLeave, children}: SaveCodeProps) {
+  const {t} = useTranslation();
+  const {keyring} = useVault();
+  const {codeSaved, lacksOldKey} = useKeys();
+  const [key] = useState(keyring.current);
+  const [entering, setEntering] = useState(false);
+
+  return (
+    <Screen
+      title={t('keys.title')}
+      footer={
+        !codeSaved && (
+          <>
+            <Button
+              label={t('keys.confirmSaved')}
+              onPress={() => keyring.markSaved(key).then(onLeave, showFailure)}
+            />
+            {onLeave && (
+              <Button
+                variant="text"
+                label={t('keys.later')}
+                onPress={onLeave}
+              />
+            )}
+          </>
+        )
+      }>
+      {children}
+      <Text>{t('keys.why')}</Text>
+      <CodeCard secret={key.secret} />
+      <EarlierKeys />
+      {lacksOldKey && (
+        <Button
+          variant="text"
+          label={t('keys.enterOldCode')}
+          onPress={() => setEntering(true)}
+        />
+      )}
+      <Section title={t('keys.limitsTitle')}>
+        <Text variant="small" color="muted">
+          {t('keys.limits')}
+        </Text>
+      </Section>
+      <Sheet
+        visible={entering}
+        title={t('keys.enterOldCode')}
+        onClose={() => setEntering(false)}>
+        <CodeForm onDone={() => setEntering(false)} />
+      </Sheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import {useTranslation} from 'react-i18next';
+import {
+  hasUnsentChanges,
+  type TherapistProfile,
+} from '../../../../domain/verification/profile';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {IconLine} from '../../../components/IconLine';
+import {Text} from '../../../components/Text';
+import {useOwnProfileQuery} from '../../../store/profile';
+
+/** The button is filled where the next move is the therapist's. */
+const LOOKS = {
+  draft: {icon: UserPen, variant: 'primary'},
+  pending: {icon: Hourglass, variant: 'outline'},
+  rejected: {icon: CircleAlert, variant: 'primary'},
+  suspended: {icon: CirclePause, variant: 'outline'},
+  changePending: {icon: Hourglass, variant: 'outline'},
+  changeRejected: {icon: CircleAlert, variant: 'primary'},
+  unsent: {icon: UserPen, variant: 'outline'},
+} as const;
+
+function standingsOf(profile: TherapistProfile): (keyof typeof LOOKS)[] {
+  const {status, waitingSince, rejectReason} = profile;
+  if (status !== 'approved' && status !== 'suspended') {
+    return [status];
+  }
+  const suspension = status === 'suspended' ? [status] : [];
+  if (rejectReason) {
+    return [...suspension, 'changeRejected'];
+  }
+  if (hasUnsentChanges(profile)) {
+    return [...suspension, 'unsent'];
+  }
+  return waitingSince ? [...suspension, 'changePending'] : suspension;
+}
+
+/** Where the therapist's profile stands. It draws nothing when all of it is published. */
+export function ProfileStatus() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const profile = useOwnProfileQuery().data;
+
+  if (!profile) {
+    return null;
+  }
+  return standingsOf(profile).map(standing => {
+    const {icon, variant} = LOOKS[standing];
+    const reason =
+      standing === 'suspended' ? profile.suspendReason : profile.rejectReason;
+    return (
+      <Card key={standing}>
+        <IconLine icon={icon} variant="strong" role="heading" aria-level={2}>
+          {t(`profile.status.${standing}.title`)}
+        </IconLine>
+        <Text variant="small" color="muted">
+          {t(`profile.status.${standing}.text`)}
+        </Text>
+        {reason ? (
+          <Banner tone="warning" text={t('profile.reason', {reason})} />
+        ) : null}
+        <Button
+          variant={variant}
+          label={t(`profile.status.${standing}.action`)}
+          onPress={() => navigation.navigate('ProfileEditor')}
+        />
+      </Card>
+    );
+  });
+}

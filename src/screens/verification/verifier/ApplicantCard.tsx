@@ -1,0 +1,44 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import Languages from 'lucide-react-native/icons/languages';
+import {useTranslation} from 'react-i18next';
+import type {Review} from '../../../../domain/verification/review';
+import {Avatar} from '../../../components/Avatar';
+import {Card} from '../../../components/Card';
+import {IconLine} from '../../../components/IconLine';
+import {Column, Row} from '../../../components/Layout';
+import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../hooks/useFormat';
+import {SpecialtyTags} from '../../directory/therapist/SpecialtyTags';
+import {StatusTag} from './StatusTag';
+
+export function ApplicantCard({profile}: Pick<Review, 'profile'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {name, photo, bio, specialties, languages, priceMinor, currency} =
+    profile.submitted;
+
+  return (
+    <Section title={t('review.profile')}>
+      <Card>
+        <Row gap={12}>
+          <Avatar name={name} photo={photo} size={84} />
+          <Column grow gap={6}>
+            <Text variant="heading">{name}</Text>
+            <Row>
+              <StatusTag profile={profile} />
+            </Row>
+          </Column>
+        </Row>
+        <Text>{bio}</Text>
+        <SpecialtyTags specialties={specialties} />
+        <IconLine icon={Languages} variant="small" color="muted">
+          {languages.map(code => t(`terms.languages.${code}`)).join(' · ')}
+        </IconLine>
+        <IconLine icon={Banknote} variant="small" color="muted">
+          {format.money(priceMinor, currency)}
+        </IconLine>
+      </Card>
+    </Section>
+  );
+}

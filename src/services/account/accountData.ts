@@ -1,0 +1,74 @@
+import type {User} from '../../../domain/account/user';
+import {INVITATION_KEY} from '../patients/invitations';
+import {PAYMENT_ATTEMPT_PREFIX} from '../booking/paymentAttempt';
+import {CHOICES_KEY} from './phoneChoices';
+import {PROFILE_DRAFT_PREFIX} from '../verification/profile';
+import type {Services} from '../core/services';
+import {KEY_FACTS_PREFIX} from '../sealing/heldKeys';
+import {accountsInKeychain, eraseSecrets} from '../sealing/keychain';
+import {SEALED_PREFIX} from '../sealing/sealedStorage';
+
+const USER_KEY = 'account.v1';
+/** In storage, each is followed by its account's id. */
+const OWNED = [
+  SEALED_PREFIX,
+  KEY_FACTS_PREFIX,
+  PROFILE_DRAFT_PREFIX,
+  PAYMENT_ATTEMPT_PREFIX,
+];
+
+export const readLastUser = async ({storage}: Services): Promise<User | null> =>
+  JSON.parse((await storage.getItem(USER_KEY)) ?? 'null');
+
+export const keepLastUser = ({storage}: Services, user: User) =>
+  storage.setItem(USER_KEY, JSON.stringify(user));
+
+/** Every key in storage, with the account that it belongs to, if any. */
+async function listStored(services: Services) {
+  const last = await readLastUser(services);
+  return (await services.storage.getAllKeys()).map(key => {
+    const prefix = OWNED.find(one => key.startsWith(one));
+    const named = prefix && key.slice(prefix.length).split('/')[0];
+    return {key, owner: key === USER_KEY ? last?.id : named};
+  });
+}
+
+/** Every account with something on this phone. There are several once a sign-in has expired and someone else has come in. */
+export async function accountsOnPhone(services: Services): Promise<string[]> {
+  const [stored, inKeychain] = await Promise.all([
+    listStored(services),
+    accountsInKeychain(services.keyStore).catch(() => []),
+  ]);
+  return [
+    ...new Set([...stored.flatMap(({owner}) => owner ?? []), ...inKeychain]),
+  ];
+}
+
+async function eraseStored(services: Services, userIds: string[]) {
+  const isInUse = services.backend.auth.currentUser !== null;
+  const othersRemain = (await accountsOnPhone(services)).some(
+    id => !userIds.includes(id),
+  );
+  // An invitation belongs to no account yet, and the lock stays for as long as anyone's keys do.
+  const staysOnPhone = (key: string) =>
+    isInUse || key === INVITATION_KEY || (key === CHOICES_KEY && othersRemain);
+  await Promise.all(
+    (await listStored(services))
+      .filter(({key, owner}) =>
+        owner ? userIds.includes(owner) : !staysOnPhone(key),
+      )
+      .map(({key}) => services.storage.removeItem(key)),
+  );
+}
+
+/** Leaves nothing of these accounts on the phone, and all of any other's. One step's failure does not spare the others' data. */
+export async function eraseAccounts(
+  services: Services,
+  userIds: string[],
+): Promise<void> {
+  await Promise.all([
+    ...userIds.map(id => eraseSecrets(services.keyStore, id)),
+    eraseStored(services, userIds),
+    services.forgetSharedFiles(),
+  ]);
+}

@@ -1,0 +1,56 @@
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
+import {
+  SESSION_STATUSES,
+  type Booking,
+  type BookingStatus,
+} from '../../../domain/booking/booking';
+import {currentUserId} from '../core/backend';
+import type {Services} from '../core/services';
+import {watchDocument, watchQuery} from '../core/watch';
+
+/** The viewer's sessions that start from `from` until `to`. */
+export interface SessionRange {
+  as: 'patient' | 'therapist';
+  from?: number;
+  to?: number;
+  order: 'asc' | 'desc';
+  count: number;
+  statuses?: BookingStatus[];
+  /** Narrows a therapist's sessions to one patient. */
+  patientId?: string;
+}
+
+export const watchSessions = (
+  {backend}: Pick<Services, 'backend'>,
+  {
+    as,
+    from = 0,
+    to = Number.MAX_SAFE_INTEGER,
+    order,
+    count,
+    statuses = SESSION_STATUSES,
+    patientId,
+  }: SessionRange,
+) =>
+  watchQuery<Booking>(
+    query(
+      collection(backend.db, 'bookings'),
+      where(`${as}Id`, '==', currentUserId(backend)),
+      ...(patientId ? [where('patientId', '==', patientId)] : []),
+      where('status', 'in', statuses),
+      where('startAt', '>=', from),
+      where('startAt', '<', to),
+      orderBy('startAt', order),
+      limit(count),
+    ),
+  );
+
+export const watchBooking = ({backend}: Services, id: string) =>
+  watchDocument<Booking>(doc(backend.db, 'bookings', id));

@@ -1,0 +1,82 @@
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  setDoc,
+  where,
+  type QueryConstraint,
+} from 'firebase/firestore';
+import type {Role} from '../../../domain/account/user';
+import type {
+  Conversation,
+  ReadMarker,
+} from '../../../domain/messages/conversation';
+import {currentUserId} from '../core/backend';
+import type {Services} from '../core/services';
+import {whileInContact} from '../sealing/contact';
+import {remembered} from '../sealing/remembered';
+import {watchDocument, watchQuery} from '../core/watch';
+
+const MOST_UNREAD = 99;
+
+const watchOwn = (
+  {backend}: Services,
+  role: Role,
+  ...constraints: QueryConstraint[]
+) =>
+  watchQuery<Conversation>(
+    query(
+      collection(backend.db, 'threads'),
+      where(`${role}Id`, '==', currentUserId(backend)),
+      ...constraints,
+    ),
+  );
+
+export const watchConversations = (
+  services: Services,
+  {role, count}: {role: Role; count: number},
+) =>
+  remembered(
+    services,
+    'threads',
+    watchOwn(services, role, orderBy('lastMessageAt', 'desc'), limit(count)),
+  );
+
+export const watchUnread = (services: Services, role: Role) =>
+  remembered(
+    services,
+    'unread',
+    watchOwn(
+      services,
+      role,
+      where('unreadBy', '==', currentUserId(services.backend)),
+      limit(MOST_UNREAD),
+    ),
+  );
+
+export function watchConversation(services: Services, threadId: string) {
+  const thread = doc(services.backend.db, 'threads', threadId);
+  return remembered(services, thread.path, watchDocument<Conversation>(thread));
+}
+
+const markersOf = ({backend}: Services, threadId: string) =>
+  collection(backend.db, 'threads', threadId, 'readMarkers');
+
+export function watchReadMarkers(services: Services, threadId: string) {
+  const markers = markersOf(services, threadId);
+  return remembered(
+    services,
+    markers.path,
+    whileInContact(services, threadId, watchQuery<ReadMarker>(markers)),
+  );
+}
+
+export const markRead = (
+  services: Services,
+  {threadId, readUpTo}: {threadId: string; readUpTo: number},
+) =>
+  setDoc(doc(markersOf(services, threadId), currentUserId(services.backend)), {
+    readUpTo,
+  });

@@ -1,0 +1,233 @@
+import {doc} from 'firebase/firestore';
+import type {User} from '../../../domain/account/user';
+import type {Notice} from '../../../domain/notices/notice';
+import {SECOND} from '../../../domain/core/time';
+import {currentUserId} from '../core/backend';
+import {watchNoticePreferences, watchNotices} from './notices';
+import {
+  TRAY_SPAN,
+  alignReminders,
+  deliverNotices,
+  wordedFor,
+  type Ledger,
+  type NoticeTray,
+  type TrayFacts,
+  type TrayPermission,
+} from '../device/noticeTray';
+import type {Services} from '../core/services';
+import {watchSessions} from '../booking/sessions';
+import {takeTurns} from '../core/mutex';
+import {watchDocument, type Watch} from '../core/watch';
+
+export interface PushMessage {
+  notice: Notice;
+  /** `withheld` is a notice that the system may not show, which is left to the app. */
+  event: 'withheld' | 'opened';
+}
+
+export type PushPermission = TrayPermission | 'unasked';
+
+export interface PushGateway {
+  /** Asks for permission the first time, and gives null without it. With no push vendor, the token is the account's id. */
+  register(): Promise<string | null>;
+  /** Keeps the tray and the reminders up to date until it is stopped. A notice about what is in view does not ring. */
+  onMessage(
+    listener: (message: PushMessage) => void,
+    isInView?: (notice: Notice) => boolean,
+  ): () => void;
+  /** Brings them up to date once, and needs no screen. Offline it changes nothing. */
+  refresh(): Promise<void>;
+  permission(): Promise<PushPermission>;
+  openSettings(): Promise<unknown>;
+}
+
+type Needs = Pick<Services, 'backend' | 'storage' | 'reportCrash'>;
+
+const LEDGER_KEY = 'noticeLedger.v1';
+const ASKED_KEY = 'noticePermissionAsked.v1';
+const MOST_NOTICES = 20;
+/** Each has two reminders, and iOS keeps 64. */
+const MOST_SESSIONS = 30;
+/** iOS gives a background task 30 seconds. */
+const PATIENCE = 20 * SECOND;
+
+/** Writes each fact into `known` as it comes, and calls back whenever the server has told them all. */
+function watchFacts(
+  services: Needs,
+  known: Partial<TrayFacts>,
+  onKnown: (facts: TrayFacts) => void,
+): () => void {
+  const {backend} = services;
+  const awaited = new Set<keyof TrayFacts>([
+    'user',
+    'preferences',
+    'sessions',
+    'notices',
+  ]);
+  const stops: Partial<Record<keyof TrayFacts, () => void>> = {};
+
+  function follow<Name extends keyof TrayFacts>(
+    name: Name,
+    watch: Watch<TrayFacts[Name] | null>,
+    next?: (value: TrayFacts[Name]) => void,
+  ) {
+    stops[name] ??= watch(
+      value => {
+        if (value) {
+          known[name] = value;
+          awaited.delete(name);
+          next?.(value);
+        }
+        if (awaited.size === 0) {
+          onKnown(known as TrayFacts);
+        }
+      },
+      // The SDK outlasts a lost connection by itself, and a refusal is to be expected only at sign-out.
+      failure => backend.auth.currentUser && services.reportCrash(failure),
+    );
+  }
+
+  // The present instant makes each query a new one, which the SDK cannot answer from before the app slept.
+  const now = Date.now();
+  const sessionsAs = (as: 'patient' | 'therapist') =>
+    watchSessions(services, {
+      as,
+      from: now,
+      statuses: ['confirmed'],
+      order: 'asc',
+      count: MOST_SESSIONS,
+    });
+  const sessions = {
+    patient: sessionsAs('patient'),
+    therapist: sessionsAs('therapist'),
+  };
+
+  follow(
+    'notices',
+    watchNotices(services, {since: now - TRAY_SPAN, count: MOST_NOTICES}),
+  );
+  follow('preferences', watchNoticePreferences(services));
+  follow(
+    'user',
+    watchDocument<User>(doc(backend.db, 'users', currentUserId(backend))),
+    ({role}) =>
+      follow('sessions', sessions[role === 'therapist' ? role : 'patient']),
+  );
+  return () => Object.values(stops).forEach(stop => stop());
+}
+
+export function createPushGateway(
+  services: Needs,
+  tray: NoticeTray,
+): PushGateway {
+  const {
+    backend: {auth},
+    storage,
+    reportCrash,
+  } = services;
+  const inTurn = takeTurns();
+  /** Shared by the app's listeners and the background task, so that neither undoes the other with older news. */
+  let known: Partial<TrayFacts> = {};
+  let app: Parameters<PushGateway['onMessage']> | undefined;
+
+  const align = (facts: TrayFacts) =>
+    inTurn(async () => {
+      const {user} = facts;
+      const isSignedIn = () => auth.currentUser?.uid === user.id;
+      const isAllowed = (await tray.permission()) !== 'denied';
+      const ledger: Ledger = JSON.parse(
+        (await storage.getItem(LEDGER_KEY)) ?? '{}',
+      );
+      if (!isSignedIn()) {
+        return;
+      }
+      const [listener, isInView] = app ?? [];
+      const present = async (notice: Notice) =>
+        isInView?.(notice) ||
+        (isAllowed
+          ? tray.show(wordedFor(user, notice))
+          : listener?.({notice, event: 'withheld'}));
+
+      try {
+        // With neither permission nor a screen, a notice waits for the app to open.
+        if (isAllowed || listener) {
+          await deliverNotices(tray, ledger, facts.notices, present);
+        }
+        await alignReminders(
+          tray,
+          ledger,
+          isAllowed ? facts : {...facts, sessions: []},
+        );
+      } finally {
+        if (isSignedIn()) {
+          await storage.setItem(LEDGER_KEY, JSON.stringify(ledger));
+        }
+      }
+    }).catch(reportCrash);
+
+  async function refresh() {
+    await auth.authStateReady();
+    if (!auth.currentUser) {
+      return;
+    }
+    const facts = await new Promise<TrayFacts | undefined>(resolve => {
+      const settle = (answer?: TrayFacts) => {
+        stop();
+        clearTimeout(waiting);
+        resolve(answer);
+      };
+      const stop = watchFacts(services, known, settle);
+      const waiting = setTimeout(settle, PATIENCE);
+    });
+    if (facts) {
+      await align(facts);
+    }
+  }
+
+  // Android calls a permission that was never asked for denied.
+  async function permission(): Promise<PushPermission> {
+    const state = await tray.permission();
+    return state === 'denied' && !(await storage.getItem(ASKED_KEY))
+      ? 'unasked'
+      : state;
+  }
+
+  auth.onAuthStateChanged(identity => {
+    if (!identity) {
+      known = {};
+      inTurn(tray.clear).catch(reportCrash);
+    }
+  });
+
+  return {
+    refresh,
+    permission,
+    openSettings: tray.openSettings,
+
+    async register() {
+      if (!(await storage.getItem(ASKED_KEY))) {
+        await tray.askPermission();
+        await storage.setItem(ASKED_KEY, 'true');
+        refresh();
+      }
+      return (await tray.permission()) === 'denied'
+        ? null
+        : (auth.currentUser?.uid ?? null);
+    },
+
+    onMessage(listener, isInView) {
+      app = [listener, isInView];
+      const stopWatching = watchFacts(services, known, align);
+      const stopOpening = tray.onOpen(notice => {
+        if (notice.userId === auth.currentUser?.uid) {
+          listener({notice, event: 'opened'});
+        }
+      });
+      return () => {
+        app = undefined;
+        stopWatching();
+        stopOpening();
+      };
+    },
+  };
+}

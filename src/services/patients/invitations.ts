@@ -1,0 +1,40 @@
+import {collection, limit, orderBy, query, where} from 'firebase/firestore';
+import {
+  MOST_OPEN_INVITATIONS,
+  type Invitation,
+} from '../../../domain/patients/invitation';
+import {currentUserId} from '../core/backend';
+import type {Services} from '../core/services';
+import {watchQuery} from '../core/watch';
+
+/** The ways that a link comes into the app and goes out of it. */
+export interface DeviceLinks {
+  /** Gives the link that started the app, if one did, and each one that is opened afterwards. */
+  watch(onLink: (link: string) => void): void;
+  /** Opens the share sheet. */
+  share(message: string): Promise<void>;
+}
+
+/** The newest first. */
+export const watchOpenInvitations = ({backend}: Services) =>
+  watchQuery<Invitation>(
+    query(
+      collection(backend.db, 'invitations'),
+      where('therapistId', '==', currentUserId(backend)),
+      where('status', '==', 'open'),
+      where('expiresAt', '>', Date.now()),
+      orderBy('expiresAt', 'desc'),
+      limit(MOST_OPEN_INVITATIONS),
+    ),
+  );
+
+/** Not sealed, because it comes before the account and its key. */
+export const INVITATION_KEY = 'invitation.v1';
+
+export const readKeptInvitation = ({storage}: Services) =>
+  storage.getItem(INVITATION_KEY);
+
+export const keepInvitation = ({storage}: Services, link: string | null) =>
+  link
+    ? storage.setItem(INVITATION_KEY, link)
+    : storage.removeItem(INVITATION_KEY);

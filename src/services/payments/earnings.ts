@@ -1,0 +1,59 @@
+import {
+  collection,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  where,
+  type QueryConstraint,
+} from 'firebase/firestore';
+import type {Payment} from '../../../domain/payments/payment';
+import type {MonthEarnings} from '../../../domain/payments/earnings/ledger';
+import type {Payout} from '../../../domain/payments/earnings/payout';
+import {currentUserId} from '../core/backend';
+import type {Services} from '../core/services';
+import {watchQuery} from '../core/watch';
+
+const own = (
+  {backend}: Services,
+  path: string,
+  ...constraints: QueryConstraint[]
+) =>
+  query(
+    collection(backend.db, path),
+    where('therapistId', '==', currentUserId(backend)),
+    ...constraints,
+  );
+
+/** One summary for each month and currency, both ends included. */
+export const watchEarnings = (
+  services: Services,
+  {from, to}: {from: string; to: string},
+) =>
+  watchQuery<MonthEarnings>(
+    own(
+      services,
+      'earnings',
+      where('month', '>=', from),
+      where('month', '<=', to),
+    ),
+  );
+
+export const watchPayouts = (services: Services, count: number) =>
+  watchQuery<Payout>(
+    own(services, 'payouts', orderBy('createdAt', 'desc'), limit(count)),
+  );
+
+/** Every charged session of a month, in order. */
+export async function readMonthPayments(
+  services: Services,
+  month: string,
+): Promise<Payment[]> {
+  const {docs} = await getDocsFromServer(
+    own(services, 'payments', where('month', '==', month)),
+  );
+  return docs
+    .map(payment => payment.data() as Payment)
+    .filter(({paidAt}) => paidAt !== null)
+    .sort((a, b) => a.startAt - b.startAt);
+}

@@ -1,0 +1,50 @@
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
+import type {Payment} from '../../../domain/payments/payment';
+import {currentUserId} from '../core/backend';
+import type {Services} from '../core/services';
+import {watchDocument, watchQuery} from '../core/watch';
+
+export interface CardRequest {
+  clientSecret: string;
+  /** The words on the sheet's button, with the amount. */
+  payLabel: string;
+}
+
+/** The processor's own sheet, which also runs 3-D Secure. The card's number goes nowhere else. */
+export interface CardSheet {
+  /** False when the person closed it. Whether a card was accepted is for the server to say. */
+  present(request: CardRequest): Promise<boolean>;
+}
+
+export const watchPayment = ({backend}: Services, id: string) =>
+  watchDocument<Payment>(doc(backend.db, 'payments', id));
+
+/** A patient has one hold, and so at most one. */
+export const watchPendingPayments = ({backend}: Services) =>
+  watchQuery<Payment>(
+    query(
+      collection(backend.db, 'payments'),
+      where('patientId', '==', currentUserId(backend)),
+      where('status', '==', 'pending'),
+      limit(1),
+    ),
+  );
+
+/** The patient's latest charges. An attempt that charged nothing is left out. */
+export const watchPayments = ({backend}: Services, count: number) =>
+  watchQuery<Payment>(
+    query(
+      collection(backend.db, 'payments'),
+      where('patientId', '==', currentUserId(backend)),
+      where('paidAt', '>', 0),
+      orderBy('paidAt', 'desc'),
+      limit(count),
+    ),
+  );

@@ -1,0 +1,188 @@
+import {doc, getDocFromServer, Timestamp} from 'firebase/firestore';
+import type {z} from 'zod';
+import {
+  EXPORT_SECTIONS,
+  exportText,
+  readExportPageCall,
+  THREAD_SECTIONS,
+  type ExportedDocument,
+} from '../../../domain/privacy/export';
+import type {CollectionName} from '../../../domain/privacy/inventory';
+import type {SealingKey} from '../../../domain/sealing/keys';
+import {
+  messagesOf,
+  notesOn,
+  sharedBetween,
+  type SealedList,
+} from '../../../domain/sealing/lists';
+import type {Thread} from '../../../domain/messages/thread';
+import type {CredentialDocument} from '../../../domain/verification/documents';
+import {callServer} from '../core/backend';
+import {downloadDocument} from '../verification/profileFiles';
+import type {Services} from '../core/services';
+import {openDocument, type SealedDocument} from '../sealing/documents';
+import {allPairKeys} from '../sealing/pair';
+import {vaultOf} from '../sealing/vault';
+
+export interface DataExport {
+  text: string;
+  /** Items that no key on this phone opens. They are in the file, still sealed. */
+  unreadable: number;
+  notesUpTo: number;
+}
+
+type Source = z.input<typeof readExportPageCall.input>['source'];
+
+async function readAll(
+  services: Services,
+  source: Source,
+  after: string | null = null,
+): Promise<ExportedDocument[]> {
+  const {documents, next} = await callServer(
+    services.backend,
+    readExportPageCall,
+    {source, after},
+  );
+  return next
+    ? documents.concat(await readAll(services, source, next))
+    : documents;
+}
+
+/** What was written on this phone and has not reached the server. */
+async function readUnsent(services: Services) {
+  const {queue, storage} = vaultOf(services);
+  const names = await storage.namesIn('drafts');
+  return {
+    unsent: queue.changes
+      .get()
+      .map(({list, at, content}) => ({...list, at, content})),
+    drafts: await Promise.all(
+      names.map(async name => ({name, content: await storage.read(name)})),
+    ),
+  };
+}
+
+/** All that is the signed-in person's, unsealed here. Any failure fails the whole, so a file is never partial. */
+export async function gatherExport(
+  services: Services,
+  onProgress: (share: number) => void,
+): Promise<DataExport> {
+  const {userId, keyring} = vaultOf(services);
+  let unreadable = 0;
+
+  function unsealed(
+    list: SealedList,
+    document: ExportedDocument,
+    keys: SealingKey[] = keyring.held(),
+  ) {
+    const stored =
+      list.collection === 'messages'
+        ? {...document, sentAt: Timestamp.fromMillis(Number(document.sentAt))}
+        : document;
+    const {content} = openDocument(
+      keys,
+      userId,
+      list,
+      stored as SealedDocument,
+    );
+    if (!content) {
+      unreadable++;
+      return {...document, content};
+    }
+    return {...document, content, sealed: undefined, revisions: undefined};
+  }
+
+  async function keysWith(peerId: string) {
+    const peer = await getDocFromServer(
+      doc(services.backend.db, 'publicKeys', peerId),
+    );
+    return allPairKeys(keyring, peer.data()?.keys ?? []);
+  }
+
+  async function withConversation(thread: ExportedDocument & Thread) {
+    const list = messagesOf(thread, userId);
+    const parts: Record<string, ExportedDocument[]> = {};
+    for (const section of THREAD_SECTIONS) {
+      parts[section] = await readAll(services, {section, threadId: thread.id});
+    }
+    const keys = await keysWith(list.peerId);
+    const messages = parts.messages?.map(message =>
+      unsealed(list, message, keys),
+    );
+    return {...thread, ...parts, messages};
+  }
+
+  /** An upload that broke, or a file that is being discarded, has nothing whole to give. */
+  const withBytes = async (file: ExportedDocument) => ({
+    ...file,
+    base64: file.discardAt
+      ? null
+      : await downloadDocument(
+          services,
+          userId,
+          file.document as CredentialDocument,
+          () => {},
+        ),
+  });
+
+  async function complete(section: CollectionName, document: ExportedDocument) {
+    switch (section) {
+      case 'journalEntries':
+      case 'assistantMessages':
+      case 'safetyPlans':
+        return unsealed({collection: section}, document);
+      case 'clinicalNotes':
+        return unsealed(notesOn(String(document.patientId)), document);
+      case 'emergencyDetails':
+      case 'moodSummaries': {
+        const list = sharedBetween(
+          section,
+          document as ExportedDocument & Thread,
+          userId,
+        );
+        return unsealed(list, document, await keysWith(list.peerId));
+      }
+      case 'threads':
+        return withConversation(document as ExportedDocument & Thread);
+      case 'credentialFiles':
+        return withBytes(document);
+      default:
+        return document;
+    }
+  }
+
+  // First, so that a change which is sent meanwhile is in one place or both, never in neither.
+  const onThisPhone = await readUnsent(services);
+  const data: Record<string, ExportedDocument[]> = {};
+  for (const [index, section] of EXPORT_SECTIONS.entries()) {
+    onProgress(index / EXPORT_SECTIONS.length);
+    const stored = await readAll(services, {section});
+    const done: ExportedDocument[] = [];
+    for (const document of stored) {
+      done.push(await complete(section, document));
+      onProgress(
+        (index + done.length / stored.length) / EXPORT_SECTIONS.length,
+      );
+    }
+    if (done.length > 0) {
+      data[section] = done;
+    }
+  }
+
+  // A phone that still waits for its code has not really exported the notes, so their author cannot leave yet.
+  const notes =
+    keyring.state.get().status === 'ready' ? (data.clinicalNotes ?? []) : [];
+  return {
+    text: exportText({
+      format: 'amaina-export/1',
+      exportedAt: Date.now(),
+      ...data,
+      onThisPhone,
+    }),
+    unreadable,
+    notesUpTo: notes.reduce(
+      (latest, {updatedAt}) => Math.max(latest, Number(updatedAt)),
+      0,
+    ),
+  };
+}

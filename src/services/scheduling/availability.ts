@@ -1,0 +1,46 @@
+import {doc, runTransaction} from 'firebase/firestore';
+import {
+  availabilitySchema,
+  noHoursIn,
+  withoutPast,
+  type Availability,
+} from '../../../domain/scheduling/availability';
+import {listBusyTimeCall} from '../../../domain/scheduling/busyTime';
+import {callServer, currentUserId, type Backend} from '../core/backend';
+import type {Services} from '../core/services';
+import {watchDocument} from '../core/watch';
+
+const ownAvailability = (backend: Backend) =>
+  doc(backend.db, 'availability', currentUserId(backend));
+
+export const watchAvailability = ({backend}: Services) =>
+  watchDocument<Availability>(ownAvailability(backend));
+
+interface HoursChange {
+  /** Only what was edited, so that a phone with an old copy undoes nothing else. */
+  edits: Partial<Availability>;
+  /** For a therapist who has no hours yet. */
+  firstZone: string;
+}
+
+/** A transaction fails with no connection, where a plain write would wait and look saved. */
+export const saveAvailability = (
+  {backend}: Services,
+  {edits, firstZone}: HoursChange,
+): Promise<void> =>
+  runTransaction(
+    backend.db,
+    async transaction => {
+      const stored = await transaction.get(ownAvailability(backend));
+      const hours = {...noHoursIn(firstZone), ...stored.data(), ...edits};
+      transaction.set(
+        stored.ref,
+        availabilitySchema.parse(withoutPast(hours, Date.now())),
+      );
+    },
+    {maxAttempts: 2},
+  );
+
+/** No client can listen to a schedule, so `_version` names what the caller knows and a new one asks again. */
+export const listBusyTime = async ({backend}: Services, _version: string) =>
+  (await callServer(backend, listBusyTimeCall, {})).busy;

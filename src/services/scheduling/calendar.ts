@@ -1,0 +1,37 @@
+import {doc} from 'firebase/firestore';
+import {
+  CALENDAR_SCOPES,
+  connectCalendarCall,
+  type CalendarLink,
+} from '../../../domain/scheduling/calendar/link';
+import {Refusal} from '../../../domain/refusal';
+import {callServer, currentUserId} from '../core/backend';
+import type {Services} from '../core/services';
+import {watchDocument} from '../core/watch';
+
+/** Shows Google's consent screen. It gives a code for the server to redeem, or null when the person closes it. */
+export type AuthorizeCalendar = (request: {
+  scopes: string[];
+  /** The account to suggest. */
+  email: string;
+}) => Promise<string | null>;
+
+export const watchCalendarLink = ({backend}: Services) =>
+  watchDocument<CalendarLink>(
+    doc(backend.db, 'calendarLinks', currentUserId(backend)),
+  );
+
+export async function connectCalendar(
+  {backend, authorizeCalendar}: Services,
+  email: string,
+): Promise<void> {
+  const serverAuthCode = await authorizeCalendar({
+    scopes: CALENDAR_SCOPES,
+    email,
+  }).catch(() => {
+    throw new Refusal('calendarNotGranted');
+  });
+  if (serverAuthCode) {
+    await callServer(backend, connectCalendarCall, {serverAuthCode});
+  }
+}

@@ -1,8 +1,0 @@
-import {useSyncExternalStore} from 'react';
-import type {observable} from '../services/observable';
-
-export const useObservable = <Value>({
-  watch,
-  get,
-}: ReturnType<typeof observable<Value>>): Value =>
-  useSyncExternalStore(watch, get);

@@ -1,0 +1,166 @@
+import {readFile} from 'node:fs/promises';
+import {HOST, PROJECT_ID} from '../../../dev/addresses';
+import {emulatorLog} from '../../../dev/stack/emulators';
+import {DAY, MINUTE} from '../../../domain/core/time';
+import {ALL_CONSENTS, tellAssistant} from '../../support/assistant';
+import {expect, test} from '../../support/browser';
+import {ports} from '../../support/environment';
+import {wholeDatabase, withDecodings} from '../../support/operator';
+import {
+  bubbles,
+  card,
+  deviceStorageOf,
+  expectStored,
+  openPatient,
+  openThread,
+  sendMessage,
+  withOwnKey,
+  writeEntry,
+  writeNote,
+} from '../../support/sealed';
+
+test('operator sees no clinical text', async ({newPhone, server, request}) => {
+  const MARK = 'zarzamora';
+  const marked = where => `${MARK} en ${where}`;
+  const [patient, therapist] = [
+    await server.patient({consents: ALL_CONSENTS}),
+    await server.therapist(),
+  ];
+  await server.session(patient, therapist, Date.now() + 2 * DAY);
+  const [hers, theirs] = await Promise.all([
+    newPhone(patient),
+    newPhone(therapist),
+  ]);
+
+  await test.step('in the journal', async () => {
+    await writeEntry(hers, marked('el diario'));
+    await expectStored(server, 'journalEntries', patient, 1);
+  });
+  await test.step('to the assistant', async () => {
+    await hers.tab('Asistente').click();
+    await tellAssistant(hers, marked('el asistente'));
+    await expectStored(server, 'assistantMessages', patient, 2);
+  });
+  await test.step('in a note', async () => {
+    await openPatient(theirs, patient);
+    await writeNote(theirs, marked('una nota'));
+    await expectStored(server, 'clinicalNotes', patient, 1);
+  });
+  await test.step('in a message, the queue and a draft', async () => {
+    await openThread(hers, therapist);
+    await sendMessage(hers, marked('un mensaje'));
+    await expect(bubbles(hers)).toHaveText([/Enviado/]);
+    await hers.airplaneMode(true);
+    await sendMessage(hers, marked('la cola'));
+    await hers.field('Escribe un mensaje').fill(marked('un borrador'));
+    await expect
+      .poll(() => deviceStorageOf(hers))
+      .toMatch(/\/cache\/.*\/drafts\/.*\/queue\//);
+  });
+
+  const places = {
+    database: await wholeDatabase(request),
+    logs: await readFile(emulatorLog(ports), 'utf8'),
+    patientPhone: await deviceStorageOf(hers),
+    therapistPhone: await deviceStorageOf(theirs),
+    control: `x${Buffer.from(marked('claro')).toString('base64')}`,
+  };
+  expect(places.database.includes(`${patient.id}/messages/`)).toBe(true);
+  expect(
+    Object.keys(places).filter(place =>
+      withDecodings(places[place]).includes(MARK),
+    ),
+  ).toEqual(['control']);
+});
+
+test('acceptance 12: a note is its author’s to edit, export and delete, and is denied to another therapist', async ({
+  newPhone,
+  server,
+  request,
+}) => {
+  const patient = await server.patient();
+  const [author, colleague] = [
+    await server.therapist(),
+    await server.therapist(),
+  ];
+  await server.session(patient, author, Date.now() - 20 * MINUTE);
+  await server.session(patient, colleague, Date.now() + 2 * DAY);
+  const [authors, colleagues] = await Promise.all([
+    newPhone(author),
+    newPhone(colleague),
+  ]);
+
+  await openPatient(authors, patient);
+  await writeNote(authors, 'Duerme mal');
+  await card(authors, 'Duerme mal').click();
+  await authors.field('Nota').fill('Duerme mejor');
+  await authors.button('Sesión: Sin sesión asociada').click();
+  await authors.radio(/^(Hoy|Ayer), /).click();
+  await authors.button('Guardar').click();
+  await expect(card(authors, 'Duerme mejor')).toContainText('Sesión:');
+  await expectStored(server, 'clinicalNotes', patient, 1);
+
+  await openPatient(colleagues, patient);
+  await expect(colleagues.text('Aún no hay notas')).toBeVisible();
+  // No screen leads to another's note, so it is asked for with the sign-in that each phone holds.
+  const {docs} = await server.context.db
+    .collection('clinicalNotes')
+    .where('patientId', '==', patient.id)
+    .get();
+  const statusFor = async phone => {
+    const [, token] = (await deviceStorageOf(phone)).match(
+      /accessToken\W+([\w.-]+)/,
+    );
+    const url = `http://${HOST}:${ports.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents/${docs[0].ref.path}`;
+    return (
+      await request.get(url, {headers: {authorization: `Bearer ${token}`}})
+    ).status();
+  };
+  expect([await statusFor(authors), await statusFor(colleagues)]).toEqual([
+    200, 403,
+  ]);
+
+  const download = authors.page.waitForEvent('download');
+  await authors.button('Exportar sesiones y notas').click();
+  expect(await readFile(await (await download).path(), 'utf8')).toMatch(
+    /Registro clínico de Elena Paz.*Confirmada.*Sesión: .*Duerme mejor/s,
+  );
+
+  await card(authors, 'Duerme mejor').click();
+  await authors.button('Eliminar nota').click();
+  await authors.button('Eliminar').click();
+  await expectStored(server, 'clinicalNotes', patient, 0);
+});
+
+test('signing out warns of what would be lost, then leaves nothing on the phone', async ({
+  newPhone,
+  server,
+}) => {
+  const patient = await withOwnKey(server, await server.patient());
+  const phone = await newPhone(patient);
+  await phone.tab('Diario').click();
+  await expect(phone.text('Tu diario empieza aquí')).toBeVisible();
+  await phone.airplaneMode(true);
+  await writeEntry(phone, 'Sin enviar');
+  await expect(phone.button('Ver mi código')).toBeVisible();
+
+  await phone.button('Tu cuenta').click();
+  await phone.button('Ajustes').click();
+  // This write waits in Firestore's own memory.
+  await phone.button('Idioma: Español').click();
+  await phone.radio('English').click();
+  await phone.button('Sign out').click();
+  await expect(phone.text('You have 1 unsent or unsaved text')).toBeVisible();
+  await expect(
+    phone.text('You haven’t saved your recovery code'),
+  ).toBeVisible();
+  await phone.button('Sign out anyway').click();
+  await expect.poll(() => deviceStorageOf(phone)).not.toContain(patient.id);
+
+  await phone.airplaneMode(false);
+  await phone.signIn(patient);
+  await phone.tab('Diario').click();
+  await expect(phone.heading('Este teléfono necesita tu código')).toBeVisible();
+  expect((await server.read(`users/${patient.id}`)).language).toBe('es');
+  await expectStored(server, 'journalEntries', patient, 0);
+});

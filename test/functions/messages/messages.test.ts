@@ -1,0 +1,30 @@
+import {noteLastMessage} from '../../../functions/src/messages/noteLastMessage';
+import {START, worldPerTest} from '../../support/world';
+
+const world = worldPerTest();
+
+test('a thread is unread until its last message is read, in whatever order triggers come', async () => {
+  const [patient, therapist] = [await world.patient(), await world.therapist()];
+  await world.session(patient, therapist, START);
+  const threadId = `${therapist.id}_${patient.id}`;
+  const threadAfter = async (path, data) => {
+    await world.context.db.doc(`threads/${threadId}/${path}`).set(data);
+    await noteLastMessage.run(world.context, path.split('/')[1], {threadId});
+    return world.read(`threads/${threadId}`);
+  };
+  const sent = (sender, at) =>
+    threadAfter(`messages/${at}`, {senderId: sender.id, sentAt: new Date(at)});
+  const read = readUpTo =>
+    threadAfter(`readMarkers/${therapist.id}`, {readUpTo});
+  const unread = {
+    lastMessageAt: 2000,
+    lastSenderId: patient.id,
+    unreadBy: therapist.id,
+  };
+
+  expect(await sent(patient, 2000)).toMatchObject(unread);
+  expect(await sent(therapist, 1000)).toMatchObject(unread);
+  expect(await read(1999)).toMatchObject(unread);
+  expect(await read(2000)).toMatchObject({unreadBy: null});
+  expect(await sent(therapist, 3000)).toMatchObject({unreadBy: patient.id});
+});

@@ -1,0 +1,6 @@
+import {PARTIES, describeAccess} from '../../support/rules';
+
+describeAccess({
+  path: 'checkIns/booking',
+  data: {...PARTIES, roomName: 'booking', visits: []},
+});

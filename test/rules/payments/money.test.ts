@@ -1,0 +1,36 @@
+import {where} from 'firebase/firestore';
+import {
+  ANY_PARTY,
+  ANY_THERAPIST,
+  PARTIES,
+  asParty,
+  describeAccess,
+} from '../../support/rules';
+
+describeAccess({
+  path: 'payments/booking',
+  data: {...PARTIES, status: 'pending'},
+  change: {status: 'succeeded'},
+  filter: asParty,
+  allow: {get: ANY_PARTY, list: ANY_PARTY},
+});
+
+for (const path of ['earnings/therapist_2027-02_COP', 'payouts/transfer']) {
+  describeAccess({
+    path,
+    data: {therapistId: 'therapist', currency: 'COP'},
+    filter: () => [where('therapistId', '==', 'therapist')],
+    allow: {get: ANY_THERAPIST, list: ANY_THERAPIST},
+  });
+}
+
+for (const path of [
+  'holds/therapist_1',
+  'checkouts/patient',
+  'bookingActivity/patient',
+  'receiptSeries/2027',
+  'payoutDetails/therapist',
+  'payoutBatches/february',
+]) {
+  describeAccess({path, data: PARTIES, filter: asParty});
+}

@@ -1,0 +1,169 @@
+import {
+  deleteDoc,
+  doc,
+  getDoc,
+  serverTimestamp,
+  setDoc,
+} from 'firebase/firestore';
+import {responseOf} from '../../../domain/directory/matching/questionnaire';
+import {blankForm} from '../../../domain/verification/form';
+import {ANSWERS} from '../../support/answers';
+import {
+  accountOf,
+  clientOf,
+  describeAccess,
+  isAllowed,
+  PARTIES,
+  resetTo,
+  store,
+} from '../../support/rules';
+import {text} from '../../support/sources';
+
+describeAccess({path: 'accountChanges/patient', data: {at: 1}});
+describeAccess({path: 'creditors/therapist', data: {role: 'therapist'}});
+
+const sealed = '1.00ff.AAAA';
+const item = {at: 1, updatedAt: 1, revisions: ['a'], sealed};
+const entry = {patientId: 'patient', ...item};
+const key = letter => `${letter.repeat(43)}=`;
+const sent = {senderId: 'patient', sentAt: serverTimestamp(), sealed};
+const THREAD = 'threads/therapist_patient';
+
+/** Each row is an operation, a path, an actor, the document before and the document after. */
+const writes = (actor, path, data, operations) =>
+  operations
+    .split(' ')
+    .map(operation => [
+      operation,
+      path,
+      actor,
+      operation === 'create' ? null : data,
+      operation === 'delete' ? null : data,
+    ]);
+
+const WRITES = [
+  ...writes('patient', 'users/patient', accountOf('patient'), 'update'),
+  ...writes(
+    'therapist',
+    'therapistProfiles/therapist',
+    {draft: blankForm(accountOf('therapist'))},
+    'create update',
+  ),
+  ...writes(
+    'patient',
+    'questionnaireResponses/patient',
+    responseOf('patient', ANSWERS, 1),
+    'create update delete',
+  ),
+  ...writes(
+    'therapist',
+    'availability/therapist',
+    {timezone: 'UTC', rules: [], exceptions: []},
+    'create update',
+  ),
+  ...writes(
+    'patient',
+    'noticePreferences/patient',
+    {mail: false},
+    'create update',
+  ),
+  ...writes('patient', 'rooms/room/signals/one', sent, 'create'),
+  ...writes('patient', 'publicKeys/patient', {keys: [key('A')]}, 'create'),
+  [
+    'update',
+    'publicKeys/patient',
+    'patient',
+    {keys: [key('A')]},
+    {keys: [key('A'), key('B')]},
+  ],
+  ...writes('patient', 'carriedKeys/patient', {keys: [sealed]}, 'create'),
+  [
+    'update',
+    'carriedKeys/patient',
+    'patient',
+    {keys: [sealed]},
+    {keys: [sealed, sealed]},
+  ],
+  ...writes('patient', 'journalEntries/one', entry, 'create update delete'),
+  ...writes('patient', 'safetyPlans/one', entry, 'create update delete'),
+  ...['emergencyDetails', 'moodSummaries'].flatMap(name =>
+    writes(
+      'patient',
+      `${name}/therapist_patient`,
+      {...PARTIES, ...item},
+      'create update delete',
+    ),
+  ),
+  ...writes('patient', 'assistantMessages/one', entry, 'create delete'),
+  ...writes(
+    'therapist',
+    'clinicalNotes/one',
+    {...PARTIES, ...item},
+    'create update delete',
+  ),
+  ...writes('patient', `${THREAD}/messages/one`, sent, 'create'),
+  ...writes(
+    'patient',
+    `${THREAD}/readMarkers/patient`,
+    {readUpTo: 1},
+    'create update',
+  ),
+];
+
+describe('a closed account can write nothing', () => {
+  beforeAll(() =>
+    resetTo({
+      'consents/patient': {inForce: ['healthData']},
+      [THREAD]: PARTIES,
+      'rooms/room': {...PARTIES, closesAt: Date.UTC(2200, 0)},
+    }),
+  );
+
+  test.each(WRITES)('%s %s', async (_, path, actor, before, after) => {
+    const account = accountOf(actor);
+    const reference = doc(clientOf(actor), path);
+    const allowed = [];
+    for (const state of [account, {...account, deletedAt: 1}, null]) {
+      await store({[path]: before, [`users/${actor}`]: state});
+      allowed.push(
+        await isAllowed(
+          after ? setDoc(reference, after) : deleteDoc(reference),
+        ),
+      );
+    }
+    await store({[`users/${actor}`]: account});
+
+    expect(allowed).toEqual([true, false, false]);
+  });
+
+  test('those are all the writes that the rules allow', () => {
+    const inRules = text('firestore.rules')
+      .split(/\bmatch /)
+      .flatMap(block =>
+        (
+          block
+            .match(/allow [^:]+/g)
+            ?.join()
+            .match(/create|update|delete|write/g) ?? []
+        ).map(
+          operation => `${operation} ${block.split(' ')[0].split('/').at(-2)}`,
+        ),
+      );
+
+    expect(
+      WRITES.map(
+        ([operation, path]) => `${operation} ${path.split('/').at(-2)}`,
+      ).sort(),
+    ).toEqual(inRules.sort());
+  });
+
+  test('it still reads that it is closed', async () => {
+    await store({'users/patient': {...accountOf('patient'), deletedAt: 1}});
+
+    expect(
+      (await getDoc(doc(clientOf('patient'), 'users/patient'))).get(
+        'deletedAt',
+      ),
+    ).toBe(1);
+  });
+});

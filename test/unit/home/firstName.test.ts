@@ -1,0 +1,12 @@
+import {firstNameOf} from '../../../src/screens/home/patient/firstName';
+
+test.each([
+  ['Lucía Mora', 'Lucía'],
+  ['🌸 Ángela Ruiz', 'Ángela'],
+  ['Dra. Inés Salgado', 'Inés'],
+  ['J. Pablo Soto', 'Pablo'],
+  ['Ana\u00a0Torres', 'Ana'],
+  ['J. P.', 'J. P.'],
+])('%s is greeted as %s', (name, first) => {
+  expect(firstNameOf(name)).toBe(first);
+});
