@@ -189,6 +189,12 @@ test('the lock and an expired account’s work outlast another’s sign-out, and
 
 describe('one code opens everything', () => {
   async function expectAllOpenWith({secret}) {
+    // The emulator can lose a commit that coincides with the start of a listener.
+    const {keys} = await world.read(`publicKeys/${ana.id}`);
+    await eventually(async () => {
+      const carried = await world.read(`carriedKeys/${ana.id}`);
+      expect(carried.keys).toHaveLength(keys.length - 1);
+    });
     const phone = await phoneWithoutKey();
     await phone.vault.keyring.restore(secret);
     await phone.until({status: 'ready', lacksOldKey: false});
