@@ -29,7 +29,7 @@ export interface Decision {
   purge: Purge;
 }
 
-/** What the export and the purge do with every collection. Both run from this table; docs/data-rights.md gives the reasons. */
+/** What the export and the purge do with every collection. Both run from this table; docs/data-model.md describes each. */
 export const INVENTORY = {
   users: {owner: 'id', export: true, purge: 'delete'},
   consents: {owner: 'id', export: true, purge: 'keep'},

@@ -81,7 +81,7 @@ export async function endSessions(stage) {
 
 export const ATTENDANCE = {attend: [2, attend], endSessions: [3, endSessions]};
 
-/** The table of docs/payments.md, stated apart from the server's code. */
+/** The table of docs/call.md, stated apart from the server's code. */
 function endingOf({patient, therapist, connects}, {proposal, attendance}) {
   const together = minutesInBoth(patient, therapist);
   const met = connects && together >= 10;

@@ -66,7 +66,7 @@ test('whatever is exported or deleted can be found, and a subcollection follows 
 });
 
 test('the manual accounts for every collection', () => {
-  const page = text('docs/data-rights.md');
+  const page = text('docs/data-model.md');
 
   expect(
     Object.keys(INVENTORY).filter(name => !page.includes(`\`${name}\``)),
