@@ -1,6 +1,6 @@
 import type {Residence} from '../../domain/core/places';
 import {useOptionalUser} from '../store/store';
-import {device} from '../utils/device';
+import {deviceLocale} from '../i18n/deviceLocale';
 
 export const useHomeCountry = (): Residence =>
-  useOptionalUser()?.country ?? device.country;
+  useOptionalUser()?.country ?? deviceLocale.country;

@@ -1,7 +1,7 @@
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import {LANGUAGES, type Language} from '../../domain/core/language';
-import {device} from '../utils/device';
+import {deviceLocale} from './deviceLocale';
 import * as areas from './text';
 
 type Areas = typeof areas;
@@ -37,7 +37,7 @@ function translationIn(language: Language) {
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  lng: device.language,
+  lng: deviceLocale.language,
   fallbackLng: 'es',
   resources: Object.fromEntries(
     LANGUAGES.map(language => [

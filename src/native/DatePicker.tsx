@@ -9,7 +9,7 @@ import {Platform} from 'react-native';
 import {Button} from '../components/Button';
 import {Sheet} from '../components/Sheet';
 import {useTheme} from '../context/ThemeContext';
-import type {DatePickerProps} from '../services/core/services';
+import type {DatePickerProps} from '../services/device/datePicker';
 
 const MODES = {
   date: {

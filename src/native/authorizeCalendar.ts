@@ -1,5 +1,5 @@
 import {GoogleSignin} from '@react-native-google-signin/google-signin';
-import type {AuthorizeCalendar} from '../services/scheduling/calendar';
+import type {AuthorizeCalendar} from '../services/device/authorizeCalendar';
 import type {Settings} from './settings';
 
 export const createAuthorizeCalendar =

@@ -9,7 +9,7 @@ import {
 import {Linking} from 'react-native';
 import {Refusal} from '../../domain/refusal';
 import {darkTheme, lightTheme} from '../context/theme';
-import type {CardSheet} from '../services/payments/payments';
+import type {CardSheet} from '../services/device/cardSheet';
 import type {Settings} from './settings';
 
 const appearance = {

@@ -13,7 +13,7 @@ import {
   DOCUMENT_TYPES,
 } from '../../domain/verification/documents';
 import {PHOTO} from '../../domain/verification/form';
-import type {DeviceFiles} from '../services/verification/profileFiles';
+import type {DeviceFiles} from '../services/device/files';
 
 const {fs} = BlobUtil;
 const VIEWED = `${fs.dirs.CacheDir}/viewed`;

@@ -1,5 +1,5 @@
 import {GoogleSignin} from '@react-native-google-signin/google-signin';
-import type {GoogleAccount} from '../services/core/services';
+import type {GoogleAccount} from '../services/device/googleAccount';
 import type {Settings} from './settings';
 
 export const createGoogleAccount = (settings: Settings): GoogleAccount => {

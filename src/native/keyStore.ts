@@ -7,7 +7,7 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 import {Refusal} from '../../domain/refusal';
-import type {KeyStore} from '../services/core/services';
+import type {KeyStore} from '../services/device/storage';
 
 const PREFIX = 'app.amaina.keys.';
 

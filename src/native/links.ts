@@ -1,5 +1,5 @@
 import {Linking, Share} from 'react-native';
-import type {DeviceLinks} from '../services/patients/invitations';
+import type {DeviceLinks} from '../services/device/links';
 
 export const links: DeviceLinks = {
   watch(onLink) {

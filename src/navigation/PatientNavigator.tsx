@@ -10,7 +10,7 @@ import {InvitationScreen} from '../screens/patients/invitations/InvitationScreen
 import {EntryEditorScreen} from '../screens/journal/EntryEditorScreen';
 import {JournalScreen} from '../screens/journal/JournalScreen';
 import {MessagesScreen} from '../screens/messages/MessagesScreen';
-import {useMessagesTab} from '../screens/messages/useMessagesTab';
+import {useMessagesTab} from './useMessagesTab';
 import {MatchesScreen} from '../screens/directory/matching/MatchesScreen';
 import {QuestionnaireScreen} from '../screens/directory/matching/QuestionnaireScreen';
 import {PaymentsScreen} from '../screens/payments/PaymentsScreen';

@@ -6,7 +6,7 @@ import {EarningsScreen} from '../screens/payments/earnings/EarningsScreen';
 import {PayoutAccountScreen} from '../screens/payments/earnings/PayoutAccountScreen';
 import {InvitationsScreen} from '../screens/patients/invitations/InvitationsScreen';
 import {MessagesScreen} from '../screens/messages/MessagesScreen';
-import {useMessagesTab} from '../screens/messages/useMessagesTab';
+import {useMessagesTab} from './useMessagesTab';
 import {NoteEditorScreen} from '../screens/record/NoteEditorScreen';
 import {CarePlansScreen} from '../screens/plans/CarePlansScreen';
 import {ProposePlanScreen} from '../screens/plans/ProposePlanScreen';

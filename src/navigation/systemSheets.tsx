@@ -1,5 +1,6 @@
 import {AppState} from 'react-native';
-import type {DatePickerProps, Services} from '../services/core/services';
+import type {Services} from '../services/core/services';
+import type {DatePickerProps} from '../services/device/datePicker';
 import type {Store} from '../store/store';
 import {isCrisisHelpInView, watchCrisisHelp} from '../utils/crisisHelp';
 import {isAway, noteActivity} from '../utils/idleness';

@@ -6,7 +6,7 @@ import type {Notice} from '../../domain/notices/notice';
 import {describeNotice} from '../../domain/notices/words';
 import {useServices} from '../context/ServicesContext';
 import {useOpenNotice} from '../screens/notices/useOpenNotice';
-import type {PushMessage} from '../services/notices/push';
+import type {PushMessage} from '../services/device/push';
 import {useUnreadNotices} from '../store/notices';
 import {useUser} from '../store/store';
 import {showInfo} from '../utils/toast';

@@ -4,18 +4,10 @@ import {
   savePayoutDetailsCall,
 } from '../../domain/payments/earnings/bankAccount';
 import {
-  busiestFirst,
-  monthOf,
-  type MonthEarnings,
-} from '../../domain/payments/earnings/ledger';
-import {localDate} from '../../domain/core/time';
-import {
   readMonthPayments,
   watchEarnings,
   watchPayouts,
 } from '../services/payments/earnings';
-import {useNow} from '../hooks/useNow';
-import {useTimeZone} from '../hooks/useTimeZone';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 
@@ -42,13 +34,3 @@ export const {
     }),
   }),
 });
-
-export const useThisMonth = (): string =>
-  monthOf(localDate(useNow(), useTimeZone()));
-
-/** This month in the currency with the most sessions: null with none, undefined while it loads. */
-export function useMonthEarnings(): MonthEarnings | null | undefined {
-  const month = useThisMonth();
-  const {currentData} = useEarningsQuery({from: month, to: month});
-  return currentData && (busiestFirst(currentData)[0] ?? null);
-}

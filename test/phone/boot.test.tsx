@@ -10,8 +10,8 @@ import {AppRegistry, Linking} from 'react-native';
 import {i18n} from '../../src/i18n';
 import {CalmSea} from '../../src/screens/account/CalmSea';
 
-jest.mock('../../src/utils/device', () => ({
-  device: {timeZone: 'America/Bogota', language: 'es', country: 'CO'},
+jest.mock('../../src/i18n/deviceLocale', () => ({
+  deviceLocale: {timeZone: 'America/Bogota', language: 'es', country: 'CO'},
 }));
 jest.mock('../../src/screens/account/CalmSea', () => ({CalmSea: jest.fn()}));
 const drawing = jest.requireActual('../../src/screens/account/CalmSea').CalmSea;

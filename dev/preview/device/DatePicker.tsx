@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
-import type {DatePickerProps} from '../../../src/services/core/services';
+import type {DatePickerProps} from '../../../src/services/device/datePicker';
 import {systemDialog} from './systemDialog';
 
 export function DatePicker({

@@ -1,4 +1,4 @@
-import type {AuthorizeCalendar} from '../../../src/services/scheduling/calendar';
+import type {AuthorizeCalendar} from '../../../src/services/device/authorizeCalendar';
 import {systemDialog} from './systemDialog';
 
 /** Stands in for Google's consent screen, where each scope can be withheld. */

@@ -1,5 +1,5 @@
 import {Refusal} from '../../../domain/refusal';
-import type {CardSheet} from '../../../src/services/payments/payments';
+import type {CardSheet} from '../../../src/services/device/cardSheet';
 import {
   TEST_CARDS,
   answerChallenge,

@@ -5,7 +5,7 @@ import {
   DOCUMENT_TYPES,
 } from '../../../domain/verification/documents';
 import {PHOTO} from '../../../domain/verification/form';
-import type {DeviceFiles} from '../../../src/services/verification/profileFiles';
+import type {DeviceFiles} from '../../../src/services/device/files';
 import './files.css';
 import {systemDialog} from './systemDialog';
 

@@ -1,4 +1,4 @@
-import type {GoogleAccount} from '../../../src/services/core/services';
+import type {GoogleAccount} from '../../../src/services/device/googleAccount';
 import {readPanel} from '../panel/requests';
 import {systemDialog} from './systemDialog';
 

@@ -1,7 +1,7 @@
 import {base64} from '@scure/base';
 import {doc, getDocFromServer} from 'firebase/firestore';
 import type {Backend} from '../../../src/services/core/backend';
-import type {KeyStore} from '../../../src/services/core/services';
+import type {KeyStore} from '../../../src/services/device/storage';
 import type {KeychainEntry} from '../../../src/services/sealing/keychain';
 import {sampleKeyOf} from '../../samples/keys';
 

@@ -1,4 +1,4 @@
-import type {DeviceLinks} from '../../../src/services/patients/invitations';
+import type {DeviceLinks} from '../../../src/services/device/links';
 import {systemDialog} from './systemDialog';
 
 /** A link reaches this phone after the `#` of the page's address, as in `/#amaina://invite/…`. */

@@ -14,7 +14,7 @@ import {
   savePaymentAttempt,
   type PaymentAttempt,
 } from './paymentAttempt';
-import type {CardRequest} from '../payments/payments';
+import type {CardRequest} from '../device/cardSheet';
 import type {Services} from '../core/services';
 
 export interface OwnHold extends Hold {

@@ -1,52 +1,15 @@
 import type {ComponentType} from 'react';
-import type {Backend} from './backend';
-import type {AuthorizeCalendar} from '../scheduling/calendar';
-import type {ConfirmOwner} from '../device/confirmOwner';
-import type {DeviceLinks} from '../patients/invitations';
-import type {CardSheet} from '../payments/payments';
-import type {DeviceFiles} from '../verification/profileFiles';
-import type {PushGateway} from '../notices/push';
+import type {AuthorizeCalendar} from '../device/authorizeCalendar';
 import type {CallDevice} from '../device/callDevice';
-
-/** The part of AsyncStorage that the app uses. */
-export interface DeviceStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-  getAllKeys(): Promise<string[]>;
-}
-
-/** The keychain, as texts by name. */
-export interface KeyStore {
-  names(): Promise<string[]>;
-  read(name: string): Promise<string | null>;
-  write(name: string, text: string): Promise<void>;
-  remove(name: string): Promise<void>;
-}
-
-export interface GoogleAccount {
-  /** A Google ID token, or null when the person closes the chooser. */
-  signIn(): Promise<string | null>;
-  signOut(): Promise<void>;
-}
-
-export interface SharedFile {
-  /** With its extension. */
-  name: string;
-  mimeType: string;
-  text: string;
-}
-
-export interface DatePickerProps {
-  mode?: 'date' | 'time';
-  /** These three are calendar dates, such as `2027-01-07`. A time has only a value, such as `09:30`. */
-  value: string;
-  min?: string;
-  max?: string;
-  title: string;
-  onPick(date: string): void;
-  onClose(): void;
-}
+import type {CardSheet} from '../device/cardSheet';
+import type {ConfirmOwner} from '../device/confirmOwner';
+import type {DatePickerProps} from '../device/datePicker';
+import type {DeviceFiles, SharedFile} from '../device/files';
+import type {GoogleAccount} from '../device/googleAccount';
+import type {DeviceLinks} from '../device/links';
+import type {PushGateway} from '../device/push';
+import type {DeviceStorage, KeyStore} from '../device/storage';
+import type {Backend} from './backend';
 
 /** All that the app needs from outside itself. An entry point builds it and hands it to `App`. */
 export interface Services {

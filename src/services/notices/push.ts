@@ -4,42 +4,20 @@ import type {Notice} from '../../../domain/notices/notice';
 import {SECOND} from '../../../domain/core/time';
 import {currentUserId} from '../core/backend';
 import {watchNoticePreferences, watchNotices} from './notices';
+import type {NoticeTray} from '../device/noticeTray';
 import {
   TRAY_SPAN,
   alignReminders,
   deliverNotices,
   wordedFor,
   type Ledger,
-  type NoticeTray,
   type TrayFacts,
-  type TrayPermission,
-} from '../device/noticeTray';
+} from './tray';
+import type {PushGateway, PushPermission} from '../device/push';
 import type {Services} from '../core/services';
 import {watchSessions} from '../booking/sessions';
 import {takeTurns} from '../core/mutex';
 import {watchDocument, type Watch} from '../core/watch';
-
-export interface PushMessage {
-  notice: Notice;
-  /** `withheld` is a notice that the system may not show, which is left to the app. */
-  event: 'withheld' | 'opened';
-}
-
-export type PushPermission = TrayPermission | 'unasked';
-
-export interface PushGateway {
-  /** Asks for permission the first time, and gives null without it. With no push vendor, the token is the account's id. */
-  register(): Promise<string | null>;
-  /** Keeps the tray and the reminders up to date until it is stopped. A notice about what is in view does not ring. */
-  onMessage(
-    listener: (message: PushMessage) => void,
-    isInView?: (notice: Notice) => boolean,
-  ): () => void;
-  /** Brings them up to date once, and needs no screen. Offline it changes nothing. */
-  refresh(): Promise<void>;
-  permission(): Promise<PushPermission>;
-  openSettings(): Promise<unknown>;
-}
 
 type Needs = Pick<Services, 'backend' | 'storage' | 'reportCrash'>;
 

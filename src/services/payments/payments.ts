@@ -11,18 +11,6 @@ import {currentUserId} from '../core/backend';
 import type {Services} from '../core/services';
 import {watchDocument, watchQuery} from '../core/watch';
 
-export interface CardRequest {
-  clientSecret: string;
-  /** The words on the sheet's button, with the amount. */
-  payLabel: string;
-}
-
-/** The processor's own sheet, which also runs 3-D Secure. The card's number goes nowhere else. */
-export interface CardSheet {
-  /** False when the person closed it. Whether a card was accepted is for the server to say. */
-  present(request: CardRequest): Promise<boolean>;
-}
-
 export const watchPayment = ({backend}: Services, id: string) =>
   watchDocument<Payment>(doc(backend.db, 'payments', id));
 

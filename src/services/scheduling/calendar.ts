@@ -9,13 +9,6 @@ import {callServer, currentUserId} from '../core/backend';
 import type {Services} from '../core/services';
 import {watchDocument} from '../core/watch';
 
-/** Shows Google's consent screen. It gives a code for the server to redeem, or null when the person closes it. */
-export type AuthorizeCalendar = (request: {
-  scopes: string[];
-  /** The account to suggest. */
-  email: string;
-}) => Promise<string | null>;
-
 export const watchCalendarLink = ({backend}: Services) =>
   watchDocument<CalendarLink>(
     doc(backend.db, 'calendarLinks', currentUserId(backend)),

@@ -1,5 +1,5 @@
 import {v4 as uuid} from 'uuid';
-import type {KeyStore} from '../core/services';
+import type {KeyStore} from '../device/storage';
 import {takeTurns} from '../core/mutex';
 
 /** A keychain entry, as JSON. Only version 1's, which is named by the bare user id, has the optional fields. */

@@ -1,6 +1,6 @@
 import {Refusal} from '../../../domain/refusal';
 import {seal, unseal} from '../../../domain/sealing/envelope';
-import type {DeviceStorage} from '../core/services';
+import type {DeviceStorage} from '../device/storage';
 import {takeTurns} from '../core/mutex';
 import type {Keyring} from './keyring';
 

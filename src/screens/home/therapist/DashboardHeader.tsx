@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {formatAmount} from '../../../../domain/core/money';
 import {IconLine} from '../../../components/IconLine';
 import {ProfileHeader} from '../../../components/ProfileHeader';
-import {useMonthEarnings} from '../../../store/earnings';
+import {useMonthEarnings} from '../../../hooks/useMonthEarnings';
 import {useListingQuery} from '../../../store/listings';
 import {usePatientCount} from '../../../store/patients';
 import {useUser} from '../../../store/store';

@@ -3,10 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
 import {useServices} from '../../../context/ServicesContext';
 import {refusalCodeOf} from '../../../services/core/backend';
-import {
-  uploadDocument,
-  type PickedFile,
-} from '../../../services/verification/profileFiles';
+import {uploadDocument} from '../../../services/verification/profileFiles';
+import type {PickedFile} from '../../../services/device/files';
 import {showFailureOf} from '../../../utils/toast';
 import {useIsShown} from '../../../hooks/useIsShown';
 

@@ -1,11 +1,11 @@
 import type {BottomTabNavigationOptions} from '@react-navigation/bottom-tabs';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useTranslation} from 'react-i18next';
-import {useTheme} from '../../context/ThemeContext';
-import {tabOptions} from '../../navigation/navigators';
-import {useUnreadConversationsQuery} from '../../store/conversations';
-import {useUser} from '../../store/store';
-import {useSuspended} from '../../store/suspension';
+import {useTheme} from '../context/ThemeContext';
+import {tabOptions} from './navigators';
+import {useUnreadConversationsQuery} from '../store/conversations';
+import {useUser} from '../store/store';
+import {useSuspended} from '../store/suspension';
 
 /** The Messages tab, with the number of unread conversations as its badge. */
 export function useMessagesTab(): BottomTabNavigationOptions {

@@ -3,7 +3,7 @@ import {languageOf} from '../../domain/core/language';
 
 const {locale, timeZone} = Intl.DateTimeFormat().resolvedOptions();
 
-export const device = {
+export const deviceLocale = {
   language: languageOf(locale),
   country: guessResidence(timeZone, locale),
 };

@@ -1,0 +1,6 @@
+/** Shows Google's consent screen. It gives a code for the server to redeem, or null when the person closes it. */
+export type AuthorizeCalendar = (request: {
+  scopes: string[];
+  /** The account to suggest. */
+  email: string;
+}) => Promise<string | null>;

@@ -1,0 +1,11 @@
+export interface CardRequest {
+  clientSecret: string;
+  /** The words on the sheet's button, with the amount. */
+  payLabel: string;
+}
+
+/** The processor's own sheet, which also runs 3-D Secure. The card's number goes nowhere else. */
+export interface CardSheet {
+  /** False when the person closed it. Whether a card was accepted is for the server to say. */
+  present(request: CardRequest): Promise<boolean>;
+}

@@ -1,0 +1,115 @@
+import type {User} from '../../../domain/account/user';
+import type {Booking} from '../../../domain/booking/booking';
+import type {Notice} from '../../../domain/notices/notice';
+import {
+  wants,
+  type NoticePreferences,
+} from '../../../domain/notices/preferences';
+import {isOutdated, remindersOf} from '../../../domain/notices/reminders';
+import {describeNotice} from '../../../domain/notices/words';
+import {DAY, SECOND} from '../../../domain/core/time';
+import type {NoticeTray, WordedNotice} from '../device/noticeTray';
+
+/** All that decides what the tray should hold. */
+export interface TrayFacts {
+  user: User;
+  preferences: NoticePreferences;
+  sessions: Booking[];
+  notices: Notice[];
+}
+
+/** What this device has handed over, by id, so that nothing shows twice. */
+export type Ledger = Record<
+  string,
+  {createdAt: number; stage: 'scheduled' | 'shown'}
+>;
+
+/** An older notice is left to the inbox. */
+export const TRAY_SPAN = DAY;
+
+/** The system refuses a time that has passed when the request reaches it. */
+const LEAST_AHEAD = 2 * SECOND;
+
+export const wordedFor = (user: User, notice: Notice): WordedNotice => ({
+  ...describeNotice(notice, user),
+  notice,
+});
+
+/** Leaves the system with the reminders of these sessions, in the reader's present words, and no others. */
+export async function alignReminders(
+  tray: NoticeTray,
+  ledger: Ledger,
+  {user, preferences, sessions}: TrayFacts,
+): Promise<void> {
+  const wanted = sessions
+    .flatMap(session => remindersOf(session, user.id))
+    .filter(
+      ({id, kind}) => wants(preferences, kind) && ledger[id]?.stage !== 'shown',
+    );
+  const pending = await tray.scheduled();
+
+  // The ledger also knows those that have rung since.
+  const set = new Set([
+    ...pending.map(({notice}) => notice.id),
+    ...Object.keys(ledger).filter(id => ledger[id]?.stage === 'scheduled'),
+  ]);
+
+  for (const id of set) {
+    if (!wanted.some(reminder => reminder.id === id)) {
+      await tray.remove(id);
+      delete ledger[id];
+    }
+  }
+  for (const reminder of wanted) {
+    const {id, createdAt} = reminder;
+    const worded = wordedFor(user, reminder);
+    const isSet = pending.some(
+      ({notice, body}) => notice.id === id && body === worded.body,
+    );
+    if (createdAt > Date.now() + LEAST_AHEAD) {
+      if (!isSet) {
+        await tray.schedule(worded);
+      }
+      ledger[id] = {createdAt, stage: 'scheduled'};
+    }
+  }
+}
+
+/** Presents each unread notice that this device has not shown, and takes away those that were read. */
+export async function deliverNotices(
+  tray: NoticeTray,
+  ledger: Ledger,
+  newestFirst: Notice[],
+  present: (notice: Notice) => Promise<unknown>,
+): Promise<void> {
+  const now = Date.now();
+  const isRecent = ({createdAt}: {createdAt: number}) =>
+    createdAt > now - TRAY_SPAN;
+  const current = newestFirst.filter(
+    notice => !notice.read && isRecent(notice) && !isOutdated(notice, now),
+  );
+  const pending = (await tray.scheduled()).map(({notice}) => notice.id);
+
+  for (const [id, entry] of Object.entries(ledger)) {
+    if (!isRecent(entry)) {
+      delete ledger[id];
+    } else if (
+      entry.stage === 'shown' &&
+      !current.some(notice => notice.id === id)
+    ) {
+      await tray.remove(id);
+      delete ledger[id];
+    }
+  }
+  for (const notice of current.reverse()) {
+    const {id, createdAt} = notice;
+    const isSystemLate = pending.includes(id);
+    if (isSystemLate) {
+      await tray.remove(id);
+    }
+    if (isSystemLate || ledger[id]?.createdAt !== createdAt) {
+      await present(notice);
+    }
+    ledger[id] = {createdAt, stage: 'shown'};
+  }
+}
