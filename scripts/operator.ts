@@ -1,4 +1,4 @@
-import {productionContext} from '../functions/src/productionContext';
+import {productionContext} from '../functions/src/createContext';
 import {runOperatorCommand} from './runOperatorCommand';
 
 runOperatorCommand(productionContext);

@@ -2,7 +2,7 @@ import './stayLocal';
 
 import {initializeApp} from 'firebase-admin/app';
 import {SECOND} from '../../domain/core/time';
-import {createContext} from '../../functions/src/core/context';
+import {createContext} from '../../functions/src/createContext';
 import {once} from '../../functions/src/core/once';
 import {createFunctions} from '../../functions/src/createFunctions';
 import {portsFrom} from '../addresses';

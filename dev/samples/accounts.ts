@@ -1,7 +1,7 @@
 import type {User} from '../../domain/account/user';
 import {COUNTRIES, type Country} from '../../domain/core/places';
 import {fold} from '../../domain/core/text';
-import {users} from '../../functions/src/account/users';
+import {users} from '../../functions/src/collections';
 import type {Context} from '../../functions/src/core/context';
 import {sampleKeyOf} from './keys';
 

@@ -1,18 +1,21 @@
 import type {Booking} from '../../domain/booking/booking';
+import {DAY, MINUTE} from '../../domain/core/time';
 import type {CarePlan} from '../../domain/plans/plan';
 import {intervalOf} from '../../domain/scheduling/schedule';
-import {DAY, MINUTE} from '../../domain/core/time';
-import {users} from '../../functions/src/account/users';
-import {bookings} from '../../functions/src/booking/bookings';
 import {draftBooking} from '../../functions/src/booking/draftBooking';
-import {payments} from '../../functions/src/payments/payments';
-import {issueReceipt} from '../../functions/src/payments/receipts';
-import {settlePayment} from '../../functions/src/booking/settlePayment';
-import {writeInterval} from '../../functions/src/scheduling/takeInterval';
+import {
+  bookings,
+  payments,
+  schedules,
+  users,
+} from '../../functions/src/collections';
 import {retryOnConflict} from '../../functions/src/core/conflicts';
 import type {Context} from '../../functions/src/core/context';
-import {readHours, schedules} from '../../functions/src/scheduling/hours';
-import {linkPeople} from '../../functions/src/messages/linkPeople';
+import {linkPeople} from '../../functions/src/messages/sessionSummary';
+import {issueReceipt} from '../../functions/src/payments/charges/receipts';
+import {settlePayment} from '../../functions/src/payments/charges/settlePayment';
+import {readHours} from '../../functions/src/scheduling/slots/availability';
+import {writeInterval} from '../../functions/src/scheduling/slots/takeInterval';
 import {presentCard, type TestCard} from '../standIns/cards/testCards';
 import {asOf} from './clock';
 

@@ -1,18 +1,17 @@
 import {createHash, randomUUID} from 'node:crypto';
 import type {User} from '../../domain/account/user';
 import {COUNTRIES} from '../../domain/core/places';
+import type {Listing} from '../../domain/directory/listing';
 import type {
   Availability,
   AvailabilityRule,
 } from '../../domain/scheduling/availability';
-import type {Listing} from '../../domain/directory/listing';
 import {afterSubmitting, profileFrom} from '../../domain/verification/profile';
 import {afterVerdict} from '../../domain/verification/review';
+import {availabilities, listings} from '../../functions/src/collections';
 import type {Context} from '../../functions/src/core/context';
 import {encrypt} from '../../functions/src/core/encryption';
-import {listings} from '../../functions/src/directory/listings';
-import {refreshDirectoryRow} from '../../functions/src/directory/publish';
-import {availability} from '../../functions/src/scheduling/hours';
+import {refreshDirectoryRow} from '../../functions/src/scheduling/slots/publish';
 import {chunkOf, fileOf} from '../../functions/src/verification/files';
 import {writeProfile} from '../../functions/src/verification/profiles';
 import {createAccount, type SampleAccount} from './accounts';
@@ -94,7 +93,7 @@ export async function createTherapist(
     country,
     role: 'therapist',
   });
-  await availability(context.db)
+  await availabilities(context.db)
     .doc(therapist.id)
     .set({timezone: therapist.timezone, rules, exceptions});
   await approveAndPublish(context, {

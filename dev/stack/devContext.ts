@@ -1,5 +1,6 @@
 import {getApps, initializeApp} from 'firebase-admin/app';
-import {createContext, type Context} from '../../functions/src/core/context';
+import type {Context} from '../../functions/src/core/context';
+import {createContext} from '../../functions/src/createContext';
 import {PROJECT_ID, type Ports} from '../addresses';
 import {devSettings} from '../settings';
 

@@ -1,7 +1,7 @@
 import {Router, json, type ErrorRequestHandler} from 'express';
-import type {Role} from '../../domain/account/user';
+import type {Role} from '../../domain/core/role';
 import {MINUTE} from '../../domain/core/time';
-import {users} from '../../functions/src/account/users';
+import {users} from '../../functions/src/collections';
 import type {Ports} from '../addresses';
 import {bookSession} from '../samples/sessions';
 import type {StandIns} from '../standIns';

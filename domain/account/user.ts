@@ -1,11 +1,10 @@
 import {z} from 'zod';
 import {languageSchema, type Language} from '../core/language';
 import {residenceSchema, type Residence} from '../core/places';
+import type {Role} from '../core/role';
 import {defineCall} from '../core/serverCall';
 import {typedLine} from '../core/text';
 import {timeZoneSchema} from '../core/time';
-
-export type Role = 'patient' | 'therapist' | 'verifier';
 
 /** `users/{id}` */
 export interface User {

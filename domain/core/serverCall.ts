@@ -1,5 +1,5 @@
 import type {z} from 'zod';
-import type {Role} from '../account/user';
+import type {Role} from './role';
 
 export const FUNCTIONS_REGION = 'us-east1';
 

@@ -1,47 +1,37 @@
 import {account} from './account';
 import {assistant} from './assistant';
 import {booking} from './booking';
-import {calendar} from './scheduling/calendar';
 import {call} from './call';
 import type {Area} from './core/area';
 import {directory} from './directory';
-import {earnings} from './payments';
-import {invitations} from './patients';
-import {matching} from './directory/matching';
 import {messages} from './messages';
 import {migrations} from './migrations';
 import {notices} from './notices';
+import {patients} from './patients';
+import {payments} from './payments';
 import {plans} from './plans';
-import {practice} from './practice';
-import {rights} from './privacy';
+import {privacy} from './privacy';
+import {safety} from './safety';
 import {scheduling} from './scheduling';
-import {sharing} from './safety';
-import {threads} from './threads';
 import {verification} from './verification';
-import {waiting} from './waiting';
 
-const areas: Area[] = Object.values({
+const areas: Area[] = [
   account,
-  directory,
-  matching,
   assistant,
-  calendar,
-  practice,
-  call,
+  scheduling,
+  directory,
+  payments,
   booking,
   plans,
-  waiting,
-  earnings,
-  rights,
-  scheduling,
-  threads,
-  invitations,
+  call,
   messages,
-  sharing,
+  patients,
+  safety,
   notices,
   verification,
+  privacy,
   migrations,
-});
+];
 
 export const endpoints = areas.flatMap(area => area.endpoints ?? []);
 export const jobs = areas.flatMap(area => area.jobs ?? []);

@@ -1,5 +1,5 @@
 import {SECRET_SETTINGS} from './core/settings';
+import {productionContext} from './createContext';
 import {createFunctions} from './createFunctions';
-import {productionContext} from './productionContext';
 
 module.exports = createFunctions(productionContext, SECRET_SETTINGS);

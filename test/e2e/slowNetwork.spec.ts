@@ -1,5 +1,5 @@
 import {DAY} from '../../domain/core/time';
-import {savePayoutDetails} from '../../functions/src/payments/payoutDetails';
+import {savePayoutDetails} from '../../functions/src/payments/earnings/payoutDetails';
 import {expect, test} from '../support/browser';
 import {invite, openLink} from '../support/invitations';
 import {BANK_ACCOUNT} from '../support/paying';

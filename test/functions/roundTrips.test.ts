@@ -1,5 +1,5 @@
 import {DAY, HOUR} from '../../domain/core/time';
-import {createHold} from '../../functions/src/booking/createHold';
+import {createHold} from '../../functions/src/booking/holds';
 import {readDocument} from '../../functions/src/core/readDocument';
 import {START, worldPerTest} from '../support/world';
 

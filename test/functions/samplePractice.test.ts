@@ -3,7 +3,7 @@ import {ROSTER} from '../../dev/samples/roster';
 import {createTherapist} from '../../dev/samples/therapists';
 import {figuresOf} from '../../domain/payments/earnings/ledger';
 import {DAY, localDate} from '../../domain/core/time';
-import {listSlots} from '../../functions/src/scheduling/listSlots';
+import {listSlots} from '../../functions/src/scheduling/slots/listSlots';
 import {payingIn} from '../support/paying';
 import {START, worldPerTest} from '../support/world';
 

@@ -1,7 +1,7 @@
 import {sampleEnding} from '../../dev/samples/attendance';
 import {sampleKeyOf} from '../../dev/samples/keys';
 import {seal} from '../../domain/sealing/envelope';
-import {closeSession} from '../../functions/src/booking/closeSession';
+import {closeSession} from '../../functions/src/booking/endSession';
 import {dateIn, hourOn} from '../support/practice';
 
 export const LONG_NAME =

@@ -3,7 +3,7 @@ import {shareAfter} from '../../domain/payments/earnings/ledger';
 import {
   changePayment,
   readPayment,
-} from '../../functions/src/payments/payments';
+} from '../../functions/src/payments/charges/changePayment';
 import {retryOnConflict} from '../../functions/src/core/conflicts';
 import {openPatient} from '../support/sealed';
 import {test} from './camera';

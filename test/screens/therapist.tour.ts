@@ -1,6 +1,6 @@
 import {sampleEnding} from '../../dev/samples/attendance';
 import {HOUR, MINUTE} from '../../domain/core/time';
-import {closeSession} from '../../functions/src/booking/closeSession';
+import {closeSession} from '../../functions/src/booking/endSession';
 import {expectVideo, openLobby, openReminder} from '../support/call';
 import {dateIn, hourOn, toggle} from '../support/practice';
 import {card} from '../support/sealed';

@@ -1,6 +1,6 @@
 import {createHash} from 'node:crypto';
 import {Refusal} from '../../domain/refusal';
-import {onBookingEnd} from '../../functions/src/booking/jobs';
+import {onBookingEnd} from '../../functions/src/booking/onBookingEnd';
 import {checkIn} from '../../functions/src/call/checkIn';
 import {checkInsOf} from '../support/checkIns';
 import {any} from './picks';

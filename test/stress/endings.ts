@@ -3,8 +3,8 @@ import {
   closeAccount,
   restoreAccount,
 } from '../../functions/src/privacy/closeAccount';
-import {settleAccounts} from '../../functions/src/privacy/settleAccount';
-import {quoteClosing} from '../../functions/src/privacy/terms';
+import {settleAccounts} from '../../functions/src/privacy/applyAccountChange';
+import {quoteClosing} from '../../functions/src/privacy/accountClosureTerms';
 import {
   archivePatient,
   restorePatient,
@@ -14,7 +14,7 @@ import {
   reopenThread,
 } from '../../functions/src/messages/closeThread';
 import {decideProfile} from '../../functions/src/verification/review';
-import {sweepProfiles} from '../../functions/src/verification/settle';
+import {sweepProfiles} from '../../functions/src/verification/applyRevision';
 import {any} from './picks';
 
 const isOpenPlan = ({status}) => ['proposed', 'active'].includes(status);

@@ -1,9 +1,9 @@
 import {weekly} from '../../dev/samples/therapists';
 import {MINUTE} from '../../domain/core/time';
-import {releaseHold} from '../../functions/src/booking/pay';
-import {gatherBatch} from '../../functions/src/payments/gatherPayouts';
-import {markPayouts} from '../../functions/src/payments/markPayouts';
-import {advancePlans} from '../../functions/src/plans';
+import {releaseHold} from '../../functions/src/booking/holds';
+import {gatherBatch} from '../../functions/src/payments/earnings/gatherPayouts';
+import {markPayouts} from '../../functions/src/payments/earnings/markPayouts';
+import {advancePlans} from '../../functions/src/plans/advancePlans';
 import {ATTENDANCE} from './attendance';
 import {ENDINGS, endThread} from './endings';
 import {OUTSIDE} from './outside';

@@ -1,5 +1,5 @@
 import {responseOf} from '../../domain/directory/matching/questionnaire';
-import {responses} from '../../functions/src/directory/matching/collections';
+import {questionnaireResponses} from '../../functions/src/collections';
 
 /** A patient whom a default test therapist suits in full. */
 export const ANSWERS = {
@@ -16,6 +16,6 @@ export const ANSWERS = {
 
 /** Stores a questionnaire as the patient's phone would. */
 export const saveAnswers = ({db, now}, patient, answers = {}) =>
-  responses(db)
+  questionnaireResponses(db)
     .doc(patient.id)
     .set(responseOf(patient.id, {...ANSWERS, ...answers}, now()));

@@ -4,7 +4,7 @@ import {HOUR} from '../../domain/core/time';
 import {connectCalendar} from '../../functions/src/scheduling/calendar/connect';
 import {writeBookingToCalendar} from '../../functions/src/scheduling/calendar/events';
 import {syncCalendars} from '../../functions/src/scheduling/calendar/sync';
-import {listSlots} from '../../functions/src/scheduling/listSlots';
+import {listSlots} from '../../functions/src/scheduling/slots/listSlots';
 import {payingIn} from './paying';
 
 /** Wednesday at 10:00 in Bogotá. */

@@ -10,9 +10,9 @@ import {
   endPlan,
   skipPlanHour,
 } from '../../functions/src/plans/answers';
-import {calendarOf} from '../../functions/src/plans/plans';
+import {calendarOf} from '../../functions/src/scheduling/slots/planHours';
 import {proposePlan} from '../../functions/src/plans/proposePlan';
-import {readHours} from '../../functions/src/scheduling/hours';
+import {readHours} from '../../functions/src/scheduling/slots/availability';
 
 /** The steps of moving a session and of a care plan as the app takes them, against a world's handlers. */
 export function continuingIn(world) {

@@ -4,11 +4,14 @@ import {
   cancelBooking,
   quoteCancellation,
 } from '../../functions/src/booking/cancel';
-import {createHold} from '../../functions/src/booking/createHold';
-import {sweepPayments} from '../../functions/src/booking/jobs';
-import {confirmBooking, startPayment} from '../../functions/src/booking/pay';
-import {paymentWebhook} from '../../functions/src/booking/webhook';
-import {listSlots} from '../../functions/src/scheduling/listSlots';
+import {createHold} from '../../functions/src/booking/holds';
+import {sweepPayments} from '../../functions/src/payments/charges/sweepPayments';
+import {
+  confirmBooking,
+  startPayment,
+} from '../../functions/src/payments/charges/pay';
+import {paymentWebhook} from '../../functions/src/payments/charges/webhook';
+import {listSlots} from '../../functions/src/scheduling/slots/listSlots';
 
 export const BANK_ACCOUNT = {
   country: 'CO',

@@ -12,7 +12,7 @@ import {noticeHoursOf} from '../../domain/scheduling/availability';
 import {listFreeSlots} from '../../domain/scheduling/slots';
 import {GENDERS, SPECIALTIES} from '../../domain/directory/listing';
 import {DAY, MINUTE} from '../../domain/core/time';
-import {shardOf} from '../../functions/src/directory/shards';
+import {shardOf} from '../../functions/src/collections/queries';
 
 const oneOf = values => fc.constantFrom(...values);
 const sample = (arbitrary, numRuns, seed) =>

@@ -9,45 +9,34 @@ export const QUERIES = {
     'bookings: patientId status',
     'bookings: therapistId status',
   ],
-  'functions/src/core/auditLog.ts': ['auditLog: subjectId action -at'],
-  'functions/src/booking/cancel.ts': [
-    'bookings: patientId status +startAt',
-    'bookings: therapistId status +startAt',
-  ],
-  'functions/src/booking/failedRefunds.ts': ['payments: refund.status'],
-  'functions/src/booking/jobs.ts': [
-    'payments: +settleAt',
-    'payments: +mailReceiptAt',
-    'bookings: status +startAt',
-  ],
-  'functions/src/booking/patientSchedule.ts': [
-    'bookings: patientId status +startAt',
-    'carePlans: patientId status',
-  ],
-  'functions/src/booking/proposalLimit.ts': [
+  'functions/src/booking/limits.ts': [
     'bookings: therapistId patientId status +startAt',
   ],
-  'functions/src/scheduling/calendar/events.ts': [
-    'bookings: therapistId status +startAt',
-  ],
+  'functions/src/booking/onBookingEnd.ts': ['bookings: status +startAt'],
   'functions/src/call/rooms.ts': ['rooms: +closesAt'],
-  'functions/src/payments/gatherPayouts.ts': [
-    'payments: therapistId currency share',
-    'earnings: +owedMinor',
+  'functions/src/collections/queries.ts': [
+    'carePlans: threadId status',
+    'carePlans: patientId status',
+    'carePlans: therapistId status',
   ],
-  'functions/src/payments/payouts.ts': ['payouts: batch'],
-  'functions/src/patients/issueInvitation.ts': [
-    'invitations: therapistId status -expiresAt',
+  'functions/src/core/auditLog.ts': ['auditLog: subjectId action -at'],
+  'functions/src/directory/matchInputs.ts': ['threads: patientId +endedAt'],
+  'functions/src/messages/lastMessage.ts': ['messages: -sentAt'],
+  'functions/src/messages/sessionSummary.ts': [
+    'bookings: therapistId patientId status +startAt',
+    'bookings: therapistId patientId status -startAt',
   ],
-  'functions/src/directory/matching/leftTherapists.ts': [
-    'threads: patientId +endedAt',
+  'functions/src/messages/threadAccess.ts': [
+    'threads: closedBy',
+    'threads: patientId',
+    'threads: therapistId',
   ],
-  'functions/src/messages/noteLastMessage.ts': ['messages: -sentAt'],
   'functions/src/migrations/closeThreads.ts': [
     'therapistProfiles: status',
     'users: +deletedAt',
     'threads: +endedAt',
   ],
+  'functions/src/migrations/markPurgedAccounts.ts': ['auditLog: action'],
   'functions/src/notices/inbox.ts': [
     'notifications: userId read -createdAt',
     'notifications: params.bookingId read',
@@ -58,11 +47,31 @@ export const QUERIES = {
     'notifications: userId params.threadId',
   ],
   'functions/src/notices/reminders.ts': ['bookings: status +startAt'],
-  'functions/src/plans/index.ts': ['carePlans: +dueAt'],
-  'functions/src/plans/plans.ts': [
-    'carePlans: threadId status',
-    'carePlans: patientId status',
-    'carePlans: therapistId status',
+  'functions/src/patients/issueInvitation.ts': [
+    'invitations: therapistId status -expiresAt',
+  ],
+  'functions/src/payments/charges/failedRefunds.ts': [
+    'payments: refund.status',
+  ],
+  'functions/src/payments/charges/sweepPayments.ts': [
+    'payments: +settleAt',
+    'payments: +mailReceiptAt',
+  ],
+  'functions/src/payments/earnings/gatherPayouts.ts': [
+    'payments: therapistId currency share',
+    'earnings: +owedMinor',
+  ],
+  'functions/src/payments/earnings/transfers.ts': ['payouts: batch'],
+  'functions/src/plans/advancePlans.ts': ['carePlans: +dueAt'],
+  'functions/src/plans/endPlans.ts': [
+    'bookings: patientId status +startAt',
+    'bookings: therapistId status +startAt',
+  ],
+  'functions/src/privacy/accountClosureTerms.ts': [
+    'bookings: patientId status +startAt',
+    'bookings: therapistId status +startAt',
+    'earnings: therapistId +owedMinor',
+    'clinicalNotes: therapistId +updatedAt',
   ],
   'functions/src/privacy/creditors.ts': [
     'payments: patientId refund.status',
@@ -70,21 +79,19 @@ export const QUERIES = {
     'payouts: therapistId +markedAt',
   ],
   'functions/src/privacy/purge.ts': ['users: +deletedAt'],
-  'functions/src/privacy/purgedAccounts.ts': ['auditLog: action'],
-  'functions/src/privacy/terms.ts': [
-    'bookings: patientId status +startAt',
+  'functions/src/scheduling/calendar/events.ts': [
     'bookings: therapistId status +startAt',
-    'earnings: therapistId +owedMinor',
-    'clinicalNotes: therapistId +updatedAt',
   ],
-  'functions/src/messages/settleThreads.ts': [
-    'threads: closedBy',
-    'threads: patientId',
-    'threads: therapistId',
+  'functions/src/scheduling/slots/patientSchedule.ts': [
+    'bookings: patientId status +startAt',
+    'carePlans: patientId status',
   ],
-  'functions/src/messages/linkPeople.ts': [
-    'bookings: therapistId patientId status +startAt',
-    'bookings: therapistId patientId status -startAt',
+  'functions/src/scheduling/slots/waitingList.ts': [
+    'waitingList: therapistId',
+    'waitingList: +dueAt',
+  ],
+  'functions/src/verification/applyRevision.ts': [
+    'therapistProfiles: unsettled',
   ],
   'functions/src/verification/files.ts': [
     'credentialFiles: +discardAt',
@@ -95,9 +102,6 @@ export const QUERIES = {
     'reports: report.therapistId +report.createdAt',
   ],
   'functions/src/verification/review.ts': ['therapistProfiles: licenseKeys'],
-  'functions/src/verification/settle.ts': ['therapistProfiles: unsettled'],
-  'functions/src/waiting/index.ts': ['waitingList: +dueAt'],
-  'functions/src/scheduling/waitingList.ts': ['waitingList: therapistId'],
   'src/services/call/signalling.ts': ['signals: +sentAt'],
   'src/services/record/clinicalRecord.ts': ['bookings: therapistId patientId'],
   'src/services/messages/conversations.ts': [

@@ -4,8 +4,9 @@ import {
   messagesOf,
   sharedBetween,
 } from '../../domain/sealing/lists';
-import {noteLastMessage} from '../../functions/src/messages/noteLastMessage';
-import {newThread, threads} from '../../functions/src/messages/threads';
+import {noteLastMessage} from '../../functions/src/messages/lastMessage';
+import {newThread} from '../../domain/messages/lifecycle';
+import {threads} from '../../functions/src/collections';
 
 export const ANA = {name: 'Ana, mi hermana', number: '+57 300 1234567'};
 

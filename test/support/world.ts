@@ -2,7 +2,7 @@ import {deleteApp, initializeApp} from 'firebase-admin/app';
 import {randomBytes} from 'node:crypto';
 import {devSettings} from '../../dev/settings';
 import {startStandIns} from '../../dev/standIns';
-import {createContext} from '../../functions/src/core/context';
+import {createContext} from '../../functions/src/createContext';
 import './environment';
 import {peopleIn} from './people';
 

@@ -1,7 +1,7 @@
 import {chooseRoleCall} from '../../../domain/account/user';
 import {Refusal} from '../../../domain/refusal';
+import {users} from '../collections';
 import {handle} from '../core/endpoint';
-import {users} from './users';
 
 /** Asking again for the same role only sets the claim again, so a lost reply is safe to retry. */
 export const chooseRole = handle(

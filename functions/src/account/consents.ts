@@ -5,15 +5,12 @@ import {
   grantConsentsCall,
   missingConsents,
   type ConsentPurpose,
-  type Consents,
 } from '../../../domain/account/consent';
 import {Refusal} from '../../../domain/refusal';
-import {defineCollection} from '../core/collection';
+import {consents} from '../collections';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {readDocument} from '../core/readDocument';
-
-export const consents = defineCollection<Consents>('consents');
 
 export async function hasConsents(
   {db}: Context,

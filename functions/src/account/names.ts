@@ -1,13 +1,12 @@
 import type {WriteBatch} from 'firebase-admin/firestore';
 import {changeNameCall, type User} from '../../../domain/account/user';
+import {indexed} from '../../../domain/messages/lifecycle';
 import {hasTherapistLeft} from '../../../domain/messages/thread';
-import {bookings} from '../booking/bookings';
+import {bookings, threads, users} from '../collections';
+import {openPlansWith} from '../collections/queries';
 import {renewUntilCurrent, retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
-import {openPlansWith} from '../plans/plans';
-import {indexed, threads} from '../messages/threads';
-import {users} from './users';
 
 const THREADS_AT_ONCE = 100;
 
@@ -32,7 +31,7 @@ async function commitWithCopies(
       .where('status', 'in', ['held', 'confirmed'])
       .select(field)
       .get(),
-    openPlansWith(context, `${side}Id`, id, field),
+    openPlansWith(db, `${side}Id`, id, field),
   ]);
   // A new name passes neither to nor from a therapist who is suspended or closed.
   const inContact = links.docs.filter(link => !hasTherapistLeft(link.data()));

@@ -1,15 +1,14 @@
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {consentsOf, withdrawConsentCall} from '../../../domain/account/consent';
+import {consents, questionnaireResponses, savedMatches} from '../collections';
 import {handle} from '../core/endpoint';
-import {keptMatches, responses} from '../directory/matching/collections';
-import {consents} from './consents';
 
 async function eraseAdvice(
   db: Firestore,
   transaction: Transaction,
   patientId: string,
 ) {
-  const kept = await transaction.get(keptMatches(db).doc(patientId));
+  const kept = await transaction.get(savedMatches(db).doc(patientId));
   const picks = kept.data()?.picks.map(pick => ({...pick, reason: ''}));
   if (picks) {
     transaction.update(kept.ref, {summary: '', picks});
@@ -33,8 +32,8 @@ export const withdrawConsent = handle(
       if (purpose === 'assistant') {
         await eraseAdvice(db, transaction, id);
       } else if (purpose === 'healthData') {
-        transaction.delete(responses(db).doc(id));
-        transaction.delete(keptMatches(db).doc(id));
+        transaction.delete(questionnaireResponses(db).doc(id));
+        transaction.delete(savedMatches(db).doc(id));
       }
       transaction.set(record.ref, consentsOf(grants));
     });

@@ -1,9 +1,4 @@
-import {
-  SESSION_MINUTES,
-  sideOf,
-  type Booking,
-  type Side,
-} from '../../../domain/booking/booking';
+import {sideOf, type Booking, type Side} from '../../../domain/booking/booking';
 import {
   canCancel,
   cancelBookingCall,
@@ -12,15 +7,13 @@ import {
 } from '../../../domain/booking/cancellation';
 import type {Payment} from '../../../domain/payments/payment';
 import {Refusal} from '../../../domain/refusal';
-import {MINUTE} from '../../../domain/core/time';
+import {bookings} from '../collections';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
-import {endPlansWith} from '../plans/endPlan';
-import {bookings} from './bookings';
-import {closeSession} from './closeSession';
-import {readPayment} from '../payments/payments';
-import {settlePayment} from './settlePayment';
-import type {Closing} from './writeClosing';
+import {readPayment} from '../payments/charges/changePayment';
+import {settlePayment} from '../payments/charges/settlePayment';
+import type {Closing} from '../payments/charges/writeOutcome';
+import {closeSession} from './endSession';
 
 export function cancellationBy(
   by: Side,
@@ -83,7 +76,11 @@ export const cancelBooking = handle(
   },
 );
 
-async function cancelFor(context: Context, side: Side, {id, status}: Booking) {
+export async function cancelFor(
+  context: Context,
+  side: Side,
+  {id, status}: Booking,
+) {
   if (
     status === 'held' &&
     !(await settlePayment(context, id, {release: true}))?.paidAt
@@ -96,34 +93,4 @@ async function cancelFor(context: Context, side: Side, {id, status}: Booking) {
       ? cancellationBy(side, booking, now)
       : null;
   });
-}
-
-/**
- * Cancels someone's plans, unfinished sessions and holds as if they had done it
- * themselves. Withdraw a therapist's listing first, so that no new one appears.
- */
-export async function cancelFutureSessions(
-  context: Context,
-  userId: string,
-): Promise<void> {
-  const failures: unknown[] = [];
-  for (const side of ['therapist', 'patient'] as const) {
-    await endPlansWith(context, `${side}Id`, userId, side).catch(failure =>
-      failures.push(failure),
-    );
-    const {docs} = await bookings(context.db)
-      .where(`${side}Id`, '==', userId)
-      .where('status', 'in', ['held', 'confirmed'])
-      .where('startAt', '>', context.now() - SESSION_MINUTES * MINUTE)
-      .get();
-    // In turn, since they all write one schedule.
-    for (const booking of docs) {
-      await cancelFor(context, side, booking.data()).catch(failure =>
-        failures.push(failure),
-      );
-    }
-  }
-  if (failures.length > 0) {
-    throw failures[0];
-  }
 }

@@ -1,19 +1,9 @@
-import type {Firestore, Timestamp} from 'firebase-admin/firestore';
+import type {Firestore} from 'firebase-admin/firestore';
 import type {Booking} from '../../../domain/booking/booking';
 import {version1Visits, type Visit} from '../../../domain/call/visits';
-import {defineCollection} from '../core/collection';
+import {checkIns} from '../collections';
+import type {CheckIns} from '../collections/documents';
 import {readDocument} from '../core/readDocument';
-
-/** `checkIns/{bookingId}`, which no trigger follows. Firestore's TTL policy removes it after `discardAt`. */
-interface CheckIns extends Pick<
-  Booking,
-  'patientId' | 'therapistId' | 'roomName'
-> {
-  visits: Visit[];
-  discardAt: Timestamp;
-}
-
-const checkIns = defineCollection<CheckIns>('checkIns');
 
 export const readCheckIns = (db: Firestore, bookingId: string) =>
   readDocument(checkIns(db).doc(bookingId));

@@ -1,14 +1,14 @@
 import type {User} from '../../../domain/account/user';
 import {NO_ATTENDANCE} from '../../../domain/booking/attendance';
 import {SESSION_MINUTES, type Booking} from '../../../domain/booking/booking';
-import type {Payment} from '../../../domain/payments/payment';
-import {monthOf} from '../../../domain/payments/earnings/ledger';
 import {percentOf} from '../../../domain/core/money';
-import type {CarePlan} from '../../../domain/plans/plan';
-import type {Listing} from '../../../domain/directory/listing';
 import {localDate} from '../../../domain/core/time';
+import type {Listing} from '../../../domain/directory/listing';
+import {monthOf} from '../../../domain/payments/earnings/ledger';
+import type {Payment} from '../../../domain/payments/payment';
+import type {CarePlan} from '../../../domain/plans/plan';
+import {bookings} from '../collections';
 import type {Context} from '../core/context';
-import {bookings} from './bookings';
 
 interface Terms {
   patient: User;

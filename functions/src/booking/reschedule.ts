@@ -2,6 +2,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {NO_ATTENDANCE} from '../../../domain/booking/attendance';
 import {sideOf, type Booking, type Side} from '../../../domain/booking/booking';
 import {limitOnMoving, proposalTimesOf} from '../../../domain/booking/limits';
+import {lastAnswerAt, openProposal} from '../../../domain/booking/proposal';
 import {
   canMove,
   listNewTimesCall,
@@ -10,23 +11,32 @@ import {
   termsAfterMove,
   withdrawProposalCall,
 } from '../../../domain/booking/reschedule';
-import {lastAnswerAt, openProposal} from '../../../domain/booking/proposal';
+import {localDate} from '../../../domain/core/time';
 import {monthOf} from '../../../domain/payments/earnings/ledger';
 import {Refusal} from '../../../domain/refusal';
 import {busyAt, intervalOf} from '../../../domain/scheduling/schedule';
-import {localDate} from '../../../domain/core/time';
-import {refreshBusyIfStale} from '../scheduling/calendar/busy';
+import {bookings} from '../collections';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {readDocument} from '../core/readDocument';
-import {followInPlan} from '../plans/planSessions';
-import {freeSlots, readHours, type Hours} from '../scheduling/hours';
-import {bookings} from './bookings';
-import {readPatientSchedule, takePatientTime} from './patientSchedule';
-import {changePayment, readPayment} from '../payments/payments';
-import {requireRoomForProposal} from './proposalLimit';
-import {takeInterval, writeReservations} from '../scheduling/takeInterval';
+import {changePayment, readPayment} from '../payments/charges/changePayment';
+import {refreshBusyIfStale} from '../scheduling/calendar/busy';
+import {
+  freeSlots,
+  readHours,
+  type Hours,
+} from '../scheduling/slots/availability';
+import {
+  readPatientSchedule,
+  takePatientTime,
+} from '../scheduling/slots/patientSchedule';
+import {followInPlan} from '../scheduling/slots/planHours';
+import {
+  takeInterval,
+  writeReservations,
+} from '../scheduling/slots/takeInterval';
+import {requireRoomForProposal} from './limits';
 
 async function readOwnSession({db}: Context, userId: string, id: string) {
   const [stored, paid] = await Promise.all([

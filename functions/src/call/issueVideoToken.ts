@@ -5,9 +5,8 @@ import {
   roomRefusal,
 } from '../../../domain/call/room';
 import {Refusal} from '../../../domain/refusal';
-import {bookings} from '../booking/bookings';
+import {bookings, rooms} from '../collections';
 import {handle} from '../core/endpoint';
-import {rooms} from './rooms';
 import {iceSettings} from './turn';
 
 export const issueVideoToken = handle(

@@ -1,15 +1,6 @@
+import {rooms, signalsIn} from '../collections';
 import type {Job} from '../core/area';
-import {defineCollection} from '../core/collection';
 import {forEachDocument} from '../core/paging';
-
-/** The rules read it to tell who may signal, and until when. */
-interface Room {
-  patientId: string;
-  therapistId: string;
-  closesAt: number;
-}
-
-export const rooms = defineCollection<Room>('rooms');
 
 export const clearRooms: Job = {
   name: 'clearRooms',
@@ -19,7 +10,7 @@ export const clearRooms: Job = {
       rooms(db).where('closesAt', '<=', now()).orderBy('closesAt'),
       async ({ref}) => {
         // The room goes last, so that a run that is cut short finds it again.
-        await db.recursiveDelete(ref.collection('signals'));
+        await db.recursiveDelete(signalsIn(ref));
         await ref.delete();
       },
     ),

@@ -1,8 +1,9 @@
 import type {z} from 'zod';
 import type {User} from '../../../domain/account/user';
-import {Refusal} from '../../../domain/refusal';
 import type {Call} from '../../../domain/core/serverCall';
-import {isSuspended, users} from '../account/users';
+import {Refusal} from '../../../domain/refusal';
+import {users} from '../collections';
+import {isSuspended} from './accountStatus';
 import type {Context} from './context';
 import {countCall} from './rateLimit';
 import {readDocument} from './readDocument';

@@ -3,14 +3,12 @@ import {
   type Query,
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
-import {defineCollection} from './collection';
+import {jobCursors} from '../collections';
 import {logFailure} from './log';
 
 const AT_ONCE = 25;
 /** A scan's work reads its subject afresh by id, so its pages can be long. */
 const SCAN_PAGE = 20 * AT_ONCE;
-
-const jobCursors = defineCollection<{after: string}>('jobCursors');
 
 type Work<Shape> = (document: QueryDocumentSnapshot<Shape>) => Promise<unknown>;
 

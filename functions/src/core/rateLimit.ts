@@ -3,19 +3,14 @@ import {
   Timestamp,
   type DocumentReference,
 } from 'firebase-admin/firestore';
-import {Refusal} from '../../../domain/refusal';
 import type {Call} from '../../../domain/core/serverCall';
 import {HOUR} from '../../../domain/core/time';
-import {defineCollection} from './collection';
+import {Refusal} from '../../../domain/refusal';
+import {callCounts} from '../collections';
+import type {CallCount} from '../collections/documents';
 import type {Context} from './context';
 import {perDatabase} from './perDatabase';
 import {readDocument} from './readDocument';
-
-/** Firestore's TTL policy removes a counter after `expiresAt`. */
-interface CallCount {
-  count: number;
-  expiresAt: Timestamp;
-}
 
 type Counter = DocumentReference<CallCount, CallCount>;
 
@@ -25,8 +20,6 @@ interface Reading {
 }
 
 const MOST_REMEMBERED = 10_000;
-
-const callCounts = defineCollection<CallCount>('callCounts');
 
 /** Each counter as this instance last saw it. It is only ever a guess, which Firestore checks. */
 const lastReadings = perDatabase(() => new Map<string, Reading>());

@@ -7,8 +7,7 @@ import {
   type Offer,
 } from '../../../domain/directory/browse';
 import {handle} from '../core/endpoint';
-import {readCurrent} from './current';
-import {readRows} from './shards';
+import {readCurrent, readRows} from './rows';
 
 export const browseTherapists = handle(
   browseTherapistsCall,

@@ -1,14 +1,16 @@
 import type {Area} from '../core/area';
 import {browseTherapists} from './browseTherapists';
+import {matchTherapists} from './matchTherapists';
 import {
   followBookings,
   followHours,
   followPlans,
   renewDirectory,
-} from './upkeep';
+} from './refresh';
+import {reopenMatches} from './reopenMatches';
 
 export const directory: Area = {
-  endpoints: [browseTherapists],
-  followers: [followBookings, followHours, followPlans],
+  endpoints: [browseTherapists, matchTherapists, reopenMatches],
   jobs: [renewDirectory],
+  followers: [followBookings, followHours, followPlans],
 };

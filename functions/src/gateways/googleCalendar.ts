@@ -1,11 +1,11 @@
 import type {calendar_v3} from '@googleapis/calendar';
 import {SECOND} from '../../../domain/core/time';
-import type {Settings} from '../core/settings';
 import {
   CalendarFailure,
   type CalendarAccount,
   type CalendarGateway,
-} from './calendar';
+} from '../core/gateways';
+import type {Settings} from '../core/settings';
 
 const PATIENCE = 25 * SECOND;
 const LARGEST_PAGE = 2500;

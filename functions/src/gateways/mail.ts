@@ -1,17 +1,7 @@
 import {SECOND} from '../../../domain/core/time';
+import type {MailGateway} from '../core/gateways';
 import {once} from '../core/once';
 import type {Settings} from '../core/settings';
-
-/** Plain text only, so that a name in it can never become markup. */
-export interface Mail {
-  to: string;
-  subject: string;
-  text: string;
-}
-
-export interface MailGateway {
-  send(mail: Mail): Promise<void>;
-}
 
 const PATIENCE = 10 * SECOND;
 

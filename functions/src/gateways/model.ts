@@ -1,19 +1,6 @@
 import {z} from 'zod';
-import type {Turn} from '../../../domain/assistant/chat';
+import type {ModelGateway} from '../core/gateways';
 import type {Settings} from '../core/settings';
-
-export interface Question<Answer> {
-  name: string;
-  instructions: string;
-  turns: Turn[];
-  answer: z.ZodType<Answer>;
-  timeoutMs: number;
-}
-
-export interface ModelGateway {
-  /** Throws unless an answer of the right shape comes in time. */
-  ask<Answer>(question: Question<Answer>): Promise<Answer>;
-}
 
 const choice = z.object({message: z.object({content: z.string()})});
 const completion = z.object({choices: z.tuple([choice], choice)});

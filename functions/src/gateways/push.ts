@@ -1,32 +1,16 @@
-import type {Firestore} from 'firebase-admin/firestore';
 import {isDeepStrictEqual} from 'node:util';
+import type {Firestore} from 'firebase-admin/firestore';
+import {HOUR, MINUTE} from '../../../domain/core/time';
 import {
   noticeIdOf,
   type Notice,
-  type NoticeContent,
-  type NoticeKey,
   type NoticeKind,
 } from '../../../domain/notices/notice';
-import {
-  preferencesFrom,
-  wants,
-  type NoticePreferences,
-} from '../../../domain/notices/preferences';
-import {HOUR, MINUTE} from '../../../domain/core/time';
-import {users} from '../account/users';
-import {defineCollection} from '../core/collection';
+import {preferencesFrom, wants} from '../../../domain/notices/preferences';
+import {noticePreferences, notifications, users} from '../collections';
+import type {StoredNotice} from '../collections/documents';
 import {retryOnConflict} from '../core/conflicts';
-
-type StoredNotice = Notice & {
-  /** When its e-mail is next considered, and null once that is settled. */
-  mailAt: number | null;
-  mailedAt?: number;
-};
-
-export const notifications = defineCollection<StoredNotice>('notifications');
-
-export const noticePreferences =
-  defineCollection<Partial<NoticePreferences>>('noticePreferences');
+import type {PushGateway} from '../core/gateways';
 
 /** How long a notice may stay unread before it is e-mailed. */
 const USUAL_WAIT = 15 * MINUTE;
@@ -60,20 +44,6 @@ export const isNewer = (one: News, other: News): boolean =>
   one.createdAt === other.createdAt
     ? !isDeepStrictEqual(one.params, other.params)
     : one.createdAt > other.createdAt;
-
-export type Push = NoticeContent &
-  NoticeKey & {
-    createdAt: number;
-    /** For what the person did themselves: it is kept in their inbox, and does not ring. */
-    read?: boolean;
-    neverMail?: boolean;
-    /** A later one for the same occasion takes its place, and rings again. */
-    renews?: boolean;
-  };
-
-export interface PushGateway {
-  send(push: Push): Promise<void>;
-}
 
 /** Null for an account that is closed or gone. */
 export async function readRecipient(db: Firestore, userId: string) {

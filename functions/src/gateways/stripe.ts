@@ -1,13 +1,13 @@
 import type Stripe from 'stripe';
 import {z} from 'zod';
-import type {Reversal} from '../../../domain/payments/reversals';
 import {idSchema} from '../../../domain/core/id';
-import {Refusal} from '../../../domain/refusal';
 import {SECOND} from '../../../domain/core/time';
+import type {Reversal} from '../../../domain/payments/reversals';
+import {Refusal} from '../../../domain/refusal';
+import type {Charge, PaymentGateway} from '../core/gateways';
 import {logFailure} from '../core/log';
 import {once} from '../core/once';
 import type {Settings} from '../core/settings';
-import type {Charge, PaymentGateway} from './payments';
 
 const CHARGE_STATES: Record<string, Charge['state']> = {
   requires_capture: 'authorised',

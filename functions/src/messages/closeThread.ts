@@ -2,11 +2,12 @@ import {
   closeThreadCall,
   reopenThreadCall,
 } from '../../../domain/messages/calls';
-import {Refusal} from '../../../domain/refusal';
+import {reopened} from '../../../domain/messages/lifecycle';
 import {hasTherapistLeft, threadIdOf} from '../../../domain/messages/thread';
+import {Refusal} from '../../../domain/refusal';
 import {handle} from '../core/endpoint';
+import {changeThread} from './changeThread';
 import {endWithPlans} from './endWithPlans';
-import {changeThread, reopened} from './threads';
 
 export const closeThread = handle(
   closeThreadCall,

@@ -1,10 +1,11 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {Side} from '../../../domain/booking/booking';
 import type {Thread} from '../../../domain/messages/thread';
+import {threads} from '../collections';
 import {conflict, retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
-import {endPlansWith} from '../plans/endPlan';
-import {changeThread, threads} from './threads';
+import {endPlansWith} from '../plans/endPlans';
+import {changeThread} from './changeThread';
 
 /**
  * Closes or archives a thread. Its plans end first, so that a failure never leaves one

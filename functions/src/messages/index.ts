@@ -1,4 +1,9 @@
 import type {Area} from '../core/area';
-import {noteLastMessage} from './noteLastMessage';
+import {closeThread, reopenThread} from './closeThread';
+import {noteLastMessage} from './lastMessage';
+import {linkPeople} from './sessionSummary';
 
-export const messages: Area = {followers: [noteLastMessage]};
+export const messages: Area = {
+  endpoints: [closeThread, reopenThread],
+  followers: [linkPeople, noteLastMessage],
+};

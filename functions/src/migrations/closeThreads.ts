@@ -1,8 +1,7 @@
-import {users} from '../account/users';
+import {profiles, threads, users} from '../collections';
 import type {Context} from '../core/context';
-import {forEveryThread, settleThreads} from '../messages/settleThreads';
-import {changeThread, threads} from '../messages/threads';
-import {profiles} from '../verification/profiles';
+import {changeThread} from '../messages/changeThread';
+import {forEveryThread, settleThreads} from '../messages/threadAccess';
 
 /** Version 1 left a suspended therapist's threads open, told no patient, and kept the shares of a closed thread. */
 export async function closeThreads(context: Context): Promise<void> {

@@ -1,6 +1,6 @@
 import type {ProfileKind} from '../../../domain/notices/notice';
 import type {Verdict} from '../../../domain/verification/review';
-import {auditLog} from '../core/auditLog';
+import {auditLog} from '../collections';
 import type {Follower} from '../core/area';
 
 const KINDS: Record<Verdict, ProfileKind> = {

@@ -5,10 +5,11 @@ import {
   type Notice,
 } from '../../../domain/notices/notice';
 import {Refusal} from '../../../domain/refusal';
+import {notifications} from '../collections';
 import {retryOnConflict} from '../core/conflicts';
 import {handle} from '../core/endpoint';
 import {forEachDocument} from '../core/paging';
-import {isNewer, notifications} from '../gateways/push';
+import {isNewer} from '../gateways/push';
 
 const markReadIf = (
   db: Firestore,

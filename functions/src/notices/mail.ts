@@ -1,4 +1,5 @@
 import type {User} from '../../../domain/account/user';
+import {DAY, MINUTE} from '../../../domain/core/time';
 import type {Notice} from '../../../domain/notices/notice';
 import {
   wants,
@@ -6,20 +7,14 @@ import {
 } from '../../../domain/notices/preferences';
 import {isOutdated, isOvertaken} from '../../../domain/notices/reminders';
 import {describeNotice} from '../../../domain/notices/words';
-import {DAY, MINUTE} from '../../../domain/core/time';
-import {bookings} from '../booking/bookings';
+import {bookings, notifications} from '../collections';
 import type {Job} from '../core/area';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
+import type {Mail} from '../core/gateways';
 import {logFailure} from '../core/log';
 import {forEachDocument} from '../core/paging';
-import type {Mail} from '../gateways/mail';
-import {
-  isNewer,
-  nextMailAt,
-  notifications,
-  readRecipient,
-} from '../gateways/push';
+import {isNewer, nextMailAt, readRecipient} from '../gateways/push';
 import {readUpTo} from './messages';
 
 const RETRY_AFTER = 5 * MINUTE;

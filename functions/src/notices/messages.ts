@@ -1,20 +1,21 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {otherParty} from '../../../domain/booking/booking';
+import {
+  messagesIn,
+  notifications,
+  readMarkersIn,
+  threads,
+} from '../collections';
 import type {Follower} from '../core/area';
 import {retryOnConflict} from '../core/conflicts';
-import {notifications} from '../gateways/push';
-import {threads} from '../messages/threads';
 
 export async function readUpTo(
   db: Firestore,
   threadId: string,
   userId: string,
 ): Promise<number> {
-  const marker = threads(db)
-    .doc(threadId)
-    .collection('readMarkers')
-    .doc(userId);
-  return (await marker.get()).get('readUpTo') ?? 0;
+  const marker = readMarkersIn(threads(db).doc(threadId)).doc(userId);
+  return (await marker.get()).data()?.readUpTo ?? 0;
 }
 
 /** Deleted and not kept, or a lively conversation would fill the inbox. */
@@ -46,14 +47,12 @@ export const announceMessage: Follower = {
     }
     const reference = threads(db).doc(threadId);
     const thread = (await reference.get()).data();
-    const message = (
-      await reference.collection('messages').doc(id).get()
-    ).data();
+    const message = (await messagesIn(reference).doc(id).get()).data();
     if (!thread || !message) {
       return;
     }
     const userId = otherParty(thread, message.senderId).id;
-    const createdAt: number = message.sentAt.toMillis();
+    const createdAt = message.sentAt.toMillis();
     const seen = await readUpTo(db, threadId, userId);
     if (createdAt > seen) {
       await push.send({

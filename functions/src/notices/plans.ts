@@ -1,7 +1,7 @@
 import {newsOfPlan} from '../../../domain/notices/planNews';
-import {users} from '../account/users';
+import {users} from '../collections';
 import type {Follower} from '../core/area';
-import {readPlan} from '../plans/planSessions';
+import {readPlan} from '../scheduling/slots/planHours';
 import {noticesAbout} from './inbox';
 
 export const announcePlan: Follower = {

@@ -1,11 +1,11 @@
+import {MINUTE} from '../../../domain/core/time';
 import {
   REMINDER_KINDS,
   REMINDER_LEAD,
   occasionOf,
   remindersOf,
 } from '../../../domain/notices/reminders';
-import {MINUTE} from '../../../domain/core/time';
-import {bookings} from '../booking/bookings';
+import {bookings} from '../collections';
 import type {Job} from '../core/area';
 import {forEachDocument} from '../core/paging';
 

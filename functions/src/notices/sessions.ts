@@ -3,11 +3,10 @@ import {proposalTimesOf} from '../../../domain/booking/limits';
 import {openProposal} from '../../../domain/booking/proposal';
 import {noticeIdOf} from '../../../domain/notices/notice';
 import {isOvertaken, occasionOf} from '../../../domain/notices/reminders';
-import {bookings} from '../booking/bookings';
-import {followSessions} from '../booking/followSessions';
-import {payments} from '../payments/payments';
+import {bookings, payments} from '../collections';
 import type {Follower} from '../core/area';
 import type {Context} from '../core/context';
+import {followSessions} from '../core/sessionTrigger';
 import {markRead, noticesAbout} from './inbox';
 import {mailNotice} from './mail';
 

@@ -1,4 +1,6 @@
 import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
+import {newThread, resumed} from '../../../domain/messages/lifecycle';
+import {threadIdOf} from '../../../domain/messages/thread';
 import {
   acceptInvitationCall,
   previewInvitationCall,
@@ -6,13 +8,10 @@ import {
   type InvitationPreview,
 } from '../../../domain/patients/invitation';
 import {Refusal} from '../../../domain/refusal';
-import {threadIdOf} from '../../../domain/messages/thread';
 import {requireConsents} from '../account/consents';
+import {invitations, listings, threads} from '../collections';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
-import {listings} from '../directory/listings';
-import {newThread, resumed, threads} from '../messages/threads';
-import {invitations} from './invitations';
 
 /** Refuses an invitation that this patient cannot use, with the reason. */
 async function examine(

@@ -2,10 +2,11 @@ import {
   archivePatientCall,
   restorePatientCall,
 } from '../../../domain/messages/calls';
+import {filed} from '../../../domain/messages/lifecycle';
 import {threadIdOf} from '../../../domain/messages/thread';
 import {handle} from '../core/endpoint';
+import {changeThread} from '../messages/changeThread';
 import {endWithPlans} from '../messages/endWithPlans';
-import {changeThread, filed} from '../messages/threads';
 
 export const archivePatient = handle(
   archivePatientCall,

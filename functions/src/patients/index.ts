@@ -1,12 +1,15 @@
 import type {Area} from '../core/area';
 import {acceptInvitation, previewInvitation} from './acceptInvitation';
+import {archivePatient, restorePatient} from './archive';
 import {createInvitation, withdrawInvitation} from './issueInvitation';
 
-export const invitations: Area = {
+export const patients: Area = {
   endpoints: [
     createInvitation,
     withdrawInvitation,
     previewInvitation,
     acceptInvitation,
+    archivePatient,
+    restorePatient,
   ],
 };

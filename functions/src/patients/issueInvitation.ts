@@ -1,9 +1,6 @@
-import {Timestamp} from 'firebase-admin/firestore';
 import {randomBytes} from 'node:crypto';
-import {
-  RANDOM_LETTERS,
-  codeFrom,
-} from '../../../domain/patients/invitationCode';
+import {Timestamp} from 'firebase-admin/firestore';
+import {DAY} from '../../../domain/core/time';
 import {
   INVITATION_DAYS,
   MOST_OPEN_INVITATIONS,
@@ -11,11 +8,13 @@ import {
   withdrawInvitationCall,
   type Invitation,
 } from '../../../domain/patients/invitation';
+import {
+  RANDOM_LETTERS,
+  codeFrom,
+} from '../../../domain/patients/invitationCode';
 import {Refusal} from '../../../domain/refusal';
-import {DAY} from '../../../domain/core/time';
+import {invitations, listings} from '../collections';
 import {handle} from '../core/endpoint';
-import {listings} from '../directory/listings';
-import {invitations} from './invitations';
 
 /** For this long, a late patient is told that their code expired and not that it never existed. */
 const KEPT_AFTER_EXPIRY = 30 * DAY;

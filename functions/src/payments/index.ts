@@ -1,9 +1,22 @@
 import type {Area} from '../core/area';
-import {gatherPayouts} from './gatherPayouts';
-import {markPayouts} from './markPayouts';
-import {readPayoutDetails, savePayoutDetails} from './payoutDetails';
+import {listFailedRefunds, retryRefund} from './charges/failedRefunds';
+import {confirmBooking, startPayment} from './charges/pay';
+import {issueReceiptOnBooking} from './charges/receipts';
+import {sweepPayments} from './charges/sweepPayments';
+import {paymentWebhook} from './charges/webhook';
+import {gatherPayouts} from './earnings/gatherPayouts';
+import {markPayouts} from './earnings/markPayouts';
+import {readPayoutDetails, savePayoutDetails} from './earnings/payoutDetails';
 
-export const earnings: Area = {
-  endpoints: [readPayoutDetails, savePayoutDetails],
-  commands: [gatherPayouts, markPayouts],
+export const payments: Area = {
+  endpoints: [
+    startPayment,
+    confirmBooking,
+    readPayoutDetails,
+    savePayoutDetails,
+  ],
+  jobs: [sweepPayments],
+  followers: [issueReceiptOnBooking],
+  webhooks: [paymentWebhook],
+  commands: [listFailedRefunds, retryRefund, gatherPayouts, markPayouts],
 };

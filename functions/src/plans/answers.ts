@@ -9,10 +9,13 @@ import {ended, planAsOf} from '../../../domain/plans/course';
 import {hourAt, isOpenPlan, type CarePlan} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import {requireConsents} from '../account/consents';
-import {readPatientSchedule, takePatientTime} from '../booking/patientSchedule';
 import {handle} from '../core/endpoint';
-import {changePlan} from './plans';
-import {changeHour} from './planSessions';
+import {
+  readPatientSchedule,
+  takePatientTime,
+} from '../scheduling/slots/patientSchedule';
+import {changeHour} from '../scheduling/slots/planHours';
+import {changePlan} from './changePlan';
 
 /** Someone else's plan looks the same as none. */
 function sideIn(plan: CarePlan, userId: string): Side {

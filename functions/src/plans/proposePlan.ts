@@ -1,4 +1,8 @@
 import {isDeepStrictEqual} from 'node:util';
+import {DAY} from '../../../domain/core/time';
+import type {Listing} from '../../../domain/directory/listing';
+import {priceRange} from '../../../domain/directory/price';
+import {isOpen, threadIdOf, type Thread} from '../../../domain/messages/thread';
 import {
   ANSWER_DAYS,
   MOST_OPEN_PLANS,
@@ -10,18 +14,15 @@ import {layOutPlan, startsOf} from '../../../domain/plans/layout';
 import {payBy, type CarePlan} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import type {Rhythm} from '../../../domain/scheduling/recurrence';
-import type {Listing} from '../../../domain/directory/listing';
-import {priceRange} from '../../../domain/directory/price';
-import {isOpen, threadIdOf, type Thread} from '../../../domain/messages/thread';
-import {DAY} from '../../../domain/core/time';
-import {writeReservations} from '../scheduling/takeInterval';
-import {refreshBusyIfStale} from '../scheduling/calendar/busy';
+import {carePlans, threads} from '../collections';
+import {openPlansWith} from '../collections/queries';
 import {retryOnConflict} from '../core/conflicts';
 import {handle} from '../core/endpoint';
 import {readDocument} from '../core/readDocument';
-import {readHours, type Hours} from '../scheduling/hours';
-import {threads} from '../messages/threads';
-import {calendarOf, carePlans, openPlansWith, writePlan} from './plans';
+import {refreshBusyIfStale} from '../scheduling/calendar/busy';
+import {readHours, type Hours} from '../scheduling/slots/availability';
+import {calendarOf, writePlan} from '../scheduling/slots/planHours';
+import {writeReservations} from '../scheduling/slots/takeInterval';
 
 type Price = Pick<Listing, 'priceMinor' | 'currency'>;
 
@@ -108,7 +109,7 @@ export const proposePlan = handle(
       if (
         Object.keys(hours.schedule.data()?.reserved ?? {}).length >=
           MOST_OPEN_PLANS ||
-        (await openPlansWith(context, 'threadId', threadId)).size >=
+        (await openPlansWith(db, 'threadId', threadId)).size >=
           MOST_PLANS_OF_PAIR
       ) {
         throw new Refusal('tooManyPlans');

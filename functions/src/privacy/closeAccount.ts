@@ -1,22 +1,20 @@
 import {FieldValue, type Transaction} from 'firebase-admin/firestore';
-import {Refusal} from '../../../domain/refusal';
 import {
   closeAccountCall,
   forfeitedIn,
   purgeTimeOf,
   restoreAccountCall,
 } from '../../../domain/privacy/accountClosure';
-import {users} from '../account/users';
+import {Refusal} from '../../../domain/refusal';
+import {accountChanges, checkouts, listings, users} from '../collections';
 import {audit} from '../core/auditLog';
-import {checkouts} from '../payments/payments';
-import {settlePayment} from '../booking/settlePayment';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {logFailure} from '../core/log';
-import {listings} from '../directory/listings';
-import {settleThreads} from '../messages/settleThreads';
-import {accountChanges, cancelAsOf, settleAccount} from './settleAccount';
-import {closingTerms} from './terms';
+import {settleThreads} from '../messages/threadAccess';
+import {settlePayment} from '../payments/charges/settlePayment';
+import {closingTerms} from './accountClosureTerms';
+import {cancelAsOf, settleAccount} from './applyAccountChange';
 
 function recordChange(
   context: Context,

@@ -1,25 +1,19 @@
 import {readFile} from 'node:fs/promises';
 import {z} from 'zod';
-import type {Role, User} from '../../../domain/account/user';
-import {savePayoutDetailsCall} from '../../../domain/payments/earnings/bankAccount';
+import type {User} from '../../../domain/account/user';
 import {idSchema} from '../../../domain/core/id';
 import {DAY} from '../../../domain/core/time';
+import {savePayoutDetailsCall} from '../../../domain/payments/earnings/bankAccount';
+import {creditors} from '../collections';
 import type {Command} from '../core/area';
-import {defineCollection} from '../core/collection';
 import type {Context} from '../core/context';
 import {decrypt, encrypt} from '../core/encryption';
-import {storeAccount} from '../payments/payoutDetails';
+import {storeAccount} from '../payments/earnings/payoutDetails';
+import {earningsOwed} from './accountClosureTerms';
 import {ownedBy, type Person} from './owned';
-import {earningsOwed} from './terms';
 
 /** A transfer that was marked paid can still come back. */
 const BOUNCE_WINDOW = 30 * DAY;
-
-/** `creditors/{userId}`: how to reach someone who was purged while money was still theirs. */
-export const creditors = defineCollection<{
-  role: Role;
-  encryptedContact: Buffer;
-}>('creditors');
 
 export async function isOwedMoney(
   context: Context,

@@ -1,15 +1,15 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {sideOf} from '../../../domain/booking/booking';
-import {Refusal} from '../../../domain/refusal';
 import {
   readExportPageCall,
   recordExportCall,
 } from '../../../domain/privacy/export';
 import {decisionOn} from '../../../domain/privacy/inventory';
+import {Refusal} from '../../../domain/refusal';
+import {collectionNamed, threads} from '../collections';
 import {audit} from '../core/auditLog';
 import {handle} from '../core/endpoint';
-import {openAccount} from '../payments/payoutDetails';
-import {threads} from '../messages/threads';
+import {openAccount} from '../payments/earnings/payoutDetails';
 import {exportable} from './exportable';
 import {ownedBy, pageOf} from './owned';
 
@@ -29,7 +29,10 @@ export const readExportPage = handle(
     const {section} = source;
     const {docs, next} = await pageOf(
       'threadId' in source
-        ? (await ownThread(db, caller.id, source.threadId)).collection(section)
+        ? collectionNamed(
+            await ownThread(db, caller.id, source.threadId),
+            section,
+          )
         : ownedBy(db, caller, section),
       after,
     );

@@ -1,10 +1,10 @@
 import type {Firestore, QueryDocumentSnapshot} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/account/user';
-import type {CollectionName} from '../../../domain/privacy/inventory';
 import {isOpen} from '../../../domain/messages/thread';
-import {isActive, isSuspended} from '../account/users';
+import type {CollectionName} from '../../../domain/privacy/inventory';
+import {threads} from '../collections';
+import {isActive, isSuspended} from '../core/accountStatus';
 import {readDocument} from '../core/readDocument';
-import {threads} from '../messages/threads';
 
 async function isStillShared(db: Firestore, threadId: string) {
   const thread = (await readDocument(threads(db).doc(threadId))).data();

@@ -1,13 +1,12 @@
 import type {Area} from '../core/area';
+import {quoteClosing} from './accountClosureTerms';
+import {settleAccounts} from './applyAccountChange';
 import {closeAccount, restoreAccount} from './closeAccount';
 import {listCreditors, setCreditorAccount} from './creditors';
 import {readExportPage, recordExport} from './exportData';
 import {purgeAccounts} from './purge';
-import {markPurgedAccounts} from './purgedAccounts';
-import {settleAccounts} from './settleAccount';
-import {quoteClosing} from './terms';
 
-export const rights: Area = {
+export const privacy: Area = {
   endpoints: [
     readExportPage,
     recordExport,
@@ -16,5 +15,5 @@ export const rights: Area = {
     restoreAccount,
   ],
   jobs: [settleAccounts, purgeAccounts],
-  commands: [listCreditors, setCreditorAccount, markPurgedAccounts],
+  commands: [listCreditors, setCreditorAccount],
 };

@@ -9,6 +9,7 @@ import {
   decisionOn,
   type CollectionName,
 } from '../../../domain/privacy/inventory';
+import {collectionNamed} from '../collections';
 
 export type Person = Pick<User, 'id' | 'role'>;
 
@@ -20,7 +21,7 @@ export function ownedBy(
   {id, role}: Person,
   name: CollectionName,
 ): Query {
-  const all = db.collection(name);
+  const all = collectionNamed(db, name);
   const {owner} = decisionOn(name);
   switch (owner) {
     case undefined:

@@ -1,6 +1,8 @@
 import type {DocumentReference} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/account/user';
 import {otherParty} from '../../../domain/booking/booking';
+import {DAY} from '../../../domain/core/time';
+import type {Thread} from '../../../domain/messages/thread';
 import {
   purgeTimeOf,
   RESTORE_DAYS,
@@ -9,18 +11,20 @@ import {
   collectionsWith,
   type CollectionName,
 } from '../../../domain/privacy/inventory';
-import type {Thread} from '../../../domain/messages/thread';
-import {DAY} from '../../../domain/core/time';
-import {users} from '../account/users';
-import {audit, OPERATOR} from '../core/auditLog';
+import {
+  collectionNamed,
+  creditors,
+  purgedAccounts,
+  users,
+} from '../collections';
 import type {Job} from '../core/area';
+import {audit, OPERATOR} from '../core/auditLog';
 import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';
 import {reportsOn} from '../verification/reports';
-import {creditors, isOwedMoney, keepContact} from './creditors';
+import {settleAccount} from './applyAccountChange';
+import {isOwedMoney, keepContact} from './creditors';
 import {forAll, ownedBy, type Person} from './owned';
-import {purgedAccounts} from './purgedAccounts';
-import {settleAccount} from './settleAccount';
 
 /** The account's own document is what brings the job back after a crash, so it goes apart and last. */
 const AT_ONCE = collectionsWith(({purge}) => purge === 'delete').filter(
@@ -34,7 +38,7 @@ async function erase(document: DocumentReference) {
   for (const child of collectionsWith(
     ({parent}) => parent === document.parent.id,
   )) {
-    await document.firestore.recursiveDelete(document.collection(child));
+    await document.firestore.recursiveDelete(collectionNamed(document, child));
   }
   await document.delete();
 }

@@ -1,7 +1,6 @@
 import {noticeIdOf} from '../../../domain/notices/notice';
+import {moodSummaries, notifications, threads} from '../collections';
 import type {Follower} from '../core/area';
-import {notifications} from '../gateways/push';
-import {threads} from '../messages/threads';
 
 /** Tells a therapist that a summary has come, and takes the notice back when it is withdrawn. */
 export const announceSummary: Follower = {
@@ -11,7 +10,7 @@ export const announceSummary: Follower = {
     if (!thread) {
       return;
     }
-    const summary = db.collection('moodSummaries').doc(threadId);
+    const summary = moodSummaries(db).doc(threadId);
     const key = {
       userId: thread.therapistId,
       kind: 'summaryShared',

@@ -1,4 +1,20 @@
 import type {Area} from '../core/area';
-import {listSlots} from './listSlots';
+import {connectCalendar, disconnectCalendar} from './calendar/connect';
+import {writeBookingToCalendar} from './calendar/events';
+import {syncCalendar, syncCalendars} from './calendar/sync';
+import {checkAvailability} from './slots/checkAvailability';
+import {listBusyTime, listSlots} from './slots/listSlots';
+import {sweepWaitingList, waitForHour} from './slots/waitingList';
 
-export const scheduling: Area = {endpoints: [listSlots]};
+export const scheduling: Area = {
+  endpoints: [
+    listSlots,
+    listBusyTime,
+    waitForHour,
+    connectCalendar,
+    syncCalendar,
+    disconnectCalendar,
+  ],
+  jobs: [checkAvailability, sweepWaitingList, syncCalendars],
+  followers: [writeBookingToCalendar],
+};

@@ -1,34 +1,21 @@
-import type {Firestore, QueryDocumentSnapshot} from 'firebase-admin/firestore';
-import {
-  MOST_CHUNKS,
-  type CredentialDocument,
-} from '../../../domain/verification/documents';
-import {defineCollection} from '../core/collection';
+import type {
+  DocumentReference,
+  Firestore,
+  QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
+import {MOST_CHUNKS} from '../../../domain/verification/documents';
+import {chunksIn, credentialFiles} from '../collections';
+import type {CredentialFile} from '../collections/documents';
 import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';
-
-/** `credentialFiles/{ownerId}_{documentId}`, with its encrypted `chunks` beneath. */
-export interface CredentialFile {
-  ownerId: string;
-  document: CredentialDocument;
-  chunksReceived: number;
-  /** When an unfinished or unused file may be deleted. Null while the profile refers to it. */
-  discardAt: number | null;
-}
-
-export const credentialFiles =
-  defineCollection<CredentialFile>('credentialFiles');
 
 export const fileOf = (db: Firestore, ownerId: string, documentId: string) =>
   credentialFiles(db).doc(`${ownerId}_${documentId}`);
 
 export const chunkOf = (
-  file: {path: string; firestore: Firestore},
+  file: DocumentReference<CredentialFile>,
   index: number,
-) =>
-  defineCollection<{encrypted: Buffer}>(`${file.path}/chunks`)(
-    file.firestore,
-  ).doc(String(index));
+) => chunksIn(file).doc(String(index));
 
 /** In one write, which fails if an upload has touched the file since it was read. */
 function deleteFile({ref, updateTime}: QueryDocumentSnapshot<CredentialFile>) {

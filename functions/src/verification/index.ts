@@ -1,4 +1,5 @@
 import type {Area} from '../core/area';
+import {sweepProfiles} from './applyRevision';
 import {
   readDocumentChunk,
   removeDocument,
@@ -6,7 +7,6 @@ import {
 } from './documents';
 import {dismissReports, listReports, reportProfile} from './reports';
 import {decideProfile, openReview} from './review';
-import {sweepProfiles} from './settle';
 import {readPlatformFee, revertProfile, submitProfile} from './submit';
 import {grantVerifier, removeVerifier} from './verifiers';
 

@@ -7,24 +7,9 @@ import {
   publicListing,
   type TherapistProfile,
 } from '../../../domain/verification/profile';
-import {defineCollection} from '../core/collection';
+import {listings, profiles} from '../collections';
 import type {Context} from '../core/context';
-import {listings} from '../directory/listings';
 import {fileOf} from './files';
-
-interface StoredProfile extends TherapistProfile {
-  /** These three are what verifiers look a profile up by. */
-  licenseKeys: string[];
-  nameKeys: Record<string, true>;
-  sortName: string;
-  /** True from a new revision until the directory and the bookings have followed it. */
-  unsettled: boolean;
-  /** Holds `waitingSince` while the account is closed. */
-  waitedSince: number;
-}
-
-export const profiles =
-  defineCollection<Partial<StoredProfile>>('therapistProfiles');
 
 export async function readProfile(
   {db}: Context,

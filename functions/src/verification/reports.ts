@@ -1,13 +1,13 @@
+import {randomUUID} from 'node:crypto';
 import type {
   Firestore,
   Query,
   QueryDocumentSnapshot,
   Transaction,
 } from 'firebase-admin/firestore';
-import {randomUUID} from 'node:crypto';
 import type {User} from '../../../domain/account/user';
-import {Refusal} from '../../../domain/refusal';
 import {threadIdOf} from '../../../domain/messages/thread';
+import {Refusal} from '../../../domain/refusal';
 import {
   MOST_REPORTS,
   dismissReportsCall,
@@ -16,20 +16,12 @@ import {
   type Report,
   type ResolvedReports,
 } from '../../../domain/verification/report';
+import {reports, threads} from '../collections';
+import type {StoredReport} from '../collections/documents';
 import {audit} from '../core/auditLog';
-import {defineCollection} from '../core/collection';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
-import {threads} from '../messages/threads';
 import {readProfile} from './profiles';
-
-/** `reports/{therapistId}_{patientId}`, while it is open. Only `report` ever reaches a verifier. */
-interface StoredReport {
-  patientId: string;
-  report: Report;
-}
-
-const reports = defineCollection<StoredReport>('reports');
 
 export const reportsOn = (db: Firestore, therapistId: string) =>
   reports(db).where('report.therapistId', '==', therapistId);

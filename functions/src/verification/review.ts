@@ -6,12 +6,13 @@ import {
   openReviewCall,
   verdictsFor,
 } from '../../../domain/verification/review';
-import {isSuspended, users} from '../account/users';
+import {profiles, users} from '../collections';
+import {isSuspended} from '../core/accountStatus';
 import {audit, auditTrail} from '../core/auditLog';
 import {handle} from '../core/endpoint';
-import {profiles, readProfile, writeProfile} from './profiles';
+import {settleOrLeaveToJob, settleProfile} from './applyRevision';
+import {readProfile, writeProfile} from './profiles';
 import {oldestOf, readUnsigned, reportsOn, resolveReports} from './reports';
-import {settleOrLeaveToJob, settleProfile} from './settle';
 
 const MOST_DECISIONS = 50;
 const MOST_WITH_ONE_LICENSE = 10;

@@ -11,10 +11,10 @@ import {
   sameSubmission,
   submissionOf,
 } from '../../../domain/verification/profile';
+import {availabilities} from '../collections';
 import {handle} from '../core/endpoint';
-import {availability} from '../scheduling/hours';
+import {settleOrLeaveToJob} from './applyRevision';
 import {readProfile, writeProfile} from './profiles';
-import {settleOrLeaveToJob} from './settle';
 
 export const submitProfile = handle(
   submitProfileCall,
@@ -22,7 +22,7 @@ export const submitProfile = handle(
     const {db, now} = context;
     const {waitingSince} = await db.runTransaction(async transaction => {
       const profile = await readProfile(context, id, transaction);
-      const hours = await transaction.get(availability(db).doc(id));
+      const hours = await transaction.get(availabilities(db).doc(id));
       const submission = submissionOf(form, profile.documents);
       if (!submission?.documents.length) {
         throw new Refusal('documentsMissing');

@@ -1,7 +1,7 @@
 import {ELSEWHERE} from '../../../domain/core/places';
-import {users} from '../account/users';
-import {OPERATOR, audit} from '../core/auditLog';
+import {users} from '../collections';
 import type {Command} from '../core/area';
+import {OPERATOR, audit} from '../core/auditLog';
 import type {Context} from '../core/context';
 
 async function identityOf({auth}: Context, [typed]: string[]) {

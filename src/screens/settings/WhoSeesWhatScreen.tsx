@@ -15,7 +15,7 @@ import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import Video from 'lucide-react-native/icons/video';
 import {useTranslation} from 'react-i18next';
-import type {Role} from '../../../domain/account/user';
+import type {Role} from '../../../domain/core/role';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useUser} from '../../store/store';

@@ -8,7 +8,7 @@ import {
   where,
   type QueryConstraint,
 } from 'firebase/firestore';
-import type {Role} from '../../../domain/account/user';
+import type {Role} from '../../../domain/core/role';
 import type {
   Conversation,
   ReadMarker,

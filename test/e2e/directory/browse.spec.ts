@@ -1,7 +1,7 @@
 import {weekly} from '../../../dev/samples/therapists';
 import {formatTime} from '../../../domain/core/formatTime';
 import {DAY, HOUR, addDays, localDate} from '../../../domain/core/time';
-import {withdrawListing} from '../../../functions/src/directory/publish';
+import {withdrawListing} from '../../../functions/src/directory/rows';
 import {expect, test} from '../../support/browser';
 import {cardOf, cardsOn, openProfile} from '../../support/finding';
 

@@ -1,4 +1,4 @@
-import {withdrawListing} from '../../../functions/src/directory/publish';
+import {withdrawListing} from '../../../functions/src/directory/rows';
 import {expect, test} from '../../support/browser';
 import {REPLIES, cardOf, cardsOn, reply} from '../../support/finding';
 import {deviceStorageOf} from '../../support/sealed';

@@ -3,7 +3,7 @@ import {HOUR} from '../../../domain/core/time';
 import {grantConsents} from '../../../functions/src/account/consents';
 import {withdrawConsent} from '../../../functions/src/account/withdrawConsent';
 import {assistantReply} from '../../../functions/src/assistant/assistantReply';
-import {matchTherapists} from '../../../functions/src/directory/matching/matchTherapists';
+import {matchTherapists} from '../../../functions/src/directory/matchTherapists';
 import {ANSWERS} from '../../support/answers';
 import {ALL_CONSENTS} from '../../support/assistant';
 import {START, worldPerTest} from '../../support/world';

@@ -7,7 +7,7 @@ import {
 import {HOUR} from '../../../domain/core/time';
 import {assistantReply} from '../../../functions/src/assistant/assistantReply';
 import {chatCompletions} from '../../../functions/src/gateways/model';
-import {matchTherapists} from '../../../functions/src/directory/matching/matchTherapists';
+import {matchTherapists} from '../../../functions/src/directory/matchTherapists';
 import {saveAnswers} from '../../support/answers';
 import {ALL_CONSENTS as consents} from '../../support/assistant';
 import {worldPerTest} from '../../support/world';

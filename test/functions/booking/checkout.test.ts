@@ -1,10 +1,10 @@
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {grantConsents} from '../../../functions/src/account/consents';
 import {withdrawConsent} from '../../../functions/src/account/withdrawConsent';
-import {releaseHold} from '../../../functions/src/booking/pay';
+import {releaseHold} from '../../../functions/src/booking/holds';
 import {mailUnreadNotices} from '../../../functions/src/notices/mail';
 import {announceBooking} from '../../../functions/src/notices/sessions';
-import {quoteClosing} from '../../../functions/src/privacy/terms';
+import {quoteClosing} from '../../../functions/src/privacy/accountClosureTerms';
 import {continuingIn} from '../../support/continuing';
 import {overtakenBy} from '../../support/interleave';
 import {payingIn} from '../../support/paying';

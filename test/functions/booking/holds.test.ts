@@ -1,6 +1,5 @@
 import {DAY, HOUR, MINUTE, SECOND} from '../../../domain/core/time';
-import {createHold} from '../../../functions/src/booking/createHold';
-import {releaseHold} from '../../../functions/src/booking/pay';
+import {createHold, releaseHold} from '../../../functions/src/booking/holds';
 import {payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 

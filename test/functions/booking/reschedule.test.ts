@@ -1,6 +1,6 @@
 import {weekly} from '../../../dev/samples/therapists';
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
-import {onBookingEnd} from '../../../functions/src/booking/jobs';
+import {onBookingEnd} from '../../../functions/src/booking/onBookingEnd';
 import {
   listNewTimes,
   moveBooking,

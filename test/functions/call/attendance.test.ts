@@ -1,5 +1,5 @@
 import {HOUR, MINUTE} from '../../../domain/core/time';
-import {onBookingEnd} from '../../../functions/src/booking/jobs';
+import {onBookingEnd} from '../../../functions/src/booking/onBookingEnd';
 import {checkIn} from '../../../functions/src/call/checkIn';
 import {MEETING, THERAPISTS_WAIT, attend} from '../../support/attending';
 import {payingIn} from '../../support/paying';

@@ -1,11 +1,10 @@
 import {createHmac} from 'node:crypto';
-import {z} from 'zod';
 import {parseSettings} from '../../../domain/core/settings';
 import {HOUR, MINUTE} from '../../../domain/core/time';
 import {checkIn} from '../../../functions/src/call/checkIn';
 import {issueVideoToken} from '../../../functions/src/call/issueVideoToken';
 import {clearRooms} from '../../../functions/src/call/rooms';
-import {turnSettings} from '../../../functions/src/call/settings';
+import {settingsSchema} from '../../../functions/src/core/settings';
 import {iceSettings} from '../../../functions/src/call/turn';
 import {START, worldPerTest} from '../../support/world';
 
@@ -13,6 +12,11 @@ const TURN_URLS = ['turn:relay.example:3478'];
 const TURN_SECRET = 'a secret shared with coturn';
 const world = worldPerTest({TURN_URLS, TURN_SECRET});
 const startAt = START + HOUR;
+const turnSettings = settingsSchema.pick({
+  TURN_URLS: true,
+  TURN_SECRET: true,
+  TURN_RELAY_ONLY: true,
+});
 
 let patient, therapist, booking;
 beforeEach(async () => {
@@ -116,7 +120,7 @@ test('relay credentials are signed, expire when the room closes, and name nobody
 
 test('relay addresses are read as typed, and a wrong one is named', () => {
   const read = urls =>
-    parseSettings(z.object(turnSettings), {TURN_URLS: urls, TURN_SECRET});
+    parseSettings(turnSettings, {TURN_URLS: urls, TURN_SECRET});
 
   expect(
     read(' turn:a.example , turns:a.example:443?transport=tcp').TURN_URLS,
@@ -129,7 +133,7 @@ test('relay addresses are read as typed, and a wrong one is named', () => {
 test('a call uses the relay wherever there is one, unless the operator says otherwise', () => {
   const policyWith = settings =>
     iceSettings(
-      parseSettings(z.object(turnSettings), {TURN_SECRET, ...settings}),
+      parseSettings(turnSettings, {TURN_SECRET, ...settings}),
       startAt,
     ).iceTransportPolicy;
   const relay = {TURN_URLS: TURN_URLS[0]};

@@ -1,13 +1,12 @@
 import {weekly} from '../../../dev/samples/therapists';
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {browseTherapists} from '../../../functions/src/directory/browseTherapists';
-import {withdrawListing} from '../../../functions/src/directory/publish';
-import {readRows} from '../../../functions/src/directory/shards';
+import {readRows, withdrawListing} from '../../../functions/src/directory/rows';
 import {
   followBookings,
   followHours,
   renewDirectory,
-} from '../../../functions/src/directory/upkeep';
+} from '../../../functions/src/directory/refresh';
 import {readEveryone, seedTherapists} from '../../support/population';
 import {START, worldPerTest} from '../../support/world';
 

@@ -1,8 +1,8 @@
 import {weekly} from '../../../dev/samples/therapists';
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
-import {withdrawListing} from '../../../functions/src/directory/publish';
-import {matchTherapists} from '../../../functions/src/directory/matching/matchTherapists';
-import {reopenMatches} from '../../../functions/src/directory/matching/reopenMatches';
+import {withdrawListing} from '../../../functions/src/directory/rows';
+import {matchTherapists} from '../../../functions/src/directory/matchTherapists';
+import {reopenMatches} from '../../../functions/src/directory/reopenMatches';
 import {closeThread} from '../../../functions/src/messages/closeThread';
 import {saveAnswers} from '../../support/answers';
 import {

@@ -1,6 +1,6 @@
 import {isOpen} from '../../../domain/messages/thread';
 import {DAY, HOUR} from '../../../domain/core/time';
-import {listSlots} from '../../../functions/src/scheduling/listSlots';
+import {listSlots} from '../../../functions/src/scheduling/slots/listSlots';
 import {
   archivePatient,
   restorePatient,
@@ -9,7 +9,7 @@ import {
   closeThread,
   reopenThread,
 } from '../../../functions/src/messages/closeThread';
-import {linkPeople} from '../../../functions/src/messages/linkPeople';
+import {linkPeople} from '../../../functions/src/messages/sessionSummary';
 import {continuingIn} from '../../support/continuing';
 import {START, worldPerTest} from '../../support/world';
 

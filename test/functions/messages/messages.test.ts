@@ -1,4 +1,4 @@
-import {noteLastMessage} from '../../../functions/src/messages/noteLastMessage';
+import {noteLastMessage} from '../../../functions/src/messages/lastMessage';
 import {START, worldPerTest} from '../../support/world';
 
 const world = worldPerTest();

@@ -3,12 +3,12 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import Papa from 'papaparse';
 import {DAY, HOUR} from '../../../domain/core/time';
-import {gatherPayouts} from '../../../functions/src/payments/gatherPayouts';
-import {markPayouts} from '../../../functions/src/payments/markPayouts';
+import {gatherPayouts} from '../../../functions/src/payments/earnings/gatherPayouts';
+import {markPayouts} from '../../../functions/src/payments/earnings/markPayouts';
 import {
   readPayoutDetails,
   savePayoutDetails,
-} from '../../../functions/src/payments/payoutDetails';
+} from '../../../functions/src/payments/earnings/payoutDetails';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 

@@ -1,8 +1,8 @@
 import {signedWebhook} from '../../../dev/standIns/cards/webhooks';
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
-import {issueReceipt} from '../../../functions/src/payments/receipts';
-import {paymentWebhook} from '../../../functions/src/booking/webhook';
-import {withdrawListing} from '../../../functions/src/directory/publish';
+import {issueReceipt} from '../../../functions/src/payments/charges/receipts';
+import {paymentWebhook} from '../../../functions/src/payments/charges/webhook';
+import {withdrawListing} from '../../../functions/src/directory/rows';
 import {payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 

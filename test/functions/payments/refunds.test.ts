@@ -1,12 +1,10 @@
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
-import {
-  cancelBooking,
-  cancelFutureSessions,
-} from '../../../functions/src/booking/cancel';
+import {cancelBooking} from '../../../functions/src/booking/cancel';
+import {cancelFutureSessions} from '../../../functions/src/plans/endPlans';
 import {
   listFailedRefunds,
   retryRefund,
-} from '../../../functions/src/booking/failedRefunds';
+} from '../../../functions/src/payments/charges/failedRefunds';
 import {payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 

@@ -1,8 +1,8 @@
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
-import {cancelFutureSessions} from '../../../functions/src/booking/cancel';
-import {onBookingEnd} from '../../../functions/src/booking/jobs';
+import {cancelFutureSessions} from '../../../functions/src/plans/endPlans';
+import {onBookingEnd} from '../../../functions/src/booking/onBookingEnd';
 import {announcePlan} from '../../../functions/src/notices/plans';
-import {advancePlans} from '../../../functions/src/plans';
+import {advancePlans} from '../../../functions/src/plans/advancePlans';
 import {proposePlan} from '../../../functions/src/plans/proposePlan';
 import {MEETING, attend} from '../../support/attending';
 import {continuingIn} from '../../support/continuing';

@@ -2,15 +2,15 @@ import {createApplicant} from '../../../dev/samples/applicants';
 import {CALENDAR_SCOPES} from '../../../domain/scheduling/calendar/link';
 import {DAY, HOUR} from '../../../domain/core/time';
 import {connectCalendar} from '../../../functions/src/scheduling/calendar/connect';
-import {readRows} from '../../../functions/src/directory/shards';
-import {savePayoutDetails} from '../../../functions/src/payments/payoutDetails';
+import {readRows} from '../../../functions/src/directory/rows';
+import {savePayoutDetails} from '../../../functions/src/payments/earnings/payoutDetails';
 import {
   closeAccount,
   restoreAccount,
 } from '../../../functions/src/privacy/closeAccount';
 import {recordExport} from '../../../functions/src/privacy/exportData';
-import {settleAccounts} from '../../../functions/src/privacy/settleAccount';
-import {quoteClosing} from '../../../functions/src/privacy/terms';
+import {settleAccounts} from '../../../functions/src/privacy/applyAccountChange';
+import {quoteClosing} from '../../../functions/src/privacy/accountClosureTerms';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
 import {storeNote} from '../../support/rights';
 import {START, worldPerTest} from '../../support/world';

@@ -1,6 +1,6 @@
 import {EXPORT_SECTIONS} from '../../../domain/privacy/export';
 import {DAY} from '../../../domain/core/time';
-import {savePayoutDetails} from '../../../functions/src/payments/payoutDetails';
+import {savePayoutDetails} from '../../../functions/src/payments/earnings/payoutDetails';
 import {readExportPage} from '../../../functions/src/privacy/exportData';
 import {saveAnswers} from '../../support/answers';
 import {BANK_ACCOUNT} from '../../support/paying';

@@ -6,12 +6,12 @@ import {addDocument} from '../../../dev/samples/applicants';
 import {samplePdf} from '../../../dev/samples/documents';
 import {CALENDAR_SCOPES} from '../../../domain/scheduling/calendar/link';
 import {DAY, HOUR} from '../../../domain/core/time';
-import {retryRefund} from '../../../functions/src/booking/failedRefunds';
+import {retryRefund} from '../../../functions/src/payments/charges/failedRefunds';
 import {connectCalendar} from '../../../functions/src/scheduling/calendar/connect';
-import {gatherBatch} from '../../../functions/src/payments/gatherPayouts';
-import {markPayouts} from '../../../functions/src/payments/markPayouts';
-import {savePayoutDetails} from '../../../functions/src/payments/payoutDetails';
-import {matchTherapists} from '../../../functions/src/directory/matching/matchTherapists';
+import {gatherBatch} from '../../../functions/src/payments/earnings/gatherPayouts';
+import {markPayouts} from '../../../functions/src/payments/earnings/markPayouts';
+import {savePayoutDetails} from '../../../functions/src/payments/earnings/payoutDetails';
+import {matchTherapists} from '../../../functions/src/directory/matchTherapists';
 import {
   closeAccount,
   restoreAccount,

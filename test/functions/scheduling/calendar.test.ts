@@ -1,7 +1,10 @@
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {refreshBusyIfStale} from '../../../functions/src/scheduling/calendar/busy';
 import {syncCalendar} from '../../../functions/src/scheduling/calendar/sync';
-import {freeSlots, readHours} from '../../../functions/src/scheduling/hours';
+import {
+  freeSlots,
+  readHours,
+} from '../../../functions/src/scheduling/slots/availability';
 import {SLOT, calendarPerTest, moment} from '../../support/calendar';
 import {continuingIn} from '../../support/continuing';
 import {payingIn} from '../../support/paying';

@@ -5,7 +5,7 @@ import {
   disconnectCalendar,
 } from '../../../functions/src/scheduling/calendar/connect';
 import {syncCalendars} from '../../../functions/src/scheduling/calendar/sync';
-import {CalendarFailure} from '../../../functions/src/gateways/calendar';
+import {CalendarFailure} from '../../../functions/src/core/gateways';
 import {SLOT, calendarPerTest} from '../../support/calendar';
 import {START, worldPerTest} from '../../support/world';
 

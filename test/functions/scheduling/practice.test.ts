@@ -1,8 +1,8 @@
 import {DAY, HOUR} from '../../../domain/core/time';
 import {weekly} from '../../../dev/samples/therapists';
-import {checkAvailability} from '../../../functions/src/scheduling/checkAvailability';
-import {listBusyTime} from '../../../functions/src/scheduling/listBusyTime';
-import {linkPeople} from '../../../functions/src/messages/linkPeople';
+import {checkAvailability} from '../../../functions/src/scheduling/slots/checkAvailability';
+import {listBusyTime} from '../../../functions/src/scheduling/slots/listSlots';
+import {linkPeople} from '../../../functions/src/messages/sessionSummary';
 import {START, worldPerTest} from '../../support/world';
 
 const world = worldPerTest();

@@ -1,6 +1,9 @@
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
-import {followBookings} from '../../../functions/src/directory/upkeep';
-import {sweepWaitingList, waitForHour} from '../../../functions/src/waiting';
+import {followBookings} from '../../../functions/src/directory/refresh';
+import {
+  sweepWaitingList,
+  waitForHour,
+} from '../../../functions/src/scheduling/slots/waitingList';
 import {payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 

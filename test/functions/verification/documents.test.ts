@@ -12,7 +12,7 @@ import {
   removeDocument,
   uploadDocumentChunk,
 } from '../../../functions/src/verification/documents';
-import {sweepProfiles} from '../../../functions/src/verification/settle';
+import {sweepProfiles} from '../../../functions/src/verification/applyRevision';
 import {submitProfile} from '../../../functions/src/verification/submit';
 import {worldPerTest} from '../../support/world';
 

@@ -4,23 +4,23 @@ import {isOpen, threadIdOf} from '../../../domain/messages/thread';
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {changeName} from '../../../functions/src/account/names';
 import {endpoints} from '../../../functions/src/areas';
-import {runMigrations} from '../../../functions/src/migrations';
+import {runMigrations} from '../../../functions/src/migrations/runMigrations';
 import {mailUnreadNotices} from '../../../functions/src/notices/mail';
 import {
   closeAccount,
   restoreAccount,
 } from '../../../functions/src/privacy/closeAccount';
 import {readExportPage} from '../../../functions/src/privacy/exportData';
-import {settleAccounts} from '../../../functions/src/privacy/settleAccount';
+import {settleAccounts} from '../../../functions/src/privacy/applyAccountChange';
 import {
   closeThread,
   reopenThread,
 } from '../../../functions/src/messages/closeThread';
-import {linkPeople} from '../../../functions/src/messages/linkPeople';
+import {linkPeople} from '../../../functions/src/messages/sessionSummary';
 import {
   settleProfile,
   sweepProfiles,
-} from '../../../functions/src/verification/settle';
+} from '../../../functions/src/verification/applyRevision';
 import {readReleased, restoreDatabase} from '../../support/released';
 import {storeMessage, storeNote} from '../../support/rights';
 import {DETAILS, storeShared} from '../../support/safety';

@@ -1,13 +1,13 @@
 import {addDocument, createApplicant} from '../../../dev/samples/applicants';
 import {samplePdf} from '../../../dev/samples/documents';
 import {DAY, HOUR} from '../../../domain/core/time';
-import {createHold} from '../../../functions/src/booking/createHold';
+import {createHold} from '../../../functions/src/booking/holds';
 import {browseTherapists} from '../../../functions/src/directory/browseTherapists';
 import {
   decideProfile,
   openReview,
 } from '../../../functions/src/verification/review';
-import {sweepProfiles} from '../../../functions/src/verification/settle';
+import {sweepProfiles} from '../../../functions/src/verification/applyRevision';
 import {
   revertProfile,
   submitProfile,

@@ -1,11 +1,12 @@
 import {isDeepStrictEqual} from 'node:util';
+import {DAY, MINUTE, SECOND} from '../../../../domain/core/time';
 import {mergeIntervals} from '../../../../domain/scheduling/intervals';
 import {BOOKABLE_DAYS} from '../../../../domain/scheduling/slots';
-import {DAY, MINUTE, SECOND} from '../../../../domain/core/time';
+import {schedules} from '../../collections';
 import type {Context} from '../../core/context';
-import {publishHours} from '../../directory/publish';
-import type {CalendarAccount} from '../../gateways/calendar';
-import {schedules, type Hours} from '../hours';
+import type {CalendarAccount} from '../../core/gateways';
+import type {Hours} from '../slots/availability';
+import {publishHours} from '../slots/publish';
 import {withConnection, writeIfStillConnected, type Connection} from './links';
 
 const STALE_AFTER = 2 * MINUTE;

@@ -1,18 +1,18 @@
 import {FieldValue} from 'firebase-admin/firestore';
+import {Refusal} from '../../../../domain/refusal';
 import {
   CALENDAR_SCOPES,
   connectCalendarCall,
   disconnectCalendarCall,
 } from '../../../../domain/scheduling/calendar/link';
-import {Refusal} from '../../../../domain/refusal';
+import {calendarLinks, calendarTokens, schedules} from '../../collections';
 import type {Context} from '../../core/context';
 import {encrypt} from '../../core/encryption';
 import {handle} from '../../core/endpoint';
-import {publishHours} from '../../directory/publish';
-import {CalendarFailure} from '../../gateways/calendar';
-import {schedules} from '../hours';
+import {CalendarFailure} from '../../core/gateways';
+import {publishHours} from '../slots/publish';
 import {leaveAccount, leaveFormerAccount} from './leave';
-import {calendarLinks, calendarTokens, readConnection} from './links';
+import {readConnection} from './links';
 import {syncTherapist} from './sync';
 
 function refuse(failure: unknown): never {

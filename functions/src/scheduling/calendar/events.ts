@@ -6,11 +6,10 @@ import {
 } from '../../../../domain/booking/booking';
 import type {Language} from '../../../../domain/core/language';
 import {MINUTE} from '../../../../domain/core/time';
-import {users} from '../../account/users';
-import {bookings} from '../../booking/bookings';
-import {followSessions} from '../../booking/followSessions';
+import {bookings, users} from '../../collections';
 import type {Context} from '../../core/context';
-import type {CalendarAccount, CalendarEvent} from '../../gateways/calendar';
+import type {CalendarAccount, CalendarEvent} from '../../core/gateways';
+import {followSessions} from '../../core/sessionTrigger';
 import {adoptCalendar, withConnection, type Connection} from './links';
 
 const CALENDAR_TITLE = 'Amaina';

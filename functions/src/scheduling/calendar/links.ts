@@ -1,18 +1,10 @@
 import type {Timestamp, Transaction} from 'firebase-admin/firestore';
 import type {CalendarLink} from '../../../../domain/scheduling/calendar/link';
-import {defineCollection} from '../../core/collection';
+import {calendarLinks, calendarTokens} from '../../collections';
 import type {Context} from '../../core/context';
 import {decrypt} from '../../core/encryption';
+import {CalendarFailure} from '../../core/gateways';
 import {logFailure} from '../../core/log';
-import {CalendarFailure} from '../../gateways/calendar';
-
-export const calendarLinks = defineCollection<CalendarLink>('calendarLinks');
-
-/** After a disconnection only the calendar's id is left, so that connecting again makes no second calendar. */
-export const calendarTokens = defineCollection<{
-  encrypted?: Buffer;
-  formerCalendarId?: string | null;
-}>('calendarTokens');
 
 export interface Connection extends CalendarLink {
   refreshToken: string;

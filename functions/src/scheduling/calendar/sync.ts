@@ -1,11 +1,12 @@
 import {syncCalendarCall} from '../../../../domain/scheduling/calendar/link';
+import {calendarLinks} from '../../collections';
 import type {Job} from '../../core/area';
 import type {Context} from '../../core/context';
 import {handle} from '../../core/endpoint';
 import {scanResumably} from '../../core/paging';
 import {refreshBusy} from './busy';
 import {reconcileEvents} from './events';
-import {calendarLinks, updateLink, withConnection} from './links';
+import {updateLink, withConnection} from './links';
 
 export const syncTherapist = (
   context: Context,

@@ -1,0 +1,47 @@
+import {fold} from '../core/text';
+import {nameKeysOf, threadIdOf, type Thread} from './thread';
+
+type Pair = Pick<Thread, `${'patient' | 'therapist'}${'Id' | 'Name'}`>;
+
+/** Renews the fields that the list of patients finds a thread by. */
+export function indexed(thread: Omit<Thread, 'nameKeys' | 'sortName'>): Thread {
+  const {patientName, archived} = thread;
+  return {
+    ...thread,
+    nameKeys: nameKeysOf(patientName),
+    sortName: archived ? null : fold(patientName),
+  };
+}
+
+export const newThread = (pair: Pair, now: number): Thread =>
+  indexed({
+    id: threadIdOf(pair),
+    createdAt: now,
+    lastMessageAt: now,
+    sessionsCompleted: 0,
+    firstSessionAt: null,
+    lastSessionAt: null,
+    nextSessionAt: null,
+    ...pair,
+  });
+
+export const filed = (
+  thread: Thread,
+  archived: boolean,
+  filedAt: number,
+): Thread => indexed({...thread, archived, filedAt});
+
+export function reopened(thread: Thread): Thread {
+  const open = {...thread};
+  delete open.endedAt;
+  return open;
+}
+
+/** A patient who comes back undoes a closing and an archiving, unless those came later. */
+export function resumed(thread: Thread, cameBackAt: number): Thread {
+  const {endedAt = 0, filedAt = 0, archived} = thread;
+  const open = cameBackAt > endedAt ? reopened(thread) : thread;
+  return archived && cameBackAt > filedAt
+    ? filed(open, false, cameBackAt)
+    : open;
+}

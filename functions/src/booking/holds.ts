@@ -1,0 +1,140 @@
+import type {WriteBatch} from 'firebase-admin/firestore';
+import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
+import type {User} from '../../../domain/account/user';
+import {
+  createHoldCall,
+  holdExpiry,
+  releaseHoldCall,
+  type Hold,
+} from '../../../domain/booking/checkout';
+import type {CarePlan} from '../../../domain/plans/plan';
+import {Refusal} from '../../../domain/refusal';
+import {intervalOf} from '../../../domain/scheduling/schedule';
+import {requireConsents} from '../account/consents';
+import {bookings, checkouts, payments} from '../collections';
+import {commitUnlessRivalled, retryOnConflict} from '../core/conflicts';
+import type {Context} from '../core/context';
+import {handle} from '../core/endpoint';
+import {once} from '../core/once';
+import {readDocument} from '../core/readDocument';
+import {readPayment} from '../payments/charges/changePayment';
+import {settlePayment} from '../payments/charges/settlePayment';
+import {refreshBusyIfStale} from '../scheduling/calendar/busy';
+import {readHours, type Hours} from '../scheduling/slots/availability';
+import {listOwn, readActivity} from '../scheduling/slots/patientSchedule';
+import {readPlan, requirePayable} from '../scheduling/slots/planHours';
+import {takeInterval} from '../scheduling/slots/takeInterval';
+import {draftBooking} from './draftBooking';
+import {admitHold, type Slot} from './limits';
+
+async function writeHold(
+  context: Context,
+  batch: WriteBatch,
+  patient: User,
+  slot: Slot,
+  hours: Hours,
+  plan: CarePlan | undefined,
+): Promise<Hold> {
+  const {db, now} = context;
+  const {startAt, planId} = slot;
+  const {listing, offered} = hours;
+  if (!listing || !offered) {
+    throw new Refusal(listing ? 'slotTaken' : 'therapistUnavailable');
+  }
+  if (planId) {
+    requirePayable(plan, {...slot, patientId: patient.id}, now());
+  }
+  const expiresAt = holdExpiry(startAt, now());
+  const {booking, payment} = draftBooking(context, {
+    patient,
+    listing,
+    timezone: offered.timezone,
+    startAt,
+    expiresAt,
+    plan,
+  });
+  const {id, priceMinor, currency} = booking;
+  const hold = {...slot, bookingId: id, priceMinor, currency, expiresAt};
+
+  takeInterval(batch, hours, intervalOf(booking, expiresAt), now(), {planId});
+  batch
+    .create(checkouts(db).doc(patient.id), hold)
+    .create(bookings(db).doc(id), booking)
+    .create(payments(db).doc(id), payment);
+  await commitUnlessRivalled(db, hours.schedule.ref, batch);
+  return hold;
+}
+
+function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
+  const {db, now} = context;
+  const {therapistId, startAt, planId} = slot;
+  // A rival's write changes neither of these, so a conflict does not repeat them.
+  const checkPatient = once(() =>
+    Promise.all([
+      listOwn(context, patient.id),
+      requireConsents(context, patient.id, REQUIRED_CONSENTS),
+    ]),
+  );
+
+  return retryOnConflict(async () => {
+    const [hours, plan, checkout, activity, [own]] = await Promise.all([
+      readHours(db, therapistId),
+      readPlan(context, planId),
+      readDocument(checkouts(db).doc(patient.id)),
+      readActivity(context, patient.id),
+      checkPatient(),
+    ]);
+
+    const earlier = checkout.data();
+    if (earlier) {
+      const isSame =
+        earlier.therapistId === therapistId &&
+        earlier.startAt === startAt &&
+        earlier.planId === planId;
+      if (isSame && earlier.expiresAt > now()) {
+        return earlier;
+      }
+      const left = await settlePayment(context, earlier.bookingId, {
+        release: true,
+      });
+      if (left?.status === 'pending') {
+        throw new Refusal('paymentInProgress');
+      }
+      return holdSlot(context, patient, slot);
+    }
+
+    const batch = db.batch();
+    admitHold(batch, {own, activity}, slot, now());
+    return writeHold(
+      context,
+      batch,
+      patient,
+      slot,
+      await refreshBusyIfStale(context, hours),
+      plan,
+    );
+  });
+}
+
+/** Asking again for the same slot gives the same hold, with no more time. Asking for another gives up the first. */
+export const createHold = handle(
+  createHoldCall,
+  async (context, patient, slot) => ({
+    ...(await holdSlot(context, patient, slot)),
+    serverNow: context.now(),
+  }),
+);
+
+/** From here on the card is not captured. One that already was becomes a session that is free to cancel. */
+export const releaseHold = handle(
+  releaseHoldCall,
+  async (context, patient, {bookingId}) => {
+    // A released hold may leave no payment behind, and releasing it again succeeds.
+    const read = await readPayment(context.db, bookingId);
+    if (read && read.payment.patientId !== patient.id) {
+      throw new Refusal('notFound');
+    }
+    await settlePayment(context, bookingId, {release: true});
+    return null;
+  },
+);

@@ -1,0 +1,71 @@
+import type {WriteBatch} from 'firebase-admin/firestore';
+import {SESSION_STATUSES, type Booking} from '../../../domain/booking/booking';
+import type {Hold} from '../../../domain/booking/checkout';
+import {
+  limitOnBooking,
+  limitOnHolding,
+  MOST_PROPOSALS_A_WEEK,
+  proposalTimesOf,
+} from '../../../domain/booking/limits';
+import {DAY} from '../../../domain/core/time';
+import {clashOf, commitmentsOf} from '../../../domain/plans/commitments';
+import {Refusal} from '../../../domain/refusal';
+import {bookings} from '../collections';
+import type {Context} from '../core/context';
+import {
+  listOwn,
+  writeActivity,
+  type ActivityAsRead,
+} from '../scheduling/slots/patientSchedule';
+
+export type Slot = Pick<Hold, 'therapistId' | 'startAt' | 'planId'>;
+
+type Own = Awaited<ReturnType<typeof listOwn>>;
+
+/**
+ * Refuses a hold that the patient has no time or allowance for, and counts it. A move
+ * or a plan that slips in beside it is caught when it is pinned, before any charge.
+ */
+export function admitHold(
+  batch: WriteBatch,
+  {own, activity}: {own: Own; activity: ActivityAsRead},
+  {therapistId, startAt, planId}: Slot,
+  now: number,
+): void {
+  if (clashOf(commitmentsOf(own, now), {startAt, planId})) {
+    throw new Refusal('ownSessionOverlaps');
+  }
+  // A plan keeps its hour anyway, so holding it takes nothing from anyone.
+  if (!planId) {
+    const hold = {therapistId, startAt, at: now};
+    const lastDay =
+      activity.data()?.holds.filter(({at}) => at > now - DAY) ?? [];
+    const limit =
+      limitOnBooking(own.bookings, now) ?? limitOnHolding(lastDay, hold);
+    if (limit) {
+      throw new Refusal(limit);
+    }
+    writeActivity(batch, activity, [...lastDay, hold]);
+  }
+}
+
+/** Counts over all of a pair's sessions. Call it after reading the therapist's schedule, which every proposal changes. */
+export async function requireRoomForProposal(
+  {db, now}: Context,
+  {therapistId, patientId}: Booking,
+): Promise<void> {
+  const since = now() - 7 * DAY;
+  const {docs} = await bookings(db)
+    .where('therapistId', '==', therapistId)
+    .where('patientId', '==', patientId)
+    .where('status', 'in', SESSION_STATUSES)
+    // A time can be proposed until a day after the session.
+    .where('startAt', '>', since - DAY)
+    .get();
+  const recent = docs
+    .flatMap(booking => proposalTimesOf(booking.data()))
+    .filter(at => at > since);
+  if (recent.length >= MOST_PROPOSALS_A_WEEK) {
+    throw new Refusal('tooManyProposals');
+  }
+}

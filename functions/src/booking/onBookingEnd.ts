@@ -1,0 +1,39 @@
+import {SESSION_MINUTES, endOf} from '../../../domain/booking/booking';
+import {openProposal} from '../../../domain/booking/proposal';
+import {areBothThere, outcomeAtEnd} from '../../../domain/call/visits';
+import {MINUTE} from '../../../domain/core/time';
+import {bookings} from '../collections';
+import type {Job} from '../core/area';
+import type {Context} from '../core/context';
+import {forEachDocument} from '../core/paging';
+import {readCheckIns, visitsTo} from './checkIns';
+import {closeSession} from './endSession';
+
+/** It waits for the answer to a proposed time, and for a late call that may yet last long enough. */
+async function endByAttendance(context: Context, id: string) {
+  const now = context.now();
+  const log = await readCheckIns(context.db, id);
+  await closeSession(context, id, booking => {
+    const visits = visitsTo(booking, log.data());
+    const outcome = outcomeAtEnd(booking, visits);
+    return booking.status === 'confirmed' &&
+      endOf(booking.startAt) <= now &&
+      !openProposal(booking, now) &&
+      (outcome.attendance.met || !areBothThere(visits, now))
+      ? outcome
+      : null;
+  });
+}
+
+export const onBookingEnd: Job = {
+  name: 'onBookingEnd',
+  schedule: 'every 2 minutes',
+  run: context =>
+    forEachDocument(
+      bookings(context.db)
+        .where('status', '==', 'confirmed')
+        .where('startAt', '<=', context.now() - SESSION_MINUTES * MINUTE)
+        .orderBy('startAt'),
+      ({id}) => endByAttendance(context, id),
+    ),
+};

@@ -1,0 +1,98 @@
+import {Timestamp} from 'firebase-admin/firestore';
+import type {Booking} from '../../../domain/booking/booking';
+import type {PastHold} from '../../../domain/booking/limits';
+import type {Visit} from '../../../domain/call/visits';
+import type {Notice} from '../../../domain/notices/notice';
+import type {CredentialDocument} from '../../../domain/verification/documents';
+import type {TherapistProfile} from '../../../domain/verification/profile';
+import type {
+  Report,
+  ResolvedReports,
+} from '../../../domain/verification/report';
+import type {PastDecision} from '../../../domain/verification/review';
+
+/** Each thing that is recorded, with its details. None may hold clinical text. */
+interface AuditDetails {
+  profileDecided: Omit<PastDecision, 'at'>;
+  reportsResolved: Omit<ResolvedReports, 'at'>;
+  documentRead: {documentId: string; chunk: number};
+  verifierGranted: null;
+  verifierRemoved: null;
+  dataExported: {notesUpTo: number};
+  accountClosed: null;
+  accountRestored: null;
+  accountPurged: null;
+}
+
+export type AuditAction = keyof AuditDetails;
+
+/** `auditLog/{id}`: who did what to whose account. Entries are only ever added. */
+export interface AuditEntry<Done extends AuditAction = AuditAction> {
+  action: Done;
+  /** A user's id, or `OPERATOR`. */
+  actorId: string;
+  subjectId: string;
+  details: AuditDetails[Done];
+  at: number;
+}
+
+/** Firestore's TTL policy removes a counter after `expiresAt`. */
+export interface CallCount {
+  count: number;
+  expiresAt: Timestamp;
+}
+
+/** `bookingActivity/{patientId}`. It changes with every write that takes some of the patient's time. */
+export interface BookingActivity {
+  revision: number;
+  /** Those within a day of the latest. */
+  holds: PastHold[];
+}
+
+/** `checkIns/{bookingId}`, which no trigger follows. Firestore's TTL policy removes it after `discardAt`. */
+export interface CheckIns extends Pick<
+  Booking,
+  'patientId' | 'therapistId' | 'roomName'
+> {
+  visits: Visit[];
+  discardAt: Timestamp;
+}
+
+/** The rules read it to tell who may signal, and until when. */
+export interface Room {
+  patientId: string;
+  therapistId: string;
+  closesAt: number;
+}
+
+export type StoredNotice = Notice & {
+  /** When its e-mail is next considered, and null once that is settled. */
+  mailAt: number | null;
+  mailedAt?: number;
+};
+
+export interface StoredProfile extends TherapistProfile {
+  /** These three are what verifiers look a profile up by. */
+  licenseKeys: string[];
+  nameKeys: Record<string, true>;
+  sortName: string;
+  /** True from a new revision until the directory and the bookings have followed it. */
+  unsettled: boolean;
+  /** Holds `waitingSince` while the account is closed. */
+  waitedSince: number;
+}
+
+/** `credentialFiles/{ownerId}_{documentId}`, with its encrypted `chunks` beneath. */
+export interface CredentialFile {
+  ownerId: string;
+  document: CredentialDocument;
+  chunksReceived: number;
+  /** When an unfinished or unused file may be deleted. Null while the profile refers to it. */
+  discardAt: number | null;
+}
+
+/** `reports/{therapistId}_{patientId}`, while it is open. Only `report` ever reaches a verifier. */
+export interface StoredReport {
+  patientId: string;
+  report: Report;
+}

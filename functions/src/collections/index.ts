@@ -1,0 +1,210 @@
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+  Timestamp,
+} from 'firebase-admin/firestore';
+import type {Consents} from '../../../domain/account/consent';
+import type {User} from '../../../domain/account/user';
+import type {Booking} from '../../../domain/booking/booking';
+import type {Hold} from '../../../domain/booking/checkout';
+import type {Role} from '../../../domain/core/role';
+import type {Listing} from '../../../domain/directory/listing';
+import type {KeptMatches} from '../../../domain/directory/matching/matches';
+import type {QuestionnaireResponse} from '../../../domain/directory/matching/questionnaire';
+import type {ReadMarker} from '../../../domain/messages/conversation';
+import type {Thread} from '../../../domain/messages/thread';
+import type {NoticePreferences} from '../../../domain/notices/preferences';
+import type {Invitation} from '../../../domain/patients/invitation';
+import type {MonthEarnings} from '../../../domain/payments/earnings/ledger';
+import type {Payout} from '../../../domain/payments/earnings/payout';
+import type {Payment} from '../../../domain/payments/payment';
+import type {CarePlan} from '../../../domain/plans/plan';
+import type {CollectionName} from '../../../domain/privacy/inventory';
+import type {Availability} from '../../../domain/scheduling/availability';
+import type {CalendarLink} from '../../../domain/scheduling/calendar/link';
+import type {
+  Schedule,
+  TakenInterval,
+} from '../../../domain/scheduling/schedule';
+import type {WaitingEntry} from '../../../domain/scheduling/waitingList';
+import type {
+  AuditEntry,
+  BookingActivity,
+  CallCount,
+  CheckIns,
+  CredentialFile,
+  Room,
+  StoredNotice,
+  StoredProfile,
+  StoredReport,
+} from './documents';
+
+type AnyParent = Firestore | DocumentReference;
+
+/** An untyped handle, for code that works through a list of names. */
+export const collectionNamed = (
+  parent: AnyParent,
+  name: CollectionName,
+): CollectionReference => parent.collection(name);
+
+/**
+ * Gives a collection its type. The name must be in the privacy inventory, so
+ * none is left out of the export or the purge.
+ */
+const defineCollection =
+  <Shape extends object, Parent extends AnyParent = Firestore>(
+    name: CollectionName,
+  ) =>
+  (parent: Parent) =>
+    collectionNamed(parent, name) as CollectionReference<Shape, Shape>;
+
+// Account
+
+export const users = defineCollection<User>('users');
+
+export const consents = defineCollection<Consents>('consents');
+
+// Directory
+
+export const listings = defineCollection<Listing>('therapistListings');
+
+/** `directory/{shard}`: packed rows by therapist id. Firestore bills by the document, whatever its size. */
+export const directoryShards =
+  defineCollection<Record<string, string>>('directory');
+
+export const questionnaireResponses = defineCollection<QuestionnaireResponse>(
+  'questionnaireResponses',
+);
+
+export const savedMatches = defineCollection<KeptMatches>('matches');
+
+// Scheduling
+
+export const availabilities = defineCollection<Availability>('availability');
+
+export const schedules = defineCollection<Schedule>('schedules');
+
+/** `holds/{therapistId}_{startAt}` exists for as long as the schedule lists that interval with an expiry. */
+export const holds = defineCollection<TakenInterval>('holds');
+
+export const bookingActivity =
+  defineCollection<BookingActivity>('bookingActivity');
+
+export const waitingList = defineCollection<WaitingEntry>('waitingList');
+
+export const calendarLinks = defineCollection<CalendarLink>('calendarLinks');
+
+/** After a disconnection only the calendar's id is left, so that connecting again makes no second calendar. */
+export const calendarTokens = defineCollection<{
+  encrypted?: Buffer;
+  formerCalendarId?: string | null;
+}>('calendarTokens');
+
+// Booking, plans and call
+
+export const bookings = defineCollection<Booking>('bookings');
+
+export const carePlans = defineCollection<CarePlan>('carePlans');
+
+export const checkIns = defineCollection<CheckIns>('checkIns');
+
+export const rooms = defineCollection<Room>('rooms');
+
+export const signalsIn = defineCollection<object, DocumentReference<Room>>(
+  'signals',
+);
+
+// Payments
+
+export const payments = defineCollection<Payment>('payments');
+
+export const checkouts = defineCollection<Hold>('checkouts');
+
+/** `receiptSeries/{year}` */
+export const receiptSeries = defineCollection<{last: number}>('receiptSeries');
+
+export const earnings = defineCollection<MonthEarnings>('earnings');
+
+export const payouts = defineCollection<Payout>('payouts');
+
+/** `payoutBatches/{name}`. A closed batch takes no more transfers. */
+export const payoutBatches = defineCollection<{
+  transfers: number;
+  closed: boolean;
+}>('payoutBatches');
+
+/** `payoutDetails/{therapistId}` */
+export const payoutDetails = defineCollection<{
+  encryptedAccount: string;
+  bounced: boolean;
+}>('payoutDetails');
+
+// Messages, patients and safety
+
+export const threads = defineCollection<Thread>('threads');
+
+export const messagesIn = defineCollection<
+  {senderId: string; sentAt: Timestamp},
+  DocumentReference<Thread>
+>('messages');
+
+export const readMarkersIn = defineCollection<
+  ReadMarker,
+  DocumentReference<Thread>
+>('readMarkers');
+
+/** Sealed, so the server sees only that one exists. */
+export const moodSummaries = defineCollection<object>('moodSummaries');
+
+/** Firestore's TTL policy removes an invitation after `discardAt`. */
+export const invitations = defineCollection<
+  Invitation & {discardAt: Timestamp}
+>('invitations');
+
+// Notices
+
+export const notifications = defineCollection<StoredNotice>('notifications');
+
+export const noticePreferences =
+  defineCollection<Partial<NoticePreferences>>('noticePreferences');
+
+// Verification
+
+export const profiles =
+  defineCollection<Partial<StoredProfile>>('therapistProfiles');
+
+export const credentialFiles =
+  defineCollection<CredentialFile>('credentialFiles');
+
+export const chunksIn = defineCollection<
+  {encrypted: Buffer},
+  DocumentReference<CredentialFile>
+>('chunks');
+
+export const reports = defineCollection<StoredReport>('reports');
+
+// Privacy
+
+/** `accountChanges/{userId}` exists from a closing or a restoring until the job has seen it through. */
+export const accountChanges = defineCollection<{at: number}>('accountChanges');
+
+/** `creditors/{userId}`: how to reach someone who was purged while money was still theirs. */
+export const creditors = defineCollection<{
+  role: Role;
+  encryptedContact: Buffer;
+}>('creditors');
+
+/** `purgedAccounts/{userId}` is empty. It tells a phone, which can no longer sign in, to erase its copy. */
+export const purgedAccounts = defineCollection<object>('purgedAccounts');
+
+// Core
+
+export const auditLog = defineCollection<AuditEntry>('auditLog');
+
+export const callCounts = defineCollection<CallCount>('callCounts');
+
+export const jobCursors = defineCollection<{after: string}>('jobCursors');
+
+/** `migrations/{name}` exists once that migration has run to its end. */
+export const finishedMigrations = defineCollection<{at: number}>('migrations');

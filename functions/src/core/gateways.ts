@@ -1,0 +1,120 @@
+import type {IncomingHttpHeaders} from 'node:http';
+import {z} from 'zod';
+import type {Turn} from '../../../domain/assistant/chat';
+import type {NoticeContent, NoticeKey} from '../../../domain/notices/notice';
+import type {Payment} from '../../../domain/payments/payment';
+import type {Reversal} from '../../../domain/payments/reversals';
+import type {CalendarProblem} from '../../../domain/scheduling/calendar/link';
+import type {Interval} from '../../../domain/scheduling/intervals';
+
+export interface Charge {
+  ref: string;
+  /** Lets the phone pay this one charge, straight at the processor. */
+  clientSecret: string;
+  /** `open` is waiting for a card, for 3-D Secure or for the bank. */
+  state: 'open' | 'declined' | 'authorised' | 'captured' | 'cancelled';
+}
+
+/**
+ * The card processor. Capturing, cancelling and refunding do nothing when the
+ * charge has already moved on, so a caller reads its state again afterwards.
+ */
+export interface PaymentGateway {
+  /** The card is only authorised until `capture`. */
+  open(
+    payment: Pick<Payment, 'id' | 'amountMinor' | 'currency'>,
+  ): Promise<Charge>;
+  read(ref: string): Promise<Charge>;
+  capture(ref: string): Promise<void>;
+  cancel(ref: string): Promise<void>;
+  /** Refunds all that is left of the charge. Requests with the same key make one refund. */
+  refund(ref: string, request: {paymentId: string; key: string}): Promise<void>;
+  /** Every refund and dispute of the charge, whoever started it. */
+  readReversals(ref: string): Promise<Reversal[]>;
+  /** The payment that a webhook is about, if it is one of ours. It refuses a wrong or old signature. */
+  paymentIdOfWebhook(request: {
+    rawBody: Buffer;
+    headers: IncomingHttpHeaders;
+  }): Promise<string | undefined>;
+}
+
+export interface CalendarEvent extends Interval {
+  id: string;
+}
+
+/** The only way in which a calendar's methods fail. It holds nothing of the request, which carries a token. */
+export class CalendarFailure extends Error {
+  readonly problem: CalendarProblem;
+  /** The HTTP status, for the log. */
+  readonly code?: number;
+
+  constructor(problem: CalendarProblem, code?: number) {
+    super(problem);
+    this.name = 'CalendarFailure';
+    this.problem = problem;
+    this.code = code;
+  }
+}
+
+export interface CalendarAccount {
+  /** The busy time of the account's main calendar. */
+  listBusy(range: Interval): Promise<Interval[]>;
+  createCalendar(title: string): Promise<string>;
+  deleteCalendar(calendarId: string): Promise<void>;
+  /** The events that we wrote and that end after `from`. Null when the account has no such calendar. */
+  listEvents(calendarId: string, from: number): Promise<CalendarEvent[] | null>;
+  /** These two can be repeated. */
+  putEvent(
+    calendarId: string,
+    event: CalendarEvent,
+    title: string,
+  ): Promise<void>;
+  deleteEvent(calendarId: string, eventId: string): Promise<void>;
+}
+
+export interface CalendarGateway {
+  redeem(
+    serverAuthCode: string,
+  ): Promise<{refreshToken: string | null; scopes: string[]}>;
+  revoke(refreshToken: string): Promise<void>;
+  /** All work on the account must end within `patience` milliseconds. */
+  open(refreshToken: string, patience?: number): Promise<CalendarAccount>;
+}
+
+/** Plain text only, so that a name in it can never become markup. */
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface MailGateway {
+  send(mail: Mail): Promise<void>;
+}
+
+export interface Question<Answer> {
+  name: string;
+  instructions: string;
+  turns: Turn[];
+  answer: z.ZodType<Answer>;
+  timeoutMs: number;
+}
+
+export interface ModelGateway {
+  /** Throws unless an answer of the right shape comes in time. */
+  ask<Answer>(question: Question<Answer>): Promise<Answer>;
+}
+
+export type Push = NoticeContent &
+  NoticeKey & {
+    createdAt: number;
+    /** For what the person did themselves: it is kept in their inbox, and does not ring. */
+    read?: boolean;
+    neverMail?: boolean;
+    /** A later one for the same occasion takes its place, and rings again. */
+    renews?: boolean;
+  };
+
+export interface PushGateway {
+  send(push: Push): Promise<void>;
+}

@@ -1,0 +1,30 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import {
+  answersSchema,
+  type Answers,
+} from '../../../domain/directory/matching/questionnaire';
+import {questionnaireResponses, threads} from '../collections';
+
+/** The patient wrote it, and the security rules do not know the specialties, so it is checked here. */
+export async function readResponse(
+  db: Firestore,
+  patientId: string,
+): Promise<{answers: Answers; answeredAt: number} | undefined> {
+  const response = (
+    await questionnaireResponses(db).doc(patientId).get()
+  ).data();
+  const answers = answersSchema.safeParse(response?.answers).data;
+  return response && answers && {answers, answeredAt: response.completedAt};
+}
+
+/** Those whose conversation a patient has closed, who are not suggested again. */
+export async function readLeftTherapists(
+  db: Firestore,
+  patientId: string,
+): Promise<string[]> {
+  const {docs} = await threads(db)
+    .where('patientId', '==', patientId)
+    .where('endedAt', '>', 0)
+    .get();
+  return docs.map(thread => thread.data().therapistId);
+}

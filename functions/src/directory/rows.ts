@@ -1,0 +1,56 @@
+import {FieldValue, type Firestore} from 'firebase-admin/firestore';
+import type {Offer} from '../../../domain/directory/browse';
+import {rowOf, unpackRow, type Row} from '../../../domain/directory/row';
+import {directoryShards, listings} from '../collections';
+import {shardOf} from '../collections/queries';
+import type {Context} from '../core/context';
+import {freeSlots, readHours} from '../scheduling/slots/availability';
+
+/** Every approved therapist's row. A slot that is only on hold counts as free here. */
+export async function readRows(db: Firestore, now: number): Promise<Row[]> {
+  const {docs} = await directoryShards(db).get();
+  return docs.flatMap(shard =>
+    Object.entries(shard.data()).map(([id, text]) => unpackRow(id, text, now)),
+  );
+}
+
+/** In one write, since the daily renewal visits only the rows that have a listing. */
+export async function withdrawListing(
+  {db}: Context,
+  therapistId: string,
+): Promise<void> {
+  await db
+    .batch()
+    .delete(listings(db).doc(therapistId))
+    .set(
+      shardOf(db, therapistId),
+      {[therapistId]: FieldValue.delete()},
+      {merge: true},
+    )
+    .commit();
+}
+
+interface Current {
+  offer: Offer;
+  row: Row;
+}
+
+/** Packed rows only choose whom to show. What is shown comes from here, less anyone no longer approved. */
+export async function readCurrent(
+  db: Firestore,
+  therapistIds: string[],
+  now: number,
+): Promise<Current[]> {
+  const everyone = await Promise.all(therapistIds.map(id => readHours(db, id)));
+  return everyone.flatMap(hours => {
+    const {listing} = hours;
+    if (!listing) {
+      return [];
+    }
+    const slots = freeSlots(hours, now);
+    return {
+      offer: {listing, nextSlot: slots[0] ?? null},
+      row: rowOf(listing, slots),
+    };
+  });
+}

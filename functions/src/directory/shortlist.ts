@@ -1,0 +1,49 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import type {Offer} from '../../../domain/directory/browse';
+import {
+  MATCH_COUNT,
+  SHORTLIST_COUNT,
+  type Candidate,
+} from '../../../domain/directory/matching/matches';
+import {bestFirst, type Fit} from '../../../domain/directory/matching/ranking';
+import type {Row} from '../../../domain/directory/row';
+import {readCurrent, readRows} from './rows';
+
+/**
+ * Ranks every packed row, then scores the best ten again from their own
+ * documents. A row can flatter, as when a last free slot is on hold, so it
+ * reads on until no one left could outscore the fifth.
+ */
+export async function readShortlist(
+  db: Firestore,
+  fitOf: (row: Row) => Fit,
+  now: number,
+  except: string[],
+): Promise<Candidate[]> {
+  const waiting = (await readRows(db, now))
+    .filter(({id}) => !except.includes(id))
+    .map(fitOf)
+    .sort(bestFirst);
+  const checked: (Fit & {offer: Offer})[] = [];
+
+  let count = SHORTLIST_COUNT;
+  while (count > 0) {
+    const ids = waiting.splice(0, count).map(({row}) => row.id);
+    const current = await readCurrent(db, ids, now);
+    checked.push(...current.map(({offer, row}) => ({...fitOf(row), offer})));
+    const [rival] = waiting;
+    count = rival
+      ? MATCH_COUNT - checked.filter(({score}) => score >= rival.score).length
+      : 0;
+  }
+
+  return checked
+    .sort(bestFirst)
+    .slice(0, SHORTLIST_COUNT)
+    .map(({offer, row, score, fitsTime}) => ({
+      ...offer,
+      band: row.band,
+      score,
+      fitsTime,
+    }));
+}

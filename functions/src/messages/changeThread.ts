@@ -1,0 +1,27 @@
+import {isOpen, type Thread} from '../../../domain/messages/thread';
+import {Refusal} from '../../../domain/refusal';
+import {SHARES} from '../../../domain/safety/sharing';
+import {collectionNamed, threads} from '../collections';
+import type {Context} from '../core/context';
+
+/** A thread that ends up closed loses what was shared in it, in the same write. */
+export const changeThread = (
+  {db}: Context,
+  id: string,
+  change: (thread: Thread) => Thread,
+): Promise<null> =>
+  db.runTransaction(async transaction => {
+    const stored = await transaction.get(threads(db).doc(id));
+    const thread = stored.data();
+    if (!thread) {
+      throw new Refusal('notFound');
+    }
+    const changed = change(thread);
+    transaction.set(stored.ref, changed);
+    if (!isOpen(changed)) {
+      SHARES.forEach(name =>
+        transaction.delete(collectionNamed(db, name).doc(id)),
+      );
+    }
+    return null;
+  });

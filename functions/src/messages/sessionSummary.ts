@@ -1,0 +1,95 @@
+import {isDeepStrictEqual} from 'node:util';
+import {FieldValue, type Firestore} from 'firebase-admin/firestore';
+import type {Booking} from '../../../domain/booking/booking';
+import {indexed, newThread, resumed} from '../../../domain/messages/lifecycle';
+import {
+  hasTherapistLeft,
+  threadIdOf,
+  type Thread,
+} from '../../../domain/messages/thread';
+import {bookings, payments, threads, users} from '../collections';
+import {renewUntilCurrent} from '../core/conflicts';
+import type {Context} from '../core/context';
+import {readDocument} from '../core/readDocument';
+import {followSessions} from '../core/sessionTrigger';
+
+/** Four reads, however long the two have worked together. */
+async function summarize(db: Firestore, booking: Booking) {
+  const {patientId, therapistId} = booking;
+  const shared = bookings(db)
+    .where('therapistId', '==', therapistId)
+    .where('patientId', '==', patientId);
+  const completed = shared.where('status', '==', 'completed');
+  const [count, next, first, last] = await Promise.all([
+    completed.count().get(),
+    ...[
+      shared.where('status', '==', 'confirmed').orderBy('startAt'),
+      completed.orderBy('startAt'),
+      completed.orderBy('startAt', 'desc'),
+    ].map(async query => (await query.limit(1).get()).docs[0]?.data()),
+  ]);
+  return {
+    patientId,
+    therapistId,
+    sessionsCompleted: count.data().count,
+    firstSessionAt: (first ?? next)?.startAt ?? null,
+    lastSessionAt: last?.startAt ?? null,
+    nextSessionAt: next?.startAt ?? null,
+  };
+}
+
+/** From the accounts, because a past session keeps the names of its day. A purged account leaves its last one. */
+async function presentNames(db: Firestore, known: Thread | Booking) {
+  const [patient, therapist] = await Promise.all(
+    [known.patientId, known.therapistId].map(async id =>
+      (await readDocument(users(db).doc(id))).data(),
+    ),
+  );
+  return {
+    patientName: patient?.displayName ?? known.patientName,
+    therapistName: therapist?.displayName ?? known.therapistName,
+  };
+}
+
+/** By when it was paid, because this also follows every later change to an old session. */
+async function resumeIfBooked(db: Firestore, thread: Thread, booking: Booking) {
+  if (booking.status !== 'confirmed' || !(thread.archived || thread.endedAt)) {
+    return thread;
+  }
+  const payment = await payments(db).doc(booking.id).get();
+  return resumed(thread, payment.data()?.paidAt ?? 0);
+}
+
+/** False when the thread was up to date. */
+async function renewThread({db, now}: Context, booking: Booking) {
+  const stored = await threads(db).doc(threadIdOf(booking)).get();
+  const before = stored.data();
+  const [sessions, names] = await Promise.all([
+    summarize(db, booking),
+    presentNames(db, before ?? booking),
+  ]);
+  if (!before) {
+    await stored.ref.create(newThread({...sessions, ...names}, now()));
+    return true;
+  }
+  const after = await resumeIfBooked(
+    db,
+    indexed({...before, ...sessions, ...(!hasTherapistLeft(before) && names)}),
+    booking,
+  );
+  // The keys follow from the name.
+  if (
+    isDeepStrictEqual({...after, nameKeys: null}, {...before, nameKeys: null})
+  ) {
+    return false;
+  }
+  await stored.ref.update(
+    {endedAt: FieldValue.delete(), ...after},
+    {lastUpdateTime: stored.updateTime},
+  );
+  return true;
+}
+
+export const linkPeople = followSessions((context, booking) =>
+  renewUntilCurrent(() => renewThread(context, booking)),
+);

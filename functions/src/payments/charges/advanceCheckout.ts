@@ -1,0 +1,93 @@
+import {joinOpensAt} from '../../../../domain/booking/booking';
+import {bookings, payments} from '../../collections';
+import type {Context} from '../../core/context';
+import {readDocument} from '../../core/readDocument';
+import {changePayment, type PaymentAsRead} from './changePayment';
+import {abandon, confirm, pin, refundUnconfirmed} from './checkoutSteps';
+
+/** A pinned payment may have a capture on its way, so it fails only once the processor has cancelled it. */
+async function captureOrFail(
+  context: Context,
+  read: PaymentAsRead,
+  {ref, abandoned}: {ref: string; abandoned: boolean},
+) {
+  const failure = abandoned ? 'holdExpired' : await pin(context, read);
+  if (!failure) {
+    await context.cards.capture(ref);
+  } else if (read.payment.pinned) {
+    await context.cards.cancel(ref);
+  } else {
+    await abandon(context, read, failure);
+  }
+}
+
+async function followCharge(context: Context, read: PaymentAsRead) {
+  const {db, cards, now} = context;
+  const {bookingId, startAt, providerRef, pinned, released, delayed} =
+    read.payment;
+  const stored = await readDocument(bookings(db).doc(bookingId));
+  const booking = stored.data();
+  if (!booking) {
+    // Another caller has failed the payment since it was read.
+    return true;
+  }
+  const isAbandoned = () =>
+    released || now() > (booking.holdExpiresAt ?? Infinity);
+  if (!pinned && isAbandoned()) {
+    await abandon(context, read, 'holdExpired');
+    return true;
+  }
+
+  const charge = providerRef ? await cards.read(providerRef) : undefined;
+  const abandoned = isAbandoned();
+  switch (charge?.state) {
+    case 'authorised':
+      await captureOrFail(context, read, {ref: charge.ref, abandoned});
+      return true;
+    case 'captured':
+      if (abandoned && now() >= joinOpensAt(startAt)) {
+        // Too late for the patient to hear of it and either come or cancel.
+        const lastUpdateTime = stored.updateTime;
+        await refundUnconfirmed(context, read, {booking, lastUpdateTime});
+      } else {
+        await confirm(context, read, {late: delayed || abandoned});
+      }
+      return true;
+    case 'declined':
+      await abandon(context, read, 'cardDeclined');
+      return true;
+    case 'cancelled':
+      await abandon(context, read, 'holdExpired');
+      return true;
+    default:
+      if (delayed) {
+        // No card has come yet, so the outage kept nobody waiting.
+        await changePayment(db, read, {delayed: false}).commit();
+      }
+      return false;
+  }
+}
+
+/** Takes a pending payment one step along authorise, pin, capture, confirm. False when it has to wait. */
+export async function advanceCheckout(
+  context: Context,
+  read: PaymentAsRead,
+  release: boolean,
+): Promise<boolean> {
+  const {db} = context;
+  const {pinned, released, delayed} = read.payment;
+  if (release && !released) {
+    await (pinned
+      ? changePayment(db, read, {released: true}).commit()
+      : abandon(context, read, 'holdExpired'));
+    return true;
+  }
+  try {
+    return await followCharge(context, read);
+  } catch (failure) {
+    if (Object(failure).code === 'paymentsUnavailable' && !delayed) {
+      await payments(db).doc(read.payment.id).update({delayed: true});
+    }
+    throw failure;
+  }
+}

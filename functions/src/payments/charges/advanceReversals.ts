@@ -1,0 +1,83 @@
+import {isDeepStrictEqual} from 'node:util';
+import {HOUR} from '../../../../domain/core/time';
+import {shareAfter} from '../../../../domain/payments/earnings/ledger';
+import {REFUND_OWED} from '../../../../domain/payments/payment';
+import {
+  isRefundToRequest,
+  recordOfReversals,
+} from '../../../../domain/payments/reversals';
+import {bookings} from '../../collections';
+import type {Context} from '../../core/context';
+import {changePayment, type PaymentAsRead} from './changePayment';
+import {writeClosing} from './writeOutcome';
+
+/** A session whose money has gone back is called off, unless the two have already met. False if it is left alone. */
+async function cancelUnpaidSession(context: Context, read: PaymentAsRead) {
+  const {db, now} = context;
+  const stored = await bookings(db).doc(read.payment.bookingId).get();
+  const booking = stored.data();
+  if (booking?.status !== 'confirmed' || booking.attendance.connectedAt) {
+    return false;
+  }
+  // From here on the money is the patient's, even if the refund fails or the dispute is won.
+  const batch = changePayment(db, read, {refund: REFUND_OWED, settleAt: now()});
+  await writeClosing(
+    context,
+    batch,
+    {booking, lastUpdateTime: stored.updateTime},
+    {
+      status: 'refunded',
+      refund: true,
+      cancellation: {by: 'processor', at: now()},
+    },
+  );
+  await batch.commit();
+  return true;
+}
+
+/**
+ * Takes one step to make a charged payment and the processor agree: it requests a
+ * refund that we owe, cancels the session, or records what has gone back. False when they agree.
+ */
+export async function advanceReversals(
+  context: Context,
+  read: PaymentAsRead,
+): Promise<boolean> {
+  const {db, cards, now} = context;
+  const payment = {returnedMinor: 0, dispute: null, ...read.payment};
+  const {id, providerRef, amountMinor, share, settleAt} = payment;
+  if (!providerRef) {
+    return false;
+  }
+
+  const reversals = await cards.readReversals(providerRef);
+  if (isRefundToRequest(payment, reversals)) {
+    // The processor replays even its own failure for a key, so the key changes with the charge, and each hour.
+    const key = `refund-${id}-${reversals.length}-${Math.floor(now() / HOUR)}`;
+    await cards.refund(providerRef, {paymentId: id, key});
+    return true;
+  }
+
+  const record = recordOfReversals(payment, reversals);
+  const isClosed = payment.refund !== null || share !== null;
+  const isUnpaid =
+    !isClosed &&
+    (record.dispute !== null || record.returnedMinor === amountMinor);
+  if (isUnpaid && (await cancelUnpaidSession(context, read))) {
+    return true;
+  }
+
+  const recorded = {...payment, ...record};
+  if (isDeepStrictEqual(recorded, payment) && (settleAt ?? Infinity) > now()) {
+    return false;
+  }
+  // A session that was spared because its call had begun can still be moved to another day.
+  const isWatched =
+    isUnpaid || reversals.some(({state}) => state === 'pending');
+  await changePayment(db, read, {
+    ...record,
+    ...(share && shareAfter(recorded)),
+    settleAt: isWatched ? now() + HOUR : null,
+  }).commit();
+  return true;
+}

@@ -1,0 +1,155 @@
+import type {Timestamp} from 'firebase-admin/firestore';
+import {
+  REQUIRED_CONSENTS,
+  missingConsents,
+} from '../../../../domain/account/consent';
+import type {Booking} from '../../../../domain/booking/booking';
+import type {CheckoutFailure} from '../../../../domain/booking/refusals';
+import {REFUND_OWED, type Payment} from '../../../../domain/payments/payment';
+import {clashOf} from '../../../../domain/plans/commitments';
+import {intervalOf} from '../../../../domain/scheduling/schedule';
+import {bookings, checkouts, consents, schedules} from '../../collections';
+import type {Context} from '../../core/context';
+import {readDocument} from '../../core/readDocument';
+import {readHours} from '../../scheduling/slots/availability';
+import {
+  readPatientSchedule,
+  takePatientTime,
+} from '../../scheduling/slots/patientSchedule';
+import {
+  followInPlan,
+  readPlan,
+  stillAwaitsPayment,
+} from '../../scheduling/slots/planHours';
+import {
+  canTake,
+  takeInterval,
+  writeInterval,
+  writeReservations,
+} from '../../scheduling/slots/takeInterval';
+import {changePayment, type PaymentAsRead} from './changePayment';
+import {writeClosing} from './writeOutcome';
+
+/** Frees the slot. The failed payment stays due until its charge is cancelled. */
+export async function abandon(
+  {db, now}: Context,
+  read: PaymentAsRead,
+  failure: CheckoutFailure,
+): Promise<void> {
+  const {bookingId, patientId, therapistId} = read.payment;
+  const schedule = await schedules(db).doc(therapistId).get();
+  const batch = changePayment(db, read, {
+    status: 'failed',
+    failure,
+    settleAt: now(),
+  });
+  writeInterval(batch, schedule, bookingId, null, now());
+  await batch
+    .delete(bookings(db).doc(bookingId))
+    .delete(checkouts(db).doc(patientId))
+    .commit();
+}
+
+/**
+ * The write that comes just before every capture, or the reason for having neither.
+ * It loses to a release or a withdrawn consent that came after they were read.
+ */
+export async function pin(
+  context: Context,
+  read: PaymentAsRead,
+): Promise<CheckoutFailure | null> {
+  const {db} = context;
+  const {id, patientId, therapistId, startAt, pinned} = read.payment;
+  const planId = read.payment.plan?.id;
+  const [hours, plan, stored, own] = await Promise.all([
+    readHours(db, therapistId),
+    readPlan(context, planId),
+    readDocument(consents(db).doc(patientId)),
+    readPatientSchedule(context, patientId),
+  ]);
+  const given = stored.data();
+  const interval = intervalOf(read.payment, null);
+  const now = context.now();
+  if (!given || missingConsents(given, REQUIRED_CONSENTS).length > 0) {
+    return 'consentMissing';
+  }
+  if (!hours.listing) {
+    return 'therapistUnavailable';
+  }
+  if (plan && !stillAwaitsPayment(plan, interval.start)) {
+    return 'planHourGone';
+  }
+  if (!canTake(hours, interval, now, planId)) {
+    return 'slotTaken';
+  }
+  const wanted = {startAt, id, planId};
+  if (clashOf(own.commitments, wanted)) {
+    return 'ownSessionOverlaps';
+  }
+  // A batch can check only what it writes, so the consents are written as they are.
+  const batch = changePayment(db, read, {pinned: true}).update(
+    stored.ref,
+    {inForce: given.inForce},
+    {lastUpdateTime: stored.updateTime},
+  );
+  if (!pinned) {
+    takeInterval(batch, hours, interval, now, {planId});
+    takePatientTime(batch, own, wanted);
+  }
+  await batch.commit();
+  return null;
+}
+
+const markPaid = (
+  {db, now}: Context,
+  read: PaymentAsRead,
+  rest: Pick<Payment, 'refund' | 'settleAt'>,
+) =>
+  changePayment(db, read, {
+    status: 'succeeded',
+    paidAt: now(),
+    mailReceiptAt: now(),
+    ...rest,
+  }).delete(checkouts(db).doc(read.payment.patientId));
+
+export async function confirm(
+  context: Context,
+  read: PaymentAsRead,
+  {late}: {late: boolean},
+): Promise<void> {
+  const {db} = context;
+  const {bookingId, therapistId, plan} = read.payment;
+  const batch = markPaid(context, read, {refund: null, settleAt: null}).update(
+    bookings(db).doc(bookingId),
+    {
+      status: 'confirmed',
+      holdExpiresAt: null,
+      ...(late && {refundable: 'confirmedLate'}),
+    },
+  );
+  if (plan) {
+    const hours = await readHours(db, therapistId);
+    writeReservations(
+      batch,
+      hours.schedule,
+      await followInPlan(context, batch, hours, read.payment, 'paid'),
+    );
+  }
+  await batch.commit();
+}
+
+/** Records a charge and its refund in one write, so that its session never stands. */
+export async function refundUnconfirmed(
+  context: Context,
+  read: PaymentAsRead,
+  held: {booking: Booking; lastUpdateTime?: Timestamp},
+): Promise<void> {
+  const at = context.now();
+  const batch = markPaid(context, read, {refund: REFUND_OWED, settleAt: at});
+  await writeClosing(context, batch, held, {
+    status: 'refunded',
+    refund: true,
+    cancellation: {by: 'processor', at},
+  });
+  await batch.commit();
+}

@@ -1,0 +1,53 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import {toCsv} from '../../../../domain/core/csv';
+import {plainAmount} from '../../../../domain/core/money';
+import type {Payout} from '../../../../domain/payments/earnings/payout';
+import {payouts} from '../../collections';
+import type {Context} from '../../core/context';
+import {openAccount} from './payoutDetails';
+
+export const transfersOf = async (
+  db: Firestore,
+  batch: string,
+): Promise<Payout[]> =>
+  (await payouts(db).where('batch', '==', batch).get()).docs.map(transfer =>
+    transfer.data(),
+  );
+
+const COLUMNS = [
+  'reference',
+  'amount',
+  'currency',
+  'holder',
+  'tax_id',
+  'country',
+  'bank',
+  'account_type',
+  'account',
+];
+
+function rowOf(
+  context: Context,
+  {id, amountMinor, currency, therapistId, encryptedAccount}: Payout,
+) {
+  const {holder, taxId, country, bank, kind, number} = openAccount(
+    context,
+    therapistId,
+    encryptedAccount,
+  );
+  return [
+    id,
+    plainAmount(amountMinor, currency),
+    currency,
+    holder,
+    taxId,
+    country,
+    bank,
+    kind,
+    number,
+  ];
+}
+
+/** The CSV that goes to the bank, with each account in the clear. */
+export const transferFile = (context: Context, transfers: Payout[]): string =>
+  toCsv([COLUMNS, ...transfers.map(transfer => rowOf(context, transfer))]);

@@ -1,0 +1,39 @@
+import type {WriteBatch} from 'firebase-admin/firestore';
+import type {CarePlan} from '../../../domain/plans/plan';
+import {Refusal} from '../../../domain/refusal';
+import {carePlans} from '../collections';
+import {retryOnConflict} from '../core/conflicts';
+import type {Context} from '../core/context';
+import {readDocument} from '../core/readDocument';
+import {readHours, type Hours} from '../scheduling/slots/availability';
+import {writePlan} from '../scheduling/slots/planHours';
+import {writeReservations} from '../scheduling/slots/takeInterval';
+
+/**
+ * Changes a plan and the hours that it keeps in one write. `decide` sees both as
+ * they are at that write, may add to it, and gives null to leave them.
+ */
+export const changePlan = (
+  {db, now}: Context,
+  id: string,
+  decide: (
+    plan: CarePlan,
+    hours: Hours,
+    batch: WriteBatch,
+  ) => CarePlan | null | Promise<CarePlan | null>,
+): Promise<void> =>
+  retryOnConflict(async () => {
+    const stored = await readDocument(carePlans(db).doc(id));
+    const plan = stored.data();
+    if (!plan) {
+      throw new Refusal('notFound');
+    }
+    const hours = await readHours(db, plan.therapistId);
+    const batch = db.batch();
+    const changed = await decide(plan, hours, batch);
+    if (changed) {
+      const reserved = writePlan(batch, stored, changed, now());
+      writeReservations(batch, hours.schedule, reserved);
+      await batch.commit();
+    }
+  });

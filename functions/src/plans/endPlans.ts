@@ -1,0 +1,54 @@
+import {SESSION_MINUTES, type Side} from '../../../domain/booking/booking';
+import {MINUTE} from '../../../domain/core/time';
+import {ended} from '../../../domain/plans/course';
+import {isOpenPlan} from '../../../domain/plans/plan';
+import {cancelFor} from '../booking/cancel';
+import {bookings} from '../collections';
+import {openPlansWith} from '../collections/queries';
+import type {Context} from '../core/context';
+import {changePlan} from './changePlan';
+
+/** Frees the unpaid hours of a pair's or a person's plans. Paid sessions stay. */
+export async function endPlansWith(
+  context: Context,
+  field: 'threadId' | `${Side}Id`,
+  id: string,
+  by: Side,
+): Promise<void> {
+  // In turn, since they may all write one schedule.
+  for (const open of (await openPlansWith(context.db, field, id)).docs) {
+    await changePlan(context, open.id, plan =>
+      isOpenPlan(plan) ? ended(plan, by) : null,
+    );
+  }
+}
+
+/**
+ * Cancels someone's plans, unfinished sessions and holds as if they had done it
+ * themselves. Withdraw a therapist's listing first, so that no new one appears.
+ */
+export async function cancelFutureSessions(
+  context: Context,
+  userId: string,
+): Promise<void> {
+  const failures: unknown[] = [];
+  for (const side of ['therapist', 'patient'] as const) {
+    await endPlansWith(context, `${side}Id`, userId, side).catch(failure =>
+      failures.push(failure),
+    );
+    const {docs} = await bookings(context.db)
+      .where(`${side}Id`, '==', userId)
+      .where('status', 'in', ['held', 'confirmed'])
+      .where('startAt', '>', context.now() - SESSION_MINUTES * MINUTE)
+      .get();
+    // In turn, since they all write one schedule.
+    for (const booking of docs) {
+      await cancelFor(context, side, booking.data()).catch(failure =>
+        failures.push(failure),
+      );
+    }
+  }
+  if (failures.length > 0) {
+    throw failures[0];
+  }
+}

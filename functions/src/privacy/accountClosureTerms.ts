@@ -1,0 +1,93 @@
+import type {User} from '../../../domain/account/user';
+import {otherParty, SESSION_MINUTES} from '../../../domain/booking/booking';
+import {
+  canCancel,
+  refundOnCancelling,
+} from '../../../domain/booking/cancellation';
+import type {Currency} from '../../../domain/core/money';
+import {MINUTE} from '../../../domain/core/time';
+import {
+  purgeTimeOf,
+  quoteClosingCall,
+  type ClosingTerms,
+} from '../../../domain/privacy/accountClosure';
+import {bookings, earnings, payoutDetails} from '../collections';
+import {auditTrail} from '../core/auditLog';
+import type {Context} from '../core/context';
+import {handle} from '../core/endpoint';
+import {ownedBy} from './owned';
+
+async function sessionsToCancel({db}: Context, {id, role}: User, at: number) {
+  const side = role === 'patient' ? 'patient' : 'therapist';
+  const {docs} = await bookings(db)
+    .where(`${side}Id`, '==', id)
+    .where('status', '==', 'confirmed')
+    .where('startAt', '>', at - SESSION_MINUTES * MINUTE)
+    .get();
+  return docs
+    .map(booking => booking.data())
+    .filter(booking => canCancel(booking, side, at))
+    .map(booking => ({
+      id: booking.id,
+      startAt: booking.startAt,
+      withName: otherParty(booking, id).name,
+      priceMinor: booking.priceMinor,
+      currency: booking.currency,
+      refunded: refundOnCancelling(booking, side, at) > 0,
+    }));
+}
+
+/** What a therapist has earned and not yet been sent, less what they were sent too much. */
+export async function earningsOwed(
+  {db}: Context,
+  therapistId: string,
+): Promise<ClosingTerms['owed']> {
+  const {docs} = await earnings(db)
+    .where('therapistId', '==', therapistId)
+    .where('owedMinor', '!=', 0)
+    .get();
+  const totals = new Map<Currency, number>();
+  for (const {currency, owedMinor} of docs.map(month => month.data())) {
+    totals.set(currency, (totals.get(currency) ?? 0) + owedMinor);
+  }
+  return [...totals]
+    .map(([currency, amountMinor]) => ({
+      currency,
+      amountMinor,
+    }))
+    .filter(({amountMinor}) => amountMinor > 0);
+}
+
+async function hasUnexportedNotes(context: Context, user: User) {
+  const [last] = await auditTrail(context, user.id, 'dataExported', 1);
+  const newer = await ownedBy(context.db, user, 'clinicalNotes')
+    .where('updatedAt', '>', last?.details.notesUpTo ?? 0)
+    .select()
+    .limit(1)
+    .get();
+  return !newer.empty;
+}
+
+export async function closingTerms(
+  context: Context,
+  user: User,
+  at: number,
+): Promise<ClosingTerms> {
+  const [sessions, owed, needsExport, details] = await Promise.all([
+    sessionsToCancel(context, user, at),
+    earningsOwed(context, user.id),
+    hasUnexportedNotes(context, user),
+    payoutDetails(context.db).doc(user.id).get(),
+  ]);
+  return {
+    sessions,
+    owed,
+    needsExport,
+    needsPayoutAccount: owed.length > 0 && (details.data()?.bounced ?? true),
+    purgeAt: purgeTimeOf(at),
+  };
+}
+
+export const quoteClosing = handle(quoteClosingCall, (context, caller) =>
+  closingTerms(context, caller, context.now()),
+);

@@ -1,0 +1,90 @@
+import {FieldValue} from 'firebase-admin/firestore';
+import type {User} from '../../../domain/account/user';
+import {accountChanges, profiles, users} from '../collections';
+import type {Job} from '../core/area';
+import type {Context} from '../core/context';
+import {forEachDocument} from '../core/paging';
+import {withdrawListing} from '../directory/rows';
+import {settleThreads} from '../messages/threadAccess';
+import {cancelFutureSessions} from '../plans/endPlans';
+import {unlinkCalendar} from '../scheduling/calendar/connect';
+import {publishHours} from '../scheduling/slots/publish';
+import {readProfile, writeListing} from '../verification/profiles';
+import {closingMail} from './accountClosureMail';
+
+/** By the clock of the closing, so that a delay of ours never costs a refund. */
+export const cancelAsOf = (
+  context: Context,
+  userId: string,
+  deletedAt: number,
+): Promise<void> =>
+  cancelFutureSessions({...context, now: () => deletedAt}, userId);
+
+async function listIfApproved(context: Context, therapistId: string) {
+  await context.db.runTransaction(async transaction =>
+    writeListing(
+      context,
+      transaction,
+      await readProfile(context, therapistId, transaction),
+    ),
+  );
+  await publishHours(context, therapistId);
+}
+
+/** A closed account leaves the verifiers' queue, and a restored one has its old place back. */
+const followInQueue = ({db}: Context, {id, deletedAt}: User) =>
+  db.runTransaction(async transaction => {
+    const profile = await transaction.get(profiles(db).doc(id));
+    const {waitingSince, waitedSince} = profile.data() ?? {};
+    if (deletedAt && waitingSince) {
+      transaction.update(profile.ref, {
+        waitingSince: null,
+        waitedSince: waitingSince,
+      });
+    } else if (!deletedAt && waitedSince) {
+      transaction.update(profile.ref, {
+        waitingSince: waitedSince,
+        waitedSince: FieldValue.delete(),
+      });
+    }
+  });
+
+/** Brings the listing, sessions, threads and calendar in line with whether an account is closed. It is safe to repeat. */
+export async function settleAccount(
+  context: Context,
+  userId: string,
+): Promise<User | undefined> {
+  const read = async () => (await users(context.db).doc(userId).get()).data();
+  const user = await read();
+  if (!user) {
+    return undefined;
+  }
+  if (user.role === 'therapist') {
+    await (user.deletedAt ? withdrawListing : listIfApproved)(context, userId);
+    await followInQueue(context, user);
+  }
+  await settleThreads(context, userId);
+  if (user.deletedAt) {
+    await cancelAsOf(context, userId, user.deletedAt);
+    await unlinkCalendar(context, userId);
+  }
+  const isOvertaken = (await read())?.deletedAt !== user.deletedAt;
+  return isOvertaken ? settleAccount(context, userId) : user;
+}
+
+/** It repeats even a closing that went well, which catches a call that was under way at that moment. */
+export const settleAccounts: Job = {
+  name: 'settleAccounts',
+  schedule: 'every 5 minutes',
+  run: context =>
+    forEachDocument(
+      accountChanges(context.db),
+      async ({id, ref, updateTime}) => {
+        const user = await settleAccount(context, id);
+        if (user?.deletedAt) {
+          await context.mail.send(closingMail(user, user.deletedAt));
+        }
+        await ref.delete({lastUpdateTime: updateTime});
+      },
+    ),
+};

@@ -1,0 +1,39 @@
+import {DAY, localDate} from '../../../../domain/core/time';
+import {LOW_AVAILABILITY_DAYS} from '../../../../domain/scheduling/busyTime';
+import {listings, users} from '../../collections';
+import type {Job} from '../../core/area';
+import type {Context} from '../../core/context';
+import {scanResumably} from '../../core/paging';
+import {freeSlots, readHours} from './availability';
+
+async function remindIfFull(context: Context, userId: string): Promise<void> {
+  const {db, push} = context;
+  const now = context.now();
+  const hours = await readHours(db, userId);
+  if (freeSlots(hours, now, now, now + LOW_AVAILABILITY_DAYS * DAY).length) {
+    return;
+  }
+  const therapist = (await users(db).doc(userId).get()).data();
+  if (therapist && !therapist.deletedAt) {
+    await push.send({
+      userId,
+      kind: 'lowAvailability',
+      params: {days: LOW_AVAILABILITY_DAYS},
+      occasion: localDate(now, (hours.offered ?? therapist).timezone),
+      createdAt: now,
+    });
+  }
+}
+
+export const checkAvailability: Job = {
+  name: 'checkAvailability',
+  // In UTC, which is daytime from Tijuana to Madrid.
+  schedule: 'every day 16:00',
+  // Only an approved therapist has a listing. `select` leaves its photo unread.
+  run: context =>
+    scanResumably(
+      checkAvailability.name,
+      listings(context.db).select(),
+      ({id}) => remindIfFull(context, id),
+    ),
+};

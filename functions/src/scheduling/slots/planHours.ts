@@ -1,0 +1,121 @@
+import type {DocumentSnapshot, WriteBatch} from 'firebase-admin/firestore';
+import type {Booking} from '../../../../domain/booking/booking';
+import {planAsOf, planToStore, withHour} from '../../../../domain/plans/course';
+import type {Calendar} from '../../../../domain/plans/layout';
+import {
+  hourAt,
+  payFrom,
+  reservationOf,
+  type CarePlan,
+  type HourState,
+  type PlanHour,
+} from '../../../../domain/plans/plan';
+import {Refusal} from '../../../../domain/refusal';
+import {
+  busyAt,
+  type Reservations,
+} from '../../../../domain/scheduling/schedule';
+import {carePlans} from '../../collections';
+import type {Context} from '../../core/context';
+import {readDocument} from '../../core/readDocument';
+import type {Hours} from './availability';
+import {readPatientSchedule, writeActivity} from './patientSchedule';
+
+export const calendarOf = (
+  {offered, schedule}: Hours,
+  now: number,
+): Calendar | undefined =>
+  offered && {offered, now, busy: busyAt(schedule.data(), now)};
+
+/** The batch commits only if the plan is still as read. It must also write what this returns to the schedule. */
+export function writePlan(
+  batch: WriteBatch,
+  stored: DocumentSnapshot<CarePlan, CarePlan>,
+  changed: CarePlan,
+  now: number,
+): Reservations {
+  const plan = planToStore(changed, now);
+  if (stored.exists) {
+    batch.update(stored.ref, plan, {lastUpdateTime: stored.updateTime});
+  } else {
+    batch.create(stored.ref, plan);
+  }
+  return {[plan.id]: reservationOf(plan)};
+}
+
+export const readPlan = async ({db}: Context, id: string | undefined) =>
+  id ? (await readDocument(carePlans(db).doc(id))).data() : undefined;
+
+/** Refuses unless the plan keeps this very hour for this patient, and it can be paid for now. */
+export function requirePayable(
+  plan: CarePlan | undefined,
+  wanted: Pick<Booking, 'patientId' | 'therapistId' | 'startAt'>,
+  now: number,
+): void {
+  if (
+    plan?.patientId !== wanted.patientId ||
+    plan.therapistId !== wanted.therapistId
+  ) {
+    throw new Refusal('notFound');
+  }
+  const state = hourAt(planAsOf(plan, now), wanted.startAt)?.state;
+  if (plan.status !== 'active' || state !== 'reserved') {
+    throw new Refusal(state === 'paid' ? 'planHourPaid' : 'planHourGone');
+  }
+  if (now < payFrom(wanted.startAt)) {
+    throw new Refusal('planHourTooFar');
+  }
+}
+
+/** False once the hour was skipped or the plan ended. A checkout that only outlasted the deadline goes on. */
+export const stillAwaitsPayment = (plan: CarePlan, at: number): boolean =>
+  ['reserved', 'released'].includes(hourAt(plan, at)?.state ?? '') &&
+  plan.status !== 'ended';
+
+/** The plan with one hour changed. A skipped week is made up at an hour that both people have free. */
+export async function changeHour(
+  context: Context,
+  batch: WriteBatch,
+  hours: Hours,
+  plan: CarePlan,
+  hour: PlanHour,
+): Promise<CarePlan> {
+  const calendar = calendarOf(hours, context.now());
+  if (hour.state !== 'skipped' || !calendar) {
+    return withHour(plan, hour);
+  }
+  const {activity, commitments} = await readPatientSchedule(
+    context,
+    plan.patientId,
+  );
+  writeActivity(batch, activity);
+  return withHour(plan, hour, {
+    ...calendar,
+    busy: [...calendar.busy, ...commitments],
+  });
+}
+
+/** Has the batch that changes a session change its plan too, if it has one. What this returns goes to the schedule. */
+export async function followInPlan(
+  context: Context,
+  batch: WriteBatch,
+  hours: Hours,
+  {id, startAt, plan: part}: Pick<Booking, 'id' | 'startAt' | 'plan'>,
+  state: HourState,
+): Promise<Reservations> {
+  const {db, now} = context;
+  const stored = part && (await readDocument(carePlans(db).doc(part.id)));
+  const plan = stored?.data();
+  if (!part || !stored || !plan) {
+    return {};
+  }
+  const changed = await changeHour(
+    context,
+    batch,
+    hours,
+    // A late card can still win the last hour of a plan that was taken for finished.
+    plan.status === 'finished' ? {...plan, status: 'active'} : plan,
+    {at: part.at, state, session: {bookingId: id, startAt}},
+  );
+  return writePlan(batch, stored, changed, now());
+}

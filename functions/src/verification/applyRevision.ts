@@ -1,0 +1,65 @@
+import {spreadName} from '../account/names';
+import {profiles} from '../collections';
+import type {Job} from '../core/area';
+import type {Context} from '../core/context';
+import {logFailure} from '../core/log';
+import {forEachDocument} from '../core/paging';
+import {withdrawListing} from '../directory/rows';
+import {settleThreads} from '../messages/threadAccess';
+import {cancelFutureSessions} from '../plans/endPlans';
+import {publishHours} from '../scheduling/slots/publish';
+import {deleteDiscardedFiles} from './files';
+import {readProfile, writeListing} from './profiles';
+
+/** Carries a profile's revision through to search, threads, bookings, the copies of its name and files. It is safe to repeat. */
+export async function settleProfile(
+  context: Context,
+  therapistId: string,
+): Promise<void> {
+  const {status, revision} = await readProfile(context, therapistId);
+  if (status === 'suspended') {
+    await withdrawListing(context, therapistId);
+    await settleThreads(context, therapistId);
+    await cancelFutureSessions(context, therapistId);
+  } else if (status === 'approved') {
+    await settleThreads(context, therapistId);
+    await publishHours(context, therapistId);
+  }
+  await spreadName(context, therapistId);
+  await deleteDiscardedFiles(context, therapistId);
+
+  const isOvertaken = await context.db.runTransaction(async transaction => {
+    const present = await readProfile(context, therapistId, transaction);
+    const unsettled = present.revision !== revision;
+    transaction.update(profiles(context.db).doc(therapistId), {unsettled});
+    if (unsettled) {
+      // The withdrawal above may have come after a reinstatement.
+      writeListing(context, transaction, present);
+    }
+    return unsettled;
+  });
+  if (isOvertaken) {
+    await settleProfile(context, therapistId);
+  }
+}
+
+/** The revision is already stored, so a failure here is not the caller's: the job finishes the work. */
+export const settleOrLeaveToJob = (
+  context: Context,
+  therapistId: string,
+): Promise<void> =>
+  settleProfile(context, therapistId).catch(failure =>
+    logFailure('settleProfile', failure),
+  );
+
+export const sweepProfiles: Job = {
+  name: 'sweepProfiles',
+  schedule: 'every 5 minutes',
+  async run(context) {
+    await forEachDocument(
+      profiles(context.db).where('unsettled', '==', true).select(),
+      ({id}) => settleProfile(context, id),
+    );
+    await deleteDiscardedFiles(context);
+  },
+};
