@@ -1,12 +1,68 @@
-import type {AssistantRefusal} from './assistant/refusals';
-import type {BookingRefusal} from './booking/refusals';
-import type {CalendarRefusal} from './scheduling/calendar/refusals';
+import type {CheckoutFailure} from './booking/checkout';
+import type {LimitRefusal} from './booking/limits';
 import type {CallRefusal} from './call/refusals';
-import type {InvitationRefusal} from './patients/refusals';
-import type {PlanRefusal} from './plans/refusals';
-import type {RightsRefusal} from './privacy/refusals';
-import type {SealingRefusal} from './sealing/refusals';
-import type {VerificationRefusal} from './verification/refusals';
+
+type AssistantRefusal = 'assistantUnavailable';
+
+type BookingRefusal =
+  | CheckoutFailure
+  | LimitRefusal
+  | 'hoursAreOpen'
+  | 'paymentIncomplete'
+  | 'paymentInProgress'
+  | 'paymentRefunded'
+  | 'paymentsUnavailable'
+  | 'refundChanged'
+  | 'sessionChanged'
+  | 'tooLateToCancel'
+  | 'tooLateToMove'
+  | 'tooSoon';
+
+type CalendarRefusal =
+  'calendarNotGranted' | 'calendarScopesMissing' | 'calendarUnreachable';
+
+type InvitationRefusal =
+  | 'invitationUnknown'
+  | 'invitationExpired'
+  | 'invitationUsed'
+  | 'invitationWithdrawn'
+  | 'tooManyInvitations'
+  | 'profileNotListed';
+
+type PlanRefusal =
+  | 'planAlreadySent'
+  | 'planClosed'
+  | 'planHourGone'
+  | 'planHourPaid'
+  | 'planHourTooFar'
+  | 'planHoursChanged'
+  | 'planNeedsThread'
+  | 'planPatientArchived'
+  | 'planPriceChanged'
+  | 'tooManyPlanProposals'
+  | 'tooManyPlans';
+
+type PrivacyRefusal =
+  | 'exportNeeded'
+  | 'payoutAccountNeeded'
+  | 'closingTermsChanged'
+  | 'tooLateToRestore';
+
+type SealingRefusal =
+  'keyMissing' | 'peerKeyMissing' | 'codeNotYours' | 'deviceStorageFailed';
+
+type VerificationRefusal =
+  | 'documentType'
+  | 'documentTooLarge'
+  | 'documentUnreadable'
+  | 'tooManyDocuments'
+  | 'documentsMissing'
+  | 'uploadBroken'
+  | 'noDocumentViewer'
+  | 'photoUnusable'
+  | 'photosDenied'
+  | 'alreadyReported'
+  | 'revisionChanged';
 
 type CommonRefusal =
   | 'signedOut'
@@ -33,7 +89,7 @@ export type RefusalCode =
   | CallRefusal
   | InvitationRefusal
   | PlanRefusal
-  | RightsRefusal
+  | PrivacyRefusal
   | SealingRefusal
   | VerificationRefusal;
 

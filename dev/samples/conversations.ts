@@ -3,7 +3,7 @@ import type {Thread} from '../../domain/messages/thread';
 import {messagesOf} from '../../domain/sealing/lists';
 import {threads} from '../../functions/src/collections';
 import type {Context} from '../../functions/src/core/context';
-import {noteLastMessage} from '../../functions/src/messages/lastMessage';
+import {updateLastMessage} from '../../functions/src/messages/lastMessage';
 import {writeSealed} from './sealed';
 
 /** The patient begins, and the two take turns. A last line of the patient's is still unread. */
@@ -91,5 +91,5 @@ export async function writeConversation(
       .doc(therapistId)
       .set({readUpTo: lastAt - (lines.length % 2) * REPLY_TIME}),
   ]);
-  await noteLastMessage.run(context, threadId, {threadId});
+  await updateLastMessage.run(context, threadId, {threadId});
 }

@@ -17,7 +17,7 @@ import {receiptNumberOf} from '../../functions/src/payments/charges/receipts';
 import {gatherBatch} from '../../functions/src/payments/earnings/gatherPayouts';
 import {markPayouts} from '../../functions/src/payments/earnings/markPayouts';
 import {savePayoutDetails} from '../../functions/src/payments/earnings/payoutDetails';
-import {readHours} from '../../functions/src/scheduling/slots/availability';
+import {readAvailability} from '../../functions/src/scheduling/slots/availability';
 import {sampleEnding} from './attendance';
 import {THERAPIST} from './caseload';
 import {asOf} from './clock';
@@ -104,7 +104,7 @@ export async function storePastSessions(
 ): Promise<EndedSession[]> {
   const {id, displayName, timezone} = THERAPIST;
   const [{listing}] = await Promise.all([
-    readHours(context.db, id),
+    readAvailability(context.db, id),
     savePayoutDetails.run(context, id, {
       country: 'CO',
       holder: displayName,

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {DAY} from '../../domain/core/time';
-import {hourStateAfter, withHour} from '../../domain/plans/course';
+import {hourStateAfter, withHour} from '../../domain/plans/lifecycle';
 import type {CarePlan} from '../../domain/plans/plan';
 import type {Context} from '../../functions/src/core/context';
 import {announcePlan} from '../../functions/src/notices/plans';

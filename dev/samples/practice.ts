@@ -5,7 +5,7 @@ import {hourAt} from '../../domain/plans/plan';
 import {proposeTime} from '../../functions/src/booking/reschedule';
 import {threads} from '../../functions/src/collections';
 import type {Context} from '../../functions/src/core/context';
-import {linkPeople} from '../../functions/src/messages/sessionSummary';
+import {updateSessionSummary} from '../../functions/src/messages/sessionSummary';
 import {announceBooking} from '../../functions/src/notices/sessions';
 import {archivePatient} from '../../functions/src/patients/archive';
 import {createInvitation} from '../../functions/src/patients/issueInvitation';
@@ -139,7 +139,7 @@ export async function seedPractice(present: Context): Promise<void> {
           patientId === patient.id && status === 'completed',
       );
     await Promise.all([
-      attended[0] && linkPeople.run(context, attended[0].id),
+      attended[0] && updateSessionSummary.run(context, attended[0].id),
       writeNotes(context, regular.concern, attended),
       patient.id === 'lucia-mora' &&
         writeOwnItems(context, patient, therapistId),

@@ -11,10 +11,10 @@ import {
 } from '../../functions/src/collections';
 import {retryOnConflict} from '../../functions/src/core/conflicts';
 import type {Context} from '../../functions/src/core/context';
-import {linkPeople} from '../../functions/src/messages/sessionSummary';
+import {updateSessionSummary} from '../../functions/src/messages/sessionSummary';
 import {issueReceipt} from '../../functions/src/payments/charges/receipts';
 import {settlePayment} from '../../functions/src/payments/charges/settlePayment';
-import {readHours} from '../../functions/src/scheduling/slots/availability';
+import {readAvailability} from '../../functions/src/scheduling/slots/availability';
 import {writeInterval} from '../../functions/src/scheduling/slots/takeInterval';
 import {presentCard, type TestCard} from '../standIns/cards/testCards';
 import {asOf} from './clock';
@@ -36,7 +36,7 @@ export async function bookSession(
 
   const [account, {listing, offered}] = await Promise.all([
     users(db).doc(patientId).get(),
-    readHours(db, therapistId),
+    readAvailability(db, therapistId),
   ]);
   const patient = account.data();
   if (!patient || !listing) {
@@ -70,6 +70,9 @@ export async function bookSession(
   // Captured here, since a sample need not pass the checks of a checkout.
   await cards.capture(ref);
   await settlePayment(context, id);
-  await Promise.all([issueReceipt(context, id), linkPeople.run(present, id)]);
+  await Promise.all([
+    issueReceipt(context, id),
+    updateSessionSummary.run(present, id),
+  ]);
   return {...booking, status: 'confirmed', holdExpiresAt: null};
 }

@@ -27,7 +27,7 @@ export interface Consents {
 }
 
 /** Whether a purpose was last given or withdrawn, in any version. Null if it was never given. */
-export function standingOf(
+export function consentStatusOf(
   consents: Pick<Consents, 'grants'> | null | undefined,
   purpose: ConsentPurpose,
 ): {state: 'given' | 'withdrawn'; since: number} | null {
@@ -45,7 +45,7 @@ export function standingOf(
 export const consentsOf = (grants: ConsentGrant[]): Consents => ({
   grants,
   inForce: PURPOSES.filter(
-    purpose => standingOf({grants}, purpose)?.state === 'given',
+    purpose => consentStatusOf({grants}, purpose)?.state === 'given',
   ),
 });
 

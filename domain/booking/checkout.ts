@@ -56,3 +56,13 @@ export const confirmBookingCall = defineCall()({
   input: bookingInput,
   hourlyLimit: 120,
 });
+
+/** Why a checkout ended with nothing charged. */
+export type CheckoutFailure =
+  | 'slotTaken'
+  | 'ownSessionOverlaps'
+  | 'holdExpired'
+  | 'cardDeclined'
+  | 'consentMissing'
+  | 'therapistUnavailable'
+  | 'planHourGone';

@@ -10,7 +10,7 @@ export const MOST_FREE_CANCELLATIONS = 20;
 export const CANCELLATION_DAYS = 30;
 export const MOST_HOLDS_OF_SLOT_A_DAY = 8;
 export const MOST_HOLDS_A_DAY = 100;
-export const MOST_MOVES = 6;
+export const MOST_RESCHEDULES = 6;
 export const MOST_PROPOSALS_OF_SESSION = 5;
 /** To one patient: enough to move every session that they can have open. */
 export const MOST_PROPOSALS_A_WEEK = MOST_OPEN_SESSIONS;
@@ -77,13 +77,16 @@ export const proposalTimesOf = ({proposedAt, proposal}: Booking): number[] =>
   proposedAt ?? (proposal ? [proposal.at] : []);
 
 /** The limit on moving a session again, or proposing to. A patient can always answer a proposal. */
-export function limitOnMoving(booking: Booking, by: Side): LimitRefusal | null {
+export function limitOnRescheduling(
+  booking: Booking,
+  by: Side,
+): LimitRefusal | null {
   if (by === 'therapist') {
     return proposalTimesOf(booking).length >= MOST_PROPOSALS_OF_SESSION
       ? 'tooManyProposalsOfSession'
       : null;
   }
-  return (booking.move?.count ?? 0) >= MOST_MOVES && !isExcused(booking)
+  return (booking.move?.count ?? 0) >= MOST_RESCHEDULES && !isExcused(booking)
     ? 'tooManyMoves'
     : null;
 }

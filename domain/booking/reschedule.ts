@@ -7,14 +7,18 @@ import {bookingInput} from './checkout';
 import {lastAnswerAt} from './proposal';
 
 /** Whether a patient may move a session, or a therapist propose a new time for it. */
-export const canMove = (booking: Booking, by: Side, now: number): boolean =>
+export const canReschedule = (
+  booking: Booking,
+  by: Side,
+  now: number,
+): boolean =>
   booking.status === 'confirmed' &&
   (by === 'patient'
     ? isFreeToChange(booking, now)
     : now < lastAnswerAt(booking.startAt));
 
 /** A time that the therapist proposed stays refundable. Any other has the usual terms. */
-export const termsAfterMove = (
+export const termsAfterReschedule = (
   {proposal}: Booking,
   startAt: number,
 ): RefundTerms =>
@@ -22,7 +26,7 @@ export const termsAfterMove = (
     ? {startAt, refundable: 'proposedTime'}
     : {startAt};
 
-const moveInput = bookingInput.extend({
+const rescheduleInput = bookingInput.extend({
   /** The time that the caller saw, so that a late retry cannot undo a later move. */
   from: instantSchema,
   to: instantSchema,
@@ -39,10 +43,11 @@ export const listNewTimesCall = defineCall<{
 });
 
 /** Moving to the time that the therapist proposed is how a patient accepts it. */
-export const moveBookingCall = defineCall()({
+export const rescheduleBookingCall = defineCall()({
+  // The path that released apps call.
   name: 'moveBooking',
   roles: ['patient'],
-  input: moveInput.extend({
+  input: rescheduleInput.extend({
     /** The patient saw it as the proposed time. If it no longer is, nothing moves. */
     asProposed: z.boolean().optional(),
   }),
@@ -52,7 +57,7 @@ export const moveBookingCall = defineCall()({
 export const proposeTimeCall = defineCall()({
   name: 'proposeTime',
   roles: ['therapist'],
-  input: moveInput,
+  input: rescheduleInput,
   hourlyLimit: 120,
 });
 

@@ -4,7 +4,9 @@ import {nameKeysOf, threadIdOf, type Thread} from './thread';
 type Pair = Pick<Thread, `${'patient' | 'therapist'}${'Id' | 'Name'}`>;
 
 /** Renews the fields that the list of patients finds a thread by. */
-export function indexed(thread: Omit<Thread, 'nameKeys' | 'sortName'>): Thread {
+export function withSearchKeys(
+  thread: Omit<Thread, 'nameKeys' | 'sortName'>,
+): Thread {
   const {patientName, archived} = thread;
   return {
     ...thread,
@@ -14,7 +16,7 @@ export function indexed(thread: Omit<Thread, 'nameKeys' | 'sortName'>): Thread {
 }
 
 export const newThread = (pair: Pair, now: number): Thread =>
-  indexed({
+  withSearchKeys({
     id: threadIdOf(pair),
     createdAt: now,
     lastMessageAt: now,
@@ -25,11 +27,11 @@ export const newThread = (pair: Pair, now: number): Thread =>
     ...pair,
   });
 
-export const filed = (
+export const withArchived = (
   thread: Thread,
   archived: boolean,
   filedAt: number,
-): Thread => indexed({...thread, archived, filedAt});
+): Thread => withSearchKeys({...thread, archived, filedAt});
 
 export function reopened(thread: Thread): Thread {
   const open = {...thread};
@@ -42,6 +44,6 @@ export function resumed(thread: Thread, cameBackAt: number): Thread {
   const {endedAt = 0, filedAt = 0, archived} = thread;
   const open = cameBackAt > endedAt ? reopened(thread) : thread;
   return archived && cameBackAt > filedAt
-    ? filed(open, false, cameBackAt)
+    ? withArchived(open, false, cameBackAt)
     : open;
 }

@@ -10,6 +10,10 @@ export interface Thread {
   createdAt: number;
   /** The thread's creation until someone writes. */
   lastMessageAt: number;
+  /** Absent until someone writes, as `unreadBy` is. */
+  lastSenderId?: string;
+  /** Whoever has yet to read the last message. */
+  unreadBy?: string | null;
   /** The patient's name without case or accents, to order by. It is null while they are archived, which takes them off the list. */
   sortName: string | null;
   /** Every beginning of every word in that name, since Firestore has no text search. */
@@ -74,3 +78,10 @@ export const searchKeysOf = (search: string): string[] =>
   wordsOf(search)
     .slice(0, MOST_SEARCH_WORDS)
     .map(word => [...word].slice(0, KEY_LETTERS).join(''));
+
+/** `threads/{threadId}/readMarkers/{id}`, where the id is the reader's. */
+export interface ReadMarker {
+  id: string;
+  /** When the newest message that they have seen was sent. */
+  readUpTo: number;
+}

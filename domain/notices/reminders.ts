@@ -52,7 +52,7 @@ export const isOutdated = ({kind, params}: Notice, now: number): boolean =>
   endOf(params.startAt) <= now;
 
 /** Whether a notice names a time that its session no longer has, or is no longer offered. */
-export function isOvertaken(
+export function isSuperseded(
   {kind, params}: Notice,
   booking: Booking,
   now: number,

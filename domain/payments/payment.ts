@@ -1,6 +1,6 @@
-import type {Currency} from '../core/money';
 import type {Booking} from '../booking/booking';
-import type {CheckoutFailure} from '../booking/refusals';
+import type {CheckoutFailure} from '../booking/checkout';
+import type {Currency} from '../core/money';
 
 export type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'refunded';
 
@@ -54,7 +54,7 @@ export const REFUND_OWED: Payment['refund'] = {status: 'owed', attempt: 1};
 export const returnedOf = (payment: Payment): number =>
   payment.refund ? payment.amountMinor : (payment.returnedMinor ?? 0);
 
-export type PaymentStanding =
+export type ReceiptStatus =
   | 'paid'
   | 'refundPending'
   | 'refunded'
@@ -63,7 +63,7 @@ export type PaymentStanding =
   | 'disputed'
   | 'chargedBack';
 
-const STANDINGS: Record<RefundStatus, PaymentStanding> = {
+const STATUS_BY_REFUND: Record<RefundStatus, ReceiptStatus> = {
   owed: 'refundPending',
   pending: 'refundPending',
   succeeded: 'refunded',
@@ -71,13 +71,13 @@ const STANDINGS: Record<RefundStatus, PaymentStanding> = {
 };
 
 /** A charged payment's state, as the patient is told it. */
-export function standingOf(payment: Payment): PaymentStanding {
+export function receiptStatusOf(payment: Payment): ReceiptStatus {
   const {status, refund, dispute, returnedMinor, amountMinor} = payment;
   if (dispute) {
     return dispute === 'open' ? 'disputed' : 'chargedBack';
   }
   if (refund) {
-    return STANDINGS[refund.status];
+    return STATUS_BY_REFUND[refund.status];
   }
   if (returnedMinor === amountMinor) {
     return status === 'refunded' ? 'refunded' : 'refundPending';

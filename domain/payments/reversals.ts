@@ -10,15 +10,15 @@ export interface Reversal {
 }
 
 function summarize({amountMinor}: Payment, reversals: Reversal[]) {
-  const standing = reversals.filter(({state}) => state !== 'failed');
-  const awaited = standing.filter(({state}) => state === 'pending');
+  const effective = reversals.filter(({state}) => state !== 'failed');
+  const awaited = effective.filter(({state}) => state === 'pending');
   const hasDispute = (list: Reversal[]) =>
     list.some(({kind}) => kind === 'dispute');
-  const closedDispute = hasDispute(standing) ? 'lost' : null;
+  const closedDispute = hasDispute(effective) ? 'lost' : null;
   // A dispute can be for more than the charge, or for what was also refunded.
   const returnedMinor = Math.min(
     amountMinor,
-    standing.reduce((sum, reversal) => sum + reversal.amountMinor, 0),
+    effective.reduce((sum, reversal) => sum + reversal.amountMinor, 0),
   );
   return {
     returnedMinor,

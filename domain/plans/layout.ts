@@ -1,8 +1,8 @@
+import {DAY, HOUR} from '../core/time';
 import type {Availability} from '../scheduling/availability';
 import type {Interval} from '../scheduling/intervals';
-import {turnsOf, type Rhythm, type Turn} from '../scheduling/recurrence';
+import {turnsOf, type Occurrence, type Rhythm} from '../scheduling/recurrence';
 import {listFreeSlots} from '../scheduling/slots';
-import {DAY, HOUR} from '../core/time';
 import type {CarePlan} from './plan';
 
 /** Time to read a proposal and pay before its first hour would be released. */
@@ -37,8 +37,8 @@ export function layOutPlan(
   rhythm: Rhythm,
   sessions: number,
   from = rhythm.firstAt,
-): Turn[] {
-  const weeks: Turn[] = [];
+): Occurrence[] {
+  const weeks: Occurrence[] = [];
   const horizon = calendar.now + DAYS_AHEAD * DAY;
   for (const {date, startAt} of turnsOf(rhythm, from, horizon)) {
     const [free = null] = startAt
@@ -52,7 +52,7 @@ export function layOutPlan(
   return weeks;
 }
 
-export const startsOf = (weeks: Turn[]): number[] =>
+export const startsOf = (weeks: Occurrence[]): number[] =>
   weeks.flatMap(({startAt}) => startAt ?? []);
 
 /** The first free hour after a plan's last. */

@@ -20,7 +20,7 @@ export interface SessionToCancel {
 }
 
 /** What closing the account now would do, and what stands in its way. */
-export interface ClosingTerms {
+export interface AccountClosureTerms {
   sessions: SessionToCancel[];
   owed: {currency: Currency; amountMinor: number}[];
   /** Money is owed and there is no working account to send it to. */
@@ -30,10 +30,11 @@ export interface ClosingTerms {
   purgeAt: number;
 }
 
-export const forfeitedIn = ({sessions}: ClosingTerms): string[] =>
+export const forfeitedIn = ({sessions}: AccountClosureTerms): string[] =>
   sessions.filter(({refunded}) => !refunded).map(({id}) => id);
 
-export const quoteClosingCall = defineCall<ClosingTerms>()({
+export const quoteAccountClosureCall = defineCall<AccountClosureTerms>()({
+  // The path that released apps call.
   name: 'quoteClosing',
   roles: ['patient', 'therapist'],
   whileSuspended: true,

@@ -39,7 +39,7 @@ export type AvailabilityRule = z.infer<typeof ruleSchema>;
 export type AvailabilityException = z.infer<typeof exceptionSchema>;
 export type Availability = z.infer<typeof availabilitySchema>;
 
-export const noHoursIn = (timezone: string): Availability => ({
+export const emptyAvailability = (timezone: string): Availability => ({
   timezone,
   rules: [],
   exceptions: [],

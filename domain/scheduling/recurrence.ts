@@ -7,7 +7,7 @@ export interface Rhythm {
   timezone: string;
 }
 
-export interface Turn {
+export interface Occurrence {
   date: string;
   /** Null when that date has no such hour to give. */
   startAt: number | null;
@@ -18,7 +18,7 @@ export function* turnsOf(
   {firstAt, everyWeeks, timezone}: Rhythm,
   from: number,
   to: number,
-): Generator<Turn> {
+): Generator<Occurrence> {
   const reading = wallClock(firstAt, timezone);
   const minute = (reading % DAY) / MINUTE;
   for (let ahead = 0; firstAt + ahead * DAY < to; ahead += 7 * everyWeeks) {

@@ -35,6 +35,6 @@ const areas: Area[] = [
 
 export const endpoints = areas.flatMap(area => area.endpoints ?? []);
 export const jobs = areas.flatMap(area => area.jobs ?? []);
-export const followers = areas.flatMap(area => area.followers ?? []);
+export const triggers = areas.flatMap(area => area.triggers ?? []);
 export const webhooks = areas.flatMap(area => area.webhooks ?? []);
 export const commands = areas.flatMap(area => area.commands ?? []);

@@ -7,10 +7,10 @@ import {
   type FunctionsErrorCode,
 } from 'firebase-functions/https';
 import {onSchedule} from 'firebase-functions/scheduler';
-import {Refusal, type RefusalCode} from '../../domain/refusal';
 import {FUNCTIONS_REGION, isDeployedAlone} from '../../domain/core/serverCall';
-import {endpoints, followers, jobs, webhooks} from './areas';
-import {WATCHED, type Webhook} from './core/area';
+import {Refusal, type RefusalCode} from '../../domain/refusal';
+import {endpoints, jobs, triggers, webhooks} from './areas';
+import {TRIGGER_PATHS, type Webhook} from './core/area';
 import type {Context} from './core/context';
 import type {Endpoint} from './core/endpoint';
 import {logFailure} from './core/log';
@@ -60,22 +60,22 @@ export function createFunctions(
       }
     });
 
-  const trigger = (collection: string) =>
+  const onWrite = (collection: string) =>
     onDocumentWritten(
       {...options, document: `${collection}/{id}`, retry: true},
       async event => {
         const {id = '', ...params}: Record<string, string> = event.params;
         const outcomes = await Promise.allSettled(
-          followers
-            .filter(follower => follower.collection === collection)
-            .map(follower => follower.run(context(), id, params)),
+          triggers
+            .filter(trigger => trigger.collection === collection)
+            .map(trigger => trigger.run(context(), id, params)),
         );
         const failures = outcomes.filter(
           outcome => outcome.status === 'rejected',
         );
         failures.forEach(({reason}) => logFailure(event.document, reason));
         if (failures.length > 0) {
-          throw new Error(`Following ${event.document} will be tried again`);
+          throw new Error(`The triggers of ${event.document} will run again`);
         }
       },
     );
@@ -109,9 +109,9 @@ export function createFunctions(
         run(context()),
       ),
     ]),
-    ...Object.entries(WATCHED).map(([name, collection]) => [
+    ...Object.entries(TRIGGER_PATHS).map(([name, collection]) => [
       name,
-      trigger(collection),
+      onWrite(collection),
     ]),
     ...webhooks.map(webhook => [webhook.name, receiver(webhook)]),
   ]);

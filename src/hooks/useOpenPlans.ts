@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {planAsOf} from '../../domain/plans/course';
+import {planAsOf} from '../../domain/plans/lifecycle';
 import {
   hoursIn,
   isOpenPlan,

@@ -1,7 +1,7 @@
 import {
   listNewTimesCall,
-  moveBookingCall,
   proposeTimeCall,
+  rescheduleBookingCall,
   withdrawProposalCall,
 } from '../../domain/booking/reschedule';
 import {fromServer} from './api';
@@ -19,7 +19,7 @@ export const {
       providesTags: ['Slots'],
       keepUnusedDataFor: 0,
     }),
-    moveBooking: build.mutation(movingSlots(moveBookingCall)),
+    moveBooking: build.mutation(movingSlots(rescheduleBookingCall)),
     proposeTime: build.mutation(movingSlots(proposeTimeCall)),
     withdrawProposal: build.mutation(movingSlots(withdrawProposalCall)),
   }),

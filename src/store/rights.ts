@@ -1,6 +1,6 @@
 import {
   closeAccountCall,
-  quoteClosingCall,
+  quoteAccountClosureCall,
   restoreAccountCall,
 } from '../../domain/privacy/accountClosure';
 import {recordExportCall} from '../../domain/privacy/export';
@@ -16,7 +16,7 @@ export const {
   .injectEndpoints({
     endpoints: build => ({
       closingTerms: build.query({
-        ...fromServer(quoteClosingCall),
+        ...fromServer(quoteAccountClosureCall),
         providesTags: ['ClosingTerms', 'PayoutDetails'],
         keepUnusedDataFor: 0,
       }),

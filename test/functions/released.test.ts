@@ -1,6 +1,6 @@
 import {EXPORT_SECTIONS} from '../../domain/privacy/export';
 import {DAY, HOUR, MINUTE} from '../../domain/core/time';
-import {endpoints, followers, jobs} from '../../functions/src/areas';
+import {endpoints, jobs, triggers} from '../../functions/src/areas';
 import {continuingIn} from '../support/continuing';
 import {BANK_ACCOUNT, payingIn} from '../support/paying';
 import {readReleased, restoreDatabase} from '../support/released';
@@ -37,9 +37,9 @@ async function runJobsAndTriggers() {
   }
   for (const path of Object.keys(documents)) {
     const [collection, id] = path.split('/');
-    for (const follower of followers) {
-      if (follower.collection === collection) {
-        await follower.run(world.context, id);
+    for (const trigger of triggers) {
+      if (trigger.collection === collection) {
+        await trigger.run(world.context, id);
       }
     }
   }

@@ -1,4 +1,4 @@
-import {MOST_HOLDS_A_DAY, MOST_MOVES} from '../../domain/booking/limits';
+import {MOST_HOLDS_A_DAY, MOST_RESCHEDULES} from '../../domain/booking/limits';
 import {continuingIn} from '../support/continuing';
 import {openProfile, reachCheckout, tapSlot} from '../support/finding';
 import {dateIn, hourOn} from '../support/practice';
@@ -98,7 +98,9 @@ test('a patient meets their own hours and the limits', async ({
   await phone.back();
 
   const {db} = server.context;
-  await db.doc(`bookings/${bookingId}`).update({'move.count': MOST_MOVES});
+  await db
+    .doc(`bookings/${bookingId}`)
+    .update({'move.count': MOST_RESCHEDULES});
   await phone.tap(/^Irene Solano Vidal.*08:00/);
   await phone.shoot('moved-enough', 'puede cambiar de hora hasta');
   await phone.back();

@@ -1,7 +1,7 @@
 import {sampleEnding} from '../../dev/samples/attendance';
 import {sampleKeyOf} from '../../dev/samples/keys';
 import {seal} from '../../domain/sealing/envelope';
-import {closeSession} from '../../functions/src/booking/endSession';
+import {endSession} from '../../functions/src/booking/endSession';
 import {dateIn, hourOn} from '../support/practice';
 
 export const LONG_NAME =
@@ -13,7 +13,7 @@ export const LONG_TEXT =
 export async function heldSession(server, patient, therapist, daysAgo) {
   const at = hourOn(dateIn(-daysAgo), 17);
   const {id} = await server.session(patient, therapist, at);
-  await closeSession(server.context, id, () => sampleEnding(at));
+  await endSession(server.context, id, () => sampleEnding(at));
   return id;
 }
 

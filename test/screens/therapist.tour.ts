@@ -1,6 +1,6 @@
 import {sampleEnding} from '../../dev/samples/attendance';
 import {HOUR, MINUTE} from '../../domain/core/time';
-import {closeSession} from '../../functions/src/booking/endSession';
+import {endSession} from '../../functions/src/booking/endSession';
 import {expectVideo, openLobby, openReminder} from '../support/call';
 import {dateIn, hourOn, toggle} from '../support/practice';
 import {card} from '../support/sealed';
@@ -152,7 +152,7 @@ test('a call, from both sides', async ({newPhone, server}) => {
   await phone.tap('Colgar');
   await phone.shoot('ended', 'Saliste de la llamada');
 
-  await closeSession(server.context, session.id, () =>
+  await endSession(server.context, session.id, () =>
     sampleEnding(session.startAt, {patient: 3, therapist: 6}),
   );
   await hers.tap('Ver la sesión');

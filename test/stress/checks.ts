@@ -3,7 +3,7 @@ import {checkOutcomes} from './attendance';
 import {checkEndings, readStanding} from './endings';
 import {MONEY_CHECKS} from './moneyChecks';
 import {checkPlans, checkReservations} from './planChecks';
-import {checkFollowers} from './triggers';
+import {checkTriggers} from './triggers';
 
 function* checkOverlaps({bookings, carePlans, now}) {
   const kept = [
@@ -103,5 +103,5 @@ export const violationsIn = books =>
     checkReservations,
     checkOutcomes,
     checkEndings,
-    checkFollowers,
+    checkTriggers,
   ].flatMap(check => [...check(books)]);

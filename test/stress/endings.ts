@@ -3,8 +3,8 @@ import {
   closeAccount,
   restoreAccount,
 } from '../../functions/src/privacy/closeAccount';
-import {settleAccounts} from '../../functions/src/privacy/applyAccountChange';
-import {quoteClosing} from '../../functions/src/privacy/accountClosureTerms';
+import {applyAccountChanges} from '../../functions/src/privacy/applyAccountChange';
+import {quoteAccountClosure} from '../../functions/src/privacy/accountClosureTerms';
 import {
   archivePatient,
   restorePatient,
@@ -105,7 +105,7 @@ const decide = ({world, scene}, {id, revision}, verdict) =>
   });
 
 export async function settleEndings({world}) {
-  await settleAccounts.run(world.context);
+  await applyAccountChanges.run(world.context);
   await sweepProfiles.run(world.context);
 }
 
@@ -143,7 +143,7 @@ export const ENDINGS = {
           way,
         );
       }
-      const terms = await world.call(quoteClosing, user, {});
+      const terms = await world.call(quoteAccountClosure, user, {});
       return world.call(closeAccount, user, {forfeited: forfeitedIn(terms)});
     },
   ],

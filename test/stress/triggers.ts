@@ -1,11 +1,11 @@
-import {followers} from '../../functions/src/areas';
+import {triggers} from '../../functions/src/areas';
 import {withBatches} from '../support/interleave';
 import {any, atOnce} from './picks';
 
-const followersOf = name =>
-  followers.filter(({collection}) => collection === name);
+const triggersOf = name =>
+  triggers.filter(({collection}) => collection === name);
 
-/** Notes in `events` each followed document that a batch has written, with a mark of that write. */
+/** Notes in `events` each watched document that a batch has written, with a mark of that write. */
 export const recordEvents = (context, events) => ({
   ...context,
   db: withBatches(context.db, batch => {
@@ -21,7 +21,7 @@ export const recordEvents = (context, events) => ({
     batch.commit = async () => {
       const results = await commit();
       written
-        .filter(({parent}) => followersOf(parent.id).length > 0)
+        .filter(({parent}) => triggersOf(parent.id).length > 0)
         .forEach(({path}) => events.set(path, results));
       return results;
     };
@@ -29,15 +29,15 @@ export const recordEvents = (context, events) => ({
   }),
 });
 
-function follow({context}, path) {
+function fire({context}, path) {
   const [name, id] = path.split('/');
-  return atOnce(...followersOf(name).map(({run}) => run(context, id)));
+  return atOnce(...triggersOf(name).map(({run}) => run(context, id)));
 }
 
-/** An event stays until its followers have finished with its latest write, and now and then comes again anyway. */
+/** An event stays until its triggers have finished with its latest write, and now and then comes again anyway. */
 async function deliver({world, scene: {events}}, path, comesAgain = false) {
   const write = events.get(path);
-  await follow(world, path);
+  await fire(world, path);
   if (!comesAgain && events.get(path) === write) {
     events.delete(path);
   }
@@ -49,7 +49,7 @@ export async function deliverAll(stage) {
   for (const {path} of await world.context.db
     .collection('auditLog')
     .listDocuments()) {
-    await follow(world, path);
+    await fire(world, path);
   }
   while (scene.events.size > 0) {
     const newest = [...scene.events.keys()].slice(-8);
@@ -71,8 +71,8 @@ export const TRIGGERS = {
   ],
 };
 
-/** In whatever order they ran, the followers have left threads and notices true. */
-export function* checkFollowers({bookings, threads, notifications}) {
+/** In whatever order they ran, the triggers have left threads and notices true. */
+export function* checkTriggers({bookings, threads, notifications}) {
   for (const {id, sessionsCompleted, nextSessionAt} of threads) {
     const startsOf = wanted =>
       bookings

@@ -1,6 +1,6 @@
 import {CONSENT_VERSIONS} from '../../domain/account/consent';
 import {DAY, HOUR, MINUTE} from '../../domain/core/time';
-import {followers} from '../../functions/src/areas';
+import {triggers} from '../../functions/src/areas';
 import {continuingIn} from './continuing';
 import {BANK_ACCOUNT, payingIn} from './paying';
 import {samplePdf} from '../../dev/samples/documents';
@@ -10,7 +10,7 @@ import {START} from './world';
 export async function createScene(world) {
   const [patient, therapist] = [await world.patient(), await world.therapist()];
   const session = await world.session(patient, therapist, START + MINUTE);
-  for (const {collection, run} of followers) {
+  for (const {collection, run} of triggers) {
     if (collection === 'bookings') {
       await run(world.context, session.id);
     }

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {layOutPlan, startsOf} from '../../domain/plans/layout';
 import {
-  moveBooking,
   proposeTime,
+  rescheduleBooking,
   withdrawProposal,
 } from '../../functions/src/booking/reschedule';
 import {
@@ -12,7 +12,7 @@ import {
 } from '../../functions/src/plans/answers';
 import {calendarOf} from '../../functions/src/scheduling/slots/planHours';
 import {proposePlan} from '../../functions/src/plans/proposePlan';
-import {readHours} from '../../functions/src/scheduling/slots/availability';
+import {readAvailability} from '../../functions/src/scheduling/slots/availability';
 
 /** The steps of moving a session and of a care plan as the app takes them, against a world's handlers. */
 export function continuingIn(world) {
@@ -24,7 +24,7 @@ export function continuingIn(world) {
     };
 
   const steps = {
-    move: moveWith(moveBooking),
+    move: moveWith(rescheduleBooking),
     proposeTime: moveWith(proposeTime),
     withdraw: (therapist, {bookingId}) =>
       world.call(withdrawProposal, therapist, {bookingId}),
@@ -32,7 +32,7 @@ export function continuingIn(world) {
     /** What the therapist's form would send. */
     async draft(therapist, patient, firstAt, terms = {}) {
       const {sessions = 3, everyWeeks = 1, ...price} = terms;
-      const hours = await readHours(world.context.db, therapist.id);
+      const hours = await readAvailability(world.context.db, therapist.id);
       const weeks = layOutPlan(
         calendarOf(hours, world.context.now()),
         {firstAt, everyWeeks, timezone: hours.offered.timezone},

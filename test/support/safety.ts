@@ -4,7 +4,7 @@ import {
   messagesOf,
   sharedBetween,
 } from '../../domain/sealing/lists';
-import {noteLastMessage} from '../../functions/src/messages/lastMessage';
+import {updateLastMessage} from '../../functions/src/messages/lastMessage';
 import {newThread} from '../../domain/messages/lifecycle';
 import {threads} from '../../functions/src/collections';
 
@@ -61,6 +61,6 @@ export async function patientWhoSaid(
       writeSealed(db, patient.id, list, {text}, at + turn),
     ),
   );
-  await noteLastMessage.run(server.context, '', {threadId: thread.id});
+  await updateLastMessage.run(server.context, '', {threadId: thread.id});
   return patient;
 }

@@ -1,7 +1,7 @@
 import {z} from 'zod';
+import {defineCall} from '../../core/serverCall';
 import type {Band} from '../bands';
 import type {Offer} from '../browse';
-import {defineCall} from '../../core/serverCall';
 import type {Fit} from './ranking';
 
 export const MATCH_COUNT = 5;
@@ -30,7 +30,7 @@ export interface MatchList {
 }
 
 /** `matches/{patientId}`: who was suggested last. What can change about them is read afresh. */
-export interface KeptMatches {
+export interface SavedMatches {
   patientId: string;
   summary: string;
   picks: {therapistId: string; score: number; reason: string}[];

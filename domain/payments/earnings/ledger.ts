@@ -1,5 +1,5 @@
-import {returnedOf, type Payment} from '../payment';
 import type {Currency} from '../../core/money';
+import {returnedOf, type Payment} from '../payment';
 
 export const NO_FIGURES = {
   /** Paid for and not wholly refunded. */
@@ -88,7 +88,7 @@ export function shareAfter(
 }
 
 /** A share's state, as the therapist is told it. */
-export function shareStandingOf(payment: Payment) {
+export function shareStatusOf(payment: Payment) {
   if (payment.dispute === 'open' && !payment.refund) {
     return 'disputed';
   }

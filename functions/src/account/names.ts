@@ -1,10 +1,10 @@
 import type {WriteBatch} from 'firebase-admin/firestore';
 import {changeNameCall, type User} from '../../../domain/account/user';
-import {indexed} from '../../../domain/messages/lifecycle';
+import {withSearchKeys} from '../../../domain/messages/lifecycle';
 import {hasTherapistLeft} from '../../../domain/messages/thread';
 import {bookings, threads, users} from '../collections';
 import {openPlansWith} from '../collections/queries';
-import {renewUntilCurrent, retryOnConflict} from '../core/conflicts';
+import {refreshUntilCurrent, retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 
@@ -20,7 +20,7 @@ async function commitWithCopies(
   const side = role === 'patient' ? 'patient' : 'therapist';
   const field = `${side}Name`;
   const name = {[field]: displayName};
-  const [links, sessions, plans] = await Promise.all([
+  const [ownThreads, sessions, plans] = await Promise.all([
     threads(db)
       .where(`${side}Id`, '==', id)
       .where(field, '!=', displayName)
@@ -34,13 +34,15 @@ async function commitWithCopies(
     openPlansWith(db, `${side}Id`, id, field),
   ]);
   // A new name passes neither to nor from a therapist who is suspended or closed.
-  const inContact = links.docs.filter(link => !hasTherapistLeft(link.data()));
-  for (const link of inContact) {
-    const {nameKeys, sortName} = indexed({...link.data(), ...name});
+  const inContact = ownThreads.docs.filter(
+    thread => !hasTherapistLeft(thread.data()),
+  );
+  for (const thread of inContact) {
+    const {nameKeys, sortName} = withSearchKeys({...thread.data(), ...name});
     batch.update(
-      link.ref,
+      thread.ref,
       {...name, nameKeys, sortName},
-      {lastUpdateTime: link.updateTime},
+      {lastUpdateTime: thread.updateTime},
     );
   }
   const behind = [...sessions.docs, ...plans.docs].filter(
@@ -54,8 +56,11 @@ async function commitWithCopies(
 }
 
 /** Carries an account's present name to its threads, open plans and coming sessions. It is safe to repeat. */
-export const spreadName = (context: Context, userId: string): Promise<void> =>
-  renewUntilCurrent(async () => {
+export const propagateName = (
+  context: Context,
+  userId: string,
+): Promise<void> =>
+  refreshUntilCurrent(async () => {
     const {db} = context;
     const user = (await users(db).doc(userId).get()).data();
     return user ? commitWithCopies(context, user, db.batch()) : false;
@@ -74,7 +79,7 @@ export const changeName = handle(
       ),
     );
     // For a copy that was made meanwhile, or a second change that crossed this one.
-    await spreadName(context, patient.id);
+    await propagateName(context, patient.id);
     return null;
   },
 );

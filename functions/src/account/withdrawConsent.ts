@@ -8,10 +8,10 @@ async function eraseAdvice(
   transaction: Transaction,
   patientId: string,
 ) {
-  const kept = await transaction.get(savedMatches(db).doc(patientId));
-  const picks = kept.data()?.picks.map(pick => ({...pick, reason: ''}));
+  const saved = await transaction.get(savedMatches(db).doc(patientId));
+  const picks = saved.data()?.picks.map(pick => ({...pick, reason: ''}));
   if (picks) {
-    transaction.update(kept.ref, {summary: '', picks});
+    transaction.update(saved.ref, {summary: '', picks});
   }
 }
 

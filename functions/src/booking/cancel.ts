@@ -12,14 +12,14 @@ import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {readPayment} from '../payments/charges/changePayment';
 import {settlePayment} from '../payments/charges/settlePayment';
-import type {Closing} from '../payments/charges/writeOutcome';
-import {closeSession} from './endSession';
+import type {SessionOutcome} from '../payments/charges/writeOutcome';
+import {endSession} from './endSession';
 
 export function cancellationBy(
   by: Side,
   booking: Booking,
   at: number,
-): Closing {
+): SessionOutcome {
   const refund = refundOnCancelling(booking, by, at) > 0;
   return {
     status: refund ? 'refunded' : 'cancelled',
@@ -61,7 +61,7 @@ export const quoteCancellation = handle(
 export const cancelBooking = handle(
   cancelBookingCall,
   async (context, caller, {bookingId, refundMinor}) => {
-    await closeSession(context, bookingId, (booking, payment) => {
+    await endSession(context, bookingId, (booking, payment) => {
       if (booking.cancellation && sideOf(booking, caller.id)) {
         return null;
       }
@@ -76,7 +76,7 @@ export const cancelBooking = handle(
   },
 );
 
-export async function cancelFor(
+export async function cancelOnBehalfOf(
   context: Context,
   side: Side,
   {id, status}: Booking,
@@ -87,7 +87,7 @@ export async function cancelFor(
   ) {
     return;
   }
-  await closeSession(context, id, booking => {
+  await endSession(context, id, booking => {
     const now = context.now();
     return canCancel(booking, side, now)
       ? cancellationBy(side, booking, now)

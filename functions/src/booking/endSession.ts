@@ -7,16 +7,19 @@ import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
 import {changePayment, readPayment} from '../payments/charges/changePayment';
 import {settlePayment} from '../payments/charges/settlePayment';
-import {writeClosing, type Closing} from '../payments/charges/writeOutcome';
+import {
+  writeOutcome,
+  type SessionOutcome,
+} from '../payments/charges/writeOutcome';
 
 /**
  * Ends a session in one write: its status, its slot, and who gets the money.
  * `decide` sees both records as they are at that write, and gives null to leave them.
  */
-export async function closeSession(
+export async function endSession(
   context: Context,
   id: string,
-  decide: (booking: Booking, payment: Payment) => Closing | null,
+  decide: (booking: Booking, payment: Payment) => SessionOutcome | null,
 ): Promise<void> {
   const {db, now} = context;
   const owesRefund = await retryOnConflict(async () => {
@@ -26,20 +29,20 @@ export async function closeSession(
     if (!booking || !read) {
       throw new Refusal('notFound');
     }
-    const closing = decide(booking, read.payment);
-    if (!closing) {
+    const outcome = decide(booking, read.payment);
+    if (!outcome) {
       return read.payment.refund?.status === 'owed';
     }
 
     const batch = changePayment(
       db,
       read,
-      closing.refund ? {refund: REFUND_OWED, settleAt: now()} : {share: 'owed'},
+      outcome.refund ? {refund: REFUND_OWED, settleAt: now()} : {share: 'owed'},
     );
     const lastUpdateTime = stored.updateTime;
-    await writeClosing(context, batch, {booking, lastUpdateTime}, closing);
+    await writeOutcome(context, batch, {booking, lastUpdateTime}, outcome);
     await batch.commit();
-    return closing.refund;
+    return outcome.refund;
   });
 
   if (owesRefund) {

@@ -20,24 +20,30 @@ import {readDocument} from '../core/readDocument';
 import {readPayment} from '../payments/charges/changePayment';
 import {settlePayment} from '../payments/charges/settlePayment';
 import {refreshBusyIfStale} from '../scheduling/calendar/busy';
-import {readHours, type Hours} from '../scheduling/slots/availability';
-import {listOwn, readActivity} from '../scheduling/slots/patientSchedule';
+import {
+  readAvailability,
+  type AvailabilitySnapshot,
+} from '../scheduling/slots/availability';
+import {
+  readActivity,
+  readPatientBookings,
+} from '../scheduling/slots/patientSchedule';
 import {readPlan, requirePayable} from '../scheduling/slots/planHours';
 import {takeInterval} from '../scheduling/slots/takeInterval';
 import {draftBooking} from './draftBooking';
-import {admitHold, type Slot} from './limits';
+import {enforceHoldLimits, type Slot} from './limits';
 
 async function writeHold(
   context: Context,
   batch: WriteBatch,
   patient: User,
   slot: Slot,
-  hours: Hours,
+  availability: AvailabilitySnapshot,
   plan: CarePlan | undefined,
 ): Promise<Hold> {
   const {db, now} = context;
   const {startAt, planId} = slot;
-  const {listing, offered} = hours;
+  const {listing, offered} = availability;
   if (!listing || !offered) {
     throw new Refusal(listing ? 'slotTaken' : 'therapistUnavailable');
   }
@@ -56,12 +62,14 @@ async function writeHold(
   const {id, priceMinor, currency} = booking;
   const hold = {...slot, bookingId: id, priceMinor, currency, expiresAt};
 
-  takeInterval(batch, hours, intervalOf(booking, expiresAt), now(), {planId});
+  takeInterval(batch, availability, intervalOf(booking, expiresAt), now(), {
+    planId,
+  });
   batch
     .create(checkouts(db).doc(patient.id), hold)
     .create(bookings(db).doc(id), booking)
     .create(payments(db).doc(id), payment);
-  await commitUnlessRivalled(db, hours.schedule.ref, batch);
+  await commitUnlessRivalled(db, availability.schedule.ref, batch);
   return hold;
 }
 
@@ -71,14 +79,14 @@ function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
   // A rival's write changes neither of these, so a conflict does not repeat them.
   const checkPatient = once(() =>
     Promise.all([
-      listOwn(context, patient.id),
+      readPatientBookings(context, patient.id),
       requireConsents(context, patient.id, REQUIRED_CONSENTS),
     ]),
   );
 
   return retryOnConflict(async () => {
-    const [hours, plan, checkout, activity, [own]] = await Promise.all([
-      readHours(db, therapistId),
+    const [availability, plan, checkout, activity, [own]] = await Promise.all([
+      readAvailability(db, therapistId),
       readPlan(context, planId),
       readDocument(checkouts(db).doc(patient.id)),
       readActivity(context, patient.id),
@@ -104,13 +112,13 @@ function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
     }
 
     const batch = db.batch();
-    admitHold(batch, {own, activity}, slot, now());
+    enforceHoldLimits(batch, {own, activity}, slot, now());
     return writeHold(
       context,
       batch,
       patient,
       slot,
-      await refreshBusyIfStale(context, hours),
+      await refreshBusyIfStale(context, availability),
       plan,
     );
   });

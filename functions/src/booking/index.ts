@@ -4,8 +4,8 @@ import {createHold, releaseHold} from './holds';
 import {onBookingEnd} from './onBookingEnd';
 import {
   listNewTimes,
-  moveBooking,
   proposeTime,
+  rescheduleBooking,
   withdrawProposal,
 } from './reschedule';
 
@@ -16,7 +16,7 @@ export const booking: Area = {
     quoteCancellation,
     cancelBooking,
     listNewTimes,
-    moveBooking,
+    rescheduleBooking,
     proposeTime,
     withdrawProposal,
   ],

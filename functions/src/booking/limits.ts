@@ -13,22 +13,22 @@ import {Refusal} from '../../../domain/refusal';
 import {bookings} from '../collections';
 import type {Context} from '../core/context';
 import {
-  listOwn,
+  readPatientBookings,
   writeActivity,
-  type ActivityAsRead,
+  type ActivitySnapshot,
 } from '../scheduling/slots/patientSchedule';
 
 export type Slot = Pick<Hold, 'therapistId' | 'startAt' | 'planId'>;
 
-type Own = Awaited<ReturnType<typeof listOwn>>;
+type PatientBookings = Awaited<ReturnType<typeof readPatientBookings>>;
 
 /**
  * Refuses a hold that the patient has no time or allowance for, and counts it. A move
  * or a plan that slips in beside it is caught when it is pinned, before any charge.
  */
-export function admitHold(
+export function enforceHoldLimits(
   batch: WriteBatch,
-  {own, activity}: {own: Own; activity: ActivityAsRead},
+  {own, activity}: {own: PatientBookings; activity: ActivitySnapshot},
   {therapistId, startAt, planId}: Slot,
   now: number,
 ): void {
@@ -50,7 +50,7 @@ export function admitHold(
 }
 
 /** Counts over all of a pair's sessions. Call it after reading the therapist's schedule, which every proposal changes. */
-export async function requireRoomForProposal(
+export async function enforceProposalLimit(
   {db, now}: Context,
   {therapistId, patientId}: Booking,
 ): Promise<void> {

@@ -7,13 +7,13 @@ import type {Job} from '../core/area';
 import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';
 import {readCheckIns, visitsTo} from './checkIns';
-import {closeSession} from './endSession';
+import {endSession} from './endSession';
 
 /** It waits for the answer to a proposed time, and for a late call that may yet last long enough. */
 async function endByAttendance(context: Context, id: string) {
   const now = context.now();
   const log = await readCheckIns(context.db, id);
-  await closeSession(context, id, booking => {
+  await endSession(context, id, booking => {
     const visits = visitsTo(booking, log.data());
     const outcome = outcomeAtEnd(booking, visits);
     return booking.status === 'confirmed' &&

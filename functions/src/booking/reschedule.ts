@@ -1,14 +1,17 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {NO_ATTENDANCE} from '../../../domain/booking/attendance';
 import {sideOf, type Booking, type Side} from '../../../domain/booking/booking';
-import {limitOnMoving, proposalTimesOf} from '../../../domain/booking/limits';
+import {
+  limitOnRescheduling,
+  proposalTimesOf,
+} from '../../../domain/booking/limits';
 import {lastAnswerAt, openProposal} from '../../../domain/booking/proposal';
 import {
-  canMove,
+  canReschedule,
   listNewTimesCall,
-  moveBookingCall,
   proposeTimeCall,
-  termsAfterMove,
+  rescheduleBookingCall,
+  termsAfterReschedule,
   withdrawProposalCall,
 } from '../../../domain/booking/reschedule';
 import {localDate} from '../../../domain/core/time';
@@ -24,19 +27,19 @@ import {changePayment, readPayment} from '../payments/charges/changePayment';
 import {refreshBusyIfStale} from '../scheduling/calendar/busy';
 import {
   freeSlots,
-  readHours,
-  type Hours,
+  readAvailability,
+  type AvailabilitySnapshot,
 } from '../scheduling/slots/availability';
 import {
   readPatientSchedule,
   takePatientTime,
 } from '../scheduling/slots/patientSchedule';
-import {followInPlan} from '../scheduling/slots/planHours';
+import {writePlanHour} from '../scheduling/slots/planHours';
 import {
   takeInterval,
   writeReservations,
 } from '../scheduling/slots/takeInterval';
-import {requireRoomForProposal} from './limits';
+import {enforceProposalLimit} from './limits';
 
 async function readOwnSession({db}: Context, userId: string, id: string) {
   const [stored, paid] = await Promise.all([
@@ -48,39 +51,48 @@ async function readOwnSession({db}: Context, userId: string, id: string) {
   if (!side || !paid || booking.status === 'held') {
     throw new Refusal('notFound');
   }
-  const hours = await readHours(db, booking.therapistId);
-  const asRead = {lastUpdateTime: stored.updateTime};
-  return {ref: stored.ref, asRead, booking, paid, side, hours};
+  const availability = await readAvailability(db, booking.therapistId);
+  const precondition = {lastUpdateTime: stored.updateTime};
+  return {ref: stored.ref, precondition, booking, paid, side, availability};
 }
 
-function requireMovable(
-  {booking, side, hours}: {booking: Booking; side: Side; hours: Hours},
+function requireReschedulable(
+  {
+    booking,
+    side,
+    availability,
+  }: {booking: Booking; side: Side; availability: AvailabilitySnapshot},
   from: number,
   now: number,
 ) {
   if (booking.startAt !== from || booking.status !== 'confirmed') {
     throw new Refusal('sessionChanged');
   }
-  if (!canMove(booking, side, now)) {
+  if (!canReschedule(booking, side, now)) {
     throw new Refusal('tooLateToMove');
   }
-  const limit = limitOnMoving(booking, side);
+  const limit = limitOnRescheduling(booking, side);
   if (limit) {
     throw new Refusal(limit);
   }
-  if (!hours.listing || !hours.offered) {
+  if (!availability.listing || !availability.offered) {
     throw new Refusal('therapistUnavailable');
   }
-  return hours.offered;
+  return availability.offered;
 }
 
 /** The minimum notice protects the therapist, so it does not bind them. */
-function newTimesFor(booking: Booking, by: Side, hours: Hours, now: number) {
-  const {offered, schedule} = hours;
+function newTimesFor(
+  booking: Booking,
+  by: Side,
+  availability: AvailabilitySnapshot,
+  now: number,
+) {
+  const {offered, schedule} = availability;
   return freeSlots(
     by === 'therapist' && offered
-      ? {...hours, offered: {...offered, noticeHours: 0}}
-      : hours,
+      ? {...availability, offered: {...offered, noticeHours: 0}}
+      : availability,
     now,
     now,
     Infinity,
@@ -91,14 +103,14 @@ function newTimesFor(booking: Booking, by: Side, hours: Hours, now: number) {
 export const listNewTimes = handle(
   listNewTimesCall,
   async (context, caller, {bookingId}) => {
-    const {booking, side, hours} = await readOwnSession(
+    const {booking, side, availability} = await readOwnSession(
       context,
       caller.id,
       bookingId,
     );
     return {
-      slots: hours.listing
-        ? newTimesFor(booking, side, hours, context.now())
+      slots: availability.listing
+        ? newTimesFor(booking, side, availability, context.now())
         : [],
       serverNow: context.now(),
     };
@@ -106,8 +118,8 @@ export const listNewTimes = handle(
 );
 
 /** One write trades the old slot for the new, so a move that fails leaves the session as it was. The charge is not touched. */
-export const moveBooking = handle(
-  moveBookingCall,
+export const rescheduleBooking = handle(
+  rescheduleBookingCall,
   (context, patient, {bookingId, from, to: startAt, asProposed}) =>
     retryOnConflict(async () => {
       const {db, now} = context;
@@ -115,17 +127,20 @@ export const moveBooking = handle(
         readOwnSession(context, patient.id, bookingId),
         readPatientSchedule(context, patient.id),
       ]);
-      const {ref, asRead, booking, paid} = session;
+      const {ref, precondition, booking, paid} = session;
       if (booking.status === 'confirmed' && booking.startAt === startAt) {
         return null;
       }
-      const {timezone} = requireMovable(session, from, now());
-      const {refundable} = termsAfterMove(booking, startAt);
+      const {timezone} = requireReschedulable(session, from, now());
+      const {refundable} = termsAfterReschedule(booking, startAt);
       if (asProposed && !refundable) {
         throw new Refusal('sessionChanged');
       }
 
-      const hours = await refreshBusyIfStale(context, session.hours);
+      const availability = await refreshBusyIfStale(
+        context,
+        session.availability,
+      );
       const count = (booking.move?.count ?? 0) + 1;
       const batch = changePayment(db, paid, {
         startAt,
@@ -141,12 +156,18 @@ export const moveBooking = handle(
           attendance: NO_ATTENDANCE,
           roomName: `${bookingId}_${count}`,
         },
-        asRead,
+        precondition,
       );
       takePatientTime(batch, own, {startAt, id: bookingId});
-      const moved = {...booking, startAt};
-      takeInterval(batch, hours, intervalOf(moved, null), now(), {
-        reserved: await followInPlan(context, batch, hours, moved, 'paid'),
+      const rescheduled = {...booking, startAt};
+      takeInterval(batch, availability, intervalOf(rescheduled, null), now(), {
+        reserved: await writePlanHour(
+          context,
+          batch,
+          availability,
+          rescheduled,
+          'paid',
+        ),
       });
       await batch.commit();
       return null;
@@ -159,15 +180,18 @@ export const proposeTime = handle(
   (context, therapist, {bookingId, from, to: startAt}) =>
     retryOnConflict(async () => {
       const session = await readOwnSession(context, therapist.id, bookingId);
-      const {ref, asRead, booking, side} = session;
+      const {ref, precondition, booking, side} = session;
       if (openProposal(booking, context.now())?.startAt === startAt) {
         return null;
       }
-      requireMovable(session, from, context.now());
-      const hours = await refreshBusyIfStale(context, session.hours);
-      await requireRoomForProposal(context, booking);
+      requireReschedulable(session, from, context.now());
+      const availability = await refreshBusyIfStale(
+        context,
+        session.availability,
+      );
+      await enforceProposalLimit(context, booking);
       const at = context.now();
-      if (!newTimesFor(booking, side, hours, at).includes(startAt)) {
+      if (!newTimesFor(booking, side, availability, at).includes(startAt)) {
         throw new Refusal('slotTaken');
       }
 
@@ -176,8 +200,8 @@ export const proposeTime = handle(
       const proposedAt = [...proposalTimesOf(booking), at];
       const batch = context.db
         .batch()
-        .update(ref, {proposal, proposedAt}, asRead);
-      writeReservations(batch, hours.schedule, {
+        .update(ref, {proposal, proposedAt}, precondition);
+      writeReservations(batch, availability.schedule, {
         [bookingId]: {[startAt]: expiresAt},
       });
       await batch.commit();
@@ -189,7 +213,7 @@ export const withdrawProposal = handle(
   withdrawProposalCall,
   (context, therapist, {bookingId}) =>
     retryOnConflict(async () => {
-      const {ref, asRead, booking, hours} = await readOwnSession(
+      const {ref, precondition, booking, availability} = await readOwnSession(
         context,
         therapist.id,
         bookingId,
@@ -202,8 +226,8 @@ export const withdrawProposal = handle(
         ...booking.proposal,
         withdrawn: true,
       };
-      const batch = context.db.batch().update(ref, {proposal}, asRead);
-      writeReservations(batch, hours.schedule, {[bookingId]: {}});
+      const batch = context.db.batch().update(ref, {proposal}, precondition);
+      writeReservations(batch, availability.schedule, {[bookingId]: {}});
       await batch.commit();
       return null;
     }),

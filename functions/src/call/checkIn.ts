@@ -53,8 +53,8 @@ export const checkIn = handle(
         attendance.connectedAt !== booking.attendance.connectedAt ||
         hasMet(attendance) !== hasMet(booking.attendance)
       ) {
-        const asRead = {lastUpdateTime: session.updateTime};
-        batch.update(session.ref, {attendance}, asRead);
+        const precondition = {lastUpdateTime: session.updateTime};
+        batch.update(session.ref, {attendance}, precondition);
       }
       await batch.commit();
       return outlookFor(side, booking, visits, arrivedAt);

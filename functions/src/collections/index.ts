@@ -10,10 +10,9 @@ import type {Booking} from '../../../domain/booking/booking';
 import type {Hold} from '../../../domain/booking/checkout';
 import type {Role} from '../../../domain/core/role';
 import type {Listing} from '../../../domain/directory/listing';
-import type {KeptMatches} from '../../../domain/directory/matching/matches';
+import type {SavedMatches} from '../../../domain/directory/matching/matches';
 import type {QuestionnaireResponse} from '../../../domain/directory/matching/questionnaire';
-import type {ReadMarker} from '../../../domain/messages/conversation';
-import type {Thread} from '../../../domain/messages/thread';
+import type {ReadMarker, Thread} from '../../../domain/messages/thread';
 import type {NoticePreferences} from '../../../domain/notices/preferences';
 import type {Invitation} from '../../../domain/patients/invitation';
 import type {MonthEarnings} from '../../../domain/payments/earnings/ledger';
@@ -77,7 +76,7 @@ export const questionnaireResponses = defineCollection<QuestionnaireResponse>(
   'questionnaireResponses',
 );
 
-export const savedMatches = defineCollection<KeptMatches>('matches');
+export const savedMatches = defineCollection<SavedMatches>('matches');
 
 // Scheduling
 

@@ -10,7 +10,7 @@ export interface Job {
   run(context: Context): Promise<void>;
 }
 
-export const WATCHED = {
+export const TRIGGER_PATHS = {
   onBookingWrite: 'bookings',
   onPaymentWrite: 'payments',
   onPlanWrite: 'carePlans',
@@ -24,8 +24,8 @@ export const WATCHED = {
  * Work that follows a document's change. Triggers come at least once and in
  * any order, so a follower is given only the id and reads the present state.
  */
-export interface Follower {
-  collection: (typeof WATCHED)[keyof typeof WATCHED];
+export interface Trigger {
+  collection: (typeof TRIGGER_PATHS)[keyof typeof TRIGGER_PATHS];
   /** `params` holds the other wildcards of a subcollection's path. */
   run(
     context: Context,
@@ -55,7 +55,7 @@ export interface Command {
 export interface Area {
   endpoints?: Endpoint[];
   jobs?: Job[];
-  followers?: Follower[];
+  triggers?: Trigger[];
   webhooks?: Webhook[];
   commands?: Command[];
 }

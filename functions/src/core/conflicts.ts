@@ -1,9 +1,9 @@
+import {setTimeout as pause} from 'node:timers/promises';
 import {
   GrpcStatus,
   type Firestore,
   type WriteBatch,
 } from 'firebase-admin/firestore';
-import {setTimeout as pause} from 'node:timers/promises';
 import {perDatabase} from './perDatabase';
 
 const MOST_TRIES = 25;
@@ -45,11 +45,11 @@ export async function retryOnConflict<Result>(
  * it is behind, and says whether it wrote. Reading again after each write makes the
  * last of several writers end on the present state, where transactions would deadlock.
  */
-export async function renewUntilCurrent(
-  renew: () => Promise<boolean>,
+export async function refreshUntilCurrent(
+  refresh: () => Promise<boolean>,
 ): Promise<void> {
-  if (await retryOnConflict(renew)) {
-    await renewUntilCurrent(renew);
+  if (await retryOnConflict(refresh)) {
+    await refreshUntilCurrent(refresh);
   }
 }
 

@@ -77,8 +77,8 @@ export interface CalendarGateway {
     serverAuthCode: string,
   ): Promise<{refreshToken: string | null; scopes: string[]}>;
   revoke(refreshToken: string): Promise<void>;
-  /** All work on the account must end within `patience` milliseconds. */
-  open(refreshToken: string, patience?: number): Promise<CalendarAccount>;
+  /** All work on the account must end within `timeoutMs`. */
+  open(refreshToken: string, timeoutMs?: number): Promise<CalendarAccount>;
 }
 
 /** Plain text only, so that a name in it can never become markup. */

@@ -1,18 +1,18 @@
 import type {Booking} from '../../../domain/booking/booking';
 import {bookings} from '../collections';
-import type {Follower} from './area';
+import type {Trigger} from './area';
 import type {Context} from './context';
 import {readDocument} from './readDocument';
 
 /** Follows the bookings that were paid for. A hold costs all such followers one round trip between them. */
-export const followSessions = (
-  follow: (context: Context, booking: Booking) => Promise<void>,
-): Follower => ({
+export const sessionTrigger = (
+  work: (context: Context, booking: Booking) => Promise<void>,
+): Trigger => ({
   collection: 'bookings',
   async run(context, id) {
     const booking = (await readDocument(bookings(context.db).doc(id))).data();
     if (booking && booking.status !== 'held') {
-      await follow(context, booking);
+      await work(context, booking);
     }
   },
 });

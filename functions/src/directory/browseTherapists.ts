@@ -7,7 +7,7 @@ import {
   type Offer,
 } from '../../../domain/directory/browse';
 import {handle} from '../core/endpoint';
-import {readCurrent, readRows} from './rows';
+import {readCurrentOffers, readRows} from './rows';
 
 export const browseTherapists = handle(
   browseTherapistsCall,
@@ -27,7 +27,7 @@ export const browseTherapists = handle(
       const ids = places
         .slice(seen, seen + BROWSE_PAGE - offers.length)
         .map(({id}) => id);
-      const current = await readCurrent(db, ids, now());
+      const current = await readCurrentOffers(db, ids, now());
       offers.push(
         ...current.filter(({row}) => wanted(row)).map(({offer}) => offer),
       );

@@ -2,9 +2,9 @@ import type {Area} from '../core/area';
 import {browseTherapists} from './browseTherapists';
 import {matchTherapists} from './matchTherapists';
 import {
-  followBookings,
-  followHours,
-  followPlans,
+  refreshOnAvailability,
+  refreshOnBooking,
+  refreshOnPlan,
   renewDirectory,
 } from './refresh';
 import {reopenMatches} from './reopenMatches';
@@ -12,5 +12,5 @@ import {reopenMatches} from './reopenMatches';
 export const directory: Area = {
   endpoints: [browseTherapists, matchTherapists, reopenMatches],
   jobs: [renewDirectory],
-  followers: [followBookings, followHours, followPlans],
+  triggers: [refreshOnBooking, refreshOnAvailability, refreshOnPlan],
 };

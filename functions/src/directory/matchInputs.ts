@@ -18,7 +18,7 @@ export async function readResponse(
 }
 
 /** Those whose conversation a patient has closed, who are not suggested again. */
-export async function readLeftTherapists(
+export async function readFormerTherapists(
   db: Firestore,
   patientId: string,
 ): Promise<string[]> {

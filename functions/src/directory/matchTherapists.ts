@@ -9,16 +9,16 @@ import {requireConsents, writeWithConsents} from '../account/consents';
 import {adviseOnMatches} from '../assistant/adviseOnMatches';
 import {savedMatches} from '../collections';
 import {handle} from '../core/endpoint';
-import {readLeftTherapists, readResponse} from './matchInputs';
+import {readFormerTherapists, readResponse} from './matchInputs';
 import {readShortlist} from './shortlist';
 
 export const matchTherapists = handle(
   matchTherapistsCall,
   async (context, patient) => {
     const {db} = context;
-    const [response, left] = await Promise.all([
+    const [response, former] = await Promise.all([
       readResponse(db, patient.id),
-      readLeftTherapists(db, patient.id),
+      readFormerTherapists(db, patient.id),
       requireConsents(context, patient.id, REQUIRED_CONSENTS),
     ]);
     if (!response) {
@@ -28,7 +28,7 @@ export const matchTherapists = handle(
     const {answers, answeredAt} = response;
     const now = context.now();
     const fitOf = fitFor(answers, patient.timezone, now);
-    const shortlist = await readShortlist(db, fitOf, now, left);
+    const shortlist = await readShortlist(db, fitOf, now, former);
     const advice = await adviseOnMatches(context, patient, answers, shortlist);
     const chosen = chooseMatches(shortlist, advice);
 

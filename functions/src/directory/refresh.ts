@@ -1,26 +1,26 @@
 import {listings} from '../collections';
-import type {Follower, Job} from '../core/area';
+import type {Job, Trigger} from '../core/area';
 import {scanResumably} from '../core/paging';
-import {followSessions} from '../core/sessionTrigger';
+import {sessionTrigger} from '../core/sessionTrigger';
 import {readPlan} from '../scheduling/slots/planHours';
-import {publishHours} from '../scheduling/slots/publish';
+import {publishAvailability} from '../scheduling/slots/publish';
 
-export const followHours: Follower = {
+export const refreshOnAvailability: Trigger = {
   collection: 'availability',
-  run: publishHours,
+  run: publishAvailability,
 };
 
 /** Rows ignore holds, so taking one, releasing it or letting it lapse changes none. */
-export const followBookings = followSessions((context, {therapistId}) =>
-  publishHours(context, therapistId),
+export const refreshOnBooking = sessionTrigger((context, {therapistId}) =>
+  publishAvailability(context, therapistId),
 );
 
-export const followPlans: Follower = {
+export const refreshOnPlan: Trigger = {
   collection: 'carePlans',
   async run(context, planId) {
     const plan = await readPlan(context, planId);
     if (plan) {
-      await publishHours(context, plan.therapistId);
+      await publishAvailability(context, plan.therapistId);
     }
   },
 };
@@ -31,6 +31,6 @@ export const renewDirectory: Job = {
   schedule: 'every 24 hours',
   run: context =>
     scanResumably(renewDirectory.name, listings(context.db).select(), ({id}) =>
-      publishHours(context, id),
+      publishAvailability(context, id),
     ),
 };

@@ -5,27 +5,27 @@ import {
 import {fitFor} from '../../../domain/directory/matching/ranking';
 import {savedMatches} from '../collections';
 import {handle} from '../core/endpoint';
-import {readLeftTherapists, readResponse} from './matchInputs';
-import {readCurrent} from './rows';
+import {readFormerTherapists, readResponse} from './matchInputs';
+import {readCurrentOffers} from './rows';
 
 /** The same people as last time, with today's price, next slot and score. */
 export const reopenMatches = handle(
   reopenMatchesCall,
   async ({db, now}, patient) => {
-    const [document, response, left] = await Promise.all([
+    const [document, response, former] = await Promise.all([
       savedMatches(db).doc(patient.id).get(),
       readResponse(db, patient.id),
-      readLeftTherapists(db, patient.id),
+      readFormerTherapists(db, patient.id),
     ]);
-    const kept = document.data();
-    if (!kept || !response || kept.answeredAt !== response.answeredAt) {
+    const saved = document.data();
+    if (!saved || !response || saved.answeredAt !== response.answeredAt) {
       return null;
     }
 
-    const picks = new Map(kept.picks.map(pick => [pick.therapistId, pick]));
-    left.forEach(id => picks.delete(id));
+    const picks = new Map(saved.picks.map(pick => [pick.therapistId, pick]));
+    former.forEach(id => picks.delete(id));
     const fitOf = fitFor(response.answers, patient.timezone, now());
-    const current = await readCurrent(db, [...picks.keys()], now());
+    const current = await readCurrentOffers(db, [...picks.keys()], now());
     const matches = current.map(({offer, row}) => {
       const {score} = fitOf(row);
       const pick = picks.get(row.id);
@@ -36,6 +36,6 @@ export const reopenMatches = handle(
         reason: pick?.score === score ? pick.reason : '',
       };
     });
-    return {summary: kept.summary, matches: matches.sort(highestScoreFirst)};
+    return {summary: saved.summary, matches: matches.sort(highestScoreFirst)};
   },
 );

@@ -4,7 +4,7 @@ import {rowOf, unpackRow, type Row} from '../../../domain/directory/row';
 import {directoryShards, listings} from '../collections';
 import {shardOf} from '../collections/queries';
 import type {Context} from '../core/context';
-import {freeSlots, readHours} from '../scheduling/slots/availability';
+import {freeSlots, readAvailability} from '../scheduling/slots/availability';
 
 /** Every approved therapist's row. A slot that is only on hold counts as free here. */
 export async function readRows(db: Firestore, now: number): Promise<Row[]> {
@@ -30,24 +30,26 @@ export async function withdrawListing(
     .commit();
 }
 
-interface Current {
+interface CurrentOffer {
   offer: Offer;
   row: Row;
 }
 
 /** Packed rows only choose whom to show. What is shown comes from here, less anyone no longer approved. */
-export async function readCurrent(
+export async function readCurrentOffers(
   db: Firestore,
   therapistIds: string[],
   now: number,
-): Promise<Current[]> {
-  const everyone = await Promise.all(therapistIds.map(id => readHours(db, id)));
-  return everyone.flatMap(hours => {
-    const {listing} = hours;
+): Promise<CurrentOffer[]> {
+  const everyone = await Promise.all(
+    therapistIds.map(id => readAvailability(db, id)),
+  );
+  return everyone.flatMap(availability => {
+    const {listing} = availability;
     if (!listing) {
       return [];
     }
-    const slots = freeSlots(hours, now);
+    const slots = freeSlots(availability, now);
     return {
       offer: {listing, nextSlot: slots[0] ?? null},
       row: rowOf(listing, slots),

@@ -7,7 +7,7 @@ import {
 } from '../../../domain/directory/matching/matches';
 import {bestFirst, type Fit} from '../../../domain/directory/matching/ranking';
 import type {Row} from '../../../domain/directory/row';
-import {readCurrent, readRows} from './rows';
+import {readCurrentOffers, readRows} from './rows';
 
 /**
  * Ranks every packed row, then scores the best ten again from their own
@@ -29,7 +29,7 @@ export async function readShortlist(
   let count = SHORTLIST_COUNT;
   while (count > 0) {
     const ids = waiting.splice(0, count).map(({row}) => row.id);
-    const current = await readCurrent(db, ids, now);
+    const current = await readCurrentOffers(db, ids, now);
     checked.push(...current.map(({offer, row}) => ({...fitOf(row), offer})));
     const [rival] = waiting;
     count = rival

@@ -7,7 +7,7 @@ import {
 } from '../core/gateways';
 import type {Settings} from '../core/settings';
 
-const PATIENCE = 25 * SECOND;
+const TIMEOUT = 25 * SECOND;
 const LARGEST_PAGE = 2500;
 
 /** Google answers a rate limit with 403 or 429. Our POSTs only read, or name their own id. */
@@ -126,7 +126,7 @@ const accountOn = (google: calendar_v3.Calendar): CalendarAccount => ({
 
 export function googleCalendar(settings: Settings): CalendarGateway {
   const sdk = () => import('@googleapis/calendar');
-  const oauthClient = async (patience = PATIENCE) =>
+  const oauthClient = async (timeoutMs = TIMEOUT) =>
     new (await sdk()).auth.OAuth2({
       clientId: settings.GOOGLE_WEB_CLIENT_ID,
       clientSecret: settings.GOOGLE_CLIENT_SECRET,
@@ -136,7 +136,7 @@ export function googleCalendar(settings: Settings): CalendarGateway {
       },
       transporterOptions: {
         fetchImplementation: fetch,
-        signal: AbortSignal.timeout(patience),
+        signal: AbortSignal.timeout(timeoutMs),
       },
     });
 
@@ -156,8 +156,8 @@ export function googleCalendar(settings: Settings): CalendarGateway {
       await oauth.revokeToken(refreshToken).catch(nullOn(400));
     },
 
-    async open(refreshToken, patience) {
-      const auth = await oauthClient(patience);
+    async open(refreshToken, timeoutMs) {
+      const auth = await oauthClient(timeoutMs);
       auth.setCredentials({refresh_token: refreshToken});
       return accountOn(
         (await sdk()).calendar({

@@ -3,15 +3,15 @@ import type {MailGateway} from '../core/gateways';
 import {once} from '../core/once';
 import type {Settings} from '../core/settings';
 
-const PATIENCE = 10 * SECOND;
+const TIMEOUT = 10 * SECOND;
 
 export function smtpMail({SMTP_URL, MAIL_FROM}: Settings): MailGateway {
   const transport = once(async () =>
     (await import('nodemailer')).createTransport({
       url: SMTP_URL,
-      connectionTimeout: PATIENCE,
-      greetingTimeout: PATIENCE,
-      socketTimeout: PATIENCE,
+      connectionTimeout: TIMEOUT,
+      greetingTimeout: TIMEOUT,
+      socketTimeout: TIMEOUT,
     }),
   );
   return {

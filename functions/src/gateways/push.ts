@@ -37,10 +37,10 @@ export const nextMailAt = (notice: Mailable): number | null =>
     ? null
     : Math.max(firstMailAt(notice), (notice.mailedAt ?? 0) + BETWEEN_MAILS);
 
-type News = Pick<Notice, 'createdAt' | 'params'>;
+type NoticeEvent = Pick<Notice, 'createdAt' | 'params'>;
 
 /** Whether the first is of a later event than the second. */
-export const isNewer = (one: News, other: News): boolean =>
+export const isNewer = (one: NoticeEvent, other: NoticeEvent): boolean =>
   one.createdAt === other.createdAt
     ? !isDeepStrictEqual(one.params, other.params)
     : one.createdAt > other.createdAt;

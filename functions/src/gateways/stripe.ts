@@ -35,7 +35,7 @@ const OUTAGES = [
   'StripeAPIError',
   'StripeRateLimitError',
 ];
-const MOVED_ON = [
+const ALREADY_HANDLED = [
   'payment_intent_unexpected_state',
   'charge_already_refunded',
   'charge_disputed',
@@ -110,7 +110,7 @@ export function stripePayments(settings: Settings): PaymentGateway {
     try {
       await ask(request);
     } catch (failure) {
-      if (!MOVED_ON.includes(Object(failure).code)) {
+      if (!ALREADY_HANDLED.includes(Object(failure).code)) {
         throw failure;
       }
     }

@@ -1,9 +1,9 @@
 import type {Area} from '../core/area';
 import {closeThread, reopenThread} from './closeThread';
-import {noteLastMessage} from './lastMessage';
-import {linkPeople} from './sessionSummary';
+import {updateLastMessage} from './lastMessage';
+import {updateSessionSummary} from './sessionSummary';
 
 export const messages: Area = {
   endpoints: [closeThread, reopenThread],
-  followers: [linkPeople, noteLastMessage],
+  triggers: [updateSessionSummary, updateLastMessage],
 };

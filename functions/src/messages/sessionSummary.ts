@@ -1,17 +1,21 @@
 import {isDeepStrictEqual} from 'node:util';
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 import type {Booking} from '../../../domain/booking/booking';
-import {indexed, newThread, resumed} from '../../../domain/messages/lifecycle';
+import {
+  newThread,
+  resumed,
+  withSearchKeys,
+} from '../../../domain/messages/lifecycle';
 import {
   hasTherapistLeft,
   threadIdOf,
   type Thread,
 } from '../../../domain/messages/thread';
 import {bookings, payments, threads, users} from '../collections';
-import {renewUntilCurrent} from '../core/conflicts';
+import {refreshUntilCurrent} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {readDocument} from '../core/readDocument';
-import {followSessions} from '../core/sessionTrigger';
+import {sessionTrigger} from '../core/sessionTrigger';
 
 /** Four reads, however long the two have worked together. */
 async function summarize(db: Firestore, booking: Booking) {
@@ -39,7 +43,7 @@ async function summarize(db: Firestore, booking: Booking) {
 }
 
 /** From the accounts, because a past session keeps the names of its day. A purged account leaves its last one. */
-async function presentNames(db: Firestore, known: Thread | Booking) {
+async function currentNames(db: Firestore, known: Thread | Booking) {
   const [patient, therapist] = await Promise.all(
     [known.patientId, known.therapistId].map(async id =>
       (await readDocument(users(db).doc(id))).data(),
@@ -61,12 +65,12 @@ async function resumeIfBooked(db: Firestore, thread: Thread, booking: Booking) {
 }
 
 /** False when the thread was up to date. */
-async function renewThread({db, now}: Context, booking: Booking) {
+async function refreshThread({db, now}: Context, booking: Booking) {
   const stored = await threads(db).doc(threadIdOf(booking)).get();
   const before = stored.data();
   const [sessions, names] = await Promise.all([
     summarize(db, booking),
-    presentNames(db, before ?? booking),
+    currentNames(db, before ?? booking),
   ]);
   if (!before) {
     await stored.ref.create(newThread({...sessions, ...names}, now()));
@@ -74,7 +78,11 @@ async function renewThread({db, now}: Context, booking: Booking) {
   }
   const after = await resumeIfBooked(
     db,
-    indexed({...before, ...sessions, ...(!hasTherapistLeft(before) && names)}),
+    withSearchKeys({
+      ...before,
+      ...sessions,
+      ...(!hasTherapistLeft(before) && names),
+    }),
     booking,
   );
   // The keys follow from the name.
@@ -90,6 +98,6 @@ async function renewThread({db, now}: Context, booking: Booking) {
   return true;
 }
 
-export const linkPeople = followSessions((context, booking) =>
-  renewUntilCurrent(() => renewThread(context, booking)),
+export const updateSessionSummary = sessionTrigger((context, booking) =>
+  refreshUntilCurrent(() => refreshThread(context, booking)),
 );

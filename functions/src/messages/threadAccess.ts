@@ -1,7 +1,7 @@
 import type {Query} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/account/user';
 import {localDate} from '../../../domain/core/time';
-import {indexed} from '../../../domain/messages/lifecycle';
+import {withSearchKeys} from '../../../domain/messages/lifecycle';
 import type {Thread} from '../../../domain/messages/thread';
 import {noticeIdOf} from '../../../domain/notices/notice';
 import {notifications, threads, users} from '../collections';
@@ -22,7 +22,7 @@ const noticeOfLeaving = ({patientId, therapistId}: Thread, leftAt: number) =>
 const othersThan = ({id}: User, {closedBy = []}: Thread) =>
   closedBy.filter(other => other !== id);
 
-async function leave(context: Context, user: User, thread: Thread) {
+async function revokeAccess(context: Context, user: User, thread: Thread) {
   const isTherapist = user.id === thread.therapistId;
   let leftAt = context.now();
   await changeThread(context, thread.id, present => {
@@ -44,7 +44,7 @@ async function leave(context: Context, user: User, thread: Thread) {
   }
 }
 
-async function comeBack(context: Context, user: User, thread: Thread) {
+async function restoreAccess(context: Context, user: User, thread: Thread) {
   const {db} = context;
   const isTherapist = user.id === thread.therapistId;
   if (isTherapist && thread.therapistLeftAt) {
@@ -56,7 +56,7 @@ async function comeBack(context: Context, user: User, thread: Thread) {
   }
   const patient = (await readDocument(users(db).doc(thread.patientId))).data();
   await changeThread(context, thread.id, present => {
-    const back = indexed({
+    const back = withSearchKeys({
       ...present,
       closedBy: othersThan(user, present),
       ...(isTherapist && patient && {patientName: patient.displayName}),
@@ -86,7 +86,7 @@ export async function forEveryThread(
  * Closes the threads of someone who is suspended or has closed their account, and tells a therapist's
  * patients. Nothing that a patient can read says which it was. It undoes this on a return, and is safe to repeat.
  */
-export async function settleThreads(
+export async function syncThreadAccess(
   context: Context,
   userId: string,
 ): Promise<void> {
@@ -103,9 +103,9 @@ export async function settleThreads(
     active
       ? threads(db).where('closedBy', 'array-contains', userId)
       : threads(db).where(`${user.role}Id`, '==', userId),
-    thread => (active ? comeBack : leave)(context, user, thread),
+    thread => (active ? restoreAccess : revokeAccess)(context, user, thread),
   );
   if ((await isActive(db, userId)) !== active) {
-    await settleThreads(context, userId);
+    await syncThreadAccess(context, userId);
   }
 }

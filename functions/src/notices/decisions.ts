@@ -1,7 +1,7 @@
 import type {ProfileKind} from '../../../domain/notices/notice';
 import type {Verdict} from '../../../domain/verification/review';
 import {auditLog} from '../collections';
-import type {Follower} from '../core/area';
+import type {Trigger} from '../core/area';
 
 const KINDS: Record<Verdict, ProfileKind> = {
   approve: 'profileApproved',
@@ -11,7 +11,7 @@ const KINDS: Record<Verdict, ProfileKind> = {
 };
 
 /** Follows the audit log, which holds each decision once. A profile shows only where the last one left it. */
-export const announceDecision: Follower = {
+export const announceDecision: Trigger = {
   collection: 'auditLog',
   async run({db, push}, id) {
     const entry = (await auditLog(db).doc(id).get()).data();

@@ -10,7 +10,7 @@ import {announceBooking, announceRefund} from './sessions';
 export const notices: Area = {
   endpoints: [readNotices, readAllNotices],
   jobs: [sendReminders, mailUnreadNotices],
-  followers: [
+  triggers: [
     announceBooking,
     announceRefund,
     announcePlan,

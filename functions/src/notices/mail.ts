@@ -5,7 +5,7 @@ import {
   wants,
   type NoticePreferences,
 } from '../../../domain/notices/preferences';
-import {isOutdated, isOvertaken} from '../../../domain/notices/reminders';
+import {isOutdated, isSuperseded} from '../../../domain/notices/reminders';
 import {describeNotice} from '../../../domain/notices/words';
 import {bookings, notifications} from '../collections';
 import type {Job} from '../core/area';
@@ -58,7 +58,7 @@ async function deservesMail(
   const booking = (
     await bookings(db).doc(notice.params.bookingId).get()
   ).data();
-  return !booking || !isOvertaken(notice, booking, now());
+  return !booking || !isSuperseded(notice, booking, now());
 }
 
 /** Puts off the next try of a notice that is due, so that only one caller mails it. */
@@ -77,7 +77,11 @@ async function claim({db, now}: Context, id: string): Promise<Notice | null> {
 }
 
 /** A notice that was renewed since its claim still has an e-mail to come. */
-async function settle({db, now}: Context, claimed: Notice, wasMailed: boolean) {
+async function finishMailing(
+  {db, now}: Context,
+  claimed: Notice,
+  wasMailed: boolean,
+) {
   const stored = await notifications(db).doc(claimed.id).get();
   const notice = stored.data();
   if (notice) {
@@ -108,7 +112,7 @@ export async function mailNotice(context: Context, id: string): Promise<void> {
     if (isMailed) {
       await mail.send(mailOf(notice, recipient.user));
     }
-    await retryOnConflict(() => settle(context, notice, isMailed));
+    await retryOnConflict(() => finishMailing(context, notice, isMailed));
   } catch (failure) {
     logFailure('mailNotice', failure);
   }

@@ -6,7 +6,7 @@ import {
   readMarkersIn,
   threads,
 } from '../collections';
-import type {Follower} from '../core/area';
+import type {Trigger} from '../core/area';
 import {retryOnConflict} from '../core/conflicts';
 
 export async function readUpTo(
@@ -39,7 +39,7 @@ async function dropWhatWasRead(
 }
 
 /** The messages that someone has yet to read in a thread share one notice, and so one e-mail. */
-export const announceMessage: Follower = {
+export const announceMessage: Trigger = {
   collection: 'threads/{threadId}/{part}',
   async run({db, push}, id, {threadId = '', part} = {}) {
     if (part === 'readMarkers') {

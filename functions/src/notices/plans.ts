@@ -1,10 +1,10 @@
-import {newsOfPlan} from '../../../domain/notices/planNews';
+import {noticesOfPlan} from '../../../domain/notices/planNotices';
 import {users} from '../collections';
-import type {Follower} from '../core/area';
+import type {Trigger} from '../core/area';
 import {readPlan} from '../scheduling/slots/planHours';
 import {noticesAbout} from './inbox';
 
-export const announcePlan: Follower = {
+export const announcePlan: Trigger = {
   collection: 'carePlans',
   async run(context, planId) {
     const {db, push, now} = context;
@@ -14,10 +14,10 @@ export const announcePlan: Follower = {
       return;
     }
     const patient = (await users(db).doc(plan.patientId).get()).data();
-    const news = newsOfPlan(plan, (patient ?? plan).timezone, now());
+    const notices = noticesOfPlan(plan, (patient ?? plan).timezone, now());
 
     await Promise.all(
-      news.map(({kind, to, startAt, repeats}) =>
+      notices.map(({kind, to, startAt, repeats}) =>
         push.send({
           userId: plan[`${to}Id`],
           kind,
@@ -30,7 +30,7 @@ export const announcePlan: Follower = {
     );
     await earlier.retire(
       ({kind, params}) =>
-        !news.some(
+        !notices.some(
           item =>
             item.kind === kind &&
             'startAt' in params &&

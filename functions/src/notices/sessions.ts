@@ -2,15 +2,15 @@ import {endOf, sideOf, type Booking} from '../../../domain/booking/booking';
 import {proposalTimesOf} from '../../../domain/booking/limits';
 import {openProposal} from '../../../domain/booking/proposal';
 import {noticeIdOf} from '../../../domain/notices/notice';
-import {isOvertaken, occasionOf} from '../../../domain/notices/reminders';
+import {isSuperseded, occasionOf} from '../../../domain/notices/reminders';
 import {bookings, payments} from '../collections';
-import type {Follower} from '../core/area';
+import type {Trigger} from '../core/area';
 import type {Context} from '../core/context';
-import {followSessions} from '../core/sessionTrigger';
+import {sessionTrigger} from '../core/sessionTrigger';
 import {markRead, noticesAbout} from './inbox';
 import {mailNotice} from './mail';
 
-async function tellParty(context: Context, booking: Booking, userId: string) {
+async function notifyParty(context: Context, booking: Booking, userId: string) {
   const {push} = context;
   const {id, startAt, status, cancellation, move} = booking;
   const about = {
@@ -46,7 +46,7 @@ async function tellParty(context: Context, booking: Booking, userId: string) {
 }
 
 /** Each proposal renews the notice of the session's first, and so does each withdrawal. */
-async function tellOfProposal({push, now}: Context, booking: Booking) {
+async function notifyOfProposal({push, now}: Context, booking: Booking) {
   const {id: bookingId, patientId, startAt, status, proposal} = booking;
   const about = {
     userId: patientId,
@@ -75,23 +75,23 @@ async function tellOfProposal({push, now}: Context, booking: Booking) {
   }
 }
 
-export const announceBooking = followSessions(async (context, {id}) => {
+export const announceBooking = sessionTrigger(async (context, {id}) => {
   const {db, now} = context;
   const earlier = await noticesAbout(db, 'bookingId', id);
   // Read again, so that it is no older than those notices.
   const booking = (await bookings(db).doc(id).get()).data();
   if (booking) {
     await Promise.all([
-      earlier.retire(notice => isOvertaken(notice, booking, now())),
-      tellParty(context, booking, booking.patientId),
-      tellParty(context, booking, booking.therapistId),
-      tellOfProposal(context, booking),
+      earlier.retire(notice => isSuperseded(notice, booking, now())),
+      notifyParty(context, booking, booking.patientId),
+      notifyParty(context, booking, booking.therapistId),
+      notifyOfProposal(context, booking),
     ]);
   }
 });
 
 /** Follows the payment, so that "sent" is said only once the processor has said it. */
-export const announceRefund: Follower = {
+export const announceRefund: Trigger = {
   collection: 'payments',
   async run({db, push, now}, id) {
     const payment = (await payments(db).doc(id).get()).data();

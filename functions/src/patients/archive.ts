@@ -2,7 +2,7 @@ import {
   archivePatientCall,
   restorePatientCall,
 } from '../../../domain/messages/calls';
-import {filed} from '../../../domain/messages/lifecycle';
+import {withArchived} from '../../../domain/messages/lifecycle';
 import {threadIdOf} from '../../../domain/messages/thread';
 import {handle} from '../core/endpoint';
 import {changeThread} from '../messages/changeThread';
@@ -13,7 +13,7 @@ export const archivePatient = handle(
   (context, therapist, {patientId}) => {
     const id = threadIdOf({therapistId: therapist.id, patientId});
     return endWithPlans(context, id, 'therapist', thread =>
-      filed(thread, true, context.now()),
+      withArchived(thread, true, context.now()),
     );
   },
 );
@@ -23,7 +23,7 @@ export const restorePatient = handle(
   (context, therapist, {patientId}) => {
     const id = threadIdOf({therapistId: therapist.id, patientId});
     return changeThread(context, id, thread =>
-      filed(thread, false, context.now()),
+      withArchived(thread, false, context.now()),
     );
   },
 );

@@ -16,7 +16,7 @@ export const payments: Area = {
     savePayoutDetails,
   ],
   jobs: [sweepPayments],
-  followers: [issueReceiptOnBooking],
+  triggers: [issueReceiptOnBooking],
   webhooks: [paymentWebhook],
   commands: [listFailedRefunds, retryRefund, gatherPayouts, markPayouts],
 };

@@ -5,7 +5,7 @@ import {
   endPlanCall,
   skipPlanHourCall,
 } from '../../../domain/plans/calls';
-import {ended, planAsOf} from '../../../domain/plans/course';
+import {ended, planAsOf} from '../../../domain/plans/lifecycle';
 import {hourAt, isOpenPlan, type CarePlan} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import {requireConsents} from '../account/consents';
@@ -54,7 +54,7 @@ export const acceptPlan = handle(
 export const skipPlanHour = handle(
   skipPlanHourCall,
   async (context, caller, {planId, at}) => {
-    await changePlan(context, planId, (plan, hours, batch) => {
+    await changePlan(context, planId, (plan, availability, batch) => {
       const now = context.now();
       const skippedBy = sideIn(plan, caller.id);
       const state = hourAt(planAsOf(plan, now), at)?.state;
@@ -64,13 +64,13 @@ export const skipPlanHour = handle(
       if (plan.status !== 'active' || state !== 'reserved') {
         throw new Refusal(state === 'paid' ? 'planHourPaid' : 'planHourGone');
       }
-      const isBeingCharged = hours.schedule
+      const isBeingCharged = availability.schedule
         .data()
         ?.taken.some(({start, expiresAt}) => start === at && !expiresAt);
       if (isBeingCharged) {
         throw new Refusal('planHourPaid');
       }
-      return changeHour(context, batch, hours, plan, {
+      return changeHour(context, batch, availability, plan, {
         at,
         state: 'skipped',
         skippedBy,

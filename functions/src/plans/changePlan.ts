@@ -5,7 +5,10 @@ import {carePlans} from '../collections';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {readDocument} from '../core/readDocument';
-import {readHours, type Hours} from '../scheduling/slots/availability';
+import {
+  readAvailability,
+  type AvailabilitySnapshot,
+} from '../scheduling/slots/availability';
 import {writePlan} from '../scheduling/slots/planHours';
 import {writeReservations} from '../scheduling/slots/takeInterval';
 
@@ -18,7 +21,7 @@ export const changePlan = (
   id: string,
   decide: (
     plan: CarePlan,
-    hours: Hours,
+    availability: AvailabilitySnapshot,
     batch: WriteBatch,
   ) => CarePlan | null | Promise<CarePlan | null>,
 ): Promise<void> =>
@@ -28,12 +31,12 @@ export const changePlan = (
     if (!plan) {
       throw new Refusal('notFound');
     }
-    const hours = await readHours(db, plan.therapistId);
+    const availability = await readAvailability(db, plan.therapistId);
     const batch = db.batch();
-    const changed = await decide(plan, hours, batch);
+    const changed = await decide(plan, availability, batch);
     if (changed) {
       const reserved = writePlan(batch, stored, changed, now());
-      writeReservations(batch, hours.schedule, reserved);
+      writeReservations(batch, availability.schedule, reserved);
       await batch.commit();
     }
   });

@@ -1,8 +1,8 @@
 import {SESSION_MINUTES, type Side} from '../../../domain/booking/booking';
 import {MINUTE} from '../../../domain/core/time';
-import {ended} from '../../../domain/plans/course';
+import {ended} from '../../../domain/plans/lifecycle';
 import {isOpenPlan} from '../../../domain/plans/plan';
-import {cancelFor} from '../booking/cancel';
+import {cancelOnBehalfOf} from '../booking/cancel';
 import {bookings} from '../collections';
 import {openPlansWith} from '../collections/queries';
 import type {Context} from '../core/context';
@@ -43,7 +43,7 @@ export async function cancelFutureSessions(
       .get();
     // In turn, since they all write one schedule.
     for (const booking of docs) {
-      await cancelFor(context, side, booking.data()).catch(failure =>
+      await cancelOnBehalfOf(context, side, booking.data()).catch(failure =>
         failures.push(failure),
       );
     }

@@ -20,7 +20,10 @@ import {retryOnConflict} from '../core/conflicts';
 import {handle} from '../core/endpoint';
 import {readDocument} from '../core/readDocument';
 import {refreshBusyIfStale} from '../scheduling/calendar/busy';
-import {readHours, type Hours} from '../scheduling/slots/availability';
+import {
+  readAvailability,
+  type AvailabilitySnapshot,
+} from '../scheduling/slots/availability';
 import {calendarOf, writePlan} from '../scheduling/slots/planHours';
 import {writeReservations} from '../scheduling/slots/takeInterval';
 
@@ -33,12 +36,12 @@ const isFairPrice = ({priceMinor, currency}: Price, listed: Price) =>
 
 /** The rhythm that gives exactly these starts in the therapist's present calendar. */
 function rhythmOf(
-  hours: Hours,
+  availability: AvailabilitySnapshot,
   starts: number[],
   everyWeeks: Rhythm['everyWeeks'],
   now: number,
 ): Rhythm {
-  const calendar = calendarOf(hours, now);
+  const calendar = calendarOf(availability, now);
   const [firstAt = 0] = starts;
   if (calendar && firstAt > now) {
     const rhythm = {firstAt, everyWeeks, timezone: calendar.offered.timezone};
@@ -76,12 +79,12 @@ export const proposePlan = handle(
       const {db, now} = context;
       const {planId, patientId, everyWeeks, starts, ...price} = input;
       const threadId = threadIdOf({therapistId, patientId});
-      const [known, stored, link] = await Promise.all([
-        readHours(db, therapistId),
+      const [known, stored, storedThread] = await Promise.all([
+        readAvailability(db, therapistId),
         readDocument(carePlans(db).doc(planId)),
         readDocument(threads(db).doc(threadId)),
       ]);
-      const thread = link.data();
+      const thread = storedThread.data();
       const sent = stored.data();
       if (!thread || (sent?.threadId ?? threadId) !== threadId) {
         throw new Refusal('notFound');
@@ -104,10 +107,10 @@ export const proposePlan = handle(
         throw new Refusal('planPriceChanged');
       }
 
-      const hours = await refreshBusyIfStale(context, known);
-      const rhythm = rhythmOf(hours, starts, everyWeeks, now());
+      const availability = await refreshBusyIfStale(context, known);
+      const rhythm = rhythmOf(availability, starts, everyWeeks, now());
       if (
-        Object.keys(hours.schedule.data()?.reserved ?? {}).length >=
+        Object.keys(availability.schedule.data()?.reserved ?? {}).length >=
           MOST_OPEN_PLANS ||
         (await openPlansWith(db, 'threadId', threadId)).size >=
           MOST_PLANS_OF_PAIR
@@ -134,9 +137,11 @@ export const proposePlan = handle(
       };
       const batch = db
         .batch()
-        .update(link.ref, counted, {lastUpdateTime: link.updateTime});
+        .update(storedThread.ref, counted, {
+          lastUpdateTime: storedThread.updateTime,
+        });
       const reserved = writePlan(batch, stored, plan, now());
-      writeReservations(batch, hours.schedule, reserved);
+      writeReservations(batch, availability.schedule, reserved);
       await batch.commit();
       return null;
     }),

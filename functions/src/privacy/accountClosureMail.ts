@@ -19,7 +19,7 @@ const WORDS = {
   }),
 };
 
-export const closingMail = (
+export const accountClosureMail = (
   {email, language, timezone}: User,
   deletedAt: number,
 ): Mail => ({

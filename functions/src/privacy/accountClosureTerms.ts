@@ -8,8 +8,8 @@ import type {Currency} from '../../../domain/core/money';
 import {MINUTE} from '../../../domain/core/time';
 import {
   purgeTimeOf,
-  quoteClosingCall,
-  type ClosingTerms,
+  quoteAccountClosureCall,
+  type AccountClosureTerms,
 } from '../../../domain/privacy/accountClosure';
 import {bookings, earnings, payoutDetails} from '../collections';
 import {auditTrail} from '../core/auditLog';
@@ -41,7 +41,7 @@ async function sessionsToCancel({db}: Context, {id, role}: User, at: number) {
 export async function earningsOwed(
   {db}: Context,
   therapistId: string,
-): Promise<ClosingTerms['owed']> {
+): Promise<AccountClosureTerms['owed']> {
   const {docs} = await earnings(db)
     .where('therapistId', '==', therapistId)
     .where('owedMinor', '!=', 0)
@@ -68,11 +68,11 @@ async function hasUnexportedNotes(context: Context, user: User) {
   return !newer.empty;
 }
 
-export async function closingTerms(
+export async function accountClosureTerms(
   context: Context,
   user: User,
   at: number,
-): Promise<ClosingTerms> {
+): Promise<AccountClosureTerms> {
   const [sessions, owed, needsExport, details] = await Promise.all([
     sessionsToCancel(context, user, at),
     earningsOwed(context, user.id),
@@ -88,6 +88,7 @@ export async function closingTerms(
   };
 }
 
-export const quoteClosing = handle(quoteClosingCall, (context, caller) =>
-  closingTerms(context, caller, context.now()),
+export const quoteAccountClosure = handle(
+  quoteAccountClosureCall,
+  (context, caller) => accountClosureTerms(context, caller, context.now()),
 );

@@ -5,12 +5,12 @@ import type {Job} from '../core/area';
 import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';
 import {withdrawListing} from '../directory/rows';
-import {settleThreads} from '../messages/threadAccess';
+import {syncThreadAccess} from '../messages/threadAccess';
 import {cancelFutureSessions} from '../plans/endPlans';
 import {unlinkCalendar} from '../scheduling/calendar/connect';
-import {publishHours} from '../scheduling/slots/publish';
+import {publishAvailability} from '../scheduling/slots/publish';
 import {readProfile, writeListing} from '../verification/profiles';
-import {closingMail} from './accountClosureMail';
+import {accountClosureMail} from './accountClosureMail';
 
 /** By the clock of the closing, so that a delay of ours never costs a refund. */
 export const cancelAsOf = (
@@ -28,11 +28,11 @@ async function listIfApproved(context: Context, therapistId: string) {
       await readProfile(context, therapistId, transaction),
     ),
   );
-  await publishHours(context, therapistId);
+  await publishAvailability(context, therapistId);
 }
 
 /** A closed account leaves the verifiers' queue, and a restored one has its old place back. */
-const followInQueue = ({db}: Context, {id, deletedAt}: User) =>
+const updateReviewQueue = ({db}: Context, {id, deletedAt}: User) =>
   db.runTransaction(async transaction => {
     const profile = await transaction.get(profiles(db).doc(id));
     const {waitingSince, waitedSince} = profile.data() ?? {};
@@ -50,7 +50,7 @@ const followInQueue = ({db}: Context, {id, deletedAt}: User) =>
   });
 
 /** Brings the listing, sessions, threads and calendar in line with whether an account is closed. It is safe to repeat. */
-export async function settleAccount(
+export async function applyAccountChange(
   context: Context,
   userId: string,
 ): Promise<User | undefined> {
@@ -61,28 +61,29 @@ export async function settleAccount(
   }
   if (user.role === 'therapist') {
     await (user.deletedAt ? withdrawListing : listIfApproved)(context, userId);
-    await followInQueue(context, user);
+    await updateReviewQueue(context, user);
   }
-  await settleThreads(context, userId);
+  await syncThreadAccess(context, userId);
   if (user.deletedAt) {
     await cancelAsOf(context, userId, user.deletedAt);
     await unlinkCalendar(context, userId);
   }
-  const isOvertaken = (await read())?.deletedAt !== user.deletedAt;
-  return isOvertaken ? settleAccount(context, userId) : user;
+  const isSuperseded = (await read())?.deletedAt !== user.deletedAt;
+  return isSuperseded ? applyAccountChange(context, userId) : user;
 }
 
 /** It repeats even a closing that went well, which catches a call that was under way at that moment. */
-export const settleAccounts: Job = {
+export const applyAccountChanges: Job = {
+  // Its deployed name, which Cloud Scheduler knows it by.
   name: 'settleAccounts',
   schedule: 'every 5 minutes',
   run: context =>
     forEachDocument(
       accountChanges(context.db),
       async ({id, ref, updateTime}) => {
-        const user = await settleAccount(context, id);
+        const user = await applyAccountChange(context, id);
         if (user?.deletedAt) {
-          await context.mail.send(closingMail(user, user.deletedAt));
+          await context.mail.send(accountClosureMail(user, user.deletedAt));
         }
         await ref.delete({lastUpdateTime: updateTime});
       },

@@ -11,10 +11,10 @@ import {audit} from '../core/auditLog';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {logFailure} from '../core/log';
-import {settleThreads} from '../messages/threadAccess';
+import {syncThreadAccess} from '../messages/threadAccess';
 import {settlePayment} from '../payments/charges/settlePayment';
-import {closingTerms} from './accountClosureTerms';
-import {cancelAsOf, settleAccount} from './applyAccountChange';
+import {accountClosureTerms} from './accountClosureTerms';
+import {applyAccountChange, cancelAsOf} from './applyAccountChange';
 
 function recordChange(
   context: Context,
@@ -31,9 +31,9 @@ function recordChange(
 }
 
 /** The change is already stored, so a failure here is not the caller's: the job finishes the work. */
-const trySettling = (context: Context, id: string) =>
-  settleAccount(context, id).catch(failure =>
-    logFailure('settleAccount', failure),
+const tryApplyAccountChange = (context: Context, id: string) =>
+  applyAccountChange(context, id).catch(failure =>
+    logFailure('applyAccountChange', failure),
   );
 
 /** A card that was already charged becomes a session here, so that the terms count it. */
@@ -53,7 +53,7 @@ export const closeAccount = handle(
     const {id} = caller;
     await endCheckout(context, id);
     const deletedAt = now();
-    const terms = await closingTerms(context, caller, deletedAt);
+    const terms = await accountClosureTerms(context, caller, deletedAt);
     if (terms.needsExport) {
       throw new Refusal('exportNeeded');
     }
@@ -68,7 +68,7 @@ export const closeAccount = handle(
       transaction.delete(listings(db).doc(id));
       await recordChange(context, transaction, id, 'accountClosed');
     });
-    await trySettling(context, id);
+    await tryApplyAccountChange(context, id);
     return null;
   },
 );
@@ -82,7 +82,7 @@ export const restoreAccount = handle(
       return null;
     }
     // They were told that their sessions are cancelled and their shares withdrawn, so none may outlive a closing that was cut short.
-    await settleThreads(context, id);
+    await syncThreadAccess(context, id);
     await cancelAsOf(context, id, deletedAt);
     await db.runTransaction(async transaction => {
       const account = await transaction.get(users(db).doc(id));
@@ -92,7 +92,7 @@ export const restoreAccount = handle(
       transaction.update(account.ref, {deletedAt: FieldValue.delete()});
       await recordChange(context, transaction, id, 'accountRestored');
     });
-    await trySettling(context, id);
+    await tryApplyAccountChange(context, id);
     return null;
   },
 );

@@ -8,7 +8,7 @@ import {creditors} from '../collections';
 import type {Command} from '../core/area';
 import type {Context} from '../core/context';
 import {decrypt, encrypt} from '../core/encryption';
-import {storeAccount} from '../payments/earnings/payoutDetails';
+import {storeBankAccount} from '../payments/earnings/payoutDetails';
 import {earningsOwed} from './accountClosureTerms';
 import {ownedBy, type Person} from './owned';
 
@@ -81,7 +81,7 @@ export const setCreditorAccount: Command = {
     if (!account.success) {
       throw new Error(z.prettifyError(account.error));
     }
-    await storeAccount(context, id, account.data);
+    await storeBankAccount(context, id, account.data);
     return `The next batch pays ${id} at this account.`;
   },
 };

@@ -9,7 +9,7 @@ import {Refusal} from '../../../domain/refusal';
 import {collectionNamed, threads} from '../collections';
 import {audit} from '../core/auditLog';
 import {handle} from '../core/endpoint';
-import {openAccount} from '../payments/earnings/payoutDetails';
+import {decryptBankAccount} from '../payments/earnings/payoutDetails';
 import {exportable} from './exportable';
 import {ownedBy, pageOf} from './owned';
 
@@ -40,7 +40,7 @@ export const readExportPage = handle(
     const documents = permitted.map(document => {
       const fields = document.data();
       if (section === 'payoutDetails') {
-        fields.account = openAccount(
+        fields.account = decryptBankAccount(
           context,
           caller.id,
           fields.encryptedAccount,

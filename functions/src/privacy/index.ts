@@ -1,6 +1,6 @@
 import type {Area} from '../core/area';
-import {quoteClosing} from './accountClosureTerms';
-import {settleAccounts} from './applyAccountChange';
+import {quoteAccountClosure} from './accountClosureTerms';
+import {applyAccountChanges} from './applyAccountChange';
 import {closeAccount, restoreAccount} from './closeAccount';
 import {listCreditors, setCreditorAccount} from './creditors';
 import {readExportPage, recordExport} from './exportData';
@@ -10,10 +10,10 @@ export const privacy: Area = {
   endpoints: [
     readExportPage,
     recordExport,
-    quoteClosing,
+    quoteAccountClosure,
     closeAccount,
     restoreAccount,
   ],
-  jobs: [settleAccounts, purgeAccounts],
+  jobs: [applyAccountChanges, purgeAccounts],
   commands: [listCreditors, setCreditorAccount],
 };

@@ -22,7 +22,7 @@ import {audit, OPERATOR} from '../core/auditLog';
 import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';
 import {reportsOn} from '../verification/reports';
-import {settleAccount} from './applyAccountChange';
+import {applyAccountChange} from './applyAccountChange';
 import {isOwedMoney, keepContact} from './creditors';
 import {forAll, ownedBy, type Person} from './owned';
 
@@ -85,7 +85,7 @@ async function purgeAccount(context: Context, id: string) {
       throw failure;
     }
   });
-  await settleAccount(context, id);
+  await applyAccountChange(context, id);
   await eraseOwned(context, user, AT_ONCE);
   await eraseUnshared(context, user);
   await forAll(reportsOn(db, id), ({ref}) => ref.delete());

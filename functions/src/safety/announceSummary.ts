@@ -1,9 +1,9 @@
 import {noticeIdOf} from '../../../domain/notices/notice';
 import {moodSummaries, notifications, threads} from '../collections';
-import type {Follower} from '../core/area';
+import type {Trigger} from '../core/area';
 
 /** Tells a therapist that a summary has come, and takes the notice back when it is withdrawn. */
-export const announceSummary: Follower = {
+export const announceSummary: Trigger = {
   collection: 'moodSummaries',
   async run({db, push}, threadId) {
     const thread = (await threads(db).doc(threadId).get()).data();

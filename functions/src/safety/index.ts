@@ -1,4 +1,4 @@
 import type {Area} from '../core/area';
 import {announceSummary} from './announceSummary';
 
-export const safety: Area = {followers: [announceSummary]};
+export const safety: Area = {triggers: [announceSummary]};

@@ -16,5 +16,5 @@ export const scheduling: Area = {
     disconnectCalendar,
   ],
   jobs: [checkAvailability, sweepWaitingList, syncCalendars],
-  followers: [writeBookingToCalendar],
+  triggers: [writeBookingToCalendar],
 };

@@ -1,34 +1,34 @@
-import {spreadName} from '../account/names';
+import {propagateName} from '../account/names';
 import {profiles} from '../collections';
 import type {Job} from '../core/area';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
 import {forEachDocument} from '../core/paging';
 import {withdrawListing} from '../directory/rows';
-import {settleThreads} from '../messages/threadAccess';
+import {syncThreadAccess} from '../messages/threadAccess';
 import {cancelFutureSessions} from '../plans/endPlans';
-import {publishHours} from '../scheduling/slots/publish';
+import {publishAvailability} from '../scheduling/slots/publish';
 import {deleteDiscardedFiles} from './files';
 import {readProfile, writeListing} from './profiles';
 
 /** Carries a profile's revision through to search, threads, bookings, the copies of its name and files. It is safe to repeat. */
-export async function settleProfile(
+export async function applyRevision(
   context: Context,
   therapistId: string,
 ): Promise<void> {
   const {status, revision} = await readProfile(context, therapistId);
   if (status === 'suspended') {
     await withdrawListing(context, therapistId);
-    await settleThreads(context, therapistId);
+    await syncThreadAccess(context, therapistId);
     await cancelFutureSessions(context, therapistId);
   } else if (status === 'approved') {
-    await settleThreads(context, therapistId);
-    await publishHours(context, therapistId);
+    await syncThreadAccess(context, therapistId);
+    await publishAvailability(context, therapistId);
   }
-  await spreadName(context, therapistId);
+  await propagateName(context, therapistId);
   await deleteDiscardedFiles(context, therapistId);
 
-  const isOvertaken = await context.db.runTransaction(async transaction => {
+  const isSuperseded = await context.db.runTransaction(async transaction => {
     const present = await readProfile(context, therapistId, transaction);
     const unsettled = present.revision !== revision;
     transaction.update(profiles(context.db).doc(therapistId), {unsettled});
@@ -38,18 +38,18 @@ export async function settleProfile(
     }
     return unsettled;
   });
-  if (isOvertaken) {
-    await settleProfile(context, therapistId);
+  if (isSuperseded) {
+    await applyRevision(context, therapistId);
   }
 }
 
 /** The revision is already stored, so a failure here is not the caller's: the job finishes the work. */
-export const settleOrLeaveToJob = (
+export const tryApplyRevision = (
   context: Context,
   therapistId: string,
 ): Promise<void> =>
-  settleProfile(context, therapistId).catch(failure =>
-    logFailure('settleProfile', failure),
+  applyRevision(context, therapistId).catch(failure =>
+    logFailure('applyRevision', failure),
   );
 
 export const sweepProfiles: Job = {
@@ -58,7 +58,7 @@ export const sweepProfiles: Job = {
   async run(context) {
     await forEachDocument(
       profiles(context.db).where('unsettled', '==', true).select(),
-      ({id}) => settleProfile(context, id),
+      ({id}) => applyRevision(context, id),
     );
     await deleteDiscardedFiles(context);
   },

@@ -46,7 +46,7 @@ export function writeListing(
 
 /**
  * Writes a profile that this transaction read, and discards the files that it no longer
- * uses. A new revision takes its listing with it, and leaves the rest to `settleProfile`.
+ * uses. A new revision takes its listing with it, and leaves the rest to `applyRevision`.
  */
 export function writeProfile(
   context: Context,

@@ -29,7 +29,7 @@ export const reportsOn = (db: Firestore, therapistId: string) =>
 export const oldestOf = (query: Query<StoredReport>) =>
   query.orderBy('report.createdAt').limit(MOST_REPORTS);
 
-export const readUnsigned = async (
+export const readAnonymousReports = async (
   query: Query<StoredReport>,
 ): Promise<Report[]> =>
   (await oldestOf(query).get()).docs.map(stored => stored.data().report);
@@ -70,7 +70,7 @@ export const reportProfile = handle(
 );
 
 export const listReports = handle(listReportsCall, ({db}) =>
-  readUnsigned(reports(db)),
+  readAnonymousReports(reports(db)),
 );
 
 /** Moves one therapist's reports to the audit log, which keeps their reasons and not their authors. */

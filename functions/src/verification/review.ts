@@ -10,9 +10,14 @@ import {profiles, users} from '../collections';
 import {isSuspended} from '../core/accountStatus';
 import {audit, auditTrail} from '../core/auditLog';
 import {handle} from '../core/endpoint';
-import {settleOrLeaveToJob, settleProfile} from './applyRevision';
+import {applyRevision, tryApplyRevision} from './applyRevision';
 import {readProfile, writeProfile} from './profiles';
-import {oldestOf, readUnsigned, reportsOn, resolveReports} from './reports';
+import {
+  oldestOf,
+  readAnonymousReports,
+  reportsOn,
+  resolveReports,
+} from './reports';
 
 const MOST_DECISIONS = 50;
 const MOST_WITH_ONE_LICENSE = 10;
@@ -31,7 +36,7 @@ export const openReview = handle(
         .limit(MOST_WITH_ONE_LICENSE)
         .get(),
       auditTrail(context, therapistId, 'profileDecided', MOST_DECISIONS),
-      readUnsigned(reportsOn(context.db, therapistId)),
+      readAnonymousReports(reportsOn(context.db, therapistId)),
       auditTrail(context, therapistId, 'reportsResolved', MOST_DECISIONS),
     ]);
     return {
@@ -59,7 +64,7 @@ export const decideProfile = handle(
     const {db} = context;
     // A suspension is seen through before it is lifted, so that no session or share outlives it.
     if (verdict === 'reinstate' && (await isSuspended(db, therapistId))) {
-      await settleProfile(context, therapistId);
+      await applyRevision(context, therapistId);
     }
     await db.runTransaction(async transaction => {
       const profile = await readProfile(context, therapistId, transaction);
@@ -103,7 +108,7 @@ export const decideProfile = handle(
         transaction,
       );
     });
-    await settleOrLeaveToJob(context, therapistId);
+    await tryApplyRevision(context, therapistId);
     return null;
   },
 );

@@ -1,5 +1,5 @@
 import {Refusal} from '../../../domain/refusal';
-import {noHoursIn} from '../../../domain/scheduling/availability';
+import {emptyAvailability} from '../../../domain/scheduling/availability';
 import {
   readPlatformFeeCall,
   revertProfileCall,
@@ -13,7 +13,7 @@ import {
 } from '../../../domain/verification/profile';
 import {availabilities} from '../collections';
 import {handle} from '../core/endpoint';
-import {settleOrLeaveToJob} from './applyRevision';
+import {tryApplyRevision} from './applyRevision';
 import {readProfile, writeProfile} from './profiles';
 
 export const submitProfile = handle(
@@ -22,7 +22,7 @@ export const submitProfile = handle(
     const {db, now} = context;
     const {waitingSince} = await db.runTransaction(async transaction => {
       const profile = await readProfile(context, id, transaction);
-      const hours = await transaction.get(availabilities(db).doc(id));
+      const availability = await transaction.get(availabilities(db).doc(id));
       const submission = submissionOf(form, profile.documents);
       if (!submission?.documents.length) {
         throw new Refusal('documentsMissing');
@@ -36,8 +36,8 @@ export const submitProfile = handle(
         return profile;
       }
       // Until a zone is chosen, the form shows the account's.
-      if (!hours.exists) {
-        transaction.create(hours.ref, noHoursIn(timezone));
+      if (!availability.exists) {
+        transaction.create(availability.ref, emptyAvailability(timezone));
       }
       const after = {
         ...afterSubmitting(profile, submission, now()),
@@ -46,7 +46,7 @@ export const submitProfile = handle(
       writeProfile(context, transaction, profile, after);
       return after;
     });
-    await settleOrLeaveToJob(context, id);
+    await tryApplyRevision(context, id);
     return {inReview: waitingSince !== null};
   },
 );
@@ -59,15 +59,15 @@ export const revertProfile = handle(
       if (!profile.submitted || !profile.approved) {
         throw new Refusal('notFound');
       }
-      const standing = {...profile.submitted, ...profile.approved};
-      const draft = formOf(standing);
+      const approved = {...profile.submitted, ...profile.approved};
+      const draft = formOf(approved);
       writeProfile(context, transaction, profile, {
-        ...afterSubmitting(profile, standing, context.now()),
+        ...afterSubmitting(profile, approved, context.now()),
         draft,
       });
       return draft;
     });
-    await settleOrLeaveToJob(context, id);
+    await tryApplyRevision(context, id);
     return form;
   },
 );

@@ -4,7 +4,7 @@ import {
   FREE_CANCELLATION_HOURS,
   freeCancellationUntil,
 } from '../../../domain/booking/cancellation';
-import {termsAfterMove} from '../../../domain/booking/reschedule';
+import {termsAfterReschedule} from '../../../domain/booking/reschedule';
 import {isExcused} from '../../../domain/booking/proposal';
 import {Banner} from '../../components/Banner';
 import {useFormat} from '../../hooks/useFormat';
@@ -16,7 +16,7 @@ interface MoveTermsProps {
 }
 
 function changeOf({booking, to, now}: MoveTermsProps) {
-  const terms = termsAfterMove(booking, to);
+  const terms = termsAfterReschedule(booking, to);
   if (terms.refundable) {
     return 'kept';
   }

@@ -5,8 +5,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking, Side} from '../../../domain/booking/booking';
 import {canCancel} from '../../../domain/booking/cancellation';
-import {limitOnMoving} from '../../../domain/booking/limits';
-import {canMove} from '../../../domain/booking/reschedule';
+import {limitOnRescheduling} from '../../../domain/booking/limits';
+import {canReschedule} from '../../../domain/booking/reschedule';
 import {isExcused, openProposal} from '../../../domain/booking/proposal';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -41,8 +41,8 @@ export function SessionChanges({booking, side, now}: SessionChangesProps) {
   const navigation = useNavigation();
   const [cancelling, setCancelling] = useState(false);
   const proposal = openProposal(booking, now);
-  const movable = canMove(booking, side, now);
-  const limit = limitOnMoving(booking, side);
+  const movable = canReschedule(booking, side, now);
+  const limit = limitOnRescheduling(booking, side);
 
   if (!canCancel(booking, side, now) || (proposal && side === 'patient')) {
     return null;

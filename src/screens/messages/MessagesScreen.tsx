@@ -2,8 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useTranslation} from 'react-i18next';
 import {otherParty} from '../../../domain/booking/booking';
-import type {Conversation} from '../../../domain/messages/conversation';
-import {isOpen} from '../../../domain/messages/thread';
+import {isOpen, type Thread} from '../../../domain/messages/thread';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
@@ -24,7 +23,7 @@ import {RiskRow} from '../safety/risk/RiskRow';
 import {useRiskMarks} from '../safety/risk/useRisk';
 import {MessagesSuspended} from './MessagesSuspended';
 
-function ConversationRow({thread, now}: {thread: Conversation; now: number}) {
+function ConversationRow({thread, now}: {thread: Thread; now: number}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {id} = useUser();
@@ -49,7 +48,7 @@ function ConversationRow({thread, now}: {thread: Conversation; now: number}) {
 }
 
 /** Marked threads come first, however far down their last message would put them. */
-function Inbox({conversations}: {conversations: Conversation[]}) {
+function Inbox({conversations}: {conversations: Thread[]}) {
   const now = useNow();
   const marks = useRiskMarks();
 

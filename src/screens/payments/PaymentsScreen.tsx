@@ -1,6 +1,6 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {useTranslation} from 'react-i18next';
-import {standingOf, type Payment} from '../../../domain/payments/payment';
+import {receiptStatusOf, type Payment} from '../../../domain/payments/payment';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
@@ -22,7 +22,7 @@ function PaymentCard({payment, onPress}: {payment: Payment; onPress(): void}) {
   const format = useFormat();
   const {therapistName, startAt, receiptNumber, amountMinor, currency} =
     payment;
-  const standing = standingOf(payment);
+  const standing = receiptStatusOf(payment);
 
   return (
     <Card onPress={onPress}>

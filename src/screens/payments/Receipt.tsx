@@ -1,16 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {
+  receiptStatusOf,
   returnedOf,
-  standingOf,
   type Payment,
-  type PaymentStanding,
+  type ReceiptStatus,
 } from '../../../domain/payments/payment';
 import {Banner} from '../../components/Banner';
 import {Fact} from '../../components/Fact';
 import type {Tone} from '../../context/ThemeContext';
 import {useFormat} from '../../hooks/useFormat';
 
-export const STANDING_TONES: Record<PaymentStanding, Tone> = {
+export const STANDING_TONES: Record<ReceiptStatus, Tone> = {
   paid: 'success',
   refundPending: 'warning',
   refunded: 'info',
@@ -25,7 +25,7 @@ export function Receipt({payment}: {payment: Payment}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {receiptNumber, paidAt, createdAt, amountMinor, currency} = payment;
-  const standing = standingOf(payment);
+  const standing = receiptStatusOf(payment);
   const amount = format.money(amountMinor, currency);
 
   return (

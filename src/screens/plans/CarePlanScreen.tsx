@@ -5,7 +5,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {otherParty} from '../../../domain/booking/booking';
 import {clashOf} from '../../../domain/plans/commitments';
-import {planAsOf} from '../../../domain/plans/course';
+import {planAsOf} from '../../../domain/plans/lifecycle';
 import {
   PAY_BY_HOURS,
   isOpenPlan,

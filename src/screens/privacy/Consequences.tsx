@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {FREE_CANCELLATION_HOURS} from '../../../domain/booking/cancellation';
 import {
   forfeitedIn,
-  type ClosingTerms,
+  type AccountClosureTerms,
 } from '../../../domain/privacy/accountClosure';
 import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
@@ -22,7 +22,7 @@ import {useOpenPlans} from '../../hooks/useOpenPlans';
 import {Points} from './Points';
 
 /** What closing does to sessions, money and records. */
-export function Consequences({terms}: {terms: ClosingTerms}) {
+export function Consequences({terms}: {terms: AccountClosureTerms}) {
   const {t} = useTranslation();
   const format = useFormat();
   const now = useNow();
@@ -100,7 +100,7 @@ export function Consequences({terms}: {terms: ClosingTerms}) {
   );
 }
 
-export function ForfeitWarning({terms}: {terms: ClosingTerms}) {
+export function ForfeitWarning({terms}: {terms: AccountClosureTerms}) {
   const {t} = useTranslation();
   const count = forfeitedIn(terms).length;
 

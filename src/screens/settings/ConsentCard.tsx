@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   CONSENT_VERSIONS,
-  standingOf,
+  consentStatusOf,
   type ConsentPurpose,
   type Consents,
 } from '../../../domain/account/consent';
@@ -28,7 +28,7 @@ export function ConsentCard({purpose, consents}: ConsentCardProps) {
   const [grant, granting] = useGrantConsentsMutation();
   const [withdraw, withdrawing] = useWithdrawConsentMutation();
   const [asking, setAsking] = useState<'give' | 'withdraw'>();
-  const standing = standingOf(consents, purpose);
+  const standing = consentStatusOf(consents, purpose);
   const given = standing?.state === 'given';
   const action = given ? 'withdraw' : 'give';
   const name = t(`settings.consents.${purpose}.name`);

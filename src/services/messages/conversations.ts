@@ -9,10 +9,7 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 import type {Role} from '../../../domain/core/role';
-import type {
-  Conversation,
-  ReadMarker,
-} from '../../../domain/messages/conversation';
+import type {ReadMarker, Thread} from '../../../domain/messages/thread';
 import {currentUserId} from '../core/backend';
 import type {Services} from '../core/services';
 import {whileInContact} from '../sealing/contact';
@@ -26,7 +23,7 @@ const watchOwn = (
   role: Role,
   ...constraints: QueryConstraint[]
 ) =>
-  watchQuery<Conversation>(
+  watchQuery<Thread>(
     query(
       collection(backend.db, 'threads'),
       where(`${role}Id`, '==', currentUserId(backend)),
@@ -58,7 +55,7 @@ export const watchUnread = (services: Services, role: Role) =>
 
 export function watchConversation(services: Services, threadId: string) {
   const thread = doc(services.backend.db, 'threads', threadId);
-  return remembered(services, thread.path, watchDocument<Conversation>(thread));
+  return remembered(services, thread.path, watchDocument<Thread>(thread));
 }
 
 const markersOf = ({backend}: Services, threadId: string) =>

@@ -1,4 +1,3 @@
-import type {Conversation} from '../../../domain/messages/conversation';
 import {purgeTimeOf} from '../../../domain/privacy/accountClosure';
 import type {Thread} from '../../../domain/messages/thread';
 import {observable} from '../core/observable';
@@ -26,7 +25,7 @@ interface RiskRecord {
 
 /** Checks a page of what came after `after` or, without it, of what the therapist has not read. */
 export type CheckPage = (
-  thread: Conversation,
+  thread: Thread,
   after: number | undefined,
 ) => Promise<{checkedUpTo: number; riskAt?: number}>;
 
@@ -42,7 +41,7 @@ export function openRiskMarks(
 ) {
   const marks = observable<RiskMark[]>([]);
   let record: RiskRecord | null = null;
-  let due: Conversation[] = [];
+  let due: Thread[] = [];
   const inTurn = takeTurns();
 
   function show(next: RiskRecord | null) {
@@ -60,11 +59,11 @@ export function openRiskMarks(
     }
   }
 
-  const isDue = ({id, lastMessageAt}: Conversation) =>
+  const isDue = ({id, lastMessageAt}: Thread) =>
     record !== null && (record.checkedUpTo[id] ?? 0) < lastMessageAt;
 
   /** Only the threads in sight keep their place, so the record does not grow with the practice. */
-  function follow(threads: Conversation[], now: number) {
+  function follow(threads: Thread[], now: number) {
     const keys = keyring.held().length;
     const known = record?.keys === keys ? record.checkedUpTo : undefined;
     const places = threads.flatMap(({id, therapistId, ...last}) => {
@@ -88,7 +87,7 @@ export function openRiskMarks(
     due = threads.filter(isDue);
   }
 
-  async function advance(thread: Conversation) {
+  async function advance(thread: Thread) {
     const keys = record?.keys;
     const {checkedUpTo, riskAt} = await checkPage(
       thread,
@@ -121,7 +120,7 @@ export function openRiskMarks(
     marks,
 
     /** Checks what is new in these threads. Each message is fetched once. */
-    async check(threads: Conversation[], now: number) {
+    async check(threads: Thread[], now: number) {
       await loaded;
       follow(
         threads.filter(({lastSenderId}) => lastSenderId),

@@ -1,7 +1,7 @@
 import {doc, runTransaction} from 'firebase/firestore';
 import {
   availabilitySchema,
-  noHoursIn,
+  emptyAvailability,
   withoutPast,
   type Availability,
 } from '../../../domain/scheduling/availability';
@@ -32,7 +32,11 @@ export const saveAvailability = (
     backend.db,
     async transaction => {
       const stored = await transaction.get(ownAvailability(backend));
-      const hours = {...noHoursIn(firstZone), ...stored.data(), ...edits};
+      const hours = {
+        ...emptyAvailability(firstZone),
+        ...stored.data(),
+        ...edits,
+      };
       transaction.set(
         stored.ref,
         availabilitySchema.parse(withoutPast(hours, Date.now())),

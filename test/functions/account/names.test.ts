@@ -2,7 +2,7 @@ import {nameKeysOf} from '../../../domain/messages/thread';
 import {DAY, HOUR} from '../../../domain/core/time';
 import {changeName} from '../../../functions/src/account/names';
 import {archivePatient} from '../../../functions/src/patients/archive';
-import {linkPeople} from '../../../functions/src/messages/sessionSummary';
+import {updateSessionSummary} from '../../../functions/src/messages/sessionSummary';
 import {newThread} from '../../../domain/messages/lifecycle';
 import {decideProfile} from '../../../functions/src/verification/review';
 import {continuingIn} from '../../support/continuing';
@@ -15,7 +15,7 @@ beforeEach(async () => {
   [elena, sara] = await Promise.all([world.patient(), world.therapist()]);
   past = await world.session(elena, sara, START + 2 * HOUR);
   await change(`bookings/${past.id}`, {status: 'completed'});
-  await linkPeople.run(world.context, past.id);
+  await updateSessionSummary.run(world.context, past.id);
 });
 
 const change = (path, fields) => world.context.db.doc(path).update(fields);
@@ -66,7 +66,7 @@ test('an archived patient with only past sessions keeps the new name and stays a
   await world.call(archivePatient, sara, {patientId: elena.id});
   await rename('Ángela Ruiz');
   expect(await thread()).toMatchObject({sortName: null});
-  await linkPeople.run(world.context, past.id);
+  await updateSessionSummary.run(world.context, past.id);
   expect(await thread()).toMatchObject({patientName: 'Ángela Ruiz'});
 });
 

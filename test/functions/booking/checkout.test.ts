@@ -4,7 +4,7 @@ import {withdrawConsent} from '../../../functions/src/account/withdrawConsent';
 import {releaseHold} from '../../../functions/src/booking/holds';
 import {mailUnreadNotices} from '../../../functions/src/notices/mail';
 import {announceBooking} from '../../../functions/src/notices/sessions';
-import {quoteClosing} from '../../../functions/src/privacy/accountClosureTerms';
+import {quoteAccountClosure} from '../../../functions/src/privacy/accountClosureTerms';
 import {continuingIn} from '../../support/continuing';
 import {overtakenBy} from '../../support/interleave';
 import {payingIn} from '../../support/paying';
@@ -128,9 +128,9 @@ describe('a session that is confirmed late', () => {
     await recover();
 
     world.clock.now = SOON - 1;
-    expect((await world.call(quoteClosing, ana)).sessions).toMatchObject([
-      {refunded: true},
-    ]);
+    expect((await world.call(quoteAccountClosure, ana)).sessions).toMatchObject(
+      [{refunded: true}],
+    );
     expect(await pay.cancel(ana, hold)).toBe(hold.priceMinor);
     expect(pay.refunds()).toMatchObject([{amount: hold.priceMinor}]);
   });

@@ -1,5 +1,5 @@
 import {DAY, HOUR} from '../../../domain/core/time';
-import {moveBooking} from '../../../functions/src/booking/reschedule';
+import {rescheduleBooking} from '../../../functions/src/booking/reschedule';
 import {continuingIn} from '../../support/continuing';
 import {payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 const accept = () =>
-  world.call(moveBooking, ana, {
+  world.call(rescheduleBooking, ana, {
     bookingId: session.bookingId,
     from: OLD,
     to: PROPOSED,

@@ -3,7 +3,7 @@ import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {onBookingEnd} from '../../../functions/src/booking/onBookingEnd';
 import {
   listNewTimes,
-  moveBooking,
+  rescheduleBooking,
 } from '../../../functions/src/booking/reschedule';
 import {sendReminders} from '../../../functions/src/notices/reminders';
 import {announceBooking} from '../../../functions/src/notices/sessions';
@@ -42,7 +42,9 @@ async function unreadOf({id}) {
 describe('a patient’s move', () => {
   test('trades the slots with no new charge, however often it is sent', async () => {
     const input = {bookingId: session.bookingId, from: OLD, to: NEW};
-    await Promise.all([1, 2, 3].map(() => world.call(moveBooking, ana, input)));
+    await Promise.all(
+      [1, 2, 3].map(() => world.call(rescheduleBooking, ana, input)),
+    );
 
     expect(await free()).toEqual([true, false]);
     expect(await pay.booking(session)).toMatchObject({
@@ -52,7 +54,7 @@ describe('a patient’s move', () => {
     expect([pay.intents().length, pay.refunds().length]).toEqual([1, 0]);
 
     await care.move(ana, session, NEW + HOUR);
-    await expect(world.call(moveBooking, ana, input)).rejects.toThrow(
+    await expect(world.call(rescheduleBooking, ana, input)).rejects.toThrow(
       'sessionChanged',
     );
   });

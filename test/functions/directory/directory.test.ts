@@ -3,8 +3,8 @@ import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {browseTherapists} from '../../../functions/src/directory/browseTherapists';
 import {readRows, withdrawListing} from '../../../functions/src/directory/rows';
 import {
-  followBookings,
-  followHours,
+  refreshOnAvailability,
+  refreshOnBooking,
   renewDirectory,
 } from '../../../functions/src/directory/refresh';
 import {readEveryone, seedTherapists} from '../../support/population';
@@ -93,7 +93,7 @@ test('a row follows hours, bookings and withdrawal, and a late trigger revives n
   const nextSlots = async () => (await rows()).map(({slots}) => slots[0]);
 
   await setRules(therapist, weekly([2], 9, 11));
-  await followHours.run(world.context, therapist.id);
+  await refreshOnAvailability.run(world.context, therapist.id);
   expect(await nextSlots()).toEqual([tuesdayAt9]);
 
   const booking = await world.session(
@@ -101,13 +101,13 @@ test('a row follows hours, bookings and withdrawal, and a late trigger revives n
     therapist,
     tuesdayAt9,
   );
-  await followBookings.run(world.context, booking.id);
+  await refreshOnBooking.run(world.context, booking.id);
   expect(await nextSlots()).toEqual([tuesdayAt9 + HOUR]);
 
   await withdrawListing(world.context, therapist.id);
   expect(await rows()).toEqual([]);
-  await followBookings.run(world.context, booking.id);
-  await followBookings.run(world.context, 'a-released-hold');
+  await refreshOnBooking.run(world.context, booking.id);
+  await refreshOnBooking.run(world.context, 'a-released-hold');
   expect(await rows()).toEqual([]);
 });
 
@@ -117,11 +117,11 @@ test('a refresh that is overtaken by a newer one leaves the newer hours', async 
   jest.spyOn(db, 'getAll').mockImplementationOnce(async (...references) => {
     const outdated = await db.getAll(...references);
     await setRules(therapist, []);
-    await followHours.run(world.context, therapist.id);
+    await refreshOnAvailability.run(world.context, therapist.id);
     return outdated;
   });
 
-  await followHours.run(world.context, therapist.id);
+  await refreshOnAvailability.run(world.context, therapist.id);
 
   expect(await rows()).toMatchObject([{slots: []}]);
 });

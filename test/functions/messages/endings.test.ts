@@ -9,7 +9,7 @@ import {
   closeThread,
   reopenThread,
 } from '../../../functions/src/messages/closeThread';
-import {linkPeople} from '../../../functions/src/messages/sessionSummary';
+import {updateSessionSummary} from '../../../functions/src/messages/sessionSummary';
 import {continuingIn} from '../../support/continuing';
 import {START, worldPerTest} from '../../support/world';
 
@@ -48,7 +48,7 @@ test('a newly paid session undoes both, and a change to an older one neither', a
   await byPatient(closeThread);
   await byTherapist(archivePatient);
   world.clock.now += HOUR;
-  await linkPeople.run(world.context, paid.id);
+  await updateSessionSummary.run(world.context, paid.id);
   expect(await thread()).toMatchObject({
     archived: true,
     sortName: null,

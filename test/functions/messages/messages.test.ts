@@ -1,4 +1,4 @@
-import {noteLastMessage} from '../../../functions/src/messages/lastMessage';
+import {updateLastMessage} from '../../../functions/src/messages/lastMessage';
 import {START, worldPerTest} from '../../support/world';
 
 const world = worldPerTest();
@@ -9,7 +9,7 @@ test('a thread is unread until its last message is read, in whatever order trigg
   const threadId = `${therapist.id}_${patient.id}`;
   const threadAfter = async (path, data) => {
     await world.context.db.doc(`threads/${threadId}/${path}`).set(data);
-    await noteLastMessage.run(world.context, path.split('/')[1], {threadId});
+    await updateLastMessage.run(world.context, path.split('/')[1], {threadId});
     return world.read(`threads/${threadId}`);
   };
   const sent = (sender, at) =>

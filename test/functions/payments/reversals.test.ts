@@ -1,6 +1,6 @@
 import {FieldValue} from 'firebase-admin/firestore';
-import {standingOf} from '../../../domain/payments/payment';
-import {shareStandingOf} from '../../../domain/payments/earnings/ledger';
+import {receiptStatusOf} from '../../../domain/payments/payment';
+import {shareStatusOf} from '../../../domain/payments/earnings/ledger';
 import {DAY, HOUR} from '../../../domain/core/time';
 import {listFailedRefunds} from '../../../functions/src/payments/charges/failedRefunds';
 import {onBookingEnd} from '../../../functions/src/booking/onBookingEnd';
@@ -42,8 +42,8 @@ function hear() {
   return Promise.all([...events, ...events].map(pay.deliver));
 }
 
-const standing = async session => standingOf(await pay.payment(session));
-const share = async session => shareStandingOf(await pay.payment(session));
+const standing = async session => receiptStatusOf(await pay.payment(session));
+const share = async session => shareStatusOf(await pay.payment(session));
 const month = async () => (await world.list('earnings'))[0];
 
 /** A late cancellation earns at once. */

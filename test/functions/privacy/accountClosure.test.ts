@@ -9,8 +9,8 @@ import {
   restoreAccount,
 } from '../../../functions/src/privacy/closeAccount';
 import {recordExport} from '../../../functions/src/privacy/exportData';
-import {settleAccounts} from '../../../functions/src/privacy/applyAccountChange';
-import {quoteClosing} from '../../../functions/src/privacy/accountClosureTerms';
+import {applyAccountChanges} from '../../../functions/src/privacy/applyAccountChange';
+import {quoteAccountClosure} from '../../../functions/src/privacy/accountClosureTerms';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
 import {storeNote} from '../../support/rights';
 import {START, worldPerTest} from '../../support/world';
@@ -29,7 +29,7 @@ beforeEach(async () => {
 const close = (user, forfeited = []) =>
   world.call(closeAccount, user, {forfeited});
 const restore = user => world.call(restoreAccount, user);
-const runJob = () => settleAccounts.run(world.context);
+const runJob = () => applyAccountChanges.run(world.context);
 const listed = async () => [
   (await world.list('therapistListings')).map(({id}) => id),
   (await readRows(world.context.db, world.clock.now)).map(({id}) => id),
@@ -44,7 +44,7 @@ const closeAndCrash = ({id}) =>
 test('a patient loses only the sessions that they agreed to lose, and their hold is freed', async () => {
   const soon = await pay.book(ana, sara, START + DAY + HOUR);
   const later = await pay.book(ana, sara, START + 2 * DAY + HOUR);
-  expect((await world.call(quoteClosing, ana)).sessions).toMatchObject([
+  expect((await world.call(quoteAccountClosure, ana)).sessions).toMatchObject([
     {refunded: true},
     {refunded: true},
   ]);
@@ -58,7 +58,9 @@ test('a patient loses only the sessions that they agreed to lose, and their hold
   expect(await pay.payment(soon)).toMatchObject({refund: null, share: 'owed'});
   expect((await pay.payment(later)).status).toBe('refunded');
   expect(await pay.isFree(sara, START + 3 * DAY + HOUR)).toBe(true);
-  await expect(world.call(quoteClosing, ana)).rejects.toThrow('accountClosed');
+  await expect(world.call(quoteAccountClosure, ana)).rejects.toThrow(
+    'accountClosed',
+  );
 });
 
 test('a card that was accepted a moment before is not charged', async () => {

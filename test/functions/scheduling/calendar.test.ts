@@ -3,7 +3,7 @@ import {refreshBusyIfStale} from '../../../functions/src/scheduling/calendar/bus
 import {syncCalendar} from '../../../functions/src/scheduling/calendar/sync';
 import {
   freeSlots,
-  readHours,
+  readAvailability,
 } from '../../../functions/src/scheduling/slots/availability';
 import {SLOT, calendarPerTest, moment} from '../../support/calendar';
 import {continuingIn} from '../../support/continuing';
@@ -33,7 +33,7 @@ const slotsBeforeHold = async (context = world.context) =>
   freeSlots(
     await refreshBusyIfStale(
       context,
-      await readHours(world.context.db, sara.id),
+      await readAvailability(world.context.db, sara.id),
     ),
     world.clock.now,
   );

@@ -2,7 +2,7 @@ import {DAY, HOUR} from '../../../domain/core/time';
 import {weekly} from '../../../dev/samples/therapists';
 import {checkAvailability} from '../../../functions/src/scheduling/slots/checkAvailability';
 import {listBusyTime} from '../../../functions/src/scheduling/slots/listSlots';
-import {linkPeople} from '../../../functions/src/messages/sessionSummary';
+import {updateSessionSummary} from '../../../functions/src/messages/sessionSummary';
 import {START, worldPerTest} from '../../support/world';
 
 const world = worldPerTest();
@@ -77,7 +77,7 @@ test('a thread sums up its sessions in whatever order they change', async () => 
   }
   world.clock.now += DAY;
   for (const id of ids.reverse()) {
-    await linkPeople.run(world.context, id);
+    await updateSessionSummary.run(world.context, id);
   }
 
   expect(await world.list('threads')).toMatchObject([

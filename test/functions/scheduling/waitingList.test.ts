@@ -1,5 +1,5 @@
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
-import {followBookings} from '../../../functions/src/directory/refresh';
+import {refreshOnBooking} from '../../../functions/src/directory/refresh';
 import {
   sweepWaitingList,
   waitForHour,
@@ -44,7 +44,7 @@ test('whoever still waits is told once when a cancellation opens an hour', async
     }
     await pay.cancel(eva, session);
     await Promise.all(
-      [1, 2].map(() => followBookings.run(world.context, session.bookingId)),
+      [1, 2].map(() => refreshOnBooking.run(world.context, session.bookingId)),
     );
   }
   expect(await told()).toEqual([[ana.id, 'hourOpened']]);

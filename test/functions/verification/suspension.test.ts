@@ -11,14 +11,14 @@ import {
   restoreAccount,
 } from '../../../functions/src/privacy/closeAccount';
 import {readExportPage} from '../../../functions/src/privacy/exportData';
-import {settleAccounts} from '../../../functions/src/privacy/applyAccountChange';
+import {applyAccountChanges} from '../../../functions/src/privacy/applyAccountChange';
 import {
   closeThread,
   reopenThread,
 } from '../../../functions/src/messages/closeThread';
-import {linkPeople} from '../../../functions/src/messages/sessionSummary';
+import {updateSessionSummary} from '../../../functions/src/messages/sessionSummary';
 import {
-  settleProfile,
+  applyRevision,
   sweepProfiles,
 } from '../../../functions/src/verification/applyRevision';
 import {readReleased, restoreDatabase} from '../../support/released';
@@ -139,7 +139,7 @@ test('each patient is told once, by notice and e-mail, and never why', async () 
   const mail = jest.spyOn(world.context.mail, 'send');
   await suspend(world, sara);
   world.clock.now += 2 * DAY;
-  await settleProfile(world.context, sara.id);
+  await applyRevision(world.context, sara.id);
   await mailUnreadNotices.run(world.context);
   await close(sara);
   await mailUnreadNotices.run(world.context);
@@ -212,7 +212,7 @@ test('neither restoring the account nor the patient reopens a suspended therapis
   await suspend(world, sara);
   await close(sara);
   await world.call(restoreAccount, sara);
-  await settleAccounts.run(world.context);
+  await applyAccountChanges.run(world.context);
   expect(isOpen(await thread())).toBe(false);
 
   await world.call(closeThread, ana, input);
@@ -238,8 +238,8 @@ test('a new name passes neither way until the reinstatement', async () => {
   await suspend(world, sara);
   await world.call(changeName, ana, {displayName: 'Ana Nueva'});
   await update(`users/${sara.id}`, {displayName: 'Sara Llámame'});
-  await settleProfile(world.context, sara.id);
-  await linkPeople.run(world.context, session.id);
+  await applyRevision(world.context, sara.id);
+  await updateSessionSummary.run(world.context, session.id);
   expect(await thread()).toMatchObject({
     patientName: ana.displayName,
     therapistName: sara.displayName,

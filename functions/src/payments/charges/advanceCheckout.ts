@@ -2,13 +2,13 @@ import {joinOpensAt} from '../../../../domain/booking/booking';
 import {bookings, payments} from '../../collections';
 import type {Context} from '../../core/context';
 import {readDocument} from '../../core/readDocument';
-import {changePayment, type PaymentAsRead} from './changePayment';
+import {changePayment, type PaymentSnapshot} from './changePayment';
 import {abandon, confirm, pin, refundUnconfirmed} from './checkoutSteps';
 
 /** A pinned payment may have a capture on its way, so it fails only once the processor has cancelled it. */
 async function captureOrFail(
   context: Context,
-  read: PaymentAsRead,
+  read: PaymentSnapshot,
   {ref, abandoned}: {ref: string; abandoned: boolean},
 ) {
   const failure = abandoned ? 'holdExpired' : await pin(context, read);
@@ -21,7 +21,7 @@ async function captureOrFail(
   }
 }
 
-async function followCharge(context: Context, read: PaymentAsRead) {
+async function actOnCharge(context: Context, read: PaymentSnapshot) {
   const {db, cards, now} = context;
   const {bookingId, startAt, providerRef, pinned, released, delayed} =
     read.payment;
@@ -71,7 +71,7 @@ async function followCharge(context: Context, read: PaymentAsRead) {
 /** Takes a pending payment one step along authorise, pin, capture, confirm. False when it has to wait. */
 export async function advanceCheckout(
   context: Context,
-  read: PaymentAsRead,
+  read: PaymentSnapshot,
   release: boolean,
 ): Promise<boolean> {
   const {db} = context;
@@ -83,7 +83,7 @@ export async function advanceCheckout(
     return true;
   }
   try {
-    return await followCharge(context, read);
+    return await actOnCharge(context, read);
   } catch (failure) {
     if (Object(failure).code === 'paymentsUnavailable' && !delayed) {
       await payments(db).doc(read.payment.id).update({delayed: true});

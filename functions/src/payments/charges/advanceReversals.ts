@@ -8,11 +8,11 @@ import {
 } from '../../../../domain/payments/reversals';
 import {bookings} from '../../collections';
 import type {Context} from '../../core/context';
-import {changePayment, type PaymentAsRead} from './changePayment';
-import {writeClosing} from './writeOutcome';
+import {changePayment, type PaymentSnapshot} from './changePayment';
+import {writeOutcome} from './writeOutcome';
 
 /** A session whose money has gone back is called off, unless the two have already met. False if it is left alone. */
-async function cancelUnpaidSession(context: Context, read: PaymentAsRead) {
+async function cancelUnpaidSession(context: Context, read: PaymentSnapshot) {
   const {db, now} = context;
   const stored = await bookings(db).doc(read.payment.bookingId).get();
   const booking = stored.data();
@@ -21,7 +21,7 @@ async function cancelUnpaidSession(context: Context, read: PaymentAsRead) {
   }
   // From here on the money is the patient's, even if the refund fails or the dispute is won.
   const batch = changePayment(db, read, {refund: REFUND_OWED, settleAt: now()});
-  await writeClosing(
+  await writeOutcome(
     context,
     batch,
     {booking, lastUpdateTime: stored.updateTime},
@@ -41,7 +41,7 @@ async function cancelUnpaidSession(context: Context, read: PaymentAsRead) {
  */
 export async function advanceReversals(
   context: Context,
-  read: PaymentAsRead,
+  read: PaymentSnapshot,
 ): Promise<boolean> {
   const {db, cards, now} = context;
   const payment = {returnedMinor: 0, dispute: null, ...read.payment};
@@ -59,9 +59,9 @@ export async function advanceReversals(
   }
 
   const record = recordOfReversals(payment, reversals);
-  const isClosed = payment.refund !== null || share !== null;
+  const hasOutcome = payment.refund !== null || share !== null;
   const isUnpaid =
-    !isClosed &&
+    !hasOutcome &&
     (record.dispute !== null || record.returnedMinor === amountMinor);
   if (isUnpaid && (await cancelUnpaidSession(context, read))) {
     return true;
@@ -72,12 +72,12 @@ export async function advanceReversals(
     return false;
   }
   // A session that was spared because its call had begun can still be moved to another day.
-  const isWatched =
+  const needsRecheck =
     isUnpaid || reversals.some(({state}) => state === 'pending');
   await changePayment(db, read, {
     ...record,
     ...(share && shareAfter(recorded)),
-    settleAt: isWatched ? now() + HOUR : null,
+    settleAt: needsRecheck ? now() + HOUR : null,
   }).commit();
   return true;
 }

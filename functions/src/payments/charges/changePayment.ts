@@ -15,7 +15,7 @@ import type {Payment} from '../../../../domain/payments/payment';
 import {earnings, payments} from '../../collections';
 import {readDocument} from '../../core/readDocument';
 
-export interface PaymentAsRead {
+export interface PaymentSnapshot {
   payment: Payment;
   lastUpdateTime: Timestamp;
 }
@@ -23,7 +23,7 @@ export interface PaymentAsRead {
 export async function readPayment(
   db: Firestore,
   id: string,
-): Promise<PaymentAsRead | undefined> {
+): Promise<PaymentSnapshot | undefined> {
   const snapshot = await readDocument(payments(db).doc(id));
   const payment = snapshot.data();
   return (
@@ -32,7 +32,7 @@ export async function readPayment(
   );
 }
 
-function moveEarnings(
+function adjustEarnings(
   db: Firestore,
   batch: WriteBatch,
   payment: Payment,
@@ -41,13 +41,13 @@ function moveEarnings(
 ) {
   if (FIGURE_NAMES.some(name => before[name] !== after[name])) {
     const {therapistId, month, currency} = payment;
-    const moves = FIGURE_NAMES.map(name => [
+    const increments = FIGURE_NAMES.map(name => [
       name,
       FieldValue.increment(after[name] - before[name]),
     ]);
     batch.set(
       earnings(db).doc(earningsIdOf(payment)),
-      {therapistId, month, currency, ...Object.fromEntries(moves)},
+      {therapistId, month, currency, ...Object.fromEntries(increments)},
       {merge: true},
     );
   }
@@ -59,7 +59,7 @@ function moveEarnings(
  */
 export function changePayment(
   db: Firestore,
-  {payment, lastUpdateTime}: PaymentAsRead,
+  {payment, lastUpdateTime}: PaymentSnapshot,
   changes: Partial<Omit<Payment, 'therapistId' | 'currency'>>,
   batch: WriteBatch = db.batch(),
 ): WriteBatch {
@@ -67,10 +67,10 @@ export function changePayment(
 
   const changed = {...payment, ...changes};
   if (changed.month === payment.month) {
-    moveEarnings(db, batch, payment, figuresOf(payment), figuresOf(changed));
+    adjustEarnings(db, batch, payment, figuresOf(payment), figuresOf(changed));
   } else {
-    moveEarnings(db, batch, payment, figuresOf(payment), NO_FIGURES);
-    moveEarnings(db, batch, changed, NO_FIGURES, figuresOf(changed));
+    adjustEarnings(db, batch, payment, figuresOf(payment), NO_FIGURES);
+    adjustEarnings(db, batch, changed, NO_FIGURES, figuresOf(changed));
   }
   return batch;
 }

@@ -4,22 +4,22 @@ import {
   missingConsents,
 } from '../../../../domain/account/consent';
 import type {Booking} from '../../../../domain/booking/booking';
-import type {CheckoutFailure} from '../../../../domain/booking/refusals';
+import type {CheckoutFailure} from '../../../../domain/booking/checkout';
 import {REFUND_OWED, type Payment} from '../../../../domain/payments/payment';
 import {clashOf} from '../../../../domain/plans/commitments';
 import {intervalOf} from '../../../../domain/scheduling/schedule';
 import {bookings, checkouts, consents, schedules} from '../../collections';
 import type {Context} from '../../core/context';
 import {readDocument} from '../../core/readDocument';
-import {readHours} from '../../scheduling/slots/availability';
+import {readAvailability} from '../../scheduling/slots/availability';
 import {
   readPatientSchedule,
   takePatientTime,
 } from '../../scheduling/slots/patientSchedule';
 import {
-  followInPlan,
   readPlan,
   stillAwaitsPayment,
+  writePlanHour,
 } from '../../scheduling/slots/planHours';
 import {
   canTake,
@@ -27,13 +27,13 @@ import {
   writeInterval,
   writeReservations,
 } from '../../scheduling/slots/takeInterval';
-import {changePayment, type PaymentAsRead} from './changePayment';
-import {writeClosing} from './writeOutcome';
+import {changePayment, type PaymentSnapshot} from './changePayment';
+import {writeOutcome} from './writeOutcome';
 
 /** Frees the slot. The failed payment stays due until its charge is cancelled. */
 export async function abandon(
   {db, now}: Context,
-  read: PaymentAsRead,
+  read: PaymentSnapshot,
   failure: CheckoutFailure,
 ): Promise<void> {
   const {bookingId, patientId, therapistId} = read.payment;
@@ -56,13 +56,13 @@ export async function abandon(
  */
 export async function pin(
   context: Context,
-  read: PaymentAsRead,
+  read: PaymentSnapshot,
 ): Promise<CheckoutFailure | null> {
   const {db} = context;
   const {id, patientId, therapistId, startAt, pinned} = read.payment;
   const planId = read.payment.plan?.id;
-  const [hours, plan, stored, own] = await Promise.all([
-    readHours(db, therapistId),
+  const [availability, plan, stored, own] = await Promise.all([
+    readAvailability(db, therapistId),
     readPlan(context, planId),
     readDocument(consents(db).doc(patientId)),
     readPatientSchedule(context, patientId),
@@ -73,13 +73,13 @@ export async function pin(
   if (!given || missingConsents(given, REQUIRED_CONSENTS).length > 0) {
     return 'consentMissing';
   }
-  if (!hours.listing) {
+  if (!availability.listing) {
     return 'therapistUnavailable';
   }
   if (plan && !stillAwaitsPayment(plan, interval.start)) {
     return 'planHourGone';
   }
-  if (!canTake(hours, interval, now, planId)) {
+  if (!canTake(availability, interval, now, planId)) {
     return 'slotTaken';
   }
   const wanted = {startAt, id, planId};
@@ -93,7 +93,7 @@ export async function pin(
     {lastUpdateTime: stored.updateTime},
   );
   if (!pinned) {
-    takeInterval(batch, hours, interval, now, {planId});
+    takeInterval(batch, availability, interval, now, {planId});
     takePatientTime(batch, own, wanted);
   }
   await batch.commit();
@@ -102,7 +102,7 @@ export async function pin(
 
 const markPaid = (
   {db, now}: Context,
-  read: PaymentAsRead,
+  read: PaymentSnapshot,
   rest: Pick<Payment, 'refund' | 'settleAt'>,
 ) =>
   changePayment(db, read, {
@@ -114,7 +114,7 @@ const markPaid = (
 
 export async function confirm(
   context: Context,
-  read: PaymentAsRead,
+  read: PaymentSnapshot,
   {late}: {late: boolean},
 ): Promise<void> {
   const {db} = context;
@@ -128,11 +128,11 @@ export async function confirm(
     },
   );
   if (plan) {
-    const hours = await readHours(db, therapistId);
+    const availability = await readAvailability(db, therapistId);
     writeReservations(
       batch,
-      hours.schedule,
-      await followInPlan(context, batch, hours, read.payment, 'paid'),
+      availability.schedule,
+      await writePlanHour(context, batch, availability, read.payment, 'paid'),
     );
   }
   await batch.commit();
@@ -141,12 +141,12 @@ export async function confirm(
 /** Records a charge and its refund in one write, so that its session never stands. */
 export async function refundUnconfirmed(
   context: Context,
-  read: PaymentAsRead,
+  read: PaymentSnapshot,
   held: {booking: Booking; lastUpdateTime?: Timestamp},
 ): Promise<void> {
   const at = context.now();
   const batch = markPaid(context, read, {refund: REFUND_OWED, settleAt: at});
-  await writeClosing(context, batch, held, {
+  await writeOutcome(context, batch, held, {
     status: 'refunded',
     refund: true,
     cancellation: {by: 'processor', at},

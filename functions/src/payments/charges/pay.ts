@@ -13,7 +13,11 @@ import {changePayment, readPayment} from './changePayment';
 import {settlePayment} from './settlePayment';
 
 /** Someone else's payment looks the same as none. */
-async function settleOwn(context: Context, patientId: string, id: string) {
+async function settleOwnPayment(
+  context: Context,
+  patientId: string,
+  id: string,
+) {
   const read = await readPayment(context.db, id);
   return read?.payment.patientId === patientId
     ? settlePayment(context, id)
@@ -51,7 +55,7 @@ async function secretFor(context: Context, patientId: string, id: string) {
 export const startPayment = handle(
   startPaymentCall,
   async (context, patient, {bookingId}) => {
-    if (!(await settleOwn(context, patient.id, bookingId))) {
+    if (!(await settleOwnPayment(context, patient.id, bookingId))) {
       throw new Refusal('holdExpired');
     }
     return {
@@ -65,7 +69,7 @@ export const startPayment = handle(
 export const confirmBooking = handle(
   confirmBookingCall,
   async (context, patient, {bookingId}) => {
-    const payment = await settleOwn(context, patient.id, bookingId);
+    const payment = await settleOwnPayment(context, patient.id, bookingId);
     if (!payment || payment.failure) {
       throw refusalOf(payment);
     }

@@ -1,7 +1,7 @@
 import type {Firestore, WriteBatch} from 'firebase-admin/firestore';
 import {DAY, MINUTE} from '../../../../domain/core/time';
 import {payments, receiptSeries, users} from '../../collections';
-import type {Follower} from '../../core/area';
+import type {Trigger} from '../../core/area';
 import {retryOnConflict} from '../../core/conflicts';
 import type {Context} from '../../core/context';
 import {changePayment, readPayment} from './changePayment';
@@ -63,7 +63,7 @@ export async function issueReceipt(
   await payments(db).doc(paymentId).update({mailReceiptAt: null});
 }
 
-export const issueReceiptOnBooking: Follower = {
+export const issueReceiptOnBooking: Trigger = {
   collection: 'bookings',
   run: issueReceipt,
 };

@@ -5,7 +5,11 @@ import type {Context} from '../../core/context';
 import {logFailure} from '../../core/log';
 import {advanceCheckout} from './advanceCheckout';
 import {advanceReversals} from './advanceReversals';
-import {changePayment, readPayment, type PaymentAsRead} from './changePayment';
+import {
+  changePayment,
+  readPayment,
+  type PaymentSnapshot,
+} from './changePayment';
 
 /** More than any payment needs. It stops a loop against a processor that never moves. */
 const MOST_STEPS = 12;
@@ -14,7 +18,7 @@ const MOST_STEPS = 12;
  * A charge stays payable until it is cancelled, which in an outage is left to the
  * sweep: the result is known either way. A hold that never reached a card leaves no record.
  */
-async function tidyFailure({db, cards}: Context, read: PaymentAsRead) {
+async function cleanUpFailure({db, cards}: Context, read: PaymentSnapshot) {
   const {payment, lastUpdateTime} = read;
   if (payment.settleAt === null) {
     return false;
@@ -36,7 +40,7 @@ async function tidyFailure({db, cards}: Context, read: PaymentAsRead) {
   return true;
 }
 
-interface Occasion {
+interface SettleOptions {
   /** Gives up a hold, and records that before it asks the processor anything. */
   release?: boolean;
   /** The processor has sent word of this payment. */
@@ -45,15 +49,15 @@ interface Occasion {
 
 function advance(
   context: Context,
-  read: PaymentAsRead,
-  {release = false, notified = false}: Occasion,
+  read: PaymentSnapshot,
+  {release = false, notified = false}: SettleOptions,
 ) {
   const {status, refund, returnedMinor} = read.payment;
   switch (status) {
     case 'pending':
       return advanceCheckout(context, read, release);
     case 'failed':
-      return tidyFailure(context, read);
+      return cleanUpFailure(context, read);
     default:
       // A checkout that has just been confirmed does not wait to hear that nothing went back.
       return (
@@ -71,14 +75,17 @@ function advance(
 export async function settlePayment(
   context: Context,
   id: string,
-  occasion: Occasion = {},
+  options: SettleOptions = {},
 ): Promise<Payment | undefined> {
   for (let step = 0; step < MOST_STEPS; step++) {
-    const {payment, moved} = await retryOnConflict(async () => {
+    const {payment, advanced} = await retryOnConflict(async () => {
       const read = await readPayment(context.db, id);
-      return {...read, moved: read && (await advance(context, read, occasion))};
+      return {
+        ...read,
+        advanced: read && (await advance(context, read, options)),
+      };
     });
-    if (!moved) {
+    if (!advanced) {
       return payment;
     }
   }

@@ -1,25 +1,25 @@
 import type {Timestamp, WriteBatch} from 'firebase-admin/firestore';
 import type {Booking} from '../../../../domain/booking/booking';
 import type {Outcome} from '../../../../domain/booking/outcome';
-import {hourStateAfter} from '../../../../domain/plans/course';
+import {hourStateAfter} from '../../../../domain/plans/lifecycle';
 import {bookings} from '../../collections';
 import type {Context} from '../../core/context';
-import {readHours} from '../../scheduling/slots/availability';
-import {followInPlan} from '../../scheduling/slots/planHours';
+import {readAvailability} from '../../scheduling/slots/availability';
+import {writePlanHour} from '../../scheduling/slots/planHours';
 import {writeInterval} from '../../scheduling/slots/takeInterval';
 
-export type Closing = Outcome &
+export type SessionOutcome = Outcome &
   Partial<Pick<Booking, 'cancellation' | 'attendance'>>;
 
 /** Adds a session's end to the batch that changes its payment: its status, its slot and its plan's hour. */
-export async function writeClosing(
+export async function writeOutcome(
   context: Context,
   batch: WriteBatch,
   {booking, lastUpdateTime}: {booking: Booking; lastUpdateTime?: Timestamp},
-  closing: Closing,
+  outcome: SessionOutcome,
 ): Promise<void> {
   const {db, now} = context;
-  const {status, cancellation, attendance} = closing;
+  const {status, cancellation, attendance} = outcome;
   batch.update(
     bookings(db).doc(booking.id),
     {
@@ -29,8 +29,21 @@ export async function writeClosing(
     },
     {lastUpdateTime},
   );
-  const hours = await readHours(db, booking.therapistId);
-  const state = hourStateAfter(closing);
-  const reserved = await followInPlan(context, batch, hours, booking, state);
-  writeInterval(batch, hours.schedule, booking.id, null, now(), reserved);
+  const availability = await readAvailability(db, booking.therapistId);
+  const state = hourStateAfter(outcome);
+  const reserved = await writePlanHour(
+    context,
+    batch,
+    availability,
+    booking,
+    state,
+  );
+  writeInterval(
+    batch,
+    availability.schedule,
+    booking.id,
+    null,
+    now(),
+    reserved,
+  );
 }

@@ -8,7 +8,7 @@ import type {Context} from '../../core/context';
 import {decrypt, encrypt} from '../../core/encryption';
 import {handle} from '../../core/endpoint';
 
-export function openAccount(
+export function decryptBankAccount(
   {db, settings}: Context,
   therapistId: string,
   encryptedAccount: string,
@@ -25,14 +25,14 @@ export const readPayoutDetails = handle(
     const stored = (await payoutDetails(context.db).doc(id).get()).data();
     return stored
       ? {
-          account: openAccount(context, id, stored.encryptedAccount),
+          account: decryptBankAccount(context, id, stored.encryptedAccount),
           bounced: stored.bounced,
         }
       : {account: null, bounced: false};
   },
 );
 
-export async function storeAccount(
+export async function storeBankAccount(
   {db, settings}: Context,
   therapistId: string,
   account: BankAccount,
@@ -52,7 +52,7 @@ export async function storeAccount(
 export const savePayoutDetails = handle(
   savePayoutDetailsCall,
   async (context, {id}, account) => {
-    await storeAccount(context, id, account);
+    await storeBankAccount(context, id, account);
     return null;
   },
 );

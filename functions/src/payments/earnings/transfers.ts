@@ -4,7 +4,7 @@ import {plainAmount} from '../../../../domain/core/money';
 import type {Payout} from '../../../../domain/payments/earnings/payout';
 import {payouts} from '../../collections';
 import type {Context} from '../../core/context';
-import {openAccount} from './payoutDetails';
+import {decryptBankAccount} from './payoutDetails';
 
 export const transfersOf = async (
   db: Firestore,
@@ -30,7 +30,7 @@ function rowOf(
   context: Context,
   {id, amountMinor, currency, therapistId, encryptedAccount}: Payout,
 ) {
-  const {holder, taxId, country, bank, kind, number} = openAccount(
+  const {holder, taxId, country, bank, kind, number} = decryptBankAccount(
     context,
     therapistId,
     encryptedAccount,

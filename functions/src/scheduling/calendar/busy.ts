@@ -5,12 +5,12 @@ import {BOOKABLE_DAYS} from '../../../../domain/scheduling/slots';
 import {schedules} from '../../collections';
 import type {Context} from '../../core/context';
 import type {CalendarAccount} from '../../core/gateways';
-import type {Hours} from '../slots/availability';
-import {publishHours} from '../slots/publish';
+import type {AvailabilitySnapshot} from '../slots/availability';
+import {publishAvailability} from '../slots/publish';
 import {withConnection, writeIfStillConnected, type Connection} from './links';
 
 const STALE_AFTER = 2 * MINUTE;
-const PATIENCE_BEFORE_HOLD = 5 * SECOND;
+const TIMEOUT_BEFORE_HOLD = 5 * SECOND;
 /** Past the bookable days, so that what is known outlasts two weeks of lost access. */
 const DAYS_READ = BOOKABLE_DAYS + 15;
 
@@ -36,29 +36,29 @@ export async function refreshBusy(
     transaction.update(schedule, {external: {busy, checkedAt: context.now()}}),
   );
   if (changed) {
-    await publishHours(context, connection.therapistId);
+    await publishAvailability(context, connection.therapistId);
   }
 }
 
 /** The hours with fresh busy time, or with what is known when Google fails. With no linked calendar it reads nothing. */
 export async function refreshBusyIfStale(
   context: Context,
-  hours: Hours,
-): Promise<Hours> {
+  availability: AvailabilitySnapshot,
+): Promise<AvailabilitySnapshot> {
   const isStale = (at: number) => context.now() - at > STALE_AFTER;
-  const external = hours.schedule.data()?.external;
+  const external = availability.schedule.data()?.external;
   if (!external || !isStale(external.checkedAt)) {
-    return hours;
+    return availability;
   }
-  await withConnection(context, hours.schedule.id, async connection => {
+  await withConnection(context, availability.schedule.id, async connection => {
     // During an outage, not every patient has to wait to find that out.
     if (!connection.failure || isStale(connection.failure.at)) {
       const account = await context.calendar.open(
         connection.refreshToken,
-        PATIENCE_BEFORE_HOLD,
+        TIMEOUT_BEFORE_HOLD,
       );
       await refreshBusy(context, connection, account);
     }
   });
-  return {...hours, schedule: await hours.schedule.ref.get()};
+  return {...availability, schedule: await availability.schedule.ref.get()};
 }

@@ -10,7 +10,7 @@ import type {Context} from '../../core/context';
 import {encrypt} from '../../core/encryption';
 import {handle} from '../../core/endpoint';
 import {CalendarFailure} from '../../core/gateways';
-import {publishHours} from '../slots/publish';
+import {publishAvailability} from '../slots/publish';
 import {leaveAccount, leaveFormerAccount} from './leave';
 import {readConnection} from './links';
 import {syncTherapist} from './sync';
@@ -87,7 +87,7 @@ export async function unlinkCalendar(
     .delete(calendarLinks(db).doc(therapistId))
     .update(schedules(db).doc(therapistId), {external: FieldValue.delete()})
     .commit();
-  await publishHours(context, therapistId);
+  await publishAvailability(context, therapistId);
 }
 
 export const disconnectCalendar = handle(

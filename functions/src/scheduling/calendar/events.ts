@@ -9,7 +9,7 @@ import {MINUTE} from '../../../../domain/core/time';
 import {bookings, users} from '../../collections';
 import type {Context} from '../../core/context';
 import type {CalendarAccount, CalendarEvent} from '../../core/gateways';
-import {followSessions} from '../../core/sessionTrigger';
+import {sessionTrigger} from '../../core/sessionTrigger';
 import {adoptCalendar, withConnection, type Connection} from './links';
 
 const CALENDAR_TITLE = 'Amaina';
@@ -94,7 +94,7 @@ export async function reconcileEvents(
 }
 
 /** A write that Google refuses is not tried again here: the next sync catches up. */
-export const writeBookingToCalendar = followSessions(
+export const writeBookingToCalendar = sessionTrigger(
   async (context, booking) => {
     if (endOf(booking.startAt) <= context.now()) {
       return;

@@ -13,7 +13,7 @@ import {listBookableSlots} from '../../../../domain/scheduling/slots';
 import {availabilities, listings, schedules} from '../../collections';
 import {readDocument} from '../../core/readDocument';
 
-export interface Hours {
+export interface AvailabilitySnapshot {
   /** Missing unless the therapist is approved. */
   listing: Listing | undefined;
   offered: Availability | undefined;
@@ -22,10 +22,10 @@ export interface Hours {
 }
 
 /** All that decides whether a therapist can be booked, in one round trip. */
-export async function readHours(
+export async function readAvailability(
   db: Firestore,
   therapistId: string,
-): Promise<Hours> {
+): Promise<AvailabilitySnapshot> {
   const [listing, offered, schedule] = await Promise.all([
     readDocument(listings(db).doc(therapistId)),
     readDocument(availabilities(db).doc(therapistId)),
@@ -41,7 +41,7 @@ export async function readHours(
 
 /** The starts that can be booked, from `from` until `to`. */
 export const freeSlots = (
-  {offered, schedule}: Hours,
+  {offered, schedule}: AvailabilitySnapshot,
   now: number,
   from = now,
   to = Infinity,
@@ -50,11 +50,14 @@ export const freeSlots = (
   offered ? listBookableSlots({...offered, now, from, to, busy}) : [];
 
 /** The free starts once every hold has lapsed. */
-export const unbookedSlots = (hours: Hours, now: number): number[] =>
+export const unbookedSlots = (
+  availability: AvailabilitySnapshot,
+  now: number,
+): number[] =>
   freeSlots(
-    hours,
+    availability,
     now,
     now,
     Infinity,
-    busyAt(withoutHolds(hours.schedule.data()), now),
+    busyAt(withoutHolds(availability.schedule.data()), now),
   );

@@ -4,13 +4,15 @@ import {listings, users} from '../../collections';
 import type {Job} from '../../core/area';
 import type {Context} from '../../core/context';
 import {scanResumably} from '../../core/paging';
-import {freeSlots, readHours} from './availability';
+import {freeSlots, readAvailability} from './availability';
 
 async function remindIfFull(context: Context, userId: string): Promise<void> {
   const {db, push} = context;
   const now = context.now();
-  const hours = await readHours(db, userId);
-  if (freeSlots(hours, now, now, now + LOW_AVAILABILITY_DAYS * DAY).length) {
+  const availability = await readAvailability(db, userId);
+  if (
+    freeSlots(availability, now, now, now + LOW_AVAILABILITY_DAYS * DAY).length
+  ) {
     return;
   }
   const therapist = (await users(db).doc(userId).get()).data();
@@ -19,7 +21,7 @@ async function remindIfFull(context: Context, userId: string): Promise<void> {
       userId,
       kind: 'lowAvailability',
       params: {days: LOW_AVAILABILITY_DAYS},
-      occasion: localDate(now, (hours.offered ?? therapist).timezone),
+      occasion: localDate(now, (availability.offered ?? therapist).timezone),
       createdAt: now,
     });
   }

@@ -5,17 +5,17 @@ import {busyAt} from '../../../../domain/scheduling/schedule';
 import {listSlotsCall} from '../../../../domain/scheduling/slots';
 import {schedules} from '../../collections';
 import {handle} from '../../core/endpoint';
-import {freeSlots, readHours} from './availability';
+import {freeSlots, readAvailability} from './availability';
 
 /** A therapist sees their own slots before approval, to preview their profile. */
 export const listSlots = handle(
   listSlotsCall,
   async ({db, now}, caller, {therapistId}) => {
-    const hours = await readHours(db, therapistId);
-    if (!hours.listing && caller.id !== therapistId) {
+    const availability = await readAvailability(db, therapistId);
+    if (!availability.listing && caller.id !== therapistId) {
       throw new Refusal('therapistUnavailable');
     }
-    return {slots: freeSlots(hours, now())};
+    return {slots: freeSlots(availability, now())};
   },
 );
 

@@ -19,17 +19,21 @@ import type {BookingActivity} from '../../collections/documents';
 import type {Context} from '../../core/context';
 import {readDocument} from '../../core/readDocument';
 
-export type ActivityAsRead = DocumentSnapshot<BookingActivity, BookingActivity>;
+export type ActivitySnapshot = DocumentSnapshot<
+  BookingActivity,
+  BookingActivity
+>;
 
 export const readActivity = (
   {db}: Context,
   patientId: string,
-): Promise<ActivityAsRead> => readDocument(bookingActivity(db).doc(patientId));
+): Promise<ActivitySnapshot> =>
+  readDocument(bookingActivity(db).doc(patientId));
 
 /** The batch commits only if the patient has taken no other time since the read. */
 export function writeActivity(
   batch: WriteBatch,
-  activity: ActivityAsRead,
+  activity: ActivitySnapshot,
   holds = activity.data()?.holds ?? [],
 ): void {
   // Firestore does not count a write that changes nothing.
@@ -42,7 +46,10 @@ export function writeActivity(
 }
 
 /** A patient's active plans, and their bookings as far back as a limit looks. */
-export async function listOwn({db, now}: Context, patientId: string) {
+export async function readPatientBookings(
+  {db, now}: Context,
+  patientId: string,
+) {
   const [booked, planned] = await Promise.all([
     bookings(db)
       .where('patientId', '==', patientId)
@@ -72,7 +79,7 @@ async function pinnedAmong({db}: Context, own: Booking[], now: number) {
 }
 
 export interface PatientSchedule {
-  activity: ActivityAsRead;
+  activity: ActivitySnapshot;
   commitments: Commitment[];
 }
 
@@ -82,7 +89,7 @@ export async function readPatientSchedule(
   patientId: string,
 ): Promise<PatientSchedule> {
   const activity = await readActivity(context, patientId);
-  const own = await listOwn(context, patientId);
+  const own = await readPatientBookings(context, patientId);
   const now = context.now();
   const pinned = await pinnedAmong(context, own.bookings, now);
   return {activity, commitments: commitmentsOf({...own, pinned}, now)};

@@ -1,7 +1,11 @@
 import type {DocumentSnapshot, WriteBatch} from 'firebase-admin/firestore';
 import type {Booking} from '../../../../domain/booking/booking';
-import {planAsOf, planToStore, withHour} from '../../../../domain/plans/course';
 import type {Calendar} from '../../../../domain/plans/layout';
+import {
+  planAsOf,
+  planToStore,
+  withHour,
+} from '../../../../domain/plans/lifecycle';
 import {
   hourAt,
   payFrom,
@@ -18,11 +22,11 @@ import {
 import {carePlans} from '../../collections';
 import type {Context} from '../../core/context';
 import {readDocument} from '../../core/readDocument';
-import type {Hours} from './availability';
+import type {AvailabilitySnapshot} from './availability';
 import {readPatientSchedule, writeActivity} from './patientSchedule';
 
 export const calendarOf = (
-  {offered, schedule}: Hours,
+  {offered, schedule}: AvailabilitySnapshot,
   now: number,
 ): Calendar | undefined =>
   offered && {offered, now, busy: busyAt(schedule.data(), now)};
@@ -76,11 +80,11 @@ export const stillAwaitsPayment = (plan: CarePlan, at: number): boolean =>
 export async function changeHour(
   context: Context,
   batch: WriteBatch,
-  hours: Hours,
+  availability: AvailabilitySnapshot,
   plan: CarePlan,
   hour: PlanHour,
 ): Promise<CarePlan> {
-  const calendar = calendarOf(hours, context.now());
+  const calendar = calendarOf(availability, context.now());
   if (hour.state !== 'skipped' || !calendar) {
     return withHour(plan, hour);
   }
@@ -96,26 +100,27 @@ export async function changeHour(
 }
 
 /** Has the batch that changes a session change its plan too, if it has one. What this returns goes to the schedule. */
-export async function followInPlan(
+export async function writePlanHour(
   context: Context,
   batch: WriteBatch,
-  hours: Hours,
-  {id, startAt, plan: part}: Pick<Booking, 'id' | 'startAt' | 'plan'>,
+  availability: AvailabilitySnapshot,
+  {id, startAt, plan: planHour}: Pick<Booking, 'id' | 'startAt' | 'plan'>,
   state: HourState,
 ): Promise<Reservations> {
   const {db, now} = context;
-  const stored = part && (await readDocument(carePlans(db).doc(part.id)));
+  const stored =
+    planHour && (await readDocument(carePlans(db).doc(planHour.id)));
   const plan = stored?.data();
-  if (!part || !stored || !plan) {
+  if (!planHour || !stored || !plan) {
     return {};
   }
   const changed = await changeHour(
     context,
     batch,
-    hours,
+    availability,
     // A late card can still win the last hour of a plan that was taken for finished.
     plan.status === 'finished' ? {...plan, status: 'active'} : plan,
-    {at: part.at, state, session: {bookingId: id, startAt}},
+    {at: planHour.at, state, session: {bookingId: id, startAt}},
   );
   return writePlan(batch, stored, changed, now());
 }

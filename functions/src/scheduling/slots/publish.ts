@@ -2,17 +2,21 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {packRow, rowOf} from '../../../../domain/directory/row';
 import {noticeHoursOf} from '../../../../domain/scheduling/availability';
 import {shardOf} from '../../collections/queries';
-import {renewUntilCurrent} from '../../core/conflicts';
+import {refreshUntilCurrent} from '../../core/conflicts';
 import type {Context} from '../../core/context';
-import {readHours, unbookedSlots, type Hours} from './availability';
-import {tellWhoWaits} from './waitingList';
+import {
+  readAvailability,
+  unbookedSlots,
+  type AvailabilitySnapshot,
+} from './availability';
+import {notifyWaitingList} from './waitingList';
 
-const packedRowOf = (hours: Hours, now: number) =>
-  hours.listing
+const packedRowOf = (availability: AvailabilitySnapshot, now: number) =>
+  availability.listing
     ? packRow(
-        rowOf(hours.listing, unbookedSlots(hours, now)),
+        rowOf(availability.listing, unbookedSlots(availability, now)),
         now,
-        noticeHoursOf(hours.offered),
+        noticeHoursOf(availability.offered),
       )
     : null;
 
@@ -20,12 +24,12 @@ const packedRowOf = (hours: Hours, now: number) =>
 export async function refreshDirectoryRow(
   {db, now}: Context,
   therapistId: string,
-): Promise<Hours> {
+): Promise<AvailabilitySnapshot> {
   const time = now();
-  let hours = await readHours(db, therapistId);
+  let availability = await readAvailability(db, therapistId);
   let written: string | null | undefined;
-  await renewUntilCurrent(async () => {
-    const row = packedRowOf(hours, time);
+  await refreshUntilCurrent(async () => {
+    const row = packedRowOf(availability, time);
     if (row === written) {
       return false;
     }
@@ -33,17 +37,20 @@ export async function refreshDirectoryRow(
       {[therapistId]: row ?? FieldValue.delete()},
       {merge: true},
     );
-    hours = await readHours(db, therapistId);
+    availability = await readAvailability(db, therapistId);
     written = row;
     return true;
   });
-  return hours;
+  return availability;
 }
 
 /** Makes a change in a therapist's free hours known: in search, and to the patients who wait for one. */
-export async function publishHours(
+export async function publishAvailability(
   context: Context,
   therapistId: string,
 ): Promise<void> {
-  await tellWhoWaits(context, await refreshDirectoryRow(context, therapistId));
+  await notifyWaitingList(
+    context,
+    await refreshDirectoryRow(context, therapistId),
+  );
 }

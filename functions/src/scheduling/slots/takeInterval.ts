@@ -10,7 +10,7 @@ import {
   type TakenInterval,
 } from '../../../../domain/scheduling/schedule';
 import {holds} from '../../collections';
-import {freeSlots, type Hours} from './availability';
+import {freeSlots, type AvailabilitySnapshot} from './availability';
 
 const heldIn = (taken: TakenInterval[]) =>
   taken.filter(({expiresAt}) => expiresAt !== null);
@@ -21,7 +21,7 @@ const heldIn = (taken: TakenInterval[]) =>
  */
 export function writeReservations(
   batch: WriteBatch,
-  schedule: Hours['schedule'],
+  schedule: AvailabilitySnapshot['schedule'],
   reserved: Reservations,
   taken?: TakenInterval[],
 ): void {
@@ -46,7 +46,7 @@ export function writeReservations(
 /** Sets the time that a booking occupies, or frees it with null, and drops what has lapsed or ended. */
 export function writeInterval(
   batch: WriteBatch,
-  schedule: Hours['schedule'],
+  schedule: AvailabilitySnapshot['schedule'],
   bookingId: string,
   interval: TakenInterval | null,
   now: number,
@@ -79,13 +79,13 @@ export function writeInterval(
 
 /** Whether a booking may have a slot: it holds it already, it is kept for it or its plan, or it is free. */
 export function canTake(
-  hours: Hours,
+  availability: AvailabilitySnapshot,
   wanted: TakenInterval,
   now: number,
   planId?: string,
 ): boolean {
   const {bookingId, start} = wanted;
-  const schedule = hours.schedule.data();
+  const schedule = availability.schedule.data();
   const inTheWay = (schedule?.taken ?? []).filter(
     taken => isLive(taken, now) && overlaps(taken, wanted),
   );
@@ -95,24 +95,36 @@ export function canTake(
   return (
     inTheWay.some(own => own.start === start) ||
     keptBy(schedule?.reserved?.[planId ?? bookingId], now).includes(start) ||
-    freeSlots(hours, now, start, start + 1, busyAt(schedule, now, bookingId))
-      .length > 0
+    freeSlots(
+      availability,
+      now,
+      start,
+      start + 1,
+      busyAt(schedule, now, bookingId),
+    ).length > 0
   );
 }
 
 /** Gives a slot to a booking, in place of any that it had. Every way of getting a therapist's time goes through here. */
 export function takeInterval(
   batch: WriteBatch,
-  hours: Hours,
+  availability: AvailabilitySnapshot,
   interval: TakenInterval,
   now: number,
   {planId, reserved}: {planId?: string; reserved?: Reservations} = {},
 ): void {
   const {bookingId, start} = interval;
-  if (!canTake(hours, interval, now, planId)) {
+  if (!canTake(availability, interval, now, planId)) {
     throw new Refusal(
-      start < bookableFrom(hours.offered, now) ? 'tooSoon' : 'slotTaken',
+      start < bookableFrom(availability.offered, now) ? 'tooSoon' : 'slotTaken',
     );
   }
-  writeInterval(batch, hours.schedule, bookingId, interval, now, reserved);
+  writeInterval(
+    batch,
+    availability.schedule,
+    bookingId,
+    interval,
+    now,
+    reserved,
+  );
 }

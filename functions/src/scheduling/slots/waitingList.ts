@@ -10,18 +10,25 @@ import type {Job} from '../../core/area';
 import type {Context} from '../../core/context';
 import {handle} from '../../core/endpoint';
 import {forEachDocument} from '../../core/paging';
-import {freeSlots, readHours, type Hours} from './availability';
+import {
+  freeSlots,
+  readAvailability,
+  type AvailabilitySnapshot,
+} from './availability';
 
-export const hasOpenHour = (hours: Hours, now: number): boolean =>
-  hours.listing !== undefined && freeSlots(hours, now).length > 0;
+export const hasFreeSlot = (
+  availability: AvailabilitySnapshot,
+  now: number,
+): boolean =>
+  availability.listing !== undefined && freeSlots(availability, now).length > 0;
 
 /** Everyone is told at once and leaves the list. The hour goes to whoever books first. */
-export async function tellWhoWaits(
+export async function notifyWaitingList(
   {db, push, now}: Context,
-  hours: Hours,
+  availability: AvailabilitySnapshot,
 ): Promise<void> {
-  const therapistId = hours.schedule.id;
-  if (!hasOpenHour(hours, now())) {
+  const therapistId = availability.schedule.id;
+  if (!hasFreeSlot(availability, now())) {
     return;
   }
   await forEachDocument(
@@ -48,11 +55,11 @@ export const waitForHour = handle(
       await entry.delete();
       return null;
     }
-    const hours = await readHours(db, therapistId);
-    if (!hours.listing) {
+    const availability = await readAvailability(db, therapistId);
+    if (!availability.listing) {
       throw new Refusal('therapistUnavailable');
     }
-    if (hasOpenHour(hours, now())) {
+    if (hasFreeSlot(availability, now())) {
       throw new Refusal('hoursAreOpen');
     }
     await entry.set({
@@ -79,10 +86,10 @@ export const sweepWaitingList: Job = {
         .orderBy('dueAt'),
       async entry => {
         const {therapistId, createdAt} = entry.data();
-        const hours = await readHours(context.db, therapistId);
+        const availability = await readAvailability(context.db, therapistId);
         const expiresAt = createdAt + WAITING_DAYS * DAY;
-        if (hasOpenHour(hours, context.now())) {
-          await tellWhoWaits(context, hours);
+        if (hasFreeSlot(availability, context.now())) {
+          await notifyWaitingList(context, availability);
         } else if (context.now() < expiresAt) {
           await entry.ref.update({dueAt: expiresAt});
         } else {

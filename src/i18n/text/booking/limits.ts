@@ -3,10 +3,10 @@ import {
   MOST_FREE_CANCELLATIONS,
   MOST_HOLDS_A_DAY,
   MOST_HOLDS_OF_SLOT_A_DAY,
-  MOST_MOVES,
   MOST_OPEN_SESSIONS,
   MOST_PROPOSALS_A_WEEK,
   MOST_PROPOSALS_OF_SESSION,
+  MOST_RESCHEDULES,
 } from '../../../../domain/booking/limits';
 
 export const es = {
@@ -28,7 +28,7 @@ export const es = {
     tooManyCancellations: `Cancelaste ${MOST_FREE_CANCELLATIONS} sesiones en los últimos ${CANCELLATION_DAYS} días, que es el máximo. Podrás reservar otra a los ${CANCELLATION_DAYS} días de la primera cancelación. Tus sesiones, planes y reembolsos no cambian.`,
     tooManyHoldsOfSlot: `Apartaste esta hora ${MOST_HOLDS_OF_SLOT_A_DAY} veces en un día, que es el máximo. Elige otra, o vuelve mañana.`,
     tooManyHolds: `Apartaste ${MOST_HOLDS_A_DAY} horas en un día, que es el máximo. Podrás reservar mañana.`,
-    tooManyMoves: `Una sesión puede cambiar de hora hasta ${MOST_MOVES} veces. Si esta hora no te sirve, cancélala y reserva otra.`,
+    tooManyMoves: `Una sesión puede cambiar de hora hasta ${MOST_RESCHEDULES} veces. Si esta hora no te sirve, cancélala y reserva otra.`,
     tooManyProposalsOfSession: `Ya propusiste ${MOST_PROPOSALS_OF_SESSION} horas para esta sesión, que es el máximo. Si no puedes darla, cancélala y se reembolsa.`,
     tooManyProposals: `Ya le propusiste ${MOST_PROPOSALS_A_WEEK} horas a esta persona en 7 días, que es el máximo. Si no puedes dar la sesión, cancélala y se reembolsa.`,
   },
@@ -53,7 +53,7 @@ export const en: typeof es = {
     tooManyCancellations: `You have cancelled ${MOST_FREE_CANCELLATIONS} sessions in the last ${CANCELLATION_DAYS} days, which is the limit. You can book again ${CANCELLATION_DAYS} days after the first of those cancellations. Your sessions, plans and refunds stay as they are.`,
     tooManyHoldsOfSlot: `You have held this slot ${MOST_HOLDS_OF_SLOT_A_DAY} times in a day, which is the limit. Choose another, or come back tomorrow.`,
     tooManyHolds: `You have held ${MOST_HOLDS_A_DAY} slots in a day, which is the limit. You can book again tomorrow.`,
-    tooManyMoves: `A session can move up to ${MOST_MOVES} times. If this time doesn’t suit you, cancel it and book another.`,
+    tooManyMoves: `A session can move up to ${MOST_RESCHEDULES} times. If this time doesn’t suit you, cancel it and book another.`,
     tooManyProposalsOfSession: `You have proposed ${MOST_PROPOSALS_OF_SESSION} new times for this session, which is the limit. If you can’t make it, cancel it and it is refunded.`,
     tooManyProposals: `You have proposed ${MOST_PROPOSALS_A_WEEK} new times to this person in 7 days, which is the limit. If you can’t make the session, cancel it and it is refunded.`,
   },
@@ -78,7 +78,7 @@ export const pt: typeof es = {
     tooManyCancellations: `Você cancelou ${MOST_FREE_CANCELLATIONS} sessões nos últimos ${CANCELLATION_DAYS} dias, que é o limite. Poderá reservar outra ${CANCELLATION_DAYS} dias depois do primeiro cancelamento. Suas sessões, planos e reembolsos não mudam.`,
     tooManyHoldsOfSlot: `Você segurou este horário ${MOST_HOLDS_OF_SLOT_A_DAY} vezes em um dia, que é o limite. Escolha outro, ou volte amanhã.`,
     tooManyHolds: `Você segurou ${MOST_HOLDS_A_DAY} horários em um dia, que é o limite. Poderá reservar amanhã.`,
-    tooManyMoves: `Uma sessão pode mudar de horário até ${MOST_MOVES} vezes. Se este horário não serve, cancele e reserve outra.`,
+    tooManyMoves: `Uma sessão pode mudar de horário até ${MOST_RESCHEDULES} vezes. Se este horário não serve, cancele e reserve outra.`,
     tooManyProposalsOfSession: `Você já propôs ${MOST_PROPOSALS_OF_SESSION} horários para esta sessão, que é o limite. Se não puder atender, cancele e ela é reembolsada.`,
     tooManyProposals: `Você já propôs ${MOST_PROPOSALS_A_WEEK} horários a esta pessoa em 7 dias, que é o limite. Se não puder atender, cancele a sessão e ela é reembolsada.`,
   },

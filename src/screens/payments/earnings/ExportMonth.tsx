@@ -4,7 +4,7 @@ import type {Payment} from '../../../../domain/payments/payment';
 import {toCsv} from '../../../../domain/core/csv';
 import {
   figuresOf,
-  shareStandingOf,
+  shareStatusOf,
 } from '../../../../domain/payments/earnings/ledger';
 import {plainAmount} from '../../../../domain/core/money';
 import {Button} from '../../../components/Button';
@@ -36,7 +36,7 @@ export function ExportMonth({month}: {month: string}) {
     ...AMOUNTS.map(name =>
       plainAmount(figuresOf(payment)[`${name}Minor`], payment.currency),
     ),
-    t(`earnings.shares.${shareStandingOf(payment)}`),
+    t(`earnings.shares.${shareStatusOf(payment)}`),
   ];
 
   async function share() {

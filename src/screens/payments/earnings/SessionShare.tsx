@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {Payment} from '../../../../domain/payments/payment';
 import {
   figuresOf,
-  shareStandingOf,
+  shareStatusOf,
 } from '../../../../domain/payments/earnings/ledger';
 import {Text} from '../../../components/Text';
 import {NetBreakdown} from './NetBreakdown';
@@ -10,7 +10,7 @@ import {NetBreakdown} from './NetBreakdown';
 /** What one session earns its therapist, and where that money is. */
 export function SessionShare({payment}: {payment: Payment}) {
   const {t} = useTranslation();
-  const standing = shareStandingOf(payment);
+  const standing = shareStatusOf(payment);
 
   return (
     <>

@@ -1,12 +1,12 @@
 import {useEffect} from 'react';
-import type {Conversation} from '../../../../domain/messages/conversation';
+import type {Thread} from '../../../../domain/messages/thread';
 import {useUnreadConversationsQuery} from '../../../store/conversations';
 import {useKeys, useOnline} from '../../../store/store';
 import {useNow} from '../../../hooks/useNow';
 import {useRisk} from './useRisk';
 
 /** Has a therapist's phone check what is new in their unread and latest threads. What fails is tried again each minute. */
-export function RiskCheck({latest}: {latest: Conversation[]}) {
+export function RiskCheck({latest}: {latest: Thread[]}) {
   const {check} = useRisk();
   const unread = useUnreadConversationsQuery('therapist').data;
   const online = useOnline();

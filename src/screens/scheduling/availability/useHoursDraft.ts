@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {
+  emptyAvailability,
   MAX_EXCEPTIONS,
   MAX_RULES,
-  noHoursIn,
   noticeHoursOf,
   withoutPast,
   type Availability,
@@ -40,7 +40,7 @@ export function useHoursDraft(now: number) {
   const query = useAvailabilityQuery();
   const [edits, setEdits] = useState<Partial<Availability>>({});
   const timezone = useTimeZone();
-  const saved = query.data ?? noHoursIn(timezone);
+  const saved = query.data ?? emptyAvailability(timezone);
   const hours = withoutPast({...saved, ...edits}, now);
   const loaded = query.data === undefined ? undefined : hours;
 

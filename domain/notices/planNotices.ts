@@ -1,9 +1,9 @@
 import type {Side} from '../booking/booking';
-import {remindAt, tellOfShiftAt} from '../plans/course';
+import {clockShiftNoticeAt, remindAt} from '../plans/lifecycle';
 import {clockShiftsIn, hoursIn, payBy, type CarePlan} from '../plans/plan';
 import type {PlanKind} from './notice';
 
-export interface PlanNews {
+export interface PlanNotice {
   kind: PlanKind;
   to: Side;
   /** The hour that it is about, or the plan's first. */
@@ -18,7 +18,7 @@ const otherThan = (side: Side): Side =>
 const repeating = (occasion: string, at: number | undefined) =>
   at === undefined ? undefined : {occasion, at};
 
-function* aboutStatus(plan: CarePlan): Generator<PlanNews> {
+function* aboutStatus(plan: CarePlan): Generator<PlanNotice> {
   const {status, acceptedAt, endedBy, firstAt: startAt} = plan;
   const repeats = acceptedAt
     ? undefined
@@ -37,7 +37,7 @@ function* aboutStatus(plan: CarePlan): Generator<PlanNews> {
   }
 }
 
-function* aboutSkips(plan: CarePlan, now: number): Generator<PlanNews> {
+function* aboutSkips(plan: CarePlan, now: number): Generator<PlanNotice> {
   for (const side of ['patient', 'therapist'] as const) {
     const [latest] = plan.hours
       .filter(({at, skippedBy}) => at > now && skippedBy === side)
@@ -57,7 +57,7 @@ function* aboutHours(
   plan: CarePlan,
   patientZone: string,
   now: number,
-): Generator<PlanNews> {
+): Generator<PlanNotice> {
   yield* aboutSkips(plan, now);
   for (const {at: startAt, state} of plan.hours) {
     if (startAt > now && state === 'released') {
@@ -71,18 +71,18 @@ function* aboutHours(
     }
   }
   for (const startAt of clockShiftsIn(plan, patientZone, now)) {
-    if (now >= tellOfShiftAt(startAt)) {
+    if (now >= clockShiftNoticeAt(startAt)) {
       yield {kind: 'planClockChange', to: 'patient', startAt};
     }
   }
 }
 
 /** All that is worth telling of a plan as it stands. What drops out of this list is no longer true. */
-export const newsOfPlan = (
+export const noticesOfPlan = (
   plan: CarePlan,
   patientZone: string,
   now: number,
-): PlanNews[] => [
+): PlanNotice[] => [
   ...aboutStatus(plan),
   ...(plan.acceptedAt ? aboutHours(plan, patientZone, now) : []),
 ];

@@ -14,7 +14,7 @@ import {
 export const remindAt = (at: number): number => at - 3 * DAY;
 
 /** The day after the last weekly session at the old time. */
-export const tellOfShiftAt = (at: number): number => at - 6 * DAY;
+export const clockShiftNoticeAt = (at: number): number => at - 6 * DAY;
 
 /** The record waits for a checkout that began just in time. The hour itself is free from `payBy`. */
 const RECORD_DELAY = HOLD_MINUTES * MINUTE;
@@ -82,7 +82,7 @@ function milestonesOf(plan: CarePlan): number[] {
     return [recorded(plan.expiresAt)];
   }
   return [
-    ...hoursIn(plan, 'reserved', 'paid').map(({at}) => tellOfShiftAt(at)),
+    ...hoursIn(plan, 'reserved', 'paid').map(({at}) => clockShiftNoticeAt(at)),
     ...hoursIn(plan, 'reserved').flatMap(({at}) => [
       remindAt(at),
       recorded(payBy(at)),

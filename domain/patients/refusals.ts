@@ -1,7 +1,0 @@
-export type InvitationRefusal =
-  | 'invitationUnknown'
-  | 'invitationExpired'
-  | 'invitationUsed'
-  | 'invitationWithdrawn'
-  | 'tooManyInvitations'
-  | 'profileNotListed';

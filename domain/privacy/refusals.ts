@@ -1,5 +1,0 @@
-export type RightsRefusal =
-  | 'exportNeeded'
-  | 'payoutAccountNeeded'
-  | 'closingTermsChanged'
-  | 'tooLateToRestore';

@@ -1,2 +1,0 @@
-export type CalendarRefusal =
-  'calendarNotGranted' | 'calendarScopesMissing' | 'calendarUnreachable';

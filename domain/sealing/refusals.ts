@@ -1,2 +1,0 @@
-export type SealingRefusal =
-  'keyMissing' | 'peerKeyMissing' | 'codeNotYours' | 'deviceStorageFailed';
