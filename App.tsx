@@ -5,7 +5,7 @@ import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {Portal} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
-import {SheetWake} from './src/components/SheetWake';
+import {ClosedSheetGuard} from './src/components/ClosedSheetGuard';
 import {ToastHost} from './src/components/ToastHost';
 import {ServicesContext} from './src/context/ServicesContext';
 import {ThemeProvider} from './src/context/ThemeContext';
@@ -39,7 +39,7 @@ export function App(props: {services: Services}) {
                     <Portal.Host>
                       <Gate />
                     </Portal.Host>
-                    <SheetWake />
+                    <ClosedSheetGuard />
                     <ToastHost />
                   </AppLock>
                 </CrashBoundary>

@@ -17,7 +17,7 @@ const checkInSchema = z.strictObject({
 export type CheckIn = z.infer<typeof checkInSchema>;
 
 /** What someone who is alone in the room can expect. */
-export interface Outlook {
+export interface WaitAdvice {
   /** Null once staying any longer changes nothing. */
   stayUntil: number | null;
   /** How the session ends if they do stay, and the other does not come. */
@@ -25,7 +25,7 @@ export interface Outlook {
 }
 
 /** It answers null while the room is not open. */
-export const checkInCall = defineCall<Outlook | null>()({
+export const checkInCall = defineCall<WaitAdvice | null>()({
   name: 'checkIn',
   roles: ['patient', 'therapist'],
   input: checkInSchema.extend({bookingId: idSchema}),

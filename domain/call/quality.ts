@@ -10,15 +10,15 @@ export interface Reading {
 export interface Quality {
   poor: boolean;
   /** Rises with each bad reading and falls with each good one. */
-  strain: number;
+  badReadings: number;
   last: Reading | null;
 }
 
-export const UNMEASURED: Quality = {poor: false, strain: 0, last: null};
+export const UNMEASURED: Quality = {poor: false, badReadings: 0, last: null};
 
 const BAD_LOSS = 0.08;
 const BAD_ROUND_TRIP_SECONDS = 0.7;
-const POOR_STRAIN = 3;
+const READINGS_TO_CHANGE = 3;
 
 function isBad(before: Reading, now: Reading): boolean {
   const lost = Math.max(0, now.packetsLost - before.packetsLost);
@@ -33,10 +33,13 @@ function isBad(before: Reading, now: Reading): boolean {
 /** It takes three readings to change the verdict either way, so the warning does not flicker. */
 export function judgeQuality(before: Quality, reading: Reading): Quality {
   const step = isBad(before.last ?? reading, reading) ? 1 : -1;
-  const strain = Math.min(POOR_STRAIN, Math.max(0, before.strain + step));
+  const badReadings = Math.min(
+    READINGS_TO_CHANGE,
+    Math.max(0, before.badReadings + step),
+  );
   return {
-    poor: before.poor ? strain > 0 : strain === POOR_STRAIN,
-    strain,
+    poor: before.poor ? badReadings > 0 : badReadings === READINGS_TO_CHANGE,
+    badReadings,
     last: reading,
   };
 }

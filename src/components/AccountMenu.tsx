@@ -4,7 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useOptionalUser} from '../store/store';
+import {useOptionalUser} from '../hooks/useUser';
 import {AccountSummary} from './AccountSummary';
 import {Avatar} from './Avatar';
 import {Button} from './Button';

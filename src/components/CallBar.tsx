@@ -10,8 +10,8 @@ import {otherParty} from '../../domain/booking/booking';
 import {CallContext} from '../context/CallContext';
 import {useTheme, type Tone} from '../context/ThemeContext';
 import type {CallSession} from '../services/call/callSession';
-import type {Stay} from '../services/call/room';
-import {useUser} from '../store/store';
+import type {Room} from '../services/call/room';
+import {useUser} from '../hooks/useUser';
 import {isLargeText} from '../utils/textScale';
 import {useObservable} from '../hooks/useObservable';
 import {Text} from './Text';
@@ -69,9 +69,9 @@ function Bar({call, status}: {call: CallSession; status: keyof typeof TONES}) {
   );
 }
 
-function JoinedBar({call, stay}: {call: CallSession; stay: Stay}) {
-  const {phase} = useObservable(stay.state);
-  const mustWait = useObservable(stay.outlook)?.stayUntil;
+function JoinedBar({call, room}: {call: CallSession; room: Room}) {
+  const {phase} = useObservable(room.state);
+  const mustWait = useObservable(room.advice)?.stayUntil;
   // Nobody is urged away from crisis help for the sake of a fee.
   const alone = useRoute().name !== 'Crisis' && mustWait ? 'paused' : 'open';
   const isTogether = phase === 'connected' || phase === 'knocking';
@@ -80,10 +80,10 @@ function JoinedBar({call, stay}: {call: CallSession; stay: Stay}) {
 }
 
 function LiveBar({call}: {call: CallSession}) {
-  const {stay} = useObservable(call.state);
+  const {room} = useObservable(call.state);
 
-  return stay ? (
-    <JoinedBar call={call} stay={stay} />
+  return room ? (
+    <JoinedBar call={call} room={room} />
   ) : (
     <Bar call={call} status="lobby" />
   );

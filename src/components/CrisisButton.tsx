@@ -3,7 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStyles, useTheme, type Theme} from '../context/ThemeContext';
-import {useOptionalUser} from '../store/store';
+import {useOptionalUser} from '../hooks/useUser';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 

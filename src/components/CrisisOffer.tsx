@@ -4,15 +4,15 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStyles, useTheme, type Theme} from '../context/ThemeContext';
-import {offerDismissed} from '../store/crisisOffer';
-import {useAppDispatch, useAppSelector} from '../store/store';
+import {offerDismissed} from '../store/crisisOfferSlice';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {isLargeText} from '../utils/textScale';
 import {IconButton} from './IconButton';
 import {Column, Row} from './Layout';
-import {TapShield} from './TapShield';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-import {useToastsAboveOffer} from '../hooks/useToastFloor';
+import {useToastsAboveOffer} from '../hooks/useToastOffset';
 
 function Offer() {
   const {t} = useTranslation();
@@ -49,7 +49,7 @@ function Offer() {
           onPress={() => dispatch(offerDismissed())}
         />
       </Row>
-      <TapShield />
+      <DoubleTapGuard />
     </View>
   );
 }

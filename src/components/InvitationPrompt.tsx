@@ -6,8 +6,9 @@ import {Banner} from './Banner';
 import {Button} from './Button';
 import {ConfirmSheet} from './ConfirmSheet';
 import {TextField} from './TextField';
-import {useAppDispatch, useAppSelector, useOptionalUser} from '../store/store';
-import {invitationArrived} from '../store/waitingInvitation';
+import {useOptionalUser} from '../hooks/useUser';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {invitationArrived} from '../store/invitationSlice';
 
 /** The way in for a typed or pasted code. Before there is an account, it also says that one is waiting. */
 export function InvitationPrompt({label}: {label?: string}) {

@@ -2,7 +2,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useOnline} from '../store/store';
+import {useOnline} from '../hooks/useOnline';
 import {describeFailure} from '../utils/toast';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';

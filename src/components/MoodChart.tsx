@@ -24,7 +24,8 @@ export function MoodChart({days}: {days: DayMood[]}) {
   const [asList, setAsList] = useState(false);
   const logged = days.flatMap(({date, mood}) => (mood ? {date, mood} : []));
   const mean = meanOf(logged.map(({mood}) => mood));
-  const nameOf = (mood: number) => t(`terms.moods.${Math.round(mood) as Mood}`);
+  const nameOf = (mood: number) =>
+    t(`labels.moods.${Math.round(mood) as Mood}`);
 
   if (mean === null) {
     return <Text color="muted">{t('journal.chartEmpty')}</Text>;

@@ -3,8 +3,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStyles, type Theme} from '../context/ThemeContext';
-import {useUnreadNotices} from '../store/notices';
-import {useOptionalUser} from '../store/store';
+import {useUnreadNotices} from '../hooks/useUnreadNotices';
+import {useOptionalUser} from '../hooks/useUser';
 import {IconButton} from './IconButton';
 
 function BellButton() {

@@ -4,7 +4,7 @@ import {priceRange, readSessionPrice} from '../../domain/directory/price';
 import {Card} from './Card';
 import {Fact} from './Fact';
 import {TextField} from './TextField';
-import {usePlatformFeeQuery} from '../store/profile';
+import {usePlatformFeeQuery} from '../store/verification';
 import {useFormat} from '../hooks/useFormat';
 
 interface PriceFieldProps {

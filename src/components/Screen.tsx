@@ -6,14 +6,14 @@ import {RefreshControl, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useStyles, type Theme} from '../context/ThemeContext';
-import {useOnline} from '../store/store';
+import {useOnline} from '../hooks/useOnline';
 import {CallBar} from './CallBar';
 import {CrisisOffer} from './CrisisOffer';
 import {Header, type HeaderProps} from './Header';
 import {ScrollArea} from './ScrollArea';
-import {TapShield} from './TapShield';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {Text} from './Text';
-import {useToastsAbove} from '../hooks/useToastFloor';
+import {useToastsAbove} from '../hooks/useToastOffset';
 
 /** Content that scrolls by itself ends in its own controls, as a chat does. */
 const COMPOSER_HEIGHT = 68;
@@ -93,7 +93,7 @@ export function Screen({
         {footer ? (
           <View style={[styles.column, styles.footer]}>
             {footer}
-            <TapShield />
+            <DoubleTapGuard />
           </View>
         ) : null}
       </SafeAreaView>

@@ -11,7 +11,7 @@ import {
 } from '../../domain/booking/booking';
 import {canRejoin} from '../../domain/call/room';
 import type {Tone} from '../context/ThemeContext';
-import {useUser} from '../store/store';
+import {useUser} from '../hooks/useUser';
 import {useFormat} from '../hooks/useFormat';
 import {Button} from './Button';
 import {ListRow} from './ListRow';
@@ -26,7 +26,7 @@ const TONES: Record<BookingStatus, Tone> = {
   no_show: 'warning',
 };
 
-export function StatusTag({status}: {status: BookingStatus}) {
+export function SessionStatusTag({status}: {status: BookingStatus}) {
   const {t} = useTranslation();
   return <Tag tone={TONES[status]} label={t(`sessions.status.${status}`)} />;
 }
@@ -66,7 +66,7 @@ export const SessionRow = memo(function Session({
           : format.dayAndTime(booking.startAt, now)
       }
       subtitle={[!unnamed && name, remark].filter(Boolean).join(' · ')}
-      trailing={tagged && <StatusTag status={booking.status} />}
+      trailing={tagged && <SessionStatusTag status={booking.status} />}
       onPress={() =>
         navigation.navigate('SessionDetail', {bookingId: booking.id})
       }

@@ -6,12 +6,12 @@ import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStyles, type Theme} from '../context/ThemeContext';
-import {useIsUnderCrisis} from '../utils/crisisHelp';
+import {useIsUnderCrisis} from '../hooks/useCrisisHelp';
 import {IconButton} from './IconButton';
 import {Row} from './Layout';
 import {ScrollArea} from './ScrollArea';
-import {useSheetWake} from './SheetWake';
-import {TapShield} from './TapShield';
+import {useClosedSheetGuard} from './ClosedSheetGuard';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {Text} from './Text';
 
 interface SheetProps {
@@ -29,7 +29,7 @@ export function Sheet({visible, title, onClose, children}: SheetProps) {
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight);
   const shown = !useIsUnderCrisis() && visible;
-  const onLayout = useSheetWake(shown);
+  const onLayout = useClosedSheetGuard(shown);
 
   if (!shown) {
     return null;
@@ -68,7 +68,7 @@ export function Sheet({visible, title, onClose, children}: SheetProps) {
           </ScrollArea>
         </View>
       </Modal>
-      <TapShield />
+      <DoubleTapGuard />
     </Portal>
   );
 }

@@ -11,5 +11,7 @@ export function TimeZoneField(field: {
   const {language, timeZone} = useFormat();
   const options = zoneOptions(language, [timeZone, field.value]);
 
-  return <SelectField label={t('hours.zone')} options={options} {...field} />;
+  return (
+    <SelectField label={t('availability.zone')} options={options} {...field} />
+  );
 }

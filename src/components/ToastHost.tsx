@@ -10,7 +10,7 @@ import {
 } from '../context/ThemeContext';
 import {useLocked} from '../hooks/useLocked';
 import {Banner, type BannerProps} from './Banner';
-import {useToastFloor} from '../hooks/useToastFloor';
+import {useToastOffset} from '../hooks/useToastOffset';
 
 function FloatingBanner({
   low,
@@ -20,7 +20,7 @@ function FloatingBanner({
   const borderColor = useTheme().tones[banner.tone].ink;
   // Read here because a toast outlives the screen that showed it, and the library fixes its offset on showing.
   const marginBottom =
-    useToastFloor() + useKeyboardState(keyboard => keyboard.height);
+    useToastOffset() + useKeyboardState(keyboard => keyboard.height);
 
   return (
     <View style={[styles.place, low && [styles.passive, {marginBottom}]]}>

@@ -4,7 +4,7 @@ import Neutral from 'lucide-react-native/icons/face-neutral';
 import Frowning from 'lucide-react-native/icons/face-slightly-frowning';
 import Smiling from 'lucide-react-native/icons/face-slightly-smiling';
 
-/** A face for each mood. Their names are under `terms.moods`. */
+/** A face for each mood. Their names are under `labels.moods`. */
 export const MOOD_ICONS = {
   1: Frowning,
   2: Annoyed,

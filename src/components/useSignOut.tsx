@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../context/ServicesContext';
 import {signOut} from '../services/account/signOut';
 import type {Loss} from '../services/account/signOutLosses';
-import {rereadChoices} from '../store/phone';
-import {useAppDispatch, useKeys} from '../store/store';
+import {rereadChoices} from '../store/phoneSlice';
+import {useKeys} from '../hooks/useKeys';
+import {useAppDispatch} from '../store/hooks';
 import {showFailure} from '../utils/toast';
 import {Banner} from './Banner';
 import {ConfirmSheet} from './ConfirmSheet';
@@ -39,7 +40,7 @@ export function useSignOut() {
   const proceed = () => attempt(losses).then(setLosses, showFailure);
 
   const seeCode = {
-    label: t('keys.seeCode'),
+    label: t('sealing.seeCode'),
     onPress() {
       setLosses([]);
       navigation.navigate('RecoveryCode');

@@ -6,7 +6,7 @@ import {
   configureFonts,
   type MD3Theme,
 } from 'react-native-paper';
-import {useAppSelector} from '../store/store';
+import {useAppSelector} from '../store/hooks';
 import {darkTheme, lightTheme, type Theme} from './theme';
 
 const ThemeContext = createContext(lightTheme);

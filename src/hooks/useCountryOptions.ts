@@ -9,7 +9,7 @@ export function useCountryOptions() {
   const {t} = useTranslation();
   const optionOf = <Code extends Residence>(value: Code) => ({
     value,
-    label: t(`terms.countries.${value as Residence}`),
+    label: t(`labels.countries.${value as Residence}`),
   });
   const served = COUNTRY_CODES.map(optionOf).sort((a, b) =>
     a.label.localeCompare(b.label),

@@ -1,5 +1,5 @@
 import type {Residence} from '../../domain/core/places';
-import {useAppSelector} from '../store/store';
+import {useAppSelector} from '../store/hooks';
 import {usePhoneChoices} from './usePreferences';
 import {useHomeCountry} from './useHomeCountry';
 

@@ -1,5 +1,5 @@
 import type {Residence} from '../../domain/core/places';
-import {useOptionalUser} from '../store/store';
+import {useOptionalUser} from './useUser';
 import {deviceLocale} from '../i18n/deviceLocale';
 
 export const useHomeCountry = (): Residence =>

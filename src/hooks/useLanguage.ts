@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {LANGUAGES, languageOf, type Language} from '../../domain/core/language';
-import {useOptionalUser} from '../store/store';
+import {useOptionalUser} from './useUser';
 import {useSavePreferences} from './usePreferences';
 
 /** The app's language. A change shows at once, and is saved to the account when there is one. */
@@ -14,7 +14,7 @@ export function useLanguage() {
     // Each is named in itself, for someone who cannot read the present one.
     options: LANGUAGES.map(value => ({
       value,
-      label: t(`terms.languages.${value}`, {lng: value}),
+      label: t(`labels.languages.${value}`, {lng: value}),
     })),
     onChange(language: Language) {
       i18n.changeLanguage(language);

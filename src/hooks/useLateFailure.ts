@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {api} from '../store/api';
-import {useAppDispatch} from '../store/store';
+import {useAppDispatch} from '../store/hooks';
 import {showFailureOf} from '../utils/toast';
 import {useIsShown} from './useIsShown';
 

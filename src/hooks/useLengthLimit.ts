@@ -10,8 +10,8 @@ export function useLengthLimit(text: string, max: number) {
 
   return {
     counter:
-      length >= max * NEAR ? t('keys.counter', {length, max}) : undefined,
+      length >= max * NEAR ? t('sealing.counter', {length, max}) : undefined,
     error:
-      length > max ? t('keys.over', {count: length - max, max}) : undefined,
+      length > max ? t('sealing.over', {count: length - max, max}) : undefined,
   };
 }

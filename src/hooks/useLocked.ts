@@ -1,4 +1,4 @@
-import {useAppSelector} from '../store/store';
+import {useAppSelector} from '../store/hooks';
 
 /** True while nothing of the account may be seen, heard or counted as read. */
 export const useLocked = (): boolean =>

@@ -4,7 +4,7 @@ import {
   type MonthEarnings,
 } from '../../domain/payments/earnings/ledger';
 import {localDate} from '../../domain/core/time';
-import {useEarningsQuery} from '../store/earnings';
+import {useEarningsQuery} from '../store/payments';
 import {useNow} from './useNow';
 import {useTimeZone} from './useTimeZone';
 

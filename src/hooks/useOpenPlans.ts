@@ -8,7 +8,7 @@ import {
   type CarePlan,
 } from '../../domain/plans/plan';
 import {useOpenPlansQuery} from '../store/plans';
-import {useSide} from '../store/store';
+import {useSide} from './useUser';
 
 /** An unpaid hour, shaped to stand in a list of sessions. */
 export interface ReservedHour extends Pick<

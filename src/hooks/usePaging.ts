@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useOnline} from '../store/store';
+import {useOnline} from './useOnline';
 
 const PAGE = 20;
 

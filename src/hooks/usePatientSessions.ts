@@ -1,8 +1,7 @@
 import {endOf} from '../../domain/booking/booking';
 import {canRejoin} from '../../domain/call/room';
 import {DAY} from '../../domain/core/time';
-import {useHomeSessionsQuery} from '../store/homeSessions';
-import {useSessionsQuery} from '../store/sessions';
+import {useHomeSessionsQuery, useSessionsQuery} from '../store/booking';
 import {usePaging} from './usePaging';
 
 const MOST_UPCOMING = 100;

@@ -1,8 +1,8 @@
 import type {Preferences} from '../services/account/account';
 import type {PhoneChoices} from '../services/account/phoneChoices';
 import {useSavePreferencesMutation} from '../store/account';
-import {useSavePhoneChoicesMutation} from '../store/phone';
-import {useAppSelector} from '../store/store';
+import {useSavePhoneChoicesMutation} from '../store/phoneSlice';
+import {useAppSelector} from '../store/hooks';
 import {showFailure} from '../utils/toast';
 
 /** Saves to the account. The change shows at once, and is undone with a message if it is refused. */

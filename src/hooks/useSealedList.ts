@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import type {ContentOf, SealedList} from '../../domain/sealing/lists';
 import type {Page} from '../services/sealing/lists';
-import {useSealedListQuery} from '../store/vault';
+import {useSealedListQuery} from '../store/sealing';
 import {useVault} from './useVault';
 
 const NOTHING: Page = {items: [], hasMore: false};

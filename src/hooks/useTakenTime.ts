@@ -1,8 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {DAY, HOUR} from '../../domain/core/time';
-import {useBusyTimeQuery} from '../store/availability';
-import {useCalendarLinkQuery} from '../store/calendar';
-import {useSessionsQuery} from '../store/sessions';
+import {useBusyTimeQuery, useCalendarLinkQuery} from '../store/scheduling';
+import {useSessionsQuery} from '../store/booking';
 import {useOpenPlans} from './useOpenPlans';
 
 /** Sessions cannot overlap, so no day holds more. */

@@ -1,4 +1,4 @@
-import {useAppSelector} from '../store/store';
+import {useAppSelector} from '../store/hooks';
 
 /** The zone that the person chose, or else the phone's. */
 export const useTimeZone = (): string =>

@@ -5,20 +5,21 @@ import {Refusal} from '../../domain/refusal';
 import {CallContext} from '../context/CallContext';
 import {useServices} from '../context/ServicesContext';
 import {CallSession} from '../services/call/callSession';
-import type {Stay} from '../services/call/room';
+import type {Room} from '../services/call/room';
 import {observable} from '../services/core/observable';
-import {useBookingQuery} from '../store/sessions';
-import {useKeys, useOnline} from '../store/store';
-import {useSuspended} from '../store/suspension';
+import {useBookingQuery} from '../store/booking';
+import {useKeys} from '../hooks/useKeys';
+import {useOnline} from '../hooks/useOnline';
+import {useSuspended} from '../hooks/useSuspended';
 import {stayActive} from '../utils/idleness';
 import {useLocked} from '../hooks/useLocked';
 import {useObservable} from '../hooks/useObservable';
 
-/** No bar can be seen from another app, so the system says that someone waits. */
-function Doorbell({stay}: {stay: Stay}) {
+/** The call bar cannot be seen from another app, so a notification says that someone waits. */
+function KnockNotification({room}: {room: Room}) {
   const {t} = useTranslation();
   const {callDevice} = useServices();
-  const {phase} = useObservable(stay.state);
+  const {phase} = useObservable(room.state);
 
   useEffect(() => {
     if (phase === 'knocking') {
@@ -30,14 +31,14 @@ function Doorbell({stay}: {stay: Stay}) {
 }
 
 /** Keeps a call in step with its booking, whichever screen is in front. */
-function Upkeep({call}: {call: CallSession}) {
+function CallSync({call}: {call: CallSession}) {
   const online = useOnline();
-  const {booking, stay, inBackground} = useObservable(call.state);
+  const {booking, room, inBackground} = useObservable(call.state);
   const latest = useBookingQuery(booking.id).currentData;
 
   useEffect(() => {
     if (latest) {
-      call.follow(latest);
+      call.setBooking(latest);
     }
   }, [call, latest]);
   useEffect(() => {
@@ -45,12 +46,12 @@ function Upkeep({call}: {call: CallSession}) {
       call.prepare();
     }
   }, [call, booking, online]);
-  useEffect(() => (stay ? stayActive() : undefined), [stay]);
+  useEffect(() => (room ? stayActive() : undefined), [room]);
 
-  return stay && inBackground ? <Doorbell stay={stay} /> : null;
+  return room && inBackground ? <KnockNotification room={room} /> : null;
 }
 
-/** Owns the phone's one call. It ends at the lock, with the key, and when a sign-out, a closing or a crash unmounts this. */
+/** Owns the phone's one call. It ends when the app locks, when the key goes, and when this unmounts, as at sign-out. */
 export function CallProvider({children}: {children: ReactNode}) {
   const services = useServices();
   const hasKey = useKeys().status === 'ready';
@@ -94,7 +95,7 @@ export function CallProvider({children}: {children: ReactNode}) {
   return (
     <CallContext value={calls}>
       {children}
-      {current && <Upkeep call={current} />}
+      {current && <CallSync call={current} />}
     </CallContext>
   );
 }

@@ -2,7 +2,7 @@ import {ChooseRoleScreen} from '../screens/account/ChooseRoleScreen';
 import {OpeningScreen} from '../screens/account/OpeningScreen';
 import {WelcomeScreen} from '../screens/account/WelcomeScreen';
 import {CrisisScreen} from '../screens/safety/crisis/CrisisScreen';
-import {useAppSelector} from '../store/store';
+import {useAppSelector} from '../store/hooks';
 import {Stack} from './navigators';
 import {StackNavigator} from './StackNavigator';
 

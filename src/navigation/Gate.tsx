@@ -4,21 +4,18 @@ import type {User} from '../../domain/account/user';
 import {useTheme} from '../context/ThemeContext';
 import {InvitationOpener} from '../screens/patients/invitations/InvitationOpener';
 import {api} from '../store/api';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useKeys,
-  useOptionalUser,
-} from '../store/store';
+import {useOptionalUser} from '../hooks/useUser';
+import {useKeys} from '../hooks/useKeys';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {noteActivity} from '../utils/idleness';
 import {CallProvider} from './CallProvider';
-import {ClosedNavigator} from './ClosedNavigator';
+import {ClosedAccountNavigator} from './ClosedAccountNavigator';
 import {EntryNavigator} from './EntryNavigator';
 import {OfflineCopies} from './OfflineCopies';
 import {PatientNavigator} from './PatientNavigator';
 import {TherapistNavigator} from './TherapistNavigator';
 import {useAccountPreferences} from './useAccountPreferences';
-import {useCutOff} from './useCutOff';
+import {useAccessRevoked} from './useAccessRevoked';
 import {VerifierNavigator} from './VerifierNavigator';
 
 /** Someone new starts on their first task, with the tabs beneath it. */
@@ -41,7 +38,7 @@ export function Gate() {
   );
   const {canRead} = useKeys();
   const active = user?.deletedAt ? null : user;
-  const isCutOff = useCutOff(user);
+  const isRevoked = useAccessRevoked(user);
   useAccountPreferences(user);
 
   // After the last account's screens have gone, so that none of them asks again.
@@ -66,8 +63,8 @@ export function Gate() {
       onStateChange={noteActivity}
       documentTitle={{enabled: false}}>
       {!user && <EntryNavigator />}
-      {user && !active && <ClosedNavigator />}
-      {active && canRead && !isCutOff && <OfflineCopies />}
+      {user && !active && <ClosedAccountNavigator />}
+      {active && canRead && !isRevoked && <OfflineCopies />}
       <CallProvider>
         {active?.role === 'patient' && <PatientNavigator />}
         {active?.role === 'therapist' && <TherapistNavigator />}

@@ -7,22 +7,22 @@ import {
   type SealedList,
 } from '../../domain/sealing/lists';
 import {RiskCheck} from '../screens/safety/risk/RiskCheck';
-import {useUser} from '../store/store';
-import {useConversations} from '../hooks/useConversations';
+import {useUser} from '../hooks/useUser';
+import {useThreads} from '../hooks/useThreads';
 import {useSealedList} from '../hooks/useSealedList';
 
-const RECENT_CONVERSATIONS = 5;
+const RECENT_THREADS = 5;
 
 function Listening({list}: {list: SealedList}) {
   useSealedList(list);
   return null;
 }
 
-/** Listens to the journal, the safety plan and the latest conversations, so that the phone has them offline even if they were never opened. A therapist's also keeps its risk marks current. */
+/** Listens to the journal, the safety plan and the latest threads, so that the phone has them offline even if they were never opened. A therapist's also keeps its risk marks current. */
 export function OfflineCopies() {
   const {id, role} = useUser();
-  const {query, conversations} = useConversations();
-  const recent = conversations.slice(0, RECENT_CONVERSATIONS);
+  const {query, threads} = useThreads();
+  const recent = threads.slice(0, RECENT_THREADS);
   const lists: SealedList[] = recent.map(thread => messagesOf(thread, id));
   if (role === 'patient') {
     lists.push(

@@ -3,7 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {useTranslation} from 'react-i18next';
 import {AssistantScreen} from '../screens/assistant/AssistantScreen';
-import {CheckoutScreen} from '../screens/booking/CheckoutScreen';
+import {CheckoutScreen} from '../screens/booking/checkout/CheckoutScreen';
 import {BrowseScreen} from '../screens/directory/browse/BrowseScreen';
 import {HomeScreen} from '../screens/home/patient/HomeScreen';
 import {InvitationScreen} from '../screens/patients/invitations/InvitationScreen';

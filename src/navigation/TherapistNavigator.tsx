@@ -32,17 +32,17 @@ function TherapistTabs() {
       <Tabs.Screen
         name="Dashboard"
         component={DashboardScreen}
-        options={tabOptions(t('practice.home'), House)}
+        options={tabOptions(t('dashboard.home'), House)}
       />
       <Tabs.Screen
         name="Agenda"
         component={AgendaScreen}
-        options={tabOptions(t('practice.agenda.title'), Calendar)}
+        options={tabOptions(t('agenda.title'), Calendar)}
       />
       <Tabs.Screen
         name="Patients"
         component={PatientsScreen}
-        options={tabOptions(t('practice.patients.title'), Users)}
+        options={tabOptions(t('patients.title'), Users)}
       />
       <Tabs.Screen
         name="Messages"

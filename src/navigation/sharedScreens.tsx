@@ -1,7 +1,7 @@
-import {SessionDetailScreen} from '../screens/booking/SessionDetailScreen';
+import {SessionDetailScreen} from '../screens/booking/session/SessionDetailScreen';
 import {RecoveryCodeScreen} from '../screens/sealing/keys/RecoveryCodeScreen';
 import {ThreadScreen} from '../screens/messages/ThreadScreen';
-import {MoveSessionScreen} from '../screens/booking/MoveSessionScreen';
+import {RescheduleScreen} from '../screens/booking/session/RescheduleScreen';
 import {NoticesScreen} from '../screens/notices/NoticesScreen';
 import {CarePlanScreen} from '../screens/plans/CarePlanScreen';
 import {DeleteAccountScreen} from '../screens/privacy/DeleteAccountScreen';
@@ -9,7 +9,7 @@ import {ExportDataScreen} from '../screens/privacy/ExportDataScreen';
 import {RoomScreen} from '../screens/call/RoomScreen';
 import {OwnCrisisScreen} from '../screens/safety/plan/OwnCrisisScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
-import {WhoSeesWhatScreen} from '../screens/settings/WhoSeesWhatScreen';
+import {WhoSeesWhatScreen} from '../screens/privacy/WhoSeesWhatScreen';
 import {Stack} from './navigators';
 
 export const everyonesScreens = (
@@ -24,7 +24,7 @@ export const everyonesScreens = (
 export const therapyScreens = (
   <>
     <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
-    <Stack.Screen name="MoveSession" component={MoveSessionScreen} />
+    <Stack.Screen name="Reschedule" component={RescheduleScreen} />
     <Stack.Screen name="CarePlan" component={CarePlanScreen} />
     <Stack.Screen
       name="Room"

@@ -3,15 +3,15 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../context/ThemeContext';
 import {tabOptions} from './navigators';
-import {useUnreadConversationsQuery} from '../store/conversations';
-import {useUser} from '../store/store';
-import {useSuspended} from '../store/suspension';
+import {useUnreadThreadsQuery} from '../store/messages';
+import {useUser} from '../hooks/useUser';
+import {useSuspended} from '../hooks/useSuspended';
 
-/** The Messages tab, with the number of unread conversations as its badge. */
+/** The Messages tab, with the number of unread threads as its badge. */
 export function useMessagesTab(): BottomTabNavigationOptions {
   const {t} = useTranslation();
   const {colors, fonts} = useTheme();
-  const count = useUnreadConversationsQuery(useUser().role).data?.length;
+  const count = useUnreadThreadsQuery(useUser().role).data?.length;
   const suspended = useSuspended();
   const plain = tabOptions(t('messages.title'), MessageCircle);
 

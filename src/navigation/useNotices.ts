@@ -7,8 +7,8 @@ import {describeNotice} from '../../domain/notices/words';
 import {useServices} from '../context/ServicesContext';
 import {useOpenNotice} from '../screens/notices/useOpenNotice';
 import type {PushMessage} from '../services/device/push';
-import {useUnreadNotices} from '../store/notices';
-import {useUser} from '../store/store';
+import {useUnreadNotices} from '../hooks/useUnreadNotices';
+import {useUser} from '../hooks/useUser';
 import {showInfo} from '../utils/toast';
 import {useLocked} from '../hooks/useLocked';
 

@@ -7,8 +7,9 @@ import {
   signInWithGoogle,
   type AccountState,
 } from '../services/account/account';
-import {watchConsents} from '../services/account/consents';
+import {watchConsents, withdrawConsent} from '../services/account/consents';
 import {api, fromServer, fromService} from './api';
+import {matchesApi} from './directory';
 import {live} from './live';
 
 /** `justJoined` is true from choosing a role until the app is next opened. */
@@ -27,17 +28,6 @@ export const accountSlice = createSlice({
   },
 });
 
-const accountApi = api.injectEndpoints({
-  endpoints: build => ({
-    signIn: build.mutation(fromService(signInWithGoogle)),
-    chooseRole: build.mutation(fromService(chooseRole)),
-    changeName: build.mutation(fromServer(changeNameCall)),
-    savePreferences: build.mutation(fromService(savePreferences)),
-    consents: build.query(live(watchConsents)),
-    grantConsents: build.mutation(fromServer(grantConsentsCall)),
-  }),
-});
-
 export const {
   useSignInMutation,
   useChooseRoleMutation,
@@ -45,4 +35,22 @@ export const {
   useSavePreferencesMutation,
   useConsentsQuery,
   useGrantConsentsMutation,
-} = accountApi;
+  useWithdrawConsentMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    signIn: build.mutation(fromService(signInWithGoogle)),
+    chooseRole: build.mutation(fromService(chooseRole)),
+    changeName: build.mutation(fromServer(changeNameCall)),
+    savePreferences: build.mutation(fromService(savePreferences)),
+    consents: build.query(live(watchConsents)),
+    grantConsents: build.mutation(fromServer(grantConsentsCall)),
+    withdrawConsent: build.mutation({
+      ...fromService(withdrawConsent),
+      async onQueryStarted(_input, {dispatch, queryFulfilled}) {
+        // Also after a failure, which may be only a lost reply.
+        await queryFulfilled.catch(() => null);
+        dispatch(matchesApi.util.prefetch('matches', {}, {force: true}));
+      },
+    }),
+  }),
+});

@@ -1,8 +1,4 @@
-import {
-  MOST_READ_AT_ONCE,
-  readAllNoticesCall,
-  readNoticesCall,
-} from '../../domain/notices/notice';
+import {readAllNoticesCall, readNoticesCall} from '../../domain/notices/notice';
 import {
   saveNoticePreferences,
   watchNoticePreferences,
@@ -31,6 +27,3 @@ export const {
     }),
   }),
 });
-
-export const useUnreadNotices = () =>
-  useNoticesQuery({unreadOnly: true, count: MOST_READ_AT_ONCE}).data;

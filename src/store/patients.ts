@@ -1,4 +1,14 @@
-import {skipToken} from '@reduxjs/toolkit/query';
+import {
+  archivePatientCall,
+  restorePatientCall,
+} from '../../domain/messages/calls';
+import {
+  acceptInvitationCall,
+  createInvitationCall,
+  previewInvitationCall,
+  withdrawInvitationCall,
+} from '../../domain/patients/invitation';
+import {watchOpenInvitations} from '../services/patients/invitations';
 import {
   countPatients,
   watchFirstSessions,
@@ -7,10 +17,24 @@ import {
   watchPatient,
   watchPatients,
 } from '../services/patients/patients';
-import {api, fromService} from './api';
+import {api, fromServer, fromService} from './api';
 import {live} from './live';
 
-const patientsApi = api.injectEndpoints({
+export const {
+  usePatientsQuery,
+  usePatientQuery,
+  useFirstSessionsQuery,
+  useNewestPatientQuery,
+  useLastFiledQuery,
+  usePatientCountQuery,
+  useArchivePatientMutation,
+  useRestorePatientMutation,
+  useOpenInvitationsQuery,
+  useCreateInvitationMutation,
+  useWithdrawInvitationMutation,
+  useInvitationPreviewQuery,
+  useAcceptInvitationMutation,
+} = api.injectEndpoints({
   endpoints: build => ({
     patients: build.query({
       ...live(watchPatients),
@@ -22,21 +46,15 @@ const patientsApi = api.injectEndpoints({
     newestPatient: build.query(live(watchNewestPatient)),
     lastFiled: build.query(live(watchLastFiled)),
     patientCount: build.query(fromService(countPatients)),
+    archivePatient: build.mutation(fromServer(archivePatientCall)),
+    restorePatient: build.mutation(fromServer(restorePatientCall)),
+    openInvitations: build.query(live(watchOpenInvitations)),
+    createInvitation: build.mutation(fromServer(createInvitationCall)),
+    withdrawInvitation: build.mutation(fromServer(withdrawInvitationCall)),
+    invitationPreview: build.query({
+      ...fromServer(previewInvitationCall),
+      keepUnusedDataFor: 0,
+    }),
+    acceptInvitation: build.mutation(fromServer(acceptInvitationCall)),
   }),
 });
-
-export const {
-  usePatientsQuery,
-  usePatientQuery,
-  useFirstSessionsQuery,
-  useLastFiledQuery,
-} = patientsApi;
-
-export function usePatientCount(): number | undefined {
-  const newest = patientsApi.useNewestPatientQuery().data;
-  const filed = useLastFiledQuery().data;
-  const count = patientsApi.usePatientCountQuery(
-    newest?.[0] && filed ? `${newest[0].id}/${filed[0]?.filedAt}` : skipToken,
-  );
-  return newest?.length === 0 ? 0 : count.data;
-}

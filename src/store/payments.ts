@@ -1,31 +1,47 @@
 import {
-  cancelBookingCall,
-  quoteCancellationCall,
-} from '../../domain/booking/cancellation';
+  readPayoutDetailsCall,
+  savePayoutDetailsCall,
+} from '../../domain/payments/earnings/bankAccount';
+import type {Payment} from '../../domain/payments/payment';
+import {
+  readMonthPayments,
+  watchEarnings,
+  watchPayouts,
+} from '../services/payments/earnings';
 import {
   watchPayment,
   watchPayments,
   watchPendingPayments,
 } from '../services/payments/payments';
-import {fromServer} from './api';
+import {api, fromServer, fromService} from './api';
 import {live} from './live';
-import {movingSlots, slotsApi} from './sessions';
 
 export const {
-  useCancellationQuoteQuery,
-  useCancelBookingMutation,
   usePaymentQuery,
   usePaymentsQuery,
   usePendingPaymentsQuery,
-} = slotsApi.injectEndpoints({
+  useEarningsQuery,
+  usePayoutsQuery,
+  useReadMonthPaymentsMutation,
+  usePayoutDetailsQuery,
+  useSavePayoutDetailsMutation,
+} = api.enhanceEndpoints({addTagTypes: ['PayoutDetails']}).injectEndpoints({
   endpoints: build => ({
-    cancellationQuote: build.query({
-      ...fromServer(quoteCancellationCall),
-      keepUnusedDataFor: 0,
-    }),
-    cancelBooking: build.mutation(movingSlots(cancelBookingCall)),
     payment: build.query(live(watchPayment)),
     payments: build.query(live(watchPayments)),
     pendingPayments: build.query(live(watchPendingPayments)),
+    earnings: build.query(live(watchEarnings)),
+    payouts: build.query(live(watchPayouts)),
+    readMonthPayments: build.mutation<Payment[], string>(
+      fromService(readMonthPayments),
+    ),
+    payoutDetails: build.query({
+      ...fromServer(readPayoutDetailsCall),
+      providesTags: ['PayoutDetails'],
+    }),
+    savePayoutDetails: build.mutation({
+      ...fromServer(savePayoutDetailsCall),
+      invalidatesTags: ['PayoutDetails'],
+    }),
   }),
 });

@@ -6,7 +6,7 @@ import {
 } from '../../domain/plans/calls';
 import {watchOpenPlans, watchPlan} from '../services/plans/plans';
 import {live} from './live';
-import {movingSlots, slotsApi} from './sessions';
+import {changingSlots, slotsApi} from './scheduling';
 
 export const {
   useOpenPlansQuery,
@@ -19,9 +19,9 @@ export const {
   endpoints: build => ({
     openPlans: build.query(live(watchOpenPlans)),
     plan: build.query(live(watchPlan)),
-    proposePlan: build.mutation(movingSlots(proposePlanCall)),
-    acceptPlan: build.mutation(movingSlots(acceptPlanCall)),
-    skipPlanHour: build.mutation(movingSlots(skipPlanHourCall)),
-    endPlan: build.mutation(movingSlots(endPlanCall)),
+    proposePlan: build.mutation(changingSlots(proposePlanCall)),
+    acceptPlan: build.mutation(changingSlots(acceptPlanCall)),
+    skipPlanHour: build.mutation(changingSlots(skipPlanHourCall)),
+    endPlan: build.mutation(changingSlots(endPlanCall)),
   }),
 });

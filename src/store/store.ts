@@ -1,16 +1,13 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
-import {useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
-import type {Side} from '../../domain/booking/booking';
 import {watchAccount} from '../services/account/account';
 import {watchConnection} from '../services/core/connection';
 import type {Services} from '../services/core/services';
 import {accountSlice} from './account';
 import {api} from './api';
-import {crisisOfferSlice} from './crisisOffer';
-import {connectPhone, phoneSlice, rereadChoices} from './phone';
-import {connectVault, keysSlice} from './vault';
-import {connectInvitation, invitationSlice} from './waitingInvitation';
+import {crisisOfferSlice} from './crisisOfferSlice';
+import {connectPhone, phoneSlice, rereadChoices} from './phoneSlice';
+import {connectVault, keysSlice} from './sealing';
+import {connectInvitation, invitationSlice} from './invitationSlice';
 
 const reducer = combineSlices(
   api,
@@ -63,34 +60,3 @@ export function createStore(services: Services) {
 }
 
 export type Store = ReturnType<typeof createStore>;
-
-export const useAppSelector =
-  useSelector.withTypes<ReturnType<Store['getState']>>();
-export const useAppDispatch = useDispatch.withTypes<Store['dispatch']>();
-
-export const useOnline = (): boolean =>
-  useAppSelector(state => state.api.config.online);
-
-export const useKeys = () => useAppSelector(state => state.keys);
-
-/** The signed-in user, or null on the screens that come before one. */
-export const useOptionalUser = () =>
-  useAppSelector(({account}) =>
-    account.status === 'ready' ? account.user : null,
-  );
-
-/** For the screens inside a role's navigator. */
-export function useUser() {
-  const user = useOptionalUser();
-  // A dialog lives in a portal, and draws once more after its account has gone.
-  const [first] = useState(user);
-  const known = user ?? first;
-  if (!known) {
-    throw new Error('This screen needs a signed-in user');
-  }
-  return known;
-}
-
-/** Which side of their sessions the signed-in person is on. */
-export const useSide = (): Side =>
-  useUser().role === 'patient' ? 'patient' : 'therapist';

@@ -31,7 +31,7 @@ export type Routes = {
 
   Checkout: {therapistId: string; startAt: number; planId?: string};
   SessionDetail: {bookingId: string};
-  MoveSession: {bookingId: string};
+  Reschedule: {bookingId: string};
   CarePlan: {planId: string};
   CarePlans: undefined;
   /** `continues` names the plan whose hour it carries on. */

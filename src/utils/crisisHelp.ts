@@ -1,11 +1,4 @@
-import {
-  NavigationContainerRefContext,
-  NavigationRouteContext,
-  useFocusEffect,
-} from '@react-navigation/native';
-import {useCallback, useContext, useSyncExternalStore} from 'react';
 import {Keyboard} from 'react-native';
-import {BehindLockContext} from '../context/BehindLockContext';
 import {observable} from '../services/core/observable';
 import {holdToasts} from './toast';
 
@@ -16,7 +9,8 @@ export const isCrisisHelpInView = (): boolean => inView.get() > 0;
 
 export const watchCrisisHelp = inView.watch;
 
-function keepInView(): () => void {
+/** Dismisses the keyboard and holds toasts until the returned function is called. */
+export function keepHelpInView(): () => void {
   Keyboard.dismiss();
   const releaseToasts = holdToasts();
   inView.set(inView.get() + 1);
@@ -24,27 +18,4 @@ function keepInView(): () => void {
     inView.set(inView.get() - 1);
     releaseToasts();
   };
-}
-
-/** For whatever shows crisis numbers: while it is in front the keyboard goes, and toasts wait. */
-export function useKeepHelpInView(wanted = true): void {
-  const keep = !useContext(BehindLockContext) && wanted;
-  useFocusEffect(useCallback(() => (keep ? keepInView() : undefined), [keep]));
-}
-
-/** Whether the Crisis screen is open over the caller. */
-export function useIsUnderCrisis(): boolean {
-  const root = useContext(NavigationContainerRefContext);
-  const route = useContext(NavigationRouteContext);
-  const watch = useCallback(
-    (onChange: () => void) =>
-      root?.addListener('state', onChange) ?? (() => {}),
-    [root],
-  );
-
-  return useSyncExternalStore(
-    watch,
-    () =>
-      route?.name !== 'Crisis' && root?.getCurrentRoute()?.name === 'Crisis',
-  );
 }

@@ -9,9 +9,12 @@ import {Stack} from '../../src/navigation/navigators';
 import {keepSheetsBehindLock} from '../../src/navigation/systemSheets';
 import {CrisisCheck} from '../../src/screens/safety/crisis/CrisisCheck';
 import {accountSlice} from '../../src/store/account';
-import {crisisOfferSlice, offerDismissed} from '../../src/store/crisisOffer';
-import {lockChanged, phoneSlice} from '../../src/store/phone';
-import {useKeepHelpInView} from '../../src/utils/crisisHelp';
+import {
+  crisisOfferSlice,
+  offerDismissed,
+} from '../../src/store/crisisOfferSlice';
+import {lockChanged, phoneSlice} from '../../src/store/phoneSlice';
+import {useKeepHelpInView} from '../../src/hooks/useCrisisHelp';
 import {showFailure, showInfo, showSuccess} from '../../src/utils/toast';
 
 let store;

@@ -5,7 +5,7 @@ import {Provider} from 'react-redux';
 import {MINUTE} from '../../domain/core/time';
 import {keepSheetsBehindLock} from '../../src/navigation/systemSheets';
 import {accountSlice} from '../../src/store/account';
-import {lockChanged, phoneSlice} from '../../src/store/phone';
+import {lockChanged, phoneSlice} from '../../src/store/phoneSlice';
 import {noteActivity, watchIdleness} from '../../src/utils/idleness';
 
 const opened = jest.fn(async () => 'answer');

@@ -104,7 +104,7 @@ export const QUERIES = {
   'functions/src/verification/review.ts': ['therapistProfiles: licenseKeys'],
   'src/services/call/signalling.ts': ['signals: +sentAt'],
   'src/services/record/clinicalRecord.ts': ['bookings: therapistId patientId'],
-  'src/services/messages/conversations.ts': [
+  'src/services/messages/threads.ts': [
     'threads: patientId -lastMessageAt',
     'threads: therapistId -lastMessageAt',
     'threads: patientId unreadBy',

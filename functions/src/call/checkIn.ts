@@ -2,7 +2,7 @@ import {Timestamp} from 'firebase-admin/firestore';
 import {hasMet} from '../../../domain/booking/attendance';
 import {sideOf} from '../../../domain/booking/booking';
 import {checkInCall} from '../../../domain/call/checkIn';
-import {outlookFor} from '../../../domain/call/outlook';
+import {waitAdviceFor} from '../../../domain/call/waitAdvice';
 import {roomRefusal} from '../../../domain/call/room';
 import {tally, withCheckIn} from '../../../domain/call/visits';
 import {DAY} from '../../../domain/core/time';
@@ -57,7 +57,7 @@ export const checkIn = handle(
         batch.update(session.ref, {attendance}, precondition);
       }
       await batch.commit();
-      return outlookFor(side, booking, visits, arrivedAt);
+      return waitAdviceFor(side, booking, visits, arrivedAt);
     });
   },
 );

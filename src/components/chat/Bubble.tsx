@@ -55,7 +55,7 @@ export function Bubble({message, onBelowHeight}: BubbleProps) {
         style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
         {text === null ? (
           <Text variant="small" color={quiet} style={styles.unreadable}>
-            {t('keys.unreadable')}
+            {t('sealing.unreadable')}
           </Text>
         ) : (
           <Text selectable color={mine ? 'onBar' : 'text'}>

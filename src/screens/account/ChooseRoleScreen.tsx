@@ -15,7 +15,7 @@ import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {useSignOut} from '../../components/useSignOut';
 import {useChooseRoleMutation} from '../../store/account';
-import {useAppSelector} from '../../store/store';
+import {useAppSelector} from '../../store/hooks';
 import {describeFailure} from '../../utils/toast';
 import {useCountryOptions} from '../../hooks/useCountryOptions';
 import {useFormat} from '../../hooks/useFormat';

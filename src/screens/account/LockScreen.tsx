@@ -12,12 +12,12 @@ import {Column} from '../../components/Layout';
 import {Logo} from '../../components/Logo';
 import {Text} from '../../components/Text';
 import {useStyles, useTheme, type Theme} from '../../context/ThemeContext';
-import {lockChanged} from '../../store/phone';
-import {useAppDispatch} from '../../store/store';
+import {lockChanged} from '../../store/phoneSlice';
+import {useAppDispatch} from '../../store/hooks';
 import {noteActivity} from '../../utils/idleness';
 import {usePhoneChoices} from '../../hooks/usePreferences';
 import {useOwnerCheck} from './useOwnerCheck';
-import {WayOutSheet} from './WayOutSheet';
+import {LockedOutSheet} from './LockedOutSheet';
 
 /** Android's Back would otherwise close the hidden screens beneath. */
 function swallowBack() {
@@ -34,7 +34,7 @@ export function LockScreen() {
   const dispatch = useAppDispatch();
   const {choose} = usePhoneChoices();
   const owner = useOwnerCheck();
-  const [sheet, setSheet] = useState<'wayOut' | 'noCode'>();
+  const [sheet, setSheet] = useState<'lockedOut' | 'noCode'>();
   const closeSheet = () => setSheet(undefined);
   useFocusEffect(swallowBack);
 
@@ -85,12 +85,12 @@ export function LockScreen() {
           />
           <Button
             variant="text"
-            label={t('lock.wayOut.title')}
-            onPress={() => setSheet('wayOut')}
+            label={t('lock.lockedOut.title')}
+            onPress={() => setSheet('lockedOut')}
           />
         </Column>
       </SafeAreaView>
-      {sheet === 'wayOut' && <WayOutSheet onClose={closeSheet} />}
+      {sheet === 'lockedOut' && <LockedOutSheet onClose={closeSheet} />}
       <ConfirmSheet
         visible={sheet === 'noCode'}
         title={t('lock.codeGone.title')}

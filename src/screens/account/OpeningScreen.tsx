@@ -3,7 +3,7 @@ import {Banner} from '../../components/Banner';
 import {Screen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
 import {useSignOut} from '../../components/useSignOut';
-import {useAppSelector} from '../../store/store';
+import {useAppSelector} from '../../store/hooks';
 
 /** Shown while the account loads. It has the header, so Crisis is there from the first frame. */
 export function OpeningScreen() {

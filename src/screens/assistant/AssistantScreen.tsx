@@ -6,7 +6,8 @@ import {Banner} from '../../components/Banner';
 import {Chat} from '../../components/chat/Chat';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
-import {useKeys, useOnline} from '../../store/store';
+import {useKeys} from '../../hooks/useKeys';
+import {useOnline} from '../../hooks/useOnline';
 import {describeFailure} from '../../utils/toast';
 import {CrisisCard} from '../safety/crisis/CrisisCard';
 import {CrisisCheck} from '../safety/crisis/CrisisCheck';
@@ -14,7 +15,7 @@ import {AssistantBar} from './AssistantBar';
 import {ConsentSheet} from './ConsentSheet';
 import {Introduction} from './Introduction';
 import {KeyBanner} from './KeyBanner';
-import {useConversation} from './useConversation';
+import {useAssistantChat} from './useAssistantChat';
 
 /** A text that is too long to send is still read for a crisis. */
 const renderCheck = (text: string) =>
@@ -25,7 +26,7 @@ export function AssistantScreen() {
   const online = useOnline();
   const {status, codeSaved} = useKeys();
   const {history, lastCrisis, waiting, failure, consent, ...chat} =
-    useConversation();
+    useAssistantChat();
   const {lines} = history;
   const answers = lines.filter(({content}) => content?.role === 'assistant');
   const introduction = <Introduction onChoose={chat.send} />;

@@ -1,8 +1,8 @@
 import {useEffect, useRef, useState} from 'react';
 import {v4 as uuid} from 'uuid';
 import type {ContentOf} from '../../../domain/sealing/lists';
-import {useKeys} from '../../store/store';
-import {useClearListMutation} from '../../store/vault';
+import {useKeys} from '../../hooks/useKeys';
+import {useClearListMutation} from '../../store/sealing';
 import {useSealedList} from '../../hooks/useSealedList';
 import {useVault} from '../../hooks/useVault';
 

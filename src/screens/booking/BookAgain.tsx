@@ -6,9 +6,9 @@ import {clashOf} from '../../../domain/plans/commitments';
 import {sameHourAgain} from '../../../domain/scheduling/recurrence';
 import {isOpen, threadIdOf} from '../../../domain/messages/thread';
 import {ListRow} from '../../components/ListRow';
-import {useCommitments} from '../../store/commitments';
-import {useSlotsQuery} from '../../store/sessions';
-import {useConversations} from '../../hooks/useConversations';
+import {useCommitments} from '../../hooks/useCommitments';
+import {useSlotsQuery} from '../../store/scheduling';
+import {useThreads} from '../../hooks/useThreads';
 import {useFormat} from '../../hooks/useFormat';
 import {usePatientSessions} from '../../hooks/usePatientSessions';
 import {useOpenPlans} from '../../hooks/useOpenPlans';
@@ -33,14 +33,14 @@ function SameHour({after, now}: BookAgainProps) {
   return slots.error ? null : (
     <ListRow
       icon={Repeat}
-      title={t('moving.again.title')}
+      title={t('booking.again.title')}
       subtitle={
         startAt
-          ? t('moving.again.sameHour', {
+          ? t('booking.again.sameHour', {
               when: format.dayAndTime(startAt, now),
               name,
             })
-          : t('moving.again.otherHours', {name})
+          : t('booking.again.otherHours', {name})
       }
       onPress={() =>
         startAt
@@ -55,9 +55,7 @@ function SameHour({after, now}: BookAgainProps) {
 export function BookAgain({after, now}: BookAgainProps) {
   const {recent} = usePatientSessions(now);
   const {reserved} = useOpenPlans(now);
-  const thread = useConversations().conversations.find(
-    ({id}) => id === threadIdOf(after),
-  );
+  const thread = useThreads().threads.find(({id}) => id === threadIdOf(after));
   const hasLater = [
     ...recent.filter(({status}) => status === 'confirmed'),
     ...reserved,

@@ -6,7 +6,7 @@ import {SECOND} from '../../../domain/core/time';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Screen} from '../../components/Screen';
 import type {CallSession} from '../../services/call/callSession';
-import type {Stay} from '../../services/call/room';
+import type {Room} from '../../services/call/room';
 import {useNow} from '../../hooks/useNow';
 import {KeyChangeNotice} from '../sealing/keys/KeyChangeNotice';
 import {CallNotices} from './CallNotices';
@@ -18,14 +18,14 @@ interface CallProps {
   booking: Booking;
   peer: {id: string; name: string};
   call: CallSession;
-  stay: Stay;
+  room: Room;
   /** A therapist's way to the patient's emergency details. */
   emergency: ReactNode;
 }
 
-export function Call({booking, peer, call, stay, emergency}: CallProps) {
+export function Call({booking, peer, call, room, emergency}: CallProps) {
   const {t} = useTranslation();
-  const now = useNow(5 * SECOND) + stay.admission.clockOffset;
+  const now = useNow(5 * SECOND) + room.token.clockOffset;
   const [leaving, setLeaving] = useState(false);
   const {name} = peer;
   const {media} = call;
@@ -40,7 +40,7 @@ export function Call({booking, peer, call, stay, emergency}: CallProps) {
       footer={<Controls media={media} onHangUp={hangUp} />}>
       <Stage
         name={name}
-        stay={stay}
+        room={room}
         media={media}
         facts={
           <>
@@ -51,7 +51,7 @@ export function Call({booking, peer, call, stay, emergency}: CallProps) {
         notices={
           <>
             <KeyChangeNotice peer={peer} />
-            <CallNotices name={name} stay={stay} media={media} />
+            <CallNotices name={name} room={room} media={media} />
           </>
         }
       />

@@ -12,18 +12,18 @@ import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {CallContext} from '../../context/CallContext';
 import type {Ending} from '../../services/call/callSession';
-import type {Stay} from '../../services/call/room';
-import {useUser} from '../../store/store';
+import type {Room} from '../../services/call/room';
+import {useUser} from '../../hooks/useUser';
 import type {ScreenProps} from '../../types/routes';
 import {describeFailure} from '../../utils/toast';
 import {useNow} from '../../hooks/useNow';
 import {BookAgain} from '../booking/BookAgain';
-import {Advice} from './Advice';
+import {WaitBanner} from './WaitBanner';
 
 interface CallEndedProps {
   booking: Booking;
   peer: {name: string};
-  stay: Stay | null;
+  room: Room | null;
   ending: Ending;
   emergency: ReactNode;
   onRejoin(): void;
@@ -32,14 +32,14 @@ interface CallEndedProps {
 export function CallEnded({
   booking,
   peer: {name},
-  stay,
+  room,
   ending,
   emergency,
   onRejoin,
 }: CallEndedProps) {
   const {t} = useTranslation();
   const navigation = useNavigation<ScreenProps<'Room'>['navigation']>();
-  const now = useNow() + (stay?.admission.clockOffset ?? 0);
+  const now = useNow() + (room?.token.clockOffset ?? 0);
   const hasAnotherCall = Boolean(useContext(CallContext)?.current);
   const isTherapist = useUser().id === booking.therapistId;
   const {id: bookingId, patientId} = booking;
@@ -92,8 +92,8 @@ export function CallEnded({
             />
           )}
         </EmptyState>
-        {stay && isOpen && !missed && reason !== 'movedElsewhere' && (
-          <Advice name={name} stay={stay} hasLeft />
+        {room && isOpen && !missed && reason !== 'movedElsewhere' && (
+          <WaitBanner name={name} room={room} hasLeft />
         )}
       </View>
       {!isTherapist && <BookAgain after={booking} now={now} />}

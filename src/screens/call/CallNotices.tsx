@@ -6,7 +6,7 @@ import {SECOND} from '../../../domain/core/time';
 import {Banner} from '../../components/Banner';
 import {useServices} from '../../context/ServicesContext';
 import type {LocalMedia} from '../../services/call/localMedia';
-import type {Stay} from '../../services/call/room';
+import type {Room} from '../../services/call/room';
 import {showFailure} from '../../utils/toast';
 import {useObservable} from '../../hooks/useObservable';
 
@@ -14,15 +14,15 @@ const READING_TIME = 10 * SECOND;
 
 interface CallNoticesProps {
   name: string;
-  stay: Stay;
+  room: Room;
   media: LocalMedia;
 }
 
 /** The one thing most worth saying about the picture and the connection. */
-export function CallNotices({name, stay, media}: CallNoticesProps) {
+export function CallNotices({name, room, media}: CallNoticesProps) {
   const {t} = useTranslation();
   const {callDevice} = useServices();
-  const meeting = useObservable(stay.state);
+  const state = useObservable(room.state);
   const {audioOnly, obstacles} = useObservable(media.state);
   // Whoever joined without a camera has been told why, and is told again only on trying it.
   const [explained, setExplained] = useState(obstacles);
@@ -43,12 +43,12 @@ export function CallNotices({name, stay, media}: CallNoticesProps) {
       />
     );
   }
-  if (meeting.other?.audioOnly) {
+  if (state.other?.audioOnly) {
     return (
       <Banner icon={Headphones} text={t('call.audioOnly.theirs', {name})} />
     );
   }
-  if (meeting.poor && meeting.phase === 'connected') {
+  if (state.poor && state.phase === 'connected') {
     return (
       <Banner
         tone="warning"

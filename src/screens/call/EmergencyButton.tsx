@@ -22,7 +22,7 @@ export function EmergencyButton({pair, onPress}: EmergencyButtonProps) {
   const title = t('sharing.help.short');
   const where =
     country !== ELSEWHERE &&
-    `${t(`terms.countries.${country}`)} · ${CRISIS_HELP[country].emergency[0]?.number}`;
+    `${t(`labels.countries.${country}`)} · ${CRISIS_HELP[country].emergency[0]?.number}`;
 
   return (
     <Touchable

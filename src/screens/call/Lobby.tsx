@@ -13,7 +13,7 @@ import {IconLine} from '../../components/IconLine';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import type {CallSession} from '../../services/call/callSession';
-import {useOnline} from '../../store/store';
+import {useOnline} from '../../hooks/useOnline';
 import {describeFailure} from '../../utils/toast';
 import {useFormat} from '../../hooks/useFormat';
 import {useObservable} from '../../hooks/useObservable';

@@ -12,16 +12,16 @@ import {otherParty, type Booking} from '../../../domain/booking/booking';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import type {CallSession} from '../../services/call/callSession';
-import {useBookingQuery} from '../../store/sessions';
-import {useUser} from '../../store/store';
+import {selectHomeSession, useBookingQuery} from '../../store/booking';
+import {useUser} from '../../hooks/useUser';
 import type {ScreenProps} from '../../types/routes';
-import {useListed} from '../../hooks/useListed';
+import {useAppSelector} from '../../store/hooks';
 import {useObservable} from '../../hooks/useObservable';
 import {KeyGate} from '../sealing/keys/KeyGate';
 import {EmergencySheet} from '../safety/sharing/EmergencySheet';
 import {Call} from './Call';
 import {CallEnded} from './CallEnded';
-import {Doorway} from './Doorway';
+import {CallOpener} from './CallOpener';
 import {EmergencyButton} from './EmergencyButton';
 import {Lobby} from './Lobby';
 
@@ -33,9 +33,9 @@ interface CallViewProps {
 }
 
 function CallView({call, booking, emergency, onStartOver}: CallViewProps) {
-  const {isOver, ending, stay: joined} = useObservable(call.state);
+  const {isOver, ending, room: joined} = useObservable(call.state);
   // Deferred, so that the offer leaves before the call's screen is drawn.
-  const stay = useDeferredValue(joined);
+  const room = useDeferredValue(joined);
   const peer = otherParty(booking, useUser().id);
   const shared = {booking, peer, emergency};
 
@@ -45,10 +45,10 @@ function CallView({call, booking, emergency, onStartOver}: CallViewProps) {
       onStartOver();
     }
   }, [isOver, ending, onStartOver]);
-  // A call outlives its screen, but the check before it does not.
+  // A call outlives its screen, but the lobby does not.
   useEffect(
     () => () => {
-      if (!call.state.get().stay) {
+      if (!call.state.get().room) {
         call.end();
       }
     },
@@ -59,21 +59,21 @@ function CallView({call, booking, emergency, onStartOver}: CallViewProps) {
     return (
       <CallEnded
         {...shared}
-        stay={joined}
+        room={joined}
         ending={ending}
         onRejoin={onStartOver}
       />
     );
   }
-  return stay ? (
-    <Call {...shared} call={call} stay={stay} />
+  return room ? (
+    <Call {...shared} call={call} room={room} />
   ) : (
     <Lobby {...shared} call={call} />
   );
 }
 
 /** The emergency sheet is drawn here, so that it stays open when the call beneath it fails. */
-function Room({booking}: {booking: Booking}) {
+function RoomView({booking}: {booking: Booking}) {
   const {t} = useTranslation();
   const [call, setCall] = useState<CallSession>();
   const [helping, setHelping] = useState(false);
@@ -93,7 +93,7 @@ function Room({booking}: {booking: Booking}) {
         />
       ) : (
         <KeyGate title={t('call.lobby.title')}>
-          <Doorway booking={booking} onOpen={setCall} />
+          <CallOpener booking={booking} onOpen={setCall} />
         </KeyGate>
       )}
       <EmergencySheet
@@ -110,15 +110,11 @@ export function RoomScreen({route}: ScreenProps<'Room'>) {
   const {bookingId} = route.params;
   const query = useBookingQuery(bookingId);
   // After a start with no connection, the first screen's copy still leads to the emergency details.
-  const listed = useListed(
-    'homeSessions',
-    (found: Booking[]) => found,
-    bookingId,
-  );
-  const booking = query.data ?? listed;
+  const cached = useAppSelector(state => selectHomeSession(state, bookingId));
+  const booking = query.data ?? cached;
 
   return booking ? (
-    <Room booking={booking} />
+    <RoomView booking={booking} />
   ) : (
     <Screen title={t('call.title')}>
       <Loaded query={query}>{() => null}</Loaded>

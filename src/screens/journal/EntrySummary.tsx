@@ -22,7 +22,7 @@ export function EntrySummary({entry, now}: {entry: JournalEntry; now: number}) {
         <Column grow gap={0}>
           <Text variant="strong">{format.day(entry.date, now)}</Text>
           <Text variant="small" color="muted">
-            {t(`terms.moods.${entry.mood}`)}
+            {t(`labels.moods.${entry.mood}`)}
           </Text>
         </Column>
       </Row>

@@ -27,7 +27,7 @@ export function MoodPicker({value, onPick}: MoodPickerProps) {
       {MOODS.map(mood => {
         const Face = MOOD_ICONS[mood];
         const chosen = mood === value;
-        const name = t(`terms.moods.${mood}`);
+        const name = t(`labels.moods.${mood}`);
         return (
           <Touchable
             key={mood}

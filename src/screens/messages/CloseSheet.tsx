@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {hasTherapistLeft, type Thread} from '../../../domain/messages/thread';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconLine} from '../../components/IconLine';
-import {useCloseThreadMutation} from '../../store/endings';
-import {SessionsAfterEnding} from './SessionsAfterEnding';
+import {useCloseThreadMutation} from '../../store/messages';
+import {RemainingSessions} from './RemainingSessions';
 
 export function CloseSheet({
   thread,
@@ -28,30 +28,30 @@ export function CloseSheet({
   return (
     <ConfirmSheet
       visible
-      title={t('endings.close.title')}
+      title={t('messages.close.title')}
       text={t(
         hasTherapistLeft(thread)
-          ? 'endings.unavailable.closing'
-          : 'endings.close.text',
+          ? 'messages.unavailable.closing'
+          : 'messages.close.text',
         {name},
       )}
       failure={error}
       confirm={{
         variant: 'danger',
-        label: t('endings.close.confirm'),
+        label: t('messages.close.confirm'),
         busy: isLoading,
         onPress: confirm,
       }}
       onClose={onClose}>
-      <SessionsAfterEnding thread={thread} />
+      <RemainingSessions thread={thread} />
       <IconLine variant="small" icon={Clock}>
-        {t('endings.close.unsent')}
+        {t('messages.close.unsent')}
       </IconLine>
       <IconLine variant="small" icon={Share2}>
         {t('sharing.withdrawnOnClosing')}
       </IconLine>
       <IconLine variant="small" icon={RotateCcw}>
-        {t('endings.close.back')}
+        {t('messages.close.back')}
       </IconLine>
     </ConfirmSheet>
   );

@@ -8,8 +8,8 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Column} from '../../components/Layout';
 import {TextField} from '../../components/TextField';
-import {useReopenThreadMutation} from '../../store/endings';
-import {useUser} from '../../store/store';
+import {useReopenThreadMutation} from '../../store/messages';
+import {useUser} from '../../hooks/useUser';
 import {roomForText} from '../../utils/textScale';
 import {showFailure} from '../../utils/toast';
 import {useDraft} from '../../hooks/useDraft';
@@ -30,18 +30,18 @@ export function ClosedThread({
   const peer = otherParty(thread, user.id);
   const peerLeft = thread.closedBy?.includes(peer.id);
   const isPatient = user.role === 'patient';
-  const left = isPatient ? 'endings.unavailable.thread' : 'rights.peerClosed';
+  const left = isPatient ? 'messages.unavailable.thread' : 'privacy.peerClosed';
 
   const reopen = () =>
     reopenThread({therapistId: thread.therapistId}).unwrap().catch(showFailure);
   const reason =
     isPatient && !peerLeft
       ? {
-          text: t('endings.closed.byYou'),
-          action: {label: t('endings.closed.reopen'), onPress: reopen},
+          text: t('messages.closed.byYou'),
+          action: {label: t('messages.closed.reopen'), onPress: reopen},
         }
       : {
-          text: t(peerLeft ? left : 'endings.closed.byPatient', {
+          text: t(peerLeft ? left : 'messages.closed.byPatient', {
             name: peer.name,
           }),
         };
@@ -52,7 +52,7 @@ export function ClosedThread({
         <TextField
           readOnly
           multiline
-          label={t('endings.closed.draft')}
+          label={t('messages.closed.draft')}
           value={draft}
           style={[styles.draft, {maxHeight: roomForText(72)}]}
         />
@@ -60,7 +60,7 @@ export function ClosedThread({
       <Banner tone="neutral" icon={MessageCircleOff} {...reason} />
       {isPatient && (
         <Button
-          label={t('endings.closed.findAnother')}
+          label={t('messages.closed.findAnother')}
           onPress={() => navigation.navigate('Browse')}
         />
       )}

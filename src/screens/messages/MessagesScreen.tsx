@@ -12,9 +12,9 @@ import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {ShowMore} from '../../components/ShowMore';
 import {Tag} from '../../components/Tag';
-import {useUser} from '../../store/store';
-import {useSuspended} from '../../store/suspension';
-import {useConversations} from '../../hooks/useConversations';
+import {useUser} from '../../hooks/useUser';
+import {useSuspended} from '../../hooks/useSuspended';
+import {useThreads} from '../../hooks/useThreads';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {InvitationPrompt} from '../../components/InvitationPrompt';
@@ -23,7 +23,7 @@ import {RiskRow} from '../safety/risk/RiskRow';
 import {useRiskMarks} from '../safety/risk/useRisk';
 import {MessagesSuspended} from './MessagesSuspended';
 
-function ConversationRow({thread, now}: {thread: Thread; now: number}) {
+function ThreadRow({thread, now}: {thread: Thread; now: number}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {id} = useUser();
@@ -40,7 +40,7 @@ function ConversationRow({thread, now}: {thread: Thread; now: number}) {
     <ListRow
       leading={<Avatar name={name} size={48} />}
       title={name}
-      subtitle={isOpen(thread) ? latest : t('endings.closed.title')}
+      subtitle={isOpen(thread) ? latest : t('messages.closed.title')}
       trailing={thread.unreadBy === id && <Tag label={t('messages.unread')} />}
       onPress={() => navigation.navigate('Thread', {threadId: thread.id})}
     />
@@ -48,7 +48,7 @@ function ConversationRow({thread, now}: {thread: Thread; now: number}) {
 }
 
 /** Marked threads come first, however far down their last message would put them. */
-function Inbox({conversations}: {conversations: Thread[]}) {
+function Inbox({threads}: {threads: Thread[]}) {
   const now = useNow();
   const marks = useRiskMarks();
 
@@ -57,10 +57,10 @@ function Inbox({conversations}: {conversations: Thread[]}) {
       {marks.map(mark => (
         <RiskRow key={mark.id} mark={mark} title={mark.patientName} now={now} />
       ))}
-      {conversations
+      {threads
         .filter(thread => !marks.some(({id}) => id === thread.id))
         .map(thread => (
-          <ConversationRow key={thread.id} thread={thread} now={now} />
+          <ThreadRow key={thread.id} thread={thread} now={now} />
         ))}
     </>
   );
@@ -70,7 +70,7 @@ export function MessagesScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isPatient = useUser().role === 'patient';
-  const {query, conversations, more} = useConversations();
+  const {query, threads, more} = useThreads();
 
   if (useSuspended()) {
     return <MessagesSuspended />;
@@ -104,7 +104,7 @@ export function MessagesScreen() {
               )}
             </EmptyState>
           }>
-          {() => <Inbox conversations={conversations} />}
+          {() => <Inbox threads={threads} />}
         </Loaded>
         <ShowMore {...more} />
       </Section>

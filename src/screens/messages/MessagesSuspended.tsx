@@ -15,11 +15,11 @@ export function MessagesSuspended({title}: {title?: string}) {
       <EmptyState
         icon={CirclePause}
         tone="neutral"
-        title={t('endings.suspended.title')}
-        text={t('endings.suspended.messages')}>
+        title={t('messages.suspended.title')}
+        text={t('messages.suspended.messages')}>
         <Button
           variant="outline"
-          label={t('endings.suspended.toNotes')}
+          label={t('messages.suspended.toNotes')}
           onPress={() =>
             navigation.navigate('Tabs', {screen: 'Patients'}, {pop: true})
           }

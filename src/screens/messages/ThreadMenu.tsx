@@ -27,7 +27,7 @@ export function ThreadMenu({thread}: {thread: Thread}) {
       <IconButton
         icon={EllipsisVertical}
         color="onBar"
-        label={t('endings.options')}
+        label={t('messages.options')}
         onPress={() => {
           Keyboard.dismiss();
           setSheet('menu');
@@ -37,7 +37,7 @@ export function ThreadMenu({thread}: {thread: Thread}) {
         <Button
           variant="outline"
           icon={UserRound}
-          label={t('endings.viewProfile')}
+          label={t('messages.viewProfile')}
           onPress={() => {
             hide();
             navigation.navigate('TherapistProfile', {therapistId});
@@ -56,7 +56,7 @@ export function ThreadMenu({thread}: {thread: Thread}) {
           <Button
             variant="outline"
             icon={MessageCircleOff}
-            label={t('endings.close.action')}
+            label={t('messages.close.action')}
             onPress={() => setSheet('close')}
           />
         )}

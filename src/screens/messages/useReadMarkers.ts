@@ -4,7 +4,7 @@ import {AppState} from 'react-native';
 import {
   useMarkThreadReadMutation,
   useReadMarkersQuery,
-} from '../../store/conversations';
+} from '../../store/messages';
 import {useLocked} from '../../hooks/useLocked';
 
 /** Marks what has arrived as read while the thread is in view, and returns how far the other person has read. */

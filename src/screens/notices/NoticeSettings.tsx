@@ -8,7 +8,8 @@ import {
   useNoticePreferencesQuery,
   useSaveNoticePreferencesMutation,
 } from '../../store/notices';
-import {useOnline, useUser} from '../../store/store';
+import {useUser} from '../../hooks/useUser';
+import {useOnline} from '../../hooks/useOnline';
 import {showFailure} from '../../utils/toast';
 import {PermissionBanner} from './PermissionBanner';
 

@@ -6,11 +6,8 @@ import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {ShowMore} from '../../components/ShowMore';
-import {
-  useNoticesQuery,
-  useReadAllNoticesMutation,
-  useUnreadNotices,
-} from '../../store/notices';
+import {useNoticesQuery, useReadAllNoticesMutation} from '../../store/notices';
+import {useUnreadNotices} from '../../hooks/useUnreadNotices';
 import type {ScreenProps} from '../../types/routes';
 import {showFailure} from '../../utils/toast';
 import {useNow} from '../../hooks/useNow';

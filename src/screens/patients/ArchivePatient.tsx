@@ -7,9 +7,9 @@ import {isOpen, type Thread} from '../../../domain/messages/thread';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconLine} from '../../components/IconLine';
-import {useArchivePatientMutation} from '../../store/endings';
+import {useArchivePatientMutation} from '../../store/patients';
 import {showSuccess} from '../../utils/toast';
-import {SessionsAfterEnding} from '../messages/SessionsAfterEnding';
+import {RemainingSessions} from '../messages/RemainingSessions';
 
 function ArchiveSheet({patient, onClose}: {patient: Thread; onClose(): void}) {
   const {t} = useTranslation();
@@ -18,7 +18,7 @@ function ArchiveSheet({patient, onClose}: {patient: Thread; onClose(): void}) {
 
   async function confirm() {
     if (!(await archive({patientId})).error) {
-      showSuccess(t('endings.archive.done', {name}));
+      showSuccess(t('patients.archive.done', {name}));
       onClose();
     }
   }
@@ -26,23 +26,23 @@ function ArchiveSheet({patient, onClose}: {patient: Thread; onClose(): void}) {
   return (
     <ConfirmSheet
       visible
-      title={t('endings.archive.title', {name})}
-      text={t('endings.archive.text')}
+      title={t('patients.archive.title', {name})}
+      text={t('patients.archive.text')}
       failure={error}
       confirm={{
-        label: t('endings.archive.confirm'),
+        label: t('patients.archive.confirm'),
         busy: isLoading,
         onPress: confirm,
       }}
       onClose={onClose}>
-      <SessionsAfterEnding thread={patient} />
+      <RemainingSessions thread={patient} />
       {isOpen(patient) && (
         <IconLine variant="small" icon={MessageCircle}>
-          {t('endings.archive.messages')}
+          {t('patients.archive.messages')}
         </IconLine>
       )}
       <IconLine variant="small" icon={ArchiveRestore}>
-        {t('endings.archive.back')}
+        {t('patients.archive.back')}
       </IconLine>
     </ConfirmSheet>
   );
@@ -58,7 +58,7 @@ export function ArchivePatient({patient}: {patient: Thread}) {
         <Button
           variant="text"
           icon={Archive}
-          label={t('endings.archive.action')}
+          label={t('patients.archive.action')}
           onPress={() => setAsking(true)}
         />
       )}

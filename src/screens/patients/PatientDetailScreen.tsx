@@ -8,13 +8,14 @@ import {ProfileHeader} from '../../components/ProfileHeader';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {usePatientQuery} from '../../store/patients';
-import {useOnline, useUser} from '../../store/store';
-import {useSuspended} from '../../store/suspension';
+import {useUser} from '../../hooks/useUser';
+import {useOnline} from '../../hooks/useOnline';
+import {useSuspended} from '../../hooks/useSuspended';
 import type {ScreenProps} from '../../types/routes';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {ArchivePatient} from './ArchivePatient';
-import {PatientStanding} from './PatientStanding';
+import {PatientBanners} from './PatientBanners';
 import {PatientNotes} from '../record/PatientNotes';
 import {PlanCard} from '../plans/PlanCard';
 import {useOpenPlans} from '../../hooks/useOpenPlans';
@@ -36,18 +37,18 @@ function PatientHeader({patient}: {patient: Thread}) {
     <ProfileHeader
       name={patientName}
       stats={[
-        {value: String(count), label: t('practice.patient.completed', {count})},
+        {value: String(count), label: t('patients.detail.completed', {count})},
         ...(nextSessionAt
           ? [
               {
                 value: format.date(nextSessionAt, 'short'),
-                label: t('practice.patient.next'),
+                label: t('patients.detail.next'),
               },
             ]
           : []),
       ]}>
       <Text variant="small" color="muted">
-        {t('practice.patient.since', {
+        {t('patients.detail.since', {
           month: format.date(createdAt, 'monthAndYear'),
         })}
       </Text>
@@ -74,7 +75,7 @@ export function PatientDetailScreen({
   const isClosed = suspended || (patient && !isOpen(patient));
   const openThread = {
     icon: MessageCircle,
-    label: t(`practice.patient.${isClosed ? 'readMessages' : 'message'}`),
+    label: t(`patients.detail.${isClosed ? 'readMessages' : 'message'}`),
     onPress: () => navigation.navigate('Thread', {threadId}),
   };
   const proposePlan = {
@@ -85,20 +86,20 @@ export function PatientDetailScreen({
 
   return (
     <Screen
-      title={t('practice.patient.title')}
+      title={t('patients.detail.title')}
       hero={patient && <PatientHeader patient={patient} />}>
       {online && (
         <Loaded query={query} skeletonRows={1}>
           {() => null}
         </Loaded>
       )}
-      {patient && <PatientStanding patient={patient} />}
+      {patient && <PatientBanners patient={patient} />}
       <ActionTiles
         actions={[
           ...(suspended ? [] : [openThread]),
           {
             icon: NotebookPen,
-            label: t('practice.patient.writeNote'),
+            label: t('patients.detail.writeNote'),
             onPress: () => navigation.navigate('NoteEditor', {patientId}),
           },
           ...(isClosed || patient?.archived ? [] : [proposePlan]),

@@ -21,16 +21,16 @@ export function PatientRow({patient, now, inSearch}: PatientRowProps) {
 
   function describe() {
     if (nextSessionAt) {
-      return t('practice.patients.next', {
+      return t('patients.next', {
         when: format.dayAndTime(nextSessionAt, now),
       });
     }
     if (patient.endedAt) {
-      return t('endings.closed.title');
+      return t('messages.closed.title');
     }
     return lastSessionAt
-      ? t('practice.patients.last', {when: format.day(lastSessionAt, now)})
-      : t('practice.patients.nothingBooked');
+      ? t('patients.last', {when: format.day(lastSessionAt, now)})
+      : t('patients.nothingBooked');
   }
 
   return (
@@ -41,7 +41,7 @@ export function PatientRow({patient, now, inSearch}: PatientRowProps) {
       trailing={
         inSearch &&
         patient.archived && (
-          <Tag tone="neutral" label={t('endings.archive.tag')} />
+          <Tag tone="neutral" label={t('patients.archive.tag')} />
         )
       }
       onPress={() => navigation.navigate('PatientDetail', {patientId})}

@@ -34,11 +34,11 @@ export function PatientsScreen() {
     <EmptyState
       icon={SearchX}
       tone="neutral"
-      title={t('practice.patients.noMatch')}
-      text={t('practice.patients.noMatchText')}>
+      title={t('patients.noMatch')}
+      text={t('patients.noMatchText')}>
       <Button
         variant="text"
-        label={t('practice.patients.clearSearch')}
+        label={t('patients.clearSearch')}
         onPress={() => setSearch('')}
       />
     </EmptyState>
@@ -46,19 +46,17 @@ export function PatientsScreen() {
   const nobody = archived ? (
     <EmptyState
       icon={Archive}
-      title={t('endings.archive.none')}
-      text={t('endings.archive.noneText')}
+      title={t('patients.archive.none')}
+      text={t('patients.archive.noneText')}
     />
   ) : (
     <EmptyState
       icon={Users}
-      title={t(
-        hasArchive ? 'endings.archive.allArchived' : 'practice.patients.empty',
-      )}
-      text={t('practice.patients.emptyText')}>
+      title={t(hasArchive ? 'patients.archive.allArchived' : 'patients.empty')}
+      text={t('patients.emptyText')}>
       <Button
         variant="outline"
-        label={t('practice.reviewHours')}
+        label={t('availability.reviewHours')}
         onPress={() => navigation.navigate('Availability')}
       />
     </EmptyState>
@@ -69,7 +67,7 @@ export function PatientsScreen() {
       <Column gap={12}>
         <Row spread wrap>
           <Text variant="heading" role="heading" aria-level={2}>
-            {t('practice.patients.title')}
+            {t('patients.title')}
           </Text>
           <Chip
             selected
@@ -81,7 +79,7 @@ export function PatientsScreen() {
         </Row>
         <TextField
           icon={Search}
-          placeholder={t('practice.patients.search')}
+          placeholder={t('patients.search')}
           autoCorrect={false}
           enterKeyHint="search"
           value={search}
@@ -89,10 +87,10 @@ export function PatientsScreen() {
         />
         {hasArchive && !isSearch && (
           <Segments
-            label={t('practice.patients.title')}
+            label={t('patients.title')}
             options={[
-              {value: false, label: t('endings.archive.current')},
-              {value: true, label: t('endings.archive.shelf')},
+              {value: false, label: t('patients.archive.current')},
+              {value: true, label: t('patients.archive.tab')},
             ]}
             value={archived}
             onChange={setArchived}

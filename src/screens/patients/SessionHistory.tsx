@@ -4,7 +4,7 @@ import {Section} from '../../components/Section';
 import {SessionRow} from '../../components/SessionRow';
 import {ShowMore} from '../../components/ShowMore';
 import {Text} from '../../components/Text';
-import {useSessionsQuery} from '../../store/sessions';
+import {useSessionsQuery} from '../../store/booking';
 import {capitalize, useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {usePaging} from '../../hooks/usePaging';
@@ -25,14 +25,12 @@ export function SessionHistory({patientId}: {patientId: string}) {
 
   return (
     <Section
-      title={t('practice.patient.sessions')}
+      title={t('patients.detail.sessions')}
       aside={capitalize(format.zone)}>
       <Loaded
         query={history}
         skeletonRows={2}
-        empty={
-          <Text color="muted">{t('practice.patients.nothingBooked')}</Text>
-        }>
+        empty={<Text color="muted">{t('patients.nothingBooked')}</Text>}>
         {() => (
           <>
             {items.map(booking => (
@@ -43,7 +41,7 @@ export function SessionHistory({patientId}: {patientId: string}) {
                 unnamed
               />
             ))}
-            <ShowMore label={t('practice.patient.earlierSessions')} {...more} />
+            <ShowMore label={t('patients.detail.earlierSessions')} {...more} />
           </>
         )}
       </Loaded>

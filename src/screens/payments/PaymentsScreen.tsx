@@ -15,22 +15,22 @@ import {usePaymentsQuery} from '../../store/payments';
 import type {ScreenProps} from '../../types/routes';
 import {useFormat} from '../../hooks/useFormat';
 import {usePaging} from '../../hooks/usePaging';
-import {STANDING_TONES} from './Receipt';
+import {STATUS_TONES} from './Receipt';
 
 function PaymentCard({payment, onPress}: {payment: Payment; onPress(): void}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {therapistName, startAt, receiptNumber, amountMinor, currency} =
     payment;
-  const standing = receiptStatusOf(payment);
+  const status = receiptStatusOf(payment);
 
   return (
     <Card onPress={onPress}>
       <Row spread wrap>
         <Text variant="heading">{format.money(amountMinor, currency)}</Text>
         <Tag
-          tone={STANDING_TONES[standing]}
-          label={t(`payments.standings.${standing}`)}
+          tone={STATUS_TONES[status]}
+          label={t(`payments.statuses.${status}`)}
         />
       </Row>
       <Column gap={4}>

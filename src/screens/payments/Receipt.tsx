@@ -10,7 +10,7 @@ import {Fact} from '../../components/Fact';
 import type {Tone} from '../../context/ThemeContext';
 import {useFormat} from '../../hooks/useFormat';
 
-export const STANDING_TONES: Record<ReceiptStatus, Tone> = {
+export const STATUS_TONES: Record<ReceiptStatus, Tone> = {
   paid: 'success',
   refundPending: 'warning',
   refunded: 'info',
@@ -25,7 +25,7 @@ export function Receipt({payment}: {payment: Payment}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {receiptNumber, paidAt, createdAt, amountMinor, currency} = payment;
-  const standing = receiptStatusOf(payment);
+  const status = receiptStatusOf(payment);
   const amount = format.money(amountMinor, currency);
 
   return (
@@ -39,10 +39,10 @@ export function Receipt({payment}: {payment: Payment}) {
         value={format.date(paidAt ?? createdAt, 'withYear')}
       />
       <Fact total label={t('payments.totalPaid')} value={amount} />
-      {standing !== 'paid' && (
+      {status !== 'paid' && (
         <Banner
-          tone={STANDING_TONES[standing]}
-          text={t(`payments.refunds.${standing}`, {
+          tone={STATUS_TONES[status]}
+          text={t(`payments.refunds.${status}`, {
             amount: format.money(returnedOf(payment), currency),
           })}
         />

@@ -24,9 +24,9 @@ import {Screen} from '../../components/Screen';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {refusalCodeOf} from '../../services/core/backend';
-import {useCommitments} from '../../store/commitments';
+import {useCommitments} from '../../hooks/useCommitments';
 import {useAcceptPlanMutation, usePlanQuery} from '../../store/plans';
-import {useSide} from '../../store/store';
+import {useSide} from '../../hooks/useUser';
 import type {ScreenProps} from '../../types/routes';
 import {showFailure, showSuccess} from '../../utils/toast';
 import {useFormat} from '../../hooks/useFormat';
@@ -96,7 +96,7 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
     );
   const afterwards = {
     patient: {
-      label: t('endings.viewProfile'),
+      label: t('messages.viewProfile'),
       onPress: () => navigation.navigate('TherapistProfile', {therapistId}),
     },
     therapist: {

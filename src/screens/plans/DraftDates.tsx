@@ -33,7 +33,7 @@ export function DraftDates({draft, now}: DraftDatesProps) {
             whenFull={
               <Button
                 variant="outline"
-                label={t('practice.openHours')}
+                label={t('availability.openHours')}
                 onPress={() => navigation.navigate('Availability')}
               />
             }

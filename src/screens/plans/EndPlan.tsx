@@ -5,7 +5,7 @@ import type {CarePlan} from '../../../domain/plans/plan';
 import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {useEndPlanMutation} from '../../store/plans';
-import {useSide} from '../../store/store';
+import {useSide} from '../../hooks/useUser';
 
 /** Ends an open plan. While it is only proposed, that is turning it down or withdrawing it. */
 export function EndPlan({plan}: {plan: CarePlan}) {

@@ -6,7 +6,7 @@ import {Banner} from '../../components/Banner';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Text} from '../../components/Text';
 import {useSkipPlanHourMutation} from '../../store/plans';
-import {useSide} from '../../store/store';
+import {useSide} from '../../hooks/useUser';
 import {showSuccess} from '../../utils/toast';
 import {capitalize, useFormat} from '../../hooks/useFormat';
 import {PayHour} from './PayHour';

@@ -17,7 +17,7 @@ interface HourTagProps {
 }
 
 /** An hour is called unpaid only in its last week: before that, nobody is late. */
-function standingOf({plan, at, now}: HourTagProps) {
+function hourStatusOf({plan, at, now}: HourTagProps) {
   const state = hourAt(plan, at)?.state ?? 'dropped';
   if (plan.status === 'proposed') {
     return 'proposed';
@@ -30,12 +30,12 @@ function standingOf({plan, at, now}: HourTagProps) {
 
 export function HourTag(hour: HourTagProps) {
   const {t} = useTranslation();
-  const standing = standingOf(hour);
+  const status = hourStatusOf(hour);
 
   return (
     <Tag
-      tone={TONES[standing] ?? 'neutral'}
-      label={t(`plans.states.${standing}`)}
+      tone={TONES[status] ?? 'neutral'}
+      label={t(`plans.states.${status}`)}
     />
   );
 }

@@ -14,7 +14,7 @@ import {Column, Row} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useTheme} from '../../context/ThemeContext';
-import {useSide} from '../../store/store';
+import {useSide} from '../../hooks/useUser';
 import {useFormat} from '../../hooks/useFormat';
 import {ClockShifts} from './ClockShifts';
 import {HourTag} from './HourTag';

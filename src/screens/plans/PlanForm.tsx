@@ -12,7 +12,7 @@ import {SelectField} from '../../components/SelectField';
 import {Text} from '../../components/Text';
 import {usePatientQuery} from '../../store/patients';
 import {useProposePlanMutation} from '../../store/plans';
-import {useOnline} from '../../store/store';
+import {useOnline} from '../../hooks/useOnline';
 import {describeFailure, showSuccess} from '../../utils/toast';
 import {useFormat} from '../../hooks/useFormat';
 import {useLateFailure} from '../../hooks/useLateFailure';
@@ -47,7 +47,7 @@ export function PlanForm({
   async function send() {
     setTried(true);
     if (proposal && !(await proposePlan({...proposal, patientId})).error) {
-      showSuccess(t('moving.done.therapist'));
+      showSuccess(t('reschedule.done.therapist'));
       guard.leave();
     }
   }

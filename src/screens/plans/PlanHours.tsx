@@ -11,7 +11,7 @@ import {
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
-import {useSide} from '../../store/store';
+import {useSide} from '../../hooks/useUser';
 import {capitalize, useFormat} from '../../hooks/useFormat';
 import {HourSheet} from './HourSheet';
 import {HourTag} from './HourTag';

@@ -6,8 +6,8 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {useSignOut} from '../../components/useSignOut';
-import {useRestoreAccountMutation} from '../../store/rights';
-import {useUser} from '../../store/store';
+import {useRestoreAccountMutation} from '../../store/privacy';
+import {useUser} from '../../hooks/useUser';
 import {describeFailure, showSuccess} from '../../utils/toast';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
@@ -24,7 +24,7 @@ export function ClosedAccountScreen() {
 
   async function restore() {
     if (!(await restoreAccount({})).error) {
-      showSuccess(t('rights.closed.restored'));
+      showSuccess(t('privacy.closed.restored'));
     }
   }
 
@@ -33,7 +33,7 @@ export function ClosedAccountScreen() {
       {error && <Banner tone="danger" text={describeFailure(error)} />}
       {restorable && (
         <Button
-          label={t('rights.closed.restore')}
+          label={t('privacy.closed.restore')}
           busy={isLoading}
           onPress={restore}
         />
@@ -50,17 +50,19 @@ export function ClosedAccountScreen() {
     <Screen footer={footer}>
       <EmptyState
         icon={DoorClosed}
-        title={t('rights.closed.title')}
+        title={t('privacy.closed.title')}
         text={
           restorable
-            ? t('rights.closed.until', {date: format.date(purgeAt, 'withYear')})
+            ? t('privacy.closed.until', {
+                date: format.date(purgeAt, 'withYear'),
+              })
             : t('refusals.tooLateToRestore')
         }
       />
       {restorable && (
         <Banner
           text={t(
-            `rights.closed.${role === 'patient' ? 'patient' : 'therapist'}`,
+            `privacy.closed.${role === 'patient' ? 'patient' : 'therapist'}`,
           )}
         />
       )}

@@ -14,10 +14,10 @@ import {Screen} from '../../components/Screen';
 import {
   useCloseAccountMutation,
   useClosingTermsQuery,
-} from '../../store/rights';
-import {useOnline} from '../../store/store';
+} from '../../store/privacy';
+import {useOnline} from '../../hooks/useOnline';
 import type {ScreenProps} from '../../types/routes';
-import {Consequences, ForfeitWarning} from './Consequences';
+import {DeletionSummary, ForfeitWarning} from './DeletionSummary';
 
 export function DeleteAccountScreen({
   navigation,
@@ -39,20 +39,20 @@ export function DeleteAccountScreen({
       {terms.needsPayoutAccount && !terms.needsExport ? (
         <Button
           icon={Landmark}
-          label={t('rights.delete.addAccount')}
+          label={t('privacy.delete.addAccount')}
           onPress={() => navigation.navigate('PayoutAccount')}
         />
       ) : (
         <Button
           variant={terms.needsExport ? 'primary' : 'outline'}
           icon={FileDown}
-          label={t('rights.delete.exportFirst')}
+          label={t('privacy.delete.exportFirst')}
           onPress={() => navigation.navigate('ExportData')}
         />
       )}
       <Button
         variant="danger"
-        label={t('rights.delete.start')}
+        label={t('privacy.delete.start')}
         disabled={blocked}
         onPress={() => setAsking(true)}
       />
@@ -61,32 +61,32 @@ export function DeleteAccountScreen({
 
   return (
     <Screen
-      title={t('rights.delete.title')}
+      title={t('privacy.delete.title')}
       footer={footer}
       onRefresh={query.refetch}>
       <Loaded query={query}>
         {loaded => (
           <>
             {!online && (
-              <Banner tone="neutral" text={t('rights.needsConnection')} />
+              <Banner tone="neutral" text={t('privacy.needsConnection')} />
             )}
             {loaded.needsExport && (
               <Banner tone="warning" text={t('refusals.exportNeeded')} />
             )}
-            <Consequences terms={loaded} />
+            <DeletionSummary terms={loaded} />
             <ConfirmSheet
               visible={asking}
-              title={t('rights.delete.question')}
-              text={t('rights.delete.lastWord', {days: RESTORE_DAYS})}
+              title={t('privacy.delete.question')}
+              text={t('privacy.delete.lastWord', {days: RESTORE_DAYS})}
               failure={error}
               confirm={{
                 variant: 'danger',
-                label: t('rights.delete.confirm'),
+                label: t('privacy.delete.confirm'),
                 busy: isLoading,
                 disabled: blocked,
                 onPress: () => closeAccount({forfeited: forfeitedIn(loaded)}),
               }}
-              closeLabel={t('rights.delete.keep')}
+              closeLabel={t('privacy.delete.keep')}
               onClose={() => {
                 setAsking(false);
                 reset();

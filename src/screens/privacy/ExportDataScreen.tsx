@@ -10,11 +10,13 @@ import {Button} from '../../components/Button';
 import {Progress} from '../../components/Progress';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {useKeys, useOnline, useSide} from '../../store/store';
-import {useSuspended} from '../../store/suspension';
+import {useSide} from '../../hooks/useUser';
+import {useKeys} from '../../hooks/useKeys';
+import {useOnline} from '../../hooks/useOnline';
+import {useSuspended} from '../../hooks/useSuspended';
 import type {ScreenProps} from '../../types/routes';
 import {describeFailure} from '../../utils/toast';
-import {Points} from './Points';
+import {IconList} from './IconList';
 import {useExport} from './useExport';
 
 export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
@@ -29,7 +31,7 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
     <>
       {state.step === 'gathering' && (
         <Progress
-          label={t('rights.export.progress', {percent: state.percent})}
+          label={t('privacy.export.progress', {percent: state.percent})}
           done={state.percent}
           total={100}
         />
@@ -38,22 +40,22 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
         (state.unreadable > 0 ? (
           <Banner
             tone="warning"
-            text={t('rights.export.unreadable', {count: state.unreadable})}
+            text={t('privacy.export.unreadable', {count: state.unreadable})}
           />
         ) : (
-          <Banner tone="success" text={t('rights.export.shared')} />
+          <Banner tone="success" text={t('privacy.export.shared')} />
         ))}
       {state.step === 'dismissed' && (
-        <Banner tone="neutral" text={t('rights.export.dismissed')} />
+        <Banner tone="neutral" text={t('privacy.export.dismissed')} />
       )}
       {state.step === 'failed' && (
         <Banner tone="danger" text={describeFailure(state.failure)} />
       )}
-      {!online && <Banner tone="neutral" text={t('rights.needsConnection')} />}
+      {!online && <Banner tone="neutral" text={t('privacy.needsConnection')} />}
       <Button
         variant={state.step === 'shared' ? 'outline' : 'primary'}
         icon={FileDown}
-        label={t('rights.export.start')}
+        label={t('privacy.export.start')}
         busy={state.step === 'gathering'}
         disabled={!online || keys.status === 'loading'}
         onPress={start}
@@ -62,31 +64,31 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
   );
 
   return (
-    <Screen title={t('rights.export.title')} footer={footer}>
-      <Text>{t('rights.export.intro')}</Text>
+    <Screen title={t('privacy.export.title')} footer={footer}>
+      <Text>{t('privacy.export.intro')}</Text>
       {(keys.status === 'needsCode' || keys.lacksOldKey) && (
         <Banner
           tone="warning"
-          text={t('rights.export.keyMissing')}
+          text={t('privacy.export.keyMissing')}
           action={{
-            label: t('rights.export.enterCode'),
+            label: t('privacy.export.enterCode'),
             onPress: () => navigation.navigate('RecoveryCode'),
           }}
         />
       )}
-      <Points
-        title={t('rights.export.holds')}
+      <IconList
+        title={t('privacy.export.holds')}
         points={[
-          [UserRound, t(`rights.export.${side}.account`)],
-          [BookOpen, t(`rights.export.${side}.private`)],
-          [MessageCircle, t(`rights.export.${messages}`)],
-          [Calendar, t(`rights.export.${side}.sessions`)],
+          [UserRound, t(`privacy.export.${side}.account`)],
+          [BookOpen, t(`privacy.export.${side}.private`)],
+          [MessageCircle, t(`privacy.export.${messages}`)],
+          [Calendar, t(`privacy.export.${side}.sessions`)],
         ]}
       />
-      <Banner icon={LockOpen} text={t('rights.export.inTheClear')} />
+      <Banner icon={LockOpen} text={t('privacy.export.inTheClear')} />
       {side === 'patient' && (
         <Text variant="small" color="muted">
-          {t('rights.export.noNotes')}
+          {t('privacy.export.noNotes')}
         </Text>
       )}
     </Screen>

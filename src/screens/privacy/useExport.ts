@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useServices} from '../../context/ServicesContext';
 import {gatherExport} from '../../services/privacy/exportData';
-import {useRecordExportMutation} from '../../store/rights';
+import {useRecordExportMutation} from '../../store/privacy';
 import {useFormat} from '../../hooks/useFormat';
 import {useShareFile} from '../../hooks/useShareFile';
 

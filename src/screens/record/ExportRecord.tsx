@@ -26,9 +26,9 @@ export function ExportRecord({patientId}: {patientId: string}) {
   async function share() {
     const {thread, sessions, notes} = await readRecord(services, patientId);
     const blocks = [
-      underlined(t('notes.record.title', {name: thread.patientName}), '='),
-      t('notes.record.author', {name: thread.therapistName}),
-      t('notes.record.exported', {when: when(Date.now()), zone: format.zone}),
+      underlined(t('record.record.title', {name: thread.patientName}), '='),
+      t('record.record.author', {name: thread.therapistName}),
+      t('record.record.exported', {when: when(Date.now()), zone: format.zone}),
       underlined(t('sessions.tab'), '='),
       sessions
         .map(
@@ -36,13 +36,13 @@ export function ExportRecord({patientId}: {patientId: string}) {
             `${when(startAt)} · ${t(`sessions.status.${status}`)}`,
         )
         .join('\n'),
-      underlined(t('notes.title'), '='),
+      underlined(t('record.title'), '='),
       ...notes.map(({at, content}) => {
         const session = sessions.find(({id}) => id === content?.bookingId);
         const about = session
-          ? ` · ${t('notes.ofSession', {when: when(session.startAt)})}`
+          ? ` · ${t('record.ofSession', {when: when(session.startAt)})}`
           : '';
-        return `${underlined(when(at) + about, '-')}\n${content?.text ?? t('keys.unreadable')}`;
+        return `${underlined(when(at) + about, '-')}\n${content?.text ?? t('sealing.unreadable')}`;
       }),
     ];
     await shareFile({
@@ -53,11 +53,11 @@ export function ExportRecord({patientId}: {patientId: string}) {
   }
 
   return (
-    <Field hint={t('notes.exportHint')}>
+    <Field hint={t('record.exportHint')}>
       <Button
         variant="outline"
         icon={FileDown}
-        label={t('notes.export')}
+        label={t('record.export')}
         busy={busy}
         onPress={async () => {
           setBusy(true);

@@ -7,8 +7,9 @@ import {Column, Row} from '../../components/Layout';
 import {SelectField} from '../../components/SelectField';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
-import {useConversationQuery} from '../../store/conversations';
-import {useKeys, useUser} from '../../store/store';
+import {useThreadQuery} from '../../store/messages';
+import {useUser} from '../../hooks/useUser';
+import {useKeys} from '../../hooks/useKeys';
 import type {Routes, ScreenProps} from '../../types/routes';
 import {useFormat} from '../../hooks/useFormat';
 import {useLengthLimit} from '../../hooks/useLengthLimit';
@@ -29,7 +30,7 @@ function NoteEditor({
   const {t} = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const thread = useConversationQuery(
+  const thread = useThreadQuery(
     threadIdOf({patientId, therapistId: useUser().id}),
   ).data;
   const editor = useEditor(notesOn(patientId), noteId, {
@@ -43,14 +44,14 @@ function NoteEditor({
     label: format.dayAndTime(startAt, now),
   }));
   if (bookingId && !sessions.some(({value}) => value === bookingId)) {
-    sessions.push({value: bookingId, label: t('notes.tied')});
+    sessions.push({value: bookingId, label: t('record.tied')});
   }
 
   return (
     <EditorScreen
       editor={editor}
-      words="notes"
-      problem={text.trim() ? error : t('notes.textMissing')}>
+      words="record"
+      problem={text.trim() ? error : t('record.textMissing')}>
       {thread && (
         <Row gap={12}>
           <Avatar name={thread.patientName} size={44} />
@@ -61,9 +62,9 @@ function NoteEditor({
       )}
       {(sessions.length > 0 || !!thread?.lastSessionAt) && (
         <SelectField
-          label={t('notes.session')}
+          label={t('record.session')}
           options={[
-            {value: NO_SESSION, label: t('notes.noSession')},
+            {value: NO_SESSION, label: t('record.noSession')},
             ...sessions,
           ]}
           value={bookingId ?? NO_SESSION}
@@ -74,8 +75,8 @@ function NoteEditor({
       )}
       <TextField
         multiline
-        label={t('notes.text')}
-        hint={counter ?? t('notes.private')}
+        label={t('record.text')}
+        hint={counter ?? t('record.private')}
         error={error}
         value={text}
         onChangeText={typed => editor.change({text: typed})}
@@ -90,11 +91,11 @@ export function NoteEditorScreen({route}: ScreenProps<'NoteEditor'>) {
   const {status, codeSaved} = useKeys();
 
   return (
-    <KeyGate toRead title={t('notes.edit')}>
+    <KeyGate toRead title={t('record.edit')}>
       {status === 'ready' && !codeSaved ? (
         <SaveCode>
           <Text variant="title" role="heading" aria-level={2}>
-            {t('keys.beforeNote')}
+            {t('sealing.beforeNote')}
           </Text>
         </SaveCode>
       ) : (

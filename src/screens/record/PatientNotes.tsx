@@ -10,7 +10,7 @@ import {Column} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
-import {useBookingQuery} from '../../store/sessions';
+import {useBookingQuery} from '../../store/booking';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {useSealedList} from '../../hooks/useSealedList';
@@ -28,7 +28,7 @@ function NoteSession({bookingId, now}: {bookingId: string; now: number}) {
 
   return session ? (
     <IconLine icon={Video} variant="small" color="primary">
-      {t('notes.ofSession', {when: format.dayAndTime(session.startAt, now)})}
+      {t('record.ofSession', {when: format.dayAndTime(session.startAt, now)})}
     </IconLine>
   ) : null;
 }
@@ -44,7 +44,7 @@ export function PatientNotes({patientId}: {patientId: string}) {
     navigation.navigate('NoteEditor', {patientId, noteId});
 
   return (
-    <Section title={t('notes.title')}>
+    <Section title={t('record.title')}>
       <KeyReminder evenIfLocked />
       <DraftNotice list={list} onOpen={open} />
       <Loaded query={query} skeletonRows={1}>
@@ -53,8 +53,8 @@ export function PatientNotes({patientId}: {patientId: string}) {
             <Card>
               <EmptyState
                 icon={NotebookPen}
-                title={t('notes.none')}
-                text={t('notes.private')}
+                title={t('record.none')}
+                text={t('record.private')}
               />
             </Card>
           ) : (

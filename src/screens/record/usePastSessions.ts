@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {JOIN_EARLY_MINUTES} from '../../../domain/booking/booking';
 import {MINUTE} from '../../../domain/core/time';
-import {useSessionsQuery} from '../../store/sessions';
+import {useSessionsQuery} from '../../store/booking';
 
 const MOST_OFFERED = 30;
 

@@ -13,8 +13,10 @@ import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Row} from '../../components/Layout';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
-import {useGrantConsentsMutation} from '../../store/account';
-import {useWithdrawConsentMutation} from '../../store/consents';
+import {
+  useGrantConsentsMutation,
+  useWithdrawConsentMutation,
+} from '../../store/account';
 import {useFormat} from '../../hooks/useFormat';
 
 interface ConsentCardProps {
@@ -28,8 +30,8 @@ export function ConsentCard({purpose, consents}: ConsentCardProps) {
   const [grant, granting] = useGrantConsentsMutation();
   const [withdraw, withdrawing] = useWithdrawConsentMutation();
   const [asking, setAsking] = useState<'give' | 'withdraw'>();
-  const standing = consentStatusOf(consents, purpose);
-  const given = standing?.state === 'given';
+  const status = consentStatusOf(consents, purpose);
+  const given = status?.state === 'given';
   const action = given ? 'withdraw' : 'give';
   const name = t(`settings.consents.${purpose}.name`);
   const versions = {[purpose]: CONSENT_VERSIONS[purpose]};
@@ -50,9 +52,9 @@ export function ConsentCard({purpose, consents}: ConsentCardProps) {
         <Tag
           tone={given ? 'success' : 'neutral'}
           label={
-            standing
-              ? t(`settings.consents.${standing.state}`, {
-                  date: date(standing.since, 'withYear'),
+            status
+              ? t(`settings.consents.${status.state}`, {
+                  date: date(status.since, 'withYear'),
                 })
               : t('settings.consents.notGiven')
           }

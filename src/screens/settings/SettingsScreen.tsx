@@ -16,7 +16,8 @@ import {Card} from '../../components/Card';
 import {Screen} from '../../components/Screen';
 import {useSignOut} from '../../components/useSignOut';
 import {THEMES} from '../../services/account/phoneChoices';
-import {useOnline, useUser} from '../../store/store';
+import {useUser} from '../../hooks/useUser';
+import {useOnline} from '../../hooks/useOnline';
 import type {ScreenProps} from '../../types/routes';
 import {useCountryOptions} from '../../hooks/useCountryOptions';
 import {useLanguage} from '../../hooks/useLanguage';
@@ -82,7 +83,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
       <SettingsCard title={t('settings.privacy')}>
         <SettingRow
           icon={Eye}
-          title={t('privacy.title')}
+          title={t('whoSeesWhat.title')}
           onPress={() => navigation.navigate('WhoSeesWhat')}
         />
         {user.role === 'patient' && (
@@ -95,21 +96,21 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         {!isStaff && (
           <SettingRow
             icon={KeyRound}
-            title={t('keys.title')}
+            title={t('sealing.title')}
             onPress={() => navigation.navigate('RecoveryCode')}
           />
         )}
         {!isStaff && (
           <SettingRow
             icon={Download}
-            title={t('rights.export.title')}
+            title={t('privacy.export.title')}
             onPress={() => navigation.navigate('ExportData')}
           />
         )}
         {!isStaff && (
           <SettingRow
             icon={UserX}
-            title={t('rights.delete.title')}
+            title={t('privacy.delete.title')}
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         )}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {zoneCity} from '../../../domain/core/formatTime';
-import {useAppSelector, useUser} from '../../store/store';
+import {useUser} from '../../hooks/useUser';
+import {useAppSelector} from '../../store/hooks';
 import {useFormat} from '../../hooks/useFormat';
 import {useSavePreferences} from '../../hooks/usePreferences';
 import {zoneOptions} from '../../utils/zoneOptions';

@@ -3,14 +3,14 @@ import {accountsOnPhone, eraseAccounts} from './accountData';
 import {currentUserId} from '../core/backend';
 import type {Services} from '../core/services';
 import {findLosses, type Loss} from './signOutLosses';
-import {takeTurns} from '../core/mutex';
+import {createMutex} from '../core/mutex';
 import {closeVault} from '../sealing/vault';
 import {watchDocument, type Watch} from '../core/watch';
 
-const inTurn = takeTurns();
+const runExclusive = createMutex();
 
 const erase = (services: Services, userIds: string[]) =>
-  inTurn(async () => {
+  runExclusive(async () => {
     const {backend, googleAccount} = services;
     const signedIn = backend.auth.currentUser?.uid;
     let ended;
@@ -74,7 +74,7 @@ export const eraseOncePurged =
 
 /** The accounts whose sign-in on this phone expired. It waits for a sign-out that is under way. */
 export const accountsLeftBehind = (services: Services) =>
-  inTurn(async () =>
+  runExclusive(async () =>
     (await accountsOnPhone(services)).filter(
       id => id !== services.backend.auth.currentUser?.uid,
     ),

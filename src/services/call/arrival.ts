@@ -9,15 +9,15 @@ export const isArrival = ({to, body}: Signal): boolean =>
  * that follow this visit's arrival. Both phones see the same order, so of two
  * arrivals only the later is answered, however close together they are.
  */
-export function newsAfter(arrivalId: string) {
+export function signalsAfter(arrivalId: string) {
   const seen = new Set<string>();
   return <Stored extends {id: string}>(all: Stored[]): Stored[] => {
     const place = all.findIndex(({id}) => id === arrivalId);
     if (place < 0 && !seen.has(arrivalId)) {
       return [];
     }
-    const news = all.slice(place + 1).filter(({id}) => !seen.has(id));
+    const unseen = all.slice(place + 1).filter(({id}) => !seen.has(id));
     all.forEach(({id}) => seen.add(id));
-    return news;
+    return unseen;
   };
 }

@@ -4,10 +4,10 @@ import {SECOND} from '../../../domain/core/time';
 import {observable} from '../core/observable';
 import type {Services} from '../core/services';
 import {LocalMedia} from './localMedia';
-import type {Interruption} from './meetingState';
-import {prepareStay, requestAdmission, type Stay} from './room';
+import type {Interruption} from './roomState';
+import {prepareRoom, fetchVideoToken, type Room} from './room';
 
-const REVIEW_INTERVAL = 5 * SECOND;
+const END_CHECK_INTERVAL = 5 * SECOND;
 
 export type Ending =
   | Interruption
@@ -16,46 +16,46 @@ export type Ending =
 export interface CallState {
   booking: Booking;
   /** Set from Join on. */
-  stay: Stay | null;
+  room: Room | null;
   joining: boolean;
   /** Why the last Join failed. */
   failure?: unknown;
   inBackground: boolean;
   isOver: boolean;
-  /** Absent when it was only put away, and its room can start afresh. */
+  /** Absent when there is nothing to explain, as after a lock. The screen then returns to the lobby. */
   ending?: Ending;
 }
 
-/** Only a cancellation cuts a call under way, but nobody is left waiting in a room that the other can no longer enter. */
-function reasonToEnd(booking: Booking, {state, admission}: Stay) {
+/** A connected call ends only if its session is cancelled. Otherwise it ends once the other person can no longer join. */
+function reasonToEnd(booking: Booking, {state, token}: Room) {
   if (booking.cancellation) {
     return 'sessionCalledOff';
   }
   if (state.get().phase === 'connected') {
     return null;
   }
-  if (booking.roomName !== admission.token.roomName) {
+  if (booking.roomName !== token.roomName) {
     return 'moved';
   }
-  const refusal = roomRefusal(booking, Date.now() + admission.clockOffset);
+  const refusal = roomRefusal(booking, Date.now() + token.clockOffset);
   return refusal === 'roomNotOpenYet' ? null : refusal;
 }
 
-/** From the check before joining until hanging up, with one microphone and camera throughout. No screen owns it. */
+/** One call, from the lobby until hanging up, with one microphone and camera throughout. No screen owns it. */
 export class CallSession {
   readonly state;
   readonly media: LocalMedia;
   private readonly services: Services;
   private readonly asking: Promise<void>;
   private readonly stops: (() => void)[];
-  private prepared?: Stay;
-  private screens = 0;
+  private prepared?: Room;
+  private visibleScreens = 0;
 
   constructor(services: Services, booking: Booking) {
     this.services = services;
     this.state = observable<CallState>({
       booking,
-      stay: null,
+      room: null,
       joining: false,
       inBackground: false,
       isOver: false,
@@ -66,30 +66,30 @@ export class CallSession {
       services.callDevice.watchCameraSuspended(inBackground => {
         this.media.setSuspended(inBackground);
         this.update({inBackground});
-        this.tellSight();
+        this.updateVisibility();
       }),
     ];
   }
 
   /** The room counts as in front until the returned function is called. */
   show(): () => void {
-    this.screens += 1;
-    this.tellSight();
+    this.visibleScreens += 1;
+    this.updateVisibility();
     return () => {
-      this.screens -= 1;
-      this.tellSight();
+      this.visibleScreens -= 1;
+      this.updateVisibility();
     };
   }
 
-  follow(booking: Booking): void {
+  setBooking(booking: Booking): void {
     this.update({booking});
-    this.review();
+    this.endIfOver();
   }
 
   /** Gets the call ready, so that Join has only to send it. If this fails, Join tries again and says why. */
   prepare(): void {
-    const {stay, joining} = this.state.get();
-    if (!stay && !joining) {
+    const {room, joining} = this.state.get();
+    if (!room && !joining) {
       this.prepared?.leave();
       this.getReady().catch(() => {});
     }
@@ -97,7 +97,7 @@ export class CallSession {
 
   /** `notice` is what the system shows while the app is in the background. */
   async join(notice: string): Promise<void> {
-    if (!this.prepared?.canEnter()) {
+    if (!this.prepared?.canJoin()) {
       this.update({joining: true, failure: undefined});
       try {
         await this.getReady();
@@ -105,13 +105,13 @@ export class CallSession {
         return this.update({joining: false, failure});
       }
     }
-    const stay = this.prepared;
-    if (stay && this.isInLobby) {
-      stay.enter(notice);
-      this.update({stay, joining: false});
-      const timer = setInterval(() => this.review(), REVIEW_INTERVAL);
+    const room = this.prepared;
+    if (room && this.isInLobby) {
+      room.join(notice);
+      this.update({room, joining: false});
+      const timer = setInterval(() => this.endIfOver(), END_CHECK_INTERVAL);
       this.stops.push(() => clearInterval(timer));
-      this.review();
+      this.endIfOver();
     }
   }
 
@@ -125,8 +125,8 @@ export class CallSession {
   }
 
   private get isInLobby(): boolean {
-    const {stay, isOver} = this.state.get();
-    return !stay && !isOver;
+    const {room, isOver} = this.state.get();
+    return !room && !isOver;
   }
 
   private update(change: Partial<CallState>): void {
@@ -134,30 +134,32 @@ export class CallSession {
   }
 
   private async getReady(): Promise<void> {
-    const [admission] = await Promise.all([
-      requestAdmission(this.services, this.state.get().booking),
+    const {booking} = this.state.get();
+    const [token] = await Promise.all([
+      fetchVideoToken(this.services, booking.id),
       this.asking,
     ]);
     if (this.isInLobby) {
       this.prepared?.leave();
-      this.prepared = prepareStay(this.services, {
-        admission,
+      this.prepared = prepareRoom(this.services, {
+        booking,
+        token,
         media: this.media,
         onInterrupted: interruption => this.end(interruption),
       });
-      this.tellSight();
+      this.updateVisibility();
     }
   }
 
-  private tellSight(): void {
-    this.prepared?.setInSight(
-      this.screens > 0 && !this.state.get().inBackground,
+  private updateVisibility(): void {
+    this.prepared?.setVisible(
+      this.visibleScreens > 0 && !this.state.get().inBackground,
     );
   }
 
-  private review(): void {
-    const {booking, stay} = this.state.get();
-    const reason = stay && reasonToEnd(booking, stay);
+  private endIfOver(): void {
+    const {booking, room} = this.state.get();
+    const reason = room && reasonToEnd(booking, room);
     if (reason) {
       this.end({reason});
     }

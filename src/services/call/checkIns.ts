@@ -2,36 +2,36 @@ import {v4 as uuid} from 'uuid';
 import {
   CHECK_IN_INTERVAL,
   type CheckIn,
-  type Outlook,
+  type WaitAdvice,
 } from '../../../domain/call/checkIn';
 import {MINUTE, SECOND} from '../../../domain/core/time';
-import type {Meeting} from './meeting';
+import type {PeerManager} from './peerManager';
 
 const RETRY_WAIT = 5 * SECOND;
 /** How long the last check-in of a visit is tried. */
-const PARTING_PATIENCE = 5 * MINUTE;
+const FINAL_RETRY_WINDOW = 5 * MINUTE;
 
 interface CheckInOptions {
-  meeting: Pick<Meeting, 'state'>;
+  peerManager: Pick<PeerManager, 'state'>;
   serverNow(): number;
-  checkIn(report: CheckIn): Promise<Outlook | null>;
-  onOutlook(outlook: Outlook | null): void;
+  checkIn(report: CheckIn): Promise<WaitAdvice | null>;
+  onAdvice(advice: WaitAdvice | null): void;
 }
 
 /**
  * Reports one visit to the server: on arriving, each minute, when the call connects
- * or drops, when a wait is up, and on leaving. It returns the way to leave.
+ * or drops, when a wait is up, and on leaving. Call the returned function on leaving.
  */
-export function keepCheckingIn({
-  meeting,
+export function startCheckIns({
+  peerManager,
   serverNow,
   checkIn,
-  onOutlook,
+  onAdvice,
 }: CheckInOptions): () => void {
   const visitId = uuid();
-  let connected = meeting.state.get().phase === 'connected';
+  let connected = peerManager.state.get().phase === 'connected';
   let connectedMs = 0;
-  // The steady clock, which setting the phone's time does not move.
+  // A monotonic clock, which setting the phone's time does not move.
   let countedAt = performance.now();
   let leftAt = Infinity;
   let sent = 0;
@@ -47,34 +47,34 @@ export function keepCheckingIn({
     connectedMs += connected ? now - countedAt : 0;
     countedAt = now;
     const present = leftAt === Infinity;
-    connected = present && meeting.state.get().phase === 'connected';
+    connected = present && peerManager.state.get().phase === 'connected';
     const turn = ++sent;
     if (present) {
       sendAfter(CHECK_IN_INTERVAL);
     }
     try {
-      const outlook = await checkIn({
+      const advice = await checkIn({
         visitId,
         // Above zero from the first moment, which tells the server that the call has begun.
         connectedMs: Math.max(Math.ceil(connectedMs), Number(connected)),
         present,
       });
       if (turn === sent) {
-        onOutlook(outlook);
-        const wait = (outlook?.stayUntil ?? Infinity) - serverNow();
+        onAdvice(advice);
+        const wait = (advice?.stayUntil ?? Infinity) - serverNow();
         if (leftAt === Infinity && wait < CHECK_IN_INTERVAL) {
           sendAfter(Math.max(wait, 0) + SECOND);
         }
       }
     } catch {
-      if (turn === sent && now < leftAt + PARTING_PATIENCE) {
+      if (turn === sent && now < leftAt + FINAL_RETRY_WINDOW) {
         sendAfter(RETRY_WAIT);
       }
     }
   }
 
   send();
-  const stopWatching = meeting.state.watch(({phase}) => {
+  const stopWatching = peerManager.state.watch(({phase}) => {
     if (connected !== (phase === 'connected')) {
       send();
     }

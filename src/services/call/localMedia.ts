@@ -1,5 +1,5 @@
 import {observable} from '../core/observable';
-import {takeTurns} from '../core/mutex';
+import {createMutex} from '../core/mutex';
 import type {CallDevice, Capture, Facing} from '../device/callDevice';
 
 /** Enough for a face, and light on a modest phone and its data plan. */
@@ -35,7 +35,7 @@ export class LocalMedia {
   readonly state = observable(CLOSED);
   private readonly device: Pick<CallDevice, 'capture'>;
   /** Quick taps must not leave a camera open and forgotten. */
-  private readonly inTurn = takeTurns();
+  private readonly runExclusive = createMutex();
   private isOpen = false;
   private resumesCamera = false;
 
@@ -46,7 +46,7 @@ export class LocalMedia {
   /** Asks for whichever device is not yet open. */
   open(): Promise<void> {
     this.isOpen = true;
-    return this.inTurn(async () => {
+    return this.runExclusive(async () => {
       await this.start('microphone');
       await this.start('camera');
       this.update({asked: this.isOpen});
@@ -72,7 +72,7 @@ export class LocalMedia {
 
   /** A camera that is off is released, so the phone's indicator goes out. */
   setCamera(on: boolean): Promise<void> {
-    return this.inTurn(async () => {
+    return this.runExclusive(async () => {
       if (on) {
         this.update({audioOnly: false});
         await this.start('camera');
@@ -83,7 +83,7 @@ export class LocalMedia {
   }
 
   flipCamera(): Promise<void> {
-    return this.inTurn(async () => {
+    return this.runExclusive(async () => {
       if (this.state.get().camera) {
         // Most phones cannot open two cameras at once.
         this.stopCamera();
@@ -97,14 +97,14 @@ export class LocalMedia {
 
   /** Leaving audio only brings the camera back only if it was on before. */
   setAudioOnly(audioOnly: boolean): Promise<void> {
-    return this.inTurn(() => {
+    return this.runExclusive(() => {
       this.update({audioOnly});
       return this.pauseCamera(audioOnly);
     });
   }
 
   setSuspended(suspended: boolean): Promise<void> {
-    return this.inTurn(() =>
+    return this.runExclusive(() =>
       this.pauseCamera(suspended || this.state.get().audioOnly),
     );
   }

@@ -1,7 +1,7 @@
 import {UNMEASURED, judgeQuality} from '../../../domain/call/quality';
 import {SECOND} from '../../../domain/core/time';
 import type {CallDevice, Statistic, Track} from '../device/callDevice';
-import {Link} from './link';
+import {PeerConnection} from './peerConnection';
 
 const QUALITY_INTERVAL = 2 * SECOND;
 const LEVEL_INTERVAL = SECOND / 5;
@@ -13,12 +13,12 @@ const audioEntry = (entries: Statistic[], type: string) =>
 
 /** Judges by the sound, which always flows and matters most. */
 export function watchQuality(
-  link: Link,
+  connection: PeerConnection,
   onChange: (poor: boolean) => void,
 ): () => void {
   let quality = UNMEASURED;
   const timer = setInterval(async () => {
-    const entries = await link.statistics();
+    const entries = await connection.statistics();
     const received = audioEntry(entries, 'inbound-rtp');
     const sent = audioEntry(entries, 'remote-inbound-rtp');
     const wasPoor = quality.poor;
@@ -44,8 +44,11 @@ export function watchMicrophone(
   microphone: Track,
   onLevel: (level: number) => void,
 ): () => void {
-  const end = (audio: Track | null, other: () => Link): Link =>
-    new Link({
+  const end = (
+    audio: Track | null,
+    other: () => PeerConnection,
+  ): PeerConnection =>
+    new PeerConnection({
       connection: device.connect({iceServers: [], iceTransportPolicy: 'all'}),
       offers: audio !== null,
       outgoing: {audio, video: null},
@@ -59,8 +62,8 @@ export function watchMicrophone(
       onConnected() {},
       onFailure: () => onLevel(0),
     });
-  const speaker: Link = end(microphone, () => listener);
-  const listener: Link = end(null, () => speaker);
+  const speaker: PeerConnection = end(microphone, () => listener);
+  const listener: PeerConnection = end(null, () => speaker);
 
   let last = {energy: 0, seconds: 0};
   const timer = setInterval(async () => {

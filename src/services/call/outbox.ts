@@ -1,6 +1,6 @@
 import type {Negotiation, Presence, Signal} from '../../../domain/call/signal';
 
-/** What a link tells the other end. Nothing leaves before `open`, and presence follows the first description. */
+/** The signals of one peer connection. Nothing leaves before `open`, and presence follows the first description. */
 export class Outbox {
   private readonly send: (body: Signal['body']) => void;
   private readonly presence: () => Presence;
@@ -23,7 +23,7 @@ export class Outbox {
     unsent.forEach(message => this.negotiate(message));
   }
 
-  /** Forgets the last link. */
+  /** Starts again for a new peer connection. */
   reset(): void {
     this.toldPresence = '';
     this.unsent &&= [];

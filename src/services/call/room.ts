@@ -1,66 +1,62 @@
 import {otherParty, type Booking} from '../../../domain/booking/booking';
-import {checkInCall, type Outlook} from '../../../domain/call/checkIn';
+import {checkInCall, type WaitAdvice} from '../../../domain/call/checkIn';
 import {issueVideoTokenCall, type VideoToken} from '../../../domain/call/room';
 import {MINUTE} from '../../../domain/core/time';
 import {callServer, currentUserId} from '../core/backend';
 import {observable} from '../core/observable';
 import type {Services} from '../core/services';
-import {keepCheckingIn} from './checkIns';
+import {startCheckIns} from './checkIns';
 import type {LocalMedia} from './localMedia';
-import {Meeting} from './meeting';
-import type {Interruption} from './meetingState';
+import {PeerManager} from './peerManager';
+import type {Interruption} from './roomState';
 import {roomSignalling} from './signalling';
 
-/** The server's leave to enter a session's room. */
-export interface Admission {
-  booking: Booking;
-  token: VideoToken;
+export interface ReceivedToken extends VideoToken {
   /** Added to this device's clock, it gives the server's. */
   clockOffset: number;
 }
 
-export async function requestAdmission(
+export async function fetchVideoToken(
   {backend}: Services,
-  booking: Booking,
-): Promise<Admission> {
-  const token = await callServer(backend, issueVideoTokenCall, {
-    bookingId: booking.id,
-  });
-  return {booking, token, clockOffset: token.issuedAt - Date.now()};
+  bookingId: string,
+): Promise<ReceivedToken> {
+  const token = await callServer(backend, issueVideoTokenCall, {bookingId});
+  return {...token, clockOffset: token.issuedAt - Date.now()};
 }
 
-/** An older one is asked for again, since the server may now refuse it. */
-const isFresh = ({token, clockOffset}: Admission): boolean =>
-  Math.abs(Date.now() + clockOffset - token.issuedAt) < MINUTE;
+/** An older token is fetched again, since the server may now refuse one. */
+const isFresh = ({issuedAt, clockOffset}: ReceivedToken): boolean =>
+  Math.abs(Date.now() + clockOffset - issuedAt) < MINUTE;
 
-interface StayOptions {
-  admission: Admission;
+interface RoomOptions {
+  booking: Booking;
+  token: ReceivedToken;
   media: LocalMedia;
   onInterrupted(interruption: Interruption): void;
 }
 
-export interface Stay {
-  admission: Admission;
-  state: Meeting['state'];
-  outlook: ReturnType<typeof observable<Outlook | null>>;
-  canEnter(): boolean;
-  enter(notice: string): void;
-  setInSight(inSight: boolean): void;
+/** A session's room as this phone sees it. It can be joined and left once. */
+export interface Room {
+  token: ReceivedToken;
+  state: PeerManager['state'];
+  advice: ReturnType<typeof observable<WaitAdvice | null>>;
+  canJoin(): boolean;
+  join(notice: string): void;
+  setVisible(visible: boolean): void;
   answerKnock(letIn: boolean): void;
   leave(): void;
 }
 
-/** Does all that joining needs and that the other person cannot notice: the key, the offer and its addresses. */
-export function prepareStay(
+/** Derives the key, makes the offer and gathers candidates. Nothing is sent until `join`. */
+export function prepareRoom(
   services: Services,
-  {admission, media, onInterrupted}: StayOptions,
-): Stay {
+  {booking, token, media, onInterrupted}: RoomOptions,
+): Room {
   const {backend, callDevice} = services;
-  const {booking, token, clockOffset} = admission;
-  const {iceServers, iceTransportPolicy} = token;
+  const {iceServers, iceTransportPolicy, clockOffset} = token;
   const userId = currentUserId(backend);
 
-  const meeting = new Meeting({
+  const peerManager = new PeerManager({
     signalling: roomSignalling(services, token, otherParty(booking, userId).id),
     media,
     connect: () =>
@@ -72,54 +68,54 @@ export function prepareStay(
       }),
     onInterrupted,
   });
-  const outlook = observable<Outlook | null>(null);
+  const advice = observable<WaitAdvice | null>(null);
   const stops: (() => void)[] = [];
-  let inSight = false;
-  let entered = false;
-  let endVisit: (() => void) | undefined;
+  let visible = false;
+  let joined = false;
+  let stopCheckIns: (() => void) | undefined;
 
   /** Time counts only while the other person could reach this one. */
-  function reviewVisit() {
-    const reachable = inSight || meeting.state.get().phase === 'connected';
-    if (entered && reachable) {
-      endVisit ??= keepCheckingIn({
-        meeting,
+  function updateCheckIns() {
+    const reachable = visible || peerManager.state.get().phase === 'connected';
+    if (joined && reachable) {
+      stopCheckIns ??= startCheckIns({
+        peerManager,
         serverNow: () => Date.now() + clockOffset,
         checkIn: report =>
           callServer(backend, checkInCall, {bookingId: booking.id, ...report}),
-        onOutlook: outlook.set,
+        onAdvice: advice.set,
       });
     } else {
-      endVisit?.();
-      endVisit = undefined;
+      stopCheckIns?.();
+      stopCheckIns = undefined;
     }
   }
 
   return {
-    admission,
-    state: meeting.state,
-    outlook,
-    canEnter: () => isFresh(admission) && !meeting.isOver,
-    enter(notice) {
-      entered = true;
-      meeting.enter();
+    token,
+    state: peerManager.state,
+    advice,
+    canJoin: () => isFresh(token) && !peerManager.isOver,
+    join(notice) {
+      joined = true;
+      peerManager.join();
       stops.push(
-        meeting.state.watch(reviewVisit),
+        peerManager.state.watch(updateCheckIns),
         callDevice.enterCallMode(notice),
       );
     },
-    setInSight(seen) {
-      inSight = seen;
-      meeting.setInSight(seen);
-      reviewVisit();
+    setVisible(isVisible) {
+      visible = isVisible;
+      peerManager.setVisible(isVisible);
+      updateCheckIns();
     },
-    answerKnock: letIn => meeting.answerKnock(letIn),
+    answerKnock: letIn => peerManager.answerKnock(letIn),
     leave() {
-      entered = false;
-      meeting.leave();
-      // The last check-in brings the one that holds from now on.
-      outlook.set(null);
-      reviewVisit();
+      joined = false;
+      peerManager.leave();
+      // The final check-in brings new advice.
+      advice.set(null);
+      updateCheckIns();
       stops.splice(0).forEach(stop => stop());
     },
   };

@@ -15,11 +15,11 @@ import {seal, unseal} from '../../../domain/sealing/envelope';
 import {pairKeyOf, type SealingKey} from '../../../domain/sealing/keys';
 import {SECOND} from '../../../domain/core/time';
 import type {Services} from '../core/services';
-import {takeTurns} from '../core/mutex';
+import {createMutex} from '../core/mutex';
 import {watchPeerKeys} from '../sealing/peers';
 import {vaultOf} from '../sealing/vault';
 import {watchQuery} from '../core/watch';
-import {isArrival, newsAfter} from './arrival';
+import {isArrival, signalsAfter} from './arrival';
 
 export interface SignalListener {
   /** From now on signals can be sent. It is called again when the key that seals them changes. */
@@ -69,7 +69,7 @@ export function roomSignalling(
   });
   // From the other's latest key only, so that a phone they have lost cannot join as them.
   let key: SealingKey | null = null;
-  let newsIn: ReturnType<typeof newsAfter> | null = null;
+  let pickNew: ReturnType<typeof signalsAfter> | null = null;
 
   const open = ({id, senderId, sealed}: StoredSignal) =>
     signalsSchema.safeParse(key && unseal([key], placeOf(id, senderId), sealed))
@@ -77,7 +77,7 @@ export function roomSignalling(
 
   // Firestore stores a phone's writes one by one, so the signals that wait for one share the next.
   const unsent: Signal[] = [];
-  const inTurn = takeTurns();
+  const runExclusive = createMutex();
 
   async function write() {
     const together = unsent.splice(0, MOST_TOGETHER);
@@ -85,7 +85,7 @@ export function roomSignalling(
     if (key && together.length > 0) {
       const reference = doc(signals);
       if (together.some(isArrival)) {
-        newsIn = newsAfter(reference.id);
+        pickNew = signalsAfter(reference.id);
       }
       await setDoc(reference, {
         senderId: userId,
@@ -98,10 +98,10 @@ export function roomSignalling(
   return {
     send(signal) {
       if (isArrival(signal)) {
-        newsIn = null;
+        pickNew = null;
       }
       unsent.push(signal);
-      return inTurn(write);
+      return runExclusive(write);
     },
 
     listen({onReady, onSignal, onFailure}) {
@@ -125,7 +125,7 @@ export function roomSignalling(
         ),
       )(all => {
         const timed = all.filter(({sentAt}) => sentAt !== null);
-        for (const stored of newsIn?.(timed) ?? []) {
+        for (const stored of pickNew?.(timed) ?? []) {
           for (const signal of open(stored)) {
             onSignal(signal, stored.senderId === userId ? 'self' : 'other');
           }

@@ -1,5 +1,5 @@
 /** Runs tasks one after another, in the order given. A failure reaches only its own caller. */
-export function takeTurns() {
+export function createMutex() {
   let last: Promise<unknown> = Promise.resolve();
   return <Result>(task: () => Promise<Result>): Promise<Result> => {
     const result = last.then(task);

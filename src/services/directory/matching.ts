@@ -10,7 +10,7 @@ import {
 } from '../../../domain/directory/matching/questionnaire';
 import {callServer, currentUserId, type Backend} from '../core/backend';
 import type {Services} from '../core/services';
-import {remembered} from '../sealing/remembered';
+import {withOfflineCache} from '../sealing/offlineCache';
 import {watchDocument} from '../core/watch';
 
 /** The name of the sealed draft that holds a half-answered questionnaire. */
@@ -24,7 +24,7 @@ export const watchResponse = ({backend}: Services) =>
 
 /** The phone keeps this fact, and none of the answers, for a start with no connection. */
 export const watchHasAnswered = (services: Services) =>
-  remembered<boolean>(services, 'hasAnswered', (onValue, onFailure) =>
+  withOfflineCache<boolean>(services, 'hasAnswered', (onValue, onFailure) =>
     watchResponse(services)(response => onValue(response !== null), onFailure),
   );
 

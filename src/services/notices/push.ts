@@ -10,18 +10,18 @@ import {
   alignReminders,
   deliverNotices,
   wordedFor,
-  type Ledger,
+  type DeliveryLog,
   type TrayFacts,
 } from './tray';
 import type {PushGateway, PushPermission} from '../device/push';
 import type {Services} from '../core/services';
 import {watchSessions} from '../booking/sessions';
-import {takeTurns} from '../core/mutex';
+import {createMutex} from '../core/mutex';
 import {watchDocument, type Watch} from '../core/watch';
 
 type Needs = Pick<Services, 'backend' | 'storage' | 'reportCrash'>;
 
-const LEDGER_KEY = 'noticeLedger.v1';
+const LOG_KEY = 'noticeLedger.v1';
 const ASKED_KEY = 'noticePermissionAsked.v1';
 const MOST_NOTICES = 20;
 /** Each has two reminders, and iOS keeps 64. */
@@ -103,18 +103,18 @@ export function createPushGateway(
     storage,
     reportCrash,
   } = services;
-  const inTurn = takeTurns();
+  const runExclusive = createMutex();
   /** Shared by the app's listeners and the background task, so that neither undoes the other with older news. */
   let known: Partial<TrayFacts> = {};
   let app: Parameters<PushGateway['onMessage']> | undefined;
 
   const align = (facts: TrayFacts) =>
-    inTurn(async () => {
+    runExclusive(async () => {
       const {user} = facts;
       const isSignedIn = () => auth.currentUser?.uid === user.id;
       const isAllowed = (await tray.permission()) !== 'denied';
-      const ledger: Ledger = JSON.parse(
-        (await storage.getItem(LEDGER_KEY)) ?? '{}',
+      const log: DeliveryLog = JSON.parse(
+        (await storage.getItem(LOG_KEY)) ?? '{}',
       );
       if (!isSignedIn()) {
         return;
@@ -129,16 +129,16 @@ export function createPushGateway(
       try {
         // With neither permission nor a screen, a notice waits for the app to open.
         if (isAllowed || listener) {
-          await deliverNotices(tray, ledger, facts.notices, present);
+          await deliverNotices(tray, log, facts.notices, present);
         }
         await alignReminders(
           tray,
-          ledger,
+          log,
           isAllowed ? facts : {...facts, sessions: []},
         );
       } finally {
         if (isSignedIn()) {
-          await storage.setItem(LEDGER_KEY, JSON.stringify(ledger));
+          await storage.setItem(LOG_KEY, JSON.stringify(log));
         }
       }
     }).catch(reportCrash);
@@ -173,7 +173,7 @@ export function createPushGateway(
   auth.onAuthStateChanged(identity => {
     if (!identity) {
       known = {};
-      inTurn(tray.clear).catch(reportCrash);
+      runExclusive(tray.clear).catch(reportCrash);
     }
   });
 

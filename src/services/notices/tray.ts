@@ -19,7 +19,7 @@ export interface TrayFacts {
 }
 
 /** What this device has handed over, by id, so that nothing shows twice. */
-export type Ledger = Record<
+export type DeliveryLog = Record<
   string,
   {createdAt: number; stage: 'scheduled' | 'shown'}
 >;
@@ -38,26 +38,26 @@ export const wordedFor = (user: User, notice: Notice): WordedNotice => ({
 /** Leaves the system with the reminders of these sessions, in the reader's present words, and no others. */
 export async function alignReminders(
   tray: NoticeTray,
-  ledger: Ledger,
+  log: DeliveryLog,
   {user, preferences, sessions}: TrayFacts,
 ): Promise<void> {
   const wanted = sessions
     .flatMap(session => remindersOf(session, user.id))
     .filter(
-      ({id, kind}) => wants(preferences, kind) && ledger[id]?.stage !== 'shown',
+      ({id, kind}) => wants(preferences, kind) && log[id]?.stage !== 'shown',
     );
   const pending = await tray.scheduled();
 
-  // The ledger also knows those that have rung since.
+  // The log also knows those that have rung since.
   const set = new Set([
     ...pending.map(({notice}) => notice.id),
-    ...Object.keys(ledger).filter(id => ledger[id]?.stage === 'scheduled'),
+    ...Object.keys(log).filter(id => log[id]?.stage === 'scheduled'),
   ]);
 
   for (const id of set) {
     if (!wanted.some(reminder => reminder.id === id)) {
       await tray.remove(id);
-      delete ledger[id];
+      delete log[id];
     }
   }
   for (const reminder of wanted) {
@@ -70,7 +70,7 @@ export async function alignReminders(
       if (!isSet) {
         await tray.schedule(worded);
       }
-      ledger[id] = {createdAt, stage: 'scheduled'};
+      log[id] = {createdAt, stage: 'scheduled'};
     }
   }
 }
@@ -78,7 +78,7 @@ export async function alignReminders(
 /** Presents each unread notice that this device has not shown, and takes away those that were read. */
 export async function deliverNotices(
   tray: NoticeTray,
-  ledger: Ledger,
+  log: DeliveryLog,
   newestFirst: Notice[],
   present: (notice: Notice) => Promise<unknown>,
 ): Promise<void> {
@@ -90,15 +90,15 @@ export async function deliverNotices(
   );
   const pending = (await tray.scheduled()).map(({notice}) => notice.id);
 
-  for (const [id, entry] of Object.entries(ledger)) {
+  for (const [id, entry] of Object.entries(log)) {
     if (!isRecent(entry)) {
-      delete ledger[id];
+      delete log[id];
     } else if (
       entry.stage === 'shown' &&
       !current.some(notice => notice.id === id)
     ) {
       await tray.remove(id);
-      delete ledger[id];
+      delete log[id];
     }
   }
   for (const notice of current.reverse()) {
@@ -107,9 +107,9 @@ export async function deliverNotices(
     if (isSystemLate) {
       await tray.remove(id);
     }
-    if (isSystemLate || ledger[id]?.createdAt !== createdAt) {
+    if (isSystemLate || log[id]?.createdAt !== createdAt) {
       await present(notice);
     }
-    ledger[id] = {createdAt, stage: 'shown'};
+    log[id] = {createdAt, stage: 'shown'};
   }
 }

@@ -4,11 +4,11 @@ import {MOST_OPEN_PLANS} from '../../../domain/plans/calls';
 import {OPEN_STATUSES, type CarePlan} from '../../../domain/plans/plan';
 import {currentUserId} from '../core/backend';
 import type {Services} from '../core/services';
-import {remembered} from '../sealing/remembered';
+import {withOfflineCache} from '../sealing/offlineCache';
 import {watchDocument, watchQuery} from '../core/watch';
 
 export const watchOpenPlans = (services: Services, as: Side) =>
-  remembered(
+  withOfflineCache(
     services,
     'carePlans',
     watchQuery<CarePlan>(

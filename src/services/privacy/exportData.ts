@@ -99,7 +99,7 @@ export async function gatherExport(
     return allPairKeys(keyring, peer.data()?.keys ?? []);
   }
 
-  async function withConversation(thread: ExportedDocument & Thread) {
+  async function withMessages(thread: ExportedDocument & Thread) {
     const list = messagesOf(thread, userId);
     const parts: Record<string, ExportedDocument[]> = {};
     for (const section of THREAD_SECTIONS) {
@@ -143,7 +143,7 @@ export async function gatherExport(
         return unsealed(list, document, await keysWith(list.peerId));
       }
       case 'threads':
-        return withConversation(document as ExportedDocument & Thread);
+        return withMessages(document as ExportedDocument & Thread);
       case 'credentialFiles':
         return withBytes(document);
       default:

@@ -13,12 +13,12 @@ import type {Item} from '../../../domain/sealing/changes';
 import {messagesOf, pathOf} from '../../../domain/sealing/lists';
 import type {Thread} from '../../../domain/messages/thread';
 import type {Services} from '../core/services';
-import {takeTurns} from '../core/mutex';
+import {createMutex} from '../core/mutex';
 import {openDocument, type SealedDocument} from '../sealing/documents';
 import {allPairKeys} from '../sealing/pair';
 import type {Vault} from '../sealing/vault';
 import {detectInBackground} from './detectInBackground';
-import {openRiskMarks, type CheckPage} from './marks';
+import {openRiskMarks, type CheckPage} from './riskMarks';
 
 const PAGE = 20;
 
@@ -27,7 +27,7 @@ export type Message = Item<{text: string}>;
 function openRisk({backend}: Services, vault: Vault) {
   const {userId, keyring} = vault;
   const verdicts = new Map<string, Promise<boolean>>();
-  const inTurn = takeTurns();
+  const runExclusive = createMutex();
 
   /** One message at a time, and each once. */
   async function suggestsRisk(
@@ -39,7 +39,8 @@ function openRisk({backend}: Services, vault: Vault) {
     }
     const name = `${patientId}/${id}`;
     const verdict =
-      verdicts.get(name) ?? inTurn(() => detectInBackground(content.text));
+      verdicts.get(name) ??
+      runExclusive(() => detectInBackground(content.text));
     verdicts.set(name, verdict);
     return verdict;
   }

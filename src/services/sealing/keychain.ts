@@ -1,6 +1,6 @@
 import {v4 as uuid} from 'uuid';
 import type {KeyStore} from '../device/storage';
-import {takeTurns} from '../core/mutex';
+import {createMutex} from '../core/mutex';
 
 /** A keychain entry, as JSON. Only version 1's, which is named by the bare user id, has the optional fields. */
 export interface KeychainEntry {
@@ -11,7 +11,7 @@ export interface KeychainEntry {
 }
 
 /** So that an entry which is being written does not outlive its account's erasure. */
-const inTurn = takeTurns();
+const runExclusive = createMutex();
 
 const ownerOf = (name: string) => name.replace(/\..*/, '');
 
@@ -20,7 +20,7 @@ const ownerOf = (name: string) => name.replace(/\..*/, '');
  * it and adding another, so even a write that kept every secret could lose them halfway.
  */
 export const addSecret = (keyStore: KeyStore, userId: string, secret: string) =>
-  inTurn(async () => {
+  runExclusive(async () => {
     const name = `${userId}.${uuid()}`;
     const entry: KeychainEntry = {secrets: [secret]};
     await keyStore.write(name, JSON.stringify(entry));
@@ -40,7 +40,7 @@ export const accountsInKeychain = async (keyStore: KeyStore) =>
   (await keyStore.names()).map(ownerOf);
 
 export const eraseSecrets = (keyStore: KeyStore, userId: string) =>
-  inTurn(async () => {
+  runExclusive(async () => {
     for (const name of await entryNamesOf(keyStore, userId)) {
       await keyStore.remove(name);
     }

@@ -9,7 +9,7 @@ import {
 } from '../../../domain/sealing/keys';
 import {observable} from '../core/observable';
 import type {Services} from '../core/services';
-import {takeTurns} from '../core/mutex';
+import {createMutex} from '../core/mutex';
 import {watchDocument} from '../core/watch';
 import {openHeldKeys, type KeyBackup} from './heldKeys';
 
@@ -62,9 +62,9 @@ export function openKeyring(services: Services, userId: string) {
   const carriedKeys = doc(services.backend.db, 'carriedKeys', userId);
   const held = openHeldKeys(services, userId);
   const state = observable(NO_KEYS);
-  const inTurn = takeTurns();
+  const runExclusive = createMutex();
   // Apart, so that a slow network holds up no confirmation.
-  const carrying = takeTurns();
+  const carrying = createMutex();
   let closed = false;
   let stopPublished: (() => void) | undefined;
   let stopCarried: (() => void) | undefined;
@@ -111,7 +111,7 @@ export function openKeyring(services: Services, userId: string) {
     );
 
   const keepCarried = (carried: string[]) =>
-    inTurn(async () => {
+    runExclusive(async () => {
       if (carried.length > held.facts().carried.length) {
         await keep({carried});
       }
@@ -164,7 +164,7 @@ export function openKeyring(services: Services, userId: string) {
   }
 
   const load = () =>
-    inTurn(async () => {
+    runExclusive(async () => {
       await readKeys();
       if (held.keychainFailed()) {
         fail();
@@ -172,7 +172,7 @@ export function openKeyring(services: Services, userId: string) {
       stopPublished?.();
       if (!closed) {
         stopPublished = watchDocument<PublishedKeys>(publicKeys)(
-          found => inTurn(() => follow(found?.keys ?? [])).catch(fail),
+          found => runExclusive(() => follow(found?.keys ?? [])).catch(fail),
           fail,
         );
       }
@@ -195,7 +195,7 @@ export function openKeyring(services: Services, userId: string) {
     },
 
     restore: (secret: Uint8Array) =>
-      inTurn(async () => {
+      runExclusive(async () => {
         const key = accountKeyOf(secret);
         if (!isPublished(key)) {
           throw new Refusal('codeNotYours');
@@ -204,11 +204,12 @@ export function openKeyring(services: Services, userId: string) {
         await markSaved(key);
       }).then(carryOver),
 
-    startNew: () => inTurn(() => addKey({onlyIfFirst: false})).then(carryOver),
+    startNew: () =>
+      runExclusive(() => addKey({onlyIfFirst: false})).then(carryOver),
 
-    markSaved: (key: AccountKey) => inTurn(() => markSaved(key)),
+    markSaved: (key: AccountKey) => runExclusive(() => markSaved(key)),
 
-    markAsked: () => inTurn(() => keep({asked: true})),
+    markAsked: () => runExclusive(() => keep({asked: true})),
 
     close() {
       closed = true;

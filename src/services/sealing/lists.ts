@@ -19,7 +19,7 @@ import {
 import {threadIdOf} from '../../../domain/messages/thread';
 import type {Services} from '../core/services';
 import {watchQuery, type Watch} from '../core/watch';
-import {whileInContact} from './contact';
+import {whileAllowed} from './threadAccess';
 import {newestOf, openDocument, type SealedDocument} from './documents';
 import {allPairKeys} from './pair';
 import {watchPeerKeys} from './peers';
@@ -38,7 +38,7 @@ function watchNewest(services: Services, list: SealedList, count: number) {
     newestOf(services.backend.db, vaultOf(services).userId, list, count),
   );
   return 'peerId' in list
-    ? whileInContact(
+    ? whileAllowed(
         services,
         'threadId' in list ? list.threadId : threadIdOf(list),
         watch,

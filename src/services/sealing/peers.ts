@@ -2,12 +2,16 @@ import {doc} from 'firebase/firestore';
 import type {PublishedKeys} from '../../../domain/sealing/keys';
 import type {Services} from '../core/services';
 import {watchDocument} from '../core/watch';
-import {remembered} from './remembered';
+import {withOfflineCache} from './offlineCache';
 import {vaultOf} from './vault';
 
 export function watchPeerKeys(services: Services, peerId: string) {
   const keys = doc(services.backend.db, 'publicKeys', peerId);
-  return remembered(services, keys.path, watchDocument<PublishedKeys>(keys));
+  return withOfflineCache(
+    services,
+    keys.path,
+    watchDocument<PublishedKeys>(keys),
+  );
 }
 
 interface PeerKey {

@@ -3,7 +3,7 @@ import {withoutWithdrawn, type Change} from '../../../domain/sealing/changes';
 import {nameOf, type SealedList} from '../../../domain/sealing/lists';
 import {MINUTE, SECOND} from '../../../domain/core/time';
 import {observable} from '../core/observable';
-import {takeTurns} from '../core/mutex';
+import {createMutex} from '../core/mutex';
 import type {SealedStorage} from './sealedStorage';
 
 type Queued = Change & {order: number};
@@ -22,8 +22,8 @@ const FIRST_RETRY = 2 * SECOND;
 /** The one offline queue. A change is on the device before `add` returns, and leaves only once the server has it. */
 export function openQueue(storage: SealedStorage, deliver: Deliver) {
   const changes = observable<Queued[]>([]);
-  const editing = takeTurns();
-  const sending = takeTurns();
+  const editing = createMutex();
+  const sending = createMutex();
   let running = false;
   let wait = FIRST_RETRY;
   let timer: ReturnType<typeof setTimeout> | undefined;

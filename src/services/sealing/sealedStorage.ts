@@ -1,7 +1,7 @@
 import {Refusal} from '../../../domain/refusal';
 import {seal, unseal} from '../../../domain/sealing/envelope';
 import type {DeviceStorage} from '../device/storage';
-import {takeTurns} from '../core/mutex';
+import {createMutex} from '../core/mutex';
 import type {Keyring} from './keyring';
 
 export const SEALED_PREFIX = 'sealed.v1/';
@@ -16,11 +16,11 @@ export function openSealedStorage(
 ) {
   const prefix = `${SEALED_PREFIX}${userId}/`;
   const placeOf = (name: string) => ({path: prefix + name, senderId: userId});
-  const inTurn = takeTurns();
-  inTurn(() => keyring.loaded);
+  const runExclusive = createMutex();
+  runExclusive(() => keyring.loaded);
 
   const write = (name: string, value: unknown) =>
-    inTurn(async () => {
+    runExclusive(async () => {
       const [key] = keyring.held().slice(-1);
       if (!key) {
         throw new Refusal('keyMissing');
@@ -39,15 +39,16 @@ export function openSealedStorage(
     cache: (name: string, value: unknown) => write(name, value).catch(() => {}),
 
     read: <Value>(name: string) =>
-      inTurn(async () => {
+      runExclusive(async () => {
         const envelope = (await storage.getItem(prefix + name)) ?? '';
         return unseal(keyring.held(), placeOf(name), envelope) as Value | null;
       }),
 
-    remove: (name: string) => inTurn(() => storage.removeItem(prefix + name)),
+    remove: (name: string) =>
+      runExclusive(() => storage.removeItem(prefix + name)),
 
     namesIn: (folder: string) =>
-      inTurn(async () =>
+      runExclusive(async () =>
         (await storage.getAllKeys())
           .filter(key => key.startsWith(`${prefix}${folder}/`))
           .map(key => key.slice(prefix.length)),

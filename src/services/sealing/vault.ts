@@ -55,7 +55,7 @@ function createVault(services: Services, userId: string) {
     queue,
     lastSent,
     /** True for a therapist who is suspended or has closed their account. */
-    cutOff: observable(false),
+    accessRevoked: observable(false),
     setOnline(next: boolean) {
       online = next;
       if (online && keyring.state.get().status === 'failed') {

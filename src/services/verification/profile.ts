@@ -56,17 +56,17 @@ export const readUnsentDraft = async (
 ): Promise<ProfileForm | null> =>
   JSON.parse((await services.storage.getItem(unsentKey(services))) ?? 'null');
 
-export type ProfileShelf = 'waiting' | 'approved' | 'suspended';
+export type ProfileTab = 'waiting' | 'approved' | 'suspended';
 
-/** The queue with the oldest first, a shelf by name, or a search of every profile that was ever submitted. */
+/** The queue with the oldest first, a tab by name, or a search of every profile that was ever submitted. */
 export function watchProfiles(
   {backend}: Services,
-  {shelf, keys, count}: {shelf: ProfileShelf; keys: string[]; count: number},
+  {tab, keys, count}: {tab: ProfileTab; keys: string[]; count: number},
 ) {
   const shelved =
-    shelf === 'waiting'
+    tab === 'waiting'
       ? [where('waitingSince', '>', 0), orderBy('waitingSince')]
-      : [where('status', '==', shelf), orderBy('sortName')];
+      : [where('status', '==', tab), orderBy('sortName')];
   const searched = keys.map(key =>
     where(new FieldPath('nameKeys', key), '==', true),
   );

@@ -1,7 +1,7 @@
 import {SHARES} from '../../../domain/safety/sharing';
 import {watchOwnProfile} from './profile';
 import type {Services} from '../core/services';
-import {remembered} from '../sealing/remembered';
+import {withOfflineCache} from '../sealing/offlineCache';
 import {vaultOf} from '../sealing/vault';
 
 /** Messages, read markers, shares, and what the phone concluded from them. The threads themselves lead to the notes, and stay. */
@@ -10,21 +10,21 @@ const FROM_PATIENTS = new RegExp(
 );
 
 export const watchSuspended = (services: Services) =>
-  remembered<boolean>(services, 'suspended', (onValue, onFailure) =>
+  withOfflineCache<boolean>(services, 'suspended', (onValue, onFailure) =>
     watchOwnProfile(services)(
       ({status}) => onValue(status === 'suspended'),
       onFailure,
     ),
   );
 
-/** Cutting a therapist off drops their phone's copies of what patients sent, and the messages that it has yet to send. */
-export async function setCutOff(
+/** Revoking a therapist's access drops their phone's copies of what patients sent, and the messages that it has yet to send. */
+export async function setAccessRevoked(
   services: Services,
-  isCutOff: boolean,
+  isRevoked: boolean,
 ): Promise<void> {
-  const {cutOff, queue, storage} = vaultOf(services);
-  cutOff.set(isCutOff);
-  if (isCutOff) {
+  const {accessRevoked, queue, storage} = vaultOf(services);
+  accessRevoked.set(isRevoked);
+  if (isRevoked) {
     const cached = await storage.namesIn('cache');
     await Promise.all([
       ...cached.filter(name => FROM_PATIENTS.test(name)).map(storage.remove),

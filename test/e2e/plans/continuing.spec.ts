@@ -56,7 +56,7 @@ test('reschedule keeps one charge', async ({newPhone, server}) => {
     theirs.button(/^Proponer el .*16:00$/),
   );
   await theirs.button('Atrás').click();
-  await expect(theirs.page.getByTestId('screen-MoveSession')).toHaveCount(0);
+  await expect(theirs.page.getByTestId('screen-Reschedule')).toHaveCount(0);
   await proposal.abort();
   await expect(theirs.text('quedó sin confirmar')).toBeVisible();
   await theirs.button('Proponer otra hora').click();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {NO_ATTENDANCE} from '../../../domain/booking/attendance';
 import {OUTCOMES, pastVerdict} from '../../../domain/booking/outcome';
-import {outlookFor} from '../../../domain/call/outlook';
+import {waitAdviceFor} from '../../../domain/call/waitAdvice';
 import {tally, withCheckIn} from '../../../domain/call/visits';
 import {MINUTE} from '../../../domain/core/time';
 import {checkInsOf} from '../../support/checkIns';
@@ -81,19 +81,19 @@ test('whoever stays as long as they are told gets what they were told, however m
   holds(hours, firstMinutes, sides, (stretches, first, side) => {
     const before = record(checkInsOf(visitsIn(stretches, first)));
     const from = stretches.reduce((minute, [, n]) => minute + n, first);
-    const outlookAt = to =>
-      outlookFor(
+    const adviceAt = to =>
+      waitAdviceFor(
         side,
         booking,
         record(checkInsOf([[side, from, to]]), before),
         startAt + to * MINUTE,
       );
-    const {stayUntil, verdict} = outlookAt(from);
+    const {stayUntil, verdict} = adviceAt(from);
     const until = stayUntil ? (stayUntil - startAt) / MINUTE : from;
 
     expect(until).toBeLessThanOrEqual(Math.max(from, 0) + 10);
-    expect(outlookAt(until)).toEqual({stayUntil: null, verdict});
-    expect(outlookAt(50)).toEqual({stayUntil: null, verdict});
+    expect(adviceAt(until)).toEqual({stayUntil: null, verdict});
+    expect(adviceAt(50)).toEqual({stayUntil: null, verdict});
   });
 });
 

@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 import {MINUTE, SECOND} from '../../../domain/core/time';
-import {isArrival, newsAfter} from '../../../src/services/call/arrival';
-import {Link} from '../../../src/services/call/link';
+import {isArrival, signalsAfter} from '../../../src/services/call/arrival';
+import {PeerConnection} from '../../../src/services/call/peerConnection';
 import {LocalMedia} from '../../../src/services/call/localMedia';
-import {Meeting} from '../../../src/services/call/meeting';
+import {PeerManager} from '../../../src/services/call/peerManager';
 import {FakeConnection, candidatesOf, fakeHardware} from '../../support/webrtc';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 const pass = (time = 0) => jest.advanceTimersByTimeAsync(time);
 
-function newLink(offers, send = () => {}) {
+function newPeer(offers, send = () => {}) {
   const connection = new FakeConnection();
-  const link = new Link({
+  const peer = new PeerConnection({
     connection,
     offers,
     outgoing: {audio: null, video: null},
@@ -22,7 +22,7 @@ function newLink(offers, send = () => {}) {
       throw failure;
     },
   });
-  return {connection, link};
+  return {connection, peer};
 }
 
 /** A room whose signals are timed, stored and heard only when the test says so. */
@@ -40,13 +40,13 @@ function newRoom() {
       person.writing = {id: `${timed.length}`, side: person.side, signal};
       timed.push(person.writing);
       if (isArrival(signal)) {
-        person.newsIn = newsAfter(person.writing.id);
+        person.pickNew = signalsAfter(person.writing.id);
       }
     }
   }
 
-  async function hear({side, newsIn, listener}) {
-    for (const news of newsIn?.(timed.filter(({stored}) => stored)) ?? []) {
+  async function hear({side, pickNew, listener}) {
+    for (const news of pickNew?.(timed.filter(({stored}) => stored)) ?? []) {
       listener.onSignal(news.signal, news.side === side ? 'self' : 'other');
     }
     await pass();
@@ -64,13 +64,13 @@ function newRoom() {
     },
     async join(side) {
       const person = await this.prepare(side);
-      person.meeting.enter();
+      person.peerManager.join();
       return person;
     },
     async prepare(side) {
       const media = new LocalMedia(fakeHardware());
       const person = {side, media, unsent: [], interruptions: []};
-      person.meeting = new Meeting({
+      person.peerManager = new PeerManager({
         media,
         connect: () => (person.connection = new FakeConnection()),
         onInterrupted: ({reason}) => person.interruptions.push(reason),
@@ -113,23 +113,23 @@ function expectPaired(...pair) {
 }
 
 test('three ICE candidates that arrive before the offer are each added once, after the remote description', async () => {
-  const {connection, link} = newLink(false);
+  const {connection, peer} = newPeer(false);
 
   for (const candidate of candidatesOf('offer')) {
-    link.receive({type: 'candidate', round: 1, candidate: {candidate}});
+    peer.receive({type: 'candidate', round: 1, candidate: {candidate}});
   }
   await pass();
   expect(connection.added).toEqual([]);
 
-  link.receive({type: 'offer', round: 1, sdp: 'offer'});
-  link.receive({type: 'offer', round: 1, sdp: 'offer'});
+  peer.receive({type: 'offer', round: 1, sdp: 'offer'});
+  peer.receive({type: 'offer', round: 1, sdp: 'offer'});
   await pass();
   expect(connection.added).toEqual(candidatesOf('offer'));
 });
 
 test('a candidate that only dials out is not signalled', async () => {
   const send = jest.fn();
-  const {connection} = newLink(false, send);
+  const {connection} = newPeer(false, send);
 
   for (const candidate of [
     '9 typ host tcptype active',
@@ -145,8 +145,8 @@ test('a candidate that only dials out is not signalled', async () => {
 });
 
 test('a drop restarts ICE, again if that fails, but not for a blip or while the other is away', async () => {
-  const {connection, link} = newLink(true);
-  link.receive({type: 'answer', round: 1, sdp: 'first'});
+  const {connection, peer} = newPeer(true);
+  peer.receive({type: 'answer', round: 1, sdp: 'first'});
   await pass();
   connection.becomes('connected');
 
@@ -162,7 +162,7 @@ test('a drop restarts ICE, again if that fails, but not for a blip or while the 
   await pass(10 * MINUTE);
   expect(connection.offers.slice(1)).toEqual([{iceRestart: true}]);
 
-  link.receive({type: 'answer', round: 2, sdp: 'second'});
+  peer.receive({type: 'answer', round: 2, sdp: 'second'});
   await pass(10 * SECOND);
   expect(connection.offers).toHaveLength(3);
 });
@@ -208,14 +208,14 @@ test.each([
     const waiting = await room.join(first);
     waiting.media.setMuted(true);
     await room.settle();
-    expect(waiting.meeting.state.get().phase).toBe('waiting');
+    expect(waiting.peerManager.state.get().phase).toBe('waiting');
     const before = room.signals().length;
 
     const joining = await room.join(second);
     await room.settle();
 
     expectPaired(waiting, joining);
-    expect(joining.meeting.state.get().other.muted).toBe(true);
+    expect(joining.peerManager.state.get().other.muted).toBe(true);
     expect(
       room
         .signals()
@@ -238,34 +238,37 @@ test('nothing is sent before Join, which sends the latest offer and presence alo
   checking.media.setMuted(true);
   // The other person's key changes, so the offer is made again.
   checking.listener.onReady();
-  turnedBack.meeting.leave();
+  turnedBack.peerManager.leave();
   await room.settle();
   expect(room.signals().filter(sent => sent.startsWith('patient'))).toEqual([]);
   expect(turnedBack.connection.connectionState).toBe('closed');
 
-  checking.meeting.enter();
+  checking.peerManager.join();
 
   expect(checking.unsent.map(({body}) => body.type).join(' ')).toBe(
     'offer presence candidate candidate candidate',
   );
   await room.settle();
   expectPaired(waiting, checking);
-  expect(waiting.meeting.state.get().other.muted).toBe(true);
+  expect(waiting.peerManager.state.get().other.muted).toBe(true);
 });
 
 test('a failure before Join is told only to someone who then enters', async () => {
   const checking = await newRoom().prepare('patient');
 
   checking.listener.onFailure(new Error('permission-denied'));
-  expect(checking).toMatchObject({interruptions: [], meeting: {isOver: true}});
+  expect(checking).toMatchObject({
+    interruptions: [],
+    peerManager: {isOver: true},
+  });
 
-  checking.meeting.enter();
+  checking.peerManager.join();
   expect(checking).toMatchObject({interruptions: ['failed'], unsent: []});
 });
 
 test('a visit goes on hearing once its arrival is too old to be listed', () => {
-  const newsIn = newsAfter('b');
-  const look = ids => newsIn([...ids].map(id => ({id}))).map(({id}) => id);
+  const pickNew = signalsAfter('b');
+  const look = ids => pickNew([...ids].map(id => ({id}))).map(({id}) => id);
 
   expect(['a', 'abc', 'abc', 'cde'].map(look)).toEqual([
     [],
@@ -309,7 +312,7 @@ test('a closed room ends a wait, but not a connected call', async () => {
 
 describe('letting someone in', () => {
   const phasesOf = (...people) =>
-    people.map(({meeting}) => meeting.state.get().phase);
+    people.map(({peerManager}) => peerManager.state.get().phase);
   const isLinked = ({connection}) =>
     connection.connectionState !== 'closed' && connection.remote !== null;
 
@@ -329,11 +332,11 @@ describe('letting someone in', () => {
     patient = await room.join('patient');
     await room.settle();
   }
-  const hangingUp = () => patient.meeting.leave();
+  const hangingUp = () => patient.peerManager.leave();
   const beingKilled = () => room.kill(patient);
 
   async function therapistDoes(action, value) {
-    therapist.meeting[action](value);
+    therapist.peerManager[action](value);
     await pass();
     await room.settle();
   }
@@ -347,7 +350,7 @@ describe('letting someone in', () => {
     for (let time = 0; time < 2; time++) {
       await patientReturnsAfter(hangingUp);
       await patientReturnsAfter(beingKilled);
-      await therapistDoes('setInSight', true);
+      await therapistDoes('setVisible', true);
       expectOnHold();
       await therapistDoes('answerKnock', true);
       expectPaired(therapist, patient);
@@ -364,16 +367,16 @@ describe('letting someone in', () => {
   });
 
   test('a call goes on out of sight, but a killed app comes back only once the room is in front', async () => {
-    await therapistDoes('setInSight', false);
+    await therapistDoes('setVisible', false);
     expectPaired(therapist, patient);
     await patientReturnsAfter(beingKilled);
     expectOnHold();
-    await therapistDoes('setInSight', true);
+    await therapistDoes('setVisible', true);
     expectPaired(therapist, patient);
   });
 
   test('out of sight a short drop heals, and a long one waits for the room', async () => {
-    await therapistDoes('setInSight', false);
+    await therapistDoes('setVisible', false);
     therapist.connection.becomes('disconnected');
     await pass(20 * SECOND);
     therapist.connection.becomes('connected');
@@ -383,7 +386,7 @@ describe('letting someone in', () => {
     therapist.connection.becomes('disconnected');
     await pass(30 * SECOND);
     expect(isLinked(therapist)).toBe(false);
-    await therapistDoes('setInSight', true);
+    await therapistDoes('setVisible', true);
     expectPaired(therapist, patient);
   });
 
@@ -402,7 +405,7 @@ describe('letting someone in', () => {
             const person = people[side];
             if (action < 2) {
               if (action === 0) {
-                person.meeting.leave();
+                person.peerManager.leave();
                 while (person.writing || person.unsent.length > 0) {
                   room.write(person);
                 }
@@ -411,9 +414,9 @@ describe('letting someone in', () => {
               people[side] = await room.join(side);
             } else if (action < 5) {
               person.hidden = !person.hidden;
-              person.meeting.setInSight(!person.hidden);
+              person.peerManager.setVisible(!person.hidden);
             } else if (action === 5) {
-              person.meeting.answerKnock(true);
+              person.peerManager.answerKnock(true);
             } else if (action === 6) {
               await room.settle();
             } else if (action < 13) {
@@ -428,8 +431,10 @@ describe('letting someone in', () => {
               ),
             ).toHaveLength(0);
           }
-          for (const action of ['setInSight', 'answerKnock']) {
-            Object.values(people).forEach(({meeting}) => meeting[action](true));
+          for (const action of ['setVisible', 'answerKnock']) {
+            Object.values(people).forEach(({peerManager}) =>
+              peerManager[action](true),
+            );
             await pass();
             await room.settle();
           }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {UNMEASURED, judgeQuality} from '../../../domain/call/quality';
 import {MINUTE, SECOND} from '../../../domain/core/time';
-import {keepCheckingIn} from '../../../src/services/call/checkIns';
+import {startCheckIns} from '../../../src/services/call/checkIns';
 import {LocalMedia} from '../../../src/services/call/localMedia';
 import {observable} from '../../../src/services/core/observable';
 import {fakeHardware} from '../../support/webrtc';
@@ -89,14 +89,19 @@ describe('check-ins', () => {
   afterEach(() => jest.useRealTimers());
 
   function openRoom(checkIn = jest.fn().mockResolvedValue(null)) {
-    const meeting = {state: observable({phase: 'waiting'})};
-    const onOutlook = jest.fn();
+    const peerManager = {state: observable({phase: 'waiting'})};
+    const onAdvice = jest.fn();
     return {
-      onOutlook,
-      leave: keepCheckingIn({meeting, serverNow: Date.now, checkIn, onOutlook}),
+      onAdvice,
+      leave: startCheckIns({
+        peerManager,
+        serverNow: Date.now,
+        checkIn,
+        onAdvice,
+      }),
       sent: field => checkIn.mock.calls.map(([report]) => report[field]),
       spend(seconds, phase = 'waiting') {
-        meeting.state.set({phase});
+        peerManager.state.set({phase});
         return jest.advanceTimersByTimeAsync(seconds * SECOND);
       },
     };
@@ -138,14 +143,14 @@ describe('check-ins', () => {
 
   test('the server is asked again as soon as a wait is up', async () => {
     const stayUntil = 80 * SECOND;
-    const {spend, onOutlook} = openRoom(
+    const {spend, onAdvice} = openRoom(
       jest.fn(async () => ({
         stayUntil: Date.now() < stayUntil ? stayUntil : null,
       })),
     );
     await spend(79);
-    expect(onOutlook).toHaveBeenLastCalledWith({stayUntil});
+    expect(onAdvice).toHaveBeenLastCalledWith({stayUntil});
     await spend(2);
-    expect(onOutlook).toHaveBeenLastCalledWith({stayUntil: null});
+    expect(onAdvice).toHaveBeenLastCalledWith({stayUntil: null});
   });
 });

@@ -1,7 +1,7 @@
 import {DAY} from '../../../domain/core/time';
 import {observable} from '../../../src/services/core/observable';
 import {detectInBackground} from '../../../src/services/safety/detectInBackground';
-import {openRiskMarks} from '../../../src/services/safety/marks';
+import {openRiskMarks} from '../../../src/services/safety/riskMarks';
 
 const PAGE = 3;
 
@@ -16,7 +16,7 @@ function practice() {
       cache: async (name, value) => stored.set(name, value),
     },
     keyring: {held: () => Array(world.keys)},
-    cutOff: observable(false),
+    accessRevoked: observable(false),
   };
 
   async function checkPage({id}, after) {
@@ -48,7 +48,7 @@ function practice() {
 
   let risk = openRiskMarks(vault, checkPage);
   return Object.assign(world, {
-    cutOff: vault.cutOff,
+    accessRevoked: vault.accessRevoked,
     restart: () => (risk = openRiskMarks(vault, checkPage)),
     write(id, message = {}) {
       threads.set(id, threads.get(id) ?? {messages: [], readUpTo: 0});
@@ -163,7 +163,7 @@ test('a suspension clears the marks, and a check under way stores nothing', asyn
   await world.check();
   world.write('luis', {risky: true});
   world.onFetch = () => {
-    world.cutOff.set(true);
+    world.accessRevoked.set(true);
     world.stored.clear();
   };
   await world.check();

@@ -15,7 +15,7 @@ export const es = {
   lockedText: 'Todo sigue como lo dejaste.',
   unlock: 'Desbloquear',
   crisis: 'Ayuda en crisis',
-  wayOut: {
+  lockedOut: {
     title: 'No puedo desbloquear',
     text: 'Si el teléfono no reconoce tu rostro o tu huella, toca Desbloquear y elige usar su código. Como último recurso, cierra la sesión y vuelve a entrar con Google: tus reservas y tus pagos se conservan.',
     warning:
@@ -46,7 +46,7 @@ export const en: typeof es = {
   lockedText: 'Everything is as you left it.',
   unlock: 'Unlock',
   crisis: 'Crisis help',
-  wayOut: {
+  lockedOut: {
     title: 'I can’t unlock',
     text: 'If your face or fingerprint isn’t recognised, tap Unlock and enter the phone’s passcode. As a last resort, sign out and sign in again with Google: your bookings and payments are kept.',
     warning:
@@ -77,7 +77,7 @@ export const pt: typeof es = {
   lockedText: 'Tudo continua como você deixou.',
   unlock: 'Desbloquear',
   crisis: 'Ajuda em crise',
-  wayOut: {
+  lockedOut: {
     title: 'Não consigo desbloquear',
     text: 'Se o celular não reconhecer seu rosto ou sua digital, toque em Desbloquear e use a senha do aparelho. Em último caso, saia da conta e entre de novo com o Google: suas reservas e seus pagamentos são mantidos.',
     warning:

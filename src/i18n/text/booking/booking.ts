@@ -62,7 +62,7 @@ export const es = {
     confirm: 'Sí, cancelarla',
     keep: 'Mantener la sesión',
   },
-  endings: {
+  outcomes: {
     youCancelled: 'Cancelaste esta sesión el {{date}}.',
     theyCancelled: '{{name}} canceló esta sesión el {{date}}.',
     bothMissed:
@@ -78,6 +78,11 @@ export const es = {
     paymentReturned:
       'Esta sesión se canceló el {{date}} porque se revirtió su pago.',
     notAgreed: 'No se acordó una nueva hora, así que se reembolsa.',
+  },
+  again: {
+    title: 'Reservar de nuevo',
+    sameHour: '{{when}}, con {{name}}',
+    otherHours: 'Ver las horas de {{name}}',
   },
   refusals: {
     slotTaken: 'Esa hora ya está ocupada. No te cobramos nada.',
@@ -168,7 +173,7 @@ export const en: typeof es = {
     confirm: 'Yes, cancel it',
     keep: 'Keep the session',
   },
-  endings: {
+  outcomes: {
     youCancelled: 'You cancelled this session on {{date}}.',
     theyCancelled: '{{name}} cancelled this session on {{date}}.',
     bothMissed:
@@ -184,6 +189,11 @@ export const en: typeof es = {
     paymentReturned:
       'This session was cancelled on {{date}} because its payment was reversed.',
     notAgreed: 'No new time was agreed, so it is refunded.',
+  },
+  again: {
+    title: 'Book again',
+    sameHour: '{{when}}, with {{name}}',
+    otherHours: 'See {{name}}’s hours',
   },
   refusals: {
     slotTaken: 'That slot is taken. You were not charged.',
@@ -272,7 +282,7 @@ export const pt: typeof es = {
     confirm: 'Sim, cancelar',
     keep: 'Manter a sessão',
   },
-  endings: {
+  outcomes: {
     youCancelled: 'Você cancelou esta sessão ({{date}}).',
     theyCancelled: '{{name}} cancelou esta sessão ({{date}}).',
     bothMissed:
@@ -288,6 +298,11 @@ export const pt: typeof es = {
     paymentReturned:
       'Esta sessão foi cancelada porque o pagamento foi revertido ({{date}}).',
     notAgreed: 'Não foi combinado um novo horário, então ela é reembolsada.',
+  },
+  again: {
+    title: 'Agendar de novo',
+    sameHour: '{{when}}, com {{name}}',
+    otherHours: 'Ver os horários de {{name}}',
   },
   refusals: {
     slotTaken: 'Esse horário já está ocupado. Nada foi cobrado.',

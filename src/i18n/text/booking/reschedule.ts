@@ -45,23 +45,11 @@ export const es = {
     },
     remark: 'otra hora propuesta',
   },
-  again: {
-    title: 'Reservar de nuevo',
-    sameHour: '{{when}}, con {{name}}',
-    otherHours: 'Ver las horas de {{name}}',
-  },
-  waiting: {
-    join: 'Avísame si se abre una hora',
-    joined:
-      'Te avisaremos una sola vez si se abre una hora en los próximos {{days}} días.',
-    leave: 'Quitar el aviso',
-  },
   refusals: {
     sessionChanged: 'Esta sesión acaba de cambiar. Revísala antes de seguir.',
     tooLateToMove:
       'Ya pasó el plazo para cambiar esta sesión. Sigue a su hora.',
     tooSoon: 'Ya falta muy poco para esa hora. Elige una más adelante.',
-    hoursAreOpen: 'Se acaba de abrir una hora. Ya puedes reservarla.',
   },
 };
 
@@ -112,23 +100,11 @@ export const en: typeof es = {
     },
     remark: 'another time proposed',
   },
-  again: {
-    title: 'Book again',
-    sameHour: '{{when}}, with {{name}}',
-    otherHours: 'See {{name}}’s hours',
-  },
-  waiting: {
-    join: 'Tell me if a time opens up',
-    joined:
-      'We’ll tell you, just once, if a time opens up in the next {{days}} days.',
-    leave: 'Stop waiting',
-  },
   refusals: {
     sessionChanged:
       'This session has just changed. Look at it again before you go on.',
     tooLateToMove: 'It is too late to move this session. It keeps its time.',
     tooSoon: 'That time is now too soon. Choose a later one.',
-    hoursAreOpen: 'A time has just opened up. You can book it now.',
   },
 };
 
@@ -178,22 +154,10 @@ export const pt: typeof es = {
     },
     remark: 'outro horário proposto',
   },
-  again: {
-    title: 'Agendar de novo',
-    sameHour: '{{when}}, com {{name}}',
-    otherHours: 'Ver os horários de {{name}}',
-  },
-  waiting: {
-    join: 'Avise-me se abrir um horário',
-    joined:
-      'Avisaremos uma única vez se abrir um horário nos próximos {{days}} dias.',
-    leave: 'Cancelar o aviso',
-  },
   refusals: {
     sessionChanged: 'Esta sessão acabou de mudar. Confira antes de continuar.',
     tooLateToMove:
       'O prazo para remarcar esta sessão já passou. Ela mantém o horário.',
     tooSoon: 'Esse horário já está muito próximo. Escolha um mais adiante.',
-    hoursAreOpen: 'Acabou de abrir um horário. Você já pode agendar.',
   },
 };

@@ -9,7 +9,7 @@ export const es = {
   sessionOn: 'Fecha de la sesión',
   paidOn: 'Fecha de pago',
   totalPaid: 'Total pagado',
-  standings: {
+  statuses: {
     paid: 'Pagado',
     refundPending: 'Reembolso en curso',
     refunded: 'Reembolsado',
@@ -56,7 +56,7 @@ export const en: typeof es = {
   sessionOn: 'Session date',
   paidOn: 'Date paid',
   totalPaid: 'Total paid',
-  standings: {
+  statuses: {
     paid: 'Paid',
     refundPending: 'Refund on its way',
     refunded: 'Refunded',
@@ -104,7 +104,7 @@ export const pt: typeof es = {
   sessionOn: 'Data da sessão',
   paidOn: 'Data do pagamento',
   totalPaid: 'Total pago',
-  standings: {
+  statuses: {
     paid: 'Pago',
     refundPending: 'Reembolso a caminho',
     refunded: 'Reembolsado',

@@ -1,249 +1,338 @@
 export const es = {
-  title: 'Quién ve qué',
-  intro:
-    'Lo más íntimo se cifra en tu teléfono, con una clave que Amaina no tiene.',
-  groups: {
-    onlyYou: 'Solo tú',
-    yourTherapist: 'Tu terapeuta',
-    yourPatient: 'Tú y cada paciente',
-    amaina: 'Lo que ve Amaina',
-    youReview: 'Lo que ves tú',
-    limits: 'Los límites del cifrado',
+  needsConnection: 'Para esto necesitas conexión.',
+  export: {
+    title: 'Exportar mis datos',
+    intro:
+      'Reunimos todo lo tuyo en un archivo JSON, que puedes guardar o llevar a otro servicio.',
+    holds: 'Qué incluye',
+    patient: {
+      account: 'Tu cuenta, tus consentimientos y tus avisos',
+      private:
+        'Tu diario, tu plan de seguridad, lo que compartiste, tu cuestionario y lo que hablaste con el asistente',
+      sessions: 'Tus sesiones, pagos y reembolsos',
+    },
+    therapist: {
+      account: 'Tu cuenta, tu perfil y tus documentos',
+      private: 'Todas tus notas clínicas',
+      sessions: 'Tus horarios, sesiones, ingresos y datos bancarios',
+    },
+    messages: 'Los mensajes que enviaste y recibiste',
+    ownMessages:
+      'Los mensajes que enviaste. Los de tus pacientes quedan fuera mientras tu perfil esté suspendido',
+    inTheClear:
+      'El archivo se descifra en este teléfono y cualquiera que lo tenga podrá leerlo. Guárdalo en un lugar privado.',
+    noNotes:
+      'No incluye las notas clínicas de tu terapeuta, que nadie más puede abrir. Puedes pedirle tu historia clínica.',
+    keyMissing:
+      'A este teléfono le falta un código de recuperación. Sin él, parte de lo privado saldrá cifrado.',
+    enterCode: 'Escribir código',
+    start: 'Crear archivo',
+    progress: 'Reuniendo tus datos: {{percent}} %',
+    shared: 'Listo. El archivo tiene todos tus datos.',
+    unreadable_one:
+      'Creamos el archivo, pero {{count}} elemento sigue cifrado porque este teléfono no tiene su clave.',
+    unreadable_other:
+      'Creamos el archivo, pero {{count}} elementos siguen cifrados porque este teléfono no tiene su clave.',
+    dismissed:
+      'El archivo no se guardó. Créalo de nuevo y elige dónde guardarlo.',
   },
-  names: {
-    journal: 'Tu diario',
-    history: 'Tu historial con el asistente',
-    ownNotes: 'Tus notas clínicas',
-    messages: 'Los mensajes',
-    video: 'Las sesiones por video',
-    theirNotes: 'Sus notas clínicas',
-    account: 'Tu cuenta',
-    questionnaire: 'Tu cuestionario y tus sugerencias',
-    bookings: 'Tus reservas y pagos',
-    assistant: 'Lo que escribes al asistente',
-    profile: 'Tu perfil y tu licencia',
-    earnings: 'Tus sesiones e ingresos',
-    calendar: 'Tus horarios y tu calendario',
-    applications: 'Perfiles y licencias',
-    decisions: 'Tus revisiones',
-    traces: 'Oculta qué dices, no cuándo',
-    code: 'Tu código lo abre todo',
-    firstUse: 'La primera clave se da por buena',
-    safetyPlan: 'Tu plan de seguridad',
-    youShare: 'Lo que decides compartir',
-    theyShare: 'Lo que deciden compartir',
-    yourRisk: 'Un mensaje que hable de un riesgo',
-    theirRisk: 'Los mensajes que hablen de un riesgo',
+  delete: {
+    title: 'Eliminar cuenta',
+    patient: {
+      intro:
+        'Tu cuenta se cierra ahora y se elimina el {{date}}. Antes de ese día puedes entrar y recuperarla.',
+      cancelled:
+        'Se cancelan ahora. Los reembolsos vuelven a la tarjeta con la que pagaste.',
+      erased:
+        'Borramos tu cuenta, tu diario, tu plan de seguridad, lo que compartiste, tu cuestionario y lo que hablaste con el asistente.',
+      shared:
+        'Tu terapeuta conserva tu nombre, sus notas clínicas y la conversación contigo. Tus datos de emergencia y tu resumen de ánimo se retiran de inmediato.',
+      kept: 'Por ley guardamos el registro de sesiones, pagos y consentimientos.',
+    },
+    therapist: {
+      intro:
+        'Tu cuenta se cierra y tu perfil se oculta ahora. Se eliminan el {{date}}; antes de ese día puedes entrar y recuperarlos.',
+      cancelled:
+        'Se cancelan ahora. Avisamos a cada paciente y le devolvemos todo su pago.',
+      erased:
+        'Borramos tu cuenta, perfil, documentos, horarios y notas clínicas. Custodiar las historias clínicas sigue siendo tu deber.',
+      shared:
+        'Cada paciente conserva tu nombre y su conversación contigo, y sabrá que ya no estás disponible. Lo que te compartió se retira de inmediato.',
+      kept: 'Por ley guardamos el registro de sesiones, pagos, transferencias y verificación.',
+    },
+    sessions: 'Tus próximas sesiones',
+    noSessions: 'No tienes sesiones por cancelar.',
+    refunded: 'Con reembolso',
+    notRefunded: 'Sin reembolso',
+    plansEnd_one:
+      'Tu plan de sesiones termina y sus horas quedan libres, aunque después recuperes la cuenta.',
+    plansEnd_other:
+      'Tus {{count}} planes de sesiones terminan y sus horas quedan libres, aunque después recuperes la cuenta.',
+    forfeit_one:
+      '{{count}} sesión empieza en menos de {{hours}} horas y no se reembolsa. Puedes asistir y eliminar tu cuenta después.',
+    forfeit_other:
+      '{{count}} sesiones empiezan en menos de {{hours}} horas y no se reembolsan. Puedes asistir y eliminar tu cuenta después.',
+    money: 'Tu dinero',
+    owed: 'Te debemos',
+    stillPaid:
+      'Te lo transferimos aunque elimines tu cuenta. Hasta que llegue, guardamos tus datos bancarios, tu nombre y tu correo.',
+    addAccount: 'Indicar cuenta bancaria',
+    records: 'Tus datos',
+    exportFirst: 'Exportar antes mis datos',
+    start: 'Eliminar mi cuenta',
+    question: '¿Eliminar tu cuenta?',
+    lastWord:
+      'Tendrás {{days}} días para recuperarla. Después no se puede deshacer.',
+    confirm: 'Sí, eliminar',
+    keep: 'Conservar mi cuenta',
   },
-  facts: {
-    journal:
-      'El texto, el ánimo y las emociones. Ni tu terapeuta ni Amaina pueden leerlos.',
-    history:
-      'Se guarda cifrado con tu clave, igual que cualquier señal de crisis. No avisamos a nadie.',
-    ownNotes: 'No pueden leerlas tus pacientes, otros terapeutas ni Amaina.',
-    messages:
-      'Solo pueden leerlos las dos personas de la conversación. Nunca van en un aviso ni en un correo.',
-    video: 'Viajan cifradas de un teléfono al otro, y Amaina nunca las graba.',
-    theirNotes:
-      'Solo las lee quien las escribe. Puedes pedirle tu historia clínica a tu terapeuta.',
-    account: 'Tu nombre, correo, país, idioma y zona horaria.',
-    questionnaire:
-      'El servidor los usa para sugerirte terapeutas, que no los ven. Tu respuesta sobre hacerte daño nunca sale del teléfono.',
-    bookings:
-      'Con quién, cuándo y cuánto. Cada terapeuta ve tu nombre y sus sesiones contigo. El número de tu tarjeta solo llega al procesador de pagos.',
-    assistant:
-      'Con tu permiso, pasa por el servidor hasta un modelo de IA mientras te responde, sin tu nombre ni tu correo. Nuestro servidor no guarda una copia legible.',
-    profile:
-      'El equipo de verificación revisa tu licencia y tus documentos. Tu perfil aprobado lo ve cualquier persona con cuenta.',
-    earnings:
-      'Con quién, cuándo y cuánto, y la cuenta bancaria en la que te pagamos.',
-    calendar:
-      'De Google Calendar leemos qué horas están ocupadas, nunca los títulos. Tus pacientes solo ven las libres.',
-    applications:
-      'Los de cada terapeuta, con sus documentos. Nunca ves pacientes, diarios, mensajes, notas ni sesiones.',
-    decisions:
-      'Queda registro de cada documento que abres y de cada decisión que tomas.',
-    traces:
-      'El servidor sabe quién escribe a quién, las fechas y el tamaño de cada texto.',
-    code: 'Quien tenga tu cuenta y tu código de recuperación puede leer todo tu historial, también el antiguo. Si pierdes el código y el teléfono, no podemos recuperarlo.',
-    firstUse:
-      'Tu teléfono confía en la clave de la otra persona la primera vez que la recibe de nuestro servidor. Si después cambia, te avisamos.',
-    safetyPlan:
-      'Aparece en Crisis solo con tu cuenta abierta y la app desbloqueada. Ni tu terapeuta ni Amaina pueden leerlo.',
-    youShare:
-      'Tu ubicación, un contacto de emergencia o un resumen de tu ánimo sin textos. Solo los lee quien elijas, hasta que los retires. Amaina sabe que existen, pero no qué dicen.',
-    theyShare:
-      'Su ubicación, un contacto de emergencia o un resumen de su ánimo, hasta que los retiren. Nunca ves su diario ni su plan de seguridad.',
-    yourRisk:
-      'El teléfono de tu terapeuta puede destacarlo cuando abra la app. Amaina no se entera y nadie vigila el chat: si necesitas ayuda ahora, toca Crisis.',
-    theirRisk:
-      'Tu teléfono los señala por sus palabras, solo con la app abierta, y puede pasar alguno por alto. Ni Amaina ni tu paciente ven la señal, y no le prometemos que alguien vigile el chat.',
+  closed: {
+    title: 'Tu cuenta está cerrada',
+    until:
+      'La eliminaremos el {{date}}. Si cambias de idea antes de ese día, puedes recuperarla.',
+    patient:
+      'Al recuperarla vuelven tu diario y tus mensajes. Las sesiones canceladas hay que reservarlas de nuevo.',
+    therapist:
+      'Al recuperarla vuelven tus notas y mensajes, y tu perfil si estaba aprobado. Las sesiones canceladas no vuelven, y Google Calendar se conecta de nuevo en Horarios.',
+    restore: 'Recuperar mi cuenta',
+    restored: 'Tu cuenta está abierta de nuevo.',
+  },
+  peerClosed:
+    '{{name}} cerró su cuenta y ya no recibe mensajes. Puedes seguir leyendo esta conversación.',
+  refusals: {
+    exportNeeded:
+      'Tienes notas clínicas sin exportar. Expórtalas antes de eliminar tu cuenta: debes conservarlas y nadie podrá recuperarlas.',
+    payoutAccountNeeded:
+      'Antes de irte, indica una cuenta bancaria válida para que podamos pagarte.',
+    closingTermsChanged:
+      'Una de tus sesiones ya no tiene reembolso. No cerramos nada: revísalo y confirma de nuevo.',
+    tooLateToRestore:
+      'Pasó el plazo para recuperar esta cuenta y la estamos eliminando. Después podrás crear una nueva.',
   },
 };
 
 export const en: typeof es = {
-  title: 'Who sees what',
-  intro:
-    'What is most private is encrypted on your phone, with a key that Amaina doesn’t have.',
-  groups: {
-    onlyYou: 'Only you',
-    yourTherapist: 'Your therapist',
-    yourPatient: 'You and each patient',
-    amaina: 'What Amaina sees',
-    youReview: 'What you see',
-    limits: 'The limits of encryption',
+  needsConnection: 'You need a connection for this.',
+  export: {
+    title: 'Export my data',
+    intro:
+      'We gather all your data into one JSON file, which you can keep or take to another service.',
+    holds: 'What’s included',
+    patient: {
+      account: 'Your account, consents and notices',
+      private:
+        'Your journal, your safety plan, what you shared, your questionnaire and your talks with the assistant',
+      sessions: 'Your sessions, payments and refunds',
+    },
+    therapist: {
+      account: 'Your account, profile and documents',
+      private: 'All your clinical notes',
+      sessions: 'Your hours, sessions, earnings and bank details',
+    },
+    messages: 'The messages you sent and received',
+    ownMessages:
+      'The messages you sent. Your patients’ are left out while your profile is suspended',
+    inTheClear:
+      'The file is decrypted on this phone, and anyone who has it can read it. Keep it somewhere private.',
+    noNotes:
+      'It doesn’t hold your therapist’s clinical notes, which no one else can open. You can ask them for your clinical record.',
+    keyMissing:
+      'This phone is missing a recovery code. Without it, some private items will stay encrypted.',
+    enterCode: 'Enter code',
+    start: 'Create file',
+    progress: 'Gathering your data: {{percent}}%',
+    shared: 'Done. The file holds all your data.',
+    unreadable_one:
+      'We made the file, but {{count}} item is still encrypted because this phone lacks its key.',
+    unreadable_other:
+      'We made the file, but {{count}} items are still encrypted because this phone lacks their key.',
+    dismissed:
+      'The file wasn’t saved. Create it again and choose where to keep it.',
   },
-  names: {
-    journal: 'Your journal',
-    history: 'Your history with the assistant',
-    ownNotes: 'Your clinical notes',
-    messages: 'Messages',
-    video: 'Video sessions',
-    theirNotes: 'Their clinical notes',
-    account: 'Your account',
-    questionnaire: 'Your questionnaire and suggestions',
-    bookings: 'Your bookings and payments',
-    assistant: 'What you write to the assistant',
-    profile: 'Your profile and licence',
-    earnings: 'Your sessions and earnings',
-    calendar: 'Your hours and calendar',
-    applications: 'Profiles and licences',
-    decisions: 'Your reviews',
-    traces: 'It hides what you say, not when',
-    code: 'Your code opens everything',
-    firstUse: 'The first key is taken on trust',
-    safetyPlan: 'Your safety plan',
-    youShare: 'What you choose to share',
-    theyShare: 'What they choose to share',
-    yourRisk: 'A message that speaks of a risk',
-    theirRisk: 'Messages that speak of a risk',
+  delete: {
+    title: 'Delete account',
+    patient: {
+      intro:
+        'Your account will close right away and be deleted on {{date}}. Before that day you can sign in and restore it.',
+      cancelled:
+        'They will be cancelled right away. Refunds go back to the card you paid with.',
+      erased:
+        'We erase your account, journal, safety plan, shared items, questionnaire and talks with the assistant.',
+      shared:
+        'Your therapist keeps your name, their clinical notes and their conversation with you. Your emergency details and mood summary are withdrawn right away.',
+      kept: 'By law we keep the record of sessions, payments and consents.',
+    },
+    therapist: {
+      intro:
+        'Your account closes and your profile is hidden now. They are deleted on {{date}}; before that day you can sign in and restore them.',
+      cancelled:
+        'They will be cancelled right away. We tell each patient and refund them in full.',
+      erased:
+        'We erase your account, profile, documents, hours and clinical notes. Keeping the clinical records remains your duty.',
+      shared:
+        'Each patient keeps your name and their conversation with you, and is told that you are no longer available. What they shared is withdrawn right away.',
+      kept: 'By law we keep the record of sessions, payments, transfers and verification.',
+    },
+    sessions: 'Your upcoming sessions',
+    noSessions: 'You have no sessions to cancel.',
+    refunded: 'With a refund',
+    notRefunded: 'No refund',
+    plansEnd_one:
+      'Your care plan will end and its hours will be released, even if you restore your account later.',
+    plansEnd_other:
+      'Your {{count}} care plans will end and their hours will be released, even if you restore your account later.',
+    forfeit_one:
+      '{{count}} session starts in under {{hours}} hours and won’t be refunded. You can attend it and delete your account afterwards.',
+    forfeit_other:
+      '{{count}} sessions start in under {{hours}} hours and won’t be refunded. You can attend them and delete your account afterwards.',
+    money: 'Your money',
+    owed: 'We owe you',
+    stillPaid:
+      'We transfer it even if you delete your account. Until it arrives, we keep your bank details, name and e-mail.',
+    addAccount: 'Add bank account',
+    records: 'Your records',
+    exportFirst: 'Export my data first',
+    start: 'Delete my account',
+    question: 'Delete your account?',
+    lastWord:
+      'You will have {{days}} days to restore it. After that it can’t be undone.',
+    confirm: 'Yes, delete',
+    keep: 'Keep my account',
   },
-  facts: {
-    journal:
-      'The text, the mood and the emotions. Neither your therapist nor Amaina can read them.',
-    history:
-      'It’s stored encrypted with your key, as is any sign of a crisis. We alert no one.',
-    ownNotes: 'Your patients, other therapists and Amaina can’t read them.',
-    messages:
-      'Only the two people in the conversation can read them. They never go in a notice or an e-mail.',
-    video:
-      'They travel encrypted from one phone to the other, and Amaina never records them.',
-    theirNotes:
-      'Only their author reads them. You can ask your therapist for your clinical record.',
-    account: 'Your name, e-mail, country, language and time zone.',
-    questionnaire:
-      'The server uses them to suggest therapists, who don’t see them. Your answer about self-harm never leaves the phone.',
-    bookings:
-      'With whom, when and how much. Each therapist sees your name and their sessions with you. Your card number goes only to the payment processor.',
-    assistant:
-      'With your consent, it passes through the server to an AI model while it answers, without your name or e-mail. Our server keeps no readable copy.',
-    profile:
-      'The verification team reviews your licence and documents. Anyone with an account sees your approved profile.',
-    earnings:
-      'With whom, when and how much, and the bank account we pay you into.',
-    calendar:
-      'From Google Calendar we read which hours are busy, never the titles. Patients see only the free ones.',
-    applications:
-      'Each therapist’s, with their documents. You never see patients, journals, messages, notes or sessions.',
-    decisions: 'Each document you open and each decision you make is recorded.',
-    traces:
-      'The server knows who writes to whom, the dates and the size of each text.',
-    code: 'Anyone with your account and your recovery code can read your whole history, old items too. If you lose both the code and the phone, we can’t get it back.',
-    firstUse:
-      'Your phone trusts the other person’s key the first time our server hands it over. If it changes later, we tell you.',
-    safetyPlan:
-      'It shows under Crisis only while you are signed in and the app is unlocked. Neither your therapist nor Amaina can read it.',
-    youShare:
-      'Your location, an emergency contact or a summary of your mood with no text. Only the therapist you choose reads them, until you withdraw them. Amaina knows they exist, but not what they say.',
-    theyShare:
-      'Their location, an emergency contact or a summary of their mood, until they withdraw them. You never see their journal or their safety plan.',
-    yourRisk:
-      'Your therapist’s phone may highlight it when they open the app. Amaina isn’t told and nobody watches the chat: if you need help now, tap Crisis.',
-    theirRisk:
-      'Your phone marks them by their words, only while the app is open, and can miss one. Neither Amaina nor your patient sees the mark, and we don’t promise them that anyone watches the chat.',
+  closed: {
+    title: 'Your account is closed',
+    until:
+      'We will delete it on {{date}}. If you change your mind before that day, you can restore it.',
+    patient:
+      'Restoring brings back your journal and messages. Cancelled sessions have to be booked again.',
+    therapist:
+      'Restoring brings back your notes and messages, and your profile if it was approved. Cancelled sessions don’t return, and you reconnect Google Calendar under Hours.',
+    restore: 'Restore my account',
+    restored: 'Your account is open again.',
+  },
+  peerClosed:
+    '{{name}} closed their account and no longer gets messages. You can still read this conversation.',
+  refusals: {
+    exportNeeded:
+      'You have clinical notes that aren’t exported. Export them before deleting your account: you must keep them, and no one can bring them back.',
+    payoutAccountNeeded:
+      'Before you go, give us a working bank account so that we can pay you.',
+    closingTermsChanged:
+      'One of your sessions is no longer refundable. Nothing was closed: check it and confirm again.',
+    tooLateToRestore:
+      'The time to restore this account has passed and we are deleting it. Afterwards you can make a new one.',
   },
 };
 
 export const pt: typeof es = {
-  title: 'Quem vê o quê',
-  intro:
-    'O que é mais íntimo é criptografado no seu celular, com uma chave que a Amaina não tem.',
-  groups: {
-    onlyYou: 'Só você',
-    yourTherapist: 'Quem atende você',
-    yourPatient: 'Você e cada paciente',
-    amaina: 'O que a Amaina vê',
-    youReview: 'O que você vê',
-    limits: 'Os limites da criptografia',
+  needsConnection: 'Para isso você precisa de conexão.',
+  export: {
+    title: 'Exportar meus dados',
+    intro:
+      'Reunimos tudo o que é seu em um arquivo JSON, que você pode guardar ou levar para outro serviço.',
+    holds: 'O que inclui',
+    patient: {
+      account: 'Sua conta, seus consentimentos e seus avisos',
+      private:
+        'Seu diário, seu plano de segurança, o que você compartilhou, seu questionário e suas conversas com o assistente',
+      sessions: 'Suas sessões, pagamentos e reembolsos',
+    },
+    therapist: {
+      account: 'Sua conta, seu perfil e seus documentos',
+      private: 'Todas as suas notas clínicas',
+      sessions: 'Seus horários, sessões, ganhos e dados bancários',
+    },
+    messages: 'As mensagens que você enviou e recebeu',
+    ownMessages:
+      'As mensagens que você enviou. As dos seus pacientes ficam de fora enquanto seu perfil estiver suspenso',
+    inTheClear:
+      'O arquivo é descriptografado neste celular, e qualquer pessoa que o tiver poderá lê-lo. Guarde-o em um lugar privado.',
+    noNotes:
+      'Não inclui as notas clínicas de quem atende você, que ninguém mais pode abrir. Você pode pedir seu prontuário a essa pessoa.',
+    keyMissing:
+      'Falta um código de recuperação neste celular. Sem ele, parte do conteúdo privado sairá criptografada.',
+    enterCode: 'Digitar código',
+    start: 'Criar arquivo',
+    progress: 'Reunindo seus dados: {{percent}}%',
+    shared: 'Pronto. O arquivo tem todos os seus dados.',
+    unreadable_one:
+      'Criamos o arquivo, mas {{count}} item continua criptografado porque este celular não tem a chave.',
+    unreadable_other:
+      'Criamos o arquivo, mas {{count}} itens continuam criptografados porque este celular não tem a chave.',
+    dismissed:
+      'O arquivo não foi salvo. Crie-o de novo e escolha onde guardar.',
   },
-  names: {
-    journal: 'Seu diário',
-    history: 'Seu histórico com o assistente',
-    ownNotes: 'Suas notas clínicas',
-    messages: 'As mensagens',
-    video: 'As sessões por vídeo',
-    theirNotes: 'As notas clínicas',
-    account: 'Sua conta',
-    questionnaire: 'Seu questionário e suas sugestões',
-    bookings: 'Suas reservas e pagamentos',
-    assistant: 'O que você escreve ao assistente',
-    profile: 'Seu perfil e seu registro',
-    earnings: 'Suas sessões e ganhos',
-    calendar: 'Seus horários e sua agenda',
-    applications: 'Perfis e registros',
-    decisions: 'Suas análises',
-    traces: 'Esconde o que você diz, não quando',
-    code: 'Seu código abre tudo',
-    firstUse: 'A primeira chave é aceita por confiança',
-    safetyPlan: 'Seu plano de segurança',
-    youShare: 'O que você decide compartilhar',
-    theyShare: 'O que decidem compartilhar',
-    yourRisk: 'Uma mensagem que fale de um risco',
-    theirRisk: 'As mensagens que falem de um risco',
+  delete: {
+    title: 'Excluir conta',
+    patient: {
+      intro:
+        'Sua conta será encerrada agora e excluída em {{date}}. Antes desse dia você pode entrar e recuperá-la.',
+      cancelled:
+        'Serão canceladas na hora. Os reembolsos voltam para o cartão com que você pagou.',
+      erased:
+        'Apagamos sua conta, seu diário, seu plano de segurança, o que você compartilhou, seu questionário e suas conversas com o assistente.',
+      shared:
+        'Quem atende você fica com seu nome, as notas clínicas e a conversa com você. Seus dados de emergência e seu resumo de humor são retirados na hora.',
+      kept: 'Por lei, guardamos o registro de sessões, pagamentos e consentimentos.',
+    },
+    therapist: {
+      intro:
+        'Sua conta é encerrada e seu perfil fica oculto agora. Eles são excluídos em {{date}}; antes desse dia você pode entrar e recuperá-los.',
+      cancelled:
+        'Serão canceladas na hora. Avisamos cada paciente e devolvemos todo o pagamento.',
+      erased:
+        'Apagamos sua conta, perfil, documentos, horários e notas clínicas. Guardar os prontuários continua sendo seu dever.',
+      shared:
+        'Cada paciente fica com seu nome e a conversa com você, e saberá que você não está mais disponível. O que compartilhou é retirado na hora.',
+      kept: 'Por lei, guardamos o registro de sessões, pagamentos, transferências e verificação.',
+    },
+    sessions: 'Suas próximas sessões',
+    noSessions: 'Você não tem sessões a cancelar.',
+    refunded: 'Com reembolso',
+    notRefunded: 'Sem reembolso',
+    plansEnd_one:
+      'Seu plano de sessões será encerrado e os horários serão liberados, mesmo que você recupere a conta depois.',
+    plansEnd_other:
+      'Seus {{count}} planos de sessões serão encerrados e os horários serão liberados, mesmo que você recupere a conta depois.',
+    forfeit_one:
+      '{{count}} sessão começa em menos de {{hours}} horas e não será reembolsada. Você pode comparecer e excluir a conta depois.',
+    forfeit_other:
+      '{{count}} sessões começam em menos de {{hours}} horas e não serão reembolsadas. Você pode comparecer e excluir a conta depois.',
+    money: 'Seu dinheiro',
+    owed: 'Devemos a você',
+    stillPaid:
+      'Transferimos mesmo que você exclua a conta. Até o valor chegar, guardamos seus dados bancários, nome e e-mail.',
+    addAccount: 'Informar conta bancária',
+    records: 'Seus dados',
+    exportFirst: 'Exportar meus dados antes',
+    start: 'Excluir minha conta',
+    question: 'Excluir sua conta?',
+    lastWord:
+      'Você terá {{days}} dias para recuperá-la. Depois disso, não dá para desfazer.',
+    confirm: 'Sim, excluir',
+    keep: 'Manter minha conta',
   },
-  facts: {
-    journal:
-      'O texto, o humor e as emoções. Nem quem atende você nem a Amaina podem ler.',
-    history:
-      'Fica criptografado com a sua chave, assim como qualquer sinal de crise. Não avisamos ninguém.',
-    ownNotes: 'Pacientes, outros terapeutas e a Amaina não podem ler.',
-    messages:
-      'Só as duas pessoas da conversa podem ler. Nunca vão em um aviso nem em um e-mail.',
-    video:
-      'Vão criptografadas de um celular ao outro, e a Amaina nunca as grava.',
-    theirNotes:
-      'Só quem escreve pode ler. Você pode pedir seu prontuário a quem atende você.',
-    account: 'Seu nome, e-mail, país, idioma e fuso horário.',
-    questionnaire:
-      'O servidor os usa para sugerir terapeutas, que não os veem. Sua resposta sobre se machucar nunca sai do celular.',
-    bookings:
-      'Com quem, quando e quanto. Cada terapeuta vê seu nome e as sessões que tem com você. O número do cartão só chega ao processador de pagamentos.',
-    assistant:
-      'Com sua autorização, passa pelo servidor até um modelo de IA enquanto ele responde, sem seu nome nem e-mail. Nosso servidor não guarda cópia legível.',
-    profile:
-      'A equipe de verificação analisa seu registro e seus documentos. Qualquer pessoa com conta vê seu perfil aprovado.',
-    earnings:
-      'Com quem, quando e quanto, e a conta bancária em que pagamos você.',
-    calendar:
-      'Do Google Agenda lemos quais horários estão ocupados, nunca os títulos. Pacientes só veem os livres.',
-    applications:
-      'Os de cada terapeuta, com seus documentos. Você nunca vê pacientes, diários, mensagens, notas nem sessões.',
-    decisions:
-      'Fica registrado cada documento que você abre e cada decisão que toma.',
-    traces:
-      'O servidor sabe quem escreve para quem, as datas e o tamanho de cada texto.',
-    code: 'Quem tiver sua conta e seu código de recuperação pode ler todo o seu histórico, inclusive o antigo. Se você perder o código e o celular, não podemos recuperá-lo.',
-    firstUse:
-      'Seu celular confia na chave da outra pessoa na primeira vez que a recebe do nosso servidor. Se ela mudar depois, avisamos.',
-    safetyPlan:
-      'Aparece em Crise só com sua conta aberta e o app desbloqueado. Nem quem atende você nem a Amaina podem ler.',
-    youShare:
-      'Sua localização, um contato de emergência ou um resumo do seu humor sem textos. Só quem você escolher lê, até você retirá-los. A Amaina sabe que existem, mas não o que dizem.',
-    theyShare:
-      'A localização, um contato de emergência ou um resumo do humor, até que os retirem. Você nunca vê o diário nem o plano de segurança.',
-    yourRisk:
-      'O telefone de quem atende você pode destacá-la quando essa pessoa abrir o app. A Amaina não fica sabendo e ninguém vigia o chat: se precisar de ajuda agora, toque em Crise.',
-    theirRisk:
-      'Seu telefone as sinaliza pelas palavras, só com o app aberto, e pode deixar passar alguma. Nem a Amaina nem quem você atende vê o sinal, e não prometemos que alguém vigie o chat.',
+  closed: {
+    title: 'Sua conta está encerrada',
+    until:
+      'Vamos excluí-la em {{date}}. Se mudar de ideia antes desse dia, você pode recuperá-la.',
+    patient:
+      'Ao recuperá-la, seu diário e suas mensagens voltam. As sessões canceladas precisam ser agendadas de novo.',
+    therapist:
+      'Ao recuperá-la, suas notas e mensagens voltam, e seu perfil também, se estava aprovado. As sessões canceladas não voltam, e você reconecta o Google Agenda em Horários.',
+    restore: 'Recuperar minha conta',
+    restored: 'Sua conta está aberta de novo.',
+  },
+  peerClosed:
+    '{{name}} encerrou a conta e não recebe mais mensagens. Você ainda pode ler esta conversa.',
+  refusals: {
+    exportNeeded:
+      'Você tem notas clínicas não exportadas. Exporte-as antes de excluir a conta: você deve guardá-las e ninguém poderá recuperá-las.',
+    payoutAccountNeeded:
+      'Antes de sair, informe uma conta bancária válida para podermos pagar você.',
+    closingTermsChanged:
+      'Uma das suas sessões não tem mais reembolso. Nada foi encerrado: confira e confirme de novo.',
+    tooLateToRestore:
+      'O prazo para recuperar esta conta terminou e ela está sendo excluída. Depois você poderá criar uma nova.',
   },
 };

@@ -68,6 +68,8 @@ export const es = {
     days_one: '{{count}} día',
     days_other: '{{count}} días',
   },
+  openHours: 'Abrir horas',
+  reviewHours: 'Revisar mis horarios',
 };
 
 export const en: typeof es = {
@@ -139,6 +141,8 @@ export const en: typeof es = {
     days_one: '{{count}} day',
     days_other: '{{count}} days',
   },
+  openHours: 'Add hours',
+  reviewHours: 'Review my hours',
 };
 
 export const pt: typeof es = {
@@ -211,4 +215,6 @@ export const pt: typeof es = {
     days_one: '{{count}} dia',
     days_other: '{{count}} dias',
   },
+  openHours: 'Abrir horários',
+  reviewHours: 'Revisar meus horários',
 };

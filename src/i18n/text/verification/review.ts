@@ -2,7 +2,7 @@ export const es = {
   queue: 'Verificación',
   oldestFirst: 'Más antiguos primero',
   search: 'Buscar por nombre',
-  shelves: {
+  tabs: {
     waiting: 'En espera',
     approved: 'Aprobados',
     suspended: 'Suspendidos',
@@ -95,7 +95,7 @@ export const en: typeof es = {
   queue: 'Verification',
   oldestFirst: 'Oldest first',
   search: 'Search by name',
-  shelves: {
+  tabs: {
     waiting: 'Waiting',
     approved: 'Approved',
     suspended: 'Suspended',
@@ -188,7 +188,7 @@ export const pt: typeof es = {
   queue: 'Verificação',
   oldestFirst: 'Mais antigos primeiro',
   search: 'Buscar por nome',
-  shelves: {
+  tabs: {
     waiting: 'Na fila',
     approved: 'Aprovados',
     suspended: 'Suspensos',

@@ -25,11 +25,11 @@ export function BrowseScreen() {
   const noOne = (
     <EmptyState
       icon={SearchX}
-      title={t('finding.browse.none')}
-      text={t(isFiltered ? 'finding.browse.widen' : 'finding.comeBack')}>
+      title={t('directory.browse.none')}
+      text={t(isFiltered ? 'directory.browse.widen' : 'directory.comeBack')}>
       <Button
         variant="outline"
-        label={t(isFiltered ? 'finding.browse.clear' : 'common.retry')}
+        label={t(isFiltered ? 'directory.browse.clear' : 'common.retry')}
         onPress={isFiltered ? clear : query.refetch}
       />
     </EmptyState>
@@ -47,35 +47,35 @@ export function BrowseScreen() {
   );
 
   return (
-    <Screen title={t('finding.browse.title')} onRefresh={query.refetch}>
+    <Screen title={t('directory.browse.title')} onRefresh={query.refetch}>
       <TextField
         icon={Search}
-        placeholder={t('finding.browse.byName')}
+        placeholder={t('directory.browse.byName')}
         returnKeyType="search"
         autoCorrect={false}
         {...search}
       />
       <Row wrap>
         <FilterChip
-          title={t('finding.browse.specialty')}
+          title={t('directory.browse.specialty')}
           options={specialties}
           value={filters.specialty}
           onChange={specialty => filter({specialty})}
         />
         <FilterChip
-          title={t('finding.browse.language')}
+          title={t('directory.browse.language')}
           options={languages}
           value={filters.language}
           onChange={language => filter({language})}
         />
         <FilterChip
-          title={t('finding.browse.budget')}
+          title={t('directory.browse.budget')}
           options={budgets.slice(0, -1)}
           value={filters.budget}
           onChange={budget => filter({budget})}
         />
         <Chip
-          label={t('finding.browse.freeThisWeek')}
+          label={t('directory.browse.freeThisWeek')}
           selected={filters.freeThisWeek}
           onPress={() => filter({freeThisWeek: !filters.freeThisWeek})}
         />

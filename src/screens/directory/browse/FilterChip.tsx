@@ -26,7 +26,7 @@ export function FilterChip<Value>({
         <OptionSheet
           title={title}
           options={[
-            {value: undefined, label: t('finding.browse.any')},
+            {value: undefined, label: t('directory.browse.any')},
             ...options,
           ]}
           onClose={() => setOpen(false)}

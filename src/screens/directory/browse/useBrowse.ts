@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {searchSchema, type Filters} from '../../../../domain/directory/browse';
-import {useBrowseInfiniteQuery} from '../../../store/listings';
+import {useBrowseInfiniteQuery} from '../../../store/directory';
 
 const TYPING_PAUSE = 300;
 

@@ -3,7 +3,7 @@ import {BANDS, ceilingOf} from '../../../../domain/directory/bands';
 import {LANGUAGES} from '../../../../domain/core/language';
 import {COUNTRIES, ELSEWHERE} from '../../../../domain/core/places';
 import {SPECIALTIES} from '../../../../domain/directory/listing';
-import {useUser} from '../../../store/store';
+import {useUser} from '../../../hooks/useUser';
 import {useFormat} from '../../../hooks/useFormat';
 
 /** What a patient can ask of a therapist, in the patient's language and currency. */
@@ -16,19 +16,19 @@ export function useTherapistOptions() {
   return {
     specialties: SPECIALTIES.map(value => ({
       value,
-      label: t(`terms.specialties.${value}`),
+      label: t(`labels.specialties.${value}`),
     })),
     languages: LANGUAGES.map(value => ({
       value,
-      label: t(`terms.languages.${value}`),
+      label: t(`labels.languages.${value}`),
     })),
     budgets: BANDS.map(value => {
       const ceiling = ceilingOf(value, currency);
       return {
         value,
         label: Number.isFinite(ceiling)
-          ? t('finding.upTo', {price: format.money(ceiling, currency)})
-          : t('finding.noLimit'),
+          ? t('directory.upTo', {price: format.money(ceiling, currency)})
+          : t('directory.noLimit'),
       };
     }),
   };

@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Column} from '../../../components/Layout';
 import {ListRow} from '../../../components/ListRow';
-import {useHasAnsweredQuery} from '../../../store/matching';
-import {useOnline} from '../../../store/store';
+import {useHasAnsweredQuery} from '../../../store/directory';
+import {useOnline} from '../../../hooks/useOnline';
 
 /** The two ways to a therapist: quiet rows, or buttons where finding one is the next step. */
 export function FindTherapist({prominent}: {prominent?: boolean}) {
@@ -26,7 +26,7 @@ export function FindTherapist({prominent}: {prominent?: boolean}) {
       <Button
         variant="outline"
         icon={Search}
-        label={t('finding.browse.title')}
+        label={t('directory.browse.title')}
         onPress={browse}
       />
     </Column>
@@ -40,8 +40,8 @@ export function FindTherapist({prominent}: {prominent?: boolean}) {
       />
       <ListRow
         icon={Search}
-        title={t('finding.browse.title')}
-        subtitle={t('finding.browse.subtitle')}
+        title={t('directory.browse.title')}
+        subtitle={t('directory.browse.subtitle')}
         onPress={browse}
       />
     </Column>

@@ -6,7 +6,7 @@ import {Column} from '../../../components/Layout';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
-import {useMatchesQuery} from '../../../store/matching';
+import {useMatchesQuery} from '../../../store/directory';
 import type {ScreenProps} from '../../../types/routes';
 import {TherapistCards} from '../therapist/TherapistCards';
 import {NoMatches} from './NoMatches';

@@ -5,7 +5,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {
   useQuestionnaireQuery,
   useSubmitAnswersMutation,
-} from '../../../store/matching';
+} from '../../../store/directory';
 import {showFailure} from '../../../utils/toast';
 
 export function NoMatches() {

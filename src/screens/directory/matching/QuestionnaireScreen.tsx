@@ -12,7 +12,7 @@ import {Column} from '../../../components/Layout';
 import {Progress} from '../../../components/Progress';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
-import {useSubmitAnswersMutation} from '../../../store/matching';
+import {useSubmitAnswersMutation} from '../../../store/directory';
 import type {ScreenProps} from '../../../types/routes';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
 import {useStepBack} from '../../../hooks/useStepBack';

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
-import {useOnline} from '../../../store/store';
+import {useOnline} from '../../../hooks/useOnline';
 import {describeFailure} from '../../../utils/toast';
 
 interface SubmitAnswersProps {

@@ -13,7 +13,7 @@ import {
 import {GENDERS} from '../../../../domain/directory/listing';
 import {MOOD_ICONS} from '../../../components/moodIcons';
 import {ANSWERS_DRAFT} from '../../../services/directory/matching';
-import {useQuestionnaireQuery} from '../../../store/matching';
+import {useQuestionnaireQuery} from '../../../store/directory';
 import {useDraft} from '../../../hooks/useDraft';
 import {useFormat} from '../../../hooks/useFormat';
 import {useTherapistOptions} from '../browse/useTherapistOptions';
@@ -74,7 +74,7 @@ export function useQuestions() {
   });
   const badToGood = SCALE.map(value => ({
     value,
-    label: t(`terms.moods.${value}`),
+    label: t(`labels.moods.${value}`),
     icon: MOOD_ICONS[value],
   }));
 
@@ -99,7 +99,7 @@ export function useQuestions() {
       ...specialties.filter(({value}) => value !== answers.mainConcern),
     ]),
     ask('gender', [
-      ...GENDERS.map(value => ({value, label: t(`terms.genders.${value}`)})),
+      ...GENDERS.map(value => ({value, label: t(`labels.genders.${value}`)})),
       {value: 'any', label: t('matching.noPreference')},
     ]),
     ask('language', languages),

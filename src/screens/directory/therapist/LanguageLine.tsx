@@ -8,7 +8,7 @@ export function LanguageLine({languages}: {languages: Language[]}) {
 
   return (
     <IconLine icon={Languages} variant="small" color="muted">
-      {languages.map(code => t(`terms.languages.${code}`)).join(' · ')}
+      {languages.map(code => t(`labels.languages.${code}`)).join(' · ')}
     </IconLine>
   );
 }

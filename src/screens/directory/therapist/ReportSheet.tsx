@@ -8,7 +8,7 @@ import {Choice} from '../../../components/Choice';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {Field} from '../../../components/Field';
 import {Column} from '../../../components/Layout';
-import {useReportProfileMutation} from '../../../store/reports';
+import {useReportProfileMutation} from '../../../store/verification';
 import {showSuccess} from '../../../utils/toast';
 
 interface ReportSheetProps {

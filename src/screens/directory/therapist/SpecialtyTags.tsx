@@ -9,7 +9,7 @@ export function SpecialtyTags({specialties}: {specialties: Specialty[]}) {
   return (
     <Row wrap>
       {specialties.map(specialty => (
-        <Tag key={specialty} label={t(`terms.specialties.${specialty}`)} />
+        <Tag key={specialty} label={t(`labels.specialties.${specialty}`)} />
       ))}
     </Row>
   );

@@ -34,7 +34,7 @@ export function TherapistCard({
   const navigation = useNavigation();
   const Identity = isLargeText() ? Column : Row;
   const describeSlot = (slot: number) =>
-    slot > now ? format.dayAndTime(slot, now) : t('finding.seeHours');
+    slot > now ? format.dayAndTime(slot, now) : t('directory.seeHours');
 
   return (
     <Card
@@ -48,7 +48,7 @@ export function TherapistCard({
           <Column gap={2} style={[styles.name, {flexBasis: roomForText(150)}]}>
             <Text variant="strong">{listing.name}</Text>
             <IconLine icon={BadgeCheck} variant="small" color="primary">
-              {t('finding.verified')}
+              {t('directory.verified')}
             </IconLine>
             {!listing.languages.includes(format.language) && (
               <LanguageLine languages={listing.languages} />
@@ -57,12 +57,12 @@ export function TherapistCard({
           {score !== undefined && (
             <View
               role="img"
-              aria-label={t('finding.affinity', {
+              aria-label={t('directory.affinity', {
                 percent: Math.round(score * 100),
               })}
               style={styles.score}>
               <Text variant="label" color="onPrimary">
-                {t('finding.percent', {percent: Math.round(score * 100)})}
+                {t('directory.percent', {percent: Math.round(score * 100)})}
               </Text>
             </View>
           )}
@@ -76,7 +76,7 @@ export function TherapistCard({
       ) : null}
       <Row spread wrap style={styles.foot}>
         <IconLine icon={CalendarClock} variant="small">
-          {nextSlot === null ? t('finding.noHours') : describeSlot(nextSlot)}
+          {nextSlot === null ? t('directory.noHours') : describeSlot(nextSlot)}
         </IconLine>
         <Text variant="label">
           {format.money(listing.priceMinor, listing.currency)}

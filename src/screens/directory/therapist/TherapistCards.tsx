@@ -4,7 +4,7 @@ import type {Offer} from '../../../../domain/directory/browse';
 import type {Match} from '../../../../domain/directory/matching/matches';
 import {Column} from '../../../components/Layout';
 import {useNow} from '../../../hooks/useNow';
-import {useOnReturn} from '../../../hooks/useOnReturn';
+import {useOnReturn} from '../useOnReturn';
 import {TherapistCard} from './TherapistCard';
 
 interface TherapistCardsProps {

@@ -4,7 +4,7 @@ import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
-import {useListingQuery} from '../../../store/listings';
+import {useListingQuery} from '../../../store/directory';
 import type {ScreenProps} from '../../../types/routes';
 import {ReportProfile} from './ReportProfile';
 import {ThreadLink} from './ThreadLink';
@@ -21,7 +21,7 @@ export function TherapistProfileScreen({
   const seeOthers = (
     <Button
       variant="outline"
-      label={t('finding.profile.seeOthers')}
+      label={t('directory.profile.seeOthers')}
       onPress={() => navigation.popTo('Browse')}
     />
   );
@@ -43,14 +43,14 @@ export function TherapistProfileScreen({
       <ReportProfile listing={query.currentData} />
     </TherapistProfileView>
   ) : (
-    <Screen title={t('finding.profile.title')}>
+    <Screen title={t('directory.profile.title')}>
       <Loaded
         query={query}
         empty={
           <EmptyState
             icon={UserRoundX}
             tone="neutral"
-            title={t('finding.profile.gone')}>
+            title={t('directory.profile.gone')}>
             {seeOthers}
           </EmptyState>
         }>

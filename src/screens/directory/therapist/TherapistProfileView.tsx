@@ -12,7 +12,7 @@ import {Loaded} from '../../../components/Loaded';
 import {ProfileHeader} from '../../../components/ProfileHeader';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
-import {useSlotsQuery} from '../../../store/sessions';
+import {useSlotsQuery} from '../../../store/scheduling';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {LanguageLine} from './LanguageLine';
@@ -55,7 +55,7 @@ export function TherapistProfileView({
 
   return (
     <Screen
-      title={title ?? t('finding.profile.title')}
+      title={title ?? t('directory.profile.title')}
       onRefresh={query.refetch}
       hero={
         <ProfileHeader
@@ -64,15 +64,15 @@ export function TherapistProfileView({
           stats={[
             {
               value: format.money(listing.priceMinor, listing.currency),
-              label: t('finding.profile.perSession'),
+              label: t('directory.profile.perSession'),
             },
             {
-              value: t('finding.profile.minutes', {minutes: SESSION_MINUTES}),
-              label: t('finding.profile.byVideo'),
+              value: t('directory.profile.minutes', {minutes: SESSION_MINUTES}),
+              label: t('directory.profile.byVideo'),
             },
           ]}>
           <IconLine icon={BadgeCheck} variant="small" color="primary">
-            {`${t('finding.verified')} · ${t(`terms.countries.${listing.licenseCountry}`)}`}
+            {`${t('directory.verified')} · ${t(`labels.countries.${listing.licenseCountry}`)}`}
           </IconLine>
           <LanguageLine languages={listing.languages} />
         </ProfileHeader>

@@ -3,13 +3,13 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useTranslation} from 'react-i18next';
 import {isOpen} from '../../../../domain/messages/thread';
 import {ListRow} from '../../../components/ListRow';
-import {useConversations} from '../../../hooks/useConversations';
+import {useThreads} from '../../../hooks/useThreads';
 
 /** The way from a therapist's profile to the conversation with them, where there is one. */
 export function ThreadLink({therapistId}: {therapistId: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const thread = useConversations().conversations.find(
+  const thread = useThreads().threads.find(
     found => found.therapistId === therapistId,
   );
 

@@ -9,10 +9,10 @@ export function useBookLabel(slot: number | undefined, now: number): string {
   const {t} = useTranslation();
   const format = useFormat();
   if (slot === undefined) {
-    return t('finding.book.choose');
+    return t('directory.book.choose');
   }
   const ahead = dayNumber(format.dateOf(slot)) - dayNumber(format.dateOf(now));
-  return t(`finding.book.${NEAR_DAYS[ahead] ?? 'onDay'}`, {
+  return t(`directory.book.${NEAR_DAYS[ahead] ?? 'onDay'}`, {
     day: format.date(slot, ahead < 7 ? 'weekday' : 'short'),
     time: format.time(slot),
   });

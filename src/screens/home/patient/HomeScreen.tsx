@@ -11,12 +11,12 @@ import {Section} from '../../../components/Section';
 import {SessionRow} from '../../../components/SessionRow';
 import {ShowMore} from '../../../components/ShowMore';
 import {Text} from '../../../components/Text';
-import {useUser} from '../../../store/store';
-import {useConversations} from '../../../hooks/useConversations';
+import {useUser} from '../../../hooks/useUser';
+import {useThreads} from '../../../hooks/useThreads';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
-import {PendingPayment} from '../../booking/PendingPayment';
-import {usePendingPayment} from '../../booking/usePendingPayment';
+import {PendingPayment} from '../../booking/checkout/PendingPayment';
+import {usePendingPayment} from '../../booking/checkout/usePendingPayment';
 import {
   FirstSessionCard,
   useAwaitedThreads,
@@ -27,7 +27,7 @@ import {PaymentsLink} from '../../payments/PaymentsLink';
 import {MoodPrompt} from '../../journal/MoodPrompt';
 import {SafetyLinks} from './SafetyLinks';
 import {BookAgain} from '../../booking/BookAgain';
-import {ProposalCard} from '../../booking/ProposalCard';
+import {ProposalCard} from '../../booking/session/ProposalCard';
 import {PlanCard} from '../../plans/PlanCard';
 import {useOpenPlans} from '../../../hooks/useOpenPlans';
 import {firstNameOf} from './firstName';
@@ -56,7 +56,7 @@ export function HomeScreen() {
     next !== undefined ||
     plans.length > 0 ||
     last !== undefined;
-  const lost = lostTherapist(useConversations().conversations, now);
+  const lost = lostTherapist(useThreads().threads, now);
   const hasBooked = recent.length > 0 || ended.length > 0;
   const rowOf = (booking: Booking) => (
     <SessionRow key={booking.id} booking={booking} now={now} />
@@ -68,7 +68,7 @@ export function HomeScreen() {
       hero={
         <ProfileHeader
           name={displayName}
-          title={t('sessions.greeting', {name: firstNameOf(displayName)})}>
+          title={t('home.greeting', {name: firstNameOf(displayName)})}>
           <Text variant="small" color="muted">
             {capitalize(format.date(now, 'long'))}
           </Text>
@@ -89,8 +89,8 @@ export function HomeScreen() {
               <Card>
                 <EmptyState
                   icon={CalendarHeart}
-                  title={t('sessions.none')}
-                  text={t('sessions.noneText')}>
+                  title={t('home.none')}
+                  text={t('home.noneText')}>
                   <FindTherapist prominent />
                 </EmptyState>
               </Card>
@@ -108,22 +108,20 @@ export function HomeScreen() {
       {last && <BookAgain after={last} now={now} />}
       <MoodPrompt />
       {later.length > 0 && (
-        <Section title={t('sessions.later')}>{later.map(rowOf)}</Section>
+        <Section title={t('home.later')}>{later.map(rowOf)}</Section>
       )}
       {calledOff.length > 0 && (
-        <Section title={t('sessions.calledOff')}>
-          {calledOff.map(rowOf)}
-        </Section>
+        <Section title={t('home.calledOff')}>{calledOff.map(rowOf)}</Section>
       )}
       <SafetyLinks />
       {past.items.length > 0 && (
-        <Section title={t('sessions.past')}>
+        <Section title={t('home.past')}>
           {past.items.map(rowOf)}
           <ShowMore {...past.more} />
         </Section>
       )}
       {(hasBooked || isInCare) && (
-        <Section title={t('sessions.more')}>
+        <Section title={t('home.more')}>
           {hasBooked && <PaymentsLink />}
           {isInCare && <FindTherapist />}
         </Section>

@@ -22,13 +22,13 @@ import {useFormat} from '../../../hooks/useFormat';
 
 function describeWait(t: TFunction, wait: number): string | null {
   if (wait <= 0) {
-    return t('sessions.underWay');
+    return t('home.underWay');
   }
   if (wait < HOUR) {
-    return t('sessions.inMinutes', {count: Math.ceil(wait / MINUTE)});
+    return t('home.inMinutes', {count: Math.ceil(wait / MINUTE)});
   }
   return wait < DAY
-    ? t('sessions.inHours', {count: Math.floor(wait / HOUR)})
+    ? t('home.inHours', {count: Math.floor(wait / HOUR)})
     : null;
 }
 
@@ -50,7 +50,7 @@ export function NextSessionCard({
   return (
     <Card style={styles.card}>
       <Text variant="small" color="onBar">
-        {[t('sessions.next'), describeWait(t, startAt - now)]
+        {[t('home.next'), describeWait(t, startAt - now)]
           .filter(Boolean)
           .join(' · ')}
       </Text>

@@ -11,11 +11,11 @@ export function SafetyLinks() {
   const navigation = useNavigation();
 
   return (
-    <Section title={t('safety.onHome')}>
+    <Section title={t('safetyPlan.onHome')}>
       <ListRow
         icon={LifeBuoy}
-        title={t('safety.title')}
-        subtitle={t('safety.summary')}
+        title={t('safetyPlan.title')}
+        subtitle={t('safetyPlan.summary')}
         onPress={() => navigation.navigate('SafetyPlan')}
       />
       <SharingLink about="all" />

@@ -16,12 +16,12 @@ export function TherapistLeftCard({thread}: {thread: Thread}) {
         <Avatar name={name} size={48} />
         <Column grow>
           <Text variant="heading" role="heading" aria-level={2}>
-            {t('endings.unavailable.title', {name})}
+            {t('messages.unavailable.title', {name})}
           </Text>
         </Column>
       </Row>
       <Text variant="small" color="muted">
-        {t('endings.unavailable.text')}
+        {t('messages.unavailable.text')}
       </Text>
       <FindTherapist prominent />
     </Card>

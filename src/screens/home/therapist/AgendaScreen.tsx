@@ -10,7 +10,7 @@ import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
-import {useSessionsQuery} from '../../../store/sessions';
+import {useSessionsQuery} from '../../../store/booking';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {useOpenPlans} from '../../../hooks/useOpenPlans';
@@ -51,9 +51,7 @@ export function AgendaScreen() {
 
   return (
     <Screen onRefresh={week.refetch}>
-      <Section
-        title={t('practice.agenda.title')}
-        aside={capitalize(format.zone)}>
+      <Section title={t('agenda.title')} aside={capitalize(format.zone)}>
         <WeekPager
           firstDate={firstDate}
           today={today}
@@ -62,7 +60,7 @@ export function AgendaScreen() {
         {firstDate !== today && (
           <Button
             variant="text"
-            label={t('practice.agenda.backToToday')}
+            label={t('agenda.backToToday')}
             onPress={() => setChosen(undefined)}
           />
         )}
@@ -72,11 +70,11 @@ export function AgendaScreen() {
         empty={
           <EmptyState
             icon={CalendarDays}
-            title={t('practice.agenda.empty')}
-            text={t('practice.agenda.emptyText')}>
+            title={t('agenda.empty')}
+            text={t('agenda.emptyText')}>
             <Button
               variant="outline"
-              label={t('practice.reviewHours')}
+              label={t('availability.reviewHours')}
               onPress={() => navigation.navigate('Availability')}
             />
           </EmptyState>
@@ -106,7 +104,7 @@ export function AgendaScreen() {
                   </Text>
                   {sessions.length === 0 && (
                     <Text variant="small" color="muted">
-                      {t('practice.agenda.freeDay')}
+                      {t('agenda.freeDay')}
                     </Text>
                   )}
                 </Row>

@@ -12,9 +12,9 @@ import {EmptyState} from '../../../components/EmptyState';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
-import {useHomeSessionsQuery} from '../../../store/homeSessions';
-import {slotsApi} from '../../../store/sessions';
-import {useAppDispatch} from '../../../store/store';
+import {useHomeSessionsQuery} from '../../../store/booking';
+import {slotsApi} from '../../../store/scheduling';
+import {useAppDispatch} from '../../../store/hooks';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {InviteRow} from '../../patients/invitations/InviteRow';
@@ -22,7 +22,7 @@ import {ProfileStatus} from '../../verification/therapist/ProfileStatus';
 import {PendingRisks} from '../../safety/risk/PendingRisks';
 import {EmergencyCopies} from '../../safety/sharing/EmergencyCopies';
 import {ActionTiles} from '../../../components/ActionTiles';
-import {DashboardHeader} from './DashboardHeader';
+import {PracticeSummary} from './PracticeSummary';
 import {DaySessions} from './DaySessions';
 import {PracticeAlerts} from './PracticeAlerts';
 import {MOST_SESSIONS_IN_DAY} from '../../../hooks/useTakenTime';
@@ -59,7 +59,7 @@ export function DashboardScreen() {
   return (
     <Screen
       onRefresh={refresh}
-      hero={<DashboardHeader sessionsToday={sessions?.length} now={now} />}>
+      hero={<PracticeSummary sessionsToday={sessions?.length} now={now} />}>
       {near.data && <EmergencyCopies sessions={near.data} />}
       <PendingRisks now={now} />
       <ProfileStatus />
@@ -68,7 +68,7 @@ export function DashboardScreen() {
         actions={[
           {
             icon: Clock,
-            label: t('hours.title'),
+            label: t('availability.title'),
             onPress: () => navigation.navigate('Availability'),
           },
           {
@@ -78,26 +78,26 @@ export function DashboardScreen() {
           },
           {
             icon: Wallet,
-            label: t('practice.earnings'),
+            label: t('dashboard.earnings'),
             onPress: () => navigation.navigate('Earnings'),
           },
           {
             icon: Eye,
-            label: t('practice.viewProfile'),
+            label: t('dashboard.viewProfile'),
             onPress: () => navigation.navigate('ProfilePreview'),
           },
         ]}
       />
-      <Section title={t('sessions.today')} aside={capitalize(format.zone)}>
+      <Section title={t('dashboard.today')} aside={capitalize(format.zone)}>
         <Loaded query={near} skeletonRows={2}>
           {() =>
             sessions?.length ? (
               <DaySessions sessions={sessions} range={range} now={now} />
             ) : (
-              <EmptyState icon={Coffee} title={t('sessions.noneToday')}>
+              <EmptyState icon={Coffee} title={t('dashboard.noneToday')}>
                 <Button
                   variant="text"
-                  label={t('practice.seeComingDays')}
+                  label={t('dashboard.seeComingDays')}
                   onPress={() =>
                     navigation.navigate('Tabs', {screen: 'Agenda'})
                   }

@@ -24,9 +24,9 @@ export function DaySessions({sessions, range, now}: DaySessionsProps) {
     );
   function remarkOn(booking: Booking) {
     if (openProposal(booking, now)) {
-      return t('moving.proposal.remark');
+      return t('reschedule.proposal.remark');
     }
-    return isFirst(booking) ? t('practice.firstSession') : undefined;
+    return isFirst(booking) ? t('dashboard.firstSession') : undefined;
   }
 
   return sessions.map(booking =>

@@ -5,9 +5,11 @@ import {LOW_AVAILABILITY_DAYS} from '../../../../domain/scheduling/busyTime';
 import {listBookableSlots} from '../../../../domain/scheduling/slots';
 import {DAY} from '../../../../domain/core/time';
 import {Banner} from '../../../components/Banner';
-import {useAvailabilityQuery} from '../../../store/availability';
-import {useCalendarLinkQuery} from '../../../store/calendar';
-import {useOwnProfileQuery} from '../../../store/profile';
+import {
+  useAvailabilityQuery,
+  useCalendarLinkQuery,
+} from '../../../store/scheduling';
+import {useOwnProfileQuery} from '../../../store/verification';
 import {useTakenTime} from '../../../hooks/useTakenTime';
 
 /** What keeps patients from booking well: no free hour, or a calendar that we can no longer read. */
@@ -33,15 +35,15 @@ export function PracticeAlerts({now}: {now: number}) {
         <Banner
           tone="warning"
           icon={CalendarX}
-          text={t('practice.noFreeHours', {days: LOW_AVAILABILITY_DAYS})}
-          action={{label: t('practice.openHours'), onPress}}
+          text={t('dashboard.noFreeHours', {days: LOW_AVAILABILITY_DAYS})}
+          action={{label: t('availability.openHours'), onPress}}
         />
       )}
       {link?.failure?.problem === 'accessLost' && (
         <Banner
           tone="warning"
-          text={t('practice.calendarLost')}
-          action={{label: t('practice.review'), onPress}}
+          text={t('dashboard.calendarLost')}
+          action={{label: t('dashboard.review'), onPress}}
         />
       )}
     </>

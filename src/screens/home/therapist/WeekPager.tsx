@@ -35,11 +35,11 @@ export function WeekPager({firstDate, today, onChange}: WeekPagerProps) {
     <Card style={styles.pager}>
       <IconButton
         icon={ChevronLeft}
-        label={t('practice.agenda.earlier')}
+        label={t('agenda.earlier')}
         onPress={() => onChange(addDays(firstDate, -DAYS_IN_WEEK))}
       />
       <Touchable
-        aria-label={`${t('practice.agenda.goToDate')}: ${dates}`}
+        aria-label={`${t('agenda.goToDate')}: ${dates}`}
         onPress={() => setPicking(true)}
         style={styles.dates}>
         <Text variant="label" centered style={styles.label}>
@@ -49,12 +49,12 @@ export function WeekPager({firstDate, today, onChange}: WeekPagerProps) {
       </Touchable>
       <IconButton
         icon={ChevronRight}
-        label={t('practice.agenda.later')}
+        label={t('agenda.later')}
         onPress={() => onChange(addDays(firstDate, DAYS_IN_WEEK))}
       />
       {picking && (
         <DatePicker
-          title={t('practice.agenda.goToDate')}
+          title={t('agenda.goToDate')}
           value={firstDate}
           onPick={date => {
             setPicking(false);

@@ -7,11 +7,11 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Column, Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
-import {useConversations} from '../../../hooks/useConversations';
+import {useThreads} from '../../../hooks/useThreads';
 
 /** The threads that an invitation opened, and in which nothing is booked yet. */
 export const useAwaitedThreads = (): Thread[] =>
-  useConversations().conversations.filter(
+  useThreads().threads.filter(
     thread => thread.invited && !thread.firstSessionAt && isOpen(thread),
   );
 

@@ -9,7 +9,7 @@ import {Card} from '../../../components/Card';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {Column, Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
-import {useWithdrawInvitationMutation} from '../../../store/invitations';
+import {useWithdrawInvitationMutation} from '../../../store/patients';
 import {showFailure, showSuccess} from '../../../utils/toast';
 import {useFormat} from '../../../hooks/useFormat';
 import {useShareInvitation} from './useShareInvitation';

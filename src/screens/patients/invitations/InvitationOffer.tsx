@@ -17,7 +17,7 @@ import {ProfileHeader} from '../../../components/ProfileHeader';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
-import {useAcceptInvitationMutation} from '../../../store/invitations';
+import {useAcceptInvitationMutation} from '../../../store/patients';
 import {SubmitAnswers} from '../../directory/matching/SubmitAnswers';
 
 interface InvitationOfferProps {
@@ -54,13 +54,13 @@ export function InvitationOffer({
         <ProfileHeader name={listing.name} photo={listing.photo}>
           <Text color="muted">{t('invitations.invitesYou')}</Text>
           <IconLine icon={BadgeCheck} variant="small" color="primary">
-            {t('finding.verified')}
+            {t('directory.verified')}
           </IconLine>
         </ProfileHeader>
       }
       footer={
         <SubmitAnswers
-          label={t(accepted ? 'endings.viewProfile' : 'invitations.accept')}
+          label={t(accepted ? 'messages.viewProfile' : 'invitations.accept')}
           needsConnection={t('invitations.needsConnection')}
           disabled={consents.query.data === undefined}
           consented={consents.complete}

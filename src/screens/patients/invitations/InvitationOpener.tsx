@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
-import {useAppDispatch, useAppSelector, useUser} from '../../../store/store';
-import {invitationLeft} from '../../../store/waitingInvitation';
+import {useUser} from '../../../hooks/useUser';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {invitationLeft} from '../../../store/invitationSlice';
 
 /** Takes a patient to the waiting invitation, and tells anyone else that it is not for their account. */
 export function InvitationOpener() {

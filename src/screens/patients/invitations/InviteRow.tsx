@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../../components/ListRow';
-import {useListingQuery} from '../../../store/listings';
-import {useUser} from '../../../store/store';
+import {useListingQuery} from '../../../store/directory';
+import {useUser} from '../../../hooks/useUser';
 
 /** The Dashboard's way to invitations, once the profile is published. */
 export function InviteRow() {

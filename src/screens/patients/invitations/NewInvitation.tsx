@@ -5,7 +5,7 @@ import {createInvitationCall} from '../../../../domain/patients/invitation';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {TextField} from '../../../components/TextField';
-import {useCreateInvitationMutation} from '../../../store/invitations';
+import {useCreateInvitationMutation} from '../../../store/patients';
 import {useShareInvitation} from './useShareInvitation';
 
 export function NewInvitation({disabled}: {disabled: boolean}) {

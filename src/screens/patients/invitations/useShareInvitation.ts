@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {linkTo, spellCode} from '../../../../domain/patients/invitationCode';
 import type {Invitation} from '../../../../domain/patients/invitation';
 import {useServices} from '../../../context/ServicesContext';
-import {useUser} from '../../../store/store';
+import {useUser} from '../../../hooks/useUser';
 import {showFailure} from '../../../utils/toast';
 import {useFormat} from '../../../hooks/useFormat';
 

@@ -14,7 +14,7 @@ import {Column, Row} from '../../../components/Layout';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
-import {useEarningsQuery} from '../../../store/earnings';
+import {useEarningsQuery} from '../../../store/payments';
 import {useThisMonth} from '../../../hooks/useMonthEarnings';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {EarningsChart} from './EarningsChart';

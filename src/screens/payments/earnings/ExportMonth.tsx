@@ -8,7 +8,7 @@ import {
 } from '../../../../domain/payments/earnings/ledger';
 import {plainAmount} from '../../../../domain/core/money';
 import {Button} from '../../../components/Button';
-import {useReadMonthPaymentsMutation} from '../../../store/earnings';
+import {useReadMonthPaymentsMutation} from '../../../store/payments';
 import {showFailure} from '../../../utils/toast';
 import {useFormat} from '../../../hooks/useFormat';
 import {useShareFile} from '../../../hooks/useShareFile';

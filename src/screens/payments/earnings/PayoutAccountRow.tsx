@@ -3,7 +3,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {ListRow} from '../../../components/ListRow';
-import {usePayoutDetailsQuery} from '../../../store/earnings';
+import {usePayoutDetailsQuery} from '../../../store/payments';
 
 /** Shown only while something stops transfers from being sent. */
 export function PayoutAccountWarning() {

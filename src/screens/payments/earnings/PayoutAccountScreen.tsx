@@ -23,8 +23,8 @@ import {TextField} from '../../../components/TextField';
 import {
   usePayoutDetailsQuery,
   useSavePayoutDetailsMutation,
-} from '../../../store/earnings';
-import {useUser} from '../../../store/store';
+} from '../../../store/payments';
+import {useUser} from '../../../hooks/useUser';
 import {describeFailure, showSuccess} from '../../../utils/toast';
 import {useCountryOptions} from '../../../hooks/useCountryOptions';
 import {useLateFailure} from '../../../hooks/useLateFailure';

@@ -10,18 +10,18 @@ import {NetBreakdown} from './NetBreakdown';
 /** What one session earns its therapist, and where that money is. */
 export function SessionShare({payment}: {payment: Payment}) {
   const {t} = useTranslation();
-  const standing = shareStatusOf(payment);
+  const status = shareStatusOf(payment);
 
   return (
     <>
       <NetBreakdown
         figures={figuresOf(payment)}
         currency={payment.currency}
-        disputed={standing === 'disputed'}
+        disputed={status === 'disputed'}
       />
-      {standing !== 'returned' && (
+      {status !== 'returned' && (
         <Text variant="small" color="muted">
-          {t(`earnings.shareNotes.${standing}`)}
+          {t(`earnings.shareNotes.${status}`)}
         </Text>
       )}
     </>

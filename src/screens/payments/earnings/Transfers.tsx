@@ -7,7 +7,7 @@ import {Section} from '../../../components/Section';
 import {ShowMore} from '../../../components/ShowMore';
 import {Tag} from '../../../components/Tag';
 import type {Tone} from '../../../context/ThemeContext';
-import {usePayoutsQuery} from '../../../store/earnings';
+import {usePayoutsQuery} from '../../../store/payments';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePaging} from '../../../hooks/usePaging';
 

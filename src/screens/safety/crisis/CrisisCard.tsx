@@ -13,7 +13,7 @@ import {Card} from '../../../components/Card';
 import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {useStyles, type Theme} from '../../../context/ThemeContext';
-import {useKeepHelpInView} from '../../../utils/crisisHelp';
+import {useKeepHelpInView} from '../../../hooks/useCrisisHelp';
 import {useLocked} from '../../../hooks/useLocked';
 import {useNow} from '../../../hooks/useNow';
 import {CallRow} from './CallRow';
@@ -59,7 +59,7 @@ export function CrisisCard({isNew = false}: {isNew?: boolean}) {
         <Text variant="strong">{t('crisis.heading')}</Text>
         {country !== ELSEWHERE && (
           <Text variant="caption" color="muted">
-            {t(`terms.countries.${country}`)}
+            {t(`labels.countries.${country}`)}
           </Text>
         )}
       </Column>

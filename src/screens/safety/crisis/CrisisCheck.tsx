@@ -2,8 +2,8 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import {detectCrisis} from '../../../../domain/safety/detection/detectCrisis';
-import {helpOffered} from '../../../store/crisisOffer';
-import {useAppDispatch} from '../../../store/store';
+import {helpOffered} from '../../../store/crisisOfferSlice';
+import {useAppDispatch} from '../../../store/hooks';
 
 /** Long enough for "me quiero cortar" to become "me quiero cortar el pelo". */
 const TYPING_PAUSE = 700;

@@ -17,7 +17,7 @@ import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {SelectField} from '../../../components/SelectField';
 import {Text} from '../../../components/Text';
-import {useKeepHelpInView} from '../../../utils/crisisHelp';
+import {useKeepHelpInView} from '../../../hooks/useCrisisHelp';
 import {isLargeText} from '../../../utils/textScale';
 import {useCountryOptions} from '../../../hooks/useCountryOptions';
 import {useNow} from '../../../hooks/useNow';

@@ -9,12 +9,10 @@ import {IconLine} from '../../../components/IconLine';
 import {Section} from '../../../components/Section';
 import {Skeleton} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
-import {
-  useAppSelector,
-  useKeys,
-  useOnline,
-  useUser,
-} from '../../../store/store';
+import {useUser} from '../../../hooks/useUser';
+import {useKeys} from '../../../hooks/useKeys';
+import {useOnline} from '../../../hooks/useOnline';
+import {useAppSelector} from '../../../store/hooks';
 import {useLocked} from '../../../hooks/useLocked';
 import {CrisisScreen} from '../crisis/CrisisScreen';
 import {KeyReminder} from '../../sealing/keys/KeyReminder';
@@ -38,8 +36,10 @@ function OwnPlan() {
   }
   return (
     <>
-      {!query.data && <Banner tone="neutral" text={t('safety.notHere')} />}
-      {query.data && !exists && <Text color="muted">{t('safety.none')}</Text>}
+      {!query.data && <Banner tone="neutral" text={t('safetyPlan.notHere')} />}
+      {query.data && !exists && (
+        <Text color="muted">{t('safetyPlan.none')}</Text>
+      )}
       <PlanView plan={plan} />
       {versions.some(({state}) => state === 'queued') && <QueuedLine />}
       {versions.map(version => (
@@ -47,7 +47,7 @@ function OwnPlan() {
       ))}
       {someUnreadable && !exists && (
         <IconLine icon={Lock} variant="small" color="muted">
-          {t('safety.unreadable')}
+          {t('safetyPlan.unreadable')}
         </IconLine>
       )}
       {canEdit && (
@@ -56,7 +56,7 @@ function OwnPlan() {
           <Button
             variant="outline"
             icon={PenLine}
-            label={t(exists ? 'safety.change' : 'safety.write')}
+            label={t(exists ? 'safetyPlan.change' : 'safetyPlan.write')}
             onPress={edit}
           />
         </>
@@ -82,7 +82,7 @@ export function OwnCrisisScreen() {
         </IconLine>
       )}
       {role === 'patient' && !locked && (canRead || needsCode) && (
-        <Section title={t('safety.title')}>
+        <Section title={t('safetyPlan.title')}>
           {needsCode && <KeyReminder evenIfLocked />}
           {canRead && <OwnPlan />}
         </Section>

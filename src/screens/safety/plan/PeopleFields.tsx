@@ -29,9 +29,9 @@ export function PeopleFields({
     onChange(people.flatMap((person, at) => (at === place ? next : person)));
 
   return (
-    <Section title={t('safety.people')}>
+    <Section title={t('safetyPlan.people')}>
       {people.map((person, at) => {
-        const title = t('safety.person.title', {place: at + 1});
+        const title = t('safetyPlan.person.title', {place: at + 1});
         return (
           <Card key={at} role="group" aria-label={title}>
             <Row spread>
@@ -39,7 +39,9 @@ export function PeopleFields({
               <IconButton
                 icon={Trash}
                 color="muted"
-                label={t('safety.person.remove', {name: person.name || title})}
+                label={t('safetyPlan.person.remove', {
+                  name: person.name || title,
+                })}
                 onPress={() => replace(at)}
               />
             </Row>
@@ -56,7 +58,7 @@ export function PeopleFields({
         <Button
           variant="outline"
           icon={UserPlus}
-          label={t('safety.person.add')}
+          label={t('safetyPlan.person.add')}
           onPress={() => onChange([...people, NOBODY])}
         />
       )}

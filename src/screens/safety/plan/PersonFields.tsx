@@ -27,23 +27,23 @@ export function PersonFields({
   const dialled =
     number &&
     t(
-      `safety.person.${MAY_LACK_NINE.test(number) ? 'dialsLandline' : 'dials'}`,
+      `safetyPlan.person.${MAY_LACK_NINE.test(number) ? 'dialsLandline' : 'dials'}`,
       {number},
     );
 
   return (
     <>
       <TextField
-        label={t('safety.person.name')}
-        placeholder={t('safety.person.nameExample')}
+        label={t('safetyPlan.person.name')}
+        placeholder={t('safetyPlan.person.nameExample')}
         error={tried || typed.name.trim() ? nameError : undefined}
         autoComplete="off"
         value={typed.name}
         onChangeText={name => onChange({...typed, name})}
       />
       <TextField
-        label={t('safety.person.number')}
-        hint={dialled ?? t('safety.person.numberHint')}
+        label={t('safetyPlan.person.number')}
+        hint={dialled ?? t('safetyPlan.person.numberHint')}
         error={judged ? numberError : undefined}
         inputMode="tel"
         autoComplete="off"

@@ -25,7 +25,7 @@ export function PlanView({plan}: {plan: SafetyPlan}) {
     <>
       {plan.people.length > 0 && (
         <Card>
-          {heading(t('safety.people'))}
+          {heading(t('safetyPlan.people'))}
           {plan.people.map((person, at) => (
             <DialRow key={at} {...person} />
           ))}
@@ -33,7 +33,7 @@ export function PlanView({plan}: {plan: SafetyPlan}) {
       )}
       {PARTS.filter(([part]) => plan[part]).map(([part, icon]) => (
         <Card key={part}>
-          {heading(t(`safety.${part}.title`))}
+          {heading(t(`safetyPlan.${part}.title`))}
           {linesOf(plan[part]).map((line, at) => (
             <IconLine key={at} icon={icon}>
               {line}

@@ -11,7 +11,7 @@ import {IconLine} from '../../../components/IconLine';
 import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
-import {useOnline} from '../../../store/store';
+import {useOnline} from '../../../hooks/useOnline';
 import {useLengthLimit} from '../../../hooks/useLengthLimit';
 import {KeyGate} from '../../sealing/keys/KeyGate';
 import {EditorScreen} from '../../sealing/items/EditorScreen';
@@ -38,26 +38,26 @@ function PlanEditor() {
   const problem = [
     limits.signs.error,
     limits.helps.error,
-    ready.includes(undefined) && t('safety.checkPeople'),
+    ready.includes(undefined) && t('safetyPlan.checkPeople'),
     people.length > MOST_PEOPLE &&
-      t('safety.tooManyPeople', {max: MOST_PEOPLE}),
+      t('safetyPlan.tooManyPeople', {max: MOST_PEOPLE}),
     !(signs + helps).trim() &&
       !ready.some(Boolean) &&
-      t('safety.nothingWritten'),
+      t('safetyPlan.nothingWritten'),
   ].find(Boolean);
 
   return (
     <EditorScreen
       editor={{...editor, loading: editor.loading || onItsWay}}
-      words="safety"
+      words="safetyPlan"
       content={{signs, helps, people: ready.filter(Boolean)}}
       problem={problem || undefined}>
       {tried => (
         <>
-          {!query.data && <Banner text={t('safety.unchecked')} />}
-          {versions.length > 1 && <Banner text={t('safety.joined')} />}
+          {!query.data && <Banner text={t('safetyPlan.unchecked')} />}
+          {versions.length > 1 && <Banner text={t('safetyPlan.joined')} />}
           <Column>
-            <Text>{t('safety.intro')}</Text>
+            <Text>{t('safetyPlan.intro')}</Text>
             <IconLine icon={LockKeyhole} variant="small" color="muted">
               {t('journal.private')}
             </IconLine>
@@ -66,9 +66,9 @@ function PlanEditor() {
             <TextField
               key={part}
               multiline
-              label={t(`safety.${part}.title`)}
-              placeholder={t(`safety.${part}.example`)}
-              hint={limits[part].counter ?? t(`safety.${part}.hint`)}
+              label={t(`safetyPlan.${part}.title`)}
+              placeholder={t(`safetyPlan.${part}.example`)}
+              hint={limits[part].counter ?? t(`safetyPlan.${part}.hint`)}
               error={limits[part].error}
               value={editor.fields[part]}
               onChangeText={text => editor.change({[part]: text})}
@@ -90,7 +90,7 @@ export function SafetyPlanScreen() {
   const {t} = useTranslation();
 
   return (
-    <KeyGate toRead title={t('safety.new')}>
+    <KeyGate toRead title={t('safetyPlan.new')}>
       <PlanEditor />
     </KeyGate>
   );

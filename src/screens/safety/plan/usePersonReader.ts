@@ -17,14 +17,14 @@ export interface PersonReading {
 export function usePersonReader(options: {shortCodes?: boolean} = {}) {
   const {t} = useTranslation();
   const home = useHomeCountry();
-  const country = t(`terms.countries.${home}`);
+  const country = t(`labels.countries.${home}`);
 
   function problemWith(name: string) {
     const over = lengthOf(name) - NAME_MAX;
     if (over > 0) {
-      return t('keys.over', {count: over, max: NAME_MAX});
+      return t('sealing.over', {count: over, max: NAME_MAX});
     }
-    return name ? undefined : t('safety.person.nameMissing');
+    return name ? undefined : t('safetyPlan.person.nameMissing');
   }
 
   return (typed: Person): PersonReading => {
@@ -38,7 +38,7 @@ export function usePersonReader(options: {shortCodes?: boolean} = {}) {
       const words = {character: '', country, ...phone};
       return {
         nameError,
-        numberError: t(`safety.numberProblems.${phone.problem}`, words),
+        numberError: t(`safetyPlan.numberProblems.${phone.problem}`, words),
       };
     }
     return {

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
-import type {RiskMark} from '../../../services/safety/marks';
+import type {RiskMark} from '../../../services/safety/riskMarks';
 import {isLargeText} from '../../../utils/textScale';
 import {useFormat} from '../../../hooks/useFormat';
 import {useEmergencySheet} from './useEmergencySheet';

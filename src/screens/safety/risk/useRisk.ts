@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
 import type {Thread} from '../../../../domain/messages/thread';
 import {useServices} from '../../../context/ServicesContext';
-import type {RiskMark} from '../../../services/safety/marks';
+import type {RiskMark} from '../../../services/safety/riskMarks';
 import {riskOf, type Message} from '../../../services/safety/risk';
-import {useSide} from '../../../store/store';
+import {useSide} from '../../../hooks/useUser';
 import {useObservable} from '../../../hooks/useObservable';
 import {useVault} from '../../../hooks/useVault';
 

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import type {Booking} from '../../../../domain/booking/booking';
-import {useDropSharedCopiesMutation} from '../../../store/sharing';
+import {useDropSharedCopiesMutation} from '../../../store/safety';
 import {useNow} from '../../../hooks/useNow';
 import {useShared, type Pair} from './useShared';
 

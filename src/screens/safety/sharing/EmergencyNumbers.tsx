@@ -11,7 +11,7 @@ import {useHomeCountry} from '../../../hooks/useHomeCountry';
 export function EmergencyNumbers({country}: {country: Residence}) {
   const {t} = useTranslation();
   const isAbroad = useHomeCountry() !== country;
-  const words = {country: t(`terms.countries.${country}`)};
+  const words = {country: t(`labels.countries.${country}`)};
 
   if (country === ELSEWHERE) {
     return <Banner tone="warning" text={t('sharing.help.noNumber')} />;

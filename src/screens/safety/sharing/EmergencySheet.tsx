@@ -5,7 +5,7 @@ import {Banner} from '../../../components/Banner';
 import {SelectField} from '../../../components/SelectField';
 import {Sheet} from '../../../components/Sheet';
 import {Skeleton} from '../../../components/Skeleton';
-import {useOnline} from '../../../store/store';
+import {useOnline} from '../../../hooks/useOnline';
 import {useCountryOptions} from '../../../hooks/useCountryOptions';
 import {DialRow} from '../crisis/DialRow';
 import {EmergencyNumbers} from './EmergencyNumbers';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Thread} from '../../../../domain/messages/thread';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {Loaded} from '../../../components/Loaded';
-import {useShareMutation} from '../../../store/sharing';
+import {useShareMutation} from '../../../store/safety';
 import {useNow} from '../../../hooks/useNow';
 import {MoodChart} from '../../../components/MoodChart';
 import {useJournal} from '../../../hooks/useJournal';

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../../components/ListRow';
 import {Section} from '../../../components/Section';
-import {useKeys} from '../../../store/store';
+import {useKeys} from '../../../hooks/useKeys';
 import {MoodChart} from '../../../components/MoodChart';
 import {EmergencySheet} from './EmergencySheet';
 import {SealedForOldKey} from './SealedForOldKey';

@@ -8,7 +8,7 @@ export function Place({address, country}: Omit<EmergencyDetails, 'contact'>) {
 
   return (
     <IconLine icon={MapPin} selectable>
-      {[address, t(`terms.countries.${country}`)].filter(Boolean).join('\n')}
+      {[address, t(`labels.countries.${country}`)].filter(Boolean).join('\n')}
     </IconLine>
   );
 }

@@ -11,7 +11,7 @@ import {Column} from '../../../components/Layout';
 import {Loaded} from '../../../components/Loaded';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
-import {useShareMutation} from '../../../store/sharing';
+import {useShareMutation} from '../../../store/safety';
 import {showFailure} from '../../../utils/toast';
 import {useVault} from '../../../hooks/useVault';
 import {RefusedChange} from '../../sealing/items/RefusedChange';

@@ -4,14 +4,14 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import {isOpen, threadIdOf} from '../../../../domain/messages/thread';
 import {ListRow} from '../../../components/ListRow';
-import {useConversations} from '../../../hooks/useConversations';
+import {useThreads} from '../../../hooks/useThreads';
 import {useShared, type Pair} from './useShared';
 
 /** Leads a patient who has a therapist to what they share. */
 export function SharingLink({about}: {about: 'all' | 'mood'}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const thread = useConversations().conversations.find(isOpen);
+  const thread = useThreads().threads.find(isOpen);
 
   return thread ? (
     <ListRow
@@ -30,7 +30,7 @@ export function WhereaboutsLink({pair}: {pair: Pair}) {
   const {item, outdated} = useShared('emergencyDetails', pair);
   const details = item?.content;
   const place =
-    details && (details.address || t(`terms.countries.${details.country}`));
+    details && (details.address || t(`labels.countries.${details.country}`));
 
   return (
     <ListRow

@@ -15,7 +15,7 @@ import {ListRow} from '../../../components/ListRow';
 import {Screen} from '../../../components/Screen';
 import {SelectField} from '../../../components/SelectField';
 import type {ScreenProps} from '../../../types/routes';
-import {useConversations} from '../../../hooks/useConversations';
+import {useThreads} from '../../../hooks/useThreads';
 import {KeyChangeNotice} from '../../sealing/keys/KeyChangeNotice';
 import {DraftNotice} from '../../sealing/items/DraftNotice';
 import {WithThread} from '../../sealing/items/WithThread';
@@ -55,9 +55,9 @@ function SharingClosed({thread}: {thread: Thread}) {
   return hasTherapistLeft(thread) ? (
     <Banner
       tone="neutral"
-      text={t('endings.unavailable.sharing', {name: thread.therapistName})}
+      text={t('messages.unavailable.sharing', {name: thread.therapistName})}
       action={{
-        label: t('endings.closed.findAnother'),
+        label: t('messages.closed.findAnother'),
         onPress: () => navigation.navigate('Browse'),
       }}
     />
@@ -68,9 +68,10 @@ function SharingClosed({thread}: {thread: Thread}) {
 
 export function SharingScreen({navigation, route}: ScreenProps<'Sharing'>) {
   const {t} = useTranslation();
-  const therapists = useConversations().conversations.map(
-    ({id, therapistName}) => ({value: id, label: therapistName}),
-  );
+  const therapists = useThreads().threads.map(({id, therapistName}) => ({
+    value: id,
+    label: therapistName,
+  }));
 
   return (
     <WithThread {...route.params} title={t('sharing.title')}>

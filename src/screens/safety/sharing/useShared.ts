@@ -2,8 +2,8 @@ import type {Item} from '../../../../domain/sealing/changes';
 import {sharedBetween, type SharedList} from '../../../../domain/sealing/lists';
 import type {Thread} from '../../../../domain/messages/thread';
 import {allPairKeys} from '../../../services/sealing/pair';
-import {useUser} from '../../../store/store';
-import {usePeerKeysQuery} from '../../../store/vault';
+import {useUser} from '../../../hooks/useUser';
+import {usePeerKeysQuery} from '../../../store/sealing';
 import {useSealedList} from '../../../hooks/useSealedList';
 import {useVault} from '../../../hooks/useVault';
 

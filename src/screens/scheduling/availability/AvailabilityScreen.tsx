@@ -12,9 +12,11 @@ import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {TimeZoneField} from '../../../components/TimeZoneField';
 import {useServices} from '../../../context/ServicesContext';
-import {useSaveAvailabilityMutation} from '../../../store/availability';
-import {useCalendarLinkQuery} from '../../../store/calendar';
-import {useOnline} from '../../../store/store';
+import {
+  useCalendarLinkQuery,
+  useSaveAvailabilityMutation,
+} from '../../../store/scheduling';
+import {useOnline} from '../../../hooks/useOnline';
 import {describeFailure, showSuccess} from '../../../utils/toast';
 import {useLateFailure} from '../../../hooks/useLateFailure';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
@@ -25,7 +27,7 @@ import {DateChanges} from './DateChanges';
 import {NoticeField} from './NoticeField';
 import {OutsideSessions} from './OutsideSessions';
 import {SlotPreview} from './SlotPreview';
-import {useHoursDraft} from './useHoursDraft';
+import {useAvailabilityDraft} from './useAvailabilityDraft';
 import {WeeklyHours} from './WeeklyHours';
 
 export function AvailabilityScreen() {
@@ -33,7 +35,7 @@ export function AvailabilityScreen() {
   const {push} = useServices();
   const online = useOnline();
   const now = useNow();
-  const {query, hours, edits, unsaved, limit, edit} = useHoursDraft(now);
+  const {query, hours, edits, unsaved, limit, edit} = useAvailabilityDraft(now);
   const {sessions, reserved, busy} = useTakenTime(now, BOOKABLE_DAYS);
   const [saveAvailability, saving] = useSaveAvailabilityMutation();
   const [confirming, setConfirming] = useState(false);
@@ -51,7 +53,7 @@ export function AvailabilityScreen() {
     setConfirming(false);
     const change = {edits, firstZone: hours.timezone};
     if (!(await follow(() => saveAvailability(change))).error) {
-      showSuccess(t('hours.saved'));
+      showSuccess(t('availability.saved'));
       guard.leave();
       // Someone who has just opened hours will want to hear when they run out.
       push.register();
@@ -66,9 +68,11 @@ export function AvailabilityScreen() {
       {saving.error && (
         <Banner tone="danger" text={describeFailure(saving.error)} />
       )}
-      {!online && <Banner tone="neutral" text={t('hours.needsConnection')} />}
+      {!online && (
+        <Banner tone="neutral" text={t('availability.needsConnection')} />
+      )}
       <Button
-        label={t('hours.save')}
+        label={t('availability.save')}
         busy={saving.isLoading}
         disabled={!online || !!limit || sessions.isLoading}
         onPress={outside.length > 0 ? () => setConfirming(true) : save}
@@ -77,7 +81,7 @@ export function AvailabilityScreen() {
   );
 
   return (
-    <Screen title={t('hours.title')} footer={footer}>
+    <Screen title={t('availability.title')} footer={footer}>
       <Loaded query={query} skeletonRows={5}>
         {() => (
           <>
@@ -97,7 +101,7 @@ export function AvailabilityScreen() {
               value={hours.timezone}
               onChange={timezone => edit({timezone})}
             />
-            <Section title={t('hours.preview')}>
+            <Section title={t('availability.preview')}>
               <Loaded query={busy} skeletonRows={1}>
                 {taken => <SlotPreview hours={hours} busy={taken} now={now} />}
               </Loaded>
@@ -107,9 +111,9 @@ export function AvailabilityScreen() {
       </Loaded>
       <ConfirmSheet
         visible={confirming}
-        title={t('hours.outside', {count: outside.length})}
-        text={t('hours.outsideText', {count: outside.length})}
-        confirm={{label: t('hours.saveAnyway'), onPress: save}}
+        title={t('availability.outside', {count: outside.length})}
+        text={t('availability.outsideText', {count: outside.length})}
+        confirm={{label: t('availability.saveAnyway'), onPress: save}}
         closeLabel={t('common.leave.stay')}
         onClose={() => setConfirming(false)}>
         <OutsideSessions sessions={outside} timezone={hours.timezone} />

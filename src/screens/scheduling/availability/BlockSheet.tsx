@@ -29,7 +29,7 @@ export function BlockSheet({
       <MinutesField
         value={minutes}
         onChange={setMinutes}
-        hint={t('hours.gridHint')}
+        hint={t('availability.gridHint')}
         error={error}
       />
       <Button
@@ -40,7 +40,7 @@ export function BlockSheet({
       {onRemove && (
         <Button
           variant="danger"
-          label={t('hours.removeBlock')}
+          label={t('availability.removeBlock')}
           onPress={onRemove}
         />
       )}

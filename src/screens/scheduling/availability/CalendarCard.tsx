@@ -15,8 +15,9 @@ import {
   useConnectCalendarMutation,
   useDisconnectCalendarMutation,
   useSyncCalendarMutation,
-} from '../../../store/calendar';
-import {useOnline, useUser} from '../../../store/store';
+} from '../../../store/scheduling';
+import {useUser} from '../../../hooks/useUser';
+import {useOnline} from '../../../hooks/useOnline';
 import {describeFailure, showFailure} from '../../../utils/toast';
 import {useFormat} from '../../../hooks/useFormat';
 

@@ -26,10 +26,10 @@ export function CopyDaySheet({from, onCopy, onClose}: CopyDaySheetProps) {
   return (
     <ConfirmSheet
       visible
-      title={t('hours.copyFrom', {day: nameOf(from)})}
-      text={t('hours.copyText')}
+      title={t('availability.copyFrom', {day: nameOf(from)})}
+      text={t('availability.copyText')}
       confirm={{
-        label: t('hours.copy'),
+        label: t('availability.copy'),
         disabled: chosen.length === 0,
         onPress: () => onCopy(chosen),
       }}

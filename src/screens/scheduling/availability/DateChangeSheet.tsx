@@ -36,17 +36,20 @@ export function DateChangeSheet({
   const error = change.error?.issues[0]?.message;
 
   return (
-    <Sheet visible title={t(`hours.changes.${kind}.action`)} onClose={onClose}>
-      <Text color="muted">{t(`hours.changes.${kind}.text`)}</Text>
+    <Sheet
+      visible
+      title={t(`availability.changes.${kind}.action`)}
+      onClose={onClose}>
+      <Text color="muted">{t(`availability.changes.${kind}.text`)}</Text>
       <DateField
-        label={t(isRun ? 'hours.firstDay' : 'hours.date')}
+        label={t(isRun ? 'availability.firstDay' : 'availability.date')}
         value={from}
         min={today}
         onChange={setFrom}
       />
       {isRun ? (
         <DateField
-          label={t('hours.lastDay')}
+          label={t('availability.lastDay')}
           value={to}
           min={from}
           onChange={setLastPicked}
@@ -56,7 +59,7 @@ export function DateChangeSheet({
         <MinutesField value={minutes} onChange={setMinutes} error={error} />
       )}
       <Button
-        label={t('hours.add')}
+        label={t('availability.add')}
         disabled={!change.success}
         onPress={() => change.data && onAdd(change.data)}
       />

@@ -44,17 +44,17 @@ export function DateChanges({exceptions, today, onChange}: DateChangesProps) {
   };
   const whatOf = (change: DateChange) =>
     change.kind === 'daysOff'
-      ? t('hours.changes.daysOff.name')
-      : t(`hours.changes.${change.kind}.name`, {
+      ? t('availability.changes.daysOff.name')
+      : t(`availability.changes.${change.kind}.name`, {
           times: formatMinutes(change.minutes),
         });
 
   return (
-    <Section title={t('hours.changes.title')}>
+    <Section title={t('availability.changes.title')}>
       <ActionTiles
         actions={KINDS.map(kind => ({
           icon: ICONS[kind],
-          label: t(`hours.changes.${kind}.action`),
+          label: t(`availability.changes.${kind}.action`),
           onPress: () => setAdding(kind),
         }))}
       />
@@ -66,7 +66,7 @@ export function DateChanges({exceptions, today, onChange}: DateChangesProps) {
           subtitle={whatOf(change)}
           trailing={
             fallsOnDayOff(change, changes) && (
-              <Tag tone="warning" label={t('hours.changes.onDayOff')} />
+              <Tag tone="warning" label={t('availability.changes.onDayOff')} />
             )
           }
           action={

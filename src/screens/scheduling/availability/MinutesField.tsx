@@ -51,7 +51,7 @@ export function MinutesField({value, onChange, ...field}: MinutesFieldProps) {
         {EDGES.map(edge => (
           <Column key={edge} grow>
             <PickerField
-              label={t(`hours.${edge}`)}
+              label={t(`availability.${edge}`)}
               shown={formatMinute(value[edge])}
               icon={Clock}
               onPress={() => setPicking(edge)}
@@ -62,7 +62,7 @@ export function MinutesField({value, onChange, ...field}: MinutesFieldProps) {
       {picking && (
         <DatePicker
           mode="time"
-          title={t(`hours.${picking}`)}
+          title={t(`availability.${picking}`)}
           value={formatMinute(value[picking] % MINUTES_IN_DAY)}
           onPick={pick}
           onClose={() => setPicking(undefined)}

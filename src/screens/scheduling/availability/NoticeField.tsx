@@ -14,17 +14,17 @@ export function NoticeField(choice: NoticeFieldProps) {
 
   return (
     <SelectField
-      label={t('hours.notice.label')}
-      hint={t('hours.notice.hint')}
+      label={t('availability.notice.label')}
+      hint={t('availability.notice.hint')}
       options={[
-        {value: 0, label: t('hours.notice.none')},
+        {value: 0, label: t('availability.notice.none')},
         ...HOURS.map(count => ({
           value: count,
-          label: t('hours.notice.hours', {count}),
+          label: t('availability.notice.hours', {count}),
         })),
         ...DAYS.map(count => ({
           value: 24 * count,
-          label: t('hours.notice.days', {count}),
+          label: t('availability.notice.days', {count}),
         })),
       ]}
       {...choice}

@@ -38,7 +38,7 @@ export function SlotPreview({hours, busy, now}: SlotPreviewProps) {
   return (
     <Card>
       <Text variant="small" color="muted">
-        {t('hours.previewText')}
+        {t('availability.previewText')}
       </Text>
       {dates.map(date => {
         const slots = listBookableSlots({
@@ -60,7 +60,7 @@ export function SlotPreview({hours, busy, now}: SlotPreviewProps) {
               </Text>
               {slots.length === 0 && (
                 <Text variant="small" color="muted">
-                  {t('hours.noSlots')}
+                  {t('availability.noSlots')}
                 </Text>
               )}
             </Row>
@@ -76,7 +76,7 @@ export function SlotPreview({hours, busy, now}: SlotPreviewProps) {
       })}
       <Button
         variant="text"
-        label={t('hours.showDays', {
+        label={t('availability.showDays', {
           days: whole ? DAYS_AT_FIRST : BOOKABLE_DAYS,
         })}
         onPress={() => setWhole(!whole)}

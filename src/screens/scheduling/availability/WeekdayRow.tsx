@@ -59,7 +59,7 @@ export function WeekdayRow({weekday, hours, onChange}: WeekdayRowProps) {
           </Text>
           {!open && (
             <Text variant="small" color="muted">
-              {t('hours.closed')}
+              {t('availability.closed')}
             </Text>
           )}
         </Column>
@@ -80,12 +80,12 @@ export function WeekdayRow({weekday, hours, onChange}: WeekdayRowProps) {
           </Row>
           <IconButton
             icon={Plus}
-            label={t('hours.addBlock', {day})}
+            label={t('availability.addBlock', {day})}
             onPress={() => setEditing(blocks.length)}
           />
           <IconButton
             icon={Copy}
-            label={t('hours.copyFrom', {day})}
+            label={t('availability.copyFrom', {day})}
             onPress={() => setCopying(true)}
           />
         </Row>

@@ -32,9 +32,9 @@ export function WeeklyHours({
 
   return (
     <Section
-      title={t('hours.weekly')}
+      title={t('availability.weekly')}
       aside={capitalize(t('common.zone', {city}))}>
-      {rules.length === 0 && <Banner text={t('hours.firstStep')} />}
+      {rules.length === 0 && <Banner text={t('availability.firstStep')} />}
       <Card style={styles.week}>
         {WEEKDAYS.map((weekday, place) => (
           <Fragment key={weekday}>

@@ -61,8 +61,8 @@ export function SlotCalendar({
       <Card>
         <EmptyState
           icon={CalendarX}
-          title={t('finding.noHours')}
-          text={t('finding.calendar.full', {days: BOOKABLE_DAYS})}>
+          title={t('directory.noHours')}
+          text={t('directory.calendar.full', {days: BOOKABLE_DAYS})}>
           {whenFull}
         </EmptyState>
       </Card>
@@ -81,19 +81,19 @@ export function SlotCalendar({
         </Column>
         <IconButton
           icon={ChevronLeft}
-          label={t('finding.calendar.earlier')}
+          label={t('directory.calendar.earlier')}
           disabled={!earlier}
           onPress={() => showDate(earlier?.date)}
         />
         <IconButton
           icon={ChevronRight}
-          label={t('finding.calendar.later')}
+          label={t('directory.calendar.later')}
           disabled={!later}
           onPress={() => showDate(later?.date)}
         />
       </Row>
       <DayStrip
-        label={t('finding.calendar.day')}
+        label={t('directory.calendar.day')}
         dates={days.map(day => day.date)}
         open={open.map(day => day.date)}
         value={shown.date}
@@ -101,7 +101,7 @@ export function SlotCalendar({
       />
       <View
         role="radiogroup"
-        aria-label={t('finding.calendar.hour')}
+        aria-label={t('directory.calendar.hour')}
         style={styles.grid}>
         {shown.slots.map(slot => (
           <View key={slot} style={[styles.cell, isLargeText() && styles.wide]}>

@@ -5,12 +5,12 @@ import {WAITING_DAYS} from '../../../../domain/scheduling/waitingList';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {useServices} from '../../../context/ServicesContext';
-import {slotsApi} from '../../../store/sessions';
-import {useAppDispatch} from '../../../store/store';
 import {
+  slotsApi,
   useWaitForHourMutation,
   useWaitingQuery,
-} from '../../../store/waitingList';
+} from '../../../store/scheduling';
+import {useAppDispatch} from '../../../store/hooks';
 import {showFailure} from '../../../utils/toast';
 
 export function WaitForHour({therapistId}: {therapistId: string}) {
@@ -37,13 +37,13 @@ export function WaitForHour({therapistId}: {therapistId: string}) {
     <Banner
       tone="success"
       icon={BellRing}
-      text={t('moving.waiting.joined', {days: WAITING_DAYS})}
-      action={{label: t('moving.waiting.leave'), onPress: toggle}}
+      text={t('waitingList.joined', {days: WAITING_DAYS})}
+      action={{label: t('waitingList.leave'), onPress: toggle}}
     />
   ) : (
     <Button
       icon={BellRing}
-      label={t('moving.waiting.join')}
+      label={t('waitingList.join')}
       busy={isLoading}
       onPress={toggle}
     />

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {clashOf} from '../../../../domain/plans/commitments';
-import {useCommitments} from '../../../store/commitments';
+import {useCommitments} from '../../../hooks/useCommitments';
 
 /** The choice of a slot for a new session, or for the one that moves. It goes when its hour passes, or either person's is taken. */
 export function useChosenSlot(

@@ -13,11 +13,11 @@ export function DiscardSheet({onDiscard, ...sheet}: DiscardSheetProps) {
   return (
     <ConfirmSheet
       {...sheet}
-      title={t('keys.discardTitle')}
-      text={t('keys.cannotUndo')}
+      title={t('sealing.discardTitle')}
+      text={t('sealing.cannotUndo')}
       confirm={{
         variant: 'danger',
-        label: t('keys.discard'),
+        label: t('sealing.discard'),
         onPress() {
           sheet.onClose();
           onDiscard();

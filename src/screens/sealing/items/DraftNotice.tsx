@@ -35,7 +35,7 @@ export function DraftNotice({list, onOpen}: DraftNoticeProps) {
   return itemId ? (
     <Banner
       icon={PenLine}
-      text={t('keys.draftWaiting')}
+      text={t('sealing.draftWaiting')}
       action={{
         label: t('common.continue'),
         onPress: () => onOpen(itemId === NEW_ITEM ? undefined : itemId),

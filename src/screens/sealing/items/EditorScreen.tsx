@@ -7,7 +7,7 @@ import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {Field} from '../../../components/Field';
 import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
-import {useKeys} from '../../../store/store';
+import {useKeys} from '../../../hooks/useKeys';
 import {showFailure, showSuccess} from '../../../utils/toast';
 import {useThisScreen} from '../../../hooks/useThisScreen';
 import {KeyReminder, useAskToSaveCode} from '../keys/KeyReminder';
@@ -16,7 +16,7 @@ import type {Editor} from './useEditor';
 
 interface EditorScreenProps<Fields> {
   editor: Editor<Fields>;
-  words: 'journal' | 'notes' | 'safety' | 'sharing.emergencyDetails';
+  words: 'journal' | 'record' | 'safetyPlan' | 'sharing.emergencyDetails';
   /** What is saved, where that is not the fields as they were typed. */
   content?: unknown;
   saveLabel?: string;
@@ -80,9 +80,9 @@ export function EditorScreen<Fields>({
       {!canWrite && <KeyReminder />}
       {editor.restored && (
         <Banner
-          text={t('keys.draftRestored')}
+          text={t('sealing.draftRestored')}
           action={{
-            label: t('keys.discard'),
+            label: t('sealing.discard'),
             onPress: () => setAsking('discard'),
           }}
         />
@@ -99,7 +99,7 @@ export function EditorScreen<Fields>({
       <ConfirmSheet
         visible={asking === 'delete'}
         title={t(`${words}.deleteTitle`)}
-        text={t('keys.cannotUndo')}
+        text={t('sealing.cannotUndo')}
         confirm={{
           variant: 'danger',
           label: t('common.delete'),

@@ -36,7 +36,7 @@ export function ItemCards<Content>({
           ) : (
             <Card>
               <IconLine icon={Lock} variant="small" color="muted">
-                {t('keys.unreadable')}
+                {t('sealing.unreadable')}
               </IconLine>
             </Card>
           )}

@@ -7,7 +7,7 @@ export function QueuedLine() {
 
   return (
     <IconLine icon={CloudUpload} variant="small" color="muted">
-      {t('keys.queued')}
+      {t('sealing.queued')}
     </IconLine>
   );
 }

@@ -20,11 +20,11 @@ export function RefusedChange({item}: {item: Item}) {
   }
   return (
     <Column gap={0}>
-      <Banner tone="danger" text={t('keys.refused')} />
+      <Banner tone="danger" text={t('sealing.refused')} />
       <Row spread wrap>
         <Button
           variant="text"
-          label={t('keys.discard')}
+          label={t('sealing.discard')}
           onPress={() => setAsking(true)}
         />
         <Button

@@ -2,8 +2,8 @@ import {Fragment, type ReactNode} from 'react';
 import type {Thread} from '../../../../domain/messages/thread';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
-import {useConversationQuery} from '../../../store/conversations';
-import {useConversations} from '../../../hooks/useConversations';
+import {useThreadQuery} from '../../../store/messages';
+import {useThreads} from '../../../hooks/useThreads';
 import {KeyGate} from '../keys/KeyGate';
 
 interface WithThreadProps {
@@ -16,10 +16,9 @@ interface WithThreadProps {
 
 /** Stands in place of a screen until it has its thread and the account's key. Offline, the list of threads will do. */
 export function WithThread({threadId, children, ...gate}: WithThreadProps) {
-  const query = useConversationQuery(threadId);
-  const {conversations} = useConversations();
-  const thread =
-    conversations.find(({id}) => id === threadId) ?? query.currentData;
+  const query = useThreadQuery(threadId);
+  const {threads} = useThreads();
+  const thread = threads.find(({id}) => id === threadId) ?? query.currentData;
 
   return thread ? (
     <KeyGate {...gate}>

@@ -5,9 +5,9 @@ import {
   type OwnList,
   type SealedList,
 } from '../../../../domain/sealing/lists';
-import type {Page} from '../../../services/sealing/lists';
+import {useAppStore} from '../../../store/hooks';
+import {selectSealedItem} from '../../../store/sealing';
 import {useDraft} from '../../../hooks/useDraft';
-import {useListed} from '../../../hooks/useListed';
 import {useVault} from '../../../hooks/useVault';
 
 export const NEW_ITEM = 'new';
@@ -80,9 +80,11 @@ export function useEditor<Fields>(
   itemId: string | undefined,
   blank: Fields,
 ) {
+  const store = useAppStore();
   // From the list that opened the editor, so that no clinical text travels in a route.
   const [item] = useState(
-    useListed('sealedList', (page: Page<Fields>) => page.items, itemId),
+    () =>
+      selectSealedItem(store.getState(), itemId) as Item<Fields> | undefined,
   );
 
   return useEditorOf(

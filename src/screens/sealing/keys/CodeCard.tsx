@@ -17,7 +17,9 @@ interface CodeCardProps {
 export function CodeCard({secret, number}: CodeCardProps) {
   const {t} = useTranslation();
   const {shareFile} = useServices();
-  const title = number ? t('keys.earlier.name', {number}) : t('keys.title');
+  const title = number
+    ? t('sealing.earlier.name', {number})
+    : t('sealing.title');
   const code = recoveryCodeOf(secret)
     .map((group, at) => group + (at % 2 ? '\n' : ' '))
     .join('')
@@ -27,7 +29,7 @@ export function CodeCard({secret, number}: CodeCardProps) {
     shareFile({
       name: number ? `amaina-${number}.txt` : 'amaina.txt',
       mimeType: 'text/plain',
-      text: `Amaina · ${title}\n\n${code}\n\n${t('keys.why')}\n`,
+      text: `Amaina · ${title}\n\n${code}\n\n${t('sealing.why')}\n`,
     }).catch(showFailure);
 
   return (
@@ -43,11 +45,11 @@ export function CodeCard({secret, number}: CodeCardProps) {
       <Button
         variant="outline"
         icon={Download}
-        label={t('keys.saveFile')}
+        label={t('sealing.saveFile')}
         onPress={saveFile}
       />
       <Text variant="small" color="muted">
-        {t('keys.keepSafe')}
+        {t('sealing.keepSafe')}
       </Text>
     </Card>
   );

@@ -15,12 +15,12 @@ export function CodeForm({onDone}: {onDone?(): void}) {
   async function unlock() {
     const reading = readRecoveryCode(typed);
     if ('problem' in reading) {
-      setError(t(`keys.problems.${reading.problem}`, {replace: reading}));
+      setError(t(`sealing.problems.${reading.problem}`, {replace: reading}));
       return;
     }
     try {
       await keyring.restore(reading.secret);
-      showSuccess(t('keys.unlocked'));
+      showSuccess(t('sealing.unlocked'));
       onDone?.();
     } catch (failure) {
       setError(describeFailure(failure));
@@ -31,8 +31,8 @@ export function CodeForm({onDone}: {onDone?(): void}) {
     <>
       <TextField
         multiline
-        label={t('keys.title')}
-        hint={t('keys.codeHint')}
+        label={t('sealing.title')}
+        hint={t('sealing.codeHint')}
         error={error}
         autoCapitalize="characters"
         autoComplete="off"
@@ -41,7 +41,7 @@ export function CodeForm({onDone}: {onDone?(): void}) {
         value={typed}
         onChangeText={setTyped}
       />
-      <Button label={t('keys.unlock')} onPress={unlock} />
+      <Button label={t('sealing.unlock')} onPress={unlock} />
     </>
   );
 }

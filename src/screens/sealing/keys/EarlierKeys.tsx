@@ -6,7 +6,7 @@ import {ListRow} from '../../../components/ListRow';
 import {Section} from '../../../components/Section';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
-import {useKeys} from '../../../store/store';
+import {useKeys} from '../../../hooks/useKeys';
 import {showFailure} from '../../../utils/toast';
 import {useVault} from '../../../hooks/useVault';
 import {CodeCard} from './CodeCard';
@@ -25,26 +25,26 @@ export function EarlierKeys() {
     return null;
   }
   return (
-    <Section title={t('keys.earlier.title')}>
+    <Section title={t('sealing.earlier.title')}>
       {earlierKeys.map(({publicKey, number, backup}) => (
         <ListRow
           key={publicKey}
           icon={KeyRound}
-          title={t('keys.earlier.name', {number})}
-          subtitle={t(`keys.earlier.${backup}`)}
+          title={t('sealing.earlier.name', {number})}
+          subtitle={t(`sealing.earlier.${backup}`)}
           onPress={() => setChosen(publicKey)}
         />
       ))}
       {shown && key && (
         <Sheet
           visible
-          title={t('keys.earlier.name', {number: shown.number})}
+          title={t('sealing.earlier.name', {number: shown.number})}
           onClose={close}>
-          <Text>{t('keys.earlier.opens')}</Text>
+          <Text>{t('sealing.earlier.opens')}</Text>
           <CodeCard secret={key.secret} number={shown.number} />
           {shown.backup === 'unsaved' && (
             <Button
-              label={t('keys.earlier.confirmSaved')}
+              label={t('sealing.earlier.confirmSaved')}
               onPress={() => keyring.markSaved(key).then(close, showFailure)}
             />
           )}

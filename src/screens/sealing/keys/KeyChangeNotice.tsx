@@ -6,7 +6,7 @@ import {
   usePeerKeysQuery,
   useTrustPeerKeyMutation,
   useTrustedPeerKeyQuery,
-} from '../../../store/vault';
+} from '../../../store/sealing';
 
 /** Says that the other person has started a new key, until that is acknowledged. */
 export function KeyChangeNotice({peer}: {peer: {id: string; name: string}}) {
@@ -26,9 +26,9 @@ export function KeyChangeNotice({peer}: {peer: {id: string; name: string}}) {
     <Banner
       tone="warning"
       icon={KeyRound}
-      text={t('keys.peerChanged', {name: peer.name})}
+      text={t('sealing.peerChanged', {name: peer.name})}
       action={{
-        label: t('keys.understood'),
+        label: t('sealing.understood'),
         onPress: () => trust({peerId: peer.id, key: latest}),
       }}
     />

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
-import {useKeys} from '../../../store/store';
+import {useKeys} from '../../../hooks/useKeys';
 import {useVault} from '../../../hooks/useVault';
 import {Unlock} from './Unlock';
 

@@ -3,7 +3,8 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import {useTranslation} from 'react-i18next';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Banner} from '../../../components/Banner';
-import {useAppSelector, useKeys} from '../../../store/store';
+import {useKeys} from '../../../hooks/useKeys';
+import {useAppSelector} from '../../../store/hooks';
 import {showFailure} from '../../../utils/toast';
 import {useVault} from '../../../hooks/useVault';
 
@@ -41,7 +42,7 @@ export function SaveCodeReminder() {
   const due = status === 'ready' && asked && !codeSaved;
 
   return due && !typing && !helpOffered ? (
-    <CodeBanner text={t('keys.reminder')} label={t('keys.seeCode')} />
+    <CodeBanner text={t('sealing.reminder')} label={t('sealing.seeCode')} />
   ) : null;
 }
 
@@ -52,8 +53,8 @@ export function KeyReminder({evenIfLocked}: {evenIfLocked?: boolean}) {
 
   return status === 'needsCode' && (canRead || evenIfLocked) ? (
     <CodeBanner
-      text={t(canRead ? 'keys.outdated' : 'keys.lockedText')}
-      label={t('keys.enterCode')}
+      text={t(canRead ? 'sealing.outdated' : 'sealing.lockedText')}
+      label={t('sealing.enterCode')}
     />
   ) : (
     <SaveCodeReminder />

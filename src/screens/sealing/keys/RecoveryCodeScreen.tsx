@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useKeys} from '../../../store/store';
+import {useKeys} from '../../../hooks/useKeys';
 import type {ScreenProps} from '../../../types/routes';
 import {KeyGate} from './KeyGate';
 import {SaveCode} from './SaveCode';
@@ -19,7 +19,7 @@ export function RecoveryCodeScreen({navigation}: ScreenProps<'RecoveryCode'>) {
   }, [entered, navigation]);
 
   return (
-    <KeyGate title={t('keys.title')}>
+    <KeyGate title={t('sealing.title')}>
       {!entered && (
         <SaveCode onLeave={cameToEnter ? undefined : navigation.goBack} />
       )}

@@ -5,7 +5,7 @@ import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
-import {useKeys} from '../../../store/store';
+import {useKeys} from '../../../hooks/useKeys';
 import {showFailure} from '../../../utils/toast';
 import {useVault} from '../../../hooks/useVault';
 import {CodeCard} from './CodeCard';
@@ -28,18 +28,18 @@ export function SaveCode({onLeave, children}: SaveCodeProps) {
 
   return (
     <Screen
-      title={t('keys.title')}
+      title={t('sealing.title')}
       footer={
         !codeSaved && (
           <>
             <Button
-              label={t('keys.confirmSaved')}
+              label={t('sealing.confirmSaved')}
               onPress={() => keyring.markSaved(key).then(onLeave, showFailure)}
             />
             {onLeave && (
               <Button
                 variant="text"
-                label={t('keys.later')}
+                label={t('sealing.later')}
                 onPress={onLeave}
               />
             )}
@@ -47,24 +47,24 @@ export function SaveCode({onLeave, children}: SaveCodeProps) {
         )
       }>
       {children}
-      <Text>{t('keys.why')}</Text>
+      <Text>{t('sealing.why')}</Text>
       <CodeCard secret={key.secret} />
       <EarlierKeys />
       {lacksOldKey && (
         <Button
           variant="text"
-          label={t('keys.enterOldCode')}
+          label={t('sealing.enterOldCode')}
           onPress={() => setEntering(true)}
         />
       )}
-      <Section title={t('keys.limitsTitle')}>
+      <Section title={t('sealing.limitsTitle')}>
         <Text variant="small" color="muted">
-          {t('keys.limits')}
+          {t('sealing.limits')}
         </Text>
       </Section>
       <Sheet
         visible={entering}
-        title={t('keys.enterOldCode')}
+        title={t('sealing.enterOldCode')}
         onClose={() => setEntering(false)}>
         <CodeForm onDone={() => setEntering(false)} />
       </Sheet>

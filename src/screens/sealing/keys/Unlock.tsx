@@ -7,8 +7,8 @@ import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {EmptyState} from '../../../components/EmptyState';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
-import {useKeys} from '../../../store/store';
-import {useStartNewKeyMutation} from '../../../store/vault';
+import {useKeys} from '../../../hooks/useKeys';
+import {useStartNewKeyMutation} from '../../../store/sealing';
 import {useVault} from '../../../hooks/useVault';
 import {CodeForm} from './CodeForm';
 import {EarlierKeys} from './EarlierKeys';
@@ -26,36 +26,36 @@ export function Unlock() {
       {keychainFailed && (
         <Banner
           tone="warning"
-          text={t('keys.keychainFailed')}
+          text={t('sealing.keychainFailed')}
           action={{label: t('common.retry'), onPress: keyring.reload}}
         />
       )}
       <EarlierKeys />
       {canRead ? (
-        <Section title={t('keys.newCode')}>
-          <Text>{t('keys.carryOver')}</Text>
+        <Section title={t('sealing.newCode')}>
+          <Text>{t('sealing.carryOver')}</Text>
         </Section>
       ) : (
         <EmptyState
           icon={KeyRound}
-          title={t('keys.lockedTitle')}
-          text={keychainFailed ? undefined : t('keys.lockedText')}
+          title={t('sealing.lockedTitle')}
+          text={keychainFailed ? undefined : t('sealing.lockedText')}
         />
       )}
       <CodeForm />
       <Button
         variant="text"
-        label={t('keys.lost')}
+        label={t('sealing.lost')}
         onPress={() => setWarning(true)}
       />
       <ConfirmSheet
         visible={warning}
-        title={t('keys.newTitle')}
-        text={t('keys.newText')}
+        title={t('sealing.newTitle')}
+        text={t('sealing.newText')}
         failure={error}
         confirm={{
           variant: 'danger',
-          label: t('keys.newConfirm'),
+          label: t('sealing.newConfirm'),
           busy: isLoading,
           onPress: startNewKey,
         }}

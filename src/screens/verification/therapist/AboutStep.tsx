@@ -8,7 +8,7 @@ import {Field} from '../../../components/Field';
 import {Column, Row} from '../../../components/Layout';
 import {SelectField} from '../../../components/SelectField';
 import {TextField} from '../../../components/TextField';
-import {usePickPhotoMutation} from '../../../store/profile';
+import {usePickPhotoMutation} from '../../../store/verification';
 import {describeFailure} from '../../../utils/toast';
 import type {StepProps} from './steps';
 
@@ -84,7 +84,9 @@ export function AboutStep({control}: StepProps) {
         hint={t('profile.about.genderHint')}
         options={[...GENDERS, null].map(value => ({
           value,
-          label: t(value ? `terms.genders.${value}` : 'profile.about.noGender'),
+          label: t(
+            value ? `labels.genders.${value}` : 'profile.about.noGender',
+          ),
         }))}
         value={gender.value}
         onChange={gender.onChange}

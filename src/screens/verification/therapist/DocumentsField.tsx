@@ -11,12 +11,12 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {DocumentRow} from '../../../components/DocumentRow';
+import {DocumentRow} from '../DocumentRow';
 import {Field} from '../../../components/Field';
 import {IconButton} from '../../../components/IconButton';
 import {Progress} from '../../../components/Progress';
 import {Text} from '../../../components/Text';
-import {useRemoveDocumentMutation} from '../../../store/profile';
+import {useRemoveDocumentMutation} from '../../../store/verification';
 import {describeFailure} from '../../../utils/toast';
 import type {Uploader} from './useUpload';
 

@@ -64,7 +64,7 @@ export function FocusStep({control}: StepProps) {
         most={MOST_SPECIALTIES}
         options={SPECIALTIES.map(value => ({
           value,
-          label: t(`terms.specialties.${value}`),
+          label: t(`labels.specialties.${value}`),
         }))}
       />
       <ChipsField
@@ -72,7 +72,7 @@ export function FocusStep({control}: StepProps) {
         name="languages"
         options={LANGUAGES.map(value => ({
           value,
-          label: t(`terms.languages.${value}`),
+          label: t(`labels.languages.${value}`),
         }))}
       />
     </>

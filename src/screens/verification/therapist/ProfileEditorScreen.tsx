@@ -1,7 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
-import {useOwnProfileQuery, useUnsentDraftQuery} from '../../../store/profile';
+import {
+  useOwnProfileQuery,
+  useUnsentDraftQuery,
+} from '../../../store/verification';
 import {ProfileEditor} from './ProfileEditor';
 
 export function ProfileEditorScreen() {

@@ -11,7 +11,7 @@ import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
-import {useOwnProfileQuery} from '../../../store/profile';
+import {useOwnProfileQuery} from '../../../store/verification';
 import type {ScreenProps} from '../../../types/routes';
 import {TherapistProfileView} from '../../directory/therapist/TherapistProfileView';
 
@@ -77,7 +77,7 @@ export function ProfilePreviewScreen({
       whenFull={
         <Button
           variant="outline"
-          label={t('practice.openHours')}
+          label={t('availability.openHours')}
           onPress={() => navigation.navigate('Availability')}
         />
       }

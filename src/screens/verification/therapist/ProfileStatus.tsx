@@ -13,7 +13,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {IconLine} from '../../../components/IconLine';
 import {Text} from '../../../components/Text';
-import {useOwnProfileQuery} from '../../../store/profile';
+import {useOwnProfileQuery} from '../../../store/verification';
 
 /** The button is filled where the next move is the therapist's. */
 const LOOKS = {
@@ -26,7 +26,7 @@ const LOOKS = {
   unsent: {icon: UserPen, variant: 'outline'},
 } as const;
 
-function standingsOf(profile: TherapistProfile): (keyof typeof LOOKS)[] {
+function statusesOf(profile: TherapistProfile): (keyof typeof LOOKS)[] {
   const {status, waitingSince, rejectReason} = profile;
   if (status !== 'approved' && status !== 'suspended') {
     return [status];
@@ -50,24 +50,24 @@ export function ProfileStatus() {
   if (!profile) {
     return null;
   }
-  return standingsOf(profile).map(standing => {
-    const {icon, variant} = LOOKS[standing];
+  return statusesOf(profile).map(status => {
+    const {icon, variant} = LOOKS[status];
     const reason =
-      standing === 'suspended' ? profile.suspendReason : profile.rejectReason;
+      status === 'suspended' ? profile.suspendReason : profile.rejectReason;
     return (
-      <Card key={standing}>
+      <Card key={status}>
         <IconLine icon={icon} variant="strong" role="heading" aria-level={2}>
-          {t(`profile.status.${standing}.title`)}
+          {t(`profile.status.${status}.title`)}
         </IconLine>
         <Text variant="small" color="muted">
-          {t(`profile.status.${standing}.text`)}
+          {t(`profile.status.${status}.text`)}
         </Text>
         {reason ? (
           <Banner tone="warning" text={t('profile.reason', {reason})} />
         ) : null}
         <Button
           variant={variant}
-          label={t(`profile.status.${standing}.action`)}
+          label={t(`profile.status.${status}.action`)}
           onPress={() => navigation.navigate('ProfileEditor')}
         />
       </Card>

@@ -8,7 +8,7 @@ import {
 } from '../../../../domain/verification/profile';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {useRevertProfileMutation} from '../../../store/profile';
+import {useRevertProfileMutation} from '../../../store/verification';
 
 interface RevertChangesProps {
   profile: TherapistProfile;

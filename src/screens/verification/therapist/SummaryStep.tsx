@@ -57,9 +57,11 @@ export function SummaryStep({control, profile, onOpen}: SummaryStepProps) {
           {...part(
             'focus',
             form.specialties
-              .map(code => t(`terms.specialties.${code}`))
+              .map(code => t(`labels.specialties.${code}`))
               .join(', '),
-            form.languages.map(code => t(`terms.languages.${code}`)).join(', '),
+            form.languages
+              .map(code => t(`labels.languages.${code}`))
+              .join(', '),
           )}
         />
         <ListRow
@@ -73,7 +75,7 @@ export function SummaryStep({control, profile, onOpen}: SummaryStepProps) {
           icon={IdCard}
           {...part(
             'license',
-            form.licenseCountry && t(`terms.countries.${form.licenseCountry}`),
+            form.licenseCountry && t(`labels.countries.${form.licenseCountry}`),
             form.licenseNumber,
             t('profile.documents.count', {count: documents.length}),
           )}

@@ -6,7 +6,7 @@ import {
   profileFormSchema,
   type ProfileForm,
 } from '../../../../domain/verification/form';
-import {useSaveProfileDraftMutation} from '../../../store/profile';
+import {useSaveProfileDraftMutation} from '../../../store/verification';
 
 const TYPING_PAUSE = 700;
 

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useSaveAvailabilityMutation} from '../../../store/availability';
+import {useSaveAvailabilityMutation} from '../../../store/scheduling';
 import {showFailureOf} from '../../../utils/toast';
 import {useIsShown} from '../../../hooks/useIsShown';
 

@@ -10,7 +10,7 @@ import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {SpecialtyTags} from '../../directory/therapist/SpecialtyTags';
-import {StatusTag} from './StatusTag';
+import {ReviewStatusTag} from './ReviewStatusTag';
 
 export function ApplicantCard({profile}: Pick<Review, 'profile'>) {
   const {t} = useTranslation();
@@ -26,14 +26,14 @@ export function ApplicantCard({profile}: Pick<Review, 'profile'>) {
           <Column grow gap={6}>
             <Text variant="heading">{name}</Text>
             <Row>
-              <StatusTag profile={profile} />
+              <ReviewStatusTag profile={profile} />
             </Row>
           </Column>
         </Row>
         <Text>{bio}</Text>
         <SpecialtyTags specialties={specialties} />
         <IconLine icon={Languages} variant="small" color="muted">
-          {languages.map(code => t(`terms.languages.${code}`)).join(' · ')}
+          {languages.map(code => t(`labels.languages.${code}`)).join(' · ')}
         </IconLine>
         <IconLine icon={Banknote} variant="small" color="muted">
           {format.money(priceMinor, currency)}

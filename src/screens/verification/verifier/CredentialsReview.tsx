@@ -4,7 +4,7 @@ import type {Credentials} from '../../../../domain/verification/profile';
 import type {Review} from '../../../../domain/verification/review';
 import {Banner} from '../../../components/Banner';
 import {Card} from '../../../components/Card';
-import {DocumentRow} from '../../../components/DocumentRow';
+import {DocumentRow} from '../DocumentRow';
 import {Column} from '../../../components/Layout';
 import {Section} from '../../../components/Section';
 import {Tag} from '../../../components/Tag';
@@ -20,7 +20,7 @@ export function CredentialsReview({
 }: Review) {
   const {t} = useTranslation();
   const countryOf = ({licenseCountry}: Credentials) =>
-    t(`terms.countries.${licenseCountry}`);
+    t(`labels.countries.${licenseCountry}`);
   const facts: [string, (credentials: Credentials) => string][] = [
     [t('profile.about.name'), ({name}) => name],
     [t('profile.license.country'), countryOf],

@@ -9,7 +9,7 @@ import {
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {TextField} from '../../../components/TextField';
 import {refusalCodeOf} from '../../../services/core/backend';
-import {useDecideProfileMutation} from '../../../store/profile';
+import {useDecideProfileMutation} from '../../../store/verification';
 import {showSuccess} from '../../../utils/toast';
 import {SameLicense} from './SameLicense';
 

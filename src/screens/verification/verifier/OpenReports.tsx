@@ -7,7 +7,7 @@ import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {ListRow} from '../../../components/ListRow';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
-import {useDismissReportsMutation} from '../../../store/reports';
+import {useDismissReportsMutation} from '../../../store/verification';
 import {showSuccess} from '../../../utils/toast';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';

@@ -7,11 +7,11 @@ import {EmptyState} from '../../../components/EmptyState';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
 import {ShowMore} from '../../../components/ShowMore';
-import type {ProfileShelf} from '../../../services/verification/profile';
-import {useProfilesQuery} from '../../../store/profile';
+import type {ProfileTab} from '../../../services/verification/profile';
+import {useProfilesQuery} from '../../../store/verification';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePaging} from '../../../hooks/usePaging';
-import {StatusTag, standingOf} from './StatusTag';
+import {ReviewStatusTag, reviewStatusOf} from './ReviewStatusTag';
 
 function QueueRow({
   profile,
@@ -20,7 +20,7 @@ function QueueRow({
   onPress,
 }: {
   profile: TherapistProfile;
-  list: ProfileShelf | 'search';
+  list: ProfileTab | 'search';
   now: number;
   onPress(): void;
 }) {
@@ -32,9 +32,9 @@ function QueueRow({
     return null;
   }
   const {name, licenseCountry, licenseNumber} = approved ?? submitted;
-  const license = `${t(`terms.countries.${licenseCountry}`)} · ${licenseNumber}`;
+  const license = `${t(`labels.countries.${licenseCountry}`)} · ${licenseNumber}`;
   const goesWithoutSaying =
-    standingOf(profile) === (list === 'waiting' ? 'pending' : list);
+    reviewStatusOf(profile) === (list === 'waiting' ? 'pending' : list);
   return (
     <ListRow
       leading={<Avatar name={name} photo={submitted.photo} size={44} />}
@@ -44,27 +44,27 @@ function QueueRow({
           ? `${license}\n${format.dayAndTime(waitingSince, now)}`
           : license
       }
-      trailing={!goesWithoutSaying && <StatusTag profile={profile} />}
+      trailing={!goesWithoutSaying && <ReviewStatusTag profile={profile} />}
       onPress={onPress}
     />
   );
 }
 
 interface ProfileQueueProps {
-  shelf: ProfileShelf;
-  /** A search, which looks on every shelf. */
+  tab: ProfileTab;
+  /** A search, which looks on every tab. */
   keys: string[];
   now: number;
 }
 
-export function ProfileQueue({shelf, keys, now}: ProfileQueueProps) {
+export function ProfileQueue({tab, keys, now}: ProfileQueueProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const list = keys.length > 0 ? 'search' : shelf;
+  const list = keys.length > 0 ? 'search' : tab;
   const {count, isFirstPage, pageOf} = usePaging({
-    listName: `${shelf}/${keys.join()}`,
+    listName: `${tab}/${keys.join()}`,
   });
-  const query = useProfilesQuery({shelf, keys, count});
+  const query = useProfilesQuery({tab, keys, count});
   const {items, more} = pageOf(query);
 
   return (

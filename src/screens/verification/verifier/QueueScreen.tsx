@@ -12,21 +12,21 @@ import {useNow} from '../../../hooks/useNow';
 import {ProfileQueue} from './ProfileQueue';
 import {ReportQueue, useOpenReports} from './ReportQueue';
 
-const SHELVES = ['waiting', 'reported', 'approved', 'suspended'] as const;
-type Shelf = (typeof SHELVES)[number];
+const TABS = ['waiting', 'reported', 'approved', 'suspended'] as const;
+type Tab = (typeof TABS)[number];
 
 export function QueueScreen() {
   const {t} = useTranslation();
   const now = useNow();
-  const [{shelf, search}, setView] = useState({
-    shelf: 'waiting' as Shelf,
+  const [{tab, search}, setView] = useState({
+    tab: 'waiting' as Tab,
     search: '',
   });
   const keys = searchKeysOf(search);
-  const list = keys.length > 0 ? 'search' : shelf;
+  const list = keys.length > 0 ? 'search' : tab;
   const reports = useOpenReports();
   const count = reports.data?.length ?? 0;
-  const show = (next: Shelf) => setView({shelf: next, search: ''});
+  const show = (next: Tab) => setView({tab: next, search: ''});
 
   return (
     <Screen onRefresh={reports.refetch}>
@@ -42,13 +42,13 @@ export function QueueScreen() {
           placeholder={t('review.search')}
           autoCorrect={false}
           value={search}
-          onChangeText={typed => setView({shelf, search: typed})}
+          onChangeText={typed => setView({tab, search: typed})}
         />
         <Segments
           label={t('review.queue')}
-          options={SHELVES.map(value => ({
+          options={TABS.map(value => ({
             value,
-            label: t(`review.shelves.${value}`),
+            label: t(`review.tabs.${value}`),
           }))}
           value={list === 'search' ? undefined : list}
           onChange={show}
@@ -65,7 +65,7 @@ export function QueueScreen() {
           <ReportQueue now={now} />
         ) : (
           <ProfileQueue
-            shelf={list === 'search' ? 'waiting' : list}
+            tab={list === 'search' ? 'waiting' : list}
             keys={keys}
             now={now}
           />

@@ -5,7 +5,7 @@ import {MINUTE} from '../../../../domain/core/time';
 import {EmptyState} from '../../../components/EmptyState';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
-import {useReportsQuery} from '../../../store/reports';
+import {useReportsQuery} from '../../../store/verification';
 import {useFormat} from '../../../hooks/useFormat';
 
 /** Asked for and not listened to, because a stored report names its author. */

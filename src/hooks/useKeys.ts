@@ -1,0 +1,3 @@
+import {useAppSelector} from '../store/hooks';
+
+export const useKeys = () => useAppSelector(state => state.keys);

@@ -1,0 +1,47 @@
+export const es = {
+  greeting: 'Hola, {{name}}',
+  next: 'Tu próxima sesión',
+  underWay: 'en curso',
+  inMinutes_one: 'en {{count}} minuto',
+  inMinutes_other: 'en {{count}} minutos',
+  inHours_one: 'en {{count}} hora',
+  inHours_other: 'en {{count}} horas',
+  later: 'Más adelante',
+  past: 'Sesiones anteriores',
+  calledOff: 'Ya no se realizarán',
+  more: 'Más opciones',
+  none: 'No tienes sesiones reservadas',
+  noneText: 'Cuando quieras, te ayudamos a encontrar a la persona adecuada.',
+};
+
+export const en: typeof es = {
+  greeting: 'Hi, {{name}}',
+  next: 'Your next session',
+  underWay: 'under way',
+  inMinutes_one: 'in {{count}} minute',
+  inMinutes_other: 'in {{count}} minutes',
+  inHours_one: 'in {{count}} hour',
+  inHours_other: 'in {{count}} hours',
+  later: 'Coming up',
+  past: 'Past sessions',
+  calledOff: 'No longer taking place',
+  more: 'More options',
+  none: 'You have no sessions booked',
+  noneText: 'Whenever you’re ready, we’ll help you find the right person.',
+};
+
+export const pt: typeof es = {
+  greeting: 'Olá, {{name}}',
+  next: 'Sua próxima sessão',
+  underWay: 'em andamento',
+  inMinutes_one: 'em {{count}} minuto',
+  inMinutes_other: 'em {{count}} minutos',
+  inHours_one: 'em {{count}} hora',
+  inHours_other: 'em {{count}} horas',
+  later: 'Mais adiante',
+  past: 'Sessões anteriores',
+  calledOff: 'Não vão mais acontecer',
+  more: 'Mais opções',
+  none: 'Você não tem sessões marcadas',
+  noneText: 'Quando quiser, ajudamos você a encontrar a pessoa certa.',
+};

@@ -1,0 +1,249 @@
+export const es = {
+  title: 'Quién ve qué',
+  intro:
+    'Lo más íntimo se cifra en tu teléfono, con una clave que Amaina no tiene.',
+  groups: {
+    onlyYou: 'Solo tú',
+    yourTherapist: 'Tu terapeuta',
+    yourPatient: 'Tú y cada paciente',
+    amaina: 'Lo que ve Amaina',
+    youReview: 'Lo que ves tú',
+    limits: 'Los límites del cifrado',
+  },
+  names: {
+    journal: 'Tu diario',
+    history: 'Tu historial con el asistente',
+    ownNotes: 'Tus notas clínicas',
+    messages: 'Los mensajes',
+    video: 'Las sesiones por video',
+    theirNotes: 'Sus notas clínicas',
+    account: 'Tu cuenta',
+    questionnaire: 'Tu cuestionario y tus sugerencias',
+    bookings: 'Tus reservas y pagos',
+    assistant: 'Lo que escribes al asistente',
+    profile: 'Tu perfil y tu licencia',
+    earnings: 'Tus sesiones e ingresos',
+    calendar: 'Tus horarios y tu calendario',
+    applications: 'Perfiles y licencias',
+    decisions: 'Tus revisiones',
+    traces: 'Oculta qué dices, no cuándo',
+    code: 'Tu código lo abre todo',
+    firstUse: 'La primera clave se da por buena',
+    safetyPlan: 'Tu plan de seguridad',
+    youShare: 'Lo que decides compartir',
+    theyShare: 'Lo que deciden compartir',
+    yourRisk: 'Un mensaje que hable de un riesgo',
+    theirRisk: 'Los mensajes que hablen de un riesgo',
+  },
+  facts: {
+    journal:
+      'El texto, el ánimo y las emociones. Ni tu terapeuta ni Amaina pueden leerlos.',
+    history:
+      'Se guarda cifrado con tu clave, igual que cualquier señal de crisis. No avisamos a nadie.',
+    ownNotes: 'No pueden leerlas tus pacientes, otros terapeutas ni Amaina.',
+    messages:
+      'Solo pueden leerlos las dos personas de la conversación. Nunca van en un aviso ni en un correo.',
+    video: 'Viajan cifradas de un teléfono al otro, y Amaina nunca las graba.',
+    theirNotes:
+      'Solo las lee quien las escribe. Puedes pedirle tu historia clínica a tu terapeuta.',
+    account: 'Tu nombre, correo, país, idioma y zona horaria.',
+    questionnaire:
+      'El servidor los usa para sugerirte terapeutas, que no los ven. Tu respuesta sobre hacerte daño nunca sale del teléfono.',
+    bookings:
+      'Con quién, cuándo y cuánto. Cada terapeuta ve tu nombre y sus sesiones contigo. El número de tu tarjeta solo llega al procesador de pagos.',
+    assistant:
+      'Con tu permiso, pasa por el servidor hasta un modelo de IA mientras te responde, sin tu nombre ni tu correo. Nuestro servidor no guarda una copia legible.',
+    profile:
+      'El equipo de verificación revisa tu licencia y tus documentos. Tu perfil aprobado lo ve cualquier persona con cuenta.',
+    earnings:
+      'Con quién, cuándo y cuánto, y la cuenta bancaria en la que te pagamos.',
+    calendar:
+      'De Google Calendar leemos qué horas están ocupadas, nunca los títulos. Tus pacientes solo ven las libres.',
+    applications:
+      'Los de cada terapeuta, con sus documentos. Nunca ves pacientes, diarios, mensajes, notas ni sesiones.',
+    decisions:
+      'Queda registro de cada documento que abres y de cada decisión que tomas.',
+    traces:
+      'El servidor sabe quién escribe a quién, las fechas y el tamaño de cada texto.',
+    code: 'Quien tenga tu cuenta y tu código de recuperación puede leer todo tu historial, también el antiguo. Si pierdes el código y el teléfono, no podemos recuperarlo.',
+    firstUse:
+      'Tu teléfono confía en la clave de la otra persona la primera vez que la recibe de nuestro servidor. Si después cambia, te avisamos.',
+    safetyPlan:
+      'Aparece en Crisis solo con tu cuenta abierta y la app desbloqueada. Ni tu terapeuta ni Amaina pueden leerlo.',
+    youShare:
+      'Tu ubicación, un contacto de emergencia o un resumen de tu ánimo sin textos. Solo los lee quien elijas, hasta que los retires. Amaina sabe que existen, pero no qué dicen.',
+    theyShare:
+      'Su ubicación, un contacto de emergencia o un resumen de su ánimo, hasta que los retiren. Nunca ves su diario ni su plan de seguridad.',
+    yourRisk:
+      'El teléfono de tu terapeuta puede destacarlo cuando abra la app. Amaina no se entera y nadie vigila el chat: si necesitas ayuda ahora, toca Crisis.',
+    theirRisk:
+      'Tu teléfono los señala por sus palabras, solo con la app abierta, y puede pasar alguno por alto. Ni Amaina ni tu paciente ven la señal, y no le prometemos que alguien vigile el chat.',
+  },
+};
+
+export const en: typeof es = {
+  title: 'Who sees what',
+  intro:
+    'What is most private is encrypted on your phone, with a key that Amaina doesn’t have.',
+  groups: {
+    onlyYou: 'Only you',
+    yourTherapist: 'Your therapist',
+    yourPatient: 'You and each patient',
+    amaina: 'What Amaina sees',
+    youReview: 'What you see',
+    limits: 'The limits of encryption',
+  },
+  names: {
+    journal: 'Your journal',
+    history: 'Your history with the assistant',
+    ownNotes: 'Your clinical notes',
+    messages: 'Messages',
+    video: 'Video sessions',
+    theirNotes: 'Their clinical notes',
+    account: 'Your account',
+    questionnaire: 'Your questionnaire and suggestions',
+    bookings: 'Your bookings and payments',
+    assistant: 'What you write to the assistant',
+    profile: 'Your profile and licence',
+    earnings: 'Your sessions and earnings',
+    calendar: 'Your hours and calendar',
+    applications: 'Profiles and licences',
+    decisions: 'Your reviews',
+    traces: 'It hides what you say, not when',
+    code: 'Your code opens everything',
+    firstUse: 'The first key is taken on trust',
+    safetyPlan: 'Your safety plan',
+    youShare: 'What you choose to share',
+    theyShare: 'What they choose to share',
+    yourRisk: 'A message that speaks of a risk',
+    theirRisk: 'Messages that speak of a risk',
+  },
+  facts: {
+    journal:
+      'The text, the mood and the emotions. Neither your therapist nor Amaina can read them.',
+    history:
+      'It’s stored encrypted with your key, as is any sign of a crisis. We alert no one.',
+    ownNotes: 'Your patients, other therapists and Amaina can’t read them.',
+    messages:
+      'Only the two people in the conversation can read them. They never go in a notice or an e-mail.',
+    video:
+      'They travel encrypted from one phone to the other, and Amaina never records them.',
+    theirNotes:
+      'Only their author reads them. You can ask your therapist for your clinical record.',
+    account: 'Your name, e-mail, country, language and time zone.',
+    questionnaire:
+      'The server uses them to suggest therapists, who don’t see them. Your answer about self-harm never leaves the phone.',
+    bookings:
+      'With whom, when and how much. Each therapist sees your name and their sessions with you. Your card number goes only to the payment processor.',
+    assistant:
+      'With your consent, it passes through the server to an AI model while it answers, without your name or e-mail. Our server keeps no readable copy.',
+    profile:
+      'The verification team reviews your licence and documents. Anyone with an account sees your approved profile.',
+    earnings:
+      'With whom, when and how much, and the bank account we pay you into.',
+    calendar:
+      'From Google Calendar we read which hours are busy, never the titles. Patients see only the free ones.',
+    applications:
+      'Each therapist’s, with their documents. You never see patients, journals, messages, notes or sessions.',
+    decisions: 'Each document you open and each decision you make is recorded.',
+    traces:
+      'The server knows who writes to whom, the dates and the size of each text.',
+    code: 'Anyone with your account and your recovery code can read your whole history, old items too. If you lose both the code and the phone, we can’t get it back.',
+    firstUse:
+      'Your phone trusts the other person’s key the first time our server hands it over. If it changes later, we tell you.',
+    safetyPlan:
+      'It shows under Crisis only while you are signed in and the app is unlocked. Neither your therapist nor Amaina can read it.',
+    youShare:
+      'Your location, an emergency contact or a summary of your mood with no text. Only the therapist you choose reads them, until you withdraw them. Amaina knows they exist, but not what they say.',
+    theyShare:
+      'Their location, an emergency contact or a summary of their mood, until they withdraw them. You never see their journal or their safety plan.',
+    yourRisk:
+      'Your therapist’s phone may highlight it when they open the app. Amaina isn’t told and nobody watches the chat: if you need help now, tap Crisis.',
+    theirRisk:
+      'Your phone marks them by their words, only while the app is open, and can miss one. Neither Amaina nor your patient sees the mark, and we don’t promise them that anyone watches the chat.',
+  },
+};
+
+export const pt: typeof es = {
+  title: 'Quem vê o quê',
+  intro:
+    'O que é mais íntimo é criptografado no seu celular, com uma chave que a Amaina não tem.',
+  groups: {
+    onlyYou: 'Só você',
+    yourTherapist: 'Quem atende você',
+    yourPatient: 'Você e cada paciente',
+    amaina: 'O que a Amaina vê',
+    youReview: 'O que você vê',
+    limits: 'Os limites da criptografia',
+  },
+  names: {
+    journal: 'Seu diário',
+    history: 'Seu histórico com o assistente',
+    ownNotes: 'Suas notas clínicas',
+    messages: 'As mensagens',
+    video: 'As sessões por vídeo',
+    theirNotes: 'As notas clínicas',
+    account: 'Sua conta',
+    questionnaire: 'Seu questionário e suas sugestões',
+    bookings: 'Suas reservas e pagamentos',
+    assistant: 'O que você escreve ao assistente',
+    profile: 'Seu perfil e seu registro',
+    earnings: 'Suas sessões e ganhos',
+    calendar: 'Seus horários e sua agenda',
+    applications: 'Perfis e registros',
+    decisions: 'Suas análises',
+    traces: 'Esconde o que você diz, não quando',
+    code: 'Seu código abre tudo',
+    firstUse: 'A primeira chave é aceita por confiança',
+    safetyPlan: 'Seu plano de segurança',
+    youShare: 'O que você decide compartilhar',
+    theyShare: 'O que decidem compartilhar',
+    yourRisk: 'Uma mensagem que fale de um risco',
+    theirRisk: 'As mensagens que falem de um risco',
+  },
+  facts: {
+    journal:
+      'O texto, o humor e as emoções. Nem quem atende você nem a Amaina podem ler.',
+    history:
+      'Fica criptografado com a sua chave, assim como qualquer sinal de crise. Não avisamos ninguém.',
+    ownNotes: 'Pacientes, outros terapeutas e a Amaina não podem ler.',
+    messages:
+      'Só as duas pessoas da conversa podem ler. Nunca vão em um aviso nem em um e-mail.',
+    video:
+      'Vão criptografadas de um celular ao outro, e a Amaina nunca as grava.',
+    theirNotes:
+      'Só quem escreve pode ler. Você pode pedir seu prontuário a quem atende você.',
+    account: 'Seu nome, e-mail, país, idioma e fuso horário.',
+    questionnaire:
+      'O servidor os usa para sugerir terapeutas, que não os veem. Sua resposta sobre se machucar nunca sai do celular.',
+    bookings:
+      'Com quem, quando e quanto. Cada terapeuta vê seu nome e as sessões que tem com você. O número do cartão só chega ao processador de pagamentos.',
+    assistant:
+      'Com sua autorização, passa pelo servidor até um modelo de IA enquanto ele responde, sem seu nome nem e-mail. Nosso servidor não guarda cópia legível.',
+    profile:
+      'A equipe de verificação analisa seu registro e seus documentos. Qualquer pessoa com conta vê seu perfil aprovado.',
+    earnings:
+      'Com quem, quando e quanto, e a conta bancária em que pagamos você.',
+    calendar:
+      'Do Google Agenda lemos quais horários estão ocupados, nunca os títulos. Pacientes só veem os livres.',
+    applications:
+      'Os de cada terapeuta, com seus documentos. Você nunca vê pacientes, diários, mensagens, notas nem sessões.',
+    decisions:
+      'Fica registrado cada documento que você abre e cada decisão que toma.',
+    traces:
+      'O servidor sabe quem escreve para quem, as datas e o tamanho de cada texto.',
+    code: 'Quem tiver sua conta e seu código de recuperação pode ler todo o seu histórico, inclusive o antigo. Se você perder o código e o celular, não podemos recuperá-lo.',
+    firstUse:
+      'Seu celular confia na chave da outra pessoa na primeira vez que a recebe do nosso servidor. Se ela mudar depois, avisamos.',
+    safetyPlan:
+      'Aparece em Crise só com sua conta aberta e o app desbloqueado. Nem quem atende você nem a Amaina podem ler.',
+    youShare:
+      'Sua localização, um contato de emergência ou um resumo do seu humor sem textos. Só quem você escolher lê, até você retirá-los. A Amaina sabe que existem, mas não o que dizem.',
+    theyShare:
+      'A localização, um contato de emergência ou um resumo do humor, até que os retirem. Você nunca vê o diário nem o plano de segurança.',
+    yourRisk:
+      'O telefone de quem atende você pode destacá-la quando essa pessoa abrir o app. A Amaina não fica sabendo e ninguém vigia o chat: se precisar de ajuda agora, toque em Crise.',
+    theirRisk:
+      'Seu telefone as sinaliza pelas palavras, só com o app aberto, e pode deixar passar alguma. Nem a Amaina nem quem você atende vê o sinal, e não prometemos que alguém vigie o chat.',
+  },
+};

@@ -1,0 +1,16 @@
+import {RecoveryCodeScreen} from '../screens/sealing/keys/RecoveryCodeScreen';
+import {ClosedAccountScreen} from '../screens/privacy/ClosedAccountScreen';
+import {OwnCrisisScreen} from '../screens/safety/plan/OwnCrisisScreen';
+import {Stack} from './navigators';
+import {StackNavigator} from './StackNavigator';
+
+/** The recovery code stays within reach: without it, signing out would lose what a restoring brings back. */
+export function ClosedAccountNavigator() {
+  return (
+    <StackNavigator>
+      <Stack.Screen name="ClosedAccount" component={ClosedAccountScreen} />
+      <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
+      <Stack.Screen name="Crisis" component={OwnCrisisScreen} />
+    </StackNavigator>
+  );
+}

@@ -1,0 +1,155 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Lock from 'lucide-react-native/icons/lock';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useTransition} from 'react';
+import {useTranslation} from 'react-i18next';
+import {REQUIRED_CONSENTS} from '../../../../domain/account/consent';
+import {freeCancellationUntil} from '../../../../domain/booking/cancellation';
+import {Avatar} from '../../../components/Avatar';
+import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {
+  ConsentChoices,
+  useConsentForm,
+} from '../../../components/ConsentChoices';
+import {Fact} from '../../../components/Fact';
+import {IconLine} from '../../../components/IconLine';
+import {Column, Row} from '../../../components/Layout';
+import {Loaded} from '../../../components/Loaded';
+import {Screen} from '../../../components/Screen';
+import {Section} from '../../../components/Section';
+import {Text} from '../../../components/Text';
+import {useListingQuery} from '../../../store/directory';
+import {usePlanQuery} from '../../../store/plans';
+import {useOnline} from '../../../hooks/useOnline';
+import type {ScreenProps} from '../../../types/routes';
+import {isLargeText} from '../../../utils/textScale';
+import {showFailure} from '../../../utils/toast';
+import {useFormat} from '../../../hooks/useFormat';
+import {useNow} from '../../../hooks/useNow';
+import {CancellationTerms} from '../CancellationTerms';
+import {CheckoutActions} from './CheckoutActions';
+import {Confirmation} from './Confirmation';
+import {SessionFacts} from '../SessionFacts';
+import {useCheckout} from './useCheckout';
+
+export function CheckoutScreen({
+  route: {params: slot},
+}: ScreenProps<'Checkout'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  const listing = useListingQuery(slot.therapistId);
+  const plan = usePlanQuery(slot.planId ?? skipToken).currentData;
+  const consents = useConsentForm(REQUIRED_CONSENTS);
+  const [consenting, startConsenting] = useTransition();
+  const consented = consents.missing.length === 0;
+  const checkout = useCheckout(slot, online && consented);
+  const {hold, step, refusal} = checkout;
+  const now = useNow() + (hold?.clockSkew ?? 0);
+  const terms = <CancellationTerms terms={slot} now={now} />;
+  const isRefundable = now < freeCancellationUntil(slot);
+  // With large text, a second banner would push the button off a small screen.
+  const warnsInFooter = !isRefundable && online && !(refusal && isLargeText());
+
+  if (hold && step === 'confirmed') {
+    return (
+      <Confirmation
+        hold={hold}
+        therapistName={listing.data?.name}
+        terms={
+          checkout.session && (
+            <CancellationTerms terms={checkout.session} now={now} />
+          )
+        }
+      />
+    );
+  }
+  return (
+    <Screen
+      title={t('booking.title')}
+      footer={
+        <>
+          {!online && step !== 'confirming' && (
+            <Banner tone="neutral" icon={WifiOff} text={t('booking.offline')} />
+          )}
+          {consented || step === 'confirming' ? (
+            <CheckoutActions
+              checkout={checkout}
+              warning={warnsInFooter && terms}
+            />
+          ) : (
+            <Button
+              label={t('common.continue')}
+              busy={consenting}
+              disabled={!online || !consents.complete}
+              onPress={() =>
+                startConsenting(() => consents.submit().catch(showFailure))
+              }
+            />
+          )}
+        </>
+      }>
+      <Loaded query={listing} skeletonRows={2}>
+        {therapist => {
+          const price = hold ?? (slot.planId ? plan : therapist);
+          return (
+            <Card>
+              <Row gap={12}>
+                {!isLargeText() && (
+                  <Avatar
+                    name={therapist.name}
+                    photo={therapist.photo}
+                    size={48}
+                  />
+                )}
+                <Column grow gap={0}>
+                  <Text variant="small" color="muted">
+                    {t('booking.sessionWith')}
+                  </Text>
+                  <Text variant="heading">{therapist.name}</Text>
+                </Column>
+              </Row>
+              <SessionFacts startAt={slot.startAt} />
+              {price && (
+                <Fact
+                  total
+                  label={t(plan ? 'booking.planPrice' : 'booking.total')}
+                  value={format.money(price.priceMinor, price.currency)}
+                />
+              )}
+            </Card>
+          );
+        }}
+      </Loaded>
+      {consented ? (
+        <>
+          {!warnsInFooter && terms}
+          <IconLine icon={CalendarX} variant="small" color="muted">
+            {`${t(`booking.cost.${isRefundable ? 'lateOrMissed' : 'missed'}`)} ${t('booking.cost.refunded')}`}
+          </IconLine>
+          <IconLine icon={Lock} variant="small" color="muted">
+            {t('booking.cardSafe')}
+          </IconLine>
+        </>
+      ) : (
+        <Section title={t('booking.consents')}>
+          {hold?.attempted && refusal === 'consentMissing' && (
+            <Banner
+              tone="warning"
+              text={t('payments.attempt.consentWithdrawn')}
+            />
+          )}
+          <Loaded
+            query={consents.query}
+            skeletonRows={2}
+            empty={<ConsentChoices form={consents} />}>
+            {() => <ConsentChoices form={consents} />}
+          </Loaded>
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,195 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {RefusalCode} from '../../../../domain/refusal';
+import {refusalCodeOf} from '../../../services/core/backend';
+import {
+  isResultUnknown,
+  type OwnHold,
+} from '../../../services/booking/checkout';
+import {
+  useBookingQuery,
+  useConfirmBookingMutation,
+  useEnterCardMutation,
+  useForgetPaymentAttemptMutation,
+  useHoldSlotMutation,
+  useLeavePaymentAttemptMutation,
+  useReleaseHoldMutation,
+} from '../../../store/booking';
+import {usePendingPaymentsQuery} from '../../../store/payments';
+import type {Routes} from '../../../types/routes';
+import {useFormat} from '../../../hooks/useFormat';
+import {usePolling} from './usePolling';
+
+/** What the patient can do next. While `confirming`, nobody knows yet whether they have paid. */
+type Step =
+  | 'hold'
+  | 'pay'
+  | 'confirming'
+  | 'confirmed'
+  | 'holdAgain'
+  | 'otherCard'
+  | 'otherHour'
+  | 'leave';
+
+interface State {
+  step: Step;
+  refusal?: RefusalCode;
+}
+
+const STEP_AFTER: Partial<Record<RefusalCode, Step>> = {
+  holdExpired: 'holdAgain',
+  consentMissing: 'hold',
+  cardDeclined: 'otherCard',
+  slotTaken: 'otherHour',
+  tooSoon: 'otherHour',
+  paymentRefunded: 'otherHour',
+  planHourGone: 'otherHour',
+  planHourPaid: 'otherHour',
+  planHourTooFar: 'otherHour',
+  ownSessionOverlaps: 'otherHour',
+  therapistUnavailable: 'otherHour',
+  tooManyHoldsOfSlot: 'otherHour',
+  tooManyHolds: 'leave',
+  tooManySessions: 'leave',
+  tooManyCancellations: 'leave',
+};
+
+function stateAfter(failure: unknown, otherwise: Step): State {
+  const refusal = refusalCodeOf(failure);
+  return {step: STEP_AFTER[refusal] ?? otherwise, refusal};
+}
+
+/** Holds a slot as soon as the patient is `ready`, takes the payment, and lets the slot go when the screen closes. */
+export function useCheckout(
+  {therapistId, startAt, planId}: Routes['Checkout'],
+  ready: boolean,
+) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [holdSlot, holding] = useHoldSlotMutation();
+  const [enterCard, entering] = useEnterCardMutation();
+  const [confirmBooking, confirming] = useConfirmBookingMutation();
+  const [releaseHold] = useReleaseHoldMutation();
+  const [leaveAttempt] = useLeavePaymentAttemptMutation();
+  const [forgetAttempt] = useForgetPaymentAttemptMutation();
+  const [hold, setHold] = useState<OwnHold>();
+  const [{step, refusal}, setState] = useState<State>({step: 'hold'});
+  const lastRequest = useRef<Promise<{data?: OwnHold}>>(undefined);
+  const bookingId = hold?.bookingId;
+  const booking = useBookingQuery(bookingId ?? skipToken).currentData;
+  const isBeingCharged = usePendingPaymentsQuery().data?.some(
+    ({id, pinned}) => id === bookingId && pinned,
+  );
+
+  const takeHold = useCallback(async () => {
+    const request = holdSlot({therapistId, startAt, planId});
+    lastRequest.current = request;
+    const {data, error} = await request;
+    if (data) {
+      setHold(data);
+      setState({step: data.attempted ? 'confirming' : 'pay'});
+    } else {
+      setState(stateAfter(error, 'hold'));
+    }
+    return data;
+  }, [holdSlot, therapistId, startAt, planId]);
+
+  const payLabelOf = ({priceMinor, currency}: OwnHold) =>
+    t('booking.pay', {amount: format.money(priceMinor, currency)});
+
+  async function pay(held: OwnHold | undefined) {
+    if (held) {
+      setState({step: 'pay'});
+      const {data: sent, error} = await enterCard({
+        bookingId: held.bookingId,
+        payLabel: payLabelOf(held),
+        hasLeft: () => !lastRequest.current,
+      });
+      if (sent) {
+        setHold({...held, attempted: true});
+        setState({step: 'confirming'});
+      } else if (error) {
+        setState(stateAfter(error, 'pay'));
+      }
+    }
+  }
+
+  // A result that comes after the screen has closed is for Home to tell.
+  const showResult = useCallback(
+    (result: State) => {
+      if (bookingId && lastRequest.current) {
+        setState(result);
+        forgetAttempt(bookingId);
+      }
+    },
+    [bookingId, forgetAttempt],
+  );
+
+  const askForResult = useCallback(async () => {
+    if (bookingId) {
+      await confirmBooking({bookingId})
+        .unwrap()
+        .then(
+          () => showResult({step: 'confirmed'}),
+          failure =>
+            isResultUnknown(failure) || showResult(stateAfter(failure, 'pay')),
+        );
+    }
+  }, [bookingId, confirmBooking, showResult]);
+  usePolling(askForResult, step === 'confirming');
+
+  // The webhook can confirm a payment whose own answer never reached the phone.
+  const session = booking?.status === 'confirmed' ? booking : undefined;
+  useEffect(() => {
+    if (session) {
+      showResult({step: 'confirmed'});
+    }
+  }, [session, showResult]);
+
+  const needsHold = ready && step === 'hold';
+  useEffect(() => {
+    if (needsHold) {
+      takeHold();
+    }
+  }, [needsHold, takeHold]);
+
+  const lapsesAt = step === 'pay' && !entering.isLoading && hold?.expiresAt;
+  const mayBePaid = hold?.attempted || isBeingCharged;
+  useEffect(() => {
+    if (lapsesAt) {
+      const lapsed: State = mayBePaid
+        ? {step: 'confirming'}
+        : {step: 'holdAgain', refusal: 'holdExpired'};
+      const timer = setTimeout(() => setState(lapsed), lapsesAt - Date.now());
+      return () => clearTimeout(timer);
+    }
+  }, [lapsesAt, mayBePaid]);
+
+  useEffect(
+    () => () => {
+      lastRequest.current?.then(({data}) => {
+        if (data) {
+          leaveAttempt(data.bookingId);
+          releaseHold({bookingId: data.bookingId});
+        }
+      });
+      lastRequest.current = undefined;
+    },
+    [leaveAttempt, releaseHold],
+  );
+
+  return {
+    hold,
+    session,
+    ofPlan: planId !== undefined,
+    step,
+    refusal,
+    busy: holding.isLoading || entering.isLoading || confirming.isLoading,
+    payLabel: hold && payLabelOf(hold),
+    takeHold,
+    askForResult,
+    pay: () => pay(hold),
+    payWithOtherCard: () => takeHold().then(pay),
+  };
+}

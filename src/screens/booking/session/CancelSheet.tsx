@@ -1,0 +1,72 @@
+import {useTranslation} from 'react-i18next';
+import type {Booking, Side} from '../../../../domain/booking/booking';
+import {FREE_CANCELLATION_HOURS} from '../../../../domain/booking/cancellation';
+import {Banner} from '../../../components/Banner';
+import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {Fact} from '../../../components/Fact';
+import {Loaded} from '../../../components/Loaded';
+import {
+  useCancelBookingMutation,
+  useCancellationQuoteQuery,
+} from '../../../store/booking';
+import {useFormat} from '../../../hooks/useFormat';
+
+interface CancelSheetProps {
+  booking: Booking;
+  side: Side;
+  onClose(): void;
+}
+
+/** The refund shown is the server's, and the server cancels only if it still holds. */
+export function CancelSheet({booking, side, onClose}: CancelSheetProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {id: bookingId, priceMinor, currency, patientName} = booking;
+  const quote = useCancellationQuoteQuery({bookingId});
+  const [cancelBooking, {isLoading, error}] = useCancelBookingMutation();
+
+  const cancel = () =>
+    quote.data &&
+    cancelBooking({bookingId, ...quote.data})
+      .unwrap()
+      .then(onClose, quote.refetch);
+
+  return (
+    <ConfirmSheet
+      visible
+      title={t('booking.cancel.question')}
+      failure={error}
+      confirm={{
+        variant: 'danger',
+        label: t('booking.cancel.confirm'),
+        busy: isLoading,
+        disabled: !quote.data || quote.isFetching,
+        onPress: cancel,
+      }}
+      closeLabel={t('booking.cancel.keep')}
+      onClose={onClose}>
+      <Loaded query={quote} skeletonRows={1}>
+        {({refundMinor}) => (
+          <>
+            <Banner
+              tone={refundMinor > 0 ? 'info' : 'warning'}
+              text={t(`booking.cancel.${refundMinor > 0 ? side : 'late'}`, {
+                name: patientName,
+                hours: FREE_CANCELLATION_HOURS,
+              })}
+            />
+            <Fact
+              label={t('payments.totalPaid')}
+              value={format.money(priceMinor, currency)}
+            />
+            <Fact
+              total
+              label={t('booking.cancel.refund')}
+              value={format.money(refundMinor, currency)}
+            />
+          </>
+        )}
+      </Loaded>
+    </ConfirmSheet>
+  );
+}

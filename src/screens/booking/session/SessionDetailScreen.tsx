@@ -1,0 +1,133 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Video from 'lucide-react-native/icons/video';
+import {useTranslation} from 'react-i18next';
+import {canJoin, otherParty} from '../../../../domain/booking/booking';
+import {canRejoin} from '../../../../domain/call/room';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {Row} from '../../../components/Layout';
+import {ListRow} from '../../../components/ListRow';
+import {Loaded} from '../../../components/Loaded';
+import {ProfileHeader} from '../../../components/ProfileHeader';
+import {Screen} from '../../../components/Screen';
+import {Section} from '../../../components/Section';
+import {SessionStatusTag} from '../../../components/SessionRow';
+import {Text} from '../../../components/Text';
+import {usePaymentQuery} from '../../../store/payments';
+import {useSide, useUser} from '../../../hooks/useUser';
+import type {ScreenProps} from '../../../types/routes';
+import {useFormat} from '../../../hooks/useFormat';
+import {useNow} from '../../../hooks/useNow';
+import {SessionShare} from '../../payments/earnings/SessionShare';
+import {BookAgain} from '../BookAgain';
+import {ProposalCard} from './ProposalCard';
+import {Receipt} from '../../payments/Receipt';
+import {SessionAttendance} from './SessionAttendance';
+import {SessionChanges} from './SessionChanges';
+import {SessionOutcome} from './SessionOutcome';
+import {SessionFacts} from '../SessionFacts';
+import {useBooking} from './useBooking';
+
+export function SessionDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'SessionDetail'>) {
+  const {t} = useTranslation();
+  const user = useUser();
+  const now = useNow();
+  const {bookingId} = route.params;
+  const session = useBooking(bookingId, now);
+  const payment = usePaymentQuery(bookingId);
+  const format = useFormat();
+  const side = useSide();
+  const again = session.data && canRejoin(session.data, now);
+  const planId = session.data?.plan?.id;
+  const Money = side === 'patient' ? Receipt : SessionShare;
+  const money = (
+    <Section title={t(`booking.money.${side}`)}>
+      <Loaded query={payment} skeletonRows={1}>
+        {paid => (
+          <Card>
+            <Money payment={paid} />
+          </Card>
+        )}
+      </Loaded>
+    </Section>
+  );
+  // Where a refund stands matters more than what to book next.
+  const moneyFirst = session.data?.status === 'refunded';
+
+  return (
+    <Screen
+      title={t('booking.detail')}
+      hero={
+        session.data && (
+          <ProfileHeader name={otherParty(session.data, user.id).name}>
+            <Row>
+              <SessionStatusTag status={session.data.status} />
+            </Row>
+          </ProfileHeader>
+        )
+      }
+      footer={
+        session.data &&
+        (again || canJoin(session.data, now)) && (
+          <Button
+            variant={again ? 'outline' : 'primary'}
+            icon={Video}
+            label={t(again ? 'call.ended.rejoin' : 'sessions.join')}
+            onPress={() =>
+              navigation.navigate('Room', {bookingId}, {pop: true})
+            }
+          />
+        )
+      }>
+      <Loaded query={session}>
+        {booking => (
+          <>
+            <SessionOutcome booking={booking} side={side} />
+            <ProposalCard booking={booking} now={now} />
+            <Card>
+              <SessionFacts startAt={booking.startAt} />
+              {booking.move && (
+                <Text variant="small" color="muted">
+                  {t('reschedule.was', format.moment(booking.move.from))}
+                </Text>
+              )}
+            </Card>
+            <SessionAttendance booking={booking} />
+            {moneyFirst && money}
+            <SessionChanges booking={booking} side={side} now={now} />
+            {side === 'patient' && <BookAgain after={booking} now={now} />}
+            <ListRow
+              icon={UserRound}
+              title={t(`booking.seeOther.${side}`)}
+              onPress={() =>
+                side === 'patient'
+                  ? navigation.navigate('TherapistProfile', {
+                      therapistId: booking.therapistId,
+                    })
+                  : navigation.navigate(
+                      'PatientDetail',
+                      {patientId: booking.patientId},
+                      {pop: true},
+                    )
+              }
+            />
+            {planId !== undefined && (
+              <ListRow
+                icon={Repeat}
+                title={t('plans.title')}
+                onPress={() =>
+                  navigation.navigate('CarePlan', {planId}, {pop: true})
+                }
+              />
+            )}
+            {!moneyFirst && money}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

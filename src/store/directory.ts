@@ -1,0 +1,62 @@
+import {
+  browseTherapistsCall,
+  type BrowsePage,
+  type Cursor,
+  type Filters,
+} from '../../domain/directory/browse';
+import {reopenMatchesCall} from '../../domain/directory/matching/matches';
+import {watchListing} from '../services/directory/listings';
+import {
+  submitAnswers,
+  watchHasAnswered,
+  watchResponse,
+} from '../services/directory/matching';
+import {api, fromServer, fromService} from './api';
+import {live} from './live';
+
+const browse = fromServer(browseTherapistsCall);
+
+export const matchesApi = api.injectEndpoints({
+  endpoints: build => ({
+    matches: build.query(fromServer(reopenMatchesCall)),
+  }),
+});
+
+export const {useMatchesQuery} = matchesApi;
+
+export const {
+  useListingQuery,
+  useBrowseInfiniteQuery,
+  useQuestionnaireQuery,
+  useHasAnsweredQuery,
+  useSubmitAnswersMutation,
+} = matchesApi.injectEndpoints({
+  endpoints: build => ({
+    listing: build.query(live(watchListing)),
+    browse: build.infiniteQuery<BrowsePage, Filters, Cursor | null>({
+      queryFn: ({queryArg, pageParam}, queryApi) =>
+        browse.queryFn({...queryArg, after: pageParam}, queryApi),
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: page => page.next,
+      },
+      keepUnusedDataFor: 0,
+    }),
+    questionnaire: build.query(live(watchResponse)),
+    hasAnswered: build.query(live(watchHasAnswered)),
+    submitAnswers: build.mutation({
+      ...fromService(submitAnswers),
+      async onQueryStarted(_answers, {dispatch, queryFulfilled}) {
+        // The screen that asked shows a failure.
+        const result = await queryFulfilled.catch(() => null);
+        if (result) {
+          dispatch(
+            matchesApi.util.upsertQueryEntries([
+              {endpointName: 'matches', arg: {}, value: result.data},
+            ]),
+          );
+        }
+      },
+    }),
+  }),
+});

@@ -1,0 +1,94 @@
+import {createSlice, type Dispatch, type PayloadAction} from '@reduxjs/toolkit';
+import type {Item} from '../../domain/sealing/changes';
+import type {Services} from '../services/core/services';
+import {NO_KEYS, type KeyState} from '../services/sealing/keyring';
+import {clearList, watchSealedList} from '../services/sealing/lists';
+import {
+  trustPeerKey,
+  trustedPeerKey,
+  watchPeerKeys,
+} from '../services/sealing/peers';
+import {
+  closeVault,
+  openVault,
+  vaultOf,
+  type Vault,
+} from '../services/sealing/vault';
+import {api, fromService, type ApiState} from './api';
+import {live} from './live';
+
+/** Only facts about the keys. The keys themselves stay in the vault. */
+export const keysSlice = createSlice({
+  name: 'keys',
+  initialState: NO_KEYS,
+  reducers: {keysChanged: (_, {payload}: PayloadAction<KeyState>) => payload},
+});
+
+/** Keeps the vault of whoever is signed in open, and its state in the store. */
+export function connectVault(services: Services, dispatch: Dispatch) {
+  const show = (keys: KeyState) =>
+    dispatch(keysSlice.actions.keysChanged(keys));
+  let last: {userId?: string; online?: boolean} = {};
+  let vault: Vault | undefined;
+  let stop: (() => void) | undefined;
+
+  return (userId: string | undefined, online: boolean) => {
+    const before = last;
+    last = {userId, online};
+    if (userId !== before.userId) {
+      stop?.();
+      closeVault(services);
+      vault = userId ? openVault(services, userId) : undefined;
+      show(NO_KEYS);
+      stop = vault?.keyring.state.watch(show);
+    }
+    if (userId !== before.userId || online !== before.online) {
+      vault?.setOnline(online);
+    }
+  };
+}
+
+const listsApi = api.injectEndpoints({
+  endpoints: build => ({
+    sealedList: build.query({...live(watchSealedList), keepUnusedDataFor: 5}),
+  }),
+});
+
+export const {useSealedListQuery} = listsApi;
+
+/** An item of a sealed list that a screen has loaded, however many it asked for. */
+export const selectSealedItem = (
+  state: ApiState,
+  itemId: string | undefined,
+): Item | undefined =>
+  listsApi.util
+    .selectCachedArgsForQuery(state, 'sealedList')
+    .flatMap(
+      page =>
+        listsApi.endpoints.sealedList.select(page)(state).data?.items ?? [],
+    )
+    .find(({id}) => id === itemId);
+
+export const {
+  useClearListMutation,
+  useStartNewKeyMutation,
+  usePeerKeysQuery,
+  useTrustedPeerKeyQuery,
+  useTrustPeerKeyMutation,
+} = api.enhanceEndpoints({addTagTypes: ['TrustedKey']}).injectEndpoints({
+  endpoints: build => ({
+    clearList: build.mutation(fromService(clearList)),
+    startNewKey: build.mutation(
+      fromService(services => vaultOf(services).keyring.startNew()),
+    ),
+    peerKeys: build.query(live(watchPeerKeys)),
+    trustedPeerKey: build.query({
+      ...fromService(trustedPeerKey),
+      providesTags: ['TrustedKey'],
+    }),
+    trustPeerKey: build.mutation({
+      ...fromService(trustPeerKey),
+      invalidatesTags: ['TrustedKey'],
+    }),
+  }),
+});
