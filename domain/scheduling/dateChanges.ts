@@ -16,11 +16,11 @@ export const dateChangeSchema = z
   ])
   .refine(({from, to}) => from <= to, {
     path: ['to'],
-    error: 'hours.lastBeforeFirst',
+    error: 'availability.lastBeforeFirst',
   })
   .refine(({from, to}) => dayNumber(to) - dayNumber(from) < MAX_DAYS_IN_RUN, {
     path: ['to'],
-    error: 'hours.runTooLong',
+    error: 'availability.runTooLong',
   });
 
 export type DateChange = z.infer<typeof dateChangeSchema>;

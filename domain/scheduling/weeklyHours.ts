@@ -9,11 +9,11 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 /** A stretch of one day, in wall-clock minutes. */
 export const minutesSchema = z
   .object({start: z.int(), end: z.int()})
-  .refine(({start, end}) => start < end, 'hours.endsBeforeStart');
+  .refine(({start, end}) => start < end, 'availability.endsBeforeStart');
 
 export const openMinutesSchema = minutesSchema.refine(
   ({start, end}) => end - start >= SESSION_MINUTES,
-  'hours.tooShort',
+  'availability.tooShort',
 );
 
 /** One weekday's hours. A closed day keeps its blocks for when it opens again. */

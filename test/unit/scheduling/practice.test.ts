@@ -94,10 +94,10 @@ describe('changes by date', () => {
   });
 
   test.each([
-    ['hours.endsBeforeStart', {kind: 'extra', minutes: block(22, 2)}],
-    ['hours.tooShort', {kind: 'extra', minutes: block(9, 9.5)}],
-    ['hours.lastBeforeFirst', {kind: 'daysOff', to: '2027-03-24'}],
-    ['hours.runTooLong', {kind: 'daysOff', to: '2207-03-25'}],
+    ['availability.endsBeforeStart', {kind: 'extra', minutes: block(22, 2)}],
+    ['availability.tooShort', {kind: 'extra', minutes: block(9, 9.5)}],
+    ['availability.lastBeforeFirst', {kind: 'daysOff', to: '2027-03-24'}],
+    ['availability.runTooLong', {kind: 'daysOff', to: '2207-03-25'}],
   ])('refuses with %s', (message, change) => {
     const {error} = dateChangeSchema.safeParse({
       from: FIRST_DATE,
