@@ -1,6 +1,7 @@
-import {readSettings, type Settings} from '../functions/src/core/settings';
+import {settingsSchema, type Settings} from '../functions/src/core/settings';
 import {HOST, type Ports} from './addresses';
 import {modelSettings} from './modelSettings';
+import {parseSettings} from '../domain/core/settings';
 
 export const GOOGLE_CLIENT = {id: 'development', secret: 'development only'};
 
@@ -8,7 +9,7 @@ export const GOOGLE_CLIENT = {id: 'development', secret: 'development only'};
 export const devSettings = (
   ports: Pick<Ports, 'standIns' | 'smtp'>,
 ): Settings =>
-  readSettings({
+  parseSettings(settingsSchema, {
     SERVER_KEY: Buffer.alloc(32, 'development only').toString('base64'),
     STRIPE_SECRET_KEY: 'sk_test_development',
     STRIPE_WEBHOOK_SECRET: 'whsec_development',

@@ -1,11 +1,11 @@
 import {z} from 'zod';
 import {languageSchema, type Language} from '../core/language';
-import {lengthOf, type ContentOf} from '../sealing/lists';
 import {defineCall} from '../core/serverCall';
+import {lengthOf, type ContentOf} from '../sealing/lists';
 
 /** Characters in one turn, the patient's or the assistant's. */
 export const TURN_MAX = 2000;
-export const RECENT_TURNS = 11;
+const RECENT_TURNS = 11;
 export const REPLIES_PER_HOUR = 60;
 
 const turnSchema = z.strictObject({

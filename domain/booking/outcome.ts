@@ -6,7 +6,7 @@ import {isExcused, type WithProposal} from './proposal';
 /** Connected for so long in all, the two have had their session. */
 export const MEETING_MINUTES = 10;
 /** Both in the room for so long with no connection, the call has failed. */
-export const FAILED_CALL_MINUTES = 2;
+const FAILED_CALL_MINUTES = 2;
 /** Someone who is there for `WAIT_MINUTES` of the first `GRACE_MINUTES` has kept the appointment. */
 export const WAIT_MINUTES = 10;
 export const GRACE_MINUTES = 15;

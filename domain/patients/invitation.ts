@@ -40,7 +40,7 @@ export const withdrawInvitationCall = defineCall()({
 });
 
 /** What keeps a code from being guessed. */
-export const TRIES_AN_HOUR = 20;
+const TRIES_AN_HOUR = 20;
 
 export interface InvitationPreview {
   listing: Listing;

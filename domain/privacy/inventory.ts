@@ -30,7 +30,7 @@ export interface Decision {
 }
 
 /** What the export and the purge do with every collection. Both run from this table; docs/data-model.md describes each. */
-export const INVENTORY = {
+const INVENTORY = {
   users: {owner: 'id', export: true, purge: 'delete'},
   consents: {owner: 'id', export: true, purge: 'keep'},
   publicKeys: {owner: 'id', export: true, purge: 'keep'},

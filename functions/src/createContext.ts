@@ -1,8 +1,9 @@
 import {initializeApp, type App} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
+import {parseSettings} from '../../domain/core/settings';
 import type {Context} from './core/context';
-import {readSettings, type Settings} from './core/settings';
+import {settingsSchema, type Settings} from './core/settings';
 import {googleCalendar} from './gateways/googleCalendar';
 import {smtpMail} from './gateways/mail';
 import {chatCompletions} from './gateways/model';
@@ -22,6 +23,6 @@ export const createContext = (app: App, settings: Settings): Context => ({
 });
 
 export function productionContext(): Context {
-  const settings = readSettings(process.env);
+  const settings = parseSettings(settingsSchema, process.env);
   return createContext(initializeApp(), settings);
 }

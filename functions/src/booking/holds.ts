@@ -12,7 +12,7 @@ import {Refusal} from '../../../domain/refusal';
 import {intervalOf} from '../../../domain/scheduling/schedule';
 import {requireConsents} from '../account/consents';
 import {bookings, checkouts, payments} from '../collections';
-import {commitUnlessRivalled, retryOnConflict} from '../core/conflicts';
+import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {once} from '../core/once';
@@ -65,11 +65,11 @@ async function writeHold(
   takeInterval(batch, availability, intervalOf(booking, expiresAt), now(), {
     planId,
   });
-  batch
+  await batch
     .create(checkouts(db).doc(patient.id), hold)
     .create(bookings(db).doc(id), booking)
-    .create(payments(db).doc(id), payment);
-  await commitUnlessRivalled(db, availability.schedule.ref, batch);
+    .create(payments(db).doc(id), payment)
+    .commit();
   return hold;
 }
 

@@ -1,10 +1,5 @@
 import {setTimeout as pause} from 'node:timers/promises';
-import {
-  GrpcStatus,
-  type Firestore,
-  type WriteBatch,
-} from 'firebase-admin/firestore';
-import {perDatabase} from './perDatabase';
+import {GrpcStatus} from 'firebase-admin/firestore';
 
 const MOST_TRIES = 25;
 const CONFLICTS = [
@@ -51,27 +46,4 @@ export async function refreshUntilCurrent(
   if (await retryOnConflict(refresh)) {
     await refreshUntilCurrent(refresh);
   }
-}
-
-const commitsUnderWay = perDatabase(() => new Map<string, Promise<unknown>>());
-
-/**
- * Of two batches with a precondition on the same document, only one can win.
- * So while this instance has one on its way, the next is not sent: it waits,
- * then fails as a conflict, and `retryOnConflict` reads again.
- */
-export async function commitUnlessRivalled(
-  db: Firestore,
-  contested: {path: string},
-  batch: WriteBatch,
-): Promise<void> {
-  const underWay = commitsUnderWay(db);
-  const rival = underWay.get(contested.path);
-  if (rival) {
-    await Promise.allSettled([rival]);
-    throw conflict();
-  }
-  const commit = batch.commit().finally(() => underWay.delete(contested.path));
-  underWay.set(contested.path, commit);
-  await commit;
 }

@@ -3,16 +3,24 @@ import type {
   DocumentData,
   DocumentReference,
   DocumentSnapshot,
+  Firestore,
 } from 'firebase-admin/firestore';
-import {perDatabase} from './perDatabase';
 
-const loaderOf = perDatabase(
-  db =>
-    new DataLoader<DocumentReference, DocumentSnapshot>(
-      references => db.getAll(...references),
-      {cache: false, maxBatchSize: 300, batchScheduleFn: setImmediate},
-    ),
-);
+type Loader = DataLoader<DocumentReference, DocumentSnapshot>;
+
+const loaders = new WeakMap<Firestore, Loader>();
+
+function loaderOf(db: Firestore): Loader {
+  const loader: Loader =
+    loaders.get(db) ??
+    new DataLoader(references => db.getAll(...references), {
+      cache: false,
+      maxBatchSize: 300,
+      batchScheduleFn: setImmediate,
+    });
+  loaders.set(db, loader);
+  return loader;
+}
 
 /** Reads that start together share one round trip. Nothing is cached, so each is as fresh as a `get`. */
 export const readDocument = <Shape extends DocumentData>(

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import {parseSettings} from '../../../domain/core/settings';
 import {SECOND} from '../../../domain/core/time';
 
 /** Under the minute that a function may run. */
@@ -64,6 +63,3 @@ export const SECRET_SETTINGS: (keyof Settings)[] = [
   'SMTP_URL',
   'ASSISTANT_KEY',
 ];
-
-export const readSettings = (environment: object): Settings =>
-  parseSettings(settingsSchema, environment);

@@ -1,8 +1,7 @@
 import {
-  RECENT_TURNS,
+  crisisReply,
   REPLIES_PER_HOUR,
   TURN_MAX,
-  crisisReply,
 } from '../../../domain/assistant/chat';
 import {HOUR} from '../../../domain/core/time';
 import {assistantReply} from '../../../functions/src/assistant/assistantReply';
@@ -136,7 +135,7 @@ describe('assistantReply', () => {
     await say(patient, 'a'.repeat(TURN_MAX));
     for (const turns of [
       [user('a'.repeat(TURN_MAX + 1))],
-      Array(RECENT_TURNS + 1).fill(user('a')),
+      Array(12).fill(user('a')),
       [{role: 'assistant', text: 'a'}],
       [{role: 'system', text: 'a'}, user('a')],
       [user(' ')],

@@ -2,7 +2,6 @@ import {readInvitationCode} from '../../../domain/patients/invitationCode';
 import {
   INVITATION_DAYS,
   MOST_OPEN_INVITATIONS,
-  TRIES_AN_HOUR,
 } from '../../../domain/patients/invitation';
 import {DAY, HOUR} from '../../../domain/core/time';
 import {
@@ -130,7 +129,7 @@ test.each([
 ])(
   'guessing by %s stops for the hour, even at the right code',
   async (_, endpoint) => {
-    for (let tries = 0; tries < TRIES_AN_HOUR; tries++) {
+    for (let tries = 0; tries < 20; tries++) {
       await expect(
         world.call(endpoint, ana, {code: '000000000000'}),
       ).rejects.toThrow('invitationUnknown');

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {RECENT_TURNS, turnsFor} from '../../../domain/assistant/chat';
+import {turnsFor} from '../../../domain/assistant/chat';
 
 const [WITHDRAWN, STANDING] = [1, 2];
 const line = (id, role, marks) => ({
@@ -22,9 +22,7 @@ test('a request holds the latest turns of the consent that stands, and no others
       const allowed = history
         .map(({id}) => id)
         .filter(id => id.startsWith(`${STANDING}/`));
-      expect(sentWith(history)).toEqual(
-        [...allowed, 'question'].slice(-RECENT_TURNS),
-      );
+      expect(sentWith(history)).toEqual([...allowed, 'question'].slice(-11));
     }),
     {seed: 1},
   );

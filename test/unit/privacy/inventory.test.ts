@@ -1,10 +1,7 @@
-import {
-  collectionsWith,
-  decisionOn,
-  INVENTORY,
-} from '../../../domain/privacy/inventory';
+import {collectionsWith, decisionOn} from '../../../domain/privacy/inventory';
 import {filesIn, found, text} from '../../support/sources';
 
+const inInventory = () => collectionsWith(() => true);
 const namesIn = path => path.split('/').filter(part => /^\w+$/.test(part));
 const inRules = rules =>
   found(/match (\S+)/g, rules)
@@ -26,7 +23,7 @@ test('every collection in the rules or the server has an export and a purge deci
     ...filesIn('functions/src', /\.ts$/).map(text).flatMap(inServer),
   ]);
 
-  expect(Object.keys(INVENTORY).sort()).toEqual([...collections].sort());
+  expect(inInventory().sort()).toEqual([...collections].sort());
 });
 
 test('a new collection is noticed in each way that one can be named', () => {
@@ -68,7 +65,7 @@ test('whatever is exported or deleted can be found, and a subcollection follows 
 test('the manual accounts for every collection', () => {
   const page = text('docs/data-model.md');
 
-  expect(
-    Object.keys(INVENTORY).filter(name => !page.includes(`\`${name}\``)),
-  ).toEqual([]);
+  expect(inInventory().filter(name => !page.includes(`\`${name}\``))).toEqual(
+    [],
+  );
 });
