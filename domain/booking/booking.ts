@@ -43,7 +43,7 @@ export interface Booking {
   proposedAt?: number[];
   /** Why its patient can cancel it at no cost right up to its start. */
   refundable?: 'confirmedLate' | 'proposedTime';
-  /** Its latest move, and how many it has had. */
+  /** Its latest reschedule, and how many it has had. */
   move?: {from: number; at: number; count: number};
   /** The care plan, and the hour of it, that it was booked for. */
   plan?: {id: string; at: number};

@@ -18,7 +18,7 @@ export const freeCancellationUntil = ({
 
 type Terms = RefundTerms & WithProposal;
 
-/** Whether a patient can cancel or move a session at no cost. */
+/** Whether a patient can cancel or reschedule a session at no cost. */
 export const isFreeToChange = (booking: Terms, now: number): boolean =>
   now <= freeCancellationUntil(booking) || isExcused(booking);
 

@@ -3,7 +3,7 @@ import type {Booking, Side} from './booking';
 import type {Hold} from './checkout';
 import {isExcused} from './proposal';
 
-/** Three a week fill the bookable days with 14. */
+/** Three sessions a week make 14 within the bookable days. */
 export const MOST_OPEN_SESSIONS = 15;
 /** Cancelling every open session at once does not reach it. */
 export const MOST_FREE_CANCELLATIONS = 20;
@@ -12,7 +12,9 @@ export const MOST_HOLDS_OF_SLOT_A_DAY = 8;
 export const MOST_HOLDS_A_DAY = 100;
 export const MOST_RESCHEDULES = 6;
 export const MOST_PROPOSALS_OF_SESSION = 5;
-/** To one patient: enough to move every session that they can have open. */
+/**
+ * For one patient: enough to reschedule every session that they can have open.
+ */
 export const MOST_PROPOSALS_A_WEEK = MOST_OPEN_SESSIONS;
 
 export type LimitRefusal =
@@ -26,7 +28,10 @@ export type LimitRefusal =
 
 export type PastHold = Pick<Hold, 'therapistId' | 'startAt'> & {at: number};
 
-/** One that a proposal or an outage brought about is not the patient's doing. */
+/**
+ * A cancellation caused by a proposal or an outage does not count against the
+ * patient.
+ */
 const isOwnFreeCancellation = (
   {status, cancellation, proposal, refundable}: Booking,
   since: number,
@@ -37,7 +42,10 @@ const isOwnFreeCancellation = (
   !proposal &&
   !refundable;
 
-/** The limit that a patient's bookings put on another. A plan's sessions were agreed to, and count for none. */
+/**
+ * The limit, if any, that one more booking would pass. A plan's sessions do not
+ * count.
+ */
 export function limitOnBooking(
   own: Booking[],
   now: number,
@@ -58,7 +66,10 @@ export function limitOnBooking(
     : null;
 }
 
-/** The limit that the last day's holds put on another. Those of one slot count together, whatever came between them. */
+/**
+ * The limit, if any, that one more hold would pass. Holds of the same slot
+ * count together, consecutive or not.
+ */
 export function limitOnHolding(
   lastDay: PastHold[],
   {therapistId, startAt}: PastHold,
@@ -76,7 +87,10 @@ export function limitOnHolding(
 export const proposalTimesOf = ({proposedAt, proposal}: Booking): number[] =>
   proposedAt ?? (proposal ? [proposal.at] : []);
 
-/** The limit on moving a session again, or proposing to. A patient can always answer a proposal. */
+/**
+ * The limit, if any, that one more reschedule or proposal would pass. A patient
+ * can always answer a proposal.
+ */
 export function limitOnRescheduling(
   booking: Booking,
   by: Side,

@@ -11,7 +11,7 @@ const FAILED_CALL_MINUTES = 2;
 export const WAIT_MINUTES = 10;
 export const GRACE_MINUTES = 15;
 
-/** How a paid session closes. Without a refund, the therapist earns. */
+/** How a paid session ends. Without a refund, the therapist earns. */
 export interface Outcome {
   status: Exclude<BookingStatus, 'held' | 'confirmed'>;
   refund: boolean;

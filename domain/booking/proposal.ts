@@ -2,7 +2,10 @@ import {DAY} from '../core/time';
 import {hasMet} from './attendance';
 import type {Booking} from './booking';
 
-/** A therapist's request to move a session. The new hour is kept for it until `expiresAt`. */
+/**
+ * A therapist's request to reschedule a session. The new slot is reserved until
+ * `expiresAt`.
+ */
 export interface Proposal {
   startAt: number;
   at: number;
@@ -13,10 +16,16 @@ export interface Proposal {
 
 export type WithProposal = Pick<Booking, 'proposal' | 'attendance'>;
 
-/** It outlasts the session, so that one made at the last minute can still be answered. */
+/**
+ * The deadline is after the session, so that a last-minute proposal can still
+ * be answered.
+ */
 export const lastAnswerAt = (startAt: number): number => startAt + DAY;
 
-/** Once a therapist has asked to move a session, its patient pays for it only if they meet after all. */
+/**
+ * Once a therapist has asked to reschedule a session, its patient pays for it
+ * only if they meet after all.
+ */
 export function isExcused({proposal, attendance}: WithProposal): boolean {
   if (!proposal) {
     return false;

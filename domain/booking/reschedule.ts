@@ -6,7 +6,10 @@ import {isFreeToChange, type RefundTerms} from './cancellation';
 import {bookingInput} from './checkout';
 import {lastAnswerAt} from './proposal';
 
-/** Whether a patient may move a session, or a therapist propose a new time for it. */
+/**
+ * Whether a patient may reschedule a session, or a therapist propose a new time
+ * for it.
+ */
 export const canReschedule = (
   booking: Booking,
   by: Side,
@@ -27,12 +30,18 @@ export const termsAfterReschedule = (
     : {startAt};
 
 const rescheduleInput = bookingInput.extend({
-  /** The time that the caller saw, so that a late retry cannot undo a later move. */
+  /**
+   * The time that the caller saw, so that a late retry cannot undo a later
+   * reschedule.
+   */
   from: instantSchema,
   to: instantSchema,
 });
 
-/** With the server's time, so that a phone with a wrong clock still says which moves give up the refund. */
+/**
+ * Includes the server's time, so that a phone with a wrong clock still shows
+ * which new times lose the refund.
+ */
 export const listNewTimesCall = defineCall<{
   slots: number[];
   serverNow: number;
@@ -42,13 +51,16 @@ export const listNewTimesCall = defineCall<{
   input: bookingInput,
 });
 
-/** Moving to the time that the therapist proposed is how a patient accepts it. */
+/** A patient accepts a proposal by rescheduling to its time. */
 export const rescheduleBookingCall = defineCall()({
   // The path that released apps call.
   name: 'moveBooking',
   roles: ['patient'],
   input: rescheduleInput.extend({
-    /** The patient saw it as the proposed time. If it no longer is, nothing moves. */
+    /**
+     * The patient saw it as the proposed time. If it no longer is, the call is
+     * refused.
+     */
     asProposed: z.boolean().optional(),
   }),
   hourlyLimit: 30,

@@ -3,7 +3,7 @@ import {nameKeysOf, threadIdOf, type Thread} from './thread';
 
 type Pair = Pick<Thread, `${'patient' | 'therapist'}${'Id' | 'Name'}`>;
 
-/** Renews the fields that the list of patients finds a thread by. */
+/** Recomputes the fields that the list of patients searches and sorts by. */
 export function withSearchKeys(
   thread: Omit<Thread, 'nameKeys' | 'sortName'>,
 ): Thread {
@@ -39,7 +39,10 @@ export function reopened(thread: Thread): Thread {
   return open;
 }
 
-/** A patient who comes back undoes a closing and an archiving, unless those came later. */
+/**
+ * Reopens and unarchives the thread of a returning patient, unless it was
+ * closed or archived after they returned.
+ */
 export function resumed(thread: Thread, cameBackAt: number): Thread {
   const {endedAt = 0, filedAt = 0, archived} = thread;
   const open = cameBackAt > endedAt ? reopened(thread) : thread;

@@ -25,11 +25,11 @@ export interface Thread {
   nextSessionAt: number | null;
   /** Whichever of the two have closed their accounts or are suspended. */
   closedBy?: string[];
-  /** Since when the therapist has been among them. */
+  /** When the therapist was added to `closedBy`. */
   therapistLeftAt?: number;
   /** It began with an invitation, and so with no session. */
   invited?: true;
-  /** Present while the patient keeps the conversation closed. */
+  /** Set while the patient keeps the thread closed. */
   endedAt?: number;
   archived?: boolean;
   /** When the patient last went into the therapist's archive, or came out. */
@@ -38,7 +38,10 @@ export interface Thread {
   plansProposedAt?: number[];
 }
 
-/** False once the patient has closed the conversation, or either of the two has left. */
+/**
+ * False once the patient has closed the thread, or either account is closed or
+ * suspended.
+ */
 export const isOpen = ({
   closedBy = [],
   endedAt,

@@ -8,7 +8,10 @@ export interface PlanNotice {
   to: Side;
   /** The hour that it is about, or the plan's first. */
   startAt: number;
-  /** What the other side can repeat shares a notice for the pair or the plan, which tells of the latest. */
+  /**
+   * Set for an action that the other person can repeat. The repeats share one
+   * notice, which shows the latest.
+   */
   repeats?: {occasion: string; at: number};
 }
 
@@ -77,7 +80,10 @@ function* aboutHours(
   }
 }
 
-/** All that is worth telling of a plan as it stands. What drops out of this list is no longer true. */
+/**
+ * The notices that are true of a plan now. Any other notice about it is
+ * outdated.
+ */
 export const noticesOfPlan = (
   plan: CarePlan,
   patientZone: string,

@@ -15,7 +15,9 @@ export const REMINDER_LEAD: Record<ReminderKind, number> = {
   reminderSoon: JOIN_EARLY_MINUTES * MINUTE,
 };
 
-/** Each move makes a session a new occasion, with reminders of its own. */
+/**
+ * Each reschedule makes a session a new occasion, with reminders of its own.
+ */
 export const occasionOf = ({id, move}: Booking): string =>
   move ? `${id}_${move.count}` : id;
 

@@ -39,7 +39,7 @@ export const withdrawInvitationCall = defineCall()({
   hourlyLimit: 200,
 });
 
-/** What keeps a code from being guessed. */
+/** Low enough that a code cannot be guessed. */
 const TRIES_AN_HOUR = 20;
 
 export interface InvitationPreview {

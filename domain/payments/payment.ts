@@ -40,7 +40,10 @@ export interface Payment extends Pick<Booking, 'plan'> {
   dispute?: 'open' | 'lost' | null;
   /** Where the therapist's share is. Null until they have earned it, and `owed` again if it changes after a transfer. */
   share: 'owed' | 'batched' | 'paid' | null;
-  /** How much of the share is in transfers of each status. Without it, `share` speaks for the whole. */
+  /**
+   * How much of the share is in transfers of each status. When absent, `share`
+   * applies to all of it.
+   */
   transferredMinor?: {pending: number; paid: number};
   receiptNumber: string | null;
   /** When the sweep next settles this payment, and next mails its receipt. Null with nothing left to do. */

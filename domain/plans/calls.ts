@@ -7,7 +7,7 @@ import {instantSchema} from '../core/time';
 export const LEAST_SESSIONS = 2;
 export const MOST_SESSIONS = 24;
 export const ANSWER_DAYS = 7;
-/** Twice a week, with the continuation of each. */
+/** Two weekly plans, and a follow-up plan for each. */
 export const MOST_PLANS_OF_PAIR = 4;
 export const MOST_OPEN_PLANS = 150;
 /** To one patient. Each of a pair's plans can be withdrawn and sent again. */

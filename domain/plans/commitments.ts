@@ -3,7 +3,10 @@ import {overlaps, type Interval} from '../scheduling/intervals';
 import {keptBy} from '../scheduling/schedule';
 import {reservationOf, type CarePlan} from './plan';
 
-/** Time that a patient has agreed to spend, with any therapist. What is only proposed to them takes none. */
+/**
+ * Time that a patient has agreed to, with any therapist. A proposal is not a
+ * commitment.
+ */
 export interface Commitment extends Interval {
   kind: 'session' | 'hold' | 'planHour';
   /** The booking's or the plan's. */
@@ -43,13 +46,19 @@ export function commitmentsOf(
 
 export interface WantedTime {
   startAt: number;
-  /** The booking or the plan that wants it, which is never in its own way. With none it is a new hold, which replaces any other. */
+  /**
+   * The booking or plan that wants the time, whose own commitments are ignored.
+   * Absent for a new hold, which replaces any other.
+   */
   id?: string;
-  /** The plan that keeps it already, so that only another booking can be in its way. */
+  /**
+   * The plan that has already reserved the time. Only another booking can then
+   * clash.
+   */
   planId?: string;
 }
 
-/** What a patient already has at a time that they want. */
+/** The patient's commitment, if any, that overlaps the wanted time. */
 export const clashOf = (
   commitments: Commitment[],
   {startAt, id, planId}: WantedTime,

@@ -16,7 +16,10 @@ export const remindAt = (at: number): number => at - 3 * DAY;
 /** The day after the last weekly session at the old time. */
 export const clockShiftNoticeAt = (at: number): number => at - 6 * DAY;
 
-/** The record waits for a checkout that began just in time. The hour itself is free from `payBy`. */
+/**
+ * A release is stored this much later, to let a checkout that began just in
+ * time finish. The slot itself is free from `payBy`.
+ */
 const RECORD_DELAY = HOLD_MINUTES * MINUTE;
 
 const unreserved = (
@@ -62,7 +65,10 @@ export function withHour(
   return {...plan, hours: at ? [...hours, {at, state: 'reserved'}] : hours};
 }
 
-/** A plan with all that time alone has done to it. */
+/**
+ * The plan with its deadlines applied: an unanswered proposal expires, and
+ * unpaid hours are released.
+ */
 export function planAsOf(plan: CarePlan, now: number): CarePlan {
   if (plan.status === 'proposed' && now > plan.expiresAt) {
     return {...plan, status: 'expired', hours: unreserved(plan, 'dropped')};

@@ -16,7 +16,9 @@ type Purge =
   /** Deleted once the other party has been purged too. */
   | 'withLastParty'
   | 'withParent'
-  /** Already gone: closing removes it, or it expires within the day. */
+  /**
+   * Already gone: closing the account removes it, or it expires within the day.
+   */
   | 'goneBefore';
 
 export interface Decision {
@@ -52,7 +54,7 @@ const INVENTORY = {
   journalEntries: {owner: 'patientId', export: true, purge: 'delete'},
   assistantMessages: {owner: 'patientId', export: true, purge: 'delete'},
   safetyPlans: {owner: 'patientId', export: true, purge: 'delete'},
-  // Lent, where a message is given: they go with the first of the two to leave.
+  // Unlike messages, these are deleted as soon as either person is purged.
   emergencyDetails: {owner: 'party', export: true, purge: 'delete'},
   moodSummaries: {owner: 'party', export: true, purge: 'delete'},
 

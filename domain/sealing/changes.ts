@@ -42,9 +42,10 @@ export const placesOf = ({list, itemId, copyId, id}: Change): string[] =>
   isShared(list) ? [itemId] : [...new Set([itemId, copyId, id])];
 
 /**
- * The item that a change writes or deletes, or null when there is nothing to do.
- * It only ever replaces the revision that its author saw, and a replay does nothing.
- * What is shared is the exception: the last word stands, so that a withdrawal always withdraws.
+ * The item that a change writes or deletes, or null when there is nothing to
+ * do. A change replaces only the revision that its author saw, so replaying it
+ * does nothing. For a share the latest change always wins, so that a withdrawal
+ * never fails.
  */
 export function targetOf(change: Change, stored: Stored[]): Stored | null {
   const ids = placesOf(change);
@@ -68,9 +69,10 @@ export function targetOf(change: Change, stored: Stored[]): Stored | null {
 }
 
 /**
- * A queue, oldest first, less the content that a later change in it takes back.
- * Of what is shared only the last word is left. The saves that lead up to a deletion become
- * deletions too: any of them may have arrived with its reply lost, and the next then removes it.
+ * A queue, oldest first, without the content that a later change in it deletes.
+ * Only the latest change to a share is kept. The saves before a deletion become
+ * deletions too, because any of them may have reached the server with its reply
+ * lost.
  */
 export function withoutWithdrawn<Queued extends Change>(
   queue: Queued[],

@@ -31,7 +31,10 @@ export async function requireConsents(
   }
 }
 
-/** Writes only if the consents still stand, so that slow work cannot bring back what a withdrawal erased. */
+/**
+ * Writes only if the consents are still in force, so that a slow call cannot
+ * restore data that a withdrawal erased.
+ */
 export const writeWithConsents = (
   {db}: Context,
   userId: string,

@@ -10,7 +10,10 @@ import {handle} from '../core/endpoint';
 
 const THREADS_AT_ONCE = 100;
 
-/** Commits the batch with a page of the copies that are behind, and says whether there were any. */
+/**
+ * Adds one page of outdated copies of the name to the batch, and commits it.
+ * Returns whether there were any.
+ */
 async function commitWithCopies(
   context: Context,
   {id, role, displayName}: User,
@@ -33,7 +36,7 @@ async function commitWithCopies(
       .get(),
     openPlansWith(db, `${side}Id`, id, field),
   ]);
-  // A new name passes neither to nor from a therapist who is suspended or closed.
+  // A thread whose therapist is suspended or closed keeps its old names.
   const inContact = ownThreads.docs.filter(
     thread => !hasTherapistLeft(thread.data()),
   );
@@ -55,7 +58,10 @@ async function commitWithCopies(
   return inContact.length + behind.length > 0;
 }
 
-/** Carries an account's present name to its threads, open plans and coming sessions. It is safe to repeat. */
+/**
+ * Copies an account's current name to its threads, open plans and upcoming
+ * sessions. Safe to repeat.
+ */
 export const propagateName = (
   context: Context,
   userId: string,
@@ -78,7 +84,8 @@ export const changeName = handle(
         db.batch().update(users(db).doc(patient.id), name),
       ),
     );
-    // For a copy that was made meanwhile, or a second change that crossed this one.
+    // Catches a copy made meanwhile, and a second rename that ran at the same
+    // time.
     await propagateName(context, patient.id);
     return null;
   },

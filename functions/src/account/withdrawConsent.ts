@@ -15,7 +15,10 @@ async function eraseAdvice(
   }
 }
 
-/** Records the withdrawal together with the erasure of what rested on the consent. Repeating it changes nothing. */
+/**
+ * Records the withdrawal and erases the data that depended on the consent, in
+ * one transaction. Safe to repeat.
+ */
 export const withdrawConsent = handle(
   withdrawConsentCall,
   async ({db, now}, {id}, {purpose}) => {

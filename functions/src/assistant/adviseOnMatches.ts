@@ -1,11 +1,11 @@
 import {z} from 'zod';
 import type {User} from '../../../domain/account/user';
+import {DAY} from '../../../domain/core/time';
 import type {
   Candidate,
   MatchAdvice,
 } from '../../../domain/directory/matching/matches';
 import type {Answers} from '../../../domain/directory/matching/questionnaire';
-import {DAY} from '../../../domain/core/time';
 import {hasConsents} from '../account/consents';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
@@ -35,7 +35,10 @@ const briefOf = (answers: Answers, shortlist: Candidate[], now: number) => ({
 
 export type MatchBrief = ReturnType<typeof briefOf>;
 
-/** The assistant's summary, choice and reasons. Null without consent or on any failure: the formula then stands. */
+/**
+ * The assistant's summary, picks and reasons. Null without consent or on any
+ * failure, and the formula's ranking is then used.
+ */
 export async function adviseOnMatches(
   context: Context,
   patient: User,

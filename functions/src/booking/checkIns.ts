@@ -8,7 +8,7 @@ import {readDocument} from '../core/readDocument';
 export const readCheckIns = (db: Firestore, bookingId: string) =>
   readDocument(checkIns(db).doc(bookingId));
 
-/** A moved session has a new room, to which no visit carries over. */
+/** A rescheduled session has a new room, so earlier check-ins do not count. */
 export const visitsTo = (booking: Booking, stored?: CheckIns): Visit[] =>
   stored?.roomName === booking.roomName
     ? stored.visits

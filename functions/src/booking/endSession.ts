@@ -14,7 +14,8 @@ import {
 
 /**
  * Ends a session in one write: its status, its slot, and who gets the money.
- * `decide` sees both records as they are at that write, and gives null to leave them.
+ * `decide` gets the current booking and payment, and returns null to change
+ * nothing.
  */
 export async function endSession(
   context: Context,
@@ -46,7 +47,8 @@ export async function endSession(
   });
 
   if (owesRefund) {
-    // The debt is on record, so the sweep pays it if this try fails.
+    // The refund is stored as owed, so `sweepPayments` retries it if this
+    // fails.
     await settlePayment(context, id).catch(failure =>
       logFailure(`payments/${id}`, failure),
     );

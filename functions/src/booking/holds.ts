@@ -76,7 +76,7 @@ async function writeHold(
 function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
   const {db, now} = context;
   const {therapistId, startAt, planId} = slot;
-  // A rival's write changes neither of these, so a conflict does not repeat them.
+  // Another patient's hold changes neither of these, so a retry reuses them.
   const checkPatient = once(() =>
     Promise.all([
       readPatientBookings(context, patient.id),
@@ -124,7 +124,10 @@ function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
   });
 }
 
-/** Asking again for the same slot gives the same hold, with no more time. Asking for another gives up the first. */
+/**
+ * Asking again for the same slot returns the same hold, with the same expiry.
+ * Asking for another slot releases the first.
+ */
 export const createHold = handle(
   createHoldCall,
   async (context, patient, slot) => ({
@@ -133,7 +136,10 @@ export const createHold = handle(
   }),
 );
 
-/** From here on the card is not captured. One that already was becomes a session that is free to cancel. */
+/**
+ * After this the card is not captured. If it already was, the hold becomes a
+ * session that is free to cancel.
+ */
 export const releaseHold = handle(
   releaseHoldCall,
   async (context, patient, {bookingId}) => {

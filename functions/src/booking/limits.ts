@@ -23,8 +23,9 @@ export type Slot = Pick<Hold, 'therapistId' | 'startAt' | 'planId'>;
 type PatientBookings = Awaited<ReturnType<typeof readPatientBookings>>;
 
 /**
- * Refuses a hold that the patient has no time or allowance for, and counts it. A move
- * or a plan that slips in beside it is caught when it is pinned, before any charge.
+ * Refuses a hold that overlaps the patient's other sessions or passes their
+ * limits, and otherwise counts it in the batch. An overlap that arises
+ * concurrently is caught by `pin`, before any charge.
  */
 export function enforceHoldLimits(
   batch: WriteBatch,
@@ -35,7 +36,7 @@ export function enforceHoldLimits(
   if (clashOf(commitmentsOf(own, now), {startAt, planId})) {
     throw new Refusal('ownSessionOverlaps');
   }
-  // A plan keeps its hour anyway, so holding it takes nothing from anyone.
+  // A plan has already reserved its slot, so the limits do not apply to it.
   if (!planId) {
     const hold = {therapistId, startAt, at: now};
     const lastDay =
@@ -49,7 +50,11 @@ export function enforceHoldLimits(
   }
 }
 
-/** Counts over all of a pair's sessions. Call it after reading the therapist's schedule, which every proposal changes. */
+/**
+ * Counts the week's proposals over all of a pair's sessions. Call it after
+ * reading the therapist's schedule: every proposal writes that, so a concurrent
+ * one causes a retry.
+ */
 export async function enforceProposalLimit(
   {db, now}: Context,
   {therapistId, patientId}: Booking,

@@ -9,7 +9,10 @@ import {forEachDocument} from '../core/paging';
 import {readCheckIns, visitsTo} from './checkIns';
 import {endSession} from './endSession';
 
-/** It waits for the answer to a proposed time, and for a late call that may yet last long enough. */
+/**
+ * Leaves a session open while a proposed time awaits an answer, or while a call
+ * that began late may still last long enough.
+ */
 async function endByAttendance(context: Context, id: string) {
   const now = context.now();
   const log = await readCheckIns(context.db, id);

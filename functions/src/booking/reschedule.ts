@@ -117,7 +117,10 @@ export const listNewTimes = handle(
   },
 );
 
-/** One write trades the old slot for the new, so a move that fails leaves the session as it was. The charge is not touched. */
+/**
+ * Swaps the old slot for the new one in one write, so a failure leaves the
+ * session as it was. The charge is not touched.
+ */
 export const rescheduleBooking = handle(
   rescheduleBookingCall,
   (context, patient, {bookingId, from, to: startAt, asProposed}) =>
@@ -152,7 +155,8 @@ export const rescheduleBooking = handle(
           move: {from, at: now(), count},
           proposal: FieldValue.delete(),
           refundable: refundable ?? FieldValue.delete(),
-          // A session can be moved after it began, and nothing of that try carries over.
+          // A session can be rescheduled after it began, so its attendance and
+          // room are reset.
           attendance: NO_ATTENDANCE,
           roomName: `${bookingId}_${count}`,
         },
@@ -174,7 +178,7 @@ export const rescheduleBooking = handle(
     }),
 );
 
-/** The session keeps its slot, and the proposed one is kept for it too. */
+/** The session keeps its slot, and the proposed slot is reserved as well. */
 export const proposeTime = handle(
   proposeTimeCall,
   (context, therapist, {bookingId, from, to: startAt}) =>

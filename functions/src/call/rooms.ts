@@ -9,7 +9,8 @@ export const clearRooms: Job = {
     forEachDocument(
       rooms(db).where('closesAt', '<=', now()).orderBy('closesAt'),
       async ({ref}) => {
-        // The room goes last, so that a run that is cut short finds it again.
+        // The room is deleted last, so that the next run finds it if this one
+        // is interrupted.
         await db.recursiveDelete(signalsIn(ref));
         await ref.delete();
       },

@@ -42,14 +42,20 @@ export interface CallCount {
   expiresAt: Timestamp;
 }
 
-/** `bookingActivity/{patientId}`. It changes with every write that takes some of the patient's time. */
+/**
+ * `bookingActivity/{patientId}`. Every write that takes some of the patient's
+ * time updates it, so two such writes conflict.
+ */
 export interface BookingActivity {
   revision: number;
-  /** Those within a day of the latest. */
+  /** The holds taken in the 24 hours up to the latest. */
   holds: PastHold[];
 }
 
-/** `checkIns/{bookingId}`, which no trigger follows. Firestore's TTL policy removes it after `discardAt`. */
+/**
+ * `checkIns/{bookingId}`, kept apart from the booking so that a check-in fires
+ * no trigger. Firestore's TTL policy removes it after `discardAt`.
+ */
 export interface CheckIns extends Pick<
   Booking,
   'patientId' | 'therapistId' | 'roomName'
@@ -76,7 +82,7 @@ export interface StoredProfile extends TherapistProfile {
   licenseKeys: string[];
   nameKeys: Record<string, true>;
   sortName: string;
-  /** True from a new revision until the directory and the bookings have followed it. */
+  /** True from a new revision until `applyRevision` has finished with it. */
   unsettled: boolean;
   /** Holds `waitingSince` while the account is closed. */
   waitedSince: number;

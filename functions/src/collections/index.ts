@@ -185,7 +185,10 @@ export const reports = defineCollection<StoredReport>('reports');
 
 // Privacy
 
-/** `accountChanges/{userId}` exists from a closing or a restoring until the job has seen it through. */
+/**
+ * `accountChanges/{userId}` marks a closure or restoration that
+ * `applyAccountChanges` has yet to finish.
+ */
 export const accountChanges = defineCollection<{at: number}>('accountChanges');
 
 /** `creditors/{userId}`: how to reach someone who was purged while money was still theirs. */

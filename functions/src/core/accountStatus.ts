@@ -7,7 +7,10 @@ export async function isSuspended(db: Firestore, userId: string) {
   return profile.get('status') === 'suspended';
 }
 
-/** False for an account that is suspended, closed or purged. It is what the rules ask too. */
+/**
+ * False for an account that is suspended, closed or purged. The security rules
+ * make the same check.
+ */
 export async function isActive(db: Firestore, userId: string) {
   const [account, suspended] = await Promise.all([
     readDocument(users(db).doc(userId)),

@@ -10,6 +10,7 @@ export interface Job {
   run(context: Context): Promise<void>;
 }
 
+/** Each deployed Firestore trigger, with the collection that fires it. */
 export const TRIGGER_PATHS = {
   onBookingWrite: 'bookings',
   onPaymentWrite: 'payments',
@@ -21,8 +22,8 @@ export const TRIGGER_PATHS = {
 } as const;
 
 /**
- * Work that follows a document's change. Triggers come at least once and in
- * any order, so a follower is given only the id and reads the present state.
+ * Runs after a document is written. Events arrive at least once and in any
+ * order, so a trigger gets only the id and reads the current state.
  */
 export interface Trigger {
   collection: (typeof TRIGGER_PATHS)[keyof typeof TRIGGER_PATHS];
@@ -51,7 +52,7 @@ export interface Command {
   run(context: Context, args: string[]): Promise<string>;
 }
 
-/** What one folder of the server deploys. */
+/** What one area deploys. */
 export interface Area {
   endpoints?: Endpoint[];
   jobs?: Job[];

@@ -16,9 +16,10 @@ export const conflict = (): Error =>
   });
 
 /**
- * Runs work that reads, decides, and commits one batch under `lastUpdateTime`
- * preconditions, again if another writer came first. A transaction would lock
- * what it reads, and so make every rival for a slot wait for the others.
+ * Optimistic concurrency. `work` reads, decides, and commits one batch with
+ * `lastUpdateTime` preconditions, and runs again if another writer came first.
+ * A transaction would lock what it reads, making everyone who wants a slot wait
+ * for the others.
  */
 export async function retryOnConflict<Result>(
   work: () => Promise<Result>,
@@ -36,9 +37,10 @@ export async function retryOnConflict<Result>(
 }
 
 /**
- * Keeps a summary in line with its sources. `renew` reads them, writes the summary if
- * it is behind, and says whether it wrote. Reading again after each write makes the
- * last of several writers end on the present state, where transactions would deadlock.
+ * Keeps derived data in step with its sources. `refresh` reads them, writes if
+ * the data is outdated, and returns whether it wrote. It runs until it writes
+ * nothing, so concurrent writers end on the current state. Transactions would
+ * deadlock here.
  */
 export async function refreshUntilCurrent(
   refresh: () => Promise<boolean>,

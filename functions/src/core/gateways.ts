@@ -16,8 +16,9 @@ export interface Charge {
 }
 
 /**
- * The card processor. Capturing, cancelling and refunding do nothing when the
- * charge has already moved on, so a caller reads its state again afterwards.
+ * The card processor. Capturing, cancelling and refunding do nothing if the
+ * charge is no longer in a state that allows them, so read its state again
+ * afterwards.
  */
 export interface PaymentGateway {
   /** The card is only authorised until `capture`. */
@@ -108,10 +109,15 @@ export interface ModelGateway {
 export type Push = NoticeContent &
   NoticeKey & {
     createdAt: number;
-    /** For what the person did themselves: it is kept in their inbox, and does not ring. */
+    /**
+     * Set for the person's own action: the notice is listed, and raises no
+     * alert.
+     */
     read?: boolean;
     neverMail?: boolean;
-    /** A later one for the same occasion takes its place, and rings again. */
+    /**
+     * A later notice for the same occasion replaces this one, and alerts again.
+     */
     renews?: boolean;
   };
 

@@ -7,7 +7,7 @@ import {jobCursors} from '../collections';
 import {logFailure} from './log';
 
 const AT_ONCE = 25;
-/** A scan's work reads its subject afresh by id, so its pages can be long. */
+/** A scan rereads each document by id, so a long page cannot go stale. */
 const SCAN_PAGE = 20 * AT_ONCE;
 
 type Work<Shape> = (document: QueryDocumentSnapshot<Shape>) => Promise<unknown>;
@@ -42,8 +42,9 @@ async function workThrough<Shape>(
 }
 
 /**
- * Works through a query a page at a time; one document's failure stops no other.
- * It suits work that takes a document out of the query, which resumes by itself.
+ * Processes a query page by page. A document's failure is logged and stops no
+ * other. Use it when the work removes each document from the query's results,
+ * so that an interrupted run needs no cursor.
  */
 export const forEachDocument = <Shape>(
   query: Query<Shape>,

@@ -4,7 +4,10 @@ import type {Trigger} from './area';
 import type {Context} from './context';
 import {readDocument} from './readDocument';
 
-/** Follows the bookings that were paid for. A hold costs all such followers one round trip between them. */
+/**
+ * A trigger on paid bookings. It skips holds, at the cost of one round trip
+ * that all such triggers share.
+ */
 export const sessionTrigger = (
   work: (context: Context, booking: Booking) => Promise<void>,
 ): Trigger => ({

@@ -22,7 +22,7 @@ export const browseTherapists = handle(
 
     const offers: Offer[] = [];
     let seen = 0;
-    // More than one round only when a row turns out to be behind.
+    // Loops again only when a row turns out to be stale.
     while (offers.length < BROWSE_PAGE && seen < places.length) {
       const ids = places
         .slice(seen, seen + BROWSE_PAGE - offers.length)

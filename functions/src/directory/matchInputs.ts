@@ -17,7 +17,10 @@ export async function readResponse(
   return response && answers && {answers, answeredAt: response.completedAt};
 }
 
-/** Those whose conversation a patient has closed, who are not suggested again. */
+/**
+ * The therapists whose thread the patient has closed. They are not suggested
+ * again.
+ */
 export async function readFormerTherapists(
   db: Firestore,
   patientId: string,

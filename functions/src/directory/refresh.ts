@@ -25,7 +25,10 @@ export const refreshOnPlan: Trigger = {
   },
 };
 
-/** Moves each row's packed slots on by a day, and mends any row that a failure left behind. */
+/**
+ * Extends each row's slots by a day, and repairs any row that a failure left
+ * stale.
+ */
 export const renewDirectory: Job = {
   name: 'renewDirectory',
   schedule: 'every 24 hours',

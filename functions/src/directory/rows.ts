@@ -14,7 +14,10 @@ export async function readRows(db: Firestore, now: number): Promise<Row[]> {
   );
 }
 
-/** In one write, since the daily renewal visits only the rows that have a listing. */
+/**
+ * Deletes the listing and its row together, since `renewDirectory` visits only
+ * rows that have a listing.
+ */
 export async function withdrawListing(
   {db}: Context,
   therapistId: string,
@@ -35,7 +38,10 @@ interface CurrentOffer {
   row: Row;
 }
 
-/** Packed rows only choose whom to show. What is shown comes from here, less anyone no longer approved. */
+/**
+ * Rows can be stale, so they only choose whom to show. This reads those
+ * therapists' current data, and drops any who are no longer approved.
+ */
 export async function readCurrentOffers(
   db: Firestore,
   therapistIds: string[],

@@ -10,9 +10,9 @@ import type {Row} from '../../../domain/directory/row';
 import {readCurrentOffers, readRows} from './rows';
 
 /**
- * Ranks every packed row, then scores the best ten again from their own
- * documents. A row can flatter, as when a last free slot is on hold, so it
- * reads on until no one left could outscore the fifth.
+ * Ranks every row, then scores the best ten again from current data. A row can
+ * score too high, as when its last free slot is on hold, so this continues
+ * until no remaining row could beat the fifth.
  */
 export async function readShortlist(
   db: Firestore,

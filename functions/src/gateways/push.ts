@@ -31,7 +31,10 @@ type Mailable = Pick<StoredNotice, 'kind' | 'createdAt' | 'mailedAt'>;
 const firstMailAt = ({kind, createdAt}: Mailable) =>
   createdAt + (OTHER_WAITS[kind] ?? USUAL_WAIT);
 
-/** A renewed notice names another time, so it is e-mailed again. That of a message has no more to say. */
+/**
+ * A replaced notice names another time, so it is e-mailed again. A message's
+ * notice is not, since its text would be the same.
+ */
 export const nextMailAt = (notice: Mailable): number | null =>
   notice.kind === 'message'
     ? null

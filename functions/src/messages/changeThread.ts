@@ -4,7 +4,10 @@ import {SHARES} from '../../../domain/safety/sharing';
 import {collectionNamed, threads} from '../collections';
 import type {Context} from '../core/context';
 
-/** A thread that ends up closed loses what was shared in it, in the same write. */
+/**
+ * Changes a thread in a transaction. If the result is closed, what the patient
+ * shared in it is deleted too.
+ */
 export const changeThread = (
   {db}: Context,
   id: string,

@@ -8,8 +8,9 @@ import {endPlansWith} from '../plans/endPlans';
 import {changeThread} from './changeThread';
 
 /**
- * Closes or archives a thread. Its plans end first, so that a failure never leaves one
- * running behind it. A plan that is proposed meanwhile shows in the thread, and ends too.
+ * Closes or archives a thread. Its plans end first, so that a failure never
+ * leaves one running. A plan proposed meanwhile changes the thread, which
+ * causes a retry that ends it too.
  */
 export const endWithPlans = (
   context: Context,

@@ -42,7 +42,10 @@ async function summarize(db: Firestore, booking: Booking) {
   };
 }
 
-/** From the accounts, because a past session keeps the names of its day. A purged account leaves its last one. */
+/**
+ * Read from the accounts, because a past session keeps the names it was booked
+ * with. A purged account keeps its last known name.
+ */
 async function currentNames(db: Firestore, known: Thread | Booking) {
   const [patient, therapist] = await Promise.all(
     [known.patientId, known.therapistId].map(async id =>
@@ -55,7 +58,10 @@ async function currentNames(db: Firestore, known: Thread | Booking) {
   };
 }
 
-/** By when it was paid, because this also follows every later change to an old session. */
+/**
+ * A new booking reopens a thread. The time of payment decides, because the
+ * trigger also fires on later changes to an old session.
+ */
 async function resumeIfBooked(db: Firestore, thread: Thread, booking: Booking) {
   if (booking.status !== 'confirmed' || !(thread.archived || thread.endedAt)) {
     return thread;

@@ -11,7 +11,10 @@ import {forEachDocument} from '../core/paging';
 import {readDocument} from '../core/readDocument';
 import {changeThread} from './changeThread';
 
-/** One a day at most, or closing and restoring an account would be a way to ring every patient. */
+/**
+ * At most one a day, so that closing and restoring an account cannot be used to
+ * spam patients.
+ */
 const noticeOfLeaving = ({patientId, therapistId}: Thread, leftAt: number) =>
   ({
     userId: patientId,
@@ -38,7 +41,8 @@ async function revokeAccess(context: Context, user: User, thread: Thread) {
       ...noticeOfLeaving(thread, leftAt),
       params: {threadId: thread.id},
       createdAt: leftAt,
-      // A second suspension in a day is a verifier's doing.
+      // Only a verifier can suspend, so a second suspension in a day may notify
+      // again.
       renews: !user.deletedAt,
     });
   }
@@ -68,7 +72,7 @@ async function restoreAccess(context: Context, user: User, thread: Thread) {
   });
 }
 
-/** One thread's failure stops no other, and then fails the whole. */
+/** Tries every thread, then throws the first failure. */
 export async function forEveryThread(
   query: Query<Thread>,
   work: (thread: Thread) => Promise<unknown>,
@@ -83,8 +87,9 @@ export async function forEveryThread(
 }
 
 /**
- * Closes the threads of someone who is suspended or has closed their account, and tells a therapist's
- * patients. Nothing that a patient can read says which it was. It undoes this on a return, and is safe to repeat.
+ * Closes the threads of a suspended or closed account, and notifies a
+ * therapist's patients without saying which it was. Reopens them once the
+ * account is active again. Safe to repeat.
  */
 export async function syncThreadAccess(
   context: Context,

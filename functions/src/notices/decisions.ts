@@ -10,7 +10,10 @@ const KINDS: Record<Verdict, ProfileKind> = {
   reinstate: 'profileReinstated',
 };
 
-/** Follows the audit log, which holds each decision once. A profile shows only where the last one left it. */
+/**
+ * Triggered by the audit log, which holds every decision. A profile shows only
+ * the latest.
+ */
 export const announceDecision: Trigger = {
   collection: 'auditLog',
   async run({db, push}, id) {

@@ -34,9 +34,9 @@ export const markRead = (db: Firestore, userId: string, ids: string[]) =>
   );
 
 /**
- * Lists the unread notices about a session or a plan, and returns the way to take out
- * of the tray those that are no longer true. Call it before reading their subject,
- * so that no notice is judged by a state older than itself.
+ * Reads the unread notices about a session or a plan. `retire` then marks the
+ * outdated ones as read. Call this before reading the session or plan, so that
+ * no notice is compared with a state older than itself.
  */
 export async function noticesAbout(
   db: Firestore,

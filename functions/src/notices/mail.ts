@@ -61,7 +61,10 @@ async function deservesMail(
   return !booking || !isSuperseded(notice, booking, now());
 }
 
-/** Puts off the next try of a notice that is due, so that only one caller mails it. */
+/**
+ * Claims a due notice by postponing its next try, so that only one caller mails
+ * it.
+ */
 async function claim({db, now}: Context, id: string): Promise<Notice | null> {
   const stored = await notifications(db).doc(id).get();
   const notice = stored.data();
@@ -76,7 +79,10 @@ async function claim({db, now}: Context, id: string): Promise<Notice | null> {
   return notice;
 }
 
-/** A notice that was renewed since its claim still has an e-mail to come. */
+/**
+ * Clears `mailAt`, unless the notice was replaced since it was claimed and so
+ * needs another e-mail.
+ */
 async function finishMailing(
   {db, now}: Context,
   claimed: Notice,

@@ -18,7 +18,9 @@ export async function readUpTo(
   return (await marker.get()).data()?.readUpTo ?? 0;
 }
 
-/** Deleted and not kept, or a lively conversation would fill the inbox. */
+/**
+ * Notices of read messages are deleted, or a busy thread would fill the inbox.
+ */
 async function dropWhatWasRead(
   db: Firestore,
   threadId: string,

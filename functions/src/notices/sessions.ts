@@ -37,7 +37,7 @@ async function notifyParty(context: Context, booking: Booking, userId: string) {
     await push.send({
       ...about,
       kind: move ? 'moved' : 'booked',
-      // Each move renews the notice of the first.
+      // All reschedules of a session share one notice.
       ...(move && {occasion: `${id}_1`, createdAt: move.at, renews: true}),
       read: isPatient && move !== undefined,
       neverMail: isPatient,
@@ -45,7 +45,9 @@ async function notifyParty(context: Context, booking: Booking, userId: string) {
   }
 }
 
-/** Each proposal renews the notice of the session's first, and so does each withdrawal. */
+/**
+ * All proposals for a session share one notice, and all withdrawals another.
+ */
 async function notifyOfProposal({push, now}: Context, booking: Booking) {
   const {id: bookingId, patientId, startAt, status, proposal} = booking;
   const about = {
@@ -90,7 +92,10 @@ export const announceBooking = sessionTrigger(async (context, {id}) => {
   }
 });
 
-/** Follows the payment, so that "sent" is said only once the processor has said it. */
+/**
+ * Triggered by the payment, so that a refund is announced only once the
+ * processor confirms it.
+ */
 export const announceRefund: Trigger = {
   collection: 'payments',
   async run({db, push, now}, id) {

@@ -3,7 +3,10 @@ import type {Job} from '../core/area';
 import {forEachDocument} from '../core/paging';
 import {changePlan} from './changePlan';
 
-/** Storing a plan again records what has lapsed, and its followers then send what is due. */
+/**
+ * Saving a plan again records what has expired, and fires the triggers that
+ * send its notices.
+ */
 export const advancePlans: Job = {
   name: 'advancePlans',
   schedule: 'every 5 minutes',

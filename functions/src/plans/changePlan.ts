@@ -13,8 +13,9 @@ import {writePlan} from '../scheduling/slots/planHours';
 import {writeReservations} from '../scheduling/slots/takeInterval';
 
 /**
- * Changes a plan and the hours that it keeps in one write. `decide` sees both as
- * they are at that write, may add to it, and gives null to leave them.
+ * Changes a plan and its reserved slots in one write. `decide` gets the current
+ * plan and availability, may add to the batch, and returns null to change
+ * nothing.
  */
 export const changePlan = (
   {db, now}: Context,

@@ -15,7 +15,7 @@ export async function endPlansWith(
   id: string,
   by: Side,
 ): Promise<void> {
-  // In turn, since they may all write one schedule.
+  // One at a time, since they may all write the same schedule.
   for (const open of (await openPlansWith(context.db, field, id)).docs) {
     await changePlan(context, open.id, plan =>
       isOpenPlan(plan) ? ended(plan, by) : null,
@@ -41,7 +41,7 @@ export async function cancelFutureSessions(
       .where('status', 'in', ['held', 'confirmed'])
       .where('startAt', '>', context.now() - SESSION_MINUTES * MINUTE)
       .get();
-    // In turn, since they all write one schedule.
+    // One at a time, since they all write the same schedule.
     for (const booking of docs) {
       await cancelOnBehalfOf(context, side, booking.data()).catch(failure =>
         failures.push(failure),

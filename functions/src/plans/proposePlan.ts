@@ -69,8 +69,9 @@ function withProposal(thread: Thread, now: number) {
 }
 
 /**
- * The hours are kept from this moment, so that a patient never accepts one that has gone.
- * It commits only if the thread is still as read, and every ending changes the thread.
+ * Reserves the slots at once, so that they are still free when the patient
+ * accepts. It also writes the thread, so it conflicts with a concurrent closing
+ * or archiving.
  */
 export const proposePlan = handle(
   proposePlanCall,
@@ -135,11 +136,9 @@ export const proposePlan = handle(
         endedBy: null,
         dueAt: null,
       };
-      const batch = db
-        .batch()
-        .update(storedThread.ref, counted, {
-          lastUpdateTime: storedThread.updateTime,
-        });
+      const batch = db.batch().update(storedThread.ref, counted, {
+        lastUpdateTime: storedThread.updateTime,
+      });
       const reserved = writePlan(batch, stored, plan, now());
       writeReservations(batch, availability.schedule, reserved);
       await batch.commit();

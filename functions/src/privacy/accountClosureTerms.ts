@@ -37,7 +37,7 @@ async function sessionsToCancel({db}: Context, {id, role}: User, at: number) {
     }));
 }
 
-/** What a therapist has earned and not yet been sent, less what they were sent too much. */
+/** A therapist's unpaid earnings, less any overpayment. */
 export async function earningsOwed(
   {db}: Context,
   therapistId: string,

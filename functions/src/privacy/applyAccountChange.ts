@@ -12,7 +12,10 @@ import {publishAvailability} from '../scheduling/slots/publish';
 import {readProfile, writeListing} from '../verification/profiles';
 import {accountClosureMail} from './accountClosureMail';
 
-/** By the clock of the closing, so that a delay of ours never costs a refund. */
+/**
+ * Uses the time of the closure, so that a delay on the server never costs a
+ * refund.
+ */
 export const cancelAsOf = (
   context: Context,
   userId: string,
@@ -49,7 +52,10 @@ const updateReviewQueue = ({db}: Context, {id, deletedAt}: User) =>
     }
   });
 
-/** Brings the listing, sessions, threads and calendar in line with whether an account is closed. It is safe to repeat. */
+/**
+ * Updates the listing, sessions, threads and calendar after an account is
+ * closed or restored. Safe to repeat.
+ */
 export async function applyAccountChange(
   context: Context,
   userId: string,
@@ -72,7 +78,10 @@ export async function applyAccountChange(
   return isSuperseded ? applyAccountChange(context, userId) : user;
 }
 
-/** It repeats even a closing that went well, which catches a call that was under way at that moment. */
+/**
+ * Also repeats a closure that succeeded, to catch the writes of a call that was
+ * running at the time.
+ */
 export const applyAccountChanges: Job = {
   // Its deployed name, which Cloud Scheduler knows it by.
   name: 'settleAccounts',

@@ -81,7 +81,8 @@ export const restoreAccount = handle(
     if (!deletedAt) {
       return null;
     }
-    // They were told that their sessions are cancelled and their shares withdrawn, so none may outlive a closing that was cut short.
+    // Finish an interrupted closure first: the user was told that their
+    // sessions were cancelled and their shares withdrawn.
     await syncThreadAccess(context, id);
     await cancelAsOf(context, id, deletedAt);
     await db.runTransaction(async transaction => {

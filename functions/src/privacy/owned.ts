@@ -44,7 +44,10 @@ export async function pageOf(query: Query, after: string | null) {
   return {docs, next: docs[PAGE_SIZE - 1]?.id ?? null};
 }
 
-/** Unlike a sweep it stops at a failure, so that its caller never takes half the work for all of it. */
+/**
+ * Unlike `forEachDocument`, this throws at the first failure, so that partial
+ * work is never taken as complete.
+ */
 export async function forAll(
   query: Query,
   work: (document: QueryDocumentSnapshot) => Promise<unknown>,

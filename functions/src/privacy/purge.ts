@@ -26,7 +26,10 @@ import {applyAccountChange} from './applyAccountChange';
 import {isOwedMoney, keepContact} from './creditors';
 import {forAll, ownedBy, type Person} from './owned';
 
-/** The account's own document is what brings the job back after a crash, so it goes apart and last. */
+/**
+ * The user document is deleted last, because the job finds an unfinished purge
+ * by it.
+ */
 const AT_ONCE = collectionsWith(({purge}) => purge === 'delete').filter(
   name => name !== 'users',
 );
@@ -53,7 +56,7 @@ async function eraseOwned(
   }
 }
 
-/** In a transaction, which waits for a restoring that began in the last instant. */
+/** A transaction, so that it waits for a restoration that is being written. */
 const readAccount = ({db}: Context, id: string) =>
   db.runTransaction(async transaction =>
     (await transaction.get(users(db).doc(id))).data(),

@@ -11,7 +11,10 @@ import {publishAvailability} from '../scheduling/slots/publish';
 import {deleteDiscardedFiles} from './files';
 import {readProfile, writeListing} from './profiles';
 
-/** Carries a profile's revision through to search, threads, bookings, the copies of its name and files. It is safe to repeat. */
+/**
+ * Applies a profile's latest revision to the directory, threads, bookings,
+ * copies of its name, and files. Safe to repeat.
+ */
 export async function applyRevision(
   context: Context,
   therapistId: string,

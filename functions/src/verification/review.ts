@@ -62,7 +62,8 @@ export const decideProfile = handle(
   decideProfileCall,
   async (context, verifier, {therapistId, revision, verdict, reason}) => {
     const {db} = context;
-    // A suspension is seen through before it is lifted, so that no session or share outlives it.
+    // Finish applying a suspension before lifting it, so that no session or
+    // share survives it.
     if (verdict === 'reinstate' && (await isSuspended(db, therapistId))) {
       await applyRevision(context, therapistId);
     }

@@ -68,7 +68,10 @@ async function actOnCharge(context: Context, read: PaymentSnapshot) {
   }
 }
 
-/** Takes a pending payment one step along authorise, pin, capture, confirm. False when it has to wait. */
+/**
+ * Advances a pending payment by one step: authorise, pin, capture, confirm.
+ * Returns false when it has to wait.
+ */
 export async function advanceCheckout(
   context: Context,
   read: PaymentSnapshot,

@@ -11,7 +11,10 @@ import type {Context} from '../../core/context';
 import {changePayment, type PaymentSnapshot} from './changePayment';
 import {writeOutcome} from './writeOutcome';
 
-/** A session whose money has gone back is called off, unless the two have already met. False if it is left alone. */
+/**
+ * Cancels a session whose payment was refunded or disputed, unless its call has
+ * connected. Returns whether it did.
+ */
 async function cancelUnpaidSession(context: Context, read: PaymentSnapshot) {
   const {db, now} = context;
   const stored = await bookings(db).doc(read.payment.bookingId).get();
@@ -36,8 +39,9 @@ async function cancelUnpaidSession(context: Context, read: PaymentSnapshot) {
 }
 
 /**
- * Takes one step to make a charged payment and the processor agree: it requests a
- * refund that we owe, cancels the session, or records what has gone back. False when they agree.
+ * Reconciles a charged payment with the processor by one step: it requests an
+ * owed refund, cancels the session, or records refunds and disputes. Returns
+ * false when nothing is left to do.
  */
 export async function advanceReversals(
   context: Context,
@@ -52,7 +56,8 @@ export async function advanceReversals(
 
   const reversals = await cards.readReversals(providerRef);
   if (isRefundToRequest(payment, reversals)) {
-    // The processor replays even its own failure for a key, so the key changes with the charge, and each hour.
+    // The processor caches even a failure under an idempotency key, so the key
+    // changes with each reversal and each hour.
     const key = `refund-${id}-${reversals.length}-${Math.floor(now() / HOUR)}`;
     await cards.refund(providerRef, {paymentId: id, key});
     return true;
@@ -71,7 +76,8 @@ export async function advanceReversals(
   if (isDeepStrictEqual(recorded, payment) && (settleAt ?? Infinity) > now()) {
     return false;
   }
-  // A session that was spared because its call had begun can still be moved to another day.
+  // A session that was left because its call had begun may yet be rescheduled,
+  // and must then be cancelled.
   const needsRecheck =
     isUnpaid || reversals.some(({state}) => state === 'pending');
   await changePayment(db, read, {

@@ -54,8 +54,8 @@ function adjustEarnings(
 }
 
 /**
- * The one way to change a payment. The batch commits only if the payment is
- * still as read, and moves its month's earnings by exactly the difference.
+ * The only way to change a payment. The batch fails if the payment changed
+ * since it was read, and adjusts the month's earnings by the difference.
  */
 export function changePayment(
   db: Firestore,

@@ -30,7 +30,10 @@ import {
 import {changePayment, type PaymentSnapshot} from './changePayment';
 import {writeOutcome} from './writeOutcome';
 
-/** Frees the slot. The failed payment stays due until its charge is cancelled. */
+/**
+ * Fails the payment and frees the slot. `settleAt` stays set until the charge
+ * has been cancelled.
+ */
 export async function abandon(
   {db, now}: Context,
   read: PaymentSnapshot,
@@ -51,8 +54,10 @@ export async function abandon(
 }
 
 /**
- * The write that comes just before every capture, or the reason for having neither.
- * It loses to a release or a withdrawn consent that came after they were read.
+ * Runs before every capture. It checks once more that the session can be
+ * booked, and pins the slot: the hold can no longer expire. Returns why the
+ * card must not be charged, or null. A concurrent release or consent withdrawal
+ * makes its write fail.
  */
 export async function pin(
   context: Context,
@@ -86,7 +91,8 @@ export async function pin(
   if (clashOf(own.commitments, wanted)) {
     return 'ownSessionOverlaps';
   }
-  // A batch can check only what it writes, so the consents are written as they are.
+  // A batch has preconditions only on what it writes, so the consents are
+  // rewritten unchanged.
   const batch = changePayment(db, read, {pinned: true}).update(
     stored.ref,
     {inForce: given.inForce},
@@ -138,7 +144,10 @@ export async function confirm(
   await batch.commit();
 }
 
-/** Records a charge and its refund in one write, so that its session never stands. */
+/**
+ * Records the charge and its refund in one write, so that the session is never
+ * confirmed.
+ */
 export async function refundUnconfirmed(
   context: Context,
   read: PaymentSnapshot,

@@ -27,7 +27,10 @@ async function settleOwnPayment(
 const refusalOf = (payment: Payment | undefined) =>
   new Refusal(payment?.failure ?? 'holdExpired');
 
-/** A secret is given out only once its charge is on record, so a charge that we lose track of can never be paid. */
+/**
+ * The client secret is returned only once its charge is stored, so an untracked
+ * charge can never be paid.
+ */
 async function secretFor(context: Context, patientId: string, id: string) {
   const {db, cards, now} = context;
   const [read, consented] = await Promise.all([

@@ -26,7 +26,10 @@ async function nextNumber(db: Firestore, batch: WriteBatch, paidAt: number) {
   return receiptNumberOf(year, last);
 }
 
-/** Numbers a receipt that is due, and puts off its next try, so that only one caller mails it. */
+/**
+ * Numbers a due receipt and postpones its next try, so that only one caller
+ * mails it.
+ */
 async function claimReceipt({db, now}: Context, id: string) {
   const read = await readPayment(db, id);
   const {paidAt, mailReceiptAt} = read?.payment ?? {};

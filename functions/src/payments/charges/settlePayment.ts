@@ -11,12 +11,15 @@ import {
   type PaymentSnapshot,
 } from './changePayment';
 
-/** More than any payment needs. It stops a loop against a processor that never moves. */
+/**
+ * More than any payment needs. It ends the loop if the processor's state never
+ * changes.
+ */
 const MOST_STEPS = 12;
 
 /**
- * A charge stays payable until it is cancelled, which in an outage is left to the
- * sweep: the result is known either way. A hold that never reached a card leaves no record.
+ * Cancels a failed payment's charge, which could otherwise still be paid. In an
+ * outage that is left to `sweepPayments`. A payment with no charge is deleted.
  */
 async function cleanUpFailure({db, cards}: Context, read: PaymentSnapshot) {
   const {payment, lastUpdateTime} = read;
@@ -41,9 +44,11 @@ async function cleanUpFailure({db, cards}: Context, read: PaymentSnapshot) {
 }
 
 interface SettleOptions {
-  /** Gives up a hold, and records that before it asks the processor anything. */
+  /**
+   * Releases the hold. This is stored before the processor is asked anything.
+   */
   release?: boolean;
-  /** The processor has sent word of this payment. */
+  /** A webhook named this payment. */
   notified?: boolean;
 }
 
@@ -59,7 +64,8 @@ function advance(
     case 'failed':
       return cleanUpFailure(context, read);
     default:
-      // A checkout that has just been confirmed does not wait to hear that nothing went back.
+      // Ask for refunds and disputes only when there may be one, to keep
+      // checkout fast.
       return (
         (notified || refund !== null || returnedMinor !== undefined) &&
         advanceReversals(context, read)
@@ -68,9 +74,9 @@ function advance(
 }
 
 /**
- * Takes a payment as far as it can go, from what the processor says now. The
- * app, the webhook and the sweep all call it: any number may run at once, and
- * any may stop after any step.
+ * Advances a payment as far as the processor's current state allows. Calls, the
+ * webhook and `sweepPayments` all use it. Any number may run at once, and any
+ * may stop after any step.
  */
 export async function settlePayment(
   context: Context,

@@ -49,7 +49,8 @@ async function addTransfer(
   const {closed = true, transfers = 0} = open.data() ?? {};
   const partsMinor = owed.docs.map(session => balanceOf(session.data()));
   const amountMinor = partsMinor.reduce((sum, part) => sum + part, 0);
-  // What was paid out too much waits until there are earnings to take it from.
+  // An overpayment is carried forward until there are earnings to deduct it
+  // from.
   if (closed || transfer.exists || amountMinor <= 0) {
     return;
   }
@@ -86,7 +87,10 @@ async function addTransfer(
     .commit();
 }
 
-/** Fills and closes a batch, or finishes one that was cut short. It gives the ids of those who could not be paid. */
+/**
+ * Fills and closes a batch, or finishes an interrupted one. Returns the ids of
+ * therapists with no working bank account.
+ */
 export async function gatherBatch(
   context: Context,
   name: string,

@@ -11,7 +11,10 @@ import {withConnection, writeIfStillConnected, type Connection} from './links';
 
 const STALE_AFTER = 2 * MINUTE;
 const TIMEOUT_BEFORE_HOLD = 5 * SECOND;
-/** Past the bookable days, so that what is known outlasts two weeks of lost access. */
+/**
+ * Longer than the bookable days, so that stored busy time covers two weeks of
+ * lost access.
+ */
 const DAYS_READ = BOOKABLE_DAYS + 15;
 
 export async function refreshBusy(
@@ -28,7 +31,8 @@ export async function refreshBusy(
   const schedule = schedules(context.db).doc(connection.therapistId);
   const known = (await schedule.get()).data()?.external;
   const changed = !isDeepStrictEqual(known?.busy, busy);
-  // Every write to the schedule makes rivals for a slot start again, so one that adds nothing is left out.
+  // A write to the schedule makes concurrent holds retry, so skip one that adds
+  // nothing.
   if (!changed && known && known.checkedAt >= askedAt) {
     return;
   }
@@ -40,7 +44,10 @@ export async function refreshBusy(
   }
 }
 
-/** The hours with fresh busy time, or with what is known when Google fails. With no linked calendar it reads nothing. */
+/**
+ * Returns the availability with fresh busy time, or with the stored busy time
+ * if Google fails. With no linked calendar it reads nothing.
+ */
 export async function refreshBusyIfStale(
   context: Context,
   availability: AvailabilitySnapshot,
@@ -51,7 +58,8 @@ export async function refreshBusyIfStale(
     return availability;
   }
   await withConnection(context, availability.schedule.id, async connection => {
-    // During an outage, not every patient has to wait to find that out.
+    // After a recent failure, skip Google so that not every patient waits for a
+    // timeout.
     if (!connection.failure || isStale(connection.failure.at)) {
       const account = await context.calendar.open(
         connection.refreshToken,

@@ -27,7 +27,9 @@ const eventOf = ({id, startAt}: Booking): CalendarEvent => ({
   end: endOf(startAt),
 });
 
-/** Returns the way to make one calendar agree with a booking. */
+/**
+ * Returns a function that writes or deletes a booking's event in one calendar.
+ */
 async function mirrorInto(
   {db, now}: Context,
   therapistId: string,
@@ -42,7 +44,8 @@ async function mirrorInto(
     await (booking.status === 'confirmed'
       ? account.putEvent(calendarId, event, title)
       : account.deleteEvent(calendarId, event.id));
-    // A cancellation's or a move's own write may have reached Google before this one.
+    // A later cancellation or reschedule may have reached Google before this
+    // write.
     const present = (await bookings(db).doc(booking.id).get()).data();
     if (
       present &&

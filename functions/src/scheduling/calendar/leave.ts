@@ -2,7 +2,10 @@ import type {Context} from '../../core/context';
 import {logFailure} from '../../core/log';
 import type {Connection} from './links';
 
-/** A passing outage is waited out. An account that is already out of our reach must not keep anyone from leaving it. */
+/**
+ * Rethrows a new outage, so that the therapist tries again. Lost access or a
+ * lasting failure is only logged, so that it never blocks disconnecting.
+ */
 const unlessOutOfReach = (connection: Connection) => (failure: unknown) => {
   if (!connection.failure && Object(failure).problem !== 'accessLost') {
     throw failure;
@@ -11,7 +14,10 @@ const unlessOutOfReach = (connection: Connection) => (failure: unknown) => {
   return false;
 };
 
-/** Left behind, they would no longer follow a cancellation. False when the account has no calendar of ours. */
+/**
+ * Events left behind would go stale. Returns false when the account has no
+ * calendar of ours.
+ */
 async function removeUpcomingEvents(
   {calendar, now}: Context,
   {refreshToken, externalCalendarId}: Connection,
@@ -38,8 +44,9 @@ export async function leaveAccount(
 }
 
 /**
- * Leaves the linked account if a new token is another account's, which it is when only
- * the old token can see our calendar. Revoking the same account's would end the new token too.
+ * Disconnects the former Google account if the new token belongs to a different
+ * one, which shows in that only the old token can see our calendar. For the
+ * same account, revoking the old token would revoke the new one too.
  */
 export async function leaveFormerAccount(
   context: Context,

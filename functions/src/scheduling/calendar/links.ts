@@ -31,7 +31,10 @@ export async function readConnection(
     : null;
 }
 
-/** Drops the result of work that a disconnection or a reconnection overtook. */
+/**
+ * Skips the write if the therapist has disconnected or reconnected since the
+ * work began.
+ */
 export const writeIfStillConnected = (
   {db}: Context,
   {therapistId, version}: Connection,

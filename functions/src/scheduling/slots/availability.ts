@@ -21,7 +21,10 @@ export interface AvailabilitySnapshot {
   schedule: DocumentSnapshot<Schedule, Schedule>;
 }
 
-/** All that decides whether a therapist can be booked, in one round trip. */
+/**
+ * Reads everything that decides when a therapist can be booked, in one round
+ * trip.
+ */
 export async function readAvailability(
   db: Firestore,
   therapistId: string,

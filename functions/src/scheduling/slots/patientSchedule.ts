@@ -83,7 +83,10 @@ export interface PatientSchedule {
   commitments: Commitment[];
 }
 
-/** Worked out from the bookings and plans themselves. They are read after the precondition, so that it vouches for them. */
+/**
+ * Derives the patient's commitments from their bookings and plans. The activity
+ * is read first, so that its precondition covers the later reads.
+ */
 export async function readPatientSchedule(
   context: Context,
   patientId: string,
@@ -95,7 +98,10 @@ export async function readPatientSchedule(
   return {activity, commitments: commitmentsOf({...own, pinned}, now)};
 }
 
-/** What `takeInterval` is to a therapist. Every way of getting a patient's time for good goes through here. */
+/**
+ * The patient's counterpart of `takeInterval`. Paying, rescheduling and
+ * accepting a plan all use it, so a patient's sessions never overlap.
+ */
 export function takePatientTime(
   batch: WriteBatch,
   {activity, commitments}: PatientSchedule,

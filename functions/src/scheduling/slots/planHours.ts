@@ -31,7 +31,10 @@ export const calendarOf = (
 ): Calendar | undefined =>
   offered && {offered, now, busy: busyAt(schedule.data(), now)};
 
-/** The batch commits only if the plan is still as read. It must also write what this returns to the schedule. */
+/**
+ * Adds the plan to a batch, which fails if the plan changed since it was read.
+ * The caller must write the returned reservations to the schedule.
+ */
 export function writePlan(
   batch: WriteBatch,
   stored: DocumentSnapshot<CarePlan, CarePlan>,
@@ -71,7 +74,10 @@ export function requirePayable(
   }
 }
 
-/** False once the hour was skipped or the plan ended. A checkout that only outlasted the deadline goes on. */
+/**
+ * False once the hour was skipped or the plan ended. A checkout that began
+ * before the deadline may finish after it.
+ */
 export const stillAwaitsPayment = (plan: CarePlan, at: number): boolean =>
   ['reserved', 'released'].includes(hourAt(plan, at)?.state ?? '') &&
   plan.status !== 'ended';
@@ -99,7 +105,10 @@ export async function changeHour(
   });
 }
 
-/** Has the batch that changes a session change its plan too, if it has one. What this returns goes to the schedule. */
+/**
+ * Adds a session's new state to its plan, if it has one, in the same batch. The
+ * caller must write the returned reservations to the schedule.
+ */
 export async function writePlanHour(
   context: Context,
   batch: WriteBatch,

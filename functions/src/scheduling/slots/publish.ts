@@ -20,7 +20,10 @@ const packedRowOf = (availability: AvailabilitySnapshot, now: number) =>
       )
     : null;
 
-/** Brings a therapist's row in line with their listing, hours and schedule, and gives those as it last read them. */
+/**
+ * Rewrites a therapist's directory row from their availability, which it
+ * returns.
+ */
 export async function refreshDirectoryRow(
   {db, now}: Context,
   therapistId: string,
@@ -44,7 +47,10 @@ export async function refreshDirectoryRow(
   return availability;
 }
 
-/** Makes a change in a therapist's free hours known: in search, and to the patients who wait for one. */
+/**
+ * Call this when a therapist's free slots change. It updates the directory and
+ * notifies the waiting list.
+ */
 export async function publishAvailability(
   context: Context,
   therapistId: string,

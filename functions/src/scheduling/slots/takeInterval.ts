@@ -16,8 +16,8 @@ const heldIn = (taken: TakenInterval[]) =>
   taken.filter(({expiresAt}) => expiresAt !== null);
 
 /**
- * Sets what each of these plans or bookings has reserved. The batch commits only
- * if the schedule is still as read, and so can write to it only once.
+ * Sets the reservations of these plans or bookings. It adds a precondition on
+ * the schedule, so call it at most once for a batch.
  */
 export function writeReservations(
   batch: WriteBatch,
@@ -77,7 +77,10 @@ export function writeInterval(
   dropped.forEach(start => batch.delete(holdAt(start)));
 }
 
-/** Whether a booking may have a slot: it holds it already, it is kept for it or its plan, or it is free. */
+/**
+ * Whether a slot is free, already held by this booking, or reserved for it or
+ * its plan.
+ */
 export function canTake(
   availability: AvailabilitySnapshot,
   wanted: TakenInterval,

@@ -73,8 +73,9 @@ export const waitForHour = handle(
 );
 
 /**
- * Whatever opens an hour tells the list, except a hold that lapses. So an entry
- * is looked at once when any hold would have lapsed, and once more to expire it.
+ * An expiring hold frees a slot with no write, so nothing notifies the list.
+ * Each entry is therefore checked once when any hold would have expired, and
+ * once more to remove it.
  */
 export const sweepWaitingList: Job = {
   name: 'sweepWaitingList',
