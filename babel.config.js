@@ -11,8 +11,10 @@ module.exports = {
     'react-native-worklets/plugin',
   ],
   env: {
-    // These leave out the parts of Paper and date-fns that nothing imports.
     production: {
+      // Only a development build checks that each class is called with `new`.
+      assumptions: {noClassCalls: true},
+      // These leave out the parts of Paper and date-fns that nothing imports.
       plugins: ['react-native-paper/babel', './scripts/bundleDateFnsByPath'],
     },
   },

@@ -1,7 +1,8 @@
 import {
   parsePhoneNumberFromString,
   validatePhoneNumberLength,
-} from 'libphonenumber-js/max';
+} from 'libphonenumber-js/core';
+import metadata from 'libphonenumber-js/max/metadata';
 import {ELSEWHERE, type Country, type Residence} from '../core/places';
 import {withoutInvisibles} from '../core/text';
 
@@ -67,15 +68,17 @@ export function readPhoneNumber(
     return {problem: 'character', character};
   }
 
-  const country = home === ELSEWHERE ? undefined : home;
-  const digits = withoutOldPrefix(text, country);
+  const defaultCountry = home === ELSEWHERE ? undefined : home;
+  const digits = withoutOldPrefix(text, defaultCountry);
   // 00 is tried as + first: in Colombia and Brazil it could also begin a carrier's code.
   const known = [digits.replace(/^00/, '+'), digits]
-    .map(reading => parsePhoneNumberFromString(reading, country))
+    .map(reading =>
+      parsePhoneNumberFromString(reading, {defaultCountry}, metadata),
+    )
     .find(reading => reading?.isValid());
   if (known) {
     return {number: known.formatInternational()};
   }
-  const length = validatePhoneNumberLength(digits, country);
+  const length = validatePhoneNumberLength(digits, {defaultCountry}, metadata);
   return {problem: length ? PROBLEMS[length] : 'unknown'};
 }
