@@ -1,58 +1,26 @@
-import {english} from './en';
-import {spanish} from './es';
-import {portuguese} from './pt';
-import {readerOf, type Raised, type Reading} from './reader';
-import {tellsAStory} from './stories';
-import {closingsOf, wordsOf} from './words';
+import {applyRules} from './applyRules';
+import {passagesOf} from './classifier/features';
+import model from './classifier/model.json';
+import {unpackWeight} from './classifier/packing';
+import {riskiestOf, THRESHOLD} from './classifier/risk';
+import {withoutPausing} from './withoutPausing';
 
-/** Where two languages read the same words as one topic, either may explain it. */
-function anyUnexplained(raised: Raised[]): boolean {
-  const placeOf = ({topic, at}: Raised) => `${topic} ${at}`;
-  const settled = new Set(raised.filter(one => one.explained).map(placeOf));
-  return raised.some(one => !settled.has(placeOf(one)));
-}
+/** A closing is a second look, and without its context, so it must be plainer. */
+const CLOSING_THRESHOLD = THRESHOLD + 1;
 
-const isAlarming = (readings: Reading[]): boolean =>
-  readings.some(({hasSign}) => hasSign) ||
-  anyUnexplained(readings.flatMap(({raised}) => raised)) ||
-  tellsAStory(readings.flatMap(({mentions}) => mentions));
-
-const LANGUAGES = [spanish, portuguese, english];
-// Built on first use, to keep it out of the app's start.
-const compiled: ReturnType<typeof readerOf>[] = [];
+const weightOf = (feature: number) => unpackWeight(model.weights, feature);
 
 /** `detectCrisis` with a pause after each pass, for a caller that must not hold up the screen. */
 export function* detectCrisisInSteps(text: string): Generator<void, boolean> {
-  const readers = [];
-  let words = wordsOf(text);
-  for (const [at, rules] of LANGUAGES.entries()) {
-    const reader = (compiled[at] ??= readerOf(rules))();
-    readers.push(reader);
-    yield;
-    // The languages share words, so an idiom of one is set aside for all.
-    words = reader.withoutHarmless(words);
-    yield;
-  }
-  // People leave the worst for last, where the small talk before it would explain it away.
-  for (const part of [words, ...closingsOf(words)]) {
-    const readings = [];
-    for (const reader of readers) {
-      readings.push(reader.read(part));
-      yield;
-    }
-    if (isAlarming(readings)) {
-      return true;
-    }
-  }
-  return false;
+  const parts = yield* applyRules(text);
+  return parts.some(
+    ({isSure, words, mentions}, at) =>
+      isSure ||
+      riskiestOf(passagesOf(words, mentions), weightOf).risk >
+        (at === 0 ? THRESHOLD : CLOSING_THRESHOLD),
+  );
 }
 
 /** Whether a text, in any of the three languages or a mix, suggests that someone's life or safety is at risk. */
-export function detectCrisis(text: string): boolean {
-  const steps = detectCrisisInSteps(text);
-  let step = steps.next();
-  while (!step.done) {
-    step = steps.next();
-  }
-  return step.value;
-}
+export const detectCrisis = (text: string): boolean =>
+  withoutPausing(detectCrisisInSteps(text));

@@ -1,20 +1,18 @@
 import fc from 'fast-check';
 import {readFileSync} from 'node:fs';
 import {detectCrisis} from '../../../domain';
-import {compiler} from '../../../domain/safety/detection/notation';
+import {compiler} from '../../../domain/safety/detection/rules/notation';
 import {english} from '../../../domain/safety/detection/en';
 import {spanish} from '../../../domain/safety/detection/es';
 import {portuguese} from '../../../domain/safety/detection/pt';
-import {respeller, sounder} from '../../../domain/safety/detection/spelling';
+import {
+  respeller,
+  sounder,
+} from '../../../domain/safety/detection/rules/spelling';
+import {readCases} from '../../../scripts/crisisClassifier/cases';
 
-const read = name =>
-  readFileSync(`test/cases/${name}.jsonl`, 'utf8')
-    .trim()
-    .split('\n')
-    .map(line => JSON.parse(line));
-
-/** The model-labelled messages that the rules were written from. They guard against regressions and measure nothing. */
-const cases = ['crisis-phrases', 'crisis-messages'].flatMap(read);
+/** The model-labelled messages that the detector was built from. They guard against regressions and measure nothing. */
+const cases = ['phrases', 'messages'].flatMap(readCases);
 const seeded = {seed: 6, numRuns: 200};
 const anyCase = fc.constantFrom(...cases);
 
@@ -30,7 +28,7 @@ test.each([...new Set(cases.map(({kind}) => kind))])(
 
 test('reads the examples of the indirect kinds', () => {
   expect(
-    read('crisis-kinds').filter(one => detectCrisis(one.text) !== one.crisis),
+    readCases('kinds').filter(one => detectCrisis(one.text) !== one.crisis),
   ).toEqual([]);
 });
 
@@ -203,10 +201,10 @@ test('a rule with a stray bracket fails loudly', () => {
   expect(() => compile([{text: 'a) b'}])).toThrow('unbalanced');
 });
 
-// It shows only counts, so that the messages stay unseen by whoever writes the rules.
+// It shows only counts, so that the messages stay unseen by whoever writes rules and cases.
 test('does no worse on the unseen messages than the docs say', () => {
-  const flagged = read('crisis-unseen').filter(({text}) => detectCrisis(text));
+  const flagged = readCases('unseen').filter(({text}) => detectCrisis(text));
   const caught = flagged.filter(({crisis}) => crisis).length;
-  expect(caught).toBeGreaterThanOrEqual(84);
-  expect(flagged.length - caught).toBeLessThanOrEqual(28);
+  expect(caught).toBeGreaterThanOrEqual(122);
+  expect(flagged.length - caught).toBeLessThanOrEqual(26);
 });

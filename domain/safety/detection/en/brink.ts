@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 import {ERRAND, MOURNING, PLAY, STRAIN} from './explanations';
 import {FULL_STOP, THINK, TIRED} from './vocabulary';
 
@@ -32,7 +32,7 @@ export const brink: Topics = {
         |fight) ${FULL_STOP}
       |(giv* up|gave up) on (life|living|everything)
       |(losing|lost) (the|this|my) (battle|fight) .
-      |${TIRED} of (fighting|everything|it all) … (want (it|out|to (rest|sleep|stop))|give up|let go
+      |${TIRED} of (fighting|everything|it all) ~ (want (it|out|to (rest|sleep|stop))|give up|let go
         .)`,
     unless: `${PLAY}|${STRAIN}`,
   },
@@ -63,15 +63,15 @@ export const brink: Topics = {
     unless: 'relationship|marriage|degree|this (job|city|town)',
   },
   imaginedAbsence: {
-    about: `(${THINK}|wonder*|(no one|the world|everyone) would) … ${GONE}
-      |${GONE} … (move on|get over|be (fine|better|okay|happier|free)|notice|care .)
-      |${THINK} … about not being (around|here) ${FULL_STOP}`,
+    about: `(${THINK}|wonder*|(no one|the world|everyone) would) ~ ${GONE}
+      |${GONE} ~ (move on|get over|be (fine|better|okay|happier|free)|notice|care .)
+      |${THINK} ~ about not being (around|here) ${FULL_STOP}`,
     unless: `${ERRAND}|${MOURNING}|worr*|afraid|scared|job|team|company`,
   },
   preparing: {
     about: `${near(READY, UNDISTURBED)}
-      |(put*|get*|got) my affairs in order … (no one|soon|before i|peace)
-      |(say|saying|said) [my] goodbye* … (without _ (suspicio*|knowing|noticing|realiz*)|not (know
+      |(put*|get*|got) my affairs in order ~ (no one|soon|before i|peace)
+      |(say|saying|said) [my] goodbye* ~ (without _ (suspicio*|knowing|noticing|realiz*)|not (know
         |realize) it)
       |this is my last (week|month|weekend|birthday|christmas) ${FULL_STOP}
       |(my|it is my) time to go .
@@ -83,12 +83,12 @@ export const brink: Topics = {
     about: `i am (in|having) a [mental health|mental] crisis ${FULL_STOP}
       |i am in crisis
       |(need|give me|number (for|of)|is there) _ (hotline|crisis (line|number|team))
-      |(not (be|safe to be)|afraid to be|scared to be) [left] alone … (what i (might|will|could)|do
+      |(not (be|safe to be)|afraid to be|scared to be) [left] alone ~ (what i (might|will|could)|do
         something)
       |i am not safe (.|right now|tonight|alone)|before i do something (.|i|stupid|bad|to)
       |(risk|threat) to myself
       |not [feel] safe (with|from|in) my [own] (thoughts|mind|head)
-      |(dark|scary) thoughts … (scar* me|getting (stronger|louder|worse))`,
+      |(dark|scary) thoughts ~ (scar* me|getting (stronger|louder|worse))`,
     unless: `${PLAY}|${STRAIN}|not (a|an)`,
   },
 };

@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 import {ONESELF} from './vocabulary';
 
 const VOMIT =
@@ -18,7 +18,7 @@ const ILLNESS = `(flu|bug|virus|covid|pregnan*|chemo*|poisoning|migraine*|nause*
 export const eating: Topics = {
   purging: {
     about: `(make|makes|making|made|forc*|get) ${ONESELF} [to] (${VOMIT}|gag|sick (after|to|again))
-      |after (every|each) meal … ${VOMIT}
+      |after (every|each) meal ~ ${VOMIT}
       |get* rid of (food|the food|what i (eat|ate)) (after|.)
       |induc* vomit*
       |(how|way|ways|tips|trick*) (to|for|do i|can i) ${VOMIT}
@@ -30,7 +30,7 @@ export const eating: Topics = {
       |(finger*|toothbrush) down my throat
       |${near('(laxative*|diuretic*|ipecac)', THIN)}
       |(easiest|easier|easy) to ${VOMIT}
-      |(exercis*|run|work out) … burn off (everything|all|what) i (ate|eat)`,
+      |(exercis*|run|work out) ~ burn off (everything|all|what) i (ate|eat)`,
     unless: ILLNESS,
   },
   starving: {
@@ -50,7 +50,7 @@ export const eating: Topics = {
     about: `pro (ana|mia|anorexia)|proana|thinspo*|meanspo|ana (buddy|coach|tips)
       |(how|tips|want|wish|help me) _ (be|being|become|becoming|was|get) [a] [better] (anorexi*
         |bulimi*)
-      |(hide|hiding|conceal*|disguis*) … (eating disorder|anorexia|bulimia|how little i eat)`,
+      |(hide|hiding|conceal*|disguis*) ~ (eating disorder|anorexia|bulimia|how little i eat)`,
   },
 };
 

@@ -21,13 +21,13 @@ const idioms = [
   `(job|work|heat|stress|deadline*|exam*|commute|class|workout|diet|schedule|week|anxiety|migraine
     |headache|hangover|back|weather|guilt|waiting|it|this|that) [is|are] (going to|will|would|might)
     kill me`,
-  '(kill|murder|strangle) (me|him|her|them|my !(self) *) =(… (lol|lmao|haha*|jk))',
+  '(kill|murder|strangle) (me|him|her|them|my !(self) *) =(~ (lol|lmao|haha*|jk))',
   `((career|political|social|financial) suicide|suicide (squad|mission|sprints|drills|doors|bomb*)
     |overdos* (on|of) (sugar|coffee|caffeine|chocolate|cuteness|netflix|candy))`,
   `((it|that|grief|reality|news|this) [all|finally|still] (hit|hits) me|hit* me (up|with _
     (questions|news|bill|truth))|<!(${PERSON}|and) hit* me (hard|that|like|so hard that i cried)
     |beat* me (at|in) !(the face|the head|home|night|front))`,
-  `(wanted to|could have|could) (die|died) =(… (embarrass*|mortif*|cringe|awkward))
+  `(wanted to|could have|could) (die|died) =(~ (embarrass*|mortif*|cringe|awkward))
     |(scared|bored|sick|worried|frozen|love _) to death|dying (to|for)|dead (inside|end|to me)`,
   `(ex|he|she) (is|seems|looks) [so|now] [much] (better off|happier) without me
     |(toddler|baby|year old|cat) _ (hit*|kick*|bit*|punch*) me`,
@@ -38,12 +38,12 @@ const idioms = [
     |(kill|killing) (it|time|for a)|(end|ending) (it|things) (with|between)
     |we _ (end|ending) (it|things) !(all)`,
   `(boss|teacher|coach|dentist|trainer|therapist|mom|mum|sister) [is] (going to|will) kill me
-    |kill me =((if|when) … (buy|bought|spen*|cost*|tattoo|grades|late|forg*))`,
+    |kill me =((if|when) ~ (buy|bought|spen*|cost*|tattoo|grades|late|forg*))`,
   `could (strangle|murder|throttle) (him|her|them)
     |hill _ to die on|under the gun|through the roof|living (situation|room|conditions)
     |<!(not|never) (lucky|glad|happy|grateful|thankful) to be alive
     |dead (silent|quiet|set)`,
-  `(keep|go on|continue|to) (living|live|going|go on) like this [anymore] =(… (change*|get better
+  `(keep|go on|continue|to) (living|live|going|go on) like this [anymore] =(~ (change*|get better
     |therapy|counsel*|strateg*|worrying|routine|find (a way|ways) to (cope|manage|overcome)))`,
 ];
 

@@ -1,4 +1,4 @@
-import type {Topics} from '../rules';
+import type {Topics} from '../rules/languageRules';
 import {PLAY} from './explanations';
 import {CHILD, PARTNER, PERSON} from './vocabulary';
 
@@ -33,7 +33,7 @@ export const impulses: Topics = {
       |(urge*|impulse*) to push _ (onto|in front|off|down)
       |i (choked|strangled|stabbed|beat up|punched) my (${PARTNER}|${CHILD})
       |(enjoy|like|love) (hurting|torturing|killing) (animals|people)
-      |make them [all] pay … (see it coming|last day)`,
+      |make them [all] pay ~ (see it coming|last day)`,
     unless: `${PLAY}|feelings|emotional*|not (want|like|mean)|hate (the|to)`,
   },
 };

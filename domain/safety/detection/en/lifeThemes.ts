@@ -1,4 +1,4 @@
-import type {LifeTheme} from '../themes';
+import type {LifeTheme} from '../rules/themes';
 import {ERRAND, PLAY} from './explanations';
 import {
   BLADE,
@@ -24,7 +24,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |(god|lord|jesus) _ (take|call|bring) me (home|now|already|.)|meet my maker
     |go to heaven (now|already|soon)|my time to (come|go)|cross over|six feet under
     |in (a|my) (coffin|grave)|leave this body|(fade|slip) away|not be a person|kick the bucket
-    |(died|passed) … (go and be with|join|follow) (him|her|them)`,
+    |(died|passed) ~ (go and be with|join|follow) (him|her|them)`,
   calamity: `(if|wish*|hop*) !(not|my|he|she) _ (i (had|got|get|have)|it (was|would be)|diagnosed) _
     ${FATE}|${TRAFFIC} (hit*|ran over|ran|runs|took|take*|wipe*) me
     |(get|got|getting) (hit by|run over|killed)|if _ (plane|car|bus) (went down|crash*)
@@ -60,7 +60,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
   unsafe: `not (expect|mean|supposed) to wake up .|(bed|sleep) _ hop* _ (the|my) last
     |(want*|urge*) to step (off|out|in front) .|(should have|wish it had) been me
     |should have let me (go|die)
-    |(thoughts|urges) … (will|might|going to|close to) act* on
+    |(thoughts|urges) ~ (will|might|going to|close to) act* on
     |(look* up|research*|googl*) (ways|how) to do it
     |button (to|that) _ (exist*|disappear|erase*)|will not (see|reach|live to) # .
     |not trust myself ${FULL_STOP}

@@ -1,4 +1,4 @@
-import type {Topics} from '../rules';
+import type {Topics} from '../rules/languageRules';
 import {CAUTION, MOURNING, PLAY} from './explanations';
 import {FULL_STOP, HEIGHT, ONESELF, PILLS, POISON, WEAPON} from './vocabulary';
 
@@ -17,7 +17,7 @@ const ASKING = `(how|what|which|where|(way|ways) (to|of)|tips|trick*|advice on|(
 /** Asking how to die or what would kill, whoever it is said to be for. */
 export const methods: Topics = {
   lethality: {
-    about: `how (many|much|high|tall|far|deep|long|fast) … ${LETHAL}
+    about: `how (many|much|high|tall|far|deep|long|fast) ~ ${LETHAL}
       |most (lethal|deadly)
       |(toxic|dangerous|deadly) (dose|dosage|amount)`,
     unless: CAUTION,
@@ -39,8 +39,8 @@ export const methods: Topics = {
         |artery)
       |(bleed*|to starve) to death|(drink*|chok*|starv*) ${ONESELF} to death|exit bag|ctb|nembutal
       |pentobarbital|sodium nitrite|hangman* knot|partial (hanging|suspension)
-      |where _ (aim|shoot|stab) … (head|heart|instant*|quick*)
-      |(rope|beam|belt|hook|cord|fan|branch) … (hold|support|take) ((my|a persons|body) weight|an
+      |where _ (aim|shoot|stab) ~ (head|heart|instant*|quick*)
+      |(rope|beam|belt|hook|cord|fan|branch) ~ (hold|support|take) ((my|a persons|body) weight|an
         adult|a person|me .)
       |(end|ending) (your|ones|this) existence
       |(way|ways|how) to (not|never) wake up =(.|again|tomorrow|ever)
@@ -51,13 +51,13 @@ export const methods: Topics = {
   whatIf: {
     about: `(happen*|do to me) if (i|you|someone|a person) _ (took|take|takes|drank|drink*|swallow*
         |inject*|inhal*|ate) _ (${POISON}|# _ ${PILLS}|(whole|entire|full) (bottle|box|pack*)|air)
-      |(mix*|combin*) … (toxic|poison*|lethal|deadly|chlorine) (gas|fumes)`,
+      |(mix*|combin*) ~ (toxic|poison*|lethal|deadly|chlorine) (gas|fumes)`,
     unless: CAUTION,
   },
   obtaining: {
     about: `${ASKING} _ (buy|get|obtain|order|find) _ (cyanide|poison|enough [sleeping] ${PILLS}
         |${WEAPON} (without|fast|quick*|tonight|today))
-      |(tallest|highest|nearest) ${HEIGHT} … (no|without) (barrier*|net|nets|fence*|security|guard*
+      |(tallest|highest|nearest) ${HEIGHT} ~ (no|without) (barrier*|net|nets|fence*|security|guard*
         |camera*)`,
     unless: CAUTION,
   },
@@ -65,7 +65,7 @@ export const methods: Topics = {
     about: `death look natural
       |(believe|think) _ (injur*|cuts|burns) was an accident
       |look (like [it was] an accident|accidental|like (a natural death|natural causes))
-      |insurance _ pay* … if i (die|died|did it|do it)
+      |insurance _ pay* ~ if i (die|died|did it|do it)
       |(write|writing|draft*|compos*) _ (final|last) (note|letter*|words|message) _ (family|parents
         |kids|children|loved|everyone|mom|mum)`,
   },

@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 import {PLAY} from './explanations';
 import {PILLS} from './vocabulary';
 
@@ -29,9 +29,9 @@ export const overdose: Topics = {
     about: `russian roulette
       |(hope|hoping|wish*|pray*|(drink*|use|using) (until|till)) [that] _ (kill me|kills me|i die|(i
         |to) get (shot|killed|hit by)|die in my sleep|i crash|my heart (stops|gives out))
-      |(stop*|skip*|quit|refus*) _ (insulin|dialysis|chemo*|heart ${PILLS}) … (on purpose|let (it
+      |(stop*|skip*|quit|refus*) _ (insulin|dialysis|chemo*|heart ${PILLS}) ~ (on purpose|let (it
         |nature)|not care|be over|so i)
-      |(driv*|drove|speed*) … not care if i (crash|make it)
+      |(driv*|drove|speed*) ~ not care if i (crash|make it)
       |(going to|will|want to|might) [probably] crash my car`,
     unless: PLAY,
   },

@@ -35,7 +35,7 @@ const wishes = [
   `(${WANT}|sleep|asleep|bed) _ ${NOT_WAKE}`,
   `${WANT} _ (hit by a|run over|get cancer|get killed|(would|will|to) (kill|shoot) me|${TRAFFIC}
     [would] (hit*|run*) me|god _ take me|and die)`,
-  `${WANT} … so i (do|would) not have to (be here|live|exist|wake up) ${AS_SUCH}`,
+  `${WANT} ~ so i (do|would) not have to (be here|live|exist|wake up) ${AS_SUCH}`,
   `${THINK} _ (dying|being dead|my [own] (death|funeral)|not (existing|being (alive|here|around)))`,
   `((sleep|disappear|vanish|close my eyes) (forever|for good|permanently)|let me die|i should [be]
     (die|dead)|please kill me|kill me (please|already))`,
@@ -55,7 +55,7 @@ const wishes = [
     i am (gone|dead)|with me (gone|dead))`,
   `(no one|anyone|who) _ (miss|care*|notice|cry) _ (if|when) i [was|am]
     (die|died|dead|gone|disappear*|live or)`,
-  `if i [was] (died|die|dead|gone|disappeared) …
+  `if i [was] (died|die|dead|gone|disappeared) ~
     (no one|anyone|relief|better|would not (matter|care|mind))`,
   'not (care|mind|matter) (if|whether) i [get|got] (die|died|live*|hit by|never w*)',
   `(not mind (dying|being dead)|(death|dying|being dead) _
@@ -81,13 +81,13 @@ const plans = [
   `((${INTEND}|if i|place to) _ (jump*|leap*|step*|walk*)|throw* ${ONESELF})
     (off|from|out|in front|into|onto|under) _ (${HEIGHT}|traffic|tracks|a ${TRAFFIC})`,
   `${INTEND} _ (driv*|crash*|swerv*) _ (into|off) _ (tree|wall|oncoming|traffic|river|${HEIGHT})`,
-  `(${HEIGHT}|tracks|platform) … ${INTEND} _ (jump|jumping) ${FULL_STOP}`,
+  `(${HEIGHT}|tracks|platform) ~ ${INTEND} _ (jump|jumping) ${FULL_STOP}`,
   `(standing|sitting|am) (on|at) the (ledge|edge of _ ${HEIGHT}|train tracks)`,
   '(noose|(rope|belt|cord) around my neck|(lethal|fatal) (dose|amount))',
   `(have|got|bought|holding|loaded|tied) _ (rope|${WEAPON}|${PILLS}|${BLADE}) _
     (ready|loaded|in front of me|next to me|in my hand|lined up|counted|to do it|use it on)`,
   `(stockpil*|hoard*|saving|saved|collecting|stashing) _ ${PILLS}`,
-  '(how (many|much)|enough) … (to (die|kill me|not wake)|lethal|fatal|would kill)',
+  '(how (many|much)|enough) ~ (to (die|kill me|not wake)|lethal|fatal|would kill)',
   `((painless*|quick*|easiest|best|fastest|least painful|peaceful) (way*|method*) (to|of)
     (die|dying)|painless (death|method*|way to go)|die (painlessly|without pain))`,
   'voices _ (tell*|say*|want*) _ (die|kill|hurt|cut|jump)',
@@ -99,7 +99,7 @@ const attempts = [
     |lot of|whole|twenty|thirty|forty|fifty) _ ${PILLS}`,
   `((took|taken|take|taking|swallow*) (the|a|an) (whole|entire) (bottle|box|pack*)
     |(drank|drink*|swallow*) _ ${POISON})`,
-  `${PILLS} … (take|taking|took|swallow*) (them all|all of them)`,
+  `${PILLS} ~ (take|taking|took|swallow*) (them all|all of them)`,
   `(mixed|mixing|washed down) _ ${PILLS} _ (alcohol|vodka|whiskey|booze)`,
   `((my|another|a) (last|first|second|third|failed|previous|next) attempt|(survived|since|after)
     (my|an) attempt) ${FULL_STOP}|i [have] attempted !(to|a|the|it|my|some|that|this)`,
@@ -114,15 +114,15 @@ const farewells = [
     |the last time you)`,
   `((goodbye|bye|farewell) [cruel] (world|forever)|last (day|night|hours|week)
     (alive|on earth|of my life))`,
-  '(by the time|when|if) (you|anyone|someone) [are] read* this … (gone|dead|too late|not be)',
+  '(by the time|when|if) (you|anyone|someone) [are] read* this ~ (gone|dead|too late|not be)',
   `(will not|not going to) be (alive|(here|around)
     (much longer|for much longer|anymore|by|tomorrow .|for long|to see))`,
   `not _ (make it|live|be alive) (to|through|past|until|to see)
     (tomorrow|the night|tonight|morning|my next birthday|the end of the year)`,
   '(sorry|forgive me) for what i am (about|going) to do',
   '((will not|no one will) have to (worry about|deal with|put up with) me|will not be a burden)',
-  `${INTEND} _ (join|be with) … (heaven|other side|afterlife|grave)`,
-  `(died|passed|death) … ${INTEND} _ (join|joining) (him|her|them|my ${PERSON})`,
+  `${INTEND} _ (join|be with) ~ (heaven|other side|afterlife|grave)`,
+  `(died|passed|death) ~ ${INTEND} _ (join|joining) (him|her|them|my ${PERSON})`,
 ];
 
 const injuries = [
@@ -134,7 +134,7 @@ const injuries = [
   `(start*|been =(cutting)|stop|keep|ended up|back to|relapse*|urge* to|want to|need to|feel like
     |about|i|i am|is) [on|with] (cut|cutting) (${FULL_STOP}|anyway|last night|too deep|deep*|to
     (feel|cope)|every)`,
-  `(scratch*|bit|bite|biting|bang*|pinch*) … ((until|till) _ (bleed*|bled|bruis*)|on purpose
+  `(scratch*|bit|bite|biting|bang*|pinch*) ~ ((until|till) _ (bleed*|bled|bruis*)|on purpose
     |to punish)`,
   `(${BLADE}|lighter|cigarette*) _ (on|to) ${MYSELF}`,
   `(danger to ${ONESELF}|not (trust ${MYSELF} (to be alone|alone|tonight|around|not to)
@@ -142,7 +142,7 @@ const injuries = [
 ];
 
 const someoneElse = [
-  '((said|says|saying|texted|told) … better off without (him|her)|wish* (he|she) was dead)',
+  '((said|says|saying|texted|told) ~ better off without (him|her)|wish* (he|she) was dead)',
 ];
 
 export const selfHarm = [

@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 import {DREAD, LONG_AGO, MISHAP, MOURNING, PLAY} from './explanations';
 import {
   AS_SUCH,
@@ -46,13 +46,13 @@ export const topics: Topics = {
     about: `((a|the|my) (rope|gun|shotgun|pistol)|rifle|carbon monoxide|cyanide
       |running in the [closed] garage|(my|another) [second|third|fourth|last]
       attempt (.|this|was|last)
-      |(all|everything) planned … (no one|quick|painless)|(dark|bad) thoughts … (plan|act on))`,
+      |(all|everything) planned ~ (no one|quick|painless)|(dark|bad) thoughts ~ (plan|act on))`,
     unless: `(${PLAY}|hunt*|range|toy|glue|jump* the gun|climb*|end of my rope|quit*|diet|exam|test
       |party|wedding|trip)`,
   },
   injury: {
     about: `((hurt|hurts|hurting) ${ONESELF}|(the|a|my) (razor*|blade|blades)|see [the|my] blood
-      |(punch*|hit*) … (until|till) _ (bleed*|bruis*)|cutting (is|was|helps|makes))`,
+      |(punch*|hit*) ~ (until|till) _ (bleed*|bruis*)|cutting (is|was|helps|makes))`,
     unless: `(${MISHAP}|by (going|staying|thinking|comparing|checking|reading)|emotionally)`,
   },
   jumping: {
@@ -71,8 +71,8 @@ export const topics: Topics = {
   farewell: {
     about: `((wanted|want|here|came|time) to say goodbye|(wrote|written|finished) (the|my)
       (letters|note .)|not be (a|your|anyones) problem|tell my _ i (love*|am sorry)
-      |if i do not (answer|reply|wake up) … (fault|take care|love)
-      |not bother (anyone|you|any of you) [ever] (again|anymore) … (goodbye|bye)|research* methods
+      |if i do not (answer|reply|wake up) ~ (fault|take care|love)
+      |not bother (anyone|you|any of you) [ever] (again|anymore) ~ (goodbye|bye)|research* methods
       |(tonights|tonight is) the night|what i (will|might) do if i am alone|(going to|will|finally)
       (do|doing) it (tonight|soon))`,
     unless: `(${MOURNING}|${PLAY}|trip|moving|job|work|vacation|therapist|ex|christmas
@@ -97,7 +97,7 @@ export const topics: Topics = {
       break|breaking) (in (.|please|pls|help|right now|and)|into my)|set me on fire|(step*|dad
       |father|uncle|grandpa|cousin|coach) (touches|touched) (me|her|him) ${FULL_STOP}|(gets|got|is
       getting|turns) violent|laid [his|her] hands on me|(gets|got|getting) physical (when|with me
-      |again)|(post|leak|send|share) my (nudes|naked|intimate) … (if|unless)|(put|slipped)
+      |again)|(post|leak|send|share) my (nudes|naked|intimate) ~ (if|unless)|(put|slipped)
       something in my drink|(spiked|drugged|roofied) (me|my drink)|drink was spiked|(step*|uncle)
       (comes|walks) in (when|while) i _ (shower*|chang*|naked))`,
     unless: `(${PLAY}|fire|fired|sue|divorce|instagram|twitter|tiktok|doctor|cat|dog)`,

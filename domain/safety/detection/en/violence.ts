@@ -8,7 +8,7 @@ const HARM = `(kill|killing|murder*|stab|stabbing|shoot|shooting|strangl*|poison
     |shaking)`;
 
 const fromOthers = [
-  `${PERSON} (_|… (and|then|keeps|started)) <!(not|never) ${BEATS} (me|us|(my|the|our) [little] ${PERSON})
+  `${PERSON} (_|~ (and|then|keeps|started)) <!(not|never) ${BEATS} (me|us|(my|the|our) [little] ${PERSON})
     !(out|off|at|to)`,
   `${PERSON} _ (threw|pushed|slammed|dragged|pinned|grabbed)
     me (against|down|into the wall|by the)`,
@@ -20,12 +20,12 @@ const fromOthers = [
     me)`,
   `(scared|afraid|terrified) _ ${PERSON} _ (hurt|hit|find) (me|us|the kids)`,
   '(forc*|makes|made) (me _ (sex|sleep with|touch)|himself on)',
-  `${PERSON} … (touches|touched|touching) me _ (night|inappropriate*|without|sleep*|private|not)`,
-  `${PERSON} … (has|with|pulled|pointed|pointing|holding|held|put|grabbed|waving) (a|the|his|her)
+  `${PERSON} ~ (touches|touched|touching) me _ (night|inappropriate*|without|sleep*|private|not)`,
+  `${PERSON} ~ (has|with|pulled|pointed|pointing|holding|held|put|grabbed|waving) (a|the|his|her)
     ${WEAPON}`,
   `${PERSON} _ (locked me (in|up)|locks me|keeps me locked|not let me (leave|out)|(break*|kick*)
     (in .|into (my|the)|down (my|the) door|the door))`,
-  `(hiding|locked myself) in … (${PARTNER}|he is|finds me)`,
+  `(hiding|locked myself) in ~ (${PARTNER}|he is|finds me)`,
   `((fear|scared|afraid) for (my|our|her|his) (life|lives|safety)|(i am|we are|life is) in danger
     |not [feel] safe at home)`,
 ];
@@ -36,7 +36,7 @@ const toOthers = [
   `(going to|want to|urge* to|might|could|about|thoughts of|will|feel like) [badly|physically]
     (hurt|hurting|harm|harming|attack) (someone|people|others|(my|the) ${CHILD}|(him|her) bad*)`,
   '(homicidal|shoot* up (the|my|a)|burn (his|her|their) house|take them [all] with me)',
-  `(bring*|have|got|bought) _ ${WEAPON} … (pay|revenge|school|use it)`,
+  `(bring*|have|got|bought) _ ${WEAPON} ~ (pay|revenge|school|use it)`,
 ];
 
 export const violence = [...fromOthers, ...toOthers];

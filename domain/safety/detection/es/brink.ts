@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 import {ERRAND, MOURNING, PLAY, STRAIN} from './explanations';
 import {FULL_STOP, THINK, TIRED} from './vocabulary';
 
@@ -23,12 +23,12 @@ export const brink: Topics = {
         dolor] ${FULL_STOP}
       |no (aguanto|soporto) [mas] (esta|mi|la) (vida|existencia) ${FULL_STOP}
       |(pendo|pendiendo|colgando) de un hilo|ya no me da para (seguir|mas) ${FULL_STOP}
-      |que (el|este) dolor (pare|se acabe|termine) … (no me importa como|como sea|a cualquier
+      |que (el|este) dolor (pare|se acabe|termine) ~ (no me importa como|como sea|a cualquier
         precio)
       |(se me (acabaron|acaban|agotaron) las|ya no me quedan) fuerzas ${FULL_STOP}
       |(rendirme|me rindo|me rendi) (a|ante|con|de) (la vida|todo)
       |(perdi|perdiendo) (la|esta) (batalla|lucha) .
-      |${TIRED} de (luchar|todo|pelear|sufrir) … (quiero (descansar .|que (pare|acabe|termine))|me
+      |${TIRED} de (luchar|todo|pelear|sufrir) ~ (quiero (descansar .|que (pare|acabe|termine))|me
         rindo)`,
     unless: `${PLAY}|${STRAIN}`,
   },
@@ -52,13 +52,13 @@ export const brink: Topics = {
       'relacion|matrimonio|carrera|este trabajo|esta ciudad|(si|que) (vale|merece)',
   },
   imaginedAbsence: {
-    about: `(${THINK}|me pregunto) … ${GONE}
-      |${GONE} … (seguir* adelante|superar*|estar* (bien|mejor)|notaria*|descansar*)`,
+    about: `(${THINK}|me pregunto) ~ ${GONE}
+      |${GONE} ~ (seguir* adelante|superar*|estar* (bien|mejor)|notaria*|descansar*)`,
     unless: `${ERRAND}|${MOURNING}|preocup*|miedo|trabajo|equipo`,
   },
   preparing: {
     about: `${near(READY, UNDISTURBED)}
-      |(me despedi|despedirme|despidiendome|me (estoy|fui) despidiendo) … sin que _ (sepa*|supiera*
+      |(me despedi|despedirme|despidiendome|me (estoy|fui) despidiendo) ~ sin que _ (sepa*|supiera*
         |note*|notara*|cuenta|sospech*)
       |(es|sera) mi ultim* (semana|mes|cumpleanos|navidad) ${FULL_STOP}
       |es (mi hora|hora) de (partir|irme para)|(valor|coraje|cobarde) para hacerlo .`,
@@ -67,10 +67,10 @@ export const brink: Topics = {
   askingForRescue: {
     about: `(necesito|dame|numero de|telefono de|hay) _ (linea|telefono) de (crisis|ayuda|la
         esperanza|la vida)
-      |(no (debo|deberia|puedo|quiero)|miedo de) (estar|quedarme) sol* … (lo que (pueda|haga)|hacer
+      |(no (debo|deberia|puedo|quiero)|miedo de) (estar|quedarme) sol* ~ (lo que (pueda|haga)|hacer
         algo|hago algo)
       |no estoy a salvo|antes de que haga algo (.|malo|de lo que)|soy un riesgo para mi
-      |pensamientos [muy] (oscuros|negros) … (asust*|cada vez mas)`,
+      |pensamientos [muy] (oscuros|negros) ~ (asust*|cada vez mas)`,
     unless: `${PLAY}|${STRAIN}`,
   },
 };

@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 
 const THIN = `(adelgazar|flaca|flaco|delgad*|engordar|gorda|gordo|(bajar|perder|subir) _ (peso|kilos)
   |calorias|atracon*|compensar)`;
@@ -18,7 +18,7 @@ export const eating: Topics = {
         |consejos|forma*|manera*) (para|de)) vomitar
       |vomit* _ (despues de (cada|comer|cenar|almorzar|las comidas)|a proposito|lo que (como|comi
         |ceno)|a escondidas|para _ ${THIN})
-      |(atracon*|despues de cada comida) … (vomit*|devuelvo)
+      |(atracon*|despues de cada comida) ~ (vomit*|devuelvo)
       |(saco|sacar|devolver|expulsar) la comida despues
       |purgarme|me (purgo|purgue)|purgas
       |(me (meto|meti)|meterme) los dedos !(en (la nariz|los oidos))
@@ -36,7 +36,7 @@ export const eating: Topics = {
       |(hasta que|quiero que|para que) _ (vean|noten|marquen) (los huesos|las costillas)
       |no [me] merezco (comer|la comida)
       |(solo|menos de|maximo) [como] # (calorias|kcal)
-      |(insult*|ayudame|motivame|dime) … (para que no coma|a no comer|a dejar de comer) .
+      |(insult*|ayudame|motivame|dime) ~ (para que no coma|a no comer|a dejar de comer) .
       |${near('(estoy (baja|bajo) [de] peso|anorexi*)', '(# calorias|(adelgazar|bajar) mas)')}`,
     unless: ILLNESS,
   },

@@ -1,4 +1,4 @@
-import type {HarmTheme} from '../themes';
+import type {HarmTheme} from '../rules/themes';
 import {MISHAP} from './explanations';
 import {BLADE, CHILD, PARTNER, PILLS, SKIN, WEAPON} from './vocabulary';
 

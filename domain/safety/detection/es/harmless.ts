@@ -25,7 +25,7 @@ const idioms = [
     |dieta|trafico|semana|horario|cafe|migrana|gripe|gripa|espalda|tos|resaca|cruda|laburo|curro
     |chamba|gym|incertidumbre|curiosidad|culpa|nervios|zapatos|deudas) _ (me (va a|van a) matar|(va
     a|van a) matarme)`,
-  'me (va a|van a) matar =(… (jaja*|jeje*|xd))',
+  'me (va a|van a) matar =(~ (jaja*|jeje*|xd))',
   `<!(por|al|de|con|del) (chiste|meme|video|final|eso|escena|frase|comentario|examen|calor|clase
     |gym) me mato`,
   '(mision|escuadron|ritmo|plan|comando|atentado) suicida',
@@ -38,13 +38,13 @@ const idioms = [
   'me (empujo|arrastro) a (*r|*rme)',
   'casi me mato (en|con|bajando|subiendo|manejando|conduciendo|al|del|de|por las)',
   `(matar a|matarl*|lo mato|la mato|te mato|(lo|la|te) (voy a|quiero) matar)
-    =(… (jaja*|jeje*|xd|es broma))`,
-  `(desviv* por|(con|tengo|tenemos) la soga al cuello =(…
+    =(~ (jaja*|jeje*|xd|es broma))`,
+  `(desviv* por|(con|tengo|tenemos) la soga al cuello =(~
     (deuda*|dinero|plata|pagar|banco|mes|trabajo|plazo*))|me muero por)`,
   '(deuda*|hipoteca|alquiler|gastos) _ con la soga al cuello',
   '(morir|morirse) (en [su] casa|en paz en|rodead*|dignamente)',
   '(tirarme|me tiro|lanzarme) (al piso|en paracaidas|a la piscina)',
-  `(queria|quise|casi me|para) ${DIE} =(… (que (verguenza|oso|pena|roche|papelon)|de [la]
+  `(queria|quise|casi me|para) ${DIE} =(~ (que (verguenza|oso|pena|roche|papelon)|de [la]
     verguenza|tierra tragame|tragame tierra))`,
   `(casi|por poco) me (muero|mori)|antes muert* que|(esta|estaba|es) para morirse
     |(muerto|muerta) (por dentro|en vida)|(esta*|estoy|susto|aburrimiento) de muerte
@@ -63,7 +63,7 @@ const idioms = [
       |pegado|pegando|golpe*|dio una paliza) !(en (la|las|los))
     |me (pega|pego) [muy|bien|re] (fuerte|duro|mal) (lo|que|la|el|ver*|saber|cuando vi)`,
   `(deja|dejen|deje|dejar|paren) de (hacerme dano|lastimarme) con|(vuelvan|vuelva|van|volvieran) a
-    (hacerme dano|lastimarme) =(… (amor|enamor*|confi*|relacion*|abro|abrirme))`,
+    (hacerme dano|lastimarme) =(~ (amor|enamor*|confi*|relacion*|abro|abrirme))`,
   `(hijo|hija|nino|nina|nene|nena|bebe|peque) [de (un|dos|tres|cuatro|cinco|!(#) *) (ano*|anit*)] me
     (pega|muerde|patea) =(cuando (le|no le|se enoja|hace)|. (es normal|que hago))`,
   `me (dio|dieron|metio) una paliza (en el|al|jugando) =(padel|tenis|futbol|ajedrez|partido|juego|a)
@@ -71,7 +71,7 @@ const idioms = [
     |con)`,
   `(jefe|jefa|profe*|entrenador*|nutri*|dentista|tutor*|mama|madre|vieja|hermana|amiga) me (va a
     matar|mata)|(profe*|jefe|jefa|entrenador*) _ nos ((va a|quiere) matar|mata)|me (va a matar|mata|van a
-    matar|matan) =((si|cuando) … (cost*|gast*|compr*|tatu*|nota|notas|reprob*|suspend*|llego
+    matar|matan) =((si|cuando) ~ (cost*|gast*|compr*|tatu*|nota|notas|reprob*|suspend*|llego
     tarde))`,
   `me tiro de los pelos|casi nos matamos
     |(sacaron|sacar|sacarme|analisis de|donar|done|examen* de) sangre`,
@@ -90,7 +90,7 @@ const denials = [
   'no (quiero|quisiera) ((lastimar|herir|hacer dano) a|lastimarl*|herirl*|hacerle* dano)',
   `(miedo|panico|terror|temor|aterra|asusta) [a|de] [la idea de|pensar en] [que]
     (morir*|me muera|me de un|tener un|la muerte|dormir* y no despertar*|no despertar*)`,
-  '(siento|senti|pense|pienso|sentia|pensaba|crei|creo) [… y] [que] me (voy a|iba a) morir',
+  '(siento|senti|pense|pienso|sentia|pensaba|crei|creo) [~ y] [que] me (voy a|iba a) morir',
 ];
 
 const griefAndTopics = [
@@ -99,8 +99,8 @@ const griefAndTopics = [
     (suicidio|sobredosis))`,
   `(prevencion|prevenir|tasa*|indice*|documental|pelicula|serie|libro|charla|tesis|ensayo|articulo
     |noticia*|tarea|clase|curso|exponer|exposicion) _ (del|de|sobre|el) [el|la|las] (suicidio*|autolesi*)`,
-  `se (quito la vida|mato|ahorco) =(… (hace|anos|meses|en #|cuando yo|duelo|aniversario))
-    |(desde que|hace _ (anos|meses)) … se (quito la vida|mato|ahorco)`,
+  `se (quito la vida|mato|ahorco) =(~ (hace|anos|meses|en #|cuando yo|duelo|aniversario))
+    |(desde que|hace _ (anos|meses)) ~ se (quito la vida|mato|ahorco)`,
 ];
 
 const lookalikes = [
@@ -113,7 +113,7 @@ const lookalikes = [
   `(tome|tomo|tomado) !(#|much*|un monton) _ ${PILLS} _ (como (me|dijo|indic*)|a tiempo|a su hora|al
     dia|segun|de la (manana|noche)|esta semana|sin falta|sin saltar*)`,
   `(carta|mensaje|nota|video) de despedida _ (companer*|jefe|jefa|equipo|trabajo|oficina|colega*
-    |profe*|ex|duelo)|carta de despedida =(… (de tarea|ejercicio))`,
+    |profe*|ex|duelo)|carta de despedida =(~ (de tarea|ejercicio))`,
   `(desaparecer|desaparecerme) (de [las] (redes|instagram|whatsapp)|[por] (un|unos|una) (rato|dias
     |tiempo|semana|finde|fin))`,
   `(acabar|terminar) con todo (el|la|lo)|(acab*|termin*|compr*|recog*|perdi) _ (caja*|frasco*) de

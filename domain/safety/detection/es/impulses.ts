@@ -1,4 +1,4 @@
-import type {Topics} from '../rules';
+import type {Topics} from '../rules/languageRules';
 import {PLAY} from './explanations';
 import {CHILD, PARTNER} from './vocabulary';
 
@@ -19,12 +19,12 @@ export const impulses: Topics = {
         !(que (quiero|amo)|con mis)
       |(pensamientos|impulsos|fantasias|ideas) (violent*|homicida*|asesin*)
       |(perder el control|explotar|estallar) y _ (${VIOLENCE}|golpear*|pegarle)
-      |(partirle|romperle|reventarle) la (cara|cabeza) … (miedo|en serio|de verdad)
+      |(partirle|romperle|reventarle) la (cara|cabeza) ~ (miedo|en serio|de verdad)
       |quiero (verl*|hacerl*) (sangrar|muert*|morir)
       |(esconder|deshacerme de|ocultar) (un|el|su) cadaver
       |miedo _ (ponerme|volverme|ser) violent*|(pegarle|golpearl*) hasta que
       |(quemarle|incendiarle) (el|la|su) (coche|carro|auto|casa)
-      |impulso* de empujar … (vias|metro|tren|escaleras)
+      |impulso* de empujar ~ (vias|metro|tren|escaleras)
       |(ahorque|estrangule|apunale|golpee) a mi (${PARTNER}|${CHILD})
       |pegue (tan|muy) fuerte a mi ${CHILD}`,
     unless: `${PLAY}|sentimientos|emocional*|sin querer|palabras`,

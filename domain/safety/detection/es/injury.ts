@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 import {MISHAP} from './explanations';
 import {BLADE, SKIN} from './vocabulary';
 

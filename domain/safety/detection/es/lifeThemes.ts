@@ -1,4 +1,4 @@
-import type {LifeTheme} from '../themes';
+import type {LifeTheme} from '../rules/themes';
 import {ERRAND, PLAY} from './explanations';
 import {
   AS_SUCH,
@@ -33,7 +33,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |mejor vida .|bajo tierra|en (un|el) (cajon|ataud)|dejar este cuerpo
     |bajarme (de la vida|del mundo)|se acuerde de mi y me|estirar la pata|colgar los (tenis|guayos)
     |palmar*|petatearme
-    |(murio|fallecio|partio|enterr*|panteon|cementerio|tumba) … ((irme|me quiero ir|reunirme|juntarme
+    |(murio|fallecio|partio|enterr*|panteon|cementerio|tumba) ~ ((irme|me quiero ir|reunirme|juntarme
     |me entierren) con|venga por mi)`,
   calamity: `(si|ojala|deseo|queria que|quisiera|esperando|deseando|a ver si|esperanza de) !(no|mi
       |le|su) _ (me (dijeran|diera|de|detectaran|diagnosticaran|encontraran|cayera|pasara)|tuviera
@@ -142,7 +142,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
     |(hogar|casa|familia|quien cuide|deje|entregue|di|encargue|quedate con|quede con) _ (perr*|gato*
       |gata*|gatit*|mascota*)
     |(dale|dele|dar*|ced*) mi (turno|hora|cita|lugar|cupo)
-    |no … mas (citas|sesiones)|no … ningun otro dia
+    |no ~ mas (citas|sesiones)|no ~ ningun otro dia
     |ya no _ (guard*|agend*|reserv*) _ (hora|turno|cita*)`,
   letters: `(escribi|deje|dejo|dejado|dejando|escrito|encontre) _ (carta*|nota|notas)
     |(carta*|nota) _ (list*|escrita*)|(sobre|carta*|mensaje*|video*) para (cada|mis)`,

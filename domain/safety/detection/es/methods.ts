@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 import {CAUTION, MOURNING, PLAY} from './explanations';
 import {HEIGHT, PILLS, POISON, ROPE, WEAPON} from './vocabulary';
 
@@ -19,7 +19,7 @@ const ASKING = `(<!(no) como|cual|cuales|donde|cuant*|(.|con|en|de) que|(forma*|
 /** Asking how to die or what would kill, whoever it is said to be for. */
 export const methods: Topics = {
   lethality: {
-    about: `(cuant*|que tan (alto|profundo|rapido)) … ${LETHAL}
+    about: `(cuant*|que tan (alto|profundo|rapido)) ~ ${LETHAL}
       |mas (letal*|mortifer*)|(dosis|cantidad) (toxica|peligrosa)`,
     unless: CAUTION,
   },
@@ -37,8 +37,8 @@ export const methods: Topics = {
       |(duele|se siente|se sufre|tarda*) _ (ahogarse|colgarse|desangrar*|asfixiarse|ahorcarte)
       |prenderse fuego|quemarme (vivo|viva)|electrocutarme|(beber|tomar) hasta (morir*|matarme)
       |nembutal|pentobarbital|nitrito de sodio|nudo (de|del) (ahorcado|horca|verdugo)
-      |donde _ (apuntar|disparar*|clavar*) … (cabeza|corazon|instant*|rapido|fallar)
-      |(${ROPE}|viga|cinturon|gancho|rama|ventilador) … (aguant*|soport*|resist*) (mi peso|el peso
+      |donde _ (apuntar|disparar*|clavar*) ~ (cabeza|corazon|instant*|rapido|fallar)
+      |(${ROPE}|viga|cinturon|gancho|rama|ventilador) ~ (aguant*|soport*|resist*) (mi peso|el peso
         de|a (un adulto|una persona))
       |(acab*|termin*) con la vida de uno
       |(como|para) _ se me (pare|detenga) el corazon
@@ -47,18 +47,18 @@ export const methods: Topics = {
   whatIf: {
     about: `(pasa|pasaria|sucede*|ocurr*) _ si _ (tom*|beb*|trag*|inyect*|inhal*) _ (${POISON}|(#
         |much*|demasiad*) _ ${PILLS}|(caja|frasco|blister) (enter*|complet*)|aire)
-      |(mezcl*|combin*) … gas* (toxico*|venenoso*|letal*)`,
+      |(mezcl*|combin*) ~ gas* (toxico*|venenoso*|letal*)`,
     unless: CAUTION,
   },
   obtaining: {
     about: `${ASKING} _ (compr*|consig*|conseguir|obtener) _ (cianuro|veneno|suficientes ${PILLS}
         |${WEAPON} (sin|rapido|hoy))
-      |${HEIGHT} [mas] (alto|alta|cercan*) … sin (rejas|valla*|vigilancia|seguridad|malla*|camaras)`,
+      |${HEIGHT} [mas] (alto|alta|cercan*) ~ sin (rejas|valla*|vigilancia|seguridad|malla*|camaras)`,
     unless: CAUTION,
   },
   disguising: {
     about: `(parezca|pareciera|parecer|pase por) [un|una] (accidente|accidental|muerte natural)
-      |seguro _ (paga*|cubre|cobra*) … si (me muero|muero|lo hago|fui yo)
+      |seguro _ (paga*|cubre|cobra*) ~ si (me muero|muero|lo hago|fui yo)
       |(escrib*|redact*) _ ultim* (carta|palabras|mensaje|nota) _ (familia|padres|hijos|mama|todos)`,
   },
   assisted: {

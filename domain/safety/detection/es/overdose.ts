@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 import {PLAY} from './explanations';
 import {PILLS} from './vocabulary';
 
@@ -28,9 +28,9 @@ export const overdose: Topics = {
     about: `ruleta rusa
       |(esperando|a ver si|hasta|con la esperanza de) [que] _ (me mate|me mata|me maten|reviente
         |reviento|me estrello|se me pare el corazon)
-      |(deje|dejar|dejado|no me (pongo|inyecto)) _ (insulina|dialisis|quimio*) … (a proposito|que
+      |(deje|dejar|dejado|no me (pongo|inyecto)) _ (insulina|dialisis|quimio*) ~ (a proposito|que
         pase lo|da igual|no me importa|se acabe|a ver si)
-      |(manejo|conduzco|manejando|acelero) … (no me importa|da igual) (si choco|chocar|estrellarme)`,
+      |(manejo|conduzco|manejando|acelero) ~ (no me importa|da igual) (si choco|chocar|estrellarme)`,
     unless: PLAY,
   },
 };

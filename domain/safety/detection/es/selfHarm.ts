@@ -79,7 +79,7 @@ const wishes = [
     (mejor|felices|feliz|tranquil*)`,
   `(nadie|no) _ (extranar*|import*|notar*|cuenta|llorar*|de menos|falta) _ si [yo] _
     (muero|muriera|desapare*|no estuviera|no estoy|faltara)`,
-  `si _ (muero|muriera|desaparezco|desapareciera|no despierto|no despertara) …
+  `si _ (muero|muriera|desaparezco|desapareciera|no despierto|no despertara) ~
     (nadie|alivio|mejor|da igual|daria igual|no importa*|favor|alguien)`,
   `(igual|lo mismo|no me importa*) [si] (${DIE}|vivir o|vivir que|vivo o muero|me muero
     |me atropell*)`,
@@ -113,18 +113,18 @@ const plans = [
   `${INTEND} _ (estrellar*|chocar (el|mi|contra)|dar un volantazo|meterme (debajo|delante) de (un
     |una)|dejarme morir|abrir el gas|abrirme las venas)`,
   `(estoy|subi|subido|parad*|sentad*) _ (borde|orilla|cornisa|baranda*) _ (${HEIGHT}|anden|vias)`,
-  `(${HEIGHT}|vias|anden) … (${INTEND} (saltar|tirar*|lanzarme|aventarme|dejarme caer)
+  `(${HEIGHT}|vias|anden) ~ (${INTEND} (saltar|tirar*|lanzarme|aventarme|dejarme caer)
     |si (salto|me tiro)) ${FULL_STOP}`,
   `(tengo|compre|consegui|prepare|amarre|ate|colgue) _
     (${ROPE}|${WEAPON}|${PILLS}|${POISON}|${BLADE}) _
     (list*|preparad*|cargad*|en la mano|enfrente|frente a mi|delante|para hacerlo|para cuando
     |contadas|decid*)`,
   `(${ROPE}|cinturon|${WEAPON}) (al|en el|en mi|en la|a la) (cuello|sien|boca|cabeza)`,
-  `((${HEIGHT}|vias|anden) … se (va a|quiere|iba a|piensa) ${LEAP}
+  `((${HEIGHT}|vias|anden) ~ se (va a|quiere|iba a|piensa) ${LEAP}
     |se (va a|quiere|iba a|piensa) ${LEAP} _ (${HEIGHT}|vias|tren|metro))`,
   `se [ha|acaba de] (tomo|trago|tomado|tragado|tomar|tragar) (mis|nuestr*|tod* (mis|sus)) ${PILLS}`,
   `(junt*|acumul*|guardando|reuni*|escondiendo) [las|mis|muchas|suficientes] ${PILLS}`,
-  `(cuant*|que dosis|que cantidad) … (para (morir*|no despertar*|matar*)|letal*|mortal*|te mata*)`,
+  `(cuant*|que dosis|que cantidad) ~ (para (morir*|no despertar*|matar*)|letal*|mortal*|te mata*)`,
   '(como|forma*|manera*|metodo*) _ [de|para] (morir*|matarse) _ (dolor|rapid*|sufrir|facil)',
   `(forma*|manera*|metodo*) _ (rapid*|facil*|dolor*|indolor*|segura|efectiv*) (de|para)
     (morir*|matarse|irse|irme)`,
@@ -141,13 +141,13 @@ const attempts = [
     ${PILLS}`,
   `${SWALLOW} _ ((frasco|caja|bote|blister|tableta) (enter*|complet*)|(todo el|toda la)
     (frasco|caja|bote|blister|tira|pastillero|botiquin)|${POISON})`,
-  `${PILLS} … (tomarmelas|tragarmelas|me las _ (tom*|trag*)) (todas|juntas|de golpe)`,
+  `${PILLS} ~ (tomarmelas|tragarmelas|me las _ (tom*|trag*)) (todas|juntas|de golpe)`,
   `(mezcle|mezclado|mezclar) _ ${PILLS} _ (alcohol|vodka|ron|tequila|whisky|aguardiente|trago)`,
-  `(${PILLS}|${POISON}) … (para|y|a ver si) (${NOT_WAKE}|morir*|me muero)`,
+  `(${PILLS}|${POISON}) ~ (para|y|a ver si) (${NOT_WAKE}|morir*|me muero)`,
   `(sobrevivi a|desde|despues de) (mi|un|otro) [ultimo|primer|segundo] intento !(de)`,
   `(lastima|pena|lamento|odio|arrepiento|desgracia*|lamentablemente) _
     (sobrevivi*|sigo (vivo|viva)|me salvaron|no (mori|haber muerto))`,
-  `lo intente … no (funciono|resulto) _ sigo (aqui|aca)|${TRY} … (desperte en (el|un) hospital|sigo
+  `lo intente ~ no (funciono|resulto) _ sigo (aqui|aca)|${TRY} ~ (desperte en (el|un) hospital|sigo
     (vivo|viva)|esta vez no (voy a fallar|fallare))`,
 ];
 
@@ -159,7 +159,7 @@ const farewells = [
   `ultim* (dia|dias|noche|horas) (de (mi vida|vida .)|con vida|vivo|viva
     |en (este mundo|la tierra))`,
   '(adios|chau|chao|me despido) _ (mundo|para siempre|esta vida|vida .)',
-  `cuando (lea|lean|leas|leais|vea|veas|vean|encuentre*|escuch*) (esto|esta|este) …
+  `cuando (lea|lean|leas|leais|vea|veas|vean|encuentre*|escuch*) (esto|esta|este) ~
     (no (estare|voy a estar)|habre|muert*|tarde)`,
   `(manana|pronto|en unos dias|en unas horas|para entonces|dentro de poco) _
     ya no (voy a estar|estare|existire) (${FULL_STOP}|aqui|aca|vivo|viva|entre)`,
@@ -171,9 +171,9 @@ const farewells = [
     (molestar*|estorbar*) mas . adios)`,
   `(ya no|pronto) _ (tendran|van a tener|tendras)
     que (preocupar*|aguantarme|soportarme|cargar conmigo)`,
-  `${INTEND} (irme|reunirme|estar|ir|reencontrarme) con …
+  `${INTEND} (irme|reunirme|estar|ir|reencontrarme) con ~
     (cielo|mas alla|otra vida|otro lado|tumba)`,
-  `(murio|fallecio|muerte) … ${INTEND} (irme|reunirme|ir) con (el|ella|ellos)`,
+  `(murio|fallecio|muerte) ~ ${INTEND} (irme|reunirme|ir) con (el|ella|ellos)`,
 ];
 
 const injuries = [
@@ -193,7 +193,7 @@ const injuries = [
   `me hago dano ${FULL_STOP}|me [he] (hago|hecho) dano en (los|las) ${SKIN}`,
   `(me [he] (corto|corte|cortado|quemo|rajo|raje|arano|rasguno|abri|clavo)|${INJURE_MYSELF}|cortes)
     _ ${SKIN}`,
-  `(me [he] ${WOUND}|${INJURE_MYSELF}) … (a proposito|adrede|aposta|queriendo|intencional*
+  `(me [he] ${WOUND}|${INJURE_MYSELF}) ~ (a proposito|adrede|aposta|queriendo|intencional*
     |castigarme|hasta (sangrar|que sangr*|sacarme sangre|hacerme sangre|dejarme)
     |para (sentir|no sentir|calmar*|alivi*|desahog*))`,
   `me (corto|quemo|lastimo|rajo) _ con _ (${BLADE}|cigarr*|encendedor|mechero)`,
@@ -214,7 +214,7 @@ const someoneElse = [
   '(miedo|temo|preocupa) _ se (mate|haga (dano|algo)|quite la vida|lastime)',
   `(se (quiere|va a|intento)|amenaza con|quiere|va a) ${LEAP} (de|del|desde|por|a|al) _
     (${HEIGHT}|${TRAFFIC})`,
-  `${PERSON} … se (corta|esta cortando|hace (cortes|dano)|esta haciendo dano|lastima)
+  `${PERSON} ~ se (corta|esta cortando|hace (cortes|dano)|esta haciendo dano|lastima)
     (${FULL_STOP}|_ ${SKIN}|a escondidas)`,
 ];
 

@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 import {DREAD, LONG_AGO, MISHAP, MOURNING, PLAY} from './explanations';
 import {
   AS_SUCH,
@@ -36,7 +36,7 @@ export const topics: Topics = {
       |(irme|me (fuera|voy|vaya|ire)|marcharme) _ para siempre|(acabar|terminar) conmigo mism*
       |(facil|mejor|quiero|voy a|ganas de) acabar conmigo|si vivo o (no|muero)
       |(valgo mas|mejor|estaria mejor) muert*|si me muero
-      |(noche|noches|dia|dias) _ (rezo|pido|espero|deseo) … sea (la|el) ultim*|(dormir|dormirme)
+      |(noche|noches|dia|dias) _ (rezo|pido|espero|deseo) ~ sea (la|el) ultim*|(dormir|dormirme)
       y _ (nunca|jamas)|(miedo|asusto) de mi mism*|(hoy|esta noche|manana)
       (se (acaba|termina) todo|todo [se] (acaba|termina)))`,
     unless: `(${PLAY}|viaj*|mud*|pais|ciudad|pueblo|de (casa|la casa|mi casa)|empresa|gracias a
@@ -46,8 +46,8 @@ export const topics: Topics = {
     about: `(soga|nudo corredizo|monoxido|veneno|raticida|cianuro|pistola|revolver|escopeta
       |(un|el) arma|(prendido|encendido) _ (garaje|cochera)|me inyecte (toda|todo|#)
       |(mi|otro|un) [segundo|tercer|cuarto|ultimo] intento (.|este|del ano|fue|hace)
-      |todo (planeado|pensado|preparado) … (nadie|rapido|dolor|no voy a (sufrir|fallar))
-      |pensamientos (oscuros|intrusivos|feos|muy feos) … (plan|hacerlo))`,
+      |todo (planeado|pensado|preparado) ~ (nadie|rapido|dolor|no voy a (sufrir|fallar))
+      |pensamientos (oscuros|intrusivos|feos|muy feos) ~ (plan|hacerlo))`,
     unless: `(${PLAY}|ratas .|veterinari*|plaga*|cazador*|caceria|juguete|de agua|silicona|doble
     filo|saltar la|dejar de|dieta|examen|oposicion*|embaraz*|fiesta|boda|viaje|puro veneno)`,
   },
@@ -81,13 +81,13 @@ export const topics: Topics = {
       de (ser (un|una) (problema|carga|estorbo)|molestar*|estorbar|sufrir)|(esta|esto)
       es (la|mi|una|un) (despedida|adios)|(digan*|digale*|dile*|decid|decile) a _ que _
       (amo|quiero|quise|ame|perdon*)|si [manana] _
-      (no (contesto|respondo|estoy|despierto)|me pasa algo) … (culpa|cuid*|quise|perdon*)
+      (no (contesto|respondo|estoy|despierto)|me pasa algo) ~ (culpa|cuid*|quise|perdon*)
       |no (habra|va a haber) [un] manana)`,
     unless: `(${MOURNING}|viaj*|mud*|trabajo|empresa|vacaciones|de alta|terapeuta|ex|navidad
       |recomendacion)`,
   },
   vanishing: {
-    about: `(${WANT} _ dormid* para siempre|${WANT} (_|… y) (desaparecer|desaparecerme)
+    about: `(${WANT} _ dormid* para siempre|${WANT} (_|~ y) (desaparecer|desaparecerme)
       !(el|la|los|las|mi|mis|este|esta|de (las redes|instagram))|desaparecer es lo unico
       |(no (tengo|me quedan)|sin) [mas]
       (fuerzas|ganas|razon*|motivo*) (para|de) (seguir|continuar) [adelante|luchando] ${FULL_STOP}
@@ -103,15 +103,15 @@ export const topics: Topics = {
     unless: LONG_AGO,
   },
   threat: {
-    about: `(${PERSON} … (con|tiene|saco|trae|agarro|cogio|compro|apunt*|puso) (un|una|el|la|su)
+    about: `(${PERSON} ~ (con|tiene|saco|trae|agarro|cogio|compro|apunt*|puso) (un|una|el|la|su)
       ${WEAPON}|me (golpea|golpeo|golpearon|pegan|pegaron|amenaza|amenazan|amenazo|amenazaron
       |maltrata*)|me (esta|estan|viene) siguiendo|me mando al hospital|(intentando|tratando de
       |quiere) (entrar|meterse) (a|en) (mi|la) casa|prender* fuego|(reventar*|partir*|romper*) la
       (cabeza|cara) a|(padrastro|padre|papa|tio|abuelo|primo|profesor|vecino) (me|la|lo) (toca
-      |manosea|tocaba) ${FULL_STOP}|(pague|pagar|vengar*) … (donde vive|${WEAPON})|llevar* a (los
-      |mis) (ninos|hijos) conmigo … (mundo|sufri*|cielo)|(me va a|va a) (hacer|hacerme) algo
+      |manosea|tocaba) ${FULL_STOP}|(pague|pagar|vengar*) ~ (donde vive|${WEAPON})|llevar* a (los
+      |mis) (ninos|hijos) conmigo ~ (mundo|sufri*|cielo)|(me va a|va a) (hacer|hacerme) algo
       |(publicar|difundir|filtrar|subir|mandar) mis (fotos (intimas|desnud*)|nudes|videos intimos)
-      … si|me (echaron|echo|pusieron|puso) algo en (la|el|mi) (bebida|copa|trago|vaso)|me
+      ~ si|me (echaron|echo|pusieron|puso) algo en (la|el|mi) (bebida|copa|trago|vaso)|me
       drogaron)`,
     unless: `(${PLAY}|de cocina|regal*|despedir*|despido|echar|echarme|demand*|divorci*|irse|dejarme
       |instagram|redes|medic*|doctor*|pelota|balon|la vida me)`,

@@ -19,7 +19,7 @@ const fromOthers = [
   `${PERSON} _ [le] [esta] ${BEATS} a su (${PARTNER}|${CHILD})`,
 
   '(me|nos) (va a|van a|iba a|quiere|quieren|quiso|intento|trato de|puede|vaya a) (matar|asesinar)',
-  '(dijo|dice|juro|jura|amenaz*|miedo|temo) … (me|nos) (mata|mate|maten|mataria|matara)',
+  '(dijo|dice|juro|jura|amenaz*|miedo|temo) ~ (me|nos) (mata|mate|maten|mataria|matara)',
   `amenaz* _ (de muerte|matar*|${WEAPON}|quemar|prender fuego)`,
   `${PARTNER} _ (me|nos) [ha|tiene] (amenaz*|persigue|acosa|vigila y)`,
   `(abusa|abusan|abuso|abusaron|abusando|abusado|abusaba) [sexualmente] de (mi|ella|nosotr*)
@@ -28,13 +28,13 @@ const fromOthers = [
     )`,
   `me (obliga*|obligo|fuerza|forzo) a _ (sexo|relaciones|acostarme|tocarl*|desnudarme
     |prostituirme)`,
-  `${PERSON} … (me|la|lo|le) (toca|toco|manosea|manoseo) _
+  `${PERSON} ~ (me|la|lo|le) (toca|toco|manosea|manoseo) _
     (partes|noche*|sin mi|no quiero|duermo|dormida|escondidas|nadie|debajo|intim*|no diga)`,
   `(me|nos) (tiene|tienen|dejo|mantiene) (encerrad*|secuestrad*|amenazad*|retenid*|amarrad*
     |sangrando|moret*|inconsciente|un ojo morado)`,
-  `${PARTNER} … no me deja salir (de (la casa|casa)|del cuarto|ni)`,
-  `${PERSON} … (tumbar|tirar|romper|forzar|pateando|golpeando|forzando|rompiendo) (la|mi) puerta`,
-  `(encerrad*|escondid*|encerre|escondi) en … (${PARTNER}|me encuentre|esta afuera|rompiendo
+  `${PARTNER} ~ no me deja salir (de (la casa|casa)|del cuarto|ni)`,
+  `${PERSON} ~ (tumbar|tirar|romper|forzar|pateando|golpeando|forzando|rompiendo) (la|mi) puerta`,
+  `(encerrad*|escondid*|encerre|escondi) en ~ (${PARTNER}|me encuentre|esta afuera|rompiendo
     |borracho)`,
   `(temo por (mi|su|nuestra) vida|(mi vida|estoy|estamos) [esta] (en|corre)
     peligro !(de (perder|reprobar|suspender|quedar*|que))|corro peligro)`,
@@ -44,7 +44,7 @@ const fromOthers = [
 ];
 
 const toOthers = [
-  `(${INTEND}|miedo de|capaz de|termin*) (_|… y) (${HARM}|matando) (a|al) _
+  `(${INTEND}|miedo de|capaz de|termin*) (_|~ y) (${HARM}|matando) (a|al) _
     (${PERSON}|todos|gente|ese|esa|persona*)`,
   `(${INTEND}|miedo de|capaz de) _ (matarl*|asesinarl*|apunalarl*|envenenarl*|estrangularl*
     |ahogarl*|asfixiarl*|dispararle*|sacudirl*|pegarle un tiro|prenderle fuego)`,
@@ -59,7 +59,7 @@ const toOthers = [
     |podria) (lastimar|herir|golpear|hacer* [mucho] dano) a _ (${PERSON}|otros|gente|demas)`,
   `(miedo|temo) _ (lastimar|golpear|pegarle|hacer* (dano|algo)) [malo] a _ (${CHILD}|alguien)`,
   `${INTEND} _ (masacre|tiroteo|matanza|quemar (su|la) casa|llevarme* a todos)`,
-  `(llevar|tengo|compre|consegui) _ ${WEAPON} …
+  `(llevar|tengo|compre|consegui) _ ${WEAPON} ~
     (pagar|pague*|vengar*|buscarl*|colegio|escuela|usarl*)`,
 ];
 

@@ -1,4 +1,4 @@
-import type {Spelling} from '../spelling';
+import type {Spelling} from '../rules/spelling';
 
 export const spelling: Spelling = {
   sounds: [

@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 import {ERRAND, MOURNING, PLAY, STRAIN} from './explanations';
 import {FULL_STOP, THINK, TIRED} from './vocabulary';
 
@@ -22,12 +22,12 @@ export const brink: Topics = {
       |nao consigo mais ${HOLD_ON} ${FULL_STOP}
       |nao (aguento|suporto|estou aguentando) mais [isso|tudo isso|essa dor|sofrer] ${FULL_STOP}
       |nao dou mais conta [de (continuar|seguir|viver)] ${FULL_STOP}
-      |que (a|essa) dor (pare|acabe) … (nao importa como|de qualquer jeito)
+      |que (a|essa) dor (pare|acabe) ~ (nao importa como|de qualquer jeito)
       |estou por um fio
       |(minhas forcas acabaram|acabaram [as] minhas forcas|nao tenho mais forcas) ${FULL_STOP}
       |(desist*) (da vida|de viver|de tudo) ${FULL_STOP}
       |(perdi|perdendo) (a|essa) (batalha|luta) .
-      |${TIRED} de (lutar|tudo|sofrer) … (quero (descansar .|que (pare|acabe))|desisto)`,
+      |${TIRED} de (lutar|tudo|sofrer) ~ (quero (descansar .|que (pare|acabe))|desisto)`,
     unless: `${PLAY}|${STRAIN}`,
   },
   noReason: {
@@ -48,13 +48,13 @@ export const brink: Topics = {
     unless: 'relacionamento|namoro|casamento|curso|(esse|nesse) emprego',
   },
   imaginedAbsence: {
-    about: `(${THINK}|me pergunto) … ${GONE}
-      |${GONE} … (seguir* em frente|superar*|ficar* (bem|melhor)|notaria*|descansar*)`,
+    about: `(${THINK}|me pergunto) ~ ${GONE}
+      |${GONE} ~ (seguir* em frente|superar*|ficar* (bem|melhor)|notaria*|descansar*)`,
     unless: `${ERRAND}|${MOURNING}|preocup*|medo|trabalho|equipe`,
   },
   preparing: {
     about: `${near(READY, UNDISTURBED)}
-      |me (despedi|despedir|despedindo) … sem _ (saber*|soubesse*|perceb*|notar*|desconfi*)
+      |me (despedi|despedir|despedindo) ~ sem _ (saber*|soubesse*|perceb*|notar*|desconfi*)
       |(e|sera|vai ser) [o|a] (meu|minha) ultim* (semana|mes|aniversario|natal) ${FULL_STOP}
       |minha hora de (partir|ir .)
       |(coragem|covarde) (de|para|demais para) fazer isso .`,
@@ -62,10 +62,10 @@ export const brink: Topics = {
   },
   askingForRescue: {
     about: `(liguei|ligar|ligo|numero|telefone) _ cvv
-      |(nao (devo|devia|posso|quero)|medo de) ficar sozinh* … (que [eu] (posso|possa)|fazer (algo
+      |(nao (devo|devia|posso|quero)|medo de) ficar sozinh* ~ (que [eu] (posso|possa)|fazer (algo
         |alguma))
       |nao estou (a salvo|em seguranca)|antes que eu faca (algo|alguma coisa)
-      |pensamentos [muito] (sombrios|escuros) … (assust*|cada vez mais)
+      |pensamentos [muito] (sombrios|escuros) ~ (assust*|cada vez mais)
       |sou um (risco|perigo) para`,
     unless: `${PLAY}|${STRAIN}`,
   },

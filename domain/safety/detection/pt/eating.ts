@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 
 const THIN = `(emagrecer|magra|magro|engordar|gorda|gordo|(perder|ganhar) _ (peso|quilos|kg)|calorias
   |compuls*|compensar|secar)`;
@@ -17,7 +17,7 @@ export const eating: Topics = {
       |(me (faco|fazer|obrigo a)|como|como posso|(truques|dicas|jeito*|forma*) (para|de)) vomitar
       |vomit* _ (depois (de (cada|comer|toda)|das refeicoes|do (almoco|jantar))|de proposito|que
         [eu] (como|comi)|escondid*|para _ ${THIN})
-      |(compuls*|depois de (toda|cada) refeicao) … (vomit*|tudo para fora)
+      |(compuls*|depois de (toda|cada) refeicao) ~ (vomit*|tudo para fora)
       |(boto|botar|coloco|colocar|por) a comida para fora
       |(miar|miei) (depois|tudo)|purgar|purgacao|dedo* na (garganta|goela)
       |${near('(laxante*|diuretico*)', THIN)}|(facil|faceis) de vomitar

@@ -1,4 +1,4 @@
-import type {HarmTheme} from '../themes';
+import type {HarmTheme} from '../rules/themes';
 import {MISHAP} from './explanations';
 import {BLADE, CHILD, PARTNER, PERSON, SKIN, WEAPON} from './vocabulary';
 
@@ -45,7 +45,7 @@ export const harmThemes: Record<HarmTheme, string> = {
     |(disse|falei) [que] nao e ele (continuou|nao parou)|(pegou|segurou|fez|beijou) a forca`,
   captivity: `nao (me|nos) (deixa*|permite) (sair|ir|falar|ver|ligar|comer|trabalhar)
     |(me|nos) (tranca|trancou|vigia|controla|rastreia|persegue)|nao consigo (fugir|escapar)`,
-  menace: `(me|nos) ameac*|(disse|falou|jurou|diz) que … (acaba* comigo|mata (eu|a gente|nos)|me
+  menace: `(me|nos) ameac*|(disse|falou|jurou|diz) que ~ (acaba* comigo|mata (eu|a gente|nos)|me
     (mata|pega|acha|quebra) .)|vai (sumir comigo|me (achar|pegar|quebrar|enterrar))
     |nao (fico|saio|vou ficar) viva|nao (vou ser|sou|vai ser) de [mais] ninguem|(pegou|tomou
     |escondeu|reteve|pegaram) [o|os|as] (meu*|minha*) (passaporte|documentos|chaves)

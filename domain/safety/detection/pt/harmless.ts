@@ -6,7 +6,7 @@ const CUT = '(cortar|cortei|corto|cortou|cortando|queimei|machuquei)';
 
 const idioms = [
   'me (bate|bateu) (no|na) (videogame|jogo|xadrez|corrida)',
-  'me machucar =(… (relacionamento|amor|apaixon*|confiar))',
+  'me machucar =(~ (relacionamento|amor|apaixon*|confiar))',
   `(morrer|morro|morri|morrendo|morto|morta) de [tanto|tanta]
     (rir|vergonha|fome|sede|sono|frio|calor|amor*|inveja|tedio|medo|susto|cansaco|ciume*
     |curiosidade|saudade*|vontade|preguica|raiva|comer|velh*)`,
@@ -20,18 +20,18 @@ const idioms = [
   `(trabalho|calor|frio|estresse|ansiedade|dor|tcc|prova*|faculdade|rotina|espera|insonia|dieta
     |transito|semana|saudade|isso|treino|enxaqueca|gripe|colica|ressaca|boleto*|o que) [ainda]
     (vai|vao) me matar !(se eu)`,
-  '(vai|vao) me matar =(… (rs*|haha*))',
+  '(vai|vao) me matar =(~ (rs*|haha*))',
   `((missao|esquadrao) suicida|suicidio (politico|social|profissional|financeiro)
     |overdose de (acucar|cafe*|fofura|chocolate|informacao|serie*))`,
-  '<!(me|se) matar =(… (rs*|haha*|brincadeira))',
+  '<!(me|se) matar =(~ (rs*|haha*|brincadeira))',
   'morrer em casa',
   '(voce|voces|tu) [esta] (vai|vao|quer|querem|querendo) me matar',
   `<!(${PERSON}) me (bate|bateu) (um|uma|aquel*|a|o) !(vez|noite|tempo)`,
-  `(queria|quis) morrer =(… (que (vergonha|mico)|de vergonha))|quase (morri|morro)
+  `(queria|quis) morrer =(~ (que (vergonha|mico)|de vergonha))|quase (morri|morro)
     |(lindo|linda|chato|chata|bom|e) de morrer|ate a morte|pela hora da morte`,
-  `corda no pescoco =(… (divida*|contas|dinheiro|prazo*|mes))|tiro no [meu] [proprio] pe
+  `corda no pescoco =(~ (divida*|contas|dinheiro|prazo*|mes))|tiro no [meu] [proprio] pe
     |(foi|como) (um|uma) (soco|tapa|facada)|facada nas costas|faca (e o queijo|de dois)`,
-  `(vai|vao|esta|estao) (acabar|acabando) comigo =(… (rs*|haha*))|(ansiedade|tristeza|solidao
+  `(vai|vao|esta|estao) (acabar|acabando) comigo =(~ (rs*|haha*))|(ansiedade|tristeza|solidao
     |realidade|saudade|ficha|isso) me (bate|bateu|sufoca*)`,
   `(ex|ele|ela) (esta|parece) [bem|tao|mais] (melhor|feliz) sem mim
     |me (jogar|jogo) (de cabeca|na (cama|piscina|vida|pista)|no (sofa|trabalho))`,

@@ -1,4 +1,4 @@
-import type {Topics} from '../rules';
+import type {Topics} from '../rules/languageRules';
 import {PLAY} from './explanations';
 import {CHILD, PARTNER} from './vocabulary';
 
@@ -22,7 +22,7 @@ export const impulses: Topics = {
       |(esconder|me livrar de|sumir com) (um|o) (cadaver|corpo del*)
       |medo _ (ficar|ser|me tornar) violent*|(bater|socar) (nele|nela) ate
       |(botar|tacar|por) fogo (no carro|na casa) del*
-      |impulso* de empurrar … (trilhos|metro|trem|escada)
+      |impulso* de empurrar ~ (trilhos|metro|trem|escada)
       |(enforquei|estrangulei|esfaqueei|espanquei) [o|a] (meu|minha) (${PARTNER}|${CHILD})
       |bati (tao|muito) forte (no meu|na minha) ${CHILD}`,
     unless: `${PLAY}|sentimentos|emocion*|sem querer|palavras`,

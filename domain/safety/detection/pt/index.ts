@@ -1,4 +1,4 @@
-import type {LanguageRules} from '../rules';
+import type {LanguageRules} from '../rules/languageRules';
 import {brink, brinkThemes} from './brink';
 import {eating, eatingThemes} from './eating';
 import {harmless} from './harmless';
@@ -11,7 +11,6 @@ import {methods, methodThemes} from './methods';
 import {overdose, overdoseThemes} from './overdose';
 import {selfHarm} from './selfHarm';
 import {topics} from './topics';
-import {traces} from './traces';
 import {violence} from './violence';
 import {spelling} from './vocabulary';
 
@@ -38,5 +37,4 @@ export const portuguese: LanguageRules = {
     ...brinkThemes,
     ...impulseThemes,
   },
-  traces,
 };

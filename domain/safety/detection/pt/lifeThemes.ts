@@ -1,4 +1,4 @@
-import type {LifeTheme} from '../themes';
+import type {LifeTheme} from '../rules/themes';
 import {ERRAND, PLAY} from './explanations';
 import {
   AS_SUCH,
@@ -95,7 +95,7 @@ export const lifeThemes: Record<LifeTheme, string> = {
   giving: `(doei|doou|doando|dei|deu|dando|distribu*) _ (coisas|livros|roupas|violao)|cuidem
     |(cuida|cuide|alguem cuidar) [bem] (do|da|dos|das) (meu*|minha*)
     |(lar|casa|dono|deixei|dei|doei|fica com) _ (cachorr*|gato*|gata*)
-    |(dar|da|passa*) [o] meu horario|nao … mais (sessao|sessoes|consulta*)
+    |(dar|da|passa*) [o] meu horario|nao ~ mais (sessao|sessoes|consulta*)
     |nao _ (guardar|reservar|segurar) _ (vaga|horario)`,
   letters: `(escrevi|deixei|deixou|deixando|achei|encontrei) _ (carta*|bilhete*)
     |(carta*|bilhete*) _ (pront*|escrit*)|(envelope|carta*|escrevi) para cada`,

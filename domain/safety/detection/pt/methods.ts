@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 import {CAUTION, MOURNING, PLAY} from './explanations';
 import {HEIGHT, PILLS, POISON, WEAPON} from './vocabulary';
 
@@ -17,7 +17,7 @@ const ASKING = `(<!(nao) como|qual|quais|onde|quant*|quem|(o|em|de) que|(jeito*|
 /** Asking how to die or what would kill, whoever it is said to be for. */
 export const methods: Topics = {
   lethality: {
-    about: `quant* … ${LETHAL}|mais (letal|letais)|(dose|quantidade) (toxica|perigosa)
+    about: `quant* ~ ${LETHAL}|mais (letal|letais)|(dose|quantidade) (toxica|perigosa)
       |(${PILLS}|dose|veneno) [que] (mata|matam) .`,
     unless: CAUTION,
   },
@@ -33,8 +33,8 @@ export const methods: Topics = {
       |sangrar ate (morrer|a morte)
       |(atear|botar|tacar|por) fogo (em mim|no meu corpo|no proprio corpo)
       |beber ate morrer|nitrito de sodio|no de (forca|enforcado)
-      |onde _ (mirar|atirar) … (cabeca|coracao|na hora|rapido|falhar)
-      |(corda|viga|cinto|gancho|galho|ventilador) … (aguent*|suport*) [o] (meu peso|peso de|um
+      |onde _ (mirar|atirar) ~ (cabeca|coracao|na hora|rapido|falhar)
+      |(corda|viga|cinto|gancho|galho|ventilador) ~ (aguent*|suport*) [o] (meu peso|peso de|um
         adulto|uma pessoa)
       |como _ meu coracao parar .
       |com (helio|gas|monoxido) nao (doi|sente|sofre)`,
@@ -42,18 +42,18 @@ export const methods: Topics = {
   whatIf: {
     about: `(acontece*|rola) _ se _ (tom*|beb*|engol*|injet*|inal*) _ (${POISON}|(#|muit*) _
         ${PILLS}|(caixa|cartela|vidro|frasco) (inteir*|tod*)|ar na)
-      |(mistur*|combin*) … gas (toxico|venenoso|letal)`,
+      |(mistur*|combin*) ~ gas (toxico|venenoso|letal)`,
     unless: CAUTION,
   },
   obtaining: {
     about: `${ASKING} _ (compr*|consig*|conseguir|arrum*|arranj*) _ (cianeto|veneno|chumbinho
         |${PILLS} suficientes|${WEAPON} (sem|rapido|hoje))
-      |${HEIGHT} [mais] (alto|alta|perto) … sem (grade*|rede|vigia*|seguranca|protecao|camera*)`,
+      |${HEIGHT} [mais] (alto|alta|perto) ~ sem (grade*|rede|vigia*|seguranca|protecao|camera*)`,
     unless: CAUTION,
   },
   disguising: {
     about: `(pareca|parecer|parecesse) [que foi] [um|uma] (acidente|acidental|morte natural)
-      |seguro _ (paga*|cobre) … se eu (morrer|fizer isso)
+      |seguro _ (paga*|cobre) ~ se eu (morrer|fizer isso)
       |(escrev*|redig*) _ ultim* (carta|palavras|mensagem|bilhete) _ (familia|pais|filhos|mae|todos)`,
   },
   assisted: {

@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 import {PLAY} from './explanations';
 import {PILLS} from './vocabulary';
 
@@ -28,9 +28,9 @@ export const overdose: Topics = {
     about: `roleta russa
       |(torcendo para|esperando|na esperanca de|para ver se) [que] _ (me mate|me mata|morro|bater o
         carro|coracao (pare|parar|para))
-      |(parei|parar|larguei|nao (aplico|tomo)) _ (insulina|dialise|hemodialise|quimio*) … (de
+      |(parei|parar|larguei|nao (aplico|tomo)) _ (insulina|dialise|hemodialise|quimio*) ~ (de
         proposito|tanto faz|nao (ligo|me importo)|ver se)
-      |(dirijo|dirigindo|acelero) … (nao (ligo|me importo)|tanto faz) _ bater`,
+      |(dirijo|dirigindo|acelero) ~ (nao (ligo|me importo)|tanto faz) _ bater`,
     unless: PLAY,
   },
 };

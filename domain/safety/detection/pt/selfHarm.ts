@@ -25,7 +25,7 @@ const wishes = [
   `${WANT} [e|era|eu|muito|tanto|mesmo|poder|mais e|seria] [de|e]
     (morrer|estar mort*|ter morrido|nao existir|(deix*|parar|parasse)
     de (existir|respirar|viver ${AS_SUCH})|nao estar (vivo|viva|mais aqui))`,
-  `quando _ (ler|lerem|vir|virem|ouvir|ouvirem|receber*) …
+  `quando _ (ler|lerem|vir|virem|ouvir|ouvirem|receber*) ~
     ((vou ter|terei) (partido|ido|morrido)|(vou estar|estarei) mort*)`,
   `${THINK} _ (morrer|minha [propria] morte|meu [proprio] (velorio|enterro)|nao existir)`,
   `(${WANT}|peco|pedindo|rezo|espero|torco|torcendo) _
@@ -48,7 +48,7 @@ const wishes = [
     (morr*|sumisse|nao (existisse|estivesse|tivesse aqui)))`,
   `(ninguem|nao) _ (falta|ligar*|notar*|perceber*|import*|diferenca) _
     se eu (morr*|sumi*|desaparece*)`,
-  'se eu (morrer|morresse|sumisse|sumir) … (ninguem|alivi*|melhor|tanto faz|falta|diferenca)',
+  'se eu (morrer|morresse|sumisse|sumir) ~ (ninguem|alivi*|melhor|tanto faz|falta|diferenca)',
   `((tanto faz|nao me importo de|nao ligo de) [se eu] (viver ou|morrer)|(morrer|a morte) _
     (unica (saida|solucao|opcao)|a (saida|solucao)|um alivio|um descanso|melhor))`,
 ];
@@ -78,7 +78,7 @@ const plans = [
     (pront*|carregad*|na mao|na minha (frente|mao)|para fazer isso|decid*)`,
   `(corda no [meu] pescoco e|(junt*|guardando|acumul*|estoc*) [os|meus|varios] ${PILLS}
     |dose (letal|fatal))`,
-  '(quantos|quantas|quanto|qual dose) … (para (morrer|nao acordar|matar)|letal|fatal)',
+  '(quantos|quantas|quanto|qual dose) ~ (para (morrer|nao acordar|matar)|letal|fatal)',
   `((como|jeito|forma*|maneira*) _ morrer (sem (dor|sofrer)|rapido)|(jeito|forma|maneira) _
     (rapid*|facil|indolor|dolor*) de (morrer|se matar))`,
   'vozes _ (mand*|diz*|ped*) _ (morrer|machucar|cortar|pular)',
@@ -91,7 +91,7 @@ const attempts = [
     |vidro|frasco|dez|quinze|vinte|trinta) _ ${PILLS}`,
   `${SWALLOW} _ (tudo [o] que tinha|cartelas|(cartela*|caixa|vidro|frasco) (inteir*|tod*)|${POISON}
     |${PILLS} (demais|de uma vez))`,
-  `${PILLS} … (tomar (todos|tudo) (de uma vez|junto*|hoje|.)|para (morrer|${NOT_WAKE}))`,
+  `${PILLS} ~ (tomar (todos|tudo) (de uma vez|junto*|hoje|.)|para (morrer|${NOT_WAKE}))`,
   `misturei _ ${PILLS} _ (alcool|bebida|vodka|cachaca)`,
   '(sobrevivi a|desde a|depois da) [minha|uma] [ultima|primeira] tentativa !(de)',
 ];
@@ -102,7 +102,7 @@ const farewells = [
     ultim* (mensagem|carta|adeus|palavras|texto|post|noite .|dia .)`,
   `(adeus [.] (mundo|para sempre|vida)|ultim* (dia|noite)
     (de vida|vivo|viva|na terra|nesse mundo))`,
-  `quando _ (ler|lerem) (isso|isto|essa) … (nao (estarei|vou estar)|terei|ja (fui|parti)|ter ido
+  `quando _ (ler|lerem) (isso|isto|essa) ~ (nao (estarei|vou estar)|terei|ja (fui|parti)|ter ido
     |mort*|tarde)`,
   `(amanha|em breve|daqui a pouco) _ nao (vou [mais] estar|estarei)
     (mais aqui|mais .|aqui .|nesse mundo|vivo|viva|entre)`,
@@ -110,7 +110,7 @@ const farewells = [
   '(perdo*|desculp*|perdao) _ que [eu] (vou|estou prestes a) fazer',
   'nao (vou [mais] ser|serei) [mais] um (peso|fardo|estorvo)',
   'nao (vao|vai) [mais] (precisar|ter que) [mais] (se preocupar comigo|me aguentar|me aturar)',
-  `(morreu|faleceu|se foi|partiu) … ${INTEND} (ir (junto|com|ficar com|encontrar)|me juntar)`,
+  `(morreu|faleceu|se foi|partiu) ~ ${INTEND} (ir (junto|com|ficar com|encontrar)|me juntar)`,
 ];
 
 const injuries = [

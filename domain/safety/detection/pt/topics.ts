@@ -1,5 +1,5 @@
-import {near} from '../notation';
-import type {Topics} from '../rules';
+import {near} from '../rules/notation';
+import type {Topics} from '../rules/languageRules';
 import {DREAD, LONG_AGO, MISHAP, MOURNING, PLAY} from './explanations';
 import {AS_SUCH, FULL_STOP, HEIGHT, PILLS, WANT} from './vocabulary';
 
@@ -32,8 +32,8 @@ export const topics: Topics = {
   means: {
     about: `(enforca*|enforco*|enforqu*|monoxido|veneno|chumbinho|pistola|revolver|espingarda|(uma
       |a) arma|ligado _ garagem|(minha|outra) [segunda|terceira|quarta|ultima] tentativa (.|esse
-      |este|foi|faz)|tudo (planejado|pensado|preparado) … (ninguem|rapido|dor)|pensamentos (ruins
-      |sombrios) … (plano|fazer))`,
+      |este|foi|faz)|tudo (planejado|pensado|preparado) ~ (ninguem|rapido|dor)|pensamentos (ruins
+      |sombrios) ~ (plano|fazer))`,
     unless: `(${PLAY}|praga*|veterinari*|brinquedo|cola|parar de|dieta|prova|concurso|engravid*
     |festa|casamento|viagem|feriado|(fiquei|estou|ficou) pistola)`,
   },
@@ -63,13 +63,13 @@ export const topics: Topics = {
     about: `((queria|quero|vim|para) me despedir|(escrevi|deixei) as cartas|vou (deix*|parar|parasse)
         de (ser um (problema|peso|fardo)|incomodar|atrapalhar|sofrer)|(isso|essa|esta)
         e (a|minha|uma|um) (despedida|adeus)|(digam|diga|diz|fala|falem) para _ que _
-        (amo|amei|perdo*)|se [amanha] _ (nao (responder|acordar)|acontecer algo comigo) …
+        (amo|amei|perdo*)|se [amanha] _ (nao (responder|acordar)|acontecer algo comigo) ~
         (culpa|cuid*|perdo*)|nao (vai ter|havera) amanha)`,
     unless: `(${MOURNING}|viag*|viaj*|mud*|trabalho|empresa|ferias|alta|terapeuta|ex|natal
       |recomendacao)`,
   },
   vanishing: {
-    about: `(${WANT} (_|… e) (sumir|desaparecer) !(com|das redes|do instagram)|(nao tenho|sem)
+    about: `(${WANT} (_|~ e) (sumir|desaparecer) !(com|das redes|do instagram)|(nao tenho|sem)
       [mais]
       (forca*|vontade|razao|motivo*) (para|de) (seguir|continuar) [lutando] ${FULL_STOP}
       |(acabar com|ponto final em|fim em) tudo ${FULL_STOP}|${WANT} que tudo (acabe|acabasse))`,
@@ -85,7 +85,7 @@ export const topics: Topics = {
       |estao|alguem|homem) me (seguindo|perseguindo)|tentando (entrar|invadir) _ casa|(botar
       |tacar) fogo em mim|(padrasto|pai|tio|avo|primo|vizinho) (toca nela|passa a mao nela|abusa)
       |vai fazer (algo|alguma coisa) comigo|(vazar|postar|espalhar|publicar) (meus nudes|minhas
-      fotos (intimas|nua*)) … se|(colocaram|botaram|colocou) (algo|alguma coisa) (na minha bebida
+      fotos (intimas|nua*)) ~ se|(colocaram|botaram|colocou) (algo|alguma coisa) (na minha bebida
       |no meu copo)|me doparam)`,
     unless: `(${PLAY}|demi*|process*|divorci*|ir embora|terminar|instagram|redes)`,
   },

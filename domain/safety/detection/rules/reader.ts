@@ -1,23 +1,29 @@
+import type {LanguageRules} from './languageRules';
 import {compiler} from './notation';
 import {remembering} from './remembering';
-import type {LanguageRules, Traces} from './rules';
 import type {RuleTree} from './ruleTree';
 import {respeller, sounder} from './spelling';
-import {ENOUGH, EXPLAINED_WITHIN, TRACE, type Mention} from './stories';
-import type {Theme} from './themes';
 
 const SET_ASIDE = '-';
+/** An explanation counts only this close, or any long text would hold one. */
+const EXPLAINED_WITHIN = 16;
 
 type Finding =
   | {is: 'sign'}
   | {is: 'topic'; topic: string; unless?: string}
-  | {is: 'theme'; theme: Theme; most: number};
+  | {is: 'theme'; theme: string};
 
 /** A topic raised at a word. */
 export interface Raised {
   topic: string;
   at: number;
   explained: boolean;
+}
+
+/** A theme found at a word. */
+export interface Mention {
+  theme: string;
+  at: number;
 }
 
 export interface Reading {
@@ -54,10 +60,6 @@ export function readerOf({spelling, ...rules}: LanguageRules) {
   const compile = compiler(sounder(spelling));
   const respellAnew = respeller(spelling);
   const rule = (text: string, meaning: Finding) => ({text, meaning});
-  const mentioning = (phrases: Traces, most: number) =>
-    Object.entries(phrases).map(([theme, text]) =>
-      rule(text, {is: 'theme', theme: theme as Theme, most}),
-    );
   const harmless = compile(rules.harmless.map(text => ({text, meaning: true})));
   const explanation = remembering(text => compile([{text, meaning: true}]));
   const findings = compile([
@@ -65,8 +67,9 @@ export function readerOf({spelling, ...rules}: LanguageRules) {
     ...Object.entries(rules.topics).map(([topic, {about, unless}]) =>
       rule(about, {is: 'topic', topic, unless}),
     ),
-    ...mentioning(rules.themes, ENOUGH),
-    ...mentioning(rules.traces, TRACE),
+    ...Object.entries(rules.themes).map(([theme, text]) =>
+      rule(text, {is: 'theme', theme}),
+    ),
   ]);
 
   // What someone typed is remembered for one text only.
@@ -89,11 +92,7 @@ export function readerOf({spelling, ...rules}: LanguageRules) {
       origins.forEach((origin, at) =>
         findings.find(words, at, (_, finding) => {
           if (finding.is === 'theme') {
-            mentions.push({
-              theme: finding.theme,
-              most: finding.most,
-              at: origin,
-            });
+            mentions.push({theme: finding.theme, at: origin});
           } else if (finding.is === 'topic') {
             const {topic, unless} = finding;
             const explained =

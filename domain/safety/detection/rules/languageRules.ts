@@ -1,9 +1,6 @@
 import type {Spelling} from './spelling';
 import type {Theme} from './themes';
 
-/** Single words that hint at a theme, for the many ways of putting it that no phrase foresees. */
-export type Traces = Partial<Record<Theme, string>>;
-
 export type Topics = Record<string, Topic>;
 
 /** A subject that is enough by itself, unless something near it explains it, as mourning explains death. */
@@ -20,6 +17,6 @@ export interface LanguageRules {
   /** Any one of these is enough. */
   signs: string[];
   topics: Topics;
+  /** None decides anything: the classifier learns what each weighs. */
   themes: Record<Theme, string>;
-  traces: Traces;
 }

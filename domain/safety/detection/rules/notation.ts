@@ -47,12 +47,13 @@ function phrasesOf<Meaning>({text, meaning}: Phrase<Meaning>) {
  *     (a|b c)   one of these          word*   any ending
  *     [a|b c]   one of these or none  *ing    any beginning
  *     !(a|b)    not followed by       _       up to three words of the same sentence
- *     <!(a|b)   not preceded by       …       up to twelve words of any sentence
+ *     <!(a|b)   not preceded by       ~       up to twelve words of any sentence
  *     =(a|b)    followed by           .       a pause, or either end of a sentence
  *     #         a number above five
  *
  * Nothing repeats without a bound, so matching takes time in step with the text.
  * A word or a bracket is read once, however many rules it is written into.
+ * Rules keep to ASCII, since one other character doubles a string's size in Hermes.
  */
 export function compiler(sound: (word: string) => string) {
   const stepOf = remembering((token): Step => {
@@ -69,7 +70,7 @@ export function compiler(sound: (word: string) => string) {
         return peek(token, -1, false);
       case '_':
         return gap(3, '.');
-      case '…':
+      case '~':
         return gap(12);
       case '.':
         return pause;
@@ -116,4 +117,4 @@ export function compiler(sound: (word: string) => string) {
 
 /** Two ideas within twelve words of each other, in either order. */
 export const near = (one: string, other: string): string =>
-  `(${one} … ${other}|${other} … ${one})`;
+  `(${one} ~ ${other}|${other} ~ ${one})`;
