@@ -1,8 +1,8 @@
-import {DEV_PORT, HOST} from './addresses';
-import {startStack} from './stack';
-import {pointAtEmulators} from './stack/pointAtEmulators';
-import {runJobsEachMinute} from './stack/jobs';
-import {runCommand} from './stack/lifetime';
+import {DEV_PORT, HOST} from '../addresses';
+import {startStack} from '../stack';
+import {pointAtEmulators} from '../stack/pointAtEmulators';
+import {runJobsEachMinute} from '../stack/jobs';
+import {runCommand} from '../stack/lifetime';
 
 runCommand(async () => {
   const ports = pointAtEmulators(DEV_PORT);
