@@ -1,3 +1,4 @@
+import {isValidIBAN} from 'ibantools';
 import {z} from 'zod';
 import {personNameSchema} from '../../account/user';
 import {countrySchema, type Country} from '../../core/places';
@@ -14,12 +15,6 @@ const checksOut = (digits: string, weights: number[]) =>
     10 ===
   0;
 
-const ibanRemainder = (iban: string) =>
-  [...iban.slice(4), ...iban.slice(0, 4)].reduce(
-    (rest, sign) => Number(`${rest}${parseInt(sign, 36)}`) % 97,
-    0,
-  );
-
 interface AccountFormat {
   name: 'IBAN' | 'CLABE' | 'CBU';
   accepts(number: string): boolean;
@@ -27,11 +22,7 @@ interface AccountFormat {
 
 /** The countries whose account numbers carry check digits, which catch a slip before money is sent. */
 export const ACCOUNT_FORMATS: Partial<Record<Country, AccountFormat>> = {
-  ES: {
-    name: 'IBAN',
-    accepts: iban =>
-      /^[A-Z]{2}\d{2}\w{11,30}$/.test(iban) && ibanRemainder(iban) === 1,
-  },
+  ES: {name: 'IBAN', accepts: isValidIBAN},
   MX: {
     name: 'CLABE',
     accepts: clabe => /^\d{18}$/.test(clabe) && checksOut(clabe, [3, 7, 1]),

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import {toCsv} from '../../../domain/core/csv';
-import {bankAccountSchema} from '../../../domain/payments/earnings/bankAccount';
+import {
+  ACCOUNT_FORMATS,
+  bankAccountSchema,
+} from '../../../domain/payments/earnings/bankAccount';
 import {addMonths} from '../../../domain/payments/earnings/ledger';
 import {
   CURRENCIES,
@@ -103,4 +106,12 @@ describe.each([
       },
     );
   });
+});
+
+test('an IBAN may be of any country, and must have that country’s length', () => {
+  const {accepts} = ACCOUNT_FORMATS.ES;
+
+  expect(accepts('DE89370400440532013000')).toBe(true);
+  // One digit short, with check digits to match.
+  expect(accepts('ES982100041845020005133')).toBe(false);
 });
