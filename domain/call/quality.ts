@@ -1,5 +1,5 @@
 /** One reading of a connection. The packet counts are totals since it began. */
-export interface Reading {
+interface Reading {
   packetsReceived: number;
   packetsLost: number;
   /** The share of our packets that the other side last reported missing. */
@@ -7,7 +7,7 @@ export interface Reading {
   roundTripSeconds: number;
 }
 
-export interface Quality {
+interface Quality {
   poor: boolean;
   /** Rises with each bad reading and falls with each good one. */
   badReadings: number;

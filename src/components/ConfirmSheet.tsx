@@ -30,7 +30,7 @@ export function ConfirmSheet({
   children,
 }: ConfirmSheetProps) {
   const {t} = useTranslation();
-  const follow = useLateFailure();
+  const run = useLateFailure();
   // A failure from before it was closed is not shown again on reopening.
   const [stale, setStale] = useState<unknown>();
   if (!visible && failure !== stale) {
@@ -61,7 +61,7 @@ export function ConfirmSheet({
       {failure && failure !== stale ? (
         <Banner tone="danger" text={describeFailure(failure)} />
       ) : null}
-      <Button {...confirm} onPress={() => follow(confirm.onPress)} />
+      <Button {...confirm} onPress={() => run(confirm.onPress)} />
       <Button
         variant="text"
         label={closeLabel ?? t('common.cancel')}

@@ -9,7 +9,7 @@ import {Text} from './Text';
 export interface FieldProps {
   label?: string;
   hint?: string;
-  /** Finished words, or the key of some, as the schemas in `domain/` give. */
+  /** Translated text, or a text key such as the schemas in `domain/` give. */
   error?: string;
 }
 

@@ -3,7 +3,7 @@ import type {Booking} from '../../domain/booking/booking';
 import type {CallSession} from '../services/call/callSession';
 
 interface Calls {
-  /** The phone's one call, from its check before joining on. */
+  /** The phone's one call, from the lobby on. */
   current: CallSession | null;
   /** Gives that session's call, after ending any other. */
   open(booking: Booking): CallSession;

@@ -7,7 +7,7 @@ import {useSide} from './useUser';
 
 const MOST_UPCOMING = 100;
 
-/** The viewer's own sessions, hold and plan hours, as far as they have loaded. A therapist has none here. */
+/** The patient's own sessions, hold and plan hours, as far as they have loaded. A therapist has none here. */
 export function useCommitments(now: number): Commitment[] {
   const isPatient = useSide() === 'patient';
   const {data: plans = []} = useOpenPlansQuery(

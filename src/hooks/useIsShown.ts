@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
 
-/** For slow work to ask, as it ends, whether its component is still mounted and `shown` still holds. */
+/** Returns a function that says whether the component is still mounted and `shown` is still true. */
 export function useIsShown(shown = true): () => boolean {
   const latest = useRef(false);
   useEffect(() => {

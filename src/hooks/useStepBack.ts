@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
 
-/** While there is a step to go back to, every kind of Back goes there, the phone's own included. Returns the way to leave. */
+/** While there is a step to go back to, every kind of Back goes there, the phone's own included. Returns a function that leaves the screen. */
 export function useStepBack(stepBack: (() => void) | undefined): () => void {
   const navigation = useNavigation();
   const leaving = useRef(false);

@@ -11,7 +11,7 @@ function signedInOn(store: Store) {
   return account.status === 'ready' ? account.user.id : undefined;
 }
 
-function isInSight(store: Store) {
+function canShowSheet(store: Store) {
   const isOpen = () => store.getState().phone.lock === 'open';
   if (!signedInOn(store) || isAway() || !isOpen() || isCrisisHelpInView()) {
     return false;
@@ -22,14 +22,14 @@ function isInSight(store: Store) {
 }
 
 /** True once the app is in front and unlocked, with no crisis help to cover. False if whoever is signed in leaves first. */
-function whenInSight(store: Store): Promise<boolean> {
+function whenSheetCanShow(store: Store): Promise<boolean> {
   const userId = signedInOn(store);
   const stops: (() => void)[] = [];
 
   return new Promise<boolean>(resolve => {
     function check() {
       const hasLeft = !userId || signedInOn(store) !== userId;
-      if (hasLeft || isInSight(store)) {
+      if (hasLeft || canShowSheet(store)) {
         resolve(!hasLeft);
       }
     }
@@ -58,7 +58,7 @@ export function keepSheetsBehindLock(
       closed: NoInfer<Answer>,
     ) =>
     async (...args: Args) =>
-      (await whenInSight(store())) ? open(...args) : closed;
+      (await whenSheetCanShow(store())) ? open(...args) : closed;
 
   return {
     ...services,
@@ -75,7 +75,7 @@ export function keepSheetsBehindLock(
     // It does not wait, because its hold may lapse before the unlock.
     cardSheet: {
       present: async request =>
-        isInSight(store()) && cardSheet.present(request),
+        canShowSheet(store()) && cardSheet.present(request),
     },
     DatePicker: function UnlessLocked(props: DatePickerProps) {
       return useLocked() ? null : <DatePicker {...props} />;

@@ -81,7 +81,7 @@ const attemptApi = api.injectEndpoints({
 
 export const {usePaymentAttemptQuery} = attemptApi;
 
-/** A tag would wait for every request under way, and in an outage those hang. */
+/** Refetches the attempt directly. Invalidating a tag waits for every pending request, and in an outage those hang. */
 const changesAttempt = {
   async onQueryStarted(
     _: string,

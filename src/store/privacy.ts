@@ -7,26 +7,27 @@ import {recordExportCall} from '../../domain/privacy/export';
 import {api, fromServer} from './api';
 
 export const {
-  useClosingTermsQuery,
+  useAccountClosureTermsQuery,
   useRecordExportMutation,
   useCloseAccountMutation,
   useRestoreAccountMutation,
 } = api
-  .enhanceEndpoints({addTagTypes: ['ClosingTerms', 'PayoutDetails']})
+  .enhanceEndpoints({addTagTypes: ['AccountClosureTerms', 'PayoutDetails']})
   .injectEndpoints({
     endpoints: build => ({
-      closingTerms: build.query({
+      accountClosureTerms: build.query({
         ...fromServer(quoteAccountClosureCall),
-        providesTags: ['ClosingTerms', 'PayoutDetails'],
+        providesTags: ['AccountClosureTerms', 'PayoutDetails'],
         keepUnusedDataFor: 0,
       }),
       recordExport: build.mutation({
         ...fromServer(recordExportCall),
-        invalidatesTags: ['ClosingTerms'],
+        invalidatesTags: ['AccountClosureTerms'],
       }),
       closeAccount: build.mutation({
         ...fromServer(closeAccountCall),
-        invalidatesTags: (_, refused) => (refused ? ['ClosingTerms'] : []),
+        invalidatesTags: (_, refused) =>
+          refused ? ['AccountClosureTerms'] : [],
       }),
       restoreAccount: build.mutation(fromServer(restoreAccountCall)),
     }),

@@ -31,12 +31,12 @@ export function createStore(services: Services) {
     devTools: false,
   });
 
-  const followAccount = connectVault(services, store.dispatch);
+  const syncVault = connectVault(services, store.dispatch);
   store.subscribe(() => {
     const {account, api: cache} = store.getState();
     const user = account.status === 'ready' ? account.user : undefined;
     // A verifier has nothing to seal.
-    followAccount(
+    syncVault(
       user?.role === 'verifier' ? undefined : user?.id,
       cache.config.online,
     );

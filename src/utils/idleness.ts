@@ -13,7 +13,7 @@ let watcher: {limit: number; onIdle(): void} | undefined;
 
 function check() {
   const now = readClocks();
-  // The steady clock stops while the phone sleeps, and the wall clock can be set back.
+  // The monotonic clock stops while the phone sleeps, and the wall clock can be set back.
   const idleFor = Math.max(
     Math.abs(now.wall - lastActive.wall),
     now.steady - lastActive.steady,

@@ -2,7 +2,7 @@ import Toast, {type ToastShowParams} from 'react-native-toast-message';
 import {i18n} from '../i18n';
 import {refusalCodeOf} from '../services/core/backend';
 
-/** The one path from anything thrown to words that a person can act on. */
+/** Turns anything thrown into a translated message. */
 export const describeFailure = (failure: unknown): string =>
   // A newer server can send a code that this version has no words for.
   i18n.t([`refusals.${refusalCodeOf(failure)}`, 'refusals.unexpected']);

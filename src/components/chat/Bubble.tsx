@@ -20,7 +20,7 @@ export interface ChatMessage {
 }
 
 interface MeasuredProps {
-  /** It hears 0 when the children go. */
+  /** Called with 0 when the children unmount. */
   onHeight?(height: number): void;
   children: ReactNode;
 }

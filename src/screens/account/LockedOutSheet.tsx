@@ -5,7 +5,7 @@ import {Choice} from '../../components/Choice';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {useSignOutAttempt} from '../../components/useSignOut';
 
-/** Signs out from behind the lock, which can go only with every key that it guards. Its warning is the same for everyone, so it tells a stranger nothing. */
+/** Signs out from behind the lock, which erases the keys of every account that the lock guards. Its warning is the same for everyone, so it tells a stranger nothing. */
 export function LockedOutSheet({onClose}: {onClose(): void}) {
   const {t} = useTranslation();
   const {attempt, busy} = useSignOutAttempt();

@@ -54,7 +54,7 @@ export function useAssistantChat() {
   const answerWith = (reply: Omit<Said, 'role'>) =>
     history.add({role: 'assistant', ...reply});
 
-  /** The sheet would cover a Crisis card, so beside one it opens only when `pressed` for. */
+  /** The sheet would cover a Crisis card, so beside one it opens only if the person `pressed` its button. */
   function ask(
     question: Question,
     {consents = consent.query.data, pressed = false} = {},

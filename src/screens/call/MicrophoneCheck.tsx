@@ -8,7 +8,7 @@ import {watchMicrophone} from '../../services/call/meters';
 
 /** Above the hum of a quiet room. */
 const VOICE_LEVEL = 0.3;
-const PATIENCE = 10 * SECOND;
+const SILENCE_TIMEOUT = 10 * SECOND;
 
 export function MicrophoneCheck({
   track,
@@ -25,7 +25,7 @@ export function MicrophoneCheck({
   );
 
   useEffect(() => {
-    const waiting = setTimeout(() => setVerdict('silent'), PATIENCE);
+    const waiting = setTimeout(() => setVerdict('silent'), SILENCE_TIMEOUT);
     const stop = watchMicrophone(callDevice, track, next => {
       setLevel(next);
       if (next > VOICE_LEVEL) {

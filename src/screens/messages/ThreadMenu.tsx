@@ -14,7 +14,7 @@ import {Sheet} from '../../components/Sheet';
 import {CloseSheet} from './CloseSheet';
 import {ReportSheet} from '../directory/therapist/ReportSheet';
 
-/** What a patient can do about a conversation, from its header. */
+/** What a patient can do about a thread, from its header. */
 export function ThreadMenu({thread}: {thread: Thread}) {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -46,7 +46,7 @@ function OpenThread({thread}: {thread: Thread}) {
   const draftName = `threads/${thread.id}`;
   const list = messagesOf(thread, user.id);
   const {query, items, showMore, add} = useSealedList(list);
-  // What a newer code will open has not been read yet.
+  // A message that needs a newer recovery code does not count as read.
   const received = items.find(
     ({authorId, content}) => authorId === peer.id && (content || canWrite),
   );

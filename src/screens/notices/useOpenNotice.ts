@@ -64,7 +64,7 @@ export function useOpenNotice() {
         markRead({ids: [notice.id]});
       }
       if (!isOnTop(notice)) {
-        // Pushed, so that one conversation's screen and its unsent text never pass to another.
+        // Pushed, so that one thread's screen and its unsent text never pass to another.
         navigation.dispatch(
           name === 'Tabs'
             ? CommonActions.navigate(name, params, {pop: true})

@@ -38,7 +38,7 @@ export function PlanForm({
   const draft = usePlanDraft(setting);
   const guard = useLeaveGuard(draft.edited);
   const [proposePlan, {isLoading, error}] = useProposePlanMutation();
-  const follow = useLateFailure();
+  const run = useLateFailure();
   const [tried, setTried] = useState(false);
   const {terms, change, proposal} = draft;
   const {priceMinor, currency} = setting.listing;
@@ -68,7 +68,7 @@ export function PlanForm({
             )}
             busy={isLoading}
             disabled={!draft.fits || !online}
-            onPress={() => follow(send)}
+            onPress={() => run(send)}
           />
         </>
       }>

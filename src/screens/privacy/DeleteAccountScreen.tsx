@@ -13,7 +13,7 @@ import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {
   useCloseAccountMutation,
-  useClosingTermsQuery,
+  useAccountClosureTermsQuery,
 } from '../../store/privacy';
 import {useOnline} from '../../hooks/useOnline';
 import type {ScreenProps} from '../../types/routes';
@@ -24,7 +24,7 @@ export function DeleteAccountScreen({
 }: ScreenProps<'DeleteAccount'>) {
   const {t} = useTranslation();
   const online = useOnline();
-  const query = useClosingTermsQuery({});
+  const query = useAccountClosureTermsQuery({});
   const [closeAccount, {isLoading, error, reset}] = useCloseAccountMutation();
   const [asking, setAsking] = useState(false);
   const terms = query.data;

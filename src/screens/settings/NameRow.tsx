@@ -19,7 +19,7 @@ export function NameRow() {
   const {t} = useTranslation();
   const {displayName} = useUser();
   const online = useOnline();
-  const follow = useLateFailure();
+  const run = useLateFailure();
   const [open, setOpen] = useState(false);
   const [changeName, {isLoading, error}] = useChangeNameMutation();
   const {control, handleSubmit} = useForm({
@@ -28,7 +28,7 @@ export function NameRow() {
   });
 
   const save = handleSubmit(async name => {
-    if (!(await follow(() => changeName(name))).error) {
+    if (!(await run(() => changeName(name))).error) {
       showSuccess(t('settings.name.saved'));
       setOpen(false);
     }

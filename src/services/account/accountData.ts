@@ -9,7 +9,7 @@ import {accountsInKeychain, eraseSecrets} from '../sealing/keychain';
 import {SEALED_PREFIX} from '../sealing/sealedStorage';
 
 const USER_KEY = 'account.v1';
-/** In storage, each is followed by its account's id. */
+/** Prefixes of storage keys. Each is followed by its account's id. */
 const OWNED = [
   SEALED_PREFIX,
   KEY_FACTS_PREFIX,
@@ -61,7 +61,7 @@ async function eraseStored(services: Services, userIds: string[]) {
   );
 }
 
-/** Leaves nothing of these accounts on the phone, and all of any other's. One step's failure does not spare the others' data. */
+/** Erases these accounts from the phone, and leaves other accounts untouched. Every step runs, even if one fails. */
 export async function eraseAccounts(
   services: Services,
   userIds: string[],

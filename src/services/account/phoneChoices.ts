@@ -31,7 +31,7 @@ export async function readPhoneChoices({
       JSON.parse((await storage.getItem(CHOICES_KEY)) ?? '{}'),
     );
   } catch {
-    // What cannot be read may have asked for the lock.
+    // Unreadable choices may have had the lock on.
     return {...NO_CHOICES, lockMinutes: USUAL_LOCK_MINUTES};
   }
 }

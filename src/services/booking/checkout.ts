@@ -72,7 +72,7 @@ export async function enterCard(
   return sent;
 }
 
-/** These say nothing of whether a card was charged. */
+/** These refusals say nothing of whether a card was charged. */
 const NO_RESULT: RefusalCode[] = [
   'offline',
   'paymentInProgress',

@@ -5,7 +5,7 @@ export const isArrival = ({to, body}: Signal): boolean =>
   to === null && body.type === 'offer';
 
 /**
- * Picks, from each look at a room's signals in the server's order, the new ones
+ * Picks, from each snapshot of a room's signals in the server's order, the new ones
  * that follow this visit's arrival. Both phones see the same order, so of two
  * arrivals only the later is answered, however close together they are.
  */

@@ -13,7 +13,7 @@ export type Ending =
   | Interruption
   | {reason: 'hungUp' | 'moved' | 'roomClosed' | 'sessionCalledOff'};
 
-export interface CallState {
+interface CallState {
   booking: Booking;
   /** Set from Join on. */
   room: Room | null;

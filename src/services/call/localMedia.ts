@@ -8,7 +8,7 @@ const PICTURE = {width: 640, height: 480, frameRate: 24};
 export type Source = 'microphone' | 'camera';
 export type Obstacle = 'denied' | 'unavailable';
 
-export interface MediaState {
+interface MediaState {
   /** False until the system has answered for both devices. */
   asked: boolean;
   microphone: Capture | null;

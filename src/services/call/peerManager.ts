@@ -6,7 +6,7 @@ import {isArrival} from './arrival';
 import type {Connection} from '../device/callDevice';
 import {PeerConnection, type Outgoing} from './peerConnection';
 import type {LocalMedia} from './localMedia';
-import {alone, type Interruption, type RoomState} from './roomState';
+import {withoutPeer, type Interruption, type RoomState} from './roomState';
 import {watchQuality} from './meters';
 import {Outbox} from './outbox';
 import type {Signalling} from './signalling';
@@ -28,7 +28,7 @@ const RECONNECT_GRACE = 30 * SECOND;
  * cannot be let in yet is put on hold, and is let in with a new offer.
  */
 export class PeerManager {
-  readonly state = observable(alone('waiting'));
+  readonly state = observable(withoutPeer('waiting'));
   private readonly options: PeerManagerOptions;
   private readonly stops: (() => void)[];
   private readonly pastVisits = new Set<string>();
@@ -118,7 +118,7 @@ export class PeerManager {
       this.pastVisits.add(this.visit);
       this.visit = uuid();
       this.peer = null;
-      this.update(alone(this.otherHungUp ? 'left' : 'waiting'));
+      this.update(withoutPeer(this.otherHungUp ? 'left' : 'waiting'));
       this.openConnection({offers: true});
     }
   }
@@ -153,7 +153,7 @@ export class PeerManager {
   private handle(body: Exclude<Signal['body'], {type: 'goodbye'}>): void {
     if (body.type === 'wait') {
       this.closeConnection();
-      this.update(alone(this.otherHungUp ? 'knocking' : 'onHold'));
+      this.update(withoutPeer(this.otherHungUp ? 'knocking' : 'onHold'));
     } else if (body.type === 'decline') {
       this.interrupt({reason: 'declined'});
     } else if (body.type === 'presence') {
@@ -207,7 +207,7 @@ export class PeerManager {
       : this.connection;
     if (connection) {
       this.stopMeter = watchQuality(connection, poor => this.update({poor}));
-      this.update(alone('connecting'));
+      this.update(withoutPeer('connecting'));
     }
   }
 
@@ -222,7 +222,7 @@ export class PeerManager {
 
   private putOnHold(phase: 'knocking' | 'waiting'): void {
     this.closeConnection();
-    this.update(alone(phase));
+    this.update(withoutPeer(phase));
     this.send({type: 'wait'});
   }
 
@@ -230,7 +230,7 @@ export class PeerManager {
     this.otherHungUp = true;
     this.forgetPeer();
     this.closeConnection();
-    this.update(alone('left'));
+    this.update(withoutPeer('left'));
   }
 
   private forgetPeer(): void {

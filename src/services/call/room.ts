@@ -11,7 +11,7 @@ import {PeerManager} from './peerManager';
 import type {Interruption} from './roomState';
 import {roomSignalling} from './signalling';
 
-export interface ReceivedToken extends VideoToken {
+interface ReceivedToken extends VideoToken {
   /** Added to this device's clock, it gives the server's. */
   clockOffset: number;
 }

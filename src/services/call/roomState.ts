@@ -1,7 +1,7 @@
 import type {Presence} from '../../../domain/call/signal';
 import type {Track} from '../device/callDevice';
 
-export type Phase =
+type Phase =
   | 'waiting'
   | 'connecting'
   | 'connected'
@@ -19,7 +19,7 @@ export interface RoomState {
   poor: boolean;
 }
 
-export const alone = (phase: Phase): RoomState => ({
+export const withoutPeer = (phase: Phase): RoomState => ({
   phase,
   other: null,
   video: null,

@@ -21,7 +21,7 @@ import {vaultOf} from '../sealing/vault';
 import {watchQuery} from '../core/watch';
 import {isArrival, signalsAfter} from './arrival';
 
-export interface SignalListener {
+interface SignalListener {
   /** From now on signals can be sent. It is called again when the key that seals them changes. */
   onReady(): void;
   onSignal(signal: Signal, sender: 'self' | 'other'): void;

@@ -5,7 +5,7 @@ import {
   type SnapshotMetadata,
 } from 'firebase/firestore';
 
-/** Starts listening, and returns the way to stop. */
+/** Starts listening, and returns a function that stops it. */
 export type Watch<Value> = (
   onValue: (value: Value) => void,
   onFailure: (failure: unknown) => void,

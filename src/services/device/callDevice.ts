@@ -54,7 +54,7 @@ export interface Connection {
 
 export type Facing = 'user' | 'environment';
 
-export type CaptureRequest =
+type CaptureRequest =
   | {audio: true}
   | {
       video: {
@@ -86,12 +86,12 @@ export interface CallDevice {
   connect(settings: IceSettings & {bundlePolicy?: 'max-bundle'}): Connection;
   /**
    * Keeps the screen awake, sends sound to the speaker or a headset, and keeps
-   * the microphone while the app is out of sight. It returns the way to stop.
+   * the microphone while the app is in the background. The returned function undoes it.
    */
   enterCallMode(notice: string): () => void;
-  /** Calls the person back from another app. It returns the way to withdraw that. */
+  /** Shows a notification that calls the person back from another app. The returned function removes it. */
   ring(notice: string): () => void;
-  /** Reports when the system takes the camera from an app that is out of sight, and when it gives it back. */
+  /** Reports when the system takes the camera from an app in the background, and when it gives it back. */
   watchCameraSuspended(onChange: (suspended: boolean) => void): () => void;
   /** Fills its parent. */
   VideoView: ComponentType<VideoViewProps>;

@@ -27,7 +27,7 @@ const MOST_NOTICES = 20;
 /** Each has two reminders, and iOS keeps 64. */
 const MOST_SESSIONS = 30;
 /** iOS gives a background task 30 seconds. */
-const PATIENCE = 20 * SECOND;
+const REFRESH_TIMEOUT = 20 * SECOND;
 
 /** Writes each fact into `known` as it comes, and calls back whenever the server has told them all. */
 function watchFacts(
@@ -44,7 +44,7 @@ function watchFacts(
   ]);
   const stops: Partial<Record<keyof TrayFacts, () => void>> = {};
 
-  function follow<Name extends keyof TrayFacts>(
+  function watchFact<Name extends keyof TrayFacts>(
     name: Name,
     watch: Watch<TrayFacts[Name] | null>,
     next?: (value: TrayFacts[Name]) => void,
@@ -80,16 +80,16 @@ function watchFacts(
     therapist: sessionsAs('therapist'),
   };
 
-  follow(
+  watchFact(
     'notices',
     watchNotices(services, {since: now - TRAY_SPAN, count: MOST_NOTICES}),
   );
-  follow('preferences', watchNoticePreferences(services));
-  follow(
+  watchFact('preferences', watchNoticePreferences(services));
+  watchFact(
     'user',
     watchDocument<User>(doc(backend.db, 'users', currentUserId(backend))),
     ({role}) =>
-      follow('sessions', sessions[role === 'therapist' ? role : 'patient']),
+      watchFact('sessions', sessions[role === 'therapist' ? role : 'patient']),
   );
   return () => Object.values(stops).forEach(stop => stop());
 }
@@ -104,7 +104,7 @@ export function createPushGateway(
     reportCrash,
   } = services;
   const runExclusive = createMutex();
-  /** Shared by the app's listeners and the background task, so that neither undoes the other with older news. */
+  /** Shared by the app's listeners and the background task, so that neither overwrites the other with older data. */
   let known: Partial<TrayFacts> = {};
   let app: Parameters<PushGateway['onMessage']> | undefined;
 
@@ -155,7 +155,7 @@ export function createPushGateway(
         resolve(answer);
       };
       const stop = watchFacts(services, known, settle);
-      const waiting = setTimeout(settle, PATIENCE);
+      const waiting = setTimeout(settle, REFRESH_TIMEOUT);
     });
     if (facts) {
       await align(facts);

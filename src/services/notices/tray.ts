@@ -18,7 +18,7 @@ export interface TrayFacts {
   notices: Notice[];
 }
 
-/** What this device has handed over, by id, so that nothing shows twice. */
+/** The notices that this device has shown or scheduled, by id, so that nothing shows twice. */
 export type DeliveryLog = Record<
   string,
   {createdAt: number; stage: 'scheduled' | 'shown'}
@@ -35,7 +35,7 @@ export const wordedFor = (user: User, notice: Notice): WordedNotice => ({
   notice,
 });
 
-/** Leaves the system with the reminders of these sessions, in the reader's present words, and no others. */
+/** Schedules these sessions' reminders in the reader's current language, and cancels all others. */
 export async function alignReminders(
   tray: NoticeTray,
   log: DeliveryLog,

@@ -24,7 +24,7 @@ import {openDocument, type SealedDocument} from '../sealing/documents';
 import {allPairKeys} from '../sealing/pair';
 import {vaultOf} from '../sealing/vault';
 
-export interface DataExport {
+interface DataExport {
   text: string;
   /** Items that no key on this phone opens. They are in the file, still sealed. */
   unreadable: number;

@@ -29,7 +29,7 @@ function openRisk({backend}: Services, vault: Vault) {
   const verdicts = new Map<string, Promise<boolean>>();
   const runExclusive = createMutex();
 
-  /** One message at a time, and each once. */
+  /** Checks one message at a time, and each only once. */
   async function suggestsRisk(
     {patientId}: Thread,
     {id, authorId, content}: Message,
@@ -47,7 +47,7 @@ function openRisk({backend}: Services, vault: Vault) {
 
   const read = (path: string) => getDocFromServer(doc(backend.db, path));
 
-  // What is asked of the server never depends on a verdict, so its logs cannot tell one.
+  // What is asked of the server never depends on a verdict, so its logs cannot reveal one.
   const checkPage: CheckPage = async (thread, after) => {
     const list = messagesOf(thread, userId);
     const from: number =
@@ -83,7 +83,7 @@ function openRisk({backend}: Services, vault: Vault) {
 
 const opened = new WeakMap<Vault, ReturnType<typeof openRisk>>();
 
-/** What a therapist's phone makes of the words that patients send it. */
+/** Crisis detection on a therapist's phone, for the messages that patients send. */
 export function riskOf(services: Services, vault: Vault) {
   const risk = opened.get(vault) ?? openRisk(services, vault);
   opened.set(vault, risk);

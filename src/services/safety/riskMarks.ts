@@ -19,7 +19,7 @@ interface RiskRecord {
   marks: RiskMark[];
   /** By thread, when the newest message that was checked was sent. */
   checkedUpTo: Record<string, number>;
-  /** How many keys the phone held. With one more, what would not open may. */
+  /** How many keys the phone held. A further key may open messages that could not be checked before. */
   keys: number;
 }
 
@@ -69,11 +69,11 @@ export function openRiskMarks(
   const isDue = ({id, lastMessageAt}: Thread) =>
     record !== null && (record.checkedUpTo[id] ?? 0) < lastMessageAt;
 
-  /** Only the threads in sight keep their place, so the record does not grow with the practice. */
-  function follow(threads: Thread[], now: number) {
+  /** Only the given threads keep a cursor, so the record does not grow with the practice. */
+  function track(threads: Thread[], now: number) {
     const keys = keyring.held().length;
     const known = record?.keys === keys ? record.checkedUpTo : undefined;
-    const places = threads.flatMap(({id, therapistId, ...last}) => {
+    const cursors = threads.flatMap(({id, therapistId, ...last}) => {
       // A phone that is just starting leaves alone what has been read.
       const upTo = known
         ? known[id]
@@ -82,8 +82,8 @@ export function openRiskMarks(
     });
     keep({
       keys,
-      checkedUpTo: Object.fromEntries(places),
-      // Out of sight for that long, the thread may have been purged with its patient.
+      checkedUpTo: Object.fromEntries(cursors),
+      // Unlisted for that long, the thread may have been purged with its patient.
       marks: marks
         .get()
         .filter(
@@ -117,7 +117,7 @@ export function openRiskMarks(
   async function work() {
     for (let thread = due.shift(); thread; thread = due.shift()) {
       if (isDue(thread)) {
-        // It keeps its place, and the next `check` tries again.
+        // It keeps its cursor, and the next `check` tries again.
         await advance(thread).catch(() => {});
       }
     }
@@ -129,7 +129,7 @@ export function openRiskMarks(
     /** Checks what is new in these threads. Each message is fetched once. */
     async check(threads: Thread[], now: number) {
       await loaded;
-      follow(
+      track(
         threads.filter(({lastSenderId}) => lastSenderId),
         now,
       );

@@ -112,7 +112,7 @@ export const writeChange = (
         change,
         found
           .filter(item => item.exists())
-          // A message has no revisions but itself.
+          // A message is never revised.
           .map(item => ({
             id: item.id,
             revisions: item.get('revisions') ?? [item.id],

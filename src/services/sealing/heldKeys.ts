@@ -14,7 +14,7 @@ export const KEY_FACTS_PREFIX = 'keys.v1/';
 
 /** What changes, and so stays out of the keychain. None of it is secret, and its loss costs only a reminder. */
 interface KeyFacts {
-  /** The public keys in each keychain entry, so that one which does not answer is missed. */
+  /** The public keys in each keychain entry, so that an unreadable entry is noticed. */
   entries: Record<string, string[]>;
   /** The account's public and carried keys as last seen, so that the app opens offline. */
   published: string[];

@@ -13,7 +13,7 @@ import {createMutex} from '../core/mutex';
 import {watchDocument} from '../core/watch';
 import {openHeldKeys, type KeyBackup} from './heldKeys';
 
-export interface EarlierKey {
+interface EarlierKey {
   publicKey: string;
   /** The account's first key is 1. */
   number: number;
@@ -63,8 +63,8 @@ export function openKeyring(services: Services, userId: string) {
   const held = openHeldKeys(services, userId);
   const state = observable(NO_KEYS);
   const runExclusive = createMutex();
-  // Apart, so that a slow network holds up no confirmation.
-  const carrying = createMutex();
+  // A mutex of its own, so that a slow network holds up no confirmation.
+  const runCarryOver = createMutex();
   let closed = false;
   let stopPublished: (() => void) | undefined;
   let stopCarried: (() => void) | undefined;
@@ -127,7 +127,7 @@ export function openKeyring(services: Services, userId: string) {
 
   /** Seals each earlier key with the newest one here. After a failure it stays unsaved, until the next connection tries again. */
   function carryOver() {
-    carrying(async () => {
+    runCarryOver(async () => {
       const [newest, ...earlier] = held.all().filter(isPublished).reverse();
       for (const key of earlier) {
         if (newest && !held.carriedBy(newest).includes(key)) {
@@ -145,7 +145,7 @@ export function openKeyring(services: Services, userId: string) {
       .then(() => keep())
       .then(carryOver);
 
-  async function follow(published: string[]) {
+  async function reconcile(published: string[]) {
     if (published.length === 0 && held.facts().published.length === 0) {
       await addKey({onlyIfFirst: true});
     } else if (published.length > held.facts().published.length) {
@@ -172,7 +172,7 @@ export function openKeyring(services: Services, userId: string) {
       stopPublished?.();
       if (!closed) {
         stopPublished = watchDocument<PublishedKeys>(publicKeys)(
-          found => runExclusive(() => follow(found?.keys ?? [])).catch(fail),
+          found => runExclusive(() => reconcile(found?.keys ?? [])).catch(fail),
           fail,
         );
       }

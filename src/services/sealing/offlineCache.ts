@@ -2,7 +2,7 @@ import type {Services} from '../core/services';
 import type {Watch} from '../core/watch';
 import {vaultOf} from './vault';
 
-/** A listener that starts from its last answer, sealed on the device, so that it has one offline. */
+/** Keeps a listener's last value sealed on the device, and starts from it, so that there is one offline. */
 export const withOfflineCache =
   <Value>(
     services: Services,

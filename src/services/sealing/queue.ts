@@ -8,11 +8,11 @@ import type {SealedStorage} from './sealedStorage';
 
 type Queued = Change & {order: number};
 
-export type NewChange = Pick<Change, 'list' | 'at' | 'content'> &
+type NewChange = Pick<Change, 'list' | 'at' | 'content'> &
   Partial<Pick<Change, 'itemId' | 'base'>>;
 
 /** It throws when the change is worth trying again. Its last step before writing is `throwIfWithdrawn`. */
-export type Deliver = (
+type Deliver = (
   change: Change,
   throwIfWithdrawn: () => void,
 ) => Promise<'sent' | 'refused'>;
@@ -34,7 +34,7 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
     changes.get().filter(change => change.id !== id);
   const write = (change: Queued) => storage.write(`queue/${change.id}`, change);
 
-  /** What was taken back leaves the queue at once, and the disk after that. */
+  /** A withdrawn change leaves the queue at once, and the disk after that. */
   async function show(all: Queued[]) {
     const left = withoutWithdrawn(all.sort((a, b) => a.order - b.order));
     const untouched = new Set(left);

@@ -58,7 +58,7 @@ export const readUnsentDraft = async (
 
 export type ProfileTab = 'waiting' | 'approved' | 'suspended';
 
-/** The queue with the oldest first, a tab by name, or a search of every profile that was ever submitted. */
+/** The queue with the oldest first, the approved or suspended profiles by name, or a search of every profile that was ever submitted. */
 export function watchProfiles(
   {backend}: Services,
   {tab, keys, count}: {tab: ProfileTab; keys: string[]; count: number},

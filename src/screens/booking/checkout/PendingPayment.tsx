@@ -13,7 +13,7 @@ import {usePolling} from './usePolling';
 
 type PendingPaymentProps = NonNullable<ReturnType<typeof usePendingPayment>>;
 
-/** Says that a payment is being confirmed, sees this phone's own through, and gives its result. */
+/** Says that a payment is being confirmed, settles one that this phone started, and gives its result. */
 export function PendingPayment({
   attempt,
   payment,

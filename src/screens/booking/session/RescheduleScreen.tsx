@@ -36,7 +36,7 @@ export function RescheduleScreen({
   const side = useSide();
   const online = useOnline();
   const {close} = useThisScreen();
-  const follow = useLateFailure();
+  const run = useLateFailure();
   const {bookingId} = route.params;
   const booking = useBookingQuery(bookingId).data;
   const times = useNewTimesQuery({bookingId});
@@ -98,7 +98,7 @@ export function RescheduleScreen({
               }
               busy={isLoading}
               disabled={!to || !booking || !online}
-              onPress={() => follow(confirm)}
+              onPress={() => run(confirm)}
             />
           </>
         )

@@ -8,7 +8,7 @@ import {MEETING_MINUTES, pastVerdict} from '../../../../domain/booking/outcome';
 import {Banner} from '../../../components/Banner';
 import {useFormat} from '../../../hooks/useFormat';
 
-function endingOf(booking: Booking, side: Side) {
+function outcomeOf(booking: Booking, side: Side) {
   if (booking.cancellation?.by === 'processor') {
     return 'paymentReturned';
   }
@@ -32,13 +32,13 @@ export function SessionOutcome({
 }) {
   const {t} = useTranslation();
   const format = useFormat();
-  const ending =
-    !['held', 'confirmed'].includes(booking.status) && endingOf(booking, side);
+  const outcome =
+    !['held', 'confirmed'].includes(booking.status) && outcomeOf(booking, side);
 
-  return ending ? (
+  return outcome ? (
     <Banner
       tone="neutral"
-      text={t(`booking.outcomes.${ending}`, {
+      text={t(`booking.outcomes.${outcome}`, {
         name: otherParty(booking, booking[`${side}Id`]).name,
         date: format.date(booking.cancellation?.at ?? booking.startAt, 'long'),
         minutes: MEETING_MINUTES,

@@ -37,7 +37,7 @@ interface Option {
   icon?: LucideIcon;
 }
 
-export interface Question {
+interface Question {
   name: keyof Answers | 'selfHarm';
   choices: (Option & {selected: boolean; onPress(): void})[];
 }

@@ -5,7 +5,7 @@ import {isOpen} from '../../../../domain/messages/thread';
 import {ListRow} from '../../../components/ListRow';
 import {useThreads} from '../../../hooks/useThreads';
 
-/** The way from a therapist's profile to the conversation with them, where there is one. */
+/** Links a therapist's profile to the thread with them, where there is one. */
 export function ThreadLink({therapistId}: {therapistId: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -56,11 +56,11 @@ export function PayoutAccountScreen() {
     rules: {deps: 'number'},
   }).field;
   const kind = useController({control, name: 'kind'}).field;
-  const follow = useLateFailure();
+  const run = useLateFailure();
   const guard = useLeaveGuard(formState.isDirty, useWatch({control}));
 
   const submit = handleSubmit(async account => {
-    if (!(await follow(() => save(account))).error) {
+    if (!(await run(() => save(account))).error) {
       showSuccess(t('earnings.account.saved'));
       guard.leave();
     }

@@ -39,7 +39,7 @@ export function AvailabilityScreen() {
   const {sessions, reserved, busy} = useTakenTime(now, BOOKABLE_DAYS);
   const [saveAvailability, saving] = useSaveAvailabilityMutation();
   const [confirming, setConfirming] = useState(false);
-  const follow = useLateFailure();
+  const run = useLateFailure();
   const guard = useLeaveGuard(unsaved, edits);
   // Decided on opening, so that the card stays put once it is mended.
   const [calendarFirst] = useState(
@@ -52,7 +52,7 @@ export function AvailabilityScreen() {
   const save = async () => {
     setConfirming(false);
     const change = {edits, firstZone: hours.timezone};
-    if (!(await follow(() => saveAvailability(change))).error) {
+    if (!(await run(() => saveAvailability(change))).error) {
       showSuccess(t('availability.saved'));
       guard.leave();
       // Someone who has just opened hours will want to hear when they run out.

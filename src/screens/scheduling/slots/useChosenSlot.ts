@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {clashOf} from '../../../../domain/plans/commitments';
 import {useCommitments} from '../../../hooks/useCommitments';
 
-/** The choice of a slot for a new session, or for the one that moves. It goes when its hour passes, or either person's is taken. */
+/** The choice of a slot for a new session, or for one being rescheduled. It is cleared when the time passes, or either person becomes busy then. */
 export function useChosenSlot(
   slots: number[] | undefined,
   now: number,

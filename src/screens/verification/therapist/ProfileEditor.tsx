@@ -47,7 +47,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
     unsent ?? draft ?? (submitted ? formOf(submitted) : blankForm(user));
   const {form, save} = useProfileForm(start, unsent !== null);
   const {control} = form;
-  const follow = useLateFailure();
+  const run = useLateFailure();
   const [submit, submitting] = useSubmitProfileMutation();
   const [step, setStep] = useState(() =>
     submitted ? 'summary' : firstUnfinishedStep(start, profile),
@@ -90,7 +90,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
       await check(unfinished);
       return;
     }
-    const {data} = await follow(() => submit(form.getValues()));
+    const {data} = await run(() => submit(form.getValues()));
     if (data) {
       showSuccess(t(data.inReview ? 'profile.sent' : 'profile.saved'));
       push.register();

@@ -25,10 +25,10 @@ const FAULTS_OF_THE_FILE = [
 
 export type Uploader = ReturnType<typeof useUpload>;
 
-/** Picks and uploads one document at a time. With its field out of sight, a failure also comes as a toast. */
-export function useUpload(inSight: boolean) {
+/** Picks and uploads one document at a time. With its field hidden, a failure also comes as a toast. */
+export function useUpload(visible: boolean) {
   const {t} = useTranslation();
-  const isShown = useIsShown(inSight);
+  const isShown = useIsShown(visible);
   const services = useServices();
   const [upload, setUpload] = useState<Upload>({});
 

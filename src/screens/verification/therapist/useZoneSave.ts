@@ -7,11 +7,11 @@ export type ZoneSave = ReturnType<typeof useZoneSave>;
 
 /**
  * The zone belongs to the therapist's hours, so it is saved there at once and is no part of the draft.
- * With its field out of sight, a failure also comes as a toast.
+ * With its field hidden, a failure also comes as a toast.
  */
-export function useZoneSave(inSight: boolean) {
+export function useZoneSave(visible: boolean) {
   const {t} = useTranslation();
-  const isShown = useIsShown(inSight);
+  const isShown = useIsShown(visible);
   const [saveAvailability, {error, isLoading, originalArgs}] =
     useSaveAvailabilityMutation();
 
