@@ -4,18 +4,25 @@ import {launchOptions, phoneOptions} from './test/support/chromium';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  reporter: 'list',
+  reporter: [['list'], [require.resolve('./test/support/renewalReporter')]],
   fullyParallel: true,
   workers: availableParallelism() > 2 ? 3 : 2,
   timeout: 180_000,
   expect: {timeout: 30_000},
   use: {
     ...phoneOptions,
-    launchOptions,
+    launchOptions: {
+      ...launchOptions,
+      // A page lives for seconds, so compiling ahead or optimising costs more than it saves.
+      args: [
+        ...launchOptions.args,
+        '--js-flags=--max-lazy --no-opt --min-semi-space-size=32',
+      ],
+    },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
-  // A test that breaks a stand-in, runs a job or fires dozens of triggers would disturb the others, so it is tagged to run alone.
+  // A test that breaks a stand-in for everyone, runs a job over everyone or fires dozens of triggers would disturb the others, so it is tagged to run alone.
   projects: [
     {
       name: 'together',

@@ -1,5 +1,7 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {availableParallelism} from 'node:os';
+import {text} from 'node:stream/consumers';
 import {parseArgs} from 'node:util';
 import {startStack} from '../dev/stack';
 import {onExit, runCommand} from '../dev/stack/lifetime';
@@ -13,19 +15,64 @@ const {values, positionals: paths} = parseArgs({
 const browserPaths = paths.filter(path => path.includes('e2e'));
 const nodePaths = paths.filter(path => !path.includes('e2e'));
 const inBrowser = paths.length === 0 || browserPaths.length > 0;
-const inNode = paths.length === 0 || nodePaths.length > 0;
+const hasSpareCores = availableParallelism() > 2;
 
 // Taken before the preview's build sets NODE_ENV to production.
 const env = {...process.env};
 
-async function passes(tool, args) {
+// The Firestore emulator lives for minutes, and would spend half of its time on Java's optimising compiler.
+process.env.JAVA_TOOL_OPTIONS ??=
+  '-XX:TieredStopAtLevel=1 -XX:ReservedCodeCacheSize=240m -XX:+UseParallelGC';
+
+/** With `after`, its output waits for that other run to end, so that the two do not mix. */
+async function passes(tool, args, after?) {
   const child = spawn(`node_modules/.bin/${tool}`, args, {
     env,
-    stdio: 'inherit',
+    stdio: ['inherit', after ? 'pipe' : 'inherit', 'inherit'],
   });
   onExit(() => child.kill('SIGINT'));
-  const [code] = await once(child, 'exit');
+  const [[code], output] = await Promise.all([
+    once(child, 'exit'),
+    after ? text(child.stdout) : '',
+    after,
+  ]);
+  process.stdout.write(output);
   return code === 0;
+}
+
+const runJest = (workers, args) =>
+  passes('jest', [`--maxWorkers=${workers}`, ...args]);
+
+const runPlaywright = (project, args = [], after?) =>
+  passes('playwright', ['test', `--project=${project}`, ...args], after);
+
+async function runSome() {
+  await startStack(ports, {preview: inBrowser ? 'built' : 'none'});
+  const results = [nodePaths.length === 0 || (await runJest(3, nodePaths))];
+  for (const project of inBrowser ? ['alone', 'together'] : []) {
+    results.push(
+      await runPlaywright(project, ['--pass-with-no-tests', ...browserPaths]),
+    );
+  }
+  return results;
+}
+
+async function runAll() {
+  const [withoutEmulator] = await Promise.all([
+    runJest(hasSpareCores ? 2 : 1, ['--selectProjects', 'unit', 'phone']),
+    startStack(ports, {preview: 'built'}),
+  ]);
+  // These have emulator projects of their own, so a browser test beside them is still alone in its project.
+  const withEmulator = runJest(3, ['--selectProjects', 'rules', 'functions']);
+  if (!hasSpareCores) {
+    await withEmulator;
+  }
+  return [
+    withoutEmulator,
+    await runPlaywright('alone', [], withEmulator),
+    await withEmulator,
+    await runPlaywright('together'),
+  ];
 }
 
 runCommand(async () => {
@@ -39,18 +86,6 @@ runCommand(async () => {
     );
     return;
   }
-  await startStack(ports, {preview: inBrowser ? 'built' : 'none'});
-
-  const results = [];
-  if (inNode) {
-    results.push(await passes('jest', ['--maxWorkers=3', ...nodePaths]));
-  }
-  for (const project of inBrowser ? ['together', 'alone'] : []) {
-    const filter =
-      paths.length > 0 ? ['--pass-with-no-tests', ...browserPaths] : [];
-    results.push(
-      await passes('playwright', ['test', `--project=${project}`, ...filter]),
-    );
-  }
+  const results = await (paths.length > 0 ? runSome() : runAll());
   return results.every(Boolean) ? 0 : 1;
 });

@@ -1,4 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {GoogleAuthProvider, signInWithCredential} from 'firebase/auth';
 import {createRoot} from 'react-dom/client';
 import {PixelRatio} from 'react-native';
 import {App} from '../../App';
@@ -12,7 +13,7 @@ import {cardSheet} from './device/cardSheet';
 import {confirmOwner} from './device/confirmOwner';
 import {DatePicker} from './device/DatePicker';
 import {files} from './device/files';
-import {googleAccount} from './device/googleAccount';
+import {googleAccount, idTokenOf, type Person} from './device/googleAccount';
 import {createKeyStore} from './device/keyStore';
 import {links} from './device/links';
 import {noticeTray} from './device/noticeTray';
@@ -46,8 +47,14 @@ const services: Services = {
   DatePicker,
 };
 
-// `npm run screens` turns each screen to every language and text size without leaving it.
+// Tests sign in without the screens, and `npm run screens` turns each screen to every language and text size without leaving it.
 Object.assign(window, {
+  async signInAs(person: Person) {
+    await signInWithCredential(
+      backend.auth,
+      GoogleAuthProvider.credential(idTokenOf(person)),
+    );
+  },
   async showLanguage(language: string) {
     await i18n.changeLanguage(language);
   },

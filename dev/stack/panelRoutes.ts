@@ -1,4 +1,4 @@
-import {Router, json, type ErrorRequestHandler} from 'express';
+import {Router, json, type ErrorRequestHandler, type Request} from 'express';
 import type {Role} from '../../domain/core/role';
 import {MINUTE} from '../../domain/core/time';
 import {users} from '../../functions/src/collections';
@@ -6,6 +6,7 @@ import type {Ports} from '../addresses';
 import {bookSession} from '../samples/sessions';
 import type {StandIns} from '../standIns';
 import type {ReceivedMail} from '../standIns/mail';
+import {scopedFault} from '../standIns/standIn';
 import {devContext} from './devContext';
 import {jobNames, runJob} from './jobs';
 
@@ -21,7 +22,24 @@ export function panelRoutes(ports: Ports, standIns: StandIns): Router {
   const context = devContext(ports);
   const routes = Router().use(json());
 
-  routes.get('/', async (_, response) => {
+  // A cookie switches a fault on for one browser.
+  const faultsFor = (request: Request) =>
+    Object.entries(standIns.faults).map(([name, label]) => ({
+      name,
+      label,
+      on:
+        standIns.broken.has(name) ||
+        (request.get('cookie') ?? '').includes(`${name}=on`),
+    }));
+
+  routes.get('/faults', (request, response) =>
+    response.json(faultsFor(request)),
+  );
+  routes.get('/mail', (_, response) =>
+    response.json(standIns.mail.state.inbox),
+  );
+
+  routes.get('/', async (request, response) => {
     const [identities, joined] = await Promise.all([
       context.auth.listUsers(),
       users(context.db).get(),
@@ -37,11 +55,7 @@ export function panelRoutes(ports: Ports, standIns: StandIns): Router {
         }))
         .sort((a, b) => a.name.localeCompare(b.name)),
       jobs: jobNames,
-      faults: Object.entries(standIns.faults).map(([name, label]) => ({
-        name,
-        label,
-        on: standIns.broken.has(name),
-      })),
+      faults: faultsFor(request),
       mail: standIns.mail.state.inbox,
     } satisfies PanelState);
   });
@@ -61,8 +75,10 @@ export function panelRoutes(ports: Ports, standIns: StandIns): Router {
     response.json({});
   });
 
-  routes.post('/fault', ({body: {name, on}}, response) => {
-    standIns.broken[on ? 'add' : 'delete'](name);
+  routes.post('/fault', ({body: {name, on, quoting}}, response) => {
+    standIns.broken[on ? 'add' : 'delete'](
+      quoting ? scopedFault(name, quoting) : name,
+    );
     response.json({});
   });
 

@@ -36,6 +36,17 @@ const worklets: Plugin = {
   },
 };
 
+/** On loopback, compressing the build for each page that opens is all cost. */
+const uncompressed: Plugin = {
+  name: 'uncompressed',
+  configurePreviewServer({middlewares}) {
+    middlewares.use((request, _response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
+
 export function viteConfig(ports: Ports, live: boolean): InlineConfig {
   const listener = {
     host: HOST,
@@ -56,7 +67,7 @@ export function viteConfig(ports: Ports, live: boolean): InlineConfig {
     cacheDir: resolve('node_modules/.vite'),
     logLevel: 'error',
     define,
-    plugins: [worklets],
+    plugins: [worklets, uncompressed],
     oxc: {jsx: {runtime: 'automatic'}},
     resolve: {
       extensions,
@@ -73,8 +84,11 @@ export function viteConfig(ports: Ports, live: boolean): InlineConfig {
     build: {
       outDir: resolve(`.cache/stack-${ports.preview}/preview`),
       emptyOutDir: true,
-      minify: false,
-      rolldownOptions: {moduleTypes},
+      // Every page parses the whole build. Names stay, so that a crash can be read.
+      rolldownOptions: {
+        moduleTypes,
+        output: {minify: {compress: false, mangle: false}},
+      },
     },
     server: listener,
     preview: listener,

@@ -1,7 +1,7 @@
 import express from 'express';
 import {z} from 'zod';
 import {cannedAdvice, cannedReply, languageAskedFor} from './modelAnswers';
-import type {StandInOptions} from './standIn';
+import {faultsMetBy, type StandInOptions} from './standIn';
 
 const requestSchema = z.object({
   model: z.string().min(1),
@@ -42,31 +42,33 @@ export function modelStandIn({broken}: StandInOptions) {
         authorization: request.get('authorization'),
       };
       const asked = requestSchema.safeParse(request.body).data;
-      if (!asked || broken.has('modelDown')) {
+      const latest = asked?.messages.at(-1)?.content ?? '';
+      // The model is never told who asks, so only their words tell people apart.
+      const faults = faultsMetBy(broken, latest);
+      if (!asked || faults.has('modelDown')) {
         response.status(asked ? 503 : 400).json({
           error: {message: asked ? 'Loading model' : 'Invalid request'},
         });
         return;
       }
-      if (broken.has('modelSlow')) {
+      if (faults.has('modelSlow')) {
         return;
       }
 
       const language = languageAskedFor(asked.messages[0]?.content ?? '');
-      const latest = asked.messages.at(-1)?.content ?? '';
       const answer =
         asked.response_format.json_schema.name === 'reply'
           ? {
-              crisisFlag: broken.has('modelFlagsCrisis'),
+              crisisFlag: faults.has('modelFlagsCrisis'),
               text: cannedReply(latest, language),
             }
           : cannedAdvice(
               JSON.parse(latest),
               language,
-              broken.has('modelUnknownId'),
+              faults.has('modelUnknownId'),
             );
       const json = JSON.stringify(probe.answer ?? answer);
-      const cut = broken.has('modelBadJson');
+      const cut = faults.has('modelBadJson');
       response.json({
         object: 'chat.completion',
         model: asked.model,

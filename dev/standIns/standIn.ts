@@ -16,3 +16,16 @@ export interface StandInOptions {
   /** Where a webhook goes. Missing when handlers run inside a test's own process. */
   functionUrl?(name: string): string;
 }
+
+/** A fault that meets only the requests that quote this text, and so only the person who wrote it. */
+export const scopedFault = (name: string, text: string): string =>
+  `${name}:${text}`;
+
+/** The faults that a request with this body meets. */
+export const faultsMetBy = (broken: Set<string>, body: string): Set<string> =>
+  new Set(
+    [...broken].flatMap(fault => {
+      const [name = '', text = ''] = fault.split(/:(.*)/);
+      return body.includes(text) ? name : [];
+    }),
+  );

@@ -9,8 +9,10 @@ export {expect};
 
 export const test = base.extend({
   /** `newPhone(user?, contextOptions?)`. A test fails if the app on any of its phones throws. */
-  newPhone: async ({browser}, provide) => {
-    const phones = steadyPhones(browser);
+  newPhone: async ({browser}, provide, {annotations}) => {
+    const phones = steadyPhones(browser, renewal =>
+      annotations.push({type: 'renewal', description: JSON.stringify(renewal)}),
+    );
     await provide(phones.open);
     await phones.close();
     expect(phones.crashes()).toEqual([]);
@@ -19,21 +21,23 @@ export const test = base.extend({
   /** The emulated project that every browser test shares. */
   server: async ({request}, provide) => {
     const context = devContext(ports);
-    const broken = new Set();
-    const setFault = (name, on) =>
-      request.post('/stand-ins/panel/fault', {data: {name, on}});
+    const mends = [];
+    const setFault = data => request.post('/stand-ins/panel/fault', {data});
     await provide({
       ...peopleIn(context),
       runJob: name => runJob(ports, name),
       mailTo: async ({email}) =>
-        (await (await request.get('/stand-ins/panel')).json()).mail.filter(
+        (await (await request.get('/stand-ins/panel/mail')).json()).filter(
           ({to}) => to === email,
         ),
-      fault(name, on = true) {
-        broken.add(name);
-        return setFault(name, on);
+      /** Breaks a stand-in until the returned function is called: for everyone, or the model for requests `quoting` a text. */
+      async fault(name, {quoting} = {}) {
+        const mend = () => setFault({name, quoting, on: false});
+        mends.push(mend);
+        await setFault({name, quoting, on: true});
+        return mend;
       },
     });
-    await Promise.all([...broken].map(name => setFault(name, false)));
+    await Promise.all(mends.map(mend => mend()));
   },
 });

@@ -55,3 +55,16 @@ export async function leaveCheckout(phone) {
       .click();
   }
 }
+
+export const statusesIn = async (server, collection, therapist) => {
+  const {docs} = await server.context.db
+    .collection(collection)
+    .where('therapistId', '==', therapist.id)
+    .get();
+  return docs.map(document => document.get('status')).sort();
+};
+
+export async function openCardSheet(phone) {
+  await payButton(phone).click();
+  await phone.page.getByRole('dialog', {name: 'Card sheet'}).waitFor();
+}

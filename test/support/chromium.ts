@@ -2,6 +2,28 @@ import {HOST} from '../../dev/addresses';
 import {findChromium} from '../../dev/stack/prerequisites';
 import {ports} from './environment';
 
+// Chromium reads only the last such list, so this one repeats those of Playwright's that matter here.
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+  // Each phone is a window, which would start processes for its address bar and for a next page.
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+];
+
 export const launchOptions = {
   executablePath: findChromium(),
   args: [
@@ -11,6 +33,7 @@ export const launchOptions = {
     '--disable-component-update',
     '--disable-sync',
     '--disable-gpu',
+    `--disable-features=${DISABLED_FEATURES}`,
     `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
   ],
 };

@@ -1,10 +1,5 @@
 import {SECOND} from '../../domain/core/time';
-
-// Two faults of the Firestore emulator:
-// - It runs a listener's query again at every commit until that listener is removed, even once its channel
-//   has ended. Those of a few dozen dead pages make every write take seconds.
-// - A listener that starts during a commit can miss that commit, and is never told. A live page whose
-//   channel ends listens afresh.
+import {worksAround} from './workarounds';
 
 /** Far longer than a step takes, and well within what a test waits for one. */
 const STALLED_AFTER = 12 * SECOND;
@@ -51,7 +46,9 @@ export function trackChannel(page) {
       await end(ending);
     }
   };
-  const clear = endingWith(emptyAndTerminate);
+  const clear = endingWith(
+    ending => worksAround('deadListeners') && emptyAndTerminate(ending),
+  );
 
   page.on('response', response => {
     const url = new URL(response.url());
@@ -77,19 +74,38 @@ export function trackChannel(page) {
   return {clear, renew: endingWith(terminate)};
 }
 
-/** Has a test's phones listen afresh whenever none of them has sent anything for a long while. */
-export function renewWhenStalled(phones) {
-  let timer;
-  const renew = () =>
-    Promise.allSettled(phones.map(phone => phone.renewChannel()));
+/** Has a test's online phones listen afresh whenever none of them has sent anything for a long while, and says so. */
+export function renewWhenStalled(phones, onRenewal) {
+  const unanswered = new Set();
+  let timer, answeredAt;
+  function renew() {
+    const online = phones.filter(
+      phone => !phone.isOffline() && !phone.page.isClosed(),
+    );
+    if (online.length > 0) {
+      const at = Date.now();
+      onRenewal({at, idleFor: unanswered.size > 0 ? 0 : at - answeredAt});
+      Promise.allSettled(online.map(phone => phone.renewChannel()));
+    }
+  }
   function onRequest(request) {
     if (request.method() === 'POST') {
+      unanswered.add(request);
       clearTimeout(timer);
       timer = setTimeout(renew, STALLED_AFTER);
     }
   }
+  function onEnd(request) {
+    if (unanswered.delete(request)) {
+      answeredAt = Date.now();
+    }
+  }
   return {
-    watch: ({page}) => page.on('request', onRequest),
+    watch: ({page}) =>
+      page
+        .on('request', onRequest)
+        .on('requestfinished', onEnd)
+        .on('requestfailed', onEnd),
     stop() {
       phones.forEach(({page}) => page.off('request', onRequest));
       clearTimeout(timer);

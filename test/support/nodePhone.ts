@@ -12,16 +12,37 @@ import {readFileSync} from 'node:fs';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {watchAccount} from '../../src/services/account/account';
 import {closeVault, openVault} from '../../src/services/sealing/vault';
+import {worksAround} from './workarounds';
 
-/** Repeats a check until it passes. */
-export async function eventually(check) {
-  for (const end = Date.now() + 30_000; Date.now() < end; await sleep(20)) {
+/** For one test file. */
+const RENEWAL_BUDGET = 2;
+
+const phones = [];
+const renewals = [];
+
+async function passesWithin(patience, check) {
+  for (const end = Date.now() + patience; Date.now() < end; await sleep(20)) {
     try {
       return await check();
     } catch {}
   }
   return check();
 }
+
+/** Repeats a check until it passes. When that takes long, the online phones listen afresh, once. */
+export const eventually = check =>
+  passesWithin(12_000, check).catch(async () => {
+    const online = phones.filter(phone => phone.isOnline);
+    if (worksAround('missedCommit') && online.length > 0) {
+      renewals.push(expect.getState().currentTestName);
+      process.stderr.write(`Renewed the listeners in: ${renewals.at(-1)}\n`);
+      for (const phone of online) {
+        await disableNetwork(phone.services.backend.db);
+        await phone.reconnect();
+      }
+    }
+    return passesWithin(18_000, check);
+  });
 
 /** `faults` answers the next reads and listings: `null` as an empty keychain would, or `throw`. */
 function createKeychain() {
@@ -80,7 +101,10 @@ function createPhone(projectId) {
     keychain: createKeychain(),
     keys: () => phone.vault.keyring.state.get(),
     until: keys => eventually(() => expect(phone.keys()).toMatchObject(keys)),
-    reconnect: () => enableNetwork(phone.services.backend.db),
+    reconnect() {
+      phone.isOnline = true;
+      return enableNetwork(phone.services.backend.db);
+    },
     /** All that the device holds. */
     contents: () => JSON.stringify([...stored, ...phone.keychain.entries]),
 
@@ -93,6 +117,7 @@ function createPhone(projectId) {
       if (offline) {
         await disableNetwork(services.backend.db);
       }
+      phone.isOnline = !offline;
       phone.states = [];
       stopWatching = watchAccount(services, {
         onErased() {},
@@ -107,6 +132,7 @@ function createPhone(projectId) {
     },
 
     async stop() {
+      phone.isOnline = false;
       stopWatching?.();
       closeVault(phone.services);
       phone.vault = undefined;
@@ -131,7 +157,7 @@ function createPhone(projectId) {
 
 /** The app's services with no screens: the real Firestore SDK under the real rules, and a device in memory. */
 export function phonesIn(world) {
-  const phones = [];
+  afterAll(() => expect(renewals.length).toBeLessThanOrEqual(RENEWAL_BUDGET));
   beforeEach(async () => {
     setLogLevel('silent');
     await initializeTestEnvironment({

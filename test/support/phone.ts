@@ -38,6 +38,9 @@ export async function openPhone(browser, options = {}, initScripts = []) {
   await page.goto('/');
 
   const byRole = role => name => page.getByRole(role, {name, exact: true});
+  const signedIn = () =>
+    byRole('button')(/^(Tu cuenta|Your account|Sua conta)$/).waitFor();
+  let isOffline = false;
   const phone = {
     page,
     context,
@@ -60,7 +63,13 @@ export async function openPhone(browser, options = {}, initScripts = []) {
     async signIn({email}) {
       await page.getByRole('button', {name: /Google/}).click();
       await page.getByRole('button', {name: email}).click();
-      await phone.button(/^(Tu cuenta|Your account|Sua conta)$/).waitFor();
+      await signedIn();
+    },
+
+    async signInDirectly({email, displayName: name}) {
+      await page.waitForFunction(() => 'signInAs' in globalThis);
+      await page.evaluate(person => globalThis.signInAs(person), {email, name});
+      await signedIn();
     },
 
     /** Makes a Google account, and stops at the choice of role. */
@@ -72,7 +81,8 @@ export async function openPhone(browser, options = {}, initScripts = []) {
       return email;
     },
 
-    airplaneMode: on => context.setOffline(on),
+    airplaneMode: on => context.setOffline((isOffline = on)),
+    isOffline: () => isOffline,
 
     /** Keeps back the requests to `url` whose body has this text, until the returned function is called. */
     async holdRequests(url, text = '') {
@@ -87,17 +97,11 @@ export async function openPhone(browser, options = {}, initScripts = []) {
       return release;
     },
 
-    /** On this phone only, so the test need not run alone. */
-    async denyNotifications() {
-      const panel = await (await page.request.get('/stand-ins/panel')).json();
-      const faults = panel.faults.map(fault => ({
-        ...fault,
-        on: fault.name === 'notificationsDenied',
-      }));
-      await page.route('/stand-ins/panel', route =>
-        route.fulfill({json: {...panel, faults}}),
-      );
-    },
+    /** Switches `notificationsDenied` or `signInRefused` on this phone only. */
+    fault: (name, on = true) =>
+      context.addCookies([
+        {name, value: on ? 'on' : 'off', url: phoneOptions.baseURL},
+      ]),
 
     /** Kills the app and opens it again. Its own files load even in airplane mode, as an installed app's do. */
     async restart() {
@@ -106,9 +110,11 @@ export async function openPhone(browser, options = {}, initScripts = []) {
       const installed = url =>
         url.origin === phoneOptions.baseURL &&
         !url.pathname.startsWith('/stand-ins');
-      await page.route(installed, async route =>
-        route.fulfill({response: await route.fetch()}),
-      );
+      if (isOffline) {
+        await page.route(installed, async route =>
+          route.fulfill({response: await route.fetch()}),
+        );
+      }
       await page.reload();
       await page.getByRole('heading').first().waitFor();
       await page.unrouteAll({behavior: 'wait'});

@@ -1,18 +1,29 @@
 import {redateLateDocuments} from './lateDocuments';
 import {renewWhenStalled} from './listenChannels';
 import {openPhone} from './phone';
+import {worksAround} from './workarounds';
+
+const printRenewal = () =>
+  console.log('Renewed the listeners of quiet phones.');
 
 /** One test's phones, spared the Firestore emulator's faults. */
-export function steadyPhones(browser) {
+export function steadyPhones(browser, onRenewal = printRenewal) {
   const phones = [];
-  const stalls = renewWhenStalled(phones);
+  const stalls = renewWhenStalled(phones, onRenewal);
+  const scripts = worksAround('lateDocument') ? [redateLateDocuments] : [];
   return {
     async open(user?, options?) {
-      const phone = await openPhone(browser, options, [redateLateDocuments]);
+      const phone = await openPhone(
+        browser,
+        {reducedMotion: 'reduce', ...options},
+        scripts,
+      );
       phones.push(phone);
-      stalls.watch(phone);
+      if (worksAround('missedCommit')) {
+        stalls.watch(phone);
+      }
       if (user) {
-        await phone.signIn(user);
+        await phone.signInDirectly(user);
       }
       return phone;
     },

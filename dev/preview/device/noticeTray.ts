@@ -4,7 +4,7 @@ import type {
   NoticeTray,
   WordedNotice,
 } from '../../../src/services/device/noticeTray';
-import {askPanel, readPanel} from '../panel/requests';
+import {askPanel, isBroken} from '../panel/requests';
 import './noticeTray.css';
 
 const FAULT = 'notificationsDenied';
@@ -93,10 +93,7 @@ setInterval(
 export const noticeTray: NoticeTray = {
   async permission() {
     // In airplane mode the last answer stands.
-    system.isDenied = await readPanel().then(
-      ({faults}) => faults.some(({name, on}) => name === FAULT && on),
-      () => system.isDenied,
-    );
+    system.isDenied = await isBroken(FAULT).catch(() => system.isDenied);
     return system.isDenied ? 'denied' : 'granted';
   },
   askPermission: () => change({timesAsked: system.timesAsked + 1}),

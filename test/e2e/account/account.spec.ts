@@ -37,24 +37,23 @@ test('a newcomer chooses a role, must be an adult, and stays signed in after a r
   await expect(phone.text('Sin conexión')).toHaveCount(0);
 });
 
-test(
-  'a refused sign-in offers a retry and signs no one in',
-  {tag: '@alone'},
-  async ({newPhone, server}) => {
-    const phone = await newPhone();
-    await server.fault('signInRefused');
-    const email = await phone.signUp('Ana Torres');
+test('a refused sign-in offers a retry and signs no one in', async ({
+  newPhone,
+  server,
+}) => {
+  const phone = await newPhone();
+  await phone.fault('signInRefused');
+  const email = await phone.signUp('Ana Torres');
 
-    await expect(phone.text('No pudimos entrar con Google')).toBeVisible();
-    await expect(server.context.auth.getUserByEmail(email)).rejects.toThrow(
-      'no user record',
-    );
+  await expect(phone.text('No pudimos entrar con Google')).toBeVisible();
+  await expect(server.context.auth.getUserByEmail(email)).rejects.toThrow(
+    'no user record',
+  );
 
-    await server.fault('signInRefused', false);
-    await phone.signUp('Ana Torres', email);
-    await expect(phone.heading('Te damos la bienvenida')).toBeVisible();
-  },
-);
+  await phone.fault('signInRefused', false);
+  await phone.signUp('Ana Torres', email);
+  await expect(phone.heading('Te damos la bienvenida')).toBeVisible();
+});
 
 test('the language follows the phone, then the account, and can be changed', async ({
   newPhone,

@@ -32,7 +32,7 @@ test('the lock hides everything but crisis help, after idle time and at a start,
 }) => {
   const patient = await server.patient();
   const phone = await newPhone(patient);
-  await phone.denyNotifications();
+  await phone.fault('notificationsDenied');
   await turnLockOn(phone);
   await phone.tab('Asistente').click();
   const composer = phone.page.locator('#root').getByRole('textbox');

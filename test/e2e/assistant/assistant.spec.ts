@@ -199,35 +199,36 @@ test('acceptance 9: the Crisis card shows past the hourly limit and the size lim
   await expect(crisisCard(phone)).toContainText('123');
 });
 
-test(
-  'acceptance 9: the Crisis card shows with the model down or slow, and when only the model sees it',
-  {tag: '@alone'},
-  async ({newPhone, server}) => {
-    const phone = await openAssistant(
-      newPhone,
-      await server.patient({consents: ALL_CONSENTS}),
-    );
-    await server.fault('modelDown');
-    await tellAssistant(phone, 'pienso en quitarme la vida');
-    await expect(crisisCard(phone)).toContainText('123');
-    await tellAssistant(phone, 'ya está');
-    await expect(phone.text(/no puede responder ahora/)).toBeVisible();
+test('acceptance 9: the Crisis card shows with the model down or slow, and when only the model sees it', async ({
+  newPhone,
+  server,
+}) => {
+  const phone = await openAssistant(
+    newPhone,
+    await server.patient({consents: ALL_CONSENTS}),
+  );
+  await server.fault('modelDown', {quoting: 'quitarme la vida'});
+  const quoting = 'ya está';
+  const mend = await server.fault('modelDown', {quoting});
+  await tellAssistant(phone, 'pienso en quitarme la vida');
+  await expect(crisisCard(phone)).toContainText('123');
+  await tellAssistant(phone, quoting);
+  await expect(phone.text(/no puede responder ahora/)).toBeVisible();
 
-    await server.fault('modelDown', false);
-    await server.fault('modelFlagsCrisis');
-    await phone.button('Reintentar').click();
-    await expect(phone.text(CARING)).toHaveCount(2);
-    await expect(phone.text(/Modelo simulado/)).toHaveCount(0);
+  await mend();
+  await server.fault('modelFlagsCrisis', {quoting});
+  await phone.button('Reintentar').click();
+  await expect(phone.text(CARING)).toHaveCount(2);
+  await expect(phone.text(/Modelo simulado/)).toHaveCount(0);
 
-    await server.fault('modelSlow');
-    await tellAssistant(phone, 'hola');
-    await expect(phone.text('Escribiendo…')).toBeVisible();
-    await tellAssistant(phone, 'anoche me volví a cortar');
-    await expect(phone.text(CARING)).toHaveCount(3);
-    await expect(phone.text('Escribiendo…')).toHaveCount(0);
-    await expect(crisisCard(phone)).toBeInViewport({ratio: 0.9});
-  },
-);
+  await server.fault('modelSlow', {quoting: 'sigues ahí'});
+  await tellAssistant(phone, 'hola, sigues ahí');
+  await expect(phone.text('Escribiendo…')).toBeVisible();
+  await tellAssistant(phone, 'anoche me volví a cortar');
+  await expect(phone.text(CARING)).toHaveCount(3);
+  await expect(phone.text('Escribiendo…')).toHaveCount(0);
+  await expect(crisisCard(phone)).toBeInViewport({ratio: 0.9});
+});
 
 test('with consent, Matches shows the assistant’s summary and reasons', async ({
   newPhone,
@@ -239,24 +240,23 @@ test('with consent, Matches shows the assistant’s summary and reasons', async 
   await expect(cardsOn(phone).first()).toContainText(REASON);
 });
 
-test(
-  'acceptance 2: with the assistant offline, matches still appear, with no reason text',
-  {tag: '@alone'},
-  async ({newPhone, server}) => {
-    await server.fault('modelDown');
-    const patient = await server.patient();
-    const phone = await newPhone(patient);
-    await answerQuestionnaire(phone, {assistant: true});
-    await expect(cardsOn(phone)).toHaveCount(5);
-    await expect(
-      phone.text(REASON).or(phone.text(/Modelo simulado/)),
-    ).toHaveCount(0);
-    expect(await server.read(`matches/${patient.id}`)).toMatchObject({
-      summary: '',
-      picks: Array(5).fill({reason: ''}),
-    });
-  },
-);
+test('acceptance 2: with the assistant offline, matches still appear, with no reason text', async ({
+  newPhone,
+  server,
+}) => {
+  await server.fault('modelDown', {quoting: '"secondConcern":"grief"'});
+  const patient = await server.patient();
+  const phone = await newPhone(patient);
+  await answerQuestionnaire(phone, {assistant: true, secondConcern: 'Duelo'});
+  await expect(cardsOn(phone)).toHaveCount(5);
+  await expect(
+    phone.text(REASON).or(phone.text(/Modelo simulado/)),
+  ).toHaveCount(0);
+  expect(await server.read(`matches/${patient.id}`)).toMatchObject({
+    summary: '',
+    picks: Array(5).fill({reason: ''}),
+  });
+});
 
 test('the journal gently offers crisis help, offline too, and keeps the text', async ({
   newPhone,

@@ -4,70 +4,13 @@ import {expect, test} from '../../support/browser';
 import {
   chooseCard,
   leaveCheckout,
+  openCardSheet,
   payAtCheckout,
   payButton,
   payUnheard,
+  statusesIn,
 } from '../../support/checkout';
-import {
-  chooseSlot,
-  openProfile,
-  reachCheckout,
-  tapSlot,
-} from '../../support/finding';
-import {dateIn, hourOn} from '../../support/practice';
-
-const statusesIn = async (server, collection, therapist) => {
-  const {docs} = await server.context.db
-    .collection(collection)
-    .where('therapistId', '==', therapist.id)
-    .get();
-  return docs.map(document => document.get('status')).sort();
-};
-
-async function openCardSheet(phone) {
-  await payButton(phone).click();
-  await phone.page.getByRole('dialog', {name: 'Card sheet'}).waitFor();
-}
-
-test('acceptance 3: two patients try to pay for one slot, one is confirmed and the other sees that it is taken', async ({
-  newPhone,
-  server,
-}) => {
-  const therapist = await server.therapist({displayName: 'Olga Disputada'});
-  const startAt = hourOn(dateIn(2), 10);
-  const phones = await Promise.all(
-    [1, 2].map(async () => {
-      const phone = await newPhone(await server.patient());
-      await openProfile(phone, therapist);
-      await tapSlot(phone, startAt);
-      return phone;
-    }),
-  );
-
-  const outcomes = await Promise.all(
-    phones.map(async phone => {
-      await phone.button(/^Reservar /).click();
-      const taken = phone.text('Esa hora ya está ocupada');
-      await expect(taken.or(payButton(phone))).toBeVisible();
-      if (await taken.isVisible()) {
-        await expect(phone.button('Elegir otra hora')).toBeEnabled();
-        return 'taken';
-      }
-      await payAtCheckout(phone);
-      await phone.button('Ver mis sesiones').click();
-      await expect(phone.text('Tu próxima sesión')).toBeVisible();
-      return 'booked';
-    }),
-  );
-
-  expect(outcomes.sort()).toEqual(['booked', 'taken']);
-  expect(await statusesIn(server, 'bookings', therapist)).toEqual([
-    'confirmed',
-  ]);
-  expect(await statusesIn(server, 'payments', therapist)).toEqual([
-    'succeeded',
-  ]);
-});
+import {chooseSlot, reachCheckout} from '../../support/finding';
 
 test('a patient gives the consents, is declined, passes 3-D Secure with another card and gets a receipt', async ({
   newPhone,
@@ -179,13 +122,13 @@ test('a patient who waits out the processor is told on both phones, and can canc
   const phone = await newPhone(patient);
   await reachCheckout(phone, therapist);
   await openCardSheet(phone);
-  await server.fault('cardsDown');
+  const mend = await server.fault('cardsDown');
   await chooseCard(phone);
   await expect(phone.text('Estamos confirmando tu pago')).toBeVisible();
   const other = await newPhone(patient);
   await expect(other.text('Estamos confirmando tu pago')).toBeVisible();
 
-  await server.fault('cardsDown', false);
+  await mend();
   await server.runJob('sweepPayments');
   await expect(
     phone.text('puedes cancelar gratis hasta que empiece la sesión'),

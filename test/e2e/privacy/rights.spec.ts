@@ -139,7 +139,7 @@ test('export holds all my data', async ({newPhone, server}) => {
 
 test(
   'deleted account is purged after 30 days',
-  {tag: '@alone'},
+  {lock: 'purgeAccounts'},
   async ({newPhone, server}) => {
     const {patient, therapist, session} = await pairWithHistory(server);
     await server.session(patient, therapist, Date.now() + 3 * HOUR);
@@ -199,7 +199,7 @@ test(
 
 test(
   'a therapist leaves only with their notes, and their patient’s screens keep working',
-  {tag: '@alone'},
+  {lock: 'purgeAccounts'},
   async ({newPhone, server}) => {
     const {patient, therapist} = await pairWithHistory(server);
     const pdf = pdfOf(600_000);

@@ -62,7 +62,7 @@ test('a late sheet, a toast, an invitation and the lock all leave Crisis in fron
     server.therapist(),
   ]);
   const phone = await newPhone(patient, SMALL);
-  await phone.denyNotifications();
+  await phone.fault('notificationsDenied');
   await turnLockOn(phone);
 
   const answerConsents = await phone.holdRequests(/Listen/, 'consents');

@@ -57,7 +57,7 @@ test('a replaced key is warned of and shown, and the new code carries it to a th
 
 test(
   'a revoked sign-in keeps its key through someone else’s sign-out, and a purge clears it',
-  {tag: '@alone'},
+  {lock: 'purgeAccounts'},
   async ({newPhone, server}) => {
     const {auth, db} = server.context;
     const {patient, phone} = await patientWithEntry({newPhone, server});
