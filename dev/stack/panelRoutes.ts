@@ -6,7 +6,7 @@ import type {Ports} from '../addresses';
 import {bookSession} from '../samples/sessions';
 import type {StandIns} from '../standIns';
 import type {ReceivedMail} from '../standIns/mail';
-import {scopedFault} from '../standIns/standIn';
+import {scopedFault} from '../standIns/core/standIn';
 import {devContext} from './devContext';
 import {jobNames, runJob} from './jobs';
 

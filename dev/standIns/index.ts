@@ -6,7 +6,7 @@ import {calendarStandIn} from './calendar';
 import {cardsStandIn} from './cards';
 import {mailStandIn} from './mail';
 import {modelStandIn} from './model';
-import type {StandIn, StandInOptions} from './standIn';
+import type {StandIn, StandInOptions} from './core/standIn';
 
 interface Placement extends Pick<StandInOptions, 'functionUrl'> {
   /** Any free ones when left out. */

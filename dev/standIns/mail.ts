@@ -4,7 +4,7 @@ import {buffer} from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import {SMTPServer} from 'smtp-server';
 import {HOST} from '../addresses';
-import type {StandInOptions} from './standIn';
+import type {StandInOptions} from './core/standIn';
 
 export interface ReceivedMail {
   to: string;

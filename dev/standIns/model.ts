@@ -1,7 +1,7 @@
 import express from 'express';
 import {z} from 'zod';
 import {cannedAdvice, cannedReply, languageAskedFor} from './modelAnswers';
-import {faultsMetBy, type StandInOptions} from './standIn';
+import {faultsMetBy, type StandInOptions} from './core/standIn';
 
 const requestSchema = z.object({
   model: z.string().min(1),

@@ -1,7 +1,7 @@
 import {Router, json} from 'express';
 import {randomUUID} from 'node:crypto';
 import {CALENDAR_SCOPES} from '../../../domain/scheduling/calendar/link';
-import type {StandInOptions} from '../standIn';
+import type {StandInOptions} from '../core/standIn';
 import {apiRoutes} from './api';
 import {oauthRoutes} from './oauth';
 import {

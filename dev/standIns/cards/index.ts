@@ -1,6 +1,6 @@
 import {Router, urlencoded, type Request, type RequestHandler} from 'express';
 import {SECOND} from '../../../domain/core/time';
-import type {StandInOptions} from '../standIn';
+import type {StandInOptions} from '../core/standIn';
 import {ProcessorError, createProcessor, type Intent} from './processor';
 import {createReversals, type ReversalBooks} from './reversals';
 import {createWebhooks} from './webhooks';

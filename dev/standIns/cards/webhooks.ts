@@ -1,7 +1,7 @@
 import {createHmac} from 'node:crypto';
 import {SECOND} from '../../../domain/core/time';
 import {devSettings} from '../../settings';
-import type {StandInOptions} from '../standIn';
+import type {StandInOptions} from '../core/standIn';
 import {newId, type Announce} from './processor';
 
 const {STRIPE_WEBHOOK_SECRET} = devSettings({standIns: 0, smtp: 0});
