@@ -1,6 +1,6 @@
 import type {CheckoutFailure} from './booking/checkout';
 import type {LimitRefusal} from './booking/limits';
-import type {CallRefusal} from './call/refusals';
+import type {CallRefusal} from './call/room';
 
 type AssistantRefusal = 'assistantUnavailable';
 

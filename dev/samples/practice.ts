@@ -2,7 +2,7 @@ import {endOf, type Booking} from '../../domain/booking/booking';
 import {HOUR, localDate, startOfDate} from '../../domain/core/time';
 import {newThread} from '../../domain/messages/lifecycle';
 import {hourAt} from '../../domain/plans/plan';
-import {proposeTime} from '../../functions/src/booking/reschedule';
+import {proposeTime} from '../../functions/src/booking/proposals';
 import {threads} from '../../functions/src/collections';
 import type {Context} from '../../functions/src/core/context';
 import {updateSessionSummary} from '../../functions/src/messages/sessionSummary';

@@ -10,7 +10,7 @@ export const PURPOSES = Object.keys(CONSENT_VERSIONS) as ConsentPurpose[];
 
 export const REQUIRED_CONSENTS: ConsentPurpose[] = ['healthData', 'remoteCare'];
 
-export interface ConsentGrant {
+interface ConsentGrant {
   purpose: ConsentPurpose;
   version: number;
   /** The language that the text was read in. */

@@ -55,7 +55,7 @@ export function turnsFor(
   ];
 }
 
-export interface Reply {
+interface Reply {
   text: string;
   crisisFlag: boolean;
 }

@@ -3,7 +3,8 @@ import {canJoin, endOf, joinOpensAt, type Booking} from '../booking/booking';
 import {idSchema} from '../core/id';
 import {defineCall} from '../core/serverCall';
 import {HOUR} from '../core/time';
-import type {CallRefusal} from './refusals';
+
+export type CallRefusal = 'roomNotOpenYet' | 'roomClosed' | 'sessionCalledOff';
 
 /** How long after its end a call that has connected can still reconnect. */
 const OVERTIME = HOUR;

@@ -23,7 +23,7 @@ export type Specialty = z.infer<typeof specialtySchema>;
 
 export const GENDERS = ['female', 'male', 'nonBinary'] as const;
 export const genderSchema = z.enum(GENDERS);
-export type Gender = z.infer<typeof genderSchema>;
+type Gender = z.infer<typeof genderSchema>;
 
 /** `therapistListings/{id}`: what patients see of a therapist. It exists only while they are approved. */
 export interface Listing {

@@ -4,7 +4,7 @@ import {instantSchema} from '../core/time';
 
 export type ReminderKind = 'reminderDay' | 'reminderSoon';
 
-export type SessionKind =
+type SessionKind =
   | ReminderKind
   | 'booked'
   | 'confirmedLate'

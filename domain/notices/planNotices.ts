@@ -3,7 +3,7 @@ import {clockShiftNoticeAt, remindAt} from '../plans/lifecycle';
 import {clockShiftsIn, hoursIn, payBy, type CarePlan} from '../plans/plan';
 import type {PlanKind} from './notice';
 
-export interface PlanNotice {
+interface PlanNotice {
   kind: PlanKind;
   to: Side;
   /** The hour that it is about, or the plan's first. */

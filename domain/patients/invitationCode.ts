@@ -28,7 +28,7 @@ export const linkTo = (code: string): string =>
 
 export const isInvitationLink = (link: string): boolean => LINK.test(link);
 
-export type CodeReading =
+type CodeReading =
   {code: string} | TypingProblem | {problem: 'empty' | 'absent' | 'checksum'};
 
 function readAlone(typed: string): CodeReading {

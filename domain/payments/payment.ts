@@ -2,7 +2,7 @@ import type {Booking} from '../booking/booking';
 import type {CheckoutFailure} from '../booking/checkout';
 import type {Currency} from '../core/money';
 
-export type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'refunded';
+type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'refunded';
 
 /** `owed` is ours: the refund is due and the processor has not yet accepted it. */
 export type RefundStatus = 'owed' | 'pending' | 'succeeded' | 'failed';

@@ -1,15 +1,14 @@
 import type {Side} from '../booking/booking';
 import {formatTime} from '../core/formatTime';
 import type {Currency} from '../core/money';
+import {DAY, HOUR} from '../core/time';
 import type {Rhythm} from '../scheduling/recurrence';
 import type {Reservation} from '../scheduling/schedule';
 import {BOOKABLE_DAYS} from '../scheduling/slots';
-import {DAY, HOUR} from '../core/time';
 
 export const PAY_BY_HOURS = 24;
 
-export type PlanStatus =
-  'proposed' | 'active' | 'finished' | 'ended' | 'expired';
+type PlanStatus = 'proposed' | 'active' | 'finished' | 'ended' | 'expired';
 
 export const OPEN_STATUSES: PlanStatus[] = ['proposed', 'active'];
 
@@ -30,7 +29,7 @@ export type HourState =
 export interface PlanHour {
   at: number;
   state: HourState;
-  /** The booking that paid for it, which may have moved since. */
+  /** The booking that paid for it, which may have been rescheduled since. */
   session?: {bookingId: string; startAt: number};
   skippedBy?: Side;
   skippedAt?: number;

@@ -10,7 +10,7 @@ export const RESTORE_DAYS = 30;
 export const purgeTimeOf = (deletedAt: number): number =>
   deletedAt + RESTORE_DAYS * DAY;
 
-export interface SessionToCancel {
+interface SessionToCancel {
   id: string;
   startAt: number;
   withName: string;

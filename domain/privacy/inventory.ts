@@ -21,7 +21,7 @@ type Purge =
    */
   | 'goneBefore';
 
-export interface Decision {
+interface Decision {
   /** Absent in a subcollection, and where no document is one person's. */
   owner?: Owner;
   parent?: string;

@@ -14,7 +14,7 @@ export function recoveryCodeOf(secret: Uint8Array): string[] {
   return (letters.match(/.{7}/g) ?? []).map(withCheck);
 }
 
-export type CodeProblem =
+type CodeProblem =
   TypingProblem | {problem: 'group'; group: number} | {problem: 'checksum'};
 
 export function readRecoveryCode(

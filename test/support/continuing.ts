@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {layOutPlan, startsOf} from '../../domain/plans/layout';
+import {rescheduleBooking} from '../../functions/src/booking/reschedule';
 import {
   proposeTime,
-  rescheduleBooking,
   withdrawProposal,
-} from '../../functions/src/booking/reschedule';
+} from '../../functions/src/booking/proposals';
 import {
   acceptPlan,
   endPlan,

@@ -82,7 +82,7 @@ export const bankAccountSchema = z
 
 export type BankAccount = z.infer<typeof bankAccountSchema>;
 
-export interface PayoutDetails {
+interface PayoutDetails {
   account: BankAccount | null;
   /** A transfer came back. No other is sent until the account is saved again. */
   bounced: boolean;

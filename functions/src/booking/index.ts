@@ -2,12 +2,8 @@ import type {Area} from '../core/area';
 import {cancelBooking, quoteCancellation} from './cancel';
 import {createHold, releaseHold} from './holds';
 import {onBookingEnd} from './onBookingEnd';
-import {
-  listNewTimes,
-  proposeTime,
-  rescheduleBooking,
-  withdrawProposal,
-} from './reschedule';
+import {proposeTime, withdrawProposal} from './proposals';
+import {listNewTimes, rescheduleBooking} from './reschedule';
 
 export const booking: Area = {
   endpoints: [

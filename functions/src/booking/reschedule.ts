@@ -1,18 +1,12 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {NO_ATTENDANCE} from '../../../domain/booking/attendance';
 import {sideOf, type Booking, type Side} from '../../../domain/booking/booking';
-import {
-  limitOnRescheduling,
-  proposalTimesOf,
-} from '../../../domain/booking/limits';
-import {lastAnswerAt, openProposal} from '../../../domain/booking/proposal';
+import {limitOnRescheduling} from '../../../domain/booking/limits';
 import {
   canReschedule,
   listNewTimesCall,
-  proposeTimeCall,
   rescheduleBookingCall,
   termsAfterReschedule,
-  withdrawProposalCall,
 } from '../../../domain/booking/reschedule';
 import {localDate} from '../../../domain/core/time';
 import {monthOf} from '../../../domain/payments/earnings/ledger';
@@ -35,13 +29,13 @@ import {
   takePatientTime,
 } from '../scheduling/slots/patientSchedule';
 import {writePlanHour} from '../scheduling/slots/planHours';
-import {
-  takeInterval,
-  writeReservations,
-} from '../scheduling/slots/takeInterval';
-import {enforceProposalLimit} from './limits';
+import {takeInterval} from '../scheduling/slots/takeInterval';
 
-async function readOwnSession({db}: Context, userId: string, id: string) {
+export async function readOwnSession(
+  {db}: Context,
+  userId: string,
+  id: string,
+) {
   const [stored, paid] = await Promise.all([
     readDocument(bookings(db).doc(id)),
     readPayment(db, id),
@@ -56,7 +50,7 @@ async function readOwnSession({db}: Context, userId: string, id: string) {
   return {ref: stored.ref, precondition, booking, paid, side, availability};
 }
 
-function requireReschedulable(
+export function requireReschedulable(
   {
     booking,
     side,
@@ -82,7 +76,7 @@ function requireReschedulable(
 }
 
 /** The minimum notice protects the therapist, so it does not bind them. */
-function newTimesFor(
+export function newTimesFor(
   booking: Booking,
   by: Side,
   availability: AvailabilitySnapshot,
@@ -173,65 +167,6 @@ export const rescheduleBooking = handle(
           'paid',
         ),
       });
-      await batch.commit();
-      return null;
-    }),
-);
-
-/** The session keeps its slot, and the proposed slot is reserved as well. */
-export const proposeTime = handle(
-  proposeTimeCall,
-  (context, therapist, {bookingId, from, to: startAt}) =>
-    retryOnConflict(async () => {
-      const session = await readOwnSession(context, therapist.id, bookingId);
-      const {ref, precondition, booking, side} = session;
-      if (openProposal(booking, context.now())?.startAt === startAt) {
-        return null;
-      }
-      requireReschedulable(session, from, context.now());
-      const availability = await refreshBusyIfStale(
-        context,
-        session.availability,
-      );
-      await enforceProposalLimit(context, booking);
-      const at = context.now();
-      if (!newTimesFor(booking, side, availability, at).includes(startAt)) {
-        throw new Refusal('slotTaken');
-      }
-
-      const expiresAt = Math.min(startAt, lastAnswerAt(from));
-      const proposal = {startAt, at, expiresAt, withdrawn: false};
-      const proposedAt = [...proposalTimesOf(booking), at];
-      const batch = context.db
-        .batch()
-        .update(ref, {proposal, proposedAt}, precondition);
-      writeReservations(batch, availability.schedule, {
-        [bookingId]: {[startAt]: expiresAt},
-      });
-      await batch.commit();
-      return null;
-    }),
-);
-
-export const withdrawProposal = handle(
-  withdrawProposalCall,
-  (context, therapist, {bookingId}) =>
-    retryOnConflict(async () => {
-      const {ref, precondition, booking, availability} = await readOwnSession(
-        context,
-        therapist.id,
-        bookingId,
-      );
-      if (!booking.proposal || booking.status !== 'confirmed') {
-        throw new Refusal('sessionChanged');
-      }
-      const proposal = {
-        withdrawnAt: context.now(),
-        ...booking.proposal,
-        withdrawn: true,
-      };
-      const batch = context.db.batch().update(ref, {proposal}, precondition);
-      writeReservations(batch, availability.schedule, {[bookingId]: {}});
       await batch.commit();
       return null;
     }),

@@ -106,7 +106,7 @@ export interface ModelGateway {
   ask<Answer>(question: Question<Answer>): Promise<Answer>;
 }
 
-export type Push = NoticeContent &
+type Push = NoticeContent &
   NoticeKey & {
     createdAt: number;
     /**

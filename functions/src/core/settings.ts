@@ -8,29 +8,6 @@ const wait = z.coerce
   .min(1)
   .max(50 * SECOND);
 
-const assistantSettings = {
-  /** The part before `/chat/completions`, which usually ends in `/v1`. */
-  ASSISTANT_URL: z.url({protocol: /^https?$/}),
-  ASSISTANT_MODEL: z.string().min(1),
-  ASSISTANT_KEY: z.string().optional(),
-  ASSISTANT_REPLY_WAIT_MS: wait.default(30 * SECOND),
-  ASSISTANT_MATCH_WAIT_MS: wait.default(4 * SECOND),
-};
-
-const turnSettings = {
-  /** Separated by commas. With `none`, a call connects only where the two networks allow a direct path. */
-  TURN_URLS: z
-    .string()
-    .trim()
-    .transform(text => (text === 'none' ? [] : text.split(/\s*,\s*/)))
-    .pipe(
-      z.array(z.string().regex(/^turns?:[^\s/?]+(\?transport=(udp|tcp))?$/)),
-    ),
-  TURN_SECRET: z.string().min(16),
-  /** Where there is a relay, sends every call through it, so that neither person learns the other's IP address. */
-  TURN_RELAY_ONLY: z.stringbool().default(true),
-};
-
 const required = z.string().min(1);
 
 export const settingsSchema = z.object({
@@ -47,8 +24,23 @@ export const settingsSchema = z.object({
   GOOGLE_REVOKE_URL: z.url().default('https://oauth2.googleapis.com/revoke'),
   SMTP_URL: z.url(),
   MAIL_FROM: required,
-  ...turnSettings,
-  ...assistantSettings,
+  /** Separated by commas. With `none`, a call connects only where the two networks allow a direct path. */
+  TURN_URLS: z
+    .string()
+    .trim()
+    .transform(text => (text === 'none' ? [] : text.split(/\s*,\s*/)))
+    .pipe(
+      z.array(z.string().regex(/^turns?:[^\s/?]+(\?transport=(udp|tcp))?$/)),
+    ),
+  TURN_SECRET: z.string().min(16),
+  /** Where there is a relay, sends every call through it, so that neither person learns the other's IP address. */
+  TURN_RELAY_ONLY: z.stringbool().default(true),
+  /** The part before `/chat/completions`, which usually ends in `/v1`. */
+  ASSISTANT_URL: z.url({protocol: /^https?$/}),
+  ASSISTANT_MODEL: z.string().min(1),
+  ASSISTANT_KEY: z.string().optional(),
+  ASSISTANT_REPLY_WAIT_MS: wait.default(30 * SECOND),
+  ASSISTANT_MATCH_WAIT_MS: wait.default(4 * SECOND),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -78,7 +78,7 @@ async function pinnedAmong({db}: Context, own: Booking[], now: number) {
   return stored.filter(payment => payment.data()?.pinned).map(({id}) => id);
 }
 
-export interface PatientSchedule {
+interface PatientSchedule {
   activity: ActivitySnapshot;
   commitments: Commitment[];
 }

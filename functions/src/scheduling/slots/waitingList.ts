@@ -16,7 +16,7 @@ import {
   type AvailabilitySnapshot,
 } from './availability';
 
-export const hasFreeSlot = (
+const hasFreeSlot = (
   availability: AvailabilitySnapshot,
   now: number,
 ): boolean =>

@@ -1,1 +1,0 @@
-export type CallRefusal = 'roomNotOpenYet' | 'roomClosed' | 'sessionCalledOff';
