@@ -16,6 +16,8 @@ export default defineConfig({
       // A page lives for seconds, so compiling ahead or optimising costs more than it saves.
       args: [
         ...launchOptions.args,
+        // Half the frames to encode and decode with no GPU.
+        '--use-fake-device-for-media-stream=fps=10',
         '--js-flags=--max-lazy --no-opt --min-semi-space-size=32',
       ],
     },
