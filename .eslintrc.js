@@ -1,3 +1,5 @@
+const {zones} = require('./import-order');
+
 const unshipped = {
   group: ['**/dev/**', '**/test/**'],
   message: 'Shipped code never imports dev/ or test/.',
@@ -54,6 +56,27 @@ module.exports = {
             selector:
               ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > :matches(JSXText[value=/^ +$|\\S/], JSXExpressionContainer[expression.type="Literal"])',
             message: 'A phone cannot draw a string outside <Text>.',
+          },
+        ],
+      },
+    },
+    {
+      files: ['{domain,functions/src,src,dev}/**'],
+      plugins: ['import'],
+      settings: {'import/resolver': {node: {extensions: ['.ts', '.tsx']}}},
+      rules: {
+        'import/no-restricted-paths': ['error', {basePath: __dirname, zones}],
+      },
+    },
+    {
+      files: ['functions/src/**'],
+      excludedFiles: ['functions/src/collections/**'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'CallExpression[callee.property.name="collection"]',
+            message: 'Use a handle from functions/src/collections.',
           },
         ],
       },

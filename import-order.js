@@ -1,0 +1,73 @@
+const {readdirSync} = require('node:fs');
+const {join} = require('node:path');
+
+/**
+ * Each folder's subfolders, lowest first, with `.` for its own files. One may
+ * import only those before it, so no circle can form.
+ *
+ * A subfolder that is not listed may import all that are, and nothing beside it
+ * may import it. A folder with no entry has the order `.`.
+ */
+const ORDER = {
+  domain: `core account booking scheduling directory payments plans call messages
+    patients journal safety sealing assistant notices verification privacy .`,
+  'domain/notices': 'text .',
+  'domain/safety/detection': 'rules classifier en es pt .',
+
+  'functions/src': `collections core gateways account assistant scheduling
+    directory payments booking plans call messages patients safety notices
+    verification privacy migrations .`,
+  'functions/src/payments': 'charges earnings .',
+  'functions/src/scheduling': 'slots calendar .',
+
+  src: `assets services types store context i18n utils hooks components screens
+    navigation native`,
+  'src/i18n': 'text .',
+  'src/i18n/text': `account booking directory home patients payments privacy
+    safety scheduling verification .`,
+  'src/services': `device core sealing scheduling directory payments booking plans
+    call messages patients record safety notices verification privacy account`,
+  'src/screens': `account sealing safety scheduling directory payments booking
+    plans call messages journal record assistant notices verification patients
+    settings privacy home`,
+  'src/screens/directory': '. therapist browse matching',
+  'src/screens/safety': '. crisis plan sharing risk',
+  'src/screens/sealing': '. keys items',
+
+  dev: '. standIns samples stack preview functions commands',
+  'dev/preview': 'panel device .',
+  'dev/standIns': 'core calendar cards .',
+};
+
+const subfoldersOf = folder =>
+  readdirSync(join(__dirname, folder), {withFileTypes: true})
+    .filter(entry => entry.isDirectory() && entry.name !== 'node_modules')
+    .map(({name}) => name);
+
+function zonesIn(folder) {
+  const order = (ORDER[folder] ?? '.').split(/\s+/);
+  const subfolders = subfoldersOf(folder);
+  const parts = ['.', ...subfolders];
+  const glob = part => (part === '.' ? `${folder}/*` : `${folder}/${part}/**`);
+
+  const zones = parts.map(part => {
+    const below = order.includes(part)
+      ? order.slice(0, order.indexOf(part))
+      : order;
+    return {
+      // Every file is tested against every target, and a path is faster than a glob.
+      target: part === '.' ? glob(part) : `${folder}/${part}`,
+      from: parts
+        .filter(other => other !== part && !below.includes(other))
+        .map(glob),
+      message: `It goes against the order of ${folder} in import-order.js.`,
+    };
+  });
+  return [
+    ...zones.filter(({from}) => from.length > 0),
+    ...subfolders.flatMap(name => zonesIn(`${folder}/${name}`)),
+  ];
+}
+
+/** For ESLint's `import/no-restricted-paths`. */
+exports.zones = ['domain', 'functions/src', 'src', 'dev'].flatMap(zonesIn);
