@@ -7,10 +7,12 @@ export function redateLateDocuments(scope = globalThis) {
   const snapshots = {first: Infinity, last: 0};
   const delivered = new Map();
 
+  // The fraction of a second has 0, 3, 6 or 9 digits.
+  const sortable = time => time.replace(/\D/g, '').padEnd(23, '0');
+
   function redate(document) {
     const {name, createTime, updateTime} = document;
-    // The fraction of a second has 0, 3, 6 or 9 digits.
-    const version = updateTime.replace(/\D/g, '').padEnd(23, '0');
+    const version = sortable(updateTime);
     const before = delivered.get(name) ?? {version: '', at: 0};
     if (Date.parse(createTime) < snapshots.first || version <= before.version) {
       return;
@@ -19,7 +21,22 @@ export function redateLateDocuments(scope = globalThis) {
     if (Date.parse(updateTime) <= known) {
       document.updateTime = new Date(known + 1).toISOString();
     }
-    delivered.set(name, {version, at: Date.parse(document.updateTime)});
+    delivered.set(name, {
+      document,
+      version,
+      at: Date.parse(document.updateTime),
+    });
+  }
+
+  /** A new listener's first answer, that there is no such document, can come after the document itself. */
+  function unlessOutdated(message) {
+    const {document: name, readTime, removedTargetIds} = message.documentDelete;
+    const {document} = delivered.get(name) ?? {};
+    return document &&
+      readTime &&
+      sortable(readTime) < sortable(document.createTime)
+      ? {documentChange: {document, targetIds: removedTargetIds}}
+      : message;
   }
 
   function follow(key, value) {
@@ -29,7 +46,7 @@ export function redateLateDocuments(scope = globalThis) {
       snapshots.first = Math.min(snapshots.first, Date.parse(value.readTime));
       snapshots.last = Math.max(snapshots.last, Date.parse(value.readTime));
     }
-    return value;
+    return value?.documentDelete ? unlessOutdated(value) : value;
   }
 
   /** A frame is its length, a line break, and that much JSON. */

@@ -56,3 +56,18 @@ test('old documents, timely ones and versions that were superseded pass unchange
   ];
   expect(await heard(messages)).toBe(framed(messages));
 });
+
+test('word that a document is missing, from before it was made, delivers it again, and a later deletion passes', async () => {
+  const made = change('new', '11.000500');
+  const missing = second => ({
+    documentDelete: {
+      document: 'new',
+      readTime: at(second),
+      removedTargetIds: [2],
+    },
+  });
+  const again = {documentChange: {...made.documentChange, targetIds: [2]}};
+  expect(
+    await heard([snapshot('10'), made, missing('11.000400'), missing('12')]),
+  ).toBe(framed([snapshot('10'), made, again, missing('12')]));
+});
