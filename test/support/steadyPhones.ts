@@ -3,6 +3,9 @@ import {renewWhenStalled} from './listenChannels';
 import {openPhone} from './phone';
 import {worksAround} from './workarounds';
 
+/** tsx, which runs the relay call, wraps named functions in a helper that a page lacks. */
+const NAME_HELPER = 'window.__name = value => value';
+
 const printRenewal = () =>
   console.log('Renewed the listeners of quiet phones.');
 
@@ -10,7 +13,9 @@ const printRenewal = () =>
 export function steadyPhones(browser, onRenewal = printRenewal) {
   const phones = [];
   const stalls = renewWhenStalled(phones, onRenewal);
-  const scripts = worksAround('lateDocument') ? [redateLateDocuments] : [];
+  const scripts = worksAround('lateDocument')
+    ? [NAME_HELPER, redateLateDocuments]
+    : [];
   return {
     async open(user?, options?) {
       const phone = await openPhone(
