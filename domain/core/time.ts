@@ -49,7 +49,7 @@ export const localDate = (instant: number, timeZone: string): string =>
 // Asking Intl for an offset is nearly all the cost of listing slots.
 const noonOffsets = new Map<string, Map<number, number>>();
 
-function noonOffset(day: number, timeZone: string): number {
+function lookUpNoonOffset(day: number, timeZone: string): number {
   let known = noonOffsets.get(timeZone);
   if (!known) {
     known = new Map();
@@ -63,6 +63,17 @@ function noonOffset(day: number, timeZone: string): number {
     known.set(day, offset);
   }
   return offset;
+}
+
+/** No zone changes its clocks and changes them back within this many days. */
+const STEADY_DAYS = 6;
+
+function noonOffset(day: number, timeZone: string): number {
+  const first = Math.floor(day / STEADY_DAYS) * STEADY_DAYS;
+  const offset = lookUpNoonOffset(first, timeZone);
+  return offset === lookUpNoonOffset(first + STEADY_DAYS, timeZone)
+    ? offset
+    : lookUpNoonOffset(day, timeZone);
 }
 
 /**
