@@ -2,6 +2,8 @@ import {judgedIn} from '../stress/attendance';
 import {runStress} from '../stress/stress';
 
 jest.mock('firebase-functions/logger');
+// A run is 175 operations and all of their triggers.
+jest.setTimeout(180_000);
 
 test('a short stress run leaves our books and the processor’s in agreement', async () => {
   // This seed's opening holds bookings, a plan and a crash, however the rest interleaves. Later a day passes, and accounts close.
