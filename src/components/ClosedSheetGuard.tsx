@@ -1,5 +1,6 @@
-import {useLayoutEffect, useRef, useSyncExternalStore} from 'react';
+import {useLayoutEffect, useRef} from 'react';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
+import {useObservable} from '../hooks/useObservable';
 import {observable} from '../services/core/observable';
 import {DOUBLE_TAP} from './DoubleTapGuard';
 
@@ -28,7 +29,7 @@ export function useClosedSheetGuard(visible: boolean) {
 
 /** Covers the place where a sheet just stood, so that a double tap on its button presses nothing beneath. */
 export function ClosedSheetGuard() {
-  const height = useSyncExternalStore(guardedHeight.watch, guardedHeight.get);
+  const height = useObservable(guardedHeight);
 
   return height > 0 ? (
     <View collapsable={false} style={[styles.guard, {height}]} />

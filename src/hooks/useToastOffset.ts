@@ -1,15 +1,15 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useState, useSyncExternalStore} from 'react';
+import {useCallback, useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 import {observable} from '../services/core/observable';
+import {useObservable} from './useObservable';
 
 const controls = observable(0);
 const offer = observable(0);
 
 /** The height of the front screen's bottom controls and offer of help, which a toast must not cover. */
 export const useToastOffset = (): number =>
-  useSyncExternalStore(controls.watch, controls.get) +
-  useSyncExternalStore(offer.watch, offer.get);
+  useObservable(controls) + useObservable(offer);
 
 export function useToastsAbove(height: number): void {
   useFocusEffect(useCallback(() => controls.set(height), [height]));

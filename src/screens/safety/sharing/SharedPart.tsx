@@ -1,6 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
-import {useState, useSyncExternalStore, type ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {nameOf, type SharedList} from '../../../../domain/sealing/lists';
 import {isOpen, type Thread} from '../../../../domain/messages/thread';
@@ -13,6 +13,7 @@ import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {useShareMutation} from '../../../store/safety';
 import {showFailure} from '../../../utils/toast';
+import {useObservable} from '../../../hooks/useObservable';
 import {useVault} from '../../../hooks/useVault';
 import {RefusedChange} from '../../sealing/items/RefusedChange';
 import {SharedWhen} from './SharedWhen';
@@ -41,7 +42,7 @@ export function SharedPart({
   const {list, query, item, outdated} = shared;
   const words = `sharing.${list.collection}` as const;
   const name = thread.therapistName;
-  const isWithdrawing = useSyncExternalStore(changes.watch, changes.get).some(
+  const isWithdrawing = useObservable(changes).some(
     change => nameOf(change.list) === nameOf(list) && !item,
   );
   const replaceWith = (content: unknown) =>
