@@ -1,6 +1,6 @@
 import Config from 'react-native-config';
 import {z} from 'zod';
-import {parseSettings} from '../../domain/core/settings';
+import {parseSettings, secureUrl} from '../../domain/core/settings';
 
 /** Read from `.env` when the native app is built. None is a secret. */
 export const settingsSchema = z.object({
@@ -12,7 +12,7 @@ export const settingsSchema = z.object({
   /** The iOS client id with its parts reversed. Info.plist registers it for Google's return. */
   GOOGLE_IOS_URL_SCHEME: z.string().startsWith('com.googleusercontent.apps.'),
   STRIPE_PUBLISHABLE_KEY: z.string().startsWith('pk_'),
-  SENTRY_DSN: z.url(),
+  SENTRY_DSN: secureUrl,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,34 +1,54 @@
 import {z} from 'zod';
+import {
+  isLoopback,
+  percentage,
+  secureUrl,
+  wholeNumber,
+} from '../../../domain/core/settings';
 import {SECOND} from '../../../domain/core/time';
 
 /** Under the minute that a function may run. */
-const wait = z.coerce
-  .number()
-  .int()
-  .min(1)
-  .max(50 * SECOND);
+const wait = wholeNumber(1, 50 * SECOND);
 
 const required = z.string().min(1);
 
+const commaSeparated = (text: string) => text.split(/\s*,\s*/);
+
+/** 32 random bytes in base64. */
+const serverKey = z.string().regex(/^[A-Za-z0-9+/]{43}=$/);
+
+/** TLS from the first byte, or a STARTTLS that cannot be skipped. The query's options outrank the scheme. */
+const smtpUrl = z.url({protocol: /^smtps?$/, abort: true}).refine(text => {
+  const address = new URL(text);
+  const options = address.searchParams;
+  return (
+    (address.protocol === 'smtps:' && !options.has('secure')) ||
+    options.get('requireTLS') === 'true' ||
+    isLoopback(address)
+  );
+});
+
 export const settingsSchema = z.object({
-  /** 32 random bytes in base64. It encrypts what the server itself must be able to read. */
-  SERVER_KEY: z.base64().length(44),
+  /** For what the server itself must be able to read. During a rotation there are several: the first encrypts, and any opens. */
+  SERVER_KEY: z
+    .string()
+    .transform(commaSeparated)
+    .pipe(z.tuple([serverKey], serverKey)),
   STRIPE_SECRET_KEY: required,
   STRIPE_WEBHOOK_SECRET: required,
-  STRIPE_API_URL: z.url().default('https://api.stripe.com'),
-  PLATFORM_FEE_PERCENT: z.coerce.number().min(0).max(100).default(15),
+  STRIPE_API_URL: secureUrl.default('https://api.stripe.com'),
+  PLATFORM_FEE_PERCENT: percentage.default(15),
   GOOGLE_WEB_CLIENT_ID: required,
   GOOGLE_CLIENT_SECRET: required,
-  GOOGLE_CALENDAR_URL: z.url().default('https://www.googleapis.com'),
-  GOOGLE_TOKEN_URL: z.url().default('https://oauth2.googleapis.com/token'),
-  GOOGLE_REVOKE_URL: z.url().default('https://oauth2.googleapis.com/revoke'),
-  SMTP_URL: z.url(),
+  GOOGLE_CALENDAR_URL: secureUrl.default('https://www.googleapis.com'),
+  GOOGLE_TOKEN_URL: secureUrl.default('https://oauth2.googleapis.com/token'),
+  GOOGLE_REVOKE_URL: secureUrl.default('https://oauth2.googleapis.com/revoke'),
+  SMTP_URL: smtpUrl,
   MAIL_FROM: required,
   /** Separated by commas. With `none`, a call connects only where the two networks allow a direct path. */
   TURN_URLS: z
     .string()
-    .trim()
-    .transform(text => (text === 'none' ? [] : text.split(/\s*,\s*/)))
+    .transform(text => (text === 'none' ? [] : commaSeparated(text)))
     .pipe(
       z.array(z.string().regex(/^turns?:[^\s/?]+(\?transport=(udp|tcp))?$/)),
     ),
@@ -36,7 +56,7 @@ export const settingsSchema = z.object({
   /** Where there is a relay, sends every call through it, so that neither person learns the other's IP address. */
   TURN_RELAY_ONLY: z.stringbool().default(true),
   /** The part before `/chat/completions`, which usually ends in `/v1`. */
-  ASSISTANT_URL: z.url({protocol: /^https?$/}),
+  ASSISTANT_URL: secureUrl,
   ASSISTANT_MODEL: z.string().min(1),
   ASSISTANT_KEY: z.string().optional(),
   ASSISTANT_REPLY_WAIT_MS: wait.default(30 * SECOND),
