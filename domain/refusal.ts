@@ -7,6 +7,7 @@ type AssistantRefusal = 'assistantUnavailable';
 type BookingRefusal =
   | CheckoutFailure
   | LimitRefusal
+  | 'blockedByTherapist'
   | 'hoursAreOpen'
   | 'paymentIncomplete'
   | 'paymentInProgress'
@@ -77,7 +78,16 @@ type CommonRefusal =
   | 'unexpected';
 
 type AccountRefusal =
-  'signInFailed' | 'roleAlreadyChosen' | 'consentMissing' | 'consentOutdated';
+  | 'signInFailed'
+  | 'signInNeedsCode'
+  | 'signInCodeWrong'
+  | 'signInCodeSpent'
+  | 'signInCodeNotSent'
+  | 'tooManySignInCodes'
+  | 'staffUseGoogle'
+  | 'roleAlreadyChosen'
+  | 'consentMissing'
+  | 'consentOutdated';
 
 /** Every reason to say no. The app has a translation of each, which `tsc` checks. */
 export type RefusalCode =

@@ -7,10 +7,13 @@ export const FUNCTIONS_REGION = 'us-east1';
 export interface Call<
   Input extends z.ZodType = z.ZodType,
   Output = unknown,
-  Roles = readonly Role[] | 'newcomer',
+  Roles = readonly Role[] | 'newcomer' | 'visitor',
 > {
   name: string;
-  /** Who may call. A newcomer is signed in and may not have chosen a role yet. */
+  /**
+   * Who may call. A newcomer is signed in and may not have chosen a role yet. A
+   * visitor is anyone at all, and shares the hourly limit with their network.
+   */
   roles: Roles;
   input: Input;
   /** Calls that one user may make in an hour. */

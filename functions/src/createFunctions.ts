@@ -15,6 +15,7 @@ import type {Context} from './core/context';
 import type {Endpoint} from './core/endpoint';
 import {logFailure} from './core/log';
 import {once} from './core/once';
+import {originOf} from './core/origin';
 
 const STATUS: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
   signedOut: 'unauthenticated',
@@ -47,7 +48,12 @@ export function createFunctions(
         if (!endpoint) {
           throw new Refusal('notFound');
         }
-        return await endpoint.run(ready, request.auth?.uid, request.data);
+        return await endpoint.run(
+          ready,
+          request.auth?.uid,
+          request.data,
+          originOf(request),
+        );
       } catch (failure) {
         if (failure instanceof Refusal) {
           const {code} = failure;

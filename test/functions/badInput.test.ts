@@ -81,10 +81,12 @@ function oversized(value) {
 }
 
 const outcomeOf = (endpoint, caller, input) =>
-  endpoint.run(world.context, caller?.id, input).then(
-    () => 'accepted',
-    failure => (failure.name === 'Refusal' ? failure.code : failure),
-  );
+  endpoint
+    .run(world.context, caller?.id, input, {signInProvider: 'google.com'})
+    .then(
+      () => 'accepted',
+      failure => (failure.name === 'Refusal' ? failure.code : failure),
+    );
 
 test('every call has a case, and every case a call', () => {
   expect(Object.keys(CASES).sort()).toEqual(
@@ -110,13 +112,13 @@ test.each(
     const {input, fromStranger, idsAreOwn} = CASES[name](scene, role);
     const caller = scene.strangers[role];
     const barred = ROLES.filter(
-      other => role !== 'newcomer' && !endpoint.call.roles.includes(other),
+      other => ROLES.includes(role) && !endpoint.call.roles.includes(other),
     );
     const [namesAnId] = spoilt(input, (value, key) =>
       isId(value, key) ? [value] : [],
     );
     const tries = [
-      ['nobody', null, input, 'signedOut'],
+      ...(role === 'visitor' ? [] : [['nobody', null, input, 'signedOut']]),
       ...barred.map(other => [
         other,
         scene.strangers[other],

@@ -134,7 +134,8 @@ export async function runStress({seed, operations, inTurn = 0, without}) {
       const faulty = {
         ...world,
         context,
-        call: (endpoint, user, input) => endpoint.run(context, user.id, input),
+        call: (endpoint, user, input) =>
+          endpoint.run(context, user.id, input, {signInProvider: 'google.com'}),
       };
       return OPERATIONS[name][1](
         {

@@ -7,7 +7,8 @@ import {createTherapist} from '../../dev/samples/therapists';
 /** Makes people and sessions that belong to one test alone, and calls handlers as them. */
 export const peopleIn = context => ({
   context,
-  call: (endpoint, user, input = {}) => endpoint.run(context, user?.id, input),
+  call: (endpoint, user, input = {}, origin = {signInProvider: 'google.com'}) =>
+    endpoint.run(context, user?.id, input, origin),
   read: async path => (await context.db.doc(path).get()).data(),
   patient: (sample = {}) =>
     createPatient(context, {

@@ -1,14 +1,21 @@
 import type {z} from 'zod';
 import type {User} from '../../../domain/account/user';
+import {maySignInWith} from '../../../domain/core/role';
 import type {Call} from '../../../domain/core/serverCall';
 import {Refusal} from '../../../domain/refusal';
 import {users} from '../collections';
 import {isSuspended} from './accountStatus';
 import type {Context} from './context';
+import {digestOf} from './digest';
+import type {Origin} from './origin';
 import {countCall} from './rateLimit';
 import {readDocument} from './readDocument';
 
-type Caller<Roles> = Roles extends 'newcomer' ? {id: string} : User;
+type Caller<Roles> = Roles extends 'visitor'
+  ? null
+  : Roles extends 'newcomer'
+    ? {id: string}
+    : User;
 
 export interface Endpoint<Output = unknown> {
   call: Call;
@@ -16,6 +23,7 @@ export interface Endpoint<Output = unknown> {
     context: Context,
     userId: string | undefined,
     data: unknown,
+    origin?: Origin,
   ): Promise<Output>;
 }
 
@@ -37,17 +45,31 @@ export function handle<
 ): Endpoint<Output> {
   const {roles}: Call = call;
   const barsSuspended =
-    roles !== 'newcomer' && roles.includes('therapist') && !call.whileSuspended;
+    typeof roles !== 'string' &&
+    roles.includes('therapist') &&
+    !call.whileSuspended;
+
+  function inputOf(data: unknown) {
+    const input = call.input.safeParse(data);
+    if (!input.success) {
+      throw new Refusal('invalidInput');
+    }
+    return input.data;
+  }
+
   return {
     call,
-    async run(context, userId, data) {
+    async run(context, userId, data, origin = {}) {
+      if (roles === 'visitor') {
+        const input = inputOf(data);
+        const network = digestOf(context.settings, origin.network ?? '');
+        await countCall(context, call, network);
+        return handler(context, null as Caller<Roles>, input);
+      }
       if (!userId) {
         throw new Refusal('signedOut');
       }
-      const input = call.input.safeParse(data);
-      if (!input.success) {
-        throw new Refusal('invalidInput');
-      }
+      const input = inputOf(data);
       const reading = Promise.all([
         readDocument(users(context.db).doc(userId)),
         barsSuspended && isSuspended(context.db, userId),
@@ -64,14 +86,13 @@ export function handle<
       if (roles !== 'newcomer' && !(user && roles.includes(user.role))) {
         throw new Refusal('notAllowed');
       }
+      if (user && !maySignInWith(user.role, origin.signInProvider)) {
+        throw new Refusal('staffUseGoogle');
+      }
       if (suspended) {
         throw new Refusal('suspended');
       }
-      return handler(
-        context,
-        (user ?? {id: userId}) as Caller<Roles>,
-        input.data,
-      );
+      return handler(context, (user ?? {id: userId}) as Caller<Roles>, input);
     },
   };
 }

@@ -49,6 +49,17 @@ export const es = {
   },
   refusals: {
     signInFailed: 'No pudimos entrar con Google. Inténtalo de nuevo.',
+    signInNeedsCode:
+      'Ese correo ya tiene una cuenta. Toca «Continuar con mi correo» esta vez, y después también podrás entrar con Google.',
+    signInCodeWrong:
+      'Ese código no es correcto. Revisa el último correo que te enviamos.',
+    signInCodeSpent:
+      'El código venció, ya se usó o tuvo demasiados intentos. Pide otro.',
+    signInCodeNotSent:
+      'No pudimos enviar el código. Revisa la dirección e inténtalo de nuevo.',
+    tooManySignInCodes:
+      'Ya enviamos varios códigos a ese correo. Usa el último, o pide otro dentro de una hora.',
+    staffUseGoogle: 'El equipo de Amaina entra solo con Google.',
     roleAlreadyChosen: 'Esta cuenta ya eligió cómo usar Amaina.',
     consentMissing: 'Necesitamos tus permisos para continuar.',
     consentOutdated:
@@ -107,6 +118,17 @@ export const en: typeof es = {
   },
   refusals: {
     signInFailed: 'We couldn’t sign you in with Google. Please try again.',
+    signInNeedsCode:
+      'That address already has an account. Tap “Continue with my e-mail” this once, and Google will work from then on.',
+    signInCodeWrong:
+      'That code isn’t right. Check the latest e-mail we sent you.',
+    signInCodeSpent:
+      'The code has expired, was already used or had too many tries. Ask for another.',
+    signInCodeNotSent:
+      'We couldn’t send the code. Check the address and try again.',
+    tooManySignInCodes:
+      'We’ve already sent several codes to that address. Use the latest, or ask again in an hour.',
+    staffUseGoogle: 'Amaina’s staff sign in with Google only.',
     roleAlreadyChosen: 'This account has already chosen how to use Amaina.',
     consentMissing: 'We need your consent to continue.',
     consentOutdated: 'The consent text has changed. Update the app to read it.',
@@ -164,6 +186,17 @@ export const pt: typeof es = {
   },
   refusals: {
     signInFailed: 'Não foi possível entrar com o Google. Tente de novo.',
+    signInNeedsCode:
+      'Esse e-mail já tem uma conta. Toque em “Continuar com meu e-mail” desta vez, e depois você também poderá entrar com o Google.',
+    signInCodeWrong:
+      'Esse código não está certo. Confira o último e-mail que enviamos.',
+    signInCodeSpent:
+      'O código venceu, já foi usado ou teve tentativas demais. Peça outro.',
+    signInCodeNotSent:
+      'Não foi possível enviar o código. Confira o endereço e tente de novo.',
+    tooManySignInCodes:
+      'Já enviamos vários códigos para esse e-mail. Use o último, ou peça outro daqui a uma hora.',
+    staffUseGoogle: 'A equipe da Amaina entra só com o Google.',
     roleAlreadyChosen: 'Esta conta já escolheu como usar a Amaina.',
     consentMissing: 'Precisamos da sua autorização para continuar.',
     consentOutdated:

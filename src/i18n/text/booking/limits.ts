@@ -24,6 +24,8 @@ export const es = {
       'Ya tienes esa hora ocupada ({{dates}}). Libérala para aceptar el plan, o pídele otra a {{name}}, que no ve tus otras sesiones.',
   },
   refusals: {
+    blockedByTherapist:
+      'Esta persona no acepta nuevas reservas tuyas. Puedes buscar a alguien más.',
     tooManySessions: `Ya tienes ${MOST_OPEN_SESSIONS} sesiones por delante, que es el máximo. Podrás reservar otra después de la próxima.`,
     tooManyCancellations: `Cancelaste ${MOST_FREE_CANCELLATIONS} sesiones en los últimos ${CANCELLATION_DAYS} días, que es el máximo. Podrás reservar otra a los ${CANCELLATION_DAYS} días de la primera cancelación. Tus sesiones, planes y reembolsos no cambian.`,
     tooManyHoldsOfSlot: `Apartaste esta hora ${MOST_HOLDS_OF_SLOT_A_DAY} veces en un día, que es el máximo. Elige otra, o vuelve mañana.`,
@@ -49,6 +51,8 @@ export const en: typeof es = {
       'You already have that hour taken on {{dates}}. Free it to accept the plan, or ask for another. {{name}} can’t see your other sessions.',
   },
   refusals: {
+    blockedByTherapist:
+      'This therapist isn’t taking new bookings from you. You can look for someone else.',
     tooManySessions: `You have ${MOST_OPEN_SESSIONS} sessions coming up, which is the limit. You can book another after your next one.`,
     tooManyCancellations: `You have cancelled ${MOST_FREE_CANCELLATIONS} sessions in the last ${CANCELLATION_DAYS} days, which is the limit. You can book again ${CANCELLATION_DAYS} days after the first of those cancellations. Your sessions, plans and refunds stay as they are.`,
     tooManyHoldsOfSlot: `You have held this slot ${MOST_HOLDS_OF_SLOT_A_DAY} times in a day, which is the limit. Choose another, or come back tomorrow.`,
@@ -74,6 +78,8 @@ export const pt: typeof es = {
       'Você já tem esse horário ocupado ({{dates}}). Libere-o para aceitar o plano, ou peça outro a {{name}}, que não vê suas outras sessões.',
   },
   refusals: {
+    blockedByTherapist:
+      'Esta pessoa não aceita novas reservas suas. Você pode procurar outra.',
     tooManySessions: `Você já tem ${MOST_OPEN_SESSIONS} sessões pela frente, que é o limite. Poderá reservar outra depois da próxima.`,
     tooManyCancellations: `Você cancelou ${MOST_FREE_CANCELLATIONS} sessões nos últimos ${CANCELLATION_DAYS} dias, que é o limite. Poderá reservar outra ${CANCELLATION_DAYS} dias depois do primeiro cancelamento. Suas sessões, planos e reembolsos não mudam.`,
     tooManyHoldsOfSlot: `Você segurou este horário ${MOST_HOLDS_OF_SLOT_A_DAY} vezes em um dia, que é o limite. Escolha outro, ou volte amanhã.`,
