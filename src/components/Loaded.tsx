@@ -19,7 +19,8 @@ interface LoadedProps<Data> {
   /** Shown for an empty list or a missing document. */
   empty?: ReactNode;
   skeletonRows?: number;
-  children(data: NonNullable<Data>): ReactNode;
+  /** Left out above a `ListScreen`'s rows, which draws the data itself. */
+  children?(data: NonNullable<Data>): ReactNode;
 }
 
 /** Draws a query's loading, offline, error and empty states, and otherwise its data. */
@@ -75,5 +76,5 @@ export function Loaded<Data>({
   }
   return empty !== undefined && Array.isArray(data) && data.length === 0
     ? empty
-    : children(data);
+    : children?.(data);
 }

@@ -7,7 +7,8 @@ interface SectionProps {
   title: string;
   /** A few quiet words across from the title. */
   aside?: string;
-  children: ReactNode;
+  /** Left out above a `ListScreen`'s rows. */
+  children?: ReactNode;
 }
 
 export function Section({title, aside, children}: SectionProps) {

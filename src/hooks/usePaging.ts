@@ -23,16 +23,18 @@ export function usePaging({first = PAGE, listName = ''} = {}) {
     /** What to ask for: one more than is shown says whether there is another page. */
     count: shown + 1,
     isFirstPage,
-    /** `more` is for `ShowMore`. */
+    /** `more` is for `ListScreen`. */
     pageOf<Item>({data = [], currentData, isFetching}: PagedQuery<Item>) {
-      const showMore = () => setAsked({listName, shown: shown + PAGE});
+      // A longer query reads its earlier rows again. Doubling keeps all the reads within twice the last one's.
+      const onMore = () =>
+        setAsked({listName, shown: shown + Math.max(shown, PAGE)});
       const busy = !isFirstPage && isFetching && !currentData;
+      const hasMore = data.length > shown;
       return {
         items: data.slice(0, shown),
         more: {
-          busy,
-          disabled: !online,
-          onPress: busy || data.length > shown ? showMore : undefined,
+          loadingMore: busy || (hasMore && !online),
+          onMore: hasMore && online ? onMore : undefined,
         },
       };
     },

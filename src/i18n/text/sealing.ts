@@ -38,6 +38,11 @@ export const es = {
     'La clave de {{name}} cambió. Suele pasar al perder el código de recuperación. Si no lo esperabas, confírmalo en la próxima sesión.',
   understood: 'Entendido',
   unreadable: 'No se puede abrir con las claves de este teléfono.',
+  locked:
+    'Hay contenido cifrado con una clave que no está en este teléfono. Se abre con su código.',
+  damaged_one: 'Hay {{count}} texto que no se puede abrir en este teléfono.',
+  damaged_other:
+    'Hay {{count}} textos que no se pueden abrir en este teléfono.',
   queued: 'Por sincronizar',
   refused:
     'El servidor no aceptó este cambio. Sigue guardado en este teléfono.',
@@ -113,6 +118,10 @@ export const en: typeof es = {
     '{{name}}’s key changed. That usually means a lost recovery code. If you didn’t expect it, check in your next session.',
   understood: 'Got it',
   unreadable: 'This can’t be opened with the keys on this phone.',
+  locked:
+    'Some content is encrypted with a key that isn’t on this phone. Its code opens it.',
+  damaged_one: '{{count}} item can’t be opened on this phone.',
+  damaged_other: '{{count}} items can’t be opened on this phone.',
   queued: 'Waiting to sync',
   refused:
     'The server didn’t accept this change. It’s still saved on this phone.',
@@ -189,6 +198,10 @@ export const pt: typeof es = {
     'A chave de {{name}} mudou. Isso costuma acontecer quando se perde o código de recuperação. Se você não esperava, confirme na próxima sessão.',
   understood: 'Entendi',
   unreadable: 'Não é possível abrir com as chaves deste celular.',
+  locked:
+    'Há conteúdo criptografado com uma chave que não está neste celular. Ele abre com o código dela.',
+  damaged_one: 'Há {{count}} texto que não pode ser aberto neste celular.',
+  damaged_other: 'Há {{count}} textos que não podem ser abertos neste celular.',
   queued: 'Aguardando sincronização',
   refused:
     'O servidor não aceitou esta alteração. Ela continua salva neste celular.',

@@ -8,9 +8,8 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
+import {ListScreen} from '../../components/ListScreen';
 import {Section} from '../../components/Section';
-import {ShowMore} from '../../components/ShowMore';
 import {Tag} from '../../components/Tag';
 import {useUser} from '../../hooks/useUser';
 import {useSuspended} from '../../hooks/useSuspended';
@@ -47,36 +46,25 @@ function ThreadRow({thread, now}: {thread: Thread; now: number}) {
   );
 }
 
-/** Marked threads come first, however far down their last message would put them. */
-function Inbox({threads}: {threads: Thread[]}) {
-  const now = useNow();
-  const marks = useRiskMarks();
-
-  return (
-    <>
-      {marks.map(mark => (
-        <RiskRow key={mark.id} mark={mark} title={mark.patientName} now={now} />
-      ))}
-      {threads
-        .filter(thread => !marks.some(({id}) => id === thread.id))
-        .map(thread => (
-          <ThreadRow key={thread.id} thread={thread} now={now} />
-        ))}
-    </>
-  );
-}
-
 export function MessagesScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isPatient = useUser().role === 'patient';
   const {query, threads, more} = useThreads();
+  const now = useNow();
+  const marks = useRiskMarks();
+  const unmarked = threads.filter(
+    ({id}) => !marks.some(mark => mark.id === id),
+  );
 
   if (useSuspended()) {
     return <MessagesSuspended />;
   }
   return (
-    <Screen>
+    <ListScreen
+      items={unmarked}
+      renderRow={thread => <ThreadRow thread={thread} now={now} />}
+      {...more}>
       <KeyReminder />
       <Section title={t('messages.title')}>
         <Loaded
@@ -104,10 +92,19 @@ export function MessagesScreen() {
               )}
             </EmptyState>
           }>
-          {() => <Inbox threads={threads} />}
+          {() =>
+            // Marked threads come first, however far down their last message would put them.
+            marks.map(mark => (
+              <RiskRow
+                key={mark.id}
+                mark={mark}
+                title={mark.patientName}
+                now={now}
+              />
+            ))
+          }
         </Loaded>
-        <ShowMore {...more} />
       </Section>
-    </Screen>
+    </ListScreen>
   );
 }

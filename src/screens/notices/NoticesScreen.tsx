@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
-import {ShowMore} from '../../components/ShowMore';
+import {ListScreen} from '../../components/ListScreen';
 import {useNoticesQuery, useReadAllNoticesMutation} from '../../store/notices';
 import {useUnreadNotices} from '../../hooks/useUnreadNotices';
 import type {ScreenProps} from '../../types/routes';
@@ -27,9 +26,14 @@ export function NoticesScreen({navigation}: ScreenProps<'Notices'>) {
   const {open} = useOpenNotice();
 
   return (
-    <Screen
+    <ListScreen
       title={t('notices.title')}
       onRefresh={inbox.refetch}
+      items={items}
+      renderRow={notice => (
+        <NoticeCard notice={notice} now={now} onPress={() => open(notice)} />
+      )}
+      {...more}
       footer={
         newestUnread && (
           <Button
@@ -59,21 +63,8 @@ export function NoticesScreen({navigation}: ScreenProps<'Notices'>) {
               onPress={() => navigation.navigate('Settings')}
             />
           </EmptyState>
-        }>
-        {() => (
-          <>
-            {items.map(notice => (
-              <NoticeCard
-                key={notice.id}
-                notice={notice}
-                now={now}
-                onPress={() => open(notice)}
-              />
-            ))}
-            <ShowMore {...more} />
-          </>
-        )}
-      </Loaded>
-    </Screen>
+        }
+      />
+    </ListScreen>
   );
 }

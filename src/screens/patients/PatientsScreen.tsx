@@ -11,9 +11,8 @@ import {Chip} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
 import {Column, Row} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
+import {ListScreen} from '../../components/ListScreen';
 import {Segments} from '../../components/Segments';
-import {ShowMore} from '../../components/ShowMore';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {useLastFiledQuery} from '../../store/patients';
@@ -63,7 +62,13 @@ export function PatientsScreen() {
   );
 
   return (
-    <Screen onRefresh={query.refetch}>
+    <ListScreen
+      onRefresh={query.refetch}
+      items={patients}
+      renderRow={patient => (
+        <PatientRow patient={patient} now={now} inSearch={isSearch} />
+      )}
+      {...more}>
       <Column gap={12}>
         <Row spread wrap>
           <Text variant="heading" role="heading" aria-level={2}>
@@ -96,22 +101,8 @@ export function PatientsScreen() {
             onChange={setArchived}
           />
         )}
-        <Loaded query={query} empty={isSearch ? noMatch : nobody}>
-          {() => (
-            <>
-              {patients.map(patient => (
-                <PatientRow
-                  key={patient.id}
-                  patient={patient}
-                  now={now}
-                  inSearch={isSearch}
-                />
-              ))}
-              <ShowMore {...more} />
-            </>
-          )}
-        </Loaded>
+        <Loaded query={query} empty={isSearch ? noMatch : nobody} />
       </Column>
-    </Screen>
+    </ListScreen>
   );
 }

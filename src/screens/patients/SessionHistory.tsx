@@ -41,7 +41,11 @@ export function SessionHistory({patientId}: {patientId: string}) {
                 unnamed
               />
             ))}
-            <ShowMore label={t('patients.detail.earlierSessions')} {...more} />
+            <ShowMore
+              label={t('patients.detail.earlierSessions')}
+              busy={more.loadingMore}
+              onPress={more.onMore}
+            />
           </>
         )}
       </Loaded>

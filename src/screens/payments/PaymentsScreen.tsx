@@ -7,8 +7,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {Fact} from '../../components/Fact';
 import {Column, Row} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
-import {ShowMore} from '../../components/ShowMore';
+import {ListScreen} from '../../components/ListScreen';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {usePaymentsQuery} from '../../store/payments';
@@ -55,7 +54,19 @@ export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
   const {items, more} = pageOf(history);
 
   return (
-    <Screen title={t('payments.title')} onRefresh={history.refetch}>
+    <ListScreen
+      title={t('payments.title')}
+      onRefresh={history.refetch}
+      items={items}
+      renderRow={payment => (
+        <PaymentCard
+          payment={payment}
+          onPress={() =>
+            navigation.navigate('SessionDetail', {bookingId: payment.bookingId})
+          }
+        />
+      )}
+      {...more}>
       <Loaded
         query={history}
         empty={
@@ -68,24 +79,8 @@ export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
               onPress={() => navigation.navigate('Browse')}
             />
           </EmptyState>
-        }>
-        {() => (
-          <>
-            {items.map(payment => (
-              <PaymentCard
-                key={payment.id}
-                payment={payment}
-                onPress={() =>
-                  navigation.navigate('SessionDetail', {
-                    bookingId: payment.bookingId,
-                  })
-                }
-              />
-            ))}
-            <ShowMore {...more} />
-          </>
-        )}
-      </Loaded>
-    </Screen>
+        }
+      />
+    </ListScreen>
   );
 }

@@ -3,11 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
-import {ShowMore} from '../../components/ShowMore';
+import {ListScreen} from '../../components/ListScreen';
 import type {ScreenProps} from '../../types/routes';
 import {useNow} from '../../hooks/useNow';
-import {usePaging} from '../../hooks/usePaging';
 import {PlanCard} from './PlanCard';
 import {useOpenPlans} from '../../hooks/useOpenPlans';
 
@@ -15,10 +13,13 @@ export function CarePlansScreen({navigation}: ScreenProps<'CarePlans'>) {
   const {t} = useTranslation();
   const now = useNow();
   const {query, plans} = useOpenPlans(now);
-  const {items, more} = usePaging().pageOf({data: plans});
 
   return (
-    <Screen title={t('plans.list')} onRefresh={query.refetch}>
+    <ListScreen
+      title={t('plans.list')}
+      onRefresh={query.refetch}
+      items={plans}
+      renderRow={plan => <PlanCard plan={plan} now={now} />}>
       <Loaded
         query={{...query, data: query.data && plans}}
         empty={
@@ -32,16 +33,8 @@ export function CarePlansScreen({navigation}: ScreenProps<'CarePlans'>) {
               onPress={() => navigation.popTo('Tabs', {screen: 'Patients'})}
             />
           </EmptyState>
-        }>
-        {() => (
-          <>
-            {items.map(plan => (
-              <PlanCard key={plan.id} plan={plan} now={now} />
-            ))}
-            <ShowMore onPress={more.onPress} />
-          </>
-        )}
-      </Loaded>
-    </Screen>
+        }
+      />
+    </ListScreen>
   );
 }

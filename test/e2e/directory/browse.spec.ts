@@ -3,6 +3,7 @@ import {formatTime} from '../../../domain/core/formatTime';
 import {DAY, HOUR, addDays, localDate} from '../../../domain/core/time';
 import {withdrawListing} from '../../../functions/src/directory/rows';
 import {expect, test} from '../../support/browser';
+import {scrollTo} from '../../support/lists';
 import {cardOf, cardsOn, openProfile} from '../../support/finding';
 
 test('a patient skips the questionnaire, then pages, searches and filters', async ({
@@ -15,8 +16,7 @@ test('a patient skips the questionnaire, then pages, searches and filters', asyn
   await phone.button('Prefiero buscar por mi cuenta').click();
 
   await expect(cardsOn(phone)).toHaveCount(10);
-  await phone.button('Ver más').click();
-  await expect(cardsOn(phone).nth(14)).toBeVisible();
+  await scrollTo(phone, cardsOn(phone).nth(14));
 
   await phone.field('Buscar por nombre').fill(' SALGADO  ines');
   await expect(cardsOn(phone)).toHaveText([/Inés Salgado/]);

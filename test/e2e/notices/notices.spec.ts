@@ -1,5 +1,6 @@
 import {DAY, MINUTE} from '../../../domain/core/time';
 import {expect, test} from '../../support/browser';
+import {scrollTo} from '../../support/lists';
 import {payAtCheckout} from '../../support/checkout';
 import {reachCheckout} from '../../support/finding';
 import {bubbles, openThread, sendMessage} from '../../support/sealed';
@@ -110,7 +111,7 @@ test('the inbox comes a page at a time and can be read at once; signing out clea
   await expect(cards).toHaveCount(20);
   await phone.button('Marcar todo como leído').click();
   await expect(phone.shade).toBeHidden();
-  await phone.button('Ver más').click();
+  await scrollTo(phone, cards.nth(22));
   await expect(cards).toHaveCount(23);
   await phone.button('Atrás').click();
   await expect(phone.button('Avisos')).toBeVisible();

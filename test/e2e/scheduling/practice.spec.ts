@@ -2,6 +2,7 @@ import {formatDate} from '../../../domain/core/formatTime';
 import {fold} from '../../../domain/core/text';
 import {nameKeysOf, threadIdOf} from '../../../domain/messages/thread';
 import {expect, test} from '../../support/browser';
+import {scrollTo} from '../../support/lists';
 import {
   dateIn,
   hourOn,
@@ -110,10 +111,10 @@ test('a therapist finds a session on the agenda, and a patient among many by any
   await phone.button('Borrar la búsqueda').click();
   await expect(rows).toHaveCount(20);
   await phone.airplaneMode(true);
-  await expect(phone.button('Ver más')).toBeDisabled();
+  await scrollTo(phone, phone.text(/^Hay más\. Lo cargaremos/));
   await expect(rows).toHaveCount(20);
   await phone.airplaneMode(false);
-  await phone.button('Ver más').click();
+  await scrollTo(phone, rows.nth(22));
   await expect(rows).toHaveCount(23);
 
   await rows.last().click();

@@ -7,11 +7,12 @@ import {Chip} from '../../../components/Chip';
 import {EmptyState} from '../../../components/EmptyState';
 import {Row} from '../../../components/Layout';
 import {Loaded} from '../../../components/Loaded';
-import {Screen} from '../../../components/Screen';
-import {ShowMore} from '../../../components/ShowMore';
+import {ListScreen} from '../../../components/ListScreen';
 import {TextField} from '../../../components/TextField';
 import {describeFailure} from '../../../utils/toast';
-import {TherapistCards} from '../therapist/TherapistCards';
+import {useNow} from '../../../hooks/useNow';
+import {TherapistCard} from '../therapist/TherapistCard';
+import {useFreshOffers} from '../therapist/useFreshOffers';
 import {FilterChip} from './FilterChip';
 import {useBrowse} from './useBrowse';
 import {useTherapistOptions} from './useTherapistOptions';
@@ -21,6 +22,8 @@ export function BrowseScreen() {
   const {specialties, languages, budgets} = useTherapistOptions();
   const {query, offers, search, filters, isFiltered, filter, clear} =
     useBrowse();
+  const now = useNow();
+  useFreshOffers(offers, now, query.refetch);
 
   const noOne = (
     <EmptyState
@@ -34,20 +37,24 @@ export function BrowseScreen() {
       />
     </EmptyState>
   );
-  const results = (
-    <>
-      <TherapistCards offers={offers} onOutdated={query.refetch} />
-      {query.isError && (
-        <Banner tone="warning" text={describeFailure(query.error)} />
-      )}
-      {query.hasNextPage && (
-        <ShowMore busy={query.isFetching} onPress={query.fetchNextPage} />
-      )}
-    </>
+  const failure = query.isError && offers.length > 0 && (
+    <Banner
+      tone="warning"
+      text={describeFailure(query.error)}
+      action={{label: t('common.retry'), onPress: query.refetch}}
+    />
   );
+  const canAsk = query.hasNextPage && !query.isFetching && !query.isError;
 
   return (
-    <Screen title={t('directory.browse.title')} onRefresh={query.refetch}>
+    <ListScreen
+      title={t('directory.browse.title')}
+      onRefresh={query.refetch}
+      items={offers}
+      renderRow={offer => <TherapistCard now={now} {...offer} />}
+      onMore={canAsk ? query.fetchNextPage : undefined}
+      loadingMore={query.isFetchingNextPage}
+      end={failure}>
       <TextField
         icon={Search}
         placeholder={t('directory.browse.byName')}
@@ -80,10 +87,9 @@ export function BrowseScreen() {
           onPress={() => filter({freeThisWeek: !filters.freeThisWeek})}
         />
       </Row>
-      {/* The results of other filters are never shown under these. */}
       <Loaded query={{...query, data: query.currentData}}>
-        {() => (offers.length > 0 ? results : noOne)}
+        {() => offers.length === 0 && noOne}
       </Loaded>
-    </Screen>
+    </ListScreen>
   );
 }

@@ -21,16 +21,16 @@ export function useBrowse() {
     return () => clearTimeout(pause);
   }, [search]);
 
-  // A booking between two pages can move someone from one to the next.
+  // Never the results of other filters. A booking between two pages can move someone from one to the next.
   const offers = new Map(
-    query.data?.pages
+    query.currentData?.pages
       .flatMap(page => page.offers)
       .map(offer => [offer.listing.id, offer]),
   );
 
   return {
     query,
-    offers: [...offers.values()],
+    offers: [...offers].map(([id, offer]) => ({id, ...offer})),
     search: {
       value: typed,
       onChangeText: setTyped,

@@ -1,11 +1,9 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
 import type {Offer} from '../../../../domain/directory/browse';
 import type {Match} from '../../../../domain/directory/matching/matches';
 import {Column} from '../../../components/Layout';
 import {useNow} from '../../../hooks/useNow';
-import {useOnReturn} from '../useOnReturn';
 import {TherapistCard} from './TherapistCard';
+import {useFreshOffers} from './useFreshOffers';
 
 interface TherapistCardsProps {
   offers: (Offer | Match)[];
@@ -15,17 +13,7 @@ interface TherapistCardsProps {
 
 export function TherapistCards({offers, onOutdated}: TherapistCardsProps) {
   const now = useNow();
-  const focused = useIsFocused();
-  const outdated = offers.some(
-    ({nextSlot}) => nextSlot !== null && nextSlot <= now,
-  );
-
-  useOnReturn(onOutdated);
-  useEffect(() => {
-    if (focused && outdated) {
-      onOutdated();
-    }
-  }, [focused, outdated, now, onOutdated]);
+  useFreshOffers(offers, now, onOutdated);
 
   return (
     <Column gap={12}>

@@ -6,10 +6,9 @@ import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {Loaded} from '../../../components/Loaded';
 import {ProfileHeader} from '../../../components/ProfileHeader';
-import {Screen} from '../../../components/Screen';
+import {ListScreen} from '../../../components/ListScreen';
 import {Section} from '../../../components/Section';
 import {SessionRow} from '../../../components/SessionRow';
-import {ShowMore} from '../../../components/ShowMore';
 import {Text} from '../../../components/Text';
 import {useUser} from '../../../hooks/useUser';
 import {useThreads} from '../../../hooks/useThreads';
@@ -63,8 +62,11 @@ export function HomeScreen() {
   );
 
   return (
-    <Screen
+    <ListScreen
       onRefresh={query.refetch}
+      items={past.items}
+      renderRow={rowOf}
+      {...past.more}
       hero={
         <ProfileHeader
           name={displayName}
@@ -114,12 +116,6 @@ export function HomeScreen() {
         <Section title={t('home.calledOff')}>{calledOff.map(rowOf)}</Section>
       )}
       <SafetyLinks />
-      {past.items.length > 0 && (
-        <Section title={t('home.past')}>
-          {past.items.map(rowOf)}
-          <ShowMore {...past.more} />
-        </Section>
-      )}
       {(hasBooked || isInCare) && (
         <Section title={t('home.more')}>
           {hasBooked && <PaymentsLink />}
@@ -127,6 +123,7 @@ export function HomeScreen() {
         </Section>
       )}
       <InvitationPrompt />
-    </Screen>
+      {past.items.length > 0 && <Section title={t('home.past')} />}
+    </ListScreen>
   );
 }

@@ -7,7 +7,7 @@ import {
 import {Banner} from '../../../components/Banner';
 import {EmptyState} from '../../../components/EmptyState';
 import {Loaded} from '../../../components/Loaded';
-import {Screen} from '../../../components/Screen';
+import {ListScreen} from '../../../components/ListScreen';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {useOpenInvitationsQuery} from '../../../store/patients';
@@ -27,9 +27,11 @@ export function InvitationsScreen() {
   const terms = t('invitations.terms', {days: INVITATION_DAYS});
 
   return (
-    <Screen
+    <ListScreen
       title={t('invitations.title')}
       onRefresh={query.refetch}
+      items={open ?? []}
+      renderRow={invitation => <InvitationCard invitation={invitation} />}
       footer={<NewInvitation disabled={isUnlisted} />}>
       {isUnlisted && (
         <>
@@ -62,12 +64,9 @@ export function InvitationsScreen() {
             <Text variant="small" color="muted">
               {terms}
             </Text>
-            {invitations.map(invitation => (
-              <InvitationCard key={invitation.id} invitation={invitation} />
-            ))}
           </Section>
         )}
       </Loaded>
-    </Screen>
+    </ListScreen>
   );
 }

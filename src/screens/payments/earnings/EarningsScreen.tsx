@@ -12,16 +12,18 @@ import {EmptyState} from '../../../components/EmptyState';
 import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/Layout';
 import {Loaded} from '../../../components/Loaded';
-import {Screen} from '../../../components/Screen';
+import {ListScreen} from '../../../components/ListScreen';
+import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
-import {useEarningsQuery} from '../../../store/payments';
+import {useEarningsQuery, usePayoutsQuery} from '../../../store/payments';
 import {useThisMonth} from '../../../hooks/useMonthEarnings';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
+import {usePaging} from '../../../hooks/usePaging';
 import {EarningsChart} from './EarningsChart';
 import {ExportMonth} from './ExportMonth';
 import {MonthSummary} from './MonthSummary';
 import {PayoutAccountRow, PayoutAccountWarning} from './PayoutAccountRow';
-import {Transfers} from './Transfers';
+import {TransferRow} from './TransferRow';
 
 const CHART_MONTHS = 6;
 /** Thirty bookable days can reach from January into March. */
@@ -37,9 +39,17 @@ export function EarningsScreen() {
     addMonths(from, index),
   );
   const query = useEarningsQuery({from, to: month});
+  const {count, pageOf} = usePaging({first: 6});
+  const payouts = usePayoutsQuery(count);
+  const {items, more} = pageOf(payouts);
 
   return (
-    <Screen title={t('earnings.title')} onRefresh={query.refetch}>
+    <ListScreen
+      title={t('earnings.title')}
+      onRefresh={query.refetch}
+      items={items}
+      renderRow={payout => <TransferRow payout={payout} />}
+      {...more}>
       <PayoutAccountWarning />
       <Row>
         <IconButton
@@ -91,12 +101,16 @@ export function EarningsScreen() {
                   earnings={earnings}
                 />
               ))}
-              <Transfers />
             </>
           );
         }}
       </Loaded>
       <PayoutAccountRow />
-    </Screen>
+      {(query.currentData || items.length > 0) && (
+        <Loaded query={payouts} empty={null} skeletonRows={1}>
+          {() => <Section title={t('earnings.transfers')} />}
+        </Loaded>
+      )}
+    </ListScreen>
   );
 }

@@ -3,13 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
-import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useKeys} from '../../../hooks/useKeys';
 import {showFailure} from '../../../utils/toast';
 import {useVault} from '../../../hooks/useVault';
 import {CodeCard} from './CodeCard';
-import {CodeForm} from './CodeForm';
+import {CodeSheet} from './CodeSheet';
 import {EarlierKeys} from './EarlierKeys';
 
 interface SaveCodeProps {
@@ -62,12 +61,7 @@ export function SaveCode({onLeave, children}: SaveCodeProps) {
           {t('sealing.limits')}
         </Text>
       </Section>
-      <Sheet
-        visible={entering}
-        title={t('sealing.enterOldCode')}
-        onClose={() => setEntering(false)}>
-        <CodeForm onDone={() => setEntering(false)} />
-      </Sheet>
+      <CodeSheet visible={entering} onClose={() => setEntering(false)} />
     </Screen>
   );
 }
