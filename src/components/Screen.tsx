@@ -73,6 +73,7 @@ export function Screen({
       )}
       {scroll ? (
         <ScrollArea
+          footerHeight={footerHeight}
           contentContainerStyle={styles.scrolled}
           refreshControl={
             onRefresh && (
@@ -85,18 +86,20 @@ export function Screen({
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
-      {scroll && <CrisisOffer />}
-      <SafeAreaView
-        edges={tabBarHeight === undefined ? ['bottom'] : []}
-        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-        style={footer ? styles.footerGround : undefined}>
-        {footer ? (
-          <View style={[styles.column, styles.footer]}>
-            {footer}
-            <DoubleTapGuard />
-          </View>
-        ) : null}
-      </SafeAreaView>
+      <View
+        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+        {scroll && <CrisisOffer />}
+        <SafeAreaView
+          edges={tabBarHeight === undefined ? ['bottom'] : []}
+          style={footer ? styles.footerGround : undefined}>
+          {footer ? (
+            <View style={[styles.column, styles.footer]}>
+              {footer}
+              <DoubleTapGuard />
+            </View>
+          ) : null}
+        </SafeAreaView>
+      </View>
     </KeyboardAvoidingView>
   );
 }

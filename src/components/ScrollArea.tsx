@@ -1,5 +1,9 @@
 import {useContext} from 'react';
-import {ScrollView, type ScrollViewProps} from 'react-native';
+import type {ScrollViewProps} from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import {BehindLockContext} from '../context/BehindLockContext';
 
 /** Lets a hardware keyboard scroll a list, and a tap in it work while the soft one is up. */
@@ -9,6 +13,23 @@ export const useScrolling = () =>
     tabIndex: useContext(BehindLockContext) ? -1 : 0,
   }) as const;
 
-export function ScrollArea(props: ScrollViewProps) {
-  return <ScrollView {...useScrolling()} {...props} />;
+/** Under the caret: the rest of its field, and a hint or an error. */
+const CARET_MARGIN = 48;
+
+interface ScrollAreaProps extends ScrollViewProps {
+  /** The height of whatever stays between this area and the keyboard. */
+  footerHeight?: number;
+}
+
+/** Keeps the caret in sight. Its parent shrinks to make room for the keyboard, so it adds none of its own. */
+export function ScrollArea({footerHeight = 0, ...props}: ScrollAreaProps) {
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + CARET_MARGIN}
+      extraKeyboardSpace={-keyboardHeight}
+      {...useScrolling()}
+      {...props}
+    />
+  );
 }
