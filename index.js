@@ -46,6 +46,13 @@ const services = {
   shareFile,
   forgetSharedFiles,
   DatePicker,
+  operator: {
+    name: settings.OPERATOR_NAME,
+    email: settings.OPERATOR_EMAIL,
+    privacyPolicyUrl: settings.PRIVACY_POLICY_URL,
+    termsUrl: settings.TERMS_URL,
+    pagesUrl: settings.PAGES_URL,
+  },
 };
 
 runInBackground(services.push.refresh);

@@ -1,6 +1,7 @@
 import {settingsSchema, type Settings} from '../functions/src/core/settings';
 import {HOST, type Ports} from './addresses';
 import {modelSettings} from './modelSettings';
+import {SAMPLE_OPERATOR} from './operator';
 import {parseSettings} from '../domain/core/settings';
 
 export const GOOGLE_CLIENT = {id: 'development', secret: 'development only'};
@@ -25,4 +26,9 @@ export const devSettings = (
     // Two browsers on one machine need no relay. `npm run test:relay` names one.
     TURN_URLS: process.env.AMAINA_RELAY ?? 'none',
     TURN_SECRET: 'development-only-relay',
+    OPERATOR_NAME: SAMPLE_OPERATOR.name,
+    OPERATOR_EMAIL: SAMPLE_OPERATOR.email,
+    PRIVACY_POLICY_URL: SAMPLE_OPERATOR.privacyPolicyUrl,
+    TERMS_URL: SAMPLE_OPERATOR.termsUrl,
+    APP_STORE_URL: 'https://amaina.example/app-store',
   });

@@ -3,9 +3,12 @@ import {GoogleAuthProvider, signInWithCredential} from 'firebase/auth';
 import {createRoot} from 'react-dom/client';
 import {PixelRatio} from 'react-native';
 import {App} from '../../App';
+import {FUNCTIONS_REGION} from '../../domain/core/serverCall';
 import {i18n} from '../../src/i18n';
 import {createPushGateway} from '../../src/services/notices/push';
 import type {Services} from '../../src/services/core/services';
+import {HOST, PROJECT_ID, portsFrom} from '../addresses';
+import {SAMPLE_OPERATOR} from '../operator';
 import {authorizeCalendar} from './device/authorizeCalendar';
 import {connectEmulators} from './device/backend';
 import {callDevice} from './device/callDevice';
@@ -45,6 +48,10 @@ const services: Services = {
   // A download belongs to the person, and the page keeps no copy.
   forgetSharedFiles: async () => {},
   DatePicker,
+  operator: {
+    ...SAMPLE_OPERATOR,
+    pagesUrl: `http://${HOST}:${portsFrom(Number(location.port)).functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/pages`,
+  },
 };
 
 // Tests sign in without the screens, and `npm run screens` turns each screen to every language and text size without leaving it.

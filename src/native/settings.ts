@@ -1,5 +1,6 @@
 import Config from 'react-native-config';
 import {z} from 'zod';
+import {operatorSettings} from '../../domain/core/operator';
 import {parseSettings, secureUrl} from '../../domain/core/settings';
 
 /** Read from `.env` when the native app is built. None is a secret. */
@@ -13,6 +14,8 @@ export const settingsSchema = z.object({
   GOOGLE_IOS_URL_SCHEME: z.string().startsWith('com.googleusercontent.apps.'),
   STRIPE_PUBLISHABLE_KEY: z.string().startsWith('pk_'),
   SENTRY_DSN: secureUrl,
+  ...operatorSettings,
+  PAGES_URL: secureUrl,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

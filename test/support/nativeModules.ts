@@ -13,6 +13,11 @@ jest.mock('react-native-config', () => ({
   GOOGLE_IOS_URL_SCHEME: 'com.googleusercontent.apps.ios',
   STRIPE_PUBLISHABLE_KEY: 'pk_test_phone',
   SENTRY_DSN: 'https://key@sentry.invalid/1',
+  OPERATOR_NAME: 'Amaina Salud',
+  OPERATOR_EMAIL: 'ayuda@amaina.example',
+  PRIVACY_POLICY_URL: 'https://amaina.example/privacidad',
+  TERMS_URL: 'https://amaina.example/terminos',
+  PAGES_URL: 'https://amaina.example/pages',
 }));
 
 jest.mock('@react-native-async-storage/async-storage', () =>

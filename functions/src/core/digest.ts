@@ -10,7 +10,7 @@ export function digestOf(
   {SERVER_KEY}: Pick<Settings, 'SERVER_KEY'>,
   ...parts: string[]
 ): string {
-  const key = hkdfSync('sha256', String(SERVER_KEY), '', 'digest', 32);
+  const key = hkdfSync('sha256', SERVER_KEY[0], '', 'digest', 32);
   return createHmac('sha256', Buffer.from(key))
     .update(JSON.stringify(parts))
     .digest('hex');

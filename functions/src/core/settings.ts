@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {operatorSettings} from '../../../domain/core/operator';
 import {
   isLoopback,
   percentage,
@@ -61,6 +62,8 @@ export const settingsSchema = z.object({
   ASSISTANT_KEY: z.string().optional(),
   ASSISTANT_REPLY_WAIT_MS: wait.default(30 * SECOND),
   ASSISTANT_MATCH_WAIT_MS: wait.default(4 * SECOND),
+  ...operatorSettings,
+  APP_STORE_URL: secureUrl,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

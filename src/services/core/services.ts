@@ -32,4 +32,13 @@ export interface Services {
   forgetSharedFiles(): Promise<void>;
   /** The platform's date picker, open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Who runs the service. */
+  operator: {
+    name: string;
+    email: string;
+    privacyPolicyUrl: string;
+    termsUrl: string;
+    /** Where the server's public pages are. */
+    pagesUrl: string;
+  };
 }
