@@ -1,10 +1,13 @@
 import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
+import {deleteApp, initializeApp} from 'firebase/app';
 import {
   collection,
+  connectFirestoreEmulator,
   deleteDoc,
   doc,
   getDoc,
   getDocs,
+  getFirestore,
   query,
   setDoc,
   setLogLevel,
@@ -49,6 +52,8 @@ export const SIGNED_IN = Object.keys({...ROLES, ...STATES});
 const ACTORS = [...SIGNED_IN, 'signedOut'];
 
 let environment;
+/** One client that the rules do not bind. `withSecurityRulesDisabled` would start a new one for each write. */
+let server;
 const clients = {};
 
 beforeAll(async () => {
@@ -57,8 +62,12 @@ beforeAll(async () => {
     projectId: `demo-${randomBytes(8).toString('hex')}`,
     firestore: {rules: readFileSync('firestore.rules', 'utf8')},
   });
+  const {projectId, emulators} = environment;
+  const {host, port} = emulators.firestore;
+  server = getFirestore(initializeApp({projectId}, projectId));
+  connectFirestoreEmulator(server, host, port, {mockUserToken: 'owner'});
 });
-afterAll(() => environment.cleanup());
+afterAll(() => Promise.all([environment.cleanup(), deleteApp(server.app)]));
 
 export const clientOf = actor =>
   (clients[actor] ??= (
@@ -80,14 +89,11 @@ export const accountOf = id => ({
 
 /** Writes documents by path as the server would. Null deletes one. */
 export const store = documents =>
-  environment.withSecurityRulesDisabled(server => {
-    const db = server.firestore();
-    return Promise.all(
-      Object.entries(documents).map(([path, data]) =>
-        data ? setDoc(doc(db, path), data) : deleteDoc(doc(db, path)),
-      ),
-    );
-  });
+  Promise.all(
+    Object.entries(documents).map(([path, data]) =>
+      data ? setDoc(doc(server, path), data) : deleteDoc(doc(server, path)),
+    ),
+  );
 
 const ACCOUNTS = Object.fromEntries(
   Object.keys(ROLES).map(id => [`users/${id}`, accountOf(id)]),
