@@ -47,7 +47,9 @@ export function modelStandIn({broken}: StandInOptions) {
       const faults = faultsMetBy(broken, latest);
       if (!asked || faults.has('modelDown')) {
         response.status(asked ? 503 : 400).json({
-          error: {message: asked ? 'Loading model' : 'Invalid request'},
+          error: asked
+            ? {type: 'unavailable_error', message: 'Loading model'}
+            : {type: 'invalid_request_error', message: 'Invalid request'},
         });
         return;
       }

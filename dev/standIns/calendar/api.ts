@@ -73,6 +73,9 @@ export function apiRoutes(state: CalendarState, broken: Set<string>): Router {
       if (!grant) {
         return refuse(response, 401, 'authError');
       }
+      if (broken.has('calendarApiOff')) {
+        return refuse(response, 403, 'accessNotConfigured');
+      }
       if (broken.has('calendarRateLimited') && requests++ % 2 === 0) {
         return refuse(
           response,

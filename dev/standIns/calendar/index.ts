@@ -75,6 +75,7 @@ export function calendarStandIn({broken}: StandInOptions) {
       calendarDown: 'Google Calendar is down',
       calendarSilent: 'Google Calendar never answers',
       calendarRevoked: 'Google revokes calendar access',
+      calendarApiOff: 'The project has the Calendar API turned off',
       calendarRateLimited: 'Google Calendar limits every other request',
       calendarUnreadable: 'Google cannot read a calendar’s busy time',
     },

@@ -1,8 +1,10 @@
 import {Router, urlencoded, type Request, type RequestHandler} from 'express';
 import {SECOND} from '../../../domain/core/time';
 import type {StandInOptions} from '../core/standIn';
-import {ProcessorError, createProcessor, type Intent} from './processor';
+import {createMerchant} from './merchant';
+import {ProcessorError, createProcessor, newId, type Intent} from './processor';
 import {createReversals, type ReversalBooks} from './reversals';
+import {TEST_CARDS} from './testCards';
 import {createWebhooks} from './webhooks';
 
 type Ask = Request<{id: string}>;
@@ -15,8 +17,8 @@ function replyTo(request: Ask, act: Act) {
     if (!(failure instanceof ProcessorError)) {
       throw failure;
     }
-    const {status, type, code} = failure;
-    return {status, body: {error: {type, code, message: code}}};
+    const {status, type, code, param} = failure;
+    return {status, body: {error: {type, code, param, message: code}}};
   }
 }
 
@@ -25,6 +27,9 @@ const refuse =
   () => {
     throw new ProcessorError(...reason);
   };
+
+const hasSecretKey = (request: Ask) =>
+  request.get('authorization')?.startsWith('Bearer sk_test_');
 
 /** The part of Stripe's HTTP API that the server's adapter and a card sheet use. */
 export function cardsStandIn(options: StandInOptions) {
@@ -37,6 +42,7 @@ export function cardsStandIn(options: StandInOptions) {
   };
   const processor = createProcessor(state, webhooks.announce);
   const reversals = createReversals(state, processor.find, webhooks.announce);
+  const merchant = createMerchant(options);
   const replays = new Map<
     string,
     {asked: string; reply: ReturnType<typeof replyTo>}
@@ -57,7 +63,7 @@ export function cardsStandIn(options: StandInOptions) {
   }
 
   function replyToServer(request: Ask, act: Act) {
-    if (!request.get('authorization')?.startsWith('Bearer sk_test_')) {
+    if (!hasSecretKey(request)) {
       return replyTo(request, refuse(401, 'secret_key_required'));
     }
     return broken.has('cardsDown')
@@ -72,7 +78,10 @@ export function cardsStandIn(options: StandInOptions) {
       if (request.method === 'POST' && broken.has('cardRepliesLost')) {
         request.socket.destroy();
       } else {
-        response.status(status).set('stripe-should-retry', 'false').json(body);
+        response
+          .status(status)
+          .set({'stripe-should-retry': 'false', 'request-id': newId('req')})
+          .json(body);
       }
     };
 
@@ -82,19 +91,21 @@ export function cardsStandIn(options: StandInOptions) {
       const {client_secret: secret} = state.intents[request.params.id] ?? {};
       const {status, body} = replyTo(
         request,
-        secret === request.body.client_secret
+        hasSecretKey(request) || secret === request.body.client_secret
           ? act
           : refuse(401, 'client_secret_invalid'),
       );
       response.status(status).json(body);
     };
 
-  const listing = (find: (intentId: string) => object[]) =>
+  const listing = (find: (query: Ask['query']) => object[]) =>
     forServer(({query}) => ({
       object: 'list',
       has_more: false,
-      data: find(String(query.payment_intent)),
+      data: find(query),
     }));
+  const ofIntent = (find: (intentId: string) => object[]) =>
+    listing(query => find(String(query.payment_intent)));
 
   const intent = '/v1/payment_intents/:id';
   const routes = Router()
@@ -109,7 +120,13 @@ export function cardsStandIn(options: StandInOptions) {
     )
     .post(
       `${intent}/capture`,
-      forServer(({params}) => processor.capture(params.id)),
+      forServer(({params}) => {
+        const captured = processor.capture(params.id);
+        if (broken.has('capturesCollide')) {
+          throw new ProcessorError(429, 'lock_timeout');
+        }
+        return captured;
+      }),
     )
     .post(
       `${intent}/cancel`,
@@ -120,7 +137,9 @@ export function cardsStandIn(options: StandInOptions) {
       forCardholder(({params, body}) =>
         processor.confirm(
           params.id,
-          body.payment_method_data.card.number,
+          Object.values(TEST_CARDS).find(
+            ({method}) => method === body.payment_method,
+          )?.number ?? body.payment_method_data.card.number,
           body.quiet === 'true',
         ),
       ),
@@ -140,8 +159,21 @@ export function cardsStandIn(options: StandInOptions) {
         return reversals.refund(body);
       }),
     )
-    .get('/v1/refunds', listing(reversals.refundsOf))
-    .get('/v1/disputes', listing(reversals.disputesOf));
+    .get('/v1/refunds', ofIntent(reversals.refundsOf))
+    .get('/v1/disputes', ofIntent(reversals.disputesOf))
+    .get('/v1/events', listing(webhooks.list))
+    .get(
+      '/v1/account',
+      forServer(() => merchant.account),
+    )
+    .get(
+      '/v1/country_specs/:id',
+      forServer(() => merchant.country),
+    )
+    .get(
+      '/v2/core/event_destinations',
+      forServer(() => ({data: merchant.destinations, next_page_url: null})),
+    );
 
   const later =
     options.functionUrl &&
@@ -155,10 +187,12 @@ export function cardsStandIn(options: StandInOptions) {
     faults: {
       cardsDown: 'The card processor is down',
       cardRepliesLost: 'The card processor acts, but its replies are lost',
+      capturesCollide: 'Each capture meets another at work on its charge',
       refundsFail: 'The card processor fails on refunds',
       webhooksLate: 'The card processor holds back its webhooks',
     },
     routes,
+    merchant,
     outbox: webhooks.outbox,
     ...reversals,
     close: () => clearInterval(later),

@@ -26,6 +26,7 @@ export class ProcessorError extends Error {
     readonly status: number,
     readonly code: string,
     readonly type = 'invalid_request_error',
+    readonly param?: string,
   ) {
     super(code);
   }
@@ -87,6 +88,8 @@ export function createProcessor(
         throw new ProcessorError(
           400,
           amount > MAX_CHARGE_MINOR ? 'amount_too_large' : 'amount_too_small',
+          'invalid_request_error',
+          'amount',
         );
       }
       const id = newId('pi');

@@ -1,10 +1,30 @@
-/** Stripe's published test numbers, and how the bank answers each. */
+/** Stripe's published test cards, by number and by payment method, and how the bank answers each. */
 export const TEST_CARDS = {
-  accepted: {number: '4242424242424242', label: 'Accepted'},
-  secure: {number: '4000002760003184', label: 'Asks for 3-D Secure'},
-  declined: {number: '4000000000000002', label: 'Declined'},
-  slowRefund: {number: '4000000000007726', label: 'Its refund is slow'},
-  failedRefund: {number: '4000000000005126', label: 'Its refund fails later'},
+  accepted: {
+    number: '4242424242424242',
+    method: 'pm_card_visa',
+    label: 'Accepted',
+  },
+  secure: {
+    number: '4000002760003184',
+    method: 'pm_card_authenticationRequired',
+    label: 'Asks for 3-D Secure',
+  },
+  declined: {
+    number: '4000000000000002',
+    method: 'pm_card_visa_chargeDeclined',
+    label: 'Declined',
+  },
+  slowRefund: {
+    number: '4000000000007726',
+    method: 'pm_card_pendingRefund',
+    label: 'Its refund is slow',
+  },
+  failedRefund: {
+    number: '4000000000005126',
+    method: 'pm_card_refundFail',
+    label: 'Its refund fails later',
+  },
 };
 
 export type TestCard = keyof typeof TEST_CARDS;

@@ -24,6 +24,7 @@ export function signedWebhook(event: string, sentAt = Date.now()) {
 /** Events wait in `outbox` until one delivery succeeds. With no address to send to, a test delivers them. */
 export function createWebhooks({broken, functionUrl}: StandInOptions) {
   const outbox: string[] = [];
+  const history: string[] = [];
 
   function deliver() {
     if (!functionUrl || broken.has('webhooksLate')) {
@@ -42,11 +43,24 @@ export function createWebhooks({broken, functionUrl}: StandInOptions) {
   }
 
   const announce: Announce = (type, object) => {
-    outbox.push(
-      JSON.stringify({id: newId('evt'), object: 'event', type, data: {object}}),
-    );
+    const event = JSON.stringify({
+      id: newId('evt'),
+      object: 'event',
+      type,
+      created: Math.floor(Date.now() / SECOND),
+      data: {object},
+    });
+    history.push(event);
+    outbox.push(event);
     deliver();
   };
 
-  return {outbox, announce, deliver};
+  /** Newest first, as the API lists them. */
+  const list = (query: Record<string, unknown>) =>
+    (query.delivery_success === 'false' ? outbox : history)
+      .map(event => JSON.parse(event))
+      .filter(({created}) => created < Number(query['created[lt]'] ?? Infinity))
+      .reverse();
+
+  return {outbox, announce, deliver, list};
 }

@@ -7,8 +7,12 @@ export const CALENDAR_SCOPES = [
   'https://www.googleapis.com/auth/calendar.app.created',
 ];
 
-/** Lost access lasts until the therapist reconnects. An outage ends with the next sync that works. */
-export type CalendarProblem = 'accessLost' | 'outage';
+/**
+ * Lost access lasts until the therapist reconnects. A refusal lasts until they,
+ * their account's administrator or the operator lifts it, and an outage passes
+ * by itself: those two end with the next sync that works.
+ */
+export type CalendarProblem = 'accessLost' | 'refused' | 'outage';
 
 /** `calendarLinks/{therapistId}` */
 export interface CalendarLink {

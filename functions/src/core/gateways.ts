@@ -46,14 +46,19 @@ export interface CalendarEvent extends Interval {
 /** The only way in which a calendar's methods fail. It holds nothing of the request, which carries a token. */
 export class CalendarFailure extends Error {
   readonly problem: CalendarProblem;
-  /** The HTTP status, for the log. */
-  readonly code?: number;
+  /** The service's own word for it. */
+  readonly type?: string;
+  readonly status?: number;
+  readonly param?: string;
 
-  constructor(problem: CalendarProblem, code?: number) {
+  constructor(
+    problem: CalendarProblem,
+    facts: Pick<CalendarFailure, 'type' | 'status' | 'param'> = {},
+  ) {
     super(problem);
     this.name = 'CalendarFailure';
     this.problem = problem;
-    this.code = code;
+    Object.assign(this, facts);
   }
 }
 

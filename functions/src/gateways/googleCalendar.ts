@@ -6,36 +6,10 @@ import {
   type CalendarGateway,
 } from '../core/gateways';
 import type {Settings} from '../core/settings';
+import {fail, nullOn, retryConfig} from './googleFailures';
 
 const TIMEOUT = 25 * SECOND;
 const LARGEST_PAGE = 2500;
-
-/** Google answers a rate limit with 403 or 429. Our POSTs only read, or name their own id. */
-const retryConfig = {
-  retry: 2,
-  httpMethodsToRetry: ['GET', 'POST', 'PUT', 'DELETE'],
-  statusCodesToRetry: [
-    [403, 403],
-    [429, 429],
-    [500, 599],
-  ],
-};
-
-interface GoogleFailure {
-  response?: {status: number; data?: {error?: unknown}};
-}
-
-function fail({response}: GoogleFailure): never {
-  throw new CalendarFailure(
-    response?.data?.error === 'invalid_grant' ? 'accessLost' : 'outage',
-    response?.status,
-  );
-}
-
-const nullOn =
-  (...statuses: number[]) =>
-  (failure: GoogleFailure) =>
-    statuses.includes(failure.response?.status ?? 0) ? null : fail(failure);
 
 const iso = (instant: number) => new Date(instant).toISOString();
 
@@ -53,7 +27,9 @@ const accountOn = (google: calendar_v3.Calendar): CalendarAccount => ({
     const {busy, errors} = data.calendars?.primary ?? {};
     // A 200 can carry the calendar's own errors beside an empty list.
     if (!busy || errors?.length) {
-      throw new CalendarFailure('outage');
+      throw new CalendarFailure('outage', {
+        type: errors?.[0]?.reason ?? undefined,
+      });
     }
     return busy.map(({start, end}) => ({
       start: Date.parse(start ?? ''),

@@ -5,6 +5,19 @@ import type {Settings} from '../core/settings';
 const choice = z.object({message: z.object({content: z.string()})});
 const completion = z.object({choices: z.tuple([choice], choice)});
 
+/** Servers word their errors in OpenAI's shape or not at all. The message is left out, since it can quote the request. */
+async function refusalIn(response: Response): Promise<Error> {
+  const {error} = Object(await response.json().catch(() => null));
+  const {type, code, param} = Object(error);
+  return Object.assign(new Error('The model server refused'), {
+    type,
+    code,
+    param,
+    status: response.status,
+    requestId: response.headers.get('x-request-id'),
+  });
+}
+
 /** Speaks the chat-completions protocol, as llama.cpp, vLLM and Ollama do. */
 export const chatCompletions = ({
   ASSISTANT_URL,
@@ -40,13 +53,10 @@ export const chatCompletions = ({
         }),
       },
     );
-    const body = await response.text();
     if (!response.ok) {
-      throw Object.assign(new Error('The model server refused'), {
-        code: response.status,
-      });
+      throw await refusalIn(response);
     }
-    const [{message}] = completion.parse(JSON.parse(body)).choices;
+    const [{message}] = completion.parse(await response.json()).choices;
     return answer.parse(JSON.parse(message.content));
   },
 });

@@ -1,3 +1,4 @@
+import {setTimeout as pause} from 'node:timers/promises';
 import type Stripe from 'stripe';
 import {z} from 'zod';
 import {idSchema} from '../../../domain/core/id';
@@ -35,8 +36,12 @@ const OUTAGES = [
   'StripeAPIError',
   'StripeRateLimitError',
 ];
+/** Another request is at work on the same charge, as when a call and the webhook both capture it. */
+const IN_USE = ['lock_timeout', 'idempotency_key_in_use'];
+const MOST_TRIES = 4;
 const ALREADY_HANDLED = [
   'payment_intent_unexpected_state',
+  'charge_already_captured',
   'charge_already_refunded',
   'charge_disputed',
   'refund_disputed_payment',
@@ -80,29 +85,44 @@ function reversalOfDispute(dispute: Stripe.Dispute): Reversal {
   };
 }
 
-export function stripePayments(settings: Settings): PaymentGateway {
-  const client = once(async () => {
-    const {default: Client} = await import('stripe');
-    const {hostname, port, protocol} = new URL(settings.STRIPE_API_URL);
-    return new Client(settings.STRIPE_SECRET_KEY, {
-      host: hostname,
-      port: port || undefined,
-      protocol: protocol === 'http:' ? 'http' : 'https',
-      timeout: 10 * SECOND,
-      maxNetworkRetries: 1,
-      telemetry: false,
-    });
+export async function stripeClient(settings: Settings): Promise<Stripe> {
+  const {default: Client} = await import('stripe');
+  const {hostname, port, protocol} = new URL(settings.STRIPE_API_URL);
+  return new Client(settings.STRIPE_SECRET_KEY, {
+    host: hostname,
+    port: port || undefined,
+    protocol: protocol === 'http:' ? 'http' : 'https',
+    timeout: 10 * SECOND,
+    maxNetworkRetries: 1,
+    telemetry: false,
   });
+}
+
+/** The SDK refuses a rightly signed thin event with a bare error, which only its message tells apart. */
+function refuseEvent({type, message}: Error & {type?: string}): never {
+  throw Object.assign(new Refusal('notAllowed'), {
+    type: message.includes('thin event') ? 'thinEvent' : type,
+  });
+}
+
+export function stripePayments(settings: Settings): PaymentGateway {
+  const client = once(() => stripeClient(settings));
 
   async function ask<Answer>(request: (stripe: Stripe) => Promise<Answer>) {
-    try {
-      return await request(await client());
-    } catch (failure) {
-      if (!OUTAGES.includes(Object(failure).type)) {
-        throw failure;
+    for (let tries = 1; ; tries++) {
+      try {
+        return await request(await client());
+      } catch (failure) {
+        const {type, code} = Object(failure);
+        if (IN_USE.includes(code) && tries < MOST_TRIES) {
+          await pause(100 * tries);
+        } else if (OUTAGES.includes(type)) {
+          logFailure('stripe', failure);
+          throw new Refusal('paymentsUnavailable');
+        } else {
+          throw failure;
+        }
       }
-      logFailure('stripe', failure);
-      throw new Refusal('paymentsUnavailable');
     }
   }
 
@@ -166,7 +186,7 @@ export function stripePayments(settings: Settings): PaymentGateway {
           headers['stripe-signature'] ?? '',
           settings.STRIPE_WEBHOOK_SECRET,
         )
-        .catch(() => Promise.reject(new Refusal('notAllowed')));
+        .catch(refuseEvent);
       const {object} = event.data;
       const ref = aboutIntent.safeParse(object).data?.payment_intent;
       return paymentIdOf(

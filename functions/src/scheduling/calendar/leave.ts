@@ -1,4 +1,5 @@
 import type {Context} from '../../core/context';
+import {CalendarFailure} from '../../core/gateways';
 import {logFailure} from '../../core/log';
 import type {Connection} from './links';
 
@@ -7,7 +8,9 @@ import type {Connection} from './links';
  * lasting failure is only logged, so that it never blocks disconnecting.
  */
 const unlessOutOfReach = (connection: Connection) => (failure: unknown) => {
-  if (!connection.failure && Object(failure).problem !== 'accessLost') {
+  const lasts =
+    failure instanceof CalendarFailure && failure.problem !== 'outage';
+  if (!connection.failure && !lasts) {
     throw failure;
   }
   logFailure(`calendarLinks/${connection.therapistId}`, failure);

@@ -9,6 +9,8 @@ export const es = {
   reconnect: 'Volver a conectar',
   accessLost:
     'Perdimos el acceso a tu calendario. Tus reservas siguen funcionando, pero no vemos tus nuevas horas ocupadas.',
+  refused:
+    'Google no nos deja usar tu calendario. Tus reservas siguen funcionando. Vuelve a conectar o, si es una cuenta de trabajo, consulta a quien la administra.',
   outage:
     'La última sincronización falló. Seguiremos intentándolo; si no se arregla, vuelve a conectar.',
   disconnect: 'Desconectar',
@@ -35,6 +37,8 @@ export const en: typeof es = {
   reconnect: 'Reconnect',
   accessLost:
     'We lost access to your calendar. Bookings still work, but we cannot see your new busy hours.',
+  refused:
+    'Google does not let us use your calendar. Bookings still work. Reconnect or, for a work account, ask its administrator.',
   outage:
     'The last sync failed. We will keep trying; if that does not mend it, reconnect.',
   disconnect: 'Disconnect',
@@ -61,6 +65,8 @@ export const pt: typeof es = {
   reconnect: 'Reconectar',
   accessLost:
     'Perdemos o acesso à sua agenda. As reservas continuam funcionando, mas não vemos seus novos horários ocupados.',
+  refused:
+    'O Google não nos deixa usar sua agenda. As reservas continuam funcionando. Reconecte ou, se for uma conta de trabalho, fale com quem a administra.',
   outage:
     'A última sincronização falhou. Vamos continuar tentando; se não resolver, reconecte.',
   disconnect: 'Desconectar',

@@ -39,7 +39,7 @@ export function PracticeAlerts({now}: {now: number}) {
           action={{label: t('availability.openHours'), onPress}}
         />
       )}
-      {link?.failure?.problem === 'accessLost' && (
+      {link?.failure && link.failure.problem !== 'outage' && (
         <Banner
           tone="warning"
           text={t('dashboard.calendarLost')}
