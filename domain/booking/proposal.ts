@@ -1,6 +1,6 @@
 import {DAY} from '../core/time';
 import {hasMet} from './attendance';
-import type {Booking} from './booking';
+import {endOf, type Booking, type BookingStatus} from './booking';
 
 /**
  * A therapist's request to reschedule a session. The new slot is reserved until
@@ -12,6 +12,8 @@ export interface Proposal {
   expiresAt: number;
   withdrawn: boolean;
   withdrawnAt?: number;
+  /** When the patient asked to keep the session's own time. */
+  keepAskedAt?: number;
 }
 
 export type WithProposal = Pick<Booking, 'proposal' | 'attendance'>;
@@ -44,4 +46,21 @@ export function openProposal(booking: Booking, now: number): Proposal | null {
     isExcused(booking)
     ? proposal
     : null;
+}
+
+/** Whether the patient can still ask for a session's own time in place of the proposed one. */
+export const canKeepTime = (booking: Booking, now: number): boolean =>
+  openProposal(booking, now) !== null && now < booking.startAt;
+
+export const isAskedToKeep = (booking: Booking, now: number): boolean =>
+  canKeepTime(booking, now) && booking.proposal?.keepAskedAt !== undefined;
+
+export type SessionState = BookingStatus | 'awaitingTime' | 'over';
+
+/** A booking stays `confirmed` past its hour until it is judged, or while a new time awaits an answer. */
+export function sessionStateOf(booking: Booking, now: number): SessionState {
+  if (booking.status !== 'confirmed' || now < endOf(booking.startAt)) {
+    return booking.status;
+  }
+  return openProposal(booking, now) ? 'awaitingTime' : 'over';
 }

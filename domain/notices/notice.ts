@@ -10,6 +10,7 @@ type SessionKind =
   | 'confirmedLate'
   | 'moved'
   | 'timeProposed'
+  | 'keepAsked'
   | 'timeKept'
   | 'cancelled'
   | 'refunded'
@@ -21,6 +22,7 @@ export type PlanKind =
   | 'planLapsed'
   | 'planEnded'
   | 'planSkipped'
+  | 'planLastSkipped'
   | 'planPaymentDue'
   | 'planHourReleased'
   | 'planClockChange';
@@ -37,6 +39,7 @@ export type NoticeContent =
   | {kind: PlanKind; params: {planId: string; startAt: number}}
   | {kind: 'hourOpened'; params: {therapistId: string}}
   | {kind: ProfileKind; params: {revision: number}}
+  | {kind: 'payoutBounced' | 'payoutAccountNeeded'; params: {batch: string}}
   | {kind: 'invitationAccepted'; params: {patientId: string}}
   | {kind: 'message'; params: {threadId: string}}
   | {kind: 'therapistUnavailable'; params: {threadId: string}}

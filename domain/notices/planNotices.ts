@@ -1,7 +1,7 @@
 import type {Side} from '../booking/booking';
 import {clockShiftNoticeAt, remindAt} from '../plans/lifecycle';
 import {clockShiftsIn, hoursIn, payBy, type CarePlan} from '../plans/plan';
-import type {PlanKind} from './notice';
+import type {Notice, PlanKind} from './notice';
 
 interface PlanNotice {
   kind: PlanKind;
@@ -41,13 +41,15 @@ function* aboutStatus(plan: CarePlan): Generator<PlanNotice> {
 }
 
 function* aboutSkips(plan: CarePlan, now: number): Generator<PlanNotice> {
+  const skips = plan.hours
+    .filter(({at, skippedBy}) => at > now && skippedBy)
+    .sort((a, b) => (b.skippedAt ?? 0) - (a.skippedAt ?? 0));
   for (const side of ['patient', 'therapist'] as const) {
-    const [latest] = plan.hours
-      .filter(({at, skippedBy}) => at > now && skippedBy === side)
-      .sort((a, b) => (b.skippedAt ?? 0) - (a.skippedAt ?? 0));
-    if (latest) {
+    const latest = skips.find(({skippedBy}) => skippedBy === side);
+    const wasLast = plan.status === 'finished' && latest === skips[0];
+    if (latest && (wasLast || plan.status === 'active')) {
       yield {
-        kind: 'planSkipped',
+        kind: wasLast ? 'planLastSkipped' : 'planSkipped',
         to: otherThan(side),
         startAt: latest.at,
         repeats: repeating(plan.id, latest.skippedAt),
@@ -92,3 +94,14 @@ export const noticesOfPlan = (
   ...aboutStatus(plan),
   ...(plan.acceptedAt ? aboutHours(plan, patientZone, now) : []),
 ];
+
+export const isAmong = (
+  notices: PlanNotice[],
+  {kind, params}: Notice,
+): boolean =>
+  notices.some(
+    item =>
+      item.kind === kind &&
+      'startAt' in params &&
+      item.startAt === params.startAt,
+  );

@@ -1,5 +1,5 @@
 import {JOIN_EARLY_MINUTES, endOf, type Booking} from '../booking/booking';
-import {openProposal} from '../booking/proposal';
+import {isAskedToKeep, openProposal} from '../booking/proposal';
 import {DAY, MINUTE} from '../core/time';
 import {
   noticeIdOf,
@@ -53,7 +53,7 @@ export const isOutdated = ({kind, params}: Notice, now: number): boolean =>
   'startAt' in params &&
   endOf(params.startAt) <= now;
 
-/** Whether a notice names a time that its session no longer has, or is no longer offered. */
+/** Whether a notice names a time that its session no longer has, or asks what was answered. */
 export function isSuperseded(
   {kind, params}: Notice,
   booking: Booking,
@@ -62,7 +62,10 @@ export function isSuperseded(
   const startAt = 'startAt' in params && params.startAt;
   const proposal = openProposal(booking, now);
   if (kind === 'timeProposed') {
-    return proposal?.startAt !== startAt;
+    return proposal?.startAt !== startAt || isAskedToKeep(booking, now);
+  }
+  if (kind === 'keepAsked') {
+    return !isAskedToKeep(booking, now);
   }
   return (
     ANNOUNCING.includes(kind) &&

@@ -99,6 +99,17 @@ export const progressOf = (plan: CarePlan) => ({
   total: hoursIn(plan, 'done', 'paid', 'reserved', 'dropped').length,
 });
 
+/** Its status as people are told it. A plan that ran out of dates is finished only if it held all its sessions. */
+export function standingOf(plan: CarePlan): PlanStatus | 'declined' {
+  const {status, acceptedAt, sessions} = plan;
+  if (status === 'ended' && !acceptedAt) {
+    return 'declined';
+  }
+  return status === 'finished' && progressOf(plan).done < sessions
+    ? 'ended'
+    : status;
+}
+
 /** The coming hours that a clock change puts at another time of day, in a zone, than the session before. */
 export function clockShiftsIn(
   plan: CarePlan,

@@ -53,6 +53,10 @@ export const en = {
     title: 'You are offered another time',
     body: 'It would be on {when}. Accept it or take a refund.',
   },
+  keepAsked: {
+    title: 'You are asked to keep a time',
+    body: 'They would like the session to stay on {when}. See if you can make it.',
+  },
   timeKept: {
     title: 'Your session keeps its time',
     body: 'It no longer needs to move. It is on {when}.',
@@ -74,6 +78,10 @@ export const en = {
     title: 'A week with no session',
     body: 'There is no session on {when}. The plan goes on: check its dates.',
   },
+  planLastSkipped: {
+    title: 'A plan has ended',
+    body: 'There is no session on {when}, and the plan has no more dates.',
+  },
   planPaymentDue: {
     title: 'Pay for your next session',
     body: 'It is on {when}. We keep the hour for you until a day before.',
@@ -89,6 +97,14 @@ export const en = {
   hourOpened: {
     title: 'An hour has opened',
     body: 'The profile you were waiting for has free hours. They go to whoever books first.',
+  },
+  payoutBounced: {
+    title: 'The bank returned a transfer',
+    body: 'Check and save your bank account so that we can send it again.',
+  },
+  payoutAccountNeeded: {
+    title: 'We couldn’t send your earnings',
+    body: 'We need a working bank account. Save one, and they will go in the next transfer.',
   },
   invitationAccepted: {
     title: 'Your invitation was accepted',

@@ -50,6 +50,10 @@ export const es = {
     title: 'Te proponen otra hora',
     body: 'Sería el {when}. Acéptala o pide el reembolso.',
   },
+  keepAsked: {
+    title: 'Te piden mantener una hora',
+    body: 'Prefieren que la sesión siga siendo el {when}. Mira si puedes.',
+  },
   timeKept: {
     title: 'Tu sesión sigue a su hora',
     body: 'Ya no hace falta cambiarla. Es el {when}.',
@@ -71,6 +75,10 @@ export const es = {
     title: 'Una semana sin sesión',
     body: 'No habrá sesión el {when}. El plan continúa: revisa sus fechas.',
   },
+  planLastSkipped: {
+    title: 'Un plan terminó',
+    body: 'No habrá sesión el {when}, y al plan no le quedan más fechas.',
+  },
   planPaymentDue: {
     title: 'Paga tu próxima sesión',
     body: 'Es el {when}. Te guardamos la hora hasta un día antes.',
@@ -86,6 +94,14 @@ export const es = {
   hourOpened: {
     title: 'Se abrió una hora',
     body: 'El perfil que esperabas ya tiene horas libres. Son para quien reserve primero.',
+  },
+  payoutBounced: {
+    title: 'El banco devolvió una transferencia',
+    body: 'Revisa y guarda tu cuenta bancaria para que la enviemos de nuevo.',
+  },
+  payoutAccountNeeded: {
+    title: 'No pudimos enviarte tus ingresos',
+    body: 'Falta una cuenta bancaria válida. Guárdala e irán en la próxima transferencia.',
   },
   invitationAccepted: {
     title: 'Aceptaron tu invitación',

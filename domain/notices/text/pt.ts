@@ -56,6 +56,10 @@ export const pt = {
     title: 'Há uma proposta de novo horário',
     body: 'Seria {when}. Aceite ou peça o reembolso.',
   },
+  keepAsked: {
+    title: 'Pediram para manter um horário',
+    body: 'A pessoa prefere que a sessão continue marcada para {when}. Veja se você pode.',
+  },
   timeKept: {
     title: 'Sua sessão mantém o horário',
     body: 'Não é mais preciso remarcar. Continua marcada para {when}.',
@@ -77,6 +81,10 @@ export const pt = {
     title: 'Uma semana sem sessão',
     body: 'Não haverá sessão {when}. O plano continua: confira as datas.',
   },
+  planLastSkipped: {
+    title: 'Um plano terminou',
+    body: 'Não haverá sessão {when}, e o plano não tem mais datas.',
+  },
   planPaymentDue: {
     title: 'Pague sua próxima sessão',
     body: 'Será {when}. Guardamos o horário até um dia antes.',
@@ -92,6 +100,14 @@ export const pt = {
   hourOpened: {
     title: 'Abriu um horário',
     body: 'O perfil que você esperava tem horários livres. Ficam com quem agendar primeiro.',
+  },
+  payoutBounced: {
+    title: 'O banco devolveu uma transferência',
+    body: 'Confira e salve sua conta bancária para que possamos enviá-la de novo.',
+  },
+  payoutAccountNeeded: {
+    title: 'Não conseguimos enviar seus ganhos',
+    body: 'Falta uma conta bancária válida. Salve uma, e eles irão na próxima transferência.',
   },
   invitationAccepted: {
     title: 'Seu convite foi aceito',

@@ -18,6 +18,7 @@ const OTHER_WAITS: Partial<Record<NoticeKind, number>> = {
   cancelled: 0,
   confirmedLate: 0,
   timeProposed: 0,
+  keepAsked: 0,
   hourOpened: 0,
   reminderSoon: 5 * MINUTE,
   reminderDay: 2 * HOUR,

@@ -1,8 +1,8 @@
-import {noticesOfPlan} from '../../../domain/notices/planNotices';
-import {users} from '../collections';
+import {isAmong} from '../../../domain/notices/planNotices';
 import type {Trigger} from '../core/area';
 import {readPlan} from '../scheduling/slots/planHours';
 import {noticesAbout} from './inbox';
+import {readPlanNotices} from './stillTrue';
 
 export const announcePlan: Trigger = {
   collection: 'carePlans',
@@ -13,8 +13,7 @@ export const announcePlan: Trigger = {
     if (!plan) {
       return;
     }
-    const patient = (await users(db).doc(plan.patientId).get()).data();
-    const notices = noticesOfPlan(plan, (patient ?? plan).timezone, now());
+    const notices = await readPlanNotices(context, plan);
 
     await Promise.all(
       notices.map(({kind, to, startAt, repeats}) =>
@@ -28,14 +27,6 @@ export const announcePlan: Trigger = {
         }),
       ),
     );
-    await earlier.retire(
-      ({kind, params}) =>
-        !notices.some(
-          item =>
-            item.kind === kind &&
-            'startAt' in params &&
-            item.startAt === params.startAt,
-        ),
-    );
+    await earlier.retire(notice => !isAmong(notices, notice));
   },
 };

@@ -55,6 +55,7 @@ export const es = {
   skip: {
     action: 'Saltar esta fecha',
     text: 'Si la saltas, la hora queda libre y avisamos a {{name}}. Si hay sitio, el plan suma otra fecha al final.',
+    last: 'Es la última fecha. Si la saltas, avisamos a {{name}} y el plan termina, salvo que haya sitio para sumarle otra.',
     done: 'Esa semana no habrá sesión',
   },
   keep: 'Ahora no',
@@ -191,6 +192,7 @@ export const en: typeof es = {
   skip: {
     action: 'Skip this date',
     text: 'If you skip it, the hour is freed and we tell {{name}}. Where there is room, the plan adds a date at the end.',
+    last: 'This is the last date. If you skip it, we tell {{name}} and the plan ends, unless there is room to add another.',
     done: 'There is no session that week',
   },
   keep: 'Not now',
@@ -325,6 +327,7 @@ export const pt: typeof es = {
   skip: {
     action: 'Pular esta data',
     text: 'Se você pular, o horário fica livre e avisamos {{name}}. Se houver vaga, o plano ganha outra data no final.',
+    last: 'É a última data. Se você pular, avisamos {{name}} e o plano termina, a menos que haja vaga para mais uma.',
     done: 'Não haverá sessão nessa semana',
   },
   keep: 'Agora não',

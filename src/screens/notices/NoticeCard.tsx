@@ -6,6 +6,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Landmark from 'lucide-react-native/icons/landmark';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Repeat from 'lucide-react-native/icons/repeat';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
@@ -28,12 +29,14 @@ const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
   confirmedLate: [CalendarCheck, 'warning'],
   moved: [CalendarClock, 'info'],
   timeProposed: [CalendarClock, 'warning'],
+  keepAsked: [CalendarClock, 'warning'],
   timeKept: [CalendarCheck, 'success'],
   planProposed: [Repeat, 'info'],
   planAccepted: [Repeat, 'success'],
   planLapsed: [CalendarX, 'warning'],
   planEnded: [CalendarX, 'warning'],
   planSkipped: [CalendarX, 'info'],
+  planLastSkipped: [CalendarX, 'warning'],
   planPaymentDue: [CreditCard, 'warning'],
   planHourReleased: [CalendarX, 'warning'],
   planClockChange: [Clock, 'warning'],
@@ -41,6 +44,8 @@ const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
   cancelled: [CalendarX, 'warning'],
   refunded: [CreditCard, 'success'],
   refundFailed: [CreditCard, 'warning'],
+  payoutBounced: [Landmark, 'warning'],
+  payoutAccountNeeded: [Landmark, 'warning'],
   reminderDay: [CalendarClock, 'info'],
   reminderSoon: [Video, 'info'],
   message: [MessageCircle, 'info'],

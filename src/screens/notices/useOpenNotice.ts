@@ -5,13 +5,16 @@ import {
 } from '@react-navigation/native';
 import {useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
-import type {Notice} from '../../../domain/notices/notice';
+import type {Notice, NoticeKind} from '../../../domain/notices/notice';
 import {useReadNoticesMutation} from '../../store/notices';
 import type {Routes} from '../../types/routes';
 
 type Destination = {
   [Name in keyof Routes]: {name: Name; params?: Routes[Name]};
 }[keyof Routes];
+
+/** Whoever is in a session's room knows these already. It shows no other news of the session. */
+const KNOWN_IN_ROOM: NoticeKind[] = ['booked', 'reminderDay', 'reminderSoon'];
 
 function destinationOf({kind, params}: Notice): Destination {
   if ('planId' in params) {
@@ -29,6 +32,9 @@ function destinationOf({kind, params}: Notice): Destination {
   if (kind === 'summaryShared') {
     return {name: 'PatientDetail', params};
   }
+  if ('batch' in params) {
+    return {name: 'Earnings'};
+  }
   if ('threadId' in params) {
     return {name: 'Thread', params};
   }
@@ -43,13 +49,13 @@ export function useOpenNotice() {
   const [markRead] = useReadNoticesMutation({selectFromResult: () => ({})});
 
   return useMemo(() => {
-    /** Whether the top screen is the one that a notice is about. A session's room counts as the session, except that it shows no proposed time. */
+    /** Whether the top screen is the one that a notice is about. */
     function isOnTop(notice: Notice): boolean {
       const {name, params} = destinationOf(notice);
       const {routes = [], index = 0} = navigation.getState() ?? {};
       const top = routes[index];
       const topName =
-        top?.name === 'Room' && notice.kind !== 'timeProposed'
+        top?.name === 'Room' && KNOWN_IN_ROOM.includes(notice.kind)
           ? 'SessionDetail'
           : top?.name;
       return (

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {otherParty} from '../../../domain/booking/booking';
-import {payBy, type CarePlan} from '../../../domain/plans/plan';
+import {hoursIn, payBy, type CarePlan} from '../../../domain/plans/plan';
 import {Banner} from '../../components/Banner';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Text} from '../../components/Text';
@@ -26,6 +26,7 @@ export function HourSheet({plan, at, now, onClose}: HourSheetProps) {
   const side = useSide();
   const [skipHour, {isLoading, error}] = useSkipPlanHourMutation();
   const {date, time} = format.moment(at);
+  const isLast = hoursIn(plan, 'reserved', 'paid').length === 1;
 
   async function skip() {
     if (!(await skipHour({planId: plan.id, at})).error) {
@@ -60,7 +61,9 @@ export function HourSheet({plan, at, now, onClose}: HourSheetProps) {
         <Banner text={t('plans.releasedAt', format.moment(payBy(at)))} />
       )}
       <Text variant="small">
-        {t('plans.skip.text', {name: otherParty(plan, plan[`${side}Id`]).name})}
+        {t(isLast ? 'plans.skip.last' : 'plans.skip.text', {
+          name: otherParty(plan, plan[`${side}Id`]).name,
+        })}
       </Text>
     </ConfirmSheet>
   );

@@ -19,9 +19,10 @@ export const listFailedRefunds: Command = {
         returnedMinor = 0,
         currency,
         providerRef,
+        receiptNumber,
         patientId,
       } = document.data();
-      return `${id}: ${plainAmount(amountMinor - returnedMinor, currency)} ${currency}, charge ${providerRef}, patient ${patientId}`;
+      return `${id}: ${plainAmount(amountMinor - returnedMinor, currency)} ${currency}, charge ${providerRef}, receipt ${receiptNumber}, patient ${patientId}`;
     });
     return lines.join('\n') || 'No refund has failed.';
   },

@@ -1,22 +1,17 @@
 import {createHash} from 'node:crypto';
-import {writeFile} from 'node:fs/promises';
+import {appendFile, writeFile} from 'node:fs/promises';
 import {idSchema} from '../../../../domain/core/id';
 import {
   balanceOf,
   shareAfter,
 } from '../../../../domain/payments/earnings/ledger';
 import type {Payout} from '../../../../domain/payments/earnings/payout';
-import {
-  earnings,
-  payments,
-  payoutBatches,
-  payoutDetails,
-  payouts,
-} from '../../collections';
+import {earnings, payments, payoutBatches, payouts} from '../../collections';
 import type {Command} from '../../core/area';
 import {retryOnConflict} from '../../core/conflicts';
 import type {Context} from '../../core/context';
 import {changePayment} from '../charges/changePayment';
+import {describePayee, readWorkingAccount} from './payees';
 import {transferFile, transfersOf} from './transfers';
 
 /** Any more wait for the next batch. */
@@ -89,7 +84,7 @@ async function addTransfer(
 
 /**
  * Fills and closes a batch, or finishes an interrupted one. Returns the ids of
- * therapists with no working bank account.
+ * therapists with no working bank account, and tells each of them.
  */
 export async function gatherBatch(
   context: Context,
@@ -112,20 +107,33 @@ export async function gatherBatch(
   for (const month of (await earnings(db).where('owedMinor', '>', 0).get())
     .docs) {
     const payee = month.data();
-    const details = (
-      await payoutDetails(db).doc(payee.therapistId).get()
-    ).data();
-    if (details && !details.bounced) {
-      await retryOnConflict(() =>
-        addTransfer(context, name, payee, details.encryptedAccount),
-      );
+    const account = await readWorkingAccount(context, payee.therapistId);
+    if (account) {
+      await retryOnConflict(() => addTransfer(context, name, payee, account));
     } else {
       withoutAccount.add(payee.therapistId);
+      await context.push.send({
+        userId: payee.therapistId,
+        kind: 'payoutAccountNeeded',
+        occasion: name,
+        params: {batch: name},
+        createdAt: context.now(),
+      });
     }
   }
   await batch.update({closed: true});
   return [...withoutAccount];
 }
+
+const OWNER_ONLY = {mode: 0o600};
+
+/** Leaves an existing file as it is. */
+const requireWritable = (file: string) =>
+  appendFile(file, '', OWNER_ONLY).catch(() => {
+    throw new Error(
+      `Cannot write ${file}. Give a file in a folder that exists and that you may write to. Nothing was gathered.`,
+    );
+  });
 
 export const gatherPayouts: Command = {
   name: 'gather-payouts',
@@ -137,9 +145,12 @@ export const gatherPayouts: Command = {
         'Give a batch name of letters, digits and dashes, such as 2027-02, and a file to write.',
       );
     }
-    const withoutAccount = await gatherBatch(context, name);
+    await requireWritable(file);
+    const withoutAccount = await Promise.all(
+      (await gatherBatch(context, name)).map(id => describePayee(context, id)),
+    );
     const transfers = await transfersOf(context.db, name);
-    await writeFile(file, transferFile(context, transfers), {mode: 0o600});
+    await writeFile(file, transferFile(context, transfers), OWNER_ONLY);
 
     return [
       `Transfers in batch ${name}: ${transfers.length}. Written to ${file}.`,
@@ -149,7 +160,7 @@ export const gatherPayouts: Command = {
           ({id, status}) => `Do not send ${id} again: it is marked ${status}.`,
         ),
       ...withoutAccount.map(
-        id => `Therapist ${id} is owed money and has no working account.`,
+        payee => `${payee} is owed money and has no working account.`,
       ),
     ].join('\n');
   },

@@ -2,11 +2,13 @@ import {
   shareAfter,
   wholeShareOf,
 } from '../../../../domain/payments/earnings/ledger';
+import type {Payout} from '../../../../domain/payments/earnings/payout';
 import {payoutDetails, payouts} from '../../collections';
 import type {Command} from '../../core/area';
 import {retryOnConflict} from '../../core/conflicts';
 import type {Context} from '../../core/context';
 import {changePayment, readPayment} from '../charges/changePayment';
+import {describePayee, readWorkingAccount} from './payees';
 import {transfersOf} from './transfers';
 
 type Mark = 'paid' | 'bounced';
@@ -20,7 +22,7 @@ async function markTransfer({db, now}: Context, id: string, status: Mark) {
     transfer.status === status ||
     transfer.status === 'bounced'
   ) {
-    return `${id} was already marked ${transfer?.status}.`;
+    return `was already marked ${transfer?.status}.`;
   }
 
   const batch = db
@@ -55,7 +57,21 @@ async function markTransfer({db, now}: Context, id: string, status: Mark) {
     );
   }
   await batch.commit();
-  return `${id} is marked ${status}.`;
+  return `is marked ${status}.`;
+}
+
+/** Someone who has saved another account since has nothing to do: the next batch pays them. */
+async function announceBounce(context: Context, transfer: Payout) {
+  const {id, batch, therapistId} = transfer;
+  if (!(await readWorkingAccount(context, therapistId))) {
+    await context.push.send({
+      userId: therapistId,
+      kind: 'payoutBounced',
+      occasion: id,
+      params: {batch},
+      createdAt: context.now(),
+    });
+  }
 }
 
 export const markPayouts: Command = {
@@ -68,7 +84,8 @@ export const markPayouts: Command = {
     ) {
       throw new Error(`Usage: ${markPayouts.name} ${markPayouts.usage}`);
     }
-    const known = (await transfersOf(context.db, name)).map(({id}) => id);
+    const transfers = await transfersOf(context.db, name);
+    const known = transfers.map(({id}) => id);
     const unknown = references.filter(id => !known.includes(id));
     if (known.length === 0 || unknown.length > 0) {
       throw new Error(
@@ -77,9 +94,17 @@ export const markPayouts: Command = {
     }
 
     const lines = [];
-    for (const id of references.length > 0 ? references : known) {
+    const asked = references.length > 0 ? references : known;
+    for (const transfer of transfers.filter(({id}) => asked.includes(id))) {
+      const {id, therapistId} = transfer;
+      const result = await retryOnConflict(() =>
+        markTransfer(context, id, status),
+      );
+      if (status === 'bounced') {
+        await announceBounce(context, transfer);
+      }
       lines.push(
-        await retryOnConflict(() => markTransfer(context, id, status)),
+        `${id} to ${await describePayee(context, therapistId)} ${result}`,
       );
     }
     return lines.join('\n');

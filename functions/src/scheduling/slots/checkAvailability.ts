@@ -4,15 +4,21 @@ import {listings, users} from '../../collections';
 import type {Job} from '../../core/area';
 import type {Context} from '../../core/context';
 import {scanResumably} from '../../core/paging';
-import {freeSlots, readAvailability} from './availability';
+import {
+  freeSlots,
+  readAvailability,
+  type AvailabilitySnapshot,
+} from './availability';
+
+export const isFull = (availability: AvailabilitySnapshot, now: number) =>
+  freeSlots(availability, now, now, now + LOW_AVAILABILITY_DAYS * DAY)
+    .length === 0;
 
 async function remindIfFull(context: Context, userId: string): Promise<void> {
   const {db, push} = context;
   const now = context.now();
   const availability = await readAvailability(db, userId);
-  if (
-    freeSlots(availability, now, now, now + LOW_AVAILABILITY_DAYS * DAY).length
-  ) {
+  if (!isFull(availability, now)) {
     return;
   }
   const therapist = (await users(db).doc(userId).get()).data();

@@ -1,0 +1,30 @@
+import {creditors, payoutDetails, users} from '../../collections';
+import type {Context} from '../../core/context';
+import {decrypt} from '../../core/encryption';
+
+/** A therapist's bank account, still encrypted, unless no transfer can be sent to it. */
+export async function readWorkingAccount(
+  {db}: Context,
+  therapistId: string,
+): Promise<string | undefined> {
+  const details = (await payoutDetails(db).doc(therapistId).get()).data();
+  return details?.bounced ? undefined : details?.encryptedAccount;
+}
+
+/** Who a therapist is and how the operator can reach them, also after their purge. */
+export async function describePayee(
+  {db, settings}: Context,
+  id: string,
+): Promise<string> {
+  const [account, creditor] = await Promise.all([
+    users(db).doc(id).get(),
+    creditors(db).doc(id).get(),
+  ]);
+  const kept = creditor.data()?.encryptedContact;
+  const contact: {displayName: string; email: string} | undefined = kept
+    ? JSON.parse(decrypt(settings, creditor.ref.path, kept).toString())
+    : account.data();
+  return contact
+    ? `${contact.displayName} (${contact.email}, ${id})`
+    : `Therapist ${id}`;
+}
