@@ -1,10 +1,12 @@
+import {withoutInvisibles} from '../domain/core/text';
 import {commands} from '../functions/src/areas';
 import type {Context} from '../functions/src/core/context';
+import {describeProblem} from './describeProblem';
 
 export async function runOperatorCommand(
   makeContext: () => Context,
 ): Promise<void> {
-  const [asked, ...args] = process.argv.slice(2);
+  const [asked, ...args] = process.argv.slice(2).map(withoutInvisibles);
   try {
     const command = commands.find(({name}) => name === asked);
     if (!command) {
@@ -17,7 +19,7 @@ export async function runOperatorCommand(
     }
     console.log(await command.run(makeContext(), args));
   } catch (failure) {
-    console.error((failure as Error).message);
+    console.error(describeProblem(failure));
     process.exitCode = 1;
   }
 }

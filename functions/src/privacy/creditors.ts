@@ -1,5 +1,3 @@
-import {readFile} from 'node:fs/promises';
-import {z} from 'zod';
 import type {User} from '../../../domain/account/user';
 import {idSchema} from '../../../domain/core/id';
 import {DAY} from '../../../domain/core/time';
@@ -8,6 +6,7 @@ import {creditors} from '../collections';
 import type {Command} from '../core/area';
 import type {Context} from '../core/context';
 import {decrypt, encrypt} from '../core/encryption';
+import {readJsonFile} from '../core/operatorFiles';
 import {storeBankAccount} from '../payments/earnings/payoutDetails';
 import {earningsOwed} from './accountClosureTerms';
 import {ownedBy, type Person} from './owned';
@@ -75,13 +74,8 @@ export const setCreditorAccount: Command = {
         'Give the id of a therapist that creditors lists, and a file with their bank account.',
       );
     }
-    const account = savePayoutDetailsCall.input.safeParse(
-      JSON.parse(await readFile(file, 'utf8')),
-    );
-    if (!account.success) {
-      throw new Error(z.prettifyError(account.error));
-    }
-    await storeBankAccount(context, id, account.data);
+    const account = savePayoutDetailsCall.input.parse(await readJsonFile(file));
+    await storeBankAccount(context, id, account);
     return `The next batch pays ${id} at this account.`;
   },
 };
