@@ -24,8 +24,6 @@ export interface User {
 export const NAME_MAX = 80;
 
 export const personNameSchema = typedLine('account.nameTooLong')
-  .overwrite(name => name.replace(/\s+/g, ' '))
-  .trim()
   .normalize()
   .min(1, 'account.nameMissing')
   .max(NAME_MAX, 'account.nameTooLong');

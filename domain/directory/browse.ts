@@ -3,7 +3,7 @@ import {NAME_MAX} from '../account/user';
 import {idSchema} from '../core/id';
 import {languageSchema} from '../core/language';
 import {defineCall} from '../core/serverCall';
-import {searchFor} from '../core/text';
+import {searchFor} from '../core/search';
 import {specialtySchema, type Listing} from './listing';
 import {instantSchema} from '../core/time';
 import {bandSchema} from './bands';
@@ -56,8 +56,7 @@ export function filterBy(
   {search = '', specialty, language, budget, freeThisWeek}: Filters,
   now: number,
 ): (row: Row) => boolean {
-  // "Restrepo, Camila" and "maria-jose" find their people too.
-  const hasName = searchFor(search.replace(/[-.,;'’]/g, ' '));
+  const hasName = searchFor(search);
   return row =>
     hasName(row.foldedName) &&
     (!specialty || row.specialties.includes(specialty)) &&

@@ -1,5 +1,6 @@
 import {fold} from '../core/text';
-import {nameKeysOf, threadIdOf, type Thread} from './thread';
+import {nameKeysOf} from '../core/search';
+import {threadIdOf, type Thread} from './thread';
 
 type Pair = Pick<Thread, `${'patient' | 'therapist'}${'Id' | 'Name'}`>;
 

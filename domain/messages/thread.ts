@@ -1,5 +1,3 @@
-import {fold} from '../core/text';
-
 /** `threads/{id}`: the link between a therapist and a patient, which an accepted invitation or their first paid session makes. */
 export interface Thread {
   id: string;
@@ -58,29 +56,6 @@ export const threadIdOf = ({
   patientId,
 }: Pick<Thread, 'therapistId' | 'patientId'>): string =>
   `${therapistId}_${patientId}`;
-
-const wordsOf = (text: string): string[] =>
-  fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-
-/** A longer word is cut to this in a name and in a search alike. */
-const KEY_LETTERS = 20;
-
-export const nameKeysOf = (name: string): Thread['nameKeys'] =>
-  Object.fromEntries(
-    wordsOf(name).flatMap(word =>
-      [...word]
-        .slice(0, KEY_LETTERS)
-        .map((_, last, letters) => [letters.slice(0, last + 1).join(''), true]),
-    ),
-  );
-
-const MOST_SEARCH_WORDS = 8;
-
-/** The keys that a name must all have to answer a search. */
-export const searchKeysOf = (search: string): string[] =>
-  wordsOf(search)
-    .slice(0, MOST_SEARCH_WORDS)
-    .map(word => [...word].slice(0, KEY_LETTERS).join(''));
 
 /** `threads/{threadId}/readMarkers/{id}`, where the id is the reader's. */
 export interface ReadMarker {

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {defineCall} from '../core/serverCall';
+import {typedLine} from '../core/text';
 import type {Listing} from '../directory/listing';
 import {codeSchema} from './invitationCode';
 
@@ -24,7 +25,7 @@ export const createInvitationCall = defineCall<Invitation>()({
   name: 'createInvitation',
   roles: ['therapist'],
   input: z.strictObject({
-    label: z.string().trim().max(80, 'account.nameTooLong'),
+    label: typedLine('account.nameTooLong').max(80, 'account.nameTooLong'),
   }),
   hourlyLimit: 200,
 });

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {withoutInvisibles} from '../core/text';
 import {
   ALPHABET,
   readTypedCode,
@@ -46,7 +47,8 @@ function readAlone(typed: string): CodeReading {
 }
 
 /** Finds the code in whatever was typed or pasted: the code itself, its link or the whole message. */
-export function readInvitationCode(text: string): CodeReading {
+export function readInvitationCode(pasted: string): CodeReading {
+  const text = withoutInvisibles(pasted);
   const inLink = LINK.exec(text)?.slice(1) ?? [];
   const parts = [...inLink, ...(text.match(SPELLED) ?? [])].map(readAlone);
   const whole = readAlone(text);

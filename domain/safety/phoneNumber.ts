@@ -27,12 +27,17 @@ const PROBLEMS = {
 } as const;
 
 const SEPARATORS = /[\s.,·/()[\]'"‘’“”\u2010-\u2015\u2212-]/g;
+/** A telephone drawn beside the number, and the frame of a digit that is an emoji. */
+const DECORATIONS = /☎|📞|📱|📲|\u20e3/g;
 /** `Cel.`, `Teléfono:` or `tel:`. */
 const LABEL = /^[a-zà-ÿ]{2,}:?/i;
 const WHATSAPP_LINK = /^\s*(https?:\/\/)?wa\.me\/\+?/i;
 const EXTENSION = /\d;?(x|ext|int|anexo|ramal)\D*\d+$/i;
 /** A helpline, such as 106 or Chile's *4141. */
 const SHORT_CODE = /^\*?\d{3,4}$/;
+
+/** These answer only inside their country, and many networks do not take them with its code. */
+const DOMESTIC_TYPES = ['TOLL_FREE', 'SHARED_COST', 'UAN'];
 
 /** Mexico dropped these prefixes in 2019, and address books still have them. */
 const withoutOldPrefix = (digits: string, country?: Country) =>
@@ -43,7 +48,7 @@ const withoutOldPrefix = (digits: string, country?: Country) =>
 
 /**
  * Reads a number as it is typed or pasted, and gives its international form, which dials from anywhere.
- * One with no country code is taken to be from `home`.
+ * One with no country code is taken to be from `home`, and stays as it is if it is toll-free.
  */
 export function readPhoneNumber(
   typed: string,
@@ -53,6 +58,7 @@ export function readPhoneNumber(
     .normalize('NFKC')
     .replace(WHATSAPP_LINK, '+')
     .replace(SEPARATORS, '')
+    .replace(DECORATIONS, '')
     .replace(LABEL, '');
   if (!/\d/.test(text)) {
     return {problem: 'missing'};
@@ -77,7 +83,10 @@ export function readPhoneNumber(
     )
     .find(reading => reading?.isValid());
   if (known) {
-    return {number: known.formatInternational()};
+    const isDomestic =
+      DOMESTIC_TYPES.includes(known.getType() ?? '') &&
+      !/^(\+|00)/.test(digits);
+    return {number: isDomestic ? digits : known.formatInternational()};
   }
   const length = validatePhoneNumberLength(digits, {defaultCountry}, metadata);
   return {problem: length ? PROBLEMS[length] : 'unknown'};

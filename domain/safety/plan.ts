@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {fold} from '../core/text';
+import {fold, isBlank} from '../core/text';
 
 export const PLAN_TEXT_MAX = 2000;
 export const NAME_MAX = 80;
@@ -15,7 +15,7 @@ export type Person = z.infer<typeof personSchema>;
 export const NOBODY: Person = {name: '', number: ''};
 
 export const isNobody = ({name, number}: Person): boolean =>
-  !name.trim() && !number.trim();
+  isBlank(name + number);
 
 export const safetyPlanSchema = z.object({
   signs: z.string(),
@@ -31,7 +31,7 @@ export const linesOf = (text: string): string[] =>
   text
     .split('\n')
     .map(line => line.trim())
-    .filter(Boolean);
+    .filter(line => !isBlank(line));
 
 function union<Part>(
   first: Part[],

@@ -8,14 +8,22 @@ export const DOCUMENT_MAX_BYTES = 10 * 1024 * 1024;
 export const CHUNK_BYTES = 512 * 1024 - 2;
 const CHUNK_CHARACTERS = (CHUNK_BYTES / 3) * 4;
 const FILE_NAME_MAX = 120;
+/** How far a PDF viewer looks for the signature. */
+const HEADER_BYTES = 1024;
 
-/** `signature` is how a file of that type begins. */
+/** `uti` is Apple's name for the type, and `signature` is how its files begin, in hex. */
 export const DOCUMENT_TYPES = {
-  pdf: {mimeType: 'application/pdf', signature: [0x25, 0x50, 0x44, 0x46, 0x2d]},
-  jpeg: {mimeType: 'image/jpeg', signature: [0xff, 0xd8, 0xff]},
+  pdf: {
+    mimeType: 'application/pdf',
+    uti: 'com.adobe.pdf',
+    // Web sites put byte-order marks and blank lines before `%PDF-`.
+    signature: /^(efbbbf|0[09acd]|20)*255044462d/,
+  },
+  jpeg: {mimeType: 'image/jpeg', uti: 'public.jpeg', signature: /^ffd8ff/},
   png: {
     mimeType: 'image/png',
-    signature: [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a],
+    uti: 'public.png',
+    signature: /^89504e470d0a1a0a/,
   },
 };
 export type DocumentType = keyof typeof DOCUMENT_TYPES;
@@ -28,10 +36,13 @@ export interface CredentialDocument {
   size: number;
 }
 
+const hexOf = (bytes: Uint8Array) =>
+  Array.from(bytes, byte => byte.toString(16).padStart(2, '0')).join('');
+
 /** From the content, since a name or a declared type can be anything. */
 export const documentTypeOf = (bytes: Uint8Array): DocumentType | undefined =>
   (Object.keys(DOCUMENT_TYPES) as DocumentType[]).find(type =>
-    DOCUMENT_TYPES[type].signature.every((byte, at) => bytes[at] === byte),
+    DOCUMENT_TYPES[type].signature.test(hexOf(bytes.subarray(0, HEADER_BYTES))),
   );
 
 export const chunkCount = (size: number): number =>

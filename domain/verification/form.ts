@@ -4,7 +4,7 @@ import {LANGUAGES, languageSchema} from '../core/language';
 import {currencySchema} from '../core/money';
 import {COUNTRIES, ELSEWHERE, countrySchema} from '../core/places';
 import {defineCall} from '../core/serverCall';
-import {typedLine} from '../core/text';
+import {typedLine, typedText} from '../core/text';
 import {genderSchema, specialtySchema} from '../directory/listing';
 import {readSessionPrice} from '../directory/price';
 import {sizeOfBase64} from './documents';
@@ -35,9 +35,7 @@ export const profileFormSchema = z
   .strictObject({
     name: personNameSchema,
     photo: photoSchema.nullable(),
-    bio: z
-      .string()
-      .trim()
+    bio: typedText()
       .min(1, 'profile.errors.bioMissing')
       .refine(bio => bioLength(bio) <= BIO_MAX, 'profile.errors.bioTooLong'),
     gender: genderSchema.nullable(),

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {idSchema} from '../core/id';
 import {defineCall} from '../core/serverCall';
+import {typedText} from '../core/text';
 import {
   credentialsOf,
   type ProfileStatus,
@@ -87,7 +88,7 @@ export const decideProfileCall = defineCall()({
       /** The revision that the verifier was shown. */
       revision: z.int().min(0),
       verdict: z.enum(VERDICTS),
-      reason: z.string().trim().max(500, 'review.reasonTooLong'),
+      reason: typedText().max(500, 'review.reasonTooLong'),
     })
     .refine(({verdict, reason}) => reason !== '' || !needsReason(verdict), {
       path: ['reason'],

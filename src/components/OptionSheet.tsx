@@ -1,7 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {fold, searchFor} from '../../domain/core/text';
+import {searchFor} from '../../domain/core/search';
+import {fold} from '../../domain/core/text';
 import {Choice} from './Choice';
 import {Column} from './Layout';
 import {Sheet} from './Sheet';

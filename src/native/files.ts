@@ -1,9 +1,4 @@
-import {
-  errorCodes,
-  keepLocalCopy,
-  pick,
-  types,
-} from '@react-native-documents/picker';
+import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {AppState, Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import ImagePicker from 'react-native-image-crop-picker';
@@ -43,14 +38,16 @@ const pickPhoto: DeviceFiles['pickPhoto'] = async ({title, choose, cancel}) => {
 };
 
 const pickDocument: DeviceFiles['pickDocument'] = async () => {
-  const [picked] = await pick({type: [types.pdf, types.images]}).catch(
-    ({code}: {code?: string}) => {
-      if (code === errorCodes.OPERATION_CANCELED) {
-        return [];
-      }
-      throw new Refusal('documentUnreadable');
-    },
+  // This picker converts nothing, so it offers no HEIC or other image that would be refused.
+  const type = Object.values(DOCUMENT_TYPES).map(({uti, mimeType}) =>
+    Platform.OS === 'ios' ? uti : mimeType,
   );
+  const [picked] = await pick({type}).catch(({code}: {code?: string}) => {
+    if (code === errorCodes.OPERATION_CANCELED) {
+      return [];
+    }
+    throw new Refusal('documentUnreadable');
+  });
   if (!picked) {
     return null;
   }

@@ -1,4 +1,5 @@
 import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import ImagePicker from 'react-native-image-crop-picker';
 import Share from 'react-native-share';
@@ -16,6 +17,20 @@ function personPicks(size) {
   ]);
   fs.stat.mockResolvedValueOnce({size});
 }
+
+test.each([
+  ['ios', ['com.adobe.pdf', 'public.jpeg', 'public.png']],
+  ['android', ['application/pdf', 'image/jpeg', 'image/png']],
+])('on %s a HEIC photo is converted, or not offered', async (system, type) => {
+  const platform = jest.replaceProperty(Platform, 'OS', system);
+  personPicks(10);
+  ImagePicker.openPicker.mockResolvedValueOnce({data: '/9j/'});
+  await Promise.all([files.pickDocument(), files.pickPhoto({})]);
+  platform.restore();
+
+  expect(pick).toHaveBeenCalledWith({type});
+  expect(ImagePicker.openPicker.mock.lastCall[0].forceJpg).toBe(true);
+});
 
 test('closing either picker is no failure', async () => {
   ImagePicker.openPicker.mockRejectedValueOnce({code: 'E_PICKER_CANCELLED'});

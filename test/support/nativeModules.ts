@@ -52,7 +52,6 @@ const mockFunctions = (...names) =>
 
 jest.mock('@react-native-documents/picker', () => ({
   ...mockFunctions('pick', 'keepLocalCopy'),
-  types: {},
   errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
 }));
 jest.mock('@react-native-google-signin/google-signin', () => ({

@@ -1,7 +1,8 @@
 import {canJoin} from '../../domain/booking/booking';
 import {formatDate, zoneCity} from '../../domain/core/formatTime';
 import {formatMoney} from '../../domain/core/money';
-import {fold, searchFor} from '../../domain/core/text';
+import {searchFor} from '../../domain/core/search';
+import {fold} from '../../domain/core/text';
 import {MINUTE, localDate, startOfDate} from '../../domain/core/time';
 import {callInZone} from '../support/inZone';
 

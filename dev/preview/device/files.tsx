@@ -53,7 +53,11 @@ export const files: DeviceFiles = {
   },
 
   async pickDocument() {
-    const file = await chooseFile('application/pdf,image/*');
+    const file = await chooseFile(
+      Object.values(DOCUMENT_TYPES)
+        .map(({mimeType}) => mimeType)
+        .join(),
+    );
     if (!file) {
       return null;
     }

@@ -23,7 +23,7 @@ const unmask = (word: string): string =>
  */
 export function wordsOf(text: string): string[] {
   const words = fold(text.replace(/\n/g, ' , '))
-    .replace(/['’‘`\u00ad\u200b-\u200d]/g, '')
+    .replace(/['’‘`]/g, '')
     // An apostrophe typed as a space.
     .replace(
       /(?<=\b(?:(?:do|ca|wo|is|was|did|does|would|should|could)n(?= t\b)|i(?= (?:m|ve|ll|d)\b))) /g,

@@ -1,6 +1,6 @@
 import type {Transaction} from 'firebase-admin/firestore';
 import {fold} from '../../../domain/core/text';
-import {nameKeysOf} from '../../../domain/messages/thread';
+import {nameKeysOf} from '../../../domain/core/search';
 import {
   licenseKeyOf,
   profileFrom,

@@ -2,6 +2,7 @@ import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {isBlank} from '../../../domain/core/text';
 import {useStyles, type Theme} from '../../context/ThemeContext';
 import {isLargeText, roomForText} from '../../utils/textScale';
 import {showFailure} from '../../utils/toast';
@@ -89,7 +90,7 @@ export function Composer({
           <IconButton
             icon={SendHorizontal}
             label={t('messages.send')}
-            disabled={sendDisabled || !text.trim() || !!error}
+            disabled={sendDisabled || isBlank(text) || !!error}
             onPress={send}
           />
         </Row>

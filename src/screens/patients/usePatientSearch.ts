@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {fold} from '../../../domain/core/text';
-import {searchKeysOf, type Thread} from '../../../domain/messages/thread';
+import {searchKeysOf} from '../../../domain/core/search';
+import {type Thread} from '../../../domain/messages/thread';
 import {usePatientsQuery} from '../../store/patients';
 import {usePaging} from '../../hooks/usePaging';
 

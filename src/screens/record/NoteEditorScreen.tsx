@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {NOTE_MAX, notesOn} from '../../../domain/sealing/lists';
+import {isBlank} from '../../../domain/core/text';
 import {threadIdOf} from '../../../domain/messages/thread';
 import {Avatar} from '../../components/Avatar';
 import {Column, Row} from '../../components/Layout';
@@ -51,7 +52,7 @@ function NoteEditor({
     <EditorScreen
       editor={editor}
       words="record"
-      problem={text.trim() ? error : t('record.textMissing')}>
+      problem={isBlank(text) ? t('record.textMissing') : error}>
       {thread && (
         <Row gap={12}>
           <Avatar name={thread.patientName} size={44} />

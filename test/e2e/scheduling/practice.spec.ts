@@ -1,6 +1,7 @@
 import {formatDate} from '../../../domain/core/formatTime';
 import {fold} from '../../../domain/core/text';
-import {nameKeysOf, threadIdOf} from '../../../domain/messages/thread';
+import {nameKeysOf} from '../../../domain/core/search';
+import {threadIdOf} from '../../../domain/messages/thread';
 import {expect, test} from '../../support/browser';
 import {scrollTo} from '../../support/lists';
 import {

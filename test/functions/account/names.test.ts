@@ -1,4 +1,4 @@
-import {nameKeysOf} from '../../../domain/messages/thread';
+import {nameKeysOf} from '../../../domain/core/search';
 import {DAY, HOUR} from '../../../domain/core/time';
 import {changeName} from '../../../functions/src/account/names';
 import {archivePatient} from '../../../functions/src/patients/archive';

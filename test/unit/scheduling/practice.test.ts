@@ -9,7 +9,7 @@ import {
 import {listFreeSlots} from '../../../domain/scheduling/slots';
 import {hoursOn, withHoursOn} from '../../../domain/scheduling/weeklyHours';
 import {isWithinHours} from '../../../domain/scheduling/withinHours';
-import {nameKeysOf, searchKeysOf} from '../../../domain/messages/thread';
+import {nameKeysOf, searchKeysOf} from '../../../domain/core/search';
 import {DAY, addDays} from '../../../domain/core/time';
 
 const block = (fromHour, toHour) => ({start: fromHour * 60, end: toHour * 60});

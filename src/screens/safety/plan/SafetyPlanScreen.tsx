@@ -5,6 +5,7 @@ import {
   NOBODY,
   PLAN_TEXT_MAX,
 } from '../../../../domain/safety/plan';
+import {isBlank} from '../../../../domain/core/text';
 import {SAFETY_PLAN} from '../../../../domain/sealing/lists';
 import {Banner} from '../../../components/Banner';
 import {IconLine} from '../../../components/IconLine';
@@ -41,7 +42,7 @@ function PlanEditor() {
     ready.includes(undefined) && t('safetyPlan.checkPeople'),
     people.length > MOST_PEOPLE &&
       t('safetyPlan.tooManyPeople', {max: MOST_PEOPLE}),
-    !(signs + helps).trim() &&
+    isBlank(signs + helps) &&
       !ready.some(Boolean) &&
       t('safetyPlan.nothingWritten'),
   ].find(Boolean);

@@ -1,4 +1,6 @@
 import {useTranslation} from 'react-i18next';
+import type {Residence} from '../../../../domain/core/places';
+import {tidyLine} from '../../../../domain/core/text';
 import {readPhoneNumber} from '../../../../domain/safety/phoneNumber';
 import {NAME_MAX, isNobody, type Person} from '../../../../domain/safety/plan';
 import {lengthOf} from '../../../../domain/sealing/lists';
@@ -13,10 +15,17 @@ export interface PersonReading {
   person?: Person | null;
 }
 
-/** Reads a name and a number as they were typed. */
-export function usePersonReader(options: {shortCodes?: boolean} = {}) {
+/** Reads a name and a number as they were typed. One with no country code is from `place`, or else the account's country. */
+export function usePersonReader({
+  place,
+  shortCodes,
+}: {
+  place?: Residence;
+  shortCodes?: boolean;
+}) {
   const {t} = useTranslation();
-  const home = useHomeCountry();
+  const residence = useHomeCountry();
+  const home = place ?? residence;
   const country = t(`labels.countries.${home}`);
 
   function problemWith(name: string) {
@@ -31,9 +40,9 @@ export function usePersonReader(options: {shortCodes?: boolean} = {}) {
     if (isNobody(typed)) {
       return {person: null};
     }
-    const name = typed.name.trim();
+    const name = tidyLine(typed.name);
     const nameError = problemWith(name);
-    const phone = readPhoneNumber(typed.number, {home, ...options});
+    const phone = readPhoneNumber(typed.number, {home, shortCodes});
     if ('problem' in phone) {
       const words = {character: '', country, ...phone};
       return {

@@ -42,7 +42,7 @@ function DetailsEditor({thread}: {thread: Thread}) {
   );
   const {country, address, contact} = editor.fields;
   const {counter, error} = useLengthLimit(address, ADDRESS_MAX);
-  const reading = usePersonReader()(contact);
+  const reading = usePersonReader({place: country})(contact);
   const suggested = useSafetyPlan().plan.people.filter(({number}) =>
     number.startsWith('+'),
   );

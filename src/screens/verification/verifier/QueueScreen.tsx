@@ -6,7 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MINUTE} from '../../../../domain/core/time';
-import {searchKeysOf} from '../../../../domain/messages/thread';
+import {searchKeysOf} from '../../../../domain/core/search';
 import {Banner} from '../../../components/Banner';
 import {EmptyState} from '../../../components/EmptyState';
 import {ListScreen} from '../../../components/ListScreen';
