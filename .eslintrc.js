@@ -26,6 +26,13 @@ const allIcons = {
   message: 'Import each icon by its own path; the root adds megabytes.',
 };
 
+const WRONG_CLOCK =
+  "A phone's clock can be wrong: use useNow or serverNow, and hand domain/ the time.";
+const phoneClock = [
+  'MemberExpression[object.name="Date"][property.name="now"]',
+  'NewExpression[callee.name="Date"][arguments.length=0]',
+].map(selector => ({selector, message: WRONG_CLOCK}));
+
 const forbid = (files, ...patterns) => ({
   files,
   parser: '@typescript-eslint/parser',
@@ -48,10 +55,17 @@ module.exports = {
       rules: {'@typescript-eslint/no-explicit-any': 'error'},
     },
     {
+      files: ['{src,domain}/**/*.ts'],
+      // The idle lock measures time that has passed, and must notice the phone's clock being moved.
+      excludedFiles: ['src/services/core/clock.ts', 'src/utils/idleness.ts'],
+      rules: {'no-restricted-syntax': ['error', ...phoneClock]},
+    },
+    {
       files: ['App.tsx', 'src/**/*.tsx'],
       rules: {
         'no-restricted-syntax': [
           'error',
+          ...phoneClock,
           {
             selector:
               ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > :matches(JSXText[value=/^ +$|\\S/], JSXExpressionContainer[expression.type="Literal"])',

@@ -14,11 +14,13 @@ import {AppLock} from './src/navigation/AppLock';
 import {CrashBoundary} from './src/navigation/CrashBoundary';
 import {Gate} from './src/navigation/Gate';
 import {keepSheetsBehindLock} from './src/navigation/systemSheets';
+import {keepClockSet} from './src/services/core/keepClockSet';
 import type {Services} from './src/services/core/services';
 import {createStore, type Store} from './src/store/store';
 
 function start(device: Services): {services: Services; store: Store} {
   const services = keepSheetsBehindLock(device, () => store);
+  keepClockSet(services);
   const store = createStore(services);
   return {services, store};
 }

@@ -38,14 +38,7 @@ const rescheduleInput = bookingInput.extend({
   to: instantSchema,
 });
 
-/**
- * Includes the server's time, so that a phone with a wrong clock still shows
- * which new times lose the refund.
- */
-export const listNewTimesCall = defineCall<{
-  slots: number[];
-  serverNow: number;
-}>()({
+export const listNewTimesCall = defineCall<{slots: number[]}>()({
   name: 'listNewTimes',
   roles: ['patient', 'therapist'],
   input: bookingInput,

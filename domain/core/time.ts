@@ -113,7 +113,3 @@ export function firstInstantFrom(
 
 export const startOfDate = (date: string, timeZone: string): number =>
   firstInstantFrom(dayNumber(date), 0, timeZone);
-
-/** What to add to a phone's clock to get the server's. In whole minutes, so that a slow answer counts for nothing. */
-export const clockSkew = (serverNow: number, phoneNow: number): number =>
-  Math.round((serverNow - phoneNow) / MINUTE) * MINUTE;

@@ -1,15 +1,16 @@
 import {startTransition, useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {MINUTE} from '../../domain/core/time';
+import {clockOffset, serverNow} from '../services/core/clock';
 
-/** The time, renewed on each whole `step` of the clock, also one that passed while the app slept. */
+/** The server's time, renewed on each whole `step`, also after the app slept or the clock was set. */
 export function useNow(step = MINUTE): number {
-  const [now, setNow] = useState(Date.now);
+  const [now, setNow] = useState(serverNow);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const tick = () => {
-      const time = Date.now();
+      const time = serverNow();
       if (Math.floor(time / step) !== Math.floor(now / step)) {
         // Every mounted screen redraws at once, which must not hold up a tap or a key.
         startTransition(() => setNow(time));
@@ -17,10 +18,11 @@ export function useNow(step = MINUTE): number {
       clearTimeout(timer);
       timer = setTimeout(tick, step - (time % step));
     };
-    tick();
+    const stopWatching = clockOffset.watch(tick);
     const waking = AppState.addEventListener('change', tick);
     return () => {
       clearTimeout(timer);
+      stopWatching();
       waking.remove();
     };
   }, [step, now]);

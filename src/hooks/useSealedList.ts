@@ -3,6 +3,7 @@ import type {ContentOf, SealedList} from '../../domain/sealing/lists';
 import type {Page} from '../services/sealing/lists';
 import {useSealedListQuery} from '../store/sealing';
 import {useVault} from './useVault';
+import {serverNow} from '../services/core/clock';
 
 const NOTHING: Page = {items: [], hasMore: false};
 
@@ -27,7 +28,7 @@ export function useSealedList<List extends SealedList>(
     /** Resolves once the item is safe on the device. It goes last, even if this phone's clock is behind. */
     add(content: ContentOf<List>): Promise<void> {
       lastAdded.current = Math.max(
-        Date.now(),
+        serverNow(),
         lastAdded.current + 1,
         (items[0]?.at ?? 0) + 1,
       );

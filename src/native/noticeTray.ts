@@ -105,17 +105,21 @@ export function createNoticeTray(): NoticeTray {
     schedule: async worded =>
       notifee.createTriggerNotification(await notificationOf(worded), {
         type: TriggerType.TIMESTAMP,
-        timestamp: worded.notice.createdAt,
+        timestamp: worded.ringsAt,
         // Where exact alarms are not allowed, the library sets an inexact one.
         alarmManager: {type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE},
       }),
 
     scheduled: async () =>
-      (await notifee.getTriggerNotifications()).flatMap(({notification}) => {
-        const {title = '', body = ''} = notification;
-        const notice = noticeIn(notification);
-        return notice ? [{title, body, notice}] : [];
-      }),
+      (await notifee.getTriggerNotifications()).flatMap(
+        ({notification, trigger}) => {
+          const {title = '', body = ''} = notification;
+          const notice = noticeIn(notification);
+          return notice && trigger.type === TriggerType.TIMESTAMP
+            ? [{title, body, notice, ringsAt: trigger.timestamp}]
+            : [];
+        },
+      ),
 
     remove: id => notifee.cancelNotification(id),
 

@@ -43,7 +43,8 @@ test.each([
 
 test('a reminder is scheduled for its time, under its id, private on a lock screen, and can be read back', async () => {
   const tray = createNoticeTray();
-  await tray.schedule(worded);
+  const reminder = {...worded, ringsAt: 9};
+  await tray.schedule(reminder);
   const [notification, trigger] =
     notifee.createTriggerNotification.mock.lastCall;
 
@@ -51,12 +52,12 @@ test('a reminder is scheduled for its time, under its id, private on a lock scre
     id: 'n1',
     android: {visibility: AndroidVisibility.PRIVATE},
   });
-  expect(trigger.timestamp).toBe(5);
+  expect(trigger.timestamp).toBe(9);
   notifee.getTriggerNotifications.mockResolvedValueOnce([
     {notification, trigger},
     {notification: {id: 'another'}, trigger},
   ]);
-  expect(await tray.scheduled()).toEqual([worded]);
+  expect(await tray.scheduled()).toEqual([reminder]);
 });
 
 test('a tap that starts the app opens its notice once, and a swipe opens nothing', async () => {

@@ -85,6 +85,7 @@ export const CASES = {
   changeName: given({displayName: 'Noa Ríos'}),
   grantConsents: given({versions: CONSENT_VERSIONS, language: 'es'}),
   withdrawConsent: given({purpose: 'assistant'}),
+  readClock: NO_INPUT,
   readExportPage: ({patient, therapist}) => ({
     input: {
       source: {section: 'messages', threadId: `${therapist.id}_${patient.id}`},

@@ -2,6 +2,7 @@ import type {Notice} from '../../../domain/notices/notice';
 import {SECOND} from '../../../domain/core/time';
 import type {
   NoticeTray,
+  ScheduledNotice,
   WordedNotice,
 } from '../../../src/services/device/noticeTray';
 import {askPanel, isBroken} from '../panel/requests';
@@ -12,7 +13,7 @@ const FAULT = 'notificationsDenied';
 /** What the phone's system holds. It outlives a reload, as the system outlives the app. */
 const system: {
   shown: WordedNotice[];
-  scheduled: WordedNotice[];
+  scheduled: ScheduledNotice[];
   isDenied: boolean;
   timesAsked: number;
 } = {
@@ -83,9 +84,7 @@ function show(worded: WordedNotice) {
 change({});
 setInterval(
   () =>
-    system.scheduled
-      .filter(({notice}) => notice.createdAt <= Date.now())
-      .forEach(show),
+    system.scheduled.filter(({ringsAt}) => ringsAt <= Date.now()).forEach(show),
   SECOND,
 );
 

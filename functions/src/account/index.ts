@@ -2,8 +2,15 @@ import type {Area} from '../core/area';
 import {chooseRole} from './chooseRole';
 import {grantConsents} from './consents';
 import {changeName} from './names';
+import {readClock} from './readClock';
 import {withdrawConsent} from './withdrawConsent';
 
 export const account: Area = {
-  endpoints: [chooseRole, changeName, grantConsents, withdrawConsent],
+  endpoints: [
+    chooseRole,
+    changeName,
+    grantConsents,
+    withdrawConsent,
+    readClock,
+  ],
 };

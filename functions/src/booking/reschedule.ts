@@ -106,7 +106,6 @@ export const listNewTimes = handle(
       slots: availability.listing
         ? newTimesFor(booking, side, availability, context.now())
         : [],
-      serverNow: context.now(),
     };
   },
 );

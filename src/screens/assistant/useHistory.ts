@@ -5,6 +5,7 @@ import {useKeys} from '../../hooks/useKeys';
 import {useClearListMutation} from '../../store/sealing';
 import {useSealedList} from '../../hooks/useSealedList';
 import {useVault} from '../../hooks/useVault';
+import {serverNow} from '../../services/core/clock';
 
 const list = {collection: 'assistantMessages'} as const;
 
@@ -56,7 +57,7 @@ export function useHistory() {
     ].sort((a, b) => b.at - a.at),
 
     async add(content: Said, id: string = uuid()) {
-      const at = Math.max(Date.now(), latest.current + 1);
+      const at = Math.max(serverNow(), latest.current + 1);
       latest.current = at;
       const hold = () => setUnsaved(all => [...all, {id, at, content}]);
       await (hasKey

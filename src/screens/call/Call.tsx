@@ -25,7 +25,7 @@ interface CallProps {
 
 export function Call({booking, peer, call, room, emergency}: CallProps) {
   const {t} = useTranslation();
-  const now = useNow(5 * SECOND) + room.token.clockOffset;
+  const now = useNow(5 * SECOND);
   const [leaving, setLeaving] = useState(false);
   const {name} = peer;
   const {media} = call;

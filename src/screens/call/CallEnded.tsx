@@ -39,7 +39,7 @@ export function CallEnded({
 }: CallEndedProps) {
   const {t} = useTranslation();
   const navigation = useNavigation<ScreenProps<'Room'>['navigation']>();
-  const now = useNow() + (room?.token.clockOffset ?? 0);
+  const now = useNow();
   const hasAnotherCall = Boolean(useContext(CallContext)?.current);
   const isTherapist = useUser().id === booking.therapistId;
   const {id: bookingId, patientId} = booking;

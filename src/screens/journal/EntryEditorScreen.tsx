@@ -16,11 +16,12 @@ import {CrisisCheck} from '../safety/crisis/CrisisCheck';
 import {EditorScreen} from '../sealing/items/EditorScreen';
 import {useEditor} from '../sealing/items/useEditor';
 import {MoodPicker} from './MoodPicker';
+import {serverNow} from '../../services/core/clock';
 
 function EntryEditor({entryId, mood: tapped}: Routes['EntryEditor']) {
   const {t} = useTranslation();
   const format = useFormat();
-  const [openedAt] = useState(Date.now);
+  const [openedAt] = useState(serverNow);
   const today = format.dateOf(openedAt);
   const editor = useEditor(JOURNAL, entryId, {
     date: today,

@@ -4,6 +4,7 @@ import {gatherExport} from '../../services/privacy/exportData';
 import {useRecordExportMutation} from '../../store/privacy';
 import {useFormat} from '../../hooks/useFormat';
 import {useShareFile} from '../../hooks/useShareFile';
+import {serverNow} from '../../services/core/clock';
 
 type ExportState =
   | {step: 'idle' | 'dismissed'}
@@ -25,7 +26,7 @@ export function useExport() {
     show(0);
     const {text, unreadable, notesUpTo} = await gatherExport(services, show);
     const shared = await shareFile({
-      name: `amaina-${format.dateOf(Date.now())}.json`,
+      name: `amaina-${format.dateOf(serverNow())}.json`,
       mimeType: 'application/json',
       text,
     });

@@ -9,6 +9,7 @@ import {readRecord} from '../../services/record/clinicalRecord';
 import {showFailure} from '../../utils/toast';
 import {useFormat} from '../../hooks/useFormat';
 import {useShareFile} from '../../hooks/useShareFile';
+import {serverNow} from '../../services/core/clock';
 
 const underlined = (title: string, mark: string) =>
   `${title}\n${mark.repeat(title.length)}`;
@@ -28,7 +29,7 @@ export function ExportRecord({patientId}: {patientId: string}) {
     const blocks = [
       underlined(t('record.record.title', {name: thread.patientName}), '='),
       t('record.record.author', {name: thread.therapistName}),
-      t('record.record.exported', {when: when(Date.now()), zone: format.zone}),
+      t('record.record.exported', {when: when(serverNow()), zone: format.zone}),
       underlined(t('sessions.tab'), '='),
       sessions
         .map(
@@ -46,7 +47,7 @@ export function ExportRecord({patientId}: {patientId: string}) {
       }),
     ];
     await shareFile({
-      name: `${fold(thread.patientName).replace(/\W+/g, '-')}-${format.dateOf(Date.now())}.txt`,
+      name: `${fold(thread.patientName).replace(/\W+/g, '-')}-${format.dateOf(serverNow())}.txt`,
       mimeType: 'text/plain',
       text: `${blocks.join('\n\n')}\n`,
     });

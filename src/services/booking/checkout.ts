@@ -6,7 +6,6 @@ import {
   type Hold,
 } from '../../../domain/booking/checkout';
 import type {RefusalCode} from '../../../domain/refusal';
-import {clockSkew} from '../../../domain/core/time';
 import {callServer, refusalCodeOf} from '../core/backend';
 import {
   forgetPaymentAttempt,
@@ -16,27 +15,24 @@ import {
 } from './paymentAttempt';
 import type {CardRequest} from '../device/cardSheet';
 import type {Services} from '../core/services';
+import {setClockBy} from '../core/clock';
 
 export interface OwnHold extends Hold {
-  clockSkew: number;
   /** A card may already have been sent for it. */
   attempted: boolean;
 }
 
-/** The hold's expiry is moved onto this phone's clock. */
 export async function holdSlot(
   services: Services,
   slot: Pick<Hold, 'therapistId' | 'startAt' | 'planId'>,
 ): Promise<OwnHold> {
-  const {serverNow, ...hold} = await callServer(
-    services.backend,
-    createHoldCall,
-    slot,
+  const hold = await setClockBy(
+    services,
+    () => callServer(services.backend, createHoldCall, slot),
+    answer => answer.serverNow,
   );
   return {
     ...hold,
-    expiresAt: Date.now() + hold.expiresAt - serverNow,
-    clockSkew: clockSkew(serverNow, Date.now()),
     attempted: await hasPaymentAttempt(services, hold.bookingId),
   };
 }

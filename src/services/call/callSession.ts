@@ -6,6 +6,7 @@ import type {Services} from '../core/services';
 import {LocalMedia} from './localMedia';
 import type {Interruption} from './roomState';
 import {prepareRoom, fetchVideoToken, type Room} from './room';
+import {serverNow} from '../core/clock';
 
 const END_CHECK_INTERVAL = 5 * SECOND;
 
@@ -37,7 +38,7 @@ function reasonToEnd(booking: Booking, {state, token}: Room) {
   if (booking.roomName !== token.roomName) {
     return 'moved';
   }
-  const refusal = roomRefusal(booking, Date.now() + token.clockOffset);
+  const refusal = roomRefusal(booking, serverNow());
   return refusal === 'roomNotOpenYet' ? null : refusal;
 }
 

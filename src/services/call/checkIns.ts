@@ -6,6 +6,7 @@ import {
 } from '../../../domain/call/checkIn';
 import {MINUTE, SECOND} from '../../../domain/core/time';
 import type {PeerManager} from './peerManager';
+import {serverNow} from '../core/clock';
 
 const RETRY_WAIT = 5 * SECOND;
 /** How long the last check-in of a visit is tried. */
@@ -13,7 +14,6 @@ const FINAL_RETRY_WINDOW = 5 * MINUTE;
 
 interface CheckInOptions {
   peerManager: Pick<PeerManager, 'state'>;
-  serverNow(): number;
   checkIn(report: CheckIn): Promise<WaitAdvice | null>;
   onAdvice(advice: WaitAdvice | null): void;
 }
@@ -24,7 +24,6 @@ interface CheckInOptions {
  */
 export function startCheckIns({
   peerManager,
-  serverNow,
   checkIn,
   onAdvice,
 }: CheckInOptions): () => void {

@@ -10,34 +10,32 @@ import type {LocalMedia} from './localMedia';
 import {PeerManager} from './peerManager';
 import type {Interruption} from './roomState';
 import {roomSignalling} from './signalling';
+import {serverNow, setClockBy} from '../core/clock';
 
-interface ReceivedToken extends VideoToken {
-  /** Added to this device's clock, it gives the server's. */
-  clockOffset: number;
-}
-
-export async function fetchVideoToken(
-  {backend}: Services,
+export const fetchVideoToken = (
+  services: Services,
   bookingId: string,
-): Promise<ReceivedToken> {
-  const token = await callServer(backend, issueVideoTokenCall, {bookingId});
-  return {...token, clockOffset: token.issuedAt - Date.now()};
-}
+): Promise<VideoToken> =>
+  setClockBy(
+    services,
+    () => callServer(services.backend, issueVideoTokenCall, {bookingId}),
+    token => token.issuedAt,
+  );
 
 /** An older token is fetched again, since the server may now refuse one. */
-const isFresh = ({issuedAt, clockOffset}: ReceivedToken): boolean =>
-  Math.abs(Date.now() + clockOffset - issuedAt) < MINUTE;
+const isFresh = ({issuedAt}: VideoToken): boolean =>
+  Math.abs(serverNow() - issuedAt) < MINUTE;
 
 interface RoomOptions {
   booking: Booking;
-  token: ReceivedToken;
+  token: VideoToken;
   media: LocalMedia;
   onInterrupted(interruption: Interruption): void;
 }
 
 /** A session's room as this phone sees it. It can be joined and left once. */
 export interface Room {
-  token: ReceivedToken;
+  token: VideoToken;
   state: PeerManager['state'];
   advice: ReturnType<typeof observable<WaitAdvice | null>>;
   canJoin(): boolean;
@@ -53,7 +51,7 @@ export function prepareRoom(
   {booking, token, media, onInterrupted}: RoomOptions,
 ): Room {
   const {backend, callDevice} = services;
-  const {iceServers, iceTransportPolicy, clockOffset} = token;
+  const {iceServers, iceTransportPolicy} = token;
   const userId = currentUserId(backend);
 
   const peerManager = new PeerManager({
@@ -80,7 +78,6 @@ export function prepareRoom(
     if (joined && reachable) {
       stopCheckIns ??= startCheckIns({
         peerManager,
-        serverNow: () => Date.now() + clockOffset,
         checkIn: report =>
           callServer(backend, checkInCall, {bookingId: booking.id, ...report}),
         onAdvice: advice.set,

@@ -3,6 +3,9 @@ import type {NoticeWords} from '../../../domain/notices/words';
 
 export type WordedNotice = NoticeWords & {notice: Notice};
 
+/** `ringsAt` is by the phone's own clock. */
+export type ScheduledNotice = WordedNotice & {ringsAt: number};
+
 /** With `inexact`, Android shows notices and may put off a scheduled one. */
 export type TrayPermission = 'granted' | 'inexact' | 'denied';
 
@@ -13,10 +16,10 @@ export interface NoticeTray {
   /** Opens the system's page for whatever permission is missing. */
   openSettings(): Promise<unknown>;
   show(worded: WordedNotice): Promise<unknown>;
-  /** Has the system show it at its `createdAt`, with the app closed and offline too. */
-  schedule(worded: WordedNotice): Promise<unknown>;
+  /** Has the system show it later, with the app closed and offline too. */
+  schedule(scheduled: ScheduledNotice): Promise<unknown>;
   /** What the system has yet to show. */
-  scheduled(): Promise<WordedNotice[]>;
+  scheduled(): Promise<ScheduledNotice[]>;
   /** Removes it, whether shown or scheduled. */
   remove(id: string): Promise<unknown>;
   onOpen(listener: (notice: Notice) => void): () => void;

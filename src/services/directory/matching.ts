@@ -12,6 +12,7 @@ import {callServer, currentUserId, type Backend} from '../core/backend';
 import type {Services} from '../core/services';
 import {withOfflineCache} from '../sealing/offlineCache';
 import {watchDocument} from '../core/watch';
+import {serverNow} from '../core/clock';
 
 /** The name of the sealed draft that holds a half-answered questionnaire. */
 export const ANSWERS_DRAFT = 'questionnaire';
@@ -37,7 +38,7 @@ export async function submitAnswers(
   await runTransaction(
     backend.db,
     async transaction =>
-      transaction.set(response, responseOf(response.id, answers, Date.now())),
+      transaction.set(response, responseOf(response.id, answers, serverNow())),
     {maxAttempts: 1},
   );
   return callServer(backend, matchTherapistsCall, {});

@@ -18,6 +18,7 @@ import type {Services} from '../core/services';
 import {watchSessions} from '../booking/sessions';
 import {createMutex} from '../core/mutex';
 import {watchDocument, type Watch} from '../core/watch';
+import {clockOffset, recallClock, serverNow, setClock} from '../core/clock';
 
 type Needs = Pick<Services, 'backend' | 'storage' | 'reportCrash'>;
 
@@ -66,7 +67,7 @@ function watchFacts(
   }
 
   // The present instant makes each query a new one, which the SDK cannot answer from before the app slept.
-  const now = Date.now();
+  const now = serverNow();
   const sessionsAs = (as: 'patient' | 'therapist') =>
     watchSessions(services, {
       as,
@@ -144,10 +145,11 @@ export function createPushGateway(
     }).catch(reportCrash);
 
   async function refresh() {
-    await auth.authStateReady();
+    await Promise.all([auth.authStateReady(), recallClock(services)]);
     if (!auth.currentUser) {
       return;
     }
+    const setting = setClock(services);
     const facts = await new Promise<TrayFacts | undefined>(resolve => {
       const settle = (answer?: TrayFacts) => {
         stop();
@@ -157,6 +159,7 @@ export function createPushGateway(
       const stop = watchFacts(services, known, settle);
       const waiting = setTimeout(settle, REFRESH_TIMEOUT);
     });
+    await setting;
     if (facts) {
       await align(facts);
     }
@@ -195,7 +198,12 @@ export function createPushGateway(
 
     onMessage(listener, isInView) {
       app = [listener, isInView];
-      const stopWatching = watchFacts(services, known, align);
+      let stopWatching = () => {};
+      // Which sessions are still to come, and when their reminders ring, both go by the clock.
+      const stopFollowing = clockOffset.watch(() => {
+        stopWatching();
+        stopWatching = watchFacts(services, known, align);
+      });
       const stopOpening = tray.onOpen(notice => {
         if (notice.userId === auth.currentUser?.uid) {
           listener({notice, event: 'opened'});
@@ -203,6 +211,7 @@ export function createPushGateway(
       });
       return () => {
         app = undefined;
+        stopFollowing();
         stopWatching();
         stopOpening();
       };

@@ -9,6 +9,7 @@ import {isOutdated, remindersOf} from '../../../domain/notices/reminders';
 import {describeNotice} from '../../../domain/notices/words';
 import {DAY, SECOND} from '../../../domain/core/time';
 import type {NoticeTray, WordedNotice} from '../device/noticeTray';
+import {onPhoneClock, serverNow} from '../core/clock';
 
 /** All that decides what the tray should hold. */
 export interface TrayFacts {
@@ -62,15 +63,21 @@ export async function alignReminders(
   }
   for (const reminder of wanted) {
     const {id, createdAt} = reminder;
-    const worded = wordedFor(user, reminder);
-    const isSet = pending.some(
-      ({notice, body}) => notice.id === id && body === worded.body,
-    );
-    if (createdAt > Date.now() + LEAST_AHEAD) {
-      if (!isSet) {
+    const worded = {
+      ...wordedFor(user, reminder),
+      ringsAt: onPhoneClock(createdAt),
+    };
+    const alarm = pending.find(({notice}) => notice.id === id);
+    const isOnTime = alarm?.ringsAt === worded.ringsAt;
+    if (createdAt > serverNow() + LEAST_AHEAD) {
+      if (!isOnTime || alarm?.body !== worded.body) {
         await tray.schedule(worded);
       }
       log[id] = {createdAt, stage: 'scheduled'};
+    } else if (alarm && !isOnTime) {
+      // It was set by a slow clock, and would ring when it is no longer true.
+      await tray.remove(id);
+      delete log[id];
     }
   }
 }
@@ -82,7 +89,7 @@ export async function deliverNotices(
   newestFirst: Notice[],
   present: (notice: Notice) => Promise<unknown>,
 ): Promise<void> {
-  const now = Date.now();
+  const now = serverNow();
   const isRecent = ({createdAt}: {createdAt: number}) =>
     createdAt > now - TRAY_SPAN;
   const current = newestFirst.filter(

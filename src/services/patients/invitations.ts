@@ -6,6 +6,7 @@ import {
 import {currentUserId} from '../core/backend';
 import type {Services} from '../core/services';
 import {watchQuery} from '../core/watch';
+import {serverNow} from '../core/clock';
 
 /** The newest first. */
 export const watchOpenInvitations = ({backend}: Services) =>
@@ -14,7 +15,7 @@ export const watchOpenInvitations = ({backend}: Services) =>
       collection(backend.db, 'invitations'),
       where('therapistId', '==', currentUserId(backend)),
       where('status', '==', 'open'),
-      where('expiresAt', '>', Date.now()),
+      where('expiresAt', '>', serverNow()),
       orderBy('expiresAt', 'desc'),
       limit(MOST_OPEN_INVITATIONS),
     ),

@@ -23,6 +23,7 @@ import type {Services} from '../core/services';
 import {openDocument, type SealedDocument} from '../sealing/documents';
 import {allPairKeys} from '../sealing/pair';
 import {vaultOf} from '../sealing/vault';
+import {serverNow} from '../core/clock';
 
 interface DataExport {
   text: string;
@@ -175,7 +176,7 @@ export async function gatherExport(
   return {
     text: exportText({
       format: 'amaina-export/1',
-      exportedAt: Date.now(),
+      exportedAt: serverNow(),
       ...data,
       onThisPhone,
     }),

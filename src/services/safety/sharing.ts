@@ -3,6 +3,7 @@ import type {SharedList} from '../../../domain/sealing/lists';
 import {threadIdOf} from '../../../domain/messages/thread';
 import type {Services} from '../core/services';
 import {vaultOf} from '../sealing/vault';
+import {serverNow} from '../core/clock';
 
 /** Replaces what is shared, or withdraws it for null. */
 export const share = (
@@ -12,7 +13,7 @@ export const share = (
   vaultOf(services).queue.add({
     list,
     itemId: threadIdOf(list),
-    at: Date.now(),
+    at: serverNow(),
     content,
   });
 

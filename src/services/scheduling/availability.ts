@@ -9,6 +9,7 @@ import {listBusyTimeCall} from '../../../domain/scheduling/busyTime';
 import {callServer, currentUserId, type Backend} from '../core/backend';
 import type {Services} from '../core/services';
 import {watchDocument} from '../core/watch';
+import {serverNow} from '../core/clock';
 
 const ownAvailability = (backend: Backend) =>
   doc(backend.db, 'availability', currentUserId(backend));
@@ -39,7 +40,7 @@ export const saveAvailability = (
       };
       transaction.set(
         stored.ref,
-        availabilitySchema.parse(withoutPast(hours, Date.now())),
+        availabilitySchema.parse(withoutPast(hours, serverNow())),
       );
     },
     {maxAttempts: 2},

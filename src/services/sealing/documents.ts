@@ -28,6 +28,7 @@ import {
 } from '../../../domain/sealing/lists';
 import type {Keyring} from './keyring';
 import {currentPairKey} from './pair';
+import {serverNow} from '../core/clock';
 
 /** A message, or an item that its author can change. */
 export type SealedDocument = {id: string; sealed: string} & (
@@ -134,7 +135,7 @@ export const writeChange = (
         transaction.set(ref, {
           ...ownerFields(list, userId),
           at,
-          updatedAt: Date.now(),
+          updatedAt: serverNow(),
           revisions: target.revisions,
           sealed: sealedAt(ref),
         });

@@ -3,6 +3,7 @@ import {connectFirestoreEmulator, getFirestore} from 'firebase/firestore';
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {sendReminders} from '../../../functions/src/notices/reminders';
 import {announceBooking} from '../../../functions/src/notices/sessions';
+import {clockOffset} from '../../../src/services/core/clock';
 import {createPushGateway} from '../../../src/services/notices/push';
 import {payingIn} from '../../support/paying';
 import {worldPerTest} from '../../support/world';
@@ -73,6 +74,7 @@ beforeEach(async () => {
   phone = phoneOf(ana);
 });
 afterEach(async () => {
+  clockOffset.set(0);
   await deleteApp(phone.app);
   expect(phone.services.reportCrash.mock.calls).toEqual([]);
 });
@@ -172,4 +174,21 @@ test('signing out clears the tray, even of a reminder that was being scheduled',
 
   expect(phone.tray.schedule).toHaveBeenCalled();
   expect([...phone.shown, ...phone.scheduled]).toEqual([]);
+});
+
+test('reminders move to the true time once the phone’s clock is known to be wrong, and one that is then past never rings', async () => {
+  const alarms = () =>
+    [...phone.scheduled.values()].map(({ringsAt}) => ringsAt);
+  const wakeSlowBy = async offset => {
+    await phone.services.storage.setItem('clockOffset.v1', String(offset));
+    await phone.wake();
+  };
+  await phone.wake();
+  const [dayBefore, soon] = alarms();
+  expect(dayBefore).toBe(session.startAt - DAY);
+
+  await wakeSlowBy(-HOUR);
+  expect(alarms()).toEqual([dayBefore + HOUR, soon + HOUR]);
+  await wakeSlowBy(25 * HOUR);
+  expect(alarms()).toEqual([soon - 25 * HOUR]);
 });

@@ -95,7 +95,6 @@ describe('check-ins', () => {
       onAdvice,
       leave: startCheckIns({
         peerManager,
-        serverNow: Date.now,
         checkIn,
         onAdvice,
       }),

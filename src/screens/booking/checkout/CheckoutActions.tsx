@@ -10,13 +10,14 @@ import {useOnline} from '../../../hooks/useOnline';
 import {describeFailure} from '../../../utils/toast';
 import {HoldCountdown} from './HoldCountdown';
 import type {useCheckout} from './useCheckout';
+import {serverNow} from '../../../services/core/clock';
 
 type Checkout = ReturnType<typeof useCheckout>;
 
 function Refused({checkout}: {checkout: Checkout}) {
   const {t} = useTranslation();
   const {step, refusal, hold, ofPlan} = checkout;
-  const [refusedAt] = useState(Date.now);
+  const [refusedAt] = useState(serverNow);
 
   function explain() {
     if (ofPlan && refusal === 'cardDeclined') {

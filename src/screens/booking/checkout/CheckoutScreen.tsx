@@ -48,7 +48,7 @@ export function CheckoutScreen({
   const consented = consents.missing.length === 0;
   const checkout = useCheckout(slot, online && consented);
   const {hold, step, refusal} = checkout;
-  const now = useNow() + (hold?.clockSkew ?? 0);
+  const now = useNow();
   const terms = <CancellationTerms terms={slot} now={now} />;
   const isRefundable = now < freeCancellationUntil(slot);
   // With large text, a second banner would push the button off a small screen.

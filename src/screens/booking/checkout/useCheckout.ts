@@ -20,6 +20,7 @@ import {usePendingPaymentsQuery} from '../../../store/payments';
 import type {Routes} from '../../../types/routes';
 import {useFormat} from '../../../hooks/useFormat';
 import {usePolling} from './usePolling';
+import {serverNow} from '../../../services/core/clock';
 
 /** What the patient can do next. While `confirming`, nobody knows yet whether they have paid. */
 type Step =
@@ -161,7 +162,7 @@ export function useCheckout(
       const lapsed: State = mayBePaid
         ? {step: 'confirming'}
         : {step: 'holdAgain', refusal: 'holdExpired'};
-      const timer = setTimeout(() => setState(lapsed), lapsesAt - Date.now());
+      const timer = setTimeout(() => setState(lapsed), lapsesAt - serverNow());
       return () => clearTimeout(timer);
     }
   }, [lapsesAt, mayBePaid]);

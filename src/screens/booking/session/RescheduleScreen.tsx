@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {clockSkew} from '../../../../domain/core/time';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -40,11 +39,7 @@ export function RescheduleScreen({
   const {bookingId} = route.params;
   const booking = useBookingQuery(bookingId).data;
   const times = useNewTimesQuery({bookingId});
-  const now =
-    useNow() +
-    (times.data && times.fulfilledTimeStamp
-      ? clockSkew(times.data.serverNow, times.fulfilledTimeStamp)
-      : 0);
+  const now = useNow();
   const [to, choose, clashAt] = useChosenSlot(
     times.data?.slots,
     now,

@@ -9,6 +9,7 @@ import {useAppStore} from '../../../store/hooks';
 import {selectSealedItem} from '../../../store/sealing';
 import {useDraft} from '../../../hooks/useDraft';
 import {useVault} from '../../../hooks/useVault';
+import {serverNow} from '../../../services/core/clock';
 
 export const NEW_ITEM = 'new';
 
@@ -63,7 +64,7 @@ export function useEditorOf<Fields>(
     },
     discardDraft: () => setDraft(null),
     /** Queues the content, or a deletion for null. */
-    async submit(content: unknown, at = editing.at ?? Date.now()) {
+    async submit(content: unknown, at = editing.at ?? serverNow()) {
       const {base, absorbed} = editing;
       await queue.add({list, itemId: editing.itemId, base, at, content});
       for (const other of absorbed) {
