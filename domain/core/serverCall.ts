@@ -16,7 +16,7 @@ export interface Call<
    */
   roles: Roles;
   input: Input;
-  /** Calls that one user may make in an hour. */
+  /** Calls that one user may make in an hour. Without it, the server's default applies. */
   hourlyLimit?: number;
   /** A closed account may call it too. */
   whileClosed?: boolean;
