@@ -10,7 +10,7 @@ import {onSchedule} from 'firebase-functions/scheduler';
 import {FUNCTIONS_REGION, isDeployedAlone} from '../../domain/core/serverCall';
 import {Refusal, type RefusalCode} from '../../domain/refusal';
 import {endpoints, jobs, triggers, webhooks} from './areas';
-import {TRIGGER_PATHS, type Webhook} from './core/area';
+import {TRIGGER_PATHS, type Job, type Webhook} from './core/area';
 import type {Context} from './core/context';
 import type {Endpoint} from './core/endpoint';
 import {logFailure} from './core/log';
@@ -26,6 +26,9 @@ const STATUS: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
   notFound: 'not-found',
 };
 
+/** With 80 requests an instance, each function serves 800 at once, and a flood can cost no more than that. */
+const MAX_INSTANCES = 10;
+
 /** Builds every Cloud Function around the context that an entry point hands in. */
 export function createFunctions(
   makeContext: () => Context,
@@ -37,6 +40,7 @@ export function createFunctions(
     region: FUNCTIONS_REGION,
     secrets,
     memory: '512MiB' as const,
+    maxInstances: MAX_INSTANCES,
   };
 
   const callable = (find: (request: CallableRequest) => Endpoint | undefined) =>
@@ -86,6 +90,17 @@ export function createFunctions(
       },
     );
 
+  const scheduled = ({name, schedule, run}: Job) =>
+    onSchedule(
+      {...options, schedule, timeoutSeconds: 540, maxInstances: 1},
+      () =>
+        run(context()).catch(failure => {
+          logFailure(name, failure);
+          // The SDK logs the message of what is thrown, and a failure's own can quote a user.
+          throw new Error(`The job ${name} left work undone`);
+        }),
+    );
+
   const receiver = (webhook: Webhook) =>
     onRequest(options, async (request, response) => {
       try {
@@ -109,12 +124,7 @@ export function createFunctions(
     ...endpoints
       .filter(({call}) => isDeployedAlone(call))
       .map(endpoint => [endpoint.call.name, callable(() => endpoint)]),
-    ...jobs.map(({name, schedule, run}) => [
-      name,
-      onSchedule({...options, schedule, timeoutSeconds: 540}, () =>
-        run(context()),
-      ),
-    ]),
+    ...jobs.map(job => [job.name, scheduled(job)]),
     ...Object.entries(TRIGGER_PATHS).map(([name, collection]) => [
       name,
       onWrite(collection),

@@ -206,7 +206,11 @@ export const auditLog = defineCollection<AuditEntry>('auditLog');
 
 export const callCounts = defineCollection<CallCount>('callCounts');
 
-export const jobCursors = defineCollection<{after: string}>('jobCursors');
+/** `jobCursors/{job}`: the id that a scan has reached, or when a job last did all its work. */
+export const jobCursors = defineCollection<{
+  after?: string;
+  succeededAt?: number;
+}>('jobCursors');
 
 /** `migrations/{name}` exists once that migration has run to its end. */
 export const finishedMigrations = defineCollection<{at: number}>('migrations');

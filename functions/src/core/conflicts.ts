@@ -15,6 +15,13 @@ export const conflict = (): Error =>
     code: GrpcStatus.ABORTED,
   });
 
+/** For `catch`, where a write is no longer wanted once another has come first. */
+export function ignoreConflict(failure: unknown): void {
+  if (!CONFLICTS.includes(Object(failure).code)) {
+    throw failure;
+  }
+}
+
 /**
  * Optimistic concurrency. `work` reads, decides, and commits one batch with
  * `lastUpdateTime` preconditions, and runs again if another writer came first.

@@ -4,6 +4,7 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 import {jobCursors} from '../collections';
+import type {Context} from './context';
 import {logFailure} from './log';
 
 const AT_ONCE = 25;
@@ -12,46 +13,62 @@ const SCAN_PAGE = 20 * AT_ONCE;
 
 type Work<Shape> = (document: QueryDocumentSnapshot<Shape>) => Promise<unknown>;
 
+interface Pace {
+  pageSize: number;
+  atOnce: number;
+  onProgress?(lastId: string): Promise<unknown>;
+  onEnd?(): Promise<unknown>;
+}
+
 async function workThrough<Shape>(
   query: Query<Shape>,
-  pageSize: number,
   work: Work<Shape>,
-  onProgress?: (lastId: string) => Promise<unknown>,
+  {pageSize, atOnce, onProgress, onEnd}: Pace,
 ): Promise<void> {
-  const {docs, size} = await query.limit(pageSize).get();
-  for (let from = 0; from < size; from += AT_ONCE) {
-    const group = docs.slice(from, from + AT_ONCE);
-    await Promise.all(
-      group.map(async document => {
-        try {
-          await work(document);
-        } catch (failure) {
-          logFailure(document.ref.path, failure);
-        }
-      }),
-    );
-    const reached = group[AT_ONCE - 1];
-    if (reached) {
-      await onProgress?.(reached.id);
+  const failures: unknown[] = [];
+  async function attempt(document: QueryDocumentSnapshot<Shape>) {
+    try {
+      await work(document);
+    } catch (failure) {
+      logFailure(document.ref.path, failure);
+      failures[0] ??= failure;
     }
   }
-  const last = docs[pageSize - 1];
-  return (
-    last && workThrough(query.startAfter(last), pageSize, work, onProgress)
-  );
+
+  let last: QueryDocumentSnapshot<Shape> | undefined;
+  do {
+    const rest: Query<Shape> = last ? query.startAfter(last) : query;
+    const {docs} = await rest.limit(pageSize).get();
+    for (let from = 0; from < docs.length; from += atOnce) {
+      const group = docs.slice(from, from + atOnce);
+      await Promise.all(group.map(attempt));
+      const reached = group[atOnce - 1];
+      if (reached) {
+        await onProgress?.(reached.id);
+      }
+    }
+    last = docs[pageSize - 1];
+  } while (last);
+
+  await onEnd?.();
+  if (failures.length > 0) {
+    throw failures[0];
+  }
 }
 
 /**
  * Processes a query page by page. A document's failure is logged and stops no
- * other. Use it when the work removes each document from the query's results,
- * so that an interrupted run needs no cursor.
+ * other, and the first is thrown at the end. Use it when the work removes each
+ * document from the query's results, so that an interrupted run needs no cursor.
  */
 export const forEachDocument = <Shape>(
   query: Query<Shape>,
   work: Work<Shape>,
-): Promise<void> => workThrough(query, AT_ONCE, work);
+  {atOnce = AT_ONCE} = {},
+): Promise<void> =>
+  workThrough(query, work, {pageSize: Math.max(AT_ONCE, atOnce), atOnce});
 
-/** Visits every document in id order, and carries on from the last group done if a run was cut short. */
+/** The same for every document in id order. It carries on from the last group done if a run was cut short. */
 export async function scanResumably<Shape>(
   jobName: string,
   query: Query<Shape>,
@@ -60,11 +77,26 @@ export async function scanResumably<Shape>(
   const cursor = jobCursors(query.firestore).doc(jobName);
   const stoppedAt = (await cursor.get()).data()?.after;
   const ordered = query.orderBy(FieldPath.documentId());
-  await workThrough(
-    stoppedAt ? ordered.startAfter(stoppedAt) : ordered,
-    SCAN_PAGE,
-    work,
-    after => cursor.set({after}),
-  );
-  await cursor.delete();
+  await workThrough(stoppedAt ? ordered.startAfter(stoppedAt) : ordered, work, {
+    pageSize: SCAN_PAGE,
+    atOnce: AT_ONCE,
+    onProgress: after => cursor.set({after}),
+    onEnd: () => cursor.delete(),
+  });
+}
+
+/**
+ * Hands `work` the time at which its last run without a failure began, or 0, so
+ * that it covers whatever a missed or failed run left.
+ */
+export async function sinceLastSuccess(
+  {db, now}: Context,
+  jobName: string,
+  work: (since: number) => Promise<void>,
+): Promise<void> {
+  const cursor = jobCursors(db).doc(jobName);
+  const startedAt = now();
+  const {succeededAt = 0} = (await cursor.get()).data() ?? {};
+  await work(Math.min(succeededAt, startedAt));
+  await cursor.set({succeededAt: startedAt});
 }

@@ -1,4 +1,3 @@
-import type {Query} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/account/user';
 import {localDate} from '../../../domain/core/time';
 import {withSearchKeys} from '../../../domain/messages/lifecycle';
@@ -72,20 +71,6 @@ async function restoreAccess(context: Context, user: User, thread: Thread) {
   });
 }
 
-/** Tries every thread, then throws the first failure. */
-export async function forEveryThread(
-  query: Query<Thread>,
-  work: (thread: Thread) => Promise<unknown>,
-): Promise<void> {
-  const failures: unknown[] = [];
-  await forEachDocument(query, thread =>
-    work(thread.data()).catch(failure => failures.push(failure)),
-  );
-  if (failures.length > 0) {
-    throw failures[0];
-  }
-}
-
 /**
  * Closes the threads of a suspended or closed account, and notifies a
  * therapist's patients without saying which it was. Reopens them once the
@@ -104,11 +89,12 @@ export async function syncThreadAccess(
   if (!user) {
     return;
   }
-  await forEveryThread(
+  await forEachDocument(
     active
       ? threads(db).where('closedBy', 'array-contains', userId)
       : threads(db).where(`${user.role}Id`, '==', userId),
-    thread => (active ? restoreAccess : revokeAccess)(context, user, thread),
+    thread =>
+      (active ? restoreAccess : revokeAccess)(context, user, thread.data()),
   );
   if ((await isActive(db, userId)) !== active) {
     await syncThreadAccess(context, userId);

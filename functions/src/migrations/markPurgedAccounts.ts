@@ -1,9 +1,9 @@
 import {auditLog, purgedAccounts} from '../collections';
 import type {Context} from '../core/context';
-import {forAll} from '../privacy/owned';
+import {forEachDocument} from '../core/paging';
 
 /** Version 1 left no mark that tells a phone to erase a purged account. */
 export const markPurgedAccounts = ({db}: Context): Promise<void> =>
-  forAll(auditLog(db).where('action', '==', 'accountPurged'), entry =>
+  forEachDocument(auditLog(db).where('action', '==', 'accountPurged'), entry =>
     purgedAccounts(db).doc(entry.get('subjectId')).set({}),
   );

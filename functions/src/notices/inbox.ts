@@ -6,7 +6,7 @@ import {
 } from '../../../domain/notices/notice';
 import {Refusal} from '../../../domain/refusal';
 import {notifications} from '../collections';
-import {retryOnConflict} from '../core/conflicts';
+import {ignoreConflict, retryOnConflict} from '../core/conflicts';
 import {handle} from '../core/endpoint';
 import {forEachDocument} from '../core/paging';
 import {isNewer} from '../gateways/push';
@@ -80,7 +80,7 @@ export const readAllNotices = handle(
         .where('read', '==', false)
         .where('createdAt', '<=', upTo)
         .orderBy('createdAt', 'desc'),
-      ({ref}) => ref.update({read: true}),
+      ({ref}) => ref.update({read: true}).catch(ignoreConflict),
     );
     return null;
   },

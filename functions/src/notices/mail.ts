@@ -12,7 +12,6 @@ import type {Job} from '../core/area';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import type {Mail} from '../core/gateways';
-import {logFailure} from '../core/log';
 import {forEachDocument} from '../core/paging';
 import {isNewer, nextMailAt, readRecipient} from '../gateways/push';
 import {readUpTo} from './messages';
@@ -109,19 +108,15 @@ export async function mailNotice(context: Context, id: string): Promise<void> {
   if (!notice) {
     return;
   }
-  try {
-    const recipient = await readRecipient(db, notice.userId);
-    const isMailed =
-      recipient !== null &&
-      !isOutdated(notice, now()) &&
-      (await deservesMail(context, notice, recipient.preferences));
-    if (isMailed) {
-      await mail.send(mailOf(notice, recipient.user));
-    }
-    await retryOnConflict(() => finishMailing(context, notice, isMailed));
-  } catch (failure) {
-    logFailure('mailNotice', failure);
+  const recipient = await readRecipient(db, notice.userId);
+  const isMailed =
+    recipient !== null &&
+    !isOutdated(notice, now()) &&
+    (await deservesMail(context, notice, recipient.preferences));
+  if (isMailed) {
+    await mail.send(mailOf(notice, recipient.user));
   }
+  await retryOnConflict(() => finishMailing(context, notice, isMailed));
 }
 
 export const mailUnreadNotices: Job = {

@@ -1,4 +1,6 @@
+import {SESSION_MINUTES, type Booking} from '../../../domain/booking/booking';
 import {MINUTE} from '../../../domain/core/time';
+import type {ReminderKind} from '../../../domain/notices/notice';
 import {
   REMINDER_KINDS,
   REMINDER_LEAD,
@@ -7,36 +9,54 @@ import {
 } from '../../../domain/notices/reminders';
 import {bookings} from '../collections';
 import type {Job} from '../core/area';
-import {forEachDocument} from '../core/paging';
+import type {Context} from '../core/context';
+import {tryAll} from '../core/failures';
+import {forEachDocument, sinceLastSuccess} from '../core/paging';
 
-/** How long after its time a reminder is still sent, should some runs be missed. */
-const GRACE = 20 * MINUTE;
+/** Runs overlap by this much, for a session that was still being paid when its reminder fell due. */
+const OVERLAP = 20 * MINUTE;
+
+/** A late reminder is sent until this long before the start: one until the next is due, and that one while Join is open. */
+const LEAST_LEAD: Record<ReminderKind, number> = {
+  reminderDay: REMINDER_LEAD.reminderSoon,
+  reminderSoon: -SESSION_MINUTES * MINUTE,
+};
+
+const remind = ({push}: Context, booking: Booking, kind: ReminderKind) =>
+  tryAll(
+    ...[booking.patientId, booking.therapistId]
+      .flatMap(userId => remindersOf(booking, userId))
+      .filter(
+        reminder => reminder.kind === kind && !booking.attendance.connectedAt,
+      )
+      .map(
+        reminder => () =>
+          push.send({...reminder, occasion: occasionOf(booking)}),
+      ),
+  );
+
+function sendDue(context: Context, kind: ReminderKind, since: number) {
+  const now = context.now();
+  const lead = REMINDER_LEAD[kind];
+  const after = Math.max(since - OVERLAP + lead, now + LEAST_LEAD[kind]);
+  return forEachDocument(
+    bookings(context.db)
+      .where('status', '==', 'confirmed')
+      .where('startAt', '>', after)
+      .where('startAt', '<=', now + lead)
+      .orderBy('startAt'),
+    booking => remind(context, booking.data(), kind),
+  );
+}
 
 /** The phone schedules its own. These are for the inbox, for e-mail, and for a phone without permission. */
 export const sendReminders: Job = {
   name: 'sendReminders',
   schedule: 'every 1 minutes',
-  async run({db, push, now}) {
-    for (const kind of REMINDER_KINDS) {
-      const latestStart = now() + REMINDER_LEAD[kind];
-      await forEachDocument(
-        bookings(db)
-          .where('status', '==', 'confirmed')
-          .where('startAt', '>', latestStart - GRACE)
-          .where('startAt', '<=', latestStart)
-          .orderBy('startAt'),
-        document => {
-          const booking = document.data();
-          return Promise.all(
-            [booking.patientId, booking.therapistId]
-              .flatMap(userId => remindersOf(booking, userId))
-              .filter(reminder => reminder.kind === kind)
-              .map(reminder =>
-                push.send({...reminder, occasion: occasionOf(booking)}),
-              ),
-          );
-        },
-      );
-    }
-  },
+  run: context =>
+    sinceLastSuccess(context, sendReminders.name, since =>
+      tryAll(
+        ...REMINDER_KINDS.map(kind => () => sendDue(context, kind, since)),
+      ),
+    ),
 };

@@ -6,6 +6,7 @@ import {isSuperseded, occasionOf} from '../../../domain/notices/reminders';
 import {bookings, payments} from '../collections';
 import type {Trigger} from '../core/area';
 import type {Context} from '../core/context';
+import {logFailure} from '../core/log';
 import {sessionTrigger} from '../core/sessionTrigger';
 import {markRead, noticesAbout} from './inbox';
 import {mailNotice} from './mail';
@@ -26,7 +27,9 @@ async function notifyParty(context: Context, booking: Booking, userId: string) {
       kind: 'cancelled',
       read: cancellation.by === sideOf(booking, userId),
     });
-    await mailNotice(context, noticeIdOf({...about, kind: 'cancelled'}));
+    await mailNotice(context, noticeIdOf({...about, kind: 'cancelled'})).catch(
+      failure => logFailure('mailNotice', failure),
+    );
   } else if (status === 'confirmed' && endOf(startAt) > about.createdAt) {
     const isPatient = userId === booking.patientId;
     if (isPatient && booking.refundable === 'confirmedLate') {

@@ -6,6 +6,8 @@ import {cancelOnBehalfOf} from '../booking/cancel';
 import {bookings} from '../collections';
 import {openPlansWith} from '../collections/queries';
 import type {Context} from '../core/context';
+import {tryAll} from '../core/failures';
+import {forEachDocument} from '../core/paging';
 import {changePlan} from './changePlan';
 
 /** Frees the unpaid hours of a pair's or a person's plans. Paid sessions stay. */
@@ -15,40 +17,40 @@ export async function endPlansWith(
   id: string,
   by: Side,
 ): Promise<void> {
+  const {docs} = await openPlansWith(context.db, field, id);
   // One at a time, since they may all write the same schedule.
-  for (const open of (await openPlansWith(context.db, field, id)).docs) {
-    await changePlan(context, open.id, plan =>
-      isOpenPlan(plan) ? ended(plan, by) : null,
-    );
-  }
+  await tryAll(
+    ...docs.map(
+      open => () =>
+        changePlan(context, open.id, plan =>
+          isOpenPlan(plan) ? ended(plan, by) : null,
+        ),
+    ),
+  );
 }
+
+const cancelBookings = (context: Context, side: Side, userId: string) =>
+  forEachDocument(
+    bookings(context.db)
+      .where(`${side}Id`, '==', userId)
+      .where('status', 'in', ['held', 'confirmed'])
+      .where('startAt', '>', context.now() - SESSION_MINUTES * MINUTE),
+    booking => cancelOnBehalfOf(context, side, booking.data()),
+    // They all write the same schedule.
+    {atOnce: 1},
+  );
 
 /**
  * Cancels someone's plans, unfinished sessions and holds as if they had done it
  * themselves. Withdraw a therapist's listing first, so that no new one appears.
  */
-export async function cancelFutureSessions(
+export const cancelFutureSessions = (
   context: Context,
   userId: string,
-): Promise<void> {
-  const failures: unknown[] = [];
-  for (const side of ['therapist', 'patient'] as const) {
-    await endPlansWith(context, `${side}Id`, userId, side).catch(failure =>
-      failures.push(failure),
-    );
-    const {docs} = await bookings(context.db)
-      .where(`${side}Id`, '==', userId)
-      .where('status', 'in', ['held', 'confirmed'])
-      .where('startAt', '>', context.now() - SESSION_MINUTES * MINUTE)
-      .get();
-    // One at a time, since they all write the same schedule.
-    for (const booking of docs) {
-      await cancelOnBehalfOf(context, side, booking.data()).catch(failure =>
-        failures.push(failure),
-      );
-    }
-  }
-  if (failures.length > 0) {
-    throw failures[0];
-  }
-}
+): Promise<void> =>
+  tryAll(
+    ...(['therapist', 'patient'] as const).flatMap(side => [
+      () => endPlansWith(context, `${side}Id`, userId, side),
+      () => cancelBookings(context, side, userId),
+    ]),
+  );

@@ -2,7 +2,9 @@ import {FieldValue} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/account/user';
 import {accountChanges, profiles, users} from '../collections';
 import type {Job} from '../core/area';
+import {ignoreConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
+import {tryAll} from '../core/failures';
 import {forEachDocument} from '../core/paging';
 import {withdrawListing} from '../directory/rows';
 import {syncThreadAccess} from '../messages/threadAccess';
@@ -65,16 +67,19 @@ export async function applyAccountChange(
   if (!user) {
     return undefined;
   }
-  if (user.role === 'therapist') {
-    await (user.deletedAt ? withdrawListing : listIfApproved)(context, userId);
-    await updateReviewQueue(context, user);
-  }
-  await syncThreadAccess(context, userId);
-  if (user.deletedAt) {
-    await cancelAsOf(context, userId, user.deletedAt);
-    await unlinkCalendar(context, userId);
-  }
-  const isSuperseded = (await read())?.deletedAt !== user.deletedAt;
+  const {role, deletedAt} = user;
+  await tryAll(
+    async () => {
+      if (role === 'therapist') {
+        await (deletedAt ? withdrawListing : listIfApproved)(context, userId);
+        await updateReviewQueue(context, user);
+      }
+    },
+    () => syncThreadAccess(context, userId),
+    async () => deletedAt && cancelAsOf(context, userId, deletedAt),
+    async () => deletedAt && unlinkCalendar(context, userId),
+  );
+  const isSuperseded = (await read())?.deletedAt !== deletedAt;
   return isSuperseded ? applyAccountChange(context, userId) : user;
 }
 
@@ -94,7 +99,7 @@ export const applyAccountChanges: Job = {
         if (user?.deletedAt) {
           await context.mail.send(accountClosureMail(user, user.deletedAt));
         }
-        await ref.delete({lastUpdateTime: updateTime});
+        await ref.delete({lastUpdateTime: updateTime}).catch(ignoreConflict);
       },
     ),
 };

@@ -1,9 +1,4 @@
-import {
-  FieldPath,
-  type Firestore,
-  type Query,
-  type QueryDocumentSnapshot,
-} from 'firebase-admin/firestore';
+import {FieldPath, type Firestore, type Query} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/account/user';
 import {
   decisionOn,
@@ -42,20 +37,4 @@ export async function pageOf(query: Query, after: string | null) {
   const page = query.orderBy(FieldPath.documentId()).limit(PAGE_SIZE);
   const {docs} = await (after ? page.startAfter(after) : page).get();
   return {docs, next: docs[PAGE_SIZE - 1]?.id ?? null};
-}
-
-/**
- * Unlike `forEachDocument`, this throws at the first failure, so that partial
- * work is never taken as complete.
- */
-export async function forAll(
-  query: Query,
-  work: (document: QueryDocumentSnapshot) => Promise<unknown>,
-  after: string | null = null,
-): Promise<void> {
-  const {docs, next} = await pageOf(query, after);
-  await Promise.all(docs.map(work));
-  if (next) {
-    await forAll(query, work, next);
-  }
 }

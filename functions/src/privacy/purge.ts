@@ -20,11 +20,12 @@ import {
 import type {Job} from '../core/area';
 import {audit, OPERATOR} from '../core/auditLog';
 import type {Context} from '../core/context';
+import {tryAll} from '../core/failures';
 import {forEachDocument} from '../core/paging';
 import {reportsOn} from '../verification/reports';
 import {applyAccountChange} from './applyAccountChange';
 import {isOwedMoney, keepContact} from './creditors';
-import {forAll, ownedBy, type Person} from './owned';
+import {ownedBy, type Person} from './owned';
 
 /**
  * The user document is deleted last, because the job finds an unfinished purge
@@ -52,7 +53,11 @@ async function eraseOwned(
   names: CollectionName[],
 ) {
   for (const name of names) {
-    await forAll(ownedBy(db, person, name).select(), ({ref}) => erase(ref));
+    await forEachDocument(
+      ownedBy(db, person, name).select(),
+      ({ref}) => erase(ref),
+      {atOnce: 100},
+    );
   }
 }
 
@@ -67,7 +72,7 @@ const isDue = ({now}: Context, {deletedAt}: User) =>
 
 async function eraseUnshared(context: Context, user: User) {
   for (const name of SHARED) {
-    await forAll(ownedBy(context.db, user, name), async shared => {
+    await forEachDocument(ownedBy(context.db, user, name), async shared => {
       const {id} = otherParty(shared.data() as Thread, user.id);
       const other = await readAccount(context, id);
       if (!other || isDue(context, other)) {
@@ -91,7 +96,7 @@ async function purgeAccount(context: Context, id: string) {
   await applyAccountChange(context, id);
   await eraseOwned(context, user, AT_ONCE);
   await eraseUnshared(context, user);
-  await forAll(reportsOn(db, id), ({ref}) => ref.delete());
+  await forEachDocument(reportsOn(db, id), ({ref}) => ref.delete());
   if (await isOwedMoney(context, user)) {
     await keepContact(context, user);
   } else {
@@ -118,17 +123,21 @@ export const purgeAccounts: Job = {
   schedule: 'every 60 minutes',
   async run(context) {
     const {db, now} = context;
-    await forEachDocument(
-      users(db)
-        .where('deletedAt', '<=', now() - RESTORE_DAYS * DAY)
-        .orderBy('deletedAt'),
-      ({id}) => purgeAccount(context, id),
+    await tryAll(
+      () =>
+        forEachDocument(
+          users(db)
+            .where('deletedAt', '<=', now() - RESTORE_DAYS * DAY)
+            .orderBy('deletedAt'),
+          ({id}) => purgeAccount(context, id),
+        ),
+      () =>
+        forEachDocument(creditors(db), async creditor => {
+          const person = {id: creditor.id, role: creditor.data().role};
+          if (!(await isOwedMoney(context, person))) {
+            await eraseOwned(context, person, WHEN_PAID);
+          }
+        }),
     );
-    await forEachDocument(creditors(db), async creditor => {
-      const person = {id: creditor.id, role: creditor.data().role};
-      if (!(await isOwedMoney(context, person))) {
-        await eraseOwned(context, person, WHEN_PAID);
-      }
-    });
   },
 };

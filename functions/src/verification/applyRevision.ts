@@ -2,6 +2,7 @@ import {propagateName} from '../account/names';
 import {profiles} from '../collections';
 import type {Job} from '../core/area';
 import type {Context} from '../core/context';
+import {tryAll} from '../core/failures';
 import {logFailure} from '../core/log';
 import {forEachDocument} from '../core/paging';
 import {withdrawListing} from '../directory/rows';
@@ -22,11 +23,15 @@ export async function applyRevision(
   const {status, revision} = await readProfile(context, therapistId);
   if (status === 'suspended') {
     await withdrawListing(context, therapistId);
-    await syncThreadAccess(context, therapistId);
-    await cancelFutureSessions(context, therapistId);
+    await tryAll(
+      () => syncThreadAccess(context, therapistId),
+      () => cancelFutureSessions(context, therapistId),
+    );
   } else if (status === 'approved') {
-    await syncThreadAccess(context, therapistId);
-    await publishAvailability(context, therapistId);
+    await tryAll(
+      () => syncThreadAccess(context, therapistId),
+      () => publishAvailability(context, therapistId),
+    );
   }
   await propagateName(context, therapistId);
   await deleteDiscardedFiles(context, therapistId);
@@ -58,11 +63,13 @@ export const tryApplyRevision = (
 export const sweepProfiles: Job = {
   name: 'sweepProfiles',
   schedule: 'every 5 minutes',
-  async run(context) {
-    await forEachDocument(
-      profiles(context.db).where('unsettled', '==', true).select(),
-      ({id}) => applyRevision(context, id),
-    );
-    await deleteDiscardedFiles(context);
-  },
+  run: context =>
+    tryAll(
+      () =>
+        forEachDocument(
+          profiles(context.db).where('unsettled', '==', true).select(),
+          ({id}) => applyRevision(context, id),
+        ),
+      () => deleteDiscardedFiles(context),
+    ),
 };

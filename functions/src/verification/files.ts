@@ -6,6 +6,7 @@ import type {
 import {MOST_CHUNKS} from '../../../domain/verification/documents';
 import {chunksIn, credentialFiles} from '../collections';
 import type {CredentialFile} from '../collections/documents';
+import {ignoreConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';
 
@@ -17,13 +18,13 @@ export const chunkOf = (
   index: number,
 ) => chunksIn(file).doc(String(index));
 
-/** In one write, which fails if an upload has touched the file since it was read. */
+/** In one write, which spares the file if an upload has touched it since it was read. */
 function deleteFile({ref, updateTime}: QueryDocumentSnapshot<CredentialFile>) {
   const batch = ref.firestore.batch().delete(ref, {lastUpdateTime: updateTime});
   for (let index = 0; index < MOST_CHUNKS; index++) {
     batch.delete(chunkOf(ref, index));
   }
-  return batch.commit();
+  return batch.commit().catch(ignoreConflict);
 }
 
 /** Everyone's, or one therapist's. */

@@ -165,7 +165,7 @@ describe('a session that is confirmed late', () => {
     const hold = await pay.hold(ana, sara, SOON);
     await pay.start(hold);
     world.standIns.broken.add('cardsDown');
-    await pay.sweep();
+    await expect(pay.sweep()).rejects.toThrow('paymentsUnavailable');
     world.standIns.broken.clear();
     await pay.book(ana, sara, SOON);
 

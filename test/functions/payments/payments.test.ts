@@ -167,7 +167,7 @@ describe('receipts', () => {
   test('one that the mail server refused is sent later, with the same number', async () => {
     world.standIns.broken.add('mailDown');
     await pay.book(ana, sara, SLOT);
-    await pay.sweep();
+    await expect(pay.sweep()).rejects.toThrow();
     world.standIns.broken.clear();
     world.clock.now += 10 * MINUTE;
     await pay.sweep();

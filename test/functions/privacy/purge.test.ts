@@ -137,7 +137,9 @@ test('a therapist’s purge that crashes again and again still ends with nothing
     });
 
   for (let left = crashesAt.size; left > 0; left--) {
-    await purgeAfter(30 * DAY);
+    await purgeAfter(30 * DAY).catch(({message}) =>
+      expect(message).toBe('crash'),
+    );
     expect(await world.read(`users/${sara.id}`)).toBeDefined();
   }
   await purgeAfter(HOUR);

@@ -4,6 +4,7 @@ import {noticeHoursOf} from '../../../../domain/scheduling/availability';
 import {shardOf} from '../../collections/queries';
 import {refreshUntilCurrent} from '../../core/conflicts';
 import type {Context} from '../../core/context';
+import {logFailure} from '../../core/log';
 import {
   readAvailability,
   unbookedSlots,
@@ -55,8 +56,9 @@ export async function publishAvailability(
   context: Context,
   therapistId: string,
 ): Promise<void> {
-  await notifyWaitingList(
-    context,
-    await refreshDirectoryRow(context, therapistId),
+  const availability = await refreshDirectoryRow(context, therapistId);
+  // `sweepWaitingList` tries again, so one entry's failure is not the caller's.
+  await notifyWaitingList(context, availability).catch(failure =>
+    logFailure('notifyWaitingList', failure),
   );
 }

@@ -7,6 +7,7 @@ import {
 } from '../../../../domain/scheduling/waitingList';
 import {waitingList} from '../../collections';
 import type {Job} from '../../core/area';
+import {ignoreConflict} from '../../core/conflicts';
 import type {Context} from '../../core/context';
 import {handle} from '../../core/endpoint';
 import {forEachDocument} from '../../core/paging';
@@ -35,6 +36,8 @@ export async function notifyWaitingList(
     waitingList(db).where('therapistId', '==', therapistId),
     async entry => {
       const {patientId, createdAt} = entry.data();
+      // Due from here on, so that the sweep finishes what a failure leaves.
+      await entry.ref.update({dueAt: now()}).catch(ignoreConflict);
       await push.send({
         userId: patientId,
         kind: 'hourOpened',
@@ -92,7 +95,7 @@ export const sweepWaitingList: Job = {
         if (hasFreeSlot(availability, context.now())) {
           await notifyWaitingList(context, availability);
         } else if (context.now() < expiresAt) {
-          await entry.ref.update({dueAt: expiresAt});
+          await entry.ref.update({dueAt: expiresAt}).catch(ignoreConflict);
         } else {
           await entry.ref.delete();
         }
