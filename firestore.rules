@@ -15,7 +15,9 @@ service cloud.firestore {
     // From the database, because a token's claim outlives a change of role.
     function hasRole(role) {
       let account = get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
-      return signedIn() && account.role == role && !('deletedAt' in account);
+      return signedIn() && account.role == role && !('deletedAt' in account)
+        // Staff sign in with Google only.
+        && (role in ['patient', 'therapist'] || request.auth.token.firebase.sign_in_provider == 'google.com');
     }
 
     function hasOpenAccount(id) {
@@ -280,7 +282,8 @@ service cloud.firestore {
     }
 
     function inOpenThread(thread) {
-      return sendsIn(thread) && !('endedAt' in thread) && thread.get('closedBy', []) == [];
+      return sendsIn(thread) && !thread.keys().hasAny(['endedAt', 'blockedAt'])
+        && thread.get('closedBy', []) == [];
     }
 
     // A share lasts only while its thread is open. A therapist's list has to name the patient.

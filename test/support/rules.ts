@@ -69,11 +69,14 @@ beforeAll(async () => {
 });
 afterAll(() => Promise.all([environment.cleanup(), deleteApp(server.app)]));
 
-export const clientOf = actor =>
-  (clients[actor] ??= (
+export const clientOf = (actor, provider = 'google.com') =>
+  (clients[`${actor} ${provider}`] ??= (
     actor === 'signedOut'
       ? environment.unauthenticatedContext()
-      : environment.authenticatedContext(actor, {role: ROLES[actor]})
+      : environment.authenticatedContext(actor, {
+          role: ROLES[actor],
+          firebase: {sign_in_provider: provider},
+        })
   ).firestore());
 
 export const accountOf = id => ({
