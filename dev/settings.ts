@@ -12,7 +12,8 @@ export const devSettings = (
 ): Settings =>
   parseSettings(settingsSchema, {
     SERVER_KEY: Buffer.alloc(32, 'development only').toString('base64'),
-    STRIPE_SECRET_KEY: 'sk_test_development',
+    // The stand-in plays a live account, since test money is never paid out.
+    STRIPE_SECRET_KEY: 'sk_live_standIn',
     STRIPE_WEBHOOK_SECRET: 'whsec_development',
     STRIPE_API_URL: `http://${HOST}:${ports.standIns}`,
     GOOGLE_WEB_CLIENT_ID: GOOGLE_CLIENT.id,

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {Currency} from './money';
 
-/** The countries served, with the currency prices default to and their time zones, main one first. */
+/** The countries that the app knows, with the currency prices default to and their time zones, main one first. */
 export const COUNTRIES = {
   AR: {currency: 'ARS', zones: ['America/Argentina/Buenos_Aires']},
   BO: {currency: 'BOB', zones: ['America/La_Paz']},
@@ -56,3 +56,7 @@ export const countrySchema = z.enum(COUNTRY_CODES);
 export const ELSEWHERE = 'ZZ';
 export const residenceSchema = z.enum([...COUNTRY_CODES, ELSEWHERE]);
 export type Residence = z.infer<typeof residenceSchema>;
+
+/** The card processor forbids any dealing with Cuba, so no setting can serve it. */
+export const hasCrisisLinesOnly = (country: Residence): boolean =>
+  country === 'CU';

@@ -28,8 +28,12 @@ const refuse =
     throw new ProcessorError(...reason);
   };
 
-const hasSecretKey = (request: Ask) =>
-  request.get('authorization')?.startsWith('Bearer sk_test_');
+const modeOfKey = (request: Ask) =>
+  request.get('authorization')?.match(/^Bearer sk_(live|test)_/)?.[1];
+
+const hasSecretKey = (request: Ask) => modeOfKey(request) !== undefined;
+
+const isLive = (request: Ask) => modeOfKey(request) === 'live';
 
 /** The part of Stripe's HTTP API that the server's adapter and a card sheet use. */
 export function cardsStandIn(options: StandInOptions) {
@@ -68,7 +72,12 @@ export function cardsStandIn(options: StandInOptions) {
     }
     return broken.has('cardsDown')
       ? replyTo(request, refuse(503, 'unavailable', 'api_error'))
-      : replyOnce(request, act);
+      : replyOnce(request, () => {
+          if (request.params.id?.startsWith('pi_')) {
+            processor.requireMode(request.params.id, isLive(request));
+          }
+          return act(request);
+        });
   }
 
   const forServer =
@@ -112,7 +121,7 @@ export function cardsStandIn(options: StandInOptions) {
     .use(['/v1/payment_intents', '/v1/refunds'], urlencoded({extended: true}))
     .post(
       '/v1/payment_intents',
-      forServer(({body}) => processor.create(body)),
+      forServer(request => processor.create(request.body, isLive(request))),
     )
     .get(
       intent,

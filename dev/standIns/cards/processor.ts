@@ -17,6 +17,8 @@ export type Intent = Pick<
 > & {
   last_payment_error: {type: 'card_error'; code: string} | null;
   card?: string;
+  /** Only an intent of test mode need have it. */
+  livemode?: boolean;
 };
 
 export type Announce = (type: Stripe.Event.Type, object: object) => void;
@@ -79,7 +81,21 @@ export function createProcessor(
     find,
     capture,
 
-    create(params: Stripe.PaymentIntentCreateParams): Intent {
+    /** A key reaches only the intents of its own mode. */
+    requireMode(id: string, livemode: boolean): void {
+      const intent = find(id);
+      intent.livemode ??= true;
+      if (intent.livemode !== livemode) {
+        throw Object.assign(new ProcessorError(404, 'resource_missing'), {
+          message: `A similar object exists in ${livemode ? 'test' : 'live'} mode`,
+        });
+      }
+    },
+
+    create(
+      params: Stripe.PaymentIntentCreateParams,
+      livemode: boolean,
+    ): Intent {
       const amount = Number(params.amount);
       if (!Number.isInteger(amount)) {
         throw new ProcessorError(400, 'parameter_invalid_integer');
@@ -96,6 +112,7 @@ export function createProcessor(
       return (state.intents[id] = {
         id,
         object: 'payment_intent',
+        livemode,
         amount,
         amount_received: 0,
         currency: params.currency,

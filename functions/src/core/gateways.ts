@@ -13,6 +13,8 @@ export interface Charge {
   clientSecret: string;
   /** `open` is waiting for a card, for 3-D Secure or for the bank. */
   state: 'open' | 'declined' | 'authorised' | 'captured' | 'cancelled';
+  /** False in the processor's test mode, where no money moves. */
+  livemode: boolean;
 }
 
 /**
@@ -26,6 +28,8 @@ export interface PaymentGateway {
     payment: Pick<Payment, 'id' | 'amountMinor' | 'currency'>,
   ): Promise<Charge>;
   read(ref: string): Promise<Charge>;
+  /** Tells a test charge even with the live key. It throws if the processor knows no such charge. */
+  isLive(ref: string): Promise<boolean>;
   capture(ref: string): Promise<void>;
   cancel(ref: string): Promise<void>;
   /** Refunds all that is left of the charge. Requests with the same key make one refund. */

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {marketSettings} from '../../../domain/core/market';
 import {operatorSettings} from '../../../domain/core/operator';
 import {
   isLoopback,
@@ -39,6 +40,7 @@ export const settingsSchema = z.object({
   STRIPE_WEBHOOK_SECRET: required,
   STRIPE_API_URL: secureUrl.default('https://api.stripe.com'),
   PLATFORM_FEE_PERCENT: percentage.default(15),
+  ...marketSettings,
   GOOGLE_WEB_CLIENT_ID: required,
   GOOGLE_CLIENT_SECRET: required,
   GOOGLE_CALENDAR_URL: secureUrl.default('https://www.googleapis.com'),

@@ -63,6 +63,7 @@ const chargeOf = (intent: Stripe.PaymentIntent): Charge => ({
     intent.status === 'requires_payment_method' && intent.last_payment_error
       ? 'declined'
       : (CHARGE_STATES[intent.status] ?? 'open'),
+  livemode: intent.livemode,
 });
 
 const reversalOfRefund = (refund: Stripe.Refund): Reversal => ({
@@ -104,6 +105,10 @@ function refuseEvent({type, message}: Error & {type?: string}): never {
     type: message.includes('thin event') ? 'thinEvent' : type,
   });
 }
+
+/** The live key cannot read a test charge, and only the message tells one from another account's. */
+const isInTestMode = ({code, message}: Error & {code?: string}) =>
+  code === 'resource_missing' && message.includes('exists in test mode');
 
 export function stripePayments(settings: Settings): PaymentGateway {
   const client = once(() => stripeClient(settings));
@@ -150,6 +155,12 @@ export function stripePayments(settings: Settings): PaymentGateway {
 
     read: ref =>
       ask(({paymentIntents}) => paymentIntents.retrieve(ref)).then(chargeOf),
+
+    isLive: ref =>
+      ask(({paymentIntents}) => paymentIntents.retrieve(ref)).then(
+        ({livemode}) => livemode,
+        failure => (isInTestMode(failure) ? false : Promise.reject(failure)),
+      ),
 
     capture: ref => order(({paymentIntents}) => paymentIntents.capture(ref)),
 
