@@ -30,7 +30,7 @@ function writeConfig(ports: Ports): string {
   ).map(name => [name, {host: HOST, port: ports[name]}]);
   const config = {
     firestore: {rules: 'firestore.rules'},
-    functions: {source: 'dev/functions', runtime: 'nodejs22'},
+    functions: {source: 'dev/functions', runtime: 'nodejs24'},
     emulators: {
       ...Object.fromEntries(listeners),
       firestore: {

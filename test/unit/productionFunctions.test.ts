@@ -5,6 +5,8 @@ import firebase from '../../firebase.json';
 import manifest from '../../functions/package.json';
 import app from '../../package.json';
 import {productionBuild} from '../../scripts/functionsBuild';
+import {lockFunctions} from '../../scripts/lockFunctions';
+import {text} from '../support/sources';
 
 const {outputs, inputs} = buildSync({
   ...productionBuild,
@@ -36,6 +38,23 @@ test('the app and the server run domain/ on the same versions', () => {
   expect({...manifest.dependencies, ...app.dependencies}).toMatchObject(
     manifest.dependencies,
   );
+});
+
+test('the functions deploy with a lockfile of the tested versions, which names no registry', () => {
+  lockFunctions();
+  const packagesIn = file => JSON.parse(text(file)).packages;
+  const {'': root, ...locked} = packagesIn('functions/package-lock.json');
+  const tested = packagesIn('package-lock.json');
+
+  expect(root.dependencies).toEqual(manifest.dependencies);
+  expect(Object.keys(locked)).toContain('node_modules/stripe');
+  expect(Object.keys(locked)).not.toContain('node_modules/react-native');
+  expect(
+    Object.entries(locked).filter(
+      ([path, {integrity, resolved}]) =>
+        resolved || integrity !== tested[path]?.integrity,
+    ),
+  ).toEqual([]);
 });
 
 test('the build holds only functions/src and domain/', () => {
