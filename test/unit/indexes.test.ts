@@ -65,8 +65,10 @@ test('no query needs a field that is exempt from indexing', () => {
   expect(starved).toEqual([]);
 });
 
-test('no query spans a collection group, for which even one field needs an index', () => {
+test('no query filters or sorts a collection group, for which even one field needs an index', () => {
   expect(
-    sources.filter(file => text(file).includes('collectionGroup(')),
+    Object.keys(QUERIES).filter(file =>
+      text(file).includes('collectionGroup('),
+    ),
   ).toEqual([]);
 });

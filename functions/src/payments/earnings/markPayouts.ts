@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {
   shareAfter,
   wholeShareOf,
@@ -9,12 +10,28 @@ import {retryOnConflict} from '../../core/conflicts';
 import type {Context} from '../../core/context';
 import {changePayment, readPayment} from '../charges/changePayment';
 import {describePayee, readWorkingAccount} from './payees';
+import {decryptBankAccount} from './payoutDetails';
 import {transfersOf} from './transfers';
 
 type Mark = 'paid' | 'bounced';
 
+/** A key rotation gives a transfer's copy of an account another ciphertext. One that cannot be opened matches none. */
+function wentTo(context: Context, transfer: Payout, encryptedAccount = '') {
+  const open = (stored: string) =>
+    decryptBankAccount(context, transfer.therapistId, stored);
+  try {
+    return isDeepStrictEqual(
+      open(encryptedAccount),
+      open(transfer.encryptedAccount),
+    );
+  } catch {
+    return false;
+  }
+}
+
 /** A paid transfer can still bounce. A bounced one is final, since its sessions may be in a later transfer. */
-async function markTransfer({db, now}: Context, id: string, status: Mark) {
+async function markTransfer(context: Context, id: string, status: Mark) {
+  const {db, now} = context;
   const stored = await payouts(db).doc(id).get();
   const transfer = stored.data();
   if (
@@ -48,7 +65,7 @@ async function markTransfer({db, now}: Context, id: string, status: Mark) {
   const details = await payoutDetails(db).doc(transfer.therapistId).get();
   if (
     status === 'bounced' &&
-    details.data()?.encryptedAccount === transfer.encryptedAccount
+    wentTo(context, transfer, details.data()?.encryptedAccount)
   ) {
     batch.update(
       details.ref,
