@@ -37,7 +37,7 @@ const phone = {
 };
 
 module.exports = {
-  projects: [...['unit', 'rules', 'functions'].map(inNode), phone],
+  projects: [...['unit', 'contract', 'rules', 'functions'].map(inNode), phone],
   testTimeout: 60_000,
   verbose: true,
 };

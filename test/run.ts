@@ -59,7 +59,12 @@ async function runSome() {
 
 async function runAll() {
   const [withoutEmulator] = await Promise.all([
-    runJest(hasSpareCores ? 2 : 1, ['--selectProjects', 'unit', 'phone']),
+    runJest(hasSpareCores ? 2 : 1, [
+      '--selectProjects',
+      'unit',
+      'contract',
+      'phone',
+    ]),
     startStack(ports, {preview: 'built'}),
   ]);
   // These have emulator projects of their own, so a browser test beside them is still alone in its project.

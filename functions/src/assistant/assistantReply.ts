@@ -16,7 +16,7 @@ import {anonymise} from './anonymise';
 import {chatInstructions} from './instructions';
 
 /** A raised flag counts even when the text beside it is of no use. */
-const answer = z
+export const replySchema = z
   .object({crisisFlag: z.boolean(), text: z.string().trim().catch('')})
   .refine(
     ({crisisFlag, text}) =>
@@ -60,7 +60,7 @@ export const assistantReply = handle(
           role,
           text: anonymise(text, patient),
         })),
-        answer,
+        answer: replySchema,
         timeoutMs: context.settings.ASSISTANT_REPLY_WAIT_MS,
       });
       return reply.crisisFlag ? crisisReply(language) : reply;

@@ -1,0 +1,229 @@
+import {randomUUID} from 'node:crypto';
+import {setTimeout as pause} from 'node:timers/promises';
+import {TEST_CARDS} from '../../dev/standIns/cards/testCards';
+import {marketOf} from '../../domain/core/market';
+import {MAX_CHARGE_MINOR} from '../../domain/core/money';
+import {SECOND} from '../../domain/core/time';
+import {priceRange} from '../../domain/directory/price';
+import {
+  stripeClient,
+  stripePayments,
+} from '../../functions/src/gateways/stripe';
+import {losingEach} from './faultyLine';
+import {settingsUnderTest} from './underTest';
+
+jest.mock('firebase-functions/logger');
+
+const settings = settingsUnderTest(() => ({
+  STRIPE_SECRET_KEY: 'sk_test_contract',
+}));
+let cards, stripe;
+beforeAll(async () => {
+  cards = stripePayments(settings);
+  stripe = await stripeClient(settings);
+});
+
+async function open(terms = {}) {
+  const [currency] = marketOf(settings).currencies;
+  const payment = {
+    id: randomUUID(),
+    currency,
+    amountMinor: 20 * priceRange(currency).least,
+    ...terms,
+  };
+  return {...payment, ...(await cards.open(payment))};
+}
+
+/** Stands for the phone's card sheet. */
+async function paidWith(card) {
+  const charge = await open();
+  await stripe.paymentIntents
+    .confirm(charge.ref, {payment_method: TEST_CARDS[card].method})
+    .catch(failure => expect(failure.type).toBe('StripeCardError'));
+  return charge;
+}
+
+async function captured(card = 'accepted') {
+  const charge = await paidWith(card);
+  await cards.capture(charge.ref);
+  return charge;
+}
+
+const stateOf = async ({ref}) => (await cards.read(ref)).state;
+const takenFor = async ({ref}) =>
+  (await stripe.paymentIntents.retrieve(ref)).amount_received;
+const refund = ({id, ref}, key = id, gateway = cards) =>
+  gateway.refund(ref, {paymentId: id, key});
+
+const expectOutage = (lost, work) =>
+  expect(
+    losingEach(lost, settings.STRIPE_API_URL, STRIPE_API_URL =>
+      work(stripePayments({...settings, STRIPE_API_URL})),
+    ),
+  ).rejects.toThrow('paymentsUnavailable');
+
+describe('a charge', () => {
+  test('opens as test money, at the least price of each currency that we serve', async () => {
+    for (const currency of marketOf(settings).currencies) {
+      expect(
+        await open({currency, amountMinor: priceRange(currency).least}),
+      ).toMatchObject({
+        state: 'open',
+        livemode: false,
+        clientSecret: expect.stringContaining('_secret_'),
+      });
+    }
+    expect(await cards.isLive((await open()).ref)).toBe(false);
+  });
+
+  test.each([
+    [1, 'amount_too_small'],
+    [MAX_CHARGE_MINOR + 1, 'amount_too_large'],
+  ])('of %d cents is refused as %s', (amountMinor, code) =>
+    expect(open({currency: 'USD', amountMinor})).rejects.toMatchObject({
+      code,
+      param: 'amount',
+    }),
+  );
+
+  test.each([
+    ['accepted', 'authorised'],
+    ['secure', 'open'],
+    ['declined', 'declined'],
+  ])(
+    'with the %s card is %s, takes nothing, and can be cancelled for good',
+    async (card, state) => {
+      const charge = await paidWith(card);
+      expect(await stateOf(charge)).toBe(state);
+
+      await cards.cancel(charge.ref);
+      await cards.cancel(charge.ref);
+      await cards.capture(charge.ref);
+      expect(await stateOf(charge)).toBe('cancelled');
+      expect(await takenFor(charge)).toBe(0);
+    },
+  );
+
+  test('captured twice at once is taken once, and can no longer be cancelled', async () => {
+    const charge = await paidWith('accepted');
+    await Promise.all([cards.capture(charge.ref), cards.capture(charge.ref)]);
+    await cards.cancel(charge.ref);
+
+    expect(await stateOf(charge)).toBe('captured');
+    expect(await takenFor(charge)).toBe(charge.amountMinor);
+  });
+
+  test.each([
+    ['request', 'authorised'],
+    ['reply', 'captured'],
+  ])(
+    'outlives an outage between authorising and capturing: with the %s lost, it reads as %s',
+    async (lost, state) => {
+      const charge = await paidWith('accepted');
+      await expectOutage(lost, cutOff => cutOff.capture(charge.ref));
+      expect(await stateOf(charge)).toBe(state);
+
+      await cards.capture(charge.ref);
+      expect(await takenFor(charge)).toBe(charge.amountMinor);
+    },
+  );
+});
+
+describe('a refund', () => {
+  test('is made once, through a lost reply, the same key and another key', async () => {
+    const charge = await captured();
+    await expectOutage('reply', cutOff => refund(charge, charge.id, cutOff));
+    await refund(charge);
+    await refund(charge, randomUUID());
+
+    expect(await cards.readReversals(charge.ref)).toEqual([
+      {kind: 'ourRefund', amountMinor: charge.amountMinor, state: 'succeeded'},
+    ]);
+  });
+
+  test('cannot use the key of another', async () => {
+    const [first, second] = await Promise.all([captured(), captured()]);
+    await refund(first);
+    await expect(refund(second, first.id)).rejects.toMatchObject({
+      type: 'StripeIdempotencyError',
+    });
+  });
+
+  test('returns what one from the dashboard left, and is listed before it', async () => {
+    const charge = await captured();
+    const amount = charge.amountMinor / 4;
+    await stripe.refunds.create({payment_intent: charge.ref, amount});
+    await refund(charge);
+
+    expect(await cards.readReversals(charge.ref)).toMatchObject([
+      {kind: 'ourRefund', amountMinor: 3 * amount},
+      {kind: 'otherRefund', amountMinor: amount},
+    ]);
+  });
+
+  test('can be pending', async () => {
+    const charge = await captured('slowRefund');
+    await refund(charge);
+    expect(await cards.readReversals(charge.ref)).toMatchObject([
+      {state: 'pending'},
+    ]);
+  });
+});
+
+describe('a webhook', () => {
+  /** The processor's own event, which it lists a moment after the fact. */
+  async function eventAbout(id, type) {
+    for (let tries = 0; tries < 30; tries++) {
+      const {data} = await stripe.events.list({type, limit: 100});
+      const event = data.find(
+        one => one.type === type && one.data.object.id === id,
+      );
+      if (event) {
+        return JSON.stringify(event);
+      }
+      await pause(SECOND);
+    }
+    throw new Error(`No ${type} came for ${id}`);
+  }
+
+  function receive(payload, signing = {}) {
+    const secret = 'whsec_contract';
+    const signature = stripe.webhooks.generateTestHeaderString({
+      payload,
+      secret,
+      ...signing,
+    });
+    return stripePayments({
+      ...settings,
+      STRIPE_WEBHOOK_SECRET: secret,
+    }).paymentIdOfWebhook({
+      rawBody: Buffer.from(payload),
+      headers: {'stripe-signature': signature},
+    });
+  }
+
+  test.each([
+    ['payment_intent.amount_capturable_updated', 'accepted'],
+    ['payment_intent.payment_failed', 'declined'],
+  ])(
+    'of %s names our payment, unless it is forged or old',
+    async (type, card) => {
+      const {id, ref} = await paidWith(card);
+      const event = await eventAbout(ref, type);
+
+      expect(await receive(event)).toBe(id);
+      await expect(receive(event, {secret: 'whsec_another'})).rejects.toThrow(
+        'notAllowed',
+      );
+      await expect(receive(event, {timestamp: 1})).rejects.toThrow(
+        'notAllowed',
+      );
+    },
+  );
+
+  test('of a refund from the dashboard leads to our payment', async () => {
+    const {id, ref} = await captured();
+    const made = await stripe.refunds.create({payment_intent: ref});
+    expect(await receive(await eventAbout(made.id, 'refund.created'))).toBe(id);
+  });
+});
