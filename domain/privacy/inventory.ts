@@ -121,6 +121,7 @@ const INVENTORY = {
 
   accountChanges: {owner: 'id', export: false, purge: 'delete'},
   callCounts: {owner: 'idPrefix', export: false, purge: 'delete'},
+  signInCodes: {export: false, purge: 'goneBefore'},
   directory: {export: false, purge: 'goneBefore'},
   payoutBatches: {export: false, purge: 'keep'},
   receiptSeries: {export: false, purge: 'keep'},

@@ -1,4 +1,5 @@
 import {ChooseRoleScreen} from '../screens/account/ChooseRoleScreen';
+import {EmailSignInScreen} from '../screens/account/EmailSignInScreen';
 import {OpeningScreen} from '../screens/account/OpeningScreen';
 import {WelcomeScreen} from '../screens/account/WelcomeScreen';
 import {CrisisScreen} from '../screens/safety/crisis/CrisisScreen';
@@ -15,7 +16,10 @@ export function EntryNavigator() {
         <Stack.Screen name="Opening" component={OpeningScreen} />
       )}
       {status === 'signedOut' && (
-        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="EmailSignIn" component={EmailSignInScreen} />
+        </>
       )}
       {status === 'needsRole' && (
         <Stack.Screen name="ChooseRole" component={ChooseRoleScreen} />

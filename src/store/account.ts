@@ -4,7 +4,6 @@ import {changeNameCall} from '../../domain/account/user';
 import {
   chooseRole,
   savePreferences,
-  signInWithGoogle,
   type AccountState,
 } from '../services/account/account';
 import {watchConsents, withdrawConsent} from '../services/account/consents';
@@ -29,7 +28,6 @@ export const accountSlice = createSlice({
 });
 
 export const {
-  useSignInMutation,
   useChooseRoleMutation,
   useChangeNameMutation,
   useSavePreferencesMutation,
@@ -38,7 +36,6 @@ export const {
   useWithdrawConsentMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    signIn: build.mutation(fromService(signInWithGoogle)),
     chooseRole: build.mutation(fromService(chooseRole)),
     changeName: build.mutation(fromServer(changeNameCall)),
     savePreferences: build.mutation(fromService(savePreferences)),

@@ -18,6 +18,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Opening: undefined;
   Welcome: undefined;
+  EmailSignIn: undefined;
   ChooseRole: undefined;
   Crisis: undefined;
   Notices: undefined;

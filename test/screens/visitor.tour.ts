@@ -1,6 +1,20 @@
 import {ports} from '../support/environment';
+import {anotherCodeThan, codeIn} from '../support/signIn';
 import {expect, test} from './camera';
 import {LONG_NAME} from './history';
+
+test('a mailed code', async ({newPhone, server}) => {
+  const email = `ana.${Date.now()}@example.com`;
+  const phone = await newPhone();
+  await phone.tap('Continuar con mi correo');
+  await phone.shoot('address', '¿Cuál es tu correo?');
+  await phone.field('Correo electrónico').fill(email);
+  await phone.tap('Enviar código');
+  await phone.shoot('code', 'Revisa tu correo');
+  const code = codeIn(await server.mailTo({email}));
+  await phone.field('Código').fill(anotherCodeThan(code));
+  await phone.shoot('wrong', 'no es correcto');
+});
 
 test('arriving', async ({newPhone}) => {
   const phone = await newPhone();

@@ -116,7 +116,7 @@ export function Panel({phone}: {phone: string}) {
         {state.mail.length === 0 && <small>Nothing has been sent.</small>}
         {state.mail
           .map(({to, subject, text}, index) => (
-            <details key={index}>
+            <details key={index} open={index === state.mail.length - 1}>
               <summary>
                 {subject} <small>{to}</small>
               </summary>

@@ -3,10 +3,13 @@ import {chooseRole} from './chooseRole';
 import {grantConsents} from './consents';
 import {changeName} from './names';
 import {readClock} from './readClock';
+import {redeemSignInCode, sendSignInCode} from './signInCodes';
 import {withdrawConsent} from './withdrawConsent';
 
 export const account: Area = {
   endpoints: [
+    sendSignInCode,
+    redeemSignInCode,
     chooseRole,
     changeName,
     grantConsents,

@@ -64,6 +64,12 @@ export const users = defineCollection<User>('users');
 
 export const consents = defineCollection<Consents>('consents');
 
+/** `signInCodes/{digest of an address}`: its last hour's codes. Firestore's TTL policy removes it after `discardAt`. */
+export const signInCodes = defineCollection<{
+  codes: {digest: string; sentAt: number; triesLeft: number}[];
+  discardAt: Timestamp;
+}>('signInCodes');
+
 // Directory
 
 export const listings = defineCollection<Listing>('therapistListings');

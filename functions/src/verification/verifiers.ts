@@ -1,25 +1,9 @@
 import {ELSEWHERE} from '../../../domain/core/places';
+import {GOOGLE_PROVIDER} from '../../../domain/core/role';
+import {identityNamed} from '../account/identities';
 import {users} from '../collections';
 import type {Command} from '../core/area';
 import {OPERATOR, audit} from '../core/auditLog';
-import type {Context} from '../core/context';
-
-async function identityOf({auth}: Context, [typed]: string[]) {
-  if (!typed) {
-    throw new Error('Give the e-mail address of the account.');
-  }
-  const email = typed.trim().toLowerCase();
-  const {uid, displayName = email} = await auth
-    .getUserByEmail(email)
-    .catch((failure: {code?: string}) => {
-      throw failure.code === 'auth/user-not-found'
-        ? new Error(
-            `${email} has never signed in. Have them sign in and stop at the choice of role.`,
-          )
-        : failure;
-    });
-  return {id: uid, displayName, email};
-}
 
 /** Staff use an account of their own: a therapist could otherwise approve themselves. */
 export const grantVerifier: Command = {
@@ -27,20 +11,35 @@ export const grantVerifier: Command = {
   usage: '<e-mail>',
   async run(context, args) {
     const {db, auth, now} = context;
-    const identity = await identityOf(context, args);
+    const identity = await identityNamed(context, args);
+    const {uid: id, email, displayName = email} = identity;
+    const hasGoogle = identity.providerData.some(
+      linked =>
+        linked.providerId === GOOGLE_PROVIDER &&
+        linked.email?.toLowerCase() === email,
+    );
+    if (!hasGoogle) {
+      throw new Error(
+        `${email} has never signed in with Google. Have them do so, and stop at the choice of role.`,
+      );
+    }
     await db.runTransaction(async transaction => {
-      const account = await transaction.get(users(db).doc(identity.id));
+      const account = await transaction.get(users(db).doc(id));
       const role = account.data()?.role;
       if (role === 'verifier') {
         return;
       }
       if (role) {
         throw new Error(
-          `${identity.email} is a ${role}. A verifier needs an account with no other role.`,
+          `${email} is a ${role}. A verifier needs an account with no other role.`,
         );
       }
+      // A session opened by a mailed code could otherwise link a Google account of its own.
+      await auth.revokeRefreshTokens(id);
       transaction.create(account.ref, {
-        ...identity,
+        id,
+        displayName,
+        email,
         role: 'verifier',
         country: ELSEWHERE,
         language: 'es',
@@ -52,14 +51,14 @@ export const grantVerifier: Command = {
         {
           action: 'verifierGranted',
           actorId: OPERATOR,
-          subjectId: identity.id,
+          subjectId: id,
           details: null,
         },
         transaction,
       );
     });
-    await auth.setCustomUserClaims(identity.id, {role: 'verifier'});
-    return `${identity.email} is a verifier.`;
+    await auth.setCustomUserClaims(id, {role: 'verifier'});
+    return `${email} is a verifier. Have them sign in again with Google.`;
   },
 };
 
@@ -69,7 +68,7 @@ export const removeVerifier: Command = {
   usage: '<e-mail>',
   async run(context, args) {
     const {db, auth} = context;
-    const {id, email} = await identityOf(context, args);
+    const {uid: id, email} = await identityNamed(context, args);
     await db.runTransaction(async transaction => {
       const account = await transaction.get(users(db).doc(id));
       const role = account.data()?.role;

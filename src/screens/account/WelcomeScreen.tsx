@@ -10,16 +10,18 @@ import {Column} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
 import {Text} from '../../components/Text';
-import {useSignInMutation} from '../../store/account';
+import {useSignInWithGoogleMutation} from '../../store/signIn';
+import type {ScreenProps} from '../../types/routes';
 import {describeFailure} from '../../utils/toast';
 import {useLanguage} from '../../hooks/useLanguage';
 import {InvitationPrompt} from '../../components/InvitationPrompt';
 import {CalmSea} from './CalmSea';
+import {OperatorNote} from './OperatorNote';
 
-export function WelcomeScreen() {
+export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
   const {t} = useTranslation();
   const language = useLanguage();
-  const [signIn, {isLoading, error}] = useSignInMutation();
+  const [signIn, {isLoading, error}] = useSignInWithGoogleMutation();
 
   return (
     <Screen
@@ -32,6 +34,11 @@ export function WelcomeScreen() {
             label={t('account.signIn')}
             busy={isLoading}
             onPress={signIn}
+          />
+          <Button
+            variant="outline"
+            label={t('signIn.withEmail')}
+            onPress={() => navigation.navigate('EmailSignIn')}
           />
         </>
       }>
@@ -49,6 +56,7 @@ export function WelcomeScreen() {
         <IconLine icon={Lock}>{t('account.promises.private')}</IconLine>
       </Card>
       <Segments label={t('account.language')} {...language} />
+      <OperatorNote />
     </Screen>
   );
 }

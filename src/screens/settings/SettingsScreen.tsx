@@ -24,6 +24,7 @@ import {useLanguage} from '../../hooks/useLanguage';
 import {usePhoneChoices, useSavePreferences} from '../../hooks/usePreferences';
 import {useCrisisCountry} from '../../hooks/useCrisisCountry';
 import {NoticeSettings} from '../notices/NoticeSettings';
+import {AboutSettings} from './AboutSettings';
 import {LockSettings} from './LockSettings';
 import {NameRow} from './NameRow';
 import {ChoiceRow, SettingRow} from './SettingRow';
@@ -115,6 +116,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
           />
         )}
       </SettingsCard>
+      <AboutSettings />
       <Button
         variant="outline"
         icon={LogOut}

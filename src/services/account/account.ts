@@ -1,13 +1,8 @@
-import {
-  GoogleAuthProvider,
-  onAuthStateChanged,
-  signInWithCredential,
-  type UserInfo,
-} from 'firebase/auth';
+import {onAuthStateChanged, type UserInfo} from 'firebase/auth';
 import {doc, updateDoc} from 'firebase/firestore';
 import type {z} from 'zod';
 import {chooseRoleCall, type User} from '../../../domain/account/user';
-import {Refusal, type RefusalCode} from '../../../domain/refusal';
+import type {RefusalCode} from '../../../domain/refusal';
 import {keepLastUser, readLastUser} from './accountData';
 import {callServer, currentUserId, refusalCodeOf} from '../core/backend';
 import type {Services} from '../core/services';
@@ -105,27 +100,6 @@ export function watchAccount(
     stopAuth();
     stopWatching();
   };
-}
-
-export async function signInWithGoogle({
-  backend,
-  googleAccount,
-}: Services): Promise<void> {
-  try {
-    const idToken = await googleAccount.signIn();
-    if (idToken) {
-      await signInWithCredential(
-        backend.auth,
-        GoogleAuthProvider.credential(idToken),
-      );
-    }
-  } catch (failure) {
-    // Otherwise the next try would skip the chooser and offer the same account.
-    await googleAccount.signOut();
-    throw new Refusal(
-      refusalCodeOf(failure) === 'offline' ? 'offline' : 'signInFailed',
-    );
-  }
 }
 
 export async function chooseRole(

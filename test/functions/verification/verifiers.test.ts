@@ -11,13 +11,19 @@ const run = (command, ...args) => command.run(world.context, args);
 
 test('an operator grants and removes the verifier role, and may repeat either', async () => {
   const {auth} = world.context;
-  const {uid: id} = await auth.createUser({email: 'vera@example.com'});
+  const email = 'vera@example.com';
+  const {uid: id} = await auth.createUser({email});
+  await auth.updateUser(id, {
+    providerToLink: {providerId: 'google.com', uid: email, email},
+  });
+  const signOutEverywhere = jest.spyOn(auth, 'revokeRefreshTokens');
   const sara = await world.therapist();
   const review = () => world.call(openReview, {id}, {therapistId: sara.id});
 
   await run(grantVerifier, ' Vera@Example.com');
   await run(grantVerifier, 'vera@example.com');
   expect((await auth.getUser(id)).customClaims).toEqual({role: 'verifier'});
+  expect(signOutEverywhere.mock.calls).toEqual([[id]]);
   expect((await review()).profile.status).toBe('approved');
 
   await run(removeVerifier, 'vera@example.com');

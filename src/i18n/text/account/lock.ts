@@ -17,7 +17,7 @@ export const es = {
   crisis: 'Ayuda en crisis',
   lockedOut: {
     title: 'No puedo desbloquear',
-    text: 'Si el teléfono no reconoce tu rostro o tu huella, toca Desbloquear y elige usar su código. Como último recurso, cierra la sesión y vuelve a entrar con Google: tus reservas y tus pagos se conservan.',
+    text: 'Si el teléfono no reconoce tu rostro o tu huella, toca Desbloquear y elige usar su código. Como último recurso, cierra la sesión y vuelve a entrar: tus reservas y tus pagos se conservan.',
     warning:
       'Cerrar la sesión borra de este teléfono las claves, los borradores y los cambios sin enviar de todas las cuentas. Sin tu código de recuperación no podrás volver a leer tus textos privados.',
     understood: 'Entiendo lo que se borra',
@@ -48,7 +48,7 @@ export const en: typeof es = {
   crisis: 'Crisis help',
   lockedOut: {
     title: 'I can’t unlock',
-    text: 'If your face or fingerprint isn’t recognised, tap Unlock and enter the phone’s passcode. As a last resort, sign out and sign in again with Google: your bookings and payments are kept.',
+    text: 'If your face or fingerprint isn’t recognised, tap Unlock and enter the phone’s passcode. As a last resort, sign out and sign in again: your bookings and payments are kept.',
     warning:
       'Signing out erases every account’s keys, drafts and unsent changes from this phone. Without your recovery code you won’t be able to read your private writing again.',
     understood: 'I understand what is erased',
@@ -79,7 +79,7 @@ export const pt: typeof es = {
   crisis: 'Ajuda em crise',
   lockedOut: {
     title: 'Não consigo desbloquear',
-    text: 'Se o celular não reconhecer seu rosto ou sua digital, toque em Desbloquear e use a senha do aparelho. Em último caso, saia da conta e entre de novo com o Google: suas reservas e seus pagamentos são mantidos.',
+    text: 'Se o celular não reconhecer seu rosto ou sua digital, toque em Desbloquear e use a senha do aparelho. Em último caso, saia da conta e entre de novo: suas reservas e seus pagamentos são mantidos.',
     warning:
       'Sair da conta apaga deste celular as chaves, os rascunhos e as alterações não enviadas de todas as contas. Sem seu código de recuperação, você não poderá ler seus textos privados de novo.',
     understood: 'Entendo o que será apagado',

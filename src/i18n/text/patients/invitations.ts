@@ -57,7 +57,7 @@ export const es = {
     'Ya aceptaste esta invitación. La conversación está en Mensajes.',
   notPatient: {
     title: 'Las invitaciones son para pacientes',
-    text: 'Esta cuenta es profesional, así que la invitación sigue sin usar. Si es para ti, ábrela con otra cuenta de Google.',
+    text: 'Esta cuenta es profesional, así que la invitación sigue sin usar. Si es para ti, ábrela con otra cuenta.',
   },
   refusals: {
     invitationUnknown:
@@ -136,7 +136,7 @@ export const en: typeof es = {
     'You’ve already accepted this invitation. The conversation is in Messages.',
   notPatient: {
     title: 'Invitations are for patients',
-    text: 'This is a professional account, so we left the invitation unused. If it’s meant for you, open it with another Google account.',
+    text: 'This is a professional account, so we left the invitation unused. If it’s meant for you, open it with another account.',
   },
   refusals: {
     invitationUnknown:
@@ -216,7 +216,7 @@ export const pt: typeof es = {
     'Você já aceitou este convite. A conversa está em Mensagens.',
   notPatient: {
     title: 'Os convites são para pacientes',
-    text: 'Esta conta é profissional, então o convite não foi usado. Se for para você, abra com outra conta do Google.',
+    text: 'Esta conta é profissional, então o convite não foi usado. Se for para você, abra com outra conta.',
   },
   refusals: {
     invitationUnknown:
