@@ -11,20 +11,15 @@ const FILE_NAME_MAX = 120;
 /** How far a PDF viewer looks for the signature. */
 const HEADER_BYTES = 1024;
 
-/** `uti` is Apple's name for the type, and `signature` is how its files begin, in hex. */
+/** `signature` is how a file of that type begins, in hex. */
 export const DOCUMENT_TYPES = {
   pdf: {
     mimeType: 'application/pdf',
-    uti: 'com.adobe.pdf',
     // Web sites put byte-order marks and blank lines before `%PDF-`.
     signature: /^(efbbbf|0[09acd]|20)*255044462d/,
   },
-  jpeg: {mimeType: 'image/jpeg', uti: 'public.jpeg', signature: /^ffd8ff/},
-  png: {
-    mimeType: 'image/png',
-    uti: 'public.png',
-    signature: /^89504e470d0a1a0a/,
-  },
+  jpeg: {mimeType: 'image/jpeg', signature: /^ffd8ff/},
+  png: {mimeType: 'image/png', signature: /^89504e470d0a1a0a/},
 };
 export type DocumentType = keyof typeof DOCUMENT_TYPES;
 

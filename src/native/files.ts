@@ -13,6 +13,10 @@ import type {DeviceFiles} from '../services/device/files';
 const {fs} = BlobUtil;
 const VIEWED = `${fs.dirs.CacheDir}/viewed`;
 
+// The document picker converts nothing, so it offers no HEIC or other image that would be refused.
+const MIME_TYPES = Object.values(DOCUMENT_TYPES).map(({mimeType}) => mimeType);
+const APPLE_TYPES = ['com.adobe.pdf', 'public.jpeg', 'public.png'];
+
 const pickPhoto: DeviceFiles['pickPhoto'] = async ({title, choose, cancel}) => {
   const image = await ImagePicker.openPicker({
     mediaType: 'photo',
@@ -38,10 +42,7 @@ const pickPhoto: DeviceFiles['pickPhoto'] = async ({title, choose, cancel}) => {
 };
 
 const pickDocument: DeviceFiles['pickDocument'] = async () => {
-  // This picker converts nothing, so it offers no HEIC or other image that would be refused.
-  const type = Object.values(DOCUMENT_TYPES).map(({uti, mimeType}) =>
-    Platform.OS === 'ios' ? uti : mimeType,
-  );
+  const type = Platform.OS === 'ios' ? APPLE_TYPES : MIME_TYPES;
   const [picked] = await pick({type}).catch(({code}: {code?: string}) => {
     if (code === errorCodes.OPERATION_CANCELED) {
       return [];

@@ -66,6 +66,7 @@ test('what is typed during a slow save stays on screen, and the next save sends 
   await phone.field('Banco').fill('Davi');
   const release = await phone.holdRequests('**/savePayoutDetails');
   await phone.button('Guardar').click();
+  await phone.button('Sí, guardar').click();
   await expect(phone.button('Guardar')).toBeDisabled();
   await phone.field('Banco').fill('Davivienda');
   release();
@@ -73,6 +74,7 @@ test('what is typed during a slow save stays on screen, and the next save sends 
   await expect(phone.button('Guardar')).toBeEnabled();
   await expect(phone.field('Banco')).toHaveValue('Davivienda');
   await phone.button('Guardar').click();
+  await phone.button('Sí, guardar').click();
   await expect(phone.button(/Davivienda/)).toBeVisible();
 });
 

@@ -1,94 +1,100 @@
-import {isValidIBAN} from 'ibantools';
 import {z} from 'zod';
 import {personNameSchema} from '../../account/user';
-import {countrySchema, type Country} from '../../core/places';
+import {countrySchema} from '../../core/places';
 import {defineCall} from '../../core/serverCall';
-import {typedLine, withoutInvisibles} from '../../core/text';
-
-/** The last digit brings the weighted sum of the others to a multiple of ten. */
-const checksOut = (digits: string, weights: number[]) =>
-  [...digits.slice(0, -1)].reduce(
-    (sum, digit, place) =>
-      sum + Number(digit) * (weights[place % weights.length] ?? 0),
-    Number(digits.slice(-1)),
-  ) %
-    10 ===
-  0;
-
-interface AccountFormat {
-  name: 'IBAN' | 'CLABE' | 'CBU';
-  accepts(number: string): boolean;
-}
-
-/** The countries whose account numbers carry check digits, which catch a slip before money is sent. */
-export const ACCOUNT_FORMATS: Partial<Record<Country, AccountFormat>> = {
-  ES: {name: 'IBAN', accepts: isValidIBAN},
-  MX: {
-    name: 'CLABE',
-    accepts: clabe => /^\d{18}$/.test(clabe) && checksOut(clabe, [3, 7, 1]),
-  },
-  AR: {
-    name: 'CBU',
-    accepts: cbu =>
-      /^\d{22}$/.test(cbu) &&
-      checksOut(cbu.slice(0, 8), [7, 1, 3, 9]) &&
-      checksOut(cbu.slice(8), [3, 9, 7, 1]),
-  },
-};
-
-/** Letters and digits, without the spaces, dots and dashes that people group them with, or the label that a bank's app copies along. */
-const code = (label: RegExp, shape: RegExp, error: string) =>
-  typedLine(error)
-    .overwrite(typed =>
-      withoutInvisibles(typed)
-        .toUpperCase()
-        .replace(label, '')
-        .replace(/[\s.,/\u2010-\u2015-]/g, ''),
-    )
-    .regex(shape, {error, abort: true});
+import {fold, typedLine} from '../../core/text';
+import {ACCOUNT_FORMATS, readAccountNumber, readBranch} from './accountNumber';
+import {readTaxId} from './taxId';
 
 export const ACCOUNT_KINDS = ['savings', 'checking'] as const;
 
-export const bankAccountSchema = z
-  .strictObject({
-    country: countrySchema,
-    holder: personNameSchema,
-    taxId: code(
-      /^\s*[A-Z.]{2,6}\s?:/,
-      /^[A-ZÑ&\d]{5,20}$/,
-      'earnings.account.errors.taxId',
-    ),
-    bank: z
-      .string()
-      .trim()
-      .regex(/^.{1,80}$/, 'earnings.account.errors.bank'),
-    kind: z.enum(ACCOUNT_KINDS),
-    number: code(
-      /^\s*(IBAN|CLABE|CBU|CVU)\s?:?/,
-      /^[A-Z\d]{5,34}$/,
-      'earnings.account.errors.number',
-    ),
-  })
-  .superRefine(({country, number}, issues) => {
-    const format = ACCOUNT_FORMATS[country];
-    if (format && !format.accepts(number)) {
-      issues.addIssue({
-        code: 'custom',
-        path: ['number'],
-        message: `earnings.account.errors.${format.name}`,
-      });
-    }
-  });
+const fieldsSchema = z.strictObject({
+  country: countrySchema,
+  holder: personNameSchema,
+  taxId: typedLine('earnings.account.errors.taxId'),
+  /** The tax id is a passport, or another document that is not the country's own. */
+  otherId: z.boolean().optional(),
+  bank: typedLine('earnings.account.errors.bank').regex(
+    /^.{1,80}$/,
+    'earnings.account.errors.bank',
+  ),
+  branch: typedLine('earnings.account.errors.branch').optional(),
+  kind: z.enum(ACCOUNT_KINDS),
+  number: typedLine('earnings.account.errors.number'),
+});
 
-export type BankAccount = z.infer<typeof bankAccountSchema>;
+export type BankAccount = z.infer<typeof fieldsSchema>;
 
-interface PayoutDetails {
-  account: BankAccount | null;
-  /** A transfer came back. No other is sent until the account is saved again. */
-  bounced: boolean;
+/** Each number without what was typed around it, and the error for one that cannot be read. */
+function numbersOf({
+  country,
+  taxId,
+  otherId,
+  number,
+  branch = '',
+}: BankAccount) {
+  const format = ACCOUNT_FORMATS[country];
+  const numbers = [
+    [
+      'taxId',
+      readTaxId(taxId, country, otherId),
+      otherId ? 'otherId' : 'taxId',
+    ],
+    [
+      'number',
+      readAccountNumber(number, country),
+      format?.standard ??
+        (format?.branch === 'branch' ? 'numberAlone' : 'number'),
+    ],
+  ] as const;
+  return format?.branch
+    ? [
+        ...numbers,
+        ['branch', readBranch(branch, country), format.branch] as const,
+      ]
+    : numbers;
 }
 
-export const readPayoutDetailsCall = defineCall<PayoutDetails>()({
+export const bankAccountSchema = fieldsSchema
+  .superRefine((account, issues) => {
+    for (const [field, read, error] of numbersOf(account)) {
+      if (!read) {
+        issues.addIssue({
+          code: 'custom',
+          path: [field],
+          message: `earnings.account.errors.${error}`,
+        });
+      }
+    }
+  })
+  .overwrite(typed => {
+    const account = {...typed};
+    // It may be left from another country, and is put back if this one needs it.
+    delete account.branch;
+    for (const [field, read = ''] of numbersOf(typed)) {
+      account[field] = read;
+    }
+    return account;
+  });
+
+/**
+ * A stored account as a bank needs it, unless it fails today's checks. Version
+ * 1 checked less, and asked for the branch within the bank's name.
+ */
+export function payableAccount(stored: BankAccount): BankAccount | undefined {
+  const branch = /\bag(?:encia)?\W*(\d{1,4})\b/.exec(fold(stored.bank))?.[1];
+  return bankAccountSchema.safeParse({branch, ...stored}).data;
+}
+
+/** Why no transfer is sent until an account is saved. */
+type PayoutProblem = 'missing' | 'bounced' | 'invalid';
+
+export interface PayoutStatus {
+  account: BankAccount | null;
+  problem: PayoutProblem | null;
+}
+
+export const readPayoutDetailsCall = defineCall<PayoutStatus>()({
   name: 'readPayoutDetails',
   roles: ['therapist'],
   whileSuspended: true,

@@ -15,6 +15,7 @@ import {bookings, earnings, payoutDetails} from '../collections';
 import {auditTrail} from '../core/auditLog';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
+import {payoutStatusOf} from '../payments/earnings/payoutDetails';
 import {ownedBy} from './owned';
 
 async function sessionsToCancel({db}: Context, {id, role}: User, at: number) {
@@ -83,7 +84,9 @@ export async function accountClosureTerms(
     sessions,
     owed,
     needsExport,
-    needsPayoutAccount: owed.length > 0 && (details.data()?.bounced ?? true),
+    needsPayoutAccount:
+      owed.length > 0 &&
+      payoutStatusOf(context, user.id, details.data()).problem !== null,
     purgeAt: purgeTimeOf(at),
   };
 }

@@ -8,6 +8,7 @@ import {markPayouts} from '../../../functions/src/payments/earnings/markPayouts'
 import {
   readPayoutDetails,
   savePayoutDetails,
+  storeBankAccount,
 } from '../../../functions/src/payments/earnings/payoutDetails';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
@@ -148,4 +149,26 @@ test('an account is stored encrypted, and read back by its therapist alone', asy
     (await world.call(readPayoutDetails, await world.account('therapist')))
       .account,
   ).toBeNull();
+});
+
+test('an account stored under looser checks is paid at its number alone, or waits to be put right', async () => {
+  const store = fields =>
+    storeBankAccount(world.context, sara.id, {...BANK_ACCOUNT, ...fields});
+  await earn();
+  await store({number: 'NEQUI'});
+  expect((await gather('first')).rows).toEqual([]);
+  expect(await world.call(readPayoutDetails, sara)).toEqual({
+    account: {...BANK_ACCOUNT, number: 'NEQUI'},
+    problem: 'invalid',
+  });
+
+  await store({
+    country: 'BR',
+    bank: 'Itaú ag. 1234',
+    number: 'CONTA567890',
+    taxId: 'CNPJ11222333000181',
+  });
+  expect((await gather('second')).rows).toMatchObject([
+    {account: '567890', branch: '1234', tax_id: '11222333000181'},
+  ]);
 });

@@ -1,14 +1,19 @@
 import {creditors, payoutDetails, users} from '../../collections';
 import type {Context} from '../../core/context';
 import {decrypt} from '../../core/encryption';
+import {payoutStatusOf} from './payoutDetails';
 
 /** A therapist's bank account, still encrypted, unless no transfer can be sent to it. */
 export async function readWorkingAccount(
-  {db}: Context,
+  context: Context,
   therapistId: string,
 ): Promise<string | undefined> {
-  const details = (await payoutDetails(db).doc(therapistId).get()).data();
-  return details?.bounced ? undefined : details?.encryptedAccount;
+  const details = (
+    await payoutDetails(context.db).doc(therapistId).get()
+  ).data();
+  return payoutStatusOf(context, therapistId, details).problem
+    ? undefined
+    : details?.encryptedAccount;
 }
 
 /** Who a therapist is and how the operator can reach them, also after their purge. */

@@ -1,7 +1,9 @@
 import {
+  payableAccount,
   readPayoutDetailsCall,
   savePayoutDetailsCall,
   type BankAccount,
+  type PayoutStatus,
 } from '../../../../domain/payments/earnings/bankAccount';
 import {payoutDetails} from '../../collections';
 import type {Context} from '../../core/context';
@@ -19,17 +21,34 @@ export function decryptBankAccount(
   );
 }
 
+export function payoutStatusOf(
+  context: Context,
+  therapistId: string,
+  details: {encryptedAccount: string; bounced: boolean} | undefined,
+): PayoutStatus {
+  if (!details) {
+    return {account: null, problem: 'missing'};
+  }
+  const stored = decryptBankAccount(
+    context,
+    therapistId,
+    details.encryptedAccount,
+  );
+  const payable = payableAccount(stored);
+  const account = payable ?? stored;
+  return details.bounced
+    ? {account, problem: 'bounced'}
+    : {account, problem: payable ? null : 'invalid'};
+}
+
 export const readPayoutDetails = handle(
   readPayoutDetailsCall,
-  async (context, {id}) => {
-    const stored = (await payoutDetails(context.db).doc(id).get()).data();
-    return stored
-      ? {
-          account: decryptBankAccount(context, id, stored.encryptedAccount),
-          bounced: stored.bounced,
-        }
-      : {account: null, bounced: false};
-  },
+  async (context, {id}) =>
+    payoutStatusOf(
+      context,
+      id,
+      (await payoutDetails(context.db).doc(id).get()).data(),
+    ),
 );
 
 export async function storeBankAccount(

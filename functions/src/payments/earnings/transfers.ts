@@ -1,6 +1,7 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {toCsv} from '../../../../domain/core/csv';
 import {plainAmount} from '../../../../domain/core/money';
+import {payableAccount} from '../../../../domain/payments/earnings/bankAccount';
 import type {Payout} from '../../../../domain/payments/earnings/payout';
 import {payouts} from '../../collections';
 import type {Context} from '../../core/context';
@@ -24,17 +25,23 @@ const COLUMNS = [
   'bank',
   'account_type',
   'account',
+  'branch',
 ];
 
 function rowOf(
   context: Context,
   {id, amountMinor, currency, therapistId, encryptedAccount}: Payout,
 ) {
-  const {holder, taxId, country, bank, kind, number} = decryptBankAccount(
-    context,
-    therapistId,
-    encryptedAccount,
-  );
+  const stored = decryptBankAccount(context, therapistId, encryptedAccount);
+  const {
+    holder,
+    taxId,
+    country,
+    bank,
+    kind,
+    number,
+    branch = '',
+  } = payableAccount(stored) ?? stored;
   return [
     id,
     plainAmount(amountMinor, currency),
@@ -45,6 +52,7 @@ function rowOf(
     bank,
     kind,
     number,
+    branch,
   ];
 }
 

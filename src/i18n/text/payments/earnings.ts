@@ -45,6 +45,8 @@ export const es = {
     add: 'Añadir cuenta',
     bounced:
       'El banco devolvió tu última transferencia. Revisa y guarda tu cuenta para que la enviemos de nuevo.',
+    invalid:
+      'A tu cuenta bancaria le falta un dato o tiene uno que no es válido. Corrígelo para que podamos transferirte.',
     review: 'Revisar cuenta',
     privacy:
       'Guardamos estos datos cifrados y solo los usamos para transferirte tus ingresos.',
@@ -59,11 +61,27 @@ export const es = {
       checking: 'Corriente',
     },
     number: 'Número de cuenta',
+    branch: 'Agencia',
+    routing: 'Número de ruta (ABA)',
+    otherId: 'Es un pasaporte u otro documento',
+    confirm: {
+      title: '¿Está todo bien?',
+      text: 'Así enviaremos tus datos al banco.',
+      taxId: 'Documento',
+      save: 'Sí, guardar',
+      edit: 'Corregir',
+    },
     saved: 'Guardamos tu cuenta bancaria.',
     errors: {
       bank: 'Escribe el nombre del banco, en 80 caracteres o menos.',
-      taxId: 'Escribe entre 5 y 20 letras o cifras.',
-      number: 'Escribe entre 5 y 34 letras o cifras.',
+      taxId:
+        'Este documento no es válido en el país del banco. Revisa cada cifra.',
+      otherId: 'Escribe solo el número, de 4 a 18 letras o cifras.',
+      number: 'Escribe un solo número de cuenta, con todas sus cifras.',
+      numberAlone:
+        'Escribe solo la cuenta y su dígito. La agencia va en su propio campo.',
+      branch: 'Escribe solo la agencia, de hasta 4 cifras.',
+      routing: 'Este número de ruta no es válido. Revisa sus 9 cifras.',
       IBAN: 'Este IBAN no es válido. Revisa cada letra y cifra.',
       CLABE: 'Esta CLABE no es válida. Revisa sus 18 cifras.',
       CBU: 'Este CBU no es válido. Revisa sus 22 cifras.',
@@ -71,6 +89,7 @@ export const es = {
     check: 'Revisa los datos marcados.',
     blank: {
       bank: 'Escribe el nombre del banco.',
+      branch: 'El banco necesita este número.',
       number: 'Escribe el número de la cuenta.',
       holder: 'Escribe a nombre de quién está la cuenta.',
       taxId: 'Escribe el número del documento.',
@@ -125,6 +144,8 @@ export const en: typeof es = {
     add: 'Add account',
     bounced:
       'The bank returned your last transfer. Check and save your account so that we can send it again.',
+    invalid:
+      'A detail of your bank account is missing or not valid. Correct it so that we can send your earnings.',
     review: 'Check account',
     privacy:
       'We keep these details encrypted and use them only to send your earnings.',
@@ -139,11 +160,26 @@ export const en: typeof es = {
       checking: 'Checking',
     },
     number: 'Account number',
+    branch: 'Branch (agência)',
+    routing: 'Routing number (ABA)',
+    otherId: 'It is a passport or another document',
+    confirm: {
+      title: 'Is everything right?',
+      text: 'This is how we will send your details to the bank.',
+      taxId: 'ID',
+      save: 'Yes, save',
+      edit: 'Edit',
+    },
     saved: 'Your bank account is saved.',
     errors: {
       bank: 'Enter the bank’s name, in 80 characters or fewer.',
-      taxId: 'Enter 5 to 20 letters or digits.',
-      number: 'Enter 5 to 34 letters or digits.',
+      taxId: 'This ID isn’t valid in the bank’s country. Check each digit.',
+      otherId: 'Enter only the number, of 4 to 18 letters or digits.',
+      number: 'Enter one account number, with all its digits.',
+      numberAlone:
+        'Enter only the account and its check digit. The branch has its own field.',
+      branch: 'Enter only the branch, of up to 4 digits.',
+      routing: 'This routing number isn’t valid. Check its 9 digits.',
       IBAN: 'This IBAN isn’t valid. Check each letter and digit.',
       CLABE: 'This CLABE isn’t valid. Check its 18 digits.',
       CBU: 'This CBU isn’t valid. Check its 22 digits.',
@@ -151,6 +187,7 @@ export const en: typeof es = {
     check: 'Check the marked details.',
     blank: {
       bank: 'Enter the bank’s name.',
+      branch: 'The bank needs this number.',
       number: 'Enter the account number.',
       holder: 'Enter the name on the account.',
       taxId: 'Enter the ID or tax number.',
@@ -205,6 +242,8 @@ export const pt: typeof es = {
     add: 'Adicionar conta',
     bounced:
       'O banco devolveu sua última transferência. Confira e salve sua conta para enviarmos de novo.',
+    invalid:
+      'Um dado da sua conta bancária está faltando ou não é válido. Corrija para podermos transferir seus ganhos.',
     review: 'Conferir conta',
     privacy:
       'Guardamos estes dados criptografados e só os usamos para transferir seus ganhos.',
@@ -219,11 +258,27 @@ export const pt: typeof es = {
       checking: 'Corrente',
     },
     number: 'Número da conta',
+    branch: 'Agência',
+    routing: 'Número de roteamento (ABA)',
+    otherId: 'É um passaporte ou outro documento',
+    confirm: {
+      title: 'Está tudo certo?',
+      text: 'É assim que enviaremos seus dados ao banco.',
+      taxId: 'Documento',
+      save: 'Sim, salvar',
+      edit: 'Corrigir',
+    },
     saved: 'Sua conta bancária foi salva.',
     errors: {
       bank: 'Escreva o nome do banco, em até 80 caracteres.',
-      taxId: 'Escreva de 5 a 20 letras ou dígitos.',
-      number: 'Escreva de 5 a 34 letras ou dígitos.',
+      taxId:
+        'Este documento não é válido no país do banco. Confira cada dígito.',
+      otherId: 'Digite só o número, de 4 a 18 letras ou dígitos.',
+      number: 'Digite um único número de conta, com todos os dígitos.',
+      numberAlone:
+        'Digite só a conta e o dígito. A agência tem seu próprio campo.',
+      branch: 'Digite só a agência, de até 4 dígitos.',
+      routing: 'Este número de roteamento não é válido. Confira os 9 dígitos.',
       IBAN: 'Este IBAN não é válido. Confira cada letra e dígito.',
       CLABE: 'Esta CLABE não é válida. Confira os 18 dígitos.',
       CBU: 'Este CBU não é válido. Confira os 22 dígitos.',
@@ -231,6 +286,7 @@ export const pt: typeof es = {
     check: 'Confira os dados marcados.',
     blank: {
       bank: 'Digite o nome do banco.',
+      branch: 'O banco precisa deste número.',
       number: 'Digite o número da conta.',
       holder: 'Digite em nome de quem está a conta.',
       taxId: 'Digite o número do documento.',

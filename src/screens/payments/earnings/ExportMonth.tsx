@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import {useTranslation} from 'react-i18next';
 import type {Payment} from '../../../../domain/payments/payment';
-import {toCsv} from '../../../../domain/core/csv';
+import {decimalMarkIn, toCsv} from '../../../../domain/core/csv';
 import {
   figuresOf,
   shareStatusOf,
@@ -11,6 +11,7 @@ import {Button} from '../../../components/Button';
 import {useReadMonthPaymentsMutation} from '../../../store/payments';
 import {showFailure} from '../../../utils/toast';
 import {useFormat} from '../../../hooks/useFormat';
+import {useHomeCountry} from '../../../hooks/useHomeCountry';
 import {useShareFile} from '../../../hooks/useShareFile';
 
 const AMOUNTS = ['gross', 'refunds', 'fee', 'net'] as const;
@@ -19,6 +20,7 @@ const AMOUNTS = ['gross', 'refunds', 'fee', 'net'] as const;
 export function ExportMonth({month}: {month: string}) {
   const {t} = useTranslation();
   const format = useFormat();
+  const decimalMark = decimalMarkIn(useHomeCountry());
   const shareFile = useShareFile();
   const [readPayments, {isLoading}] = useReadMonthPaymentsMutation();
 
@@ -34,7 +36,10 @@ export function ExportMonth({month}: {month: string}) {
     payment.receiptNumber ?? '',
     payment.currency,
     ...AMOUNTS.map(name =>
-      plainAmount(figuresOf(payment)[`${name}Minor`], payment.currency),
+      plainAmount(figuresOf(payment)[`${name}Minor`], payment.currency).replace(
+        '.',
+        decimalMark,
+      ),
     ),
     t(`earnings.shares.${shareStatusOf(payment)}`),
   ];
@@ -44,7 +49,7 @@ export function ExportMonth({month}: {month: string}) {
     await shareFile({
       name: `amaina-${month}.csv`,
       mimeType: 'text/csv',
-      text: toCsv([heading, ...payments.map(rowOf)]),
+      text: toCsv([heading, ...payments.map(rowOf)], decimalMark),
     });
   }
 

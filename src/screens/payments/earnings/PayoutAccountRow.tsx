@@ -9,18 +9,20 @@ import {usePayoutDetailsQuery} from '../../../store/payments';
 export function PayoutAccountWarning() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {data} = usePayoutDetailsQuery({});
+  const problem = usePayoutDetailsQuery({}).data?.problem;
 
-  if (!data || (data.account && !data.bounced)) {
+  if (!problem) {
     return null;
   }
   return (
     <Banner
       tone="warning"
       icon={Landmark}
-      text={t(`earnings.account.${data.bounced ? 'bounced' : 'missing'}`)}
+      text={t(`earnings.account.${problem}`)}
       action={{
-        label: t(`earnings.account.${data.bounced ? 'review' : 'add'}`),
+        label: t(
+          `earnings.account.${problem === 'missing' ? 'add' : 'review'}`,
+        ),
         onPress: () => navigation.navigate('PayoutAccount'),
       }}
     />

@@ -1,11 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import Lock from 'lucide-react-native/icons/lock';
+import {useEffect, useState} from 'react';
 import {Controller, useController, useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {TextInputProps} from 'react-native';
 import type {User} from '../../../../domain/account/user';
+import {ACCOUNT_FORMATS} from '../../../../domain/payments/earnings/accountNumber';
 import {
-  ACCOUNT_FORMATS,
   ACCOUNT_KINDS,
   bankAccountSchema,
   type BankAccount,
@@ -13,6 +14,7 @@ import {
 import {countrySchema} from '../../../../domain/core/places';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
+import {Choice} from '../../../components/Choice';
 import type {FieldProps} from '../../../components/Field';
 import {IconLine} from '../../../components/IconLine';
 import {Loaded} from '../../../components/Loaded';
@@ -29,12 +31,15 @@ import {describeFailure, showSuccess} from '../../../utils/toast';
 import {useCountryOptions} from '../../../hooks/useCountryOptions';
 import {useLateFailure} from '../../../hooks/useLateFailure';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
+import {AccountReview} from './AccountReview';
 
 const blankAccount = ({country, displayName}: User): BankAccount => ({
   country: countrySchema.catch('ES').parse(country),
   holder: displayName,
   taxId: '',
+  otherId: false,
   bank: '',
+  branch: '',
   kind: country === 'ES' ? 'checking' : 'savings',
   number: '',
 });
@@ -44,31 +49,47 @@ export function PayoutAccountScreen() {
   const countries = useCountryOptions();
   const details = usePayoutDetailsQuery({});
   const [save, {isLoading, error}] = useSavePayoutDetailsMutation();
+  const blank = blankAccount(useUser());
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(bankAccountSchema),
-    defaultValues: blankAccount(useUser()),
-    values: details.data?.account ?? undefined,
+    values: {...blank, ...details.data?.account},
     resetOptions: {keepDirtyValues: true},
   });
   const country = useController({
     control,
     name: 'country',
-    rules: {deps: 'number'},
+    rules: {deps: ['number', 'branch', 'taxId']},
   }).field;
   const kind = useController({control, name: 'kind'}).field;
+  const otherId = useController({
+    control,
+    name: 'otherId',
+    rules: {deps: 'taxId'},
+  }).field;
+  const {standard, branch} = ACCOUNT_FORMATS[country.value] ?? {};
+  const [reviewed, setReviewed] = useState<BankAccount>();
   const run = useLateFailure();
   const guard = useLeaveGuard(formState.isDirty, useWatch({control}));
 
-  const submit = handleSubmit(async account => {
+  const isInvalid = details.data?.problem === 'invalid';
+  useEffect(() => {
+    if (isInvalid) {
+      // Marks what is wrong with the stored account, until it is put right.
+      handleSubmit(() => {})();
+    }
+  }, [isInvalid, handleSubmit]);
+
+  async function submit(account: BankAccount) {
+    setReviewed(undefined);
     if (!(await run(() => save(account))).error) {
       showSuccess(t('earnings.account.saved'));
       guard.leave();
     }
-  });
+  }
 
   const textField = (
-    name: 'holder' | 'taxId' | 'bank' | 'number',
-    props: FieldProps & Pick<TextInputProps, 'autoCapitalize'>,
+    name: 'holder' | 'taxId' | 'bank' | 'branch' | 'number',
+    props: FieldProps & Pick<TextInputProps, 'autoCapitalize' | 'inputMode'>,
   ) => (
     <Controller
       control={control}
@@ -78,11 +99,11 @@ export function PayoutAccountScreen() {
           {...props}
           label={props.label ?? t(`earnings.account.${name}`)}
           autoCorrect={false}
-          value={field.value}
+          value={field.value ?? ''}
           onChangeText={field.onChange}
           error={
             fieldState.error &&
-            (field.value.trim()
+            (field.value?.trim()
               ? fieldState.error.message
               : t(`earnings.account.blank.${name}`))
           }
@@ -106,7 +127,7 @@ export function PayoutAccountScreen() {
             <Button
               label={t('common.save')}
               busy={isLoading}
-              onPress={submit}
+              onPress={handleSubmit(account => setReviewed(account))}
             />
           </>
         )
@@ -121,9 +142,15 @@ export function PayoutAccountScreen() {
               onChange={country.onChange}
             />
             {textField('bank', {
-              hint: t('earnings.account.bankHint'),
+              hint:
+                standard || branch ? undefined : t('earnings.account.bankHint'),
               autoCapitalize: 'words',
             })}
+            {branch &&
+              textField('branch', {
+                label: t(`earnings.account.${branch}`),
+                inputMode: 'numeric',
+              })}
             <SelectField
               label={t('earnings.account.kind')}
               options={ACCOUNT_KINDS.map(value => ({
@@ -134,17 +161,30 @@ export function PayoutAccountScreen() {
               onChange={kind.onChange}
             />
             {textField('number', {
-              label: ACCOUNT_FORMATS[country.value]?.name,
+              label: standard,
               autoCapitalize: 'characters',
             })}
             {textField('holder', {autoCapitalize: 'words'})}
             {textField('taxId', {autoCapitalize: 'characters'})}
+            <Choice
+              role="checkbox"
+              label={t('earnings.account.otherId')}
+              selected={!!otherId.value}
+              onPress={() => otherId.onChange(!otherId.value)}
+            />
             <IconLine icon={Lock} variant="small" color="muted">
               {t('earnings.account.privacy')}
             </IconLine>
           </>
         )}
       </Loaded>
+      {reviewed && (
+        <AccountReview
+          account={reviewed}
+          onConfirm={() => submit(reviewed)}
+          onClose={() => setReviewed(undefined)}
+        />
+      )}
       {guard.sheet}
     </Screen>
   );
