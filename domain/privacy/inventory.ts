@@ -125,6 +125,7 @@ const INVENTORY = {
   directory: {export: false, purge: 'goneBefore'},
   payoutBatches: {export: false, purge: 'keep'},
   receiptSeries: {export: false, purge: 'keep'},
+  keyProofs: {export: false, purge: 'keep'},
   migrations: {export: false, purge: 'keep'},
   jobCursors: {export: false, purge: 'goneBefore'},
 } satisfies Record<string, Decision>;

@@ -220,3 +220,6 @@ export const jobCursors = defineCollection<{
 
 /** `migrations/{name}` exists once that migration has run to its end. */
 export const finishedMigrations = defineCollection<{at: number}>('migrations');
+
+/** `keyProofs/deployed` is an empty text, encrypted by the deployed server. */
+export const keyProofs = defineCollection<{encrypted: Buffer}>('keyProofs');

@@ -15,6 +15,7 @@ export const ENCRYPTED_FIELDS: Record<string, EncryptedFields> = {
   calendarTokens: {fields: ['encrypted']},
   chunks: {fields: ['encrypted']},
   creditors: {fields: ['encryptedContact']},
+  keyProofs: {fields: ['encrypted']},
   payoutDetails: {fields: ['encryptedAccount']},
   payouts: {
     fields: ['encryptedAccount'],

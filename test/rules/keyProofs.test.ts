@@ -1,0 +1,3 @@
+import {describeAccess} from '../support/rules';
+
+describeAccess({path: 'keyProofs/deployed', data: {encrypted: 'bytes'}});
