@@ -1,10 +1,9 @@
-import type {ComponentProps, ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useStyles, type Theme} from '../context/ThemeContext';
 import {useOnline} from '../hooks/useOnline';
-import {CrisisOffer} from './CrisisOffer';
-import {Screen} from './Screen';
+import {Screen, type ScreenProps} from './Screen';
 import {useScrolling} from './ScrollArea';
 import {Skeleton} from './Skeleton';
 import {Text} from './Text';
@@ -13,10 +12,9 @@ import {Text} from './Text';
 const SCREENS_MOUNTED = 9;
 
 interface ListScreenProps<Item> extends Omit<
-  ComponentProps<typeof Screen>,
-  'scroll' | 'children'
+  ScreenProps,
+  'scroll' | 'renderScroller'
 > {
-  children?: ReactNode;
   items: readonly Item[];
   renderRow(item: Item, index: number): ReactNode;
   /** Asks for the next page, as the end comes near. Leave it out while there is none to ask for. */
@@ -54,42 +52,43 @@ export function ListScreen<Item extends {id: string}>({
   const scrolling = useScrolling();
 
   return (
-    <Screen {...screen} scroll={false}>
-      <FlatList
-        {...scrolling}
-        testID="list"
-        refreshing={false}
-        onRefresh={screen.onRefresh}
-        data={items}
-        renderItem={({item, index}) => (
-          <View style={styles.column}>{renderRow(item, index)}</View>
-        )}
-        windowSize={SCREENS_MOUNTED}
-        // Android would detach a search field that scrolls away, and close its keyboard.
-        removeClippedSubviews={false}
-        onEndReached={onMore && (() => onMore())}
-        onEndReachedThreshold={0.5}
-        contentContainerStyle={styles.scrolled}
-        ListHeaderComponentStyle={items.length === 0 && styles.grows}
-        ListHeaderComponent={
-          <>
-            {hero}
-            <View style={[styles.column, styles.top]}>
-              {/* The gap after it is the top margin, so a list with nothing above it has only its own. */}
-              <View />
-              {children}
+    <Screen
+      {...screen}
+      renderScroller={refreshControl => (
+        <FlatList
+          {...scrolling}
+          testID="list"
+          refreshControl={refreshControl}
+          data={items}
+          renderItem={({item, index}) => (
+            <View style={styles.column}>{renderRow(item, index)}</View>
+          )}
+          windowSize={SCREENS_MOUNTED}
+          // Android would detach a search field that scrolls away, and close its keyboard.
+          removeClippedSubviews={false}
+          onEndReached={onMore && (() => onMore())}
+          onEndReachedThreshold={0.5}
+          contentContainerStyle={styles.scrolled}
+          ListHeaderComponentStyle={items.length === 0 && styles.grows}
+          ListHeaderComponent={
+            <>
+              {hero}
+              <View style={[styles.column, styles.top]}>
+                {/* The gap after it is the top margin, so a list with nothing above it has only its own. */}
+                <View />
+                {children}
+              </View>
+            </>
+          }
+          ListFooterComponent={
+            <View style={styles.column}>
+              {loadingMore && <NextPage />}
+              {end}
             </View>
-          </>
-        }
-        ListFooterComponent={
-          <View style={styles.column}>
-            {loadingMore && <NextPage />}
-            {end}
-          </View>
-        }
-      />
-      <CrisisOffer />
-    </Screen>
+          }
+        />
+      )}
+    />
   );
 }
 

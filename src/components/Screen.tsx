@@ -2,7 +2,12 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useRoute} from '@react-navigation/native';
 import {useContext, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RefreshControl, StyleSheet, View} from 'react-native';
+import {
+  RefreshControl,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useStyles, type Theme} from '../context/ThemeContext';
@@ -18,7 +23,7 @@ import {useToastsAbove} from '../hooks/useToastOffset';
 /** Content that scrolls by itself ends in its own controls, as a chat does. */
 const COMPOSER_HEIGHT = 68;
 
-interface ScreenProps extends HeaderProps {
+export interface ScreenProps extends HeaderProps {
   /** Runs edge to edge above the content, as `ProfileHeader` does. */
   hero?: ReactNode;
   /** Stays under the content and above the keyboard: the screen's main action. */
@@ -26,7 +31,9 @@ interface ScreenProps extends HeaderProps {
   onRefresh?(): unknown;
   /** False for content that scrolls by itself, which then also has no padding. */
   scroll?: boolean;
-  children: ReactNode;
+  /** Draws a list in place of the scroll view and its content. */
+  renderScroller?(refreshControl: ScrollViewProps['refreshControl']): ReactNode;
+  children?: ReactNode;
 }
 
 export function Screen({
@@ -34,6 +41,7 @@ export function Screen({
   footer,
   onRefresh,
   scroll = true,
+  renderScroller,
   children,
   ...header
 }: ScreenProps) {
@@ -53,6 +61,9 @@ export function Screen({
     await onRefresh?.();
     setRefreshing(false);
   };
+  const refreshControl = onRefresh && (
+    <RefreshControl refreshing={refreshing} onRefresh={refresh} />
+  );
 
   return (
     <KeyboardAvoidingView
@@ -72,17 +83,15 @@ export function Screen({
         </Text>
       )}
       {scroll ? (
-        <ScrollArea
-          footerHeight={footerHeight}
-          contentContainerStyle={styles.scrolled}
-          refreshControl={
-            onRefresh && (
-              <RefreshControl refreshing={refreshing} onRefresh={refresh} />
-            )
-          }>
-          {hero}
-          <View style={[styles.column, styles.content]}>{children}</View>
-        </ScrollArea>
+        (renderScroller?.(refreshControl) ?? (
+          <ScrollArea
+            footerHeight={footerHeight}
+            contentContainerStyle={styles.scrolled}
+            refreshControl={refreshControl}>
+            {hero}
+            <View style={[styles.column, styles.content]}>{children}</View>
+          </ScrollArea>
+        ))
       ) : (
         <View style={styles.screen}>{children}</View>
       )}
