@@ -30,28 +30,30 @@ export const carryKey = (
 ): string => seal(later, placeOf(userId), base64.encode(earlier.secret));
 
 /** Every key that these lead to. Each step goes back in time, so a leaked old code cannot plant a newer key on a phone. */
-export function keysCarriedBy(
+export async function keysCarriedBy(
   keys: AccountKey[],
   {userId, published, carried}: KeyHistory,
-  keyOf: (secret: string) => AccountKey,
-): AccountKey[] {
+  keyOf: (secret: string) => Promise<AccountKey>,
+): Promise<AccountKey[]> {
   const found = new Map<string, AccountKey>();
 
-  function follow(later: AccountKey) {
+  async function follow(later: AccountKey) {
     const before = published.slice(
       0,
       Math.max(0, published.indexOf(later.publicKey)),
     );
     for (const envelope of carried) {
       const secret = unseal([later], placeOf(userId), envelope);
-      const key = isSecret(secret) && keyOf(secret);
+      const key = isSecret(secret) && (await keyOf(secret));
       if (key && before.includes(key.publicKey) && !found.has(key.id)) {
         found.set(key.id, key);
-        follow(key);
+        await follow(key);
       }
     }
   }
 
-  keys.forEach(follow);
+  for (const key of keys) {
+    await follow(key);
+  }
   return [...found.values()];
 }

@@ -28,15 +28,31 @@ export const newSecret = (): Uint8Array => randomBytes(SECRET_BYTES);
 const derive = (material: Uint8Array, label: string) =>
   hkdf(sha256, material, undefined, utf8ToBytes(`amaina/1/${label}`), 32);
 
-const keyIdOf = (publicKey: string): string =>
+export const keyIdOf = (publicKey: string): string =>
   bytesToHex(sha256(base64.decode(publicKey)).subarray(0, 8));
 
-export function accountKeyOf(secret: Uint8Array): AccountKey {
-  const identity = derive(secret, 'identity');
-  const publicKey = base64.encode(x25519.getPublicKey(identity));
-  const bytes = derive(secret, 'owner');
-  return {id: keyIdOf(publicKey), bytes, secret, identity, publicKey};
-}
+/** Seals what is derived from a secret, and is named without the cost of its public key. */
+export const derivationKeyOf = (secret: Uint8Array): SealingKey => ({
+  id: bytesToHex(derive(secret, 'derived/id').subarray(0, 8)),
+  bytes: derive(secret, 'derived'),
+});
+
+/** One multiplication on the curve. `x25519.getPublicKey` gives the same bytes, after building a table that costs a dozen. */
+export const publicKeyOf = (secret: Uint8Array): string =>
+  base64.encode(
+    x25519.getSharedSecret(derive(secret, 'identity'), x25519.GuBytes),
+  );
+
+export const accountKeyOf = (
+  secret: Uint8Array,
+  publicKey = publicKeyOf(secret),
+): AccountKey => ({
+  id: keyIdOf(publicKey),
+  bytes: derive(secret, 'owner'),
+  secret,
+  identity: derive(secret, 'identity'),
+  publicKey,
+});
 
 /** Both people arrive at the same key. Null when theirs is not a usable public key. */
 export function pairKeyOf(mine: AccountKey, theirs: string): SealingKey | null {

@@ -36,25 +36,24 @@ const LANGUAGES = [spanish, portuguese, english];
 // Built on first use, to keep it out of the app's start.
 const compiled: ReturnType<typeof readerOf>[] = [];
 
-/** What the rules of all three languages find in a whole text, then in each of its closings. Pauses after each pass. */
+/** What the rules of all three languages find in a whole text, then in each of its closings. Pauses every few words. */
 export function* applyRules(text: string): Generator<void, Findings[]> {
   const readers = [];
   let words = wordsOf(text);
+  yield;
   for (const [at, rules] of LANGUAGES.entries()) {
     const reader = (compiled[at] ??= readerOf(rules))();
     readers.push(reader);
     yield;
     // The languages share words, so an idiom of one is set aside for all.
-    words = reader.withoutHarmless(words);
-    yield;
+    words = yield* reader.withoutHarmless(words);
   }
   const findings = [];
   // People leave the worst for last, where the small talk before it would explain it away.
   for (const part of [words, ...closingsOf(words)]) {
     const readings = [];
     for (const reader of readers) {
-      readings.push(reader.read(part));
-      yield;
+      readings.push(yield* reader.read(part));
     }
     findings.push(findingsOf(part, readings));
   }

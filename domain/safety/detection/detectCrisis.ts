@@ -10,9 +10,10 @@ const CLOSING_THRESHOLD = THRESHOLD + 1;
 
 const weightOf = (feature: number) => unpackWeight(model.weights, feature);
 
-/** `detectCrisis` with a pause after each pass, for a caller that must not hold up the screen. */
+/** `detectCrisis` with a pause every few words, for a caller that must not hold up the screen. */
 export function* detectCrisisInSteps(text: string): Generator<void, boolean> {
   const parts = yield* applyRules(text);
+  yield;
   return parts.some(
     ({isSure, words, mentions}, at) =>
       isSure ||

@@ -6,8 +6,8 @@ import {
   turnsFor,
   type Question,
 } from '../../../domain/assistant/chat';
-import {detectCrisis} from '../../../domain/safety/detection/detectCrisis';
 import {useConsentForm} from '../../components/ConsentChoices';
+import {detectInBackground} from '../../services/safety/detectInBackground';
 import {useAssistantReplyMutation} from '../../store/assistant';
 import {useOnline} from '../../hooks/useOnline';
 import {useFormat} from '../../hooks/useFormat';
@@ -93,7 +93,7 @@ export function useAssistantChat() {
       ask({id: last.id, text: last.content.text}, {pressed: true}),
 
     async send(text: string) {
-      const crisisFlag = detectCrisis(text);
+      const crisisFlag = await detectInBackground(text);
       const id = uuid();
       const grantedAt = grantOf(consent.query.data, 'assistant')?.grantedAt;
       supersede();

@@ -12,7 +12,7 @@ import {
 import type {VideoToken} from '../../../domain/call/room';
 import {signalSchema, type Signal} from '../../../domain/call/signal';
 import {seal, unseal} from '../../../domain/sealing/envelope';
-import {pairKeyOf, type SealingKey} from '../../../domain/sealing/keys';
+import type {SealingKey} from '../../../domain/sealing/keys';
 import {SECOND} from '../../../domain/core/time';
 import type {Services} from '../core/services';
 import {createMutex} from '../core/mutex';
@@ -105,10 +105,12 @@ export function roomSignalling(
     },
 
     listen({onReady, onSignal, onFailure}) {
-      const stopKeys = watchPeerKeys(services, peerId)(published => {
+      let wanted: string | undefined;
+      const stopKeys = watchPeerKeys(services, peerId)(async published => {
         const [latest = ''] = published?.keys.slice(-1) ?? [];
-        const next = pairKeyOf(ownKey, latest);
-        if (next?.id !== key?.id) {
+        wanted = latest;
+        const next = await keyring.pairKey(ownKey, latest);
+        if (latest === wanted && next?.id !== key?.id) {
           key = next;
           if (key) {
             onReady();
@@ -133,6 +135,7 @@ export function roomSignalling(
       }, onFailure);
 
       return () => {
+        wanted = undefined;
         stopKeys();
         stopSignals();
       };

@@ -1,4 +1,5 @@
 import {detectCrisisInSteps} from '../../../domain/safety/detection/detectCrisis';
+import {nextTurn} from '../core/nextTurn';
 
 const HALF_A_FRAME = 8;
 
@@ -6,7 +7,7 @@ const HALF_A_FRAME = 8;
 export async function detectInBackground(text: string): Promise<boolean> {
   const steps = detectCrisisInSteps(text);
   for (;;) {
-    await new Promise<void>(resume => setTimeout(resume, 0));
+    await nextTurn();
     const sliceEnd = performance.now() + HALF_A_FRAME;
     do {
       const step = steps.next();

@@ -66,7 +66,7 @@ function openRisk({backend}: Services, vault: Vault) {
     );
     // After the messages, so that it has any key that sealed them.
     const peer = await read(`publicKeys/${list.peerId}`);
-    const keys = allPairKeys(keyring, peer.get('keys') ?? []);
+    const keys = await allPairKeys(keyring, peer.get('keys') ?? []);
     let checkedUpTo = docs.length < PAGE ? thread.lastMessageAt : from;
     let riskAt: number | undefined;
     for (const found of docs) {

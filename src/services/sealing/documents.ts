@@ -98,11 +98,11 @@ export const writeChange = (
         'peerId' in list && transaction.get(doc(db, 'publicKeys', list.peerId)),
         ...placesOf(change).map(read),
       ]);
+      const key = peer
+        ? await currentPairKey(keyring, peer.data()?.keys ?? [])
+        : keyring.current();
       throwIfWithdrawn?.();
       const sealedAt = ({path}: {path: string}) => {
-        const key = peer
-          ? currentPairKey(keyring, peer.data()?.keys ?? [])
-          : keyring.current();
         if (!key) {
           throw new Refusal('peerKeyMissing');
         }

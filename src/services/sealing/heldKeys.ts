@@ -1,8 +1,9 @@
 import {base64} from '@scure/base';
 import {Refusal} from '../../../domain/refusal';
 import {keysCarriedBy} from '../../../domain/sealing/carriedKeys';
-import {accountKeyOf, type AccountKey} from '../../../domain/sealing/keys';
+import type {AccountKey} from '../../../domain/sealing/keys';
 import type {Services} from '../core/services';
+import {openDerivedKeys} from './derivedKeys';
 import {
   addSecret,
   entryNamesOf,
@@ -27,10 +28,11 @@ interface KeyFacts {
 /** How a key outlives this phone: by its own code, by a later key's, or not at all. */
 export type KeyBackup = 'saved' | 'carried' | 'unsaved';
 
-/** One account's keys on this phone. It needs no server, and writes nothing until it is told to. */
+/** One account's keys on this phone. It needs no server, and changes no key or fact until it is told to. */
 export function openHeldKeys({keyStore, storage}: Services, userId: string) {
   const factsKey = KEY_FACTS_PREFIX + userId;
-  const derived = new Map<string, AccountKey>();
+  const derived = openDerivedKeys(storage, factsKey);
+  const keyOf = derived.accountKey;
   const inKeychain = new Map<string, AccountKey[]>();
   let facts: KeyFacts = {
     entries: {},
@@ -48,35 +50,31 @@ export function openHeldKeys({keyStore, storage}: Services, userId: string) {
   const find = (publicKey?: string) =>
     held.find(key => key.publicKey === publicKey);
 
-  function keyOf(secret: string): AccountKey {
-    const key = derived.get(secret) ?? accountKeyOf(base64.decode(secret));
-    derived.set(secret, key);
-    return key;
-  }
-
   function refuseIfClosed() {
     if (closed) {
       throw new Refusal('signedOut');
     }
   }
 
-  function adopt(change: Partial<KeyFacts>) {
-    refuseIfClosed();
-    facts = {...facts, ...change};
+  async function adopt(change: Partial<KeyFacts>) {
+    const next = {...facts, ...change};
     const stored = [...inKeychain.values()].flat();
-    const age = (key: AccountKey) => facts.published.indexOf(key.publicKey);
-    carried = keysCarriedBy(stored, {userId, ...facts}, keyOf);
+    const age = (key: AccountKey) => next.published.indexOf(key.publicKey);
+    const found = await keysCarriedBy(stored, {userId, ...next}, keyOf);
+    refuseIfClosed();
+    facts = next;
+    carried = found;
     held = [...new Set([...stored, ...carried])].sort(
       (a, b) => age(a) - age(b),
     );
   }
 
-  function adoptEntry(name: string, entry: KeychainEntry) {
+  async function adoptEntry(name: string, entry: KeychainEntry) {
     const {secrets, published = [], saved = [], asked = false} = entry;
-    const keys = secrets.map(keyOf);
+    const keys = await Promise.all(secrets.map(keyOf));
     const all = [...new Set([...facts.published, ...published])];
     inKeychain.set(name, keys);
-    adopt(
+    await adopt(
       facts.entries[name]
         ? {}
         : {
@@ -98,7 +96,7 @@ export function openHeldKeys({keyStore, storage}: Services, userId: string) {
     for (const name of new Set(names.filter(one => !inKeychain.has(one)))) {
       const entry = await readEntry(keyStore, name).catch(() => undefined);
       if (entry) {
-        adoptEntry(name, entry);
+        await adoptEntry(name, entry);
       } else if (entry === undefined || listed?.includes(name)) {
         hasUnknownEntry ||= !facts.entries[name];
       }
@@ -113,7 +111,7 @@ export function openHeldKeys({keyStore, storage}: Services, userId: string) {
   const keychainFailed = () => hasUnknownEntry || !given().every(find);
 
   async function keep(change: Partial<KeyFacts> = {}) {
-    adopt(change);
+    await adopt(change);
     const json = JSON.stringify(facts);
     if (json !== storedFacts) {
       await storage.setItem(factsKey, json).then(
@@ -133,6 +131,8 @@ export function openHeldKeys({keyStore, storage}: Services, userId: string) {
     keychainFailed,
     hasUnknownEntry: () => hasUnknownEntry,
     keep,
+    keyOf: (secret: Uint8Array) => keyOf(base64.encode(secret)),
+    pairKey: derived.pairKey,
 
     carriedBy: (key: AccountKey) =>
       keysCarriedBy([key], {userId, ...facts}, keyOf),
@@ -148,7 +148,7 @@ export function openHeldKeys({keyStore, storage}: Services, userId: string) {
     async read() {
       if (storedFacts === undefined) {
         storedFacts = (await storage.getItem(factsKey)) ?? '{}';
-        adopt(JSON.parse(storedFacts));
+        await adopt(JSON.parse(storedFacts));
       }
       await readKeychain();
       if (keychainFailed()) {
@@ -160,9 +160,8 @@ export function openHeldKeys({keyStore, storage}: Services, userId: string) {
       refuseIfClosed();
       const secret = base64.encode(key.secret);
       if (!find(key.publicKey)) {
-        derived.set(secret, key);
         const name = await addSecret(keyStore, userId, secret);
-        adoptEntry(name, {secrets: [secret]});
+        await adoptEntry(name, {secrets: [secret]});
         await keep();
       }
     },
@@ -171,7 +170,7 @@ export function openHeldKeys({keyStore, storage}: Services, userId: string) {
       closed = true;
       held = carried = [];
       inKeychain.clear();
-      derived.clear();
+      derived.close();
     },
   };
 }

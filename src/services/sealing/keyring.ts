@@ -2,7 +2,6 @@ import {doc, runTransaction, type DocumentReference} from 'firebase/firestore';
 import {Refusal} from '../../../domain/refusal';
 import {carryKey, type CarriedKeys} from '../../../domain/sealing/carriedKeys';
 import {
-  accountKeyOf,
   newSecret,
   type AccountKey,
   type PublishedKeys,
@@ -120,7 +119,8 @@ export function openKeyring(services: Services, userId: string) {
   /** The secret is in the keychain before anyone can seal with its public half. One that an earlier try left there is used. */
   async function addKey({onlyIfFirst}: {onlyIfFirst: boolean}) {
     const key =
-      held.all().find(one => !isPublished(one)) ?? accountKeyOf(newSecret());
+      held.all().find(one => !isPublished(one)) ??
+      (await held.keyOf(newSecret()));
     await held.add(key);
     await keepPublished(await append(publicKeys, key.publicKey, onlyIfFirst));
   }
@@ -130,7 +130,7 @@ export function openKeyring(services: Services, userId: string) {
     runCarryOver(async () => {
       const [newest, ...earlier] = held.all().filter(isPublished).reverse();
       for (const key of earlier) {
-        if (newest && !held.carriedBy(newest).includes(key)) {
+        if (newest && !(await held.carriedBy(newest)).includes(key)) {
           await keepCarried(
             await append(carriedKeys, carryKey(userId, key, newest)),
           );
@@ -184,6 +184,7 @@ export function openKeyring(services: Services, userId: string) {
     reload: load,
     held: held.all,
     find: held.find,
+    pairKey: held.pairKey,
 
     /** The key that new content is sealed with. */
     current(): AccountKey {
@@ -196,7 +197,7 @@ export function openKeyring(services: Services, userId: string) {
 
     restore: (secret: Uint8Array) =>
       runExclusive(async () => {
-        const key = accountKeyOf(secret);
+        const key = await held.keyOf(secret);
         if (!isPublished(key)) {
           throw new Refusal('codeNotYours');
         }

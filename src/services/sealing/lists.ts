@@ -96,13 +96,15 @@ export const watchSealedList =
       });
     }
 
-    function open() {
+    let openings = 0;
+    async function open() {
+      const own = ++openings;
       const keys =
         'peerId' in list
-          ? peerKeys && allPairKeys(keyring, peerKeys)
+          ? peerKeys && (await allPairKeys(keyring, peerKeys))
           : keyring.held();
       // An empty list needs no key, so a withdrawn copy never waits for one.
-      if (!documents || (!keys && documents.length > 0)) {
+      if (own !== openings || !documents || (!keys && documents.length > 0)) {
         return;
       }
       known = documents.map(stored => {

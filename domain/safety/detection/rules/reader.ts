@@ -5,6 +5,7 @@ import type {RuleTree} from './ruleTree';
 import {respeller, sounder} from './spelling';
 
 const SET_ASIDE = '-';
+const WORDS_A_STEP = 4;
 /** An explanation counts only this close, or any long text would hold one. */
 const EXPLAINED_WITHIN = 16;
 
@@ -32,12 +33,22 @@ export interface Reading {
   mentions: Mention[];
 }
 
+/** Pauses every few words, since any word may be the first to reach rules that are yet to be built. */
+function* eachWord(words: string[], visit: (at: number) => void) {
+  for (let at = 0; at < words.length; at += 1) {
+    visit(at);
+    if (at % WORDS_A_STEP === 0) {
+      yield;
+    }
+  }
+}
+
 /** The words as the rules know them, and which typed word each came from. */
-function hear(typed: string[], respell: (word: string) => string[]) {
+function* hear(typed: string[], respell: (word: string) => string[]) {
   const words: string[] = [];
   const origins: number[] = [];
-  typed.forEach((word, origin) =>
-    respell(word).forEach(heard => {
+  yield* eachWord(typed, origin =>
+    respell(typed[origin]!).forEach(heard => {
       words.push(heard);
       origins.push(origin);
     }),
@@ -74,23 +85,25 @@ export function readerOf({spelling, ...rules}: LanguageRules) {
 
   // What someone typed is remembered for one text only.
   return (respell = remembering(respellAnew)) => ({
-    withoutHarmless(typed: string[]): string[] {
-      const {words, origins} = hear(typed, respell);
+    *withoutHarmless(typed: string[]): Generator<void, string[]> {
+      const {words, origins} = yield* hear(typed, respell);
       const left = [...typed];
-      words.forEach((_, at) =>
+      yield* eachWord(words, at =>
         harmless.find(words, at, end =>
           origins.slice(at, end).forEach(origin => (left[origin] = SET_ASIDE)),
         ),
       );
       return left;
     },
-    read(typed: string[]): Reading {
-      const {words, origins} = hear(typed, respell);
+    *read(typed: string[]): Generator<void, Reading> {
+      const {words, origins} = yield* hear(typed, respell);
       const mentions: Mention[] = [];
       const raised: Raised[] = [];
       let hasSign = false;
-      origins.forEach((origin, at) =>
+      yield* findings.prepare();
+      yield* eachWord(words, at =>
         findings.find(words, at, (_, finding) => {
+          const origin = origins[at]!;
           if (finding.is === 'theme') {
             mentions.push({theme: finding.theme, at: origin});
           } else if (finding.is === 'topic') {

@@ -58,6 +58,14 @@ export class RuleTree<Meaning> {
     }
   }
 
+  /** Reads each phrase's first step, which is most of the work of building this fork, with a pause after each. */
+  *prepare(): Generator<void, void> {
+    for (let at = 0; !this.built && at < this.phrases.length; at += 1) {
+      this.read(this.phrases[at]!.text);
+      yield;
+    }
+  }
+
   /** What its phrases can start on. */
   openings(): string[] {
     const {meanings, byOpening, always} = (this.built ??= this.build());

@@ -13,6 +13,8 @@ export const es = {
       text: 'Si quieres, tu terapeuta verá la gráfica, nunca lo que escribes',
     },
     optional: 'Si quieres, di dónde estás y a quién llamar',
+    locked:
+      'Tu terapeuta tiene los que compartiste con otra clave. Revisa si siguen al día.',
     outdated: 'Tu terapeuta cambió de clave. Compártelos de nuevo.',
   },
   emergencyDetails: {
@@ -76,6 +78,8 @@ export const es = {
       '{{name}} no ha compartido su ubicación ni un contacto. Pregúntale dónde está y a quién tiene cerca.',
     unknown:
       'No pudimos comprobar si {{name}} compartió sus datos. Pregúntale dónde está y quién tiene cerca.',
+    locked:
+      'Compartió sus datos, pero no se abren con las claves de este teléfono',
     notShared: 'No ha compartido su ubicación ni un contacto',
     unreadable:
       'Se compartió para una clave tuya que no está en este teléfono. Pide a {{name}} que lo comparta de nuevo.',
@@ -106,6 +110,8 @@ export const en: typeof es = {
       text: 'If you choose, your therapist will see the chart, never what you write',
     },
     optional: 'If you like, say where you are and who to call',
+    locked:
+      'Your therapist has the ones you shared with another key. Check that they’re still right.',
     outdated: 'Your therapist’s key changed. Share them again.',
   },
   emergencyDetails: {
@@ -170,6 +176,7 @@ export const en: typeof es = {
       '{{name}} hasn’t shared a location or a contact. Ask where they are and who is nearby.',
     unknown:
       'We couldn’t check whether {{name}} shared their details. Ask where they are and who is nearby.',
+    locked: 'Their details don’t open with the keys on this phone',
     notShared: 'No location or contact has been shared',
     unreadable:
       'It was shared for a key of yours that isn’t on this phone. Ask {{name}} to share it again.',
@@ -200,6 +207,8 @@ export const pt: typeof es = {
       text: 'Se quiser, quem atende você verá o gráfico, nunca os seus textos',
     },
     optional: 'Se quiser, diga onde você está e para quem ligar',
+    locked:
+      'Quem atende você tem os que você compartilhou com outra chave. Veja se continuam valendo.',
     outdated: 'A chave de quem atende você mudou. Compartilhe de novo.',
   },
   emergencyDetails: {
@@ -263,6 +272,8 @@ export const pt: typeof es = {
       '{{name}} não compartilhou a localização nem um contato. Pergunte onde está e quem está por perto.',
     unknown:
       'Não conseguimos verificar se {{name}} compartilhou seus dados. Pergunte onde está e quem está por perto.',
+    locked:
+      'Compartilhou os dados, mas eles não abrem com as chaves deste celular',
     notShared: 'Não compartilhou a localização nem um contato',
     unreadable:
       'Foi compartilhado para uma chave sua que não está neste celular. Peça a {{name}} que compartilhe de novo.',

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
-import {detectCrisis} from '../../../../domain/safety/detection/detectCrisis';
+import {detectInBackground} from '../../../services/safety/detectInBackground';
 import {helpOffered} from '../../../store/crisisOfferSlice';
 import {useAppDispatch} from '../../../store/hooks';
 
@@ -16,34 +16,39 @@ export function CrisisCheck({text}: {text: string}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const unchecked = useRef('');
-  const offered = useRef(false);
+  const writing = useRef({offered: false});
 
-  const check = useEffectEvent(() => {
-    if (
-      unchecked.current &&
-      !offered.current &&
-      detectCrisis(unchecked.current)
-    ) {
-      offered.current = true;
+  // It runs to its end, also once the text has been sent or its screen has closed.
+  const check = useEffectEvent(async () => {
+    const words = unchecked.current;
+    const own = writing.current;
+    unchecked.current = '';
+    const found = words && !own.offered && (await detectInBackground(words));
+    if (found && !own.offered) {
+      own.offered = true;
       dispatch(helpOffered());
       // iOS has no live regions.
       AccessibilityInfo.announceForAccessibility(
         `${t('crisis.offer.text')} ${t('crisis.offer.open')}`,
       );
     }
-    unchecked.current = '';
   });
 
   useEffect(() => {
     if (text === '') {
       check();
-      offered.current = false;
+      writing.current = {offered: false};
     }
     unchecked.current = text;
     const pause = setTimeout(() => check(), TYPING_PAUSE);
     return () => clearTimeout(pause);
   }, [text]);
-  useEffect(() => () => check(), []);
+  useEffect(
+    () => () => {
+      check();
+    },
+    [],
+  );
 
   return null;
 }

@@ -17,6 +17,7 @@ export function PatientShares({pair}: {pair: Pair}) {
   const {item: summary} = useShared('moodSummaries', pair);
   const [helping, setHelping] = useState(false);
   const name = pair.patientName;
+  const given = details?.content ? 'shared' : 'locked';
 
   // The notes on the same screen ask for the recovery code.
   if (!useKeys().canRead) {
@@ -38,7 +39,7 @@ export function PatientShares({pair}: {pair: Pair}) {
         icon={Siren}
         title={t('sharing.help.title')}
         subtitle={
-          query.data && t(`sharing.help.${details ? 'shared' : 'notShared'}`)
+          query.data && t(`sharing.help.${details ? given : 'notShared'}`)
         }
         onPress={() => setHelping(true)}
       />

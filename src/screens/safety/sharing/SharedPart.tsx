@@ -61,7 +61,7 @@ export function SharedPart({
                 {t(isOpen(thread) ? `${words}.none` : 'sharing.nothing')}
               </Text>
             )}
-            {item && !item.content && (
+            {item && !item.content && !outdated && (
               <Banner
                 tone="neutral"
                 icon={Lock}
@@ -75,12 +75,13 @@ export function SharedPart({
                 text={t('sharing.theirKeyChanged', {name})}
                 action={{
                   label: t('sharing.again'),
-                  onPress: () => replaceWith(item?.content),
+                  onPress: () =>
+                    item?.content ? replaceWith(item.content) : onGive(),
                 }}
               />
             )}
             {children}
-            {item && <SharedWhen item={item} />}
+            {item && !outdated && <SharedWhen item={item} />}
             {item && <RefusedChange item={item} />}
             <Column gap={4}>
               {isOpen(thread) && (

@@ -39,7 +39,7 @@ export function WhereaboutsLink({pair}: {pair: Pair}) {
       subtitle={
         outdated
           ? t('sharing.links.outdated')
-          : (place ?? t('sharing.links.optional'))
+          : (place ?? t(`sharing.links.${item ? 'locked' : 'optional'}`))
       }
       onPress={() =>
         navigation.navigate('Sharing', {threadId: threadIdOf(pair)})

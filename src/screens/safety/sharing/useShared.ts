@@ -1,11 +1,9 @@
-import type {Item} from '../../../../domain/sealing/changes';
+import {keyIdOf} from '../../../../domain/sealing/keys';
 import {sharedBetween, type SharedList} from '../../../../domain/sealing/lists';
 import type {Thread} from '../../../../domain/messages/thread';
-import {allPairKeys} from '../../../services/sealing/pair';
 import {useUser} from '../../../hooks/useUser';
 import {usePeerKeysQuery} from '../../../store/sealing';
 import {useSealedList} from '../../../hooks/useSealedList';
-import {useVault} from '../../../hooks/useVault';
 
 /** A thread and a booking both name these. */
 export type Pair = Pick<
@@ -18,23 +16,20 @@ export function useShared<Name extends SharedList['collection']>(
   collection: Name,
   pair: Pair,
 ) {
-  const {keyring} = useVault();
   const list = sharedBetween(collection, pair, useUser().id);
   const {query, items} = useSealedList(list);
   // Just after a change of pair, `items` are still the earlier pair's.
   const [item] = query.currentData ? items : [];
-  const newest = usePeerKeysQuery(list.peerId).currentData?.keys.slice(-1);
-  const isOutdated = ({content, keyId}: Item) =>
-    content &&
-    keyId &&
-    newest &&
-    !allPairKeys(keyring, newest).some(({id}) => id === keyId);
+  const [newest] =
+    usePeerKeysQuery(list.peerId).currentData?.keys.slice(-1) ?? [];
 
   return {
     list,
     query,
     item,
     /** The other person has started a new key since it was sealed. */
-    outdated: Boolean(item && isOutdated(item)),
+    outdated: Boolean(
+      newest && item?.keyId && !item.keyId.includes(keyIdOf(newest)),
+    ),
   };
 }
