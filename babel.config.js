@@ -14,8 +14,8 @@ module.exports = {
     production: {
       // Only a development build checks that each class is called with `new`.
       assumptions: {noClassCalls: true},
-      // These leave out the parts of Paper and date-fns that nothing imports.
-      plugins: ['react-native-paper/babel', './scripts/bundleDateFnsByPath'],
+      // It leaves out the parts of Paper that nothing imports.
+      plugins: ['react-native-paper/babel'],
     },
   },
 };

@@ -1,5 +1,6 @@
 import type {Language} from './language';
 import {wallClock} from './time';
+import {knownZone} from './zones';
 
 /** `17:00`, on the 24-hour clock in every language. */
 export const formatTime = (instant: number, timeZone: string): string =>
@@ -12,6 +13,8 @@ const DATE_STYLES = {
   medium: {weekday: 'long', day: 'numeric', month: 'short'},
   /** 7 ene */
   short: {day: 'numeric', month: 'short'},
+  /** 7 ene, where something beside it gives the year */
+  withoutYear: {day: 'numeric', month: 'short'},
   /** 7 ene 2027 */
   withYear: {day: 'numeric', month: 'short', year: 'numeric'},
   weekday: {weekday: 'long'},
@@ -25,19 +28,25 @@ export type DateStyle = keyof typeof DATE_STYLES;
 
 const formats: Record<string, Intl.DateTimeFormat> = {};
 
-/** Spells out a calendar date such as `2027-01-07`. */
+const SAY_ANOTHER_YEAR: DateStyle[] = ['long', 'medium', 'short', 'month'];
+
+export const isSameYear = (date: string, other: string): boolean =>
+  date.slice(0, 4) === other.slice(0, 4);
+
+/** Spells out a calendar date such as `2027-01-07`, with its year if `today` is in another. */
 export function formatDate(
   date: string,
   style: DateStyle,
   language: Language,
+  today = date,
 ): string {
-  const format = (formats[`${language} ${style}`] ??= new Intl.DateTimeFormat(
-    language,
-    {
+  const addsYear = SAY_ANOTHER_YEAR.includes(style) && !isSameYear(date, today);
+  const format = (formats[`${language} ${style} ${addsYear}`] ??=
+    new Intl.DateTimeFormat(language, {
       ...DATE_STYLES[style],
+      ...(addsYear && {year: 'numeric'}),
       timeZone: 'UTC',
-    },
-  ));
+    }));
   return format.format(Date.parse(date));
 }
 
@@ -66,7 +75,10 @@ const CITIES: Record<string, string | Record<Language, string>> = {
 
 /** A zone is named by its city, because iOS can abbreviate one to a bare "GMT". */
 export function zoneCity(timeZone: string, language: Language): string {
-  const id = timeZone.slice(timeZone.lastIndexOf('/') + 1);
+  const id = knownZone(timeZone)
+    .replace(/.*\//, '')
+    // Etc/GMT+5 is five hours behind.
+    .replace(/^GMT([+-])(?!0)/, (_, sign) => (sign === '+' ? 'GMT-' : 'GMT+'));
   const city = CITIES[id] ?? id.replace(/_/g, ' ');
   return typeof city === 'string' ? city : city[language];
 }

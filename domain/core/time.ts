@@ -1,6 +1,5 @@
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
-import {getTimezoneOffset} from 'date-fns-tz/getTimezoneOffset';
 import {z} from 'zod';
+import {isKnownZone, knownZone, offsetAt} from './zones';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -13,26 +12,11 @@ export const instantSchema = z.int().min(0).max(Date.UTC(2200, 0));
 /** A calendar date with no zone, as `2027-02-01`. */
 export const dateSchema = z.iso.date();
 
-function isTimeZone(name: string): boolean {
-  return (
-    /^[A-Za-z][\w/+-]*$/.test(name) && !Number.isNaN(getTimezoneOffset(name))
-  );
-}
+export const timeZoneSchema = z.string().refine(isKnownZone);
 
-export const timeZoneSchema = z.string().max(64).refine(isTimeZone);
-
-/**
- * What a zone's clocks read at an instant, as if that reading were UTC. Only
- * the offset comes from `formatInTimeZone`, because the time that it gives is
- * an hour off inside the host's own clock gap.
- */
-export function wallClock(instant: number, timeZone: string): number {
-  if (!timeZone) {
-    throw new RangeError('A time zone is required');
-  }
-  const offset = formatInTimeZone(instant, timeZone, 'xxx');
-  return instant - Date.parse(`1970-01-01T00:00:00${offset}`);
-}
+/** What a zone's clocks read at an instant, as if that reading were UTC. */
+export const wallClock = (instant: number, timeZone: string): number =>
+  instant + offsetAt(instant, knownZone(timeZone));
 
 /** Days since 1970-01-01, which is how dates are counted with. */
 export const dayNumber = (date: string): number => Date.parse(date) / DAY;
@@ -46,46 +30,17 @@ export const addDays = (date: string, days: number): string =>
 export const localDate = (instant: number, timeZone: string): string =>
   dateOfDay(Math.floor(wallClock(instant, timeZone) / DAY));
 
-// Asking Intl for an offset is nearly all the cost of listing slots.
-const noonOffsets = new Map<string, Map<number, number>>();
-
-function lookUpNoonOffset(day: number, timeZone: string): number {
-  let known = noonOffsets.get(timeZone);
-  if (!known) {
-    known = new Map();
-    noonOffsets.set(timeZone, known);
-  }
-  let offset = known.get(day);
-  if (offset === undefined) {
-    const utcNoon = day * DAY + 12 * HOUR;
-    const noon = utcNoon - (wallClock(utcNoon, timeZone) - utcNoon);
-    offset = wallClock(noon, timeZone) - noon;
-    known.set(day, offset);
-  }
-  return offset;
-}
-
-/** No zone changes its clocks and changes them back within this many days. */
-const STEADY_DAYS = 6;
-
-function noonOffset(day: number, timeZone: string): number {
-  const first = Math.floor(day / STEADY_DAYS) * STEADY_DAYS;
-  const offset = lookUpNoonOffset(first, timeZone);
-  return offset === lookUpNoonOffset(first + STEADY_DAYS, timeZone)
-    ? offset
-    : lookUpNoonOffset(day, timeZone);
-}
-
 /**
  * Turns one day's wall-clock minutes into instants. A minute that a clock
  * change skips gives null, and one that it repeats gives its first occurrence.
+ * An unknown zone throws, so that no hour is offered on a guess.
  */
 export function instantsOfDay(
   day: number,
   timeZone: string,
 ): (minute: number) => number | null {
-  const before = noonOffset(day - 1, timeZone);
-  const after = noonOffset(day + 1, timeZone);
+  const before = offsetAt((day - 1) * DAY, timeZone);
+  const after = offsetAt((day + 2) * DAY, timeZone);
   if (before === after) {
     return minute => day * DAY + minute * MINUTE - before;
   }
@@ -112,4 +67,4 @@ export function firstInstantFrom(
 }
 
 export const startOfDate = (date: string, timeZone: string): number =>
-  firstInstantFrom(dayNumber(date), 0, timeZone);
+  firstInstantFrom(dayNumber(date), 0, knownZone(timeZone));

@@ -19,8 +19,17 @@ interface Reader {
   timezone: string;
 }
 
-function spellOut(instant: number, {language, timezone}: Reader): string {
-  const date = formatDate(localDate(instant, timezone), 'long', language);
+function spellOut(
+  instant: number,
+  sentAt: number,
+  {language, timezone}: Reader,
+): string {
+  const date = formatDate(
+    localDate(instant, timezone),
+    'long',
+    language,
+    localDate(sentAt, timezone),
+  );
   const time = formatTime(instant, timezone);
   const city = zoneCity(timezone, language);
   return {
@@ -32,14 +41,14 @@ function spellOut(instant: number, {language, timezone}: Reader): string {
 
 /** A notice's words, for the tray, the inbox and e-mail alike. */
 export function describeNotice(
-  {kind, params}: NoticeContent,
+  {kind, params, createdAt}: NoticeContent & {createdAt: number},
   reader: Reader,
 ): NoticeWords {
   const {title, body} = WORDS[reader.language][kind];
   if ('startAt' in params) {
     return {
       title,
-      body: body.replace('{when}', spellOut(params.startAt, reader)),
+      body: body.replace('{when}', spellOut(params.startAt, createdAt, reader)),
     };
   }
   return {

@@ -65,7 +65,7 @@ export function MoodChart({days}: {days: DayMood[]}) {
           {width > 0 && (
             <LineChart
               data={days.map(({date, mood}) => ({
-                day: format.date(date, 'short'),
+                day: format.date(date, 'withoutYear'),
                 mood,
               }))}
               xKey="day"

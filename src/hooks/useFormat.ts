@@ -4,19 +4,20 @@ import {endOf} from '../../domain/booking/booking';
 import {
   formatDate,
   formatTime,
+  isSameYear,
   zoneCity,
   type DateStyle,
 } from '../../domain/core/formatTime';
 import {languageOf} from '../../domain/core/language';
 import {formatMoney, type Currency} from '../../domain/core/money';
 import {dayNumber, localDate} from '../../domain/core/time';
+import {serverNow} from '../services/core/clock';
 import {useTimeZone} from './useTimeZone';
 
 export const capitalize = (text: string): string =>
   text.charAt(0).toUpperCase() + text.slice(1);
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
-const DAYS_WITHOUT_YEAR = 180;
 
 /** Times and money in the viewer's zone and language. */
 export function useFormat() {
@@ -28,24 +29,20 @@ export function useFormat() {
     const zone = t('common.zone', {city: zoneCity(timeZone, language)});
     const dateOf = (instant: number) => localDate(instant, timeZone);
     const time = (instant: number) => formatTime(instant, timeZone);
-    /** Takes an instant or a calendar date. */
+    const asDate = (when: number | string) =>
+      typeof when === 'string' ? when : dateOf(when);
+    /** Takes an instant or a calendar date. One in another year says so. */
     const date = (when: number | string, style: DateStyle) =>
-      formatDate(
-        typeof when === 'string' ? when : dateOf(when),
-        style,
-        language,
-      );
+      formatDate(asDate(when), style, language, dateOf(serverNow()));
 
     /** `Hoy`, `Mañana`, `Lunes`, then `Jueves, 14 ene`. */
     const day = (when: number | string, now: number) => {
-      const ahead =
-        dayNumber(typeof when === 'string' ? when : dateOf(when)) -
-        dayNumber(dateOf(now));
+      const ahead = dayNumber(asDate(when)) - dayNumber(dateOf(now));
       const near = NEAR_DAYS[ahead + 1];
       if (near) {
         return t(`common.${near}`);
       }
-      if (Math.abs(ahead) > DAYS_WITHOUT_YEAR) {
+      if (!isSameYear(asDate(when), dateOf(now))) {
         return date(when, 'withYear');
       }
       return capitalize(
@@ -61,6 +58,8 @@ export function useFormat() {
       dateOf,
       date,
       day,
+      dateRange: (from: string, to: string) =>
+        `${date(from, isSameYear(from, to) ? 'withoutYear' : 'short')} – ${date(to, 'short')}`,
       time,
       /** An instant's parts, for a sentence to place. */
       moment: (instant: number, style: DateStyle = 'long') => ({

@@ -1,9 +1,10 @@
 import {guessResidence} from '../../domain/core/guessResidence';
 import {languageOf} from '../../domain/core/language';
+import {readPhoneZone} from '../services/core/phoneZone';
 
-const {locale, timeZone} = Intl.DateTimeFormat().resolvedOptions();
+const {locale} = Intl.DateTimeFormat().resolvedOptions();
 
 export const deviceLocale = {
   language: languageOf(locale),
-  country: guessResidence(timeZone, locale),
+  country: guessResidence(readPhoneZone(), locale),
 };

@@ -6,6 +6,7 @@ import {
   savePhoneChoices,
   type PhoneChoices,
 } from '../services/account/phoneChoices';
+import {readPhoneZone} from '../services/core/phoneZone';
 import type {Services} from '../services/core/services';
 import {api, fromService} from './api';
 
@@ -23,8 +24,6 @@ interface Phone {
   lock: 'unknown' | 'open' | 'locked';
   timeZone: string;
 }
-
-const readPhoneZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 const initialState: Phone = {
   choices: NO_CHOICES,

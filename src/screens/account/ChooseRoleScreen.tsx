@@ -27,6 +27,9 @@ const ROLES = [
   {value: 'therapist', icon: BriefcaseMedical},
 ] as const;
 
+/** The form checks only what it shows. Were the rest wrong, the server's refusal would say so. */
+const formSchema = chooseRoleCall.input.omit({language: true, timezone: true});
+
 export function ChooseRoleScreen() {
   const {t} = useTranslation();
   const {language, timeZone} = useFormat();
@@ -39,14 +42,12 @@ export function ChooseRoleScreen() {
   );
   const isInvited = useAppSelector(({invitation}) => !!invitation.link);
   const {control, handleSubmit} = useForm({
-    resolver: zodResolver(chooseRoleCall.input),
+    resolver: zodResolver(formSchema),
     defaultValues: {
       role: isInvited ? ('patient' as const) : undefined,
       displayName,
       country: crisisCountry.country,
       adult: false,
-      language,
-      timezone: timeZone,
     },
   });
   const role = useController({control, name: 'role'});
@@ -70,7 +71,9 @@ export function ChooseRoleScreen() {
           <Button
             label={t('common.continue')}
             busy={isLoading}
-            onPress={handleSubmit(choice => chooseRole(choice))}
+            onPress={handleSubmit(choice =>
+              chooseRole({...choice, language, timezone: timeZone}),
+            )}
           />
         </>
       }>

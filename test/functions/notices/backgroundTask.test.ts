@@ -156,9 +156,11 @@ test('permission is asked once, and without it a notice waits for the app', asyn
   expect(phone.tray.askPermission).toHaveBeenCalledTimes(1);
   expect(await push.permission()).toBe('denied');
   expect([...phone.shown, ...phone.scheduled]).toEqual([]);
-  expect(await new Promise(listener => push.onMessage(listener))).toMatchObject(
-    {event: 'withheld', notice: {kind: 'booked'}},
-  );
+  let stop;
+  expect(
+    await new Promise(listener => (stop = push.onMessage(listener))),
+  ).toMatchObject({event: 'withheld', notice: {kind: 'booked'}});
+  stop();
 });
 
 test('signing out clears the tray, even of a reminder that was being scheduled', async () => {

@@ -54,7 +54,6 @@ export function AgendaScreen() {
       <Section title={t('agenda.title')} aside={capitalize(format.zone)}>
         <WeekPager
           firstDate={firstDate}
-          today={today}
           onChange={date => setChosen(date === today ? undefined : date)}
         />
         {firstDate !== today && (

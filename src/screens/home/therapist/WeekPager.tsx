@@ -17,19 +17,17 @@ export const DAYS_IN_WEEK = 7;
 
 interface WeekPagerProps {
   firstDate: string;
-  today: string;
   onChange(firstDate: string): void;
 }
 
-export function WeekPager({firstDate, today, onChange}: WeekPagerProps) {
+export function WeekPager({firstDate, onChange}: WeekPagerProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {DatePicker} = useServices();
   const format = useFormat();
   const [picking, setPicking] = useState(false);
   const lastDate = addDays(firstDate, DAYS_IN_WEEK - 1);
-  const isThisYear = lastDate.slice(0, 4) === today.slice(0, 4);
-  const dates = `${format.date(firstDate, 'short')} – ${format.date(lastDate, isThisYear ? 'short' : 'withYear')}`;
+  const dates = format.dateRange(firstDate, lastDate);
 
   return (
     <Card style={styles.pager}>

@@ -36,12 +36,10 @@ export function DateChanges({exceptions, today, onChange}: DateChangesProps) {
   const [adding, setAdding] = useState<DateChange['kind']>();
   const changes = listChanges(exceptions);
 
-  const datesOf = ({from, to}: DateChange) => {
-    const isThisYear = to.slice(0, 4) === today.slice(0, 4);
-    return from === to
-      ? capitalize(format.date(from, isThisYear ? 'medium' : 'withYear'))
-      : `${format.date(from, 'short')} – ${format.date(to, isThisYear ? 'short' : 'withYear')}`;
-  };
+  const datesOf = ({from, to}: DateChange) =>
+    from === to
+      ? capitalize(format.date(from, 'medium'))
+      : format.dateRange(from, to);
   const whatOf = (change: DateChange) =>
     change.kind === 'daysOff'
       ? t('availability.changes.daysOff.name')
