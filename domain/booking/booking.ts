@@ -36,8 +36,11 @@ export interface Booking {
   roomName: string;
   holdExpiresAt: number | null;
   attendance: Attendance;
-  /** By the `processor` when the payment was refunded or disputed there. */
-  cancellation?: {by: Side | 'processor'; at: number};
+  /**
+   * By the `processor` when the payment was refunded or disputed there, and by
+   * the `operator` when the therapist was suspended or closed their account.
+   */
+  cancellation?: {by: Side | 'processor' | 'operator'; at: number};
   proposal?: Proposal;
   /** When each of its proposals was made, the earlier ones too. */
   proposedAt?: number[];

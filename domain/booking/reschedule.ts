@@ -71,3 +71,10 @@ export const withdrawProposalCall = defineCall()({
   roles: ['therapist'],
   input: bookingInput,
 });
+
+/** The proposal stays open: the therapist agrees by withdrawing it. */
+export const askToKeepTimeCall = defineCall()({
+  name: 'askToKeepTime',
+  roles: ['patient'],
+  input: bookingInput,
+});

@@ -30,7 +30,7 @@ export function roomRefusal(booking: Session, now: number): CallRefusal | null {
   if (canJoin(booking, now)) {
     return null;
   }
-  if (now < endOf(startAt)) {
+  if (now < endOf(startAt) && status !== 'completed' && status !== 'no_show') {
     return status === 'confirmed' && now < joinOpensAt(startAt)
       ? 'roomNotOpenYet'
       : 'sessionCalledOff';

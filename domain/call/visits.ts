@@ -150,6 +150,18 @@ export function outcomeAtEnd(booking: Attended, visits: Visit[]) {
   return {...OUTCOMES[verdict], attendance: {...attendance, times}};
 }
 
+/**
+ * The outcome of a session that is cut short, if its attendance has already
+ * decided it. A patient who came and had too little of it is never charged.
+ */
+export function outcomeSoFar(booking: Attended, visits: Visit[]) {
+  const outcome = outcomeAtEnd(booking, visits);
+  const {met, times} = outcome.attendance;
+  return !outcome.refund && (met || times.patient.arrivedAt === null)
+    ? outcome
+    : null;
+}
+
 /** Whether both rooms were still checking in a moment ago. */
 export const areBothThere = (visits: Visit[], now: number): boolean =>
   new Set(

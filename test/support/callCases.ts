@@ -139,6 +139,7 @@ export const CASES = {
   moveBooking: ofSession({...MOVE, asProposed: false}),
   proposeTime: ofSession(MOVE),
   withdrawProposal: ofSession({}),
+  askToKeepTime: ofSession({}),
   waitForHour: ofPatientAsTherapist('therapistUnavailable', {waiting: true}),
 
   proposePlan: ({plan}) => ({input: plan, fromStranger: 'notFound'}),

@@ -12,7 +12,10 @@ export const QUERIES = {
   'functions/src/booking/limits.ts': [
     'bookings: therapistId patientId status +startAt',
   ],
-  'functions/src/booking/onBookingEnd.ts': ['bookings: status +startAt'],
+  'functions/src/booking/onBookingEnd.ts': [
+    'bookings: status +startAt',
+    'bookings: therapistId status +startAt',
+  ],
   'functions/src/call/rooms.ts': ['rooms: +closesAt'],
   'functions/src/collections/queries.ts': [
     'carePlans: threadId status',
@@ -31,6 +34,10 @@ export const QUERIES = {
     'threads: patientId',
     'threads: therapistId',
   ],
+  'functions/src/migrations/attributeCancellations.ts': [
+    'auditLog: details.verdict',
+    'bookings: therapistId status +startAt',
+  ],
   'functions/src/migrations/closeThreads.ts': [
     'therapistProfiles: status',
     'users: +deletedAt',
@@ -39,6 +46,7 @@ export const QUERIES = {
   'functions/src/migrations/markPurgedAccounts.ts': ['auditLog: action'],
   'functions/src/notices/inbox.ts': [
     'notifications: userId read -createdAt',
+    'notifications: userId kind read',
     'notifications: params.bookingId read',
     'notifications: params.planId read',
   ],
@@ -64,6 +72,10 @@ export const QUERIES = {
   'functions/src/payments/earnings/transfers.ts': ['payouts: batch'],
   'functions/src/plans/advancePlans.ts': ['carePlans: +dueAt'],
   'functions/src/plans/endPlans.ts': [
+    'bookings: patientId status +startAt',
+    'bookings: therapistId status +startAt',
+  ],
+  'functions/src/privacy/accountClosureMail.ts': [
     'bookings: patientId status +startAt',
     'bookings: therapistId status +startAt',
   ],
@@ -112,10 +124,12 @@ export const QUERIES = {
   ],
   'src/services/payments/earnings.ts': [
     'earnings: therapistId +month',
+    'earnings: therapistId +owedMinor',
     'payouts: therapistId -createdAt',
     'payments: therapistId month',
   ],
   'src/services/patients/invitations.ts': [
+    'invitations: therapistId id',
     'invitations: therapistId status -expiresAt',
   ],
   'src/services/patients/patients.ts': [

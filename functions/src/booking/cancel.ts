@@ -76,6 +76,7 @@ export const cancelBooking = handle(
   },
 );
 
+/** A suspension and a therapist's closing are recorded alike, so that no patient can tell which it was. */
 export async function cancelOnBehalfOf(
   context: Context,
   side: Side,
@@ -88,9 +89,10 @@ export async function cancelOnBehalfOf(
     return;
   }
   await endSession(context, id, booking => {
-    const now = context.now();
-    return canCancel(booking, side, now)
-      ? cancellationBy(side, booking, now)
+    const at = context.now();
+    const by = side === 'therapist' ? 'operator' : side;
+    return canCancel(booking, side, at)
+      ? {...cancellationBy(side, booking, at), cancellation: {by, at}}
       : null;
   });
 }

@@ -2,7 +2,7 @@ import type {Area} from '../core/area';
 import {cancelBooking, quoteCancellation} from './cancel';
 import {createHold, releaseHold} from './holds';
 import {onBookingEnd} from './onBookingEnd';
-import {proposeTime, withdrawProposal} from './proposals';
+import {askToKeepTime, proposeTime, withdrawProposal} from './proposals';
 import {listNewTimes, rescheduleBooking} from './reschedule';
 
 export const booking: Area = {
@@ -15,6 +15,7 @@ export const booking: Area = {
     rescheduleBooking,
     proposeTime,
     withdrawProposal,
+    askToKeepTime,
   ],
   jobs: [onBookingEnd],
 };

@@ -1,6 +1,10 @@
 import {SESSION_MINUTES, endOf} from '../../../domain/booking/booking';
 import {openProposal} from '../../../domain/booking/proposal';
-import {areBothThere, outcomeAtEnd} from '../../../domain/call/visits';
+import {
+  areBothThere,
+  outcomeAtEnd,
+  outcomeSoFar,
+} from '../../../domain/call/visits';
 import {MINUTE} from '../../../domain/core/time';
 import {bookings} from '../collections';
 import type {Job} from '../core/area';
@@ -27,6 +31,24 @@ async function endByAttendance(context: Context, id: string) {
       : null;
   });
 }
+
+/** For a therapist who cannot go on. A session that attendance has not decided is left to be cancelled. */
+export const endSessionUnderWay = (context: Context, therapistId: string) =>
+  forEachDocument(
+    bookings(context.db)
+      .where('therapistId', '==', therapistId)
+      .where('status', '==', 'confirmed')
+      .where('startAt', '<=', context.now())
+      .orderBy('startAt'),
+    async ({id}) => {
+      const log = await readCheckIns(context.db, id);
+      await endSession(context, id, booking =>
+        booking.status === 'confirmed'
+          ? outcomeSoFar(booking, visitsTo(booking, log.data()))
+          : null,
+      );
+    },
+  );
 
 export const onBookingEnd: Job = {
   name: 'onBookingEnd',

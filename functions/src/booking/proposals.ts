@@ -1,6 +1,11 @@
 import {proposalTimesOf} from '../../../domain/booking/limits';
-import {lastAnswerAt, openProposal} from '../../../domain/booking/proposal';
 import {
+  canKeepTime,
+  lastAnswerAt,
+  openProposal,
+} from '../../../domain/booking/proposal';
+import {
+  askToKeepTimeCall,
   proposeTimeCall,
   withdrawProposalCall,
 } from '../../../domain/booking/reschedule';
@@ -67,6 +72,25 @@ export const withdrawProposal = handle(
       const batch = context.db.batch().update(ref, {proposal}, precondition);
       writeReservations(batch, availability.schedule, {[bookingId]: {}});
       await batch.commit();
+      return null;
+    }),
+);
+
+/** Asking again changes nothing, so each proposal rings its therapist once. */
+export const askToKeepTime = handle(
+  askToKeepTimeCall,
+  (context, patient, {bookingId}) =>
+    retryOnConflict(async () => {
+      const {ref, precondition, booking} = await readOwnSession(
+        context,
+        patient.id,
+        bookingId,
+      );
+      if (!booking.proposal || !canKeepTime(booking, context.now())) {
+        throw new Refusal('sessionChanged');
+      }
+      const proposal = {keepAskedAt: context.now(), ...booking.proposal};
+      await ref.update({proposal}, precondition);
       return null;
     }),
 );

@@ -1,11 +1,12 @@
 import {finishedMigrations} from '../collections';
 import type {Job} from '../core/area';
 import {tryAll} from '../core/failures';
+import {attributeCancellations} from './attributeCancellations';
 import {closeThreads} from './closeThreads';
 import {markPurgedAccounts} from './markPurgedAccounts';
 
 /** Each is safe to repeat, and runs even if one before it has failed. */
-const MIGRATIONS = {closeThreads, markPurgedAccounts};
+const MIGRATIONS = {closeThreads, markPurgedAccounts, attributeCancellations};
 
 export const runMigrations: Job = {
   name: 'runMigrations',

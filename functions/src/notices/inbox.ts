@@ -3,13 +3,16 @@ import {
   readAllNoticesCall,
   readNoticesCall,
   type Notice,
+  type NoticeKind,
 } from '../../../domain/notices/notice';
 import {Refusal} from '../../../domain/refusal';
 import {notifications} from '../collections';
 import {ignoreConflict, retryOnConflict} from '../core/conflicts';
+import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {forEachDocument} from '../core/paging';
 import {isNewer} from '../gateways/push';
+import {isStillTrue} from './stillTrue';
 
 const markReadIf = (
   db: Firestore,
@@ -28,10 +31,36 @@ const markReadIf = (
   });
 
 /** Passes over an id that is missing or someone else's. */
-export const markRead = (db: Firestore, userId: string, ids: string[]) =>
+const markRead = (db: Firestore, userId: string, ids: string[]) =>
   Promise.all(
     ids.map(id => markReadIf(db, id, notice => notice.userId === userId)),
   );
+
+/** Takes a notice out of the tray and the unread count, unless a later event has renewed it. */
+const retire = (db: Firestore, untrue: Notice) =>
+  markReadIf(db, untrue.id, notice => !isNewer(notice, untrue));
+
+/** Whether a notice is still true. One that is not is retired. */
+export async function confirmNotice(context: Context, notice: Notice) {
+  const isTrue = await isStillTrue(context, notice);
+  if (!isTrue) {
+    await retire(context.db, notice);
+  }
+  return isTrue;
+}
+
+export async function retireUntrue(
+  context: Context,
+  userId: string,
+  kinds: NoticeKind[],
+): Promise<void> {
+  const {docs} = await notifications(context.db)
+    .where('userId', '==', userId)
+    .where('kind', 'in', kinds)
+    .where('read', '==', false)
+    .get();
+  await Promise.all(docs.map(notice => confirmNotice(context, notice.data())));
+}
 
 /**
  * Reads the unread notices about a session or a plan. `retire` then marks the
@@ -53,9 +82,7 @@ export async function noticesAbout(
         docs
           .map(notice => notice.data())
           .filter(isUntrue)
-          .map(untrue =>
-            markReadIf(db, untrue.id, notice => !isNewer(notice, untrue)),
-          ),
+          .map(untrue => retire(db, untrue)),
       ),
   };
 }

@@ -5,16 +5,15 @@ import {
   wants,
   type NoticePreferences,
 } from '../../../domain/notices/preferences';
-import {isOutdated, isSuperseded} from '../../../domain/notices/reminders';
 import {describeNotice} from '../../../domain/notices/words';
-import {bookings, notifications} from '../collections';
+import {notifications} from '../collections';
 import type {Job} from '../core/area';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import type {Mail} from '../core/gateways';
 import {forEachDocument} from '../core/paging';
 import {isNewer, nextMailAt, readRecipient} from '../gateways/push';
-import {readUpTo} from './messages';
+import {confirmNotice} from './inbox';
 
 const RETRY_AFTER = 5 * MINUTE;
 const GIVE_UP_AFTER = 3 * DAY;
@@ -34,31 +33,17 @@ function mailOf(notice: Notice, user: User): Mail {
   };
 }
 
-async function deservesMail(
-  {db, now}: Context,
+const deservesMail = async (
+  context: Context,
   notice: Notice,
   preferences: NoticePreferences,
-): Promise<boolean> {
-  if (notice.kind === 'cancelled') {
-    return true;
-  }
-  if (!preferences.mail || !wants(preferences, notice.kind)) {
-    return false;
-  }
-  if (notice.kind === 'message') {
-    return (
-      notice.createdAt >
-      (await readUpTo(db, notice.params.threadId, notice.userId))
-    );
-  }
-  if (notice.read || !('bookingId' in notice.params)) {
-    return !notice.read;
-  }
-  const booking = (
-    await bookings(db).doc(notice.params.bookingId).get()
-  ).data();
-  return !booking || !isSuperseded(notice, booking, now());
-}
+) =>
+  notice.kind === 'cancelled' ||
+  // Messages are read in their thread, whatever became of their notice.
+  ((!notice.read || notice.kind === 'message') &&
+    (await confirmNotice(context, notice)) &&
+    preferences.mail &&
+    wants(preferences, notice.kind));
 
 /**
  * Claims a due notice by postponing its next try, so that only one caller mails
@@ -103,7 +88,7 @@ async function finishMailing(
 
 /** Mails a notice if that is due. After a failure, the job tries again. */
 export async function mailNotice(context: Context, id: string): Promise<void> {
-  const {db, mail, now} = context;
+  const {db, mail} = context;
   const notice = await retryOnConflict(() => claim(context, id));
   if (!notice) {
     return;
@@ -111,7 +96,6 @@ export async function mailNotice(context: Context, id: string): Promise<void> {
   const recipient = await readRecipient(db, notice.userId);
   const isMailed =
     recipient !== null &&
-    !isOutdated(notice, now()) &&
     (await deservesMail(context, notice, recipient.preferences));
   if (isMailed) {
     await mail.send(mailOf(notice, recipient.user));

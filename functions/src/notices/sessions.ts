@@ -1,6 +1,6 @@
 import {endOf, sideOf, type Booking} from '../../../domain/booking/booking';
 import {proposalTimesOf} from '../../../domain/booking/limits';
-import {openProposal} from '../../../domain/booking/proposal';
+import {isAskedToKeep, openProposal} from '../../../domain/booking/proposal';
 import {noticeIdOf} from '../../../domain/notices/notice';
 import {isSuperseded, occasionOf} from '../../../domain/notices/reminders';
 import {bookings, payments} from '../collections';
@@ -8,7 +8,7 @@ import type {Trigger} from '../core/area';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
 import {sessionTrigger} from '../core/sessionTrigger';
-import {markRead, noticesAbout} from './inbox';
+import {noticesAbout, retireUntrue} from './inbox';
 import {mailNotice} from './mail';
 
 async function notifyParty(context: Context, booking: Booking, userId: string) {
@@ -49,7 +49,8 @@ async function notifyParty(context: Context, booking: Booking, userId: string) {
 }
 
 /**
- * All proposals for a session share one notice, and all withdrawals another.
+ * All proposals for a session share one notice, as do all requests to keep its
+ * time and all withdrawals.
  */
 async function notifyOfProposal({push, now}: Context, booking: Booking) {
   const {id: bookingId, patientId, startAt, status, proposal} = booking;
@@ -59,7 +60,15 @@ async function notifyOfProposal({push, now}: Context, booking: Booking) {
     renews: true,
   };
   const open = openProposal(booking, now());
-  if (open) {
+  if (open?.keepAskedAt && isAskedToKeep(booking, now())) {
+    await push.send({
+      ...about,
+      userId: booking.therapistId,
+      kind: 'keepAsked',
+      params: {bookingId, startAt},
+      createdAt: open.keepAskedAt,
+    });
+  } else if (open) {
     await push.send({
       ...about,
       kind: 'timeProposed',
@@ -101,7 +110,8 @@ export const announceBooking = sessionTrigger(async (context, {id}) => {
  */
 export const announceRefund: Trigger = {
   collection: 'payments',
-  async run({db, push, now}, id) {
+  async run(context, id) {
+    const {db, push, now} = context;
     const payment = (await payments(db).doc(id).get()).data();
     // In a dispute it is the bank that returns the money, and says so.
     if (!payment?.refund || payment.dispute) {
@@ -118,8 +128,8 @@ export const announceRefund: Trigger = {
       await push.send({...about, kind: 'refunded'});
     } else if (refund.status === 'failed') {
       await push.send({...about, kind: 'refundFailed'});
-      // A refund can fail after it succeeded.
-      await markRead(db, userId, [noticeIdOf({...about, kind: 'refunded'})]);
     }
+    // A refund can fail after it succeeded, and succeed on a retry.
+    await retireUntrue(context, userId, ['refunded', 'refundFailed']);
   },
 };

@@ -1,4 +1,5 @@
 import {propagateName} from '../account/names';
+import {endSessionUnderWay} from '../booking/onBookingEnd';
 import {profiles} from '../collections';
 import type {Job} from '../core/area';
 import type {Context} from '../core/context';
@@ -7,6 +8,7 @@ import {logFailure} from '../core/log';
 import {forEachDocument} from '../core/paging';
 import {withdrawListing} from '../directory/rows';
 import {syncThreadAccess} from '../messages/threadAccess';
+import {retireDecisions} from '../notices/decisions';
 import {cancelFutureSessions} from '../plans/endPlans';
 import {publishAvailability} from '../scheduling/slots/publish';
 import {deleteDiscardedFiles} from './files';
@@ -25,6 +27,7 @@ export async function applyRevision(
     await withdrawListing(context, therapistId);
     await tryAll(
       () => syncThreadAccess(context, therapistId),
+      () => endSessionUnderWay(context, therapistId),
       () => cancelFutureSessions(context, therapistId),
     );
   } else if (status === 'approved') {
@@ -33,6 +36,7 @@ export async function applyRevision(
       () => publishAvailability(context, therapistId),
     );
   }
+  await retireDecisions(context, therapistId);
   await propagateName(context, therapistId);
   await deleteDiscardedFiles(context, therapistId);
 

@@ -244,10 +244,10 @@ test.each([
   [['reject'], ['profileRejected']],
   [
     ['approve', 'suspend', 'reinstate'],
-    ['profileApproved', 'profileReinstated', 'profileSuspended'],
+    ['profileApproved', 'profileReinstated'],
   ],
 ])(
-  'the decisions %j are each told once, without the reason',
+  'of the decisions %j, those that stand are told once, without the reason',
   async (verdicts, kinds) => {
     const olga = await createApplicant(world.context, {
       displayName: 'Olga Serna',
