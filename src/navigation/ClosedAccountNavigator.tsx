@@ -1,3 +1,5 @@
+import {useEffect} from 'react';
+import {useServices} from '../context/ServicesContext';
 import {RecoveryCodeScreen} from '../screens/sealing/keys/RecoveryCodeScreen';
 import {ClosedAccountScreen} from '../screens/privacy/ClosedAccountScreen';
 import {OwnCrisisScreen} from '../screens/safety/plan/OwnCrisisScreen';
@@ -6,6 +8,12 @@ import {StackNavigator} from './StackNavigator';
 
 /** The recovery code stays within reach: without it, signing out would lose what a restoring brings back. */
 export function ClosedAccountNavigator() {
+  const {push} = useServices();
+  // The tabs kept the tray in step, and they went with the closing.
+  useEffect(() => {
+    push.refresh();
+  }, [push]);
+
   return (
     <StackNavigator>
       <Stack.Screen name="ClosedAccount" component={ClosedAccountScreen} />

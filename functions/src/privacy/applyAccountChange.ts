@@ -97,7 +97,9 @@ export const applyAccountChanges: Job = {
       async ({id, ref, updateTime}) => {
         const user = await applyAccountChange(context, id);
         if (user?.deletedAt) {
-          await context.mail.send(accountClosureMail(user, user.deletedAt));
+          await context.mail.send(
+            await accountClosureMail(context, user, user.deletedAt),
+          );
         }
         await ref.delete({lastUpdateTime: updateTime}).catch(ignoreConflict);
       },

@@ -109,9 +109,13 @@ export function createPushGateway(
   let known: Partial<TrayFacts> = {};
   let app: Parameters<PushGateway['onMessage']> | undefined;
 
-  const align = (facts: TrayFacts) =>
+  const align = (heard: TrayFacts) =>
     runExclusive(async () => {
-      const {user} = facts;
+      const {user} = heard;
+      // Nothing rings for a closed account, even before its sessions are cancelled.
+      const facts = user.deletedAt
+        ? {...heard, sessions: [], notices: []}
+        : heard;
       const isSignedIn = () => auth.currentUser?.uid === user.id;
       const isAllowed = (await tray.permission()) !== 'denied';
       const log: DeliveryLog = JSON.parse(
