@@ -42,7 +42,12 @@ export const syncCalendarCall = defineCall()({
   hourlyLimit: 60,
 });
 
-export const disconnectCalendarCall = defineCall()({
+export interface Disconnection {
+  /** Google did not let us remove the upcoming sessions. */
+  eventsLeft: boolean;
+}
+
+export const disconnectCalendarCall = defineCall<Disconnection>()({
   name: 'disconnectCalendar',
   roles: ['therapist'],
   whileSuspended: true,

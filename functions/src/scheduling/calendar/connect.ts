@@ -4,6 +4,7 @@ import {
   CALENDAR_SCOPES,
   connectCalendarCall,
   disconnectCalendarCall,
+  type Disconnection,
 } from '../../../../domain/scheduling/calendar/link';
 import {calendarLinks, calendarTokens, schedules} from '../../collections';
 import type {Context} from '../../core/context';
@@ -72,13 +73,13 @@ export const connectCalendar = handle(
 export async function unlinkCalendar(
   context: Context,
   therapistId: string,
-): Promise<void> {
+): Promise<Disconnection> {
   const {db} = context;
   const connection = await readConnection(context, therapistId);
   if (!connection) {
-    return;
+    return {eventsLeft: false};
   }
-  await leaveAccount(context, connection).catch(refuse);
+  const disconnection = await leaveAccount(context, connection).catch(refuse);
   await db
     .batch()
     .set(calendarTokens(db).doc(therapistId), {
@@ -88,12 +89,10 @@ export async function unlinkCalendar(
     .update(schedules(db).doc(therapistId), {external: FieldValue.delete()})
     .commit();
   await publishAvailability(context, therapistId);
+  return disconnection;
 }
 
 export const disconnectCalendar = handle(
   disconnectCalendarCall,
-  async (context, {id}) => {
-    await unlinkCalendar(context, id);
-    return null;
-  },
+  (context, {id}) => unlinkCalendar(context, id),
 );

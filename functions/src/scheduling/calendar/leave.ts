@@ -1,3 +1,4 @@
+import type {Disconnection} from '../../../../domain/scheduling/calendar/link';
 import type {Context} from '../../core/context';
 import {CalendarFailure} from '../../core/gateways';
 import {logFailure} from '../../core/log';
@@ -39,11 +40,13 @@ async function removeUpcomingEvents(
 export async function leaveAccount(
   context: Context,
   connection: Connection,
-): Promise<void> {
-  await removeUpcomingEvents(context, connection).catch(
-    unlessOutOfReach(connection),
+): Promise<Disconnection> {
+  const eventsLeft = await removeUpcomingEvents(context, connection).then(
+    () => false,
+    failure => !unlessOutOfReach(connection)(failure),
   );
   await context.calendar.revoke(connection.refreshToken);
+  return {eventsLeft};
 }
 
 /**

@@ -17,6 +17,12 @@ export const es = {
   disconnectTitle: '¿Desconectar Google Calendar?',
   disconnectText:
     'Tus horas ocupadas volverán a ofrecerse y quitaremos de tu calendario las próximas sesiones. Ninguna sesión se cancela.',
+  disconnectBroken:
+    'Tus horas ocupadas volverán a ofrecerse y ninguna sesión se cancela. Sin acceso a tu calendario, no podemos quitar de él las próximas sesiones.',
+  eventsLeft:
+    'Ya está desconectado, pero Google no nos dejó quitar las próximas sesiones.',
+  howToRemove:
+    'Para quitarlas, abre calendar.google.com y, en Configuración, elimina el calendario «Amaina».',
   refusals: {
     calendarNotGranted:
       'Google no nos dio acceso a tu calendario. Inténtalo de nuevo.',
@@ -45,6 +51,12 @@ export const en: typeof es = {
   disconnectTitle: 'Disconnect Google Calendar?',
   disconnectText:
     'Your busy hours will be offered again, and we will take upcoming sessions off your calendar. No session is cancelled.',
+  disconnectBroken:
+    'Your busy hours will be offered again, and no session is cancelled. Without access to your calendar, we can’t take upcoming sessions off it.',
+  eventsLeft:
+    'It is disconnected, but Google didn’t let us remove your upcoming sessions.',
+  howToRemove:
+    'To remove them, open calendar.google.com and, in Settings, delete the “Amaina” calendar.',
   refusals: {
     calendarNotGranted:
       'Google did not give us access to your calendar. Try again.',
@@ -73,6 +85,12 @@ export const pt: typeof es = {
   disconnectTitle: 'Desconectar o Google Agenda?',
   disconnectText:
     'Seus horários ocupados voltarão a ser oferecidos e vamos tirar as próximas sessões da sua agenda do Google. Nenhuma sessão é cancelada.',
+  disconnectBroken:
+    'Seus horários ocupados voltarão a ser oferecidos e nenhuma sessão é cancelada. Sem acesso à sua agenda, não podemos tirar dela as próximas sessões.',
+  eventsLeft:
+    'A agenda foi desconectada, mas o Google não nos deixou tirar as próximas sessões.',
+  howToRemove:
+    'Para tirá-las, abra calendar.google.com e, em Configurações, exclua a agenda “Amaina”.',
   refusals: {
     calendarNotGranted:
       'O Google não nos deu acesso à sua agenda. Tente de novo.',

@@ -32,6 +32,10 @@ export function CalendarCard({now}: {now: number}) {
   const [disconnect, disconnecting] = useDisconnectCalendarMutation();
   const [confirming, setConfirming] = useState(false);
   const locked = !online || link === undefined || connecting.isLoading;
+  // The link can go while the reply that says so is lost.
+  if (confirming && !link) {
+    setConfirming(false);
+  }
 
   const describeSync = ({lastSyncAt}: CalendarLink) =>
     lastSyncAt === null
@@ -56,6 +60,12 @@ export function CalendarCard({now}: {now: number}) {
       {connecting.error && (
         <Banner tone="danger" text={describeFailure(connecting.error)} />
       )}
+      {!link && disconnecting.data?.eventsLeft && (
+        <Banner
+          tone="warning"
+          text={`${t('calendar.eventsLeft')} ${t('calendar.howToRemove')}`}
+        />
+      )}
       {link?.failure && (
         <>
           <Banner tone="warning" text={t(`calendar.${link.failure.problem}`)} />
@@ -79,18 +89,19 @@ export function CalendarCard({now}: {now: number}) {
       <ConfirmSheet
         visible={confirming}
         title={t('calendar.disconnectTitle')}
-        text={t('calendar.disconnectText')}
+        text={
+          link?.failure
+            ? `${t('calendar.disconnectBroken')} ${t('calendar.howToRemove')}`
+            : t('calendar.disconnectText')
+        }
         failure={disconnecting.error}
         confirm={{
           variant: 'danger',
           label: t('calendar.disconnect'),
           busy: disconnecting.isLoading,
-          onPress: async () => setConfirming(!!(await disconnect({})).error),
+          onPress: () => disconnect({}),
         }}
-        onClose={() => {
-          setConfirming(false);
-          disconnecting.reset();
-        }}
+        onClose={() => setConfirming(false)}
       />
     </Card>
   );
