@@ -43,7 +43,8 @@ export function CallEnded({
   const hasAnotherCall = Boolean(useContext(CallContext)?.current);
   const isTherapist = useUser().id === booking.therapistId;
   const {id: bookingId, patientId} = booking;
-  const {reason} = ending;
+  // The phone may hear of a cancellation only after the call has ended some other way.
+  const reason = booking.cancellation ? 'sessionCalledOff' : ending.reason;
   const missed = ['moved', 'roomClosed', 'sessionCalledOff'].includes(reason);
   const isOpen = !roomRefusal(booking, now);
 
@@ -70,7 +71,7 @@ export function CallEnded({
       }>
       {emergency}
       <View style={styles.middle}>
-        {ending.reason === 'failed' && (
+        {ending.reason === 'failed' && !booking.cancellation && (
           <Banner tone="danger" text={describeFailure(ending.failure)} />
         )}
         <EmptyState

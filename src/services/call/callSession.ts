@@ -1,4 +1,4 @@
-import type {Booking} from '../../../domain/booking/booking';
+import {endOf, type Booking} from '../../../domain/booking/booking';
 import {roomRefusal} from '../../../domain/call/room';
 import {SECOND} from '../../../domain/core/time';
 import {observable} from '../core/observable';
@@ -27,18 +27,21 @@ interface CallState {
   ending?: Ending;
 }
 
-/** A connected call ends only if its session is cancelled. Otherwise it ends once the other person can no longer join. */
-function reasonToEnd(booking: Booking, {state, token}: Room) {
+/** A connected call ends only if its session is cancelled or cut short. Otherwise it ends once the other person can no longer join. */
+function reasonToEnd(booking: Booking, roomName: string, isConnected: boolean) {
+  const now = serverNow();
   if (booking.cancellation) {
     return 'sessionCalledOff';
   }
-  if (state.get().phase === 'connected') {
+  const isCutShort =
+    booking.status !== 'confirmed' && now < endOf(booking.startAt);
+  if (isConnected && !isCutShort) {
     return null;
   }
-  if (booking.roomName !== token.roomName) {
+  if (booking.roomName !== roomName) {
     return 'moved';
   }
-  const refusal = roomRefusal(booking, serverNow());
+  const refusal = roomRefusal(booking, now);
   return refusal === 'roomNotOpenYet' ? null : refusal;
 }
 
@@ -47,6 +50,7 @@ export class CallSession {
   readonly state;
   readonly media: LocalMedia;
   private readonly services: Services;
+  private readonly firstRoomName: string;
   private readonly asking: Promise<void>;
   private readonly stops: (() => void)[];
   private prepared?: Room;
@@ -54,6 +58,7 @@ export class CallSession {
 
   constructor(services: Services, booking: Booking) {
     this.services = services;
+    this.firstRoomName = booking.roomName;
     this.state = observable<CallState>({
       booking,
       room: null,
@@ -160,7 +165,11 @@ export class CallSession {
 
   private endIfOver(): void {
     const {booking, room} = this.state.get();
-    const reason = room && reasonToEnd(booking, room);
+    const reason = reasonToEnd(
+      booking,
+      room?.token.roomName ?? this.firstRoomName,
+      room?.state.get().phase === 'connected',
+    );
     if (reason) {
       this.end({reason});
     }
