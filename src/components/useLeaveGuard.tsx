@@ -1,4 +1,5 @@
 import {
+  useIsFocused,
   useNavigation,
   usePreventRemove,
   type NavigationAction,
@@ -24,7 +25,8 @@ export function useLeaveGuard(
     latest.current = version;
   }, [version]);
 
-  usePreventRemove(unsaved, ({data: {action}}) => {
+  // Beneath another screen, it would ask about something that nobody can see.
+  usePreventRemove(useIsFocused() && unsaved, ({data: {action}}) => {
     if (released.current) {
       navigation.dispatch(action);
     } else {

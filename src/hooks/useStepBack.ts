@@ -1,4 +1,8 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import {useRef} from 'react';
 
 /** While there is a step to go back to, every kind of Back goes there, the phone's own included. Returns a function that leaves the screen. */
@@ -6,10 +10,12 @@ export function useStepBack(stepBack: (() => void) | undefined): () => void {
   const navigation = useNavigation();
   const leaving = useRef(false);
 
-  usePreventRemove(stepBack !== undefined, ({data: {action}}) =>
-    !leaving.current && ['GO_BACK', 'POP'].includes(action.type)
-      ? stepBack?.()
-      : navigation.dispatch(action),
+  usePreventRemove(
+    useIsFocused() && stepBack !== undefined,
+    ({data: {action}}) =>
+      !leaving.current && ['GO_BACK', 'POP'].includes(action.type)
+        ? stepBack?.()
+        : navigation.dispatch(action),
   );
 
   return () => {
