@@ -3,12 +3,8 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Video from 'lucide-react-native/icons/video';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  canJoin,
-  otherParty,
-  type Booking,
-  type BookingStatus,
-} from '../../domain/booking/booking';
+import {canJoin, otherParty, type Booking} from '../../domain/booking/booking';
+import {sessionStateOf, type SessionState} from '../../domain/booking/proposal';
 import {canRejoin} from '../../domain/call/room';
 import type {Tone} from '../context/ThemeContext';
 import {useUser} from '../hooks/useUser';
@@ -17,17 +13,26 @@ import {Button} from './Button';
 import {ListRow} from './ListRow';
 import {Tag} from './Tag';
 
-const TONES: Record<BookingStatus, Tone> = {
+const TONES: Record<SessionState, Tone> = {
   held: 'warning',
   confirmed: 'success',
+  awaitingTime: 'warning',
+  over: 'neutral',
   completed: 'info',
   cancelled: 'neutral',
   refunded: 'neutral',
   no_show: 'warning',
 };
 
-export function SessionStatusTag({status}: {status: BookingStatus}) {
+export function SessionStatusTag({
+  booking,
+  now,
+}: {
+  booking: Booking;
+  now: number;
+}) {
   const {t} = useTranslation();
+  const status = sessionStateOf(booking, now);
   return <Tag tone={TONES[status]} label={t(`sessions.status.${status}`)} />;
 }
 
@@ -66,7 +71,7 @@ export const SessionRow = memo(function Session({
           : format.dayAndTime(booking.startAt, now)
       }
       subtitle={[!unnamed && name, remark].filter(Boolean).join(' · ')}
-      trailing={tagged && <SessionStatusTag status={booking.status} />}
+      trailing={tagged && <SessionStatusTag booking={booking} now={now} />}
       onPress={() =>
         navigation.navigate('SessionDetail', {bookingId: booking.id})
       }

@@ -17,6 +17,7 @@ import {PatientDetailScreen} from '../screens/patients/PatientDetailScreen';
 import {PatientsScreen} from '../screens/patients/PatientsScreen';
 import {ProfileEditorScreen} from '../screens/verification/therapist/ProfileEditorScreen';
 import {ProfilePreviewScreen} from '../screens/verification/therapist/ProfilePreviewScreen';
+import {SentProfileScreen} from '../screens/verification/therapist/SentProfileScreen';
 import {Stack, Tabs, tabOptions, useTabBarOptions} from './navigators';
 import {therapyScreens} from './sharedScreens';
 import {StackNavigator} from './StackNavigator';
@@ -58,6 +59,7 @@ export function TherapistNavigator() {
     <StackNavigator>
       <Stack.Screen name="Tabs" component={TherapistTabs} />
       <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+      <Stack.Screen name="SentProfile" component={SentProfileScreen} />
       <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />

@@ -1,4 +1,5 @@
 import type {BaseQueryApi} from '@reduxjs/toolkit/query';
+import type {z} from 'zod';
 import type {Booking} from '../../domain/booking/booking';
 import {
   cancelBookingCall,
@@ -9,11 +10,13 @@ import {
   releaseHoldCall,
 } from '../../domain/booking/checkout';
 import {
+  askToKeepTimeCall,
   listNewTimesCall,
   proposeTimeCall,
   rescheduleBookingCall,
   withdrawProposalCall,
 } from '../../domain/booking/reschedule';
+import type {Call} from '../../domain/core/serverCall';
 import {
   enterCard,
   holdSlot,
@@ -34,6 +37,7 @@ import type {Watch} from '../services/core/watch';
 import {withOfflineCache} from '../services/sealing/offlineCache';
 import {api, fromServer, fromService, type ApiState} from './api';
 import {live} from './live';
+import {fromServerOrSeen} from './lostReply';
 import {invalidatesSlots, changingSlots, slotsApi} from './scheduling';
 
 /** The sessions of a role's first screen, which the phone keeps for a start with no connection. */
@@ -97,6 +101,18 @@ const changesAttempt = {
   },
 };
 
+const changingSession = <Input extends z.ZodType<unknown, {bookingId: string}>>(
+  call: Call<Input, null>,
+  isDone: (booking: Booking, input: z.input<Input>) => unknown,
+) => ({
+  ...fromServerOrSeen(
+    call,
+    (services, {bookingId}) => watchBooking(services, bookingId),
+    (booking, input) => booking && isDone(booking, input),
+  ),
+  ...invalidatesSlots,
+});
+
 export const {
   useSessionsQuery,
   useBookingQuery,
@@ -111,6 +127,7 @@ export const {
   useRescheduleMutation,
   useProposeTimeMutation,
   useWithdrawProposalMutation,
+  useAskToKeepTimeMutation,
   useCancellationQuoteQuery,
   useCancelBookingMutation,
 } = slotsApi.injectEndpoints({
@@ -138,13 +155,33 @@ export const {
       providesTags: ['Slots'],
       keepUnusedDataFor: 0,
     }),
-    reschedule: build.mutation(changingSlots(rescheduleBookingCall)),
-    proposeTime: build.mutation(changingSlots(proposeTimeCall)),
-    withdrawProposal: build.mutation(changingSlots(withdrawProposalCall)),
+    reschedule: build.mutation(
+      changingSession(
+        rescheduleBookingCall,
+        ({startAt}, {to}) => startAt === to,
+      ),
+    ),
+    proposeTime: build.mutation(
+      changingSession(
+        proposeTimeCall,
+        ({proposal}, {to}) => proposal?.startAt === to && !proposal.withdrawn,
+      ),
+    ),
+    withdrawProposal: build.mutation(
+      changingSession(
+        withdrawProposalCall,
+        ({proposal}) => proposal?.withdrawn,
+      ),
+    ),
+    askToKeepTime: build.mutation(
+      changingSession(askToKeepTimeCall, ({proposal}) => proposal?.keepAskedAt),
+    ),
     cancellationQuote: build.query({
       ...fromServer(quoteCancellationCall),
       keepUnusedDataFor: 0,
     }),
-    cancelBooking: build.mutation(changingSlots(cancelBookingCall)),
+    cancelBooking: build.mutation(
+      changingSession(cancelBookingCall, ({cancellation}) => cancellation),
+    ),
   }),
 });

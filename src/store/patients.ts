@@ -8,7 +8,10 @@ import {
   previewInvitationCall,
   withdrawInvitationCall,
 } from '../../domain/patients/invitation';
-import {watchOpenInvitations} from '../services/patients/invitations';
+import {
+  watchInvitation,
+  watchOpenInvitations,
+} from '../services/patients/invitations';
 import {
   countPatients,
   watchFirstSessions,
@@ -19,6 +22,14 @@ import {
 } from '../services/patients/patients';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
+import {fromServerOrSeen} from './lostReply';
+
+const filing = (call: typeof archivePatientCall, archived: boolean) =>
+  fromServerOrSeen(
+    call,
+    (services, {patientId}) => watchPatient(services, patientId),
+    ([thread]) => thread?.archived === archived,
+  );
 
 export const {
   usePatientsQuery,
@@ -46,11 +57,17 @@ export const {
     newestPatient: build.query(live(watchNewestPatient)),
     lastFiled: build.query(live(watchLastFiled)),
     patientCount: build.query(fromService(countPatients)),
-    archivePatient: build.mutation(fromServer(archivePatientCall)),
-    restorePatient: build.mutation(fromServer(restorePatientCall)),
+    archivePatient: build.mutation(filing(archivePatientCall, true)),
+    restorePatient: build.mutation(filing(restorePatientCall, false)),
     openInvitations: build.query(live(watchOpenInvitations)),
     createInvitation: build.mutation(fromServer(createInvitationCall)),
-    withdrawInvitation: build.mutation(fromServer(withdrawInvitationCall)),
+    withdrawInvitation: build.mutation(
+      fromServerOrSeen(
+        withdrawInvitationCall,
+        watchInvitation,
+        ([invitation]) => invitation?.status === 'withdrawn',
+      ),
+    ),
     invitationPreview: build.query({
       ...fromServer(previewInvitationCall),
       keepUnusedDataFor: 0,

@@ -6,6 +6,7 @@ import type {Payment} from '../../domain/payments/payment';
 import {
   readMonthPayments,
   watchEarnings,
+  watchOwed,
   watchPayouts,
 } from '../services/payments/earnings';
 import {
@@ -21,6 +22,7 @@ export const {
   usePaymentsQuery,
   usePendingPaymentsQuery,
   useEarningsQuery,
+  useOwedQuery,
   usePayoutsQuery,
   useReadMonthPaymentsMutation,
   usePayoutDetailsQuery,
@@ -31,6 +33,7 @@ export const {
     payments: build.query(live(watchPayments)),
     pendingPayments: build.query(live(watchPendingPayments)),
     earnings: build.query(live(watchEarnings)),
+    owed: build.query(live(watchOwed)),
     payouts: build.query(live(watchPayouts)),
     readMonthPayments: build.mutation<Payment[], string>(
       fromService(readMonthPayments),

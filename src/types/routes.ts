@@ -24,7 +24,7 @@ export type Routes = {
   Notices: undefined;
 
   Questionnaire: undefined;
-  Matches: undefined;
+  Matches: {searchId: string} | undefined;
   Browse: undefined;
   TherapistProfile: {therapistId: string};
   Invitation: {link: string};
@@ -44,6 +44,7 @@ export type Routes = {
   Room: {bookingId: string};
 
   ProfileEditor: undefined;
+  SentProfile: undefined;
   ProfilePreview: {draft: Listing} | undefined;
   Queue: undefined;
   Review: {therapistId: string};

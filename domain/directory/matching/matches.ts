@@ -27,6 +27,8 @@ export interface Match extends Offer {
 export interface MatchList {
   summary: string;
   matches: Match[];
+  /** The questionnaire was taken again, and matching the new answers failed. */
+  fromEarlierAnswers?: true;
 }
 
 /** `matches/{patientId}`: who was suggested last. What can change about them is read afresh. */
@@ -84,7 +86,7 @@ export const matchTherapistsCall = defineCall<MatchList>()({
   hourlyLimit: 30,
 });
 
-/** Null until the patient's latest answers have been matched. */
+/** Null until the patient has been matched. */
 export const reopenMatchesCall = defineCall<MatchList | null>()({
   name: 'reopenMatches',
   roles: ['patient'],

@@ -18,17 +18,19 @@ export const reopenMatches = handle(
       readFormerTherapists(db, patient.id),
     ]);
     const saved = document.data();
-    if (!saved || !response || saved.answeredAt !== response.answeredAt) {
+    if (!saved || !response) {
       return null;
     }
 
+    const isCurrent = saved.answeredAt === response.answeredAt;
     const picks = new Map(saved.picks.map(pick => [pick.therapistId, pick]));
     former.forEach(id => picks.delete(id));
     const fitOf = fitFor(response.answers, patient.timezone, now());
     const current = await readCurrentOffers(db, [...picks.keys()], now());
     const matches = current.map(({offer, row}) => {
-      const {score} = fitOf(row);
       const pick = picks.get(row.id);
+      // Earlier answers are not kept, so their scores stay as they were.
+      const {score} = isCurrent || !pick ? fitOf(row) : pick;
       // A reason explains the score that it was written for.
       return {
         ...offer,
@@ -36,6 +38,10 @@ export const reopenMatches = handle(
         reason: pick?.score === score ? pick.reason : '',
       };
     });
-    return {summary: saved.summary, matches: matches.sort(highestScoreFirst)};
+    return {
+      summary: saved.summary,
+      matches: matches.sort(highestScoreFirst),
+      ...(!isCurrent && {fromEarlierAnswers: true as const}),
+    };
   },
 );

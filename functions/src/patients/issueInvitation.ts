@@ -14,6 +14,7 @@ import {
 } from '../../../domain/patients/invitationCode';
 import {Refusal} from '../../../domain/refusal';
 import {invitations, listings} from '../collections';
+import {retryOnConflict} from '../core/conflicts';
 import {handle} from '../core/endpoint';
 
 /** For this long, a late patient is told that their code expired and not that it never existed. */
@@ -21,40 +22,54 @@ const KEPT_AFTER_EXPIRY = 30 * DAY;
 
 export const createInvitation = handle(
   createInvitationCall,
-  async ({db, now}, therapist, {label}) => {
-    const [listing, open] = await Promise.all([
-      listings(db).doc(therapist.id).get(),
-      invitations(db)
-        .where('therapistId', '==', therapist.id)
-        .where('status', '==', 'open')
-        .where('expiresAt', '>', now())
-        .orderBy('expiresAt', 'desc')
-        .count()
-        .get(),
-    ]);
-    if (!listing.exists) {
-      throw new Refusal('profileNotListed');
-    }
-    if (open.data().count >= MOST_OPEN_INVITATIONS) {
-      throw new Refusal('tooManyInvitations');
-    }
-    const invitation: Invitation = {
-      id: codeFrom(randomBytes(RANDOM_LETTERS)),
-      therapistId: therapist.id,
-      label,
-      status: 'open',
-      patientId: null,
-      createdAt: now(),
-      expiresAt: now() + INVITATION_DAYS * DAY,
-    };
-    const discardAt = Timestamp.fromMillis(
-      invitation.expiresAt + KEPT_AFTER_EXPIRY,
-    );
-    await invitations(db)
-      .doc(invitation.id)
-      .create({...invitation, discardAt});
-    return invitation;
-  },
+  (
+    {db, now},
+    therapist,
+    {label, code = codeFrom(randomBytes(RANDOM_LETTERS))},
+  ) =>
+    retryOnConflict(async () => {
+      const [stored, listing, open] = await Promise.all([
+        invitations(db).doc(code).get(),
+        listings(db).doc(therapist.id).get(),
+        invitations(db)
+          .where('therapistId', '==', therapist.id)
+          .where('status', '==', 'open')
+          .where('expiresAt', '>', now())
+          .orderBy('expiresAt', 'desc')
+          .count()
+          .get(),
+      ]);
+      const made = stored.data();
+      if (
+        made &&
+        (made.therapistId !== therapist.id || made.status !== 'open')
+      ) {
+        throw new Refusal('invitationUsed');
+      }
+      if (!listing.exists) {
+        throw new Refusal('profileNotListed');
+      }
+      if (!made && open.data().count >= MOST_OPEN_INVITATIONS) {
+        throw new Refusal('tooManyInvitations');
+      }
+      const invitation: Invitation = {
+        id: code,
+        therapistId: therapist.id,
+        label,
+        status: 'open',
+        patientId: null,
+        createdAt: now(),
+        expiresAt: now() + INVITATION_DAYS * DAY,
+      };
+      const discardAt = Timestamp.fromMillis(
+        invitation.expiresAt + KEPT_AFTER_EXPIRY,
+      );
+      const record = {...invitation, discardAt};
+      await (made
+        ? stored.ref.update(record, {lastUpdateTime: stored.updateTime})
+        : stored.ref.create(record));
+      return invitation;
+    }),
 );
 
 export const withdrawInvitation = handle(

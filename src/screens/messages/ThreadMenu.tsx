@@ -7,7 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import type {Thread} from '../../../domain/messages/thread';
+import {hasTherapistLeft, type Thread} from '../../../domain/messages/thread';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/Sheet';
@@ -34,15 +34,17 @@ export function ThreadMenu({thread}: {thread: Thread}) {
         }}
       />
       <Sheet visible={sheet === 'menu'} title={therapistName} onClose={hide}>
-        <Button
-          variant="outline"
-          icon={UserRound}
-          label={t('messages.viewProfile')}
-          onPress={() => {
-            hide();
-            navigation.navigate('TherapistProfile', {therapistId});
-          }}
-        />
+        {!hasTherapistLeft(thread) && (
+          <Button
+            variant="outline"
+            icon={UserRound}
+            label={t('messages.viewProfile')}
+            onPress={() => {
+              hide();
+              navigation.navigate('TherapistProfile', {therapistId});
+            }}
+          />
+        )}
         <Button
           variant="outline"
           icon={Share2}

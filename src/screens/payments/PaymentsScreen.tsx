@@ -1,5 +1,6 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {useTranslation} from 'react-i18next';
+import type {Booking} from '../../../domain/booking/booking';
 import {receiptStatusOf, type Payment} from '../../../domain/payments/payment';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -8,15 +9,24 @@ import {Fact} from '../../components/Fact';
 import {Column, Row} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
 import {ListScreen} from '../../components/ListScreen';
+import {SessionOutcome} from '../../components/SessionOutcome';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
+import {useSessionsQuery} from '../../store/booking';
 import {usePaymentsQuery} from '../../store/payments';
 import type {ScreenProps} from '../../types/routes';
 import {useFormat} from '../../hooks/useFormat';
 import {usePaging} from '../../hooks/usePaging';
 import {STATUS_TONES} from './Receipt';
 
-function PaymentCard({payment, onPress}: {payment: Payment; onPress(): void}) {
+interface PaymentCardProps {
+  payment: Payment;
+  /** Its session, if that was missed or cancelled late. */
+  missed: Booking | undefined;
+  onPress(): void;
+}
+
+function PaymentCard({payment, missed, onPress}: PaymentCardProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const {therapistName, startAt, receiptNumber, amountMinor, currency} =
@@ -36,13 +46,14 @@ function PaymentCard({payment, onPress}: {payment: Payment; onPress(): void}) {
         <Text>{therapistName}</Text>
         <Fact
           label={t('payments.sessionOn')}
-          value={format.date(startAt, 'withYear')}
+          value={`${format.date(startAt, 'withYear')}, ${format.time(startAt)}`}
         />
         <Fact
           label={t('payments.receipt')}
           value={receiptNumber ?? t('payments.numberPending')}
         />
       </Column>
+      {missed && <SessionOutcome booking={missed} side="patient" />}
     </Card>
   );
 }
@@ -52,6 +63,12 @@ export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
   const {count, pageOf} = usePaging();
   const history = usePaymentsQuery(count);
   const {items, more} = pageOf(history);
+  const missed = useSessionsQuery({
+    as: 'patient',
+    statuses: ['cancelled', 'no_show'],
+    order: 'desc',
+    count,
+  }).data;
 
   return (
     <ListScreen
@@ -61,6 +78,7 @@ export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
       renderRow={payment => (
         <PaymentCard
           payment={payment}
+          missed={missed?.find(({id}) => id === payment.bookingId)}
           onPress={() =>
             navigation.navigate('SessionDetail', {bookingId: payment.bookingId})
           }

@@ -10,6 +10,7 @@ import {
   PAY_BY_HOURS,
   isOpenPlan,
   nextUnpaidOf,
+  standingOf,
   type CarePlan,
 } from '../../../domain/plans/plan';
 import {Banner} from '../../components/Banner';
@@ -31,6 +32,7 @@ import type {ScreenProps} from '../../types/routes';
 import {showFailure, showSuccess} from '../../utils/toast';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
+import {TherapistLink} from '../booking/TherapistLink';
 import {ClockShifts} from './ClockShifts';
 import {EndPlan} from './EndPlan';
 import {PayHour} from './PayHour';
@@ -94,16 +96,16 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
         />
       )
     );
-  const afterwards = {
-    patient: {
-      label: t('messages.viewProfile'),
-      onPress: () => navigation.navigate('TherapistProfile', {therapistId}),
-    },
-    therapist: {
-      label: t('plans.toPatient'),
-      onPress: () => navigation.navigate('PatientDetail', {patientId}),
-    },
-  }[side];
+  const afterwards =
+    side === 'patient' ? (
+      <TherapistLink therapistId={therapistId} />
+    ) : (
+      <Button
+        variant="outline"
+        label={t('plans.toPatient')}
+        onPress={() => navigation.navigate('PatientDetail', {patientId})}
+      />
+    );
 
   return (
     <Screen
@@ -113,9 +115,7 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
           <Row>
             <Tag
               tone={status === 'active' ? 'success' : 'neutral'}
-              label={t(
-                `plans.status.${status === 'ended' && !acceptedAt ? 'declined' : status}`,
-              )}
+              label={t(`plans.status.${standingOf(plan)}`)}
             />
           </Row>
         </ProfileHeader>
@@ -155,11 +155,7 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
           }
         />
       )}
-      {isOpenPlan(plan) ? (
-        <EndPlan plan={plan} />
-      ) : (
-        <Button variant="outline" {...afterwards} />
-      )}
+      {isOpenPlan(plan) ? <EndPlan plan={plan} /> : afterwards}
     </Screen>
   );
 }

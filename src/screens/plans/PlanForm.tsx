@@ -14,6 +14,7 @@ import {usePatientQuery} from '../../store/patients';
 import {useProposePlanMutation} from '../../store/plans';
 import {useOnline} from '../../hooks/useOnline';
 import {describeFailure, showSuccess} from '../../utils/toast';
+import {useCurrentFailure} from '../../hooks/useCurrentFailure';
 import {useFormat} from '../../hooks/useFormat';
 import {useLateFailure} from '../../hooks/useLateFailure';
 import {useLeaveGuard} from '../../components/useLeaveGuard';
@@ -37,10 +38,11 @@ export function PlanForm({
   const patient = usePatientQuery(patientId).data?.[0];
   const draft = usePlanDraft(setting);
   const guard = useLeaveGuard(draft.edited);
-  const [proposePlan, {isLoading, error}] = useProposePlanMutation();
+  const [proposePlan, sending] = useProposePlanMutation();
   const run = useLateFailure();
   const [tried, setTried] = useState(false);
   const {terms, change, proposal} = draft;
+  const error = useCurrentFailure(sending.error, terms);
   const {priceMinor, currency} = setting.listing;
   const usual = {price: format.money(priceMinor, currency)};
 
@@ -66,7 +68,7 @@ export function PlanForm({
             label={t(
               draft.starts.length > 0 ? 'plans.form.send' : 'plans.form.choose',
             )}
-            busy={isLoading}
+            busy={sending.isLoading}
             disabled={!draft.fits || !online}
             onPress={() => run(send)}
           />

@@ -21,6 +21,16 @@ export const watchOpenInvitations = ({backend}: Services) =>
     ),
   );
 
+/** A query, since the rules let nobody look an invitation up by its code alone. */
+export const watchInvitation = ({backend}: Services, {code}: {code: string}) =>
+  watchQuery<Invitation>(
+    query(
+      collection(backend.db, 'invitations'),
+      where('therapistId', '==', currentUserId(backend)),
+      where('id', '==', code),
+    ),
+  );
+
 /** Not sealed, because it comes before the account and its key. */
 export const INVITATION_KEY = 'invitation.v1';
 

@@ -39,6 +39,12 @@ export const watchEarnings = (
     ),
   );
 
+/** The months with earnings that no transfer carries yet. */
+export const watchOwed = (services: Services) =>
+  watchQuery<MonthEarnings>(
+    own(services, 'earnings', where('owedMinor', '>', 0)),
+  );
+
 export const watchPayouts = (services: Services, count: number) =>
   watchQuery<Payout>(
     own(services, 'payouts', orderBy('createdAt', 'desc'), limit(count)),

@@ -255,6 +255,7 @@ test('an approved therapist’s new price is published, while a new name and doc
   await expect(phone.heading('Tus cambios están en revisión')).toBeVisible();
 
   await phone.button('Ver lo que envié').click();
+  await phone.button('Editar perfil').click();
   await phone.button('Descartar los cambios').click();
   await phone.button('Descartar').click();
   await expect(phone.text(/\s1 documento$/)).toBeVisible();

@@ -38,6 +38,8 @@ export const es = {
       'Estamos confirmando tu pago. Sabrás el resultado en cuanto vuelva la señal: no hace falta pagar de nuevo.',
     check: 'Comprobar mi pago',
   },
+  therapistGone:
+    'Esta persona ya no está disponible. No reservamos la sesión ni te cobramos nada.',
   neverTwice: 'No te cobraremos dos veces.',
   confirmed: 'Tu sesión está reservada',
   receiptTo: 'Te enviaremos el recibo a {{email}}.',
@@ -65,6 +67,14 @@ export const es = {
   outcomes: {
     youCancelled: 'Cancelaste esta sesión el {{date}}.',
     theyCancelled: '{{name}} canceló esta sesión el {{date}}.',
+    youCancelledLate:
+      'Cancelaste esta sesión el {{date}}, {{time}}. Faltaban menos de {{hours}} horas, así que se cobró.',
+    theyCancelledLate:
+      '{{name}} canceló esta sesión el {{date}}, {{time}}. Faltaban menos de {{hours}} horas, así que se cobró.',
+    youUnavailable:
+      'Amaina canceló esta sesión el {{date}}, cuando tu perfil dejó de estar disponible.',
+    theyUnavailable:
+      'Amaina canceló esta sesión el {{date}}, porque {{name}} dejó de estar disponible.',
     bothMissed:
       'Nadie esperó lo suficiente en esta sesión, así que se reembolsa.',
     neverMet:
@@ -149,6 +159,8 @@ export const en: typeof es = {
       'We’re confirming your payment. You’ll see the result as soon as you’re back online: there is no need to pay again.',
     check: 'Check my payment',
   },
+  therapistGone:
+    'This therapist is no longer available. The session was not booked, and you were not charged.',
   neverTwice: 'You won’t be charged twice.',
   confirmed: 'Your session is booked',
   receiptTo: 'We’ll send the receipt to {{email}}.',
@@ -176,6 +188,14 @@ export const en: typeof es = {
   outcomes: {
     youCancelled: 'You cancelled this session on {{date}}.',
     theyCancelled: '{{name}} cancelled this session on {{date}}.',
+    youCancelledLate:
+      'You cancelled this session on {{date}}, {{time}}. It was less than {{hours}} hours away, so it was charged.',
+    theyCancelledLate:
+      '{{name}} cancelled this session on {{date}}, {{time}}. It was less than {{hours}} hours away, so it was charged.',
+    youUnavailable:
+      'Amaina cancelled this session on {{date}}, when your profile became unavailable.',
+    theyUnavailable:
+      'Amaina cancelled this session on {{date}}, because {{name}} became unavailable.',
     bothMissed:
       'Nobody waited long enough for this session, so it is refunded.',
     neverMet:
@@ -258,6 +278,8 @@ export const pt: typeof es = {
       'Estamos confirmando seu pagamento. Você saberá o resultado assim que o sinal voltar: não é preciso pagar de novo.',
     check: 'Verificar meu pagamento',
   },
+  therapistGone:
+    'Esta pessoa não está mais disponível. A sessão não foi reservada e nada foi cobrado.',
   neverTwice: 'Não vamos cobrar duas vezes.',
   confirmed: 'Sua sessão está reservada',
   receiptTo: 'Vamos enviar o recibo para {{email}}.',
@@ -285,6 +307,14 @@ export const pt: typeof es = {
   outcomes: {
     youCancelled: 'Você cancelou esta sessão ({{date}}).',
     theyCancelled: '{{name}} cancelou esta sessão ({{date}}).',
+    youCancelledLate:
+      'Você cancelou esta sessão ({{date}}, {{time}}). Faltavam menos de {{hours}} horas, então ela foi cobrada.',
+    theyCancelledLate:
+      '{{name}} cancelou esta sessão ({{date}}, {{time}}). Faltavam menos de {{hours}} horas, então ela foi cobrada.',
+    youUnavailable:
+      'A Amaina cancelou esta sessão quando seu perfil ficou indisponível ({{date}}).',
+    theyUnavailable:
+      'A Amaina cancelou esta sessão porque {{name}} ficou indisponível ({{date}}).',
     bothMissed:
       'Ninguém esperou o suficiente nesta sessão, então ela é reembolsada.',
     neverMet:

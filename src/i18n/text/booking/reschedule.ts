@@ -34,6 +34,19 @@ export const es = {
     insteadOf: 'En lugar del {{date}}, {{time}} · {{zone}}',
     until:
       'La propuesta vale hasta el {{date}}, {{time}}. Si queda sin respuesta y la sesión no llega a hacerse, se reembolsa.',
+    passed:
+      'La hora anterior ({{date}}, {{time}}) ya pasó sin que hubiera sesión · {{zone}}',
+    untilRefund:
+      'La propuesta vale hasta el {{date}}, {{time}}. Si se retira o queda sin respuesta, la sesión se reembolsa.',
+    keep: {
+      ask: 'Pedir mantener mi hora',
+      agree: 'Mantener la hora original',
+      patient:
+        'Pediste mantener tu hora. Te avisaremos si {{name}} puede. Mientras tanto, conservas estas opciones.',
+      therapist:
+        '{{name}} pide mantener la hora original. Si no puedes, escríbele, propón otra o cancela la sesión.',
+      remark: 'pide mantener la hora',
+    },
     accept: 'Aceptar la nueva hora',
     decline: 'Rechazar y pedir el reembolso',
     withdraw: 'Retirar la propuesta',
@@ -89,6 +102,19 @@ export const en: typeof es = {
     insteadOf: 'Instead of {{date}}, {{time}} · {{zone}}',
     until:
       'The proposal holds until {{date}}, {{time}}. If it goes unanswered and the session never takes place, the session is refunded.',
+    passed:
+      'The earlier time ({{date}}, {{time}}) has passed with no session · {{zone}}',
+    untilRefund:
+      'The proposal holds until {{date}}, {{time}}. If it is withdrawn or goes unanswered, the session is refunded.',
+    keep: {
+      ask: 'Ask to keep my time',
+      agree: 'Keep the original time',
+      patient:
+        'You asked to keep your time. We’ll tell you if {{name}} can make it. Meanwhile, you still have these choices.',
+      therapist:
+        '{{name}} asks to keep the original time. If you can’t, write to them, propose another or cancel the session.',
+      remark: 'asks to keep the time',
+    },
     accept: 'Accept the new time',
     decline: 'Decline and get a refund',
     withdraw: 'Withdraw the proposal',
@@ -143,6 +169,19 @@ export const pt: typeof es = {
     insteadOf: 'Em vez de {{date}}, {{time}} · {{zone}}',
     until:
       'A proposta vale até {{date}}, {{time}}. Se ficar sem resposta e a sessão não acontecer, haverá reembolso.',
+    passed:
+      'O horário anterior ({{date}}, {{time}}) já passou sem que houvesse sessão · {{zone}}',
+    untilRefund:
+      'A proposta vale até {{date}}, {{time}}. Se for retirada ou ficar sem resposta, haverá reembolso.',
+    keep: {
+      ask: 'Pedir para manter meu horário',
+      agree: 'Manter o horário original',
+      patient:
+        'Você pediu para manter seu horário. Avisaremos se {{name}} puder. Enquanto isso, estas opções continuam valendo.',
+      therapist:
+        '{{name}} pede para manter o horário original. Se você não puder, escreva, proponha outro ou cancele a sessão.',
+      remark: 'pede para manter o horário',
+    },
     accept: 'Aceitar o novo horário',
     decline: 'Recusar e pedir o reembolso',
     withdraw: 'Retirar a proposta',

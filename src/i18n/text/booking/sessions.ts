@@ -9,6 +9,8 @@ export const es = {
   status: {
     held: 'Sin pagar',
     confirmed: 'Confirmada',
+    awaitingTime: 'Hora por acordar',
+    over: 'Finalizada',
     cancelled: 'Cancelada',
     completed: 'Realizada',
     no_show: 'Sin asistir',
@@ -27,6 +29,8 @@ export const en: typeof es = {
   status: {
     held: 'Unpaid',
     confirmed: 'Confirmed',
+    awaitingTime: 'Needs a new time',
+    over: 'Over',
     cancelled: 'Cancelled',
     completed: 'Completed',
     no_show: 'Missed',
@@ -45,6 +49,8 @@ export const pt: typeof es = {
   status: {
     held: 'Não paga',
     confirmed: 'Confirmada',
+    awaitingTime: 'Horário a combinar',
+    over: 'Encerrada',
     cancelled: 'Cancelada',
     completed: 'Realizada',
     no_show: 'Falta',

@@ -12,6 +12,8 @@ export const es = {
   none: 'Aún no tenemos a quién sugerirte',
   noneText:
     'Guardamos tus respuestas, así que puedes buscar de nuevo cuando quieras.',
+  fromEarlierAnswers:
+    'No pudimos buscar con tus nuevas respuestas. Estas sugerencias son las de antes.',
   lookAgain: 'Buscar de nuevo',
   questionnaire: 'Cuestionario',
   progress: 'Pregunta {{number}} de {{total}}',
@@ -95,6 +97,8 @@ export const en: typeof es = {
   seeAll: 'See all profiles',
   none: 'We have no one to suggest yet',
   noneText: 'We kept your answers, so you can look again whenever you like.',
+  fromEarlierAnswers:
+    'We couldn’t search with your new answers. These are your earlier suggestions.',
   lookAgain: 'Look again',
   questionnaire: 'Questionnaire',
   progress: 'Question {{number}} of {{total}}',
@@ -179,6 +183,8 @@ export const pt: typeof es = {
   none: 'Ainda não temos quem sugerir',
   noneText:
     'Guardamos suas respostas, então você pode buscar de novo quando quiser.',
+  fromEarlierAnswers:
+    'Não conseguimos buscar com suas novas respostas. Estas são as sugestões de antes.',
   lookAgain: 'Buscar de novo',
   questionnaire: 'Questionário',
   progress: 'Pergunta {{number}} de {{total}}',

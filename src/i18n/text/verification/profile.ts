@@ -78,6 +78,11 @@ export const es = {
     whatNeedsReview:
       'Un cambio de nombre, licencia o documentos pasa por revisión. Lo demás se aplica al guardar.',
   },
+  submitted: {
+    title: 'Lo que enviaste',
+    unsent:
+      'Después de enviarlo hiciste cambios. Siguen en tu borrador y no los revisaremos hasta que los envíes.',
+  },
   revert: {
     action: 'Descartar los cambios',
     title: '¿Descartar los cambios?',
@@ -255,6 +260,11 @@ export const en: typeof es = {
     whatNeedsReview:
       'A change of name, licence or documents is reviewed first. The rest applies when you save.',
   },
+  submitted: {
+    title: 'What you sent',
+    unsent:
+      'You made changes after sending it. They are in your draft, and we won’t review them until you send them.',
+  },
   revert: {
     action: 'Discard the changes',
     title: 'Discard the changes?',
@@ -430,6 +440,11 @@ export const pt: typeof es = {
     text: 'Toque em uma parte para alterá-la.',
     whatNeedsReview:
       'Mudanças de nome, registro ou documentos passam por análise. O resto vale ao salvar.',
+  },
+  submitted: {
+    title: 'O que você enviou',
+    unsent:
+      'Você fez alterações depois de enviar. Elas estão no seu rascunho e só serão analisadas quando você as enviar.',
   },
   revert: {
     action: 'Descartar as alterações',

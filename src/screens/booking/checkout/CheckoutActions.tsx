@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useState, type ReactNode} from 'react';
@@ -20,6 +20,9 @@ function Refused({checkout}: {checkout: Checkout}) {
   const [refusedAt] = useState(serverNow);
 
   function explain() {
+    if (step === 'otherTherapist') {
+      return t('booking.therapistGone');
+    }
     if (ofPlan && refusal === 'cardDeclined') {
       return t('booking.planDeclined');
     }
@@ -33,7 +36,7 @@ function Refused({checkout}: {checkout: Checkout}) {
   return (
     <Banner
       tone={
-        ['holdAgain', 'otherHour', 'leave'].includes(step)
+        ['holdAgain', 'otherHour', 'otherTherapist', 'leave'].includes(step)
           ? 'warning'
           : 'danger'
       }
@@ -83,6 +86,10 @@ export function CheckoutActions({checkout, warning}: CheckoutActionsProps) {
       onPress: checkout.payWithOtherCard,
     },
     otherHour: ofPlan ? leave : {...leave, label: t('booking.otherHour')},
+    otherTherapist: {
+      label: t('messages.closed.findAnother'),
+      onPress: () => navigation.dispatch(StackActions.popTo('Browse')),
+    },
     leave,
   };
 

@@ -1,6 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Lock from 'lucide-react-native/icons/lock';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTransition} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,6 +15,7 @@ import {
   ConsentChoices,
   useConsentForm,
 } from '../../../components/ConsentChoices';
+import {EmptyState} from '../../../components/EmptyState';
 import {Fact} from '../../../components/Fact';
 import {IconLine} from '../../../components/IconLine';
 import {Column, Row} from '../../../components/Layout';
@@ -65,6 +67,19 @@ export function CheckoutScreen({
           )
         }
       />
+    );
+  }
+  if (step === 'otherTherapist') {
+    return (
+      <Screen
+        title={t('booking.title')}
+        footer={<CheckoutActions checkout={checkout} warning={null} />}>
+        <EmptyState
+          icon={UserRoundX}
+          tone="neutral"
+          title={t('directory.profile.gone')}
+        />
+      </Screen>
     );
   }
   return (

@@ -16,6 +16,7 @@ import {
   useLeavePaymentAttemptMutation,
   useReleaseHoldMutation,
 } from '../../../store/booking';
+import {useListingQuery} from '../../../store/directory';
 import {usePendingPaymentsQuery} from '../../../store/payments';
 import type {Routes} from '../../../types/routes';
 import {useFormat} from '../../../hooks/useFormat';
@@ -31,6 +32,7 @@ type Step =
   | 'holdAgain'
   | 'otherCard'
   | 'otherHour'
+  | 'otherTherapist'
   | 'leave';
 
 interface State {
@@ -49,12 +51,23 @@ const STEP_AFTER: Partial<Record<RefusalCode, Step>> = {
   planHourPaid: 'otherHour',
   planHourTooFar: 'otherHour',
   ownSessionOverlaps: 'otherHour',
-  therapistUnavailable: 'otherHour',
+  therapistUnavailable: 'otherTherapist',
   tooManyHoldsOfSlot: 'otherHour',
   tooManyHolds: 'leave',
   tooManySessions: 'leave',
   tooManyCancellations: 'leave',
 };
+
+/** The server releases such a hold, which would read as if its time had run out. */
+const THERAPIST_GONE: State = {
+  step: 'otherTherapist',
+  refusal: 'therapistUnavailable',
+};
+
+const mayHaveCharged = ({step, refusal}: State) =>
+  step === 'confirming' ||
+  step === 'confirmed' ||
+  refusal === 'paymentRefunded';
 
 function stateAfter(failure: unknown, otherwise: Step): State {
   const refusal = refusalCodeOf(failure);
@@ -75,13 +88,18 @@ export function useCheckout(
   const [leaveAttempt] = useLeavePaymentAttemptMutation();
   const [forgetAttempt] = useForgetPaymentAttemptMutation();
   const [hold, setHold] = useState<OwnHold>();
-  const [{step, refusal}, setState] = useState<State>({step: 'hold'});
+  const [state, setState] = useState<State>({step: 'hold'});
   const lastRequest = useRef<Promise<{data?: OwnHold}>>(undefined);
   const bookingId = hold?.bookingId;
   const booking = useBookingQuery(bookingId ?? skipToken).currentData;
   const isBeingCharged = usePendingPaymentsQuery().data?.some(
     ({id, pinned}) => id === bookingId && pinned,
   );
+  const isUnlisted = useListingQuery(therapistId).currentData === null;
+  const {step, refusal} =
+    isUnlisted && !isBeingCharged && !mayHaveCharged(state)
+      ? THERAPIST_GONE
+      : state;
 
   const takeHold = useCallback(async () => {
     const request = holdSlot({therapistId, startAt, planId});

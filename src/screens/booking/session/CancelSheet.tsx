@@ -9,6 +9,7 @@ import {
   useCancelBookingMutation,
   useCancellationQuoteQuery,
 } from '../../../store/booking';
+import {useIsShown} from '../../../hooks/useIsShown';
 import {useFormat} from '../../../hooks/useFormat';
 
 interface CancelSheetProps {
@@ -24,12 +25,18 @@ export function CancelSheet({booking, side, onClose}: CancelSheetProps) {
   const {id: bookingId, priceMinor, currency, patientName} = booking;
   const quote = useCancellationQuoteQuery({bookingId});
   const [cancelBooking, {isLoading, error}] = useCancelBookingMutation();
+  const isShown = useIsShown();
 
-  const cancel = () =>
-    quote.data &&
-    cancelBooking({bookingId, ...quote.data})
-      .unwrap()
-      .then(onClose, quote.refetch);
+  async function cancel() {
+    if (
+      quote.data &&
+      !(await cancelBooking({bookingId, ...quote.data})).error
+    ) {
+      onClose();
+    } else if (isShown()) {
+      quote.refetch();
+    }
+  }
 
   return (
     <ConfirmSheet

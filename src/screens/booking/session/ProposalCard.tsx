@@ -4,8 +4,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {otherParty, type Booking} from '../../../../domain/booking/booking';
-import {openProposal} from '../../../../domain/booking/proposal';
+import {
+  canKeepTime,
+  isAskedToKeep,
+  openProposal,
+  sessionStateOf,
+} from '../../../../domain/booking/proposal';
 import {clashOf} from '../../../../domain/plans/commitments';
+import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {ClashBanner} from '../../../components/ClashBanner';
@@ -15,6 +21,7 @@ import {Text} from '../../../components/Text';
 import {useStyles, type Theme} from '../../../context/ThemeContext';
 import {useCommitments} from '../../../hooks/useCommitments';
 import {
+  useAskToKeepTimeMutation,
   useRescheduleMutation,
   useWithdrawProposalMutation,
 } from '../../../store/booking';
@@ -33,6 +40,7 @@ function Answers({booking, to, now}: AnswersProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [reschedule, {isLoading}] = useRescheduleMutation();
+  const [askToKeep, asking] = useAskToKeepTimeMutation();
   const [declining, setDeclining] = useState(false);
   const {id: bookingId, startAt: from} = booking;
   const clash = clashOf(useCommitments(now), {startAt: to, id: bookingId});
@@ -59,6 +67,14 @@ function Answers({booking, to, now}: AnswersProps) {
         label={t('booking.otherHour')}
         onPress={() => navigation.navigate('Reschedule', {bookingId})}
       />
+      {canKeepTime(booking, now) && !isAskedToKeep(booking, now) && (
+        <Button
+          variant="outline"
+          label={t('reschedule.proposal.keep.ask')}
+          busy={asking.isLoading}
+          onPress={() => askToKeep({bookingId}).unwrap().catch(showFailure)}
+        />
+      )}
       <Button
         variant="text"
         label={t('reschedule.proposal.decline')}
@@ -75,14 +91,14 @@ function Answers({booking, to, now}: AnswersProps) {
   );
 }
 
-function Withdraw({bookingId}: {bookingId: string}) {
+function Withdraw({bookingId, isAsked}: {bookingId: string; isAsked: boolean}) {
   const {t} = useTranslation();
   const [withdraw, {isLoading}] = useWithdrawProposalMutation();
 
   return (
     <Button
-      variant="outline"
-      label={t('reschedule.proposal.withdraw')}
+      variant={isAsked ? 'primary' : 'outline'}
+      label={t(`reschedule.proposal.${isAsked ? 'keep.agree' : 'withdraw'}`)}
       busy={isLoading}
       onPress={() => withdraw({bookingId}).unwrap().catch(showFailure)}
     />
@@ -101,6 +117,8 @@ export function ProposalCard({booking, now}: {booking: Booking; now: number}) {
   }
   const {name} = otherParty(booking, booking[`${side}Id`]);
   const {date, time} = format.moment(proposal.startAt);
+  const isAsked = isAskedToKeep(booking, now);
+  const hasPassed = sessionStateOf(booking, now) === 'awaitingTime';
 
   return (
     <Card style={styles.card}>
@@ -110,16 +128,25 @@ export function ProposalCard({booking, now}: {booking: Booking; now: number}) {
       <Column gap={2}>
         <Text variant="heading">{`${capitalize(date)}, ${time}`}</Text>
         <Text variant="small" color="muted">
-          {t('reschedule.proposal.insteadOf', format.moment(booking.startAt))}
+          {t(
+            `reschedule.proposal.${hasPassed ? 'passed' : 'insteadOf'}`,
+            format.moment(booking.startAt),
+          )}
         </Text>
       </Column>
+      {isAsked && (
+        <Banner text={t(`reschedule.proposal.keep.${side}`, {name})} />
+      )}
       {side === 'patient' ? (
         <Answers booking={booking} to={proposal.startAt} now={now} />
       ) : (
-        <Withdraw bookingId={booking.id} />
+        <Withdraw bookingId={booking.id} isAsked={isAsked} />
       )}
       <Text variant="caption" color="muted">
-        {t('reschedule.proposal.until', format.moment(proposal.expiresAt))}
+        {t(
+          `reschedule.proposal.${hasPassed ? 'untilRefund' : 'until'}`,
+          format.moment(proposal.expiresAt),
+        )}
       </Text>
     </Card>
   );

@@ -17,6 +17,7 @@ import {useOnline} from '../../../hooks/useOnline';
 import type {ScreenProps} from '../../../types/routes';
 import {describeFailure, showSuccess} from '../../../utils/toast';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
+import {useCurrentFailure} from '../../../hooks/useCurrentFailure';
 import {useLateFailure} from '../../../hooks/useLateFailure';
 import {useNow} from '../../../hooks/useNow';
 import {useThisScreen} from '../../../hooks/useThisScreen';
@@ -45,10 +46,11 @@ export function RescheduleScreen({
     now,
     bookingId,
   );
-  const [send, {isLoading, error}] = {
+  const [send, sending] = {
     patient: useRescheduleMutation(),
     therapist: useProposeTimeMutation(),
   }[side];
+  const error = useCurrentFailure(sending.error, to);
 
   async function confirm() {
     if (!booking || !to) {
@@ -91,7 +93,7 @@ export function RescheduleScreen({
                   ? t(`reschedule.confirm.${side}`, format.moment(to, 'medium'))
                   : t('directory.book.choose')
               }
-              busy={isLoading}
+              busy={sending.isLoading}
               disabled={!to || !booking || !online}
               onPress={() => run(confirm)}
             />

@@ -3,7 +3,11 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Booking, Side} from '../../../../domain/booking/booking';
+import {
+  endOf,
+  type Booking,
+  type Side,
+} from '../../../../domain/booking/booking';
 import {canCancel} from '../../../../domain/booking/cancellation';
 import {limitOnRescheduling} from '../../../../domain/booking/limits';
 import {canReschedule} from '../../../../domain/booking/reschedule';
@@ -24,7 +28,15 @@ function Terms({booking, side, now}: SessionChangesProps) {
   const {refundable, startAt, patientName: name} = booking;
 
   if (isExcused(booking)) {
-    return <Banner text={t(`reschedule.proposal.closed.${side}`)} />;
+    return (
+      <Banner
+        text={t(
+          now < endOf(startAt)
+            ? `reschedule.proposal.closed.${side}`
+            : 'booking.outcomes.notAgreed',
+        )}
+      />
+    );
   }
   if (side === 'patient') {
     return <CancellationTerms terms={booking} now={now} />;

@@ -12,6 +12,7 @@ import {Loaded} from '../../../components/Loaded';
 import {ProfileHeader} from '../../../components/ProfileHeader';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
+import {SessionOutcome} from '../../../components/SessionOutcome';
 import {SessionStatusTag} from '../../../components/SessionRow';
 import {Text} from '../../../components/Text';
 import {usePaymentQuery} from '../../../store/payments';
@@ -25,8 +26,8 @@ import {ProposalCard} from './ProposalCard';
 import {Receipt} from '../../payments/Receipt';
 import {SessionAttendance} from './SessionAttendance';
 import {SessionChanges} from './SessionChanges';
-import {SessionOutcome} from './SessionOutcome';
 import {SessionFacts} from '../SessionFacts';
+import {TherapistLink} from '../TherapistLink';
 import {useBooking} from './useBooking';
 
 export function SessionDetailScreen({
@@ -65,7 +66,7 @@ export function SessionDetailScreen({
         session.data && (
           <ProfileHeader name={otherParty(session.data, user.id).name}>
             <Row>
-              <SessionStatusTag status={session.data.status} />
+              <SessionStatusTag booking={session.data} now={now} />
             </Row>
           </ProfileHeader>
         )
@@ -99,22 +100,24 @@ export function SessionDetailScreen({
             <SessionAttendance booking={booking} />
             {moneyFirst && money}
             <SessionChanges booking={booking} side={side} now={now} />
-            {side === 'patient' && <BookAgain after={booking} now={now} />}
-            <ListRow
-              icon={UserRound}
-              title={t(`booking.seeOther.${side}`)}
-              onPress={() =>
-                side === 'patient'
-                  ? navigation.navigate('TherapistProfile', {
-                      therapistId: booking.therapistId,
-                    })
-                  : navigation.navigate(
-                      'PatientDetail',
-                      {patientId: booking.patientId},
-                      {pop: true},
-                    )
-              }
-            />
+            {side === 'patient' ? (
+              <>
+                <BookAgain after={booking} now={now} />
+                <TherapistLink therapistId={booking.therapistId} />
+              </>
+            ) : (
+              <ListRow
+                icon={UserRound}
+                title={t('booking.seeOther.therapist')}
+                onPress={() =>
+                  navigation.navigate(
+                    'PatientDetail',
+                    {patientId: booking.patientId},
+                    {pop: true},
+                  )
+                }
+              />
+            )}
             {planId !== undefined && (
               <ListRow
                 icon={Repeat}

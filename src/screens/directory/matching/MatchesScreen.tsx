@@ -9,12 +9,13 @@ import {Text} from '../../../components/Text';
 import {useMatchesQuery} from '../../../store/directory';
 import type {ScreenProps} from '../../../types/routes';
 import {TherapistCards} from '../therapist/TherapistCards';
+import {LookAgain} from './LookAgain';
 import {NoMatches} from './NoMatches';
 
 /** The questionnaire's own result is shown as it came. An older one is read again. */
 const FRESH_FOR_SECONDS = 5;
 
-export function MatchesScreen({navigation}: ScreenProps<'Matches'>) {
+export function MatchesScreen({navigation, route}: ScreenProps<'Matches'>) {
   const {t} = useTranslation();
   const query = useMatchesQuery(
     {},
@@ -22,13 +23,26 @@ export function MatchesScreen({navigation}: ScreenProps<'Matches'>) {
   );
 
   return (
-    <Screen title={t('matching.title')} onRefresh={query.refetch}>
+    <Screen
+      // A new key scrolls to the top, where new matches start.
+      key={route.params?.searchId}
+      title={t('matching.title')}
+      onRefresh={query.refetch}>
       <Loaded query={query} empty={<NoMatches />}>
-        {({summary, matches}) =>
+        {({summary, matches, fromEarlierAnswers}) =>
           matches.length === 0 ? (
             <NoMatches />
           ) : (
             <>
+              {fromEarlierAnswers && (
+                <>
+                  <Banner
+                    tone="warning"
+                    text={t('matching.fromEarlierAnswers')}
+                  />
+                  <LookAgain />
+                </>
+              )}
               <Banner
                 icon={summary ? Sparkles : undefined}
                 text={summary || t('matching.howRanked')}

@@ -42,11 +42,12 @@ export function QuestionnaireScreen({
 
   const submit = async () => {
     await consents.submit();
-    await submitAnswers(answersSchema.parse(answers)).unwrap();
+    const search = submitAnswers(answersSchema.parse(answers));
+    await search.unwrap();
     dropDraft();
     // Someone who has opened Crisis meanwhile is not taken away from it.
     if (navigation.isFocused()) {
-      navigation.popTo('Matches');
+      navigation.popTo('Matches', {searchId: search.requestId});
     }
   };
 

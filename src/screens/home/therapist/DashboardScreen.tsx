@@ -18,6 +18,7 @@ import {useAppDispatch} from '../../../store/hooks';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {InviteRow} from '../../patients/invitations/InviteRow';
+import {PayoutAlert} from '../../payments/earnings/PayoutAlert';
 import {ProfileStatus} from '../../verification/therapist/ProfileStatus';
 import {PendingRisks} from '../../safety/risk/PendingRisks';
 import {EmergencyCopies} from '../../safety/sharing/EmergencyCopies';
@@ -63,6 +64,7 @@ export function DashboardScreen() {
       {near.data && <EmergencyCopies sessions={near.data} />}
       <PendingRisks now={now} />
       <ProfileStatus />
+      <PayoutAlert />
       <PracticeAlerts now={now} />
       <ActionTiles
         actions={[

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../../domain/booking/booking';
-import {openProposal} from '../../../../domain/booking/proposal';
+import {isAskedToKeep, openProposal} from '../../../../domain/booking/proposal';
 import {SessionRow} from '../../../components/SessionRow';
 import {useFirstSessionsQuery} from '../../../store/patients';
 import {ReservedRow} from '../../plans/ReservedRow';
@@ -23,6 +23,9 @@ export function DaySessions({sessions, range, now}: DaySessionsProps) {
         patient.patientId === patientId && patient.firstSessionAt === startAt,
     );
   function remarkOn(booking: Booking) {
+    if (isAskedToKeep(booking, now)) {
+      return t('reschedule.proposal.keep.remark');
+    }
     if (openProposal(booking, now)) {
       return t('reschedule.proposal.remark');
     }

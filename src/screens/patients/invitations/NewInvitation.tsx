@@ -5,25 +5,20 @@ import {createInvitationCall} from '../../../../domain/patients/invitation';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {TextField} from '../../../components/TextField';
-import {useCreateInvitationMutation} from '../../../store/patients';
+import {useNewInvitation} from './useNewInvitation';
 import {useShareInvitation} from './useShareInvitation';
 
 export function NewInvitation({disabled}: {disabled: boolean}) {
   const {t} = useTranslation();
   const share = useShareInvitation();
-  const [create, {isLoading, error, reset}] = useCreateInvitationMutation();
   const [asking, setAsking] = useState(false);
   const [label, setLabel] = useState('');
   const input = createInvitationCall.input.safeParse({label});
-
-  async function confirm() {
-    const invitation = input.success && (await create(input.data)).data;
-    if (invitation) {
-      setAsking(false);
-      setLabel('');
-      await share(invitation);
-    }
-  }
+  const {create, isLoading, failure} = useNewInvitation(invitation => {
+    setAsking(false);
+    setLabel('');
+    return asking && share(invitation);
+  });
 
   return (
     <>
@@ -31,19 +26,16 @@ export function NewInvitation({disabled}: {disabled: boolean}) {
         icon={UserRoundPlus}
         label={t('invitations.new')}
         disabled={disabled}
-        onPress={() => {
-          reset();
-          setAsking(true);
-        }}
+        onPress={() => setAsking(true)}
       />
       <ConfirmSheet
         visible={asking}
         title={t('invitations.new')}
-        failure={error}
+        failure={failure}
         confirm={{
           label: t('invitations.create'),
           busy: isLoading,
-          onPress: confirm,
+          onPress: () => input.success && create(input.data.label),
         }}
         onClose={() => setAsking(false)}>
         <TextField

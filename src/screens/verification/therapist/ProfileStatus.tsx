@@ -35,10 +35,10 @@ function statusesOf(profile: TherapistProfile): (keyof typeof LOOKS)[] {
   if (rejectReason) {
     return [...suspension, 'changeRejected'];
   }
-  if (hasUnsentChanges(profile)) {
-    return [...suspension, 'unsent'];
+  if (waitingSince) {
+    return [...suspension, 'changePending'];
   }
-  return waitingSince ? [...suspension, 'changePending'] : suspension;
+  return hasUnsentChanges(profile) ? [...suspension, 'unsent'] : suspension;
 }
 
 /** Where the therapist's profile stands. It draws nothing when all of it is published. */
@@ -54,6 +54,7 @@ export function ProfileStatus() {
     const {icon, variant} = LOOKS[status];
     const reason =
       status === 'suspended' ? profile.suspendReason : profile.rejectReason;
+    const isInReview = status === 'pending' || status === 'changePending';
     return (
       <Card key={status}>
         <IconLine icon={icon} variant="strong" role="heading" aria-level={2}>
@@ -65,10 +66,15 @@ export function ProfileStatus() {
         {reason ? (
           <Banner tone="warning" text={t('profile.reason', {reason})} />
         ) : null}
+        {isInReview && hasUnsentChanges(profile) && (
+          <Banner text={t('profile.submitted.unsent')} />
+        )}
         <Button
           variant={variant}
           label={t(`profile.status.${status}.action`)}
-          onPress={() => navigation.navigate('ProfileEditor')}
+          onPress={() =>
+            navigation.navigate(isInReview ? 'SentProfile' : 'ProfileEditor')
+          }
         />
       </Card>
     );

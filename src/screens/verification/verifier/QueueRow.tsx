@@ -4,7 +4,7 @@ import type {TherapistProfile} from '../../../../domain/verification/profile';
 import {Avatar} from '../../../components/Avatar';
 import {ListRow} from '../../../components/ListRow';
 import {useFormat} from '../../../hooks/useFormat';
-import {ReviewStatusTag, reviewStatusOf} from './ReviewStatusTag';
+import {ReviewStatusTag, reviewStatusOf} from '../ReviewStatusTag';
 
 interface QueueRowProps {
   profile: TherapistProfile;

@@ -16,7 +16,7 @@ import {useOnline} from '../../../hooks/useOnline';
 import type {ScreenProps} from '../../../types/routes';
 import {roomForText} from '../../../utils/textScale';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
-import {ApplicantCard} from './ApplicantCard';
+import {ApplicantCard} from '../ApplicantCard';
 import {CredentialsReview} from './CredentialsReview';
 import {DecisionSheet} from './DecisionSheet';
 import {OpenReports} from './OpenReports';

@@ -3,17 +3,23 @@ import {
   otherParty,
   type Booking,
   type Side,
-} from '../../../../domain/booking/booking';
-import {MEETING_MINUTES, pastVerdict} from '../../../../domain/booking/outcome';
-import {Banner} from '../../../components/Banner';
-import {useFormat} from '../../../hooks/useFormat';
+} from '../../domain/booking/booking';
+import {FREE_CANCELLATION_HOURS} from '../../domain/booking/cancellation';
+import {MEETING_MINUTES, pastVerdict} from '../../domain/booking/outcome';
+import {useFormat} from '../hooks/useFormat';
+import {Banner} from './Banner';
 
 function outcomeOf(booking: Booking, side: Side) {
-  if (booking.cancellation?.by === 'processor') {
+  const by = booking.cancellation?.by;
+  if (by === 'processor') {
     return 'paymentReturned';
   }
-  if (booking.cancellation) {
-    return booking.cancellation.by === side ? 'youCancelled' : 'theyCancelled';
+  if (by === 'operator') {
+    return side === 'patient' ? 'theyUnavailable' : 'youUnavailable';
+  }
+  if (by) {
+    const who = by === side ? 'youCancelled' : 'theyCancelled';
+    return booking.status === 'cancelled' ? (`${who}Late` as const) : who;
   }
   const verdict = pastVerdict(booking);
   if (verdict === 'patientMissed') {
@@ -40,7 +46,8 @@ export function SessionOutcome({
       tone="neutral"
       text={t(`booking.outcomes.${outcome}`, {
         name: otherParty(booking, booking[`${side}Id`]).name,
-        date: format.date(booking.cancellation?.at ?? booking.startAt, 'long'),
+        ...format.moment(booking.cancellation?.at ?? booking.startAt),
+        hours: FREE_CANCELLATION_HOURS,
         minutes: MEETING_MINUTES,
       })}
     />

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import type {TherapistProfile} from '../../../../domain/verification/profile';
-import {Tag} from '../../../components/Tag';
+import type {TherapistProfile} from '../../../domain/verification/profile';
+import {Tag} from '../../components/Tag';
 
 const TONES = {
   draft: 'neutral',

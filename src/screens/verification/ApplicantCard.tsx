@@ -1,15 +1,15 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import Languages from 'lucide-react-native/icons/languages';
 import {useTranslation} from 'react-i18next';
-import type {Review} from '../../../../domain/verification/review';
-import {Avatar} from '../../../components/Avatar';
-import {Card} from '../../../components/Card';
-import {IconLine} from '../../../components/IconLine';
-import {Column, Row} from '../../../components/Layout';
-import {Section} from '../../../components/Section';
-import {Text} from '../../../components/Text';
-import {useFormat} from '../../../hooks/useFormat';
-import {SpecialtyTags} from '../../directory/therapist/SpecialtyTags';
+import type {Review} from '../../../domain/verification/review';
+import {Avatar} from '../../components/Avatar';
+import {Card} from '../../components/Card';
+import {IconLine} from '../../components/IconLine';
+import {Column, Row} from '../../components/Layout';
+import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
+import {useFormat} from '../../hooks/useFormat';
+import {SpecialtyTags} from '../directory/therapist/SpecialtyTags';
 import {ReviewStatusTag} from './ReviewStatusTag';
 
 export function ApplicantCard({profile}: Pick<Review, 'profile'>) {
