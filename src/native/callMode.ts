@@ -1,9 +1,10 @@
-import {Platform} from 'react-native';
+import {Platform, Vibration} from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
 } from 'react-native-notify-kit';
+import {SECOND} from '../../domain/core/time';
 import {lightTheme} from '../context/theme';
 
 const onAndroid = Platform.OS === 'android';
@@ -16,8 +17,7 @@ const LOOK = {
 // The service has no work of its own, and lasts until it is stopped.
 notifee.registerForegroundService(() => new Promise(() => {}));
 
-/** Android silences an app that is out of sight, unless a notification says that it has the microphone. */
-async function holdMicrophone(notice: string): Promise<void> {
+async function startMicrophoneService(notice: string): Promise<void> {
   const channelId = await notifee.createChannel({
     id: 'call',
     name: notice,
@@ -38,20 +38,40 @@ async function holdMicrophone(notice: string): Promise<void> {
   });
 }
 
+/** Android silences an app that is out of sight, unless a notification says that it has the microphone. */
+function holdMicrophone(notice: string): () => void {
+  const started = startMicrophoneService(notice);
+  return () => started.then(() => notifee.stopForegroundService());
+}
+
+/**
+ * iOS suspends an app out of sight unless it plays or records, and WebRTC does neither for someone
+ * who waits alone. So the bundled ringback, which is silence, loops throughout. A closed connection
+ * or a phone call can stop it, and starting it again does nothing while it plays.
+ */
+function keepAudioPlaying(): () => void {
+  const play = () => InCallManager.startRingback('_BUNDLE_');
+  play();
+  const replaying = setInterval(play, 2 * SECOND);
+  return () => clearInterval(replaying);
+}
+
 export function enterCallMode(notice: string): () => void {
   // In video mode it keeps the screen on, and prefers a headset, then the speaker.
   InCallManager.start({media: 'video'});
-  const holding = onAndroid ? holdMicrophone(notice) : null;
+  const release = onAndroid ? holdMicrophone(notice) : keepAudioPlaying();
 
   return () => {
+    release();
     InCallManager.stop();
-    holding?.then(() => notifee.stopForegroundService());
   };
 }
 
 export function ring(notice: string): () => void {
   const id = 'knock';
   const sound = 'default';
+  // It also reaches someone who has turned notifications off.
+  Vibration.vibrate();
   const shown = notifee
     .createChannel({
       id,

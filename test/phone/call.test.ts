@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {Platform, Vibration} from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import notifee from 'react-native-notify-kit';
 import {request} from 'react-native-permissions';
@@ -49,11 +49,12 @@ test('hanging up at once stops the microphone service only after it has started'
   );
   callDevice.enterCallMode('En sesión')();
 
+  expect(InCallManager.startRingback).not.toHaveBeenCalled();
   expect(InCallManager.stop).toHaveBeenCalled();
   expect(await stopped).toMatchObject([{android: {asForegroundService: true}}]);
 });
 
-test('a ring is heard, and is withdrawn only after it was shown', async () => {
+test('a ring is heard and felt, and is withdrawn only after it was shown', async () => {
   const withdrawn = new Promise(resolve =>
     notifee.cancelNotification.mockImplementationOnce(id =>
       resolve([id, ...notifee.displayNotification.mock.lastCall]),
@@ -61,6 +62,7 @@ test('a ring is heard, and is withdrawn only after it was shown', async () => {
   );
   callDevice.ring('Te esperan')();
 
+  expect(Vibration.vibrate).toHaveBeenCalled();
   const [id, shown] = await withdrawn;
   expect(shown).toMatchObject({
     id,

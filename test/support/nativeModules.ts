@@ -28,6 +28,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('@stripe/stripe-react-native', () => ({
   ...require('@stripe/stripe-react-native/jest/mock'),
+  PaymentSheet: {LinkDisplay: {NEVER: 'never'}},
   PaymentSheetError: {Canceled: 'Canceled', Failed: 'Failed'},
 }));
 jest.mock('react-native-keyboard-controller', () =>
@@ -85,7 +86,9 @@ jest.mock('react-native-blob-util', () => ({
 }));
 jest.mock('react-native-haptic-feedback', () => mockFunctions('trigger'));
 jest.mock('react-native-image-crop-picker', () => mockFunctions('openPicker'));
-jest.mock('react-native-incall-manager', () => mockFunctions('start', 'stop'));
+jest.mock('react-native-incall-manager', () =>
+  mockFunctions('start', 'startRingback', 'stop'),
+);
 jest.mock('react-native-keychain', () => ({
   ...jest.requireActual('../../node_modules/react-native-keychain/src/enums'),
   ...mockFunctions(

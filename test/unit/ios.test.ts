@@ -1,10 +1,10 @@
-import {existsSync} from 'node:fs';
+import {existsSync, readFileSync} from 'node:fs';
 import plist from 'plist';
 import xcode from 'xcode';
 import {name} from '../../app.json';
 import {LANGUAGES} from '../../domain/core/language';
 import {FONTS, adapters, malformedXmlIn, png} from '../support/nativeProjects';
-import {found, text} from '../support/sources';
+import {filesIn, found, text} from '../support/sources';
 
 const ICONS = 'ios/Amaina/Images.xcassets/AppIcon.appiconset';
 const PROJECT = 'ios/Amaina.xcodeproj/project.pbxproj';
@@ -14,11 +14,12 @@ const objects = Object.assign(
   {},
   ...Object.values(project.hash.project.objects),
 );
-const resources = project
-  .pbxResourcesBuildPhaseObj()
-  .files.map(({value}) => objects[objects[value].fileRef])
-  .flatMap(file => file.children?.map(({value}) => objects[value]) ?? file)
-  .map(({path}) => `ios/${path.replaceAll('"', '')}`);
+const pathsIn = phase =>
+  phase.files
+    .map(({value}) => objects[objects[value].fileRef])
+    .flatMap(file => file.children?.map(({value}) => objects[value]) ?? file)
+    .map(({path}) => `ios/${path.replaceAll('"', '')}`);
+const resources = pathsIn(project.pbxResourcesBuildPhaseObj());
 
 test('it is app.amaina, starts the component that index.js registers, and takes its links', () => {
   expect(found(/BUNDLE_IDENTIFIER = "(.*)"/g, text(PROJECT))).toEqual([
@@ -32,6 +33,56 @@ test('it is app.amaina, starts the component that index.js registers, and takes 
     'amaina',
     '$(GOOGLE_IOS_URL_SCHEME)',
   ]);
+});
+
+test('every Swift file is compiled', () => {
+  expect(pathsIn(project.pbxSourcesBuildPhaseObj())).toEqual(
+    filesIn('ios/Amaina', /\.swift$/),
+  );
+});
+
+test('one scene makes the window, and takes the links and the cover, which iOS no longer gives the app delegate', () => {
+  const manifest = info.UIApplicationSceneManifest;
+  const [{UISceneDelegateClassName}] =
+    manifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const [module, delegate] = UISceneDelegateClassName.split('.');
+  const scene = text(`ios/Amaina/${delegate}.swift`);
+
+  expect(module).toBe('$(PRODUCT_MODULE_NAME)');
+  expect(manifest.UIApplicationSupportsMultipleScenes).toBe(false);
+  for (const part of [
+    `class ${delegate}: UIResponder, UIWindowSceneDelegate`,
+    'UIWindow(windowScene:',
+    'app.window = window',
+    'connectionOptions.urlContexts',
+    'openURLContexts',
+    'sceneDidEnterBackground',
+  ]) {
+    expect(scene).toContain(part);
+  }
+  expect(text('ios/Amaina/AppDelegate.swift')).not.toMatch(
+    /UIWindow\(|open url|func application(Did|Will)/,
+  );
+});
+
+test('a launch with no scene still starts the app', () => {
+  expect(text('ios/Amaina/AppDelegate.swift')).toMatch(
+    /didFinishLaunching.*startApp\(link: nil\).*return true/s,
+  );
+});
+
+test('the Podfile raises every target, resource bundles included', () => {
+  expect(text('ios/Podfile')).toMatch(
+    /react_native_post_install.*pods_project\.targets.*'IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/s,
+  );
+});
+
+test('the ringback that keeps a wait alive is copied, or a ringtone would play, and is silence', () => {
+  const sound = readFileSync(
+    resources.find(path => path.endsWith('/incallmanager_ringback.mp3')),
+  );
+  // MP3 frames of 96 bytes, each with a header and no signal.
+  expect(sound.toString('hex')).toMatch(/^(fffb14c0(00){92})+$/);
 });
 
 test('the project refers to no missing object or resource', () => {
