@@ -4,11 +4,13 @@ import type {Settings} from './settings';
 
 export const createAuthorizeCalendar =
   (settings: Settings): AuthorizeCalendar =>
-  async ({scopes, email}) => {
+  async ({scopes, email, isGoogleAccount}) => {
     GoogleSignin.configure({
       webClientId: settings.GOOGLE_WEB_CLIENT_ID,
       iosClientId: settings.GOOGLE_IOS_CLIENT_ID,
       scopes,
+      // Android ignores `loginHint`. This allows no other account, so it must name one that Google has.
+      accountName: isGoogleAccount ? email : undefined,
       offlineAccess: true,
       // Without it, Android's code brings no refresh token to replace a lost one.
       forceCodeForRefreshToken: true,

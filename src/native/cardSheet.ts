@@ -1,4 +1,5 @@
 import {
+  PaymentSheet,
   PaymentSheetError,
   confirmPaymentSheetPayment,
   handleURLCallback,
@@ -33,6 +34,8 @@ export function createCardSheet({STRIPE_PUBLISHABLE_KEY}: Settings): CardSheet {
         primaryButtonLabel: payLabel,
         returnURL: 'amaina://stripe-redirect',
         appearance,
+        // Link outlives a sign-out, and would offer the last person's card.
+        link: {display: PaymentSheet.LinkDisplay.NEVER},
         // The one-step sheet stays open after a decline, when the hold is already released.
         customFlow: true,
       });

@@ -36,6 +36,11 @@ test.each([
   expect(confirmPaymentSheetPayment).not.toHaveBeenCalled();
 });
 
+test('Link is off, so nobody is offered the last person’s card', async () => {
+  await pay();
+  expect(initPaymentSheet.mock.lastCall[0].link).toEqual({display: 'never'});
+});
+
 test("closing the bank's check is not a decline", async () => {
   confirmPaymentSheetPayment.mockResolvedValueOnce(CANCELED);
   expect(await pay()).toBe(false);

@@ -4,10 +4,11 @@ import {createGoogleAccount} from '../../src/native/googleAccount';
 import {readSettings} from '../../src/native/settings';
 
 const account = createGoogleAccount(readSettings());
-const authorize = () =>
+const authorize = (isGoogleAccount = true) =>
   createAuthorizeCalendar(readSettings())({
     scopes: ['calendar.freebusy'],
     email: 'ana@example.com',
+    isGoogleAccount,
   });
 const googleAnswers = data =>
   GoogleSignin.signIn.mockResolvedValueOnce({
@@ -55,3 +56,20 @@ test('Calendar asks for offline access, and the next sign-in does not', async ()
     iosClientId: 'ios.apps.googleusercontent.com',
   });
 });
+
+test.each([
+  [true, 'ana@example.com'],
+  [false, undefined],
+])(
+  'when the address being Google’s is %s, Calendar names the account %s to Android',
+  async (isGoogleAccount, accountName) => {
+    googleAnswers(null);
+    await authorize(isGoogleAccount);
+    expect(GoogleSignin.configure.mock.lastCall[0].accountName).toBe(
+      accountName,
+    );
+    expect(GoogleSignin.signIn).toHaveBeenCalledWith({
+      loginHint: 'ana@example.com',
+    });
+  },
+);

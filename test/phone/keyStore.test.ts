@@ -5,6 +5,7 @@ import {
   setGenericPassword,
 } from 'react-native-keychain';
 import {keyStore} from '../../src/native/keyStore';
+import {eraseSecrets} from '../../src/services/sealing/keychain';
 
 test('a missing key is null, and a keychain that fails is never taken for one', async () => {
   getGenericPassword
@@ -41,4 +42,21 @@ test('it lists and removes its own entries only, with no prompt', async () => {
   expect(resetGenericPassword.mock.calls.flat()).toEqual([
     {service: 'app.amaina.keys.luz.1'},
   ]);
+});
+
+test('signing out after the lock was used asks for no Face ID, and tries every key of the account', async () => {
+  const own = ['app.amaina.keys.ana', 'app.amaina.keys.ana.1'];
+  getAllGenericPasswordServices.mockImplementationOnce(async options => {
+    if (!options?.skipUIAuth) {
+      throw new Error('Face ID was cancelled');
+    }
+    return [...own, 'app.amaina.keys.luz'];
+  });
+  resetGenericPassword.mockRejectedValueOnce(new Error('busy'));
+
+  await expect(eraseSecrets(keyStore, 'ana')).rejects.toThrow('busy');
+  expect(resetGenericPassword.mock.calls.map(([{service}]) => service)).toEqual(
+    own,
+  );
+  expect(getGenericPassword).not.toHaveBeenCalled();
 });

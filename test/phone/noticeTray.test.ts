@@ -1,4 +1,4 @@
-import {Linking, Platform} from 'react-native';
+import {AppRegistry, Linking, NativeModules, Platform} from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import notifee, {
   AndroidNotificationSetting,
@@ -110,4 +110,22 @@ test('the background task runs headless too, and always tells the system that it
     'late',
     'failed',
   ]);
+});
+
+test('with the app in Android’s Recents, the refresh runs inside a headless task', async () => {
+  platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const registering = jest
+    .spyOn(AppRegistry, 'registerHeadlessTask')
+    .mockImplementation(() => {});
+  NativeModules.HeadlessTasks = {start: jest.fn()};
+  const work = jest.fn(async () => {});
+  runInBackground(work);
+  const [name, task] = registering.mock.lastCall;
+
+  BackgroundFetch.configure.mock.lastCall[1]('awake');
+  expect(NativeModules.HeadlessTasks.start).toHaveBeenCalledWith(name, 'awake');
+  expect(work).not.toHaveBeenCalled();
+  await task()({taskId: 'awake'});
+  expect(work).toHaveBeenCalledTimes(1);
+  expect(BackgroundFetch.finish.mock.calls).toEqual([['awake']]);
 });

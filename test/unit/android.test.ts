@@ -41,6 +41,25 @@ test('it declares every permission and service that an adapter asks for', () => 
   );
 });
 
+test('its window is kept out of Recents on every version', () => {
+  const activity = text(`${MAIN}/java/app/amaina/MainActivity.kt`);
+  expect(activity).toMatch(/window\.addFlags\(.*FLAG_SECURE\)/);
+  expect(activity).not.toContain('SDK_INT');
+});
+
+test('the app’s own native module is registered, under the names that its adapter calls', () => {
+  const [module, method] = found(
+    /NativeModules\.(\w+\.\w+)/g,
+    adapters,
+  )[0].split('.');
+  const source = text(`${MAIN}/java/app/amaina/${module}.kt`);
+  expect(source).toContain(`MODULE_NAME = "${module}"`);
+  expect(found(/@ReactMethod\s+fun (\w+)/g, source)).toEqual([method]);
+  expect(text(`${MAIN}/java/app/amaina/MainApplication.kt`)).toContain(
+    `add(${module}Package())`,
+  );
+});
+
 test('every resource that is named exists', () => {
   const files = filesIn(MAIN, /\.(xml|png)$/);
   const xml = files

@@ -3,4 +3,6 @@ export type AuthorizeCalendar = (request: {
   scopes: string[];
   /** The account to suggest. */
   email: string;
+  /** False for someone who has only signed in with a mailed code. */
+  isGoogleAccount: boolean;
 }) => Promise<string | null>;

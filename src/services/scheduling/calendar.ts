@@ -21,6 +21,9 @@ export async function connectCalendar(
   const serverAuthCode = await authorizeCalendar({
     scopes: CALENDAR_SCOPES,
     email,
+    isGoogleAccount: !!backend.auth.currentUser?.providerData.some(
+      ({providerId}) => providerId === 'google.com',
+    ),
   }).catch(() => {
     throw new Refusal('calendarNotGranted');
   });

@@ -39,9 +39,9 @@ export const entryNamesOf = async (keyStore: KeyStore, userId: string) =>
 export const accountsInKeychain = async (keyStore: KeyStore) =>
   (await keyStore.names()).map(ownerOf);
 
+/** An entry that cannot be removed spares no other. */
 export const eraseSecrets = (keyStore: KeyStore, userId: string) =>
   runExclusive(async () => {
-    for (const name of await entryNamesOf(keyStore, userId)) {
-      await keyStore.remove(name);
-    }
+    const names = await entryNamesOf(keyStore, userId);
+    await Promise.all(names.map(name => keyStore.remove(name)));
   });
