@@ -1,7 +1,10 @@
 import {withoutInvisibles} from '../domain/core/text';
-import {commands} from '../functions/src/areas';
+import {commands as areaCommands} from '../functions/src/areas';
 import type {Context} from '../functions/src/core/context';
 import {describeProblem} from './describeProblem';
+import {doctor} from './doctor';
+
+const commands = [doctor, ...areaCommands];
 
 export async function runOperatorCommand(
   makeContext: () => Context,

@@ -11,6 +11,7 @@ import {startStack} from '../../dev/stack';
 import {devContext} from '../../dev/stack/devContext';
 import {fail, onExit, runCommand} from '../../dev/stack/lifetime';
 import {SetupProblem} from '../../dev/stack/prerequisites';
+import {relay} from '../../scripts/doctor/relay';
 import {expectSound, expectVideo, joinCall, statistics} from '../support/call';
 import {launchOptions} from '../support/chromium';
 import {ports} from '../support/environment';
@@ -102,5 +103,11 @@ runCommand(async () => {
   console.log(
     '✓ by default a call goes through coturn, and shows no phone’s address',
   );
+
+  const context = devContext(ports);
+  expect(await relay.run(context)).toContain('our credentials work');
+  context.settings.TURN_SECRET = 'another secret';
+  await expect(relay.run(context)).rejects.toThrow('refused a call with 401');
+  console.log('✓ doctor tells coturn’s secret from a wrong one');
   return 0;
 });
