@@ -10,13 +10,14 @@ const {join} = require('node:path');
  */
 const ORDER = {
   domain: `core account booking scheduling directory payments plans call messages
-    patients journal safety sealing assistant notices verification privacy .`,
+    patients journal safety sealing assistant notices verification support privacy
+    .`,
   'domain/notices': 'text .',
   'domain/safety/detection': 'rules classifier en es pt .',
 
   'functions/src': `collections core gateways account assistant scheduling
     directory payments booking plans call messages patients safety notices
-    verification privacy migrations .`,
+    verification support privacy pages migrations .`,
   'functions/src/payments': 'charges earnings .',
   'functions/src/scheduling': 'slots calendar .',
 
@@ -27,7 +28,7 @@ const ORDER = {
     safety scheduling verification .`,
   'src/services': `device core sealing scheduling directory payments booking plans
     call messages patients record safety notices verification privacy account`,
-  'src/screens': `account sealing safety scheduling directory payments booking
+  'src/screens': `account sealing support safety scheduling directory payments booking
     plans call messages journal record assistant notices verification patients
     settings privacy home`,
   'src/screens/directory': '. therapist browse matching',

@@ -19,13 +19,18 @@ export const codeFrom = (random: Uint8Array): string =>
 export const spellCode = (code: string): string =>
   code.replace(/(.{4})(?=.)/g, '$1-');
 
-const LINK = /amaina:\/\/invite\/([\w-]*)/i;
+/** The end of the app's own link, and of its web page's. */
+const LINK = /\/invite\/([\w-]*)/i;
 const SPELLED = /\b\w{4}[\u2010-\u2015-]\w{4}[\u2010-\u2015-]\w{4}\b/g;
 /** Anything longer is a message, and pointing at one of its letters would help no one. */
 const LONGEST_TYPED = 30;
 
 export const linkTo = (code: string): string =>
   `amaina://invite/${spellCode(code)}`;
+
+/** What is shared, since messengers make only a web address tappable. Its page leads to `linkTo`. */
+export const pageLinkTo = (code: string, pagesUrl: string): string =>
+  `${pagesUrl.replace(/\/$/, '')}/invite/${spellCode(code)}`;
 
 export const isInvitationLink = (link: string): boolean => LINK.test(link);
 

@@ -16,6 +16,7 @@ import type {Endpoint} from './core/endpoint';
 import {logFailure} from './core/log';
 import {once} from './core/once';
 import {originOf} from './core/origin';
+import {servePage} from './pages';
 
 const STATUS: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
   signedOut: 'unauthenticated',
@@ -129,6 +130,12 @@ export function createFunctions(
       name,
       onWrite(collection),
     ]),
+    [
+      'pages',
+      onRequest(options, (request, response) =>
+        servePage(context().settings, request, response),
+      ),
+    ],
     ...webhooks.map(webhook => [webhook.name, receiver(webhook)]),
   ]);
 }

@@ -16,12 +16,16 @@ export const links: DeviceLinks = {
   },
 
   async share(message) {
+    const link = /https?:\S+/.exec(message)?.[0];
     await systemDialog('Share', close => (
       <form>
         <h2>Share</h2>
         <small>This stands in for the phone’s share sheet.</small>
         <pre>{message}</pre>
-        <a href={`/#${/amaina:\S+/.exec(message)}`} target="_blank">
+        <a href={link} target="_blank">
+          Open the link’s page
+        </a>
+        <a href={`/#${link}`} target="_blank">
           Open the link on another phone
         </a>
         <button type="button" onClick={() => close(null)}>

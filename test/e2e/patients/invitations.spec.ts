@@ -10,7 +10,7 @@ test('invitation links a patient', async ({newPhone, server}) => {
   await theirs.field(/^¿Para quién es\?/).fill('I. B.');
   await theirs.button('Crear y compartir').click();
   const message = await theirs.page.locator('dialog pre').innerText();
-  const [link] = /amaina:\S+/.exec(message);
+  const [link] = /http\S+\/pages\/invite\/\S+/.exec(message);
   expect(message).not.toContain('I. B.');
   await theirs.button('Done').click();
   await expect(theirs.text('I. B.')).toBeVisible();

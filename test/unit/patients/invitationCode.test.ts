@@ -5,6 +5,7 @@ import {
   codeSchema,
   isInvitationLink,
   linkTo,
+  pageLinkTo,
   readInvitationCode,
   spellCode,
 } from '../../../domain/patients/invitationCode';
@@ -52,9 +53,10 @@ test('a code is found in its link, and in the message of any language and sender
           /{{(\w+)}}/g,
           (_, gap) => ({code: spellCode(code), date: '1', ...values})[gap],
         );
-      const link = linkTo(code);
+      const link = pageLinkTo(code, 'https://amaina.example/pages/');
       for (const text of [
         link,
+        linkTo(code),
         `(${link.toUpperCase()}).`,
         fill({name, link}),
         fill({name: 'Sara', link: link.slice(0, -3)}),

@@ -17,7 +17,7 @@ export const es = {
   share: 'Compartir',
   expires: 'Vence el {{date}}',
   message:
-    'Hola, soy {{name}}. Te invito a Amaina, donde podemos escribirnos y vernos por video.\n\nInstala Amaina desde App Store o Google Play, toca «Tengo una invitación» y pega este mensaje o escribe el código:\n{{code}}\n\nSi ya tienes la app, también puedes abrir {{link}}\n\nEs solo para ti y vence el {{date}}.',
+    'Hola, soy {{name}}. Te invito a Amaina, donde podemos escribirnos y vernos por video.\n\nPara empezar, abre este enlace:\n{{link}}\n\nO, en la app, toca «Tengo una invitación» y pega este mensaje o escribe el código:\n{{code}}\n\nEs solo para ti y vence el {{date}}.',
   withdraw: {
     action: 'Retirar',
     title: '¿Retirar esta invitación?',
@@ -96,7 +96,7 @@ export const en: typeof es = {
   share: 'Share',
   expires: 'Expires on {{date}}',
   message:
-    'Hello, this is {{name}}. I’m inviting you to Amaina, where we can write to each other and meet by video.\n\nInstall Amaina from the App Store or Google Play, tap “I have an invitation”, and paste this message or type the code:\n{{code}}\n\nIf you already have the app, you can also open {{link}}\n\nIt’s for you alone and expires on {{date}}.',
+    'Hello, this is {{name}}. I’m inviting you to Amaina, where we can write to each other and meet by video.\n\nTo begin, open this link:\n{{link}}\n\nOr, in the app, tap “I have an invitation”, and paste this message or type the code:\n{{code}}\n\nIt’s for you alone and expires on {{date}}.',
   withdraw: {
     action: 'Withdraw',
     title: 'Withdraw this invitation?',
@@ -175,7 +175,7 @@ export const pt: typeof es = {
   share: 'Compartilhar',
   expires: 'Vale até {{date}}',
   message:
-    'Olá, aqui é {{name}}. Convido você para a Amaina, onde podemos trocar mensagens e nos ver por vídeo.\n\nInstale a Amaina pela App Store ou pelo Google Play, toque em “Tenho um convite” e cole esta mensagem ou digite o código:\n{{code}}\n\nSe você já tem o app, também pode abrir {{link}}\n\nÉ só para você e vale até {{date}}.',
+    'Olá, aqui é {{name}}. Convido você para a Amaina, onde podemos trocar mensagens e nos ver por vídeo.\n\nPara começar, abra este link:\n{{link}}\n\nOu, no app, toque em “Tenho um convite” e cole esta mensagem ou digite o código:\n{{code}}\n\nÉ só para você e vale até {{date}}.',
   withdraw: {
     action: 'Retirar',
     title: 'Retirar este convite?',

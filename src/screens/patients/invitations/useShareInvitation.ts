@@ -1,16 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {linkTo, spellCode} from '../../../../domain/patients/invitationCode';
+import {
+  pageLinkTo,
+  spellCode,
+} from '../../../../domain/patients/invitationCode';
 import type {Invitation} from '../../../../domain/patients/invitation';
 import {useServices} from '../../../context/ServicesContext';
 import {useUser} from '../../../hooks/useUser';
 import {showFailure} from '../../../utils/toast';
 import {useFormat} from '../../../hooks/useFormat';
 
-/** The message spells the code out too, since a link does nothing on a phone without the app. */
+/** The message spells the code out too, for someone who reads it on another device. */
 export function useShareInvitation() {
   const {t} = useTranslation();
   const format = useFormat();
-  const {links} = useServices();
+  const {links, operator} = useServices();
   const {displayName} = useUser();
 
   return ({id, expiresAt}: Invitation) =>
@@ -19,7 +22,7 @@ export function useShareInvitation() {
         t('invitations.message', {
           name: displayName,
           code: spellCode(id),
-          link: linkTo(id),
+          link: pageLinkTo(id, operator.pagesUrl),
           date: format.date(expiresAt, 'long'),
         }),
       )
