@@ -1,9 +1,9 @@
 import {z} from 'zod';
-import {typedLine, withoutInvisibles} from '../core/text';
+import {typedLine} from '../core/text';
 
 /** Takes off what comes along when an address is copied from a contact, a link or a sentence, and the spaces that keyboards add. */
 function bareAddress(typed: string): string {
-  const text = withoutInvisibles(typed).normalize('NFKC').toLowerCase();
+  const text = typed.normalize('NFKC').toLowerCase();
   return (/^[^<]*<([^<>]*)>[^<]*$/.exec(text)?.[1] ?? text)
     .replace(/^[\s"'‘“«([]*(mailto:)?|[\s"'’”»)\].,;:]+$/g, '')
     .replace(/\s*([@.])\s*/g, '$1');

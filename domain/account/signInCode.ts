@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {languageSchema} from '../core/language';
 import {defineCall} from '../core/serverCall';
-import {typedLine, withoutInvisibles} from '../core/text';
+import {typedLine} from '../core/text';
 import {emailSchema} from './email';
 
 export const CODE_DIGITS = 8;
@@ -16,7 +16,7 @@ export const spellSignInCode = (code: string): string =>
 
 /** Finds the code in whatever was typed or pasted, the whole e-mail included. */
 const digitsIn = (typed: string): string =>
-  withoutInvisibles(typed)
+  typed
     .normalize('NFKC')
     .replace(/[\s.\u2010-\u2015\u2212-]/g, '')
     .match(/\d+/g)

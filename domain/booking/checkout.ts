@@ -65,4 +65,5 @@ export type CheckoutFailure =
   | 'cardDeclined'
   | 'consentMissing'
   | 'therapistUnavailable'
+  | 'blockedByTherapist'
   | 'planHourGone';

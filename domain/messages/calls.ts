@@ -15,6 +15,8 @@ const onPatient = (name: string) =>
 
 export const archivePatientCall = onPatient('archivePatient');
 export const restorePatientCall = onPatient('restorePatient');
+export const blockPatientCall = onPatient('blockPatient');
+export const unblockPatientCall = onPatient('unblockPatient');
 
 const onThread = (name: string) =>
   defineCall()({

@@ -29,6 +29,8 @@ export interface Thread {
   invited?: true;
   /** Set while the patient keeps the thread closed. */
   endedAt?: number;
+  /** Set while the therapist refuses the patient's messages and new bookings. */
+  blockedAt?: number;
   archived?: boolean;
   /** When the patient last went into the therapist's archive, or came out. */
   filedAt?: number;
@@ -36,15 +38,19 @@ export interface Thread {
   plansProposedAt?: number[];
 }
 
+export const isBlocked = (thread?: Pick<Thread, 'blockedAt'>): boolean =>
+  thread?.blockedAt !== undefined;
+
 /**
- * False once the patient has closed the thread, or either account is closed or
- * suspended.
+ * False once the patient has closed the thread, the therapist has blocked it,
+ * or either account is closed or suspended.
  */
-export const isOpen = ({
-  closedBy = [],
-  endedAt,
-}: Pick<Thread, 'closedBy' | 'endedAt'>): boolean =>
-  closedBy.length === 0 && endedAt === undefined;
+export const isOpen = (
+  thread: Pick<Thread, 'closedBy' | 'endedAt' | 'blockedAt'>,
+): boolean =>
+  !thread.closedBy?.length &&
+  thread.endedAt === undefined &&
+  !isBlocked(thread);
 
 export const hasTherapistLeft = ({
   closedBy = [],

@@ -91,6 +91,13 @@ const INVENTORY = {
   },
   // Never in the therapist's export, though their purge deletes it too.
   reports: {owner: 'patientId', export: true, purge: 'delete'},
+  // Likewise its author's alone, and deleted with whoever it is about too.
+  supportCases: {
+    owner: 'userId',
+    export: true,
+    omit: ['encryptedText', 'announced'],
+    purge: 'delete',
+  },
   checkIns: {
     owner: 'party',
     export: true,

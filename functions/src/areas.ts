@@ -13,6 +13,7 @@ import {plans} from './plans';
 import {privacy} from './privacy';
 import {safety} from './safety';
 import {scheduling} from './scheduling';
+import {support} from './support';
 import {verification} from './verification';
 
 const areas: Area[] = [
@@ -29,6 +30,7 @@ const areas: Area[] = [
   safety,
   notices,
   verification,
+  support,
   privacy,
   migrations,
 ];

@@ -18,8 +18,11 @@ interface AuditDetails {
   documentRead: {documentId: string; chunk: number};
   verifierGranted: null;
   verifierRemoved: null;
+  caseRead: {caseId: string};
+  caseClosed: {caseId: string};
   dataExported: {notesUpTo: number};
   accountClosed: null;
+  closedOnRequest: null;
   accountRestored: null;
   accountPurged: null;
 }

@@ -27,6 +27,7 @@ import type {
   TakenInterval,
 } from '../../../domain/scheduling/schedule';
 import type {WaitingEntry} from '../../../domain/scheduling/waitingList';
+import type {SupportCase} from '../../../domain/support/supportCase';
 import type {
   AuditEntry,
   BookingActivity,
@@ -188,6 +189,13 @@ export const chunksIn = defineCollection<
 >('chunks');
 
 export const reports = defineCollection<StoredReport>('reports');
+
+// Support
+
+/** A case is `announced` once the operator has been mailed about it. */
+export const supportCases = defineCollection<
+  SupportCase & {encryptedText: Buffer; announced: boolean}
+>('supportCases');
 
 // Privacy
 

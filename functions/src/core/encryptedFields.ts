@@ -21,4 +21,5 @@ export const ENCRYPTED_FIELDS: Record<string, EncryptedFields> = {
     fields: ['encryptedAccount'],
     copiedFrom: ({therapistId}) => `payoutDetails/${therapistId}`,
   },
+  supportCases: {fields: ['encryptedText']},
 };

@@ -3,6 +3,7 @@ import {
   answersSchema,
   type Answers,
 } from '../../../domain/directory/matching/questionnaire';
+import {isBlocked} from '../../../domain/messages/thread';
 import {questionnaireResponses, threads} from '../collections';
 
 /** The patient wrote it, and the security rules do not know the specialties, so it is checked here. */
@@ -18,16 +19,16 @@ export async function readResponse(
 }
 
 /**
- * The therapists whose thread the patient has closed. They are not suggested
- * again.
+ * The therapists whose thread the patient has closed, or who blocked it. They
+ * are not suggested again.
  */
 export async function readFormerTherapists(
   db: Firestore,
   patientId: string,
 ): Promise<string[]> {
-  const {docs} = await threads(db)
-    .where('patientId', '==', patientId)
-    .where('endedAt', '>', 0)
-    .get();
-  return docs.map(thread => thread.data().therapistId);
+  const {docs} = await threads(db).where('patientId', '==', patientId).get();
+  return docs
+    .map(thread => thread.data())
+    .filter(thread => thread.endedAt || isBlocked(thread))
+    .map(({therapistId}) => therapistId);
 }

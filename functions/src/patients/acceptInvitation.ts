@@ -10,6 +10,7 @@ import {
 import {Refusal} from '../../../domain/refusal';
 import {requireConsents} from '../account/consents';
 import {invitations, listings, threads} from '../collections';
+import {requireUnblocked} from '../core/blocking';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 
@@ -37,6 +38,7 @@ async function examine(
   if (!listing) {
     throw new Refusal('therapistUnavailable');
   }
+  await requireUnblocked(db, {therapistId, patientId});
   return {listing, accepted};
 }
 

@@ -1,6 +1,7 @@
 import type {Area} from '../core/area';
 import {acceptInvitation, previewInvitation} from './acceptInvitation';
 import {archivePatient, restorePatient} from './archive';
+import {blockPatient, unblockPatient} from './block';
 import {createInvitation, withdrawInvitation} from './issueInvitation';
 
 export const patients: Area = {
@@ -11,5 +12,7 @@ export const patients: Area = {
     acceptInvitation,
     archivePatient,
     restorePatient,
+    blockPatient,
+    unblockPatient,
   ],
 };

@@ -2,6 +2,7 @@ import type {Area} from '../core/area';
 import {quoteAccountClosure} from './accountClosureTerms';
 import {applyAccountChanges} from './applyAccountChange';
 import {closeAccount, restoreAccount} from './closeAccount';
+import {closeOnRequest} from './closeOnRequest';
 import {listCreditors, setCreditorAccount} from './creditors';
 import {readExportPage, recordExport} from './exportData';
 import {purgeAccounts} from './purge';
@@ -15,5 +16,5 @@ export const privacy: Area = {
     restoreAccount,
   ],
   jobs: [applyAccountChanges, purgeAccounts],
-  commands: [listCreditors, setCreditorAccount],
+  commands: [closeOnRequest, listCreditors, setCreditorAccount],
 };

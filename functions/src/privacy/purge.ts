@@ -15,6 +15,7 @@ import {
   collectionNamed,
   creditors,
   purgedAccounts,
+  supportCases,
   users,
 } from '../collections';
 import type {Job} from '../core/area';
@@ -96,7 +97,12 @@ async function purgeAccount(context: Context, id: string) {
   await applyAccountChange(context, id);
   await eraseOwned(context, user, AT_ONCE);
   await eraseUnshared(context, user);
-  await forEachDocument(reportsOn(db, id), ({ref}) => ref.delete());
+  for (const aboutThem of [
+    reportsOn(db, id),
+    supportCases(db).where('aboutId', '==', id),
+  ]) {
+    await forEachDocument(aboutThem.select(), ({ref}) => ref.delete());
+  }
   if (await isOwedMoney(context, user)) {
     await keepContact(context, user);
   } else {

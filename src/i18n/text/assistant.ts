@@ -8,7 +8,7 @@ export const es = {
   facts: {
     ai: 'Soy una IA. Te oriento a cualquier hora, pero no hago terapia, no diagnostico ni aconsejo sobre medicación.',
     unread:
-      'Nadie lee lo que hablamos, tampoco tu terapeuta. El historial se cifra con tu clave.',
+      'Nadie lee lo que hablamos, tampoco tu terapeuta, salvo una respuesta que elijas enviar al reportarla. El historial se cifra con tu clave.',
     server:
       'Para responderte, tu texto pasa por nuestro servidor, que no lo guarda.',
   },
@@ -55,7 +55,7 @@ export const en: typeof es = {
   facts: {
     ai: 'I am an AI. I offer guidance at any hour, but no therapy, diagnosis or advice on medication.',
     unread:
-      'No one reads what we say, not even your therapist. The history is encrypted with your key.',
+      'No one reads what we say, not even your therapist, except a reply that you choose to send in a report. The history is encrypted with your key.',
     server:
       'To answer you, your text passes through our server, which does not keep it.',
   },
@@ -102,7 +102,7 @@ export const pt: typeof es = {
   facts: {
     ai: 'Sou uma IA. Oriento a qualquer hora, mas não faço terapia, não dou diagnósticos nem conselhos sobre medicação.',
     unread:
-      'Ninguém lê o que conversamos, nem quem atende você. O histórico é criptografado com a sua chave.',
+      'Ninguém lê o que conversamos, nem quem atende você, exceto uma resposta que você decida enviar ao denunciá-la. O histórico é criptografado com a sua chave.',
     server:
       'Para responder, seu texto passa pelo nosso servidor, que não o guarda.',
   },

@@ -8,6 +8,7 @@ import {
 import {waitingList} from '../../collections';
 import type {Job} from '../../core/area';
 import {ignoreConflict} from '../../core/conflicts';
+import {requireUnblocked} from '../../core/blocking';
 import type {Context} from '../../core/context';
 import {handle} from '../../core/endpoint';
 import {forEachDocument} from '../../core/paging';
@@ -58,7 +59,10 @@ export const waitForHour = handle(
       await entry.delete();
       return null;
     }
-    const availability = await readAvailability(db, therapistId);
+    const [availability] = await Promise.all([
+      readAvailability(db, therapistId),
+      requireUnblocked(db, {therapistId, patientId}),
+    ]);
     if (!availability.listing) {
       throw new Refusal('therapistUnavailable');
     }

@@ -52,7 +52,7 @@ export const es = {
     bookings:
       'Con quién, cuándo y cuánto. Cada terapeuta ve tu nombre y sus sesiones contigo. El número de tu tarjeta solo llega al procesador de pagos.',
     assistant:
-      'Con tu permiso, pasa por el servidor hasta un modelo de IA mientras te responde, sin tu nombre ni tu correo. Nuestro servidor no guarda una copia legible.',
+      'Con tu permiso, pasa por el servidor hasta un modelo de IA mientras te responde, sin tu nombre ni tu correo. Nuestro servidor no guarda una copia legible, salvo de una respuesta que elijas enviar al reportarla.',
     profile:
       'El equipo de verificación revisa tu licencia y tus documentos. Tu perfil aprobado lo ve cualquier persona con cuenta.',
     earnings:
@@ -136,7 +136,7 @@ export const en: typeof es = {
     bookings:
       'With whom, when and how much. Each therapist sees your name and their sessions with you. Your card number goes only to the payment processor.',
     assistant:
-      'With your consent, it passes through the server to an AI model while it answers, without your name or e-mail. Our server keeps no readable copy.',
+      'With your consent, it passes through the server to an AI model while it answers, without your name or e-mail. Our server keeps no readable copy, except of a reply that you choose to send in a report.',
     profile:
       'The verification team reviews your licence and documents. Anyone with an account sees your approved profile.',
     earnings:
@@ -219,7 +219,7 @@ export const pt: typeof es = {
     bookings:
       'Com quem, quando e quanto. Cada terapeuta vê seu nome e as sessões que tem com você. O número do cartão só chega ao processador de pagamentos.',
     assistant:
-      'Com sua autorização, passa pelo servidor até um modelo de IA enquanto ele responde, sem seu nome nem e-mail. Nosso servidor não guarda cópia legível.',
+      'Com sua autorização, passa pelo servidor até um modelo de IA enquanto ele responde, sem seu nome nem e-mail. Nosso servidor não guarda cópia legível, exceto de uma resposta que você decida enviar ao denunciá-la.',
     profile:
       'A equipe de verificação analisa seu registro e seus documentos. Qualquer pessoa com conta vê seu perfil aprovado.',
     earnings:
