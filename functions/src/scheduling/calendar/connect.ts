@@ -13,7 +13,7 @@ import {handle} from '../../core/endpoint';
 import {CalendarFailure} from '../../core/gateways';
 import {publishAvailability} from '../slots/publish';
 import {leaveAccount, leaveFormerAccount} from './leave';
-import {readConnection} from './links';
+import {hasToken, readConnection} from './links';
 import {syncTherapist} from './sync';
 
 function refuse(failure: unknown): never {
@@ -39,7 +39,7 @@ export const connectCalendar = handle(
       throw new Refusal('calendarNotGranted');
     }
     const former = await readConnection(context, id);
-    if (former) {
+    if (former && hasToken(former)) {
       await leaveFormerAccount(context, former, refreshToken).catch(refuse);
     }
     await db.runTransaction(async transaction => {
@@ -79,7 +79,9 @@ export async function unlinkCalendar(
   if (!connection) {
     return {eventsLeft: false};
   }
-  const disconnection = await leaveAccount(context, connection).catch(refuse);
+  const disconnection = hasToken(connection)
+    ? await leaveAccount(context, connection).catch(refuse)
+    : {eventsLeft: true};
   await db
     .batch()
     .set(calendarTokens(db).doc(therapistId), {

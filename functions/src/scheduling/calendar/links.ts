@@ -3,6 +3,7 @@ import type {CalendarLink} from '../../../../domain/scheduling/calendar/link';
 import {calendarLinks, calendarTokens} from '../../collections';
 import type {Context} from '../../core/context';
 import {decrypt} from '../../core/encryption';
+import {unlessDamaged} from '../../core/failures';
 import {CalendarFailure} from '../../core/gateways';
 import {logFailure} from '../../core/log';
 
@@ -12,23 +13,29 @@ export interface Connection extends CalendarLink {
   version: Timestamp;
 }
 
+/** It has no token if that is damaged, or no key in `SERVER_KEY` opens it. */
+type StoredConnection = Omit<Connection, 'refreshToken'> & {
+  refreshToken?: string;
+};
+
+export const hasToken = (stored: StoredConnection): stored is Connection =>
+  stored.refreshToken !== undefined;
+
 export async function readConnection(
   {db, settings}: Context,
   therapistId: string,
-): Promise<Connection | null> {
+): Promise<StoredConnection | null> {
   const token = await calendarTokens(db).doc(therapistId).get();
   const encrypted = token.data()?.encrypted;
   if (!encrypted || !token.updateTime) {
     return null;
   }
   const link = (await calendarLinks(db).doc(therapistId).get()).data();
-  return link
-    ? {
-        ...link,
-        refreshToken: decrypt(settings, token.ref.path, encrypted).toString(),
-        version: token.updateTime,
-      }
-    : null;
+  const {path} = token.ref;
+  const [refreshToken] = unlessDamaged(path, () =>
+    decrypt(settings, path, encrypted).toString(),
+  );
+  return link ? {...link, refreshToken, version: token.updateTime} : null;
 }
 
 /**
@@ -37,7 +44,7 @@ export async function readConnection(
  */
 export const writeIfStillConnected = (
   {db}: Context,
-  {therapistId, version}: Connection,
+  {therapistId, version}: StoredConnection,
   write: (transaction: Transaction) => unknown,
 ): Promise<void> =>
   db.runTransaction(async transaction => {
@@ -49,7 +56,7 @@ export const writeIfStillConnected = (
 
 export const updateLink = (
   context: Context,
-  connection: Connection,
+  connection: StoredConnection,
   change: Partial<CalendarLink>,
 ): Promise<void> =>
   writeIfStillConnected(context, connection, transaction =>
@@ -75,17 +82,21 @@ export async function adoptCalendar(
   return (await link.get()).data()?.externalCalendarId === externalCalendarId;
 }
 
-/** Works on a therapist's calendar, if they have one that we can reach. Google's failure becomes the link's state, and stops nothing else. */
+/** Works on a therapist's calendar, if they have one that we can reach. Google's failure becomes the link's state and is returned, so that it stops nothing else. */
 export async function withConnection(
   context: Context,
   therapistId: string,
   work: (connection: Connection) => Promise<void>,
-): Promise<void> {
+): Promise<CalendarFailure | void> {
   const connection = await readConnection(context, therapistId);
   if (!connection || connection.failure?.problem === 'accessLost') {
     return;
   }
   try {
+    if (!hasToken(connection)) {
+      // An outage, since it ends by itself if the operator restores a key.
+      throw new CalendarFailure('outage', {type: 'undecryptable'});
+    }
     await work(connection);
   } catch (failure) {
     if (!(failure instanceof CalendarFailure)) {
@@ -96,5 +107,6 @@ export async function withConnection(
       state: 'error',
       failure: {problem: failure.problem, at: context.now()},
     });
+    return failure;
   }
 }

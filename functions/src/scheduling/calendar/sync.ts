@@ -8,10 +8,7 @@ import {refreshBusy} from './busy';
 import {reconcileEvents} from './events';
 import {updateLink, withConnection} from './links';
 
-export const syncTherapist = (
-  context: Context,
-  therapistId: string,
-): Promise<void> =>
+export const syncTherapist = (context: Context, therapistId: string) =>
   withConnection(context, therapistId, async connection => {
     const account = await context.calendar.open(connection.refreshToken);
     await refreshBusy(context, connection, account);
@@ -32,7 +29,15 @@ export const syncCalendars: Job = {
   name: 'syncCalendars',
   schedule: 'every 15 minutes',
   run: context =>
-    scanResumably(syncCalendars.name, calendarLinks(context.db), ({id}) =>
-      syncTherapist(context, id),
+    scanResumably(
+      syncCalendars.name,
+      calendarLinks(context.db),
+      async ({id}) => {
+        const failure = await syncTherapist(context, id);
+        // The other problems are put to the therapist.
+        if (failure && failure.problem === 'outage') {
+          throw failure;
+        }
+      },
     ),
 };
