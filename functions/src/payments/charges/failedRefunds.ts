@@ -1,30 +1,35 @@
 import {idSchema} from '../../../../domain/core/id';
 import {plainAmount} from '../../../../domain/core/money';
+import type {Payment} from '../../../../domain/payments/payment';
 import {payments} from '../../collections';
 import type {Command} from '../../core/area';
 import {changePayment, readPayment} from './changePayment';
 import {settlePayment} from './settlePayment';
+
+const UNPAID = ['failed', 'owed'];
+
+function reasonOf({refund, dispute}: Payment) {
+  if (refund?.status === 'failed') {
+    return 'The refund failed.';
+  }
+  return dispute === 'open'
+    ? 'Owed, and waiting for a dispute to close.'
+    : 'Owed, and not yet accepted by the processor.';
+}
 
 export const listFailedRefunds: Command = {
   name: 'failed-refunds',
   usage: '',
   async run({db}) {
     const {docs} = await payments(db)
-      .where('refund.status', '==', 'failed')
+      .where('refund.status', 'in', UNPAID)
       .get();
     const lines = docs.map(document => {
-      const {
-        id,
-        amountMinor,
-        returnedMinor = 0,
-        currency,
-        providerRef,
-        receiptNumber,
-        patientId,
-      } = document.data();
-      return `${id}: ${plainAmount(amountMinor - returnedMinor, currency)} ${currency}, charge ${providerRef}, receipt ${receiptNumber}, patient ${patientId}`;
+      const payment = document.data();
+      const {amountMinor, returnedMinor = 0, currency} = payment;
+      return `${document.id}: ${plainAmount(amountMinor - returnedMinor, currency)} ${currency}, charge ${payment.providerRef}, patient ${payment.patientId}. ${reasonOf(payment)}`;
     });
-    return lines.join('\n') || 'No refund has failed.';
+    return lines.join('\n') || 'No refund has failed or is still owed.';
   },
 };
 
@@ -33,15 +38,18 @@ export const retryRefund: Command = {
   usage: '<payment id>',
   async run(context, [asked]) {
     const id = idSchema.safeParse(asked).data;
-    const read = id && (await readPayment(context.db, id));
-    if (!read || read.payment.refund?.status !== 'failed') {
+    const read = id ? await readPayment(context.db, id) : undefined;
+    const refund = read?.payment.refund;
+    if (!read || !refund || !UNPAID.includes(refund.status)) {
       throw new Error('Give the id of a payment that failed-refunds lists.');
     }
-    await changePayment(context.db, read, {
-      refund: {status: 'owed', attempt: read.payment.refund.attempt + 1},
-      settleAt: context.now(),
-    }).commit();
-    const payment = await settlePayment(context, id);
+    if (refund.status === 'failed') {
+      await changePayment(context.db, read, {
+        refund: {status: 'owed', attempt: refund.attempt + 1},
+        settleAt: context.now(),
+      }).commit();
+    }
+    const payment = await settlePayment(context, read.payment.id);
     return `Refund of ${id}: ${payment?.refund?.status}.`;
   },
 };
