@@ -1,6 +1,7 @@
 import type {CheckoutFailure} from './booking/checkout';
 import type {LimitRefusal} from './booking/limits';
 import type {CallRefusal} from './call/room';
+import type {MarketRefusal} from './core/market';
 
 type AssistantRefusal = 'assistantUnavailable';
 
@@ -98,6 +99,7 @@ export type RefusalCode =
   | CalendarRefusal
   | CallRefusal
   | InvitationRefusal
+  | MarketRefusal
   | PlanRefusal
   | PrivacyRefusal
   | SealingRefusal

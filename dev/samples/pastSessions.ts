@@ -13,7 +13,7 @@ import {
 } from '../../functions/src/collections';
 import type {Context} from '../../functions/src/core/context';
 import {changePayment} from '../../functions/src/payments/charges/changePayment';
-import {receiptNumberOf} from '../../functions/src/payments/charges/receipts';
+import {receiptNumberOf} from '../../functions/src/payments/charges/receiptNumbers';
 import {gatherBatch} from '../../functions/src/payments/earnings/gatherPayouts';
 import {markPayouts} from '../../functions/src/payments/earnings/markPayouts';
 import {savePayoutDetails} from '../../functions/src/payments/earnings/payoutDetails';
@@ -76,8 +76,9 @@ async function storeEnded(
       {payment, lastUpdateTime: written!.writeTime},
       {
         pinned: true,
+        livemode: true,
         paidAt: payment.createdAt,
-        receiptNumber: receiptNumberOf(year, last),
+        receiptNumber: receiptNumberOf(String(year), last),
         settleAt: null,
         ...(refund
           ? {status: 'refunded', refund: {status: 'succeeded', attempt: 1}}

@@ -1,6 +1,10 @@
 import {z} from 'zod';
 import {languageSchema, type Language} from '../core/language';
-import {residenceSchema, type Residence} from '../core/places';
+import {
+  hasCrisisLinesOnly,
+  residenceSchema,
+  type Residence,
+} from '../core/places';
 import type {Role} from '../core/role';
 import {defineCall} from '../core/serverCall';
 import {typedLine} from '../core/text';
@@ -34,7 +38,10 @@ export const chooseRoleCall = defineCall()({
   input: z.strictObject({
     role: z.enum(['patient', 'therapist'], 'account.roleMissing'),
     displayName: personNameSchema,
-    country: residenceSchema,
+    country: residenceSchema.refine(
+      country => !hasCrisisLinesOnly(country),
+      'market.crisisLinesOnly',
+    ),
     adult: z.boolean().refine(Boolean, 'account.adultsOnly'),
     language: languageSchema,
     timezone: timeZoneSchema,

@@ -24,6 +24,11 @@ export interface Payment extends Pick<Booking, 'plan'> {
   status: PaymentStatus;
   failure: CheckoutFailure | null;
   providerRef: string | null;
+  /**
+   * False for test money, which is never paid out. It is recorded with the
+   * charge. Version 1 recorded none, so `gather-payouts` asks the processor.
+   */
+  livemode?: boolean;
   /** The slot can no longer lapse, so the card may be charged. */
   pinned: boolean;
   /** The patient left after it was pinned, when only the processor can say whether they were charged. */
@@ -39,7 +44,7 @@ export interface Payment extends Pick<Booking, 'plan'> {
   /** Null again once a dispute is won. */
   dispute?: 'open' | 'lost' | null;
   /** Where the therapist's share is. Null until they have earned it, and `owed` again if it changes after a transfer. */
-  share: 'owed' | 'batched' | 'paid' | null;
+  share: 'owed' | 'batched' | 'paid' | 'test' | null;
   /**
    * How much of the share is in transfers of each status. When absent, `share`
    * applies to all of it.
@@ -52,6 +57,9 @@ export interface Payment extends Pick<Booking, 'plan'> {
 }
 
 export const REFUND_OWED: Payment['refund'] = {status: 'owed', attempt: 1};
+
+export const isTestMoney = ({livemode}: Pick<Payment, 'livemode'>): boolean =>
+  livemode === false;
 
 /** What the patient has got back or will. A refund of ours counts from when it is owed. */
 export const returnedOf = (payment: Payment): number =>

@@ -11,9 +11,9 @@ export function useCountryOptions() {
     value,
     label: t(`labels.countries.${value as Residence}`),
   });
-  const served = COUNTRY_CODES.map(optionOf).sort((a, b) =>
+  const known = COUNTRY_CODES.map(optionOf).sort((a, b) =>
     a.label.localeCompare(b.label),
   );
 
-  return {served, anywhere: [...served, optionOf<Residence>(ELSEWHERE)]};
+  return {known, anywhere: [...known, optionOf<Residence>(ELSEWHERE)]};
 }

@@ -213,7 +213,16 @@ export const OPERATIONS = {
   sweep: [2, ({pay}) => pay.sweep()],
   gatherPayouts: [
     2,
-    ({world}, {picks: [pick]}) => gatherBatch(world.context, `batch-${pick}`),
+    async ({world}, {picks: [pick]}) => {
+      for (const {failure} of await gatherBatch(
+        world.context,
+        `batch-${pick}`,
+      )) {
+        if (failure) {
+          throw failure;
+        }
+      }
+    },
   ],
   markPayout: [
     2,

@@ -167,6 +167,7 @@ export const CASES = {
     licenseNumber: '123456',
   }),
   revertProfile: NO_INPUT,
+  readMarket: NO_INPUT,
   readPlatformFee: NO_INPUT,
   uploadDocumentChunk: ({documentId}) => ({
     input: {

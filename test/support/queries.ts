@@ -65,10 +65,11 @@ export const QUERIES = {
     'payments: +settleAt',
     'payments: +mailReceiptAt',
   ],
-  'functions/src/payments/earnings/gatherPayouts.ts': [
+  'functions/src/payments/earnings/addTransfer.ts': [
     'payments: therapistId currency share',
-    'earnings: +owedMinor',
+    'payments: therapistId currency share livemode',
   ],
+  'functions/src/payments/earnings/gatherPayouts.ts': ['earnings: +owedMinor'],
   'functions/src/payments/earnings/transfers.ts': ['payouts: batch'],
   'functions/src/plans/advancePlans.ts': ['carePlans: +dueAt'],
   'functions/src/plans/endPlans.ts': [

@@ -17,8 +17,8 @@ function replyTo(request: Ask, act: Act) {
     if (!(failure instanceof ProcessorError)) {
       throw failure;
     }
-    const {status, type, code, param} = failure;
-    return {status, body: {error: {type, code, param, message: code}}};
+    const {status, type, code, param, message} = failure;
+    return {status, body: {error: {type, code, param, message}}};
   }
 }
 

@@ -87,7 +87,8 @@ export function payableAccount(stored: BankAccount): BankAccount | undefined {
 }
 
 /** Why no transfer is sent until an account is saved. */
-type PayoutProblem = 'missing' | 'bounced' | 'invalid';
+type PayoutProblem =
+  'missing' | 'bounced' | 'invalid' | 'unreadable' | 'notServed';
 
 export interface PayoutStatus {
   account: BankAccount | null;

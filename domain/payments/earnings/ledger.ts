@@ -1,5 +1,5 @@
 import type {Currency} from '../../core/money';
-import {returnedOf, type Payment} from '../payment';
+import {isTestMoney, returnedOf, type Payment} from '../payment';
 
 export const NO_FIGURES = {
   /** Paid for and not wholly refunded. */
@@ -8,7 +8,7 @@ export const NO_FIGURES = {
   /** With what disputes hold or have taken. */
   refundsMinor: 0,
   feeMinor: 0,
-  /** Gross less refunds and the fee. The next three add up to it. */
+  /** Gross less refunds and the fee. The next three and any test money add up to it. */
   netMinor: 0,
   upcomingMinor: 0,
   /** Below zero when money went back after it was paid out. */
@@ -27,6 +27,13 @@ export interface MonthEarnings extends Figures {
   month: string;
   currency: Currency;
 }
+
+/** The part of the net that is test money, and so is neither upcoming nor owed. */
+export const testMoneyOf = (figures: Figures): number =>
+  figures.netMinor -
+  figures.upcomingMinor -
+  figures.owedMinor -
+  figures.paidOutMinor;
 
 export const earningsIdOf = ({therapistId, month, currency}: Period): string =>
   `${therapistId}_${month}_${currency}`;
@@ -52,14 +59,15 @@ export function figuresOf(payment: Payment): Figures {
   const feeMinor = Math.floor((platformFeeMinor * keptMinor) / amountMinor);
   const netMinor = keptMinor - feeMinor;
   const paidOutMinor = transferredOf(payment).paid;
+  const unpaidMinor = isTestMoney(payment) ? 0 : netMinor - paidOutMinor;
   return {
     sessions: keptMinor > 0 ? 1 : 0,
     grossMinor: amountMinor,
     refundsMinor,
     feeMinor,
     netMinor,
-    upcomingMinor: share === null ? netMinor : 0,
-    owedMinor: share === null ? 0 : netMinor - paidOutMinor,
+    upcomingMinor: share === null ? unpaidMinor : 0,
+    owedMinor: share === null ? 0 : unpaidMinor,
     paidOutMinor,
   };
 }
@@ -81,14 +89,15 @@ export function shareAfter(
     paid: before.paid + paid,
   };
   const sent = transferredMinor.pending === 0 ? 'paid' : 'batched';
-  return {
-    share: balanceOf({...payment, transferredMinor}) === 0 ? sent : 'owed',
-    transferredMinor,
-  };
+  const share = balanceOf({...payment, transferredMinor}) === 0 ? sent : 'owed';
+  return {share: isTestMoney(payment) ? 'test' : share, transferredMinor};
 }
 
 /** A share's state, as the therapist is told it. */
 export function shareStatusOf(payment: Payment) {
+  if (isTestMoney(payment)) {
+    return 'test';
+  }
   if (payment.dispute === 'open' && !payment.refund) {
     return 'disputed';
   }

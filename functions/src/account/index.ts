@@ -1,6 +1,7 @@
 import type {Area} from '../core/area';
 import {chooseRole} from './chooseRole';
 import {grantConsents} from './consents';
+import {readMarket} from './market';
 import {changeName} from './names';
 import {readClock} from './readClock';
 import {redeemSignInCode, sendSignInCode} from './signInCodes';
@@ -15,5 +16,6 @@ export const account: Area = {
     grantConsents,
     withdrawConsent,
     readClock,
+    readMarket,
   ],
 };

@@ -1,5 +1,9 @@
 import type {Booking} from '../../../domain/booking/booking';
-import {REFUND_OWED, type Payment} from '../../../domain/payments/payment';
+import {
+  isTestMoney,
+  REFUND_OWED,
+  type Payment,
+} from '../../../domain/payments/payment';
 import {Refusal} from '../../../domain/refusal';
 import {bookings} from '../collections';
 import {retryOnConflict} from '../core/conflicts';
@@ -35,10 +39,11 @@ export async function endSession(
       return read.payment.refund?.status === 'owed';
     }
 
+    const share = isTestMoney(read.payment) ? 'test' : 'owed';
     const batch = changePayment(
       db,
       read,
-      outcome.refund ? {refund: REFUND_OWED, settleAt: now()} : {share: 'owed'},
+      outcome.refund ? {refund: REFUND_OWED, settleAt: now()} : {share},
     );
     const lastUpdateTime = stored.updateTime;
     await writeOutcome(context, batch, {booking, lastUpdateTime}, outcome);

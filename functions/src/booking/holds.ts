@@ -11,6 +11,7 @@ import type {CarePlan} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import {intervalOf} from '../../../domain/scheduling/schedule';
 import {requireConsents} from '../account/consents';
+import {requireInMarket} from '../account/market';
 import {bookings, checkouts, payments} from '../collections';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
@@ -50,6 +51,11 @@ async function writeHold(
   if (planId) {
     requirePayable(plan, {...slot, patientId: patient.id}, now());
   }
+  requireInMarket(context, {
+    patientCountry: patient.country,
+    licenseCountry: listing.licenseCountry,
+    currency: (plan ?? listing).currency,
+  });
   const expiresAt = holdExpiry(startAt, now());
   const {booking, payment} = draftBooking(context, {
     patient,

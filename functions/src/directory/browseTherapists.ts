@@ -11,7 +11,8 @@ import {readCurrentOffers, readRows} from './rows';
 
 export const browseTherapists = handle(
   browseTherapistsCall,
-  async ({db, now}, _patient, {after, ...filters}) => {
+  async (context, _patient, {after, ...filters}) => {
+    const {db, now} = context;
     const asOf = after?.asOf ?? now();
     const wanted = filterBy(filters, now());
     const places = (await readRows(db, asOf))
@@ -27,7 +28,7 @@ export const browseTherapists = handle(
       const ids = places
         .slice(seen, seen + BROWSE_PAGE - offers.length)
         .map(({id}) => id);
-      const current = await readCurrentOffers(db, ids, now());
+      const current = await readCurrentOffers(context, ids, now());
       offers.push(
         ...current.filter(({row}) => wanted(row)).map(({offer}) => offer),
       );

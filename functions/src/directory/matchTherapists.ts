@@ -28,7 +28,7 @@ export const matchTherapists = handle(
     const {answers, answeredAt} = response;
     const now = context.now();
     const fitOf = fitFor(answers, patient.timezone, now);
-    const shortlist = await readShortlist(db, fitOf, now, former);
+    const shortlist = await readShortlist(context, fitOf, now, former);
     const advice = await adviseOnMatches(context, patient, answers, shortlist);
     const chosen = chooseMatches(shortlist, advice);
 

@@ -11,7 +11,8 @@ import {readCurrentOffers} from './rows';
 /** The same people as last time, with today's price, next slot and score. */
 export const reopenMatches = handle(
   reopenMatchesCall,
-  async ({db, now}, patient) => {
+  async (context, patient) => {
+    const {db, now} = context;
     const [document, response, former] = await Promise.all([
       savedMatches(db).doc(patient.id).get(),
       readResponse(db, patient.id),
@@ -26,7 +27,7 @@ export const reopenMatches = handle(
     const picks = new Map(saved.picks.map(pick => [pick.therapistId, pick]));
     former.forEach(id => picks.delete(id));
     const fitOf = fitFor(response.answers, patient.timezone, now());
-    const current = await readCurrentOffers(db, [...picks.keys()], now());
+    const current = await readCurrentOffers(context, [...picks.keys()], now());
     const matches = current.map(({offer, row}) => {
       const pick = picks.get(row.id);
       // Earlier answers are not kept, so their scores stay as they were.

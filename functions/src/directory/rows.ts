@@ -1,16 +1,34 @@
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 import type {Offer} from '../../../domain/directory/browse';
 import {rowOf, unpackRow, type Row} from '../../../domain/directory/row';
+import {isInMarket} from '../account/market';
 import {directoryShards, listings} from '../collections';
 import {shardOf} from '../collections/queries';
 import type {Context} from '../core/context';
+import {unlessDamaged} from '../core/failures';
 import {freeSlots, readAvailability} from '../scheduling/slots/availability';
+
+/** Filtering and ranking go over everyone's rows at once, so one of another shape must not reach them. */
+function checked(row: Row): Row {
+  const {foldedName, specialties, languages} = row;
+  if (
+    typeof foldedName !== 'string' ||
+    ![specialties, languages].every(Array.isArray)
+  ) {
+    throw new TypeError('Not a directory row');
+  }
+  return row;
+}
 
 /** Every approved therapist's row. A slot that is only on hold counts as free here. */
 export async function readRows(db: Firestore, now: number): Promise<Row[]> {
   const {docs} = await directoryShards(db).get();
   return docs.flatMap(shard =>
-    Object.entries(shard.data()).map(([id, text]) => unpackRow(id, text, now)),
+    Object.entries(shard.data()).flatMap(([id, text]) =>
+      unlessDamaged(`directory/${shard.id}/${id}`, () =>
+        checked(unpackRow(id, text, now)),
+      ),
+    ),
   );
 }
 
@@ -40,25 +58,31 @@ interface CurrentOffer {
 
 /**
  * Rows can be stale, so they only choose whom to show. This reads those
- * therapists' current data, and drops any who are no longer approved.
+ * therapists' current data, and drops any who are no longer approved, are
+ * outside the market, or cannot be read.
  */
 export async function readCurrentOffers(
-  db: Firestore,
+  context: Context,
   therapistIds: string[],
   now: number,
 ): Promise<CurrentOffer[]> {
   const everyone = await Promise.all(
-    therapistIds.map(id => readAvailability(db, id)),
+    therapistIds.map(id => readAvailability(context.db, id)),
   );
   return everyone.flatMap(availability => {
     const {listing} = availability;
-    if (!listing) {
+    if (!listing || !isInMarket(context, listing)) {
       return [];
     }
-    const slots = freeSlots(availability, now);
-    return {
-      offer: {listing, nextSlot: slots[0] ?? null},
-      row: rowOf(listing, slots),
-    };
+    return unlessDamaged(
+      `therapistListings/${availability.schedule.id}`,
+      () => {
+        const slots = freeSlots(availability, now);
+        return {
+          offer: {listing, nextSlot: slots[0] ?? null},
+          row: checked(rowOf(listing, slots)),
+        };
+      },
+    );
   });
 }

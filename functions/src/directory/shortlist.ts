@@ -1,4 +1,3 @@
-import type {Firestore} from 'firebase-admin/firestore';
 import type {Offer} from '../../../domain/directory/browse';
 import {
   MATCH_COUNT,
@@ -7,6 +6,7 @@ import {
 } from '../../../domain/directory/matching/matches';
 import {bestFirst, type Fit} from '../../../domain/directory/matching/ranking';
 import type {Row} from '../../../domain/directory/row';
+import type {Context} from '../core/context';
 import {readCurrentOffers, readRows} from './rows';
 
 /**
@@ -15,12 +15,12 @@ import {readCurrentOffers, readRows} from './rows';
  * until no remaining row could beat the fifth.
  */
 export async function readShortlist(
-  db: Firestore,
+  context: Context,
   fitOf: (row: Row) => Fit,
   now: number,
   except: string[],
 ): Promise<Candidate[]> {
-  const waiting = (await readRows(db, now))
+  const waiting = (await readRows(context.db, now))
     .filter(({id}) => !except.includes(id))
     .map(fitOf)
     .sort(bestFirst);
@@ -29,7 +29,7 @@ export async function readShortlist(
   let count = SHORTLIST_COUNT;
   while (count > 0) {
     const ids = waiting.splice(0, count).map(({row}) => row.id);
-    const current = await readCurrentOffers(db, ids, now);
+    const current = await readCurrentOffers(context, ids, now);
     checked.push(...current.map(({offer, row}) => ({...fitOf(row), offer})));
     const [rival] = waiting;
     count = rival

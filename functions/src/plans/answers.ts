@@ -9,6 +9,7 @@ import {ended, planAsOf} from '../../../domain/plans/lifecycle';
 import {hourAt, isOpenPlan, type CarePlan} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import {requireConsents} from '../account/consents';
+import {requireInMarket} from '../account/market';
 import {handle} from '../core/endpoint';
 import {
   readPatientSchedule,
@@ -39,6 +40,11 @@ export const acceptPlan = handle(
       if (planAsOf(plan, now).status !== 'proposed' || !listing) {
         throw new Refusal('planClosed');
       }
+      requireInMarket(context, {
+        patientCountry: patient.country,
+        licenseCountry: listing.licenseCountry,
+        currency: plan.currency,
+      });
       takePatientTime(
         batch,
         await readPatientSchedule(context, patient.id),

@@ -14,6 +14,7 @@ import {layOutPlan, startsOf} from '../../../domain/plans/layout';
 import {payBy, type CarePlan} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import type {Rhythm} from '../../../domain/scheduling/recurrence';
+import {requireInMarket} from '../account/market';
 import {carePlans, threads} from '../collections';
 import {openPlansWith} from '../collections/queries';
 import {retryOnConflict} from '../core/conflicts';
@@ -104,6 +105,7 @@ export const proposePlan = handle(
       if (!known.listing) {
         throw new Refusal('notAllowed');
       }
+      requireInMarket(context, known.listing);
       if (!isFairPrice(price, known.listing)) {
         throw new Refusal('planPriceChanged');
       }

@@ -6,6 +6,7 @@ import {creditors} from '../collections';
 import type {Command} from '../core/area';
 import type {Context} from '../core/context';
 import {decrypt, encrypt} from '../core/encryption';
+import {unlessDamaged} from '../core/failures';
 import {readJsonFile} from '../core/operatorFiles';
 import {storeBankAccount} from '../payments/earnings/payoutDetails';
 import {earningsOwed} from './accountClosureTerms';
@@ -56,7 +57,10 @@ export const listCreditors: Command = {
   async run({db, settings}) {
     const lines = (await creditors(db).get()).docs.map(creditor => {
       const {role, encryptedContact} = creditor.data();
-      return `${creditor.id}: ${role} ${decrypt(settings, creditor.ref.path, encryptedContact)}`;
+      const {path} = creditor.ref;
+      const [contact = 'whose contact no key in SERVER_KEY opens'] =
+        unlessDamaged(path, () => decrypt(settings, path, encryptedContact));
+      return `${creditor.id}: ${role} ${contact}`;
     });
     return lines.join('\n') || 'No purged account is owed money.';
   },

@@ -40,11 +40,9 @@ export const readExportPage = handle(
     const documents = permitted.map(document => {
       const fields = document.data();
       if (section === 'payoutDetails') {
-        fields.account = decryptBankAccount(
-          context,
-          caller.id,
-          fields.encryptedAccount,
-        );
+        fields.account =
+          decryptBankAccount(context, caller.id, fields.encryptedAccount) ??
+          null;
       } else if (section === 'messages') {
         fields.sentAt = fields.sentAt.toMillis();
       }

@@ -11,6 +11,7 @@ import {
   sameSubmission,
   submissionOf,
 } from '../../../domain/verification/profile';
+import {requireInMarket} from '../account/market';
 import {availabilities} from '../collections';
 import {handle} from '../core/endpoint';
 import {tryApplyRevision} from './applyRevision';
@@ -20,6 +21,7 @@ export const submitProfile = handle(
   submitProfileCall,
   async (context, {id, timezone}, form) => {
     const {db, now} = context;
+    requireInMarket(context, form);
     const {waitingSince} = await db.runTransaction(async transaction => {
       const profile = await readProfile(context, id, transaction);
       const availability = await transaction.get(availabilities(db).doc(id));

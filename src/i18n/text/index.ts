@@ -18,6 +18,7 @@ export * as journal from './journal';
 export * as labels from './labels';
 export * as limits from './booking/limits';
 export * as lock from './account/lock';
+export * as market from './account/market';
 export * as matching from './directory/matching';
 export * as messages from './messages';
 export * as notices from './notices';

@@ -21,6 +21,7 @@ import {useCountryOptions} from '../../hooks/useCountryOptions';
 import {useFormat} from '../../hooks/useFormat';
 import {useCrisisCountry} from '../../hooks/useCrisisCountry';
 import {InvitationPrompt} from '../../components/InvitationPrompt';
+import {CountryLimits} from './CountryLimits';
 
 const ROLES = [
   {value: 'patient', icon: HeartHandshake},
@@ -54,12 +55,17 @@ export function ChooseRoleScreen() {
   const name = useController({control, name: 'displayName'});
   const country = useController({control, name: 'country'});
   const adult = useController({control, name: 'adult'});
+  // It moves beside Continue once it has stopped it, since the field can be out of sight.
+  const limits = (
+    <CountryLimits role={role.field.value} country={country.field.value} />
+  );
 
   return (
     <Screen
       footer={
         <>
           {error && <Banner tone="danger" text={describeFailure(error)} />}
+          {country.fieldState.error && limits}
           <Field error={adult.fieldState.error?.message}>
             <Choice
               role="checkbox"
@@ -117,6 +123,7 @@ export function ChooseRoleScreen() {
           country.field.onChange(next);
         }}
       />
+      {!country.fieldState.error && limits}
       <Button
         variant="text"
         label={t('account.otherAccount')}

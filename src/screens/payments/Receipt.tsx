@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {
+  isTestMoney,
   receiptStatusOf,
   returnedOf,
   type Payment,
@@ -39,6 +40,9 @@ export function Receipt({payment}: {payment: Payment}) {
         value={format.date(paidAt ?? createdAt, 'withYear')}
       />
       <Fact total label={t('payments.totalPaid')} value={amount} />
+      {isTestMoney(payment) && (
+        <Banner tone="neutral" text={t('payments.test')} />
+      )}
       {status !== 'paid' && (
         <Banner
           tone={STATUS_TONES[status]}

@@ -48,9 +48,12 @@ async function actOnCharge(context: Context, read: PaymentSnapshot) {
       if (abandoned && now() >= joinOpensAt(startAt)) {
         // Too late for the patient to hear of it and either come or cancel.
         const lastUpdateTime = stored.updateTime;
-        await refundUnconfirmed(context, read, {booking, lastUpdateTime});
+        await refundUnconfirmed(context, read, charge, {
+          booking,
+          lastUpdateTime,
+        });
       } else {
-        await confirm(context, read, {late: delayed || abandoned});
+        await confirm(context, read, charge, {late: delayed || abandoned});
       }
       return true;
     case 'declined':

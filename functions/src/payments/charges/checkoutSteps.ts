@@ -10,6 +10,7 @@ import {clashOf} from '../../../../domain/plans/commitments';
 import {intervalOf} from '../../../../domain/scheduling/schedule';
 import {bookings, checkouts, consents, schedules} from '../../collections';
 import type {Context} from '../../core/context';
+import type {Charge} from '../../core/gateways';
 import {readDocument} from '../../core/readDocument';
 import {readAvailability} from '../../scheduling/slots/availability';
 import {
@@ -109,10 +110,12 @@ export async function pin(
 const markPaid = (
   {db, now}: Context,
   read: PaymentSnapshot,
+  {livemode}: Charge,
   rest: Pick<Payment, 'refund' | 'settleAt'>,
 ) =>
   changePayment(db, read, {
     status: 'succeeded',
+    livemode,
     paidAt: now(),
     mailReceiptAt: now(),
     ...rest,
@@ -121,18 +124,19 @@ const markPaid = (
 export async function confirm(
   context: Context,
   read: PaymentSnapshot,
+  charge: Charge,
   {late}: {late: boolean},
 ): Promise<void> {
   const {db} = context;
   const {bookingId, therapistId, plan} = read.payment;
-  const batch = markPaid(context, read, {refund: null, settleAt: null}).update(
-    bookings(db).doc(bookingId),
-    {
-      status: 'confirmed',
-      holdExpiresAt: null,
-      ...(late && {refundable: 'confirmedLate'}),
-    },
-  );
+  const batch = markPaid(context, read, charge, {
+    refund: null,
+    settleAt: null,
+  }).update(bookings(db).doc(bookingId), {
+    status: 'confirmed',
+    holdExpiresAt: null,
+    ...(late && {refundable: 'confirmedLate'}),
+  });
   if (plan) {
     const availability = await readAvailability(db, therapistId);
     writeReservations(
@@ -151,10 +155,14 @@ export async function confirm(
 export async function refundUnconfirmed(
   context: Context,
   read: PaymentSnapshot,
+  charge: Charge,
   held: {booking: Booking; lastUpdateTime?: Timestamp},
 ): Promise<void> {
   const at = context.now();
-  const batch = markPaid(context, read, {refund: REFUND_OWED, settleAt: at});
+  const batch = markPaid(context, read, charge, {
+    refund: REFUND_OWED,
+    settleAt: at,
+  });
   await writeOutcome(context, batch, held, {
     status: 'refunded',
     refund: true,

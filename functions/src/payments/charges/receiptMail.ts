@@ -7,13 +7,15 @@ import {
 } from '../../../../domain/core/formatTime';
 import {formatMoney} from '../../../../domain/core/money';
 import {localDate} from '../../../../domain/core/time';
-import type {Payment} from '../../../../domain/payments/payment';
+import {isTestMoney} from '../../../../domain/payments/payment';
 import type {Mail} from '../../core/gateways';
+import type {PaidPayment} from './receiptNumbers';
 
 const WORDS = {
   es: {
     subject: 'Tu recibo de Amaina',
     thanks: 'Recibimos tu pago. Gracias.',
+    test: 'Fue un pago de prueba: no se cobró dinero real.',
     number: 'Recibo',
     payer: 'A nombre de',
     paidOn: 'Fecha de pago',
@@ -24,6 +26,7 @@ const WORDS = {
   en: {
     subject: 'Your Amaina receipt',
     thanks: 'We received your payment. Thank you.',
+    test: 'This was a test payment: no real money was charged.',
     number: 'Receipt',
     payer: 'Issued to',
     paidOn: 'Date paid',
@@ -34,6 +37,7 @@ const WORDS = {
   pt: {
     subject: 'Seu recibo da Amaina',
     thanks: 'Recebemos seu pagamento. Agradecemos.',
+    test: 'Foi um pagamento de teste: nenhum dinheiro real foi cobrado.',
     number: 'Recibo',
     payer: 'Em nome de',
     paidOn: 'Data do pagamento',
@@ -46,7 +50,7 @@ const WORDS = {
 /** An inbox may be shared, so the mail names neither the therapist nor the kind of care. */
 export function receiptMail(
   {email, displayName, language, timezone}: User,
-  payment: Payment & {paidAt: number; receiptNumber: string},
+  payment: PaidPayment,
 ): Mail {
   const words = WORDS[language];
   const {receiptNumber, paidAt, startAt, amountMinor, currency} = payment;
@@ -57,7 +61,7 @@ export function receiptMail(
     to: email,
     subject: `${words.subject} ${receiptNumber}`,
     text: [
-      words.thanks,
+      isTestMoney(payment) ? words.test : words.thanks,
       '',
       `${words.number}: ${receiptNumber}`,
       `${words.payer}: ${displayName}`,

@@ -1,61 +1,95 @@
-import type {Firestore, WriteBatch} from 'firebase-admin/firestore';
+import DataLoader from 'dataloader';
+import type {Firestore} from 'firebase-admin/firestore';
 import {DAY, MINUTE} from '../../../../domain/core/time';
-import {payments, receiptSeries, users} from '../../collections';
+import {payments, users} from '../../collections';
 import type {Trigger} from '../../core/area';
 import {retryOnConflict} from '../../core/conflicts';
 import type {Context} from '../../core/context';
-import {changePayment, readPayment} from './changePayment';
+import {readPayment} from './changePayment';
 import {receiptMail} from './receiptMail';
+import {takeNumbers, type PaidPayment} from './receiptNumbers';
 
 const RETRY_AFTER = 10 * MINUTE;
 const RETRY_DAILY_AFTER = DAY;
 
-export const receiptNumberOf = (year: number, place: number): string =>
-  `AM-${year}-${String(place).padStart(6, '0')}`;
+interface Claim {
+  id: string;
+  now: number;
+}
 
-/** A number is used up in the batch that gives it to a payment, so the series has no gaps. */
-async function nextNumber(db: Firestore, batch: WriteBatch, paidAt: number) {
-  const year = new Date(paidAt).getUTCFullYear();
-  const series = await receiptSeries(db).doc(String(year)).get();
-  const last = (series.data()?.last ?? 0) + 1;
-  if (series.exists) {
-    batch.update(series.ref, {last}, {lastUpdateTime: series.updateTime});
-  } else {
-    batch.create(series.ref, {last});
-  }
-  return receiptNumberOf(year, last);
+async function readIfDue(db: Firestore, {id, now}: Claim) {
+  const read = await readPayment(db, id);
+  const {paidAt, mailReceiptAt} = read?.payment ?? {};
+  return read && paidAt && mailReceiptAt && mailReceiptAt <= now
+    ? {...read, payment: {...read.payment, id, paidAt}, now}
+    : null;
 }
 
 /**
- * Numbers a due receipt and postpones its next try, so that only one caller
- * mails it.
+ * Numbers the due receipts and postpones their next try, in one write. Only a
+ * payment's first claim gets it, so that only one caller mails it.
  */
-async function claimReceipt({db, now}: Context, id: string) {
-  const read = await readPayment(db, id);
-  const {paidAt, mailReceiptAt} = read?.payment ?? {};
-  if (!read || !paidAt || !mailReceiptAt || mailReceiptAt > now()) {
-    return null;
-  }
+async function claimReceipts(db: Firestore, claims: readonly Claim[]) {
+  const ids = claims.map(({id}) => id);
+  const found = await Promise.all(
+    claims.map((claim, place) =>
+      ids.indexOf(claim.id) === place ? readIfDue(db, claim) : null,
+    ),
+  );
   const batch = db.batch();
-  const receiptNumber =
-    read.payment.receiptNumber ?? (await nextNumber(db, batch, paidAt));
-  const wait = now() - paidAt < RETRY_DAILY_AFTER ? RETRY_AFTER : DAY;
-  await changePayment(
+  const numbers = await takeNumbers(
     db,
-    read,
-    {receiptNumber, mailReceiptAt: now() + wait},
     batch,
-  ).commit();
-  return {...read.payment, paidAt, receiptNumber};
+    found.flatMap(due =>
+      due && !due.payment.receiptNumber ? due.payment : [],
+    ),
+  );
+  const claimed = found.map(due => {
+    if (!due) {
+      return null;
+    }
+    const {payment, lastUpdateTime, now} = due;
+    const receiptNumber = numbers.get(payment.id) ?? payment.receiptNumber;
+    const wait = now - payment.paidAt < RETRY_DAILY_AFTER ? RETRY_AFTER : DAY;
+    batch.update(
+      payments(db).doc(payment.id),
+      {receiptNumber, mailReceiptAt: now + wait},
+      {lastUpdateTime},
+    );
+    return {...payment, receiptNumber};
+  });
+  await batch.commit();
+  return claimed;
+}
+
+type ClaimQueue = DataLoader<Claim, PaidPayment | null>;
+
+const queues = new WeakMap<Firestore, ClaimQueue>();
+
+/**
+ * Every receipt needs the same counter. The claims that come during one write
+ * share the next, so only instances compete for it, however many people pay.
+ */
+function queueOf(db: Firestore): ClaimQueue {
+  let writing: Promise<unknown> = Promise.resolve();
+  const queue: ClaimQueue =
+    queues.get(db) ??
+    new DataLoader(
+      claims => (writing = retryOnConflict(() => claimReceipts(db, claims))),
+      {cache: false, batchScheduleFn: next => writing.then(next, next)},
+    );
+  queues.set(db, queue);
+  return queue;
 }
 
 /** Runs after the confirmation, which therefore waits for neither the shared series nor the mail server. */
 export async function issueReceipt(
-  context: Context,
-  paymentId: string,
+  {db, mail, now}: Context,
+  id: string,
 ): Promise<void> {
-  const {db, mail} = context;
-  const payment = await retryOnConflict(() => claimReceipt(context, paymentId));
+  const claim = {id, now: now()};
+  const payment =
+    (await readIfDue(db, claim)) && (await queueOf(db).load(claim));
   if (!payment) {
     return;
   }
@@ -63,7 +97,7 @@ export async function issueReceipt(
   if (patient) {
     await mail.send(receiptMail(patient, payment));
   }
-  await payments(db).doc(paymentId).update({mailReceiptAt: null});
+  await payments(db).doc(id).update({mailReceiptAt: null});
 }
 
 export const issueReceiptOnBooking: Trigger = {

@@ -1,95 +1,61 @@
-import {createHash} from 'node:crypto';
 import {appendFile, writeFile} from 'node:fs/promises';
 import {idSchema} from '../../../../domain/core/id';
-import {
-  balanceOf,
-  shareAfter,
-} from '../../../../domain/payments/earnings/ledger';
-import type {Payout} from '../../../../domain/payments/earnings/payout';
-import {earnings, payments, payoutBatches, payouts} from '../../collections';
+import {earnings, payoutBatches, payoutDetails} from '../../collections';
 import type {Command} from '../../core/area';
 import {retryOnConflict} from '../../core/conflicts';
 import type {Context} from '../../core/context';
-import {changePayment} from '../charges/changePayment';
-import {describePayee, readWorkingAccount} from './payees';
-import {transferFile, transfersOf} from './transfers';
+import {tryAll} from '../../core/failures';
+import {addTransfer, recordModes, type Payee} from './addTransfer';
+import {describePayee} from './payees';
+import {payoutStatusOf} from './payoutDetails';
+import {accountOf, transferFile, transfersOf} from './transfers';
 
-/** Any more wait for the next batch. */
-const MOST_SESSIONS_PER_TRANSFER = 240;
+const UNREADABLE = 'No key in SERVER_KEY opens their bank account.';
 
-type Payee = Pick<Payout, 'therapistId' | 'currency'>;
-
-/** Eighteen letters and digits, which fit a bank's reference field. */
-const referenceOf = (batch: string, {therapistId, currency}: Payee) =>
-  `AM${createHash('sha256').update(`${batch}/${therapistId}/${currency}`).digest('hex').slice(0, 16).toUpperCase()}`;
-
-/** The transfer and its sessions change in one write, so no share can be sent twice. */
-async function addTransfer(
-  {db, now}: Context,
-  name: string,
-  payee: Payee,
-  encryptedAccount: string,
-) {
-  const {therapistId, currency} = payee;
-  const [open, transfer, owed] = await Promise.all([
-    payoutBatches(db).doc(name).get(),
-    payouts(db).doc(referenceOf(name, payee)).get(),
-    payments(db)
-      .where('therapistId', '==', therapistId)
-      .where('currency', '==', currency)
-      .where('share', '==', 'owed')
-      .limit(MOST_SESSIONS_PER_TRANSFER)
-      .get(),
-  ]);
-  const {closed = true, transfers = 0} = open.data() ?? {};
-  const partsMinor = owed.docs.map(session => balanceOf(session.data()));
-  const amountMinor = partsMinor.reduce((sum, part) => sum + part, 0);
-  // An overpayment is carried forward until there are earnings to deduct it
-  // from.
-  if (closed || transfer.exists || amountMinor <= 0) {
-    return;
+/** Returns false for a therapist with no working bank account, who is told. */
+async function gatherPayee(context: Context, name: string, payee: Payee) {
+  const {db, push, now} = context;
+  const {therapistId} = payee;
+  const details = (await payoutDetails(db).doc(therapistId).get()).data();
+  const {problem} = payoutStatusOf(context, therapistId, details);
+  if (problem === 'unreadable') {
+    // The fault may be the operator's key, so the therapist gets no notice.
+    throw new Error(UNREADABLE);
   }
-
-  const batch = db.batch();
-  for (const session of owed.docs) {
-    const payment = session.data();
-    changePayment(
-      db,
-      {payment, lastUpdateTime: session.updateTime},
-      shareAfter(payment, {pending: balanceOf(payment)}),
-      batch,
-    );
-  }
-  await batch
-    .update(
-      open.ref,
-      {transfers: transfers + 1},
-      {lastUpdateTime: open.updateTime},
-    )
-    .create(transfer.ref, {
-      id: transfer.id,
-      batch: name,
-      therapistId,
-      currency,
-      amountMinor,
-      paymentIds: owed.docs.map(({id}) => id),
-      partsMinor,
-      status: 'pending',
-      encryptedAccount,
+  if (problem || !details) {
+    await push.send({
+      userId: therapistId,
+      kind: 'payoutAccountNeeded',
+      occasion: name,
+      params: {batch: name},
       createdAt: now(),
-      markedAt: null,
-    })
-    .commit();
+    });
+    return false;
+  }
+  await tryAll(
+    () => recordModes(context, payee),
+    () =>
+      retryOnConflict(() =>
+        addTransfer(context, name, payee, details.encryptedAccount),
+      ),
+  );
+  return true;
+}
+
+/** Someone who is still owed money: with no `failure`, for want of a working account. */
+interface LeftOut {
+  therapistId: string;
+  failure?: Error;
 }
 
 /**
- * Fills and closes a batch, or finishes an interrupted one. Returns the ids of
- * therapists with no working bank account, and tells each of them.
+ * Fills and closes a batch, or finishes an interrupted one. Whoever it leaves
+ * out stops nobody else, and waits for the next batch.
  */
 export async function gatherBatch(
   context: Context,
   name: string,
-): Promise<string[]> {
+): Promise<LeftOut[]> {
   const {db} = context;
   const batch = payoutBatches(db).doc(name);
   const closed = await retryOnConflict(async () => {
@@ -103,26 +69,32 @@ export async function gatherBatch(
     return [];
   }
 
-  const withoutAccount = new Set<string>();
-  for (const month of (await earnings(db).where('owedMinor', '>', 0).get())
-    .docs) {
-    const payee = month.data();
-    const account = await readWorkingAccount(context, payee.therapistId);
-    if (account) {
-      await retryOnConflict(() => addTransfer(context, name, payee, account));
-    } else {
-      withoutAccount.add(payee.therapistId);
-      await context.push.send({
-        userId: payee.therapistId,
-        kind: 'payoutAccountNeeded',
-        occasion: name,
-        params: {batch: name},
-        createdAt: context.now(),
-      });
-    }
+  const {docs} = await earnings(db).where('owedMinor', '>', 0).get();
+  const payees = new Map(
+    docs
+      .map(month => month.data())
+      .map(payee => [`${payee.therapistId} ${payee.currency}`, payee]),
+  );
+  const leftOut = new Map<string, LeftOut>();
+  for (const payee of payees.values()) {
+    const {therapistId} = payee;
+    await gatherPayee(context, name, payee).then(
+      paid => paid || leftOut.set(therapistId, {therapistId}),
+      failure => leftOut.set(therapistId, {therapistId, failure}),
+    );
   }
   await batch.update({closed: true});
-  return [...withoutAccount];
+  return [...leftOut.values()];
+}
+
+async function describeLeftOut(
+  context: Context,
+  {therapistId, failure}: LeftOut,
+) {
+  const payee = await describePayee(context, therapistId);
+  return failure
+    ? `${payee} is owed money that could not be gathered: ${failure.message}`
+    : `${payee} is owed money and has no working account.`;
 }
 
 const OWNER_ONLY = {mode: 0o600};
@@ -146,8 +118,10 @@ export const gatherPayouts: Command = {
       );
     }
     await requireWritable(file);
-    const withoutAccount = await Promise.all(
-      (await gatherBatch(context, name)).map(id => describePayee(context, id)),
+    const leftOut = await Promise.all(
+      (await gatherBatch(context, name)).map(left =>
+        describeLeftOut(context, left),
+      ),
     );
     const transfers = await transfersOf(context.db, name);
     await writeFile(file, transferFile(context, transfers), OWNER_ONLY);
@@ -159,9 +133,13 @@ export const gatherPayouts: Command = {
         .map(
           ({id, status}) => `Do not send ${id} again: it is marked ${status}.`,
         ),
-      ...withoutAccount.map(
-        payee => `${payee} is owed money and has no working account.`,
-      ),
+      ...transfers
+        .filter(transfer => !accountOf(context, transfer))
+        .map(
+          ({id, therapistId}) =>
+            `${id} to ${therapistId} is not in the file: ${UNREADABLE}`,
+        ),
+      ...leftOut,
     ].join('\n');
   },
 };

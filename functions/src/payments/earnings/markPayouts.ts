@@ -8,25 +8,25 @@ import {payoutDetails, payouts} from '../../collections';
 import type {Command} from '../../core/area';
 import {retryOnConflict} from '../../core/conflicts';
 import type {Context} from '../../core/context';
+import {tryAll} from '../../core/failures';
 import {changePayment, readPayment} from '../charges/changePayment';
 import {describePayee, readWorkingAccount} from './payees';
 import {decryptBankAccount} from './payoutDetails';
-import {transfersOf} from './transfers';
+import {accountOf, transfersOf} from './transfers';
 
 type Mark = 'paid' | 'bounced';
 
-/** A key rotation gives a transfer's copy of an account another ciphertext. One that cannot be opened matches none. */
+/** A key rotation gives a transfer's copy of an account another ciphertext. */
 function wentTo(context: Context, transfer: Payout, encryptedAccount = '') {
-  const open = (stored: string) =>
-    decryptBankAccount(context, transfer.therapistId, stored);
-  try {
-    return isDeepStrictEqual(
-      open(encryptedAccount),
-      open(transfer.encryptedAccount),
-    );
-  } catch {
-    return false;
-  }
+  const sentTo = accountOf(context, transfer);
+  return (
+    encryptedAccount === transfer.encryptedAccount ||
+    (sentTo &&
+      isDeepStrictEqual(
+        sentTo,
+        decryptBankAccount(context, transfer.therapistId, encryptedAccount),
+      ))
+  );
 }
 
 /** A paid transfer can still bounce. A bounced one is final, since its sessions may be in a later transfer. */
@@ -110,20 +110,31 @@ export const markPayouts: Command = {
       );
     }
 
-    const lines = [];
     const asked = references.length > 0 ? references : known;
-    for (const transfer of transfers.filter(({id}) => asked.includes(id))) {
+    const lines = new Map(asked.map(id => [id, `${id} could not be marked.`]));
+    const mark = async (transfer: Payout) => {
       const {id, therapistId} = transfer;
-      const result = await retryOnConflict(() =>
-        markTransfer(context, id, status),
-      );
+      // With no account it may be missing from the bank's file, and so unsent.
+      const result =
+        references.length > 0 || accountOf(context, transfer)
+          ? await retryOnConflict(() => markTransfer(context, id, status))
+          : 'is left as it is, since its account cannot be read. If it was sent, give its reference.';
       if (status === 'bounced') {
         await announceBounce(context, transfer);
       }
-      lines.push(
+      lines.set(
+        id,
         `${id} to ${await describePayee(context, therapistId)} ${result}`,
       );
-    }
-    return lines.join('\n');
+    };
+    await tryAll(
+      ...transfers
+        .filter(({id}) => lines.has(id))
+        .map(transfer => () => mark(transfer)),
+    ).catch((failure: Error) => {
+      failure.message = [...lines.values(), failure.message].join('\n');
+      throw failure;
+    });
+    return [...lines.values()].join('\n');
   },
 };

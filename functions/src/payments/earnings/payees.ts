@@ -1,6 +1,7 @@
 import {creditors, payoutDetails, users} from '../../collections';
 import type {Context} from '../../core/context';
 import {decrypt} from '../../core/encryption';
+import {unlessDamaged} from '../../core/failures';
 import {payoutStatusOf} from './payoutDetails';
 
 /** A therapist's bank account, still encrypted, unless no transfer can be sent to it. */
@@ -25,9 +26,12 @@ export async function describePayee(
     users(db).doc(id).get(),
     creditors(db).doc(id).get(),
   ]);
+  const {path} = creditor.ref;
   const kept = creditor.data()?.encryptedContact;
   const contact: {displayName: string; email: string} | undefined = kept
-    ? JSON.parse(decrypt(settings, creditor.ref.path, kept).toString())
+    ? unlessDamaged(path, () =>
+        JSON.parse(decrypt(settings, path, kept).toString()),
+      )[0]
     : account.data();
   return contact
     ? `${contact.displayName} (${contact.email}, ${id})`

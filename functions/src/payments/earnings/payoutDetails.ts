@@ -5,20 +5,29 @@ import {
   type BankAccount,
   type PayoutStatus,
 } from '../../../../domain/payments/earnings/bankAccount';
+import {isInMarket, requireInMarket} from '../../account/market';
 import {payoutDetails} from '../../collections';
 import type {Context} from '../../core/context';
 import {decrypt, encrypt} from '../../core/encryption';
 import {handle} from '../../core/endpoint';
+import {unlessDamaged} from '../../core/failures';
 
+/** Undefined if it is damaged, or no key in `SERVER_KEY` opens it. */
 export function decryptBankAccount(
   {db, settings}: Context,
   therapistId: string,
   encryptedAccount: string,
-): BankAccount {
+): BankAccount | undefined {
   const {path} = payoutDetails(db).doc(therapistId);
-  return JSON.parse(
-    decrypt(settings, path, Buffer.from(encryptedAccount, 'base64')).toString(),
-  );
+  return unlessDamaged(path, () =>
+    JSON.parse(
+      decrypt(
+        settings,
+        path,
+        Buffer.from(encryptedAccount, 'base64'),
+      ).toString(),
+    ),
+  )[0];
 }
 
 export function payoutStatusOf(
@@ -34,8 +43,14 @@ export function payoutStatusOf(
     therapistId,
     details.encryptedAccount,
   );
+  if (!stored) {
+    return {account: null, problem: 'unreadable'};
+  }
   const payable = payableAccount(stored);
   const account = payable ?? stored;
+  if (!isInMarket(context, {bankCountry: account.country})) {
+    return {account, problem: 'notServed'};
+  }
   return details.bounced
     ? {account, problem: 'bounced'}
     : {account, problem: payable ? null : 'invalid'};
@@ -52,10 +67,12 @@ export const readPayoutDetails = handle(
 );
 
 export async function storeBankAccount(
-  {db, settings}: Context,
+  context: Context,
   therapistId: string,
   account: BankAccount,
 ): Promise<void> {
+  const {db, settings} = context;
+  requireInMarket(context, {bankCountry: account.country});
   const details = payoutDetails(db).doc(therapistId);
   const encrypted = encrypt(
     settings,

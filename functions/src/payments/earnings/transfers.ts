@@ -1,7 +1,10 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {toCsv} from '../../../../domain/core/csv';
 import {plainAmount} from '../../../../domain/core/money';
-import {payableAccount} from '../../../../domain/payments/earnings/bankAccount';
+import {
+  payableAccount,
+  type BankAccount,
+} from '../../../../domain/payments/earnings/bankAccount';
 import type {Payout} from '../../../../domain/payments/earnings/payout';
 import {payouts} from '../../collections';
 import type {Context} from '../../core/context';
@@ -14,6 +17,11 @@ export const transfersOf = async (
   (await payouts(db).where('batch', '==', batch).get()).docs.map(transfer =>
     transfer.data(),
   );
+
+export const accountOf = (
+  context: Context,
+  {therapistId, encryptedAccount}: Payout,
+) => decryptBankAccount(context, therapistId, encryptedAccount);
 
 const COLUMNS = [
   'reference',
@@ -28,11 +36,7 @@ const COLUMNS = [
   'branch',
 ];
 
-function rowOf(
-  context: Context,
-  {id, amountMinor, currency, therapistId, encryptedAccount}: Payout,
-) {
-  const stored = decryptBankAccount(context, therapistId, encryptedAccount);
+function rowOf({id, amountMinor, currency}: Payout, stored: BankAccount) {
   const {
     holder,
     taxId,
@@ -56,6 +60,12 @@ function rowOf(
   ];
 }
 
-/** The CSV that goes to the bank, with each account in the clear. */
+/** The CSV that goes to the bank, with each account in the clear. One that cannot be read has no row. */
 export const transferFile = (context: Context, transfers: Payout[]): string =>
-  toCsv([COLUMNS, ...transfers.map(transfer => rowOf(context, transfer))]);
+  toCsv([
+    COLUMNS,
+    ...transfers.flatMap(transfer => {
+      const account = accountOf(context, transfer);
+      return account ? [rowOf(transfer, account)] : [];
+    }),
+  ]);

@@ -1,6 +1,7 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {packRow, rowOf} from '../../../../domain/directory/row';
 import {noticeHoursOf} from '../../../../domain/scheduling/availability';
+import {isInMarket} from '../../account/market';
 import {shardOf} from '../../collections/queries';
 import {refreshUntilCurrent} from '../../core/conflicts';
 import type {Context} from '../../core/context';
@@ -12,8 +13,12 @@ import {
 } from './availability';
 import {notifyWaitingList} from './waitingList';
 
-const packedRowOf = (availability: AvailabilitySnapshot, now: number) =>
-  availability.listing
+const packedRowOf = (
+  context: Context,
+  availability: AvailabilitySnapshot,
+  now: number,
+) =>
+  availability.listing && isInMarket(context, availability.listing)
     ? packRow(
         rowOf(availability.listing, unbookedSlots(availability, now)),
         now,
@@ -26,14 +31,15 @@ const packedRowOf = (availability: AvailabilitySnapshot, now: number) =>
  * returns.
  */
 export async function refreshDirectoryRow(
-  {db, now}: Context,
+  context: Context,
   therapistId: string,
 ): Promise<AvailabilitySnapshot> {
+  const {db, now} = context;
   const time = now();
   let availability = await readAvailability(db, therapistId);
   let written: string | null | undefined;
   await refreshUntilCurrent(async () => {
-    const row = packedRowOf(availability, time);
+    const row = packedRowOf(context, availability, time);
     if (row === written) {
       return false;
     }

@@ -20,6 +20,7 @@ export const es = {
     paid: 'Ya transferido',
     disputed: 'En disputa',
     overpaid: 'Por descontar',
+    test: 'Dinero de prueba',
     returned: 'Reembolsado',
   },
   shareNotes: {
@@ -29,6 +30,7 @@ export const es = {
     paid: 'Ya te lo transferimos.',
     disputed:
       'Este pago está en disputa con el banco. Lo retenido vuelve a ser tuyo si se resuelve a favor.',
+    test: 'Fue un pago de prueba, sin dinero real. No se transfiere.',
     overpaid:
       'Hubo un reembolso después de tu transferencia. La diferencia se descuenta de la próxima.',
   },
@@ -47,6 +49,10 @@ export const es = {
       'El banco devolvió tu última transferencia. Revisa y guarda tu cuenta para que la enviemos de nuevo.',
     invalid:
       'A tu cuenta bancaria le falta un dato o tiene uno que no es válido. Corrígelo para que podamos transferirte.',
+    unreadable:
+      'No pudimos leer tu cuenta bancaria. Guárdala de nuevo para recibir tus ingresos.',
+    notServed:
+      'Amaina no puede transferir al país de tu banco. Tus ingresos esperan hasta que indiques una cuenta de otro país.',
     review: 'Revisar cuenta',
     privacy:
       'Guardamos estos datos cifrados y solo los usamos para transferirte tus ingresos.',
@@ -119,6 +125,7 @@ export const en: typeof es = {
     paid: 'Paid out',
     disputed: 'Disputed',
     overpaid: 'To be deducted',
+    test: 'Test money',
     returned: 'Refunded',
   },
   shareNotes: {
@@ -128,6 +135,7 @@ export const en: typeof es = {
     paid: 'It has been paid out to you.',
     disputed:
       'This payment is in dispute with the bank. What is held back is yours again if the dispute is won.',
+    test: 'This was a test payment, with no real money. It is not paid out.',
     overpaid:
       'There was a refund after your transfer. The difference comes off the next one.',
   },
@@ -146,6 +154,10 @@ export const en: typeof es = {
       'The bank returned your last transfer. Check and save your account so that we can send it again.',
     invalid:
       'A detail of your bank account is missing or not valid. Correct it so that we can send your earnings.',
+    unreadable:
+      'We could not read your bank account. Save it again to receive your earnings.',
+    notServed:
+      'Amaina cannot send transfers to your bank’s country. Your earnings wait until you give an account in another one.',
     review: 'Check account',
     privacy:
       'We keep these details encrypted and use them only to send your earnings.',
@@ -217,6 +229,7 @@ export const pt: typeof es = {
     paid: 'Já transferido',
     disputed: 'Em contestação',
     overpaid: 'A descontar',
+    test: 'Dinheiro de teste',
     returned: 'Reembolsado',
   },
   shareNotes: {
@@ -226,6 +239,7 @@ export const pt: typeof es = {
     paid: 'Já transferimos para você.',
     disputed:
       'Este pagamento está em contestação no banco. O valor retido volta a ser seu se a decisão for favorável.',
+    test: 'Foi um pagamento de teste, sem dinheiro real. Não é transferido.',
     overpaid:
       'Houve um reembolso depois da sua transferência. A diferença será descontada da próxima.',
   },
@@ -244,6 +258,10 @@ export const pt: typeof es = {
       'O banco devolveu sua última transferência. Confira e salve sua conta para enviarmos de novo.',
     invalid:
       'Um dado da sua conta bancária está faltando ou não é válido. Corrija para podermos transferir seus ganhos.',
+    unreadable:
+      'Não conseguimos ler sua conta bancária. Salve-a de novo para receber seus ganhos.',
+    notServed:
+      'A Amaina não pode transferir para o país do seu banco. Seus ganhos aguardam até você informar uma conta de outro país.',
     review: 'Conferir conta',
     privacy:
       'Guardamos estes dados criptografados e só os usamos para transferir seus ganhos.',

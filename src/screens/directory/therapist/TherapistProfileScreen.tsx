@@ -1,9 +1,12 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import {useTranslation} from 'react-i18next';
+import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
+import {useMarket} from '../../../hooks/useMarket';
+import {useUser} from '../../../hooks/useUser';
 import {useListingQuery} from '../../../store/directory';
 import type {ScreenProps} from '../../../types/routes';
 import {ReportProfile} from './ReportProfile';
@@ -18,6 +21,12 @@ export function TherapistProfileScreen({
   const {t} = useTranslation();
   const {therapistId} = route.params;
   const query = useListingQuery(therapistId);
+  const outsideMarket = useMarket().problemWith({
+    ...query.currentData,
+    patientCountry: useUser().country,
+  });
+  const book = (startAt: number) =>
+    navigation.navigate('Checkout', {therapistId, startAt});
   const seeOthers = (
     <Button
       variant="outline"
@@ -30,16 +39,19 @@ export function TherapistProfileScreen({
     <TherapistProfileView
       key={therapistId}
       listing={query.currentData}
-      notice={<ThreadLink therapistId={therapistId} />}
+      notice={
+        <>
+          {outsideMarket && <Banner tone="warning" text={outsideMarket} />}
+          <ThreadLink therapistId={therapistId} />
+        </>
+      }
       whenFull={
         <>
           <WaitForHour therapistId={therapistId} />
           {seeOthers}
         </>
       }
-      onBook={startAt =>
-        navigation.navigate('Checkout', {therapistId, startAt})
-      }>
+      onBook={outsideMarket ? undefined : book}>
       <ReportProfile listing={query.currentData} />
     </TherapistProfileView>
   ) : (

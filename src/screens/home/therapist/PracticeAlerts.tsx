@@ -10,9 +10,10 @@ import {
   useCalendarLinkQuery,
 } from '../../../store/scheduling';
 import {useOwnProfileQuery} from '../../../store/verification';
+import {useMarket} from '../../../hooks/useMarket';
 import {useTakenTime} from '../../../hooks/useTakenTime';
 
-/** What keeps patients from booking well: no free hour, or a calendar that we can no longer read. */
+/** What keeps patients from booking well: a profile outside the market, no free hour, or a calendar that we can no longer read. */
 export function PracticeAlerts({now}: {now: number}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -25,12 +26,23 @@ export function PracticeAlerts({now}: {now: number}) {
     (hours &&
       listBookableSlots({...hours, now, from: now, to, busy}).length === 0);
   // With a profile that is unfinished, rejected or suspended, hours are not the next step.
-  const status = useOwnProfileQuery().data?.status;
+  const {status, submitted} = useOwnProfileQuery().data ?? {};
   const needsHours = status === 'approved' || status === 'pending';
+  const outsideMarket = useMarket().problemWith(submitted ?? {});
   const onPress = () => navigation.navigate('Availability');
 
   return (
     <>
+      {needsHours && outsideMarket && (
+        <Banner
+          tone="warning"
+          text={`${t('market.notBookable')} ${outsideMarket}`}
+          action={{
+            label: t('dashboard.review'),
+            onPress: () => navigation.navigate('ProfileEditor'),
+          }}
+        />
+      )}
       {needsHours && isFull && (
         <Banner
           tone="warning"

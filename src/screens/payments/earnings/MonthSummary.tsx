@@ -1,5 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import type {MonthEarnings} from '../../../../domain/payments/earnings/ledger';
+import {
+  testMoneyOf,
+  type MonthEarnings,
+} from '../../../../domain/payments/earnings/ledger';
 import {Card} from '../../../components/Card';
 import {Column, Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
@@ -7,18 +10,20 @@ import {useTheme} from '../../../context/ThemeContext';
 import {useFormat} from '../../../hooks/useFormat';
 import {NetBreakdown} from './NetBreakdown';
 
-const SHARES = [
-  ['paid', 'paidOutMinor'],
-  ['owed', 'owedMinor'],
-  ['upcoming', 'upcomingMinor'],
-] as const;
-
 export function MonthSummary({earnings}: {earnings: MonthEarnings}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const format = useFormat();
   const {currency, sessions} = earnings;
   const money = (minor: number) => format.money(minor, currency);
+  const shares = (
+    [
+      ['paid', earnings.paidOutMinor],
+      ['owed', earnings.owedMinor],
+      ['upcoming', earnings.upcomingMinor],
+      ['test', testMoneyOf(earnings)],
+    ] as const
+  ).filter(([share, minor]) => share !== 'test' || minor > 0);
 
   return (
     <Column gap={12}>
@@ -32,15 +37,13 @@ export function MonthSummary({earnings}: {earnings: MonthEarnings}) {
           </Text>
         </Column>
         <Column gap={4}>
-          {SHARES.map(([share, figure]) => (
+          {shares.map(([share, minor]) => (
             <Row key={share} accessible spread wrap gap={0}>
               <Text variant="small" color="onBar">
-                {t(
-                  `earnings.shares.${earnings[figure] < 0 ? 'overpaid' : share}`,
-                )}
+                {t(`earnings.shares.${minor < 0 ? 'overpaid' : share}`)}
               </Text>
               <Text variant="label" color="onBar">
-                {money(Math.abs(earnings[figure]))}
+                {money(Math.abs(minor))}
               </Text>
             </Row>
           ))}

@@ -28,7 +28,7 @@ import {
 } from '../../../store/payments';
 import {useUser} from '../../../hooks/useUser';
 import {describeFailure, showSuccess} from '../../../utils/toast';
-import {useCountryOptions} from '../../../hooks/useCountryOptions';
+import {TherapistCountryField} from '../../../components/TherapistCountryField';
 import {useLateFailure} from '../../../hooks/useLateFailure';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
 import {AccountReview} from './AccountReview';
@@ -46,7 +46,6 @@ const blankAccount = ({country, displayName}: User): BankAccount => ({
 
 export function PayoutAccountScreen() {
   const {t} = useTranslation();
-  const countries = useCountryOptions();
   const details = usePayoutDetailsQuery({});
   const [save, {isLoading, error}] = useSavePayoutDetailsMutation();
   const blank = blankAccount(useUser());
@@ -135,9 +134,9 @@ export function PayoutAccountScreen() {
       <Loaded query={details}>
         {() => (
           <>
-            <SelectField
+            <TherapistCountryField
+              kind="bankCountry"
               label={t('earnings.account.country')}
-              options={countries.served}
               value={country.value}
               onChange={country.onChange}
             />

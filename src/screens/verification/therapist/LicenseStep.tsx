@@ -1,21 +1,19 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {SelectField} from '../../../components/SelectField';
 import {TextField} from '../../../components/TextField';
-import {useCountryOptions} from '../../../hooks/useCountryOptions';
+import {TherapistCountryField} from '../../../components/TherapistCountryField';
 import type {StepProps} from './steps';
 
 export function LicenseStep({control}: StepProps) {
   const {t} = useTranslation();
-  const countries = useCountryOptions();
   const country = useController({control, name: 'licenseCountry'});
   const license = useController({control, name: 'licenseNumber'});
 
   return (
     <>
-      <SelectField
+      <TherapistCountryField
+        kind="licenseCountry"
         label={t('profile.license.country')}
-        options={countries.served}
         value={country.field.value ?? undefined}
         onChange={country.field.onChange}
         error={country.fieldState.error?.message}

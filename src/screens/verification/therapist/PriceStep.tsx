@@ -6,6 +6,7 @@ import {Field} from '../../../components/Field';
 import {SelectField} from '../../../components/SelectField';
 import {TimeZoneField} from '../../../components/TimeZoneField';
 import {useAvailabilityQuery} from '../../../store/scheduling';
+import {useMarket} from '../../../hooks/useMarket';
 import {useUser} from '../../../hooks/useUser';
 import {describeFailure} from '../../../utils/toast';
 import {PriceField} from '../../../components/PriceField';
@@ -30,17 +31,22 @@ export function PriceStep({control, zone}: StepProps & {zone: ZoneSave}) {
   const {t} = useTranslation();
   const currency = useController({control, name: 'currency'}).field;
   const price = useController({control, name: 'price'});
+  const market = useMarket();
+  const offered = CURRENCIES.filter(
+    value => value === currency.value || market.currencies.includes(value),
+  );
 
   return (
     <>
       <SelectField
         label={t('profile.price.currency')}
-        options={CURRENCIES.map(value => ({
+        options={offered.map(value => ({
           value,
           label: `${value} · ${t(`profile.currencies.${value}`)}`,
         }))}
         value={currency.value}
         onChange={currency.onChange}
+        error={market.problemWith({currency: currency.value})}
       />
       <PriceField
         label={t('profile.price.price', {minutes: SESSION_MINUTES})}

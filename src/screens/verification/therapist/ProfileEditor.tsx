@@ -19,6 +19,7 @@ import {useSubmitProfileMutation} from '../../../store/verification';
 import {useUser} from '../../../hooks/useUser';
 import {describeFailure, showSuccess} from '../../../utils/toast';
 import {useLateFailure} from '../../../hooks/useLateFailure';
+import {useMarket} from '../../../hooks/useMarket';
 import {useStepBack} from '../../../hooks/useStepBack';
 import {AboutStep} from './AboutStep';
 import {DocumentsField} from './DocumentsField';
@@ -59,9 +60,15 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
   const [stoppedAt, setStoppedAt] = useState<Step>();
   const index = STEPS.indexOf(step);
   const {errors} = form.formState;
+  const market = useMarket();
+  const outsideMarket: Partial<Record<Step, string>> = {
+    price: market.problemWith({currency: form.watch('currency')}),
+    license: market.problemWith({licenseCountry: form.watch('licenseCountry')}),
+  };
   // On a small phone the field's own error can be out of sight.
   const isStopped =
     FIELDS[step].some(field => errors[field]) ||
+    (stoppedAt === step && outsideMarket[step] !== undefined) ||
     (step === 'license' && stoppedAt === step && documents.length === 0);
 
   const previous = isDetour
@@ -71,7 +78,10 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
 
   const check = async (checked: Step) => {
     const lacksDocuments = checked === 'license' && documents.length === 0;
-    const passes = (await form.trigger(FIELDS[checked])) && !lacksDocuments;
+    const passes =
+      (await form.trigger(FIELDS[checked])) &&
+      !lacksDocuments &&
+      !outsideMarket[checked];
     setStoppedAt(passes ? undefined : checked);
     return passes;
   };

@@ -1,0 +1,39 @@
+import type {Firestore, WriteBatch} from 'firebase-admin/firestore';
+import {isTestMoney, type Payment} from '../../../../domain/payments/payment';
+import {receiptSeries} from '../../collections';
+
+export type PaidPayment = Payment & {paidAt: number};
+
+const TEST = 'TEST-';
+
+/** One a year, and another for test money. */
+const seriesOf = (payment: PaidPayment) =>
+  `${isTestMoney(payment) ? TEST : ''}${new Date(payment.paidAt).getUTCFullYear()}`;
+
+export const receiptNumberOf = (series: string, place: number): string =>
+  `${series.startsWith(TEST) ? '' : 'AM-'}${series}-${String(place).padStart(6, '0')}`;
+
+/**
+ * The next numbers, by payment id. They are used up in the batch that gives
+ * them to the payments, so a series has no gaps.
+ */
+export async function takeNumbers(
+  db: Firestore,
+  batch: WriteBatch,
+  paid: PaidPayment[],
+): Promise<Map<string, string>> {
+  const numbers = new Map<string, string>();
+  for (const name of new Set(paid.map(seriesOf))) {
+    const series = await receiptSeries(db).doc(name).get();
+    let last = series.data()?.last ?? 0;
+    for (const {id} of paid.filter(payment => seriesOf(payment) === name)) {
+      numbers.set(id, receiptNumberOf(name, ++last));
+    }
+    if (series.exists) {
+      batch.update(series.ref, {last}, {lastUpdateTime: series.updateTime});
+    } else {
+      batch.create(series.ref, {last});
+    }
+  }
+  return numbers;
+}
