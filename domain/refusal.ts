@@ -8,7 +8,6 @@ type AssistantRefusal = 'assistantUnavailable';
 type BookingRefusal =
   | CheckoutFailure
   | LimitRefusal
-  | 'blockedByTherapist'
   | 'hoursAreOpen'
   | 'paymentIncomplete'
   | 'paymentInProgress'

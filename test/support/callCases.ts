@@ -74,6 +74,23 @@ const ofPatientAsTherapist =
  * call can only ever look its ids up among the caller's own things.
  */
 export const CASES = {
+  sendSignInCode: given({email: 'noa@example.com', language: 'es'}),
+  redeemSignInCode: given({email: 'noa@example.com', code: '00000000'}),
+  flagReply: () => ({
+    input: {replyId: 'reply', reason: 'untrue', text: 'Hola'},
+    idsAreOwn: true,
+  }),
+  reportPatient: ({patient}) => ({
+    input: {
+      reportId: 'report',
+      patientId: patient.id,
+      reason: 'spam',
+      text: 'Hola',
+    },
+    fromStranger: 'notFound',
+  }),
+  blockPatient: ofPartner('patient'),
+  unblockPatient: ofPartner('patient'),
   chooseRole: given({
     role: 'patient',
     displayName: 'Noa Ríos',

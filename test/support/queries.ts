@@ -23,7 +23,7 @@ export const QUERIES = {
     'carePlans: therapistId status',
   ],
   'functions/src/core/auditLog.ts': ['auditLog: subjectId action -at'],
-  'functions/src/directory/matchInputs.ts': ['threads: patientId +endedAt'],
+  'functions/src/directory/matchInputs.ts': ['threads: patientId'],
   'functions/src/messages/lastMessage.ts': ['messages: -sentAt'],
   'functions/src/messages/sessionSummary.ts': [
     'bookings: therapistId patientId status +startAt',
@@ -91,7 +91,10 @@ export const QUERIES = {
     'payments: therapistId dispute',
     'payouts: therapistId +markedAt',
   ],
-  'functions/src/privacy/purge.ts': ['users: +deletedAt'],
+  'functions/src/privacy/purge.ts': [
+    'supportCases: aboutId',
+    'users: +deletedAt',
+  ],
   'functions/src/scheduling/calendar/events.ts': [
     'bookings: therapistId status +startAt',
   ],
@@ -103,6 +106,8 @@ export const QUERIES = {
     'waitingList: therapistId',
     'waitingList: +dueAt',
   ],
+  'functions/src/support/announceCases.ts': ['supportCases: announced'],
+  'functions/src/support/commands.ts': ['supportCases: status +createdAt'],
   'functions/src/verification/applyRevision.ts': [
     'therapistProfiles: unsettled',
   ],

@@ -13,6 +13,7 @@ import {intervalOf} from '../../../domain/scheduling/schedule';
 import {requireConsents} from '../account/consents';
 import {requireInMarket} from '../account/market';
 import {bookings, checkouts, payments} from '../collections';
+import {requireUnblocked} from '../core/blocking';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
@@ -82,11 +83,12 @@ async function writeHold(
 function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
   const {db, now} = context;
   const {therapistId, startAt, planId} = slot;
-  // Another patient's hold changes neither of these, so a retry reuses them.
+  // Another patient's hold changes none of these, so a retry reuses them.
   const checkPatient = once(() =>
     Promise.all([
       readPatientBookings(context, patient.id),
       requireConsents(context, patient.id, REQUIRED_CONSENTS),
+      requireUnblocked(db, {therapistId, patientId: patient.id}),
     ]),
   );
 

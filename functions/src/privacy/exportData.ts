@@ -10,6 +10,7 @@ import {collectionNamed, threads} from '../collections';
 import {audit} from '../core/auditLog';
 import {handle} from '../core/endpoint';
 import {decryptBankAccount} from '../payments/earnings/payoutDetails';
+import {caseTextOf} from '../support/openCase';
 import {exportable} from './exportable';
 import {ownedBy, pageOf} from './owned';
 
@@ -43,6 +44,8 @@ export const readExportPage = handle(
         fields.account =
           decryptBankAccount(context, caller.id, fields.encryptedAccount) ??
           null;
+      } else if (section === 'supportCases') {
+        fields.text = caseTextOf(context, document);
       } else if (section === 'messages') {
         fields.sentAt = fields.sentAt.toMillis();
       }

@@ -40,5 +40,6 @@ export * as settings from './settings';
 export * as sharing from './safety/sharing';
 export * as signIn from './account/signIn';
 export * as signOut from './account/signOut';
+export * as support from './support';
 export * as waitingList from './scheduling/waitingList';
 export * as whoSeesWhat from './privacy/whoSeesWhat';

@@ -1,9 +1,12 @@
+import Flag from 'lucide-react-native/icons/flag';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {TURN_MAX} from '../../../domain/assistant/chat';
 import {lengthOf} from '../../../domain/sealing/lists';
 import {Banner} from '../../components/Banner';
 import {Chat} from '../../components/chat/Chat';
+import {IconButton} from '../../components/IconButton';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useKeys} from '../../hooks/useKeys';
@@ -11,6 +14,7 @@ import {useOnline} from '../../hooks/useOnline';
 import {describeFailure} from '../../utils/toast';
 import {CrisisCard} from '../safety/crisis/CrisisCard';
 import {CrisisCheck} from '../safety/crisis/CrisisCheck';
+import {FlagReplySheet, type FlaggedReply} from '../support/FlagReplySheet';
 import {AssistantBar} from './AssistantBar';
 import {ConsentSheet} from './ConsentSheet';
 import {Introduction} from './Introduction';
@@ -27,6 +31,7 @@ export function AssistantScreen() {
   const {status, codeSaved} = useKeys();
   const {history, lastCrisis, waiting, failure, consent, ...chat} =
     useAssistantChat();
+  const [flagged, setFlagged] = useState<FlaggedReply>();
   const {lines} = history;
   const answers = lines.filter(({content}) => content?.role === 'assistant');
   const introduction = <Introduction onChoose={chat.send} />;
@@ -42,6 +47,19 @@ export function AssistantScreen() {
       ? `${t('assistant.unanswered')} ${t('assistant.consent.text')}`
       : t('assistant.unanswered');
   }
+
+  const flagButton = ({id, content}: (typeof lines)[number]) =>
+    content?.role === 'assistant' && (
+      <IconButton
+        icon={Flag}
+        color="outline"
+        label={t('support.flag.action')}
+        onPress={() => {
+          Keyboard.dismiss();
+          setFlagged({id, text: content.text});
+        }}
+      />
+    );
 
   function below(line: (typeof lines)[number]) {
     if (line === lastCrisis) {
@@ -86,6 +104,7 @@ export function AssistantScreen() {
             line.content?.role === 'assistant'
               ? t('assistant.disclaimer')
               : undefined,
+          beside: flagButton(line),
           below: below(line),
         }))}
         empty={
@@ -104,6 +123,9 @@ export function AssistantScreen() {
         onSend={chat.send}
       />
       <ConsentSheet {...consent} />
+      {flagged && (
+        <FlagReplySheet reply={flagged} onClose={() => setFlagged(undefined)} />
+      )}
     </Screen>
   );
 }

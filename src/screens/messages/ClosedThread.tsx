@@ -3,7 +3,7 @@ import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {otherParty} from '../../../domain/booking/booking';
-import type {Thread} from '../../../domain/messages/thread';
+import {isBlocked, type Thread} from '../../../domain/messages/thread';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Column} from '../../components/Layout';
@@ -13,6 +13,7 @@ import {useUser} from '../../hooks/useUser';
 import {roomForText} from '../../utils/textScale';
 import {showFailure} from '../../utils/toast';
 import {useDraft} from '../../hooks/useDraft';
+import {BlockedBanner} from '../support/BlockedBanner';
 
 /** Takes the composer's place. Whatever was being typed stays in sight, and is back in the composer on reopening. */
 export function ClosedThread({
@@ -57,7 +58,11 @@ export function ClosedThread({
           style={[styles.draft, {maxHeight: roomForText(72)}]}
         />
       ) : null}
-      <Banner tone="neutral" icon={MessageCircleOff} {...reason} />
+      {isBlocked(thread) && !peerLeft ? (
+        <BlockedBanner thread={thread} />
+      ) : (
+        <Banner tone="neutral" icon={MessageCircleOff} {...reason} />
+      )}
       {isPatient && (
         <Button
           label={t('messages.closed.findAnother')}

@@ -7,7 +7,11 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {hasTherapistLeft, type Thread} from '../../../domain/messages/thread';
+import {
+  hasTherapistLeft,
+  isBlocked,
+  type Thread,
+} from '../../../domain/messages/thread';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/Sheet';
@@ -54,7 +58,7 @@ export function ThreadMenu({thread}: {thread: Thread}) {
             navigation.navigate('Sharing', {threadId: thread.id});
           }}
         />
-        {thread.endedAt === undefined && (
+        {thread.endedAt === undefined && !isBlocked(thread) && (
           <Button
             variant="outline"
             icon={MessageCircleOff}

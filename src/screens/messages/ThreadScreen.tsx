@@ -31,6 +31,7 @@ import {useRiskyMessages} from '../safety/risk/useRisk';
 import {RefusedChange} from '../sealing/items/RefusedChange';
 import {WithThread} from '../sealing/items/WithThread';
 import {MessagesSuspended} from './MessagesSuspended';
+import {PatientMenu} from './PatientMenu';
 import {ThreadMenu} from './ThreadMenu';
 import {useReadMarkers} from './useReadMarkers';
 
@@ -79,7 +80,10 @@ function OpenThread({thread}: {thread: Thread}) {
         user.role === 'patient' ? (
           <ThreadMenu thread={thread} />
         ) : (
-          <IconButton {...emergency.button} color="onBar" />
+          <>
+            <IconButton {...emergency.button} color="onBar" />
+            <PatientMenu thread={thread} />
+          </>
         )
       }
       scroll={false}>

@@ -2,11 +2,12 @@ import Archive from 'lucide-react-native/icons/archive';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import {useTranslation} from 'react-i18next';
-import type {Thread} from '../../../domain/messages/thread';
+import {isBlocked, type Thread} from '../../../domain/messages/thread';
 import {Banner} from '../../components/Banner';
 import {useRestorePatientMutation} from '../../store/patients';
 import {useSuspended} from '../../hooks/useSuspended';
 import {showFailure, showSuccess} from '../../utils/toast';
+import {BlockedBanner} from '../support/BlockedBanner';
 
 /** Tells a therapist that this patient is archived, and why they cannot be reached. */
 export function PatientBanners({patient}: {patient: Thread}) {
@@ -32,6 +33,9 @@ export function PatientBanners({patient}: {patient: Thread}) {
           text={t('patients.archive.status')}
           action={{label: t('patients.archive.restore'), onPress: restore}}
         />
+      )}
+      {isBlocked(patient) && !hasLeft && !suspended && (
+        <BlockedBanner thread={patient} />
       )}
       {suspended && (
         <Banner

@@ -14,6 +14,7 @@ import {useSuspended} from '../../hooks/useSuspended';
 import type {ScreenProps} from '../../types/routes';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
+import {PatientMenu} from '../messages/PatientMenu';
 import {ArchivePatient} from './ArchivePatient';
 import {PatientBanners} from './PatientBanners';
 import {PatientNotes} from '../record/PatientNotes';
@@ -87,6 +88,7 @@ export function PatientDetailScreen({
   return (
     <Screen
       title={t('patients.detail.title')}
+      actions={patient && <PatientMenu thread={patient} />}
       hero={patient && <PatientHeader patient={patient} />}>
       {online && (
         <Loaded query={query} skeletonRows={1}>

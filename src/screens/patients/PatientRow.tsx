@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import type {Thread} from '../../../domain/messages/thread';
+import {isBlocked, type Thread} from '../../../domain/messages/thread';
 import {Avatar} from '../../components/Avatar';
 import {ListRow} from '../../components/ListRow';
 import {Tag} from '../../components/Tag';
@@ -24,6 +24,9 @@ export function PatientRow({patient, now, inSearch}: PatientRowProps) {
       return t('patients.next', {
         when: format.dayAndTime(nextSessionAt, now),
       });
+    }
+    if (isBlocked(patient)) {
+      return t('support.block.status');
     }
     if (patient.endedAt) {
       return t('messages.closed.title');

@@ -9,6 +9,7 @@ import {REFUND_OWED, type Payment} from '../../../../domain/payments/payment';
 import {clashOf} from '../../../../domain/plans/commitments';
 import {intervalOf} from '../../../../domain/scheduling/schedule';
 import {bookings, checkouts, consents, schedules} from '../../collections';
+import {hasBlocked} from '../../core/blocking';
 import type {Context} from '../../core/context';
 import type {Charge} from '../../core/gateways';
 import {readDocument} from '../../core/readDocument';
@@ -67,11 +68,12 @@ export async function pin(
   const {db} = context;
   const {id, patientId, therapistId, startAt, pinned} = read.payment;
   const planId = read.payment.plan?.id;
-  const [availability, plan, stored, own] = await Promise.all([
+  const [availability, plan, stored, own, blocked] = await Promise.all([
     readAvailability(db, therapistId),
     readPlan(context, planId),
     readDocument(consents(db).doc(patientId)),
     readPatientSchedule(context, patientId),
+    hasBlocked(db, read.payment),
   ]);
   const given = stored.data();
   const interval = intervalOf(read.payment, null);
@@ -81,6 +83,9 @@ export async function pin(
   }
   if (!availability.listing) {
     return 'therapistUnavailable';
+  }
+  if (blocked) {
+    return 'blockedByTherapist';
   }
   if (plan && !stillAwaitsPayment(plan, interval.start)) {
     return 'planHourGone';

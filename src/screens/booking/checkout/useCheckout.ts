@@ -56,6 +56,7 @@ const STEP_AFTER: Partial<Record<RefusalCode, Step>> = {
   patientCountryNotServed: 'leave',
   licenseCountryNotServed: 'leave',
   currencyNotServed: 'leave',
+  blockedByTherapist: 'leave',
   tooManyHolds: 'leave',
   tooManySessions: 'leave',
   tooManyCancellations: 'leave',

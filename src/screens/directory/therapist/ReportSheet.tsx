@@ -4,10 +4,8 @@ import {
   REPORT_REASONS,
   type ReportReason,
 } from '../../../../domain/verification/report';
-import {Choice} from '../../../components/Choice';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
-import {Field} from '../../../components/Field';
-import {Column} from '../../../components/Layout';
+import {ReasonField} from '../../../components/ReasonField';
 import {useReportProfileMutation} from '../../../store/verification';
 import {showSuccess} from '../../../utils/toast';
 
@@ -38,21 +36,14 @@ export function ReportSheet({therapist, onClose}: ReportSheetProps) {
       failure={error}
       confirm={{label: t('reports.send'), busy: isLoading, onPress: confirm}}
       onClose={onClose}>
-      <Field
+      <ReasonField
+        reasons={REPORT_REASONS}
+        labelOf={option => t(`reports.reasons.${option}`)}
         hint={t('reports.notForEmergencies')}
-        error={tried && !reason ? t('reports.reasonMissing') : undefined}>
-        <Column role="radiogroup" aria-label={t('review.reason')}>
-          {REPORT_REASONS.map(option => (
-            <Choice
-              key={option}
-              role="radio"
-              label={t(`reports.reasons.${option}`)}
-              selected={option === reason}
-              onPress={() => setReason(option)}
-            />
-          ))}
-        </Column>
-      </Field>
+        value={reason}
+        onChange={setReason}
+        tried={tried}
+      />
     </ConfirmSheet>
   );
 }

@@ -1,14 +1,18 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
+import {isBlocked} from '../../../../domain/messages/thread';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Loaded} from '../../../components/Loaded';
+import {ProfileHeader} from '../../../components/ProfileHeader';
 import {Screen} from '../../../components/Screen';
+import {useThreads} from '../../../hooks/useThreads';
 import {useMarket} from '../../../hooks/useMarket';
 import {useUser} from '../../../hooks/useUser';
 import {useListingQuery} from '../../../store/directory';
 import type {ScreenProps} from '../../../types/routes';
+import {BlockedBanner} from '../../support/BlockedBanner';
 import {ReportProfile} from './ReportProfile';
 import {ThreadLink} from './ThreadLink';
 import {TherapistProfileView} from './TherapistProfileView';
@@ -27,6 +31,9 @@ export function TherapistProfileScreen({
   });
   const book = (startAt: number) =>
     navigation.navigate('Checkout', {therapistId, startAt});
+  const thread = useThreads().threads.find(
+    found => found.therapistId === therapistId,
+  );
   const seeOthers = (
     <Button
       variant="outline"
@@ -35,6 +42,18 @@ export function TherapistProfileScreen({
     />
   );
 
+  if (query.currentData && thread && isBlocked(thread)) {
+    const {name, photo} = query.currentData;
+    return (
+      <Screen
+        title={t('directory.profile.title')}
+        hero={<ProfileHeader name={name} photo={photo} />}>
+        <BlockedBanner thread={thread} />
+        {seeOthers}
+        <ReportProfile listing={query.currentData} />
+      </Screen>
+    );
+  }
   return query.currentData ? (
     <TherapistProfileView
       key={therapistId}
@@ -42,7 +61,7 @@ export function TherapistProfileScreen({
       notice={
         <>
           {outsideMarket && <Banner tone="warning" text={outsideMarket} />}
-          <ThreadLink therapistId={therapistId} />
+          {thread && <ThreadLink thread={thread} />}
         </>
       }
       whenFull={

@@ -1,19 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useTranslation} from 'react-i18next';
-import {isOpen} from '../../../../domain/messages/thread';
+import {isOpen, type Thread} from '../../../../domain/messages/thread';
 import {ListRow} from '../../../components/ListRow';
-import {useThreads} from '../../../hooks/useThreads';
 
-/** Links a therapist's profile to the thread with them, where there is one. */
-export function ThreadLink({therapistId}: {therapistId: string}) {
+/** Links a therapist's profile to the thread with them. */
+export function ThreadLink({thread}: {thread: Thread}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const thread = useThreads().threads.find(
-    found => found.therapistId === therapistId,
-  );
 
-  return thread ? (
+  return (
     <ListRow
       icon={MessageCircle}
       title={t('messages.yours')}
@@ -25,5 +21,5 @@ export function ThreadLink({therapistId}: {therapistId: string}) {
         navigation.navigate('Thread', {threadId: thread.id}, {pop: true})
       }
     />
-  ) : null;
+  );
 }

@@ -29,6 +29,7 @@ const FINAL: RefusalCode[] = [
   'invitationUsed',
   'invitationWithdrawn',
   'therapistUnavailable',
+  'blockedByTherapist',
 ];
 
 export function InvitationScreen({

@@ -1,0 +1,58 @@
+import Ban from 'lucide-react-native/icons/ban';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Flag from 'lucide-react-native/icons/flag';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {isBlocked, type Thread} from '../../../domain/messages/thread';
+import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
+import {Sheet} from '../../components/Sheet';
+import {ReportPatientSheet} from '../support/ReportPatientSheet';
+import {BlockSheet} from './BlockSheet';
+
+/** How a therapist reports or blocks a patient, from a header. */
+export function PatientMenu({thread}: {thread: Thread}) {
+  const {t} = useTranslation();
+  const [sheet, setSheet] = useState<'menu' | 'report' | 'block'>();
+  const hide = () => setSheet(undefined);
+
+  return (
+    <>
+      <IconButton
+        icon={EllipsisVertical}
+        color="onBar"
+        label={t('support.menu')}
+        onPress={() => {
+          Keyboard.dismiss();
+          setSheet('menu');
+        }}
+      />
+      <Sheet
+        visible={sheet === 'menu'}
+        title={thread.patientName}
+        onClose={hide}>
+        <Button
+          variant="outline"
+          icon={Flag}
+          label={t('support.report.action')}
+          onPress={() => setSheet('report')}
+        />
+        {!isBlocked(thread) && (
+          <Button
+            variant="outline"
+            icon={Ban}
+            label={t('support.block.action')}
+            onPress={() => setSheet('block')}
+          />
+        )}
+      </Sheet>
+      <ReportPatientSheet
+        thread={thread}
+        visible={sheet === 'report'}
+        onClose={hide}
+      />
+      {sheet === 'block' && <BlockSheet thread={thread} onClose={hide} />}
+    </>
+  );
+}
