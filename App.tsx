@@ -16,10 +16,14 @@ import {Gate} from './src/navigation/Gate';
 import {keepSheetsBehindLock} from './src/navigation/systemSheets';
 import {keepClockSet} from './src/services/core/keepClockSet';
 import type {Services} from './src/services/core/services';
+import {withRereads} from './src/services/core/stored';
 import {createStore, type Store} from './src/store/store';
 
 function start(device: Services): {services: Services; store: Store} {
-  const services = keepSheetsBehindLock(device, () => store);
+  const services = keepSheetsBehindLock(
+    {...device, storage: withRereads(device.storage)},
+    () => store,
+  );
   keepClockSet(services);
   const store = createStore(services);
   return {services, store};

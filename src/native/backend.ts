@@ -5,6 +5,7 @@ import {getFirestore} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 import {FUNCTIONS_REGION} from '../../domain/core/serverCall';
 import type {Backend} from '../services/core/backend';
+import {withRereads} from '../services/core/stored';
 import type {Settings} from './settings';
 
 export function connectBackend(settings: Settings): Backend {
@@ -15,7 +16,10 @@ export function connectBackend(settings: Settings): Backend {
   });
   return {
     auth: initializeAuth(app, {
-      persistence: getReactNativePersistence(createAsyncStorage('sign-in')),
+      // Auth forgets a sign-in that it fails to read.
+      persistence: getReactNativePersistence(
+        withRereads(createAsyncStorage('sign-in')),
+      ),
     }),
     db: getFirestore(app),
     openDatabase: () => getFirestore(app),

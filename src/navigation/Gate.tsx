@@ -16,6 +16,7 @@ import {PatientNavigator} from './PatientNavigator';
 import {TherapistNavigator} from './TherapistNavigator';
 import {useAccountPreferences} from './useAccountPreferences';
 import {useAccessRevoked} from './useAccessRevoked';
+import {useTroubles} from './useTroubles';
 import {VerifierNavigator} from './VerifierNavigator';
 
 /** Someone new starts on their first task, with the tabs beneath it. */
@@ -40,6 +41,7 @@ export function Gate() {
   const active = user?.deletedAt ? null : user;
   const isRevoked = useAccessRevoked(user);
   useAccountPreferences(user);
+  useTroubles();
 
   // After the last account's screens have gone, so that none of them asks again.
   useEffect(() => {

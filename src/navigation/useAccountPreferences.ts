@@ -1,12 +1,12 @@
 import {useEffect, useEffectEvent} from 'react';
 import type {User} from '../../domain/account/user';
 import {i18n} from '../i18n';
-import {useSavePreferencesMutation} from '../store/account';
+import {useReportPhoneZoneMutation} from '../store/account';
 import {useTimeZone} from '../hooks/useTimeZone';
 
 /** The app takes the account's language, and the account takes the zone on screen, for its e-mails and notices. */
 export function useAccountPreferences(user: User | null): void {
-  const [savePreferences] = useSavePreferencesMutation();
+  const [reportPhoneZone] = useReportPhoneZoneMutation();
   const timezone = useTimeZone();
 
   useEffect(() => {
@@ -17,7 +17,7 @@ export function useAccountPreferences(user: User | null): void {
 
   const followPhoneZone = useEffectEvent(() => {
     if (user && !user.deletedAt && user.timezone !== timezone) {
-      savePreferences({timezone});
+      reportPhoneZone(timezone);
     }
   });
   // Only at a start and when this phone moves, or two phones in two zones would correct each other for ever.

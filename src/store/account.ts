@@ -1,11 +1,11 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {grantConsentsCall} from '../../domain/account/consent';
 import {changeNameCall} from '../../domain/account/user';
+import {chooseRole, type AccountState} from '../services/account/account';
 import {
-  chooseRole,
+  reportPhoneZone,
   savePreferences,
-  type AccountState,
-} from '../services/account/account';
+} from '../services/account/preferences';
 import {watchConsents, withdrawConsent} from '../services/account/consents';
 import {api, fromServer, fromService} from './api';
 import {matchesApi} from './directory';
@@ -31,6 +31,7 @@ export const {
   useChooseRoleMutation,
   useChangeNameMutation,
   useSavePreferencesMutation,
+  useReportPhoneZoneMutation,
   useConsentsQuery,
   useGrantConsentsMutation,
   useWithdrawConsentMutation,
@@ -39,6 +40,7 @@ export const {
     chooseRole: build.mutation(fromService(chooseRole)),
     changeName: build.mutation(fromServer(changeNameCall)),
     savePreferences: build.mutation(fromService(savePreferences)),
+    reportPhoneZone: build.mutation(fromService(reportPhoneZone)),
     consents: build.query(live(watchConsents)),
     grantConsents: build.mutation(fromServer(grantConsentsCall)),
     withdrawConsent: build.mutation({

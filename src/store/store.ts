@@ -45,16 +45,15 @@ export function createStore(services: Services) {
   connectPhone(services, store.dispatch);
   connectInvitation(services, store).catch(services.reportCrash);
 
+  const {onOnline, onOffline} = api.internalActions;
   watchAccount(services, {
     onState: account =>
       store.dispatch(accountSlice.actions.accountChanged(account)),
     onErased: () => rereadChoices(services, store.dispatch),
+    onAwaiting: watchConnection(services, online =>
+      store.dispatch(online ? onOnline() : onOffline()),
+    ),
   });
-
-  const {onOnline, onOffline} = api.internalActions;
-  watchConnection(services, online =>
-    store.dispatch(online ? onOnline() : onOffline()),
-  );
 
   return store;
 }

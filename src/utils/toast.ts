@@ -35,7 +35,7 @@ export function holdToasts(): () => void {
   };
 }
 
-const showDanger = (text: string) =>
+export const showDanger = (text: string): void =>
   show({type: 'danger', text1: text, visibilityTime: 6000});
 
 export const showFailure = (failure: unknown): void =>

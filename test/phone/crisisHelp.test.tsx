@@ -57,15 +57,18 @@ test('the offer comes at a pause, is announced, and comes once for each text', a
   rerender(field('me quiero morir ya'));
   await pause();
   rerender(field(''));
+  await pause();
   expect(isOffered()).toBe(false);
 
   rerender(field('quiero suicidarme'));
   rerender(field(''));
+  await pause();
   expect(isOffered()).toBe(true);
 });
 
-test('an editor that closes before any pause still leaves the offer, until the account leaves', () => {
+test('an editor that closes before any pause still leaves the offer, until the account leaves', async () => {
   render(field('ya no quiero vivir')).unmount();
+  await pause();
   expect(isOffered()).toBe(true);
 
   setAccount({status: 'signedOut'});

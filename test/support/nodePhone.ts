@@ -79,7 +79,7 @@ function createPhone(projectId) {
   const auth = {
     currentUser: null,
     onAuthStateChanged(listener) {
-      (onIdentity = listener)(auth.currentUser);
+      onIdentity = listener;
       return () => {};
     },
     async signOut() {
@@ -105,11 +105,15 @@ function createPhone(projectId) {
       phone.isOnline = true;
       return enableNetwork(phone.services.backend.db);
     },
-    /** All that the device holds. */
-    contents: () => JSON.stringify([...stored, ...phone.keychain.entries]),
+    /** All that the device holds, but for its note that a sign-in has ended. */
+    contents: () =>
+      JSON.stringify([...stored, ...phone.keychain.entries]).replace(
+        ',\\"signInEnded\\":true',
+        '',
+      ),
 
-    /** Kills the app and opens it as this person, or with the sign-in expired. */
-    async start(user, {offline} = {}) {
+    /** Kills the app and opens it as this person, or with the sign-in expired. If Auth hangs, `answerAuth` ends that. */
+    async start(user, {offline, authHangs} = {}) {
       await phone.stop();
       auth.currentUser = user && {uid: user.id};
       const {services} = phone;
@@ -119,6 +123,9 @@ function createPhone(projectId) {
       }
       phone.isOnline = !offline;
       phone.states = [];
+      const identity = auth.currentUser;
+      auth.currentUser = null;
+      phone.answerAuth = () => onIdentity((auth.currentUser = identity));
       stopWatching = watchAccount(services, {
         onErased() {},
         onState(state) {
@@ -128,6 +135,9 @@ function createPhone(projectId) {
           }
         },
       });
+      if (!authHangs) {
+        phone.answerAuth();
+      }
       return phone;
     },
 

@@ -9,9 +9,8 @@ import {useAppSelector} from '../../store/hooks';
 export function OpeningScreen() {
   const {t} = useTranslation();
   const signOut = useSignOut();
-  const refusal = useAppSelector(({account}) =>
-    account.status === 'loading' ? account.refusal : undefined,
-  );
+  const account = useAppSelector(state => state.account);
+  const {refusal, unreadable} = account.status === 'loading' ? account : {};
 
   return (
     <Screen>
@@ -22,7 +21,12 @@ export function OpeningScreen() {
           action={{label: t('account.signOut'), onPress: signOut.start}}
         />
       ) : (
-        <Skeleton />
+        <>
+          {unreadable && (
+            <Banner tone="warning" text={t('account.unreadable')} />
+          )}
+          <Skeleton />
+        </>
       )}
       {signOut.sheet}
     </Screen>

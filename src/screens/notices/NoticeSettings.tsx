@@ -9,7 +9,6 @@ import {
   useSaveNoticePreferencesMutation,
 } from '../../store/notices';
 import {useUser} from '../../hooks/useUser';
-import {useOnline} from '../../hooks/useOnline';
 import {showFailure} from '../../utils/toast';
 import {PermissionBanner} from './PermissionBanner';
 
@@ -24,7 +23,6 @@ const SWITCHES = [
 export function NoticeSettings() {
   const {t} = useTranslation();
   const {role} = useUser();
-  const online = useOnline();
   const preferences = useNoticePreferencesQuery();
   const [save] = useSaveNoticePreferencesMutation();
 
@@ -46,7 +44,6 @@ export function NoticeSettings() {
                 key={name}
                 label={t(`notices.switches.${name}.label`)}
                 on={chosen[name]}
-                disabled={!online}
                 onChange={on =>
                   save({[name]: on})
                     .unwrap()

@@ -1,6 +1,7 @@
-import type {User} from '../../../domain/account/user';
 import {INVITATION_KEY} from '../patients/invitations';
 import {PAYMENT_ATTEMPT_PREFIX} from '../booking/paymentAttempt';
+import {EDITS_PREFIX} from '../core/queuedEdits';
+import {SIGNING_OUT_KEY, USER_KEY, readLastUser} from './lastUser';
 import {CHOICES_KEY} from './phoneChoices';
 import {PROFILE_DRAFT_PREFIX} from '../verification/profile';
 import type {Services} from '../core/services';
@@ -8,24 +9,18 @@ import {KEY_FACTS_PREFIX} from '../sealing/heldKeys';
 import {accountsInKeychain, eraseSecrets} from '../sealing/keychain';
 import {SEALED_PREFIX} from '../sealing/sealedStorage';
 
-const USER_KEY = 'account.v1';
 /** Prefixes of storage keys. Each is followed by its account's id. */
 const OWNED = [
   SEALED_PREFIX,
   KEY_FACTS_PREFIX,
   PROFILE_DRAFT_PREFIX,
   PAYMENT_ATTEMPT_PREFIX,
+  EDITS_PREFIX,
 ];
-
-export const readLastUser = async ({storage}: Services): Promise<User | null> =>
-  JSON.parse((await storage.getItem(USER_KEY)) ?? 'null');
-
-export const keepLastUser = ({storage}: Services, user: User) =>
-  storage.setItem(USER_KEY, JSON.stringify(user));
 
 /** Every key in storage, with the account that it belongs to, if any. */
 async function listStored(services: Services) {
-  const last = await readLastUser(services);
+  const {user: last} = await readLastUser(services);
   return (await services.storage.getAllKeys()).map(key => {
     const prefix = OWNED.find(one => key.startsWith(one));
     const named = prefix && key.slice(prefix.length).split('/')[0];
@@ -51,7 +46,9 @@ async function eraseStored(services: Services, userIds: string[]) {
   );
   // An invitation belongs to no account yet, and the lock stays for as long as anyone's keys do.
   const staysOnPhone = (key: string) =>
-    isInUse || key === INVITATION_KEY || (key === CHOICES_KEY && othersRemain);
+    isInUse ||
+    [INVITATION_KEY, SIGNING_OUT_KEY].includes(key) ||
+    (key === CHOICES_KEY && othersRemain);
   await Promise.all(
     (await listStored(services))
       .filter(({key, owner}) =>

@@ -61,5 +61,7 @@ export async function signInWithToken(
   }
 }
 
-export const readSignInProvider = async ({backend}: Services) =>
-  (await backend.auth.currentUser?.getIdTokenResult())?.signInProvider;
+export async function readSignInProvider({backend: {auth}}: Services) {
+  await auth.authStateReady();
+  return (await auth.currentUser?.getIdTokenResult())?.signInProvider;
+}

@@ -1,6 +1,7 @@
 import {doc, terminate} from 'firebase/firestore';
 import {accountsOnPhone, eraseAccounts} from './accountData';
-import {currentUserId} from '../core/backend';
+import {currentUserId, presumedUserOf, signedInId} from '../core/backend';
+import {SIGNING_OUT_KEY, keepLastUser, readLastUser} from './lastUser';
 import type {Services} from '../core/services';
 import {findLosses, type Loss} from './signOutLosses';
 import {createMutex} from '../core/mutex';
@@ -9,20 +10,29 @@ import {watchDocument, type Watch} from '../core/watch';
 
 const runExclusive = createMutex();
 
+/** Auth does nothing before its first answer. The phone does not wait for that, and `finishSignOut` does the rest. */
+async function endSignIn({backend, storage}: Services, userId: string) {
+  if (!backend.auth.currentUser) {
+    await storage.setItem(SIGNING_OUT_KEY, userId);
+    presumedUserOf(backend).set(null);
+  }
+  if (backend.auth.currentUser) {
+    await backend.auth.signOut();
+  }
+}
+
 const erase = (services: Services, userIds: string[]) =>
   runExclusive(async () => {
     const {backend, googleAccount} = services;
-    const signedIn = backend.auth.currentUser?.uid;
-    let ended;
+    const signedIn = signedInId(backend);
     if (signedIn && userIds.includes(signedIn)) {
-      await backend.auth.signOut();
+      await endSignIn(services, signedIn);
       closeVault(services);
       // Firestore keeps documents and unsent writes in memory for as long as its instance lives.
-      ended = terminate(backend.db);
+      terminate(backend.db).catch(services.reportCrash);
       backend.db = backend.openDatabase();
     }
     await Promise.all([
-      ended,
       eraseAccounts(services, userIds),
       backend.auth.currentUser ? null : googleAccount.signOut(),
     ]);
@@ -71,6 +81,30 @@ export const eraseOncePurged =
           : onAnswer(false),
       onFailure,
     );
+
+/** Call it with each answer of Auth's. True when that named someone who has signed out, and so another answer follows. */
+export async function finishSignOut(
+  {backend, storage}: Services,
+  userId: string | undefined,
+): Promise<boolean> {
+  const leaving = await storage.getItem(SIGNING_OUT_KEY).catch(() => null);
+  if (leaving === userId) {
+    await backend.auth.signOut();
+  } else if (leaving) {
+    await storage.removeItem(SIGNING_OUT_KEY);
+  }
+  return leaving === userId;
+}
+
+/** The phone's copy of whoever Auth names. Anyone else's is marked, so that no later start opens it. */
+export const lastUserAs = (services: Services, userId: string | undefined) =>
+  runExclusive(async () => {
+    const {user, signInEnded, unreadable} = await readLastUser(services);
+    if (user && user.id !== userId && !signInEnded) {
+      await keepLastUser(services, {...user, signInEnded: true});
+    }
+    return {known: user?.id === userId ? user : undefined, unreadable};
+  });
 
 /** The accounts whose sign-in on this phone expired. It waits for a sign-out that is under way. */
 export const accountsLeftBehind = (services: Services) =>

@@ -1,5 +1,7 @@
+import {z} from 'zod';
 import {currentUserId} from '../core/backend';
 import type {Services} from '../core/services';
+import {readStored} from '../core/stored';
 
 /** A card that may have reached the processor, and whose result the patient has not been told. It outlives the app. */
 export interface PaymentAttempt {
@@ -16,7 +18,10 @@ const keyOf = ({backend}: Services) =>
 export const readPaymentAttempt = async (
   services: Services,
 ): Promise<PaymentAttempt | null> =>
-  JSON.parse((await services.storage.getItem(keyOf(services))) ?? 'null');
+  readStored(services.storage, keyOf(services), {
+    trouble: 'payment',
+    shape: z.object({bookingId: z.string()}),
+  });
 
 export const savePaymentAttempt = (
   services: Services,

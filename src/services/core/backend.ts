@@ -4,6 +4,7 @@ import {httpsCallable, type Functions} from 'firebase/functions';
 import type {z} from 'zod';
 import {Refusal, type RefusalCode} from '../../../domain/refusal';
 import {callPath, type Call} from '../../../domain/core/serverCall';
+import {observable} from './observable';
 
 export interface Backend {
   auth: Auth;
@@ -24,11 +25,27 @@ export async function callServer<Input extends z.ZodType, Output>(
     .data;
 }
 
-export function currentUserId({auth}: Backend): string {
-  if (!auth.currentUser) {
+const presumed = new WeakMap<
+  Auth,
+  ReturnType<typeof observable<string | null>>
+>();
+
+/** Who was signed in when the app last closed. It stands in until Auth answers, which takes 30 seconds on a network that hangs. */
+export function presumedUserOf({auth}: Backend) {
+  const user = presumed.get(auth) ?? observable<string | null>(null);
+  presumed.set(auth, user);
+  return user;
+}
+
+export const signedInId = (backend: Backend): string | null =>
+  backend.auth.currentUser?.uid ?? presumedUserOf(backend).get();
+
+export function currentUserId(backend: Backend): string {
+  const id = signedInId(backend);
+  if (!id) {
     throw new Refusal('signedOut');
   }
-  return auth.currentUser.uid;
+  return id;
 }
 
 const FIREBASE_CODES: Record<string, RefusalCode> = {

@@ -4,7 +4,6 @@ import {
   limit,
   orderBy,
   query,
-  setDoc,
   where,
 } from 'firebase/firestore';
 import type {Notice} from '../../../domain/notices/notice';
@@ -14,10 +13,11 @@ import {
 } from '../../../domain/notices/preferences';
 import {hasWords} from '../../../domain/notices/words';
 import {currentUserId} from '../core/backend';
+import {queueEdit, withQueuedEdits} from '../core/queuedEdits';
 import type {Services} from '../core/services';
-import {onceRead, watchDocument, watchQuery, type Watch} from '../core/watch';
+import {watchDocument, watchQuery, type Watch} from '../core/watch';
 
-type Connected = Pick<Services, 'backend'>;
+type Connected = Pick<Services, 'backend' | 'storage'>;
 
 interface NoticeRange {
   count: number;
@@ -43,21 +43,23 @@ export const watchNotices =
       ),
     )(notices => onValue(notices.filter(hasWords)), onFailure);
 
-const ownPreferences = ({backend}: Connected) =>
-  doc(backend.db, 'noticePreferences', currentUserId(backend));
+const preferencesPath = ({backend}: Connected) =>
+  `noticePreferences/${currentUserId(backend)}`;
 
-export const watchNoticePreferences =
-  (services: Connected): Watch<NoticePreferences> =>
-  (onValue, onFailure) =>
-    watchDocument<NoticePreferences>(ownPreferences(services))(
-      stored => onValue(preferencesFrom(stored)),
-      onFailure,
-    );
+export function watchNoticePreferences(services: Connected) {
+  const path = preferencesPath(services);
+  return withQueuedEdits<NoticePreferences>(
+    services,
+    path,
+    (onValue, onFailure) =>
+      watchDocument<NoticePreferences>(doc(services.backend.db, path))(
+        stored => onValue(preferencesFrom(stored)),
+        onFailure,
+      ),
+  );
+}
 
 export const saveNoticePreferences = (
   services: Connected,
   changes: Partial<NoticePreferences>,
-): Promise<void> =>
-  onceRead(ownPreferences(services), own =>
-    setDoc(own, changes, {merge: true}),
-  );
+): Promise<void> => queueEdit(services, preferencesPath(services), changes);

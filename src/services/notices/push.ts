@@ -2,7 +2,8 @@ import {doc} from 'firebase/firestore';
 import type {User} from '../../../domain/account/user';
 import type {Notice} from '../../../domain/notices/notice';
 import {SECOND} from '../../../domain/core/time';
-import {currentUserId} from '../core/backend';
+import {readStored} from '../core/stored';
+import {currentUserId, signedInId} from '../core/backend';
 import {watchNoticePreferences, watchNotices} from './notices';
 import type {NoticeTray} from '../device/noticeTray';
 import {
@@ -118,9 +119,7 @@ export function createPushGateway(
         : heard;
       const isSignedIn = () => auth.currentUser?.uid === user.id;
       const isAllowed = (await tray.permission()) !== 'denied';
-      const log: DeliveryLog = JSON.parse(
-        (await storage.getItem(LOG_KEY)) ?? '{}',
-      );
+      const log = (await readStored<DeliveryLog>(storage, LOG_KEY)) ?? {};
       if (!isSignedIn()) {
         return;
       }
@@ -197,7 +196,7 @@ export function createPushGateway(
       }
       return (await tray.permission()) === 'denied'
         ? null
-        : (auth.currentUser?.uid ?? null);
+        : signedInId(services.backend);
     },
 
     onMessage(listener, isInView) {
@@ -209,7 +208,7 @@ export function createPushGateway(
         stopWatching = watchFacts(services, known, align);
       });
       const stopOpening = tray.onOpen(notice => {
-        if (notice.userId === auth.currentUser?.uid) {
+        if (notice.userId === signedInId(services.backend)) {
           listener({notice, event: 'opened'});
         }
       });

@@ -3,6 +3,7 @@ import {Refusal} from '../../../domain/refusal';
 import {keysCarriedBy} from '../../../domain/sealing/carriedKeys';
 import type {AccountKey} from '../../../domain/sealing/keys';
 import type {Services} from '../core/services';
+import {readStored} from '../core/stored';
 import {openDerivedKeys} from './derivedKeys';
 import {
   addSecret,
@@ -147,8 +148,9 @@ export function openHeldKeys({keyStore, storage}: Services, userId: string) {
     /** Safe to repeat: it only ever adds to what is held. */
     async read() {
       if (storedFacts === undefined) {
-        storedFacts = (await storage.getItem(factsKey)) ?? '{}';
-        await adopt(JSON.parse(storedFacts));
+        const stored = (await readStored<KeyFacts>(storage, factsKey)) ?? {};
+        storedFacts = JSON.stringify(stored);
+        await adopt(stored);
       }
       await readKeychain();
       if (keychainFailed()) {

@@ -15,6 +15,7 @@ import {
 } from '../../../domain/verification/profile';
 import {currentUserId} from '../core/backend';
 import type {Services} from '../core/services';
+import {readStored} from '../core/stored';
 import {onceRead, watchDocument, watchQuery, type Watch} from '../core/watch';
 
 const PROFILES = 'therapistProfiles';
@@ -54,7 +55,7 @@ export async function saveDraft(
 export const readUnsentDraft = async (
   services: Services,
 ): Promise<ProfileForm | null> =>
-  JSON.parse((await services.storage.getItem(unsentKey(services))) ?? 'null');
+  readStored(services.storage, unsentKey(services), {trouble: 'draft'});
 
 export type ProfileTab = 'waiting' | 'approved' | 'suspended';
 

@@ -7,7 +7,7 @@ import {
 } from '../../../functions/src/privacy/closeAccount';
 import {purgeAccounts} from '../../../functions/src/privacy/purge';
 import {runMigrations} from '../../../functions/src/migrations/runMigrations';
-import {savePreferences} from '../../../src/services/account/account';
+import {savePreferences} from '../../../src/services/account/preferences';
 import {
   saveDraft,
   watchOwnProfile,
@@ -57,9 +57,10 @@ describe('only the server’s word leads to sign-up', () => {
       const saving = savePreferences(phone.services, {timezone});
       await phone.reconnect();
       await saving;
-      await eventually(() =>
-        expect(phone.states.at(-1).user).toEqual({...ana, timezone}),
+      await eventually(async () =>
+        expect(await world.read(`users/${ana.id}`)).toEqual({...ana, timezone}),
       );
+      expect(phone.states.at(-1).user).toEqual({...ana, timezone});
       stop();
       expect(seen).not.toContain(null);
       expect(statuses()).toEqual(['ready']);

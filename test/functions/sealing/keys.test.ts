@@ -242,6 +242,7 @@ describe('one code opens everything', () => {
       {kind: 'unsavedEarlierCode'},
     ]);
 
+    await first.stop();
     await account.set(ana);
     await first.start(ana);
     await expectAllOpenWith(secondKey);

@@ -8,6 +8,15 @@ export const es = {
   },
   signIn: 'Continuar con Google',
   signOut: 'Cerrar sesión',
+  unreadable:
+    'No pudimos leer los datos de tu cuenta en este teléfono. Los traeremos en cuanto haya conexión. No hemos borrado nada de lo que escribiste.',
+  troubles: {
+    draft: 'No pudimos leer un borrador guardado en este teléfono.',
+    payment:
+      'No pudimos leer cómo quedó tu último pago. Revisa tus sesiones antes de volver a pagar.',
+    settings: 'No pudimos leer algunos ajustes de este teléfono. Revísalos.',
+    editRefused: 'No se pudo guardar un cambio de tus ajustes. Revísalos.',
+  },
   otherAccount: 'Usar otra cuenta',
   menu: 'Tu cuenta',
   language: 'Idioma',
@@ -77,6 +86,17 @@ export const en: typeof es = {
   },
   signIn: 'Continue with Google',
   signOut: 'Sign out',
+  unreadable:
+    'We couldn’t read your account’s details on this phone. We’ll fetch them as soon as there’s a connection. Nothing you wrote has been erased.',
+  troubles: {
+    draft: 'We couldn’t read a draft saved on this phone.',
+    payment:
+      'We couldn’t read how your last payment ended. Check your sessions before paying again.',
+    settings:
+      'We couldn’t read some settings on this phone. Please check them.',
+    editRefused:
+      'A change to your settings couldn’t be saved. Please check them.',
+  },
   otherAccount: 'Use another account',
   menu: 'Your account',
   language: 'Language',
@@ -145,6 +165,16 @@ export const pt: typeof es = {
   },
   signIn: 'Continuar com o Google',
   signOut: 'Sair da conta',
+  unreadable:
+    'Não conseguimos ler os dados da sua conta neste celular. Vamos buscá-los assim que houver conexão. Não apagamos nada do que você escreveu.',
+  troubles: {
+    draft: 'Não conseguimos ler um rascunho salvo neste celular.',
+    payment:
+      'Não conseguimos ler como terminou seu último pagamento. Confira suas sessões antes de pagar de novo.',
+    settings: 'Não conseguimos ler alguns ajustes deste celular. Confira-os.',
+    editRefused:
+      'Não foi possível salvar uma alteração nos seus ajustes. Confira-os.',
+  },
   otherAccount: 'Usar outra conta',
   menu: 'Sua conta',
   language: 'Idioma',
