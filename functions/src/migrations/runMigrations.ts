@@ -3,10 +3,16 @@ import type {Job} from '../core/area';
 import {tryAll} from '../core/failures';
 import {attributeCancellations} from './attributeCancellations';
 import {closeThreads} from './closeThreads';
+import {joinNameKeys} from './joinNameKeys';
 import {markPurgedAccounts} from './markPurgedAccounts';
 
 /** Each is safe to repeat, and runs even if one before it has failed. */
-const MIGRATIONS = {closeThreads, markPurgedAccounts, attributeCancellations};
+const MIGRATIONS = {
+  closeThreads,
+  markPurgedAccounts,
+  attributeCancellations,
+  joinNameKeys,
+};
 
 export const runMigrations: Job = {
   name: 'runMigrations',
