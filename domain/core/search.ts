@@ -1,24 +1,23 @@
 import {fold} from './text';
 
+const WORDS = /[\p{L}\p{N}]+/gu;
 const APOSTROPHES = /['’‘`ʼ]/g;
 const TITLES =
   /^((dr\.a|dra?|doctora?|doutora?|lic|licd[oa]|lcd[oa]|ps|psic?|psicolog[oa]|mtr[oa]|mg|profa?|sr|srt?a|dona?|mrs?|ms)(\. ?| ))+/;
 /** What stands inside a name that people also write as one word: a hyphen, or the space after a particle. */
 const JOINS = /-|\b(d|d[aeio]|del|d[ao]s|las?|los|ma?c|o|san|v[ao]n) /g;
 
-const wordsOf = (folded: string): string[] =>
-  folded.match(/[\p{L}\p{N}]+/gu) ?? [];
-
 /** `d'angelo` as `dangelo`, and `de la cruz` as `delacruz`. */
 const joined = (folded: string) =>
   folded.replace(APOSTROPHES, '').replace(JOINS, '$1');
 
-const searchWordsOf = (search: string) =>
-  wordsOf(fold(search).replace(TITLES, '').replace(APOSTROPHES, ''));
+const plainSearch = (search: string) =>
+  fold(search).replace(TITLES, '').replace(APOSTROPHES, '');
 
 /** Tests folded text for every word of a search, in any order. */
 export function searchFor(search: string): (folded: string) => boolean {
-  const words = searchWordsOf(search);
+  const plain = plainSearch(search);
+  const words = plain.match(WORDS) ?? [plain];
   return folded =>
     words.every(word => folded.includes(word) || joined(folded).includes(word));
 }
@@ -31,7 +30,7 @@ const MOST_SEARCH_WORDS = 8;
 export const nameKeysOf = (name: string): Record<string, true> =>
   Object.fromEntries(
     [fold(name), joined(fold(name))]
-      .flatMap(wordsOf)
+      .flatMap(form => form.match(WORDS) ?? [])
       .flatMap(word =>
         [...word]
           .slice(0, KEY_LETTERS)
@@ -44,6 +43,6 @@ export const nameKeysOf = (name: string): Record<string, true> =>
 
 /** The keys that a name must all have to answer a search. */
 export const searchKeysOf = (search: string): string[] =>
-  searchWordsOf(search)
+  (plainSearch(search).match(WORDS) ?? [])
     .slice(0, MOST_SEARCH_WORDS)
     .map(word => [...word].slice(0, KEY_LETTERS).join(''));

@@ -15,7 +15,10 @@ const EMOJI_OR_INVISIBLE =
 
 /** One line with no spare spaces, and no invisible marks but those that make up an emoji. */
 export const tidyLine = (text: string): string =>
-  text.replace(EMOJI_OR_INVISIBLE, '$1').replace(/\s+/g, ' ').trim();
+  text
+    .replace(EMOJI_OR_INVISIBLE, '$1')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 
 /** A line that is tidied before its length is checked. Normalising takes quadratic time on a run of accents, so a huge one is refused first. */
 export const typedLine = (tooLong: string) =>

@@ -38,6 +38,10 @@ describe('invisible marks', () => {
     });
   });
 
+  test('include control characters, in a name', () => {
+    expect(personNameSchema.parse('María\tPaz\0')).toBe('María Paz');
+  });
+
   test.each(['Alex 🏳️‍🌈', 'Ana 👩🏽‍⚕️', 'Luz ❤️'])(
     'stay in the emoji of %s',
     name => {
