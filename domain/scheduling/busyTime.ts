@@ -5,8 +5,11 @@ import type {Interval} from './intervals';
 /** A therapist with no free slot in this many days is told so. */
 export const LOW_AVAILABILITY_DAYS = 7;
 
-/** The caller's own taken time, so that the app can list the slots of hours that are not saved yet. */
-export const listBusyTimeCall = defineCall<{busy: Interval[]}>()({
+/** The caller's own taken time, so that the app can list the slots of hours that are not saved yet. `calendar` is the part from their linked calendar. */
+export const listBusyTimeCall = defineCall<{
+  busy: Interval[];
+  calendar: Interval[];
+}>()({
   name: 'listBusyTime',
   roles: ['therapist'],
   whileSuspended: true,

@@ -74,13 +74,19 @@ export function listChanges(exceptions: AvailabilityException[]): DateChange[] {
   return changes;
 }
 
-export function withoutChange(
+export function withoutExceptions(
   exceptions: AvailabilityException[],
-  change: DateChange,
+  others: AvailabilityException[],
 ): AvailabilityException[] {
-  const removed = new Set(exceptionsOf(change).map(keyOf));
+  const removed = new Set(others.map(keyOf));
   return exceptions.filter(exception => !removed.has(keyOf(exception)));
 }
+
+export const withoutChange = (
+  exceptions: AvailabilityException[],
+  change: DateChange,
+): AvailabilityException[] =>
+  withoutExceptions(exceptions, exceptionsOf(change));
 
 export const withChange = (
   exceptions: AvailabilityException[],

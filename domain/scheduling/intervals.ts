@@ -24,3 +24,19 @@ export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
   }
   return merged;
 }
+
+/** What is left of some intervals once others are cut out of them. */
+export const subtractIntervals = (
+  intervals: readonly Interval[],
+  cuts: readonly Interval[],
+): Interval[] =>
+  cuts.reduce<Interval[]>(
+    (left, cut) =>
+      mergeIntervals(
+        left.flatMap(({start, end}) => [
+          {start, end: Math.min(end, cut.start)},
+          {start: Math.max(start, cut.end), end},
+        ]),
+      ),
+    mergeIntervals(intervals),
+  );

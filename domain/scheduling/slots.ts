@@ -20,7 +20,7 @@ import {mergeIntervals, type Interval} from './intervals';
 /** How many days ahead a session can be booked. */
 export const BOOKABLE_DAYS = 30;
 
-const MINUTES_BETWEEN_STARTS = 60;
+export const MINUTES_BETWEEN_STARTS = 60;
 const WEEKDAY_OF_DAY_ZERO = 4;
 
 export interface SlotQuery extends Availability {

@@ -11,37 +11,47 @@ import {MINUTES_IN_DAY, type Availability} from './availability';
 import {mergeIntervals, overlaps, type Interval} from './intervals';
 import {hoursOn} from './weeklyHours';
 
+const exceptionalOn = (
+  {exceptions}: Availability,
+  date: string,
+  blocked: boolean,
+): Interval[] =>
+  exceptions
+    .filter(
+      exception => exception.date === date && exception.blocked === blocked,
+    )
+    .map(({startMinute = 0, endMinute = blocked ? MINUTES_IN_DAY : 0}) => ({
+      start: startMinute,
+      end: endMinute,
+    }));
+
+/** A date's weekly blocks and extra hours, in wall-clock minutes. */
+export function windowsOn(hours: Availability, date: string): Interval[] {
+  const usual = hoursOn(hours.rules, new Date(date).getUTCDay());
+  return mergeIntervals([
+    ...(usual.open ? usual.blocks : []),
+    ...exceptionalOn(hours, date, false),
+  ]);
+}
+
 /** Whether a whole session lies in open, unblocked hours. It need not start on their grid. */
-export function isWithinHours(
-  {timezone, rules, exceptions}: Availability,
-  startAt: number,
-): boolean {
+export function isWithinHours(hours: Availability, startAt: number): boolean {
+  const {timezone} = hours;
   const session = {start: startAt, end: endOf(startAt)};
   const date = localDate(startAt, timezone);
   const instantsOf = ({start, end}: Interval): Interval => ({
     start: firstInstantFrom(dayNumber(date), start, timezone),
     end: firstInstantFrom(dayNumber(date), end, timezone),
   });
-  const exceptional = (blocked: boolean): Interval[] =>
-    exceptions
-      .filter(
-        exception => exception.date === date && exception.blocked === blocked,
-      )
-      .map(({startMinute = 0, endMinute = blocked ? MINUTES_IN_DAY : 0}) => ({
-        start: startMinute,
-        end: endMinute,
-      }));
-  const usual = hoursOn(rules, new Date(date).getUTCDay());
   // A window is measured on the wall clock and a blocked range in real time, as when slots are listed.
   const minute = (wallClock(startAt, timezone) % DAY) / MINUTE;
 
   return (
-    mergeIntervals([
-      ...(usual.open ? usual.blocks : []),
-      ...exceptional(false),
-    ]).some(
+    windowsOn(hours, date).some(
       ({start, end}) => start <= minute && minute + SESSION_MINUTES <= end,
     ) &&
-    !exceptional(true).some(minutes => overlaps(instantsOf(minutes), session))
+    !exceptionalOn(hours, date, true).some(minutes =>
+      overlaps(instantsOf(minutes), session),
+    )
   );
 }

@@ -2,12 +2,12 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {DAY, HOUR} from '../../domain/core/time';
 import {useBusyTimeQuery, useCalendarLinkQuery} from '../store/scheduling';
 import {useSessionsQuery} from '../store/booking';
-import {useOpenPlans} from './useOpenPlans';
+import {useKeptHours} from './useKeptHours';
 
 /** Sessions cannot overlap, so no day holds more. */
 export const MOST_SESSIONS_IN_DAY = 30;
 
-/** A therapist's confirmed sessions of the coming days, their plans' unpaid hours, and all their busy time. */
+/** A therapist's confirmed sessions of the coming days, the hours kept for their patients, and all their busy time. */
 export function useTakenTime(now: number, days: number) {
   // The listener's range moves once a day.
   const from = Math.floor(now / DAY) * DAY;
@@ -20,18 +20,22 @@ export function useTakenTime(now: number, days: number) {
     count: (days + 1) * MOST_SESSIONS_IN_DAY,
   });
   const link = useCalendarLinkQuery();
-  const {query: plans, reserved} = useOpenPlans(now);
-  // Asked for again after a change to a session or a plan, or a sync, and hourly for holds that lapse.
+  const {kept, isLoading} = useKeptHours(now);
+  // Asked for again after a change to a session or a kept hour, or a sync, and hourly for holds that lapse.
   const busy = useBusyTimeQuery(
-    sessions.isLoading || link.isLoading || plans.isLoading
+    sessions.isLoading || link.isLoading || isLoading
       ? skipToken
       : [
           Math.floor(now / HOUR),
           link.data?.lastSyncAt,
           sessions.data?.map(({startAt}) => startAt),
-          reserved.reduce((sum, {startAt}) => sum + startAt, 0),
+          kept.reduce((sum, {startAt}) => sum + startAt, 0),
         ].join(),
   );
 
-  return {sessions, reserved, busy};
+  return {
+    taken: [...(sessions.data ?? []), ...kept],
+    isLoading: isLoading || sessions.isLoading,
+    busy,
+  };
 }

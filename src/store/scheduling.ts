@@ -6,8 +6,10 @@ import {
 } from '../../domain/scheduling/calendar/link';
 import {listSlotsCall} from '../../domain/scheduling/slots';
 import {waitForHourCall} from '../../domain/scheduling/waitingList';
+import {watchProposals} from '../services/booking/proposals';
 import {
   listBusyTime,
+  listCalendarBusyTime,
   saveAvailability,
   watchAvailability,
 } from '../services/scheduling/availability';
@@ -34,6 +36,8 @@ export const {
   useAvailabilityQuery,
   useSaveAvailabilityMutation,
   useBusyTimeQuery,
+  useCalendarBusyTimeQuery,
+  useProposalsQuery,
   useCalendarLinkQuery,
   useConnectCalendarMutation,
   useSyncCalendarMutation,
@@ -57,6 +61,11 @@ export const {
       providesTags: ['Slots'],
       keepUnusedDataFor: 0,
     }),
+    calendarBusyTime: build.query({
+      ...fromService(listCalendarBusyTime),
+      providesTags: ['Slots'],
+    }),
+    proposals: build.query(live(watchProposals)),
     calendarLink: build.query(live(watchCalendarLink)),
     connectCalendar: build.mutation(fromService(connectCalendar)),
     syncCalendar: build.mutation(fromServer(syncCalendarCall)),

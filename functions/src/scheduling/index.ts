@@ -1,6 +1,6 @@
 import type {Area} from '../core/area';
 import {connectCalendar, disconnectCalendar} from './calendar/connect';
-import {writeBookingToCalendar} from './calendar/events';
+import {writeBookingToCalendar, writePlanToCalendar} from './calendar/events';
 import {syncCalendar, syncCalendars} from './calendar/sync';
 import {checkAvailability} from './slots/checkAvailability';
 import {listBusyTime, listSlots} from './slots/listSlots';
@@ -16,5 +16,5 @@ export const scheduling: Area = {
     disconnectCalendar,
   ],
   jobs: [checkAvailability, sweepWaitingList, syncCalendars],
-  triggers: [writeBookingToCalendar],
+  triggers: [writeBookingToCalendar, writePlanToCalendar],
 };

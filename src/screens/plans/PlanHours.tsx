@@ -11,6 +11,7 @@ import {
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
+import {useCalendarClash} from '../../hooks/useCalendarClash';
 import {useSide} from '../../hooks/useUser';
 import {capitalize, useFormat} from '../../hooks/useFormat';
 import {HourSheet} from './HourSheet';
@@ -30,6 +31,7 @@ export function PlanHours({plan, now, clashing}: PlanHoursProps) {
   const format = useFormat();
   const side = useSide();
   const navigation = useNavigation();
+  const clashes = useCalendarClash(now);
   const [opened, setOpened] = useState<number>();
 
   function openerOf({at, state, session}: PlanHour) {
@@ -41,15 +43,19 @@ export function PlanHours({plan, now, clashing}: PlanHoursProps) {
   }
 
   const hours = plan.hours.filter(({state}) => state !== 'dropped');
+  const starts = hours.map(({at}) => at);
   const rowOf = (hour: PlanHour) => {
     const {date, time} = format.moment(
       startOfHour(hour),
       startOfHour(hour) === hour.at ? 'short' : 'medium',
     );
+    const isUnderEvent =
+      ['reserved', 'paid'].includes(hour.state) && clashes(startOfHour(hour));
     return (
       <ListRow
         key={hour.at}
         title={`${capitalize(date)}, ${time}`}
+        subtitle={isUnderEvent ? capitalize(t('agenda.underEvent')) : undefined}
         trailing={<HourTag plan={plan} at={hour.at} now={now} />}
         onPress={openerOf(hour)}
       />
@@ -66,7 +72,9 @@ export function PlanHours({plan, now, clashing}: PlanHoursProps) {
       {plan.acceptedAt ? (
         hours.map(rowOf)
       ) : (
-        <PlanDates starts={hours.map(({at}) => at)} clashing={clashing}>
+        <PlanDates
+          starts={starts}
+          clashing={[...clashing, ...starts.filter(clashes)]}>
           {clashing.length > 0 && (
             <Text variant="small" color="muted">
               {t('limits.clash.dates', {

@@ -6,6 +6,7 @@ import {
   type Availability,
 } from '../../../domain/scheduling/availability';
 import {listBusyTimeCall} from '../../../domain/scheduling/busyTime';
+import {mergeHours} from '../../../domain/scheduling/mergeHours';
 import {callServer, currentUserId, type Backend} from '../core/backend';
 import type {Services} from '../core/services';
 import {watchDocument} from '../core/watch';
@@ -18,8 +19,9 @@ export const watchAvailability = ({backend}: Services) =>
   watchDocument<Availability>(ownAvailability(backend));
 
 interface HoursChange {
-  /** Only what was edited, so that a phone with an old copy undoes nothing else. */
   edits: Partial<Availability>;
+  /** The hours that were edited, so that a phone with an old copy undoes nothing. By default, the stored ones. */
+  base?: Availability;
   /** For a therapist who has no hours yet. */
   firstZone: string;
 }
@@ -27,17 +29,15 @@ interface HoursChange {
 /** A transaction fails with no connection, where a plain write would wait and look saved. */
 export const saveAvailability = (
   {backend}: Services,
-  {edits, firstZone}: HoursChange,
+  {edits, base, firstZone}: HoursChange,
 ): Promise<void> =>
   runTransaction(
     backend.db,
     async transaction => {
       const stored = await transaction.get(ownAvailability(backend));
-      const hours = {
-        ...emptyAvailability(firstZone),
-        ...stored.data(),
-        ...edits,
-      };
+      const present = {...emptyAvailability(firstZone), ...stored.data()};
+      const before = base ?? present;
+      const hours = mergeHours(before, {...before, ...edits}, present);
       transaction.set(
         stored.ref,
         availabilitySchema.parse(withoutPast(hours, serverNow())),
@@ -49,3 +49,8 @@ export const saveAvailability = (
 /** No client can listen to a schedule, so `_version` names what the caller knows and a new one asks again. */
 export const listBusyTime = async ({backend}: Services, _version: string) =>
   (await callServer(backend, listBusyTimeCall, {})).busy;
+
+export const listCalendarBusyTime = async (
+  {backend}: Services,
+  _lastSyncAt: number,
+) => (await callServer(backend, listBusyTimeCall, {})).calendar;

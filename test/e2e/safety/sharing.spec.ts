@@ -47,6 +47,15 @@ test('a patient shares emergency details and a mood summary, which only their th
     await card(hers, 'Compartir con tu terapeuta').click();
     await hers.button('Añadir mis datos').click();
     await hers.field('Dirección').fill(ADDRESS);
+    await hers.field('Teléfono').fill('322 123 4567');
+    for (const [country, code] of [
+      ['México', '+52'],
+      ['Colombia', '+57'],
+    ]) {
+      await hers.button(/^País/).click();
+      await hers.radio(country).click();
+      await expect(hers.text(`Se marcará ${code} 322`)).toBeVisible();
+    }
     await hers.button('Ana, mi hermana').click();
     await hers.button('Compartir').click();
     await expect(theirs.text(ADDRESS)).toBeVisible();

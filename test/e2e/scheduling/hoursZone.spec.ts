@@ -1,5 +1,5 @@
 import {expect, test} from '../../support/browser';
-import {publishHours} from '../../support/practice';
+import {dateIn, publishHours} from '../../support/practice';
 
 const COMMIT = /documents:commit/;
 const LISTEN = /Listen\/channel/;
@@ -57,7 +57,11 @@ test('saving hours keeps the changes that this phone has not heard of', async ({
 
   await phone.holdRequests(LISTEN);
   await phone.renewChannel();
-  const unheard = {timezone: 'America/Lima', noticeHours: 48};
+  const unheard = {
+    timezone: 'America/Lima',
+    noticeHours: 48,
+    exceptions: [{date: dateIn(3), blocked: true}],
+  };
   await server.context.db.doc(`availability/${sara.id}`).update(unheard);
   await publishHours(phone);
 

@@ -52,6 +52,7 @@ test('a therapist is given their own busy time, and a patient none', async () =>
   const therapist = await fullyBooked();
   expect(await world.call(listBusyTime, therapist)).toEqual({
     busy: [{start: SLOT, end: Date.parse('2027-02-03T15:50:00Z')}],
+    calendar: [],
   });
   await expect(world.call(listBusyTime, await world.patient())).rejects.toThrow(
     'notAllowed',

@@ -15,7 +15,7 @@ const TIMEOUT_BEFORE_HOLD = 5 * SECOND;
  * Longer than the bookable days, so that stored busy time covers two weeks of
  * lost access.
  */
-const DAYS_READ = BOOKABLE_DAYS + 15;
+export const DAYS_READ = BOOKABLE_DAYS + 15;
 
 export async function refreshBusy(
   context: Context,

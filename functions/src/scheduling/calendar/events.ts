@@ -4,41 +4,69 @@ import {
   endOf,
   type Booking,
 } from '../../../../domain/booking/booking';
+import {proposalTimesOf} from '../../../../domain/booking/limits';
 import type {Language} from '../../../../domain/core/language';
-import {MINUTE} from '../../../../domain/core/time';
-import {bookings, users} from '../../collections';
+import {DAY, MINUTE} from '../../../../domain/core/time';
+import {keptBy} from '../../../../domain/scheduling/schedule';
+import {bookings, carePlans, schedules, users} from '../../collections';
+import type {Trigger} from '../../core/area';
 import type {Context} from '../../core/context';
 import type {CalendarAccount, CalendarEvent} from '../../core/gateways';
+import {readDocument} from '../../core/readDocument';
 import {sessionTrigger} from '../../core/sessionTrigger';
+import {DAYS_READ} from './busy';
 import {adoptCalendar, withConnection, type Connection} from './links';
 
 const CALENDAR_TITLE = 'Amaina';
+/** Google takes them one by one, so any more wait for the next sync. */
+const MOST_KEPT_HOURS_WRITTEN = 30;
 
 /** All that an event says: a calendar is often shared, so it names no patient. */
-const EVENT_TITLES: Record<Language, string> = {
-  es: 'Sesión en Amaina',
-  en: 'Amaina session',
-  pt: 'Sessão na Amaina',
+const EVENT_TITLES: Record<Language, {session: string; kept: string}> = {
+  es: {session: 'Sesión en Amaina', kept: 'Hora reservada en Amaina'},
+  en: {session: 'Amaina session', kept: 'Hour reserved in Amaina'},
+  pt: {session: 'Sessão na Amaina', kept: 'Horário reservado na Amaina'},
 };
 
-const eventOf = ({id, startAt}: Booking): CalendarEvent => ({
+const titlesFor = async ({db}: Context, therapistId: string) =>
+  EVENT_TITLES[
+    (await users(db).doc(therapistId).get()).data()?.language ?? 'es'
+  ];
+
+const eventOf = ({
+  id,
+  startAt,
+}: Pick<Booking, 'id' | 'startAt'>): CalendarEvent => ({
   id: createHash('sha256').update(id).digest('hex'),
   start: startAt,
   end: endOf(startAt),
 });
 
+/** The unpaid hours of plans and the proposed times, soonest first, as far ahead as busy time is read. */
+async function keptEventsOf(
+  {db, now}: Context,
+  therapistId: string,
+): Promise<CalendarEvent[]> {
+  const schedule = (await schedules(db).doc(therapistId).get()).data();
+  return Object.entries(schedule?.reserved ?? {})
+    .flatMap(([id, reservation]) =>
+      keptBy(reservation, now()).map(startAt =>
+        eventOf({id: `${id}/${startAt}`, startAt}),
+      ),
+    )
+    .filter(({start}) => start < now() + DAYS_READ * DAY)
+    .sort((a, b) => a.start - b.start);
+}
+
 /**
  * Returns a function that writes or deletes a booking's event in one calendar.
  */
-async function mirrorInto(
+function mirrorInto(
   {db, now}: Context,
-  therapistId: string,
   account: CalendarAccount,
   calendarId: string,
+  title: string,
 ) {
-  const therapist = (await users(db).doc(therapistId).get()).data();
-  const title = EVENT_TITLES[therapist?.language ?? 'es'];
-
   return async function mirror(booking: Booking): Promise<void> {
     const event = eventOf(booking);
     await (booking.status === 'confirmed'
@@ -57,7 +85,7 @@ async function mirrorInto(
   };
 }
 
-/** Brings every upcoming event in line with the bookings, and makes the calendar if it is not there. */
+/** Brings every upcoming event in line with the bookings and kept hours, and makes the calendar if it is not there. */
 export async function reconcileEvents(
   context: Context,
   connection: Connection,
@@ -75,13 +103,17 @@ export async function reconcileEvents(
       return account.deleteCalendar(calendarId);
     }
   }
-  const confirmed = await bookings(context.db)
-    .where('therapistId', '==', therapistId)
-    .where('status', '==', 'confirmed')
-    .where('startAt', '>', now - SESSION_MINUTES * MINUTE)
-    .get();
+  const [confirmed, kept, titles] = await Promise.all([
+    bookings(context.db)
+      .where('therapistId', '==', therapistId)
+      .where('status', '==', 'confirmed')
+      .where('startAt', '>', now - SESSION_MINUTES * MINUTE)
+      .get(),
+    keptEventsOf(context, therapistId),
+    titlesFor(context, therapistId),
+  ]);
 
-  const mirror = await mirrorInto(context, therapistId, account, calendarId);
+  const mirror = mirrorInto(context, account, calendarId, titles.session);
   const leftOver = new Map(events.map(event => [event.id, event]));
   for (const booking of confirmed.docs.map(document => document.data())) {
     const {id, start, end} = eventOf(booking);
@@ -91,31 +123,67 @@ export async function reconcileEvents(
       await mirror(booking);
     }
   }
+  const unwritten = kept.filter(({id}) => !leftOver.has(id));
+  kept.forEach(({id}) => leftOver.delete(id));
   for (const id of leftOver.keys()) {
     await account.deleteEvent(calendarId, id);
+  }
+  for (const event of unwritten.slice(0, MOST_KEPT_HOURS_WRITTEN)) {
+    await account.putEvent(calendarId, event, titles.kept);
   }
 }
 
 /** A write that Google refuses is not tried again here: the next sync catches up. */
+const writeToCalendar = (
+  context: Context,
+  therapistId: string,
+  write: (
+    account: CalendarAccount,
+    calendarId: string,
+    connection: Connection,
+  ) => Promise<void>,
+) =>
+  withConnection(context, therapistId, async connection => {
+    const {externalCalendarId, refreshToken} = connection;
+    if (externalCalendarId) {
+      await write(
+        await context.calendar.open(refreshToken),
+        externalCalendarId,
+        connection,
+      );
+    }
+  });
+
+const writeAllEvents = (context: Context, therapistId: string) =>
+  writeToCalendar(context, therapistId, (account, _, connection) =>
+    reconcileEvents(context, connection, account),
+  );
+
 export const writeBookingToCalendar = sessionTrigger(
   async (context, booking) => {
-    if (endOf(booking.startAt) <= context.now()) {
-      return;
+    const {therapistId} = booking;
+    // An answered proposal no longer says which hour it kept.
+    if (proposalTimesOf(booking).length > 0) {
+      await writeAllEvents(context, therapistId);
+    } else if (endOf(booking.startAt) > context.now()) {
+      await writeToCalendar(
+        context,
+        therapistId,
+        async (account, calendarId) => {
+          const {session} = await titlesFor(context, therapistId);
+          await mirrorInto(context, account, calendarId, session)(booking);
+        },
+      );
     }
-    await withConnection(
-      context,
-      booking.therapistId,
-      async ({therapistId, refreshToken, externalCalendarId}) => {
-        if (externalCalendarId) {
-          const mirror = await mirrorInto(
-            context,
-            therapistId,
-            await context.calendar.open(refreshToken),
-            externalCalendarId,
-          );
-          await mirror(booking);
-        }
-      },
-    );
   },
 );
+
+export const writePlanToCalendar: Trigger = {
+  collection: 'carePlans',
+  async run(context, id) {
+    const plan = (await readDocument(carePlans(context.db).doc(id))).data();
+    if (plan) {
+      await writeAllEvents(context, plan.therapistId);
+    }
+  },
+};

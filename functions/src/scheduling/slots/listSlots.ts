@@ -22,7 +22,10 @@ export const listSlots = handle(
 export const listBusyTime = handle(
   listBusyTimeCall,
   async ({db, now}, {id}) => {
-    const schedule = await schedules(db).doc(id).get();
-    return {busy: mergeIntervals(busyAt(schedule.data(), now()))};
+    const schedule = (await schedules(db).doc(id).get()).data();
+    return {
+      busy: mergeIntervals(busyAt(schedule, now())),
+      calendar: schedule?.external?.busy ?? [],
+    };
   },
 );

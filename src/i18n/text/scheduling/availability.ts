@@ -16,6 +16,9 @@ export const es = {
   lastDay: 'Último día',
   add: 'Añadir',
   gridHint: 'Cada hora empieza una sesión de 50 minutos.',
+  movesStarts:
+    'Estas horas se unen a las que ya tienes y mueven sus inicios: se ofrecerán las {{to}} en lugar de las {{from}}, y así las siguientes.',
+  keepStarts: 'Para mantener tus horas de siempre',
   endsBeforeStart:
     'La hora final debe ser posterior a la inicial. Para pasar de la medianoche, añade horas al día siguiente.',
   tooShort: 'Deja al menos 50 minutos, lo que dura una sesión.',
@@ -90,6 +93,9 @@ export const en: typeof es = {
   lastDay: 'Last day',
   add: 'Add',
   gridHint: 'A 50-minute session starts every hour.',
+  movesStarts:
+    'These hours join the ones you have and move their starts: {{to}} will be offered in place of {{from}}, and so on.',
+  keepStarts: 'To keep your usual starts',
   endsBeforeStart:
     'The end must come after the start. To go past midnight, add hours to the next day.',
   tooShort: 'Leave at least 50 minutes, the length of a session.',
@@ -163,6 +169,9 @@ export const pt: typeof es = {
   lastDay: 'Último dia',
   add: 'Adicionar',
   gridHint: 'A cada hora começa uma sessão de 50 minutos.',
+  movesStarts:
+    'Este horário se junta aos que você já tem e muda os inícios: vamos oferecer {{to}} em vez de {{from}}, e assim por diante.',
+  keepStarts: 'Para manter seus horários de sempre',
   endsBeforeStart:
     'O fim deve ser depois do início. Para passar da meia-noite, adicione um horário no dia seguinte.',
   tooShort: 'Deixe pelo menos 50 minutos, a duração de uma sessão.',

@@ -13,7 +13,7 @@ import {Text} from '../../../components/Text';
 import {useSessionsQuery} from '../../../store/booking';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
-import {useOpenPlans} from '../../../hooks/useOpenPlans';
+import {useKeptHours} from '../../../hooks/useKeptHours';
 import {DaySessions} from './DaySessions';
 import {DAYS_IN_WEEK, WeekPager} from './WeekPager';
 
@@ -41,13 +41,13 @@ export function AgendaScreen() {
     order: 'asc',
     count: MOST_IN_WEEK,
   });
-  const reserved = useOpenPlans(now).reserved.filter(
+  const kept = useKeptHours(now).kept.filter(
     ({startAt}) => startAt >= range.from && startAt < range.to,
   );
   // Not `data`: another week's sessions would read as seven free days.
   const inWeek =
     week.currentData &&
-    [...week.currentData, ...reserved].sort((a, b) => a.startAt - b.startAt);
+    [...week.currentData, ...kept].sort((a, b) => a.startAt - b.startAt);
 
   return (
     <Screen onRefresh={week.refetch}>

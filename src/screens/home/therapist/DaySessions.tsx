@@ -3,11 +3,12 @@ import type {Booking} from '../../../../domain/booking/booking';
 import {isAskedToKeep, openProposal} from '../../../../domain/booking/proposal';
 import {SessionRow} from '../../../components/SessionRow';
 import {useFirstSessionsQuery} from '../../../store/patients';
-import {ReservedRow} from '../../plans/ReservedRow';
-import type {ReservedHour} from '../../../hooks/useOpenPlans';
+import {useCalendarClash} from '../../../hooks/useCalendarClash';
+import type {KeptHour} from '../../../hooks/useKeptHours';
+import {KeptHourRow} from './KeptHourRow';
 
 interface DaySessionsProps {
-  sessions: (Booking | ReservedHour)[];
+  sessions: (Booking | KeptHour)[];
   /** The range that the screen shows, so that its days share one listener. */
   range: {from: number; to: number};
   now: number;
@@ -22,6 +23,7 @@ export function DaySessions({sessions, range, now}: DaySessionsProps) {
       patient =>
         patient.patientId === patientId && patient.firstSessionAt === startAt,
     );
+  const clashes = useCalendarClash(now);
   function remarkOn(booking: Booking) {
     if (isAskedToKeep(booking, now)) {
       return t('reschedule.proposal.keep.remark');
@@ -29,12 +31,20 @@ export function DaySessions({sessions, range, now}: DaySessionsProps) {
     if (openProposal(booking, now)) {
       return t('reschedule.proposal.remark');
     }
+    if (booking.status === 'confirmed' && clashes(booking.startAt)) {
+      return t('agenda.underEvent');
+    }
     return isFirst(booking) ? t('dashboard.firstSession') : undefined;
   }
 
   return sessions.map(booking =>
-    'keptBy' in booking ? (
-      <ReservedRow key={booking.id} hour={booking} now={now} />
+    !('status' in booking) ? (
+      <KeptHourRow
+        key={booking.id}
+        hour={booking}
+        now={now}
+        remark={clashes(booking.startAt) ? t('agenda.underEvent') : undefined}
+      />
     ) : (
       <SessionRow
         key={booking.id}

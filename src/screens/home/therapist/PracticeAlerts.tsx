@@ -12,6 +12,7 @@ import {
 import {useOwnProfileQuery} from '../../../store/verification';
 import {useMarket} from '../../../hooks/useMarket';
 import {useTakenTime} from '../../../hooks/useTakenTime';
+import {CalendarClashes} from './CalendarClashes';
 
 /** What keeps patients from booking well: a profile outside the market, no free hour, or a calendar that we can no longer read. */
 export function PracticeAlerts({now}: {now: number}) {
@@ -58,6 +59,7 @@ export function PracticeAlerts({now}: {now: number}) {
           action={{label: t('dashboard.review'), onPress}}
         />
       )}
+      {link && <CalendarClashes now={now} />}
     </>
   );
 }

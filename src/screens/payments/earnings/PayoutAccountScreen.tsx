@@ -29,6 +29,7 @@ import {
 import {useUser} from '../../../hooks/useUser';
 import {describeFailure, showSuccess} from '../../../utils/toast';
 import {TherapistCountryField} from '../../../components/TherapistCountryField';
+import {useCurrentFailure} from '../../../hooks/useCurrentFailure';
 import {useLateFailure} from '../../../hooks/useLateFailure';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
 import {AccountReview} from './AccountReview';
@@ -68,7 +69,9 @@ export function PayoutAccountScreen() {
   const {standard, branch} = ACCOUNT_FORMATS[country.value] ?? {};
   const [reviewed, setReviewed] = useState<BankAccount>();
   const run = useLateFailure();
-  const guard = useLeaveGuard(formState.isDirty, useWatch({control}));
+  const typed = useWatch({control});
+  const failure = useCurrentFailure(error, typed);
+  const guard = useLeaveGuard(formState.isDirty, typed);
 
   const isInvalid = details.data?.problem === 'invalid';
   useEffect(() => {
@@ -117,7 +120,9 @@ export function PayoutAccountScreen() {
       footer={
         details.data && (
           <>
-            {error && <Banner tone="danger" text={describeFailure(error)} />}
+            {failure && (
+              <Banner tone="danger" text={describeFailure(failure)} />
+            )}
             {Object.keys(formState.errors).length > 0 && (
               <Text variant="small" tone="danger" centered>
                 {t('earnings.account.check')}

@@ -18,6 +18,7 @@ import {
 } from '../../../store/scheduling';
 import {useOnline} from '../../../hooks/useOnline';
 import {describeFailure, showSuccess} from '../../../utils/toast';
+import {useCurrentFailure} from '../../../hooks/useCurrentFailure';
 import {useLateFailure} from '../../../hooks/useLateFailure';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
 import {useNow} from '../../../hooks/useNow';
@@ -35,23 +36,24 @@ export function AvailabilityScreen() {
   const {push} = useServices();
   const online = useOnline();
   const now = useNow();
-  const {query, hours, edits, unsaved, limit, edit} = useAvailabilityDraft(now);
-  const {sessions, reserved, busy} = useTakenTime(now, BOOKABLE_DAYS);
+  const {query, hours, draft, unsaved, limit, edit} = useAvailabilityDraft(now);
+  const {taken, isLoading, busy} = useTakenTime(now, BOOKABLE_DAYS);
   const [saveAvailability, saving] = useSaveAvailabilityMutation();
+  const failure = useCurrentFailure(saving.error, draft);
   const [confirming, setConfirming] = useState(false);
   const run = useLateFailure();
-  const guard = useLeaveGuard(unsaved, edits);
+  const guard = useLeaveGuard(unsaved, draft);
   // Decided on opening, so that the card stays put once it is mended.
   const [calendarFirst] = useState(
     useCalendarLinkQuery().data?.state === 'error',
   );
-  const outside = [...(sessions.data ?? []), ...reserved]
+  const outside = taken
     .filter(({startAt}) => startAt > now && !isWithinHours(hours, startAt))
     .sort((a, b) => a.startAt - b.startAt);
 
   const save = async () => {
     setConfirming(false);
-    const change = {edits, firstZone: hours.timezone};
+    const change = {edits: {}, ...draft, firstZone: hours.timezone};
     if (!(await run(() => saveAvailability(change))).error) {
       showSuccess(t('availability.saved'));
       guard.leave();
@@ -65,16 +67,14 @@ export function AvailabilityScreen() {
       {limit && (
         <Banner tone="danger" text={t(limit.key, {most: limit.most})} />
       )}
-      {saving.error && (
-        <Banner tone="danger" text={describeFailure(saving.error)} />
-      )}
+      {failure && <Banner tone="danger" text={describeFailure(failure)} />}
       {!online && (
         <Banner tone="neutral" text={t('availability.needsConnection')} />
       )}
       <Button
         label={t('availability.save')}
         busy={saving.isLoading}
-        disabled={!online || !!limit || sessions.isLoading}
+        disabled={!online || !!limit || isLoading}
         onPress={outside.length > 0 ? () => setConfirming(true) : save}
       />
     </>
@@ -88,7 +88,7 @@ export function AvailabilityScreen() {
             {calendarFirst && <CalendarCard now={now} />}
             <WeeklyHours hours={hours} onChange={rules => edit({rules})} />
             <DateChanges
-              exceptions={hours.exceptions}
+              hours={hours}
               today={localDate(now, hours.timezone)}
               onChange={exceptions => edit({exceptions})}
             />
@@ -103,7 +103,7 @@ export function AvailabilityScreen() {
             />
             <Section title={t('availability.preview')}>
               <Loaded query={busy} skeletonRows={1}>
-                {taken => <SlotPreview hours={hours} busy={taken} now={now} />}
+                {time => <SlotPreview hours={hours} busy={time} now={now} />}
               </Loaded>
             </Section>
           </>

@@ -5,10 +5,12 @@ import {openMinutesSchema} from '../../../../domain/scheduling/weeklyHours';
 import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/Sheet';
 import {MinutesField} from './MinutesField';
+import {MovedStarts} from './MovedStarts';
 
 interface BlockSheetProps {
   title: string;
   block: Interval;
+  others: Interval[];
   onDone(block: Interval): void;
   onRemove?(): void;
   onClose(): void;
@@ -16,6 +18,7 @@ interface BlockSheetProps {
 
 export function BlockSheet({
   block,
+  others,
   onDone,
   onRemove,
   ...sheet
@@ -32,6 +35,9 @@ export function BlockSheet({
         hint={t('availability.gridHint')}
         error={error}
       />
+      {!error && (
+        <MovedStarts blocks={others} value={minutes} onChange={setMinutes} />
+      )}
       <Button
         label={t('common.done')}
         disabled={!!error}

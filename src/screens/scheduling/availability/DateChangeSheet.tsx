@@ -1,20 +1,24 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Availability} from '../../../../domain/scheduling/availability';
 import {
   dateChangeSchema,
   type DateChange,
 } from '../../../../domain/scheduling/dateChanges';
+import {windowsOn} from '../../../../domain/scheduling/withinHours';
 import {addDays} from '../../../../domain/core/time';
 import {Button} from '../../../components/Button';
 import {DateField} from '../../../components/DateField';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {MinutesField} from './MinutesField';
+import {MovedStarts} from './MovedStarts';
 
 const MORNING = {start: 9 * 60, end: 12 * 60};
 
 interface DateChangeSheetProps {
   kind: DateChange['kind'];
+  hours: Availability;
   today: string;
   onAdd(change: DateChange): void;
   onClose(): void;
@@ -22,6 +26,7 @@ interface DateChangeSheetProps {
 
 export function DateChangeSheet({
   kind,
+  hours,
   today,
   onAdd,
   onClose,
@@ -57,6 +62,13 @@ export function DateChangeSheet({
         />
       ) : (
         <MinutesField value={minutes} onChange={setMinutes} error={error} />
+      )}
+      {kind === 'extra' && !error && (
+        <MovedStarts
+          blocks={windowsOn(hours, from)}
+          value={minutes}
+          onChange={setMinutes}
+        />
       )}
       <Button
         label={t('availability.add')}

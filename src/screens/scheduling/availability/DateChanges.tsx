@@ -4,7 +4,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {AvailabilityException} from '../../../../domain/scheduling/availability';
+import type {
+  Availability,
+  AvailabilityException,
+} from '../../../../domain/scheduling/availability';
 import {
   fallsOnDayOff,
   listChanges,
@@ -25,15 +28,16 @@ const KINDS = ['extra', 'blocked', 'daysOff'] as const;
 const ICONS = {extra: CalendarPlus, blocked: Ban, daysOff: TreePalm};
 
 interface DateChangesProps {
-  exceptions: AvailabilityException[];
+  hours: Availability;
   today: string;
   onChange(exceptions: AvailabilityException[]): void;
 }
 
-export function DateChanges({exceptions, today, onChange}: DateChangesProps) {
+export function DateChanges({hours, today, onChange}: DateChangesProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const [adding, setAdding] = useState<DateChange['kind']>();
+  const {exceptions} = hours;
   const changes = listChanges(exceptions);
 
   const datesOf = ({from, to}: DateChange) =>
@@ -80,6 +84,7 @@ export function DateChanges({exceptions, today, onChange}: DateChangesProps) {
       {adding && (
         <DateChangeSheet
           kind={adding}
+          hours={hours}
           today={today}
           onAdd={change => {
             setAdding(undefined);

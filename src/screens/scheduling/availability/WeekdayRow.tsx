@@ -33,12 +33,13 @@ export function WeekdayRow({weekday, hours, onChange}: WeekdayRowProps) {
   /** A block's place in the day. One past the last is a new block. */
   const [editing, setEditing] = useState<number>();
   const [copying, setCopying] = useState(false);
+  const others = blocks.filter((_, place) => place !== editing);
 
   const replaceEdited = (...added: Interval[]) => {
     setEditing(undefined);
     onChange([weekday], {
       open,
-      blocks: [...blocks.filter((_, place) => place !== editing), ...added],
+      blocks: [...others, ...added],
     });
   };
 
@@ -94,6 +95,7 @@ export function WeekdayRow({weekday, hours, onChange}: WeekdayRowProps) {
         <BlockSheet
           title={day}
           block={blocks[editing] ?? suggestBlock(blocks)}
+          others={others}
           onDone={replaceEdited}
           onRemove={blocks[editing] && (() => replaceEdited())}
           onClose={() => setEditing(undefined)}

@@ -8,6 +8,7 @@ import {
   type Availability,
 } from '../../../../domain/scheduling/availability';
 import {listChanges} from '../../../../domain/scheduling/dateChanges';
+import {mergeHours} from '../../../../domain/scheduling/mergeHours';
 import {WEEKDAYS, hoursOn} from '../../../../domain/scheduling/weeklyHours';
 import {useAvailabilityQuery} from '../../../store/scheduling';
 import {useTimeZone} from '../../../hooks/useTimeZone';
@@ -35,22 +36,28 @@ function limitPassed({rules, exceptions}: Availability) {
     : undefined;
 }
 
-/** The saved hours with unsaved edits over them. A part that is not edited keeps following the server. */
+/** The saved hours with unsaved edits over them. Whatever is not edited keeps following the server. */
 export function useAvailabilityDraft(now: number) {
   const query = useAvailabilityQuery();
-  const [edits, setEdits] = useState<Partial<Availability>>({});
+  const [draft, setDraft] = useState<{
+    base: Availability;
+    edits: Availability;
+  }>();
   const timezone = useTimeZone();
   const saved = query.data ?? emptyAvailability(timezone);
-  const hours = withoutPast({...saved, ...edits}, now);
+  const hours = withoutPast(
+    draft ? mergeHours(draft.base, draft.edits, saved) : saved,
+    now,
+  );
   const loaded = query.data === undefined ? undefined : hours;
 
   return {
     query: {...query, data: loaded, currentData: loaded},
     hours,
-    edits,
+    draft,
     unsaved: fingerprint(hours) !== fingerprint(withoutPast(saved, now)),
     limit: limitPassed(hours),
     edit: (change: Partial<Availability>) =>
-      setEdits(before => ({...before, ...change})),
+      setDraft({base: saved, edits: {...hours, ...change}}),
   };
 }
