@@ -2,7 +2,10 @@ import {error as logError} from 'firebase-functions/logger';
 import {z} from 'zod';
 import {signedWebhook} from '../../dev/standIns/cards/webhooks';
 import {logFailure} from '../../functions/src/core/log';
-import {disconnectCalendar} from '../../functions/src/scheduling/calendar/connect';
+import {
+  connectCalendar,
+  disconnectCalendar,
+} from '../../functions/src/scheduling/calendar/connect';
 import {SLOT, calendarPerTest} from '../support/calendar';
 import {payingIn} from '../support/paying';
 import {worldPerTest} from '../support/world';
@@ -36,13 +39,16 @@ describe('the log', () => {
   });
 
   test('gives the answers of mail, Google and the model', async () => {
-    const {mail, calendar, model} = world.context;
+    const {mail, model} = world.context;
     world.standIns.broken.add('mailDown').add('modelDown');
 
     expect(
       await logOf(mail.send({to: 'a@example.com', subject: '', text: PRIVATE})),
     ).toMatchObject({code: 'EENVELOPE', status: 550});
-    expect(await logOf(calendar.redeem('spent'))).toMatchObject({
+    const connecting = world.call(connectCalendar, sara, {
+      serverAuthCode: 'spent',
+    });
+    expect(await logOf(connecting)).toMatchObject({
       type: 'invalid_grant',
       status: 400,
     });

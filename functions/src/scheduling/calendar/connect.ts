@@ -11,6 +11,7 @@ import type {Context} from '../../core/context';
 import {encrypt} from '../../core/encryption';
 import {handle} from '../../core/endpoint';
 import {CalendarFailure} from '../../core/gateways';
+import {logFailure} from '../../core/log';
 import {publishAvailability} from '../slots/publish';
 import {leaveAccount, leaveFormerAccount} from './leave';
 import {hasToken, readConnection} from './links';
@@ -20,6 +21,7 @@ function refuse(failure: unknown): never {
   if (!(failure instanceof CalendarFailure)) {
     throw failure;
   }
+  logFailure('calendar', failure);
   throw new Refusal(
     failure.problem === 'outage' ? 'calendarUnreachable' : 'calendarNotGranted',
   );
