@@ -11,3 +11,5 @@ const deciding = (verdict, reason) => async (world, therapist) =>
 export const REASON = 'Acoso a una paciente.';
 export const suspend = deciding('suspend', REASON);
 export const reinstate = deciding('reinstate', '');
+export const reject = deciding('reject', 'No se lee.');
+export const approve = deciding('approve', '');

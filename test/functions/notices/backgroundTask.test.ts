@@ -194,3 +194,13 @@ test('reminders move to the true time once the phone’s clock is known to be wr
   await wakeSlowBy(25 * HOUR);
   expect(alarms()).toEqual([soon - 25 * HOUR]);
 });
+
+test('closing the account clears the tray, even before its sessions are cancelled', async () => {
+  await announce();
+  await phone.wake();
+  expect(phone.scheduled.size).toBe(2);
+  await world.context.db.doc(`users/${ana.id}`).update({deletedAt: Date.now()});
+  await phone.wake();
+
+  expect([...phone.shown, ...phone.scheduled]).toEqual([]);
+});

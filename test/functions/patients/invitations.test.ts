@@ -8,7 +8,10 @@ import {
   acceptInvitation,
   previewInvitation,
 } from '../../../functions/src/patients/acceptInvitation';
-import {withdrawInvitation} from '../../../functions/src/patients/issueInvitation';
+import {
+  createInvitation,
+  withdrawInvitation,
+} from '../../../functions/src/patients/issueInvitation';
 import {readExportPage} from '../../../functions/src/privacy/exportData';
 import {purgeAccounts} from '../../../functions/src/privacy/purge';
 import {archivePatient} from '../../../functions/src/patients/archive';
@@ -199,4 +202,19 @@ test('each exports their invitations, the patient without the therapist’s labe
   expect(await exported(sara)).toHaveLength(2);
   expect(await purge(ana)).toMatchObject([{id: unused}]);
   expect(await purge(sara)).toEqual([]);
+});
+
+test('creating it again makes no second code, and revives or takes over none', async () => {
+  const again = therapist =>
+    world.call(createInvitation, therapist, {code, label: 'Elena'});
+  await Promise.all([again(sara), again(sara)]);
+  await expect(again(await world.therapist())).rejects.toThrow(
+    'invitationUsed',
+  );
+  expect(await world.list('invitations')).toMatchObject([
+    {id: code, therapistId: sara.id, label: 'Elena'},
+  ]);
+
+  await withdraw(sara);
+  await expect(again(sara)).rejects.toThrow('invitationUsed');
 });

@@ -156,3 +156,41 @@ test('an account stored under looser checks is paid at its number alone, or wait
     {account: '567890', branch: '1234', tax_id: '11222333000181'},
   ]);
 });
+
+test('a bounce and a batch that cannot pay are each told to the therapist, and name them to the operator', async () => {
+  const told = async () =>
+    (await world.list('notifications'))
+      .filter(({read}) => !read)
+      .map(({userId, kind}) => [userId, kind]);
+  await earn();
+  const [{reference}] = (await gather('bouncing')).rows;
+  await mark('bouncing', 'bounced', reference);
+  expect(await mark('bouncing', 'bounced', reference)).toContain(
+    sara.displayName,
+  );
+  expect(await told()).toEqual([[sara.id, 'payoutBounced']]);
+
+  expect((await gather('unpayable')).printed).toContain(
+    `${sara.displayName} (${sara.email}`,
+  );
+  expect(await told()).toContainEqual([sara.id, 'payoutAccountNeeded']);
+
+  await world.call(savePayoutDetails, sara, BANK_ACCOUNT);
+  world.clock.now += HOUR;
+  await mailUnreadNotices.run(world.context);
+  expect([await told(), world.standIns.mail.state.inbox]).toEqual([[], []]);
+});
+
+test.each([
+  ['is in no folder', join(folder, 'missing', 'batch.csv')],
+  ['is a folder', folder],
+])('a file that %s is refused before anything is gathered', async (_, file) => {
+  await earn();
+  await expect(
+    gatherPayouts.run(world.context, ['batch', file]),
+  ).rejects.toThrow(`Cannot write ${file}`);
+  expect([
+    await world.list('payoutBatches'),
+    await world.list('payouts'),
+  ]).toEqual([[], []]);
+});

@@ -166,3 +166,27 @@ test('an account cannot be restored on the thirtieth day, even before the purge 
 
   await expect(restore(ana)).rejects.toThrow('tooLateToRestore');
 });
+
+test.each([
+  ['patient', ['sin reembolso', 'se devuelve a tu tarjeta']],
+  ['therapist', ['se devuelve a quien pagó', 'se devuelve a quien pagó']],
+])(
+  'a %s’s closing mail lists what it cancelled and each refund, and names nobody',
+  async (role, [first, second]) => {
+    const soon = await pay.book(ana, sara, START + 2 * HOUR);
+    await pay.book(ana, sara, START + 2 * DAY + HOUR);
+    await pay.cancel(ana, await pay.book(ana, sara, START + 3 * DAY + HOUR));
+    world.clock.now += HOUR;
+    await close({patient: ana, therapist: sara}[role], [soon.bookingId]);
+    await runJob();
+
+    const [{text}] = world.standIns.mail.state.inbox;
+    expect(text.match(/^- .+/gm).map(line => line.replace(/\s/g, ' '))).toEqual(
+      [
+        expect.stringContaining(`09:00 (Bogotá), 120.000 COP: ${first}`),
+        expect.stringContaining(`08:00 (Bogotá), 120.000 COP: ${second}`),
+      ],
+    );
+    expect(text).not.toMatch(/Sara|Elena/);
+  },
+);

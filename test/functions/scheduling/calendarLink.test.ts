@@ -52,7 +52,9 @@ describe('linking', () => {
     await connect();
     await book();
     const {externalCalendarId} = await link();
-    await world.call(disconnectCalendar, sara);
+    expect(await world.call(disconnectCalendar, sara)).toEqual({
+      eventsLeft: false,
+    });
 
     expect(google().state.grants).toEqual([]);
     expect(await link()).toBeUndefined();
@@ -65,6 +67,17 @@ describe('linking', () => {
     await connect();
     expect(await link()).toMatchObject({externalCalendarId});
     expect(written()).toHaveLength(1);
+  });
+
+  test('disconnecting a revoked calendar says that its events are left', async () => {
+    await connect();
+    await book();
+    google().revoke(sara.email);
+
+    expect(await world.call(disconnectCalendar, sara)).toEqual({
+      eventsLeft: true,
+    });
+    expect([await link(), written().length]).toEqual([undefined, 1]);
   });
 
   test('stays connected when Google cannot remove the events, or cannot revoke the token', async () => {
