@@ -86,7 +86,8 @@ export interface CallDevice {
   connect(settings: IceSettings & {bundlePolicy?: 'max-bundle'}): Connection;
   /**
    * Keeps the screen awake, sends sound to the speaker or a headset, and keeps
-   * the microphone while the app is in the background. The returned function undoes it.
+   * the app and its microphone running in the background, also while nobody
+   * else is there. The returned function undoes it.
    */
   enterCallMode(notice: string): () => void;
   /** Shows a notification that calls the person back from another app. The returned function removes it. */
