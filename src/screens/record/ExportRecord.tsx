@@ -4,12 +4,16 @@ import {useTranslation} from 'react-i18next';
 import {fold} from '../../../domain/core/text';
 import {Button} from '../../components/Button';
 import {Field} from '../../components/Field';
+import {Sheet} from '../../components/Sheet';
+import {Text} from '../../components/Text';
 import {useServices} from '../../context/ServicesContext';
 import {readRecord} from '../../services/record/clinicalRecord';
 import {showFailure} from '../../utils/toast';
 import {useFormat} from '../../hooks/useFormat';
+import {useVault} from '../../hooks/useVault';
 import {useShareFile} from '../../hooks/useShareFile';
 import {serverNow} from '../../services/core/clock';
+import {CodeForm} from '../sealing/keys/CodeForm';
 
 const underlined = (title: string, mark: string) =>
   `${title}\n${mark.repeat(title.length)}`;
@@ -20,12 +24,22 @@ export function ExportRecord({patientId}: {patientId: string}) {
   const services = useServices();
   const shareFile = useShareFile();
   const format = useFormat();
+  const {keyring} = useVault();
   const [busy, setBusy] = useState(false);
+  const [askingCode, setAskingCode] = useState(false);
   const when = (instant: number) =>
     `${format.date(instant, 'withYear')}, ${format.time(instant)}`;
 
-  async function share() {
+  async function share(mayAsk: boolean) {
+    const {status, lacksOldKey} = keyring.state.get();
+    if (mayAsk && status === 'needsCode') {
+      return setAskingCode(true);
+    }
     const {thread, sessions, notes} = await readRecord(services, patientId);
+    const locked = notes.filter(({content}) => !content).length;
+    if (mayAsk && locked > 0 && lacksOldKey) {
+      return setAskingCode(true);
+    }
     const blocks = [
       underlined(t('record.record.title', {name: thread.patientName}), '='),
       t('record.record.author', {name: thread.therapistName}),
@@ -38,12 +52,16 @@ export function ExportRecord({patientId}: {patientId: string}) {
         )
         .join('\n'),
       underlined(t('record.title'), '='),
-      ...notes.map(({at, content}) => {
-        const session = sessions.find(({id}) => id === content?.bookingId);
+      ...(locked > 0 ? [t('record.record.locked', {count: locked})] : []),
+      ...notes.flatMap(({at, content}) => {
+        if (!content) {
+          return [];
+        }
+        const session = sessions.find(({id}) => id === content.bookingId);
         const about = session
           ? ` · ${t('record.ofSession', {when: when(session.startAt)})}`
           : '';
-        return `${underlined(when(at) + about, '-')}\n${content?.text ?? t('sealing.unreadable')}`;
+        return `${underlined(when(at) + about, '-')}\n${content.text}`;
       }),
     ];
     await shareFile({
@@ -53,6 +71,13 @@ export function ExportRecord({patientId}: {patientId: string}) {
     });
   }
 
+  async function start({mayAsk}: {mayAsk: boolean}) {
+    setAskingCode(false);
+    setBusy(true);
+    await share(mayAsk).catch(showFailure);
+    setBusy(false);
+  }
+
   return (
     <Field hint={t('record.exportHint')}>
       <Button
@@ -60,12 +85,20 @@ export function ExportRecord({patientId}: {patientId: string}) {
         icon={FileDown}
         label={t('record.export')}
         busy={busy}
-        onPress={async () => {
-          setBusy(true);
-          await share().catch(showFailure);
-          setBusy(false);
-        }}
+        onPress={() => start({mayAsk: true})}
       />
+      <Sheet
+        visible={askingCode}
+        title={t('record.codeFirst.title')}
+        onClose={() => setAskingCode(false)}>
+        <Text>{t('record.codeFirst.text')}</Text>
+        <CodeForm onDone={() => start({mayAsk: true})} />
+        <Button
+          variant="text"
+          label={t('record.codeFirst.without')}
+          onPress={() => start({mayAsk: false})}
+        />
+      </Sheet>
     </Field>
   );
 }
