@@ -51,6 +51,12 @@ export const es = {
   cannotUndo: 'No se puede deshacer.',
   draftRestored: 'Recuperamos lo que estabas escribiendo.',
   draftWaiting: 'Dejaste un borrador sin guardar.',
+  draftOutdated:
+    'Se guardó otra versión después de que empezaras este borrador. Si lo guardas, se conservan las dos. Descártalo para ver la otra.',
+  deletesNewer:
+    'También se elimina la versión que se guardó después de tu borrador. No se puede deshacer.',
+  gone: 'Ya no está aquí',
+  goneText: 'Se eliminó, o no se abre con las claves de este teléfono.',
   counter: '{{length}} de {{max}}',
   over_one: 'Sobra {{count}} carácter: el límite es {{max}}.',
   over_other: 'Sobran {{count}} caracteres: el límite es {{max}}.',
@@ -130,6 +136,12 @@ export const en: typeof es = {
   cannotUndo: 'This can’t be undone.',
   draftRestored: 'We kept what you were writing.',
   draftWaiting: 'You left a draft unsaved.',
+  draftOutdated:
+    'Another version was saved after you began this draft. Saving keeps both. Discard the draft to see the other one.',
+  deletesNewer:
+    'This also deletes the version that was saved after your draft. It can’t be undone.',
+  gone: 'It’s no longer here',
+  goneText: 'It was deleted, or it doesn’t open with the keys on this phone.',
   counter: '{{length}} of {{max}}',
   over_one: '{{count}} character too many: the limit is {{max}}.',
   over_other: '{{count}} characters too many: the limit is {{max}}.',
@@ -210,6 +222,12 @@ export const pt: typeof es = {
   cannotUndo: 'Não é possível desfazer.',
   draftRestored: 'Recuperamos o que você estava escrevendo.',
   draftWaiting: 'Você deixou um rascunho sem salvar.',
+  draftOutdated:
+    'Outra versão foi salva depois que você começou este rascunho. Se salvar, as duas ficam guardadas. Descarte-o para ver a outra.',
+  deletesNewer:
+    'A versão salva depois do seu rascunho também será excluída. Não é possível desfazer.',
+  gone: 'Não está mais aqui',
+  goneText: 'Foi excluído, ou não abre com as chaves deste celular.',
   counter: '{{length}} de {{max}}',
   over_one: 'Há {{count}} caractere a mais: o limite é {{max}}.',
   over_other: 'Há {{count}} caracteres a mais: o limite é {{max}}.',
