@@ -26,7 +26,11 @@ const substitutes = new Map<string, string>();
  */
 export function knownZone(name: string): string {
   if (!isKnownZone(name) && !substitutes.has(name)) {
-    const offset = getTimezoneOffset(name.replace(/^(GMT|UTC)(?=[+-])/, ''));
+    // date-fns-tz caches zones in a plain object, and throws on a name such as `constructor`.
+    const offset =
+      name in Object.prototype
+        ? 0
+        : getTimezoneOffset(name.replace(/^(GMT|UTC)(?=[+-])/, ''));
     substitutes.set(name, zoneFixedAt(offset / MINUTE));
   }
   return substitutes.get(name) ?? name;

@@ -1,5 +1,10 @@
 import {Firestore} from 'firebase-admin/firestore';
-import {countCall} from '../../functions/src/core/rateLimit';
+import {HOUR} from '../../domain/core/time';
+import {readMarket} from '../../functions/src/account/market';
+import {
+  countCall,
+  DEFAULT_HOURLY_LIMIT,
+} from '../../functions/src/core/rateLimit';
 import {worldPerTest} from '../support/world';
 
 const world = worldPerTest();
@@ -50,4 +55,19 @@ test('a burst across instances cannot slip under the limit', async () => {
     outcomes.filter(outcome => outcome === 'tooManyRequests').length,
   ).toBeGreaterThanOrEqual(6);
   expect(await world.list('callCounts')).toMatchObject([{count: 10}]);
+});
+
+test('a call that states no limit has the default one, until the next hour', async () => {
+  const call = () => world.call(readMarket, {id: 'elena'});
+  await call();
+  const [counter] = await world.context.db
+    .collection('callCounts')
+    .listDocuments();
+  await counter.update({count: DEFAULT_HOURLY_LIMIT - 1});
+  await call();
+
+  await counter.update({count: DEFAULT_HOURLY_LIMIT + 1});
+  await expect(call()).rejects.toThrow('tooManyRequests');
+  world.clock.now += HOUR;
+  await expect(call()).resolves.toBeDefined();
 });

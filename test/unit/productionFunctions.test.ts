@@ -81,7 +81,8 @@ test('the deployed folder loads, and a call names each setting that is missing o
       'onBookingEnd',
     ]),
   );
-  for (const {secretEnvironmentVariables} of deployed) {
+  for (const {secretEnvironmentVariables, maxInstances} of deployed) {
+    expect([1, 10]).toContain(maxInstances);
     expect(secretEnvironmentVariables).toContainEqual({key: 'SERVER_KEY'});
   }
   expect(message).toMatch(
