@@ -48,7 +48,7 @@ export const es = {
     bounced:
       'El banco devolvió tu última transferencia. Revisa y guarda tu cuenta para que la enviemos de nuevo.',
     invalid:
-      'A tu cuenta bancaria le falta un dato o tiene uno que no es válido. Corrígelo para que podamos transferirte.',
+      'No podemos pagarte: a tu cuenta le falta un dato o tiene un error.',
     unreadable:
       'No pudimos leer tu cuenta bancaria. Guárdala de nuevo para recibir tus ingresos.',
     notServed:
@@ -152,8 +152,7 @@ export const en: typeof es = {
     add: 'Add account',
     bounced:
       'The bank returned your last transfer. Check and save your account so that we can send it again.',
-    invalid:
-      'A detail of your bank account is missing or not valid. Correct it so that we can send your earnings.',
+    invalid: 'We can’t pay you: a detail of your account is missing or wrong.',
     unreadable:
       'We could not read your bank account. Save it again to receive your earnings.',
     notServed:
@@ -257,7 +256,7 @@ export const pt: typeof es = {
     bounced:
       'O banco devolveu sua última transferência. Confira e salve sua conta para enviarmos de novo.',
     invalid:
-      'Um dado da sua conta bancária está faltando ou não é válido. Corrija para podermos transferir seus ganhos.',
+      'Não podemos pagar você: um dado da sua conta falta ou está errado.',
     unreadable:
       'Não conseguimos ler sua conta bancária. Salve-a de novo para receber seus ganhos.',
     notServed:
