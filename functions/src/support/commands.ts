@@ -61,8 +61,10 @@ export const readCase: Command = {
           `About: ${await contactOf(context, found.aboutId)}`,
         ]
       : [];
-    const text = caseTextOf(context, stored) || 'No text was sent.';
-    return printable([headingOf(found), ...people, '', text].join('\n'));
+    const text = caseTextOf(context, stored) ?? 'Its text does not open.';
+    return printable(
+      [headingOf(found), ...people, '', text || 'No text was sent.'].join('\n'),
+    );
   },
 };
 

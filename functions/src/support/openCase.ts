@@ -11,9 +11,16 @@ import {supportCases, threads} from '../collections';
 import type {Context} from '../core/context';
 import {decrypt, encrypt} from '../core/encryption';
 import {handle} from '../core/endpoint';
+import {unlessDamaged} from '../core/failures';
 
-export const caseTextOf = ({settings}: Context, stored: DocumentSnapshot) =>
-  decrypt(settings, stored.ref.path, stored.get('encryptedText')).toString();
+/** Null when no server key opens it. */
+export function caseTextOf({settings}: Context, stored: DocumentSnapshot) {
+  const {path} = stored.ref;
+  const [text = null] = unlessDamaged(path, () =>
+    decrypt(settings, path, stored.get('encryptedText')).toString(),
+  );
+  return text;
+}
 
 /** A person has one case for each `occasion`, and what they sent last stands. */
 async function openCase(

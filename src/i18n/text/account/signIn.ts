@@ -3,7 +3,7 @@ export const es = {
   title: 'Entrar',
   emailTitle: '¿Cuál es tu correo?',
   emailText:
-    'Te enviamos un código para entrar o crear tu cuenta. No necesitas contraseña.',
+    'Te enviaremos un código para entrar o crear tu cuenta. No necesitas contraseña.',
   email: 'Correo electrónico',
   emailHint: 'Usa uno que solo leas tú.',
   emailMissing: 'Escribe tu correo.',
