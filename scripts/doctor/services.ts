@@ -27,7 +27,7 @@ export const mail: Check = {
 async function isCalendarApiOn(context: Context): Promise<boolean | undefined> {
   const [link] = (await calendarLinks(context.db).limit(1).get()).docs;
   const connection = link && (await readConnection(context, link.id));
-  if (!connection) {
+  if (!connection?.refreshToken) {
     return undefined;
   }
   const account = await context.calendar.open(connection.refreshToken);
