@@ -239,11 +239,44 @@ service cloud.firestore {
         && value.matches('[0-9]+[.][0-9a-f-]+[.][A-Za-z0-9+/=]+');
     }
 
+    function hasStorageLeft() {
+      return !get(/databases/$(database)/documents/users/$(request.auth.uid)).data.get('storageFull', false);
+    }
+
+    function holdsEnvelope(characters) {
+      return isEnvelope(written().sealed, characters)
+        && written()['size'] == written().sealed.size()
+        && hasStorageLeft();
+    }
+
+    // Other phones find a change by the server's time of it.
+    function isRevision(ownerFields) {
+      return written().changedAt == request.time
+        && written().revisions is list && written().revisions.size() <= 50
+        && isText(written().revisions.join(''), 1, 2000)
+        && (resource == null || !written().diff(resource.data).affectedKeys().hasAny(ownerFields));
+    }
+
     function isSealedItem(ownerFields, characters) {
-      return hasExactly(written(), ownerFields.concat(['at', 'updatedAt', 'revisions', 'sealed']))
+      let fields = ownerFields.concat(['at', 'updatedAt', 'changedAt', 'revisions', 'sealed', 'size']);
+      return written().keys().hasAll(fields) && written().keys().hasOnly(fields.concat(['copyOf']))
         && written().at is int && written().updatedAt is int
-        && written().revisions is list && isText(written().revisions.join(''), 1, 2000)
-        && isEnvelope(written().sealed, characters);
+        && isText(written().get('copyOf', ''), 0, 128)
+        && isRevision(ownerFields)
+        && holdsEnvelope(characters);
+    }
+
+    // An item is deleted by updating it to this, which tells the phones that hold a copy.
+    function isDeletionMark(ownerFields) {
+      return hasExactly(written(), ownerFields.concat(['changedAt', 'revisions', 'size']))
+        && written()['size'] == 0
+        && isRevision(ownerFields);
+    }
+
+    function isImmutableItem(ownerFields, characters) {
+      return hasExactly(written(), ownerFields.concat(['sentAt', 'sealed', 'size']))
+        && written().sentAt == request.time
+        && holdsEnvelope(characters);
     }
 
     // The offline queue looks for a document before it writes one.
@@ -258,21 +291,21 @@ service cloud.firestore {
     match /journalEntries/{entryId} {
       allow get: if isAbsentOrOwn('patientId');
       allow list: if isUser(resource.data.patientId);
-      allow delete: if isUser(resource.data.patientId) && isOpen();
+      allow update: if writesOwn('patient') && isDeletionMark(['patientId']);
       allow create, update: if writesOwn('patient') && isSealedItem(['patientId'], 5000);
     }
 
     match /assistantMessages/{messageId} {
       allow get: if isAbsentOrOwn('patientId');
       allow list: if isUser(resource.data.patientId);
-      allow delete: if isUser(resource.data.patientId) && isOpen();
+      allow update: if writesOwn('patient') && isDeletionMark(['patientId']);
       allow create: if writesOwn('patient') && isSealedItem(['patientId'], 5000);
     }
 
     match /safetyPlans/{planId} {
       allow get: if isAbsentOrOwn('patientId');
       allow list: if isUser(resource.data.patientId);
-      allow delete: if isUser(resource.data.patientId) && isOpen();
+      allow update: if writesOwn('patient') && isDeletionMark(['patientId']);
       allow create, update: if writesOwn('patient') && isSealedItem(['patientId'], 5000);
     }
 
@@ -316,7 +349,7 @@ service cloud.firestore {
     match /clinicalNotes/{noteId} {
       allow get: if isAbsentOrOwn('therapistId');
       allow list: if isUser(resource.data.therapistId);
-      allow delete: if isUser(resource.data.therapistId) && isOpen();
+      allow update: if writesOwn('therapist') && isDeletionMark(['therapistId', 'patientId']);
       allow create, update: if writesOwn('therapist')
         && isSealedItem(['therapistId', 'patientId'], 20000)
         && exists(/databases/$(database)/documents/threads/$(request.auth.uid + '_' + written().patientId));
@@ -329,16 +362,16 @@ service cloud.firestore {
       match /messages/{messageId} {
         allow read: if receivesIn(threadAt(threadId));
         allow create: if inOpenThread(threadAt(threadId))
-          && hasExactly(written(), ['senderId', 'sentAt', 'sealed'])
           && isUser(written().senderId)
-          && written().sentAt == request.time
-          && isEnvelope(written().sealed, 4000);
+          && isImmutableItem(['senderId'], 4000);
       }
 
       match /readMarkers/{userId} {
         allow read: if receivesIn(threadAt(threadId));
         allow create, update: if isUser(userId) && isOpen() && receivesIn(threadAt(threadId))
-          && hasExactly(written(), ['readUpTo'])
+          && hasExactly(written(), ['readUpTo', 'unopened'])
+          && written().unopened is list && written().unopened.size() <= 200
+          && isText(written().unopened.join(''), 0, 10000)
           && written().readUpTo is int
           && (resource == null || written().readUpTo >= resource.data.readUpTo)
           && written().readUpTo <= request.time.toMillis();

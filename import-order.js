@@ -26,8 +26,8 @@ const ORDER = {
   'src/i18n': 'text .',
   'src/i18n/text': `account booking directory home patients payments privacy
     safety scheduling verification .`,
-  'src/services': `device core sealing scheduling directory payments booking plans
-    call messages patients record safety notices verification privacy account`,
+  'src/services': `device core sync sealing messages scheduling directory payments
+    booking plans call patients record safety notices verification privacy account`,
   'src/screens': `account sealing support safety scheduling directory payments booking
     plans call messages journal record assistant notices verification patients
     settings privacy home`,

@@ -2,7 +2,7 @@ import type {User} from '../../domain/account/user';
 import {DAY, HOUR, addDays, localDate} from '../../domain/core/time';
 import {moodByDay, placeOfEntry, type Mood} from '../../domain/journal/entry';
 import {threadIdOf} from '../../domain/messages/thread';
-import {JOURNAL, SAFETY_PLAN, sharedBetween} from '../../domain/sealing/lists';
+import {JOURNAL, SAFETY_PLAN, listIn} from '../../domain/sealing/lists';
 import type {Context} from '../../functions/src/core/context';
 import {announceSummary} from '../../functions/src/safety/announceSummary';
 import {writeSealed} from './sealed';
@@ -94,7 +94,7 @@ export async function writeOwnItems(
     writeSealed(
       db,
       id,
-      sharedBetween('emergencyDetails', pair, id),
+      listIn('emergencyDetails', pair, id),
       {
         country: 'CO',
         address: 'Calle de los Arrayanes 12, apto. 302, Bogotá',
@@ -105,7 +105,7 @@ export async function writeOwnItems(
     writeSealed(
       db,
       id,
-      sharedBetween('moodSummaries', pair, id),
+      listIn('moodSummaries', pair, id),
       {days: moodByDay(entries, today)},
       now(),
     ),

@@ -4,6 +4,7 @@ import {newThread} from '../../domain/messages/lifecycle';
 import {hourAt} from '../../domain/plans/plan';
 import {proposeTime} from '../../functions/src/booking/proposals';
 import {threads} from '../../functions/src/collections';
+import {stamped} from '../../functions/src/collections/stamped';
 import type {Context} from '../../functions/src/core/context';
 import {updateSessionSummary} from '../../functions/src/messages/sessionSummary';
 import {announceBooking} from '../../functions/src/notices/sessions';
@@ -49,7 +50,7 @@ async function admit(context: Context, regular: Regular) {
     },
     joinedAt,
   );
-  await threads(context.db).doc(thread.id).create(thread);
+  await threads(context.db).doc(thread.id).create(stamped(thread));
   return {regular, patient, thread, starts};
 }
 

@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {Timestamp, type Firestore} from 'firebase-admin/firestore';
+import {FieldValue, Timestamp, type Firestore} from 'firebase-admin/firestore';
+import {timeFieldOf} from '../../domain/sealing/collections';
 import {seal} from '../../domain/sealing/envelope';
-import {pairKeyOf} from '../../domain/sealing/keys';
+import {pairKeyOf, type SealingKey} from '../../domain/sealing/keys';
 import {
+  isPairList,
   isShared,
   ownerFields,
   pathOf,
@@ -12,31 +14,54 @@ import {
 import {threadIdOf} from '../../domain/messages/thread';
 import {sampleKeyOf} from './keys';
 
-/** Stores an item of any sealed list as a sample account's phone would. */
-export async function writeSealed<List extends SealedList>(
-  db: Firestore,
+const keys = new Map<string, SealingKey>();
+
+function keyFor(authorId: string, list: SealedList): SealingKey {
+  const peerId = isPairList(list) && list.peerId;
+  const name = `${authorId}/${peerId}`;
+  if (!keys.has(name)) {
+    const own = sampleKeyOf(authorId);
+    keys.set(
+      name,
+      peerId ? pairKeyOf(own, sampleKeyOf(peerId).publicKey)! : own,
+    );
+  }
+  return keys.get(name)!;
+}
+
+/** The path and the fields of an item of any sealed list, as a sample account's phone would store it. */
+export function sealedDocument<List extends SealedList>(
   authorId: string,
   list: List,
   content: ContentOf<List>,
   at = Date.now(),
-): Promise<void> {
+): [string, object] {
   const revision = randomUUID();
-  const item = db
-    .collection(pathOf(list))
-    .doc(isShared(list) ? threadIdOf(list) : revision);
-  const own = sampleKeyOf(authorId);
-  const key =
-    'peerId' in list ? pairKeyOf(own, sampleKeyOf(list.peerId).publicKey) : own;
-  const sealed = seal(key!, {path: item.path, senderId: authorId}, content);
-  await item.set(
-    list.collection === 'messages'
-      ? {senderId: authorId, sentAt: Timestamp.fromMillis(at), sealed}
+  const path = `${pathOf(list)}/${isShared(list) ? threadIdOf(list) : revision}`;
+  const sealed = seal(
+    keyFor(authorId, list),
+    {path, senderId: authorId},
+    content,
+  );
+  const times =
+    timeFieldOf(list.collection) === 'sentAt'
+      ? {sentAt: Timestamp.fromMillis(at)}
       : {
-          ...ownerFields(list, authorId),
           at,
           updatedAt: at,
+          changedAt: FieldValue.serverTimestamp(),
           revisions: [revision],
-          sealed,
-        },
-  );
+        };
+  return [
+    path,
+    {...ownerFields(list, authorId), ...times, sealed, size: sealed.length},
+  ];
+}
+
+export async function writeSealed<List extends SealedList>(
+  db: Firestore,
+  ...item: Parameters<typeof sealedDocument<List>>
+): Promise<void> {
+  const [path, fields] = sealedDocument(...item);
+  await db.doc(path).set(fields);
 }

@@ -8,10 +8,14 @@ export interface Thread {
   createdAt: number;
   /** The thread's creation until someone writes. */
   lastMessageAt: number;
-  /** Absent until someone writes, as `unreadBy` is. */
+  /** Absent until someone writes, as `unread` is. */
   lastSenderId?: string;
-  /** Whoever has yet to read the last message. */
+  /** For each of the two who has something to read, when the newest of it was sent. */
+  unread?: Record<string, number>;
+  /** Version 1's mark, for one side only. The next message or reading replaces it with `unread`. */
   unreadBy?: string | null;
+  /** By collection, a count of the writes to what the two share. */
+  activity?: Record<string, number>;
   /** The patient's name without case or accents, to order by. It is null while they are archived, which takes them off the list. */
   sortName: string | null;
   /** Every beginning of every word in that name, since Firestore has no text search. */
@@ -62,10 +66,3 @@ export const threadIdOf = ({
   patientId,
 }: Pick<Thread, 'therapistId' | 'patientId'>): string =>
   `${therapistId}_${patientId}`;
-
-/** `threads/{threadId}/readMarkers/{id}`, where the id is the reader's. */
-export interface ReadMarker {
-  id: string;
-  /** When the newest message that they have seen was sent. */
-  readUpTo: number;
-}

@@ -1,3 +1,9 @@
+import {
+  sealedCollection,
+  sealedNames,
+  type SealedName,
+} from '../sealing/collections';
+
 /**
  * How one person's documents are found: by a field that holds their id, by the
  * document's `id` or its `idPrefix`, or as either `party` to it.
@@ -31,8 +37,29 @@ interface Decision {
   purge: Purge;
 }
 
+/**
+ * A note names its patient too, and is its author's alone. A share is deleted as soon as either
+ * person is purged, and what is in a thread only with the thread.
+ */
+function decisionOnSealed(name: SealedName): Decision {
+  const collection = sealedCollection(name);
+  const exported = {export: true, omit: ['size']};
+  if (collection.path === 'thread') {
+    return {...exported, parent: 'threads', purge: 'withParent'};
+  }
+  const owner =
+    collection.key === 'pair' ? 'party' : (`${collection.author}Id` as const);
+  return {...exported, owner, purge: 'delete'};
+}
+
+const SEALED = Object.fromEntries(
+  sealedNames().map(name => [name, decisionOnSealed(name)]),
+) as Record<SealedName, Decision>;
+
 /** What the export and the purge do with every collection. Both run from this table; docs/data-model.md describes each. */
 const INVENTORY = {
+  ...SEALED,
+
   users: {owner: 'id', export: true, purge: 'delete'},
   consents: {owner: 'id', export: true, purge: 'keep'},
   publicKeys: {owner: 'id', export: true, purge: 'keep'},
@@ -51,15 +78,7 @@ const INVENTORY = {
   matches: {owner: 'id', export: true, purge: 'delete'},
   bookingActivity: {owner: 'id', export: true, purge: 'delete'},
   waitingList: {owner: 'patientId', export: true, purge: 'delete'},
-  journalEntries: {owner: 'patientId', export: true, purge: 'delete'},
-  assistantMessages: {owner: 'patientId', export: true, purge: 'delete'},
-  safetyPlans: {owner: 'patientId', export: true, purge: 'delete'},
-  // Unlike messages, these are deleted as soon as either person is purged.
-  emergencyDetails: {owner: 'party', export: true, purge: 'delete'},
-  moodSummaries: {owner: 'party', export: true, purge: 'delete'},
 
-  // A note names its patient too, and is its author's alone.
-  clinicalNotes: {owner: 'therapistId', export: true, purge: 'delete'},
   therapistProfiles: {
     owner: 'id',
     export: true,
@@ -77,10 +96,9 @@ const INVENTORY = {
   threads: {
     owner: 'party',
     export: true,
-    omit: ['nameKeys', 'sortName'],
+    omit: ['nameKeys', 'sortName', 'activity'],
     purge: 'withLastParty',
   },
-  messages: {parent: 'threads', export: true, purge: 'withParent'},
   readMarkers: {parent: 'threads', export: true, purge: 'withParent'},
   carePlans: {owner: 'party', export: true, purge: 'withLastParty'},
   invitations: {

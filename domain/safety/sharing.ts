@@ -4,9 +4,6 @@ import {residenceSchema} from '../core/places';
 import {dateSchema} from '../core/time';
 import {personSchema} from './plan';
 
-/** The collections of what a patient shares. Each document has its thread's id. */
-export const SHARES = ['emergencyDetails', 'moodSummaries'] as const;
-
 export const ADDRESS_MAX = 300;
 
 /** Where a patient takes their sessions, and whom their therapist may call. */

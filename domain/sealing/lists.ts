@@ -1,55 +1,76 @@
-import {z} from 'zod';
-import {otherParty} from '../booking/booking';
-import {journalEntrySchema} from '../journal/entry';
-import {safetyPlanSchema} from '../safety/plan';
-import {emergencyDetailsSchema, moodSummarySchema} from '../safety/sharing';
-import type {Thread} from '../messages/thread';
-
-export const MESSAGE_MAX = 4000;
-export const NOTE_MAX = 20_000;
-
-/** What each kind of envelope holds. Content of another shape counts as unreadable. */
-export const CONTENT_SCHEMAS = {
-  journalEntries: journalEntrySchema,
-  clinicalNotes: z.object({text: z.string(), bookingId: z.string().nullable()}),
-  messages: z.object({text: z.string()}),
-  assistantMessages: z.object({
-    role: z.enum(['user', 'assistant']),
-    text: z.string(),
-    crisisFlag: z.boolean(),
-    /** Names the consent that it was written under. */
-    grantedAt: z.number().optional(),
-    /** In the server's answer, the id of the message that was sent for it. */
-    replyTo: z.string().optional(),
-  }),
-  safetyPlans: safetyPlanSchema,
-  emergencyDetails: emergencyDetailsSchema,
-  moodSummaries: moodSummarySchema,
-};
-
-/** A list that only its author reads. */
-export type OwnList =
-  | {collection: 'journalEntries'}
-  | {collection: 'assistantMessages'}
-  | {collection: 'safetyPlans'}
-  | {collection: 'clinicalNotes'; patientId: string};
+import type {z} from 'zod';
+import {threadIdOf, type Thread} from '../messages/thread';
+import {
+  authorFieldOf,
+  sealedCollection,
+  type SEALED_COLLECTIONS,
+  type SealedName,
+  type SealedNameWith,
+} from './collections';
 
 type Parties = Pick<Thread, 'patientId' | 'therapistId'>;
 
-/** What a patient gives one therapist: a single item, with their thread's id. */
-export interface SharedList extends Parties {
-  collection: 'emergencyDetails' | 'moodSummaries';
-  peerId: string;
+/** What picks one list out of a collection, by the collection's path. */
+interface Scopes {
+  account: unknown;
+  patient: {patientId: string};
+  share: Parties & {peerId: string};
+  thread: {threadId: string; peerId: string};
 }
 
-export type SealedList =
-  | OwnList
-  | SharedList
-  | {collection: 'messages'; threadId: string; peerId: string};
+type ListOf<Name extends SealedName> = {
+  [One in Name]: {
+    collection: One;
+  } & Scopes[(typeof SEALED_COLLECTIONS)[One]['path']];
+}[Name];
 
-export type ContentOf<List extends SealedList> = z.infer<
-  (typeof CONTENT_SCHEMAS)[List['collection']]
+type ListAt<Path extends keyof Scopes> = ListOf<SealedNameWith<{path: Path}>>;
+
+export type SealedList = ListOf<SealedName>;
+
+/** A list that only its author reads. */
+export type OwnList = ListAt<'account' | 'patient'>;
+
+/** A list that two people read. */
+export type PairList = ListAt<'share' | 'thread'>;
+
+/** What a patient gives one therapist: a single item, with their thread's id. */
+export type SharedList = ListAt<'share'>;
+
+export type ContentOf<List extends {collection: SealedName}> = z.infer<
+  (typeof SEALED_COLLECTIONS)[List['collection']]['schema']
 >;
+
+export const isAt = <Path extends keyof Scopes>(
+  path: Path,
+  list: SealedList,
+): list is SealedList & ListAt<Path> =>
+  sealedCollection(list.collection).path === path;
+
+export const isShared = (list: SealedList): list is SharedList =>
+  isAt('share', list);
+
+export const isPairList = (list: SealedList): list is PairList =>
+  sealedCollection(list.collection).key === 'pair';
+
+/** The list that one of two people has in a collection. A list of the account's own needs neither. */
+export function listIn<Name extends SealedName>(
+  collection: Name,
+  {patientId, therapistId}: Parties,
+  userId: string,
+): SealedList & {collection: Name} {
+  const peerId = userId === patientId ? therapistId : patientId;
+  const scopes = {
+    account: {},
+    patient: {patientId},
+    share: {patientId, therapistId, peerId},
+    thread: {threadId: threadIdOf({patientId, therapistId}), peerId},
+  } satisfies Scopes;
+  return {
+    collection,
+    ...scopes[sealedCollection(collection).path],
+  } as SealedList & {collection: Name};
+}
 
 export const JOURNAL = {collection: 'journalEntries'} as const;
 
@@ -58,48 +79,31 @@ export const SAFETY_PLAN = {collection: 'safetyPlans'} as const;
 export const notesOn = (patientId: string) =>
   ({collection: 'clinicalNotes', patientId}) as const;
 
-export const messagesOf = (thread: Thread, userId: string) =>
-  ({
-    collection: 'messages',
-    threadId: thread.id,
-    peerId: otherParty(thread, userId).id,
-  }) as const;
-
-export const sharedBetween = <Name extends SharedList['collection']>(
-  collection: Name,
-  {patientId, therapistId}: Parties,
-  userId: string,
-) => ({
-  collection,
-  patientId,
-  therapistId,
-  peerId: userId === patientId ? therapistId : patientId,
-});
-
-export const isShared = (list: SealedList): list is SharedList =>
-  'therapistId' in list;
+export const messagesOf = (thread: Parties, userId: string) =>
+  listIn('messages', thread, userId);
 
 /** The fields, outside the envelope, that say whose an item is. */
-export function ownerFields(list: OwnList | SharedList, userId: string) {
-  if (isShared(list)) {
-    return {therapistId: list.therapistId, patientId: list.patientId};
-  }
-  return list.collection === 'clinicalNotes'
-    ? {therapistId: userId, patientId: list.patientId}
-    : {patientId: userId};
-}
+export const ownerFields = (
+  list: SealedList,
+  authorId: string,
+): Record<string, string> => ({
+  ...(isShared(list) && {therapistId: list.therapistId}),
+  [authorFieldOf(list.collection)]: authorId,
+  ...('patientId' in list && {patientId: list.patientId}),
+});
 
 export const pathOf = (list: SealedList): string =>
-  list.collection === 'messages'
-    ? `threads/${list.threadId}/messages`
+  isAt('thread', list)
+    ? `threads/${list.threadId}/${list.collection}`
     : list.collection;
 
+/** Tells a list from all the account's others. */
 export function nameOf(list: SealedList): string {
   if (isShared(list)) {
     return `${list.collection}/${list.peerId}`;
   }
-  return list.collection === 'clinicalNotes'
-    ? `clinicalNotes/${list.patientId}`
+  return isAt('patient', list)
+    ? `${list.collection}/${list.patientId}`
     : pathOf(list);
 }
 

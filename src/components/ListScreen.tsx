@@ -9,7 +9,7 @@ import {Skeleton} from './Skeleton';
 import {Text} from './Text';
 
 /** Rows stay mounted for four screens above and four below. */
-const SCREENS_MOUNTED = 9;
+export const SCREENS_MOUNTED = 9;
 
 interface ListScreenProps<Item> extends Omit<
   ScreenProps,
@@ -25,7 +25,7 @@ interface ListScreenProps<Item> extends Omit<
   end?: ReactNode;
 }
 
-function NextPage() {
+export function NextPage() {
   const {t} = useTranslation();
 
   return useOnline() ? (

@@ -14,6 +14,8 @@ interface LoadedProps<Data> {
     currentData?: Data;
     error?: unknown;
     isFetching?: boolean;
+    /** The phone's own copy may still answer, also offline. */
+    isReading?: boolean;
     refetch(): unknown;
   };
   /** Shown for an empty list or a missing document. */
@@ -35,7 +37,7 @@ export function Loaded<Data>({
   // After a failure, `data` may still answer an earlier argument.
   const data = query.error ? query.currentData : query.data;
 
-  if (data === undefined && !online) {
+  if (data === undefined && !online && !query.isReading) {
     return (
       <EmptyState
         icon={WifiOff}

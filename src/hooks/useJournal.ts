@@ -4,21 +4,23 @@ import {JOURNAL} from '../../domain/sealing/lists';
 import {useFormat} from './useFormat';
 import {useSealedList} from './useSealedList';
 
-/** The journal's newest entries, and the mood of each of the last 30 days. */
+/** The journal's newest entries, and the mood of each of the last 30 days once the phone has them all. */
 export function useJournal(now: number) {
   const today = useFormat().dateOf(now);
-  const {query, items, showMore} = useSealedList(JOURNAL);
+  const journal = useSealedList(JOURNAL);
+  const {opened, completeFrom, more} = journal;
+  const {onMore} = more;
+  const from = Date.parse(firstChartDay(today));
+  const hasAllDays = completeFrom <= from;
 
-  // Thirty days can hold more than a page of entries, and the chart needs them all.
-  const chartNeedsMore = items.every(
-    ({at}) => at >= Date.parse(firstChartDay(today)),
-  );
   useEffect(() => {
-    if (chartNeedsMore) {
-      showMore?.();
+    if (!hasAllDays) {
+      onMore?.();
     }
-  }, [chartNeedsMore, showMore]);
+  }, [hasAllDays, opened, onMore]);
 
-  const entries = items.flatMap(({content}) => content ?? []);
-  return {query, items, showMore, days: moodByDay(entries, today)};
+  const entries = opened
+    .filter(({at}) => at >= from)
+    .map(({content}) => content);
+  return {...journal, days: hasAllDays ? moodByDay(entries, today) : undefined};
 }

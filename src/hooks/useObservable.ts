@@ -1,8 +1,5 @@
 import {useSyncExternalStore} from 'react';
-import type {observable} from '../services/core/observable';
+import type {Observable} from '../services/core/observable';
 
-export const useObservable = <Value>({
-  watch,
-  get,
-}: ReturnType<typeof observable<Value>>): Value =>
+export const useObservable = <Value>({watch, get}: Observable<Value>): Value =>
   useSyncExternalStore(watch, get);

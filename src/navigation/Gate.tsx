@@ -66,7 +66,7 @@ export function Gate() {
       documentTitle={{enabled: false}}>
       {!user && <EntryNavigator />}
       {user && !active && <ClosedAccountNavigator />}
-      {active && canRead && !isRevoked && <OfflineCopies />}
+      {user && canRead && <OfflineCopies isRevoked={isRevoked} />}
       <CallProvider>
         {active?.role === 'patient' && <PatientNavigator />}
         {active?.role === 'therapist' && <TherapistNavigator />}

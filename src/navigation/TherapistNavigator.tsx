@@ -14,6 +14,7 @@ import {AgendaScreen} from '../screens/home/therapist/AgendaScreen';
 import {DashboardScreen} from '../screens/home/therapist/DashboardScreen';
 import {AvailabilityScreen} from '../screens/scheduling/availability/AvailabilityScreen';
 import {PatientDetailScreen} from '../screens/patients/PatientDetailScreen';
+import {PatientSessionsScreen} from '../screens/patients/PatientSessionsScreen';
 import {PatientsScreen} from '../screens/patients/PatientsScreen';
 import {ProfileEditorScreen} from '../screens/verification/therapist/ProfileEditorScreen';
 import {ProfilePreviewScreen} from '../screens/verification/therapist/ProfilePreviewScreen';
@@ -63,6 +64,7 @@ export function TherapistNavigator() {
       <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
+      <Stack.Screen name="PatientSessions" component={PatientSessionsScreen} />
       <Stack.Screen name="Invitations" component={InvitationsScreen} />
       <Stack.Screen name="CarePlans" component={CarePlansScreen} />
       <Stack.Screen name="ProposePlan" component={ProposePlanScreen} />

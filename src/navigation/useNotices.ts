@@ -6,16 +6,20 @@ import type {Notice} from '../../domain/notices/notice';
 import {describeNotice} from '../../domain/notices/words';
 import {useServices} from '../context/ServicesContext';
 import {useOpenNotice} from '../screens/notices/useOpenNotice';
+import {confirmedSessions} from '../services/booking/sessions';
+import {watchComingSessions} from '../services/booking/shownSessions';
 import type {PushMessage} from '../services/device/push';
 import {useUnreadNotices} from '../hooks/useUnreadNotices';
-import {useUser} from '../hooks/useUser';
+import {useSide, useUser} from '../hooks/useUser';
 import {showInfo} from '../utils/toast';
 import {useLocked} from '../hooks/useLocked';
 
 /** Receives notices for as long as a role's tabs are mounted, and opens the screen that each is about. */
 export function useNotices(): void {
   const {t} = useTranslation();
-  const {push} = useServices();
+  const services = useServices();
+  const {push} = services;
+  const side = useSide();
   const navigation = useNavigation();
   const user = useUser();
   const locked = useLocked();
@@ -55,6 +59,7 @@ export function useNotices(): void {
     const stop = push.onMessage(
       message => receive(message),
       notice => isInView(notice),
+      next => watchComingSessions(services, confirmedSessions(side, next)),
     );
     // Permission may have changed while the app was away.
     const waking = AppState.addEventListener('change', state => {
@@ -66,7 +71,7 @@ export function useNotices(): void {
       stop();
       waking.remove();
     };
-  }, [push]);
+  }, [push, services, side]);
 
   // Seeing what a notice is about reads it, by whatever way the person came. A thread has its own marker.
   useEffect(() => {

@@ -27,55 +27,15 @@ import {
   leavePaymentAttempt,
   readPaymentAttempt,
 } from '../services/booking/paymentAttempt';
+import {watchBooking, type SessionRange} from '../services/booking/sessions';
 import {
-  watchBooking,
-  watchSessions,
-  type SessionRange,
-} from '../services/booking/sessions';
-import type {Services} from '../services/core/services';
-import type {Watch} from '../services/core/watch';
-import {withOfflineCache} from '../services/sealing/offlineCache';
-import {api, fromServer, fromService, type ApiState} from './api';
+  watchKeptSession,
+  watchShownSessions,
+} from '../services/booking/shownSessions';
+import {api, fromServer, fromService} from './api';
 import {live} from './live';
 import {fromServerOrSeen} from './lostReply';
 import {invalidatesSlots, changingSlots, slotsApi} from './scheduling';
-
-/** The sessions of a role's first screen, which the phone keeps for a start with no connection. */
-const watchHomeSessions =
-  (services: Services, range: SessionRange): Watch<Booking[]> =>
-  (onValue, onFailure) => {
-    const {from = 0, to = Infinity} = range;
-    return withOfflineCache(
-      services,
-      'sessions',
-      watchSessions(services, range),
-    )(
-      // The phone's copy may be from an earlier day.
-      sessions =>
-        onValue(
-          sessions.filter(({startAt}) => startAt >= from && startAt < to),
-        ),
-      onFailure,
-    );
-  };
-
-const homeApi = api.injectEndpoints({
-  endpoints: build => ({homeSessions: build.query(live(watchHomeSessions))}),
-});
-
-export const {useHomeSessionsQuery} = homeApi;
-
-/** A session that Home or the dashboard has loaded, whichever range it asked for. */
-export const selectHomeSession = (
-  state: ApiState,
-  bookingId: string,
-): Booking | undefined =>
-  homeApi.util
-    .selectCachedArgsForQuery(state, 'homeSessions')
-    .flatMap(
-      range => homeApi.endpoints.homeSessions.select(range)(state).data ?? [],
-    )
-    .find(({id}) => id === bookingId);
 
 const attemptApi = api.injectEndpoints({
   endpoints: build => ({
@@ -115,6 +75,8 @@ const changingSession = <Input extends z.ZodType<unknown, {bookingId: string}>>(
 
 export const {
   useSessionsQuery,
+  useHomeSessionsQuery,
+  useKeptSessionQuery,
   useBookingQuery,
   useHoldSlotMutation,
   useReleaseHoldMutation,
@@ -132,7 +94,13 @@ export const {
   useCancelBookingMutation,
 } = slotsApi.injectEndpoints({
   endpoints: build => ({
-    sessions: build.query(live(watchSessions)),
+    sessions: build.query(live(watchShownSessions)),
+    homeSessions: build.query(
+      live((services, range: SessionRange) =>
+        watchShownSessions(services, range, {evenIfPartial: true}),
+      ),
+    ),
+    keptSession: build.query(live(watchKeptSession)),
     booking: build.query(live(watchBooking)),
     holdSlot: build.mutation({...fromService(holdSlot), ...invalidatesSlots}),
     releaseHold: build.mutation(changingSlots(releaseHoldCall)),

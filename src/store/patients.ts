@@ -12,15 +12,8 @@ import {
   watchInvitation,
   watchOpenInvitations,
 } from '../services/patients/invitations';
-import {
-  countPatients,
-  watchFirstSessions,
-  watchLastFiled,
-  watchNewestPatient,
-  watchPatient,
-  watchPatients,
-} from '../services/patients/patients';
-import {api, fromServer, fromService} from './api';
+import {watchPatient} from '../services/patients/patients';
+import {api, fromServer} from './api';
 import {live} from './live';
 import {fromServerOrSeen} from './lostReply';
 
@@ -28,16 +21,10 @@ const filing = (call: typeof archivePatientCall, archived: boolean) =>
   fromServerOrSeen(
     call,
     (services, {patientId}) => watchPatient(services, patientId),
-    ([thread]) => thread?.archived === archived,
+    thread => thread?.archived === archived,
   );
 
 export const {
-  usePatientsQuery,
-  usePatientQuery,
-  useFirstSessionsQuery,
-  useNewestPatientQuery,
-  useLastFiledQuery,
-  usePatientCountQuery,
   useArchivePatientMutation,
   useRestorePatientMutation,
   useOpenInvitationsQuery,
@@ -47,16 +34,6 @@ export const {
   useAcceptInvitationMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    patients: build.query({
-      ...live(watchPatients),
-      // Each search is a listener of its own.
-      keepUnusedDataFor: 5,
-    }),
-    patient: build.query(live(watchPatient)),
-    firstSessions: build.query(live(watchFirstSessions)),
-    newestPatient: build.query(live(watchNewestPatient)),
-    lastFiled: build.query(live(watchLastFiled)),
-    patientCount: build.query(fromService(countPatients)),
     archivePatient: build.mutation(filing(archivePatientCall, true)),
     restorePatient: build.mutation(filing(restorePatientCall, false)),
     openInvitations: build.query(live(watchOpenInvitations)),

@@ -1,8 +1,7 @@
 import {createSlice, type Dispatch, type PayloadAction} from '@reduxjs/toolkit';
-import type {Item} from '../../domain/sealing/changes';
 import type {Services} from '../services/core/services';
 import {NO_KEYS, type KeyState} from '../services/sealing/keyring';
-import {clearList, watchSealedList} from '../services/sealing/lists';
+import {clearList} from '../services/sealing/lists';
 import {
   trustPeerKey,
   trustedPeerKey,
@@ -14,7 +13,7 @@ import {
   vaultOf,
   type Vault,
 } from '../services/sealing/vault';
-import {api, fromService, type ApiState} from './api';
+import {api, fromService} from './api';
 import {live} from './live';
 
 /** Only facts about the keys. The keys themselves stay in the vault. */
@@ -47,27 +46,6 @@ export function connectVault(services: Services, dispatch: Dispatch) {
     }
   };
 }
-
-const listsApi = api.injectEndpoints({
-  endpoints: build => ({
-    sealedList: build.query({...live(watchSealedList), keepUnusedDataFor: 5}),
-  }),
-});
-
-export const {useSealedListQuery} = listsApi;
-
-/** An item of a sealed list that a screen has loaded, however many it asked for. */
-export const selectSealedItem = (
-  state: ApiState,
-  itemId: string | undefined,
-): Item | undefined =>
-  listsApi.util
-    .selectCachedArgsForQuery(state, 'sealedList')
-    .flatMap(
-      page =>
-        listsApi.endpoints.sealedList.select(page)(state).data?.items ?? [],
-    )
-    .find(({id}) => id === itemId);
 
 export const {
   useClearListMutation,

@@ -55,6 +55,7 @@ export type Routes = {
 
   Availability: undefined;
   PatientDetail: {patientId: string};
+  PatientSessions: {patientId: string};
 
   Settings: undefined;
   WhoSeesWhat: undefined;

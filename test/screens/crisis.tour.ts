@@ -11,7 +11,7 @@ const MARK = 'Puede hablar de un riesgo';
 const expectRead = (server, therapist, patient) =>
   expect
     .poll(() => server.read(`threads/${therapist.id}_${patient.id}`))
-    .toMatchObject({unreadBy: null});
+    .toHaveProperty('unread', {});
 
 test('the offer of help', async ({newPhone, server}) => {
   const therapist = await server.therapist();

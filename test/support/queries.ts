@@ -1,3 +1,20 @@
+import {
+  authorFieldOf,
+  sealedCollection,
+  sealedNames,
+  timeFieldOf,
+} from '../../domain/sealing/collections';
+
+function syncQueriesOf(name) {
+  const {path, key} = sealedCollection(name);
+  const owner = key === 'owner' ? `${authorFieldOf(name)} ` : '';
+  const orders =
+    timeFieldOf(name) === 'sentAt' ? ['sentAt'] : ['at', 'changedAt'];
+  return path === 'share'
+    ? [`${name}: therapistId patientId`]
+    : orders.map(field => `${name}: ${owner}-${field}`);
+}
+
 /**
  * Every query that filters or sorts, by the file that makes it. A bare field is
  * compared for equality; `+` and `-` mark the one that is sorted or ranged over, and its direction.
@@ -24,7 +41,7 @@ export const QUERIES = {
   ],
   'functions/src/core/auditLog.ts': ['auditLog: subjectId action -at'],
   'functions/src/directory/matchInputs.ts': ['threads: patientId'],
-  'functions/src/messages/lastMessage.ts': ['messages: -sentAt'],
+  'functions/src/messages/lastMessage.ts': ['messages: senderId -sentAt'],
   'functions/src/messages/sessionSummary.ts': [
     'bookings: therapistId patientId status +startAt',
     'bookings: therapistId patientId status -startAt',
@@ -123,10 +140,10 @@ export const QUERIES = {
   'src/services/call/signalling.ts': ['signals: +sentAt'],
   'src/services/record/clinicalRecord.ts': ['bookings: therapistId patientId'],
   'src/services/messages/threads.ts': [
-    'threads: patientId -lastMessageAt',
-    'threads: therapistId -lastMessageAt',
-    'threads: patientId unreadBy',
-    'threads: therapistId unreadBy',
+    'threads: patientId -createdAt',
+    'threads: therapistId -createdAt',
+    'threads: patientId -changedAt',
+    'threads: therapistId -changedAt',
   ],
   'src/services/payments/earnings.ts': [
     'earnings: therapistId +month',
@@ -138,20 +155,12 @@ export const QUERIES = {
     'invitations: therapistId id',
     'invitations: therapistId status -expiresAt',
   ],
-  'src/services/patients/patients.ts': [
-    'threads: therapistId -filedAt',
-    'threads: therapistId archived -filedAt',
-    'threads: therapistId nameKeys',
-    'threads: therapistId patientId',
-    'threads: therapistId +sortName',
-    'threads: therapistId +firstSessionAt',
-    'threads: therapistId -createdAt',
-  ],
   'src/services/payments/payments.ts': [
     'payments: patientId status',
     'payments: patientId -paidAt',
   ],
   'src/services/plans/plans.ts': [
+    'carePlans: therapistId patientId status',
     'carePlans: patientId status',
     'carePlans: therapistId status',
   ],
@@ -167,7 +176,6 @@ export const QUERIES = {
     'notifications: userId -createdAt',
     'notifications: userId read -createdAt',
   ],
-  'src/services/safety/risk.ts': ['messages: +sentAt'],
   'src/services/booking/sessions.ts': [
     'bookings: patientId status +startAt',
     'bookings: patientId status -startAt',
@@ -176,13 +184,6 @@ export const QUERIES = {
     'bookings: therapistId patientId status +startAt',
     'bookings: therapistId patientId status -startAt',
   ],
-  'src/services/sealing/documents.ts': [
-    'messages: -sentAt',
-    'journalEntries: patientId -at',
-    'assistantMessages: patientId -at',
-    'clinicalNotes: therapistId patientId -at',
-    'safetyPlans: patientId -at',
-    'emergencyDetails: therapistId patientId',
-    'moodSummaries: therapistId patientId',
-  ],
+  'src/services/sealing/documents.ts': sealedNames().flatMap(syncQueriesOf),
+  'src/services/sealing/lists.ts': ['assistantMessages: patientId -at'],
 };

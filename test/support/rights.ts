@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {Timestamp} from 'firebase-admin/firestore';
+import {FieldValue, Timestamp} from 'firebase-admin/firestore';
 import {sampleKeyOf} from '../../dev/samples/keys';
 import {seal} from '../../domain/sealing/envelope';
 import {pairKeyOf} from '../../domain/sealing/keys';
@@ -17,6 +17,7 @@ export async function storeSealed(
     [`${author.role}Id`]: author.id,
     at: now(),
     updatedAt: now(),
+    changedAt: FieldValue.serverTimestamp(),
     revisions: [item.id],
     sealed: seal(
       sampleKeyOf(author.id),

@@ -1,12 +1,9 @@
 import {writeSealed} from '../../dev/samples/sealed';
-import {
-  SAFETY_PLAN,
-  messagesOf,
-  sharedBetween,
-} from '../../domain/sealing/lists';
+import {SAFETY_PLAN, messagesOf, listIn} from '../../domain/sealing/lists';
 import {updateLastMessage} from '../../functions/src/messages/lastMessage';
 import {newThread} from '../../domain/messages/lifecycle';
 import {threads} from '../../functions/src/collections';
+import {stamped} from '../../functions/src/collections/stamped';
 
 export const ANA = {name: 'Ana, mi hermana', number: '+57 300 1234567'};
 
@@ -29,7 +26,7 @@ export const storeShared = ({db}, patient, therapist, collection, content) =>
   writeSealed(
     db,
     patient.id,
-    sharedBetween(
+    listIn(
       collection,
       {patientId: patient.id, therapistId: therapist.id},
       patient.id,
@@ -54,7 +51,7 @@ export async function patientWhoSaid(
     },
     at,
   );
-  await threads(db).doc(thread.id).set(thread);
+  await threads(db).doc(thread.id).set(stamped(thread));
   const list = messagesOf(thread, patient.id);
   await Promise.all(
     texts.map((text, turn) =>

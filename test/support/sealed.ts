@@ -62,7 +62,7 @@ export const expectStored = (server, collection, patient, count) =>
             .collection(collection)
             .where('patientId', '==', patient.id)
             .get()
-        ).size,
+        ).docs.filter(found => found.get('sealed')).length,
     )
     .toBe(count);
 

@@ -4,6 +4,7 @@ import {withSearchKeys} from '../../../domain/messages/lifecycle';
 import {hasTherapistLeft} from '../../../domain/messages/thread';
 import {bookings, threads, users} from '../collections';
 import {openPlansWith} from '../collections/queries';
+import {stamped} from '../collections/stamped';
 import {refreshUntilCurrent, retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
@@ -42,11 +43,9 @@ async function commitWithCopies(
   );
   for (const thread of inContact) {
     const {nameKeys, sortName} = withSearchKeys({...thread.data(), ...name});
-    batch.update(
-      thread.ref,
-      {...name, nameKeys, sortName},
-      {lastUpdateTime: thread.updateTime},
-    );
+    batch.update(thread.ref, stamped({...name, nameKeys, sortName}), {
+      lastUpdateTime: thread.updateTime,
+    });
   }
   const behind = [...sessions.docs, ...plans.docs].filter(
     copy => copy.get(field) !== displayName,

@@ -17,6 +17,7 @@ export const TRIGGER_PATHS = {
   onPlanWrite: 'carePlans',
   onAuditEntry: 'auditLog',
   onAvailabilityWrite: 'availability',
+  onEmergencyDetailsWrite: 'emergencyDetails',
   onMoodSummaryWrite: 'moodSummaries',
   onThreadActivity: 'threads/{threadId}/{part}',
 } as const;

@@ -1,7 +1,8 @@
 import {isOpen, type Thread} from '../../../domain/messages/thread';
 import {Refusal} from '../../../domain/refusal';
-import {SHARES} from '../../../domain/safety/sharing';
+import {SHARES} from '../../../domain/sealing/collections';
 import {collectionNamed, threads} from '../collections';
+import {stamped} from '../collections/stamped';
 import type {Context} from '../core/context';
 
 /**
@@ -20,7 +21,7 @@ export const changeThread = (
       throw new Refusal('notFound');
     }
     const changed = change(thread);
-    transaction.set(stored.ref, changed);
+    transaction.set(stored.ref, stamped(changed));
     if (!isOpen(changed)) {
       SHARES.forEach(name =>
         transaction.delete(collectionNamed(db, name).doc(id)),

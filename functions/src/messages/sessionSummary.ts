@@ -12,6 +12,7 @@ import {
   type Thread,
 } from '../../../domain/messages/thread';
 import {bookings, payments, threads, users} from '../collections';
+import {stamped} from '../collections/stamped';
 import {refreshUntilCurrent} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {readDocument} from '../core/readDocument';
@@ -79,7 +80,7 @@ async function refreshThread({db, now}: Context, booking: Booking) {
     currentNames(db, before ?? booking),
   ]);
   if (!before) {
-    await stored.ref.create(newThread({...sessions, ...names}, now()));
+    await stored.ref.create(stamped(newThread({...sessions, ...names}, now())));
     return true;
   }
   const after = await resumeIfBooked(
@@ -97,10 +98,9 @@ async function refreshThread({db, now}: Context, booking: Booking) {
   ) {
     return false;
   }
-  await stored.ref.update(
-    {endedAt: FieldValue.delete(), ...after},
-    {lastUpdateTime: stored.updateTime},
-  );
+  await stored.ref.update(stamped({endedAt: FieldValue.delete(), ...after}), {
+    lastUpdateTime: stored.updateTime,
+  });
   return true;
 }
 

@@ -1,6 +1,6 @@
 import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
 import {newThread, resumed} from '../../../domain/messages/lifecycle';
-import {threadIdOf} from '../../../domain/messages/thread';
+import {threadIdOf, type Thread} from '../../../domain/messages/thread';
 import {
   acceptInvitationCall,
   previewInvitationCall,
@@ -10,6 +10,7 @@ import {
 import {Refusal} from '../../../domain/refusal';
 import {requireConsents} from '../account/consents';
 import {invitations, listings, threads} from '../collections';
+import {stamped} from '../collections/stamped';
 import {requireUnblocked} from '../core/blocking';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
@@ -76,9 +77,11 @@ export const acceptInvitation = handle(
         transaction
           .set(
             reference,
-            thread
-              ? resumed(thread, now())
-              : {...newThread(pair, now()), invited: true},
+            stamped<Thread>(
+              thread
+                ? resumed(thread, now())
+                : {...newThread(pair, now()), invited: true},
+            ),
           )
           .update(stored.ref, {status: 'accepted', patientId, label: ''});
       }

@@ -1,4 +1,4 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import {Timestamp, type Firestore} from 'firebase-admin/firestore';
 import {sideOf} from '../../../domain/booking/booking';
 import {
   readExportPageCall,
@@ -46,8 +46,9 @@ export const readExportPage = handle(
           null;
       } else if (section === 'supportCases') {
         fields.text = caseTextOf(context, document);
-      } else if (section === 'messages') {
-        fields.sentAt = fields.sentAt.toMillis();
+      }
+      for (const [name, value] of Object.entries(fields)) {
+        fields[name] = value instanceof Timestamp ? value.toMillis() : value;
       }
       decisionOn(section).omit?.forEach(field => delete fields[field]);
       return {id: document.id, ...fields};

@@ -41,5 +41,6 @@ export * as sharing from './safety/sharing';
 export * as signIn from './account/signIn';
 export * as signOut from './account/signOut';
 export * as support from './support';
+export * as sync from './sync';
 export * as waitingList from './scheduling/waitingList';
 export * as whoSeesWhat from './privacy/whoSeesWhat';

@@ -15,6 +15,7 @@ import {describeFailure} from '../../utils/toast';
 import {CrisisCard} from '../safety/crisis/CrisisCard';
 import {CrisisCheck} from '../safety/crisis/CrisisCheck';
 import {FlagReplySheet, type FlaggedReply} from '../support/FlagReplySheet';
+import {LockedLine} from '../sealing/keys/LockedLine';
 import {AssistantBar} from './AssistantBar';
 import {ConsentSheet} from './ConsentSheet';
 import {Introduction} from './Introduction';
@@ -33,7 +34,7 @@ export function AssistantScreen() {
     useAssistantChat();
   const [flagged, setFlagged] = useState<FlaggedReply>();
   const {lines} = history;
-  const answers = lines.filter(({content}) => content?.role === 'assistant');
+  const answers = lines.filter(({content}) => content.role === 'assistant');
   const introduction = <Introduction onChoose={chat.send} />;
 
   function whyUnanswered() {
@@ -49,7 +50,7 @@ export function AssistantScreen() {
   }
 
   const flagButton = ({id, content}: (typeof lines)[number]) =>
-    content?.role === 'assistant' && (
+    content.role === 'assistant' && (
       <IconButton
         icon={Flag}
         color="outline"
@@ -65,7 +66,7 @@ export function AssistantScreen() {
     if (line === lastCrisis) {
       return <CrisisCard isNew={line === lines[0]} />;
     }
-    if (line === lines[0] && line.content?.role === 'user' && !waiting) {
+    if (line === lines[0] && line.content.role === 'user' && !waiting) {
       const retry = {label: t('common.retry'), onPress: chat.retry};
       return (
         <Banner
@@ -93,20 +94,26 @@ export function AssistantScreen() {
           <KeyBanner />
         </View>
       )}
+      {history.locked > 0 && (
+        <View style={styles.inset}>
+          <LockedLine count={history.locked} />
+        </View>
+      )}
       <Chat
-        messages={lines.map(line => ({
+        items={lines}
+        messageOf={line => ({
           id: line.id,
           at: line.at,
-          text: line.content?.text ?? null,
-          mine: line.content?.role === 'user',
+          text: line.content.text,
+          mine: line.content.role === 'user',
           status: line.saved ? undefined : t('assistant.unsaved'),
           note:
-            line.content?.role === 'assistant'
+            line.content.role === 'assistant'
               ? t('assistant.disclaimer')
               : undefined,
           beside: flagButton(line),
           below: below(line),
-        }))}
+        })}
         empty={
           online && status === 'ready' ? (
             <Loaded query={history.query}>{() => introduction}</Loaded>
@@ -115,7 +122,7 @@ export function AssistantScreen() {
           )
         }
         isTyping={waiting}
-        onShowEarlier={history.showMore}
+        {...history.more}
         draftName="assistant"
         maxLength={TURN_MAX}
         placeholder={t('assistant.placeholder')}

@@ -24,7 +24,7 @@ interface Unsaved {
 export function useHistory() {
   const {queue} = useVault();
   const hasKey = useKeys().status === 'ready';
-  const {items, query, showMore} = useSealedList(list);
+  const {items, opened, query, more} = useSealedList(list);
   const [clearList] = useClearListMutation();
   const [unsaved, setUnsaved] = useState<Unsaved[]>([]);
   const retried = useRef(new Set<string>());
@@ -35,7 +35,7 @@ export function useHistory() {
     for (const {id, at, content} of unsaved) {
       if (hasKey && !retried.current.has(id)) {
         retried.current.add(id);
-        queue.add({list, itemId: id, at, content}).then(
+        queue.add({list, id, at, content}).then(
           () => setUnsaved(all => all.filter(other => other.id !== id)),
           // It stays on the screen, marked as not saved.
           () => {},
@@ -46,23 +46,20 @@ export function useHistory() {
 
   return {
     query,
-    showMore,
+    more,
+    locked: hasKey ? items.length - opened.length : 0,
     lines: [
       ...unsaved
         .filter(({id}) => !items.some(item => item.id === id))
         .map(line => ({...line, saved: false})),
-      ...items
-        .filter(({content}) => hasKey || content)
-        .map(item => ({...item, saved: item.state !== 'refused'})),
+      ...opened.map(item => ({...item, saved: item.state !== 'refused'})),
     ].sort((a, b) => b.at - a.at),
 
     async add(content: Said, id: string = uuid()) {
       const at = Math.max(serverNow(), latest.current + 1);
       latest.current = at;
       const hold = () => setUnsaved(all => [...all, {id, at, content}]);
-      await (hasKey
-        ? queue.add({list, itemId: id, at, content}).catch(hold)
-        : hold());
+      await (hasKey ? queue.add({list, id, at, content}).catch(hold) : hold());
     },
 
     async clear() {

@@ -12,10 +12,9 @@ import {otherParty, type Booking} from '../../../domain/booking/booking';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import type {CallSession} from '../../services/call/callSession';
-import {selectHomeSession, useBookingQuery} from '../../store/booking';
+import {useBooking} from '../booking/session/useBooking';
 import {useUser} from '../../hooks/useUser';
 import type {ScreenProps} from '../../types/routes';
-import {useAppSelector} from '../../store/hooks';
 import {useObservable} from '../../hooks/useObservable';
 import {KeyGate} from '../sealing/keys/KeyGate';
 import {EmergencySheet} from '../safety/sharing/EmergencySheet';
@@ -108,10 +107,9 @@ function RoomView({booking}: {booking: Booking}) {
 export function RoomScreen({route}: ScreenProps<'Room'>) {
   const {t} = useTranslation();
   const {bookingId} = route.params;
-  const query = useBookingQuery(bookingId);
-  // After a start with no connection, the first screen's copy still leads to the emergency details.
-  const cached = useAppSelector(state => selectHomeSession(state, bookingId));
-  const booking = query.data ?? cached;
+  // With no connection, the phone's copy still leads to the emergency details.
+  const query = useBooking(bookingId);
+  const booking = query.data;
 
   return booking ? (
     <RoomView booking={booking} />

@@ -5,30 +5,38 @@ import {useTranslation} from 'react-i18next';
 import {JOURNAL} from '../../../domain/sealing/lists';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {ListScreen} from '../../components/ListScreen';
 import {Loaded} from '../../components/Loaded';
-import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {useNow} from '../../hooks/useNow';
 import {KeyGate} from '../sealing/keys/KeyGate';
 import {KeyReminder} from '../sealing/keys/KeyReminder';
 import {DraftNotice} from '../sealing/items/DraftNotice';
-import {ItemCards} from '../sealing/items/ItemCards';
+import {ItemCard} from '../sealing/items/ItemCard';
+import {LockedLine} from '../sealing/keys/LockedLine';
+import {JournalChart} from '../../components/JournalChart';
 import {SharingLink} from '../safety/sharing/SharingLink';
 import {EntrySummary} from './EntrySummary';
-import {MoodChart} from '../../components/MoodChart';
 import {useJournal} from '../../hooks/useJournal';
 
 function Journal() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const {query, items, showMore, days} = useJournal(now);
+  const {query, items, opened, more, days} = useJournal(now);
   const open = (entryId?: string) =>
     navigation.navigate('EntryEditor', {entryId});
 
   return (
-    <Screen
-      footer={<Button icon={Plus} label={t('journal.new')} onPress={open} />}>
+    <ListScreen
+      footer={<Button icon={Plus} label={t('journal.new')} onPress={open} />}
+      items={opened}
+      renderRow={item => (
+        <ItemCard item={item} onOpen={open}>
+          <EntrySummary entry={item.content} now={now} />
+        </ItemCard>
+      )}
+      {...more}>
       <KeyReminder />
       <DraftNotice list={JOURNAL} onOpen={open} />
       <Loaded query={query}>
@@ -42,19 +50,17 @@ function Journal() {
           ) : (
             <>
               <Section title={t('journal.chart')}>
-                <MoodChart days={days} />
-                {days.some(({mood}) => mood) && <SharingLink about="mood" />}
+                <JournalChart days={days} />
+                {days?.some(({mood}) => mood) && <SharingLink about="mood" />}
               </Section>
               <Section title={t('journal.entries')}>
-                <ItemCards items={items} onOpen={open} onShowMore={showMore}>
-                  {entry => <EntrySummary entry={entry} now={now} />}
-                </ItemCards>
+                <LockedLine count={items.length - opened.length} />
               </Section>
             </>
           )
         }
       </Loaded>
-    </Screen>
+    </ListScreen>
   );
 }
 

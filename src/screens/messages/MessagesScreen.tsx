@@ -13,7 +13,7 @@ import {Section} from '../../components/Section';
 import {Tag} from '../../components/Tag';
 import {useUser} from '../../hooks/useUser';
 import {useSuspended} from '../../hooks/useSuspended';
-import {useThreads} from '../../hooks/useThreads';
+import {useThreads, useUnreadThreads} from '../../hooks/useThreads';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {InvitationPrompt} from '../../components/InvitationPrompt';
@@ -22,7 +22,13 @@ import {RiskRow} from '../safety/risk/RiskRow';
 import {useRiskMarks} from '../safety/risk/useRisk';
 import {MessagesSuspended} from './MessagesSuspended';
 
-function ThreadRow({thread, now}: {thread: Thread; now: number}) {
+interface ThreadRowProps {
+  thread: Thread;
+  isUnread: boolean;
+  now: number;
+}
+
+function ThreadRow({thread, isUnread, now}: ThreadRowProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {id} = useUser();
@@ -40,7 +46,7 @@ function ThreadRow({thread, now}: {thread: Thread; now: number}) {
       leading={<Avatar name={name} size={48} />}
       title={name}
       subtitle={isOpen(thread) ? latest : t('messages.closed.title')}
-      trailing={thread.unreadBy === id && <Tag label={t('messages.unread')} />}
+      trailing={isUnread && <Tag label={t('messages.unread')} />}
       onPress={() => navigation.navigate('Thread', {threadId: thread.id})}
     />
   );
@@ -50,7 +56,8 @@ export function MessagesScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isPatient = useUser().role === 'patient';
-  const {query, threads, more} = useThreads();
+  const {query, threads} = useThreads();
+  const unread = useUnreadThreads();
   const now = useNow();
   const marks = useRiskMarks();
   const unmarked = threads.filter(
@@ -63,8 +70,13 @@ export function MessagesScreen() {
   return (
     <ListScreen
       items={unmarked}
-      renderRow={thread => <ThreadRow thread={thread} now={now} />}
-      {...more}>
+      renderRow={thread => (
+        <ThreadRow
+          thread={thread}
+          isUnread={unread.includes(thread)}
+          now={now}
+        />
+      )}>
       <KeyReminder />
       <Section title={t('messages.title')}>
         <Loaded

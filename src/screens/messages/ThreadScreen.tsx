@@ -2,8 +2,11 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {otherParty} from '../../../domain/booking/booking';
-import {MESSAGE_MAX, messagesOf} from '../../../domain/sealing/lists';
+import {resentIdOf} from '../../../domain/messages/reading';
+import {MESSAGE_MAX} from '../../../domain/sealing/collections';
+import {messagesOf} from '../../../domain/sealing/lists';
 import {isOpen, type Thread} from '../../../domain/messages/thread';
+import {Banner} from '../../components/Banner';
 import {Chat} from '../../components/chat/Chat';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
@@ -16,6 +19,7 @@ import {useUser} from '../../hooks/useUser';
 import {useKeys} from '../../hooks/useKeys';
 import {useSuspended} from '../../hooks/useSuspended';
 import type {ScreenProps} from '../../types/routes';
+import {showFailure} from '../../utils/toast';
 import {useSealedList} from '../../hooks/useSealedList';
 import {CrisisCheck} from '../safety/crisis/CrisisCheck';
 import {ClosedThread} from './ClosedThread';
@@ -25,6 +29,7 @@ import {
   SaveCodeReminder,
   useAskToSaveCode,
 } from '../sealing/keys/KeyReminder';
+import {LockedLine} from '../sealing/keys/LockedLine';
 import {RiskBanner, RiskNote} from '../safety/risk/ThreadRisk';
 import {useEmergencySheet} from '../safety/risk/useEmergencySheet';
 import {useRiskyMessages} from '../safety/risk/useRisk';
@@ -46,31 +51,55 @@ function OpenThread({thread}: {thread: Thread}) {
   const peer = otherParty(thread, user.id);
   const draftName = `threads/${thread.id}`;
   const list = messagesOf(thread, user.id);
-  const {query, items, showMore, add} = useSealedList(list);
-  // A message that needs a newer recovery code does not count as read.
-  const received = items.find(
-    ({authorId, content}) => authorId === peer.id && (content || canWrite),
-  );
-  const peerReadUpTo = useReadMarkers(list, received?.at);
+  const messages = useSealedList(list);
+  const {query, items, opened, more, add} = messages;
+  const {readUpTo, unopened = []} = useReadMarkers(list, messages);
   const risky = useRiskyMessages(thread, items);
   const emergency = useEmergencySheet(thread);
 
-  const messages = items.map(item => {
-    const {id, at, state, content} = item;
-    const mine = item.authorId === user.id;
-    const read = state === 'sent' && at <= peerReadUpTo;
-    return {
-      id,
-      at,
-      mine,
-      text: content && content.text,
-      status: mine ? t(`messages.states.${read ? 'read' : state}`) : undefined,
-      below: risky.includes(id) ? (
-        <RiskNote onDetails={emergency.button.onPress} />
-      ) : (
-        state === 'refused' && <RefusedChange item={item} />
-      ),
-    };
+  type Message = (typeof opened)[number];
+
+  function statusOf({id, at, state}: Message) {
+    if (state !== 'sent') {
+      return t(`messages.states.${state === 'queued' ? state : 'refused'}`);
+    }
+    return unopened.includes(id)
+      ? t('sync.unopened')
+      : t(`messages.states.${at <= readUpTo ? 'read' : state}`);
+  }
+
+  function below(message: Message) {
+    const {id, content, state} = message;
+    if (risky.includes(id)) {
+      return <RiskNote onDetails={emergency.button.onPress} />;
+    }
+    const again = resentIdOf(id);
+    const canSendAgain =
+      unopened.includes(id) &&
+      canWrite &&
+      isOpen(thread) &&
+      !items.some(item => item.id === again);
+    return canSendAgain ? (
+      <Banner
+        tone="warning"
+        text={t('sync.unopenedText', {name: peer.name})}
+        action={{
+          label: t('sync.sendAgain'),
+          onPress: () => add(content, again).catch(showFailure),
+        }}
+      />
+    ) : (
+      state === 'refused' && <RefusedChange item={message} />
+    );
+  }
+
+  const messageOf = (message: Message) => ({
+    id: message.id,
+    at: message.at,
+    mine: message.authorId === user.id,
+    text: message.content.text,
+    status: message.authorId === user.id ? statusOf(message) : undefined,
+    below: below(message),
   });
 
   return (
@@ -100,23 +129,27 @@ function OpenThread({thread}: {thread: Thread}) {
         <RiskBanner thread={thread} />
         <KeyChangeNotice peer={peer} />
         <SaveCodeReminder />
+        <LockedLine count={items.length - opened.length} />
       </Column>
       <Chat
-        messages={messages}
+        items={opened}
+        messageOf={messageOf}
         empty={
           <Loaded query={query}>
-            {() => (
-              <EmptyState
-                icon={LockKeyhole}
-                title={t(
-                  isOpen(thread) ? 'messages.start' : 'messages.noMessages',
-                )}
-                text={t('messages.private', {name: peer.name})}
-              />
-            )}
+            {() =>
+              items.length === 0 && (
+                <EmptyState
+                  icon={LockKeyhole}
+                  title={t(
+                    isOpen(thread) ? 'messages.start' : 'messages.noMessages',
+                  )}
+                  text={t('messages.private', {name: peer.name})}
+                />
+              )
+            }
           </Loaded>
         }
-        onShowEarlier={showMore}
+        {...more}
         draftName={draftName}
         maxLength={MESSAGE_MAX}
         onSend={text => add({text}).then(askToSaveCode)}

@@ -5,11 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {isOpen, threadIdOf, type Thread} from '../../../domain/messages/thread';
 import {Loaded} from '../../components/Loaded';
 import {ProfileHeader} from '../../components/ProfileHeader';
-import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
-import {usePatientQuery} from '../../store/patients';
+import {useThread} from '../../hooks/useThreads';
 import {useUser} from '../../hooks/useUser';
-import {useOnline} from '../../hooks/useOnline';
 import {useSuspended} from '../../hooks/useSuspended';
 import type {ScreenProps} from '../../types/routes';
 import {useFormat} from '../../hooks/useFormat';
@@ -17,6 +15,7 @@ import {useNow} from '../../hooks/useNow';
 import {PatientMenu} from '../messages/PatientMenu';
 import {ArchivePatient} from './ArchivePatient';
 import {PatientBanners} from './PatientBanners';
+import {ExportRecord} from '../record/ExportRecord';
 import {PatientNotes} from '../record/PatientNotes';
 import {PlanCard} from '../plans/PlanCard';
 import {useOpenPlans} from '../../hooks/useOpenPlans';
@@ -64,10 +63,8 @@ export function PatientDetailScreen({
   const {t} = useTranslation();
   const {patientId} = route.params;
   const threadId = threadIdOf({patientId, therapistId: useUser().id});
-  const query = usePatientQuery(patientId);
-  const patient = query.data?.[0];
-  const online = useOnline();
-  const hasFailed = online && !patient && query.isError;
+  const query = useThread(threadId);
+  const patient = query.data;
   const now = useNow();
   const plans = useOpenPlans(now).plans.filter(
     plan => plan.patientId === patientId,
@@ -86,15 +83,12 @@ export function PatientDetailScreen({
   };
 
   return (
-    <Screen
+    <PatientNotes
+      patientId={patientId}
       title={t('patients.detail.title')}
       actions={patient && <PatientMenu thread={patient} />}
       hero={patient && <PatientHeader patient={patient} />}>
-      {online && (
-        <Loaded query={query} skeletonRows={1}>
-          {() => null}
-        </Loaded>
-      )}
+      <Loaded query={query} skeletonRows={1} />
       {patient && <PatientBanners patient={patient} />}
       <ActionTiles
         actions={[
@@ -112,8 +106,8 @@ export function PatientDetailScreen({
       ))}
       {patient && !suspended && <PatientShares pair={patient} />}
       {patient && <SessionHistory patientId={patientId} />}
-      {!hasFailed && <PatientNotes patientId={patientId} />}
+      {patient && <ExportRecord patientId={patientId} />}
       {patient && <ArchivePatient patient={patient} />}
-    </Screen>
+    </PatientNotes>
   );
 }

@@ -15,7 +15,6 @@ import {ListScreen} from '../../components/ListScreen';
 import {Segments} from '../../components/Segments';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
-import {useLastFiledQuery} from '../../store/patients';
 import {useNow} from '../../hooks/useNow';
 import {PatientRow} from './PatientRow';
 import {usePatientSearch} from './usePatientSearch';
@@ -26,8 +25,10 @@ export function PatientsScreen() {
   const now = useNow();
   const [search, setSearch] = useState('');
   const [archived, setArchived] = useState(false);
-  const hasArchive = !!useLastFiledQuery().data?.length;
-  const {query, isSearch, patients, more} = usePatientSearch(search, archived);
+  const {query, isSearch, hasArchive, patients, more} = usePatientSearch(
+    search,
+    archived,
+  );
 
   const noMatch = (
     <EmptyState

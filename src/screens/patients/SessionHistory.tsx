@@ -1,27 +1,26 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
 import {Section} from '../../components/Section';
 import {SessionRow} from '../../components/SessionRow';
-import {ShowMore} from '../../components/ShowMore';
 import {Text} from '../../components/Text';
 import {useSessionsQuery} from '../../store/booking';
 import {capitalize, useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
-import {usePaging} from '../../hooks/usePaging';
 
-/** The sessions with one patient, the latest first. */
+const SHOWN = 4;
+
+export const useSessionsWith = (patientId: string, count: number) =>
+  useSessionsQuery({as: 'therapist', patientId, order: 'desc', count});
+
+/** The latest sessions with one patient, and the way to the rest. */
 export function SessionHistory({patientId}: {patientId: string}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const now = useNow();
-  const {count, pageOf} = usePaging({first: 4});
-  const history = useSessionsQuery({
-    as: 'therapist',
-    patientId,
-    order: 'desc',
-    count,
-  });
-  const {items, more} = pageOf(history);
+  const history = useSessionsWith(patientId, SHOWN + 1);
 
   return (
     <Section
@@ -31,9 +30,9 @@ export function SessionHistory({patientId}: {patientId: string}) {
         query={history}
         skeletonRows={2}
         empty={<Text color="muted">{t('patients.nothingBooked')}</Text>}>
-        {() => (
+        {sessions => (
           <>
-            {items.map(booking => (
+            {sessions.slice(0, SHOWN).map(booking => (
               <SessionRow
                 key={booking.id}
                 booking={booking}
@@ -41,11 +40,15 @@ export function SessionHistory({patientId}: {patientId: string}) {
                 unnamed
               />
             ))}
-            <ShowMore
-              label={t('patients.detail.earlierSessions')}
-              busy={more.loadingMore}
-              onPress={more.onMore}
-            />
+            {sessions.length > SHOWN && (
+              <Button
+                variant="text"
+                label={t('patients.detail.earlierSessions')}
+                onPress={() =>
+                  navigation.navigate('PatientSessions', {patientId})
+                }
+              />
+            )}
           </>
         )}
       </Loaded>

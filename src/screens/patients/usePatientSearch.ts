@@ -1,40 +1,35 @@
-import {useEffect, useState} from 'react';
+import {useMemo} from 'react';
+import {searchFor} from '../../../domain/core/search';
 import {fold} from '../../../domain/core/text';
-import {searchKeysOf} from '../../../domain/core/search';
-import {type Thread} from '../../../domain/messages/thread';
-import {usePatientsQuery} from '../../store/patients';
-import {usePaging} from '../../hooks/usePaging';
+import {useThreads} from '../../hooks/useThreads';
 
-const TYPING_PAUSE = 250;
-
-function byName(a: Thread, b: Thread): number {
-  const [first, second] = [fold(a.patientName), fold(b.patientName)];
-  return Number(first > second) - Number(first < second);
-}
-
-/** A therapist's current or archived patients, a page at a time. A search looks among both. */
+/** A therapist's current patients by name, or their archived ones, the latest first. A search looks among both. */
 export function usePatientSearch(search: string, archived: boolean) {
-  const [keys, setKeys] = useState<string[]>([]);
-  const isSearch = keys.length > 0;
+  const {queryOf, threads, isWhole} = useThreads();
+  const isSearch = search.trim() !== '';
+  const byName = useMemo(
+    () =>
+      threads
+        .map(thread => ({thread, name: fold(thread.patientName)}))
+        .sort((a, b) => Number(a.name > b.name) - Number(a.name < b.name)),
+    [threads],
+  );
 
-  useEffect(() => {
-    const pause = setTimeout(() => setKeys(searchKeysOf(search)), TYPING_PAUSE);
-    return () => clearTimeout(pause);
-  }, [search]);
-
-  const {count, isFirstPage, pageOf} = usePaging({
-    listName: `${archived}/${keys.join()}`,
-  });
-  const asked = usePatientsQuery({keys, archived, count});
-  // The last list stays while a search or a longer page loads, but its emptiness says nothing of the next.
-  const keepsLast = (isSearch || !isFirstPage) && asked.data?.length;
-  const query = {...asked, data: keepsLast ? asked.data : asked.currentData};
-  const {items, more} = pageOf(query);
+  const matches = searchFor(search);
+  const patients = byName
+    .filter(({thread, name}) =>
+      isSearch ? matches(name) : Boolean(thread.archived) === archived,
+    )
+    .map(({thread}) => thread);
+  if (archived && !isSearch) {
+    patients.sort((a, b) => (b.filedAt ?? 0) - (a.filedAt ?? 0));
+  }
 
   return {
-    query,
+    query: queryOf(isWhole || patients.length > 0 ? patients : undefined),
     isSearch,
-    patients: isSearch ? items.sort(byName) : items,
-    more,
+    hasArchive: threads.some(({filedAt}) => filedAt),
+    patients,
+    more: {loadingMore: !isWhole && patients.length > 0},
   };
 }

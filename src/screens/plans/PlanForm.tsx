@@ -10,7 +10,7 @@ import {Row} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
 import {SelectField} from '../../components/SelectField';
 import {Text} from '../../components/Text';
-import {usePatientQuery} from '../../store/patients';
+import {usePatient} from '../../hooks/useThreads';
 import {useProposePlanMutation} from '../../store/plans';
 import {useOnline} from '../../hooks/useOnline';
 import {describeFailure, showSuccess} from '../../utils/toast';
@@ -35,7 +35,7 @@ export function PlanForm({
   const {t} = useTranslation();
   const format = useFormat();
   const online = useOnline();
-  const patient = usePatientQuery(patientId).data?.[0];
+  const patient = usePatient(patientId).data;
   const draft = usePlanDraft(setting);
   const guard = useLeaveGuard(draft.edited);
   const [proposePlan, sending] = useProposePlanMutation();

@@ -1,15 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {NOTE_MAX, notesOn} from '../../../domain/sealing/lists';
+import {NOTE_MAX} from '../../../domain/sealing/collections';
+import {notesOn} from '../../../domain/sealing/lists';
 import {isBlank} from '../../../domain/core/text';
-import {threadIdOf} from '../../../domain/messages/thread';
 import {Avatar} from '../../components/Avatar';
 import {Column, Row} from '../../components/Layout';
 import {SelectField} from '../../components/SelectField';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
-import {useThreadQuery} from '../../store/messages';
-import {useUser} from '../../hooks/useUser';
+import {usePatient} from '../../hooks/useThreads';
 import {useKeys} from '../../hooks/useKeys';
 import type {Routes, ScreenProps} from '../../types/routes';
 import {useFormat} from '../../hooks/useFormat';
@@ -31,9 +30,7 @@ function NoteEditor({
   const {t} = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const thread = useThreadQuery(
-    threadIdOf({patientId, therapistId: useUser().id}),
-  ).data;
+  const thread = usePatient(patientId).data;
   const editor = useEditor(notesOn(patientId), noteId, {
     text: '',
     bookingId: offered ?? null,

@@ -4,6 +4,7 @@ import {readUnsentDraft} from '../verification/profile';
 import type {Services} from '../core/services';
 import {openHeldKeys} from '../sealing/heldKeys';
 import {openSealedStorage} from '../sealing/sealedStorage';
+import {COPY_FOLDER} from '../sync/rows';
 
 /** Something that exists only on this phone, and that signing out would erase. */
 export type Loss =
@@ -47,10 +48,11 @@ export async function findLosses(
     {loaded, held: held.all},
     userId,
   );
-  const [queued, drafts, cached, profileDraft] = await Promise.all([
+  const [queued, drafts, cached, copied, profileDraft] = await Promise.all([
     sealed.namesIn('queue'),
     sealed.namesIn('drafts'),
     sealed.namesIn('cache'),
+    sealed.namesIn(COPY_FOLDER),
     readUnsentDraft(services),
     loaded,
   ]);
@@ -68,6 +70,9 @@ export async function findLosses(
   return [
     ...(count > 0 ? [{kind: 'unsent', count} as const] : []),
     ...[...new Set(withdrawn)].map(of => ({kind: 'withdrawal', of}) as const),
-    ...keysAtRisk(held, [...queued, ...drafts, ...cached].length > 0),
+    ...keysAtRisk(
+      held,
+      [...queued, ...drafts, ...cached, ...copied].length > 0,
+    ),
   ];
 }

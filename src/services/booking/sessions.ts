@@ -5,6 +5,7 @@ import {
   orderBy,
   query,
   where,
+  type Firestore,
 } from 'firebase/firestore';
 import {
   SESSION_STATUSES,
@@ -27,8 +28,14 @@ export interface SessionRange {
   patientId?: string;
 }
 
-export const watchSessions = (
-  {backend}: Pick<Services, 'backend'>,
+export const confirmedSessions = (
+  as: SessionRange['as'],
+  next: Pick<SessionRange, 'from' | 'count'>,
+): SessionRange => ({as, statuses: ['confirmed'], order: 'asc', ...next});
+
+export const sessionsIn = (
+  db: Firestore,
+  userId: string,
   {
     as,
     from = 0,
@@ -39,18 +46,21 @@ export const watchSessions = (
     patientId,
   }: SessionRange,
 ) =>
-  watchQuery<Booking>(
-    query(
-      collection(backend.db, 'bookings'),
-      where(`${as}Id`, '==', currentUserId(backend)),
-      ...(patientId ? [where('patientId', '==', patientId)] : []),
-      where('status', 'in', statuses),
-      where('startAt', '>=', from),
-      where('startAt', '<', to),
-      orderBy('startAt', order),
-      limit(count),
-    ),
+  query(
+    collection(db, 'bookings'),
+    where(`${as}Id`, '==', userId),
+    ...(patientId ? [where('patientId', '==', patientId)] : []),
+    where('status', 'in', statuses),
+    where('startAt', '>=', from),
+    where('startAt', '<', to),
+    orderBy('startAt', order),
+    limit(count),
   );
+
+export const watchSessions = (
+  {backend}: Pick<Services, 'backend'>,
+  range: SessionRange,
+) => watchQuery<Booking>(sessionsIn(backend.db, currentUserId(backend), range));
 
 export const watchBooking = ({backend}: Services, id: string) =>
   watchDocument<Booking>(doc(backend.db, 'bookings', id));

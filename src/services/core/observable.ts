@@ -14,3 +14,5 @@ export function observable<Value>(value: Value) {
     },
   };
 }
+
+export type Observable<Value> = ReturnType<typeof observable<Value>>;

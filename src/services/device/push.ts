@@ -1,3 +1,4 @@
+import type {Booking} from '../../../domain/booking/booking';
 import type {Notice} from '../../../domain/notices/notice';
 import type {TrayPermission} from './noticeTray';
 
@@ -9,6 +10,15 @@ export interface PushMessage {
 
 export type PushPermission = TrayPermission | 'unasked';
 
+/** The next sessions to remind of, from an app that knows them without asking the server. */
+export type WatchComing = (next: {
+  from: number;
+  count: number;
+}) => (
+  onValue: (sessions: Booking[]) => void,
+  onFailure: (failure: unknown) => void,
+) => () => void;
+
 export interface PushGateway {
   /** Asks for permission the first time, and gives null without it. With no push vendor, the token is the account's id. */
   register(): Promise<string | null>;
@@ -16,6 +26,7 @@ export interface PushGateway {
   onMessage(
     listener: (message: PushMessage) => void,
     isInView?: (notice: Notice) => boolean,
+    watchComing?: WatchComing,
   ): () => void;
   /** Brings them up to date once, and needs no screen. Offline it changes nothing. */
   refresh(): Promise<void>;

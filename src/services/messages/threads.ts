@@ -1,79 +1,58 @@
 import {
   collection,
-  doc,
-  limit,
-  orderBy,
   query,
-  setDoc,
   where,
-  type QueryConstraint,
+  type QueryDocumentSnapshot,
 } from 'firebase/firestore';
-import type {Role} from '../../../domain/core/role';
-import type {ReadMarker, Thread} from '../../../domain/messages/thread';
-import {currentUserId} from '../core/backend';
-import type {Services} from '../core/services';
-import {whileAllowed} from '../sealing/threadAccess';
-import {withOfflineCache} from '../sealing/offlineCache';
-import {watchDocument, watchQuery} from '../core/watch';
+import type {Side} from '../../../domain/booking/booking';
+import type {Thread} from '../../../domain/messages/thread';
+import {perVault} from '../sealing/vault';
+import {ONLY_LIST, openCopy} from '../sync/copy';
+import {openFeed} from '../sync/feed';
+import {byCursor, millisOf} from '../sync/fetching';
+import {openView} from '../sync/view';
 
-const MOST_UNREAD = 99;
+export type KeptThread = Thread & {at: number; changedAt: number};
 
-const watchOwn = (
-  {backend}: Services,
-  role: Role,
-  ...constraints: QueryConstraint[]
-) =>
-  watchQuery<Thread>(
-    query(
-      collection(backend.db, 'threads'),
-      where(`${role}Id`, '==', currentUserId(backend)),
-      ...constraints,
-    ),
+export const keptThread = (thread: Thread, changedAt: number): KeptThread => ({
+  ...thread,
+  at: thread.createdAt,
+  changedAt,
+});
+
+const threadIn = (document: QueryDocumentSnapshot) =>
+  keptThread(
+    {...(document.data() as Thread), id: document.id},
+    millisOf(document.get('changedAt')),
   );
 
-export const watchThreads = (
-  services: Services,
-  {role, count}: {role: Role; count: number},
-) =>
-  withOfflineCache(
-    services,
-    'threads',
-    watchOwn(services, role, orderBy('lastMessageAt', 'desc'), limit(count)),
-  );
+/** All the account's threads, from the phone's copy. They are followed for as long as the vault is open. */
+export const threadsOf = perVault(
+  ({db, userId, rows, online, keyring, isOpen}, side: Side) => {
+    const copy = openCopy<KeptThread>(rows, {folder: 'threads'});
+    const documents = query(
+      collection(db, 'threads'),
+      where(`${side}Id`, '==', userId),
+    );
+    const feed = openFeed(
+      copy,
+      byCursor(
+        copy,
+        {documents, itemOf: threadIn},
+        {changed: 'changedAt', position: 'createdAt'},
+      ),
+      {online},
+    );
+    const view = openView(feed, {
+      list: ONLY_LIST,
+      pageSize: Infinity,
+      open: async threads => threads,
+    });
 
-export const watchUnread = (services: Services, role: Role) =>
-  withOfflineCache(
-    services,
-    'unread',
-    watchOwn(
-      services,
-      role,
-      where('unreadBy', '==', currentUserId(services.backend)),
-      limit(MOST_UNREAD),
-    ),
-  );
-
-export function watchThread(services: Services, threadId: string) {
-  const thread = doc(services.backend.db, 'threads', threadId);
-  return withOfflineCache(services, thread.path, watchDocument<Thread>(thread));
-}
-
-const markersOf = ({backend}: Services, threadId: string) =>
-  collection(backend.db, 'threads', threadId, 'readMarkers');
-
-export function watchReadMarkers(services: Services, threadId: string) {
-  const markers = markersOf(services, threadId);
-  return withOfflineCache(
-    services,
-    markers.path,
-    whileAllowed(services, threadId, watchQuery<ReadMarker>(markers)),
-  );
-}
-
-export const markRead = (
-  services: Services,
-  {threadId, readUpTo}: {threadId: string; readUpTo: number},
-) =>
-  setDoc(doc(markersOf(services, threadId), currentUserId(services.backend)), {
-    readUpTo,
-  });
+    const stop = view.start();
+    isOpen.watch(open => open || stop());
+    // A key that the keychain gives late opens the copy.
+    keyring.state.watch(() => view.state.get().items || view.refresh());
+    return {...view, feed};
+  },
+);

@@ -14,9 +14,9 @@ import {
   type DeliveryLog,
   type TrayFacts,
 } from './tray';
-import type {PushGateway, PushPermission} from '../device/push';
+import type {PushGateway, PushPermission, WatchComing} from '../device/push';
 import type {Services} from '../core/services';
-import {watchSessions} from '../booking/sessions';
+import {confirmedSessions, watchSessions} from '../booking/sessions';
 import {createMutex} from '../core/mutex';
 import {watchDocument, type Watch} from '../core/watch';
 import {clockOffset, recallClock, serverNow, setClock} from '../core/clock';
@@ -36,6 +36,7 @@ function watchFacts(
   services: Needs,
   known: Partial<TrayFacts>,
   onKnown: (facts: TrayFacts) => void,
+  watchComing?: WatchComing,
 ): () => void {
   const {backend} = services;
   const awaited = new Set<keyof TrayFacts>([
@@ -69,14 +70,9 @@ function watchFacts(
 
   // The present instant makes each query a new one, which the SDK cannot answer from before the app slept.
   const now = serverNow();
+  const coming = {from: now, count: MOST_SESSIONS};
   const sessionsAs = (as: 'patient' | 'therapist') =>
-    watchSessions(services, {
-      as,
-      from: now,
-      statuses: ['confirmed'],
-      order: 'asc',
-      count: MOST_SESSIONS,
-    });
+    watchSessions(services, confirmedSessions(as, coming));
   const sessions = {
     patient: sessionsAs('patient'),
     therapist: sessionsAs('therapist'),
@@ -84,14 +80,22 @@ function watchFacts(
 
   watchFact(
     'notices',
-    watchNotices(services, {since: now - TRAY_SPAN, count: MOST_NOTICES}),
+    watchNotices(services, {
+      since: now - TRAY_SPAN,
+      unreadOnly: true,
+      count: MOST_NOTICES,
+    }),
   );
   watchFact('preferences', watchNoticePreferences(services));
   watchFact(
     'user',
     watchDocument<User>(doc(backend.db, 'users', currentUserId(backend))),
     ({role}) =>
-      watchFact('sessions', sessions[role === 'therapist' ? role : 'patient']),
+      watchFact(
+        'sessions',
+        watchComing?.(coming) ??
+          sessions[role === 'therapist' ? role : 'patient'],
+      ),
   );
   return () => Object.values(stops).forEach(stop => stop());
 }
@@ -199,13 +203,13 @@ export function createPushGateway(
         : signedInId(services.backend);
     },
 
-    onMessage(listener, isInView) {
+    onMessage(listener, isInView, watchComing) {
       app = [listener, isInView];
       let stopWatching = () => {};
       // Which sessions are still to come, and when their reminders ring, both go by the clock.
       const stopFollowing = clockOffset.watch(() => {
         stopWatching();
-        stopWatching = watchFacts(services, known, align);
+        stopWatching = watchFacts(services, known, align, watchComing);
       });
       const stopOpening = tray.onOpen(notice => {
         if (notice.userId === signedInId(services.backend)) {

@@ -1,4 +1,3 @@
-import {doc, getDocFromServer, Timestamp} from 'firebase/firestore';
 import type {z} from 'zod';
 import {
   EXPORT_SECTIONS,
@@ -8,20 +7,16 @@ import {
   type ExportedDocument,
 } from '../../../domain/privacy/export';
 import type {CollectionName} from '../../../domain/privacy/inventory';
-import type {SealingKey} from '../../../domain/sealing/keys';
-import {
-  messagesOf,
-  notesOn,
-  sharedBetween,
-  type SealedList,
-} from '../../../domain/sealing/lists';
+import {isSealed, type SealedName} from '../../../domain/sealing/collections';
+import {isPairList, listIn} from '../../../domain/sealing/lists';
+import {openItem, storedItemOf} from '../../../domain/sealing/storedItem';
 import type {Thread} from '../../../domain/messages/thread';
 import type {CredentialDocument} from '../../../domain/verification/documents';
 import {callServer} from '../core/backend';
 import {downloadDocument} from '../verification/profileFiles';
 import type {Services} from '../core/services';
-import {openDocument, type SealedDocument} from '../sealing/documents';
 import {allPairKeys} from '../sealing/pair';
+import {fetchPeerKeys} from '../sealing/peers';
 import {vaultOf} from '../sealing/vault';
 import {serverNow} from '../core/clock';
 
@@ -68,24 +63,32 @@ export async function gatherExport(
   services: Services,
   onProgress: (share: number) => void,
 ): Promise<DataExport> {
-  const {userId, keyring} = vaultOf(services);
+  const vault = vaultOf(services);
+  const {userId, keyring} = vault;
+  const peerKeys = new Map<string, string[]>();
   let unreadable = 0;
 
-  function unsealed(
-    list: SealedList,
+  async function keysWith(peerId: string) {
+    const keys = peerKeys.get(peerId) ?? (await fetchPeerKeys(vault, peerId));
+    peerKeys.set(peerId, keys);
+    return allPairKeys(keyring, keys);
+  }
+
+  /** A document names the people it belongs to, unless its thread does. */
+  async function unsealed(
+    collection: SealedName,
     document: ExportedDocument,
-    keys: SealingKey[] = keyring.held(),
+    parties = document,
   ) {
-    const stored =
-      list.collection === 'messages'
-        ? {...document, sentAt: Timestamp.fromMillis(Number(document.sentAt))}
-        : document;
-    const {content} = openDocument(
-      keys,
+    const list = listIn(
+      collection,
+      parties as ExportedDocument & Thread,
       userId,
-      list,
-      stored as SealedDocument,
     );
+    const keys = isPairList(list)
+      ? await keysWith(list.peerId)
+      : keyring.held();
+    const {content} = openItem(keys, list, storedItemOf(collection, document));
     if (!content) {
       unreadable++;
       return {...document, content};
@@ -93,24 +96,20 @@ export async function gatherExport(
     return {...document, content, sealed: undefined, revisions: undefined};
   }
 
-  async function keysWith(peerId: string) {
-    const peer = await getDocFromServer(
-      doc(services.backend.db, 'publicKeys', peerId),
-    );
-    return allPairKeys(keyring, peer.data()?.keys ?? []);
-  }
-
-  async function withMessages(thread: ExportedDocument & Thread) {
-    const list = messagesOf(thread, userId);
+  async function withParts(thread: ExportedDocument) {
     const parts: Record<string, ExportedDocument[]> = {};
     for (const section of THREAD_SECTIONS) {
-      parts[section] = await readAll(services, {section, threadId: thread.id});
+      const part: ExportedDocument[] = (parts[section] = []);
+      for (const found of await readAll(services, {
+        section,
+        threadId: thread.id,
+      })) {
+        part.push(
+          isSealed(section) ? await unsealed(section, found, thread) : found,
+        );
+      }
     }
-    const keys = await keysWith(list.peerId);
-    const messages = parts.messages?.map(message =>
-      unsealed(list, message, keys),
-    );
-    return {...thread, ...parts, messages};
+    return {...thread, ...parts};
   }
 
   /** An upload that broke, or a file that is being discarded, has nothing whole to give. */
@@ -128,27 +127,12 @@ export async function gatherExport(
 
   async function complete(section: CollectionName, document: ExportedDocument) {
     switch (section) {
-      case 'journalEntries':
-      case 'assistantMessages':
-      case 'safetyPlans':
-        return unsealed({collection: section}, document);
-      case 'clinicalNotes':
-        return unsealed(notesOn(String(document.patientId)), document);
-      case 'emergencyDetails':
-      case 'moodSummaries': {
-        const list = sharedBetween(
-          section,
-          document as ExportedDocument & Thread,
-          userId,
-        );
-        return unsealed(list, document, await keysWith(list.peerId));
-      }
       case 'threads':
-        return withMessages(document as ExportedDocument & Thread);
+        return withParts(document);
       case 'credentialFiles':
         return withBytes(document);
       default:
-        return document;
+        return isSealed(section) ? unsealed(section, document) : document;
     }
   }
 

@@ -1,4 +1,5 @@
 import {purgeTimeOf} from '../../../domain/privacy/accountClosure';
+import {unreadAt} from '../../../domain/messages/reading';
 import type {Thread} from '../../../domain/messages/thread';
 import {observable} from '../core/observable';
 import {createMutex} from '../core/mutex';
@@ -73,11 +74,12 @@ export function openRiskMarks(
   function track(threads: Thread[], now: number) {
     const keys = keyring.held().length;
     const known = record?.keys === keys ? record.checkedUpTo : undefined;
-    const cursors = threads.flatMap(({id, therapistId, ...last}) => {
+    const cursors = threads.flatMap(thread => {
+      const {id, therapistId, lastMessageAt} = thread;
       // A phone that is just starting leaves alone what has been read.
       const upTo = known
         ? known[id]
-        : last.unreadBy !== therapistId && last.lastMessageAt;
+        : !unreadAt(thread, therapistId) && lastMessageAt;
       return upTo ? [[id, upTo] as const] : [];
     });
     keep({

@@ -1,4 +1,3 @@
-import {SHARES} from '../../../domain/safety/sharing';
 import type {SharedList} from '../../../domain/sealing/lists';
 import {threadIdOf} from '../../../domain/messages/thread';
 import type {Services} from '../core/services';
@@ -16,21 +15,3 @@ export const share = (
     at: serverNow(),
     content,
   });
-
-/** Deletes a therapist's copies of what patients have shared. */
-export async function dropSharedCopies(
-  services: Services,
-  {exceptDetailsOf}: {exceptDetailsOf: string[]},
-): Promise<void> {
-  const {storage} = vaultOf(services);
-  const kept = exceptDetailsOf.map(id => `cache/emergencyDetails/${id}`);
-  const names = await Promise.all(
-    SHARES.map(name => storage.namesIn(`cache/${name}`)),
-  );
-  await Promise.all(
-    names
-      .flat()
-      .filter(name => !kept.includes(name))
-      .map(storage.remove),
-  );
-}

@@ -1,145 +1,143 @@
 import {
   collection,
   doc,
-  limit,
-  orderBy,
   query,
   runTransaction,
   serverTimestamp,
   where,
+  type DocumentSnapshot,
   type Firestore,
-  type Timestamp,
 } from 'firebase/firestore';
 import {Refusal} from '../../../domain/refusal';
 import {
   placesOf,
+  revisionOf,
   targetOf,
   type Change,
-  type Item,
 } from '../../../domain/sealing/changes';
-import {keyIdIn, seal, unseal} from '../../../domain/sealing/envelope';
-import type {SealingKey} from '../../../domain/sealing/keys';
 import {
-  CONTENT_SCHEMAS,
+  authorFieldOf,
+  sealedCollection,
+  timeFieldOf,
+} from '../../../domain/sealing/collections';
+import {seal} from '../../../domain/sealing/envelope';
+import {
+  isPairList,
   isShared,
   ownerFields,
   pathOf,
   type SealedList,
 } from '../../../domain/sealing/lists';
+import {
+  storedItemOf,
+  type SealedDocument,
+  type StoredItem,
+} from '../../../domain/sealing/storedItem';
+import {serverNow} from '../core/clock';
+import {millisOf} from '../sync/fetching';
 import type {Keyring} from './keyring';
 import {currentPairKey} from './pair';
-import {serverNow} from '../core/clock';
+import type {Outcome} from './queue';
 
-/** A message, or an item that its author can change. */
-export type SealedDocument = {id: string; sealed: string} & (
-  {senderId: string; sentAt: Timestamp} | {at: number; revisions: string[]}
-);
-
-export const newestOf = (
-  db: Firestore,
-  userId: string,
-  list: SealedList,
-  count: number,
-) =>
-  query(
+/** A pair's list, or all that the account has in the list's collection. */
+export function documentsOf(db: Firestore, userId: string, list: SealedList) {
+  const own = isPairList(list)
+    ? {}
+    : {[authorFieldOf(list.collection)]: userId};
+  return query(
     collection(db, pathOf(list)),
-    ...(list.collection === 'messages'
-      ? [orderBy('sentAt', 'desc')]
-      : [
-          ...Object.entries(ownerFields(list, userId)).map(([field, id]) =>
-            where(field, '==', id),
-          ),
-          ...(isShared(list) ? [] : [orderBy('at', 'desc')]),
-        ]),
-    limit(count),
+    ...Object.entries(isShared(list) ? ownerFields(list, userId) : own).map(
+      ([field, id]) => where(field, '==', id),
+    ),
   );
-
-export function openDocument(
-  keys: SealingKey[],
-  userId: string,
-  list: SealedList,
-  stored: SealedDocument,
-): Item {
-  const {id, sealed} = stored;
-  const facts =
-    'senderId' in stored
-      ? {
-          authorId: stored.senderId,
-          at: Math.floor(stored.sentAt.toMillis()),
-          revisions: [id],
-        }
-      : {
-          authorId: isShared(list) ? list.patientId : userId,
-          at: stored.at,
-          revisions: stored.revisions,
-          keyId: keyIdIn(sealed),
-        };
-  const place = {path: `${pathOf(list)}/${id}`, senderId: facts.authorId};
-  const {data} = CONTENT_SCHEMAS[list.collection].safeParse(
-    unseal(keys, place, sealed),
-  );
-  return {id, ...facts, content: data ?? null, state: 'sent'};
 }
 
-/** A transaction, because it fails when offline where a plain write would wait in the SDK's memory. */
+export function itemIn(list: SealedList, document: DocumentSnapshot) {
+  const fields = document.data();
+  return storedItemOf(list.collection, {
+    ...fields,
+    id: document.id,
+    sentAt: millisOf(fields?.sentAt),
+  });
+}
+
+/** What is stored for an item. With no envelope, it is the mark that tells other phones of a deletion. */
+export function fieldsOf(
+  list: SealedList,
+  userId: string,
+  {at, revisions, copyOf, sealed}: Omit<SealedDocument, 'id'>,
+) {
+  const hasHistory = sealedCollection(list.collection).conflict !== 'immutable';
+  return {
+    ...ownerFields(list, userId),
+    [timeFieldOf(list.collection)]: serverTimestamp(),
+    size: sealed?.length ?? 0,
+    ...(sealed && {sealed}),
+    ...(hasHistory && {revisions}),
+    ...(hasHistory && sealed && {at, updatedAt: serverNow()}),
+    ...(hasHistory && sealed && copyOf && {copyOf}),
+  };
+}
+
+/**
+ * Gives the items that the change touched, as the server then has them. A transaction, because it
+ * fails when offline where a plain write would wait in the SDK's memory.
+ */
 export const writeChange = (
   db: Firestore,
   keyring: Keyring,
   userId: string,
   change: Change,
   throwIfWithdrawn?: () => void,
-): Promise<void> =>
+): Promise<{outcome: Outcome; items: StoredItem[]}> =>
   runTransaction(
     db,
     async transaction => {
       const {list, at, content} = change;
       const read = (id: string) => transaction.get(doc(db, pathOf(list), id));
-      const [peer, ...found] = await Promise.all([
-        'peerId' in list && transaction.get(doc(db, 'publicKeys', list.peerId)),
+      const [peer, ...places] = await Promise.all([
+        isPairList(list) && transaction.get(doc(db, 'publicKeys', list.peerId)),
         ...placesOf(change).map(read),
       ]);
       const key = peer
         ? await currentPairKey(keyring, peer.data()?.keys ?? [])
         : keyring.current();
       throwIfWithdrawn?.();
-      const sealedAt = ({path}: {path: string}) => {
-        if (!key) {
-          throw new Refusal('peerKeyMissing');
-        }
-        return seal(key, {path, senderId: userId}, content);
-      };
 
-      const target = targetOf(
-        change,
-        found
-          .filter(item => item.exists())
-          // A message is never revised.
-          .map(item => ({
-            id: item.id,
-            revisions: item.get('revisions') ?? [item.id],
-          })),
-      );
-      if (!target) {
-        return;
+      const found = places
+        .filter(place => place.exists())
+        .map(place => itemIn(list, place));
+      const target = targetOf(change, id => {
+        const item = found.find(other => other.id === id);
+        return item && {...item, deleted: !item.sealed};
+      });
+      if (typeof target === 'string') {
+        const edited = target === 'outdated' && found[0];
+        return {
+          outcome: edited ? {editedAs: revisionOf(edited)} : 'sent',
+          items: found,
+        };
+      }
+      if (content !== null && !key) {
+        throw new Refusal('peerKeyMissing');
       }
       const ref = doc(db, pathOf(list), target.id);
-      if (content === null) {
+      const place = {path: ref.path, senderId: userId};
+      const sealed =
+        key && content !== null ? seal(key, place, content) : undefined;
+      const written = {...ownerFields(list, userId), ...target, at, sealed};
+      if (!sealed && isShared(list)) {
         transaction.delete(ref);
-      } else if (list.collection === 'messages') {
-        transaction.set(ref, {
-          senderId: userId,
-          sentAt: serverTimestamp(),
-          sealed: sealedAt(ref),
-        });
       } else {
-        transaction.set(ref, {
-          ...ownerFields(list, userId),
-          at,
-          updatedAt: serverNow(),
-          revisions: target.revisions,
-          sealed: sealedAt(ref),
-        });
+        transaction.set(ref, fieldsOf(list, userId, written));
       }
+      return {
+        outcome: 'sent',
+        items: [
+          ...found.filter(({id}) => id !== target.id),
+          storedItemOf(list.collection, written),
+        ],
+      };
     },
     // The queue does the retrying.
     {maxAttempts: 1},

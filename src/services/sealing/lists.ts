@@ -1,210 +1,197 @@
 import {
   getDocsFromServer,
+  limit,
+  orderBy,
   query,
-  startAfter,
-  writeBatch,
-  type QuerySnapshot,
+  runTransaction,
 } from 'firebase/firestore';
+import {v4 as uuid} from 'uuid';
 import {
-  applyChange,
+  withChanges,
   type Change,
   type Item,
 } from '../../../domain/sealing/changes';
+import type {SealingKey} from '../../../domain/sealing/keys';
 import {
+  isPairList,
   nameOf,
   type ContentOf,
   type OwnList,
   type SealedList,
 } from '../../../domain/sealing/lists';
-import {threadIdOf} from '../../../domain/messages/thread';
+import {openItem, type StoredItem} from '../../../domain/sealing/storedItem';
+import {nextTurn} from '../core/nextTurn';
 import type {Services} from '../core/services';
-import {watchQuery, type Watch} from '../core/watch';
-import {whileAllowed} from './threadAccess';
-import {newestOf, openDocument, type SealedDocument} from './documents';
+import {FETCHED_AT_ONCE} from '../sync/fetching';
+import {openView} from '../sync/view';
+import {documentsOf, fieldsOf, itemIn} from './documents';
+import {listNameOf} from './feeds';
 import {allPairKeys} from './pair';
 import {watchPeerKeys} from './peers';
-import {cacheNameOf, vaultOf} from './vault';
+import {vaultOf, type Vault} from './vault';
 
-const MOST_CACHED = 100;
-const BATCH = 100;
+/** In characters of envelope, and no item counts for less than `LEAST_WORK`. */
+const OPENED_IN_A_TURN = 40_000;
+const LEAST_WORK = 1000;
 
-export interface Page<Content = unknown> {
-  items: Item<Content>[];
-  hasMore: boolean;
+/** Opens items in slices, between which the screen draws. */
+export async function openItems(
+  keys: SealingKey[],
+  list: SealedList,
+  stored: StoredItem[],
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let work = 0;
+  for (const item of stored) {
+    const size = Math.max(LEAST_WORK, item.sealed?.length ?? 0);
+    if (work > 0 && work + size > OPENED_IN_A_TURN) {
+      await nextTurn();
+      work = 0;
+    }
+    work += size;
+    items.push(openItem(keys, list, item));
+  }
+  return items;
 }
 
-function watchNewest(services: Services, list: SealedList, count: number) {
-  const watch = watchQuery<SealedDocument>(
-    newestOf(services.backend.db, vaultOf(services).userId, list, count),
-  );
-  return 'peerId' in list
-    ? whileAllowed(
-        services,
-        'threadId' in list ? list.threadId : threadIdOf(list),
-        watch,
-      )
-    : watch;
-}
+export const changesTo = (list: SealedList, changes: Change[]): Change[] =>
+  changes.filter(change => nameOf(change.list) === nameOf(list));
 
-/** A list's newest items, opened: the device's copy until the server answers, with what is queued on top. */
-export const watchSealedList =
-  (
-    services: Services,
-    {list, count}: {list: SealedList; count: number},
-  ): Watch<Page> =>
-  (onValue, onFailure) => {
-    const {userId, keyring, storage, queue, lastSent} = vaultOf(services);
-    const opened = new Map<string, Item>();
-    let documents: SealedDocument[] | undefined;
-    let peerKeys: string[] | undefined;
-    let known: Item[] | null | undefined;
-    let stopped = false;
-    /** What the server has taken and no snapshot has brought back yet. An older snapshot must not undo it. */
-    const unechoed: Change[] = [];
-    const sentBefore = lastSent.get();
-
-    function addSent(change: Change) {
-      const before = known ?? [];
-      const after = applyChange(before, change, {
-        authorId: userId,
-        state: 'sent',
-      });
-      if (after !== before || !documents) {
-        unechoed.push(change);
-      }
-      known = known === undefined ? known : after;
-    }
-
-    function show() {
-      const waiting = queue.changes
-        .get()
-        .filter(change => nameOf(change.list) === nameOf(list));
-      if (stopped || known === undefined || (!known && waiting.length === 0)) {
-        return;
-      }
-      const items = waiting.reduce(
-        (before, change) =>
-          applyChange(before, change, {
-            authorId: userId,
-            state: change.refused ? 'refused' : 'queued',
-          }),
-        known ?? [],
-      );
-      onValue({
-        items: items.filter(({state}, at) => at < count || state !== 'sent'),
-        hasMore: (known ?? []).length > count || items.length > count,
-      });
-    }
-
-    let openings = 0;
-    async function open() {
-      const own = ++openings;
+/** A list's newest items from the phone's copy, opened again whenever either person gains a key. */
+export function openListView(
+  services: Services,
+  {keyring, feedOf}: Vault,
+  list: SealedList,
+  pageSize: number,
+) {
+  let peerKeys: string[] | undefined;
+  const view = openView(feedOf(list), {
+    list: listNameOf(list),
+    pageSize,
+    async open(stored) {
+      // An empty list needs no key, so a withdrawn copy never waits for one.
       const keys =
-        'peerId' in list
+        isPairList(list) && stored.length > 0
           ? peerKeys && (await allPairKeys(keyring, peerKeys))
           : keyring.held();
-      // An empty list needs no key, so a withdrawn copy never waits for one.
-      if (own !== openings || !documents || (!keys && documents.length > 0)) {
-        return;
-      }
-      known = documents.map(stored => {
-        const before = opened.get(stored.id + stored.sealed);
-        const item = before?.content
-          ? before
-          : openDocument(keys ?? [], userId, list, stored);
-        opened.set(stored.id + stored.sealed, item);
-        return item;
-      });
-      unechoed.splice(0).forEach(addSent);
-      storage.cache(cacheNameOf(list), known.slice(0, MOST_CACHED));
-      show();
+      return keys && openItems(keys, list, stored);
+    },
+  });
+
+  const countKeys = () => `${keyring.held().length}/${peerKeys?.length}`;
+  let openedWith = countKeys();
+  function reopenWithNewKeys() {
+    if (openedWith !== countKeys()) {
+      openedWith = countKeys();
+      view.reopen();
     }
+  }
 
-    storage.read<Item[]>(cacheNameOf(list)).then(cached => {
-      known ??= cached;
-      show();
-    }, onFailure);
-
-    const stops = [
-      keyring.state.watch(open),
-      queue.changes.watch(show),
-      lastSent.watch(change => {
-        if (
-          change &&
-          change !== sentBefore &&
-          nameOf(change.list) === nameOf(list)
-        ) {
-          addSent(change);
-        }
-      }),
-      watchNewest(
-        services,
-        list,
-        count + 1,
-      )(found => {
-        documents = found;
-        open();
-      }, onFailure),
-    ];
-    if ('peerId' in list) {
+  function start() {
+    const stops = [keyring.state.watch(reopenWithNewKeys)];
+    if (isPairList(list)) {
+      const takeKeys = (keys: string[] = []) => {
+        peerKeys = keys;
+        reopenWithNewKeys();
+      };
       stops.push(
-        watchPeerKeys(services, list.peerId)(found => {
-          peerKeys = found?.keys ?? [];
-          open();
-        }, onFailure),
+        watchPeerKeys(services, list.peerId)(
+          found => takeKeys(found?.keys),
+          // Whoever is signed in may read them, so this is a sign-out.
+          () => {},
+        ),
       );
     }
-    return () => {
-      stopped = true;
-      stops.forEach(stop => stop());
-    };
-  };
+    stops.push(view.start());
+    return () => stops.forEach(stop => stop());
+  }
+
+  return {...view, start};
+}
+
+/** One item as the phone has it, queued changes included. It asks the server nothing. */
+export async function readItem(vault: Vault, list: OwnList, id: string) {
+  const changes = changesTo(list, vault.queue.changes.get());
+  const {copy} = vault.feedOf(list);
+  // A queued edit becomes a second version only beside the item that it was made from.
+  const originals = changes.filter(({copyId}) => copyId === id);
+  const stored = await Promise.all(
+    [...new Set([id, ...originals.map(({itemId}) => itemId)])].map(one =>
+      copy.find(listNameOf(list), one),
+    ),
+  );
+  const items = await openItems(
+    vault.keyring.held(),
+    list,
+    stored.flatMap(item => item ?? []),
+  );
+  return (
+    withChanges(items, changes, vault.userId).find(item => item.id === id) ??
+    null
+  );
+}
+
+/** A list's items after a time, newest first and with none missing. It brings the copy up to date first, so it needs a connection. */
+export async function readStoredAfter(
+  {feedOf}: Vault,
+  list: SealedList,
+  time: number,
+): Promise<StoredItem[]> {
+  const {copy, pull, fetchOlder} = feedOf(list);
+  await pull();
+  const restarts = copy.restarts.get();
+  while (((await copy.progress())?.reached?.at ?? time) > time) {
+    await fetchOlder();
+  }
+  const found: StoredItem[] = [];
+  let last: StoredItem | undefined;
+  do {
+    const {items} = await copy.read(listNameOf(list), FETCHED_AT_ONCE, last);
+    found.push(...items.filter(({at}) => at > time));
+    last = items[FETCHED_AT_ONCE - 1];
+  } while (last && last.at > time);
+  if (copy.restarts.get() !== restarts) {
+    throw new Error('The copy started again while it was read');
+  }
+  return found;
+}
 
 /** Every item of a list, newest first, with what is still queued. It needs a connection. */
 export async function readWholeList<List extends OwnList>(
   services: Services,
   list: List,
 ) {
-  const {userId, keyring, queue} = vaultOf(services);
-  const waiting = queue.changes
-    .get()
-    .filter(change => nameOf(change.list) === nameOf(list));
-  const first = newestOf(services.backend.db, userId, list, BATCH);
-  const items: Item[] = [];
-  for (let page: typeof first | undefined = first; page;) {
-    const {docs}: QuerySnapshot = await getDocsFromServer(page);
-    items.push(
-      ...docs.map(found =>
-        openDocument(keyring.held(), userId, list, {
-          ...found.data(),
-          id: found.id,
-        } as SealedDocument),
-      ),
-    );
-    page = docs[BATCH - 1] && query(first, startAfter(docs[BATCH - 1]));
-  }
-  return waiting.reduce(
-    (before, change) =>
-      applyChange(before, change, {authorId: userId, state: 'queued'}),
-    items,
-  ) as Item<ContentOf<List>>[];
+  const vault = vaultOf(services);
+  const changes = changesTo(list, vault.queue.changes.get());
+  const stored = await readStoredAfter(vault, list, -Infinity);
+  const items = await openItems(vault.keyring.held(), list, stored);
+  return withChanges(items, changes, vault.userId) as Item<ContentOf<List>>[];
 }
 
-/** Deletes a whole list from the queue, the server and the device. It needs a connection. */
+/** Deletes all that the account has in a list's collection, from the queue, the server and every phone. It needs a connection. */
 export async function clearList(
   services: Services,
   list: OwnList,
 ): Promise<void> {
-  const {db} = services.backend;
-  const {userId, queue, storage} = vaultOf(services);
-  const nextPage = () => getDocsFromServer(newestOf(db, userId, list, BATCH));
+  const {db, userId, queue, feedOf} = vaultOf(services);
+  const feed = feedOf(list);
+  // A deletion's mark has no `at`, and so drops out.
+  const left = query(documentsOf(db, userId, list), orderBy('at', 'desc'));
+  const nextPage = () => getDocsFromServer(query(left, limit(FETCHED_AT_ONCE)));
   // Offline this throws, before anything has been dropped.
   await nextPage();
   await queue.discardList(list);
   for (let page = await nextPage(); !page.empty; page = await nextPage()) {
-    const batch = writeBatch(db);
-    page.forEach(({ref}) => batch.delete(ref));
-    await batch.commit();
+    const marks = page.docs.map(document => {
+      const item = itemIn(list, document);
+      const revisions = [...item.revisions.slice(-1), uuid()];
+      return {ref: document.ref, mark: {...item, revisions, sealed: undefined}};
+    });
+    await runTransaction(db, async transaction =>
+      marks.forEach(({ref, mark}) =>
+        transaction.set(ref, fieldsOf(list, userId, mark)),
+      ),
+    );
+    await feed.copy.writer().put(marks.map(({mark}) => mark));
   }
-  await storage.cache(cacheNameOf(list), []);
 }

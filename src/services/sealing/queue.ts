@@ -1,38 +1,46 @@
 import {v4 as uuid} from 'uuid';
 import {withoutWithdrawn, type Change} from '../../../domain/sealing/changes';
+import {
+  sealedNames,
+  type SealedName,
+} from '../../../domain/sealing/collections';
 import {nameOf, type SealedList} from '../../../domain/sealing/lists';
-import {MINUTE, SECOND} from '../../../domain/core/time';
-import {observable} from '../core/observable';
+import {serverNow} from '../core/clock';
 import {createMutex} from '../core/mutex';
+import {observable} from '../core/observable';
+import {createWorker} from '../core/worker';
 import type {SealedStorage} from './sealedStorage';
 
 type Queued = Change & {order: number};
 
 type NewChange = Pick<Change, 'list' | 'at' | 'content'> &
-  Partial<Pick<Change, 'itemId' | 'base'>>;
+  Partial<Pick<Change, 'id' | 'itemId' | 'base'>>;
+
+/** `editedAs` is the revision of another phone's that a deletion found in its way. */
+export type Outcome = 'sent' | 'refused' | {editedAs: string | null};
 
 /** It throws when the change is worth trying again. Its last step before writing is `throwIfWithdrawn`. */
 type Deliver = (
   change: Change,
   throwIfWithdrawn: () => void,
-) => Promise<'sent' | 'refused'>;
+) => Promise<Outcome>;
 
-const FIRST_RETRY = 2 * SECOND;
+const rowOf = (id: string) => `queue/${id}`;
 
 /** The one offline queue. A change is on the device before `add` returns, and leaves only once the server has it. */
 export function openQueue(storage: SealedStorage, deliver: Deliver) {
   const changes = observable<Queued[]>([]);
+  /** The rows that are there and cannot be read. */
+  const unreadable = observable<string[]>([]);
   const editing = createMutex();
-  const sending = createMutex();
+  const onTheirWay = new Map<SealedName, Promise<unknown>>();
   let running = false;
-  let wait = FIRST_RETRY;
-  let timer: ReturnType<typeof setTimeout> | undefined;
 
   const find = (id: string | null) =>
     changes.get().find(change => change.id === id);
   const without = (id: string) =>
     changes.get().filter(change => change.id !== id);
-  const write = (change: Queued) => storage.write(`queue/${change.id}`, change);
+  const write = (change: Queued) => storage.write(rowOf(change.id), change);
 
   /** A withdrawn change leaves the queue at once, and the disk after that. */
   async function show(all: Queued[]) {
@@ -44,7 +52,7 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
         .filter(change => !untouched.has(change))
         .map(({id}) => {
           const emptied = find(id);
-          return emptied ? write(emptied) : storage.remove(`queue/${id}`);
+          return emptied ? write(emptied) : storage.remove(rowOf(id));
         }),
     );
   }
@@ -55,11 +63,11 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
   }
 
   async function discard(id: string) {
-    await storage.remove(`queue/${id}`);
+    await storage.remove(rowOf(id));
     changes.set(without(id));
   }
 
-  const discardWhere = (test: (change: Change) => boolean) =>
+  const discardWhere = (test: (change: Change) => unknown) =>
     editing(() =>
       Promise.all(
         changes
@@ -69,74 +77,88 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
       ),
     );
 
-  const load = () =>
-    editing(async () => {
-      const names = await storage.namesIn('queue');
-      const stored = await Promise.all(
-        names.map(name => storage.read<Queued>(name)),
-      );
-      await show(stored.filter(change => change !== null));
-    });
-
   async function send(change: Queued) {
     const isWithdrawn = () => find(change.id) !== change;
-    const outcome = await deliver(change, () => {
+    const delivery = deliver(change, () => {
       if (isWithdrawn()) {
         throw new Error('Withdrawn on its way');
       }
     });
+    onTheirWay.set(change.list.collection, delivery);
+    const outcome = await delivery;
     await editing(async () => {
       if (outcome === 'sent') {
         await discard(change.id);
       } else if (!isWithdrawn()) {
-        await put({...change, refused: true});
+        await put({
+          ...change,
+          refused: true,
+          ...(outcome !== 'refused' && {
+            outdated: true,
+            base: outcome.editedAs,
+          }),
+        });
       }
     });
   }
 
-  const flush = (): Promise<void> =>
-    sending(async () => {
-      clearTimeout(timer);
-      // A list waits behind its own undelivered change, and behind no other list's.
-      const stalled = new Set<string>();
-      for (const {id} of changes.get()) {
-        // As it is now, after the wait for those before it.
-        const change = find(id);
-        if (
-          running &&
-          change &&
-          !change.refused &&
-          !stalled.has(nameOf(change.list))
-        ) {
-          try {
-            await send(change);
-            wait = FIRST_RETRY;
-          } catch {
-            stalled.add(nameOf(change.list));
-          }
-        }
+  async function sendAllOf(collection: SealedName) {
+    // A list waits behind its own undelivered change, and behind no other list's.
+    const stalled = new Set<string>();
+    for (const {id, list} of changes.get()) {
+      // As it is now, after the wait for those before it.
+      const change = running && list.collection === collection && find(id);
+      if (change && !change.refused && !stalled.has(nameOf(list))) {
+        await send(change).catch(() => stalled.add(nameOf(list)));
       }
-      if (running && stalled.size > 0) {
-        timer = setTimeout(flush, wait);
-        wait = Math.min(2 * wait, MINUTE);
-      }
-    });
+    }
+    if (running && stalled.size > 0) {
+      throw new Error('Some changes are still to be sent');
+    }
+  }
+
+  // Each collection sends by itself, so a slow or large change holds up no other kind.
+  const senders = sealedNames().map(name =>
+    createWorker(() => sendAllOf(name)),
+  );
+  const flush = () => Promise.all(senders.map(sendAll => sendAll()));
 
   return {
     changes,
-    load,
+    unreadable,
 
-    add: ({itemId, base = null, ...rest}: NewChange) =>
+    /** Safe to repeat: it reads the rows that it does not have yet. */
+    load: () =>
       editing(async () => {
-        const id = uuid();
+        const known = new Set(changes.get().map(({id}) => rowOf(id)));
+        const names = (await storage.namesIn('queue')).filter(
+          name => !known.has(name),
+        );
+        const found = await Promise.all(
+          names.map(name => storage.read<Queued>(name).catch(() => null)),
+        );
+        unreadable.set(names.filter((_, at) => !found[at]));
+        await show([...changes.get(), ...found.filter(row => row !== null)]);
+        flush();
+      }),
+
+    /** Adding the same `id` again does nothing, also once that change has been sent. */
+    add: ({id = uuid(), itemId = id, base = null, ...rest}: NewChange) =>
+      editing(async () => {
+        if (find(id)) {
+          return;
+        }
         const before = find(base);
+        const orders = changes.get().map(({order}) => order + 1);
         await put({
           ...rest,
           id,
-          itemId: before?.itemId ?? itemId ?? id,
+          itemId: before?.itemId ?? itemId,
           copyId: before?.copyId ?? id,
           base: before?.refused ? before.base : base,
-          order: Math.max(0, ...changes.get().map(({order}) => order)) + 1,
+          ownOnly: rest.content === null && before && before.itemId !== itemId,
+          // By the clock too, so that it follows a row which could not be read.
+          order: Math.max(serverNow(), ...orders.slice(-1)),
         });
         if (before?.refused) {
           await discard(before.id);
@@ -148,7 +170,7 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
       editing(async () => {
         const change = find(id);
         if (change) {
-          await put({...change, refused: false});
+          await put({...change, refused: false, outdated: false});
           flush();
         }
       }),
@@ -156,16 +178,21 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
     discard,
     discardWhere,
 
+    discardUnreadable: () =>
+      editing(async () => {
+        await Promise.all(unreadable.get().map(storage.remove));
+        unreadable.set([]);
+      }),
+
     /** Waits for the change that is on its way, so that none arrives afterwards. */
-    discardList: (list: SealedList) =>
-      sending(() =>
-        discardWhere(change => nameOf(change.list) === nameOf(list)),
-      ),
+    async discardList(list: SealedList) {
+      await discardWhere(change => nameOf(change.list) === nameOf(list));
+      await Promise.allSettled([onTheirWay.get(list.collection)]);
+    },
 
     /** It runs while there is a connection and a key to seal with. */
-    setRunning(next: boolean): Promise<void> {
+    setRunning(next: boolean) {
       running = next;
-      wait = FIRST_RETRY;
       return flush();
     },
   };

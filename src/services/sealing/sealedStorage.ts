@@ -2,6 +2,7 @@ import {Refusal} from '../../../domain/refusal';
 import {seal, unseal} from '../../../domain/sealing/envelope';
 import type {DeviceStorage} from '../device/storage';
 import {createMutex} from '../core/mutex';
+import type {Row} from '../sync/rows';
 import type {Keyring} from './keyring';
 
 export const SEALED_PREFIX = 'sealed.v1/';
@@ -19,29 +20,57 @@ export function openSealedStorage(
   const runExclusive = createMutex();
   runExclusive(() => keyring.loaded);
 
-  const write = (name: string, value: unknown) =>
+  const get = (name: string) => storage.getItem(prefix + name);
+  const open = (name: string, envelope: string) =>
+    unseal(keyring.held(), placeOf(name), envelope);
+
+  const write = (name: string, value: unknown, envelopes: string[] = []) =>
     runExclusive(async () => {
       const [key] = keyring.held().slice(-1);
       if (!key) {
         throw new Refusal('keyMissing');
       }
-      await storage
-        .setItem(prefix + name, seal(key, placeOf(name), value))
-        .catch(() => {
-          throw new Refusal('deviceStorageFailed');
-        });
+      const lines = [...envelopes, seal(key, placeOf(name), value)];
+      await storage.setItem(prefix + name, lines.join('\n')).catch(() => {
+        throw new Refusal('deviceStorageFailed');
+      });
     });
 
   return {
-    write,
+    write: (name: string, value: unknown) => write(name, value),
 
     /** For a copy of what the server has, which is no loss if it cannot be written. */
     cache: (name: string, value: unknown) => write(name, value).catch(() => {}),
 
     read: <Value>(name: string) =>
-      runExclusive(async () => {
-        const envelope = (await storage.getItem(prefix + name)) ?? '';
-        return unseal(keyring.held(), placeOf(name), envelope) as Value | null;
+      runExclusive(
+        async () => open(name, (await get(name)) ?? '') as Value | null,
+      ),
+
+    /**
+     * A line for each item's own envelope, which is not sealed twice, and then one that seals all
+     * else about them. A row that is cut short therefore never opens.
+     */
+    writeRow: (name: string, items: {sealed?: string}[]) =>
+      write(
+        name,
+        items.map(item => ({...item, sealed: undefined})),
+        items.map(({sealed}) => sealed ?? ''),
+      ),
+
+    /** Until the phone has a key it has no rows, rather than damaged ones. */
+    readRow: <Item>(name: string) =>
+      runExclusive(async (): Promise<Row<Item>> => {
+        const lines = (await get(name))?.split('\n');
+        if (!lines || keyring.held().length === 0) {
+          return null;
+        }
+        const items = open(name, lines.pop() ?? '') as Item[] | null;
+        return (
+          items?.map((item, at) =>
+            lines[at] ? {...item, sealed: lines[at]} : item,
+          ) ?? 'damaged'
+        );
       }),
 
     remove: (name: string) =>

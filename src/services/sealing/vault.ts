@@ -1,72 +1,88 @@
 import {Refusal, type RefusalCode} from '../../../domain/refusal';
-import {
-  applyChange,
-  type Change,
-  type Item,
-} from '../../../domain/sealing/changes';
-import {nameOf, type SealedList} from '../../../domain/sealing/lists';
+import {descendsFrom} from '../../../domain/sealing/changes';
 import {refusalCodeOf} from '../core/backend';
 import {observable} from '../core/observable';
 import type {Services} from '../core/services';
+import {createWorker} from '../core/worker';
+import {openRows} from '../sync/rows';
 import {writeChange} from './documents';
+import {openFeeds} from './feeds';
 import {openKeyring} from './keyring';
 import {openQueue} from './queue';
 import {openSealedStorage} from './sealedStorage';
 
 const FINAL_REFUSALS: RefusalCode[] = ['notAllowed', 'peerKeyMissing'];
 
-export const cacheNameOf = (list: SealedList) => `cache/${nameOf(list)}`;
-
 function createVault(services: Services, userId: string) {
   const {db} = services.backend;
   const keyring = openKeyring(services, userId);
   const storage = openSealedStorage(services.storage, keyring, userId);
-  const lastSent = observable<Change | null>(null);
-  let online = false;
+  const rows = openRows(storage);
+  const online = observable(false);
+  /** True for a therapist who is suspended or has closed their account. */
+  const accessRevoked = observable(false);
+  const isOpen = observable(true);
+  const account = {db, userId, rows, online, accessRevoked};
+
+  const feedOf = openFeeds(account, itemId => {
+    // A deletion that waited for its author's word has been done elsewhere.
+    queue
+      .discardWhere(change => change.outdated && change.itemId === itemId)
+      .catch(() => {});
+  });
 
   const queue = openQueue(storage, async (change, throwIfWithdrawn) => {
     try {
-      await writeChange(db, keyring, userId, change, throwIfWithdrawn);
+      const {outcome, items} = await writeChange(
+        db,
+        keyring,
+        userId,
+        change,
+        throwIfWithdrawn,
+      );
+      // The connection may drop before the sync brings the item back, and it must not vanish meanwhile.
+      const {copy, status} = feedOf(change.list);
+      if (!status.get().denied) {
+        await copy.writer().put(items, descendsFrom);
+      }
+      return outcome;
     } catch (failure) {
       if (FINAL_REFUSALS.includes(refusalCodeOf(failure))) {
         return 'refused';
       }
       throw failure;
     }
-    // The connection may drop before a snapshot brings the item back, and it must not vanish meanwhile.
-    const name = cacheNameOf(change.list);
-    const cached = (await storage.read<Item[]>(name)) ?? [];
-    await storage.cache(
-      name,
-      applyChange(cached, change, {authorId: userId, state: 'sent'}),
-    );
-    lastSent.set(change);
-    return 'sent';
   });
   const resume = () =>
-    queue.setRunning(online && keyring.state.get().status === 'ready');
-  // A key that arrives later may open changes that were queued with it.
-  keyring.state.watch(() => queue.load().then(resume));
+    queue.setRunning(online.get() && keyring.state.get().status === 'ready');
+  const loadQueue = createWorker(async () => isOpen.get() && queue.load());
+  // A key that arrives later may open changes that were queued with it, and seal what waited for it.
+  keyring.state.watch(() => {
+    loadQueue().then(resume);
+    rows.flush();
+  });
 
   return {
-    userId,
+    ...account,
     keyring,
     storage,
     queue,
-    lastSent,
-    /** True for a therapist who is suspended or has closed their account. */
-    accessRevoked: observable(false),
+    feedOf,
+    isOpen,
     setOnline(next: boolean) {
-      online = next;
-      if (online && keyring.state.get().status === 'failed') {
+      online.set(next);
+      if (next && keyring.state.get().status === 'failed') {
         keyring.reload();
+      }
+      if (queue.unreadable.get().length > 0) {
+        loadQueue();
       }
       resume();
     },
   };
 }
 
-/** The signed-in account's keys, sealed storage and queue. */
+/** The signed-in account's keys, sealed storage, copy and queue. */
 export type Vault = ReturnType<typeof createVault>;
 
 const vaults = new WeakMap<Services, Vault>();
@@ -75,6 +91,7 @@ const vaults = new WeakMap<Services, Vault>();
 export function closeVault(services: Services): void {
   const vault = vaults.get(services);
   vaults.delete(services);
+  vault?.isOpen.set(false);
   vault?.setOnline(false);
   vault?.keyring.close();
 }
@@ -91,4 +108,16 @@ export function vaultOf(services: Services): Vault {
     throw new Refusal('signedOut');
   }
   return vault;
+}
+
+/** Makes something once for each vault, so that it lasts exactly as long as the sign-in. */
+export function perVault<Made, Rest extends unknown[]>(
+  make: (vault: Vault, ...rest: Rest) => Made,
+) {
+  const made = new WeakMap<Vault, Made>();
+  return (vault: Vault, ...rest: Rest): Made => {
+    const one = made.get(vault) ?? make(vault, ...rest);
+    made.set(vault, one);
+    return one;
+  };
 }

@@ -1,13 +1,14 @@
-import {SHARES} from '../../../domain/safety/sharing';
+import {isPairList} from '../../../domain/sealing/lists';
 import {watchOwnProfile} from './profile';
 import type {Services} from '../core/services';
+import {threadPartsOf} from '../messages/threadParts';
+import {PAIRS} from '../sealing/feeds';
 import {withOfflineCache} from '../sealing/offlineCache';
 import {vaultOf} from '../sealing/vault';
+import {COPY_FOLDER} from '../sync/rows';
 
-/** Messages, read markers, shares, and what the phone concluded from them. The threads themselves lead to the notes, and stay. */
-const FROM_PATIENTS = new RegExp(
-  `^cache/(threads/.+/|riskMarks|${SHARES.join('|')})`,
-);
+/** Read markers, and what the phone concluded from messages. The threads themselves lead to the notes, and stay. */
+const FROM_PATIENTS = /^cache\/(threads\/.+\/|riskMarks)/;
 
 export const watchSuspended = (services: Services) =>
   withOfflineCache<boolean>(services, 'suspended', (onValue, onFailure) =>
@@ -22,13 +23,18 @@ export async function setAccessRevoked(
   services: Services,
   isRevoked: boolean,
 ): Promise<void> {
-  const {accessRevoked, queue, storage} = vaultOf(services);
+  const vault = vaultOf(services);
+  const {accessRevoked, queue, rows, storage} = vault;
   accessRevoked.set(isRevoked);
   if (isRevoked) {
+    if ((await storage.namesIn(`${COPY_FOLDER}/${PAIRS}`)).length > 0) {
+      await threadPartsOf(vault).forget();
+    }
     const cached = await storage.namesIn('cache');
     await Promise.all([
       ...cached.filter(name => FROM_PATIENTS.test(name)).map(storage.remove),
-      queue.discardWhere(({list}) => list.collection === 'messages'),
+      rows.removeFolder(PAIRS),
+      queue.discardWhere(({list}) => isPairList(list)),
       services.forgetSharedFiles(),
     ]);
   }

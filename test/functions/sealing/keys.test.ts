@@ -2,7 +2,7 @@ import {base64} from '@scure/base';
 import fc from 'fast-check';
 import {carryKey} from '../../../domain/sealing/carriedKeys';
 import {accountKeyOf, newSecret} from '../../../domain/sealing/keys';
-import {JOURNAL, sharedBetween} from '../../../domain/sealing/lists';
+import {JOURNAL, listIn} from '../../../domain/sealing/lists';
 import {signOut} from '../../../src/services/account/signOut';
 import {findLosses} from '../../../src/services/account/signOutLosses';
 import {closeVault} from '../../../src/services/sealing/vault';
@@ -159,7 +159,7 @@ test('signing out names unsent work and each withdrawal that still waits', async
   await storage.write('drafts/entry', {text: 'A medias'});
   await queue.add({list: JOURNAL, at: 1, content: {text: 'Hoy'}});
   await queue.add({
-    list: sharedBetween('emergencyDetails', thread, ana.id),
+    list: listIn('emergencyDetails', thread, ana.id),
     itemId: thread.id,
     at: 1,
     content: null,

@@ -1,5 +1,5 @@
 import {lostTherapist} from '../../../domain/messages/calls';
-import {SHARES} from '../../../domain/safety/sharing';
+import {SHARES} from '../../../domain/sealing/collections';
 import {isOpen, threadIdOf} from '../../../domain/messages/thread';
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {changeName} from '../../../functions/src/account/names';

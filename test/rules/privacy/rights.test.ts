@@ -5,6 +5,11 @@ import {
   serverTimestamp,
   setDoc,
 } from 'firebase/firestore';
+import {
+  sealedCollection,
+  sealedNames,
+} from '../../../domain/sealing/collections';
+import {listIn, ownerFields, pathOf} from '../../../domain/sealing/lists';
 import {responseOf} from '../../../domain/directory/matching/questionnaire';
 import {blankForm} from '../../../domain/verification/form';
 import {ANSWERS} from '../../support/answers';
@@ -17,14 +22,13 @@ import {
   resetTo,
   store,
 } from '../../support/rules';
+import {DELETION_MARK, IMMUTABLE_ITEM, ITEM} from '../../support/sealedRules';
 import {text} from '../../support/sources';
 
 describeAccess({path: 'accountChanges/patient', data: {at: 1}});
 describeAccess({path: 'creditors/therapist', data: {role: 'therapist'}});
 
 const sealed = '1.00ff.AAAA';
-const item = {at: 1, updatedAt: 1, revisions: ['a'], sealed};
-const entry = {patientId: 'patient', ...item};
 const key = letter => `${letter.repeat(43)}=`;
 const sent = {senderId: 'patient', sentAt: serverTimestamp(), sealed};
 const THREAD = 'threads/therapist_patient';
@@ -40,6 +44,29 @@ const writes = (actor, path, data, operations) =>
       operation === 'create' ? null : data,
       operation === 'delete' ? null : data,
     ]);
+
+function sealedWrites(name) {
+  const {author, conflict, path: home} = sealedCollection(name);
+  const actor = author === 'either' ? 'patient' : author;
+  const list = listIn(name, PARTIES, actor);
+  const path = `${pathOf(list)}/therapist_patient`;
+  const own = fields => ({...ownerFields(list, actor), ...fields});
+  if (conflict === 'immutable') {
+    return writes(actor, path, own(IMMUTABLE_ITEM), 'create');
+  }
+  if (home === 'share') {
+    return writes(actor, path, own(ITEM), 'create update delete');
+  }
+  return [
+    ...writes(
+      actor,
+      path,
+      own(ITEM),
+      conflict === 'deleteOnly' ? 'create' : 'create update',
+    ),
+    ['update', path, actor, own(ITEM), own(DELETION_MARK)],
+  ];
+}
 
 const WRITES = [
   ...writes('patient', 'users/patient', accountOf('patient'), 'update'),
@@ -84,28 +111,11 @@ const WRITES = [
     {keys: [sealed]},
     {keys: [sealed, sealed]},
   ],
-  ...writes('patient', 'journalEntries/one', entry, 'create update delete'),
-  ...writes('patient', 'safetyPlans/one', entry, 'create update delete'),
-  ...['emergencyDetails', 'moodSummaries'].flatMap(name =>
-    writes(
-      'patient',
-      `${name}/therapist_patient`,
-      {...PARTIES, ...item},
-      'create update delete',
-    ),
-  ),
-  ...writes('patient', 'assistantMessages/one', entry, 'create delete'),
-  ...writes(
-    'therapist',
-    'clinicalNotes/one',
-    {...PARTIES, ...item},
-    'create update delete',
-  ),
-  ...writes('patient', `${THREAD}/messages/one`, sent, 'create'),
+  ...sealedNames().flatMap(sealedWrites),
   ...writes(
     'patient',
     `${THREAD}/readMarkers/patient`,
-    {readUpTo: 1},
+    {readUpTo: 1, unopened: []},
     'create update',
   ),
 ];

@@ -1,4 +1,3 @@
-import {serverTimestamp} from 'firebase/firestore';
 import {
   ANY_PATIENT,
   PARTIES,
@@ -8,6 +7,7 @@ import {
   asParty,
   describeAccess,
 } from '../../support/rules';
+import {IMMUTABLE_ITEM, ITEM} from '../../support/sealedRules';
 
 const THREAD = 'threads/therapist_patient';
 const SHARES = ['emergencyDetails', 'moodSummaries'].map(
@@ -20,9 +20,13 @@ const linked = {
   'rooms/room': {...PARTIES, closesAt: Date.UTC(2200, 0)},
   'therapistProfiles/therapist': {status: 'approved'},
 };
-const sealed = '1.ab12.AAAA';
-const sentBy = senderId => ({senderId, sentAt: serverTimestamp(), sealed});
-const share = {...PARTIES, at: 1, updatedAt: 1, revisions: ['first'], sealed};
+const {size, ...signal} = IMMUTABLE_ITEM;
+const sentBy = (senderId, path) => ({
+  senderId,
+  ...signal,
+  ...(path.startsWith(THREAD) && {size}),
+});
+const share = {...PARTIES, ...ITEM};
 
 const closed = id => ({[`users/${id}`]: {...accountOf(id), deletedAt: 1}});
 const THERAPIST_GONE = [
@@ -31,7 +35,7 @@ const THERAPIST_GONE = [
 ];
 
 describe.each(SENT)('sent by the therapist', path => {
-  const sent = {path, data: sentBy('therapist')};
+  const sent = {path, data: sentBy('therapist', path)};
   const reads = {get: RECEIVERS, list: RECEIVERS};
   describeAccess({
     ...sent,
@@ -52,7 +56,7 @@ describe.each(THERAPIST_GONE)('sent to a therapist who %s', (_, state) => {
   for (const path of SENT) {
     describeAccess({
       path,
-      data: sentBy('patient'),
+      data: sentBy('patient', path),
       given: {...linked, ...state},
       allow: {get: ANY_PATIENT, list: ANY_PATIENT},
     });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import {applyChange, revisionOf} from '../../../domain/sealing/changes';
+import {revisionOf, withChanges} from '../../../domain/sealing/changes';
 import {accountKeyOf, newSecret} from '../../../domain/sealing/keys';
-import {JOURNAL, notesOn, sharedBetween} from '../../../domain/sealing/lists';
+import {JOURNAL, notesOn, listIn} from '../../../domain/sealing/lists';
 import {openQueue} from '../../../src/services/sealing/queue';
 import {openSealedStorage} from '../../../src/services/sealing/sealedStorage';
 
@@ -33,7 +33,7 @@ async function phoneOn(server) {
     if (change.content === 'refused') {
       return 'refused';
     }
-    server.items = applyChange(server.items, change, {state: 'sent'});
+    server.items = withChanges(server.items, [change], 'me');
     server.arrived.add(change.content);
     if (link === 'losesReplies') {
       throw new Error('No reply');
@@ -44,19 +44,13 @@ async function phoneOn(server) {
   const phone = {
     disk,
     device,
-    sees: () =>
-      phone.queue.changes
-        .get()
-        .reduce(
-          (items, change) => applyChange(items, change, {state: 'queued'}),
-          server.items,
-        ),
+    sees: () => withChanges(server.items, phone.queue.changes.get(), 'me'),
     save: (content, item, list = JOURNAL) =>
       phone.queue.add({
         list,
         content,
         at: 0,
-        itemId: item?.id,
+        itemId: list.peerId ?? item?.id,
         base: item && revisionOf(item),
       }),
     connect(next) {
@@ -193,8 +187,8 @@ test('a refused or stuck change keeps its text and holds up no other, and an edi
 });
 
 describe.each([
-  ['an address', sharedBetween('emergencyDetails', PAIR, 'me')],
-  ['a mood summary', sharedBetween('moodSummaries', PAIR, 'me')],
+  ['an address', listIn('emergencyDetails', PAIR, 'me')],
+  ['a mood summary', listIn('moodSummaries', PAIR, 'me')],
   ['an entry', JOURNAL],
   ['a note', notesOn('someone')],
 ])('%s that is taken back', (_, list) => {
@@ -239,7 +233,8 @@ describe.each([
   });
 
   test('behind a change that hangs is never sent', async () => {
-    await phone.save('slow', undefined, notesOn('other'));
+    const sameKind = {...list, patientId: 'other', peerId: 'other'};
+    await phone.save('slow', undefined, sameKind);
     await phone.save('secret', undefined, list);
     phone.reading = ({content}) => content === 'slow' && withdraw();
     await reconnect();
@@ -269,7 +264,7 @@ test('an address that was replaced offline is never sent, and another therapist 
   const server = newServer();
   const phone = await phoneOn(server);
   const detailsFor = therapistId =>
-    sharedBetween('emergencyDetails', {...PAIR, therapistId}, 'me');
+    listIn('emergencyDetails', {...PAIR, therapistId}, 'me');
   await phone.save('home', undefined, detailsFor('one'));
   await phone.save('hotel', undefined, detailsFor('other'));
   await phone.save('office', undefined, detailsFor('one'));
@@ -282,4 +277,48 @@ test('a full disk fails the save, so the editor keeps the text', async () => {
   phone.device.setItem = () => Promise.reject(new Error('Full'));
   await expect(phone.save('text')).rejects.toThrow('deviceStorageFailed');
   expect(phone.sees()).toEqual([]);
+});
+
+test('a change that hangs holds up no other collection', async () => {
+  const server = newServer();
+  const phone = await phoneOn(server);
+  await phone.save('slow', undefined, notesOn('someone'));
+  await phone.save('quick');
+  const overtaken = new Promise(resolve => (phone.committing = resolve));
+  phone.reading = ({content}) => content === 'slow' && overtaken;
+  await phone.connect('up');
+  expect([...server.arrived]).toEqual(['quick', 'slow']);
+});
+
+test('the same change added twice is stored once, also after it was sent', async () => {
+  const server = newServer();
+  const phone = await phoneOn(server);
+  const change = {id: 'same', list: JOURNAL, at: 0, content: 'text'};
+  for (const link of ['down', 'up', 'up']) {
+    await phone.queue.add(change);
+    await phone.connect(link);
+    expect(textsOf(phone.sees())).toEqual(['text']);
+  }
+});
+
+test('a row that is cut short or fails to be read is told of, hides no other, and is read again', async () => {
+  const phone = await phoneOn(newServer());
+  for (const text of ['cut', 'busy', 'fine']) {
+    await phone.save(text);
+  }
+  const [cut, busy] = phone.disk.keys();
+  const {getItem} = phone.device;
+  phone.disk.set(cut, phone.disk.get(cut).slice(0, -8));
+  phone.device.getItem = name =>
+    name === busy ? Promise.reject(new Error('Busy')) : getItem(name);
+  await phone.restart();
+  expect(textsOf(phone.sees())).toEqual(['fine']);
+  expect(phone.queue.unreadable.get()).toHaveLength(2);
+
+  phone.device.getItem = getItem;
+  await phone.queue.load();
+  expect(textsOf(phone.sees())).toEqual(['busy', 'fine']);
+  expect(phone.queue.unreadable.get()).toHaveLength(1);
+  await phone.queue.discardUnreadable();
+  expect(phone.disk.has(cut)).toBe(false);
 });

@@ -38,7 +38,7 @@ export function SessionDetailScreen({
   const user = useUser();
   const now = useNow();
   const {bookingId} = route.params;
-  const session = useBooking(bookingId, now);
+  const session = useBooking(bookingId);
   const payment = usePaymentQuery(bookingId);
   const format = useFormat();
   const side = useSide();

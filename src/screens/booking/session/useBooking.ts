@@ -1,19 +1,11 @@
-import {skipToken} from '@reduxjs/toolkit/query';
-import {useBookingQuery, useHomeSessionsQuery} from '../../../store/booking';
-import {useSide} from '../../../hooks/useUser';
-import {useOnline} from '../../../hooks/useOnline';
-import {recentSessionsAt} from '../../../hooks/usePatientSessions';
+import {useBookingQuery, useKeptSessionQuery} from '../../../store/booking';
 
-/** One session. Offline, the copy that a patient's Home shows will do. */
-export function useBooking(bookingId: string, now: number) {
-  const online = useOnline();
-  const side = useSide();
+/** One session. Until the server answers, the phone's copy will do. */
+export function useBooking(bookingId: string) {
   const query = useBookingQuery(bookingId);
-  const listed = useHomeSessionsQuery(
-    !online && side === 'patient' ? recentSessionsAt(now) : skipToken,
-  ).currentData?.find(({id}) => id === bookingId);
+  const kept = useKeptSessionQuery({id: bookingId}).currentData;
 
-  return listed && query.currentData === undefined
-    ? {...query, data: listed, currentData: listed}
+  return kept && query.currentData === undefined
+    ? {...query, data: kept, currentData: kept}
     : query;
 }

@@ -24,6 +24,7 @@ import {InvitationPrompt} from '../../../components/InvitationPrompt';
 import {FindTherapist} from '../../directory/matching/FindTherapist';
 import {PaymentsLink} from '../../payments/PaymentsLink';
 import {MoodPrompt} from '../../journal/MoodPrompt';
+import {UnreadableChanges} from '../../sealing/items/UnreadableChanges';
 import {SafetyLinks} from './SafetyLinks';
 import {BookAgain} from '../../booking/BookAgain';
 import {ProposalCard} from '../../booking/session/ProposalCard';
@@ -108,6 +109,7 @@ export function HomeScreen() {
         <PlanCard key={plan.id} plan={plan} now={now} />
       ))}
       {last && <BookAgain after={last} now={now} />}
+      <UnreadableChanges />
       <MoodPrompt />
       {later.length > 0 && (
         <Section title={t('home.later')}>{later.map(rowOf)}</Section>

@@ -107,7 +107,7 @@ export function AgendaScreen() {
                     </Text>
                   )}
                 </Row>
-                <DaySessions sessions={sessions} range={range} now={now} />
+                <DaySessions sessions={sessions} now={now} />
               </Column>
             );
           })

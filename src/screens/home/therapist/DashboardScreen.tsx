@@ -21,7 +21,7 @@ import {InviteRow} from '../../patients/invitations/InviteRow';
 import {PayoutAlert} from '../../payments/earnings/PayoutAlert';
 import {ProfileStatus} from '../../verification/therapist/ProfileStatus';
 import {PendingRisks} from '../../safety/risk/PendingRisks';
-import {EmergencyCopies} from '../../safety/sharing/EmergencyCopies';
+import {UnreadableChanges} from '../../sealing/items/UnreadableChanges';
 import {ActionTiles} from '../../../components/ActionTiles';
 import {PracticeSummary} from './PracticeSummary';
 import {DaySessions} from './DaySessions';
@@ -61,8 +61,8 @@ export function DashboardScreen() {
     <Screen
       onRefresh={refresh}
       hero={<PracticeSummary sessionsToday={sessions?.length} now={now} />}>
-      {near.data && <EmergencyCopies sessions={near.data} />}
       <PendingRisks now={now} />
+      <UnreadableChanges />
       <ProfileStatus />
       <PayoutAlert />
       <PracticeAlerts now={now} />
@@ -94,7 +94,7 @@ export function DashboardScreen() {
         <Loaded query={near} skeletonRows={2}>
           {() =>
             sessions?.length ? (
-              <DaySessions sessions={sessions} range={range} now={now} />
+              <DaySessions sessions={sessions} now={now} />
             ) : (
               <EmptyState icon={Coffee} title={t('dashboard.noneToday')}>
                 <Button

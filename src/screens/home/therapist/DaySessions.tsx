@@ -2,24 +2,22 @@ import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../../domain/booking/booking';
 import {isAskedToKeep, openProposal} from '../../../../domain/booking/proposal';
 import {SessionRow} from '../../../components/SessionRow';
-import {useFirstSessionsQuery} from '../../../store/patients';
+import {useThreads} from '../../../hooks/useThreads';
 import {useCalendarClash} from '../../../hooks/useCalendarClash';
 import type {KeptHour} from '../../../hooks/useKeptHours';
 import {KeptHourRow} from './KeptHourRow';
 
 interface DaySessionsProps {
   sessions: (Booking | KeptHour)[];
-  /** The range that the screen shows, so that its days share one listener. */
-  range: {from: number; to: number};
   now: number;
 }
 
 /** One day's sessions, with a patient's first marked as such. */
-export function DaySessions({sessions, range, now}: DaySessionsProps) {
+export function DaySessions({sessions, now}: DaySessionsProps) {
   const {t} = useTranslation();
-  const newcomers = useFirstSessionsQuery(range).data ?? [];
+  const {threads} = useThreads();
   const isFirst = ({patientId, startAt}: Booking) =>
-    newcomers.some(
+    threads.some(
       patient =>
         patient.patientId === patientId && patient.firstSessionAt === startAt,
     );

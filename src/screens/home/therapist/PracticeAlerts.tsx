@@ -11,7 +11,7 @@ import {
 } from '../../../store/scheduling';
 import {useOwnProfileQuery} from '../../../store/verification';
 import {useMarket} from '../../../hooks/useMarket';
-import {useTakenTime} from '../../../hooks/useTakenTime';
+import {useBusyTime} from './useBusyTime';
 import {CalendarClashes} from './CalendarClashes';
 
 /** What keeps patients from booking well: a profile outside the market, no free hour, or a calendar that we can no longer read. */
@@ -20,7 +20,7 @@ export function PracticeAlerts({now}: {now: number}) {
   const navigation = useNavigation();
   const hours = useAvailabilityQuery().data;
   const link = useCalendarLinkQuery().data;
-  const busy = useTakenTime(now, LOW_AVAILABILITY_DAYS).busy.data ?? [];
+  const busy = useBusyTime(now).data ?? [];
   const to = now + LOW_AVAILABILITY_DAYS * DAY;
   const isFull =
     hours === null ||

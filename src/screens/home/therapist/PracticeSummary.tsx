@@ -6,7 +6,7 @@ import {IconLine} from '../../../components/IconLine';
 import {ProfileHeader} from '../../../components/ProfileHeader';
 import {useMonthEarnings} from '../../../hooks/useMonthEarnings';
 import {useListingQuery} from '../../../store/directory';
-import {usePatientCount} from './usePatientCount';
+import {useThreads} from '../../../hooks/useThreads';
 import {useUser} from '../../../hooks/useUser';
 import {useFormat} from '../../../hooks/useFormat';
 
@@ -22,7 +22,10 @@ export function PracticeSummary({sessionsToday, now}: PracticeSummaryProps) {
   const format = useFormat();
   const {id, displayName} = useUser();
   const listing = useListingQuery(id).data;
-  const patients = usePatientCount();
+  const {threads, isWhole} = useThreads();
+  const patients = isWhole
+    ? threads.filter(({archived}) => !archived).length
+    : undefined;
   const earned = useMonthEarnings();
   const currency = (earned ?? listing)?.currency;
   const earnings = currency && {

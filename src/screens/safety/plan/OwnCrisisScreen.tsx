@@ -11,7 +11,6 @@ import {Skeleton} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
 import {useUser} from '../../../hooks/useUser';
 import {useKeys} from '../../../hooks/useKeys';
-import {useOnline} from '../../../hooks/useOnline';
 import {useAppSelector} from '../../../store/hooks';
 import {useLocked} from '../../../hooks/useLocked';
 import {CrisisScreen} from '../crisis/CrisisScreen';
@@ -25,13 +24,12 @@ import {useSafetyPlan} from './useSafetyPlan';
 function OwnPlan() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const online = useOnline();
   const canEdit = !useUser().deletedAt;
   const {query, versions, plan, someUnreadable} = useSafetyPlan();
   const exists = versions.length > 0;
   const edit = () => navigation.navigate('SafetyPlan');
 
-  if (query.isLoading && online) {
+  if (query.isLoading) {
     return <Skeleton rows={1} />;
   }
   return (

@@ -12,7 +12,6 @@ import {IconLine} from '../../../components/IconLine';
 import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
-import {useOnline} from '../../../hooks/useOnline';
 import {useLengthLimit} from '../../../hooks/useLengthLimit';
 import {KeyGate} from '../../sealing/keys/KeyGate';
 import {EditorScreen} from '../../sealing/items/EditorScreen';
@@ -24,7 +23,7 @@ import {useSafetyPlan} from './useSafetyPlan';
 function PlanEditor() {
   const {t} = useTranslation();
   const {query, versions, plan} = useSafetyPlan();
-  const onItsWay = useOnline() && query.isLoading;
+  const onItsWay = query.isLoading;
   const editor = useEditorOf(SAFETY_PLAN, {
     items: versions,
     fields: versions.length > 0 ? plan : {...plan, people: [NOBODY]},

@@ -1,24 +1,32 @@
 import {useEffect} from 'react';
-import type {Thread} from '../../../../domain/messages/thread';
-import {useUnreadThreadsQuery} from '../../../store/messages';
+import {unreadAt} from '../../../../domain/messages/reading';
 import {useKeys} from '../../../hooks/useKeys';
-import {useOnline} from '../../../hooks/useOnline';
 import {useNow} from '../../../hooks/useNow';
+import {useOnline} from '../../../hooks/useOnline';
+import {useThreads} from '../../../hooks/useThreads';
 import {useRisk} from './useRisk';
 
+const LATEST_THREADS = 20;
+
 /** Has a therapist's phone check what is new in their unread and latest threads. What fails is tried again each minute. */
-export function RiskCheck({latest}: {latest: Thread[]}) {
+export function RiskCheck() {
   const {check} = useRisk();
-  const unread = useUnreadThreadsQuery('therapist').data;
+  const {threads, isWhole} = useThreads();
   const online = useOnline();
   const keys = useKeys();
   const now = useNow();
 
   useEffect(() => {
-    if (online && unread) {
-      check([...latest, ...unread], now);
+    if (online && isWhole) {
+      check(
+        threads.filter(
+          (thread, at) =>
+            at < LATEST_THREADS || unreadAt(thread, thread.therapistId),
+        ),
+        now,
+      );
     }
-  }, [check, latest, unread, online, keys, now]);
+  }, [check, threads, isWhole, online, keys, now]);
 
   return null;
 }

@@ -5,7 +5,6 @@ import {Banner} from '../../../components/Banner';
 import {SelectField} from '../../../components/SelectField';
 import {Sheet} from '../../../components/Sheet';
 import {Skeleton} from '../../../components/Skeleton';
-import {useOnline} from '../../../hooks/useOnline';
 import {useCountryOptions} from '../../../hooks/useCountryOptions';
 import {DialRow} from '../crisis/DialRow';
 import {EmergencyNumbers} from './EmergencyNumbers';
@@ -18,7 +17,7 @@ function EmergencyHelp({pair}: {pair: Pair}) {
   const {t} = useTranslation();
   const countries = useCountryOptions();
   const {query, item} = useShared('emergencyDetails', pair);
-  const onItsWay = useOnline() && query.isLoading;
+  const onItsWay = query.isLoading;
   const [chosen, setChosen] = useState<Residence>();
   const details = item?.content;
   const country = chosen ?? details?.country;

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Thread} from '../../../../domain/messages/thread';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {JournalChart} from '../../../components/JournalChart';
 import {Loaded} from '../../../components/Loaded';
 import {useShareMutation} from '../../../store/safety';
 import {useNow} from '../../../hooks/useNow';
@@ -40,12 +41,12 @@ export function MoodSharing({thread}: {thread: Thread}) {
           icon: Send,
           label: t('sharing.preview.send'),
           busy: sending.isLoading,
-          disabled: !days.some(({mood}) => mood),
+          disabled: !days?.some(({mood}) => mood),
           onPress: send,
         }}
         onClose={() => setPreviewing(false)}>
         <Loaded query={query} skeletonRows={1}>
-          {() => <MoodChart days={days} />}
+          {() => <JournalChart days={days} />}
         </Loaded>
       </ConfirmSheet>
     </SharedPart>

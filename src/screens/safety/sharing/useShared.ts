@@ -1,5 +1,5 @@
 import {keyIdOf} from '../../../../domain/sealing/keys';
-import {sharedBetween, type SharedList} from '../../../../domain/sealing/lists';
+import {listIn, type SharedList} from '../../../../domain/sealing/lists';
 import type {Thread} from '../../../../domain/messages/thread';
 import {useUser} from '../../../hooks/useUser';
 import {usePeerKeysQuery} from '../../../store/sealing';
@@ -16,10 +16,9 @@ export function useShared<Name extends SharedList['collection']>(
   collection: Name,
   pair: Pair,
 ) {
-  const list = sharedBetween(collection, pair, useUser().id);
+  const list = listIn(collection, pair, useUser().id);
   const {query, items} = useSealedList(list);
-  // Just after a change of pair, `items` are still the earlier pair's.
-  const [item] = query.currentData ? items : [];
+  const [item] = items;
   const [newest] =
     usePeerKeysQuery(list.peerId).currentData?.keys.slice(-1) ?? [];
 

@@ -1,43 +1,33 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {revisionOf, type Item} from '../../../../domain/sealing/changes';
-import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
-import {Column, Row} from '../../../components/Layout';
-import {showFailure} from '../../../utils/toast';
 import {useVault} from '../../../hooks/useVault';
-import {DiscardSheet} from './DiscardSheet';
+import {Decision, StuckChange} from './StuckChange';
 
-/** Goes under an item that the server would not take, which stays until its author decides. */
+/** Goes under an item whose change the server would not take, which stays until its author decides. */
 export function RefusedChange({item}: {item: Item}) {
   const {t} = useTranslation();
   const {queue} = useVault();
-  const [asking, setAsking] = useState(false);
-  const changeId = revisionOf(item);
+  const changeId = revisionOf(item) ?? '';
+  const retry = () => queue.retry(changeId);
+  const discard = () => queue.discard(changeId);
 
-  if (item.state !== 'refused' || !changeId) {
-    return null;
-  }
-  return (
-    <Column gap={0}>
-      <Banner tone="danger" text={t('sealing.refused')} />
-      <Row spread wrap>
-        <Button
-          variant="text"
-          label={t('sealing.discard')}
-          onPress={() => setAsking(true)}
-        />
-        <Button
-          variant="text"
-          label={t('common.retry')}
-          onPress={() => queue.retry(changeId).catch(showFailure)}
-        />
-      </Row>
-      <DiscardSheet
-        visible={asking}
-        onDiscard={() => queue.discard(changeId).catch(showFailure)}
-        onClose={() => setAsking(false)}
+  if (item.state === 'undeleted') {
+    return (
+      <Decision
+        tone="warning"
+        text={t('sync.undeleted')}
+        choices={[
+          {label: t('sync.deleteAnyway'), choose: retry},
+          {label: t('sync.keep'), choose: discard},
+        ]}
       />
-    </Column>
-  );
+    );
+  }
+  return item.state === 'refused' ? (
+    <StuckChange
+      text={t('sealing.refused')}
+      onRetry={retry}
+      onDiscard={discard}
+    />
+  ) : null;
 }

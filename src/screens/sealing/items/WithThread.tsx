@@ -2,8 +2,7 @@ import {Fragment, type ReactNode} from 'react';
 import type {Thread} from '../../../../domain/messages/thread';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
-import {useThreadQuery} from '../../../store/messages';
-import {useThreads} from '../../../hooks/useThreads';
+import {useThread} from '../../../hooks/useThreads';
 import {KeyGate} from '../keys/KeyGate';
 
 interface WithThreadProps {
@@ -14,11 +13,10 @@ interface WithThreadProps {
   children(thread: Thread): ReactNode;
 }
 
-/** Stands in place of a screen until it has its thread and the account's key. Offline, the list of threads will do. */
+/** Stands in place of a screen until it has its thread and the account's key. */
 export function WithThread({threadId, children, ...gate}: WithThreadProps) {
-  const query = useThreadQuery(threadId);
-  const {threads} = useThreads();
-  const thread = threads.find(({id}) => id === threadId) ?? query.currentData;
+  const query = useThread(threadId);
+  const thread = query.data;
 
   return thread ? (
     <KeyGate {...gate}>

@@ -5,9 +5,8 @@ import {
   type OwnList,
   type SealedList,
 } from '../../../../domain/sealing/lists';
-import {useAppStore} from '../../../store/hooks';
-import {selectSealedItem} from '../../../store/sealing';
 import {useDraft} from '../../../hooks/useDraft';
+import {useSealedItem} from '../../../hooks/useSealedItem';
 import {useVault} from '../../../hooks/useVault';
 import {serverNow} from '../../../services/core/clock';
 
@@ -81,18 +80,13 @@ export function useEditor<Fields>(
   itemId: string | undefined,
   blank: Fields,
 ) {
-  const store = useAppStore();
-  // From the list that opened the editor, so that no clinical text travels in a route.
-  const [item] = useState(
-    () =>
-      selectSealedItem(store.getState(), itemId) as Item<Fields> | undefined,
-  );
-
-  return useEditorOf(
+  const item = useSealedItem<Fields>(list, itemId);
+  const editor = useEditorOf(
     list,
     {items: item ? [item] : [], fields: item?.content ?? blank},
     {itemId, draftName: itemId},
   );
+  return {...editor, loading: editor.loading || item === undefined};
 }
 
 export type Editor<Fields> = ReturnType<typeof useEditor<Fields>>;

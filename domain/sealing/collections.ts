@@ -1,0 +1,143 @@
+import {z} from 'zod';
+import type {Side} from '../booking/booking';
+import {ENTRY_MAX, journalEntrySchema} from '../journal/entry';
+import {safetyPlanSchema} from '../safety/plan';
+import {emergencyDetailsSchema, moodSummarySchema} from '../safety/sharing';
+
+export const MESSAGE_MAX = 4000;
+export const NOTE_MAX = 20_000;
+
+/** Where the items are, who writes them, and so which key seals them. */
+type Home =
+  /** `{collection}/{id}`: one list for the author, or one for each of their patients. */
+  | {path: 'account'; author: Side; key: 'owner'}
+  | {path: 'patient'; author: 'therapist'; key: 'owner'}
+  /** `{collection}/{threadId}`: a single item, which lasts while the thread is open. */
+  | {path: 'share'; author: 'patient'; key: 'pair'}
+  /** `threads/{threadId}/{collection}/{id}`: each item is its sender's. */
+  | {path: 'thread'; author: Side | 'either'; key: 'pair'};
+
+export type SealedCollection = Home & {
+  /** What an envelope holds. Content of another shape counts as unreadable. */
+  schema: z.ZodType;
+  /** The most characters of content that the collection's rule accepts. */
+  characters: number;
+  conflict:
+    /** An edit of a revision that another phone has replaced becomes a second item. */
+    | 'keepBoth'
+    | 'latestWins'
+    /** An item is never edited, and can be deleted. */
+    | 'deleteOnly'
+    /** An item never changes, and is placed at the server's time. */
+    | 'immutable';
+  /** Older items are fetched as they are scrolled to, rather than in the background. */
+  historyOnDemand?: true;
+};
+
+/** Every sealed collection. The queue, the sync, the export, the purge and the rules' tests all run from this table. */
+export const SEALED_COLLECTIONS = {
+  journalEntries: {
+    schema: journalEntrySchema,
+    characters: ENTRY_MAX,
+    path: 'account',
+    author: 'patient',
+    key: 'owner',
+    conflict: 'keepBoth',
+  },
+  assistantMessages: {
+    schema: z.object({
+      role: z.enum(['user', 'assistant']),
+      text: z.string(),
+      crisisFlag: z.boolean(),
+      /** Names the consent that it was written under. */
+      grantedAt: z.number().optional(),
+      /** In the server's answer, the id of the message that was sent for it. */
+      replyTo: z.string().optional(),
+    }),
+    characters: 5000,
+    path: 'account',
+    author: 'patient',
+    key: 'owner',
+    conflict: 'deleteOnly',
+    historyOnDemand: true,
+  },
+  safetyPlans: {
+    schema: safetyPlanSchema,
+    characters: 5000,
+    path: 'account',
+    author: 'patient',
+    key: 'owner',
+    conflict: 'keepBoth',
+  },
+  clinicalNotes: {
+    schema: z.object({text: z.string(), bookingId: z.string().nullable()}),
+    characters: NOTE_MAX,
+    path: 'patient',
+    author: 'therapist',
+    key: 'owner',
+    conflict: 'keepBoth',
+  },
+  emergencyDetails: {
+    schema: emergencyDetailsSchema,
+    characters: 500,
+    path: 'share',
+    author: 'patient',
+    key: 'pair',
+    conflict: 'latestWins',
+  },
+  moodSummaries: {
+    schema: moodSummarySchema,
+    characters: 500,
+    path: 'share',
+    author: 'patient',
+    key: 'pair',
+    conflict: 'latestWins',
+  },
+  messages: {
+    schema: z.object({text: z.string()}),
+    characters: MESSAGE_MAX,
+    path: 'thread',
+    author: 'either',
+    key: 'pair',
+    conflict: 'immutable',
+    historyOnDemand: true,
+  },
+} as const satisfies Record<string, SealedCollection>;
+
+type Table = typeof SEALED_COLLECTIONS;
+
+export type SealedName = keyof Table;
+
+/** The names of the collections whose rows have these fields. */
+export type SealedNameWith<Fields> = {
+  [Name in SealedName]: Table[Name] extends Fields ? Name : never;
+}[SealedName];
+
+export const sealedCollection = (name: SealedName): SealedCollection =>
+  SEALED_COLLECTIONS[name];
+
+export const isSealed = (name: string): name is SealedName =>
+  name in SEALED_COLLECTIONS;
+
+export const sealedNames = (
+  test: (collection: SealedCollection) => unknown = () => true,
+): SealedName[] =>
+  Object.keys(SEALED_COLLECTIONS)
+    .filter(isSealed)
+    .filter(name => test(sealedCollection(name)));
+
+export const SHARES = sealedNames(
+  ({path}) => path === 'share',
+) as SealedNameWith<{path: 'share'}>[];
+
+/** The field with the id of a document's author. */
+export function authorFieldOf(name: SealedName) {
+  const collection = sealedCollection(name);
+  return collection.path === 'thread'
+    ? 'senderId'
+    : (`${collection.author}Id` as const);
+}
+
+/** The field with the server's time of a document's last write. */
+export const timeFieldOf = (name: SealedName) =>
+  sealedCollection(name).conflict === 'immutable' ? 'sentAt' : 'changedAt';

@@ -1,0 +1,114 @@
+import type {Booking} from '../../../domain/booking/booking';
+import type {Services} from '../core/services';
+import type {Watch} from '../core/watch';
+import {createWorker} from '../core/worker';
+import {threadsOf} from '../messages/threads';
+import {vaultOf} from '../sealing/vault';
+import {ONLY_LIST} from '../sync/copy';
+import {keptSessionsOf} from './keptSessions';
+import {watchSessions, type SessionRange} from './sessions';
+
+type Stop = () => void;
+
+/** Gives what `read` finds, now and whenever one of `sources` changes, until it is stopped. */
+function reread<Value>(
+  sources: {watch(listener: () => void): Stop}[],
+  read: () => Promise<Value | undefined>,
+  onValue: (value: Value) => void,
+): Stop {
+  let stopped = false;
+  const look = createWorker(async () => {
+    const value = stopped ? undefined : await read();
+    if (value !== undefined && !stopped) {
+      onValue(value);
+    }
+  });
+  const stops = sources.map(source => source.watch(look));
+  look();
+  return () => {
+    stopped = true;
+    stops.forEach(stop => stop());
+  };
+}
+
+/** Sessions for a screen: the phone's copy until the server answers. `evenIfPartial` takes any that it has. */
+export const watchShownSessions =
+  (
+    services: Services,
+    range: SessionRange,
+    {evenIfPartial = false} = {},
+  ): Watch<Booking[]> =>
+  (onValue, onFailure) => {
+    const kept = keptSessionsOf(vaultOf(services));
+    const stopReading = reread(
+      [kept.byDate],
+      async () => {
+        const some = evenIfPartial ? await kept.read(range) : [];
+        if (some.length > 0) {
+          return some;
+        }
+        return (await kept.standingOf(range)).isHeld
+          ? kept.read(range)
+          : undefined;
+      },
+      onValue,
+    );
+    const stopListening = watchSessions(services, range)(sessions => {
+      stopReading();
+      onValue(sessions);
+      // The next pull brings them too, so a failure loses nothing.
+      kept.keep(sessions, {alsoByPair: !kept.isByDate(range)}).catch(() => {});
+    }, onFailure);
+    return () => {
+      stopReading();
+      stopListening();
+    };
+  };
+
+/** Coming sessions that cost no read while the threads show the copy to be current. From then on it listens. */
+export const watchComingSessions =
+  (services: Services, range: SessionRange): Watch<Booking[]> =>
+  (onValue, onFailure) => {
+    const vault = vaultOf(services);
+    const kept = keptSessionsOf(vault);
+    const threads = threadsOf(vault, range.as);
+    let stop = reread(
+      [threads.state, kept.byDate],
+      async () => {
+        const {answered, failure} = threads.feed.status.get();
+        if (answered || failure) {
+          const {isCurrent} = await kept.standingOf(range);
+          return answered && isCurrent ? kept.read(range) : null;
+        }
+      },
+      sessions => {
+        if (sessions) {
+          onValue(sessions);
+        } else {
+          stop();
+          stop = watchSessions(services, range)(onValue, onFailure);
+        }
+      },
+    );
+    return () => stop();
+  };
+
+/** One session from the phone's copy: any of a thread's, or without one a recent or coming session. */
+export const watchKeptSession =
+  (
+    services: Services,
+    {id, threadId}: {id: string; threadId?: string},
+  ): Watch<Booking | null> =>
+  onValue => {
+    const {byPair, byDate} = keptSessionsOf(vaultOf(services));
+    const copy = threadId ? byPair : byDate;
+    const itsChanges = {
+      watch: (look: () => void) =>
+        copy.watch(changed => changed?.some(one => one.id === id) && look()),
+    };
+    return reread(
+      [itsChanges],
+      async () => (await copy.find(threadId ?? ONLY_LIST, id)) ?? null,
+      onValue,
+    );
+  };
