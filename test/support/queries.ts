@@ -176,6 +176,9 @@ export const QUERIES = {
     'notifications: userId -createdAt',
     'notifications: userId read -createdAt',
   ],
+  'src/services/booking/proposals.ts': [
+    'bookings: therapistId status proposal.withdrawn',
+  ],
   'src/services/booking/sessions.ts': [
     'bookings: patientId status +startAt',
     'bookings: patientId status -startAt',
