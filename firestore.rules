@@ -228,6 +228,16 @@ service cloud.firestore {
         && addsOneKey(500, '[0-9]{1,3}[.][0-9a-f]{1,16}[.][A-Za-z0-9+/=]{1,200}');
     }
 
+    // The id is the owner's, then the other person's.
+    match /knownKeys/{id} {
+      allow get: if isUser(id.split('_')[0]);
+      allow create, update: if isOpen()
+        && id == request.auth.uid + '_' + id.split('_')[1]
+        && written().key in get(/databases/$(database)/documents/publicKeys/$(id.split('_')[1])).data['keys']
+        && hasExactly(written(), ['key', 'sealed'])
+        && isEnvelope(written().sealed, 0);
+    }
+
     // A purged account's phones can no longer sign in, and must still learn of it.
     match /purgedAccounts/{userId} {
       allow get: if true;

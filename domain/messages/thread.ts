@@ -29,6 +29,8 @@ export interface Thread {
   closedBy?: string[];
   /** When the therapist was added to `closedBy`. */
   therapistLeftAt?: number;
+  /** The public keys that the two had when they met. Absent in version 1. */
+  firstKeys?: string[];
   /** It began with an invitation, and so with no session. */
   invited?: true;
   /** Set while the patient keeps the thread closed. */

@@ -64,6 +64,7 @@ const INVENTORY = {
   consents: {owner: 'id', export: true, purge: 'keep'},
   publicKeys: {owner: 'id', export: true, purge: 'keep'},
   carriedKeys: {owner: 'id', export: false, purge: 'delete'},
+  knownKeys: {owner: 'idPrefix', export: false, purge: 'delete'},
   purgedAccounts: {owner: 'id', export: false, purge: 'keep'},
   notifications: {owner: 'userId', export: true, purge: 'delete'},
   noticePreferences: {owner: 'id', export: true, purge: 'delete'},

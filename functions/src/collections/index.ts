@@ -1,3 +1,4 @@
+import type {PublishedKeys} from '../../../domain/sealing/keys';
 import type {
   CollectionReference,
   DocumentReference,
@@ -149,6 +150,7 @@ export const payoutDetails = defineCollection<{
 
 // Messages, patients and safety
 
+export const publicKeys = defineCollection<PublishedKeys>('publicKeys');
 export const threads = defineCollection<Thread>('threads');
 
 export const messagesIn = defineCollection<

@@ -16,6 +16,7 @@ import {stamped} from '../collections/stamped';
 import {refreshUntilCurrent} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {readDocument} from '../core/readDocument';
+import {firstKeysOf} from './firstKeys';
 import {sessionTrigger} from '../core/sessionTrigger';
 
 /** Four reads, however long the two have worked together. */
@@ -75,12 +76,15 @@ async function resumeIfBooked(db: Firestore, thread: Thread, booking: Booking) {
 async function refreshThread({db, now}: Context, booking: Booking) {
   const stored = await threads(db).doc(threadIdOf(booking)).get();
   const before = stored.data();
-  const [sessions, names] = await Promise.all([
+  const [sessions, names, firstKeys] = await Promise.all([
     summarize(db, booking),
     currentNames(db, before ?? booking),
+    before ? [] : firstKeysOf(db, booking),
   ]);
   if (!before) {
-    await stored.ref.create(stamped(newThread({...sessions, ...names}, now())));
+    await stored.ref.create(
+      stamped({...newThread({...sessions, ...names}, now()), firstKeys}),
+    );
     return true;
   }
   const after = await resumeIfBooked(

@@ -14,6 +14,7 @@ import {stamped} from '../collections/stamped';
 import {requireUnblocked} from '../core/blocking';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
+import {firstKeysOf} from '../messages/firstKeys';
 
 /** Refuses an invitation that this patient cannot use, with the reason. */
 async function examine(
@@ -73,14 +74,18 @@ export const acceptInvitation = handle(
           therapistName: listing.name,
         };
         const reference = threads(db).doc(threadIdOf(pair));
-        const thread = (await transaction.get(reference)).data();
+        const [found, firstKeys] = await Promise.all([
+          transaction.get(reference),
+          firstKeysOf(db, pair),
+        ]);
+        const thread = found.data();
         transaction
           .set(
             reference,
             stamped<Thread>(
               thread
                 ? resumed(thread, now())
-                : {...newThread(pair, now()), invited: true},
+                : {...newThread(pair, now()), invited: true, firstKeys},
             ),
           )
           .update(stored.ref, {status: 'accepted', patientId, label: ''});

@@ -23,6 +23,24 @@ describeAccess({
   },
 });
 
+const [oldKey, newKey, otherKey] = ['A', 'B', 'C'].map(
+  letter => `${letter.repeat(43)}=`,
+);
+
+describeAccess({
+  path: 'knownKeys/therapist_patient',
+  given: {'publicKeys/patient': {keys: [oldKey, newKey]}},
+  data: {key: oldKey, sealed: first},
+  change: {key: newKey, sealed: second},
+  allow: {get: ANY_THERAPIST, create: OPEN_THERAPIST, update: OPEN_THERAPIST},
+  refused: {
+    'a key that is not theirs': {key: otherKey},
+    'a proof in the clear': {sealed: newKey},
+    'an oversized proof': {sealed: second + 'A'.repeat(1000)},
+    'another field': {note: 'text'},
+  },
+});
+
 describeAccess({
   path: 'purgedAccounts/patient',
   data: {},

@@ -1,25 +1,17 @@
-import {skipToken} from '@reduxjs/toolkit/query';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
-import {
-  usePeerKeysQuery,
-  useTrustPeerKeyMutation,
-  useTrustedPeerKeyQuery,
-} from '../../../store/sealing';
+import {useAcknowledgeKeyMutation} from '../../../store/knownKeys';
+import {showFailure} from '../../../utils/toast';
+import {useChangedKey} from './useChangedKey';
 
 /** Says that the other person has started a new key, until that is acknowledged. */
 export function KeyChangeNotice({peer}: {peer: {id: string; name: string}}) {
   const {t} = useTranslation();
-  const keys = usePeerKeysQuery(peer.id).data?.keys ?? [];
-  const [first] = keys;
-  const [latest] = keys.slice(-1);
-  const trusted = useTrustedPeerKeyQuery(
-    first ? {peerId: peer.id, key: first} : skipToken,
-  ).data;
-  const [trust] = useTrustPeerKeyMutation();
+  const key = useChangedKey(peer.id);
+  const [acknowledge] = useAcknowledgeKeyMutation();
 
-  if (!trusted || !latest || trusted === latest) {
+  if (!key) {
     return null;
   }
   return (
@@ -29,7 +21,8 @@ export function KeyChangeNotice({peer}: {peer: {id: string; name: string}}) {
       text={t('sealing.peerChanged', {name: peer.name})}
       action={{
         label: t('sealing.understood'),
-        onPress: () => trust({peerId: peer.id, key: latest}),
+        onPress: () =>
+          acknowledge({peerId: peer.id, key}).unwrap().catch(showFailure),
       }}
     />
   );

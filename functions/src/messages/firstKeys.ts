@@ -1,0 +1,14 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import type {Thread} from '../../../domain/messages/thread';
+import {publicKeys} from '../collections';
+
+/** The public keys that two people have as they meet, for their new thread. */
+export async function firstKeysOf(
+  db: Firestore,
+  {patientId, therapistId}: Pick<Thread, 'patientId' | 'therapistId'>,
+): Promise<string[]> {
+  const lists = await Promise.all(
+    [patientId, therapistId].map(id => publicKeys(db).doc(id).get()),
+  );
+  return lists.flatMap(list => list.data()?.keys.slice(-1) ?? []);
+}
