@@ -46,7 +46,11 @@ const isServer = url =>
   [ports.firestore, ports.functions].includes(Number(url.port));
 
 /** Opens a screen while the server is silent, then fails, then is out of reach, and lets it recover. */
-async function captureWaiting(phone, open) {
+async function captureWaiting(
+  phone,
+  open,
+  failure = phone.button('Reintentar'),
+) {
   const {page} = phone;
   let cut;
   const silence = new Promise(resolve => (cut = resolve));
@@ -57,7 +61,7 @@ async function captureWaiting(phone, open) {
 
   cut();
   await page.clock.fastForward(20 * SECOND);
-  await expect(phone.button('Reintentar').first()).toBeVisible();
+  await expect(failure.first()).toBeVisible();
   await capture(phone, 'error');
 
   await phone.airplaneMode(true);
@@ -134,11 +138,16 @@ export const test = base.extend({
         async shootStarting(opener) {
           await expect(skeletonsOn(page)).toHaveCount(0);
           await closeAndForgetCopies(page);
-          await captureWaiting(phone, async () => {
-            await page.goto('/');
-            await phone.button('Tu cuenta').waitFor();
-            await opener?.click();
-          });
+          await captureWaiting(
+            phone,
+            async () => {
+              await page.goto('/');
+              await phone.button('Tu cuenta').waitFor();
+              await opener?.click();
+            },
+            // A start that the server never answers counts as an offline one.
+            phone.text('Sin conexión'),
+          );
         },
       });
     });
