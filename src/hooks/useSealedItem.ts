@@ -6,7 +6,7 @@ import {readItem} from '../services/sealing/lists';
 import {useSameList} from './useSealedList';
 import {useVault} from './useVault';
 
-/** An item as the phone had it when the screen opened. It is undefined while it is read, and null when there is none. */
+/** An item as the phone has it. It is undefined while it is read, and null when there is none. */
 export function useSealedItem<Content>(wanted: OwnList, id?: string) {
   const vault = useVault();
   const list = useSameList(wanted);
@@ -14,13 +14,21 @@ export function useSealedItem<Content>(wanted: OwnList, id?: string) {
 
   useEffect(() => {
     let isWanted = true;
-    createWorker(async () => {
+    const read = createWorker(async () => {
       if (id && isWanted) {
         setFound({id, item: await readItem(vault, list, id)});
       }
-    })();
+    });
+    const readLater = () => {
+      read();
+    };
+    const stops = [
+      vault.queue.changes.watch(readLater),
+      vault.feedOf(list).copy.watch(readLater),
+    ];
     return () => {
       isWanted = false;
+      stops.forEach(stop => stop());
     };
   }, [vault, list, id]);
 

@@ -1,12 +1,9 @@
 import {createSlice, type Dispatch, type PayloadAction} from '@reduxjs/toolkit';
 import type {Services} from '../services/core/services';
+import {draftsOf} from '../services/sealing/drafts';
 import {NO_KEYS, type KeyState} from '../services/sealing/keyring';
 import {clearList} from '../services/sealing/lists';
-import {
-  trustPeerKey,
-  trustedPeerKey,
-  watchPeerKeys,
-} from '../services/sealing/peers';
+import {watchPeerKeys} from '../services/sealing/peers';
 import {
   closeVault,
   openVault,
@@ -38,6 +35,10 @@ export function connectVault(services: Services, dispatch: Dispatch) {
       stop?.();
       closeVault(services);
       vault = userId ? openVault(services, userId) : undefined;
+      if (vault) {
+        // Before the queue sends, and forgets, a change whose draft a kill left behind.
+        draftsOf(vault);
+      }
       show(NO_KEYS);
       stop = vault?.keyring.state.watch(show);
     }
@@ -47,26 +48,13 @@ export function connectVault(services: Services, dispatch: Dispatch) {
   };
 }
 
-export const {
-  useClearListMutation,
-  useStartNewKeyMutation,
-  usePeerKeysQuery,
-  useTrustedPeerKeyQuery,
-  useTrustPeerKeyMutation,
-} = api.enhanceEndpoints({addTagTypes: ['TrustedKey']}).injectEndpoints({
-  endpoints: build => ({
-    clearList: build.mutation(fromService(clearList)),
-    startNewKey: build.mutation(
-      fromService(services => vaultOf(services).keyring.startNew()),
-    ),
-    peerKeys: build.query(live(watchPeerKeys)),
-    trustedPeerKey: build.query({
-      ...fromService(trustedPeerKey),
-      providesTags: ['TrustedKey'],
+export const {useClearListMutation, useStartNewKeyMutation, usePeerKeysQuery} =
+  api.injectEndpoints({
+    endpoints: build => ({
+      clearList: build.mutation(fromService(clearList)),
+      startNewKey: build.mutation(
+        fromService(services => vaultOf(services).keyring.startNew()),
+      ),
+      peerKeys: build.query(live(watchPeerKeys)),
     }),
-    trustPeerKey: build.mutation({
-      ...fromService(trustPeerKey),
-      invalidatesTags: ['TrustedKey'],
-    }),
-  }),
-});
+  });

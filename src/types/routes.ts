@@ -62,12 +62,17 @@ export type Routes = {
   Consents: undefined;
 
   RecoveryCode: undefined;
-  EntryEditor: {entryId?: string; mood?: Mood};
+  EntryEditor: {entryId?: string; mood?: Mood; draftId?: string};
   Thread: {threadId: string};
-  SafetyPlan: undefined;
+  SafetyPlan: {draftId?: string} | undefined;
   Sharing: {threadId: string};
-  EmergencyDetails: {threadId: string};
-  NoteEditor: {patientId: string; bookingId?: string; noteId?: string};
+  EmergencyDetails: {threadId: string; draftId?: string};
+  NoteEditor: {
+    patientId: string;
+    bookingId?: string;
+    noteId?: string;
+    draftId?: string;
+  };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

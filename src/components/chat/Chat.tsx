@@ -115,9 +115,9 @@ export function Chat<Item extends Position>({
       ) : (
         <Composer
           {...composer}
-          onSend={text => {
+          onSend={(text, id) => {
             scrollTo(0);
-            return onSend(text);
+            return onSend(text, id);
           }}
         />
       )}

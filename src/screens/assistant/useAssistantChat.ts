@@ -92,9 +92,8 @@ export function useAssistantChat() {
       last?.content &&
       ask({id: last.id, text: last.content.text}, {pressed: true}),
 
-    async send(text: string) {
+    async send(text: string, id: string = uuid()) {
       const crisisFlag = await detectInBackground(text);
-      const id = uuid();
       const grantedAt = grantOf(consent.query.data, 'assistant')?.grantedAt;
       supersede();
       const kept = history.add({role: 'user', text, crisisFlag, grantedAt}, id);

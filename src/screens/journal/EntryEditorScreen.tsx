@@ -18,17 +18,21 @@ import {useEditor} from '../sealing/items/useEditor';
 import {MoodPicker} from './MoodPicker';
 import {serverNow} from '../../services/core/clock';
 
-function EntryEditor({entryId, mood: tapped}: Routes['EntryEditor']) {
+function EntryEditor({entryId, draftId, mood: tapped}: Routes['EntryEditor']) {
   const {t} = useTranslation();
   const format = useFormat();
   const [openedAt] = useState(serverNow);
   const today = format.dateOf(openedAt);
-  const editor = useEditor(JOURNAL, entryId, {
-    date: today,
-    mood: tapped ?? null,
-    tags: [] as string[],
-    text: '',
-  });
+  const editor = useEditor(
+    JOURNAL,
+    {itemId: entryId, draftId},
+    {
+      date: today,
+      mood: tapped ?? null,
+      tags: [] as string[],
+      text: '',
+    },
+  );
   const {date, mood, tags, text} = editor.fields;
   const {counter, error} = useLengthLimit(text, ENTRY_MAX);
   const toggle = (tag: string) =>

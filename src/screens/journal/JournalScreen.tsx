@@ -24,8 +24,8 @@ function Journal() {
   const navigation = useNavigation();
   const now = useNow();
   const {query, items, opened, more, days} = useJournal(now);
-  const open = (entryId?: string) =>
-    navigation.navigate('EntryEditor', {entryId});
+  const open = (entryId?: string, draftId?: string) =>
+    navigation.navigate('EntryEditor', {entryId, draftId});
 
   return (
     <ListScreen

@@ -16,7 +16,9 @@ export function MoodPrompt() {
       <MoodPicker onPick={mood => navigation.navigate('EntryEditor', {mood})} />
       <DraftNotice
         list={JOURNAL}
-        onOpen={entryId => navigation.navigate('EntryEditor', {entryId})}
+        onOpen={(entryId, draftId) =>
+          navigation.navigate('EntryEditor', {entryId, draftId})
+        }
       />
       <KeyReminder />
     </Section>

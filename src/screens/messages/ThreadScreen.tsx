@@ -152,7 +152,7 @@ function OpenThread({thread}: {thread: Thread}) {
         {...more}
         draftName={draftName}
         maxLength={MESSAGE_MAX}
-        onSend={text => add({text}).then(askToSaveCode)}
+        onSend={(text, id) => add({text}, id).then(askToSaveCode)}
         renderCheck={user.role === 'patient' ? renderCheck : undefined}
         blocked={
           isOpen(thread) ? (

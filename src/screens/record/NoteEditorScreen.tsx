@@ -25,16 +25,21 @@ const NO_SESSION = 'none';
 function NoteEditor({
   patientId,
   noteId,
+  draftId,
   bookingId: offered,
 }: Routes['NoteEditor']) {
   const {t} = useTranslation();
   const format = useFormat();
   const now = useNow();
   const thread = usePatient(patientId).data;
-  const editor = useEditor(notesOn(patientId), noteId, {
-    text: '',
-    bookingId: offered ?? null,
-  });
+  const editor = useEditor(
+    notesOn(patientId),
+    {itemId: noteId, draftId},
+    {
+      text: '',
+      bookingId: offered ?? null,
+    },
+  );
   const {text, bookingId} = editor.fields;
   const {counter, error} = useLengthLimit(text, NOTE_MAX);
   const sessions = usePastSessions(patientId).map(({id, startAt}) => ({

@@ -58,8 +58,8 @@ export function PatientNotes({
   const threadId = threadIdOf({patientId, therapistId: useUser().id});
   const list = notesOn(patientId);
   const {query, items, opened, more} = useSealedList(list, PAGE);
-  const open = (noteId?: string) =>
-    navigation.navigate('NoteEditor', {patientId, noteId});
+  const open = (noteId?: string, draftId?: string) =>
+    navigation.navigate('NoteEditor', {patientId, noteId, draftId});
 
   return (
     <ListScreen

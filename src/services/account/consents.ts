@@ -7,7 +7,7 @@ import {
 import {callServer, currentUserId} from '../core/backend';
 import {ANSWERS_DRAFT} from '../directory/matching';
 import type {Services} from '../core/services';
-import {draftPath} from '../sealing/sealedStorage';
+import {draftsOf} from '../sealing/drafts';
 import {vaultOf} from '../sealing/vault';
 import {watchDocument} from '../core/watch';
 
@@ -18,9 +18,9 @@ export async function withdrawConsent(
   services: Services,
   input: z.input<typeof withdrawConsentCall.input>,
 ): Promise<void> {
-  const {storage} = vaultOf(services);
+  const drafts = draftsOf(vaultOf(services));
   await callServer(services.backend, withdrawConsentCall, input);
   if (input.purpose === 'healthData') {
-    await storage.remove(draftPath(ANSWERS_DRAFT));
+    await drafts.set(ANSWERS_DRAFT, null);
   }
 }

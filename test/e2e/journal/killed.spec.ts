@@ -67,5 +67,6 @@ test('an app that is killed during any write of a save loses nothing, and sends 
     await expectStored(server, 'journalEntries', patient, 2);
     await phone.restart();
     await expectSynced('Tercera', 3);
+    await expect(phone.text('Dejaste un borrador')).toHaveCount(0);
   });
 });

@@ -50,7 +50,12 @@ function OwnPlan() {
       )}
       {canEdit && (
         <>
-          <DraftNotice list={SAFETY_PLAN} onOpen={edit} />
+          <DraftNotice
+            list={SAFETY_PLAN}
+            onOpen={(_, draftId) =>
+              navigation.navigate('SafetyPlan', {draftId})
+            }
+          />
           <Button
             variant="outline"
             icon={PenLine}

@@ -13,6 +13,7 @@ import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
 import {useLengthLimit} from '../../../hooks/useLengthLimit';
+import type {ScreenProps} from '../../../types/routes';
 import {KeyGate} from '../../sealing/keys/KeyGate';
 import {EditorScreen} from '../../sealing/items/EditorScreen';
 import {useEditorOf} from '../../sealing/items/useEditor';
@@ -20,14 +21,18 @@ import {PeopleFields} from './PeopleFields';
 import {usePersonReader} from './usePersonReader';
 import {useSafetyPlan} from './useSafetyPlan';
 
-function PlanEditor() {
+function PlanEditor({draftId}: {draftId?: string}) {
   const {t} = useTranslation();
   const {query, versions, plan} = useSafetyPlan();
   const onItsWay = query.isLoading;
-  const editor = useEditorOf(SAFETY_PLAN, {
-    items: versions,
-    fields: versions.length > 0 ? plan : {...plan, people: [NOBODY]},
-  });
+  const editor = useEditorOf(
+    SAFETY_PLAN,
+    {
+      items: versions,
+      fields: versions.length > 0 ? plan : {...plan, people: [NOBODY]},
+    },
+    {draftId},
+  );
   const {signs, helps, people} = editor.fields;
   const limits = {
     signs: useLengthLimit(signs, PLAN_TEXT_MAX),
@@ -86,12 +91,12 @@ function PlanEditor() {
   );
 }
 
-export function SafetyPlanScreen() {
+export function SafetyPlanScreen({route}: ScreenProps<'SafetyPlan'>) {
   const {t} = useTranslation();
 
   return (
     <KeyGate toRead title={t('safetyPlan.new')}>
-      <PlanEditor />
+      <PlanEditor {...route.params} />
     </KeyGate>
   );
 }

@@ -24,7 +24,7 @@ import {useEditorOf} from '../../sealing/items/useEditor';
 import {WithThread} from '../../sealing/items/WithThread';
 import {useShared} from './useShared';
 
-function DetailsEditor({thread}: {thread: Thread}) {
+function DetailsEditor({thread, draftId}: {thread: Thread; draftId?: string}) {
   const {t} = useTranslation();
   const now = useNow();
   const countries = useCountryOptions();
@@ -38,7 +38,7 @@ function DetailsEditor({thread}: {thread: Thread}) {
   const editor = useEditorOf(
     list,
     {items: item ? [item] : [], fields},
-    {itemId: thread.id},
+    {itemId: thread.id, draftId},
   );
   const {country, address, contact} = editor.fields;
   const {counter, error} = useLengthLimit(address, ADDRESS_MAX);
@@ -55,7 +55,8 @@ function DetailsEditor({thread}: {thread: Thread}) {
 
   return (
     <EditorScreen
-      editor={{...editor, exists: Boolean(item)}}
+      // A share keeps no second version: the latest save replaces it.
+      editor={{...editor, outdated: false}}
       words="sharing.emergencyDetails"
       saveLabel={t('sharing.editor.share')}
       content={{country, address: address.trim(), contact: reading.person}}
@@ -126,9 +127,11 @@ export function EmergencyDetailsScreen({
   return (
     <WithThread
       toRead
-      {...route.params}
+      threadId={route.params.threadId}
       title={t('sharing.emergencyDetails.title')}>
-      {thread => <DetailsEditor thread={thread} />}
+      {thread => (
+        <DetailsEditor thread={thread} draftId={route.params.draftId} />
+      )}
     </WithThread>
   );
 }

@@ -33,7 +33,15 @@ function DetailsSharing({thread}: {thread: Thread}) {
 
   return (
     <SharedPart thread={thread} shared={shared} onGive={edit}>
-      <DraftNotice list={shared.list} onOpen={edit} />
+      <DraftNotice
+        list={shared.list}
+        onOpen={(_, draftId) =>
+          navigation.navigate('EmergencyDetails', {
+            threadId: thread.id,
+            draftId,
+          })
+        }
+      />
       {details && (
         <Card>
           <Place {...details} />

@@ -1,9 +1,11 @@
+import FileX from 'lucide-react-native/icons/file-x';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {EmptyState} from '../../../components/EmptyState';
 import {Field} from '../../../components/Field';
 import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
@@ -12,6 +14,7 @@ import {showFailure, showSuccess} from '../../../utils/toast';
 import {useThisScreen} from '../../../hooks/useThisScreen';
 import {KeyReminder, useAskToSaveCode} from '../keys/KeyReminder';
 import {DiscardSheet} from './DiscardSheet';
+import {DraftOffer} from './DraftNotice';
 import type {Editor} from './useEditor';
 
 interface EditorScreenProps<Fields> {
@@ -45,13 +48,17 @@ export function EditorScreen<Fields>({
   const [tried, setTried] = useState(false);
   const [busy, setBusy] = useState(false);
   const stopAsking = () => setAsking(undefined);
+  const discard = {
+    label: t('sealing.discard'),
+    onPress: () => setAsking('discard'),
+  };
   const form = typeof children === 'function' ? children(tried) : children;
 
   async function finish(content: unknown) {
     setBusy(true);
     stopAsking();
     try {
-      await editor.submit(content, at);
+      await (content === null ? editor.remove(at) : editor.save(content, at));
       close();
       if (content) {
         showSuccess(t(`${words}.saved`));
@@ -63,6 +70,19 @@ export function EditorScreen<Fields>({
     }
   }
 
+  if (editor.gone && !editor.loading && !busy) {
+    return (
+      <Screen title={t(`${words}.edit`)}>
+        <EmptyState
+          icon={FileX}
+          tone="neutral"
+          title={t('sealing.gone')}
+          text={t('sealing.goneText')}>
+          <Button variant="outline" label={t('common.close')} onPress={close} />
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t(editor.exists ? `${words}.edit` : `${words}.new`)}
@@ -78,13 +98,21 @@ export function EditorScreen<Fields>({
         </>
       }>
       {!canWrite && <KeyReminder />}
-      {editor.restored && (
+      {editor.offered.map(draft => (
+        <DraftOffer
+          key={draft.id}
+          draft={draft}
+          onPress={() => editor.resume(draft.id)}
+        />
+      ))}
+      {editor.restored && !editor.outdated && (
+        <Banner text={t('sealing.draftRestored')} action={discard} />
+      )}
+      {editor.outdated && !busy && (
         <Banner
-          text={t('sealing.draftRestored')}
-          action={{
-            label: t('sealing.discard'),
-            onPress: () => setAsking('discard'),
-          }}
+          tone="warning"
+          text={t('sealing.draftOutdated')}
+          action={discard}
         />
       )}
       {editor.loading ? <Skeleton /> : form}
@@ -99,7 +127,9 @@ export function EditorScreen<Fields>({
       <ConfirmSheet
         visible={asking === 'delete'}
         title={t(`${words}.deleteTitle`)}
-        text={t('sealing.cannotUndo')}
+        text={t(
+          editor.outdated ? 'sealing.deletesNewer' : 'sealing.cannotUndo',
+        )}
         confirm={{
           variant: 'danger',
           label: t('common.delete'),

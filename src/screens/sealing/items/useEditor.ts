@@ -1,53 +1,76 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
+import {v4 as uuid} from 'uuid';
 import {revisionOf, type Item} from '../../../../domain/sealing/changes';
-import {
-  nameOf,
-  type OwnList,
-  type SealedList,
-} from '../../../../domain/sealing/lists';
+import type {EditorDraft} from '../../../../domain/sealing/drafts';
+import type {OwnList, SealedList} from '../../../../domain/sealing/lists';
 import {useDraft} from '../../../hooks/useDraft';
 import {useSealedItem} from '../../../hooks/useSealedItem';
 import {useVault} from '../../../hooks/useVault';
 import {serverNow} from '../../../services/core/clock';
+import {draftsOf} from '../../../services/sealing/drafts';
+import {draftNameOf, useDraftsIn} from './useDraftsIn';
 
-export const NEW_ITEM = 'new';
+/** The draft of each item that has an editor open. */
+const beingEdited = new Map<string, string>();
 
-interface Draft<Fields> {
-  fields: Fields;
-  itemId?: string;
-  /** The revision and place of the item when the editing began. */
-  base: string | null;
-  at?: number;
-  /** Other items whose content is in the fields, and which a save therefore deletes. */
-  absorbed: {itemId: string; base: string | null}[];
+/** Each editor has a draft of its own, so none overwrites another. A second editor of one item joins the first. */
+function useDraftId(subject: string | undefined, chosen: string | undefined) {
+  const [id, setId] = useState(
+    () => chosen ?? beingEdited.get(subject ?? '') ?? uuid(),
+  );
+
+  useEffect(() => {
+    if (subject && !beingEdited.has(subject)) {
+      beingEdited.set(subject, id);
+      return () => {
+        beingEdited.delete(subject);
+      };
+    }
+  }, [subject, id]);
+
+  return [id, setId] as const;
 }
+
+interface Opening {
+  itemId?: string;
+  /** A draft that the person chose to go on with. Any other is only offered. */
+  draftId?: string;
+}
+
+const versionOf = (item: Item) => ({itemId: item.id, base: revisionOf(item)});
 
 /**
  * Edits `fields`, which stand for `items`: one, none yet, or several that a save makes into one.
- * What is typed is a sealed draft, under `draftName`, until it is saved.
+ * What is typed is a sealed draft until it is saved. Unless it is `oneOfMany`, the list holds nothing else.
  */
 export function useEditorOf<Fields>(
   list: SealedList,
-  {items: [item, ...others], fields}: {items: Item[]; fields: Fields},
+  {items, fields}: {items: Item[]; fields: Fields},
   {
-    itemId = item?.id,
-    draftName = NEW_ITEM,
-  }: {itemId?: string; draftName?: string} = {},
+    itemId = items[0]?.id,
+    draftId: chosen,
+    oneOfMany,
+  }: Opening & {oneOfMany?: boolean} = {},
 ) {
-  const {queue} = useVault();
-  const [draft, setDraft] = useDraft<Draft<Fields>>(
-    `${nameOf(list)}/${draftName}`,
+  const vault = useVault();
+  const [item, ...others] = items;
+  const [draftId, setDraftId] = useDraftId(
+    oneOfMany ? itemId : draftNameOf(list, ''),
+    chosen,
+  );
+  const [draft, setDraft, submit] = useDraft<EditorDraft<Fields>>(
+    draftNameOf(list, draftId),
+  );
+  const offered = useDraftsIn(list).filter(
+    other => other.id !== draftId && (!oneOfMany || other.itemId === itemId),
   );
   const [touched, setTouched] = useState(false);
-  const editing: Draft<Fields> = {
+  const editing: EditorDraft<Fields> = {
     fields,
     itemId,
     base: item ? revisionOf(item) : null,
     at: item?.at,
-    absorbed: others.map(other => ({
-      itemId: other.id,
-      base: revisionOf(other),
-    })),
+    absorbed: others.map(versionOf),
     ...draft,
   };
 
@@ -55,21 +78,52 @@ export function useEditorOf<Fields>(
     fields: editing.fields,
     at: editing.at,
     loading: draft === undefined,
-    exists: itemId !== undefined,
+    exists: item !== undefined,
+    /** It was opened on an item that has since been deleted, and holds nothing of it. */
+    gone: Boolean(oneOfMany && itemId && !item && !draft),
+    /** The item has changed since this draft was begun. */
+    outdated: item !== undefined && editing.base !== revisionOf(item),
     restored: Boolean(draft) && !touched,
+    offered,
+    resume(id: string) {
+      setDraftId(id);
+      setTouched(false);
+    },
     change(changed: Partial<Fields>) {
+      const next = {...editing.fields, ...changed};
       setTouched(true);
-      setDraft({...editing, fields: {...editing.fields, ...changed}});
+      setDraft(
+        JSON.stringify(next) === JSON.stringify(fields)
+          ? null
+          : {...editing, fields: next, editedAt: serverNow()},
+      );
     },
     discardDraft: () => setDraft(null),
-    /** Queues the content, or a deletion for null. */
-    async submit(content: unknown, at = editing.at ?? serverNow()) {
-      const {base, absorbed} = editing;
-      await queue.add({list, itemId: editing.itemId, base, at, content});
-      for (const other of absorbed) {
-        await queue.add({list, ...other, at, content: null});
+
+    save: (content: unknown, at = editing.at ?? serverNow()) =>
+      submit(async id => {
+        const {base, absorbed} = editing;
+        await vault.queue.add({
+          id,
+          list,
+          itemId: editing.itemId,
+          base,
+          at,
+          content,
+        });
+        for (const other of absorbed) {
+          await vault.queue.add({list, ...other, at, content: null});
+        }
+      }),
+
+    /** Deletes the item as it is now, whatever a draft began from, and every draft of it. */
+    async remove(at = item?.at ?? serverNow()) {
+      for (const version of items.map(versionOf)) {
+        await vault.queue.add({list, ...version, at, content: null});
       }
-      setDraft(null);
+      for (const {id} of [{id: draftId}, ...offered]) {
+        await draftsOf(vault).set(draftNameOf(list, id), null);
+      }
     },
   };
 }
@@ -77,15 +131,17 @@ export function useEditorOf<Fields>(
 /** Edits an item of a list, or starts one from `blank`. */
 export function useEditor<Fields>(
   list: OwnList,
-  itemId: string | undefined,
+  opening: Opening,
   blank: Fields,
 ) {
-  const item = useSealedItem<Fields>(list, itemId);
+  // By its id, so that no clinical text travels in a route.
+  const item = useSealedItem<Fields>(list, opening.itemId);
   const editor = useEditorOf(
     list,
-    {items: item ? [item] : [], fields: item?.content ?? blank},
-    {itemId, draftName: itemId},
+    {items: item?.content ? [item] : [], fields: item?.content ?? blank},
+    {...opening, oneOfMany: true},
   );
+
   return {...editor, loading: editor.loading || item === undefined};
 }
 
