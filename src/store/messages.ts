@@ -1,7 +1,9 @@
 import {closeThreadCall, reopenThreadCall} from '../../domain/messages/calls';
+import {watchOwnThread} from '../services/messages/ownThread';
 import {watchReadMarkers} from '../services/messages/readMarkers';
-import {api, fromServer} from './api';
+import {api} from './api';
 import {live} from './live';
+import {fromServerOrSeen} from './lostReply';
 
 export const {
   useReadMarkersQuery,
@@ -10,7 +12,19 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     readMarkers: build.query(live(watchReadMarkers)),
-    closeThread: build.mutation(fromServer(closeThreadCall)),
-    reopenThread: build.mutation(fromServer(reopenThreadCall)),
+    closeThread: build.mutation(
+      fromServerOrSeen(
+        closeThreadCall,
+        watchOwnThread,
+        thread => thread?.endedAt,
+      ),
+    ),
+    reopenThread: build.mutation(
+      fromServerOrSeen(
+        reopenThreadCall,
+        watchOwnThread,
+        thread => thread && !thread.endedAt,
+      ),
+    ),
   }),
 });

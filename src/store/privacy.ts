@@ -4,7 +4,9 @@ import {
   restoreAccountCall,
 } from '../../domain/privacy/accountClosure';
 import {recordExportCall} from '../../domain/privacy/export';
+import {watchOwnAccount} from '../services/core/ownAccount';
 import {api, fromServer} from './api';
+import {fromServerOrSeen} from './lostReply';
 
 export const {
   useAccountClosureTermsQuery,
@@ -25,10 +27,20 @@ export const {
         invalidatesTags: ['AccountClosureTerms'],
       }),
       closeAccount: build.mutation({
-        ...fromServer(closeAccountCall),
+        ...fromServerOrSeen(
+          closeAccountCall,
+          watchOwnAccount,
+          user => user?.deletedAt,
+        ),
         invalidatesTags: (_, refused) =>
           refused ? ['AccountClosureTerms'] : [],
       }),
-      restoreAccount: build.mutation(fromServer(restoreAccountCall)),
+      restoreAccount: build.mutation(
+        fromServerOrSeen(
+          restoreAccountCall,
+          watchOwnAccount,
+          user => user && !user.deletedAt,
+        ),
+      ),
     }),
   });

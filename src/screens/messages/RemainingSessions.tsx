@@ -1,9 +1,11 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
+import {nextSessionOf} from '../../../domain/messages/nextSession';
 import type {Thread} from '../../../domain/messages/thread';
 import {Banner} from '../../components/Banner';
 import {IconLine} from '../../components/IconLine';
+import {useNow} from '../../hooks/useNow';
 import {useSide} from '../../hooks/useUser';
 import {useFormat} from '../../hooks/useFormat';
 
@@ -12,7 +14,7 @@ export function RemainingSessions({thread}: {thread: Thread}) {
   const {t} = useTranslation();
   const format = useFormat();
   const side = useSide();
-  const {nextSessionAt} = thread;
+  const nextSessionAt = nextSessionOf(thread, useNow());
 
   return (
     <>

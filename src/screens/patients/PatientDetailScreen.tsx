@@ -2,6 +2,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
+import {nextSessionOf} from '../../../domain/messages/nextSession';
 import {isOpen, threadIdOf, type Thread} from '../../../domain/messages/thread';
 import {Loaded} from '../../components/Loaded';
 import {ProfileHeader} from '../../components/ProfileHeader';
@@ -26,12 +27,8 @@ import {SessionHistory} from './SessionHistory';
 function PatientHeader({patient}: {patient: Thread}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {
-    patientName,
-    createdAt,
-    sessionsCompleted: count,
-    nextSessionAt,
-  } = patient;
+  const {patientName, createdAt, sessionsCompleted: count} = patient;
+  const nextSessionAt = nextSessionOf(patient, useNow());
 
   return (
     <ProfileHeader

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {nextSessionOf} from '../../../domain/messages/nextSession';
 import {isBlocked, type Thread} from '../../../domain/messages/thread';
 import {Avatar} from '../../components/Avatar';
 import {ListRow} from '../../components/ListRow';
@@ -17,7 +18,8 @@ export function PatientRow({patient, now, inSearch}: PatientRowProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const {patientId, patientName, nextSessionAt, lastSessionAt} = patient;
+  const {patientId, patientName, lastSessionAt} = patient;
+  const nextSessionAt = nextSessionOf(patient, now);
 
   function describe() {
     if (nextSessionAt) {

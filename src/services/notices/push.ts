@@ -1,9 +1,7 @@
-import {doc} from 'firebase/firestore';
-import type {User} from '../../../domain/account/user';
 import type {Notice} from '../../../domain/notices/notice';
 import {SECOND} from '../../../domain/core/time';
 import {readStored} from '../core/stored';
-import {currentUserId, signedInId} from '../core/backend';
+import {signedInId} from '../core/backend';
 import {watchNoticePreferences, watchNotices} from './notices';
 import type {NoticeTray} from '../device/noticeTray';
 import {
@@ -18,7 +16,8 @@ import type {PushGateway, PushPermission, WatchComing} from '../device/push';
 import type {Services} from '../core/services';
 import {confirmedSessions, watchSessions} from '../booking/sessions';
 import {createMutex} from '../core/mutex';
-import {watchDocument, type Watch} from '../core/watch';
+import {watchOwnAccount} from '../core/ownAccount';
+import type {Watch} from '../core/watch';
 import {clockOffset, recallClock, serverNow, setClock} from '../core/clock';
 
 type Needs = Pick<Services, 'backend' | 'storage' | 'reportCrash'>;
@@ -38,7 +37,6 @@ function watchFacts(
   onKnown: (facts: TrayFacts) => void,
   watchComing?: WatchComing,
 ): () => void {
-  const {backend} = services;
   const awaited = new Set<keyof TrayFacts>([
     'user',
     'preferences',
@@ -64,7 +62,8 @@ function watchFacts(
         }
       },
       // The SDK outlasts a lost connection by itself, and a refusal is to be expected only at sign-out.
-      failure => backend.auth.currentUser && services.reportCrash(failure),
+      failure =>
+        services.backend.auth.currentUser && services.reportCrash(failure),
     );
   }
 
@@ -87,15 +86,12 @@ function watchFacts(
     }),
   );
   watchFact('preferences', watchNoticePreferences(services));
-  watchFact(
-    'user',
-    watchDocument<User>(doc(backend.db, 'users', currentUserId(backend))),
-    ({role}) =>
-      watchFact(
-        'sessions',
-        watchComing?.(coming) ??
-          sessions[role === 'therapist' ? role : 'patient'],
-      ),
+  watchFact('user', watchOwnAccount(services), ({role}) =>
+    watchFact(
+      'sessions',
+      watchComing?.(coming) ??
+        sessions[role === 'therapist' ? role : 'patient'],
+    ),
   );
   return () => Object.values(stops).forEach(stop => stop());
 }

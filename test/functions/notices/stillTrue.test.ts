@@ -1,6 +1,7 @@
 import {createApplicant} from '../../../dev/samples/applicants';
 import {sessionStateOf} from '../../../domain/booking/proposal';
 import {DAY, HOUR} from '../../../domain/core/time';
+import {nextSessionOf} from '../../../domain/messages/nextSession';
 import {standingOf} from '../../../domain/plans/plan';
 import {askToKeepTime} from '../../../functions/src/booking/proposals';
 import {closeThread} from '../../../functions/src/messages/closeThread';
@@ -192,6 +193,11 @@ describe('a proposed time', () => {
     expect(
       [SLOT, SLOT + HOUR, SLOT + DAY].map(at => sessionStateOf(booking, at)),
     ).toEqual(['confirmed', 'awaitingTime', 'over']);
+    const [thread] = await world.list('threads');
+    expect([SLOT, SLOT + HOUR].map(at => nextSessionOf(thread, at))).toEqual([
+      SLOT,
+      null,
+    ]);
 
     world.clock.now = SLOT;
     await expect(askToKeep()).rejects.toThrow('sessionChanged');

@@ -1,4 +1,8 @@
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {DAY, HOUR} from '../../../domain/core/time';
+import {mailUnreadNotices} from '../../../functions/src/notices/mail';
+import {gatherPayouts} from '../../../functions/src/payments/earnings/gatherPayouts';
 import {markPayouts} from '../../../functions/src/payments/earnings/markPayouts';
 import {
   readPayoutDetails,
@@ -182,8 +186,8 @@ test('a bounce and a batch that cannot pay are each told to the therapist, and n
 });
 
 test.each([
-  ['is in no folder', join(folder, 'missing', 'batch.csv')],
-  ['is a folder', folder],
+  ['is in no folder', join(tmpdir(), crypto.randomUUID(), 'batch.csv')],
+  ['is a folder', tmpdir()],
 ])('a file that %s is refused before anything is gathered', async (_, file) => {
   await earn();
   await expect(

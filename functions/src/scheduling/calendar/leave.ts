@@ -41,12 +41,12 @@ export async function leaveAccount(
   context: Context,
   connection: Connection,
 ): Promise<Disconnection> {
-  const eventsLeft = await removeUpcomingEvents(context, connection).then(
-    () => false,
-    failure => !unlessOutOfReach(connection)(failure),
+  const isCleared = await removeUpcomingEvents(context, connection).then(
+    () => true,
+    unlessOutOfReach(connection),
   );
   await context.calendar.revoke(connection.refreshToken);
-  return {eventsLeft};
+  return {eventsLeft: !isCleared};
 }
 
 /**

@@ -18,6 +18,7 @@ import {useServices} from '../../../context/ServicesContext';
 import {useSubmitProfileMutation} from '../../../store/verification';
 import {useUser} from '../../../hooks/useUser';
 import {describeFailure, showSuccess} from '../../../utils/toast';
+import {useCurrentFailure} from '../../../hooks/useCurrentFailure';
 import {useLateFailure} from '../../../hooks/useLateFailure';
 import {useMarket} from '../../../hooks/useMarket';
 import {useStepBack} from '../../../hooks/useStepBack';
@@ -59,6 +60,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
   const [isDetour, setIsDetour] = useState(submitted !== null);
   const [stoppedAt, setStoppedAt] = useState<Step>();
   const index = STEPS.indexOf(step);
+  const failure = useCurrentFailure(submitting.error, step);
   const {errors} = form.formState;
   const market = useMarket();
   const outsideMarket: Partial<Record<Step, string>> = {
@@ -111,9 +113,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
   const footer =
     step === 'summary' ? (
       <>
-        {submitting.error && (
-          <Banner tone="danger" text={describeFailure(submitting.error)} />
-        )}
+        {failure && <Banner tone="danger" text={describeFailure(failure)} />}
         <Button
           label={t(approved ? 'profile.saveChanges' : 'profile.submit')}
           busy={submitting.isLoading}
