@@ -41,6 +41,7 @@ export function fillJournal({context: {db}}, {id}) {
     batch.set(entry, {
       patientId: id,
       at: Date.parse(date),
+      changedAt: new Date(),
       revisions: [entry.id],
       sealed: seal(
         sampleKeyOf(id),

@@ -84,7 +84,7 @@ test('sessions and payments', async ({newPhone, server}) => {
   const phone = await newPhone(patient);
   await phone.shoot('full', 'Sesiones anteriores');
   await phone.shootOffline();
-  await phone.shootWaiting(phone.button(/Confirmada/));
+  await phone.button(/Confirmada/).click();
   await phone.shoot('confirmed', 'Cancelar la sesión');
   await phone.tap('Cancelar la sesión');
   await phone.shoot('cancelling', 'Te devolveremos todo');

@@ -49,9 +49,9 @@ test('applying', async ({newPhone, server}) => {
 test('opening a practice', async ({newPhone, server}) => {
   const phone = await newPhone(await server.therapist({listing, rules: []}));
   await phone.shoot('no-hours', 'No tienes horas libres');
-  await phone.shootWaiting(phone.tab('Agenda'));
+  await phone.shootStarting(phone.tab('Agenda'));
   await phone.shoot('empty', 'No hay sesiones en estos días');
-  await phone.shootWaiting(phone.tab('Pacientes'));
+  await phone.shootStarting(phone.tab('Pacientes'));
   await phone.shoot('empty', 'Aún no tienes pacientes');
   await phone.tab('Mensajes').click();
   await phone.shoot('empty', 'Aún no hay conversaciones');
@@ -112,7 +112,13 @@ test('a working week', async ({newPhone, server}) => {
   await phone.back();
   await phone.tab('Pacientes').click();
   await phone.shoot('full', 'Próxima · ');
-  await phone.shootWaiting(card(phone, LONG_NAME));
+  await card(phone, LONG_NAME).click();
+  for (const daysAgo of [48, 55, 62]) {
+    await heldSession(server, patients[2], therapist, daysAgo);
+  }
+  await phone.tap(/sesiones anteriores/i);
+  await phone.shoot('full', LONG_NAME);
+  await phone.back();
   await phone.tap('Escribir nota');
   await phone.field('Nota').fill(LONG_TEXT);
   await phone.shoot('full', 'Nueva nota');

@@ -5,13 +5,17 @@ import {revisionOf, withChanges} from '../../domain/sealing/changes';
 import {keepInSync} from '../../src/services/account/keepInSync';
 import {changesTo, openListView} from '../../src/services/sealing/lists';
 
+export function keychainEntryOf(userId) {
+  const {secret, publicKey} = sampleKeyOf(userId);
+  return JSON.stringify({
+    secrets: [base64.encode(secret)],
+    published: [publicKey],
+  });
+}
+
 /** Starts a phone of `phonesIn` with a sample account's key, syncing as the app does. */
 export async function startSyncing(phone, user, {offline = false} = {}) {
-  const {secret, publicKey} = sampleKeyOf(user.id);
-  if (phone.keychain.entries.size === 0) {
-    const entry = {secrets: [base64.encode(secret)], published: [publicKey]};
-    phone.keychain.entries.set(user.id, JSON.stringify(entry));
-  }
+  phone.keychain.entries.set(user.id, keychainEntryOf(user.id));
   await phone.start(user, {offline});
   await phone.until({status: 'ready'});
   const {vault, services} = phone;

@@ -23,7 +23,6 @@ export const es = {
   },
   placeholder: 'Escribe un mensaje',
   send: 'Enviar',
-  earlier: 'Ver mensajes anteriores',
   states: {
     queued: 'En espera',
     sent: 'Enviado',
@@ -107,7 +106,6 @@ export const en: typeof es = {
   },
   placeholder: 'Write a message',
   send: 'Send',
-  earlier: 'Show earlier messages',
   states: {
     queued: 'Queued',
     sent: 'Sent',
@@ -191,7 +189,6 @@ export const pt: typeof es = {
   },
   placeholder: 'Escreva uma mensagem',
   send: 'Enviar',
-  earlier: 'Ver mensagens anteriores',
   states: {
     queued: 'Na fila',
     sent: 'Enviada',

@@ -77,6 +77,14 @@ export function openFeed<Item extends Position>(
         changes,
         {includeMetadataChanges: true},
         answer => {
+          // The SDK gives up waiting for the server by answering from its empty cache.
+          if (
+            answer.metadata.fromCache &&
+            answer.empty &&
+            !status.get().answered
+          ) {
+            status.set({...status.get(), failure: new Refusal('offline')});
+          }
           taken = taken.then(() => take(answer));
           taken.then(() => answer.metadata.fromCache || noteAnswer(), reject);
         },

@@ -2,6 +2,7 @@ import {sampleKeyOf} from '../../../dev/samples/keys';
 import {seal} from '../../../domain/sealing/envelope';
 import {DAY, addDays, localDate} from '../../../domain/core/time';
 import {expect, test} from '../../support/browser';
+import {scrollTo} from '../../support/lists';
 import {card, expectStored, writeEntry} from '../../support/sealed';
 
 const TEXT = '¿Qué quieres contar?';
@@ -85,10 +86,9 @@ test('the journal pages, charts only days with entries, and keeps both phones’
   await expect(
     phone.page.getByTestId('mood-chart').locator('circle'),
   ).toHaveCount(2);
-  await expect(phone.text('No se puede abrir')).toHaveCount(1);
+  await expect(phone.text('1 texto que no se puede abrir')).toHaveCount(1);
   await expect(phone.text('Hace 69 días')).toBeHidden();
-  await phone.button('Ver más').click();
-  await expect(phone.text('Hace 69 días')).toBeVisible();
+  await scrollTo(phone, phone.text('Hace 69 días'));
 
   await other.tab('Diario').click();
   await card(other, 'Hace 0 días').click();
@@ -101,6 +101,7 @@ test('the journal pages, charts only days with entries, and keeps both phones’
     await device.button('Guardar').click();
   }
   await expect(card(other, 'Desde casa')).toBeVisible();
+  await expect(other.text('Otra versión')).toHaveCount(1);
   await expectStored(server, 'journalEntries', patient, 34);
 
   await card(phone, 'Desde el trabajo').click();

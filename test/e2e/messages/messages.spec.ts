@@ -3,6 +3,7 @@ import {seal} from '../../../domain/sealing/envelope';
 import {pairKeyOf} from '../../../domain/sealing/keys';
 import {DAY} from '../../../domain/core/time';
 import {expect, test} from '../../support/browser';
+import {scrollTo} from '../../support/lists';
 import {
   bubbles,
   card,
@@ -93,7 +94,7 @@ test(
       sampleKeyOf(patient.id).publicKey,
     );
     const batch = db.batch();
-    for (let n = 1; n <= 31; n++) {
+    for (let n = 1; n <= 51; n++) {
       const place = {path: messages.doc().path, senderId: therapist.id};
       batch.set(db.doc(place.path), {
         senderId: therapist.id,
@@ -103,15 +104,15 @@ test(
     }
     await batch.commit();
     const phone = await newPhone(patient);
-    await expect.poll(() => deviceStorageOf(phone)).toContain(messages.path);
+    await expect.poll(() => deviceStorageOf(phone)).toContain('/pulled/');
 
     await phone.airplaneMode(true);
     await phone.restart();
     await openThread(phone, therapist);
-    await expect(phone.text('Mensaje 31.')).toBeVisible();
+    await expect(phone.text('Mensaje 51.')).toBeVisible();
+    await scrollTo(phone, phone.text(/^Hay más\. Lo cargaremos/));
     await expect(phone.text('Mensaje 1.')).toBeHidden();
     await phone.airplaneMode(false);
-    await phone.button('Ver mensajes anteriores').click();
-    await expect(phone.text('Mensaje 1.')).toBeVisible();
+    await scrollTo(phone, phone.text('Mensaje 1.'));
   },
 );

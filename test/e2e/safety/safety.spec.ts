@@ -29,7 +29,7 @@ async function expectPublicOnly(phone) {
 test('safety plan opens offline', async ({newPhone, server}) => {
   const patient = await server.patient();
   const phone = await newPhone(patient);
-  await expectOnPhone(phone, 'cache/safetyPlans');
+  await expectOnPhone(phone, 'safetyPlans/all/index');
   await turnLockOn(phone);
   await phone.airplaneMode(true);
 
@@ -66,7 +66,7 @@ test('safety plan opens offline', async ({newPhone, server}) => {
     const second = await newPhone();
     await expectPublicOnly(second);
     await second.signIn(patient);
-    await expectOnPhone(second, 'cache/safetyPlans');
+    await expectOnPhone(second, 'safetyPlans/all/index');
     await second.airplaneMode(true);
     await second.restart();
     await second.button('Crisis').click();

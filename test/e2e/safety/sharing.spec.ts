@@ -17,7 +17,9 @@ import {
   openPatient,
   writeEntry,
 } from '../../support/sealed';
-import {leaveIdle, openSettings} from '../../support/settings';
+import {openSettings} from '../../support/settings';
+
+const COPY = /emergencyDetails\/[^"]+\/pages/;
 
 test('a patient shares emergency details and a mood summary, which only their therapist reads', async ({
   newPhone,
@@ -203,11 +205,8 @@ test('what is shared outlasts either side’s new key, and is withdrawn by closi
   await expect(theirs.text('Carrera 7')).toBeVisible();
   await theirs.button('Cerrar').click();
   await theirs.button('Atrás').click();
-  // With no session today, the therapist's phone keeps no copy past the next minute.
-  await expect
-    .poll(async () => {
-      await leaveIdle(theirs, MINUTE);
-      return deviceStorageOf(theirs);
-    })
-    .not.toContain('cache/emergencyDetails');
+  await expect.poll(() => deviceStorageOf(theirs)).toMatch(COPY);
+  await hers.button('Retirar mis datos').click();
+  await hers.button('Sí, retirar').click();
+  await expect.poll(() => deviceStorageOf(theirs)).not.toMatch(COPY);
 });

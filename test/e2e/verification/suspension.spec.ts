@@ -16,10 +16,8 @@ import {
 import {openSettings} from '../../support/settings';
 import {REASON, reinstate, suspend} from '../../support/suspension';
 
-const FROM_PATIENT =
-  /cache\/(threads\/[^"]+\/|emergencyDetails|moodSummaries)|\/queue\//;
+const FROM_PATIENT = /copy\/pairs\/|readMarkers|\/queue\//;
 
-/** A pair with a session today, so that the therapist's phone keeps the address. */
 async function pairWithHistory(server) {
   const {context} = server;
   const [patient, therapist] = await Promise.all([
@@ -38,8 +36,8 @@ async function pairWithHistory(server) {
 async function phoneWithCopies(newPhone, therapist) {
   const phone = await newPhone(therapist, {timezoneId: zoneFarFromMidnight()});
   for (const copy of [
-    /cache\/emergencyDetails/,
-    /cache\/threads\/[^"]+\/mes/,
+    /pairs\/emergencyDetails\/[^"]+\/pages/,
+    /\/messages\/all\/pages/,
   ]) {
     await expect.poll(() => deviceStorageOf(phone)).toMatch(copy);
   }
