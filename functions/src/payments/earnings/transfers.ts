@@ -37,26 +37,18 @@ const COLUMNS = [
 ];
 
 function rowOf({id, amountMinor, currency}: Payout, stored: BankAccount) {
-  const {
-    holder,
-    taxId,
-    country,
-    bank,
-    kind,
-    number,
-    branch = '',
-  } = payableAccount(stored) ?? stored;
+  const account = payableAccount(stored) ?? stored;
   return [
     id,
     plainAmount(amountMinor, currency),
     currency,
-    holder,
-    taxId,
-    country,
-    bank,
-    kind,
-    number,
-    branch,
+    account.holder,
+    account.taxId,
+    account.country,
+    account.bank,
+    account.kind,
+    account.number,
+    account.branch ?? '',
   ];
 }
 

@@ -41,7 +41,7 @@ export function DaySessions({sessions, now}: DaySessionsProps) {
         key={booking.id}
         hour={booking}
         now={now}
-        remark={clashes(booking.startAt) ? t('agenda.underEvent') : undefined}
+        clashing={clashes(booking.startAt)}
       />
     ) : (
       <SessionRow

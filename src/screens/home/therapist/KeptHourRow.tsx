@@ -22,15 +22,15 @@ export function useOpenKeptHour() {
 interface KeptHourRowProps {
   hour: KeptHour;
   now: number;
-  /** A few words after the name. */
-  remark?: string;
+  /** A calendar event lies over it. */
+  clashing: boolean;
 }
 
 /** A plan's unpaid hour or a proposed time, among a day's sessions. */
 export const KeptHourRow = memo(function Kept({
   hour,
   now,
-  remark,
+  clashing,
 }: KeptHourRowProps) {
   const {t} = useTranslation();
   const format = useFormat();
@@ -40,8 +40,11 @@ export const KeptHourRow = memo(function Kept({
   return (
     <ListRow
       icon={isOfPlan ? Repeat : CalendarClock}
+      tone={clashing ? 'warning' : undefined}
       title={format.time(hour.startAt)}
-      subtitle={[hour.patientName, remark].filter(Boolean).join(' · ')}
+      subtitle={[hour.patientName, clashing && t('agenda.underEvent')]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={
         isOfPlan ? (
           <HourTag plan={hour.keptBy} at={hour.startAt} now={now} />

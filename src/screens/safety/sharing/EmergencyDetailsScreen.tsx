@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ELSEWHERE} from '../../../../domain/core/places';
+import {typedText} from '../../../../domain/core/text';
 import {NOBODY} from '../../../../domain/safety/plan';
 import {ADDRESS_MAX} from '../../../../domain/safety/sharing';
 import {isOpen, type Thread} from '../../../../domain/messages/thread';
@@ -59,7 +60,11 @@ function DetailsEditor({thread, draftId}: {thread: Thread; draftId?: string}) {
       editor={{...editor, outdated: false}}
       words="sharing.emergencyDetails"
       saveLabel={t('sharing.editor.share')}
-      content={{country, address: address.trim(), contact: reading.person}}
+      content={{
+        country,
+        address: typedText().parse(address),
+        contact: reading.person,
+      }}
       at={now}
       problem={problem || undefined}>
       {tried => (
