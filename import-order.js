@@ -10,8 +10,10 @@ const {join} = require('node:path');
  */
 const ORDER = {
   domain: `core account booking scheduling directory payments plans call messages
-    patients journal safety sealing assistant notices verification support privacy
+    patients journal safety forms intake sealing assistant notices verification
+    support privacy
     .`,
+  'domain/intake': 'text .',
   'domain/notices': 'text .',
   'domain/safety/detection': 'rules classifier en es pt .',
 
@@ -27,8 +29,10 @@ const ORDER = {
   'src/i18n/text': `account booking directory home patients payments privacy
     safety scheduling verification .`,
   'src/services': `device core sync sealing messages scheduling directory payments
-    booking plans call patients record safety notices verification privacy account`,
-  'src/screens': `account sealing support safety scheduling directory payments booking
+    booking plans call patients record safety intake notices verification
+    privacy account`,
+  'src/screens': `account sealing support safety forms intake scheduling directory
+    payments booking
     plans call messages journal record assistant notices verification patients
     settings privacy home`,
   'src/screens/directory': '. therapist browse matching',

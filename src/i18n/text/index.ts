@@ -12,6 +12,7 @@ export * as crisis from './safety/crisis';
 export * as dashboard from './home/dashboard';
 export * as directory from './directory/directory';
 export * as earnings from './payments/earnings';
+export * as forms from './forms';
 export * as home from './home/home';
 export * as invitations from './patients/invitations';
 export * as journal from './journal';
