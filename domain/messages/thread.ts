@@ -16,10 +16,6 @@ export interface Thread {
   unreadBy?: string | null;
   /** By collection, a count of the writes to what the two share. */
   activity?: Record<string, number>;
-  /** The patient's name without case or accents, to order by. It is null while they are archived, which takes them off the list. */
-  sortName: string | null;
-  /** Every beginning of every word in that name, since Firestore has no text search. */
-  nameKeys: Record<string, true>;
   /** Kept here so that a list of patients reads no bookings. */
   sessionsCompleted: number;
   firstSessionAt: number | null;

@@ -58,8 +58,6 @@ const SEALED = Object.fromEntries(
 
 /** What the export and the purge do with every collection. Both run from this table; docs/data-model.md describes each. */
 const INVENTORY = {
-  ...SEALED,
-
   users: {owner: 'id', export: true, purge: 'delete'},
   consents: {owner: 'id', export: true, purge: 'keep'},
   publicKeys: {owner: 'id', export: true, purge: 'keep'},
@@ -79,6 +77,8 @@ const INVENTORY = {
   matches: {owner: 'id', export: true, purge: 'delete'},
   bookingActivity: {owner: 'id', export: true, purge: 'delete'},
   waitingList: {owner: 'patientId', export: true, purge: 'delete'},
+
+  ...SEALED,
 
   therapistProfiles: {
     owner: 'id',

@@ -1,6 +1,7 @@
 import {EXPORT_SECTIONS} from '../../domain/privacy/export';
 import {DAY, HOUR, MINUTE} from '../../domain/core/time';
 import {endpoints, jobs, triggers} from '../../functions/src/areas';
+import {refreshThreads} from '../../functions/src/migrations/refreshThreads';
 import {continuingIn} from '../support/continuing';
 import {BANK_ACCOUNT, payingIn} from '../support/paying';
 import {readReleased, restoreDatabase} from '../support/released';
@@ -109,6 +110,20 @@ describe('data stored by version 1 opens whole', () => {
       sessions: 6,
       owedMinor: 2 * 10_200_000,
     });
+  });
+
+  test('a message that a reply had hidden is marked unread, and its thread’s search keys go', async () => {
+    const {db} = world.context;
+    await db
+      .doc('threads/mateo_ana/messages/reply')
+      .set({senderId: 'mateo', sentAt: new Date(capturedAt)});
+    await db.doc('threads/mateo_ana').update({unreadBy: 'ana'});
+    await refreshThreads(world.context);
+
+    const {unread, unreadBy, sortName, nameKeys} =
+      await world.read('threads/mateo_ana');
+    expect(Object.keys(unread).sort()).toEqual(['ana', 'mateo']);
+    expect(unreadBy ?? sortName ?? nameKeys).toBeUndefined();
   });
 
   test('its hours stay taken, and its sessions, plan, invitation and closed account go on', async () => {

@@ -1,7 +1,6 @@
 import type {WriteBatch} from 'firebase-admin/firestore';
 import {changeNameCall, type User} from '../../../domain/account/user';
-import {withSearchKeys} from '../../../domain/messages/lifecycle';
-import {hasTherapistLeft} from '../../../domain/messages/thread';
+import {hasTherapistLeft, type Thread} from '../../../domain/messages/thread';
 import {bookings, threads, users} from '../collections';
 import {openPlansWith} from '../collections/queries';
 import {stamped} from '../collections/stamped';
@@ -42,8 +41,7 @@ async function commitWithCopies(
     thread => !hasTherapistLeft(thread.data()),
   );
   for (const thread of inContact) {
-    const {nameKeys, sortName} = withSearchKeys({...thread.data(), ...name});
-    batch.update(thread.ref, stamped({...name, nameKeys, sortName}), {
+    batch.update(thread.ref, stamped<Partial<Thread>>(name), {
       lastUpdateTime: thread.updateTime,
     });
   }

@@ -1,11 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 import type {Booking} from '../../../domain/booking/booking';
-import {
-  newThread,
-  resumed,
-  withSearchKeys,
-} from '../../../domain/messages/lifecycle';
+import {newThread, resumed} from '../../../domain/messages/lifecycle';
 import {
   hasTherapistLeft,
   threadIdOf,
@@ -89,17 +85,14 @@ async function refreshThread({db, now}: Context, booking: Booking) {
   }
   const after = await resumeIfBooked(
     db,
-    withSearchKeys({
+    {
       ...before,
       ...sessions,
       ...(!hasTherapistLeft(before) && names),
-    }),
+    },
     booking,
   );
-  // The keys follow from the name.
-  if (
-    isDeepStrictEqual({...after, nameKeys: null}, {...before, nameKeys: null})
-  ) {
+  if (isDeepStrictEqual(after, {...before})) {
     return false;
   }
   await stored.ref.update(stamped({endedAt: FieldValue.delete(), ...after}), {

@@ -1,6 +1,5 @@
 import type {User} from '../../../domain/account/user';
 import {localDate} from '../../../domain/core/time';
-import {withSearchKeys} from '../../../domain/messages/lifecycle';
 import type {Thread} from '../../../domain/messages/thread';
 import {noticeIdOf} from '../../../domain/notices/notice';
 import {notifications, threads, users} from '../collections';
@@ -59,11 +58,11 @@ async function restoreAccess(context: Context, user: User, thread: Thread) {
   }
   const patient = (await readDocument(users(db).doc(thread.patientId))).data();
   await changeThread(context, thread.id, present => {
-    const back = withSearchKeys({
+    const back = {
       ...present,
       closedBy: othersThan(user, present),
       ...(isTherapist && patient && {patientName: patient.displayName}),
-    });
+    };
     if (isTherapist) {
       delete back.therapistLeftAt;
     }

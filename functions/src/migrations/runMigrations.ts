@@ -5,6 +5,7 @@ import {attributeCancellations} from './attributeCancellations';
 import {closeThreads} from './closeThreads';
 import {joinNameKeys} from './joinNameKeys';
 import {markPurgedAccounts} from './markPurgedAccounts';
+import {refreshThreads} from './refreshThreads';
 
 /** Each is safe to repeat, and runs even if one before it has failed. */
 const MIGRATIONS = {
@@ -12,6 +13,7 @@ const MIGRATIONS = {
   markPurgedAccounts,
   attributeCancellations,
   joinNameKeys,
+  refreshThreads,
 };
 
 export const runMigrations: Job = {
