@@ -60,7 +60,7 @@ interface Reply {
   crisisFlag: boolean;
 }
 
-/** The handler counts the hourly limit itself, after it has looked for a crisis. */
+/** The handler counts the model's lower limit itself, after it has looked for a crisis. */
 export const assistantReplyCall = defineCall<Reply>()({
   name: 'assistantReply',
   roles: ['patient'],

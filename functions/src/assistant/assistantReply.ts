@@ -48,7 +48,11 @@ export const assistantReply = handle(
     await requireConsents(context, patient.id, ['assistant']);
     await countCall(
       context,
-      {...assistantReplyCall, hourlyLimit: REPLIES_PER_HOUR},
+      {
+        ...assistantReplyCall,
+        name: 'assistantModel',
+        hourlyLimit: REPLIES_PER_HOUR,
+      },
       patient.id,
     );
 

@@ -181,7 +181,7 @@ test('acceptance 9: the Crisis card shows past the hourly limit and the size lim
   const hour = Math.floor(Date.now() / HOUR);
   for (const counted of [hour, hour + 1]) {
     await server.context.db
-      .doc(`callCounts/${patient.id}_assistantReply_${counted}`)
+      .doc(`callCounts/${patient.id}_assistantModel_${counted}`)
       .set({count: REPLIES_PER_HOUR});
   }
   const phone = await openAssistant(newPhone, patient);
