@@ -38,8 +38,7 @@ export const es = {
       'Estamos confirmando tu pago. Sabrás el resultado en cuanto vuelva la señal: no hace falta pagar de nuevo.',
     check: 'Comprobar mi pago',
   },
-  therapistGone:
-    'Esta persona ya no está disponible. No reservamos la sesión ni te cobramos nada.',
+  notBooked: 'No reservamos la sesión ni te cobramos nada.',
   neverTwice: 'No te cobraremos dos veces.',
   confirmed: 'Tu sesión está reservada',
   receiptTo: 'Te enviaremos el recibo a {{email}}.',
@@ -159,8 +158,7 @@ export const en: typeof es = {
       'We’re confirming your payment. You’ll see the result as soon as you’re back online: there is no need to pay again.',
     check: 'Check my payment',
   },
-  therapistGone:
-    'This therapist is no longer available. The session was not booked, and you were not charged.',
+  notBooked: 'The session was not booked, and you were not charged.',
   neverTwice: 'You won’t be charged twice.',
   confirmed: 'Your session is booked',
   receiptTo: 'We’ll send the receipt to {{email}}.',
@@ -278,8 +276,7 @@ export const pt: typeof es = {
       'Estamos confirmando seu pagamento. Você saberá o resultado assim que o sinal voltar: não é preciso pagar de novo.',
     check: 'Verificar meu pagamento',
   },
-  therapistGone:
-    'Esta pessoa não está mais disponível. A sessão não foi reservada e nada foi cobrado.',
+  notBooked: 'A sessão não foi reservada e nada foi cobrado.',
   neverTwice: 'Não vamos cobrar duas vezes.',
   confirmed: 'Sua sessão está reservada',
   receiptTo: 'Vamos enviar o recibo para {{email}}.',

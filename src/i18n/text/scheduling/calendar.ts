@@ -22,7 +22,7 @@ export const es = {
   eventsLeft:
     'Ya está desconectado, pero Google no nos dejó quitar las próximas sesiones.',
   howToRemove:
-    'Para quitarlas, abre calendar.google.com y, en Configuración, elimina el calendario «Amaina».',
+    'Para quitarlas, abre Google Calendar en un navegador y, en Configuración, elimina el calendario «Amaina».',
   refusals: {
     calendarNotGranted:
       'Google no nos dio acceso a tu calendario. Inténtalo de nuevo.',
@@ -56,7 +56,7 @@ export const en: typeof es = {
   eventsLeft:
     'It is disconnected, but Google didn’t let us remove your upcoming sessions.',
   howToRemove:
-    'To remove them, open calendar.google.com and, in Settings, delete the “Amaina” calendar.',
+    'To remove them, open Google Calendar in a browser and, in Settings, delete the “Amaina” calendar.',
   refusals: {
     calendarNotGranted:
       'Google did not give us access to your calendar. Try again.',
@@ -90,7 +90,7 @@ export const pt: typeof es = {
   eventsLeft:
     'A agenda foi desconectada, mas o Google não nos deixou tirar as próximas sessões.',
   howToRemove:
-    'Para tirá-las, abra calendar.google.com e, em Configurações, exclua a agenda “Amaina”.',
+    'Para tirá-las, abra o Google Agenda em um navegador e, em Configurações, exclua a agenda “Amaina”.',
   refusals: {
     calendarNotGranted:
       'O Google não nos deu acesso à sua agenda. Tente de novo.',

@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useState, type ReactNode} from 'react';
@@ -20,9 +20,6 @@ function Refused({checkout}: {checkout: Checkout}) {
   const [refusedAt] = useState(serverNow);
 
   function explain() {
-    if (step === 'otherTherapist') {
-      return t('booking.therapistGone');
-    }
     if (ofPlan && refusal === 'cardDeclined') {
       return t('booking.planDeclined');
     }
@@ -36,7 +33,7 @@ function Refused({checkout}: {checkout: Checkout}) {
   return (
     <Banner
       tone={
-        ['holdAgain', 'otherHour', 'otherTherapist', 'leave'].includes(step)
+        ['holdAgain', 'otherHour', 'leave'].includes(step)
           ? 'warning'
           : 'danger'
       }
@@ -60,7 +57,7 @@ export function CheckoutActions({checkout, warning}: CheckoutActionsProps) {
   const online = useOnline();
   const {step, refusal, hold, ofPlan, busy, payLabel = ''} = checkout;
 
-  if (step === 'confirmed') {
+  if (step === 'confirmed' || step === 'otherTherapist') {
     return null;
   }
   const leave = {
@@ -86,10 +83,6 @@ export function CheckoutActions({checkout, warning}: CheckoutActionsProps) {
       onPress: checkout.payWithOtherCard,
     },
     otherHour: ofPlan ? leave : {...leave, label: t('booking.otherHour')},
-    otherTherapist: {
-      label: t('messages.closed.findAnother'),
-      onPress: () => navigation.dispatch(StackActions.popTo('Browse')),
-    },
     leave,
   };
 

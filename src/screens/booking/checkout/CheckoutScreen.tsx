@@ -38,6 +38,7 @@ import {SessionFacts} from '../SessionFacts';
 import {useCheckout} from './useCheckout';
 
 export function CheckoutScreen({
+  navigation,
   route: {params: slot},
 }: ScreenProps<'Checkout'>) {
   const {t} = useTranslation();
@@ -71,14 +72,17 @@ export function CheckoutScreen({
   }
   if (step === 'otherTherapist') {
     return (
-      <Screen
-        title={t('booking.title')}
-        footer={<CheckoutActions checkout={checkout} warning={null} />}>
+      <Screen title={t('booking.title')}>
         <EmptyState
           icon={UserRoundX}
           tone="neutral"
           title={t('directory.profile.gone')}
-        />
+          text={t('booking.notBooked')}>
+          <Button
+            label={t('messages.closed.findAnother')}
+            onPress={() => navigation.popTo('Browse')}
+          />
+        </EmptyState>
       </Screen>
     );
   }

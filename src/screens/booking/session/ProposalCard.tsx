@@ -122,6 +122,9 @@ export function ProposalCard({booking, now}: {booking: Booking; now: number}) {
 
   return (
     <Card style={styles.card}>
+      {isAsked && (
+        <Banner text={t(`reschedule.proposal.keep.${side}`, {name})} />
+      )}
       <IconLine icon={CalendarClock} variant="label">
         {t(`reschedule.proposal.title.${side}`, {name})}
       </IconLine>
@@ -134,9 +137,6 @@ export function ProposalCard({booking, now}: {booking: Booking; now: number}) {
           )}
         </Text>
       </Column>
-      {isAsked && (
-        <Banner text={t(`reschedule.proposal.keep.${side}`, {name})} />
-      )}
       {side === 'patient' ? (
         <Answers booking={booking} to={proposal.startAt} now={now} />
       ) : (
