@@ -176,11 +176,15 @@ export async function runStress({seed, operations, inTurn = 0, without}) {
     }),
   );
 
-  await comeToRest({world, scene});
+  const rest = () =>
+    comeToRest({world, scene}).catch(failure =>
+      surprises.push(`An undisturbed job threw ${failure}`),
+    );
+  await rest();
   const atRest = violationsIn(await readBooks(world, scene));
   // Most sessions are still to come, so the books are checked again when they are over.
   world.clock.now += 2 * DAY;
-  await comeToRest({world, scene});
+  await rest();
   const books = await readBooks(world, scene);
   await world.close();
   return {
