@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {AppState} from 'react-native';
 import {
   MOST_UNOPENED,
@@ -56,8 +56,11 @@ export function useReadMarkers(
     !mayHaveMoreLocked &&
     addsTo(mine, reading);
 
+  // The marker's listener can lag behind a reading that the server already has.
+  const marked = useRef<Item[]>(undefined);
   const mark = useEffectEvent(() => {
-    if (due && AppState.currentState === 'active') {
+    if (due && marked.current !== items && AppState.currentState === 'active') {
+      marked.current = items;
       add(reading);
     }
   });

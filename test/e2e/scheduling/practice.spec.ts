@@ -109,6 +109,7 @@ test('a therapist finds a session on the agenda, and a patient among many by any
   await scrollTo(phone, rows.nth(22));
   await expect(rows).toHaveCount(23);
 
+  await phone.airplaneMode(false);
   await rows.last().click();
   await expect(phone.heading('Zoé Núñez Ávila')).toBeVisible();
   await expect(phone.button(/Confirmada/)).toHaveText([/16:00/, /10:00/]);
