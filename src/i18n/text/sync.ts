@@ -3,7 +3,6 @@ export const es = {
   undeleted:
     'No se eliminó, porque se editó en otro teléfono. Esta es la versión nueva.',
   keep: 'Conservar',
-  deleteAnyway: 'Eliminar de todos modos',
   partialChart:
     'Este teléfono aún no tiene los 30 días completos. Verás la gráfica cuando haya conexión.',
   unreadable_one:
@@ -20,7 +19,6 @@ export const en: typeof es = {
   undeleted:
     'It wasn’t deleted, because it was edited on another phone. This is the new version.',
   keep: 'Keep it',
-  deleteAnyway: 'Delete anyway',
   partialChart:
     'This phone doesn’t have all 30 days yet. You’ll see the chart once you’re online.',
   unreadable_one:
@@ -38,7 +36,6 @@ export const pt: typeof es = {
   undeleted:
     'Não excluímos, porque houve uma edição em outro celular. Esta é a versão nova.',
   keep: 'Manter',
-  deleteAnyway: 'Excluir mesmo assim',
   partialChart:
     'Este celular ainda não tem os 30 dias completos. Você verá o gráfico quando houver conexão.',
   unreadable_one:

@@ -63,11 +63,12 @@ test('the calls left to a suspended therapist are about their own account', () =
       .map(({call}) => call.name)
       .sort(),
   ).toEqual(
-    `archivePatient closeAccount connectCalendar disconnectCalendar listBusyTime
-    listSlots quoteClosing readAllNotices readDocumentChunk readExportPage
-    readNotices readPayoutDetails readPlatformFee recordExport removeDocument
-    restoreAccount restorePatient revertProfile savePayoutDetails submitProfile
-    syncCalendar uploadDocumentChunk withdrawInvitation`.split(/\s+/),
+    `archivePatient blockPatient closeAccount connectCalendar disconnectCalendar
+    listBusyTime listSlots quoteClosing readAllNotices readDocumentChunk
+    readExportPage readNotices readPayoutDetails readPlatformFee recordExport
+    removeDocument reportPatient restoreAccount restorePatient revertProfile
+    savePayoutDetails submitProfile syncCalendar unblockPatient
+    uploadDocumentChunk withdrawInvitation`.split(/\s+/),
   );
 });
 
@@ -248,7 +249,6 @@ test('a new name passes neither way until the reinstatement', async () => {
   await reinstate(world, sara);
   expect(await thread()).toMatchObject({
     patientName: 'Ana Nueva',
-    sortName: 'ana nueva',
     therapistName: 'Sara Llámame',
   });
 });

@@ -17,7 +17,7 @@ export function RefusedChange({item}: {item: Item}) {
         tone="warning"
         text={t('sync.undeleted')}
         choices={[
-          {label: t('sync.deleteAnyway'), choose: retry},
+          {label: t('common.delete'), choose: retry},
           {label: t('sync.keep'), choose: discard},
         ]}
       />
