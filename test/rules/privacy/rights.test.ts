@@ -111,6 +111,12 @@ const WRITES = [
     {keys: [sealed]},
     {keys: [sealed, sealed]},
   ],
+  ...writes(
+    'patient',
+    'knownKeys/patient_therapist',
+    {key: key('C'), sealed},
+    'create update',
+  ),
   ...sealedNames().flatMap(sealedWrites),
   ...writes(
     'patient',
@@ -125,6 +131,7 @@ describe('a closed account can write nothing', () => {
     resetTo({
       'consents/patient': {inForce: ['healthData']},
       [THREAD]: PARTIES,
+      'publicKeys/therapist': {keys: [key('C')]},
       'rooms/room': {...PARTIES, closesAt: Date.UTC(2200, 0)},
     }),
   );
