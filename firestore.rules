@@ -267,13 +267,17 @@ service cloud.firestore {
         && (resource == null || !written().diff(resource.data).affectedKeys().hasAny(ownerFields));
     }
 
-    function isSealedItem(ownerFields, characters) {
+    function isSealedItemWith(optionalFields, ownerFields, characters) {
       let fields = ownerFields.concat(['at', 'updatedAt', 'changedAt', 'revisions', 'sealed', 'size']);
-      return written().keys().hasAll(fields) && written().keys().hasOnly(fields.concat(['copyOf']))
+      return written().keys().hasAll(fields) && written().keys().hasOnly(fields.concat(optionalFields))
         && written().at is int && written().updatedAt is int
         && isText(written().get('copyOf', ''), 0, 128)
         && isRevision(ownerFields)
         && holdsEnvelope(characters);
+    }
+
+    function isSealedItem(ownerFields, characters) {
+      return isSealedItemWith(['copyOf'], ownerFields, characters);
     }
 
     // An item is deleted by updating it to this, which tells the phones that hold a copy.
@@ -357,12 +361,25 @@ service cloud.firestore {
     }
 
     match /clinicalNotes/{noteId} {
+      // A signed or filed entry is never changed or deleted, even by its author.
+      function writesUnlocked() {
+        return writesOwn('therapist') && (resource == null || !('lockedAt' in resource.data));
+      }
+
       allow get: if isAbsentOrOwn('therapistId');
       allow list: if isUser(resource.data.therapistId);
-      allow update: if writesOwn('therapist') && isDeletionMark(['therapistId', 'patientId']);
-      allow create, update: if writesOwn('therapist')
-        && isSealedItem(['therapistId', 'patientId'], 20000)
+      allow update: if writesUnlocked() && isDeletionMark(['therapistId', 'patientId']);
+      allow create, update: if writesUnlocked()
+        && isSealedItemWith(['copyOf', 'lockedAt'], ['therapistId', 'patientId'], 60000)
+        && written().get('lockedAt', request.time) == request.time
         && exists(/databases/$(database)/documents/threads/$(request.auth.uid + '_' + written().patientId));
+    }
+
+    match /noteTemplates/{templateId} {
+      allow get: if isAbsentOrOwn('therapistId');
+      allow list: if isUser(resource.data.therapistId);
+      allow update: if writesOwn('therapist') && isDeletionMark(['therapistId']);
+      allow create, update: if writesOwn('therapist') && isSealedItem(['therapistId'], 20000);
     }
 
     match /threads/{threadId} {

@@ -10,9 +10,8 @@ const {join} = require('node:path');
  */
 const ORDER = {
   domain: `core account booking scheduling directory payments plans call messages
-    patients journal safety forms intake sealing assistant notices verification
-    support privacy
-    .`,
+    patients journal safety forms intake record sealing assistant notices
+    verification support privacy .`,
   'domain/intake': 'text .',
   'domain/notices': 'text .',
   'domain/safety/detection': 'rules classifier en es pt .',
@@ -36,6 +35,7 @@ const ORDER = {
     plans call messages journal record assistant notices verification patients
     settings privacy home`,
   'src/screens/directory': '. therapist browse matching',
+  'src/screens/record': 'entries notes .',
   'src/screens/safety': '. crisis plan sharing risk',
   'src/screens/sealing': '. keys items',
 

@@ -1,6 +1,6 @@
 import type {Country} from '../../domain/core/places';
 import {DAY, HOUR, MINUTE, startOfDate} from '../../domain/core/time';
-import type {Concern} from './notes';
+import type {Concern} from './courses';
 
 export const THERAPIST = {
   id: 'camila-restrepo',

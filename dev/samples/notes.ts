@@ -1,55 +1,111 @@
+import {randomUUID} from 'node:crypto';
 import type {Booking} from '../../domain/booking/booking';
-import {MINUTE} from '../../domain/core/time';
+import {HOUR, MINUTE} from '../../domain/core/time';
+import type {Answers} from '../../domain/forms/form';
+import type {EntryContent, Note, Signature} from '../../domain/record/entry';
+import {templateOf, type TemplateId} from '../../domain/record/templates';
 import {notesOn} from '../../domain/sealing/lists';
 import type {Context} from '../../functions/src/core/context';
-import {writeSealed} from './sealed';
+import {es} from '../../src/i18n/text/noteTemplates';
+import {COURSES, DISCHARGE, RISK_ASSESSMENT, type Concern} from './courses';
+import {sealedDocument} from './sealed';
+import {sampleLicense} from './therapists';
 
-/** For a first session, one in the middle and a late one. */
-const NOTES = {
-  anxiety: [
-    'Primera sesión. Preocupación casi diaria desde hace meses, con tensión y dificultad para concentrarse. Sin ideación suicida. Buena red de apoyo. Acordamos un registro de preocupaciones.',
-    'Revisamos el registro: predomina anticipar lo peor. Practicamos buscar pruebas a favor y en contra. Tarea: quince minutos al día de «tiempo para preocuparse».',
-    'Tuvo la conversación que venía aplazando y salió mejor de lo que temía. Reconoce antes sus pensamientos automáticos. Empezamos a hablar de prevención de recaídas.',
-  ],
-  burnout: [
-    'Primera sesión. Jornadas de once horas, irritabilidad y sensación de no rendir. Ha dejado el deporte y casi no ve a sus amistades. Objetivo: recuperar las tardes.',
-    'Ensayamos cómo decir que no a un encargo. Aparece culpa al descansar; exploramos de dónde viene. Tarea: sin correo después de las siete.',
-    'Negoció la carga con su jefatura y mantiene los límites la mayoría de los días. Más energía. Valoramos espaciar las sesiones.',
-  ],
-  panic: [
-    'Primera sesión. Tres crisis de pánico en el último mes, la primera en el transporte público, que ahora evita. Causa médica descartada. Psicoeducación sobre el ciclo del pánico.',
-    'Exposición interoceptiva en sesión: el malestar baja de 8 a 3. Construimos la jerarquía. Primer paso: dos paradas en compañía.',
-    'Hizo el trayecto completo sin compañía. Notó palpitaciones y no se bajó. Retiramos las conductas de seguridad que quedan.',
-  ],
-  sleep: [
-    'Primera sesión. Tarda más de una hora en dormirse y se despierta de madrugada. Café por la tarde y pantallas en la cama. Empieza un diario de sueño.',
-    'Eficiencia del sueño en torno al 70 %. Fijamos la hora de levantarse y control de estímulos. Le cuesta los fines de semana.',
-    'Se duerme en unos veinte minutos casi todas las noches. Una mala noche ya no le alarma. Repasamos qué hacer si vuelve el insomnio.',
-  ],
+export const sampleSignature = (id: string, name: string): Signature => ({
+  name,
+  licenseNumber: sampleLicense(id),
+  licenseCountry: 'CO',
+});
+
+export const sampleNote = (
+  template: TemplateId,
+  answers: Answers,
+  more?: Partial<Note>,
+): Note => ({
+  kind: 'note',
+  form: templateOf(template, es),
+  answers,
+  bookingId: null,
+  edits: [],
+  ...more,
+});
+
+/** Their last session's note is still to be signed. */
+const UNSIGNED = ['tomas-vidal', 'daniela-quiroga'];
+
+const LAST_WORDS: Record<string, [TemplateId, Answers]> = {
+  'jhon-fredy-palacios': ['risk', RISK_ASSESSMENT],
+  'teresa-buitrago': ['discharge', DISCHARGE],
 };
 
-export type Concern = keyof typeof NOTES;
-
-const SESSIONS_APART = 3;
-
-/** `attended` is one patient's completed sessions, oldest first. */
-export const writeNotes = (
+/** A note for each session, a diagnosis and goals. `attended` is one patient's completed sessions, oldest first. */
+export async function writeNotes(
   {db}: Context,
   concern: Concern,
   attended: Booking[],
-) =>
-  Promise.all(
-    NOTES[concern].map((text, stage) => {
-      const session = attended[stage * SESSIONS_APART];
-      return (
-        session &&
-        writeSealed(
-          db,
-          session.therapistId,
-          notesOn(session.patientId),
-          {text, bookingId: session.id},
-          session.startAt + 55 * MINUTE,
-        )
+) {
+  const {assessment, diagnosis, goals, sessions} = COURSES[concern];
+  const batch = db.batch();
+  const subjects = randomUUID();
+
+  attended.forEach((session, number) => {
+    const {id: bookingId, therapistId, therapistName, patientId} = session;
+    const signature = sampleSignature(therapistId, therapistName);
+    const isLast = number === attended.length - 1;
+    let at = session.startAt + 52 * MINUTE;
+    function write(content: EntryContent, after = MINUTE) {
+      at = Math.min(at + after, Date.now());
+      const [path, fields] = sealedDocument(
+        therapistId,
+        notesOn(patientId),
+        content,
+        at,
       );
-    }),
-  );
+      batch.set(db.doc(path), fields);
+      return db.doc(path).id;
+    }
+    const diagnose = (state: 'provisional' | 'confirmed') =>
+      write({
+        kind: 'diagnosis',
+        subjectId: subjects,
+        ...diagnosis,
+        state,
+        signature,
+      });
+    const setGoal = (text: string, state: 'active' | 'achieved') =>
+      write({
+        kind: 'goal',
+        subjectId: subjects + goals.indexOf(text),
+        text,
+        state,
+        signature,
+      });
+
+    if (number === 0) {
+      diagnose('provisional');
+      goals.forEach(goal => setGoal(goal, 'active'));
+    } else if (number === 2) {
+      diagnose('confirmed');
+    } else if (number === 6) {
+      setGoal(goals[0]!, 'achieved');
+    }
+
+    const [brought, worked, plan] =
+      sessions[Math.min(number, sessions.length) - 1] ?? [];
+    const note =
+      brought && worked && plan
+        ? sampleNote('progress', {brought, worked, signs: 'absent', plan})
+        : sampleNote('assessment', {...assessment, signs: 'absent'});
+    const waits = isLast && UNSIGNED.includes(patientId);
+    const entryId = write({...note, bookingId, ...(!waits && {signature})});
+
+    const last = isLast && LAST_WORDS[patientId];
+    if (last) {
+      write(sampleNote(...last, {signature}));
+    } else if (isLast && patientId === 'lucia-mora') {
+      const text = 'Escribió para pedir el registro en PDF.';
+      write({kind: 'addendum', entryId, text, signature}, 15 * HOUR);
+    }
+  });
+  await batch.commit();
+}

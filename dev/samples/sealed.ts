@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {FieldValue, Timestamp, type Firestore} from 'firebase-admin/firestore';
-import {timeFieldOf} from '../../domain/sealing/collections';
+import {locksItem, timeFieldOf} from '../../domain/sealing/collections';
 import {seal} from '../../domain/sealing/envelope';
 import {pairKeyOf, type SealingKey} from '../../domain/sealing/keys';
 import {
@@ -51,6 +51,9 @@ export function sealedDocument<List extends SealedList>(
           updatedAt: at,
           changedAt: FieldValue.serverTimestamp(),
           revisions: [revision],
+          ...(locksItem(list.collection, content) && {
+            lockedAt: Timestamp.fromMillis(at),
+          }),
         };
   return [
     path,

@@ -16,6 +16,8 @@ export interface Item<Content = unknown> {
   state: 'queued' | 'refused' | 'undeleted' | 'sent';
   /** The item that it is a second version of, because two phones edited that one. */
   copyOf?: string;
+  /** The server's time of the write after which it can no longer change. */
+  lockedAt?: number;
   /** The key that the server's copy is sealed with, once that copy has been read. */
   keyId?: string;
 }
@@ -48,7 +50,7 @@ export interface Change {
 type Revised = Pick<Item, 'id' | 'revisions'>;
 
 /** An item, or the mark that its deletion left. */
-type Stored = Revised & {deleted?: boolean};
+type Stored = Revised & Pick<Item, 'lockedAt'> & {deleted?: boolean};
 
 const REVISIONS_KEPT = 50;
 
@@ -78,14 +80,14 @@ export function placesOf(change: Change): string[] {
 /**
  * The item that a change writes or deletes. A change replaces only the revision that its author
  * saw, so a replay finds it `done`, and a deletion finds an item that was edited since `outdated`.
- * Where the latest wins, a withdrawal never fails.
+ * Nothing replaces a locked item. Where the latest wins, a withdrawal never fails.
  */
 export function targetOf(
   change: Change,
   find: (id: string) => Stored | undefined,
 ): Pick<Item, 'id' | 'revisions' | 'copyOf'> | 'done' | 'outdated' {
   const places = placesOf(change).map(
-    id => find(id) ?? {id, revisions: [], deleted: true},
+    (id): Stored => find(id) ?? {id, revisions: [], deleted: true},
   );
   if (places.some(({revisions}) => revisions.includes(change.id))) {
     return 'done';
@@ -93,6 +95,7 @@ export function targetOf(
   const edited = places.find(
     place =>
       !place.deleted &&
+      !place.lockedAt &&
       (conflictRuleOf(change) === 'latestWins' ||
         revisionOf(place) === change.base),
   );

@@ -1,11 +1,12 @@
 import {z} from 'zod';
 import type {Side} from '../booking/booking';
 import {ENTRY_MAX, journalEntrySchema} from '../journal/entry';
+import {entrySchema, isFinal} from '../record/entry';
+import {ownTemplateSchema} from '../record/templates';
 import {safetyPlanSchema} from '../safety/plan';
 import {emergencyDetailsSchema, moodSummarySchema} from '../safety/sharing';
 
 export const MESSAGE_MAX = 4000;
-export const NOTE_MAX = 20_000;
 
 /** Where the items are, who writes them, and so which key seals them. */
 type Home =
@@ -30,6 +31,8 @@ export type SealedCollection = Home & {
     | 'deleteOnly'
     /** An item never changes, and is placed at the server's time. */
     | 'immutable';
+  /** Whether the server locks an item with this content. The rules then refuse any change or deletion. */
+  locks?(content: never): boolean;
   /** Older items are fetched as they are scrolled to, rather than in the background. */
   historyOnDemand?: true;
 };
@@ -70,9 +73,18 @@ export const SEALED_COLLECTIONS = {
     conflict: 'keepBoth',
   },
   clinicalNotes: {
-    schema: z.object({text: z.string(), bookingId: z.string().nullable()}),
-    characters: NOTE_MAX,
+    schema: entrySchema,
+    characters: 60_000,
     path: 'patient',
+    author: 'therapist',
+    key: 'owner',
+    conflict: 'keepBoth',
+    locks: isFinal,
+  },
+  noteTemplates: {
+    schema: ownTemplateSchema,
+    characters: 20_000,
+    path: 'account',
     author: 'therapist',
     key: 'owner',
     conflict: 'keepBoth',
@@ -129,6 +141,12 @@ export const sealedNames = (
 export const SHARES = sealedNames(
   ({path}) => path === 'share',
 ) as SealedNameWith<{path: 'share'}>[];
+
+export function locksItem(name: SealedName, content: unknown): boolean {
+  const {locks, schema} = sealedCollection(name);
+  const read = locks && schema.safeParse(content).data;
+  return Boolean(read && locks?.(read as never));
+}
 
 /** The field with the id of a document's author. */
 export function authorFieldOf(name: SealedName) {

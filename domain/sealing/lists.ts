@@ -76,6 +76,8 @@ export const JOURNAL = {collection: 'journalEntries'} as const;
 
 export const SAFETY_PLAN = {collection: 'safetyPlans'} as const;
 
+export const NOTE_TEMPLATES = {collection: 'noteTemplates'} as const;
+
 export const notesOn = (patientId: string) =>
   ({collection: 'clinicalNotes', patientId}) as const;
 

@@ -15,7 +15,9 @@ export interface StoredItem extends Omit<Item, 'content' | 'state' | 'keyId'> {
 /** A sealed document, with the server's time in milliseconds. */
 export interface SealedDocument
   extends
-    Partial<Pick<StoredItem, 'at' | 'revisions' | 'copyOf' | 'sealed'>>,
+    Partial<
+      Pick<StoredItem, 'at' | 'revisions' | 'copyOf' | 'lockedAt' | 'sealed'>
+    >,
     Partial<Record<ReturnType<typeof authorFieldOf>, string>> {
   id: string;
   sentAt?: number;
@@ -32,6 +34,7 @@ export function storedItemOf(
     revisions = [id],
     patientId,
     copyOf,
+    lockedAt,
     sealed,
   } = document;
   return {
@@ -41,6 +44,7 @@ export function storedItemOf(
     revisions,
     ...(sealedCollection(collection).path === 'patient' && {patientId}),
     ...(copyOf && {copyOf}),
+    ...(lockedAt ? {lockedAt} : {}),
     ...(sealed && {sealed}),
   };
 }
@@ -48,7 +52,7 @@ export function storedItemOf(
 export function openItem(
   keys: SealingKey[],
   list: SealedList,
-  {id, at, authorId, revisions, copyOf, sealed = ''}: StoredItem,
+  {id, at, authorId, revisions, copyOf, lockedAt, sealed = ''}: StoredItem,
 ): Item {
   const place = {path: `${pathOf(list)}/${id}`, senderId: authorId};
   const {data} = sealedCollection(list.collection).schema.safeParse(
@@ -58,5 +62,15 @@ export function openItem(
   // The key's own id, since a slice of the envelope would keep its whole page in memory.
   const keyId = keys.find(key => key.id === named)?.id ?? named;
   const content = data ?? null;
-  return {id, at, authorId, revisions, copyOf, keyId, content, state: 'sent'};
+  return {
+    id,
+    at,
+    authorId,
+    revisions,
+    copyOf,
+    lockedAt,
+    keyId,
+    content,
+    state: 'sent',
+  };
 }

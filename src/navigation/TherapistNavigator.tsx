@@ -7,18 +7,21 @@ import {PayoutAccountScreen} from '../screens/payments/earnings/PayoutAccountScr
 import {InvitationsScreen} from '../screens/patients/invitations/InvitationsScreen';
 import {MessagesScreen} from '../screens/messages/MessagesScreen';
 import {useMessagesTab} from './useMessagesTab';
-import {NoteEditorScreen} from '../screens/record/NoteEditorScreen';
+import {RecordEntryScreen} from '../screens/record/entries/RecordEntryScreen';
+import {NoteEditorScreen} from '../screens/record/notes/NoteEditorScreen';
+import {NoteTemplateScreen} from '../screens/record/notes/NoteTemplateScreen';
+import {NoteTemplatesScreen} from '../screens/record/notes/NoteTemplatesScreen';
 import {CarePlansScreen} from '../screens/plans/CarePlansScreen';
 import {ProposePlanScreen} from '../screens/plans/ProposePlanScreen';
 import {AgendaScreen} from '../screens/home/therapist/AgendaScreen';
 import {DashboardScreen} from '../screens/home/therapist/DashboardScreen';
 import {AvailabilityScreen} from '../screens/scheduling/availability/AvailabilityScreen';
 import {PatientDetailScreen} from '../screens/patients/PatientDetailScreen';
-import {PatientSessionsScreen} from '../screens/patients/PatientSessionsScreen';
 import {PatientsScreen} from '../screens/patients/PatientsScreen';
 import {ProfileEditorScreen} from '../screens/verification/therapist/ProfileEditorScreen';
 import {ProfilePreviewScreen} from '../screens/verification/therapist/ProfilePreviewScreen';
 import {SentProfileScreen} from '../screens/verification/therapist/SentProfileScreen';
+import {useSignatureQuery} from '../store/record';
 import {Stack, Tabs, tabOptions, useTabBarOptions} from './navigators';
 import {therapyScreens} from './sharedScreens';
 import {StackNavigator} from './StackNavigator';
@@ -28,6 +31,8 @@ function TherapistTabs() {
   const {t} = useTranslation();
   const messagesTab = useMessagesTab();
   useNotices();
+  // From the start, so that the phone has it to sign with offline.
+  useSignatureQuery();
 
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
@@ -64,13 +69,15 @@ export function TherapistNavigator() {
       <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
       <Stack.Screen name="Availability" component={AvailabilityScreen} />
       <Stack.Screen name="PatientDetail" component={PatientDetailScreen} />
-      <Stack.Screen name="PatientSessions" component={PatientSessionsScreen} />
       <Stack.Screen name="Invitations" component={InvitationsScreen} />
       <Stack.Screen name="CarePlans" component={CarePlansScreen} />
       <Stack.Screen name="ProposePlan" component={ProposePlanScreen} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
       <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+      <Stack.Screen name="RecordEntry" component={RecordEntryScreen} />
+      <Stack.Screen name="NoteTemplates" component={NoteTemplatesScreen} />
+      <Stack.Screen name="NoteTemplate" component={NoteTemplateScreen} />
       {therapyScreens}
     </StackNavigator>
   );

@@ -54,8 +54,10 @@ export type Routes = {
   ClosedAccount: undefined;
 
   Availability: undefined;
-  PatientDetail: {patientId: string};
-  PatientSessions: {patientId: string};
+  PatientDetail: {patientId: string; tab?: 'summary' | 'record' | 'sessions'};
+  RecordEntry: {patientId: string; entryId: string};
+  NoteTemplates: undefined;
+  NoteTemplate: {itemId?: string; draftId?: string};
 
   Settings: undefined;
   WhoSeesWhat: undefined;

@@ -30,6 +30,7 @@ test('a double tap neither answers a question nor skips a step', async ({
   await phone.signIn(therapist);
 
   await openPatient(phone, patient);
+  await phone.radio('Sesiones').click();
   await phone.button(/Confirmada/).click();
   // The payment arrives last, and moves what is under it.
   await phone.text('Neto').waitFor();
@@ -42,13 +43,14 @@ test('a double tap neither answers a question nor skips a step', async ({
   expect((await server.read(`bookings/${id}`)).status).toBe('confirmed');
   await phone.button('Atrás').click();
 
+  await phone.radio('Resumen').click();
   await phone.button('Enviar mensaje').click();
   await phone.field('Escribe un mensaje').fill('Hola 👋🏽');
   await phone.button('Enviar').dblclick();
   await expect(bubbles(phone)).toHaveText([/Hola 👋🏽.*Enviado/u]);
   await phone.button('Atrás').click();
   await phone.button('Escribir nota').click();
-  await phone.field('Nota').fill('Duerme mejor');
+  await phone.field('Motivo de consulta').fill('Duerme mejor');
   await phone.button('Guardar').dblclick();
   await expect(card(phone, 'Duerme mejor')).toHaveCount(1);
   await expectStored(server, 'clinicalNotes', patient, 1);

@@ -92,8 +92,12 @@ test('data stored by version 1 opens whole', async ({newPhone, server}) => {
     await theirs.restart();
     await unlock(theirs);
     await openPatient(theirs, patient);
-    await expect(card(theirs, 'Nota enviada')).toBeVisible();
+    await theirs.radio('Historia').click();
+    await expect(card(theirs, 'Nota enviada')).toContainText(
+      /Texto libre.*Sin firmar/,
+    );
     await expect(card(theirs, 'Nota en cola')).toBeVisible();
+    await theirs.radio('Resumen').click();
     await expect(theirs.text('1 día con entradas')).toBeVisible();
     await card(theirs, 'En una emergencia').click();
     await expect(theirs.text(ADDRESS)).toBeVisible();

@@ -37,7 +37,9 @@ test('inviting', async ({newPhone, server}) => {
   await phone.tab('Pacientes').click();
   await phone.shoot('invited', 'Sin sesiones reservadas');
   await openPatient(phone, patient);
-  await phone.shoot('invited', 'Sin sesiones reservadas');
+  await phone.shoot('invited', 'Aún no hay notas');
+  await phone.radio('Sesiones').click();
+  await phone.shoot('no-sessions', '0 sesiones realizadas');
   await phone.tap('Escribir nota');
   await phone.shoot('invited', LONG_NAME);
 });

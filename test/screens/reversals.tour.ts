@@ -56,6 +56,7 @@ for (const [state, reversal, toPatient, toTherapist] of [
 
     const theirs = await newPhone(therapist);
     await openPatient(theirs, patient);
+    await theirs.radio('Sesiones').click();
     await theirs.tap(/Realizada/);
     await theirs.shoot(`${state}-share`, toTherapist);
   });

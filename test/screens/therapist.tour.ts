@@ -116,11 +116,11 @@ test('a working week', async ({newPhone, server}) => {
   for (const daysAgo of [48, 55, 62]) {
     await heldSession(server, patients[2], therapist, daysAgo);
   }
-  await phone.tap(/sesiones anteriores/i);
-  await phone.shoot('full', LONG_NAME);
-  await phone.back();
+  await phone.radio('Sesiones').click();
+  await phone.shoot('sessions', 'Sin nota firmada');
+  await phone.radio('Resumen').click();
   await phone.tap('Escribir nota');
-  await phone.field('Nota').fill(LONG_TEXT);
+  await phone.field('Motivo de consulta').fill(LONG_TEXT);
   await phone.shoot('full', 'Nueva nota');
   await phone.tap('Guardar');
   await phone.shoot('full', 'Exportar sesiones y notas');

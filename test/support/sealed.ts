@@ -30,8 +30,14 @@ export async function openPatient(phone, {displayName}) {
   await card(phone, displayName).click();
 }
 
+export async function chooseTemplate(phone, title) {
+  await phone.button(/^Plantilla: /).click();
+  await phone.radio(title).click();
+}
+
 export async function writeNote(phone, text) {
   await phone.button('Escribir nota').click();
+  await chooseTemplate(phone, 'Texto libre');
   await phone.field('Nota').fill(text);
   await phone.button('Guardar').click();
 }

@@ -47,7 +47,8 @@ export async function startSyncing(phone, user, {offline = false} = {}) {
       return {
         ...view,
         items,
-        texts: () => items().map(({content}) => content?.text),
+        texts: () =>
+          items().map(({content}) => (content?.answers ?? content)?.text),
         isWhole: () => view.state.get().completeFrom === -Infinity,
         save: (content, item?, fields?) =>
           vault.queue.add({

@@ -22,6 +22,7 @@ export * as lock from './account/lock';
 export * as market from './account/market';
 export * as matching from './directory/matching';
 export * as messages from './messages';
+export * as noteTemplates from './noteTemplates';
 export * as notices from './notices';
 export * as operator from './account/operator';
 export * as patients from './patients/patients';

@@ -2,6 +2,7 @@ export const es = {
   conflict: 'Otra versión: se editó en dos teléfonos y guardamos las dos.',
   undeleted:
     'No se eliminó, porque se editó en otro teléfono. Esta es la versión nueva.',
+  locked: 'No se eliminó, porque ya se había firmado en otro teléfono.',
   keep: 'Conservar',
   partialChart:
     'Este teléfono aún no tiene los 30 días completos. Verás la gráfica cuando haya conexión.',
@@ -18,6 +19,7 @@ export const en: typeof es = {
   conflict: 'Another version: it was edited on two phones, and we kept both.',
   undeleted:
     'It wasn’t deleted, because it was edited on another phone. This is the new version.',
+  locked: 'It wasn’t deleted, because it had been signed on another phone.',
   keep: 'Keep it',
   partialChart:
     'This phone doesn’t have all 30 days yet. You’ll see the chart once you’re online.',
@@ -35,6 +37,7 @@ export const pt: typeof es = {
     'Outra versão: houve edições em dois celulares, e guardamos as duas.',
   undeleted:
     'Não excluímos, porque houve uma edição em outro celular. Esta é a versão nova.',
+  locked: 'Não excluímos, porque já tinha sido assinada em outro celular.',
   keep: 'Manter',
   partialChart:
     'Este celular ainda não tem os 30 dias completos. Você verá o gráfico quando houver conexão.',

@@ -11,23 +11,32 @@ import {Sheet} from '../../components/Sheet';
 import {ReportPatientSheet} from '../support/ReportPatientSheet';
 import {BlockSheet} from './BlockSheet';
 
-/** How a therapist reports or blocks a patient, from a header. */
-export function PatientMenu({thread}: {thread: Thread}) {
+/** How a therapist reports or blocks a patient, from a header or, `inPage`, from a screen's content. */
+export function PatientMenu({
+  thread,
+  inPage,
+}: {
+  thread: Thread;
+  inPage?: boolean;
+}) {
   const {t} = useTranslation();
   const [sheet, setSheet] = useState<'menu' | 'report' | 'block'>();
   const hide = () => setSheet(undefined);
+  const button = {
+    label: t('support.menu'),
+    onPress() {
+      Keyboard.dismiss();
+      setSheet('menu');
+    },
+  };
 
   return (
     <>
-      <IconButton
-        icon={EllipsisVertical}
-        color="onBar"
-        label={t('support.menu')}
-        onPress={() => {
-          Keyboard.dismiss();
-          setSheet('menu');
-        }}
-      />
+      {inPage ? (
+        <Button variant="text" icon={Flag} {...button} />
+      ) : (
+        <IconButton icon={EllipsisVertical} color="onBar" {...button} />
+      )}
       <Sheet
         visible={sheet === 'menu'}
         title={thread.patientName}

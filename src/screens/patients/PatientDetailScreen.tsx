@@ -1,110 +1,123 @@
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Repeat from 'lucide-react-native/icons/repeat';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {nextSessionOf} from '../../../domain/messages/nextSession';
-import {isOpen, threadIdOf, type Thread} from '../../../domain/messages/thread';
+import type {Booking} from '../../../domain/booking/booking';
+import {isFinal, type Entry} from '../../../domain/record/entry';
+import type {TimelineRow} from '../../../domain/record/timeline';
+import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
+import {ListScreen} from '../../components/ListScreen';
 import {Loaded} from '../../components/Loaded';
-import {ProfileHeader} from '../../components/ProfileHeader';
-import {Text} from '../../components/Text';
-import {useThread} from '../../hooks/useThreads';
-import {useUser} from '../../hooks/useUser';
-import {useSuspended} from '../../hooks/useSuspended';
-import type {ScreenProps} from '../../types/routes';
-import {useFormat} from '../../hooks/useFormat';
+import {Segments} from '../../components/Segments';
 import {useNow} from '../../hooks/useNow';
-import {PatientMenu} from '../messages/PatientMenu';
-import {ArchivePatient} from './ArchivePatient';
+import {useRecord} from '../../hooks/useRecord';
+import {usePatient} from '../../hooks/useThreads';
+import type {ScreenProps} from '../../types/routes';
+import {RecordNotices} from '../record/RecordNotices';
+import {RecordSearch} from '../record/RecordSearch';
+import {EntryCard} from '../record/entries/EntryCard';
+import {useTimeline} from '../record/entries/useTimeline';
 import {PatientBanners} from './PatientBanners';
-import {ExportRecord} from '../record/ExportRecord';
-import {PatientNotes} from '../record/PatientNotes';
-import {PlanCard} from '../plans/PlanCard';
-import {useOpenPlans} from '../../hooks/useOpenPlans';
-import {PatientShares} from '../safety/sharing/PatientShares';
-import {ActionTiles} from '../../components/ActionTiles';
-import {SessionHistory} from './SessionHistory';
+import {PatientHeader} from './PatientHeader';
+import {PatientSummary} from './PatientSummary';
+import {useSessionsTab} from './useSessionsTab';
 
-function PatientHeader({patient}: {patient: Thread}) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const {patientName, createdAt, sessionsCompleted: count} = patient;
-  const nextSessionAt = nextSessionOf(patient, useNow());
-
-  return (
-    <ProfileHeader
-      name={patientName}
-      stats={[
-        {value: String(count), label: t('patients.detail.completed', {count})},
-        ...(nextSessionAt
-          ? [
-              {
-                value: format.date(nextSessionAt, 'short'),
-                label: t('patients.detail.next'),
-              },
-            ]
-          : []),
-      ]}>
-      <Text variant="small" color="muted">
-        {t('patients.detail.since', {
-          month: format.date(createdAt, 'monthAndYear'),
-        })}
-      </Text>
-    </ProfileHeader>
-  );
-}
+const TABS = ['summary', 'record', 'sessions'] as const;
 
 export function PatientDetailScreen({
   navigation,
   route,
 }: ScreenProps<'PatientDetail'>) {
   const {t} = useTranslation();
-  const {patientId} = route.params;
-  const threadId = threadIdOf({patientId, therapistId: useUser().id});
-  const query = useThread(threadId);
-  const patient = query.data;
   const now = useNow();
-  const plans = useOpenPlans(now).plans.filter(
-    plan => plan.patientId === patientId,
+  const {patientId, tab = 'summary'} = route.params;
+  const query = usePatient(patientId);
+  const patient = query.data;
+  const [typed, setTyped] = useState('');
+  const [searches, setSearches] = useState({begun: 0, takesFocus: false});
+  const {rows, search} = useTimeline(useRecord(patientId).entries, typed);
+  const sessions = useSessionsTab(patientId, now, tab !== 'sessions');
+
+  const open = useCallback(
+    ({id, content}: Entry) =>
+      isFinal(content)
+        ? navigation.navigate('RecordEntry', {patientId, entryId: id})
+        : navigation.navigate('NoteEditor', {patientId, noteId: id}),
+    [navigation, patientId],
   );
-  const suspended = useSuspended();
-  const isClosed = suspended || (patient && !isOpen(patient));
-  const openThread = {
-    icon: MessageCircle,
-    label: t(`patients.detail.${isClosed ? 'readMessages' : 'message'}`),
-    onPress: () => navigation.navigate('Thread', {threadId}),
-  };
-  const proposePlan = {
-    icon: Repeat,
-    label: t('plans.form.title'),
-    onPress: () => navigation.navigate('ProposePlan', {patientId}),
-  };
+
+  function show(next: typeof tab, {toSearch = false} = {}) {
+    navigation.setParams({tab: next});
+    setSearches({
+      begun: searches.begun + Number(toSearch),
+      takesFocus: toSearch,
+    });
+  }
 
   return (
-    <PatientNotes
-      patientId={patientId}
+    <ListScreen<TimelineRow | Booking>
+      // A new key scrolls to the top, where the search field is.
+      key={searches.begun}
       title={t('patients.detail.title')}
-      actions={patient && <PatientMenu thread={patient} />}
-      hero={patient && <PatientHeader patient={patient} />}>
+      actions={
+        <IconButton
+          icon={Search}
+          color="onBar"
+          label={t('record.search')}
+          onPress={() => show('record', {toSearch: true})}
+        />
+      }
+      hero={patient && <PatientHeader patient={patient} now={now} />}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('patients.detail.writeNote')}
+          onPress={() => navigation.navigate('NoteEditor', {patientId})}
+        />
+      }
+      items={{summary: [], record: rows, sessions: sessions.items}[tab]}
+      renderRow={row =>
+        'entry' in row ? (
+          <EntryCard
+            patientId={patientId}
+            row={row}
+            search={search}
+            onOpen={open}
+          />
+        ) : (
+          sessions.renderRow(row)
+        )
+      }
+      {...(tab === 'sessions' && sessions.more)}>
       <Loaded query={query} skeletonRows={1} />
       {patient && <PatientBanners patient={patient} />}
-      <ActionTiles
-        actions={[
-          ...(suspended ? [] : [openThread]),
-          {
-            icon: NotebookPen,
-            label: t('patients.detail.writeNote'),
-            onPress: () => navigation.navigate('NoteEditor', {patientId}),
-          },
-          ...(isClosed || patient?.archived ? [] : [proposePlan]),
-        ]}
+      <Segments
+        label={t('patients.detail.title')}
+        options={TABS.map(value => ({
+          value,
+          label: t(`patients.detail.tabs.${value}`),
+        }))}
+        value={tab}
+        onChange={show}
       />
-      {plans.map(plan => (
-        <PlanCard key={plan.id} plan={plan} now={now} unnamed />
-      ))}
-      {patient && !suspended && <PatientShares pair={patient} />}
-      {patient && <SessionHistory patientId={patientId} />}
-      {patient && <ExportRecord patientId={patientId} />}
-      {patient && <ArchivePatient patient={patient} />}
-    </PatientNotes>
+      {tab === 'sessions' ? (
+        sessions.top
+      ) : (
+        <RecordNotices patientId={patientId} />
+      )}
+      {tab === 'summary' && patient && (
+        <PatientSummary patient={patient} now={now} onOpen={open} />
+      )}
+      {tab === 'record' && (
+        <RecordSearch
+          patientId={patientId}
+          value={typed}
+          onChangeText={setTyped}
+          autoFocus={searches.takesFocus}
+          found={search ? rows.length : undefined}
+        />
+      )}
+    </ListScreen>
   );
 }

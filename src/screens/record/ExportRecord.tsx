@@ -2,6 +2,9 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {fold} from '../../../domain/core/text';
+import type {Line} from '../../../domain/record/entry';
+import {timelineOf} from '../../../domain/record/timeline';
+import {isOpened} from '../../../domain/sealing/changes';
 import {Button} from '../../components/Button';
 import {Field} from '../../components/Field';
 import {Sheet} from '../../components/Sheet';
@@ -14,6 +17,9 @@ import {useVault} from '../../hooks/useVault';
 import {useShareFile} from '../../hooks/useShareFile';
 import {serverNow} from '../../services/core/clock';
 import {CodeForm} from '../sealing/keys/CodeForm';
+import {useEntryWords} from './entries/useEntryWords';
+
+const spelled = ({label, text}: Line) => (label ? `${label}: ${text}` : text);
 
 const underlined = (title: string, mark: string) =>
   `${title}\n${mark.repeat(title.length)}`;
@@ -27,17 +33,17 @@ export function ExportRecord({patientId}: {patientId: string}) {
   const {keyring} = useVault();
   const [busy, setBusy] = useState(false);
   const [askingCode, setAskingCode] = useState(false);
-  const when = (instant: number) =>
-    `${format.date(instant, 'withYear')}, ${format.time(instant)}`;
+  const words = useEntryWords('withYear');
+  const {when} = words;
 
   async function share(mayAsk: boolean) {
-    const {status, lacksOldKey} = keyring.state.get();
-    if (mayAsk && status === 'needsCode') {
+    const keys = keyring.state.get();
+    if (mayAsk && keys.status === 'needsCode') {
       return setAskingCode(true);
     }
     const {thread, sessions, notes} = await readRecord(services, patientId);
     const locked = notes.filter(({content}) => !content).length;
-    if (mayAsk && locked > 0 && lacksOldKey) {
+    if (mayAsk && locked > 0 && keys.lacksOldKey) {
       return setAskingCode(true);
     }
     const blocks = [
@@ -53,16 +59,26 @@ export function ExportRecord({patientId}: {patientId: string}) {
         .join('\n'),
       underlined(t('record.title'), '='),
       ...(locked > 0 ? [t('record.record.locked', {count: locked})] : []),
-      ...notes.flatMap(({at, content}) => {
-        if (!content) {
-          return [];
-        }
-        const session = sessions.find(({id}) => id === content.bookingId);
-        const about = session
-          ? ` · ${t('record.ofSession', {when: when(session.startAt)})}`
-          : '';
-        return `${underlined(when(at) + about, '-')}\n${content.text}`;
-      }),
+      ...timelineOf(notes.reverse().filter(isOpened))
+        .reverse()
+        .flatMap(({entry, addenda}) => [entry, ...addenda])
+        .map(entry => {
+          const {content} = entry;
+          const session = sessions.find(
+            ({id}) => 'bookingId' in content && id === content.bookingId,
+          );
+          return [
+            underlined(`${when(entry.at)} · ${words.title(content)}`, '-'),
+            ...(session
+              ? [t('record.sessionOn', {date: when(session.startAt)})]
+              : []),
+            ...words.lines(content).map(spelled),
+            ...words.stamps(entry),
+            ...words
+              .edits(content)
+              .flatMap(({title, lines}) => [title, ...lines.map(spelled)]),
+          ].join('\n');
+        }),
     ];
     await shareFile({
       name: `${fold(thread.patientName).replace(/\W+/g, '-')}-${format.dateOf(serverNow())}.txt`,

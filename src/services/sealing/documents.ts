@@ -17,6 +17,7 @@ import {
 } from '../../../domain/sealing/changes';
 import {
   authorFieldOf,
+  locksItem,
   sealedCollection,
   timeFieldOf,
 } from '../../../domain/sealing/collections';
@@ -58,6 +59,7 @@ export function itemIn(list: SealedList, document: DocumentSnapshot) {
     ...fields,
     id: document.id,
     sentAt: millisOf(fields?.sentAt),
+    lockedAt: millisOf(fields?.lockedAt),
   });
 }
 
@@ -129,7 +131,12 @@ export const writeChange = (
       if (!sealed && isShared(list)) {
         transaction.delete(ref);
       } else {
-        transaction.set(ref, fieldsOf(list, userId, written));
+        transaction.set(ref, {
+          ...fieldsOf(list, userId, written),
+          ...(locksItem(list.collection, content) && {
+            lockedAt: serverTimestamp(),
+          }),
+        });
       }
       return {
         outcome: 'sent',

@@ -1,6 +1,7 @@
 import {v4 as uuid} from 'uuid';
 import {withoutWithdrawn, type Change} from '../../../domain/sealing/changes';
 import {
+  sealedCollection,
   sealedNames,
   type SealedName,
 } from '../../../domain/sealing/collections';
@@ -26,6 +27,13 @@ type Deliver = (
 ) => Promise<Outcome>;
 
 const rowOf = (id: string) => `queue/${id}`;
+
+/** An earlier version may have queued content in a shape that its collection has since outgrown. */
+function inPresentShape(change: Queued): Queued {
+  const {schema} = sealedCollection(change.list.collection);
+  const {data = change.content} = schema.safeParse(change.content);
+  return {...change, content: data};
+}
 
 /** The one offline queue. A change is on the device before `add` returns, and leaves only once the server has it. */
 export function openQueue(storage: SealedStorage, deliver: Deliver) {
@@ -138,7 +146,10 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
           names.map(name => storage.read<Queued>(name).catch(() => null)),
         );
         unreadable.set(names.filter((_, at) => !found[at]));
-        await show([...changes.get(), ...found.filter(row => row !== null)]);
+        await show([
+          ...changes.get(),
+          ...found.filter(row => row !== null).map(inPresentShape),
+        ]);
         flush();
       }),
 

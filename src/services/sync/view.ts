@@ -122,6 +122,11 @@ export function openView<Item extends Position, Shown extends Position>(
       refreshAndFetch();
     },
 
+    showAll() {
+      wanted = Infinity;
+      return refreshAndFetch();
+    },
+
     retry() {
       feed.retry();
       return refreshAndFetch();

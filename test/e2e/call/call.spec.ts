@@ -107,7 +107,7 @@ test('acceptance 6: nine minutes before a session, Join is enabled and each pers
     }
     await expect(elena.button('Escribir una nota')).toBeHidden();
     await sara.button('Escribir una nota').click();
-    await expect(sara.field('Nota')).toBeVisible();
+    await expect(sara.field('Motivo de consulta')).toBeVisible();
   });
 });
 

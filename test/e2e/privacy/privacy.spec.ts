@@ -94,10 +94,10 @@ test('acceptance 12: a note is its author’s to edit, export and delete, and is
   await writeNote(authors, 'Duerme mal');
   await card(authors, 'Duerme mal').click();
   await authors.field('Nota').fill('Duerme mejor');
-  await authors.button('Sesión: Sin sesión asociada').click();
+  await authors.button(/^Sesión: /).click();
   await authors.radio(/^(Hoy|Ayer), /).click();
   await authors.button('Guardar').click();
-  await expect(card(authors, 'Duerme mejor')).toContainText('Sesión:');
+  await expect(card(authors, 'Duerme mejor')).toContainText('Sesión del');
   await expectStored(server, 'clinicalNotes', patient, 1);
 
   await openPatient(colleagues, patient);
@@ -123,7 +123,7 @@ test('acceptance 12: a note is its author’s to edit, export and delete, and is
   const download = authors.page.waitForEvent('download');
   await authors.button('Exportar sesiones y notas').click();
   expect(await readFile(await (await download).path(), 'utf8')).toMatch(
-    /Registro clínico de Elena Paz.*Confirmada.*Sesión: .*Duerme mejor/s,
+    /Registro clínico de Elena Paz.*Confirmada.*Sesión del .*Duerme mejor.*Antes decía:\nNota: Duerme mal/s,
   );
 
   await card(authors, 'Duerme mejor').click();

@@ -216,7 +216,7 @@ test(
       await takeExport(phone),
     );
     expect(clinicalNotes).toMatchObject([
-      {patientId: patient.id, content: {text: 'Duerme mal'}},
+      {patientId: patient.id, content: {answers: {text: 'Duerme mal'}}},
     ]);
     expect(
       credentialFiles.some(({base64}) => base64 === pdf.toString('base64')),

@@ -112,5 +112,6 @@ test('a therapist finds a session on the agenda, and a patient among many by any
   await phone.airplaneMode(false);
   await rows.last().click();
   await expect(phone.heading('Zoé Núñez Ávila')).toBeVisible();
+  await phone.radio('Sesiones').click();
   await expect(phone.button(/Confirmada/)).toHaveText([/16:00/, /10:00/]);
 });

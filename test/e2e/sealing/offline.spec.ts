@@ -82,13 +82,15 @@ test('offline shows the whole journal and record', async ({
     await expect(card(theirs, /10:00.*Elena Paz/)).toBeVisible();
     await openPatient(theirs, patient);
     await expect(theirs.heading('Elena Paz')).toBeVisible();
-    await expect(theirs.button(/Confirmada/)).toHaveText([/10:00/]);
     await card(theirs, 'En una emergencia').click();
     await expect(theirs.text(DETAILS.address)).toBeVisible();
     await theirs.button('Cerrar').click();
+    await theirs.radio('Sesiones').click();
+    await expect(theirs.button(/Confirmada/)).toHaveText([/10:00/]);
 
+    await theirs.radio('Historia').click();
     await scrollTo(theirs, card(theirs, 'Nota 54.'));
-    await expect(card(theirs, 'Nota 54.')).toContainText('Sesión:');
+    await expect(card(theirs, 'Nota 54.')).toContainText('Sesión del');
     await card(theirs, 'Nota 54.').click();
     await expect(theirs.field('Nota')).toHaveValue('Nota 54.');
     await expect(theirs.text('Elena Paz')).toBeVisible();

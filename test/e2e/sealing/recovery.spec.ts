@@ -44,7 +44,7 @@ test('recovery code restores a new phone', async ({newPhone, server}) => {
   await office.button('Escribir nota').click();
   await expect(office.text('Antes de tu primera nota')).toBeVisible();
   const officeCode = await saveCode(office);
-  await office.field('Nota').fill('Mi nota');
+  await office.field('Motivo de consulta').fill('Mi nota');
   await office.button('Guardar').click();
   await expectStored(server, 'clinicalNotes', patient, 1);
 

@@ -2,11 +2,13 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Banner} from '../../../components/Banner';
-import {Button} from '../../../components/Button';
+import {Button, type ButtonProps} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {EmptyState} from '../../../components/EmptyState';
 import {Field} from '../../../components/Field';
+import {Row} from '../../../components/Layout';
 import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
 import {useKeys} from '../../../hooks/useKeys';
@@ -19,10 +21,17 @@ import type {Editor} from './useEditor';
 
 interface EditorScreenProps<Fields> {
   editor: Editor<Fields>;
-  words: 'journal' | 'record' | 'safetyPlan' | 'sharing.emergencyDetails';
+  words:
+    | 'journal'
+    | 'record'
+    | 'noteTemplates'
+    | 'safetyPlan'
+    | 'sharing.emergencyDetails';
   /** What is saved, where that is not the fields as they were typed. */
   content?: unknown;
   saveLabel?: string;
+  /** A step beyond saving, which stands beside Save as the main button. */
+  next?: ButtonProps;
   /** Why it cannot be saved as it is. Shown by Save once that has been tried. */
   problem?: string;
   /** Its place in the list, where that is not the time of writing. */
@@ -36,6 +45,7 @@ export function EditorScreen<Fields>({
   words,
   content: edited = editor.fields,
   saveLabel,
+  next,
   problem,
   at,
   children,
@@ -89,12 +99,24 @@ export function EditorScreen<Fields>({
       footer={
         <>
           {tried && problem ? <Field error={problem} /> : null}
-          <Button
-            label={saveLabel ?? t('common.save')}
-            busy={busy}
-            disabled={editor.loading || !canWrite}
-            onPress={() => (problem ? setTried(true) : finish(edited))}
-          />
+          <Row wrap>
+            <Button
+              variant={next ? 'outline' : 'primary'}
+              label={saveLabel ?? t('common.save')}
+              busy={busy}
+              disabled={editor.loading || !canWrite}
+              onPress={() => (problem ? setTried(true) : finish(edited))}
+              style={styles.button}
+            />
+            {next && (
+              <Button
+                {...next}
+                disabled={editor.loading || !canWrite || busy}
+                onPress={() => (problem ? setTried(true) : next.onPress())}
+                style={styles.button}
+              />
+            )}
+          </Row>
         </>
       }>
       {!canWrite && <KeyReminder />}
@@ -145,3 +167,5 @@ export function EditorScreen<Fields>({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({button: {flexGrow: 1, flexShrink: 1}});

@@ -1,15 +1,14 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Item} from '../../../../domain/sealing/changes';
 import {Card} from '../../../components/Card';
 import {IconLine} from '../../../components/IconLine';
 import {QueuedLine} from './QueuedLine';
-import {RefusedChange} from './RefusedChange';
+import {RefusedChange, type ItemStatus} from './RefusedChange';
 
 interface ItemCardProps {
-  item: Item;
-  onOpen(id: string): void;
+  item: ItemStatus;
+  onOpen?(id: string): void;
   children: ReactNode;
 }
 
@@ -19,7 +18,7 @@ export function ItemCard({item, onOpen, children}: ItemCardProps) {
 
   return (
     <>
-      <Card onPress={() => onOpen(item.id)}>
+      <Card onPress={onOpen && (() => onOpen(item.id))}>
         {children}
         {item.copyOf && (
           <IconLine icon={Copy} variant="small" color="muted">

@@ -3,14 +3,25 @@ import {revisionOf, type Item} from '../../../../domain/sealing/changes';
 import {useVault} from '../../../hooks/useVault';
 import {Decision, StuckChange} from './StuckChange';
 
+export type ItemStatus = Omit<Item, 'authorId' | 'content'>;
+
 /** Goes under an item whose change the server would not take, which stays until its author decides. */
-export function RefusedChange({item}: {item: Item}) {
+export function RefusedChange({item}: {item: ItemStatus}) {
   const {t} = useTranslation();
   const {queue} = useVault();
   const changeId = revisionOf(item) ?? '';
   const retry = () => queue.retry(changeId);
   const discard = () => queue.discard(changeId);
 
+  if (item.state === 'undeleted' && item.lockedAt) {
+    return (
+      <Decision
+        tone="warning"
+        text={t('sync.locked')}
+        choices={[{label: t('sealing.understood'), choose: discard}]}
+      />
+    );
+  }
   if (item.state === 'undeleted') {
     return (
       <Decision

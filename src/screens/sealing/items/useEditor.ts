@@ -37,7 +37,9 @@ interface Opening {
   draftId?: string;
 }
 
-const versionOf = (item: Item) => ({itemId: item.id, base: revisionOf(item)});
+type Edited = Pick<Item, 'id' | 'at' | 'revisions'>;
+
+const versionOf = (item: Edited) => ({itemId: item.id, base: revisionOf(item)});
 
 /**
  * Edits `fields`, which stand for `items`: one, none yet, or several that a save makes into one.
@@ -45,7 +47,7 @@ const versionOf = (item: Item) => ({itemId: item.id, base: revisionOf(item)});
  */
 export function useEditorOf<Fields>(
   list: SealedList,
-  {items, fields}: {items: Item[]; fields: Fields},
+  {items, fields}: {items: Edited[]; fields: Fields},
   {
     itemId = items[0]?.id,
     draftId: chosen,
@@ -67,11 +69,11 @@ export function useEditorOf<Fields>(
   const [touched, setTouched] = useState(false);
   const editing: EditorDraft<Fields> = {
     fields,
-    itemId,
     base: item ? revisionOf(item) : null,
     at: item?.at,
     absorbed: others.map(versionOf),
     ...draft,
+    itemId: draft?.itemId ?? itemId,
   };
 
   return {
@@ -83,6 +85,7 @@ export function useEditorOf<Fields>(
     gone: Boolean(oneOfMany && itemId && !item && !draft),
     /** The item has changed since this draft was begun. */
     outdated: item !== undefined && editing.base !== revisionOf(item),
+    hasDraft: Boolean(draft),
     restored: Boolean(draft) && !touched,
     offered,
     resume(id: string) {
@@ -100,9 +103,12 @@ export function useEditorOf<Fields>(
     },
     discardDraft: () => setDraft(null),
 
-    save: (content: unknown, at = editing.at ?? serverNow()) =>
-      submit(async id => {
+    async save(content: unknown, at = editing.at ?? serverNow()) {
+      const name = draftNameOf(list, draftId);
+      let saved: Partial<EditorDraft> = {};
+      await submit(async id => {
         const {base, absorbed} = editing;
+        saved = {itemId: editing.itemId ?? id, base: id, at, absorbed: []};
         await vault.queue.add({
           id,
           list,
@@ -114,7 +120,13 @@ export function useEditorOf<Fields>(
         for (const other of absorbed) {
           await vault.queue.add({list, ...other, at, content: null});
         }
-      }),
+      });
+      // What was typed meanwhile goes on from this save, and is no second version of it.
+      const typed = draftsOf(vault).get(name);
+      if (typed) {
+        await draftsOf(vault).set(name, {...typed, ...saved});
+      }
+    },
 
     /** Deletes the item as it is now, whatever a draft began from, and every draft of it. */
     async remove(at = item?.at ?? serverNow()) {

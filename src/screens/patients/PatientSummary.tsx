@@ -1,0 +1,67 @@
+import {useNavigation} from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Repeat from 'lucide-react-native/icons/repeat';
+import {useTranslation} from 'react-i18next';
+import {isOpen, type Thread} from '../../../domain/messages/thread';
+import type {Entry} from '../../../domain/record/entry';
+import {ActionTiles} from '../../components/ActionTiles';
+import {Column} from '../../components/Layout';
+import {useOpenPlans} from '../../hooks/useOpenPlans';
+import {useSuspended} from '../../hooks/useSuspended';
+import {PatientMenu} from '../messages/PatientMenu';
+import {PlanCard} from '../plans/PlanCard';
+import {ExportRecord} from '../record/ExportRecord';
+import {RecordSummary} from '../record/RecordSummary';
+import {PatientShares} from '../safety/sharing/PatientShares';
+import {ArchivePatient} from './ArchivePatient';
+
+interface PatientSummaryProps {
+  patient: Thread;
+  now: number;
+  onOpen(entry: Entry): void;
+}
+
+export function PatientSummary({patient, now, onOpen}: PatientSummaryProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const suspended = useSuspended();
+  const {id: threadId, patientId} = patient;
+  const plans = useOpenPlans(now).plans.filter(
+    plan => plan.patientId === patientId,
+  );
+  const isClosed = suspended || !isOpen(patient);
+  const openThread = {
+    icon: MessageCircle,
+    label: t(`patients.detail.${isClosed ? 'readMessages' : 'message'}`),
+    onPress: () => navigation.navigate('Thread', {threadId}),
+  };
+  const proposePlan = {
+    icon: Repeat,
+    label: t('plans.form.title'),
+    onPress: () => navigation.navigate('ProposePlan', {patientId}),
+  };
+
+  return (
+    <>
+      <RecordSummary patientId={patientId} onOpen={onOpen}>
+        {!suspended && (
+          <ActionTiles
+            actions={[
+              openThread,
+              ...(isClosed || patient.archived ? [] : [proposePlan]),
+            ]}
+          />
+        )}
+      </RecordSummary>
+      {plans.map(plan => (
+        <PlanCard key={plan.id} plan={plan} now={now} unnamed />
+      ))}
+      {!suspended && <PatientShares pair={patient} />}
+      <ExportRecord patientId={patientId} />
+      <Column gap={0}>
+        <ArchivePatient patient={patient} />
+        <PatientMenu thread={patient} inPage />
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {notesOn} from '../../../domain/sealing/lists';
+import {Banner} from '../../components/Banner';
+import {useOnline} from '../../hooks/useOnline';
+import {useRecord} from '../../hooks/useRecord';
+import {DraftNotice} from '../sealing/items/DraftNotice';
+import {KeyReminder} from '../sealing/keys/KeyReminder';
+import {LockedLine} from '../sealing/keys/LockedLine';
+
+/** What a record lacks on this phone, and the drafts that wait in it. */
+export function RecordNotices({patientId}: {patientId: string}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const {locked, awaitsMore} = useRecord(patientId);
+
+  return (
+    <>
+      <KeyReminder evenIfLocked />
+      <LockedLine count={locked} />
+      {awaitsMore && !online && (
+        <Banner tone="warning" text={t('record.partial')} />
+      )}
+      <DraftNotice
+        list={notesOn(patientId)}
+        onOpen={(noteId, draftId) =>
+          navigation.navigate('NoteEditor', {patientId, noteId, draftId})
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import type {Summary} from '../../../../domain/record/summary';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../hooks/useFormat';
+import {Inset} from './Inset';
+
+export function LastPlan({plan}: {plan: NonNullable<Summary['plan']>}) {
+  const {t} = useTranslation();
+  const date = useFormat().date(plan.note.at, 'short');
+
+  return (
+    <Inset title={t('record.lastPlan', {date})}>
+      <Text variant="small" selectable>
+        {plan.text}
+      </Text>
+    </Inset>
+  );
+}

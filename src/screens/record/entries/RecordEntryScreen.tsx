@@ -1,0 +1,45 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../../components/EmptyState';
+import {Screen} from '../../../components/Screen';
+import {Skeleton} from '../../../components/Skeleton';
+import {useRecord} from '../../../hooks/useRecord';
+import type {Routes, ScreenProps} from '../../../types/routes';
+import {AddendumButton} from './AddendumButton';
+import {EntryView} from './EntryView';
+import {PatientLine} from './PatientLine';
+import {useTimeline} from './useTimeline';
+
+/** An entry that can no longer change, and the way to add to it. */
+export function RecordEntry({patientId, entryId}: Routes['RecordEntry']) {
+  const {t} = useTranslation();
+  const {entries, isOpening} = useRecord(patientId);
+  const row = useTimeline(entries).rows.find(({id}) => id === entryId);
+  const takesAddenda = row && row.entry.content.kind !== 'addendum';
+
+  return (
+    <Screen
+      title={t('record.title')}
+      footer={
+        takesAddenda && (
+          <AddendumButton patientId={patientId} entryId={entryId} />
+        )
+      }>
+      <PatientLine patientId={patientId} />
+      {row && <EntryView patientId={patientId} row={row} />}
+      {!row && isOpening && <Skeleton />}
+      {!row && !isOpening && (
+        <EmptyState
+          icon={FileX}
+          tone="neutral"
+          title={t('sealing.gone')}
+          text={t('sealing.goneText')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export const RecordEntryScreen = ({route}: ScreenProps<'RecordEntry'>) => (
+  <RecordEntry {...route.params} />
+);

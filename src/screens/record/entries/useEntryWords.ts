@@ -1,0 +1,87 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  signatureOf,
+  type Entry,
+  type EntryContent,
+  type Line,
+} from '../../../../domain/record/entry';
+import {linesOf} from '../../../../domain/record/note';
+import {useFormat} from '../../../hooks/useFormat';
+
+/** An entry of any kind in words, for a screen, a search or an export. */
+export function useEntryWords(dates: 'short' | 'withYear' = 'short') {
+  const {t} = useTranslation();
+  const format = useFormat();
+
+  return useMemo(() => {
+    const when = (at: number) =>
+      `${format.date(at, dates)}, ${format.time(at)}`;
+
+    function title(content: EntryContent): string {
+      return content.kind === 'note'
+        ? content.form.title || t('noteTemplates.titles.free')
+        : t(`record.kinds.${content.kind}`);
+    }
+
+    function lines(content: EntryContent): Line[] {
+      switch (content.kind) {
+        case 'addendum':
+          return [{id: 'text', label: '', text: content.text}];
+        case 'diagnosis':
+        case 'goal':
+          return [
+            {
+              id: 'text',
+              label: t(`record.states.${content.state}`),
+              text: subjectText(content),
+            },
+          ];
+        case 'withdrawal':
+          return [];
+        default:
+          return linesOf(content, format.language);
+      }
+    }
+
+    function origin({at, lockedAt, content}: Entry) {
+      if ('sentAt' in content) {
+        const by = 'filledBy' in content ? content.filledBy : 'patient';
+        return t(`record.filed.${by}`, {when: when(content.sentAt)});
+      }
+      const signedThatDay =
+        lockedAt && format.dateOf(lockedAt) === format.dateOf(at);
+      return signedThatDay ? '' : t('record.written', {when: when(at)});
+    }
+
+    /** Who wrote, edited and signed it, and when. */
+    function stamps(entry: Entry): string[] {
+      const {content, lockedAt} = entry;
+      const signature = signatureOf(content);
+      const [edit] = content.kind === 'note' ? content.edits.slice(-1) : [];
+      const signedAt = lockedAt ? ` · ${when(lockedAt)}` : '';
+      return [
+        origin(entry),
+        edit ? t('record.edited', {when: when(edit.at)}) : '',
+        signature ? t('record.signer', signature) + signedAt : '',
+      ].filter(Boolean);
+    }
+
+    /** Oldest first. */
+    const edits = (content: EntryContent) =>
+      (content.kind === 'note' ? content.edits : []).map(({at, before}) => ({
+        title: t(before[0] ? 'record.editedFrom' : 'record.edited', {
+          when: when(at),
+        }),
+        lines: before.map(line => ({
+          ...line,
+          text: line.text || t('record.wasBlank'),
+        })),
+      }));
+
+    return {when, title, lines, stamps, edits};
+  }, [t, format, dates]);
+}
+
+export const subjectText = (content: EntryContent<'diagnosis' | 'goal'>) =>
+  'code' in content ? `${content.code} · ${content.text}` : content.text;

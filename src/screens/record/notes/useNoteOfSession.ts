@@ -1,0 +1,30 @@
+import {useState} from 'react';
+import {unsignedNoteOf} from '../../../../domain/record/summary';
+import {notesOn} from '../../../../domain/sealing/lists';
+import {useObservable} from '../../../hooks/useObservable';
+import {useRecord} from '../../../hooks/useRecord';
+import {useVault} from '../../../hooks/useVault';
+import {draftsOf} from '../../../services/sealing/drafts';
+import {useDraftsIn} from '../../sealing/items/useDraftsIn';
+
+/** What was begun for a session, as a draft or an unsigned note. It is undefined until the phone has looked, and then stays as it was. */
+export function useNoteOfSession(patientId: string, bookingId?: string) {
+  const {entries, isOpening} = useRecord(patientId);
+  const {loaded} = useObservable(draftsOf(useVault()).state);
+  const draft = useDraftsIn(notesOn(patientId)).find(
+    ({fields}) => 'bookingId' in fields && fields.bookingId === bookingId,
+  );
+  const [found, setFound] = useState<{noteId?: string; draftId?: string}>();
+
+  if (!bookingId) {
+    return {};
+  }
+  if (!found && loaded && !isOpening) {
+    setFound(
+      draft
+        ? {noteId: draft.itemId, draftId: draft.id}
+        : {noteId: unsignedNoteOf(entries, bookingId)?.id},
+    );
+  }
+  return found;
+}
