@@ -74,8 +74,10 @@ export function onHermes(entry) {
     );
     try {
       const {result, error} = JSON.parse(
-        // A release's bytecode is compiled ahead, and optimised.
-        execFileSync(hermes, ['-w', '-O', file], {encoding: 'utf8'}),
+        // As in a release: optimised ahead, and with promises settled before any timer.
+        execFileSync(hermes, ['-w', '-O', '-Xmicrotask-queue', file], {
+          encoding: 'utf8',
+        }),
       );
       if (error) {
         throw new Error(error);
