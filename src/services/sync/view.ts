@@ -40,6 +40,15 @@ export function openView<Item extends Position, Shown extends Position>(
   let isStarted = false;
   let lacksHistory = false;
 
+  /** Only a change is told, since a listener may answer it by asking for a refresh. */
+  function publish(next: ViewState<Shown>) {
+    const before = state.get();
+    const names = Object.keys({...before, ...next}) as (keyof typeof next)[];
+    if (names.some(name => next[name] !== before[name])) {
+      state.set(next);
+    }
+  }
+
   const fetchOlder = createWorker(async () => {
     if (isStarted && lacksHistory && online.get()) {
       await feed.fetchOlder();
@@ -60,7 +69,7 @@ export function openView<Item extends Position, Shown extends Position>(
     const opened = await open([...among, ...after.slice(0, missing)]);
     const {denied, failure} = status.get();
     if (!opened) {
-      return state.set({completeFrom: Infinity, failure});
+      return publish({completeFrom: Infinity, failure});
     }
 
     let all = opened.length > 0 ? kept.concat(opened) : kept;
@@ -76,7 +85,7 @@ export function openView<Item extends Position, Shown extends Position>(
     const shownFrom = timeAfter(holdsMore ? items[items.length - 1] : null);
     const isWhole = heldFrom === -Infinity;
 
-    state.set({
+    publish({
       items: items.length > 0 || isWhole ? items : undefined,
       completeFrom: Math.max(heldFrom, shownFrom),
       awaitsMore: !isWhole && items.length < wanted,
@@ -87,7 +96,12 @@ export function openView<Item extends Position, Shown extends Position>(
 
   const refresh = createWorker(
     async () => isStarted && update(),
-    failure => state.set({...state.get(), isReading: false, failure}),
+    failure =>
+      publish({
+        ...state.get(),
+        isReading: false,
+        failure: state.get().failure ?? failure,
+      }),
   );
 
   async function refreshAndFetch() {
