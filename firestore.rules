@@ -382,6 +382,24 @@ service cloud.firestore {
       allow create, update: if writesOwn('therapist') && isSealedItem(['therapistId'], 20000);
     }
 
+    // Blank forms. A version never changes, so it proves what its patients were offered.
+    match /intakeOffers/{offerId} {
+      function isConsentText(language) {
+        return isText(written().consent.get(language, ''), 0, 20000);
+      }
+
+      allow list: if isUser(resource.data.therapistId)
+        || isUser(threadAt(resource.data.therapistId + '_' + request.auth.uid).patientId);
+      allow create: if writesOwn('therapist') && hasStorageLeft()
+        && hasExactly(written(), ['therapistId', 'version', 'consent', 'questions', 'publishedAt'])
+        && written().version is int && written().version >= 1 && written().version <= 500
+        && offerId == request.auth.uid + '_' + string(written().version)
+        && written().consent.keys().hasOnly(['es', 'en', 'pt'])
+        && isConsentText('es') && isConsentText('en') && isConsentText('pt')
+        && isText(written().questions, 2, 12000)
+        && written().publishedAt == request.time;
+    }
+
     match /threads/{threadId} {
       // A suspended therapist reads it too, since it leads to their own notes.
       allow read: if isParty(resource.data);
@@ -391,6 +409,18 @@ service cloud.firestore {
         allow create: if inOpenThread(threadAt(threadId))
           && isUser(written().senderId)
           && isImmutableItem(['senderId'], 4000);
+      }
+
+      match /submissions/{submissionId} {
+        // Consent can be withdrawn in a closed thread too, in an envelope too small for any form.
+        function isWithdrawal() {
+          return isUser(threadAt(threadId).patientId) && isOpen() && written()['size'] <= 200;
+        }
+
+        allow read: if receivesIn(threadAt(threadId));
+        allow create: if (isWithdrawal() || inOpenThread(threadAt(threadId)))
+          && isUser(written().senderId)
+          && isImmutableItem(['senderId'], 55000);
       }
 
       match /readMarkers/{userId} {

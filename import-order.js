@@ -31,11 +31,11 @@ const ORDER = {
     booking plans call patients record safety intake notices verification
     privacy account`,
   'src/screens': `account sealing support safety forms intake scheduling directory
-    payments booking
-    plans call messages journal record assistant notices verification patients
-    settings privacy home`,
+    payments booking plans call messages journal record assistant notices
+    verification patients settings privacy home`,
   'src/screens/directory': '. therapist browse matching',
   'src/screens/record': 'entries notes .',
+  'src/screens/intake': '. patient therapist',
   'src/screens/safety': '. crisis plan sharing risk',
   'src/screens/sealing': '. keys items',
 

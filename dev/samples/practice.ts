@@ -21,6 +21,7 @@ import {
 import {asOf} from './clock';
 import {writeConversation} from './conversations';
 import {writeNotes} from './notes';
+import {writeIntake, writeOffer} from './intakes';
 import {writeOwnItems} from './ownWriting';
 import {storePastSessions, type Visit} from './pastSessions';
 import {createPatient} from './patients';
@@ -145,12 +146,14 @@ export async function seedPractice(present: Context): Promise<void> {
       patient.id === 'lucia-mora' &&
         writeOwnItems(context, patient, therapistId),
     ]);
+    await writeIntake(context, regular, thread);
     await writeConversation(context, thread);
   }
 
   await Promise.all(admitted.map(writeHistory));
   await Promise.all([
     bookWeek(),
+    writeOffer(context),
     archivePatient.run(context, therapistId, {patientId: 'teresa-buitrago'}),
     createInvitation.run(context, therapistId, {
       label: 'Marcela, del consultorio',

@@ -35,8 +35,8 @@ export function sealedDocument<List extends SealedList>(
   list: List,
   content: ContentOf<List>,
   at = Date.now(),
+  revision: string = randomUUID(),
 ): [string, object] {
-  const revision = randomUUID();
   const path = `${pathOf(list)}/${isShared(list) ? threadIdOf(list) : revision}`;
   const sealed = seal(
     keyFor(authorId, list),

@@ -34,7 +34,8 @@ function tidy(typed: Question): Question {
     text: tidyLine(question.text),
     ...(hasOptions(typed) && {
       options: options
-        .map(option => ({...option, label: tidyLine(option.label)}))
+        // By its words, so that a draft's answer never comes to mean another option.
+        .map(({label}) => ({id: fold(label), label: tidyLine(label)}))
         .filter(({label}) => label !== ''),
     }),
   };

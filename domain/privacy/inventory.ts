@@ -89,6 +89,7 @@ const INVENTORY = {
   therapistListings: {owner: 'id', export: true, purge: 'delete'},
   credentialFiles: {owner: 'ownerId', export: true, purge: 'delete'},
   chunks: {parent: 'credentialFiles', export: true, purge: 'withParent'},
+  intakeOffers: {owner: 'therapistId', export: true, purge: 'delete'},
   availability: {owner: 'id', export: true, purge: 'delete'},
   schedules: {owner: 'id', export: true, purge: 'delete'},
   calendarLinks: {owner: 'id', export: true, purge: 'delete'},

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {Side} from '../booking/booking';
+import {SUBMISSION_MAX, submissionSchema} from '../intake/submission';
 import {ENTRY_MAX, journalEntrySchema} from '../journal/entry';
 import {entrySchema, isFinal} from '../record/entry';
 import {ownTemplateSchema} from '../record/templates';
@@ -113,6 +114,14 @@ export const SEALED_COLLECTIONS = {
     key: 'pair',
     conflict: 'immutable',
     historyOnDemand: true,
+  },
+  submissions: {
+    schema: submissionSchema,
+    characters: SUBMISSION_MAX,
+    path: 'thread',
+    author: 'either',
+    key: 'pair',
+    conflict: 'immutable',
   },
 } as const satisfies Record<string, SealedCollection>;
 

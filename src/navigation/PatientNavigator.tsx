@@ -9,6 +9,8 @@ import {HomeScreen} from '../screens/home/patient/HomeScreen';
 import {InvitationScreen} from '../screens/patients/invitations/InvitationScreen';
 import {EntryEditorScreen} from '../screens/journal/EntryEditorScreen';
 import {JournalScreen} from '../screens/journal/JournalScreen';
+import {InformedConsentScreen} from '../screens/intake/patient/InformedConsentScreen';
+import {IntakeScreen} from '../screens/intake/patient/IntakeScreen';
 import {MessagesScreen} from '../screens/messages/MessagesScreen';
 import {useMessagesTab} from './useMessagesTab';
 import {MatchesScreen} from '../screens/directory/matching/MatchesScreen';
@@ -77,6 +79,8 @@ export function PatientNavigator() {
         name="TherapistProfile"
         component={TherapistProfileScreen}
       />
+      <Stack.Screen name="Intake" component={IntakeScreen} />
+      <Stack.Screen name="InformedConsent" component={InformedConsentScreen} />
       {therapyScreens}
     </StackNavigator>
   );

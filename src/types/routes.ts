@@ -59,6 +59,11 @@ export type Routes = {
   NoteTemplates: undefined;
   NoteTemplate: {itemId?: string; draftId?: string};
 
+  Intake: {threadId: string};
+  InformedConsent: {threadId: string};
+  TakeIntake: {threadId: string};
+  IntakeOffer: undefined;
+
   Settings: undefined;
   WhoSeesWhat: undefined;
   Consents: undefined;

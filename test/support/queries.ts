@@ -145,6 +145,10 @@ export const QUERIES = {
     'threads: patientId -changedAt',
     'threads: therapistId -changedAt',
   ],
+  'src/services/intake/offers.ts': [
+    'intakeOffers: therapistId -version',
+    'intakeOffers: therapistId version',
+  ],
   'src/services/payments/earnings.ts': [
     'earnings: therapistId +month',
     'earnings: therapistId +owedMinor',

@@ -1,6 +1,7 @@
 export const es = {
   step: 'Paso {{number}} de {{total}}',
   review: 'Revisa las respuestas',
+  later: 'Seguir más tarde',
   optional: '{{text}} (opcional)',
   private: 'No va en la copia para tu paciente.',
   dateExample: 'día/mes/año',
@@ -51,6 +52,7 @@ export const es = {
 export const en: typeof es = {
   step: 'Step {{number}} of {{total}}',
   review: 'Check the answers',
+  later: 'Continue later',
   optional: '{{text}} (optional)',
   private: 'Left out of your patient’s copy.',
   dateExample: 'day/month/year',
@@ -101,6 +103,7 @@ export const en: typeof es = {
 export const pt: typeof es = {
   step: 'Passo {{number}} de {{total}}',
   review: 'Confira as respostas',
+  later: 'Continuar depois',
   optional: '{{text}} (opcional)',
   private: 'Não vai na cópia para quem você atende.',
   dateExample: 'dia/mês/ano',

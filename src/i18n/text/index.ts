@@ -14,6 +14,8 @@ export * as directory from './directory/directory';
 export * as earnings from './payments/earnings';
 export * as forms from './forms';
 export * as home from './home/home';
+export * as intake from './intake';
+export * as intakeOffer from './intakeOffer';
 export * as invitations from './patients/invitations';
 export * as journal from './journal';
 export * as labels from './labels';

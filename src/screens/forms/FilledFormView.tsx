@@ -8,6 +8,7 @@ import {Column} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {useStyles, type Theme} from '../../context/ThemeContext';
 import {useFormat} from '../../hooks/useFormat';
+import {FormText} from './FormText';
 
 /** A filled form to read, in the wording that it was filled in with. Skipped questions are left out. */
 export function FilledFormView({filled}: {filled: FilledForm}) {
@@ -18,7 +19,7 @@ export function FilledFormView({filled}: {filled: FilledForm}) {
 
   return (
     <Column gap={16}>
-      {text ? <Text selectable>{text}</Text> : null}
+      {text ? <FormText form={filled.form} /> : null}
       {wordAnswers(filled, language).map(({title, lines}, at) => (
         <Column key={at} gap={12} style={(at > 0 || !!text) && styles.divided}>
           {title ? (

@@ -21,13 +21,13 @@ interface SteppedFormProps extends Pick<
   'answers' | 'onChange'
 > {
   form: Form;
-  /** Held by the caller, so that a draft can keep it. */
+  /** Held by the caller, whose draft keeps it with the answers. */
   step: number;
   onStep(step: number): void;
   /** Drawn above a step's questions. */
-  above?(questions: Question[]): ReactNode;
+  renderAbove?(questions: Question[]): ReactNode;
   /** The last step, which shows what is about to be sent. */
-  review(filled: FilledForm): ReactNode;
+  renderReview(filled: FilledForm): ReactNode;
   submitLabel: string;
   /** Why it cannot be submitted, whatever the answers. */
   problem?: string;
@@ -40,8 +40,8 @@ export function SteppedForm({
   form,
   step: wanted,
   onStep,
-  above,
-  review,
+  renderAbove,
+  renderReview,
   submitLabel,
   problem,
   onSubmit,
@@ -60,7 +60,9 @@ export function SteppedForm({
     questions.some(({id}) => errors[id]),
   );
   const isHeldBack = wrongStep >= 0 && wrongStep <= step;
-  useStepBack(step > 0 && !busy ? () => onStep(step - 1) : undefined);
+  const leave = useStepBack(
+    step > 0 && !busy ? () => onStep(step - 1) : undefined,
+  );
 
   function goOn() {
     if (isHeldBack) {
@@ -105,7 +107,7 @@ export function SteppedForm({
       {step === 0 && form.text ? <Text color="muted">{form.text}</Text> : null}
       {section ? (
         <>
-          {above?.(section.questions)}
+          {renderAbove?.(section.questions)}
           <FormFields
             {...fields}
             marksOptional={section.questions.some(({required}) => required)}
@@ -117,7 +119,10 @@ export function SteppedForm({
           />
         </>
       ) : (
-        review({form, answers})
+        renderReview({form, answers})
+      )}
+      {step > 0 && (
+        <Button variant="text" label={t('forms.later')} onPress={leave} />
       )}
     </Screen>
   );

@@ -8,6 +8,7 @@ import {ActionTiles} from '../../components/ActionTiles';
 import {Column} from '../../components/Layout';
 import {useOpenPlans} from '../../hooks/useOpenPlans';
 import {useSuspended} from '../../hooks/useSuspended';
+import {IntakeSummary} from '../intake/therapist/IntakeSummary';
 import {PatientMenu} from '../messages/PatientMenu';
 import {PlanCard} from '../plans/PlanCard';
 import {ExportRecord} from '../record/ExportRecord';
@@ -53,6 +54,7 @@ export function PatientSummary({patient, now, onOpen}: PatientSummaryProps) {
           />
         )}
       </RecordSummary>
+      <IntakeSummary thread={patient} />
       {plans.map(plan => (
         <PlanCard key={plan.id} plan={plan} now={now} unnamed />
       ))}

@@ -4,6 +4,7 @@ import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useConsentsQuery} from '../../store/account';
+import {SentForms} from '../intake/patient/SentForms';
 import {ConsentCard} from './ConsentCard';
 
 export function ConsentsScreen() {
@@ -19,6 +20,7 @@ export function ConsentsScreen() {
       <Loaded query={query} empty={cards}>
         {() => cards}
       </Loaded>
+      <SentForms />
     </Screen>
   );
 }

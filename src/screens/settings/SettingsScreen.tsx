@@ -23,6 +23,7 @@ import {useCountryOptions} from '../../hooks/useCountryOptions';
 import {useLanguage} from '../../hooks/useLanguage';
 import {usePhoneChoices, useSavePreferences} from '../../hooks/usePreferences';
 import {useCrisisCountry} from '../../hooks/useCrisisCountry';
+import {IntakeOfferRow} from '../intake/therapist/IntakeOfferRow';
 import {NoticeSettings} from '../notices/NoticeSettings';
 import {AboutSettings} from './AboutSettings';
 import {LockSettings} from './LockSettings';
@@ -79,6 +80,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         />
       </SettingsCard>
       {!online && <Banner text={t('settings.offline')} />}
+      {user.role === 'therapist' && <IntakeOfferRow />}
       <NoticeSettings />
       <LockSettings />
       <SettingsCard title={t('settings.privacy')}>

@@ -117,6 +117,18 @@ const WRITES = [
     {key: key('C'), sealed},
     'create update',
   ),
+  ...writes(
+    'therapist',
+    'intakeOffers/therapist_1',
+    {
+      therapistId: 'therapist',
+      version: 1,
+      consent: {},
+      questions: '[]',
+      publishedAt: serverTimestamp(),
+    },
+    'create',
+  ),
   ...sealedNames().flatMap(sealedWrites),
   ...writes(
     'patient',

@@ -33,6 +33,7 @@ import {useOpenPlans} from '../../../hooks/useOpenPlans';
 import {firstNameOf} from './firstName';
 import {NextSessionCard} from './NextSessionCard';
 import {TherapistLeftCard} from './TherapistLeftCard';
+import {ThisWeek} from './ThisWeek';
 import {usePatientSessions} from '../../../hooks/usePatientSessions';
 
 export function HomeScreen() {
@@ -105,6 +106,7 @@ export function HomeScreen() {
       {awaited.map(thread => (
         <FirstSessionCard key={thread.id} thread={thread} />
       ))}
+      <ThisWeek now={now} />
       {plans.map(plan => (
         <PlanCard key={plan.id} plan={plan} now={now} />
       ))}

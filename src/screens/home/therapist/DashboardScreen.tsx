@@ -10,6 +10,7 @@ import {HOUR, addDays, startOfDate} from '../../../../domain/core/time';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Loaded} from '../../../components/Loaded';
+import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {useHomeSessionsQuery} from '../../../store/booking';
@@ -17,6 +18,8 @@ import {slotsApi} from '../../../store/scheduling';
 import {useAppDispatch} from '../../../store/hooks';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
+import {IntakeOfferRow} from '../../intake/therapist/IntakeOfferRow';
+import {useArrivalRows} from '../../intake/therapist/useArrivals';
 import {InviteRow} from '../../patients/invitations/InviteRow';
 import {PayoutAlert} from '../../payments/earnings/PayoutAlert';
 import {ProfileStatus} from '../../verification/therapist/ProfileStatus';
@@ -34,6 +37,7 @@ export function DashboardScreen() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const now = useNow();
+  const arrivals = useArrivalRows(now);
   const today = format.dateOf(now);
   // Wider than the day, because a session across midnight can be joined from either day.
   const range = {
@@ -62,6 +66,7 @@ export function DashboardScreen() {
       onRefresh={refresh}
       hero={<PracticeSummary sessionsToday={sessions?.length} now={now} />}>
       <PendingRisks now={now} />
+      {arrivals.length > 0 && <RowGroup>{arrivals}</RowGroup>}
       <UnreadableChanges />
       <ProfileStatus />
       <PayoutAlert />
@@ -110,6 +115,7 @@ export function DashboardScreen() {
         </Loaded>
       </Section>
       <InviteRow />
+      <IntakeOfferRow />
     </Screen>
   );
 }

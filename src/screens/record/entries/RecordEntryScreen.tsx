@@ -5,6 +5,7 @@ import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
 import {useRecord} from '../../../hooks/useRecord';
 import type {Routes, ScreenProps} from '../../../types/routes';
+import {useMarkArrivalRead} from '../../intake/therapist/useArrivals';
 import {AddendumButton} from './AddendumButton';
 import {EntryView} from './EntryView';
 import {PatientLine} from './PatientLine';
@@ -16,6 +17,7 @@ export function RecordEntry({patientId, entryId}: Routes['RecordEntry']) {
   const {entries, isOpening} = useRecord(patientId);
   const row = useTimeline(entries).rows.find(({id}) => id === entryId);
   const takesAddenda = row && row.entry.content.kind !== 'addendum';
+  useMarkArrivalRead(patientId, entryId);
 
   return (
     <Screen

@@ -5,9 +5,6 @@ import {typedText} from '../../../../domain/core/text';
 import {NOBODY} from '../../../../domain/safety/plan';
 import {ADDRESS_MAX} from '../../../../domain/safety/sharing';
 import {isOpen, type Thread} from '../../../../domain/messages/thread';
-import {Chip} from '../../../components/Chip';
-import {Field} from '../../../components/Field';
-import {Row} from '../../../components/Layout';
 import {Section} from '../../../components/Section';
 import {SelectField} from '../../../components/SelectField';
 import {Text} from '../../../components/Text';
@@ -19,10 +16,10 @@ import {useNow} from '../../../hooks/useNow';
 import {useHomeCountry} from '../../../hooks/useHomeCountry';
 import {PersonFields} from '../plan/PersonFields';
 import {usePersonReader} from '../plan/usePersonReader';
-import {useSafetyPlan} from '../plan/useSafetyPlan';
 import {EditorScreen} from '../../sealing/items/EditorScreen';
 import {useEditorOf} from '../../sealing/items/useEditor';
 import {WithThread} from '../../sealing/items/WithThread';
+import {PlanPeople} from './PlanPeople';
 import {useShared} from './useShared';
 
 function DetailsEditor({thread, draftId}: {thread: Thread; draftId?: string}) {
@@ -44,9 +41,6 @@ function DetailsEditor({thread, draftId}: {thread: Thread; draftId?: string}) {
   const {country, address, contact} = editor.fields;
   const {counter, error} = useLengthLimit(address, ADDRESS_MAX);
   const reading = usePersonReader({place: country})(contact);
-  const suggested = useSafetyPlan().plan.people.filter(({number}) =>
-    number.startsWith('+'),
-  );
   const problem = [
     !isOpen(thread) && t('sharing.closed'),
     error,
@@ -96,21 +90,10 @@ function DetailsEditor({thread, draftId}: {thread: Thread; draftId?: string}) {
             <Text variant="small" color="muted">
               {t('sharing.editor.contactHint')}
             </Text>
-            {suggested.length > 0 && (
-              <Field label={t('sharing.editor.fromPlan')}>
-                <Row wrap>
-                  {suggested.map((person, at) => (
-                    <Chip
-                      key={at}
-                      role="button"
-                      label={person.name}
-                      selected={person.number === reading.number}
-                      onPress={() => editor.change({contact: person})}
-                    />
-                  ))}
-                </Row>
-              </Field>
-            )}
+            <PlanPeople
+              number={reading.number}
+              onPick={person => editor.change({contact: person})}
+            />
             <PersonFields
               typed={contact}
               reading={reading}

@@ -1,8 +1,7 @@
-import {keyIdOf} from '../../../../domain/sealing/keys';
 import {listIn, type SharedList} from '../../../../domain/sealing/lists';
 import type {Thread} from '../../../../domain/messages/thread';
 import {useUser} from '../../../hooks/useUser';
-import {usePeerKeysQuery} from '../../../store/sealing';
+import {useIsOutdated} from '../../../hooks/useIsOutdated';
 import {useSealedList} from '../../../hooks/useSealedList';
 
 /** A thread and a booking both name these. */
@@ -19,16 +18,12 @@ export function useShared<Name extends SharedList['collection']>(
   const list = listIn(collection, pair, useUser().id);
   const {query, items} = useSealedList(list);
   const [item] = items;
-  const [newest] =
-    usePeerKeysQuery(list.peerId).currentData?.keys.slice(-1) ?? [];
 
   return {
     list,
     query,
     item,
     /** The other person has started a new key since it was sealed. */
-    outdated: Boolean(
-      newest && item?.keyId && !item.keyId.includes(keyIdOf(newest)),
-    ),
+    outdated: useIsOutdated(list.peerId)(item),
   };
 }

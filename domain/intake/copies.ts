@@ -1,0 +1,71 @@
+import {v5 as uuidOf} from 'uuid';
+import {isBlank} from '../core/text';
+import {maxLengthOf, wordAnswer} from '../forms/answers';
+import {formSchema, textOf, type Form} from '../forms/form';
+import type {Filed} from './filed';
+import {consentFormOf, intakeFormOf, type Offer} from './offer';
+import type {Answered, Submission} from './submission';
+
+const wordingOf = (form: Form) => JSON.stringify(formSchema.parse(form));
+
+function wasOffered({kind, form, source}: Answered, offer: Offer) {
+  const offered =
+    kind === 'consent'
+      ? [consentFormOf(offer, source.language)]
+      : [false, true].map(withMatching =>
+          intakeFormOf(offer, source.language, withMatching),
+        );
+  return offered.map(wordingOf).includes(wordingOf(form));
+}
+
+const isFilledIn = ({form, answers, source}: Answered) =>
+  Object.keys(answers).every(id => form.questions.some(one => one.id === id)) &&
+  form.questions.every(question => {
+    const answer = answers[question.id];
+    return (
+      [...textOf(answer)].length <= maxLengthOf(question) &&
+      !(
+        question.required &&
+        isBlank(wordAnswer(question, answer, source.language))
+      )
+    );
+  });
+
+/**
+ * The record's copies of what a patient sent, given oldest first. `offers` are those that were made
+ * to this patient, and a form with any other wording gets no copy. Nor does a repeated withdrawal.
+ */
+export function copiesOf(
+  sent: {id: string; at: number; content: Submission | null}[],
+  offers: Offer[],
+) {
+  const copies: {sourceId: string; content: Filed}[] = [];
+  let isWithdrawn = false;
+  for (const {id: sourceId, at: sentAt, content} of sent) {
+    if (content?.kind === 'withdrawal' && !isWithdrawn) {
+      isWithdrawn = true;
+      copies.push({sourceId, content: {kind: content.kind, sentAt}});
+    } else if (
+      content &&
+      'form' in content &&
+      offers.some(offer => wasOffered(content, offer)) &&
+      isFilledIn(content)
+    ) {
+      const {kind, form, answers} = content;
+      const copy = {form, answers, sentAt};
+      isWithdrawn &&= kind !== 'consent';
+      copies.push({
+        sourceId,
+        content:
+          kind === 'intake'
+            ? {...copy, kind, filledBy: 'patient'}
+            : {...copy, kind},
+      });
+    }
+  }
+  return copies;
+}
+
+/** The same on every phone, so that two make one entry. A patient cannot aim it at another entry. */
+export const filedIdOf = (threadId: string, sourceId: string): string =>
+  uuidOf(`amaina://threads/${threadId}/submissions/${sourceId}`, uuidOf.URL);

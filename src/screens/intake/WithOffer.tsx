@@ -1,0 +1,25 @@
+import type {ReactNode} from 'react';
+import type {Offer} from '../../../domain/intake/offer';
+import {Loaded} from '../../components/Loaded';
+import {Screen} from '../../components/Screen';
+import {useIntakeOfferQuery} from '../../store/intake';
+
+interface WithOfferProps {
+  therapistId: string;
+  /** The header's title meanwhile. */
+  title: string;
+  children(offer: Offer): ReactNode;
+}
+
+/** Stands in place of a screen until it has the therapist's questions and consent text. */
+export function WithOffer({therapistId, title, children}: WithOfferProps) {
+  const query = useIntakeOfferQuery(therapistId);
+
+  return query.currentData ? (
+    children(query.currentData)
+  ) : (
+    <Screen title={title}>
+      <Loaded query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import {useTranslation} from 'react-i18next';
+import type {FilledForm} from '../../../../domain/forms/form';
+import type {FiledIntake} from '../../../../domain/intake/filed';
+import {STARTING_OFFER, intakeFormOf} from '../../../../domain/intake/offer';
+import type {Submission} from '../../../../domain/intake/submission';
+import {isOpen, type Thread} from '../../../../domain/messages/thread';
+import {listIn, notesOn} from '../../../../domain/sealing/lists';
+import {Banner} from '../../../components/Banner';
+import {Card} from '../../../components/Card';
+import {Text} from '../../../components/Text';
+import {useFormat} from '../../../hooks/useFormat';
+import {useRecord} from '../../../hooks/useRecord';
+import {useThisScreen} from '../../../hooks/useThisScreen';
+import {useVault} from '../../../hooks/useVault';
+import {serverNow} from '../../../services/core/clock';
+import {useIntakeOfferQuery} from '../../../store/intake';
+import type {ScreenProps} from '../../../types/routes';
+import {showSuccess} from '../../../utils/toast';
+import {FilledFormView} from '../../forms/FilledFormView';
+import {SteppedForm} from '../../forms/SteppedForm';
+import {WithThread} from '../../sealing/items/WithThread';
+import {useAskToSaveCode} from '../../sealing/keys/KeyReminder';
+import {useIntakeDraft} from '../useIntakeDraft';
+
+function TakeIntake({thread}: {thread: Thread}) {
+  const {t} = useTranslation();
+  const {language} = useFormat();
+  const {queue} = useVault();
+  const {close} = useThisScreen();
+  const askToSaveCode = useAskToSaveCode();
+  const {patientId, patientName: name, therapistId} = thread;
+  const offer = useIntakeOfferQuery(therapistId).data ?? STARTING_OFFER;
+  const {submit, steps} = useIntakeDraft(thread.id, {
+    fullName: name,
+    ...useRecord(patientId).summary.intake?.content.answers,
+  });
+  const form = intakeFormOf(offer, language);
+  // Whatever the patient cannot say on the spot can be added later.
+  const questions = form.questions.map(one => ({...one, required: false}));
+
+  async function save(filled: FilledForm) {
+    const at = serverNow();
+    const entry: FiledIntake = {
+      ...filled,
+      kind: 'intake',
+      filledBy: 'therapist',
+      sentAt: at,
+    };
+    await submit(id =>
+      queue.add({id, list: notesOn(patientId), at, content: entry}),
+    );
+    if (isOpen(thread)) {
+      const content: Submission = {kind: 'intakeTaken'};
+      await queue.add({
+        list: listIn('submissions', thread, therapistId),
+        at,
+        content,
+      });
+    }
+    close();
+    showSuccess(t('intake.take.saved'));
+    askToSaveCode();
+  }
+
+  const review = (filled: FilledForm) => (
+    <>
+      <Banner text={t('intake.take.final')} />
+      <Card>
+        <FilledFormView filled={filled} />
+      </Card>
+    </>
+  );
+
+  return (
+    <SteppedForm
+      {...steps}
+      form={{...form, questions}}
+      renderAbove={() => (
+        <Text color="muted">{t('intake.take.intro', {name})}</Text>
+      )}
+      renderReview={review}
+      submitLabel={t('intake.take.save')}
+      onSubmit={save}
+    />
+  );
+}
+
+/** A therapist fills the intake in with their patient, straight into the record. */
+export function TakeIntakeScreen({route}: ScreenProps<'TakeIntake'>) {
+  const {t} = useTranslation();
+
+  return (
+    <WithThread {...route.params} title={t('intake.title')}>
+      {thread => <TakeIntake thread={thread} />}
+    </WithThread>
+  );
+}

@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Signature from 'lucide-react-native/icons/signature';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {isNews} from '../../../../domain/intake/submission';
+import {ListRow} from '../../../components/ListRow';
+import {useFormat} from '../../../hooks/useFormat';
+import {useObservable} from '../../../hooks/useObservable';
+import {usePatient, useThreads} from '../../../hooks/useThreads';
+import {useVault} from '../../../hooks/useVault';
+import {filingOf} from '../../../services/intake/filing';
+import {showFailure} from '../../../utils/toast';
+
+const LOOKS = {
+  intake: {icon: ClipboardList, tone: 'info'},
+  risk: {icon: TriangleAlert, tone: 'danger'},
+  withdrawal: {icon: Signature, tone: 'warning'},
+} as const;
+
+/** A row for each intake and withdrawal that the therapist has yet to read. */
+export function useArrivalRows(now: number) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const filed = useObservable(filingOf(useVault()).byThread);
+
+  return useThreads().threads.flatMap(thread =>
+    (filed[thread.id]?.arrivals ?? [])
+      .filter(arrival => isNews(arrival, thread, now))
+      .map(({kind, entryId, sentAt}) => (
+        <ListRow
+          key={entryId}
+          {...LOOKS[kind]}
+          title={t(
+            `intake.arrivals.${kind === 'withdrawal' ? 'withdrew' : 'read'}`,
+            {
+              name: thread.patientName,
+            },
+          )}
+          subtitle={t(`intake.arrivals.${kind}`, {
+            when: format.dayAndTime(sentAt, now),
+          })}
+          onPress={() =>
+            navigation.navigate('RecordEntry', {
+              patientId: thread.patientId,
+              entryId,
+            })
+          }
+        />
+      )),
+  );
+}
+
+/** Takes the entry on screen off Home, if it is there. */
+export function useMarkArrivalRead(patientId: string, entryId: string) {
+  const filing = filingOf(useVault());
+  const threadId = usePatient(patientId).data?.id ?? '';
+  const isUnread = useObservable(filing.byThread)[threadId]?.arrivals.some(
+    arrival => arrival.entryId === entryId && !arrival.read,
+  );
+
+  useEffect(() => {
+    if (isUnread) {
+      filing.markRead(threadId, entryId).catch(showFailure);
+    }
+  }, [filing, threadId, isUnread, entryId]);
+}

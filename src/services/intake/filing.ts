@@ -1,0 +1,103 @@
+import {EDITION} from '../../../domain/intake/offer';
+import type {Arrival} from '../../../domain/intake/submission';
+import type {Thread} from '../../../domain/messages/thread';
+import {notesOn} from '../../../domain/sealing/lists';
+import {observable} from '../core/observable';
+import {createWorker} from '../core/worker';
+import {threadsOf} from '../messages/threads';
+import {perVault} from '../sealing/vault';
+import {ONLY_LIST, openCopy} from '../sync/copy';
+import {fileSubmissions} from './fileSubmissions';
+
+/** How far this phone has filed one thread. */
+interface Filing {
+  id: string;
+  at: number;
+  version: string;
+  arrivals: Arrival[];
+}
+
+/** A therapist's phone files a thread whenever its count of submissions moves, so a start with nothing new reads nothing. */
+export const filingOf = perVault(vault => {
+  const {userId, rows, keyring, online, accessRevoked, feedOf} = vault;
+  const copy = openCopy<Filing>(rows, {folder: 'filed'});
+  const record = feedOf(notesOn(userId)).copy;
+  const threads = threadsOf(vault, 'therapist').state;
+  const byThread = observable<Record<string, Filing>>({});
+  let isLoaded = false;
+
+  // A further key or edition may open what could not be filed before.
+  const versionIn = ({activity}: Thread) =>
+    [activity?.submissions, keyring.held().length, EDITION].join();
+  const isDue = (thread: Thread) =>
+    thread.activity?.submissions &&
+    byThread.get()[thread.id]?.version !== versionIn(thread);
+  const mayFile = () =>
+    online.get() &&
+    !accessRevoked.get() &&
+    keyring.state.get().status === 'ready';
+
+  function keep(filing: Filing) {
+    byThread.set({...byThread.get(), [filing.id]: filing});
+    return copy.writer().put([filing]);
+  }
+
+  async function file(thread: Thread) {
+    const {id, createdAt: at} = thread;
+    const version = versionIn(thread);
+    const arrivals = (await fileSubmissions(vault, thread)).map(
+      found =>
+        byThread
+          .get()
+          [id]?.arrivals.find(({entryId}) => entryId === found.entryId) ??
+        found,
+    );
+    await keep({id, at, version, arrivals});
+  }
+
+  const fileDue = createWorker(async () => {
+    if (!isLoaded && keyring.held().length > 0) {
+      const {items} = await copy.read(ONLY_LIST, Infinity);
+      byThread.set(Object.fromEntries(items.map(item => [item.id, item])));
+      isLoaded = true;
+    }
+    const due = threads.get().items?.filter(isDue) ?? [];
+    // Until a new phone has the whole record, it cannot tell what is filed already.
+    if (due.length === 0 || (await record.progress())?.reached !== null) {
+      return;
+    }
+    const failures: unknown[] = [];
+    for (const thread of due) {
+      if (mayFile()) {
+        await file(thread).catch(failure => failures.push(failure));
+      }
+    }
+    if (failures.length > 0 && mayFile()) {
+      throw failures[0];
+    }
+  });
+
+  return {
+    byThread,
+
+    async markRead(threadId: string, entryId: string) {
+      const filing = byThread.get()[threadId];
+      if (filing) {
+        const arrivals = filing.arrivals.map(one =>
+          one.entryId === entryId ? {...one, read: true} : one,
+        );
+        await keep({...filing, arrivals});
+      }
+    },
+
+    start(): () => void {
+      const stops = [threads, online, accessRevoked, keyring.state, record].map(
+        source =>
+          source.watch(() => {
+            fileDue();
+          }),
+      );
+      return () => stops.forEach(stop => stop());
+    },
+  };
+});
