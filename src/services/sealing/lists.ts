@@ -106,18 +106,13 @@ export async function readItem(vault: Vault, list: OwnList, id: string) {
   );
 }
 
-/** A list's items after a time, newest first and with none missing. It brings the copy up to date first, so it needs a connection. */
-export async function readStoredAfter(
+/** What the phone's copy has of a list after a time, newest first. */
+export async function readKeptAfter(
   {feedOf}: Vault,
   list: SealedList,
   time: number,
 ): Promise<StoredItem[]> {
-  const {copy, pull, fetchOlder} = feedOf(list);
-  await pull();
-  const restarts = copy.restarts.get();
-  while (((await copy.progress())?.reached?.at ?? time) > time) {
-    await fetchOlder();
-  }
+  const {copy} = feedOf(list);
   const found: StoredItem[] = [];
   let last: StoredItem | undefined;
   do {
@@ -125,6 +120,22 @@ export async function readStoredAfter(
     found.push(...items.filter(({at}) => at > time));
     last = items[FETCHED_AT_ONCE - 1];
   } while (last && last.at > time);
+  return found;
+}
+
+/** A list's items after a time, newest first and with none missing. It brings the copy up to date first, so it needs a connection. */
+export async function readStoredAfter(
+  vault: Vault,
+  list: SealedList,
+  time: number,
+): Promise<StoredItem[]> {
+  const {copy, pull, fetchOlder} = vault.feedOf(list);
+  await pull();
+  const restarts = copy.restarts.get();
+  while (((await copy.progress())?.reached?.at ?? time) > time) {
+    await fetchOlder();
+  }
+  const found = await readKeptAfter(vault, list, time);
   if (copy.restarts.get() !== restarts) {
     throw new Error('The copy started again while it was read');
   }
