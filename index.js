@@ -12,7 +12,7 @@ import {connectBackend} from './src/native/backend';
 import {runInBackground} from './src/native/backgroundTask';
 import {callDevice} from './src/native/callDevice';
 import {createCardSheet} from './src/native/cardSheet';
-import {confirmOwner} from './src/native/confirmOwner';
+import {confirmOwner, hasScreenLock} from './src/native/confirmOwner';
 import {startCrashReports} from './src/native/crashReports';
 import {DatePicker} from './src/native/DatePicker';
 import {createDeviceFiles} from './src/native/files';
@@ -35,6 +35,7 @@ const services = {
   storage,
   keyStore,
   confirmOwner,
+  hasScreenLock,
   googleAccount: createGoogleAccount(settings),
   authorizeCalendar: createAuthorizeCalendar(settings),
   push: createPushGateway({backend, storage, reportCrash}, createNoticeTray()),

@@ -13,7 +13,7 @@ import {authorizeCalendar} from './device/authorizeCalendar';
 import {connectEmulators} from './device/backend';
 import {callDevice} from './device/callDevice';
 import {cardSheet} from './device/cardSheet';
-import {confirmOwner} from './device/confirmOwner';
+import {confirmOwner, hasScreenLock} from './device/confirmOwner';
 import {DatePicker} from './device/DatePicker';
 import {files} from './device/files';
 import {googleAccount, idTokenOf, type Person} from './device/googleAccount';
@@ -33,6 +33,7 @@ const services: Services = {
   storage,
   keyStore: createKeyStore(phone, backend),
   confirmOwner,
+  hasScreenLock,
   googleAccount,
   authorizeCalendar,
   push: createPushGateway(

@@ -5,6 +5,7 @@ import {
   ERROR_CODE,
   STORAGE_TYPE,
   getGenericPassword,
+  getSupportedBiometryType,
   isPasscodeAuthAvailable,
   resetGenericPassword,
   setGenericPassword,
@@ -25,14 +26,22 @@ const NOTHING_ENROLLED: string[] = [
   ERROR_CODE.BIOMETRIC_NOT_ENROLLED,
 ];
 
+/** Before Android 11 the library can neither detect the phone's code nor ask for it. */
+const canAskForCode = () => Platform.OS !== 'android' || Platform.Version >= 30;
+
+export const hasScreenLock = (): Promise<boolean> =>
+  (canAskForCode()
+    ? isPasscodeAuthAvailable()
+    : getSupportedBiometryType()
+  ).then(Boolean, () => false);
+
 /**
  * The keychain prompts only for a guarded entry. It is made anew each time,
  * because a change of code or fingerprints can spoil an old one for good.
  * iOS prompts at the read; Android at the write, which also covers the read.
  */
 export const confirmOwner: ConfirmOwner = async authenticationPrompt => {
-  // Before Android 11 the library can neither detect the phone's code nor ask for it.
-  const takesCode = Platform.OS !== 'android' || Platform.Version >= 30;
+  const takesCode = canAskForCode();
   const guarded = {
     service,
     authenticationPrompt,

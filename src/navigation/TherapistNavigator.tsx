@@ -25,12 +25,14 @@ import {useSignatureQuery} from '../store/record';
 import {Stack, Tabs, tabOptions, useTabBarOptions} from './navigators';
 import {therapyScreens} from './sharedScreens';
 import {StackNavigator} from './StackNavigator';
+import {useLockByDefault} from './useLockByDefault';
 import {useNotices} from './useNotices';
 
 function TherapistTabs() {
   const {t} = useTranslation();
   const messagesTab = useMessagesTab();
   useNotices();
+  useLockByDefault();
   // From the start, so that the phone has it to sign with offline.
   useSignatureQuery();
 

@@ -1,10 +1,11 @@
 import {Platform} from 'react-native';
 import {
   getGenericPassword,
+  getSupportedBiometryType,
   isPasscodeAuthAvailable,
   setGenericPassword,
 } from 'react-native-keychain';
-import {confirmOwner} from '../../src/native/confirmOwner';
+import {confirmOwner, hasScreenLock} from '../../src/native/confirmOwner';
 
 const prompt = {title: 'Confirma que eres tú', cancel: 'Cancelar'};
 
@@ -54,4 +55,16 @@ test('a phone with no code says so, but Android 10, which always says so, is ask
   expect(getGenericPassword.mock.lastCall[0].accessControl).toBe('BiometryAny');
   setGenericPassword.mockRejectedValueOnce({code: 'E_BIOMETRIC_NOT_ENROLLED'});
   expect(await confirmOwner(prompt)).toBe('noCode');
+});
+
+test('a screen lock is found with no prompt, and on Android 10 only by its fingerprint', async () => {
+  expect(await hasScreenLock()).toBe(true);
+  isPasscodeAuthAvailable.mockRejectedValue(new Error('keychain'));
+  expect(await hasScreenLock()).toBe(false);
+
+  runOn('android', 29);
+  getSupportedBiometryType
+    .mockResolvedValueOnce('Fingerprint')
+    .mockResolvedValueOnce(null);
+  expect([await hasScreenLock(), await hasScreenLock()]).toEqual([true, false]);
 });

@@ -94,6 +94,7 @@ jest.mock('react-native-keychain', () => ({
   ...mockFunctions(
     'getAllGenericPasswordServices',
     'getGenericPassword',
+    'getSupportedBiometryType',
     'isPasscodeAuthAvailable',
     'resetGenericPassword',
     'setGenericPassword',

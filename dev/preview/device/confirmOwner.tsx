@@ -2,6 +2,7 @@ import type {
   ConfirmOwner,
   OwnerAnswer,
 } from '../../../src/services/device/confirmOwner';
+import {isBroken} from '../panel/requests';
 import {systemDialog} from './systemDialog';
 
 const BUTTONS: [OwnerAnswer, string][] = [
@@ -10,6 +11,9 @@ const BUTTONS: [OwnerAnswer, string][] = [
   ['noCode', 'This phone has no code'],
   ['cancelled', 'Cancel'],
 ];
+
+/** Off until the panel switches it on, so that a reload does not lock the preview. */
+export const hasScreenLock = () => isBroken('screenLock').catch(() => false);
 
 /** Stands in for the system's prompt for a face, a fingerprint or the phone's code. */
 export const confirmOwner: ConfirmOwner = async ({title}) =>

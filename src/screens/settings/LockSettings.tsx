@@ -26,7 +26,7 @@ export function LockSettings() {
     const answer = await owner.ask();
     setNeedsCode(answer === 'noCode' && minutes !== null);
     if (answer === 'confirmed' || (answer === 'noCode' && minutes === null)) {
-      choose({lockMinutes: minutes});
+      choose({lockMinutes: minutes, lockDeclined: minutes === null});
     }
   }
 

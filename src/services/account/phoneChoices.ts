@@ -11,6 +11,8 @@ const choicesSchema = z.object({
   theme: z.enum(THEMES).default('system'),
   /** Idle minutes before the app locks. Null when it never does. */
   lockMinutes: z.literal(LOCK_MINUTES).nullable().default(null),
+  /** The lock was turned off in Settings, so a therapist's does not turn itself on. */
+  lockDeclined: z.boolean().optional(),
   /** The country picked on Crisis, and the zone that the phone was in. */
   crisisPlace: z
     .object({country: residenceSchema, timeZone: z.string()})

@@ -17,6 +17,8 @@ export interface Services {
   storage: DeviceStorage;
   keyStore: KeyStore;
   confirmOwner: ConfirmOwner;
+  /** Whether `confirmOwner` has anything to ask for. It shows no prompt and never rejects. */
+  hasScreenLock(): Promise<boolean>;
   googleAccount: GoogleAccount;
   cardSheet: CardSheet;
   authorizeCalendar: AuthorizeCalendar;

@@ -4,6 +4,8 @@ export const es = {
   when: 'Cuándo se bloquea',
   after_one: 'Al abrirla y tras {{count}} minuto sin uso',
   after_other: 'Al abrirla y tras {{count}} minutos sin uso',
+  turnedOn:
+    'Activamos el bloqueo de la app para proteger tus historias clínicas. Puedes cambiarlo en Ajustes.',
   prompt: 'Confirma que eres tú',
   needsCode:
     'Primero activa un código o una huella en los ajustes de tu teléfono. En Android 10 o anterior hace falta la huella.',
@@ -35,6 +37,8 @@ export const en: typeof es = {
   when: 'When it locks',
   after_one: 'On opening and after {{count}} idle minute',
   after_other: 'On opening and after {{count}} idle minutes',
+  turnedOn:
+    'We turned on the app lock to protect your clinical records. You can change it in Settings.',
   prompt: 'Confirm it’s you',
   needsCode:
     'First set a code or a fingerprint in your phone’s settings. Android 10 and earlier need the fingerprint.',
@@ -66,6 +70,8 @@ export const pt: typeof es = {
   when: 'Quando bloqueia',
   after_one: 'Ao abrir e após {{count}} minuto sem uso',
   after_other: 'Ao abrir e após {{count}} minutos sem uso',
+  turnedOn:
+    'Ativamos o bloqueio do app para proteger seus prontuários. Você pode mudar isso em Configurações.',
   prompt: 'Confirme que é você',
   needsCode:
     'Primeiro ative um código ou uma digital nas configurações do celular. No Android 10 ou anterior, é preciso a digital.',
