@@ -5,6 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {EarningsScreen} from '../screens/payments/earnings/EarningsScreen';
 import {PayoutAccountScreen} from '../screens/payments/earnings/PayoutAccountScreen';
 import {InvitationsScreen} from '../screens/patients/invitations/InvitationsScreen';
+import {IntakeOfferScreen} from '../screens/intake/therapist/IntakeOfferScreen';
+import {TakeIntakeScreen} from '../screens/intake/therapist/TakeIntakeScreen';
 import {MessagesScreen} from '../screens/messages/MessagesScreen';
 import {useMessagesTab} from './useMessagesTab';
 import {RecordEntryScreen} from '../screens/record/entries/RecordEntryScreen';
@@ -80,6 +82,8 @@ export function TherapistNavigator() {
       <Stack.Screen name="RecordEntry" component={RecordEntryScreen} />
       <Stack.Screen name="NoteTemplates" component={NoteTemplatesScreen} />
       <Stack.Screen name="NoteTemplate" component={NoteTemplateScreen} />
+      <Stack.Screen name="IntakeOffer" component={IntakeOfferScreen} />
+      <Stack.Screen name="TakeIntake" component={TakeIntakeScreen} />
       {therapyScreens}
     </StackNavigator>
   );
