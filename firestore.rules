@@ -189,6 +189,7 @@ service cloud.firestore {
       allow read: if receivesIn(room());
       allow create: if sendsIn(room())
         && request.time.toMillis() < room().closesAt
+        && !room().get('full', false)
         && hasExactly(written(), ['senderId', 'sealed', 'sentAt'])
         && isUser(written().senderId)
         && isEnvelope(written().sealed, 7000)

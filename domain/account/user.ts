@@ -23,6 +23,8 @@ export interface User {
   chosenTimezone?: string | null;
   createdAt: number;
   deletedAt?: number;
+  /** The allowance is used up, so the rules accept only deletions. */
+  storageFull?: true;
 }
 
 export const NAME_MAX = 80;

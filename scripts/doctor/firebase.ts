@@ -6,13 +6,20 @@ import {Fault, type Check} from './check';
 type Index = (typeof indexes)[number];
 
 /** Each compound query has one index, which lists the fields that it filters by and then the one that it sorts by. */
-const queryServedBy = (db: Firestore, {collectionGroup, fields}: Index) =>
+const queryServedBy = (
+  db: Firestore,
+  {collectionGroup, queryScope, fields}: Index,
+) =>
   fields.reduce<Query>(
     (query, {fieldPath, order}, position) =>
       position < fields.length - 1
         ? query.where(fieldPath, order ? '==' : 'array-contains', 'doctor')
         : query.orderBy(fieldPath, order === 'DESCENDING' ? 'desc' : 'asc'),
-    db.collection(collectionGroup).select().limit(1),
+    db[queryScope === 'COLLECTION' ? 'collection' : 'collectionGroup'](
+      collectionGroup,
+    )
+      .select()
+      .limit(1),
   );
 
 const nameOf = ({collectionGroup, fields}: Index) =>

@@ -20,6 +20,18 @@ function syncQueriesOf(name) {
  * compared for equality; `+` and `-` mark the one that is sorted or ranged over, and its direction.
  */
 export const QUERIES = {
+  'functions/src/account/measureStorage.ts': [
+    'users: storageFull',
+    'rooms: +closesAt',
+    ...sealedNames(({path}) => path !== 'share').flatMap(name => {
+      // A star marks a collection group. A sum needs the index that a sort would.
+      const all = sealedCollection(name).path === 'thread' ? `*${name}` : name;
+      return [
+        `${all}: +${timeFieldOf(name)}`,
+        `${all}: ${authorFieldOf(name)} +size`,
+      ];
+    }),
+  ],
   'functions/src/account/names.ts': [
     'threads: patientId +patientName',
     'threads: therapistId +therapistName',

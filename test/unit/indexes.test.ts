@@ -44,10 +44,11 @@ test('every filter and order in the code is listed in test/support/queries.ts', 
 });
 
 test('each query that both filters and sorts has its composite index, and no index is spare', () => {
-  const served = indexes.map(({collectionGroup, fields}) => {
+  const served = indexes.map(({collectionGroup, queryScope, fields}) => {
+    const star = queryScope === 'COLLECTION_GROUP' ? '*' : '';
     const sign = fields.at(-1).order === 'DESCENDING' ? '-' : '+';
     const names = fields.map(({fieldPath}) => fieldPath);
-    return `${collectionGroup}: ${names.slice(0, -1).join(' ')} ${sign}${names.at(-1)}`;
+    return `${star}${collectionGroup}: ${names.slice(0, -1).join(' ')} ${sign}${names.at(-1)}`;
   });
   expect(served.sort()).toEqual(
     queries.filter(query => /\w [+-]/.test(query)).sort(),
@@ -58,17 +59,33 @@ test('no query needs a field that is exempt from indexing', () => {
   const starved = queries.filter(query => {
     const [collection, ...fields] = wordsOf(query.replace(/[+-]|\.\w+/g, ''));
     return fieldOverrides.some(
-      ({collectionGroup, fieldPath}) =>
-        collectionGroup === collection && ['*', ...fields].includes(fieldPath),
+      ({collectionGroup, fieldPath, indexes: kept}) =>
+        kept.filter(({queryScope}) => queryScope === 'COLLECTION').length < 2 &&
+        collectionGroup === collection &&
+        ['*', ...fields].includes(fieldPath),
     );
   });
   expect(starved).toEqual([]);
 });
 
-test('no query filters or sorts a collection group, for which even one field needs an index', () => {
-  expect(
-    Object.keys(QUERIES).filter(file =>
+test('a collection group has an index even for one field', () => {
+  const inGroup = query => query.startsWith('*');
+  for (const [file, listed] of Object.entries(QUERIES)) {
+    expect([file, listed.some(inGroup)]).toEqual([
+      file,
       text(file).includes('collectionGroup('),
-    ),
-  ).toEqual([]);
+    ]);
+  }
+  const served = fieldOverrides
+    .filter(field =>
+      field.indexes.some(({queryScope}) => queryScope === 'COLLECTION_GROUP'),
+    )
+    .map(
+      ({collectionGroup, fieldPath}) => `*${collectionGroup}: +${fieldPath}`,
+    );
+  expect(served.sort()).toEqual(
+    queries
+      .filter(query => inGroup(query) && wordsOf(query).length === 2)
+      .sort(),
+  );
 });

@@ -2,6 +2,7 @@ import type {Area} from '../core/area';
 import {chooseRole} from './chooseRole';
 import {grantConsents} from './consents';
 import {readMarket} from './market';
+import {measureStorage} from './measureStorage';
 import {changeName} from './names';
 import {readClock} from './readClock';
 import {redeemSignInCode, sendSignInCode} from './signInCodes';
@@ -18,4 +19,5 @@ export const account: Area = {
     readClock,
     readMarket,
   ],
+  jobs: [measureStorage],
 };

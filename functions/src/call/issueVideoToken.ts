@@ -24,7 +24,9 @@ export const issueVideoToken = handle(
 
     const {roomName, patientId, therapistId, startAt} = booking;
     const closesAt = roomClosesAt(startAt);
-    await rooms(db).doc(roomName).set({patientId, therapistId, closesAt});
+    await rooms(db)
+      .doc(roomName)
+      .set({patientId, therapistId, closesAt}, {merge: true});
     return {roomName, issuedAt: now(), ...iceSettings(settings, closesAt)};
   },
 );

@@ -72,6 +72,8 @@ export interface Room {
   patientId: string;
   therapistId: string;
   closesAt: number;
+  /** It has been flooded with signals, and takes no more. */
+  full?: true;
 }
 
 export type StoredNotice = Notice & {

@@ -46,6 +46,8 @@ export const es = {
   queued: 'Por sincronizar',
   refused:
     'El servidor no aceptó este cambio. Sigue guardado en este teléfono.',
+  storageFull:
+    'Tu cuenta llenó sus {{gigabytes}} GB, así que esto sigue guardado solo en este teléfono. Elimina lo que ya no necesites y reintenta en un par de minutos.',
   discard: 'Descartar',
   discardTitle: '¿Descartar este cambio?',
   cannotUndo: 'No se puede deshacer.',
@@ -131,6 +133,8 @@ export const en: typeof es = {
   queued: 'Waiting to sync',
   refused:
     'The server didn’t accept this change. It’s still saved on this phone.',
+  storageFull:
+    'Your account has filled its {{gigabytes}} GB, so this is saved only on this phone. Delete what you no longer need, and try again in a couple of minutes.',
   discard: 'Discard',
   discardTitle: 'Discard this change?',
   cannotUndo: 'This can’t be undone.',
@@ -217,6 +221,8 @@ export const pt: typeof es = {
   queued: 'Aguardando sincronização',
   refused:
     'O servidor não aceitou esta alteração. Ela continua salva neste celular.',
+  storageFull:
+    'Sua conta ocupou os {{gigabytes}} GB, então isto continua salvo só neste celular. Exclua o que não precisa mais e tente de novo em alguns minutos.',
   discard: 'Descartar',
   discardTitle: 'Descartar esta alteração?',
   cannotUndo: 'Não é possível desfazer.',

@@ -32,9 +32,10 @@ describeAccess({
   },
 });
 
-test('a room takes signals only after the server opens it and until it closes', async () => {
+test('a room takes signals only after the server opens it and until it closes or is full', async () => {
   await resetTo({
     'rooms/open': room,
+    'rooms/full': {...room, full: true},
     'rooms/closed': {...room, closesAt: Date.now() - 1},
   });
   const canSignalIn = name =>
@@ -47,5 +48,6 @@ test('a room takes signals only after the server opens it and until it closes', 
 
   expect(await canSignalIn('open')).toBe(true);
   expect(await canSignalIn('closed')).toBe(false);
+  expect(await canSignalIn('full')).toBe(false);
   expect(await canSignalIn('unopened')).toBe(false);
 });

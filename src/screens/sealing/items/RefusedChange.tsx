@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {STORAGE_ALLOWANCE_GB} from '../../../../domain/account/storage';
 import {revisionOf, type Item} from '../../../../domain/sealing/changes';
+import {useUser} from '../../../hooks/useUser';
 import {useVault} from '../../../hooks/useVault';
 import {Decision, StuckChange} from './StuckChange';
 
@@ -9,6 +11,7 @@ export type ItemStatus = Omit<Item, 'authorId' | 'content'>;
 export function RefusedChange({item}: {item: ItemStatus}) {
   const {t} = useTranslation();
   const {queue} = useVault();
+  const {storageFull} = useUser();
   const changeId = revisionOf(item) ?? '';
   const retry = () => queue.retry(changeId);
   const discard = () => queue.discard(changeId);
@@ -36,7 +39,11 @@ export function RefusedChange({item}: {item: ItemStatus}) {
   }
   return item.state === 'refused' ? (
     <StuckChange
-      text={t('sealing.refused')}
+      text={
+        storageFull
+          ? t('sealing.storageFull', {gigabytes: STORAGE_ALLOWANCE_GB})
+          : t('sealing.refused')
+      }
       onRetry={retry}
       onDiscard={discard}
     />

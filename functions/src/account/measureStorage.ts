@@ -1,0 +1,115 @@
+import {
+  AggregateField,
+  FieldValue,
+  Timestamp,
+  type Firestore,
+} from 'firebase-admin/firestore';
+import {fillsAllowance} from '../../../domain/account/storage';
+import {HOUR, MINUTE, SECOND} from '../../../domain/core/time';
+import {
+  authorFieldOf,
+  sealedCollection,
+  sealedNames,
+  timeFieldOf,
+  type SealedName,
+} from '../../../domain/sealing/collections';
+import {collectionNamed, rooms, signalsIn, users} from '../collections';
+import type {Job} from '../core/area';
+import type {Context} from '../core/context';
+import {tryAll} from '../core/failures';
+import {forEachDocument, sinceLastSuccess} from '../core/paging';
+
+/** A share is one small document for a thread, so there cannot be many. */
+export const MEASURED = sealedNames(({path}) => path !== 'share');
+
+/** A call writes a few dozen. */
+export const MOST_SIGNALS_STORED = 2000;
+
+/** Far more than a function's clock can differ from Firestore's. */
+const CLOCK_SLACK = 5 * SECOND;
+/** It keeps a run short after an outage. Whoever wrote earlier is measured at their next write. */
+const LONGEST_LOOK_BACK = 15 * MINUTE;
+
+const everyItemOf = (db: Firestore, name: SealedName) =>
+  sealedCollection(name).path === 'thread'
+    ? db.collectionGroup(name)
+    : collectionNamed(db, name);
+
+/** Firestore adds up an index, and bills one read for each thousand of its entries. */
+async function measureAccount(db: Firestore, userId: string) {
+  const [account, ...totals] = await Promise.all([
+    users(db).doc(userId).get(),
+    ...MEASURED.map(name =>
+      everyItemOf(db, name)
+        .where(authorFieldOf(name), '==', userId)
+        .aggregate({
+          documents: AggregateField.count(),
+          size: AggregateField.sum('size'),
+        })
+        .get(),
+    ),
+  ]);
+  const isFull = fillsAllowance(totals.map(total => total.data()));
+  if (account.exists && isFull !== Boolean(account.data()?.storageFull)) {
+    await account.ref.update({storageFull: isFull || FieldValue.delete()});
+  }
+}
+
+function measureAccounts({db, now}: Context, since: number) {
+  const measured = new Set<string>();
+  async function measure(userId: string) {
+    if (!measured.has(userId)) {
+      measured.add(userId);
+      await measureAccount(db, userId);
+    }
+  }
+  const from = Math.max(since - CLOCK_SLACK, now() - LONGEST_LOOK_BACK);
+  const isNewHour = Math.floor(since / HOUR) < Math.floor(now() / HOUR);
+
+  return tryAll(
+    ...MEASURED.map(
+      name => () =>
+        forEachDocument(
+          everyItemOf(db, name)
+            .where(timeFieldOf(name), '>', Timestamp.fromMillis(from))
+            .select(timeFieldOf(name), authorFieldOf(name)),
+          item => measure(item.get(authorFieldOf(name))),
+          {atOnce: 200},
+        ),
+    ),
+    // What the server deletes for someone, as when they withdraw a consent, leaves no write to find.
+    async () =>
+      isNewHour &&
+      forEachDocument(users(db).where('storageFull', '==', true), ({id}) =>
+        measure(id),
+      ),
+  );
+}
+
+/** Signals count against their room, so that someone whose storage is full can still have their session. */
+const measureRooms = ({db, now}: Context) =>
+  forEachDocument(rooms(db).where('closesAt', '>', now()), async ({ref}) => {
+    const signals = await signalsIn(ref)
+      .limit(MOST_SIGNALS_STORED)
+      .count()
+      .get();
+    if (signals.data().count === MOST_SIGNALS_STORED) {
+      await ref.update({full: true});
+    }
+  });
+
+/**
+ * Measures whoever has just written, and marks what is full for the rules to
+ * see. A trigger would notice a minute sooner, but run for every write.
+ */
+export const measureStorage: Job = {
+  name: 'measureStorage',
+  schedule: 'every 1 minutes',
+  run: context =>
+    sinceLastSuccess(context, measureStorage.name, since =>
+      tryAll(
+        () => measureAccounts(context, since),
+        () => measureRooms(context),
+      ),
+    ),
+};
