@@ -7,6 +7,13 @@ import {expect, test} from '../../support/browser';
 import {ports} from '../../support/environment';
 import {wholeDatabase, withDecodings} from '../../support/operator';
 import {
+  addAddendum,
+  addDiagnosis,
+  addGoal,
+  beginTemplate,
+  signNote,
+} from '../../support/record';
+import {
   bubbles,
   card,
   deviceStorageOf,
@@ -45,6 +52,20 @@ test('operator sees no clinical text', async ({newPhone, server, request}) => {
     await openPatient(theirs, patient);
     await writeNote(theirs, marked('una nota'));
     await expectStored(server, 'clinicalNotes', patient, 1);
+  });
+  await test.step('in the rest of the record, and a template', async () => {
+    await addDiagnosis(theirs, 'F41.1', marked('un diagnóstico'));
+    await addGoal(theirs, marked('un objetivo'));
+    await card(theirs, marked('una nota')).click();
+    await beginTemplate(theirs, marked('una plantilla'), marked('su pregunta'));
+    await theirs.button('Guardar').click();
+    await card(theirs, marked('una plantilla')).waitFor();
+    await theirs.button('Atrás').click();
+    await theirs.field('Apuntes privados').fill(marked('un apunte'));
+    await signNote(theirs);
+    await card(theirs, marked('una nota')).click();
+    await addAddendum(theirs, marked('una adenda'));
+    await expectStored(server, 'clinicalNotes', patient, 4);
   });
   await test.step('in a message, the queue and a draft', async () => {
     await openThread(hers, therapist);

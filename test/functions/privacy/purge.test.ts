@@ -23,6 +23,7 @@ import {
 import {purgeAccounts} from '../../../functions/src/privacy/purge';
 import {saveAnswers} from '../../support/answers';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
+import {storeRecord} from '../../support/record';
 import {
   collectionsNaming,
   storeEntry,
@@ -72,6 +73,7 @@ async function workTogether() {
     storeEntry(context, ana, 'Hoy salí'),
     storeSealed(context, ana, 'assistantMessages', {text: 'Hola'}),
     storeNote(context, sara, ana, 'Duerme mal'),
+    storeRecord(db, sara, ana, 'Duerme mal'),
     storeMessage(context, ana, sara, 'Gracias'),
     db
       .doc(`threads/${sara.id}_${ana.id}/readMarkers/${sara.id}`)
@@ -96,6 +98,7 @@ const CONVERSATION = ['threads', 'messages', 'readMarkers'];
 
 test('a patient’s purge spares notes, consents, billing and the conversation, which goes with the therapist’s', async () => {
   await workTogether();
+  const record = await world.list('clinicalNotes');
   await close(ana);
   await purgeAfter(30 * DAY - 1);
   expect(await naming(ana.id)).toEqual(
@@ -106,6 +109,7 @@ test('a patient’s purge spares notes, consents, billing and the conversation, 
   expect(await naming(ana.id)).toEqual(
     [...KEPT, ...CONVERSATION, 'clinicalNotes', 'consents'].sort(),
   );
+  expect(await world.list('clinicalNotes')).toEqual(record);
   expect(await naming(ana.email)).toEqual([]);
   await expect(world.context.auth.getUser(ana.id)).rejects.toMatchObject({
     code: 'auth/user-not-found',
