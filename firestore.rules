@@ -158,7 +158,12 @@ service cloud.firestore {
       allow get: if isUser(therapistId);
       allow create, update: if isUser(therapistId)
         && hasRole('therapist')
-        && written().keys().hasOnly(['timezone', 'rules', 'exceptions', 'noticeHours'])
+        && written().keys().hasOnly(['timezone', 'rules', 'exceptions', 'noticeHours', 'firstMeeting', 'notTakingNew', 'away'])
+        && written().get('firstMeeting', false) is bool
+        && written().get('notTakingNew', false) is bool
+        // The server adds an absence, once it has settled the sessions in it. The owner may drop one.
+        && written().get('away', []).hasOnly(resource == null ? [] : resource.data.get('away', []))
+        && written().get('away', []).size() <= 50
         && isNotice(written().get('noticeHours', 0))
         && isTimeZone(written().timezone)
         && written().rules is list && written().rules.size() <= 70

@@ -9,6 +9,9 @@ type BookingRefusal =
   | CheckoutFailure
   | LimitRefusal
   | 'hoursAreOpen'
+  | 'firstMeetingNotOffered'
+  | 'notTakingNewPatients'
+  | 'paymentChanged'
   | 'paymentIncomplete'
   | 'paymentInProgress'
   | 'paymentRefunded'
@@ -40,6 +43,8 @@ type PlanRefusal =
   | 'planNeedsThread'
   | 'planPatientArchived'
   | 'planPriceChanged'
+  | 'timeOffChanged'
+  | 'tooMuchTimeOff'
   | 'tooManyPlanProposals'
   | 'tooManyPlans';
 

@@ -6,7 +6,11 @@ import type {Context} from '../../functions/src/core/context';
 import {announcePlan} from '../../functions/src/notices/plans';
 import {acceptPlan} from '../../functions/src/plans/answers';
 import {changePlan} from '../../functions/src/plans/changePlan';
-import {proposePlan} from '../../functions/src/plans/proposePlan';
+import {offerSession, proposePlan} from '../../functions/src/plans/proposePlan';
+import {
+  freeSlots,
+  readAvailability,
+} from '../../functions/src/scheduling/slots/availability';
 import {
   calendarOf,
   readPlan,
@@ -43,6 +47,22 @@ export async function planFor(
     ? acceptPlan.run(asOf(context, proposedAt), patientId, {planId})
     : announcePlan.run(context, planId));
   return readPlan(context, planId);
+}
+
+/** One more session for less, at the first free hour from the day after tomorrow. */
+export async function offerExtra(context: Context, patientId: string) {
+  const now = context.now();
+  const hours = await readAvailability(context.db, THERAPIST.id);
+  const [startAt] = freeSlots(hours, now, now + 2 * DAY);
+  const planId = randomUUID();
+  await offerSession.run(context, THERAPIST.id, {
+    planId,
+    patientId,
+    startAt,
+    priceMinor: 8_000_000,
+    currency: 'COP',
+  });
+  await announcePlan.run(context, planId);
 }
 
 export const recordInPlan = (

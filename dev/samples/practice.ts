@@ -25,7 +25,7 @@ import {writeIntake, writeOffer} from './intakes';
 import {writeOwnItems} from './ownWriting';
 import {storePastSessions, type Visit} from './pastSessions';
 import {createPatient} from './patients';
-import {planFor, recordInPlan} from './plans';
+import {offerExtra, planFor, recordInPlan} from './plans';
 import {bookSession} from './sessions';
 
 const therapistId = THERAPIST.id;
@@ -159,5 +159,6 @@ export async function seedPractice(present: Context): Promise<void> {
       label: 'Marcela, del consultorio',
     }),
   ]);
+  await offerExtra(context, 'ximena-carvajal');
   await refreshDirectoryRow(context, therapistId);
 }

@@ -6,6 +6,7 @@ const WEEKDAYS = [1, 2, 3, 4, 5];
 export const ROSTER: SampleTherapist[] = [
   {
     displayName: 'Camila Restrepo',
+    firstMeeting: true,
     country: 'CO',
     rules: weekly(WEEKDAYS, 14, 20),
     listing: {
@@ -54,6 +55,7 @@ export const ROSTER: SampleTherapist[] = [
   },
   {
     displayName: 'Ximena Álvarez',
+    firstMeeting: true,
     country: 'MX',
     rules: weekly(WEEKDAYS, 9, 14),
     listing: {
@@ -103,6 +105,7 @@ export const ROSTER: SampleTherapist[] = [
   },
   {
     displayName: 'Jordi Puig',
+    firstMeeting: true,
     country: 'ES',
     rules: [...weekly(WEEKDAYS, 8, 11), ...weekly([2, 4], 18, 22)],
     listing: {
@@ -128,6 +131,7 @@ export const ROSTER: SampleTherapist[] = [
   },
   {
     displayName: 'Florencia Gatti',
+    firstMeeting: true,
     country: 'AR',
     rules: weekly(WEEKDAYS, 13, 19),
     listing: {
@@ -188,6 +192,7 @@ export const ROSTER: SampleTherapist[] = [
   },
   {
     displayName: 'Beatriz Conceição',
+    firstMeeting: true,
     country: 'BR',
     language: 'pt',
     rules: weekly(WEEKDAYS, 12, 19),

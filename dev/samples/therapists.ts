@@ -84,6 +84,8 @@ export async function createTherapist(
     listing,
     rules = weekly([0, 1, 2, 3, 4, 5, 6], 8, 20),
     exceptions = [],
+    firstMeeting,
+    notTakingNew,
     country = 'CO',
     ...account
   }: SampleTherapist,
@@ -95,7 +97,13 @@ export async function createTherapist(
   });
   await availabilities(context.db)
     .doc(therapist.id)
-    .set({timezone: therapist.timezone, rules, exceptions});
+    .set({
+      timezone: therapist.timezone,
+      rules,
+      exceptions,
+      ...(firstMeeting && {firstMeeting}),
+      ...(notTakingNew && {notTakingNew}),
+    });
   await approveAndPublish(context, {
     id: therapist.id,
     name: therapist.displayName,

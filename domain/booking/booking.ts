@@ -9,7 +9,7 @@ export const JOIN_EARLY_MINUTES = 10;
 export type BookingStatus =
   'held' | 'confirmed' | 'cancelled' | 'completed' | 'no_show' | 'refunded';
 
-/** The statuses of a booking that was paid for. Only these appear in a list of sessions. */
+/** The statuses of a booking that was confirmed. Only these appear in a list of sessions. */
 export const SESSION_STATUSES: BookingStatus[] = [
   'confirmed',
   'cancelled',
@@ -50,20 +50,38 @@ export interface Booking {
   move?: {from: number; at: number; count: number};
   /** The care plan, and the hour of it, that it was booked for. */
   plan?: {id: string; at: number};
+  /** A short, free meeting before any session. */
+  firstMeeting?: true;
   createdAt: number;
 }
 
+/** When a slot ends. The session in it may be shorter. */
 export const endOf = (startAt: number): number =>
   startAt + SESSION_MINUTES * MINUTE;
+
+export type SessionTime = Pick<Booking, 'startAt'> &
+  Partial<Pick<Booking, 'durationMin'>>;
+
+export const sessionEndOf = ({
+  startAt,
+  durationMin = SESSION_MINUTES,
+}: SessionTime): number => startAt + durationMin * MINUTE;
+
+/** A free session takes no card. It ends as any other does, and no money follows. */
+export const isFree = ({
+  priceMinor,
+}: Partial<Pick<Booking, 'priceMinor'>>): boolean => priceMinor === 0;
 
 export const joinOpensAt = (startAt: number): number =>
   startAt - JOIN_EARLY_MINUTES * MINUTE;
 
 export const canJoin = (
-  {status, startAt}: Pick<Booking, 'status' | 'startAt'>,
+  session: SessionTime & Pick<Booking, 'status'>,
   now: number,
 ): boolean =>
-  status === 'confirmed' && now >= joinOpensAt(startAt) && now < endOf(startAt);
+  session.status === 'confirmed' &&
+  now >= joinOpensAt(session.startAt) &&
+  now < sessionEndOf(session);
 
 /** Which side of a booking someone is on, or null for anyone else. */
 export function sideOf(

@@ -1,20 +1,20 @@
 import {z} from 'zod';
 import {defineCall} from '../core/serverCall';
 import {HOUR} from '../core/time';
-import type {Booking, Side} from './booking';
+import {isFree, type Booking, type Side} from './booking';
 import {bookingInput} from './checkout';
 import {isExcused, type WithProposal} from './proposal';
 
 export const FREE_CANCELLATION_HOURS = 24;
 
-export type RefundTerms = Pick<Booking, 'startAt' | 'refundable'>;
+export type RefundTerms = Pick<Booking, 'startAt' | 'refundable'> &
+  Partial<Pick<Booking, 'priceMinor'>>;
 
 /** The last instant at which a patient's cancellation is refunded. */
-export const freeCancellationUntil = ({
-  startAt,
-  refundable,
-}: RefundTerms): number =>
-  refundable ? startAt : startAt - FREE_CANCELLATION_HOURS * HOUR;
+export const freeCancellationUntil = (terms: RefundTerms): number =>
+  terms.refundable || isFree(terms)
+    ? terms.startAt
+    : terms.startAt - FREE_CANCELLATION_HOURS * HOUR;
 
 type Terms = RefundTerms & WithProposal;
 
@@ -31,12 +31,17 @@ export const canCancel = (
   booking.status === 'confirmed' &&
   (by === 'therapist' || now < booking.startAt || isExcused(booking));
 
+export const isFreeToCancel = (
+  booking: Terms,
+  by: Side,
+  now: number,
+): boolean => by === 'therapist' || isFreeToChange(booking, now);
+
 export const refundOnCancelling = (
   booking: Terms & Pick<Booking, 'priceMinor'>,
   by: Side,
   now: number,
-): number =>
-  by === 'therapist' || isFreeToChange(booking, now) ? booking.priceMinor : 0;
+): number => (isFreeToCancel(booking, by, now) ? booking.priceMinor : 0);
 
 export const quoteCancellationCall = defineCall<{refundMinor: number}>()({
   name: 'quoteCancellation',

@@ -3,6 +3,7 @@ import {idSchema} from '../core/id';
 import type {Currency} from '../core/money';
 import {defineCall} from '../core/serverCall';
 import {MINUTE, instantSchema} from '../core/time';
+import type {FirstMeetingRefusal} from './firstMeeting';
 
 export const HOLD_MINUTES = 10;
 
@@ -19,7 +20,14 @@ export interface Hold {
   currency: Currency;
   expiresAt: number;
   planId?: string;
+  firstMeeting?: true;
 }
+
+/** What a patient asks to hold. */
+export type WantedSlot = Pick<
+  Hold,
+  'therapistId' | 'startAt' | 'planId' | 'firstMeeting'
+>;
 
 export const bookingInput = z.strictObject({bookingId: idSchema});
 
@@ -30,8 +38,9 @@ export const createHoldCall = defineCall<Hold & {serverNow: number}>()({
   input: z.strictObject({
     therapistId: idSchema,
     startAt: instantSchema,
-    /** The care plan that keeps this hour, and sets its price. */
+    /** The care plan or offer that keeps this hour, and sets its price. */
     planId: idSchema.optional(),
+    firstMeeting: z.literal(true).optional(),
   }),
   hourlyLimit: 60,
 });
@@ -42,7 +51,7 @@ export const releaseHoldCall = defineCall()({
   input: bookingInput,
 });
 
-/** The secret opens the card sheet. It is null when the session turns out to be paid already. */
+/** The secret opens the card sheet. It is null when the session is free, or paid already. */
 export const startPaymentCall = defineCall<{clientSecret: string | null}>()({
   name: 'startPayment',
   roles: ['patient'],
@@ -59,6 +68,7 @@ export const confirmBookingCall = defineCall()({
 
 /** Why a checkout ended with nothing charged. */
 export type CheckoutFailure =
+  | FirstMeetingRefusal
   | 'slotTaken'
   | 'ownSessionOverlaps'
   | 'holdExpired'

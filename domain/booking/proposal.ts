@@ -1,6 +1,6 @@
 import {DAY} from '../core/time';
 import {hasMet} from './attendance';
-import {endOf, type Booking, type BookingStatus} from './booking';
+import {sessionEndOf, type Booking, type BookingStatus} from './booking';
 
 /**
  * A therapist's request to reschedule a session. The new slot is reserved until
@@ -59,7 +59,7 @@ export type SessionState = BookingStatus | 'awaitingTime' | 'over';
 
 /** A booking stays `confirmed` past its hour until it is judged, or while a new time awaits an answer. */
 export function sessionStateOf(booking: Booking, now: number): SessionState {
-  if (booking.status !== 'confirmed' || now < endOf(booking.startAt)) {
+  if (booking.status !== 'confirmed' || now < sessionEndOf(booking)) {
     return booking.status;
   }
   return openProposal(booking, now) ? 'awaitingTime' : 'over';

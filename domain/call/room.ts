@@ -1,5 +1,11 @@
 import {z} from 'zod';
-import {canJoin, endOf, joinOpensAt, type Booking} from '../booking/booking';
+import {
+  canJoin,
+  joinOpensAt,
+  sessionEndOf,
+  type Booking,
+  type SessionTime,
+} from '../booking/booking';
 import {idSchema} from '../core/id';
 import {defineCall} from '../core/serverCall';
 import {HOUR} from '../core/time';
@@ -9,20 +15,17 @@ export type CallRefusal = 'roomNotOpenYet' | 'roomClosed' | 'sessionCalledOff';
 /** How long after its end a call that has connected can still reconnect. */
 const OVERTIME = HOUR;
 
-export const roomClosesAt = (startAt: number): number =>
-  endOf(startAt) + OVERTIME;
+export const roomClosesAt = (session: SessionTime): number =>
+  sessionEndOf(session) + OVERTIME;
 
-type Session = Pick<Booking, 'status' | 'startAt' | 'attendance'>;
+type Session = SessionTime & Pick<Booking, 'status' | 'attendance'>;
 
-/** Past minute 50, whether its call may still be going on. */
-export const canRejoin = (
-  {status, startAt, attendance}: Session,
-  now: number,
-): boolean =>
-  now >= endOf(startAt) &&
-  now < roomClosesAt(startAt) &&
-  (status === 'confirmed' || status === 'completed') &&
-  attendance.connectedAt !== null;
+/** Past a session's end, whether its call may still be going on. */
+export const canRejoin = (session: Session, now: number): boolean =>
+  now >= sessionEndOf(session) &&
+  now < roomClosesAt(session) &&
+  (session.status === 'confirmed' || session.status === 'completed') &&
+  session.attendance.connectedAt !== null;
 
 /** Why a booking's room cannot be entered now, or null when it can. */
 export function roomRefusal(booking: Session, now: number): CallRefusal | null {
@@ -30,7 +33,11 @@ export function roomRefusal(booking: Session, now: number): CallRefusal | null {
   if (canJoin(booking, now)) {
     return null;
   }
-  if (now < endOf(startAt) && status !== 'completed' && status !== 'no_show') {
+  if (
+    now < sessionEndOf(booking) &&
+    status !== 'completed' &&
+    status !== 'no_show'
+  ) {
     return status === 'confirmed' && now < joinOpensAt(startAt)
       ? 'roomNotOpenYet'
       : 'sessionCalledOff';

@@ -1,5 +1,12 @@
 import type {Attendance, SessionTimes} from '../booking/attendance';
-import {endOf, joinOpensAt, type Booking, type Side} from '../booking/booking';
+import {
+  endOf,
+  joinOpensAt,
+  sessionEndOf,
+  type Booking,
+  type SessionTime,
+  type Side,
+} from '../booking/booking';
 import {
   GRACE_MINUTES,
   OUTCOMES,
@@ -21,7 +28,7 @@ export interface Visit extends Interval {
   connectedMs: number;
 }
 
-export type Attended = Pick<Booking, 'startAt' | 'attendance' | 'proposal'>;
+export type Attended = SessionTime & Pick<Booking, 'attendance' | 'proposal'>;
 
 const sum = (numbers: number[]) => numbers.reduce((a, b) => a + b, 0);
 
@@ -91,7 +98,8 @@ export function version1Visits({startAt, attendance}: Attended): Visit[] {
 export const graceEndsAt = (startAt: number): number =>
   startAt + GRACE_MINUTES * MINUTE;
 
-function timesOf(startAt: number, visits: Visit[]): SessionTimes {
+function timesOf(session: SessionTime, visits: Visit[]): SessionTimes {
+  const {startAt} = session;
   const visitsOf = (side: Side) => visits.filter(visit => visit.side === side);
   const there = {
     patient: mergeIntervals(visitsOf('patient')),
@@ -111,7 +119,7 @@ function timesOf(startAt: number, visits: Visit[]): SessionTimes {
   const countsUntil = (side: Side, stretch: Interval) =>
     side === 'patient' &&
     there.therapist.some(other => overlaps(other, stretch))
-      ? endOf(startAt)
+      ? sessionEndOf(session)
       : graceEndsAt(startAt);
   const timeOf = (side: Side) => ({
     arrivedAt: visitsOf(side)[0]?.start ?? null,
@@ -132,7 +140,7 @@ function timesOf(startAt: number, visits: Visit[]): SessionTimes {
 
 /** What the visits add up to, and how the session ends if there are no more. */
 export function tally(booking: Attended, visits: Visit[]) {
-  const times = timesOf(booking.startAt, visits);
+  const times = timesOf(booking, visits);
   const connected = visits.find(({connectedMs}) => connectedMs > 0);
   const attendance: Attendance = connected
     ? {

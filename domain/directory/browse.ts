@@ -15,6 +15,8 @@ export const BROWSE_PAGE = 10;
 export interface Offer {
   listing: Listing;
   nextSlot: number | null;
+  /** Offers a free first meeting. */
+  firstMeeting?: boolean;
 }
 
 export const searchSchema = z

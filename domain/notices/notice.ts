@@ -17,6 +17,8 @@ type SessionKind =
   | 'refundFailed';
 
 export type PlanKind =
+  | 'sessionOffered'
+  | 'offerLapsed'
   | 'planProposed'
   | 'planAccepted'
   | 'planLapsed'

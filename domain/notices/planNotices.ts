@@ -1,6 +1,12 @@
 import type {Side} from '../booking/booking';
 import {clockShiftNoticeAt, remindAt} from '../plans/lifecycle';
-import {clockShiftsIn, hoursIn, payBy, type CarePlan} from '../plans/plan';
+import {
+  clockShiftsIn,
+  hoursIn,
+  isOffer,
+  payBy,
+  type CarePlan,
+} from '../plans/plan';
 import type {Notice, PlanKind} from './notice';
 
 interface PlanNotice {
@@ -26,13 +32,16 @@ function* aboutStatus(plan: CarePlan): Generator<PlanNotice> {
   const repeats = acceptedAt
     ? undefined
     : repeating(plan.threadId, plan.updatedAt);
+  const [proposed, lapsed] = isOffer(plan)
+    ? (['sessionOffered', 'offerLapsed'] as const)
+    : (['planProposed', 'planLapsed'] as const);
   if (status === 'proposed') {
-    yield {kind: 'planProposed', to: 'patient', startAt, repeats};
+    yield {kind: proposed, to: 'patient', startAt, repeats};
   } else if (status === 'active') {
     yield {kind: 'planAccepted', to: 'therapist', startAt};
   } else if (status !== 'finished') {
     yield {
-      kind: acceptedAt ? 'planEnded' : 'planLapsed',
+      kind: acceptedAt ? 'planEnded' : lapsed,
       to: otherThan(endedBy ?? 'patient'),
       startAt,
       repeats,

@@ -7,8 +7,11 @@ type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'refunded';
 /** `owed` is ours: the refund is due and the processor has not yet accepted it. */
 export type RefundStatus = 'owed' | 'pending' | 'succeeded' | 'failed';
 
-/** `payments/{id}`. A payment has its booking's id. */
-export interface Payment extends Pick<Booking, 'plan'> {
+/**
+ * `payments/{id}`. A payment has its booking's id. That of a free session
+ * succeeds with no charge, and so has no `paidAt`, receipt or share.
+ */
+export interface Payment extends Pick<Booking, 'plan' | 'firstMeeting'> {
   id: string;
   bookingId: string;
   patientId: string;
@@ -37,8 +40,11 @@ export interface Payment extends Pick<Booking, 'plan'> {
   delayed?: boolean;
   createdAt: number;
   paidAt: number | null;
-  /** The refund that our rules give, of all that has not gone back yet. `attempt` rises when the operator retries a failed one. */
-  refund: {status: RefundStatus; attempt: number} | null;
+  /**
+   * The refund that we give. It brings what has gone back `upToMinor` in all,
+   * or to the whole charge. `attempt` rises when it is raised or retried.
+   */
+  refund: {status: RefundStatus; attempt: number; upToMinor?: number} | null;
   /** What has gone back to the card or is on its way, by anyone's refund or by a dispute. */
   returnedMinor?: number;
   /** Null again once a dispute is won. */
@@ -61,9 +67,16 @@ export const REFUND_OWED: Payment['refund'] = {status: 'owed', attempt: 1};
 export const isTestMoney = ({livemode}: Pick<Payment, 'livemode'>): boolean =>
   livemode === false;
 
+/** How much must have gone back in all, by our own refund. */
+export const refundDueOf = ({refund, amountMinor}: Payment): number =>
+  refund ? (refund.upToMinor ?? amountMinor) : 0;
+
 /** What the patient has got back or will. A refund of ours counts from when it is owed. */
 export const returnedOf = (payment: Payment): number =>
-  payment.refund ? payment.amountMinor : (payment.returnedMinor ?? 0);
+  Math.max(refundDueOf(payment), payment.returnedMinor ?? 0);
+
+export const keptOf = (payment: Payment): number =>
+  payment.amountMinor - returnedOf(payment);
 
 export type ReceiptStatus =
   | 'paid'
@@ -74,24 +87,17 @@ export type ReceiptStatus =
   | 'disputed'
   | 'chargedBack';
 
-const STATUS_BY_REFUND: Record<RefundStatus, ReceiptStatus> = {
-  owed: 'refundPending',
-  pending: 'refundPending',
-  succeeded: 'refunded',
-  failed: 'refundFailed',
-};
-
 /** A charged payment's state, as the patient is told it. */
 export function receiptStatusOf(payment: Payment): ReceiptStatus {
-  const {status, refund, dispute, returnedMinor, amountMinor} = payment;
+  const {status, refund, dispute} = payment;
   if (dispute) {
     return dispute === 'open' ? 'disputed' : 'chargedBack';
   }
-  if (refund) {
-    return STATUS_BY_REFUND[refund.status];
+  if (refund && refund.status !== 'succeeded') {
+    return refund.status === 'failed' ? 'refundFailed' : 'refundPending';
   }
-  if (returnedMinor === amountMinor) {
-    return status === 'refunded' ? 'refunded' : 'refundPending';
+  if (keptOf(payment) === 0) {
+    return refund || status === 'refunded' ? 'refunded' : 'refundPending';
   }
-  return returnedMinor ? 'partlyRefunded' : 'paid';
+  return returnedOf(payment) > 0 ? 'partlyRefunded' : 'paid';
 }

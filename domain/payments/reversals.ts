@@ -1,4 +1,4 @@
-import type {Payment, RefundStatus} from './payment';
+import {refundDueOf, type Payment, type RefundStatus} from './payment';
 
 /** Money going back to a card, as the processor has it. */
 export interface Reversal {
@@ -8,6 +8,9 @@ export interface Reversal {
   /** As the cardholder sees it: a dispute that we lose has `succeeded`. */
   state: Exclude<RefundStatus, 'owed'>;
 }
+
+export const requestsIn = (reversals: Reversal[]): number =>
+  reversals.filter(({kind}) => kind === 'ourRefund').length;
 
 function summarize({amountMinor}: Payment, reversals: Reversal[]) {
   const effective = reversals.filter(({state}) => state !== 'failed');
@@ -22,31 +25,31 @@ function summarize({amountMinor}: Payment, reversals: Reversal[]) {
   );
   return {
     returnedMinor,
-    isWhole: returnedMinor === amountMinor,
     isAwaited: awaited.length > 0,
     dispute: hasDispute(awaited) ? 'open' : closedDispute,
-    requests: reversals.filter(({kind}) => kind === 'ourRefund').length,
+    requests: requestsIn(reversals),
   } as const;
 }
 
-/** The processor refunds no disputed charge. */
-export function isRefundToRequest(
+/** The amount to ask the processor for, or 0. It refunds no disputed charge. */
+export function refundToRequest(
   payment: Payment,
   reversals: Reversal[],
-): boolean {
-  const {isWhole, dispute, requests} = summarize(payment, reversals);
-  return !isWhole && !dispute && requests < (payment.refund?.attempt ?? 0);
+): number {
+  const {returnedMinor, dispute, requests} = summarize(payment, reversals);
+  return !dispute && requests < (payment.refund?.attempt ?? 0)
+    ? Math.max(0, refundDueOf(payment) - returnedMinor)
+    : 0;
 }
 
-function refundStatusOf({
-  isWhole,
-  isAwaited,
-  dispute,
-}: ReturnType<typeof summarize>): RefundStatus {
+function refundStatusOf(
+  {returnedMinor, isAwaited, dispute}: ReturnType<typeof summarize>,
+  dueMinor: number,
+): RefundStatus {
   if (dispute === 'open') {
     return 'owed';
   }
-  if (!isWhole) {
+  if (returnedMinor < dueMinor) {
     return 'failed';
   }
   return isAwaited ? 'pending' : 'succeeded';
@@ -59,11 +62,12 @@ export function recordOfReversals(
 ): Required<Pick<Payment, 'status' | 'refund' | 'returnedMinor' | 'dispute'>> {
   const summary = summarize(payment, reversals);
   const {returnedMinor, dispute, requests} = summary;
-  const status = refundStatusOf(summary);
+  const ofWhole = refundStatusOf(summary, payment.amountMinor);
   return {
-    status: status === 'succeeded' ? 'refunded' : 'succeeded',
+    status: ofWhole === 'succeeded' ? 'refunded' : 'succeeded',
     refund: payment.refund && {
-      status,
+      ...payment.refund,
+      status: refundStatusOf(summary, refundDueOf(payment)),
       attempt: Math.max(payment.refund.attempt, requests),
     },
     returnedMinor,

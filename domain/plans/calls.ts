@@ -31,6 +31,18 @@ export const proposePlanCall = defineCall()({
   hourlyLimit: 120,
 });
 
+export const offerSessionCall = defineCall()({
+  name: 'offerSession',
+  roles: ['therapist'],
+  input: proposePlanCall.input
+    .pick({planId: true, patientId: true, currency: true})
+    .extend({
+      startAt: instantSchema,
+      priceMinor: z.int().min(0).max(MAX_CHARGE_MINOR),
+    }),
+  hourlyLimit: 120,
+});
+
 export const acceptPlanCall = defineCall()({
   name: 'acceptPlan',
   roles: ['patient'],
@@ -43,7 +55,7 @@ export const skipPlanHourCall = defineCall()({
   input: planInput.extend({at: instantSchema}),
 });
 
-/** It also turns down or withdraws a proposal. */
+/** It also turns down or withdraws a proposal or an offer. */
 export const endPlanCall = defineCall()({
   name: 'endPlan',
   roles: ['patient', 'therapist'],

@@ -59,6 +59,14 @@ export interface CarePlan extends Rhythm {
   dueAt: number | null;
 }
 
+/** An offer of one session is kept as a plan of one hour. Booking that hour accepts it, so it is never active. */
+export const isOffer = ({sessions}: Pick<CarePlan, 'sessions'>): boolean =>
+  sessions === 1;
+
+/** The id of a plan whose hours its patient has already made room for. An offer's were never checked. */
+export const agreedPlanId = (plan: CarePlan): string | undefined =>
+  isOffer(plan) ? undefined : plan.id;
+
 export const payBy = (at: number): number => at - PAY_BY_HOURS * HOUR;
 
 /** No session is paid for further ahead than any can be booked. */

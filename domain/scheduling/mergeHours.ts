@@ -51,6 +51,12 @@ export const mergeHours: Merge<Availability> = (base, edited, stored) => ({
   ...(noticeHoursOf(edited) !== noticeHoursOf(base) && {
     noticeHours: noticeHoursOf(edited),
   }),
+  ...(edited.firstMeeting !== base.firstMeeting && {
+    firstMeeting: !!edited.firstMeeting,
+  }),
+  ...(edited.notTakingNew !== base.notTakingNew && {
+    notTakingNew: !!edited.notTakingNew,
+  }),
   rules: mergeRules(base.rules, edited.rules, stored.rules),
   exceptions: mergeExceptions(
     base.exceptions,

@@ -13,12 +13,19 @@ export type Reservation = Record<number, number>;
 /** By the id of the care plan, or of the booking that was proposed a new time. */
 export type Reservations = Record<string, Reservation>;
 
+/** Days off, and what is to become of the sessions in them. */
+export interface TimeOff extends Interval {
+  sessions: 'propose' | 'cancel';
+}
+
 /** `schedules/{therapistId}`: all of a therapist's upcoming taken time. No client reads it. */
 export interface Schedule {
   taken: TakenInterval[];
   reserved?: Reservations;
   /** Busy time in their linked calendar, and when it was last read. */
   external?: {busy: Interval[]; checkedAt: number};
+  /** Set until everything inside it is settled. */
+  timeOff?: TimeOff;
 }
 
 export const intervalOf = (

@@ -14,6 +14,7 @@ import {
   bookableFrom,
   type Availability,
   type AvailabilityException,
+  type Away,
 } from './availability';
 import {mergeIntervals, type Interval} from './intervals';
 
@@ -30,7 +31,7 @@ export interface SlotQuery extends Availability {
   busy: readonly Interval[];
 }
 
-const minutesOf = ({
+export const minutesOf = ({
   startMinute,
   endMinute,
 }: Pick<AvailabilityException, 'startMinute' | 'endMinute'>): Interval => ({
@@ -123,7 +124,18 @@ function withoutClosed(starts: number[], closed: Interval[]): number[] {
   });
 }
 
-export const listSlotsCall = defineCall<{slots: number[]}>()({
+/** What the caller can book with a therapist. */
+export interface Bookable {
+  slots: number[];
+  /** Any of the slots can be a free first meeting. */
+  firstMeeting?: true;
+  /** The therapist takes no new patients, and the caller would be one. */
+  notTakingNew?: true;
+  /** Time off that begins within the bookable days. */
+  away?: Away;
+}
+
+export const listSlotsCall = defineCall<Bookable>()({
   name: 'listSlots',
   roles: ['patient', 'therapist'],
   whileSuspended: true,

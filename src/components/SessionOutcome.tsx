@@ -7,6 +7,7 @@ import {
 import {FREE_CANCELLATION_HOURS} from '../../domain/booking/cancellation';
 import {MEETING_MINUTES, pastVerdict} from '../../domain/booking/outcome';
 import {useFormat} from '../hooks/useFormat';
+import {wordingOf} from '../utils/wording';
 import {Banner} from './Banner';
 
 function outcomeOf(booking: Booking, side: Side) {
@@ -47,6 +48,7 @@ export function SessionOutcome({
       text={t(`booking.outcomes.${outcome}`, {
         name: otherParty(booking, booking[`${side}Id`]).name,
         ...format.moment(booking.cancellation?.at ?? booking.startAt),
+        ...wordingOf(booking),
         hours: FREE_CANCELLATION_HOURS,
         minutes: MEETING_MINUTES,
       })}

@@ -3,12 +3,18 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Video from 'lucide-react-native/icons/video';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {canJoin, otherParty, type Booking} from '../../domain/booking/booking';
+import {
+  canJoin,
+  isFree,
+  otherParty,
+  type Booking,
+} from '../../domain/booking/booking';
 import {sessionStateOf, type SessionState} from '../../domain/booking/proposal';
 import {canRejoin} from '../../domain/call/room';
 import type {Tone} from '../context/ThemeContext';
 import {useUser} from '../hooks/useUser';
 import {useFormat} from '../hooks/useFormat';
+import {wordingOf} from '../utils/wording';
 import {Button} from './Button';
 import {ListRow} from './ListRow';
 import {Tag} from './Tag';
@@ -32,14 +38,22 @@ export function SessionStatusTag({
   now: number;
 }) {
   const {t} = useTranslation();
-  const status = sessionStateOf(booking, now);
-  return <Tag tone={TONES[status]} label={t(`sessions.status.${status}`)} />;
+  const status =
+    isFree(booking) && booking.cancellation
+      ? 'cancelled'
+      : sessionStateOf(booking, now);
+  return (
+    <Tag
+      tone={TONES[status]}
+      label={t(`sessions.status.${status}`, wordingOf(booking))}
+    />
+  );
 }
 
 interface SessionRowProps {
   booking: Booking;
   now: number;
-  /** In a list of one day, the row gives only the time. */
+  /** In a list of one day, the row leads with the name and gives only the time. */
   withinDay?: boolean;
   /** On one person's own page, the row leaves out their name. */
   unnamed?: boolean;
@@ -65,12 +79,14 @@ export const SessionRow = memo(function Session({
   return (
     <ListRow
       icon={withinDay ? Video : Calendar}
-      title={
-        withinDay
-          ? format.time(booking.startAt)
-          : format.dayAndTime(booking.startAt, now)
-      }
-      subtitle={[!unnamed && name, remark].filter(Boolean).join(' · ')}
+      title={withinDay ? name : format.dayAndTime(booking.startAt, now)}
+      subtitle={[
+        withinDay ? format.sessionTime(booking) : !unnamed && name,
+        booking.firstMeeting && t('booking.firstMeeting.remark'),
+        remark,
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={tagged && <SessionStatusTag booking={booking} now={now} />}
       onPress={() =>
         navigation.navigate('SessionDetail', {bookingId: booking.id})

@@ -1,19 +1,24 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {endOf} from '../../domain/booking/booking';
-import {overlaps} from '../../domain/scheduling/intervals';
+import {overlaps, type Interval} from '../../domain/scheduling/intervals';
 import {
   useCalendarBusyTimeQuery,
   useCalendarLinkQuery,
 } from '../store/scheduling';
 import {useSide} from './useUser';
 
-/** Tells whether a coming session would overlap an event in the viewer's linked calendar. A patient has none. */
-export function useCalendarClash(now: number): (startAt: number) => boolean {
+/** When the viewer's linked calendar is busy. A patient has none. */
+export function useCalendarEvents(): Interval[] {
   const link = useCalendarLinkQuery(
     useSide() === 'therapist' ? undefined : skipToken,
   ).data;
   const {data} = useCalendarBusyTimeQuery(link?.lastSyncAt ?? skipToken);
-  const events = (link && data) ?? [];
+  return (link && data) ?? [];
+}
+
+/** Tells whether a coming session would overlap an event in that calendar. */
+export function useCalendarClash(now: number): (startAt: number) => boolean {
+  const events = useCalendarEvents();
 
   return start =>
     start > now &&

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {endOf} from '../../domain/booking/booking';
+import {sessionEndOf, type SessionTime} from '../../domain/booking/booking';
 import {
   formatDate,
   formatTime,
@@ -69,10 +69,20 @@ export function useFormat() {
       }),
       dayAndTime: (instant: number, now: number) =>
         `${day(instant, now)}, ${time(instant)}`,
-      sessionTime: (startAt: number) =>
-        `${time(startAt)}–${time(endOf(startAt))}`,
+      sessionTime: (session: SessionTime) =>
+        `${time(session.startAt)}–${time(sessionEndOf(session))}`,
       money: (minor: number, currency: Currency) =>
         formatMoney(minor, currency, language),
+      price: ({
+        priceMinor,
+        currency,
+      }: {
+        priceMinor: number;
+        currency: Currency;
+      }) =>
+        priceMinor === 0
+          ? t('booking.free')
+          : formatMoney(priceMinor, currency, language),
     };
   }, [t, language, timeZone]);
 }

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {planAsOf} from '../../domain/plans/lifecycle';
 import {
   hoursIn,
+  isOffer,
   isOpenPlan,
   nextHourOf,
   startOfHour,
@@ -25,17 +26,17 @@ function nextStartOf(plan: CarePlan): number {
   return next ? startOfHour(next) : plan.firstAt;
 }
 
-/** The viewer's proposed and active plans, the soonest first, and all the hours that they keep. */
+/** The viewer's open plans and offers, the soonest first, and all the hours that they keep. */
 export function useOpenPlans(now: number) {
   const query = useOpenPlansQuery(useSide());
   const {data} = query;
 
   const open = useMemo(() => {
-    const plans = (data ?? [])
+    const all = (data ?? [])
       .map(plan => planAsOf(plan, now))
       .filter(isOpenPlan)
       .sort((a, b) => nextStartOf(a) - nextStartOf(b));
-    const reserved = plans.flatMap(plan =>
+    const reserved = all.flatMap(plan =>
       hoursIn(plan, 'reserved').map(({at}): ReservedHour => ({
         id: `${plan.id}_${at}`,
         startAt: at,
@@ -44,7 +45,11 @@ export function useOpenPlans(now: number) {
         keptBy: plan,
       })),
     );
-    return {plans, reserved};
+    return {
+      plans: all.filter(plan => !isOffer(plan)),
+      offers: all.filter(isOffer),
+      reserved,
+    };
   }, [data, now]);
 
   return {query, ...open};

@@ -1,4 +1,4 @@
-import {endOf} from '../../domain/booking/booking';
+import {sessionEndOf} from '../../domain/booking/booking';
 import {canRejoin} from '../../domain/call/room';
 import {DAY} from '../../domain/core/time';
 import {useHomeSessionsQuery, useSessionsQuery} from '../store/booking';
@@ -29,12 +29,12 @@ export function usePatientSessions(now: number) {
   });
 
   const recent = query.data ?? [];
-  const upcoming = recent.filter(({startAt}) => endOf(startAt) > now);
+  const upcoming = recent.filter(booking => sessionEndOf(booking) > now);
   const confirmed = upcoming.filter(({status}) => status === 'confirmed');
   const overrunning = recent.filter(booking => canRejoin(booking, now));
   const past = [
     ...recent
-      .filter(({startAt}) => startAt >= cut && endOf(startAt) <= now)
+      .filter(booking => booking.startAt >= cut && sessionEndOf(booking) <= now)
       .filter(booking => !overrunning.includes(booking))
       .reverse(),
     ...(older.data ?? []),

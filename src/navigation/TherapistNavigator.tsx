@@ -15,6 +15,8 @@ import {NoteTemplateScreen} from '../screens/record/notes/NoteTemplateScreen';
 import {NoteTemplatesScreen} from '../screens/record/notes/NoteTemplatesScreen';
 import {CarePlansScreen} from '../screens/plans/CarePlansScreen';
 import {ProposePlanScreen} from '../screens/plans/ProposePlanScreen';
+import {OfferSessionScreen} from '../screens/plans/OfferSessionScreen';
+import {TimeOffScreen} from '../screens/plans/timeOff/TimeOffScreen';
 import {AgendaScreen} from '../screens/home/therapist/AgendaScreen';
 import {DashboardScreen} from '../screens/home/therapist/DashboardScreen';
 import {AvailabilityScreen} from '../screens/scheduling/availability/AvailabilityScreen';
@@ -76,6 +78,8 @@ export function TherapistNavigator() {
       <Stack.Screen name="Invitations" component={InvitationsScreen} />
       <Stack.Screen name="CarePlans" component={CarePlansScreen} />
       <Stack.Screen name="ProposePlan" component={ProposePlanScreen} />
+      <Stack.Screen name="OfferSession" component={OfferSessionScreen} />
+      <Stack.Screen name="TimeOff" component={TimeOffScreen} />
       <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
       <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />

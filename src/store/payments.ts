@@ -2,7 +2,8 @@ import {
   readPayoutDetailsCall,
   savePayoutDetailsCall,
 } from '../../domain/payments/earnings/bankAccount';
-import type {Payment} from '../../domain/payments/payment';
+import {giveBackCall} from '../../domain/payments/giveBack';
+import {refundDueOf, type Payment} from '../../domain/payments/payment';
 import {
   readMonthPayments,
   watchEarnings,
@@ -16,11 +17,13 @@ import {
 } from '../services/payments/payments';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
+import {fromServerOrSeen} from './lostReply';
 
 export const {
   usePaymentQuery,
   usePaymentsQuery,
   usePendingPaymentsQuery,
+  useGiveBackMutation,
   useEarningsQuery,
   useOwedQuery,
   usePayoutsQuery,
@@ -32,6 +35,14 @@ export const {
     payment: build.query(live(watchPayment)),
     payments: build.query(live(watchPayments)),
     pendingPayments: build.query(live(watchPendingPayments)),
+    giveBack: build.mutation(
+      fromServerOrSeen(
+        giveBackCall,
+        (services, {bookingId}) => watchPayment(services, bookingId),
+        (payment, {returnedMinor, amountMinor}) =>
+          payment && refundDueOf(payment) === returnedMinor + amountMinor,
+      ),
+    ),
     earnings: build.query(live(watchEarnings)),
     owed: build.query(live(watchOwed)),
     payouts: build.query(live(watchPayouts)),

@@ -3,11 +3,14 @@ import type {Call} from '../../domain/core/serverCall';
 import {
   acceptPlanCall,
   endPlanCall,
+  offerSessionCall,
   proposePlanCall,
   skipPlanHourCall,
 } from '../../domain/plans/calls';
 import {hourAt, isOpenPlan, type CarePlan} from '../../domain/plans/plan';
+import {previewTimeOffCall, takeTimeOffCall} from '../../domain/plans/timeOff';
 import {watchOpenPlans, watchPlan} from '../services/plans/plans';
+import {fromServer} from './api';
 import {live} from './live';
 import {fromServerOrSeen} from './lostReply';
 import {changingSlots, invalidatesSlots, slotsApi} from './scheduling';
@@ -28,6 +31,9 @@ export const {
   useOpenPlansQuery,
   usePlanQuery,
   useProposePlanMutation,
+  useOfferSessionMutation,
+  useTimeOffPreviewQuery,
+  useTakeTimeOffMutation,
   useAcceptPlanMutation,
   useSkipPlanHourMutation,
   useEndPlanMutation,
@@ -36,6 +42,13 @@ export const {
     openPlans: build.query(live(watchOpenPlans)),
     plan: build.query(live(watchPlan)),
     proposePlan: build.mutation(changingSlots(proposePlanCall)),
+    offerSession: build.mutation(changingSlots(offerSessionCall)),
+    timeOffPreview: build.query({
+      ...fromServer(previewTimeOffCall),
+      providesTags: ['Slots'],
+      keepUnusedDataFor: 0,
+    }),
+    takeTimeOff: build.mutation(changingSlots(takeTimeOffCall)),
     acceptPlan: build.mutation(
       changingPlan(acceptPlanCall, ({acceptedAt}) => acceptedAt),
     ),

@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {WantedSlot} from '../../domain/booking/checkout';
 import type {Mood} from '../../domain/journal/entry';
 import type {Listing} from '../../domain/directory/listing';
 
@@ -30,13 +31,16 @@ export type Routes = {
   Invitation: {link: string};
   Invitations: undefined;
 
-  Checkout: {therapistId: string; startAt: number; planId?: string};
+  Checkout: WantedSlot;
   SessionDetail: {bookingId: string};
   Reschedule: {bookingId: string};
   CarePlan: {planId: string};
   CarePlans: undefined;
   /** `continues` names the plan whose hour it carries on. */
   ProposePlan: {patientId: string; continues?: string};
+  OfferSession: {patientId: string};
+  /** `from` is the date that the Agenda was showing. */
+  TimeOff: {from: string};
   Payments: undefined;
   Earnings: undefined;
   PayoutAccount: undefined;

@@ -227,3 +227,19 @@ describe('a webhook', () => {
     expect(await receive(await eventAbout(made.id, 'refund.created'))).toBe(id);
   });
 });
+
+test('a part is refunded once for its key, and the rest after it', async () => {
+  const charge = await captured();
+  const part = {
+    paymentId: charge.id,
+    key: `part-${charge.id}`,
+    amountMinor: 100,
+  };
+  await cards.refund(charge.ref, part);
+  await cards.refund(charge.ref, part);
+  await refund(charge);
+  const amounts = (await cards.readReversals(charge.ref)).map(
+    ({amountMinor}) => amountMinor,
+  );
+  expect(amounts).toEqual([(await takenFor(charge)) - 100, 100]);
+});

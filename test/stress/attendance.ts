@@ -114,11 +114,12 @@ export const judgedIn = ({bookings, visits}) =>
 
 export function* checkOutcomes(books) {
   for (const booking of judgedIn(books)) {
-    const {id, status, roomName} = booking;
+    const {id, status, roomName, priceMinor} = booking;
     const visits = books.visits.get(roomName);
-    const {refund} = books.payments.find(payment => payment.id === id);
-    const ending = `${status}, ${refund ? 'with a refund' : 'and earned'}`;
-    if (ending !== endingOf(visits, booking)) {
+    const {share} = books.payments.find(payment => payment.id === id);
+    const money = share ? 'and earned' : 'with a refund';
+    const ending = `${status}, ${priceMinor > 0 ? money : ''}`;
+    if (!endingOf(visits, booking).startsWith(ending)) {
       yield `Booking ${id} is ${ending}, after ${JSON.stringify(visits)}`;
     }
   }

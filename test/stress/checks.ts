@@ -2,6 +2,7 @@ import {DAY, MINUTE} from '../../domain/core/time';
 import {checkOutcomes} from './attendance';
 import {checkEndings, readStanding} from './endings';
 import {MONEY_CHECKS} from './moneyChecks';
+import {checkFirstMeetings, checkTimeOff} from './ownBook';
 import {checkPlans, checkReservations} from './planChecks';
 import {checkTriggers} from './triggers';
 
@@ -61,13 +62,24 @@ function* checkSchedules({bookings, schedules, holds, checkouts, now}) {
 }
 
 /** Our records beside the processor's own. */
-export async function readBooks(world, {visits, abandonedCaptures}) {
+export async function readBooks(
+  world,
+  {visits, abandonedCaptures, givenBack, therapists},
+) {
   const {intents, refunds, disputes} = world.standIns.cards.state;
   const books = {
     intents: Object.values(intents),
     refunds,
     disputes,
     abandonedCaptures,
+    givenBack,
+    therapists: await Promise.all(
+      therapists.map(async ({id}) => ({
+        id,
+        hours: await world.read(`availability/${id}`),
+        schedule: await world.read(`schedules/${id}`),
+      })),
+    ),
     visits: new Map(
       await Promise.all(
         [...visits].map(async ([room, played]) => [room, await played]),
@@ -101,6 +113,8 @@ export const violationsIn = books =>
     ...MONEY_CHECKS,
     checkPlans,
     checkReservations,
+    checkFirstMeetings,
+    checkTimeOff,
     checkOutcomes,
     checkEndings,
     checkTriggers,

@@ -13,12 +13,14 @@ import {
   closeThread,
   reopenThread,
 } from '../../functions/src/messages/closeThread';
+import {blockPatient, unblockPatient} from '../../functions/src/patients/block';
 import {decideProfile} from '../../functions/src/verification/review';
 import {sweepProfiles} from '../../functions/src/verification/applyRevision';
 import {any} from './picks';
 
 const isOpenPlan = ({status}) => ['proposed', 'active'].includes(status);
-const isEnded = ({endedAt, archived}) => endedAt || archived;
+const isEnded = ({endedAt, archived, blockedAt}) =>
+  endedAt || archived || blockedAt;
 
 const plansOf = ({carePlans}, thread) =>
   carePlans.filter(plan => isOpenPlan(plan) && plan.threadId === thread.id);
@@ -86,14 +88,16 @@ const undoing =
     }
   };
 
-export function endThread({world, scene}, {picks: [who, whom], coin}) {
+export function endThread({world, scene}, {picks: [who, whom, how], coin}) {
   const [patient, therapist] = [
     any(scene.patients, who),
     any(scene.therapists, whom),
   ];
   return coin
     ? world.call(closeThread, patient, {therapistId: therapist.id})
-    : world.call(archivePatient, therapist, {patientId: patient.id});
+    : world.call(any([archivePatient, blockPatient], how), therapist, {
+        patientId: patient.id,
+      });
 }
 
 const decide = ({world, scene}, {id, revision}, verdict) =>
@@ -111,13 +115,19 @@ export async function settleEndings({world}) {
 
 /** Undoing outweighs ending, or the three therapists would be gone for most of a run. */
 export const ENDINGS = {
-  endThread: [1, endThread],
+  endThread: [2, endThread],
   resumeThread: [
-    2,
-    undoing('threads', ({world}, {patientId, therapistId, archived}) =>
-      archived
-        ? world.call(restorePatient, {id: therapistId}, {patientId})
-        : world.call(reopenThread, {id: patientId}, {therapistId}),
+    3,
+    undoing(
+      'threads',
+      ({world}, {patientId, therapistId, archived, blockedAt}) =>
+        archived || blockedAt
+          ? world.call(
+              blockedAt ? unblockPatient : restorePatient,
+              {id: therapistId},
+              {patientId},
+            )
+          : world.call(reopenThread, {id: patientId}, {therapistId}),
     ),
   ],
   endAccount: [

@@ -20,7 +20,8 @@ const accountsIn = ({bookings, payments, refunds, disputes, payouts}) =>
       );
       const booked = bookings.find(booking => booking.id === id)?.status;
       const isDue = booked === 'refunded' || (booked === 'no_show' && !share);
-      const kept = isDue ? 0 : amountMinor - returned;
+      const due = isDue ? amountMinor : (payment.refund?.upToMinor ?? 0);
+      const kept = amountMinor - Math.max(due, returned);
       const fee = Math.floor((platformFeeMinor * kept) / amountMinor);
       const inTransfers = status =>
         sum(
@@ -31,6 +32,12 @@ const accountsIn = ({bookings, payments, refunds, disputes, payouts}) =>
         ...payment,
         booked,
         isDue,
+        due,
+        returned,
+        returnedByUs: sum(
+          standing.filter(({metadata}) => metadata.paymentId),
+          ({amount}) => amount,
+        ),
         isWhole: returned === amountMinor,
         states: standing.map(({status}) => status),
         requests: own(refunds).filter(({metadata}) => metadata.paymentId)
@@ -64,7 +71,16 @@ function* checkCharges({bookings, payments, intents}) {
       intent => intent.metadata.paymentId === id && intent.amount_received > 0,
     );
     const [charge] = charges;
-    if (
+    if (priceMinor === 0) {
+      if (
+        payment.providerRef ||
+        payment.paidAt ||
+        payment.refund ||
+        payment.share
+      ) {
+        yield `Booking ${id} is free, and has money`;
+      }
+    } else if (
       charges.length !== 1 ||
       charge.amount_received !== priceMinor ||
       charge.currency !== currency.toLowerCase()
@@ -90,14 +106,14 @@ function* checkAbandoned({bookings, payments, abandonedCaptures}) {
   }
 }
 
-function refundStatusOf({isDue, isWhole, states, requests}) {
-  if (!isDue) {
+function refundStatusOf({due, returned, states, requests}) {
+  if (!due) {
     return undefined;
   }
   if (states.includes('needs_response')) {
     return 'owed';
   }
-  if (!isWhole) {
+  if (returned < due) {
     return requests > 0 ? 'failed' : 'never requested';
   }
   return states.includes('pending') ? 'pending' : 'succeeded';
@@ -106,7 +122,13 @@ function refundStatusOf({isDue, isWhole, states, requests}) {
 function* checkRefunds(books) {
   for (const account of accountsIn(books)) {
     const {id, booked, isDue, isWhole, requests, refund, share} = account;
-    if (requests > Number(isDue)) {
+    if (share && refund && !books.givenBack.includes(`${id} ${account.due}`)) {
+      yield `Nobody asked to give back ${account.due} of ${id}`;
+    }
+    if (account.returnedByUs > account.due) {
+      yield `We refunded ${account.returnedByUs} of ${id}, and owed ${account.due}`;
+    }
+    if (requests > (share ? (refund?.attempt ?? 0) : Number(isDue))) {
       yield `Booking ${id} is ${booked} with ${requests} refunds`;
     }
     if (booked === 'confirmed' && isWhole) {

@@ -7,6 +7,7 @@ import {advancePlans} from '../../functions/src/plans/advancePlans';
 import {ATTENDANCE} from './attendance';
 import {ENDINGS, endThread} from './endings';
 import {OUTSIDE} from './outside';
+import {OWN_BOOK} from './ownBook';
 import {any, atOnce, recent, slotOf} from './picks';
 import {TRIGGERS} from './triggers';
 import {wantOneHourTwice} from './wantOneHourTwice';
@@ -163,6 +164,7 @@ const RACES = {
 export const OPERATIONS = {
   ...MOVES,
   ...PLANS,
+  ...OWN_BOOK,
   ...OUTSIDE,
   ...ATTENDANCE,
   ...ENDINGS,

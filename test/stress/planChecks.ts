@@ -37,25 +37,31 @@ export function* checkReservations({bookings, carePlans, schedules, now}) {
 
 /** Each paid hour of a plan has one booking, at the agreed price, and says what became of it. */
 export function* checkPlans({bookings, carePlans, payments}) {
+  const paymentOf = booking => payments.find(({id}) => id === booking.id);
   for (const plan of carePlans) {
     for (const {at, state, session} of plan.hours) {
-      const paid = bookings.filter(
-        booking => booking.plan?.id === plan.id && booking.plan.at === at,
-      );
+      const paid = bookings.filter(booking => {
+        const hour = paymentOf(booking).plan;
+        // A charge that was refunded unconfirmed leaves an offer open.
+        const tookIt = booking.plan || booking.holdExpiresAt === null;
+        return hour?.id === plan.id && hour.at === at && tookIt;
+      });
       const [booking] = paid;
       if (paid.length !== Number(session !== undefined)) {
         yield `An hour of ${plan.id} is ${state} with ${paid.length} bookings`;
       } else if (booking) {
-        const {refund} = payments.find(({id}) => id === booking.id);
-        const expected = refund
-          ? 'skipped'
-          : ({confirmed: 'paid', completed: 'done'}[booking.status] ??
-            'missed');
-        if (
-          state !== expected ||
-          session.startAt !== booking.startAt ||
-          booking.priceMinor !== plan.priceMinor
-        ) {
+        const {refund, share} = paymentOf(booking);
+        const expected =
+          refund && !share
+            ? 'skipped'
+            : ({confirmed: 'paid', completed: 'done'}[booking.status] ??
+              'missed');
+        // An offer does not follow its session.
+        const agrees =
+          plan.sessions === 1
+            ? plan.status === 'finished'
+            : state === expected && session.startAt === booking.startAt;
+        if (!agrees || booking.priceMinor !== plan.priceMinor) {
           yield `Booking ${booking.id} and its hour of ${plan.id} disagree`;
         }
       }

@@ -41,7 +41,7 @@ runCommand(async () => {
   const {bookings, carePlans, intents, refunds, disputes, payouts} = books;
   const countWith = field => bookings.filter(booking => booking[field]).length;
   console.log(
-    `Checked ${bookings.length} bookings (${countWith('move')} moved, ${countWith('plan')} in ${carePlans.length} plans, ${judgedIn(books).length} ended by attendance), ${intents.length} payment intents, ${refunds.length} refunds, ${disputes.length} disputes and ${payouts.length} transfers.`,
+    `Checked ${bookings.length} bookings (${countWith('move')} moved, ${bookings.length - countWith('priceMinor')} free, ${books.payments.filter(({refund, share}) => refund && share).length} given back, ${countWith('plan')} in ${carePlans.length} plans, ${judgedIn(books).length} ended by attendance), ${intents.length} payment intents, ${refunds.length} refunds, ${disputes.length} disputes and ${payouts.length} transfers.`,
   );
   console.log(
     [

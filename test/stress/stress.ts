@@ -5,6 +5,7 @@ import {DAY, HOUR} from '../../domain/core/time';
 import {savePayoutDetails} from '../../functions/src/payments/earnings/payoutDetails';
 import {acceptInvitation} from '../../functions/src/patients/acceptInvitation';
 import {advancePlans} from '../../functions/src/plans/advancePlans';
+import {finishTimeOff} from '../../functions/src/plans/settleTimeOff';
 import {continuingIn} from '../support/continuing';
 import {invite} from '../support/invitations';
 import {BANK_ACCOUNT, payingIn} from '../support/paying';
@@ -58,7 +59,11 @@ async function setScene(world) {
     world.call(savePayoutDetails, therapist, BANK_ACCOUNT);
   const therapists = await Promise.all(
     PRICES.map(async listing => ({
-      ...(await world.therapist({listing, rules: allDay(false)})),
+      ...(await world.therapist({
+        listing,
+        rules: allDay(false),
+        firstMeeting: true,
+      })),
       planPrice: {...listing, priceMinor: listing.priceMinor - 1000},
     })),
   );
@@ -84,6 +89,7 @@ async function setScene(world) {
     saveAccount,
     visits: new Map(),
     abandonedCaptures: [],
+    givenBack: [],
     holds: [],
     sessions: [],
     plans: [],
@@ -95,6 +101,7 @@ async function comeToRest(stage) {
   const {world} = stage;
   const pay = payingIn(world);
   await settleEndings(stage);
+  await finishTimeOff.run(world.context);
   world.clock.now += 2 * HOUR;
   await pay.sweep();
   await endSessions(stage);

@@ -59,6 +59,7 @@ const ofPlan =
     fromStranger: 'notFound',
   });
 const MOVE = {from: START + MINUTE, to: START + 2 * DAY + HOUR};
+const DAYS_OFF = {from: '2027-02-08', to: '2027-02-09', sessions: 'cancel'};
 const ofPartner = side => scene => ({
   input: {[`${side}Id`]: scene[side].id},
   fromStranger: 'notFound',
@@ -142,6 +143,7 @@ export const CASES = {
       therapistId: therapist.id,
       startAt: plan.starts[0],
       planId: plan.planId,
+      firstMeeting: true,
     },
     fromStranger: 'notFound',
   }),
@@ -150,6 +152,7 @@ export const CASES = {
   confirmBooking: ofHold('holdExpired'),
   quoteCancellation: ofSession({}),
   cancelBooking: ofSession({refundMinor: 0}),
+  giveBack: ofSession({amountMinor: 1, returnedMinor: 0}),
   issueVideoToken: ofSession({}),
   checkIn: ofSession({visitId: 'visit', connectedMs: 0, present: true}),
   listNewTimes: ofSession({}),
@@ -160,6 +163,12 @@ export const CASES = {
   waitForHour: ofPatientAsTherapist('therapistUnavailable', {waiting: true}),
 
   proposePlan: ({plan}) => ({input: plan, fromStranger: 'notFound'}),
+  offerSession: ({plan: {planId, patientId, starts, currency}}) => ({
+    input: {planId, patientId, startAt: starts[0], priceMinor: 0, currency},
+    fromStranger: 'notFound',
+  }),
+  previewTimeOff: given(DAYS_OFF),
+  takeTimeOff: given({...DAYS_OFF, note: 'Vuelvo pronto.', seen: ['step']}),
   acceptPlan: ofPlan({}),
   skipPlanHour: ofPlan({at: START + 3 * DAY + HOUR}),
   endPlan: ofPlan({}),

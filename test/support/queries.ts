@@ -101,6 +101,15 @@ export const QUERIES = {
   'functions/src/payments/earnings/gatherPayouts.ts': ['earnings: +owedMinor'],
   'functions/src/payments/earnings/transfers.ts': ['payouts: batch'],
   'functions/src/plans/advancePlans.ts': ['carePlans: +dueAt'],
+  'functions/src/plans/settleTimeOff.ts': [
+    'carePlans: therapistId status',
+    'bookings: therapistId status +startAt',
+    'schedules: +timeOff.start',
+  ],
+  'functions/src/scheduling/slots/newPatients.ts': [
+    'bookings: patientId therapistId status',
+    'bookings: patientId firstMeeting',
+  ],
   'functions/src/plans/endPlans.ts': [
     'bookings: patientId status +startAt',
     'bookings: therapistId status +startAt',

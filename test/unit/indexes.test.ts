@@ -58,11 +58,16 @@ test('each query that both filters and sorts has its composite index, and no ind
 test('no query needs a field that is exempt from indexing', () => {
   const starved = queries.filter(query => {
     const [collection, ...fields] = wordsOf(query.replace(/[+-]|\.\w+/g, ''));
-    return fieldOverrides.some(
-      ({collectionGroup, fieldPath, indexes: kept}) =>
-        kept.filter(({queryScope}) => queryScope === 'COLLECTION').length < 2 &&
-        collectionGroup === collection &&
-        ['*', ...fields].includes(fieldPath),
+    const overrideOf = field =>
+      fieldOverrides.find(
+        ({collectionGroup, fieldPath}) =>
+          collectionGroup === collection && fieldPath === field,
+      );
+    return fields.some(
+      field =>
+        (overrideOf(field) ?? overrideOf('*'))?.indexes.filter(
+          ({queryScope}) => queryScope === 'COLLECTION',
+        ).length < 2,
     );
   });
   expect(starved).toEqual([]);

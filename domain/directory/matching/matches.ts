@@ -68,9 +68,10 @@ export function chooseMatches(
       ...[...rest.values()].map(one => ({...one, reason: ''})),
     ]
       .slice(0, MATCH_COUNT)
-      .map(({listing, nextSlot, score, reason}) => ({
+      .map(({listing, nextSlot, firstMeeting, score, reason}) => ({
         listing,
         nextSlot,
+        ...(firstMeeting && {firstMeeting}),
         score,
         reason,
       }))

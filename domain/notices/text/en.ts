@@ -10,7 +10,7 @@ export const en = {
   },
   refunded: {
     title: 'Refund sent',
-    body: 'We returned your payment. Your bank may take a few days to show it.',
+    body: 'It is going back to your card. Your bank may take a few days to show it.',
   },
   refundFailed: {
     title: 'Your refund is delayed',
@@ -51,7 +51,7 @@ export const en = {
   moved: {title: 'Your session has a new time', body: 'It is now on {when}.'},
   timeProposed: {
     title: 'You are offered another time',
-    body: 'It would be on {when}. Accept it or take a refund.',
+    body: 'It would be on {when}. Accept it, or cancel at no cost.',
   },
   keepAsked: {
     title: 'You are asked to keep a time',
@@ -60,6 +60,14 @@ export const en = {
   timeKept: {
     title: 'Your session keeps its time',
     body: 'It no longer needs to move. It is on {when}.',
+  },
+  sessionOffered: {
+    title: 'You are offered a session',
+    body: 'It would be on {when}. Look at it and decide.',
+  },
+  offerLapsed: {
+    title: 'An offered session is off',
+    body: 'It was to be on {when}.',
   },
   planProposed: {
     title: 'You are offered a regular hour',

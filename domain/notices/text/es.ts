@@ -10,7 +10,7 @@ export const es = {
   },
   refunded: {
     title: 'Reembolso enviado',
-    body: 'Devolvimos tu pago. Tu banco puede tardar unos días en mostrarlo.',
+    body: 'Va de vuelta a tu tarjeta. Tu banco puede tardar unos días en mostrarlo.',
   },
   refundFailed: {
     title: 'Tu reembolso se retrasó',
@@ -48,7 +48,7 @@ export const es = {
   moved: {title: 'Tu sesión cambió de hora', body: 'Ahora es el {when}.'},
   timeProposed: {
     title: 'Te proponen otra hora',
-    body: 'Sería el {when}. Acéptala o pide el reembolso.',
+    body: 'Sería el {when}. Acéptala o cancela sin costo.',
   },
   keepAsked: {
     title: 'Te piden mantener una hora',
@@ -57,6 +57,14 @@ export const es = {
   timeKept: {
     title: 'Tu sesión sigue a su hora',
     body: 'Ya no hace falta cambiarla. Es el {when}.',
+  },
+  sessionOffered: {
+    title: 'Te ofrecen una sesión',
+    body: 'Sería el {when}. Mírala y decide.',
+  },
+  offerLapsed: {
+    title: 'Una sesión ofrecida ya no sigue en pie',
+    body: 'Iba a ser el {when}.',
   },
   planProposed: {
     title: 'Te proponen una hora fija',

@@ -10,7 +10,7 @@ export const pt = {
   },
   refunded: {
     title: 'Reembolso enviado',
-    body: 'Devolvemos seu pagamento. Seu banco pode levar alguns dias para mostrá-lo.',
+    body: 'Está voltando para o seu cartão. Seu banco pode levar alguns dias para mostrá-lo.',
   },
   refundFailed: {
     title: 'Seu reembolso atrasou',
@@ -54,7 +54,7 @@ export const pt = {
   },
   timeProposed: {
     title: 'Há uma proposta de novo horário',
-    body: 'Seria {when}. Aceite ou peça o reembolso.',
+    body: 'Seria {when}. Aceite ou cancele sem custo.',
   },
   keepAsked: {
     title: 'Pediram para manter um horário',
@@ -63,6 +63,14 @@ export const pt = {
   timeKept: {
     title: 'Sua sessão mantém o horário',
     body: 'Não é mais preciso remarcar. Continua marcada para {when}.',
+  },
+  sessionOffered: {
+    title: 'Há uma oferta de sessão para você',
+    body: 'Seria {when}. Veja e decida.',
+  },
+  offerLapsed: {
+    title: 'Uma sessão oferecida não vale mais',
+    body: 'Seria {when}.',
   },
   planProposed: {
     title: 'Há uma proposta de horário fixo',

@@ -1,5 +1,11 @@
 import type {Currency} from '../../core/money';
-import {isTestMoney, returnedOf, type Payment} from '../payment';
+import {
+  isTestMoney,
+  keptOf,
+  refundDueOf,
+  returnedOf,
+  type Payment,
+} from '../payment';
 
 export const NO_FIGURES = {
   /** Paid for and not wholly refunded. */
@@ -55,7 +61,7 @@ export function figuresOf(payment: Payment): Figures {
     return NO_FIGURES;
   }
   const refundsMinor = returnedOf(payment);
-  const keptMinor = amountMinor - refundsMinor;
+  const keptMinor = keptOf(payment);
   const feeMinor = Math.floor((platformFeeMinor * keptMinor) / amountMinor);
   const netMinor = keptMinor - feeMinor;
   const paidOutMinor = transferredOf(payment).paid;
@@ -98,15 +104,16 @@ export function shareStatusOf(payment: Payment) {
   if (isTestMoney(payment)) {
     return 'test';
   }
-  if (payment.dispute === 'open' && !payment.refund) {
+  if (
+    payment.dispute === 'open' &&
+    refundDueOf(payment) < payment.amountMinor
+  ) {
     return 'disputed';
   }
   if (balanceOf(payment) < 0) {
     return 'overpaid';
   }
-  return returnedOf(payment) === payment.amountMinor
-    ? 'returned'
-    : (payment.share ?? 'upcoming');
+  return keptOf(payment) === 0 ? 'returned' : (payment.share ?? 'upcoming');
 }
 
 /** `2027-02`, from a calendar date. */

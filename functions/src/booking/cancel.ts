@@ -2,6 +2,7 @@ import {sideOf, type Booking, type Side} from '../../../domain/booking/booking';
 import {
   canCancel,
   cancelBookingCall,
+  isFreeToCancel,
   quoteCancellationCall,
   refundOnCancelling,
 } from '../../../domain/booking/cancellation';
@@ -20,7 +21,7 @@ export function cancellationBy(
   booking: Booking,
   at: number,
 ): SessionOutcome {
-  const refund = refundOnCancelling(booking, by, at) > 0;
+  const refund = isFreeToCancel(booking, by, at);
   return {
     status: refund ? 'refunded' : 'cancelled',
     refund,
@@ -84,7 +85,7 @@ export async function cancelOnBehalfOf(
 ) {
   if (
     status === 'held' &&
-    !(await settlePayment(context, id, {release: true}))?.paidAt
+    (await settlePayment(context, id, {release: true}))?.status !== 'succeeded'
   ) {
     return;
   }

@@ -1,12 +1,13 @@
 import type {User} from '../../../domain/account/user';
 import {NO_ATTENDANCE} from '../../../domain/booking/attendance';
-import {SESSION_MINUTES, type Booking} from '../../../domain/booking/booking';
+import type {Booking} from '../../../domain/booking/booking';
+import {durationOf} from '../../../domain/booking/firstMeeting';
 import {percentOf} from '../../../domain/core/money';
 import {localDate} from '../../../domain/core/time';
 import type {Listing} from '../../../domain/directory/listing';
 import {monthOf} from '../../../domain/payments/earnings/ledger';
 import type {Payment} from '../../../domain/payments/payment';
-import type {CarePlan} from '../../../domain/plans/plan';
+import {isOffer, type CarePlan} from '../../../domain/plans/plan';
 import {bookings} from '../collections';
 import type {Context} from '../core/context';
 
@@ -18,15 +19,18 @@ interface Terms {
   startAt: number;
   expiresAt: number;
   plan?: CarePlan;
+  firstMeeting?: true;
 }
 
-/** A held booking and its unpaid payment, at its plan's price or the listed one. Nothing is written. */
+/** A held booking and its unpaid payment, at its plan's price, the listed one or none. Nothing is written. */
 export function draftBooking(
   {db, now, settings}: Context,
-  {patient, listing, timezone, startAt, expiresAt, plan}: Terms,
+  {patient, listing, timezone, startAt, expiresAt, plan, firstMeeting}: Terms,
 ): {booking: Booking; payment: Payment} {
   const {id} = bookings(db).doc();
-  const {priceMinor, currency} = plan ?? listing;
+  const {currency} = plan ?? listing;
+  const priceMinor = firstMeeting ? 0 : (plan ?? listing).priceMinor;
+  const ofPlan = plan && {plan: {id: plan.id, at: startAt}};
   const shared = {
     id,
     patientId: patient.id,
@@ -35,13 +39,15 @@ export function draftBooking(
     startAt,
     currency,
     createdAt: now(),
-    ...(plan && {plan: {id: plan.id, at: startAt}}),
+    ...(firstMeeting && {firstMeeting}),
   };
   return {
     booking: {
       ...shared,
+      // An offer ends once it is accepted, and leaves an ordinary session.
+      ...(plan && !isOffer(plan) && ofPlan),
       patientName: patient.displayName,
-      durationMin: SESSION_MINUTES,
+      durationMin: durationOf({firstMeeting}),
       status: 'held',
       priceMinor,
       paymentId: id,
@@ -51,6 +57,7 @@ export function draftBooking(
     },
     payment: {
       ...shared,
+      ...ofPlan,
       bookingId: id,
       month: monthOf(localDate(startAt, timezone)),
       amountMinor: priceMinor,

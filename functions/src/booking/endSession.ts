@@ -1,4 +1,4 @@
-import type {Booking} from '../../../domain/booking/booking';
+import {isFree, type Booking} from '../../../domain/booking/booking';
 import {
   isTestMoney,
   REFUND_OWED,
@@ -8,9 +8,8 @@ import {Refusal} from '../../../domain/refusal';
 import {bookings} from '../collections';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
-import {logFailure} from '../core/log';
 import {changePayment, readPayment} from '../payments/charges/changePayment';
-import {settlePayment} from '../payments/charges/settlePayment';
+import {sendOwedRefund} from '../payments/charges/settlePayment';
 import {
   writeOutcome,
   type SessionOutcome,
@@ -40,11 +39,13 @@ export async function endSession(
     }
 
     const share = isTestMoney(read.payment) ? 'test' : 'owed';
-    const batch = changePayment(
-      db,
-      read,
-      outcome.refund ? {refund: REFUND_OWED, settleAt: now()} : {share},
-    );
+    const batch = isFree(booking)
+      ? db.batch()
+      : changePayment(
+          db,
+          read,
+          outcome.refund ? {refund: REFUND_OWED, settleAt: now()} : {share},
+        );
     const lastUpdateTime = stored.updateTime;
     await writeOutcome(context, batch, {booking, lastUpdateTime}, outcome);
     await batch.commit();
@@ -52,10 +53,6 @@ export async function endSession(
   });
 
   if (owesRefund) {
-    // The refund is stored as owed, so `sweepPayments` retries it if this
-    // fails.
-    await settlePayment(context, id).catch(failure =>
-      logFailure(`payments/${id}`, failure),
-    );
+    await sendOwedRefund(context, id);
   }
 }

@@ -6,8 +6,9 @@ import {
   holdExpiry,
   releaseHoldCall,
   type Hold,
+  type WantedSlot,
 } from '../../../domain/booking/checkout';
-import type {CarePlan} from '../../../domain/plans/plan';
+import {agreedPlanId, type CarePlan} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import {intervalOf} from '../../../domain/scheduling/schedule';
 import {requireConsents} from '../account/consents';
@@ -26,6 +27,7 @@ import {
   readAvailability,
   type AvailabilitySnapshot,
 } from '../scheduling/slots/availability';
+import {refusalOfFirstMeeting} from '../scheduling/slots/newPatients';
 import {
   readActivity,
   readPatientBookings,
@@ -33,24 +35,27 @@ import {
 import {readPlan, requirePayable} from '../scheduling/slots/planHours';
 import {takeInterval} from '../scheduling/slots/takeInterval';
 import {draftBooking} from './draftBooking';
-import {enforceHoldLimits, type Slot} from './limits';
+import {enforceHoldLimits} from './limits';
 
 async function writeHold(
   context: Context,
   batch: WriteBatch,
   patient: User,
-  slot: Slot,
+  slot: WantedSlot,
   availability: AvailabilitySnapshot,
   plan: CarePlan | undefined,
 ): Promise<Hold> {
   const {db, now} = context;
-  const {startAt, planId} = slot;
+  const {startAt, planId, firstMeeting} = slot;
   const {listing, offered} = availability;
   if (!listing || !offered) {
     throw new Refusal(listing ? 'slotTaken' : 'therapistUnavailable');
   }
   if (planId) {
     requirePayable(plan, {...slot, patientId: patient.id}, now());
+  }
+  if (firstMeeting && (plan || !offered.firstMeeting)) {
+    throw new Refusal('firstMeetingNotOffered');
   }
   requireInMarket(context, {
     patientCountry: patient.country,
@@ -65,6 +70,7 @@ async function writeHold(
     startAt,
     expiresAt,
     plan,
+    firstMeeting,
   });
   const {id, priceMinor, currency} = booking;
   const hold = {...slot, bookingId: id, priceMinor, currency, expiresAt};
@@ -80,33 +86,41 @@ async function writeHold(
   return hold;
 }
 
-function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
+function holdSlot(
+  context: Context,
+  patient: User,
+  slot: WantedSlot,
+): Promise<Hold> {
   const {db, now} = context;
-  const {therapistId, startAt, planId} = slot;
+  const {therapistId, startAt, planId, firstMeeting} = slot;
+  const pair = {therapistId, patientId: patient.id};
   // Another patient's hold changes none of these, so a retry reuses them.
   const checkPatient = once(() =>
     Promise.all([
       readPatientBookings(context, patient.id),
+      requireUnblocked(db, pair),
+      firstMeeting && refusalOfFirstMeeting(context, pair),
       requireConsents(context, patient.id, REQUIRED_CONSENTS),
-      requireUnblocked(db, {therapistId, patientId: patient.id}),
     ]),
   );
 
   return retryOnConflict(async () => {
-    const [availability, plan, checkout, activity, [own]] = await Promise.all([
-      readAvailability(db, therapistId),
-      readPlan(context, planId),
-      readDocument(checkouts(db).doc(patient.id)),
-      readActivity(context, patient.id),
-      checkPatient(),
-    ]);
+    const [availability, plan, checkout, activity, [own, thread, refusal]] =
+      await Promise.all([
+        readAvailability(db, therapistId),
+        readPlan(context, planId),
+        readDocument(checkouts(db).doc(patient.id)),
+        readActivity(context, patient.id),
+        checkPatient(),
+      ]);
 
     const earlier = checkout.data();
     if (earlier) {
       const isSame =
         earlier.therapistId === therapistId &&
         earlier.startAt === startAt &&
-        earlier.planId === planId;
+        earlier.planId === planId &&
+        earlier.firstMeeting === firstMeeting;
       if (isSame && earlier.expiresAt > now()) {
         return earlier;
       }
@@ -119,8 +133,19 @@ function holdSlot(context: Context, patient: User, slot: Slot): Promise<Hold> {
       return holdSlot(context, patient, slot);
     }
 
+    if (availability.offered?.notTakingNew && !thread) {
+      throw new Refusal('notTakingNewPatients');
+    }
+    if (refusal) {
+      throw new Refusal(refusal);
+    }
     const batch = db.batch();
-    enforceHoldLimits(batch, {own, activity}, slot, now());
+    enforceHoldLimits(
+      batch,
+      {own, activity},
+      {...slot, planId: plan ? agreedPlanId(plan) : planId},
+      now(),
+    );
     return writeHold(
       context,
       batch,

@@ -1,6 +1,6 @@
 import type {WriteBatch} from 'firebase-admin/firestore';
 import {SESSION_STATUSES, type Booking} from '../../../domain/booking/booking';
-import type {Hold} from '../../../domain/booking/checkout';
+import type {WantedSlot} from '../../../domain/booking/checkout';
 import {
   limitOnBooking,
   limitOnHolding,
@@ -18,8 +18,6 @@ import {
   type ActivitySnapshot,
 } from '../scheduling/slots/patientSchedule';
 
-export type Slot = Pick<Hold, 'therapistId' | 'startAt' | 'planId'>;
-
 type PatientBookings = Awaited<ReturnType<typeof readPatientBookings>>;
 
 /**
@@ -30,7 +28,7 @@ type PatientBookings = Awaited<ReturnType<typeof readPatientBookings>>;
 export function enforceHoldLimits(
   batch: WriteBatch,
   {own, activity}: {own: PatientBookings; activity: ActivitySnapshot},
-  {therapistId, startAt, planId}: Slot,
+  {therapistId, startAt, planId}: WantedSlot,
   now: number,
 ): void {
   if (clashOf(commitmentsOf(own, now), {startAt, planId})) {

@@ -1,4 +1,5 @@
-import {SESSION_MINUTES, endOf} from '../../../domain/booking/booking';
+import {sessionEndOf} from '../../../domain/booking/booking';
+import {FIRST_MEETING_MINUTES} from '../../../domain/booking/firstMeeting';
 import {openProposal} from '../../../domain/booking/proposal';
 import {
   areBothThere,
@@ -24,7 +25,7 @@ async function endByAttendance(context: Context, id: string) {
     const visits = visitsTo(booking, log.data());
     const outcome = outcomeAtEnd(booking, visits);
     return booking.status === 'confirmed' &&
-      endOf(booking.startAt) <= now &&
+      sessionEndOf(booking) <= now &&
       !openProposal(booking, now) &&
       (outcome.attendance.met || !areBothThere(visits, now))
       ? outcome
@@ -57,8 +58,10 @@ export const onBookingEnd: Job = {
     forEachDocument(
       bookings(context.db)
         .where('status', '==', 'confirmed')
-        .where('startAt', '<=', context.now() - SESSION_MINUTES * MINUTE)
+        .where('startAt', '<=', context.now() - FIRST_MEETING_MINUTES * MINUTE)
         .orderBy('startAt'),
-      ({id}) => endByAttendance(context, id),
+      async booking =>
+        sessionEndOf(booking.data()) > context.now() ||
+        endByAttendance(context, booking.id),
     ),
 };

@@ -22,8 +22,8 @@ export const issueVideoToken = handle(
       throw new Refusal(refusal);
     }
 
-    const {roomName, patientId, therapistId, startAt} = booking;
-    const closesAt = roomClosesAt(startAt);
+    const {roomName, patientId, therapistId} = booking;
+    const closesAt = roomClosesAt(booking);
     await rooms(db)
       .doc(roomName)
       .set({patientId, therapistId, closesAt}, {merge: true});

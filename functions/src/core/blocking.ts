@@ -8,18 +8,22 @@ import {Refusal} from '../../../domain/refusal';
 import {threads} from '../collections';
 import {readDocument} from './readDocument';
 
-type Pair = Pick<Thread, 'therapistId' | 'patientId'>;
+export type Pair = Pick<Thread, 'therapistId' | 'patientId'>;
 
-export async function hasBlocked(db: Firestore, pair: Pair): Promise<boolean> {
-  const thread = await readDocument(threads(db).doc(threadIdOf(pair)));
-  return isBlocked(thread.data());
-}
+export const readThread = async (db: Firestore, pair: Pair) =>
+  (await readDocument(threads(db).doc(threadIdOf(pair)))).data();
 
+export const hasBlocked = async (db: Firestore, pair: Pair): Promise<boolean> =>
+  isBlocked(await readThread(db, pair));
+
+/** Returns the pair's thread, if they have one. */
 export async function requireUnblocked(
   db: Firestore,
   pair: Pair,
-): Promise<void> {
-  if (await hasBlocked(db, pair)) {
+): Promise<Thread | undefined> {
+  const thread = await readThread(db, pair);
+  if (isBlocked(thread)) {
     throw new Refusal('blockedByTherapist');
   }
+  return thread;
 }

@@ -32,8 +32,11 @@ export interface PaymentGateway {
   isLive(ref: string): Promise<boolean>;
   capture(ref: string): Promise<void>;
   cancel(ref: string): Promise<void>;
-  /** Refunds all that is left of the charge. Requests with the same key make one refund. */
-  refund(ref: string, request: {paymentId: string; key: string}): Promise<void>;
+  /** Refunds `amountMinor`, or all that is left of the charge. Requests with the same key make one refund. */
+  refund(
+    ref: string,
+    request: {paymentId: string; key: string; amountMinor?: number},
+  ): Promise<void>;
   /** Every refund and dispute of the charge, whoever started it. */
   readReversals(ref: string): Promise<Reversal[]>;
   /** The payment that a webhook is about, if it is one of ours. It refuses a wrong or old signature. */

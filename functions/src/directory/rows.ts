@@ -59,7 +59,7 @@ interface CurrentOffer {
 /**
  * Rows can be stale, so they only choose whom to show. This reads those
  * therapists' current data, and drops any who are no longer approved, are
- * outside the market, or cannot be read.
+ * outside the market, take no new patients, or cannot be read.
  */
 export async function readCurrentOffers(
   context: Context,
@@ -70,8 +70,8 @@ export async function readCurrentOffers(
     therapistIds.map(id => readAvailability(context.db, id)),
   );
   return everyone.flatMap(availability => {
-    const {listing} = availability;
-    if (!listing || !isInMarket(context, listing)) {
+    const {listing, offered} = availability;
+    if (!listing || !isInMarket(context, listing) || offered?.notTakingNew) {
       return [];
     }
     return unlessDamaged(
@@ -79,7 +79,11 @@ export async function readCurrentOffers(
       () => {
         const slots = freeSlots(availability, now);
         return {
-          offer: {listing, nextSlot: slots[0] ?? null},
+          offer: {
+            listing,
+            nextSlot: slots[0] ?? null,
+            ...(offered?.firstMeeting && {firstMeeting: true}),
+          },
           row: checked(rowOf(listing, slots)),
         };
       },

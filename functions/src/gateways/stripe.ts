@@ -166,10 +166,10 @@ export function stripePayments(settings: Settings): PaymentGateway {
 
     cancel: ref => order(({paymentIntents}) => paymentIntents.cancel(ref)),
 
-    refund: (ref, {paymentId, key}) =>
+    refund: (ref, {paymentId, key, amountMinor}) =>
       order(({refunds}) =>
         refunds.create(
-          {payment_intent: ref, metadata: {paymentId}},
+          {payment_intent: ref, amount: amountMinor, metadata: {paymentId}},
           {idempotencyKey: key},
         ),
       ),

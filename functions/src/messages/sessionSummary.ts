@@ -65,7 +65,7 @@ async function resumeIfBooked(db: Firestore, thread: Thread, booking: Booking) {
     return thread;
   }
   const payment = await payments(db).doc(booking.id).get();
-  return resumed(thread, payment.data()?.paidAt ?? 0);
+  return resumed(thread, payment.data()?.paidAt ?? booking.createdAt);
 }
 
 /** False when the thread was up to date. */

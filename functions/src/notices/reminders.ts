@@ -1,4 +1,8 @@
-import {SESSION_MINUTES, type Booking} from '../../../domain/booking/booking';
+import {
+  SESSION_MINUTES,
+  sessionEndOf,
+  type Booking,
+} from '../../../domain/booking/booking';
 import {MINUTE} from '../../../domain/core/time';
 import type {ReminderKind} from '../../../domain/notices/notice';
 import {
@@ -22,12 +26,15 @@ const LEAST_LEAD: Record<ReminderKind, number> = {
   reminderSoon: -SESSION_MINUTES * MINUTE,
 };
 
-const remind = ({push}: Context, booking: Booking, kind: ReminderKind) =>
+const remind = ({push, now}: Context, booking: Booking, kind: ReminderKind) =>
   tryAll(
     ...[booking.patientId, booking.therapistId]
       .flatMap(userId => remindersOf(booking, userId))
       .filter(
-        reminder => reminder.kind === kind && !booking.attendance.connectedAt,
+        reminder =>
+          reminder.kind === kind &&
+          !booking.attendance.connectedAt &&
+          now() < sessionEndOf(booking),
       )
       .map(
         reminder => () =>

@@ -1,4 +1,8 @@
-import {endOf, sideOf, type Booking} from '../../../domain/booking/booking';
+import {
+  sessionEndOf,
+  sideOf,
+  type Booking,
+} from '../../../domain/booking/booking';
 import {proposalTimesOf} from '../../../domain/booking/limits';
 import {isAskedToKeep, openProposal} from '../../../domain/booking/proposal';
 import {noticeIdOf} from '../../../domain/notices/notice';
@@ -30,7 +34,10 @@ async function notifyParty(context: Context, booking: Booking, userId: string) {
     await mailNotice(context, noticeIdOf({...about, kind: 'cancelled'})).catch(
       failure => logFailure('mailNotice', failure),
     );
-  } else if (status === 'confirmed' && endOf(startAt) > about.createdAt) {
+  } else if (
+    status === 'confirmed' &&
+    sessionEndOf(booking) > about.createdAt
+  ) {
     const isPatient = userId === booking.patientId;
     if (isPatient && booking.refundable === 'confirmedLate') {
       await push.send({...about, kind: 'confirmedLate'});
@@ -78,7 +85,7 @@ async function notifyOfProposal({push, now}: Context, booking: Booking) {
   } else if (
     proposal?.withdrawn &&
     status === 'confirmed' &&
-    endOf(startAt) > now()
+    sessionEndOf(booking) > now()
   ) {
     await push.send({
       ...about,

@@ -25,6 +25,7 @@ import {
   unbookedSlots,
 } from '../scheduling/slots/availability';
 import {isFull} from '../scheduling/slots/checkAvailability';
+import {takesPatient} from '../scheduling/slots/newPatients';
 import {readUpTo} from './messages';
 
 export async function readPlanNotices({db, now}: Context, plan: CarePlan) {
@@ -92,6 +93,8 @@ export async function isStillTrue(
         ({refund}) =>
           (refund?.status === 'succeeded') === (kind === 'refunded'),
       );
+    case 'sessionOffered':
+    case 'offerLapsed':
     case 'planProposed':
     case 'planAccepted':
     case 'planLapsed':
@@ -121,7 +124,9 @@ export async function isStillTrue(
     case 'hourOpened': {
       const availability = await readAvailability(db, params.therapistId);
       return (
-        !!availability.listing && unbookedSlots(availability, now()).length > 0
+        !!availability.listing &&
+        unbookedSlots(availability, now()).length > 0 &&
+        takesPatient(db, availability, userId)
       );
     }
     case 'message':

@@ -1,5 +1,6 @@
 import type {Area} from '../core/area';
 import {listFailedRefunds, retryRefund} from './charges/failedRefunds';
+import {giveBack} from './charges/giveBack';
 import {confirmBooking, startPayment} from './charges/pay';
 import {issueReceiptOnBooking} from './charges/receipts';
 import {sweepPayments} from './charges/sweepPayments';
@@ -12,6 +13,7 @@ export const payments: Area = {
   endpoints: [
     startPayment,
     confirmBooking,
+    giveBack,
     readPayoutDetails,
     savePayoutDetails,
   ],

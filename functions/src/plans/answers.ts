@@ -6,7 +6,12 @@ import {
   skipPlanHourCall,
 } from '../../../domain/plans/calls';
 import {ended, planAsOf} from '../../../domain/plans/lifecycle';
-import {hourAt, isOpenPlan, type CarePlan} from '../../../domain/plans/plan';
+import {
+  hourAt,
+  isOffer,
+  isOpenPlan,
+  type CarePlan,
+} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import {requireConsents} from '../account/consents';
 import {requireInMarket} from '../account/market';
@@ -37,7 +42,11 @@ export const acceptPlan = handle(
       if (plan.status === 'active') {
         return null;
       }
-      if (planAsOf(plan, now).status !== 'proposed' || !listing) {
+      if (
+        planAsOf(plan, now).status !== 'proposed' ||
+        isOffer(plan) ||
+        !listing
+      ) {
         throw new Refusal('planClosed');
       }
       requireInMarket(context, {

@@ -1,9 +1,19 @@
 import type {Area} from '../core/area';
 import {advancePlans} from './advancePlans';
 import {acceptPlan, endPlan, skipPlanHour} from './answers';
-import {proposePlan} from './proposePlan';
+import {offerSession, proposePlan} from './proposePlan';
+import {finishTimeOff} from './settleTimeOff';
+import {previewTimeOff, takeTimeOff} from './timeOff';
 
 export const plans: Area = {
-  endpoints: [proposePlan, acceptPlan, skipPlanHour, endPlan],
-  jobs: [advancePlans],
+  endpoints: [
+    proposePlan,
+    offerSession,
+    acceptPlan,
+    skipPlanHour,
+    endPlan,
+    previewTimeOff,
+    takeTimeOff,
+  ],
+  jobs: [advancePlans, finishTimeOff],
 };

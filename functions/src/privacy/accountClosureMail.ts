@@ -98,7 +98,10 @@ export async function accountClosureMail(
   const sessions = (await readCancelled(context, user, deletedAt)).map(
     payment => {
       const {startAt, amountMinor, currency} = payment;
-      return `- ${date(startAt)}, ${formatTime(startAt, timezone)} (${zoneCity(timezone, language)}), ${formatMoney(amountMinor, currency, language)}: ${words[fateOf(payment, id)]}`;
+      const when = `- ${date(startAt)}, ${formatTime(startAt, timezone)} (${zoneCity(timezone, language)})`;
+      return amountMinor === 0
+        ? when
+        : `${when}, ${formatMoney(amountMinor, currency, language)}: ${words[fateOf(payment, id)]}`;
     },
   );
 

@@ -1,9 +1,6 @@
 import type {User} from '../../../domain/account/user';
 import {otherParty, SESSION_MINUTES} from '../../../domain/booking/booking';
-import {
-  canCancel,
-  refundOnCancelling,
-} from '../../../domain/booking/cancellation';
+import {canCancel, isFreeToCancel} from '../../../domain/booking/cancellation';
 import type {Currency} from '../../../domain/core/money';
 import {MINUTE} from '../../../domain/core/time';
 import {
@@ -34,7 +31,7 @@ async function sessionsToCancel({db}: Context, {id, role}: User, at: number) {
       withName: otherParty(booking, id).name,
       priceMinor: booking.priceMinor,
       currency: booking.currency,
-      refunded: refundOnCancelling(booking, side, at) > 0,
+      refunded: isFreeToCancel(booking, side, at),
     }));
 }
 

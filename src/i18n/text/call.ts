@@ -135,6 +135,10 @@ export const es = {
     moved: 'La sesión cambió de hora',
   },
   advice: {
+    stay: 'Espera hasta las {{time}}, por si {{name}} se retrasa.',
+    leave: 'No hace falta que esperes más.',
+    return:
+      'Aún no han hablado {{minutes}} minutos. Si no vuelves, la sesión no contará como realizada.',
     stayForRefund:
       'Espera hasta las {{time}}. Si aun así no llegan a hablar {{minutes}} minutos, la sesión se reembolsa por completo.',
     stayToEarn:
@@ -296,6 +300,10 @@ export const en: typeof es = {
     moved: 'The session has moved',
   },
   advice: {
+    stay: 'Wait until {{time}}, in case {{name}} is running late.',
+    leave: 'You needn’t wait any longer.',
+    return:
+      'You haven’t had {{minutes}} minutes together yet. If you don’t go back, the session won’t count as held.',
     stayForRefund:
       'Wait until {{time}}. If you still don’t get {{minutes}} minutes together, the session is refunded in full.',
     stayToEarn:
@@ -457,6 +465,10 @@ export const pt: typeof es = {
     moved: 'A sessão mudou de horário',
   },
   advice: {
+    stay: 'Espere até {{time}}, caso {{name}} se atrase.',
+    leave: 'Não precisa esperar mais.',
+    return:
+      'Vocês ainda não conversaram por {{minutes}} minutos. Se você não voltar, a sessão não contará como realizada.',
     stayForRefund:
       'Espere até {{time}}. Se mesmo assim vocês não conversarem por {{minutes}} minutos, a sessão é reembolsada por inteiro.',
     stayToEarn:

@@ -99,13 +99,13 @@ export const es = {
     choose: 'Elige la primera sesión',
     send: 'Enviar la propuesta',
     unlisted:
-      'Podrás proponer planes cuando tu perfil y tus horarios estén publicados',
+      'Podrás proponer planes y sesiones cuando tu perfil y tus horarios estén publicados',
     checkPrice: 'Revisa el precio antes de enviarla.',
     aboveListed: 'No puede superar tu precio habitual, {{price}}.',
   },
   refusals: {
     planClosed: 'Esta propuesta ya no está en pie.',
-    planHourGone: 'El plan ya no guarda esa hora. No se cobró nada.',
+    planHourGone: 'Esa hora ya no está guardada. No se cobró nada.',
     planHourPaid: 'Esa sesión ya está pagada.',
     planHourTooFar:
       'Aún falta más de un mes para esa sesión. Podrás pagarla más adelante.',
@@ -113,13 +113,13 @@ export const es = {
       'Tu agenda acaba de cambiar. Revisa las fechas y envíala de nuevo.',
     planNeedsThread: 'Esta persona cerró la conversación o su cuenta.',
     planPatientArchived:
-      'Esta persona está en tu archivo. Sácala de ahí para proponerle un plan.',
+      'Esta persona está en tu archivo. Sácala de ahí para proponerle un plan o una sesión.',
     tooManyPlanProposals:
-      'Ya le propusiste 8 planes en 7 días, que es el máximo. Podrás enviar otro en unos días.',
+      'Ya le propusiste 8 planes o sesiones en 7 días, que es el máximo. Podrás enviar otro en unos días.',
     planPriceChanged:
-      'Tu precio habitual acaba de cambiar. Revisa el del plan.',
+      'Tu precio habitual acaba de cambiar. Revisa el que propones.',
     tooManyPlans:
-      'Caben 4 planes abiertos por paciente y 150 en total. Termina alguno antes.',
+      'Caben 4 planes u ofertas abiertos por paciente y 150 en total. Termina alguno antes.',
     planAlreadySent:
       'Tu primer envío sí llegó, con otras condiciones. Revísalo en la ficha del paciente.',
   },
@@ -235,13 +235,13 @@ export const en: typeof es = {
     choose: 'Choose the first session',
     send: 'Send the proposal',
     unlisted:
-      'You can propose plans once your profile and your hours are published',
+      'You can propose plans and sessions once your profile and your hours are published',
     checkPrice: 'Check the price before you send it.',
     aboveListed: 'It cannot be above your usual price, {{price}}.',
   },
   refusals: {
     planClosed: 'This proposal no longer holds.',
-    planHourGone: 'The plan no longer keeps that hour. Nothing was charged.',
+    planHourGone: 'That hour is no longer kept. Nothing was charged.',
     planHourPaid: 'That session is already paid for.',
     planHourTooFar:
       'That session is over a month away. You can pay for it later.',
@@ -250,12 +250,13 @@ export const en: typeof es = {
     planNeedsThread:
       'This person has closed the conversation or their account.',
     planPatientArchived:
-      'This person is in your archive. Restore them to propose a plan.',
+      'This person is in your archive. Restore them to propose a plan or a session.',
     tooManyPlanProposals:
-      'You have proposed 8 plans to this person in 7 days, which is the limit. You can send another in a few days.',
-    planPriceChanged: 'Your usual price has just changed. Check the plan’s.',
+      'You have proposed 8 plans or sessions to this person in 7 days, which is the limit. You can send another in a few days.',
+    planPriceChanged:
+      'Your usual price has just changed. Check the one you propose.',
     tooManyPlans:
-      'There is room for 4 open plans with a patient, and 150 in all. End one first.',
+      'There is room for 4 open plans or offers with a patient, and 150 in all. End one first.',
     planAlreadySent:
       'Your first try did arrive, on other terms. Look at it on the patient’s page.',
   },
@@ -371,13 +372,13 @@ export const pt: typeof es = {
     choose: 'Escolha a primeira sessão',
     send: 'Enviar a proposta',
     unlisted:
-      'Você poderá propor planos quando seu perfil e seus horários estiverem publicados',
+      'Você poderá propor planos e sessões quando seu perfil e seus horários estiverem publicados',
     checkPrice: 'Confira o preço antes de enviar.',
     aboveListed: 'Não pode passar do seu preço habitual, {{price}}.',
   },
   refusals: {
     planClosed: 'Esta proposta não vale mais.',
-    planHourGone: 'O plano não guarda mais esse horário. Nada foi cobrado.',
+    planHourGone: 'Esse horário não está mais guardado. Nada foi cobrado.',
     planHourPaid: 'Essa sessão já está paga.',
     planHourTooFar:
       'Ainda falta mais de um mês para essa sessão. Você poderá pagar mais adiante.',
@@ -385,12 +386,13 @@ export const pt: typeof es = {
       'Sua agenda acabou de mudar. Confira as datas e envie de novo.',
     planNeedsThread: 'Esta pessoa encerrou a conversa ou a conta.',
     planPatientArchived:
-      'Esta pessoa está no seu arquivo. Tire-a de lá para propor um plano.',
+      'Esta pessoa está no seu arquivo. Tire-a de lá para propor um plano ou uma sessão.',
     tooManyPlanProposals:
-      'Você já propôs 8 planos a esta pessoa em 7 dias, que é o limite. Poderá enviar outro em alguns dias.',
-    planPriceChanged: 'Seu preço habitual acabou de mudar. Confira o do plano.',
+      'Você já propôs 8 planos ou sessões a esta pessoa em 7 dias, que é o limite. Poderá enviar outro em alguns dias.',
+    planPriceChanged:
+      'Seu preço habitual acabou de mudar. Confira o que você propõe.',
     tooManyPlans:
-      'Cabem 4 planos abertos por paciente e 150 no total. Encerre algum antes.',
+      'Cabem 4 planos ou ofertas abertos por paciente e 150 no total. Encerre algum antes.',
     planAlreadySent:
       'Seu primeiro envio chegou, com outras condições. Confira na ficha do paciente.',
   },

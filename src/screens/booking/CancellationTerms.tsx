@@ -1,5 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import {useTranslation} from 'react-i18next';
+import {isFree} from '../../../domain/booking/booking';
 import {
   FREE_CANCELLATION_HOURS,
   freeCancellationUntil,
@@ -18,6 +19,9 @@ export function CancellationTerms({terms, now}: CancellationTermsProps) {
   const format = useFormat();
   const deadline = freeCancellationUntil(terms);
 
+  if (isFree(terms)) {
+    return <Banner icon={CalendarCheck} text={t('booking.freeTerms')} />;
+  }
   return now < deadline ? (
     <Banner
       icon={CalendarCheck}

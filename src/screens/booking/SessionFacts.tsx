@@ -2,11 +2,17 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import Video from 'lucide-react-native/icons/video';
 import {useTranslation} from 'react-i18next';
-import {SESSION_MINUTES} from '../../../domain/booking/booking';
+import {
+  SESSION_MINUTES,
+  type SessionTime,
+} from '../../../domain/booking/booking';
 import {IconLine} from '../../components/IconLine';
 import {capitalize, useFormat} from '../../hooks/useFormat';
 
-export function SessionFacts({startAt}: {startAt: number}) {
+export function SessionFacts({
+  startAt,
+  durationMin = SESSION_MINUTES,
+}: SessionTime) {
   const {t} = useTranslation();
   const format = useFormat();
 
@@ -18,9 +24,9 @@ export function SessionFacts({startAt}: {startAt: number}) {
       <IconLine
         icon={
           Clock
-        }>{`${format.sessionTime(startAt)} · ${format.zone}`}</IconLine>
+        }>{`${format.sessionTime({startAt, durationMin})} · ${format.zone}`}</IconLine>
       <IconLine icon={Video}>
-        {t('booking.byVideo', {minutes: SESSION_MINUTES})}
+        {t('booking.byVideo', {minutes: durationMin})}
       </IconLine>
     </>
   );

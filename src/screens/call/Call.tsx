@@ -44,7 +44,7 @@ export function Call({booking, peer, call, room, emergency}: CallProps) {
         media={media}
         facts={
           <>
-            <SessionClock startAt={booking.startAt} now={now} />
+            <SessionClock session={booking} now={now} />
             {emergency}
           </>
         }

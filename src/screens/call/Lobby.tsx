@@ -94,7 +94,7 @@ export function Lobby({booking, peer, call, emergency}: LobbyProps) {
           {t('call.lobby.sessionWith', {name: peer.name})}
         </Text>
         <IconLine icon={Clock} variant="small">
-          {`${format.sessionTime(booking.startAt)} · ${format.zone}`}
+          {`${format.sessionTime(booking)} · ${format.zone}`}
         </IconLine>
         <IconLine icon={Lock} variant="small">
           {t('call.lobby.private')}

@@ -30,6 +30,13 @@ function messageFor(
     : 'returnOrRefund';
 }
 
+function messageIfFree({stayUntil}: WaitAdvice, hasLeft: boolean) {
+  if (stayUntil === null) {
+    return 'leave';
+  }
+  return hasLeft ? 'return' : 'stay';
+}
+
 interface WaitBannerProps {
   name: string;
   room: Room;
@@ -46,7 +53,9 @@ export function WaitBanner({name, room, hasLeft = false}: WaitBannerProps) {
     return null;
   }
 
-  const message = messageFor(advice, side, hasLeft);
+  const message = room.isFree
+    ? messageIfFree(advice, hasLeft)
+    : messageFor(advice, side, hasLeft);
   return (
     <Banner
       icon={Clock}

@@ -37,6 +37,7 @@ import {RefusedChange} from '../sealing/items/RefusedChange';
 import {WithThread} from '../sealing/items/WithThread';
 import {MessagesSuspended} from './MessagesSuspended';
 import {PatientMenu} from './PatientMenu';
+import {TherapistAway} from './TherapistAway';
 import {ThreadMenu} from './ThreadMenu';
 import {useReadMarkers} from './useReadMarkers';
 
@@ -127,6 +128,9 @@ function OpenThread({thread}: {thread: Thread}) {
           )}
         </Text>
         <RiskBanner thread={thread} />
+        {user.role === 'patient' && isOpen(thread) && (
+          <TherapistAway thread={thread} />
+        )}
         <KeyChangeNotice peer={peer} />
         <SaveCodeReminder />
         <LockedLine count={items.length - opened.length} />

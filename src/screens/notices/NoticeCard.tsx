@@ -31,6 +31,8 @@ const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
   timeProposed: [CalendarClock, 'warning'],
   keepAsked: [CalendarClock, 'warning'],
   timeKept: [CalendarCheck, 'success'],
+  sessionOffered: [CalendarClock, 'info'],
+  offerLapsed: [CalendarX, 'neutral'],
   planProposed: [Repeat, 'info'],
   planAccepted: [Repeat, 'success'],
   planLapsed: [CalendarX, 'warning'],

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +11,7 @@ import {useOpenPlans} from '../../hooks/useOpenPlans';
 import {useSuspended} from '../../hooks/useSuspended';
 import {IntakeSummary} from '../intake/therapist/IntakeSummary';
 import {PatientMenu} from '../messages/PatientMenu';
+import {OfferCard} from '../plans/OfferCard';
 import {PlanCard} from '../plans/PlanCard';
 import {ExportRecord} from '../record/ExportRecord';
 import {RecordSummary} from '../record/RecordSummary';
@@ -27,14 +29,19 @@ export function PatientSummary({patient, now, onOpen}: PatientSummaryProps) {
   const navigation = useNavigation();
   const suspended = useSuspended();
   const {id: threadId, patientId} = patient;
-  const plans = useOpenPlans(now).plans.filter(
-    plan => plan.patientId === patientId,
-  );
+  const open = useOpenPlans(now);
+  const plans = open.plans.filter(plan => plan.patientId === patientId);
+  const offers = open.offers.filter(offer => offer.patientId === patientId);
   const isClosed = suspended || !isOpen(patient);
   const openThread = {
     icon: MessageCircle,
     label: t(`patients.detail.${isClosed ? 'readMessages' : 'message'}`),
     onPress: () => navigation.navigate('Thread', {threadId}),
+  };
+  const offerSession = {
+    icon: CalendarPlus,
+    label: t('offer.action'),
+    onPress: () => navigation.navigate('OfferSession', {patientId}),
   };
   const proposePlan = {
     icon: Repeat,
@@ -49,12 +56,17 @@ export function PatientSummary({patient, now, onOpen}: PatientSummaryProps) {
           <ActionTiles
             actions={[
               openThread,
-              ...(isClosed || patient.archived ? [] : [proposePlan]),
+              ...(isClosed || patient.archived
+                ? []
+                : [offerSession, proposePlan]),
             ]}
           />
         )}
       </RecordSummary>
       <IntakeSummary thread={patient} />
+      {offers.map(offer => (
+        <OfferCard key={offer.id} offer={offer} now={now} />
+      ))}
       {plans.map(plan => (
         <PlanCard key={plan.id} plan={plan} now={now} unnamed />
       ))}

@@ -8,6 +8,7 @@ import {clashOf} from '../../../domain/plans/commitments';
 import {planAsOf} from '../../../domain/plans/lifecycle';
 import {
   PAY_BY_HOURS,
+  isOffer,
   isOpenPlan,
   nextUnpaidOf,
   standingOf,
@@ -35,6 +36,7 @@ import {useNow} from '../../hooks/useNow';
 import {TherapistLink} from '../booking/TherapistLink';
 import {ClockShifts} from './ClockShifts';
 import {EndPlan} from './EndPlan';
+import {OfferView} from './OfferView';
 import {PayHour} from './PayHour';
 import {PlanHours} from './PlanHours';
 import {PlanProgress} from './PlanProgress';
@@ -166,9 +168,13 @@ export function CarePlanScreen({route}: ScreenProps<'CarePlan'>) {
   const {planId} = route.params;
   const query = usePlanQuery(planId);
   // The phone keeps its open plans, so one shows at once and offline.
-  const known = useOpenPlans(now).plans.find(({id}) => id === planId);
+  const {plans, offers} = useOpenPlans(now);
+  const known = [...plans, ...offers].find(({id}) => id === planId);
   const plan = query.currentData ?? known;
 
+  if (plan && isOffer(plan)) {
+    return <OfferView offer={planAsOf(plan, now)} now={now} />;
+  }
   return plan ? (
     <PlanView key={planId} plan={planAsOf(plan, now)} now={now} />
   ) : (

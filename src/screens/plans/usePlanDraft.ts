@@ -5,22 +5,19 @@ import {
   layOutPlan,
   planSlots,
   startsOf,
-  type Calendar,
 } from '../../../domain/plans/layout';
 import type {CarePlan} from '../../../domain/plans/plan';
 import {BOOKABLE_DAYS} from '../../../domain/scheduling/slots';
-import type {Listing} from '../../../domain/directory/listing';
 import {readSessionPrice} from '../../../domain/directory/price';
 import {DAY} from '../../../domain/core/time';
 import {formatAmount} from '../../../domain/core/money';
 import {useFormat} from '../../hooks/useFormat';
 import {useChosenSlot} from '../scheduling/slots/useChosenSlot';
+import type {OwnCalendar} from './WithCalendar';
 
 const USUAL_SESSIONS = 8;
 
-export interface PlanSetting {
-  calendar: Calendar;
-  listing: Listing;
+export interface PlanSetting extends OwnCalendar {
   /** The plan that this one carries on. */
   earlier: CarePlan | null | undefined;
 }

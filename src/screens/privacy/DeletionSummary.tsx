@@ -51,14 +51,16 @@ export function DeletionSummary({terms}: {terms: AccountClosureTerms}) {
               key={id}
               icon={CalendarX}
               title={format.dayAndTime(startAt, now)}
-              subtitle={`${withName}\n${format.money(priceMinor, currency)}`}
+              subtitle={`${withName}\n${format.price({priceMinor, currency})}`}
               trailing={
-                <Tag
-                  tone={refunded ? 'success' : 'warning'}
-                  label={t(
-                    `privacy.delete.${refunded ? 'refunded' : 'notRefunded'}`,
-                  )}
-                />
+                priceMinor > 0 && (
+                  <Tag
+                    tone={refunded ? 'success' : 'warning'}
+                    label={t(
+                      `privacy.delete.${refunded ? 'refunded' : 'notRefunded'}`,
+                    )}
+                  />
+                )
               }
             />
           ),

@@ -4,6 +4,7 @@ import {
   releaseHoldCall,
   startPaymentCall,
   type Hold,
+  type WantedSlot,
 } from '../../../domain/booking/checkout';
 import type {RefusalCode} from '../../../domain/refusal';
 import {callServer, refusalCodeOf} from '../core/backend';
@@ -24,7 +25,7 @@ export interface OwnHold extends Hold {
 
 export async function holdSlot(
   services: Services,
-  slot: Pick<Hold, 'therapistId' | 'startAt' | 'planId'>,
+  slot: WantedSlot,
 ): Promise<OwnHold> {
   const hold = await setClockBy(
     services,

@@ -1,4 +1,4 @@
-import {endOf, type Booking} from '../../../domain/booking/booking';
+import {sessionEndOf, type Booking} from '../../../domain/booking/booking';
 import {roomRefusal} from '../../../domain/call/room';
 import {SECOND} from '../../../domain/core/time';
 import {observable} from '../core/observable';
@@ -34,7 +34,7 @@ function reasonToEnd(booking: Booking, roomName: string, isConnected: boolean) {
     return 'sessionCalledOff';
   }
   const isCutShort =
-    booking.status !== 'confirmed' && now < endOf(booking.startAt);
+    booking.status !== 'confirmed' && now < sessionEndOf(booking);
   if (isConnected && !isCutShort) {
     return null;
   }

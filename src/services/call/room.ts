@@ -1,4 +1,8 @@
-import {otherParty, type Booking} from '../../../domain/booking/booking';
+import {
+  isFree,
+  otherParty,
+  type Booking,
+} from '../../../domain/booking/booking';
 import {checkInCall, type WaitAdvice} from '../../../domain/call/checkIn';
 import {issueVideoTokenCall, type VideoToken} from '../../../domain/call/room';
 import {MINUTE} from '../../../domain/core/time';
@@ -36,6 +40,7 @@ interface RoomOptions {
 /** A session's room as this phone sees it. It can be joined and left once. */
 export interface Room {
   token: VideoToken;
+  isFree: boolean;
   state: PeerManager['state'];
   advice: ReturnType<typeof observable<WaitAdvice | null>>;
   canJoin(): boolean;
@@ -90,6 +95,7 @@ export function prepareRoom(
 
   return {
     token,
+    isFree: isFree(booking),
     state: peerManager.state,
     advice,
     canJoin: () => isFresh(token) && !peerManager.isOver,

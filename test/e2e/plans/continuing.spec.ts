@@ -47,7 +47,7 @@ test('reschedule keeps one charge', async ({newPhone, server}) => {
   await hers.button('Atrás').click();
 
   await theirs.tab('Agenda').click();
-  await card(theirs, /11:00.*Elena Paz/).click();
+  await card(theirs, /Elena Paz.*11:00/).click();
   await theirs.button('Proponer otra hora').click();
   await tapSlot(theirs, proposed);
   const proposal = await stallCall(

@@ -24,9 +24,9 @@ test('a day off or a calendar event over a kept hour shows the clash', async ({
   ).toBeVisible();
   await openAgenda(phone);
   await expect(
-    phone.button(/^10:00.*se cruza con tu calendario/),
+    phone.button(/^Elena Paz 10:00.*se cruza con tu calendario/),
   ).toBeVisible();
-  await phone.button(/^12:00.*se cruza.*Hora propuesta/).click();
+  await phone.button(/^Elena Paz 12:00.*se cruza.*Hora propuesta/).click();
   await phone.button('Retirar la propuesta').click();
   await expect(phone.text('La otra hora ya no está en pie')).toBeVisible();
   await phone.button('Atrás').click();

@@ -79,7 +79,7 @@ test('offline shows the whole journal and record', async ({
     await restartOfflineWith(theirs, ['/pulled/', ...envelopesOf(notes)]);
     await expect(theirs.text(/^1\s*paciente$/)).toBeVisible();
     await openAgenda(theirs);
-    await expect(card(theirs, /10:00.*Elena Paz/)).toBeVisible();
+    await expect(card(theirs, /Elena Paz.*10:00/)).toBeVisible();
     await openPatient(theirs, patient);
     await expect(theirs.heading('Elena Paz')).toBeVisible();
     await card(theirs, 'En una emergencia').click();

@@ -21,7 +21,13 @@ describeAccess({
 describeAccess({
   path: 'availability/therapist',
   data: hours,
-  change: {rules: [monday], noticeHours: 24},
+  change: {
+    rules: [monday],
+    noticeHours: 24,
+    firstMeeting: true,
+    notTakingNew: true,
+    away: [],
+  },
   allow: {get: ANY_THERAPIST, create: OPEN_THERAPIST, update: OPEN_THERAPIST},
   refused: {
     'an unknown field': {taken: []},
@@ -29,6 +35,11 @@ describeAccess({
     'more than 70 rules': {rules: Array(71).fill(monday)},
     'a notice of over a week': {noticeHours: 169},
     'a notice that is not a number': {noticeHours: '1'},
+    'a switch that is not one': {firstMeeting: 'yes'},
+    'another switch that is not one': {notTakingNew: 1},
+    'an absence that the server did not add': {
+      away: [{from: '2027-02-08', to: '2027-02-09', note: ''}],
+    },
     'an empty time zone': {timezone: ''},
   },
 });

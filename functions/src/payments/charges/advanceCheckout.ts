@@ -1,4 +1,4 @@
-import {joinOpensAt} from '../../../../domain/booking/booking';
+import {isFree, joinOpensAt} from '../../../../domain/booking/booking';
 import {bookings, payments} from '../../collections';
 import type {Context} from '../../core/context';
 import {readDocument} from '../../core/readDocument';
@@ -21,7 +21,11 @@ async function captureOrFail(
   }
 }
 
-async function actOnCharge(context: Context, read: PaymentSnapshot) {
+async function actOnCharge(
+  context: Context,
+  read: PaymentSnapshot,
+  accepted: boolean,
+) {
   const {db, cards, now} = context;
   const {bookingId, startAt, providerRef, pinned, released, delayed} =
     read.payment;
@@ -35,6 +39,12 @@ async function actOnCharge(context: Context, read: PaymentSnapshot) {
     released || now() > (booking.holdExpiresAt ?? Infinity);
   if (!pinned && isAbandoned()) {
     await abandon(context, read, 'holdExpired');
+    return true;
+  }
+
+  if (accepted && isFree(booking)) {
+    const failure = await pin(context, read);
+    await (failure && abandon(context, read, failure));
     return true;
   }
 
@@ -78,7 +88,7 @@ async function actOnCharge(context: Context, read: PaymentSnapshot) {
 export async function advanceCheckout(
   context: Context,
   read: PaymentSnapshot,
-  release: boolean,
+  {release = false, accepted = false},
 ): Promise<boolean> {
   const {db} = context;
   const {pinned, released, delayed} = read.payment;
@@ -89,7 +99,7 @@ export async function advanceCheckout(
     return true;
   }
   try {
-    return await actOnCharge(context, read);
+    return await actOnCharge(context, read, accepted);
   } catch (failure) {
     if (Object(failure).code === 'paymentsUnavailable' && !delayed) {
       await payments(db).doc(read.payment.id).update({delayed: true});

@@ -1,10 +1,11 @@
 import {isDeepStrictEqual} from 'node:util';
 import {HOUR} from '../../../../domain/core/time';
 import {shareAfter} from '../../../../domain/payments/earnings/ledger';
-import {REFUND_OWED} from '../../../../domain/payments/payment';
+import {REFUND_OWED, refundDueOf} from '../../../../domain/payments/payment';
 import {
-  isRefundToRequest,
   recordOfReversals,
+  refundToRequest,
+  requestsIn,
 } from '../../../../domain/payments/reversals';
 import {bookings} from '../../collections';
 import type {Context} from '../../core/context';
@@ -55,11 +56,19 @@ export async function advanceReversals(
   }
 
   const reversals = await cards.readReversals(providerRef);
-  if (isRefundToRequest(payment, reversals)) {
-    // The processor caches even a failure under an idempotency key, so the key
-    // changes with each reversal and each hour.
-    const key = `refund-${id}-${reversals.length}-${Math.floor(now() / HOUR)}`;
-    await cards.refund(providerRef, {paymentId: id, key});
+  const wantedMinor = refundToRequest(payment, reversals);
+  if (wantedMinor > 0) {
+    // The processor caches even a failure under an idempotency key, for a day.
+    // The whole can be asked for twice, so its key changes with each reversal
+    // and each hour. A part would go back twice, so its key stays.
+    const request =
+      refundDueOf(payment) === amountMinor
+        ? {key: `refund-${id}-${reversals.length}-${Math.floor(now() / HOUR)}`}
+        : {
+            key: `part-${id}-${requestsIn(reversals)}`,
+            amountMinor: wantedMinor,
+          };
+    await cards.refund(providerRef, {paymentId: id, ...request});
     return true;
   }
 

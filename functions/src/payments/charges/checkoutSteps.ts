@@ -1,4 +1,4 @@
-import type {Timestamp} from 'firebase-admin/firestore';
+import type {Timestamp, WriteBatch} from 'firebase-admin/firestore';
 import {
   REQUIRED_CONSENTS,
   missingConsents,
@@ -7,6 +7,7 @@ import type {Booking} from '../../../../domain/booking/booking';
 import type {CheckoutFailure} from '../../../../domain/booking/checkout';
 import {REFUND_OWED, type Payment} from '../../../../domain/payments/payment';
 import {clashOf} from '../../../../domain/plans/commitments';
+import {agreedPlanId} from '../../../../domain/plans/plan';
 import {intervalOf} from '../../../../domain/scheduling/schedule';
 import {bookings, checkouts, consents, schedules} from '../../collections';
 import {hasBlocked} from '../../core/blocking';
@@ -14,6 +15,7 @@ import type {Context} from '../../core/context';
 import type {Charge} from '../../core/gateways';
 import {readDocument} from '../../core/readDocument';
 import {readAvailability} from '../../scheduling/slots/availability';
+import {refusalOfFirstMeeting} from '../../scheduling/slots/newPatients';
 import {
   readPatientSchedule,
   takePatientTime,
@@ -55,18 +57,41 @@ export async function abandon(
     .commit();
 }
 
+const writeConfirmed = (
+  {db}: Context,
+  batch: WriteBatch,
+  {bookingId}: Payment,
+  late = false,
+) =>
+  batch.update(bookings(db).doc(bookingId), {
+    status: 'confirmed',
+    holdExpiresAt: null,
+    ...(late && {refundable: 'confirmedLate'}),
+  });
+
+const markSucceeded = (
+  {db}: Context,
+  read: PaymentSnapshot,
+  rest: Partial<Payment>,
+) =>
+  changePayment(db, read, {status: 'succeeded', ...rest}).delete(
+    checkouts(db).doc(read.payment.patientId),
+  );
+
 /**
  * Runs before every capture. It checks once more that the session can be
  * booked, and pins the slot: the hold can no longer expire. Returns why the
  * card must not be charged, or null. A concurrent release or consent withdrawal
- * makes its write fail.
+ * makes its write fail. A free session has no capture to wait for, so the same
+ * write confirms it.
  */
 export async function pin(
   context: Context,
   read: PaymentSnapshot,
 ): Promise<CheckoutFailure | null> {
   const {db} = context;
-  const {id, patientId, therapistId, startAt, pinned} = read.payment;
+  const {id, patientId, therapistId, startAt, pinned, firstMeeting} =
+    read.payment;
   const planId = read.payment.plan?.id;
   const [availability, plan, stored, own, blocked] = await Promise.all([
     readAvailability(db, therapistId),
@@ -93,19 +118,37 @@ export async function pin(
   if (!canTake(availability, interval, now, planId)) {
     return 'slotTaken';
   }
-  const wanted = {startAt, id, planId};
+  const wanted = {startAt, id, planId: plan && agreedPlanId(plan)};
   if (clashOf(own.commitments, wanted)) {
     return 'ownSessionOverlaps';
   }
+  // Read after the patient's schedule, whose precondition then covers it.
+  const refusal =
+    firstMeeting && (await refusalOfFirstMeeting(context, read.payment));
+  if (refusal) {
+    return refusal;
+  }
+
+  const isFree = read.payment.amountMinor === 0;
+  const batch = isFree
+    ? writeConfirmed(
+        context,
+        markSucceeded(context, read, {pinned: true, settleAt: null}),
+        read.payment,
+      )
+    : changePayment(db, read, {pinned: true});
   // A batch has preconditions only on what it writes, so the consents are
   // rewritten unchanged.
-  const batch = changePayment(db, read, {pinned: true}).update(
+  batch.update(
     stored.ref,
     {inForce: given.inForce},
     {lastUpdateTime: stored.updateTime},
   );
   if (!pinned) {
-    takeInterval(batch, availability, interval, now, {planId});
+    const reserved = isFree
+      ? await writePlanHour(context, batch, availability, read.payment, 'paid')
+      : {};
+    takeInterval(batch, availability, interval, now, {planId, reserved});
     takePatientTime(batch, own, wanted);
   }
   await batch.commit();
@@ -113,18 +156,17 @@ export async function pin(
 }
 
 const markPaid = (
-  {db, now}: Context,
+  context: Context,
   read: PaymentSnapshot,
   {livemode}: Charge,
   rest: Pick<Payment, 'refund' | 'settleAt'>,
 ) =>
-  changePayment(db, read, {
-    status: 'succeeded',
+  markSucceeded(context, read, {
     livemode,
-    paidAt: now(),
-    mailReceiptAt: now(),
+    paidAt: context.now(),
+    mailReceiptAt: context.now(),
     ...rest,
-  }).delete(checkouts(db).doc(read.payment.patientId));
+  });
 
 export async function confirm(
   context: Context,
@@ -133,15 +175,12 @@ export async function confirm(
   {late}: {late: boolean},
 ): Promise<void> {
   const {db} = context;
-  const {bookingId, therapistId, plan} = read.payment;
+  const {therapistId, plan} = read.payment;
   const batch = markPaid(context, read, charge, {
     refund: null,
     settleAt: null,
-  }).update(bookings(db).doc(bookingId), {
-    status: 'confirmed',
-    holdExpiresAt: null,
-    ...(late && {refundable: 'confirmedLate'}),
   });
+  writeConfirmed(context, batch, read.payment, late);
   if (plan) {
     const availability = await readAvailability(db, therapistId);
     writeReservations(

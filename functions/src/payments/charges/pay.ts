@@ -17,10 +17,11 @@ async function settleOwnPayment(
   context: Context,
   patientId: string,
   id: string,
+  {accepted = false} = {},
 ) {
   const read = await readPayment(context.db, id);
   return read?.payment.patientId === patientId
-    ? settlePayment(context, id)
+    ? settlePayment(context, id, {accepted})
     : undefined;
 }
 
@@ -41,7 +42,7 @@ async function secretFor(context: Context, patientId: string, id: string) {
     throw refusalOf(read?.payment);
   }
   const {payment} = read;
-  if (payment.pinned) {
+  if (payment.pinned || payment.amountMinor === 0) {
     return null;
   }
   if (!consented) {
@@ -72,7 +73,9 @@ export const startPayment = handle(
 export const confirmBooking = handle(
   confirmBookingCall,
   async (context, patient, {bookingId}) => {
-    const payment = await settleOwnPayment(context, patient.id, bookingId);
+    const payment = await settleOwnPayment(context, patient.id, bookingId, {
+      accepted: true,
+    });
     if (!payment || payment.failure) {
       throw refusalOf(payment);
     }

@@ -48,6 +48,8 @@ interface SettleOptions {
    * Releases the hold. This is stored before the processor is asked anything.
    */
   release?: boolean;
+  /** The patient has said yes, which is all that a free session waits for. */
+  accepted?: boolean;
   /** A webhook named this payment. */
   notified?: boolean;
 }
@@ -55,12 +57,12 @@ interface SettleOptions {
 function advance(
   context: Context,
   read: PaymentSnapshot,
-  {release = false, notified = false}: SettleOptions,
+  {notified = false, ...answer}: SettleOptions,
 ) {
   const {status, refund, returnedMinor} = read.payment;
   switch (status) {
     case 'pending':
-      return advanceCheckout(context, read, release);
+      return advanceCheckout(context, read, answer);
     case 'failed':
       return cleanUpFailure(context, read);
     default:
@@ -97,3 +99,9 @@ export async function settlePayment(
   }
   throw new RangeError('The payment did not come to rest');
 }
+
+/** The refund is stored as owed, so `sweepPayments` retries it if this fails. */
+export const sendOwedRefund = (context: Context, id: string) =>
+  settlePayment(context, id).catch(failure =>
+    logFailure(`payments/${id}`, failure),
+  );

@@ -1,8 +1,9 @@
 import {createHash} from 'node:crypto';
 import {
   SESSION_MINUTES,
-  endOf,
+  sessionEndOf,
   type Booking,
+  type SessionTime,
 } from '../../../../domain/booking/booking';
 import {proposalTimesOf} from '../../../../domain/booking/limits';
 import type {Language} from '../../../../domain/core/language';
@@ -33,13 +34,10 @@ const titlesFor = async ({db}: Context, therapistId: string) =>
     (await users(db).doc(therapistId).get()).data()?.language ?? 'es'
   ];
 
-const eventOf = ({
-  id,
-  startAt,
-}: Pick<Booking, 'id' | 'startAt'>): CalendarEvent => ({
+const eventOf = ({id, ...time}: SessionTime & {id: string}): CalendarEvent => ({
   id: createHash('sha256').update(id).digest('hex'),
-  start: startAt,
-  end: endOf(startAt),
+  start: time.startAt,
+  end: sessionEndOf(time),
 });
 
 /** The unpaid hours of plans and the proposed times, soonest first, as far ahead as busy time is read. */
@@ -77,7 +75,7 @@ function mirrorInto(
     const present = (await bookings(db).doc(booking.id).get()).data();
     if (
       present &&
-      endOf(present.startAt) > now() &&
+      sessionEndOf(present) > now() &&
       (present.status !== booking.status || present.startAt !== booking.startAt)
     ) {
       await mirror(present);
@@ -165,7 +163,7 @@ export const writeBookingToCalendar = sessionTrigger(
     // An answered proposal no longer says which hour it kept.
     if (proposalTimesOf(booking).length > 0) {
       await writeAllEvents(context, therapistId);
-    } else if (endOf(booking.startAt) > context.now()) {
+    } else if (sessionEndOf(booking) > context.now()) {
       await writeToCalendar(
         context,
         therapistId,

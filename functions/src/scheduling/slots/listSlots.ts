@@ -1,21 +1,60 @@
+import {DAY, localDate} from '../../../../domain/core/time';
+import {isOpen} from '../../../../domain/messages/thread';
 import {Refusal} from '../../../../domain/refusal';
+import {
+  nextAway,
+  type Availability,
+} from '../../../../domain/scheduling/availability';
 import {listBusyTimeCall} from '../../../../domain/scheduling/busyTime';
 import {mergeIntervals} from '../../../../domain/scheduling/intervals';
 import {busyAt} from '../../../../domain/scheduling/schedule';
-import {listSlotsCall} from '../../../../domain/scheduling/slots';
+import {
+  BOOKABLE_DAYS,
+  listSlotsCall,
+} from '../../../../domain/scheduling/slots';
 import {schedules} from '../../collections';
+import {readThread} from '../../core/blocking';
 import {handle} from '../../core/endpoint';
 import {freeSlots, readAvailability} from './availability';
+import {refusalOfFirstMeeting} from './newPatients';
+
+function awaySoon(hours: Availability, now: number) {
+  const away = nextAway(hours, now);
+  return away &&
+    away.from <= localDate(now + BOOKABLE_DAYS * DAY, hours.timezone)
+    ? away
+    : undefined;
+}
 
 /** A therapist sees their own slots before approval, to preview their profile. */
 export const listSlots = handle(
   listSlotsCall,
-  async ({db, now}, caller, {therapistId}) => {
-    const availability = await readAvailability(db, therapistId);
+  async (context, caller, {therapistId}) => {
+    const {db, now} = context;
+    const pair = {therapistId, patientId: caller.id};
+    const [availability, thread] = await Promise.all([
+      readAvailability(db, therapistId),
+      readThread(db, pair),
+    ]);
     if (!availability.listing && caller.id !== therapistId) {
       throw new Refusal('therapistUnavailable');
     }
-    return {slots: freeSlots(availability, now())};
+    const {offered} = availability;
+    if (offered?.notTakingNew && !thread) {
+      return {slots: [], notTakingNew: true as const};
+    }
+    const away = offered && awaySoon(offered, now());
+    const firstMeeting =
+      offered?.firstMeeting &&
+      !thread?.sessionsCompleted &&
+      !(await refusalOfFirstMeeting(context, pair));
+    return {
+      slots: freeSlots(availability, now()),
+      ...(firstMeeting && {firstMeeting}),
+      ...(away && {
+        away: thread && isOpen(thread) ? away : {...away, note: ''},
+      }),
+    };
   },
 );
 

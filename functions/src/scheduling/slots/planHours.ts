@@ -8,6 +8,7 @@ import {
 } from '../../../../domain/plans/lifecycle';
 import {
   hourAt,
+  isOffer,
   payFrom,
   reservationOf,
   type CarePlan,
@@ -66,7 +67,10 @@ export function requirePayable(
     throw new Refusal('notFound');
   }
   const state = hourAt(planAsOf(plan, now), wanted.startAt)?.state;
-  if (plan.status !== 'active' || state !== 'reserved') {
+  if (
+    plan.status !== (isOffer(plan) ? 'proposed' : 'active') ||
+    state !== 'reserved'
+  ) {
     throw new Refusal(state === 'paid' ? 'planHourPaid' : 'planHourGone');
   }
   if (now < payFrom(wanted.startAt)) {
@@ -105,6 +109,14 @@ export async function changeHour(
   });
 }
 
+/** An offer ends with its booking. A late card can still win the last hour of a plan that was taken for finished. */
+function onceBooked(plan: CarePlan, now: number): CarePlan {
+  if (isOffer(plan)) {
+    return {...plan, status: 'finished', acceptedAt: now, endedBy: null};
+  }
+  return plan.status === 'finished' ? {...plan, status: 'active'} : plan;
+}
+
 /**
  * Adds a session's new state to its plan, if it has one, in the same batch. The
  * caller must write the returned reservations to the schedule.
@@ -127,8 +139,7 @@ export async function writePlanHour(
     context,
     batch,
     availability,
-    // A late card can still win the last hour of a plan that was taken for finished.
-    plan.status === 'finished' ? {...plan, status: 'active'} : plan,
+    onceBooked(plan, now()),
     {at: planHour.at, state, session: {bookingId: id, startAt}},
   );
   return writePlan(batch, stored, changed, now());

@@ -18,7 +18,9 @@ const packedRowOf = (
   availability: AvailabilitySnapshot,
   now: number,
 ) =>
-  availability.listing && isInMarket(context, availability.listing)
+  availability.listing &&
+  isInMarket(context, availability.listing) &&
+  !availability.offered?.notTakingNew
     ? packRow(
         rowOf(availability.listing, unbookedSlots(availability, now)),
         now,

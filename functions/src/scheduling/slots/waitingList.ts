@@ -17,6 +17,7 @@ import {
   readAvailability,
   type AvailabilitySnapshot,
 } from './availability';
+import {takesPatient} from './newPatients';
 
 const hasFreeSlot = (
   availability: AvailabilitySnapshot,
@@ -24,7 +25,14 @@ const hasFreeSlot = (
 ): boolean =>
   availability.listing !== undefined && freeSlots(availability, now).length > 0;
 
-/** Everyone is told at once and leaves the list. The hour goes to whoever books first. */
+const canBook = async (
+  {db, now}: Context,
+  availability: AvailabilitySnapshot,
+  patientId: string,
+) =>
+  hasFreeSlot(availability, now()) && takesPatient(db, availability, patientId);
+
+/** Everyone who can book is told at once and leaves the list. The hour goes to whoever books first. */
 export async function notifyWaitingList(
   {db, push, now}: Context,
   availability: AvailabilitySnapshot,
@@ -37,6 +45,9 @@ export async function notifyWaitingList(
     waitingList(db).where('therapistId', '==', therapistId),
     async entry => {
       const {patientId, createdAt} = entry.data();
+      if (!(await takesPatient(db, availability, patientId))) {
+        return;
+      }
       // Due from here on, so that the sweep finishes what a failure leaves.
       await entry.ref.update({dueAt: now()}).catch(ignoreConflict);
       await push.send({
@@ -53,7 +64,8 @@ export async function notifyWaitingList(
 
 export const waitForHour = handle(
   waitForHourCall,
-  async ({db, now}, {id: patientId}, {therapistId, waiting}) => {
+  async (context, {id: patientId}, {therapistId, waiting}) => {
+    const {db, now} = context;
     const entry = waitingList(db).doc(`${therapistId}_${patientId}`);
     if (!waiting) {
       await entry.delete();
@@ -66,7 +78,7 @@ export const waitForHour = handle(
     if (!availability.listing) {
       throw new Refusal('therapistUnavailable');
     }
-    if (hasFreeSlot(availability, now())) {
+    if (await canBook(context, availability, patientId)) {
       throw new Refusal('hoursAreOpen');
     }
     await entry.set({
@@ -93,10 +105,10 @@ export const sweepWaitingList: Job = {
         .where('dueAt', '<=', context.now())
         .orderBy('dueAt'),
       async entry => {
-        const {therapistId, createdAt} = entry.data();
+        const {therapistId, patientId, createdAt} = entry.data();
         const availability = await readAvailability(context.db, therapistId);
         const expiresAt = createdAt + WAITING_DAYS * DAY;
-        if (hasFreeSlot(availability, context.now())) {
+        if (await canBook(context, availability, patientId)) {
           await notifyWaitingList(context, availability);
         } else if (context.now() < expiresAt) {
           await entry.ref.update({dueAt: expiresAt}).catch(ignoreConflict);

@@ -9,6 +9,9 @@ export const es = {
       'No hay ningún cobro nuevo, y conservas tu hora hasta tener la nueva.',
     therapist:
       'Guardamos las dos horas hasta que {{name}} responda. Podrá aceptar, elegir otra o pedir el reembolso. Si acepta, podrá cancelar gratis hasta el inicio.',
+    patient_free: 'Conservas tu hora hasta tener la nueva.',
+    therapist_free:
+      'Guardamos las dos horas hasta que {{name}} responda. Podrá aceptar, elegir otra o cancelar.',
   },
   confirm: {
     patient: 'Cambiar al {{date}}, {{time}}',
@@ -20,6 +23,7 @@ export const es = {
   },
   refund: {
     kept: 'Con esta hora puedes cancelar gratis hasta que empiece. Si faltas sin cancelar, se cobra.',
+    kept_free: 'Sigue siendo gratis, y puedes cancelar hasta que empiece.',
     usual: 'Con esta hora puedes cancelar gratis hasta el {{date}}, {{time}}.',
     shortened:
       'Con esta hora ya solo podrás cancelar gratis hasta el {{date}}, {{time}}.',
@@ -34,6 +38,7 @@ export const es = {
     insteadOf: 'En lugar del {{date}}, {{time}} · {{zone}}',
     until:
       'La propuesta vale hasta el {{date}}, {{time}}. Si queda sin respuesta y la sesión no llega a hacerse, se reembolsa.',
+    until_free: 'La propuesta vale hasta el {{date}}, {{time}}.',
     passed:
       'La hora anterior ({{date}}, {{time}}) ya pasó sin que hubiera sesión · {{zone}}',
     untilRefund:
@@ -49,6 +54,7 @@ export const es = {
     },
     accept: 'Aceptar la nueva hora',
     decline: 'Rechazar y pedir el reembolso',
+    decline_free: 'Rechazar y cancelar',
     withdraw: 'Retirar la propuesta',
     closed: {
       patient:
@@ -77,6 +83,9 @@ export const en: typeof es = {
       'There is no new charge, and you keep this time until the new one is yours.',
     therapist:
       'We keep both times until {{name}} answers. They can accept, choose another or take a refund. If they accept, they can cancel free until the start.',
+    patient_free: 'You keep this time until the new one is yours.',
+    therapist_free:
+      'We keep both times until {{name}} answers. They can accept, choose another or cancel.',
   },
   confirm: {
     patient: 'Move to {{date}}, {{time}}',
@@ -88,6 +97,7 @@ export const en: typeof es = {
   },
   refund: {
     kept: 'With this time you can cancel free until it starts. If you miss it without cancelling, it is charged.',
+    kept_free: 'It is still free, and you can cancel until it starts.',
     usual: 'With this time you can cancel free until {{date}}, {{time}}.',
     shortened:
       'With this time you can cancel free only until {{date}}, {{time}}.',
@@ -102,6 +112,7 @@ export const en: typeof es = {
     insteadOf: 'Instead of {{date}}, {{time}} · {{zone}}',
     until:
       'The proposal holds until {{date}}, {{time}}. If it goes unanswered and the session never takes place, the session is refunded.',
+    until_free: 'The proposal holds until {{date}}, {{time}}.',
     passed:
       'The earlier time ({{date}}, {{time}}) has passed with no session · {{zone}}',
     untilRefund:
@@ -117,6 +128,7 @@ export const en: typeof es = {
     },
     accept: 'Accept the new time',
     decline: 'Decline and get a refund',
+    decline_free: 'Decline and cancel',
     withdraw: 'Withdraw the proposal',
     closed: {
       patient:
@@ -144,6 +156,9 @@ export const pt: typeof es = {
     patient: 'Não há nova cobrança, e você mantém seu horário até ter o novo.',
     therapist:
       'Guardamos os dois horários até {{name}} responder. A pessoa poderá aceitar, escolher outro ou pedir o reembolso. Se aceitar, poderá cancelar grátis até o início.',
+    patient_free: 'Você mantém seu horário até ter o novo.',
+    therapist_free:
+      'Guardamos os dois horários até {{name}} responder. A pessoa poderá aceitar, escolher outro ou cancelar.',
   },
   confirm: {
     patient: 'Remarcar para {{date}}, {{time}}',
@@ -155,6 +170,7 @@ export const pt: typeof es = {
   },
   refund: {
     kept: 'Com este horário você pode cancelar grátis até o início. Se faltar sem cancelar, a sessão é cobrada.',
+    kept_free: 'Continua grátis, e você pode cancelar até o início.',
     usual: 'Com este horário você pode cancelar grátis até {{date}}, {{time}}.',
     shortened:
       'Com este horário você só poderá cancelar grátis até {{date}}, {{time}}.',
@@ -169,6 +185,7 @@ export const pt: typeof es = {
     insteadOf: 'Em vez de {{date}}, {{time}} · {{zone}}',
     until:
       'A proposta vale até {{date}}, {{time}}. Se ficar sem resposta e a sessão não acontecer, haverá reembolso.',
+    until_free: 'A proposta vale até {{date}}, {{time}}.',
     passed:
       'O horário anterior ({{date}}, {{time}}) já passou sem que houvesse sessão · {{zone}}',
     untilRefund:
@@ -184,6 +201,7 @@ export const pt: typeof es = {
     },
     accept: 'Aceitar o novo horário',
     decline: 'Recusar e pedir o reembolso',
+    decline_free: 'Recusar e cancelar',
     withdraw: 'Retirar a proposta',
     closed: {
       patient:

@@ -14,6 +14,7 @@ export const es = {
     cancelled: 'Cancelada',
     completed: 'Realizada',
     no_show: 'Sin asistir',
+    refunded_free: 'No realizada',
     refunded: 'Con reembolso',
   },
 };
@@ -34,6 +35,7 @@ export const en: typeof es = {
     cancelled: 'Cancelled',
     completed: 'Completed',
     no_show: 'Missed',
+    refunded_free: 'Not held',
     refunded: 'With refund',
   },
 };
@@ -54,6 +56,7 @@ export const pt: typeof es = {
     cancelled: 'Cancelada',
     completed: 'Realizada',
     no_show: 'Falta',
+    refunded_free: 'Não realizada',
     refunded: 'Com reembolso',
   },
 };

@@ -5,8 +5,18 @@ export const es = {
   goToDate: 'Ir a una fecha',
   backToToday: 'Volver a hoy',
   freeDay: 'Sin sesiones',
+  dayOff: 'Día libre',
+  allDay: 'Todo el día',
+  busy: '{{time}} · Ocupado en tu calendario',
+  hint: 'Toca una hora libre para bloquearla, y otra vez para liberarla.',
+  offlineHint:
+    'Necesitas conexión para ver al día tus horas libres y bloquearlas.',
+  hour: {
+    free: '{{time}}, libre. Bloquear',
+    blocked: '{{time}}, bloqueada. Liberar',
+  },
   empty: 'No hay sesiones en estos días',
-  emptyText: 'Cada reserva aparece aquí en cuanto se paga.',
+  emptyText: 'Cada reserva aparece aquí en cuanto se confirma.',
   proposed: 'Hora propuesta',
   underEvent: 'se cruza con tu calendario',
   clash:
@@ -23,8 +33,18 @@ export const en: typeof es = {
   goToDate: 'Go to a date',
   backToToday: 'Back to today',
   freeDay: 'No sessions',
+  dayOff: 'Day off',
+  allDay: 'All day',
+  busy: '{{time}} · Busy in your calendar',
+  hint: 'Tap a free hour to block it, and again to free it.',
+  offlineHint:
+    'You need a connection to see your latest free hours and block them.',
+  hour: {
+    free: '{{time}}, free. Block it',
+    blocked: '{{time}}, blocked. Free it',
+  },
   empty: 'No sessions on these days',
-  emptyText: 'Each booking appears here as soon as it is paid.',
+  emptyText: 'Each booking appears here as soon as it is confirmed.',
   proposed: 'Proposed time',
   underEvent: 'clashes with your calendar',
   clash:
@@ -41,8 +61,18 @@ export const pt: typeof es = {
   goToDate: 'Ir para uma data',
   backToToday: 'Voltar para hoje',
   freeDay: 'Sem sessões',
+  dayOff: 'Folga',
+  allDay: 'O dia todo',
+  busy: '{{time}} · Ocupado no seu calendário',
+  hint: 'Toque em um horário livre para bloquear, e de novo para liberar.',
+  offlineHint:
+    'Você precisa de conexão para ver seus horários livres em dia e bloqueá-los.',
+  hour: {
+    free: '{{time}}, livre. Bloquear',
+    blocked: '{{time}}, bloqueado. Liberar',
+  },
   empty: 'Não há sessões nestes dias',
-  emptyText: 'Cada reserva aparece aqui assim que é paga.',
+  emptyText: 'Cada reserva aparece aqui assim que é confirmada.',
   proposed: 'Horário proposto',
   underEvent: 'conflita com seu calendário',
   clash:

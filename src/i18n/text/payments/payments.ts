@@ -32,6 +32,25 @@ export const es = {
       'Retiraste un permiso necesario, así que no reservamos la sesión ni te cobramos nada.',
     dismiss: 'Entendido',
   },
+  giveBack: {
+    action: 'Devolver dinero',
+    title: '¿Cuánto le devuelves a {{name}}?',
+    whole: 'Todo: {{amount}}',
+    part: 'Una parte',
+    amount: 'Importe en {{currency}}',
+    invalid: 'Escribe un importe de hasta {{amount}}.',
+    cost: 'Tu ingreso baja',
+    terms:
+      'Vuelve a su tarjeta y le avisamos. No se puede deshacer. Lo que devuelves no paga comisión.',
+    afterPayout:
+      'Esta sesión ya entró en una transferencia, así que lo descontaremos de la próxima.',
+    confirm: 'Devolver {{amount}}',
+    done: 'El reembolso va en camino',
+  },
+  refusals: {
+    paymentChanged:
+      'Este pago acaba de cambiar y no devolvimos nada más. Revísalo antes de seguir.',
+  },
   refunds: {
     refundPending:
       'Tu reembolso de {{amount}} está en curso. No tienes que hacer nada.',
@@ -79,6 +98,25 @@ export const en: typeof es = {
     consentWithdrawn:
       'You withdrew a consent that we need, so the session was not booked and you were not charged.',
     dismiss: 'Got it',
+  },
+  giveBack: {
+    action: 'Give money back',
+    title: 'How much do you give back to {{name}}?',
+    whole: 'All of it: {{amount}}',
+    part: 'Part of it',
+    amount: 'Amount in {{currency}}',
+    invalid: 'Enter an amount of up to {{amount}}.',
+    cost: 'Your earnings fall by',
+    terms:
+      'It goes back to their card, and we tell them. It can’t be undone. What you give back carries no fee.',
+    afterPayout:
+      'This session is already in a transfer, so we’ll take it off your next one.',
+    confirm: 'Give back {{amount}}',
+    done: 'The refund is on its way',
+  },
+  refusals: {
+    paymentChanged:
+      'This payment has just changed, and nothing more was given back. Look at it again before you go on.',
   },
   refunds: {
     refundPending:
@@ -128,6 +166,25 @@ export const pt: typeof es = {
     consentWithdrawn:
       'Você retirou uma autorização necessária, então a sessão não foi reservada e nada foi cobrado.',
     dismiss: 'Entendi',
+  },
+  giveBack: {
+    action: 'Devolver dinheiro',
+    title: 'Quanto você devolve a {{name}}?',
+    whole: 'Tudo: {{amount}}',
+    part: 'Uma parte',
+    amount: 'Valor em {{currency}}',
+    invalid: 'Digite um valor de até {{amount}}.',
+    cost: 'Seu ganho diminui',
+    terms:
+      'O valor volta para o cartão e avisamos a pessoa. Não dá para desfazer. O que você devolve não paga comissão.',
+    afterPayout:
+      'Esta sessão já entrou em uma transferência, então vamos descontar da próxima.',
+    confirm: 'Devolver {{amount}}',
+    done: 'O reembolso está a caminho',
+  },
+  refusals: {
+    paymentChanged:
+      'Este pagamento acabou de mudar e nada mais foi devolvido. Confira antes de continuar.',
   },
   refunds: {
     refundPending:

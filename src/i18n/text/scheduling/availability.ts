@@ -62,6 +62,17 @@ export const es = {
     'Siguen en pie: cambiar tus horas no cancela nada. Si no puedes atender alguna, ábrela desde la agenda.',
   saveAnyway: 'Entendido, guardar',
   zone: 'Zona horaria',
+  newPatients: {
+    title: 'Pacientes nuevos',
+    firstMeeting: 'Ofrecer un primer encuentro gratis',
+    firstMeetingText:
+      '{{minutes}} minutos para conocerse, una vez por persona. Ocupa una de tus horas.',
+    notTakingNew: 'No recibir pacientes nuevos',
+    notTakingNewText:
+      'Dejas de aparecer en búsquedas y sugerencias. Tus pacientes, y quienes invites, pueden seguir reservando.',
+    reminder:
+      'No estás recibiendo pacientes nuevos. Los tuyos sí pueden reservar.',
+  },
   notice: {
     label: 'Antelación mínima',
     hint: 'El margen que necesitas antes de una sesión nueva o cambiada de hora.',
@@ -138,6 +149,16 @@ export const en: typeof es = {
     'They still stand: changing your hours cancels nothing. If you cannot keep one, open it from the agenda.',
   saveAnyway: 'Got it, save',
   zone: 'Time zone',
+  newPatients: {
+    title: 'New patients',
+    firstMeeting: 'Offer a free first meeting',
+    firstMeetingText:
+      '{{minutes}} minutes to meet, once for each person. It takes one of your slots.',
+    notTakingNew: 'Not taking new patients',
+    notTakingNewText:
+      'You no longer appear in searches or matches. Your patients, and anyone you invite, can still book.',
+    reminder: 'You’re not taking new patients. Your own can still book.',
+  },
   notice: {
     label: 'Minimum notice',
     hint: 'How far ahead a session must be booked or moved.',
@@ -215,6 +236,17 @@ export const pt: typeof es = {
     'Elas continuam marcadas: mudar seus horários não cancela nada. Se não puder atender alguma, abra-a pela agenda.',
   saveAnyway: 'Entendi, salvar',
   zone: 'Fuso horário',
+  newPatients: {
+    title: 'Novos pacientes',
+    firstMeeting: 'Oferecer um primeiro encontro grátis',
+    firstMeetingText:
+      '{{minutes}} minutos para se conhecerem, uma vez por pessoa. Ocupa um dos seus horários.',
+    notTakingNew: 'Não aceitar novos pacientes',
+    notTakingNewText:
+      'Você deixa de aparecer em buscas e sugestões. Seus pacientes, e quem você convidar, podem continuar reservando.',
+    reminder:
+      'Você não está aceitando novos pacientes. Os seus podem reservar.',
+  },
   notice: {
     label: 'Antecedência mínima',
     hint: 'O tempo de que você precisa antes de uma sessão nova ou remarcada.',

@@ -1,4 +1,5 @@
 export const es = {
+  notTakingNew: 'Por ahora no recibe pacientes nuevos',
   join: 'Avísame si se abre una hora',
   joined:
     'Te avisaremos una sola vez si se abre una hora en los próximos {{days}} días.',
@@ -9,6 +10,7 @@ export const es = {
 };
 
 export const en: typeof es = {
+  notTakingNew: 'Not taking new patients for now',
   join: 'Tell me if a time opens up',
   joined:
     'We’ll tell you, just once, if a time opens up in the next {{days}} days.',
@@ -19,6 +21,7 @@ export const en: typeof es = {
 };
 
 export const pt: typeof es = {
+  notTakingNew: 'Não aceita novos pacientes por enquanto',
   join: 'Avise-me se abrir um horário',
   joined:
     'Avisaremos uma única vez se abrir um horário nos próximos {{days}} dias.',

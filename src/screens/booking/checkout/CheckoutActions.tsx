@@ -3,11 +3,13 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isFree} from '../../../../domain/booking/booking';
 import {SECOND} from '../../../../domain/core/time';
 import {Banner} from '../../../components/Banner';
 import {Button, type ButtonProps} from '../../../components/Button';
 import {useOnline} from '../../../hooks/useOnline';
 import {describeFailure} from '../../../utils/toast';
+import {wordingOf} from '../../../utils/wording';
 import {HoldCountdown} from './HoldCountdown';
 import type {useCheckout} from './useCheckout';
 import {serverNow} from '../../../services/core/clock';
@@ -18,6 +20,7 @@ function Refused({checkout}: {checkout: Checkout}) {
   const {t} = useTranslation();
   const {step, refusal, hold, ofPlan} = checkout;
   const [refusedAt] = useState(serverNow);
+  const free = hold && isFree(hold);
 
   function explain() {
     if (ofPlan && refusal === 'cardDeclined') {
@@ -25,7 +28,7 @@ function Refused({checkout}: {checkout: Checkout}) {
     }
     // Another screen or phone gave it up while this one still counted down.
     const hadTimeLeft = hold && hold.expiresAt - refusedAt > 5 * SECOND;
-    return hadTimeLeft && refusal === 'holdExpired'
+    return (hadTimeLeft || free) && refusal === 'holdExpired'
       ? t('booking.holdReleased')
       : describeFailure({refusal});
   }
@@ -39,7 +42,7 @@ function Refused({checkout}: {checkout: Checkout}) {
       }
       text={[
         explain(),
-        ...(step === 'pay' ? [t('booking.neverTwice')] : []),
+        ...(step === 'pay' && !free ? [t('booking.neverTwice')] : []),
       ].join(' ')}
     />
   );
@@ -60,6 +63,7 @@ export function CheckoutActions({checkout, warning}: CheckoutActionsProps) {
   if (step === 'confirmed' || step === 'otherTherapist') {
     return null;
   }
+  const wording = wordingOf(hold ?? {});
   const leave = {
     label: t('common.done'),
     disabled: false,
@@ -70,9 +74,12 @@ export function CheckoutActions({checkout, warning}: CheckoutActionsProps) {
       label: t(refusal && !busy ? 'common.retry' : 'booking.hold'),
       onPress: checkout.takeHold,
     },
-    pay: {label: payLabel, icon: CreditCard, onPress: checkout.pay},
+    pay:
+      hold && isFree(hold)
+        ? {label: t('booking.confirmFree'), onPress: checkout.pay}
+        : {label: payLabel, icon: CreditCard, onPress: checkout.pay},
     confirming: {
-      label: t('booking.confirming.check'),
+      label: t('booking.confirming.check', wording),
       variant: 'outline',
       onPress: checkout.askForResult,
     },
@@ -92,7 +99,10 @@ export function CheckoutActions({checkout, warning}: CheckoutActionsProps) {
       {step === 'confirming' && (
         <Banner
           icon={Hourglass}
-          text={t(`booking.confirming.${online ? 'online' : 'offline'}`)}
+          text={t(
+            `booking.confirming.${online ? 'online' : 'offline'}`,
+            wording,
+          )}
         />
       )}
       {(step === 'pay' || step === 'otherCard') && warning}

@@ -6,7 +6,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTransition} from 'react';
 import {useTranslation} from 'react-i18next';
 import {REQUIRED_CONSENTS} from '../../../../domain/account/consent';
+import {isFree} from '../../../../domain/booking/booking';
 import {freeCancellationUntil} from '../../../../domain/booking/cancellation';
+import {durationOf} from '../../../../domain/booking/firstMeeting';
+import {isOffer} from '../../../../domain/plans/plan';
 import {Avatar} from '../../../components/Avatar';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
@@ -29,6 +32,7 @@ import {useOnline} from '../../../hooks/useOnline';
 import type {ScreenProps} from '../../../types/routes';
 import {isLargeText} from '../../../utils/textScale';
 import {showFailure} from '../../../utils/toast';
+import {wordingOf} from '../../../utils/wording';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {CancellationTerms} from '../CancellationTerms';
@@ -52,8 +56,12 @@ export function CheckoutScreen({
   const checkout = useCheckout(slot, online && consented);
   const {hold, step, refusal} = checkout;
   const now = useNow();
-  const terms = <CancellationTerms terms={slot} now={now} />;
-  const isRefundable = now < freeCancellationUntil(slot);
+  const asked = slot.planId ? plan : listing.data;
+  const price =
+    hold ?? (asked && slot.firstMeeting ? {...asked, priceMinor: 0} : asked);
+  const session = {startAt: slot.startAt, priceMinor: price?.priceMinor};
+  const terms = <CancellationTerms terms={session} now={now} />;
+  const isRefundable = now < freeCancellationUntil(session);
   // With large text, a second banner would push the button off a small screen.
   const warnsInFooter = !isRefundable && online && !(refusal && isLargeText());
 
@@ -92,7 +100,11 @@ export function CheckoutScreen({
       footer={
         <>
           {!online && step !== 'confirming' && (
-            <Banner tone="neutral" icon={WifiOff} text={t('booking.offline')} />
+            <Banner
+              tone="neutral"
+              icon={WifiOff}
+              text={t('booking.offline', wordingOf(session))}
+            />
           )}
           {consented || step === 'confirming' ? (
             <CheckoutActions
@@ -112,45 +124,55 @@ export function CheckoutScreen({
         </>
       }>
       <Loaded query={listing} skeletonRows={2}>
-        {therapist => {
-          const price = hold ?? (slot.planId ? plan : therapist);
-          return (
-            <Card>
-              <Row gap={12}>
-                {!isLargeText() && (
-                  <Avatar
-                    name={therapist.name}
-                    photo={therapist.photo}
-                    size={48}
-                  />
-                )}
-                <Column grow gap={0}>
-                  <Text variant="small" color="muted">
-                    {t('booking.sessionWith')}
-                  </Text>
-                  <Text variant="heading">{therapist.name}</Text>
-                </Column>
-              </Row>
-              <SessionFacts startAt={slot.startAt} />
-              {price && (
-                <Fact
-                  total
-                  label={t(plan ? 'booking.planPrice' : 'booking.total')}
-                  value={format.money(price.priceMinor, price.currency)}
+        {therapist => (
+          <Card>
+            <Row gap={12}>
+              {!isLargeText() && (
+                <Avatar
+                  name={therapist.name}
+                  photo={therapist.photo}
+                  size={48}
                 />
               )}
-            </Card>
-          );
-        }}
+              <Column grow gap={0}>
+                <Text variant="small" color="muted">
+                  {t(
+                    slot.firstMeeting
+                      ? 'booking.firstMeeting.with'
+                      : 'booking.sessionWith',
+                  )}
+                </Text>
+                <Text variant="heading">{therapist.name}</Text>
+              </Column>
+            </Row>
+            <SessionFacts
+              startAt={slot.startAt}
+              durationMin={durationOf(slot)}
+            />
+            {price && (
+              <Fact
+                total
+                label={t(
+                  plan && !isOffer(plan)
+                    ? 'booking.planPrice'
+                    : 'booking.total',
+                )}
+                value={format.price(price)}
+              />
+            )}
+          </Card>
+        )}
       </Loaded>
       {consented ? (
         <>
           {!warnsInFooter && terms}
-          <IconLine icon={CalendarX} variant="small" color="muted">
-            {`${t(`booking.cost.${isRefundable ? 'lateOrMissed' : 'missed'}`)} ${t('booking.cost.refunded')}`}
-          </IconLine>
+          {!isFree(session) && (
+            <IconLine icon={CalendarX} variant="small" color="muted">
+              {`${t(`booking.cost.${isRefundable ? 'lateOrMissed' : 'missed'}`)} ${t('booking.cost.refunded')}`}
+            </IconLine>
+          )}
           <IconLine icon={Lock} variant="small" color="muted">
-            {t('booking.cardSafe')}
+            {t('booking.cardSafe', wordingOf(session))}
           </IconLine>
         </>
       ) : (

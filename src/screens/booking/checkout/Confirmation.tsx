@@ -4,8 +4,9 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {trigger} from 'react-native-haptic-feedback';
-import {JOIN_EARLY_MINUTES} from '../../../../domain/booking/booking';
+import {JOIN_EARLY_MINUTES, isFree} from '../../../../domain/booking/booking';
 import type {Hold} from '../../../../domain/booking/checkout';
+import {durationOf} from '../../../../domain/booking/firstMeeting';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
@@ -46,7 +47,11 @@ export function Confirmation({hold, therapistName, terms}: ConfirmationProps) {
       <EmptyState
         icon={CircleCheck}
         tone="success"
-        title={t('booking.confirmed')}
+        title={t(
+          hold.firstMeeting
+            ? 'booking.firstMeeting.confirmed'
+            : 'booking.confirmed',
+        )}
         text={t('sessions.joinOpens', {minutes: JOIN_EARLY_MINUTES})}
       />
       <Card>
@@ -55,17 +60,19 @@ export function Confirmation({hold, therapistName, terms}: ConfirmationProps) {
             {therapistName}
           </IconLine>
         ) : null}
-        <SessionFacts startAt={hold.startAt} />
+        <SessionFacts startAt={hold.startAt} durationMin={durationOf(hold)} />
         <Fact
           total
-          label={t('payments.totalPaid')}
-          value={format.money(hold.priceMinor, hold.currency)}
+          label={t(isFree(hold) ? 'booking.total' : 'payments.totalPaid')}
+          value={format.price(hold)}
         />
       </Card>
       {terms}
-      <Text variant="small" color="muted" centered>
-        {t('booking.receiptTo', {email})}
-      </Text>
+      {!isFree(hold) && (
+        <Text variant="small" color="muted" centered>
+          {t('booking.receiptTo', {email})}
+        </Text>
+      )}
     </Screen>
   );
 }

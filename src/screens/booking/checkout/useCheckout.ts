@@ -1,6 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isFree} from '../../../../domain/booking/booking';
 import type {RefusalCode} from '../../../../domain/refusal';
 import {refusalCodeOf} from '../../../services/core/backend';
 import {
@@ -57,6 +58,10 @@ const STEP_AFTER: Partial<Record<RefusalCode, Step>> = {
   licenseCountryNotServed: 'leave',
   currencyNotServed: 'leave',
   blockedByTherapist: 'leave',
+  firstMeetingNotOffered: 'leave',
+  firstMeetingUsed: 'leave',
+  notTakingNewPatients: 'leave',
+  tooManyFirstMeetings: 'leave',
   tooManyHolds: 'leave',
   tooManySessions: 'leave',
   tooManyCancellations: 'leave',
@@ -80,7 +85,7 @@ function stateAfter(failure: unknown, otherwise: Step): State {
 
 /** Holds a slot as soon as the patient is `ready`, takes the payment, and lets the slot go when the screen closes. */
 export function useCheckout(
-  {therapistId, startAt, planId}: Routes['Checkout'],
+  {therapistId, startAt, planId, firstMeeting}: Routes['Checkout'],
   ready: boolean,
 ) {
   const {t} = useTranslation();
@@ -106,7 +111,7 @@ export function useCheckout(
       : state;
 
   const takeHold = useCallback(async () => {
-    const request = holdSlot({therapistId, startAt, planId});
+    const request = holdSlot({therapistId, startAt, planId, firstMeeting});
     lastRequest.current = request;
     const {data, error} = await request;
     if (data) {
@@ -116,13 +121,15 @@ export function useCheckout(
       setState(stateAfter(error, 'hold'));
     }
     return data;
-  }, [holdSlot, therapistId, startAt, planId]);
+  }, [holdSlot, therapistId, startAt, planId, firstMeeting]);
 
   const payLabelOf = ({priceMinor, currency}: OwnHold) =>
     t('booking.pay', {amount: format.money(priceMinor, currency)});
 
   async function pay(held: OwnHold | undefined) {
-    if (held) {
+    if (held && isFree(held)) {
+      setState({step: 'confirming'});
+    } else if (held) {
       setState({step: 'pay'});
       const {data: sent, error} = await enterCard({
         bookingId: held.bookingId,

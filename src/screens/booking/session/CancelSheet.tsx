@@ -1,5 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import type {Booking, Side} from '../../../../domain/booking/booking';
+import {
+  isFree,
+  otherParty,
+  type Booking,
+  type Side,
+} from '../../../../domain/booking/booking';
 import {FREE_CANCELLATION_HOURS} from '../../../../domain/booking/cancellation';
 import {Banner} from '../../../components/Banner';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
@@ -53,26 +58,34 @@ export function CancelSheet({booking, side, onClose}: CancelSheetProps) {
       closeLabel={t('booking.cancel.keep')}
       onClose={onClose}>
       <Loaded query={quote} skeletonRows={1}>
-        {({refundMinor}) => (
-          <>
+        {({refundMinor}) =>
+          isFree(booking) ? (
             <Banner
-              tone={refundMinor > 0 ? 'info' : 'warning'}
-              text={t(`booking.cancel.${refundMinor > 0 ? side : 'late'}`, {
-                name: patientName,
-                hours: FREE_CANCELLATION_HOURS,
+              text={t('booking.cancel.free', {
+                name: otherParty(booking, booking[`${side}Id`]).name,
               })}
             />
-            <Fact
-              label={t('payments.totalPaid')}
-              value={format.money(priceMinor, currency)}
-            />
-            <Fact
-              total
-              label={t('booking.cancel.refund')}
-              value={format.money(refundMinor, currency)}
-            />
-          </>
-        )}
+          ) : (
+            <>
+              <Banner
+                tone={refundMinor > 0 ? 'info' : 'warning'}
+                text={t(`booking.cancel.${refundMinor > 0 ? side : 'late'}`, {
+                  name: patientName,
+                  hours: FREE_CANCELLATION_HOURS,
+                })}
+              />
+              <Fact
+                label={t('payments.totalPaid')}
+                value={format.money(priceMinor, currency)}
+              />
+              <Fact
+                total
+                label={t('booking.cancel.refund')}
+                value={format.money(refundMinor, currency)}
+              />
+            </>
+          )
+        }
       </Loaded>
     </ConfirmSheet>
   );

@@ -3,7 +3,11 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {otherParty, type Booking} from '../../../../domain/booking/booking';
+import {
+  isFree,
+  otherParty,
+  type Booking,
+} from '../../../../domain/booking/booking';
 import {
   canKeepTime,
   isAskedToKeep,
@@ -27,6 +31,7 @@ import {
 } from '../../../store/booking';
 import {useSide} from '../../../hooks/useUser';
 import {showFailure, showSuccess} from '../../../utils/toast';
+import {wordingOf} from '../../../utils/wording';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {CancelSheet} from './CancelSheet';
 
@@ -50,7 +55,9 @@ function Answers({booking, to, now}: AnswersProps) {
       {clash ? (
         <ClashBanner clash={clash} />
       ) : (
-        <Text variant="small">{t('reschedule.refund.kept')}</Text>
+        <Text variant="small">
+          {t('reschedule.refund.kept', wordingOf(booking))}
+        </Text>
       )}
       <Button
         label={t('reschedule.proposal.accept')}
@@ -77,7 +84,7 @@ function Answers({booking, to, now}: AnswersProps) {
       )}
       <Button
         variant="text"
-        label={t('reschedule.proposal.decline')}
+        label={t('reschedule.proposal.decline', wordingOf(booking))}
         onPress={() => setDeclining(true)}
       />
       {declining && (
@@ -144,8 +151,8 @@ export function ProposalCard({booking, now}: {booking: Booking; now: number}) {
       )}
       <Text variant="caption" color="muted">
         {t(
-          `reschedule.proposal.${hasPassed ? 'untilRefund' : 'until'}`,
-          format.moment(proposal.expiresAt),
+          `reschedule.proposal.${hasPassed && !isFree(booking) ? 'untilRefund' : 'until'}`,
+          {...format.moment(proposal.expiresAt), ...wordingOf(booking)},
         )}
       </Text>
     </Card>

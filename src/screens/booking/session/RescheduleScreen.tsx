@@ -16,6 +16,7 @@ import {useSide} from '../../../hooks/useUser';
 import {useOnline} from '../../../hooks/useOnline';
 import type {ScreenProps} from '../../../types/routes';
 import {describeFailure, showSuccess} from '../../../utils/toast';
+import {wordingOf} from '../../../utils/wording';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useCurrentFailure} from '../../../hooks/useCurrentFailure';
 import {useLateFailure} from '../../../hooks/useLateFailure';
@@ -111,7 +112,10 @@ export function RescheduleScreen({
             </Text>
           </Column>
           <Text variant="small" color="muted">
-            {t(`reschedule.explain.${side}`, {name: booking.patientName})}
+            {t(`reschedule.explain.${side}`, {
+              name: booking.patientName,
+              ...wordingOf(booking),
+            })}
           </Text>
         </Card>
       )}
@@ -119,6 +123,7 @@ export function RescheduleScreen({
         {({slots}) => (
           <SlotCalendar
             slots={slots}
+            durationMin={booking?.durationMin}
             now={now}
             value={to}
             onChange={choose}

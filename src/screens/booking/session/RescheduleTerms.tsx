@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {Booking} from '../../../../domain/booking/booking';
+import {isFree, type Booking} from '../../../../domain/booking/booking';
 import {
   FREE_CANCELLATION_HOURS,
   freeCancellationUntil,
@@ -8,6 +8,7 @@ import {termsAfterReschedule} from '../../../../domain/booking/reschedule';
 import {isExcused} from '../../../../domain/booking/proposal';
 import {Banner} from '../../../components/Banner';
 import {useFormat} from '../../../hooks/useFormat';
+import {wordingOf} from '../../../utils/wording';
 
 interface RescheduleTermsProps {
   booking: Booking;
@@ -17,7 +18,7 @@ interface RescheduleTermsProps {
 
 function changeOf({booking, to, now}: RescheduleTermsProps) {
   const terms = termsAfterReschedule(booking, to);
-  if (terms.refundable) {
+  if (terms.refundable || isFree(booking)) {
     return 'kept';
   }
   if (now >= freeCancellationUntil(terms)) {
@@ -37,6 +38,7 @@ export function RescheduleTerms(props: RescheduleTermsProps) {
       tone={change === 'lost' || change === 'shortened' ? 'warning' : 'info'}
       text={t(`reschedule.refund.${change}`, {
         ...format.moment(freeCancellationUntil({startAt: props.to}), 'medium'),
+        ...wordingOf(props.booking),
         hours: FREE_CANCELLATION_HOURS,
       })}
     />

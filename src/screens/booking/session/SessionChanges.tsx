@@ -4,7 +4,8 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  endOf,
+  isFree,
+  sessionEndOf,
   type Booking,
   type Side,
 } from '../../../../domain/booking/booking';
@@ -14,6 +15,7 @@ import {canReschedule} from '../../../../domain/booking/reschedule';
 import {isExcused, openProposal} from '../../../../domain/booking/proposal';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
+import {wordingOf} from '../../../utils/wording';
 import {CancellationTerms} from '../CancellationTerms';
 import {CancelSheet} from './CancelSheet';
 
@@ -31,9 +33,10 @@ function Terms({booking, side, now}: SessionChangesProps) {
     return (
       <Banner
         text={t(
-          now < endOf(startAt)
+          now < sessionEndOf(booking)
             ? `reschedule.proposal.closed.${side}`
             : 'booking.outcomes.notAgreed',
+          wordingOf(booking),
         )}
       />
     );
@@ -43,6 +46,7 @@ function Terms({booking, side, now}: SessionChangesProps) {
   }
   return (
     refundable &&
+    !isFree(booking) &&
     now < startAt && <Banner text={t('booking.refundable.therapist', {name})} />
   );
 }

@@ -1,11 +1,13 @@
+import Gift from 'lucide-react-native/icons/gift';
 import Repeat from 'lucide-react-native/icons/repeat';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Video from 'lucide-react-native/icons/video';
 import {useTranslation} from 'react-i18next';
-import {canJoin, otherParty} from '../../../../domain/booking/booking';
+import {canJoin, isFree, otherParty} from '../../../../domain/booking/booking';
 import {canRejoin} from '../../../../domain/call/room';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {IconLine} from '../../../components/IconLine';
 import {Row} from '../../../components/Layout';
 import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
@@ -20,8 +22,10 @@ import {useSide, useUser} from '../../../hooks/useUser';
 import type {ScreenProps} from '../../../types/routes';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
+import {GiveBack} from '../../payments/earnings/GiveBack';
 import {SessionShare} from '../../payments/earnings/SessionShare';
 import {BookAgain} from '../BookAgain';
+import {OfferAnother} from './OfferAnother';
 import {ProposalCard} from './ProposalCard';
 import {Receipt} from '../../payments/Receipt';
 import {SessionAttendance} from './SessionAttendance';
@@ -45,12 +49,19 @@ export function SessionDetailScreen({
   const again = session.data && canRejoin(session.data, now);
   const planId = session.data?.plan?.id;
   const Money = side === 'patient' ? Receipt : SessionShare;
-  const money = (
+  const money = session.data && !isFree(session.data) && (
     <Section title={t(`booking.money.${side}`)}>
       <Loaded query={payment} skeletonRows={1}>
         {paid => (
           <Card>
             <Money payment={paid} />
+            {side === 'therapist' && (
+              <GiveBack
+                payment={paid}
+                name={session.data?.patientName ?? ''}
+                now={now}
+              />
+            )}
           </Card>
         )}
       </Loaded>
@@ -90,7 +101,16 @@ export function SessionDetailScreen({
             <SessionOutcome booking={booking} side={side} />
             <ProposalCard booking={booking} now={now} />
             <Card>
-              <SessionFacts startAt={booking.startAt} />
+              <SessionFacts {...booking} />
+              {isFree(booking) && (
+                <IconLine icon={Gift}>
+                  {t(
+                    booking.firstMeeting
+                      ? 'booking.firstMeeting.offered'
+                      : 'booking.free',
+                  )}
+                </IconLine>
+              )}
               {booking.move && (
                 <Text variant="small" color="muted">
                   {t('reschedule.was', format.moment(booking.move.from))}
@@ -117,6 +137,9 @@ export function SessionDetailScreen({
                   )
                 }
               />
+            )}
+            {side === 'therapist' && (
+              <OfferAnother patientId={booking.patientId} />
             )}
             {planId !== undefined && (
               <ListRow

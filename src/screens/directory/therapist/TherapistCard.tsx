@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Gift from 'lucide-react-native/icons/gift';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Offer} from '../../../../domain/directory/browse';
@@ -24,6 +25,7 @@ interface TherapistCardProps extends Offer {
 export function TherapistCard({
   listing,
   nextSlot,
+  firstMeeting,
   score,
   reason,
   now,
@@ -74,6 +76,11 @@ export function TherapistCard({
           {reason}
         </Text>
       ) : null}
+      {firstMeeting && (
+        <IconLine icon={Gift} variant="small">
+          {t('booking.firstMeeting.offered')}
+        </IconLine>
+      )}
       <Row spread wrap style={styles.foot}>
         <IconLine icon={CalendarClock} variant="small">
           {nextSlot === null ? t('directory.noHours') : describeSlot(nextSlot)}

@@ -2,6 +2,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {isBlocked} from '../../../../domain/messages/thread';
+import type {WantedSlot} from '../../../../domain/booking/checkout';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Loaded} from '../../../components/Loaded';
@@ -29,8 +30,7 @@ export function TherapistProfileScreen({
     ...query.currentData,
     patientCountry: useUser().country,
   });
-  const book = (startAt: number) =>
-    navigation.navigate('Checkout', {therapistId, startAt});
+  const book = (slot: WantedSlot) => navigation.navigate('Checkout', slot);
   const thread = useThreads().threads.find(
     found => found.therapistId === therapistId,
   );

@@ -1,12 +1,16 @@
 import {useIsFocused} from '@react-navigation/native';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import type {ReactNode} from 'react';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SESSION_MINUTES} from '../../../../domain/booking/booking';
+import type {WantedSlot} from '../../../../domain/booking/checkout';
+import {durationOf} from '../../../../domain/booking/firstMeeting';
 import type {Listing} from '../../../../domain/directory/listing';
 import {MINUTE} from '../../../../domain/core/time';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
 import {IconLine} from '../../../components/IconLine';
 import {Loaded} from '../../../components/Loaded';
 import {ProfileHeader} from '../../../components/ProfileHeader';
@@ -16,7 +20,9 @@ import {useSlotsQuery} from '../../../store/scheduling';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {LanguageLine} from './LanguageLine';
+import {AwayNote} from '../../scheduling/slots/AwayNote';
 import {SlotCalendar} from '../../scheduling/slots/SlotCalendar';
+import {SessionChoice} from './SessionChoice';
 import {SpecialtyTags} from './SpecialtyTags';
 import {useBookLabel} from './useBookLabel';
 import {useChosenSlot} from '../../scheduling/slots/useChosenSlot';
@@ -29,7 +35,7 @@ interface TherapistProfileViewProps {
   /** The next step to offer when no slot is free. */
   whenFull?: ReactNode;
   /** Without it, as in a therapist's own preview, nothing can be booked. */
-  onBook?(startAt: number): void;
+  onBook?(slot: WantedSlot): void;
   /** Drawn under the calendar. */
   children?: ReactNode;
 }
@@ -52,6 +58,8 @@ export function TherapistProfileView({
   );
   const [chosen, choose, clashAt] = useChosenSlot(query.data?.slots, now);
   const bookLabel = useBookLabel(chosen, now);
+  const [prefersMeeting, setPrefersMeeting] = useState(true);
+  const firstMeeting = prefersMeeting ? query.data?.firstMeeting : undefined;
 
   return (
     <Screen
@@ -82,7 +90,10 @@ export function TherapistProfileView({
           <Button
             label={bookLabel}
             disabled={!chosen || !onBook}
-            onPress={() => chosen && onBook?.(chosen)}
+            onPress={() =>
+              chosen &&
+              onBook?.({therapistId: listing.id, startAt: chosen, firstMeeting})
+            }
           />
         )
       }>
@@ -92,16 +103,37 @@ export function TherapistProfileView({
         <SpecialtyTags specialties={listing.specialties} />
       </Card>
       <Loaded query={query} skeletonRows={2}>
-        {({slots}) => (
-          <SlotCalendar
-            slots={slots}
-            now={now}
-            value={chosen}
-            onChange={choose}
-            clashAt={clashAt}
-            whenFull={whenFull}
-          />
-        )}
+        {({slots, away, notTakingNew, firstMeeting: offered}) =>
+          notTakingNew ? (
+            <Card>
+              <EmptyState
+                icon={DoorClosed}
+                title={t('waitingList.notTakingNew')}>
+                {whenFull}
+              </EmptyState>
+            </Card>
+          ) : (
+            <>
+              {offered && (
+                <SessionChoice
+                  listing={listing}
+                  value={prefersMeeting}
+                  onChange={setPrefersMeeting}
+                />
+              )}
+              {away && <AwayNote away={away} name={listing.name} />}
+              <SlotCalendar
+                slots={slots}
+                durationMin={durationOf({firstMeeting})}
+                now={now}
+                value={chosen}
+                onChange={choose}
+                clashAt={clashAt}
+                whenFull={whenFull}
+              />
+            </>
+          )
+        }
       </Loaded>
       {children}
     </Screen>

@@ -28,6 +28,7 @@ import {UnreadableChanges} from '../../sealing/items/UnreadableChanges';
 import {SafetyLinks} from './SafetyLinks';
 import {BookAgain} from '../../booking/BookAgain';
 import {ProposalCard} from '../../booking/session/ProposalCard';
+import {OfferCard} from '../../plans/OfferCard';
 import {PlanCard} from '../../plans/PlanCard';
 import {useOpenPlans} from '../../../hooks/useOpenPlans';
 import {firstNameOf} from './firstName';
@@ -43,12 +44,13 @@ export function HomeScreen() {
   const now = useNow();
   const {query, recent, overrunning, next, later, calledOff, past} =
     usePatientSessions(now);
-  const {plans} = useOpenPlans(now);
+  const {plans, offers} = useOpenPlans(now);
   const ended = [...overrunning, ...past.items];
   const last = ended.find(({status}) => status === 'completed');
   // A plan's own card leads to its first session, at the plan's price.
   const awaited = useAwaitedThreads().filter(
-    ({therapistId}) => !plans.some(plan => plan.therapistId === therapistId),
+    ({therapistId}) =>
+      ![...plans, ...offers].some(plan => plan.therapistId === therapistId),
   );
   const pending = usePendingPayment();
   const isInCare =
@@ -56,6 +58,7 @@ export function HomeScreen() {
     awaited.length > 0 ||
     next !== undefined ||
     plans.length > 0 ||
+    offers.length > 0 ||
     last !== undefined;
   const lost = lostTherapist(useThreads().threads, now);
   const hasBooked = recent.length > 0 || ended.length > 0;
@@ -82,6 +85,9 @@ export function HomeScreen() {
       {overrunning.map(rowOf)}
       {recent.map(booking => (
         <ProposalCard key={booking.id} booking={booking} now={now} />
+      ))}
+      {offers.map(offer => (
+        <OfferCard key={offer.id} offer={offer} now={now} />
       ))}
       <Loaded query={query} skeletonRows={2}>
         {() =>

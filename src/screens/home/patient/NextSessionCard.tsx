@@ -64,7 +64,7 @@ export function NextSessionCard({
             </Text>
             <Text
               variant="small"
-              color="onBar">{`${format.day(startAt, now)}, ${format.sessionTime(startAt)} · ${format.zone}`}</Text>
+              color="onBar">{`${format.day(startAt, now)}, ${format.sessionTime(booking)} · ${format.zone}`}</Text>
           </Column>
           <ChevronRight size={20} color={colors.onBar} />
         </Row>

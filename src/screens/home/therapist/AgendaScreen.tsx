@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {addDays, startOfDate} from '../../../../domain/core/time';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
-import {Column, Row} from '../../../components/Layout';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
@@ -14,7 +14,10 @@ import {useSessionsQuery} from '../../../store/booking';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {useKeptHours} from '../../../hooks/useKeptHours';
-import {DaySessions} from './DaySessions';
+import {useOnline} from '../../../hooks/useOnline';
+import {useSuspended} from '../../../hooks/useSuspended';
+import {AgendaDay} from './AgendaDay';
+import {useOpenHours} from './useOpenHours';
 import {DAYS_IN_WEEK, WeekPager} from './WeekPager';
 
 /** Over twice what a week can hold, which leaves room for cancelled sessions. */
@@ -24,6 +27,8 @@ export function AgendaScreen() {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const online = useOnline();
+  const suspended = useSuspended();
   const now = useNow();
   const today = format.dateOf(now);
   const [chosen, setChosen] = useState<string>();
@@ -48,6 +53,16 @@ export function AgendaScreen() {
   const inWeek =
     week.currentData &&
     [...week.currentData, ...kept].sort((a, b) => a.startAt - b.startAt);
+  const confirmed = week.currentData?.filter(
+    ({status}) => status === 'confirmed',
+  );
+  const {open, daysOff, toggle, isSaving} = useOpenHours(
+    range,
+    [...(confirmed ?? []), ...kept],
+    now,
+  );
+  const isBlank =
+    open.length === 0 && !dates.some(date => daysOff.includes(date));
 
   return (
     <Screen onRefresh={week.refetch}>
@@ -63,54 +78,49 @@ export function AgendaScreen() {
             onPress={() => setChosen(undefined)}
           />
         )}
+        {!suspended && (
+          <Button
+            variant="outline"
+            icon={TreePalm}
+            label={t('timeOff.action')}
+            onPress={() => navigation.navigate('TimeOff', {from: firstDate})}
+          />
+        )}
+        {(open.length > 0 || !online) && (
+          <Text variant="small" color="muted">
+            {t(online ? 'agenda.hint' : 'agenda.offlineHint')}
+          </Text>
+        )}
       </Section>
       <Loaded
         query={{...week, data: inWeek}}
         empty={
-          <EmptyState
-            icon={CalendarDays}
-            title={t('agenda.empty')}
-            text={t('agenda.emptyText')}>
-            <Button
-              variant="outline"
-              label={t('availability.reviewHours')}
-              onPress={() => navigation.navigate('Availability')}
-            />
-          </EmptyState>
+          isBlank ? (
+            <EmptyState
+              icon={CalendarDays}
+              title={t('agenda.empty')}
+              text={t('agenda.emptyText')}>
+              <Button
+                variant="outline"
+                label={t('availability.reviewHours')}
+                onPress={() => navigation.navigate('Availability')}
+              />
+            </EmptyState>
+          ) : undefined
         }>
         {all =>
-          dates.map(date => {
-            const from = startOfDate(date, format.timeZone);
-            const to = startOfDate(addDays(date, 1), format.timeZone);
-            const sessions = all.filter(
-              ({startAt}) => startAt >= from && startAt < to,
-            );
-            const name = format.date(date, 'medium');
-            return (
-              <Column
-                key={date}
-                role="group"
-                aria-label={format.date(date, 'long')}>
-                <Row spread wrap>
-                  <Text
-                    variant="label"
-                    role="heading"
-                    aria-level={3}
-                    color={date === today ? 'primary' : 'text'}>
-                    {date === today
-                      ? `${t('common.today')} · ${name}`
-                      : capitalize(name)}
-                  </Text>
-                  {sessions.length === 0 && (
-                    <Text variant="small" color="muted">
-                      {t('agenda.freeDay')}
-                    </Text>
-                  )}
-                </Row>
-                <DaySessions sessions={sessions} now={now} />
-              </Column>
-            );
-          })
+          dates.map(date => (
+            <AgendaDay
+              key={date}
+              date={date}
+              sessions={all}
+              hours={open}
+              isOff={daysOff.includes(date)}
+              now={now}
+              disabled={!online || isSaving}
+              onToggle={toggle}
+            />
+          ))
         }
       </Loaded>
     </Screen>

@@ -32,7 +32,9 @@ export function DaySessions({sessions, now}: DaySessionsProps) {
     if (booking.status === 'confirmed' && clashes(booking.startAt)) {
       return t('agenda.underEvent');
     }
-    return isFirst(booking) ? t('dashboard.firstSession') : undefined;
+    return isFirst(booking) && !booking.firstMeeting
+      ? t('dashboard.firstSession')
+      : undefined;
   }
 
   return sessions.map(booking =>

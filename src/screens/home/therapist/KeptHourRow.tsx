@@ -3,6 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isOffer} from '../../../../domain/plans/plan';
 import {ListRow} from '../../../components/ListRow';
 import {Tag} from '../../../components/Tag';
 import {useFormat} from '../../../hooks/useFormat';
@@ -26,7 +27,7 @@ interface KeptHourRowProps {
   clashing: boolean;
 }
 
-/** A plan's unpaid hour or a proposed time, among a day's sessions. */
+/** A plan's unpaid hour, an offer or a proposed time, among a day's sessions. */
 export const KeptHourRow = memo(function Kept({
   hour,
   now,
@@ -35,21 +36,25 @@ export const KeptHourRow = memo(function Kept({
   const {t} = useTranslation();
   const format = useFormat();
   const open = useOpenKeptHour();
-  const isOfPlan = 'keptBy' in hour;
+  const plan = 'keptBy' in hour ? hour.keptBy : undefined;
+  const isOfPlan = plan && !isOffer(plan);
 
   return (
     <ListRow
       icon={isOfPlan ? Repeat : CalendarClock}
       tone={clashing ? 'warning' : undefined}
-      title={format.time(hour.startAt)}
-      subtitle={[hour.patientName, clashing && t('agenda.underEvent')]
+      title={hour.patientName}
+      subtitle={[format.sessionTime(hour), clashing && t('agenda.underEvent')]
         .filter(Boolean)
         .join(' · ')}
       trailing={
         isOfPlan ? (
-          <HourTag plan={hour.keptBy} at={hour.startAt} now={now} />
+          <HourTag plan={plan} at={hour.startAt} now={now} />
         ) : (
-          <Tag tone="neutral" label={t('agenda.proposed')} />
+          <Tag
+            tone="neutral"
+            label={t(plan ? 'offer.tag' : 'agenda.proposed')}
+          />
         )
       }
       onPress={() => open(hour)}

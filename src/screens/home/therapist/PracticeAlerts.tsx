@@ -52,6 +52,13 @@ export function PracticeAlerts({now}: {now: number}) {
           action={{label: t('availability.openHours'), onPress}}
         />
       )}
+      {needsHours && hours?.notTakingNew && !isFull && (
+        <Banner
+          tone="neutral"
+          text={t('availability.newPatients.reminder')}
+          action={{label: t('dashboard.review'), onPress}}
+        />
+      )}
       {link?.failure && link.failure.problem !== 'outage' && (
         <Banner
           tone="warning"

@@ -25,6 +25,7 @@ import {useNow} from '../../../hooks/useNow';
 import {useTakenTime} from '../../../hooks/useTakenTime';
 import {CalendarCard} from './CalendarCard';
 import {DateChanges} from './DateChanges';
+import {NewPatients} from './NewPatients';
 import {NoticeField} from './NoticeField';
 import {OutsideSessions} from './OutsideSessions';
 import {SlotPreview} from './SlotPreview';
@@ -93,6 +94,7 @@ export function AvailabilityScreen() {
               onChange={exceptions => edit({exceptions})}
             />
             {!calendarFirst && <CalendarCard now={now} />}
+            <NewPatients hours={hours} onChange={edit} />
             <NoticeField
               value={noticeHoursOf(hours)}
               onChange={noticeHours => edit({noticeHours})}

@@ -19,10 +19,14 @@ const fingerprint = ({
   rules,
   exceptions,
   noticeHours,
+  firstMeeting = false,
+  notTakingNew = false,
 }: Availability) =>
   JSON.stringify([
     timezone,
     noticeHoursOf({noticeHours}),
+    firstMeeting,
+    notTakingNew,
     WEEKDAYS.map(weekday => hoursOn(rules, weekday)),
     listChanges(exceptions),
   ]);

@@ -19,6 +19,7 @@ import {Slot} from './Slot';
 
 interface SlotCalendarProps {
   slots: number[];
+  durationMin?: number;
   now: number;
   value: number | undefined;
   onChange(slot: number | undefined): void;
@@ -30,6 +31,7 @@ interface SlotCalendarProps {
 /** The bookable days and one day's free hours, in the viewer's zone. */
 export function SlotCalendar({
   slots,
+  durationMin,
   now,
   value,
   onChange,
@@ -107,6 +109,7 @@ export function SlotCalendar({
           <View key={slot} style={[styles.cell, isLargeText() && styles.wide]}>
             <Slot
               startAt={slot}
+              durationMin={durationMin}
               chosen={slot === value}
               clash={clashAt?.(slot)}
               onPress={() => {
