@@ -42,7 +42,7 @@ export const chooseRoleCall = defineCall()({
     displayName: personNameSchema,
     country: residenceSchema.refine(
       country => !hasCrisisLinesOnly(country),
-      'market.crisisLinesOnly',
+      'market.notAvailable',
     ),
     adult: z.boolean().refine(Boolean, 'account.adultsOnly'),
     language: languageSchema,

@@ -55,17 +55,15 @@ export function ChooseRoleScreen() {
   const name = useController({control, name: 'displayName'});
   const country = useController({control, name: 'country'});
   const adult = useController({control, name: 'adult'});
-  // It moves beside Continue once it has stopped it, since the field can be out of sight.
-  const limits = (
-    <CountryLimits role={role.field.value} country={country.field.value} />
-  );
 
   return (
     <Screen
       footer={
         <>
           {error && <Banner tone="danger" text={describeFailure(error)} />}
-          {country.fieldState.error && limits}
+          {country.fieldState.error && (
+            <Field error={country.fieldState.error.message} />
+          )}
           <Field error={adult.fieldState.error?.message}>
             <Choice
               role="checkbox"
@@ -123,7 +121,7 @@ export function ChooseRoleScreen() {
           country.field.onChange(next);
         }}
       />
-      {!country.fieldState.error && limits}
+      <CountryLimits role={role.field.value} country={country.field.value} />
       <Button
         variant="text"
         label={t('account.otherAccount')}

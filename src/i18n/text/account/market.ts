@@ -1,4 +1,5 @@
 export const es = {
+  notAvailable: 'No puedes crear una cuenta desde este país.',
   crisisLinesOnly:
     'Amaina no está disponible en este país. Sus líneas de ayuda sí: están en Crisis, sin necesidad de cuenta.',
   notBookable: 'Tu perfil no aparece en las búsquedas.',
@@ -12,11 +13,12 @@ export const es = {
     bankCountryNotServed:
       'Amaina no puede transferir al país de tu banco. Indica una cuenta de otro país.',
     currencyNotServed:
-      'Amaina no puede cobrar en la moneda de este precio, así que no se pueden reservar sesiones con él.',
+      'Amaina no puede cobrar en la moneda del precio, así que no se pueden reservar sesiones.',
   },
 };
 
 export const en: typeof es = {
+  notAvailable: 'You cannot create an account from this country.',
   crisisLinesOnly:
     'Amaina is not available in this country. Its helplines are: they are under Crisis, with no account needed.',
   notBookable: 'Your profile does not show in searches.',
@@ -30,11 +32,12 @@ export const en: typeof es = {
     bankCountryNotServed:
       'Amaina cannot send transfers to your bank’s country. Give an account in another country.',
     currencyNotServed:
-      'Amaina cannot charge in the currency of this price, so sessions cannot be booked at it.',
+      'Amaina cannot charge in the price’s currency, so sessions cannot be booked.',
   },
 };
 
 export const pt: typeof es = {
+  notAvailable: 'Não é possível criar uma conta a partir deste país.',
   crisisLinesOnly:
     'A Amaina não está disponível neste país. As linhas de ajuda estão: ficam em Crise, sem precisar de conta.',
   notBookable: 'Seu perfil não aparece nas buscas.',
@@ -48,6 +51,6 @@ export const pt: typeof es = {
     bankCountryNotServed:
       'A Amaina não pode transferir para o país do seu banco. Informe uma conta de outro país.',
     currencyNotServed:
-      'A Amaina não pode cobrar na moeda deste preço, então não é possível reservar sessões com ele.',
+      'A Amaina não pode cobrar na moeda do preço, então não é possível reservar sessões.',
   },
 };
