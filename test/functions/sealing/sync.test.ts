@@ -105,6 +105,16 @@ test('a change rewrites one page, and a phone that was away gets edits and delet
   );
 });
 
+test('a refresh that finds nothing new tells no listener, which might ask for another', async () => {
+  await storeOldEntries(1);
+  const journal = (await phoneOf(ana)).show(JOURNAL);
+  await expectTexts(journal, ['0']);
+  const before = journal.state.get();
+
+  await journal.refresh();
+  expect(journal.state.get()).toBe(before);
+});
+
 test('a write that is committed after a later one is not missed', async () => {
   const store = (text, changedAt) => {
     const [path, fields] = sealedDocument(
