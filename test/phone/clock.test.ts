@@ -75,6 +75,25 @@ describe('a phone an hour fast', () => {
     expect(serverNow()).toBe(trueNow());
   });
 
+  test('keeps the time when its clock is set in front, offline too, and takes no sleep for that', async () => {
+    const turnTo = state => {
+      AppState.currentState = state;
+      AppState.addEventListener.mock.lastCall[1](state);
+    };
+    await start();
+    callServer.mockRejectedValue(new Error('offline'));
+    turnTo('active');
+    jest.setSystemTime(Date.now() + HOUR);
+    expect(serverNow()).toBe(trueNow());
+
+    turnTo('background');
+    expect([...stored.values()]).toEqual([`${-2 * HOUR}`]);
+    jest.setSystemTime(Date.now() + 8 * HOUR);
+    turnTo('active');
+    expect(serverNow()).toBe(trueNow() + 8 * HOUR);
+    turnTo('background');
+  });
+
   test('notices its clock being put right', async () => {
     await start();
     jest.setSystemTime(trueNow());

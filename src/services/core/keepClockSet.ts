@@ -1,10 +1,15 @@
 import {AppState} from 'react-native';
 import {SECOND} from '../../../domain/core/time';
-import {phoneClockOrigin, recallClock, setClock} from './clock';
+import {
+  SMALLEST_JUMP,
+  noteInFront,
+  phoneClockOrigin,
+  recallClock,
+  setClock,
+} from './clock';
 import type {Services} from './services';
 
 const CHECK_INTERVAL = 30 * SECOND;
-const SMALLEST_JUMP = 30 * SECOND;
 
 /** Asks the server for the time at sign-in, again until it answers, and whenever the phone's clock has jumped. */
 export function keepClockSet(services: Services): void {
@@ -13,6 +18,7 @@ export function keepClockSet(services: Services): void {
   let checking: ReturnType<typeof setInterval> | undefined;
 
   async function check() {
+    noteInFront(services, AppState.currentState === 'active');
     const origin = phoneClockOrigin();
     if (auth.currentUser && Math.abs(origin - askedFrom) > SMALLEST_JUMP) {
       askedFrom = origin;
