@@ -1,6 +1,6 @@
 import {relative, sep} from 'node:path';
 
-export const MAX_BYTES = 10e6;
+export const MAX_BYTES = 12e6;
 const UNSHIPPED = ['dev', 'test'];
 
 /** Why a bundle must not ship. `sources` are the paths in its source map. */

@@ -3,11 +3,11 @@ import {bundleFaults} from '../../scripts/bundleFaults';
 
 const sources = (...paths) => paths.map(path => resolve(path));
 
-test("a bundle of 10 MB ships, whatever a library's own folders are called", () => {
+test("a bundle of 12 MB ships, whatever a library's own folders are called", () => {
   expect(
     bundleFaults(
       sources('index.js', 'node_modules/a/dev/b.js', 'device.ts'),
-      10e6,
+      12e6,
     ),
   ).toEqual([]);
 });
@@ -16,11 +16,11 @@ test('each file from dev/ or test/ is named, and so is one byte too many', () =>
   expect(
     bundleFaults(
       sources('dev/settings.ts', 'App.tsx', 'test/run.ts'),
-      10e6 + 1,
+      12e6 + 1,
     ),
   ).toEqual([
     'it holds dev/settings.ts',
     'it holds test/run.ts',
-    'its bytecode is over 10 MB',
+    'its bytecode is over 12 MB',
   ]);
 });
