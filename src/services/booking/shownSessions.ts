@@ -73,7 +73,7 @@ export const watchComingSessions =
     const kept = keptSessionsOf(vault);
     const threads = threadsOf(vault, range.as);
     let stop = reread(
-      [threads.state, kept.byDate],
+      [threads.state, threads.feed.status, kept.byDate],
       async () => {
         const {answered, failure} = threads.feed.status.get();
         if (answered || failure) {
