@@ -53,7 +53,14 @@ function openDrafts({storage, keyring, queue}: Vault) {
 
   function set(name: string, draft: unknown): Promise<void> {
     interrupted.delete(name);
-    unwritten.add(name);
+    // A tap in an editor that holds no writing changes nothing on the phone.
+    if (
+      draft === null ||
+      !state.get().loaded ||
+      ![get(name), draft].every(isEmptyDraft)
+    ) {
+      unwritten.add(name);
+    }
     show(name, draft);
     return persist();
   }
