@@ -87,19 +87,36 @@ service cloud.firestore {
     }
 
     match /therapistProfiles/{therapistId} {
+      function isTraining(entries, index) {
+        return entries.size() <= index || (hasExactly(entries[index], ['title', 'school', 'year'])
+          && isText(entries[index].title + entries[index].school + entries[index].year, 0, 3000));
+      }
+
+      function isChoices(choices, most) {
+        return choices is list && choices.size() <= most && isText(choices.join(''), 0, 20 * most);
+      }
+
       // Looser than the form's rules, so that an unfinished or overlong answer is kept. Nothing is published from a draft.
       function isDraft(draft) {
-        return hasExactly(draft, ['name', 'photo', 'bio', 'gender', 'specialties', 'languages', 'price', 'currency', 'licenseCountry', 'licenseNumber'])
-          && isText(draft.name, 0, 500)
-          && (draft.photo == null || isText(draft.photo, 1, 53336))
-          && isText(draft.bio, 0, 20000)
-          && draft.gender in [null, 'female', 'male', 'nonBinary']
-          && draft.specialties is list && draft.specialties.size() <= 6 && isText(draft.specialties.join(''), 0, 120)
-          && draft.languages is list && draft.languages.size() <= 3 && draft.languages.hasOnly(['es', 'en', 'pt'])
-          && isText(draft.price, 0, 500)
-          && isText(draft.currency, 3, 3)
-          && (draft.licenseCountry == null || isText(draft.licenseCountry, 2, 2))
-          && isText(draft.licenseNumber, 0, 500);
+        let training = draft.get('training', []);
+        return draft.keys().hasOnly(['name', 'photo', 'bio', 'gender', 'practisingSince', 'specialties', 'languages', 'approaches',
+            'firstSession', 'price', 'currency', 'licenseCountry', 'licenseNumber', 'showsLicense', 'training'])
+          && isText(draft.get('name', ''), 0, 500)
+          && (draft.get('photo', null) == null || isText(draft.photo, 1, 53336))
+          && isText(draft.get('bio', ''), 0, 20000)
+          && draft.get('gender', null) in [null, 'female', 'male', 'nonBinary']
+          && isText(draft.get('practisingSince', ''), 0, 500)
+          && isChoices(draft.get('specialties', []), 6)
+          && isChoices(draft.get('languages', []), 3) && draft.get('languages', []).hasOnly(['es', 'en', 'pt'])
+          && isChoices(draft.get('approaches', []), 3)
+          && isText(draft.get('firstSession', ''), 0, 20000)
+          && isText(draft.get('price', ''), 0, 500)
+          && isText(draft.get('currency', 'USD'), 3, 3)
+          && (draft.get('licenseCountry', null) == null || isText(draft.licenseCountry, 2, 2))
+          && isText(draft.get('licenseNumber', ''), 0, 500)
+          && draft.get('showsLicense', false) is bool
+          && training is list && training.size() <= 4
+          && isTraining(training, 0) && isTraining(training, 1) && isTraining(training, 2) && isTraining(training, 3);
       }
 
       function isOwnDraft() {
@@ -114,6 +131,11 @@ service cloud.firestore {
 
     match /therapistListings/{therapistId} {
       allow get: if signedIn();
+    }
+
+    // Visitors see estimates too.
+    match /rates/{table} {
+      allow get: if true;
     }
 
     match /invitations/{code} {

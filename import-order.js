@@ -19,6 +19,7 @@ const ORDER = {
   'functions/src': `collections core gateways account assistant scheduling
     directory payments booking plans call messages patients safety notices
     verification support privacy pages migrations .`,
+  'functions/src/directory': 'rates .',
   'functions/src/payments': 'charges earnings .',
   'functions/src/scheduling': 'slots calendar .',
 

@@ -1,6 +1,7 @@
 import type {Context} from '../../functions/src/core/context';
 import {seedQueue} from './applicants';
 import {seedPractice} from './practice';
+import {seedRates} from './rates';
 import {ROSTER} from './roster';
 import {createTherapist} from './therapists';
 
@@ -20,5 +21,9 @@ export async function seedSamples(
     await seedQueue(context);
   }
   await createTherapist(context, camila!);
-  await Promise.all([seedOthers(), livedIn && seedPractice(context)]);
+  await Promise.all([
+    seedOthers(),
+    seedRates(context),
+    livedIn && seedPractice(context),
+  ]);
 }

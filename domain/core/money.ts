@@ -27,6 +27,11 @@ export type Currency = keyof typeof CURRENCY_DECIMALS;
 export const CURRENCIES = Object.keys(CURRENCY_DECIMALS) as Currency[];
 export const currencySchema = z.enum(CURRENCIES);
 
+export interface Price {
+  priceMinor: number;
+  currency: Currency;
+}
+
 /** The most that the card processor charges at once. */
 export const MAX_CHARGE_MINOR = 99_999_999;
 

@@ -57,6 +57,9 @@ export const ELSEWHERE = 'ZZ';
 export const residenceSchema = z.enum([...COUNTRY_CODES, ELSEWHERE]);
 export type Residence = z.infer<typeof residenceSchema>;
 
+export const currencyOf = (country: Residence): Currency =>
+  country === ELSEWHERE ? 'USD' : COUNTRIES[country].currency;
+
 /** The card processor forbids any dealing with Cuba, so no setting can serve it. */
 export const hasCrisisLinesOnly = (country: Residence): boolean =>
   country === 'CU';

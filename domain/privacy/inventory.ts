@@ -150,6 +150,7 @@ const INVENTORY = {
   callCounts: {owner: 'idPrefix', export: false, purge: 'delete'},
   signInCodes: {export: false, purge: 'goneBefore'},
   directory: {export: false, purge: 'goneBefore'},
+  rates: {export: false, purge: 'keep'},
   payoutBatches: {export: false, purge: 'keep'},
   receiptSeries: {export: false, purge: 'keep'},
   keyProofs: {export: false, purge: 'keep'},

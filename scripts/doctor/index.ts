@@ -6,6 +6,7 @@ import {factsOf} from '../../functions/src/core/log';
 import {Fault, type Check} from './check';
 import {auth, firestore, serverKey} from './firebase';
 import {currencies, processor, webhook} from './processor';
+import {exchangeRates} from './rates';
 import {relay} from './relay';
 import {calendar, mail, model} from './services';
 
@@ -20,6 +21,7 @@ const CHECKS = [
   calendar,
   model,
   relay,
+  exchangeRates,
 ];
 
 /** No check sends a user's words, so a service's own message is safe to show. */

@@ -9,7 +9,7 @@ import {
   type DateStyle,
 } from '../../domain/core/formatTime';
 import {languageOf} from '../../domain/core/language';
-import {formatMoney, type Currency} from '../../domain/core/money';
+import {formatMoney, type Currency, type Price} from '../../domain/core/money';
 import {dayNumber, localDate} from '../../domain/core/time';
 import {serverNow} from '../services/core/clock';
 import {useTimeZone} from './useTimeZone';
@@ -73,13 +73,7 @@ export function useFormat() {
         `${time(session.startAt)}–${time(sessionEndOf(session))}`,
       money: (minor: number, currency: Currency) =>
         formatMoney(minor, currency, language),
-      price: ({
-        priceMinor,
-        currency,
-      }: {
-        priceMinor: number;
-        currency: Currency;
-      }) =>
+      price: ({priceMinor, currency}: Price) =>
         priceMinor === 0
           ? t('booking.free')
           : formatMoney(priceMinor, currency, language),

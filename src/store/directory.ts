@@ -11,6 +11,7 @@ import {
   watchHasAnswered,
   watchResponse,
 } from '../services/directory/matching';
+import {watchRates} from '../services/directory/rates';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 
@@ -26,6 +27,7 @@ export const {useMatchesQuery} = matchesApi;
 
 export const {
   useListingQuery,
+  useRatesQuery,
   useBrowseInfiniteQuery,
   useQuestionnaireQuery,
   useHasAnsweredQuery,
@@ -33,6 +35,7 @@ export const {
 } = matchesApi.injectEndpoints({
   endpoints: build => ({
     listing: build.query(live(watchListing)),
+    rates: build.query(live(watchRates)),
     browse: build.infiniteQuery<BrowsePage, Filters, Cursor | null>({
       queryFn: ({queryArg, pageParam}, queryApi) =>
         browse.queryFn({...queryArg, after: pageParam}, queryApi),

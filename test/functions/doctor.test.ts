@@ -1,7 +1,8 @@
 import {raw} from 'express';
 import {GrpcStatus, Query} from 'firebase-admin/firestore';
+import {seedRates} from '../../dev/samples/rates';
 import {webhookTo} from '../../dev/standIns/cards/merchant';
-import {HOUR} from '../../domain/core/time';
+import {DAY, HOUR} from '../../domain/core/time';
 import {indexes} from '../../firestore.indexes.json';
 import {googleCalendar} from '../../functions/src/gateways/googleCalendar';
 import {proveKey} from '../../functions/src/migrations/keyInUse';
@@ -36,6 +37,7 @@ beforeEach(async () => {
   relay = await startRelay(context.settings.TURN_SECRET);
   context.settings.TURN_URLS = [relay.url];
   await proveKey.run(context);
+  await seedRates(context);
 });
 afterEach(() => relay.close());
 
@@ -151,13 +153,22 @@ test('doctor passes a sound service, and leaves only a mail behind', async () =>
   const report = await doctor.run(world.context);
 
   expect(report.match(/(?<=^✓ )[^:]+/gm).join()).toBe(
-    'Firestore,Auth,Server key,Card processor,Currencies,Webhook,Mail,Calendar,Model,Relay',
+    'Firestore,Auth,Server key,Card processor,Currencies,Webhook,Mail,Calendar,Model,Relay,Exchange rates',
   );
   expect(report).toContain('trying its API takes a linked calendar');
   expect(world.standIns.mail.state.inbox).toMatchObject([
     {to: 'hola@amaina.example'},
   ]);
   expect(world.standIns.cards.state.intents).toEqual({});
+});
+
+test('doctor reports stale exchange rates', async () => {
+  const {context, clock} = world;
+  await seedRates({...context, now: () => clock.now - 15 * DAY});
+
+  await expect(doctor.run(context)).rejects.toThrow(
+    /✗ Exchange rates: .* 15 days ago.*\n.*set-rates/,
+  );
 });
 
 test('the guide lists every event that doctor asks of the webhook', () => {

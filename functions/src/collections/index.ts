@@ -13,6 +13,7 @@ import type {Role} from '../../../domain/core/role';
 import type {Listing} from '../../../domain/directory/listing';
 import type {SavedMatches} from '../../../domain/directory/matching/matches';
 import type {QuestionnaireResponse} from '../../../domain/directory/matching/questionnaire';
+import type {Rates} from '../../../domain/directory/rates';
 import type {ReadMarker} from '../../../domain/messages/reading';
 import type {Thread} from '../../../domain/messages/thread';
 import type {NoticePreferences} from '../../../domain/notices/preferences';
@@ -86,6 +87,8 @@ export const questionnaireResponses = defineCollection<QuestionnaireResponse>(
 );
 
 export const savedMatches = defineCollection<SavedMatches>('matches');
+
+export const rateTables = defineCollection<Rates>('rates');
 
 // Scheduling
 

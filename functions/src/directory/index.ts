@@ -1,6 +1,8 @@
 import type {Area} from '../core/area';
 import {browseTherapists} from './browseTherapists';
 import {matchTherapists} from './matchTherapists';
+import {setRates, showRates} from './rates/commands';
+import {checkRates} from './rates/table';
 import {
   refreshOnAvailability,
   refreshOnBooking,
@@ -11,6 +13,7 @@ import {reopenMatches} from './reopenMatches';
 
 export const directory: Area = {
   endpoints: [browseTherapists, matchTherapists, reopenMatches],
-  jobs: [renewDirectory],
+  jobs: [renewDirectory, checkRates],
   triggers: [refreshOnBooking, refreshOnAvailability, refreshOnPlan],
+  commands: [showRates, setRates],
 };

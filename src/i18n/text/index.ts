@@ -31,6 +31,7 @@ export * as operator from './account/operator';
 export * as patients from './patients/patients';
 export * as payments from './payments/payments';
 export * as plans from './plans';
+export * as prices from './directory/prices';
 export * as privacy from './privacy/privacy';
 export * as profile from './verification/profile';
 export * as record from './record';

@@ -5,6 +5,7 @@ import {receiptStatusOf, type Payment} from '../../../domain/payments/payment';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
+import {Estimate} from '../../components/Estimate';
 import {Fact} from '../../components/Fact';
 import {Column, Row} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
@@ -36,7 +37,13 @@ function PaymentCard({payment, missed, onPress}: PaymentCardProps) {
   return (
     <Card onPress={onPress}>
       <Row spread wrap>
-        <Text variant="heading">{format.money(amountMinor, currency)}</Text>
+        <Column gap={0}>
+          <Text variant="heading">{format.money(amountMinor, currency)}</Text>
+          <Estimate
+            of={{priceMinor: amountMinor, currency}}
+            paidAt={payment.paidAt}
+          />
+        </Column>
         <Tag
           tone={STATUS_TONES[status]}
           label={t(`payments.statuses.${status}`)}

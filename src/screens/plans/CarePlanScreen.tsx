@@ -18,6 +18,7 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ClashBanner} from '../../components/ClashBanner';
+import {Estimate} from '../../components/Estimate';
 import {IconLine} from '../../components/IconLine';
 import {Row} from '../../components/Layout';
 import {Loaded} from '../../components/Loaded';
@@ -131,11 +132,14 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
             {t('plans.sessions', {count: plan.sessions})}
           </IconLine>
         )}
-        <IconLine icon={Wallet}>
-          {t('plans.perSession', {
-            price: format.money(plan.priceMinor, plan.currency),
-          })}
-        </IconLine>
+        <Row wrap>
+          <IconLine icon={Wallet}>
+            {t('plans.perSession', {
+              price: format.money(plan.priceMinor, plan.currency),
+            })}
+          </IconLine>
+          <Estimate of={plan} />
+        </Row>
         {status === 'proposed' && (
           <Text variant="small" color="muted">
             {t('plans.answerBy', format.moment(plan.expiresAt))}

@@ -9,6 +9,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ClashBanner} from '../../components/ClashBanner';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {Estimate} from '../../components/Estimate';
 import {IconLine} from '../../components/IconLine';
 import {Column} from '../../components/Layout';
 import {Text} from '../../components/Text';
@@ -90,6 +91,7 @@ export function OfferCard({offer, now}: OfferProps) {
         <Text variant="strong" color="primary">
           {format.price(offer)}
         </Text>
+        <Estimate of={offer} />
       </Column>
       {status === 'proposed' && <Answers offer={offer} now={now} />}
     </Card>

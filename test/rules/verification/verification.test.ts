@@ -12,11 +12,21 @@ import {
 } from '../../support/rules';
 
 const draft = blankForm(accountOf('therapist'));
+const degree = {title: 'Maestría', school: 'Uniandes', year: '2017'};
 
 describeAccess({
   path: 'therapistProfiles/therapist',
   data: {draft},
-  change: {draft: {...draft, bio: 'é'.repeat(1500), specialties: ['grief']}},
+  change: {
+    draft: {
+      ...draft,
+      bio: 'é'.repeat(1500),
+      specialties: ['grief'],
+      approaches: ['cognitiveBehavioral'],
+      showsLicense: false,
+      training: Array(4).fill(degree),
+    },
+  },
   allow: {
     get: [...ANY_THERAPIST, 'verifier'],
     list: ['verifier'],
@@ -32,6 +42,11 @@ describeAccess({
     'a place in the queue': {waitingSince: 1},
     'an unknown field in the draft': {draft: {...draft, verified: true}},
     'a photo over 40 KB': {draft: {...draft, photo: 'A'.repeat(54_000)}},
+    'four approaches': {draft: {approaches: Array(4).fill('emdr')}},
+    'five degrees': {draft: {training: Array(5).fill(degree)}},
+    'a degree that calls itself verified': {
+      draft: {training: [degree, {...degree, verified: true}]},
+    },
     'seven specialties': {
       draft: {...draft, specialties: Array(7).fill('grief')},
     },

@@ -18,7 +18,9 @@ import {
   ConsentChoices,
   useConsentForm,
 } from '../../../components/ConsentChoices';
+import {ConversionNote} from '../../../components/ConversionNote';
 import {EmptyState} from '../../../components/EmptyState';
+import {Estimate} from '../../../components/Estimate';
 import {Fact} from '../../../components/Fact';
 import {IconLine} from '../../../components/IconLine';
 import {Column, Row} from '../../../components/Layout';
@@ -157,9 +159,11 @@ export function CheckoutScreen({
                     ? 'booking.planPrice'
                     : 'booking.total',
                 )}
-                value={format.price(price)}
-              />
+                value={format.price(price)}>
+                <Estimate of={price} />
+              </Fact>
             )}
+            {price && <ConversionNote price={price} />}
           </Card>
         )}
       </Loaded>

@@ -10,6 +10,7 @@ import {durationOf} from '../../../../domain/booking/firstMeeting';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
+import {Estimate} from '../../../components/Estimate';
 import {Fact} from '../../../components/Fact';
 import {IconLine} from '../../../components/IconLine';
 import {Screen} from '../../../components/Screen';
@@ -64,8 +65,9 @@ export function Confirmation({hold, therapistName, terms}: ConfirmationProps) {
         <Fact
           total
           label={t(isFree(hold) ? 'booking.total' : 'payments.totalPaid')}
-          value={format.price(hold)}
-        />
+          value={format.price(hold)}>
+          <Estimate of={hold} />
+        </Fact>
       </Card>
       {terms}
       {!isFree(hold) && (

@@ -8,6 +8,7 @@ import {
 import {FREE_CANCELLATION_HOURS} from '../../../../domain/booking/cancellation';
 import {Banner} from '../../../components/Banner';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {Estimate} from '../../../components/Estimate';
 import {Fact} from '../../../components/Fact';
 import {Loaded} from '../../../components/Loaded';
 import {
@@ -76,8 +77,9 @@ export function CancelSheet({booking, side, onClose}: CancelSheetProps) {
               />
               <Fact
                 label={t('payments.totalPaid')}
-                value={format.money(priceMinor, currency)}
-              />
+                value={format.money(priceMinor, currency)}>
+                <Estimate of={{priceMinor, currency}} />
+              </Fact>
               <Fact
                 total
                 label={t('booking.cancel.refund')}
