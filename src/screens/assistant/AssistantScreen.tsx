@@ -2,6 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import {STORAGE_ALLOWANCE_GB} from '../../../domain/account/storage';
 import {TURN_MAX} from '../../../domain/assistant/chat';
 import {lengthOf} from '../../../domain/sealing/lists';
 import {Banner} from '../../components/Banner';
@@ -11,6 +12,7 @@ import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useKeys} from '../../hooks/useKeys';
 import {useOnline} from '../../hooks/useOnline';
+import {useUser} from '../../hooks/useUser';
 import {describeFailure} from '../../utils/toast';
 import {CrisisCard} from '../safety/crisis/CrisisCard';
 import {CrisisCheck} from '../safety/crisis/CrisisCheck';
@@ -29,6 +31,7 @@ const renderCheck = (text: string) =>
 export function AssistantScreen() {
   const {t} = useTranslation();
   const online = useOnline();
+  const {storageFull} = useUser();
   const {status, codeSaved} = useKeys();
   const {history, lastCrisis, waiting, failure, consent, ...chat} =
     useAssistantChat();
@@ -92,6 +95,14 @@ export function AssistantScreen() {
       {status === 'needsCode' && !lastCrisis && (
         <View style={styles.inset}>
           <KeyBanner />
+        </View>
+      )}
+      {storageFull && !lastCrisis && lines.some(({saved}) => !saved) && (
+        <View style={styles.inset}>
+          <Banner
+            tone="warning"
+            text={t('sealing.storageFull', {gigabytes: STORAGE_ALLOWANCE_GB})}
+          />
         </View>
       )}
       {history.locked > 0 && (
