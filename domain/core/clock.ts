@@ -5,7 +5,7 @@ import {SECOND} from './time';
 export const readClockCall = defineCall<number>()({
   name: 'readClock',
   roles: 'newcomer',
-  input: z.object({}),
+  input: z.strictObject({}),
   whileClosed: true,
 });
 

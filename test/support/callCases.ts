@@ -178,7 +178,7 @@ export const CASES = {
   syncCalendar: NO_INPUT,
   disconnectCalendar: NO_INPUT,
   readPayoutDetails: NO_INPUT,
-  savePayoutDetails: given(BANK_ACCOUNT),
+  savePayoutDetails: given({...BANK_ACCOUNT, otherId: false, branch: ''}),
 
   submitProfile: given({
     name: 'Sara Quintero',
@@ -231,7 +231,7 @@ export const CASES = {
     idsAreOwn: true,
   }),
 
-  createInvitation: given({label: 'E. P.'}),
+  createInvitation: given({label: 'E. P.', code: '000000000000'}),
   withdrawInvitation: BY_CODE,
   previewInvitation: BY_CODE,
   acceptInvitation: BY_CODE,
