@@ -68,7 +68,11 @@ async function runAll() {
     startStack(ports, {preview: 'built'}),
   ]);
   // These have emulator projects of their own, so a browser test beside them is still alone in its project.
-  const withEmulator = runJest(3, ['--selectProjects', 'rules', 'functions']);
+  const withEmulator = runJest(hasSpareCores ? 4 : 3, [
+    '--selectProjects',
+    'rules',
+    'functions',
+  ]);
   if (!hasSpareCores) {
     await withEmulator;
   }
