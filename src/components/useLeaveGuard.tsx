@@ -7,13 +7,21 @@ import {
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import {useKeptEdits} from '../hooks/useKeptEdits';
 import {ConfirmSheet} from './ConfirmSheet';
 
+/** How the edits outlast the screen when it is closed from another one, where nothing is asked. */
+type Keeping<Edits> =
+  /** Puts them back into the form. */
+  | {restore(edits: Edits): void; dropDraft?: never}
+  /** They are in a draft, which this removes. */
+  | {restore?: never; dropDraft(): void};
+
 /** Asks before Back or a swipe drops unsaved edits. The screen draws `sheet`, and passes as `typed` what a save sends. */
-export function useLeaveGuard(
+export function useLeaveGuard<Edits>(
   unsaved: boolean,
-  typed?: unknown,
-  onDiscard?: () => void,
+  typed: Edits,
+  {restore, dropDraft}: Keeping<NoInfer<Edits>>,
 ) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -25,6 +33,7 @@ export function useLeaveGuard(
     latest.current = version;
   }, [version]);
 
+  useKeptEdits(unsaved ? typed : undefined, restore);
   // Beneath another screen, it would ask about something that nobody can see.
   usePreventRemove(useIsFocused() && unsaved, ({data: {action}}) => {
     if (released.current) {
@@ -54,7 +63,7 @@ export function useLeaveGuard(
           label: t('common.leave.discard'),
           onPress() {
             setAttempt(undefined);
-            onDiscard?.();
+            dropDraft?.();
             navigation.dispatch(attempt);
           },
         }}

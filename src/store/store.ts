@@ -5,6 +5,7 @@ import type {Services} from '../services/core/services';
 import {accountSlice} from './account';
 import {api} from './api';
 import {crisisOfferSlice} from './crisisOfferSlice';
+import {keptEditsSlice} from './keptEditsSlice';
 import {connectPhone, phoneSlice, rereadChoices} from './phoneSlice';
 import {connectVault, keysSlice} from './sealing';
 import {connectInvitation, invitationSlice} from './invitationSlice';
@@ -16,6 +17,7 @@ const reducer = combineSlices(
   phoneSlice,
   invitationSlice,
   crisisOfferSlice,
+  keptEditsSlice,
 );
 
 export function createStore(services: Services) {

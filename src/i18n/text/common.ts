@@ -39,6 +39,7 @@ export const es = {
     text: 'Si sales ahora, perderás tus cambios.',
     discard: 'Salir sin guardar',
     stay: 'Seguir editando',
+    restored: 'Aquí están los cambios que dejaste sin guardar.',
   },
   unconfirmed: 'Tu último cambio quedó sin confirmar.',
 };
@@ -83,6 +84,7 @@ export const en: typeof es = {
     text: 'If you leave now, you’ll lose your changes.',
     discard: 'Leave without saving',
     stay: 'Keep editing',
+    restored: 'Here are the changes you left unsaved.',
   },
   unconfirmed: 'Your last change wasn’t confirmed.',
 };
@@ -128,6 +130,7 @@ export const pt: typeof es = {
     text: 'Se sair agora, você perderá suas alterações.',
     discard: 'Sair sem salvar',
     stay: 'Continuar editando',
+    restored: 'Aqui estão as alterações que você deixou sem salvar.',
   },
   unconfirmed: 'Sua última alteração não foi confirmada.',
 };

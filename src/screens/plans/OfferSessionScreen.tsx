@@ -47,7 +47,16 @@ function OfferForm({
   const [tried, setTried] = useState(false);
   const [offerSession, sending] = useOfferSessionMutation();
   const failure = useCurrentFailure(sending.error, rate, typed, startAt);
-  const guard = useLeaveGuard(typed !== '');
+  const guard = useLeaveGuard(
+    typed !== '',
+    {rate, typed},
+    {
+      restore(edits) {
+        setRate(edits.rate);
+        setTyped(edits.typed);
+      },
+    },
+  );
 
   const {currency} = listing;
   const usual = {price: format.price(listing)};

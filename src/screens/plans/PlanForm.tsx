@@ -37,7 +37,9 @@ export function PlanForm({
   const online = useOnline();
   const patient = usePatient(patientId).data;
   const draft = usePlanDraft(setting);
-  const guard = useLeaveGuard(draft.edited);
+  const guard = useLeaveGuard(draft.edited, draft.terms, {
+    restore: draft.change,
+  });
   const [proposePlan, sending] = useProposePlanMutation();
   const run = useLateFailure();
   const [tried, setTried] = useState(false);

@@ -37,7 +37,7 @@ export function QuestionnaireScreen({
   const unanswered = question?.choices.every(choice => !choice.selected);
   const offerHelp = name === 'selfHarm' && atRisk;
 
-  const guard = useLeaveGuard(step === 0 && started, answers, dropDraft);
+  const guard = useLeaveGuard(step === 0 && started, answers, {dropDraft});
   useStepBack(step > 0 ? () => setStep(step - 1) : undefined);
 
   const submit = async () => {

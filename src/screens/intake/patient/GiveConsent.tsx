@@ -34,7 +34,9 @@ export function GiveConsent({thread, sent, offer, onGiven}: GiveConsentProps) {
   const hasChanged = typed !== undefined && typed.text !== form.text;
   const shown = {...typed?.answers, ...(hasChanged && {decision: []})};
   const {answers, problem} = useAnswerReader()(form.questions, shown);
-  const guard = useLeaveGuard(answers.name !== undefined && !busy);
+  const guard = useLeaveGuard(answers.name !== undefined && !busy, typed, {
+    restore: setTyped,
+  });
   const name = thread.therapistName;
 
   async function accept() {

@@ -50,7 +50,7 @@ export function PayoutAccountScreen() {
   const details = usePayoutDetailsQuery({});
   const [save, {isLoading, error}] = useSavePayoutDetailsMutation();
   const blank = blankAccount(useUser());
-  const {control, handleSubmit, formState} = useForm({
+  const {control, handleSubmit, reset, formState} = useForm({
     resolver: zodResolver(bankAccountSchema),
     values: {...blank, ...details.data?.account},
     resetOptions: {keepDirtyValues: true},
@@ -71,7 +71,10 @@ export function PayoutAccountScreen() {
   const run = useLateFailure();
   const typed = useWatch({control});
   const failure = useCurrentFailure(error, typed);
-  const guard = useLeaveGuard(formState.isDirty, typed);
+  const guard = useLeaveGuard(formState.isDirty, typed, {
+    restore: edits =>
+      reset(edits, {keepDefaultValues: true, keepDirtyValues: false}),
+  });
 
   const isInvalid = details.data?.problem === 'invalid';
   useEffect(() => {

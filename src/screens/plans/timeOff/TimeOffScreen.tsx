@@ -65,7 +65,18 @@ export function TimeOffScreen({route}: ScreenProps<'TimeOff'>) {
   );
   const [takeTimeOff, taking] = useTakeTimeOffMutation();
   const failure = useCurrentFailure(taking.error, from, to, sessions);
-  const guard = useLeaveGuard(note !== '', [from, to, sessions, note]);
+  const guard = useLeaveGuard(
+    note !== '',
+    {from, to, sessions, note},
+    {
+      restore(edits) {
+        setFrom(edits.from);
+        setLastPicked(edits.to);
+        setSessions(edits.sessions);
+        setNote(edits.note);
+      },
+    },
+  );
 
   async function take() {
     setConfirming(false);

@@ -37,13 +37,14 @@ export function AvailabilityScreen() {
   const {push} = useServices();
   const online = useOnline();
   const now = useNow();
-  const {query, hours, draft, unsaved, limit, edit} = useAvailabilityDraft(now);
+  const {query, hours, draft, restore, unsaved, limit, edit} =
+    useAvailabilityDraft(now);
   const {taken, isLoading, busy} = useTakenTime(now, BOOKABLE_DAYS);
   const [saveAvailability, saving] = useSaveAvailabilityMutation();
   const failure = useCurrentFailure(saving.error, draft);
   const [confirming, setConfirming] = useState(false);
   const run = useLateFailure();
-  const guard = useLeaveGuard(unsaved, draft);
+  const guard = useLeaveGuard(unsaved, draft, {restore});
   // Decided on opening, so that the card stays put once it is mended.
   const [calendarFirst] = useState(
     useCalendarLinkQuery().data?.state === 'error',

@@ -59,6 +59,7 @@ export function useAvailabilityDraft(now: number) {
     query: {...query, data: loaded, currentData: loaded},
     hours,
     draft,
+    restore: setDraft,
     unsaved: fingerprint(hours) !== fingerprint(withoutPast(saved, now)),
     limit: limitPassed(hours),
     edit: (change: Partial<Availability>) =>

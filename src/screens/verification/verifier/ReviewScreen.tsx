@@ -31,7 +31,11 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
   const [wasOvertaken, setWasOvertaken] = useState(false);
   const profile = review.data?.profile;
   const verdicts = profile ? verdictsFor(profile).reverse() : [];
-  const guard = useLeaveGuard(verdicts.length > 0 && reason.trim() !== '');
+  const guard = useLeaveGuard(
+    verdicts.length > 0 && reason.trim() !== '',
+    reason,
+    {restore: setReason},
+  );
 
   const online = useOnline();
   const loadIfMissing = useEffectEvent(() => {
