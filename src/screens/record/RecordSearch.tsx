@@ -45,7 +45,6 @@ export function RecordSearch({patientId, found, ...field}: RecordSearchProps) {
             icon={Search}
             placeholder={t('record.search')}
             hint={found === undefined ? undefined : status}
-            inputMode="search"
             autoCorrect={false}
           />
           {found === 0 && !isLooking && (

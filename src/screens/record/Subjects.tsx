@@ -12,6 +12,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useStyles, type Theme, type Tone} from '../../context/ThemeContext';
 import {useFormat} from '../../hooks/useFormat';
+import {RefusedChange} from '../sealing/items/RefusedChange';
 import {SubjectSheet} from './SubjectSheet';
 import {subjectText} from './entries/useEntryWords';
 
@@ -76,6 +77,9 @@ export function Subjects({patientId, kind, entries}: SubjectsProps) {
             </Text>
           </Row>
         </Touchable>
+      ))}
+      {entries.map(entry => (
+        <RefusedChange key={entry.id} item={entry} />
       ))}
       {editing && (
         <SubjectSheet

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import type {Entry, Line} from '../../../../domain/record/entry';
+import type {Entry, EntryContent, Line} from '../../../../domain/record/entry';
 import {excerptOf, type TimelineRow} from '../../../../domain/record/timeline';
 import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
@@ -11,13 +11,20 @@ import {Stamps} from './EntryView';
 import {Inset} from './Inset';
 import {useEntryWords} from './useEntryWords';
 
-/** The lines that a search found, or else the first and the plan. */
-function previewOf(lines: Line[], search: string): Line[] {
+/** The lines that a search found, or else the opening one, any risk and the plan. */
+function previewOf(
+  content: EntryContent,
+  lines: Line[],
+  search: string,
+): Line[] {
   const found = lines.flatMap(line => {
     const text = search && excerptOf(line.text, search);
     return text ? {...line, text} : [];
   });
-  return found[0] ? found : lines.filter(({id}, at) => !at || id === 'plan');
+  const opening = lines.find(({id}) => id === 'reason') ?? lines[0];
+  const hasSigns = 'answers' in content && content.answers.signs === 'present';
+  const shown = [opening?.id, hasSigns && 'signs', 'level', 'plan'];
+  return found[0] ? found : lines.filter(({id}) => shown.includes(id));
 }
 
 /** A note's opening words read well without their question. */
@@ -38,6 +45,8 @@ export const EntryCard = memo(function Preview({
   onOpen,
 }: EntryCardProps) {
   const words = useEntryWords();
+  const preview = (content: EntryContent) =>
+    previewOf(content, words.lines(content), search);
   const isNote = entry.content.kind === 'note';
   const isLabelled = ({id, label}: Line) =>
     label && !(isNote && UNLABELLED.includes(id));
@@ -47,7 +56,7 @@ export const EntryCard = memo(function Preview({
       <ItemCard item={entry} onOpen={() => onOpen(entry)}>
         <Column>
           <EntryHeading patientId={patientId} entry={entry} />
-          {previewOf(words.lines(entry.content), search).map(line => (
+          {preview(entry.content).map(line => (
             <Text key={line.id} numberOfLines={4}>
               {isLabelled(line) ? (
                 <Text color="muted">{line.label}: </Text>
@@ -62,7 +71,7 @@ export const EntryCard = memo(function Preview({
             key={id}
             title={`${words.title(content)} · ${words.when(lockedAt)}`}>
             <Text variant="small" numberOfLines={4}>
-              {previewOf(words.lines(content), search)[0]?.text}
+              {preview(content)[0]?.text}
             </Text>
             {state === 'queued' && <QueuedLine />}
           </Inset>
