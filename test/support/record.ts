@@ -22,12 +22,19 @@ export const diagnosisOf = (text, state = 'confirmed') =>
 export const goalOf = (text, state = 'active') =>
   signed({kind: 'goal', subjectId: text, text, state});
 
+const QUESTIONS = {
+  name: {text: 'Nombre completo'},
+  birthDate: {text: 'Fecha de nacimiento', type: 'birthDate'},
+  city: {text: 'Ciudad'},
+  reason: {text: 'Motivo'},
+};
+
 const filed = (kind, answers, more?) => ({
   kind,
   form: {
     id: kind,
     title: kind,
-    questions: Object.keys(answers).map(id => ({id, text: id})),
+    questions: Object.keys(answers).map(id => ({id, ...QUESTIONS[id]})),
   },
   answers,
   sentAt: 1,
