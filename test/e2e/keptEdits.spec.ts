@@ -14,7 +14,7 @@ test('a form that is closed from a screen above it asks nothing, and has its edi
     const startAt = hourOn(dateIn(revision + 2), 9);
     const booking = await server.session(patient, therapist, startAt);
     await openReminder(phone, server, booking);
-    await expect(phone.button('Cancelar sesión')).toBeVisible();
+    await expect(phone.button('Cancelar la sesión')).toBeVisible();
     await server.context.push.send({
       userId: therapist.id,
       kind: 'profileApproved',
