@@ -4,7 +4,7 @@ import 'fast-text-encoding';
 import 'intl-pluralrules';
 
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import {AppRegistry} from 'react-native';
+import {AccessibilityInfo, AppRegistry} from 'react-native';
 import {App} from './App';
 import {name} from './app.json';
 import {createAuthorizeCalendar} from './src/native/authorizeCalendar';
@@ -36,6 +36,7 @@ const services = {
   keyStore,
   confirmOwner,
   hasScreenLock,
+  isScreenReaderOn: () => AccessibilityInfo.isScreenReaderEnabled(),
   googleAccount: createGoogleAccount(settings),
   authorizeCalendar: createAuthorizeCalendar(settings),
   push: createPushGateway({backend, storage, reportCrash}, createNoticeTray()),

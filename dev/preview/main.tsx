@@ -23,6 +23,7 @@ import {noticeTray} from './device/noticeTray';
 import {claimPhone} from './device/phone';
 import {shareFile} from './device/shareFile';
 import {Panel} from './panel/Panel';
+import {isBroken} from './panel/requests';
 
 const phone = await claimPhone();
 const backend = connectEmulators(phone);
@@ -34,6 +35,8 @@ const services: Services = {
   keyStore: createKeyStore(phone, backend),
   confirmOwner,
   hasScreenLock,
+  // A browser cannot tell.
+  isScreenReaderOn: () => isBroken('screenReader').catch(() => false),
   googleAccount,
   authorizeCalendar,
   push: createPushGateway(

@@ -20,12 +20,13 @@ export async function startStandIns({
 }: Placement = {}) {
   const options: StandInOptions = {broken: new Set(), functionUrl};
   const services = {
-    // The account chooser, the notice tray and the screen lock live in the browser, and ask for these switches.
+    // The account chooser, the notice tray, the screen lock and the screen reader live in the browser, and ask for these switches.
     tray: {
       state: {},
       faults: {notificationsDenied: 'The phone denies notifications'},
     },
     lock: {state: {}, faults: {screenLock: 'The phone reports a screen lock'}},
+    reader: {state: {}, faults: {screenReader: 'A screen reader is on'}},
     google: {state: {}, faults: {signInRefused: 'Google refuses the sign-in'}},
     calendar: calendarStandIn(options),
     cards: cardsStandIn(options),

@@ -1,6 +1,6 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useRoute} from '@react-navigation/native';
-import {useContext, useState, type ReactNode} from 'react';
+import {useContext, useState, type ReactNode, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   RefreshControl,
@@ -15,7 +15,7 @@ import {useOnline} from '../hooks/useOnline';
 import {CallBar} from './CallBar';
 import {CrisisOffer} from './CrisisOffer';
 import {Header, type HeaderProps} from './Header';
-import {ScrollArea} from './ScrollArea';
+import {ScrollArea, type Scroller} from './ScrollArea';
 import {DoubleTapGuard} from './DoubleTapGuard';
 import {Text} from './Text';
 import {useToastsAbove} from '../hooks/useToastOffset';
@@ -31,6 +31,7 @@ export interface ScreenProps extends HeaderProps {
   onRefresh?(): unknown;
   /** False for content that scrolls by itself, which then also has no padding. */
   scroll?: boolean;
+  scrollRef?: Ref<Scroller>;
   /** Draws a list in place of the scroll view and its content. */
   renderScroller?(refreshControl: ScrollViewProps['refreshControl']): ReactNode;
   children?: ReactNode;
@@ -41,6 +42,7 @@ export function Screen({
   footer,
   onRefresh,
   scroll = true,
+  scrollRef,
   renderScroller,
   children,
   ...header
@@ -85,6 +87,7 @@ export function Screen({
       {scroll ? (
         (renderScroller?.(refreshControl) ?? (
           <ScrollArea
+            ref={scrollRef}
             footerHeight={footerHeight}
             contentContainerStyle={styles.scrolled}
             refreshControl={refreshControl}>

@@ -1,8 +1,9 @@
-import {useContext} from 'react';
+import {useContext, type Ref} from 'react';
 import type {ScrollViewProps} from 'react-native';
 import {
   KeyboardAwareScrollView,
   useKeyboardState,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import {BehindLockContext} from '../context/BehindLockContext';
 
@@ -16,7 +17,10 @@ export const useScrolling = () =>
 /** Under the caret: the rest of its field, and a hint or an error. */
 const CARET_MARGIN = 48;
 
+export type Scroller = KeyboardAwareScrollViewRef;
+
 interface ScrollAreaProps extends ScrollViewProps {
+  ref?: Ref<Scroller>;
   /** The height of whatever stays between this area and the keyboard. */
   footerHeight?: number;
 }

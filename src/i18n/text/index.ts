@@ -1,8 +1,10 @@
 export * as account from './account/account';
 export * as agenda from './home/agenda';
+export * as approaches from './directory/approaches';
 export * as assistant from './assistant';
 export * as attendance from './booking/attendance';
 export * as availability from './scheduling/availability';
+export * as background from './directory/background';
 export * as booking from './booking/booking';
 export * as calendar from './scheduling/calendar';
 export * as call from './call';
@@ -49,5 +51,6 @@ export * as signOut from './account/signOut';
 export * as support from './support';
 export * as sync from './sync';
 export * as timeOff from './scheduling/timeOff';
+export * as visitor from './directory/visitor';
 export * as waitingList from './scheduling/waitingList';
 export * as whoSeesWhat from './privacy/whoSeesWhat';

@@ -19,6 +19,7 @@ export interface Services {
   confirmOwner: ConfirmOwner;
   /** Whether `confirmOwner` has anything to ask for. It shows no prompt and never rejects. */
   hasScreenLock(): Promise<boolean>;
+  isScreenReaderOn(): Promise<boolean>;
   googleAccount: GoogleAccount;
   cardSheet: CardSheet;
   authorizeCalendar: AuthorizeCalendar;
