@@ -170,10 +170,13 @@ export function outcomeSoFar(booking: Attended, visits: Visit[]) {
     : null;
 }
 
-/** Whether both rooms were still checking in a moment ago. */
-export const areBothThere = (visits: Visit[], now: number): boolean =>
+/** Whose rooms were still checking in a moment ago. */
+export const sidesThere = (visits: Visit[], now: number): Set<Side> =>
   new Set(
     visits
       .filter(({end}) => now - end <= LONGEST_SILENCE)
       .map(({side}) => side),
-  ).size === 2;
+  );
+
+export const areBothThere = (visits: Visit[], now: number): boolean =>
+  sidesThere(visits, now).size === 2;

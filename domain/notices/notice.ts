@@ -12,6 +12,7 @@ type SessionKind =
   | 'timeProposed'
   | 'keepAsked'
   | 'timeKept'
+  | 'awaited'
   | 'cancelled'
   | 'refunded'
   | 'refundFailed';

@@ -45,6 +45,7 @@ const ANNOUNCING: NoticeKind[] = [
   'confirmedLate',
   'moved',
   'timeKept',
+  'awaited',
   ...REMINDER_KINDS,
 ];
 

@@ -24,6 +24,10 @@ export const en = {
     title: 'Your session is about to start',
     body: 'You can join now. It is on {when}.',
   },
+  awaited: {
+    title: 'Someone is waiting for you',
+    body: 'The other person has joined your session.',
+  },
   message: {
     title: 'You have a new message',
     body: 'Open the conversation to read it.',

@@ -21,6 +21,10 @@ export const es = {
     title: 'Tu sesión está por empezar',
     body: 'Ya puedes entrar. Es el {when}.',
   },
+  awaited: {
+    title: 'Te esperan en la sala',
+    body: 'La otra persona ya entró a tu sesión.',
+  },
   message: {
     title: 'Tienes un mensaje nuevo',
     body: 'Abre la conversación para leerlo.',

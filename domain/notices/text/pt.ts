@@ -24,6 +24,10 @@ export const pt = {
     title: 'Sua sessão vai começar',
     body: 'Você já pode entrar. Está marcada para {when}.',
   },
+  awaited: {
+    title: 'Esperam por você na sala',
+    body: 'A outra pessoa já entrou na sua sessão.',
+  },
   message: {
     title: 'Você tem uma nova mensagem',
     body: 'Abra a conversa para ler.',

@@ -20,6 +20,7 @@ const OTHER_WAITS: Partial<Record<NoticeKind, number>> = {
   timeProposed: 0,
   keepAsked: 0,
   hourOpened: 0,
+  awaited: 2 * MINUTE,
   reminderSoon: 5 * MINUTE,
   reminderDay: 2 * HOUR,
   lowAvailability: 6 * HOUR,

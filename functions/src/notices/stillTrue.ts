@@ -1,4 +1,7 @@
 import type {DocumentData, DocumentReference} from 'firebase-admin/firestore';
+import {sideOf} from '../../../domain/booking/booking';
+import {isAwaited} from '../../../domain/call/imHere';
+import {roomRefusal} from '../../../domain/call/room';
 import {
   hasTherapistLeft,
   isOpen,
@@ -9,6 +12,7 @@ import {isAmong, noticesOfPlan} from '../../../domain/notices/planNotices';
 import {isOutdated, isSuperseded} from '../../../domain/notices/reminders';
 import type {CarePlan} from '../../../domain/plans/plan';
 import type {TherapistProfile} from '../../../domain/verification/profile';
+import {readCheckIns, visitsTo} from '../booking/checkIns';
 import {
   bookings,
   carePlans,
@@ -86,6 +90,17 @@ export async function isStillTrue(
         booking =>
           !isOutdated(notice, now()) && !isSuperseded(notice, booking, now()),
       );
+    case 'awaited':
+      return holds(bookings(db).doc(params.bookingId), async booking => {
+        const side = sideOf(booking, userId);
+        const log = await readCheckIns(db, booking.id);
+        const visits = visitsTo(booking, log.data());
+        return (
+          !!side &&
+          !roomRefusal(booking, now()) &&
+          isAwaited(side, visits, notice.createdAt, now())
+        );
+      });
     case 'refunded':
     case 'refundFailed':
       return holds(

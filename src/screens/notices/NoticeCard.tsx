@@ -50,6 +50,7 @@ const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
   payoutAccountNeeded: [Landmark, 'warning'],
   reminderDay: [CalendarClock, 'info'],
   reminderSoon: [Video, 'info'],
+  awaited: [Video, 'warning'],
   message: [MessageCircle, 'info'],
   invitationAccepted: [UserRoundCheck, 'success'],
   therapistUnavailable: [UserRoundX, 'warning'],
