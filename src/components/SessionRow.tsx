@@ -15,6 +15,7 @@ import type {Tone} from '../context/ThemeContext';
 import {useUser} from '../hooks/useUser';
 import {useFormat} from '../hooks/useFormat';
 import {wordingOf} from '../utils/wording';
+import {Avatar} from './Avatar';
 import {Button} from './Button';
 import {ListRow} from './ListRow';
 import {Tag} from './Tag';
@@ -57,6 +58,8 @@ interface SessionRowProps {
   withinDay?: boolean;
   /** On one person's own page, the row leaves out their name. */
   unnamed?: boolean;
+  /** The other person's initials stand in place of the icon. */
+  pictured?: boolean;
   /** A few words after the name. */
   remark?: string;
 }
@@ -66,6 +69,7 @@ export const SessionRow = memo(function Session({
   now,
   withinDay,
   unnamed,
+  pictured,
   remark,
 }: SessionRowProps) {
   const {t} = useTranslation();
@@ -78,7 +82,9 @@ export const SessionRow = memo(function Session({
 
   return (
     <ListRow
-      icon={withinDay ? Video : Calendar}
+      {...(pictured
+        ? {leading: <Avatar name={name} size={44} />}
+        : {icon: withinDay ? Video : Calendar})}
       title={withinDay ? name : format.dayAndTime(booking.startAt, now)}
       subtitle={[
         withinDay ? format.sessionTime(booking) : !unnamed && name,

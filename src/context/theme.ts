@@ -16,6 +16,8 @@ const light = {
   muted: '#5B6670',
   crisis: '#DC2626',
   onCrisis: '#FFFFFF',
+  /** Behind a call's video, in both schemes. It takes `onBar`. */
+  stage: '#26333B',
   scrim: 'rgba(10, 20, 25, 0.55)',
   sun: '#FFE9B8',
 };

@@ -46,6 +46,8 @@ export type Routes = {
   PayoutAccount: undefined;
 
   Room: {bookingId: string};
+  DeviceCheck: {bookingId: string};
+  FirstSession: {bookingId: string};
 
   ProfileEditor: undefined;
   SentProfile: undefined;
@@ -60,6 +62,7 @@ export type Routes = {
   Availability: undefined;
   PatientDetail: {patientId: string; tab?: 'summary' | 'record' | 'sessions'};
   RecordEntry: {patientId: string; entryId: string};
+  UnsignedSessions: undefined;
   NoteTemplates: undefined;
   NoteTemplate: {itemId?: string; draftId?: string};
 

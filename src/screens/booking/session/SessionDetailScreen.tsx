@@ -117,15 +117,7 @@ export function SessionDetailScreen({
                 </Text>
               )}
             </Card>
-            <SessionAttendance booking={booking} />
-            {moneyFirst && money}
-            <SessionChanges booking={booking} side={side} now={now} />
-            {side === 'patient' ? (
-              <>
-                <BookAgain after={booking} now={now} />
-                <TherapistLink therapistId={booking.therapistId} />
-              </>
-            ) : (
+            {side === 'therapist' && (
               <ListRow
                 icon={UserRound}
                 title={t('booking.seeOther.therapist')}
@@ -137,6 +129,15 @@ export function SessionDetailScreen({
                   )
                 }
               />
+            )}
+            <SessionAttendance booking={booking} />
+            {moneyFirst && money}
+            <SessionChanges booking={booking} side={side} now={now} />
+            {side === 'patient' && (
+              <>
+                <BookAgain after={booking} now={now} />
+                <TherapistLink therapistId={booking.therapistId} />
+              </>
             )}
             {side === 'therapist' && (
               <OfferAnother patientId={booking.patientId} />
