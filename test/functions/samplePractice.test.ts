@@ -3,6 +3,7 @@ import {ROSTER} from '../../dev/samples/roster';
 import {createTherapist} from '../../dev/samples/therapists';
 import {figuresOf} from '../../domain/payments/earnings/ledger';
 import {DAY, localDate} from '../../domain/core/time';
+import {filedIdOf} from '../../domain/intake/copies';
 import {listSlots} from '../../functions/src/scheduling/slots/listSlots';
 import {payingIn} from '../support/paying';
 import {START, worldPerTest} from '../support/world';
@@ -33,6 +34,19 @@ test('the sample practice is lived in, adds up and still works', async () => {
   );
   expect(kindsOf(bookings).join()).toBe(
     'cancelled,completed,confirmed,no_show,refunded',
+  );
+  const submissions = await world.context.db
+    .collectionGroup('submissions')
+    .get();
+  const entries = await world.context.db
+    .collection('clinicalNotes')
+    .select()
+    .get();
+  expect(submissions.size).toBe(50);
+  expect(entries.docs.map(({id}) => id)).toEqual(
+    expect.arrayContaining(
+      submissions.docs.map(({id, ref}) => filedIdOf(ref.parent.parent.id, id)),
+    ),
   );
   expect(kindsOf(plans)).toEqual(['active', 'finished', 'proposed']);
   expect(bookings.filter(({proposal}) => proposal)).toHaveLength(1);

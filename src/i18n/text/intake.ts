@@ -43,6 +43,7 @@ export const es = {
     withdrawal: 'Retirado el {{date}}',
   },
   consent: {
+    header: 'Tu terapia',
     title: 'Consentimiento informado',
     intro:
       'Así trabaja {{name}}. Léelo con calma y, si tienes dudas, pregúntale antes de aceptar.',
@@ -124,6 +125,7 @@ export const en: typeof es = {
     withdrawal: 'Withdrawn on {{date}}',
   },
   consent: {
+    header: 'Your therapy',
     title: 'Informed consent',
     intro:
       'This is how {{name}} works. Take your time over it, and ask them about any doubts before you accept.',
@@ -204,6 +206,7 @@ export const pt: typeof es = {
     withdrawal: 'Retirado em {{date}}',
   },
   consent: {
+    header: 'Sua terapia',
     title: 'Consentimento informado',
     intro:
       'É assim que {{name}} trabalha. Leia com calma e, se tiver dúvidas, pergunte antes de aceitar.',

@@ -110,7 +110,7 @@ export function SteppedForm({
           {renderAbove?.(section.questions)}
           <FormFields
             {...fields}
-            marksOptional={section.questions.some(({required}) => required)}
+            marksOptional={form.questions.some(({required}) => required)}
             questions={section.questions.map(question => ({
               ...question,
               section: undefined,

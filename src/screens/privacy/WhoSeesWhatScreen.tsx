@@ -27,6 +27,8 @@ const ICONS = {
   ownNotes: BookOpen,
   theirNotes: BookOpen,
   safetyPlan: LifeBuoy,
+  yourIntake: ClipboardList,
+  theirIntake: ClipboardList,
   youShare: Share2,
   theyShare: Share2,
   history: Sparkles,
@@ -62,14 +64,17 @@ const PAGES: Record<Role, Page> = {
     ['onlyYou', ['journal', 'safetyPlan', 'history']],
     [
       'yourTherapist',
-      ['messages', 'yourRisk', 'video', 'youShare', 'theirNotes'],
+      ['messages', 'yourRisk', 'video', 'yourIntake', 'youShare', 'theirNotes'],
     ],
     ['amaina', ['account', 'questionnaire', 'bookings', 'assistant']],
     ['limits', ['traces', 'code', 'firstUse']],
   ],
   therapist: [
     ['onlyYou', ['ownNotes']],
-    ['yourPatient', ['messages', 'theirRisk', 'video', 'theyShare']],
+    [
+      'yourPatient',
+      ['messages', 'theirRisk', 'video', 'theirIntake', 'theyShare'],
+    ],
     ['amaina', ['account', 'profile', 'earnings', 'calendar']],
     ['limits', ['traces', 'code', 'firstUse']],
   ],

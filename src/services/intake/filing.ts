@@ -19,7 +19,7 @@ interface Filing {
 
 /** A therapist's phone files a thread whenever its count of submissions moves, so a start with nothing new reads nothing. */
 export const filingOf = perVault(vault => {
-  const {userId, rows, keyring, online, accessRevoked, feedOf} = vault;
+  const {userId, rows, keyring, online, accessRevoked, feedOf, queue} = vault;
   const copy = openCopy<Filing>(rows, {folder: 'filed'});
   const record = feedOf(notesOn(userId)).copy;
   const threads = threadsOf(vault, 'therapist').state;
@@ -77,6 +77,19 @@ export const filingOf = perVault(vault => {
     }
   });
 
+  // The lock refuses the slower of two phones that file at once, and that is no failure.
+  const dropFiledElsewhere = createWorker(async () => {
+    for (const {id, list, refused} of queue.changes.get()) {
+      if (
+        refused &&
+        list.collection === 'clinicalNotes' &&
+        (await record.find(list.patientId, id))?.revisions.includes(id)
+      ) {
+        await queue.discard(id);
+      }
+    }
+  });
+
   return {
     byThread,
 
@@ -91,11 +104,18 @@ export const filingOf = perVault(vault => {
     },
 
     start(): () => void {
-      const stops = [threads, online, accessRevoked, keyring.state, record].map(
-        source =>
-          source.watch(() => {
-            fileDue();
-          }),
+      const stops = [
+        threads,
+        online,
+        accessRevoked,
+        keyring.state,
+        record,
+        queue.changes,
+      ].map(source =>
+        source.watch(() => {
+          fileDue();
+          dropFiledElsewhere();
+        }),
       );
       return () => stops.forEach(stop => stop());
     },

@@ -1,9 +1,11 @@
+import {readFile} from 'node:fs/promises';
 import {DAY} from '../../../domain/core/time';
 import {saveAnswers} from '../../support/answers';
 import {expect, test} from '../../support/browser';
 import {STEPS, giveConsent, goOn} from '../../support/intake';
 import {DETAILS, storeShared} from '../../support/safety';
 import {card, expectStored, openPatient} from '../../support/sealed';
+import {openSettings} from '../../support/settings';
 
 const TERMS = 'Atiendo solo con la cámara encendida.';
 
@@ -16,8 +18,7 @@ async function writeTerms(phone, text) {
 }
 
 async function openOffer(phone) {
-  await phone.button('Tu cuenta').click();
-  await phone.button('Ajustes').click();
+  await openSettings(phone);
   await card(phone, 'Ficha y consentimiento').click();
 }
 
@@ -126,6 +127,25 @@ test('intake and consent reach the record', async ({newPhone, server}) => {
     await expect(hers.text('Retiraste tu consentimiento')).toBeVisible();
     await expect(card(theirs, 'Retirado el')).toBeVisible();
     await expectStored(server, 'clinicalNotes', patient, 3);
+  });
+
+  await test.step('the patient’s export has all three, opened', async () => {
+    await hers.button('Atrás').click();
+    await openSettings(hers);
+    await card(hers, 'Exportar mis datos').click();
+    const download = hers.page.waitForEvent('download');
+    await hers.button('Crear archivo').click();
+    const {threads} = JSON.parse(
+      await readFile(await (await download).path(), 'utf8'),
+    );
+    const sent = threads[0].submissions.sort((a, b) =>
+      a.sentAt.localeCompare(b.sentAt),
+    );
+    expect(sent.map(({content}) => content)).toMatchObject([
+      {answers: {birthDate: '1995-03-14'}},
+      {form: {text: TERMS}},
+      {kind: 'withdrawal'},
+    ]);
   });
 });
 

@@ -5,6 +5,7 @@ import {DAY, MINUTE} from '../../../domain/core/time';
 import {ALL_CONSENTS, tellAssistant} from '../../support/assistant';
 import {expect, test} from '../../support/browser';
 import {ports} from '../../support/environment';
+import {fillIntake, giveConsent} from '../../support/intake';
 import {wholeDatabase, withDecodings} from '../../support/operator';
 import {
   addAddendum,
@@ -66,6 +67,13 @@ test('operator sees no clinical text', async ({newPhone, server, request}) => {
     await card(theirs, marked('una nota')).click();
     await addAddendum(theirs, marked('una adenda'));
     await expectStored(server, 'clinicalNotes', patient, 4);
+  });
+  await test.step('in an intake, a consent and their filed copies', async () => {
+    await hers.tab('Sesiones').click();
+    await fillIntake(hers, marked('la ficha'));
+    await hers.button('Enviar la ficha').click();
+    await giveConsent(hers, marked('el consentimiento'));
+    await expectStored(server, 'clinicalNotes', patient, 6);
   });
   await test.step('in a message, the queue and a draft', async () => {
     await openThread(hers, therapist);

@@ -80,6 +80,20 @@ test('two phones at once, and a third later, file each submission once and locke
   ).toHaveLength(3);
 });
 
+test('a copy that one phone was refused leaves its queue once another phone has filed it', async () => {
+  const account = world.context.db.doc(`users/${sara.id}`);
+  await account.update({storageFull: true});
+  await send(consentTo(STARTING_OFFER, 'Elena Paz'));
+  const phone = await open();
+  await eventually(() =>
+    expect(phone.vault.queue.changes.get()).toMatchObject([{refused: true}]),
+  );
+
+  await account.update({storageFull: false});
+  await open();
+  expect(await recordOn(phone, 1)).toHaveLength(1);
+});
+
 test('only a text that was on offer to this patient reaches the record', async () => {
   const {db} = world.context;
   const offers = ['Antiguo', 'Al conocerse', 'Nuevo', 'Inventado'].map(

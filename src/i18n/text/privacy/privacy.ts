@@ -46,7 +46,7 @@ export const es = {
       erased:
         'Borramos tu cuenta, tu diario, tu plan de seguridad, lo que compartiste, tu cuestionario y lo que hablaste con el asistente.',
       shared:
-        'Tu terapeuta conserva tu nombre, sus notas clínicas y la conversación contigo. Tus datos de emergencia y tu resumen de ánimo se retiran de inmediato.',
+        'Tu terapeuta conserva tu nombre, tu ficha, tu consentimiento, sus notas clínicas y la conversación contigo. Tus datos de emergencia y tu resumen de ánimo se retiran de inmediato.',
       kept: 'Por ley guardamos el registro de sesiones, pagos y consentimientos.',
     },
     therapist: {
@@ -159,7 +159,7 @@ export const en: typeof es = {
       erased:
         'We erase your account, journal, safety plan, shared items, questionnaire and talks with the assistant.',
       shared:
-        'Your therapist keeps your name, their clinical notes and their conversation with you. Your emergency details and mood summary are withdrawn right away.',
+        'Your therapist keeps your name, your intake form and consent, their clinical notes and their conversation with you. Your emergency details and mood summary are withdrawn right away.',
       kept: 'By law we keep the record of sessions, payments and consents.',
     },
     therapist: {
@@ -272,7 +272,7 @@ export const pt: typeof es = {
       erased:
         'Apagamos sua conta, seu diário, seu plano de segurança, o que você compartilhou, seu questionário e suas conversas com o assistente.',
       shared:
-        'Quem atende você fica com seu nome, as notas clínicas e a conversa com você. Seus dados de emergência e seu resumo de humor são retirados na hora.',
+        'Quem atende você fica com seu nome, sua ficha, seu consentimento, as notas clínicas e a conversa com você. Seus dados de emergência e seu resumo de humor são retirados na hora.',
       kept: 'Por lei, guardamos o registro de sessões, pagamentos e consentimentos.',
     },
     therapist: {

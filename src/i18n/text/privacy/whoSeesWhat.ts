@@ -30,6 +30,8 @@ export const es = {
     code: 'Tu código lo abre todo',
     firstUse: 'La primera clave se da por buena',
     safetyPlan: 'Tu plan de seguridad',
+    yourIntake: 'Tu ficha y tu consentimiento',
+    theirIntake: 'Su ficha y su consentimiento',
     youShare: 'Lo que decides compartir',
     theyShare: 'Lo que deciden compartir',
     yourRisk: 'Un mensaje que hable de un riesgo',
@@ -48,7 +50,7 @@ export const es = {
       'Solo las lee quien las escribe. Puedes pedirle tu historia clínica a tu terapeuta.',
     account: 'Tu nombre, correo, país, idioma y zona horaria.',
     questionnaire:
-      'El servidor los usa para sugerirte terapeutas, que no los ven. Tu respuesta sobre hacerte daño nunca sale del teléfono.',
+      'El servidor los usa para sugerirte terapeutas, que no los ven, salvo las respuestas que añadas a tu ficha. Tu respuesta sobre hacerte daño nunca sale del teléfono.',
     bookings:
       'Con quién, cuándo y cuánto. Cada terapeuta ve tu nombre y sus sesiones contigo. El número de tu tarjeta solo llega al procesador de pagos.',
     assistant:
@@ -70,6 +72,10 @@ export const es = {
       'Tu teléfono confía en la clave de la otra persona la primera vez que la recibe de nuestro servidor. Si después cambia, te avisamos.',
     safetyPlan:
       'Aparece en Crisis solo con tu cuenta abierta y la app desbloqueada. Ni tu terapeuta ni Amaina pueden leerlo.',
+    yourIntake:
+      'Solo los lee tu terapeuta. Guarda una copia en tu historia clínica, que conserva aunque elimines tu cuenta.',
+    theirIntake:
+      'Sus respuestas van cifradas, y tu teléfono las copia a su historia. Tus preguntas y tu texto de consentimiento no van cifrados.',
     youShare:
       'Tu ubicación, un contacto de emergencia o un resumen de tu ánimo sin textos. Solo los lee quien elijas, hasta que los retires. Amaina sabe que existen, pero no qué dicen.',
     theyShare:
@@ -113,6 +119,8 @@ export const en: typeof es = {
     code: 'Your code opens everything',
     firstUse: 'The first key is taken on trust',
     safetyPlan: 'Your safety plan',
+    yourIntake: 'Your intake form and consent',
+    theirIntake: 'Their intake form and consent',
     youShare: 'What you choose to share',
     theyShare: 'What they choose to share',
     yourRisk: 'A message that speaks of a risk',
@@ -132,7 +140,7 @@ export const en: typeof es = {
       'Only their author reads them. You can ask your therapist for your clinical record.',
     account: 'Your name, e-mail, country, language and time zone.',
     questionnaire:
-      'The server uses them to suggest therapists, who don’t see them. Your answer about self-harm never leaves the phone.',
+      'The server uses them to suggest therapists, who don’t see them, except for the answers you add to your intake form. Your answer about self-harm never leaves the phone.',
     bookings:
       'With whom, when and how much. Each therapist sees your name and their sessions with you. Your card number goes only to the payment processor.',
     assistant:
@@ -153,6 +161,10 @@ export const en: typeof es = {
       'Your phone trusts the other person’s key the first time our server hands it over. If it changes later, we tell you.',
     safetyPlan:
       'It shows under Crisis only while you are signed in and the app is unlocked. Neither your therapist nor Amaina can read it.',
+    yourIntake:
+      'Only your therapist reads them. They file a copy in your clinical record, and keep it even if you delete your account.',
+    theirIntake:
+      'Their answers are encrypted, and your phone copies them to their record. Your questions and your consent text are not encrypted.',
     youShare:
       'Your location, an emergency contact or a summary of your mood with no text. Only the therapist you choose reads them, until you withdraw them. Amaina knows they exist, but not what they say.',
     theyShare:
@@ -196,6 +208,8 @@ export const pt: typeof es = {
     code: 'Seu código abre tudo',
     firstUse: 'A primeira chave é aceita por confiança',
     safetyPlan: 'Seu plano de segurança',
+    yourIntake: 'Sua ficha e seu consentimento',
+    theirIntake: 'A ficha e o consentimento',
     youShare: 'O que você decide compartilhar',
     theyShare: 'O que decidem compartilhar',
     yourRisk: 'Uma mensagem que fale de um risco',
@@ -215,7 +229,7 @@ export const pt: typeof es = {
       'Só quem escreve pode ler. Você pode pedir seu prontuário a quem atende você.',
     account: 'Seu nome, e-mail, país, idioma e fuso horário.',
     questionnaire:
-      'O servidor os usa para sugerir terapeutas, que não os veem. Sua resposta sobre se machucar nunca sai do celular.',
+      'O servidor os usa para sugerir terapeutas, que não os veem, exceto as respostas que você incluir na sua ficha. Sua resposta sobre se machucar nunca sai do celular.',
     bookings:
       'Com quem, quando e quanto. Cada terapeuta vê seu nome e as sessões que tem com você. O número do cartão só chega ao processador de pagamentos.',
     assistant:
@@ -237,6 +251,10 @@ export const pt: typeof es = {
       'Seu celular confia na chave da outra pessoa na primeira vez que a recebe do nosso servidor. Se ela mudar depois, avisamos.',
     safetyPlan:
       'Aparece em Crise só com sua conta aberta e o app desbloqueado. Nem quem atende você nem a Amaina podem ler.',
+    yourIntake:
+      'Só quem atende você os lê. Uma cópia fica no seu prontuário, mesmo que você exclua sua conta.',
+    theirIntake:
+      'As respostas são criptografadas, e seu celular as copia para o prontuário. Suas perguntas e seu texto de consentimento não são criptografados.',
     youShare:
       'Sua localização, um contato de emergência ou um resumo do seu humor sem textos. Só quem você escolher lê, até você retirá-los. A Amaina sabe que existem, mas não o que dizem.',
     theyShare:

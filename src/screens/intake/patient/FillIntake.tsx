@@ -25,6 +25,7 @@ import {showSuccess} from '../../../utils/toast';
 import {AnswersCrisisCheck} from '../../forms/AnswersCrisisCheck';
 import {FilledFormView} from '../../forms/FilledFormView';
 import {SteppedForm} from '../../forms/SteppedForm';
+import {useAnswerReader} from '../../forms/useAnswerReader';
 import {PlanPeople} from '../../safety/sharing/PlanPeople';
 import {useAskToSaveCode} from '../../sealing/keys/KeyReminder';
 import {DraftBanner} from '../DraftBanner';
@@ -38,6 +39,7 @@ export function FillIntake({thread, sent, offer}: SentProps & {offer: Offer}) {
   const {language} = useFormat();
   const {queue} = useVault();
   const home = useHomeCountry();
+  const read = useAnswerReader();
   const screen = useThisScreen();
   const askToSaveCode = useAskToSaveCode();
   const {known, matching, emergency} = useKnownAnswers({thread, sent});
@@ -47,7 +49,12 @@ export function FillIntake({thread, sent, offer}: SentProps & {offer: Offer}) {
   );
   const name = thread.therapistName;
   const withMatching = Boolean(matching && draft?.withMatching);
-  const form = intakeFormOf(offer, language, withMatching);
+  const form = intakeFormOf(offer, language);
+  const whole = intakeFormOf(offer, language, withMatching);
+  const toSend = ({answers}: FilledForm): FilledForm => ({
+    form: whole,
+    answers: read(whole.questions, {...answers, ...matching}).answers,
+  });
   // Details that have not loaded, or do not open, are never replaced.
   const detailsFrom = ({answers}: FilledForm) =>
     emergency.query.data &&
@@ -61,7 +68,7 @@ export function FillIntake({thread, sent, offer}: SentProps & {offer: Offer}) {
       await queue.add({list, itemId: thread.id, at: serverNow(), content});
     }
     await submit(id =>
-      sent.add(submissionOf('intake', filled, offer, language), id),
+      sent.add(submissionOf('intake', toSend(filled), offer, language), id),
     );
     showSuccess(t('intake.thanks'));
     askToSaveCode();
@@ -118,7 +125,7 @@ export function FillIntake({thread, sent, offer}: SentProps & {offer: Offer}) {
         />
       )}
       <Card>
-        <FilledFormView filled={filled} />
+        <FilledFormView filled={toSend(filled)} />
       </Card>
     </>
   );
@@ -129,7 +136,6 @@ export function FillIntake({thread, sent, offer}: SentProps & {offer: Offer}) {
       <SteppedForm
         {...steps}
         form={form}
-        answers={{...steps.answers, ...(withMatching && matching)}}
         renderAbove={above}
         renderReview={review}
         submitLabel={t('intake.send')}

@@ -54,7 +54,7 @@ export function GiveConsent({thread, sent, offer, onGiven}: GiveConsentProps) {
 
   return (
     <Screen
-      title={form.title}
+      title={t('intake.consent.header')}
       footer={
         <>
           {hasChanged && (
@@ -70,6 +70,9 @@ export function GiveConsent({thread, sent, offer, onGiven}: GiveConsentProps) {
           />
         </>
       }>
+      <Text variant="title" role="heading" aria-level={2}>
+        {form.title}
+      </Text>
       <Text color="muted">{t('intake.consent.intro', {name})}</Text>
       <Card>
         <FormText form={form} />

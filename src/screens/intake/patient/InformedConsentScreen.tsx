@@ -7,6 +7,7 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {Screen} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
 import {useIntakeOfferQuery} from '../../../store/intake';
 import type {ScreenProps} from '../../../types/routes';
 import {showFailure} from '../../../utils/toast';
@@ -24,7 +25,7 @@ function InformedConsent({thread, sent}: SentProps) {
   const [doing, setDoing] = useState<'reading' | 'withdrawing'>();
   const stop = () => setDoing(undefined);
   const {consent, locked} = sent;
-  const title = t('intake.consent.title');
+  const title = t('intake.consent.header');
   const given = consent?.content.kind === 'consent' && consent.content;
   const isReplaced =
     given &&
@@ -59,6 +60,9 @@ function InformedConsent({thread, sent}: SentProps) {
           />
         )
       }>
+      <Text variant="title" role="heading" aria-level={2}>
+        {t('intake.consent.title')}
+      </Text>
       {consent ? (
         <SentStatus item={consent} name={name} />
       ) : (
