@@ -32,8 +32,9 @@ const ORDER = {
     booking plans call patients record safety intake notices verification
     privacy account`,
   'src/screens': `account sealing support safety forms intake scheduling directory
-    payments booking plans call messages journal record assistant notices
-    verification patients settings privacy home`,
+    payments booking plans messages journal record assistant verification patients
+    call notices settings privacy home`,
+  'src/screens/call': 'panel .',
   'src/screens/directory': '. therapist browse matching',
   'src/screens/record': 'entries notes .',
   'src/screens/intake': '. patient therapist',

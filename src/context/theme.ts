@@ -20,6 +20,7 @@ const light = {
   stage: '#26333B',
   scrim: 'rgba(10, 20, 25, 0.55)',
   sun: '#FFE9B8',
+  shallows: '#8BC9D3',
 };
 
 const dark: typeof light = {
@@ -34,6 +35,7 @@ const dark: typeof light = {
   text: '#FFFFFF',
   muted: '#A0A0A0',
   scrim: 'rgba(0, 0, 0, 0.7)',
+  shallows: '#1F6773',
 };
 
 const lightTones = {

@@ -14,7 +14,7 @@ import {
   type MediaStreamTrack,
 } from 'react-native-webrtc';
 import type {CallDevice, VideoViewProps} from '../services/device/callDevice';
-import {enterCallMode, ring} from './callMode';
+import {enterCallMode, playTone, ring, routeSoundAsInCall} from './callMode';
 
 const {ANDROID, IOS} = PERMISSIONS;
 const onAndroid = Platform.OS === 'android';
@@ -65,6 +65,8 @@ export const callDevice: CallDevice = {
   connect: settings => new RTCPeerConnection(settings),
 
   enterCallMode,
+  routeSoundAsInCall,
+  playTone,
   ring,
 
   watchCameraSuspended(onChange) {

@@ -56,14 +56,25 @@ function keepAudioPlaying(): () => void {
   return () => clearInterval(replaying);
 }
 
-export function enterCallMode(notice: string): () => void {
+export function routeSoundAsInCall(): () => void {
   // In video mode it keeps the screen on, and prefers a headset, then the speaker.
   InCallManager.start({media: 'video'});
+  return () => InCallManager.stop();
+}
+
+/** The system's ringback. Unlike a ringtone, it has a call's route and volume, and leaves the microphone on. */
+export function playTone(): () => void {
+  InCallManager.startRingback('_DTMF_');
+  return () => InCallManager.stopRingback();
+}
+
+export function enterCallMode(notice: string): () => void {
+  const restoreSound = routeSoundAsInCall();
   const release = onAndroid ? holdMicrophone(notice) : keepAudioPlaying();
 
   return () => {
     release();
-    InCallManager.stop();
+    restoreSound();
   };
 }
 

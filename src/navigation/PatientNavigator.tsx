@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {AssistantScreen} from '../screens/assistant/AssistantScreen';
 import {CheckoutScreen} from '../screens/booking/checkout/CheckoutScreen';
 import {BrowseScreen} from '../screens/directory/browse/BrowseScreen';
+import {FirstSessionScreen} from '../screens/call/FirstSessionScreen';
 import {HomeScreen} from '../screens/home/patient/HomeScreen';
 import {InvitationScreen} from '../screens/patients/invitations/InvitationScreen';
 import {EntryEditorScreen} from '../screens/journal/EntryEditorScreen';
@@ -81,6 +82,7 @@ export function PatientNavigator() {
       />
       <Stack.Screen name="Intake" component={IntakeScreen} />
       <Stack.Screen name="InformedConsent" component={InformedConsentScreen} />
+      <Stack.Screen name="FirstSession" component={FirstSessionScreen} />
       {therapyScreens}
     </StackNavigator>
   );

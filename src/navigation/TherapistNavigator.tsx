@@ -9,6 +9,7 @@ import {IntakeOfferScreen} from '../screens/intake/therapist/IntakeOfferScreen';
 import {TakeIntakeScreen} from '../screens/intake/therapist/TakeIntakeScreen';
 import {MessagesScreen} from '../screens/messages/MessagesScreen';
 import {useMessagesTab} from './useMessagesTab';
+import {UnsignedSessionsScreen} from '../screens/record/UnsignedSessionsScreen';
 import {RecordEntryScreen} from '../screens/record/entries/RecordEntryScreen';
 import {NoteEditorScreen} from '../screens/record/notes/NoteEditorScreen';
 import {NoteTemplateScreen} from '../screens/record/notes/NoteTemplateScreen';
@@ -84,6 +85,10 @@ export function TherapistNavigator() {
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
       <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
       <Stack.Screen name="RecordEntry" component={RecordEntryScreen} />
+      <Stack.Screen
+        name="UnsignedSessions"
+        component={UnsignedSessionsScreen}
+      />
       <Stack.Screen name="NoteTemplates" component={NoteTemplatesScreen} />
       <Stack.Screen name="NoteTemplate" component={NoteTemplateScreen} />
       <Stack.Screen name="IntakeOffer" component={IntakeOfferScreen} />

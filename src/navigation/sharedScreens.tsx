@@ -6,6 +6,7 @@ import {NoticesScreen} from '../screens/notices/NoticesScreen';
 import {CarePlanScreen} from '../screens/plans/CarePlanScreen';
 import {DeleteAccountScreen} from '../screens/privacy/DeleteAccountScreen';
 import {ExportDataScreen} from '../screens/privacy/ExportDataScreen';
+import {DeviceCheckScreen} from '../screens/call/DeviceCheckScreen';
 import {RoomScreen} from '../screens/call/RoomScreen';
 import {OwnCrisisScreen} from '../screens/safety/plan/OwnCrisisScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
@@ -31,6 +32,7 @@ export const therapyScreens = (
       component={RoomScreen}
       getId={({params}) => params.bookingId}
     />
+    <Stack.Screen name="DeviceCheck" component={DeviceCheckScreen} />
     <Stack.Screen name="Thread" component={ThreadScreen} />
     <Stack.Screen name="Notices" component={NoticesScreen} />
     <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />

@@ -54,6 +54,21 @@ test('hanging up at once stops the microphone service only after it has started'
   expect(await stopped).toMatchObject([{android: {asForegroundService: true}}]);
 });
 
+test('the speaker’s check sounds where a call would, and starts no service', () => {
+  jest.clearAllMocks();
+  const restore = callDevice.routeSoundAsInCall();
+  callDevice.playTone()();
+
+  expect(InCallManager.start).toHaveBeenCalledWith({media: 'video'});
+  // The bundled ringback is silence.
+  expect(InCallManager.startRingback).toHaveBeenCalledWith('_DTMF_');
+  expect(InCallManager.stopRingback).toHaveBeenCalled();
+  expect(InCallManager.stop).not.toHaveBeenCalled();
+  restore();
+  expect(InCallManager.stop).toHaveBeenCalled();
+  expect(notifee.createChannel).not.toHaveBeenCalled();
+});
+
 test('a ring is heard and felt, and is withdrawn only after it was shown', async () => {
   const withdrawn = new Promise(resolve =>
     notifee.cancelNotification.mockImplementationOnce(id =>

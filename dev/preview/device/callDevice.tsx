@@ -67,8 +67,18 @@ export const callDevice: CallDevice = {
     return connection;
   },
 
+  playTone() {
+    const audio = new AudioContext();
+    const tone = new OscillatorNode(audio);
+    tone.connect(new GainNode(audio, {gain: 0.1})).connect(audio.destination);
+    tone.onended = () => audio.close();
+    tone.start();
+    return () => tone.stop();
+  },
+
   // A browser stays awake during a call, picks its own speaker, and lets a hidden tab keep the camera.
   enterCallMode: () => () => {},
+  routeSoundAsInCall: () => () => {},
   ring: () => () => {},
   watchCameraSuspended: () => () => {},
 

@@ -7,6 +7,9 @@ import {sameHourAgain} from '../../../domain/scheduling/recurrence';
 import {isOpen, threadIdOf} from '../../../domain/messages/thread';
 import {ListRow} from '../../components/ListRow';
 import {useCommitments} from '../../hooks/useCommitments';
+import {useMarket} from '../../hooks/useMarket';
+import {useUser} from '../../hooks/useUser';
+import {useListingQuery} from '../../store/directory';
 import {useSlotsQuery} from '../../store/scheduling';
 import {useThreads} from '../../hooks/useThreads';
 import {useFormat} from '../../hooks/useFormat';
@@ -16,24 +19,35 @@ import {useOpenPlans} from '../../hooks/useOpenPlans';
 interface BookAgainProps {
   after: Booking;
   now: number;
+  title?: string;
 }
 
-function SameHour({after, now}: BookAgainProps) {
+function SameHour({after, now, title}: BookAgainProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const {therapistId, therapistName: name} = after;
   const slots = useSlotsQuery({therapistId});
+  const listing = useListingQuery(therapistId).currentData;
+  const outsideMarket = useMarket().problemWith({
+    ...listing,
+    patientCountry: useUser().country,
+  });
+  const isBookable =
+    !slots.error &&
+    slots.currentData?.slots.length &&
+    listing &&
+    !outsideMarket;
   const wanted = sameHourAgain(after.startAt, format.timeZone, now);
   const commitments = useCommitments(now);
   const startAt = slots.currentData?.slots.find(
     slot => slot === wanted && !clashOf(commitments, {startAt: slot}),
   );
 
-  return slots.error ? null : (
+  return !isBookable ? null : (
     <ListRow
       icon={Repeat}
-      title={t('booking.again.title')}
+      title={title ?? t('booking.again.title')}
       subtitle={
         startAt
           ? t('booking.again.sameHour', {
@@ -51,10 +65,11 @@ function SameHour({after, now}: BookAgainProps) {
   );
 }
 
-/** Offers a patient the same hour next week, unless the two already have something later or have parted. */
-export function BookAgain({after, now}: BookAgainProps) {
-  const {recent} = usePatientSessions(now);
-  const {reserved} = useOpenPlans(now);
+/** Offers a patient the same hour next week, once it is known that the two have nothing later and that the therapist can be booked. */
+export function BookAgain(props: BookAgainProps) {
+  const {after, now} = props;
+  const {query: sessions, recent} = usePatientSessions(now);
+  const {query: plans, reserved} = useOpenPlans(now);
   const thread = useThreads().threads.find(({id}) => id === threadIdOf(after));
   const hasLater = [
     ...recent.filter(({status}) => status === 'confirmed'),
@@ -63,8 +78,9 @@ export function BookAgain({after, now}: BookAgainProps) {
     ({therapistId, startAt}) =>
       therapistId === after.therapistId && startAt > after.startAt,
   );
+  const isKnown = sessions.data && plans.data;
 
-  return hasLater || (thread && !isOpen(thread)) ? null : (
-    <SameHour after={after} now={now} />
+  return !isKnown || hasLater || (thread && !isOpen(thread)) ? null : (
+    <SameHour {...props} />
   );
 }

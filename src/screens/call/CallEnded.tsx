@@ -6,6 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Booking} from '../../../domain/booking/booking';
 import {roomRefusal} from '../../../domain/call/room';
+import {threadIdOf} from '../../../domain/messages/thread';
+import {unsignedNoteOf} from '../../../domain/record/summary';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
@@ -16,9 +18,53 @@ import type {Room} from '../../services/call/room';
 import {useUser} from '../../hooks/useUser';
 import type {ScreenProps} from '../../types/routes';
 import {describeFailure} from '../../utils/toast';
+import {useDraft} from '../../hooks/useDraft';
+import {useRecord} from '../../hooks/useRecord';
 import {useNow} from '../../hooks/useNow';
 import {BookAgain} from '../booking/BookAgain';
+import {messageDraftOf} from '../messages/Conversation';
+import {useDraftOfSession} from '../record/notes/useNoteOfSession';
 import {WaitBanner} from './WaitBanner';
+
+const useRoomNavigation = () =>
+  useNavigation<ScreenProps<'Room'>['navigation']>();
+
+/** Leads to the note that was begun over the video, or to a new one. */
+function NoteButton({booking: {id: bookingId, patientId}}: {booking: Booking}) {
+  const {t} = useTranslation();
+  const navigation = useRoomNavigation();
+  const {entries} = useRecord(patientId);
+  const begun =
+    useDraftOfSession(patientId, bookingId) ??
+    unsignedNoteOf(entries, bookingId);
+
+  return (
+    <>
+      {begun && <Banner text={t('inCall.noteKept')} />}
+      <Button
+        icon={NotebookPen}
+        label={t(begun ? 'inCall.reviewNote' : 'call.ended.writeNote')}
+        onPress={() => navigation.replace('NoteEditor', {patientId, bookingId})}
+      />
+    </>
+  );
+}
+
+function UnsentMessage({threadId}: {threadId: string}) {
+  const {t} = useTranslation();
+  const navigation = useRoomNavigation();
+  const [draft] = useDraft<string>(messageDraftOf(threadId));
+
+  return draft ? (
+    <Banner
+      text={t('inCall.messageKept')}
+      action={{
+        label: t('notices.open'),
+        onPress: () => navigation.navigate('Thread', {threadId}),
+      }}
+    />
+  ) : null;
+}
 
 interface CallEndedProps {
   booking: Booking;
@@ -38,30 +84,24 @@ export function CallEnded({
   onRejoin,
 }: CallEndedProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation<ScreenProps<'Room'>['navigation']>();
+  const navigation = useRoomNavigation();
   const now = useNow();
   const hasAnotherCall = Boolean(useContext(CallContext)?.current);
   const isTherapist = useUser().id === booking.therapistId;
-  const {id: bookingId, patientId} = booking;
+  const {id: bookingId, attendance} = booking;
   // The phone may hear of a cancellation only after the call has ended some other way.
   const reason = booking.cancellation ? 'sessionCalledOff' : ending.reason;
   const missed = ['moved', 'roomClosed', 'sessionCalledOff'].includes(reason);
   const isOpen = !roomRefusal(booking, now);
+  const isStillToCome =
+    reason === 'moved' || (isOpen && attendance.connectedAt === null);
 
   return (
     <Screen
       title={t('call.title')}
       footer={
         <>
-          {isTherapist && (
-            <Button
-              icon={NotebookPen}
-              label={t('call.ended.writeNote')}
-              onPress={() =>
-                navigation.replace('NoteEditor', {patientId, bookingId})
-              }
-            />
-          )}
+          {isTherapist && <NoteButton booking={booking} />}
           <Button
             variant={isTherapist ? 'text' : 'primary'}
             label={t('common.done')}
@@ -70,6 +110,7 @@ export function CallEnded({
         </>
       }>
       {emergency}
+      <UnsentMessage threadId={threadIdOf(booking)} />
       <View style={styles.middle}>
         {ending.reason === 'failed' && !booking.cancellation && (
           <Banner tone="danger" text={describeFailure(ending.failure)} />
@@ -97,7 +138,9 @@ export function CallEnded({
           <WaitBanner name={name} room={room} hasLeft />
         )}
       </View>
-      {!isTherapist && <BookAgain after={booking} now={now} />}
+      {!isTherapist && !isStillToCome && (
+        <BookAgain after={booking} now={now} title={t('inCall.bookNext')} />
+      )}
     </Screen>
   );
 }

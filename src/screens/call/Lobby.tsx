@@ -4,7 +4,6 @@ import Mic from 'lucide-react-native/icons/mic';
 import Video from 'lucide-react-native/icons/video';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import type {Booking} from '../../../domain/booking/booking';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -19,10 +18,8 @@ import {useFormat} from '../../hooks/useFormat';
 import {useObservable} from '../../hooks/useObservable';
 import {KeyChangeNotice} from '../sealing/keys/KeyChangeNotice';
 import {WhereaboutsLink} from '../safety/sharing/SharingLink';
-import {Controls} from './Controls';
-import {DeviceHelp} from './DeviceHelp';
-import {MicrophoneCheck} from './MicrophoneCheck';
-import {SelfView} from './SelfView';
+import {AwaitedBanner} from './AwaitedBanner';
+import {Devices} from './Devices';
 
 interface LobbyProps {
   booking: Booking;
@@ -39,11 +36,7 @@ export function Lobby({booking, peer, call, emergency}: LobbyProps) {
   const online = useOnline();
   const {joining, failure} = useObservable(call.state);
   const {media} = call;
-  const {asked, microphone, camera, muted, obstacles} = useObservable(
-    media.state,
-  );
-  const blocked = obstacles.microphone ? 'microphone' : 'camera';
-  const obstacle = obstacles[blocked];
+  const {asked, camera, obstacles} = useObservable(media.state);
   const withVideo = camera !== null || !asked;
 
   return (
@@ -68,27 +61,8 @@ export function Lobby({booking, peer, call, emergency}: LobbyProps) {
         )
       }>
       <KeyChangeNotice peer={peer} />
-      {obstacle && (
-        <DeviceHelp
-          source={blocked}
-          obstacle={obstacle}
-          onRetry={() => media.open()}
-        />
-      )}
-      {!obstacles.microphone && (
-        <Card>
-          {!obstacle && <SelfView media={media} style={styles.preview} />}
-          {!asked && (
-            <Text variant="small" color="muted" centered>
-              {t('call.lobby.asking')}
-            </Text>
-          )}
-          {asked && !obstacle && <Controls media={media} />}
-          {asked && microphone && (
-            <MicrophoneCheck track={microphone.track} muted={muted} />
-          )}
-        </Card>
-      )}
+      <AwaitedBanner bookingId={booking.id} name={peer.name} />
+      <Devices media={media} />
       <Card>
         <Text variant="strong">
           {t('call.lobby.sessionWith', {name: peer.name})}
@@ -104,5 +78,3 @@ export function Lobby({booking, peer, call, emergency}: LobbyProps) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({preview: {aspectRatio: 4 / 3}});

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {JOURNAL} from '../../../domain/sealing/lists';
+import {SeaCard} from '../../components/SeaCard';
 import {Section} from '../../components/Section';
 import {KeyReminder} from '../sealing/keys/KeyReminder';
 import {DraftNotice} from '../sealing/items/DraftNotice';
@@ -12,7 +13,12 @@ export function MoodPrompt() {
   const navigation = useNavigation();
 
   return (
-    <Section title={t('journal.howToday')}>
+    <Section title={t('home.moment')}>
+      <SeaCard
+        title={t('journal.howToday')}
+        text={t('home.momentText')}
+        onPress={() => navigation.navigate('EntryEditor', {})}
+      />
       <MoodPicker onPick={mood => navigation.navigate('EntryEditor', {mood})} />
       <DraftNotice
         list={JOURNAL}

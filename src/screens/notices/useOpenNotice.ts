@@ -6,8 +6,11 @@ import {
 import {useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
 import type {Notice, NoticeKind} from '../../../domain/notices/notice';
+import {isOutdated} from '../../../domain/notices/reminders';
+import {serverNow} from '../../services/core/clock';
 import {useReadNoticesMutation} from '../../store/notices';
 import type {Routes} from '../../types/routes';
+import {isChatInView} from '../call/panel/chatInView';
 
 type Destination = {
   [Name in keyof Routes]: {name: Name; params?: Routes[Name]};
@@ -16,7 +19,11 @@ type Destination = {
 /** Whoever is in a session's room knows these already. It shows no other news of the session. */
 const KNOWN_IN_ROOM: NoticeKind[] = ['booked', 'reminderDay', 'reminderSoon'];
 
-function destinationOf({kind, params}: Notice): Destination {
+function destinationOf(notice: Notice): Destination {
+  const {kind, params, read} = notice;
+  if (kind === 'awaited' && !read && !isOutdated(notice, serverNow())) {
+    return {name: 'Room', params: {bookingId: params.bookingId}};
+  }
   if ('planId' in params) {
     return {name: 'CarePlan', params: {planId: params.planId}};
   }
@@ -52,6 +59,9 @@ export function useOpenNotice() {
     /** Whether the top screen is the one that a notice is about. */
     function isOnTop(notice: Notice): boolean {
       const {name, params} = destinationOf(notice);
+      if (name === 'Thread' && params && isChatInView(params.threadId)) {
+        return true;
+      }
       const {routes = [], index = 0} = navigation.getState() ?? {};
       const top = routes[index];
       const topName =

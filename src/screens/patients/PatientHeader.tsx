@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 import {ageAndPlace} from '../../../domain/intake/filed';
 import type {Thread} from '../../../domain/messages/thread';
+import type {Summary} from '../../../domain/record/summary';
 import {IconLine} from '../../components/IconLine';
 import {Row} from '../../components/Layout';
 import {ProfileHeader} from '../../components/ProfileHeader';
@@ -12,12 +13,39 @@ import {Text} from '../../components/Text';
 import {capitalize, useFormat} from '../../hooks/useFormat';
 import {useRecord} from '../../hooks/useRecord';
 
+interface PatientProps {
+  patient: Thread;
+  now: number;
+}
+
+/** Tags for a withdrawn consent and for any risk. */
+export function RecordWarnings({summary}: {summary: Summary}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {consent, risk} = summary;
+
+  return (
+    <>
+      {consent?.content.kind === 'withdrawal' && (
+        <Tag tone="warning" label={t('record.kinds.withdrawal')} />
+      )}
+      {risk && (
+        <Tag
+          tone={risk.level === 'low' ? 'warning' : 'danger'}
+          icon={TriangleAlert}
+          label={`${t(`record.risk.${risk.level}`)} · ${format.date(risk.note.at, 'short')}`}
+        />
+      )}
+    </>
+  );
+}
+
 /** Who the patient is, and what must be known before anything else: their consent and any risk. */
-export function PatientHeader({patient, now}: {patient: Thread; now: number}) {
+export function PatientFacts({patient, now}: PatientProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const {summary, isWhole, locked} = useRecord(patient.patientId);
-  const {intake, consent, risk} = summary;
+  const {intake, consent} = summary;
   const known = intake && ageAndPlace(intake.content, format.dateOf(now));
   const facts = [
     known?.age && t('patients.detail.age', {age: known.age}),
@@ -28,7 +56,7 @@ export function PatientHeader({patient, now}: {patient: Thread; now: number}) {
   ];
 
   return (
-    <ProfileHeader name={patient.patientName}>
+    <>
       <Text variant="small" color="muted">
         {capitalize(facts.filter(Boolean).join(' · '))}
       </Text>
@@ -43,17 +71,14 @@ export function PatientHeader({patient, now}: {patient: Thread; now: number}) {
         </IconLine>
       )}
       <Row wrap gap={4}>
-        {consent?.content.kind === 'withdrawal' && (
-          <Tag tone="warning" label={t('record.kinds.withdrawal')} />
-        )}
-        {risk && (
-          <Tag
-            tone={risk.level === 'low' ? 'warning' : 'danger'}
-            icon={TriangleAlert}
-            label={`${t(`record.risk.${risk.level}`)} · ${format.date(risk.note.at, 'short')}`}
-          />
-        )}
+        <RecordWarnings summary={summary} />
       </Row>
-    </ProfileHeader>
+    </>
   );
 }
+
+export const PatientHeader = (props: PatientProps) => (
+  <ProfileHeader name={props.patient.patientName}>
+    <PatientFacts {...props} />
+  </ProfileHeader>
+);

@@ -8,20 +8,30 @@ import {DraftNotice} from '../sealing/items/DraftNotice';
 import {KeyReminder} from '../sealing/keys/KeyReminder';
 import {LockedLine} from '../sealing/keys/LockedLine';
 
-/** What a record lacks on this phone, and the drafts that wait in it. */
-export function RecordNotices({patientId}: {patientId: string}) {
+/** What a record lacks on this phone. */
+export function RecordGaps({patientId}: {patientId: string}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const online = useOnline();
   const {locked, awaitsMore} = useRecord(patientId);
 
   return (
     <>
-      <KeyReminder evenIfLocked />
       <LockedLine count={locked} />
       {awaitsMore && !online && (
         <Banner tone="warning" text={t('record.partial')} />
       )}
+    </>
+  );
+}
+
+/** Its gaps, and the drafts that wait in it. */
+export function RecordNotices({patientId}: {patientId: string}) {
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <KeyReminder evenIfLocked />
+      <RecordGaps patientId={patientId} />
       <DraftNotice
         list={notesOn(patientId)}
         onOpen={(noteId, draftId) =>

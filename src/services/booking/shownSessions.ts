@@ -1,35 +1,12 @@
 import type {Booking} from '../../../domain/booking/booking';
 import type {Services} from '../core/services';
 import type {Watch} from '../core/watch';
-import {createWorker} from '../core/worker';
+import {reread} from '../core/reread';
 import {threadsOf} from '../messages/threads';
 import {vaultOf} from '../sealing/vault';
 import {ONLY_LIST} from '../sync/copy';
 import {keptSessionsOf} from './keptSessions';
 import {watchSessions, type SessionRange} from './sessions';
-
-type Stop = () => void;
-
-/** Gives what `read` finds, now and whenever one of `sources` changes, until it is stopped. */
-function reread<Value>(
-  sources: {watch(listener: () => void): Stop}[],
-  read: () => Promise<Value | undefined>,
-  onValue: (value: Value) => void,
-): Stop {
-  let stopped = false;
-  const look = createWorker(async () => {
-    const value = stopped ? undefined : await read();
-    if (value !== undefined && !stopped) {
-      onValue(value);
-    }
-  });
-  const stops = sources.map(source => source.watch(look));
-  look();
-  return () => {
-    stopped = true;
-    stops.forEach(stop => stop());
-  };
-}
 
 /** Sessions for a screen: the phone's copy until the server answers. `evenIfPartial` takes any that it has. */
 export const watchShownSessions =

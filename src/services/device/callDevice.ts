@@ -85,11 +85,14 @@ export interface CallDevice {
   /** The connection plays the sound that it receives. */
   connect(settings: IceSettings & {bundlePolicy?: 'max-bundle'}): Connection;
   /**
-   * Keeps the screen awake, sends sound to the speaker or a headset, and keeps
-   * the app and its microphone running in the background, also while nobody
-   * else is there. The returned function undoes it.
+   * As `routeSoundAsInCall`, and keeps the app and its microphone running in
+   * the background, also while nobody else is there.
    */
   enterCallMode(notice: string): () => void;
+  /** Keeps the screen awake, and sends sound to a headset or the speaker. The returned function undoes it. */
+  routeSoundAsInCall(): () => void;
+  /** Plays a tone until the returned function is first called. */
+  playTone(): () => void;
   /** Shows a notification that calls the person back from another app. The returned function removes it. */
   ring(notice: string): () => void;
   /** Reports when the system takes the camera from an app in the background, and when it gives it back. */

@@ -12,6 +12,12 @@ export const es = {
   more: 'Más opciones',
   none: 'No tienes sesiones reservadas',
   noneText: 'Cuando quieras, te ayudamos a encontrar a la persona adecuada.',
+  inDays: 'en {{days}} días',
+  paid: 'pagada',
+  free: 'gratis',
+  joinOpens: 'Podrás entrar desde las {{time}}, {{zone}}.',
+  moment: 'Un momento para ti',
+  momentText: 'Anótalo en tu diario. Solo tú lo lees.',
 };
 
 export const en: typeof es = {
@@ -28,6 +34,12 @@ export const en: typeof es = {
   more: 'More options',
   none: 'You have no sessions booked',
   noneText: 'Whenever you’re ready, we’ll help you find the right person.',
+  inDays: 'in {{days}} days',
+  paid: 'paid',
+  free: 'free',
+  joinOpens: 'You can join from {{time}}, {{zone}}.',
+  moment: 'A moment for you',
+  momentText: 'Put it in your journal. Only you can read it.',
 };
 
 export const pt: typeof es = {
@@ -44,4 +56,10 @@ export const pt: typeof es = {
   more: 'Mais opções',
   none: 'Você não tem sessões marcadas',
   noneText: 'Quando quiser, ajudamos você a encontrar a pessoa certa.',
+  inDays: 'em {{days}} dias',
+  paid: 'paga',
+  free: 'grátis',
+  joinOpens: 'Você pode entrar a partir das {{time}}, {{zone}}.',
+  moment: 'Um momento para você',
+  momentText: 'Anote no seu diário. Só você lê.',
 };

@@ -5,14 +5,12 @@ import {lostTherapist} from '../../../../domain/messages/calls';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {Loaded} from '../../../components/Loaded';
-import {ProfileHeader} from '../../../components/ProfileHeader';
 import {ListScreen} from '../../../components/ListScreen';
 import {Section} from '../../../components/Section';
 import {SessionRow} from '../../../components/SessionRow';
 import {Text} from '../../../components/Text';
 import {useUser} from '../../../hooks/useUser';
 import {useThreads} from '../../../hooks/useThreads';
-import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {PendingPayment} from '../../booking/checkout/PendingPayment';
 import {usePendingPayment} from '../../booking/checkout/usePendingPayment';
@@ -32,6 +30,7 @@ import {OfferCard} from '../../plans/OfferCard';
 import {PlanCard} from '../../plans/PlanCard';
 import {useOpenPlans} from '../../../hooks/useOpenPlans';
 import {firstNameOf} from './firstName';
+import {FirstSessionRow} from './FirstSessionRow';
 import {NextSessionCard} from './NextSessionCard';
 import {TherapistLeftCard} from './TherapistLeftCard';
 import {ThisWeek} from './ThisWeek';
@@ -39,7 +38,6 @@ import {usePatientSessions} from '../../../hooks/usePatientSessions';
 
 export function HomeScreen() {
   const {t} = useTranslation();
-  const format = useFormat();
   const {displayName} = useUser();
   const now = useNow();
   const {query, recent, overrunning, next, later, calledOff, past} =
@@ -71,16 +69,10 @@ export function HomeScreen() {
       onRefresh={query.refetch}
       items={past.items}
       renderRow={rowOf}
-      {...past.more}
-      hero={
-        <ProfileHeader
-          name={displayName}
-          title={t('home.greeting', {name: firstNameOf(displayName)})}>
-          <Text variant="small" color="muted">
-            {capitalize(format.date(now, 'long'))}
-          </Text>
-        </ProfileHeader>
-      }>
+      {...past.more}>
+      <Text variant="title" role="heading" aria-level={2}>
+        {t('home.greeting', {name: firstNameOf(displayName)})}
+      </Text>
       {pending && <PendingPayment {...pending} />}
       {overrunning.map(rowOf)}
       {recent.map(booking => (
@@ -112,6 +104,7 @@ export function HomeScreen() {
       {awaited.map(thread => (
         <FirstSessionCard key={thread.id} thread={thread} />
       ))}
+      {next && <FirstSessionRow booking={next} />}
       <ThisWeek now={now} />
       {plans.map(plan => (
         <PlanCard key={plan.id} plan={plan} now={now} />

@@ -1,17 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import type {TFunction} from 'i18next';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Video from 'lucide-react-native/icons/video';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
-  JOIN_EARLY_MINUTES,
   canJoin,
+  isFree,
+  joinOpensAt,
   type Booking,
 } from '../../../../domain/booking/booking';
-import {DAY, HOUR, MINUTE} from '../../../../domain/core/time';
 import {Avatar} from '../../../components/Avatar';
-import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Column, Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
@@ -19,18 +16,9 @@ import {Touchable} from '../../../components/Touchable';
 import {useStyles, useTheme, type Theme} from '../../../context/ThemeContext';
 import {isLargeText} from '../../../utils/textScale';
 import {useFormat} from '../../../hooks/useFormat';
-
-function describeWait(t: TFunction, wait: number): string | null {
-  if (wait <= 0) {
-    return t('home.underWay');
-  }
-  if (wait < HOUR) {
-    return t('home.inMinutes', {count: Math.ceil(wait / MINUTE)});
-  }
-  return wait < DAY
-    ? t('home.inHours', {count: Math.floor(wait / HOUR)})
-    : null;
-}
+import {useListingQuery} from '../../../store/directory';
+import {JoinButton} from '../../call/JoinButton';
+import {useWait} from '../useWait';
 
 export function NextSessionCard({
   booking,
@@ -44,41 +32,36 @@ export function NextSessionCard({
   const {colors} = useTheme();
   const format = useFormat();
   const navigation = useNavigation();
-  const {id, startAt, therapistName} = booking;
-  const joinable = canJoin(booking, now);
+  const {id, startAt, therapistId, therapistName} = booking;
+  const wait = useWait(startAt, now);
+  const photo = useListingQuery(therapistId).currentData?.photo;
 
   return (
     <Card style={styles.card}>
       <Text variant="small" color="onBar">
-        {[t('home.next'), describeWait(t, startAt - now)]
-          .filter(Boolean)
-          .join(' · ')}
+        {[t('home.next'), wait].filter(Boolean).join(' · ')}
       </Text>
       <Touchable
         onPress={() => navigation.navigate('SessionDetail', {bookingId: id})}>
         <Row gap={12}>
-          {!isLargeText() && <Avatar name={therapistName} size={48} />}
-          <Column grow gap={0}>
-            <Text variant="heading" color="onBar">
-              {therapistName}
-            </Text>
+          {!isLargeText() && (
+            <Avatar name={therapistName} photo={photo} size={48} />
+          )}
+          <Column grow gap={0} style={styles.timeOnTop}>
             <Text
               variant="small"
-              color="onBar">{`${format.day(startAt, now)}, ${format.sessionTime(booking)} · ${format.zone}`}</Text>
+              color="onBar">{`${therapistName} · ${t(isFree(booking) ? 'home.free' : 'home.paid')}`}</Text>
+            <Text variant="heading" color="onBar">
+              {format.dayAndTime(startAt, now)}
+            </Text>
           </Column>
           <ChevronRight size={20} color={colors.onBar} />
         </Row>
       </Touchable>
-      <Button
-        variant="onBar"
-        icon={Video}
-        label={t('sessions.join')}
-        disabled={!joinable}
-        onPress={() => navigation.navigate('Room', {bookingId: id})}
-      />
-      {!joinable && (
+      <JoinButton variant="onBar" booking={booking} now={now} />
+      {!canJoin(booking, now) && (
         <Text variant="caption" color="onBar" centered>
-          {t('sessions.joinOpens', {minutes: JOIN_EARLY_MINUTES})}
+          {t('home.joinOpens', format.moment(joinOpensAt(startAt)))}
         </Text>
       )}
     </Card>
@@ -86,4 +69,8 @@ export function NextSessionCard({
 }
 
 const themedStyles = ({colors}: Theme) =>
-  StyleSheet.create({card: {backgroundColor: colors.bar}});
+  StyleSheet.create({
+    card: {backgroundColor: colors.bar},
+    // A screen reader hears the person first.
+    timeOnTop: {flexDirection: 'column-reverse'},
+  });

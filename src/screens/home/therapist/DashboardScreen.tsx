@@ -5,31 +5,31 @@ import Eye from 'lucide-react-native/icons/eye';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
-import {roomRefusal} from '../../../../domain/call/room';
-import {HOUR, addDays, startOfDate} from '../../../../domain/core/time';
-import {Button} from '../../../components/Button';
-import {EmptyState} from '../../../components/EmptyState';
+import {StyleSheet, View} from 'react-native';
+import type {Booking} from '../../../../domain/booking/booking';
+import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
 import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
-import {useHomeSessionsQuery} from '../../../store/booking';
+import {SessionRow} from '../../../components/SessionRow';
 import {slotsApi} from '../../../store/scheduling';
 import {useAppDispatch} from '../../../store/hooks';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {IntakeOfferRow} from '../../intake/therapist/IntakeOfferRow';
-import {useArrivalRows} from '../../intake/therapist/useArrivals';
 import {InviteRow} from '../../patients/invitations/InviteRow';
 import {PayoutAlert} from '../../payments/earnings/PayoutAlert';
 import {ProfileStatus} from '../../verification/therapist/ProfileStatus';
-import {PendingRisks} from '../../safety/risk/PendingRisks';
 import {UnreadableChanges} from '../../sealing/items/UnreadableChanges';
 import {ActionTiles} from '../../../components/ActionTiles';
 import {PracticeSummary} from './PracticeSummary';
-import {DaySessions} from './DaySessions';
+import {DayHeader} from './DayHeader';
+import {NextPatientCard} from './NextPatientCard';
+import {Pending} from './Pending';
 import {PracticeAlerts} from './PracticeAlerts';
-import {MOST_SESSIONS_IN_DAY} from '../../../hooks/useTakenTime';
+import {useRemarks} from './useRemarks';
+import {useToday} from './useToday';
 
 export function DashboardScreen() {
   const {t} = useTranslation();
@@ -37,40 +37,57 @@ export function DashboardScreen() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const now = useNow();
-  const arrivals = useArrivalRows(now);
-  const today = format.dateOf(now);
-  // Wider than the day, because a session across midnight can be joined from either day.
-  const range = {
-    from: startOfDate(today, format.timeZone) - 2 * HOUR,
-    to: startOfDate(addDays(today, 1), format.timeZone) + HOUR,
-  };
-  const near = useHomeSessionsQuery({
-    ...range,
-    as: 'therapist',
-    statuses: ['confirmed', 'completed', 'no_show'],
-    order: 'asc',
-    count: 2 * MOST_SESSIONS_IN_DAY,
-  });
-  const sessions = near.data?.filter(
-    booking =>
-      format.dateOf(booking.startAt) === today || !roomRefusal(booking, now),
-  );
+  const {query, count, next, later, earlier} = useToday(now);
+  const {remarkOn} = useRemarks(now);
+
+  const sectionOf = (title: string, sessions: Booking[]) =>
+    sessions.length > 0 && (
+      <Section title={title} aside={capitalize(format.zone)}>
+        <RowGroup>
+          {sessions.map(booking => (
+            <SessionRow
+              key={booking.id}
+              booking={booking}
+              now={now}
+              remark={remarkOn(booking)}
+              withinDay
+              pictured
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    );
 
   const refresh = () => {
     dispatch(slotsApi.util.invalidateTags(['Slots']));
-    return near.refetch();
+    return query.refetch();
   };
 
   return (
-    <Screen
-      onRefresh={refresh}
-      hero={<PracticeSummary sessionsToday={sessions?.length} now={now} />}>
-      <PendingRisks now={now} />
-      {arrivals.length > 0 && <RowGroup>{arrivals}</RowGroup>}
+    <Screen onRefresh={refresh} hero={<DayHeader sessions={count} now={now} />}>
+      <Loaded query={query} skeletonRows={2}>
+        {() => next && <NextPatientCard booking={next} now={now} />}
+      </Loaded>
+      <Pending now={now} />
       <UnreadableChanges />
       <ProfileStatus />
       <PayoutAlert />
       <PracticeAlerts now={now} />
+      {sectionOf(t('dashboard.later'), later)}
+      {sectionOf(t('dashboard.earlier'), earlier)}
+      {count === 0 && (
+        <Section title={t('dashboard.today')}>
+          <ListRow
+            icon={Coffee}
+            title={t('dashboard.noneToday')}
+            subtitle={t('dashboard.seeComingDays')}
+            onPress={() => navigation.navigate('Tabs', {screen: 'Agenda'})}
+          />
+        </Section>
+      )}
+      <View style={styles.edgeToEdge}>
+        <PracticeSummary sessionsToday={count} now={now} />
+      </View>
       <ActionTiles
         actions={[
           {
@@ -95,27 +112,12 @@ export function DashboardScreen() {
           },
         ]}
       />
-      <Section title={t('dashboard.today')} aside={capitalize(format.zone)}>
-        <Loaded query={near} skeletonRows={2}>
-          {() =>
-            sessions?.length ? (
-              <DaySessions sessions={sessions} now={now} />
-            ) : (
-              <EmptyState icon={Coffee} title={t('dashboard.noneToday')}>
-                <Button
-                  variant="text"
-                  label={t('dashboard.seeComingDays')}
-                  onPress={() =>
-                    navigation.navigate('Tabs', {screen: 'Agenda'})
-                  }
-                />
-              </EmptyState>
-            )
-          }
-        </Loaded>
-      </Section>
       <InviteRow />
       <IntakeOfferRow />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  edgeToEdge: {marginHorizontal: -16, marginTop: 8},
+});

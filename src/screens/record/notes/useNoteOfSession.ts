@@ -7,13 +7,16 @@ import {useVault} from '../../../hooks/useVault';
 import {draftsOf} from '../../../services/sealing/drafts';
 import {useDraftsIn} from '../../sealing/items/useDraftsIn';
 
+export const useDraftOfSession = (patientId: string, bookingId?: string) =>
+  useDraftsIn(notesOn(patientId)).find(
+    ({fields}) => 'bookingId' in fields && fields.bookingId === bookingId,
+  );
+
 /** What was begun for a session, as a draft or an unsigned note. It is undefined until the phone has looked, and then stays as it was. */
 export function useNoteOfSession(patientId: string, bookingId?: string) {
   const {entries, isOpening} = useRecord(patientId);
   const {loaded} = useObservable(draftsOf(useVault()).state);
-  const draft = useDraftsIn(notesOn(patientId)).find(
-    ({fields}) => 'bookingId' in fields && fields.bookingId === bookingId,
-  );
+  const draft = useDraftOfSession(patientId, bookingId);
   const [found, setFound] = useState<{noteId?: string; draftId?: string}>();
 
   if (!bookingId) {
