@@ -8,9 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {REQUIRED_CONSENTS} from '../../../../domain/account/consent';
 import {isFree} from '../../../../domain/booking/booking';
 import {freeCancellationUntil} from '../../../../domain/booking/cancellation';
-import {durationOf} from '../../../../domain/booking/firstMeeting';
 import {isOffer} from '../../../../domain/plans/plan';
-import {Avatar} from '../../../components/Avatar';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -23,11 +21,9 @@ import {EmptyState} from '../../../components/EmptyState';
 import {Estimate} from '../../../components/Estimate';
 import {Fact} from '../../../components/Fact';
 import {IconLine} from '../../../components/IconLine';
-import {Column, Row} from '../../../components/Layout';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
-import {Text} from '../../../components/Text';
 import {useListingQuery} from '../../../store/directory';
 import {usePlanQuery} from '../../../store/plans';
 import {useOnline} from '../../../hooks/useOnline';
@@ -40,7 +36,7 @@ import {useNow} from '../../../hooks/useNow';
 import {CancellationTerms} from '../CancellationTerms';
 import {CheckoutActions} from './CheckoutActions';
 import {Confirmation} from './Confirmation';
-import {SessionFacts} from '../SessionFacts';
+import {SlotSummary} from './SlotSummary';
 import {useCheckout} from './useCheckout';
 
 export function CheckoutScreen({
@@ -128,29 +124,7 @@ export function CheckoutScreen({
       <Loaded query={listing} skeletonRows={2}>
         {therapist => (
           <Card>
-            <Row gap={12}>
-              {!isLargeText() && (
-                <Avatar
-                  name={therapist.name}
-                  photo={therapist.photo}
-                  size={48}
-                />
-              )}
-              <Column grow gap={0}>
-                <Text variant="small" color="muted">
-                  {t(
-                    slot.firstMeeting
-                      ? 'booking.firstMeeting.with'
-                      : 'booking.sessionWith',
-                  )}
-                </Text>
-                <Text variant="heading">{therapist.name}</Text>
-              </Column>
-            </Row>
-            <SessionFacts
-              startAt={slot.startAt}
-              durationMin={durationOf(slot)}
-            />
+            <SlotSummary therapist={therapist} slot={slot} />
             {price && (
               <Fact
                 total
