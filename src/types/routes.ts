@@ -20,6 +20,7 @@ export type Routes = {
   Opening: undefined;
   Welcome: undefined;
   EmailSignIn: undefined;
+  SignInToBook: undefined;
   ChooseRole: undefined;
   Crisis: undefined;
   Notices: undefined;
@@ -61,6 +62,7 @@ export type Routes = {
 
   Availability: undefined;
   PatientDetail: {patientId: string; tab?: 'summary' | 'record' | 'sessions'};
+  PatientDocuments: {patientId: string};
   RecordEntry: {patientId: string; entryId: string};
   UnsignedSessions: undefined;
   NoteTemplates: undefined;
