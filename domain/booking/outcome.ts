@@ -31,6 +31,10 @@ export type Verdict = keyof typeof OUTCOMES;
 export const isMeeting = ({connectedMs}: SessionTimes): boolean =>
   connectedMs >= MEETING_MINUTES * MINUTE;
 
+/** True from the moment that the call has lasted long enough, whatever then becomes of the money. */
+export const wasHeld = ({status, attendance}: Booking): boolean =>
+  status === 'completed' || attendance.met === true;
+
 export const waitLeft = ({waitedMs}: TimeInRoom): number =>
   Math.max(0, WAIT_MINUTES * MINUTE - waitedMs);
 

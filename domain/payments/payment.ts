@@ -1,6 +1,7 @@
 import type {Booking} from '../booking/booking';
 import type {CheckoutFailure} from '../booking/checkout';
 import type {Currency} from '../core/money';
+import type {Country} from '../core/places';
 
 type PaymentStatus = 'pending' | 'succeeded' | 'failed' | 'refunded';
 
@@ -17,6 +18,8 @@ export interface Payment extends Pick<Booking, 'plan' | 'firstMeeting'> {
   patientId: string;
   therapistId: string;
   therapistName: string;
+  /** Copied here, for receipts, when the therapist's profile is purged. */
+  license?: {licenseNumber: string; licenseCountry: Country};
   startAt: number;
   /** The session's month in the therapist's zone, as `2027-02`. Earnings count it there. */
   month: string;

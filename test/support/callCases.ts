@@ -153,6 +153,7 @@ export const CASES = {
   quoteCancellation: ofSession({}),
   cancelBooking: ofSession({refundMinor: 0}),
   giveBack: ofSession({amountMinor: 1, returnedMinor: 0}),
+  readReceipt: ofSession({}),
   issueVideoToken: ofSession({}),
   checkIn: ofSession({visitId: 'visit', connectedMs: 0, present: true}),
   listNewTimes: ofSession({}),

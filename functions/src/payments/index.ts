@@ -2,6 +2,7 @@ import type {Area} from '../core/area';
 import {listFailedRefunds, retryRefund} from './charges/failedRefunds';
 import {giveBack} from './charges/giveBack';
 import {confirmBooking, startPayment} from './charges/pay';
+import {readReceipt} from './charges/readReceipt';
 import {issueReceiptOnBooking} from './charges/receipts';
 import {sweepPayments} from './charges/sweepPayments';
 import {paymentWebhook} from './charges/webhook';
@@ -14,6 +15,7 @@ export const payments: Area = {
     startPayment,
     confirmBooking,
     giveBack,
+    readReceipt,
     readPayoutDetails,
     savePayoutDetails,
   ],

@@ -23,6 +23,7 @@ import {audit, OPERATOR} from '../core/auditLog';
 import type {Context} from '../core/context';
 import {tryAll} from '../core/failures';
 import {forEachDocument} from '../core/paging';
+import {approvedLicenseOf} from '../payments/charges/readReceipt';
 import {reportsOn} from '../verification/reports';
 import {applyAccountChange} from './applyAccountChange';
 import {isOwedMoney, keepContact} from './creditors';
@@ -83,6 +84,18 @@ async function eraseUnshared(context: Context, user: User) {
   }
 }
 
+/** A patient's receipts go on naming the licence of whoever they paid. */
+async function keepLicenseOnPayments({db}: Context, user: User) {
+  const license = await approvedLicenseOf(db, user.id);
+  if (license) {
+    await forEachDocument(
+      ownedBy(db, user, 'payments').select(),
+      ({ref}) => ref.update({license}),
+      {atOnce: 100},
+    );
+  }
+}
+
 async function purgeAccount(context: Context, id: string) {
   const {db, auth} = context;
   const user = await readAccount(context, id);
@@ -95,6 +108,7 @@ async function purgeAccount(context: Context, id: string) {
     }
   });
   await applyAccountChange(context, id);
+  await keepLicenseOnPayments(context, user);
   await eraseOwned(context, user, AT_ONCE);
   await eraseUnshared(context, user);
   for (const aboutThem of [

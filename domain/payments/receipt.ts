@@ -1,0 +1,34 @@
+import {z} from 'zod';
+import type {Booking} from '../booking/booking';
+import {wasHeld} from '../booking/outcome';
+import {idSchema} from '../core/id';
+import {defineCall} from '../core/serverCall';
+import type {Payment} from './payment';
+
+export interface ReceiptFacts {
+  /** With its therapist's `license`, wherever one is on record. */
+  payment: Payment;
+  booking: Booking;
+  therapistLeft: boolean;
+}
+
+/** What a receipt for an insurer states. The payer's name and document never leave the phone. */
+export const readReceiptCall = defineCall<ReceiptFacts>()({
+  name: 'readReceipt',
+  roles: ['patient'],
+  input: z.strictObject({bookingId: idSchema}),
+});
+
+/** Whether the service that was paid for was given. */
+export function serviceOutcomeOf(booking: Booking) {
+  if (wasHeld(booking)) {
+    return 'held';
+  }
+  if (booking.status === 'confirmed') {
+    return 'coming';
+  }
+  if (booking.cancellation) {
+    return 'cancelled';
+  }
+  return booking.status === 'no_show' ? 'missed' : 'notHeld';
+}
