@@ -63,10 +63,12 @@ test('intake and consent reach the record', async ({newPhone, server}) => {
     await hers.airplaneMode(true);
     await hers.restart();
     await card(hers, 'Sigue donde la dejaste').click();
-    await expect(hers.field('Su teléfono')).toHaveValue(DETAILS.contact.number);
+    await expect(hers.field(/^Su teléfono/)).toHaveValue(
+      DETAILS.contact.number,
+    );
     await hers.airplaneMode(false);
     await goOn(hers, 'Preguntas de tu terapeuta');
-    await hers.field('¿Con quién vives?').fill('Con mi gata');
+    await hers.field('¿Con quién vives? (opcional)').fill('Con mi gata');
     await goOn(hers, 'Revisa las respuestas');
     await expect(hers.text('aunque elimines tu cuenta')).toBeVisible();
     await expect(hers.text('Duelo')).toBeHidden();
