@@ -36,6 +36,7 @@ export const es = {
   away: {
     day: '{{name}} no atiende el {{from}}',
     days: '{{name}} no atiende del {{from}} al {{to}}',
+    read: 'Leer su nota',
     withNote: '{{dates}}: «{{note}}»',
   },
   refusals: {
@@ -82,6 +83,7 @@ export const en: typeof es = {
   away: {
     day: '{{name}} is away on {{from}}',
     days: '{{name}} is away from {{from}} to {{to}}',
+    read: 'Read their note',
     withNote: '{{dates}}: “{{note}}”',
   },
   refusals: {
@@ -129,6 +131,7 @@ export const pt: typeof es = {
   away: {
     day: '{{name}} não atende em {{from}}',
     days: '{{name}} não atende de {{from}} a {{to}}',
+    read: 'Ler o recado',
     withNote: '{{dates}}: “{{note}}”',
   },
   refusals: {

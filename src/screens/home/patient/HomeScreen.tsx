@@ -78,9 +78,6 @@ export function HomeScreen() {
       {recent.map(booking => (
         <ProposalCard key={booking.id} booking={booking} now={now} />
       ))}
-      {offers.map(offer => (
-        <OfferCard key={offer.id} offer={offer} now={now} />
-      ))}
       <Loaded query={query} skeletonRows={2}>
         {() =>
           next ? (
@@ -100,6 +97,9 @@ export function HomeScreen() {
           )
         }
       </Loaded>
+      {offers.map(offer => (
+        <OfferCard key={offer.id} offer={offer} now={now} />
+      ))}
       {lost && <TherapistLeftCard thread={lost} />}
       {awaited.map(thread => (
         <FirstSessionCard key={thread.id} thread={thread} />

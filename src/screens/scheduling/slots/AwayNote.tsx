@@ -1,16 +1,20 @@
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import {useTranslation} from 'react-i18next';
 import type {Away} from '../../../../domain/scheduling/availability';
-import {Banner} from '../../../components/Banner';
+import {Banner, type BannerProps} from '../../../components/Banner';
 import {useFormat} from '../../../hooks/useFormat';
 
-interface AwayNoteProps {
+interface AwayNoteProps extends Pick<BannerProps, 'action'> {
   away: Away;
   /** The therapist's. */
   name: string;
 }
 
-export function AwayNote({away: {from, to, note}, name}: AwayNoteProps) {
+export function AwayNote({
+  away: {from, to, note},
+  name,
+  action,
+}: AwayNoteProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const dates = t(`timeOff.away.${from === to ? 'day' : 'days'}`, {
@@ -22,6 +26,7 @@ export function AwayNote({away: {from, to, note}, name}: AwayNoteProps) {
   return (
     <Banner
       icon={TreePalm}
+      action={action}
       text={note ? t('timeOff.away.withNote', {dates, note}) : dates}
     />
   );
