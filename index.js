@@ -21,7 +21,11 @@ import {keyStore} from './src/native/keyStore';
 import {links} from './src/native/links';
 import {createNoticeTray} from './src/native/noticeTray';
 import {readSettings} from './src/native/settings';
-import {forgetSharedFiles, shareFile} from './src/native/shareFile';
+import {
+  forgetSharedFiles,
+  shareFile,
+  tryForgettingSharedFiles,
+} from './src/native/shareFile';
 import {createPushGateway} from './src/services/notices/push';
 
 const settings = readSettings();
@@ -57,5 +61,7 @@ const services = {
   },
 };
 
+// The app may have been killed with a shared file still in its cache.
+tryForgettingSharedFiles();
 runInBackground(services.push.refresh);
 AppRegistry.registerComponent(name, () => () => <App services={services} />);

@@ -1,30 +1,49 @@
+import {base64} from '@scure/base';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
+import {MINUTE} from '../../domain/core/time';
 import type {Services} from '../services/core/services';
+import {slicesOf, type SharedFile} from '../services/device/files';
 
 const {fs} = BlobUtil;
 const FOLDER = `${fs.dirs.CacheDir}/shared`;
+/** The receiving app may read a file after the sheet has closed. */
+const KEPT_FOR = 5 * MINUTE;
 
-/** The receiving app may read a file after the sheet has closed, so it is removed later: by the next share, or at sign-out. */
+let removal: ReturnType<typeof setTimeout> | undefined;
+
 export async function forgetSharedFiles(): Promise<void> {
+  clearTimeout(removal);
   if (await fs.exists(FOLDER)) {
     await fs.unlink(FOLDER);
   }
 }
 
-export const shareFile: Services['shareFile'] = async ({
-  name,
-  mimeType,
-  text,
-}) => {
-  const path = `${FOLDER}/${name.replace(/[^\w.-]/g, '_')}`;
+/** Where this fails, the next share or start tries again. */
+export const tryForgettingSharedFiles = (): Promise<void> =>
+  forgetSharedFiles().catch(() => {});
+
+async function write(path: string, file: SharedFile) {
+  await fs.writeFile(path, 'text' in file ? file.text : '', 'utf8');
+  for (const slice of slicesOf('parts' in file ? file.parts : [])) {
+    await fs.appendFile(path, base64.encode(slice), 'base64');
+  }
+}
+
+export const shareFile: Services['shareFile'] = async file => {
+  const path = `${FOLDER}/${file.name.replace(/[^\w.-]/g, '_')}`;
+  let success = false;
   await forgetSharedFiles();
   await fs.mkdir(FOLDER);
-  await fs.writeFile(path, text, 'utf8');
-  const {success} = await Share.open({
-    url: `file://${path}`,
-    type: mimeType,
-    failOnCancel: false,
-  });
-  return success;
+  try {
+    await write(path, file);
+    ({success} = await Share.open({
+      url: `file://${path}`,
+      type: file.mimeType,
+      failOnCancel: false,
+    }));
+    return success;
+  } finally {
+    removal = setTimeout(tryForgettingSharedFiles, success ? KEPT_FOR : 0);
+  }
 };

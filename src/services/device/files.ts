@@ -22,9 +22,19 @@ export interface DeviceFiles {
   forgetViewed(): Promise<void>;
 }
 
-export interface SharedFile {
+export type SharedFile = {
   /** With its extension. */
   name: string;
   mimeType: string;
-  text: string;
+} & ({text: string} | {parts: Uint8Array[]});
+
+/** How much of a file is worked on before the screen has a turn. */
+export const IN_A_SLICE = 32_000;
+
+export function* slicesOf(parts: Uint8Array[]): Iterable<Uint8Array> {
+  for (const part of parts) {
+    for (let from = 0; from < part.length; from += IN_A_SLICE) {
+      yield part.subarray(from, from + IN_A_SLICE);
+    }
+  }
 }
