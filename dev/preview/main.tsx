@@ -74,6 +74,11 @@ Object.assign(window, {
   },
 });
 
+// Vite's live server sends each module when it is asked for, and a phone has this one offline too.
+if (__DEV__) {
+  import('../../src/services/documents/pdf');
+}
+
 createRoot(document.getElementById('root')!).render(
   <App services={services} />,
 );

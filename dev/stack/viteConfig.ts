@@ -87,7 +87,11 @@ export function viteConfig(ports: Ports, live: boolean): InlineConfig {
       // Every page parses the whole build. Names stay, so that a crash can be read.
       rolldownOptions: {
         moduleTypes,
-        output: {minify: {compress: false, mangle: false}},
+        output: {
+          // As on a phone, what loads at first use is there offline too.
+          codeSplitting: false,
+          minify: {compress: false, mangle: false},
+        },
       },
     },
     server: listener,

@@ -10,30 +10,13 @@ import {openItems} from '../../src/services/sealing/openItems';
 import {openSealedStorage} from '../../src/services/sealing/sealedStorage';
 import {ONLY_LIST, openCopy} from '../../src/services/sync/copy';
 import {openRows} from '../../src/services/sync/rows';
+import {timed} from './timed';
 
 // These run on Hermes, in a new process, so that first uses are as cold as just after the app starts.
 
 const PAGE = 30;
 const USUAL_ENTRY = 500;
 const FETCHES = 10;
-
-/** The whole time of some work, and the longest that it kept a timer waiting. */
-async function timed(work) {
-  const start = Date.now();
-  let [last, longest, done] = [start, 0, false];
-  function tick() {
-    longest = Math.max(longest, Date.now() - last);
-    last = Date.now();
-    if (!done) {
-      setTimeout(tick, 0);
-    }
-  }
-  tick();
-  const result = await work();
-  done = true;
-  tick();
-  return {result, time: last - start, longest};
-}
 
 /** Puts a history into the phone's copy, one fetch at a time, and then opens all of it. */
 function timeSync(storage, key, text, fetchedAtOnce) {

@@ -1,0 +1,29 @@
+import {base64} from '@scure/base';
+import {writePdf} from '../../src/services/documents/pdf';
+import {openZip} from '../../src/services/documents/zip';
+import {documentOf, entriesOf} from '../support/documents';
+import {timed} from './timed';
+
+// These run on Hermes.
+
+/** An archive with a PDF of these texts, and the first of them as a file. */
+export async function archiveOf(texts) {
+  const document = documentOf(entriesOf(texts));
+  const zip = openZip(document.madeAt);
+  await zip.add({name: 'record.pdf', parts: [await writePdf(document)]});
+  await zip.add({name: 'data.json', text: texts[0]});
+  return zip.close().map(part => base64.encode(part));
+}
+
+export async function timeRecords(texts) {
+  const write = count =>
+    timed(() => writePdf(documentOf(entriesOf(texts.slice(0, count)))));
+  await write(1);
+  const [short, long] = [await write(texts.length / 10), await write(Infinity)];
+  return {
+    short: short.time,
+    long: long.time,
+    shortPause: short.longest,
+    longPause: long.longest,
+  };
+}
