@@ -28,6 +28,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('@stripe/stripe-react-native', () => ({
   ...require('@stripe/stripe-react-native/jest/mock'),
+  CardActionError: {Canceled: 'Canceled'},
   PaymentSheet: {LinkDisplay: {NEVER: 'never'}},
   PaymentSheetError: {Canceled: 'Canceled', Failed: 'Failed'},
 }));
