@@ -3,9 +3,12 @@ import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import ImagePicker from 'react-native-image-crop-picker';
 import Share from 'react-native-share';
+import {MINUTE} from '../../domain/core/time';
 import {DOCUMENT_MAX_BYTES} from '../../domain/verification/documents';
 import {createDeviceFiles} from '../../src/native/files';
 import {shareFile} from '../../src/native/shareFile';
+
+jest.useFakeTimers();
 
 const {fs} = BlobUtil;
 const files = createDeviceFiles();
@@ -98,3 +101,34 @@ test.each([true, false])(
     });
   },
 );
+
+const PDF = {
+  name: 'record.pdf',
+  mimeType: 'application/pdf',
+  parts: [Uint8Array.from({length: 70_001}, (_, at) => at), Uint8Array.of(7)],
+};
+
+test('a file of bytes is written whole, in slices', async () => {
+  Share.open.mockResolvedValueOnce({success: true});
+  await shareFile(PDF);
+  const slices = fs.appendFile.mock.calls.map(([, data, encoding]) =>
+    Buffer.from(data, encoding),
+  );
+  expect(slices).toHaveLength(4);
+  expect(Buffer.concat(slices).equals(Buffer.concat(PDF.parts))).toBe(true);
+});
+
+test.each([
+  ['shared', async () => ({success: true}), 5 * MINUTE],
+  ['not shared', async () => ({success: false}), 0],
+  ['refused by the system', () => Promise.reject(new Error('busy')), 0],
+])('a file that was %s leaves the cache', async (_, sheet, after) => {
+  Share.open.mockImplementationOnce(sheet);
+  await Promise.allSettled([shareFile(PDF)]);
+  const start = Date.now();
+  fs.exists.mockResolvedValueOnce(true);
+  await jest.advanceTimersToNextTimerAsync();
+
+  expect(fs.unlink.mock.calls).toEqual([['/cache/shared']]);
+  expect(Date.now() - start).toBe(after);
+});

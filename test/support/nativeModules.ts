@@ -74,6 +74,7 @@ jest.mock('react-native-blob-util', () => ({
   fs: {
     dirs: {CacheDir: '/cache'},
     ...mockFunctions(
+      'appendFile',
       'exists',
       'mkdir',
       'readFile',
