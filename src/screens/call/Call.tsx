@@ -61,7 +61,7 @@ export function Call({booking, peer, call, room, emergency}: CallProps) {
             {size === 'strip' ? (
               <Controls media={media} onHangUp={hangUp} few />
             ) : (
-              <SessionClock session={booking} now={now} />
+              <SessionClock session={booking} now={now} name={panel && name} />
             )}
             {size !== 'strip' && emergency}
             {panel && <CrisisButton />}

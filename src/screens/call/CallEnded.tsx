@@ -4,6 +4,7 @@ import PhoneOff from 'lucide-react-native/icons/phone-off';
 import {useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {hasMet} from '../../../domain/booking/attendance';
 import type {Booking} from '../../../domain/booking/booking';
 import {roomRefusal} from '../../../domain/call/room';
 import {threadIdOf} from '../../../domain/messages/thread';
@@ -93,8 +94,7 @@ export function CallEnded({
   const reason = booking.cancellation ? 'sessionCalledOff' : ending.reason;
   const missed = ['moved', 'roomClosed', 'sessionCalledOff'].includes(reason);
   const isOpen = !roomRefusal(booking, now);
-  const isStillToCome =
-    reason === 'moved' || (isOpen && attendance.connectedAt === null);
+  const isStillToCome = reason === 'moved' || (isOpen && !hasMet(attendance));
 
   return (
     <Screen

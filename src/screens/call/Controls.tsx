@@ -118,7 +118,7 @@ export function Controls({media, onHangUp, few}: ControlsProps) {
 
 const styles = StyleSheet.create({
   controls: {flexDirection: 'row', justifyContent: 'center'},
-  few: {width: 104},
+  few: {width: 116},
   control: {width: 92, flexShrink: 1, alignItems: 'center', gap: 4},
   bare: {width: 62},
   disc: {

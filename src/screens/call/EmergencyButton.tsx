@@ -36,5 +36,10 @@ export function EmergencyButton({pair, onPress}: EmergencyButtonProps) {
 
 const themedStyles = ({touch}: Theme) =>
   StyleSheet.create({
-    target: {minHeight: touch, maxWidth: '100%', alignSelf: 'flex-start'},
+    target: {
+      minHeight: touch,
+      maxWidth: '100%',
+      alignSelf: 'flex-start',
+      justifyContent: 'center',
+    },
   });

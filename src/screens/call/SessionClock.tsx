@@ -1,16 +1,19 @@
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {sessionEndOf, type SessionTime} from '../../../domain/booking/booking';
 import {MINUTE} from '../../../domain/core/time';
+import {firstNameOf} from '../../utils/firstName';
 import {Pill} from './Pill';
 
-export function SessionClock({
-  session,
-  now,
-}: {
+interface SessionClockProps {
   session: SessionTime;
   now: number;
-}) {
+  /** The other person's, while no header says it. */
+  name?: string;
+}
+
+export function SessionClock({session, now, name}: SessionClockProps) {
   const {t} = useTranslation();
   const {startAt} = session;
   const minutesUntil = (instant: number) => Math.ceil((instant - now) / MINUTE);
@@ -23,5 +26,15 @@ export function SessionClock({
     return count > 0 ? t('call.clock.left', {count}) : t('call.clock.over');
   };
 
-  return <Pill icon={Clock} text={describe()} />;
+  return (
+    <View style={styles.place}>
+      {name ? (
+        <Pill text={`${firstNameOf(name)} · ${describe().toLowerCase()}`} />
+      ) : (
+        <Pill icon={Clock} text={describe()} />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({place: {maxWidth: '100%'}});

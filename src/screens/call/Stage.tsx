@@ -18,7 +18,7 @@ import {Pill} from './Pill';
 import {SelfView} from './SelfView';
 import {PANEL_OVERLAP} from './panel/Panel';
 
-const THUMBNAIL_WIDTH = 88;
+const THUMBNAIL_WIDTH = 80;
 
 interface StageProps {
   name: string;

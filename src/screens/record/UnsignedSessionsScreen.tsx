@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
-import {sessionEndOf} from '../../../domain/booking/booking';
 import {Avatar} from '../../components/Avatar';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
@@ -9,14 +8,8 @@ import {Text} from '../../components/Text';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {UNSIGNED_DAYS} from '../../services/record/unsignedSessions';
-import {useUnsignedSessionsQuery} from '../../store/record';
 import type {ScreenProps} from '../../types/routes';
-
-/** Those whose time is up, oldest first. */
-export const useUnsignedSessions = (now: number) =>
-  (useUnsignedSessionsQuery().data ?? []).filter(
-    session => sessionEndOf(session) <= now,
-  );
+import {useUnsignedSessions} from './useUnsignedSessions';
 
 export function UnsignedSessionsScreen({
   navigation,

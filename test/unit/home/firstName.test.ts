@@ -1,4 +1,4 @@
-import {firstNameOf} from '../../../src/screens/home/patient/firstName';
+import {firstNameOf} from '../../../src/utils/firstName';
 
 test.each([
   ['Lucía Mora', 'Lucía'],

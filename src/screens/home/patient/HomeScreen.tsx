@@ -6,6 +6,7 @@ import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {Loaded} from '../../../components/Loaded';
 import {ListScreen} from '../../../components/ListScreen';
+import {RowGroup} from '../../../components/RowGroup';
 import {Section} from '../../../components/Section';
 import {SessionRow} from '../../../components/SessionRow';
 import {Text} from '../../../components/Text';
@@ -29,7 +30,7 @@ import {ProposalCard} from '../../booking/session/ProposalCard';
 import {OfferCard} from '../../plans/OfferCard';
 import {PlanCard} from '../../plans/PlanCard';
 import {useOpenPlans} from '../../../hooks/useOpenPlans';
-import {firstNameOf} from './firstName';
+import {firstNameOf} from '../../../utils/firstName';
 import {FirstSessionRow} from './FirstSessionRow';
 import {NextSessionCard} from './NextSessionCard';
 import {TherapistLeftCard} from './TherapistLeftCard';
@@ -113,10 +114,14 @@ export function HomeScreen() {
       <UnreadableChanges />
       <MoodPrompt />
       {later.length > 0 && (
-        <Section title={t('home.later')}>{later.map(rowOf)}</Section>
+        <Section title={t('home.later')}>
+          <RowGroup>{later.map(rowOf)}</RowGroup>
+        </Section>
       )}
       {calledOff.length > 0 && (
-        <Section title={t('home.calledOff')}>{calledOff.map(rowOf)}</Section>
+        <Section title={t('home.calledOff')}>
+          <RowGroup>{calledOff.map(rowOf)}</RowGroup>
+        </Section>
       )}
       <SafetyLinks />
       {(hasBooked || isInCare) && (

@@ -4,7 +4,7 @@ import {Text} from '../../../components/Text';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useUser} from '../../../hooks/useUser';
 import {useListingQuery} from '../../../store/directory';
-import {useUnsignedSessions} from '../../record/UnsignedSessionsScreen';
+import {useUnsignedSessions} from '../../record/useUnsignedSessions';
 
 export function DayHeader({
   sessions,

@@ -8,7 +8,7 @@ import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {useArrivalRows} from '../../intake/therapist/useArrivals';
-import {useUnsignedSessions} from '../../record/UnsignedSessionsScreen';
+import {useUnsignedSessions} from '../../record/useUnsignedSessions';
 import {RiskRow} from '../../safety/risk/RiskRow';
 import {useRiskMarks} from '../../safety/risk/useRisk';
 
