@@ -227,6 +227,10 @@ service cloud.firestore {
       allow read: if isParty(resource.data);
     }
 
+    match /savedCards/{patientId} {
+      allow get: if isUser(patientId);
+    }
+
     match /earnings/{earningsId} {
       allow read: if isUser(resource.data.therapistId);
     }

@@ -26,6 +26,7 @@ import {writeOwnItems} from './ownWriting';
 import {storePastSessions, type Visit} from './pastSessions';
 import {createPatient} from './patients';
 import {offerExtra, planFor, recordInPlan} from './plans';
+import {letPlanPayItself} from './savedCards';
 import {bookSession} from './sessions';
 
 const therapistId = THERAPIST.id;
@@ -159,6 +160,7 @@ export async function seedPractice(present: Context): Promise<void> {
       label: 'Marcela, del consultorio',
     }),
   ]);
+  await letPlanPayItself(context, 'lucia-mora');
   await offerExtra(context, 'ximena-carvajal');
   await refreshDirectoryRow(context, therapistId);
 }

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {cardTermsSchema, type CardConsent} from '../account/cardConsent';
 import {idSchema} from '../core/id';
 import type {Currency} from '../core/money';
 import {defineCall} from '../core/serverCall';
@@ -21,12 +22,14 @@ export interface Hold {
   expiresAt: number;
   planId?: string;
   firstMeeting?: true;
+  /** Set when its plan pays for itself, to the consent that allows it. */
+  autoPay?: CardConsent;
 }
 
-/** What a patient asks to hold. */
+/** What a patient, or their plan, asks to hold. */
 export type WantedSlot = Pick<
   Hold,
-  'therapistId' | 'startAt' | 'planId' | 'firstMeeting'
+  'therapistId' | 'startAt' | 'planId' | 'firstMeeting' | 'autoPay'
 >;
 
 export const bookingInput = z.strictObject({bookingId: idSchema});
@@ -51,11 +54,22 @@ export const releaseHoldCall = defineCall()({
   input: bookingInput,
 });
 
-/** The secret opens the card sheet. It is null when the session is free, or paid already. */
+const cardChoiceSchema = z.union([
+  z.strictObject({savedRef: idSchema}),
+  z.strictObject({saveUnder: cardTermsSchema}),
+]);
+
+/** The saved card that the patient was shown, or a new one that they want saved. */
+export type CardChoice = z.infer<typeof cardChoiceSchema>;
+
+/**
+ * The secret opens the card sheet or, for a saved card, the bank's check. It is
+ * null when the phone has nothing to ask.
+ */
 export const startPaymentCall = defineCall<{clientSecret: string | null}>()({
   name: 'startPayment',
   roles: ['patient'],
-  input: bookingInput,
+  input: bookingInput.extend({card: cardChoiceSchema.optional()}),
   hourlyLimit: 30,
 });
 

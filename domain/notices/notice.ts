@@ -27,6 +27,9 @@ export type PlanKind =
   | 'planSkipped'
   | 'planLastSkipped'
   | 'planPaymentDue'
+  | 'planChargeComing'
+  | 'planChargeFailed'
+  | 'planChargeNeedsApproval'
   | 'planHourReleased'
   | 'planClockChange';
 
@@ -39,7 +42,10 @@ export type ProfileKind =
 /** A notice names what happened, and is worded later, in its reader's language and zone. */
 export type NoticeContent =
   | {kind: SessionKind; params: {bookingId: string; startAt: number}}
-  | {kind: PlanKind; params: {planId: string; startAt: number}}
+  | {
+      kind: PlanKind;
+      params: {planId: string; startAt: number; chargeAt?: number};
+    }
   | {kind: 'hourOpened'; params: {therapistId: string}}
   | {kind: ProfileKind; params: {revision: number}}
   | {kind: 'payoutBounced' | 'payoutAccountNeeded'; params: {batch: string}}

@@ -1,4 +1,5 @@
 import type {Side} from '../booking/booking';
+import {autoChargeOf} from '../plans/autoPay';
 import {clockShiftNoticeAt, remindAt} from '../plans/lifecycle';
 import {
   clockShiftsIn,
@@ -6,6 +7,7 @@ import {
   isOffer,
   payBy,
   type CarePlan,
+  type PlanHour,
 } from '../plans/plan';
 import type {Notice, PlanKind} from './notice';
 
@@ -14,6 +16,9 @@ interface PlanNotice {
   to: Side;
   /** The hour that it is about, or the plan's first. */
   startAt: number;
+  chargeAt?: number;
+  /** Set where one hour can need the same kind of notice again. */
+  occasion?: string;
   /**
    * Set for an action that the other person can repeat. The repeats share one
    * notice, which shows the latest.
@@ -67,6 +72,32 @@ function* aboutSkips(plan: CarePlan, now: number): Generator<PlanNotice> {
   }
 }
 
+/** Each announced charge is a new occasion, so that what the patient was last told is what holds. */
+export const occasionOfPaying = (
+  {id}: CarePlan,
+  {at, charge}: PlanHour,
+): string => (charge ? `${id}_${at}_${charge.announcedAt}` : `${id}_${at}`);
+
+function* aboutPaying(plan: CarePlan, now: number): Generator<PlanNotice> {
+  const near = hoursIn(plan, 'reserved').filter(
+    ({at}) => now >= remindAt(at) && now <= payBy(at),
+  );
+  for (const hour of near) {
+    const occasion = occasionOfPaying(plan, hour);
+    const about = {to: 'patient', startAt: hour.at, occasion} as const;
+    const charge = autoChargeOf(plan, hour.at, now);
+    if (!charge) {
+      yield {...about, kind: 'planPaymentDue'};
+    } else if (charge.state === 'announced') {
+      yield {...about, kind: 'planChargeComing', chargeAt: charge.at};
+    } else if (charge.state === 'failed') {
+      yield {...about, kind: 'planChargeFailed'};
+    } else if (charge.state === 'needsApproval') {
+      yield {...about, kind: 'planChargeNeedsApproval'};
+    }
+  }
+}
+
 function* aboutHours(
   plan: CarePlan,
   patientZone: string,
@@ -79,11 +110,7 @@ function* aboutHours(
       yield {kind: 'planHourReleased', to: 'therapist', startAt};
     }
   }
-  for (const {at: startAt} of hoursIn(plan, 'reserved')) {
-    if (now >= remindAt(startAt) && now <= payBy(startAt)) {
-      yield {kind: 'planPaymentDue', to: 'patient', startAt};
-    }
-  }
+  yield* aboutPaying(plan, now);
   for (const startAt of clockShiftsIn(plan, patientZone, now)) {
     if (now >= clockShiftNoticeAt(startAt)) {
       yield {kind: 'planClockChange', to: 'patient', startAt};

@@ -46,9 +46,10 @@ export function describeNotice(
 ): NoticeWords {
   const {title, body} = WORDS[reader.language][kind];
   if ('startAt' in params) {
+    const when = ('chargeAt' in params && params.chargeAt) || params.startAt;
     return {
       title,
-      body: body.replace('{when}', spellOut(params.startAt, createdAt, reader)),
+      body: body.replace('{when}', spellOut(when, createdAt, reader)),
     };
   }
   return {

@@ -1,5 +1,5 @@
 import type {Booking} from '../booking/booking';
-import type {CheckoutFailure} from '../booking/checkout';
+import type {CheckoutFailure, Hold} from '../booking/checkout';
 import type {Currency} from '../core/money';
 import type {Country} from '../core/places';
 
@@ -12,7 +12,8 @@ export type RefundStatus = 'owed' | 'pending' | 'succeeded' | 'failed';
  * `payments/{id}`. A payment has its booking's id. That of a free session
  * succeeds with no charge, and so has no `paidAt`, receipt or share.
  */
-export interface Payment extends Pick<Booking, 'plan' | 'firstMeeting'> {
+export interface Payment
+  extends Pick<Booking, 'plan' | 'firstMeeting'>, Pick<Hold, 'autoPay'> {
   id: string;
   bookingId: string;
   patientId: string;

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {cardTermsSchema} from '../account/cardConsent';
 import {idSchema} from '../core/id';
 import {MAX_CHARGE_MINOR, currencySchema} from '../core/money';
 import {defineCall} from '../core/serverCall';
@@ -59,5 +60,18 @@ export const skipPlanHourCall = defineCall()({
 export const endPlanCall = defineCall()({
   name: 'endPlan',
   roles: ['patient', 'therapist'],
+  input: planInput,
+});
+
+export const startAutoPayCall = defineCall()({
+  name: 'startAutoPay',
+  roles: ['patient'],
+  input: planInput.extend({terms: cardTermsSchema}),
+  hourlyLimit: 30,
+});
+
+export const endAutoPayCall = defineCall()({
+  name: 'endAutoPay',
+  roles: ['patient'],
   input: planInput,
 });

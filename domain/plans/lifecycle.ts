@@ -2,6 +2,7 @@ import type {Side} from '../booking/booking';
 import {HOLD_MINUTES} from '../booking/checkout';
 import type {Outcome} from '../booking/outcome';
 import {DAY, MINUTE} from '../core/time';
+import {autoChargeOf, chargeTimeOf} from './autoPay';
 import {hourAfter, type Calendar} from './layout';
 import {
   hoursIn,
@@ -82,7 +83,17 @@ export function planAsOf(plan: CarePlan, now: number): CarePlan {
     : {...present, status: 'finished'};
 }
 
-function milestonesOf(plan: CarePlan): number[] {
+const withChargesAnnounced = (plan: CarePlan, now: number): CarePlan => ({
+  ...plan,
+  hours: plan.hours.map(hour =>
+    now >= remindAt(hour.at) &&
+    autoChargeOf(plan, hour.at, now)?.state === 'planned'
+      ? {...hour, charge: {announcedAt: now}}
+      : hour,
+  ),
+});
+
+function milestonesOf(plan: CarePlan, now: number): number[] {
   const recorded = (deadline: number) => deadline + RECORD_DELAY + 1;
   if (plan.status === 'proposed') {
     return [recorded(plan.expiresAt)];
@@ -92,14 +103,16 @@ function milestonesOf(plan: CarePlan): number[] {
     ...hoursIn(plan, 'reserved').flatMap(({at}) => [
       remindAt(at),
       recorded(payBy(at)),
+      // A charge stays due until it is made or has failed.
+      Math.max(chargeTimeOf(plan, at, now) ?? Infinity, now + 1),
     ]),
   ];
 }
 
 /** A plan as it is stored, with the time of the next thing that is to happen to it. */
 export function planToStore(plan: CarePlan, now: number): CarePlan {
-  const present = planAsOf(plan, now - RECORD_DELAY);
-  const coming = milestonesOf(present).filter(at => at > now);
+  const present = withChargesAnnounced(planAsOf(plan, now - RECORD_DELAY), now);
+  const coming = milestonesOf(present, now).filter(at => at > now);
   const dueAt = coming.length > 0 ? Math.min(...coming) : null;
   return {...present, dueAt, updatedAt: now};
 }

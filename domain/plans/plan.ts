@@ -1,3 +1,4 @@
+import type {CardConsent} from '../account/cardConsent';
 import type {Side} from '../booking/booking';
 import {formatTime} from '../core/formatTime';
 import type {Currency} from '../core/money';
@@ -26,6 +27,9 @@ export type HourState =
   /** Still unpaid when the plan ended. */
   | 'dropped';
 
+/** Why an hour did not pay for itself. The bank may want the patient's approval, by 3-D Secure. */
+export type ChargeFailure = 'failed' | 'needsApproval';
+
 export interface PlanHour {
   at: number;
   state: HourState;
@@ -33,6 +37,8 @@ export interface PlanHour {
   session?: {bookingId: string; startAt: number};
   skippedBy?: Side;
   skippedAt?: number;
+  /** Its automatic charge, from when that is announced. */
+  charge?: {announcedAt: number; failure?: ChargeFailure};
 }
 
 /** `carePlans/{id}`. Its rhythm is in the therapist's zone. */
@@ -55,6 +61,8 @@ export interface CarePlan extends Rhythm {
   expiresAt: number;
   acceptedAt: number | null;
   endedBy: Side | null;
+  /** The patient's consent to charge each hour to their saved card, while it stands. */
+  autoPay?: CardConsent | null;
   /** When the job next has something to do for it. */
   dueAt: number | null;
 }

@@ -143,6 +143,12 @@ const INVENTORY = {
     purge: 'whenPaid',
   },
   creditors: {owner: 'id', export: false, purge: 'whenPaid'},
+  savedCards: {
+    owner: 'id',
+    export: true,
+    omit: ['settleAt'],
+    purge: 'delete',
+  },
   checkouts: {owner: 'id', export: false, purge: 'delete'},
   holds: {owner: 'idPrefix', export: false, purge: 'delete'},
 

@@ -5,7 +5,7 @@ import type {Context} from '../../functions/src/core/context';
 import {factsOf} from '../../functions/src/core/log';
 import {Fault, type Check} from './check';
 import {auth, firestore, serverKey} from './firebase';
-import {currencies, processor, webhook} from './processor';
+import {currencies, processor, savedCards, webhook} from './processor';
 import {exchangeRates} from './rates';
 import {relay} from './relay';
 import {calendar, mail, model} from './services';
@@ -16,6 +16,7 @@ const CHECKS = [
   serverKey,
   processor,
   currencies,
+  savedCards,
   webhook,
   mail,
   calendar,

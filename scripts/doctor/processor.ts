@@ -3,7 +3,7 @@ import {marketOf} from '../../domain/core/market';
 import {FUNCTIONS_REGION} from '../../domain/core/serverCall';
 import {DAY, MINUTE, SECOND} from '../../domain/core/time';
 import type {Context} from '../../functions/src/core/context';
-import {stripeClient} from '../../functions/src/gateways/stripe';
+import {stripeClient, unlessMissing} from '../../functions/src/gateways/stripe';
 import {Fault, type Check} from './check';
 
 export const WEBHOOK_EVENTS = [
@@ -34,6 +34,24 @@ export const processor: Check = {
       );
     }
     return `an account in ${account.country}, in ${isLive ? 'live' : 'test'} mode`;
+  },
+};
+
+/** Each request names something that does not exist, so a key that may make it changes nothing. */
+export const savedCards: Check = {
+  name: 'Saved cards',
+  remedy:
+    'A restricted STRIPE_SECRET_KEY needs write access to Customers, PaymentMethods and SetupIntents.',
+  async run({settings}) {
+    const stripe = await stripeClient(settings);
+    await Promise.all(
+      [
+        stripe.customers.del('cus_doctor'),
+        stripe.paymentMethods.detach('pm_doctor'),
+        stripe.setupIntents.create({customer: 'cus_doctor'}),
+      ].map(request => request.catch(unlessMissing)),
+    );
+    return 'the key may save and remove them';
   },
 };
 

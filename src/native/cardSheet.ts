@@ -1,7 +1,9 @@
 import {
+  CardActionError,
   PaymentSheet,
   PaymentSheetError,
   confirmPaymentSheetPayment,
+  handleNextAction,
   handleURLCallback,
   initPaymentSheet,
   initStripe,
@@ -12,6 +14,8 @@ import {Refusal} from '../../domain/refusal';
 import {darkTheme, lightTheme} from '../context/theme';
 import type {CardSheet} from '../services/device/cardSheet';
 import type {Settings} from './settings';
+
+const RETURN_URL = 'amaina://stripe-redirect';
 
 const appearance = {
   shapes: {borderRadius: lightTheme.radius.control},
@@ -26,13 +30,19 @@ export function createCardSheet({STRIPE_PUBLISHABLE_KEY}: Settings): CardSheet {
   Linking.addEventListener('url', ({url}) => handleURLCallback(url));
 
   return {
-    async present({clientSecret, payLabel}) {
+    async present({purpose, clientSecret, label}) {
       await initStripe({publishableKey: STRIPE_PUBLISHABLE_KEY});
+      if (purpose === 'approve') {
+        const {error} = await handleNextAction(clientSecret, RETURN_URL);
+        return error?.code !== CardActionError.Canceled;
+      }
       const prepared = await initPaymentSheet({
-        paymentIntentClientSecret: clientSecret,
+        ...(purpose === 'save'
+          ? {setupIntentClientSecret: clientSecret}
+          : {paymentIntentClientSecret: clientSecret}),
         merchantDisplayName: 'Amaina',
-        primaryButtonLabel: payLabel,
-        returnURL: 'amaina://stripe-redirect',
+        primaryButtonLabel: label,
+        returnURL: RETURN_URL,
         appearance,
         // Link outlives a sign-out, and would offer the last person's card.
         link: {display: PaymentSheet.LinkDisplay.NEVER},

@@ -4,6 +4,7 @@ import {
 } from '../../domain/payments/earnings/bankAccount';
 import {giveBackCall} from '../../domain/payments/giveBack';
 import {refundDueOf, type Payment} from '../../domain/payments/payment';
+import {removeCardCall} from '../../domain/payments/savedCard';
 import {
   readMonthPayments,
   watchEarnings,
@@ -15,6 +16,7 @@ import {
   watchPayments,
   watchPendingPayments,
 } from '../services/payments/payments';
+import {saveCard, watchSavedCard} from '../services/payments/savedCard';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 import {fromServerOrSeen} from './lostReply';
@@ -23,6 +25,9 @@ export const {
   usePaymentQuery,
   usePaymentsQuery,
   usePendingPaymentsQuery,
+  useSavedCardQuery,
+  useSaveCardMutation,
+  useRemoveCardMutation,
   useGiveBackMutation,
   useEarningsQuery,
   useOwedQuery,
@@ -35,6 +40,15 @@ export const {
     payment: build.query(live(watchPayment)),
     payments: build.query(live(watchPayments)),
     pendingPayments: build.query(live(watchPendingPayments)),
+    savedCard: build.query(live(watchSavedCard)),
+    saveCard: build.mutation(fromService(saveCard)),
+    removeCard: build.mutation(
+      fromServerOrSeen(
+        removeCardCall,
+        watchSavedCard,
+        saved => !saved?.consent,
+      ),
+    ),
     giveBack: build.mutation(
       fromServerOrSeen(
         giveBackCall,

@@ -2,10 +2,12 @@ import type {z} from 'zod';
 import type {Call} from '../../domain/core/serverCall';
 import {
   acceptPlanCall,
+  endAutoPayCall,
   endPlanCall,
   offerSessionCall,
   proposePlanCall,
   skipPlanHourCall,
+  startAutoPayCall,
 } from '../../domain/plans/calls';
 import {hourAt, isOpenPlan, type CarePlan} from '../../domain/plans/plan';
 import {previewTimeOffCall, takeTimeOffCall} from '../../domain/plans/timeOff';
@@ -37,6 +39,8 @@ export const {
   useAcceptPlanMutation,
   useSkipPlanHourMutation,
   useEndPlanMutation,
+  useStartAutoPayMutation,
+  useEndAutoPayMutation,
 } = slotsApi.injectEndpoints({
   endpoints: build => ({
     openPlans: build.query(live(watchOpenPlans)),
@@ -60,6 +64,12 @@ export const {
     ),
     endPlan: build.mutation(
       changingPlan(endPlanCall, plan => !isOpenPlan(plan)),
+    ),
+    startAutoPay: build.mutation(
+      changingPlan(startAutoPayCall, ({autoPay}) => autoPay),
+    ),
+    endAutoPay: build.mutation(
+      changingPlan(endAutoPayCall, ({autoPay}) => !autoPay),
     ),
   }),
 });

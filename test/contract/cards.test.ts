@@ -170,6 +170,93 @@ describe('a refund', () => {
   });
 });
 
+describe('a saved card', () => {
+  /** Stands for the phone's card sheet. */
+  async function save(card, customer?) {
+    const customerRef = customer ?? (await cards.addCustomer());
+    const [setup] = (await cards.openSetup(customerRef)).split('_secret_');
+    await stripe.setupIntents.confirm(setup, {
+      payment_method: TEST_CARDS[card].method,
+    });
+    const [{ref}] = await cards.listCards(customerRef);
+    return {customerRef, cardRef: ref};
+  }
+
+  /** No request can answer 3-D Secure, so this goes round the setup. */
+  async function attach(card) {
+    const customer = await cards.addCustomer();
+    const {id} = await stripe.paymentMethods.attach(TEST_CARDS[card].method, {
+      customer,
+    });
+    return {customerRef: customer, cardRef: id};
+  }
+
+  test('comes from a payment while that is asked for, and not once it is taken back', async () => {
+    const customerRef = await cards.addCustomer();
+    for (const [last, saved] of [
+      [undefined, []],
+      [customerRef, [{brand: 'visa', last4: '4242'}]],
+    ]) {
+      const {ref} = await open();
+      expect(await cards.saveCardOf(ref, customerRef)).toBe(true);
+      expect(await cards.saveCardOf(ref, last)).toBe(true);
+      await stripe.paymentIntents.confirm(ref, {
+        payment_method: TEST_CARDS.accepted.method,
+      });
+      expect(await cards.listCards(customerRef)).toMatchObject(saved);
+    }
+  });
+
+  test.each([
+    ['accepted', true, 'authorised'],
+    ['accepted', false, 'authorised'],
+    ['secure', true, 'needsApproval'],
+    ['secure', false, 'open'],
+    ['declinedOnceSaved', true, 'declined'],
+  ])(
+    'that is %s, with its holder absent: %s, leaves a charge %s however often it is sent',
+    async (card, holderAbsent, state) => {
+      const [charge, saved] = await Promise.all([open(), attach(card)]);
+      const send = () => cards.authorise(charge.ref, {...saved, holderAbsent});
+      expect([await send(), await send()]).toEqual([true, true]);
+      expect(await stateOf(charge)).toBe(state);
+      expect(await takenFor(charge)).toBe(0);
+      expect(await cards.saveCardOf(charge.ref, undefined)).toBe(true);
+    },
+  );
+
+  test('is listed before older ones, and pays nothing once it is detached', async () => {
+    const old = await save('accepted');
+    const {customerRef} = old;
+    const {cardRef} = await save('declinedOnceSaved', customerRef);
+    await cards.detachCard(old.cardRef);
+    await cards.detachCard(old.cardRef);
+
+    expect(await cards.listCards(customerRef)).toMatchObject([{ref: cardRef}]);
+    const {ref} = await open();
+    expect(await cards.authorise(ref, {...old, holderAbsent: true})).toBe(
+      false,
+    );
+  });
+
+  test('goes with its customer, and what it paid can still be captured and refunded', async () => {
+    const saved = {...(await save('accepted')), holderAbsent: true};
+    const charge = await open();
+    await cards.authorise(charge.ref, saved);
+    await cards.deleteCustomer(saved.customerRef);
+    await cards.deleteCustomer(saved.customerRef);
+
+    expect(await cards.listCards(saved.customerRef)).toBeNull();
+    expect(await cards.listCards('cus_unknown')).toBeNull();
+    expect(await cards.authorise((await open()).ref, saved)).toBe(false);
+    await cards.capture(charge.ref);
+    await refund(charge);
+    expect(await cards.readReversals(charge.ref)).toMatchObject([
+      {amountMinor: charge.amountMinor},
+    ]);
+  });
+});
+
 describe('a webhook', () => {
   /** The processor's own event, which it lists a moment after the fact. */
   async function eventAbout(id, type) {

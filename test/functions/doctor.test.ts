@@ -83,8 +83,13 @@ const BREAKAGES = [
     ({shell}) => (shell.settings.STRIPE_SECRET_KEY = 'pk_test_publishable'),
     'Card processor: .*status 401, requestId req_.*→.*STRIPE_SECRET_KEY',
     'Currencies: .*401',
+    'Saved cards: .*401',
     'Webhook: .*401',
   ],
+  ...['customers', 'payment_methods', 'setup_intents'].map(path => [
+    ({denied}) => denied.push(`/v1/${path}`),
+    'Saved cards: .*status 403.*→ A restricted',
+  ]),
   [
     ({account}) => (account.charges_enabled = false),
     'Card processor: .*may not take payments.*→.*activation',

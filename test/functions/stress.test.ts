@@ -6,10 +6,10 @@ jest.mock('firebase-functions/logger');
 jest.setTimeout(180_000);
 
 test('a short stress run leaves our books and the processor’s in agreement', async () => {
-  // This seed's opening holds bookings, a plan and a crash, however the rest interleaves. Later a day passes, and accounts close.
+  // This seed's opening holds bookings, an automatic charge and a crash, however the rest interleaves. Later a day passes, and accounts close.
   // A change to the operations or their weights needs a new seed.
   const {violations, books, outcomes} = await runStress({
-    seed: 1654,
+    seed: 936,
     operations: 175,
     inTurn: 25,
   });
@@ -17,6 +17,7 @@ test('a short stress run leaves our books and the processor’s in agreement', a
   expect(violations).toEqual([]);
   expect(books.bookings.length).toBeGreaterThan(3);
   expect(books.carePlans.length).toBeGreaterThan(0);
+  expect(books.payments.some(one => one.autoPay && one.paidAt)).toBe(true);
   expect(judgedIn(books).length).toBeGreaterThan(0);
   expect(outcomes.crashed).toBeGreaterThan(0);
 });

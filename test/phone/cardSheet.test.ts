@@ -1,5 +1,6 @@
 import {
   confirmPaymentSheetPayment,
+  handleNextAction,
   handleURLCallback,
   initPaymentSheet,
   presentPaymentSheet,
@@ -8,10 +9,11 @@ import {Linking} from 'react-native';
 import {createCardSheet} from '../../src/native/cardSheet';
 import {readSettings} from '../../src/native/settings';
 
-const pay = () =>
+const pay = (purpose = 'pay') =>
   createCardSheet(readSettings()).present({
     clientSecret: 'pi_1_secret',
-    payLabel: 'Pagar',
+    purpose,
+    label: 'Pagar',
   });
 const CANCELED = {error: {code: 'Canceled'}};
 const FAILED = {error: {code: 'Failed'}};
@@ -66,3 +68,27 @@ test("a bank's page that returns to the app is handed to Stripe", async () => {
   onLink({url: returnURL});
   expect(handleURLCallback).toHaveBeenCalledWith(returnURL);
 });
+
+test('saving a card opens the sheet for a setup, and for no payment', async () => {
+  expect(await pay('save')).toBe(true);
+  const [sheet] = initPaymentSheet.mock.lastCall;
+  expect(sheet.setupIntentClientSecret).toBe('pi_1_secret');
+  expect(sheet).not.toHaveProperty('paymentIntentClientSecret');
+});
+
+test.each([
+  ['passes', {}, true],
+  ['fails', FAILED, true],
+  ['is closed', CANCELED, false],
+])(
+  'the bank’s check of a saved card %s with no card sheet',
+  async (_, outcome, wasAnswered) => {
+    handleNextAction.mockResolvedValueOnce(outcome);
+    expect(await pay('approve')).toBe(wasAnswered);
+    expect(handleNextAction).toHaveBeenCalledWith(
+      'pi_1_secret',
+      'amaina://stripe-redirect',
+    );
+    expect(initPaymentSheet).not.toHaveBeenCalled();
+  },
+);

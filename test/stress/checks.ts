@@ -1,5 +1,6 @@
 import {DAY, MINUTE} from '../../domain/core/time';
 import {checkOutcomes} from './attendance';
+import {checkAutoPay, checkSavedCards} from './autoPay';
 import {checkEndings, readStanding} from './endings';
 import {MONEY_CHECKS} from './moneyChecks';
 import {checkFirstMeetings, checkTimeOff} from './ownBook';
@@ -64,13 +65,18 @@ function* checkSchedules({bookings, schedules, holds, checkouts, now}) {
 /** Our records beside the processor's own. */
 export async function readBooks(
   world,
-  {visits, abandonedCaptures, givenBack, therapists},
+  {visits, abandonedCaptures, stoppedCaptures, givenBack, therapists},
 ) {
-  const {intents, refunds, disputes} = world.standIns.cards.state;
+  const {intents, refunds, disputes, methods} = world.standIns.cards.state;
   const books = {
     intents: Object.values(intents),
     refunds,
     disputes,
+    methods,
+    savedCards: (
+      await world.context.db.collection('savedCards').get()
+    ).docs.map(saved => ({id: saved.id, ...saved.data()})),
+    stoppedCaptures,
     abandonedCaptures,
     givenBack,
     therapists: await Promise.all(
@@ -113,6 +119,8 @@ export const violationsIn = books =>
     ...MONEY_CHECKS,
     checkPlans,
     checkReservations,
+    checkAutoPay,
+    checkSavedCards,
     checkFirstMeetings,
     checkTimeOff,
     checkOutcomes,

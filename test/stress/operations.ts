@@ -4,7 +4,9 @@ import {releaseHold} from '../../functions/src/booking/holds';
 import {gatherBatch} from '../../functions/src/payments/earnings/gatherPayouts';
 import {markPayouts} from '../../functions/src/payments/earnings/markPayouts';
 import {advancePlans} from '../../functions/src/plans/advancePlans';
+import {TERMS} from '../support/savedCards';
 import {ATTENDANCE} from './attendance';
+import {autoPayOperations} from './autoPay';
 import {ENDINGS, endThread} from './endings';
 import {OUTSIDE} from './outside';
 import {OWN_BOOK} from './ownBook';
@@ -32,9 +34,20 @@ async function hold(stage, {picks: [who, whom, when]}) {
   return held;
 }
 
-async function payFor({pay, scene}, held, {card, coin}) {
-  const secret = await pay.start(held);
-  if (secret && (await pay.present(secret, card)) === 'requires_action') {
+async function payFor({world, pay, scene}, held, {card, coin, picks}) {
+  const savedRef = (await world.read(`savedCards/${held.patient.id}`))?.card
+    ?.ref;
+  const saved = savedRef && {savedRef};
+  const choice = any(
+    [undefined, {saveUnder: TERMS}, saved, saved, saved],
+    picks[2],
+  );
+  const secret = await pay.start(held, choice);
+  if (
+    secret &&
+    (choice?.savedRef ||
+      (await pay.present(secret, card)) === 'requires_action')
+  ) {
     await pay.challenge(secret, coin);
   }
   scene.sessions.push(held);
@@ -97,39 +110,39 @@ const MOVES = {
   ],
 };
 
+async function proposePlan(stage, {picks: [who, whom, when], coin}) {
+  const {care, scene} = stage;
+  const patient = any(scene.patients, who);
+  const therapist = any(scene.therapists, whom);
+  const firstAt = slotOf(stage, therapist, any(PLAN_HOURS, when));
+  const plan = {
+    ...(await care.propose(therapist, patient, firstAt, therapist.planPrice)),
+    patient,
+    therapist,
+  };
+  scene.plans.push(plan);
+  await (coin && care.accept(patient, plan));
+  return plan;
+}
+
+async function payHour(stage, plan, at, choices) {
+  const held = await stage.pay.hold(plan.patient, plan.therapist, at, plan);
+  stage.scene.holds.push(held);
+  await payFor(stage, held, choices);
+  await stage.pay.confirm(held);
+}
+
 const PLANS = {
-  proposePlan: [
-    4,
-    async (stage, {picks: [who, whom, when], coin}) => {
-      const {care, scene} = stage;
-      const [patient, therapist] = [
-        any(scene.patients, who),
-        any(scene.therapists, whom),
-      ];
-      const firstAt = slotOf(stage, therapist, any(PLAN_HOURS, when));
-      const plan = await care.propose(
-        therapist,
-        patient,
-        firstAt,
-        therapist.planPrice,
-      );
-      scene.plans.push({...plan, patient, therapist});
-      return coin && care.accept(patient, plan);
-    },
-  ],
+  proposePlan: [4, proposePlan],
   acceptPlan: [
     3,
     onRecent('plans', ({care}, plan) => care.accept(plan.patient, plan)),
   ],
   payPlanHour: [
     10,
-    onRecent('plans', async (stage, plan, choices) => {
-      const at = any(plan.starts, choices.picks[1]);
-      const held = await stage.pay.hold(plan.patient, plan.therapist, at, plan);
-      stage.scene.holds.push(held);
-      await payFor(stage, held, choices);
-      await stage.pay.confirm(held);
-    }),
+    onRecent('plans', (stage, plan, choices) =>
+      payHour(stage, plan, any(plan.starts, choices.picks[1]), choices),
+    ),
   ],
   skipPlanHour: [
     3,
@@ -156,7 +169,7 @@ const RACES = {
   endWhileProposing: [
     1,
     (stage, choices) =>
-      atOnce(PLANS.proposePlan[1](stage, choices), endThread(stage, choices)),
+      atOnce(proposePlan(stage, choices), endThread(stage, choices)),
   ],
 };
 
@@ -164,6 +177,7 @@ const RACES = {
 export const OPERATIONS = {
   ...MOVES,
   ...PLANS,
+  ...autoPayOperations({proposePlan, payHour}),
   ...OWN_BOOK,
   ...OUTSIDE,
   ...ATTENDANCE,

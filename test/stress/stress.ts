@@ -89,6 +89,8 @@ async function setScene(world) {
     saveAccount,
     visits: new Map(),
     abandonedCaptures: [],
+    stoppedCaptures: [],
+    autoPaid: [],
     givenBack: [],
     holds: [],
     sessions: [],

@@ -4,6 +4,7 @@ import {triggers} from '../../functions/src/areas';
 import {continuingIn} from './continuing';
 import {BANK_ACCOUNT, payingIn} from './paying';
 import {samplePdf} from '../../dev/samples/documents';
+import {TERMS} from './savedCards';
 import {START} from './world';
 
 /** A patient and a therapist with a session about to start and a hold, and one stranger to them in each role. */
@@ -148,7 +149,13 @@ export const CASES = {
     fromStranger: 'notFound',
   }),
   releaseHold: ofHold('notFound'),
-  startPayment: ofHold('holdExpired'),
+  startPayment: ({hold}) => ({
+    input: {bookingId: hold.bookingId, card: {savedRef: 'pm_card'}},
+    fromStranger: 'holdExpired',
+  }),
+  startSavingCard: given({terms: TERMS}),
+  confirmSavedCard: NO_INPUT,
+  removeCard: NO_INPUT,
   confirmBooking: ofHold('holdExpired'),
   quoteCancellation: ofSession({}),
   cancelBooking: ofSession({refundMinor: 0}),
@@ -173,6 +180,8 @@ export const CASES = {
   acceptPlan: ofPlan({}),
   skipPlanHour: ofPlan({at: START + 3 * DAY + HOUR}),
   endPlan: ofPlan({}),
+  startAutoPay: ofPlan({terms: TERMS}),
+  endAutoPay: ofPlan({}),
 
   listBusyTime: NO_INPUT,
   connectCalendar: given({serverAuthCode: 'code'}),

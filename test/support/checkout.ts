@@ -14,12 +14,12 @@ export const payButton = phone =>
 export async function chooseCard(phone, card = 'accepted') {
   const sheet = phone.page.getByRole('dialog', {name: 'Card sheet'});
   await sheet.getByRole('combobox').selectOption(card);
-  await sheet.getByRole('button', {name: /^Pagar /}).click();
+  await sheet.getByRole('button', {name: /^(Pagar|Guardar) /}).click();
 }
 
 /** From the Checkout screen to its confirmation, giving any consent that is asked for. */
 export async function payAtCheckout(phone, card = 'accepted') {
-  const consents = phone.page.locator('#root').getByRole('checkbox');
+  const consents = phone.checkbox(/datos de salud|a distancia/);
   await expect(phone.heading('Tu reserva')).toBeVisible();
   await expect(payButton(phone).or(consents.first())).toBeVisible();
   if (await consents.first().isVisible()) {

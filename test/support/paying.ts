@@ -34,8 +34,8 @@ export function payingIn(world) {
       });
       return {...hold, patient};
     },
-    async start({patient, bookingId}) {
-      return (await world.call(startPayment, patient, {bookingId}))
+    async start({patient, bookingId}, card?) {
+      return (await world.call(startPayment, patient, {bookingId, card}))
         .clientSecret;
     },
     present: (secret, card = 'accepted') =>

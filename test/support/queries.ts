@@ -93,6 +93,7 @@ export const QUERIES = {
   'functions/src/payments/charges/sweepPayments.ts': [
     'payments: +settleAt',
     'payments: +mailReceiptAt',
+    'savedCards: +settleAt',
   ],
   'functions/src/payments/earnings/addTransfer.ts': [
     'payments: therapistId currency share',

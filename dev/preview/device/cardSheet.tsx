@@ -10,10 +10,10 @@ import {systemDialog} from './systemDialog';
 
 const PROCESSOR = '/stand-ins';
 
-const chooseCard = (payLabel: string) =>
+const chooseCard = (action: string) =>
   systemDialog<TestCard>('Card sheet', answer => (
     <form action={form => answer(form.get('card') as TestCard)}>
-      <h2>Pay by card</h2>
+      <h2>Your card</h2>
       <small>This stands in for the processor’s sheet. No money moves.</small>
       <label>
         Test card
@@ -26,7 +26,7 @@ const chooseCard = (payLabel: string) =>
         </select>
       </label>
       <div className="buttons">
-        <button>{payLabel}</button>
+        <button>{action}</button>
         <button type="button" onClick={() => answer(null)}>
           Close
         </button>
@@ -50,22 +50,26 @@ const askBank = () =>
 
 const offline = () => Promise.reject(new Refusal('offline'));
 
+async function challenge(clientSecret: string) {
+  const approved = await askBank();
+  if (approved !== null) {
+    await answerChallenge(PROCESSOR, clientSecret, approved).catch(offline);
+  }
+  return approved !== null;
+}
+
 export const cardSheet: CardSheet = {
-  async present({clientSecret, payLabel}) {
-    const card = await chooseCard(payLabel);
+  async present({purpose, clientSecret, label}) {
+    if (purpose === 'approve') {
+      return challenge(clientSecret);
+    }
+    const card = await chooseCard(label);
     if (!card) {
       return false;
     }
     const status = await presentCard(PROCESSOR, clientSecret, card).catch(
       offline,
     );
-    if (status === 'requires_action') {
-      const approved = await askBank();
-      if (approved === null) {
-        return false;
-      }
-      await answerChallenge(PROCESSOR, clientSecret, approved).catch(offline);
-    }
-    return true;
+    return status !== 'requires_action' || challenge(clientSecret);
   },
 };

@@ -1,6 +1,7 @@
 import {Router, urlencoded, type Request, type RequestHandler} from 'express';
 import {SECOND} from '../../../domain/core/time';
 import type {StandInOptions} from '../core/standIn';
+import {createCustomers, type CustomerBooks} from './customers';
 import {createMerchant} from './merchant';
 import {ProcessorError, createProcessor, newId, type Intent} from './processor';
 import {createReversals, type ReversalBooks} from './reversals';
@@ -39,12 +40,17 @@ const isLive = (request: Ask) => modeOfKey(request) === 'live';
 export function cardsStandIn(options: StandInOptions) {
   const {broken} = options;
   const webhooks = createWebhooks(options);
-  const state: ReversalBooks & {intents: Record<string, Intent>} = {
+  const state: ReversalBooks &
+    CustomerBooks & {intents: Record<string, Intent>} = {
+    customers: {},
+    setups: {},
+    methods: [],
     intents: {},
     refunds: [],
     disputes: [],
   };
-  const processor = createProcessor(state, webhooks.announce);
+  const customers = createCustomers(state);
+  const processor = createProcessor(state, webhooks.announce, customers.attach);
   const reversals = createReversals(state, processor.find, webhooks.announce);
   const merchant = createMerchant(options);
   const replays = new Map<
@@ -69,6 +75,9 @@ export function cardsStandIn(options: StandInOptions) {
   function replyToServer(request: Ask, act: Act) {
     if (!hasSecretKey(request)) {
       return replyTo(request, refuse(401, 'secret_key_required'));
+    }
+    if (merchant.denied.some(path => request.path.startsWith(path))) {
+      return replyTo(request, refuse(403, undefined));
     }
     return broken.has('cardsDown')
       ? replyTo(request, refuse(503, 'unavailable', 'api_error'))
@@ -97,28 +106,57 @@ export function cardsStandIn(options: StandInOptions) {
   const forCardholder =
     (act: Act): RequestHandler<{id: string}> =>
     (request, response) => {
-      const {client_secret: secret} = state.intents[request.params.id] ?? {};
+      const {id} = request.params;
+      const {client_secret: secret} =
+        state.intents[id] ?? state.setups[id] ?? {};
       const {status, body} = replyTo(
         request,
-        hasSecretKey(request) || secret === request.body.client_secret
+        secret === request.body.client_secret
           ? act
           : refuse(401, 'client_secret_invalid'),
       );
       response.status(status).json(body);
     };
 
-  const listing = (find: (query: Ask['query']) => object[]) =>
-    forServer(({query}) => ({
+  const forEither =
+    (act: Act): RequestHandler<{id: string}> =>
+    (request, ...rest) =>
+      (hasSecretKey(request) ? forServer : forCardholder)(act)(
+        request,
+        ...rest,
+      );
+
+  const listing = (find: (query: Ask['query'], id: string) => object[]) =>
+    forServer(({query, params}) => ({
       object: 'list',
       has_more: false,
-      data: find(query),
+      data: find(query, params.id),
     }));
   const ofIntent = (find: (intentId: string) => object[]) =>
     listing(query => find(String(query.payment_intent)));
 
+  /** The card in a confirmation: typed, one of the published ones, or saved for this customer. */
+  function cardIn(body: Ask['body'], customer?: string) {
+    const {payment_method: method, payment_method_data: typed} = body;
+    const card: string | undefined = method
+      ? Object.values(TEST_CARDS).find(one => one.method === method)?.number
+      : typed.card.number;
+    return card ? {card} : {card: customers.numberOf(method, customer), method};
+  }
+
   const intent = '/v1/payment_intents/:id';
+  const customer = '/v1/customers/:id';
+  const setup = '/v1/setup_intents/:id';
   const routes = Router()
-    .use(['/v1/payment_intents', '/v1/refunds'], urlencoded({extended: true}))
+    .use(
+      [
+        '/v1/payment_intents',
+        '/v1/payment_methods',
+        '/v1/setup_intents',
+        '/v1/refunds',
+      ],
+      urlencoded({extended: true}),
+    )
     .post(
       '/v1/payment_intents',
       forServer(request => processor.create(request.body, isLive(request))),
@@ -126,6 +164,15 @@ export function cardsStandIn(options: StandInOptions) {
     .get(
       intent,
       forServer(({params}) => processor.find(params.id)),
+    )
+    .post(
+      intent,
+      forServer(({params, body}) => {
+        if (body.customer) {
+          customers.requireExisting(body.customer);
+        }
+        return processor.update(params.id, body);
+      }),
     )
     .post(
       `${intent}/capture`,
@@ -143,13 +190,14 @@ export function cardsStandIn(options: StandInOptions) {
     )
     .post(
       `${intent}/confirm`,
-      forCardholder(({params, body}) =>
+      forEither(({params, body}) =>
         processor.confirm(
           params.id,
-          Object.values(TEST_CARDS).find(
-            ({method}) => method === body.payment_method,
-          )?.number ?? body.payment_method_data.card.number,
-          body.quiet === 'true',
+          cardIn(body, processor.find(params.id).customer),
+          {
+            quiet: body.quiet === 'true',
+            offSession: body.off_session === 'true',
+          },
         ),
       ),
     )
@@ -157,6 +205,48 @@ export function cardsStandIn(options: StandInOptions) {
       `${intent}/challenge`,
       forCardholder(({params, body}) =>
         processor.challenge(params.id, body.approved === 'true'),
+      ),
+    )
+    .post('/v1/customers', forServer(customers.create))
+    .get(
+      customer,
+      forServer(({params}) => customers.find(params.id)),
+    )
+    .delete(
+      customer,
+      forServer(({params}) => customers.delete(params.id)),
+    )
+    .get(
+      `${customer}/payment_methods`,
+      listing((_, id) => customers.methodsOf(id)),
+    )
+    .post(
+      '/v1/payment_methods/:id/attach',
+      forServer(({params, body}) =>
+        customers.attach(
+          body.customer,
+          cardIn({payment_method: params.id}).card,
+        ),
+      ),
+    )
+    .post(
+      '/v1/payment_methods/:id/detach',
+      forServer(({params}) => customers.detach(params.id)),
+    )
+    .post(
+      '/v1/setup_intents',
+      forServer(({body}) => customers.openSetup(body.customer)),
+    )
+    .post(
+      `${setup}/confirm`,
+      forEither(({params, body}) =>
+        customers.confirmSetup(params.id, cardIn(body).card),
+      ),
+    )
+    .post(
+      `${setup}/challenge`,
+      forCardholder(({params, body}) =>
+        customers.challengeSetup(params.id, body.approved === 'true'),
       ),
     )
     .post(

@@ -16,5 +16,7 @@ export const createMerchant = ({functionUrl}: StandInOptions) => ({
     object: 'country_spec',
     supported_payment_currencies: CURRENCIES.map(code => code.toLowerCase()),
   },
+  /** The paths that a restricted key may not use. */
+  denied: [] as string[],
   destinations: functionUrl ? [webhookTo(functionUrl('paymentWebhook'))] : [],
 });

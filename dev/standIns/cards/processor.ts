@@ -1,7 +1,7 @@
 import {randomBytes} from 'node:crypto';
 import type Stripe from 'stripe';
 import {MAX_CHARGE_MINOR} from '../../../domain/core/money';
-import {TEST_CARDS} from './testCards';
+import {isAmong} from './testCards';
 
 export type Intent = Pick<
   Stripe.PaymentIntent,
@@ -15,6 +15,10 @@ export type Intent = Pick<
   | 'metadata'
   | 'status'
 > & {
+  customer?: string;
+  setup_future_usage?: string | null;
+  /** Set when a saved card pays. */
+  payment_method?: string;
   last_payment_error: {type: 'card_error'; code: string} | null;
   card?: string;
   /** Only an intent of test mode need have it. */
@@ -26,7 +30,7 @@ export type Announce = (type: Stripe.Event.Type, object: object) => void;
 export class ProcessorError extends Error {
   constructor(
     readonly status: number,
-    readonly code: string,
+    readonly code: string | undefined,
     readonly type = 'invalid_request_error',
     readonly param?: string,
   ) {
@@ -43,6 +47,7 @@ const LEAST_CHARGE_MINOR = 50;
 export function createProcessor(
   state: {intents: Record<string, Intent>},
   announce: Announce,
+  attach: (customer: string, card: string) => void,
 ) {
   function find(id: string, ...allowed: Intent['status'][]): Intent {
     const intent = Object.hasOwn(state.intents, id) && state.intents[id];
@@ -64,6 +69,15 @@ export function createProcessor(
 
   function authorise(intent: Intent, quiet = false) {
     intent.status = 'requires_capture';
+    const {customer, card} = intent;
+    if (
+      intent.setup_future_usage &&
+      customer &&
+      card &&
+      !intent.payment_method
+    ) {
+      attach(customer, card);
+    }
     if (!quiet) {
       announce('payment_intent.amount_capturable_updated', intent);
     }
@@ -124,15 +138,36 @@ export function createProcessor(
       });
     },
 
-    confirm(id: string, card: string, quiet: boolean) {
+    update(
+      id: string,
+      changes: Pick<Intent, 'customer' | 'setup_future_usage'>,
+    ) {
+      const intent = find(id, 'requires_payment_method', 'requires_action');
+      const {customer = intent.customer} = changes;
+      // An intent's customer, once set, cannot be changed.
+      if (intent.customer && intent.customer !== customer) {
+        throw new ProcessorError(400, undefined);
+      }
+      return Object.assign(intent, changes);
+    },
+
+    confirm(
+      id: string,
+      {card, method}: {card: string; method?: string},
+      {quiet = false, offSession = false},
+    ) {
       const intent = find(id, 'requires_payment_method', 'requires_action');
       intent.card = card;
       intent.last_payment_error = null;
-      if (card === TEST_CARDS.secure.number) {
+      intent.payment_method = method;
+      if (offSession && isAmong(card, 'secure')) {
+        decline(intent, 'authentication_required');
+      }
+      if (!offSession && isAmong(card, 'secure', 'secureInPerson')) {
         intent.status = 'requires_action';
         return intent;
       }
-      return card === TEST_CARDS.declined.number
+      return isAmong(card, 'declined', 'declinedOnceSaved')
         ? decline(intent, 'card_declined')
         : authorise(intent, quiet);
     },

@@ -10,6 +10,16 @@ export const TEST_CARDS = {
     method: 'pm_card_authenticationRequired',
     label: 'Asks for 3-D Secure',
   },
+  secureInPerson: {
+    number: '4000002500003155',
+    method: 'pm_card_authenticationRequiredOnSetup',
+    label: 'Asks for 3-D Secure, except in automatic charges',
+  },
+  declinedOnceSaved: {
+    number: '4000000000000341',
+    method: 'pm_card_chargeCustomerFail',
+    label: 'Can be saved, and is then declined',
+  },
   declined: {
     number: '4000000000000002',
     method: 'pm_card_visa_chargeDeclined',
@@ -29,6 +39,9 @@ export const TEST_CARDS = {
 
 export type TestCard = keyof typeof TEST_CARDS;
 
+export const isAmong = (number: string, ...cards: TestCard[]) =>
+  cards.some(card => TEST_CARDS[card].number === number);
+
 async function post(url: string, fields: Record<string, string>) {
   const response = await fetch(url, {
     method: 'POST',
@@ -38,7 +51,7 @@ async function post(url: string, fields: Record<string, string>) {
 }
 
 const intentUrl = (processor: string, clientSecret: string) =>
-  `${processor}/v1/payment_intents/${clientSecret.split('_secret_')[0]}`;
+  `${processor}/v1/${clientSecret.startsWith('seti_') ? 'setup' : 'payment'}_intents/${clientSecret.split('_secret_')[0]}`;
 
 /** What a card sheet sends to the processor. It gives the intent's status; `quiet` sends no webhook. */
 export const presentCard = (

@@ -98,6 +98,18 @@ export const en = {
     title: 'Pay for your next session',
     body: 'It is on {when}. We keep the hour for you until a day before.',
   },
+  planChargeComing: {
+    title: 'Your next session will pay for itself',
+    body: 'We’ll charge your card on {when}. Until then you can skip it or turn automatic payment off.',
+  },
+  planChargeFailed: {
+    title: 'We couldn’t charge your next session',
+    body: 'It is on {when}. Pay in the app: we keep the hour for you until a day before.',
+  },
+  planChargeNeedsApproval: {
+    title: 'Your bank asks you to confirm a payment',
+    body: 'Your session is on {when}. Pay in the app: we keep the hour for you until a day before.',
+  },
   planHourReleased: {
     title: 'An unpaid hour was released',
     body: 'There is no session on {when}.',

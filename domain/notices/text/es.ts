@@ -95,6 +95,18 @@ export const es = {
     title: 'Paga tu próxima sesión',
     body: 'Es el {when}. Te guardamos la hora hasta un día antes.',
   },
+  planChargeComing: {
+    title: 'Tu próxima sesión se pagará sola',
+    body: 'La cobraremos a tu tarjeta el {when}. Hasta entonces puedes saltarla o desactivar el pago automático.',
+  },
+  planChargeFailed: {
+    title: 'No pudimos cobrar tu próxima sesión',
+    body: 'Es el {when}. Págala en la app: te guardamos la hora hasta un día antes.',
+  },
+  planChargeNeedsApproval: {
+    title: 'Tu banco pide que confirmes un pago',
+    body: 'Tu sesión es el {when}. Págala en la app: te guardamos la hora hasta un día antes.',
+  },
   planHourReleased: {
     title: 'Se liberó una hora sin pagar',
     body: 'No habrá sesión el {when}.',

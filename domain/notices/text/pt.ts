@@ -101,6 +101,18 @@ export const pt = {
     title: 'Pague sua próxima sessão',
     body: 'Será {when}. Guardamos o horário até um dia antes.',
   },
+  planChargeComing: {
+    title: 'Sua próxima sessão será paga automaticamente',
+    body: 'A cobrança no seu cartão será {when}. Até lá, você pode pular a sessão ou desativar o pagamento automático.',
+  },
+  planChargeFailed: {
+    title: 'Não conseguimos cobrar sua próxima sessão',
+    body: 'Será {when}. Pague no app: guardamos o horário até um dia antes.',
+  },
+  planChargeNeedsApproval: {
+    title: 'Seu banco pede que você confirme um pagamento',
+    body: 'Sua sessão será {when}. Pague no app: guardamos o horário até um dia antes.',
+  },
   planHourReleased: {
     title: 'Um horário não pago foi liberado',
     body: 'Não haverá sessão {when}.',

@@ -1,7 +1,12 @@
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
-import {consentsOf, withdrawConsentCall} from '../../../domain/account/consent';
+import {
+  REQUIRED_CONSENTS,
+  consentsOf,
+  withdrawConsentCall,
+} from '../../../domain/account/consent';
 import {consents, questionnaireResponses, savedMatches} from '../collections';
 import {handle} from '../core/endpoint';
+import {endAutoPayOf} from './cardConsent';
 
 async function eraseAdvice(
   db: Firestore,
@@ -21,7 +26,8 @@ async function eraseAdvice(
  */
 export const withdrawConsent = handle(
   withdrawConsentCall,
-  async ({db, now}, {id}, {purpose}) => {
+  async (context, {id}, {purpose}) => {
+    const {db, now} = context;
     await db.runTransaction(async transaction => {
       const record = await transaction.get(consents(db).doc(id));
       const grants = record
@@ -40,6 +46,9 @@ export const withdrawConsent = handle(
       }
       transaction.set(record.ref, consentsOf(grants));
     });
+    if (REQUIRED_CONSENTS.includes(purpose)) {
+      await endAutoPayOf(context, id);
+    }
     return null;
   },
 );

@@ -1,6 +1,7 @@
 import type {User} from '../../../domain/account/user';
 import {NO_ATTENDANCE} from '../../../domain/booking/attendance';
 import type {Booking} from '../../../domain/booking/booking';
+import type {Hold} from '../../../domain/booking/checkout';
 import {durationOf} from '../../../domain/booking/firstMeeting';
 import {percentOf} from '../../../domain/core/money';
 import {localDate} from '../../../domain/core/time';
@@ -11,7 +12,7 @@ import {isOffer, type CarePlan} from '../../../domain/plans/plan';
 import {bookings} from '../collections';
 import type {Context} from '../core/context';
 
-interface Terms {
+interface Terms extends Pick<Hold, 'firstMeeting' | 'autoPay'> {
   patient: User;
   listing: Listing;
   /** The therapist's. */
@@ -19,13 +20,21 @@ interface Terms {
   startAt: number;
   expiresAt: number;
   plan?: CarePlan;
-  firstMeeting?: true;
 }
 
 /** A held booking and its unpaid payment, at its plan's price, the listed one or none. Nothing is written. */
 export function draftBooking(
   {db, now, settings}: Context,
-  {patient, listing, timezone, startAt, expiresAt, plan, firstMeeting}: Terms,
+  {
+    patient,
+    listing,
+    timezone,
+    startAt,
+    expiresAt,
+    plan,
+    firstMeeting,
+    autoPay,
+  }: Terms,
 ): {booking: Booking; payment: Payment} {
   const {id} = bookings(db).doc();
   const {currency} = plan ?? listing;
@@ -58,6 +67,7 @@ export function draftBooking(
     payment: {
       ...shared,
       ...ofPlan,
+      ...(autoPay && {autoPay}),
       bookingId: id,
       month: monthOf(localDate(startAt, timezone)),
       amountMinor: priceMinor,

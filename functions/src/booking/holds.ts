@@ -8,7 +8,8 @@ import {
   type Hold,
   type WantedSlot,
 } from '../../../domain/booking/checkout';
-import {agreedPlanId, type CarePlan} from '../../../domain/plans/plan';
+import {isChargeDue} from '../../../domain/plans/autoPay';
+import {agreedPlanId, hourAt, type CarePlan} from '../../../domain/plans/plan';
 import {Refusal} from '../../../domain/refusal';
 import {intervalOf} from '../../../domain/scheduling/schedule';
 import {requireConsents} from '../account/consents';
@@ -46,13 +47,16 @@ async function writeHold(
   plan: CarePlan | undefined,
 ): Promise<Hold> {
   const {db, now} = context;
-  const {startAt, planId, firstMeeting} = slot;
+  const {startAt, planId, firstMeeting, autoPay} = slot;
   const {listing, offered} = availability;
   if (!listing || !offered) {
     throw new Refusal(listing ? 'slotTaken' : 'therapistUnavailable');
   }
   if (planId) {
     requirePayable(plan, {...slot, patientId: patient.id}, now());
+  }
+  if (autoPay && plan && !isChargeDue(plan, startAt, now())) {
+    throw new Refusal('planHourGone');
   }
   if (firstMeeting && (plan || !offered.firstMeeting)) {
     throw new Refusal('firstMeetingNotOffered');
@@ -71,6 +75,7 @@ async function writeHold(
     expiresAt,
     plan,
     firstMeeting,
+    autoPay,
   });
   const {id, priceMinor, currency} = booking;
   const hold = {...slot, bookingId: id, priceMinor, currency, expiresAt};
@@ -86,13 +91,13 @@ async function writeHold(
   return hold;
 }
 
-function holdSlot(
+export function holdSlot(
   context: Context,
   patient: User,
   slot: WantedSlot,
 ): Promise<Hold> {
   const {db, now} = context;
-  const {therapistId, startAt, planId, firstMeeting} = slot;
+  const {therapistId, startAt, planId, firstMeeting, autoPay} = slot;
   const pair = {therapistId, patientId: patient.id};
   // Another patient's hold changes none of these, so a retry reuses them.
   const checkPatient = once(() =>
@@ -120,9 +125,15 @@ function holdSlot(
         earlier.therapistId === therapistId &&
         earlier.startAt === startAt &&
         earlier.planId === planId &&
-        earlier.firstMeeting === firstMeeting;
-      if (isSame && earlier.expiresAt > now()) {
+        earlier.firstMeeting === firstMeeting &&
+        earlier.autoPay?.grantedAt === autoPay?.grantedAt;
+      const isLive = earlier.expiresAt > now();
+      if (isSame && isLive) {
         return earlier;
+      }
+      // A plan waits for its patient's own checkout, and never ends it.
+      if (autoPay && isLive) {
+        throw new Refusal('paymentInProgress');
       }
       const left = await settlePayment(context, earlier.bookingId, {
         release: true,
@@ -138,6 +149,13 @@ function holdSlot(
     }
     if (refusal) {
       throw new Refusal(refusal);
+    }
+    // Its plan may just have paid for it, which the limits would call a clash.
+    if (
+      plan?.patientId === patient.id &&
+      hourAt(plan, startAt)?.state === 'paid'
+    ) {
+      throw new Refusal('planHourPaid');
     }
     const batch = db.batch();
     enforceHoldLimits(

@@ -21,6 +21,7 @@ import type {Invitation} from '../../../domain/patients/invitation';
 import type {MonthEarnings} from '../../../domain/payments/earnings/ledger';
 import type {Payout} from '../../../domain/payments/earnings/payout';
 import type {Payment} from '../../../domain/payments/payment';
+import type {SavedCard} from '../../../domain/payments/savedCard';
 import type {CarePlan} from '../../../domain/plans/plan';
 import type {CollectionName} from '../../../domain/privacy/inventory';
 import type {Availability} from '../../../domain/scheduling/availability';
@@ -131,6 +132,8 @@ export const signalsIn = defineCollection<object, DocumentReference<Room>>(
 export const payments = defineCollection<Payment>('payments');
 
 export const checkouts = defineCollection<Hold>('checkouts');
+
+export const savedCards = defineCollection<SavedCard>('savedCards');
 
 /** `receiptSeries/{year}` */
 export const receiptSeries = defineCollection<{last: number}>('receiptSeries');

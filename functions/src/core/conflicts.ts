@@ -1,5 +1,9 @@
 import {setTimeout as pause} from 'node:timers/promises';
-import {GrpcStatus} from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  type DocumentSnapshot,
+  type WriteBatch,
+} from 'firebase-admin/firestore';
 
 const MOST_TRIES = 25;
 const CONFLICTS = [
@@ -21,6 +25,21 @@ export function ignoreConflict(failure: unknown): void {
     throw failure;
   }
 }
+
+/**
+ * Makes a batch fail if a document has changed since it was read. A batch has
+ * preconditions only on what it writes, so one field is rewritten as it is.
+ */
+export const requireUnchanged = (
+  batch: WriteBatch,
+  stored: DocumentSnapshot,
+  field: string,
+): WriteBatch =>
+  batch.update(
+    stored.ref,
+    {[field]: stored.get(field)},
+    {lastUpdateTime: stored.updateTime},
+  );
 
 /**
  * Optimistic concurrency. `work` reads, decides, and commits one batch with

@@ -4,6 +4,7 @@ import type {Turn} from '../../../domain/assistant/chat';
 import type {NoticeContent, NoticeKey} from '../../../domain/notices/notice';
 import type {Payment} from '../../../domain/payments/payment';
 import type {Reversal} from '../../../domain/payments/reversals';
+import type {CardSummary} from '../../../domain/payments/savedCard';
 import type {CalendarProblem} from '../../../domain/scheduling/calendar/link';
 import type {Interval} from '../../../domain/scheduling/intervals';
 
@@ -11,10 +12,38 @@ export interface Charge {
   ref: string;
   /** Lets the phone pay this one charge, straight at the processor. */
   clientSecret: string;
-  /** `open` is waiting for a card, for 3-D Secure or for the bank. */
-  state: 'open' | 'declined' | 'authorised' | 'captured' | 'cancelled';
+  /**
+   * `open` is waiting for a card, for 3-D Secure or for the bank. With
+   * `needsApproval` the bank declined because nobody could answer 3-D Secure.
+   */
+  state:
+    | 'open'
+    | 'declined'
+    | 'needsApproval'
+    | 'authorised'
+    | 'captured'
+    | 'cancelled';
   /** False in the processor's test mode, where no money moves. */
   livemode: boolean;
+}
+
+/** Saved cards are kept under the processor's record of a customer. Deleting and detaching can be repeated. */
+interface SavedCardGateway {
+  addCustomer(): Promise<string>;
+  /** Their cards go with them. */
+  deleteCustomer(customerRef: string): Promise<void>;
+  /** A secret with which the phone saves one card, with no charge. */
+  openSetup(customerRef: string): Promise<string>;
+  /** Newest first. Null if the processor has no such customer. */
+  listCards(customerRef: string): Promise<CardSummary[] | null>;
+  detachCard(cardRef: string): Promise<void>;
+  /** Says for whom, if anyone, the card that pays a charge is saved. False if it cannot be. */
+  saveCardOf(ref: string, customerRef: string | undefined): Promise<boolean>;
+  /** Sends a saved card to the bank, whose answer is in the charge's state. False if it cannot be used. */
+  authorise(
+    ref: string,
+    card: {customerRef: string; cardRef: string; holderAbsent: boolean},
+  ): Promise<boolean>;
 }
 
 /**
@@ -22,7 +51,7 @@ export interface Charge {
  * charge is no longer in a state that allows them, so read its state again
  * afterwards.
  */
-export interface PaymentGateway {
+export interface PaymentGateway extends SavedCardGateway {
   /** The card is only authorised until `capture`. */
   open(
     payment: Pick<Payment, 'id' | 'amountMinor' | 'currency'>,

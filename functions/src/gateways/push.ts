@@ -20,6 +20,8 @@ const OTHER_WAITS: Partial<Record<NoticeKind, number>> = {
   timeProposed: 0,
   keepAsked: 0,
   hourOpened: 0,
+  planChargeFailed: 0,
+  planChargeNeedsApproval: 0,
   awaited: 2 * MINUTE,
   reminderSoon: 5 * MINUTE,
   reminderDay: 2 * HOUR,

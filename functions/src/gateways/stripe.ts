@@ -4,6 +4,7 @@ import {z} from 'zod';
 import {idSchema} from '../../../domain/core/id';
 import {SECOND} from '../../../domain/core/time';
 import type {Reversal} from '../../../domain/payments/reversals';
+import type {CardSummary} from '../../../domain/payments/savedCard';
 import {Refusal} from '../../../domain/refusal';
 import type {Charge, PaymentGateway} from '../core/gateways';
 import {logFailure} from '../core/log';
@@ -56,13 +57,33 @@ const paymentIdOf = (object: unknown) =>
 /** A dispute, or a refund made in the dashboard, names only its intent. */
 const aboutIntent = z.object({payment_intent: z.string()});
 
+function stateOf(intent: Stripe.PaymentIntent): Charge['state'] {
+  const {status, last_payment_error: error} = intent;
+  if (status !== 'requires_payment_method' || !error) {
+    return CHARGE_STATES[status] ?? 'open';
+  }
+  return [error.code, error.decline_code].includes('authentication_required')
+    ? 'needsApproval'
+    : 'declined';
+}
+
+const summaryOf = ({id, card}: Stripe.PaymentMethod): CardSummary[] =>
+  card
+    ? [
+        {
+          ref: id,
+          brand: card.brand,
+          last4: card.last4,
+          expiryMonth: card.exp_month,
+          expiryYear: card.exp_year,
+        },
+      ]
+    : [];
+
 const chargeOf = (intent: Stripe.PaymentIntent): Charge => ({
   ref: intent.id,
   clientSecret: z.string().parse(intent.client_secret),
-  state:
-    intent.status === 'requires_payment_method' && intent.last_payment_error
-      ? 'declined'
-      : (CHARGE_STATES[intent.status] ?? 'open'),
+  state: stateOf(intent),
   livemode: intent.livemode,
 });
 
@@ -109,6 +130,23 @@ function refuseEvent({type, message}: Error & {type?: string}): never {
 /** The live key cannot read a test charge, and only the message tells one from another account's. */
 const isInTestMode = ({code, message}: Error & {code?: string}) =>
   code === 'resource_missing' && message.includes('exists in test mode');
+
+/** For `catch`. The live key also misses a customer who was made with the test key. */
+export const unlessMissing = (failure: {code?: string}) =>
+  failure.code === 'resource_missing' ? null : Promise.reject(failure);
+
+/** False if Stripe turns down a card or customer that is gone, for which it has no code. A decline is the bank's. */
+const isAccepted = (request: Promise<unknown>) =>
+  request.then(
+    () => true,
+    failure => {
+      if (failure.type === 'StripeInvalidRequestError') {
+        logFailure('savedCard', failure);
+        return false;
+      }
+      return failure.type === 'StripeCardError' || Promise.reject(failure);
+    },
+  );
 
 export function stripePayments(settings: Settings): PaymentGateway {
   const client = once(() => stripeClient(settings));
@@ -172,6 +210,62 @@ export function stripePayments(settings: Settings): PaymentGateway {
           {payment_intent: ref, amount: amountMinor, metadata: {paymentId}},
           {idempotencyKey: key},
         ),
+      ),
+
+    addCustomer: async () =>
+      (await ask(({customers}) => customers.create())).id,
+
+    async deleteCustomer(customer) {
+      await ask(({customers}) => customers.del(customer)).catch(unlessMissing);
+    },
+
+    async openSetup(customer) {
+      const setup = await ask(({setupIntents}) =>
+        setupIntents.create({
+          customer,
+          usage: 'off_session',
+          allowed_payment_method_types: ['card'],
+        }),
+      );
+      return z.string().parse(setup.client_secret);
+    },
+
+    listCards: customer =>
+      ask(async ({customers}) => {
+        if ((await customers.retrieve(customer)).deleted) {
+          return null;
+        }
+        const {data} = await customers.listPaymentMethods(customer, {
+          limit: 100,
+        });
+        return data.flatMap(summaryOf);
+      }).catch(unlessMissing),
+
+    async detachCard(card) {
+      await isAccepted(ask(({paymentMethods}) => paymentMethods.detach(card)));
+    },
+
+    saveCardOf: (ref, customer) =>
+      isAccepted(
+        order(({paymentIntents}) =>
+          paymentIntents.update(ref, {
+            customer,
+            setup_future_usage: customer ? 'off_session' : '',
+          }),
+        ),
+      ),
+
+    authorise: (ref, {customerRef, cardRef, holderAbsent}) =>
+      isAccepted(
+        order(async ({paymentIntents}) => {
+          await paymentIntents.update(ref, {customer: customerRef});
+          await paymentIntents.confirm(ref, {
+            payment_method: cardRef,
+            ...(holderAbsent
+              ? {off_session: true}
+              : {use_stripe_sdk: true, return_url: 'amaina://stripe-redirect'}),
+          });
+        }),
       ),
 
     async readReversals(ref) {

@@ -16,12 +16,13 @@ export const announcePlan: Trigger = {
     const notices = await readPlanNotices(context, plan);
 
     await Promise.all(
-      notices.map(({kind, to, startAt, repeats}) =>
+      notices.map(({kind, to, repeats, occasion, ...times}) =>
         push.send({
           userId: plan[`${to}Id`],
           kind,
-          params: {planId, startAt},
-          occasion: repeats?.occasion ?? `${planId}_${startAt}`,
+          params: {planId, ...times},
+          occasion:
+            repeats?.occasion ?? occasion ?? `${planId}_${times.startAt}`,
           createdAt: repeats?.at ?? now(),
           renews: repeats !== undefined,
         }),

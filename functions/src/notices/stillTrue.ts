@@ -117,6 +117,9 @@ export async function isStillTrue(
     case 'planSkipped':
     case 'planLastSkipped':
     case 'planPaymentDue':
+    case 'planChargeComing':
+    case 'planChargeFailed':
+    case 'planChargeNeedsApproval':
     case 'planHourReleased':
     case 'planClockChange':
       return holds(carePlans(db).doc(params.planId), async plan =>

@@ -4,6 +4,11 @@ import {giveBack} from './charges/giveBack';
 import {confirmBooking, startPayment} from './charges/pay';
 import {readReceipt} from './charges/readReceipt';
 import {issueReceiptOnBooking} from './charges/receipts';
+import {
+  confirmSavedCard,
+  removeCard,
+  startSavingCard,
+} from './charges/savedCard';
 import {sweepPayments} from './charges/sweepPayments';
 import {paymentWebhook} from './charges/webhook';
 import {gatherPayouts} from './earnings/gatherPayouts';
@@ -14,6 +19,9 @@ export const payments: Area = {
   endpoints: [
     startPayment,
     confirmBooking,
+    startSavingCard,
+    confirmSavedCard,
+    removeCard,
     giveBack,
     readReceipt,
     readPayoutDetails,

@@ -2,10 +2,11 @@ import {carePlans} from '../collections';
 import type {Job} from '../core/area';
 import {forEachDocument} from '../core/paging';
 import {changePlan} from './changePlan';
+import {chargeDueHour} from './chargeDueHour';
 
 /**
  * Saving a plan again records what has expired, and fires the triggers that
- * send its notices.
+ * send its notices. A plan that pays for itself is then charged.
  */
 export const advancePlans: Job = {
   name: 'advancePlans',
@@ -15,6 +16,9 @@ export const advancePlans: Job = {
       carePlans(context.db)
         .where('dueAt', '<=', context.now())
         .orderBy('dueAt'),
-      ({id}) => changePlan(context, id, plan => plan),
+      async ({id}) => {
+        await changePlan(context, id, plan => plan);
+        await chargeDueHour(context, id);
+      },
     ),
 };

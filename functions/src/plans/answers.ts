@@ -24,7 +24,7 @@ import {changeHour} from '../scheduling/slots/planHours';
 import {changePlan} from './changePlan';
 
 /** Someone else's plan looks the same as none. */
-function sideIn(plan: CarePlan, userId: string): Side {
+export function sideIn(plan: CarePlan, userId: string): Side {
   const side = sideOf(plan, userId);
   if (!side) {
     throw new Refusal('notFound');

@@ -1,6 +1,7 @@
 import type {Area} from '../core/area';
 import {advancePlans} from './advancePlans';
 import {acceptPlan, endPlan, skipPlanHour} from './answers';
+import {endAutoPay, startAutoPay} from './autoPay';
 import {offerSession, proposePlan} from './proposePlan';
 import {finishTimeOff} from './settleTimeOff';
 import {previewTimeOff, takeTimeOff} from './timeOff';
@@ -12,6 +13,8 @@ export const plans: Area = {
     acceptPlan,
     skipPlanHour,
     endPlan,
+    startAutoPay,
+    endAutoPay,
     previewTimeOff,
     takeTimeOff,
   ],

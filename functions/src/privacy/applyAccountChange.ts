@@ -8,6 +8,7 @@ import {tryAll} from '../core/failures';
 import {forEachDocument} from '../core/paging';
 import {withdrawListing} from '../directory/rows';
 import {syncThreadAccess} from '../messages/threadAccess';
+import {markCardRemoved, settleCard} from '../payments/charges/settleCard';
 import {cancelFutureSessions} from '../plans/endPlans';
 import {unlinkCalendar} from '../scheduling/calendar/connect';
 import {publishAvailability} from '../scheduling/slots/publish';
@@ -55,8 +56,8 @@ const updateReviewQueue = ({db}: Context, {id, deletedAt}: User) =>
   });
 
 /**
- * Updates the listing, sessions, threads and calendar after an account is
- * closed or restored. Safe to repeat.
+ * Updates the listing, sessions, threads, calendar and card after an account
+ * is closed or restored. Safe to repeat.
  */
 export async function applyAccountChange(
   context: Context,
@@ -78,6 +79,12 @@ export async function applyAccountChange(
     () => syncThreadAccess(context, userId),
     async () => deletedAt && cancelAsOf(context, userId, deletedAt),
     async () => deletedAt && unlinkCalendar(context, userId),
+    async () => {
+      if (deletedAt) {
+        await markCardRemoved(context, userId);
+        await settleCard(context, userId);
+      }
+    },
   );
   const isSuperseded = (await read())?.deletedAt !== deletedAt;
   return isSuperseded ? applyAccountChange(context, userId) : user;

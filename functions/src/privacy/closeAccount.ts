@@ -6,12 +6,19 @@ import {
   restoreAccountCall,
 } from '../../../domain/privacy/accountClosure';
 import {Refusal} from '../../../domain/refusal';
-import {accountChanges, checkouts, listings, users} from '../collections';
+import {
+  accountChanges,
+  checkouts,
+  listings,
+  savedCards,
+  users,
+} from '../collections';
 import {audit} from '../core/auditLog';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {logFailure} from '../core/log';
 import {syncThreadAccess} from '../messages/threadAccess';
+import {cardRemoval} from '../payments/charges/settleCard';
 import {settlePayment} from '../payments/charges/settlePayment';
 import {accountClosureTerms} from './accountClosureTerms';
 import {applyAccountChange, cancelAsOf} from './applyAccountChange';
@@ -64,6 +71,10 @@ export const closeAccount = handle(
       throw new Refusal('closingTermsChanged');
     }
     await db.runTransaction(async transaction => {
+      const saved = await transaction.get(savedCards(db).doc(id));
+      if (saved.exists) {
+        transaction.update(saved.ref, cardRemoval(deletedAt));
+      }
       transaction.update(users(db).doc(id), {deletedAt});
       transaction.delete(listings(db).doc(id));
       await recordChange(context, transaction, id, 'accountClosed');

@@ -19,6 +19,7 @@ import type {ScreenProps} from '../../types/routes';
 import {useFormat} from '../../hooks/useFormat';
 import {usePaging} from '../../hooks/usePaging';
 import {STATUS_TONES} from './Receipt';
+import {SavedCardRow} from './SavedCardRow';
 
 interface PaymentCardProps {
   payment: Payment;
@@ -92,6 +93,7 @@ export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
         />
       )}
       {...more}>
+      <SavedCardRow />
       <Loaded
         query={history}
         empty={

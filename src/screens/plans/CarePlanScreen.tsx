@@ -35,6 +35,7 @@ import {showFailure, showSuccess} from '../../utils/toast';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {TherapistLink} from '../booking/TherapistLink';
+import {AutoPay} from './AutoPay';
 import {ClockShifts} from './ClockShifts';
 import {EndPlan} from './EndPlan';
 import {OfferView} from './OfferView';
@@ -148,6 +149,9 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
       </Card>
       {status === 'proposed' && (
         <Banner text={t(`plans.terms.${side}`, {hours: PAY_BY_HOURS})} />
+      )}
+      {side === 'patient' && status === 'active' && (
+        <AutoPay plan={plan} now={now} />
       )}
       <ClockShifts plan={plan} now={now} />
       <PlanHours plan={plan} now={now} clashing={clashing} />

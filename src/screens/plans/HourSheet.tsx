@@ -52,6 +52,7 @@ export function HourSheet({plan, at, now, onClose}: HourSheetProps) {
           plan={plan}
           at={at}
           now={now}
+          offersEarly
           onPay={checkout => {
             onClose();
             navigation.navigate('Checkout', checkout);

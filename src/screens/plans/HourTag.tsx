@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {chargeTimeOf} from '../../../domain/plans/autoPay';
 import {hourAt, type CarePlan} from '../../../domain/plans/plan';
 import {DAY} from '../../../domain/core/time';
 import {Tag} from '../../components/Tag';
@@ -23,7 +24,7 @@ function hourStatusOf({plan, at, now}: HourTagProps) {
     return 'proposed';
   }
   if (state === 'reserved' && at - now < 7 * DAY) {
-    return 'due';
+    return chargeTimeOf(plan, at, now) ? 'automatic' : 'due';
   }
   return state === 'dropped' ? 'released' : state;
 }

@@ -1,6 +1,8 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import {useTranslation} from 'react-i18next';
+import {autoChargeOf} from '../../../domain/plans/autoPay';
 import {payBy, payFrom, type CarePlan} from '../../../domain/plans/plan';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Column} from '../../components/Layout';
 import {Text} from '../../components/Text';
@@ -11,18 +13,34 @@ interface PayHourProps {
   plan: CarePlan;
   at: number;
   now: number;
+  /** Keeps the button for an hour that would pay for itself. */
+  offersEarly?: boolean;
   onPay(checkout: Routes['Checkout']): void;
 }
 
-export function PayHour({plan, at, now, onPay}: PayHourProps) {
+export function PayHour({plan, at, now, offersEarly, onPay}: PayHourProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const {date} = format.moment(at, 'short');
   const payable = now >= payFrom(at);
+  const charge = autoChargeOf(plan, at, now);
+  const paysItself = charge && 'at' in charge;
 
   return (
     <Column>
-      {payable && (
+      {paysItself ? (
+        <Banner
+          icon={CreditCard}
+          text={t(charge.at > now ? 'autoPay.coming' : 'autoPay.charging', {
+            ...format.moment(charge.at),
+            session: date,
+            price: format.price(plan),
+          })}
+        />
+      ) : (
+        charge && <Banner tone="warning" text={t(`autoPay.${charge.state}`)} />
+      )}
+      {payable && (offersEarly || !paysItself) && (
         <Button
           icon={CreditCard}
           label={t('plans.pay', {date})}
@@ -31,14 +49,16 @@ export function PayHour({plan, at, now, onPay}: PayHourProps) {
           }
         />
       )}
-      <Text variant="caption" color="muted" centered>
-        {payable
-          ? t('plans.payBy', format.moment(payBy(at)))
-          : t('plans.payFrom', {
-              date,
-              from: format.moment(payFrom(at), 'short').date,
-            })}
-      </Text>
+      {!paysItself && (
+        <Text variant="caption" color="muted" centered>
+          {payable
+            ? t('plans.payBy', format.moment(payBy(at)))
+            : t('plans.payFrom', {
+                date,
+                from: format.moment(payFrom(at), 'short').date,
+              })}
+        </Text>
+      )}
     </Column>
   );
 }

@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Eraser from 'lucide-react-native/icons/eraser';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useTranslation} from 'react-i18next';
@@ -19,6 +20,7 @@ import {useSide} from '../../hooks/useUser';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {useOpenPlans} from '../../hooks/useOpenPlans';
+import {useSavedCard} from '../payments/useSavedCard';
 import {IconList} from './IconList';
 
 /** What closing does to sessions, money and records. */
@@ -28,6 +30,7 @@ export function DeletionSummary({terms}: {terms: AccountClosureTerms}) {
   const now = useNow();
   const side = useSide();
   const {plans} = useOpenPlans(now);
+  const {card} = useSavedCard();
   const {sessions, owed, needsPayoutAccount, purgeAt} = terms;
 
   return (
@@ -73,6 +76,12 @@ export function DeletionSummary({terms}: {terms: AccountClosureTerms}) {
           />
         )}
       </Section>
+      {card && (
+        <Banner
+          icon={CreditCard}
+          text={t('savedCard.closing', {card: card.name})}
+        />
+      )}
       {owed.length > 0 && (
         <Section title={t('privacy.delete.money')}>
           <Card>

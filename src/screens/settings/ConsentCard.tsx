@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   CONSENT_VERSIONS,
+  REQUIRED_CONSENTS,
   consentStatusOf,
   type ConsentPurpose,
   type Consents,
@@ -18,6 +19,7 @@ import {
   useWithdrawConsentMutation,
 } from '../../store/account';
 import {useFormat} from '../../hooks/useFormat';
+import {AutoPayEnds} from '../payments/AutoPayEnds';
 
 interface ConsentCardProps {
   purpose: ConsentPurpose;
@@ -82,6 +84,7 @@ export function ConsentCard({purpose, consents}: ConsentCardProps) {
         }}
         closeLabel={t('settings.consents.keep')}
         onClose={close}>
+        {REQUIRED_CONSENTS.includes(purpose) && <AutoPayEnds />}
         <Banner text={t(`settings.consents.${purpose}.stays`)} />
       </ConfirmSheet>
       <ConfirmSheet

@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Download from 'lucide-react-native/icons/download';
 import Eye from 'lucide-react-native/icons/eye';
 import FileCheck from 'lucide-react-native/icons/file-check';
@@ -94,6 +95,13 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
             icon={FileCheck}
             title={t('settings.consents.title')}
             onPress={() => navigation.navigate('Consents')}
+          />
+        )}
+        {user.role === 'patient' && (
+          <SettingRow
+            icon={CreditCard}
+            title={t('savedCard.manage')}
+            onPress={() => navigation.navigate('Payments')}
           />
         )}
         {!isStaff && (

@@ -3,9 +3,11 @@ import {
   createHoldCall,
   releaseHoldCall,
   startPaymentCall,
+  type CardChoice,
   type Hold,
   type WantedSlot,
 } from '../../../domain/booking/checkout';
+import {confirmSavedCardCall} from '../../../domain/payments/savedCard';
 import type {RefusalCode} from '../../../domain/refusal';
 import {callServer, refusalCodeOf} from '../core/backend';
 import {
@@ -14,7 +16,7 @@ import {
   savePaymentAttempt,
   type PaymentAttempt,
 } from './paymentAttempt';
-import type {CardRequest} from '../device/cardSheet';
+import type {SheetOpening} from '../payments/savedCard';
 import type {Services} from '../core/services';
 import {setClockBy} from '../core/clock';
 
@@ -38,33 +40,49 @@ export async function holdSlot(
   };
 }
 
-interface CardEntry extends Pick<CardRequest, 'payLabel'> {
+interface CardEntry extends SheetOpening {
   bookingId: string;
-  /** On a slow connection, Checkout can close before the sheet is ready. */
-  hasLeft(): boolean;
+  card: CardChoice | undefined;
 }
 
 /** Whether the processor may now have a card. One that it has already accepted is not asked for again. */
 export async function enterCard(
   services: Services,
-  {bookingId, payLabel, hasLeft}: CardEntry,
+  {bookingId, card, label, hasLeft}: CardEntry,
 ): Promise<boolean> {
   const {backend, cardSheet} = services;
+  const isSaved = card && 'savedRef' in card;
+  // A phone with no room left can still pay.
+  const noteAttempt = () =>
+    savePaymentAttempt(services, {bookingId, left: false}).catch(() => {});
+
+  // The server sends a saved card to the bank, whether or not its reply comes.
+  await (isSaved && noteAttempt());
   const {clientSecret} = await callServer(backend, startPaymentCall, {
     bookingId,
+    ...(card && {card}),
+  }).catch(async failure => {
+    if (isSaved && isResultUnknown(failure)) {
+      return {clientSecret: null};
+    }
+    await (isSaved && forgetPaymentAttempt(services, bookingId));
+    throw failure;
   });
   if (!clientSecret || hasLeft()) {
     return !clientSecret;
   }
-  // A phone with no room left can still pay.
-  await savePaymentAttempt(services, {bookingId, left: false}).catch(() => {});
+
+  await noteAttempt();
   const sent = await cardSheet
-    .present({clientSecret, payLabel})
+    .present({purpose: isSaved ? 'approve' : 'pay', clientSecret, label})
     .catch(failure =>
       refusalCodeOf(failure) === 'offline' ? true : Promise.reject(failure),
     );
   if (!sent) {
     await forgetPaymentAttempt(services, bookingId);
+  } else if (card && !isSaved) {
+    // Failing this, the server's sweep finds the card.
+    callServer(backend, confirmSavedCardCall, {}).catch(() => {});
   }
   return sent;
 }

@@ -1,7 +1,9 @@
 export interface CardRequest {
+  /** `approve` shows only the bank's check of a payment with the saved card. */
+  purpose: 'pay' | 'save' | 'approve';
   clientSecret: string;
-  /** The words on the sheet's button, with the amount. */
-  payLabel: string;
+  /** The words on the sheet's button. */
+  label: string;
 }
 
 /** The processor's own sheet, which also runs 3-D Secure. The card's number goes nowhere else. */

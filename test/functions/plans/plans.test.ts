@@ -53,7 +53,7 @@ test('its hours are the patient’s alone, and each is charged at the agreed pri
   expect(pay.intents().at(-1).amount_received).toBe(AGREED);
   expect(await statesOf(plan)).toEqual(['paid', 'reserved', 'reserved']);
   await expect(pay.hold(ana, sara, week(0), plan)).rejects.toThrow(
-    'ownSessionOverlaps',
+    'planHourPaid',
   );
 });
 

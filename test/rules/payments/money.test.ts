@@ -1,6 +1,7 @@
 import {where} from 'firebase/firestore';
 import {
   ANY_PARTY,
+  ANY_PATIENT,
   ANY_THERAPIST,
   PARTIES,
   asParty,
@@ -11,6 +12,21 @@ describeAccess({
   path: 'payments/booking',
   data: {...PARTIES, status: 'pending'},
   change: {status: 'succeeded'},
+  filter: asParty,
+  allow: {get: ANY_PARTY, list: ANY_PARTY},
+});
+
+describeAccess({
+  path: 'savedCards/patient',
+  data: {customerRef: 'cus_own', card: null, consent: null},
+  change: {customerRef: 'cus_another'},
+  allow: {get: ANY_PATIENT},
+});
+
+describeAccess({
+  path: 'carePlans/paysItself',
+  data: {...PARTIES, autoPay: null},
+  change: {autoPay: {version: 1, language: 'es', grantedAt: 1}},
   filter: asParty,
   allow: {get: ANY_PARTY, list: ANY_PARTY},
 });

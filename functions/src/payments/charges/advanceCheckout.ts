@@ -67,7 +67,10 @@ async function actOnCharge(
       }
       return true;
     case 'declined':
-      await abandon(context, read, 'cardDeclined');
+      await abandon(context, read, 'cardDeclined', 'failed');
+      return true;
+    case 'needsApproval':
+      await abandon(context, read, 'cardDeclined', 'needsApproval');
       return true;
     case 'cancelled':
       await abandon(context, read, 'holdExpired');

@@ -7,10 +7,17 @@ import type {Booking} from '../../../../domain/booking/booking';
 import type {CheckoutFailure} from '../../../../domain/booking/checkout';
 import {REFUND_OWED, type Payment} from '../../../../domain/payments/payment';
 import {clashOf} from '../../../../domain/plans/commitments';
-import {agreedPlanId} from '../../../../domain/plans/plan';
+import {agreedPlanId, type ChargeFailure} from '../../../../domain/plans/plan';
 import {intervalOf} from '../../../../domain/scheduling/schedule';
-import {bookings, checkouts, consents, schedules} from '../../collections';
+import {
+  bookings,
+  carePlans,
+  checkouts,
+  consents,
+  schedules,
+} from '../../collections';
 import {hasBlocked} from '../../core/blocking';
+import {requireUnchanged} from '../../core/conflicts';
 import type {Context} from '../../core/context';
 import type {Charge} from '../../core/gateways';
 import {readDocument} from '../../core/readDocument';
@@ -21,8 +28,8 @@ import {
   takePatientTime,
 } from '../../scheduling/slots/patientSchedule';
 import {
-  readPlan,
   stillAwaitsPayment,
+  writeChargeFailure,
   writePlanHour,
 } from '../../scheduling/slots/planHours';
 import {
@@ -32,25 +39,33 @@ import {
   writeReservations,
 } from '../../scheduling/slots/takeInterval';
 import {changePayment, type PaymentSnapshot} from './changePayment';
+import {readSavedCard} from './settleCard';
 import {writeOutcome} from './writeOutcome';
 
 /**
  * Fails the payment and frees the slot. `settleAt` stays set until the charge
- * has been cancelled.
+ * has been cancelled. The same write tells a plan the `bankAnswer` to its
+ * automatic charge, so that the card is not tried again.
  */
 export async function abandon(
-  {db, now}: Context,
+  context: Context,
   read: PaymentSnapshot,
   failure: CheckoutFailure,
+  bankAnswer?: ChargeFailure,
 ): Promise<void> {
-  const {bookingId, patientId, therapistId} = read.payment;
+  const {db, now} = context;
+  const {bookingId, patientId, therapistId, plan, autoPay} = read.payment;
   const schedule = await schedules(db).doc(therapistId).get();
   const batch = changePayment(db, read, {
     status: 'failed',
     failure,
     settleAt: now(),
   });
-  writeInterval(batch, schedule, bookingId, null, now());
+  const reserved =
+    autoPay && plan && bankAnswer
+      ? await writeChargeFailure(context, batch, plan, bankAnswer)
+      : {};
+  writeInterval(batch, schedule, bookingId, null, now(), reserved);
   await batch
     .delete(bookings(db).doc(bookingId))
     .delete(checkouts(db).doc(patientId))
@@ -93,13 +108,17 @@ export async function pin(
   const {id, patientId, therapistId, startAt, pinned, firstMeeting} =
     read.payment;
   const planId = read.payment.plan?.id;
-  const [availability, plan, stored, own, blocked] = await Promise.all([
-    readAvailability(db, therapistId),
-    readPlan(context, planId),
-    readDocument(consents(db).doc(patientId)),
-    readPatientSchedule(context, patientId),
-    hasBlocked(db, read.payment),
-  ]);
+  const {autoPay} = read.payment;
+  const [availability, storedPlan, stored, own, blocked, saved] =
+    await Promise.all([
+      readAvailability(db, therapistId),
+      planId ? readDocument(carePlans(db).doc(planId)) : undefined,
+      readDocument(consents(db).doc(patientId)),
+      readPatientSchedule(context, patientId),
+      hasBlocked(db, read.payment),
+      autoPay && readSavedCard(context, patientId),
+    ]);
+  const plan = storedPlan?.data();
   const given = stored.data();
   const interval = intervalOf(read.payment, null);
   const now = context.now();
@@ -114,6 +133,12 @@ export async function pin(
   }
   if (plan && !stillAwaitsPayment(plan, interval.start)) {
     return 'planHourGone';
+  }
+  if (
+    autoPay &&
+    (autoPay.grantedAt !== plan?.autoPay?.grantedAt || !saved?.data()?.card)
+  ) {
+    return 'consentMissing';
   }
   if (!canTake(availability, interval, now, planId)) {
     return 'slotTaken';
@@ -137,13 +162,11 @@ export async function pin(
         read.payment,
       )
     : changePayment(db, read, {pinned: true});
-  // A batch has preconditions only on what it writes, so the consents are
-  // rewritten unchanged.
-  batch.update(
-    stored.ref,
-    {inForce: given.inForce},
-    {lastUpdateTime: stored.updateTime},
-  );
+  requireUnchanged(batch, stored, 'inForce');
+  if (storedPlan && saved) {
+    requireUnchanged(batch, storedPlan, 'id');
+    requireUnchanged(batch, saved, 'customerRef');
+  }
   if (!pinned) {
     const reserved = isFree
       ? await writePlanHour(context, batch, availability, read.payment, 'paid')

@@ -1,10 +1,11 @@
 import {Refusal} from '../../../../domain/refusal';
-import {payments} from '../../collections';
+import {payments, savedCards} from '../../collections';
 import type {Job} from '../../core/area';
 import type {Context} from '../../core/context';
 import {tryAll} from '../../core/failures';
 import {forEachDocument} from '../../core/paging';
 import {issueReceipt} from './receipts';
+import {settleCard} from './settleCard';
 import {settlePayment} from './settlePayment';
 
 async function settle(context: Context, id: string) {
@@ -15,7 +16,7 @@ async function settle(context: Context, id: string) {
   }
 }
 
-/** Finishes what a crash, an outage or a closed app left: payments, lapsed holds, refunds and receipts. */
+/** Finishes what a crash, an outage or a closed app left: payments, lapsed holds, refunds, receipts and saved cards. */
 export const sweepPayments: Job = {
   name: 'sweepPayments',
   schedule: 'every 2 minutes',
@@ -27,6 +28,13 @@ export const sweepPayments: Job = {
       () =>
         forEachDocument(due('mailReceiptAt'), ({id}) =>
           issueReceipt(context, id),
+        ),
+      () =>
+        forEachDocument(
+          savedCards(context.db)
+            .where('settleAt', '<=', context.now())
+            .orderBy('settleAt'),
+          ({id}) => settleCard(context, id),
         ),
     );
   },

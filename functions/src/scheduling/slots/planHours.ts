@@ -12,6 +12,7 @@ import {
   payFrom,
   reservationOf,
   type CarePlan,
+  type ChargeFailure,
   type HourState,
   type PlanHour,
 } from '../../../../domain/plans/plan';
@@ -143,4 +144,24 @@ export async function writePlanHour(
     {at: planHour.at, state, session: {bookingId: id, startAt}},
   );
   return writePlan(batch, stored, changed, now());
+}
+
+/** Records why an hour did not pay for itself. The caller must write the returned reservations to the schedule. */
+export async function writeChargeFailure(
+  {db, now}: Context,
+  batch: WriteBatch,
+  {id, at}: NonNullable<Booking['plan']>,
+  failure: ChargeFailure,
+): Promise<Reservations> {
+  const stored = await readDocument(carePlans(db).doc(id));
+  const plan = stored.data();
+  if (!plan) {
+    return {};
+  }
+  const hours = plan.hours.map(hour =>
+    hour.at === at && hour.charge
+      ? {...hour, charge: {...hour.charge, failure}}
+      : hour,
+  );
+  return writePlan(batch, stored, {...plan, hours}, now());
 }

@@ -92,7 +92,12 @@ export function canTake(
   const inTheWay = (schedule?.taken ?? []).filter(
     taken => isLive(taken, now) && overlaps(taken, wanted),
   );
-  if (inTheWay.some(taken => taken.bookingId !== bookingId)) {
+  // Until time off is settled, its hours still look reserved or held.
+  const {start: from = 0, end: until = 0} = schedule?.timeOff ?? {};
+  if (
+    (start >= from && start < until) ||
+    inTheWay.some(taken => taken.bookingId !== bookingId)
+  ) {
     return false;
   }
   return (

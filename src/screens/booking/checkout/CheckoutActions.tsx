@@ -85,7 +85,7 @@ export function CheckoutActions({checkout, warning}: CheckoutActionsProps) {
     },
     holdAgain: {label: t('booking.holdAgain'), onPress: checkout.takeHold},
     otherCard: {
-      label: t('booking.otherCard'),
+      label: checkout.cards.paying ? payLabel : t('booking.otherCard'),
       icon: CreditCard,
       onPress: checkout.payWithOtherCard,
     },

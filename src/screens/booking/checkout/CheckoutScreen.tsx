@@ -34,6 +34,7 @@ import {wordingOf} from '../../../utils/wording';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {CancellationTerms} from '../CancellationTerms';
+import {CardChoices} from './CardChoices';
 import {CheckoutActions} from './CheckoutActions';
 import {Confirmation} from './Confirmation';
 import {SlotSummary} from './SlotSummary';
@@ -143,6 +144,14 @@ export function CheckoutScreen({
       </Loaded>
       {consented ? (
         <>
+          {hold &&
+            !isFree(hold) &&
+            ['pay', 'otherCard', 'confirming'].includes(step) && (
+              <CardChoices
+                cards={checkout.cards}
+                disabled={checkout.busy || step === 'confirming'}
+              />
+            )}
           {!warnsInFooter && terms}
           {!isFree(session) && (
             <IconLine icon={CalendarX} variant="small" color="muted">

@@ -21,6 +21,7 @@ import {useListingQuery} from '../../../store/directory';
 import {usePendingPaymentsQuery} from '../../../store/payments';
 import type {Routes} from '../../../types/routes';
 import {useFormat} from '../../../hooks/useFormat';
+import {useCardChoice} from './useCardChoice';
 import {usePolling} from './usePolling';
 import {serverNow} from '../../../services/core/clock';
 
@@ -123,8 +124,12 @@ export function useCheckout(
     return data;
   }, [holdSlot, therapistId, startAt, planId, firstMeeting]);
 
-  const payLabelOf = ({priceMinor, currency}: OwnHold) =>
-    t('booking.pay', {amount: format.money(priceMinor, currency)});
+  const cards = useCardChoice(step === 'otherCard');
+  const payLabelOf = (held: OwnHold) =>
+    t(cards.paying ? 'savedCard.pay' : 'booking.pay', {
+      amount: format.price(held),
+      card: cards.paying?.digits,
+    });
 
   async function pay(held: OwnHold | undefined) {
     if (held && isFree(held)) {
@@ -133,7 +138,8 @@ export function useCheckout(
       setState({step: 'pay'});
       const {data: sent, error} = await enterCard({
         bookingId: held.bookingId,
-        payLabel: payLabelOf(held),
+        card: cards.choice,
+        label: payLabelOf(held),
         hasLeft: () => !lastRequest.current,
       });
       if (sent) {
@@ -212,6 +218,7 @@ export function useCheckout(
   return {
     hold,
     session,
+    cards,
     ofPlan: planId !== undefined,
     step,
     refusal,
