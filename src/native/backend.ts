@@ -1,10 +1,9 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {initializeApp} from 'firebase/app';
 import {getReactNativePersistence, initializeAuth} from 'firebase/auth';
-import {getFirestore} from 'firebase/firestore';
 import {getFunctions} from 'firebase/functions';
 import {FUNCTIONS_REGION} from '../../domain/core/serverCall';
-import type {Backend} from '../services/core/backend';
+import {openFirestore, type Backend} from '../services/core/backend';
 import {withRereads} from '../services/core/stored';
 import type {Settings} from './settings';
 
@@ -21,8 +20,8 @@ export function connectBackend(settings: Settings): Backend {
         withRereads(createAsyncStorage('sign-in')),
       ),
     }),
-    db: getFirestore(app),
-    openDatabase: () => getFirestore(app),
+    db: openFirestore(app),
+    openDatabase: () => openFirestore(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

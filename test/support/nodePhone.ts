@@ -4,13 +4,13 @@ import {
   connectFirestoreEmulator,
   disableNetwork,
   enableNetwork,
-  getFirestore,
   setLogLevel,
 } from 'firebase/firestore';
 import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {watchAccount} from '../../src/services/account/account';
+import {openFirestore} from '../../src/services/core/backend';
 import {closeVault, openVault} from '../../src/services/sealing/vault';
 import {worksAround} from './workarounds';
 
@@ -88,7 +88,7 @@ function createPhone(projectId) {
   };
   function openDatabase() {
     apps.push(initializeApp({projectId}, randomUUID()));
-    const db = getFirestore(apps.at(-1));
+    const db = openFirestore(apps.at(-1));
     const sub = auth.currentUser?.uid;
     connectFirestoreEmulator(db, host, Number(port), {
       mockUserToken: sub && {sub},

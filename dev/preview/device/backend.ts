@@ -4,10 +4,10 @@ import {
   connectAuthEmulator,
   initializeAuth,
 } from 'firebase/auth';
-import {connectFirestoreEmulator, getFirestore} from 'firebase/firestore';
+import {connectFirestoreEmulator} from 'firebase/firestore';
 import {connectFunctionsEmulator, getFunctions} from 'firebase/functions';
 import {FUNCTIONS_REGION} from '../../../domain/core/serverCall';
-import type {Backend} from '../../../src/services/core/backend';
+import {openFirestore, type Backend} from '../../../src/services/core/backend';
 import {HOST, PROJECT_ID, portsFrom} from '../../addresses';
 
 export function connectEmulators(phone: string): Backend {
@@ -18,7 +18,7 @@ export function connectEmulators(phone: string): Backend {
   );
   const auth = initializeAuth(app, {persistence: browserLocalPersistence});
   const openDatabase = () => {
-    const db = getFirestore(app);
+    const db = openFirestore(app);
     connectFirestoreEmulator(db, HOST, ports.firestore);
     return db;
   };

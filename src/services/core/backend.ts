@@ -1,5 +1,11 @@
+import type {FirebaseApp} from 'firebase/app';
 import type {Auth} from 'firebase/auth';
-import type {Firestore} from 'firebase/firestore';
+import {
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+  type Firestore,
+} from 'firebase/firestore';
 import {httpsCallable, type Functions} from 'firebase/functions';
 import type {z} from 'zod';
 import {Refusal, type RefusalCode} from '../../../domain/refusal';
@@ -13,6 +19,14 @@ export interface Backend {
   openDatabase(): Firestore;
   functions: Functions;
 }
+
+/** The phone has its own copy. By default the SDK would also keep 40 MB of documents that nothing listens to. */
+export const openFirestore = (app: FirebaseApp): Firestore =>
+  initializeFirestore(app, {
+    localCache: memoryLocalCache({
+      garbageCollector: memoryEagerGarbageCollector(),
+    }),
+  });
 
 export async function callServer<Input extends z.ZodType, Output>(
   {functions}: Backend,
