@@ -3,10 +3,10 @@ import {
   savePayoutDetailsCall,
 } from '../../domain/payments/earnings/bankAccount';
 import {giveBackCall} from '../../domain/payments/giveBack';
-import {refundDueOf, type Payment} from '../../domain/payments/payment';
+import {refundDueOf} from '../../domain/payments/payment';
+import {readReceiptCall} from '../../domain/payments/receipt';
 import {removeCardCall} from '../../domain/payments/savedCard';
 import {
-  readMonthPayments,
   watchEarnings,
   watchOwed,
   watchPayouts,
@@ -32,7 +32,7 @@ export const {
   useEarningsQuery,
   useOwedQuery,
   usePayoutsQuery,
-  useReadMonthPaymentsMutation,
+  useReadReceiptMutation,
   usePayoutDetailsQuery,
   useSavePayoutDetailsMutation,
 } = api.enhanceEndpoints({addTagTypes: ['PayoutDetails']}).injectEndpoints({
@@ -60,9 +60,7 @@ export const {
     earnings: build.query(live(watchEarnings)),
     owed: build.query(live(watchOwed)),
     payouts: build.query(live(watchPayouts)),
-    readMonthPayments: build.mutation<Payment[], string>(
-      fromService(readMonthPayments),
-    ),
+    readReceipt: build.mutation(fromServer(readReceiptCall)),
     payoutDetails: build.query({
       ...fromServer(readPayoutDetailsCall),
       providesTags: ['PayoutDetails'],

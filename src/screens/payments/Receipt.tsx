@@ -10,6 +10,7 @@ import {Banner} from '../../components/Banner';
 import {Fact} from '../../components/Fact';
 import type {Tone} from '../../context/ThemeContext';
 import {useFormat} from '../../hooks/useFormat';
+import {InsurerReceipt} from './InsurerReceipt';
 
 export const STATUS_TONES: Record<ReceiptStatus, Tone> = {
   paid: 'success',
@@ -51,6 +52,7 @@ export function Receipt({payment}: {payment: Payment}) {
           })}
         />
       )}
+      {receiptNumber && <InsurerReceipt bookingId={payment.bookingId} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import {
   collection,
   doc,
+  getDocsFromServer,
   limit,
   orderBy,
   query,
@@ -15,6 +16,9 @@ import {
 import {currentUserId} from '../core/backend';
 import type {Services} from '../core/services';
 import {watchDocument, watchQuery} from '../core/watch';
+
+/** A `count` for all of a year's, or of a patient's. */
+export const MOST_SESSIONS = 10_000;
 
 /** The viewer's sessions that start from `from` until `to`. */
 export interface SessionRange {
@@ -61,6 +65,13 @@ export const watchSessions = (
   {backend}: Pick<Services, 'backend'>,
   range: SessionRange,
 ) => watchQuery<Booking>(sessionsIn(backend.db, currentUserId(backend), range));
+
+export async function fetchSessions({backend}: Services, range: SessionRange) {
+  const {docs} = await getDocsFromServer(
+    sessionsIn(backend.db, currentUserId(backend), range),
+  );
+  return docs.map(found => found.data() as Booking);
+}
 
 export const watchBooking = ({backend}: Services, id: string) =>
   watchDocument<Booking>(doc(backend.db, 'bookings', id));

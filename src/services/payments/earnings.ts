@@ -7,8 +7,13 @@ import {
   where,
   type QueryConstraint,
 } from 'firebase/firestore';
+import {DAY, localDate} from '../../../domain/core/time';
 import type {Payment} from '../../../domain/payments/payment';
-import type {MonthEarnings} from '../../../domain/payments/earnings/ledger';
+import {
+  addMonths,
+  monthOf,
+  type MonthEarnings,
+} from '../../../domain/payments/earnings/ledger';
 import type {Payout} from '../../../domain/payments/earnings/payout';
 import {currentUserId} from '../core/backend';
 import type {Services} from '../core/services';
@@ -50,16 +55,26 @@ export const watchPayouts = (services: Services, count: number) =>
     own(services, 'payouts', orderBy('createdAt', 'desc'), limit(count)),
   );
 
-/** Every charged session of a month, in order. */
-export async function readMonthPayments(
+/** Every charged session that starts from `from` until `to`, which are at most a year apart, in order. */
+export async function readCharges(
   services: Services,
-  month: string,
+  {from, to}: {from: number; to: number},
 ): Promise<Payment[]> {
+  // A payment's month goes by the zone that its therapist had then.
+  const months: string[] = [];
+  const last = monthOf(localDate(to + DAY, 'UTC'));
+  for (
+    let month = monthOf(localDate(from - DAY, 'UTC'));
+    month <= last;
+    month = addMonths(month, 1)
+  ) {
+    months.push(month);
+  }
   const {docs} = await getDocsFromServer(
-    own(services, 'payments', where('month', '==', month)),
+    own(services, 'payments', where('month', 'in', months)),
   );
   return docs
     .map(payment => payment.data() as Payment)
-    .filter(({paidAt}) => paidAt !== null)
+    .filter(({paidAt, startAt}) => paidAt && startAt >= from && startAt < to)
     .sort((a, b) => a.startAt - b.startAt);
 }

@@ -1,7 +1,7 @@
-import {readFileSync} from 'node:fs';
-import {HOUR, localDate} from '../../../domain/core/time';
+import {addDays, DAY, HOUR, localDate} from '../../../domain/core/time';
 import {expect, test} from '../../support/browser';
-import {zoneFarFromMidnight} from '../../support/practice';
+import {sharedBy} from '../../support/pdf';
+import {pick, zoneFarFromMidnight} from '../../support/practice';
 
 async function openCancellation({newPhone, server}, hoursAhead) {
   const patient = await server.patient();
@@ -60,7 +60,7 @@ test('acceptance 5: cancelling 2 hours ahead cancels the booking with no refund'
   });
 });
 
-test('a therapist cancels a session, sees and exports the month’s earnings, and enters a payout account', async ({
+test('a therapist cancels a session, sees and exports their earnings, and enters a payout account', async ({
   newPhone,
   server,
 }) => {
@@ -72,6 +72,12 @@ test('a therapist cancels a session, sees and exports the month’s earnings, an
     await server.patient({displayName: 'Iván Roca'}),
     therapist,
     startAt,
+  );
+  const longAgo = startAt - 300 * DAY;
+  await server.session(
+    await server.patient({displayName: '=Ana; "Sol"'}),
+    therapist,
+    longAgo,
   );
   const phone = await newPhone(therapist, {timezoneId: therapist.timezone});
 
@@ -89,13 +95,24 @@ test('a therapist cancels a session, sees and exports the month’s earnings, an
   await expect
     .poll(() => server.read(`payments/${id}`))
     .toMatchObject({status: 'refunded'});
-  const download = phone.page.waitForEvent('download');
-  await phone.button('Exportar el mes (CSV)').click();
-  const csv = readFileSync(await (await download).path(), 'utf8');
+  const exported = async () =>
+    String(await sharedBy(phone, () => phone.button('Crear CSV').click()));
+  await phone.button('Exportar ingresos').click();
+  const csv = await exported();
   expect(csv).toContain(localDate(startAt, therapist.timezone));
   expect(csv).toContain('COP;120000,00;120000,00;0,00;0,00;Reembolsado');
   expect(csv).toContain('COP;120000,00;0,00;18000,00;102000,00');
   expect(csv).not.toContain(patient.displayName);
+
+  const first = localDate(longAgo, therapist.timezone);
+  expect(csv).not.toContain(first);
+  await phone.button('Exportar ingresos').click();
+  await pick(phone, 'Desde', addDays(first, -70));
+  await expect(phone.text('un año como máximo')).toBeVisible();
+  await expect(phone.button('Crear CSV')).toBeDisabled();
+  await pick(phone, 'Desde', first);
+  await phone.checkbox(/^Incluir quién pagó/).click();
+  expect(await exported()).toMatch(/;"'=Ana; ""Sol"""\r\n.*;Elena Paz/s);
 
   await phone.button('Añadir cuenta').click();
   await phone.field('Número de cuenta').fill('No. 031-123456-78');

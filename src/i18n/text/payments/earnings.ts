@@ -34,7 +34,14 @@ export const es = {
     overpaid:
       'Hubo un reembolso después de tu transferencia. La diferencia se descuenta de la próxima.',
   },
-  export: 'Exportar el mes (CSV)',
+  export: {
+    title: 'Exportar ingresos',
+    period: 'Periodo',
+    names: 'Incluir quién pagó',
+    namesText: 'Quien lea el archivo sabrá quiénes son tus pacientes.',
+    none: 'No hay sesiones cobradas entre esas fechas.',
+    create: 'Crear CSV',
+  },
   transfers: 'Transferencias',
   transferStates: {
     pending: 'En camino',
@@ -139,7 +146,14 @@ export const en: typeof es = {
     overpaid:
       'There was a refund after your transfer. The difference comes off the next one.',
   },
-  export: 'Export the month (CSV)',
+  export: {
+    title: 'Export earnings',
+    period: 'Period',
+    names: 'Include who paid',
+    namesText: 'Whoever reads the file will know who your patients are.',
+    none: 'No session was charged between those dates.',
+    create: 'Create CSV',
+  },
   transfers: 'Transfers',
   transferStates: {
     pending: 'On its way',
@@ -242,7 +256,14 @@ export const pt: typeof es = {
     overpaid:
       'Houve um reembolso depois da sua transferência. A diferença será descontada da próxima.',
   },
-  export: 'Exportar o mês (CSV)',
+  export: {
+    title: 'Exportar ganhos',
+    period: 'Período',
+    names: 'Incluir quem pagou',
+    namesText: 'Quem ler o arquivo saberá quem são seus pacientes.',
+    none: 'Não há sessões cobradas entre essas datas.',
+    create: 'Criar CSV',
+  },
   transfers: 'Transferências',
   transferStates: {
     pending: 'A caminho',

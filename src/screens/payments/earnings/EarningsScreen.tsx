@@ -20,7 +20,7 @@ import {useThisMonth} from '../../../hooks/useMonthEarnings';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {usePaging} from '../../../hooks/usePaging';
 import {EarningsChart} from './EarningsChart';
-import {ExportMonth} from './ExportMonth';
+import {ExportEarnings} from './ExportEarnings';
 import {MonthSummary} from './MonthSummary';
 import {PayoutAccountRow, PayoutAccountWarning} from './PayoutAccountRow';
 import {TransferRow} from './TransferRow';
@@ -82,9 +82,7 @@ export function EarningsScreen() {
               {shown.map(row => (
                 <MonthSummary key={row.currency} earnings={row} />
               ))}
-              {shown.length > 0 ? (
-                <ExportMonth month={month} />
-              ) : (
+              {shown.length === 0 && (
                 <Card>
                   <EmptyState
                     icon={Wallet}
@@ -93,6 +91,7 @@ export function EarningsScreen() {
                   />
                 </Card>
               )}
+              <ExportEarnings month={month} />
               {[...charted].map(currency => (
                 <EarningsChart
                   key={currency}

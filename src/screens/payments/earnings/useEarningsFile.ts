@@ -1,0 +1,67 @@
+import {useTranslation} from 'react-i18next';
+import {decimalMarkIn, toCsv} from '../../../../domain/core/csv';
+import {plainAmount} from '../../../../domain/core/money';
+import {instantsOf, type Period} from '../../../../domain/core/period';
+import {
+  figuresOf,
+  shareStatusOf,
+} from '../../../../domain/payments/earnings/ledger';
+import {useServices} from '../../../context/ServicesContext';
+import {useFormat} from '../../../hooks/useFormat';
+import {useHomeCountry} from '../../../hooks/useHomeCountry';
+import {fetchSessions, MOST_SESSIONS} from '../../../services/booking/sessions';
+import {readCharges} from '../../../services/payments/earnings';
+
+const AMOUNTS = ['gross', 'refunds', 'fee', 'net'] as const;
+
+/** Gives a way to make a spreadsheet with a row for each charged session. A period with none gives no file. */
+export function useEarningsFile() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const decimalMark = decimalMarkIn(useHomeCountry());
+  const services = useServices();
+
+  return async (period: Period, withNames: boolean) => {
+    const range = instantsOf(period, format.timeZone);
+    const [charges, sessions] = await Promise.all([
+      readCharges(services, range),
+      withNames
+        ? fetchSessions(services, {
+            ...range,
+            as: 'therapist',
+            order: 'asc',
+            count: MOST_SESSIONS,
+          })
+        : [],
+    ]);
+    const payers = new Map(sessions.map(one => [one.id, one.patientName]));
+    const heading = [
+      t('payments.sessionOn'),
+      t('payments.receipt'),
+      t('earnings.currency'),
+      ...AMOUNTS.map(name => t(`earnings.${name}`)),
+      t('earnings.state'),
+      ...(withNames ? [t('receipt.payer')] : []),
+    ];
+    const rows = charges.map(payment => [
+      `${format.dateOf(payment.startAt)} ${format.time(payment.startAt)}`,
+      payment.receiptNumber ?? '',
+      payment.currency,
+      ...AMOUNTS.map(name =>
+        plainAmount(
+          figuresOf(payment)[`${name}Minor`],
+          payment.currency,
+        ).replace('.', decimalMark),
+      ),
+      t(`earnings.shares.${shareStatusOf(payment)}`),
+      ...(withNames ? [payers.get(payment.bookingId) ?? ''] : []),
+    ]);
+    if (rows.length > 0) {
+      return {
+        name: `amaina-${period.from}-${period.to}.csv`,
+        mimeType: 'text/csv',
+        text: toCsv([heading, ...rows], decimalMark),
+      };
+    }
+  };
+}
