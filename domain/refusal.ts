@@ -57,6 +57,8 @@ type PrivacyRefusal =
   | 'closingTermsChanged'
   | 'tooLateToRestore';
 
+type RecordRefusal = 'recordIncomplete';
+
 type SealingRefusal =
   'keyMissing' | 'peerKeyMissing' | 'codeNotYours' | 'deviceStorageFailed';
 
@@ -109,6 +111,7 @@ export type RefusalCode =
   | MarketRefusal
   | PlanRefusal
   | PrivacyRefusal
+  | RecordRefusal
   | SealingRefusal
   | VerificationRefusal;
 

@@ -10,6 +10,7 @@ import {TakeIntakeScreen} from '../screens/intake/therapist/TakeIntakeScreen';
 import {MessagesScreen} from '../screens/messages/MessagesScreen';
 import {useMessagesTab} from './useMessagesTab';
 import {UnsignedSessionsScreen} from '../screens/record/UnsignedSessionsScreen';
+import {PatientDocumentsScreen} from '../screens/record/documents/PatientDocumentsScreen';
 import {RecordEntryScreen} from '../screens/record/entries/RecordEntryScreen';
 import {NoteEditorScreen} from '../screens/record/notes/NoteEditorScreen';
 import {NoteTemplateScreen} from '../screens/record/notes/NoteTemplateScreen';
@@ -84,6 +85,10 @@ export function TherapistNavigator() {
       <Stack.Screen name="Earnings" component={EarningsScreen} />
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />
       <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+      <Stack.Screen
+        name="PatientDocuments"
+        component={PatientDocumentsScreen}
+      />
       <Stack.Screen name="RecordEntry" component={RecordEntryScreen} />
       <Stack.Screen
         name="UnsignedSessions"

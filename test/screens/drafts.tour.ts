@@ -49,6 +49,7 @@ test('notes that a new key does not open', async ({newPhone, server}) => {
   const phone = await phoneWithNewKey({newPhone, server}, therapist);
   await openPatient(phone, patient);
   await phone.shoot('locked', 'Hay contenido cifrado');
-  await phone.tap('Exportar sesiones y notas');
+  await phone.tap('Documentos');
+  await phone.tap('Crear PDF');
   await phone.shoot('code-first', 'Primero, tu código');
 });

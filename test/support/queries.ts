@@ -160,7 +160,6 @@ export const QUERIES = {
   ],
   'functions/src/verification/review.ts': ['therapistProfiles: licenseKeys'],
   'src/services/call/signalling.ts': ['signals: +sentAt'],
-  'src/services/record/clinicalRecord.ts': ['bookings: therapistId patientId'],
   'src/services/messages/threads.ts': [
     'threads: patientId -createdAt',
     'threads: therapistId -createdAt',

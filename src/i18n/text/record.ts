@@ -115,22 +115,10 @@ export const es = {
   found_other: '{{count}} resultados',
   noMatch: 'Nada con esas palabras',
   noMatchText: 'Prueba con menos palabras, o solo con el comienzo de una.',
-  export: 'Exportar sesiones y notas',
-  exportHint:
-    'El archivo no va cifrado e incluye tus apuntes privados. Guárdalo en un lugar seguro.',
   codeFirst: {
     title: 'Primero, tu código',
     text: 'Hay notas cifradas con una clave que no está en este teléfono. Escribe su código para que el archivo salga completo.',
     without: 'Exportar sin esas notas',
-  },
-  record: {
-    locked_one:
-      'Registro incompleto: falta {{count}} nota, que no se pudo abrir en este teléfono.',
-    locked_other:
-      'Registro incompleto: faltan {{count}} notas, que no se pudieron abrir en este teléfono.',
-    title: 'Registro clínico de {{name}}',
-    author: 'Profesional: {{name}}',
-    exported: 'Exportado: {{when}} ({{zone}})',
   },
 };
 
@@ -252,22 +240,10 @@ export const en: typeof es = {
   found_other: '{{count}} results',
   noMatch: 'Nothing with those words',
   noMatchText: 'Try fewer words, or just the start of one.',
-  export: 'Export sessions and notes',
-  exportHint:
-    'The file is not encrypted, and includes your private remarks. Keep it somewhere safe.',
   codeFirst: {
     title: 'First, your code',
     text: 'Some notes are encrypted with a key that isn’t on this phone. Enter its code so that the file is complete.',
     without: 'Export without those notes',
-  },
-  record: {
-    locked_one:
-      'Incomplete record: {{count}} note could not be opened on this phone.',
-    locked_other:
-      'Incomplete record: {{count}} notes could not be opened on this phone.',
-    title: 'Clinical record of {{name}}',
-    author: 'Therapist: {{name}}',
-    exported: 'Exported: {{when}} ({{zone}})',
   },
 };
 
@@ -388,21 +364,9 @@ export const pt: typeof es = {
   found_other: '{{count}} resultados',
   noMatch: 'Nada com essas palavras',
   noMatchText: 'Tente menos palavras, ou só o começo de uma.',
-  export: 'Exportar sessões e notas',
-  exportHint:
-    'O arquivo não é criptografado e inclui suas anotações privadas. Guarde-o em um lugar seguro.',
   codeFirst: {
     title: 'Primeiro, seu código',
     text: 'Há notas criptografadas com uma chave que não está neste celular. Digite o código dela para o arquivo sair completo.',
     without: 'Exportar sem essas notas',
-  },
-  record: {
-    locked_one:
-      'Registro incompleto: falta {{count}} nota, que não pôde ser aberta neste celular.',
-    locked_other:
-      'Registro incompleto: faltam {{count}} notas, que não puderam ser abertas neste celular.',
-    title: 'Registro clínico de {{name}}',
-    author: 'Profissional: {{name}}',
-    exported: 'Exportado: {{when}} ({{zone}})',
   },
 };

@@ -1,3 +1,4 @@
+import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import {useCallback, useState} from 'react';
@@ -61,12 +62,20 @@ export function PatientDetailScreen({
       key={searches.begun}
       title={t('patients.detail.title')}
       actions={
-        <IconButton
-          icon={Search}
-          color="onBar"
-          label={t('record.search')}
-          onPress={() => show('record', {toSearch: true})}
-        />
+        <>
+          <IconButton
+            icon={Search}
+            color="onBar"
+            label={t('record.search')}
+            onPress={() => show('record', {toSearch: true})}
+          />
+          <IconButton
+            icon={FileDown}
+            color="onBar"
+            label={t('documents.title')}
+            onPress={() => navigation.navigate('PatientDocuments', {patientId})}
+          />
+        </>
       }
       hero={patient && <PatientHeader patient={patient} now={now} />}
       footer={

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import FileDown from 'lucide-react-native/icons/file-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
@@ -7,13 +8,13 @@ import {isOpen, type Thread} from '../../../domain/messages/thread';
 import type {Entry} from '../../../domain/record/entry';
 import {ActionTiles} from '../../components/ActionTiles';
 import {Column} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
 import {useOpenPlans} from '../../hooks/useOpenPlans';
 import {useSuspended} from '../../hooks/useSuspended';
 import {IntakeSummary} from '../intake/therapist/IntakeSummary';
 import {PatientMenu} from '../messages/PatientMenu';
 import {OfferCard} from '../plans/OfferCard';
 import {PlanCard} from '../plans/PlanCard';
-import {ExportRecord} from '../record/ExportRecord';
 import {RecordSummary} from '../record/RecordSummary';
 import {PatientShares} from '../safety/sharing/PatientShares';
 import {ArchivePatient} from './ArchivePatient';
@@ -71,7 +72,11 @@ export function PatientSummary({patient, now, onOpen}: PatientSummaryProps) {
         <PlanCard key={plan.id} plan={plan} now={now} unnamed />
       ))}
       {!suspended && <PatientShares pair={patient} />}
-      <ExportRecord patientId={patientId} />
+      <ListRow
+        icon={FileDown}
+        title={t('documents.row')}
+        onPress={() => navigation.navigate('PatientDocuments', {patientId})}
+      />
       <Column gap={0}>
         <ArchivePatient patient={patient} />
         <PatientMenu thread={patient} inPage />

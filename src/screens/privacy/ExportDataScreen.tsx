@@ -22,6 +22,7 @@ import {useExport} from './useExport';
 export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
   const {t} = useTranslation();
   const side = useSide();
+  const isArchive = side === 'therapist';
   const online = useOnline();
   const keys = useKeys();
   const messages = useSuspended() ? 'ownMessages' : 'messages';
@@ -36,6 +37,13 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
           total={100}
         />
       )}
+      {state.step === 'writing' && (
+        <Progress
+          label={t('documents.archive.progress', state)}
+          done={state.done}
+          total={state.total}
+        />
+      )}
       {state.step === 'shared' &&
         (state.unreadable > 0 ? (
           <Banner
@@ -43,7 +51,14 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
             text={t('privacy.export.unreadable', {count: state.unreadable})}
           />
         ) : (
-          <Banner tone="success" text={t('privacy.export.shared')} />
+          <Banner
+            tone="success"
+            text={t(
+              state.onlyRecords
+                ? 'documents.archive.shared'
+                : 'privacy.export.shared',
+            )}
+          />
         ))}
       {state.step === 'dismissed' && (
         <Banner tone="neutral" text={t('privacy.export.dismissed')} />
@@ -51,13 +66,20 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
       {state.step === 'failed' && (
         <Banner tone="danger" text={describeFailure(state.failure)} />
       )}
-      {!online && <Banner tone="neutral" text={t('privacy.needsConnection')} />}
+      {!online && (
+        <Banner
+          tone="neutral"
+          text={t(
+            isArchive ? 'documents.archive.offline' : 'privacy.needsConnection',
+          )}
+        />
+      )}
       <Button
         variant={state.step === 'shared' ? 'outline' : 'primary'}
         icon={FileDown}
         label={t('privacy.export.start')}
-        busy={state.step === 'gathering'}
-        disabled={!online || keys.status === 'loading'}
+        busy={state.step === 'gathering' || state.step === 'writing'}
+        disabled={!(online || isArchive) || keys.status === 'loading'}
         onPress={start}
       />
     </>
@@ -65,7 +87,9 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
 
   return (
     <Screen title={t('privacy.export.title')} footer={footer}>
-      <Text>{t('privacy.export.intro')}</Text>
+      <Text>
+        {t(isArchive ? 'documents.archive.intro' : 'privacy.export.intro')}
+      </Text>
       {(keys.status === 'needsCode' || keys.lacksOldKey) && (
         <Banner
           tone="warning"

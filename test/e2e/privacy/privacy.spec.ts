@@ -7,6 +7,7 @@ import {expect, test} from '../../support/browser';
 import {ports} from '../../support/environment';
 import {fillIntake, giveConsent} from '../../support/intake';
 import {wholeDatabase, withDecodings} from '../../support/operator';
+import {pdfFrom, textOfPdf} from '../../support/pdf';
 import {
   addAddendum,
   addDiagnosis,
@@ -149,11 +150,11 @@ test('acceptance 12: a note is its author’s to edit, export and delete, and is
     200, 403,
   ]);
 
-  const download = authors.page.waitForEvent('download');
-  await authors.button('Exportar sesiones y notas').click();
-  expect(await readFile(await (await download).path(), 'utf8')).toMatch(
-    /Registro clínico de Elena Paz.*Confirmada.*Sesión del .*Duerme mejor.*Antes decía:\nNota: Duerme mal/s,
+  await authors.button('Documentos').click();
+  expect(textOfPdf(await pdfFrom(authors))).toMatch(
+    /Elena Paz.*Sesión del .*Duerme mejor.*Sin firmar.*Antes decía: Nota Duerme mal.*Confirmada/,
   );
+  await authors.button('Atrás').click();
 
   await card(authors, 'Duerme mejor').click();
   await authors.button('Eliminar nota').click();

@@ -3,6 +3,7 @@ import {addDocument} from '../../../dev/samples/applicants';
 import {DAY, HOUR} from '../../../domain/core/time';
 import {saveAnswers} from '../../support/answers';
 import {expect, test} from '../../support/browser';
+import {dataIn} from '../../support/pdf';
 import {
   storeEntry,
   storeMessage,
@@ -52,7 +53,7 @@ async function takeExport(phone) {
     phone.page.getByRole('progressbar', {name: 'Reuniendo tus datos'}),
   ).toBeVisible();
   release();
-  return readFile(await (await download).path(), 'utf8');
+  return readFile(await (await download).path());
 }
 
 async function confirmDeletion(phone) {
@@ -110,7 +111,7 @@ test('export holds all my data', async ({newPhone, server}) => {
   });
   await phone.button('Crear archivo').click();
   await expect(phone.text('No pudimos conectar')).toBeVisible();
-  const text = await takeExport(phone);
+  const text = String(await takeExport(phone));
   await expect(phone.text('1 elemento sigue cifrado')).toBeVisible();
 
   const data = JSON.parse(text);
@@ -213,7 +214,7 @@ test(
     await expect(phone.button('Eliminar mi cuenta')).toBeDisabled();
     await phone.button('Exportar antes mis datos').click();
     const {clinicalNotes, credentialFiles} = JSON.parse(
-      await takeExport(phone),
+      dataIn(await takeExport(phone)),
     );
     expect(clinicalNotes).toMatchObject([
       {patientId: patient.id, content: {answers: {text: 'Duerme mal'}}},

@@ -6,6 +6,7 @@ import {DAY, MINUTE} from '../../../domain/core/time';
 import {exportText} from '../../../domain/privacy/export';
 import {notesOn} from '../../../domain/sealing/lists';
 import {expect, test} from '../../support/browser';
+import {dataIn} from '../../support/pdf';
 import {
   addAddendum,
   addDiagnosis,
@@ -183,7 +184,7 @@ test('the account’s export opens every kind of entry, and the templates', asyn
   const download = phone.page.waitForEvent('download');
   await phone.button('Crear archivo').click();
   const file = JSON.parse(
-    await readFile(await (await download).path(), 'utf8'),
+    dataIn(await readFile(await (await download).path())),
   );
 
   expect(file.noteTemplates).toMatchObject([{content: {title: 'Duerme mal'}}]);

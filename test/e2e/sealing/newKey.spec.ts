@@ -4,8 +4,8 @@ import {DAY} from '../../../domain/core/time';
 import {accountKeyOf, newSecret} from '../../../domain/sealing/keys';
 import {notesOn} from '../../../domain/sealing/lists';
 import {recoveryCodeOf} from '../../../domain/sealing/recoveryCode';
-import {readFile} from 'node:fs/promises';
 import {expect, test} from '../../support/browser';
+import {sharedBy, textOfPdf} from '../../support/pdf';
 import {DETAILS, patientWhoSaid, storeShared} from '../../support/safety';
 import {
   card,
@@ -70,24 +70,22 @@ test('after a new key one line stands for what is locked, and an export asks for
   }
   const phone = await phoneWithNewKey({newPhone, server}, therapist);
   async function exportedBy(answer) {
-    await phone.button('Exportar sesiones y notas').click();
+    await phone.button('Crear PDF').click();
     await expect(phone.heading('Primero, tu código')).toBeVisible();
-    const [file] = await Promise.all([
-      phone.page.waitForEvent('download'),
-      answer(),
-    ]);
-    return readFile(await file.path(), 'utf8');
+    return textOfPdf(await sharedBy(phone, answer));
   }
 
   await openPatient(phone, patient);
   await expect(phone.text('Hay contenido cifrado')).toHaveCount(1);
   await expect(card(phone, 'En una emergencia')).toContainText('no se abren');
+  await phone.button('Documentos').click();
   expect(
     await exportedBy(() => phone.button('Exportar sin esas notas').click()),
-  ).toContain('Registro incompleto: faltan 2 notas');
+  ).toContain('Historia incompleta: faltan 2 registros');
   const code = recoveryCodeOf(sampleKeyOf(therapist.id).secret).join('');
   expect(await exportedBy(() => enterCode(phone, code))).toMatch(
     /Nota uno.*Nota dos/s,
   );
+  await phone.button('Atrás').click();
   await expect(phone.text('Hay contenido cifrado')).toHaveCount(0);
 });

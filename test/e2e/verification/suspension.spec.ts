@@ -2,6 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {DAY, MINUTE} from '../../../domain/core/time';
 import {closeAccount} from '../../../functions/src/privacy/closeAccount';
 import {expect, test} from '../../support/browser';
+import {dataIn} from '../../support/pdf';
 import {zoneFarFromMidnight} from '../../support/practice';
 import {storeMessage, storeNote} from '../../support/rights';
 import {DETAILS, storeShared} from '../../support/safety';
@@ -80,7 +81,7 @@ test('a suspended therapist reaches no patient', async ({newPhone, server}) => {
     await card(theirs, 'Exportar mis datos').click();
     const download = theirs.page.waitForEvent('download');
     await theirs.button('Crear archivo').click();
-    const file = await readFile(await (await download).path(), 'utf8');
+    const file = dataIn(await readFile(await (await download).path()));
     expect(file).toContain('Duerme mejor');
     expect(file).not.toMatch(/Vivo sola|Calle 45|moodSummaries/);
   });

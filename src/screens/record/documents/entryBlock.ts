@@ -1,0 +1,97 @@
+import {wordAnswers} from '../../../../domain/forms/answers';
+import {typeOf, type FilledForm} from '../../../../domain/forms/form';
+import {signatureOf, type Entry} from '../../../../domain/record/entry';
+import type {TimelineRow} from '../../../../domain/record/timeline';
+import {onlyIf, type Block} from '../../../services/documents/document';
+import type {Wording} from './useWording';
+
+const asText = (line: {label: string; text: string}): Block => ({
+  kind: 'text',
+  ...line,
+});
+
+/** Short answers that follow one another share a row. */
+function formBlocks(filled: FilledForm, {t, format}: Wording): Block[] {
+  const {text = ''} = filled.form;
+  const sections = wordAnswers(filled, format.language).flatMap(
+    ({title, lines}): Block[] => {
+      const blocks: Block[] = [];
+      for (const {question, answer} of lines) {
+        const label = question.private
+          ? t('documents.record.private', {label: question.text})
+          : question.text;
+        const fact = {label, text: answer.trim()};
+        const last = blocks[blocks.length - 1];
+        if (typeOf(question) === 'text') {
+          blocks.push(asText(fact));
+        } else if (last?.kind === 'facts') {
+          last.facts.push(fact);
+        } else {
+          blocks.push({kind: 'facts', facts: [fact]});
+        }
+      }
+      return title ? [{kind: 'inset', title, blocks}] : blocks;
+    },
+  );
+  return [...onlyIf(text, {kind: 'text', text}), ...sections];
+}
+
+function bodyOf(entry: Entry, wording: Wording): Block[] {
+  const {t, words} = wording;
+  const {content, state} = entry;
+  const stamps = words.stamps(entry);
+  if (signatureOf(content)) {
+    const label =
+      state === 'queued' || state === 'refused'
+        ? t('record.waiting')
+        : t('documents.record.signature');
+    stamps.push(`${label}: ${stamps.pop()}`);
+  } else if (content.kind === 'note') {
+    stamps.push(t('record.unsigned'));
+  }
+  return [
+    ...('form' in content
+      ? formBlocks(content, wording)
+      : words.lines(content).map(asText)),
+    ...onlyIf(entry.copyOf, {kind: 'small', text: t('sync.conflict')}),
+    {kind: 'small', text: stamps.join('\n')},
+  ];
+}
+
+function titleOf({content}: Entry, {t, words}: Wording) {
+  const label = words.title(content);
+  return content.kind === 'addendum' && content.private
+    ? t('documents.record.private', {label})
+    : label;
+}
+
+/** An entry in full, with its edits and addenda. `sessionAt` is the start of the session that it is about. */
+export const entryBlock = (
+  {entry, addenda}: TimelineRow,
+  {number, sessionAt}: {number: number; sessionAt?: number},
+  wording: Wording,
+): Block => {
+  const {t, words} = wording;
+  const session = sessionAt
+    ? t('record.sessionOn', {date: words.when(sessionAt)})
+    : '';
+  const insets = [
+    ...words
+      .edits(entry.content)
+      .map(({title, lines}) => ({title, blocks: lines.map(asText)})),
+    ...addenda.map(addendum => ({
+      title: titleOf(addendum, wording),
+      blocks: bodyOf(addendum, wording),
+    })),
+  ];
+  return {
+    kind: 'entry',
+    title: `${number}. ${titleOf(entry, wording)}`,
+    aside: words.when(entry.at),
+    blocks: [
+      ...onlyIf(session, {kind: 'small', text: session}),
+      ...bodyOf(entry, wording),
+      ...insets.map((inset): Block => ({kind: 'inset', ...inset})),
+    ],
+  };
+};
