@@ -69,7 +69,18 @@ export async function seedQueue(context: Context): Promise<void> {
   await createApplicant(ago(2 * DAY), {
     displayName: 'Paloma Iturbe',
     country: 'ES',
-    form: {gender: 'female', price: '55', licenseNumber: 'M-34127'},
+    form: {
+      gender: 'female',
+      price: '55',
+      licenseNumber: 'M-34127',
+      training: [
+        {
+          title: 'Título de Psicología',
+          school: 'Universidad de la Meseta',
+          year: '2019',
+        },
+      ],
+    },
   });
   await createApplicant(ago(3 * HOUR), {
     displayName: 'Esteban Cárdenas',

@@ -1,9 +1,11 @@
+import {readFileSync} from 'node:fs';
 import type {Context} from '../../functions/src/core/context';
+import {sampleId} from './accounts';
 import {seedQueue} from './applicants';
 import {seedPractice} from './practice';
 import {seedRates} from './rates';
-import {ROSTER} from './roster';
-import {createTherapist} from './therapists';
+import {ROSTER, portraitFileOf} from './roster';
+import {createTherapist, sampleLicense} from './therapists';
 
 /** Fills an empty project, and leaves one that has accounts alone. Tests make their own patients, so theirs is not `livedIn`. */
 export async function seedSamples(
@@ -13,7 +15,14 @@ export async function seedSamples(
   if ((await context.auth.listUsers(1)).users.length > 0) {
     return;
   }
-  const [camila, ...others] = ROSTER;
+  const [camila, ...others] = ROSTER.map(therapist => ({
+    ...therapist,
+    listing: {
+      ...therapist.listing,
+      photo: readFileSync(portraitFileOf(therapist), 'base64'),
+      licenseNumber: sampleLicense(sampleId(therapist.displayName)),
+    },
+  }));
   async function seedOthers() {
     for (const therapist of others) {
       await createTherapist(context, therapist);

@@ -38,7 +38,7 @@ export const sampleLicense = (therapistId: string): string =>
 async function approveAndPublish(context: Context, listing: Listing) {
   const {db, settings, now} = context;
   const {id, ...shown} = listing;
-  const licenseNumber = sampleLicense(id);
+  const licenseNumber = shown.licenseNumber ?? sampleLicense(id);
   const pdf = samplePdf(
     'Licencia profesional',
     shown.name,
@@ -55,7 +55,12 @@ async function approveAndPublish(context: Context, listing: Listing) {
   const blank = profileFrom(id, null);
   const pending = afterSubmitting(
     blank,
-    {...shown, licenseNumber, documents: [document]},
+    {
+      ...shown,
+      licenseNumber,
+      showsLicense: !!shown.licenseNumber,
+      documents: [document],
+    },
     now(),
   );
   await db.runTransaction(async transaction => {

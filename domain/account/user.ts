@@ -38,7 +38,7 @@ export const chooseRoleCall = defineCall()({
   name: 'chooseRole',
   roles: 'newcomer',
   input: z.strictObject({
-    role: z.enum(['patient', 'therapist'], 'account.roleMissing'),
+    role: z.enum(['patient', 'therapist']),
     displayName: personNameSchema,
     country: residenceSchema.refine(
       country => !hasCrisisLinesOnly(country),

@@ -2,11 +2,18 @@ import {z} from 'zod';
 import {NAME_MAX} from '../account/user';
 import {idSchema} from '../core/id';
 import {languageSchema} from '../core/language';
+import {currencySchema, type Price} from '../core/money';
+import {countrySchema} from '../core/places';
 import {defineCall} from '../core/serverCall';
 import {searchFor} from '../core/search';
-import {specialtySchema, type Listing} from './listing';
+import {
+  approachSchema,
+  genderSchema,
+  specialtySchema,
+  type Listing,
+} from './listing';
 import {instantSchema} from '../core/time';
-import {bandSchema} from './bands';
+import {bandSchema, type Band} from './bands';
 import {isFreeThisWeek, soonestSlot, type Row} from './row';
 
 export const BROWSE_PAGE = 10;
@@ -28,6 +35,9 @@ const filtersSchema = z.strictObject({
   search: searchSchema.optional(),
   specialty: specialtySchema.optional(),
   language: languageSchema.optional(),
+  country: countrySchema.optional(),
+  gender: genderSchema.optional(),
+  approach: approachSchema.optional(),
   /** The dearest band to show. */
   budget: bandSchema.optional(),
   freeThisWeek: z.boolean().optional(),
@@ -54,8 +64,28 @@ export const browseTherapistsCall = defineCall<BrowsePage>()({
   hourlyLimit: 1000,
 });
 
+export const browseAsVisitorCall = defineCall<BrowsePage>()({
+  name: 'browseAsVisitor',
+  roles: 'visitor',
+  input: browseTherapistsCall.input.extend({
+    /** The one in which the visitor saw the budget. */
+    currency: currencySchema,
+  }),
+  hourlyLimit: 300,
+});
+
 export function filterBy(
-  {search = '', specialty, language, budget, freeThisWeek}: Filters,
+  {
+    search = '',
+    specialty,
+    language,
+    country,
+    gender,
+    approach,
+    budget,
+    freeThisWeek,
+  }: Filters,
+  bandOf: (price: Price) => Band,
   now: number,
 ): (row: Row) => boolean {
   const hasName = searchFor(search);
@@ -63,7 +93,10 @@ export function filterBy(
     hasName(row.foldedName) &&
     (!specialty || row.specialties.includes(specialty)) &&
     (!language || row.languages.includes(language)) &&
-    (!budget || row.band <= budget) &&
+    (!country || row.country === country) &&
+    (!gender || row.gender === gender) &&
+    (!approach || row.approaches.includes(approach)) &&
+    (!budget || bandOf(row) <= budget) &&
     (!freeThisWeek || isFreeThisWeek(row, now));
 }
 

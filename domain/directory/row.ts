@@ -1,8 +1,10 @@
 import {bookableFrom} from '../scheduling/availability';
 import {fold} from '../core/text';
-import type {Listing} from './listing';
+import type {Currency} from '../core/money';
+import type {Country} from '../core/places';
+import type {Approach, Listing} from './listing';
 import {DAY, MINUTE} from '../core/time';
-import {bandOf, type Band} from './bands';
+import {dearestOf, type Band} from './bands';
 
 export const WEEK = 7 * DAY;
 
@@ -12,10 +14,11 @@ const PACKED_SPAN = WEEK + 2 * DAY;
 /** All that ranking and filtering need to know of an approved therapist. */
 export interface Row extends Pick<
   Listing,
-  'id' | 'specialties' | 'languages' | 'gender'
+  'id' | 'specialties' | 'languages' | 'gender' | 'priceMinor' | 'currency'
 > {
   foldedName: string;
-  band: Band;
+  country: Country | null;
+  approaches: Approach[];
   /** Free starts, soonest first. */
   slots: number[];
 }
@@ -26,7 +29,10 @@ export const rowOf = (listing: Listing, slots: number[]): Row => ({
   specialties: listing.specialties,
   languages: listing.languages,
   gender: listing.gender,
-  band: bandOf(listing.priceMinor, listing.currency),
+  priceMinor: listing.priceMinor,
+  currency: listing.currency,
+  country: listing.licenseCountry,
+  approaches: listing.approaches ?? [],
   slots,
 });
 
@@ -37,14 +43,17 @@ export const soonestSlot = ({slots}: Row): number =>
 export const isFreeThisWeek = (row: Row, now: number): boolean =>
   soonestSlot(row) < now + WEEK;
 
+/** Version 1 packed a band for the price, and no country or approaches. */
 type Packed = [
   foldedName: string,
   specialties: Row['specialties'],
   languages: Row['languages'],
   gender: Row['gender'],
-  band: Band,
+  price: [number, Currency] | Band,
   minutesSinceLastSlot: number[],
   noticeHours: number,
+  country?: Row['country'],
+  approaches?: Approach[],
 ];
 
 /** One short string. It keeps the slots of the packed span, and the first one after it. */
@@ -55,11 +64,13 @@ export function packRow(row: Row, now: number, noticeHours: number): string {
     row.specialties,
     row.languages,
     row.gender,
-    row.band,
+    [row.priceMinor, row.currency],
     row.slots
       .filter((_, index) => before(index) < now + PACKED_SPAN)
       .map((slot, index) => (slot - before(index)) / MINUTE),
     noticeHours,
+    row.country,
+    row.approaches,
   ];
   return JSON.stringify(packed);
 }
@@ -71,14 +82,28 @@ export function unpackRow(id: string, text: string, now: number): Row {
     specialties,
     languages,
     gender,
-    band,
+    price,
     gaps,
     noticeHours,
+    country = null,
+    approaches = [],
   ]: Packed = JSON.parse(text);
   const from = Math.max(now + 1, bookableFrom({noticeHours}, now));
   let minute = 0;
   const slots = gaps
     .map(gap => (minute += gap) * MINUTE)
     .filter(slot => slot >= from);
-  return {id, foldedName, specialties, languages, gender, band, slots};
+  return {
+    id,
+    foldedName,
+    specialties,
+    languages,
+    gender,
+    ...(Array.isArray(price)
+      ? {priceMinor: price[0], currency: price[1]}
+      : dearestOf(price)),
+    country,
+    approaches,
+    slots,
+  };
 }

@@ -141,3 +141,11 @@ export const listSlotsCall = defineCall<Bookable>()({
   whileSuspended: true,
   input: z.strictObject({therapistId: idSchema}),
 });
+
+/** An open profile asks once a minute, and a carrier puts many phones behind one address. */
+export const listSlotsAsVisitorCall = defineCall<Bookable>()({
+  name: 'listSlotsAsVisitor',
+  roles: 'visitor',
+  input: listSlotsCall.input,
+  hourlyLimit: 1000,
+});

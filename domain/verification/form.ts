@@ -2,15 +2,22 @@ import {z} from 'zod';
 import {personNameSchema, type User} from '../account/user';
 import {LANGUAGES, languageSchema} from '../core/language';
 import {currencySchema} from '../core/money';
-import {COUNTRIES, ELSEWHERE, countrySchema} from '../core/places';
+import {ELSEWHERE, countrySchema, currencyOf} from '../core/places';
 import {defineCall} from '../core/serverCall';
 import {typedLine, typedText} from '../core/text';
-import {genderSchema, specialtySchema} from '../directory/listing';
+import {
+  approachSchema,
+  genderSchema,
+  specialtySchema,
+} from '../directory/listing';
 import {readSessionPrice} from '../directory/price';
 import {sizeOfBase64} from './documents';
 
 export const BIO_MAX = 1000;
+export const FIRST_SESSION_MAX = 500;
 export const MOST_SPECIALTIES = 6;
+export const MOST_APPROACHES = 3;
+export const MOST_TRAINING = 4;
 const PHOTO_MAX_BYTES = 40_000;
 /** A square of this size and JPEG quality is about half of the limit. */
 export const PHOTO = {pixels: 320, quality: 0.7};
@@ -21,9 +28,25 @@ export const photoSchema = z
   .startsWith('/9j/')
   .refine(photo => sizeOfBase64(photo) <= PHOTO_MAX_BYTES);
 
-export const bioLength = (bio: string): number => [...bio.trim()].length;
+export const lengthOf = (text: string): number => [...text.trim()].length;
 
 const isDistinct = (list: string[]) => new Set(list).size === list.length;
+
+const YEAR = /^(19[5-9]|20\d)\d$/;
+
+const trainingLine = (missing: string) =>
+  typedLine('background.errors.lineTooLong')
+    .min(1, missing)
+    .max(100, 'background.errors.lineTooLong');
+
+const trainingSchema = z.strictObject({
+  title: trainingLine('background.errors.titleMissing'),
+  school: trainingLine('background.errors.schoolMissing'),
+  year: typedLine('background.errors.notAYear').regex(
+    YEAR,
+    'background.errors.notAYear',
+  ),
+});
 
 const priceFieldsSchema = z.object({
   price: typedLine('profile.priceProblems.notAPrice'),
@@ -37,8 +60,12 @@ export const profileFormSchema = z
     photo: photoSchema.nullable(),
     bio: typedText()
       .min(1, 'profile.errors.bioMissing')
-      .refine(bio => bioLength(bio) <= BIO_MAX, 'profile.errors.bioTooLong'),
+      .refine(bio => lengthOf(bio) <= BIO_MAX, 'profile.errors.tooLong'),
     gender: genderSchema.nullable(),
+    practisingSince: typedLine('background.errors.notAYear').refine(
+      year => year === '' || YEAR.test(year),
+      'background.errors.notAYear',
+    ),
     specialties: z
       .array(specialtySchema)
       .min(1, 'profile.errors.specialtiesMissing')
@@ -49,6 +76,11 @@ export const profileFormSchema = z
       .min(1, 'profile.errors.languagesMissing')
       .max(LANGUAGES.length)
       .refine(isDistinct),
+    approaches: z.array(approachSchema).max(MOST_APPROACHES).refine(isDistinct),
+    firstSession: typedText().refine(
+      text => lengthOf(text) <= FIRST_SESSION_MAX,
+      'profile.errors.tooLong',
+    ),
     ...priceFieldsSchema.shape,
     licenseCountry: countrySchema
       .nullable()
@@ -59,6 +91,8 @@ export const profileFormSchema = z
       .trim()
       .regex(/\d/, 'profile.errors.licenseMissing')
       .max(40, 'profile.errors.licenseTooLong'),
+    showsLicense: z.boolean(),
+    training: z.array(trainingSchema).max(MOST_TRAINING),
   })
   .superRefine(({price, currency}, context) => {
     const reading = readSessionPrice(price, currency);
@@ -73,21 +107,27 @@ export const profileFormSchema = z
 
 export type ProfileForm = z.input<typeof profileFormSchema>;
 
-export function blankForm({displayName, country, language}: User): ProfileForm {
-  const served = country === ELSEWHERE ? null : country;
-  return {
-    name: displayName,
-    photo: null,
-    bio: '',
-    gender: null,
-    specialties: [],
-    languages: [language],
-    price: '',
-    currency: served ? COUNTRIES[served].currency : 'USD',
-    licenseCountry: served,
-    licenseNumber: '',
-  };
-}
+export const blankForm = ({
+  displayName,
+  country,
+  language,
+}: User): ProfileForm => ({
+  name: displayName,
+  photo: null,
+  bio: '',
+  gender: null,
+  practisingSince: '',
+  specialties: [],
+  languages: [language],
+  approaches: [],
+  firstSession: '',
+  price: '',
+  currency: currencyOf(country),
+  licenseCountry: country === ELSEWHERE ? null : country,
+  licenseNumber: '',
+  showsLicense: true,
+  training: [],
+});
 
 /** Sends the form with the documents uploaded so far. */
 export const submitProfileCall = defineCall<{inReview: boolean}>()({
@@ -98,7 +138,7 @@ export const submitProfileCall = defineCall<{inReview: boolean}>()({
   hourlyLimit: 30,
 });
 
-/** Goes back to the approved name, licence and documents, and gives the form as it then stands. */
+/** Goes back to the approved credentials, and gives the form as it then stands. */
 export const revertProfileCall = defineCall<ProfileForm>()({
   name: 'revertProfile',
   roles: ['therapist'],

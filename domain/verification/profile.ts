@@ -1,9 +1,11 @@
+import type {User} from '../account/user';
 import {plainAmount} from '../core/money';
 import type {Country} from '../core/places';
-import type {Listing} from '../directory/listing';
+import type {Listing, Training} from '../directory/listing';
 import {parsePrice} from '../directory/price';
 import type {CredentialDocument} from './documents';
-import {profileFormSchema, type ProfileForm} from './form';
+import {changesBetween, isSameValue, type ProfileDraft} from './draft';
+import {blankForm, profileFormSchema, type ProfileForm} from './form';
 
 export type ProfileStatus =
   'draft' | 'pending' | 'approved' | 'rejected' | 'suspended';
@@ -13,16 +15,21 @@ export interface Credentials {
   name: string;
   licenseNumber: string;
   licenseCountry: Country;
+  training?: Training[];
   documents: CredentialDocument[];
 }
 
-export type Submission = Credentials & Omit<Listing, 'id'>;
+export type Submission = Credentials &
+  Omit<Listing, 'id' | keyof Credentials> & {
+    /** Version 1 promised that only verifiers would see the number, and stored no choice. */
+    showsLicense?: boolean;
+  };
 
 /** `therapistProfiles/{id}`. The therapist writes `draft`, and the server all the rest. */
 export interface TherapistProfile {
   id: string;
-  /** The form as it was left, which need not be valid. */
-  draft?: ProfileForm;
+  /** Written field by field, so that two phones can edit it. */
+  draft?: ProfileDraft;
   /** The documents in the form. */
   documents: CredentialDocument[];
   status: ProfileStatus;
@@ -55,88 +62,107 @@ export const profileFrom = (
 
 /** Null while the form has no readable price or no country. */
 export function submissionOf(
-  {price, licenseCountry, ...form}: ProfileForm,
+  {price, licenseCountry, practisingSince, ...form}: ProfileForm,
   documents: CredentialDocument[],
 ): Submission | null {
   const priceMinor = parsePrice(price, form.currency);
   return priceMinor && licenseCountry
-    ? {...form, priceMinor, licenseCountry, documents}
+    ? {
+        ...form,
+        priceMinor,
+        licenseCountry,
+        practisingSince: Number(practisingSince) || null,
+        documents,
+      }
     : null;
 }
 
-export const formOf = ({
+/** Names each field that is the same in a form and a listing, so that nothing else can reach patients. */
+const publicFieldsOf = ({
   name,
   photo,
   bio,
   gender,
   specialties,
   languages,
-  priceMinor,
+  approaches = [],
+  firstSession = '',
   currency,
   licenseCountry,
-  licenseNumber,
-}: Submission): ProfileForm => ({
+  training = [],
+}: Submission) => ({
   name,
   photo,
   bio,
   gender,
   specialties,
   languages,
-  price: plainAmount(priceMinor, currency).replace('.00', ''),
+  approaches,
+  firstSession,
   currency,
   licenseCountry,
-  licenseNumber,
+  training,
 });
 
-/** Names each public field, so that a licence number or a document can never reach patients. */
-export const listingOf = (
-  id: string,
-  {
-    name,
-    photo,
-    bio,
-    gender,
-    specialties,
-    languages,
-    priceMinor,
-    currency,
-    licenseCountry,
-  }: Submission,
-): Listing => ({
-  id,
-  name,
-  photo,
-  bio,
-  gender,
-  specialties,
-  languages,
-  priceMinor,
-  currency,
-  licenseCountry,
+export const formOf = (submission: Submission): ProfileForm => ({
+  ...publicFieldsOf(submission),
+  practisingSince: String(submission.practisingSince ?? ''),
+  price: plainAmount(submission.priceMinor, submission.currency).replace(
+    '.00',
+    '',
+  ),
+  licenseNumber: submission.licenseNumber,
+  showsLicense: submission.showsLicense ?? false,
 });
 
-/** What patients see: the latest submission, under the credentials that were approved. */
-export const publicListing = ({
+/** The form as it was left. */
+export const presentForm = (
+  {draft, submitted}: TherapistProfile,
+  user: User,
+): ProfileForm => ({
+  ...(submitted ? formOf(submitted) : blankForm(user)),
+  ...draft,
+});
+
+export const listingOf = (id: string, submission: Submission): Listing => ({
   id,
-  status,
-  submitted,
-  approved,
-}: TherapistProfile): Listing | null =>
-  status === 'approved' && submitted && approved
-    ? listingOf(id, {...submitted, ...approved})
-    : null;
+  ...publicFieldsOf(submission),
+  practisingSince: submission.practisingSince ?? null,
+  priceMinor: submission.priceMinor,
+  licenseNumber: submission.showsLicense ? submission.licenseNumber : null,
+});
 
 export const credentialsOf = ({
   name,
   licenseNumber,
   licenseCountry,
+  training = [],
   documents,
 }: Credentials): Credentials => ({
   name,
   licenseNumber,
   licenseCountry,
+  training,
   documents,
 });
+
+/** The latest submission, under the credentials that were approved. */
+export const approvedSubmission = ({
+  submitted,
+  approved,
+}: TherapistProfile): Submission | null =>
+  submitted && approved && {...submitted, ...credentialsOf(approved)};
+
+/** What patients see. */
+export function publicListing(profile: TherapistProfile): Listing | null {
+  const submission = approvedSubmission(profile);
+  return profile.status === 'approved' && submission
+    ? listingOf(profile.id, submission)
+    : null;
+}
+
+export const awaitsLicenseChoice = ({submitted}: TherapistProfile): boolean =>
+  submitted !== null && submitted.showsLicense === undefined;
 
 const documentIds = ({documents}: Credentials) =>
   documents
@@ -148,11 +174,12 @@ export const sameCredentials = (a: Credentials, b: Credentials): boolean =>
   a.name === b.name &&
   a.licenseNumber === b.licenseNumber &&
   a.licenseCountry === b.licenseCountry &&
+  isSameValue(a.training ?? [], b.training ?? []) &&
   documentIds(a) === documentIds(b);
 
 export const sameSubmission = (a: Submission, b: Submission): boolean =>
   sameCredentials(a, b) &&
-  JSON.stringify(formOf(a)) === JSON.stringify(formOf(b));
+  Object.keys(changesBetween(formOf(a), formOf(b))).length === 0;
 
 /** Whether the form has moved on from what was last submitted. */
 export function hasUnsentChanges({
@@ -163,7 +190,10 @@ export function hasUnsentChanges({
   if (!submitted) {
     return false;
   }
-  const form = profileFormSchema.safeParse(draft ?? formOf(submitted)).data;
+  const form = profileFormSchema.safeParse({
+    ...formOf(submitted),
+    ...draft,
+  }).data;
   const present = form && submissionOf(form, documents);
   return !present || !sameSubmission(present, submitted);
 }

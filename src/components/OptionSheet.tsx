@@ -10,7 +10,7 @@ import {Text} from './Text';
 import {TextField} from './TextField';
 
 export interface Options<Value> {
-  options: {value: Value; label: string}[];
+  options: {value: Value; label: string; description?: string}[];
   value: NoInfer<Value> | undefined;
   onChange(value: Value): void;
 }
@@ -46,6 +46,7 @@ export function OptionSheet<Value>({
             key={option.label}
             role="radio"
             label={option.label}
+            description={option.description}
             selected={option.value === value}
             onPress={() => {
               onClose();

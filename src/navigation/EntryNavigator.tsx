@@ -2,6 +2,9 @@ import {ChooseRoleScreen} from '../screens/account/ChooseRoleScreen';
 import {EmailSignInScreen} from '../screens/account/EmailSignInScreen';
 import {OpeningScreen} from '../screens/account/OpeningScreen';
 import {WelcomeScreen} from '../screens/account/WelcomeScreen';
+import {SignInToBookScreen} from '../screens/booking/checkout/SignInToBookScreen';
+import {BrowseScreen} from '../screens/directory/browse/BrowseScreen';
+import {VisitorProfileScreen} from '../screens/directory/therapist/VisitorProfileScreen';
 import {CrisisScreen} from '../screens/safety/crisis/CrisisScreen';
 import {useAppSelector} from '../store/hooks';
 import {Stack} from './navigators';
@@ -19,6 +22,12 @@ export function EntryNavigator() {
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen name="EmailSignIn" component={EmailSignInScreen} />
+          <Stack.Screen name="Browse" component={BrowseScreen} />
+          <Stack.Screen
+            name="TherapistProfile"
+            component={VisitorProfileScreen}
+          />
+          <Stack.Screen name="SignInToBook" component={SignInToBookScreen} />
         </>
       )}
       {status === 'needsRole' && (

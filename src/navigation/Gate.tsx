@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {useEffect} from 'react';
 import type {User} from '../../domain/account/user';
 import {useTheme} from '../context/ThemeContext';
+import {ChosenHourOpener} from '../screens/booking/checkout/ChosenHourOpener';
 import {InvitationOpener} from '../screens/patients/invitations/InvitationOpener';
 import {api} from '../store/api';
 import {useOptionalUser} from '../hooks/useUser';
@@ -34,8 +35,9 @@ export function Gate() {
   const dispatch = useAppDispatch();
   const {status, justJoined} = useAppSelector(state => state.account);
   const user = useOptionalUser();
-  const isInvited = useAppSelector(
-    ({invitation}) => !!invitation.link && user?.role === 'patient',
+  const hasTherapistInMind = useAppSelector(
+    ({invitation, chosenHour}) =>
+      !!(invitation.link || chosenHour) && user?.role === 'patient',
   );
   const {canRead} = useKeys();
   const active = user?.deletedAt ? null : user;
@@ -54,7 +56,9 @@ export function Gate() {
     <NavigationContainer
       key={`${user?.id}/${user?.deletedAt}`}
       initialState={
-        justJoined && active && !isInvited ? firstVisitOf(active) : undefined
+        justJoined && active && !hasTherapistInMind
+          ? firstVisitOf(active)
+          : undefined
       }
       theme={{
         ...DefaultTheme,
@@ -72,6 +76,7 @@ export function Gate() {
         {active?.role === 'therapist' && <TherapistNavigator />}
       </CallProvider>
       {active?.role === 'verifier' && <VerifierNavigator />}
+      {active && <ChosenHourOpener />}
       {active && <InvitationOpener />}
     </NavigationContainer>
   );

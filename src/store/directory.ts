@@ -1,11 +1,8 @@
-import {
-  browseTherapistsCall,
-  type BrowsePage,
-  type Cursor,
-  type Filters,
-} from '../../domain/directory/browse';
+import type {Currency} from '../../domain/core/money';
+import type {BrowsePage, Cursor, Filters} from '../../domain/directory/browse';
+import {readListingAsVisitorCall} from '../../domain/directory/listing';
 import {reopenMatchesCall} from '../../domain/directory/matching/matches';
-import {watchListing} from '../services/directory/listings';
+import {browseTherapists, watchListing} from '../services/directory/listings';
 import {
   submitAnswers,
   watchHasAnswered,
@@ -15,7 +12,7 @@ import {watchRates} from '../services/directory/rates';
 import {api, fromServer, fromService} from './api';
 import {live} from './live';
 
-const browse = fromServer(browseTherapistsCall);
+const browse = fromService(browseTherapists);
 
 export const matchesApi = api.injectEndpoints({
   endpoints: build => ({
@@ -27,6 +24,7 @@ export const {useMatchesQuery} = matchesApi;
 
 export const {
   useListingQuery,
+  useListingAsVisitorQuery,
   useRatesQuery,
   useBrowseInfiniteQuery,
   useQuestionnaireQuery,
@@ -35,8 +33,16 @@ export const {
 } = matchesApi.injectEndpoints({
   endpoints: build => ({
     listing: build.query(live(watchListing)),
+    listingAsVisitor: build.query({
+      ...fromServer(readListingAsVisitorCall),
+      keepUnusedDataFor: 0,
+    }),
     rates: build.query(live(watchRates)),
-    browse: build.infiniteQuery<BrowsePage, Filters, Cursor | null>({
+    browse: build.infiniteQuery<
+      BrowsePage,
+      Filters & {currency: Currency},
+      Cursor | null
+    >({
       queryFn: ({queryArg, pageParam}, queryApi) =>
         browse.queryFn({...queryArg, after: pageParam}, queryApi),
       infiniteQueryOptions: {

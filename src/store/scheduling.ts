@@ -4,12 +4,12 @@ import {
   disconnectCalendarCall,
   syncCalendarCall,
 } from '../../domain/scheduling/calendar/link';
-import {listSlotsCall} from '../../domain/scheduling/slots';
 import {waitForHourCall} from '../../domain/scheduling/waitingList';
 import {watchProposals} from '../services/booking/proposals';
 import {
   listBusyTime,
   listCalendarBusyTime,
+  listSlots,
   saveAvailability,
   watchAvailability,
 } from '../services/scheduling/availability';
@@ -47,7 +47,7 @@ export const {
 } = slotsApi.injectEndpoints({
   endpoints: build => ({
     slots: build.query({
-      ...fromServer(listSlotsCall),
+      ...fromService(listSlots),
       providesTags: ['Slots'],
       keepUnusedDataFor: 0,
     }),

@@ -4,6 +4,7 @@ import {watchConnection} from '../services/core/connection';
 import type {Services} from '../services/core/services';
 import {accountSlice} from './account';
 import {api} from './api';
+import {chosenHourSlice, restoreChosenHour} from './chosenHourSlice';
 import {crisisOfferSlice} from './crisisOfferSlice';
 import {keptEditsSlice} from './keptEditsSlice';
 import {connectPhone, phoneSlice, rereadChoices} from './phoneSlice';
@@ -16,6 +17,7 @@ const reducer = combineSlices(
   keysSlice,
   phoneSlice,
   invitationSlice,
+  chosenHourSlice,
   crisisOfferSlice,
   keptEditsSlice,
 );
@@ -46,6 +48,7 @@ export function createStore(services: Services) {
 
   connectPhone(services, store.dispatch);
   connectInvitation(services, store).catch(services.reportCrash);
+  restoreChosenHour(services, store.dispatch).catch(services.reportCrash);
 
   const {onOnline, onOffline} = api.internalActions;
   watchAccount(services, {

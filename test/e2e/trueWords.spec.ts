@@ -94,7 +94,8 @@ test('a half-answered questionnaire does not stand between a payment and Home', 
   const [patient, therapist] = await pairOn(server);
   const phone = await newPhone(patient);
   await phone.button(/^Ayúdame a elegir/).click();
-  await phone.radio('Mal').click();
+  await reply(phone, ['Mal']);
+  await phone.button('Atrás').click();
   await phone.button('Prefiero buscar por mi cuenta').click();
   await phone.field('Buscar por nombre').fill(therapist.displayName);
   await cardOf(phone, therapist).click();
@@ -235,7 +236,6 @@ test('a failed retake keeps the old matches, and new ones open at the top', asyn
   async function retake() {
     await phone.button('Repetir el cuestionario').click();
     await reply(phone, Object.values(REPLIES));
-    await phone.button('Continuar').click();
     await phone.button('Ver mis terapeutas').click();
   }
   await answerQuestionnaire(phone);

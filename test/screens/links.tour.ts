@@ -55,7 +55,7 @@ test('being invited', async ({newPhone, server}) => {
   await phone.signUp('Irene Bravo');
   await phone.checkbox('Tengo 18 años o más').click();
   await phone.shoot('invited', 'Guardamos tu invitación');
-  await phone.tap('Continuar');
+  await phone.tap('Continuar como paciente');
   await phone.shoot('full', 'Antes de aceptar');
   await phone.shootOffline();
   await phone.checkbox(/datos de salud/).click();

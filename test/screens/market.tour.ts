@@ -21,7 +21,7 @@ test('joining from outside the market', async ({newPhone}) => {
   await phone.signUp('Yanelis Oro');
   await phone.radio(/Soy terapeuta/).click();
   await phone.checkbox('Tengo 18 años o más').click();
-  await phone.tap('Continuar');
+  await phone.tap('Continuar como terapeuta');
   await phone.shoot('crisis-lines-only', 'no está disponible en este país');
   await phone.tap(/^País/);
   await phone.radio('Bolivia').click();

@@ -4,7 +4,7 @@ import {endSession} from '../../functions/src/booking/endSession';
 import {expectVideo, openLobby, openReminder} from '../support/call';
 import {dateIn, hourOn, toggle} from '../support/practice';
 import {card} from '../support/sealed';
-import {pdfOf, pickFile} from '../support/verification';
+import {addTraining, pdfOf, pickFile} from '../support/verification';
 import {test} from './camera';
 import {LONG_NAME, LONG_TEXT, heldSession} from './history';
 
@@ -25,6 +25,7 @@ test('applying', async ({newPhone, server}) => {
   await phone.field('Presentación').fill(LONG_TEXT);
   await phone.tap('Continuar');
   await phone.checkbox('Duelo').click();
+  await phone.checkbox('Humanista').click();
   await phone.shoot('2-focus', 'Tu práctica');
   await phone.tap('Continuar');
   await phone.field(/^Precio por sesión/).fill('120000');
@@ -37,6 +38,7 @@ test('applying', async ({newPhone, server}) => {
     'tarjeta_profesional_escaneada_por_ambos_lados.pdf',
     pdfOf(),
   );
+  await addTraining(phone, 'Maestría en Psicología Clínica');
   await phone.shoot('4-licence', 'PDF · ');
   await phone.tap('Continuar');
   await phone.shoot('5-summary', 'Revisa tu perfil');

@@ -1,4 +1,5 @@
 import {ports} from '../support/environment';
+import {cardOf, chooseSlot} from '../support/finding';
 import {anotherCodeThan, codeIn} from '../support/signIn';
 import {expect, test} from './camera';
 import {LONG_NAME} from './history';
@@ -38,6 +39,24 @@ test('arriving', async ({newPhone}) => {
   await phone.shootAsItIs('loading');
   answer();
   await phone.shoot('blank', 'Te damos la bienvenida');
-  await phone.tap('Continuar');
-  await phone.shoot('invalid', 'Elige una de las dos opciones');
+  await phone.tap('Continuar como paciente');
+  await phone.shoot('invalid', 'solo para personas adultas');
+});
+
+test('choosing before signing in', async ({newPhone, server}) => {
+  const phone = await newPhone(null, {timezoneId: 'America/Mexico_City'});
+  await phone.tap(/^Ver terapeutas/);
+  await phone.shoot('visitor', '≈');
+  await phone.tap('Enfoque');
+  await phone.shoot('approaches', 'Cambiar pensamientos');
+  await phone.radio(/^Cognitivo-conductual/).click();
+  await phone.shootWaiting(cardOf(phone, {id: 'camila-restrepo'}));
+  await phone.shoot('abroad', 'Elegir hora');
+  await chooseSlot(phone);
+  await phone.shoot('chosen', 'todavía no está reservada');
+  await phone.restart();
+  await phone.shoot('hour-waiting', 'Podrás reservarla');
+  const {email} = await server.account('therapist');
+  await phone.page.evaluate(person => globalThis.signInAs(person), {email});
+  await phone.shoot('hour-not-booked', 'Esta cuenta no puede reservar');
 });

@@ -69,6 +69,23 @@ const ofPartner = side => scene => ({
 const ofPatientAsTherapist =
   (fromStranger, rest = {}) =>
   ({patient}) => ({input: {therapistId: patient.id, ...rest}, fromStranger});
+const browsing =
+  (more = {}) =>
+  ({patient}) => ({
+    input: {
+      search: 'Sara',
+      specialty: 'anxiety',
+      language: 'es',
+      country: 'CO',
+      gender: 'female',
+      approach: 'emdr',
+      budget: 2,
+      freeThisWeek: true,
+      after: {asOf: START, slot: START, id: patient.id},
+      ...more,
+    },
+    fromStranger: 'accepted',
+  });
 
 /**
  * A well-formed input for each call, with every field filled in. One that holds
@@ -122,23 +139,16 @@ export const CASES = {
 
   matchTherapists: NO_INPUT,
   reopenMatches: NO_INPUT,
-  browseTherapists: ({patient}) => ({
-    input: {
-      search: 'Sara',
-      specialty: 'anxiety',
-      language: 'es',
-      budget: 2,
-      freeThisWeek: true,
-      after: {asOf: START, slot: START, id: patient.id},
-    },
-    idsAreOwn: true,
-  }),
+  browseTherapists: browsing(),
+  browseAsVisitor: browsing({currency: 'MXN'}),
+  readListingAsVisitor: ofPatientAsTherapist('accepted'),
   assistantReply: given({
     language: 'es',
     turns: [{role: 'user', text: 'Hola'}],
   }),
 
   listSlots: ofPatientAsTherapist('therapistUnavailable'),
+  listSlotsAsVisitor: ofPatientAsTherapist('therapistUnavailable'),
   createHold: ({therapist, plan}) => ({
     input: {
       therapistId: therapist.id,
@@ -201,6 +211,11 @@ export const CASES = {
     currency: 'COP',
     licenseCountry: 'CO',
     licenseNumber: '123456',
+    showsLicense: true,
+    practisingSince: '2018',
+    approaches: ['emdr'],
+    firstSession: 'Solo conversamos.',
+    training: [{title: 'Maestría', school: 'Instituto', year: '2017'}],
   }),
   revertProfile: NO_INPUT,
   readMarket: NO_INPUT,

@@ -64,13 +64,17 @@ export const REPLIES = {
   timeOfDay: 'Por la tarde',
 };
 
-/** Answers one question after another, and stays on the last of them. */
+/** Answers one question after another, and ends on whatever follows the last. */
 export async function reply(phone, labels) {
-  for (const [index, label] of labels.entries()) {
-    if (index > 0) {
+  for (const label of labels) {
+    const step = await phone.text(/^Pregunta \d+ de 10$/).textContent();
+    await phone.radio(label).click();
+    if (step === 'Pregunta 4 de 10') {
       await phone.button('Continuar').click();
     }
-    await phone.radio(label).click();
+    await (step === 'Pregunta 10 de 10'
+      ? phone.button('Ver mis terapeutas').waitFor()
+      : phone.text(step).waitFor({state: 'hidden'}));
   }
 }
 
@@ -81,7 +85,6 @@ export async function answerQuestionnaire(
 ) {
   await phone.button(/^Ayúdame a elegir/).click();
   await reply(phone, Object.values({...REPLIES, ...replies}));
-  await phone.button('Continuar').click();
   if (assistant) {
     await phone.checkbox(/asistente de IA/).click();
   }

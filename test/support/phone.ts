@@ -97,7 +97,7 @@ export async function openPhone(browser, options = {}, initScripts = []) {
       return release;
     },
 
-    /** Switches `notificationsDenied` or `signInRefused` on this phone only. */
+    /** Switches a fault of the device, such as `notificationsDenied`, on this phone only. */
     fault: (name, on = true) =>
       context.addCookies([
         {name, value: on ? 'on' : 'off', url: phoneOptions.baseURL},

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {weekly} from '../../dev/samples/therapists';
-import {BANDS, bandOf, ceilingOf} from '../../domain/directory/bands';
+import {BANDS, bandsIn, ceilingOf} from '../../domain/directory/bands';
+import {STARTING_RATES} from '../../domain/directory/rates';
 import {packRow, rowOf} from '../../domain/directory/row';
 import {
   SCALE,
@@ -67,7 +68,8 @@ function documentsOf(id, trait, now) {
     specialties,
     languages,
     gender,
-    priceMinor: (ceilingOf(4, currency) * trait.pricePercent) / 100,
+    priceMinor:
+      (ceilingOf(4, currency, STARTING_RATES) * trait.pricePercent) / 100,
     currency,
     licenseCountry: country,
   };
@@ -151,7 +153,7 @@ export async function readEveryone({db, now}) {
   }));
 }
 
-/** The five best scores, by a second writing of the formula that shares no code with the first. */
+/** The five best scores for a patient in Colombia, by a second writing of the formula that shares no code with the first. */
 export function bestScores(
   everyone,
   {mainConcern, secondConcern, anxiety, mood, language, budget},
@@ -161,10 +163,11 @@ export function bestScores(
     anxiety > 3 && 'anxiety',
     mood < 3 && 'depression',
   ].filter(need => SPECIALTIES.includes(need) && need !== mainConcern);
+  const bandOf = bandsIn('COP', STARTING_RATES);
   const needs = [mainConcern, mainConcern, mainConcern, ...new Set(lesser)];
   return everyone
     .map(({specialties, languages, priceMinor, currency, slotsThisWeek}) => {
-      const over = bandOf(priceMinor, currency) - budget;
+      const over = bandOf({priceMinor, currency}) - budget;
       return (
         (0.5 * needs.filter(need => specialties.includes(need)).length) /
           needs.length +

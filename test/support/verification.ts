@@ -35,3 +35,11 @@ export async function decide(phone, verdict, reason?) {
   await phone.button(`Sí, ${verdict.toLowerCase()}`).click();
   await expect(phone.heading('Verificación')).toBeVisible();
 }
+
+/** On the licence step of a profile that has none yet. */
+export async function addTraining(phone, title) {
+  await phone.button('Añadir formación').click();
+  await phone.field('Título').fill(title);
+  await phone.field('Institución').fill('Instituto Cordillera');
+  await phone.field('Año').fill('2017');
+}

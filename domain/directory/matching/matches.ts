@@ -1,6 +1,5 @@
 import {z} from 'zod';
 import {defineCall} from '../../core/serverCall';
-import type {Band} from '../bands';
 import type {Offer} from '../browse';
 import type {Fit} from './ranking';
 
@@ -8,9 +7,8 @@ export const MATCH_COUNT = 5;
 export const SHORTLIST_COUNT = 10;
 
 /** One of the best ten by the formula. */
-export interface Candidate extends Offer, Pick<Fit, 'score' | 'fitsTime'> {
-  band: Band;
-}
+export type Candidate = Offer &
+  Pick<Fit, 'score' | 'band' | 'grounds' | 'fitsTime'>;
 
 /** The assistant's choice among the candidates, its favourite first. */
 export interface MatchAdvice {
@@ -18,8 +16,7 @@ export interface MatchAdvice {
   picks: {therapistId: string; reason: string}[];
 }
 
-export interface Match extends Offer {
-  score: number;
+export interface Match extends Offer, Pick<Fit, 'score' | 'grounds'> {
   /** Empty without the assistant, as the summary is. */
   reason: string;
 }
@@ -68,11 +65,12 @@ export function chooseMatches(
       ...[...rest.values()].map(one => ({...one, reason: ''})),
     ]
       .slice(0, MATCH_COUNT)
-      .map(({listing, nextSlot, firstMeeting, score, reason}) => ({
+      .map(({listing, nextSlot, firstMeeting, score, grounds, reason}) => ({
         listing,
         nextSlot,
         ...(firstMeeting && {firstMeeting}),
         score,
+        grounds,
         reason,
       }))
       .sort(highestScoreFirst),

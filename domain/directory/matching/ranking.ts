@@ -1,4 +1,8 @@
+import type {User} from '../../account/user';
+import {currencyOf} from '../../core/places';
+import {bandsIn, type Band} from '../bands';
 import {placeOf, soonestFirst} from '../browse';
+import type {Rates} from '../rates';
 import {WEEK, isFreeThisWeek, type Row} from '../row';
 import type {Interval} from '../../scheduling/intervals';
 import type {Specialty} from '../listing';
@@ -21,18 +25,32 @@ const HOURS: Record<Answers['timeOfDay'], Interval> = {
   any: {start: 0, end: 24},
 };
 
+/** What a card says of how a therapist meets the answers. */
+export interface Grounds {
+  /** The patient's needs that the therapist covers. */
+  needs: Specialty[];
+  /** The one that was asked for. */
+  language: Answers['language'];
+  withinBudget: boolean;
+  /** When a slot is free in the next 7 days: at the preferred time of day, at `any` other, or never. */
+  freeAt: Answers['timeOfDay'] | null;
+}
+
 /** How well one therapist suits one patient. */
 export interface Fit {
   row: Row;
   /** From 0 to 1. */
   score: number;
+  band: Band;
+  grounds: Grounds;
   fitsGender: boolean;
+  fitsCountry: boolean;
   /** A slot in the next 7 days falls at the preferred time of day. */
   fitsTime: boolean;
 }
 
 function needsOf(answers: Answers): [Specialty, number][] {
-  const needs = new Map<Specialty, number>();
+  const needs = new Map([[answers.mainConcern, 0]]);
   if (answers.secondConcern !== 'none') {
     needs.set(answers.secondConcern, 1);
   }
@@ -66,28 +84,42 @@ function hoursThisWeek(
 /** The matching formula, for one patient's answers. */
 export function fitFor(
   answers: Answers,
-  timeZone: string,
+  {timezone, country}: Pick<User, 'timezone' | 'country'>,
+  rates: Rates,
   now: number,
 ): (row: Row) => Fit {
   const needs = needsOf(answers);
-  const preferred = hoursThisWeek(HOURS[answers.timeOfDay], timeZone, now);
+  const preferred = hoursThisWeek(HOURS[answers.timeOfDay], timezone, now);
+  const bandOf = bandsIn(currencyOf(country), rates);
 
   return row => {
     const covered = needs.filter(([need]) => row.specialties.includes(need));
-    const bandsAbove = Math.max(0, row.band - answers.budget);
+    const band = bandOf(row);
+    const bandsAbove = Math.max(0, band - answers.budget);
+    const isFree = isFreeThisWeek(row, now);
+    const fitsTime = preferred.some(({start, end}) =>
+      row.slots.some(slot => slot >= start && slot < end),
+    );
+    const freeAt = fitsTime ? answers.timeOfDay : 'any';
     const score =
       WEIGHTS.specialty * (weightOf(covered) / weightOf(needs)) +
       WEIGHTS.language * Number(row.languages.includes(answers.language)) +
       WEIGHTS.budget * Math.max(0, 1 - bandsAbove / 2) +
-      WEIGHTS.availability * Number(isFreeThisWeek(row, now));
+      WEIGHTS.availability * Number(isFree);
     return {
       row,
       // Rounded, so that equal sums of different terms are a true tie.
       score: Math.round(score * 1e6) / 1e6,
+      band,
+      grounds: {
+        needs: covered.map(([need]) => need),
+        language: answers.language,
+        withinBudget: bandsAbove === 0,
+        freeAt: isFree ? freeAt : null,
+      },
       fitsGender: answers.gender === 'any' || answers.gender === row.gender,
-      fitsTime: preferred.some(({start, end}) =>
-        row.slots.some(slot => slot >= start && slot < end),
-      ),
+      fitsCountry: row.country === country,
+      fitsTime,
     };
   };
 }
@@ -95,5 +127,6 @@ export function fitFor(
 export const bestFirst = (a: Fit, b: Fit): number =>
   b.score - a.score ||
   Number(b.fitsGender) - Number(a.fitsGender) ||
+  Number(b.fitsCountry) - Number(a.fitsCountry) ||
   Number(b.fitsTime) - Number(a.fitsTime) ||
   soonestFirst(placeOf(a.row), placeOf(b.row));

@@ -1,41 +1,71 @@
+import type {z} from 'zod';
+import {currencyOf} from '../../../domain/core/places';
+import {bandsIn} from '../../../domain/directory/bands';
 import {
   BROWSE_PAGE,
+  browseAsVisitorCall,
   browseTherapistsCall,
   filterBy,
   placeOf,
   soonestFirst,
+  type BrowsePage,
   type Offer,
 } from '../../../domain/directory/browse';
+import {readListingAsVisitorCall} from '../../../domain/directory/listing';
+import {isInMarket} from '../account/market';
+import {listings} from '../collections';
+import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
+import {readRates} from './rates/table';
 import {readCurrentOffers, readRows} from './rows';
+
+async function readPage(
+  context: Context,
+  {after, currency, ...filters}: z.infer<typeof browseAsVisitorCall.input>,
+): Promise<BrowsePage> {
+  const {db, now} = context;
+  const asOf = after?.asOf ?? now();
+  const [rows, rates] = await Promise.all([readRows(db, asOf), readRates(db)]);
+  const wanted = filterBy(filters, bandsIn(currency, rates), now());
+  const places = rows
+    .filter(wanted)
+    .map(placeOf)
+    .filter(place => !after || soonestFirst(after, place) < 0)
+    .sort(soonestFirst);
+
+  const offers: Offer[] = [];
+  let seen = 0;
+  // Loops again only when a row turns out to be stale.
+  while (offers.length < BROWSE_PAGE && seen < places.length) {
+    const ids = places
+      .slice(seen, seen + BROWSE_PAGE - offers.length)
+      .map(({id}) => id);
+    const current = await readCurrentOffers(context, ids, now());
+    offers.push(
+      ...current.filter(({row}) => wanted(row)).map(({offer}) => offer),
+    );
+    seen += ids.length;
+  }
+
+  const last = seen < places.length ? places[seen - 1] : undefined;
+  return {offers, next: last ? {...last, asOf} : null};
+}
 
 export const browseTherapists = handle(
   browseTherapistsCall,
-  async (context, _patient, {after, ...filters}) => {
-    const {db, now} = context;
-    const asOf = after?.asOf ?? now();
-    const wanted = filterBy(filters, now());
-    const places = (await readRows(db, asOf))
-      .filter(wanted)
-      .map(placeOf)
-      .filter(place => !after || soonestFirst(after, place) < 0)
-      .sort(soonestFirst);
+  (context, {country}, input) =>
+    readPage(context, {...input, currency: currencyOf(country)}),
+);
 
-    const offers: Offer[] = [];
-    let seen = 0;
-    // Loops again only when a row turns out to be stale.
-    while (offers.length < BROWSE_PAGE && seen < places.length) {
-      const ids = places
-        .slice(seen, seen + BROWSE_PAGE - offers.length)
-        .map(({id}) => id);
-      const current = await readCurrentOffers(context, ids, now());
-      offers.push(
-        ...current.filter(({row}) => wanted(row)).map(({offer}) => offer),
-      );
-      seen += ids.length;
-    }
+export const browseAsVisitor = handle(
+  browseAsVisitorCall,
+  (context, _visitor, input) => readPage(context, input),
+);
 
-    const last = seen < places.length ? places[seen - 1] : undefined;
-    return {offers, next: last ? {...last, asOf} : null};
+export const readListingAsVisitor = handle(
+  readListingAsVisitorCall,
+  async (context, _visitor, {therapistId}) => {
+    const listing = (await listings(context.db).doc(therapistId).get()).data();
+    return listing && isInMarket(context, listing) ? listing : null;
   },
 );

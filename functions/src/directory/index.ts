@@ -1,5 +1,9 @@
 import type {Area} from '../core/area';
-import {browseTherapists} from './browseTherapists';
+import {
+  browseAsVisitor,
+  browseTherapists,
+  readListingAsVisitor,
+} from './browseTherapists';
 import {matchTherapists} from './matchTherapists';
 import {setRates, showRates} from './rates/commands';
 import {checkRates} from './rates/table';
@@ -12,7 +16,13 @@ import {
 import {reopenMatches} from './reopenMatches';
 
 export const directory: Area = {
-  endpoints: [browseTherapists, matchTherapists, reopenMatches],
+  endpoints: [
+    browseTherapists,
+    browseAsVisitor,
+    readListingAsVisitor,
+    matchTherapists,
+    reopenMatches,
+  ],
   jobs: [renewDirectory, checkRates],
   triggers: [refreshOnBooking, refreshOnAvailability, refreshOnPlan],
   commands: [showRates, setRates],

@@ -10,15 +10,17 @@ import {adviseOnMatches} from '../assistant/adviseOnMatches';
 import {savedMatches} from '../collections';
 import {handle} from '../core/endpoint';
 import {readFormerTherapists, readResponse} from './matchInputs';
+import {readRates} from './rates/table';
 import {readShortlist} from './shortlist';
 
 export const matchTherapists = handle(
   matchTherapistsCall,
   async (context, patient) => {
     const {db} = context;
-    const [response, former] = await Promise.all([
+    const [response, former, rates] = await Promise.all([
       readResponse(db, patient.id),
       readFormerTherapists(db, patient.id),
+      readRates(db),
       requireConsents(context, patient.id, REQUIRED_CONSENTS),
     ]);
     if (!response) {
@@ -27,7 +29,7 @@ export const matchTherapists = handle(
 
     const {answers, answeredAt} = response;
     const now = context.now();
-    const fitOf = fitFor(answers, patient.timezone, now);
+    const fitOf = fitFor(answers, patient, rates, now);
     const shortlist = await readShortlist(context, fitOf, now, former);
     const advice = await adviseOnMatches(context, patient, answers, shortlist);
     const chosen = chooseMatches(shortlist, advice);

@@ -6,6 +6,7 @@ import {fitFor} from '../../../domain/directory/matching/ranking';
 import {savedMatches} from '../collections';
 import {handle} from '../core/endpoint';
 import {readFormerTherapists, readResponse} from './matchInputs';
+import {readRates} from './rates/table';
 import {readCurrentOffers} from './rows';
 
 /** The same people as last time, with today's price, next slot and score. */
@@ -13,10 +14,11 @@ export const reopenMatches = handle(
   reopenMatchesCall,
   async (context, patient) => {
     const {db, now} = context;
-    const [document, response, former] = await Promise.all([
+    const [document, response, former, rates] = await Promise.all([
       savedMatches(db).doc(patient.id).get(),
       readResponse(db, patient.id),
       readFormerTherapists(db, patient.id),
+      readRates(db),
     ]);
     const saved = document.data();
     if (!saved || !response) {
@@ -26,16 +28,18 @@ export const reopenMatches = handle(
     const isCurrent = saved.answeredAt === response.answeredAt;
     const picks = new Map(saved.picks.map(pick => [pick.therapistId, pick]));
     former.forEach(id => picks.delete(id));
-    const fitOf = fitFor(response.answers, patient.timezone, now());
+    const fitOf = fitFor(response.answers, patient, rates, now());
     const current = await readCurrentOffers(context, [...picks.keys()], now());
     const matches = current.map(({offer, row}) => {
       const pick = picks.get(row.id);
+      const fit = fitOf(row);
       // Earlier answers are not kept, so their scores stay as they were.
-      const {score} = isCurrent || !pick ? fitOf(row) : pick;
+      const {score} = isCurrent || !pick ? fit : pick;
       // A reason explains the score that it was written for.
       return {
         ...offer,
         score,
+        grounds: fit.grounds,
         reason: pick?.score === score ? pick.reason : '',
       };
     });

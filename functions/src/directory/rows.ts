@@ -10,10 +10,10 @@ import {freeSlots, readAvailability} from '../scheduling/slots/availability';
 
 /** Filtering and ranking go over everyone's rows at once, so one of another shape must not reach them. */
 function checked(row: Row): Row {
-  const {foldedName, specialties, languages} = row;
+  const {foldedName, specialties, languages, approaches} = row;
   if (
     typeof foldedName !== 'string' ||
-    ![specialties, languages].every(Array.isArray)
+    ![specialties, languages, approaches].every(Array.isArray)
   ) {
     throw new TypeError('Not a directory row');
   }

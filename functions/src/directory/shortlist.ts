@@ -40,10 +40,11 @@ export async function readShortlist(
   return checked
     .sort(bestFirst)
     .slice(0, SHORTLIST_COUNT)
-    .map(({offer, row, score, fitsTime}) => ({
+    .map(({offer, score, band, grounds, fitsTime}) => ({
       ...offer,
-      band: row.band,
       score,
+      band,
+      grounds,
       fitsTime,
     }));
 }

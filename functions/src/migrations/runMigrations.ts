@@ -1,6 +1,7 @@
 import {finishedMigrations} from '../collections';
 import type {Job} from '../core/area';
 import {tryAll} from '../core/failures';
+import {renewDirectory} from '../directory/refresh';
 import {attributeCancellations} from './attributeCancellations';
 import {closeThreads} from './closeThreads';
 import {joinNameKeys} from './joinNameKeys';
@@ -14,6 +15,8 @@ const MIGRATIONS = {
   attributeCancellations,
   joinNameKeys,
   refreshThreads,
+  // Version 1's rows have no price, country or approaches.
+  renewRows: renewDirectory.run,
 };
 
 export const runMigrations: Job = {

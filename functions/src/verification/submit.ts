@@ -7,6 +7,8 @@ import {
 } from '../../../domain/verification/form';
 import {
   afterSubmitting,
+  approvedSubmission,
+  awaitsLicenseChoice,
   formOf,
   sameSubmission,
   submissionOf,
@@ -33,6 +35,7 @@ export const submitProfile = handle(
       if (
         profile.submitted &&
         !profile.rejectReason &&
+        !awaitsLicenseChoice(profile) &&
         sameSubmission(profile.submitted, submission)
       ) {
         return profile;
@@ -58,10 +61,10 @@ export const revertProfile = handle(
   async (context, {id}) => {
     const form = await context.db.runTransaction(async transaction => {
       const profile = await readProfile(context, id, transaction);
-      if (!profile.submitted || !profile.approved) {
+      const approved = approvedSubmission(profile);
+      if (!approved) {
         throw new Refusal('notFound');
       }
-      const approved = {...profile.submitted, ...profile.approved};
       const draft = formOf(approved);
       writeProfile(context, transaction, profile, {
         ...afterSubmitting(profile, approved, context.now()),

@@ -21,6 +21,7 @@ import {useCountryOptions} from '../../hooks/useCountryOptions';
 import {useFormat} from '../../hooks/useFormat';
 import {useCrisisCountry} from '../../hooks/useCrisisCountry';
 import {InvitationPrompt} from '../../components/InvitationPrompt';
+import {ChosenHourBanner} from './ChosenHourBanner';
 import {CountryLimits} from './CountryLimits';
 
 const ROLES = [
@@ -42,10 +43,11 @@ export function ChooseRoleScreen() {
     account.status === 'needsRole' ? account.suggestedName : '',
   );
   const isInvited = useAppSelector(({invitation}) => !!invitation.link);
+  const hasHour = useAppSelector(({chosenHour}) => !!chosenHour);
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
-      role: isInvited ? ('patient' as const) : undefined,
+      role: 'patient' as const,
       displayName,
       country: crisisCountry.country,
       adult: false,
@@ -73,7 +75,7 @@ export function ChooseRoleScreen() {
             />
           </Field>
           <Button
-            label={t('common.continue')}
+            label={t(`account.roles.${role.field.value}.confirm`)}
             busy={isLoading}
             onPress={handleSubmit(choice =>
               chooseRole({...choice, language, timezone: timeZone}),
@@ -84,10 +86,7 @@ export function ChooseRoleScreen() {
       <Text variant="title" role="heading" aria-level={2}>
         {t('account.joinTitle')}
       </Text>
-      <Field
-        label={t('account.role')}
-        hint={t('account.roleHint')}
-        error={role.fieldState.error?.message}>
+      <Field label={t('account.role')} hint={t('account.roleHint')}>
         <Column role="radiogroup" aria-label={t('account.role')}>
           {ROLES.map(({value, icon}) => (
             <Choice
@@ -102,7 +101,10 @@ export function ChooseRoleScreen() {
           ))}
         </Column>
       </Field>
-      {(isInvited || role.field.value === 'patient') && <InvitationPrompt />}
+      {(isInvited || (role.field.value === 'patient' && !hasHour)) && (
+        <InvitationPrompt />
+      )}
+      <ChosenHourBanner />
       <TextField
         label={t('account.name')}
         autoComplete="name"

@@ -1,27 +1,26 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Lock from 'lucide-react-native/icons/lock';
+import Search from 'lucide-react-native/icons/search';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {IconLine} from '../../components/IconLine';
 import {Column} from '../../components/Layout';
+import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
 import {Text} from '../../components/Text';
-import {useSignInWithGoogleMutation} from '../../store/signIn';
 import type {ScreenProps} from '../../types/routes';
-import {describeFailure} from '../../utils/toast';
 import {useLanguage} from '../../hooks/useLanguage';
 import {InvitationPrompt} from '../../components/InvitationPrompt';
 import {CalmSea} from './CalmSea';
+import {ChosenHourBanner} from './ChosenHourBanner';
 import {OperatorNote} from './OperatorNote';
+import {SignInButtons} from './SignInButtons';
 
 export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
   const {t} = useTranslation();
   const language = useLanguage();
-  const [signIn, {isLoading, error}] = useSignInWithGoogleMutation();
 
   return (
     <Screen
@@ -29,17 +28,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
       footer={
         <>
           <InvitationPrompt />
-          {error && <Banner tone="danger" text={describeFailure(error)} />}
-          <Button
-            label={t('account.signIn')}
-            busy={isLoading}
-            onPress={signIn}
-          />
-          <Button
-            variant="outline"
-            label={t('signIn.withEmail')}
-            onPress={() => navigation.navigate('EmailSignIn')}
-          />
+          <SignInButtons />
         </>
       }>
       <Column>
@@ -48,6 +37,13 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
         </Text>
         <Text color="muted">{t('account.tagline')}</Text>
       </Column>
+      <ChosenHourBanner />
+      <ListRow
+        icon={Search}
+        title={t('visitor.browse')}
+        subtitle={t('visitor.browseHint')}
+        onPress={() => navigation.navigate('Browse')}
+      />
       <Card>
         <IconLine icon={BadgeCheck}>{t('account.promises.verified')}</IconLine>
         <IconLine icon={HeartHandshake}>

@@ -7,7 +7,16 @@ import {
 } from '../../../domain/scheduling/availability';
 import {listBusyTimeCall} from '../../../domain/scheduling/busyTime';
 import {mergeHours} from '../../../domain/scheduling/mergeHours';
-import {callServer, currentUserId, type Backend} from '../core/backend';
+import {
+  listSlotsAsVisitorCall,
+  listSlotsCall,
+} from '../../../domain/scheduling/slots';
+import {
+  callServer,
+  currentUserId,
+  signedInId,
+  type Backend,
+} from '../core/backend';
 import type {Services} from '../core/services';
 import {watchDocument} from '../core/watch';
 import {serverNow} from '../core/clock';
@@ -44,6 +53,13 @@ export const saveAvailability = (
       );
     },
     {maxAttempts: 2},
+  );
+
+export const listSlots = ({backend}: Services, input: {therapistId: string}) =>
+  callServer(
+    backend,
+    signedInId(backend) ? listSlotsCall : listSlotsAsVisitorCall,
+    input,
   );
 
 /** No client can listen to a schedule, so `_version` names what the caller knows and a new one asks again. */

@@ -8,7 +8,7 @@ import {
   setDoc,
   where,
 } from 'firebase/firestore';
-import type {ProfileForm} from '../../../domain/verification/form';
+import type {ProfileDraft} from '../../../domain/verification/draft';
 import {
   profileFrom,
   type TherapistProfile,
@@ -34,10 +34,10 @@ export const watchOwnProfile =
     )(stored => onValue(profileFrom(id, stored)), onFailure);
   };
 
-/** The device holds a draft until the server has it, since the SDK forgets a waiting write when the app closes. */
+/** Sets these fields of the draft. The device holds them until the server does, since the SDK forgets a waiting write when the app closes. */
 export async function saveDraft(
   services: Services,
-  draft: ProfileForm,
+  draft: ProfileDraft,
 ): Promise<void> {
   const {backend, storage} = services;
   const key = unsentKey(services);
@@ -54,7 +54,7 @@ export async function saveDraft(
 
 export const readUnsentDraft = async (
   services: Services,
-): Promise<ProfileForm | null> =>
+): Promise<ProfileDraft | null> =>
   readStored(services.storage, unsentKey(services), {trouble: 'draft'});
 
 export type ProfileTab = 'waiting' | 'approved' | 'suspended';

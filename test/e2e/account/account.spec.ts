@@ -7,8 +7,8 @@ test('a newcomer chooses a role, must be an adult, and stays signed in after a r
   const phone = await newPhone();
   const email = await phone.signUp('Ana Torres');
 
-  await phone.button('Continuar').click();
-  await expect(phone.text('Elige una de las dos opciones.')).toBeVisible();
+  await phone.radio(/Soy terapeuta/).click();
+  await phone.button('Continuar como terapeuta').click();
   await expect(
     phone.text('Amaina es solo para personas adultas'),
   ).toBeVisible();
@@ -18,7 +18,7 @@ test('a newcomer chooses a role, must be an adult, and stays signed in after a r
   await phone.field('Buscar').fill(' PERU');
   await phone.radio('Perú').click();
   await phone.checkbox('Tengo 18 años o más').click();
-  await phone.button('Continuar').click();
+  await phone.button('Continuar como paciente').click();
   await expect(phone.heading('Cuestionario')).toBeVisible();
 
   const {uid} = await server.context.auth.getUserByEmail(email);

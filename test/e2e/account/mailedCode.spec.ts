@@ -44,7 +44,7 @@ test('mailed code signs in', async ({newPhone, server}) => {
   await phone.radio(/Busco terapia/).click();
   await phone.field('Tu nombre').fill('Ana Paz');
   await phone.checkbox('Tengo 18 años o más').click();
-  await phone.button('Continuar').click();
+  await phone.button('Continuar como paciente').click();
   await expect(phone.page.getByTestId('screen-Questionnaire')).toBeVisible();
 
   const second = await comeWithCode(code);

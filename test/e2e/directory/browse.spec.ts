@@ -4,7 +4,7 @@ import {DAY, HOUR, addDays, localDate} from '../../../domain/core/time';
 import {withdrawListing} from '../../../functions/src/directory/rows';
 import {expect, test} from '../../support/browser';
 import {scrollTo} from '../../support/lists';
-import {cardOf, cardsOn, openProfile} from '../../support/finding';
+import {cardOf, cardsOn, openProfile, reply} from '../../support/finding';
 
 test('a patient skips the questionnaire, then pages, searches and filters', async ({
   newPhone,
@@ -12,7 +12,8 @@ test('a patient skips the questionnaire, then pages, searches and filters', asyn
 }) => {
   const phone = await newPhone(await server.patient());
   await phone.button('Ayúdame a elegir').click();
-  await phone.radio('Mal').click();
+  await reply(phone, ['Mal']);
+  await phone.button('Atrás').click();
   await phone.button('Prefiero buscar por mi cuenta').click();
 
   await expect(cardsOn(phone)).toHaveCount(10);
@@ -70,7 +71,8 @@ test('a profile shows its slots in the viewer’s zone, and follows a full calen
   // 20:00 in Bogotá is 01:00 UTC, and already the next day in Madrid.
   const date = addDays(localDate(Date.now(), 'Europe/Madrid'), 28);
   const startAt = Date.parse(date) + HOUR;
-  await expect(phone.button('Elige una hora')).toBeDisabled();
+  await phone.button(/^Elegir hora · desde/).click();
+  await expect(phone.page.getByTestId(/^slot-/)).toBeInViewport({ratio: 1});
   await phone.page.getByTestId(`day-${date}`).click();
   await phone.page.getByTestId(`slot-${startAt}`).click();
   await expect(phone.button(/^Reservar el /)).toContainText(
@@ -78,7 +80,7 @@ test('a profile shows its slots in the viewer’s zone, and follows a full calen
   );
   await phone.button('Día libre anterior').click();
   await expect(phone.page.getByTestId(`slot-${startAt - DAY}`)).toBeVisible();
-  await expect(phone.button('Elige una hora')).toBeDisabled();
+  await expect(phone.button(/^Elegir hora/)).toBeVisible();
 
   await phone.button('Atrás').click();
   await server.context.db

@@ -59,7 +59,7 @@ for (const [named, stored] of [
     const email = await phone.signUp('Ana Torres');
     await phone.radio(/Busco terapia/).click();
     await phone.checkbox('Tengo 18 años o más').click();
-    await phone.button('Continuar').click();
+    await phone.button('Continuar como paciente').click();
     await expect(phone.heading('Cuestionario')).toBeVisible();
 
     const {uid} = await server.context.auth.getUserByEmail(email);

@@ -32,7 +32,7 @@ test('invitation links a patient', async ({newPhone, server}) => {
   await hers.restart();
   await expect(hers.radio(/Busco terapia/)).toBeChecked();
   await hers.checkbox('Tengo 18 años o más').click();
-  await hers.button('Continuar').click();
+  await hers.button('Continuar como paciente').click();
 
   await expect(hers.heading(therapist.displayName)).toBeVisible();
   await hers.button('Aceptar invitación').click();

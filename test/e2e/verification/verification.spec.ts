@@ -29,7 +29,7 @@ test('a new therapist is rejected, resubmits, is approved, opens hours and is bo
   await test.step('she signs up, and the form keeps her draft through a restart', async () => {
     await marta.radio(/^Soy terapeuta/).click();
     await marta.checkbox('Tengo 18 años o más').click();
-    await next();
+    await marta.button('Continuar como terapeuta').click();
     await expect(marta.heading('Sobre ti')).toBeVisible();
     await next();
     await expect(marta.text('Escribe unas líneas')).toBeVisible();

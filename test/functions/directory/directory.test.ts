@@ -26,6 +26,9 @@ test('browsing searches names as people type them, and combines filters', async 
       languages: ['pt', 'es'],
       specialties: ['grief'],
       priceMinor: 14_000_001,
+      licenseCountry: 'BR',
+      gender: 'male',
+      approaches: ['gestalt', 'emdr'],
     },
   });
   await world.therapist({id: 'mario', displayName: 'Mario Paz', rules: []});
@@ -38,6 +41,10 @@ test('browsing searches names as people type them, and combines filters', async 
     [{search: '(.*'}, ''],
     [{specialty: 'grief'}, 'joao'],
     [{language: 'pt'}, 'joao'],
+    [{country: 'CO'}, 'maria mario'],
+    [{gender: 'male'}, 'joao'],
+    [{approach: 'emdr'}, 'joao'],
+    [{approach: 'emdr', country: 'CO'}, ''],
     [{budget: 2}, 'maria mario'],
     [{freeThisWeek: true}, 'maria joao'],
     [{search: 'mari', freeThisWeek: true, budget: 3}, 'maria'],

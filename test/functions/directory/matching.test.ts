@@ -1,5 +1,6 @@
 import {weekly} from '../../../dev/samples/therapists';
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
+import {STARTING_RATES} from '../../../domain/directory/rates';
 import {withdrawListing} from '../../../functions/src/directory/rows';
 import {matchTherapists} from '../../../functions/src/directory/matchTherapists';
 import {reopenMatches} from '../../../functions/src/directory/reopenMatches';
@@ -129,6 +130,37 @@ test('reopened matches are the same people as they stand today', async () => {
       {listing: {id: busy.id}, nextSlot: null, score: 0.85, reason: ''},
     ],
   });
+});
+
+test('a match says what it meets and misses, and new rates move its band at once', async () => {
+  const patient = await world.patient({country: 'MX'});
+  await saveAnswers(world.context, patient, {
+    language: 'en',
+    secondConcern: 'grief',
+    timeOfDay: 'morning',
+  });
+  await world.therapist({
+    listing: {specialties: ['grief', 'career', 'anxiety']},
+  });
+  const grounds = {
+    needs: ['anxiety', 'grief'],
+    language: 'en',
+    withinBudget: true,
+    freeAt: 'morning',
+  };
+  expect((await world.call(matchTherapists, patient)).matches).toMatchObject([
+    {score: 0.8, grounds},
+  ]);
+
+  await world.context.db
+    .doc('rates/current')
+    .set({
+      date: '2027-02-01',
+      perDollar: {...STARTING_RATES.perDollar, COP: 3000},
+    });
+  expect((await world.call(reopenMatches, patient)).matches).toMatchObject([
+    {score: 0.725, grounds: {withinBudget: false}},
+  ]);
 });
 
 test('a retake that was never matched keeps the old matches, and says so', async () => {

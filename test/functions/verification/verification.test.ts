@@ -45,7 +45,7 @@ const decide = async (verdict, {therapist = olga, ...given} = {}) =>
     ...given,
   });
 
-test('a profile is listed only once approved, with no licence number, and each decision is on record', async () => {
+test('a profile is listed only once approved, with no document, and each decision is on record', async () => {
   expect(await profile()).toMatchObject({
     status: 'pending',
     waitingSince: START,
@@ -70,8 +70,9 @@ test('a profile is listed only once approved, with no licence number, and each d
   expect(await listing()).toMatchObject({
     name: 'Olga Serna',
     priceMinor: 11_000_000,
+    licenseNumber: 'T.P. 123.456',
   });
-  expect(JSON.stringify(await listing())).not.toMatch(/123\.456|\.pdf/);
+  expect(JSON.stringify(await listing())).not.toMatch(/\.pdf/);
   expect((await review()).decisions).toMatchObject([
     {verdict: 'approve', revision: 3, verifierName: 'Vera Molina'},
     {verdict: 'reject', revision: 1, reason: 'No se lee.', at: START},
@@ -87,6 +88,10 @@ test('the server holds a submission to the form’s rules', async () => {
     {price: '1.000.000'},
     {licenseCountry: null},
     {licenseNumber: 'none'},
+    {practisingSince: '9'},
+    {approaches: ['emdr', 'emdr']},
+    {firstSession: 'a'.repeat(501)},
+    {training: [{title: ' ', school: 'Instituto', year: '2017'}]},
     {photo: 'PHN2Zz4='},
     {status: 'approved'},
   ]) {
@@ -173,6 +178,14 @@ describe('once approved', () => {
       licenseCountry: 'ES',
     });
     expect((await world.read(`users/${olga.id}`)).displayName).toBe('Olga Paz');
+  });
+
+  test('only an approved number shows, and only while its owner wants', async () => {
+    await submit({licenseNumber: '555'});
+    expect((await listing()).licenseNumber).toBe('T.P. 123.456');
+
+    await submit({showsLicense: false});
+    expect((await listing()).licenseNumber).toBeNull();
   });
 
   test('a new document waits too, and discarding the change deletes it', async () => {

@@ -1,5 +1,11 @@
 import fc from 'fast-check';
-import {BANDS, bandOf, ceilingOf} from '../../../domain/directory/bands';
+import {
+  BANDS,
+  bandsIn,
+  ceilingOf,
+  dearestOf,
+} from '../../../domain/directory/bands';
+import {STARTING_RATES as RATES} from '../../../domain/directory/rates';
 import {packRow, unpackRow} from '../../../domain/directory/row';
 import {chooseMatches} from '../../../domain/directory/matching/matches';
 import {bestFirst, fitFor} from '../../../domain/directory/matching/ranking';
@@ -17,7 +23,9 @@ const row = (traits = {}) => ({
   specialties: ['anxiety'],
   languages: ['es'],
   gender: null,
-  band: 2,
+  ...dearestOf(2),
+  country: 'CO',
+  approaches: ['emdr'],
   slots: [NOW + HOUR],
   ...traits,
 });
@@ -27,10 +35,10 @@ describe('the matching formula', () => {
     ['everything fits', {}, {}, 1],
     ['another specialty', {}, {specialties: ['grief']}, 0.5],
     ['another language', {language: 'pt'}, {}, 0.8],
-    ['a cheaper band', {}, {band: 1}, 1],
-    ['one band above', {}, {band: 3}, 0.925],
-    ['two bands above', {}, {band: 4}, 0.85],
-    ['three bands above', {}, {band: 5}, 0.85],
+    ['a cheaper band', {}, dearestOf(1), 1],
+    ['one band above', {}, dearestOf(3), 0.925],
+    ['two bands above', {}, dearestOf(4), 0.85],
+    ['three bands above', {}, dearestOf(5), 0.85],
     ['no slot', {}, {slots: []}, 0.85],
     ['a slot just inside 7 days', {}, {slots: [NOW + 7 * DAY - MINUTE]}, 1],
     ['a slot in exactly 7 days', {}, {slots: [NOW + 7 * DAY]}, 0.85],
@@ -60,14 +68,30 @@ describe('the matching formula', () => {
       0.875,
     ],
   ])('%s', (_name, answers, traits, score) => {
-    const fitOf = fitFor({...ANSWERS, ...answers}, 'America/Bogota', NOW);
+    const fitOf = fitFor(
+      {...ANSWERS, ...answers},
+      {timezone: 'America/Bogota', country: 'CO'},
+      RATES,
+      NOW,
+    );
     expect(fitOf(row(traits)).score).toBe(score);
   });
 
-  test('ties go to gender, then time of day on the patient’s clock, then the soonest slot', () => {
+  test('ties go to gender, then the patient’s country, then time of day on the patient’s clock, then the soonest slot', () => {
     const rows = [
-      row({id: 'dearer', gender: 'female', band: 3, slots: [NOW + 7 * HOUR]}),
+      row({
+        id: 'dearer',
+        gender: 'female',
+        ...dearestOf(3),
+        slots: [NOW + 7 * HOUR],
+      }),
       row({id: 'man', gender: 'male', slots: [NOW + HOUR, NOW + 6 * HOUR]}),
+      row({
+        id: 'abroad',
+        gender: 'female',
+        country: 'MX',
+        slots: [NOW + HOUR, NOW + 6 * HOUR],
+      }),
       row({id: 'at08', gender: 'female', slots: [NOW + HOUR]}),
       row({id: 'at16', gender: 'female', slots: [NOW + 9 * HOUR]}),
       row({id: 'at15', gender: 'female', slots: [NOW + 8 * HOUR]}),
@@ -77,7 +101,8 @@ describe('the matching formula', () => {
         .map(
           fitFor(
             {...ANSWERS, gender: 'female', timeOfDay: 'afternoon'},
-            zone,
+            {timezone: zone, country: 'CO'},
+            RATES,
             NOW,
           ),
         )
@@ -85,8 +110,8 @@ describe('the matching formula', () => {
         .map(fit => fit.row.id)
         .join(' ');
 
-    expect(rankedIn('America/Bogota')).toBe('at15 at16 at08 man dearer');
-    expect(rankedIn('Europe/Madrid')).toBe('at08 at15 at16 man dearer');
+    expect(rankedIn('America/Bogota')).toBe('at15 at16 at08 abroad man dearer');
+    expect(rankedIn('Europe/Madrid')).toBe('at08 at15 at16 abroad man dearer');
   });
 });
 
@@ -121,18 +146,34 @@ describe('the assistant’s advice', () => {
 test('in every currency a band includes its ceiling and nothing above it', () => {
   for (const currency of CURRENCIES) {
     for (const band of BANDS.slice(0, -1)) {
-      const ceiling = ceilingOf(band, currency);
-      expect([
-        bandOf(ceiling, currency),
-        bandOf(ceiling + 1, currency),
-      ]).toEqual([band, band + 1]);
+      const ceiling = ceilingOf(band, currency, RATES);
+      expect(
+        [ceiling, ceiling + 1]
+          .map(priceMinor => ({priceMinor, currency}))
+          .map(bandsIn(currency, RATES)),
+      ).toEqual([band, band + 1]);
     }
   }
-  expect([
-    bandOf(35_000, 'CLP'),
-    bandOf(12_000_000, 'COP'),
-    bandOf(4500, 'EUR'),
-  ]).toEqual([2, 2, 3]);
+});
+
+test('a foreign price is banded by the estimate that the patient sees', () => {
+  const bandOf = bandsIn('MXN', RATES);
+
+  expect(ceilingOf(2, 'MXN', RATES)).toBe(65_000);
+  // 654.72 and 655.65 pesos, which show as 650 and 660.
+  expect(bandOf({priceMinor: 14_080_000, currency: 'COP'})).toBe(2);
+  expect(bandOf({priceMinor: 14_100_000, currency: 'COP'})).toBe(3);
+});
+
+test('a row of version 1 keeps its band in every currency', () => {
+  const rows = BANDS.map(band =>
+    unpackRow('ana', `["ana",["grief"],["es"],null,${band},[],2]`, NOW),
+  );
+
+  expect(rows[0]).toMatchObject({country: null, approaches: []});
+  for (const currency of CURRENCIES) {
+    expect(rows.map(bandsIn(currency, RATES))).toEqual(BANDS);
+  }
 });
 
 test('for two days after packing, a row knows its next slot and all of the coming week', () => {

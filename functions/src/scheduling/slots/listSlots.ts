@@ -10,10 +10,13 @@ import {mergeIntervals} from '../../../../domain/scheduling/intervals';
 import {busyAt} from '../../../../domain/scheduling/schedule';
 import {
   BOOKABLE_DAYS,
+  listSlotsAsVisitorCall,
   listSlotsCall,
+  type Bookable,
 } from '../../../../domain/scheduling/slots';
 import {schedules} from '../../collections';
 import {readThread} from '../../core/blocking';
+import type {Context} from '../../core/context';
 import {handle} from '../../core/endpoint';
 import {freeSlots, readAvailability} from './availability';
 import {refusalOfFirstMeeting} from './newPatients';
@@ -27,36 +30,41 @@ function awaySoon(hours: Availability, now: number) {
 }
 
 /** A therapist sees their own slots before approval, to preview their profile. */
-export const listSlots = handle(
-  listSlotsCall,
-  async (context, caller, {therapistId}) => {
-    const {db, now} = context;
-    const pair = {therapistId, patientId: caller.id};
-    const [availability, thread] = await Promise.all([
-      readAvailability(db, therapistId),
-      readThread(db, pair),
-    ]);
-    if (!availability.listing && caller.id !== therapistId) {
-      throw new Refusal('therapistUnavailable');
-    }
-    const {offered} = availability;
-    if (offered?.notTakingNew && !thread) {
-      return {slots: [], notTakingNew: true as const};
-    }
-    const away = offered && awaySoon(offered, now());
-    const firstMeeting =
-      offered?.firstMeeting &&
-      !thread?.sessionsCompleted &&
-      !(await refusalOfFirstMeeting(context, pair));
-    return {
-      slots: freeSlots(availability, now()),
-      ...(firstMeeting && {firstMeeting}),
-      ...(away && {
-        away: thread && isOpen(thread) ? away : {...away, note: ''},
-      }),
-    };
-  },
-);
+async function readBookable(
+  context: Context,
+  caller: {id: string} | null,
+  {therapistId}: {therapistId: string},
+): Promise<Bookable> {
+  const {db, now} = context;
+  const pair = caller && {therapistId, patientId: caller.id};
+  const [availability, thread] = await Promise.all([
+    readAvailability(db, therapistId),
+    pair && readThread(db, pair),
+  ]);
+  if (!availability.listing && caller?.id !== therapistId) {
+    throw new Refusal('therapistUnavailable');
+  }
+  const {offered} = availability;
+  if (offered?.notTakingNew && !thread) {
+    return {slots: [], notTakingNew: true};
+  }
+  const away = offered && awaySoon(offered, now());
+  const firstMeeting =
+    offered?.firstMeeting &&
+    !thread?.sessionsCompleted &&
+    !(pair && (await refusalOfFirstMeeting(context, pair)));
+  return {
+    slots: freeSlots(availability, now()),
+    ...(firstMeeting && {firstMeeting}),
+    ...(away && {
+      away: thread && isOpen(thread) ? away : {...away, note: ''},
+    }),
+  };
+}
+
+export const listSlots = handle(listSlotsCall, readBookable);
+
+export const listSlotsAsVisitor = handle(listSlotsAsVisitorCall, readBookable);
 
 export const listBusyTime = handle(
   listBusyTimeCall,

@@ -27,13 +27,14 @@ export const es = {
     patient: {
       title: 'Busco terapia',
       text: 'Quiero encontrar a alguien con quien hablar.',
+      confirm: 'Continuar como paciente',
     },
     therapist: {
       title: 'Soy terapeuta',
       text: 'Tengo licencia en psicología y quiero atender aquí.',
+      confirm: 'Continuar como terapeuta',
     },
   },
-  roleMissing: 'Elige una de las dos opciones.',
   name: 'Tu nombre',
   nameMissing: 'Escribe tu nombre.',
   nameTooLong: 'Usa 80 caracteres o menos.',
@@ -107,13 +108,14 @@ export const en: typeof es = {
     patient: {
       title: 'I’m looking for therapy',
       text: 'I want to find someone to talk to.',
+      confirm: 'Continue as a patient',
     },
     therapist: {
       title: 'I’m a therapist',
       text: 'I’m a licensed psychologist and want to practise here.',
+      confirm: 'Continue as a therapist',
     },
   },
-  roleMissing: 'Choose one of the two.',
   name: 'Your name',
   nameMissing: 'Enter your name.',
   nameTooLong: 'Use 80 characters or fewer.',
@@ -185,13 +187,14 @@ export const pt: typeof es = {
     patient: {
       title: 'Procuro terapia',
       text: 'Quero encontrar alguém com quem conversar.',
+      confirm: 'Continuar como paciente',
     },
     therapist: {
       title: 'Sou terapeuta',
       text: 'Tenho registro em psicologia e quero atender aqui.',
+      confirm: 'Continuar como terapeuta',
     },
   },
-  roleMissing: 'Escolha uma das duas opções.',
   name: 'Seu nome',
   nameMissing: 'Escreva seu nome.',
   nameTooLong: 'Use até 80 caracteres.',

@@ -1,6 +1,5 @@
 export const es = {
   verified: 'Licencia verificada',
-  percent: '{{percent}} %',
   affinity: 'Afinidad del {{percent}} %',
   seeHours: 'Ver horarios',
   noHours: 'Sin horas libres',
@@ -15,6 +14,9 @@ export const es = {
     specialty: 'Especialidad',
     language: 'Idioma',
     budget: 'Precio',
+    country: 'País',
+    gender: 'Género',
+    approach: 'Enfoque',
     freeThisWeek: 'Libre esta semana',
     any: 'Sin filtro',
     none: 'No encontramos a nadie',
@@ -23,9 +25,7 @@ export const es = {
   },
   profile: {
     title: 'Perfil',
-    perSession: 'por sesión',
-    minutes: '{{minutes}} min',
-    byVideo: 'por video',
+    license: 'Licencia {{number}}',
     gone: 'Este perfil ya no está disponible',
     seeOthers: 'Ver otros perfiles',
   },
@@ -35,6 +35,28 @@ export const es = {
     earlier: 'Día libre anterior',
     later: 'Siguiente día libre',
     full: 'No queda ninguna en los próximos {{days}} días.',
+  },
+  grounds: {
+    needs: 'Trabaja lo que buscas: {{topics}}',
+    speaks: 'Habla tu idioma',
+    lacks: {
+      es: 'No atiende en español',
+      en: 'No atiende en inglés',
+      pt: 'No atiende en portugués',
+    },
+    withinBudget: 'Dentro de tu presupuesto',
+    overBudget: 'Supera tu presupuesto',
+    freeAt: {
+      morning: 'Libre por la mañana esta semana',
+      afternoon: 'Libre por la tarde esta semana',
+      evening: 'Libre por la noche esta semana',
+      any: 'Tiene horas esta semana',
+    },
+  },
+  choose: {
+    today: 'Elegir hora · desde hoy',
+    tomorrow: 'Elegir hora · desde mañana',
+    onDay: 'Elegir hora · desde el {{day}}',
   },
   book: {
     choose: 'Elige una hora',
@@ -46,7 +68,6 @@ export const es = {
 
 export const en: typeof es = {
   verified: 'Licence verified',
-  percent: '{{percent}}%',
   affinity: '{{percent}}% match',
   seeHours: 'See times',
   noHours: 'No free times',
@@ -60,6 +81,9 @@ export const en: typeof es = {
     specialty: 'Specialty',
     language: 'Language',
     budget: 'Price',
+    country: 'Country',
+    gender: 'Gender',
+    approach: 'Approach',
     freeThisWeek: 'Free this week',
     any: 'Any',
     none: 'No therapists found',
@@ -68,9 +92,7 @@ export const en: typeof es = {
   },
   profile: {
     title: 'Profile',
-    perSession: 'per session',
-    minutes: '{{minutes}} min',
-    byVideo: 'by video',
+    license: 'Licence {{number}}',
     gone: 'This profile is no longer available',
     seeOthers: 'See other profiles',
   },
@@ -80,6 +102,28 @@ export const en: typeof es = {
     earlier: 'Previous free day',
     later: 'Next free day',
     full: 'There are none in the next {{days}} days.',
+  },
+  grounds: {
+    needs: 'Works with what you need: {{topics}}',
+    speaks: 'Speaks your language',
+    lacks: {
+      es: 'No sessions in Spanish',
+      en: 'No sessions in English',
+      pt: 'No sessions in Portuguese',
+    },
+    withinBudget: 'Within your budget',
+    overBudget: 'Above your budget',
+    freeAt: {
+      morning: 'Free in the morning this week',
+      afternoon: 'Free in the afternoon this week',
+      evening: 'Free in the evening this week',
+      any: 'Has times this week',
+    },
+  },
+  choose: {
+    today: 'Choose a time · from today',
+    tomorrow: 'Choose a time · from tomorrow',
+    onDay: 'Choose a time · from {{day}}',
   },
   book: {
     choose: 'Choose a time',
@@ -91,7 +135,6 @@ export const en: typeof es = {
 
 export const pt: typeof es = {
   verified: 'Registro verificado',
-  percent: '{{percent}}%',
   affinity: 'Afinidade de {{percent}}%',
   seeHours: 'Ver horários',
   noHours: 'Sem horários livres',
@@ -106,6 +149,9 @@ export const pt: typeof es = {
     specialty: 'Especialidade',
     language: 'Idioma',
     budget: 'Preço',
+    country: 'País',
+    gender: 'Gênero',
+    approach: 'Abordagem',
     freeThisWeek: 'Livre esta semana',
     any: 'Sem filtro',
     none: 'Não encontramos ninguém',
@@ -114,9 +160,7 @@ export const pt: typeof es = {
   },
   profile: {
     title: 'Perfil',
-    perSession: 'por sessão',
-    minutes: '{{minutes}} min',
-    byVideo: 'por vídeo',
+    license: 'Registro {{number}}',
     gone: 'Este perfil não está mais disponível',
     seeOthers: 'Ver outros perfis',
   },
@@ -126,6 +170,28 @@ export const pt: typeof es = {
     earlier: 'Dia livre anterior',
     later: 'Próximo dia livre',
     full: 'Não há nenhum nos próximos {{days}} dias.',
+  },
+  grounds: {
+    needs: 'Trabalha com o que você busca: {{topics}}',
+    speaks: 'Fala seu idioma',
+    lacks: {
+      es: 'Não atende em espanhol',
+      en: 'Não atende em inglês',
+      pt: 'Não atende em português',
+    },
+    withinBudget: 'Dentro do seu orçamento',
+    overBudget: 'Acima do seu orçamento',
+    freeAt: {
+      morning: 'Livre de manhã nesta semana',
+      afternoon: 'Livre à tarde nesta semana',
+      evening: 'Livre à noite nesta semana',
+      any: 'Tem horários nesta semana',
+    },
+  },
+  choose: {
+    today: 'Escolher horário · a partir de hoje',
+    tomorrow: 'Escolher horário · a partir de amanhã',
+    onDay: 'Escolher horário · a partir de {{day}}',
   },
   book: {
     choose: 'Escolha um horário',

@@ -7,6 +7,7 @@ export const es = {
     'La hora todavía no está reservada. Si alguien la toma antes, te lo diremos.',
   waiting:
     'Elegiste el {{date}} a las {{time}} con {{name}}. Podrás reservarla al entrar, si sigue libre.',
+  passed: 'La hora que elegiste ya pasó. Elige otra.',
   discard: 'Descartar',
   notPatient: {
     title: 'Esta cuenta no puede reservar',
@@ -23,6 +24,7 @@ export const en: typeof es = {
     'The time isn’t booked yet. If someone takes it first, we’ll tell you.',
   waiting:
     'You chose {{date}} at {{time}} with {{name}}. You can book it once you are in, if it is still free.',
+  passed: 'The time you chose has passed. Choose another.',
   discard: 'Discard',
   notPatient: {
     title: 'This account can’t book',
@@ -39,6 +41,7 @@ export const pt: typeof es = {
     'O horário ainda não está reservado. Se alguém o ocupar antes, avisamos você.',
   waiting:
     'Você escolheu {{date}} às {{time}} com {{name}}. Poderá reservar ao entrar, se continuar livre.',
+  passed: 'O horário que você escolheu já passou. Escolha outro.',
   discard: 'Descartar',
   notPatient: {
     title: 'Esta conta não pode reservar',

@@ -56,7 +56,7 @@ export const es = {
     assistant:
       'Con tu permiso, pasa por el servidor hasta un modelo de IA mientras te responde, sin tu nombre ni tu correo. Nuestro servidor no guarda una copia legible, salvo de una respuesta que elijas enviar al reportarla.',
     profile:
-      'El equipo de verificación revisa tu licencia y tus documentos. Tu perfil aprobado lo ve cualquier persona con cuenta.',
+      'El equipo de verificación revisa tu licencia y tus documentos. Tu perfil aprobado lo ve cualquier persona, tenga cuenta o no. Tú decides si muestra tu número de licencia.',
     earnings:
       'Con quién, cuándo y cuánto, y la cuenta bancaria en la que te pagamos.',
     calendar:
@@ -146,7 +146,7 @@ export const en: typeof es = {
     assistant:
       'With your consent, it passes through the server to an AI model while it answers, without your name or e-mail. Our server keeps no readable copy, except of a reply that you choose to send in a report.',
     profile:
-      'The verification team reviews your licence and documents. Anyone with an account sees your approved profile.',
+      'The verification team reviews your licence and documents. Anyone sees your approved profile, with or without an account. You choose whether it shows your licence number.',
     earnings:
       'With whom, when and how much, and the bank account we pay you into.',
     calendar:
@@ -235,7 +235,7 @@ export const pt: typeof es = {
     assistant:
       'Com sua autorização, passa pelo servidor até um modelo de IA enquanto ele responde, sem seu nome nem e-mail. Nosso servidor não guarda cópia legível, exceto de uma resposta que você decida enviar ao denunciá-la.',
     profile:
-      'A equipe de verificação analisa seu registro e seus documentos. Qualquer pessoa com conta vê seu perfil aprovado.',
+      'A equipe de verificação analisa seu registro e seus documentos. Qualquer pessoa vê seu perfil aprovado, com ou sem conta. Você decide se ele mostra seu número de registro.',
     earnings:
       'Com quem, quando e quanto, e a conta bancária em que pagamos você.',
     calendar:

@@ -6,6 +6,7 @@ export const es = {
   sent: 'Recibimos tu perfil. Lo revisaremos pronto.',
   saved: 'Tu perfil está al día.',
   reason: 'Motivo: {{reason}}',
+  length: '{{used}} de {{most}} caracteres',
   about: {
     title: 'Sobre ti',
     text: 'Es lo primero que verá quien busca ayuda.',
@@ -16,9 +17,7 @@ export const es = {
     name: 'Nombre completo',
     nameHint: 'Tal como aparece en tu licencia.',
     bio: 'Presentación',
-    bioPrompt:
-      'A quién acompañas, cómo trabajas y qué esperar de la primera sesión.',
-    bioLength: '{{used}} de {{most}} caracteres',
+    bioPrompt: 'A quién acompañas y cómo trabajas.',
     gender: 'Género',
     genderHint: 'Hay pacientes que lo tienen en cuenta al elegir.',
     noGender: 'Prefiero no decirlo',
@@ -29,6 +28,7 @@ export const es = {
     specialties: 'Especialidades',
     chosen: 'Elige hasta {{most}}. Llevas {{chosen}}.',
     languages: 'Idiomas en los que atiendes',
+    approaches: 'Enfoques (opcional)',
   },
   price: {
     title: 'Tu precio',
@@ -54,7 +54,7 @@ export const es = {
   },
   license: {
     title: 'Tu licencia',
-    text: 'Solo el equipo de verificación ve tu número y tus documentos.',
+    text: 'Solo el equipo de verificación ve tus documentos.',
     country: 'País de la licencia',
     number: 'Número de licencia',
     numberHint:
@@ -76,7 +76,7 @@ export const es = {
     title: 'Revisa tu perfil',
     text: 'Toca una parte para cambiarla.',
     whatNeedsReview:
-      'Un cambio de nombre, licencia o documentos pasa por revisión. Lo demás se aplica al guardar.',
+      'Un cambio de nombre, licencia, formación o documentos pasa por revisión. Lo demás se aplica al guardar.',
   },
   submitted: {
     title: 'Lo que enviaste',
@@ -86,7 +86,7 @@ export const es = {
   revert: {
     action: 'Descartar los cambios',
     title: '¿Descartar los cambios?',
-    text: 'Volverás al nombre, la licencia y los documentos aprobados, y perderás lo que no hayas guardado.',
+    text: 'Volverás al nombre, la licencia, la formación y los documentos aprobados, y perderás lo que no hayas guardado.',
     confirm: 'Descartar',
   },
   preview: {
@@ -122,13 +122,18 @@ export const es = {
     },
     changePending: {
       title: 'Tus cambios están en revisión',
-      text: 'Hasta que los aprobemos, siguen valiendo tu nombre y tu licencia anteriores.',
+      text: 'Hasta que los aprobemos, siguen valiendo tu nombre, tu licencia y tu formación anteriores.',
       action: 'Ver lo que envié',
     },
     changeRejected: {
       title: 'No pudimos aprobar tus cambios',
-      text: 'Siguen valiendo tu nombre y tu licencia anteriores. Puedes corregir los cambios o descartarlos.',
+      text: 'Siguen valiendo tu nombre, tu licencia y tu formación anteriores. Puedes corregir los cambios o descartarlos.',
       action: 'Revisar los cambios',
+    },
+    licenseChoice: {
+      title: 'Tu perfil puede contar más',
+      text: 'Ahora también lo ven personas sin cuenta. Añade tu experiencia, tus enfoques y tu formación. Tu número de licencia sigue oculto hasta que decidas mostrarlo.',
+      action: 'Revisar mi perfil',
     },
     unsent: {
       title: 'Tienes cambios sin publicar',
@@ -138,7 +143,7 @@ export const es = {
   },
   errors: {
     bioMissing: 'Escribe unas líneas sobre cómo trabajas.',
-    bioTooLong: 'Llevas {{used}} caracteres y caben {{most}}.',
+    tooLong: 'Llevas {{used}} caracteres y caben {{most}}.',
     specialtiesMissing: 'Elige al menos una especialidad.',
     tooManySpecialties: 'Elige seis especialidades como mucho.',
     languagesMissing: 'Elige al menos un idioma.',
@@ -189,6 +194,7 @@ export const en: typeof es = {
   sent: 'We have your profile and will review it soon.',
   saved: 'Your profile is up to date.',
   reason: 'Reason: {{reason}}',
+  length: '{{used}} of {{most}} characters',
   about: {
     title: 'About you',
     text: 'It is the first thing that someone seeking help will see.',
@@ -199,9 +205,7 @@ export const en: typeof es = {
     name: 'Full name',
     nameHint: 'As it appears on your licence.',
     bio: 'Introduction',
-    bioPrompt:
-      'Who you help, how you work, and what to expect from a first session.',
-    bioLength: '{{used}} of {{most}} characters',
+    bioPrompt: 'Who you help, and how you work.',
     gender: 'Gender',
     genderHint: 'Some patients take it into account when they choose.',
     noGender: 'I’d rather not say',
@@ -212,6 +216,7 @@ export const en: typeof es = {
     specialties: 'Specialties',
     chosen: 'Choose up to {{most}}. You have {{chosen}}.',
     languages: 'Languages you work in',
+    approaches: 'Approaches (optional)',
   },
   price: {
     title: 'Your price',
@@ -237,7 +242,7 @@ export const en: typeof es = {
   },
   license: {
     title: 'Your licence',
-    text: 'Only the verification team sees your number and your documents.',
+    text: 'Only the verification team sees your documents.',
     country: 'Country of the licence',
     number: 'Licence number',
     numberHint: 'The one on your professional card or registration.',
@@ -258,7 +263,7 @@ export const en: typeof es = {
     title: 'Check your profile',
     text: 'Tap a part to change it.',
     whatNeedsReview:
-      'A change of name, licence or documents is reviewed first. The rest applies when you save.',
+      'A change of name, licence, training or documents is reviewed first. The rest applies when you save.',
   },
   submitted: {
     title: 'What you sent',
@@ -268,7 +273,7 @@ export const en: typeof es = {
   revert: {
     action: 'Discard the changes',
     title: 'Discard the changes?',
-    text: 'You will go back to your approved name, licence and documents, and lose whatever you have not saved.',
+    text: 'You will go back to your approved name, licence, training and documents, and lose whatever you have not saved.',
     confirm: 'Discard',
   },
   preview: {
@@ -304,13 +309,18 @@ export const en: typeof es = {
     },
     changePending: {
       title: 'Your changes are in review',
-      text: 'Until we approve them, your earlier name and licence stand.',
+      text: 'Until we approve them, your earlier name, licence and training stand.',
       action: 'See what I sent',
     },
     changeRejected: {
       title: 'We couldn’t approve your changes',
-      text: 'Your earlier name and licence stand. You can correct the changes or discard them.',
+      text: 'Your earlier name, licence and training stand. You can correct the changes or discard them.',
       action: 'Review the changes',
+    },
+    licenseChoice: {
+      title: 'Your profile can say more',
+      text: 'People without an account can now see it too. Add your experience, approaches and training. Your licence number stays hidden until you choose to show it.',
+      action: 'Review my profile',
     },
     unsent: {
       title: 'You have unpublished changes',
@@ -320,7 +330,7 @@ export const en: typeof es = {
   },
   errors: {
     bioMissing: 'Write a few lines about how you work.',
-    bioTooLong: 'You have {{used}} characters, and {{most}} fit.',
+    tooLong: 'You have {{used}} characters, and {{most}} fit.',
     specialtiesMissing: 'Choose at least one specialty.',
     tooManySpecialties: 'Choose six specialties at most.',
     languagesMissing: 'Choose at least one language.',
@@ -370,6 +380,7 @@ export const pt: typeof es = {
   sent: 'Recebemos seu perfil. Vamos analisar em breve.',
   saved: 'Seu perfil está atualizado.',
   reason: 'Motivo: {{reason}}',
+  length: '{{used}} de {{most}} caracteres',
   about: {
     title: 'Sobre você',
     text: 'É a primeira coisa que quem busca ajuda vai ver.',
@@ -380,9 +391,7 @@ export const pt: typeof es = {
     name: 'Nome completo',
     nameHint: 'Como aparece no seu registro.',
     bio: 'Apresentação',
-    bioPrompt:
-      'Quem você atende, como trabalha e o que esperar da primeira sessão.',
-    bioLength: '{{used}} de {{most}} caracteres',
+    bioPrompt: 'Quem você atende e como trabalha.',
     gender: 'Gênero',
     genderHint: 'Há pacientes que levam isso em conta ao escolher.',
     noGender: 'Prefiro não dizer',
@@ -393,6 +402,7 @@ export const pt: typeof es = {
     specialties: 'Especialidades',
     chosen: 'Escolha até {{most}}. Você marcou {{chosen}}.',
     languages: 'Idiomas em que você atende',
+    approaches: 'Abordagens (opcional)',
   },
   price: {
     title: 'Seu preço',
@@ -418,7 +428,7 @@ export const pt: typeof es = {
   },
   license: {
     title: 'Seu registro',
-    text: 'Só a equipe de verificação vê seu número e seus documentos.',
+    text: 'Só a equipe de verificação vê seus documentos.',
     country: 'País do registro',
     number: 'Número do registro',
     numberHint: 'O do seu CRP ou da sua carteira profissional.',
@@ -439,7 +449,7 @@ export const pt: typeof es = {
     title: 'Confira seu perfil',
     text: 'Toque em uma parte para alterá-la.',
     whatNeedsReview:
-      'Mudanças de nome, registro ou documentos passam por análise. O resto vale ao salvar.',
+      'Mudanças de nome, registro, formação ou documentos passam por análise. O resto vale ao salvar.',
   },
   submitted: {
     title: 'O que você enviou',
@@ -449,7 +459,7 @@ export const pt: typeof es = {
   revert: {
     action: 'Descartar as alterações',
     title: 'Descartar as alterações?',
-    text: 'Você voltará ao nome, ao registro e aos documentos aprovados e perderá o que não salvou.',
+    text: 'Você voltará ao nome, ao registro, à formação e aos documentos aprovados e perderá o que não salvou.',
     confirm: 'Descartar',
   },
   preview: {
@@ -485,13 +495,18 @@ export const pt: typeof es = {
     },
     changePending: {
       title: 'Suas alterações estão em análise',
-      text: 'Até a aprovação, continuam valendo seu nome e seu registro anteriores.',
+      text: 'Até a aprovação, continuam valendo seu nome, seu registro e sua formação anteriores.',
       action: 'Ver o que enviei',
     },
     changeRejected: {
       title: 'Não foi possível aprovar suas alterações',
-      text: 'Continuam valendo seu nome e seu registro anteriores. Você pode corrigir ou descartar as alterações.',
+      text: 'Continuam valendo seu nome, seu registro e sua formação anteriores. Você pode corrigir ou descartar as alterações.',
       action: 'Revisar as alterações',
+    },
+    licenseChoice: {
+      title: 'Seu perfil pode contar mais',
+      text: 'Agora pessoas sem conta também podem vê-lo. Inclua sua experiência, suas abordagens e sua formação. Seu número de registro segue oculto até você decidir mostrá-lo.',
+      action: 'Revisar meu perfil',
     },
     unsent: {
       title: 'Você tem alterações não publicadas',
@@ -501,7 +516,7 @@ export const pt: typeof es = {
   },
   errors: {
     bioMissing: 'Escreva algumas linhas sobre como você trabalha.',
-    bioTooLong: 'Você usou {{used}} caracteres e cabem {{most}}.',
+    tooLong: 'Você usou {{used}} caracteres e cabem {{most}}.',
     specialtiesMissing: 'Escolha pelo menos uma especialidade.',
     tooManySpecialties: 'Escolha no máximo seis especialidades.',
     languagesMissing: 'Escolha pelo menos um idioma.',

@@ -60,7 +60,7 @@ export const es = {
   approve: {
     action: 'Aprobar',
     title: '¿Aprobar a {{name}}?',
-    text: 'Confirmas que el nombre, la licencia y los documentos coinciden con el registro oficial.',
+    text: 'Confirmas que el nombre, la licencia y los documentos coinciden con el registro oficial, y que un diploma acredita cada formación.',
     confirm: 'Sí, aprobar',
     past: 'Aprobado',
   },
@@ -153,7 +153,7 @@ export const en: typeof es = {
   approve: {
     action: 'Approve',
     title: 'Approve {{name}}?',
-    text: 'You confirm that the name, licence and documents agree with the official register.',
+    text: 'You confirm that the name, licence and documents agree with the official register, and that a diploma proves each training.',
     confirm: 'Yes, approve',
     past: 'Approved',
   },
@@ -246,7 +246,7 @@ export const pt: typeof es = {
   approve: {
     action: 'Aprovar',
     title: 'Aprovar {{name}}?',
-    text: 'Você confirma que o nome, o registro e os documentos conferem com o cadastro oficial.',
+    text: 'Você confirma que o nome, o registro e os documentos conferem com o cadastro oficial, e que um diploma comprova cada formação.',
     confirm: 'Sim, aprovar',
     past: 'Aprovado',
   },

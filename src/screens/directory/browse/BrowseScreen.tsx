@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useTranslation} from 'react-i18next';
+import {hasCrisisLinesOnly} from '../../../../domain/core/places';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Chip} from '../../../components/Chip';
@@ -10,6 +11,7 @@ import {Loaded} from '../../../components/Loaded';
 import {ListScreen} from '../../../components/ListScreen';
 import {TextField} from '../../../components/TextField';
 import {describeFailure} from '../../../utils/toast';
+import {useCountryOptions} from '../../../hooks/useCountryOptions';
 import {useNow} from '../../../hooks/useNow';
 import {TherapistCard} from '../therapist/TherapistCard';
 import {useFreshOffers} from '../therapist/useFreshOffers';
@@ -19,7 +21,11 @@ import {useTherapistOptions} from './useTherapistOptions';
 
 export function BrowseScreen() {
   const {t} = useTranslation();
-  const {specialties, languages, budgets} = useTherapistOptions();
+  const {specialties, languages, genders, approaches, budgets} =
+    useTherapistOptions();
+  const countries = useCountryOptions().known.filter(
+    ({value}) => !hasCrisisLinesOnly(value),
+  );
   const {query, offers, search, filters, isFiltered, filter, clear} =
     useBrowse();
   const now = useNow();
@@ -80,6 +86,24 @@ export function BrowseScreen() {
           options={budgets.slice(0, -1)}
           value={filters.budget}
           onChange={budget => filter({budget})}
+        />
+        <FilterChip
+          title={t('directory.browse.country')}
+          options={countries}
+          value={filters.country}
+          onChange={country => filter({country})}
+        />
+        <FilterChip
+          title={t('directory.browse.gender')}
+          options={genders}
+          value={filters.gender}
+          onChange={gender => filter({gender})}
+        />
+        <FilterChip
+          title={t('directory.browse.approach')}
+          options={approaches}
+          value={filters.approach}
+          onChange={approach => filter({approach})}
         />
         <Chip
           label={t('directory.browse.freeThisWeek')}

@@ -1,5 +1,7 @@
 import {useEffect, useState} from 'react';
+import {currencyOf} from '../../../../domain/core/places';
 import {searchSchema, type Filters} from '../../../../domain/directory/browse';
+import {useHomeCountry} from '../../../hooks/useHomeCountry';
 import {useBrowseInfiniteQuery} from '../../../store/directory';
 
 const TYPING_PAUSE = 300;
@@ -8,7 +10,8 @@ export function useBrowse() {
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState<Filters>({});
   const {data: search, error} = searchSchema.safeParse(typed);
-  const query = useBrowseInfiniteQuery(filters);
+  const currency = currencyOf(useHomeCountry());
+  const query = useBrowseInfiniteQuery({...filters, currency});
 
   useEffect(() => {
     if (search === undefined) {

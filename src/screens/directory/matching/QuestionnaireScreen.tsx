@@ -18,6 +18,7 @@ import {useLeaveGuard} from '../../../components/useLeaveGuard';
 import {useStepBack} from '../../../hooks/useStepBack';
 import {CrisisCard} from '../../safety/crisis/CrisisCard';
 import {SubmitAnswers} from './SubmitAnswers';
+import {useMoveOn} from './useMoveOn';
 import {useQuestions} from './useQuestions';
 
 export function QuestionnaireScreen({
@@ -36,6 +37,8 @@ export function QuestionnaireScreen({
   const isLast = step >= total - (consents.missing.length > 0 ? 0 : 1);
   const unanswered = question?.choices.every(choice => !choice.selected);
   const offerHelp = name === 'selfHarm' && atRisk;
+  const next = () => setStep(step + 1);
+  const moveOn = useMoveOn(step, next);
 
   const guard = useLeaveGuard(step === 0 && started, answers, {dropDraft});
   useStepBack(step > 0 ? () => setStep(step - 1) : undefined);
@@ -67,7 +70,7 @@ export function QuestionnaireScreen({
           <Button
             label={t('common.continue')}
             disabled={unanswered}
-            onPress={() => setStep(step + 1)}
+            onPress={next}
           />
         )
       }>
@@ -94,8 +97,18 @@ export function QuestionnaireScreen({
       </Column>
       {question ? (
         <Column role="radiogroup" aria-label={t(`matching.${name}.title`)}>
-          {question.choices.map(choice => (
-            <Choice key={choice.label} role="radio" {...choice} />
+          {question.choices.map(({onPress, ...choice}) => (
+            <Choice
+              key={choice.label}
+              role="radio"
+              {...choice}
+              onPress={() => {
+                onPress();
+                if (!isLast && name !== 'selfHarm') {
+                  moveOn();
+                }
+              }}
+            />
           ))}
         </Column>
       ) : (

@@ -10,7 +10,6 @@ import {
   TIMES_OF_DAY,
   type Answers,
 } from '../../../../domain/directory/matching/questionnaire';
-import {GENDERS} from '../../../../domain/directory/listing';
 import {MOOD_ICONS} from '../../../components/moodIcons';
 import {ANSWERS_DRAFT} from '../../../services/directory/matching';
 import {useQuestionnaireQuery} from '../../../store/directory';
@@ -46,7 +45,7 @@ interface Question {
 export function useQuestions() {
   const {t} = useTranslation();
   const {language} = useFormat();
-  const {specialties, languages, budgets} = useTherapistOptions();
+  const {specialties, languages, genders, budgets} = useTherapistOptions();
   const lastTime = useQuestionnaireQuery().data?.answers;
   const [draft, setDraft] = useDraft<Partial<Answers>>(ANSWERS_DRAFT);
   const [dropped, setDropped] = useState<Partial<Answers>>({});
@@ -99,7 +98,7 @@ export function useQuestions() {
       ...specialties.filter(({value}) => value !== answers.mainConcern),
     ]),
     ask('gender', [
-      ...GENDERS.map(value => ({value, label: t(`labels.genders.${value}`)})),
+      ...genders,
       {value: 'any', label: t('matching.noPreference')},
     ]),
     ask('language', languages),

@@ -1,19 +1,16 @@
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components/Banner';
 import {isBlocked} from '../../../../domain/messages/thread';
 import type {WantedSlot} from '../../../../domain/booking/checkout';
-import {Button} from '../../../components/Button';
-import {EmptyState} from '../../../components/EmptyState';
-import {Loaded} from '../../../components/Loaded';
 import {ProfileHeader} from '../../../components/ProfileHeader';
 import {Screen} from '../../../components/Screen';
 import {useThreads} from '../../../hooks/useThreads';
 import {useMarket} from '../../../hooks/useMarket';
 import {useUser} from '../../../hooks/useUser';
-import {useListingQuery} from '../../../store/directory';
+import {useListingQuery, useQuestionnaireQuery} from '../../../store/directory';
 import type {ScreenProps} from '../../../types/routes';
 import {BlockedBanner} from '../../support/BlockedBanner';
+import {NoProfile, SeeOthers} from './NoProfile';
 import {ReportProfile} from './ReportProfile';
 import {ThreadLink} from './ThreadLink';
 import {TherapistProfileView} from './TherapistProfileView';
@@ -34,13 +31,7 @@ export function TherapistProfileScreen({
   const thread = useThreads().threads.find(
     found => found.therapistId === therapistId,
   );
-  const seeOthers = (
-    <Button
-      variant="outline"
-      label={t('directory.profile.seeOthers')}
-      onPress={() => navigation.popTo('Browse')}
-    />
-  );
+  const language = useQuestionnaireQuery().data?.answers.language;
 
   if (query.currentData && thread && isBlocked(thread)) {
     const {name, photo} = query.currentData;
@@ -49,7 +40,7 @@ export function TherapistProfileScreen({
         title={t('directory.profile.title')}
         hero={<ProfileHeader name={name} photo={photo} />}>
         <BlockedBanner thread={thread} />
-        {seeOthers}
+        <SeeOthers />
         <ReportProfile listing={query.currentData} />
       </Screen>
     );
@@ -58,6 +49,7 @@ export function TherapistProfileScreen({
     <TherapistProfileView
       key={therapistId}
       listing={query.currentData}
+      language={language}
       notice={
         <>
           {outsideMarket && <Banner tone="warning" text={outsideMarket} />}
@@ -67,26 +59,13 @@ export function TherapistProfileScreen({
       whenFull={
         <>
           <WaitForHour therapistId={therapistId} />
-          {seeOthers}
+          <SeeOthers />
         </>
       }
       onBook={outsideMarket ? undefined : book}>
       <ReportProfile listing={query.currentData} />
     </TherapistProfileView>
   ) : (
-    <Screen title={t('directory.profile.title')}>
-      <Loaded
-        query={query}
-        empty={
-          <EmptyState
-            icon={UserRoundX}
-            tone="neutral"
-            title={t('directory.profile.gone')}>
-            {seeOthers}
-          </EmptyState>
-        }>
-        {() => null}
-      </Loaded>
-    </Screen>
+    <NoProfile query={query} />
   );
 }

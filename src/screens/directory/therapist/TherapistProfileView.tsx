@@ -1,17 +1,16 @@
 import {useIsFocused} from '@react-navigation/native';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SESSION_MINUTES} from '../../../../domain/booking/booking';
+import {View} from 'react-native';
 import type {WantedSlot} from '../../../../domain/booking/checkout';
 import {durationOf} from '../../../../domain/booking/firstMeeting';
+import type {Language} from '../../../../domain/core/language';
 import type {Listing} from '../../../../domain/directory/listing';
 import {MINUTE} from '../../../../domain/core/time';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
-import {IconLine} from '../../../components/IconLine';
 import {Loaded} from '../../../components/Loaded';
 import {ProfileHeader} from '../../../components/ProfileHeader';
 import {Screen} from '../../../components/Screen';
@@ -19,17 +18,21 @@ import {Text} from '../../../components/Text';
 import {useSlotsQuery} from '../../../store/scheduling';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
-import {LanguageLine} from './LanguageLine';
 import {AwayNote} from '../../scheduling/slots/AwayNote';
 import {SlotCalendar} from '../../scheduling/slots/SlotCalendar';
-import {SessionChoice} from './SessionChoice';
+import {Background, BeforeBooking} from './Background';
+import {Credentials} from './Credentials';
+import {SessionChoice, SessionPrice} from './SessionChoice';
 import {SpecialtyTags} from './SpecialtyTags';
 import {useBookLabel} from './useBookLabel';
+import {useScrollToHours} from './useScrollToHours';
 import {useChosenSlot} from '../../scheduling/slots/useChosenSlot';
 
 interface TherapistProfileViewProps {
   listing: Listing;
   title?: string;
+  /** The one that the patient asked for. By default, the app's. */
+  language?: Language;
   /** Drawn above the bio. */
   notice?: ReactNode;
   /** The next step to offer when no slot is free. */
@@ -44,6 +47,7 @@ interface TherapistProfileViewProps {
 export function TherapistProfileView({
   listing,
   title,
+  language,
   notice,
   whenFull,
   onBook,
@@ -57,7 +61,8 @@ export function TherapistProfileView({
     {pollingInterval: useIsFocused() ? MINUTE : 0},
   );
   const [chosen, choose, clashAt] = useChosenSlot(query.data?.slots, now);
-  const bookLabel = useBookLabel(chosen, now);
+  const bookLabel = useBookLabel(chosen, query.data?.slots, now);
+  const {scroller, top, hours, showHours} = useScrollToHours();
   const [prefersMeeting, setPrefersMeeting] = useState(true);
   const firstMeeting = prefersMeeting ? query.data?.firstMeeting : undefined;
 
@@ -65,34 +70,27 @@ export function TherapistProfileView({
     <Screen
       title={title ?? t('directory.profile.title')}
       onRefresh={query.refetch}
+      scrollRef={scroller}
       hero={
-        <ProfileHeader
-          name={listing.name}
-          photo={listing.photo}
-          stats={[
-            {
-              value: format.money(listing.priceMinor, listing.currency),
-              label: t('directory.profile.perSession'),
-            },
-            {
-              value: t('directory.profile.minutes', {minutes: SESSION_MINUTES}),
-              label: t('directory.profile.byVideo'),
-            },
-          ]}>
-          <IconLine icon={BadgeCheck} variant="small" color="primary">
-            {`${t('directory.verified')} · ${t(`labels.countries.${listing.licenseCountry}`)}`}
-          </IconLine>
-          <LanguageLine languages={listing.languages} />
-        </ProfileHeader>
+        <View ref={top} collapsable={false}>
+          <ProfileHeader prominent name={listing.name} photo={listing.photo}>
+            <Credentials listing={listing} number={listing.licenseNumber} />
+          </ProfileHeader>
+        </View>
       }
       footer={
         query.data?.slots.length !== 0 && (
           <Button
             label={bookLabel}
-            disabled={!chosen || !onBook}
+            disabled={!!chosen && !onBook}
             onPress={() =>
-              chosen &&
-              onBook?.({therapistId: listing.id, startAt: chosen, firstMeeting})
+              chosen
+                ? onBook?.({
+                    therapistId: listing.id,
+                    startAt: chosen,
+                    firstMeeting,
+                  })
+                : showHours()
             }
           />
         )
@@ -102,8 +100,20 @@ export function TherapistProfileView({
         <Text>{listing.bio}</Text>
         <SpecialtyTags specialties={listing.specialties} />
       </Card>
+      <Background listing={listing} language={language ?? format.language} />
+      <View ref={hours} collapsable={false}>
+        {query.data?.firstMeeting ? (
+          <SessionChoice
+            listing={listing}
+            value={prefersMeeting}
+            onChange={setPrefersMeeting}
+          />
+        ) : (
+          <SessionPrice listing={listing} />
+        )}
+      </View>
       <Loaded query={query} skeletonRows={2}>
-        {({slots, away, notTakingNew, firstMeeting: offered}) =>
+        {({slots, away, notTakingNew}) =>
           notTakingNew ? (
             <Card>
               <EmptyState
@@ -114,13 +124,6 @@ export function TherapistProfileView({
             </Card>
           ) : (
             <>
-              {offered && (
-                <SessionChoice
-                  listing={listing}
-                  value={prefersMeeting}
-                  onChange={setPrefersMeeting}
-                />
-              )}
               {away && <AwayNote away={away} name={listing.name} />}
               <SlotCalendar
                 slots={slots}
@@ -135,6 +138,7 @@ export function TherapistProfileView({
           )
         }
       </Loaded>
+      <BeforeBooking listing={listing} />
       {children}
     </Screen>
   );

@@ -1,9 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../../../components/Button';
-import {Sheet} from '../../../components/Sheet';
-import {Text} from '../../../components/Text';
+import {MessageSheet} from '../../../components/MessageSheet';
 import {useUser} from '../../../hooks/useUser';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {invitationLeft} from '../../../store/invitationSlice';
@@ -25,11 +23,11 @@ export function InvitationOpener() {
   if (!link || isPatient) {
     return null;
   }
-  const close = () => dispatch(invitationLeft(link));
   return (
-    <Sheet visible title={t('invitations.notPatient.title')} onClose={close}>
-      <Text>{t('invitations.notPatient.text')}</Text>
-      <Button label={t('common.done')} onPress={close} />
-    </Sheet>
+    <MessageSheet
+      title={t('invitations.notPatient.title')}
+      text={t('invitations.notPatient.text')}
+      onClose={() => dispatch(invitationLeft(link))}
+    />
   );
 }

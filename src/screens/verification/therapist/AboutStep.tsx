@@ -1,7 +1,7 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {GENDERS} from '../../../../domain/directory/listing';
-import {BIO_MAX, bioLength} from '../../../../domain/verification/form';
+import {BIO_MAX} from '../../../../domain/verification/form';
 import {Avatar} from '../../../components/Avatar';
 import {Button} from '../../../components/Button';
 import {Field} from '../../../components/Field';
@@ -10,6 +10,7 @@ import {SelectField} from '../../../components/SelectField';
 import {TextField} from '../../../components/TextField';
 import {usePickPhotoMutation} from '../../../store/verification';
 import {describeFailure} from '../../../utils/toast';
+import {ParagraphField} from './ParagraphField';
 import type {StepProps} from './steps';
 
 export function AboutStep({control}: StepProps) {
@@ -17,9 +18,8 @@ export function AboutStep({control}: StepProps) {
   const [pickPhoto, picking] = usePickPhotoMutation();
   const photo = useController({control, name: 'photo'}).field;
   const name = useController({control, name: 'name'});
-  const bio = useController({control, name: 'bio'});
+  const since = useController({control, name: 'practisingSince'});
   const gender = useController({control, name: 'gender'}).field;
-  const length = {used: bioLength(bio.field.value), most: BIO_MAX};
 
   const choosePhoto = async () => {
     const {data} = await pickPhoto({
@@ -66,18 +66,20 @@ export function AboutStep({control}: StepProps) {
         onChangeText={name.field.onChange}
         error={name.fieldState.error?.message}
       />
-      <TextField
-        multiline
+      <ParagraphField
+        control={control}
+        name="bio"
+        most={BIO_MAX}
         label={t('profile.about.bio')}
         placeholder={t('profile.about.bioPrompt')}
-        hint={t('profile.about.bioLength', length)}
-        value={bio.field.value}
-        onChangeText={bio.field.onChange}
-        error={
-          length.used > BIO_MAX
-            ? t('profile.errors.bioTooLong', length)
-            : bio.fieldState.error?.message
-        }
+      />
+      <TextField
+        label={t('background.since')}
+        hint={t('background.sinceHint')}
+        inputMode="numeric"
+        value={since.field.value}
+        onChangeText={since.field.onChange}
+        error={since.fieldState.error?.message}
       />
       <SelectField
         label={t('profile.about.gender')}

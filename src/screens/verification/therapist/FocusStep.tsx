@@ -1,16 +1,23 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {LANGUAGES} from '../../../../domain/core/language';
-import {SPECIALTIES} from '../../../../domain/directory/listing';
-import {MOST_SPECIALTIES} from '../../../../domain/verification/form';
+import {APPROACHES, SPECIALTIES} from '../../../../domain/directory/listing';
+import {
+  FIRST_SESSION_MAX,
+  MOST_APPROACHES,
+  MOST_SPECIALTIES,
+} from '../../../../domain/verification/form';
 import {Chip} from '../../../components/Chip';
 import {Field} from '../../../components/Field';
 import {Row} from '../../../components/Layout';
+import {Text} from '../../../components/Text';
+import {ParagraphField} from './ParagraphField';
 import type {StepProps} from './steps';
 
 interface ChipsFieldProps extends StepProps {
-  name: 'specialties' | 'languages';
-  options: {value: string; label: string}[];
+  name: 'specialties' | 'languages' | 'approaches';
+  /** A `line` explains its option once that is chosen. */
+  options: {value: string; label: string; line?: string}[];
   most?: number;
 }
 
@@ -49,6 +56,11 @@ function ChipsField({control, name, options, most}: ChipsFieldProps) {
           );
         })}
       </Row>
+      {options.map(({value, label, line}) =>
+        line && chosen.includes(value) ? (
+          <Text key={value} variant="small">{`${label}: ${line}`}</Text>
+        ) : null,
+      )}
     </Field>
   );
 }
@@ -74,6 +86,23 @@ export function FocusStep({control}: StepProps) {
           value,
           label: t(`labels.languages.${value}`),
         }))}
+      />
+      <ChipsField
+        control={control}
+        name="approaches"
+        most={MOST_APPROACHES}
+        options={APPROACHES.map(value => ({
+          value,
+          label: t(`approaches.${value}.name`),
+          line: t(`approaches.${value}.line`),
+        }))}
+      />
+      <ParagraphField
+        control={control}
+        name="firstSession"
+        most={FIRST_SESSION_MAX}
+        label={t('background.firstSession.label')}
+        placeholder={t('background.firstSession.prompt')}
       />
     </>
   );

@@ -1,11 +1,8 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ProfileDraft} from '../../../../domain/verification/draft';
 import {
-  blankForm,
-  type ProfileForm,
-} from '../../../../domain/verification/form';
-import {
-  formOf,
+  presentForm,
   type TherapistProfile,
 } from '../../../../domain/verification/profile';
 import {Banner} from '../../../components/Banner';
@@ -30,29 +27,29 @@ import {PriceStep} from './PriceStep';
 import {RevertChanges} from './RevertChanges';
 import {FIELDS, STEPS, firstUnfinishedStep, type Step} from './steps';
 import {SummaryStep} from './SummaryStep';
+import {TrainingField} from './TrainingField';
 import {useProfileForm} from './useProfileForm';
 import {useUpload} from './useUpload';
 import {useZoneSave} from './useZoneSave';
 
 interface ProfileEditorProps {
   profile: TherapistProfile;
-  /** A draft that is on this device and not yet on the server. */
-  unsent: ProfileForm | null;
+  /** Edits that are on this device and not yet on the server. */
+  unsent: ProfileDraft | null;
 }
 
 export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
   const {t} = useTranslation();
   const {push} = useServices();
   const user = useUser();
-  const {draft, submitted, approved, documents} = profile;
-  const start =
-    unsent ?? draft ?? (submitted ? formOf(submitted) : blankForm(user));
-  const {form, save} = useProfileForm(start, unsent !== null);
+  const {submitted, approved, documents} = profile;
+  const stored = useMemo(() => presentForm(profile, user), [profile, user]);
+  const {form, save} = useProfileForm(stored, unsent);
   const {control} = form;
   const run = useLateFailure();
   const [submit, submitting] = useSubmitProfileMutation();
   const [step, setStep] = useState(() =>
-    submitted ? 'summary' : firstUnfinishedStep(start, profile),
+    submitted ? 'summary' : firstUnfinishedStep(form.getValues(), profile),
   );
   const uploader = useUpload(step === 'license');
   const zone = useZoneSave(step === 'price');
@@ -163,6 +160,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
             uploader={uploader}
             required={stoppedAt === 'license'}
           />
+          <TrainingField control={control} />
         </>
       )}
       {step === 'summary' && (

@@ -1,7 +1,9 @@
 import Eye from 'lucide-react-native/icons/eye';
 import {useTranslation} from 'react-i18next';
+import type {User} from '../../../../domain/account/user';
 import {
   listingOf,
+  presentForm,
   publicListing,
   submissionOf,
   type TherapistProfile,
@@ -11,18 +13,16 @@ import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
+import {useUser} from '../../../hooks/useUser';
 import {useOwnProfileQuery} from '../../../store/verification';
 import type {ScreenProps} from '../../../types/routes';
 import {TherapistProfileView} from '../../directory/therapist/TherapistProfileView';
 
-function unpublishedListing({
-  id,
-  draft,
-  documents,
-  submitted,
-}: TherapistProfile) {
-  const submission = (draft && submissionOf(draft, documents)) ?? submitted;
-  return submission && listingOf(id, submission);
+function unpublishedListing(profile: TherapistProfile, user: User) {
+  const submission =
+    submissionOf(presentForm(profile, user), profile.documents) ??
+    profile.submitted;
+  return submission && listingOf(profile.id, submission);
 }
 
 /** The patients' own screen, showing the form that opened it, or else what is published, or else what will be. */
@@ -31,12 +31,15 @@ export function ProfilePreviewScreen({
   route,
 }: ScreenProps<'ProfilePreview'>) {
   const {t} = useTranslation();
+  const user = useUser();
   const profile = useOwnProfileQuery();
   const title = t('profile.preview.title');
   const draft = route.params?.draft;
   const published = profile.data && publicListing(profile.data);
   const listing =
-    draft ?? published ?? (profile.data && unpublishedListing(profile.data));
+    draft ??
+    published ??
+    (profile.data && unpublishedListing(profile.data, user));
   const edit = () => navigation.navigate('ProfileEditor');
 
   if (!listing) {

@@ -5,6 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import {useTranslation} from 'react-i18next';
 import {
+  awaitsLicenseChoice,
   hasUnsentChanges,
   type TherapistProfile,
 } from '../../../../domain/verification/profile';
@@ -24,6 +25,7 @@ const LOOKS = {
   changePending: {icon: Hourglass, variant: 'outline'},
   changeRejected: {icon: CircleAlert, variant: 'primary'},
   unsent: {icon: UserPen, variant: 'outline'},
+  licenseChoice: {icon: UserPen, variant: 'outline'},
 } as const;
 
 function statusesOf(profile: TherapistProfile): (keyof typeof LOOKS)[] {
@@ -38,7 +40,12 @@ function statusesOf(profile: TherapistProfile): (keyof typeof LOOKS)[] {
   if (waitingSince) {
     return [...suspension, 'changePending'];
   }
-  return hasUnsentChanges(profile) ? [...suspension, 'unsent'] : suspension;
+  if (hasUnsentChanges(profile)) {
+    return [...suspension, 'unsent'];
+  }
+  return status === 'approved' && awaitsLicenseChoice(profile)
+    ? ['licenseChoice']
+    : suspension;
 }
 
 /** Where the therapist's profile stands. It draws nothing when all of it is published. */

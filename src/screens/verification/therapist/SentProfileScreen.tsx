@@ -11,10 +11,12 @@ import {useOwnProfileQuery} from '../../../store/verification';
 import type {ScreenProps} from '../../../types/routes';
 import {ApplicantCard} from '../ApplicantCard';
 import {DocumentRow} from '../DocumentRow';
+import {useTrainingText} from '../useTrainingText';
 
 /** The submission as the verifier has it, whatever the form holds by now. */
 export function SentProfileScreen({navigation}: ScreenProps<'SentProfile'>) {
   const {t} = useTranslation();
+  const trainingOf = useTrainingText();
   const query = useOwnProfileQuery();
   const hasEdits = query.data && hasUnsentChanges(query.data);
 
@@ -51,6 +53,10 @@ export function SentProfileScreen({navigation}: ScreenProps<'SentProfile'>) {
                   <Fact
                     label={t('profile.license.number')}
                     value={submitted.licenseNumber}
+                  />
+                  <Fact
+                    label={t('background.training.name')}
+                    value={trainingOf(submitted)}
                   />
                 </Card>
                 {submitted.documents.map(document => (

@@ -62,6 +62,9 @@ export function SummaryStep({control, profile, onOpen}: SummaryStepProps) {
             form.languages
               .map(code => t(`labels.languages.${code}`))
               .join(', '),
+            form.approaches
+              .map(code => t(`approaches.${code}.name`))
+              .join(', '),
           )}
         />
         <ListRow
@@ -77,6 +80,8 @@ export function SummaryStep({control, profile, onOpen}: SummaryStepProps) {
             'license',
             form.licenseCountry && t(`labels.countries.${form.licenseCountry}`),
             form.licenseNumber,
+            t(`background.number.${form.showsLicense ? 'shown' : 'hidden'}`),
+            ...form.training.map(({title}) => title),
             t('profile.documents.count', {count: documents.length}),
           )}
         />

@@ -9,10 +9,10 @@ export const STEPS = ['about', 'focus', 'price', 'license', 'summary'] as const;
 export type Step = (typeof STEPS)[number];
 
 export const FIELDS: Record<Step, (keyof ProfileForm)[]> = {
-  about: ['photo', 'name', 'bio', 'gender'],
-  focus: ['specialties', 'languages'],
+  about: ['photo', 'name', 'bio', 'practisingSince', 'gender'],
+  focus: ['specialties', 'languages', 'approaches', 'firstSession'],
   price: ['currency', 'price'],
-  license: ['licenseCountry', 'licenseNumber'],
+  license: ['licenseCountry', 'licenseNumber', 'showsLicense', 'training'],
   summary: [],
 };
 

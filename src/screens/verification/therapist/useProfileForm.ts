@@ -3,6 +3,10 @@ import {useCallback, useEffect, useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {AppState} from 'react-native';
 import {
+  changesBetween,
+  type ProfileDraft,
+} from '../../../../domain/verification/draft';
+import {
   profileFormSchema,
   type ProfileForm,
 } from '../../../../domain/verification/form';
@@ -10,22 +14,52 @@ import {useSaveProfileDraftMutation} from '../../../store/verification';
 
 const TYPING_PAUSE = 700;
 
-/** A form that saves its draft at each pause, on leaving, and when the app goes to the background. */
-export function useProfileForm(defaultValues: ProfileForm, isUnsent: boolean) {
+/**
+ * A form that saves its edited fields at each pause, on leaving, and when the app goes to the
+ * background. The rest follow `stored`, which another phone may be editing.
+ */
+export function useProfileForm(
+  stored: ProfileForm,
+  unsent: ProfileDraft | null,
+) {
   const form = useForm<ProfileForm>({
     resolver: zodResolver(profileFormSchema),
-    defaultValues,
+    defaultValues: {...stored, ...unsent},
   });
-  const {subscribe, getValues, getFieldState, trigger} = form;
+  const {subscribe, getValues, getFieldState, trigger, reset} = form;
   const [saveDraft] = useSaveProfileDraftMutation();
-  const isUnsaved = useRef(isUnsent);
+  const isUnsaved = useRef(unsent !== null);
+  const lastSaved = useRef({...stored, ...unsent});
+  const unconfirmed = useRef(unsent ?? {});
 
-  const save = useCallback(() => {
-    if (isUnsaved.current) {
+  /** This phone's edits that the server may lack. */
+  const ownEdits = useCallback(
+    () => ({
+      ...unconfirmed.current,
+      ...changesBetween(lastSaved.current, getValues()),
+    }),
+    [getValues],
+  );
+
+  const save = useCallback(async () => {
+    const edits = ownEdits();
+    if (isUnsaved.current && Object.keys(edits).length > 0) {
       isUnsaved.current = false;
-      saveDraft(getValues());
+      lastSaved.current = getValues();
+      unconfirmed.current = edits;
+      if (!(await saveDraft(edits)).error && unconfirmed.current === edits) {
+        unconfirmed.current = {};
+      }
     }
-  }, [saveDraft, getValues]);
+  }, [saveDraft, getValues, ownEdits]);
+
+  useEffect(() => {
+    const theirs = changesBetween(lastSaved.current, stored, ownEdits());
+    if (Object.keys(theirs).length > 0) {
+      lastSaved.current = {...lastSaved.current, ...theirs};
+      reset({...getValues(), ...theirs}, {keepErrors: true});
+    }
+  }, [stored, ownEdits, getValues, reset]);
 
   useEffect(() => {
     let pause = setTimeout(save, TYPING_PAUSE);

@@ -9,22 +9,25 @@ import {Column} from '../../../components/Layout';
 import {Section} from '../../../components/Section';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
+import {useTrainingText} from '../useTrainingText';
 import {SameLicense} from './SameLicense';
 
 const NAMED_REGISTERS = ['CO', 'ES', 'MX'] as const;
 
-/** The licence and its documents, with whatever differs from what was approved before. */
+/** The licence, the training and their documents, with whatever differs from what was approved before. */
 export function CredentialsReview({
   profile: {id, submitted, approved},
   sameLicense,
 }: Review) {
   const {t} = useTranslation();
+  const trainingOf = useTrainingText();
   const countryOf = ({licenseCountry}: Credentials) =>
     t(`labels.countries.${licenseCountry}`);
   const facts: [string, (credentials: Credentials) => string][] = [
     [t('profile.about.name'), ({name}) => name],
     [t('profile.license.country'), countryOf],
     [t('profile.license.number'), ({licenseNumber}) => licenseNumber],
+    [t('background.training.name'), trainingOf],
   ];
   const register =
     NAMED_REGISTERS.find(code => code === submitted.licenseCountry) ?? 'other';

@@ -1,0 +1,28 @@
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import {useTranslation} from 'react-i18next';
+import type {Listing} from '../../../../domain/directory/listing';
+import {IconLine} from '../../../components/IconLine';
+import {Experience} from './Experience';
+
+interface CredentialsProps {
+  listing: Listing;
+  /** The licence's, where there is room for it. */
+  number?: string | null;
+}
+
+/** The two lines under a therapist's name. */
+export function Credentials({listing, number}: CredentialsProps) {
+  const {t} = useTranslation();
+  const country = t(`labels.countries.${listing.licenseCountry}`);
+
+  return (
+    <>
+      <Experience {...listing} />
+      <IconLine icon={BadgeCheck} variant="small" color="primary">
+        {number
+          ? `${country} · ${t('directory.profile.license', {number})}`
+          : `${t('directory.verified')} · ${country}`}
+      </IconLine>
+    </>
+  );
+}
