@@ -125,7 +125,7 @@ test('a working week', async ({newPhone, server}) => {
   await phone.field('Motivo de consulta').fill(LONG_TEXT);
   await phone.shoot('full', 'Nueva nota');
   await phone.tap('Guardar');
-  await phone.shoot('full', 'Exportar sesiones y notas');
+  await phone.shoot('full', 'Historia y certificados en PDF');
   await phone.tap('Enviar mensaje');
   await phone.shoot('empty', 'no es para emergencias');
 });
