@@ -65,7 +65,7 @@ function NoteEditor(opening: Routes['NoteEditor']) {
   }
   return (
     <EditorScreen
-      editor={editor}
+      editor={{...editor, loading: editor.loading || editing.isLooking}}
       words="record"
       problem={editing.problem}
       next={{

@@ -68,7 +68,9 @@ function SelfSaving(opening: Routes['NoteEditor']) {
  * keystroke is sealed on the phone, and the note is queued once a minute and on closing.
  */
 export function SessionNote(session: {patientId: string; bookingId: string}) {
-  const begun = useNoteOfSession(session.patientId, session.bookingId);
+  const begun = useNoteOfSession(session.patientId, session.bookingId, {
+    isUnderWay: true,
+  });
   const [newId] = useState(() => uuid());
 
   return begun ? (

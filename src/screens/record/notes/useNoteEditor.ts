@@ -96,15 +96,13 @@ export function useNoteEditor({
   return {
     editor: {
       ...editor,
-      loading:
-        editor.loading ||
-        query.isReading ||
-        isReading ||
-        (!!noteId && !note && isOpening),
+      loading: editor.loading || query.isReading || isReading,
       exists: !!saved && !saved.signature,
       save: () => store(noteWith(toKeep.answers)),
     },
     note,
+    /** Its note may be among the older entries, which have yet to open. */
+    isLooking: !!noteId && !note && isOpening,
     form,
     answers,
     bookingId,

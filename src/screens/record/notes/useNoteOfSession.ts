@@ -13,8 +13,12 @@ export const useDraftOfSession = (patientId: string, bookingId?: string) =>
   );
 
 /** What was begun for a session, as a draft or an unsigned note. It is undefined until the phone has looked, and then stays as it was. */
-export function useNoteOfSession(patientId: string, bookingId?: string) {
-  const {entries, isOpening} = useRecord(patientId);
+export function useNoteOfSession(
+  patientId: string,
+  bookingId?: string,
+  {isUnderWay = false} = {},
+) {
+  const {entries, query, isOpening} = useRecord(patientId);
   const {loaded} = useObservable(draftsOf(useVault()).state);
   const draft = useDraftOfSession(patientId, bookingId);
   const [found, setFound] = useState<{noteId?: string; draftId?: string}>();
@@ -22,11 +26,13 @@ export function useNoteOfSession(patientId: string, bookingId?: string) {
   if (!bookingId) {
     return {};
   }
-  if (!found && loaded && !isOpening) {
+  const note = unsignedNoteOf(entries, bookingId);
+  // The note of a session that is under way would be among the first to open.
+  const hasLooked =
+    draft || note || !(isUnderWay ? query.isReading : isOpening);
+  if (!found && loaded && hasLooked) {
     setFound(
-      draft
-        ? {noteId: draft.itemId, draftId: draft.id}
-        : {noteId: unsignedNoteOf(entries, bookingId)?.id},
+      draft ? {noteId: draft.itemId, draftId: draft.id} : {noteId: note?.id},
     );
   }
   return found;
