@@ -1,7 +1,13 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  ActivityIndicator,
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
 import {Column, Row} from '../../components/Layout';
@@ -19,6 +25,8 @@ import {SelfView} from './SelfView';
 import {PANEL_OVERLAP} from './panel/Panel';
 
 const THUMBNAIL_WIDTH = 80;
+/** A shorter phone needs the avatar's place for what it tells someone who waits. */
+const TALL_PHONE = 720;
 
 interface StageProps {
   name: string;
@@ -50,6 +58,7 @@ export function Stage({
   const {VideoView} = useServices().callDevice;
   const scrolling = useScrolling();
   const isFull = size === 'full';
+  const isTall = useWindowDimensions().height >= TALL_PHONE;
   const online = useOnline();
   const state = useObservable(room.state);
   const {other, video} = state;
@@ -90,7 +99,9 @@ export function Stage({
           {facts}
         </Row>
         <Column role="status" aria-live="polite" style={styles.middle}>
-          {isFull && !picture && <Avatar name={name} size={88} />}
+          {isFull && !picture && (isTall || !isAlone) && (
+            <Avatar name={name} size={88} />
+          )}
           {phase !== 'connected' && (
             <>
               <Text
@@ -138,8 +149,8 @@ export function Stage({
             <SelfView media={media} style={styles.self} />
           )}
         </Row>
-        {isFull && isAlone && <WaitBanner name={name} room={room} />}
         {children}
+        {isFull && isAlone && <WaitBanner name={name} room={room} />}
       </ScrollView>
       {controls && <View style={styles.controls}>{controls}</View>}
     </View>
