@@ -158,7 +158,7 @@ test('doctor passes a sound service, and leaves only a mail behind', async () =>
   const report = await doctor.run(world.context);
 
   expect(report.match(/(?<=^✓ )[^:]+/gm).join()).toBe(
-    'Firestore,Auth,Server key,Card processor,Currencies,Webhook,Mail,Calendar,Model,Relay,Exchange rates',
+    'Firestore,Auth,Server key,Card processor,Currencies,Saved cards,Webhook,Mail,Calendar,Model,Relay,Exchange rates',
   );
   expect(report).toContain('trying its API takes a linked calendar');
   expect(world.standIns.mail.state.inbox).toMatchObject([

@@ -19,7 +19,6 @@ import {ConversionNote} from '../../components/ConversionNote';
 import {IconLine} from '../../components/IconLine';
 import {Text} from '../../components/Text';
 import {Toggle} from '../../components/Toggle';
-import {useEstimate} from '../../hooks/useEstimate';
 import {useFormat} from '../../hooks/useFormat';
 import {
   useEndAutoPayMutation,
@@ -27,6 +26,8 @@ import {
 } from '../../store/plans';
 import {showFailureOf, showSuccess} from '../../utils/toast';
 import {useSavedCard} from '../payments/useSavedCard';
+import {ChargeStatus} from './ChargeStatus';
+import {usePriceWithEstimate} from './usePriceWithEstimate';
 
 interface AutoPayProps {
   plan: CarePlan;
@@ -36,10 +37,9 @@ interface AutoPayProps {
 function ConsentSheet({plan, now, onClose}: AutoPayProps & {onClose(): void}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const estimate = useEstimate(plan);
   const {card, terms, save, saving} = useSavedCard();
   const [start, starting] = useStartAutoPayMutation();
-  const price = format.price(plan) + (estimate ? ` (${estimate.text})` : '');
+  const price = usePriceWithEstimate(plan);
   const next = nextUnpaidOf(plan);
   const firstCharge =
     next &&
@@ -110,6 +110,7 @@ export function AutoPay({plan, now}: AutoPayProps) {
   const [end, ending] = useEndAutoPayMutation();
   const [asking, setAsking] = useState(false);
   const {autoPay} = plan;
+  const next = nextUnpaidOf(plan);
 
   const turnOff = () =>
     end({planId: plan.id})
@@ -119,7 +120,7 @@ export function AutoPay({plan, now}: AutoPayProps) {
         failure => showFailureOf(t('autoPay.notEnded'), failure),
       );
 
-  if (!autoPay && nextUnpaidOf(plan) === undefined) {
+  if (!autoPay && next === undefined) {
     return null;
   }
   return (
@@ -137,6 +138,7 @@ export function AutoPay({plan, now}: AutoPayProps) {
             : t('autoPay.hint')}
         </Text>
       </Toggle>
+      {next !== undefined && <ChargeStatus plan={plan} at={next} now={now} />}
       {asking && (
         <ConsentSheet plan={plan} now={now} onClose={() => setAsking(false)} />
       )}

@@ -4,6 +4,7 @@ import Video from 'lucide-react-native/icons/video';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {otherParty} from '../../../domain/booking/booking';
+import {chargeTimeOf} from '../../../domain/plans/autoPay';
 import {clashOf} from '../../../domain/plans/commitments';
 import {planAsOf} from '../../../domain/plans/lifecycle';
 import {
@@ -91,7 +92,8 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
         <Accept planId={id} disabled={!!clash} />
       </>
     ) : (
-      unpaid !== undefined && (
+      unpaid !== undefined &&
+      !chargeTimeOf(plan, unpaid, now) && (
         <PayHour
           plan={plan}
           at={unpaid}

@@ -9,6 +9,7 @@ import {useSkipPlanHourMutation} from '../../store/plans';
 import {useSide} from '../../hooks/useUser';
 import {showSuccess} from '../../utils/toast';
 import {capitalize, useFormat} from '../../hooks/useFormat';
+import {ChargeStatus} from './ChargeStatus';
 import {PayHour} from './PayHour';
 
 interface HourSheetProps {
@@ -47,12 +48,12 @@ export function HourSheet({plan, at, now, onClose}: HourSheetProps) {
       }}
       closeLabel={t('plans.keep')}
       onClose={onClose}>
+      {side === 'patient' && <ChargeStatus plan={plan} at={at} now={now} />}
       {side === 'patient' ? (
         <PayHour
           plan={plan}
           at={at}
           now={now}
-          offersEarly
           onPay={checkout => {
             onClose();
             navigation.navigate('Checkout', checkout);

@@ -1,8 +1,7 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import {useTranslation} from 'react-i18next';
-import {autoChargeOf} from '../../../domain/plans/autoPay';
+import {chargeTimeOf} from '../../../domain/plans/autoPay';
 import {payBy, payFrom, type CarePlan} from '../../../domain/plans/plan';
-import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Column} from '../../components/Layout';
 import {Text} from '../../components/Text';
@@ -13,34 +12,18 @@ interface PayHourProps {
   plan: CarePlan;
   at: number;
   now: number;
-  /** Keeps the button for an hour that would pay for itself. */
-  offersEarly?: boolean;
   onPay(checkout: Routes['Checkout']): void;
 }
 
-export function PayHour({plan, at, now, offersEarly, onPay}: PayHourProps) {
+export function PayHour({plan, at, now, onPay}: PayHourProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const {date} = format.moment(at, 'short');
   const payable = now >= payFrom(at);
-  const charge = autoChargeOf(plan, at, now);
-  const paysItself = charge && 'at' in charge;
 
   return (
     <Column>
-      {paysItself ? (
-        <Banner
-          icon={CreditCard}
-          text={t(charge.at > now ? 'autoPay.coming' : 'autoPay.charging', {
-            ...format.moment(charge.at),
-            session: date,
-            price: format.price(plan),
-          })}
-        />
-      ) : (
-        charge && <Banner tone="warning" text={t(`autoPay.${charge.state}`)} />
-      )}
-      {payable && (offersEarly || !paysItself) && (
+      {payable && (
         <Button
           icon={CreditCard}
           label={t('plans.pay', {date})}
@@ -49,7 +32,7 @@ export function PayHour({plan, at, now, offersEarly, onPay}: PayHourProps) {
           }
         />
       )}
-      {!paysItself && (
+      {!chargeTimeOf(plan, at, now) && (
         <Text variant="caption" color="muted" centered>
           {payable
             ? t('plans.payBy', format.moment(payBy(at)))

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {otherParty} from '../../../domain/booking/booking';
+import {chargeTimeOf} from '../../../domain/plans/autoPay';
 import {
   nextHourOf,
   startOfHour,
@@ -16,6 +17,7 @@ import {Touchable} from '../../components/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {useSide} from '../../hooks/useUser';
 import {useFormat} from '../../hooks/useFormat';
+import {ChargeStatus} from './ChargeStatus';
 import {ClockShifts} from './ClockShifts';
 import {HourTag} from './HourTag';
 import {PayHour} from './PayHour';
@@ -80,13 +82,18 @@ export function PlanCard({plan, now, unnamed}: PlanCardProps) {
         <Button label={t('plans.seeOffer')} onPress={open} />
       )}
       {side === 'patient' && unpaid !== undefined && (
-        <PayHour
-          plan={plan}
-          at={unpaid}
-          now={now}
-          onPay={checkout => navigation.navigate('Checkout', checkout)}
-        />
+        <ChargeStatus plan={plan} at={unpaid} now={now} />
       )}
+      {side === 'patient' &&
+        unpaid !== undefined &&
+        !chargeTimeOf(plan, unpaid, now) && (
+          <PayHour
+            plan={plan}
+            at={unpaid}
+            now={now}
+            onPay={checkout => navigation.navigate('Checkout', checkout)}
+          />
+        )}
     </Card>
   );
 }

@@ -74,7 +74,7 @@ test('a new card replaces the old one once the bank accepts it, even if the phon
   world.clock.now += 5 * MINUTE;
   await pay.sweep();
   expect(cards.atProcessor()).toEqual(['3184']);
-  world.clock.now += HOUR;
+  world.clock.now += DAY;
   await pay.sweep();
   expect(await cards.of(ana)).toMatchObject({
     card: {last4: '3184'},

@@ -1,5 +1,5 @@
 import type {CardConsent} from '../../../../domain/account/cardConsent';
-import {HOUR, MINUTE} from '../../../../domain/core/time';
+import {DAY, MINUTE} from '../../../../domain/core/time';
 import type {CardSummary} from '../../../../domain/payments/savedCard';
 import {endAutoPayOf} from '../../account/cardConsent';
 import {savedCards} from '../../collections';
@@ -7,9 +7,11 @@ import {conflict, retryOnConflict} from '../../core/conflicts';
 import type {Context} from '../../core/context';
 import {readDocument} from '../../core/readDocument';
 
-/** How long the sweep looks out for a card whose phone never reported it. */
-const AWAITED_FOR = HOUR;
-const LOOK_EVERY = 5 * MINUTE;
+const FIRST_LOOK = 5 * MINUTE;
+
+/** For a day, ever more rarely, the sweep looks for a card that its phone never reported. */
+const nextLookAt = ({grantedAt}: CardConsent, now: number) =>
+  now < grantedAt + DAY ? now + Math.max(FIRST_LOOK, now - grantedAt) : null;
 
 export const readSavedCard = ({db}: Context, patientId: string) =>
   readDocument(savedCards(db).doc(patientId));
@@ -40,9 +42,8 @@ export const settleCard = (
       return null;
     }
     const [card = null, ...replaced] = held;
-    const looksAgain =
-      replaced.length > 0 || now() < consent.grantedAt + AWAITED_FOR;
-    const settleAt = looksAgain ? now() + LOOK_EVERY : null;
+    const settleAt =
+      replaced.length > 0 ? now() + FIRST_LOOK : nextLookAt(consent, now());
     await db.batch().update(stored.ref, {card, settleAt}, unchanged).commit();
     await Promise.all(replaced.map(({ref}) => cards.detachCard(ref)));
     return card;
@@ -64,7 +65,7 @@ export const expectCard = (
       throw conflict();
     }
     const customerRef = saved?.customerRef ?? (await cards.addCustomer());
-    const awaited = {consent, settleAt: now() + LOOK_EVERY};
+    const awaited = {consent, settleAt: now() + FIRST_LOOK};
     const batch = db.batch();
     if (saved) {
       batch.update(stored.ref, awaited, {lastUpdateTime: stored.updateTime});

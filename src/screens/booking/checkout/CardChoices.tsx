@@ -2,6 +2,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import {useTranslation} from 'react-i18next';
 import {Choice} from '../../../components/Choice';
 import {Column} from '../../../components/Layout';
+import {useHasAutoPay} from '../../payments/AutoPayEnds';
 import type {useCardChoice} from './useCardChoice';
 
 interface CardChoicesProps {
@@ -12,6 +13,10 @@ interface CardChoicesProps {
 export function CardChoices({cards, disabled}: CardChoicesProps) {
   const {t} = useTranslation();
   const {saved, paying, saves, setSaves, setWantsOther} = cards;
+  const terms = [t('savedCard.terms')];
+  if (useHasAutoPay()) {
+    terms.push(t('savedCard.planFollows'));
+  }
 
   return (
     <Column>
@@ -38,7 +43,7 @@ export function CardChoices({cards, disabled}: CardChoicesProps) {
         <Choice
           role="checkbox"
           label={t(saved ? 'savedCard.saveInstead' : 'savedCard.saveForLater')}
-          description={t('savedCard.terms')}
+          description={terms.join(' ')}
           selected={saves}
           disabled={disabled}
           onPress={() => setSaves(!saves)}
