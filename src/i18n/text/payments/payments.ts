@@ -1,6 +1,6 @@
 export const es = {
   title: 'Pagos',
-  linkText: 'Tu tarjeta, recibos y reembolsos',
+  linkText: 'Tus recibos y reembolsos, y tu tarjeta',
   none: 'Aún no tienes pagos',
   noneText: 'Cuando reserves una sesión, su recibo aparecerá aquí.',
   findTherapist: 'Buscar terapeuta',
@@ -67,7 +67,7 @@ export const es = {
 
 export const en: typeof es = {
   title: 'Payments',
-  linkText: 'Your card, receipts and refunds',
+  linkText: 'Your receipts and refunds, and your card',
   none: 'No payments yet',
   noneText: 'When you book a session, its receipt will appear here.',
   findTherapist: 'Find a therapist',
@@ -135,7 +135,7 @@ export const en: typeof es = {
 
 export const pt: typeof es = {
   title: 'Pagamentos',
-  linkText: 'Seu cartão, recibos e reembolsos',
+  linkText: 'Seus recibos e reembolsos, e seu cartão',
   none: 'Você ainda não tem pagamentos',
   noneText: 'Quando você reservar uma sessão, o recibo aparecerá aqui.',
   findTherapist: 'Buscar terapeuta',
