@@ -24,8 +24,8 @@ test('documents, the archive and the exports', async ({newPhone, server}) => {
   await phone.shoot('archive-offline', 'El archivo tiene tus historias');
 
   const hers = await newPhone(patient);
-  await card(hers, 'Tus recibos y reembolsos').click();
-  await card(hers, 'Sara Quintero').first().click();
+  await hers.tap(/^Pagos/);
+  await hers.tap(/Sara Quintero.*Recibo/);
   await hers.tap('Recibo para tu seguro');
   await hers.tap('Crear PDF');
   await hers.shoot('insurer-receipt', 'No es una factura');

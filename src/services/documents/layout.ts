@@ -102,7 +102,7 @@ function stripsOf(block: Block, span: Span): Strip[] {
 
   switch (block.kind) {
     case 'title':
-      return paragraph(span, 'title', block.text);
+      return [...paragraph(span, 'title', block.text), space(4)];
     case 'section':
       return keptWithNext([
         space(20),
@@ -126,6 +126,7 @@ function stripsOf(block: Block, span: Span): Strip[] {
       return [
         space(10),
         ...tableIn(span, block.columns, block.rows, block.total),
+        space(6),
       ];
     case 'signature':
       return keptTogether([

@@ -71,7 +71,7 @@ test('a therapist cancels a session, sees and exports their earnings, and enters
   await server.session(
     await server.patient({displayName: 'Iván Roca'}),
     therapist,
-    startAt,
+    startAt + 1,
   );
   const longAgo = startAt - 300 * DAY;
   await server.session(
@@ -81,7 +81,7 @@ test('a therapist cancels a session, sees and exports their earnings, and enters
   );
   const phone = await newPhone(therapist, {timezoneId: therapist.timezone});
 
-  await phone.button(/^\d\d:\d\d Elena Paz/).click();
+  await phone.button('Ver la sesión').click();
   await phone.button('Cancelar la sesión').click();
   await expect(phone.text('Le devolveremos todo a Elena Paz')).toBeVisible();
   await phone.button('Sí, cancelarla').click();

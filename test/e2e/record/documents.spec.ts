@@ -102,8 +102,8 @@ test('a patient makes a receipt for their insurer', async ({
   const phone = await newPhone(patient);
   const sent = [];
   phone.page.on('request', request => sent.push(request.postData()));
-  await card(phone, 'Tus recibos y reembolsos').click();
-  await card(phone, 'Sara Quintero').click();
+  await phone.button(/^Pagos/).click();
+  await card(phone, /Sara Quintero.*Recibo/).click();
   await phone.button('Recibo para tu seguro').click();
   await phone.button('Crear PDF').click();
   await expect(phone.page.getByRole('dialog').getByRole('alert')).toBeVisible();

@@ -17,7 +17,7 @@ export const es = {
   service: 'Servicio',
   concept: 'Concepto',
   amount: 'Importe',
-  session: 'Sesión de psicología por videollamada, {{minutes}} minutos',
+  session: 'Sesión de psicología por videollamada\n{{minutes}} minutos',
   total: 'Total, descontadas las devoluciones',
   outcomes: {
     held: 'La sesión se realizó.',
@@ -49,7 +49,7 @@ export const en: typeof es = {
   service: 'Service',
   concept: 'Description',
   amount: 'Amount',
-  session: 'Psychology session by video call, {{minutes}} minutes',
+  session: 'Psychology session by video call\n{{minutes}} minutes',
   total: 'Total, less what goes back',
   outcomes: {
     held: 'The session was held.',
@@ -81,7 +81,7 @@ export const pt: typeof es = {
   service: 'Serviço',
   concept: 'Descrição',
   amount: 'Valor',
-  session: 'Sessão de psicologia por videochamada, {{minutes}} minutos',
+  session: 'Sessão de psicologia por videochamada\n{{minutes}} minutos',
   total: 'Total, descontadas as devoluções',
   outcomes: {
     held: 'A sessão foi realizada.',

@@ -5,14 +5,14 @@ import type {TimelineRow} from '../../../../domain/record/timeline';
 import {onlyIf, type Block} from '../../../services/documents/document';
 import type {Wording} from './useWording';
 
-const asText = (line: {label: string; text: string}): Block => ({
+const asText = (line: {label?: string; text: string}): Block => ({
   kind: 'text',
   ...line,
 });
 
 /** Short answers that follow one another share a row. */
 function formBlocks(filled: FilledForm, {t, format}: Wording): Block[] {
-  const {text = ''} = filled.form;
+  const paragraphs = filled.form.text?.split(/\n{2,}/) ?? [];
   const sections = wordAnswers(filled, format.language).flatMap(
     ({title, lines}): Block[] => {
       const blocks: Block[] = [];
@@ -33,7 +33,7 @@ function formBlocks(filled: FilledForm, {t, format}: Wording): Block[] {
       return title ? [{kind: 'inset', title, blocks}] : blocks;
     },
   );
-  return [...onlyIf(text, {kind: 'text', text}), ...sections];
+  return [...paragraphs.map(text => asText({text})), ...sections];
 }
 
 function bodyOf(entry: Entry, wording: Wording): Block[] {
