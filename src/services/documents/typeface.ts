@@ -33,6 +33,10 @@ const CODE_START = '[U+';
 const UNUSUAL = /\[(?=U\+)|[^\n -~]/gu;
 const CODE_OR_CHARACTER = /\[U\+\w+\]|./g;
 
+/** An accent of its own stands at one height, where a tall letter or another accent would hide it. */
+const isHidden = (character: string, before = '') =>
+  /[\u0300-\u036f]/.test(character) && !/[acegm-su-zɨʉ]/.test(before);
+
 /**
  * Text that the font can draw. A character that it lacks becomes its code, as `[U+1F600]`, and so
  * does a bracket that would look like the start of one. Nothing is lost.
@@ -42,9 +46,11 @@ export const printable = (text: string): string =>
     .normalize('NFC')
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(/\t/g, '    ')
-    .replace(UNUSUAL, character => {
+    .replace(UNUSUAL, (character, at: number, all: string) => {
       const point = character.codePointAt(0)!;
-      return character !== '[' && FACES.regular.glyphs.has(point)
+      return character !== '[' &&
+        !isHidden(character, all[at - 1]) &&
+        FACES.regular.glyphs.has(point)
         ? character
         : `${CODE_START}${hexOf(point)}]`;
     });

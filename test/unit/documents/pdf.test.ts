@@ -42,6 +42,12 @@ test('any text can be read back from what is printed', () => {
   );
 });
 
+test('an accent that its letter would hide is written as a code', () => {
+  expect(printable('hag\u0303ua G\u0303 N\u0303')).toBe(
+    'hag\u0303ua G[U+0303] Ñ',
+  );
+});
+
 test.each([
   ['an entry', text => entriesOf([text])[0]],
   ['a notice', text => ({kind: 'notice', text})],
