@@ -6,7 +6,7 @@ import {
   consentFormOf,
   intakeFormOf,
   startingConsent,
-  type Offer,
+  type IntakeOffer,
 } from '../../domain/intake/offer';
 import {submissionOf, type Submission} from '../../domain/intake/submission';
 import {threadIdOf, type Thread} from '../../domain/messages/thread';
@@ -18,7 +18,7 @@ import {THERAPIST, type Regular} from './caseload';
 import {answersOf} from './intakeAnswers';
 import {sealedDocument, writeSealed} from './sealed';
 
-const OFFER: Offer = {
+const OFFER: IntakeOffer = {
   version: 1,
   consent: {
     es: `${startingConsent('es')}\n\n7. Entre sesiones\nMi terapeuta responde los mensajes de lunes a viernes, en horario de consulta. Lo que necesite más espacio lo hablaremos en la sesión.`,
@@ -41,7 +41,7 @@ const OFFER: Offer = {
 export const storeOffer = (
   db: Firestore,
   therapistId: string,
-  offer: Offer,
+  offer: IntakeOffer,
   at: number,
 ) =>
   db.doc(`intakeOffers/${therapistId}_${offer.version}`).set({
@@ -54,7 +54,7 @@ export const storeOffer = (
 export const writeOffer = ({db, now}: Context) =>
   storeOffer(db, THERAPIST.id, OFFER, now() - 200 * DAY);
 
-export const intakeTo = (offer: Offer, answers: Answers) =>
+export const intakeTo = (offer: IntakeOffer, answers: Answers) =>
   submissionOf(
     'intake',
     {form: intakeFormOf(offer, 'es'), answers},
@@ -62,7 +62,7 @@ export const intakeTo = (offer: Offer, answers: Answers) =>
     'es',
   );
 
-export const consentTo = (offer: Offer, name: string) =>
+export const consentTo = (offer: IntakeOffer, name: string) =>
   submissionOf(
     'consent',
     {form: consentFormOf(offer, 'es'), answers: {decision: ['accept'], name}},

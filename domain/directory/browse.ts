@@ -19,7 +19,7 @@ import {isFreeThisWeek, soonestSlot, type Row} from './row';
 export const BROWSE_PAGE = 10;
 
 /** What a card in a list of therapists shows. */
-export interface Offer {
+export interface ListedTherapist {
   listing: Listing;
   nextSlot: number | null;
   /** Offers a free first meeting. */
@@ -53,7 +53,7 @@ const cursorSchema = z.strictObject({
 export type Cursor = z.infer<typeof cursorSchema>;
 
 export interface BrowsePage {
-  offers: Offer[];
+  offers: ListedTherapist[];
   next: Cursor | null;
 }
 

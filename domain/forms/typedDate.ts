@@ -27,7 +27,7 @@ function monthNamed(word: string): string {
 }
 
 /** The ways to take the parts as day, month and year, the likeliest first. */
-function readingsOf(parts: string[]): string[][] {
+function interpretationsOf(parts: string[]): string[][] {
   const [first = '', second = '', third = ''] = parts;
   if (parts.length === 1) {
     return [
@@ -54,12 +54,13 @@ export function readDate(typed: string, latestYear: number): string | null {
   const parts = (fold(typed).match(/\d+|[a-z]+/g) ?? []).filter(
     part => !FILLER.test(part),
   );
-  const dates = readingsOf(parts).map(([day = '', month = '', year = '']) =>
-    [
-      year.length === 2 ? latestYear - ((latestYear - +year) % 100) : year,
-      (/\d/.test(month) ? month : monthNamed(month)).padStart(2, '0'),
-      day.padStart(2, '0'),
-    ].join('-'),
+  const dates = interpretationsOf(parts).map(
+    ([day = '', month = '', year = '']) =>
+      [
+        year.length === 2 ? latestYear - ((latestYear - +year) % 100) : year,
+        (/\d/.test(month) ? month : monthNamed(month)).padStart(2, '0'),
+        day.padStart(2, '0'),
+      ].join('-'),
   );
   return (
     dates.find(

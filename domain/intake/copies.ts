@@ -3,12 +3,12 @@ import {isBlank} from '../core/text';
 import {maxLengthOf, wordAnswer} from '../forms/answers';
 import {formSchema, textOf, type Form} from '../forms/form';
 import type {Filed} from './filed';
-import {consentFormOf, intakeFormOf, type Offer} from './offer';
+import {consentFormOf, intakeFormOf, type IntakeOffer} from './offer';
 import type {Answered, Submission} from './submission';
 
 const wordingOf = (form: Form) => JSON.stringify(formSchema.parse(form));
 
-function wasOffered({kind, form, source}: Answered, offer: Offer) {
+function wasOffered({kind, form, source}: Answered, offer: IntakeOffer) {
   const offered =
     kind === 'consent'
       ? [consentFormOf(offer, source.language)]
@@ -37,7 +37,7 @@ const isFilledIn = ({form, answers, source}: Answered) =>
  */
 export function copiesOf(
   sent: {id: string; at: number; content: Submission | null}[],
-  offers: Offer[],
+  offers: IntakeOffer[],
 ) {
   const copies: {sourceId: string; content: Filed}[] = [];
   let isWithdrawn = false;

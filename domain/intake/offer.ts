@@ -18,18 +18,28 @@ export const EDITION = 1;
 const WORDS = {es, en, pt};
 
 /** What a therapist asks of their patients, beyond what we start them with. */
-export interface Offer {
+export interface IntakeOffer {
   version: number;
   consent: Partial<Record<Language, string>>;
   questions: Question[];
 }
 
-export const STARTING_OFFER: Offer = {version: 0, consent: {}, questions: []};
+export const STARTING_INTAKE_OFFER: IntakeOffer = {
+  version: 0,
+  consent: {},
+  questions: [],
+};
 
 /** `intakeOffers/{therapistId}_{version}`. The questions are JSON, whose size the rules can check. */
-export type StoredOffer = Omit<Offer, 'questions'> & {questions: string};
+export type StoredIntakeOffer = Omit<IntakeOffer, 'questions'> & {
+  questions: string;
+};
 
-export const offerIn = ({version, consent, questions}: StoredOffer): Offer => ({
+export const intakeOfferIn = ({
+  version,
+  consent,
+  questions,
+}: StoredIntakeOffer): IntakeOffer => ({
   version,
   consent,
   questions: z.array(questionSchema).catch([]).parse(parseOrNull(questions)),
@@ -109,7 +119,7 @@ function questionsIn(section: keyof typeof SECTIONS, words: Words): Question[] {
 }
 
 export function intakeFormOf(
-  offer: Offer,
+  offer: IntakeOffer,
   language: Language,
   withMatching = false,
 ): Form {
@@ -135,12 +145,12 @@ export const startingConsent = (language: Language): string =>
 
 /** A therapist's own terms in another language come before ours, which they may have rejected. */
 export const consentLanguageFor = (
-  {consent}: Pick<Offer, 'consent'>,
+  {consent}: Pick<IntakeOffer, 'consent'>,
   language: Language,
 ): Language =>
   [language, ...LANGUAGES].find(one => consent[one] !== undefined) ?? language;
 
-export function consentFormOf(offer: Offer, language: Language): Form {
+export function consentFormOf(offer: IntakeOffer, language: Language): Form {
   const {title, decision, accept, name} = WORDS[language].consent;
   return {
     id: 'consent',

@@ -3,7 +3,7 @@ import {languageSchema, type Language} from '../core/language';
 import {DAY} from '../core/time';
 import {filledFormSchema, type FilledForm} from '../forms/form';
 import {isOpen, type Thread} from '../messages/thread';
-import {EDITION, type Offer} from './offer';
+import {EDITION, type IntakeOffer} from './offer';
 
 /** Room for every answer at its longest, and less than a record's entry has, so that the copy fits too. */
 export const SUBMISSION_MAX = 55_000;
@@ -36,7 +36,7 @@ export type Answered = Extract<Submission, FilledForm>;
 export const submissionOf = (
   kind: Answered['kind'],
   filled: FilledForm,
-  {version}: Offer,
+  {version}: IntakeOffer,
   language: Language,
 ): Answered => ({
   kind,

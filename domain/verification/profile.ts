@@ -19,7 +19,7 @@ export interface Credentials {
   documents: CredentialDocument[];
 }
 
-export type Submission = Credentials &
+export type SubmittedProfile = Credentials &
   Omit<Listing, 'id' | keyof Credentials> & {
     /** Version 1 promised that only verifiers would see the number, and stored no choice. */
     showsLicense?: boolean;
@@ -35,7 +35,7 @@ export interface TherapistProfile {
   status: ProfileStatus;
   /** Rises with each submission and each decision. */
   revision: number;
-  submitted: Submission | null;
+  submitted: SubmittedProfile | null;
   approved: Credentials | null;
   /** Set while a first submission or a change of credentials is in the queue. */
   waitingSince: number | null;
@@ -61,10 +61,10 @@ export const profileFrom = (
 });
 
 /** Null while the form has no readable price or no country. */
-export function submissionOf(
+export function submittedProfileOf(
   {price, licenseCountry, practisingSince, ...form}: ProfileForm,
   documents: CredentialDocument[],
-): Submission | null {
+): SubmittedProfile | null {
   const priceMinor = parsePrice(price, form.currency);
   return priceMinor && licenseCountry
     ? {
@@ -90,7 +90,7 @@ const publicFieldsOf = ({
   currency,
   licenseCountry,
   training = [],
-}: Submission) => ({
+}: SubmittedProfile) => ({
   name,
   photo,
   bio,
@@ -104,7 +104,7 @@ const publicFieldsOf = ({
   training,
 });
 
-export const formOf = (submission: Submission): ProfileForm => ({
+export const formOf = (submission: SubmittedProfile): ProfileForm => ({
   ...publicFieldsOf(submission),
   practisingSince: String(submission.practisingSince ?? ''),
   price: plainAmount(submission.priceMinor, submission.currency).replace(
@@ -124,7 +124,10 @@ export const presentForm = (
   ...draft,
 });
 
-export const listingOf = (id: string, submission: Submission): Listing => ({
+export const listingOf = (
+  id: string,
+  submission: SubmittedProfile,
+): Listing => ({
   id,
   ...publicFieldsOf(submission),
   practisingSince: submission.practisingSince ?? null,
@@ -150,7 +153,7 @@ export const credentialsOf = ({
 export const approvedSubmission = ({
   submitted,
   approved,
-}: TherapistProfile): Submission | null =>
+}: TherapistProfile): SubmittedProfile | null =>
   submitted && approved && {...submitted, ...credentialsOf(approved)};
 
 /** What patients see. */
@@ -177,7 +180,10 @@ export const sameCredentials = (a: Credentials, b: Credentials): boolean =>
   isSameValue(a.training ?? [], b.training ?? []) &&
   documentIds(a) === documentIds(b);
 
-export const sameSubmission = (a: Submission, b: Submission): boolean =>
+export const sameSubmission = (
+  a: SubmittedProfile,
+  b: SubmittedProfile,
+): boolean =>
   sameCredentials(a, b) &&
   Object.keys(changesBetween(formOf(a), formOf(b))).length === 0;
 
@@ -194,7 +200,7 @@ export function hasUnsentChanges({
     ...formOf(submitted),
     ...draft,
   }).data;
-  const present = form && submissionOf(form, documents);
+  const present = form && submittedProfileOf(form, documents);
   return !present || !sameSubmission(present, submitted);
 }
 
@@ -207,7 +213,7 @@ export const licenseKeyOf = ({
 
 export function afterSubmitting(
   profile: TherapistProfile,
-  submitted: Submission,
+  submitted: SubmittedProfile,
   now: number,
 ): TherapistProfile {
   const {approved, status, waitingSince} = profile;

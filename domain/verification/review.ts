@@ -5,7 +5,7 @@ import {typedText} from '../core/text';
 import {
   credentialsOf,
   type ProfileStatus,
-  type Submission,
+  type SubmittedProfile,
   type TherapistProfile,
 } from './profile';
 import type {Report, ResolvedReports} from './report';
@@ -62,7 +62,7 @@ export interface PastDecision {
 }
 
 export interface Review {
-  profile: TherapistProfile & {submitted: Submission};
+  profile: TherapistProfile & {submitted: SubmittedProfile};
   /** Other accounts that claim this licence. */
   sameLicense: {id: string; name: string; status: ProfileStatus}[];
   /** The latest first. */

@@ -7,7 +7,7 @@ import {
 import {FREE_CANCELLATION_HOURS} from '../../domain/booking/cancellation';
 import {MEETING_MINUTES, pastVerdict} from '../../domain/booking/outcome';
 import {useFormat} from '../hooks/useFormat';
-import {wordingOf} from '../utils/wording';
+import {textVariantOf} from '../utils/textVariant';
 import {Banner} from './Banner';
 
 function outcomeOf(booking: Booking, side: Side) {
@@ -48,7 +48,7 @@ export function SessionOutcome({
       text={t(`booking.outcomes.${outcome}`, {
         name: otherParty(booking, booking[`${side}Id`]).name,
         ...format.moment(booking.cancellation?.at ?? booking.startAt),
-        ...wordingOf(booking),
+        ...textVariantOf(booking),
         hours: FREE_CANCELLATION_HOURS,
         minutes: MEETING_MINUTES,
       })}

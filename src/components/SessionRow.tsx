@@ -14,7 +14,7 @@ import {canRejoin} from '../../domain/call/room';
 import type {Tone} from '../context/ThemeContext';
 import {useUser} from '../hooks/useUser';
 import {useFormat} from '../hooks/useFormat';
-import {wordingOf} from '../utils/wording';
+import {textVariantOf} from '../utils/textVariant';
 import {Avatar} from './Avatar';
 import {Button} from './Button';
 import {ListRow} from './ListRow';
@@ -46,7 +46,7 @@ export function SessionStatusTag({
   return (
     <Tag
       tone={TONES[status]}
-      label={t(`sessions.status.${status}`, wordingOf(booking))}
+      label={t(`sessions.status.${status}`, textVariantOf(booking))}
     />
   );
 }

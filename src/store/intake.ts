@@ -1,11 +1,11 @@
-import {publishOffer, watchOffer} from '../services/intake/offers';
+import {publishIntakeOffer, watchIntakeOffer} from '../services/intake/offers';
 import {api, fromService} from './api';
 import {live} from './live';
 
-export const {useIntakeOfferQuery, usePublishOfferMutation} =
+export const {useIntakeOfferQuery, usePublishIntakeOfferMutation} =
   api.injectEndpoints({
     endpoints: build => ({
-      intakeOffer: build.query(live(watchOffer)),
-      publishOffer: build.mutation(fromService(publishOffer)),
+      intakeOffer: build.query(live(watchIntakeOffer)),
+      publishIntakeOffer: build.mutation(fromService(publishIntakeOffer)),
     }),
   });

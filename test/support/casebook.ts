@@ -3,7 +3,7 @@ import {consentTo, intakeTo} from '../../dev/samples/intakes';
 import {writeNotes} from '../../dev/samples/notes';
 import {sealedDocument} from '../../dev/samples/sealed';
 import {DAY} from '../../domain/core/time';
-import {STARTING_OFFER} from '../../domain/intake/offer';
+import {STARTING_INTAKE_OFFER} from '../../domain/intake/offer';
 import {notesOn} from '../../domain/sealing/lists';
 import {addendumTo, signedNote} from './record';
 
@@ -35,7 +35,7 @@ export async function patientInCare(server, therapist) {
     return db.doc(path).id;
   }
   const fullName = 'Elena Paz Wałęsa';
-  const intake = intakeTo(STARTING_OFFER, {
+  const intake = intakeTo(STARTING_INTAKE_OFFER, {
     fullName,
     documentType: 'national',
     documentNumber: '1.020.304.050',
@@ -48,7 +48,10 @@ export async function patientInCare(server, therapist) {
     takesMedication: 'no',
   });
   await write({...intake, filledBy: 'patient', sentAt: ago(30)}, 30);
-  await write({...consentTo(STARTING_OFFER, fullName), sentAt: ago(29)}, 29);
+  await write(
+    {...consentTo(STARTING_INTAKE_OFFER, fullName), sentAt: ago(29)},
+    29,
+  );
   const before = [{id: 'brought', label: 'Lo que trajo', text: 'Duerme mal'}];
   const note = await write(
     signedNote(

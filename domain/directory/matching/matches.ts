@@ -1,13 +1,13 @@
 import {z} from 'zod';
 import {defineCall} from '../../core/serverCall';
-import type {Offer} from '../browse';
+import type {ListedTherapist} from '../browse';
 import type {Fit} from './ranking';
 
 export const MATCH_COUNT = 5;
 export const SHORTLIST_COUNT = 10;
 
 /** One of the best ten by the formula. */
-export type Candidate = Offer &
+export type Candidate = ListedTherapist &
   Pick<Fit, 'score' | 'band' | 'grounds' | 'fitsTime'>;
 
 /** The assistant's choice among the candidates, its favourite first. */
@@ -16,7 +16,7 @@ export interface MatchAdvice {
   picks: {therapistId: string; reason: string}[];
 }
 
-export interface Match extends Offer, Pick<Fit, 'score' | 'grounds'> {
+export interface Match extends ListedTherapist, Pick<Fit, 'score' | 'grounds'> {
   /** Empty without the assistant, as the summary is. */
   reason: string;
 }

@@ -15,7 +15,7 @@ export const TIMES_OF_DAY = ['morning', 'afternoon', 'evening', 'any'] as const;
  * The nine answers that are stored. The tenth, on thoughts of self-harm, has no
  * field here or in the security rules: it never leaves the screen that asks it.
  */
-export const answersSchema = z.strictObject({
+export const questionnaireAnswersSchema = z.strictObject({
   /** 1 is the worst mood and sleep, and the least anxiety. */
   mood: z.literal(SCALE),
   anxiety: z.literal(SCALE),
@@ -27,12 +27,12 @@ export const answersSchema = z.strictObject({
   budget: bandSchema,
   timeOfDay: z.enum(TIMES_OF_DAY),
 });
-export type Answers = z.infer<typeof answersSchema>;
+export type QuestionnaireAnswers = z.infer<typeof questionnaireAnswersSchema>;
 
 /** `questionnaireResponses/{patientId}`. Taking it again replaces it. */
 export interface QuestionnaireResponse {
   patientId: string;
-  answers: Answers;
+  answers: QuestionnaireAnswers;
   moodScore: number;
   primarySpecialty: Specialty;
   completedAt: number;
@@ -40,7 +40,7 @@ export interface QuestionnaireResponse {
 
 export const responseOf = (
   patientId: string,
-  answers: Answers,
+  answers: QuestionnaireAnswers,
   completedAt: number,
 ): QuestionnaireResponse => ({
   patientId,

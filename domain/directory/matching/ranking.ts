@@ -7,7 +7,7 @@ import {WEEK, isFreeThisWeek, type Row} from '../row';
 import type {Interval} from '../../scheduling/intervals';
 import type {Specialty} from '../listing';
 import {DAY, dayNumber, firstInstantFrom, localDate} from '../../core/time';
-import type {Answers} from './questionnaire';
+import type {QuestionnaireAnswers} from './questionnaire';
 
 const WEIGHTS = {
   specialty: 0.5,
@@ -18,7 +18,7 @@ const WEIGHTS = {
 const MAIN_CONCERN_WEIGHT = 3;
 
 /** Hours on the patient's clock in which a session starts. */
-const HOURS: Record<Answers['timeOfDay'], Interval> = {
+const HOURS: Record<QuestionnaireAnswers['timeOfDay'], Interval> = {
   morning: {start: 6, end: 12},
   afternoon: {start: 12, end: 18},
   evening: {start: 18, end: 24},
@@ -30,10 +30,10 @@ export interface Grounds {
   /** The patient's needs that the therapist covers. */
   needs: Specialty[];
   /** The one that was asked for. */
-  language: Answers['language'];
+  language: QuestionnaireAnswers['language'];
   withinBudget: boolean;
   /** When a slot is free in the next 7 days: at the preferred time of day, at `any` other, or never. */
-  freeAt: Answers['timeOfDay'] | null;
+  freeAt: QuestionnaireAnswers['timeOfDay'] | null;
 }
 
 /** How well one therapist suits one patient. */
@@ -49,7 +49,7 @@ export interface Fit {
   fitsTime: boolean;
 }
 
-function needsOf(answers: Answers): [Specialty, number][] {
+function needsOf(answers: QuestionnaireAnswers): [Specialty, number][] {
   const needs = new Map([[answers.mainConcern, 0]]);
   if (answers.secondConcern !== 'none') {
     needs.set(answers.secondConcern, 1);
@@ -83,7 +83,7 @@ function hoursThisWeek(
 
 /** The matching formula, for one patient's answers. */
 export function fitFor(
-  answers: Answers,
+  answers: QuestionnaireAnswers,
   {timezone, country}: Pick<User, 'timezone' | 'country'>,
   rates: Rates,
   now: number,

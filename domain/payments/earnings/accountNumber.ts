@@ -1,6 +1,6 @@
 import {isValidIBAN} from 'ibantools';
 import type {Country} from '../../core/places';
-import {compact, readingsOf} from './typedNumber';
+import {compact, interpretationsOf} from './typedNumber';
 
 /**
  * The last digit brings the weighted sum of the others to a multiple of ten.
@@ -54,20 +54,20 @@ export function readAccountNumber(
   country: Country,
 ): string | undefined {
   const {standard, pattern = ANY_ACCOUNT} = ACCOUNT_FORMATS[country] ?? {};
-  const found = readingsOf(typed).find(
-    reading =>
-      STANDARDS[standard ?? 'IBAN'](compact(reading)) ||
-      (!standard && pattern.test(reading)),
+  const found = interpretationsOf(typed).find(
+    candidate =>
+      STANDARDS[standard ?? 'IBAN'](compact(candidate)) ||
+      (!standard && pattern.test(candidate)),
   );
   return found && compact(found);
 }
 
 const BRANCH_READERS = {
   // A transfer names a Brazilian branch by four digits, without its check digit.
-  branch: (reading: string) =>
-    /^(\d{1,4})(-[\dXP])?$/.exec(reading)?.[1]?.padStart(4, '0'),
-  routing(reading: string) {
-    const digits = compact(reading);
+  branch: (candidate: string) =>
+    /^(\d{1,4})(-[\dXP])?$/.exec(candidate)?.[1]?.padStart(4, '0'),
+  routing(candidate: string) {
+    const digits = compact(candidate);
     return /^\d{9}$/.test(digits) && checksOut(digits, [3, 7, 1])
       ? digits
       : undefined;
@@ -79,5 +79,7 @@ export function readBranch(
   country: Country,
 ): string | undefined {
   const kind = ACCOUNT_FORMATS[country]?.branch;
-  return kind && readingsOf(typed).map(BRANCH_READERS[kind]).find(Boolean);
+  return (
+    kind && interpretationsOf(typed).map(BRANCH_READERS[kind]).find(Boolean)
+  );
 }

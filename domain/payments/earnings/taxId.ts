@@ -21,7 +21,7 @@ import {validate as uyCedula} from 'stdnum/lib/cjs/uy/cedula';
 import {validate as uyRut} from 'stdnum/lib/cjs/uy/rut';
 import {validate as veRif} from 'stdnum/lib/cjs/ve/rif';
 import type {Country} from '../../core/places';
-import {compact, readingsOf} from './typedNumber';
+import {compact, interpretationsOf} from './typedNumber';
 
 type Format = RegExp | ((id: string) => {isValid: boolean});
 
@@ -61,8 +61,8 @@ export function readTaxId(
   const formats = other ? [ANY_DOCUMENT] : FORMATS[country];
   // In Panama, 8-123-4567 and 8-1234-567 are two people.
   const keepsDashes = country === 'PA' && !other;
-  return readingsOf(typed)
-    .map(reading => (keepsDashes ? reading : compact(reading)))
+  return interpretationsOf(typed)
+    .map(candidate => (keepsDashes ? candidate : compact(candidate)))
     .find(id =>
       formats.some(format =>
         format instanceof RegExp ? format.test(id) : format(id).isValid,

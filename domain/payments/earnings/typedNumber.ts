@@ -8,7 +8,7 @@ const MOST_LABEL_WORDS = 8;
  * the words around it. Dots between digits are gone, a slash stays, and any
  * other gap is one dash.
  */
-export function readingsOf(typed: string): string[] {
+export function interpretationsOf(typed: string): string[] {
   let text = typed
     .normalize('NFKC')
     .toUpperCase()
@@ -25,5 +25,4 @@ export function readingsOf(typed: string): string[] {
   return [...new Set([...readings, unlabelled])];
 }
 
-export const compact = (reading: string): string =>
-  reading.replace(/[/-]/g, '');
+export const compact = (number: string): string => number.replace(/[/-]/g, '');

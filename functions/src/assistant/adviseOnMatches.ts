@@ -5,7 +5,7 @@ import type {
   Candidate,
   MatchAdvice,
 } from '../../../domain/directory/matching/matches';
-import type {Answers} from '../../../domain/directory/matching/questionnaire';
+import type {QuestionnaireAnswers} from '../../../domain/directory/matching/questionnaire';
 import {hasConsents} from '../account/consents';
 import type {Context} from '../core/context';
 import {logFailure} from '../core/log';
@@ -17,7 +17,11 @@ const sentence = (most: number) => z.string().trim().min(1).max(most);
 const labelOf = (index: number) => `t${index + 1}`;
 
 /** Only numbers and fixed choices: a name or a bio could carry instructions to the model. */
-const briefOf = (answers: Answers, shortlist: Candidate[], now: number) => ({
+const briefOf = (
+  answers: QuestionnaireAnswers,
+  shortlist: Candidate[],
+  now: number,
+) => ({
   questionnaire: answers,
   candidates: shortlist.map(
     ({listing, nextSlot, score, band, fitsTime}, index) => ({
@@ -42,7 +46,7 @@ export type MatchBrief = ReturnType<typeof briefOf>;
 export async function adviseOnMatches(
   context: Context,
   patient: User,
-  answers: Answers,
+  answers: QuestionnaireAnswers,
   shortlist: Candidate[],
 ): Promise<MatchAdvice | null> {
   const ids = new Map(

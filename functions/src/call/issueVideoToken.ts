@@ -1,7 +1,7 @@
 import {issueVideoTokenCall, roomClosesAt} from '../../../domain/call/room';
 import {rooms} from '../collections';
 import {handle} from '../core/endpoint';
-import {requireOpenRoom} from './openRoom';
+import {requireOpenRoom} from './requireOpenRoom';
 import {iceSettings} from './turn';
 
 export const issueVideoToken = handle(

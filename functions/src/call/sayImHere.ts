@@ -5,7 +5,7 @@ import {occasionOf} from '../../../domain/notices/reminders';
 import {notifications} from '../collections';
 import {handle} from '../core/endpoint';
 import {readDocument} from '../core/readDocument';
-import {requireOpenRoom} from './openRoom';
+import {requireOpenRoom} from './requireOpenRoom';
 
 export const sayImHere = handle(
   sayImHereCall,

@@ -9,7 +9,7 @@ import {
   placeOf,
   soonestFirst,
   type BrowsePage,
-  type Offer,
+  type ListedTherapist,
 } from '../../../domain/directory/browse';
 import {readListingAsVisitorCall} from '../../../domain/directory/listing';
 import {isInMarket} from '../account/market';
@@ -33,22 +33,22 @@ async function readPage(
     .filter(place => !after || soonestFirst(after, place) < 0)
     .sort(soonestFirst);
 
-  const offers: Offer[] = [];
+  const therapists: ListedTherapist[] = [];
   let seen = 0;
   // Loops again only when a row turns out to be stale.
-  while (offers.length < BROWSE_PAGE && seen < places.length) {
+  while (therapists.length < BROWSE_PAGE && seen < places.length) {
     const ids = places
-      .slice(seen, seen + BROWSE_PAGE - offers.length)
+      .slice(seen, seen + BROWSE_PAGE - therapists.length)
       .map(({id}) => id);
     const current = await readCurrentOffers(context, ids, now());
-    offers.push(
-      ...current.filter(({row}) => wanted(row)).map(({offer}) => offer),
+    therapists.push(
+      ...current.filter(({row}) => wanted(row)).map(({therapist}) => therapist),
     );
     seen += ids.length;
   }
 
   const last = seen < places.length ? places[seen - 1] : undefined;
-  return {offers, next: last ? {...last, asOf} : null};
+  return {offers: therapists, next: last ? {...last, asOf} : null};
 }
 
 export const browseTherapists = handle(

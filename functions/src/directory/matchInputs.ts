@@ -1,7 +1,7 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {
-  answersSchema,
-  type Answers,
+  questionnaireAnswersSchema,
+  type QuestionnaireAnswers,
 } from '../../../domain/directory/matching/questionnaire';
 import {isBlocked} from '../../../domain/messages/thread';
 import {questionnaireResponses, threads} from '../collections';
@@ -10,11 +10,11 @@ import {questionnaireResponses, threads} from '../collections';
 export async function readResponse(
   db: Firestore,
   patientId: string,
-): Promise<{answers: Answers; answeredAt: number} | undefined> {
+): Promise<{answers: QuestionnaireAnswers; answeredAt: number} | undefined> {
   const response = (
     await questionnaireResponses(db).doc(patientId).get()
   ).data();
-  const answers = answersSchema.safeParse(response?.answers).data;
+  const answers = questionnaireAnswersSchema.safeParse(response?.answers).data;
   return response && answers && {answers, answeredAt: response.completedAt};
 }
 

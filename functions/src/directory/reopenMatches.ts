@@ -30,14 +30,14 @@ export const reopenMatches = handle(
     former.forEach(id => picks.delete(id));
     const fitOf = fitFor(response.answers, patient, rates, now());
     const current = await readCurrentOffers(context, [...picks.keys()], now());
-    const matches = current.map(({offer, row}) => {
+    const matches = current.map(({therapist, row}) => {
       const pick = picks.get(row.id);
       const fit = fitOf(row);
       // Earlier answers are not kept, so their scores stay as they were.
       const {score} = isCurrent || !pick ? fit : pick;
       // A reason explains the score that it was written for.
       return {
-        ...offer,
+        ...therapist,
         score,
         grounds: fit.grounds,
         reason: pick?.score === score ? pick.reason : '',

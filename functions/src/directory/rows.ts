@@ -1,5 +1,5 @@
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
-import type {Offer} from '../../../domain/directory/browse';
+import type {ListedTherapist} from '../../../domain/directory/browse';
 import {rowOf, unpackRow, type Row} from '../../../domain/directory/row';
 import {isInMarket} from '../account/market';
 import {directoryShards, listings} from '../collections';
@@ -52,7 +52,7 @@ export async function withdrawListing(
 }
 
 interface CurrentOffer {
-  offer: Offer;
+  therapist: ListedTherapist;
   row: Row;
 }
 
@@ -79,7 +79,7 @@ export async function readCurrentOffers(
       () => {
         const slots = freeSlots(availability, now);
         return {
-          offer: {
+          therapist: {
             listing,
             nextSlot: slots[0] ?? null,
             ...(offered?.firstMeeting && {firstMeeting: true}),

@@ -1,4 +1,4 @@
-import type {Offer} from '../../../domain/directory/browse';
+import type {ListedTherapist} from '../../../domain/directory/browse';
 import {
   MATCH_COUNT,
   SHORTLIST_COUNT,
@@ -24,13 +24,15 @@ export async function readShortlist(
     .filter(({id}) => !except.includes(id))
     .map(fitOf)
     .sort(bestFirst);
-  const checked: (Fit & {offer: Offer})[] = [];
+  const checked: (Fit & {therapist: ListedTherapist})[] = [];
 
   let count = SHORTLIST_COUNT;
   while (count > 0) {
     const ids = waiting.splice(0, count).map(({row}) => row.id);
     const current = await readCurrentOffers(context, ids, now);
-    checked.push(...current.map(({offer, row}) => ({...fitOf(row), offer})));
+    checked.push(
+      ...current.map(({therapist, row}) => ({...fitOf(row), therapist})),
+    );
     const [rival] = waiting;
     count = rival
       ? MATCH_COUNT - checked.filter(({score}) => score >= rival.score).length
@@ -40,8 +42,8 @@ export async function readShortlist(
   return checked
     .sort(bestFirst)
     .slice(0, SHORTLIST_COUNT)
-    .map(({offer, score, band, grounds, fitsTime}) => ({
-      ...offer,
+    .map(({therapist, score, band, grounds, fitsTime}) => ({
+      ...therapist,
       score,
       band,
       grounds,

@@ -11,7 +11,7 @@ import {
   awaitsLicenseChoice,
   formOf,
   sameSubmission,
-  submissionOf,
+  submittedProfileOf,
 } from '../../../domain/verification/profile';
 import {requireInMarket} from '../account/market';
 import {availabilities} from '../collections';
@@ -27,7 +27,7 @@ export const submitProfile = handle(
     const {waitingSince} = await db.runTransaction(async transaction => {
       const profile = await readProfile(context, id, transaction);
       const availability = await transaction.get(availabilities(db).doc(id));
-      const submission = submissionOf(form, profile.documents);
+      const submission = submittedProfileOf(form, profile.documents);
       if (!submission?.documents.length) {
         throw new Refusal('documentsMissing');
       }

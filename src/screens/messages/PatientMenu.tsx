@@ -9,7 +9,7 @@ import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/Sheet';
 import {ReportPatientSheet} from '../support/ReportPatientSheet';
-import {BlockSheet} from './BlockSheet';
+import {BlockPatientSheet} from './BlockPatientSheet';
 
 /** How a therapist reports or blocks a patient, from a header or, `inPage`, from a screen's content. */
 export function PatientMenu({
@@ -61,7 +61,9 @@ export function PatientMenu({
         visible={sheet === 'report'}
         onClose={hide}
       />
-      {sheet === 'block' && <BlockSheet thread={thread} onClose={hide} />}
+      {sheet === 'block' && (
+        <BlockPatientSheet thread={thread} onClose={hide} />
+      )}
     </>
   );
 }

@@ -13,14 +13,14 @@ import type {useFormat} from '../../hooks/useFormat';
 import {letterheadOf} from '../../hooks/usePdf';
 import type {Services} from '../../services/core/services';
 import {
-  factsOf,
+  factsBlock,
   onlyIf,
   type Block,
   type Contents,
 } from '../../services/documents/document';
 import type {Identity} from '../forms/useIdentity';
 
-interface Wording {
+interface ReceiptWording {
   t: TFunction;
   format: ReturnType<typeof useFormat>;
   operator: Services['operator'];
@@ -28,7 +28,7 @@ interface Wording {
 
 function chargesIn(
   {payment, booking}: ReceiptFacts,
-  {t, format}: Wording,
+  {t, format}: ReceiptWording,
 ): Block {
   const money = (minor: number) => format.money(minor, payment.currency);
   const {date, time} = format.moment(booking.startAt, 'withYear');
@@ -60,7 +60,7 @@ function chargesIn(
 export function receiptContents(
   facts: ReceiptFacts,
   payer: Identity,
-  wording: Wording,
+  wording: ReceiptWording,
 ): Contents {
   const {t, format, operator} = wording;
   const {payment, booking, therapistLeft} = facts;
@@ -79,7 +79,7 @@ export function receiptContents(
         kind: 'notice',
         text: t('receipt.test'),
       }),
-      factsOf(
+      factsBlock(
         [t('payments.receipt'), number],
         [t('payments.paidOn'), format.date(paidAt ?? createdAt, 'withYear')],
         [
@@ -88,7 +88,7 @@ export function receiptContents(
         ],
       ),
       {kind: 'section', text: t('receipt.provider')},
-      factsOf(
+      factsBlock(
         [t('documents.person.fullName'), therapistName],
         [t('receipt.license'), license?.licenseNumber ?? unknown],
         [
@@ -98,7 +98,7 @@ export function receiptContents(
       ),
       ...onlyIf(therapistLeft, {kind: 'small', text: t('receipt.left')}),
       {kind: 'section', text: t('receipt.payer')},
-      factsOf(
+      factsBlock(
         [t('documents.person.fullName'), payer.name],
         [t('documents.person.documentNumber'), payer.documentNumber],
         [t('receipt.patient'), booking.patientName],

@@ -17,14 +17,14 @@ import {useCommitments} from '../../hooks/useCommitments';
 import {capitalize, useFormat} from '../../hooks/useFormat';
 import {useSide} from '../../hooks/useUser';
 import {useEndPlanMutation} from '../../store/plans';
-import {wordingOf} from '../../utils/wording';
+import {textVariantOf} from '../../utils/textVariant';
 
 interface OfferProps {
   offer: CarePlan;
   now: number;
 }
 
-function Answers({offer, now}: OfferProps) {
+function OfferActions({offer, now}: OfferProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -42,7 +42,7 @@ function Answers({offer, now}: OfferProps) {
       {clash && <ClashBanner clash={clash} />}
       {side === 'patient' && (
         <Button
-          label={t('offer.accept', wordingOf(offer))}
+          label={t('offer.accept', textVariantOf(offer))}
           disabled={!!clash}
           onPress={() =>
             navigation.navigate('Checkout', {therapistId, startAt, planId})
@@ -93,7 +93,7 @@ export function OfferCard({offer, now}: OfferProps) {
         </Text>
         <Estimate of={offer} />
       </Column>
-      {status === 'proposed' && <Answers offer={offer} now={now} />}
+      {status === 'proposed' && <OfferActions offer={offer} now={now} />}
     </Card>
   );
 }

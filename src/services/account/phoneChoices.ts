@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {residenceSchema} from '../../../domain/core/places';
 import type {Services} from '../core/services';
-import {tellOf} from '../core/troubles';
+import {reportTrouble} from '../core/troubles';
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 export const LOCK_MINUTES = [1, 5, 15, 30] as const;
@@ -34,7 +34,7 @@ export async function readPhoneChoices({
       JSON.parse((await storage.getItem(CHOICES_KEY)) ?? '{}'),
     );
   } catch {
-    tellOf('settings');
+    reportTrouble('settings');
     // Unreadable choices may have had the lock on.
     return {...NO_CHOICES, lockMinutes: USUAL_LOCK_MINUTES};
   }

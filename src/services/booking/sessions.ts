@@ -18,7 +18,7 @@ import type {Services} from '../core/services';
 import {watchDocument, watchQuery} from '../core/watch';
 
 /** A `count` for all of a year's, or of a patient's. */
-export const MOST_SESSIONS = 10_000;
+export const MOST_SESSIONS_FETCHED = 10_000;
 
 /** The viewer's sessions that start from `from` until `to`. */
 export interface SessionRange {

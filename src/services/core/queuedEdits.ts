@@ -6,7 +6,7 @@ import {createMutex} from './mutex';
 import {observable} from './observable';
 import type {Services} from './services';
 import {readStored} from './stored';
-import {tellOf} from './troubles';
+import {reportTrouble} from './troubles';
 import {onceRead, type Watch} from './watch';
 
 export const EDITS_PREFIX = 'edits.v1/';
@@ -44,7 +44,7 @@ function openEdits({backend, storage}: Needs, userId: string) {
       if (refusalCodeOf(failure) !== 'notAllowed' || !isSignedIn()) {
         throw failure;
       }
-      tellOf('editRefused');
+      reportTrouble('editRefused');
     });
     await update(all => all.filter(other => other !== edit));
   }
@@ -65,7 +65,7 @@ function openEdits({backend, storage}: Needs, userId: string) {
     const stored = await readStored<Edit[]>(storage, key, {
       trouble: 'settings',
       shape: editSchema.array(),
-    }).catch(() => tellOf('settings'));
+    }).catch(() => reportTrouble('settings'));
     waiting.set(stored ?? []);
   });
 

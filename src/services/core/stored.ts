@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {DeviceStorage} from '../device/storage';
 import {nextTurn} from './nextTurn';
-import {tellOf, type Trouble} from './troubles';
+import {reportTrouble, type Trouble} from './troubles';
 
 function thrice<Result>(read: () => Promise<Result>) {
   const again = () => nextTurn().then(read);
@@ -39,7 +39,7 @@ export async function readStored<Value>(
   const value = text === null ? null : parseStored<Value>(text, shape);
   if (value === undefined) {
     if (trouble) {
-      tellOf(trouble);
+      reportTrouble(trouble);
     }
     await storage.removeItem(key);
   }

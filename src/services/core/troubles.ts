@@ -5,5 +5,5 @@ export type Trouble = 'draft' | 'payment' | 'settings' | 'editRefused';
 /** What went wrong while no screen was waiting for it, and that the person is yet to be told. */
 export const troubles = observable<Trouble[]>([]);
 
-export const tellOf = (trouble: Trouble): void =>
+export const reportTrouble = (trouble: Trouble): void =>
   troubles.set([...new Set([...troubles.get(), trouble])]);

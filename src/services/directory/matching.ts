@@ -5,7 +5,7 @@ import {
 } from '../../../domain/directory/matching/matches';
 import {
   responseOf,
-  type Answers,
+  type QuestionnaireAnswers,
   type QuestionnaireResponse,
 } from '../../../domain/directory/matching/questionnaire';
 import {callServer, currentUserId, type Backend} from '../core/backend';
@@ -31,7 +31,7 @@ export const watchHasAnswered = (services: Services) =>
 
 export async function submitAnswers(
   {backend}: Services,
-  answers: Answers,
+  answers: QuestionnaireAnswers,
 ): Promise<MatchList> {
   const response = ownResponse(backend);
   // Without a connection a transaction fails, where a plain write would wait for ever.

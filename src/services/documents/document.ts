@@ -51,7 +51,9 @@ export interface PrintedDocument extends Contents {
 export const onlyIf = (condition: unknown, ...blocks: Block[]): Block[] =>
   condition ? blocks : [];
 
-export const factsOf = (...pairs: [label: string, text: string][]): Block => ({
+export const factsBlock = (
+  ...pairs: [label: string, text: string][]
+): Block => ({
   kind: 'facts',
   facts: pairs.map(([label, text]) => ({label, text})),
 });

@@ -16,7 +16,7 @@ import {openItems} from '../sealing/openItems';
 import {allPairKeys} from '../sealing/pair';
 import {fetchPeerKeys} from '../sealing/peers';
 import type {Vault} from '../sealing/vault';
-import {fetchOfferMadeIn} from './offers';
+import {fetchIntakeOfferMadeIn} from './offers';
 
 const isRecent = (sentAt: number) => serverNow() - sentAt < RECENT;
 
@@ -64,7 +64,7 @@ export async function fileSubmissions(
   );
   const offers = await Promise.all(
     [...new Set(versions)].map(version =>
-      fetchOfferMadeIn(db, thread, version),
+      fetchIntakeOfferMadeIn(db, thread, version),
     ),
   );
   const copies = copiesOf(

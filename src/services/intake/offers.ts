@@ -11,10 +11,10 @@ import {
   type Firestore,
 } from 'firebase/firestore';
 import {
-  STARTING_OFFER,
-  offerIn,
-  type Offer,
-  type StoredOffer,
+  STARTING_INTAKE_OFFER,
+  intakeOfferIn,
+  type IntakeOffer,
+  type StoredIntakeOffer,
 } from '../../../domain/intake/offer';
 import type {Thread} from '../../../domain/messages/thread';
 import type {Services} from '../core/services';
@@ -32,21 +32,24 @@ const offersOf = (db: Firestore, therapistId: string) =>
 const latestOfferOf = (db: Firestore, therapistId: string) =>
   query(offersOf(db, therapistId), orderBy('version', 'desc'), limit(1));
 
-export const watchOffer = (services: Services, therapistId: string) =>
-  withOfflineCache<Offer>(
+export const watchIntakeOffer = (services: Services, therapistId: string) =>
+  withOfflineCache<IntakeOffer>(
     services,
     `intakeOffers/${therapistId}`,
     (onValue, onFailure) =>
-      watchQuery<StoredOffer>(latestOfferOf(services.backend.db, therapistId))(
-        ([stored]) => onValue(stored ? offerIn(stored) : STARTING_OFFER),
+      watchQuery<StoredIntakeOffer>(
+        latestOfferOf(services.backend.db, therapistId),
+      )(
+        ([stored]) =>
+          onValue(stored ? intakeOfferIn(stored) : STARTING_INTAKE_OFFER),
         onFailure,
       ),
   );
 
 /** Adds a version. A transaction, because it fails when offline. */
-export async function publishOffer(
+export async function publishIntakeOffer(
   services: Services,
-  {consent, questions}: Omit<Offer, 'version'>,
+  {consent, questions}: Omit<IntakeOffer, 'version'>,
 ): Promise<void> {
   const {db, userId} = vaultOf(services);
   const [latest] = (await getDocsFromServer(latestOfferOf(db, userId))).docs;
@@ -63,11 +66,11 @@ export async function publishOffer(
 }
 
 /** That version, unless there is none or it was replaced before the two met. */
-export async function fetchOfferMadeIn(
+export async function fetchIntakeOfferMadeIn(
   db: Firestore,
   {therapistId, createdAt}: Thread,
   version: number,
-): Promise<Offer | undefined> {
+): Promise<IntakeOffer | undefined> {
   const {docs} = await getDocsFromServer(
     query(
       offersOf(db, therapistId),
@@ -80,7 +83,7 @@ export async function fetchOfferMadeIn(
   if (next && millisOf(next.get('publishedAt')) < createdAt) {
     return undefined;
   }
-  return version === STARTING_OFFER.version
-    ? STARTING_OFFER
-    : stored && offerIn(stored.data() as StoredOffer);
+  return version === STARTING_INTAKE_OFFER.version
+    ? STARTING_INTAKE_OFFER
+    : stored && intakeOfferIn(stored.data() as StoredIntakeOffer);
 }

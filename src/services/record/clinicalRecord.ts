@@ -8,7 +8,7 @@ import {notesOn} from '../../../domain/sealing/lists';
 import {keptSessionsOf} from '../booking/keptSessions';
 import {
   fetchSessions,
-  MOST_SESSIONS,
+  MOST_SESSIONS_FETCHED,
   type SessionRange,
 } from '../booking/sessions';
 import type {Services} from '../core/services';
@@ -34,7 +34,7 @@ export const allSessionsWith = (patientId: string): SessionRange => ({
   as: 'therapist',
   patientId,
   order: 'asc',
-  count: MOST_SESSIONS,
+  count: MOST_SESSIONS_FETCHED,
 });
 
 function refuseIfOffline({online}: Vault) {

@@ -2,7 +2,7 @@ import {v4 as uuid} from 'uuid';
 import {isEmptyDraft} from '../../../domain/sealing/drafts';
 import {createMutex} from '../core/mutex';
 import {observable} from '../core/observable';
-import {tellOf} from '../core/troubles';
+import {reportTrouble} from '../core/troubles';
 import {draftPath} from './sealedStorage';
 import {perVault, type Vault} from './vault';
 
@@ -87,7 +87,7 @@ function openDrafts({storage, keyring, queue}: Vault) {
       return;
     }
     if (draft === null) {
-      tellOf('draft');
+      reportTrouble('draft');
     }
     if (isEmptyDraft(draft)) {
       drop(name);
@@ -101,7 +101,7 @@ function openDrafts({storage, keyring, queue}: Vault) {
 
   const load = () =>
     runExclusive(async () => {
-      const failed = () => tellOf('draft');
+      const failed = () => reportTrouble('draft');
       for (const path of (await storage.namesIn('drafts').catch(failed)) ??
         []) {
         const name = path.slice(draftPath('').length);

@@ -8,7 +8,7 @@ import type {Rows} from './rows';
 export const ONLY_LIST = 'all';
 
 /** How far a copy has followed the server. Without it, nothing is known to be complete. */
-export interface Progress {
+export interface SyncProgress {
   /** The copy has every change up to this server time. */
   cursor: number;
   /** The server time of the latest change that was seen, and when this phone saw it. */
@@ -47,7 +47,7 @@ export function openCopy<Item extends Position>(
   const listeners = new Set<Listener<Item>>();
   /** So that an answer which was already on its way cannot bring an item back. */
   const deletions = new Map<string, Item>();
-  let progress: Progress | undefined;
+  let progress: SyncProgress | undefined;
   /** Counts the times that the copy lost its progress. */
   const restarts = observable(0);
 
@@ -55,7 +55,7 @@ export function openCopy<Item extends Position>(
     Promise.all([...listeners].map(listener => listener(changed)));
 
   async function readProgress() {
-    const row = progress ? null : await rows.read<Progress>(progressRow);
+    const row = progress ? null : await rows.read<SyncProgress>(progressRow);
     return (progress ??= Array.isArray(row) ? row[0] : undefined);
   }
 
@@ -122,7 +122,7 @@ export function openCopy<Item extends Position>(
         keepsHeld: (held: Item, item: Item) => boolean = () => false,
       ) => write(() => update(items, keepsHeld)),
 
-      advance: (change: (before: Progress) => Partial<Progress>) =>
+      advance: (change: (before: SyncProgress) => Partial<SyncProgress>) =>
         write(async () => {
           const before = await readProgress();
           const from = before ?? {
@@ -165,7 +165,7 @@ export function openCopy<Item extends Position>(
     erase: () => runExclusive(clear).finally(() => tell(null)),
 
     /** Replaces all that it holds, with no empty list shown in between. */
-    startWith: (items: Item[], first: Progress) =>
+    startWith: (items: Item[], first: SyncProgress) =>
       runExclusive(async () => {
         await clear();
         await update(items, () => true);

@@ -8,13 +8,13 @@ import {
 } from '../../../dev/samples/intakes';
 import {writeSealed} from '../../../dev/samples/sealed';
 import {DAY} from '../../../domain/core/time';
-import {STARTING_OFFER} from '../../../domain/intake/offer';
+import {STARTING_INTAKE_OFFER} from '../../../domain/intake/offer';
 import {listIn, notesOn} from '../../../domain/sealing/lists';
 import {closeAccount} from '../../../functions/src/privacy/closeAccount';
 import {readExportPage} from '../../../functions/src/privacy/exportData';
 import {purgeAccounts} from '../../../functions/src/privacy/purge';
 import {filingOf} from '../../../src/services/intake/filing';
-import {publishOffer} from '../../../src/services/intake/offers';
+import {publishIntakeOffer} from '../../../src/services/intake/offers';
 import {eventually, phonesIn} from '../../support/nodePhone';
 import {collectionsNaming} from '../../support/rights';
 import {startSyncing} from '../../support/syncing';
@@ -60,8 +60,8 @@ async function recordOn(phone, count) {
 test('two phones at once, and a third later, file each submission once and locked', async () => {
   const phones = await Promise.all([open(), open()]);
   const sent = [
-    await send(intakeTo(STARTING_OFFER, ANSWERS)),
-    await send(consentTo(STARTING_OFFER, 'Elena Paz')),
+    await send(intakeTo(STARTING_INTAKE_OFFER, ANSWERS)),
+    await send(consentTo(STARTING_INTAKE_OFFER, 'Elena Paz')),
     await send({kind: 'withdrawal'}),
   ];
   const expected = sent.map(({at, content}) => ({
@@ -83,7 +83,7 @@ test('two phones at once, and a third later, file each submission once and locke
 test('a copy that one phone was refused leaves its queue once another phone has filed it', async () => {
   const account = world.context.db.doc(`users/${sara.id}`);
   await account.update({storageFull: true});
-  await send(consentTo(STARTING_OFFER, 'Elena Paz'));
+  await send(consentTo(STARTING_INTAKE_OFFER, 'Elena Paz'));
   const phone = await open();
   await eventually(() =>
     expect(phone.vault.queue.changes.get()).toMatchObject([{refused: true}]),
@@ -106,7 +106,11 @@ test('only a text that was on offer to this patient reaches the record', async (
   await storeOffer(db, sara.id, offers[0], START - 2 * DAY);
   await storeOffer(db, sara.id, offers[1], START - DAY);
   await storeOffer(db, sara.id, offers[2], START + DAY);
-  for (const offer of [STARTING_OFFER, ...offers, {...offers[3], version: 3}]) {
+  for (const offer of [
+    STARTING_INTAKE_OFFER,
+    ...offers,
+    {...offers[3], version: 3},
+  ]) {
     await send(consentTo(offer, 'Elena Paz'));
   }
   await writeSealed(
@@ -121,7 +125,9 @@ test('only a text that was on offer to this patient reaches the record', async (
 });
 
 test('an intake that may speak of a risk is marked, and stays read across a restart', async () => {
-  await send(intakeTo(STARTING_OFFER, {...ANSWERS, reason: 'Me quiero morir'}));
+  await send(
+    intakeTo(STARTING_INTAKE_OFFER, {...ANSWERS, reason: 'Me quiero morir'}),
+  );
   const phone = await open();
   await recordOn(phone, 1);
   await filingOf(phone.vault).markRead(
@@ -152,7 +158,7 @@ test('what a patient sent is exported, is filed even after their purge, and goes
   };
   const offer = {version: 1, consent: {es: 'Mis términos'}, questions: []};
   const phone = await startSyncing(newPhone(), sara);
-  await publishOffer(phone.services, offer);
+  await publishIntakeOffer(phone.services, offer);
   await phone.stop();
   await send(consentTo(offer, 'Elena Paz'));
   expect(await exported(ana, {section: 'submissions', threadId})).toHaveLength(

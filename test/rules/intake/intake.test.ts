@@ -3,7 +3,7 @@ import {sampleKeyOf} from '../../../dev/samples/keys';
 import {
   CONSENT_MAX,
   QUESTIONS_MAX,
-  STARTING_OFFER,
+  STARTING_INTAKE_OFFER,
   intakeFormOf,
 } from '../../../domain/intake/offer';
 import {listIn} from '../../../domain/sealing/lists';
@@ -81,7 +81,7 @@ test.each([
       await sends('patient', {kind: 'withdrawal'}),
       await sends('patient', {
         kind: 'intake',
-        form: intakeFormOf(STARTING_OFFER, 'es'),
+        form: intakeFormOf(STARTING_INTAKE_OFFER, 'es'),
       }),
       await sends('therapist', {kind: 'withdrawal'}),
       await sends('strangerPatient', {kind: 'withdrawal'}),

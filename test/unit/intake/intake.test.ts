@@ -10,10 +10,10 @@ import {MOST_QUESTIONS} from '../../../domain/forms/ownQuestions';
 import {copiesOf} from '../../../domain/intake/copies';
 import {detailsAfter} from '../../../domain/intake/emergency';
 import {
-  STARTING_OFFER,
+  STARTING_INTAKE_OFFER,
   consentFormOf,
   intakeFormOf,
-  offerIn,
+  intakeOfferIn,
 } from '../../../domain/intake/offer';
 import {
   SUBMISSION_MAX,
@@ -35,8 +35,8 @@ const kindsFiled = (...sent) =>
 
 test('a released edition keeps its wording, or phones of two releases could not file each other’s forms', () => {
   const forms = LANGUAGES.map(language => [
-    intakeFormOf(STARTING_OFFER, language, true),
-    consentFormOf(STARTING_OFFER, language),
+    intakeFormOf(STARTING_INTAKE_OFFER, language, true),
+    consentFormOf(STARTING_INTAKE_OFFER, language),
   ]);
 
   expect(createHash('sha256').update(JSON.stringify(forms)).digest('hex')).toBe(
@@ -51,13 +51,15 @@ test('the intake has an option for every concern of the questionnaire', () => {
 
 test('a therapist’s own terms are never swapped for ours in another language', () => {
   expect(consentFormOf(OFFER, 'en').text).toBe('Mis términos');
-  expect(consentFormOf(STARTING_OFFER, 'en').text).toContain('Remote care');
+  expect(consentFormOf(STARTING_INTAKE_OFFER, 'en').text).toContain(
+    'Remote care',
+  );
 });
 
 test.each([
   ['another text', {...CONSENT, form: {...CONSENT.form, text: 'Es gratis'}}],
   ['another title', {...CONSENT, form: {...CONSENT.form, title: 'Alta'}}],
-  ['our text in place of theirs', consentTo(STARTING_OFFER, 'Ana Paz')],
+  ['our text in place of theirs', consentTo(STARTING_INTAKE_OFFER, 'Ana Paz')],
   ['an intake passed off as a consent', {...INTAKE, kind: 'consent'}],
   ['no name', consentTo(OFFER, ' \u200b')],
   ['a name that runs on into terms', consentTo(OFFER, 'a'.repeat(201))],
@@ -104,7 +106,7 @@ test('the longest intake can be sent and filed', () => {
 
 test('damaged questions leave the rest of an offer usable', () => {
   for (const questions of ['{', '[1]']) {
-    expect(offerIn({...OFFER, questions})).toEqual(OFFER);
+    expect(intakeOfferIn({...OFFER, questions})).toEqual(OFFER);
   }
 });
 

@@ -9,7 +9,7 @@ import {Banner} from '../../../components/Banner';
 import {Button, type ButtonProps} from '../../../components/Button';
 import {useOnline} from '../../../hooks/useOnline';
 import {describeFailure} from '../../../utils/toast';
-import {wordingOf} from '../../../utils/wording';
+import {textVariantOf} from '../../../utils/textVariant';
 import {HoldCountdown} from './HoldCountdown';
 import type {useCheckout} from './useCheckout';
 import {serverNow} from '../../../services/core/clock';
@@ -63,7 +63,7 @@ export function CheckoutActions({checkout, warning}: CheckoutActionsProps) {
   if (step === 'confirmed' || step === 'otherTherapist') {
     return null;
   }
-  const wording = wordingOf(hold ?? {});
+  const wording = textVariantOf(hold ?? {});
   const leave = {
     label: t('common.done'),
     disabled: false,

@@ -30,7 +30,7 @@ import {useOnline} from '../../../hooks/useOnline';
 import type {ScreenProps} from '../../../types/routes';
 import {isLargeText} from '../../../utils/textScale';
 import {showFailure} from '../../../utils/toast';
-import {wordingOf} from '../../../utils/wording';
+import {textVariantOf} from '../../../utils/textVariant';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {CancellationTerms} from '../CancellationTerms';
@@ -102,7 +102,7 @@ export function CheckoutScreen({
             <Banner
               tone="neutral"
               icon={WifiOff}
-              text={t('booking.offline', wordingOf(session))}
+              text={t('booking.offline', textVariantOf(session))}
             />
           )}
           {consented || step === 'confirming' ? (
@@ -159,7 +159,7 @@ export function CheckoutScreen({
             </IconLine>
           )}
           <IconLine icon={Lock} variant="small" color="muted">
-            {t('booking.cardSafe', wordingOf(session))}
+            {t('booking.cardSafe', textVariantOf(session))}
           </IconLine>
         </>
       ) : (

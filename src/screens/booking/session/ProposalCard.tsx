@@ -31,7 +31,7 @@ import {
 } from '../../../store/booking';
 import {useSide} from '../../../hooks/useUser';
 import {showFailure, showSuccess} from '../../../utils/toast';
-import {wordingOf} from '../../../utils/wording';
+import {textVariantOf} from '../../../utils/textVariant';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {CancelSheet} from './CancelSheet';
 
@@ -56,7 +56,7 @@ function Answers({booking, to, now}: AnswersProps) {
         <ClashBanner clash={clash} />
       ) : (
         <Text variant="small">
-          {t('reschedule.refund.kept', wordingOf(booking))}
+          {t('reschedule.refund.kept', textVariantOf(booking))}
         </Text>
       )}
       <Button
@@ -84,7 +84,7 @@ function Answers({booking, to, now}: AnswersProps) {
       )}
       <Button
         variant="text"
-        label={t('reschedule.proposal.decline', wordingOf(booking))}
+        label={t('reschedule.proposal.decline', textVariantOf(booking))}
         onPress={() => setDeclining(true)}
       />
       {declining && (
@@ -152,7 +152,7 @@ export function ProposalCard({booking, now}: {booking: Booking; now: number}) {
       <Text variant="caption" color="muted">
         {t(
           `reschedule.proposal.${hasPassed && !isFree(booking) ? 'untilRefund' : 'until'}`,
-          {...format.moment(proposal.expiresAt), ...wordingOf(booking)},
+          {...format.moment(proposal.expiresAt), ...textVariantOf(booking)},
         )}
       </Text>
     </Card>

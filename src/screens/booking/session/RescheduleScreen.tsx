@@ -16,7 +16,7 @@ import {useSide} from '../../../hooks/useUser';
 import {useOnline} from '../../../hooks/useOnline';
 import type {ScreenProps} from '../../../types/routes';
 import {describeFailure, showSuccess} from '../../../utils/toast';
-import {wordingOf} from '../../../utils/wording';
+import {textVariantOf} from '../../../utils/textVariant';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useCurrentFailure} from '../../../hooks/useCurrentFailure';
 import {useLateFailure} from '../../../hooks/useLateFailure';
@@ -114,7 +114,7 @@ export function RescheduleScreen({
           <Text variant="small" color="muted">
             {t(`reschedule.explain.${side}`, {
               name: booking.patientName,
-              ...wordingOf(booking),
+              ...textVariantOf(booking),
             })}
           </Text>
         </Card>

@@ -8,7 +8,7 @@ import {termsAfterReschedule} from '../../../../domain/booking/reschedule';
 import {isExcused} from '../../../../domain/booking/proposal';
 import {Banner} from '../../../components/Banner';
 import {useFormat} from '../../../hooks/useFormat';
-import {wordingOf} from '../../../utils/wording';
+import {textVariantOf} from '../../../utils/textVariant';
 
 interface RescheduleTermsProps {
   booking: Booking;
@@ -38,7 +38,7 @@ export function RescheduleTerms(props: RescheduleTermsProps) {
       tone={change === 'lost' || change === 'shortened' ? 'warning' : 'info'}
       text={t(`reschedule.refund.${change}`, {
         ...format.moment(freeCancellationUntil({startAt: props.to}), 'medium'),
-        ...wordingOf(props.booking),
+        ...textVariantOf(props.booking),
         hours: FREE_CANCELLATION_HOURS,
       })}
     />

@@ -12,7 +12,7 @@ import {Fact} from '../../../components/Fact';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
-import {wordingOf} from '../../../utils/wording';
+import {textVariantOf} from '../../../utils/textVariant';
 
 /** What decided how a session ended, in the same words for both people. */
 export function SessionAttendance({booking}: {booking: Booking}) {
@@ -55,7 +55,7 @@ export function SessionAttendance({booking}: {booking: Booking}) {
               meeting: MEETING_MINUTES,
               wait: WAIT_MINUTES,
               grace: GRACE_MINUTES,
-              ...wordingOf(booking),
+              ...textVariantOf(booking),
             })}
           </Text>
         )}

@@ -15,7 +15,7 @@ import {canReschedule} from '../../../../domain/booking/reschedule';
 import {isExcused, openProposal} from '../../../../domain/booking/proposal';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
-import {wordingOf} from '../../../utils/wording';
+import {textVariantOf} from '../../../utils/textVariant';
 import {CancellationTerms} from '../CancellationTerms';
 import {CancelSheet} from './CancelSheet';
 
@@ -36,7 +36,7 @@ function Terms({booking, side, now}: SessionChangesProps) {
           now < sessionEndOf(booking)
             ? `reschedule.proposal.closed.${side}`
             : 'booking.outcomes.notAgreed',
-          wordingOf(booking),
+          textVariantOf(booking),
         )}
       />
     );

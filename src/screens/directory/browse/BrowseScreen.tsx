@@ -14,7 +14,7 @@ import {describeFailure} from '../../../utils/toast';
 import {useCountryOptions} from '../../../hooks/useCountryOptions';
 import {useNow} from '../../../hooks/useNow';
 import {TherapistCard} from '../therapist/TherapistCard';
-import {useFreshOffers} from '../therapist/useFreshOffers';
+import {useFreshNextSlots} from '../therapist/useFreshNextSlots';
 import {FilterChip} from './FilterChip';
 import {useBrowse} from './useBrowse';
 import {useTherapistOptions} from './useTherapistOptions';
@@ -26,10 +26,10 @@ export function BrowseScreen() {
   const countries = useCountryOptions().known.filter(
     ({value}) => !hasCrisisLinesOnly(value),
   );
-  const {query, offers, search, filters, isFiltered, filter, clear} =
+  const {query, therapists, search, filters, isFiltered, filter, clear} =
     useBrowse();
   const now = useNow();
-  useFreshOffers(offers, now, query.refetch);
+  useFreshNextSlots(therapists, now, query.refetch);
 
   const noOne = (
     <EmptyState
@@ -43,7 +43,7 @@ export function BrowseScreen() {
       />
     </EmptyState>
   );
-  const failure = query.isError && offers.length > 0 && (
+  const failure = query.isError && therapists.length > 0 && (
     <Banner
       tone="warning"
       text={describeFailure(query.error)}
@@ -56,8 +56,8 @@ export function BrowseScreen() {
     <ListScreen
       title={t('directory.browse.title')}
       onRefresh={query.refetch}
-      items={offers}
-      renderRow={offer => <TherapistCard now={now} {...offer} />}
+      items={therapists}
+      renderRow={therapist => <TherapistCard now={now} {...therapist} />}
       onMore={canAsk ? query.fetchNextPage : undefined}
       loadingMore={query.isFetchingNextPage}
       end={failure}>
@@ -112,7 +112,7 @@ export function BrowseScreen() {
         />
       </Row>
       <Loaded query={{...query, data: query.currentData}}>
-        {() => offers.length === 0 && noOne}
+        {() => therapists.length === 0 && noOne}
       </Loaded>
     </ListScreen>
   );

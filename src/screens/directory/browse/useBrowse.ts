@@ -25,15 +25,15 @@ export function useBrowse() {
   }, [search]);
 
   // Never the results of other filters. A booking between two pages can move someone from one to the next.
-  const offers = new Map(
+  const therapists = new Map(
     query.currentData?.pages
       .flatMap(page => page.offers)
-      .map(offer => [offer.listing.id, offer]),
+      .map(therapist => [therapist.listing.id, therapist]),
   );
 
   return {
     query,
-    offers: [...offers].map(([id, offer]) => ({id, ...offer})),
+    therapists: [...therapists].map(([id, therapist]) => ({id, ...therapist})),
     search: {
       value: typed,
       onChangeText: setTyped,

@@ -47,7 +47,7 @@ export function MatchesScreen({navigation, route}: ScreenProps<'Matches'>) {
                 icon={summary ? Sparkles : undefined}
                 text={summary || t('matching.howRanked')}
               />
-              <TherapistCards offers={matches} onOutdated={query.refetch} />
+              <TherapistCards therapists={matches} onOutdated={query.refetch} />
               {summary ? (
                 <Text variant="caption" color="muted" centered>
                   {t('matching.byAssistant')}

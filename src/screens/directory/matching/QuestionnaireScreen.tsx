@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {REQUIRED_CONSENTS} from '../../../../domain/account/consent';
-import {answersSchema} from '../../../../domain/directory/matching/questionnaire';
+import {questionnaireAnswersSchema} from '../../../../domain/directory/matching/questionnaire';
 import {Button} from '../../../components/Button';
 import {Choice} from '../../../components/Choice';
 import {
@@ -45,7 +45,7 @@ export function QuestionnaireScreen({
 
   const submit = async () => {
     await consents.submit();
-    const search = submitAnswers(answersSchema.parse(answers));
+    const search = submitAnswers(questionnaireAnswersSchema.parse(answers));
     await search.unwrap();
     dropDraft();
     // Someone who has opened Crisis meanwhile is not taken away from it.

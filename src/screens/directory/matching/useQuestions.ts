@@ -8,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {
   SCALE,
   TIMES_OF_DAY,
-  type Answers,
+  type QuestionnaireAnswers,
 } from '../../../../domain/directory/matching/questionnaire';
 import {MOOD_ICONS} from '../../../components/moodIcons';
 import {ANSWERS_DRAFT} from '../../../services/directory/matching';
@@ -37,7 +37,7 @@ interface Option {
 }
 
 interface Question {
-  name: keyof Answers | 'selfHarm';
+  name: keyof QuestionnaireAnswers | 'selfHarm';
   choices: (Option & {selected: boolean; onPress(): void})[];
 }
 
@@ -47,22 +47,23 @@ export function useQuestions() {
   const {language} = useFormat();
   const {specialties, languages, genders, budgets} = useTherapistOptions();
   const lastTime = useQuestionnaireQuery().data?.answers;
-  const [draft, setDraft] = useDraft<Partial<Answers>>(ANSWERS_DRAFT);
-  const [dropped, setDropped] = useState<Partial<Answers>>({});
+  const [draft, setDraft] =
+    useDraft<Partial<QuestionnaireAnswers>>(ANSWERS_DRAFT);
+  const [dropped, setDropped] = useState<Partial<QuestionnaireAnswers>>({});
   const given = draft ?? dropped;
   // Kept apart from the answers, so that nothing which sends or stores them can carry it.
   const [selfHarm, setSelfHarm] =
     useState<(typeof SELF_HARM_ANSWERS)[number]>();
-  const answers: Partial<Answers> = {
+  const answers: Partial<QuestionnaireAnswers> = {
     language,
     ...lastTime,
     ...UNANSWERED_FEELINGS,
     ...given,
   };
 
-  const ask = <Name extends keyof Answers>(
+  const ask = <Name extends keyof QuestionnaireAnswers>(
     name: Name,
-    options: (Option & {value: Answers[Name]})[],
+    options: (Option & {value: QuestionnaireAnswers[Name]})[],
   ): Question => ({
     name,
     choices: options.map(({value, ...option}) => ({

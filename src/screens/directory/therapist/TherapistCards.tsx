@@ -1,24 +1,24 @@
-import type {Offer} from '../../../../domain/directory/browse';
+import type {ListedTherapist} from '../../../../domain/directory/browse';
 import type {Match} from '../../../../domain/directory/matching/matches';
 import {Column} from '../../../components/Layout';
 import {useNow} from '../../../hooks/useNow';
 import {TherapistCard} from './TherapistCard';
-import {useFreshOffers} from './useFreshOffers';
+import {useFreshNextSlots} from './useFreshNextSlots';
 
 interface TherapistCardsProps {
-  offers: (Offer | Match)[];
+  therapists: (ListedTherapist | Match)[];
   /** Called when a card's next slot has passed, and on coming back to the list. */
   onOutdated(): unknown;
 }
 
-export function TherapistCards({offers, onOutdated}: TherapistCardsProps) {
+export function TherapistCards({therapists, onOutdated}: TherapistCardsProps) {
   const now = useNow();
-  useFreshOffers(offers, now, onOutdated);
+  useFreshNextSlots(therapists, now, onOutdated);
 
   return (
     <Column gap={12}>
-      {offers.map(offer => (
-        <TherapistCard key={offer.listing.id} now={now} {...offer} />
+      {therapists.map(therapist => (
+        <TherapistCard key={therapist.listing.id} now={now} {...therapist} />
       ))}
     </Column>
   );

@@ -21,7 +21,7 @@ import {useNow} from '../../../hooks/useNow';
 import {AwayNote} from '../../scheduling/slots/AwayNote';
 import {SlotCalendar} from '../../scheduling/slots/SlotCalendar';
 import {Background, BeforeBooking} from './Background';
-import {Credentials} from './Credentials';
+import {CredentialLines} from './CredentialLines';
 import {SessionChoice, SessionPrice} from './SessionChoice';
 import {SpecialtyTags} from './SpecialtyTags';
 import {useBookLabel} from './useBookLabel';
@@ -74,7 +74,7 @@ export function TherapistProfileView({
       hero={
         <View ref={top} collapsable={false}>
           <ProfileHeader prominent name={listing.name} photo={listing.photo}>
-            <Credentials listing={listing} number={listing.licenseNumber} />
+            <CredentialLines listing={listing} number={listing.licenseNumber} />
           </ProfileHeader>
         </View>
       }

@@ -9,7 +9,7 @@ import {
   contactAnswers,
   detailsAfter,
 } from '../../../../domain/intake/emergency';
-import {intakeFormOf, type Offer} from '../../../../domain/intake/offer';
+import {intakeFormOf, type IntakeOffer} from '../../../../domain/intake/offer';
 import {submissionOf} from '../../../../domain/intake/submission';
 import {isOpen} from '../../../../domain/messages/thread';
 import {Card} from '../../../components/Card';
@@ -34,7 +34,11 @@ import {CopyNotice} from './CopyNotice';
 import {useKnownAnswers} from './useKnownAnswers';
 import type {SentProps} from './WithSubmissions';
 
-export function FillIntake({thread, sent, offer}: SentProps & {offer: Offer}) {
+export function FillIntake({
+  thread,
+  sent,
+  offer,
+}: SentProps & {offer: IntakeOffer}) {
   const {t} = useTranslation();
   const {language} = useFormat();
   const {queue} = useVault();

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Answers} from '../../../../domain/forms/form';
-import {consentFormOf, type Offer} from '../../../../domain/intake/offer';
+import {consentFormOf, type IntakeOffer} from '../../../../domain/intake/offer';
 import {submissionOf} from '../../../../domain/intake/submission';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
@@ -19,7 +19,7 @@ import {CopyNotice} from './CopyNotice';
 import type {SentProps} from './WithSubmissions';
 
 interface GiveConsentProps extends SentProps {
-  offer: Offer;
+  offer: IntakeOffer;
   onGiven(): void;
 }
 

@@ -13,7 +13,7 @@ import type {ScreenProps} from '../../../types/routes';
 import {showFailure} from '../../../utils/toast';
 import {FilledFormView} from '../../forms/FilledFormView';
 import {LockedLine} from '../../sealing/keys/LockedLine';
-import {WithOffer} from '../WithOffer';
+import {WithIntakeOffer} from '../WithIntakeOffer';
 import {GiveConsent} from './GiveConsent';
 import {SentStatus} from './SentStatus';
 import {WithSubmissions, type SentProps} from './WithSubmissions';
@@ -36,7 +36,7 @@ function InformedConsent({thread, sent}: SentProps) {
 
   if (isOpen(thread) && (doing === 'reading' || (!consent && !mayStand))) {
     return (
-      <WithOffer therapistId={therapistId} title={title}>
+      <WithIntakeOffer therapistId={therapistId} title={title}>
         {current => (
           <GiveConsent
             thread={thread}
@@ -45,7 +45,7 @@ function InformedConsent({thread, sent}: SentProps) {
             onGiven={stop}
           />
         )}
-      </WithOffer>
+      </WithIntakeOffer>
     );
   }
   return (

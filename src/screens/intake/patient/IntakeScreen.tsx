@@ -8,7 +8,7 @@ import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
 import type {ScreenProps} from '../../../types/routes';
 import {FilledFormView} from '../../forms/FilledFormView';
-import {WithOffer} from '../WithOffer';
+import {WithIntakeOffer} from '../WithIntakeOffer';
 import {useIntakeDraft} from '../useIntakeDraft';
 import {FillIntake} from './FillIntake';
 import {SentStatus} from './SentStatus';
@@ -30,9 +30,9 @@ function Intake({thread, sent}: SentProps) {
   }
   if (draft || (!intake && isOpen(thread))) {
     return (
-      <WithOffer therapistId={thread.therapistId} title={title}>
+      <WithIntakeOffer therapistId={thread.therapistId} title={title}>
         {offer => <FillIntake thread={thread} sent={sent} offer={offer} />}
-      </WithOffer>
+      </WithIntakeOffer>
     );
   }
   return (

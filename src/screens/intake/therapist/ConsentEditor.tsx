@@ -6,7 +6,7 @@ import {
   CONSENT_MAX,
   consentLanguageFor,
   startingConsent,
-  type Offer,
+  type IntakeOffer,
 } from '../../../../domain/intake/offer';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
@@ -16,8 +16,8 @@ import {TextField} from '../../../components/TextField';
 import {useFormat} from '../../../hooks/useFormat';
 import {useLengthLimit} from '../../../hooks/useLengthLimit';
 
-interface ConsentEditorProps extends Pick<Offer, 'consent'> {
-  onChange(consent: Offer['consent']): void;
+interface ConsentEditorProps extends Pick<IntakeOffer, 'consent'> {
+  onChange(consent: IntakeOffer['consent']): void;
 }
 
 /** A therapist's consent text in each language, starting from ours. */

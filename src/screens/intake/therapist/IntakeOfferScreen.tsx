@@ -6,7 +6,7 @@ import {readQuestions} from '../../../../domain/forms/ownQuestions';
 import {
   CONSENT_MAX,
   QUESTIONS_MAX,
-  type Offer,
+  type IntakeOffer,
 } from '../../../../domain/intake/offer';
 import {lengthOf} from '../../../../domain/sealing/lists';
 import {Button} from '../../../components/Button';
@@ -18,20 +18,20 @@ import {Text} from '../../../components/Text';
 import {useDraft} from '../../../hooks/useDraft';
 import {useOnline} from '../../../hooks/useOnline';
 import {useUser} from '../../../hooks/useUser';
-import {usePublishOfferMutation} from '../../../store/intake';
+import {usePublishIntakeOfferMutation} from '../../../store/intake';
 import {showFailure, showSuccess} from '../../../utils/toast';
 import {QuestionsEditor} from '../../forms/QuestionsEditor';
 import {DraftBanner} from '../DraftBanner';
-import {WithOffer} from '../WithOffer';
+import {WithIntakeOffer} from '../WithIntakeOffer';
 import {ConsentEditor} from './ConsentEditor';
 
 const PARTS = ['questions', 'consent'] as const;
 
-function OfferEditor({offer}: {offer: Offer}) {
+function OfferEditor({offer}: {offer: IntakeOffer}) {
   const {t} = useTranslation();
   const online = useOnline();
-  const [draft, setDraft, submit] = useDraft<Offer>('intakeOffer');
-  const [publish, {isLoading}] = usePublishOfferMutation();
+  const [draft, setDraft, submit] = useDraft<IntakeOffer>('intakeOffer');
+  const [publish, {isLoading}] = usePublishIntakeOfferMutation();
   const [part, setPart] = useState<(typeof PARTS)[number]>('questions');
   const [touched, setTouched] = useState(false);
   const [tried, setTried] = useState(false);
@@ -56,7 +56,7 @@ function OfferEditor({offer}: {offer: Offer}) {
     !online && t('intakeOffer.offline'),
   ].find(Boolean);
 
-  function change(changed: Partial<Offer>) {
+  function change(changed: Partial<IntakeOffer>) {
     setTouched(true);
     setDraft({...typed, ...changed});
   }
@@ -127,8 +127,8 @@ export function IntakeOfferScreen() {
   const {t} = useTranslation();
 
   return (
-    <WithOffer therapistId={useUser().id} title={t('intakeOffer.title')}>
+    <WithIntakeOffer therapistId={useUser().id} title={t('intakeOffer.title')}>
       {offer => <OfferEditor offer={offer} />}
-    </WithOffer>
+    </WithIntakeOffer>
   );
 }

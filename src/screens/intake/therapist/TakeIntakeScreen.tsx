@@ -1,7 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import type {FilledForm} from '../../../../domain/forms/form';
 import type {FiledIntake} from '../../../../domain/intake/filed';
-import {STARTING_OFFER, intakeFormOf} from '../../../../domain/intake/offer';
+import {
+  STARTING_INTAKE_OFFER,
+  intakeFormOf,
+} from '../../../../domain/intake/offer';
 import type {Submission} from '../../../../domain/intake/submission';
 import {isOpen, type Thread} from '../../../../domain/messages/thread';
 import {listIn, notesOn} from '../../../../domain/sealing/lists';
@@ -29,7 +32,7 @@ function TakeIntake({thread}: {thread: Thread}) {
   const {close} = useThisScreen();
   const askToSaveCode = useAskToSaveCode();
   const {patientId, patientName: name, therapistId} = thread;
-  const offer = useIntakeOfferQuery(therapistId).data ?? STARTING_OFFER;
+  const offer = useIntakeOfferQuery(therapistId).data ?? STARTING_INTAKE_OFFER;
   const {submit, steps} = useIntakeDraft(thread.id, {
     fullName: name,
     ...useRecord(patientId).summary.intake?.content.answers,

@@ -9,7 +9,10 @@ import {
 import {useServices} from '../../../context/ServicesContext';
 import {useFormat} from '../../../hooks/useFormat';
 import {useHomeCountry} from '../../../hooks/useHomeCountry';
-import {fetchSessions, MOST_SESSIONS} from '../../../services/booking/sessions';
+import {
+  fetchSessions,
+  MOST_SESSIONS_FETCHED,
+} from '../../../services/booking/sessions';
 import {readCharges} from '../../../services/payments/earnings';
 
 const AMOUNTS = ['gross', 'refunds', 'fee', 'net'] as const;
@@ -30,7 +33,7 @@ export function useEarningsFile() {
             ...range,
             as: 'therapist',
             order: 'asc',
-            count: MOST_SESSIONS,
+            count: MOST_SESSIONS_FETCHED,
           })
         : [],
     ]);

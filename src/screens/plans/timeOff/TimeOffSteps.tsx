@@ -10,7 +10,7 @@ import {
 import {ListRow, type ListRowProps} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
-import {wordingOf} from '../../../utils/wording';
+import {textVariantOf} from '../../../utils/textVariant';
 
 const LOOKS: Partial<
   Record<TimeOffStep['action'], Pick<ListRowProps, 'icon' | 'tone'>>
@@ -40,7 +40,7 @@ export function TimeOffSteps({steps}: {steps: TimeOffStep[]}) {
                 capitalize(when(step.startAt)),
                 t(`timeOff.steps.${step.action}`, {
                   when: 'to' in step ? when(step.to) : '',
-                  ...wordingOf(step),
+                  ...textVariantOf(step),
                 }),
               ].join('\n')}
             />

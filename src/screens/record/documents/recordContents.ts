@@ -18,7 +18,7 @@ import {
   type Contents,
 } from '../../../services/documents/document';
 import type {WholeRecord} from '../../../services/record/clinicalRecord';
-import {wordingOf} from '../../../utils/wording';
+import {textVariantOf} from '../../../utils/textVariant';
 import {subjectText} from '../entries/useEntryWords';
 import {entryBlock} from './entryBlock';
 import {sessionsTable} from './sessionsTable';
@@ -125,7 +125,7 @@ export function recordContents(
       const state = {
         title: t('documents.columns.state'),
         textOf: (session: Booking) =>
-          t(`sessions.status.${session.status}`, wordingOf(session)),
+          t(`sessions.status.${session.status}`, textVariantOf(session)),
       };
       yield {kind: 'section', text: t('sessions.tab')};
       yield sessionsTable(sessions, state, wording);

@@ -5,7 +5,7 @@ import {
   listingOf,
   presentForm,
   publicListing,
-  submissionOf,
+  submittedProfileOf,
   type TherapistProfile,
 } from '../../../../domain/verification/profile';
 import {Banner} from '../../../components/Banner';
@@ -20,7 +20,7 @@ import {TherapistProfileView} from '../../directory/therapist/TherapistProfileVi
 
 function unpublishedListing(profile: TherapistProfile, user: User) {
   const submission =
-    submissionOf(presentForm(profile, user), profile.documents) ??
+    submittedProfileOf(presentForm(profile, user), profile.documents) ??
     profile.submitted;
   return submission && listingOf(profile.id, submission);
 }

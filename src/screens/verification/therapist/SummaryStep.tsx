@@ -9,7 +9,7 @@ import {parsePrice} from '../../../../domain/directory/price';
 import type {ProfileForm} from '../../../../domain/verification/form';
 import {
   listingOf,
-  submissionOf,
+  submittedProfileOf,
   type TherapistProfile,
 } from '../../../../domain/verification/profile';
 import {Avatar} from '../../../components/Avatar';
@@ -32,7 +32,7 @@ export function SummaryStep({control, profile, onOpen}: SummaryStepProps) {
   const form = useWatch({control}) as ProfileForm;
   const {id, documents, approved, rejectReason} = profile;
   const priceMinor = parsePrice(form.price, form.currency);
-  const submission = submissionOf(form, documents);
+  const submission = submittedProfileOf(form, documents);
   const part = (step: Step, ...facts: (string | null)[]) => ({
     title: t(`profile.${step}.title`),
     subtitle: facts.filter(Boolean).join('\n'),

@@ -1,16 +1,16 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
-import type {Offer} from '../../../../domain/directory/browse';
+import type {ListedTherapist} from '../../../../domain/directory/browse';
 import {useOnReturn} from '../useOnReturn';
 
-/** Reads the offers again when one's next slot has passed, and on coming back to their list. */
-export function useFreshOffers(
-  offers: Pick<Offer, 'nextSlot'>[],
+/** Reads the therapists again when one's next slot has passed, and on coming back to their list. */
+export function useFreshNextSlots(
+  therapists: Pick<ListedTherapist, 'nextSlot'>[],
   now: number,
   refetch: () => unknown,
 ): void {
   const focused = useIsFocused();
-  const outdated = offers.some(
+  const outdated = therapists.some(
     ({nextSlot}) => nextSlot !== null && nextSlot <= now,
   );
 

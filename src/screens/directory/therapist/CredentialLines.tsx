@@ -4,14 +4,14 @@ import type {Listing} from '../../../../domain/directory/listing';
 import {IconLine} from '../../../components/IconLine';
 import {Experience} from './Experience';
 
-interface CredentialsProps {
+interface CredentialLinesProps {
   listing: Listing;
   /** The licence's, where there is room for it. */
   number?: string | null;
 }
 
 /** The two lines under a therapist's name. */
-export function Credentials({listing, number}: CredentialsProps) {
+export function CredentialLines({listing, number}: CredentialLinesProps) {
   const {t} = useTranslation();
   const country = t(`labels.countries.${listing.licenseCountry}`);
 

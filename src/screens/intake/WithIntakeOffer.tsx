@@ -1,18 +1,22 @@
 import type {ReactNode} from 'react';
-import type {Offer} from '../../../domain/intake/offer';
+import type {IntakeOffer} from '../../../domain/intake/offer';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {useIntakeOfferQuery} from '../../store/intake';
 
-interface WithOfferProps {
+interface WithIntakeOfferProps {
   therapistId: string;
   /** The header's title meanwhile. */
   title: string;
-  children(offer: Offer): ReactNode;
+  children(offer: IntakeOffer): ReactNode;
 }
 
 /** Stands in place of a screen until it has the therapist's questions and consent text. */
-export function WithOffer({therapistId, title, children}: WithOfferProps) {
+export function WithIntakeOffer({
+  therapistId,
+  title,
+  children,
+}: WithIntakeOfferProps) {
   const query = useIntakeOfferQuery(therapistId);
 
   return query.currentData ? (

@@ -7,7 +7,7 @@ import {IconLine} from '../../components/IconLine';
 import {useBlockPatientMutation} from '../../store/support';
 import {RemainingSessions} from './RemainingSessions';
 
-export function BlockSheet({
+export function BlockPatientSheet({
   thread,
   onClose,
 }: {
