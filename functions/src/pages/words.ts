@@ -34,7 +34,7 @@ const es = {
     kept: 'Qué se conserva',
     keptItems: [
       'El registro de sesiones, pagos, consentimientos y verificación, que guardamos por ley.',
-      'La otra persona conserva tu nombre y la conversación contigo. Tu terapeuta conserva además sus notas clínicas.',
+      'La otra persona conserva tu nombre y la conversación contigo. Tu terapeuta conserva además tu historia clínica, con tu ficha y tu consentimiento. Si eres terapeuta, tu número de licencia sigue en los recibos de tus pacientes.',
       'Si te debemos dinero, tu nombre, correo y datos bancarios, hasta pagarte.',
     ],
   },
@@ -78,7 +78,7 @@ const en: typeof es = {
     kept: 'What is kept',
     keptItems: [
       'The record of sessions, payments, consents and verification, which we keep by law.',
-      'The other person keeps your name and their conversation with you. Your therapist also keeps their clinical notes.',
+      'The other person keeps your name and their conversation with you. Your therapist also keeps your clinical record, with your intake form and consent. If you are a therapist, your licence number stays on your patients’ receipts.',
       'If we owe you money, your name, e-mail and bank details, until you are paid.',
     ],
   },
@@ -122,7 +122,7 @@ const pt: typeof es = {
     kept: 'O que é mantido',
     keptItems: [
       'O registro de sessões, pagamentos, consentimentos e verificação, que guardamos por lei.',
-      'A outra pessoa mantém seu nome e a conversa com você. Quem atende você mantém também as próprias notas clínicas.',
+      'A outra pessoa mantém seu nome e a conversa com você. Quem atende você mantém também seu prontuário, com sua ficha e seu consentimento. Se você é terapeuta, seu número de registro continua nos recibos de pacientes.',
       'Se devemos dinheiro a você, seu nome, e-mail e dados bancários, até o pagamento.',
     ],
   },

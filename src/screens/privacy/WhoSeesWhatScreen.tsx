@@ -5,6 +5,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Flag from 'lucide-react-native/icons/flag';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -38,8 +39,11 @@ const ICONS = {
   video: Video,
   account: User,
   questionnaire: ClipboardList,
-  bookings: CreditCard,
+  bookings: Calendar,
+  card: CreditCard,
   assistant: Sparkles,
+  patientReports: Flag,
+  therapistReports: Flag,
   profile: BadgeCheck,
   earnings: CreditCard,
   calendar: Calendar,
@@ -66,7 +70,17 @@ const PAGES: Record<Role, Page> = {
       'yourTherapist',
       ['messages', 'yourRisk', 'video', 'yourIntake', 'youShare', 'theirNotes'],
     ],
-    ['amaina', ['account', 'questionnaire', 'bookings', 'assistant']],
+    [
+      'amaina',
+      [
+        'account',
+        'questionnaire',
+        'bookings',
+        'card',
+        'assistant',
+        'patientReports',
+      ],
+    ],
     ['limits', ['traces', 'code', 'firstUse']],
   ],
   therapist: [
@@ -75,7 +89,10 @@ const PAGES: Record<Role, Page> = {
       'yourPatient',
       ['messages', 'theirRisk', 'video', 'theirIntake', 'theyShare'],
     ],
-    ['amaina', ['account', 'profile', 'earnings', 'calendar']],
+    [
+      'amaina',
+      ['account', 'profile', 'earnings', 'calendar', 'therapistReports'],
+    ],
     ['limits', ['traces', 'code', 'firstUse']],
   ],
   verifier: [

@@ -57,7 +57,7 @@ export const es = {
       erased:
         'Borramos tu cuenta, perfil, documentos, horarios y notas clínicas. Custodiar las historias clínicas sigue siendo tu deber.',
       shared:
-        'Cada paciente conserva tu nombre y su conversación contigo, y sabrá que ya no estás disponible. Lo que te compartió se retira de inmediato.',
+        'Cada paciente conserva tu nombre, tu número de licencia en sus recibos y su conversación contigo, y sabrá que ya no estás disponible. Lo que te compartió se retira de inmediato.',
       kept: 'Por ley guardamos el registro de sesiones, pagos, transferencias y verificación.',
     },
     sessions: 'Tus próximas sesiones',
@@ -170,7 +170,7 @@ export const en: typeof es = {
       erased:
         'We erase your account, profile, documents, hours and clinical notes. Keeping the clinical records remains your duty.',
       shared:
-        'Each patient keeps your name and their conversation with you, and is told that you are no longer available. What they shared is withdrawn right away.',
+        'Each patient keeps your name, your licence number on their receipts and their conversation with you, and is told that you are no longer available. What they shared is withdrawn right away.',
       kept: 'By law we keep the record of sessions, payments, transfers and verification.',
     },
     sessions: 'Your upcoming sessions',
@@ -283,7 +283,7 @@ export const pt: typeof es = {
       erased:
         'Apagamos sua conta, perfil, documentos, horários e notas clínicas. Guardar os prontuários continua sendo seu dever.',
       shared:
-        'Cada paciente fica com seu nome e a conversa com você, e saberá que você não está mais disponível. O que compartilhou é retirado na hora.',
+        'Cada paciente fica com seu nome, seu número de registro nos recibos e a conversa com você, e saberá que você não está mais disponível. O que compartilhou é retirado na hora.',
       kept: 'Por lei, guardamos o registro de sessões, pagamentos, transferências e verificação.',
     },
     sessions: 'Suas próximas sessões',

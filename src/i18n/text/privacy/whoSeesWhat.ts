@@ -13,13 +13,16 @@ export const es = {
   names: {
     journal: 'Tu diario',
     history: 'Tu historial con el asistente',
-    ownNotes: 'Tus notas clínicas',
+    ownNotes: 'Tus historias clínicas',
     messages: 'Los mensajes',
     video: 'Las sesiones por video',
     theirNotes: 'Sus notas clínicas',
     account: 'Tu cuenta',
     questionnaire: 'Tu cuestionario y tus sugerencias',
     bookings: 'Tus reservas y pagos',
+    card: 'Tu tarjeta',
+    patientReports: 'Los reportes',
+    therapistReports: 'Los reportes',
     assistant: 'Lo que escribes al asistente',
     profile: 'Tu perfil y tu licencia',
     earnings: 'Tus sesiones e ingresos',
@@ -42,7 +45,8 @@ export const es = {
       'El texto, el ánimo y las emociones. Ni tu terapeuta ni Amaina pueden leerlos.',
     history:
       'Se guarda cifrado con tu clave, igual que cualquier señal de crisis. No avisamos a nadie.',
-    ownNotes: 'No pueden leerlas tus pacientes, otros terapeutas ni Amaina.',
+    ownNotes:
+      'Tus notas, diagnósticos y objetivos. No pueden leerlos tus pacientes, otros terapeutas ni Amaina. Los PDF que exportas no van cifrados.',
     messages:
       'Solo pueden leerlos las dos personas de la conversación. Nunca van en un aviso ni en un correo.',
     video: 'Viajan cifradas de un teléfono al otro, y Amaina nunca las graba.',
@@ -52,21 +56,26 @@ export const es = {
     questionnaire:
       'El servidor los usa para sugerirte terapeutas, que no los ven, salvo las respuestas que añadas a tu ficha. Tu respuesta sobre hacerte daño nunca sale del teléfono.',
     bookings:
-      'Con quién, cuándo y cuánto. Cada terapeuta ve tu nombre y sus sesiones contigo. El número de tu tarjeta solo llega al procesador de pagos.',
+      'Con quién, cuándo y cuánto. Cada terapeuta ve tu nombre y sus sesiones contigo.',
+    card: 'El número solo llega al procesador de pagos. Si la guardas, Amaina conserva su marca, sus últimos cuatro dígitos y su vencimiento. Tu terapeuta solo ve si un plan se paga automáticamente.',
     assistant:
       'Con tu permiso, pasa por el servidor hasta un modelo de IA mientras te responde, sin tu nombre ni tu correo. Nuestro servidor no guarda una copia legible, salvo de una respuesta que elijas enviar al reportarla.',
+    patientReports:
+      'Si reportas un perfil, el equipo de verificación ve el motivo, pero no tu nombre. Tu terapeuta también puede reportarte: entonces el equipo de Amaina ve tu nombre, tu correo y lo que haya escrito.',
+    therapistReports:
+      'Si reportas a alguien, el equipo de Amaina lee lo que escribas, con el nombre y el correo de ambas partes. No avisamos a esa persona.',
     profile:
-      'El equipo de verificación revisa tu licencia y tus documentos. Tu perfil aprobado lo ve cualquier persona, tenga cuenta o no. Tú decides si muestra tu número de licencia.',
+      'El equipo de verificación revisa tu licencia y tus documentos. Tu perfil aprobado lo ve cualquier persona, tenga cuenta o no. Tú decides si muestra tu número de licencia, que siempre aparece en los recibos de tus pacientes.',
     earnings:
       'Con quién, cuándo y cuánto, y la cuenta bancaria en la que te pagamos.',
     calendar:
-      'De Google Calendar leemos qué horas están ocupadas, nunca los títulos. Tus pacientes solo ven las libres.',
+      'De Google Calendar leemos qué horas están ocupadas, nunca los títulos. Tu perfil solo muestra las libres y las fechas de tus ausencias. La nota de una ausencia la ven tus pacientes, y no va cifrada.',
     applications:
-      'Los de cada terapeuta, con sus documentos. Nunca ves pacientes, diarios, mensajes, notas ni sesiones.',
+      'Los de cada terapeuta, con sus documentos y el motivo de cada reporte. Nunca ves pacientes, diarios, mensajes, notas ni sesiones.',
     decisions:
       'Queda registro de cada documento que abres y de cada decisión que tomas.',
     traces:
-      'El servidor sabe quién escribe a quién, las fechas y el tamaño de cada texto.',
+      'El servidor sabe quién escribe a quién, las fechas y el tamaño de cada texto. De una nota clínica sabe sobre quién es y cuándo se firmó.',
     code: 'Quien tenga tu cuenta y tu código de recuperación puede leer todo tu historial, también el antiguo. Si pierdes el código y el teléfono, no podemos recuperarlo.',
     firstUse:
       'Tu teléfono confía en la clave de la otra persona la primera vez que la recibe de nuestro servidor. Si después cambia, te avisamos.',
@@ -102,13 +111,16 @@ export const en: typeof es = {
   names: {
     journal: 'Your journal',
     history: 'Your history with the assistant',
-    ownNotes: 'Your clinical notes',
+    ownNotes: 'Your clinical records',
     messages: 'Messages',
     video: 'Video sessions',
     theirNotes: 'Their clinical notes',
     account: 'Your account',
     questionnaire: 'Your questionnaire and suggestions',
     bookings: 'Your bookings and payments',
+    card: 'Your card',
+    patientReports: 'Reports',
+    therapistReports: 'Reports',
     assistant: 'What you write to the assistant',
     profile: 'Your profile and licence',
     earnings: 'Your sessions and earnings',
@@ -131,7 +143,8 @@ export const en: typeof es = {
       'The text, the mood and the emotions. Neither your therapist nor Amaina can read them.',
     history:
       'It’s stored encrypted with your key, as is any sign of a crisis. We alert no one.',
-    ownNotes: 'Your patients, other therapists and Amaina can’t read them.',
+    ownNotes:
+      'Your notes, diagnoses and goals. Your patients, other therapists and Amaina can’t read them. The PDFs you export are not encrypted.',
     messages:
       'Only the two people in the conversation can read them. They never go in a notice or an e-mail.',
     video:
@@ -142,20 +155,25 @@ export const en: typeof es = {
     questionnaire:
       'The server uses them to suggest therapists, who don’t see them, except for the answers you add to your intake form. Your answer about self-harm never leaves the phone.',
     bookings:
-      'With whom, when and how much. Each therapist sees your name and their sessions with you. Your card number goes only to the payment processor.',
+      'With whom, when and how much. Each therapist sees your name and their sessions with you.',
+    card: 'Its number goes only to the payment processor. If you save it, Amaina keeps its brand, last four digits and expiry. Your therapist sees only whether a plan is paid automatically.',
     assistant:
       'With your consent, it passes through the server to an AI model while it answers, without your name or e-mail. Our server keeps no readable copy, except of a reply that you choose to send in a report.',
+    patientReports:
+      'If you report a profile, the verification team sees the reason, but not your name. Your therapist can also report you: Amaina’s team then sees your name, your e-mail and what they wrote.',
+    therapistReports:
+      'If you report a patient, Amaina’s team reads what you write, with both your names and e-mails. The patient isn’t told.',
     profile:
-      'The verification team reviews your licence and documents. Anyone sees your approved profile, with or without an account. You choose whether it shows your licence number.',
+      'The verification team reviews your licence and documents. Anyone sees your approved profile, with or without an account. You choose whether it shows your licence number, which is always on your patients’ receipts.',
     earnings:
       'With whom, when and how much, and the bank account we pay you into.',
     calendar:
-      'From Google Calendar we read which hours are busy, never the titles. Patients see only the free ones.',
+      'From Google Calendar we read which hours are busy, never the titles. Your profile shows only the free ones and the dates of your time off. Your patients see an away note, which is not encrypted.',
     applications:
-      'Each therapist’s, with their documents. You never see patients, journals, messages, notes or sessions.',
+      'Each therapist’s, with their documents and the reason for each report. You never see patients, journals, messages, notes or sessions.',
     decisions: 'Each document you open and each decision you make is recorded.',
     traces:
-      'The server knows who writes to whom, the dates and the size of each text.',
+      'The server knows who writes to whom, the dates and the size of each text. It knows whom a clinical note is about, and when it was signed.',
     code: 'Anyone with your account and your recovery code can read your whole history, old items too. If you lose both the code and the phone, we can’t get it back.',
     firstUse:
       'Your phone trusts the other person’s key the first time our server hands it over. If it changes later, we tell you.',
@@ -191,13 +209,16 @@ export const pt: typeof es = {
   names: {
     journal: 'Seu diário',
     history: 'Seu histórico com o assistente',
-    ownNotes: 'Suas notas clínicas',
+    ownNotes: 'Seus prontuários',
     messages: 'As mensagens',
     video: 'As sessões por vídeo',
     theirNotes: 'As notas clínicas',
     account: 'Sua conta',
     questionnaire: 'Seu questionário e suas sugestões',
     bookings: 'Suas reservas e pagamentos',
+    card: 'Seu cartão',
+    patientReports: 'As denúncias',
+    therapistReports: 'As denúncias',
     assistant: 'O que você escreve ao assistente',
     profile: 'Seu perfil e seu registro',
     earnings: 'Suas sessões e ganhos',
@@ -220,7 +241,8 @@ export const pt: typeof es = {
       'O texto, o humor e as emoções. Nem quem atende você nem a Amaina podem ler.',
     history:
       'Fica criptografado com a sua chave, assim como qualquer sinal de crise. Não avisamos ninguém.',
-    ownNotes: 'Pacientes, outros terapeutas e a Amaina não podem ler.',
+    ownNotes:
+      'Suas notas, diagnósticos e objetivos. Pacientes, outros terapeutas e a Amaina não podem ler. Os PDFs que você exporta não são criptografados.',
     messages:
       'Só as duas pessoas da conversa podem ler. Nunca vão em um aviso nem em um e-mail.',
     video:
@@ -231,21 +253,26 @@ export const pt: typeof es = {
     questionnaire:
       'O servidor os usa para sugerir terapeutas, que não os veem, exceto as respostas que você incluir na sua ficha. Sua resposta sobre se machucar nunca sai do celular.',
     bookings:
-      'Com quem, quando e quanto. Cada terapeuta vê seu nome e as sessões que tem com você. O número do cartão só chega ao processador de pagamentos.',
+      'Com quem, quando e quanto. Cada terapeuta vê seu nome e as sessões que tem com você.',
+    card: 'O número só chega ao processador de pagamentos. Se você o salvar, a Amaina guarda a bandeira, os últimos quatro dígitos e a validade. Quem atende você só vê se um plano é pago automaticamente.',
     assistant:
       'Com sua autorização, passa pelo servidor até um modelo de IA enquanto ele responde, sem seu nome nem e-mail. Nosso servidor não guarda cópia legível, exceto de uma resposta que você decida enviar ao denunciá-la.',
+    patientReports:
+      'Se você denunciar um perfil, a equipe de verificação vê o motivo, mas não seu nome. Quem atende você também pode fazer uma denúncia: a equipe da Amaina vê então seu nome, seu e-mail e o que essa pessoa escreveu.',
+    therapistReports:
+      'Se você denunciar alguém, a equipe da Amaina lê o que você escrever, com o nome e o e-mail das duas partes. Não avisamos essa pessoa.',
     profile:
-      'A equipe de verificação analisa seu registro e seus documentos. Qualquer pessoa vê seu perfil aprovado, com ou sem conta. Você decide se ele mostra seu número de registro.',
+      'A equipe de verificação analisa seu registro e seus documentos. Qualquer pessoa vê seu perfil aprovado, com ou sem conta. Você decide se ele mostra seu número de registro, que sempre aparece nos recibos de pacientes.',
     earnings:
       'Com quem, quando e quanto, e a conta bancária em que pagamos você.',
     calendar:
-      'Do Google Agenda lemos quais horários estão ocupados, nunca os títulos. Pacientes só veem os livres.',
+      'Do Google Agenda lemos quais horários estão ocupados, nunca os títulos. Seu perfil só mostra os livres e as datas das suas ausências. Quem você atende vê a nota de ausência, que não é criptografada.',
     applications:
-      'Os de cada terapeuta, com seus documentos. Você nunca vê pacientes, diários, mensagens, notas nem sessões.',
+      'Os de cada terapeuta, com seus documentos e o motivo de cada denúncia. Você nunca vê pacientes, diários, mensagens, notas nem sessões.',
     decisions:
       'Fica registrado cada documento que você abre e cada decisão que toma.',
     traces:
-      'O servidor sabe quem escreve para quem, as datas e o tamanho de cada texto.',
+      'O servidor sabe quem escreve para quem, as datas e o tamanho de cada texto. De uma nota clínica, sabe sobre quem é e quando foi assinada.',
     code: 'Quem tiver sua conta e seu código de recuperação pode ler todo o seu histórico, inclusive o antigo. Se você perder o código e o celular, não podemos recuperá-lo.',
     firstUse:
       'Seu celular confia na chave da outra pessoa na primeira vez que a recebe do nosso servidor. Se ela mudar depois, avisamos.',

@@ -132,7 +132,7 @@ export const es = {
     },
     licenseChoice: {
       title: 'Tu perfil puede contar más',
-      text: 'Ahora también lo ven personas sin cuenta. Añade tu experiencia, tus enfoques y tu formación. Tu número de licencia sigue oculto hasta que decidas mostrarlo.',
+      text: 'Ahora también lo ven personas sin cuenta. Añade tu experiencia, tus enfoques y tu formación. Tu número de licencia no aparece en él hasta que decidas mostrarlo.',
       action: 'Revisar mi perfil',
     },
     unsent: {
@@ -319,7 +319,7 @@ export const en: typeof es = {
     },
     licenseChoice: {
       title: 'Your profile can say more',
-      text: 'People without an account can now see it too. Add your experience, approaches and training. Your licence number stays hidden until you choose to show it.',
+      text: 'People without an account can now see it too. Add your experience, approaches and training. Your licence number stays off it until you choose to show it.',
       action: 'Review my profile',
     },
     unsent: {
@@ -505,7 +505,7 @@ export const pt: typeof es = {
     },
     licenseChoice: {
       title: 'Seu perfil pode contar mais',
-      text: 'Agora pessoas sem conta também podem vê-lo. Inclua sua experiência, suas abordagens e sua formação. Seu número de registro segue oculto até você decidir mostrá-lo.',
+      text: 'Agora pessoas sem conta também podem vê-lo. Inclua sua experiência, suas abordagens e sua formação. Seu número de registro não aparece nele até você decidir mostrá-lo.',
       action: 'Revisar meu perfil',
     },
     unsent: {
