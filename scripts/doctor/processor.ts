@@ -3,7 +3,8 @@ import {marketOf} from '../../domain/core/market';
 import {FUNCTIONS_REGION} from '../../domain/core/serverCall';
 import {DAY, MINUTE, SECOND} from '../../domain/core/time';
 import type {Context} from '../../functions/src/core/context';
-import {stripeClient, unlessMissing} from '../../functions/src/gateways/stripe';
+import {stripeClient} from '../../functions/src/gateways/stripe';
+import {unlessMissing} from '../../functions/src/gateways/stripeFailures';
 import {Fault, type Check} from './check';
 
 export const WEBHOOK_EVENTS = [

@@ -1,4 +1,5 @@
 import {expect} from '@playwright/test';
+import {MINUTE} from '../../domain/core/time';
 import {occasionOf} from '../../domain/notices/reminders';
 
 /** Keeps every peer connection and captured track of a page, for a test to look at. It lasts until a restart. */
@@ -84,4 +85,45 @@ export const openDevices = ({page}) =>
     window.captured
       .filter(track => track.readyState === 'live')
       .map(track => track.kind),
+  );
+
+/** Elena, a patient, and Sara, her therapist, each signed in, with a session that starts in so many minutes. */
+export async function sessionIn(minutes, {newPhone, server}, elenasPhone) {
+  const [patient, therapist] = await Promise.all([
+    server.patient(),
+    server.therapist(),
+  ]);
+  const [elena, sara] = await Promise.all([
+    newPhone(patient, elenasPhone),
+    newPhone(therapist),
+  ]);
+  const {id, roomName} = await server.session(
+    patient,
+    therapist,
+    Date.now() + minutes * MINUTE,
+  );
+  return {
+    patient,
+    therapist,
+    roomName,
+    elena,
+    sara,
+    booking: server.context.db.doc(`bookings/${id}`),
+    attendance: async () => (await server.read(`bookings/${id}`)).attendance,
+    expectBothSee: () =>
+      Promise.all([
+        expectVideo(elena, 'Sara Quintero'),
+        expectVideo(sara, 'Elena Paz'),
+      ]),
+  };
+}
+
+export const barOn = phone => phone.button(/Volver a la sala$/);
+
+export const linksOf = ({page}) =>
+  page.evaluate(
+    () =>
+      window.connections.filter(
+        each => each.connectionState !== 'closed' && each.remoteDescription,
+      ).length,
   );

@@ -1,111 +1,31 @@
 import {setTimeout as pause} from 'node:timers/promises';
 import type Stripe from 'stripe';
 import {z} from 'zod';
-import {idSchema} from '../../../domain/core/id';
 import {SECOND} from '../../../domain/core/time';
-import type {Reversal} from '../../../domain/payments/reversals';
-import type {CardSummary} from '../../../domain/payments/savedCard';
 import {Refusal} from '../../../domain/refusal';
-import type {Charge, PaymentGateway} from '../core/gateways';
+import type {PaymentGateway} from '../core/gateways';
 import {logFailure} from '../core/log';
 import {once} from '../core/once';
 import type {Settings} from '../core/settings';
+import {
+  ALREADY_HANDLED,
+  IN_USE,
+  OUTAGES,
+  isAccepted,
+  isInTestMode,
+  refuseEvent,
+  unlessMissing,
+} from './stripeFailures';
+import {
+  aboutIntent,
+  chargeOf,
+  paymentIdOf,
+  reversalOfDispute,
+  reversalOfRefund,
+  summaryOf,
+} from './stripeObjects';
 
-const CHARGE_STATES: Record<string, Charge['state']> = {
-  requires_capture: 'authorised',
-  succeeded: 'captured',
-  canceled: 'cancelled',
-};
-
-const REFUND_STATES: Record<string, Reversal['state']> = {
-  succeeded: 'succeeded',
-  failed: 'failed',
-  canceled: 'failed',
-};
-
-/** The `warning_` ones are a bank's inquiries, which move no money. */
-const DISPUTE_STATES: Record<string, Reversal['state']> = {
-  lost: 'succeeded',
-  won: 'failed',
-  warning_needs_response: 'failed',
-  warning_under_review: 'failed',
-  warning_closed: 'failed',
-};
-
-const OUTAGES = [
-  'StripeConnectionError',
-  'StripeAPIError',
-  'StripeRateLimitError',
-];
-/** Another request is at work on the same charge, as when a call and the webhook both capture it. */
-const IN_USE = ['lock_timeout', 'idempotency_key_in_use'];
 const MOST_TRIES = 4;
-const ALREADY_HANDLED = [
-  'payment_intent_unexpected_state',
-  'charge_already_captured',
-  'charge_already_refunded',
-  'charge_disputed',
-  'refund_disputed_payment',
-];
-
-/** Our intents and refunds both carry the payment's id, and nothing else about the session. */
-const ours = z.object({metadata: z.object({paymentId: idSchema})});
-
-const paymentIdOf = (object: unknown) =>
-  ours.safeParse(object).data?.metadata.paymentId;
-
-/** A dispute, or a refund made in the dashboard, names only its intent. */
-const aboutIntent = z.object({payment_intent: z.string()});
-
-function stateOf(intent: Stripe.PaymentIntent): Charge['state'] {
-  const {status, last_payment_error: error} = intent;
-  if (status !== 'requires_payment_method' || !error) {
-    return CHARGE_STATES[status] ?? 'open';
-  }
-  return [error.code, error.decline_code].includes('authentication_required')
-    ? 'needsApproval'
-    : 'declined';
-}
-
-const summaryOf = ({id, card}: Stripe.PaymentMethod): CardSummary[] =>
-  card
-    ? [
-        {
-          ref: id,
-          brand: card.brand,
-          last4: card.last4,
-          expiryMonth: card.exp_month,
-          expiryYear: card.exp_year,
-        },
-      ]
-    : [];
-
-const chargeOf = (intent: Stripe.PaymentIntent): Charge => ({
-  ref: intent.id,
-  clientSecret: z.string().parse(intent.client_secret),
-  state: stateOf(intent),
-  livemode: intent.livemode,
-});
-
-const reversalOfRefund = (refund: Stripe.Refund): Reversal => ({
-  kind: paymentIdOf(refund) ? 'ourRefund' : 'otherRefund',
-  amountMinor: refund.amount,
-  state: REFUND_STATES[refund.status ?? ''] ?? 'pending',
-});
-
-function reversalOfDispute(dispute: Stripe.Dispute): Reversal {
-  const {amount, status, balance_transactions: movements} = dispute;
-  // A dispute is prevented either by blocking it or by paying the cardholder.
-  const prevented = movements.length > 0 ? 'succeeded' : 'failed';
-  return {
-    kind: 'dispute',
-    amountMinor: amount,
-    state:
-      status === 'prevented'
-        ? prevented
-        : (DISPUTE_STATES[status] ?? 'pending'),
-  };
-}
 
 export async function stripeClient(settings: Settings): Promise<Stripe> {
   const {default: Client} = await import('stripe');
@@ -119,34 +39,6 @@ export async function stripeClient(settings: Settings): Promise<Stripe> {
     telemetry: false,
   });
 }
-
-/** The SDK refuses a rightly signed thin event with a bare error, which only its message tells apart. */
-function refuseEvent({type, message}: Error & {type?: string}): never {
-  throw Object.assign(new Refusal('notAllowed'), {
-    type: message.includes('thin event') ? 'thinEvent' : type,
-  });
-}
-
-/** The live key cannot read a test charge, and only the message tells one from another account's. */
-const isInTestMode = ({code, message}: Error & {code?: string}) =>
-  code === 'resource_missing' && message.includes('exists in test mode');
-
-/** For `catch`. The live key also misses a customer who was made with the test key. */
-export const unlessMissing = (failure: {code?: string}) =>
-  failure.code === 'resource_missing' ? null : Promise.reject(failure);
-
-/** False if Stripe turns down a card or customer that is gone, for which it has no code. A decline is the bank's. */
-const isAccepted = (request: Promise<unknown>) =>
-  request.then(
-    () => true,
-    failure => {
-      if (failure.type === 'StripeInvalidRequestError') {
-        logFailure('savedCard', failure);
-        return false;
-      }
-      return failure.type === 'StripeCardError' || Promise.reject(failure);
-    },
-  );
 
 export function stripePayments(settings: Settings): PaymentGateway {
   const client = once(() => stripeClient(settings));

@@ -1,14 +1,15 @@
-import {v4 as uuid} from 'uuid';
-import type {Presence, Signal} from '../../../domain/call/signal';
+import type {Signal} from '../../../domain/call/signal';
 import {SECOND} from '../../../domain/core/time';
 import {observable} from '../core/observable';
 import {isArrival} from './arrival';
 import type {Connection} from '../device/callDevice';
-import {PeerConnection, type Outgoing} from './peerConnection';
+import {PeerConnection} from './peerConnection';
 import type {LocalMedia} from './localMedia';
 import {withoutPeer, type Interruption, type RoomState} from './roomState';
 import {watchQuality} from './meters';
 import {Outbox} from './outbox';
+import {outgoingOf, presenceOf} from './outgoing';
+import {Pairing} from './pairing';
 import type {Signalling} from './signalling';
 
 interface PeerManagerOptions {
@@ -31,16 +32,13 @@ export class PeerManager {
   readonly state = observable(withoutPeer('waiting'));
   private readonly options: PeerManagerOptions;
   private readonly stops: (() => void)[];
-  private readonly pastVisits = new Set<string>();
-  private visit = uuid();
+  private readonly pairing = new Pairing();
   /** Until there is a peer, it holds the offer that this visit arrived with. */
   private connection: PeerConnection | null = null;
   private stopMeter?: () => void;
-  /** The other's visit. While either is on hold, there is no connection to it. */
-  private peer: string | null = null;
   private readonly outbox = new Outbox(
     body => this.send(body),
-    () => this.presence(),
+    () => presenceOf(this.options.media),
   );
   private interruption?: Interruption;
   private hasLeft = false;
@@ -74,7 +72,7 @@ export class PeerManager {
 
   setVisible(visible: boolean): void {
     this.visible = visible;
-    if (this.acceptsPeer && this.peer && !this.connection) {
+    if (this.acceptsPeer && this.pairing.hasPeer && !this.connection) {
       this.arrive();
     }
     this.holdIfHidden();
@@ -115,17 +113,15 @@ export class PeerManager {
 
   private arrive(): void {
     if (!this.hasLeft && this.state.get().phase !== 'connected') {
-      this.pastVisits.add(this.visit);
-      this.visit = uuid();
-      this.peer = null;
+      this.pairing.startVisit();
       this.update(withoutPeer(this.otherHungUp ? 'left' : 'waiting'));
       this.openConnection({offers: true});
     }
   }
 
   private receive(signal: Signal, sender: 'self' | 'other'): void {
-    const {from, to, body} = signal;
-    if (this.hasLeft || from === this.visit || this.pastVisits.has(from)) {
+    const {body} = signal;
+    if (this.hasLeft || this.pairing.ignores(signal)) {
       return;
     }
     if (sender === 'self') {
@@ -136,16 +132,15 @@ export class PeerManager {
     }
 
     if (body.type === 'goodbye') {
-      // It may be addressed to an earlier visit, if it crossed our new offer.
-      if (this.peer ? from === this.peer : to && this.pastVisits.has(to)) {
+      if (this.pairing.isPeersGoodbye(signal)) {
         this.onPeerLeft();
       }
       return;
     }
-    if (isArrival(signal) || (to === this.visit && !this.peer)) {
+    if (this.pairing.introducesPeer(signal)) {
       this.onPeerArrived(signal);
     }
-    if (from === this.peer && (to === null || to === this.visit)) {
+    if (this.pairing.isFromPeer(signal)) {
       this.handle(body);
     }
   }
@@ -197,8 +192,7 @@ export class PeerManager {
   }
 
   private onPeerArrived(signal: Signal): void {
-    this.forgetPeer();
-    this.peer = signal.from;
+    this.pairing.pairWith(signal.from);
     if (!this.acceptsPeer) {
       return this.putOnHold('knocking');
     }
@@ -213,7 +207,7 @@ export class PeerManager {
 
   private holdIfHidden(): void {
     const isLive = this.state.get().phase === 'connected' || this.graceTimer;
-    if (!this.visible && this.peer && this.connection && !isLive) {
+    if (!this.visible && this.pairing.hasPeer && this.connection && !isLive) {
       this.putOnHold(
         this.state.get().phase === 'connecting' ? 'knocking' : 'waiting',
       );
@@ -228,16 +222,9 @@ export class PeerManager {
 
   private onPeerLeft(): void {
     this.otherHungUp = true;
-    this.forgetPeer();
+    this.pairing.forgetPeer();
     this.closeConnection();
     this.update(withoutPeer('left'));
-  }
-
-  private forgetPeer(): void {
-    if (this.peer) {
-      this.pastVisits.add(this.peer);
-    }
-    this.peer = null;
   }
 
   private closeConnection(): void {
@@ -248,17 +235,8 @@ export class PeerManager {
     this.outbox.reset();
   }
 
-  private presence(): Presence {
-    const {muted, camera, audioOnly} = this.options.media.state.get();
-    return {muted, cameraOn: camera !== null, audioOnly};
-  }
-
-  private outgoing(): Outgoing {
-    const {microphone, camera} = this.options.media.state.get();
-    return {
-      audio: microphone?.track ?? null,
-      video: this.state.get().other?.audioOnly ? null : (camera?.track ?? null),
-    };
+  private outgoing() {
+    return outgoingOf(this.options.media, this.state.get().other);
   }
 
   private shareMedia(): void {
@@ -268,7 +246,7 @@ export class PeerManager {
 
   private send(body: Signal['body']): void {
     this.options.signalling
-      .send({from: this.visit, to: this.peer, body})
+      .send(this.pairing.address(body))
       .catch(failure => this.onSignallingFailure(failure));
   }
 

@@ -2,50 +2,22 @@ import {accountKeyOf, newSecret} from '../../../domain/sealing/keys';
 import {HOUR, MINUTE} from '../../../domain/core/time';
 import {expect, test} from '../../support/browser';
 import {
+  barOn,
   expectSound,
   expectVideo,
   joinCall,
+  linksOf,
   observeMedia,
   openDevices,
   openLobby,
   openReminder,
+  sessionIn,
   statistics,
 } from '../../support/call';
 import {suspend} from '../../support/suspension';
 
 // One at a time: a call encodes and decodes two pictures with no GPU, and several would starve each other.
 test.describe.configure({mode: 'default'});
-
-/** Elena, a patient, and Sara, her therapist, each signed in, with a session that starts in so many minutes. */
-async function sessionIn(minutes, {newPhone, server}, elenasPhone) {
-  const [patient, therapist] = await Promise.all([
-    server.patient(),
-    server.therapist(),
-  ]);
-  const [elena, sara] = await Promise.all([
-    newPhone(patient, elenasPhone),
-    newPhone(therapist),
-  ]);
-  const {id, roomName} = await server.session(
-    patient,
-    therapist,
-    Date.now() + minutes * MINUTE,
-  );
-  return {
-    patient,
-    therapist,
-    roomName,
-    elena,
-    sara,
-    booking: server.context.db.doc(`bookings/${id}`),
-    attendance: async () => (await server.read(`bookings/${id}`)).attendance,
-    expectBothSee: () =>
-      Promise.all([
-        expectVideo(elena, 'Sara Quintero'),
-        expectVideo(sara, 'Elena Paz'),
-      ]),
-  };
-}
 
 test('acceptance 6: nine minutes before a session, Join is enabled and each person sees the other’s video', async ({
   newPhone,
@@ -270,16 +242,6 @@ test('someone without their key starts a new one while the other waits, and the 
     );
   }
 });
-
-const barOn = phone => phone.button(/Volver a la sala$/);
-
-const linksOf = ({page}) =>
-  page.evaluate(
-    () =>
-      window.connections.filter(
-        each => each.connectionState !== 'closed' && each.remoteDescription,
-      ).length,
-  );
 
 test('a phone holds one call', async ({newPhone, server}) => {
   test.slow(true, 'It waits for video three times');
