@@ -1,6 +1,5 @@
-import {z} from 'zod';
 import type {Side} from '../booking/booking';
-import {idSchema} from '../core/id';
+import {bookingInput} from '../booking/checkout';
 import {defineCall} from '../core/serverCall';
 import {MINUTE} from '../core/time';
 import {sidesThere, type Visit} from './visits';
@@ -12,7 +11,7 @@ export const IM_HERE_INTERVAL = 5 * MINUTE;
 export const sayImHereCall = defineCall<{toldAt: number}>()({
   name: 'sayImHere',
   roles: ['patient', 'therapist'],
-  input: z.strictObject({bookingId: idSchema}),
+  input: bookingInput,
   hourlyLimit: 30,
 });
 

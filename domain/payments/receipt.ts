@@ -1,7 +1,6 @@
-import {z} from 'zod';
 import type {Booking} from '../booking/booking';
+import {bookingInput} from '../booking/checkout';
 import {wasHeld} from '../booking/outcome';
-import {idSchema} from '../core/id';
 import {defineCall} from '../core/serverCall';
 import type {Payment} from './payment';
 
@@ -16,7 +15,7 @@ export interface ReceiptFacts {
 export const readReceiptCall = defineCall<ReceiptFacts>()({
   name: 'readReceipt',
   roles: ['patient'],
-  input: z.strictObject({bookingId: idSchema}),
+  input: bookingInput,
 });
 
 /** Whether the service that was paid for was given. */

@@ -67,6 +67,8 @@ export function useFormat() {
         time: time(instant),
         zone,
       }),
+      dateAndTime: (instant: number, style: DateStyle) =>
+        `${date(instant, style)}, ${time(instant)}`,
       dayAndTime: (instant: number, now: number) =>
         `${day(instant, now)}, ${time(instant)}`,
       sessionTime: (session: SessionTime) =>

@@ -9,9 +9,9 @@ import {Button} from '../../components/Button';
 import {Choice} from '../../components/Choice';
 import {Field} from '../../components/Field';
 import {Column} from '../../components/Layout';
+import {PageTitle} from '../../components/PageTitle';
 import {Screen} from '../../components/Screen';
 import {SelectField} from '../../components/SelectField';
-import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
 import {useSignOut} from '../../components/useSignOut';
 import {useChooseRoleMutation} from '../../store/account';
@@ -83,9 +83,7 @@ export function ChooseRoleScreen() {
           />
         </>
       }>
-      <Text variant="title" role="heading" aria-level={2}>
-        {t('account.joinTitle')}
-      </Text>
+      <PageTitle>{t('account.joinTitle')}</PageTitle>
       <Field label={t('account.role')} hint={t('account.roleHint')}>
         <Column role="radiogroup" aria-label={t('account.role')}>
           {ROLES.map(({value, icon}) => (

@@ -8,6 +8,7 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Column} from '../../components/Layout';
+import {PageTitle} from '../../components/PageTitle';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
@@ -53,9 +54,7 @@ export function EmailSignInScreen() {
         </>
       }>
       <Column>
-        <Text variant="title" role="heading" aria-level={2}>
-          {t('signIn.emailTitle')}
-        </Text>
+        <PageTitle>{t('signIn.emailTitle')}</PageTitle>
         <Text color="muted">{t('signIn.emailText')}</Text>
       </Column>
       <Card>

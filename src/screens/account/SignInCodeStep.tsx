@@ -10,6 +10,7 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Column} from '../../components/Layout';
+import {PageTitle} from '../../components/PageTitle';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {TextField} from '../../components/TextField';
@@ -83,9 +84,7 @@ export function SignInCodeStep({email, onChangeAddress}: SignInCodeStepProps) {
         />
       }>
       <Column>
-        <Text variant="title" role="heading" aria-level={2}>
-          {t('signIn.codeTitle')}
-        </Text>
+        <PageTitle>{t('signIn.codeTitle')}</PageTitle>
         <Column gap={0}>
           <Text color="muted">{t('signIn.sentTo', {digits: CODE_DIGITS})}</Text>
           <Text variant="strong">{email}</Text>

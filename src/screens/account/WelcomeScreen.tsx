@@ -7,6 +7,7 @@ import {Card} from '../../components/Card';
 import {IconLine} from '../../components/IconLine';
 import {Column} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
+import {PageTitle} from '../../components/PageTitle';
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
 import {Text} from '../../components/Text';
@@ -32,9 +33,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
         </>
       }>
       <Column>
-        <Text variant="title" role="heading" aria-level={2}>
-          {t('account.headline')}
-        </Text>
+        <PageTitle>{t('account.headline')}</PageTitle>
         <Text color="muted">{t('account.tagline')}</Text>
       </Column>
       <ChosenHourBanner />

@@ -8,6 +8,7 @@ import {
 } from '../../../domain/forms/form';
 import {Button} from '../../components/Button';
 import {Field} from '../../components/Field';
+import {PageTitle} from '../../components/PageTitle';
 import {Progress} from '../../components/Progress';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
@@ -101,9 +102,9 @@ export function SteppedForm({
         done={step + 1}
         total={total}
       />
-      <Text variant="title" role="heading" aria-level={2}>
+      <PageTitle>
         {section ? (section.title ?? form.title) : t('forms.review')}
-      </Text>
+      </PageTitle>
       {step === 0 && form.text ? <Text color="muted">{form.text}</Text> : null}
       {section ? (
         <>

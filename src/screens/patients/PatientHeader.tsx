@@ -44,7 +44,7 @@ export function RecordWarnings({summary}: {summary: Summary}) {
 export function PatientFacts({patient, now}: PatientProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {summary, isWhole, locked} = useRecord(patient.patientId);
+  const {summary, isAllOpen} = useRecord(patient.patientId);
   const {intake, consent} = summary;
   const known = intake && ageAndPlace(intake.content, format.dateOf(now));
   const facts = [
@@ -65,7 +65,7 @@ export function PatientFacts({patient, now}: PatientProps) {
           {t('record.consent.accepted')}
         </IconLine>
       )}
-      {!consent && isWhole && locked === 0 && (
+      {!consent && isAllOpen && (
         <IconLine icon={CircleDashed} variant="small" color="muted">
           {t('record.consent.missing')}
         </IconLine>

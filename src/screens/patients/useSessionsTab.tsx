@@ -17,7 +17,7 @@ export function useSessionsTab(patientId: string, now: number, skip: boolean) {
   const {t} = useTranslation();
   const format = useFormat();
   const held = usePatient(patientId).data?.sessionsCompleted ?? 0;
-  const {entries, isWhole, locked} = useRecord(patientId);
+  const {entries, isAllOpen} = useRecord(patientId);
   const signed = useMemo(() => signedSessionsIn(entries), [entries]);
   const {count, pageOf} = usePaging();
   const query = useSessionsQuery(
@@ -29,7 +29,7 @@ export function useSessionsTab(patientId: string, now: number, skip: boolean) {
     if (signed.has(id)) {
       return t('patients.detail.noteSigned');
     }
-    const lacksNote = status === 'completed' && isWhole && locked === 0;
+    const lacksNote = status === 'completed' && isAllOpen;
     return lacksNote ? t('patients.detail.noteMissing') : undefined;
   }
 

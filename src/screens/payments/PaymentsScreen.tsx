@@ -54,7 +54,7 @@ function PaymentCard({payment, missed, onPress}: PaymentCardProps) {
         <Text>{therapistName}</Text>
         <Fact
           label={t('payments.sessionOn')}
-          value={`${format.date(startAt, 'withYear')}, ${format.time(startAt)}`}
+          value={format.dateAndTime(startAt, 'withYear')}
         />
         <Fact
           label={t('payments.receipt')}

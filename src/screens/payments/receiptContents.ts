@@ -31,7 +31,6 @@ function chargesIn(
   {t, format}: ReceiptWording,
 ): Block {
   const money = (minor: number) => format.money(minor, payment.currency);
-  const {date, time} = format.moment(booking.startAt, 'withYear');
   const returned = returnedOf(payment);
   const status = t(`payments.statuses.${receiptStatusOf(payment)}`);
   return {
@@ -44,7 +43,7 @@ function chargesIn(
     rows: [
       [
         t('receipt.session', {minutes: booking.durationMin}),
-        `${date}, ${time}`,
+        format.dateAndTime(booking.startAt, 'withYear'),
         money(payment.amountMinor),
       ],
       ...(returned > 0 ? [[status, '', `−${money(returned)}`]] : []),

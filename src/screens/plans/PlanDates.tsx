@@ -23,7 +23,7 @@ export function PlanDates({
           <Tag
             key={at}
             tone={clashing.includes(at) ? 'warning' : 'info'}
-            label={`${format.date(at, 'short')}, ${format.time(at)}`}
+            label={format.dateAndTime(at, 'short')}
           />
         ))}
       </Row>

@@ -7,5 +7,5 @@ export function useRhythm(plan: CarePlan): string {
   const {t} = useTranslation();
   const format = useFormat();
   const at = hoursIn(plan, 'reserved', 'paid')[0]?.at ?? plan.firstAt;
-  return `${t(`plans.rhythm.${plan.everyWeeks}`)} · ${format.date(at, 'weekday')}, ${format.time(at)}`;
+  return `${t(`plans.rhythm.${plan.everyWeeks}`)} · ${format.dateAndTime(at, 'weekday')}`;
 }

@@ -24,7 +24,7 @@ export function RecordSummary({
   children,
 }: RecordSummaryProps) {
   const {t} = useTranslation();
-  const {query, entries, summary, isWhole, locked} = useRecord(patientId);
+  const {query, entries, summary, isAllOpen} = useRecord(patientId);
   const {lastNote, plan, diagnoses, goals} = summary;
   const row =
     lastNote && timelineOf([lastNote, ...ofKind(entries, 'addendum')])[0];
@@ -33,7 +33,7 @@ export function RecordSummary({
     <>
       <Loaded query={query} skeletonRows={1} />
       {row && <EntryCard patientId={patientId} row={row} onOpen={onOpen} />}
-      {!row && isWhole && locked === 0 && (
+      {!row && isAllOpen && (
         <ListRow
           icon={NotebookPen}
           title={t('record.none')}

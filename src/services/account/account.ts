@@ -30,7 +30,7 @@ interface AccountListeners {
   onAwaiting?(awaited: boolean): void;
 }
 
-const watchOwnAccount =
+const watchSignedInUser =
   (
     services: Services,
     {uid, displayName}: UserInfo,
@@ -140,7 +140,11 @@ export function watchAccount(
       if (!known) {
         onState({status: 'loading', unreadable});
       }
-      show(identity.uid, known, watchOwnAccount(services, identity, listeners));
+      show(
+        identity.uid,
+        known,
+        watchSignedInUser(services, identity, listeners),
+      );
       sendQueuedEdits(services);
     }
     const others = await accountsLeftBehind(services);

@@ -32,10 +32,12 @@ export function keepInSync(vault: Vault, side: Side): () => void {
   const pullThreads = createWorker(async () => {
     const failed = new Set<string>();
     while (mayAsk()) {
-      const standing = await threadParts.standing();
+      const freshness = await threadParts.freshness();
       const [next] = (threads.get().items ?? [])
         .filter(({id}) => !failed.has(id))
-        .filter(thread => parts.some(part => !standing(thread, part).isCurrent))
+        .filter(thread =>
+          parts.some(part => !freshness(thread, part).isCurrent),
+        )
         .sort(
           (a, b) =>
             b.changedAt - a.changedAt || b.lastMessageAt - a.lastMessageAt,
@@ -63,9 +65,9 @@ export function keepInSync(vault: Vault, side: Side): () => void {
         }
       });
       return sealedCollection(list.collection).historyOnDemand
-        ? [feed.follow()]
+        ? [feed.subscribe()]
         : [
-            feed.follow(),
+            feed.subscribe(),
             online.watch(fillIn),
             feed.copy.restarts.watch(fillIn),
           ];

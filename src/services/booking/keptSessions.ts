@@ -90,15 +90,15 @@ export const keptSessionsOf = perVault(vault => {
     keep,
 
     /** Whether the copy has all of a range, and whether it has it as the threads last told. */
-    async standingOf(range: SessionRange) {
-      const [threads, standing] = await Promise.all([
+    async freshnessOf(range: SessionRange) {
+      const [threads, freshness] = await Promise.all([
         threadsIn(range),
-        parts.standing(),
+        parts.freshness(),
       ]);
       const isKept =
         isByDate(range) || range.patientId || range.as === 'patient';
       const all = isKept
-        ? threads?.map(thread => standing(thread, SESSIONS))
+        ? threads?.map(thread => freshness(thread, SESSIONS))
         : undefined;
       return {
         isHeld: all?.every(({isHeld}) => isHeld),

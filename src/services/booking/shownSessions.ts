@@ -24,7 +24,7 @@ export const watchShownSessions =
         if (some.length > 0) {
           return some;
         }
-        return (await kept.standingOf(range)).isHeld
+        return (await kept.freshnessOf(range)).isHeld
           ? kept.read(range)
           : undefined;
       },
@@ -54,7 +54,7 @@ export const watchComingSessions =
       async () => {
         const {answered, failure} = threads.feed.status.get();
         if (answered || failure) {
-          const {isCurrent} = await kept.standingOf(range);
+          const {isCurrent} = await kept.freshnessOf(range);
           return answered && isCurrent ? kept.read(range) : null;
         }
       },

@@ -42,7 +42,7 @@ export const threadPartsOf = perVault(({rows, keyring}) => {
     forgotten,
 
     /** Gives a way to ask how a part of a thread stands. */
-    async standing() {
+    async freshness() {
       const pulled = await read();
       return (thread: Thread, {name, versionIn}: Versioned) => {
         const held = pulled.get(thread.id)?.versions[name];

@@ -26,7 +26,7 @@ const LOG_KEY = 'noticeLedger.v1';
 const ASKED_KEY = 'noticePermissionAsked.v1';
 const MOST_NOTICES = 20;
 /** Each has two reminders, and iOS keeps 64. */
-const MOST_SESSIONS = 30;
+const MOST_COMING_SESSIONS = 30;
 /** iOS gives a background task 30 seconds. */
 const REFRESH_TIMEOUT = 20 * SECOND;
 
@@ -69,7 +69,7 @@ function watchFacts(
 
   // The present instant makes each query a new one, which the SDK cannot answer from before the app slept.
   const now = serverNow();
-  const coming = {from: now, count: MOST_SESSIONS};
+  const coming = {from: now, count: MOST_COMING_SESSIONS};
   const sessionsAs = (as: 'patient' | 'therapist') =>
     watchSessions(services, confirmedSessions(as, coming));
   const sessions = {

@@ -64,7 +64,7 @@ async function readSessions(services: Services, patientId: string) {
   const vault = vaultOf(services);
   const kept = keptSessionsOf(vault);
   const range = allSessionsWith(patientId);
-  const {isHeld, isCurrent} = await kept.standingOf(range);
+  const {isHeld, isCurrent} = await kept.freshnessOf(range);
   if (vault.online.get() ? isCurrent : isHeld) {
     return kept.read(range);
   }

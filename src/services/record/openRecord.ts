@@ -46,7 +46,7 @@ function openRecord(services: Services, vault: Vault, patientId: string) {
   const list = notesOn(patientId);
   const basisRow = `cache/summaries/${patientId}`;
   const state = observable(CLOSED);
-  let followers = 0;
+  let subscribers = 0;
   let stop = () => {};
 
   function start() {
@@ -117,13 +117,13 @@ function openRecord(services: Services, vault: Vault, patientId: string) {
     state,
     retry: vault.feedOf(list).retry,
 
-    /** It stays open while any screen follows it. */
-    follow(): () => void {
-      if (followers++ === 0) {
+    /** It stays open while any screen subscribes to it. */
+    subscribe(): () => void {
+      if (subscribers++ === 0) {
         stop = start();
       }
       return () => {
-        if (--followers === 0) {
+        if (--subscribers === 0) {
           stop();
         }
       };

@@ -21,14 +21,14 @@ interface Conditions {
   revoked?: Observable<boolean>;
 }
 
-/** Keeps a copy current: by a listener while anyone follows it, or once for each `pull`. */
+/** Keeps a copy current: by a listener while anyone subscribes to it, or once for each `pull`. */
 export function openFeed<Item extends Position>(
   copy: Copy<Item>,
   fetching: Fetching,
   {online, revoked}: Conditions,
 ) {
   const status = observable<FeedStatus>({});
-  let followers = 0;
+  let subscribers = 0;
   let interrupt: (() => void) | undefined;
 
   function deny() {
@@ -69,7 +69,7 @@ export function openFeed<Item extends Position>(
     let stop = () => {};
     let taken: Promise<unknown> = Promise.resolve();
     await new Promise<void>((resolve, reject) => {
-      if (followers === 0 || revoked?.get()) {
+      if (subscribers === 0 || revoked?.get()) {
         return resolve();
       }
       interrupt = resolve;
@@ -97,7 +97,7 @@ export function openFeed<Item extends Position>(
   }
 
   const keepListening = createWorker(async () => {
-    if (followers > 0 && online.get()) {
+    if (subscribers > 0 && online.get()) {
       await ask(listen);
     }
   });
@@ -126,11 +126,11 @@ export function openFeed<Item extends Position>(
         keepListening();
       }),
 
-    follow(): () => void {
-      followers++;
+    subscribe(): () => void {
+      subscribers++;
       keepListening();
       return () => {
-        if (--followers === 0) {
+        if (--subscribers === 0) {
           interrupt?.();
           keepListening();
         }

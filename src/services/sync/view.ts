@@ -152,7 +152,7 @@ export function openView<Item extends Position, Shown extends Position>(
         copy.watch(takeChanges),
         status.watch(refresh),
         online.watch(fetchOlder),
-        feed.follow(),
+        feed.subscribe(),
       ];
       reopen();
       return () => {

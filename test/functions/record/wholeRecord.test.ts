@@ -41,7 +41,7 @@ test('offline, a record is read whole with what is queued, or not at all', async
   expect((await read()).entries).toHaveLength(stored);
   await eventually(async () =>
     expect(
-      await keptSessionsOf(phone.vault).standingOf(allSessionsWith(ana.id)),
+      await keptSessionsOf(phone.vault).freshnessOf(allSessionsWith(ana.id)),
     ).toMatchObject({isHeld: true}),
   );
 

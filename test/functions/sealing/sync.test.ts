@@ -278,7 +278,7 @@ describe('a therapist’s phone', () => {
     for (const scope of [{from: Date.now() - MINUTE}, {patientId: ana.id}]) {
       const range = {as: 'therapist', order: 'asc', count: 9, ...scope};
       expect(await sessions.read(range)).toMatchObject([{id: session.id}]);
-      expect(await sessions.standingOf(range)).toEqual({
+      expect(await sessions.freshnessOf(range)).toEqual({
         isHeld: true,
         isCurrent: true,
       });

@@ -108,7 +108,7 @@ export function RescheduleScreen({
               {t('reschedule.current')}
             </Text>
             <Text variant="heading">
-              {`${capitalize(format.date(booking.startAt, 'long'))}, ${format.time(booking.startAt)}`}
+              {capitalize(format.dateAndTime(booking.startAt, 'long'))}
             </Text>
           </Column>
           <Text variant="small" color="muted">

@@ -9,6 +9,7 @@ import {
   useConsentForm,
 } from '../../../components/ConsentChoices';
 import {Column} from '../../../components/Layout';
+import {PageTitle} from '../../../components/PageTitle';
 import {Progress} from '../../../components/Progress';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
@@ -90,9 +91,7 @@ export function QuestionnaireScreen({
         total={total}
       />
       <Column>
-        <Text variant="title" role="heading" aria-level={2}>
-          {t(`matching.${name}.title`)}
-        </Text>
+        <PageTitle>{t(`matching.${name}.title`)}</PageTitle>
         <Text color="muted">{t(`matching.${name}.hint`)}</Text>
       </Column>
       {question ? (

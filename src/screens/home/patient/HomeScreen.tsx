@@ -6,10 +6,10 @@ import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {Loaded} from '../../../components/Loaded';
 import {ListScreen} from '../../../components/ListScreen';
+import {PageTitle} from '../../../components/PageTitle';
 import {RowGroup} from '../../../components/RowGroup';
 import {Section} from '../../../components/Section';
 import {SessionRow} from '../../../components/SessionRow';
-import {Text} from '../../../components/Text';
 import {useUser} from '../../../hooks/useUser';
 import {useThreads} from '../../../hooks/useThreads';
 import {useNow} from '../../../hooks/useNow';
@@ -71,9 +71,9 @@ export function HomeScreen() {
       items={past.items}
       renderRow={rowOf}
       {...past.more}>
-      <Text variant="title" role="heading" aria-level={2}>
+      <PageTitle>
         {t('home.greeting', {name: firstNameOf(displayName)})}
-      </Text>
+      </PageTitle>
       {pending && <PendingPayment {...pending} />}
       {overrunning.map(rowOf)}
       {recent.map(booking => (

@@ -48,11 +48,11 @@ function useOrdinal({booking, now}: NextProps) {
 /** What to know before going in. */
 function Briefing({booking, now}: NextProps) {
   const {t} = useTranslation();
-  const {summary, isWhole, locked} = useRecord(booking.patientId);
+  const {summary, isAllOpen} = useRecord(booking.patientId);
   const {plan, risk, consent, intake, lastNote} = summary;
   const doubt = useRemarks(now).doubtOn(booking);
   const hasOnlyIntake = intake && !lastNote;
-  const lacksConsent = !consent && isWhole && locked === 0;
+  const lacksConsent = !consent && isAllOpen;
   const isWithdrawn = consent?.content.kind === 'withdrawal';
 
   return (

@@ -7,6 +7,7 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {Field} from '../../../components/Field';
+import {PageTitle} from '../../../components/PageTitle';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
@@ -70,9 +71,7 @@ export function GiveConsent({thread, sent, offer, onGiven}: GiveConsentProps) {
           />
         </>
       }>
-      <Text variant="title" role="heading" aria-level={2}>
-        {form.title}
-      </Text>
+      <PageTitle>{form.title}</PageTitle>
       <Text color="muted">{t('intake.consent.intro', {name})}</Text>
       <Card>
         <FormText form={form} />

@@ -6,8 +6,8 @@ import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {PageTitle} from '../../../components/PageTitle';
 import {Screen} from '../../../components/Screen';
-import {Text} from '../../../components/Text';
 import {useIntakeOfferQuery} from '../../../store/intake';
 import type {ScreenProps} from '../../../types/routes';
 import {showFailure} from '../../../utils/toast';
@@ -60,9 +60,7 @@ function InformedConsent({thread, sent}: SentProps) {
           />
         )
       }>
-      <Text variant="title" role="heading" aria-level={2}>
-        {t('intake.consent.title')}
-      </Text>
+      <PageTitle>{t('intake.consent.title')}</PageTitle>
       {consent ? (
         <SentStatus item={consent} name={name} />
       ) : (

@@ -24,8 +24,7 @@ const LOOKS: Partial<
 export function TimeOffSteps({steps}: {steps: TimeOffStep[]}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const when = (at: number) =>
-    `${format.date(at, 'medium')}, ${format.time(at)}`;
+  const when = (at: number) => format.dateAndTime(at, 'medium');
 
   return (
     <RowGroup>

@@ -15,8 +15,7 @@ export function useEntryWords(dates: 'short' | 'withYear' = 'short') {
   const format = useFormat();
 
   return useMemo(() => {
-    const when = (at: number) =>
-      `${format.date(at, dates)}, ${format.time(at)}`;
+    const when = (at: number) => format.dateAndTime(at, dates);
 
     function title(content: EntryContent): string {
       return content.kind === 'note'

@@ -8,6 +8,7 @@ import {Keyboard} from 'react-native';
 import {Button} from '../../../components/Button';
 import {IconLine} from '../../../components/IconLine';
 import {Row} from '../../../components/Layout';
+import {PageTitle} from '../../../components/PageTitle';
 import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
@@ -124,9 +125,7 @@ export function NoteEditorScreen({route: {params}}: ScreenProps<'NoteEditor'>) {
   if (status === 'ready' && !codeSaved) {
     return (
       <SaveCode>
-        <Text variant="title" role="heading" aria-level={2}>
-          {t('sealing.beforeNote')}
-        </Text>
+        <PageTitle>{t('sealing.beforeNote')}</PageTitle>
       </SaveCode>
     );
   }

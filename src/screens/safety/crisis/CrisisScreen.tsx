@@ -13,6 +13,7 @@ import {Banner} from '../../../components/Banner';
 import {Card} from '../../../components/Card';
 import {IconLine} from '../../../components/IconLine';
 import {Column} from '../../../components/Layout';
+import {PageTitle} from '../../../components/PageTitle';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {SelectField} from '../../../components/SelectField';
@@ -61,9 +62,7 @@ export function CrisisScreen({children}: {children?: ReactNode}) {
   const numbersFirst = isLargeText();
   const welcome = (
     <Column>
-      <Text variant="title" role="heading" aria-level={2}>
-        {t('crisis.heading')}
-      </Text>
+      <PageTitle>{t('crisis.heading')}</PageTitle>
       <Text color="muted">{t('crisis.intro')}</Text>
     </Column>
   );

@@ -8,6 +8,7 @@ import {
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
 import {Column} from '../../../components/Layout';
+import {PageTitle} from '../../../components/PageTitle';
 import {Progress} from '../../../components/Progress';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
@@ -144,9 +145,7 @@ export function ProfileEditor({profile, unsent}: ProfileEditorProps) {
         />
       )}
       <Column gap={4}>
-        <Text variant="title" role="heading" aria-level={2}>
-          {t(`profile.${step}.title`)}
-        </Text>
+        <PageTitle>{t(`profile.${step}.title`)}</PageTitle>
         <Text color="muted">{t(`profile.${step}.text`)}</Text>
       </Column>
       {step === 'about' && <AboutStep control={control} />}

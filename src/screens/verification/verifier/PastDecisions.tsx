@@ -39,9 +39,9 @@ export function PastDecisions({
         <Card key={index}>
           <Row wrap spread>
             <Tag tone={tone} label={label} />
-            <Text
-              variant="small"
-              color="muted">{`${format.date(at, 'withYear')}, ${format.time(at)}`}</Text>
+            <Text variant="small" color="muted">
+              {format.dateAndTime(at, 'withYear')}
+            </Text>
           </Row>
           {reason ? <Text>{reason}</Text> : null}
           <Text variant="small" color="muted">
