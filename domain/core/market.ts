@@ -10,7 +10,7 @@ import {
 import {defineCall} from './serverCall';
 
 /** Where the operator can take money and send it. What is stored may be from anywhere, so only new dealings are checked. */
-export interface Market {
+interface Market {
   currencies: Currency[];
   /** Where a patient may live and pay for a session. */
   patientCountries: Residence[];

@@ -42,7 +42,7 @@ const AMOUNT =
 const PER_SESSION =
   /(\/ ?| (por|per|la|a|an) )(sesion|sessao|session|consulta|hora|hour|hr?)$/;
 
-export type PriceProblem =
+type PriceProblem =
   | 'missing'
   | 'notAPrice'
   | 'ambiguous'

@@ -17,8 +17,8 @@ import {
 } from './form';
 import {ageOn, readDate, yearOf} from './typedDate';
 
-export const TEXT_MAX = 3000;
-export const LINE_MAX = 200;
+const TEXT_MAX = 3000;
+const LINE_MAX = 200;
 
 /** Outside these, the year was mistyped. */
 const AGES = {min: 3, max: 120};

@@ -76,7 +76,7 @@ export const textOf = (answer: Answer | undefined): string =>
 export const chosenIn = ({options = []}: Question, answer?: Answer) =>
   options.filter(({id}) => [answer].flat().includes(id));
 
-export interface FormSection {
+interface FormSection {
   title?: string;
   questions: Question[];
 }

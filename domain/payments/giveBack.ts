@@ -4,7 +4,7 @@ import {defineCall} from '../core/serverCall';
 import {DAY} from '../core/time';
 import {keptOf, type Payment} from './payment';
 
-export const GIVE_BACK_DAYS = 90;
+const GIVE_BACK_DAYS = 90;
 
 /** What can still be refunded of a session that its therapist earned. A coming one is cancelled instead. */
 export const refundableOf = (payment: Payment): number =>

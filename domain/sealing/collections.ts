@@ -19,7 +19,7 @@ type Home =
   /** `threads/{threadId}/{collection}/{id}`: each item is its sender's. */
   | {path: 'thread'; author: Side | 'either'; key: 'pair'};
 
-export type SealedCollection = Home & {
+type SealedCollection = Home & {
   /** What an envelope holds. Content of another shape counts as unreadable. */
   schema: z.ZodType;
   /** The most characters of content that the collection's rule accepts. */

@@ -6,7 +6,7 @@ import type {SealingKey} from './keys';
 const VERSION = '1';
 
 /** Where an envelope is kept and who wrote it. Moved or misattributed, it does not open. */
-export interface Place {
+interface Place {
   path: string;
   senderId: string;
 }

@@ -32,7 +32,7 @@ export type SealedList = ListOf<SealedName>;
 export type OwnList = ListAt<'account' | 'patient'>;
 
 /** A list that two people read. */
-export type PairList = ListAt<'share' | 'thread'>;
+type PairList = ListAt<'share' | 'thread'>;
 
 /** What a patient gives one therapist: a single item, with their thread's id. */
 export type SharedList = ListAt<'share'>;

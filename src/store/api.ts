@@ -29,9 +29,6 @@ export const api = createApi({
   endpoints: () => ({}),
 });
 
-/** The part of the store that a selector of cached answers reads. */
-export type ApiState = {api: ReturnType<typeof api.reducer>};
-
 /** An endpoint that runs a service function. */
 export const fromService = <Result, Arg = void>(
   run: (services: Services, arg: Arg) => Promise<Result>,

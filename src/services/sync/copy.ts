@@ -8,7 +8,7 @@ import type {Rows} from './rows';
 export const ONLY_LIST = 'all';
 
 /** How far a copy has followed the server. Without it, nothing is known to be complete. */
-export interface SyncProgress {
+interface SyncProgress {
   /** The copy has every change up to this server time. */
   cursor: number;
   /** The server time of the latest change that was seen, and when this phone saw it. */
@@ -18,7 +18,7 @@ export interface SyncProgress {
   reached: Position | null;
 }
 
-export interface CopyRules<Item> {
+interface CopyRules<Item> {
   folder: string;
   listOf?(item: Item): string;
   /** Whether the copy may hold this item at another position. Ruling it out saves a search. */

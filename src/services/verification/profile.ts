@@ -57,7 +57,7 @@ export const readUnsentDraft = async (
 ): Promise<ProfileDraft | null> =>
   readStored(services.storage, unsentKey(services), {trouble: 'draft'});
 
-export type ProfileTab = 'waiting' | 'approved' | 'suspended';
+type ProfileTab = 'waiting' | 'approved' | 'suspended';
 
 /** The queue with the oldest first, the approved or suspended profiles by name, or a search of every profile that was ever submitted. */
 export function watchProfiles(

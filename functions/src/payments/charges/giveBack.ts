@@ -25,7 +25,7 @@ import {sendOwedRefund} from './settlePayment';
  * A batch that owes the patient this much more of an earned session, and takes
  * it off the therapist's earnings. Commit it, then call `sendOwedRefund`.
  */
-export function oweRefund(
+function oweRefund(
   {db, now}: Context,
   read: PaymentSnapshot,
   amountMinor: number,
