@@ -11,6 +11,7 @@ import {announceBooking} from '../../functions/src/notices/sessions';
 import {archivePatient} from '../../functions/src/patients/archive';
 import {createInvitation} from '../../functions/src/patients/issueInvitation';
 import {refreshDirectoryRow} from '../../functions/src/scheduling/slots/publish';
+import {drawCode} from '../../src/services/patients/drawCode';
 import {
   CASELOAD,
   KEPT_CLEAR,
@@ -158,6 +159,7 @@ export async function seedPractice(present: Context): Promise<void> {
     archivePatient.run(context, therapistId, {patientId: 'teresa-buitrago'}),
     createInvitation.run(context, therapistId, {
       label: 'Marcela, del consultorio',
+      code: drawCode(),
     }),
   ]);
   await letPlanPayItself(context, 'lucia-mora');

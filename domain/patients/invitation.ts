@@ -26,8 +26,8 @@ export const createInvitationCall = defineCall<Invitation>()({
   roles: ['therapist'],
   input: z.strictObject({
     label: typedLine('account.nameTooLong').max(80, 'account.nameTooLong'),
-    /** The phone draws it, so that a retry makes no second invitation. Version 1 left it to the server. */
-    code: codeSchema.optional(),
+    /** The phone draws it, so that a retry makes no second invitation. */
+    code: codeSchema,
   }),
   hourlyLimit: 200,
 });

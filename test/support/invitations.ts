@@ -1,8 +1,10 @@
 import {linkTo} from '../../domain/patients/invitationCode';
 import {createInvitation} from '../../functions/src/patients/issueInvitation';
+import {drawCode} from '../../src/services/patients/drawCode';
 
 export const invite = async ({context}, therapist, label = '') =>
-  (await createInvitation.run(context, therapist.id, {label})).id;
+  (await createInvitation.run(context, therapist.id, {label, code: drawCode()}))
+    .id;
 
 /** Taps an invitation's link on a phone. It starts the app if the page has left it. */
 export const openLink = (phone, code) => phone.page.goto(`/#${linkTo(code)}`);

@@ -1,4 +1,3 @@
-import {randomBytes} from 'node:crypto';
 import {Timestamp} from 'firebase-admin/firestore';
 import {DAY} from '../../../domain/core/time';
 import {
@@ -8,10 +7,6 @@ import {
   withdrawInvitationCall,
   type Invitation,
 } from '../../../domain/patients/invitation';
-import {
-  RANDOM_LETTERS,
-  codeFrom,
-} from '../../../domain/patients/invitationCode';
 import {Refusal} from '../../../domain/refusal';
 import {invitations, listings} from '../collections';
 import {retryOnConflict} from '../core/conflicts';
@@ -22,11 +17,7 @@ const KEPT_AFTER_EXPIRY = 30 * DAY;
 
 export const createInvitation = handle(
   createInvitationCall,
-  (
-    {db, now},
-    therapist,
-    {label, code = codeFrom(randomBytes(RANDOM_LETTERS))},
-  ) =>
+  ({db, now}, therapist, {label, code}) =>
     retryOnConflict(async () => {
       const [stored, listing, open] = await Promise.all([
         invitations(db).doc(code).get(),

@@ -95,7 +95,7 @@ describe('before anything has followed the decision', () => {
       },
       skipPlanHour: {planId, at: startAt},
       endPlan: {planId},
-      createInvitation: {label: ''},
+      createInvitation: {label: '', code: '000000000000'},
     };
     for (const [name, input] of Object.entries(inputs)) {
       const endpoint = endpoints.find(({call}) => call.name === name);

@@ -1,17 +1,11 @@
-import {randomBytes} from '@noble/hashes/utils.js';
 import {useEffect, useEffectEvent, useState} from 'react';
 import type {Invitation} from '../../../../domain/patients/invitation';
-import {
-  RANDOM_LETTERS,
-  codeFrom,
-} from '../../../../domain/patients/invitationCode';
 import {refusalCodeOf} from '../../../services/core/backend';
+import {drawCode} from '../../../services/patients/drawCode';
 import {
   useCreateInvitationMutation,
   useOpenInvitationsQuery,
 } from '../../../store/patients';
-
-const drawCode = () => codeFrom(randomBytes(RANDOM_LETTERS));
 
 /** Every try sends the same code, until the reply or the list shows that the invitation was made. */
 export function useNewInvitation(onMade: (invitation: Invitation) => unknown) {
