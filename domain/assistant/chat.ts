@@ -1,7 +1,8 @@
 import {z} from 'zod';
 import {languageSchema, type Language} from '../core/language';
 import {defineCall} from '../core/serverCall';
-import {lengthOf, type ContentOf} from '../sealing/lists';
+import {lengthOf} from '../core/text';
+import type {ContentOf} from '../sealing/lists';
 
 /** Characters in one turn, the patient's or the assistant's. */
 export const TURN_MAX = 2000;

@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import {
   canJoin,
   joinOpensAt,
@@ -6,7 +5,7 @@ import {
   type Booking,
   type SessionTime,
 } from '../booking/booking';
-import {idSchema} from '../core/id';
+import {bookingInput} from '../booking/checkout';
 import {defineCall} from '../core/serverCall';
 import {HOUR} from '../core/time';
 
@@ -59,6 +58,6 @@ export interface VideoToken extends IceSettings {
 export const issueVideoTokenCall = defineCall<VideoToken>()({
   name: 'issueVideoToken',
   roles: ['patient', 'therapist'],
-  input: z.strictObject({bookingId: idSchema}),
+  input: bookingInput,
   hourlyLimit: 120,
 });

@@ -39,3 +39,6 @@ export const fold = (text: string): string =>
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .trim();
+
+/** Code points, so that no limit falls between the two halves of an emoji. */
+export const lengthOf = (text: string): number => [...text].length;

@@ -1,7 +1,7 @@
 import {formatDate} from '../core/formatTime';
 import type {Language} from '../core/language';
 import type {Residence} from '../core/places';
-import {isBlank, tidyLine} from '../core/text';
+import {isBlank, lengthOf, tidyLine} from '../core/text';
 import {dateSchema} from '../core/time';
 import {readPhoneNumber, type PhoneProblem} from '../safety/phoneNumber';
 import {
@@ -77,7 +77,7 @@ function readTyped(
   {home, today}: Respondent,
 ): string | AnswerProblem {
   const max = maxLengthOf(question);
-  const count = [...typed].length - max;
+  const count = lengthOf(typed) - max;
   if (count > 0) {
     return {problem: 'tooLong', count, max};
   }

@@ -1,5 +1,5 @@
 import {v5 as uuidOf} from 'uuid';
-import {isBlank} from '../core/text';
+import {isBlank, lengthOf} from '../core/text';
 import {maxLengthOf, wordAnswer} from '../forms/answers';
 import {formSchema, textOf, type Form} from '../forms/form';
 import type {Filed} from './filed';
@@ -23,7 +23,7 @@ const isFilledIn = ({form, answers, source}: Answered) =>
   form.questions.every(question => {
     const answer = answers[question.id];
     return (
-      [...textOf(answer)].length <= maxLengthOf(question) &&
+      lengthOf(textOf(answer)) <= maxLengthOf(question) &&
       !(
         question.required &&
         isBlank(wordAnswer(question, answer, source.language))

@@ -59,8 +59,7 @@ export const hasTherapistLeft = ({
   therapistId,
 }: Thread): boolean => closedBy.includes(therapistId);
 
-export const threadIdOf = ({
-  therapistId,
-  patientId,
-}: Pick<Thread, 'therapistId' | 'patientId'>): string =>
+export type Parties = Pick<Thread, 'therapistId' | 'patientId'>;
+
+export const threadIdOf = ({therapistId, patientId}: Parties): string =>
   `${therapistId}_${patientId}`;

@@ -1,5 +1,5 @@
 import type {z} from 'zod';
-import {threadIdOf, type Thread} from '../messages/thread';
+import {threadIdOf, type Parties} from '../messages/thread';
 import {
   authorFieldOf,
   sealedCollection,
@@ -7,8 +7,6 @@ import {
   type SealedName,
   type SealedNameWith,
 } from './collections';
-
-type Parties = Pick<Thread, 'patientId' | 'therapistId'>;
 
 /** What picks one list out of a collection, by the collection's path. */
 interface Scopes {
@@ -108,6 +106,3 @@ export function nameOf(list: SealedList): string {
     ? `${list.collection}/${list.patientId}`
     : pathOf(list);
 }
-
-/** Code points, so that no limit falls between the two halves of an emoji. */
-export const lengthOf = (text: string): number => [...text].length;

@@ -4,7 +4,7 @@ import {LANGUAGES, languageSchema} from '../core/language';
 import {currencySchema} from '../core/money';
 import {ELSEWHERE, countrySchema, currencyOf} from '../core/places';
 import {defineCall} from '../core/serverCall';
-import {typedLine, typedText} from '../core/text';
+import {lengthOf, typedLine, typedText} from '../core/text';
 import {
   approachSchema,
   genderSchema,
@@ -28,7 +28,7 @@ export const photoSchema = z
   .startsWith('/9j/')
   .refine(photo => sizeOfBase64(photo) <= PHOTO_MAX_BYTES);
 
-export const lengthOf = (text: string): number => [...text.trim()].length;
+export const trimmedLengthOf = (text: string): number => lengthOf(text.trim());
 
 const isDistinct = (list: string[]) => new Set(list).size === list.length;
 
@@ -60,7 +60,7 @@ export const profileFormSchema = z
     photo: photoSchema.nullable(),
     bio: typedText()
       .min(1, 'profile.errors.bioMissing')
-      .refine(bio => lengthOf(bio) <= BIO_MAX, 'profile.errors.tooLong'),
+      .refine(bio => trimmedLengthOf(bio) <= BIO_MAX, 'profile.errors.tooLong'),
     gender: genderSchema.nullable(),
     practisingSince: typedLine('background.errors.notAYear').refine(
       year => year === '' || YEAR.test(year),
@@ -78,7 +78,7 @@ export const profileFormSchema = z
       .refine(isDistinct),
     approaches: z.array(approachSchema).max(MOST_APPROACHES).refine(isDistinct),
     firstSession: typedText().refine(
-      text => lengthOf(text) <= FIRST_SESSION_MAX,
+      text => trimmedLengthOf(text) <= FIRST_SESSION_MAX,
       'profile.errors.tooLong',
     ),
     ...priceFieldsSchema.shape,

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {lengthOf} from '../../domain/sealing/lists';
+import {lengthOf} from '../../domain/core/text';
 
 const NEAR = 0.9;
 

@@ -17,7 +17,7 @@ import {api, fromServer} from './api';
 import {live} from './live';
 import {fromServerOrSeen} from './lostReply';
 
-const filing = (call: typeof archivePatientCall, archived: boolean) =>
+const archiving = (call: typeof archivePatientCall, archived: boolean) =>
   fromServerOrSeen(
     call,
     (services, {patientId}) => watchPatient(services, patientId),
@@ -34,8 +34,8 @@ export const {
   useAcceptInvitationMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    archivePatient: build.mutation(filing(archivePatientCall, true)),
-    restorePatient: build.mutation(filing(restorePatientCall, false)),
+    archivePatient: build.mutation(archiving(archivePatientCall, true)),
+    restorePatient: build.mutation(archiving(restorePatientCall, false)),
     openInvitations: build.query(live(watchOpenInvitations)),
     createInvitation: build.mutation(fromServer(createInvitationCall)),
     withdrawInvitation: build.mutation(

@@ -25,7 +25,7 @@ export const NO_FIGURES = {
 export type Figures = typeof NO_FIGURES;
 export const FIGURE_NAMES = Object.keys(NO_FIGURES) as (keyof Figures)[];
 
-type Period = Pick<Payment, 'therapistId' | 'month' | 'currency'>;
+type EarningsKey = Pick<Payment, 'therapistId' | 'month' | 'currency'>;
 
 /** `earnings/{id}`: the sum of `figuresOf` over one therapist's payments of one month and currency. */
 export interface MonthEarnings extends Figures {
@@ -41,8 +41,11 @@ export const testMoneyOf = (figures: Figures): number =>
   figures.owedMinor -
   figures.paidOutMinor;
 
-export const earningsIdOf = ({therapistId, month, currency}: Period): string =>
-  `${therapistId}_${month}_${currency}`;
+export const earningsIdOf = ({
+  therapistId,
+  month,
+  currency,
+}: EarningsKey): string => `${therapistId}_${month}_${currency}`;
 
 /** The therapist's share when nothing goes back. */
 export const wholeShareOf = (payment: Payment): number =>

@@ -1,7 +1,9 @@
 import {setTimeout as pause} from 'node:timers/promises';
 import {
   GrpcStatus,
+  type DocumentData,
   type DocumentSnapshot,
+  type UpdateData,
   type WriteBatch,
 } from 'firebase-admin/firestore';
 
@@ -40,6 +42,22 @@ export const requireUnchanged = (
     {[field]: stored.get(field)},
     {lastUpdateTime: stored.updateTime},
   );
+
+/**
+ * Writes `fields` in a batch that fails if the document was changed or created
+ * since it was read. A new document also gets `initial`.
+ */
+export const createOrUpdate = <Shape extends DocumentData>(
+  batch: WriteBatch,
+  stored: DocumentSnapshot<Shape, Shape>,
+  fields: Partial<NoInfer<Shape>>,
+  initial?: Partial<NoInfer<Shape>>,
+): WriteBatch =>
+  stored.exists
+    ? batch.update(stored.ref, fields as UpdateData<Shape>, {
+        lastUpdateTime: stored.updateTime,
+      })
+    : batch.create(stored.ref, {...initial, ...fields} as Shape);
 
 /**
  * Optimistic concurrency. `work` reads, decides, and commits one batch with

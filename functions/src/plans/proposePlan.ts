@@ -1,7 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
 import type {z} from 'zod';
+import type {Price} from '../../../domain/core/money';
 import {DAY} from '../../../domain/core/time';
-import type {Listing} from '../../../domain/directory/listing';
 import {priceRange} from '../../../domain/directory/price';
 import {isOpen, threadIdOf, type Thread} from '../../../domain/messages/thread';
 import {
@@ -31,8 +31,6 @@ import {
 } from '../scheduling/slots/availability';
 import {calendarOf, writePlan} from '../scheduling/slots/planHours';
 import {writeReservations} from '../scheduling/slots/takeInterval';
-
-type Price = Pick<Listing, 'priceMinor' | 'currency'>;
 
 const isFairPrice = ({priceMinor, currency}: Price, listed: Price) =>
   currency === listed.currency &&

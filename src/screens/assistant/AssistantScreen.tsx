@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {STORAGE_ALLOWANCE_GB} from '../../../domain/account/storage';
 import {TURN_MAX} from '../../../domain/assistant/chat';
-import {lengthOf} from '../../../domain/sealing/lists';
+import {lengthOf} from '../../../domain/core/text';
 import {Banner} from '../../components/Banner';
 import {Chat} from '../../components/chat/Chat';
 import {IconButton} from '../../components/IconButton';

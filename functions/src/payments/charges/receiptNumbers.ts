@@ -1,6 +1,7 @@
 import type {Firestore, WriteBatch} from 'firebase-admin/firestore';
 import {isTestMoney, type Payment} from '../../../../domain/payments/payment';
 import {receiptSeries} from '../../collections';
+import {createOrUpdate} from '../../core/conflicts';
 
 export type PaidPayment = Payment & {paidAt: number};
 
@@ -29,11 +30,7 @@ export async function takeNumbers(
     for (const {id} of paid.filter(payment => seriesOf(payment) === name)) {
       numbers.set(id, receiptNumberOf(name, ++last));
     }
-    if (series.exists) {
-      batch.update(series.ref, {last}, {lastUpdateTime: series.updateTime});
-    } else {
-      batch.create(series.ref, {last});
-    }
+    createOrUpdate(batch, series, {last});
   }
   return numbers;
 }

@@ -3,7 +3,7 @@ import {DAY, MINUTE} from '../../../../domain/core/time';
 import type {CardSummary} from '../../../../domain/payments/savedCard';
 import {endAutoPayOf} from '../../account/cardConsent';
 import {savedCards} from '../../collections';
-import {conflict, retryOnConflict} from '../../core/conflicts';
+import {conflict, createOrUpdate, retryOnConflict} from '../../core/conflicts';
 import type {Context} from '../../core/context';
 import {readDocument} from '../../core/readDocument';
 
@@ -66,13 +66,10 @@ export const expectCard = (
     }
     const customerRef = saved?.customerRef ?? (await cards.addCustomer());
     const awaited = {consent, settleAt: now() + FIRST_LOOK};
-    const batch = db.batch();
-    if (saved) {
-      batch.update(stored.ref, awaited, {lastUpdateTime: stored.updateTime});
-    } else {
-      batch.create(stored.ref, {...awaited, customerRef, card: null});
-    }
-    await batch.commit();
+    await createOrUpdate(db.batch(), stored, awaited, {
+      customerRef,
+      card: null,
+    }).commit();
     return {customerRef, card};
   });
 

@@ -4,8 +4,9 @@ import {
   hasHadEnoughMeetings,
   type FirstMeetingRefusal,
 } from '../../../../domain/booking/firstMeeting';
+import type {Parties} from '../../../../domain/messages/thread';
 import {bookings} from '../../collections';
-import {readThread, type Pair} from '../../core/blocking';
+import {readThread} from '../../core/blocking';
 import type {Context} from '../../core/context';
 import type {AvailabilitySnapshot} from './availability';
 
@@ -21,7 +22,7 @@ export const takesPatient = async (
 /** Why a pair cannot have a first meeting, or null. One that was called off or never connected can be booked again. */
 export async function refusalOfFirstMeeting(
   {db, now}: Context,
-  {therapistId, patientId}: Pair,
+  {therapistId, patientId}: Parties,
 ): Promise<FirstMeetingRefusal | null> {
   const own = bookings(db).where('patientId', '==', patientId);
   const [together, meetings] = await Promise.all([

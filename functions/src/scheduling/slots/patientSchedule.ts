@@ -16,6 +16,7 @@ import {
   payments,
 } from '../../collections';
 import type {BookingActivity} from '../../collections/documents';
+import {createOrUpdate} from '../../core/conflicts';
 import type {Context} from '../../core/context';
 import {readDocument} from '../../core/readDocument';
 
@@ -38,11 +39,7 @@ export function writeActivity(
 ): void {
   // Firestore does not count a write that changes nothing.
   const next = {holds, revision: (activity.data()?.revision ?? 0) + 1};
-  if (activity.exists) {
-    batch.update(activity.ref, next, {lastUpdateTime: activity.updateTime});
-  } else {
-    batch.create(activity.ref, next);
-  }
+  createOrUpdate(batch, activity, next);
 }
 
 /** A patient's active plans, and their bookings as far back as a limit looks. */

@@ -22,6 +22,7 @@ import {
   type Reservations,
 } from '../../../../domain/scheduling/schedule';
 import {carePlans} from '../../collections';
+import {createOrUpdate} from '../../core/conflicts';
 import type {Context} from '../../core/context';
 import {readDocument} from '../../core/readDocument';
 import type {AvailabilitySnapshot} from './availability';
@@ -44,11 +45,7 @@ export function writePlan(
   now: number,
 ): Reservations {
   const plan = planToStore(changed, now);
-  if (stored.exists) {
-    batch.update(stored.ref, plan, {lastUpdateTime: stored.updateTime});
-  } else {
-    batch.create(stored.ref, plan);
-  }
+  createOrUpdate(batch, stored, plan);
   return {[plan.id]: reservationOf(plan)};
 }
 

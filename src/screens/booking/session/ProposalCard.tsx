@@ -35,13 +35,13 @@ import {textVariantOf} from '../../../utils/textVariant';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {CancelSheet} from './CancelSheet';
 
-interface AnswersProps {
+interface ProposalActionsProps {
   booking: Booking;
   to: number;
   now: number;
 }
 
-function Answers({booking, to, now}: AnswersProps) {
+function ProposalActions({booking, to, now}: ProposalActionsProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [reschedule, {isLoading}] = useRescheduleMutation();
@@ -123,7 +123,6 @@ export function ProposalCard({booking, now}: {booking: Booking; now: number}) {
     return null;
   }
   const {name} = otherParty(booking, booking[`${side}Id`]);
-  const {date, time} = format.moment(proposal.startAt);
   const isAsked = isAskedToKeep(booking, now);
   const hasPassed = sessionStateOf(booking, now) === 'awaitingTime';
 
@@ -136,7 +135,9 @@ export function ProposalCard({booking, now}: {booking: Booking; now: number}) {
         {t(`reschedule.proposal.title.${side}`, {name})}
       </IconLine>
       <Column gap={2}>
-        <Text variant="heading">{`${capitalize(date)}, ${time}`}</Text>
+        <Text variant="heading">
+          {capitalize(format.dateAndTime(proposal.startAt, 'long'))}
+        </Text>
         <Text variant="small" color="muted">
           {t(
             `reschedule.proposal.${hasPassed ? 'passed' : 'insteadOf'}`,
@@ -145,7 +146,7 @@ export function ProposalCard({booking, now}: {booking: Booking; now: number}) {
         </Text>
       </Column>
       {side === 'patient' ? (
-        <Answers booking={booking} to={proposal.startAt} now={now} />
+        <ProposalActions booking={booking} to={proposal.startAt} now={now} />
       ) : (
         <Withdraw bookingId={booking.id} isAsked={isAsked} />
       )}

@@ -1,14 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LANGUAGES} from '../../../../domain/core/language';
-import {isBlank} from '../../../../domain/core/text';
+import {isBlank, lengthOf} from '../../../../domain/core/text';
 import {readQuestions} from '../../../../domain/forms/ownQuestions';
 import {
   CONSENT_MAX,
   QUESTIONS_MAX,
   type IntakeOffer,
 } from '../../../../domain/intake/offer';
-import {lengthOf} from '../../../../domain/sealing/lists';
 import {Button} from '../../../components/Button';
 import {Field} from '../../../components/Field';
 import {Screen} from '../../../components/Screen';

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import type {Residence} from '../../../../domain/core/places';
-import {tidyLine} from '../../../../domain/core/text';
+import {lengthOf, tidyLine} from '../../../../domain/core/text';
 import {readPhoneNumber} from '../../../../domain/safety/phoneNumber';
 import {NAME_MAX, isNobody, type Person} from '../../../../domain/safety/plan';
-import {lengthOf} from '../../../../domain/sealing/lists';
 import {useHomeCountry} from '../../../hooks/useHomeCountry';
 
 export interface PersonReading {

@@ -6,7 +6,7 @@ import {useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {useDraftsIn, type ListedDraft} from './useDraftsIn';
 
-export function DraftOffer({
+export function WaitingDraft({
   draft: {editedAt},
   onPress,
 }: {
@@ -35,7 +35,7 @@ interface DraftNoticeProps {
 /** Leads back to each piece of writing that was left unsaved, by Back or by a closed app. */
 export function DraftNotice({list, onOpen}: DraftNoticeProps) {
   return useDraftsIn(list).map(draft => (
-    <DraftOffer
+    <WaitingDraft
       key={draft.id}
       draft={draft}
       onPress={() => onOpen(draft.itemId, draft.id)}

@@ -16,7 +16,7 @@ import {showFailure, showSuccess} from '../../../utils/toast';
 import {useThisScreen} from '../../../hooks/useThisScreen';
 import {KeyReminder, useAskToSaveCode} from '../keys/KeyReminder';
 import {DiscardSheet} from './DiscardSheet';
-import {DraftOffer} from './DraftNotice';
+import {WaitingDraft} from './DraftNotice';
 import type {Editor} from './useEditor';
 
 interface EditorScreenProps<Fields> {
@@ -121,7 +121,7 @@ export function EditorScreen<Fields>({
       }>
       {!canWrite && <KeyReminder />}
       {editor.offered.map(draft => (
-        <DraftOffer
+        <WaitingDraft
           key={draft.id}
           draft={draft}
           onPress={() => editor.resume(draft.id)}

@@ -1,6 +1,6 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {lengthOf} from '../../../../domain/verification/form';
+import {trimmedLengthOf} from '../../../../domain/verification/form';
 import {TextField} from '../../../components/TextField';
 import type {StepProps} from './steps';
 
@@ -19,7 +19,7 @@ export function ParagraphField({
 }: ParagraphFieldProps) {
   const {t} = useTranslation();
   const {field, fieldState} = useController({control, name});
-  const length = {used: lengthOf(field.value), most};
+  const length = {used: trimmedLengthOf(field.value), most};
 
   return (
     <TextField
