@@ -95,7 +95,14 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
     onTheirWay.set(change.list.collection, delivery);
     const outcome = await delivery;
     await editing(async () => {
-      if (outcome === 'sent') {
+      const next =
+        outcome === 'refused' &&
+        changes.get().find(({base}) => base === change.id);
+      if (next) {
+        // It was made from the refused change, and so takes its place.
+        await put({...next, base: change.base});
+      }
+      if (outcome === 'sent' || next) {
         await discard(change.id);
       } else if (!isWithdrawn()) {
         await put({

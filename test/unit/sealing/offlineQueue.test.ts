@@ -30,7 +30,7 @@ async function phoneOn(server) {
     if (link === 'down' || change.content === 'stuck') {
       throw new Error('No connection');
     }
-    if (change.content === 'refused') {
+    if (link === 'refuses' || change.content === 'refused') {
       return 'refused';
     }
     server.items = withChanges(server.items, [change], 'me');
@@ -184,6 +184,25 @@ test('a refused or stuck change keeps its text and holds up no other, and an edi
   await phone.connect('up');
   expect(textsOf(server.items)).toEqual(['fine', 'mended']);
   expect(textsOf(phone.queue.changes.get())).toEqual(['stuck']);
+});
+
+test('a run of refused edits leaves one to retry, and no second version', async () => {
+  const server = newServer();
+  const phone = await phoneOn(server);
+  await phone.save('first');
+  await phone.connect('up');
+  await phone.connect('down');
+  for (const text of ['second', 'third', 'fourth']) {
+    await phone.save(text, phone.sees()[0]);
+  }
+  await phone.connect('refuses');
+  expect(phone.sees()).toMatchObject([{content: 'fourth', state: 'refused'}]);
+
+  await phone.connect('up');
+  await phone.queue.retry(revisionOf(phone.sees()[0]));
+  await phone.connect('up');
+  expect(textsOf(server.items)).toEqual(['fourth']);
+  expect(phone.queue.changes.get()).toEqual([]);
 });
 
 describe.each([
