@@ -1,8 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
-import {MINUTE} from '../../../../domain/core/time';
 import {Banner} from '../../../components/Banner';
 import {IconLine} from '../../../components/IconLine';
 import {Column, Row} from '../../../components/Layout';
@@ -12,6 +11,7 @@ import {RefusedChange} from '../../sealing/items/RefusedChange';
 import {useAskToSaveCode} from '../../sealing/keys/KeyReminder';
 import {EntryView} from '../entries/EntryView';
 import {NoteFields, TemplateChip} from './NoteFields';
+import {useAutosave} from './useAutosave';
 import {useNoteEditor} from './useNoteEditor';
 import {useNoteOfSession} from './useNoteOfSession';
 
@@ -21,22 +21,15 @@ function SelfSaving(opening: Routes['NoteEditor']) {
   const editing = useNoteEditor(opening);
   const {editor, note, isEmpty, tooLarge} = editing;
 
-  const save = useEffectEvent(() => {
+  useAutosave(async () => {
     if (
       editor.hasDraft &&
       !(editor.loading || editor.outdated || isEmpty || tooLarge)
     ) {
-      // After a failure the draft still holds it.
-      editing.autosave().then(askToSaveCode, () => {});
+      await editing.autosave();
+      askToSaveCode();
     }
   });
-  useEffect(() => {
-    const timer = setInterval(() => save(), MINUTE);
-    return () => {
-      clearInterval(timer);
-      save();
-    };
-  }, []);
 
   if (editor.loading) {
     return <Skeleton />;
