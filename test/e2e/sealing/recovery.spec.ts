@@ -66,6 +66,8 @@ test('recovery code restores a new phone', async ({newPhone, server}) => {
   await openThread(hers, therapist);
   await expect(bubbles(hers)).toHaveText([/Mi mensaje/]);
 
+  // Home can show no plan, risk mark or new intake yet, and says why.
+  await expect(theirs.text('una clave que aún no está aquí')).toBeVisible();
   await openPatient(theirs, patient);
   await theirs.button('Escribir código').click();
   await enterCode(theirs, officeCode);

@@ -22,6 +22,7 @@ import {InviteRow} from '../../patients/invitations/InviteRow';
 import {PayoutAlert} from '../../payments/earnings/PayoutAlert';
 import {ProfileStatus} from '../../verification/therapist/ProfileStatus';
 import {UnreadableChanges} from '../../sealing/items/UnreadableChanges';
+import {KeyReminder} from '../../sealing/keys/KeyReminder';
 import {ActionTiles} from '../../../components/ActionTiles';
 import {PracticeSummary} from './PracticeSummary';
 import {DayHeader} from './DayHeader';
@@ -69,6 +70,7 @@ export function DashboardScreen() {
         {() => next && <NextPatientCard booking={next} now={now} />}
       </Loaded>
       <Pending now={now} />
+      <KeyReminder evenIfLocked />
       <UnreadableChanges />
       <ProfileStatus />
       <PayoutAlert />
