@@ -41,6 +41,8 @@ export type Line = z.infer<typeof lineSchema>;
 const noteSchema = filledFormSchema.extend({
   kind: z.literal('note'),
   bookingId: z.string().nullable(),
+  /** When that session ends, so that a note written late does not pass for the latest. */
+  sessionEnd: z.number().optional(),
   /** Oldest first, each with what the answers that it changed said until then. */
   edits: z.array(z.object({at: z.number(), before: z.array(lineSchema)})),
   /** Set from the first time that it saved by itself until its author saves it. */
@@ -80,6 +82,8 @@ export const entrySchema = z.preprocess(
     signed.extend({
       kind: z.literal('addendum'),
       entryId: z.string(),
+      /** Of that entry, which gets another id if it was still queued when another phone changed it. */
+      revision: z.string().nullish(),
       text: z.string(),
       /** It stays out of a patient's copy. */
       private: z.boolean().optional(),

@@ -11,7 +11,7 @@ const SITTING = 2 * HOUR;
 /** In UTF-16 units of JSON, which at three bytes each still fit the collection's envelope. */
 const MOST_STORED = 100_000;
 
-type Written = Pick<Note, 'form' | 'answers' | 'bookingId'>;
+type Written = Pick<Note, 'form' | 'answers' | 'bookingId' | 'sessionEnd'>;
 
 export const isAnswered = (answer: Answer = ''): boolean =>
   !isBlank([answer].flat().join(''));
@@ -65,7 +65,7 @@ interface Saving {
 /** The note to store in place of `saved`, which keeps when it was edited and what it said before. */
 export function revise(
   saved: Note | undefined,
-  {form, answers, bookingId}: Written,
+  {form, answers, bookingId, sessionEnd}: Written,
   {now, language, auto}: Saving,
 ): Note {
   const since = saved?.autosavedSince ?? -Infinity;
@@ -75,8 +75,9 @@ export function revise(
     ? replaced(linesOf(saved, language), linesOf({form, answers}, language))
     : [];
   const last = edits[edits.length - 1];
+  const isChanged = before.length > 0 || saved?.bookingId !== bookingId;
 
-  if (saved && (before.length > 0 || saved.bookingId !== bookingId)) {
+  if (saved && isChanged) {
     if (sitting === undefined) {
       edits.push({at: now, before});
     } else if (last && last.at >= sitting) {
@@ -89,8 +90,10 @@ export function revise(
     form,
     answers,
     bookingId,
+    sessionEnd,
     edits,
-    ...(auto && {autosavedSince: sitting ?? now}),
+    // A sitting begins with a new note or an edit, which then stands for all of it.
+    ...(auto && {autosavedSince: sitting ?? (isChanged ? now : undefined)}),
   };
 }
 

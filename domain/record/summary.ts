@@ -16,6 +16,15 @@ const latestAnswering = (entries: Entry[], ...questions: string[]) =>
     questions.some(id => isAnswered(answers[id]) && answers[id] !== UNASSESSED),
   );
 
+const timeOfCare = ({at, content}: Entry<'note'>) =>
+  Math.min(at, content.sessionEnd ?? at);
+
+/** The notes, with one that was written after its session back in that session's place. */
+const bySession = (entries: Entry[]) =>
+  ofKind(entries, 'note').sort(
+    (a, b) => timeOfCare(b) - timeOfCare(a) || b.at - a.at,
+  );
+
 /** The latest change to each diagnosis or goal, in the order that they were first written. */
 function latestChanges<Kind extends SubjectKind>(entries: Entry[], kind: Kind) {
   const changes = ofKind(entries, kind).reverse();
@@ -24,16 +33,24 @@ function latestChanges<Kind extends SubjectKind>(entries: Entry[], kind: Kind) {
 }
 
 export function lastPlanIn(entries: Entry[]) {
-  const note = latestAnswering(entries, 'plan');
+  const note = latestAnswering(bySession(entries), 'plan');
   return note && {note, text: textOf(note.content.answers.plan).trim()};
 }
 
-/** Signs of risk stand until a later note looks again. An assessment's level stands until the next assessment. */
+/**
+ * Signs of risk stand until a later note looks again, and an assessment's level until the next
+ * assessment. To clear either, a note must be later both as written and by its session.
+ */
+const notesOnRisk = (entries: Entry[]) =>
+  [entries, bySession(entries)]
+    .flatMap(order => [
+      latestAnswering(order, 'signs', 'level'),
+      latestAnswering(order, 'level'),
+    ])
+    .flatMap(note => note ?? []);
+
 function riskIn(entries: Entry[]) {
-  const notes = [
-    latestAnswering(entries, 'signs', 'level'),
-    latestAnswering(entries, 'level'),
-  ].flatMap(note => note ?? []);
+  const notes = notesOnRisk(entries);
   const levelOf = ({content: {answers}}: Entry<'note'>) =>
     answers.level ?? answers.signs;
 
@@ -65,8 +82,7 @@ export function basisOf<Listed extends Entry>(entries: Listed[]): Listed[] {
     plan?.note,
     intake,
     consent,
-    latestAnswering(entries, 'signs'),
-    latestAnswering(entries, 'level'),
+    ...notesOnRisk(entries),
     ...ofKind(entries, 'diagnosis', 'goal'),
   ]);
   return entries.filter(entry => needed.has(entry));

@@ -16,8 +16,13 @@ export function timelineOf(entries: Entry[]): TimelineRow[] {
   const rows = new Map<string, TimelineRow>(
     entries.map(entry => [entry.id, {id: entry.id, entry, addenda: []}]),
   );
+  const copies = entries.filter(({copyOf}) => copyOf);
   for (const addendum of ofKind(entries, 'addendum')) {
-    const row = rows.get(addendum.content.entryId);
+    const {entryId, revision} = addendum.content;
+    const copy = copies.find(({revisions}) =>
+      revisions.includes(revision ?? ''),
+    );
+    const row = rows.get(copy?.id ?? entryId);
     if (row) {
       row.addenda.unshift(addendum);
       rows.delete(addendum.id);

@@ -81,6 +81,12 @@ describe('edits', () => {
     const twice = save(once, {brought: 'Con ideación', plan: 'Otro'}, 2, true);
     expect(earlierWords(twice)).toEqual([[2, 'Sin ideación', 'Igual']]);
   });
+
+  test('a first autosave that changes no word does not hide the edits after it', () => {
+    const spaced = save(first, {...first.answers, plan: 'Igual '}, 1, true);
+    const changed = save(spaced, {...first.answers, brought: 'Con'}, 2, true);
+    expect(earlierWords(changed)).toEqual([[2, 'Sin ideación']]);
+  });
 });
 
 test('no run of templates loses an answer', () => {
@@ -142,6 +148,25 @@ describe('the summary', () => {
     expect(summaryOf(record).risk?.level).toBe(level);
   });
 
+  test('a late note on an earlier session replaces no later plan, and can raise a risk mark but not clear one', () => {
+    const summaryAfter = (thursday, monday) =>
+      summaryOf(
+        recordOf(signedNote(thursday), signedNote(monday, {sessionEnd: -DAY})),
+      );
+    expect(
+      summaryAfter(
+        {signs: 'present', plan: 'Plan de seguridad'},
+        {signs: 'absent', plan: 'Registro de sueño'},
+      ),
+    ).toMatchObject({
+      risk: {level: 'present'},
+      plan: {text: 'Plan de seguridad'},
+    });
+    expect(summaryAfter({level: 'low'}, {level: 'high'}).risk.level).toBe(
+      'high',
+    );
+  });
+
   test('is the same from its basis alone, also under newer entries', () => {
     const content = fc.constantFrom(
       ...finalEntries('Uno'),
@@ -153,7 +178,9 @@ describe('the summary', () => {
         {signs: 'absent'},
         {level: 'high'},
         {level: 'none'},
-      ].map(answers => signedNote(answers)),
+      ].flatMap(answers =>
+        [undefined, 2].map(sessionEnd => signedNote(answers, {sessionEnd})),
+      ),
     );
     fc.assert(
       fc.property(
@@ -225,6 +252,19 @@ test('addenda stand with their note, and a search ignores case, accents and orde
   expect(found('miercoles jefa')).toEqual(['0']);
   expect(found('SUENO')).toEqual(['1']);
   expect(found('jefa sueño')).toEqual([]);
+});
+
+test('an addendum follows a note that was signed offline and became a second version', () => {
+  const [addendum, mine, theirs] = recordOf(
+    sampleNote('progress', {brought: 'Del otro teléfono'}),
+    signedNote({brought: 'Firmada sin conexión'}),
+    addendumTo('0', 'Corrección', {revision: 'signing'}),
+  );
+  const copy = {...mine, copyOf: '0', revisions: ['signing']};
+  expect(timelineOf([addendum, copy, theirs])).toMatchObject([
+    {entry: copy, addenda: [addendum]},
+    {entry: theirs, addenda: []},
+  ]);
 });
 
 test('a search shows a long text from near its match', () => {

@@ -2,7 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isBlank} from '../../../../domain/core/text';
-import {NOTE_MAX} from '../../../../domain/record/entry';
+import {NOTE_MAX, type Entry} from '../../../../domain/record/entry';
+import {revisionOf} from '../../../../domain/sealing/changes';
 import {Button} from '../../../components/Button';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
@@ -19,14 +20,14 @@ interface Addendum {
 
 export function AddendumButton({
   patientId,
-  entryId,
+  entry,
 }: {
   patientId: string;
-  entryId: string;
+  entry: Entry;
 }) {
   const {t} = useTranslation();
   const addSigned = useAddSigned(patientId);
-  const [draft, setDraft, submit] = useDraft<Addendum>(`addenda/${entryId}`);
+  const [draft, setDraft, submit] = useDraft<Addendum>(`addenda/${entry.id}`);
   const [step, setStep] = useState<'writing' | 'tried'>();
   const text = draft?.text ?? '';
   const {counter, error} = useLengthLimit(text, NOTE_MAX);
@@ -37,7 +38,16 @@ export function AddendumButton({
       return setStep('tried');
     }
     await submit(id =>
-      addSigned({...draft, kind: 'addendum', entryId, text: text.trim()}, id),
+      addSigned(
+        {
+          ...draft,
+          kind: 'addendum',
+          entryId: entry.id,
+          revision: revisionOf(entry),
+          text: text.trim(),
+        },
+        id,
+      ),
     );
     setStep(undefined);
   }

@@ -1,5 +1,6 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import {useTranslation} from 'react-i18next';
+import {isFinal} from '../../../../domain/record/entry';
 import {EmptyState} from '../../../components/EmptyState';
 import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
@@ -16,7 +17,8 @@ export function RecordEntry({patientId, entryId}: Routes['RecordEntry']) {
   const {t} = useTranslation();
   const {entries, isOpening} = useRecord(patientId);
   const row = useTimeline(entries).rows.find(({id}) => id === entryId);
-  const takesAddenda = row && row.entry.content.kind !== 'addendum';
+  const takesAddenda =
+    row && isFinal(row.entry.content) && row.entry.content.kind !== 'addendum';
   useMarkArrivalRead(patientId, entryId);
 
   return (
@@ -24,7 +26,7 @@ export function RecordEntry({patientId, entryId}: Routes['RecordEntry']) {
       title={t('record.title')}
       footer={
         takesAddenda && (
-          <AddendumButton patientId={patientId} entryId={entryId} />
+          <AddendumButton patientId={patientId} entry={row.entry} />
         )
       }>
       <PatientLine patientId={patientId} />

@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {sessionEndOf} from '../../../../domain/booking/booking';
 import type {Answers, Form} from '../../../../domain/forms/form';
+import {threadIdOf} from '../../../../domain/messages/thread';
 import {
   NOTE_MAX,
   ofKind,
@@ -17,7 +19,9 @@ import {notesOn} from '../../../../domain/sealing/lists';
 import {useFormat} from '../../../hooks/useFormat';
 import {useLengthLimit} from '../../../hooks/useLengthLimit';
 import {useRecord} from '../../../hooks/useRecord';
+import {useUser} from '../../../hooks/useUser';
 import {serverNow} from '../../../services/core/clock';
+import {useKeptSessionQuery} from '../../../store/booking';
 import type {Routes} from '../../../types/routes';
 import {useAnswerReader} from '../../forms/useAnswerReader';
 import {useEditorOf} from '../../sealing/items/useEditor';
@@ -70,6 +74,13 @@ export function useNoteEditor({
   const change = (changed: Partial<NoteFields>) =>
     editor.change({template: form, answers, text: undefined, ...changed});
 
+  const threadId = threadIdOf({patientId, therapistId: useUser().id});
+  const session = useKeptSessionQuery(
+    {id: bookingId ?? '', threadId},
+    {skip: !bookingId},
+  ).currentData;
+  const sessionEnd = session ? sessionEndOf(session) : undefined;
+
   const toKeep = read(
     form.questions.map(question => ({...question, required: false})),
     answers,
@@ -77,7 +88,7 @@ export function useNoteEditor({
   const noteWith = (kept: Answers, auto?: boolean) =>
     revise(
       saved,
-      {form, answers: kept, bookingId},
+      {form, answers: kept, bookingId, sessionEnd},
       {now: serverNow(), language, auto},
     );
   // A draft of a note that was deleted does not bring its date back.
