@@ -88,8 +88,10 @@ export function openCopy<Item extends Position>(
       }
       if (isDeletion(item)) {
         deletions.set(item.id, item);
+        return undefined;
       }
-      return isDeletion(item) ? undefined : item;
+      deletions.delete(item.id);
+      return item;
     }
     const changed: Item[] = [];
     for (const name of new Set(items.map(listOf))) {
