@@ -173,6 +173,7 @@ export const CASES = {
   readReceipt: ofSession({}),
   issueVideoToken: ofSession({}),
   checkIn: ofSession({visitId: 'visit', connectedMs: 0, present: true}),
+  sayImHere: ofSession({}),
   listNewTimes: ofSession({}),
   moveBooking: ofSession({...MOVE, asProposed: false}),
   proposeTime: ofSession(MOVE),
