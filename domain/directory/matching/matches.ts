@@ -1,13 +1,14 @@
 import {z} from 'zod';
 import {defineCall} from '../../core/serverCall';
 import type {ListedTherapist} from '../browse';
-import type {Fit} from './ranking';
+import {byGenderThenCountry, type Fit, type TieBreakers} from './ranking';
 
 export const MATCH_COUNT = 5;
 export const SHORTLIST_COUNT = 10;
 
 /** One of the best ten by the formula. */
 export type Candidate = ListedTherapist &
+  TieBreakers &
   Pick<Fit, 'score' | 'band' | 'grounds' | 'fitsTime'>;
 
 /** The assistant's choice among the candidates, its favourite first. */
@@ -42,8 +43,9 @@ export const highestScoreFirst = (a: Match, b: Match): number =>
   b.score - a.score;
 
 /**
- * The five to show, always sorted by score: advice picks them and orders ties.
- * Advice that names a stranger, someone twice or no one is dropped whole.
+ * The five to show, always sorted by score: advice picks them, and settles the
+ * ties that gender and country leave. Advice that names a stranger, someone
+ * twice or no one is dropped whole.
  */
 export function chooseMatches(
   shortlist: Candidate[],
@@ -58,13 +60,21 @@ export function chooseMatches(
   if (advice && (picked.length === 0 || picked.length < advice.picks.length)) {
     return chooseMatches(shortlist);
   }
+  const advised = [
+    ...picked,
+    ...[...rest.values()].map(one => ({...one, reason: ''})),
+  ];
+  const unplaced = [...advised].sort(byGenderThenCountry);
+  const takeFirstOfTie = ({score}: Candidate) =>
+    unplaced.splice(
+      unplaced.findIndex(other => other.score === score),
+      1,
+    );
   return {
     summary: advice?.summary ?? '',
-    matches: [
-      ...picked,
-      ...[...rest.values()].map(one => ({...one, reason: ''})),
-    ]
+    matches: advised
       .slice(0, MATCH_COUNT)
+      .flatMap(takeFirstOfTie)
       .map(({listing, nextSlot, firstMeeting, score, grounds, reason}) => ({
         listing,
         nextSlot,

@@ -124,9 +124,14 @@ export function fitFor(
   };
 }
 
+export type TieBreakers = Pick<Fit, 'fitsGender' | 'fitsCountry'>;
+
+export const byGenderThenCountry = (a: TieBreakers, b: TieBreakers): number =>
+  Number(b.fitsGender) - Number(a.fitsGender) ||
+  Number(b.fitsCountry) - Number(a.fitsCountry);
+
 export const bestFirst = (a: Fit, b: Fit): number =>
   b.score - a.score ||
-  Number(b.fitsGender) - Number(a.fitsGender) ||
-  Number(b.fitsCountry) - Number(a.fitsCountry) ||
+  byGenderThenCountry(a, b) ||
   Number(b.fitsTime) - Number(a.fitsTime) ||
   soonestFirst(placeOf(a.row), placeOf(b.row));

@@ -42,11 +42,23 @@ export async function readShortlist(
   return checked
     .sort(bestFirst)
     .slice(0, SHORTLIST_COUNT)
-    .map(({therapist, score, band, grounds, fitsTime}) => ({
-      ...therapist,
-      score,
-      band,
-      grounds,
-      fitsTime,
-    }));
+    .map(
+      ({
+        therapist,
+        score,
+        band,
+        grounds,
+        fitsGender,
+        fitsCountry,
+        fitsTime,
+      }) => ({
+        ...therapist,
+        score,
+        band,
+        grounds,
+        fitsGender,
+        fitsCountry,
+        fitsTime,
+      }),
+    );
 }

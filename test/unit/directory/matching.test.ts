@@ -121,8 +121,8 @@ describe('the assistant’s advice', () => {
     nextSlot: null,
     score,
   }));
-  const advised = ids =>
-    chooseMatches(shortlist, {
+  const advised = (ids, candidates = shortlist) =>
+    chooseMatches(candidates, {
       summary: 'Summary',
       picks: [...ids].map(id => ({therapistId: id, reason: id.toUpperCase()})),
     });
@@ -131,6 +131,17 @@ describe('the assistant’s advice', () => {
 
   test('picks the five and orders ties, but the list stays sorted by score', () => {
     expect(shown(advised('gcbfae'))).toBe('aA cC bB fF gG');
+  });
+
+  test('never overrides gender, and then the patient’s own country, in a tie', () => {
+    const tied = [...'abcdefg'].map(id => ({
+      listing: {id},
+      score: 0.9,
+      fitsGender: 'abc'.includes(id),
+      fitsCountry: 'ad'.includes(id),
+    }));
+
+    expect(shown(advised('gfcba', tied))).toBe('aA cC bB d gG');
   });
 
   test('is topped up by the formula when it picks too few', () => {
