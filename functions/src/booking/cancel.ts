@@ -6,6 +6,8 @@ import {
   quoteCancellationCall,
   refundOnCancelling,
 } from '../../../domain/booking/cancellation';
+import {sessionStateOf} from '../../../domain/booking/proposal';
+import {DAY} from '../../../domain/core/time';
 import type {Payment} from '../../../domain/payments/payment';
 import {Refusal} from '../../../domain/refusal';
 import {bookings} from '../collections';
@@ -77,6 +79,17 @@ export const cancelBooking = handle(
   },
 );
 
+/** A session can await the answer to a proposed time for so long after its start. */
+export const LONGEST_UNFINISHED = DAY;
+
+/** A session that is over is left to its attendance. */
+export const isCancelledOnLeaving = (
+  booking: Booking,
+  side: Side,
+  at: number,
+): boolean =>
+  canCancel(booking, side, at) && sessionStateOf(booking, at) !== 'over';
+
 /** A suspension and a therapist's closing are recorded alike, so that no patient can tell which it was. */
 export async function cancelOnBehalfOf(
   context: Context,
@@ -92,7 +105,7 @@ export async function cancelOnBehalfOf(
   await endSession(context, id, booking => {
     const at = context.now();
     const by = side === 'therapist' ? 'operator' : side;
-    return canCancel(booking, side, at)
+    return isCancelledOnLeaving(booking, side, at)
       ? {...cancellationBy(side, booking, at), cancellation: {by, at}}
       : null;
   });

@@ -1,8 +1,7 @@
-import {SESSION_MINUTES, type Side} from '../../../domain/booking/booking';
-import {MINUTE} from '../../../domain/core/time';
+import type {Side} from '../../../domain/booking/booking';
 import {ended} from '../../../domain/plans/lifecycle';
 import {isOpenPlan} from '../../../domain/plans/plan';
-import {cancelOnBehalfOf} from '../booking/cancel';
+import {LONGEST_UNFINISHED, cancelOnBehalfOf} from '../booking/cancel';
 import {bookings} from '../collections';
 import {openPlansWith} from '../collections/queries';
 import type {Context} from '../core/context';
@@ -34,7 +33,7 @@ const cancelBookings = (context: Context, side: Side, userId: string) =>
     bookings(context.db)
       .where(`${side}Id`, '==', userId)
       .where('status', 'in', ['held', 'confirmed'])
-      .where('startAt', '>', context.now() - SESSION_MINUTES * MINUTE),
+      .where('startAt', '>', context.now() - LONGEST_UNFINISHED),
     booking => cancelOnBehalfOf(context, side, booking.data()),
     // They all write the same schedule.
     {atOnce: 1},

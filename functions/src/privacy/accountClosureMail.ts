@@ -1,5 +1,4 @@
 import type {User} from '../../../domain/account/user';
-import {SESSION_MINUTES} from '../../../domain/booking/booking';
 import {FREE_CANCELLATION_HOURS} from '../../../domain/booking/cancellation';
 import {
   formatDate,
@@ -7,9 +6,10 @@ import {
   zoneCity,
 } from '../../../domain/core/formatTime';
 import {formatMoney} from '../../../domain/core/money';
-import {MINUTE, localDate} from '../../../domain/core/time';
+import {localDate} from '../../../domain/core/time';
 import type {Payment} from '../../../domain/payments/payment';
 import {purgeTimeOf} from '../../../domain/privacy/accountClosure';
+import {LONGEST_UNFINISHED} from '../booking/cancel';
 import {bookings, payments} from '../collections';
 import type {Context} from '../core/context';
 import type {Mail} from '../core/gateways';
@@ -65,7 +65,7 @@ async function readCancelled({db}: Context, {id, role}: User, since: number) {
   const {docs} = await bookings(db)
     .where(`${role}Id`, '==', id)
     .where('status', 'in', ['cancelled', 'refunded'])
-    .where('startAt', '>', since - SESSION_MINUTES * MINUTE)
+    .where('startAt', '>', since - LONGEST_UNFINISHED)
     .get();
   const paid = await Promise.all(
     docs

@@ -1,13 +1,13 @@
 import type {User} from '../../../domain/account/user';
-import {otherParty, SESSION_MINUTES} from '../../../domain/booking/booking';
-import {canCancel, isFreeToCancel} from '../../../domain/booking/cancellation';
+import {otherParty} from '../../../domain/booking/booking';
+import {isFreeToCancel} from '../../../domain/booking/cancellation';
 import type {Currency} from '../../../domain/core/money';
-import {MINUTE} from '../../../domain/core/time';
 import {
   purgeTimeOf,
   quoteAccountClosureCall,
   type AccountClosureTerms,
 } from '../../../domain/privacy/accountClosure';
+import {LONGEST_UNFINISHED, isCancelledOnLeaving} from '../booking/cancel';
 import {bookings, earnings, payoutDetails} from '../collections';
 import {auditTrail} from '../core/auditLog';
 import type {Context} from '../core/context';
@@ -20,11 +20,11 @@ async function sessionsToCancel({db}: Context, {id, role}: User, at: number) {
   const {docs} = await bookings(db)
     .where(`${side}Id`, '==', id)
     .where('status', '==', 'confirmed')
-    .where('startAt', '>', at - SESSION_MINUTES * MINUTE)
+    .where('startAt', '>', at - LONGEST_UNFINISHED)
     .get();
   return docs
     .map(booking => booking.data())
-    .filter(booking => canCancel(booking, side, at))
+    .filter(booking => isCancelledOnLeaving(booking, side, at))
     .map(booking => ({
       id: booking.id,
       startAt: booking.startAt,

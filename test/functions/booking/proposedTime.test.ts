@@ -1,7 +1,12 @@
 import {DAY, HOUR} from '../../../domain/core/time';
 import {rescheduleBooking} from '../../../functions/src/booking/reschedule';
+import {quoteAccountClosure} from '../../../functions/src/privacy/accountClosureTerms';
+import {applyAccountChanges} from '../../../functions/src/privacy/applyAccountChange';
+import {closeAccount} from '../../../functions/src/privacy/closeAccount';
+import {MEETING, attend} from '../../support/attending';
 import {continuingIn} from '../../support/continuing';
 import {payingIn} from '../../support/paying';
+import {suspend} from '../../support/suspension';
 import {START, worldPerTest} from '../../support/world';
 
 const PROPOSED = START + 3 * HOUR;
@@ -53,4 +58,43 @@ test('moving on from it brings back the usual terms', async () => {
   await care.move(ana, session, PROPOSED + HOUR);
 
   expect(await pay.cancel(ana, session)).toBe(0);
+});
+
+describe('past its hour, with a later time still unanswered', () => {
+  beforeEach(() => care.proposeTime(sara, session, OLD + 7 * DAY));
+
+  test('a suspension cancels and refunds the session', async () => {
+    world.clock.now = OLD + 3 * HOUR;
+    await suspend(world, sara);
+
+    expect(await pay.booking(session)).toMatchObject({
+      status: 'refunded',
+      cancellation: {by: 'operator'},
+    });
+    expect(pay.refunds()).toHaveLength(1);
+  });
+
+  test('closing the account lists it, refunds it and says so by mail', async () => {
+    world.clock.now = OLD + 3 * HOUR;
+    expect(await world.call(quoteAccountClosure, ana, {})).toMatchObject({
+      sessions: [{id: session.bookingId, refunded: true}],
+    });
+    await world.call(closeAccount, ana, {forfeited: []});
+    await applyAccountChanges.run(world.context);
+
+    expect(pay.refunds()).toHaveLength(1);
+    expect(await pay.isFree(sara, OLD + 7 * DAY)).toBe(true);
+    expect(JSON.stringify(world.standIns.mail.state.inbox)).toContain(
+      'se devuelve a tu tarjeta',
+    );
+  });
+
+  test('a closing spares it if the two met after all', async () => {
+    await attend(world, session.bookingId, MEETING);
+    world.clock.now = OLD + 3 * HOUR;
+    await world.call(closeAccount, sara, {forfeited: []});
+
+    expect((await pay.booking(session)).status).toBe('confirmed');
+    expect(pay.refunds()).toEqual([]);
+  });
 });
