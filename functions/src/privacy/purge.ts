@@ -89,8 +89,8 @@ async function keepLicenseOnPayments({db}: Context, user: User) {
   const license = await approvedLicenseOf(db, user.id);
   if (license) {
     await forEachDocument(
-      ownedBy(db, user, 'payments').select(),
-      ({ref}) => ref.update({license}),
+      ownedBy(db, user, 'payments').select('paidAt'),
+      async payment => payment.get('paidAt') && payment.ref.update({license}),
       {atOnce: 100},
     );
   }

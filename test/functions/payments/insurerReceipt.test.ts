@@ -9,6 +9,7 @@ import {purgeAccounts} from '../../../functions/src/privacy/purge';
 import {i18n} from '../../../src/i18n';
 import {receiptContents} from '../../../src/screens/payments/receiptContents';
 import {MEETING, THERAPISTS_WAIT, attend} from '../../support/attending';
+import {ownBookIn} from '../../support/ownBook';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 
@@ -34,7 +35,11 @@ const wordsOf = facts =>
       {name: 'Rosa Paz', documentNumber: '52.123.456'},
       {
         t: i18n.getFixedT('es'),
-        format: {money: minor => minor / 100, date: String, moment: Object},
+        format: {
+          money: minor => minor / 100,
+          date: String,
+          dateAndTime: String,
+        },
         operator: {name: 'Amaina SL', email: 'hola@example.com'},
       },
     ),
@@ -87,4 +92,16 @@ test('it keeps the licence of a therapist who has left', async () => {
       `Licencia ${sampleLicense(sara.id)} · Colombia.*Ya no atiende.*La sesión se realizó`,
     ),
   );
+});
+
+test('a purge gives the licence to nobody who paid nothing', async () => {
+  const book = ownBookIn(world);
+  await book.setHours(sara, {firstMeeting: true});
+  const meeting = await book.meet(await world.patient(), sara, SLOT + DAY);
+  await world.call(closeAccount, sara, {forfeited: []});
+  world.clock.now += 31 * DAY;
+  await purgeAccounts.run(world.context);
+
+  expect(await pay.payment(session)).toHaveProperty('license');
+  expect(await pay.payment(meeting)).not.toHaveProperty('license');
 });
