@@ -79,6 +79,10 @@ export const refundDueOf = ({refund, amountMinor}: Payment): number =>
 export const returnedOf = (payment: Payment): number =>
   Math.max(refundDueOf(payment), payment.returnedMinor ?? 0);
 
+/** The part of our refund that has neither arrived nor is on its way. */
+export const stillOwedOf = (payment: Payment): number =>
+  Math.max(0, refundDueOf(payment) - (payment.returnedMinor ?? 0));
+
 export const keptOf = (payment: Payment): number =>
   payment.amountMinor - returnedOf(payment);
 

@@ -3,6 +3,7 @@ import {
   isTestMoney,
   receiptStatusOf,
   returnedOf,
+  stillOwedOf,
   type Payment,
   type ReceiptStatus,
 } from '../../../domain/payments/payment';
@@ -28,6 +29,8 @@ export function Receipt({payment}: {payment: Payment}) {
   const format = useFormat();
   const {receiptNumber, paidAt, createdAt, amountMinor, currency} = payment;
   const status = receiptStatusOf(payment);
+  const refundMinor =
+    status === 'refundFailed' ? stillOwedOf(payment) : returnedOf(payment);
   const amount = format.money(amountMinor, currency);
 
   return (
@@ -48,7 +51,7 @@ export function Receipt({payment}: {payment: Payment}) {
         <Banner
           tone={STATUS_TONES[status]}
           text={t(`payments.refunds.${status}`, {
-            amount: format.money(returnedOf(payment), currency),
+            amount: format.money(refundMinor, currency),
           })}
         />
       )}

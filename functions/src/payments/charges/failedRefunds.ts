@@ -1,6 +1,6 @@
 import {idSchema} from '../../../../domain/core/id';
 import {plainAmount} from '../../../../domain/core/money';
-import {refundDueOf, type Payment} from '../../../../domain/payments/payment';
+import {stillOwedOf, type Payment} from '../../../../domain/payments/payment';
 import {payments} from '../../collections';
 import type {Command} from '../../core/area';
 import {changePayment, readPayment} from './changePayment';
@@ -26,8 +26,8 @@ export const listFailedRefunds: Command = {
       .get();
     const lines = docs.map(document => {
       const payment = document.data();
-      const {returnedMinor = 0, currency} = payment;
-      return `${document.id}: ${plainAmount(Math.max(0, refundDueOf(payment) - returnedMinor), currency)} ${currency}, charge ${payment.providerRef}, patient ${payment.patientId}. ${reasonOf(payment)}`;
+      const {currency} = payment;
+      return `${document.id}: ${plainAmount(stillOwedOf(payment), currency)} ${currency}, charge ${payment.providerRef}, patient ${payment.patientId}. ${reasonOf(payment)}`;
     });
     return lines.join('\n') || 'No refund has failed or is still owed.';
   },
