@@ -36,17 +36,21 @@ export const remindersOf = (booking: Booking, userId: string): Notice[] =>
   })).filter(
     ({createdAt}) =>
       booking.status === 'confirmed' &&
-      createdAt >= (booking.move?.at ?? booking.createdAt),
+      createdAt >= (booking.move?.at ?? booking.createdAt) &&
+      // A therapist who asks for another time is not expected at this one.
+      !openProposal(booking, createdAt),
   );
+
+/** The kinds that an open proposal makes untrue. */
+const AT_ITS_TIME: NoticeKind[] = ['timeKept', ...REMINDER_KINDS];
 
 /** The kinds that say that a session is coming at their `startAt`. */
 const ANNOUNCING: NoticeKind[] = [
   'booked',
   'confirmedLate',
   'moved',
-  'timeKept',
   'awaited',
-  ...REMINDER_KINDS,
+  ...AT_ITS_TIME,
 ];
 
 export const isOutdated = ({kind, params}: Notice, now: number): boolean =>
@@ -72,6 +76,6 @@ export function isSuperseded(
     ANNOUNCING.includes(kind) &&
     (booking.status !== 'confirmed' ||
       booking.startAt !== startAt ||
-      (kind === 'timeKept' && proposal !== null))
+      (AT_ITS_TIME.includes(kind) && proposal !== null))
   );
 }

@@ -10,6 +10,7 @@ import {hoursIn, isOffer, type CarePlan} from './plan';
 
 type Action =
   | {action: 'propose'; from: number; to: number}
+  | {action: 'awaitAnswer'; to: number}
   | {
       action:
         | 'release'
@@ -32,6 +33,9 @@ export type TimeOffStep = Action & {
 
 export const keyOfStep = ({id, startAt, action}: TimeOffStep): string =>
   `${id} ${startAt} ${action}`;
+
+export const changesSomething = ({action}: TimeOffStep): boolean =>
+  action !== 'awaitAnswer';
 
 const step = (
   {id, patientName, priceMinor}: Booking | CarePlan,
@@ -73,8 +77,8 @@ function newTimesIn(
 
 /**
  * What is left to do for a therapist's time off, soonest first. `calendar`
- * already has the days off. Once these steps are taken there are none, so the
- * work can stop anywhere and begin again.
+ * already has the days off. Once these steps are taken none is left that
+ * changes something, so the work can stop anywhere and begin again.
  */
 export function timeOffSteps(
   {start, end, sessions}: TimeOff,
@@ -98,13 +102,15 @@ export function timeOffSteps(
 
   function stepsOfBooking(booking: Booking): TimeOffStep[] {
     const {status, patientId, startAt: from} = booking;
-    const proposed = openProposal(booking, now)?.startAt;
-    // A session whose proposed time lies outside only waits for its answer.
+    const proposed = openProposal(booking, now)?.startAt ?? from;
+    // An earlier time would lapse first, and leave the session where it is.
     const inside = (
-      sessions === 'propose' ? [proposed ?? from] : [from, proposed ?? from]
+      sessions === 'propose' && proposed > from ? [proposed] : [from, proposed]
     ).find(isInside);
     if (!inside) {
-      return [];
+      return isInside(from)
+        ? [step(booking, from, {action: 'awaitAnswer', to: proposed})]
+        : [];
     }
     if (status === 'held') {
       return [step(booking, from, {action: 'release'})];

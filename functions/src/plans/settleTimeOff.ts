@@ -3,6 +3,7 @@ import {DAY} from '../../../domain/core/time';
 import type {Calendar} from '../../../domain/plans/layout';
 import {OPEN_STATUSES} from '../../../domain/plans/plan';
 import {
+  changesSomething,
   timeOffSteps,
   type TimeOffStep,
 } from '../../../domain/plans/timeOffSteps';
@@ -75,6 +76,8 @@ async function take(
         throw new Refusal('paymentInProgress');
       }
       return null;
+    case 'awaitAnswer':
+      return null;
     case 'cancel':
       return endSession(context, id, booking =>
         booking.status === 'confirmed' && booking.startAt === startAt
@@ -118,7 +121,7 @@ export const settleTimeOff = (
     const steps = calendar
       ? await readTimeOffSteps(context, therapistId, timeOff, calendar)
       : [];
-    if (steps.length === 0) {
+    if (!steps.some(changesSomething)) {
       await schedule.ref.update(
         {timeOff: FieldValue.delete()},
         {lastUpdateTime: schedule.updateTime},

@@ -5,7 +5,7 @@ import {
   takeTimeOffCall,
   withTimeOff,
 } from '../../../domain/plans/timeOff';
-import {keyOfStep} from '../../../domain/plans/timeOffSteps';
+import {changesSomething, keyOfStep} from '../../../domain/plans/timeOffSteps';
 import {Refusal} from '../../../domain/refusal';
 import {
   availabilitySchema,
@@ -84,7 +84,11 @@ export const takeTimeOff = handle(
       if (schedule.data()?.timeOff) {
         throw conflict();
       }
-      if (shown.some(step => !agreed.has(keyOfStep(step)))) {
+      if (
+        shown.some(
+          step => changesSomething(step) && !agreed.has(keyOfStep(step)),
+        )
+      ) {
         throw new Refusal('timeOffChanged');
       }
       const batch = context.db.batch();

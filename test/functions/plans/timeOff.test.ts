@@ -1,4 +1,6 @@
-import {DAY, HOUR} from '../../../domain/core/time';
+import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
+import {sendReminders} from '../../../functions/src/notices/reminders';
+import {announceBooking} from '../../../functions/src/notices/sessions';
 import {acceptInvitation} from '../../../functions/src/patients/acceptInvitation';
 import {finishTimeOff} from '../../../functions/src/plans/settleTimeOff';
 import {runWithFault} from '../../stress/faults';
@@ -134,6 +136,58 @@ test('with no time left to propose, it says that the session is cancelled', asyn
   expect(
     await book.preview(sara, {...WEEK, to: '2027-04-01', sessions: 'propose'}),
   ).toMatchObject([{action: 'cancel'}]);
+});
+
+test('a session that already awaits an answer is listed, and left to it', async () => {
+  const request = {...WEEK, sessions: 'propose'};
+  const session = await pay.book(elena, sara, at(8, 10));
+  await care.proposeTime(sara, session, at(20, 10));
+
+  expect(await book.preview(sara, request)).toMatchObject([
+    {action: 'awaitAnswer', startAt: at(8, 10), to: at(20, 10)},
+  ]);
+  await book.takeOff(sara, request);
+  expect((await pay.booking(session)).proposal.startAt).toBe(at(20, 10));
+  expect((await schedule()).timeOff).toBeUndefined();
+});
+
+test('a proposal that would lapse before its session is replaced by a later time', async () => {
+  const session = await pay.book(elena, sara, at(8, 10));
+  await care.proposeTime(sara, session, at(3, 10));
+  await book.takeOff(sara, {...WEEK, sessions: 'propose'});
+
+  expect((await pay.booking(session)).proposal.startAt).toBe(at(15, 10));
+});
+
+describe('a session whose new time is unanswered', () => {
+  const SLOT = at(8, 10);
+  let session;
+  async function remindedAt(instant) {
+    world.clock.now = instant;
+    await announceBooking.run(world.context, session.bookingId);
+    await sendReminders.run(world.context);
+    return (await world.list('notifications'))
+      .filter(({kind, read}) => kind.startsWith('reminder') && !read)
+      .map(({kind}) => kind);
+  }
+  beforeEach(async () => {
+    session = await pay.book(elena, sara, SLOT);
+    expect(await remindedAt(SLOT - DAY)).toHaveLength(2);
+    await book.takeOff(sara, {...WEEK, sessions: 'propose'});
+    await announceBooking.run(world.context, session.bookingId);
+  });
+
+  test('reminds nobody of its old time', async () => {
+    expect(await remindedAt(SLOT - 10 * MINUTE)).toEqual([]);
+  });
+
+  test('reminds both again once it keeps that time', async () => {
+    await care.withdraw(sara, session);
+    expect(await remindedAt(SLOT - 10 * MINUTE)).toEqual([
+      'reminderSoon',
+      'reminderSoon',
+    ]);
+  });
 });
 
 test('patients read the note, others see the dates, and both go with the days off', async () => {

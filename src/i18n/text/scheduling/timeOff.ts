@@ -20,6 +20,7 @@ export const es = {
   },
   steps: {
     propose: 'Se le propone el {{when}}',
+    awaitAnswer: 'Ya le propusiste el {{when}}, y falta su respuesta',
     cancel: 'Se cancela y se reembolsa',
     cancel_free: 'Se cancela',
     skip: 'Su plan salta esta fecha, y la repone al final si hay sitio',
@@ -67,6 +68,7 @@ export const en: typeof es = {
   },
   steps: {
     propose: 'They are offered {{when}}',
+    awaitAnswer: 'You already proposed {{when}}, and they have yet to answer',
     cancel: 'Cancelled and refunded',
     cancel_free: 'Cancelled',
     skip: 'Their plan skips this date, and makes it up at the end if there is room',
@@ -114,6 +116,7 @@ export const pt: typeof es = {
   },
   steps: {
     propose: 'Proposta: {{when}}',
+    awaitAnswer: 'Você já propôs {{when}}, e falta a resposta',
     cancel: 'É cancelada e reembolsada',
     cancel_free: 'É cancelada',
     skip: 'O plano pula esta data e a repõe no final, se houver vaga',

@@ -3,7 +3,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {addDays} from '../../../../domain/core/time';
-import {keyOfStep} from '../../../../domain/plans/timeOffSteps';
+import {
+  changesSomething,
+  keyOfStep,
+} from '../../../../domain/plans/timeOffSteps';
 import {awaySchema} from '../../../../domain/scheduling/availability';
 import {dateChangeSchema} from '../../../../domain/scheduling/dateChanges';
 import type {TimeOff} from '../../../../domain/scheduling/schedule';
@@ -61,7 +64,7 @@ export function TimeOffScreen({route}: ScreenProps<'TimeOff'>) {
     steps?.filter(({action}) => action === 'cancel').length ?? 0;
   // The last answer will do, so that the choice stays put while it loads the next.
   const hasSessions = preview.data?.steps.some(({action}) =>
-    ['propose', 'cancel', 'withdrawTime'].includes(action),
+    ['propose', 'awaitAnswer', 'cancel', 'withdrawTime'].includes(action),
   );
   const [takeTimeOff, taking] = useTakeTimeOffMutation();
   const failure = useCurrentFailure(taking.error, from, to, sessions);
@@ -100,7 +103,11 @@ export function TimeOffScreen({route}: ScreenProps<'TimeOff'>) {
         <>
           {failure && <Banner tone="danger" text={describeFailure(failure)} />}
           <Button
-            label={t(steps?.length ? 'timeOff.takeAndTell' : 'timeOff.take')}
+            label={t(
+              steps?.some(changesSomething)
+                ? 'timeOff.takeAndTell'
+                : 'timeOff.take',
+            )}
             busy={taking.isLoading}
             disabled={!online || !steps || !!noteError}
             onPress={cancelled > 0 ? () => setConfirming(true) : take}

@@ -16,6 +16,7 @@ const LOOKS: Partial<
   Record<TimeOffStep['action'], Pick<ListRowProps, 'icon' | 'tone'>>
 > = {
   propose: {icon: CalendarClock},
+  awaitAnswer: {icon: CalendarClock, tone: 'neutral'},
   cancel: {icon: CalendarX, tone: 'warning'},
   skip: {icon: Repeat, tone: 'neutral'},
 };
