@@ -135,3 +135,7 @@ export const signatureOf = (content: EntryContent): Signature | undefined =>
 /** Only an unsigned note can be changed or deleted. */
 export const isFinal = (content: EntryContent): boolean =>
   content.kind !== 'note' || content.signature !== undefined;
+
+/** It was signed on this phone, and the server has yet to take it. */
+export const awaitsServer = ({content, state}: Entry): boolean =>
+  !!signatureOf(content) && ['queued', 'refused'].includes(state);

@@ -17,7 +17,7 @@ import {listings} from '../collections';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {readRates} from './rates/table';
-import {readCurrentOffers, readRows} from './rows';
+import {readCurrentTherapists, readRows} from './rows';
 
 async function readPage(
   context: Context,
@@ -40,7 +40,7 @@ async function readPage(
     const ids = places
       .slice(seen, seen + BROWSE_PAGE - therapists.length)
       .map(({id}) => id);
-    const current = await readCurrentOffers(context, ids, now());
+    const current = await readCurrentTherapists(context, ids, now());
     therapists.push(
       ...current.filter(({row}) => wanted(row)).map(({therapist}) => therapist),
     );

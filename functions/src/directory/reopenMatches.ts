@@ -7,7 +7,7 @@ import {savedMatches} from '../collections';
 import {handle} from '../core/endpoint';
 import {readFormerTherapists, readResponse} from './matchInputs';
 import {readRates} from './rates/table';
-import {readCurrentOffers} from './rows';
+import {readCurrentTherapists} from './rows';
 
 /** The same people as last time, with today's price, next slot and score. */
 export const reopenMatches = handle(
@@ -29,7 +29,11 @@ export const reopenMatches = handle(
     const picks = new Map(saved.picks.map(pick => [pick.therapistId, pick]));
     former.forEach(id => picks.delete(id));
     const fitOf = fitFor(response.answers, patient, rates, now());
-    const current = await readCurrentOffers(context, [...picks.keys()], now());
+    const current = await readCurrentTherapists(
+      context,
+      [...picks.keys()],
+      now(),
+    );
     const matches = current.map(({therapist, row}) => {
       const pick = picks.get(row.id);
       const fit = fitOf(row);

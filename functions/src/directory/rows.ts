@@ -51,7 +51,7 @@ export async function withdrawListing(
     .commit();
 }
 
-interface CurrentOffer {
+interface CurrentTherapist {
   therapist: ListedTherapist;
   row: Row;
 }
@@ -61,11 +61,11 @@ interface CurrentOffer {
  * therapists' current data, and drops any who are no longer approved, are
  * outside the market, take no new patients, or cannot be read.
  */
-export async function readCurrentOffers(
+export async function readCurrentTherapists(
   context: Context,
   therapistIds: string[],
   now: number,
-): Promise<CurrentOffer[]> {
+): Promise<CurrentTherapist[]> {
   const everyone = await Promise.all(
     therapistIds.map(id => readAvailability(context.db, id)),
   );

@@ -7,7 +7,7 @@ import {
 import {bestFirst, type Fit} from '../../../domain/directory/matching/ranking';
 import type {Row} from '../../../domain/directory/row';
 import type {Context} from '../core/context';
-import {readCurrentOffers, readRows} from './rows';
+import {readCurrentTherapists, readRows} from './rows';
 
 /**
  * Ranks every row, then scores the best ten again from current data. A row can
@@ -29,7 +29,7 @@ export async function readShortlist(
   let count = SHORTLIST_COUNT;
   while (count > 0) {
     const ids = waiting.splice(0, count).map(({row}) => row.id);
-    const current = await readCurrentOffers(context, ids, now);
+    const current = await readCurrentTherapists(context, ids, now);
     checked.push(
       ...current.map(({therapist, row}) => ({...fitOf(row), therapist})),
     );

@@ -13,7 +13,7 @@ import {
 } from '../../../domain/scheduling/availability';
 import {busyAt} from '../../../domain/scheduling/schedule';
 import {availabilities, schedules} from '../collections';
-import {conflict, retryOnConflict} from '../core/conflicts';
+import {conflict, createOrUpdate, retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {logFailure} from '../core/log';
@@ -92,20 +92,8 @@ export const takeTimeOff = handle(
         throw new Refusal('timeOffChanged');
       }
       const batch = context.db.batch();
-      if (stored.exists) {
-        batch.update(stored.ref, hours, {lastUpdateTime: stored.updateTime});
-      } else {
-        batch.create(stored.ref, hours);
-      }
-      if (schedule.exists) {
-        batch.update(
-          schedule.ref,
-          {timeOff},
-          {lastUpdateTime: schedule.updateTime},
-        );
-      } else {
-        batch.create(schedule.ref, {taken: [], timeOff});
-      }
+      createOrUpdate(batch, stored, hours);
+      createOrUpdate(batch, schedule, {timeOff}, {taken: []});
       await batch.commit();
     });
     await settleTimeOff(context, therapist.id).catch(failure =>

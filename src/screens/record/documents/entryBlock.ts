@@ -1,6 +1,10 @@
 import {wordAnswers} from '../../../../domain/forms/answers';
 import {typeOf, type FilledForm} from '../../../../domain/forms/form';
-import {signatureOf, type Entry} from '../../../../domain/record/entry';
+import {
+  awaitsServer,
+  signatureOf,
+  type Entry,
+} from '../../../../domain/record/entry';
 import type {TimelineRow} from '../../../../domain/record/timeline';
 import {onlyIf, type Block} from '../../../services/documents/document';
 import type {Wording} from './useWording';
@@ -38,13 +42,12 @@ function formBlocks(filled: FilledForm, {t, format}: Wording): Block[] {
 
 function bodyOf(entry: Entry, wording: Wording): Block[] {
   const {t, words} = wording;
-  const {content, state} = entry;
+  const {content} = entry;
   const stamps = words.stamps(entry);
   if (signatureOf(content)) {
-    const label =
-      state === 'queued' || state === 'refused'
-        ? t('record.waiting')
-        : t('documents.record.signature');
+    const label = awaitsServer(entry)
+      ? t('record.waiting')
+      : t('documents.record.signature');
     stamps.push(`${label}: ${stamps.pop()}`);
   } else if (content.kind === 'note') {
     stamps.push(t('record.unsigned'));

@@ -5,7 +5,7 @@ import Video from 'lucide-react-native/icons/video';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {threadIdOf} from '../../../../domain/messages/thread';
-import {signatureOf, type Entry} from '../../../../domain/record/entry';
+import {awaitsServer, type Entry} from '../../../../domain/record/entry';
 import {IconLine} from '../../../components/IconLine';
 import {Column, Row} from '../../../components/Layout';
 import {Tag} from '../../../components/Tag';
@@ -14,9 +14,6 @@ import {useFormat} from '../../../hooks/useFormat';
 import {useUser} from '../../../hooks/useUser';
 import {useKeptSessionQuery} from '../../../store/booking';
 import {useEntryWords} from './useEntryWords';
-
-export const awaitsServer = ({content, state}: Entry): boolean =>
-  !!signatureOf(content) && ['queued', 'refused'].includes(state);
 
 function SignatureTag({entry}: {entry: Entry}) {
   const {t} = useTranslation();

@@ -1,7 +1,11 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Entry, Line} from '../../../../domain/record/entry';
+import {
+  awaitsServer,
+  type Entry,
+  type Line,
+} from '../../../../domain/record/entry';
 import type {TimelineRow} from '../../../../domain/record/timeline';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
@@ -11,7 +15,7 @@ import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {FilledFormView} from '../../forms/FilledFormView';
 import {RefusedChange} from '../../sealing/items/RefusedChange';
-import {EntryHeading, awaitsServer} from './EntryHeading';
+import {EntryHeading} from './EntryHeading';
 import {Inset} from './Inset';
 import {useEntryWords} from './useEntryWords';
 
