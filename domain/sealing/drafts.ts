@@ -23,15 +23,17 @@ function isEmpty(value: unknown): boolean {
   }
   return typeof value === 'object'
     ? Object.values(value ?? {}).every(isEmpty)
-    : value === undefined;
+    : typeof value !== 'number';
 }
 
 /** Whether a draft of any kind holds nothing worth keeping. */
 export function isEmptyDraft(draft: unknown): boolean {
-  const {fields} = Object(draft) as Partial<EditorDraft>;
+  // A stepped form keeps its step beside its `answers`.
+  const {fields, answers = draft}: Partial<EditorDraft> & {answers?: unknown} =
+    Object(draft);
   return fields
     ? Object.entries(fields).every(
         ([name, value]) => CONTEXT.includes(name) || isEmpty(value),
       )
-    : isEmpty(draft);
+    : isEmpty(answers);
 }

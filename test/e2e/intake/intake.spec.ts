@@ -1,10 +1,16 @@
 import {readFile} from 'node:fs/promises';
 import {DAY} from '../../../domain/core/time';
+import {closeThread} from '../../../functions/src/messages/closeThread';
 import {saveAnswers} from '../../support/answers';
 import {expect, test} from '../../support/browser';
 import {STEPS, giveConsent, goOn} from '../../support/intake';
 import {DETAILS, storeShared} from '../../support/safety';
-import {card, expectStored, openPatient} from '../../support/sealed';
+import {
+  card,
+  deviceStorageOf,
+  expectStored,
+  openPatient,
+} from '../../support/sealed';
 import {openSettings} from '../../support/settings';
 
 const TERMS = 'Atiendo solo con la cámara encendida.';
@@ -181,4 +187,29 @@ test('a therapist fills the intake in with the patient, who is then not asked fo
     'Completada en consulta',
   );
   await expectStored(server, 'clinicalNotes', patient, 1);
+});
+
+test('an intake that can no longer be sent can be discarded', async ({
+  newPhone,
+  server,
+}) => {
+  const [patient, therapist] = [
+    await server.patient(),
+    await server.therapist(),
+  ];
+  await server.session(patient, therapist, Date.now() + 2 * DAY);
+  const hers = await newPhone(patient);
+  const stored = () => deviceStorageOf(hers);
+  await card(hers, 'Ficha inicial').click();
+  await hers.field('Número de documento').fill('1.020.456.789');
+  await expect.poll(stored).toContain('/drafts/intake/');
+
+  await server.call(closeThread, patient, {therapistId: therapist.id});
+  await hers.button('Descartar').click();
+  await hers.page
+    .getByRole('dialog')
+    .getByRole('button', {name: 'Descartar', exact: true})
+    .click();
+  await expect(hers.field('Número de documento')).toBeHidden();
+  await expect.poll(stored).not.toContain('/drafts/intake/');
 });

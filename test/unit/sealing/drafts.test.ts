@@ -99,6 +99,17 @@ test('version 1’s drafts open whole, and empty ones are dropped', async () => 
   expect(disk.size).toBe(3);
 });
 
+test('a step or a switch alone leaves no draft on the phone', async () => {
+  const {drafts} = await start();
+  await drafts.set('intake/thread', {answers: {reason: ''}, step: 1});
+  await drafts.set('addenda/note', {text: '', private: true});
+  expect([drafts.get('intake/thread').step, disk.size]).toEqual([1, 0]);
+
+  const begun = {answers: {reason: 'Duelo'}, step: 2, withoutSharing: true};
+  await drafts.set('intake/thread', begun);
+  expect((await start()).drafts.get('intake/thread')).toEqual(begun);
+});
+
 test('a draft that does not open waits for a missing key, and is otherwise told of', async () => {
   await (await start()).drafts.set('thread', 'Hola');
   const keys = [accountKeyOf(newSecret())];

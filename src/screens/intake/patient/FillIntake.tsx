@@ -84,6 +84,9 @@ export function FillIntake({
   }
 
   function above([first]: Question[]) {
+    if (!isOpen(thread)) {
+      return <DraftBanner text={t('intake.closed')} onDiscard={discard} />;
+    }
     if (first?.id === 'contactName') {
       return (
         <PlanPeople
