@@ -5,7 +5,7 @@ export const es = {
   none: 'Aún no hay notas',
   private: 'Solo tú puedes leer tus notas. Ni tu paciente ni Amaina las ven.',
   partial:
-    'Puede que a este teléfono aún le falte la parte más antigua de la historia. Llegará cuando haya conexión.',
+    'Puede que a este teléfono aún le falte la parte más antigua de la historia. Va llegando mientras haya conexión.',
   textMissing: 'Escribe la nota antes de guardarla.',
   session: 'Sesión',
   noSession: 'Sin sesión asociada',
@@ -130,7 +130,7 @@ export const en: typeof es = {
   private:
     'Only you can read your notes. Neither your patient nor Amaina sees them.',
   partial:
-    'This phone may still lack the oldest part of the record. It will arrive once you’re online.',
+    'This phone may still lack the oldest part of the record. It comes in while you’re online.',
   textMissing: 'Write the note before you save it.',
   session: 'Session',
   noSession: 'Not tied to a session',
@@ -255,7 +255,7 @@ export const pt: typeof es = {
   private:
     'Só você pode ler suas notas. Nem quem você atende nem a Amaina as veem.',
   partial:
-    'Este celular ainda pode estar sem a parte mais antiga do prontuário. Ela chega quando houver conexão.',
+    'Este celular ainda pode estar sem a parte mais antiga do prontuário. Ela vai chegando enquanto houver conexão.',
   textMissing: 'Escreva a nota antes de salvar.',
   session: 'Sessão',
   noSession: 'Sem sessão associada',

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {notesOn} from '../../../domain/sealing/lists';
 import {Banner} from '../../components/Banner';
-import {useOnline} from '../../hooks/useOnline';
 import {useRecord} from '../../hooks/useRecord';
 import {DraftNotice} from '../sealing/items/DraftNotice';
 import {KeyReminder} from '../sealing/keys/KeyReminder';
@@ -11,15 +10,12 @@ import {LockedLine} from '../sealing/keys/LockedLine';
 /** What a record lacks on this phone. */
 export function RecordGaps({patientId}: {patientId: string}) {
   const {t} = useTranslation();
-  const online = useOnline();
   const {locked, awaitsMore} = useRecord(patientId);
 
   return (
     <>
       <LockedLine count={locked} />
-      {awaitsMore && !online && (
-        <Banner tone="warning" text={t('record.partial')} />
-      )}
+      {awaitsMore && <Banner tone="warning" text={t('record.partial')} />}
     </>
   );
 }
