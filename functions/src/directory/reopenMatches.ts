@@ -2,7 +2,10 @@ import {
   highestScoreFirst,
   reopenMatchesCall,
 } from '../../../domain/directory/matching/matches';
-import {fitFor} from '../../../domain/directory/matching/ranking';
+import {
+  byGenderThenCountry,
+  fitFor,
+} from '../../../domain/directory/matching/ranking';
 import {savedMatches} from '../collections';
 import {handle} from '../core/endpoint';
 import {readFormerTherapists, readResponse} from './matchInputs';
@@ -34,6 +37,7 @@ export const reopenMatches = handle(
       [...picks.keys()],
       now(),
     );
+    current.sort((a, b) => byGenderThenCountry(fitOf(a.row), fitOf(b.row)));
     const matches = current.map(({therapist, row}) => {
       const pick = picks.get(row.id);
       const fit = fitOf(row);

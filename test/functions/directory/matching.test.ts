@@ -132,6 +132,23 @@ test('reopened matches are the same people as they stand today', async () => {
   });
 });
 
+test('a tie that arises later also goes to the patient’s own country', async () => {
+  const patient = await patientWhoAnswered({country: 'MX'});
+  const abroad = await world.therapist();
+  const local = await world.therapist({
+    listing: {licenseCountry: 'MX'},
+    rules: MONDAYS_AT_8,
+  });
+  const idsFrom = async call =>
+    (await world.call(call, patient)).matches.map(({listing}) => listing.id);
+  world.clock.now = START - HOUR;
+  await hold(local);
+  expect(await idsFrom(matchTherapists)).toEqual([abroad.id, local.id]);
+
+  world.clock.now += 11 * MINUTE;
+  expect(await idsFrom(reopenMatches)).toEqual([local.id, abroad.id]);
+});
+
 test('a match says what it meets and misses, and new rates move its band at once', async () => {
   const patient = await world.patient({country: 'MX'});
   await saveAnswers(world.context, patient, {
@@ -152,12 +169,10 @@ test('a match says what it meets and misses, and new rates move its band at once
     {score: 0.8, grounds},
   ]);
 
-  await world.context.db
-    .doc('rates/current')
-    .set({
-      date: '2027-02-01',
-      perDollar: {...STARTING_RATES.perDollar, COP: 3000},
-    });
+  await world.context.db.doc('rates/current').set({
+    date: '2027-02-01',
+    perDollar: {...STARTING_RATES.perDollar, COP: 3000},
+  });
   expect((await world.call(reopenMatches, patient)).matches).toMatchObject([
     {score: 0.725, grounds: {withinBudget: false}},
   ]);
