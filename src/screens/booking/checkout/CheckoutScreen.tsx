@@ -144,6 +144,12 @@ export function CheckoutScreen({
       </Loaded>
       {consented ? (
         <>
+          {!warnsInFooter && terms}
+          {!isFree(session) && (
+            <IconLine icon={CalendarX} variant="small" color="muted">
+              {`${t(`booking.cost.${isRefundable ? 'lateOrMissed' : 'missed'}`)} ${t('booking.cost.refunded')}`}
+            </IconLine>
+          )}
           {hold &&
             !isFree(hold) &&
             ['pay', 'otherCard', 'confirming'].includes(step) && (
@@ -152,12 +158,6 @@ export function CheckoutScreen({
                 disabled={checkout.busy || step === 'confirming'}
               />
             )}
-          {!warnsInFooter && terms}
-          {!isFree(session) && (
-            <IconLine icon={CalendarX} variant="small" color="muted">
-              {`${t(`booking.cost.${isRefundable ? 'lateOrMissed' : 'missed'}`)} ${t('booking.cost.refunded')}`}
-            </IconLine>
-          )}
           <IconLine icon={Lock} variant="small" color="muted">
             {t('booking.cardSafe', textVariantOf(session))}
           </IconLine>
