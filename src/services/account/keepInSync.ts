@@ -29,7 +29,12 @@ export function keepInSync(vault: Vault, side: Side): () => void {
   let stopped = false;
   const mayAsk = () => !stopped && online.get();
 
+  const adopted = createWorker(
+    async () => stopped || adoptOldCaches(vault, side),
+  )();
   const pullThreads = createWorker(async () => {
+    // Otherwise an old cache could put back a share that the pull found withdrawn.
+    await adopted;
     const failed = new Set<string>();
     while (mayAsk()) {
       const freshness = await threadParts.freshness();
@@ -77,7 +82,6 @@ export function keepInSync(vault: Vault, side: Side): () => void {
     ),
   ];
   readingsOf(vault, side);
-  createWorker(async () => stopped || adoptOldCaches(vault, side))();
 
   return () => {
     stopped = true;
