@@ -164,8 +164,10 @@ export function publicListing(profile: TherapistProfile): Listing | null {
     : null;
 }
 
-export const awaitsLicenseChoice = ({submitted}: TherapistProfile): boolean =>
-  submitted !== null && submitted.showsLicense === undefined;
+export const awaitsLicenseChoice = ({
+  submitted,
+}: Partial<Pick<TherapistProfile, 'submitted'>>): boolean =>
+  !!submitted && submitted.showsLicense === undefined;
 
 const documentIds = ({documents}: Credentials) =>
   documents

@@ -1,3 +1,4 @@
+import {FieldValue} from 'firebase-admin/firestore';
 import {sampleLicense} from '../../../dev/samples/therapists';
 import {DAY, HOUR} from '../../../domain/core/time';
 import {onBookingEnd} from '../../../functions/src/booking/onBookingEnd';
@@ -60,6 +61,15 @@ test('a receipt is its patient’s alone, and claims no session that is still to
   );
   await pay.cancel(elena, session);
   expect(wordsOf(await read())).toContain('se canceló y no se realizó');
+});
+
+test('a licence number that version 1 promised to keep private is left out until its owner has chosen', async () => {
+  const profile = world.context.db.doc(`therapistProfiles/${sara.id}`);
+  await profile.update({'submitted.showsLicense': FieldValue.delete()});
+  expect((await read()).payment.license).toBeUndefined();
+
+  await profile.update({'submitted.showsLicense': false});
+  expect((await read()).payment.license.licenseCountry).toBe('CO');
 });
 
 test('it tells of a no-show, of what was given back and of test money', async () => {

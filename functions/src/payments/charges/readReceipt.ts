@@ -2,17 +2,18 @@ import type {Firestore} from 'firebase-admin/firestore';
 import type {Payment} from '../../../../domain/payments/payment';
 import {readReceiptCall} from '../../../../domain/payments/receipt';
 import {Refusal} from '../../../../domain/refusal';
+import {awaitsLicenseChoice} from '../../../../domain/verification/profile';
 import {bookings, payments, listings, profiles} from '../../collections';
 import {handle} from '../../core/endpoint';
 
-/** The licence that a verifier last approved, until the profile is purged. */
+/** The licence that a verifier last approved, until the profile is purged. One that was promised to stay private waits for its owner's choice. */
 export async function approvedLicenseOf(
   db: Firestore,
   therapistId: string,
 ): Promise<Payment['license']> {
-  const profile = await profiles(db).doc(therapistId).get();
-  const approved = profile.data()?.approved;
-  return approved
+  const profile = (await profiles(db).doc(therapistId).get()).data();
+  const approved = profile?.approved;
+  return approved && !awaitsLicenseChoice(profile)
     ? {
         licenseNumber: approved.licenseNumber,
         licenseCountry: approved.licenseCountry,
