@@ -3,7 +3,7 @@ import {formatTime} from '../../../domain/core/formatTime';
 import {DAY, HOUR, addDays, localDate} from '../../../domain/core/time';
 import {withdrawListing} from '../../../functions/src/directory/rows';
 import {expect, test} from '../../support/browser';
-import {scrollTo} from '../../support/lists';
+import {scrollToEnd} from '../../support/lists';
 import {cardOf, cardsOn, openProfile, reply} from '../../support/finding';
 
 test('a patient skips the questionnaire, then pages, searches and filters', async ({
@@ -16,8 +16,18 @@ test('a patient skips the questionnaire, then pages, searches and filters', asyn
   await phone.button('Atrás').click();
   await phone.button('Prefiero buscar por mi cuenta').click();
 
-  await expect(cardsOn(phone)).toHaveCount(10);
-  await scrollTo(phone, cardsOn(phone).nth(14));
+  const seen = new Set();
+  async function countSeen() {
+    const ids = await cardsOn(phone).evaluateAll(cards =>
+      cards.map(({dataset}) => dataset.testid),
+    );
+    ids.forEach(id => seen.add(id));
+    return seen.size;
+  }
+  await expect.poll(countSeen).toBe(10);
+  await expect
+    .poll(() => scrollToEnd(phone).then(countSeen), {intervals: [100]})
+    .toBeGreaterThan(14);
 
   await phone.field('Buscar por nombre').fill(' SALGADO  ines');
   await expect(cardsOn(phone)).toHaveText([/Inés Salgado/]);

@@ -98,7 +98,7 @@ test(
       const place = {path: messages.doc().path, senderId: therapist.id};
       batch.set(db.doc(place.path), {
         senderId: therapist.id,
-        sentAt: new Date(n),
+        sentAt: new Date(n * DAY),
         sealed: seal(key, place, {text: `Mensaje ${n}.`}),
       });
     }

@@ -102,7 +102,9 @@ describe('every call', () => {
   test('refuses someone signed out, and input that its schema does not describe', async () => {
     const patient = await world.patient();
     for (const endpoint of endpoints) {
-      await expect(world.call(endpoint, null)).rejects.toThrow('signedOut');
+      await expect(world.call(endpoint, null, null)).rejects.toThrow(
+        endpoint.call.roles === 'visitor' ? 'invalidInput' : 'signedOut',
+      );
       for (const input of [null, 'text', [], {unknownField: 1}]) {
         await expect(world.call(endpoint, patient, input)).rejects.toThrow(
           'invalidInput',
