@@ -54,7 +54,13 @@ export function QueueScreen() {
     data: paging.isFirstPage ? asked.currentData : asked.data,
   };
   const {items, more} = paging.pageOf(profiles);
-  const show = (next: Tab) => setView({tab: next, search: ''});
+
+  function show(next: Tab) {
+    setView({tab: next, search: ''});
+    if (next === 'reported') {
+      reports.refetch();
+    }
+  }
 
   return (
     <ListScreen
