@@ -100,7 +100,7 @@ export function ListRow({
 const themedStyles = ({touch}: Theme) =>
   StyleSheet.create({
     card: {gap: 0, padding: 0},
-    beside: {flexDirection: 'row', alignItems: 'center'},
+    beside: {flexDirection: 'row', alignItems: 'center', gap: 8},
     main: {
       flexGrow: 1,
       flexShrink: 1,
