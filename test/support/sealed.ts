@@ -68,7 +68,7 @@ export const expectStored = (server, collection, patient, count) =>
             .collection(collection)
             .where('patientId', '==', patient.id)
             .get()
-        ).docs.filter(found => found.get('sealed')).length,
+        ).docs.filter(found => found.get('size') !== 0).length,
     )
     .toBe(count);
 

@@ -63,7 +63,7 @@ test('invitation links a patient', async ({newPhone, server}) => {
     .getByText('Aceptaron tu invitación')
     .click();
   await expect(theirs.heading('Irene Bravo')).toBeVisible();
-  await expect(theirs.text('Sin sesiones reservadas')).toBeVisible();
+  await expect(theirs.text('Aún no hay notas')).toBeVisible();
   await theirs.button('Enviar mensaje').click();
   await expect(bubbles(theirs)).toHaveText([/Ya llegué/]);
 });

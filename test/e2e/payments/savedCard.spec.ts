@@ -65,18 +65,21 @@ test('a card is saved at checkout, pays in one tap through a lost reply, and is 
   const phone = await newPhone(patient);
   const saving = phone.checkbox(/^Guardar la tarjeta/);
 
-  await phone.button(/^Pagar la sesión/).click();
+  const payHour = phone.button(/^Pagar la sesión/);
+  const firstHour = await payHour.textContent();
+  await payHour.click();
   await expect(saving).not.toBeChecked();
   await saving.click();
   await payButton(phone).click();
   await chooseCard(phone);
   await phone.button('Ver mis sesiones').click();
+  await expect(payHour).not.toHaveText(firstHour);
 
   await phone.page.route('**/startPayment', async route => {
     await route.fetch();
     await route.abort();
   });
-  await phone.button(/^Pagar la sesión/).click();
+  await payHour.click();
   await phone.button(/^Pagar 120.*4242$/).click();
   await phone.button('Ver mis sesiones').click();
   expect(await chargesOf(server, patient)).toHaveLength(2);

@@ -29,7 +29,7 @@ async function expectPublicOnly(phone) {
 test('safety plan opens offline', async ({newPhone, server}) => {
   const patient = await server.patient();
   const phone = await newPhone(patient);
-  await expectOnPhone(phone, 'safetyPlans/all/index');
+  await expectOnPhone(phone, 'safetyPlans/progress');
   await turnLockOn(phone);
   await phone.airplaneMode(true);
 
