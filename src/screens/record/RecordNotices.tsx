@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {notesOn} from '../../../domain/sealing/lists';
 import {Banner} from '../../components/Banner';
+import {useKeys} from '../../hooks/useKeys';
 import {useRecord} from '../../hooks/useRecord';
 import {DraftNotice} from '../sealing/items/DraftNotice';
 import {KeyReminder} from '../sealing/keys/KeyReminder';
@@ -23,10 +24,12 @@ export function RecordGaps({patientId}: {patientId: string}) {
 /** Its gaps, and the drafts that wait in it. */
 export function RecordNotices({patientId}: {patientId: string}) {
   const navigation = useNavigation();
+  const {locked} = useRecord(patientId);
+  const gapsAskForCode = useKeys().status === 'needsCode' && locked > 0;
 
   return (
     <>
-      <KeyReminder evenIfLocked />
+      {!gapsAskForCode && <KeyReminder evenIfLocked />}
       <RecordGaps patientId={patientId} />
       <DraftNotice
         list={notesOn(patientId)}
