@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {useServices} from '../context/ServicesContext';
+import {useUser} from '../hooks/useUser';
 import {RecoveryCodeScreen} from '../screens/sealing/keys/RecoveryCodeScreen';
 import {ClosedAccountScreen} from '../screens/privacy/ClosedAccountScreen';
 import {OwnCrisisScreen} from '../screens/safety/plan/OwnCrisisScreen';
@@ -9,10 +10,11 @@ import {StackNavigator} from './StackNavigator';
 /** The recovery code stays within reach: without it, signing out would lose what a restoring brings back. */
 export function ClosedAccountNavigator() {
   const {push} = useServices();
+  const user = useUser();
   // The tabs kept the tray in step, and they went with the closing.
   useEffect(() => {
-    push.refresh();
-  }, [push]);
+    push.silence(user);
+  }, [push, user]);
 
   return (
     <StackNavigator>

@@ -1,3 +1,4 @@
+import type {User} from '../../../domain/account/user';
 import type {Booking} from '../../../domain/booking/booking';
 import type {Notice} from '../../../domain/notices/notice';
 import type {TrayPermission} from './noticeTray';
@@ -30,6 +31,8 @@ export interface PushGateway {
   ): () => void;
   /** Brings them up to date once, and needs no screen. Offline it changes nothing. */
   refresh(): Promise<void>;
+  /** Takes away a closed account's notices and reminders, with no need of a connection. */
+  silence(closed: User): Promise<void>;
   permission(): Promise<PushPermission>;
   openSettings(): Promise<unknown>;
 }

@@ -1,4 +1,5 @@
 import type {Notice} from '../../../domain/notices/notice';
+import {preferencesFrom} from '../../../domain/notices/preferences';
 import {SECOND} from '../../../domain/core/time';
 import {readStored} from '../core/stored';
 import {signedInId} from '../core/backend';
@@ -187,6 +188,18 @@ export function createPushGateway(
     refresh,
     permission,
     openSettings: tray.openSettings,
+
+    async silence(user) {
+      await auth.authStateReady();
+      // For a refresh that is still under way.
+      known.user = user;
+      await align({
+        user,
+        preferences: preferencesFrom(null),
+        sessions: [],
+        notices: [],
+      });
+    },
 
     async register() {
       if (!(await storage.getItem(ASKED_KEY))) {
