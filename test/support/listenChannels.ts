@@ -4,8 +4,8 @@ import {worksAround} from './workarounds';
 /** Far longer than a step takes, and well within what a test waits for one. */
 const STALLED_AFTER = 12 * SECOND;
 
-const messagesIn = request =>
-  [...new URLSearchParams(request.postData() ?? '')]
+const messagesIn = body =>
+  [...body]
     .filter(([name]) => name.endsWith('___data__'))
     .map(([, message]) => JSON.parse(message));
 
@@ -26,15 +26,25 @@ const terminate = channel => send(channel, {TYPE: 'terminate'});
 
 /** Only for a channel that nothing reads: the SDK stops for good on hearing of a removal that it did not ask for. */
 async function emptyAndTerminate(channel) {
-  const {url, sent, targets} = channel;
+  const {url, last, targets} = channel;
   const database = url.searchParams.get('database');
-  const body = new URLSearchParams({count: targets.size, ofs: sent});
-  [...targets].forEach((removeTarget, at) =>
-    body.set(`req${at}___data__`, JSON.stringify({database, removeTarget})),
+  // The page's last request may not have arrived. The emulator waits at a gap, and skips a repeat.
+  const messages = [
+    ...last.messages,
+    ...[...targets].map(removeTarget => ({database, removeTarget})),
+  ];
+  const body = new URLSearchParams({count: messages.length, ofs: last.offset});
+  messages.forEach((message, at) =>
+    body.set(`req${at}___data__`, JSON.stringify(message)),
   );
   await send(channel, {AID: 0}, {method: 'POST', body});
   await terminate(channel);
 }
+
+/** A script for the page. The SDK ends a channel with a beacon, after which nothing could remove its listeners. */
+export const KEEP_CHANNELS = worksAround('deadListeners')
+  ? 'navigator.sendBeacon = () => true'
+  : '';
 
 /** Follows a page's channel, and clears each that a restart or a lost connection replaces. */
 export function trackChannel(page) {
@@ -42,7 +52,7 @@ export function trackChannel(page) {
   const endingWith = end => async () => {
     const ending = channel;
     channel = undefined;
-    if (ending) {
+    if (ending?.url && ending.last) {
       await end(ending);
     }
   };
@@ -50,19 +60,26 @@ export function trackChannel(page) {
     ending => worksAround('deadListeners') && emptyAndTerminate(ending),
   );
 
-  page.on('response', response => {
-    const url = new URL(response.url());
-    if (!url.pathname.endsWith('/Listen/channel') || !response.ok()) {
+  const sessions = new Set();
+  page.on('request', request => {
+    const url = new URL(request.url());
+    const session = url.searchParams.get('SID');
+    if (!url.pathname.endsWith('/Listen/channel')) {
       return;
     }
-    if (!url.searchParams.has('SID')) {
+    if (!session) {
       clear();
-      channel = {sent: 0, targets: new Set()};
+      channel = {targets: new Set()};
+    } else if (channel && !sessions.has(session)) {
+      sessions.add(session);
+      Object.assign(channel, {url, session});
+    } else if (channel?.session !== session) {
+      return;
     }
-    if (channel && url.searchParams.get('TYPE') !== 'terminate') {
-      channel.url = url;
-      for (const {addTarget, removeTarget} of messagesIn(response.request())) {
-        channel.sent += 1;
+    const body = new URLSearchParams(request.postData() ?? '');
+    if (body.has('ofs')) {
+      channel.last = {offset: body.get('ofs'), messages: messagesIn(body)};
+      for (const {addTarget, removeTarget} of channel.last.messages) {
         if (addTarget) {
           channel.targets.add(addTarget.targetId);
         } else {

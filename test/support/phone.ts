@@ -1,5 +1,5 @@
 import {phoneOptions} from './chromium';
-import {trackChannel} from './listenChannels';
+import {KEEP_CHANNELS, trackChannel} from './listenChannels';
 
 /** A finger stays with what it touched. A mouse would miss whatever moves between its press and its release. */
 function pressLikeAFinger() {
@@ -28,7 +28,12 @@ function countStorageWork() {
 /** One person's phone: a browser context with the app open, and the ways a person finds things on it. */
 export async function openPhone(browser, options = {}, initScripts = []) {
   const context = await browser.newContext({...phoneOptions, ...options});
-  for (const script of [...initScripts, pressLikeAFinger, countStorageWork]) {
+  for (const script of [
+    ...initScripts,
+    pressLikeAFinger,
+    countStorageWork,
+    KEEP_CHANNELS,
+  ]) {
     await context.addInitScript(script);
   }
   const page = await context.newPage();
