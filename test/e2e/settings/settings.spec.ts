@@ -25,7 +25,9 @@ test('times follow the phone as it travels, until a zone is chosen; country and 
   }
   const account = () => server.read(`users/${patient.id}`);
   async function expectZone(timezone) {
-    await expect(phone.text(`${formatTime(startAt, timezone)}–`)).toBeVisible();
+    await expect(
+      phone.text(`, ${formatTime(startAt, timezone)}`),
+    ).toBeVisible();
     await expect.poll(account).toMatchObject({timezone});
   }
   await flyTo('America/Bogota');
