@@ -13,7 +13,7 @@ export function NewInvitation({disabled}: {disabled: boolean}) {
   const share = useShareInvitation();
   const [asking, setAsking] = useState(false);
   const [label, setLabel] = useState('');
-  const input = createInvitationCall.input.safeParse({label});
+  const input = createInvitationCall.input.shape.label.safeParse(label);
   const {create, isLoading, failure} = useNewInvitation(invitation => {
     setAsking(false);
     setLabel('');
@@ -35,7 +35,7 @@ export function NewInvitation({disabled}: {disabled: boolean}) {
         confirm={{
           label: t('invitations.create'),
           busy: isLoading,
-          onPress: () => input.success && create(input.data.label),
+          onPress: () => input.success && create(input.data),
         }}
         onClose={() => setAsking(false)}>
         <TextField
