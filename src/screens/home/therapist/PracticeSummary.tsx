@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {formatAmount} from '../../../../domain/core/money';
 import {IconLine} from '../../../components/IconLine';
 import {ProfileHeader} from '../../../components/ProfileHeader';
+import {useMarket} from '../../../hooks/useMarket';
 import {useMonthEarnings} from '../../../hooks/useMonthEarnings';
 import {useListingQuery} from '../../../store/directory';
 import {useThreads} from '../../../hooks/useThreads';
@@ -22,6 +23,7 @@ export function PracticeSummary({sessionsToday, now}: PracticeSummaryProps) {
   const format = useFormat();
   const {id, displayName} = useUser();
   const listing = useListingQuery(id).data;
+  const outsideMarket = Boolean(useMarket().problemWith(listing ?? {}));
   const {threads, isWhole} = useThreads();
   const patients = isWhole
     ? threads.filter(({archived}) => !archived).length
@@ -54,12 +56,12 @@ export function PracticeSummary({sessionsToday, now}: PracticeSummaryProps) {
         },
         ...(earnings ? [earnings] : []),
       ]}>
-      {listing && (
+      {listing && !outsideMarket && (
         <IconLine icon={BadgeCheck} variant="small" color="primary">
           {t('dashboard.published')}
         </IconLine>
       )}
-      {listing === null && (
+      {(listing === null || outsideMarket) && (
         <IconLine icon={EyeOff} variant="small" color="muted">
           {t('dashboard.unpublished')}
         </IconLine>
