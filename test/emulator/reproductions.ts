@@ -21,8 +21,6 @@ async function deadListeners({db, openPage}) {
 
   const page = await openPage();
   await page.ask('listenToQueries', 300);
-  // `trackChannel` learns of a listener from its request's answer, which a snapshot can overtake.
-  await sleep(3 * SECOND);
   await page.close();
   const dead = await medianCommit(db);
   await page.removeListeners();

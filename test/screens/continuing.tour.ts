@@ -151,7 +151,7 @@ test('a therapist proposes', async ({newPhone, server}) => {
   await phone.back();
   await phone.tab('Agenda').click();
   await phone.shoot('plan', 'Sin pagar');
-  await card(phone, /11:00/).click();
+  await card(phone, /Elena Paz 11:00/).click();
   await phone.tap('Proponer otra hora');
   await tapSlot(phone, at(2, 9));
   await phone.shoot('therapist', /^Proponer el/);
