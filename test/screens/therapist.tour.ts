@@ -151,7 +151,7 @@ test('a call, from both sides', async ({newPhone, server}) => {
   await hers.shoot('patient-awaited', 'Te espera en la sala');
   await hers.tap(/Volver a la sala$/);
   await expectVideo(hers, therapist.displayName);
-  await hers.shoot('patient-in-call', 'Colgar');
+  await hers.shoot('patient-in-call', 'Quedan');
   await hers.tap('Colgar');
   await hers.shoot('patient-ended', 'puede cobrarse');
   await hers.tap('Volver a entrar');
