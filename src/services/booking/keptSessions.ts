@@ -62,16 +62,29 @@ export const keptSessionsOf = perVault(vault => {
   const isByDate = ({from = 0, patientId}: SessionRange) =>
     !patientId && isRecent(from);
 
+  /** What came before the phone had a key, without which the copy cannot be read and would be written over. */
+  const awaitingKey = new Map<string, Booking>();
+
   async function keep(sessions: Booking[], {alsoByPair = true} = {}) {
     const paid = sessions
       .filter(({status}) => SESSION_STATUSES.includes(status))
       .map(session => ({...session, at: session.startAt}));
-    // With no key the copy cannot be read, and would be written over.
     if (vault.keyring.held().length > 0) {
       await byDate.writer().put(paid.filter(({at}) => isRecent(at)));
       await byPair.writer().put(alsoByPair ? paid : []);
+    } else {
+      paid.forEach(session => awaitingKey.set(session.id, session));
     }
   }
+
+  vault.keyring.state.watch(() => {
+    if (awaitingKey.size > 0) {
+      const sessions = [...awaitingKey.values()];
+      awaitingKey.clear();
+      // The next pull brings them too.
+      keep(sessions).catch(() => {});
+    }
+  });
 
   /** The threads that a range draws on, if the phone knows them all. */
   async function threadsIn({as, patientId}: SessionRange) {
@@ -88,6 +101,11 @@ export const keptSessionsOf = perVault(vault => {
     byPair,
     isByDate,
     keep,
+
+    /** Any of a thread's sessions, or without one a recent or coming session. */
+    find: async (id: string, threadId?: string) =>
+      awaitingKey.get(id) ??
+      (threadId ? byPair.find(threadId, id) : byDate.find(ONLY_LIST, id)),
 
     /** Whether the copy has all of a range, and whether it has it as the threads last told. */
     async freshnessOf(range: SessionRange) {

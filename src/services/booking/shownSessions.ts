@@ -4,7 +4,6 @@ import type {Watch} from '../core/watch';
 import {reread} from '../core/reread';
 import {threadsOf} from '../messages/threads';
 import {vaultOf} from '../sealing/vault';
-import {ONLY_LIST} from '../sync/copy';
 import {keptSessionsOf} from './keptSessions';
 import {watchSessions, type SessionRange} from './sessions';
 
@@ -70,14 +69,14 @@ export const watchComingSessions =
     return () => stop();
   };
 
-/** One session from the phone's copy: any of a thread's, or without one a recent or coming session. */
+/** One session from the phone's copy. */
 export const watchKeptSession =
   (
     services: Services,
     {id, threadId}: {id: string; threadId?: string},
   ): Watch<Booking | null> =>
   onValue => {
-    const {byPair, byDate} = keptSessionsOf(vaultOf(services));
+    const {byPair, byDate, find} = keptSessionsOf(vaultOf(services));
     const copy = threadId ? byPair : byDate;
     const itsChanges = {
       watch: (look: () => void) =>
@@ -85,7 +84,7 @@ export const watchKeptSession =
     };
     return reread(
       [itsChanges],
-      async () => (await copy.find(threadId ?? ONLY_LIST, id)) ?? null,
+      async () => (await find(id, threadId)) ?? null,
       onValue,
     );
   };

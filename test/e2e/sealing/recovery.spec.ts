@@ -87,6 +87,11 @@ test('what a phone heard and what was typed on it before its key came is there a
   const phone = await newPhone(patient);
   const composer = phone.page.getByPlaceholder('Escribe al asistente');
   await expect(phone.text('Sara Quintero')).toBeVisible();
+  await phone.airplaneMode(true);
+  await phone.button(/^Sara Quintero/).click();
+  await expect(phone.text(/^Cancelación gratuita hasta/)).toBeVisible();
+  await phone.button('Atrás').click();
+  await phone.airplaneMode(false);
   await phone.tab('Asistente').click();
   await composer.fill('A medio escribir');
   await phone.tab('Diario').click();
