@@ -140,7 +140,7 @@ test('a new therapist is rejected, resubmits, is approved, opens hours and is bo
     await payAtCheckout(stranger);
 
     await openAgenda(marta);
-    await expect(marta.text(/^Iván Prado/)).toBeVisible();
+    await expect(marta.button(/^Iván Prado \d\d:\d\d–/)).toBeVisible();
     await expect
       .poll(async () =>
         (await calendarEvents(marta, email)).map(({start}) =>
