@@ -137,7 +137,9 @@ const BREAKAGES = [
   [
     async ({shell}) => {
       await payingIn(world).authorise(await world.patient(), sara, SLOT);
+      // The stand-in dates its events by the real clock, by which the rates must be fresh too.
       shell.now = () => Date.now() + HOUR;
+      await seedRates(shell);
     },
     'Webhook: Stripe could not deliver evt_.*→.*deliveries',
   ],

@@ -1,11 +1,17 @@
 import {expect} from '@playwright/test';
-import {HOUR, addDays, localDate, startOfDate} from '../../domain/core/time';
+import {
+  HOUR,
+  addDays,
+  dayNumber,
+  firstInstantFrom,
+  localDate,
+} from '../../domain/core/time';
 
 const ZONE = 'America/Bogota';
 
 export const dateIn = days => addDays(localDate(Date.now(), ZONE), days);
 export const hourOn = (date, hour, zone = ZONE) =>
-  startOfDate(date, zone) + hour * HOUR;
+  firstInstantFrom(dayNumber(date), hour * 60, zone);
 
 /** For a test that must end on the day, and in the month, in which it began. */
 export const zoneFarFromMidnight = (now = Date.now()) =>
