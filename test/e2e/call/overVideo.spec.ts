@@ -143,11 +143,9 @@ test('once the two have met, the patient is offered the next session until one i
   await expect.poll(() => server.read(checkIns)).toBeDefined();
   const [start, connectedMs] = [session.startAt, 15 * MINUTE];
   const end = start + connectedMs;
-  await server.context.db
-    .doc(checkIns)
-    .update({
-      visits: [{id: 'earlier', side: 'patient', start, end, connectedMs}],
-    });
+  await server.context.db.doc(checkIns).update({
+    visits: [{id: 'earlier', side: 'patient', start, end, connectedMs}],
+  });
   await elena.button('Colgar').click();
 
   const offer = card(elena, 'Reserva tu próxima sesión');
