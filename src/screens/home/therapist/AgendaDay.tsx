@@ -11,7 +11,7 @@ import {Text} from '../../../components/Text';
 import {useCalendarEvents} from '../../../hooks/useCalendarClash';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import type {KeptHour} from '../../../hooks/useKeptHours';
-import {DaySessions} from './DaySessions';
+import {DaySession} from './DaySession';
 import {OpenHourChips, type OpenHourChipsProps} from './OpenHourChips';
 
 interface AgendaDayProps extends OpenHourChipsProps {
@@ -66,7 +66,7 @@ export function AgendaDay({
     ...events.filter(event => overlaps(event, day)).map(entryOf),
     ...own.map(session => ({
       ...session,
-      row: <DaySessions sessions={[session]} now={now} />,
+      row: <DaySession session={session} now={now} />,
     })),
   ].sort((a, b) => a.startAt - b.startAt);
 
