@@ -115,7 +115,7 @@ export function RoomScreen({route}: ScreenProps<'Room'>) {
     <RoomView booking={booking} />
   ) : (
     <Screen title={t('call.title')}>
-      <Loaded query={query}>{() => null}</Loaded>
+      <Loaded query={query} />
     </Screen>
   );
 }
