@@ -54,11 +54,13 @@ export function FillIntake({
   const name = thread.therapistName;
   const withMatching = Boolean(matching && draft?.withMatching);
   const form = intakeFormOf(offer, language);
-  const whole = intakeFormOf(offer, language, withMatching);
-  const toSend = ({answers}: FilledForm): FilledForm => ({
-    form: whole,
-    answers: read(whole.questions, {...answers, ...matching}).answers,
-  });
+  function toSend({answers}: FilledForm): FilledForm {
+    const whole = intakeFormOf(offer, language, withMatching);
+    return {
+      form: whole,
+      answers: read(whole.questions, {...answers, ...matching}).answers,
+    };
+  }
   // Details that have not loaded, or do not open, are never replaced.
   const detailsFrom = ({answers}: FilledForm) =>
     emergency.query.data &&
