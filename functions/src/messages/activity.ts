@@ -1,12 +1,12 @@
 import {FieldValue, GrpcStatus} from 'firebase-admin/firestore';
 import {threadIdOf} from '../../../domain/messages/thread';
 import {SHARES, isSealed} from '../../../domain/sealing/collections';
-import {carePlans, threads} from '../collections';
+import {threads} from '../collections';
 import {stamped} from '../collections/stamped';
 import type {Trigger} from '../core/area';
 import type {Context} from '../core/context';
-import {readDocument} from '../core/readDocument';
 import {sessionTrigger} from '../core/sessionTrigger';
+import {readPlan} from '../scheduling/slots/planHours';
 
 /** Counting twice only makes a phone look twice. A thread that comes later is pulled whole. */
 async function count({db}: Context, threadId: string, collection: string) {
@@ -28,7 +28,7 @@ export const countActivity: Trigger[] = [
   {
     collection: 'carePlans',
     async run(context, id) {
-      const plan = (await readDocument(carePlans(context.db).doc(id))).data();
+      const plan = await readPlan(context, id);
       await (plan && count(context, plan.threadId, 'carePlans'));
     },
   },

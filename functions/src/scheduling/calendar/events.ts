@@ -9,12 +9,12 @@ import {proposalTimesOf} from '../../../../domain/booking/limits';
 import type {Language} from '../../../../domain/core/language';
 import {DAY, MINUTE} from '../../../../domain/core/time';
 import {keptBy} from '../../../../domain/scheduling/schedule';
-import {bookings, carePlans, schedules, users} from '../../collections';
+import {bookings, schedules, users} from '../../collections';
 import type {Trigger} from '../../core/area';
 import type {Context} from '../../core/context';
 import type {CalendarAccount, CalendarEvent} from '../../core/gateways';
-import {readDocument} from '../../core/readDocument';
 import {sessionTrigger} from '../../core/sessionTrigger';
+import {readPlan} from '../slots/planHours';
 import {DAYS_READ} from './busy';
 import {adoptCalendar, withConnection, type Connection} from './links';
 
@@ -179,7 +179,7 @@ export const writeBookingToCalendar = sessionTrigger(
 export const writePlanToCalendar: Trigger = {
   collection: 'carePlans',
   async run(context, id) {
-    const plan = (await readDocument(carePlans(context.db).doc(id))).data();
+    const plan = await readPlan(context, id);
     if (plan) {
       await writeAllEvents(context, plan.therapistId);
     }
