@@ -1,5 +1,6 @@
 import {HOLD_MINUTES} from '../../../../domain/booking/checkout';
 import {DAY, MINUTE} from '../../../../domain/core/time';
+import {threadIdOf} from '../../../../domain/messages/thread';
 import {Refusal} from '../../../../domain/refusal';
 import {
   waitForHourCall,
@@ -66,7 +67,7 @@ export const waitForHour = handle(
   waitForHourCall,
   async (context, {id: patientId}, {therapistId, waiting}) => {
     const {db, now} = context;
-    const entry = waitingList(db).doc(`${therapistId}_${patientId}`);
+    const entry = waitingList(db).doc(threadIdOf({therapistId, patientId}));
     if (!waiting) {
       await entry.delete();
       return null;
