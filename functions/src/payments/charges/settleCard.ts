@@ -80,9 +80,10 @@ export const cardRemoval = (now: number) => ({
   settleAt: now,
 });
 
-export const markCardRemoved = ({db, now}: Context, patientId: string) =>
+export const markCardRemoved = (context: Context, patientId: string) =>
   retryOnConflict(async () => {
-    const stored = await readDocument(savedCards(db).doc(patientId));
+    const {db, now} = context;
+    const stored = await readSavedCard(context, patientId);
     if (stored.exists) {
       await db.batch().update(stored.ref, cardRemoval(now())).commit();
     }
