@@ -1,6 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {endOf} from '../../domain/booking/booking';
-import {overlaps, type Interval} from '../../domain/scheduling/intervals';
+import type {SessionTime} from '../../domain/booking/booking';
+import {isBusyDuring} from '../../domain/scheduling/busyTime';
+import type {Interval} from '../../domain/scheduling/intervals';
 import {
   useCalendarBusyTimeQuery,
   useCalendarLinkQuery,
@@ -17,10 +18,10 @@ export function useCalendarEvents(): Interval[] {
 }
 
 /** Tells whether a coming session would overlap an event in that calendar. */
-export function useCalendarClash(now: number): (startAt: number) => boolean {
+export function useCalendarClash(
+  now: number,
+): (session: SessionTime) => boolean {
   const events = useCalendarEvents();
 
-  return start =>
-    start > now &&
-    events.some(event => overlaps(event, {start, end: endOf(start)}));
+  return session => session.startAt > now && isBusyDuring(events, session);
 }

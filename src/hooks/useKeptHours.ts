@@ -7,6 +7,7 @@ import {useOpenPlans, type ReservedHour} from './useOpenPlans';
 export interface ProposedHour {
   id: string;
   startAt: number;
+  durationMin: number;
   patientName: string;
   bookingId: string;
 }
@@ -20,10 +21,16 @@ export function useKeptHours(now: number) {
 
   const kept = useMemo((): KeptHour[] => {
     const proposed = (bookings ?? []).flatMap(booking => {
-      const {id, patientName} = booking;
+      const {id, patientName, durationMin} = booking;
       const startAt = openProposal(booking, now)?.startAt;
       return startAt
-        ? {id: `${id}_${startAt}`, startAt, patientName, bookingId: id}
+        ? {
+            id: `${id}_${startAt}`,
+            startAt,
+            durationMin,
+            patientName,
+            bookingId: id,
+          }
         : [];
     });
     return [...reserved, ...proposed].sort((a, b) => a.startAt - b.startAt);

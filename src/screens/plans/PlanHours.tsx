@@ -50,7 +50,8 @@ export function PlanHours({plan, now, clashing}: PlanHoursProps) {
       startOfHour(hour) === hour.at ? 'short' : 'medium',
     );
     const isUnderEvent =
-      ['reserved', 'paid'].includes(hour.state) && clashes(startOfHour(hour));
+      ['reserved', 'paid'].includes(hour.state) &&
+      clashes({startAt: startOfHour(hour)});
     return (
       <ListRow
         key={hour.at}
@@ -74,7 +75,10 @@ export function PlanHours({plan, now, clashing}: PlanHoursProps) {
       ) : (
         <PlanDates
           starts={starts}
-          clashing={[...clashing, ...starts.filter(clashes)]}>
+          clashing={[
+            ...clashing,
+            ...starts.filter(startAt => clashes({startAt})),
+          ]}>
           {clashing.length > 0 && (
             <Text variant="small" color="muted">
               {t('limits.clash.dates', {

@@ -12,9 +12,7 @@ export function CalendarClashes({now}: {now: number}) {
   const format = useFormat();
   const open = useOpenKeptHour();
   const clashes = useCalendarClash(now);
-  const [first, ...others] = useKeptHours(now).kept.filter(({startAt}) =>
-    clashes(startAt),
-  );
+  const [first, ...others] = useKeptHours(now).kept.filter(clashes);
   if (!first) {
     return null;
   }

@@ -23,6 +23,6 @@ export function DaySession({session, now}: DaySessionProps) {
       withinDay
     />
   ) : (
-    <KeptHourRow hour={session} now={now} clashing={clashes(session.startAt)} />
+    <KeptHourRow hour={session} now={now} clashing={clashes(session)} />
   );
 }

@@ -22,7 +22,7 @@ export function useRemarks(now: number) {
     if (openProposal(booking, now)) {
       return t('reschedule.proposal.remark');
     }
-    return booking.status === 'confirmed' && clashes(booking.startAt)
+    return booking.status === 'confirmed' && clashes(booking)
       ? t('agenda.underEvent')
       : undefined;
   }
