@@ -37,5 +37,8 @@ export const dataIn = archive =>
     ),
   ).toString();
 
+export const exportFrom = phone =>
+  sharedBy(phone, () => phone.button('Crear archivo').click());
+
 export const pdfFrom = phone =>
   sharedBy(phone, () => phone.button('Crear PDF').click());

@@ -1,9 +1,9 @@
-import {readFile} from 'node:fs/promises';
 import {DAY} from '../../../domain/core/time';
 import {closeThread} from '../../../functions/src/messages/closeThread';
 import {saveAnswers} from '../../support/answers';
 import {expect, test} from '../../support/browser';
 import {STEPS, giveConsent, goOn} from '../../support/intake';
+import {exportFrom} from '../../support/pdf';
 import {DETAILS, storeShared} from '../../support/safety';
 import {
   card,
@@ -141,11 +141,7 @@ test('intake and consent reach the record', async ({newPhone, server}) => {
     await hers.button('Atrás').click();
     await openSettings(hers);
     await card(hers, 'Exportar mis datos').click();
-    const download = hers.page.waitForEvent('download');
-    await hers.button('Crear archivo').click();
-    const {threads} = JSON.parse(
-      await readFile(await (await download).path(), 'utf8'),
-    );
+    const {threads} = JSON.parse(String(await exportFrom(hers)));
     const sent = threads[0].submissions.sort((a, b) =>
       a.sentAt.localeCompare(b.sentAt),
     );

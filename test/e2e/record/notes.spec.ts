@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import {sampleNote} from '../../../dev/samples/notes';
 import {writeSealed} from '../../../dev/samples/sealed';
 import {sampleLicense} from '../../../dev/samples/therapists';
@@ -6,7 +5,7 @@ import {DAY, MINUTE} from '../../../domain/core/time';
 import {exportText} from '../../../domain/privacy/export';
 import {notesOn} from '../../../domain/sealing/lists';
 import {expect, test} from '../../support/browser';
-import {dataIn} from '../../support/pdf';
+import {dataIn, exportFrom} from '../../support/pdf';
 import {
   addAddendum,
   addDiagnosis,
@@ -181,11 +180,7 @@ test('the account’s export opens every kind of entry, and the templates', asyn
   const phone = await newPhone(therapist);
   await openSettings(phone);
   await card(phone, 'Exportar mis datos').click();
-  const download = phone.page.waitForEvent('download');
-  await phone.button('Crear archivo').click();
-  const file = JSON.parse(
-    dataIn(await readFile(await (await download).path())),
-  );
+  const file = JSON.parse(dataIn(await exportFrom(phone)));
 
   expect(file.noteTemplates).toMatchObject([{content: {title: 'Duerme mal'}}]);
   const aDate = expect.stringMatching(/^\d{4}-/);

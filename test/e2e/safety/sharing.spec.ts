@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import {DAY, MINUTE} from '../../../domain/core/time';
 import {
   closeThread,
@@ -8,6 +7,7 @@ import {expect, test} from '../../support/browser';
 import {joinCall, openLobby} from '../../support/call';
 import {dial} from '../../support/dial';
 import {wholeDatabase, withDecodings} from '../../support/operator';
+import {exportFrom} from '../../support/pdf';
 import {zoneFarFromMidnight} from '../../support/practice';
 import {DETAILS, PLAN, storePlan, storeShared} from '../../support/safety';
 import {
@@ -99,11 +99,7 @@ test('a patient shares emergency details and a mood summary, which only their th
     await hers.button('Atrás').click();
     await openSettings(hers);
     await card(hers, 'Exportar mis datos').click();
-    const download = hers.page.waitForEvent('download');
-    await hers.button('Crear archivo').click();
-    const file = JSON.parse(
-      await readFile(await (await download).path(), 'utf8'),
-    );
+    const file = JSON.parse(String(await exportFrom(hers)));
     expect(file.safetyPlans).toMatchObject([{content: PLAN}]);
     expect(file.emergencyDetails).toMatchObject([
       {content: {address: ADDRESS}},

@@ -1,8 +1,7 @@
-import {readFile} from 'node:fs/promises';
 import {DAY, MINUTE} from '../../../domain/core/time';
 import {closeAccount} from '../../../functions/src/privacy/closeAccount';
 import {expect, test} from '../../support/browser';
-import {dataIn} from '../../support/pdf';
+import {dataIn, exportFrom} from '../../support/pdf';
 import {zoneFarFromMidnight} from '../../support/practice';
 import {storeMessage, storeNote} from '../../support/rights';
 import {DETAILS, storeShared} from '../../support/safety';
@@ -79,9 +78,7 @@ test('a suspended therapist reaches no patient', async ({newPhone, server}) => {
     await theirs.button('Atrás').click();
     await openSettings(theirs);
     await card(theirs, 'Exportar mis datos').click();
-    const download = theirs.page.waitForEvent('download');
-    await theirs.button('Crear archivo').click();
-    const file = dataIn(await readFile(await (await download).path()));
+    const file = dataIn(await exportFrom(theirs));
     expect(file).toContain('Duerme mejor');
     expect(file).not.toMatch(/Vivo sola|Calle 45|moodSummaries/);
   });
