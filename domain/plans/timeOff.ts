@@ -1,6 +1,6 @@
 import {z} from 'zod';
+import {instantsOf} from '../core/period';
 import {defineCall} from '../core/serverCall';
-import {addDays, startOfDate} from '../core/time';
 import {
   awaySchema,
   withoutPast,
@@ -27,6 +27,7 @@ export function withTimeOff(
 ): {hours: Availability; timeOff: TimeOff} {
   const {timezone, exceptions, away = []} = before;
   const others = away.filter(other => other.from < from || other.to > to);
+  const instants = instantsOf({from, to}, timezone);
   return {
     hours: withoutPast(
       {
@@ -36,11 +37,7 @@ export function withTimeOff(
       },
       now,
     ),
-    timeOff: {
-      start: startOfDate(from, timezone),
-      end: startOfDate(addDays(to, 1), timezone),
-      sessions,
-    },
+    timeOff: {start: instants.from, end: instants.to, sessions},
   };
 }
 
