@@ -35,10 +35,12 @@ const hexOf = (bytes: Uint8Array) =>
   Array.from(bytes, byte => byte.toString(16).padStart(2, '0')).join('');
 
 /** From the content, since a name or a declared type can be anything. */
-export const documentTypeOf = (bytes: Uint8Array): DocumentType | undefined =>
-  (Object.keys(DOCUMENT_TYPES) as DocumentType[]).find(type =>
-    DOCUMENT_TYPES[type].signature.test(hexOf(bytes.subarray(0, HEADER_BYTES))),
+export function documentTypeOf(bytes: Uint8Array): DocumentType | undefined {
+  const header = hexOf(bytes.subarray(0, HEADER_BYTES));
+  return (Object.keys(DOCUMENT_TYPES) as DocumentType[]).find(type =>
+    DOCUMENT_TYPES[type].signature.test(header),
   );
+}
 
 export const chunkCount = (size: number): number =>
   Math.ceil(size / CHUNK_BYTES);
