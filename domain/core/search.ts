@@ -11,16 +11,19 @@ const JOINS = /-|\b(d|d[aeio]|del|d[ao]s|las?|los|ma?c|o|san|v[ao]n) /g;
 const joined = (folded: string) =>
   folded.replace(APOSTROPHES, '').replace(JOINS, '$1');
 
-const plainSearch = (search: string) =>
+const plainName = (search: string) =>
   fold(search).replace(TITLES, '').replace(APOSTROPHES, '');
 
 /** Tests folded text for every word of a search, in any order. */
 export function searchFor(search: string): (folded: string) => boolean {
-  const plain = plainSearch(search);
+  const plain = fold(search).replace(APOSTROPHES, '');
   const words = plain.match(WORDS) ?? [plain];
   return folded =>
     words.every(word => folded.includes(word) || joined(folded).includes(word));
 }
+
+/** The same for a name, which people may type after a title. */
+export const searchForName = (search: string) => searchFor(plainName(search));
 
 /** A longer word is cut to this in a name and in a search alike. */
 const KEY_LETTERS = 20;
@@ -43,6 +46,6 @@ export const nameKeysOf = (name: string): Record<string, true> =>
 
 /** The keys that a name must all have to answer a search. */
 export const searchKeysOf = (search: string): string[] =>
-  (plainSearch(search).match(WORDS) ?? [])
+  (plainName(search).match(WORDS) ?? [])
     .slice(0, MOST_SEARCH_WORDS)
     .map(word => [...word].slice(0, KEY_LETTERS).join(''));

@@ -5,7 +5,7 @@ import {languageSchema} from '../core/language';
 import {currencySchema, type Price} from '../core/money';
 import {countrySchema} from '../core/places';
 import {defineCall} from '../core/serverCall';
-import {searchFor} from '../core/search';
+import {searchForName} from '../core/search';
 import {
   approachSchema,
   genderSchema,
@@ -88,7 +88,7 @@ export function filterBy(
   bandOf: (price: Price) => Band,
   now: number,
 ): (row: Row) => boolean {
-  const hasName = searchFor(search);
+  const hasName = searchForName(search);
   return row =>
     hasName(row.foldedName) &&
     (!specialty || row.specialties.includes(specialty)) &&

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {searchFor} from '../../domain/core/search';
+import {searchForName} from '../../domain/core/search';
 import {fold} from '../../domain/core/text';
 import {Choice} from './Choice';
 import {Column} from './Layout';
@@ -27,7 +27,7 @@ export function OptionSheet<Value>({
 }: Options<Value> & {title: string; onClose(): void}) {
   const {t} = useTranslation();
   const [search, setSearch] = useState('');
-  const matches = searchFor(search);
+  const matches = searchForName(search);
   const shown = options.filter(option => matches(fold(option.label)));
 
   return (

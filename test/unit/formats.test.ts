@@ -1,7 +1,7 @@
 import {canJoin} from '../../domain/booking/booking';
 import {formatDate, zoneCity} from '../../domain/core/formatTime';
 import {formatMoney} from '../../domain/core/money';
-import {searchFor} from '../../domain/core/search';
+import {searchForName} from '../../domain/core/search';
 import {fold} from '../../domain/core/text';
 import {MINUTE, localDate, startOfDate} from '../../domain/core/time';
 import {callInZone} from '../support/inZone';
@@ -41,8 +41,8 @@ test.each([
 );
 
 test('a search ignores case, accents, spaces and word order', () => {
-  expect(searchFor('  NUNEZ   rodrí ')(fold('Rodrigo Núñez'))).toBe(true);
-  expect(searchFor('rodrigo perez')(fold('Rodrigo Núñez'))).toBe(false);
+  expect(searchForName('  NUNEZ   rodrí ')(fold('Rodrigo Núñez'))).toBe(true);
+  expect(searchForName('rodrigo perez')(fold('Rodrigo Núñez'))).toBe(false);
 });
 
 test('Join is open from 10 minutes before a confirmed session until 50 after its start', () => {

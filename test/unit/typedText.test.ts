@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import {personNameSchema} from '../../domain/account/user';
-import {nameKeysOf, searchFor, searchKeysOf} from '../../domain/core/search';
+import {
+  nameKeysOf,
+  searchForName,
+  searchKeysOf,
+} from '../../domain/core/search';
 import {fold, isBlank, typedText} from '../../domain/core/text';
 import {parsePrice} from '../../domain/directory/price';
 import {readInvitationCode} from '../../domain/patients/invitationCode';
@@ -70,7 +74,7 @@ test.each([
   ['nant', 'Juan Antonio', false],
 ])('a search for “%s” finds %s: %s', (search, name, found) => {
   expect({
-    inList: searchFor(search)(fold(name)),
+    inList: searchForName(search)(fold(name)),
     inDatabase: searchKeysOf(search).every(key => nameKeysOf(name)[key]),
   }).toEqual({inList: found, inDatabase: found});
 });

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {searchFor} from '../../../domain/core/search';
+import {searchForName} from '../../../domain/core/search';
 import {fold} from '../../../domain/core/text';
 import {useThreads} from '../../hooks/useThreads';
 
@@ -15,7 +15,7 @@ export function usePatientSearch(search: string, archived: boolean) {
     [threads],
   );
 
-  const matches = searchFor(search);
+  const matches = searchForName(search);
   const patients = byName
     .filter(({thread, name}) =>
       isSearch ? matches(name) : Boolean(thread.archived) === archived,

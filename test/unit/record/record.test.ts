@@ -254,6 +254,18 @@ test('addenda stand with their note, and a search ignores case, accents and orde
   expect(found('jefa sueño')).toEqual([]);
 });
 
+test('a title is a word like any other in a record', () => {
+  const rows = timelineOf(
+    recordOf(
+      signedNote({brought: 'Su psicólogo anterior'}),
+      signedNote({brought: 'La semana anterior vio a la Dra. Ruiz'}),
+    ),
+  );
+  const find = searchBy(({content}) => content.answers.brought);
+  expect(find(rows, 'psicólogo anterior').map(({id}) => id)).toEqual(['0']);
+  expect(find(rows, 'Dra.').map(({id}) => id)).toEqual(['1']);
+});
+
 test('an addendum follows a note that was signed offline and became a second version', () => {
   const [addendum, mine, theirs] = recordOf(
     sampleNote('progress', {brought: 'Del otro teléfono'}),
