@@ -1,4 +1,3 @@
-import {serverTimestamp} from 'firebase/firestore';
 import {
   ANY_THERAPIST,
   RECEIVERS,
@@ -6,6 +5,7 @@ import {
   asParty,
   describeAccess,
 } from '../../support/rules';
+import {IMMUTABLE_ITEM} from '../../support/sealedRules';
 
 const BOTH = ['patient', 'therapist'];
 const THREAD = 'threads/therapist_patient';
@@ -27,7 +27,7 @@ describeAccess({
 describe.each(BOTH)('a closed thread, written to by its %s', senderId => {
   describeAccess({
     path: `${THREAD}/messages/message`,
-    data: {senderId, sentAt: serverTimestamp(), sealed: '1.ab12.AAAA'},
+    data: {senderId, ...IMMUTABLE_ITEM},
     given: {[THREAD]: {...PARTIES, endedAt: 1}},
     allow: {get: RECEIVERS, list: RECEIVERS},
   });

@@ -1,4 +1,4 @@
-import {deleteField, doc, serverTimestamp, updateDoc} from 'firebase/firestore';
+import {deleteField, doc, updateDoc} from 'firebase/firestore';
 import {
   PARTIES,
   RECEIVERS,
@@ -7,6 +7,7 @@ import {
   isAllowed,
   resetTo,
 } from '../../support/rules';
+import {IMMUTABLE_ITEM} from '../../support/sealedRules';
 
 const THREAD = 'threads/therapist_patient';
 const BLOCKED = {[THREAD]: {...PARTIES, blockedAt: 1}};
@@ -21,8 +22,7 @@ describe('a blocked thread', () => {
     path: `${THREAD}/messages/message`,
     data: {
       senderId: 'patient',
-      sentAt: serverTimestamp(),
-      sealed: '1.ab12.AAAA',
+      ...IMMUTABLE_ITEM,
     },
     given: BLOCKED,
     allow: {get: RECEIVERS, list: RECEIVERS},
