@@ -13,7 +13,8 @@ export function useBusyTime(now: number) {
   const changes = threads.reduce(
     (sum, {activity: {bookings = 0, carePlans = 0} = {}}) =>
       sum + bookings + carePlans,
-    0,
+    // A new thread counts too: the booking that made it came before there was anywhere to count it.
+    threads.length,
   );
   return useBusyTimeQuery(
     query.isLoading || link.isLoading
