@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from '../../support/browser';
-import {payAtCheckout} from '../../support/checkout';
+import {payAtCheckout, payButton} from '../../support/checkout';
 import {
   REPLIES,
   cardOf,
@@ -138,6 +138,7 @@ test('a visitor keeps their hour through a restart and a sign-up by mailed code'
   await phone.checkbox(/datos de salud/).click();
   await phone.checkbox(/atención a distancia/).click();
   await phone.button('Continuar').click();
+  await expect(payButton(phone)).toBeVisible();
   await payAtCheckout(phone);
 
   expect((await server.read(`schedules/${therapist.id}`)).taken).toMatchObject([
