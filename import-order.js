@@ -10,7 +10,7 @@ const {join} = require('node:path');
  */
 const ORDER = {
   domain: `core account booking scheduling directory payments plans call messages
-    patients journal safety forms intake record sealing assistant notices
+    patients journal safety forms scales intake record sealing assistant notices
     verification support privacy .`,
   'domain/intake': 'text .',
   'domain/notices': 'text .',
@@ -31,7 +31,7 @@ const ORDER = {
   'src/services': `device core sync sealing messages scheduling directory payments
     booking plans call patients record safety intake notices verification
     privacy account`,
-  'src/screens': `account sealing support safety forms intake scheduling directory
+  'src/screens': `account sealing support safety forms scales intake scheduling directory
     payments booking plans messages journal record assistant verification patients
     call notices settings privacy home`,
   'src/screens/call': 'panel .',

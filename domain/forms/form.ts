@@ -14,12 +14,23 @@ export const QUESTION_TYPES = [
 
 export type QuestionType = (typeof QUESTION_TYPES)[number];
 
+const optionSchema = z.object({
+  id: z.string(),
+  label: z.string(),
+  /** What it adds to a scale's total. A question is scored when its options have one. */
+  weight: z.number().optional(),
+  /** Choosing it is a sign of risk. */
+  risk: z.boolean().optional(),
+});
+
+export type Option = z.infer<typeof optionSchema>;
+
 export const questionSchema = z.object({
   id: z.string(),
   text: z.string(),
   /** Read it with `typeOf`. */
   type: z.enum(QUESTION_TYPES).optional(),
-  options: z.array(z.object({id: z.string(), label: z.string()})).optional(),
+  options: z.array(optionSchema).optional(),
   hint: z.string().optional(),
   placeholder: z.string().optional(),
   /** A title. Neighbours that share one stand under it, and make one step. */
@@ -42,6 +53,8 @@ export const formSchema = z.object({
   /** Read before the questions: instructions, or the text that is consented to. */
   text: z.string().optional(),
   questions: z.array(questionSchema),
+  /** Only a scale has it. Forms that share it are scored alike, whatever their language, and make one chart. */
+  scaleId: z.string().optional(),
 });
 
 export type Form = z.infer<typeof formSchema>;
@@ -75,6 +88,9 @@ export const textOf = (answer: Answer | undefined): string =>
 /** The options that an answer names, in the question's order. */
 export const chosenIn = ({options = []}: Question, answer?: Answer) =>
   options.filter(({id}) => [answer].flat().includes(id));
+
+export const isRiskAnswer = (question: Question, answer?: Answer): boolean =>
+  chosenIn(question, answer).some(({risk}) => risk);
 
 interface FormSection {
   title?: string;
