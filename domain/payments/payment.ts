@@ -60,6 +60,12 @@ export interface Payment
    * applies to all of it.
    */
   transferredMinor?: {pending: number; paid: number};
+  /** No transfer carries the share before this. One that has none is payable at once. */
+  payableAt?: number;
+  /** The support cases that withhold the share. */
+  openCases?: string[];
+  /** What the operator adds to the share, at its own cost, for money that went back. */
+  coveredMinor?: number;
   receiptNumber: string | null;
   /** When the sweep next settles this payment, and next mails its receipt. Null with nothing left to do. */
   settleAt: number | null;
@@ -82,6 +88,17 @@ export const returnedOf = (payment: Payment): number =>
 /** The part of our refund that has neither arrived nor is on its way. */
 export const stillOwedOf = (payment: Payment): number =>
   Math.max(0, refundDueOf(payment) - (payment.returnedMinor ?? 0));
+
+/** Our refund, owed anew and for this much more than has gone back. With 0 it is only retried. */
+export const raisedRefund = (
+  payment: Payment,
+  byMinor: number,
+): Payment['refund'] => ({
+  ...payment.refund,
+  status: 'owed',
+  attempt: (payment.refund?.attempt ?? 0) + 1,
+  ...(byMinor > 0 && {upToMinor: returnedOf(payment) + byMinor}),
+});
 
 export const keptOf = (payment: Payment): number =>
   payment.amountMinor - returnedOf(payment);

@@ -8,16 +8,18 @@ import {
 } from '../payment';
 
 export const NO_FIGURES = {
-  /** Paid for and not wholly refunded. */
+  /** Paid for and not wholly refunded, or covered. */
   sessions: 0,
   grossMinor: 0,
   /** With what disputes hold or have taken. */
   refundsMinor: 0,
   feeMinor: 0,
-  /** Gross less refunds and the fee. The next three and any test money add up to it. */
+  /** What the operator pays in place of money that went back. */
+  coveredMinor: 0,
+  /** Gross less refunds and the fee, plus what is covered. The next three and any test money add up to it. */
   netMinor: 0,
   upcomingMinor: 0,
-  /** Below zero when money went back after it was paid out. */
+  /** With what is withheld. Below zero when money went back after it was paid out. */
   owedMinor: 0,
   paidOutMinor: 0,
 };
@@ -25,17 +27,18 @@ export const NO_FIGURES = {
 export type Figures = typeof NO_FIGURES;
 export const FIGURE_NAMES = Object.keys(NO_FIGURES) as (keyof Figures)[];
 
-type EarningsKey = Pick<Payment, 'therapistId' | 'month' | 'currency'>;
+export type EarningsKey = Pick<Payment, 'therapistId' | 'month' | 'currency'>;
 
 /** `earnings/{id}`: the sum of `figuresOf` over one therapist's payments of one month and currency. */
-export interface MonthEarnings extends Figures {
+export interface MonthEarnings extends Omit<Figures, 'coveredMinor'> {
+  coveredMinor?: number;
   therapistId: string;
   month: string;
   currency: Currency;
 }
 
 /** The part of the net that is test money, and so is neither upcoming nor owed. */
-export const testMoneyOf = (figures: Figures): number =>
+export const testMoneyOf = (figures: Omit<Figures, 'coveredMinor'>): number =>
   figures.netMinor -
   figures.upcomingMinor -
   figures.owedMinor -
@@ -66,14 +69,21 @@ export function figuresOf(payment: Payment): Figures {
   const refundsMinor = returnedOf(payment);
   const keptMinor = keptOf(payment);
   const feeMinor = Math.floor((platformFeeMinor * keptMinor) / amountMinor);
-  const netMinor = keptMinor - feeMinor;
+  const earnedMinor = keptMinor - feeMinor;
+  // A refund can fail after it was covered, and nobody earns more than their whole share.
+  const coveredMinor = Math.min(
+    payment.coveredMinor ?? 0,
+    wholeShareOf(payment) - earnedMinor,
+  );
+  const netMinor = earnedMinor + coveredMinor;
   const paidOutMinor = transferredOf(payment).paid;
   const unpaidMinor = isTestMoney(payment) ? 0 : netMinor - paidOutMinor;
   return {
-    sessions: keptMinor > 0 ? 1 : 0,
+    sessions: keptMinor + coveredMinor > 0 ? 1 : 0,
     grossMinor: amountMinor,
     refundsMinor,
     feeMinor,
+    coveredMinor,
     netMinor,
     upcomingMinor: share === null ? unpaidMinor : 0,
     owedMinor: share === null ? 0 : unpaidMinor,
@@ -102,21 +112,24 @@ export function shareAfter(
   return {share: isTestMoney(payment) ? 'test' : share, transferredMinor};
 }
 
+/** Whether a bank has yet to decide who gets money that we would keep. */
+export const isShareDisputed = (payment: Payment): boolean =>
+  payment.dispute === 'open' && refundDueOf(payment) < payment.amountMinor;
+
 /** A share's state, as the therapist is told it. */
 export function shareStatusOf(payment: Payment) {
   if (isTestMoney(payment)) {
     return 'test';
   }
-  if (
-    payment.dispute === 'open' &&
-    refundDueOf(payment) < payment.amountMinor
-  ) {
+  if (isShareDisputed(payment)) {
     return 'disputed';
   }
   if (balanceOf(payment) < 0) {
     return 'overpaid';
   }
-  return keptOf(payment) === 0 ? 'returned' : (payment.share ?? 'upcoming');
+  return figuresOf(payment).sessions === 0
+    ? 'returned'
+    : (payment.share ?? 'upcoming');
 }
 
 /** `2027-02`, from a calendar date. */

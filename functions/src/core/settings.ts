@@ -40,6 +40,8 @@ export const settingsSchema = z.object({
   STRIPE_WEBHOOK_SECRET: required,
   STRIPE_API_URL: secureUrl.default('https://api.stripe.com'),
   PLATFORM_FEE_PERCENT: percentage.default(15),
+  /** How long after its session a share waits, so that a problem can be reported before it is paid. */
+  PAYOUT_DELAY_HOURS: wholeNumber(0, 720).default(72),
   ...marketSettings,
   GOOGLE_WEB_CLIENT_ID: required,
   GOOGLE_CLIENT_SECRET: required,

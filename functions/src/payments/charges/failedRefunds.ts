@@ -1,6 +1,10 @@
 import {idSchema} from '../../../../domain/core/id';
 import {plainAmount} from '../../../../domain/core/money';
-import {stillOwedOf, type Payment} from '../../../../domain/payments/payment';
+import {
+  raisedRefund,
+  stillOwedOf,
+  type Payment,
+} from '../../../../domain/payments/payment';
 import {payments} from '../../collections';
 import type {Command} from '../../core/area';
 import {changePayment, readPayment} from './changePayment';
@@ -45,7 +49,7 @@ export const retryRefund: Command = {
     }
     if (refund.status === 'failed') {
       await changePayment(context.db, read, {
-        refund: {...refund, status: 'owed', attempt: refund.attempt + 1},
+        refund: raisedRefund(read.payment, 0),
         settleAt: context.now(),
       }).commit();
     }

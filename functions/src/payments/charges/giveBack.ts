@@ -6,9 +6,9 @@ import {
   refundableOf,
 } from '../../../../domain/payments/giveBack';
 import {
+  raisedRefund,
   refundDueOf,
   returnedOf,
-  type Payment,
 } from '../../../../domain/payments/payment';
 import {Refusal} from '../../../../domain/refusal';
 import {retryOnConflict} from '../../core/conflicts';
@@ -34,11 +34,7 @@ function oweRefund(
   if (amountMinor > refundableOf(payment)) {
     throw new Refusal('paymentChanged');
   }
-  const refund: Payment['refund'] = {
-    status: 'owed',
-    attempt: (payment.refund?.attempt ?? 0) + 1,
-    upToMinor: returnedOf(payment) + amountMinor,
-  };
+  const refund = raisedRefund(payment, amountMinor);
   return changePayment(db, read, {
     refund,
     ...shareAfter({...payment, refund}),

@@ -17,6 +17,18 @@ export async function readWorkingAccount(
     : details?.encryptedAccount;
 }
 
+/** Purged with nothing owed, so that neither an account nor a contact is left to pay. */
+export async function isTherapistGone(
+  {db}: Context,
+  id: string,
+): Promise<boolean> {
+  const kept = await Promise.all([
+    users(db).doc(id).get(),
+    creditors(db).doc(id).get(),
+  ]);
+  return kept.every(({exists}) => !exists);
+}
+
 /** Who a therapist is and how the operator can reach them, also after their purge. */
 export async function describePayee(
   {db, settings}: Context,

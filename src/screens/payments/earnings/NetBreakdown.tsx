@@ -1,11 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import type {Figures} from '../../../../domain/payments/earnings/ledger';
+import type {
+  Figures,
+  MonthEarnings,
+} from '../../../../domain/payments/earnings/ledger';
 import type {Currency} from '../../../../domain/core/money';
 import {Fact} from '../../../components/Fact';
 import {useFormat} from '../../../hooks/useFormat';
 
 interface NetBreakdownProps {
-  figures: Figures;
+  figures: Figures | MonthEarnings;
   currency: Currency;
   /** What went back is only held, until a bank decides. */
   disputed?: boolean;
