@@ -414,6 +414,13 @@ service cloud.firestore {
       allow create, update: if writesOwn('therapist') && isSealedItem(['therapistId'], 20000);
     }
 
+    match /taskLibrary/{itemId} {
+      allow get: if isAbsentOrOwn('therapistId');
+      allow list: if isUser(resource.data.therapistId);
+      allow update: if writesOwn('therapist') && isDeletionMark(['therapistId']);
+      allow create, update: if writesOwn('therapist') && isSealedItem(['therapistId'], 4000);
+    }
+
     // Blank forms. A version never changes, so it proves what its patients were offered.
     match /intakeOffers/{offerId} {
       function isConsentText(language) {
@@ -453,6 +460,22 @@ service cloud.firestore {
         allow create: if (isWithdrawal() || inOpenThread(threadAt(threadId)))
           && isUser(written().senderId)
           && isImmutableItem(['senderId'], 55000);
+      }
+
+      function sendsAs(side, characters) {
+        return inOpenThread(threadAt(threadId)) && isUser(threadAt(threadId)[side])
+          && isUser(written().senderId)
+          && isImmutableItem(['senderId'], characters);
+      }
+
+      match /tasks/{versionId} {
+        allow read: if receivesIn(threadAt(threadId));
+        allow create: if sendsAs('therapistId', 4000);
+      }
+
+      match /taskAnswers/{answerId} {
+        allow read: if receivesIn(threadAt(threadId));
+        allow create: if sendsAs('patientId', 7000);
       }
 
       match /readMarkers/{userId} {

@@ -10,10 +10,11 @@ const {join} = require('node:path');
  */
 const ORDER = {
   domain: `core account booking scheduling directory payments plans call messages
-    patients journal safety forms scales intake record sealing assistant notices
+    patients journal safety forms scales tasks intake record sealing assistant notices
     verification support privacy .`,
   'domain/intake': 'text .',
   'domain/notices': 'text .',
+  'domain/tasks': 'text .',
   'domain/safety/detection': 'rules classifier en es pt .',
 
   'functions/src': `collections core gateways account assistant scheduling
@@ -29,15 +30,16 @@ const ORDER = {
   'src/i18n/text': `account booking directory home patients payments privacy
     safety scheduling verification .`,
   'src/services': `device core sync sealing messages scheduling directory payments
-    booking plans call patients record safety intake notices verification
+    booking plans call patients record safety tasks intake notices verification
     privacy account`,
-  'src/screens': `account sealing support safety forms scales intake scheduling directory
+  'src/screens': `account sealing support safety forms scales intake tasks scheduling directory
     payments booking plans messages journal record assistant verification patients
     call notices settings privacy home`,
   'src/screens/call': 'panel .',
   'src/screens/directory': '. therapist browse matching',
   'src/screens/record': 'entries notes .',
   'src/screens/intake': '. patient therapist',
+  'src/screens/tasks': '. patient therapist',
   'src/screens/safety': '. crisis plan sharing risk',
   'src/screens/sealing': '. keys items',
 

@@ -1,6 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {FieldValue, Timestamp, type Firestore} from 'firebase-admin/firestore';
-import {locksItem, timeFieldOf} from '../../domain/sealing/collections';
+import {
+  blockOf,
+  locksItem,
+  timeFieldOf,
+} from '../../domain/sealing/collections';
 import {seal} from '../../domain/sealing/envelope';
 import {pairKeyOf, type SealingKey} from '../../domain/sealing/keys';
 import {
@@ -42,6 +46,7 @@ export function sealedDocument<List extends SealedList>(
     keyFor(authorId, list),
     {path, senderId: authorId},
     content,
+    blockOf(list.collection, content),
   );
   const times =
     timeFieldOf(list.collection) === 'sentAt'

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {filledFormSchema} from '../forms/form';
 import {filedSchemas} from '../intake/filed';
+import {filedAnswerSchema} from '../tasks/task';
 
 /** The most characters in all of a note's answers together. */
 export const NOTE_MAX = 20_000;
@@ -95,6 +96,7 @@ export const entrySchema = z.preprocess(
     }),
     subject.extend({kind: z.literal('goal'), state: z.enum(GOAL_STATES)}),
     ...filedSchemas,
+    filedAnswerSchema,
   ]),
 );
 

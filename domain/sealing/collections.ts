@@ -6,6 +6,8 @@ import {entrySchema, isFinal} from '../record/entry';
 import {ownTemplateSchema} from '../record/templates';
 import {safetyPlanSchema} from '../safety/plan';
 import {emergencyDetailsSchema, moodSummarySchema} from '../safety/sharing';
+import {libraryItemSchema} from '../tasks/library';
+import {PACKED_BYTES, taskAnswerSchema, taskItemSchema} from '../tasks/task';
 
 export const MESSAGE_MAX = 4000;
 
@@ -34,6 +36,8 @@ type SealedCollection = Home & {
     | 'immutable';
   /** Whether the server locks an item with this content. The rules then refuse any change or deletion. */
   locks?(content: never): boolean;
+  /** The bytes that this content is packed to, where its length alone would tell what it is. */
+  packedTo?(content: never): number | undefined;
   /** Older items are fetched as they are scrolled to, rather than in the background. */
   historyOnDemand?: true;
 };
@@ -81,6 +85,8 @@ export const SEALED_COLLECTIONS = {
     key: 'owner',
     conflict: 'keepBoth',
     locks: isFinal,
+    packedTo: ({kind}: {kind: string}) =>
+      kind === 'answer' ? PACKED_BYTES.filed : undefined,
   },
   noteTemplates: {
     schema: ownTemplateSchema,
@@ -123,6 +129,33 @@ export const SEALED_COLLECTIONS = {
     key: 'pair',
     conflict: 'immutable',
   },
+  tasks: {
+    schema: taskItemSchema,
+    characters: PACKED_BYTES.task,
+    path: 'thread',
+    author: 'therapist',
+    key: 'pair',
+    conflict: 'immutable',
+    packedTo: () => PACKED_BYTES.task,
+  },
+  taskAnswers: {
+    schema: taskAnswerSchema,
+    characters: PACKED_BYTES.answer,
+    path: 'thread',
+    author: 'patient',
+    key: 'pair',
+    conflict: 'immutable',
+    packedTo: () => PACKED_BYTES.answer,
+  },
+  taskLibrary: {
+    schema: libraryItemSchema,
+    characters: PACKED_BYTES.task,
+    path: 'account',
+    author: 'therapist',
+    key: 'owner',
+    conflict: 'keepBoth',
+    packedTo: () => PACKED_BYTES.task,
+  },
 } as const satisfies Record<string, SealedCollection>;
 
 type Table = typeof SEALED_COLLECTIONS;
@@ -156,6 +189,9 @@ export function locksItem(name: SealedName, content: unknown): boolean {
   const read = locks && schema.safeParse(content).data;
   return Boolean(read && locks?.(read as never));
 }
+
+export const blockOf = (name: SealedName, content: unknown) =>
+  sealedCollection(name).packedTo?.(content as never);
 
 /** The field with the id of a document's author. */
 export function authorFieldOf(name: SealedName) {

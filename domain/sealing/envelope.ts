@@ -2,6 +2,7 @@ import {gcm} from '@noble/ciphers/aes.js';
 import {bytesToUtf8, managedNonce, utf8ToBytes} from '@noble/ciphers/utils.js';
 import {base64} from '@scure/base';
 import type {SealingKey} from './keys';
+import {pack, unpack} from './packing';
 
 const VERSION = '1';
 
@@ -17,9 +18,16 @@ const cipherFor = (key: SealingKey, {path, senderId}: Place) =>
     utf8ToBytes(JSON.stringify([VERSION, key.id, path, senderId])),
   );
 
-/** `version.keyId.base64(nonce, ciphertext, tag)` of the content's JSON. */
-export function seal(key: SealingKey, place: Place, content: unknown): string {
-  const plain = utf8ToBytes(JSON.stringify(content));
+/** `version.keyId.base64(nonce, ciphertext, tag)` of the content's JSON, which a `block` has packed to that many bytes. */
+export function seal(
+  key: SealingKey,
+  place: Place,
+  content: unknown,
+  block?: number,
+): string {
+  const plain = block
+    ? pack(content, block)
+    : utf8ToBytes(JSON.stringify(content));
   const body = base64.encode(cipherFor(key, place).encrypt(plain));
   return [VERSION, key.id, body].join('.');
 }
@@ -40,7 +48,7 @@ export function unseal(
   }
   try {
     return JSON.parse(
-      bytesToUtf8(cipherFor(key, place).decrypt(base64.decode(body))),
+      bytesToUtf8(unpack(cipherFor(key, place).decrypt(base64.decode(body)))),
     );
   } catch {
     return null;

@@ -76,6 +76,8 @@ export const SAFETY_PLAN = {collection: 'safetyPlans'} as const;
 
 export const NOTE_TEMPLATES = {collection: 'noteTemplates'} as const;
 
+export const TASK_LIBRARY = {collection: 'taskLibrary'} as const;
+
 export const notesOn = (patientId: string) =>
   ({collection: 'clinicalNotes', patientId}) as const;
 

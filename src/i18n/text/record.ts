@@ -51,6 +51,7 @@ export const es = {
     intake: 'Ficha inicial',
     consent: 'Consentimiento informado',
     withdrawal: 'Consentimiento retirado',
+    answer: 'Tarea',
   },
   filed: {
     patient: 'Envío de paciente del {{when}}',
@@ -176,6 +177,7 @@ export const en: typeof es = {
     intake: 'Intake form',
     consent: 'Informed consent',
     withdrawal: 'Consent withdrawn',
+    answer: 'Task',
   },
   filed: {
     patient: 'Sent by the patient {{when}}',
@@ -300,6 +302,7 @@ export const pt: typeof es = {
     intake: 'Ficha inicial',
     consent: 'Consentimento informado',
     withdrawal: 'Consentimento retirado',
+    answer: 'Tarefa',
   },
   filed: {
     patient: 'Envio de paciente em {{when}}',

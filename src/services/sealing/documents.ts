@@ -17,6 +17,7 @@ import {
 } from '../../../domain/sealing/changes';
 import {
   authorFieldOf,
+  blockOf,
   locksItem,
   sealedCollection,
   timeFieldOf,
@@ -126,7 +127,9 @@ export const writeChange = (
       const ref = doc(db, pathOf(list), target.id);
       const place = {path: ref.path, senderId: userId};
       const sealed =
-        key && content !== null ? seal(key, place, content) : undefined;
+        key && content !== null
+          ? seal(key, place, content, blockOf(list.collection, content))
+          : undefined;
       const written = {...ownerFields(list, userId), ...target, at, sealed};
       if (!sealed && isShared(list)) {
         transaction.delete(ref);

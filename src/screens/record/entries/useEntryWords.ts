@@ -18,6 +18,9 @@ export function useEntryWords(dates: 'short' | 'withYear' = 'short') {
     const when = (at: number) => format.dateAndTime(at, dates);
 
     function title(content: EntryContent): string {
+      if (content.kind === 'answer') {
+        return `${t('record.kinds.answer')}: ${content.form.title}`;
+      }
       return content.kind === 'note'
         ? content.form.title || t('noteTemplates.titles.free')
         : t(`record.kinds.${content.kind}`);

@@ -1,0 +1,15 @@
+import {z} from 'zod';
+import {questionSchema} from '../forms/form';
+
+export const LIBRARY_KINDS = ['instruction', 'file', 'worksheet'] as const;
+
+/** An item of `taskLibrary`: something of the therapist's own that they can assign to anyone. */
+export const libraryItemSchema = z.object({
+  kind: z.enum(LIBRARY_KINDS),
+  title: z.string(),
+  text: z.string(),
+  /** Only a worksheet has any. */
+  questions: z.array(questionSchema),
+});
+
+export type LibraryItem = z.infer<typeof libraryItemSchema>;
