@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import type {Context} from '../../functions/src/core/context';
-import {sampleId} from './accounts';
+import {createAccount, sampleId} from './accounts';
 import {seedQueue} from './applicants';
 import {seedPractice} from './practice';
 import {seedRates} from './rates';
@@ -28,6 +28,7 @@ export async function seedSamples(
       await createTherapist(context, therapist);
     }
     await seedQueue(context);
+    await createAccount(context, {role: 'support', displayName: 'Sol Aguirre'});
   }
   await createTherapist(context, camila!);
   await Promise.all([

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {isStaff} from '../../domain/core/role';
 import {useStyles, type Theme} from '../context/ThemeContext';
 import {useUnreadNotices} from '../hooks/useUnreadNotices';
 import {useOptionalUser} from '../hooks/useUser';
@@ -29,9 +30,7 @@ function BellButton() {
 /** Shown to those who get notices: patients and therapists whose account is open. */
 export function NoticeBell() {
   const user = useOptionalUser();
-  return user && user.role !== 'verifier' && !user.deletedAt ? (
-    <BellButton />
-  ) : null;
+  return user && !isStaff(user.role) && !user.deletedAt ? <BellButton /> : null;
 }
 
 const themedStyles = ({colors, radius}: Theme) =>

@@ -31,6 +31,8 @@ export interface ScreenProps extends HeaderProps {
   onRefresh?(): unknown;
   /** False for content that scrolls by itself, which then also has no padding. */
   scroll?: boolean;
+  /** Lets the content grow past a readable line, for `Columns`. */
+  wide?: boolean;
   scrollRef?: Ref<Scroller>;
   /** Draws a list in place of the scroll view and its content. */
   renderScroller?(refreshControl: ScrollViewProps['refreshControl']): ReactNode;
@@ -42,6 +44,7 @@ export function Screen({
   footer,
   onRefresh,
   scroll = true,
+  wide,
   scrollRef,
   renderScroller,
   children,
@@ -92,7 +95,9 @@ export function Screen({
             contentContainerStyle={styles.scrolled}
             refreshControl={refreshControl}>
             {hero}
-            <View style={[styles.column, styles.content]}>{children}</View>
+            <View style={[styles.column, styles.content, wide && styles.wide]}>
+              {children}
+            </View>
           </ScrollArea>
         ))
       ) : (
@@ -116,12 +121,13 @@ export function Screen({
   );
 }
 
-const themedStyles = ({colors, tones, readableWidth}: Theme) =>
+const themedStyles = ({colors, tones, readableWidth, deskWidth}: Theme) =>
   StyleSheet.create({
     screen: {flex: 1, backgroundColor: colors.background},
     offline: {padding: 6, backgroundColor: tones.neutral.fill},
     scrolled: {flexGrow: 1},
     column: {width: '100%', maxWidth: readableWidth, alignSelf: 'center'},
+    wide: {maxWidth: deskWidth},
     content: {flexGrow: 1, gap: 16, padding: 16},
     footerGround: {
       borderTopWidth: 1,

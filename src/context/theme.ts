@@ -65,6 +65,8 @@ const shape = {
   touch: 44,
   /** Content stops growing here on a tablet or in a wide window. */
   readableWidth: 720,
+  /** The same for staff screens, whose cards stand side by side. */
+  deskWidth: 1200,
   shadow: '0 1px 3px rgba(15, 30, 45, 0.08)',
   floatingShadow: '0 4px 16px rgba(10, 20, 25, 0.2)',
 };

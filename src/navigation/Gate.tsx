@@ -14,6 +14,7 @@ import {ClosedAccountNavigator} from './ClosedAccountNavigator';
 import {EntryNavigator} from './EntryNavigator';
 import {OfflineCopies} from './OfflineCopies';
 import {PatientNavigator} from './PatientNavigator';
+import {SupportNavigator} from './SupportNavigator';
 import {TherapistNavigator} from './TherapistNavigator';
 import {useAccountPreferences} from './useAccountPreferences';
 import {useAccessRevoked} from './useAccessRevoked';
@@ -76,6 +77,7 @@ export function Gate() {
         {active?.role === 'therapist' && <TherapistNavigator />}
       </CallProvider>
       {active?.role === 'verifier' && <VerifierNavigator />}
+      {active?.role === 'support' && <SupportNavigator />}
       {active && <ChosenHourOpener />}
       {active && <InvitationOpener />}
     </NavigationContainer>

@@ -1,4 +1,5 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import {isStaff} from '../../domain/core/role';
 import {watchAccount} from '../services/account/account';
 import {watchConnection} from '../services/core/connection';
 import type {Services} from '../services/core/services';
@@ -39,9 +40,9 @@ export function createStore(services: Services) {
   store.subscribe(() => {
     const {account, api: cache} = store.getState();
     const user = account.status === 'ready' ? account.user : undefined;
-    // A verifier has nothing to seal.
+    // Staff have nothing to seal.
     syncVault(
-      user?.role === 'verifier' ? undefined : user?.id,
+      user && !isStaff(user.role) ? user.id : undefined,
       cache.config.online,
     );
   });

@@ -12,6 +12,8 @@ export type TabRoutes = {
   Dashboard: undefined;
   Agenda: undefined;
   Patients: undefined;
+  Desk: undefined;
+  LookUp: undefined;
 };
 
 /** Every screen that opens over the tabs. Each role's navigator registers its own share. */
@@ -55,6 +57,7 @@ export type Routes = {
   ProfilePreview: {draft: Listing} | undefined;
   Queue: undefined;
   Review: {therapistId: string};
+  DeskCase: {caseId: string};
 
   ExportData: undefined;
   DeleteAccount: undefined;

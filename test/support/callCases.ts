@@ -38,6 +38,7 @@ export async function createScene(world) {
       patient: await world.patient(),
       therapist: await world.therapist(),
       verifier: await world.account('verifier'),
+      support: await world.account('support'),
     },
   };
 }

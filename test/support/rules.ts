@@ -24,6 +24,7 @@ const ROLES = {
   strangerPatient: 'patient',
   strangerTherapist: 'therapist',
   verifier: 'verifier',
+  support: 'support',
 };
 
 /** These are `therapist` and `patient` themselves, and so parties to the same documents, after a suspension or a closing. */

@@ -2,7 +2,7 @@ import type {GoogleAccount} from '../../../src/services/device/googleAccount';
 import {isBroken, readPanel} from '../panel/requests';
 import {systemDialog} from './systemDialog';
 
-const ROLE_ORDER = [undefined, 'verifier', 'patient', 'therapist'];
+const ROLE_ORDER = [undefined, 'support', 'verifier', 'patient', 'therapist'];
 /** The README's tour uses these, so they come first. */
 const TOURED = ['camila-restrepo', 'lucia-mora'];
 

@@ -1,3 +1,4 @@
+import {STAFF_ROLES} from '../../../domain/core/role';
 import type {Area} from '../core/area';
 import {chooseRole} from './chooseRole';
 import {grantConsents} from './consents';
@@ -6,6 +7,7 @@ import {measureStorage} from './measureStorage';
 import {changeName} from './names';
 import {readClock} from './readClock';
 import {redeemSignInCode, sendSignInCode} from './signInCodes';
+import {grantRole, removeRole} from './staff';
 import {withdrawConsent} from './withdrawConsent';
 
 export const account: Area = {
@@ -20,4 +22,5 @@ export const account: Area = {
     readMarket,
   ],
   jobs: [measureStorage],
+  commands: STAFF_ROLES.flatMap(role => [grantRole(role), removeRole(role)]),
 };

@@ -18,6 +18,8 @@ interface AuditDetails {
   documentRead: {documentId: string; chunk: number};
   verifierGranted: null;
   verifierRemoved: null;
+  supportGranted: null;
+  supportRemoved: null;
   caseRead: {caseId: string};
   caseClosed: {caseId: string};
   dataExported: {notesUpTo: number};

@@ -8,7 +8,6 @@ import {
 import {dismissReports, listReports, reportProfile} from './reports';
 import {decideProfile, openReview} from './review';
 import {readPlatformFee, revertProfile, submitProfile} from './submit';
-import {grantVerifier, removeVerifier} from './verifiers';
 
 export const verification: Area = {
   endpoints: [
@@ -25,5 +24,4 @@ export const verification: Area = {
     dismissReports,
   ],
   jobs: [sweepProfiles],
-  commands: [grantVerifier, removeVerifier],
 };

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {isStaff} from '../../../domain/core/role';
 import {Card} from '../../components/Card';
 import {Loaded} from '../../components/Loaded';
 import {Section} from '../../components/Section';
@@ -26,7 +27,7 @@ export function NoticeSettings() {
   const preferences = useNoticePreferencesQuery();
   const [save] = useSaveNoticePreferencesMutation();
 
-  if (role === 'verifier') {
+  if (isStaff(role)) {
     return null;
   }
   const switches = SWITCHES.filter(

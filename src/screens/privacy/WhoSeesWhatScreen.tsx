@@ -16,7 +16,7 @@ import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import Video from 'lucide-react-native/icons/video';
 import {useTranslation} from 'react-i18next';
-import type {Role} from '../../../domain/core/role';
+import {isStaff, type Role} from '../../../domain/core/role';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useUser} from '../../hooks/useUser';
@@ -49,6 +49,9 @@ const ICONS = {
   calendar: Calendar,
   applications: BadgeCheck,
   decisions: ClipboardList,
+  deskCases: LifeBuoy,
+  deskNever: KeyRound,
+  deskLog: ClipboardList,
   traces: Clock,
   code: KeyRound,
   firstUse: Users,
@@ -99,6 +102,10 @@ const PAGES: Record<Role, Page> = {
     ['youReview', ['applications']],
     ['amaina', ['account', 'decisions']],
   ],
+  support: [
+    ['youReview', ['deskCases', 'deskNever']],
+    ['amaina', ['account', 'deskLog']],
+  ],
 };
 
 export function WhoSeesWhatScreen() {
@@ -107,9 +114,7 @@ export function WhoSeesWhatScreen() {
 
   return (
     <Screen title={t('whoSeesWhat.title')}>
-      {role !== 'verifier' && (
-        <Text color="muted">{t('whoSeesWhat.intro')}</Text>
-      )}
+      {!isStaff(role) && <Text color="muted">{t('whoSeesWhat.intro')}</Text>}
       {PAGES[role].map(([group, items]) => (
         <SettingsCard key={group} title={t(`whoSeesWhat.groups.${group}`)}>
           {items.map(item => (

@@ -10,6 +10,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import UserX from 'lucide-react-native/icons/user-x';
 import {useTranslation} from 'react-i18next';
+import {isStaff} from '../../../domain/core/role';
 import {AccountSummary} from '../../components/AccountSummary';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -44,7 +45,6 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const save = useSavePreferences();
   const phone = usePhoneChoices();
   const signOut = useSignOut();
-  const isStaff = user.role === 'verifier';
 
   return (
     <Screen title={t('settings.title')}>
@@ -104,21 +104,21 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('Payments')}
           />
         )}
-        {!isStaff && (
+        {!isStaff(user.role) && (
           <SettingRow
             icon={KeyRound}
             title={t('sealing.title')}
             onPress={() => navigation.navigate('RecoveryCode')}
           />
         )}
-        {!isStaff && (
+        {!isStaff(user.role) && (
           <SettingRow
             icon={Download}
             title={t('privacy.export.title')}
             onPress={() => navigation.navigate('ExportData')}
           />
         )}
-        {!isStaff && (
+        {!isStaff(user.role) && (
           <SettingRow
             icon={UserX}
             title={t('privacy.delete.title')}

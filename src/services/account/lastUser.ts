@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {User} from '../../../domain/account/user';
 import {languageSchema} from '../../../domain/core/language';
+import {ROLES} from '../../../domain/core/role';
 import type {Services} from '../core/services';
 import {parseStored} from '../core/stored';
 
@@ -11,7 +12,7 @@ export const SIGNING_OUT_KEY = 'signingOut.v1';
 /** What the first screen cannot do without. */
 const shape = z.looseObject({
   id: z.string().min(1),
-  role: z.enum(['patient', 'therapist', 'verifier']),
+  role: z.enum(ROLES),
   displayName: z.string(),
   country: z.string(),
   language: languageSchema,

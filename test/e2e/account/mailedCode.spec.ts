@@ -1,7 +1,7 @@
 import {CODE_MINUTES} from '../../../domain/account/signInCode';
 import {MINUTE} from '../../../domain/core/time';
 import {sendSignInCode} from '../../../functions/src/account/signInCodes';
-import {grantVerifier} from '../../../functions/src/verification/verifiers';
+import {grantRole} from '../../../functions/src/account/staff';
 import {expect, test} from '../../support/browser';
 import {openSettings} from '../../support/settings';
 import {anotherCodeThan, askForCode, codeIn} from '../../support/signIn';
@@ -92,7 +92,7 @@ test('Welcome names the operator, and a session opened by code never becomes sta
   await auth.updateUser((await auth.getUserByEmail(email)).uid, {
     providerToLink: {providerId: 'google.com', uid: email, email},
   });
-  await grantVerifier.run(server.context, [email]);
+  await grantRole('verifier').run(server.context, [email]);
 
   await expect(phone.text('entra solo con Google')).toBeVisible();
   await expect(phone.button('Cerrar sesión')).toBeVisible();

@@ -14,7 +14,7 @@ import {
   sendSignInCode,
 } from '../../../functions/src/account/signInCodes';
 import {listReports} from '../../../functions/src/verification/reports';
-import {grantVerifier} from '../../../functions/src/verification/verifiers';
+import {grantRole} from '../../../functions/src/account/staff';
 import {
   signInWithGoogle,
   signInWithToken,
@@ -168,7 +168,7 @@ test('staff sign in with Google only', async () => {
   ).rejects.toThrow('staffUseGoogle');
 
   await userIdOf(ANA);
-  await expect(grantVerifier.run(world.context, [ANA])).rejects.toThrow(
+  await expect(grantRole('verifier').run(world.context, [ANA])).rejects.toThrow(
     'never signed in with Google',
   );
 });

@@ -29,6 +29,9 @@ export const es = {
     calendar: 'Tus horarios y tu calendario',
     applications: 'Perfiles y licencias',
     decisions: 'Tus revisiones',
+    deskCases: 'Casos, sesiones y pagos',
+    deskNever: 'Nada clínico',
+    deskLog: 'Tu trabajo',
     traces: 'Oculta qué dices, no cuándo',
     code: 'Tu código lo abre todo',
     firstUse: 'La primera clave se da por buena',
@@ -74,6 +77,12 @@ export const es = {
       'Los de cada terapeuta, con sus documentos y el motivo de cada reporte. Nunca ves pacientes, diarios, mensajes, notas ni sesiones.',
     decisions:
       'Queda registro de cada documento que abres y de cada decisión que tomas.',
+    deskCases:
+      'Lo que cada persona escribe al equipo, su nombre y su correo. De una sesión, cuándo fue, cuánto estuvo cada parte en la sala y su pago.',
+    deskNever:
+      'Nunca ves diarios, mensajes, notas, cuestionarios, sugerencias ni videos. Tampoco los documentos de un perfil.',
+    deskLog:
+      'Queda registro de cada búsqueda, de cada caso que abres y de cada respuesta o decisión, con su motivo.',
     traces:
       'El servidor sabe quién escribe a quién, las fechas y el tamaño de cada texto. De una nota clínica sabe sobre quién es y cuándo se firmó.',
     code: 'Quien tenga tu cuenta y tu código de recuperación puede leer todo tu historial, también el antiguo. Si pierdes el código y el teléfono, no podemos recuperarlo.',
@@ -127,6 +136,9 @@ export const en: typeof es = {
     calendar: 'Your hours and calendar',
     applications: 'Profiles and licences',
     decisions: 'Your reviews',
+    deskCases: 'Cases, sessions and payments',
+    deskNever: 'Nothing clinical',
+    deskLog: 'Your work',
     traces: 'It hides what you say, not when',
     code: 'Your code opens everything',
     firstUse: 'The first key is taken on trust',
@@ -172,6 +184,12 @@ export const en: typeof es = {
     applications:
       'Each therapist’s, with their documents and the reason for each report. You never see patients, journals, messages, notes or sessions.',
     decisions: 'Each document you open and each decision you make is recorded.',
+    deskCases:
+      'What each person writes to the team, their name and their e-mail. Of a session, when it was, how long each side was in the room and its payment.',
+    deskNever:
+      'You never see journals, messages, notes, questionnaires, suggestions or video. Nor a profile’s documents.',
+    deskLog:
+      'Each look-up, each case you open and each reply or decision is recorded, with its reason.',
     traces:
       'The server knows who writes to whom, the dates and the size of each text. It knows whom a clinical note is about, and when it was signed.',
     code: 'Anyone with your account and your recovery code can read your whole history, old items too. If you lose both the code and the phone, we can’t get it back.',
@@ -225,6 +243,9 @@ export const pt: typeof es = {
     calendar: 'Seus horários e sua agenda',
     applications: 'Perfis e registros',
     decisions: 'Suas análises',
+    deskCases: 'Casos, sessões e pagamentos',
+    deskNever: 'Nada clínico',
+    deskLog: 'Seu trabalho',
     traces: 'Esconde o que você diz, não quando',
     code: 'Seu código abre tudo',
     firstUse: 'A primeira chave é aceita por confiança',
@@ -271,6 +292,12 @@ export const pt: typeof es = {
       'Os de cada terapeuta, com seus documentos e o motivo de cada denúncia. Você nunca vê pacientes, diários, mensagens, notas nem sessões.',
     decisions:
       'Fica registrado cada documento que você abre e cada decisão que toma.',
+    deskCases:
+      'O que cada pessoa escreve à equipe, seu nome e seu e-mail. De uma sessão, quando foi, quanto tempo cada parte ficou na sala e o pagamento.',
+    deskNever:
+      'Você nunca vê diários, mensagens, notas, questionários, sugestões nem vídeos. Nem os documentos de um perfil.',
+    deskLog:
+      'Fica registrada cada busca, cada caso que você abre e cada resposta ou decisão, com o motivo.',
     traces:
       'O servidor sabe quem escreve para quem, as datas e o tamanho de cada texto. De uma nota clínica, sabe sobre quem é e quando foi assinada.',
     code: 'Quem tiver sua conta e seu código de recuperação pode ler todo o seu histórico, inclusive o antigo. Se você perder o código e o celular, não podemos recuperá-lo.',

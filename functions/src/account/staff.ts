@@ -1,13 +1,24 @@
 import {ELSEWHERE} from '../../../domain/core/places';
-import {GOOGLE_PROVIDER} from '../../../domain/core/role';
-import {identityNamed} from '../account/identities';
+import {
+  GOOGLE_PROVIDER,
+  type Role,
+  type StaffRole,
+} from '../../../domain/core/role';
 import {users} from '../collections';
 import type {Command} from '../core/area';
 import {OPERATOR, audit} from '../core/auditLog';
+import {identityNamed} from './identities';
 
-/** Staff use an account of their own: a therapist could otherwise approve themselves. */
-export const grantVerifier: Command = {
-  name: 'grant-verifier',
+const TITLES: Record<Role, string> = {
+  patient: 'a patient',
+  therapist: 'a therapist',
+  verifier: 'a verifier',
+  support: 'a support agent',
+};
+
+/** Staff use an account of their own: a therapist could otherwise approve or pay themselves. */
+export const grantRole = (staffRole: StaffRole): Command => ({
+  name: `grant-${staffRole}`,
   usage: '<e-mail>',
   async run(context, args) {
     const {db, auth, now} = context;
@@ -26,12 +37,12 @@ export const grantVerifier: Command = {
     await db.runTransaction(async transaction => {
       const account = await transaction.get(users(db).doc(id));
       const role = account.data()?.role;
-      if (role === 'verifier') {
+      if (role === staffRole) {
         return;
       }
       if (role) {
         throw new Error(
-          `${email} is a ${role}. A verifier needs an account with no other role.`,
+          `${email} is ${TITLES[role]}. Staff need an account with no other role.`,
         );
       }
       // A session opened by a mailed code could otherwise link a Google account of its own.
@@ -40,7 +51,7 @@ export const grantVerifier: Command = {
         id,
         displayName,
         email,
-        role: 'verifier',
+        role: staffRole,
         country: ELSEWHERE,
         language: 'es',
         timezone: 'UTC',
@@ -49,7 +60,7 @@ export const grantVerifier: Command = {
       await audit(
         context,
         {
-          action: 'verifierGranted',
+          action: `${staffRole}Granted`,
           actorId: OPERATOR,
           subjectId: id,
           details: null,
@@ -57,14 +68,14 @@ export const grantVerifier: Command = {
         transaction,
       );
     });
-    await auth.setCustomUserClaims(id, {role: 'verifier'});
-    return `${email} is a verifier. Have them sign in again with Google.`;
+    await auth.setCustomUserClaims(id, {role: staffRole});
+    return `${email} is ${TITLES[staffRole]}. Have them sign in again with Google.`;
   },
-};
+});
 
 /** Access ends at once, because rules and calls read the role from the database. */
-export const removeVerifier: Command = {
-  name: 'remove-verifier',
+export const removeRole = (staffRole: StaffRole): Command => ({
+  name: `remove-${staffRole}`,
   usage: '<e-mail>',
   async run(context, args) {
     const {db, auth} = context;
@@ -75,14 +86,16 @@ export const removeVerifier: Command = {
       if (!role) {
         return;
       }
-      if (role !== 'verifier') {
-        throw new Error(`${email} is a ${role}, not a verifier.`);
+      if (role !== staffRole) {
+        throw new Error(
+          `${email} is ${TITLES[role]}, not ${TITLES[staffRole]}.`,
+        );
       }
       transaction.delete(account.ref);
       await audit(
         context,
         {
-          action: 'verifierRemoved',
+          action: `${staffRole}Removed`,
           actorId: OPERATOR,
           subjectId: id,
           details: null,
@@ -91,6 +104,6 @@ export const removeVerifier: Command = {
       );
     });
     await auth.setCustomUserClaims(id, {});
-    return `${email} is no longer a verifier.`;
+    return `${email} is no longer ${TITLES[staffRole]}.`;
   },
-};
+});

@@ -1,0 +1,5 @@
+export const es = {title: 'Casos'};
+
+export const en: typeof es = {title: 'Queue'};
+
+export const pt: typeof es = {title: 'Casos'};

@@ -1,0 +1,36 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import Search from 'lucide-react-native/icons/search';
+import {useTranslation} from 'react-i18next';
+import {DeskScreen} from '../screens/desk/DeskScreen';
+import {LookUpScreen} from '../screens/desk/LookUpScreen';
+import {Stack, Tabs, tabOptions, useTabBarOptions} from './navigators';
+import {StaffNavigator} from './StaffNavigator';
+import {useLockByDefault} from './useLockByDefault';
+
+function SupportTabs() {
+  const {t} = useTranslation();
+  useLockByDefault();
+
+  return (
+    <Tabs.Navigator screenOptions={useTabBarOptions()}>
+      <Tabs.Screen
+        name="Desk"
+        component={DeskScreen}
+        options={tabOptions(t('desk.title'), Inbox)}
+      />
+      <Tabs.Screen
+        name="LookUp"
+        component={LookUpScreen}
+        options={tabOptions(t('lookUp.title'), Search)}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+export function SupportNavigator() {
+  return (
+    <StaffNavigator>
+      <Stack.Screen name="Tabs" component={SupportTabs} />
+    </StaffNavigator>
+  );
+}
