@@ -27,7 +27,7 @@ const ORDER = {
   src: `assets services types store context i18n utils hooks components screens
     navigation native`,
   'src/i18n': 'text .',
-  'src/i18n/text': `account booking directory home patients payments privacy
+  'src/i18n/text': `account booking desk directory home patients payments privacy
     safety scheduling verification .`,
   'src/services': `device core sync sealing messages scheduling directory payments
     booking plans call patients record safety tasks intake notices verification
