@@ -62,6 +62,9 @@ type RecordRefusal = 'recordIncomplete';
 type SealingRefusal =
   'keyMissing' | 'peerKeyMissing' | 'codeNotYours' | 'deviceStorageFailed';
 
+type SupportRefusal =
+  'caseClosed' | 'caseFull' | 'tooManyCases' | 'tooLateToReport';
+
 type VerificationRefusal =
   | 'documentType'
   | 'documentTooLarge'
@@ -113,6 +116,7 @@ export type RefusalCode =
   | PrivacyRefusal
   | RecordRefusal
   | SealingRefusal
+  | SupportRefusal
   | VerificationRefusal;
 
 /** An expected no. It carries a code and never any of the user's text. */

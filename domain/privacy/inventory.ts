@@ -115,7 +115,13 @@ const INVENTORY = {
   supportCases: {
     owner: 'userId',
     export: true,
-    omit: ['encryptedText', 'announced'],
+    omit: ['encryptedText', 'encryptedNote', 'announced'],
+    purge: 'delete',
+  },
+  caseMessages: {
+    owner: 'userId',
+    export: true,
+    omit: ['encryptedText', 'staff'],
     purge: 'delete',
   },
   checkIns: {

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {TURN_MAX} from '../assistant/chat';
 import {idSchema} from '../core/id';
+import type {Currency} from '../core/money';
 import {defineCall} from '../core/serverCall';
 import {typedText} from '../core/text';
 
@@ -20,20 +21,130 @@ export const PATIENT_REASONS = [
 export type ReplyReason = (typeof REPLY_REASONS)[number];
 export type PatientReason = (typeof PATIENT_REASONS)[number];
 
-/** What a case is about. `aboutId` is the other person in it, who is never told. */
+export const PROBLEM_REASONS = [
+  'callFailed',
+  'otherAbsent',
+  'cutShort',
+  'wronglyAbsent',
+  'conduct',
+  'wrongCharge',
+  'refundMissing',
+  'notPaid',
+  'other',
+] as const;
+export type ProblemReason = (typeof PROBLEM_REASONS)[number];
+
+export const QUESTION_REASONS = [
+  'paying',
+  'cancelling',
+  'call',
+  'privacy',
+  'access',
+  'other',
+] as const;
+export type QuestionReason = (typeof QUESTION_REASONS)[number];
+
+/**
+ * What a case is about. `aboutId` is the other person in it, who knows nothing
+ * of it until staff ask them. A case with a `bookingId` holds that session's
+ * share while it is open.
+ */
 export type CaseSubject =
+  | {kind: 'problem'; reason: ProblemReason; aboutId: string; bookingId: string}
+  | {
+      kind: 'question';
+      reason: QuestionReason;
+      aboutId: null;
+      /** The writer's closed case that this one carries on. */
+      followsId?: string;
+    }
   | {kind: 'flaggedReply'; reason: ReplyReason; aboutId: null}
-  | {kind: 'reportedPatient'; reason: PatientReason; aboutId: string};
+  | {kind: 'reportedPatient'; reason: PatientReason; aboutId: string}
+  | SystemSubject;
+
+/** The server opens these by itself. */
+export type SystemSubject =
+  | {
+      kind: 'failedRefund' | 'dispute';
+      reason: null;
+      aboutId: string;
+      bookingId: string;
+    }
+  | {kind: 'bouncedTransfer'; reason: null; aboutId: null; payoutId: string};
+
+export type CaseKind = CaseSubject['kind'];
+
+/** Staff talk with each party apart, and neither sees the other's words. */
+export const CASE_PARTIES = ['opener', 'other'] as const;
+export type CaseParty = (typeof CASE_PARTIES)[number];
+
+export type Author = 'person' | 'staff';
+
+/** One party's messages with staff, in summary. The opening text is not one of them. */
+export interface Conversation {
+  count: number;
+  startedAt: number;
+  lastAt: number;
+  lastFrom: Author;
+}
+
+/** How a case ends when no money moves. One that is `resolved` was put right in another way, or by itself. */
+export const PLAIN_OUTCOMES = ['answered', 'declined', 'resolved'] as const;
+export type PlainOutcome = (typeof PLAIN_OUTCOMES)[number];
+
+export type CaseResult =
+  | {outcome: PlainOutcome}
+  | {
+      outcome: 'remedied';
+      currency: Currency;
+      /** To the patient's card. */
+      refundMinor: number;
+      /** To the therapist, at the operator's cost. */
+      coverMinor: number;
+      retryRefund: boolean;
+    };
 
 /** `supportCases/{id}`: something that one of the operator's people has to look at. */
 export type SupportCase = CaseSubject & {
   id: string;
-  /** Who opened it. */
-  userId: string;
+  /** Who opened it, or whose money a system case concerns. Null for a visitor. */
+  userId: string | null;
   status: 'open' | 'closed';
   createdAt: number;
   closedAt: number | null;
+  takenBy?: {id: string; name: string; at: number} | null;
+  conversations?: Partial<Record<CaseParty, Conversation>>;
+  /** The people who find it among their own cases. */
+  shownTo?: string[];
+  /** When staff last wrote to a party or decided, until that party has seen it. */
+  unreadAt?: Partial<Record<CaseParty, number | null>>;
+  result?: CaseResult;
+  /** Null when the server or an operator's command closed it. */
+  decidedBy?: {id: string; name: string} | null;
 };
+
+export const personOf = (
+  {userId, aboutId}: SupportCase,
+  party: CaseParty,
+): string | null => (party === 'opener' ? userId : aboutId);
+
+/** Whether that party knows of the case. A visitor always does. */
+export function isShownTo(found: SupportCase, party: CaseParty): boolean {
+  const id = personOf(found, party);
+  return id ? Boolean(found.shownTo?.includes(id)) : party === 'opener';
+}
+
+export const bookingIdOf = (subject: CaseSubject): string | null =>
+  'bookingId' in subject ? subject.bookingId : null;
+
+export const isSystemCase = ({reason}: Pick<CaseSubject, 'reason'>): boolean =>
+  reason === null;
+
+/** Whether the last word in any conversation, or the opening, is still unanswered. */
+export const awaitsStaff = ({status, conversations = {}}: SupportCase) =>
+  status === 'open' &&
+  (Object.keys(conversations).length === 0 ||
+    Object.values(conversations).some(({lastFrom}) => lastFrom === 'person'));
 
 export const flagReplyCall = defineCall()({
   name: 'flagReply',

@@ -146,6 +146,7 @@ export const QUERIES = {
     'waitingList: +dueAt',
   ],
   'functions/src/support/announceCases.ts': ['supportCases: announced'],
+  'functions/src/support/messages.ts': ['caseMessages: caseId party'],
   'functions/src/support/commands.ts': ['supportCases: status +createdAt'],
   'functions/src/verification/applyRevision.ts': [
     'therapistProfiles: unsettled',

@@ -31,6 +31,7 @@ import type {
   TakenInterval,
 } from '../../../domain/scheduling/schedule';
 import type {WaitingEntry} from '../../../domain/scheduling/waitingList';
+import type {CaseMessage} from '../../../domain/support/caseMessage';
 import type {SupportCase} from '../../../domain/support/supportCase';
 import type {
   AuditEntry,
@@ -201,10 +202,18 @@ export const reports = defineCollection<StoredReport>('reports');
 
 // Support
 
-/** A case is `announced` once the operator has been mailed about it. */
-export const supportCases = defineCollection<
-  SupportCase & {encryptedText: Buffer; announced: boolean}
->('supportCases');
+/** A case is `announced` once the operator has been mailed about it. A purge removes its texts. */
+export type StoredCase = SupportCase & {
+  encryptedText?: Buffer;
+  encryptedNote?: Buffer;
+  announced: boolean;
+};
+
+export const supportCases = defineCollection<StoredCase>('supportCases');
+
+export const caseMessages = defineCollection<
+  CaseMessage & {encryptedText: Buffer}
+>('caseMessages');
 
 // Privacy
 

@@ -1,19 +1,19 @@
-import type {Transaction} from 'firebase-admin/firestore';
+import type {Transaction, WriteBatch} from 'firebase-admin/firestore';
 import {auditLog} from '../collections';
 import type {AuditAction, AuditEntry} from '../collections/documents';
 import type {Context} from './context';
 
 export const OPERATOR = 'operator';
 
-/** With a transaction, the entry and the change that it records are written together or not at all. */
+/** With a transaction or a batch, the entry and the change that it records are written together or not at all. */
 export async function audit<Done extends AuditAction>(
   {db, now}: Context,
   event: Omit<AuditEntry<Done>, 'at'>,
-  transaction?: Transaction,
+  together?: Transaction | WriteBatch,
 ): Promise<void> {
   const reference = auditLog(db).doc();
   const entry = {...event, at: now()};
-  await (transaction?.create(reference, entry) ?? reference.create(entry));
+  await (together?.create(reference, entry) ?? reference.create(entry));
 }
 
 /** The latest entries of one kind about an account. */

@@ -13,6 +13,7 @@ export interface EncryptedFields {
  */
 export const ENCRYPTED_FIELDS: Record<string, EncryptedFields> = {
   calendarTokens: {fields: ['encrypted']},
+  caseMessages: {fields: ['encryptedText']},
   chunks: {fields: ['encrypted']},
   creditors: {fields: ['encryptedContact']},
   keyProofs: {fields: ['encrypted']},
@@ -21,5 +22,5 @@ export const ENCRYPTED_FIELDS: Record<string, EncryptedFields> = {
     fields: ['encryptedAccount'],
     copiedFrom: ({therapistId}) => `payoutDetails/${therapistId}`,
   },
-  supportCases: {fields: ['encryptedText']},
+  supportCases: {fields: ['encryptedText', 'encryptedNote']},
 };

@@ -10,7 +10,7 @@ import {collectionNamed, threads} from '../collections';
 import {audit} from '../core/auditLog';
 import {handle} from '../core/endpoint';
 import {decryptBankAccount} from '../payments/earnings/payoutDetails';
-import {caseTextOf} from '../support/openCase';
+import {textOf} from '../support/storedCase';
 import {exportable} from './exportable';
 import {ownedBy, pageOf} from './owned';
 
@@ -44,8 +44,8 @@ export const readExportPage = handle(
         fields.account =
           decryptBankAccount(context, caller.id, fields.encryptedAccount) ??
           null;
-      } else if (section === 'supportCases') {
-        fields.text = caseTextOf(context, document);
+      } else if (section === 'supportCases' || section === 'caseMessages') {
+        fields.text = textOf(context, document);
       }
       for (const [name, value] of Object.entries(fields)) {
         fields[name] = value instanceof Timestamp ? value.toMillis() : value;

@@ -4,12 +4,13 @@ import {supportCases, users} from '../collections';
 import type {Command} from '../core/area';
 import {audit, OPERATOR} from '../core/auditLog';
 import type {Context} from '../core/context';
-import {caseTextOf} from './openCase';
+import {closeCase} from './closeCase';
+import {auditSubjectOf, textOf} from './storedCase';
 
 const MOST_LISTED = 200;
 
 const headingOf = ({id, createdAt, kind, reason, status}: SupportCase) =>
-  `${id} ${new Date(createdAt).toISOString()} ${kind}: ${reason} (${status})`;
+  `${id} ${new Date(createdAt).toISOString()} ${kind}${reason ? `: ${reason}` : ''} (${status})`;
 
 /** A terminal would obey the control characters in someone's text. */
 const printable = (text: string) => text.replace(/(?!\n)\p{Cc}/gu, ' ');
@@ -23,14 +24,14 @@ async function caseNamed({db}: Context, [typed]: string[]) {
   }
   const byOperator = {
     actorId: OPERATOR,
-    subjectId: found.userId,
+    subjectId: auditSubjectOf(found),
     details: {caseId: found.id},
   };
   return {stored, found, byOperator};
 }
 
-async function contactOf({db}: Context, id: string) {
-  const user = (await users(db).doc(id).get()).data();
+async function contactOf({db}: Context, id: string | null) {
+  const user = id && (await users(db).doc(id).get()).data();
   return user ? `${user.displayName} <${user.email}>` : 'a purged account';
 }
 
@@ -61,28 +62,25 @@ export const readCase: Command = {
           `About: ${await contactOf(context, found.aboutId)}`,
         ]
       : [];
-    const text = caseTextOf(context, stored) ?? 'Its text does not open.';
+    const text = textOf(context, stored) ?? 'Its text does not open.';
     return printable(
       [headingOf(found), ...people, '', text || 'No text was sent.'].join('\n'),
     );
   },
 };
 
-export const closeCase: Command = {
+export const closeCaseCommand: Command = {
   name: 'close-case',
   usage: '<case id>',
   async run(context, args) {
-    const {db, now} = context;
-    const {stored, found, byOperator} = await caseNamed(context, args);
+    const {found, byOperator} = await caseNamed(context, args);
     if (found.status === 'open') {
-      await db.runTransaction(transaction => {
-        transaction.update(stored.ref, {status: 'closed', closedAt: now()});
-        return audit(
-          context,
-          {action: 'caseClosed', ...byOperator},
-          transaction,
-        );
-      });
+      await closeCase(
+        context,
+        found.id,
+        {outcome: 'resolved', staff: null},
+        batch => audit(context, {action: 'caseClosed', ...byOperator}, batch),
+      );
     }
     return `${found.id} is closed.`;
   },

@@ -1,10 +1,10 @@
 import type {Area} from '../core/area';
 import {announceCases} from './announceCases';
-import {closeCase, listCases, readCase} from './commands';
-import {flagReply, reportPatient} from './openCase';
+import {closeCaseCommand, listCases, readCase} from './commands';
+import {flagReply, reportPatient} from './reports';
 
 export const support: Area = {
   endpoints: [flagReply, reportPatient],
   jobs: [announceCases],
-  commands: [listCases, readCase, closeCase],
+  commands: [listCases, readCase, closeCaseCommand],
 };

@@ -1,72 +1,68 @@
-import {createHash} from 'node:crypto';
-import type {DocumentSnapshot} from 'firebase-admin/firestore';
-import {threadIdOf} from '../../../domain/messages/thread';
-import {Refusal} from '../../../domain/refusal';
+import type {WriteBatch} from 'firebase-admin/firestore';
 import {
-  flagReplyCall,
-  reportPatientCall,
+  bookingIdOf,
+  isSystemCase,
   type CaseSubject,
+  type SystemSubject,
 } from '../../../domain/support/supportCase';
-import {supportCases, threads} from '../collections';
+import {supportCases} from '../collections';
+import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
-import {decrypt, encrypt} from '../core/encryption';
-import {handle} from '../core/endpoint';
-import {unlessDamaged} from '../core/failures';
+import {withholdShare} from '../payments/earnings/casePayments';
+import {encryptText, findCase, idFrom} from './storedCase';
 
-/** Null when no server key opens it. */
-export function caseTextOf({settings}: Context, stored: DocumentSnapshot) {
-  const {path} = stored.ref;
-  const [text = null] = unlessDamaged(path, () =>
-    decrypt(settings, path, stored.get('encryptedText')).toString(),
-  );
-  return text;
+export interface Opening {
+  userId: string | null;
+  /** A person has one case of a kind for each occasion. */
+  occasion: string;
+  subject: CaseSubject;
+  text: string;
 }
 
-/** A person has one case for each `occasion`, and what they sent last stands. */
-async function openCase(
-  {db, now, settings}: Context,
-  {userId, occasion, text}: Record<'userId' | 'occasion' | 'text', string>,
-  subject: CaseSubject,
-): Promise<null> {
-  const id = createHash('sha256')
-    .update([userId, subject.kind, occasion].join('/'))
-    .digest('hex')
-    .slice(0, 20);
+export const caseIdOf = (
+  userId: string | null,
+  kind: CaseSubject['kind'],
+  occasion: string,
+): string => idFrom(userId ?? '', kind, occasion);
+
+/** A batch that opens the case and withholds its session's share, or does neither. */
+export async function draftCase(
+  context: Context,
+  {userId, occasion, subject, text}: Opening,
+): Promise<WriteBatch> {
+  const {db, now} = context;
+  const id = caseIdOf(userId, subject.kind, occasion);
   const reference = supportCases(db).doc(id);
-  await reference.set({
+  const batch = db.batch().create(reference, {
     ...subject,
     id,
     userId,
     status: 'open',
     createdAt: now(),
     closedAt: null,
-    encryptedText: encrypt(settings, reference.path, Buffer.from(text)),
+    shownTo: userId && !isSystemCase(subject) ? [userId] : [],
+    encryptedText: encryptText(context, reference, text),
     announced: false,
   });
-  return null;
+  const paymentId = bookingIdOf(subject);
+  if (paymentId) {
+    await withholdShare(context, batch, {caseId: id, paymentId});
+  }
+  return batch;
 }
 
-export const flagReply = handle(
-  flagReplyCall,
-  (context, patient, {replyId, reason, text}) =>
-    openCase(
-      context,
-      {userId: patient.id, occasion: replyId, text},
-      {kind: 'flaggedReply', reason, aboutId: null},
-    ),
-);
-
-export const reportPatient = handle(
-  reportPatientCall,
-  async (context, therapist, {reportId, patientId, reason, text}) => {
-    const threadId = threadIdOf({therapistId: therapist.id, patientId});
-    if (!(await threads(context.db).doc(threadId).get()).exists) {
-      throw new Refusal('notFound');
+/**
+ * Opens a case once for each occasion, and returns its id. The person whom it
+ * concerns sees it only if staff write to them.
+ */
+export const openSystemCase = (
+  context: Context,
+  opening: {userId: string; occasion: string; subject: SystemSubject},
+): Promise<string> =>
+  retryOnConflict(async () => {
+    const id = caseIdOf(opening.userId, opening.subject.kind, opening.occasion);
+    if (!(await findCase(context, id))) {
+      await (await draftCase(context, {...opening, text: ''})).commit();
     }
-    return openCase(
-      context,
-      {userId: therapist.id, occasion: reportId, text},
-      {kind: 'reportedPatient', reason, aboutId: patientId},
-    );
-  },
-);
+    return id;
+  });

@@ -4,14 +4,11 @@ import {readExportPage} from '../../../functions/src/privacy/exportData';
 import {purgeAccounts} from '../../../functions/src/privacy/purge';
 import {announceCases} from '../../../functions/src/support/announceCases';
 import {
-  closeCase,
+  closeCaseCommand,
   listCases,
   readCase,
 } from '../../../functions/src/support/commands';
-import {
-  flagReply,
-  reportPatient,
-} from '../../../functions/src/support/openCase';
+import {flagReply, reportPatient} from '../../../functions/src/support/reports';
 import {storeNote} from '../../support/rights';
 import {START, worldPerTest} from '../../support/world';
 
@@ -57,7 +54,7 @@ test('the operator lists, reads and closes a case, on the record', async () => {
     `About: Elena Paz <${ana.email}>\n\nMe insultó\n [2Jdos veces`,
   );
   for (const {id} of [flagged, reported, reported]) {
-    await run(closeCase, id);
+    await run(closeCaseCommand, id);
   }
 
   expect(await run(listCases)).toBe('No case is open.');
