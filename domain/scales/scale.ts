@@ -1,12 +1,24 @@
-import {z} from 'zod';
-import {LANGUAGES} from '../core/language';
-import {formSchema} from '../forms/form';
+import type {Language} from '../core/language';
+import type {Form} from '../forms/form';
+
+/** The most that can be loaded, counting each language. A phone fetches them all. */
+export const MOST_SCALES = 60;
 
 /** A scale in one language, as the operator loaded it. */
-export const scaleSchema = z.object({
-  id: z.string(),
-  language: z.enum(LANGUAGES),
-  form: formSchema,
-});
+export interface Scale {
+  language: Language;
+  form: Form;
+}
 
-export type Scale = z.infer<typeof scaleSchema>;
+/** Each scale's wordings, the one in this language first, in the order of their titles. */
+export function byScale(scales: Scale[], language: Language): Scale[][] {
+  const isOwn = (scale: Scale) => Number(scale.language === language);
+  const wordings = new Map<string | undefined, Scale[]>();
+  for (const scale of [...scales].sort(
+    (a, b) => isOwn(b) - isOwn(a) || a.form.title.localeCompare(b.form.title),
+  )) {
+    const {scaleId} = scale.form;
+    wordings.set(scaleId, [...(wordings.get(scaleId) ?? []), scale]);
+  }
+  return [...wordings.values()];
+}

@@ -53,6 +53,7 @@ export * as review from './verification/review';
 export * as risk from './safety/risk';
 export * as safetyPlan from './safety/safetyPlan';
 export * as savedCard from './payments/savedCard';
+export * as scales from './scales';
 export * as sealing from './sealing';
 export * as sessions from './booking/sessions';
 export * as settings from './settings';

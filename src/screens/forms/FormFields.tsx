@@ -1,6 +1,8 @@
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   hasOptions,
+  isRiskAnswer,
   sectionsOf,
   type Answer,
   type Answers,
@@ -9,6 +11,7 @@ import {
 import {Column} from '../../components/Layout';
 import {Section} from '../../components/Section';
 import {OptionsField} from './OptionsField';
+import {RiskAnswerCard} from './RiskAnswerCard';
 import {TypedField} from './TypedField';
 import {useAnswerReader} from './useAnswerReader';
 
@@ -51,7 +54,10 @@ export function FormFields({
       },
     };
     return hasOptions(question) ? (
-      <OptionsField key={id} {...field} />
+      <Fragment key={id}>
+        <OptionsField {...field} />
+        <RiskAnswerCard isRisk={isRiskAnswer(question, answers[id])} />
+      </Fragment>
     ) : (
       <TypedField
         key={id}

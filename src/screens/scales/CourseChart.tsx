@@ -1,0 +1,116 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {LineChart} from 'react-native-chart-kit/v2';
+import {Circle, G, Text as SvgText} from 'react-native-svg';
+import {hasTotal, type Course} from '../../../domain/scales/course';
+import type {BandName} from '../../../domain/scales/instruments';
+import {useTheme, type Tone} from '../../context/ThemeContext';
+import {useChartTheme} from '../../hooks/useChartTheme';
+import {useFormat} from '../../hooks/useFormat';
+import {useScoreWords} from './useScoreWords';
+
+const HEIGHT = 170;
+/** More totals than this would crowd their figures on a small phone. */
+const MOST_CHARTED = 10;
+
+/** Neighbours of one tone differ in strength. */
+const BAND_LOOKS: Record<BandName, {tone: Tone; opacity: number}> = {
+  minimal: {tone: 'success', opacity: 0.9},
+  mild: {tone: 'success', opacity: 0.45},
+  moderate: {tone: 'warning', opacity: 0.8},
+  moderatelySevere: {tone: 'danger', opacity: 0.55},
+  severe: {tone: 'danger', opacity: 1},
+};
+
+interface CourseChartProps {
+  course: Course;
+  /** Only the line, for the patient: no figure, band or mark that could read as a verdict. */
+  plain?: boolean;
+}
+
+/** The latest totals, over the scale's bands. A ring marks a change that counts. */
+export function CourseChart({course, plain = false}: CourseChartProps) {
+  const {colors, tones, fonts} = useTheme();
+  const chartTheme = useChartTheme();
+  const format = useFormat();
+  const {number} = useScoreWords();
+  const [width, setWidth] = useState(0);
+  const totals = course.measurements.filter(hasTotal).slice(-MOST_CHARTED);
+  const {min, max} = course.range;
+  const bands = (!plain && course.instrument?.bands) || [];
+  // Room for the highest total's figure.
+  const top = max + (max - min) / 7;
+
+  function dotAt(x: number, y: number, at: number) {
+    const one = totals[at];
+    const isMarked = !plain && one?.changedFrom;
+    const color = !plain && one?.risk ? colors.crisis : colors.primary;
+    return (
+      <G key={at}>
+        {isMarked && (
+          <Circle
+            cx={x}
+            cy={y}
+            r={7.5}
+            fill={colors.card}
+            stroke={color}
+            strokeWidth={1.5}
+          />
+        )}
+        <Circle cx={x} cy={y} r={4} fill={color} />
+        {one && !plain && (
+          <SvgText
+            x={x}
+            y={y - (isMarked ? 12 : 9)}
+            textAnchor="middle"
+            fontFamily={fonts.semibold}
+            fontSize={12}
+            fill={colors.text}>
+            {number(one.total)}
+          </SvgText>
+        )}
+      </G>
+    );
+  }
+
+  return (
+    <View
+      aria-hidden
+      testID="course-chart"
+      style={styles.chart}
+      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
+      {width > 0 && (
+        <LineChart
+          data={totals.map(({total}, place) => ({
+            // Two answers on one day are two points.
+            place: `${place}`,
+            total,
+          }))}
+          xKey="place"
+          yKey="total"
+          width={width}
+          height={HEIGHT}
+          yDomain={[min, top]}
+          yAxisLabelWidth={0}
+          formatYLabel={() => ''}
+          formatXLabel={place =>
+            format.date(totals[Number(place)]?.at ?? 0, 'withoutYear')
+          }
+          labelStrategy="skip"
+          referenceBands={bands.map(({name, from}, at) => ({
+            y1: Math.max(min, from - 0.5),
+            y2: (bands[at + 1]?.from ?? top + 0.5) - 0.5,
+            color: tones[BAND_LOOKS[name].tone].fill,
+            opacity: BAND_LOOKS[name].opacity,
+          }))}
+          showHorizontalGridLines={bands.length === 0}
+          renderDot={({x, y, dataIndex}) => dotAt(x, y, dataIndex)}
+          legend={false}
+          theme={chartTheme}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({chart: {height: HEIGHT}});

@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import type {FilledForm} from '../../../domain/forms/form';
+import {
+  courseIdOf,
+  coursesOf,
+  trendOf,
+  type Course,
+  type SentForm,
+} from '../../../domain/scales/course';
+import {Card} from '../../components/Card';
+import {Text} from '../../components/Text';
+import {useFormat} from '../../hooks/useFormat';
+import {CrisisCard} from '../safety/crisis/CrisisCard';
+import {CourseChart} from './CourseChart';
+
+interface ScaleResultProps {
+  /** The answers that are on screen. */
+  filled: SentForm;
+  /** Whatever the patient has sent to this therapist, with or without those. */
+  sent: SentForm[];
+}
+
+/** Good news is not told beside a risk answer, nor any news about a scale that does not say which way is better. */
+function newsOf(course: Course) {
+  const latest = course.measurements[course.measurements.length - 1];
+  const trend = trendOf(course);
+  if (latest?.risk) {
+    return 'risk';
+  }
+  if (latest?.total === null) {
+    return 'skipped';
+  }
+  if (!trend?.from) {
+    return 'first';
+  }
+  return course.instrument ? (trend.moved ?? 'steady') : 'unread';
+}
+
+const isSameScale = (one: FilledForm, other: FilledForm) =>
+  courseIdOf(one.form) === courseIdOf(other.form);
+
+/** A patient's own course up to these answers, in plain words. It names no band and no condition. */
+export function ScaleResult({filled, sent}: ScaleResultProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [course] = coursesOf([
+    filled,
+    ...sent.filter(
+      one => one.sentAt < filled.sentAt && isSameScale(one, filled),
+    ),
+  ]);
+  if (!course) {
+    return null;
+  }
+  const news = newsOf(course);
+  const from = trendOf(course)?.from;
+
+  return (
+    <>
+      {news === 'risk' && <CrisisCard />}
+      <Card role="group" aria-label={t('scales.own.title')}>
+        <Text variant="strong">{t('scales.own.title')}</Text>
+        <Text>
+          {t(`scales.own.${news}`, {
+            date: from ? format.date(from.at, 'short') : '',
+          })}
+        </Text>
+        {from && news !== 'risk' && <CourseChart course={course} plain />}
+        <Text variant="small" color="muted">
+          {t('scales.own.noDiagnosis')}
+        </Text>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useTranslation} from 'react-i18next';
+import type {FilledForm} from '../../../domain/forms/form';
+import {isScale, scoreAnswers} from '../../../domain/scales/score';
+import {Row} from '../../components/Layout';
+import {Tag} from '../../components/Tag';
+import {useScoreWords} from './useScoreWords';
+
+/** A scale's total, its band and any risk, for the therapist. Any other form has none. */
+export function ScoreTags({filled}: {filled: FilledForm}) {
+  const {t} = useTranslation();
+  const words = useScoreWords();
+  const {total, risk} = scoreAnswers(filled.form, filled.answers);
+
+  return isScale(filled.form) ? (
+    <Row wrap gap={6}>
+      <Tag
+        tone={total === null ? 'neutral' : 'info'}
+        label={words.score(filled)}
+      />
+      {risk && (
+        <Tag tone="danger" icon={TriangleAlert} label={t('scales.risk')} />
+      )}
+    </Row>
+  ) : null;
+}
