@@ -138,6 +138,11 @@ service cloud.firestore {
       allow get: if true;
     }
 
+    // Only as a list: fetching one would tell the operator which scale is given.
+    match /scales/{scaleId} {
+      allow list: if hasRole('therapist');
+    }
+
     match /invitations/{code} {
       allow list: if isUser(resource.data.therapistId);
     }

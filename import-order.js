@@ -15,6 +15,7 @@ const ORDER = {
   'domain/intake': 'text .',
   'domain/notices': 'text .',
   'domain/tasks': 'text .',
+  'domain/scales': '. fhir',
   'domain/safety/detection': 'rules classifier en es pt .',
 
   'functions/src': `collections core gateways account assistant scheduling
@@ -30,7 +31,7 @@ const ORDER = {
   'src/i18n/text': `account booking desk directory home patients payments privacy
     safety scheduling verification .`,
   'src/services': `device core sync sealing messages scheduling directory payments
-    booking plans call patients record safety tasks intake notices verification
+    booking plans call patients record safety scales tasks intake notices verification
     privacy account`,
   'src/screens': `account sealing support safety forms scales intake tasks scheduling directory
     payments booking plans messages journal record assistant verification patients

@@ -163,6 +163,7 @@ const INVENTORY = {
   signInCodes: {export: false, purge: 'goneBefore'},
   directory: {export: false, purge: 'goneBefore'},
   rates: {export: false, purge: 'keep'},
+  scales: {export: false, purge: 'keep'},
   payoutBatches: {export: false, purge: 'keep'},
   receiptSeries: {export: false, purge: 'keep'},
   keyProofs: {export: false, purge: 'keep'},

@@ -24,6 +24,7 @@ import type {Payment} from '../../../domain/payments/payment';
 import type {SavedCard} from '../../../domain/payments/savedCard';
 import type {CarePlan} from '../../../domain/plans/plan';
 import type {CollectionName} from '../../../domain/privacy/inventory';
+import type {Scale} from '../../../domain/scales/scale';
 import type {Availability} from '../../../domain/scheduling/availability';
 import type {CalendarLink} from '../../../domain/scheduling/calendar/link';
 import type {
@@ -91,6 +92,11 @@ export const questionnaireResponses = defineCollection<QuestionnaireResponse>(
 export const savedMatches = defineCollection<SavedMatches>('matches');
 
 export const rateTables = defineCollection<Rates>('rates');
+
+// Scales
+
+/** `scales/{scaleId}_{language}` */
+export const scales = defineCollection<Scale>('scales');
 
 // Scheduling
 
