@@ -3,6 +3,7 @@ import type {Booking} from '../../domain/booking/booking';
 import type {Outcome} from '../../domain/booking/outcome';
 import {DAY, HOUR} from '../../domain/core/time';
 import {addMonths} from '../../domain/payments/earnings/ledger';
+import {earnedShareOf} from '../../domain/payments/earnings/withheld';
 import type {CarePlan} from '../../domain/plans/plan';
 import {cancellationBy} from '../../functions/src/booking/cancel';
 import {draftBooking} from '../../functions/src/booking/draftBooking';
@@ -53,7 +54,7 @@ function endingOf(booking: Booking, turn: number) {
 }
 
 async function storeEnded(
-  {db}: Context,
+  {db, settings}: Context,
   drafts: Draft[],
   receipts: Map<number, number>,
 ) {
@@ -82,7 +83,10 @@ async function storeEnded(
         settleAt: null,
         ...(refund
           ? {status: 'refunded', refund: {status: 'succeeded', attempt: 1}}
-          : {status: 'succeeded', share: 'owed'}),
+          : {
+              status: 'succeeded',
+              ...earnedShareOf(payment, settings.PAYOUT_DELAY_HOURS),
+            }),
       },
       batch,
     ).create(bookings(db).doc(booking.id), booking);
@@ -129,7 +133,7 @@ export async function storePastSessions(
   for (const month of new Set(drafts.map(({payment}) => payment.month))) {
     const ofMonth = drafts.filter(({payment}) => payment.month === month);
     ended.push(...(await storeEnded(context, ofMonth, receipts)));
-    const payday = Date.parse(addMonths(month, 1)) + 3 * DAY;
+    const payday = Date.parse(addMonths(month, 1)) + 4 * DAY;
     if (payday < context.now()) {
       await gatherBatch(asOf(context, payday), month);
       await markPayouts.run(asOf(context, payday), [month, 'paid']);

@@ -5,6 +5,7 @@ import type {Context} from '../../functions/src/core/context';
 import {factsOf} from '../../functions/src/core/log';
 import {Fault, type Check} from './check';
 import {auth, firestore, serverKey} from './firebase';
+import {payoutDelay} from './payouts';
 import {currencies, processor, savedCards, webhook} from './processor';
 import {exchangeRates} from './rates';
 import {relay} from './relay';
@@ -18,6 +19,7 @@ const CHECKS = [
   currencies,
   savedCards,
   webhook,
+  payoutDelay,
   mail,
   calendar,
   model,

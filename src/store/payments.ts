@@ -10,6 +10,7 @@ import {
   watchEarnings,
   watchOwed,
   watchPayouts,
+  watchWithheld,
 } from '../services/payments/earnings';
 import {
   watchPayment,
@@ -31,6 +32,7 @@ export const {
   useGiveBackMutation,
   useEarningsQuery,
   useOwedQuery,
+  useWithheldQuery,
   usePayoutsQuery,
   useReadReceiptMutation,
   usePayoutDetailsQuery,
@@ -59,6 +61,7 @@ export const {
     ),
     earnings: build.query(live(watchEarnings)),
     owed: build.query(live(watchOwed)),
+    withheld: build.query(live(watchWithheld)),
     payouts: build.query(live(watchPayouts)),
     readReceipt: build.mutation(fromServer(readReceiptCall)),
     payoutDetails: build.query({

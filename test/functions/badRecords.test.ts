@@ -20,7 +20,7 @@ import {sweepProfiles} from '../../functions/src/verification/applyRevision';
 import {calendarPerTest} from '../support/calendar';
 import {continuingIn} from '../support/continuing';
 import {BANK_ACCOUNT, payingIn} from '../support/paying';
-import {gatherIn} from '../support/payouts';
+import {gatherOnPayday} from '../support/payouts';
 import {suspend} from '../support/suspension';
 import {START, worldPerTest} from '../support/world';
 
@@ -54,7 +54,7 @@ describe('a bank account that cannot be decrypted', () => {
 
   test('stops no other payout, and its owner can export, replace it and be paid', async () => {
     await damage(`payoutDetails/${sara.id}`, DAMAGED);
-    expect(await gatherIn(world, 'a')).toMatchObject({
+    expect(await gatherOnPayday(world, 'a')).toMatchObject({
       rows: [{holder: 'Noa Ríos'}],
       printed: expect.stringMatching(/Sara Quintero .* SERVER_KEY/),
     });
@@ -70,16 +70,16 @@ describe('a bank account that cannot be decrypted', () => {
       }),
     ).toMatchObject({documents: [{account: null}]});
     await world.call(savePayoutDetails, sara, BANK_ACCOUNT);
-    expect((await gatherIn(world, 'b')).rows).toMatchObject([
+    expect((await gatherOnPayday(world, 'b')).rows).toMatchObject([
       {holder: 'Sara Quintero'},
     ]);
   });
 
   test('in a gathered transfer is left out of the file, and so is not marked paid with the rest', async () => {
-    const [lost, kept] = (await gatherIn(world, 'a')).rows;
+    const [lost, kept] = (await gatherOnPayday(world, 'a')).rows;
     await damage(`payouts/${lost.reference}`, DAMAGED);
 
-    expect(await gatherIn(world, 'a')).toMatchObject({
+    expect(await gatherOnPayday(world, 'a')).toMatchObject({
       rows: [kept],
       printed: expect.stringMatching(`${lost.reference} .* not in the file`),
     });
@@ -91,7 +91,7 @@ describe('a bank account that cannot be decrypted', () => {
   });
 
   test('is like any damaged transfer: the others are marked', async () => {
-    const [broken] = (await gatherIn(world, 'a')).rows;
+    const [broken] = (await gatherOnPayday(world, 'a')).rows;
     await damage(`payouts/${broken.reference}`, {paymentIds: null});
 
     await expect(markPayouts.run(world.context, ['a', 'paid'])).rejects.toThrow(

@@ -8,12 +8,13 @@ import {googleCalendar} from '../../functions/src/gateways/googleCalendar';
 import {proveKey} from '../../functions/src/migrations/keyInUse';
 import {paymentWebhook} from '../../functions/src/payments/charges/webhook';
 import {doctor} from '../../scripts/doctor';
+import {payoutDelay} from '../../scripts/doctor/payouts';
 import {WEBHOOK_EVENTS} from '../../scripts/doctor/processor';
 import {SLOT, calendarPerTest} from '../support/calendar';
 import {payingIn} from '../support/paying';
 import {startRelay} from '../support/relayStandIn';
 import {text} from '../support/sources';
-import {worldPerTest} from '../support/world';
+import {START, worldPerTest} from '../support/world';
 
 jest.mock('firebase-functions/logger');
 
@@ -160,7 +161,7 @@ test('doctor passes a sound service, and leaves only a mail behind', async () =>
   const report = await doctor.run(world.context);
 
   expect(report.match(/(?<=^✓ )[^:]+/gm).join()).toBe(
-    'Firestore,Auth,Server key,Card processor,Currencies,Saved cards,Webhook,Mail,Calendar,Model,Relay,Exchange rates',
+    'Firestore,Auth,Server key,Card processor,Currencies,Saved cards,Webhook,Payout delay,Mail,Calendar,Model,Relay,Exchange rates',
   );
   expect(report).toContain('trying its API takes a linked calendar');
   expect(world.standIns.mail.state.inbox).toMatchObject([
@@ -175,6 +176,22 @@ test('doctor reports stale exchange rates', async () => {
 
   await expect(doctor.run(context)).rejects.toThrow(
     /✗ Exchange rates: .* 15 days ago.*\n.*set-rates/,
+  );
+});
+
+test('doctor reports a server that withholds shares for another time than the shell says', async () => {
+  const pay = payingIn(world);
+  const patient = await world.patient();
+  await pay.cancel(patient, await pay.book(patient, sara, START + 2 * HOUR));
+  world.clock.now += 3 * HOUR;
+  const shell = {
+    ...world.context,
+    settings: {...world.context.settings, PAYOUT_DELAY_HOURS: 24},
+  };
+
+  expect(await payoutDelay.run(world.context)).toContain('72 hours');
+  await expect(payoutDelay.run(shell)).rejects.toThrow(
+    'wait 72 hours, and this shell says 24',
   );
 });
 

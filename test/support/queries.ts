@@ -128,6 +128,7 @@ export const QUERIES = {
   'functions/src/privacy/creditors.ts': [
     'payments: patientId refund.status',
     'payments: therapistId dispute',
+    'payments: therapistId +openCases',
     'payouts: therapistId +markedAt',
   ],
   'functions/src/privacy/purge.ts': [
@@ -176,6 +177,8 @@ export const QUERIES = {
     'earnings: therapistId +owedMinor',
     'payouts: therapistId -createdAt',
     'payments: therapistId month',
+    'payments: therapistId +openCases',
+    'payments: therapistId +payableAt',
   ],
   'src/services/patients/invitations.ts': [
     'invitations: therapistId id',

@@ -27,7 +27,7 @@ export const NO_FIGURES = {
 export type Figures = typeof NO_FIGURES;
 export const FIGURE_NAMES = Object.keys(NO_FIGURES) as (keyof Figures)[];
 
-export type EarningsKey = Pick<Payment, 'therapistId' | 'month' | 'currency'>;
+type EarningsKey = Pick<Payment, 'therapistId' | 'month' | 'currency'>;
 
 /** `earnings/{id}`: the sum of `figuresOf` over one therapist's payments of one month and currency. */
 export interface MonthEarnings extends Omit<Figures, 'coveredMinor'> {
@@ -115,22 +115,6 @@ export function shareAfter(
 /** Whether a bank has yet to decide who gets money that we would keep. */
 export const isShareDisputed = (payment: Payment): boolean =>
   payment.dispute === 'open' && refundDueOf(payment) < payment.amountMinor;
-
-/** A share's state, as the therapist is told it. */
-export function shareStatusOf(payment: Payment) {
-  if (isTestMoney(payment)) {
-    return 'test';
-  }
-  if (isShareDisputed(payment)) {
-    return 'disputed';
-  }
-  if (balanceOf(payment) < 0) {
-    return 'overpaid';
-  }
-  return figuresOf(payment).sessions === 0
-    ? 'returned'
-    : (payment.share ?? 'upcoming');
-}
 
 /** `2027-02`, from a calendar date. */
 export const monthOf = (date: string): string => date.slice(0, 7);

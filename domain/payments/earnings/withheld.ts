@@ -1,10 +1,20 @@
 import {sessionEndOf} from '../../booking/booking';
+import type {Currency} from '../../core/money';
 import {HOUR} from '../../core/time';
-import type {Payment} from '../payment';
-import {balanceOf, type EarningsKey} from './ledger';
+import {isTestMoney, type Payment} from '../payment';
+import {balanceOf, earningsIdOf, type MonthEarnings} from './ledger';
 
 export const payableAtOf = (payment: Payment, delayHours: number): number =>
   sessionEndOf(payment) + delayHours * HOUR;
+
+/** What changes in a payment whose therapist has just earned it. */
+export const earnedShareOf = (
+  payment: Payment,
+  delayHours: number,
+): Pick<Payment, 'share' | 'payableAt'> =>
+  isTestMoney(payment)
+    ? {share: 'test'}
+    : {share: 'owed', payableAt: payableAtOf(payment, delayHours)};
 
 export type WithheldReason = 'case' | 'recent';
 
@@ -25,13 +35,42 @@ export function withheldReasonOf(
   return (payment.payableAt ?? 0) > now ? 'recent' : null;
 }
 
-/** The part of a month's `owedMinor` that these payments withhold. */
-export const withheldIn = (
-  {month, currency}: Omit<EarningsKey, 'therapistId'>,
+export interface WithheldShare {
+  payment: Payment;
+  reason: WithheldReason;
+  amountMinor: number;
+}
+
+/** Those that a case withholds come first, and then the soonest due. */
+export const withheldSharesIn = (
   payments: Payment[],
   now: number,
-): number =>
+): WithheldShare[] =>
   payments
-    .filter(payment => payment.month === month && payment.currency === currency)
-    .filter(payment => withheldReasonOf(payment, now))
-    .reduce((sum, payment) => sum + balanceOf(payment), 0);
+    .flatMap(payment => {
+      const reason = withheldReasonOf(payment, now);
+      return reason ? [{payment, reason, amountMinor: balanceOf(payment)}] : [];
+    })
+    .sort(
+      (a, b) =>
+        Number(b.reason === 'case') - Number(a.reason === 'case') ||
+        (a.payment.payableAt ?? 0) - (b.payment.payableAt ?? 0),
+    );
+
+export function totalsOf(shares: WithheldShare[]): [Currency, number][] {
+  const totals = new Map<Currency, number>();
+  for (const {payment, amountMinor} of shares) {
+    const {currency} = payment;
+    totals.set(currency, (totals.get(currency) ?? 0) + amountMinor);
+  }
+  return [...totals];
+}
+
+/** The part of a month's `owedMinor` that is withheld. */
+export const withheldIn = (
+  month: MonthEarnings,
+  shares: WithheldShare[],
+): number =>
+  shares
+    .filter(({payment}) => earningsIdOf(payment) === earningsIdOf(month))
+    .reduce((sum, {amountMinor}) => sum + amountMinor, 0);

@@ -1,9 +1,6 @@
 import {isFree, type Booking} from '../../../domain/booking/booking';
-import {
-  isTestMoney,
-  REFUND_OWED,
-  type Payment,
-} from '../../../domain/payments/payment';
+import {earnedShareOf} from '../../../domain/payments/earnings/withheld';
+import {REFUND_OWED, type Payment} from '../../../domain/payments/payment';
 import {Refusal} from '../../../domain/refusal';
 import {bookings} from '../collections';
 import {retryOnConflict} from '../core/conflicts';
@@ -25,7 +22,7 @@ export async function endSession(
   id: string,
   decide: (booking: Booking, payment: Payment) => SessionOutcome | null,
 ): Promise<void> {
-  const {db, now} = context;
+  const {db, settings, now} = context;
   const owesRefund = await retryOnConflict(async () => {
     const stored = await bookings(db).doc(id).get();
     const booking = stored.data();
@@ -38,13 +35,14 @@ export async function endSession(
       return read.payment.refund?.status === 'owed';
     }
 
-    const share = isTestMoney(read.payment) ? 'test' : 'owed';
     const batch = isFree(booking)
       ? db.batch()
       : changePayment(
           db,
           read,
-          outcome.refund ? {refund: REFUND_OWED, settleAt: now()} : {share},
+          outcome.refund
+            ? {refund: REFUND_OWED, settleAt: now()}
+            : earnedShareOf(read.payment, settings.PAYOUT_DELAY_HOURS),
         );
     const lastUpdateTime = stored.updateTime;
     await writeOutcome(context, batch, {booking, lastUpdateTime}, outcome);

@@ -1,4 +1,6 @@
+import type {z} from 'zod';
 import {REQUIRED_CONSENTS} from '../../../domain/account/consent';
+import type {User} from '../../../domain/account/user';
 import {sideOf, type Side} from '../../../domain/booking/booking';
 import {
   acceptPlanCall,
@@ -15,6 +17,7 @@ import {
 import {Refusal} from '../../../domain/refusal';
 import {requireConsents} from '../account/consents';
 import {requireInMarket} from '../account/market';
+import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {
   readPatientSchedule,
@@ -66,43 +69,49 @@ export const acceptPlan = handle(
 );
 
 /** For an unpaid hour. A paid one is a session, and is cancelled on a session's terms. */
-export const skipPlanHour = handle(
-  skipPlanHourCall,
-  async (context, caller, {planId, at}) => {
-    await changePlan(context, planId, (plan, availability, batch) => {
-      const now = context.now();
-      const skippedBy = sideIn(plan, caller.id);
-      const state = hourAt(planAsOf(plan, now), at)?.state;
-      if (state === 'skipped') {
-        return null;
-      }
-      if (plan.status !== 'active' || state !== 'reserved') {
-        throw new Refusal(state === 'paid' ? 'planHourPaid' : 'planHourGone');
-      }
-      const isBeingCharged = availability.schedule
-        .data()
-        ?.taken.some(({start, expiresAt}) => start === at && !expiresAt);
-      if (isBeingCharged) {
-        throw new Refusal('planHourPaid');
-      }
-      return changeHour(context, batch, availability, plan, {
-        at,
-        state: 'skipped',
-        skippedBy,
-        skippedAt: now,
-      });
+export async function skipPlanHourAs(
+  context: Context,
+  caller: Pick<User, 'id'>,
+  {planId, at}: z.output<typeof skipPlanHourCall.input>,
+): Promise<null> {
+  await changePlan(context, planId, (plan, availability, batch) => {
+    const now = context.now();
+    const skippedBy = sideIn(plan, caller.id);
+    const state = hourAt(planAsOf(plan, now), at)?.state;
+    if (state === 'skipped') {
+      return null;
+    }
+    if (plan.status !== 'active' || state !== 'reserved') {
+      throw new Refusal(state === 'paid' ? 'planHourPaid' : 'planHourGone');
+    }
+    const isBeingCharged = availability.schedule
+      .data()
+      ?.taken.some(({start, expiresAt}) => start === at && !expiresAt);
+    if (isBeingCharged) {
+      throw new Refusal('planHourPaid');
+    }
+    return changeHour(context, batch, availability, plan, {
+      at,
+      state: 'skipped',
+      skippedBy,
+      skippedAt: now,
     });
-    return null;
-  },
-);
+  });
+  return null;
+}
 
-export const endPlan = handle(
-  endPlanCall,
-  async (context, caller, {planId}) => {
-    await changePlan(context, planId, plan => {
-      const by = sideIn(plan, caller.id);
-      return isOpenPlan(plan) ? ended(plan, by) : null;
-    });
-    return null;
-  },
-);
+export const skipPlanHour = handle(skipPlanHourCall, skipPlanHourAs);
+
+export async function endPlanAs(
+  context: Context,
+  caller: Pick<User, 'id'>,
+  {planId}: z.output<typeof endPlanCall.input>,
+): Promise<null> {
+  await changePlan(context, planId, plan => {
+    const by = sideIn(plan, caller.id);
+    return isOpenPlan(plan) ? ended(plan, by) : null;
+  });
+  return null;
+}
+
+export const endPlan = handle(endPlanCall, endPlanAs);

@@ -11,7 +11,7 @@ import {Refusal, type RefusalCode} from '../../../domain/refusal';
 import type {TimeOff} from '../../../domain/scheduling/schedule';
 import {cancellationBy} from '../booking/cancel';
 import {endSession} from '../booking/endSession';
-import {proposeTime, withdrawProposal} from '../booking/proposals';
+import {proposeTimeAs, withdrawProposalAs} from '../booking/proposals';
 import {bookings, carePlans, schedules} from '../collections';
 import type {Job} from '../core/area';
 import {conflict, refreshUntilCurrent} from '../core/conflicts';
@@ -21,7 +21,7 @@ import {forEachDocument} from '../core/paging';
 import {settlePayment} from '../payments/charges/settlePayment';
 import {readAvailability} from '../scheduling/slots/availability';
 import {calendarOf} from '../scheduling/slots/planHours';
-import {endPlan, skipPlanHour} from './answers';
+import {endPlanAs, skipPlanHourAs} from './answers';
 
 /** Someone changed the session or plan first, so the steps are worked out again. */
 const OVERTAKEN: RefusalCode[] = [
@@ -60,13 +60,14 @@ export async function readTimeOffSteps(
   return timeOffSteps(timeOff, own, calendar);
 }
 
-/** Does what the therapist would have done by hand. */
+/** Does what the therapist would have done by hand, but spends none of their hourly limits on calls. */
 async function take(
   context: Context,
   therapistId: string,
   step: TimeOffStep,
 ): Promise<unknown> {
   const {id, startAt} = step;
+  const therapist = {id: therapistId};
   switch (step.action) {
     case 'release':
       if (
@@ -87,21 +88,20 @@ async function take(
     case 'propose': {
       const {from, to} = step;
       const action = from === startAt ? 'cancel' : 'withdrawTime';
-      return proposeTime
-        .run(context, therapistId, {bookingId: id, from, to})
-        .catch(failure =>
+      return proposeTimeAs(context, therapist, {bookingId: id, from, to}).catch(
+        failure =>
           CANNOT_PROPOSE.includes(failure.code)
             ? take(context, therapistId, {...step, action})
             : Promise.reject(failure),
-        );
+      );
     }
     case 'withdrawTime':
-      return withdrawProposal.run(context, therapistId, {bookingId: id});
+      return withdrawProposalAs(context, therapist, {bookingId: id});
     case 'skip':
-      return skipPlanHour.run(context, therapistId, {planId: id, at: startAt});
+      return skipPlanHourAs(context, therapist, {planId: id, at: startAt});
     case 'withdrawOffer':
     case 'withdrawPlan':
-      return endPlan.run(context, therapistId, {planId: id});
+      return endPlanAs(context, therapist, {planId: id});
   }
 }
 

@@ -26,6 +26,8 @@ export async function isOwedMoney(
       ? [payments.where('refund.status', 'in', ['owed', 'pending', 'failed'])]
       : [
           payments.where('dispute', '==', 'open'),
+          // Its decision may yet cover a share.
+          payments.where('openCases', '!=', []),
           ownedBy(db, person, 'payouts').where(
             'markedAt',
             '>',

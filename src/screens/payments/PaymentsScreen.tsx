@@ -13,6 +13,7 @@ import {ListScreen} from '../../components/ListScreen';
 import {SessionOutcome} from '../../components/SessionOutcome';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
+import {MOST_SESSIONS_FETCHED} from '../../services/booking/sessions';
 import {useSessionsQuery} from '../../store/booking';
 import {usePaymentsQuery} from '../../store/payments';
 import type {ScreenProps} from '../../types/routes';
@@ -71,12 +72,19 @@ export function PaymentsScreen({navigation}: ScreenProps<'Payments'>) {
   const {count, pageOf} = usePaging();
   const history = usePaymentsQuery(count);
   const {items, more} = pageOf(history);
-  const missed = useSessionsQuery({
-    as: 'patient',
-    statuses: ['cancelled', 'no_show'],
-    order: 'desc',
-    count,
-  }).data;
+  const starts = items.map(({startAt}) => startAt);
+  // By time and not by count, since free sessions are missed too and have no row here.
+  const missed = useSessionsQuery(
+    {
+      as: 'patient',
+      statuses: ['cancelled', 'no_show'],
+      order: 'desc',
+      from: Math.min(...starts),
+      to: Math.max(...starts) + 1,
+      count: MOST_SESSIONS_FETCHED,
+    },
+    {skip: starts.length === 0},
+  ).data;
 
   return (
     <ListScreen

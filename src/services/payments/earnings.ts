@@ -17,7 +17,7 @@ import {
 import type {Payout} from '../../../domain/payments/earnings/payout';
 import {currentUserId} from '../core/backend';
 import type {Services} from '../core/services';
-import {watchQuery} from '../core/watch';
+import {watchQuery, type Watch} from '../core/watch';
 
 const own = (
   {backend}: Services,
@@ -49,6 +49,24 @@ export const watchOwed = (services: Services) =>
   watchQuery<MonthEarnings>(
     own(services, 'earnings', where('owedMinor', '>', 0)),
   );
+
+/** The payments that a case is about, and those whose shares are not payable by `at`. Neither grows with history. */
+export const watchWithheld =
+  (services: Services, at: number): Watch<Payment[]> =>
+  (onValue, onFailure) => {
+    const filters = [where('openCases', '!=', []), where('payableAt', '>', at)];
+    const answers = new Map<QueryConstraint, Payment[]>();
+    const stops = filters.map(filter =>
+      watchQuery<Payment>(own(services, 'payments', filter))(found => {
+        answers.set(filter, found);
+        if (answers.size === filters.length) {
+          const all = [...answers.values()].flat();
+          onValue([...new Map(all.map(one => [one.id, one])).values()]);
+        }
+      }, onFailure),
+    );
+    return () => stops.forEach(stop => stop());
+  };
 
 export const watchPayouts = (services: Services, count: number) =>
   watchQuery<Payout>(

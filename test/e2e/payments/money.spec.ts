@@ -1,4 +1,6 @@
+import {sampleEnding} from '../../../dev/samples/attendance';
 import {addDays, DAY, HOUR, localDate} from '../../../domain/core/time';
+import {endSession} from '../../../functions/src/booking/endSession';
 import {expect, test} from '../../support/browser';
 import {sharedBy} from '../../support/pdf';
 import {pick, zoneFarFromMidnight} from '../../support/practice';
@@ -60,6 +62,33 @@ test('acceptance 5: cancelling 2 hours ahead cancels the booking with no refund'
   });
 });
 
+test('a charge says why it was made, however many free sessions were missed since', async ({
+  newPhone,
+  server,
+}) => {
+  const {context} = server;
+  const patient = await server.patient();
+  const startAt = Date.now() - 40 * DAY;
+  const {id} = await server.session(patient, await server.therapist(), startAt);
+  await endSession(context, id, () =>
+    sampleEnding(startAt, {patient: 0, therapist: 15}),
+  );
+  const missed = await server.read(`bookings/${id}`);
+  const batch = context.db.batch();
+  for (let day = 1; day <= 25; day++) {
+    const free = {...missed, id: `${id}-${day}`, priceMinor: 0};
+    batch.create(context.db.doc(`bookings/${free.id}`), {
+      ...free,
+      startAt: startAt + day * DAY,
+    });
+  }
+  await batch.commit();
+
+  const phone = await newPhone(patient);
+  await phone.button(/^Pagos/).click();
+  await expect(phone.button(/120\.000.*así que se cobró/s)).toBeVisible();
+});
+
 test('a therapist cancels a session, sees and exports their earnings, and enters a payout account', async ({
   newPhone,
   server,
@@ -100,8 +129,8 @@ test('a therapist cancels a session, sees and exports their earnings, and enters
   await phone.button('Exportar ingresos').click();
   const csv = await exported();
   expect(csv).toContain(localDate(startAt, therapist.timezone));
-  expect(csv).toContain('COP;120000,00;120000,00;0,00;0,00;Reembolsado');
-  expect(csv).toContain('COP;120000,00;0,00;18000,00;102000,00');
+  expect(csv).toContain('COP;120000,00;120000,00;0,00;0,00;0,00;Reembolsado');
+  expect(csv).toContain('COP;120000,00;0,00;18000,00;0,00;102000,00');
   expect(csv).not.toContain(patient.displayName);
 
   const first = localDate(longAgo, therapist.timezone);

@@ -10,7 +10,7 @@ import {
   storeBankAccount,
 } from '../../../functions/src/payments/earnings/payoutDetails';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
-import {gatherIn} from '../../support/payouts';
+import {gatherOnPayday} from '../../support/payouts';
 import {START, worldPerTest} from '../../support/world';
 
 const world = worldPerTest();
@@ -30,7 +30,7 @@ const chargeInEuros = () =>
     .doc(`therapistListings/${sara.id}`)
     .update({priceMinor: 4599, currency: 'EUR'});
 const mark = (...args) => markPayouts.run(world.context, args);
-const gather = batch => gatherIn(world, batch);
+const gather = batch => gatherOnPayday(world, batch);
 
 test('earnings are kept by the therapist’s month and by currency, at the fee of the day of booking', async () => {
   await earn();

@@ -11,7 +11,7 @@ import {settlePayment} from '../../../functions/src/payments/charges/settlePayme
 import {markPayouts} from '../../../functions/src/payments/earnings/markPayouts';
 import {savePayoutDetails} from '../../../functions/src/payments/earnings/payoutDetails';
 import {MEETING, THERAPISTS_WAIT, attend} from '../../support/attending';
-import {gatherIn} from '../../support/payouts';
+import {gatherOnPayday} from '../../support/payouts';
 import {ownBookIn} from '../../support/ownBook';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
@@ -109,7 +109,7 @@ test('a part that two settlements ask for, an hour apart, goes back once', async
 test('after a payout it comes off the next transfer', async () => {
   await world.call(savePayoutDetails, sara, BANK_ACCOUNT);
   const session = await cancelledLate();
-  await gatherIn(world, 'first');
+  await gatherOnPayday(world, 'first');
   await markPayouts.run(world.context, ['first', 'paid']);
 
   await book.giveBack(sara, session, PART);
@@ -117,7 +117,7 @@ test('after a payout it comes off the next transfer', async () => {
     {paidOutMinor: 10_200_000, owedMinor: -2_550_000},
   ]);
   await cancelledLate();
-  expect((await gatherIn(world, 'second')).rows).toMatchObject([
+  expect((await gatherOnPayday(world, 'second')).rows).toMatchObject([
     {amount: '76500.00'},
   ]);
 });

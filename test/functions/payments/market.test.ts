@@ -14,7 +14,7 @@ import {
 import {submitProfile} from '../../../functions/src/verification/submit';
 import {continuingIn} from '../../support/continuing';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
-import {gatherIn} from '../../support/payouts';
+import {gatherOnPayday} from '../../support/payouts';
 import {START, worldPerTest} from '../../support/world';
 
 const SLOT = START + 3 * DAY + HOUR;
@@ -128,8 +128,10 @@ test('an account in a country that is dropped still opens, and its earnings wait
   await expect(
     world.call(savePayoutDetails, sara, BANK_ACCOUNT),
   ).rejects.toThrow('bankCountryNotServed');
-  expect((await gatherIn(world, 'a')).rows).toEqual([]);
+  expect((await gatherOnPayday(world, 'a')).rows).toEqual([]);
 
   serve({CHARGE_CURRENCIES: 'EUR'});
-  expect((await gatherIn(world, 'b')).rows).toMatchObject([{currency: 'COP'}]);
+  expect((await gatherOnPayday(world, 'b')).rows).toMatchObject([
+    {currency: 'COP'},
+  ]);
 });

@@ -1,6 +1,6 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {receiptStatusOf} from '../../../domain/payments/payment';
-import {shareStatusOf} from '../../../domain/payments/earnings/ledger';
+import {shareStatusOf} from '../../../domain/payments/earnings/shareStatus';
 import {DAY, HOUR} from '../../../domain/core/time';
 import {listFailedRefunds} from '../../../functions/src/payments/charges/failedRefunds';
 import {onBookingEnd} from '../../../functions/src/booking/onBookingEnd';
@@ -13,6 +13,7 @@ import {isOwedMoney} from '../../../functions/src/privacy/creditors';
 import {earningsOwed} from '../../../functions/src/privacy/accountClosureTerms';
 import {MEETING, attend} from '../../support/attending';
 import {continuingIn} from '../../support/continuing';
+import {onPayday} from '../../support/payouts';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 
@@ -43,7 +44,8 @@ function hear() {
 }
 
 const standing = async session => receiptStatusOf(await pay.payment(session));
-const share = async session => shareStatusOf(await pay.payment(session));
+const share = async session =>
+  shareStatusOf(await pay.payment(session), world.clock.now);
 const month = async () => (await world.list('earnings'))[0];
 
 /** A late cancellation earns at once. */
@@ -207,7 +209,7 @@ describe('payouts', () => {
   beforeEach(saveAccount);
 
   async function gather(batch) {
-    await gatherBatch(world.context, batch);
+    await gatherBatch(onPayday(world.context), batch);
     return (await transfersOf(world.context.db, batch))[0];
   }
   const mark = ({batch, id}, status) =>

@@ -5,7 +5,7 @@ import {stripePayments} from '../../../functions/src/gateways/stripe';
 import {savePayoutDetails} from '../../../functions/src/payments/earnings/payoutDetails';
 import {quoteAccountClosure} from '../../../functions/src/privacy/accountClosureTerms';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
-import {gatherIn} from '../../support/payouts';
+import {gatherOnPayday} from '../../support/payouts';
 import {START, worldPerTest} from '../../support/world';
 
 const SHARE = 10_200_000;
@@ -64,7 +64,7 @@ test('a rehearsal shows receipts and earnings, and owes nobody anything', async 
     upcomingMinor: 0,
   });
   expect(testMoneyOf(month)).toBe(2 * SHARE);
-  expect((await gatherIn(world, 'a')).rows).toEqual([]);
+  expect((await gatherOnPayday(world, 'a')).rows).toEqual([]);
   expect((await world.call(quoteAccountClosure, sara)).owed).toEqual([]);
 });
 
@@ -78,7 +78,7 @@ test('test money never becomes real, even in a project that then goes live', asy
     livemode: true,
     receiptNumber: 'AM-2027-000001',
   });
-  expect((await gatherIn(world, 'a')).rows).toMatchObject([
+  expect((await gatherOnPayday(world, 'a')).rows).toMatchObject([
     {amount: '102000.00'},
   ]);
 });
@@ -91,11 +91,11 @@ test('a share from version 1 is paid only once the processor says that it was re
   const unknown = await earnAsVersion1((intents, ref) => delete intents[ref]);
 
   switchKeyTo('test');
-  expect((await gatherIn(world, 'wrong-key')).rows).toEqual([]);
+  expect((await gatherOnPayday(world, 'wrong-key')).rows).toEqual([]);
   expect((await pay.payment(real)).share).toBe('owed');
 
   switchKeyTo('live');
-  const {rows, printed} = await gatherIn(world, 'a');
+  const {rows, printed} = await gatherOnPayday(world, 'a');
   expect(rows).toMatchObject([{amount: '102000.00'}]);
   expect(printed).toMatch(/Sara Quintero .* could not be gathered/);
   const payments = await Promise.all(
@@ -107,7 +107,7 @@ test('a share from version 1 is paid only once the processor says that it was re
 test('the live key alone finds version 1’s test money, and takes it off what is owed', async () => {
   await earnAsVersion1((intents, ref) => (intents[ref].livemode = false));
 
-  expect((await gatherIn(world, 'a')).rows).toEqual([]);
+  expect((await gatherOnPayday(world, 'a')).rows).toEqual([]);
   const [month] = await world.list('earnings');
   expect([month.owedMinor, testMoneyOf(month)]).toEqual([0, SHARE]);
 });

@@ -58,6 +58,23 @@ async function expectPlansSettled({plan, offer, unanswered, held, outside}) {
   expect((await schedule()).timeOff).toBeUndefined();
 }
 
+test('it spends none of the therapist’s hourly limits but its own', async () => {
+  const week = await fillWeek();
+  const request = {...WEEK, sessions: 'propose'};
+  const shown = await book.preview(sara, request);
+  const counted = async () =>
+    (await world.context.db.collection('callCounts').get()).docs
+      .filter(({id}) => !id.includes('takeTimeOff'))
+      .map(counter => [counter.id, counter.get('count')]);
+  const before = await counted();
+
+  await book.takeOff(sara, request, shown);
+
+  await expectPlansSettled(week);
+  expect((await pay.booking(week.inside)).proposal).toBeDefined();
+  expect(await counted()).toEqual(before);
+});
+
 test('it proposes the times that it showed, and a repeat changes nothing', async () => {
   const week = await fillWeek();
   const request = {...WEEK, sessions: 'propose'};

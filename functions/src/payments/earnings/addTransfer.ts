@@ -5,6 +5,7 @@ import {
   shareAfter,
 } from '../../../../domain/payments/earnings/ledger';
 import type {Payout} from '../../../../domain/payments/earnings/payout';
+import {withheldReasonOf} from '../../../../domain/payments/earnings/withheld';
 import {payments, payoutBatches, payouts} from '../../collections';
 import type {Context} from '../../core/context';
 import {forEachDocument} from '../../core/paging';
@@ -50,7 +51,10 @@ export const recordModes = (
     {atOnce: 4},
   );
 
-/** The transfer and its sessions change in one write, so no share can be sent twice. */
+/**
+ * The transfer and its sessions change in one write, so no share can be sent
+ * twice, or sent after a case has withheld it.
+ */
 export async function addTransfer(
   {db, now}: Context,
   name: string,
@@ -61,13 +65,14 @@ export async function addTransfer(
   const [open, transfer, owed] = await Promise.all([
     payoutBatches(db).doc(name).get(),
     payouts(db).doc(referenceOf(name, payee)).get(),
-    sharesOwed(db, payee)
-      .where('livemode', '==', true)
-      .limit(MOST_SESSIONS_PER_TRANSFER)
-      .get(),
+    sharesOwed(db, payee).where('livemode', '==', true).get(),
   ]);
+  const createdAt = now();
+  const payable = owed.docs
+    .filter(session => !withheldReasonOf(session.data(), createdAt))
+    .slice(0, MOST_SESSIONS_PER_TRANSFER);
   const {closed = true, transfers = 0} = open.data() ?? {};
-  const partsMinor = owed.docs.map(session => balanceOf(session.data()));
+  const partsMinor = payable.map(session => balanceOf(session.data()));
   const amountMinor = partsMinor.reduce((sum, part) => sum + part, 0);
   // An overpayment is carried forward until there are earnings to deduct it
   // from.
@@ -76,7 +81,7 @@ export async function addTransfer(
   }
 
   const batch = db.batch();
-  for (const session of owed.docs) {
+  for (const session of payable) {
     const payment = session.data();
     changePayment(
       db,
@@ -97,11 +102,11 @@ export async function addTransfer(
       therapistId,
       currency,
       amountMinor,
-      paymentIds: owed.docs.map(({id}) => id),
+      paymentIds: payable.map(({id}) => id),
       partsMinor,
       status: 'pending',
       encryptedAccount,
-      createdAt: now(),
+      createdAt,
       markedAt: null,
     })
     .commit();

@@ -9,12 +9,16 @@ export const es = {
   gross: 'Cobrado',
   refunds: 'Reembolsos',
   fee: 'Comisión de Amaina',
+  covered: 'Cubierto por Amaina',
   net: 'Neto',
   currency: 'Moneda',
   state: 'Estado',
   chart: 'Neto por mes',
   shares: {
     upcoming: 'Sesiones por dar',
+    withheld: 'Retenido',
+    recent: 'En espera',
+    case: 'En revisión',
     owed: 'Por transferir',
     batched: 'En camino',
     paid: 'Ya transferido',
@@ -24,7 +28,9 @@ export const es = {
     returned: 'Reembolsado',
   },
   shareNotes: {
-    upcoming: 'Se suma a tu próxima transferencia cuando termine la sesión.',
+    upcoming: 'Pasa a ser tuyo cuando termine la sesión.',
+    recent: 'Lo retenemos un tiempo por si alguien avisa de un problema.',
+    case: 'Lo retenemos mientras revisamos un caso sobre esta sesión.',
     owed: 'Irá en tu próxima transferencia.',
     batched: 'Va en una transferencia en curso.',
     paid: 'Ya te lo transferimos.',
@@ -33,6 +39,16 @@ export const es = {
     test: 'Fue un pago de prueba, sin dinero real. No se transfiere.',
     overpaid:
       'Hubo un reembolso después de tu transferencia. La diferencia se descuenta de la próxima.',
+  },
+  withheld: {
+    why: 'Cada pago espera un tiempo tras su sesión, por si hay un problema, y mientras revisamos un caso. Al liberarse va en tu próxima transferencia.',
+    session: 'Sesión: {{date}}, {{time}}',
+    due: {
+      recent: 'Se libera el {{date}}, {{time}}.',
+      case: 'Se libera al decidir el caso, no antes del {{date}}, {{time}}.',
+      onDecision: 'Se libera al decidir el caso.',
+    },
+    showAll: 'Ver las {{total}} sesiones',
   },
   export: {
     title: 'Exportar ingresos',
@@ -121,12 +137,16 @@ export const en: typeof es = {
   gross: 'Gross',
   refunds: 'Refunds',
   fee: 'Amaina’s fee',
+  covered: 'Covered by Amaina',
   net: 'Net',
   currency: 'Currency',
   state: 'Status',
   chart: 'Net by month',
   shares: {
     upcoming: 'Upcoming sessions',
+    withheld: 'Withheld',
+    recent: 'Waiting',
+    case: 'Under review',
     owed: 'To be paid out',
     batched: 'On its way',
     paid: 'Paid out',
@@ -136,7 +156,9 @@ export const en: typeof es = {
     returned: 'Refunded',
   },
   shareNotes: {
-    upcoming: 'It joins your next transfer once the session ends.',
+    upcoming: 'You earn it once the session ends.',
+    recent: 'We withhold it for a while, in case someone reports a problem.',
+    case: 'We withhold it while we review a case about this session.',
     owed: 'It will be in your next transfer.',
     batched: 'It is in a transfer that is on its way.',
     paid: 'It has been paid out to you.',
@@ -145,6 +167,16 @@ export const en: typeof es = {
     test: 'This was a test payment, with no real money. It is not paid out.',
     overpaid:
       'There was a refund after your transfer. The difference comes off the next one.',
+  },
+  withheld: {
+    why: 'Each payment waits a while after its session, in case of a problem, and while we review a case. Once released, it goes in your next transfer.',
+    session: 'Session: {{date}}, {{time}}',
+    due: {
+      recent: 'Due on {{date}}, {{time}}.',
+      case: 'Due once the case is decided, and not before {{date}}, {{time}}.',
+      onDecision: 'Due once the case is decided.',
+    },
+    showAll: 'See all {{total}} sessions',
   },
   export: {
     title: 'Export earnings',
@@ -231,12 +263,16 @@ export const pt: typeof es = {
   gross: 'Cobrado',
   refunds: 'Reembolsos',
   fee: 'Taxa da Amaina',
+  covered: 'Coberto pela Amaina',
   net: 'Líquido',
   currency: 'Moeda',
   state: 'Situação',
   chart: 'Líquido por mês',
   shares: {
     upcoming: 'Sessões a realizar',
+    withheld: 'Retido',
+    recent: 'Em espera',
+    case: 'Em análise',
     owed: 'A transferir',
     batched: 'A caminho',
     paid: 'Já transferido',
@@ -246,7 +282,9 @@ export const pt: typeof es = {
     returned: 'Reembolsado',
   },
   shareNotes: {
-    upcoming: 'Entra na sua próxima transferência quando a sessão terminar.',
+    upcoming: 'Passa a ser seu quando a sessão terminar.',
+    recent: 'Fica retido por um tempo, caso alguém relate um problema.',
+    case: 'Fica retido enquanto analisamos um caso sobre esta sessão.',
     owed: 'Irá na sua próxima transferência.',
     batched: 'Está em uma transferência a caminho.',
     paid: 'Já transferimos para você.',
@@ -255,6 +293,16 @@ export const pt: typeof es = {
     test: 'Foi um pagamento de teste, sem dinheiro real. Não é transferido.',
     overpaid:
       'Houve um reembolso depois da sua transferência. A diferença será descontada da próxima.',
+  },
+  withheld: {
+    why: 'Cada pagamento espera um tempo após a sessão, caso haja um problema, e enquanto analisamos um caso. Depois de liberado, vai na sua próxima transferência.',
+    session: 'Sessão: {{date}}, {{time}}',
+    due: {
+      recent: 'Liberação: {{date}}, {{time}}.',
+      case: 'Liberação: quando o caso for decidido, não antes de {{date}}, {{time}}.',
+      onDecision: 'Liberação: quando o caso for decidido.',
+    },
+    showAll: 'Ver as {{total}} sessões',
   },
   export: {
     title: 'Exportar ganhos',

@@ -7,6 +7,10 @@ import {
   addMonths,
   busiestFirst,
 } from '../../../../domain/payments/earnings/ledger';
+import {
+  withheldIn,
+  withheldSharesIn,
+} from '../../../../domain/payments/earnings/withheld';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {IconButton} from '../../../components/IconButton';
@@ -24,6 +28,8 @@ import {ExportEarnings} from './ExportEarnings';
 import {MonthSummary} from './MonthSummary';
 import {PayoutAccountRow, PayoutAccountWarning} from './PayoutAccountRow';
 import {TransferRow} from './TransferRow';
+import {useWithheld} from './useWithheld';
+import {WithheldShares} from './WithheldShares';
 
 const CHART_MONTHS = 6;
 /** Thirty bookable days can reach from January into March. */
@@ -39,6 +45,11 @@ export function EarningsScreen() {
     addMonths(from, index),
   );
   const query = useEarningsQuery({from, to: month});
+  const {now, query: withheld} = useWithheld();
+  const shares = withheldSharesIn(withheld.data ?? [], now);
+  // A month's figures are true only beside what is withheld, so they load and fail as one.
+  const figures = withheld.data && query.currentData;
+  const awaited = withheld.data ? query : withheld;
   const {count, pageOf} = usePaging({first: 6});
   const payouts = usePayoutsQuery(count);
   const {items, more} = pageOf(payouts);
@@ -46,7 +57,7 @@ export function EarningsScreen() {
   return (
     <ListScreen
       title={t('earnings.title')}
-      onRefresh={query.refetch}
+      onRefresh={awaited.refetch}
       items={items}
       renderRow={payout => <TransferRow payout={payout} />}
       {...more}>
@@ -69,7 +80,7 @@ export function EarningsScreen() {
           onPress={() => setOffset(offset + 1)}
         />
       </Row>
-      <Loaded query={{...query, data: query.currentData}}>
+      <Loaded query={{...awaited, data: figures, currentData: figures}}>
         {earnings => {
           const shown = busiestFirst(
             earnings.filter(row => row.month === month),
@@ -80,7 +91,11 @@ export function EarningsScreen() {
           return (
             <>
               {shown.map(row => (
-                <MonthSummary key={row.currency} earnings={row} />
+                <MonthSummary
+                  key={row.currency}
+                  earnings={row}
+                  withheldMinor={withheldIn(row, shares)}
+                />
               ))}
               {shown.length === 0 && (
                 <Card>
@@ -90,6 +105,9 @@ export function EarningsScreen() {
                     text={t('earnings.noneText')}
                   />
                 </Card>
+              )}
+              {shares.length > 0 && (
+                <WithheldShares shares={shares} now={now} />
               )}
               <ExportEarnings month={month} />
               {[...charted].map(currency => (
@@ -105,7 +123,7 @@ export function EarningsScreen() {
         }}
       </Loaded>
       <PayoutAccountRow />
-      {(query.currentData || items.length > 0) && (
+      {(figures || items.length > 0) && (
         <Loaded query={payouts} empty={null} skeletonRows={1}>
           {() => <Section title={t('earnings.transfers')} />}
         </Loaded>

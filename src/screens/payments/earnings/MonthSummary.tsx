@@ -10,7 +10,13 @@ import {useTheme} from '../../../context/ThemeContext';
 import {useFormat} from '../../../hooks/useFormat';
 import {NetBreakdown} from './NetBreakdown';
 
-export function MonthSummary({earnings}: {earnings: MonthEarnings}) {
+interface MonthSummaryProps {
+  earnings: MonthEarnings;
+  /** The part of what is owed that no transfer may carry yet. */
+  withheldMinor: number;
+}
+
+export function MonthSummary({earnings, withheldMinor}: MonthSummaryProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const format = useFormat();
@@ -19,11 +25,14 @@ export function MonthSummary({earnings}: {earnings: MonthEarnings}) {
   const shares = (
     [
       ['paid', earnings.paidOutMinor],
-      ['owed', earnings.owedMinor],
+      ['owed', earnings.owedMinor - withheldMinor],
+      ['withheld', withheldMinor],
       ['upcoming', earnings.upcomingMinor],
       ['test', testMoneyOf(earnings)],
     ] as const
-  ).filter(([share, minor]) => share !== 'test' || minor > 0);
+  ).filter(
+    ([share, minor]) => minor > 0 || !['withheld', 'test'].includes(share),
+  );
 
   return (
     <Column gap={12}>

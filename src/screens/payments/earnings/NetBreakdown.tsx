@@ -17,6 +17,7 @@ interface NetBreakdownProps {
 export function NetBreakdown({figures, currency, disputed}: NetBreakdownProps) {
   const {t} = useTranslation();
   const {money} = useFormat();
+  const {coveredMinor = 0} = figures;
   const less = (minor: number) =>
     `${minor > 0 ? '−' : ''}${money(minor, currency)}`;
 
@@ -33,6 +34,12 @@ export function NetBreakdown({figures, currency, disputed}: NetBreakdownProps) {
         />
       )}
       <Fact label={t('earnings.fee')} value={less(figures.feeMinor)} />
+      {coveredMinor > 0 && (
+        <Fact
+          label={t('earnings.covered')}
+          value={`+${money(coveredMinor, currency)}`}
+        />
+      )}
       <Fact
         total
         label={t('earnings.net')}

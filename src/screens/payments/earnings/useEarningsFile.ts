@@ -2,10 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {decimalMarkIn, toCsv} from '../../../../domain/core/csv';
 import {plainAmount} from '../../../../domain/core/money';
 import {instantsOf, type Period} from '../../../../domain/core/period';
-import {
-  figuresOf,
-  shareStatusOf,
-} from '../../../../domain/payments/earnings/ledger';
+import {figuresOf} from '../../../../domain/payments/earnings/ledger';
+import {shareStatusOf} from '../../../../domain/payments/earnings/shareStatus';
 import {useServices} from '../../../context/ServicesContext';
 import {useFormat} from '../../../hooks/useFormat';
 import {useHomeCountry} from '../../../hooks/useHomeCountry';
@@ -13,9 +11,10 @@ import {
   fetchSessions,
   MOST_SESSIONS_FETCHED,
 } from '../../../services/booking/sessions';
+import {serverNow} from '../../../services/core/clock';
 import {readCharges} from '../../../services/payments/earnings';
 
-const AMOUNTS = ['gross', 'refunds', 'fee', 'net'] as const;
+const AMOUNTS = ['gross', 'refunds', 'fee', 'covered', 'net'] as const;
 
 /** Gives a way to make a spreadsheet with a row for each charged session. A period with none gives no file. */
 export function useEarningsFile() {
@@ -56,7 +55,7 @@ export function useEarningsFile() {
           payment.currency,
         ).replace('.', decimalMark),
       ),
-      t(`earnings.shares.${shareStatusOf(payment)}`),
+      t(`earnings.shares.${shareStatusOf(payment, serverNow())}`),
       ...(withNames ? [payers.get(payment.bookingId) ?? ''] : []),
     ]);
     if (rows.length > 0) {
