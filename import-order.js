@@ -10,7 +10,7 @@ const {join} = require('node:path');
  */
 const ORDER = {
   domain: `core account booking scheduling directory payments plans call messages
-    patients journal safety forms scales tasks intake record sealing assistant notices
+    patients journal calm safety forms scales tasks intake record sealing assistant notices
     verification support privacy .`,
   'domain/intake': 'text .',
   'domain/notices': 'text .',
@@ -27,13 +27,14 @@ const ORDER = {
 
   src: `assets services types store context i18n utils hooks components screens
     navigation native`,
+  'src/components': '. links chat',
   'src/i18n': 'text .',
   'src/i18n/text': `account booking desk directory home patients payments privacy
     safety scheduling verification .`,
   'src/services': `device core sync sealing messages scheduling directory payments
     booking plans call patients record safety scales tasks intake notices verification
     privacy account`,
-  'src/screens': `account sealing support safety forms scales intake tasks scheduling directory
+  'src/screens': `calm account sealing support safety forms scales intake tasks scheduling directory
     payments booking plans messages journal record assistant verification patients
     call notices settings privacy home`,
   'src/screens/call': 'panel .',

@@ -93,6 +93,7 @@ export function Conversation({
     at: message.at,
     mine: message.authorId === user.id,
     text: message.content.text,
+    linked: true,
     status: message.authorId === user.id ? statusOf(message) : undefined,
     below: below(message),
   });

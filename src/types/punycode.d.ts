@@ -1,0 +1,4 @@
+declare module 'punycode.js' {
+  const punycode: {toASCII(host: string): string};
+  export default punycode;
+}
