@@ -11,6 +11,7 @@ import {createAuthorizeCalendar} from './src/native/authorizeCalendar';
 import {connectBackend} from './src/native/backend';
 import {runInBackground} from './src/native/backgroundTask';
 import {callDevice} from './src/native/callDevice';
+import {keepScreenOn} from './src/native/callMode';
 import {createCardSheet} from './src/native/cardSheet';
 import {confirmOwner, hasScreenLock} from './src/native/confirmOwner';
 import {startCrashReports} from './src/native/crashReports';
@@ -41,6 +42,7 @@ const services = {
   confirmOwner,
   hasScreenLock,
   isScreenReaderOn: () => AccessibilityInfo.isScreenReaderEnabled(),
+  keepScreenOn,
   googleAccount: createGoogleAccount(settings),
   authorizeCalendar: createAuthorizeCalendar(settings),
   push: createPushGateway({backend, storage, reportCrash}, createNoticeTray()),

@@ -36,6 +36,7 @@ const services: Services = {
   confirmOwner,
   hasScreenLock,
   // A browser cannot tell.
+  keepScreenOn: () => () => {},
   isScreenReaderOn: () => isBroken('screenReader').catch(() => false),
   googleAccount,
   authorizeCalendar,

@@ -56,10 +56,27 @@ function keepAudioPlaying(): () => void {
   return () => clearInterval(replaying);
 }
 
+/** The phone has one switch, which a call and an exercise share. */
+const screenHolds = new Set<symbol>();
+
+export function keepScreenOn(): () => void {
+  const hold = Symbol();
+  screenHolds.add(hold);
+  InCallManager.setKeepScreenOn(true);
+  return () => {
+    screenHolds.delete(hold);
+    InCallManager.setKeepScreenOn(screenHolds.size > 0);
+  };
+}
+
 export function routeSoundAsInCall(): () => void {
-  // In video mode it keeps the screen on, and prefers a headset, then the speaker.
+  // In video mode it prefers a headset, then the speaker.
   InCallManager.start({media: 'video'});
-  return () => InCallManager.stop();
+  const releaseScreen = keepScreenOn();
+  return () => {
+    InCallManager.stop();
+    releaseScreen();
+  };
 }
 
 /** The system's ringback. Unlike a ringtone, it has a call's route and volume, and leaves the microphone on. */

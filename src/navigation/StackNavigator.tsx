@@ -6,6 +6,8 @@ import {
   type ReactNode,
 } from 'react';
 import {BehindLockContext} from '../context/BehindLockContext';
+import {BreathingScreen} from '../screens/calm/BreathingScreen';
+import {GroundingScreen} from '../screens/calm/GroundingScreen';
 import {isCrisisHelpInView} from '../utils/crisisHelp';
 import {keepCrisisOnTop} from './keepCrisisOnTop';
 import {Stack} from './navigators';
@@ -49,6 +51,9 @@ export function StackNavigator({children}: {children: ReactNode}) {
       layout={layout}
       UNSTABLE_router={keepCrisisOnTop}>
       {children}
+      {/* Crisis leads to them, whichever stack it is in. */}
+      <Stack.Screen name="Breathing" component={BreathingScreen} />
+      <Stack.Screen name="Grounding" component={GroundingScreen} />
     </Stack.Navigator>
   );
 }

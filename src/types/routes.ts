@@ -25,6 +25,8 @@ export type Routes = {
   SignInToBook: undefined;
   ChooseRole: undefined;
   Crisis: undefined;
+  Breathing: undefined;
+  Grounding: undefined;
   Notices: undefined;
 
   Questionnaire: undefined;

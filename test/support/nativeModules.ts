@@ -89,7 +89,13 @@ jest.mock('react-native-blob-util', () => ({
 jest.mock('react-native-haptic-feedback', () => mockFunctions('trigger'));
 jest.mock('react-native-image-crop-picker', () => mockFunctions('openPicker'));
 jest.mock('react-native-incall-manager', () =>
-  mockFunctions('start', 'startRingback', 'stopRingback', 'stop'),
+  mockFunctions(
+    'setKeepScreenOn',
+    'start',
+    'startRingback',
+    'stopRingback',
+    'stop',
+  ),
 );
 jest.mock('react-native-keychain', () => ({
   ...jest.requireActual('../../node_modules/react-native-keychain/src/enums'),

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {JOURNAL} from '../../../domain/sealing/lists';
-import {SeaCard} from '../../components/SeaCard';
 import {Section} from '../../components/Section';
+import {Text} from '../../components/Text';
 import {KeyReminder} from '../sealing/keys/KeyReminder';
 import {DraftNotice} from '../sealing/items/DraftNotice';
 import {MoodPicker} from './MoodPicker';
@@ -13,13 +13,11 @@ export function MoodPrompt() {
   const navigation = useNavigation();
 
   return (
-    <Section title={t('home.moment')}>
-      <SeaCard
-        title={t('journal.howToday')}
-        text={t('home.momentText')}
-        onPress={() => navigation.navigate('EntryEditor', {})}
-      />
+    <Section title={t('journal.howToday')}>
       <MoodPicker onPick={mood => navigation.navigate('EntryEditor', {mood})} />
+      <Text variant="small" color="muted">
+        {t('home.moodHint')}
+      </Text>
       <DraftNotice
         list={JOURNAL}
         onOpen={(entryId, draftId) =>

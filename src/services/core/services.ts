@@ -20,6 +20,8 @@ export interface Services {
   /** Whether `confirmOwner` has anything to ask for. It shows no prompt and never rejects. */
   hasScreenLock(): Promise<boolean>;
   isScreenReaderOn(): Promise<boolean>;
+  /** Keeps the screen from going dark until the returned function is called. */
+  keepScreenOn(): () => void;
   googleAccount: GoogleAccount;
   cardSheet: CardSheet;
   authorizeCalendar: AuthorizeCalendar;

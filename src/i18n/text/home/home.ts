@@ -16,8 +16,7 @@ export const es = {
   paid: 'pagada',
   free: 'gratis',
   joinOpens: 'Podrás entrar desde las {{time}}, {{zone}}.',
-  moment: 'Un momento para ti',
-  momentText: 'Anótalo en tu diario. Solo tú lo lees.',
+  moodHint: 'Anótalo en tu diario. Solo tú lo lees.',
 };
 
 export const en: typeof es = {
@@ -38,8 +37,7 @@ export const en: typeof es = {
   paid: 'paid',
   free: 'free',
   joinOpens: 'You can join from {{time}}, {{zone}}.',
-  moment: 'A moment for you',
-  momentText: 'Put it in your journal. Only you can read it.',
+  moodHint: 'Put it in your journal. Only you can read it.',
 };
 
 export const pt: typeof es = {
@@ -60,6 +58,5 @@ export const pt: typeof es = {
   paid: 'paga',
   free: 'grátis',
   joinOpens: 'Você pode entrar a partir das {{time}}, {{zone}}.',
-  moment: 'Um momento para você',
-  momentText: 'Anote no seu diário. Só você lê.',
+  moodHint: 'Anote no seu diário. Só você lê.',
 };

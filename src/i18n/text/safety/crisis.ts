@@ -43,7 +43,6 @@ export const es = {
   steps: {
     company: 'Pide a alguien de confianza que se quede contigo.',
     distance: 'Aléjate de lo que pueda hacerte daño.',
-    breathe: 'Respira despacio, soltando el aire poco a poco.',
   },
   more: 'Más ayuda u otro país',
   offer: {
@@ -100,7 +99,6 @@ export const en: typeof es = {
   steps: {
     company: 'Ask someone you trust to stay with you.',
     distance: 'Move away from anything that could hurt you.',
-    breathe: 'Breathe slowly, letting the air out little by little.',
   },
   more: 'More help, or another country',
   offer: {
@@ -158,7 +156,6 @@ export const pt: typeof es = {
   steps: {
     company: 'Peça a alguém de confiança que fique com você.',
     distance: 'Afaste-se do que possa machucar você.',
-    breathe: 'Respire devagar, soltando o ar aos poucos.',
   },
   more: 'Mais ajuda ou outro país',
   offer: {

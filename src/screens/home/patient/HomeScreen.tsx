@@ -21,6 +21,7 @@ import {
 } from '../../patients/invitations/FirstSessionCard';
 import {InvitationPrompt} from '../../../components/InvitationPrompt';
 import {FindTherapist} from '../../directory/matching/FindTherapist';
+import {MomentForYou} from '../../calm/MomentForYou';
 import {PaymentsLink} from '../../payments/PaymentsLink';
 import {MoodPrompt} from '../../journal/MoodPrompt';
 import {UnreadableChanges} from '../../sealing/items/UnreadableChanges';
@@ -112,6 +113,7 @@ export function HomeScreen() {
       ))}
       {last && <BookAgain after={last} now={now} />}
       <UnreadableChanges />
+      <MomentForYou />
       <MoodPrompt />
       {later.length > 0 && (
         <Section title={t('home.later')}>

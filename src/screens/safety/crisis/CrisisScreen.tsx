@@ -1,6 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
-import Wind from 'lucide-react-native/icons/wind';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {supportLinesAt} from '../../../../domain/safety/crisisLines/openLines';
@@ -14,6 +13,7 @@ import {Card} from '../../../components/Card';
 import {IconLine} from '../../../components/IconLine';
 import {Column} from '../../../components/Layout';
 import {PageTitle} from '../../../components/PageTitle';
+import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {SelectField} from '../../../components/SelectField';
@@ -22,6 +22,7 @@ import {useKeepHelpInView} from '../../../hooks/useCrisisHelp';
 import {isLargeText} from '../../../utils/textScale';
 import {useCountryOptions} from '../../../hooks/useCountryOptions';
 import {useNow} from '../../../hooks/useNow';
+import {ExerciseRow} from '../../calm/ExerciseRow';
 import {CallRow} from './CallRow';
 import {EmergencyCalls} from './EmergencyCalls';
 import {useCrisisCountry} from '../../../hooks/useCrisisCountry';
@@ -90,8 +91,11 @@ export function CrisisScreen({children}: {children?: ReactNode}) {
         <Card>
           <IconLine icon={Users}>{t('crisis.steps.company')}</IconLine>
           <IconLine icon={ShieldCheck}>{t('crisis.steps.distance')}</IconLine>
-          <IconLine icon={Wind}>{t('crisis.steps.breathe')}</IconLine>
         </Card>
+        <RowGroup>
+          <ExerciseRow exercise="breathing" />
+          <ExerciseRow exercise="grounding" />
+        </RowGroup>
       </Section>
     </Screen>
   );
