@@ -168,6 +168,7 @@ const INVENTORY = {
   receiptSeries: {export: false, purge: 'keep'},
   keyProofs: {export: false, purge: 'keep'},
   migrations: {export: false, purge: 'keep'},
+  jobRuns: {export: false, purge: 'keep'},
   jobCursors: {export: false, purge: 'goneBefore'},
 } satisfies Record<string, Decision>;
 

@@ -16,6 +16,7 @@ import type {Endpoint} from './core/endpoint';
 import {logFailure} from './core/log';
 import {once} from './core/once';
 import {originOf} from './core/origin';
+import {runJob} from './core/runJob';
 import {servePage} from './pages';
 
 const STATUS: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
@@ -91,14 +92,19 @@ export function createFunctions(
       },
     );
 
-  const scheduled = ({name, schedule, run}: Job) =>
+  const scheduled = (job: Job) =>
     onSchedule(
-      {...options, schedule, timeoutSeconds: 540, maxInstances: 1},
+      {
+        ...options,
+        schedule: job.schedule,
+        timeoutSeconds: 540,
+        maxInstances: 1,
+      },
       () =>
-        run(context()).catch(failure => {
-          logFailure(name, failure);
+        runJob(context(), job).catch(failure => {
+          logFailure(job.name, failure);
           // The SDK logs the message of what is thrown, and a failure's own can quote a user.
-          throw new Error(`The job ${name} left work undone`);
+          throw new Error(`The job ${job.name} left work undone`);
         }),
     );
 

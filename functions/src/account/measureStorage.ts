@@ -15,9 +15,10 @@ import {
 } from '../../../domain/sealing/collections';
 import {collectionNamed, rooms, signalsIn, users} from '../collections';
 import type {Job} from '../core/area';
+import {countAll} from '../core/backlog';
 import type {Context} from '../core/context';
 import {tryAll} from '../core/failures';
-import {forEachDocument, sinceLastSuccess} from '../core/paging';
+import {forEachDocument, lastSuccessOf, sinceLastSuccess} from '../core/paging';
 
 /** A share is one small document for a thread, so there cannot be many. */
 export const MEASURED = sealedNames(({path}) => path !== 'share');
@@ -55,7 +56,17 @@ async function measureAccount(db: Firestore, userId: string) {
   }
 }
 
-function measureAccounts({db, now}: Context, since: number) {
+function writtenSince({db, now}: Context, name: SealedName, since: number) {
+  const from = Math.max(since - CLOCK_SLACK, now() - LONGEST_LOOK_BACK);
+  return everyItemOf(db, name).where(
+    timeFieldOf(name),
+    '>',
+    Timestamp.fromMillis(from),
+  );
+}
+
+function measureAccounts(context: Context, since: number) {
+  const {db, now} = context;
   const measured = new Set<string>();
   async function measure(userId: string) {
     if (!measured.has(userId)) {
@@ -63,16 +74,16 @@ function measureAccounts({db, now}: Context, since: number) {
       await measureAccount(db, userId);
     }
   }
-  const from = Math.max(since - CLOCK_SLACK, now() - LONGEST_LOOK_BACK);
   const isNewHour = Math.floor(since / HOUR) < Math.floor(now() / HOUR);
 
   return tryAll(
     ...MEASURED.map(
       name => () =>
         forEachDocument(
-          everyItemOf(db, name)
-            .where(timeFieldOf(name), '>', Timestamp.fromMillis(from))
-            .select(timeFieldOf(name), authorFieldOf(name)),
+          writtenSince(context, name, since).select(
+            timeFieldOf(name),
+            authorFieldOf(name),
+          ),
           item => measure(item.get(authorFieldOf(name))),
           {atOnce: 200},
         ),
@@ -105,6 +116,12 @@ const measureRooms = ({db, now}: Context) =>
 export const measureStorage: Job = {
   name: 'measureStorage',
   schedule: 'every 1 minutes',
+  async backlog(context) {
+    const since = await lastSuccessOf(context, measureStorage.name);
+    return countAll(
+      ...MEASURED.map(name => writtenSince(context, name, since)),
+    );
+  },
   run: context =>
     sinceLastSuccess(context, measureStorage.name, since =>
       tryAll(

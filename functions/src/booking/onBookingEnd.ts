@@ -1,4 +1,4 @@
-import {sessionEndOf} from '../../../domain/booking/booking';
+import {SESSION_MINUTES, sessionEndOf} from '../../../domain/booking/booking';
 import {FIRST_MEETING_MINUTES} from '../../../domain/booking/firstMeeting';
 import {openProposal} from '../../../domain/booking/proposal';
 import {
@@ -9,6 +9,7 @@ import {
 import {MINUTE} from '../../../domain/core/time';
 import {bookings} from '../collections';
 import type {Job} from '../core/area';
+import {countAll} from '../core/backlog';
 import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';
 import {readCheckIns, visitsTo} from './checkIns';
@@ -51,15 +52,19 @@ export const endSessionUnderWay = (context: Context, therapistId: string) =>
     },
   );
 
+const startedAgo = ({db, now}: Context, minutes: number) =>
+  bookings(db)
+    .where('status', '==', 'confirmed')
+    .where('startAt', '<=', now() - minutes * MINUTE)
+    .orderBy('startAt');
+
 export const onBookingEnd: Job = {
   name: 'onBookingEnd',
   schedule: 'every 2 minutes',
+  backlog: context => countAll(startedAgo(context, SESSION_MINUTES)),
   run: context =>
     forEachDocument(
-      bookings(context.db)
-        .where('status', '==', 'confirmed')
-        .where('startAt', '<=', context.now() - FIRST_MEETING_MINUTES * MINUTE)
-        .orderBy('startAt'),
+      startedAgo(context, FIRST_MEETING_MINUTES),
       async booking =>
         sessionEndOf(booking.data()) > context.now() ||
         endByAttendance(context, booking.id),

@@ -14,6 +14,7 @@ import type {Listing} from '../../../domain/directory/listing';
 import type {SavedMatches} from '../../../domain/directory/matching/matches';
 import type {QuestionnaireResponse} from '../../../domain/directory/matching/questionnaire';
 import type {Rates} from '../../../domain/directory/rates';
+import type {JobRuns} from '../../../domain/health/jobs';
 import type {ReadMarker} from '../../../domain/messages/reading';
 import type {Thread} from '../../../domain/messages/thread';
 import type {NoticePreferences} from '../../../domain/notices/preferences';
@@ -220,6 +221,10 @@ export const supportCases = defineCollection<StoredCase>('supportCases');
 export const caseMessages = defineCollection<
   CaseMessage & {encryptedText: Buffer}
 >('caseMessages');
+
+// Health
+
+export const jobRuns = defineCollection<JobRuns>('jobRuns');
 
 // Privacy
 

@@ -1,12 +1,14 @@
 import type {IncomingHttpHeaders} from 'node:http';
+import type {JobSchedule} from '../../../domain/health/jobs';
 import type {Context} from './context';
 import type {Endpoint} from './endpoint';
 
 /** Scheduled work. It may run twice, or stop halfway. */
 export interface Job {
   name: string;
-  /** In Cloud Scheduler's words, such as `every 5 minutes`. */
-  schedule: string;
+  schedule: JobSchedule;
+  /** Counts what is waiting for it now, for Health. Null if nothing ever does. */
+  backlog: ((context: Context) => Promise<number>) | null;
   run(context: Context): Promise<void>;
 }
 

@@ -4,6 +4,7 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
 import {jobCursors} from '../collections';
+import {countAll} from './backlog';
 import type {Context} from './context';
 import {logFailure} from './log';
 
@@ -85,18 +86,32 @@ export async function scanResumably<Shape>(
   });
 }
 
-/**
- * Hands `work` the time at which its last run without a failure began, or 0, so
- * that it covers whatever a missed or failed run left.
- */
+/** What a scan that is under way, or was cut short, has yet to visit. */
+export async function leftOfScan(
+  jobName: string,
+  query: Query<unknown>,
+): Promise<number> {
+  const cursor = await jobCursors(query.firestore).doc(jobName).get();
+  const stoppedAt = cursor.data()?.after;
+  return stoppedAt
+    ? countAll(query.orderBy(FieldPath.documentId()).startAfter(stoppedAt))
+    : 0;
+}
+
+/** When a job's last run without a failure began, or 0. */
+export const lastSuccessOf = async (
+  {db}: Context,
+  jobName: string,
+): Promise<number> =>
+  (await jobCursors(db).doc(jobName).get()).data()?.succeededAt ?? 0;
+
+/** Hands `work` that time, so that it covers whatever a missed or failed run left. */
 export async function sinceLastSuccess(
-  {db, now}: Context,
+  context: Context,
   jobName: string,
   work: (since: number) => Promise<void>,
 ): Promise<void> {
-  const cursor = jobCursors(db).doc(jobName);
-  const startedAt = now();
-  const {succeededAt = 0} = (await cursor.get()).data() ?? {};
-  await work(Math.min(succeededAt, startedAt));
-  await cursor.set({succeededAt: startedAt});
+  const startedAt = context.now();
+  await work(Math.min(await lastSuccessOf(context, jobName), startedAt));
+  await jobCursors(context.db).doc(jobName).set({succeededAt: startedAt});
 }

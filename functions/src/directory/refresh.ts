@@ -1,6 +1,6 @@
 import {listings} from '../collections';
 import type {Job, Trigger} from '../core/area';
-import {scanResumably} from '../core/paging';
+import {leftOfScan, scanResumably} from '../core/paging';
 import {sessionTrigger} from '../core/sessionTrigger';
 import {readPlan} from '../scheduling/slots/planHours';
 import {publishAvailability} from '../scheduling/slots/publish';
@@ -32,6 +32,7 @@ export const refreshOnPlan: Trigger = {
 export const renewDirectory: Job = {
   name: 'renewDirectory',
   schedule: 'every 24 hours',
+  backlog: ({db}) => leftOfScan(renewDirectory.name, listings(db)),
   run: context =>
     scanResumably(renewDirectory.name, listings(context.db).select(), ({id}) =>
       publishAvailability(context, id),

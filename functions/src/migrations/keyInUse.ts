@@ -17,6 +17,7 @@ export async function isKeyInUse(context: Context): Promise<boolean> {
 export const proveKey: Job = {
   name: 'proveKey',
   schedule: 'every 5 minutes',
+  backlog: null,
   async run(context) {
     const proof = proofIn(context);
     await proof.set({

@@ -22,6 +22,12 @@ const MIGRATIONS = {
 export const runMigrations: Job = {
   name: 'runMigrations',
   schedule: 'every 5 minutes',
+  async backlog({db}) {
+    const {docs} = await finishedMigrations(db).select().get();
+    return Object.keys(MIGRATIONS).filter(name =>
+      docs.every(({id}) => id !== name),
+    ).length;
+  },
   run: context =>
     tryAll(
       ...Object.entries(MIGRATIONS).map(([name, migrate]) => async () => {

@@ -8,6 +8,7 @@ import {
 import {describeNotice} from '../../../domain/notices/words';
 import {notifications} from '../collections';
 import type {Job} from '../core/area';
+import {countAll} from '../core/backlog';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import type {Mail} from '../core/gateways';
@@ -103,14 +104,13 @@ export async function mailNotice(context: Context, id: string): Promise<void> {
   await retryOnConflict(() => finishMailing(context, notice, isMailed));
 }
 
+const dueNotices = ({db, now}: Context) =>
+  notifications(db).where('mailAt', '<=', now()).orderBy('mailAt');
+
 export const mailUnreadNotices: Job = {
   name: 'mailUnreadNotices',
   schedule: 'every 1 minutes',
+  backlog: context => countAll(dueNotices(context)),
   run: context =>
-    forEachDocument(
-      notifications(context.db)
-        .where('mailAt', '<=', context.now())
-        .orderBy('mailAt'),
-      ({id}) => mailNotice(context, id),
-    ),
+    forEachDocument(dueNotices(context), ({id}) => mailNotice(context, id)),
 };

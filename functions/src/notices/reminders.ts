@@ -13,9 +13,10 @@ import {
 } from '../../../domain/notices/reminders';
 import {bookings} from '../collections';
 import type {Job} from '../core/area';
+import {countAll} from '../core/backlog';
 import type {Context} from '../core/context';
 import {tryAll} from '../core/failures';
-import {forEachDocument, sinceLastSuccess} from '../core/paging';
+import {forEachDocument, lastSuccessOf, sinceLastSuccess} from '../core/paging';
 
 /** Runs overlap by this much, for a session that was still being paid when its reminder fell due. */
 const OVERLAP = 20 * MINUTE;
@@ -42,24 +43,32 @@ const remind = ({push, now}: Context, booking: Booking, kind: ReminderKind) =>
       ),
   );
 
-function sendDue(context: Context, kind: ReminderKind, since: number) {
+/** The sessions whose reminder has fallen due since then, and is still true. */
+function dueSince(context: Context, kind: ReminderKind, since: number) {
   const now = context.now();
   const lead = REMINDER_LEAD[kind];
-  const after = Math.max(since - OVERLAP + lead, now + LEAST_LEAD[kind]);
-  return forEachDocument(
-    bookings(context.db)
-      .where('status', '==', 'confirmed')
-      .where('startAt', '>', after)
-      .where('startAt', '<=', now + lead)
-      .orderBy('startAt'),
-    booking => remind(context, booking.data(), kind),
-  );
+  return bookings(context.db)
+    .where('status', '==', 'confirmed')
+    .where('startAt', '>', Math.max(since + lead, now + LEAST_LEAD[kind]))
+    .where('startAt', '<=', now + lead)
+    .orderBy('startAt');
 }
+
+const sendDue = (context: Context, kind: ReminderKind, since: number) =>
+  forEachDocument(dueSince(context, kind, since - OVERLAP), booking =>
+    remind(context, booking.data(), kind),
+  );
 
 /** The phone schedules its own. These are for the inbox, for e-mail, and for a phone without permission. */
 export const sendReminders: Job = {
   name: 'sendReminders',
   schedule: 'every 1 minutes',
+  async backlog(context) {
+    const since = await lastSuccessOf(context, sendReminders.name);
+    return countAll(
+      ...REMINDER_KINDS.map(kind => dueSince(context, kind, since)),
+    );
+  },
   run: context =>
     sinceLastSuccess(context, sendReminders.name, since =>
       tryAll(

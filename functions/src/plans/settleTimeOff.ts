@@ -14,6 +14,7 @@ import {endSession} from '../booking/endSession';
 import {proposeTimeAs, withdrawProposalAs} from '../booking/proposals';
 import {bookings, carePlans, schedules} from '../collections';
 import type {Job} from '../core/area';
+import {countAll} from '../core/backlog';
 import {conflict, refreshUntilCurrent} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {tryAll} from '../core/failures';
@@ -140,12 +141,15 @@ export const settleTimeOff = (
     return true;
   });
 
+const unfinishedTimeOff = ({db}: Context) =>
+  schedules(db).orderBy('timeOff.start');
+
 export const finishTimeOff: Job = {
   name: 'finishTimeOff',
   schedule: 'every 5 minutes',
+  backlog: context => countAll(unfinishedTimeOff(context)),
   run: context =>
-    forEachDocument(
-      schedules(context.db).orderBy('timeOff.start').select('timeOff'),
-      ({id}) => settleTimeOff(context, id),
+    forEachDocument(unfinishedTimeOff(context).select('timeOff'), ({id}) =>
+      settleTimeOff(context, id),
     ),
 };

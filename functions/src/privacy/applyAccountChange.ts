@@ -2,6 +2,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/account/user';
 import {accountChanges, profiles, users} from '../collections';
 import type {Job} from '../core/area';
+import {countAll} from '../core/backlog';
 import {ignoreConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {tryAll} from '../core/failures';
@@ -98,6 +99,7 @@ export const applyAccountChanges: Job = {
   // Its deployed name, which Cloud Scheduler knows it by.
   name: 'settleAccounts',
   schedule: 'every 5 minutes',
+  backlog: ({db}) => countAll(accountChanges(db)),
   run: context =>
     forEachDocument(
       accountChanges(context.db),

@@ -19,6 +19,7 @@ import {
   users,
 } from '../collections';
 import type {Job} from '../core/area';
+import {countAll} from '../core/backlog';
 import {audit, OPERATOR} from '../core/auditLog';
 import type {Context} from '../core/context';
 import {tryAll} from '../core/failures';
@@ -138,18 +139,21 @@ async function purgeAccount(context: Context, id: string) {
   });
 }
 
+const dueAccounts = ({db, now}: Context) =>
+  users(db)
+    .where('deletedAt', '<=', now() - RESTORE_DAYS * DAY)
+    .orderBy('deletedAt');
+
 export const purgeAccounts: Job = {
   name: 'purgeAccounts',
   schedule: 'every 60 minutes',
+  backlog: context => countAll(dueAccounts(context)),
   async run(context) {
-    const {db, now} = context;
+    const {db} = context;
     await tryAll(
       () =>
-        forEachDocument(
-          users(db)
-            .where('deletedAt', '<=', now() - RESTORE_DAYS * DAY)
-            .orderBy('deletedAt'),
-          ({id}) => purgeAccount(context, id),
+        forEachDocument(dueAccounts(context), ({id}) =>
+          purgeAccount(context, id),
         ),
       () =>
         forEachDocument(creditors(db), async creditor => {

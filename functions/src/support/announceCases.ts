@@ -7,6 +7,7 @@ const MOST_IN_A_MAIL = 200;
 export const announceCases: Job = {
   name: 'announceCases',
   schedule: 'every 5 minutes',
+  backlog: null,
   async run({db, mail, settings}) {
     const {docs, size} = await supportCases(db)
       .where('announced', '==', false)

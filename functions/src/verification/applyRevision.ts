@@ -2,6 +2,7 @@ import {propagateName} from '../account/names';
 import {endSessionUnderWay} from '../booking/onBookingEnd';
 import {profiles} from '../collections';
 import type {Job} from '../core/area';
+import {countAll} from '../core/backlog';
 import type {Context} from '../core/context';
 import {tryAll} from '../core/failures';
 import {logFailure} from '../core/log';
@@ -64,15 +65,18 @@ export const tryApplyRevision = (
     logFailure('applyRevision', failure),
   );
 
+const unsettledProfiles = ({db}: Context) =>
+  profiles(db).where('unsettled', '==', true);
+
 export const sweepProfiles: Job = {
   name: 'sweepProfiles',
   schedule: 'every 5 minutes',
+  backlog: context => countAll(unsettledProfiles(context)),
   run: context =>
     tryAll(
       () =>
-        forEachDocument(
-          profiles(context.db).where('unsettled', '==', true).select(),
-          ({id}) => applyRevision(context, id),
+        forEachDocument(unsettledProfiles(context).select(), ({id}) =>
+          applyRevision(context, id),
         ),
       () => deleteDiscardedFiles(context),
     ),

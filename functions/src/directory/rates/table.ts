@@ -39,6 +39,7 @@ export function describeStaleness(rates: Rates, now: number): string | null {
 export const checkRates: Job = {
   name: 'checkRates',
   schedule: 'every 24 hours',
+  backlog: null,
   async run({db, mail, now, settings}) {
     const staleness = describeStaleness(await readRates(db), now());
     if (!staleness) {

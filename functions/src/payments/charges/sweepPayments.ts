@@ -1,6 +1,7 @@
 import {Refusal} from '../../../../domain/refusal';
 import {payments, savedCards} from '../../collections';
 import type {Job} from '../../core/area';
+import {countAll} from '../../core/backlog';
 import type {Context} from '../../core/context';
 import {tryAll} from '../../core/failures';
 import {forEachDocument} from '../../core/paging';
@@ -16,26 +17,34 @@ async function settle(context: Context, id: string) {
   }
 }
 
+const duePayments = ({db, now}: Context, field: 'settleAt' | 'mailReceiptAt') =>
+  payments(db).where(field, '<=', now()).orderBy(field);
+
+const dueCards = ({db, now}: Context) =>
+  savedCards(db).where('settleAt', '<=', now()).orderBy('settleAt');
+
 /** Finishes what a crash, an outage or a closed app left: payments, lapsed holds, refunds, receipts and saved cards. */
 export const sweepPayments: Job = {
   name: 'sweepPayments',
   schedule: 'every 2 minutes',
+  backlog: context =>
+    countAll(
+      duePayments(context, 'settleAt'),
+      duePayments(context, 'mailReceiptAt'),
+      dueCards(context),
+    ),
   async run(context) {
-    const due = (field: 'settleAt' | 'mailReceiptAt') =>
-      payments(context.db).where(field, '<=', context.now()).orderBy(field);
     await tryAll(
-      () => forEachDocument(due('settleAt'), ({id}) => settle(context, id)),
       () =>
-        forEachDocument(due('mailReceiptAt'), ({id}) =>
+        forEachDocument(duePayments(context, 'settleAt'), ({id}) =>
+          settle(context, id),
+        ),
+      () =>
+        forEachDocument(duePayments(context, 'mailReceiptAt'), ({id}) =>
           issueReceipt(context, id),
         ),
       () =>
-        forEachDocument(
-          savedCards(context.db)
-            .where('settleAt', '<=', context.now())
-            .orderBy('settleAt'),
-          ({id}) => settleCard(context, id),
-        ),
+        forEachDocument(dueCards(context), ({id}) => settleCard(context, id)),
     );
   },
 };

@@ -3,7 +3,7 @@ import {calendarLinks} from '../../collections';
 import type {Job} from '../../core/area';
 import type {Context} from '../../core/context';
 import {handle} from '../../core/endpoint';
-import {scanResumably} from '../../core/paging';
+import {leftOfScan, scanResumably} from '../../core/paging';
 import {refreshBusy} from './busy';
 import {reconcileEvents} from './events';
 import {updateLink, withConnection} from './links';
@@ -28,6 +28,7 @@ export const syncCalendar = handle(syncCalendarCall, async (context, {id}) => {
 export const syncCalendars: Job = {
   name: 'syncCalendars',
   schedule: 'every 15 minutes',
+  backlog: ({db}) => leftOfScan(syncCalendars.name, calendarLinks(db)),
   run: context =>
     scanResumably(
       syncCalendars.name,

@@ -3,7 +3,7 @@ import {LOW_AVAILABILITY_DAYS} from '../../../../domain/scheduling/busyTime';
 import {listings, users} from '../../collections';
 import type {Job} from '../../core/area';
 import type {Context} from '../../core/context';
-import {scanResumably} from '../../core/paging';
+import {leftOfScan, scanResumably} from '../../core/paging';
 import {
   freeSlots,
   readAvailability,
@@ -37,6 +37,7 @@ export const checkAvailability: Job = {
   name: 'checkAvailability',
   // In UTC, which is daytime from Tijuana to Madrid.
   schedule: 'every day 16:00',
+  backlog: ({db}) => leftOfScan(checkAvailability.name, listings(db)),
   // Only an approved therapist has a listing. `select` leaves its photo unread.
   run: context =>
     scanResumably(

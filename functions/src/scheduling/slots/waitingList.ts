@@ -8,6 +8,7 @@ import {
 } from '../../../../domain/scheduling/waitingList';
 import {waitingList} from '../../collections';
 import type {Job} from '../../core/area';
+import {countAll} from '../../core/backlog';
 import {ignoreConflict} from '../../core/conflicts';
 import {requireUnblocked} from '../../core/blocking';
 import type {Context} from '../../core/context';
@@ -92,6 +93,9 @@ export const waitForHour = handle(
   },
 );
 
+const dueEntries = ({db, now}: Context) =>
+  waitingList(db).where('dueAt', '<=', now()).orderBy('dueAt');
+
 /**
  * An expiring hold frees a slot with no write, so nothing notifies the list.
  * Each entry is therefore checked once when any hold would have expired, and
@@ -100,22 +104,18 @@ export const waitForHour = handle(
 export const sweepWaitingList: Job = {
   name: 'sweepWaitingList',
   schedule: 'every 5 minutes',
+  backlog: context => countAll(dueEntries(context)),
   run: context =>
-    forEachDocument(
-      waitingList(context.db)
-        .where('dueAt', '<=', context.now())
-        .orderBy('dueAt'),
-      async entry => {
-        const {therapistId, patientId, createdAt} = entry.data();
-        const availability = await readAvailability(context.db, therapistId);
-        const expiresAt = createdAt + WAITING_DAYS * DAY;
-        if (await canBook(context, availability, patientId)) {
-          await notifyWaitingList(context, availability);
-        } else if (context.now() < expiresAt) {
-          await entry.ref.update({dueAt: expiresAt}).catch(ignoreConflict);
-        } else {
-          await entry.ref.delete();
-        }
-      },
-    ),
+    forEachDocument(dueEntries(context), async entry => {
+      const {therapistId, patientId, createdAt} = entry.data();
+      const availability = await readAvailability(context.db, therapistId);
+      const expiresAt = createdAt + WAITING_DAYS * DAY;
+      if (await canBook(context, availability, patientId)) {
+        await notifyWaitingList(context, availability);
+      } else if (context.now() < expiresAt) {
+        await entry.ref.update({dueAt: expiresAt}).catch(ignoreConflict);
+      } else {
+        await entry.ref.delete();
+      }
+    }),
 };
