@@ -63,7 +63,11 @@ type SealingRefusal =
   'keyMissing' | 'peerKeyMissing' | 'codeNotYours' | 'deviceStorageFailed';
 
 type SupportRefusal =
-  'caseClosed' | 'caseFull' | 'tooManyCases' | 'tooLateToReport';
+  | 'caseClosed'
+  | 'caseFull'
+  | 'tooManyCases'
+  | 'tooLateToReport'
+  | 'reportedTooOften';
 
 type VerificationRefusal =
   | 'documentType'

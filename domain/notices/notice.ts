@@ -39,6 +39,12 @@ export type ProfileKind =
   | 'profileSuspended'
   | 'profileReinstated';
 
+export const CASE_NOTICE_KINDS = [
+  'caseAsked',
+  'caseReplied',
+  'caseClosed',
+] as const;
+
 /** A notice names what happened, and is worded later, in its reader's language and zone. */
 export type NoticeContent =
   | {kind: SessionKind; params: {bookingId: string; startAt: number}}
@@ -46,6 +52,7 @@ export type NoticeContent =
       kind: PlanKind;
       params: {planId: string; startAt: number; chargeAt?: number};
     }
+  | {kind: (typeof CASE_NOTICE_KINDS)[number]; params: {caseId: string}}
   | {kind: 'hourOpened'; params: {therapistId: string}}
   | {kind: ProfileKind; params: {revision: number}}
   | {kind: 'payoutBounced' | 'payoutAccountNeeded'; params: {batch: string}}

@@ -22,6 +22,8 @@ type Purge =
   /** Deleted once the other party has been purged too. */
   | 'withLastParty'
   | 'withParent'
+  /** Deleted with either party. One about money only loses their words. */
+  | 'unlessAboutMoney'
   /**
    * Already gone: closing the account removes it, or it expires within the day.
    */
@@ -111,12 +113,22 @@ const INVENTORY = {
   },
   // Never in the therapist's export, though their purge deletes it too.
   reports: {owner: 'patientId', export: true, purge: 'delete'},
-  // Likewise its author's alone, and deleted with whoever it is about too.
+  // Its opener's alone, who learns nothing of what passed with the other party.
   supportCases: {
     owner: 'userId',
     export: true,
-    omit: ['encryptedText', 'encryptedNote', 'announced'],
-    purge: 'delete',
+    omit: [
+      'encryptedText',
+      'encryptedNote',
+      'announced',
+      'takenBy',
+      'decidedBy',
+      'conversations',
+      'shownTo',
+      'unreadAt',
+      'purged',
+    ],
+    purge: 'unlessAboutMoney',
   },
   caseMessages: {
     owner: 'userId',

@@ -62,15 +62,16 @@ export type CaseSubject =
   | {kind: 'reportedPatient'; reason: PatientReason; aboutId: string}
   | SystemSubject;
 
-/** The server opens these by itself. */
+/** The server opens these by itself, and staff a `review` of a session or an `outreach` to an account. */
 export type SystemSubject =
   | {
-      kind: 'failedRefund' | 'dispute';
+      kind: 'failedRefund' | 'dispute' | 'review';
       reason: null;
       aboutId: string;
       bookingId: string;
     }
-  | {kind: 'bouncedTransfer'; reason: null; aboutId: null; payoutId: string};
+  | {kind: 'bouncedTransfer'; reason: null; aboutId: null; payoutId: string}
+  | {kind: 'outreach'; reason: null; aboutId: null};
 
 export type CaseKind = CaseSubject['kind'];
 
@@ -114,7 +115,9 @@ export type SupportCase = CaseSubject & {
   closedAt: number | null;
   takenBy?: {id: string; name: string; at: number} | null;
   conversations?: Partial<Record<CaseParty, Conversation>>;
-  /** The people who find it among their own cases. */
+  /** The parties whose account has been purged since. */
+  purged?: CaseParty[];
+  /** The accounts, or the visitor, who find it among their own cases. */
   shownTo?: string[];
   /** When staff last wrote to a party or decided, until that party has seen it. */
   unreadAt?: Partial<Record<CaseParty, number | null>>;
@@ -122,6 +125,9 @@ export type SupportCase = CaseSubject & {
   /** Null when the server or an operator's command closed it. */
   decidedBy?: {id: string; name: string} | null;
 };
+
+/** How long a visitor's case is kept once it is closed. */
+export const VISITOR_CASE_DAYS = 30;
 
 export const personOf = (
   {userId, aboutId}: SupportCase,
@@ -133,6 +139,15 @@ export function isShownTo(found: SupportCase, party: CaseParty): boolean {
   const id = personOf(found, party);
   return id ? Boolean(found.shownTo?.includes(id)) : party === 'opener';
 }
+
+/** A reported patient is never told, and a purged account reads nothing. */
+export const canWriteTo = (found: SupportCase, party: CaseParty): boolean =>
+  !found.purged?.includes(party) &&
+  (party === 'opener' ||
+    (found.aboutId !== null && found.kind !== 'reportedPatient'));
+
+export const concernsMoney = (subject: CaseSubject): boolean =>
+  'bookingId' in subject || 'payoutId' in subject;
 
 export const bookingIdOf = (subject: CaseSubject): string | null =>
   'bookingId' in subject ? subject.bookingId : null;

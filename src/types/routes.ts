@@ -3,6 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {WantedSlot} from '../../domain/booking/checkout';
 import type {Mood} from '../../domain/journal/entry';
 import type {Listing} from '../../domain/directory/listing';
+import type {QuestionReason} from '../../domain/support/supportCase';
 
 export type TabRoutes = {
   Home: undefined;
@@ -60,6 +61,13 @@ export type Routes = {
   Queue: undefined;
   Review: {therapistId: string};
   DeskCase: {caseId: string};
+
+  /** `topic` starts unfolded. */
+  Help: {topic: QuestionReason} | undefined;
+  AskTeam: undefined;
+  ReportProblem: {bookingId: string};
+  Cases: undefined;
+  Case: {caseId: string};
 
   ExportData: undefined;
   DeleteAccount: undefined;

@@ -1,6 +1,7 @@
 import {CONSENT_VERSIONS} from '../../domain/account/consent';
 import {DAY, HOUR, MINUTE} from '../../domain/core/time';
 import {triggers} from '../../functions/src/areas';
+import {askTeam} from '../../functions/src/support/askForHelp';
 import {continuingIn} from './continuing';
 import {BANK_ACCOUNT, payingIn} from './paying';
 import {samplePdf} from '../../dev/samples/documents';
@@ -21,6 +22,8 @@ export async function createScene(world) {
     patient,
     therapist,
     bookingId: session.id,
+    ownCaseId: (await world.call(askTeam, patient, {...WORDS, reason: 'other'}))
+      .caseId,
     documentId: profile.documents[0].id,
     hold: await payingIn(world).authorise(
       patient,
@@ -60,6 +63,21 @@ const ofPlan =
     input: {planId: plan.planId, ...rest},
     fromStranger: 'notFound',
   });
+const WORDS = {messageId: 'message', text: 'Hola'};
+function ofOwnCases(suffix, proof) {
+  const ofCase =
+    (field, rest) =>
+    ({ownCaseId}) => ({
+      input: {[field]: ownCaseId, ...rest, ...proof},
+      fromStranger: 'notFound',
+    });
+  return {
+    [`askTeam${suffix}`]: ofCase('followsId', {...WORDS, reason: 'paying'}),
+    [`answerCase${suffix}`]: ofCase('caseId', WORDS),
+    [`readOwnCase${suffix}`]: ofCase('caseId'),
+    [`listOwnCases${suffix}`]: given({count: 20, ...proof}),
+  };
+}
 const MOVE = {from: START + MINUTE, to: START + 2 * DAY + HOUR};
 const DAYS_OFF = {from: '2027-02-08', to: '2027-02-09', sessions: 'cancel'};
 const ofPartner = side => scene => ({
@@ -109,6 +127,9 @@ export const CASES = {
     },
     fromStranger: 'notFound',
   }),
+  reportProblem: ofSession({...WORDS, reason: 'callFailed'}),
+  ...ofOwnCases('', {}),
+  ...ofOwnCases('AsVisitor', {secret: 'a'.repeat(64)}),
   blockPatient: ofPartner('patient'),
   unblockPatient: ofPartner('patient'),
   chooseRole: given({

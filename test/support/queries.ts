@@ -131,9 +131,12 @@ export const QUERIES = {
     'payments: therapistId +openCases',
     'payouts: therapistId +markedAt',
   ],
-  'functions/src/privacy/purge.ts': [
-    'supportCases: aboutId',
-    'users: +deletedAt',
+  'functions/src/privacy/purge.ts': ['users: +deletedAt'],
+  'functions/src/privacy/purgeCases.ts': [
+    'supportCases: userId kind status',
+    'supportCases: aboutId kind status',
+    'supportCases: userId +closedAt',
+    'caseMessages: caseId',
   ],
   'functions/src/scheduling/calendar/events.ts': [
     'bookings: therapistId status +startAt',
@@ -147,6 +150,8 @@ export const QUERIES = {
     'waitingList: +dueAt',
   ],
   'functions/src/support/announceCases.ts': ['supportCases: announced'],
+  'functions/src/support/askForHelp.ts': ['supportCases: shownTo kind status'],
+  'functions/src/support/ownCases.ts': ['supportCases: shownTo -createdAt'],
   'functions/src/support/messages.ts': ['caseMessages: caseId party'],
   'functions/src/support/commands.ts': ['supportCases: status +createdAt'],
   'functions/src/verification/applyRevision.ts': [

@@ -122,6 +122,15 @@ export const en = {
     title: 'An hour has opened',
     body: 'The profile you were waiting for has free hours. They go to whoever books first.',
   },
+  caseAsked: {
+    title: 'Amaina’s team wrote to you',
+    body: 'Read their message in Help. You can answer there.',
+  },
+  caseReplied: {
+    title: 'Amaina’s team has replied',
+    body: 'Read their reply in Help.',
+  },
+  caseClosed: {title: 'We closed a case', body: 'See in Help how it ended.'},
   payoutBounced: {
     title: 'The bank returned a transfer',
     body: 'Check and save your bank account so that we can send it again.',

@@ -119,6 +119,15 @@ export const es = {
     title: 'Se abrió una hora',
     body: 'El perfil que esperabas ya tiene horas libres. Son para quien reserve primero.',
   },
+  caseAsked: {
+    title: 'El equipo de Amaina te escribió',
+    body: 'Lee su mensaje en Ayuda. Puedes responder ahí.',
+  },
+  caseReplied: {
+    title: 'El equipo de Amaina te respondió',
+    body: 'Lee su respuesta en Ayuda.',
+  },
+  caseClosed: {title: 'Cerramos un caso', body: 'Mira en Ayuda cómo terminó.'},
   payoutBounced: {
     title: 'El banco devolvió una transferencia',
     body: 'Revisa y guarda tu cuenta bancaria para que la enviemos de nuevo.',

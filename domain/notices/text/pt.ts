@@ -125,6 +125,18 @@ export const pt = {
     title: 'Abriu um horário',
     body: 'O perfil que você esperava tem horários livres. Ficam com quem agendar primeiro.',
   },
+  caseAsked: {
+    title: 'A equipe da Amaina escreveu para você',
+    body: 'Leia a mensagem em Ajuda. Você pode responder por lá.',
+  },
+  caseReplied: {
+    title: 'A equipe da Amaina respondeu',
+    body: 'Leia a resposta em Ajuda.',
+  },
+  caseClosed: {
+    title: 'Encerramos um caso',
+    body: 'Veja em Ajuda como ele terminou.',
+  },
   payoutBounced: {
     title: 'O banco devolveu uma transferência',
     body: 'Confira e salve sua conta bancária para que possamos enviá-la de novo.',

@@ -17,6 +17,7 @@ export const TRIGGER_PATHS = {
   onBookingWrite: 'bookings',
   onPaymentWrite: 'payments',
   onPlanWrite: 'carePlans',
+  onCaseWrite: 'supportCases',
   onAuditEntry: 'auditLog',
   onAvailabilityWrite: 'availability',
   onEmergencyDetailsWrite: 'emergencyDetails',

@@ -1,4 +1,5 @@
 import type {Area} from '../core/area';
+import {announceCase} from './cases';
 import {announceDecision} from './decisions';
 import {readAllNotices, readNotices} from './inbox';
 import {mailUnreadNotices} from './mail';
@@ -16,5 +17,6 @@ export const notices: Area = {
     announcePlan,
     announceMessage,
     announceDecision,
+    announceCase,
   ],
 };

@@ -11,6 +11,7 @@ import type {Notice, ProfileKind} from '../../../domain/notices/notice';
 import {isAmong, noticesOfPlan} from '../../../domain/notices/planNotices';
 import {isOutdated, isSuperseded} from '../../../domain/notices/reminders';
 import type {CarePlan} from '../../../domain/plans/plan';
+import {newsOf} from '../../../domain/support/ownCase';
 import type {TherapistProfile} from '../../../domain/verification/profile';
 import {readCheckIns, visitsTo} from '../booking/checkIns';
 import {
@@ -18,6 +19,7 @@ import {
   carePlans,
   payments,
   profiles,
+  supportCases,
   threads,
   users,
 } from '../collections';
@@ -135,6 +137,14 @@ export async function isStillTrue(
     case 'payoutBounced':
     case 'payoutAccountNeeded':
       return !(await readWorkingAccount(context, userId));
+    case 'caseAsked':
+    case 'caseReplied':
+    case 'caseClosed':
+      return holds(supportCases(db).doc(params.caseId), found =>
+        newsOf(found).some(
+          news => news.userId === userId && news.kind === kind,
+        ),
+      );
     case 'lowAvailability': {
       const availability = await readAvailability(db, userId);
       return !!availability.listing && isFull(availability, now());

@@ -11,6 +11,7 @@ import {readJsonFile} from '../core/operatorFiles';
 import {storeBankAccount} from '../payments/earnings/payoutDetails';
 import {earningsOwed} from './accountClosureTerms';
 import {ownedBy, type Person} from './owned';
+import {hasOpenProblem} from './purgeCases';
 
 /** A transfer that was marked paid can still come back. */
 const BOUNCE_WINDOW = 30 * DAY;
@@ -37,6 +38,7 @@ export async function isOwedMoney(
   const found = await Promise.all(unsettled.map(query => query.limit(1).get()));
   return (
     found.some(({empty}) => !empty) ||
+    (await hasOpenProblem(context, person.id)) ||
     (await earningsOwed(context, person.id)).length > 0
   );
 }

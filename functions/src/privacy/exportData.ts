@@ -6,10 +6,13 @@ import {
 } from '../../../domain/privacy/export';
 import {decisionOn} from '../../../domain/privacy/inventory';
 import {Refusal} from '../../../domain/refusal';
+import {resultFor} from '../../../domain/support/ownCase';
+import type {SupportCase} from '../../../domain/support/supportCase';
 import {collectionNamed, threads} from '../collections';
 import {audit} from '../core/auditLog';
 import {handle} from '../core/endpoint';
 import {decryptBankAccount} from '../payments/earnings/payoutDetails';
+import {accountReader} from '../support/reader';
 import {textOf} from '../support/storedCase';
 import {exportable} from './exportable';
 import {ownedBy, pageOf} from './owned';
@@ -44,7 +47,11 @@ export const readExportPage = handle(
         fields.account =
           decryptBankAccount(context, caller.id, fields.encryptedAccount) ??
           null;
-      } else if (section === 'supportCases' || section === 'caseMessages') {
+      } else if (section === 'supportCases') {
+        const {side} = accountReader(caller);
+        fields.result = resultFor(fields as SupportCase, 'opener', side);
+        fields.text = textOf(context, document);
+      } else if (section === 'caseMessages') {
         fields.text = textOf(context, document);
       }
       for (const [name, value] of Object.entries(fields)) {

@@ -15,7 +15,6 @@ import {
   collectionNamed,
   creditors,
   purgedAccounts,
-  supportCases,
   users,
 } from '../collections';
 import type {Job} from '../core/area';
@@ -29,6 +28,7 @@ import {reportsOn} from '../verification/reports';
 import {applyAccountChange} from './applyAccountChange';
 import {isOwedMoney, keepContact} from './creditors';
 import {ownedBy, type Person} from './owned';
+import {purgeCases, purgeVisitorCases} from './purgeCases';
 
 /**
  * The user document is deleted last, because the job finds an unfinished purge
@@ -110,14 +110,11 @@ async function purgeAccount(context: Context, id: string) {
   });
   await applyAccountChange(context, id);
   await keepLicenseOnPayments(context, user);
+  // First, so that staff can add no message behind the erasure.
+  await purgeCases(context, id);
   await eraseOwned(context, user, AT_ONCE);
   await eraseUnshared(context, user);
-  for (const aboutThem of [
-    reportsOn(db, id),
-    supportCases(db).where('aboutId', '==', id),
-  ]) {
-    await forEachDocument(aboutThem.select(), ({ref}) => ref.delete());
-  }
+  await forEachDocument(reportsOn(db, id).select(), ({ref}) => ref.delete());
   if (await isOwedMoney(context, user)) {
     await keepContact(context, user);
   } else {
@@ -155,6 +152,7 @@ export const purgeAccounts: Job = {
         forEachDocument(dueAccounts(context), ({id}) =>
           purgeAccount(context, id),
         ),
+      () => purgeVisitorCases(context),
       () =>
         forEachDocument(creditors(db), async creditor => {
           const person = {id: creditor.id, role: creditor.data().role};

@@ -7,6 +7,7 @@ import {Refusal} from '../../../domain/refusal';
 import type {CaseMessage} from '../../../domain/support/caseMessage';
 import {
   bookingIdOf,
+  canWriteTo,
   CASE_PARTIES,
   isShownTo,
   type CaseResult,
@@ -85,6 +86,7 @@ export const closeCase = (
       {
         ...(staff &&
           reply &&
+          canWriteTo(found, 'opener') &&
           writeMessage(context, batch, snapshot, {
             party: 'opener',
             staff,

@@ -1,10 +1,31 @@
 import type {Area} from '../core/area';
+import {askTeam, askTeamAsVisitor, reportProblem} from './askForHelp';
 import {announceCases} from './announceCases';
 import {closeCaseCommand, listCases, readCase} from './commands';
+import {
+  answerCase,
+  answerCaseAsVisitor,
+  listOwnCases,
+  listOwnCasesAsVisitor,
+  readOwnCase,
+  readOwnCaseAsVisitor,
+} from './ownCases';
 import {flagReply, reportPatient} from './reports';
 
 export const support: Area = {
-  endpoints: [flagReply, reportPatient],
+  endpoints: [
+    flagReply,
+    reportPatient,
+    reportProblem,
+    askTeam,
+    listOwnCases,
+    readOwnCase,
+    answerCase,
+    askTeamAsVisitor,
+    listOwnCasesAsVisitor,
+    readOwnCaseAsVisitor,
+    answerCaseAsVisitor,
+  ],
   jobs: [announceCases],
   commands: [listCases, readCase, closeCaseCommand],
 };

@@ -7,6 +7,7 @@ import {
   type ReadMessage,
 } from '../../../domain/support/caseMessage';
 import {
+  canWriteTo,
   personOf,
   type CaseParty,
   type Conversation,
@@ -33,6 +34,13 @@ const referenceTo = ({db}: Context, caseId: string, message: NewMessage) =>
     idFrom(caseId, message.party, message.messageId, message.text),
   );
 
+export const hasMessage = async (
+  context: Context,
+  caseId: string,
+  message: NewMessage,
+): Promise<boolean> =>
+  (await referenceTo(context, caseId, message).get()).exists;
+
 /** Adds the message to a batch, and returns what must change in its case with it. */
 export function writeMessage(
   context: Context,
@@ -42,7 +50,7 @@ export function writeMessage(
 ) {
   const {party, staff, text} = message;
   const userId = personOf(found, party);
-  if (party === 'other' && !userId) {
+  if (!canWriteTo(found, party)) {
     throw new Refusal('notFound');
   }
   const sentAt = context.now();
@@ -88,7 +96,7 @@ export const addMessage = (
 ): Promise<void> =>
   retryOnConflict(async () => {
     const snapshot = await requireCase(context, caseId);
-    if ((await referenceTo(context, caseId, message).get()).exists) {
+    if (await hasMessage(context, caseId, message)) {
       return;
     }
     if (snapshot.found.status === 'closed') {

@@ -13,6 +13,8 @@ import {encryptText, findCase, idFrom} from './storedCase';
 
 export interface Opening {
   userId: string | null;
+  /** Stands for a visitor, who has no `userId`. */
+  readerId?: string | null;
   /** A person has one case of a kind for each occasion. */
   occasion: string;
   subject: CaseSubject;
@@ -28,7 +30,7 @@ export const caseIdOf = (
 /** A batch that opens the case and withholds its session's share, or does neither. */
 export async function draftCase(
   context: Context,
-  {userId, occasion, subject, text}: Opening,
+  {userId, readerId = userId, occasion, subject, text}: Opening,
 ): Promise<WriteBatch> {
   const {db, now} = context;
   const id = caseIdOf(userId, subject.kind, occasion);
@@ -40,7 +42,7 @@ export async function draftCase(
     status: 'open',
     createdAt: now(),
     closedAt: null,
-    shownTo: userId && !isSystemCase(subject) ? [userId] : [],
+    shownTo: readerId && !isSystemCase(subject) ? [readerId] : [],
     encryptedText: encryptText(context, reference, text),
     announced: false,
   });

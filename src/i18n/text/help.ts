@@ -9,6 +9,9 @@ export const es = {
     failedRefund: 'Reembolso demorado',
     dispute: 'Pago reclamado al banco',
     bouncedTransfer: 'Transferencia devuelta',
+    review: 'Revisión de una sesión',
+    outreach: 'Mensaje del equipo',
+    asked: 'Consulta del equipo',
   },
   problemReasons: {
     callFailed: 'La llamada falló',
@@ -31,6 +34,8 @@ export const es = {
   },
   refusals: {
     caseClosed: 'Este caso ya está cerrado.',
+    reportedTooOften:
+      'Ya revisamos esto varias veces. Si hay algo nuevo, escribe al equipo desde Ayuda.',
     caseFull:
       'Este caso no admite más mensajes. El equipo leerá los que ya enviaste.',
     tooManyCases:
@@ -51,6 +56,9 @@ export const en: typeof es = {
     failedRefund: 'Delayed refund',
     dispute: 'Payment disputed with the bank',
     bouncedTransfer: 'Returned transfer',
+    review: 'Review of a session',
+    outreach: 'Message from the team',
+    asked: 'Question from the team',
   },
   problemReasons: {
     callFailed: 'The call failed',
@@ -73,6 +81,8 @@ export const en: typeof es = {
   },
   refusals: {
     caseClosed: 'This case is already closed.',
+    reportedTooOften:
+      'We’ve looked at this several times. If there’s something new, write to the team from Help.',
     caseFull:
       'This case takes no more messages. The team will read those you’ve sent.',
     tooManyCases:
@@ -93,6 +103,9 @@ export const pt: typeof es = {
     failedRefund: 'Reembolso atrasado',
     dispute: 'Pagamento contestado no banco',
     bouncedTransfer: 'Transferência devolvida',
+    review: 'Análise de uma sessão',
+    outreach: 'Mensagem da equipe',
+    asked: 'Pergunta da equipe',
   },
   problemReasons: {
     callFailed: 'A chamada falhou',
@@ -115,6 +128,8 @@ export const pt: typeof es = {
   },
   refusals: {
     caseClosed: 'Este caso já está encerrado.',
+    reportedTooOften:
+      'Já analisamos isso várias vezes. Se houver algo novo, escreva para a equipe em Ajuda.',
     caseFull:
       'Este caso não aceita mais mensagens. A equipe vai ler as que você já enviou.',
     tooManyCases:

@@ -8,6 +8,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
 import Repeat from 'lucide-react-native/icons/repeat';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
@@ -49,6 +50,9 @@ const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
   cancelled: [CalendarX, 'warning'],
   refunded: [CreditCard, 'success'],
   refundFailed: [CreditCard, 'warning'],
+  caseAsked: [MessageCircleQuestion, 'warning'],
+  caseReplied: [MessageCircleQuestion, 'info'],
+  caseClosed: [MessageCircleQuestion, 'success'],
   payoutBounced: [Landmark, 'warning'],
   payoutAccountNeeded: [Landmark, 'warning'],
   reminderDay: [CalendarClock, 'info'],

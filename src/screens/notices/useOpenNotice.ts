@@ -39,6 +39,9 @@ function destinationOf(notice: Notice): Destination {
   if (kind === 'summaryShared') {
     return {name: 'PatientDetail', params};
   }
+  if ('caseId' in params) {
+    return {name: 'Case', params};
+  }
   if ('batch' in params) {
     return {name: 'Earnings'};
   }
