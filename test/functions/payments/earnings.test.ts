@@ -10,7 +10,7 @@ import {
   storeBankAccount,
 } from '../../../functions/src/payments/earnings/payoutDetails';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
-import {gatherOnPayday} from '../../support/payouts';
+import {gatherIn, gatherOnPayday} from '../../support/payouts';
 import {START, worldPerTest} from '../../support/world';
 
 const world = worldPerTest();
@@ -167,14 +167,15 @@ test('a bounce and a batch that cannot pay are each told to the therapist, and n
       .filter(({read}) => !read)
       .map(({userId, kind}) => [userId, kind]);
   await earn();
-  const [{reference}] = (await gather('bouncing')).rows;
+  world.clock.now += 4 * DAY;
+  const [{reference}] = (await gatherIn(world, 'bouncing')).rows;
   await mark('bouncing', 'bounced', reference);
   expect(await mark('bouncing', 'bounced', reference)).toContain(
     sara.displayName,
   );
   expect(await told()).toEqual([[sara.id, 'payoutBounced']]);
 
-  expect((await gather('unpayable')).printed).toContain(
+  expect((await gatherIn(world, 'unpayable')).printed).toContain(
     `${sara.displayName} (${sara.email}`,
   );
   expect(await told()).toContainEqual([sara.id, 'payoutAccountNeeded']);
