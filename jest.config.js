@@ -15,6 +15,9 @@ const inNode = name => ({
   // These are published as ES modules only.
   transformIgnorePatterns: ['/node_modules/(?!(@noble|@scure|uuid)/)'],
   setupFiles: ['<rootDir>/test/support/environment.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/sdkStacks.ts'],
+  // Reading a global is slow inside Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object'],
 });
 
 const phone = {

@@ -26,10 +26,17 @@ process.env.JAVA_TOOL_OPTIONS ??=
 
 /** With `after`, its output waits for that other run to end, so that the two do not mix. */
 async function passes(tool, args, after?) {
-  const child = spawn(`node_modules/.bin/${tool}`, args, {
-    env,
-    stdio: ['inherit', after ? 'pipe' : 'inherit', 'inherit'],
-  });
+  const child = spawn(
+    process.execPath,
+    // Workers inherit it, and collect their garbage less often.
+    [
+      '--min-semi-space-size=32',
+      '--max-semi-space-size=64',
+      `node_modules/.bin/${tool}`,
+      ...args,
+    ],
+    {env, stdio: ['inherit', after ? 'pipe' : 'inherit', 'inherit']},
+  );
   onExit(() => child.kill('SIGINT'));
   const [[code], output] = await Promise.all([
     once(child, 'exit'),
@@ -68,7 +75,8 @@ async function runAll() {
     startStack(ports, {preview: 'built'}),
   ]);
   // These have emulator projects of their own, so a browser test beside them is still alone in its project.
-  const withEmulator = runJest(hasSpareCores ? 4 : 3, [
+  // A worker waits for the emulator half of the time, so there are more of them than cores.
+  const withEmulator = runJest(hasSpareCores ? 6 : 3, [
     '--selectProjects',
     'rules',
     'functions',
