@@ -11,6 +11,7 @@ import {
 } from 'node:fs';
 import {createRequire} from 'node:module';
 import {resolve} from 'node:path';
+import UNUSED_PACKAGES from '../../unused-packages';
 
 const FOLDER = '.cache/hermes';
 const PROGRAMS = {
@@ -29,6 +30,9 @@ function compile(entry) {
   const [{text}] = buildSync({
     entryPoints: [entry],
     inject: ['test/hermes/polyfills.ts'],
+    alias: Object.fromEntries(
+      UNUSED_PACKAGES.map(name => [name, './test/hermes/empty.js']),
+    ),
     bundle: true,
     write: false,
     globalName: 'program',

@@ -1,0 +1,2 @@
+// What Metro leaves of an unused package.
+module.exports = {};
