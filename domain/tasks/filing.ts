@@ -1,0 +1,31 @@
+import {keepsToForm} from '../forms/answers';
+import {isSameWording} from '../forms/form';
+import type {FiledAnswer, TaskAnswer, TaskItem} from './task';
+
+/**
+ * The record's copy of an answer, headed by the therapist's note. There is none unless its wording,
+ * weights included, is exactly that of the version which it names.
+ */
+export function filedCopyOf(
+  {taskId, form, answers, doneOn}: TaskAnswer,
+  sentAt: number,
+  version: TaskItem | null | undefined,
+): FiledAnswer | undefined {
+  if (!version || version.kind === 'end' || version.taskId !== taskId) {
+    return undefined;
+  }
+  const assigned = version.wordings.find(one => isSameWording(one.form, form));
+  if (!assigned || !keepsToForm({form, answers}, assigned.language)) {
+    return undefined;
+  }
+  const text = [version.note, form.text].filter(Boolean).join('\n\n');
+  return {
+    kind: 'answer',
+    taskId,
+    taskKind: version.kind,
+    form: {...form, text},
+    answers,
+    doneOn,
+    sentAt,
+  };
+}

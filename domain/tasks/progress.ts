@@ -1,0 +1,86 @@
+import {DAY, addDays} from '../core/time';
+import {MOST_WEEKS, countIn, roundBefore, roundOn, type Round} from './rounds';
+import type {Task, TaskAnswer, TaskItem} from './task';
+
+/** How long past its date a task that was to be done once is still offered. */
+const DAYS_OF_GRACE = 7;
+
+/** No version older than this can still be running. */
+export const TASKS_SPAN = (7 * MOST_WEEKS + DAYS_OF_GRACE + 2) * DAY;
+
+export type Answered = Pick<TaskAnswer, 'taskId' | 'doneOn'>;
+
+type Listed = {content: TaskItem; state: string};
+
+/**
+ * Each task's latest version, in the order that they were assigned, from a list that runs from newest
+ * to oldest. An end is final, whatever another phone sends after it. What the server refused changes nothing.
+ */
+export function standingVersions<Item extends Listed>(items: Item[]) {
+  const accepted = items.filter(({state}) => state !== 'refused');
+  const ended = new Set(
+    accepted.flatMap(({content}) => (content.kind === 'end' ? content.taskId : [])),
+  );
+  const latest = new Map(accepted.reverse().map(item => [item.content.taskId, item]));
+  return [...latest.values()].filter(
+    (item): item is Item & {content: Task} => !ended.has(item.content.taskId),
+  );
+}
+
+export interface Tally extends Round {
+  done: number;
+  isComplete: boolean;
+}
+
+export function tallyOf({taskId, schedule}: Task, round: Round, answers: Answered[]): Tally {
+  const dates = answers.flatMap(one => (one.taskId === taskId ? one.doneOn : []));
+  const done = Math.min(countIn(schedule, round, dates), round.target);
+  return {...round, done, isComplete: done === round.target};
+}
+
+/** Where a task stands on a date. */
+export function progressOf(task: Task, answers: Answered[], today: string) {
+  const {schedule} = task;
+  const round = roundOn(schedule, today);
+  const before = roundBefore(schedule, round);
+  const tally = tallyOf(task, round, answers);
+  const lastDoneOn = answers
+    .flatMap(({taskId, doneOn}) => (taskId === task.taskId ? doneOn : []))
+    .sort()
+    .pop();
+
+  return {
+    ...tally,
+    lastDoneOn,
+    previous: before && tallyOf(task, before, answers),
+    /** Nothing more is asked today. */
+    isDone: schedule.repeat === 'daily' ? lastDoneOn === today : tally.isComplete,
+  };
+}
+
+export type TaskProgress = ReturnType<typeof progressOf>;
+
+/** Whether a patient's Home lists it. A finished one stays for a while, ticked, and a missed week leaves no trace. */
+export function isThisWeek(
+  {schedule: {repeat, endsOn}}: Task,
+  {isComplete, lastDoneOn = endsOn}: TaskProgress,
+  today: string,
+): boolean {
+  if (!isComplete) {
+    return today <= addDays(endsOn, repeat === 'once' ? DAYS_OF_GRACE : 0);
+  }
+  return today <= addDays(lastDoneOn, today <= endsOn ? 7 : 1);
+}
+
+/** Whether the next session has it to talk about: it was not over when the two last met. */
+export const isForNextSession = (
+  {schedule: {startsOn, endsOn}}: Task,
+  lastSessionOn = '',
+): boolean => endsOn > lastSessionOn || startsOn >= lastSessionOn;
+
+/** Done in the round under way, or in one that has ended since the two last met. */
+export const wasDoneSince = (
+  {isComplete, previous}: TaskProgress,
+  lastSessionOn = '',
+): boolean =>
+  isComplete || Boolean(previous?.isComplete && previous.to > lastSessionOn);
