@@ -209,7 +209,7 @@ service cloud.firestore {
       allow get: if isUser(userId);
       allow create, update: if isUser(userId)
         && (hasRole('patient') || hasRole('therapist'))
-        && written().keys().hasOnly(['reminderDay', 'reminderSoon', 'message', 'lowAvailability', 'mail'])
+        && written().keys().hasOnly(['reminderDay', 'reminderSoon', 'message', 'taskReminder', 'lowAvailability', 'mail'])
         && written().values().hasOnly([true, false]);
     }
 

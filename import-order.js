@@ -9,7 +9,7 @@ const {join} = require('node:path');
  * may import it. A folder with no entry has the order `.`.
  */
 const ORDER = {
-  domain: `core account booking scheduling directory payments plans call messages
+  domain: `core files account booking scheduling directory payments plans call messages
     patients journal calm safety forms scales tasks intake record sealing assistant notices
     verification support privacy .`,
   'domain/intake': 'text .',
@@ -34,7 +34,7 @@ const ORDER = {
   'src/services': `device core sync sealing messages scheduling directory payments
     booking plans call patients record safety scales tasks intake notices verification
     privacy account`,
-  'src/screens': `calm account sealing support safety forms scales intake tasks scheduling directory
+  'src/screens': `calm account sealing support safety forms files scales intake tasks scheduling directory
     payments booking plans messages journal record assistant verification patients
     call notices settings privacy home`,
   'src/screens/call': 'panel .',

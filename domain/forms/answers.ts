@@ -6,6 +6,7 @@ import {dateSchema} from '../core/time';
 import {readPhoneNumber, type PhoneProblem} from '../safety/phoneNumber';
 import {
   chosenIn,
+  RATINGS,
   hasOptions,
   sectionsOf,
   textOf,
@@ -26,7 +27,10 @@ const AGES = {min: 3, max: 120};
 const YEARS_AHEAD = 10;
 
 export type AnswerProblem =
-  | {problem: 'required' | 'number' | 'date' | 'birthDate' | 'document'}
+  | {
+      problem:
+        'required' | 'number' | 'date' | 'birthDate' | 'document' | 'time';
+    }
   | {problem: 'range'; min: number; max: number}
   | {problem: 'tooLong'; count: number; max: number}
   | {problem: 'phone'; cause: PhoneProblem};
@@ -90,6 +94,12 @@ function readTyped(
       return readDate(text, yearOf(today) + YEARS_AHEAD) ?? {problem: 'date'};
     case 'birthDate':
       return readBirthDate(text, today);
+    case 'rating':
+      return RATINGS.includes(text)
+        ? text
+        : {problem: 'range', min: 0, max: 10};
+    case 'time':
+      return /^([01]\d|2[0-3]):[0-5]\d$/.test(text) ? text : {problem: type};
     case 'document':
       return readDocument(text);
     case 'phone': {
@@ -147,8 +157,25 @@ export function wordAnswer(
       ? formatDate(text, 'withYear', language)
       : text;
   }
+  if (type === 'rating') {
+    return text && `${text}/10`;
+  }
   return type === 'number' && language !== 'en' ? text.replace('.', ',') : text;
 }
+
+/** Whether answers from another phone are ones that their form could have given. */
+export const keepsToForm = (
+  {form, answers}: FilledForm,
+  language: Language,
+): boolean =>
+  Object.keys(answers).every(id => form.questions.some(one => one.id === id)) &&
+  form.questions.every(question => {
+    const answer = answers[question.id];
+    return (
+      lengthOf(textOf(answer)) <= maxLengthOf(question) &&
+      !(question.required && isBlank(wordAnswer(question, answer, language)))
+    );
+  });
 
 /** What was answered, in words and by section, for a screen, a search or a PDF. */
 export function wordAnswers({form, answers}: FilledForm, language: Language) {

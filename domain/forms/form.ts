@@ -10,9 +10,14 @@ export const QUESTION_TYPES = [
   'birthDate',
   'phone',
   'document',
+  'rating',
+  'time',
 ] as const;
 
 export type QuestionType = (typeof QUESTION_TYPES)[number];
+
+/** The answers that a `rating` can have. */
+export const RATINGS = Array.from({length: 11}, (_, rating) => String(rating));
 
 const optionSchema = z.object({
   id: z.string(),
@@ -36,6 +41,8 @@ export const questionSchema = z.object({
   /** A title. Neighbours that share one stand under it, and make one step. */
   section: z.string().optional(),
   required: z.boolean().optional(),
+  /** The id of a question. This one is put out of the way until either has an answer. */
+  shownAfter: z.string().optional(),
   /** Its answer stays out of a patient's copy. */
   private: z.boolean().optional(),
   /** Replaces the usual limit of a typed answer, in characters. */
@@ -91,6 +98,16 @@ export const chosenIn = ({options = []}: Question, answer?: Answer) =>
 
 export const isRiskAnswer = (question: Question, answer?: Answer): boolean =>
   chosenIn(question, answer).some(({risk}) => risk);
+
+export const isShown = (
+  {id, shownAfter}: Question,
+  answers: Answers,
+): boolean => !shownAfter || id in answers || shownAfter in answers;
+
+const wordingOf = (form: Form) => JSON.stringify(formSchema.parse(form));
+
+export const isSameWording = (one: Form, other: Form): boolean =>
+  wordingOf(one) === wordingOf(other);
 
 interface FormSection {
   title?: string;

@@ -8,7 +8,9 @@ export const OWN_TYPES = [
   'choice',
   'choices',
   'number',
+  'rating',
   'date',
+  'time',
 ] as const;
 
 export const MOST_QUESTIONS = 15;

@@ -1,12 +1,9 @@
 import {v5 as uuidOf} from 'uuid';
-import {isBlank, lengthOf} from '../core/text';
-import {maxLengthOf, wordAnswer} from '../forms/answers';
-import {formSchema, textOf, type Form} from '../forms/form';
+import {keepsToForm} from '../forms/answers';
+import {isSameWording} from '../forms/form';
 import type {Filed} from './filed';
 import {consentFormOf, intakeFormOf, type IntakeOffer} from './offer';
 import type {Answered, Submission} from './submission';
-
-const wordingOf = (form: Form) => JSON.stringify(formSchema.parse(form));
 
 function wasOffered({kind, form, source}: Answered, offer: IntakeOffer) {
   const offered =
@@ -15,21 +12,8 @@ function wasOffered({kind, form, source}: Answered, offer: IntakeOffer) {
       : [false, true].map(withMatching =>
           intakeFormOf(offer, source.language, withMatching),
         );
-  return offered.map(wordingOf).includes(wordingOf(form));
+  return offered.some(one => isSameWording(one, form));
 }
-
-const isFilledIn = ({form, answers, source}: Answered) =>
-  Object.keys(answers).every(id => form.questions.some(one => one.id === id)) &&
-  form.questions.every(question => {
-    const answer = answers[question.id];
-    return (
-      lengthOf(textOf(answer)) <= maxLengthOf(question) &&
-      !(
-        question.required &&
-        isBlank(wordAnswer(question, answer, source.language))
-      )
-    );
-  });
 
 /**
  * The record's copies of what a patient sent, given oldest first. `offers` are those that were made
@@ -49,7 +33,7 @@ export function copiesOf(
       content &&
       'form' in content &&
       offers.some(offer => wasOffered(content, offer)) &&
-      isFilledIn(content)
+      keepsToForm(content, content.source.language)
     ) {
       const {kind, form, answers} = content;
       const copy = {form, answers, sentAt};

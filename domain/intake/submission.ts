@@ -55,8 +55,8 @@ export const asksForIntake = (thread: Thread, now: number): boolean =>
 
 /** A filed entry that the therapist's Home points to. */
 export interface Arrival {
-  /** `risk` is an intake whose words may speak of one. */
-  kind: 'intake' | 'risk' | 'withdrawal';
+  /** `risk` is an intake that may speak of one, and `answerRisk` an answer to a task that does. */
+  kind: 'intake' | 'risk' | 'answerRisk' | 'withdrawal';
   entryId: string;
   sentAt: number;
   read?: boolean;

@@ -53,6 +53,8 @@ export type NoticeContent =
       params: {planId: string; startAt: number; chargeAt?: number};
     }
   | {kind: (typeof CASE_NOTICE_KINDS)[number]; params: {caseId: string}}
+  /** Only the patient's phone makes a `taskReminder`. */
+  | {kind: 'tasksChanged' | 'taskReminder'; params: {therapistId: string}}
   | {kind: 'hourOpened'; params: {therapistId: string}}
   | {kind: ProfileKind; params: {revision: number}}
   | {kind: 'payoutBounced' | 'payoutAccountNeeded'; params: {batch: string}}

@@ -4,6 +4,7 @@ const DEFAULTS = {
   reminderDay: true,
   reminderSoon: true,
   message: true,
+  taskReminder: true,
   lowAvailability: true,
   /** Whether a notice that stays unread is e-mailed. */
   mail: true,

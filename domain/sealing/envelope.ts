@@ -1,8 +1,8 @@
 import {gcm} from '@noble/ciphers/aes.js';
 import {bytesToUtf8, managedNonce, utf8ToBytes} from '@noble/ciphers/utils.js';
 import {base64} from '@scure/base';
+import {pack, unpack} from '../core/packing';
 import type {SealingKey} from './keys';
-import {pack, unpack} from './packing';
 
 const VERSION = '1';
 

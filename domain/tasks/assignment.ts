@@ -24,7 +24,10 @@ export interface Assignment {
 
 export type AssignmentProblem = 'title' | 'text' | 'file' | 'endsOn' | 'size';
 
-export function assignmentOf({kind, wordings, file}: Exercise, note = ''): Assignment {
+export function assignmentOf(
+  {kind, wordings, file}: Exercise,
+  note = '',
+): Assignment {
   const {title, text = ''} = wordings[0].form;
   const usual = {kind, repeat: 'once', times: 1} as const;
   return kind === 'instruction' || kind === 'file'
@@ -74,7 +77,8 @@ export function taskOf(
   {taskId, today, endsOn, language, before}: Occasion,
 ): Task {
   const {kind, wordings, fields, repeat, times} = assignment;
-  const begun = before?.schedule.repeat === repeat ? before.schedule.startsOn : today;
+  const begun =
+    before?.schedule.repeat === repeat ? before.schedule.startsOn : today;
   return fitted({
     ...(wordings
       ? {kind, wordings, note: fields.text.trim()}
@@ -99,7 +103,10 @@ export function problemWith(
   if (kind === 'file' && !file) {
     return 'file';
   }
-  if (!wordings && (isBlank(fields.title) || lengthOf(fields.title) > TASK_LIMITS.title)) {
+  if (
+    !wordings &&
+    (isBlank(fields.title) || lengthOf(fields.title) > TASK_LIMITS.title)
+  ) {
     return 'title';
   }
   if (lengthOf(fields.text) > TASK_LIMITS.text) {

@@ -19,9 +19,13 @@ type Listed = {content: TaskItem; state: string};
 export function standingVersions<Item extends Listed>(items: Item[]) {
   const accepted = items.filter(({state}) => state !== 'refused');
   const ended = new Set(
-    accepted.flatMap(({content}) => (content.kind === 'end' ? content.taskId : [])),
+    accepted.flatMap(({content}) =>
+      content.kind === 'end' ? content.taskId : [],
+    ),
   );
-  const latest = new Map(accepted.reverse().map(item => [item.content.taskId, item]));
+  const latest = new Map(
+    accepted.reverse().map(item => [item.content.taskId, item]),
+  );
   return [...latest.values()].filter(
     (item): item is Item & {content: Task} => !ended.has(item.content.taskId),
   );
@@ -32,8 +36,14 @@ export interface Tally extends Round {
   isComplete: boolean;
 }
 
-export function tallyOf({taskId, schedule}: Task, round: Round, answers: Answered[]): Tally {
-  const dates = answers.flatMap(one => (one.taskId === taskId ? one.doneOn : []));
+export function tallyOf(
+  {taskId, schedule}: Task,
+  round: Round,
+  answers: Answered[],
+): Tally {
+  const dates = answers.flatMap(one =>
+    one.taskId === taskId ? one.doneOn : [],
+  );
   const done = Math.min(countIn(schedule, round, dates), round.target);
   return {...round, done, isComplete: done === round.target};
 }
@@ -54,7 +64,8 @@ export function progressOf(task: Task, answers: Answered[], today: string) {
     lastDoneOn,
     previous: before && tallyOf(task, before, answers),
     /** Nothing more is asked today. */
-    isDone: schedule.repeat === 'daily' ? lastDoneOn === today : tally.isComplete,
+    isDone:
+      schedule.repeat === 'daily' ? lastDoneOn === today : tally.isComplete,
   };
 }
 

@@ -22,11 +22,14 @@ export function reminderTimesOf(
     const isDoneOn = (day: number) =>
       schedule.repeat === 'daily' &&
       answers.some(
-        ({taskId, doneOn}) => taskId === task.taskId && doneOn === dateOfDay(day),
+        ({taskId, doneOn}) =>
+          taskId === task.taskId && doneOn === dateOfDay(day),
       );
     return [current, roundAfter(schedule, current) ?? []]
       .flat()
-      .filter(round => round.to >= today && !tallyOf(task, round, answers).isComplete)
+      .filter(
+        round => round.to >= today && !tallyOf(task, round, answers).isComplete,
+      )
       .map(({from, to}) => Math.max(dayNumber(from), dayNumber(to) - 1))
       .filter(day => !isDoneOn(day));
   });

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {languageSchema, type Language} from '../core/language';
 import {dateSchema} from '../core/time';
+import {sealedFileSchema} from '../files/file';
 import {filledFormSchema, formSchema, type Form} from '../forms/form';
 
 export const TASK_KINDS = [
@@ -23,7 +24,7 @@ export const REPEATS = [
 export type Repeat = (typeof REPEATS)[number];
 
 /** The one size of each envelope, in packed bytes. An answer holds its form, and a filed copy its answer. */
-export const PACKED_BYTES = {task: 4000, answer: 7000, filed: 7200};
+export const PACKED_BYTES = {task: 4000, answer: 7000, filed: 8500};
 
 /** In calendar dates, so that no zone and no clock change can move a week. */
 const scheduleSchema = z.object({
@@ -44,17 +45,16 @@ const exerciseSchema = z.object({
   kind: z.enum(TASK_KINDS),
   /** The whole form, in each language that it has. An instruction is its form's `text`. */
   wordings: z.tuple([wordingSchema], wordingSchema),
+  file: sealedFileSchema.optional(),
 });
 
 export type Exercise = z.infer<typeof exerciseSchema>;
 
-/** The therapist's own words to this patient, beside a form. */
-const note = z.string().optional();
-
 const taskSchema = exerciseSchema.extend({
   /** The same in every version of a task. */
   taskId: z.string(),
-  note,
+  /** The therapist's own words to this patient, beside a form. */
+  note: z.string().optional(),
   schedule: scheduleSchema,
 });
 
@@ -71,7 +71,6 @@ export type TaskItem = z.infer<typeof taskItemSchema>;
 const answeredSchema = filledFormSchema.extend({
   taskId: z.string(),
   taskKind: z.enum(TASK_KINDS),
-  note,
   /** The patient's own date when they sent it, which decides its round however late it arrives. */
   doneOn: dateSchema,
 });

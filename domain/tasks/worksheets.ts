@@ -47,9 +47,7 @@ const counting = (count: number, questions: (number: number) => Question[]) =>
 
 /** The first of a series always shows, and each later one once the one before has an answer. */
 const inSeries = (name: string, number: number, hint: string) =>
-  number === 1
-    ? {hint}
-    : {shownAfter: `${name}${number - 1}`};
+  number === 1 ? {hint} : {shownAfter: `${name}${number - 1}`};
 
 export const QUESTIONS: {
   [Name in WorksheetName]: (words: Words[Name]) => Question[];
@@ -85,7 +83,12 @@ export const QUESTIONS: {
     counting(ACTIVITIES, number => {
       const shownAfter = `activity${number}`;
       return under(numbered(words.section, number), [
-        ask(shownAfter, 'line', words.activity, inSeries('activity', number, words.activityHint)),
+        ask(
+          shownAfter,
+          'line',
+          words.activity,
+          inSeries('activity', number, words.activityHint),
+        ),
         ask(`day${number}`, 'choices', words.day, {
           options: optionsIn(words.days),
           shownAfter,
@@ -129,7 +132,12 @@ export const QUESTIONS: {
     ...under(
       words.ladder,
       counting(RUNGS, number => [
-        ask(`rung${number}`, 'line', numbered(words.rung, number), inSeries('rung', number, words.rungHint)),
+        ask(
+          `rung${number}`,
+          'line',
+          numbered(words.rung, number),
+          inSeries('rung', number, words.rungHint),
+        ),
         ask(`fear${number}`, 'rating', numbered(words.fear, number), {
           hint: words.fearHint,
           shownAfter: `rung${number}`,
@@ -138,8 +146,14 @@ export const QUESTIONS: {
     ),
     ...under(words.practice, [
       ask('tried', 'line', words.tried),
-      ask('peak', 'rating', words.peak, {hint: words.fearHint, shownAfter: 'tried'}),
-      ask('end', 'rating', words.end, {hint: words.fearHint, shownAfter: 'tried'}),
+      ask('peak', 'rating', words.peak, {
+        hint: words.fearHint,
+        shownAfter: 'tried',
+      }),
+      ask('end', 'rating', words.end, {
+        hint: words.fearHint,
+        shownAfter: 'tried',
+      }),
       ask('learned', 'text', words.learned, {shownAfter: 'tried'}),
     ]),
   ],

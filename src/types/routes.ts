@@ -86,6 +86,14 @@ export type Routes = {
   TakeIntake: {threadId: string};
   IntakeOffer: undefined;
 
+  Tasks: {threadId: string};
+  Task: {threadId: string; taskId: string};
+  TaskAnswer: {threadId: string; answerId: string};
+  /** With a `taskId`, it changes that task. */
+  AssignTask: {threadId: string; taskId?: string};
+  TaskLibrary: undefined;
+  LibraryItem: {itemId?: string; draftId?: string};
+
   Settings: undefined;
   WhoSeesWhat: undefined;
   Consents: undefined;

@@ -143,6 +143,14 @@ export const en = {
     title: 'Your invitation was accepted',
     body: 'You can now write to each other, and they can book you.',
   },
+  tasksChanged: {
+    title: 'There is news for you',
+    body: 'Open it in Amaina when you have a moment.',
+  },
+  taskReminder: {
+    title: 'A moment for you',
+    body: 'If it suits you, there is something for you in Amaina. No hurry.',
+  },
   summaryShared: {
     title: 'Something was shared with you',
     body: 'Open it in Amaina to see it.',

@@ -140,6 +140,14 @@ export const es = {
     title: 'Aceptaron tu invitación',
     body: 'Ya pueden escribirse, y puede reservar contigo.',
   },
+  tasksChanged: {
+    title: 'Hay novedades para ti',
+    body: 'Ábrelas en Amaina cuando tengas un momento.',
+  },
+  taskReminder: {
+    title: 'Un momento para ti',
+    body: 'Si te viene bien, hay algo para ti en Amaina. Sin prisa.',
+  },
   summaryShared: {
     title: 'Compartieron algo contigo',
     body: 'Ábrelo en Amaina para verlo.',

@@ -149,6 +149,14 @@ export const pt = {
     title: 'Seu convite foi aceito',
     body: 'Vocês já podem conversar, e a pessoa pode agendar com você.',
   },
+  tasksChanged: {
+    title: 'Há novidades para você',
+    body: 'Abra na Amaina quando tiver um momento.',
+  },
+  taskReminder: {
+    title: 'Um momento para você',
+    body: 'Se for uma boa hora, há algo para você na Amaina. Sem pressa.',
+  },
   summaryShared: {
     title: 'Compartilharam algo com você',
     body: 'Abra na Amaina para ver.',

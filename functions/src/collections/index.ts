@@ -172,6 +172,11 @@ export const messagesIn = defineCollection<
   DocumentReference<Thread>
 >('messages');
 
+export const tasksIn = defineCollection<
+  {sentAt: Timestamp},
+  DocumentReference<Thread>
+>('tasks');
+
 export const readMarkersIn = defineCollection<
   ReadMarker,
   DocumentReference<Thread>

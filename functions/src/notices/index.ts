@@ -7,6 +7,7 @@ import {announceMessage} from './messages';
 import {announcePlan} from './plans';
 import {sendReminders} from './reminders';
 import {announceBooking, announceRefund} from './sessions';
+import {announceTasks} from './tasks';
 
 export const notices: Area = {
   endpoints: [readNotices, readAllNotices],
@@ -16,6 +17,7 @@ export const notices: Area = {
     announceRefund,
     announcePlan,
     announceMessage,
+    announceTasks,
     announceDecision,
     announceCase,
   ],

@@ -159,6 +159,12 @@ export async function isStillTrue(
     }
     case 'message':
       return notice.createdAt > (await readUpTo(db, params.threadId, userId));
+    case 'tasksChanged':
+    case 'taskReminder':
+      return holds(
+        threads(db).doc(threadIdOf({...params, patientId: userId})),
+        isOpen,
+      );
     case 'invitationAccepted':
       return holds(
         threads(db).doc(threadIdOf({...params, therapistId: userId})),

@@ -74,6 +74,7 @@ export const es = {
   awaited: 'Aún no ha llegado',
   arrivals: {
     read: 'Lee la ficha de {{name}}',
+    readAnswer: 'Lee la respuesta de {{name}}',
     withdrew: '{{name}} retiró su consentimiento',
     intake: 'Ficha nueva · {{when}}',
     risk: 'Puede hablar de un riesgo · {{when}}',
@@ -154,6 +155,7 @@ export const en: typeof es = {
   awaited: 'Not received yet',
   arrivals: {
     read: 'Read {{name}}’s intake form',
+    readAnswer: 'Read {{name}}’s answer',
     withdrew: '{{name}} withdrew their consent',
     intake: 'New form · {{when}}',
     risk: 'It may speak of a risk · {{when}}',
@@ -237,6 +239,7 @@ export const pt: typeof es = {
   awaited: 'Ainda não chegou',
   arrivals: {
     read: 'Leia a ficha de {{name}}',
+    readAnswer: 'Leia a resposta de {{name}}',
     withdrew: '{{name}} retirou o consentimento',
     intake: 'Ficha nova · {{when}}',
     risk: 'Pode falar de um risco · {{when}}',

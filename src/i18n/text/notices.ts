@@ -31,6 +31,10 @@ export const es = {
       label: 'Mensajes nuevos',
       hint: 'Nunca dicen quién escribió ni qué',
     },
+    taskReminder: {
+      label: 'Recordatorio de tareas',
+      hint: 'Uno solo, antes de la fecha. Nunca dice cuál',
+    },
     lowAvailability: {
       label: 'Agenda llena',
       hint: 'Si no te quedan horas en 7 días',
@@ -76,6 +80,10 @@ export const en: typeof es = {
       label: 'New messages',
       hint: 'They never say who wrote or what',
     },
+    taskReminder: {
+      label: 'Task reminder',
+      hint: 'Just one, before the date. It never says which',
+    },
     lowAvailability: {
       label: 'Full schedule',
       hint: 'If you have no hours left in 7 days',
@@ -120,6 +128,10 @@ export const pt: typeof es = {
     message: {
       label: 'Novas mensagens',
       hint: 'Nunca dizem quem escreveu nem o quê',
+    },
+    taskReminder: {
+      label: 'Lembrete de tarefas',
+      hint: 'Só um, antes da data. Nunca diz qual',
     },
     lowAvailability: {
       label: 'Agenda cheia',

@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {
   hasOptions,
   isRiskAnswer,
+  isShown,
   sectionsOf,
+  typeOf,
   type Answer,
   type Answers,
   type Question,
@@ -11,7 +13,9 @@ import {
 import {Column} from '../../components/Layout';
 import {Section} from '../../components/Section';
 import {OptionsField} from './OptionsField';
+import {RatingField} from './RatingField';
 import {RiskAnswerCard} from './RiskAnswerCard';
+import {TimeField} from './TimeField';
 import {TypedField} from './TypedField';
 import {useAnswerReader} from './useAnswerReader';
 
@@ -53,6 +57,11 @@ export function FormFields({
         onChange(next);
       },
     };
+    const type = typeOf(question);
+    if (type === 'rating' || type === 'time') {
+      const Picked = type === 'rating' ? RatingField : TimeField;
+      return <Picked key={id} {...field} />;
+    }
     return hasOptions(question) ? (
       <Fragment key={id}>
         <OptionsField {...field} />
@@ -68,7 +77,8 @@ export function FormFields({
     );
   }
 
-  return sectionsOf(questions).map((section, at) => (
+  const shown = questions.filter(question => isShown(question, answers));
+  return sectionsOf(shown).map((section, at) => (
     <Column key={at} gap={16}>
       {section.title ? <Section title={section.title} /> : null}
       {section.questions.map(fieldFor)}

@@ -4,6 +4,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -61,6 +62,8 @@ const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
   message: [MessageCircle, 'info'],
   invitationAccepted: [UserRoundCheck, 'success'],
   therapistUnavailable: [UserRoundX, 'warning'],
+  tasksChanged: [ClipboardList, 'info'],
+  taskReminder: [ClipboardList, 'info'],
   summaryShared: [Share2, 'info'],
   profileApproved: [BadgeCheck, 'success'],
   profileRejected: [BadgeAlert, 'warning'],

@@ -17,6 +17,7 @@ const SWITCHES = [
   'reminderDay',
   'reminderSoon',
   'message',
+  'taskReminder',
   'lowAvailability',
   'mail',
 ] as const;
@@ -31,7 +32,8 @@ export function NoticeSettings() {
     return null;
   }
   const switches = SWITCHES.filter(
-    name => name !== 'lowAvailability' || role === 'therapist',
+    name =>
+      name !== (role === 'therapist' ? 'taskReminder' : 'lowAvailability'),
   );
 
   return (

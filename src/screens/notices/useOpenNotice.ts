@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
+import {threadIdOf} from '../../../domain/messages/thread';
 import type {Notice, NoticeKind} from '../../../domain/notices/notice';
 import {isOutdated} from '../../../domain/notices/reminders';
 import {serverNow} from '../../services/core/clock';
@@ -26,6 +27,10 @@ function destinationOf(notice: Notice): Destination {
   }
   if ('planId' in params) {
     return {name: 'CarePlan', params: {planId: params.planId}};
+  }
+  if (kind === 'tasksChanged' || kind === 'taskReminder') {
+    const threadId = threadIdOf({...params, patientId: notice.userId});
+    return {name: 'Tasks', params: {threadId}};
   }
   if (kind === 'hourOpened') {
     return {name: 'TherapistProfile', params};
@@ -67,6 +72,10 @@ export function useOpenNotice() {
       }
       const {routes = [], index = 0} = navigation.getState() ?? {};
       const top = routes[index];
+      // Whoever opens a task from Home has seen the news of it.
+      if (name === 'Tasks' && top?.name === 'Task') {
+        return params?.threadId === (top.params as Routes['Task']).threadId;
+      }
       const topName =
         top?.name === 'Room' && KNOWN_IN_ROOM.includes(notice.kind)
           ? 'SessionDetail'

@@ -1,5 +1,6 @@
 import type {User} from '../../../domain/account/user';
 import type {Booking} from '../../../domain/booking/booking';
+import type {Parties} from '../../../domain/messages/thread';
 import type {Notice} from '../../../domain/notices/notice';
 import type {TrayPermission} from './noticeTray';
 
@@ -20,6 +21,13 @@ export type WatchComing = (next: {
   onFailure: (failure: unknown) => void,
 ) => () => void;
 
+/** When to remind a patient of one therapist's tasks. */
+export interface TaskReminders extends Parties {
+  times: number[];
+  /** The server's time of the latest change to the tasks that they follow from. */
+  knownUpTo: number;
+}
+
 export interface PushGateway {
   /** Asks for permission the first time, and gives null without it. With no push vendor, the token is the account's id. */
   register(): Promise<string | null>;
@@ -31,6 +39,8 @@ export interface PushGateway {
   ): () => void;
   /** Brings them up to date once, and needs no screen. Offline it changes nothing. */
   refresh(): Promise<void>;
+  /** Replaces a thread's reminders of tasks. One that is dropped goes at once, offline too. */
+  remindOfTasks(reminders: TaskReminders): Promise<void>;
   /** Takes away a closed account's notices and reminders, with no need of a connection. */
   silence(closed: User): Promise<void>;
   permission(): Promise<PushPermission>;

@@ -1,6 +1,5 @@
-import {textOf} from '../../../domain/forms/form';
 import {copiesOf, filedIdOf} from '../../../domain/intake/copies';
-import {latestOf, type Filed} from '../../../domain/intake/filed';
+import {latestOf} from '../../../domain/intake/filed';
 import {
   RECENT,
   type Arrival,
@@ -10,7 +9,7 @@ import type {Thread} from '../../../domain/messages/thread';
 import type {Item} from '../../../domain/sealing/changes';
 import {listIn, notesOn} from '../../../domain/sealing/lists';
 import {serverNow} from '../core/clock';
-import {detectInBackground} from '../safety/detectInBackground';
+import {speaksOfRisk} from '../safety/speaksOfRisk';
 import {readStoredAfter} from '../sealing/lists';
 import {openItems} from '../sealing/openItems';
 import {allPairKeys} from '../sealing/pair';
@@ -19,16 +18,6 @@ import type {Vault} from '../sealing/vault';
 import {fetchIntakeOfferMadeIn} from './offers';
 
 const isRecent = (sentAt: number) => serverNow() - sentAt < RECENT;
-
-/** Reads each answer by itself, as the patient's phone did. */
-async function speaksOfRisk(filed: Filed) {
-  for (const answer of Object.values('answers' in filed ? filed.answers : {})) {
-    if (await detectInBackground(textOf(answer))) {
-      return true;
-    }
-  }
-  return false;
-}
 
 /** Queues a copy, under the therapist's key, of whatever the patient sent that the record lacks. It is safe to repeat, on any phone. */
 export async function fileSubmissions(
@@ -89,8 +78,10 @@ export async function fileSubmissions(
       copy.content.kind !== 'consent' &&
       isRecent(copy.content.sentAt)
     ) {
+      const isRisk =
+        'answers' in copy.content && (await speaksOfRisk(copy.content.answers));
       arrivals.push({
-        kind: (await speaksOfRisk(copy.content)) ? 'risk' : copy.content.kind,
+        kind: isRisk ? 'risk' : copy.content.kind,
         entryId: filedIdOf(thread.id, copy.sourceId),
         sentAt: copy.content.sentAt,
       });

@@ -1,12 +1,14 @@
 import {EDITION} from '../../../domain/intake/offer';
-import type {Arrival} from '../../../domain/intake/submission';
+import {RECENT, type Arrival} from '../../../domain/intake/submission';
 import type {Thread} from '../../../domain/messages/thread';
 import {notesOn} from '../../../domain/sealing/lists';
+import {serverNow} from '../core/clock';
 import {observable} from '../core/observable';
 import {createWorker} from '../core/worker';
 import {threadsOf} from '../messages/threads';
 import {perVault} from '../sealing/vault';
 import {ONLY_LIST, openCopy} from '../sync/copy';
+import {fileAnswers} from '../tasks/fileAnswers';
 import {fileSubmissions} from './fileSubmissions';
 
 /** How far this phone has filed one thread. */
@@ -15,9 +17,13 @@ interface Filing {
   at: number;
   version: string;
   arrivals: Arrival[];
+  /** How far the answers to tasks are filed, and with how many keys. */
+  answers?: {count: number; keys: number; filedUpTo: number};
 }
 
-/** A therapist's phone files a thread whenever its count of submissions moves, so a start with nothing new reads nothing. */
+const isOfAnswer = ({kind}: Arrival) => kind === 'answerRisk';
+
+/** A therapist's phone files a thread whenever its count of submissions or of answers moves, so a start with nothing new reads nothing. */
 export const filingOf = perVault(vault => {
   const {userId, rows, keyring, online, accessRevoked, feedOf, queue} = vault;
   const copy = openCopy<Filing>(rows, {folder: 'filed'});
@@ -29,9 +35,18 @@ export const filingOf = perVault(vault => {
   // A further key or edition may open what could not be filed before.
   const versionIn = ({activity}: Thread) =>
     [activity?.submissions, keyring.held().length, EDITION].join();
-  const isDue = (thread: Thread) =>
+  const submissionsAreDue = (thread: Thread) =>
     thread.activity?.submissions &&
     byThread.get()[thread.id]?.version !== versionIn(thread);
+  function answersAreDue({id, activity}: Thread) {
+    const {count, keys} = byThread.get()[id]?.answers ?? {};
+    return (
+      activity?.taskAnswers &&
+      (count !== activity.taskAnswers || keys !== keyring.held().length)
+    );
+  }
+  const isDue = (thread: Thread) =>
+    submissionsAreDue(thread) || answersAreDue(thread);
   const mayFile = () =>
     online.get() &&
     !accessRevoked.get() &&
@@ -42,17 +57,41 @@ export const filingOf = perVault(vault => {
     return copy.writer().put([filing]);
   }
 
-  async function file(thread: Thread) {
-    const {id, createdAt: at} = thread;
+  /** As it stands now, since an arrival may have been read while its thread was filed. */
+  const filingIn = ({id, createdAt: at}: Thread): Filing =>
+    byThread.get()[id] ?? {id, at, version: '', arrivals: []};
+
+  async function fileSubmissionsIn(thread: Thread) {
     const version = versionIn(thread);
-    const arrivals = (await fileSubmissions(vault, thread)).map(
-      found =>
-        byThread
-          .get()
-          [id]?.arrivals.find(({entryId}) => entryId === found.entryId) ??
-        found,
+    const found = await fileSubmissions(vault, thread);
+    const filing = filingIn(thread);
+    const arrivals = [
+      ...filing.arrivals.filter(isOfAnswer),
+      ...found.map(
+        one =>
+          filing.arrivals.find(({entryId}) => entryId === one.entryId) ?? one,
+      ),
+    ];
+    await keep({...filing, version, arrivals});
+  }
+
+  async function fileAnswersIn(thread: Thread) {
+    const keys = keyring.held().length;
+    const before = filingIn(thread).answers;
+    const {arrivals: found, filedUpTo} = await fileAnswers(
+      vault,
+      thread,
+      before?.keys === keys ? before.filedUpTo : undefined,
     );
-    await keep({id, at, version, arrivals});
+    const filing = filingIn(thread);
+    const arrivals = [
+      ...found.filter(
+        one => !filing.arrivals.some(({entryId}) => entryId === one.entryId),
+      ),
+      ...filing.arrivals.filter(({sentAt}) => serverNow() - sentAt < RECENT),
+    ];
+    const count = thread.activity?.taskAnswers ?? 0;
+    await keep({...filing, arrivals, answers: {count, keys, filedUpTo}});
   }
 
   const fileDue = createWorker(async () => {
@@ -67,9 +106,13 @@ export const filingOf = perVault(vault => {
       return;
     }
     const failures: unknown[] = [];
+    const note = (failure: unknown) => failures.push(failure);
     for (const thread of due) {
-      if (mayFile()) {
-        await file(thread).catch(failure => failures.push(failure));
+      if (mayFile() && submissionsAreDue(thread)) {
+        await fileSubmissionsIn(thread).catch(note);
+      }
+      if (mayFile() && answersAreDue(thread)) {
+        await fileAnswersIn(thread).catch(note);
       }
     }
     if (failures.length > 0 && mayFile()) {

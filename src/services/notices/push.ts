@@ -4,6 +4,7 @@ import {SECOND} from '../../../domain/core/time';
 import {readStored} from '../core/stored';
 import {signedInId} from '../core/backend';
 import {watchNoticePreferences, watchNotices} from './notices';
+import {keepTaskReminders, readTaskReminders} from './taskReminders';
 import type {NoticeTray} from '../device/noticeTray';
 import {
   TRAY_SPAN,
@@ -140,6 +141,14 @@ export function createPushGateway(
           tray,
           log,
           isAllowed ? facts : {...facts, sessions: []},
+          isAllowed && !user.deletedAt
+            ? await readTaskReminders(
+                storage,
+                user.id,
+                facts.notices,
+                serverNow(),
+              )
+            : [],
         );
       } finally {
         if (isSignedIn()) {
@@ -188,6 +197,17 @@ export function createPushGateway(
     refresh,
     permission,
     openSettings: tray.openSettings,
+
+    async remindOfTasks(reminders) {
+      await runExclusive(async () => {
+        const dropped = await keepTaskReminders(storage, reminders);
+        await Promise.all(dropped.map(tray.remove));
+      }).catch(reportCrash);
+      const {user, preferences, sessions, notices} = known;
+      if (user && preferences && sessions && notices) {
+        await align({user, preferences, sessions, notices});
+      }
+    },
 
     async silence(user) {
       await auth.authStateReady();

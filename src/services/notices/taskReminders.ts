@@ -18,9 +18,17 @@ const readAll = async (storage: Storage) =>
 const writeAll = (storage: Storage, all: TaskReminders[]) =>
   storage.setItem(KEY, JSON.stringify(all));
 
-const noticesOf = ({patientId: userId, therapistId, times}: TaskReminders): Notice[] =>
+const noticesOf = ({
+  patientId: userId,
+  therapistId,
+  times,
+}: TaskReminders): Notice[] =>
   times.map(createdAt => ({
-    id: noticeIdOf({userId, kind: 'taskReminder', occasion: `${therapistId}_${createdAt}`}),
+    id: noticeIdOf({
+      userId,
+      kind: 'taskReminder',
+      occasion: `${therapistId}_${createdAt}`,
+    }),
     userId,
     kind: 'taskReminder',
     params: {therapistId},
@@ -44,10 +52,14 @@ export async function keepTaskReminders(storage: Storage, next: TaskReminders) {
 }
 
 /** The task may have ended, which only the open app can tell. */
-const isOvertakenBy = (reminders: TaskReminders, {kind, params, createdAt}: Notice) =>
+const isOvertakenBy = (
+  reminders: TaskReminders,
+  {kind, params, createdAt}: Notice,
+) =>
   createdAt > reminders.knownUpTo &&
   ((kind === 'tasksChanged' && params.therapistId === reminders.therapistId) ||
-    (kind === 'therapistUnavailable' && params.threadId === threadIdOf(reminders)));
+    (kind === 'therapistUnavailable' &&
+      params.threadId === threadIdOf(reminders)));
 
 /** A patient's next reminders, and those that have rung. Any that these notices have overtaken are forgotten. */
 export async function readTaskReminders(
@@ -58,12 +70,16 @@ export async function readTaskReminders(
 ): Promise<Notice[]> {
   const all = await readAll(storage);
   const standing = all.filter(
-    one => one.patientId === userId && !notices.some(notice => isOvertakenBy(one, notice)),
+    one =>
+      one.patientId === userId &&
+      !notices.some(notice => isOvertakenBy(one, notice)),
   );
   if (standing.length < all.length) {
     await writeAll(storage, standing);
   }
-  const reminders = standing.flatMap(noticesOf).sort((a, b) => a.createdAt - b.createdAt);
+  const reminders = standing
+    .flatMap(noticesOf)
+    .sort((a, b) => a.createdAt - b.createdAt);
   const rung = reminders.filter(({createdAt}) => createdAt <= now).length;
   return reminders.slice(0, rung + MOST_TASK_REMINDERS);
 }

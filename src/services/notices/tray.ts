@@ -36,14 +36,16 @@ export const wordedFor = (user: User, notice: Notice): WordedNotice => ({
   notice,
 });
 
-/** Schedules these sessions' reminders in the reader's current language, and cancels all others. */
+/** Schedules these sessions' and tasks' reminders in the reader's current language, and cancels all others. */
 export async function alignReminders(
   tray: NoticeTray,
   log: DeliveryLog,
   {user, preferences, sessions}: TrayFacts,
+  ofTasks: Notice[] = [],
 ): Promise<void> {
   const wanted = sessions
     .flatMap(session => remindersOf(session, user.id))
+    .concat(ofTasks)
     .filter(
       ({id, kind}) => wants(preferences, kind) && log[id]?.stage !== 'shown',
     );

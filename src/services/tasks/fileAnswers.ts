@@ -24,7 +24,12 @@ const OVERLAP = MINUTE;
 export const filedAnswerIdOf = (threadId: string, answerId: string): string =>
   uuidOf(`amaina://threads/${threadId}/taskAnswers/${answerId}`, uuidOf.URL);
 
-async function readVersion(vault: Vault, thread: Thread, keys: SealingKey[], id: string) {
+async function readVersion(
+  vault: Vault,
+  thread: Thread,
+  keys: SealingKey[],
+  id: string,
+) {
   const list = listIn('tasks', thread, vault.userId);
   const stored =
     (await vault.feedOf(list).copy.find(ONLY_LIST, id)) ??
@@ -55,18 +60,25 @@ export async function fileAnswers(vault: Vault, thread: Thread, filedUpTo = 0) {
       continue;
     }
     keys ??= await allPairKeys(keyring, await fetchPeerKeys(vault, patientId));
-    const [opened] = (await openItems(keys, list, [item])) as Item<TaskAnswer>[];
+    const [opened] = (await openItems(keys, list, [
+      item,
+    ])) as Item<TaskAnswer>[];
     const answer = opened?.content;
     const content =
       answer &&
-      filedCopyOf(answer, at, await readVersion(vault, thread, keys, answer.versionId));
+      filedCopyOf(
+        answer,
+        at,
+        await readVersion(vault, thread, keys, answer.versionId),
+      );
     if (content && !isFiled) {
       await queue.add({id, list: record, at, content});
     }
     if (
       content &&
       isRecent &&
-      (scoreAnswers(content.form, content.answers).risk || (await speaksOfRisk(content.answers)))
+      (scoreAnswers(content.form, content.answers).risk ||
+        (await speaksOfRisk(content.answers)))
     ) {
       arrivals.push({kind: 'answerRisk', entryId: id, sentAt: at});
     }

@@ -16,10 +16,19 @@ import {showFailure} from '../../../utils/toast';
 const LOOKS = {
   intake: {icon: ClipboardList, tone: 'info'},
   risk: {icon: TriangleAlert, tone: 'danger'},
+  answerRisk: {icon: TriangleAlert, tone: 'danger'},
   withdrawal: {icon: Signature, tone: 'warning'},
 } as const;
 
-/** A row for each intake and withdrawal that the therapist has yet to read. */
+/** The keys of each row's title and subtitle. */
+const WORDS = {
+  intake: ['read', 'intake'],
+  risk: ['read', 'risk'],
+  answerRisk: ['readAnswer', 'risk'],
+  withdrawal: ['withdrew', 'withdrawal'],
+} as const;
+
+/** A row for each intake, withdrawal and answer with a sign of risk that the therapist has yet to read. */
 export function useArrivalRows(now: number) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -33,13 +42,10 @@ export function useArrivalRows(now: number) {
         <ListRow
           key={entryId}
           {...LOOKS[kind]}
-          title={t(
-            `intake.arrivals.${kind === 'withdrawal' ? 'withdrew' : 'read'}`,
-            {
-              name: thread.patientName,
-            },
-          )}
-          subtitle={t(`intake.arrivals.${kind}`, {
+          title={t(`intake.arrivals.${WORDS[kind][0]}`, {
+            name: thread.patientName,
+          })}
+          subtitle={t(`intake.arrivals.${WORDS[kind][1]}`, {
             when: format.dayAndTime(sentAt, now),
           })}
           onPress={() =>
