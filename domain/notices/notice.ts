@@ -14,6 +14,7 @@ type SessionKind =
   | 'timeKept'
   | 'awaited'
   | 'cancelled'
+  | 'paymentReviewed'
   | 'refunded'
   | 'refundFailed';
 

@@ -12,6 +12,10 @@ export const en = {
     title: 'Refund sent',
     body: 'It is going back to your card. Your bank may take a few days to show it.',
   },
+  paymentReviewed: {
+    title: 'We reviewed a session’s payment',
+    body: 'See what you now earn for it.',
+  },
   refundFailed: {
     title: 'Your refund is delayed',
     body: 'We could not return it to your card. We still owe it to you.',

@@ -12,6 +12,10 @@ export const es = {
     title: 'Reembolso enviado',
     body: 'Va de vuelta a tu tarjeta. Tu banco puede tardar unos días en mostrarlo.',
   },
+  paymentReviewed: {
+    title: 'Revisamos el pago de una sesión',
+    body: 'Mira cómo queda lo que recibes por ella.',
+  },
   refundFailed: {
     title: 'Tu reembolso se retrasó',
     body: 'No pudimos devolverlo a tu tarjeta. Te lo seguimos debiendo.',

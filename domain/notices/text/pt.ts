@@ -12,6 +12,10 @@ export const pt = {
     title: 'Reembolso enviado',
     body: 'Está voltando para o seu cartão. Seu banco pode levar alguns dias para mostrá-lo.',
   },
+  paymentReviewed: {
+    title: 'Revisamos o pagamento de uma sessão',
+    body: 'Veja como fica o que você recebe por ela.',
+  },
   refundFailed: {
     title: 'Seu reembolso atrasou',
     body: 'Não conseguimos devolvê-lo ao seu cartão. O valor continua sendo seu.',

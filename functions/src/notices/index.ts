@@ -6,6 +6,7 @@ import {mailUnreadNotices} from './mail';
 import {announceMessage} from './messages';
 import {announcePlan} from './plans';
 import {sendReminders} from './reminders';
+import {announceRemedy} from './remedies';
 import {announceBooking, announceRefund} from './sessions';
 import {announceTasks} from './tasks';
 
@@ -15,6 +16,7 @@ export const notices: Area = {
   triggers: [
     announceBooking,
     announceRefund,
+    announceRemedy,
     announcePlan,
     announceMessage,
     announceTasks,

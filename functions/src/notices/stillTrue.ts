@@ -77,6 +77,7 @@ export async function isStillTrue(
 
   switch (kind) {
     case 'cancelled':
+    case 'paymentReviewed':
     case 'summaryShared':
       return true;
     case 'booked':

@@ -50,6 +50,7 @@ const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
   hourOpened: [Clock, 'success'],
   cancelled: [CalendarX, 'warning'],
   refunded: [CreditCard, 'success'],
+  paymentReviewed: [CreditCard, 'info'],
   refundFailed: [CreditCard, 'warning'],
   caseAsked: [MessageCircleQuestion, 'warning'],
   caseReplied: [MessageCircleQuestion, 'info'],

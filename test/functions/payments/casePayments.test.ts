@@ -3,6 +3,7 @@ import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {shareStatusOf} from '../../../domain/payments/earnings/shareStatus';
 import {receiptStatusOf, returnedOf} from '../../../domain/payments/payment';
 import {retryOnConflict} from '../../../functions/src/core/conflicts';
+import {announceRemedy} from '../../../functions/src/notices/remedies';
 import {sendOwedRefund} from '../../../functions/src/payments/charges/settlePayment';
 import {
   releaseShare,
@@ -12,6 +13,8 @@ import {markPayouts} from '../../../functions/src/payments/earnings/markPayouts'
 import {savePayoutDetails} from '../../../functions/src/payments/earnings/payoutDetails';
 import {earningsOwed} from '../../../functions/src/privacy/accountClosureTerms';
 import {isOwedMoney} from '../../../functions/src/privacy/creditors';
+import {reportProblem} from '../../../functions/src/support/askForHelp';
+import {closeCase} from '../../../functions/src/support/closeCase';
 import {overtakenBy} from '../../support/interleave';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
 import {gatherIn, gatherOnPayday} from '../../support/payouts';
@@ -177,6 +180,30 @@ describe('a refund by staff', () => {
     await decide(session, {retryRefund: true});
     expect(refunds()).toEqual([PRICE, PRICE]);
   });
+});
+
+test('a therapist hears once of a refund that a case they never saw decided', async () => {
+  const {bookingId} = await cancelledBy(ana);
+  for (const [turn, user] of [ana, sara].entries()) {
+    const {caseId} = await world.call(reportProblem, user, {
+      bookingId,
+      messageId: 'first',
+      reason: 'other',
+      text: 'Hubo un problema.',
+    });
+    const remedy = {refundMinor: 1000, coverMinor: 0, retryRefund: false};
+    await closeCase(world.context, caseId, {
+      staff: null,
+      outcome: 'resolved',
+      remedy: {...remedy, returnedMinor: turn * 1000},
+    });
+    await announceRemedy.run(world.context, caseId);
+    await announceRemedy.run(world.context, caseId);
+  }
+
+  expect(await world.list('notifications')).toMatchObject([
+    {userId: sara.id, kind: 'paymentReviewed', params: {bookingId}},
+  ]);
 });
 
 describe('a share that the operator covers', () => {
