@@ -75,7 +75,7 @@ export const es = {
     money: 'Tu dinero',
     owed: 'Te debemos',
     stillPaid:
-      'Te lo transferimos aunque elimines tu cuenta. Hasta que llegue, guardamos tus datos bancarios, tu nombre y tu correo.',
+      'Te lo transferimos aunque elimines tu cuenta; lo retenido, cuando se libere. Hasta que llegue, guardamos tus datos bancarios, tu nombre y tu correo.',
     addAccount: 'Indicar cuenta bancaria',
     records: 'Tus datos',
     exportFirst: 'Exportar antes mis datos',
@@ -188,7 +188,7 @@ export const en: typeof es = {
     money: 'Your money',
     owed: 'We owe you',
     stillPaid:
-      'We transfer it even if you delete your account. Until it arrives, we keep your bank details, name and e-mail.',
+      'We transfer it even if you delete your account, and what is withheld once it is released. Until it arrives, we keep your bank details, name and e-mail.',
     addAccount: 'Add bank account',
     records: 'Your records',
     exportFirst: 'Export my data first',
@@ -301,7 +301,7 @@ export const pt: typeof es = {
     money: 'Seu dinheiro',
     owed: 'Devemos a você',
     stillPaid:
-      'Transferimos mesmo que você exclua a conta. Até o valor chegar, guardamos seus dados bancários, nome e e-mail.',
+      'Transferimos mesmo que você exclua a conta; o que está retido, quando for liberado. Até o valor chegar, guardamos seus dados bancários, nome e e-mail.',
     addAccount: 'Informar conta bancária',
     records: 'Seus dados',
     exportFirst: 'Exportar meus dados antes',
