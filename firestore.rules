@@ -426,6 +426,65 @@ service cloud.firestore {
       allow create, update: if writesOwn('therapist') && isSealedItem(['therapistId'], 4000);
     }
 
+    // A file's name, type and key are in the envelope of whatever carries it.
+    match /files/{fileId} {
+      function path() {
+        return /databases/$(database)/documents/files/$(fileId);
+      }
+
+      // The characters of a whole chunk. The last may be shorter.
+      function chunkLength() {
+        return 175079;
+      }
+
+      function uploads(file) {
+        return isUser(file.ownerId)
+          && (file.threadId == null ? hasRole('therapist') : inOpenThread(threadAt(file.threadId)));
+      }
+
+      function addsChunk() {
+        return changesOnly(['chunks', 'changedAt'])
+          && written().chunks == resource.data.chunks + 1
+          && existsAfter(/databases/$(database)/documents/files/$(fileId)/fileChunks/$(string(resource.data.chunks)));
+      }
+
+      function countsUse() {
+        return changesOnly(['uses', 'changedAt'])
+          && written().uses in [resource.data.uses - 1, resource.data.uses + 1]
+          && written().uses is int && written().uses >= 0
+          && written().chunks * chunkLength() >= written()['size'];
+      }
+
+      allow get: if isAbsentOrOwn('ownerId');
+      allow create: if hasExactly(written(), ['ownerId', 'threadId', 'size', 'chunks', 'uses', 'changedAt'])
+        && uploads(written()) && hasStorageLeft()
+        && written()['size'] is int && written()['size'] > 0 && written()['size'] <= 14007212
+        && written().chunks == 0 && written().uses == 0
+        && written().changedAt == request.time;
+      allow update: if isUser(resource.data.ownerId) && isOpen()
+        && written().changedAt == request.time
+        && (countsUse() || addsChunk());
+
+      match /fileChunks/{index} {
+        function reads(file) {
+          return isUser(file.ownerId)
+            || (file.uses > 0 && file.threadId != null && receivesIn(threadAt(file.threadId)));
+        }
+
+        // In order, and within the size that counted toward the allowance.
+        function comesNextIn(file) {
+          return uploads(file)
+            && index == string(file.chunks)
+            && getAfter(path()).data.chunks == file.chunks + 1
+            && isText(written().sealed, 1, chunkLength())
+            && file.chunks * chunkLength() + written().sealed.size() <= file['size'];
+        }
+
+        allow get: if reads(get(path()).data);
+        allow create: if hasExactly(written(), ['sealed']) && comesNextIn(get(path()).data);
+      }
+    }
+
     // Blank forms. A version never changes, so it proves what its patients were offered.
     match /intakeOffers/{offerId} {
       function isConsentText(language) {

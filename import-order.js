@@ -12,6 +12,7 @@ const ORDER = {
   domain: `core files account booking scheduling directory payments plans call messages
     patients journal calm safety forms scales tasks intake record sealing assistant notices
     verification support privacy .`,
+  'domain/files': 'metadata .',
   'domain/intake': 'text .',
   'domain/notices': 'text .',
   'domain/tasks': 'text .',
@@ -19,7 +20,7 @@ const ORDER = {
   'domain/safety/detection': 'rules classifier en es pt .',
 
   'functions/src': `collections core gateways account assistant scheduling
-    directory payments booking plans call messages patients safety notices
+    directory payments booking plans call files messages patients safety notices
     verification support privacy pages migrations .`,
   'functions/src/directory': 'rates .',
   'functions/src/payments': 'charges earnings .',
@@ -31,7 +32,7 @@ const ORDER = {
   'src/i18n': 'text .',
   'src/i18n/text': `account booking desk directory home patients payments privacy
     safety scheduling verification .`,
-  'src/services': `device core sync sealing messages scheduling directory payments
+  'src/services': `device core sync files sealing messages scheduling directory payments
     booking plans call patients record safety scales tasks intake notices verification
     privacy account`,
   'src/screens': `calm account sealing support safety forms files scales intake tasks scheduling directory

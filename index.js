@@ -17,6 +17,7 @@ import {confirmOwner, hasScreenLock} from './src/native/confirmOwner';
 import {startCrashReports} from './src/native/crashReports';
 import {DatePicker} from './src/native/DatePicker';
 import {createDeviceFiles} from './src/native/files';
+import {fileStorage} from './src/native/fileStorage';
 import {createGoogleAccount} from './src/native/googleAccount';
 import {keyStore} from './src/native/keyStore';
 import {links} from './src/native/links';
@@ -38,6 +39,7 @@ const storage = createAsyncStorage('amaina');
 const services = {
   backend,
   storage,
+  fileStorage,
   keyStore,
   confirmOwner,
   hasScreenLock,

@@ -2,6 +2,7 @@ import type {CheckoutFailure} from './booking/checkout';
 import type {LimitRefusal} from './booking/limits';
 import type {CallRefusal} from './call/room';
 import type {MarketRefusal} from './core/market';
+import type {FileFault} from './files/prepare';
 
 type AssistantRefusal = 'assistantUnavailable';
 
@@ -26,6 +27,8 @@ type BookingRefusal =
 
 type CalendarRefusal =
   'calendarNotGranted' | 'calendarScopesMissing' | 'calendarUnreachable';
+
+type FileRefusal = FileFault | 'fileGone';
 
 type InvitationRefusal =
   | 'invitationUnknown'
@@ -114,6 +117,7 @@ export type RefusalCode =
   | BookingRefusal
   | CalendarRefusal
   | CallRefusal
+  | FileRefusal
   | InvitationRefusal
   | MarketRefusal
   | PlanRefusal

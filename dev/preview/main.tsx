@@ -16,6 +16,7 @@ import {cardSheet} from './device/cardSheet';
 import {confirmOwner, hasScreenLock} from './device/confirmOwner';
 import {DatePicker} from './device/DatePicker';
 import {files} from './device/files';
+import {createFileStorage} from './device/fileStorage';
 import {googleAccount, idTokenOf, type Person} from './device/googleAccount';
 import {createKeyStore} from './device/keyStore';
 import {links} from './device/links';
@@ -32,6 +33,7 @@ const storage = createAsyncStorage(phone);
 const services: Services = {
   backend,
   storage,
+  fileStorage: createFileStorage(phone),
   keyStore: createKeyStore(phone, backend),
   confirmOwner,
   hasScreenLock,

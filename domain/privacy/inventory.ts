@@ -81,6 +81,9 @@ const INVENTORY = {
   waitingList: {owner: 'patientId', export: true, purge: 'delete'},
 
   ...SEALED,
+  // Unlike the messages that carry them, they go with their sender.
+  files: {owner: 'ownerId', export: true, purge: 'delete'},
+  fileChunks: {parent: 'files', export: true, purge: 'withParent'},
 
   therapistProfiles: {
     owner: 'id',

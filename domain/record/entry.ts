@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {sealedFileSchema} from '../files/file';
 import {filledFormSchema} from '../forms/form';
 import {filedSchemas} from '../intake/filed';
 import {filedAnswerSchema} from '../tasks/task';
@@ -95,6 +96,13 @@ export const entrySchema = z.preprocess(
       state: z.enum(DIAGNOSIS_STATES),
     }),
     subject.extend({kind: z.literal('goal'), state: z.enum(GOAL_STATES)}),
+    /** The therapist's own copy of a message's file. */
+    z.object({
+      kind: z.literal('file'),
+      file: sealedFileSchema,
+      sentBy: z.enum(['patient', 'therapist']),
+      sentAt: z.number(),
+    }),
     ...filedSchemas,
     filedAnswerSchema,
   ]),

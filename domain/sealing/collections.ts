@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import type {Side} from '../booking/booking';
+import {sealedFileSchema} from '../files/file';
 import {SUBMISSION_MAX, submissionSchema} from '../intake/submission';
 import {ENTRY_MAX, journalEntrySchema} from '../journal/entry';
 import {entrySchema, isFinal} from '../record/entry';
@@ -38,6 +39,8 @@ type SealedCollection = Home & {
   locks?(content: never): boolean;
   /** The bytes that this content is packed to, where its length alone would tell what it is. */
   packedTo?(content: never): number | undefined;
+  /** One of its owner's items can be edited or deleted while it carries a `file`, and then lets go of that. */
+  dropsFiles?: true;
   /** Older items are fetched as they are scrolled to, rather than in the background. */
   historyOnDemand?: true;
 };
@@ -113,7 +116,7 @@ export const SEALED_COLLECTIONS = {
     conflict: 'latestWins',
   },
   messages: {
-    schema: z.object({text: z.string()}),
+    schema: z.object({text: z.string(), file: sealedFileSchema.optional()}),
     characters: MESSAGE_MAX,
     path: 'thread',
     author: 'either',
@@ -149,6 +152,7 @@ export const SEALED_COLLECTIONS = {
   },
   taskLibrary: {
     schema: libraryItemSchema,
+    dropsFiles: true,
     characters: PACKED_BYTES.task,
     path: 'account',
     author: 'therapist',

@@ -1,27 +1,18 @@
 import {z} from 'zod';
 import {idSchema} from '../core/id';
 import {defineCall} from '../core/serverCall';
+import {FILE_MAX_BYTES} from '../files/file';
+import {fileTypeOf, type FileType} from '../files/fileType';
 
 export const MOST_DOCUMENTS = 5;
-export const DOCUMENT_MAX_BYTES = 10 * 1024 * 1024;
+export const DOCUMENT_MAX_BYTES = FILE_MAX_BYTES;
 /** 512 KiB less two bytes: a multiple of three, so that base64 is cut and joined without decoding it. */
 export const CHUNK_BYTES = 512 * 1024 - 2;
 const CHUNK_CHARACTERS = (CHUNK_BYTES / 3) * 4;
 const FILE_NAME_MAX = 120;
-/** How far a PDF viewer looks for the signature. */
-const HEADER_BYTES = 1024;
 
-/** `signature` is how a file of that type begins, in hex. */
-export const DOCUMENT_TYPES = {
-  pdf: {
-    mimeType: 'application/pdf',
-    // Web sites put byte-order marks and blank lines before `%PDF-`.
-    signature: /^(efbbbf|0[09acd]|20)*255044462d/,
-  },
-  jpeg: {mimeType: 'image/jpeg', signature: /^ffd8ff/},
-  png: {mimeType: 'image/png', signature: /^89504e470d0a1a0a/},
-};
-export type DocumentType = keyof typeof DOCUMENT_TYPES;
+export const DOCUMENT_TYPES = ['pdf', 'jpeg', 'png'] satisfies FileType[];
+export type DocumentType = (typeof DOCUMENT_TYPES)[number];
 
 /** A whole, stored file. Its content never changes. */
 export interface CredentialDocument {
@@ -31,15 +22,9 @@ export interface CredentialDocument {
   size: number;
 }
 
-const hexOf = (bytes: Uint8Array) =>
-  Array.from(bytes, byte => byte.toString(16).padStart(2, '0')).join('');
-
-/** From the content, since a name or a declared type can be anything. */
 export function documentTypeOf(bytes: Uint8Array): DocumentType | undefined {
-  const header = hexOf(bytes.subarray(0, HEADER_BYTES));
-  return (Object.keys(DOCUMENT_TYPES) as DocumentType[]).find(type =>
-    DOCUMENT_TYPES[type].signature.test(header),
-  );
+  const type = fileTypeOf(bytes);
+  return DOCUMENT_TYPES.find(accepted => accepted === type);
 }
 
 export const chunkCount = (size: number): number =>

@@ -4,6 +4,7 @@ import {booking} from './booking';
 import {call} from './call';
 import type {Area} from './core/area';
 import {directory} from './directory';
+import {files} from './files';
 import {messages} from './messages';
 import {migrations} from './migrations';
 import {notices} from './notices';
@@ -25,6 +26,7 @@ const areas: Area[] = [
   booking,
   plans,
   call,
+  files,
   messages,
   patients,
   safety,

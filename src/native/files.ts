@@ -1,7 +1,6 @@
-import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {AppState, Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import ImagePicker from 'react-native-image-crop-picker';
+import {FILE_TYPES} from '../../domain/files/fileType';
 import {Refusal} from '../../domain/refusal';
 import {
   DOCUMENT_MAX_BYTES,
@@ -9,58 +8,41 @@ import {
 } from '../../domain/verification/documents';
 import {PHOTO} from '../../domain/verification/form';
 import type {DeviceFiles} from '../services/device/files';
+import {writeSlices} from './clearCopy';
+import {
+  forgetPicked,
+  openDocumentPicker,
+  openPhotoPicker,
+  pickFile,
+} from './pickers';
 
 const {fs} = BlobUtil;
 const VIEWED = `${fs.dirs.CacheDir}/viewed`;
 
-// The document picker converts nothing, so it offers no HEIC or other image that would be refused.
-const MIME_TYPES = Object.values(DOCUMENT_TYPES).map(({mimeType}) => mimeType);
-const APPLE_TYPES = ['com.adobe.pdf', 'public.jpeg', 'public.png'];
-
 const pickPhoto: DeviceFiles['pickPhoto'] = async ({title, choose, cancel}) => {
-  const image = await ImagePicker.openPicker({
-    mediaType: 'photo',
-    cropping: true,
-    cropperCircleOverlay: true,
-    width: PHOTO.pixels,
-    height: PHOTO.pixels,
-    compressImageQuality: PHOTO.quality,
-    forceJpg: true,
-    includeBase64: true,
-    cropperToolbarTitle: title,
-    cropperChooseText: choose,
-    cropperCancelText: cancel,
-  }).catch(({code}: {code?: string}) => {
-    if (code === 'E_PICKER_CANCELLED') {
-      return null;
-    }
-    throw new Refusal(
-      code === 'E_NO_LIBRARY_PERMISSION' ? 'photosDenied' : 'photoUnusable',
-    );
-  });
+  const image = await openPhotoPicker(
+    {
+      cropping: true,
+      cropperCircleOverlay: true,
+      width: PHOTO.pixels,
+      height: PHOTO.pixels,
+      compressImageQuality: PHOTO.quality,
+      includeBase64: true,
+      cropperToolbarTitle: title,
+      cropperChooseText: choose,
+      cropperCancelText: cancel,
+    },
+    'photoUnusable',
+  );
   return image && (image.data ?? '');
 };
 
 const pickDocument: DeviceFiles['pickDocument'] = async () => {
-  const type = Platform.OS === 'ios' ? APPLE_TYPES : MIME_TYPES;
-  const [picked] = await pick({type}).catch(({code}: {code?: string}) => {
-    if (code === errorCodes.OPERATION_CANCELED) {
-      return [];
-    }
-    throw new Refusal('documentUnreadable');
-  });
+  const picked = await openDocumentPicker(DOCUMENT_TYPES);
   if (!picked) {
     return null;
   }
-  // Android gives a content address, often with no size, that only a copy makes readable.
-  const [copy] = await keepLocalCopy({
-    files: [{uri: picked.uri, fileName: 'document'}],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status !== 'success') {
-    throw new Refusal('documentUnreadable');
-  }
-  const path = decodeURIComponent(copy.localUri.replace(/^file:\/+/, '/'));
+  const {path} = picked;
   try {
     if (Number((await fs.stat(path)).size) > DOCUMENT_MAX_BYTES) {
       throw new Refusal('documentTooLarge');
@@ -88,24 +70,35 @@ async function openOnAndroid(path: string, mimeType: string): Promise<void> {
   });
 }
 
-const view: DeviceFiles['view'] = async ({type, base64}) => {
+async function show(path: string, mimeType: string): Promise<void> {
+  try {
+    await (Platform.OS === 'ios'
+      ? BlobUtil.ios.openDocument(path)
+      : openOnAndroid(path, mimeType));
+  } catch {
+    throw new Refusal('noDocumentViewer');
+  }
+}
+
+const view: DeviceFiles['view'] = async file => {
   // The viewer goes by the extension, so it is never the one that the uploader chose.
-  const path = `${VIEWED}/document.${type}`;
+  const path = `${VIEWED}/document.${file.type}`;
   await forgetViewed();
   await fs.mkdir(VIEWED);
   try {
-    await fs.writeFile(path, base64, 'base64');
-    await (Platform.OS === 'ios'
-      ? BlobUtil.ios.openDocument(path)
-      : openOnAndroid(path, DOCUMENT_TYPES[type].mimeType));
-  } catch {
+    await ('pour' in file
+      ? writeSlices(path, file.pour)
+      : fs.writeFile(path, file.base64, 'base64'));
+    await show(path, FILE_TYPES[file.type].mimeType);
+  } catch (failure) {
     await forgetViewed();
-    throw new Refusal('noDocumentViewer');
+    throw failure;
   }
 };
 
 export function createDeviceFiles(): DeviceFiles {
   // The app may have been killed with a document open.
   forgetViewed();
-  return {pickPhoto, pickDocument, view, forgetViewed};
+  forgetPicked();
+  return {pickPhoto, pickDocument, pickFile, view, forgetViewed};
 }

@@ -1,9 +1,9 @@
-import {base64} from '@scure/base';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import {MINUTE} from '../../domain/core/time';
 import type {Services} from '../services/core/services';
-import {slicesOf, type SharedFile} from '../services/device/files';
+import {pourOf} from '../services/device/files';
+import {writeSlices} from './clearCopy';
 
 const {fs} = BlobUtil;
 const FOLDER = `${fs.dirs.CacheDir}/shared`;
@@ -23,20 +23,15 @@ export async function forgetSharedFiles(): Promise<void> {
 export const tryForgettingSharedFiles = (): Promise<void> =>
   forgetSharedFiles().catch(() => {});
 
-async function write(path: string, file: SharedFile) {
-  await fs.writeFile(path, 'text' in file ? file.text : '', 'utf8');
-  for (const slice of slicesOf('parts' in file ? file.parts : [])) {
-    await fs.appendFile(path, base64.encode(slice), 'base64');
-  }
-}
-
 export const shareFile: Services['shareFile'] = async file => {
   const path = `${FOLDER}/${file.name.replace(/[^\w.-]/g, '_')}`;
   let success = false;
   await forgetSharedFiles();
   await fs.mkdir(FOLDER);
   try {
-    await write(path, file);
+    await ('text' in file
+      ? fs.writeFile(path, file.text, 'utf8')
+      : writeSlices(path, pourOf(file)));
     ({success} = await Share.open({
       url: `file://${path}`,
       type: file.mimeType,

@@ -7,6 +7,7 @@ import {CarePlanScreen} from '../screens/plans/CarePlanScreen';
 import {DeleteAccountScreen} from '../screens/privacy/DeleteAccountScreen';
 import {ExportDataScreen} from '../screens/privacy/ExportDataScreen';
 import {DeviceCheckScreen} from '../screens/call/DeviceCheckScreen';
+import {PhotoScreen} from '../screens/files/PhotoScreen';
 import {RoomScreen} from '../screens/call/RoomScreen';
 import {OwnCrisisScreen} from '../screens/safety/plan/OwnCrisisScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
@@ -34,6 +35,11 @@ export const therapyScreens = (
     />
     <Stack.Screen name="DeviceCheck" component={DeviceCheckScreen} />
     <Stack.Screen name="Thread" component={ThreadScreen} />
+    <Stack.Screen
+      name="Photo"
+      component={PhotoScreen}
+      getId={({params}) => params.file.id}
+    />
     <Stack.Screen name="Notices" component={NoticesScreen} />
     <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
     <Stack.Screen name="ExportData" component={ExportDataScreen} />

@@ -1,6 +1,8 @@
 import {AppState} from 'react-native';
+import {Refusal} from '../../domain/refusal';
 import type {Services} from '../services/core/services';
 import type {DatePickerProps} from '../services/device/datePicker';
+import type {Pour} from '../services/device/files';
 import type {Store} from '../store/store';
 import {isCrisisHelpInView, watchCrisisHelp} from '../utils/crisisHelp';
 import {isAway, noteActivity} from '../utils/idleness';
@@ -60,17 +62,34 @@ export function keepSheetsBehindLock(
     async (...args: Args) =>
       (await whenSheetCanShow(store())) ? open(...args) : closed;
 
+  /** A file that is poured takes long to write, so its sheet waits again after the last slice. */
+  function waitingAfter<File extends {name: string; pour?: Pour}>(file: File) {
+    const {pour} = file;
+    const thenWait: Pour = async take => {
+      const userId = signedInOn(store());
+      await pour?.(take);
+      if (
+        userId !== signedInOn(store()) ||
+        !(await whenSheetCanShow(store()))
+      ) {
+        throw new Refusal('signedOut');
+      }
+    };
+    return pour ? {...file, pour: thenWait} : file;
+  }
+
   return {
     ...services,
-    shareFile: waiting(services.shareFile, false),
+    shareFile: waiting(file => services.shareFile(waitingAfter(file)), false),
     authorizeCalendar: waiting(services.authorizeCalendar, null),
     links: {...links, share: waiting(links.share, undefined)},
     push: {...push, register: waiting(push.register, null)},
     files: {
       ...files,
-      view: waiting(files.view, undefined),
+      view: waiting(file => files.view(waitingAfter(file)), undefined),
       pickPhoto: waiting(files.pickPhoto, null),
       pickDocument: waiting(files.pickDocument, null),
+      pickFile: waiting(files.pickFile, null),
     },
     // It does not wait, because its hold may lapse before the unlock.
     cardSheet: {

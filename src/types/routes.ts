@@ -1,6 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {WantedSlot} from '../../domain/booking/checkout';
+import type {SealedFile} from '../../domain/files/file';
 import type {Mood} from '../../domain/journal/entry';
 import type {Listing} from '../../domain/directory/listing';
 import type {QuestionReason} from '../../domain/support/supportCase';
@@ -101,6 +102,7 @@ export type Routes = {
   RecoveryCode: undefined;
   EntryEditor: {entryId?: string; mood?: Mood; draftId?: string};
   Thread: {threadId: string};
+  Photo: {file: SealedFile};
   SafetyPlan: {draftId?: string} | undefined;
   Sharing: {threadId: string};
   EmergencyDetails: {threadId: string; draftId?: string};

@@ -1,6 +1,6 @@
 import {base64} from '@scure/base';
 import {writePdf} from '../../src/services/documents/pdf';
-import {openZip} from '../../src/services/documents/zip';
+import {zipOf} from '../../src/services/documents/zip';
 import {documentOf, entriesOf} from '../support/documents';
 import {timed} from './timed';
 
@@ -9,10 +9,16 @@ import {timed} from './timed';
 /** An archive with a PDF of these texts, and the first of them as a file. */
 export async function archiveOf(texts) {
   const document = documentOf(entriesOf(texts));
-  const zip = openZip(document.madeAt);
-  await zip.add({name: 'record.pdf', parts: [await writePdf(document)]});
-  await zip.add({name: 'data.json', text: texts[0]});
-  return zip.close().map(part => base64.encode(part));
+  const files = [
+    {name: 'record.pdf', parts: [await writePdf(document)]},
+    {name: 'data.json', text: texts[0]},
+  ];
+  const parts = [];
+  await zipOf(
+    files,
+    document.madeAt,
+  )(async part => parts.push(base64.encode(part)));
+  return parts;
 }
 
 export async function timeRecords(texts) {

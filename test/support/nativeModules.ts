@@ -72,22 +72,27 @@ jest.mock('react-native-background-fetch', () =>
 );
 jest.mock('react-native-blob-util', () => ({
   fs: {
-    dirs: {CacheDir: '/cache'},
+    dirs: {CacheDir: '/cache', DocumentDir: '/documents'},
     ...mockFunctions(
       'appendFile',
       'exists',
+      'lstat',
       'mkdir',
+      'mv',
       'readFile',
+      'slice',
       'stat',
       'unlink',
       'writeFile',
     ),
   },
   android: mockFunctions('actionViewIntent'),
-  ios: mockFunctions('openDocument'),
+  ios: mockFunctions('excludeFromBackupKey', 'openDocument'),
 }));
 jest.mock('react-native-haptic-feedback', () => mockFunctions('trigger'));
-jest.mock('react-native-image-crop-picker', () => mockFunctions('openPicker'));
+jest.mock('react-native-image-crop-picker', () =>
+  mockFunctions('clean', 'openPicker'),
+);
 jest.mock('react-native-incall-manager', () =>
   mockFunctions(
     'setKeepScreenOn',

@@ -12,6 +12,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {watchAccount} from '../../src/services/account/account';
 import {openFirestore} from '../../src/services/core/backend';
 import {closeVault, openVault} from '../../src/services/sealing/vault';
+import {memoryFileStorage} from './fileStorage';
 import {worksAround} from './workarounds';
 
 /** For one test file. */
@@ -107,10 +108,11 @@ function createPhone(projectId) {
     },
     /** All that the device holds, but for its note that a sign-in has ended. */
     contents: () =>
-      JSON.stringify([...stored, ...phone.keychain.entries]).replace(
-        ',\\"signInEnded\\":true',
-        '',
-      ),
+      JSON.stringify([
+        ...stored,
+        ...phone.keychain.entries,
+        ...phone.services.fileStorage.texts,
+      ]).replace(',\\"signInEnded\\":true', ''),
 
     /** Kills the app and opens it as this person, or with the sign-in expired. If Auth hangs, `answerAuth` ends that. */
     async start(user, {offline, authHangs} = {}) {
@@ -152,6 +154,7 @@ function createPhone(projectId) {
   phone.services = {
     backend: {auth, openDatabase},
     keyStore: phone.keychain,
+    fileStorage: memoryFileStorage(),
     storage: {
       getItem: async key => stored.get(key) ?? null,
       setItem: async (key, value) => stored.set(key, value),

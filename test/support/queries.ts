@@ -23,6 +23,8 @@ export const QUERIES = {
   'functions/src/account/measureStorage.ts': [
     'users: storageFull',
     'rooms: +closesAt',
+    'files: +changedAt',
+    'files: ownerId +size',
     ...sealedNames(({path}) => path !== 'share').flatMap(name => {
       // A star marks a collection group. A sum needs the index that a sort would.
       const all = sealedCollection(name).path === 'thread' ? `*${name}` : name;
@@ -53,6 +55,7 @@ export const QUERIES = {
   ],
   'functions/src/core/auditLog.ts': ['auditLog: subjectId action -at'],
   'functions/src/directory/matchInputs.ts': ['threads: patientId'],
+  'functions/src/files/sweepFiles.ts': ['files: uses +changedAt'],
   'functions/src/messages/lastMessage.ts': ['messages: senderId -sentAt'],
   'functions/src/messages/sessionSummary.ts': [
     'bookings: therapistId patientId status +startAt',

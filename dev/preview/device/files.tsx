@@ -1,4 +1,9 @@
 import {base64} from '@scure/base';
+import {
+  FILE_TYPE_NAMES,
+  FILE_TYPES,
+  type FileType,
+} from '../../../domain/files/fileType';
 import {Refusal} from '../../../domain/refusal';
 import {
   DOCUMENT_MAX_BYTES,
@@ -7,6 +12,7 @@ import {
 import {PHOTO} from '../../../domain/verification/form';
 import type {DeviceFiles} from '../../../src/services/device/files';
 import './files.css';
+import {blobOf} from './shareFile';
 import {systemDialog} from './systemDialog';
 
 const chooseFile = (accept: string) =>
@@ -18,6 +24,9 @@ const chooseFile = (accept: string) =>
     input.onchange = input.oncancel = () => resolve(input.files?.[0]);
     input.click();
   });
+
+const accepting = (types: FileType[]) =>
+  types.map(type => FILE_TYPES[type].mimeType).join();
 
 /** The browser's file chooser stands in for both pickers, and a dialog for the viewer. */
 export const files: DeviceFiles = {
@@ -53,11 +62,7 @@ export const files: DeviceFiles = {
   },
 
   async pickDocument() {
-    const file = await chooseFile(
-      Object.values(DOCUMENT_TYPES)
-        .map(({mimeType}) => mimeType)
-        .join(),
-    );
+    const file = await chooseFile(accepting(DOCUMENT_TYPES));
     if (!file) {
       return null;
     }
@@ -70,11 +75,30 @@ export const files: DeviceFiles = {
     };
   },
 
+  /** Unlike a phone's picker, it neither shrinks nor converts a photo. */
+  async pickFile(source) {
+    const isPhoto = source === 'photos';
+    const file = await chooseFile(
+      isPhoto ? 'image/*' : accepting(FILE_TYPE_NAMES),
+    );
+    return file
+      ? {
+          name: isPhoto ? '' : file.name,
+          size: file.size,
+          read: async (from, length) =>
+            new Uint8Array(await file.slice(from, from + length).arrayBuffer()),
+          async close() {},
+        }
+      : null;
+  },
+
   async view(file) {
     const address = URL.createObjectURL(
-      new Blob([new Uint8Array(base64.decode(file.base64))], {
-        type: DOCUMENT_TYPES[file.type].mimeType,
-      }),
+      await blobOf(async take => {
+        await ('pour' in file
+          ? file.pour(take)
+          : take(base64.decode(file.base64)));
+      }, FILE_TYPES[file.type].mimeType),
     );
     systemDialog('Document viewer', close => (
       <form className="viewer" action={() => close(null)}>

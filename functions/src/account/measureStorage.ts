@@ -11,7 +11,6 @@ import {
   sealedCollection,
   sealedNames,
   timeFieldOf,
-  type SealedName,
 } from '../../../domain/sealing/collections';
 import {collectionNamed, rooms, signalsIn, users} from '../collections';
 import type {Job} from '../core/area';
@@ -31,18 +30,27 @@ const CLOCK_SLACK = 5 * SECOND;
 /** It keeps a run short after an outage. Whoever wrote earlier is measured at their next write. */
 const LONGEST_LOOK_BACK = 15 * MINUTE;
 
-const everyItemOf = (db: Firestore, name: SealedName) =>
-  sealedCollection(name).path === 'thread'
-    ? db.collectionGroup(name)
-    : collectionNamed(db, name);
+/** Each kind of document that counts, with the fields that say whose it is and when it was written. */
+const holdingsIn = (db: Firestore) => [
+  ...MEASURED.map(name => ({
+    all:
+      sealedCollection(name).path === 'thread'
+        ? db.collectionGroup(name)
+        : collectionNamed(db, name),
+    owner: authorFieldOf(name),
+    time: timeFieldOf(name),
+  })),
+  // A file counts whole from its first chunk.
+  {all: collectionNamed(db, 'files'), owner: 'ownerId', time: 'changedAt'},
+];
 
 /** Firestore adds up an index, and bills one read for each thousand of its entries. */
 async function measureAccount(db: Firestore, userId: string) {
   const [account, ...totals] = await Promise.all([
     users(db).doc(userId).get(),
-    ...MEASURED.map(name =>
-      everyItemOf(db, name)
-        .where(authorFieldOf(name), '==', userId)
+    ...holdingsIn(db).map(({all, owner}) =>
+      all
+        .where(owner, '==', userId)
         .aggregate({
           documents: AggregateField.count(),
           size: AggregateField.sum('size'),
@@ -56,13 +64,14 @@ async function measureAccount(db: Firestore, userId: string) {
   }
 }
 
-function writtenSince({db, now}: Context, name: SealedName, since: number) {
+function writtenSince({db, now}: Context, since: number) {
   const from = Math.max(since - CLOCK_SLACK, now() - LONGEST_LOOK_BACK);
-  return everyItemOf(db, name).where(
-    timeFieldOf(name),
-    '>',
-    Timestamp.fromMillis(from),
-  );
+  return holdingsIn(db).map(({all, owner, time}) => ({
+    written: all
+      .where(time, '>', Timestamp.fromMillis(from))
+      .select(time, owner),
+    owner,
+  }));
 }
 
 function measureAccounts(context: Context, since: number) {
@@ -77,16 +86,12 @@ function measureAccounts(context: Context, since: number) {
   const isNewHour = Math.floor(since / HOUR) < Math.floor(now() / HOUR);
 
   return tryAll(
-    ...MEASURED.map(
-      name => () =>
-        forEachDocument(
-          writtenSince(context, name, since).select(
-            timeFieldOf(name),
-            authorFieldOf(name),
-          ),
-          item => measure(item.get(authorFieldOf(name))),
-          {atOnce: 200},
-        ),
+    ...writtenSince(context, since).map(
+      ({written, owner}) =>
+        () =>
+          forEachDocument(written, item => measure(item.get(owner)), {
+            atOnce: 200,
+          }),
     ),
     // What the server deletes for someone, as when they withdraw a consent, leaves no write to find.
     async () =>
@@ -119,7 +124,7 @@ export const measureStorage: Job = {
   async backlog(context) {
     const since = await lastSuccessOf(context, measureStorage.name);
     return countAll(
-      ...MEASURED.map(name => writtenSince(context, name, since)),
+      ...writtenSince(context, since).map(({written}) => written),
     );
   },
   run: context =>

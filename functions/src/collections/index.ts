@@ -15,6 +15,7 @@ import type {SavedMatches} from '../../../domain/directory/matching/matches';
 import type {QuestionnaireResponse} from '../../../domain/directory/matching/questionnaire';
 import type {Rates} from '../../../domain/directory/rates';
 import type {JobRuns} from '../../../domain/health/jobs';
+import type {StoredFile} from '../../../domain/files/chunks';
 import type {ReadMarker} from '../../../domain/messages/reading';
 import type {Thread} from '../../../domain/messages/thread';
 import type {NoticePreferences} from '../../../domain/notices/preferences';
@@ -77,6 +78,15 @@ export const signInCodes = defineCollection<{
   codes: {digest: string; sentAt: number; triesLeft: number}[];
   discardAt: Timestamp;
 }>('signInCodes');
+
+// Files
+
+export const files = defineCollection<StoredFile>('files');
+
+export const fileChunksIn = defineCollection<
+  {sealed: string},
+  DocumentReference<StoredFile>
+>('fileChunks');
 
 // Directory
 

@@ -21,6 +21,8 @@ export interface ComposerProps {
   placeholder?: string;
   /** Typing goes on, and sending waits. */
   sendDisabled?: boolean;
+  /** A button before the field, such as one that attaches a file. */
+  leading?: ReactNode;
   /** Given the text as it is typed. */
   renderCheck?(text: string): ReactNode;
 }
@@ -34,6 +36,7 @@ export function Composer({
   onSend,
   placeholder,
   sendDisabled,
+  leading,
   renderCheck,
 }: ComposerProps) {
   const {t} = useTranslation();
@@ -55,7 +58,8 @@ export function Composer({
     <>
       {renderCheck?.(text)}
       <View style={styles.ground}>
-        <Row gap={4} style={styles.bar}>
+        <Row gap={4} style={[styles.bar, !leading && styles.indented]}>
+          {leading}
           <Column grow>
             <TextField
               multiline
@@ -97,7 +101,7 @@ const themedStyles = ({colors, readableWidth}: Theme) =>
       maxWidth: readableWidth,
       alignSelf: 'center',
       padding: 8,
-      paddingLeft: 16,
     },
+    indented: {paddingLeft: 16},
     input: {minHeight: 0, maxHeight: 140},
   });

@@ -21,6 +21,7 @@ export * as desk from './desk/desk';
 export * as directory from './directory/directory';
 export * as documents from './documents';
 export * as earnings from './payments/earnings';
+export * as files from './files';
 export * as forms from './forms';
 export * as help from './help';
 export * as home from './home/home';

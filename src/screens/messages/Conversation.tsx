@@ -15,6 +15,7 @@ import {useKeys} from '../../hooks/useKeys';
 import {showFailure} from '../../utils/toast';
 import {useSealedList} from '../../hooks/useSealedList';
 import {CrisisCheck} from '../safety/crisis/CrisisCheck';
+import {AttachFile} from './AttachFile';
 import {ClosedThread} from './ClosedThread';
 import {KeyReminder, useAskToSaveCode} from '../sealing/keys/KeyReminder';
 import {LockedLine} from '../sealing/keys/LockedLine';
@@ -22,6 +23,7 @@ import {RiskNote} from '../safety/risk/ThreadRisk';
 import {useEmergencySheet} from '../safety/risk/useEmergencySheet';
 import {useRiskyMessages} from '../safety/risk/useRisk';
 import {RefusedChange} from '../sealing/items/RefusedChange';
+import {MessageFile} from './MessageFile';
 import {useReadMarkers} from './useReadMarkers';
 
 export const messageDraftOf = (threadId: string) => `threads/${threadId}`;
@@ -94,6 +96,13 @@ export function Conversation({
     mine: message.authorId === user.id,
     text: message.content.text,
     linked: true,
+    attachment: message.content.file && (
+      <MessageFile
+        thread={thread}
+        message={message}
+        file={message.content.file}
+      />
+    ),
     status: message.authorId === user.id ? statusOf(message) : undefined,
     below: below(message),
   });
@@ -123,6 +132,12 @@ export function Conversation({
         draftName={draftName}
         maxLength={MESSAGE_MAX}
         onSend={(text, id) => add({text}, id).then(askToSaveCode)}
+        leading={
+          <AttachFile
+            thread={thread}
+            onSend={file => add({text: '', file}, file.id).then(askToSaveCode)}
+          />
+        }
         renderCheck={user.role === 'patient' ? renderCheck : undefined}
         blocked={
           isOpen(thread) ? (

@@ -30,9 +30,12 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
 
   const footer = (
     <>
-      {state.step === 'gathering' && (
+      {'percent' in state && (
         <Progress
-          label={t('privacy.export.progress', {percent: state.percent})}
+          label={t(
+            `${state.step === 'gathering' ? 'privacy' : 'files'}.export.progress`,
+            {percent: state.percent},
+          )}
           done={state.percent}
           total={100}
         />
@@ -60,6 +63,15 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
             )}
           />
         ))}
+      {state.step === 'shared' && state.missing > 0 && (
+        <Banner
+          tone="warning"
+          text={t('files.export.missing', {
+            count: state.missing,
+            list: t('files.export.missingList'),
+          })}
+        />
+      )}
       {state.step === 'dismissed' && (
         <Banner tone="neutral" text={t('privacy.export.dismissed')} />
       )}
@@ -78,7 +90,7 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
         variant={state.step === 'shared' ? 'outline' : 'primary'}
         icon={FileDown}
         label={t('privacy.export.start')}
-        busy={state.step === 'gathering' || state.step === 'writing'}
+        busy={'percent' in state || state.step === 'writing'}
         disabled={!(online || isArchive) || keys.status === 'loading'}
         onPress={start}
       />

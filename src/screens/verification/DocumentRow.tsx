@@ -6,15 +6,9 @@ import type {CredentialDocument} from '../../../domain/verification/documents';
 import {useServices} from '../../context/ServicesContext';
 import {downloadDocument} from '../../services/verification/profileFiles';
 import {showFailure} from '../../utils/toast';
+import {useFileWords} from '../../hooks/useFileWords';
 import {useIsShown} from '../../hooks/useIsShown';
 import {ListRow} from '../../components/ListRow';
-
-const KB = 1024;
-
-const formatSize = (bytes: number, language: string): string =>
-  bytes < KB * KB
-    ? `${Math.ceil(bytes / KB)} KB`
-    : `${(bytes / KB / KB).toLocaleString(language, {maximumFractionDigits: 1})} MB`;
 
 interface DocumentRowProps {
   therapistId: string;
@@ -25,12 +19,13 @@ interface DocumentRowProps {
 
 /** A credential that opens in the device's viewer. The viewer's copy never outlives the row. */
 export function DocumentRow({therapistId, document, ...row}: DocumentRowProps) {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
+  const words = useFileWords();
   const services = useServices();
   const {files} = services;
   const [share, setShare] = useState<number>();
   const isShown = useIsShown();
-  const {name, type, size} = document;
+  const {name, type} = document;
 
   useEffect(
     () => () => {
@@ -64,7 +59,7 @@ export function DocumentRow({therapistId, document, ...row}: DocumentRowProps) {
       title={name.replaceAll('_', ' ')}
       subtitle={
         share === undefined
-          ? `${type.toUpperCase()} · ${formatSize(size, i18n.language)}`
+          ? words.facts(document)
           : t('profile.documents.opening', {percent: Math.round(100 * share)})
       }
       onPress={() => share === undefined && open()}

@@ -65,6 +65,7 @@ export async function eraseAccounts(
 ): Promise<void> {
   await Promise.all([
     ...userIds.map(id => eraseSecrets(services.keyStore, id)),
+    ...userIds.map(id => services.fileStorage.remove(id)),
     eraseStored(services, userIds),
     services.forgetSharedFiles(),
   ]);

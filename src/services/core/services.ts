@@ -5,6 +5,7 @@ import type {CardSheet} from '../device/cardSheet';
 import type {ConfirmOwner} from '../device/confirmOwner';
 import type {DatePickerProps} from '../device/datePicker';
 import type {DeviceFiles, SharedFile} from '../device/files';
+import type {FileStorage} from '../device/fileStorage';
 import type {GoogleAccount} from '../device/googleAccount';
 import type {DeviceLinks} from '../device/links';
 import type {PushGateway} from '../device/push';
@@ -15,6 +16,7 @@ import type {Backend} from './backend';
 export interface Services {
   backend: Backend;
   storage: DeviceStorage;
+  fileStorage: FileStorage;
   keyStore: KeyStore;
   confirmOwner: ConfirmOwner;
   /** Whether `confirmOwner` has anything to ask for. It shows no prompt and never rejects. */

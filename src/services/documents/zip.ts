@@ -1,45 +1,43 @@
-import {utf8ToBytes} from '@noble/ciphers/utils.js';
 import {Zip, ZipDeflate} from 'fflate';
-import {nextTurn} from '../core/nextTurn';
-import {IN_A_SLICE, slicesOf, type SharedFile} from '../device/files';
+import {takingTurns} from '../core/takingTurns';
+import {pourOf, type NamedContent, type Pour} from '../device/files';
 
-/** It is never cut inside a character. */
-function* slicesOfText(text: string) {
-  for (let from = 0, to = 0; from < text.length; from = to) {
-    to = from + IN_A_SLICE;
-    to += Number((text.codePointAt(to - 1) ?? 0) > 0xffff);
-    yield utf8ToBytes(text.slice(from, to));
-  }
-}
+/** A ZIP file that is made as it is poured, so it is never whole in memory. A file with no bytes is left out. */
+export const zipOf =
+  (files: NamedContent[], madeAt: number): Pour =>
+  async take => {
+    const pause = takingTurns();
+    const made: Uint8Array[] = [];
+    const zip = new Zip((failure, part) => {
+      if (failure) {
+        throw failure;
+      }
+      made.push(part);
+    });
 
-/** A ZIP file that is built in memory, a slice at a time. */
-export function openZip(madeAt: number) {
-  const parts: Uint8Array[] = [];
-  const zip = new Zip((failure, part) => {
-    if (failure) {
-      throw failure;
+    async function handOn() {
+      for (const part of made.splice(0)) {
+        await take(part);
+      }
+      await pause();
     }
-    parts.push(part);
-  });
 
-  return {
-    async add(file: SharedFile) {
+    function begin({name}: NamedContent) {
       // A PDF is compressed already, but some readers refuse a streamed entry that is merely stored.
-      const entry = new ZipDeflate(file.name, {level: 0});
+      const entry = new ZipDeflate(name, {level: 0});
       entry.mtime = madeAt;
       zip.add(entry);
-      const slices =
-        'text' in file ? slicesOfText(file.text) : slicesOf(file.parts);
-      for (const slice of slices) {
-        entry.push(slice);
-        await nextTurn();
-      }
-      entry.push(new Uint8Array(), true);
-    },
+      return entry;
+    }
 
-    close(): Uint8Array[] {
-      zip.end();
-      return parts;
-    },
+    for (const file of files) {
+      let entry: ZipDeflate | undefined;
+      await pourOf(file)(slice => {
+        (entry ??= begin(file)).push(slice);
+        return handOn();
+      });
+      entry?.push(new Uint8Array(), true);
+    }
+    zip.end();
+    await handOn();
   };
-}

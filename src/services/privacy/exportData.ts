@@ -1,4 +1,5 @@
 import type {z} from 'zod';
+import {fileIn, type SealedFile} from '../../../domain/files/file';
 import {
   EXPORT_SECTIONS,
   exportText,
@@ -13,6 +14,7 @@ import {openItem, storedItemOf} from '../../../domain/sealing/storedItem';
 import type {Thread} from '../../../domain/messages/thread';
 import type {CredentialDocument} from '../../../domain/verification/documents';
 import {callServer} from '../core/backend';
+import {annexNameOf} from '../files/annexes';
 import {downloadDocument} from '../verification/profileFiles';
 import type {Services} from '../core/services';
 import {allPairKeys} from '../sealing/pair';
@@ -22,6 +24,8 @@ import {serverNow} from '../core/clock';
 
 interface DataExport {
   text: string;
+  /** The files that its items carry. The text names each as an archive does. */
+  files: SealedFile[];
   /** Items that no key on this phone opens. They are in the file, still sealed. */
   unreadable: number;
   notesUpTo: number;
@@ -45,15 +49,25 @@ async function readAll(
 }
 
 /** What was written on this phone and has not reached the server. */
-async function readUnsent(services: Services) {
+async function readUnsent(
+  services: Services,
+  noteFile: (content: unknown) => unknown,
+) {
   const {queue, storage} = vaultOf(services);
   const names = await storage.namesIn('drafts');
   return {
     unsent: queue.changes
       .get()
-      .map(({list, at, content}) => ({...list, at, content})),
+      .map(({list, at, content}) => ({
+        ...list,
+        at,
+        content: noteFile(content),
+      })),
     drafts: await Promise.all(
-      names.map(async name => ({name, content: await storage.read(name)})),
+      names.map(async name => ({
+        name,
+        content: noteFile(await storage.read(name)),
+      })),
     ),
   };
 }
@@ -66,7 +80,22 @@ export async function gatherExport(
   const vault = vaultOf(services);
   const {userId, keyring} = vault;
   const peerKeys = new Map<string, string[]>();
+  const files: SealedFile[] = [];
   let unreadable = 0;
+
+  /** A file goes beside the text, which has its name there in place of its key. */
+  function noteFile(content: unknown) {
+    const file = fileIn(content);
+    if (!file) {
+      return content;
+    }
+    files.push(file);
+    const {name, type, size} = file;
+    return {
+      ...Object(content),
+      file: {name, type, size, savedAs: annexNameOf(file)},
+    };
+  }
 
   async function keysWith(peerId: string) {
     const keys = peerKeys.get(peerId) ?? (await fetchPeerKeys(vault, peerId));
@@ -93,7 +122,12 @@ export async function gatherExport(
       unreadable++;
       return {...document, content};
     }
-    return {...document, content, sealed: undefined, revisions: undefined};
+    return {
+      ...document,
+      content: noteFile(content),
+      sealed: undefined,
+      revisions: undefined,
+    };
   }
 
   async function withParts(thread: ExportedDocument) {
@@ -137,7 +171,7 @@ export async function gatherExport(
   }
 
   // First, so that a change which is sent meanwhile is in one place or both, never in neither.
-  const onThisPhone = await readUnsent(services);
+  const onThisPhone = await readUnsent(services, noteFile);
   const data: Record<string, ExportedDocument[]> = {};
   for (const [index, section] of EXPORT_SECTIONS.entries()) {
     onProgress(index / EXPORT_SECTIONS.length);
@@ -164,6 +198,7 @@ export async function gatherExport(
       ...data,
       onThisPhone,
     }),
+    files,
     unreadable,
     notesUpTo: notes.reduce(
       (latest, {updatedAt}) => Math.max(latest, Number(updatedAt)),

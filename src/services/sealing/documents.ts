@@ -8,6 +8,7 @@ import {
   type DocumentSnapshot,
   type Firestore,
 } from 'firebase/firestore';
+import {fileIn} from '../../../domain/files/file';
 import {Refusal} from '../../../domain/refusal';
 import {
   placesOf,
@@ -31,11 +32,13 @@ import {
   type SealedList,
 } from '../../../domain/sealing/lists';
 import {
+  openItem,
   storedItemOf,
   type SealedDocument,
   type StoredItem,
 } from '../../../domain/sealing/storedItem';
 import {serverNow} from '../core/clock';
+import {countUses} from '../files/documents';
 import {millisOf} from '../sync/fetching';
 import type {Keyring} from './keyring';
 import {currentPairKey} from './pair';
@@ -124,6 +127,15 @@ export const writeChange = (
       if (content !== null && !key) {
         throw new Refusal('peerKeyMissing');
       }
+      const replaced =
+        sealedCollection(list.collection).dropsFiles &&
+        found.find(({id}) => id === target.id);
+      await countUses(db, transaction, {
+        before: fileIn(
+          replaced && openItem(keyring.held(), list, replaced).content,
+        ),
+        after: fileIn(content),
+      });
       const ref = doc(db, pathOf(list), target.id);
       const place = {path: ref.path, senderId: userId};
       const sealed =

@@ -1,4 +1,5 @@
 import {v4 as uuid} from 'uuid';
+import {fileIn} from '../../../domain/files/file';
 import {withoutWithdrawn, type Change} from '../../../domain/sealing/changes';
 import {
   sealedCollection,
@@ -26,6 +27,12 @@ type Deliver = (
   throwIfWithdrawn: () => void,
 ) => Promise<Outcome>;
 
+/** Each lane sends by itself, so a slow change holds up no other kind, and a file no text. */
+type Lane = SealedName | 'files';
+
+const laneOf = ({list, content}: Change): Lane =>
+  fileIn(content) ? 'files' : list.collection;
+
 const rowOf = (id: string) => `queue/${id}`;
 
 /** An earlier version may have queued content in a shape that its collection has since outgrown. */
@@ -41,7 +48,10 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
   /** The rows that are there and cannot be read. */
   const unreadable = observable<string[]>([]);
   const editing = createMutex();
-  const onTheirWay = new Map<SealedName, Promise<unknown>>();
+  const onTheirWay = new Map<
+    Lane,
+    {change: Change; delivery: Promise<unknown>}
+  >();
   let running = false;
 
   const find = (id: string | null) =>
@@ -92,7 +102,7 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
         throw new Error('Withdrawn on its way');
       }
     });
-    onTheirWay.set(change.list.collection, delivery);
+    onTheirWay.set(laneOf(change), {change, delivery});
     const outcome = await delivery;
     await editing(async () => {
       const next =
@@ -117,26 +127,56 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
     });
   }
 
-  async function sendAllOf(collection: SealedName) {
+  /** An edit can change an item's lane, and must still follow the change that it was made from or withdrew. */
+  function waitsForOtherLane(change: Change) {
+    const before = find(change.base);
+    return (
+      (before && !before.refused && laneOf(before) !== laneOf(change)) ||
+      [...onTheirWay.values()].some(sent => sent.change.id === change.id)
+    );
+  }
+
+  async function sendAllOf(lane: Lane) {
     // A list waits behind its own undelivered change, and behind no other list's.
     const stalled = new Set<string>();
-    for (const {id, list} of changes.get()) {
+    const waiting = new Set<string | null>();
+    for (const {id, list} of changes
+      .get()
+      .filter(one => laneOf(one) === lane)) {
       // As it is now, after the wait for those before it.
-      const change = running && list.collection === collection && find(id);
-      if (change && !change.refused && !stalled.has(nameOf(list))) {
-        await send(change).catch(() => stalled.add(nameOf(list)));
+      const change = running && find(id);
+      if (!change || change.refused || stalled.has(nameOf(list))) {
+        continue;
       }
+      if (
+        laneOf(change) !== lane ||
+        waiting.has(change.base) ||
+        waitsForOtherLane(change)
+      ) {
+        waiting.add(id);
+        continue;
+      }
+      await send(change).catch(() => stalled.add(nameOf(list)));
+      onTheirWay.delete(lane);
+      changes
+        .get()
+        .filter(next => [next.id, next.base].includes(id))
+        .filter(next => laneOf(next) !== lane)
+        .forEach(next => senders.get(laneOf(next))?.());
     }
     if (running && stalled.size > 0) {
       throw new Error('Some changes are still to be sent');
     }
   }
 
-  // Each collection sends by itself, so a slow or large change holds up no other kind.
-  const senders = sealedNames().map(name =>
-    createWorker(() => sendAllOf(name)),
+  const senders = new Map<Lane, () => Promise<void>>(
+    [...sealedNames(), 'files' as const].map(lane => [
+      lane,
+      createWorker(() => sendAllOf(lane)),
+    ]),
   );
-  const flush = () => Promise.all(senders.map(sendAll => sendAll()));
+  const flush = () =>
+    Promise.all([...senders.values()].map(sendAll => sendAll()));
 
   return {
     changes,
@@ -205,7 +245,11 @@ export function openQueue(storage: SealedStorage, deliver: Deliver) {
     /** Waits for the change that is on its way, so that none arrives afterwards. */
     async discardList(list: SealedList) {
       await discardWhere(change => nameOf(change.list) === nameOf(list));
-      await Promise.allSettled([onTheirWay.get(list.collection)]);
+      await Promise.allSettled(
+        [...onTheirWay.values()]
+          .filter(({change}) => change.list.collection === list.collection)
+          .map(({delivery}) => delivery),
+      );
     },
 
     /** It runs while there is a connection and a key to seal with. */

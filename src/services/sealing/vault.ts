@@ -1,9 +1,13 @@
+import {fileIn} from '../../../domain/files/file';
 import {Refusal, type RefusalCode} from '../../../domain/refusal';
 import {descendsFrom} from '../../../domain/sealing/changes';
+import {isAt} from '../../../domain/sealing/lists';
 import {refusalCodeOf} from '../core/backend';
 import {observable} from '../core/observable';
 import type {Services} from '../core/services';
 import {createWorker} from '../core/worker';
+import {openFiles} from '../files/files';
+import {KEPT_AT_MOST} from '../files/keptChunks';
 import {openRows} from '../sync/rows';
 import {writeChange} from './documents';
 import {openFeeds} from './feeds';
@@ -11,7 +15,11 @@ import {openKeyring} from './keyring';
 import {openQueue} from './queue';
 import {openSealedStorage} from './sealedStorage';
 
-const FINAL_REFUSALS: RefusalCode[] = ['notAllowed', 'peerKeyMissing'];
+const FINAL_REFUSALS: RefusalCode[] = [
+  'notAllowed',
+  'peerKeyMissing',
+  'fileGone',
+];
 
 function createVault(services: Services, userId: string) {
   const {db} = services.backend;
@@ -23,6 +31,7 @@ function createVault(services: Services, userId: string) {
   const accessRevoked = observable(false);
   const isOpen = observable(true);
   const account = {db, userId, rows, online, accessRevoked};
+  const files = openFiles(services.fileStorage, {...account, isOpen});
 
   const feedOf = openFeeds(account, itemId => {
     // A deletion that waited for its author's word has been done elsewhere.
@@ -32,7 +41,13 @@ function createVault(services: Services, userId: string) {
   });
 
   const queue = openQueue(storage, async (change, throwIfWithdrawn) => {
+    const {list, content} = change;
+    const file = fileIn(content);
     try {
+      if (file) {
+        const threadId = isAt('thread', list) ? list.threadId : null;
+        await files.upload(file, threadId, throwIfWithdrawn);
+      }
       const {outcome, items} = await writeChange(
         db,
         keyring,
@@ -41,7 +56,7 @@ function createVault(services: Services, userId: string) {
         throwIfWithdrawn,
       );
       // The connection may drop before the sync brings the item back, and it must not vanish meanwhile.
-      const {copy, status} = feedOf(change.list);
+      const {copy, status} = feedOf(list);
       if (!status.get().denied) {
         await copy.writer().put(items, descendsFrom);
       }
@@ -56,6 +71,16 @@ function createVault(services: Services, userId: string) {
   const resume = () =>
     queue.setRunning(online.get() && keyring.state.get().status === 'ready');
   const loadQueue = createWorker(async () => isOpen.get() && queue.load());
+  const trimFiles = createWorker(async () => {
+    await loadQueue();
+    // A row that cannot be read may name a file that exists nowhere else.
+    if (isOpen.get() && queue.unreadable.get().length === 0) {
+      await files.trim(accessRevoked.get() ? 0 : KEPT_AT_MOST, () =>
+        queue.changes.get().flatMap(({content}) => fileIn(content) ?? []),
+      );
+    }
+  });
+  accessRevoked.watch(trimFiles);
   // A key that arrives later may open changes that were queued with it, and seal what waited for it.
   keyring.state.watch(() => {
     loadQueue().then(resume);
@@ -67,6 +92,7 @@ function createVault(services: Services, userId: string) {
     keyring,
     storage,
     queue,
+    files,
     feedOf,
     isOpen,
     setOnline(next: boolean) {

@@ -8,7 +8,7 @@ import {
   pagesOf as paginate,
 } from '../../../src/services/documents/strips';
 import {printable, widthOf} from '../../../src/services/documents/typeface';
-import {openZip} from '../../../src/services/documents/zip';
+import {zipOf} from '../../../src/services/documents/zip';
 import {hasHermes, onHermes} from '../../hermes/hermes';
 import {documentOf, entriesOf} from '../../support/documents';
 import {dataIn, pagesOf} from '../../support/pdf';
@@ -118,9 +118,12 @@ test('timers run between pages, and the wording is read no sooner than its page'
 
 test('an archive keeps an emoji that falls between two slices', async () => {
   const text = `${'a'.repeat(IN_A_SLICE - 1)}${'🙂'.repeat(IN_A_SLICE * 2)}`;
-  const zip = openZip(Date.now());
-  await zip.add({name: 'data.json', text});
-  expect(dataIn(Buffer.concat(zip.close())) === text).toBe(true);
+  const parts = [];
+  await zipOf(
+    [{name: 'data.json', text}],
+    Date.now(),
+  )(async part => parts.push(part));
+  expect(dataIn(Buffer.concat(parts)) === text).toBe(true);
 });
 
 (hasHermes ? test : test.skip)(

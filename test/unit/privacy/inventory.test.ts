@@ -53,11 +53,13 @@ test('whatever is exported or deleted can be found, and a subcollection follows 
         (parent && decisionOn(parent).export !== exported),
     ),
   ).toEqual([]);
-  // The export reads subcollections beneath these two alone.
+  // The export reads subcollections beneath these three alone.
   expect(
     collectionsWith(
       ({parent, export: exported}) =>
-        exported && parent && !['threads', 'credentialFiles'].includes(parent),
+        exported &&
+        parent &&
+        !['threads', 'credentialFiles', 'files'].includes(parent),
     ),
   ).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import type {Booking} from '../../../../domain/booking/booking';
-import type {Entry} from '../../../../domain/record/entry';
+import {ofKind, type Entry} from '../../../../domain/record/entry';
 import {linesOf} from '../../../../domain/record/note';
 import {
   summaryOf,
@@ -17,6 +17,7 @@ import {
   type Block,
   type Contents,
 } from '../../../services/documents/document';
+import {annexNameOf} from '../../../services/files/annexes';
 import type {WholeRecord} from '../../../services/record/clinicalRecord';
 import {textVariantOf} from '../../../utils/textVariant';
 import {subjectText} from '../entries/useEntryWords';
@@ -66,6 +67,27 @@ const subjectsIn = (
       rows: subjects.map(({content, at}) => [
         subjectText(content),
         t(`record.states.${content.state}`),
+        format.date(at, 'withYear'),
+      ]),
+    },
+  );
+
+/** Each under the name that it has in an archive. */
+const annexesIn = (annexes: Entry<'file'>[], {t, format, words}: Wording) =>
+  onlyIf(
+    annexes.length > 0,
+    {kind: 'section', text: t('files.record.annexes')},
+    {kind: 'small', text: t('files.record.annexesText')},
+    {
+      kind: 'table',
+      columns: [
+        {title: t('files.record.columns.name'), share: 0.42},
+        {title: t('files.record.columns.path'), share: 0.38},
+        {title: t('documents.columns.date'), share: 0.2},
+      ],
+      rows: annexes.map(({content, at}) => [
+        words.lines(content)[0]?.text ?? '',
+        annexNameOf(content.file),
         format.date(at, 'withYear'),
       ]),
     },
@@ -121,6 +143,7 @@ export function recordContents(
       t('documents.record.entries'),
       rows.filter(row => !isOfConsent(row)),
     );
+    yield* annexesIn(ofKind(entries, 'file').reverse(), wording);
     if (sessions.length > 0) {
       const state = {
         title: t('documents.columns.state'),

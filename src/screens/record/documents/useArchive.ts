@@ -1,10 +1,10 @@
+import type {SealedFile} from '../../../../domain/files/file';
+import {ofKind} from '../../../../domain/record/entry';
 import {useServices} from '../../../context/ServicesContext';
 import {useIsShown} from '../../../hooks/useIsShown';
 import {pdfNameOf, usePdf} from '../../../hooks/usePdf';
-import {serverNow} from '../../../services/core/clock';
-import type {SharedFile} from '../../../services/device/files';
+import type {NamedContent} from '../../../services/device/files';
 import {onlyIf, type Contents} from '../../../services/documents/document';
-import {openZip} from '../../../services/documents/zip';
 import {
   readPatients,
   readRecord,
@@ -39,20 +39,17 @@ const indexOf = (
   ],
 });
 
-/** Gives a way to put every patient's full record, an index and any `data` in one ZIP file. It stops once its screen is closed. */
+/** Gives a way to make an archive's entries: every patient's full record and an index, and the files that they list. It stops once its screen is closed. */
 export function useArchive() {
   const wording = useWording();
-  const {t, format} = wording;
+  const {t} = wording;
   const services = useServices();
   const makePdf = usePdf();
   const isShown = useIsShown();
 
-  return async (
-    data: SharedFile | undefined,
-    onProgress: (done: number, total: number) => void,
-  ) => {
-    const now = serverNow();
-    const zip = openZip(now);
+  return async (onProgress: (done: number, total: number) => void) => {
+    const entries: NamedContent[] = [];
+    const files: SealedFile[] = [];
     const patients = await readPatients(services);
     const rows: string[][] = [];
     let locked = 0;
@@ -64,10 +61,13 @@ export function useArchive() {
       const record = await readRecord(services, patient);
       // The number keeps two patients of one name apart.
       const name = pdfNameOf(`${at + 1}`.padStart(3, '0'), patient.patientName);
-      await zip.add({
+      entries.push({
         ...(await makePdf(recordContents(record, 'full', wording))),
         name: `${t('documents.archive.folder')}/${name}`,
       });
+      files.push(
+        ...ofKind(record.entries, 'file').map(({content}) => content.file),
+      );
       locked += record.locked;
       rows.push([
         patient.patientName,
@@ -79,15 +79,7 @@ export function useArchive() {
       ]);
     }
     onProgress(patients.length, patients.length);
-    await zip.add(await makePdf(indexOf(rows, locked, wording)));
-    if (data) {
-      await zip.add(data);
-    }
-    const file = {
-      name: `amaina-${format.dateOf(now)}.zip`,
-      mimeType: 'application/zip',
-      parts: zip.close(),
-    };
-    return {file, unreadable: locked};
+    entries.push(await makePdf(indexOf(rows, locked, wording)));
+    return {entries, files, unreadable: locked};
   };
 }

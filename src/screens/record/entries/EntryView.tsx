@@ -13,6 +13,7 @@ import {Card} from '../../../components/Card';
 import {IconLine} from '../../../components/IconLine';
 import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
+import {FileView} from '../../files/FileView';
 import {FilledFormView} from '../../forms/FilledFormView';
 import {RefusedChange} from '../../sealing/items/RefusedChange';
 import {EntryHeading} from './EntryHeading';
@@ -52,6 +53,8 @@ function WholeEntry({patientId, entry}: {patientId: string; entry: Entry}) {
         <EntryHeading patientId={patientId} entry={entry} />
         {'form' in content ? (
           <FilledFormView filled={content} />
+        ) : 'file' in content ? (
+          <FileView file={content.file} />
         ) : (
           <Lines lines={words.lines(content)} />
         )}
@@ -83,7 +86,7 @@ function WholeEntry({patientId, entry}: {patientId: string; entry: Entry}) {
   );
 }
 
-/** An entry in full, and then its addenda. It needs no navigator, so it also works over the call. */
+/** An entry in full, and then its addenda. It also shows over the call. */
 export const EntryView = ({
   patientId,
   row,

@@ -7,12 +7,14 @@ import {
   type Line,
 } from '../../../../domain/record/entry';
 import {linesOf} from '../../../../domain/record/note';
+import {useFileWords} from '../../../hooks/useFileWords';
 import {useFormat} from '../../../hooks/useFormat';
 
 /** An entry of any kind in words, for a screen, a search or an export. */
 export function useEntryWords(dates: 'short' | 'withYear' = 'short') {
   const {t} = useTranslation();
   const format = useFormat();
+  const fileWords = useFileWords();
 
   return useMemo(() => {
     const when = (at: number) => format.dateAndTime(at, dates);
@@ -20,6 +22,9 @@ export function useEntryWords(dates: 'short' | 'withYear' = 'short') {
     function title(content: EntryContent): string {
       if (content.kind === 'answer') {
         return `${t('record.kinds.answer')}: ${content.form.title}`;
+      }
+      if (content.kind === 'file') {
+        return t('files.record.columns.name');
       }
       return content.kind === 'note'
         ? content.form.title || t('noteTemplates.titles.free')
@@ -39,6 +44,11 @@ export function useEntryWords(dates: 'short' | 'withYear' = 'short') {
               text: subjectText(content),
             },
           ];
+        case 'file': {
+          const {file} = content;
+          const text = `${fileWords.name(file)} (${fileWords.facts(file)})`;
+          return [{id: 'file', label: '', text}];
+        }
         case 'withdrawal':
           return [];
         default:
@@ -47,6 +57,11 @@ export function useEntryWords(dates: 'short' | 'withYear' = 'short') {
     }
 
     function origin({at, lockedAt, content}: Entry) {
+      if (content.kind === 'file') {
+        return t(`files.record.sentBy.${content.sentBy}`, {
+          when: when(content.sentAt),
+        });
+      }
       if ('sentAt' in content) {
         const by = 'filledBy' in content ? content.filledBy : 'patient';
         return t(`record.filed.${by}`, {when: when(content.sentAt)});
@@ -82,7 +97,7 @@ export function useEntryWords(dates: 'short' | 'withYear' = 'short') {
       }));
 
     return {when, title, lines, stamps, edits};
-  }, [t, format, dates]);
+  }, [t, format, fileWords, dates]);
 }
 
 export const subjectText = (content: EntryContent<'diagnosis' | 'goal'>) =>
