@@ -11,7 +11,7 @@ const {join} = require('node:path');
 const ORDER = {
   domain: `core files account booking scheduling directory payments plans call messages
     patients journal calm safety forms scales tasks intake record sealing assistant notices
-    verification support privacy .`,
+    verification support health privacy .`,
   'domain/files': 'metadata .',
   'domain/intake': 'text .',
   'domain/notices': 'text .',
@@ -21,7 +21,7 @@ const ORDER = {
 
   'functions/src': `collections core gateways account assistant scheduling
     directory payments booking plans call files messages patients safety notices
-    verification support privacy pages migrations .`,
+    verification support health privacy pages migrations .`,
   'functions/src/directory': 'rates .',
   'functions/src/payments': 'charges earnings .',
   'functions/src/scheduling': 'slots calendar .',
@@ -30,14 +30,14 @@ const ORDER = {
     navigation native`,
   'src/components': '. links chat',
   'src/i18n': 'text .',
-  'src/i18n/text': `account booking desk directory home patients payments privacy
+  'src/i18n/text': `account booking desk directory health home patients payments privacy
     safety scheduling verification .`,
   'src/services': `device core sync files sealing messages scheduling directory payments
     booking plans call patients record safety scales tasks intake notices verification
     privacy account`,
   'src/screens': `calm account sealing support safety forms files scales intake tasks scheduling directory
     payments booking plans messages journal record assistant verification patients
-    call notices settings privacy home`,
+    call notices settings privacy health home`,
   'src/screens/call': 'panel .',
   'src/screens/directory': '. therapist browse matching',
   'src/screens/record': 'entries notes .',

@@ -184,6 +184,9 @@ const INVENTORY = {
   keyProofs: {export: false, purge: 'keep'},
   migrations: {export: false, purge: 'keep'},
   jobRuns: {export: false, purge: 'keep'},
+  operatorMail: {export: false, purge: 'keep'},
+  weeklyTotals: {export: false, purge: 'keep'},
+  purgedSignUps: {export: false, purge: 'keep'},
   jobCursors: {export: false, purge: 'goneBefore'},
 } satisfies Record<string, Decision>;
 

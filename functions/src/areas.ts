@@ -2,9 +2,10 @@ import {account} from './account';
 import {assistant} from './assistant';
 import {booking} from './booking';
 import {call} from './call';
-import type {Area} from './core/area';
+import type {Area, Job} from './core/area';
 import {directory} from './directory';
 import {files} from './files';
+import {health} from './health';
 import {messages} from './messages';
 import {migrations} from './migrations';
 import {notices} from './notices';
@@ -33,12 +34,13 @@ const areas: Area[] = [
   notices,
   verification,
   support,
+  health(() => jobs),
   privacy,
   migrations,
 ];
 
 export const endpoints = areas.flatMap(area => area.endpoints ?? []);
-export const jobs = areas.flatMap(area => area.jobs ?? []);
+export const jobs: Job[] = areas.flatMap(area => area.jobs ?? []);
 export const triggers = areas.flatMap(area => area.triggers ?? []);
 export const webhooks = areas.flatMap(area => area.webhooks ?? []);
 export const commands = areas.flatMap(area => area.commands ?? []);

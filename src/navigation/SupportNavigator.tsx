@@ -1,8 +1,10 @@
+import Activity from 'lucide-react-native/icons/activity';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Search from 'lucide-react-native/icons/search';
 import {useTranslation} from 'react-i18next';
 import {DeskScreen} from '../screens/desk/DeskScreen';
 import {LookUpScreen} from '../screens/desk/LookUpScreen';
+import {HealthScreen} from '../screens/health/HealthScreen';
 import {Stack, Tabs, tabOptions, useTabBarOptions} from './navigators';
 import {StaffNavigator} from './StaffNavigator';
 import {useLockByDefault} from './useLockByDefault';
@@ -22,6 +24,11 @@ function SupportTabs() {
         name="LookUp"
         component={LookUpScreen}
         options={tabOptions(t('lookUp.title'), Search)}
+      />
+      <Tabs.Screen
+        name="Health"
+        component={HealthScreen}
+        options={tabOptions(t('health.title'), Activity)}
       />
     </Tabs.Navigator>
   );

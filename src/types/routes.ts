@@ -16,6 +16,7 @@ export type TabRoutes = {
   Patients: undefined;
   Desk: undefined;
   LookUp: undefined;
+  Health: undefined;
 };
 
 /** Every screen that opens over the tabs. Each role's navigator registers its own share. */

@@ -143,6 +143,8 @@ export const CASES = {
   changeName: given({displayName: 'Noa Ríos'}),
   grantConsents: given({versions: CONSENT_VERSIONS, language: 'es'}),
   withdrawConsent: given({purpose: 'assistant'}),
+  readHealth: NO_INPUT,
+  listWeeks: given({upTo: '2027-02-01'}),
   readClock: NO_INPUT,
   readExportPage: ({patient, therapist}) => ({
     input: {

@@ -82,6 +82,8 @@ export type StoredNotice = Notice & {
   /** When its e-mail is next considered, and null once that is settled. */
   mailAt: number | null;
   mailedAt?: number;
+  /** When its e-mail was first tried, until it has gone. */
+  mailingSince?: number;
 };
 
 export interface StoredProfile extends TherapistProfile {

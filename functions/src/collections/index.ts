@@ -15,6 +15,7 @@ import type {SavedMatches} from '../../../domain/directory/matching/matches';
 import type {QuestionnaireResponse} from '../../../domain/directory/matching/questionnaire';
 import type {Rates} from '../../../domain/directory/rates';
 import type {JobRuns} from '../../../domain/health/jobs';
+import type {SignUps, Week} from '../../../domain/health/weeks';
 import type {StoredFile} from '../../../domain/files/chunks';
 import type {ReadMarker} from '../../../domain/messages/reading';
 import type {Thread} from '../../../domain/messages/thread';
@@ -240,6 +241,21 @@ export const caseMessages = defineCollection<
 // Health
 
 export const jobRuns = defineCollection<JobRuns>('jobRuns');
+
+/** `operatorMail/alerts` has the troubles that the operator has been told of, and `operatorMail/summary` the last summary's date. */
+export const operatorMail = defineCollection<{
+  troubles?: string[];
+  date?: string;
+}>('operatorMail');
+
+/** `weeklyTotals/{week}`. A count leaves its `countId`, which a change to one of the week's payments takes away. */
+export const weeklyTotals = defineCollection<
+  Week & {stale: boolean; countId: string | null}
+>('weeklyTotals');
+
+/** `purgedSignUps/{week}`: how many of that week's accounts have been purged. */
+export const purgedSignUps =
+  defineCollection<Partial<SignUps>>('purgedSignUps');
 
 // Privacy
 

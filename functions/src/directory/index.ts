@@ -6,7 +6,6 @@ import {
 } from './browseTherapists';
 import {matchTherapists} from './matchTherapists';
 import {setRates, showRates} from './rates/commands';
-import {checkRates} from './rates/table';
 import {
   refreshOnAvailability,
   refreshOnBooking,
@@ -23,7 +22,7 @@ export const directory: Area = {
     matchTherapists,
     reopenMatches,
   ],
-  jobs: [renewDirectory, checkRates],
+  jobs: [renewDirectory],
   triggers: [refreshOnBooking, refreshOnAvailability, refreshOnPlan],
   commands: [showRates, setRates],
 };

@@ -1,3 +1,4 @@
+import {FieldValue} from 'firebase-admin/firestore';
 import type {User} from '../../../domain/account/user';
 import {DAY, MINUTE} from '../../../domain/core/time';
 import type {Notice} from '../../../domain/notices/notice';
@@ -58,7 +59,10 @@ async function claim({db, now}: Context, id: string): Promise<Notice | null> {
   }
   const isLastTry = now() - notice.createdAt > GIVE_UP_AFTER;
   await stored.ref.update(
-    {mailAt: isLastTry ? null : now() + RETRY_AFTER},
+    {
+      mailAt: isLastTry ? null : now() + RETRY_AFTER,
+      mailingSince: notice.mailingSince ?? now(),
+    },
     {lastUpdateTime: stored.updateTime},
   );
   return notice;
@@ -81,7 +85,7 @@ async function finishMailing(
       ? nextMailAt({...notice, ...record})
       : null;
     await stored.ref.update(
-      {...record, mailAt},
+      {...record, mailAt, mailingSince: FieldValue.delete()},
       {lastUpdateTime: stored.updateTime},
     );
   }

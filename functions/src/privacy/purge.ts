@@ -23,6 +23,7 @@ import {audit, OPERATOR} from '../core/auditLog';
 import type {Context} from '../core/context';
 import {tryAll} from '../core/failures';
 import {forEachDocument} from '../core/paging';
+import {keepSignUp} from '../health/signUps';
 import {approvedLicenseOf} from '../payments/charges/readReceipt';
 import {reportsOn} from '../verification/reports';
 import {applyAccountChange} from './applyAccountChange';
@@ -123,6 +124,7 @@ async function purgeAccount(context: Context, id: string) {
   await db.runTransaction(async transaction => {
     transaction.delete(users(db).doc(id), {exists: true});
     transaction.set(purgedAccounts(db).doc(id), {});
+    keepSignUp(db, transaction, user);
     await audit(
       context,
       {

@@ -1,6 +1,5 @@
 import type {Area} from '../core/area';
 import {askTeam, askTeamAsVisitor, reportProblem} from './askForHelp';
-import {announceCases} from './announceCases';
 import {closeCaseCommand, listCases, readCase} from './commands';
 import {
   answerCase,
@@ -26,6 +25,5 @@ export const support: Area = {
     readOwnCaseAsVisitor,
     answerCaseAsVisitor,
   ],
-  jobs: [announceCases],
   commands: [listCases, readCase, closeCaseCommand],
 };

@@ -1,5 +1,4 @@
 import type {Firestore} from 'firebase-admin/firestore';
-import {DAY} from '../../../../domain/core/time';
 import {
   STALE_DAYS,
   STARTING_RATES,
@@ -8,8 +7,7 @@ import {
   canEstimate,
   type Rates,
 } from '../../../../domain/directory/rates';
-import {jobCursors, rateTables} from '../../collections';
-import type {Job} from '../../core/area';
+import {rateTables} from '../../collections';
 import {readDocument} from '../../core/readDocument';
 
 export const HOW_TO_SET_RATES =
@@ -34,26 +32,3 @@ export function describeStaleness(rates: Rates, now: number): string | null {
     ? `${cause} Estimates stop showing after ${VERY_STALE_DAYS} days.`
     : `${cause} Patients see no estimates in their own currency.`;
 }
-
-/** Mails the operator once a week for as long as the table is stale. */
-export const checkRates: Job = {
-  name: 'checkRates',
-  schedule: 'every 24 hours',
-  backlog: null,
-  async run({db, mail, now, settings}) {
-    const staleness = describeStaleness(await readRates(db), now());
-    if (!staleness) {
-      return;
-    }
-    const lastMail = jobCursors(db).doc(checkRates.name);
-    const mailedAt = (await lastMail.get()).data()?.succeededAt ?? 0;
-    if (now() - mailedAt >= 7 * DAY) {
-      await mail.send({
-        to: settings.OPERATOR_EMAIL,
-        subject: 'Amaina’s exchange rates need updating',
-        text: `${staleness}\n\n${HOW_TO_SET_RATES}`,
-      });
-      await lastMail.set({succeededAt: now()});
-    }
-  },
-};

@@ -1,0 +1,18 @@
+import type {JobState} from '../../../domain/health/jobs';
+import type {TroubleKind} from '../../../domain/health/troubles';
+import type {Tone} from '../../context/ThemeContext';
+
+/** Red is for what is broken, and amber for what is only late. */
+export const TONES: Record<JobState | TroubleKind, Tone> = {
+  working: 'success',
+  awaited: 'neutral',
+  retrying: 'warning',
+  failing: 'danger',
+  stopped: 'danger',
+  neverRan: 'danger',
+  mail: 'danger',
+  refunds: 'danger',
+  cases: 'warning',
+  applicants: 'warning',
+  rates: 'warning',
+};
