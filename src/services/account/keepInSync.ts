@@ -7,7 +7,7 @@ import {listIn} from '../../../domain/sealing/lists';
 import {createWorker} from '../core/worker';
 import {readingsOf} from '../messages/readMarkers';
 import {threadPartsOf} from '../messages/threadParts';
-import {threadsOf} from '../messages/threads';
+import {threadsOf, type KeptThread} from '../messages/threads';
 import type {Vault} from '../sealing/vault';
 import {keptParts} from './keptParts';
 import {adoptOldCaches} from './oldCaches';
@@ -22,31 +22,44 @@ const rest = () => new Promise<void>(resume => setTimeout(resume, REST));
  * threads and the account's own collections, so a start with nothing new reads nothing.
  */
 export function keepInSync(vault: Vault, side: Side): () => void {
-  const {userId, online, accessRevoked, feedOf} = vault;
+  const {userId, online, accessRevoked, keyring, feedOf} = vault;
   const threads = threadsOf(vault, side).state;
   const threadParts = threadPartsOf(vault);
   const parts = keptParts(vault);
   let stopped = false;
   const mayAsk = () => !stopped && online.get();
 
-  const adopted = createWorker(
-    async () => stopped || adoptOldCaches(vault, side),
-  )();
+  let isAdopted = false;
+  const adopt = createWorker(async () => {
+    isAdopted ||= stopped || (await adoptOldCaches(vault, side));
+  });
+  const adopted = adopt();
+
+  /** The latest change comes last. */
+  async function dueAmong(all: KeptThread[], failed: Set<string>) {
+    const freshness = await threadParts.freshness();
+    return all
+      .filter(({id}) => !failed.has(id))
+      .filter(thread => parts.some(part => !freshness(thread, part).isCurrent))
+      .sort(
+        (a, b) =>
+          a.changedAt - b.changedAt || a.lastMessageAt - b.lastMessageAt,
+      );
+  }
+
   const pullThreads = createWorker(async () => {
     // Otherwise an old cache could put back a share that the pull found withdrawn.
     await adopted;
     const failed = new Set<string>();
+    let known: KeptThread[] | undefined;
+    let due: KeptThread[] = [];
     while (mayAsk()) {
-      const freshness = await threadParts.freshness();
-      const [next] = (threads.get().items ?? [])
-        .filter(({id}) => !failed.has(id))
-        .filter(thread =>
-          parts.some(part => !freshness(thread, part).isCurrent),
-        )
-        .sort(
-          (a, b) =>
-            b.changedAt - a.changedAt || b.lastMessageAt - a.lastMessageAt,
-        );
+      const {items} = threads.get();
+      if (items !== known) {
+        known = items;
+        due = await dueAmong(items ?? [], failed);
+      }
+      const next = due.pop();
       if (!next) {
         break;
       }
@@ -80,6 +93,7 @@ export function keepInSync(vault: Vault, side: Side): () => void {
     ...[threads, online, accessRevoked, threadParts.forgotten].map(source =>
       source.watch(pullThreads),
     ),
+    keyring.state.watch(adopt),
   ];
   readingsOf(vault, side);
 

@@ -81,16 +81,30 @@ function adopterOf(vault: Vault, side: Side, name: string) {
   }
 }
 
-/** Version 1 cached each list as one row. Moving those into the copy keeps them at hand after an update made offline. */
-export async function adoptOldCaches(vault: Vault, side: Side): Promise<void> {
-  const {storage} = vault;
+/**
+ * Version 1 cached each list as one row. Moving those into the copy keeps them at hand after an update
+ * made offline. False when some are left, for a key that the keychain has yet to give.
+ */
+export async function adoptOldCaches(
+  vault: Vault,
+  side: Side,
+): Promise<boolean> {
+  const {storage, keyring} = vault;
+  let isDone = true;
   for (const name of await storage.namesIn('cache')) {
     const take = adopterOf(vault, side, name);
     if (take) {
+      const lacksKey =
+        keyring.held().length === 0 || keyring.state.get().keychainFailed;
       // Android cannot read back a row of over 2 MB, which is no loss.
-      const cached = await storage.read<never>(name).catch(() => null);
-      await (cached && take(cached));
-      await storage.remove(name);
+      const cached = await storage.read<never>(name).catch(() => undefined);
+      if (cached === null && lacksKey) {
+        isDone = false;
+      } else {
+        await (cached && take(cached));
+        await storage.remove(name);
+      }
     }
   }
+  return isDone;
 }
