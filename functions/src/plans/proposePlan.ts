@@ -20,6 +20,7 @@ import type {Rhythm} from '../../../domain/scheduling/recurrence';
 import {requireInMarket} from '../account/market';
 import {carePlans, threads} from '../collections';
 import {openPlansWith} from '../collections/queries';
+import {stamped} from '../collections/stamped';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
@@ -149,7 +150,7 @@ const propose = (
       endedBy: null,
       dueAt: null,
     };
-    const batch = db.batch().update(storedThread.ref, counted, {
+    const batch = db.batch().update(storedThread.ref, stamped(counted), {
       lastUpdateTime: storedThread.updateTime,
     });
     const reserved = writePlan(batch, stored, plan, now());

@@ -39,6 +39,14 @@ const unreadOf = async ({id}) =>
     .filter(({userId, read}) => userId === id && !read)
     .map(({kind}) => kind);
 
+test('a proposal stamps the thread that counts it, so that phones fetch the change', async () => {
+  const [before] = await world.list('threads');
+  await care.propose(sara, ana, week(0));
+  const [after] = await world.list('threads');
+  expect(after.plansProposedAt).toHaveLength(1);
+  expect(after.changedAt).not.toEqual(before.changedAt);
+});
+
 test('its hours are the patient’s alone, and each is charged at the agreed price', async () => {
   const plan = await agree();
   const eva = await world.patient();
