@@ -1,13 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import type {FilledForm} from '../../../../domain/forms/form';
-import type {FiledIntake} from '../../../../domain/intake/filed';
 import {
   STARTING_INTAKE_OFFER,
   intakeFormOf,
 } from '../../../../domain/intake/offer';
-import type {Submission} from '../../../../domain/intake/submission';
-import {isOpen, type Thread} from '../../../../domain/messages/thread';
-import {listIn, notesOn} from '../../../../domain/sealing/lists';
+import type {Thread} from '../../../../domain/messages/thread';
 import {Banner} from '../../../components/Banner';
 import {Card} from '../../../components/Card';
 import {Text} from '../../../components/Text';
@@ -15,7 +12,7 @@ import {useFormat} from '../../../hooks/useFormat';
 import {useRecord} from '../../../hooks/useRecord';
 import {useThisScreen} from '../../../hooks/useThisScreen';
 import {useVault} from '../../../hooks/useVault';
-import {serverNow} from '../../../services/core/clock';
+import {queueTakenIntake} from '../../../services/intake/takeIntake';
 import {useIntakeOfferQuery} from '../../../store/intake';
 import type {ScreenProps} from '../../../types/routes';
 import {showSuccess} from '../../../utils/toast';
@@ -28,7 +25,7 @@ import {useIntakeDraft} from '../useIntakeDraft';
 function TakeIntake({thread}: {thread: Thread}) {
   const {t} = useTranslation();
   const {language} = useFormat();
-  const {queue} = useVault();
+  const vault = useVault();
   const {close} = useThisScreen();
   const askToSaveCode = useAskToSaveCode();
   const {patientId, patientName: name, therapistId} = thread;
@@ -42,24 +39,7 @@ function TakeIntake({thread}: {thread: Thread}) {
   const questions = form.questions.map(one => ({...one, required: false}));
 
   async function save(filled: FilledForm) {
-    const at = serverNow();
-    const entry: FiledIntake = {
-      ...filled,
-      kind: 'intake',
-      filledBy: 'therapist',
-      sentAt: at,
-    };
-    await submit(id =>
-      queue.add({id, list: notesOn(patientId), at, content: entry}),
-    );
-    if (isOpen(thread)) {
-      const content: Submission = {kind: 'intakeTaken'};
-      await queue.add({
-        list: listIn('submissions', thread, therapistId),
-        at,
-        content,
-      });
-    }
+    await submit(id => queueTakenIntake(vault, thread, filled, id));
     close();
     showSuccess(t('intake.take.saved'));
     askToSaveCode();
