@@ -1,9 +1,9 @@
-import {endOf} from '../booking/booking';
+import {sessionEndOf} from '../booking/booking';
 import type {Thread} from './thread';
 
 /** The stored one can be past, while it waits to be judged or for a new time. */
 export const nextSessionOf = (
-  {nextSessionAt}: Thread,
+  {nextSessionAt: startAt, nextSessionMin: durationMin}: Thread,
   now: number,
 ): number | null =>
-  nextSessionAt && now < endOf(nextSessionAt) ? nextSessionAt : null;
+  startAt && now < sessionEndOf({startAt, durationMin}) ? startAt : null;

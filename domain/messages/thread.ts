@@ -21,6 +21,8 @@ export interface Thread {
   firstSessionAt: number | null;
   lastSessionAt: number | null;
   nextSessionAt: number | null;
+  /** That session's minutes. Absent where an earlier version summed the thread up. */
+  nextSessionMin?: number;
   /** Whichever of the two have closed their accounts or are suspended. */
   closedBy?: string[];
   /** When the therapist was added to `closedBy`. */

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {SessionTime} from '../booking/booking';
 import {defineCall} from '../core/serverCall';
 import {instantSchema} from '../core/time';
 
@@ -48,7 +49,7 @@ export const CASE_NOTICE_KINDS = [
 
 /** A notice names what happened, and is worded later, in its reader's language and zone. */
 export type NoticeContent =
-  | {kind: SessionKind; params: {bookingId: string; startAt: number}}
+  | {kind: SessionKind; params: {bookingId: string} & SessionTime}
   | {
       kind: PlanKind;
       params: {planId: string; startAt: number; chargeAt?: number};

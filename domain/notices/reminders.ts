@@ -1,4 +1,9 @@
-import {JOIN_EARLY_MINUTES, endOf, type Booking} from '../booking/booking';
+import {
+  JOIN_EARLY_MINUTES,
+  SESSION_MINUTES,
+  sessionEndOf,
+  type Booking,
+} from '../booking/booking';
 import {isAskedToKeep, openProposal} from '../booking/proposal';
 import {DAY, MINUTE} from '../core/time';
 import {
@@ -21,6 +26,13 @@ export const REMINDER_LEAD: Record<ReminderKind, number> = {
 export const occasionOf = ({id, move}: Booking): string =>
   move ? `${id}_${move.count}` : id;
 
+/** What a notice says of its session. A length that is left out is the usual one. */
+export const paramsOf = ({id, startAt, durationMin}: Booking) => ({
+  bookingId: id,
+  startAt,
+  ...(durationMin !== SESSION_MINUTES && {durationMin}),
+});
+
 /**
  * A session's reminders, each dated when it is due. The server and the phone both
  * build them here, which is how the phone knows one that it has already shown.
@@ -30,7 +42,7 @@ export const remindersOf = (booking: Booking, userId: string): Notice[] =>
     id: noticeIdOf({userId, kind, occasion: occasionOf(booking)}),
     userId,
     kind,
-    params: {bookingId: booking.id, startAt: booking.startAt},
+    params: paramsOf(booking),
     createdAt: booking.startAt - REMINDER_LEAD[kind],
     read: false,
   })).filter(
@@ -56,7 +68,7 @@ const ANNOUNCING: NoticeKind[] = [
 export const isOutdated = ({kind, params}: Notice, now: number): boolean =>
   ANNOUNCING.includes(kind) &&
   'startAt' in params &&
-  endOf(params.startAt) <= now;
+  sessionEndOf(params) <= now;
 
 /** Whether a notice names a time that its session no longer has, or asks what was answered. */
 export function isSuperseded(

@@ -1,7 +1,7 @@
 import {otherParty} from '../../../domain/booking/booking';
 import {IM_HERE_INTERVAL, sayImHereCall} from '../../../domain/call/imHere';
 import {noticeIdOf} from '../../../domain/notices/notice';
-import {occasionOf} from '../../../domain/notices/reminders';
+import {occasionOf, paramsOf} from '../../../domain/notices/reminders';
 import {notifications} from '../collections';
 import {handle} from '../core/endpoint';
 import {readDocument} from '../core/readDocument';
@@ -25,7 +25,7 @@ export const sayImHere = handle(
       return {toldAt: last.createdAt};
     }
 
-    const params = {bookingId, startAt: booking.startAt};
+    const params = paramsOf(booking);
     await push.send({...key, params, createdAt, renews: true});
     return {toldAt: createdAt};
   },

@@ -1,6 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
-import type {Booking} from '../../../domain/booking/booking';
+import {SESSION_MINUTES, type Booking} from '../../../domain/booking/booking';
 import {newThread, resumed} from '../../../domain/messages/lifecycle';
 import {
   hasTherapistLeft,
@@ -37,6 +37,7 @@ async function summarize(db: Firestore, booking: Booking) {
     firstSessionAt: (first ?? next)?.startAt ?? null,
     lastSessionAt: last?.startAt ?? null,
     nextSessionAt: next?.startAt ?? null,
+    nextSessionMin: next?.durationMin ?? SESSION_MINUTES,
   };
 }
 

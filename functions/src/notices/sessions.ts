@@ -6,7 +6,11 @@ import {
 import {proposalTimesOf} from '../../../domain/booking/limits';
 import {isAskedToKeep, openProposal} from '../../../domain/booking/proposal';
 import {noticeIdOf} from '../../../domain/notices/notice';
-import {isSuperseded, occasionOf} from '../../../domain/notices/reminders';
+import {
+  isSuperseded,
+  occasionOf,
+  paramsOf,
+} from '../../../domain/notices/reminders';
 import {bookings, payments} from '../collections';
 import type {Trigger} from '../core/area';
 import type {Context} from '../core/context';
@@ -17,11 +21,11 @@ import {mailNotice} from './mail';
 
 async function notifyParty(context: Context, booking: Booking, userId: string) {
   const {push} = context;
-  const {id, startAt, status, cancellation, move} = booking;
+  const {id, status, cancellation, move} = booking;
   const about = {
     userId,
     occasion: occasionOf(booking),
-    params: {bookingId: id, startAt},
+    params: paramsOf(booking),
     createdAt: context.now(),
   };
 
@@ -60,7 +64,7 @@ async function notifyParty(context: Context, booking: Booking, userId: string) {
  * time and all withdrawals.
  */
 async function notifyOfProposal({push, now}: Context, booking: Booking) {
-  const {id: bookingId, patientId, startAt, status, proposal} = booking;
+  const {id: bookingId, patientId, status, proposal} = booking;
   const about = {
     userId: patientId,
     occasion: `${bookingId}_${proposalTimesOf(booking)[0]}`,
@@ -72,7 +76,7 @@ async function notifyOfProposal({push, now}: Context, booking: Booking) {
       ...about,
       userId: booking.therapistId,
       kind: 'keepAsked',
-      params: {bookingId, startAt},
+      params: paramsOf(booking),
       createdAt: open.keepAskedAt,
     });
   } else if (open) {
@@ -90,7 +94,7 @@ async function notifyOfProposal({push, now}: Context, booking: Booking) {
     await push.send({
       ...about,
       kind: 'timeKept',
-      params: {bookingId, startAt},
+      params: paramsOf(booking),
       createdAt: proposal.withdrawnAt ?? proposal.at,
     });
   }

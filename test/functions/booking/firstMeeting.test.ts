@@ -1,7 +1,11 @@
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
+import {nextSessionOf} from '../../../domain/messages/nextSession';
+import {isOutdated, remindersOf} from '../../../domain/notices/reminders';
 import {onBookingEnd} from '../../../functions/src/booking/onBookingEnd';
 import {issueVideoToken} from '../../../functions/src/call/issueVideoToken';
 import {browseTherapists} from '../../../functions/src/directory/browseTherapists';
+import {updateSessionSummary} from '../../../functions/src/messages/sessionSummary';
+import {announceBooking} from '../../../functions/src/notices/sessions';
 import {quoteAccountClosure} from '../../../functions/src/privacy/accountClosureTerms';
 import {closeAccount} from '../../../functions/src/privacy/closeAccount';
 import {checkAvailability} from '../../../functions/src/scheduling/slots/checkAvailability';
@@ -30,6 +34,26 @@ const generous = () => world.therapist({firstMeeting: true});
 let elena, sara;
 beforeEach(async () => {
   [elena, sara] = await Promise.all([world.patient(), generous()]);
+});
+
+test('after its 20 minutes it is no longer the next session, and its notices are outdated', async () => {
+  const held = await book.holdMeeting(elena, sara, SLOT);
+  await pay.start(held);
+  await pay.confirm(held);
+  await updateSessionSummary.run(world.context, held.bookingId);
+  await announceBooking.run(world.context, held.bookingId);
+  const [thread] = await world.list('threads');
+  const notices = [
+    ...(await world.list('notifications')),
+    ...remindersOf(await pay.booking(held), elena.id),
+  ];
+  const stateAt = now => [
+    nextSessionOf(thread, now),
+    notices.map(notice => isOutdated(notice, now)),
+  ];
+
+  expect(stateAt(SLOT + 19 * MINUTE)).toEqual([SLOT, [false, false, false]]);
+  expect(stateAt(SLOT + 20 * MINUTE)).toEqual([null, [true, true, true]]);
 });
 
 test('a first meeting takes a whole slot, and no card, receipt or earnings', async () => {
