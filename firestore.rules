@@ -290,10 +290,13 @@ service cloud.firestore {
       return !get(/databases/$(database)/documents/users/$(request.auth.uid)).data.get('storageFull', false);
     }
 
-    function holdsEnvelope(characters) {
+    function statesEnvelopeSize(characters) {
       return isEnvelope(written().sealed, characters)
-        && written()['size'] == written().sealed.size()
-        && hasStorageLeft();
+        && written()['size'] == written().sealed.size();
+    }
+
+    function holdsEnvelope(characters) {
+      return statesEnvelopeSize(characters) && hasStorageLeft();
     }
 
     // Other phones find a change by the server's time of it.
@@ -324,10 +327,13 @@ service cloud.firestore {
         && isRevision(ownerFields);
     }
 
-    function isImmutableItem(ownerFields, characters) {
+    function hasImmutableFields(ownerFields) {
       return hasExactly(written(), ownerFields.concat(['sentAt', 'sealed', 'size']))
-        && written().sentAt == request.time
-        && holdsEnvelope(characters);
+        && written().sentAt == request.time;
+    }
+
+    function isImmutableItem(ownerFields, characters) {
+      return hasImmutableFields(ownerFields) && holdsEnvelope(characters);
     }
 
     // The offline queue looks for a document before it writes one.
@@ -520,10 +526,16 @@ service cloud.firestore {
           return isUser(threadAt(threadId).patientId) && isOpen() && written()['size'] <= 200;
         }
 
+        // A full account can withdraw too. No real thread nears this count, which keeps that from being free storage.
+        function mayWithdraw() {
+          return isWithdrawal()
+            && (hasStorageLeft() || threadAt(threadId).get(['activity', 'submissions'], 0) < 1000);
+        }
+
         allow read: if receivesIn(threadAt(threadId));
-        allow create: if (isWithdrawal() || inOpenThread(threadAt(threadId)))
-          && isUser(written().senderId)
-          && isImmutableItem(['senderId'], 55000);
+        allow create: if isUser(written().senderId)
+          && hasImmutableFields(['senderId']) && statesEnvelopeSize(55000)
+          && (mayWithdraw() || (inOpenThread(threadAt(threadId)) && hasStorageLeft()));
       }
 
       function sendsAs(side, characters) {

@@ -42,6 +42,22 @@ test.each([
   },
 );
 
+test('a full account can withdraw a consent, but not use that as free storage', async () => {
+  const sends = (id, sealed) =>
+    canWrite('patient', `${THREAD}/submissions/${id}`, {
+      senderId: 'patient',
+      ...IMMUTABLE_ITEM,
+      sealed,
+      size: sealed.length,
+    });
+  await fill('patient');
+
+  expect(await sends('a', ITEM.sealed)).toBe(true);
+  expect(await sends('b', ITEM.sealed.padEnd(201, 'A'))).toBe(false);
+  await store({[THREAD]: {...PARTIES, activity: {submissions: 1000}}});
+  expect(await sends('c', ITEM.sealed)).toBe(false);
+});
+
 test('a full account can delete, join a call and be written to, but not clear its own mark', async () => {
   await store({'rooms/room': {...PARTIES, closesAt: Date.now() + HOUR}});
   await canWrite('patient', 'journalEntries/a', {...OWN, ...ITEM});
