@@ -9,7 +9,8 @@ import {
 
 const ZONE = 'America/Bogota';
 
-export const dateIn = days => addDays(localDate(Date.now(), ZONE), days);
+export const dateIn = (days, zone = ZONE) =>
+  addDays(localDate(Date.now(), zone), days);
 export const hourOn = (date, hour, zone = ZONE) =>
   firstInstantFrom(dayNumber(date), hour * 60, zone);
 

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {addDays} from '../../../domain/core/time';
 import {expect, test} from '../../support/browser';
 import {ALWAYS_OPEN, inHours, payAtCheckout} from '../../support/checkout';
 import {continuingIn} from '../../support/continuing';
@@ -49,7 +50,8 @@ test('time off settles its sessions in one step', async ({
     server.patient({displayName: 'Tomás Rey'}),
     server.therapist(),
   ]);
-  const [from, to] = [dateIn(3), dateIn(4)];
+  const from = dateIn(3);
+  const to = addDays(from, 1);
   await server.session(elena, sara, hourOn(from, 10));
   const his = await server.session(tomas, sara, hourOn(to, 12));
   const care = continuingIn(server);
@@ -66,15 +68,17 @@ test('time off settles its sessions in one step', async ({
   await theirs.button('Guardar y avisar a mis pacientes').click();
   await expect(theirs.text(/^Día libre$/)).toHaveCount(2);
   expect((await server.read(`bookings/${his.id}`)).proposal.startAt).toBe(
-    hourOn(dateIn(5), 12),
+    hourOn(addDays(to, 1), 12),
   );
   expect((await care.plan(plan)).hours[0].state).toBe('skipped');
 
   await theirs.button('19:00, libre. Bloquear').last().click();
   await expect(theirs.button('19:00, bloqueada. Liberar')).toBeVisible();
-  expect(await payingIn(server).isFree(sara, hourOn(dateIn(6), 19))).toBe(
-    false,
-  );
+  // The Agenda's last day moves on at midnight.
+  const {exceptions} = await server.read(`availability/${sara.id}`);
+  const {date} = exceptions.find(({startMinute}) => startMinute === 19 * 60);
+  expect([addDays(to, 2), addDays(to, 3)]).toContain(date);
+  expect(await payingIn(server).isFree(sara, hourOn(date, 19))).toBe(false);
   await theirs.button('19:00, bloqueada. Liberar').click();
   await expect(theirs.button(/bloqueada/)).toBeHidden();
 

@@ -1,3 +1,4 @@
+import {addDays} from '../../../domain/core/time';
 import {expect, test} from '../../support/browser';
 import {coverKeptHours, keepHours} from '../../support/keptHours';
 import {dateIn, openAgenda, pick} from '../../support/practice';
@@ -41,10 +42,11 @@ test('extra hours keep the usual starts, and a day off from another phone stays'
   server,
 }) => {
   const sara = await server.therapist();
+  const date = dateIn(2);
   const phone = await newPhone(sara);
   await phone.button('Horarios').click();
   await phone.button('Horas extra').click();
-  await pick(phone, 'Fecha', dateIn(2));
+  await pick(phone, 'Fecha', date);
   await pick(phone, 'Desde', '06:30');
   await pick(phone, 'Hasta', '08:00');
   await expect(phone.text('las 08:30 en lugar de las 08:00')).toBeVisible();
@@ -52,7 +54,7 @@ test('extra hours keep the usual starts, and a day off from another phone stays'
   await expect(phone.text('en lugar de las 08:00')).toBeHidden();
   await phone.button('Añadir').click();
 
-  const dayOff = {date: dateIn(3), blocked: true};
+  const dayOff = {date: addDays(date, 1), blocked: true};
   await server.context.db
     .doc(`availability/${sara.id}`)
     .update({exceptions: [dayOff]});
@@ -61,6 +63,6 @@ test('extra hours keep the usual starts, and a day off from another phone stays'
   await expect(phone.heading('Sesiones de hoy')).toBeVisible();
   expect((await server.read(`availability/${sara.id}`)).exceptions).toEqual([
     dayOff,
-    {date: dateIn(2), blocked: false, startMinute: 420, endMinute: 480},
+    {date, blocked: false, startMinute: 420, endMinute: 480},
   ]);
 });

@@ -4,7 +4,12 @@ import {JOURNAL, notesOn} from '../../../domain/sealing/lists';
 import {storeAll} from '../../bench/store';
 import {expect, test} from '../../support/browser';
 import {scrollTo} from '../../support/lists';
-import {dateIn, hourOn, openAgenda} from '../../support/practice';
+import {
+  dateIn,
+  hourOn,
+  openAgenda,
+  zoneFarFromMidnight,
+} from '../../support/practice';
 import {DETAILS, storeShared} from '../../support/safety';
 import {card, deviceStorageOf, openPatient} from '../../support/sealed';
 
@@ -26,8 +31,9 @@ test('offline shows the whole journal and record', async ({
   newPhone,
   server,
 }) => {
+  const timezone = zoneFarFromMidnight();
   const [patient, therapist] = await Promise.all([
-    server.patient(),
+    server.patient({timezone}),
     server.therapist(),
   ]);
   const session = await server.session(
@@ -37,7 +43,7 @@ test('offline shows the whole journal and record', async ({
   );
   // Two a day: low for 15 days, and then very good.
   const entries = Array.from({length: 60}, (_, n) => {
-    const date = dateIn(-Math.floor(n / 2));
+    const date = dateIn(-Math.floor(n / 2), timezone);
     const entry = {date, mood: n < 30 ? 5 : 1, tags: [], text: `Entrada ${n}.`};
     return sealedDocument(
       patient.id,
@@ -63,7 +69,7 @@ test('offline shows the whole journal and record', async ({
     DETAILS,
   );
   const [hers, theirs] = await Promise.all([
-    newPhone(patient),
+    newPhone(patient, {timezoneId: timezone}),
     newPhone(therapist),
   ]);
 
