@@ -34,8 +34,8 @@ const ORDER = {
     safety scheduling verification .`,
   'src/services': `device core sync files sealing messages scheduling directory payments
     booking plans call patients record safety scales tasks intake notices verification
-    privacy account`,
-  'src/screens': `calm account sealing support safety forms files scales intake tasks scheduling directory
+    support privacy account`,
+  'src/screens': `calm account sealing safety support forms files scales intake tasks scheduling directory
     payments booking plans messages journal record assistant verification patients
     call notices settings privacy health home`,
   'src/screens/call': 'panel .',

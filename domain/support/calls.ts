@@ -44,7 +44,7 @@ export const askTeamCall = defineCall<{caseId: string}>()({
   hourlyLimit: 20,
 });
 
-export const answerCaseCall = defineCall()({
+export const answerCaseCall = defineCall<OwnCasePage>()({
   name: 'answerCase',
   ...ANY_ACCOUNT,
   input: z.strictObject({...message, caseId: idSchema}),

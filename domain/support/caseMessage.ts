@@ -1,4 +1,4 @@
-import {typedText} from '../core/text';
+import {lengthOf, typedText} from '../core/text';
 import type {Author, CaseParty} from './supportCase';
 
 export const CASE_TEXT_MAX = 2000;
@@ -8,7 +8,7 @@ export const MOST_MESSAGES = 60;
 
 export const caseTextSchema = typedText()
   .min(1, 'help.textMissing')
-  .max(CASE_TEXT_MAX, 'help.textTooLong');
+  .refine(text => lengthOf(text) <= CASE_TEXT_MAX, 'help.textTooLong');
 
 /** `caseMessages/{id}`, which also holds its text, encrypted. */
 export interface CaseMessage {

@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import CircleQuestion from 'lucide-react-native/icons/circle-question-mark';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Settings from 'lucide-react-native/icons/settings';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {isStaff} from '../../domain/core/role';
 import {useOptionalUser} from '../hooks/useUser';
 import {AccountSummary} from './AccountSummary';
 import {Avatar} from './Avatar';
@@ -44,6 +46,14 @@ export function AccountMenu() {
           label={t('settings.title')}
           onPress={closeAnd(() => navigation.navigate('Settings'))}
         />
+        {!isStaff(user.role) && (
+          <Button
+            variant="outline"
+            icon={CircleQuestion}
+            label={t('help.title')}
+            onPress={closeAnd(() => navigation.navigate('Help'))}
+          />
+        )}
         <Button
           variant="text"
           icon={LogOut}

@@ -57,7 +57,7 @@ function Offer() {
 /** The way to crisis help, above the keyboard on whichever screen is in front. It blocks nothing, and only its own button removes it. */
 export function CrisisOffer() {
   const offered = useAppSelector(
-    ({crisisOffer, account}) => crisisOffer && account.status === 'ready',
+    ({crisisOffer, account}) => crisisOffer === account.status,
   );
   const {name} = useRoute();
 

@@ -4,6 +4,7 @@ import {useUser} from '../hooks/useUser';
 import {RecoveryCodeScreen} from '../screens/sealing/keys/RecoveryCodeScreen';
 import {ClosedAccountScreen} from '../screens/privacy/ClosedAccountScreen';
 import {OwnCrisisScreen} from '../screens/safety/plan/OwnCrisisScreen';
+import {helpScreens} from './helpScreens';
 import {Stack} from './navigators';
 import {StackNavigator} from './StackNavigator';
 
@@ -20,6 +21,7 @@ export function ClosedAccountNavigator() {
     <StackNavigator>
       <Stack.Screen name="ClosedAccount" component={ClosedAccountScreen} />
       <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
+      {helpScreens}
       <Stack.Screen name="Crisis" component={OwnCrisisScreen} />
     </StackNavigator>
   );

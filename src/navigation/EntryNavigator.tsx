@@ -7,6 +7,7 @@ import {BrowseScreen} from '../screens/directory/browse/BrowseScreen';
 import {VisitorProfileScreen} from '../screens/directory/therapist/VisitorProfileScreen';
 import {CrisisScreen} from '../screens/safety/crisis/CrisisScreen';
 import {useAppSelector} from '../store/hooks';
+import {helpScreens} from './helpScreens';
 import {Stack} from './navigators';
 import {StackNavigator} from './StackNavigator';
 
@@ -28,6 +29,7 @@ export function EntryNavigator() {
             component={VisitorProfileScreen}
           />
           <Stack.Screen name="SignInToBook" component={SignInToBookScreen} />
+          {helpScreens}
         </>
       )}
       {status === 'needsRole' && (

@@ -12,6 +12,8 @@ import {RoomScreen} from '../screens/call/RoomScreen';
 import {OwnCrisisScreen} from '../screens/safety/plan/OwnCrisisScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {WhoSeesWhatScreen} from '../screens/privacy/WhoSeesWhatScreen';
+import {ReportProblemScreen} from '../screens/support/ReportProblemScreen';
+import {helpScreens} from './helpScreens';
 import {Stack} from './navigators';
 
 export const everyonesScreens = (
@@ -44,6 +46,8 @@ export const therapyScreens = (
     <Stack.Screen name="RecoveryCode" component={RecoveryCodeScreen} />
     <Stack.Screen name="ExportData" component={ExportDataScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
+    {helpScreens}
     {everyonesScreens}
   </>
 );

@@ -64,9 +64,10 @@ export type Routes = {
   Review: {therapistId: string};
   DeskCase: {caseId: string};
 
-  /** `topic` starts unfolded. */
+  /** `topic` comes first, unfolded. */
   Help: {topic: QuestionReason} | undefined;
-  AskTeam: undefined;
+  /** `followsId` names the closed case that it carries on. */
+  AskTeam: {followsId?: string} | undefined;
   ReportProblem: {bookingId: string};
   Cases: undefined;
   Case: {caseId: string};

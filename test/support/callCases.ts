@@ -66,15 +66,18 @@ const ofPlan =
 const WORDS = {messageId: 'message', text: 'Hola'};
 function ofOwnCases(suffix, proof) {
   const ofCase =
-    (field, rest) =>
+    rest =>
     ({ownCaseId}) => ({
-      input: {[field]: ownCaseId, ...rest, ...proof},
+      input: {caseId: ownCaseId, ...rest, ...proof},
       fromStranger: 'notFound',
     });
   return {
-    [`askTeam${suffix}`]: ofCase('followsId', {...WORDS, reason: 'paying'}),
-    [`answerCase${suffix}`]: ofCase('caseId', WORDS),
-    [`readOwnCase${suffix}`]: ofCase('caseId'),
+    [`askTeam${suffix}`]: ({ownCaseId}) => ({
+      input: {...WORDS, reason: 'paying', followsId: ownCaseId, ...proof},
+      idsAreOwn: true,
+    }),
+    [`answerCase${suffix}`]: ofCase(WORDS),
+    [`readOwnCase${suffix}`]: ofCase({}),
     [`listOwnCases${suffix}`]: given({count: 20, ...proof}),
   };
 }

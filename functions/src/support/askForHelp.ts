@@ -7,6 +7,7 @@ import {
   MOST_OPEN_QUESTIONS,
   reportProblemCall,
 } from '../../../domain/support/calls';
+import {partyOf} from '../../../domain/support/ownCase';
 import {canReport, reportableUntil} from '../../../domain/support/problem';
 import type {CaseSubject} from '../../../domain/support/supportCase';
 import {bookings, supportCases} from '../collections';
@@ -15,12 +16,7 @@ import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {addMessage, hasMessage, type NewMessage} from './messages';
 import {caseIdOf, draftCase} from './openCase';
-import {
-  accountReader,
-  requireOwnCase,
-  visitorReader,
-  type Reader,
-} from './reader';
+import {accountReader, visitorReader, type Reader} from './reader';
 import {decryptText, findCase, type CaseSnapshot} from './storedCase';
 
 /** A person's cases about one thing follow one another, each once the last is closed. */
@@ -106,9 +102,9 @@ async function ask(
   reader: Reader,
   {reason, followsId, messageId, text}: z.output<typeof askTeamCall.input>,
 ) {
-  if (followsId) {
-    await requireOwnCase(context, reader, followsId);
-  }
+  // The earlier case may be gone by now, which must not stop the message.
+  const earlier = followsId && (await findCase(context, followsId));
+  const follows = earlier && partyOf(earlier.found, reader.id);
   return openOrAdd(context, reader, {
     messageId,
     text,
@@ -116,7 +112,7 @@ async function ask(
       kind: 'question',
       reason,
       aboutId: null,
-      ...(followsId && {followsId}),
+      ...(follows && {followsId}),
     },
     topic: messageId,
     async checkOpening() {

@@ -109,7 +109,7 @@ async function answer(
 ) {
   const {party} = await requireOwnCase(context, reader, caseId);
   await addMessage(context, caseId, {party, staff: null, messageId, text});
-  return null;
+  return read(context, reader, caseId);
 }
 
 export const listOwnCases = handle(listOwnCasesCall, (context, user, {count}) =>

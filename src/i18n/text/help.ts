@@ -1,4 +1,112 @@
 export const es = {
+  title: 'Ayuda',
+  hint: 'Respuestas breves, o escribe al equipo',
+  news: 'El equipo te escribió',
+  unread: 'Sin leer',
+  answers: 'Preguntas frecuentes',
+  write: 'Escribir al equipo',
+  getHelp: 'Necesito ayuda',
+  sessionWith: 'Sesión con {{name}}',
+  aboutSession: {
+    title: '¿Algo salió mal en una sesión?',
+    text: 'Ábrela y toca «Tuve un problema». Tienes {{days}} días.',
+  },
+  waiting: {
+    question: 'Tienes un mensaje sin enviar.',
+    problem: 'Empezaste a contarnos un problema.',
+    answer: 'Tienes una respuesta sin enviar.',
+  },
+  replyPlace: {
+    account: 'Te responderemos en Ayuda, y recibirás un aviso.',
+    closed:
+      'Te responderemos en Ayuda. Una cuenta cerrada no recibe avisos: vuelve a mirar antes de que se elimine.',
+    visitor:
+      'Te responderemos en la Ayuda de la pantalla de bienvenida, solo en este teléfono. No llegará ningún correo: vuelve a mirar.',
+  },
+  form: {
+    topic: '¿Sobre qué es?',
+    text: 'Cuéntanos qué pasó',
+    textHint:
+      'Bastan unas palabras. No incluyas datos de salud, códigos ni números de tarjeta.',
+    notUrgent: 'Esto no es para emergencias: no se lee al instante.',
+    urgent: 'Ayuda urgente',
+    staffRead: 'Una persona del equipo de Amaina leerá lo que escribas aquí.',
+    unverified:
+      'Sin entrar no podemos saber quién eres, así que no daremos datos de una cuenta ni la cambiaremos.',
+    lacks: {
+      reason: 'Falta elegir un motivo.',
+      text: 'Falta contarnos qué pasó.',
+    },
+    send: 'Enviar al equipo',
+    sent: 'Mensaje enviado.',
+    kept: 'Tu texto sigue aquí.',
+  },
+  problem: {
+    title: 'Tuve un problema',
+    hint: 'Con la sesión o su pago. Hasta el {{date}}.',
+    hintFree: 'Cuéntaselo al equipo hasta el {{date}}.',
+    offer: '¿La llamada falló o fue muy corta? Cuéntanoslo y lo revisamos.',
+    question: '¿Qué salió mal?',
+    otherSide:
+      '{{name}} no verá tus palabras. El equipo podría pedirle su versión, por separado.',
+    withheld: {
+      patient:
+        'Mientras lo revisamos no le transferimos el pago de esta sesión, y verá que está en revisión.',
+      therapist:
+        'Mientras lo revisamos, no se transfiere tu parte de esta sesión.',
+    },
+    alreadyOpen:
+      'Ya tienes un caso abierto sobre esta sesión. Lo que envíes se añade a él.',
+    seeCase: 'Ver el caso',
+    over: 'Aquí no se puede abrir un caso',
+    tooLate:
+      'Pasaron más de {{days}} días desde la sesión. Aun así puedes escribirnos, y lo leeremos.',
+    writeInstead: 'Aun así puedes escribirnos, y lo leeremos.',
+  },
+  unsent: {
+    label: 'Esto quedó sin enviar',
+    hint: 'Con el botón de abajo pasa a un mensaje nuevo.',
+  },
+  cases: {
+    title: 'Tus casos',
+    hint: 'Lo que hablas con el equipo',
+    open_one: '{{count}} abierto',
+    open_other: '{{count}} abiertos',
+    none: 'No tienes casos',
+    noneText: 'Si nos escribes, aquí verás la respuesta.',
+  },
+  stages: {
+    withStaff: 'Esperando al equipo',
+    withPerson: 'Puedes responder',
+    closed: 'Cerrado',
+  },
+  case: {
+    title: 'Tu caso',
+    from: {
+      person: 'Tú',
+      staff: 'Equipo de Amaina',
+    },
+    unreadable: 'No pudimos abrir este mensaje.',
+    received: 'Lo recibimos.',
+    answer: 'Tu respuesta',
+    add: 'Añadir algo',
+    answerHint: 'Solo lo lee el equipo de Amaina. No es para emergencias.',
+    writeAgain: 'Volver a escribir',
+  },
+  results: {
+    closed: 'Cerramos este caso. No tienes que hacer nada más.',
+    answered: 'Dimos este caso por respondido.',
+    resolved: 'Dimos este caso por resuelto.',
+    declined: 'Lo revisamos y decidimos no hacer cambios.',
+    retried: 'Volvimos a pedir el reembolso al banco.',
+    refunded: {
+      patient:
+        'Te devolvemos {{amount}}. En la sesión ves cómo va el reembolso.',
+      therapist:
+        'Devolvemos {{amount}} a quien pagó. En la sesión ves cómo queda tu parte.',
+    },
+    covered: 'Amaina te paga {{amount}} por esta sesión.',
+  },
   textMissing: 'Escribe unas palabras.',
   textTooLong: 'Es demasiado largo. Usa 2000 caracteres o menos.',
   kinds: {
@@ -46,6 +154,115 @@ export const es = {
 };
 
 export const en: typeof es = {
+  title: 'Help',
+  hint: 'Short answers, or write to the team',
+  news: 'The team wrote to you',
+  unread: 'Unread',
+  answers: 'Common questions',
+  write: 'Write to the team',
+  getHelp: 'I need help',
+  sessionWith: 'Session with {{name}}',
+  aboutSession: {
+    title: 'Did something go wrong in a session?',
+    text: 'Open it and tap “I had a problem”. You have {{days}} days.',
+  },
+  waiting: {
+    question: 'You have an unsent message.',
+    problem: 'You began to tell us of a problem.',
+    answer: 'You have an unsent answer.',
+  },
+  replyPlace: {
+    account: 'We’ll reply in Help, and you’ll get a notice.',
+    closed:
+      'We’ll reply in Help. A closed account gets no notices: look again before it’s deleted.',
+    visitor:
+      'We’ll reply in Help on the welcome screen, on this phone only. No e-mail will come: look again later.',
+  },
+  form: {
+    topic: 'What is it about?',
+    text: 'Tell us what happened',
+    textHint:
+      'A few words will do. Leave out health details, codes and card numbers.',
+    notUrgent: 'This is not for emergencies: it isn’t read at once.',
+    urgent: 'Urgent help',
+    staffRead: 'Someone on Amaina’s team will read what you write here.',
+    unverified:
+      'While you’re signed out we can’t tell who you are, so we won’t share or change anything about an account.',
+    lacks: {
+      reason: 'A reason is still missing.',
+      text: 'Tell us what happened first.',
+    },
+    send: 'Send to the team',
+    sent: 'Message sent.',
+    kept: 'Your text is still here.',
+  },
+  problem: {
+    title: 'I had a problem',
+    hint: 'With the session or its payment. Until {{date}}.',
+    hintFree: 'Tell the team until {{date}}.',
+    offer:
+      'Did the call fail, or was it very short? Tell us and we’ll look into it.',
+    question: 'What went wrong?',
+    otherSide:
+      '{{name}} won’t see your words. The team may ask for their side, separately.',
+    withheld: {
+      patient:
+        'While we look into it we don’t transfer this session’s payment to them, and they’ll see that it’s under review.',
+      therapist:
+        'While we look into it, your share of this session isn’t transferred.',
+    },
+    alreadyOpen:
+      'You already have an open case about this session. What you send is added to it.',
+    seeCase: 'See the case',
+    over: 'A case can’t be opened here',
+    tooLate:
+      'It’s been more than {{days}} days since the session. You can still write to us, and we’ll read it.',
+    writeInstead: 'You can still write to us, and we’ll read it.',
+  },
+  unsent: {
+    label: 'This wasn’t sent',
+    hint: 'The button below takes it into a new message.',
+  },
+  cases: {
+    title: 'Your cases',
+    hint: 'Your exchanges with the team',
+    open_one: '{{count}} open',
+    open_other: '{{count}} open',
+    none: 'You have no cases',
+    noneText: 'If you write to us, you’ll see the reply here.',
+  },
+  stages: {
+    withStaff: 'Waiting for the team',
+    withPerson: 'You can answer',
+    closed: 'Closed',
+  },
+  case: {
+    title: 'Your case',
+    from: {
+      person: 'You',
+      staff: 'Amaina’s team',
+    },
+    unreadable: 'We couldn’t open this message.',
+    received: 'We’ve got it.',
+    answer: 'Your answer',
+    add: 'Add something',
+    answerHint: 'Only Amaina’s team reads it. It’s not for emergencies.',
+    writeAgain: 'Write again',
+  },
+  results: {
+    closed: 'We closed this case. There’s nothing more for you to do.',
+    answered: 'We closed this case as answered.',
+    resolved: 'We closed this case as resolved.',
+    declined: 'We looked into it and decided to change nothing.',
+    retried: 'We asked the bank for the refund again.',
+    refunded: {
+      patient:
+        'We’re refunding you {{amount}}. The session shows where the refund stands.',
+      therapist:
+        'We’re refunding {{amount}} to whoever paid. The session shows what your share comes to.',
+    },
+    covered: 'Amaina is paying you {{amount}} for this session.',
+  },
   textMissing: 'Write a few words.',
   textTooLong: 'That’s too long. Use 2,000 characters or fewer.',
   kinds: {
@@ -93,6 +310,116 @@ export const en: typeof es = {
 };
 
 export const pt: typeof es = {
+  title: 'Ajuda',
+  hint: 'Respostas curtas, ou escreva para a equipe',
+  news: 'A equipe escreveu para você',
+  unread: 'Não lido',
+  answers: 'Perguntas frequentes',
+  write: 'Escrever para a equipe',
+  getHelp: 'Preciso de ajuda',
+  sessionWith: 'Sessão com {{name}}',
+  aboutSession: {
+    title: 'Algo deu errado em uma sessão?',
+    text: 'Abra a sessão e toque em “Tive um problema”. Você tem {{days}} dias.',
+  },
+  waiting: {
+    question: 'Você tem uma mensagem não enviada.',
+    problem: 'Você começou a contar um problema.',
+    answer: 'Você tem uma resposta não enviada.',
+  },
+  replyPlace: {
+    account: 'Vamos responder em Ajuda, e você receberá um aviso.',
+    closed:
+      'Vamos responder em Ajuda. Uma conta encerrada não recebe avisos: volte a olhar antes que ela seja excluída.',
+    visitor:
+      'Vamos responder na Ajuda da tela de boas-vindas, só neste telefone. Não chegará nenhum e-mail: volte para olhar.',
+  },
+  form: {
+    topic: 'Sobre o que é?',
+    text: 'Conte o que aconteceu',
+    textHint:
+      'Bastam algumas palavras. Não inclua dados de saúde, códigos nem números de cartão.',
+    notUrgent: 'Isto não é para emergências: não é lido na hora.',
+    urgent: 'Ajuda urgente',
+    staffRead:
+      'Uma pessoa da equipe da Amaina vai ler o que você escrever aqui.',
+    unverified:
+      'Sem você entrar não sabemos quem você é, por isso não informamos nem alteramos nada de uma conta.',
+    lacks: {
+      reason: 'Falta escolher um motivo.',
+      text: 'Falta contar o que aconteceu.',
+    },
+    send: 'Enviar para a equipe',
+    sent: 'Mensagem enviada.',
+    kept: 'Seu texto continua aqui.',
+  },
+  problem: {
+    title: 'Tive um problema',
+    hint: 'Com a sessão ou o pagamento. Até {{date}}.',
+    hintFree: 'Conte para a equipe até {{date}}.',
+    offer:
+      'A chamada falhou ou foi muito curta? Conte para nós e vamos analisar.',
+    question: 'O que deu errado?',
+    otherSide:
+      '{{name}} não verá suas palavras. A equipe pode pedir a versão dessa pessoa, em separado.',
+    withheld: {
+      patient:
+        'Enquanto analisamos, não transferimos o pagamento desta sessão, e essa pessoa verá que ele está em análise.',
+      therapist:
+        'Enquanto analisamos, sua parte desta sessão não é transferida.',
+    },
+    alreadyOpen:
+      'Você já tem um caso aberto sobre esta sessão. O que você enviar é acrescentado a ele.',
+    seeCase: 'Ver o caso',
+    over: 'Não é possível abrir um caso aqui',
+    tooLate:
+      'Já se passaram mais de {{days}} dias desde a sessão. Mesmo assim você pode escrever, e vamos ler.',
+    writeInstead: 'Mesmo assim você pode escrever, e vamos ler.',
+  },
+  unsent: {
+    label: 'Isto não foi enviado',
+    hint: 'O botão abaixo leva o texto para uma mensagem nova.',
+  },
+  cases: {
+    title: 'Seus casos',
+    hint: 'Suas conversas com a equipe',
+    open_one: '{{count}} aberto',
+    open_other: '{{count}} abertos',
+    none: 'Você não tem casos',
+    noneText: 'Se você escrever, verá a resposta aqui.',
+  },
+  stages: {
+    withStaff: 'Aguardando a equipe',
+    withPerson: 'Você pode responder',
+    closed: 'Encerrado',
+  },
+  case: {
+    title: 'Seu caso',
+    from: {
+      person: 'Você',
+      staff: 'Equipe da Amaina',
+    },
+    unreadable: 'Não conseguimos abrir esta mensagem.',
+    received: 'Recebemos.',
+    answer: 'Sua resposta',
+    add: 'Acrescentar algo',
+    answerHint: 'Só a equipe da Amaina lê. Não é para emergências.',
+    writeAgain: 'Escrever de novo',
+  },
+  results: {
+    closed: 'Encerramos este caso. Você não precisa fazer mais nada.',
+    answered: 'Encerramos este caso como respondido.',
+    resolved: 'Encerramos este caso como resolvido.',
+    declined: 'Analisamos e decidimos não fazer mudanças.',
+    retried: 'Pedimos o reembolso ao banco de novo.',
+    refunded: {
+      patient:
+        'Vamos devolver {{amount}}. Na sessão você vê como está o reembolso.',
+      therapist:
+        'Vamos devolver {{amount}} a quem pagou. Na sessão você vê como fica a sua parte.',
+    },
+    covered: 'A Amaina paga {{amount}} a você por esta sessão.',
+  },
   textMissing: 'Escreva algumas palavras.',
   textTooLong: 'Está longo demais. Use até 2.000 caracteres.',
   kinds: {

@@ -25,6 +25,7 @@ export * as files from './files';
 export * as forms from './forms';
 export * as health from './health/health';
 export * as help from './help';
+export * as helpAnswers from './helpAnswers';
 export * as home from './home/home';
 export * as inCall from './inCall';
 export * as intake from './intake';

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -31,6 +32,7 @@ const codeIn = (typed: string) => signInCodeSchema.safeParse(typed).data;
 
 export function SignInCodeStep({email, onChangeAddress}: SignInCodeStepProps) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {language} = useFormat();
   const [sendCode, sending] = useSendSignInCodeMutation();
   const [redeem, redeeming] = useRedeemSignInCodeMutation();
@@ -118,6 +120,11 @@ export function SignInCodeStep({email, onChangeAddress}: SignInCodeStepProps) {
           variant="text"
           label={t('signIn.changeAddress')}
           onPress={onChangeAddress}
+        />
+        <Button
+          variant="text"
+          label={t('help.getHelp')}
+          onPress={() => navigation.navigate('Help', {topic: 'access'})}
         />
       </Column>
     </Screen>

@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Search from 'lucide-react-native/icons/search';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {HelpRow} from '../../components/HelpRow';
 import {IconLine} from '../../components/IconLine';
 import {Column} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
@@ -50,6 +51,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
         </IconLine>
         <IconLine icon={Lock}>{t('account.promises.private')}</IconLine>
       </Card>
+      <HelpRow />
       <Segments label={t('account.language')} {...language} />
       <OperatorNote />
     </Screen>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
-import {useContext, type ReactNode} from 'react';
+import {useContext, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {hasMet} from '../../../domain/booking/attendance';
@@ -9,6 +9,7 @@ import type {Booking} from '../../../domain/booking/booking';
 import {roomRefusal} from '../../../domain/call/room';
 import {threadIdOf} from '../../../domain/messages/thread';
 import {unsignedNoteOf} from '../../../domain/record/summary';
+import {wasShortOrBroken} from '../../../domain/support/problem';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
@@ -25,6 +26,7 @@ import {useNow} from '../../hooks/useNow';
 import {BookAgain} from '../booking/BookAgain';
 import {messageDraftOf} from '../messages/Conversation';
 import {useDraftOfSession} from '../record/notes/useNoteOfSession';
+import {ProblemRow} from '../support/SessionHelp';
 import {WaitBanner} from './WaitBanner';
 
 const useRoomNavigation = () =>
@@ -95,6 +97,13 @@ export function CallEnded({
   const missed = ['moved', 'roomClosed', 'sessionCalledOff'].includes(reason);
   const isOpen = !roomRefusal(booking, now);
   const isStillToCome = reason === 'moved' || (isOpen && !hasMet(attendance));
+  const [leftAt] = useState(now);
+  const wentWrong =
+    reason === 'failed' ||
+    room?.state.get().phase === 'reconnecting' ||
+    (room !== null &&
+      ['hungUp', 'roomClosed'].includes(reason) &&
+      wasShortOrBroken(booking, leftAt));
 
   return (
     <Screen
@@ -138,6 +147,7 @@ export function CallEnded({
           <WaitBanner name={name} room={room} hasLeft />
         )}
       </View>
+      {wentWrong && <ProblemRow booking={booking} offered />}
       {!isTherapist && !isStillToCome && (
         <BookAgain after={booking} now={now} title={t('inCall.bookNext')} />
       )}

@@ -15,7 +15,7 @@ import {useNow} from '../../hooks/useNow';
 import {useObservable} from '../../hooks/useObservable';
 import {LocalMedia} from '../../services/call/localMedia';
 import type {ScreenProps} from '../../types/routes';
-import {useBooking} from '../booking/session/useBooking';
+import {useBooking} from '../../hooks/useBooking';
 import {Devices} from './Devices';
 import {SpeakerCheck} from './SpeakerCheck';
 

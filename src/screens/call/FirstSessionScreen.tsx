@@ -14,7 +14,7 @@ import {Screen} from '../../components/Screen';
 import {SeaCard} from '../../components/SeaCard';
 import {useNow} from '../../hooks/useNow';
 import type {ScreenProps} from '../../types/routes';
-import {useBooking} from '../booking/session/useBooking';
+import {useBooking} from '../../hooks/useBooking';
 import {JoinButton} from './JoinButton';
 
 const POINTS = [

@@ -12,7 +12,7 @@ import {otherParty, type Booking} from '../../../domain/booking/booking';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import type {CallSession} from '../../services/call/callSession';
-import {useBooking} from '../booking/session/useBooking';
+import {useBooking} from '../../hooks/useBooking';
 import {useUser} from '../../hooks/useUser';
 import type {ScreenProps} from '../../types/routes';
 import {useObservable} from '../../hooks/useObservable';

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
   isTestMoney,
@@ -26,6 +27,7 @@ export const STATUS_TONES: Record<ReceiptStatus, Tone> = {
 /** What a patient paid, and where its refund is if there is one. */
 export function Receipt({payment}: {payment: Payment}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const {receiptNumber, paidAt, createdAt, amountMinor, currency} = payment;
   const status = receiptStatusOf(payment);
@@ -53,6 +55,14 @@ export function Receipt({payment}: {payment: Payment}) {
           text={t(`payments.refunds.${status}`, {
             amount: format.money(refundMinor, currency),
           })}
+          action={
+            status === 'refundFailed'
+              ? {
+                  label: t('help.write'),
+                  onPress: () => navigation.navigate('AskTeam'),
+                }
+              : undefined
+          }
         />
       )}
       {receiptNumber && <InsurerReceipt bookingId={payment.bookingId} />}

@@ -4,6 +4,7 @@ import {purgeTimeOf} from '../../../domain/privacy/accountClosure';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {HelpRow} from '../../components/HelpRow';
 import {Screen} from '../../components/Screen';
 import {useSignOut} from '../../components/useSignOut';
 import {useRestoreAccountMutation} from '../../store/privacy';
@@ -66,6 +67,7 @@ export function ClosedAccountScreen() {
           )}
         />
       )}
+      <HelpRow />
       {signOut.sheet}
     </Screen>
   );

@@ -6,7 +6,7 @@ import {CHOICES_KEY} from './phoneChoices';
 import {PROFILE_DRAFT_PREFIX} from '../verification/profile';
 import type {Services} from '../core/services';
 import {KEY_FACTS_PREFIX} from '../sealing/heldKeys';
-import {accountsInKeychain, eraseSecrets} from '../sealing/keychain';
+import {accountsInKeychain, eraseSecrets, PHONE} from '../sealing/keychain';
 import {SEALED_PREFIX} from '../sealing/sealedStorage';
 
 /** Prefixes of storage keys. Each is followed by its account's id. */
@@ -36,7 +36,7 @@ export async function accountsOnPhone(services: Services): Promise<string[]> {
   ]);
   return [
     ...new Set([...stored.flatMap(({owner}) => owner ?? []), ...inKeychain]),
-  ];
+  ].filter(id => id !== PHONE);
 }
 
 async function eraseStored(services: Services, userIds: string[]) {

@@ -5,6 +5,7 @@ import type {Services} from '../core/services';
 import {openHeldKeys} from '../sealing/heldKeys';
 import {openSealedStorage} from '../sealing/sealedStorage';
 import {COPY_FOLDER} from '../sync/rows';
+import {CASE_DRAFTS} from '../support/helpStorage';
 
 /** Something that exists only on this phone, and that signing out would erase. */
 export type Loss =
@@ -48,14 +49,16 @@ export async function findLosses(
     {loaded, held: held.all},
     userId,
   );
-  const [queued, drafts, cached, copied, profileDraft] = await Promise.all([
-    sealed.namesIn('queue'),
-    sealed.namesIn('drafts'),
-    sealed.namesIn('cache'),
-    sealed.namesIn(COPY_FOLDER),
-    readUnsentDraft(services),
-    loaded,
-  ]);
+  const [queued, drafts, cached, copied, caseDrafts, profileDraft] =
+    await Promise.all([
+      sealed.namesIn('queue'),
+      sealed.namesIn('drafts'),
+      sealed.namesIn('cache'),
+      sealed.namesIn(COPY_FOLDER),
+      sealed.namesIn(CASE_DRAFTS),
+      readUnsentDraft(services),
+      loaded,
+    ]);
   const changes = await Promise.all(
     queued.map(name => sealed.read<Change>(name)),
   );
@@ -65,7 +68,11 @@ export async function findLosses(
       : [],
   );
   const count =
-    queued.length - withdrawn.length + drafts.length + (profileDraft ? 1 : 0);
+    queued.length -
+    withdrawn.length +
+    drafts.length +
+    caseDrafts.length +
+    (profileDraft ? 1 : 0);
 
   return [
     ...(count > 0 ? [{kind: 'unsent', count} as const] : []),

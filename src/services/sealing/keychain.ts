@@ -13,6 +13,9 @@ export interface KeychainEntry {
 /** So that an entry which is being written does not outlive its account's erasure. */
 const runExclusive = createMutex();
 
+/** Stands where an account's id would, for what the phone keeps for itself. No sign-out erases that. */
+export const PHONE = 'phone';
+
 const ownerOf = (name: string) => name.replace(/\..*/, '');
 
 /**

@@ -1,9 +1,9 @@
 import {Refusal} from '../../../domain/refusal';
 import {seal, unseal} from '../../../domain/sealing/envelope';
+import type {SealingKey} from '../../../domain/sealing/keys';
 import type {DeviceStorage} from '../device/storage';
 import {createMutex} from '../core/mutex';
 import type {Row} from '../sync/rows';
-import type {Keyring} from './keyring';
 
 export const SEALED_PREFIX = 'sealed.v1/';
 
@@ -12,7 +12,7 @@ export const draftPath = (name: string): string => `drafts/${name}`;
 /** One account's part of the device's storage, sealed with its owner's key. */
 export function openSealedStorage(
   storage: DeviceStorage,
-  keyring: Pick<Keyring, 'loaded' | 'held'>,
+  keyring: {loaded: Promise<unknown>; held(): SealingKey[]},
   userId: string,
 ) {
   const prefix = `${SEALED_PREFIX}${userId}/`;

@@ -5,6 +5,7 @@ import Video from 'lucide-react-native/icons/video';
 import {useTranslation} from 'react-i18next';
 import {canJoin, isFree, otherParty} from '../../../../domain/booking/booking';
 import {canRejoin} from '../../../../domain/call/room';
+import {wasShortOrBroken} from '../../../../domain/support/problem';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {IconLine} from '../../../components/IconLine';
@@ -20,10 +21,12 @@ import {Text} from '../../../components/Text';
 import {usePaymentQuery} from '../../../store/payments';
 import {useSide, useUser} from '../../../hooks/useUser';
 import type {ScreenProps} from '../../../types/routes';
+import {useBooking} from '../../../hooks/useBooking';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {GiveBack} from '../../payments/earnings/GiveBack';
 import {SessionShare} from '../../payments/earnings/SessionShare';
+import {ProblemRow, SessionCases} from '../../support/SessionHelp';
 import {BookAgain} from '../BookAgain';
 import {OfferAnother} from './OfferAnother';
 import {ProposalCard} from './ProposalCard';
@@ -32,7 +35,6 @@ import {SessionAttendance} from './SessionAttendance';
 import {SessionChanges} from './SessionChanges';
 import {SessionFacts} from '../SessionFacts';
 import {TherapistLink} from '../TherapistLink';
-import {useBooking} from './useBooking';
 
 export function SessionDetailScreen({
   navigation,
@@ -69,6 +71,11 @@ export function SessionDetailScreen({
   );
   // Where a refund stands matters more than what to book next.
   const moneyFirst = session.data?.status === 'refunded';
+  const hasOpenCase = Boolean(payment.data?.openCases?.length);
+  const offersHelp =
+    !hasOpenCase &&
+    session.data?.attendance.times !== undefined &&
+    wasShortOrBroken(session.data, now);
 
   return (
     <Screen
@@ -99,6 +106,8 @@ export function SessionDetailScreen({
         {booking => (
           <>
             <SessionOutcome booking={booking} side={side} />
+            {hasOpenCase && <SessionCases bookingId={bookingId} />}
+            {offersHelp && <ProblemRow booking={booking} offered />}
             <ProposalCard booking={booking} now={now} />
             <Card>
               <SessionFacts {...booking} />
@@ -152,6 +161,7 @@ export function SessionDetailScreen({
               />
             )}
             {!moneyFirst && money}
+            {!offersHelp && <ProblemRow booking={booking} />}
           </>
         )}
       </Loaded>

@@ -1,20 +1,22 @@
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import {detectInBackground} from '../../../services/safety/detectInBackground';
 import {helpOffered} from '../../../store/crisisOfferSlice';
-import {useAppDispatch} from '../../../store/hooks';
+import {useAppDispatch, useAppStore} from '../../../store/hooks';
 
 /** Long enough for "me quiero cortar" to become "me quiero cortar el pelo". */
 const TYPING_PAUSE = 700;
 
 /**
- * Reads what a patient writes, on the device, at each pause and as it is sent,
+ * Reads what someone writes, on the device, at each pause and as it is sent,
  * saved or left. Words of danger raise `CrisisOffer`, once for each text.
  */
 export function CrisisCheck({text}: {text: string}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const [writer] = useState(() => store.getState().account.status);
   const unchecked = useRef('');
   const writing = useRef({offered: false});
 
@@ -26,7 +28,7 @@ export function CrisisCheck({text}: {text: string}) {
     const found = words && !own.offered && (await detectInBackground(words));
     if (found && !own.offered) {
       own.offered = true;
-      dispatch(helpOffered());
+      dispatch(helpOffered(writer));
       // iOS has no live regions.
       AccessibilityInfo.announceForAccessibility(
         `${t('crisis.offer.text')} ${t('crisis.offer.open')}`,

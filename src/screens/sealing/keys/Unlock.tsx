@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,6 +17,7 @@ import {EarlierKeys} from './EarlierKeys';
 /** Asks for the recovery code, and offers a new key to someone who has lost it. */
 export function Unlock() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {keyring} = useVault();
   const {canRead, keychainFailed} = useKeys();
   const [startNewKey, {isLoading, error}] = useStartNewKeyMutation();
@@ -47,6 +49,11 @@ export function Unlock() {
         variant="text"
         label={t('sealing.lost')}
         onPress={() => setWarning(true)}
+      />
+      <Button
+        variant="text"
+        label={t('help.getHelp')}
+        onPress={() => navigation.navigate('Help', {topic: 'access'})}
       />
       <ConfirmSheet
         visible={warning}

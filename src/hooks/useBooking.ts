@@ -1,4 +1,4 @@
-import {useBookingQuery, useKeptSessionQuery} from '../../../store/booking';
+import {useBookingQuery, useKeptSessionQuery} from '../store/booking';
 
 /** One session. Until the server answers, the phone's copy will do. */
 export function useBooking(bookingId: string) {

@@ -1,0 +1,12 @@
+import {usePaging} from './usePaging';
+import {useOwnCasesQuery} from '../store/help';
+import {useCaseNews} from './useCaseNews';
+
+/** The person's cases, newest first. */
+export function useOwnCases() {
+  const {count, pageOf} = usePaging();
+  const query = useOwnCasesQuery(count);
+  useCaseNews(query.refetch);
+
+  return {query, ...pageOf(query)};
+}

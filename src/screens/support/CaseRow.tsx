@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import type {OwnCase} from '../../../domain/support/ownCase';
+import {Card} from '../../components/Card';
+import {Column, Row} from '../../components/Layout';
+import {Tag} from '../../components/Tag';
+import {Text} from '../../components/Text';
+import type {Tone} from '../../context/ThemeContext';
+import {useFormat} from '../../hooks/useFormat';
+import {useNow} from '../../hooks/useNow';
+import {useCaseWords} from './useCaseWords';
+
+const TONES: Record<OwnCase['stage'], Tone> = {
+  withStaff: 'info',
+  withPerson: 'warning',
+  closed: 'neutral',
+};
+
+export function StageTag({stage}: Pick<OwnCase, 'stage'>) {
+  const {t} = useTranslation();
+
+  return <Tag tone={TONES[stage]} label={t(`help.stages.${stage}`)} />;
+}
+
+export function CaseRow({own}: {own: OwnCase}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const now = useNow();
+  const {title, kind, result} = useCaseWords(own);
+  const {id: caseId, session, startedAt, stage, unread} = own;
+
+  return (
+    <Card onPress={() => navigation.navigate('Case', {caseId})}>
+      <Column gap={2}>
+        <Text variant="strong">{title}</Text>
+        <Text variant="small" color="muted">
+          {session
+            ? `${format.dayAndTime(session.startAt, now)} · ${session.withName}`
+            : [kind, format.day(startedAt, now)].filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      {own.result?.outcome === 'remedied' && (
+        <Text variant="small">{result}</Text>
+      )}
+      <Row wrap>
+        <StageTag stage={stage} />
+        {unread && <Tag tone="success" label={t('help.unread')} />}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import {reportProblemCall} from '../../domain/support/calls';
+import {
+  answerCase,
+  askTeam,
+  listOwnCases,
+  readOwnCase,
+} from '../services/support/ownCases';
+import {api, fromServer, fromService} from './api';
+
+// Nothing outlives its screen, so that an account is never shown a visitor's cases.
+const readingApi = api.injectEndpoints({
+  endpoints: build => ({
+    ownCases: build.query({...fromService(listOwnCases), keepUnusedDataFor: 0}),
+    ownCase: build.query({...fromService(readOwnCase), keepUnusedDataFor: 0}),
+  }),
+});
+
+export const {
+  useOwnCasesQuery,
+  useOwnCaseQuery,
+  useReportProblemMutation,
+  useAskTeamMutation,
+  useAnswerCaseMutation,
+} = readingApi.injectEndpoints({
+  endpoints: build => ({
+    reportProblem: build.mutation(fromServer(reportProblemCall)),
+    askTeam: build.mutation(fromService(askTeam)),
+    answerCase: build.mutation({
+      ...fromService(answerCase),
+      async onQueryStarted({caseId}, {dispatch, queryFulfilled}) {
+        const page = (await queryFulfilled.catch(() => null))?.data;
+        if (page) {
+          dispatch(
+            readingApi.util.updateQueryData('ownCase', caseId, () => page),
+          );
+        }
+      },
+    }),
+  }),
+});
