@@ -35,12 +35,17 @@ export function useFormat() {
     const date = (when: number | string, style: DateStyle) =>
       formatDate(asDate(when), style, language, dateOf(serverNow()));
 
-    /** `Hoy`, `Mañana`, `Lunes`, then `Jueves, 14 ene`. */
-    const day = (when: number | string, now: number) => {
+    const nearDay = (when: number | string, now: number) => {
       const ahead = dayNumber(asDate(when)) - dayNumber(dateOf(now));
       const near = NEAR_DAYS[ahead + 1];
-      if (near) {
-        return t(`common.${near}`);
+      return {ahead, name: near && t(`common.${near}`)};
+    };
+
+    /** `Hoy`, `Mañana`, `Lunes`, then `Jueves, 14 ene`. */
+    const day = (when: number | string, now: number) => {
+      const {ahead, name} = nearDay(when, now);
+      if (name) {
+        return name;
       }
       if (!isSameYear(asDate(when), dateOf(now))) {
         return date(when, 'withYear');
@@ -58,6 +63,9 @@ export function useFormat() {
       dateOf,
       date,
       day,
+      /** `Ayer`, then `14 ene`. */
+      shortDay: (instant: number, now: number) =>
+        nearDay(instant, now).name ?? date(instant, 'short'),
       dateRange: (from: string, to: string) =>
         `${date(from, isSameYear(from, to) ? 'withoutYear' : 'short')} – ${date(to, 'short')}`,
       time,

@@ -12,7 +12,7 @@ import {EntryEditorScreen} from '../screens/journal/EntryEditorScreen';
 import {JournalScreen} from '../screens/journal/JournalScreen';
 import {InformedConsentScreen} from '../screens/intake/patient/InformedConsentScreen';
 import {IntakeScreen} from '../screens/intake/patient/IntakeScreen';
-import {MessagesScreen} from '../screens/messages/MessagesScreen';
+import {MessagesScreen} from '../screens/messages/inbox/MessagesScreen';
 import {useMessagesTab} from './useMessagesTab';
 import {MatchesScreen} from '../screens/directory/matching/MatchesScreen';
 import {QuestionnaireScreen} from '../screens/directory/matching/QuestionnaireScreen';

@@ -7,7 +7,7 @@ import {PayoutAccountScreen} from '../screens/payments/earnings/PayoutAccountScr
 import {InvitationsScreen} from '../screens/patients/invitations/InvitationsScreen';
 import {IntakeOfferScreen} from '../screens/intake/therapist/IntakeOfferScreen';
 import {TakeIntakeScreen} from '../screens/intake/therapist/TakeIntakeScreen';
-import {MessagesScreen} from '../screens/messages/MessagesScreen';
+import {MessagesScreen} from '../screens/messages/inbox/MessagesScreen';
 import {useMessagesTab} from './useMessagesTab';
 import {UnsignedSessionsScreen} from '../screens/record/UnsignedSessionsScreen';
 import {PatientDocumentsScreen} from '../screens/record/documents/PatientDocumentsScreen';

@@ -27,6 +27,7 @@ export * as health from './health/health';
 export * as help from './help';
 export * as helpAnswers from './helpAnswers';
 export * as home from './home/home';
+export * as inbox from './inbox';
 export * as inCall from './inCall';
 export * as intake from './intake';
 export * as intakeOffer from './intakeOffer';

@@ -11,8 +11,6 @@ export const es = {
   },
   unread: 'Sin leer',
   start: 'Escribe el primer mensaje',
-  youWrote: 'Escribiste · {{when}}',
-  theyWrote: 'Te escribió · {{when}}',
   private:
     'Los mensajes van cifrados entre {{name}} y tú. Nadie más puede leerlos.',
   notForEmergencies: {
@@ -95,8 +93,6 @@ export const en: typeof es = {
   },
   unread: 'Unread',
   start: 'Write the first message',
-  youWrote: 'You wrote · {{when}}',
-  theyWrote: 'Wrote to you · {{when}}',
   private:
     'Messages are encrypted between you and {{name}}. No one else can read them.',
   notForEmergencies: {
@@ -177,8 +173,6 @@ export const pt: typeof es = {
   },
   unread: 'Não lida',
   start: 'Escreva a primeira mensagem',
-  youWrote: 'Você escreveu · {{when}}',
-  theyWrote: 'Escreveu para você · {{when}}',
   private:
     'As mensagens são criptografadas entre você e {{name}}. Ninguém mais pode lê-las.',
   notForEmergencies: {

@@ -58,7 +58,7 @@ test('each side keeps its own unread mark', async ({newPhone, server}) => {
     await expect(hers.tab(BADGE)).toBeHidden();
     await hers.restart();
     await hers.tab('Mensajes').click();
-    await expect(card(hers, /Escribiste/)).not.toContainText('Sin leer');
+    await expect(card(hers, /Tú: Sin señal/)).not.toContainText('Sin leer');
 
     await hers.airplaneMode(false);
     await card(theirs, 'Sin leer').click();
