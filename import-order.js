@@ -20,7 +20,7 @@ const ORDER = {
   'domain/safety/detection': 'rules classifier en es pt .',
 
   'functions/src': `collections core gateways account assistant scheduling
-    directory payments booking plans call files messages patients safety notices
+    directory payments booking plans call files messages patients safety scales notices
     verification support health privacy pages migrations .`,
   'functions/src/directory': 'rates .',
   'functions/src/payments': 'charges earnings .',

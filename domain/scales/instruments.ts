@@ -12,6 +12,8 @@ export interface Instrument {
   id: string;
   name: string;
   panelCode: string;
+  totalCode: string;
+  /** In the order in which they are asked. */
   itemCodes: string[];
   /** Lowest first. */
   bands: Band[];
@@ -21,6 +23,15 @@ export interface Instrument {
 
 /** The weights of each of an instrument's items. */
 export const ITEM_WEIGHTS = [0, 1, 2, 3];
+
+/** What LOINC's answers to those items weigh. */
+export const ANSWER_WEIGHTS = new Map([
+  ['LA6568-5', 0],
+  ['LA6569-3', 1],
+  ['LA6570-1', 2],
+  ['LA18938-3', 2],
+  ['LA6571-9', 3],
+]);
 
 /** Any answer above 0 to it is a sign of risk, in whichever scale it is asked. */
 export const RISK_ITEM = '44260-8';
@@ -33,6 +44,7 @@ export const INSTRUMENTS: Instrument[] = [
     id: 'phq-9',
     name: 'PHQ-9',
     panelCode: '44249-1',
+    totalCode: '44261-6',
     itemCodes: [
       '44250-9',
       '44255-8',
@@ -57,6 +69,7 @@ export const INSTRUMENTS: Instrument[] = [
     id: 'gad-7',
     name: 'GAD-7',
     panelCode: '69737-5',
+    totalCode: '70274-6',
     itemCodes: [
       '69725-0',
       '68509-9',
@@ -78,6 +91,10 @@ export const INSTRUMENTS: Instrument[] = [
 
 export const instrumentOf = ({scaleId}: {scaleId?: string}) =>
   INSTRUMENTS.find(({id}) => id === scaleId);
+
+/** Whether a title names an instrument, which proves nothing about its items. */
+export const isNamedIn = (title: string, {name}: Instrument): boolean =>
+  new RegExp(`${name.replace('-', '[-_ ]?')}\\b`, 'i').test(title);
 
 export const bandOf = ({bands}: Instrument, total: number) =>
   bands.filter(({from}) => from <= total).pop()?.name;

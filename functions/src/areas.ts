@@ -14,6 +14,7 @@ import {payments} from './payments';
 import {plans} from './plans';
 import {privacy} from './privacy';
 import {safety} from './safety';
+import {scales} from './scales';
 import {scheduling} from './scheduling';
 import {support} from './support';
 import {verification} from './verification';
@@ -31,6 +32,7 @@ const areas: Area[] = [
   messages,
   patients,
   safety,
+  scales,
   notices,
   verification,
   support,
