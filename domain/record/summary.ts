@@ -1,6 +1,7 @@
 import {textOf} from '../forms/form';
 import {ofKind, type Entry, type EntryKind} from './entry';
 import {isAnswered} from './note';
+import {latestRiskAnswerIn} from './scores';
 import {UNASSESSED} from './templates';
 
 /** The gravest first. `present` is a session's "with signs", and the others an assessment's level. */
@@ -59,6 +60,15 @@ function riskIn(entries: Entry[]) {
   )[0];
 }
 
+/** A scale's risk answer stands until a note looks at risk, in a session that came after it. A calmer answer does not clear it. */
+function riskAnswerIn(entries: Entry[]) {
+  const answer = latestRiskAnswerIn(entries);
+  const note = latestAnswering(bySession(entries), 'signs', 'level');
+  return answer && (!note || timeOfCare(note) < answer.content.sentAt)
+    ? answer
+    : undefined;
+}
+
 const isMeant = ({content}: Entry<SubjectKind>) => content.state !== 'mistaken';
 
 /** Where a patient's care stands. */
@@ -66,6 +76,7 @@ export const summaryOf = (entries: Entry[]) => ({
   lastNote: latest(entries, 'note'),
   plan: lastPlanIn(entries),
   risk: riskIn(entries),
+  riskAnswer: riskAnswerIn(entries),
   diagnoses: latestChanges(entries, 'diagnosis').filter(isMeant),
   goals: latestChanges(entries, 'goal').filter(isMeant),
   intake: latest(entries, 'intake'),
@@ -76,10 +87,11 @@ export type Summary = ReturnType<typeof summaryOf>;
 
 /** The few entries that give the same summary as all of them. */
 export function basisOf<Listed extends Entry>(entries: Listed[]): Listed[] {
-  const {lastNote, plan, intake, consent} = summaryOf(entries);
+  const {lastNote, plan, riskAnswer, intake, consent} = summaryOf(entries);
   const needed = new Set<Entry | undefined>([
     lastNote,
     plan?.note,
+    riskAnswer,
     intake,
     consent,
     ...notesOnRisk(entries),

@@ -1,5 +1,4 @@
 export const es = {
-  title: 'Escalas',
   row_one: '{{count}} pregunta · en {{languages}}',
   row_other: '{{count}} preguntas · en {{languages}}',
   languages: {es: 'español', en: 'inglés', pt: 'portugués'},
@@ -31,8 +30,9 @@ export const es = {
   latestHasNoTotal: 'La del {{date}} no tiene total: faltan respuestas.',
   partial: 'Faltan entradas en este teléfono, y quizá algún resultado.',
   columns: {total: 'Total', remarks: 'Observaciones'},
-  counted:
-    'Se señala un cambio de {{count}} puntos o más. Un total no es un diagnóstico.',
+  counted: 'Se señalan los cambios de {{count}} puntos o más.',
+  noDiagnosis: 'Un total no es un diagnóstico.',
+  redDot: 'El punto rojo marca una respuesta de riesgo.',
   own: {
     title: 'Cómo vas',
     first:
@@ -52,7 +52,6 @@ export const es = {
 };
 
 export const en: typeof es = {
-  title: 'Scales',
   row_one: '{{count}} question · in {{languages}}',
   row_other: '{{count}} questions · in {{languages}}',
   languages: {es: 'Spanish', en: 'English', pt: 'Portuguese'},
@@ -84,8 +83,9 @@ export const en: typeof es = {
   latestHasNoTotal: 'The one of {{date}} has no total: answers are missing.',
   partial: 'This phone lacks some entries, and so perhaps a result.',
   columns: {total: 'Total', remarks: 'Remarks'},
-  counted:
-    'A change of {{count}} points or more is noted. A total is not a diagnosis.',
+  counted: 'Changes of {{count}} points or more are noted.',
+  noDiagnosis: 'A total is not a diagnosis.',
+  redDot: 'A red dot marks a risk answer.',
   own: {
     title: 'How you are doing',
     first:
@@ -105,7 +105,6 @@ export const en: typeof es = {
 };
 
 export const pt: typeof es = {
-  title: 'Escalas',
   row_one: '{{count}} pergunta · em {{languages}}',
   row_other: '{{count}} perguntas · em {{languages}}',
   languages: {es: 'espanhol', en: 'inglês', pt: 'português'},
@@ -137,8 +136,9 @@ export const pt: typeof es = {
   latestHasNoTotal: 'A de {{date}} não tem total: faltam respostas.',
   partial: 'Faltam entradas neste telefone, e talvez algum resultado.',
   columns: {total: 'Total', remarks: 'Observações'},
-  counted:
-    'Indica-se uma mudança de {{count}} pontos ou mais. Um total não é um diagnóstico.',
+  counted: 'Indicam-se as mudanças de {{count}} pontos ou mais.',
+  noDiagnosis: 'Um total não é um diagnóstico.',
+  redDot: 'O ponto vermelho marca uma resposta de risco.',
   own: {
     title: 'Como você está indo',
     first:

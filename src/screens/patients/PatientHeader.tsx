@@ -22,7 +22,7 @@ interface PatientProps {
 export function RecordWarnings({summary}: {summary: Summary}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {consent, risk} = summary;
+  const {consent, risk, riskAnswer} = summary;
 
   return (
     <>
@@ -34,6 +34,13 @@ export function RecordWarnings({summary}: {summary: Summary}) {
           tone={risk.level === 'low' ? 'warning' : 'danger'}
           icon={TriangleAlert}
           label={`${t(`record.risk.${risk.level}`)} · ${format.date(risk.note.at, 'short')}`}
+        />
+      )}
+      {riskAnswer && (
+        <Tag
+          tone="danger"
+          icon={TriangleAlert}
+          label={`${t('scales.risk')} · ${format.date(riskAnswer.content.sentAt, 'short')}`}
         />
       )}
     </>

@@ -6,6 +6,7 @@ import {timelineOf} from '../../../domain/record/timeline';
 import {ListRow} from '../../components/ListRow';
 import {Loaded} from '../../components/Loaded';
 import {useRecord} from '../../hooks/useRecord';
+import {RecordCourses} from './RecordCourses';
 import {Subjects} from './Subjects';
 import {EntryCard} from './entries/EntryCard';
 import {LastPlan} from './entries/LastPlan';
@@ -17,7 +18,7 @@ interface RecordSummaryProps {
   children?: ReactNode;
 }
 
-/** The last note and plan, the diagnoses and the goals. */
+/** The scales, the last note and plan, the diagnoses and the goals. */
 export function RecordSummary({
   patientId,
   onOpen,
@@ -32,6 +33,7 @@ export function RecordSummary({
   return (
     <>
       <Loaded query={query} skeletonRows={1} />
+      <RecordCourses patientId={patientId} onOpen={onOpen} />
       {row && <EntryCard patientId={patientId} row={row} onOpen={onOpen} />}
       {!row && isAllOpen && (
         <ListRow

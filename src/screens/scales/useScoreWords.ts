@@ -1,19 +1,20 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {DateStyle} from '../../../domain/core/formatTime';
 import type {FilledForm} from '../../../domain/forms/form';
-import type {Total} from '../../../domain/scales/course';
+import type {Course, Measurement, Total} from '../../../domain/scales/course';
 import {
   bandOf,
   instrumentOf,
   type Instrument,
 } from '../../../domain/scales/instruments';
 import {rangeOf, scoreAnswers, sumOf} from '../../../domain/scales/score';
-import {useFormat} from '../../hooks/useFormat';
+import {capitalize, useFormat} from '../../hooks/useFormat';
 
 /** Scores in a therapist's words, for a screen or a PDF. */
 export function useScoreWords() {
   const {t} = useTranslation();
-  const {language} = useFormat();
+  const {language, date} = useFormat();
 
   return useMemo(() => {
     const number = (value: number) =>
@@ -51,6 +52,31 @@ export function useScoreWords() {
           });
     }
 
-    return {number, band, score, change};
-  }, [t, language]);
+    /** `Bajó 4 puntos desde el 12 nov`, or '' for a change that does not count. */
+    const countedChange = (
+      {at, total, changedFrom}: Measurement,
+      style: DateStyle,
+    ) =>
+      changedFrom && total !== null
+        ? t('scales.since', {
+            change: capitalize(change(changedFrom, {at, total})),
+            date: date(changedFrom.at, style),
+          })
+        : '';
+
+    /** How to read a scale's totals. */
+    function key({instrument, range: {min, max}}: Course) {
+      if (!instrument) {
+        return t('scales.plainSum', {min: number(min), max: number(max)});
+      }
+      const {bands, leastChange: count} = instrument;
+      const ranges = bands.map(
+        ({name, from}, at) =>
+          `${t(`scales.bands.${name}`)} ${from}–${(bands[at + 1]?.from ?? max + 1) - 1}`,
+      );
+      return `${ranges.join(' · ')}. ${t('scales.counted', {count})}`;
+    }
+
+    return {number, band, score, change, countedChange, key};
+  }, [t, language, date]);
 }

@@ -18,9 +18,14 @@ import {usePatient} from '../../../hooks/useThreads';
 import {isLargeText} from '../../../utils/textScale';
 import {JoinButton} from '../../call/JoinButton';
 import {RecordWarnings} from '../../patients/PatientHeader';
+import {useCourses} from '../../record/RecordCourses';
 import {LastPlan} from '../../record/entries/LastPlan';
+import {TrendTag} from '../../scales/CourseCard';
 import {useWait} from '../useWait';
 import {useRemarks} from './useRemarks';
+
+/** Of the scales that were answered last. */
+const MOST_COURSES = 2;
 
 interface NextProps {
   booking: Booking;
@@ -49,7 +54,8 @@ function useOrdinal({booking, now}: NextProps) {
 function Briefing({booking, now}: NextProps) {
   const {t} = useTranslation();
   const {summary, isAllOpen} = useRecord(booking.patientId);
-  const {plan, risk, consent, intake, lastNote} = summary;
+  const {plan, risk, riskAnswer, consent, intake, lastNote} = summary;
+  const courses = useCourses(booking.patientId).courses.slice(0, MOST_COURSES);
   const doubt = useRemarks(now).doubtOn(booking);
   const hasOnlyIntake = intake && !lastNote;
   const lacksConsent = !consent && isAllOpen;
@@ -58,9 +64,18 @@ function Briefing({booking, now}: NextProps) {
   return (
     <>
       {plan && <LastPlan plan={plan} numberOfLines={4} />}
-      {(risk || isWithdrawn || doubt || hasOnlyIntake || lacksConsent) && (
+      {(risk ||
+        riskAnswer ||
+        courses[0] ||
+        isWithdrawn ||
+        doubt ||
+        hasOnlyIntake ||
+        lacksConsent) && (
         <Row wrap gap={6}>
           <RecordWarnings summary={summary} />
+          {courses.map(course => (
+            <TrendTag key={course.id} course={course} />
+          ))}
           {doubt ? <Tag tone="warning" label={capitalize(doubt)} /> : null}
           {hasOnlyIntake && (
             <Tag

@@ -6,6 +6,7 @@ import {
   type Entry,
 } from '../../../../domain/record/entry';
 import type {TimelineRow} from '../../../../domain/record/timeline';
+import {isScale, scoreAnswers} from '../../../../domain/scales/score';
 import {onlyIf, type Block} from '../../../services/documents/document';
 import type {Wording} from './useWording';
 
@@ -15,7 +16,7 @@ const asText = (line: {label?: string; text: string}): Block => ({
 });
 
 /** Short answers that follow one another share a row. */
-function formBlocks(filled: FilledForm, {t, format}: Wording): Block[] {
+function formBlocks(filled: FilledForm, {t, format, scores}: Wording): Block[] {
   const paragraphs = filled.form.text?.split(/\n{2,}/) ?? [];
   const sections = wordAnswers(filled, format.language).flatMap(
     ({title, lines}): Block[] => {
@@ -37,7 +38,16 @@ function formBlocks(filled: FilledForm, {t, format}: Wording): Block[] {
       return title ? [{kind: 'inset', title, blocks}] : blocks;
     },
   );
-  return [...paragraphs.map(text => asText({text})), ...sections];
+  const {risk} = scoreAnswers(filled.form, filled.answers);
+  return [
+    ...paragraphs.map(text => asText({text})),
+    ...sections,
+    ...onlyIf(
+      isScale(filled.form),
+      asText({label: t('scales.columns.total'), text: scores.score(filled)}),
+    ),
+    ...onlyIf(risk, {kind: 'notice', text: t('scales.risk')}),
+  ];
 }
 
 function bodyOf(entry: Entry, wording: Wording): Block[] {

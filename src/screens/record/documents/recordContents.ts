@@ -22,6 +22,7 @@ import type {WholeRecord} from '../../../services/record/clinicalRecord';
 import {textVariantOf} from '../../../utils/textVariant';
 import {subjectText} from '../entries/useEntryWords';
 import {entryBlock} from './entryBlock';
+import {scoresBlocks} from './scoresBlocks';
 import {sessionsTable} from './sessionsTable';
 import type {Wording} from './useWording';
 
@@ -138,6 +139,7 @@ export function recordContents(
     yield {kind: 'facts', facts};
     yield* subjectsIn('diagnosis', summary.diagnoses, wording);
     yield* subjectsIn('goal', summary.goals, wording);
+    yield* scoresBlocks(entries, wording);
     yield* listed(t('documents.record.consents'), rows.filter(isOfConsent));
     yield* listed(
       t('documents.record.entries'),

@@ -3,6 +3,7 @@ import {useFormat} from '../../../hooks/useFormat';
 import {letterheadOf} from '../../../hooks/usePdf';
 import {useUser} from '../../../hooks/useUser';
 import {useSignatureQuery} from '../../../store/record';
+import {useScoreWords} from '../../scales/useScoreWords';
 import {useEntryWords} from '../entries/useEntryWords';
 
 /** All that it takes to word one of a therapist's documents. */
@@ -15,6 +16,7 @@ export function useWording() {
     t,
     format: useFormat(),
     words: useEntryWords('withYear'),
+    scores: useScoreWords(),
     letterhead: letterheadOf(t, signature.data ?? {name: displayName}),
   };
 }

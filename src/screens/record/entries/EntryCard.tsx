@@ -1,6 +1,8 @@
 import {memo} from 'react';
 import type {Entry, EntryContent, Line} from '../../../../domain/record/entry';
 import {excerptOf, type TimelineRow} from '../../../../domain/record/timeline';
+import {isRiskAnswer} from '../../../../domain/forms/form';
+import {isScale} from '../../../../domain/scales/score';
 import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {ItemCard} from '../../sealing/items/ItemCard';
@@ -11,7 +13,7 @@ import {Stamps} from './EntryView';
 import {Inset} from './Inset';
 import {useEntryWords} from './useEntryWords';
 
-/** The lines that a search found, or else the opening one, any risk and the plan. */
+/** The lines that a search found, or else the opening one, any risk and the plan. Of a scale, only a risk answer. */
 function previewOf(
   content: EntryContent,
   lines: Line[],
@@ -23,7 +25,12 @@ function previewOf(
   });
   const opening = lines.find(({id}) => id === 'reason') ?? lines[0];
   const hasSigns = 'answers' in content && content.answers.signs === 'present';
-  const shown = [opening?.id, hasSigns && 'signs', 'level', 'plan'];
+  const shown =
+    'form' in content && isScale(content.form)
+      ? content.form.questions
+          .filter(one => isRiskAnswer(one, content.answers[one.id]))
+          .map(({id}) => id)
+      : [opening?.id, hasSigns && 'signs', 'level', 'plan'];
   return found[0] ? found : lines.filter(({id}) => shown.includes(id));
 }
 

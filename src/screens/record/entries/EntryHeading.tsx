@@ -13,6 +13,7 @@ import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {useUser} from '../../../hooks/useUser';
 import {useKeptSessionQuery} from '../../../store/booking';
+import {ScoreTags} from '../../scales/ScoreTags';
 import {useEntryWords} from './useEntryWords';
 
 function SignatureTag({entry}: {entry: Entry}) {
@@ -66,6 +67,7 @@ export function EntryHeading({
           {session}
         </IconLine>
       ) : null}
+      {'form' in entry.content && <ScoreTags filled={entry.content} />}
     </Column>
   );
 }
