@@ -11,7 +11,7 @@ const {join} = require('node:path');
 const ORDER = {
   domain: `core files account booking scheduling directory payments plans call messages
     patients journal calm safety forms scales tasks intake record sealing assistant notices
-    verification support health privacy .`,
+    verification support desk health privacy .`,
   'domain/files': 'metadata .',
   'domain/intake': 'text .',
   'domain/notices': 'text .',
@@ -21,7 +21,7 @@ const ORDER = {
 
   'functions/src': `collections core gateways account assistant scheduling
     directory payments booking plans call files messages patients safety scales notices
-    verification support health privacy pages migrations .`,
+    verification support desk health privacy pages migrations .`,
   'functions/src/directory': 'rates .',
   'functions/src/payments': 'charges earnings .',
   'functions/src/scheduling': 'slots calendar .',

@@ -65,6 +65,8 @@ type RecordRefusal = 'recordIncomplete';
 type SealingRefusal =
   'keyMissing' | 'peerKeyMissing' | 'codeNotYours' | 'deviceStorageFailed';
 
+type DeskRefusal = 'caseTaken' | 'caseChanged';
+
 type SupportRefusal =
   | 'caseClosed'
   | 'caseFull'
@@ -118,6 +120,7 @@ export type RefusalCode =
   | CalendarRefusal
   | CallRefusal
   | FileRefusal
+  | DeskRefusal
   | InvitationRefusal
   | MarketRefusal
   | PlanRefusal

@@ -4,6 +4,7 @@ import type {Outcome} from '../../domain/booking/outcome';
 import {DAY, HOUR} from '../../domain/core/time';
 import {addMonths} from '../../domain/payments/earnings/ledger';
 import {earnedShareOf} from '../../domain/payments/earnings/withheld';
+import {receiptNumberOf} from '../../domain/payments/receiptNumber';
 import type {CarePlan} from '../../domain/plans/plan';
 import {cancellationBy} from '../../functions/src/booking/cancel';
 import {draftBooking} from '../../functions/src/booking/draftBooking';
@@ -14,7 +15,6 @@ import {
 } from '../../functions/src/collections';
 import type {Context} from '../../functions/src/core/context';
 import {changePayment} from '../../functions/src/payments/charges/changePayment';
-import {receiptNumberOf} from '../../functions/src/payments/charges/receiptNumbers';
 import {gatherBatch} from '../../functions/src/payments/earnings/gatherPayouts';
 import {markPayouts} from '../../functions/src/payments/earnings/markPayouts';
 import {savePayoutDetails} from '../../functions/src/payments/earnings/payoutDetails';

@@ -3,6 +3,7 @@ import {assistant} from './assistant';
 import {booking} from './booking';
 import {call} from './call';
 import type {Area, Job} from './core/area';
+import {desk} from './desk';
 import {directory} from './directory';
 import {files} from './files';
 import {health} from './health';
@@ -36,6 +37,7 @@ const areas: Area[] = [
   notices,
   verification,
   support,
+  desk,
   health(() => jobs),
   privacy,
   migrations,

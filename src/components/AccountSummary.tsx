@@ -3,7 +3,11 @@ import {Avatar} from './Avatar';
 import {Column, Row} from './Layout';
 import {Text} from './Text';
 
-export function AccountSummary({user}: {user: User}) {
+export function AccountSummary({
+  user,
+}: {
+  user: Pick<User, 'displayName' | 'email'>;
+}) {
   return (
     <Row gap={12}>
       <Avatar name={user.displayName} size={48} />

@@ -6,6 +6,7 @@ import {useOnline} from '../hooks/useOnline';
 import {Screen, type ScreenProps} from './Screen';
 import {useScrolling} from './ScrollArea';
 import {Skeleton} from './Skeleton';
+import {SplitView} from './SplitView';
 import {Text} from './Text';
 
 /** Rows stay mounted for four screens above and four below. */
@@ -23,6 +24,8 @@ interface ListScreenProps<Item> extends Omit<
   loadingMore?: boolean;
   /** Drawn under the last row. */
   end?: ReactNode;
+  /** The chosen item, where `WithRoom` finds room for it. */
+  beside?: ReactNode;
 }
 
 export function NextPage() {
@@ -44,6 +47,7 @@ export function ListScreen<Item extends {id: string}>({
   onMore,
   loadingMore,
   end,
+  beside,
   hero,
   children,
   ...screen
@@ -55,38 +59,40 @@ export function ListScreen<Item extends {id: string}>({
     <Screen
       {...screen}
       renderScroller={refreshControl => (
-        <FlatList
-          {...scrolling}
-          testID="list"
-          refreshControl={refreshControl}
-          data={items}
-          renderItem={({item, index}) => (
-            <View style={styles.column}>{renderRow(item, index)}</View>
-          )}
-          windowSize={SCREENS_MOUNTED}
-          // Android would detach a search field that scrolls away, and close its keyboard.
-          removeClippedSubviews={false}
-          onEndReached={onMore && (() => onMore())}
-          onEndReachedThreshold={0.5}
-          contentContainerStyle={styles.scrolled}
-          ListHeaderComponentStyle={items.length === 0 && styles.grows}
-          ListHeaderComponent={
-            <>
-              {hero}
-              <View style={[styles.column, styles.top]}>
-                {/* The gap after it is the top margin, so a list with nothing above it has only its own. */}
-                <View />
-                {children}
+        <SplitView detail={beside}>
+          <FlatList
+            {...scrolling}
+            testID="list"
+            refreshControl={refreshControl}
+            data={items}
+            renderItem={({item, index}) => (
+              <View style={styles.column}>{renderRow(item, index)}</View>
+            )}
+            windowSize={SCREENS_MOUNTED}
+            // Android would detach a search field that scrolls away, and close its keyboard.
+            removeClippedSubviews={false}
+            onEndReached={onMore && (() => onMore())}
+            onEndReachedThreshold={0.5}
+            contentContainerStyle={styles.scrolled}
+            ListHeaderComponentStyle={items.length === 0 && styles.grows}
+            ListHeaderComponent={
+              <>
+                {hero}
+                <View style={[styles.column, styles.top]}>
+                  {/* The gap after it is the top margin, so a list with nothing above it has only its own. */}
+                  <View />
+                  {children}
+                </View>
+              </>
+            }
+            ListFooterComponent={
+              <View style={styles.column}>
+                {loadingMore && <NextPage />}
+                {end}
               </View>
-            </>
-          }
-          ListFooterComponent={
-            <View style={styles.column}>
-              {loadingMore && <NextPage />}
-              {end}
-            </View>
-          }
-        />
+            }
+          />
+        </SplitView>
       )}
     />
   );

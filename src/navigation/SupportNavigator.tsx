@@ -2,7 +2,9 @@ import Activity from 'lucide-react-native/icons/activity';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Search from 'lucide-react-native/icons/search';
 import {useTranslation} from 'react-i18next';
+import {DeskCaseScreen} from '../screens/desk/DeskCaseScreen';
 import {DeskScreen} from '../screens/desk/DeskScreen';
+import {DeskSessionScreen} from '../screens/desk/DeskSessionScreen';
 import {LookUpScreen} from '../screens/desk/LookUpScreen';
 import {HealthScreen} from '../screens/health/HealthScreen';
 import {Stack, Tabs, tabOptions, useTabBarOptions} from './navigators';
@@ -38,6 +40,8 @@ export function SupportNavigator() {
   return (
     <StaffNavigator>
       <Stack.Screen name="Tabs" component={SupportTabs} />
+      <Stack.Screen name="DeskCase" component={DeskCaseScreen} />
+      <Stack.Screen name="DeskSession" component={DeskSessionScreen} />
     </StaffNavigator>
   );
 }

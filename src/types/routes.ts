@@ -63,6 +63,7 @@ export type Routes = {
   Queue: undefined;
   Review: {therapistId: string};
   DeskCase: {caseId: string};
+  DeskSession: {bookingId: string};
 
   /** `topic` comes first, unfolded. */
   Help: {topic: QuestionReason} | undefined;

@@ -81,6 +81,13 @@ function ofOwnCases(suffix, proof) {
     [`listOwnCases${suffix}`]: given({count: 20, ...proof}),
   };
 }
+/** Support may open any case, so the id that is not theirs to use is a session's. */
+const ofNoCase =
+  rest =>
+  ({bookingId}) => ({
+    input: {caseId: bookingId, ...rest},
+    fromStranger: 'notFound',
+  });
 const MOVE = {from: START + MINUTE, to: START + 2 * DAY + HOUR};
 const DAYS_OFF = {from: '2027-02-08', to: '2027-02-09', sessions: 'cancel'};
 const ofPartner = side => scene => ({
@@ -282,6 +289,41 @@ export const CASES = {
   dismissReports: ({therapist, bookingId}) => ({
     input: {therapistId: therapist.id, ids: [bookingId]},
     idsAreOwn: true,
+  }),
+
+  listCases: ({bookingId}) => ({
+    input: {list: 'open', after: {at: START, id: bookingId}},
+    fromStranger: 'accepted',
+  }),
+  readCase: ofNoCase({}),
+  takeCase: ofNoCase({holderId: 'agent'}),
+  giveCaseBack: ofNoCase({}),
+  replyToCase: ofNoCase({
+    messageId: 'message',
+    party: 'opener',
+    purpose: 'answer',
+    text: 'Hola',
+  }),
+  decideCase: ofNoCase({
+    outcome: 'resolved',
+    remedy: {
+      refundMinor: 1,
+      coverMinor: 0,
+      retryRefund: false,
+      returnedMinor: 0,
+    },
+    reason: 'Motivo',
+    reply: 'Hola',
+    seenMessages: 0,
+  }),
+  startCase: ({strangers, bookingId}) => ({
+    input: {requestId: 'request', personId: strangers.patient.id, bookingId},
+    fromStranger: 'notFound',
+  }),
+  lookUp: given({search: 'AM-2027-000001'}),
+  lookUpSession: ({hold}) => ({
+    input: {bookingId: hold.bookingId},
+    fromStranger: 'notFound',
   }),
 
   createInvitation: given({label: 'E. P.', code: '000000000000'}),

@@ -54,6 +54,28 @@ export const QUERIES = {
     'carePlans: therapistId status',
   ],
   'functions/src/core/auditLog.ts': ['auditLog: subjectId action -at'],
+  'functions/src/desk/facts.ts': ['payouts: therapistId -createdAt'],
+  'functions/src/desk/listCases.ts': [
+    'supportCases: status +createdAt',
+    'supportCases: status takenBy.id +createdAt',
+    'supportCases: status -closedAt',
+  ],
+  'functions/src/desk/lookUp.ts': [
+    'payments: receiptNumber',
+    'bookings: patientId status -startAt',
+    'bookings: therapistId status -startAt',
+  ],
+  'functions/src/desk/moneyCases.ts': [
+    'supportCases: bookingId kind status',
+    'payments: refund.status',
+    'payments: dispute',
+    'payouts: status',
+  ],
+  'functions/src/desk/rows.ts': [
+    'supportCases: userId -createdAt',
+    'supportCases: aboutId -createdAt',
+    'supportCases: bookingId',
+  ],
   'functions/src/directory/matchInputs.ts': ['threads: patientId'],
   'functions/src/files/sweepFiles.ts': ['files: uses +changedAt'],
   'functions/src/health/countWeeks.ts': [
@@ -177,7 +199,6 @@ export const QUERIES = {
   'functions/src/support/askForHelp.ts': ['supportCases: shownTo kind status'],
   'functions/src/support/ownCases.ts': ['supportCases: shownTo -createdAt'],
   'functions/src/support/messages.ts': ['caseMessages: caseId party'],
-  'functions/src/support/commands.ts': ['supportCases: status +createdAt'],
   'functions/src/verification/applyRevision.ts': [
     'therapistProfiles: unsettled',
   ],

@@ -9,7 +9,7 @@ const unless = (expected: string) => (failure: {code?: string}) => {
   return undefined;
 };
 
-const findIdentity = ({auth}: Context, email: string) =>
+export const findIdentity = ({auth}: Context, email: string) =>
   auth.getUserByEmail(email).catch(unless('auth/user-not-found'));
 
 /** The Auth user of someone who has proved that this address is theirs. Their Google sign-in finds the same one. */

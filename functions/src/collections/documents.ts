@@ -2,7 +2,14 @@ import {Timestamp} from 'firebase-admin/firestore';
 import type {Booking} from '../../../domain/booking/booking';
 import type {PastHold} from '../../../domain/booking/limits';
 import type {Visit} from '../../../domain/call/visits';
+import type {ReplyPurpose} from '../../../domain/desk/calls';
+import type {Search} from '../../../domain/desk/lookUp';
 import type {Notice} from '../../../domain/notices/notice';
+import type {Remedy} from '../../../domain/payments/earnings/remedy';
+import type {
+  CaseParty,
+  PlainOutcome,
+} from '../../../domain/support/supportCase';
 import type {CredentialDocument} from '../../../domain/verification/documents';
 import type {TherapistProfile} from '../../../domain/verification/profile';
 import type {
@@ -11,8 +18,22 @@ import type {
 } from '../../../domain/verification/report';
 import type {PastDecision} from '../../../domain/verification/review';
 
+/** A decision's reason can hold a person's words, so it is encrypted in the case that its entry names. */
+interface CaseDetails {
+  caseRead: {caseId: string};
+  caseStarted: {caseId: string};
+  caseTaken: {caseId: string; fromId: string | null};
+  caseGivenBack: {caseId: string};
+  caseReplied: {caseId: string; party: CaseParty; purpose: ReplyPurpose};
+  caseDecided: {caseId: string} & (
+    {outcome: PlainOutcome} | {paymentId: string | null; remedy: Remedy}
+  );
+}
+
+export type CaseAction = keyof CaseDetails;
+
 /** Each thing that is recorded, with its details. None may hold clinical text. */
-interface AuditDetails {
+interface AuditDetails extends CaseDetails {
   profileDecided: Omit<PastDecision, 'at'>;
   reportsResolved: Omit<ResolvedReports, 'at'>;
   documentRead: {documentId: string; chunk: number};
@@ -20,8 +41,7 @@ interface AuditDetails {
   verifierRemoved: null;
   supportGranted: null;
   supportRemoved: null;
-  caseRead: {caseId: string};
-  caseClosed: {caseId: string};
+  lookedUp: {by: Search['by'] | 'session'; bookingId: string | null};
   dataExported: {notesUpTo: number};
   accountClosed: null;
   closedOnRequest: null;

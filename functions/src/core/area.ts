@@ -16,6 +16,7 @@ export interface Job {
 export const TRIGGER_PATHS = {
   onBookingWrite: 'bookings',
   onPaymentWrite: 'payments',
+  onPayoutWrite: 'payouts',
   onPlanWrite: 'carePlans',
   onCaseWrite: 'supportCases',
   onAuditEntry: 'auditLog',

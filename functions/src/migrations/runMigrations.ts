@@ -1,6 +1,7 @@
 import {finishedMigrations} from '../collections';
 import type {Job} from '../core/area';
 import {tryAll} from '../core/failures';
+import {openMoneyCases} from '../desk/moneyCases';
 import {renewDirectory} from '../directory/refresh';
 import {attributeCancellations} from './attributeCancellations';
 import {closeThreads} from './closeThreads';
@@ -17,6 +18,7 @@ const MIGRATIONS = {
   refreshThreads,
   // Version 1's rows have no price, country or approaches.
   renewRows: renewDirectory.run,
+  openMoneyCases,
 };
 
 export const runMigrations: Job = {

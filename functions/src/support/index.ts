@@ -1,6 +1,5 @@
 import type {Area} from '../core/area';
 import {askTeam, askTeamAsVisitor, reportProblem} from './askForHelp';
-import {closeCaseCommand, listCases, readCase} from './commands';
 import {
   answerCase,
   answerCaseAsVisitor,
@@ -25,5 +24,4 @@ export const support: Area = {
     readOwnCaseAsVisitor,
     answerCaseAsVisitor,
   ],
-  commands: [listCases, readCase, closeCaseCommand],
 };

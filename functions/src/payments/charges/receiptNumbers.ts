@@ -1,18 +1,19 @@
 import type {Firestore, WriteBatch} from 'firebase-admin/firestore';
 import {isTestMoney, type Payment} from '../../../../domain/payments/payment';
+import {
+  receiptNumberOf,
+  receiptSeriesOf,
+} from '../../../../domain/payments/receiptNumber';
 import {receiptSeries} from '../../collections';
 import {createOrUpdate} from '../../core/conflicts';
 
 export type PaidPayment = Payment & {paidAt: number};
 
-const TEST = 'TEST-';
-
-/** One a year, and another for test money. */
 const seriesOf = (payment: PaidPayment) =>
-  `${isTestMoney(payment) ? TEST : ''}${new Date(payment.paidAt).getUTCFullYear()}`;
-
-export const receiptNumberOf = (series: string, place: number): string =>
-  `${series.startsWith(TEST) ? '' : 'AM-'}${series}-${String(place).padStart(6, '0')}`;
+  receiptSeriesOf(
+    new Date(payment.paidAt).getUTCFullYear(),
+    isTestMoney(payment),
+  );
 
 /**
  * The next numbers, by payment id. They are used up in the batch that gives

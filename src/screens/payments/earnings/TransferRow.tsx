@@ -12,7 +12,11 @@ const TONES: Record<Payout['status'], Tone> = {
   bounced: 'danger',
 };
 
-export function TransferRow({payout}: {payout: Payout}) {
+export function TransferRow({
+  payout,
+}: {
+  payout: Omit<Payout, 'encryptedAccount'>;
+}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {id, amountMinor, currency, createdAt, status} = payout;

@@ -1,0 +1,84 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {v4 as uuid} from 'uuid';
+import {
+  REPLY_PURPOSES,
+  replyToCaseCall,
+  type ReplyPurpose,
+} from '../../../domain/desk/calls';
+import {isPerson, type CaseSide} from '../../../domain/desk/caseFile';
+import type {CaseParty} from '../../../domain/support/supportCase';
+import {Banner} from '../../components/Banner';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
+import {Field} from '../../components/Field';
+import {Segments} from '../../components/Segments';
+import {TextField} from '../../components/TextField';
+import {useReplyToCaseMutation} from '../../store/desk';
+import {showSuccess} from '../../utils/toast';
+import {useCaseDraft} from './useCaseDraft';
+import {useCaseWords} from './useCaseWords';
+
+interface ReplySheetProps {
+  caseId: string;
+  party: CaseParty;
+  side: CaseSide;
+  onClose(): void;
+}
+
+export function ReplySheet({caseId, party, side, onClose}: ReplySheetProps) {
+  const {t} = useTranslation();
+  const name = useCaseWords().nameOf(side.who);
+  const [reply, {isLoading, error}] = useReplyToCaseMutation();
+  const [tried, setTried] = useState(false);
+  const [messageId] = useState(() => uuid());
+  const purpose: ReplyPurpose = side.isTold ? 'answer' : 'ask';
+  // The id is kept with the text, so that sending it again after a lost answer makes no second message.
+  const {draft, change, discard} = useCaseDraft<{
+    messageId: string;
+    purpose: ReplyPurpose;
+    text: string;
+  }>(caseId, party, {messageId, purpose, text: ''});
+  const message = replyToCaseCall.input.safeParse({caseId, party, ...draft});
+
+  async function send() {
+    setTried(true);
+    if (message.success && !(await reply(message.data)).error) {
+      showSuccess(t('desk.reply.sent'));
+      discard();
+      onClose();
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      title={t('desk.reply.title', {name})}
+      failure={error}
+      confirm={{label: t('desk.reply.send'), busy: isLoading, onPress: send}}
+      onClose={onClose}>
+      {isPerson(side.who) && side.who.standing === 'closed' && (
+        <Banner tone="warning" text={t('desk.reply.closedAccount')} />
+      )}
+      <Field label={t('desk.reply.purpose')}>
+        <Segments
+          label={t('desk.reply.purpose')}
+          options={REPLY_PURPOSES.map(value => ({
+            value,
+            label: t(`desk.reply.purposes.${value}`),
+          }))}
+          value={draft.purpose}
+          onChange={chosen => change({purpose: chosen})}
+        />
+      </Field>
+      <TextField
+        multiline
+        label={t('desk.reply.text')}
+        hint={t('desk.reply.hint')}
+        readOnly={isLoading}
+        defaultValue={draft.text}
+        onChangeText={text => change({text})}
+        error={tried ? message.error?.issues[0]?.message : undefined}
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,47 @@
+import Gavel from 'lucide-react-native/icons/gavel';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {CaseFile} from '../../../domain/desk/caseFile';
+import {Button} from '../../components/Button';
+import {Loaded} from '../../components/Loaded';
+import {useCaseFileQuery} from '../../store/desk';
+import {CaseDetails} from './CaseDetails';
+import {DecisionSheet} from './DecisionSheet';
+import {StaleBanner} from './StaleBanner';
+import {useWhileInFront} from './useWhileInFront';
+
+/** A case and its main action, for a screen of its own or for the pane beside the queue. */
+export function useCaseView(caseId: string) {
+  const {t} = useTranslation();
+  const query = useCaseFileQuery({caseId}, useWhileInFront());
+  // The sheet keeps the case as it was on opening, so that nothing changes under a decision.
+  const [deciding, setDeciding] = useState<CaseFile>();
+  const file = query.error ? query.currentData : query.data;
+  const refresh = () => (query.isUninitialized ? undefined : query.refetch());
+
+  return {
+    refresh,
+    content: (
+      <>
+        <StaleBanner query={query} />
+        <Loaded query={query} skeletonRows={4}>
+          {shown => <CaseDetails file={shown} onRefresh={refresh} />}
+        </Loaded>
+        {deciding && (
+          <DecisionSheet
+            file={deciding}
+            onClose={() => setDeciding(undefined)}
+          />
+        )}
+      </>
+    ),
+    footer: file?.status === 'open' && (
+      <Button
+        icon={Gavel}
+        label={t('decision.action')}
+        busy={query.isFetching}
+        onPress={() => setDeciding(file)}
+      />
+    ),
+  };
+}
