@@ -27,3 +27,13 @@ export const sampleEnding = (startAt: number, minutes?: Record<Side, number>) =>
     {startAt, attendance: NO_ATTENDANCE},
     sampleVisits(startAt, minutes),
   );
+
+/** Both tried for six minutes, and never connected. */
+export const failedEnding = (startAt: number) =>
+  outcomeAtEnd(
+    {startAt, attendance: NO_ATTENDANCE},
+    sampleVisits(startAt, {patient: 6, therapist: 6}).map(visit => ({
+      ...visit,
+      connectedMs: 0,
+    })),
+  );

@@ -19,7 +19,7 @@ import {gatherBatch} from '../../functions/src/payments/earnings/gatherPayouts';
 import {markPayouts} from '../../functions/src/payments/earnings/markPayouts';
 import {savePayoutDetails} from '../../functions/src/payments/earnings/payoutDetails';
 import {readAvailability} from '../../functions/src/scheduling/slots/availability';
-import {sampleEnding} from './attendance';
+import {failedEnding, sampleEnding} from './attendance';
 import {THERAPIST} from './caseload';
 import {asOf} from './clock';
 
@@ -36,12 +36,14 @@ export interface EndedSession {
 
 type Draft = ReturnType<typeof draftBooking>;
 
-/** Of every 29 sessions, one is missed, one is cancelled too late, and one is called off by each side. */
+/** Of every 29 sessions, one is missed, one fails to connect, one is cancelled too late, and one is called off by each side. */
 function endingOf(booking: Booking, turn: number) {
   const at = booking.startAt;
   switch (turn % 29) {
     case 5:
       return sampleEnding(at, {patient: 0, therapist: 15});
+    case 8:
+      return failedEnding(at);
     case 11:
       return cancellationBy('patient', booking, at - 3 * HOUR);
     case 18:
