@@ -31,7 +31,7 @@ const ORDER = {
   'src/components': '. links chat',
   'src/i18n': 'text .',
   'src/i18n/text': `account booking desk directory health home patients payments privacy
-    safety scheduling verification .`,
+    safety scheduling tasks verification .`,
   'src/services': `device core sync files sealing messages scheduling directory payments
     booking plans call patients record safety scales tasks intake notices verification
     support privacy account`,

@@ -15,7 +15,7 @@ export interface EditorDraft<Fields = object> {
 }
 
 /** Fields that an editor starts with, or that one tap sets. Alone they are no writing. */
-const CONTEXT = ['date', 'mood', 'bookingId', 'template', 'country'];
+const CONTEXT = ['date', 'mood', 'bookingId', 'template', 'country', 'kind'];
 
 function isEmpty(value: unknown): boolean {
   if (typeof value === 'string') {

@@ -1,10 +1,16 @@
 import type {Language} from '../core/language';
-import {isBlank, lengthOf, tidyLine} from '../core/text';
-import {exerciseOf} from './exercises';
-import {TASK_LIMITS, type LibraryItem} from './library';
-import {latestEndFrom} from './rounds';
-import {PACKED_BYTES, type Exercise, type Repeat, type Task} from './task';
 import {packsInto} from '../core/packing';
+import {lengthOf} from '../core/text';
+import {exerciseOf} from './exercises';
+import {TASK_LIMITS, readLibraryItem, type ItemProblem} from './library';
+import {latestEndFrom} from './rounds';
+import {
+  PACKED_BYTES,
+  hasOwnForm,
+  type Exercise,
+  type Repeat,
+  type Task,
+} from './task';
 
 /** A task as its therapist is filling it in. */
 export interface Assignment {
@@ -18,21 +24,29 @@ export interface Assignment {
   times: number;
   /** Absent while it is the usual one. */
   endsOn?: string;
-  /** Also saves a new instruction or file in the library. */
+  /** Whether to save it in the library too. Only a new instruction or file has it. */
   keeps?: boolean;
 }
 
-export type AssignmentProblem = 'title' | 'text' | 'file' | 'endsOn' | 'size';
+export type AssignmentProblem = ItemProblem | 'endsOn';
+
+const ONCE = {repeat: 'once', times: 1} as const;
+
+export const blankAssignment = (kind: 'instruction' | 'file'): Assignment => ({
+  ...ONCE,
+  kind,
+  fields: {title: '', text: ''},
+  keeps: false,
+});
 
 export function assignmentOf(
   {kind, wordings, file}: Exercise,
   note = '',
 ): Assignment {
   const {title, text = ''} = wordings[0].form;
-  const usual = {kind, repeat: 'once', times: 1} as const;
-  return kind === 'instruction' || kind === 'file'
-    ? {...usual, file, fields: {title, text}}
-    : {...usual, wordings, fields: {title: '', text: note}};
+  return hasOwnForm(kind)
+    ? {...ONCE, kind, wordings, fields: {title: '', text: note}}
+    : {...ONCE, kind, file, fields: {title, text}};
 }
 
 export function assignmentFrom(task: Task): Assignment {
@@ -41,13 +55,13 @@ export function assignmentFrom(task: Task): Assignment {
 }
 
 /** An instruction or a file, as the library keeps it. */
-export const writtenIn = ({fields, file}: Assignment): LibraryItem => ({
-  kind: file ? 'file' : 'instruction',
-  title: tidyLine(fields.title),
-  text: fields.text.trim(),
-  questions: [],
-  ...(file && {file}),
-});
+export const writtenIn = ({kind, fields, file}: Assignment) =>
+  readLibraryItem({
+    ...fields,
+    kind: kind === 'file' ? kind : 'instruction',
+    questions: [],
+    file,
+  });
 
 /** A scale is answered once in a round, and a daily task once a day. */
 export const asksHowOften = ({kind, repeat}: Assignment): boolean =>
@@ -82,7 +96,7 @@ export function taskOf(
   return fitted({
     ...(wordings
       ? {kind, wordings, note: fields.text.trim()}
-      : exerciseOf(writtenIn(assignment), language)),
+      : exerciseOf(writtenIn(assignment).item, language)),
     taskId,
     schedule: {
       repeat,
@@ -98,16 +112,11 @@ export function problemWith(
   assignment: Assignment,
   occasion: Occasion,
 ): AssignmentProblem | undefined {
-  const {kind, wordings, fields, file} = assignment;
+  const {wordings, fields} = assignment;
   const {today, endsOn} = occasion;
-  if (kind === 'file' && !file) {
-    return 'file';
-  }
-  if (
-    !wordings &&
-    (isBlank(fields.title) || lengthOf(fields.title) > TASK_LIMITS.title)
-  ) {
-    return 'title';
+  const problem = !wordings && writtenIn(assignment).problem;
+  if (problem) {
+    return problem;
   }
   if (lengthOf(fields.text) > TASK_LIMITS.text) {
     return 'text';

@@ -1,5 +1,5 @@
 import {LANGUAGES, type Language} from '../core/language';
-import type {Form} from '../forms/form';
+import {typeOf, type Form} from '../forms/form';
 import type {LibraryItem} from './library';
 import type {Exercise} from './task';
 import {en} from './text/en';
@@ -53,4 +53,14 @@ export function exerciseOf(
           questions: [{id: 'comment', text: comment}],
         })),
       };
+}
+
+/** A rough guess: half a minute for an answer in words, and five seconds for any other. */
+export function minutesFor({questions}: Form): number {
+  const seconds = questions.reduce(
+    (sum, question) =>
+      sum + (['text', 'line'].includes(typeOf(question)) ? 30 : 5),
+    0,
+  );
+  return Math.max(1, Math.round(seconds / 60));
 }

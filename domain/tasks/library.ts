@@ -1,6 +1,10 @@
 import {z} from 'zod';
+import {packsInto} from '../core/packing';
+import {isBlank, lengthOf, tidyLine} from '../core/text';
 import {sealedFileSchema} from '../files/file';
 import {questionSchema} from '../forms/form';
+import {readQuestions} from '../forms/ownQuestions';
+import {PACKED_BYTES} from './task';
 
 export const LIBRARY_KINDS = ['instruction', 'file', 'worksheet'] as const;
 
@@ -18,3 +22,49 @@ export const libraryItemSchema = z.object({
 });
 
 export type LibraryItem = z.infer<typeof libraryItemSchema>;
+
+/** In packed bytes, left in a task for its dates and a short note. */
+const ROOM_TO_ASSIGN = 400;
+
+export type ItemProblem =
+  'file' | 'title' | 'text' | 'noQuestions' | 'questions' | 'size';
+
+function problemWith(item: LibraryItem): ItemProblem | undefined {
+  const {kind, title, text, questions, file} = item;
+  if (kind === 'file' && !file) {
+    return 'file';
+  }
+  if (isBlank(title) || lengthOf(title) > TASK_LIMITS.title) {
+    return 'title';
+  }
+  if (lengthOf(text) > TASK_LIMITS.text) {
+    return 'text';
+  }
+  if (kind === 'worksheet' && questions.length === 0) {
+    return 'noQuestions';
+  }
+  if (!readQuestions(questions).isValid) {
+    return 'questions';
+  }
+  return packsInto(item, PACKED_BYTES.task - ROOM_TO_ASSIGN)
+    ? undefined
+    : 'size';
+}
+
+/** Turns what a therapist typed into what is kept, without whatever belongs to another kind. */
+export function readLibraryItem({
+  kind,
+  title,
+  text,
+  questions,
+  file,
+}: LibraryItem) {
+  const item: LibraryItem = {
+    kind,
+    title: tidyLine(title),
+    text: text.trim(),
+    questions: kind === 'worksheet' ? readQuestions(questions).questions : [],
+    ...(kind === 'file' && file && {file}),
+  };
+  return {item, problem: problemWith(item)};
+}

@@ -71,6 +71,10 @@ export function progressOf(task: Task, answers: Answered[], today: string) {
 
 export type TaskProgress = ReturnType<typeof progressOf>;
 
+/** It was too long ago to be listed, whatever was answered. */
+export const isOver = ({schedule}: Task, today: string): boolean =>
+  today > addDays(schedule.endsOn, DAYS_OF_GRACE + 1);
+
 /** Whether a patient's Home lists it. A finished one stays for a while, ticked, and a missed week leaves no trace. */
 export function isThisWeek(
   {schedule: {repeat, endsOn}}: Task,

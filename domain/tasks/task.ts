@@ -13,6 +13,10 @@ export const TASK_KINDS = [
 
 export type TaskKind = (typeof TASK_KINDS)[number];
 
+/** The other two are a title and a text, and ask only how it went. */
+export const hasOwnForm = (kind: TaskKind): boolean =>
+  kind === 'worksheet' || kind === 'scale';
+
 export const REPEATS = [
   'once',
   'daily',
@@ -26,11 +30,13 @@ export type Repeat = (typeof REPEATS)[number];
 /** The one size of each envelope, in packed bytes. An answer holds its form, and a filed copy its answer. */
 export const PACKED_BYTES = {task: 4000, answer: 7000, filed: 8500};
 
+export const MOST_TIMES = 7;
+
 /** In calendar dates, so that no zone and no clock change can move a week. */
 const scheduleSchema = z.object({
   repeat: z.enum(REPEATS),
   /** How many answers a round asks for. A daily task asks for one a day. */
-  times: z.int().min(1).max(7),
+  times: z.int().min(1).max(MOST_TIMES),
   startsOn: dateSchema,
   /** The last day, which for a task done once is when it is due. */
   endsOn: dateSchema,

@@ -3,8 +3,9 @@ import {keyIdOf} from '../../domain/sealing/keys';
 import {usePeerKeysQuery} from '../store/sealing';
 
 /** Tells whether the other person has started a new key since an item was sealed for them. */
-export function useIsOutdated(peerId: string) {
-  const [newest] = usePeerKeysQuery(peerId).currentData?.keys.slice(-1) ?? [];
+export function useIsOutdated(peerId: string, options?: {skip: boolean}) {
+  const [newest] =
+    usePeerKeysQuery(peerId, options).currentData?.keys.slice(-1) ?? [];
 
   return (item?: Item): boolean =>
     Boolean(newest && item?.keyId && !item.keyId.includes(keyIdOf(newest)));

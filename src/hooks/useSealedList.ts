@@ -15,10 +15,14 @@ export function useSameList<List extends SealedList>(list: List): List {
   return useMemo(() => JSON.parse(json), [json]);
 }
 
+/** `copy` does not listen, and leaves the list to the sync. With `nothing` it stays unopened. */
+export type Reading = 'live' | 'copy' | 'nothing';
+
 /** A sealed list from the phone's copy, newest first and a page at a time, with what is queued on top. */
 export function useSealedList<List extends SealedList>(
   wanted: List,
   pageSize = 30,
+  reading: Reading = 'live',
 ) {
   const services = useServices();
   const vault = useVault();
@@ -26,10 +30,13 @@ export function useSealedList<List extends SealedList>(
   const list = useSameList(wanted);
   const lastAdded = useRef(0);
   const view = useMemo(
-    () => openListView(services, vault, list, pageSize),
-    [services, vault, list, pageSize],
+    () => openListView(services, vault, list, pageSize, reading === 'live'),
+    [services, vault, list, pageSize, reading],
   );
-  useEffect(() => view.start(), [view]);
+  useEffect(
+    () => (reading === 'nothing' ? undefined : view.start()),
+    [view, reading],
+  );
 
   const {items: sent, completeFrom, awaitsMore, queryOf} = useView(view);
   const changes = useObservable(queue.changes);
@@ -70,4 +77,21 @@ export function useSealedList<List extends SealedList>(
       return queue.add({id, list, content, at: lastAdded.current});
     },
   };
+}
+
+/** Has a list go on by itself until it holds all from a time on, and tells whether it does. */
+export function useBackTo(
+  {
+    completeFrom,
+    more: {onMore},
+  }: {completeFrom: number; more: {onMore?(): void}},
+  time: number,
+): boolean {
+  useEffect(() => {
+    if (completeFrom > time) {
+      onMore?.();
+    }
+  }, [completeFrom, time, onMore]);
+
+  return completeFrom <= time;
 }

@@ -22,6 +22,9 @@ import {EmergencyDetailsScreen} from '../screens/safety/sharing/EmergencyDetails
 import {SharingScreen} from '../screens/safety/sharing/SharingScreen';
 import {TherapistProfileScreen} from '../screens/directory/therapist/TherapistProfileScreen';
 import {ConsentsScreen} from '../screens/settings/ConsentsScreen';
+import {TaskScreen} from '../screens/tasks/patient/TaskScreen';
+import {TaskAnswerScreen} from '../screens/tasks/patient/TaskAnswerScreen';
+import {TasksScreen} from '../screens/tasks/patient/TasksScreen';
 import {Stack, Tabs, tabOptions, useTabBarOptions} from './navigators';
 import {therapyScreens} from './sharedScreens';
 import {StackNavigator} from './StackNavigator';
@@ -83,6 +86,9 @@ export function PatientNavigator() {
       <Stack.Screen name="Intake" component={IntakeScreen} />
       <Stack.Screen name="InformedConsent" component={InformedConsentScreen} />
       <Stack.Screen name="FirstSession" component={FirstSessionScreen} />
+      <Stack.Screen name="Tasks" component={TasksScreen} />
+      <Stack.Screen name="Task" component={TaskScreen} />
+      <Stack.Screen name="TaskAnswer" component={TaskAnswerScreen} />
       {therapyScreens}
     </StackNavigator>
   );

@@ -28,6 +28,9 @@ import {ProfileEditorScreen} from '../screens/verification/therapist/ProfileEdit
 import {ProfilePreviewScreen} from '../screens/verification/therapist/ProfilePreviewScreen';
 import {SentProfileScreen} from '../screens/verification/therapist/SentProfileScreen';
 import {useSignatureQuery} from '../store/record';
+import {AssignTaskScreen} from '../screens/tasks/therapist/AssignTaskScreen';
+import {LibraryItemScreen} from '../screens/tasks/therapist/LibraryItemScreen';
+import {TaskLibraryScreen} from '../screens/tasks/therapist/TaskLibraryScreen';
 import {Stack, Tabs, tabOptions, useTabBarOptions} from './navigators';
 import {therapyScreens} from './sharedScreens';
 import {StackNavigator} from './StackNavigator';
@@ -98,6 +101,9 @@ export function TherapistNavigator() {
       <Stack.Screen name="NoteTemplate" component={NoteTemplateScreen} />
       <Stack.Screen name="IntakeOffer" component={IntakeOfferScreen} />
       <Stack.Screen name="TakeIntake" component={TakeIntakeScreen} />
+      <Stack.Screen name="AssignTask" component={AssignTaskScreen} />
+      <Stack.Screen name="TaskLibrary" component={TaskLibraryScreen} />
+      <Stack.Screen name="LibraryItem" component={LibraryItemScreen} />
       {therapyScreens}
     </StackNavigator>
   );

@@ -78,7 +78,10 @@ export type Routes = {
   ClosedAccount: undefined;
 
   Availability: undefined;
-  PatientDetail: {patientId: string; tab?: 'summary' | 'record' | 'sessions'};
+  PatientDetail: {
+    patientId: string;
+    tab?: 'summary' | 'record' | 'tasks' | 'sessions';
+  };
   PatientDocuments: {patientId: string};
   RecordEntry: {patientId: string; entryId: string};
   UnsignedSessions: undefined;

@@ -1,5 +1,5 @@
 export const es = {
-  tabs: {note: 'Nota', record: 'Historia', chat: 'Chat'},
+  tabs: {note: 'Nota', record: 'Historia', tasks: 'Tareas', chat: 'Chat'},
   close: 'Ver solo el video',
   backToRecord: 'Volver a la historia',
   imHere: 'Avisar que ya estoy aquí',
@@ -12,7 +12,7 @@ export const es = {
 };
 
 export const en: typeof es = {
-  tabs: {note: 'Note', record: 'Record', chat: 'Chat'},
+  tabs: {note: 'Note', record: 'Record', tasks: 'Tasks', chat: 'Chat'},
   close: 'Show only the video',
   backToRecord: 'Back to the record',
   imHere: 'Tell them I’m here',
@@ -25,7 +25,7 @@ export const en: typeof es = {
 };
 
 export const pt: typeof es = {
-  tabs: {note: 'Nota', record: 'Prontuário', chat: 'Chat'},
+  tabs: {note: 'Nota', record: 'Prontuário', tasks: 'Tarefas', chat: 'Chat'},
   close: 'Ver só o vídeo',
   backToRecord: 'Voltar ao prontuário',
   imHere: 'Avisar que já cheguei',

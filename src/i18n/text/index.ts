@@ -1,6 +1,7 @@
 export * as account from './account/account';
 export * as agenda from './home/agenda';
 export * as approaches from './directory/approaches';
+export * as assigning from './tasks/assigning';
 export * as assistant from './assistant';
 export * as attendance from './booking/attendance';
 export * as autoPay from './payments/autoPay';
@@ -68,6 +69,8 @@ export * as signIn from './account/signIn';
 export * as signOut from './account/signOut';
 export * as support from './support';
 export * as sync from './sync';
+export * as taskLibrary from './tasks/taskLibrary';
+export * as tasks from './tasks/tasks';
 export * as timeOff from './scheduling/timeOff';
 export * as troubles from './health/troubles';
 export * as visitor from './directory/visitor';

@@ -4,12 +4,14 @@ import Search from 'lucide-react-native/icons/search';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../domain/booking/booking';
+import {isOpen} from '../../../domain/messages/thread';
 import {isFinal, type Entry} from '../../../domain/record/entry';
 import type {TimelineRow} from '../../../domain/record/timeline';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {ListScreen} from '../../components/ListScreen';
 import {Loaded} from '../../components/Loaded';
+import {Section} from '../../components/Section';
 import {Segments} from '../../components/Segments';
 import {useNow} from '../../hooks/useNow';
 import {useRecord} from '../../hooks/useRecord';
@@ -19,12 +21,13 @@ import {RecordNotices} from '../record/RecordNotices';
 import {RecordSearch} from '../record/RecordSearch';
 import {EntryCard} from '../record/entries/EntryCard';
 import {useTimeline} from '../record/entries/useTimeline';
+import {AssignedTasks} from '../tasks/therapist/AssignedTasks';
 import {PatientBanners} from './PatientBanners';
 import {PatientHeader} from './PatientHeader';
 import {PatientSummary} from './PatientSummary';
 import {useSessionsTab} from './useSessionsTab';
 
-const TABS = ['summary', 'record', 'sessions'] as const;
+const TABS = ['summary', 'record', 'tasks', 'sessions'] as const;
 
 export function PatientDetailScreen({
   navigation,
@@ -37,7 +40,11 @@ export function PatientDetailScreen({
   const patient = query.data;
   const [typed, setTyped] = useState('');
   const [searches, setSearches] = useState({begun: 0, takesFocus: false});
-  const {rows, search} = useTimeline(useRecord(patientId).entries, typed);
+  const {rows, search} = useTimeline(
+    useRecord(patientId).entries,
+    tab === 'record' ? typed : '',
+  );
+  const answers = rows.filter(({entry}) => entry.content.kind === 'answer');
   const sessions = useSessionsTab(patientId, now, tab !== 'sessions');
 
   const open = useCallback(
@@ -47,6 +54,10 @@ export function PatientDetailScreen({
         : navigation.navigate('NoteEditor', {patientId, noteId: id}),
     [navigation, patientId],
   );
+
+  const assign = (taskId?: string) =>
+    patient &&
+    navigation.navigate('AssignTask', {threadId: patient.id, taskId});
 
   function show(next: typeof tab, {toSearch = false} = {}) {
     navigation.setParams({tab: next});
@@ -79,13 +90,21 @@ export function PatientDetailScreen({
       }
       hero={patient && <PatientHeader patient={patient} now={now} />}
       footer={
-        <Button
-          icon={Plus}
-          label={t('patients.detail.writeNote')}
-          onPress={() => navigation.navigate('NoteEditor', {patientId})}
-        />
+        tab === 'tasks' && patient && isOpen(patient) ? (
+          <Button icon={Plus} label={t('assigning.assign')} onPress={assign} />
+        ) : (
+          <Button
+            icon={Plus}
+            label={t('patients.detail.writeNote')}
+            onPress={() => navigation.navigate('NoteEditor', {patientId})}
+          />
+        )
       }
-      items={{summary: [], record: rows, sessions: sessions.items}[tab]}
+      items={
+        {summary: [], record: rows, tasks: answers, sessions: sessions.items}[
+          tab
+        ]
+      }
       renderRow={row =>
         'entry' in row ? (
           <EntryCard
@@ -117,6 +136,12 @@ export function PatientDetailScreen({
       )}
       {tab === 'summary' && patient && (
         <PatientSummary patient={patient} now={now} onOpen={open} />
+      )}
+      {tab === 'tasks' && patient && (
+        <>
+          <AssignedTasks thread={patient} onChange={assign} />
+          {answers.length > 0 && <Section title={t('assigning.answers')} />}
+        </>
       )}
       {tab === 'record' && (
         <RecordSearch

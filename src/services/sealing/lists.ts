@@ -38,9 +38,11 @@ export function openListView(
   {keyring, feedOf}: Vault,
   list: SealedList,
   pageSize: number,
+  listens = true,
 ) {
   let peerKeys: string[] | undefined;
   const view = openView(feedOf(list), {
+    listens,
     list: listNameOf(list),
     pageSize,
     async open(stored) {

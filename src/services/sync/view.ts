@@ -18,6 +18,8 @@ export interface ViewState<Shown> {
 interface ViewOptions<Item, Shown> {
   list: string;
   pageSize: number;
+  /** False for a list that something else keeps current. */
+  listens?: boolean;
   /** Undefined when it cannot be done yet. `reopen` then tries again. */
   open(items: Item[]): Promise<Shown[] | undefined>;
 }
@@ -28,7 +30,7 @@ const timeAfter = (end: Position | null | undefined) =>
 /** The start of one list, as the copy has it. A change or a further page opens only what is new. */
 export function openView<Item extends Position, Shown extends Position>(
   {copy, status, online, ...feed}: Feed<Item>,
-  {list, pageSize, open}: ViewOptions<Item, Shown>,
+  {list, pageSize, open, listens = true}: ViewOptions<Item, Shown>,
 ) {
   const state = observable<ViewState<Shown>>({
     completeFrom: Infinity,
@@ -152,7 +154,7 @@ export function openView<Item extends Position, Shown extends Position>(
         copy.watch(takeChanges),
         status.watch(refresh),
         online.watch(fetchOlder),
-        feed.subscribe(),
+        ...(listens ? [feed.subscribe()] : []),
       ];
       reopen();
       return () => {

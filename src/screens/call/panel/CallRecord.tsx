@@ -1,12 +1,10 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList} from 'react-native';
 import type {Entry} from '../../../../domain/record/entry';
-import {Button} from '../../../components/Button';
 import {Column} from '../../../components/Layout';
 import {SCREENS_MOUNTED} from '../../../components/ListScreen';
-import {ScrollArea, useScrolling} from '../../../components/ScrollArea';
+import {useScrolling} from '../../../components/ScrollArea';
 import {useNow} from '../../../hooks/useNow';
 import {useRecord} from '../../../hooks/useRecord';
 import {usePatient} from '../../../hooks/useThreads';
@@ -17,6 +15,7 @@ import {RecordSummary} from '../../record/RecordSummary';
 import {EntryCard} from '../../record/entries/EntryCard';
 import {EntryView} from '../../record/entries/EntryView';
 import {useTimeline} from '../../record/entries/useTimeline';
+import {PanelPage, pageStyles} from './PanelPage';
 
 /** The summary and then the timeline, in one list. An entry opens in its place, so the video stays. */
 export function CallRecord({patientId}: {patientId: string}) {
@@ -33,16 +32,13 @@ export function CallRecord({patientId}: {patientId: string}) {
 
   if (opened) {
     return (
-      <ScrollArea contentContainerStyle={styles.content}>
-        <Button
-          variant="text"
-          icon={ChevronLeft}
-          label={t('inCall.backToRecord')}
-          onPress={() => setOpenId(undefined)}
-          style={styles.back}
-        />
+      <PanelPage
+        back={{
+          label: t('inCall.backToRecord'),
+          onPress: () => setOpenId(undefined),
+        }}>
         <EntryView patientId={patientId} row={opened} />
-      </ScrollArea>
+      </PanelPage>
     );
   }
   return (
@@ -59,7 +55,7 @@ export function CallRecord({patientId}: {patientId: string}) {
       )}
       windowSize={SCREENS_MOUNTED}
       removeClippedSubviews={false}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={pageStyles.content}
       ListHeaderComponent={
         <Column gap={12}>
           {entries.length > 0 && (
@@ -82,8 +78,3 @@ export function CallRecord({patientId}: {patientId: string}) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: 12, padding: 16},
-  back: {alignSelf: 'flex-start', marginVertical: -10, paddingHorizontal: 0},
-});

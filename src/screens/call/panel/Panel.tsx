@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -11,16 +12,22 @@ import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Layout';
 import {ScrollArea} from '../../../components/ScrollArea';
 import {useStyles, type Theme} from '../../../context/ThemeContext';
-import {useUnreadThreads} from '../../../hooks/useThreads';
+import {useThread, useUnreadThreads} from '../../../hooks/useThreads';
 import {useSide} from '../../../hooks/useUser';
 import {SessionNote} from '../../record/notes/SessionNote';
 import {CallChat} from './CallChat';
 import {CallRecord} from './CallRecord';
+import {CallTasks} from './CallTasks';
 import {PanelTab} from './PanelTab';
 
-const ICONS = {note: NotebookPen, record: FolderOpen, chat: MessageCircle};
+const ICONS = {
+  note: NotebookPen,
+  record: FolderOpen,
+  tasks: ClipboardList,
+  chat: MessageCircle,
+};
 const TABS = {
-  therapist: ['note', 'record', 'chat'],
+  therapist: ['note', 'record', 'tasks', 'chat'],
   patient: ['chat'],
 } as const;
 
@@ -46,6 +53,7 @@ export const Panel = memo(function OverVideo({
   const side = useSide();
   const {id: bookingId, patientId} = booking;
   const threadId = threadIdOf(booking);
+  const thread = useThread(threadId).data;
   const hasUnread = useUnreadThreads().some(({id}) => id === threadId);
 
   return (
@@ -76,6 +84,7 @@ export const Panel = memo(function OverVideo({
         </ScrollArea>
       )}
       {open === 'record' && <CallRecord patientId={patientId} />}
+      {open === 'tasks' && thread && <CallTasks thread={thread} />}
       {open === 'chat' && <CallChat threadId={threadId} />}
     </View>
   );

@@ -25,6 +25,7 @@ import {MomentForYou} from '../../calm/MomentForYou';
 import {PaymentsLink} from '../../payments/PaymentsLink';
 import {MoodPrompt} from '../../journal/MoodPrompt';
 import {UnreadableChanges} from '../../sealing/items/UnreadableChanges';
+import {TasksLinks} from '../../tasks/patient/TasksLinks';
 import {SafetyLinks} from './SafetyLinks';
 import {BookAgain} from '../../booking/BookAgain';
 import {ProposalCard} from '../../booking/session/ProposalCard';
@@ -125,6 +126,7 @@ export function HomeScreen() {
           <RowGroup>{calledOff.map(rowOf)}</RowGroup>
         </Section>
       )}
+      <TasksLinks />
       <SafetyLinks />
       {(hasBooked || isInCare) && (
         <Section title={t('home.more')}>

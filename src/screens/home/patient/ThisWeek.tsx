@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {asksForIntake} from '../../../../domain/intake/submission';
 import type {Thread} from '../../../../domain/messages/thread';
@@ -5,12 +6,17 @@ import {RowGroup} from '../../../components/RowGroup';
 import {Section} from '../../../components/Section';
 import {useThreads} from '../../../hooks/useThreads';
 import {useIntakeRows} from '../../intake/patient/useIntakeRows';
+import {useHomeRows} from '../../tasks/patient/useHomeRows';
 
-function AskedBy({thread, named}: {thread: Thread; named: boolean}) {
+interface AskedProps {
+  thread: Thread;
+  named: boolean;
+}
+
+function Asked({thread, named, rows}: AskedProps & {rows: ReactNode[]}) {
   const {t} = useTranslation();
-  const {rows, due} = useIntakeRows(thread);
 
-  return due ? (
+  return rows.length > 0 ? (
     <Section
       title={t('intake.thisWeek')}
       aside={
@@ -21,13 +27,31 @@ function AskedBy({thread, named}: {thread: Thread; named: boolean}) {
   ) : null;
 }
 
-/** What each of a patient's present therapists asks of them. */
+const AskedWithIntake: typeof Asked = ({rows, ...asked}) => {
+  const intake = useIntakeRows(asked.thread);
+
+  return (
+    <Asked {...asked} rows={intake.due ? [...intake.rows, ...rows] : rows} />
+  );
+};
+
+function AskedBy({now, ...asked}: AskedProps & {now: number}) {
+  const rows = useHomeRows(asked.thread);
+  const Rows = asksForIntake(asked.thread, now) ? AskedWithIntake : Asked;
+
+  return <Rows {...asked} rows={rows} />;
+}
+
+/** What each of a patient's therapists asks of them: the intake, the consent and this week's tasks. */
 export function ThisWeek({now}: {now: number}) {
   const {threads} = useThreads();
 
-  return threads
-    .filter(thread => asksForIntake(thread, now))
-    .map(thread => (
-      <AskedBy key={thread.id} thread={thread} named={threads.length > 1} />
-    ));
+  return threads.map(thread => (
+    <AskedBy
+      key={thread.id}
+      thread={thread}
+      named={threads.length > 1}
+      now={now}
+    />
+  ));
 }

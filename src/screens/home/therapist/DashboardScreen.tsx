@@ -18,6 +18,7 @@ import {useAppDispatch} from '../../../store/hooks';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
 import {IntakeOfferRow} from '../../intake/therapist/IntakeOfferRow';
+import {TaskLibraryRow} from '../../tasks/therapist/TaskLibraryRow';
 import {InviteRow} from '../../patients/invitations/InviteRow';
 import {PayoutAlert} from '../../payments/earnings/PayoutAlert';
 import {ProfileStatus} from '../../verification/therapist/ProfileStatus';
@@ -116,6 +117,7 @@ export function DashboardScreen() {
       />
       <InviteRow />
       <IntakeOfferRow />
+      <TaskLibraryRow />
     </Screen>
   );
 }

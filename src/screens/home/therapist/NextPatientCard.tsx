@@ -21,6 +21,7 @@ import {RecordWarnings} from '../../patients/PatientHeader';
 import {useCourses} from '../../record/RecordCourses';
 import {LastPlan} from '../../record/entries/LastPlan';
 import {TrendTag} from '../../scales/CourseCard';
+import {useTasksTag} from '../../tasks/therapist/useTasksTag';
 import {useWait} from '../useWait';
 import {useRemarks} from './useRemarks';
 
@@ -57,6 +58,7 @@ function Briefing({booking, now}: NextProps) {
   const {plan, risk, riskAnswer, consent, intake, lastNote} = summary;
   const courses = useCourses(booking.patientId).courses.slice(0, MOST_COURSES);
   const doubt = useRemarks(now).doubtOn(booking);
+  const tasksTag = useTasksTag(booking);
   const hasOnlyIntake = intake && !lastNote;
   const lacksConsent = !consent && isAllOpen;
   const isWithdrawn = consent?.content.kind === 'withdrawal';
@@ -70,12 +72,14 @@ function Briefing({booking, now}: NextProps) {
         isWithdrawn ||
         doubt ||
         hasOnlyIntake ||
+        tasksTag ||
         lacksConsent) && (
         <Row wrap gap={6}>
           <RecordWarnings summary={summary} />
           {courses.map(course => (
             <TrendTag key={course.id} course={course} />
           ))}
+          {tasksTag}
           {doubt ? <Tag tone="warning" label={capitalize(doubt)} /> : null}
           {hasOnlyIntake && (
             <Tag

@@ -25,6 +25,7 @@ interface EditorScreenProps<Fields> {
     | 'journal'
     | 'record'
     | 'noteTemplates'
+    | 'taskLibrary'
     | 'safetyPlan'
     | 'sharing.emergencyDetails';
   /** What is saved, where that is not the fields as they were typed. */
