@@ -1,10 +1,10 @@
-import {AggregateQuery, Firestore, Query} from 'firebase-admin/firestore';
+import {Firestore, Query} from 'firebase-admin/firestore';
 
 /** Counts the documents that Firestore would bill while `work` runs, outside transactions. */
 export async function countReads(work) {
   const {getAll} = Firestore.prototype;
   const {get} = Query.prototype;
-  const {get: aggregate} = AggregateQuery.prototype;
+  const {count} = Query.prototype;
   let reads = 0;
   // A single document's `get` goes through `getAll` too.
   Firestore.prototype.getAll = async function (...references) {
@@ -17,18 +17,22 @@ export async function countReads(work) {
     reads += Math.max(1, snapshot.size);
     return snapshot;
   };
-  // An aggregate costs a read for each thousand entries that it goes through.
-  AggregateQuery.prototype.get = async function () {
-    const snapshot = await aggregate.call(this);
-    const {count = 0} = snapshot.data();
-    reads += Math.max(1, Math.ceil(count / 1000));
-    return snapshot;
+  // A count costs a read for each thousand entries that it goes through.
+  Query.prototype.count = function () {
+    const query = count.call(this);
+    const run = query.get.bind(query);
+    query.get = async () => {
+      const snapshot = await run();
+      reads += Math.max(1, Math.ceil(snapshot.data().count / 1000));
+      return snapshot;
+    };
+    return query;
   };
   try {
     return {result: await work(), reads};
   } finally {
     Firestore.prototype.getAll = getAll;
     Query.prototype.get = get;
-    AggregateQuery.prototype.get = aggregate;
+    Query.prototype.count = count;
   }
 }
