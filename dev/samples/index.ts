@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 import type {Context} from '../../functions/src/core/context';
 import {createAccount, sampleId} from './accounts';
 import {seedQueue} from './applicants';
+import {seedHealth} from './health';
 import {seedPractice} from './practice';
 import {seedRates} from './rates';
 import {ROSTER, portraitFileOf} from './roster';
@@ -36,4 +37,7 @@ export async function seedSamples(
     seedRates(context),
     livedIn && seedPractice(context),
   ]);
+  if (livedIn) {
+    await seedHealth(context);
+  }
 }
