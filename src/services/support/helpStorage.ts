@@ -1,4 +1,5 @@
-import {bytesToHex, hexToBytes} from '@noble/hashes/utils.js';
+import {bytesToHex} from '@noble/hashes/utils.js';
+import {base64} from '@scure/base';
 import {isBlank} from '../../../domain/core/text';
 import {Refusal} from '../../../domain/refusal';
 import {
@@ -31,7 +32,7 @@ async function readPhoneKeys({keyStore}: Services): Promise<SealingKey[]> {
   );
   return entries
     .flatMap(entry => entry?.secrets ?? [])
-    .map(secret => derivationKeyOf(hexToBytes(secret)));
+    .map(secret => derivationKeyOf(base64.decode(secret)));
 }
 
 /**
@@ -58,7 +59,7 @@ function openHelpStorage(
       keys = keys.length > 0 ? keys : await readPhoneKeys(services);
       if (create && keys.length === 0) {
         const secret = newSecret();
-        await addSecret(services.keyStore, PHONE, bytesToHex(secret));
+        await addSecret(services.keyStore, PHONE, base64.encode(secret));
         keys = [derivationKeyOf(secret)];
       }
     } catch {

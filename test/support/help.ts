@@ -1,0 +1,58 @@
+import {randomUUID} from 'node:crypto';
+import {sampleEnding} from '../../dev/samples/attendance';
+import {returnedOf} from '../../domain/payments/payment';
+import {endSession} from '../../functions/src/booking/endSession';
+import {closeCase} from '../../functions/src/support/closeCase';
+import {addMessage} from '../../functions/src/support/messages';
+
+const staff = {id: 'staff-id', name: 'Sol Aguirre'};
+
+/** What staff do with a case, and a session to open one about. */
+export const staffIn = world => ({
+  write: (caseId, party, text) =>
+    addMessage(world.context, caseId, {
+      party,
+      staff,
+      messageId: randomUUID(),
+      text,
+    }),
+
+  async decide(caseId, {refundMinor = 0, coverMinor = 0, ...rest} = {}) {
+    const {bookingId} = await world.read(`supportCases/${caseId}`);
+    const payment = bookingId && (await world.read(`payments/${bookingId}`));
+    return closeCase(world.context, caseId, {
+      staff,
+      outcome: 'answered',
+      note: 'Nota interna',
+      remedy: payment && {
+        refundMinor,
+        coverMinor,
+        retryRefund: false,
+        returnedMinor: returnedOf(payment),
+      },
+      ...rest,
+    });
+  },
+});
+
+/** A paid session whose call lasted twelve minutes, which the therapist earned. */
+export async function shortSession(world, patient, therapist, startAt) {
+  const {id} = await world.session(patient, therapist, startAt);
+  await endSession(world.context, id, () =>
+    sampleEnding(startAt, {patient: 12, therapist: 20}),
+  );
+  return id;
+}
+
+export async function tellTeam(phone, reason, text) {
+  await phone.radio(reason).click();
+  await phone.field('Cuéntanos qué pasó').fill(text);
+}
+
+export async function openHelp(phone) {
+  await phone.button('Tu cuenta').click();
+  await phone.button('Ayuda').click();
+}
+
+export const letters = ({page}) =>
+  page.getByTestId('letter').filter({visible: true});
