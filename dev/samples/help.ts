@@ -32,7 +32,9 @@ export async function writeCases(context: Context, ended: EndedSession[]) {
 
   const last = ended
     .map(({booking}) => booking)
-    .filter(({patientId, status}) => patientId === LUCIA && status === 'completed')
+    .filter(
+      ({patientId, status}) => patientId === LUCIA && status === 'completed',
+    )
     .at(-1)!;
   const reportedAt = endOf(last.startAt);
   const {caseId} = await reportProblem.run(asOf(context, reportedAt), LUCIA, {
@@ -43,7 +45,10 @@ export async function writeCases(context: Context, ended: EndedSession[]) {
   });
   const later = asOf(context, Math.min(now, reportedAt + 2 * HOUR));
   for (const [party, text] of [
-    ['opener', 'Lo sentimos, Lucía. ¿Recuerdas si estabas con wifi o con datos?'],
+    [
+      'opener',
+      'Lo sentimos, Lucía. ¿Recuerdas si estabas con wifi o con datos?',
+    ],
     ['other', 'Hola, Camila. ¿Notaste problemas de sonido en esta sesión?'],
   ] as const) {
     await addMessage(later, caseId, {party, staff, messageId: party, text});

@@ -21,6 +21,7 @@ import {
 } from './caseload';
 import {asOf} from './clock';
 import {writeConversation} from './conversations';
+import {writeCases} from './help';
 import {writeNotes} from './notes';
 import {writeIntake, writeOffer} from './intakes';
 import {writeOwnItems} from './ownWriting';
@@ -156,6 +157,7 @@ export async function seedPractice(present: Context): Promise<void> {
   await Promise.all([
     bookWeek(),
     writeOffer(context),
+    writeCases(context, ended),
     archivePatient.run(context, therapistId, {patientId: 'teresa-buitrago'}),
     createInvitation.run(context, therapistId, {
       label: 'Marcela, del consultorio',

@@ -24,7 +24,7 @@ const WORDS = {
     refunded:
       'se devuelve a tu tarjeta. Tu banco puede tardar de 5 a 10 días hábiles en mostrarlo.',
     failed:
-      'tu banco no aceptó el reembolso. Te lo seguimos debiendo: responde al correo de tu recibo.',
+      'tu banco no aceptó el reembolso. Te lo seguimos debiendo: escríbenos desde Ayuda, en la app.',
     kept: `sin reembolso, porque faltaban menos de ${FREE_CANCELLATION_HOURS} horas.`,
     toPayer: 'se devuelve a quien pagó.',
     restore:
@@ -38,7 +38,7 @@ const WORDS = {
     refunded:
       'refunded to your card. Your bank may take 5 to 10 working days to show it.',
     failed:
-      'your bank didn’t accept the refund. We still owe it to you: reply to your receipt e-mail.',
+      'your bank didn’t accept the refund. We still owe it to you: write to us from Help, in the app.',
     kept: `not refunded, because it was less than ${FREE_CANCELLATION_HOURS} hours away.`,
     toPayer: 'refunded to whoever paid.',
     restore:
@@ -52,7 +52,7 @@ const WORDS = {
     refunded:
       'volta para o seu cartão. Seu banco pode levar de 5 a 10 dias úteis para mostrar.',
     failed:
-      'seu banco não aceitou o reembolso. Continuamos devendo esse valor: responda ao e-mail do recibo.',
+      'seu banco não aceitou o reembolso. Continuamos devendo esse valor: escreva para nós em Ajuda, no app.',
     kept: `sem reembolso, porque faltavam menos de ${FREE_CANCELLATION_HOURS} horas.`,
     toPayer: 'volta para quem pagou.',
     restore:

@@ -2,6 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Eraser from 'lucide-react-native/icons/eraser';
+import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useTranslation} from 'react-i18next';
 import {FREE_CANCELLATION_HOURS} from '../../../domain/booking/cancellation';
@@ -104,6 +105,7 @@ export function DeletionSummary({terms}: {terms: AccountClosureTerms}) {
         points={[
           [Eraser, t(`privacy.delete.${side}.erased`)],
           [MessageCircle, t(`privacy.delete.${side}.shared`)],
+          [Inbox, t('privacy.delete.cases')],
           [Archive, t(`privacy.delete.${side}.kept`)],
         ]}
       />

@@ -6,6 +6,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Flag from 'lucide-react-native/icons/flag';
+import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -42,6 +43,7 @@ const ICONS = {
   bookings: Calendar,
   card: CreditCard,
   assistant: Sparkles,
+  help: Inbox,
   patientReports: Flag,
   therapistReports: Flag,
   profile: BadgeCheck,
@@ -81,6 +83,7 @@ const PAGES: Record<Role, Page> = {
         'bookings',
         'card',
         'assistant',
+        'help',
         'patientReports',
       ],
     ],
@@ -94,7 +97,14 @@ const PAGES: Record<Role, Page> = {
     ],
     [
       'amaina',
-      ['account', 'profile', 'earnings', 'calendar', 'therapistReports'],
+      [
+        'account',
+        'profile',
+        'earnings',
+        'calendar',
+        'help',
+        'therapistReports',
+      ],
     ],
     ['limits', ['traces', 'code', 'firstUse']],
   ],

@@ -8,10 +8,7 @@ import {
   askTeamAsVisitor,
   reportProblem,
 } from '../../../functions/src/support/askForHelp';
-import {
-  answerCase,
-  readOwnCase,
-} from '../../../functions/src/support/ownCases';
+import {answerCase, readOwnCase} from '../../../functions/src/support/ownCases';
 import {
   decryptText,
   encryptText,

@@ -34,7 +34,12 @@ const report = (user, text = 'Se cortó', messageId = 'draft') =>
     text,
   });
 const ask = (user, messageId, more = {}) =>
-  world.call(askTeam, user, {reason: 'other', messageId, text: 'Hola', ...more});
+  world.call(askTeam, user, {
+    reason: 'other',
+    messageId,
+    text: 'Hola',
+    ...more,
+  });
 const answer = (user, caseId, text) =>
   world.call(answerCase, user, {caseId, messageId: 'answer', text});
 const pageOf = (user, caseId) => world.call(readOwnCase, user, {caseId});
@@ -96,7 +101,9 @@ describe('with an account', () => {
     const unread = async () =>
       (await world.list('notifications'))
         .filter(({read, params}) => !read && params.caseId)
-        .map(({userId, kind}) => `${userId === ana.id ? 'ana' : 'sara'} ${kind}`)
+        .map(
+          ({userId, kind}) => `${userId === ana.id ? 'ana' : 'sara'} ${kind}`,
+        )
         .sort();
     expect(await casesOf(sara)).toEqual([]);
     await expect(pageOf(sara, caseId)).rejects.toThrow('notFound');
@@ -190,7 +197,12 @@ describe('with an account', () => {
 test('a visitor is answered through their secret alone, is mailed nothing, and shares a limit with their network', async () => {
   const secretOf = number => String(number).padStart(64, '0');
   const call = (endpoint, visitor, input, network = '203.0.113.7') =>
-    world.call(endpoint, null, {...input, secret: secretOf(visitor)}, {network});
+    world.call(
+      endpoint,
+      null,
+      {...input, secret: secretOf(visitor)},
+      {network},
+    );
   const words = {reason: 'access', messageId: 'one', text: 'ana@example.com'};
   const {caseId} = await call(askTeamAsVisitor, 0, words);
   await staff.write(caseId, 'opener', 'Mira en correo no deseado');

@@ -57,7 +57,7 @@ export const es = {
     refunded:
       'Te devolvimos {{amount}}. Tu banco puede tardar de 5 a 10 días hábiles en mostrarlo.',
     refundFailed:
-      'Tu banco no aceptó el reembolso de {{amount}}. Te lo seguimos debiendo: responde al correo de tu recibo y lo resolveremos.',
+      'Tu banco no aceptó el reembolso de {{amount}}. Te lo seguimos debiendo. Escríbenos y lo resolveremos.',
     partlyRefunded:
       'Te devolvimos {{amount}} de este pago. Tu banco puede tardar de 5 a 10 días hábiles en mostrarlo.',
     disputed: 'Tu banco está revisando este pago. Aquí verás cómo se resuelve.',
@@ -124,7 +124,7 @@ export const en: typeof es = {
     refunded:
       'We refunded {{amount}}. Your bank may take 5 to 10 working days to show it.',
     refundFailed:
-      'Your bank didn’t accept the refund of {{amount}}. We still owe it to you: reply to your receipt e-mail and we’ll sort it out.',
+      'Your bank didn’t accept the refund of {{amount}}. We still owe it to you. Write to us and we’ll sort it out.',
     partlyRefunded:
       'We refunded {{amount}} of this payment. Your bank may take 5 to 10 working days to show it.',
     disputed:
@@ -192,7 +192,7 @@ export const pt: typeof es = {
     refunded:
       'Devolvemos {{amount}}. Seu banco pode levar de 5 a 10 dias úteis para mostrar.',
     refundFailed:
-      'Seu banco não aceitou o reembolso de {{amount}}. Continuamos devendo esse valor: responda ao e-mail do recibo e vamos resolver.',
+      'Seu banco não aceitou o reembolso de {{amount}}. Continuamos devendo esse valor. Escreva para nós e vamos resolver.',
     partlyRefunded:
       'Devolvemos {{amount}} deste pagamento. Seu banco pode levar de 5 a 10 dias úteis para mostrar o valor.',
     disputed:

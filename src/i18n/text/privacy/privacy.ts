@@ -6,13 +6,14 @@ export const es = {
       'Reunimos todo lo tuyo en un archivo JSON, que puedes guardar o llevar a otro servicio.',
     holds: 'Qué incluye',
     patient: {
-      account: 'Tu cuenta, tus consentimientos y tus avisos',
+      account:
+        'Tu cuenta, tus consentimientos y tus avisos, y tus casos de Ayuda',
       private:
         'Tu diario, tu plan de seguridad, lo que compartiste, tu cuestionario y lo que hablaste con el asistente',
       sessions: 'Tus sesiones, pagos y reembolsos',
     },
     therapist: {
-      account: 'Tu cuenta, tu perfil y tus documentos',
+      account: 'Tu cuenta, tu perfil y tus documentos, y tus casos de Ayuda',
       private: 'Todas tus notas clínicas',
       sessions: 'Tus horarios, sesiones, ingresos y datos bancarios',
     },
@@ -61,6 +62,8 @@ export const es = {
       kept: 'Por ley guardamos el registro de sesiones, pagos, transferencias y verificación.',
     },
     sessions: 'Tus próximas sesiones',
+    cases:
+      'Lo que escribiste al equipo se borra con la cuenta. Un caso abierto sobre un pago se decide igual, y guardamos su resultado.',
     noSessions: 'No tienes sesiones por cancelar.',
     refunded: 'Con reembolso',
     notRefunded: 'Sin reembolso',
@@ -119,13 +122,13 @@ export const en: typeof es = {
       'We gather all your data into one JSON file, which you can keep or take to another service.',
     holds: 'What’s included',
     patient: {
-      account: 'Your account, consents and notices',
+      account: 'Your account, consents and notices, and your cases in Help',
       private:
         'Your journal, your safety plan, what you shared, your questionnaire and your talks with the assistant',
       sessions: 'Your sessions, payments and refunds',
     },
     therapist: {
-      account: 'Your account, profile and documents',
+      account: 'Your account, profile and documents, and your cases in Help',
       private: 'All your clinical notes',
       sessions: 'Your hours, sessions, earnings and bank details',
     },
@@ -174,6 +177,8 @@ export const en: typeof es = {
       kept: 'By law we keep the record of sessions, payments, transfers and verification.',
     },
     sessions: 'Your upcoming sessions',
+    cases:
+      'What you wrote to the team is erased with the account. An open case about a payment is still decided, and we keep its result.',
     noSessions: 'You have no sessions to cancel.',
     refunded: 'With a refund',
     notRefunded: 'No refund',
@@ -232,13 +237,14 @@ export const pt: typeof es = {
       'Reunimos tudo o que é seu em um arquivo JSON, que você pode guardar ou levar para outro serviço.',
     holds: 'O que inclui',
     patient: {
-      account: 'Sua conta, seus consentimentos e seus avisos',
+      account:
+        'Sua conta, seus consentimentos e seus avisos, e seus casos de Ajuda',
       private:
         'Seu diário, seu plano de segurança, o que você compartilhou, seu questionário e suas conversas com o assistente',
       sessions: 'Suas sessões, pagamentos e reembolsos',
     },
     therapist: {
-      account: 'Sua conta, seu perfil e seus documentos',
+      account: 'Sua conta, seu perfil e seus documentos, e seus casos de Ajuda',
       private: 'Todas as suas notas clínicas',
       sessions: 'Seus horários, sessões, ganhos e dados bancários',
     },
@@ -287,6 +293,8 @@ export const pt: typeof es = {
       kept: 'Por lei, guardamos o registro de sessões, pagamentos, transferências e verificação.',
     },
     sessions: 'Suas próximas sessões',
+    cases:
+      'O que você escreveu para a equipe é apagado com a conta. Um caso aberto sobre um pagamento é decidido mesmo assim, e guardamos o resultado.',
     noSessions: 'Você não tem sessões a cancelar.',
     refunded: 'Com reembolso',
     notRefunded: 'Sem reembolso',

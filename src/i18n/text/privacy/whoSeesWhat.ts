@@ -21,6 +21,7 @@ export const es = {
     questionnaire: 'Tu cuestionario y tus sugerencias',
     bookings: 'Tus reservas y pagos',
     card: 'Tu tarjeta',
+    help: 'Lo que escribes en Ayuda',
     patientReports: 'Los reportes',
     therapistReports: 'Los reportes',
     assistant: 'Lo que escribes al asistente',
@@ -63,6 +64,7 @@ export const es = {
     card: 'El número solo llega al procesador de pagos. Si la guardas, Amaina conserva su marca, sus últimos cuatro dígitos y su vencimiento. Tu terapeuta solo ve si un plan se paga automáticamente.',
     assistant:
       'Con tu permiso, pasa por el servidor hasta un modelo de IA mientras te responde, sin tu nombre ni tu correo. Nuestro servidor no guarda una copia legible, salvo de una respuesta que elijas enviar al reportarla.',
+    help: 'Lo lee el equipo, con tu nombre, tu correo, tus casos anteriores y los horarios y pagos de tus sesiones. Lo ciframos con la clave de Amaina, no con la tuya. La otra persona de la sesión nunca ve tus palabras.',
     patientReports:
       'Si reportas un perfil, el equipo de verificación ve el motivo, pero no tu nombre. Tu terapeuta también puede reportarte: entonces el equipo de Amaina ve tu nombre, tu correo y lo que haya escrito.',
     therapistReports:
@@ -128,6 +130,7 @@ export const en: typeof es = {
     questionnaire: 'Your questionnaire and suggestions',
     bookings: 'Your bookings and payments',
     card: 'Your card',
+    help: 'What you write in Help',
     patientReports: 'Reports',
     therapistReports: 'Reports',
     assistant: 'What you write to the assistant',
@@ -171,6 +174,7 @@ export const en: typeof es = {
     card: 'Its number goes only to the payment processor. If you save it, Amaina keeps its brand, last four digits and expiry. Your therapist sees only whether a plan is paid automatically.',
     assistant:
       'With your consent, it passes through the server to an AI model while it answers, without your name or e-mail. Our server keeps no readable copy, except of a reply that you choose to send in a report.',
+    help: 'The team reads it, with your name, your e-mail, your earlier cases and the times and payments of your sessions. We encrypt it with Amaina’s key, not yours. The other person in the session never sees your words.',
     patientReports:
       'If you report a profile, the verification team sees the reason, but not your name. Your therapist can also report you: Amaina’s team then sees your name, your e-mail and what they wrote.',
     therapistReports:
@@ -235,6 +239,7 @@ export const pt: typeof es = {
     questionnaire: 'Seu questionário e suas sugestões',
     bookings: 'Suas reservas e pagamentos',
     card: 'Seu cartão',
+    help: 'O que você escreve em Ajuda',
     patientReports: 'As denúncias',
     therapistReports: 'As denúncias',
     assistant: 'O que você escreve ao assistente',
@@ -278,6 +283,7 @@ export const pt: typeof es = {
     card: 'O número só chega ao processador de pagamentos. Se você o salvar, a Amaina guarda a bandeira, os últimos quatro dígitos e a validade. Quem atende você só vê se um plano é pago automaticamente.',
     assistant:
       'Com sua autorização, passa pelo servidor até um modelo de IA enquanto ele responde, sem seu nome nem e-mail. Nosso servidor não guarda cópia legível, exceto de uma resposta que você decida enviar ao denunciá-la.',
+    help: 'A equipe lê, com seu nome, seu e-mail, seus casos anteriores e os horários e pagamentos das suas sessões. Criptografamos com a chave da Amaina, não com a sua. A outra pessoa da sessão nunca vê suas palavras.',
     patientReports:
       'Se você denunciar um perfil, a equipe de verificação vê o motivo, mas não seu nome. Quem atende você também pode fazer uma denúncia: a equipe da Amaina vê então seu nome, seu e-mail e o que essa pessoa escreveu.',
     therapistReports:

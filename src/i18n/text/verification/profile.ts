@@ -117,7 +117,7 @@ export const es = {
     },
     suspended: {
       title: 'Tu perfil está suspendido',
-      text: 'No recibes reservas, y tus próximas sesiones se cancelan con reembolso. No puedes contactar a tus pacientes ni ver sus mensajes o lo que compartieron. Conservas tus notas y tus ingresos, y puedes exportar tus datos.',
+      text: 'No recibes reservas, y tus próximas sesiones se cancelan con reembolso. No puedes contactar a tus pacientes ni ver sus mensajes o lo que compartieron. Conservas tus notas y tus ingresos, y puedes exportar tus datos o escribirnos desde Ayuda.',
       action: 'Actualizar mis datos',
     },
     changePending: {
@@ -304,7 +304,7 @@ export const en: typeof es = {
     },
     suspended: {
       title: 'Your profile is suspended',
-      text: 'You can’t be booked, and your upcoming sessions are cancelled and refunded. You can’t contact your patients, or see their messages or what they shared. You keep your notes and earnings, and can export your data.',
+      text: 'You can’t be booked, and your upcoming sessions are cancelled and refunded. You can’t contact your patients, or see their messages or what they shared. You keep your notes and earnings, and can export your data or write to us from Help.',
       action: 'Update my details',
     },
     changePending: {
@@ -490,7 +490,7 @@ export const pt: typeof es = {
     },
     suspended: {
       title: 'Seu perfil está suspenso',
-      text: 'Você não recebe reservas, e suas próximas sessões são canceladas com reembolso. Não pode contatar seus pacientes nem ver as mensagens ou o que compartilharam. Você mantém suas notas e seus ganhos, e pode exportar seus dados.',
+      text: 'Você não recebe reservas, e suas próximas sessões são canceladas com reembolso. Não pode contatar seus pacientes nem ver as mensagens ou o que compartilharam. Você mantém suas notas e seus ganhos, e pode exportar seus dados ou escrever para nós em Ajuda.',
       action: 'Atualizar meus dados',
     },
     changePending: {
