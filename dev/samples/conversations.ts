@@ -1,10 +1,13 @@
 import {HOUR, MINUTE} from '../../domain/core/time';
 import type {Thread} from '../../domain/messages/thread';
-import {messagesOf} from '../../domain/sealing/lists';
+import {messagesOf, type ContentOf} from '../../domain/sealing/lists';
 import {threads} from '../../functions/src/collections';
 import type {Context} from '../../functions/src/core/context';
 import {updateLastMessage} from '../../functions/src/messages/lastMessage';
+import {seedFile, sleepGuide, sunrisePhoto} from './files';
 import {writeSealed} from './sealed';
+
+type Message = ContentOf<{collection: 'messages'}>;
 
 /** The patient begins, and the two take turns. A last line of the patient's is still unread. */
 const EXCHANGES: Record<string, {hoursAgo: number; lines: string[]}> = {
@@ -59,6 +62,12 @@ const EXCHANGES: Record<string, {hoursAgo: number; lines: string[]}> = {
   },
 };
 
+/** Each is sent just before the line of that `turn`, by its writer. */
+const FILES = [
+  {of: 'Lucía Mora', turn: 2, name: 'Mi caminata de hoy', draw: sunrisePhoto},
+  {of: 'Santiago Beltrán', turn: 1, name: 'Dormir mejor', draw: sleepGuide},
+];
+
 const REPLY_TIME = 17 * MINUTE;
 
 export async function writeConversation(
@@ -74,18 +83,24 @@ export async function writeConversation(
   const {hoursAgo, lines} = exchange;
   const lastAt = now() - hoursAgo * (HOUR + MINUTE);
   const markers = threads(db).doc(threadId).collection('readMarkers');
+  const senderAt = (turn: number) => (turn % 2 ? therapistId : patientId);
+  const write = (turn: number, content: Message, early = 0) =>
+    writeSealed(
+      db,
+      senderAt(turn),
+      messagesOf(thread, senderAt(turn)),
+      content,
+      lastAt - (lines.length - 1 - turn) * REPLY_TIME - early,
+    );
   await Promise.all([
-    ...lines.map((text, turn) => {
-      const senderId = turn % 2 ? therapistId : patientId;
-      const sentAt = lastAt - (lines.length - 1 - turn) * REPLY_TIME;
-      return writeSealed(
-        db,
-        senderId,
-        messagesOf(thread, senderId),
-        {text},
-        sentAt,
-      );
-    }),
+    ...lines.map((text, turn) => write(turn, {text})),
+    ...FILES.filter(({of}) => of === thread.patientName).map(
+      async ({turn, name, draw}) => {
+        const audience = {ownerId: senderAt(turn), threadId};
+        const file = await seedFile(db, audience, name, await draw());
+        await write(turn, {text: '', file}, MINUTE);
+      },
+    ),
     markers.doc(patientId).set({readUpTo: lastAt}),
     markers
       .doc(therapistId)

@@ -34,7 +34,12 @@ beforeEach(() => {
       authorizeCalendar: opened,
       links: {share: opened},
       push: {register: opened},
-      files: {view: opened, pickPhoto: opened, pickDocument: opened},
+      files: {
+        view: opened,
+        pickPhoto: opened,
+        pickDocument: opened,
+        pickFile: opened,
+      },
       cardSheet: {present: opened},
       DatePicker: () => <Text>Picker</Text>,
     },
@@ -51,6 +56,7 @@ describe.each([
   ['a document', () => services.files.view('file')],
   ['the photo picker', () => services.files.pickPhoto('file')],
   ['the document picker', () => services.files.pickDocument()],
+  ['the picker of a file to send', () => services.files.pickFile('photos')],
   ['Google’s consent', () => services.authorizeCalendar('file')],
   ['the permission for notices', () => services.push.register()],
 ])('%s', (_, open) => {
@@ -76,6 +82,17 @@ describe.each([
     expect(await after).toBeFalsy();
     expect(opened).not.toHaveBeenCalled();
   });
+});
+
+test('a file that is still being written when the lock falls waits again, and is dropped by a sign-out', async () => {
+  const shown = jest.fn();
+  opened.mockImplementationOnce(({pour}) => pour().then(shown));
+  const answer = services.shareFile({pour: async () => lock()});
+  await settle();
+  expect(shown).not.toHaveBeenCalled();
+
+  setAccount({status: 'signedOut'});
+  await expect(answer).rejects.toMatchObject({code: 'signedOut'});
 });
 
 test('a file that is ready in the background waits for the lock that falls on return', async () => {

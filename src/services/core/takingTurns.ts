@@ -1,4 +1,3 @@
-import {serverNow} from './clock';
 import {nextTurn} from './nextTurn';
 
 /** In milliseconds: half a frame. */
@@ -6,11 +5,11 @@ const LONGEST_TURN = 8;
 
 /** Gives a pause to await between small steps. It lets the screen draw only once they have added up, since each wait costs a frame. */
 export function takingTurns(): () => Promise<void> {
-  let since = serverNow();
+  let since = performance.now();
   return async () => {
-    if (Math.abs(serverNow() - since) >= LONGEST_TURN) {
+    if (performance.now() - since >= LONGEST_TURN) {
       await nextTurn();
-      since = serverNow();
+      since = performance.now();
     }
   };
 }

@@ -1,10 +1,12 @@
 import {readFile} from 'node:fs/promises';
 import {HOST, PROJECT_ID} from '../../../dev/addresses';
+import {samplePdf} from '../../../dev/samples/documents';
 import {emulatorLog} from '../../../dev/stack/emulators';
 import {DAY, MINUTE} from '../../../domain/core/time';
 import {ALL_CONSENTS, tellAssistant} from '../../support/assistant';
 import {expect, test} from '../../support/browser';
 import {ports} from '../../support/environment';
+import {filesOn, sendFile} from '../../support/files';
 import {fillIntake, giveConsent} from '../../support/intake';
 import {wholeDatabase, withDecodings} from '../../support/operator';
 import {pdfFrom, textOfPdf} from '../../support/pdf';
@@ -76,11 +78,18 @@ test('operator sees no clinical text', async ({newPhone, server, request}) => {
     await giveConsent(hers, marked('el consentimiento'));
     await expectStored(server, 'clinicalNotes', patient, 6);
   });
-  await test.step('in a message, the queue and a draft', async () => {
+  await test.step('in a message, a file and its name, the queue and a draft', async () => {
     await openThread(hers, therapist);
     await sendMessage(hers, marked('un mensaje'));
     await expect(bubbles(hers)).toHaveText([/Enviado/]);
+    await sendFile(
+      hers,
+      `${marked('un nombre')}.pdf`,
+      samplePdf(marked('un PDF')),
+    );
+    await expect(bubbles(hers)).toHaveText([/PDF.*Enviado/, /Enviado/]);
     await hers.airplaneMode(true);
+    await sendFile(hers, `${marked('otro')}.pdf`, samplePdf(marked('la cola')));
     await sendMessage(hers, marked('la cola'));
     await hers.field('Escribe un mensaje').fill(marked('un borrador'));
     await expect
@@ -92,10 +101,13 @@ test('operator sees no clinical text', async ({newPhone, server, request}) => {
     database: await wholeDatabase(request),
     logs: await readFile(emulatorLog(ports), 'utf8'),
     patientPhone: await deviceStorageOf(hers),
+    patientFiles: JSON.stringify(await filesOn(hers)),
     therapistPhone: await deviceStorageOf(theirs),
     control: `x${Buffer.from(marked('claro')).toString('base64')}`,
   };
   expect(places.database.includes(`${patient.id}/messages/`)).toBe(true);
+  expect(places.database.includes('/fileChunks/0')).toBe(true);
+  expect(JSON.parse(places.patientFiles)).toHaveLength(2);
   expect(
     Object.keys(places).filter(place =>
       withDecodings(places[place]).includes(MARK),

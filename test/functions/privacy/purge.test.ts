@@ -4,6 +4,7 @@ import {join} from 'node:path';
 import {DocumentReference} from 'firebase-admin/firestore';
 import {addDocument} from '../../../dev/samples/applicants';
 import {samplePdf} from '../../../dev/samples/documents';
+import {seedFile} from '../../../dev/samples/files';
 import {CALENDAR_SCOPES} from '../../../domain/scheduling/calendar/link';
 import {DAY, HOUR} from '../../../domain/core/time';
 import {retryRefund} from '../../../functions/src/payments/charges/failedRefunds';
@@ -75,6 +76,13 @@ async function workTogether() {
     storeNote(context, sara, ana, 'Duerme mal'),
     storeRecord(db, sara, ana, 'Duerme mal'),
     storeMessage(context, ana, sara, 'Gracias'),
+    seedFile(
+      db,
+      {ownerId: ana.id, threadId: `${sara.id}_${ana.id}`},
+      'Informe',
+      samplePdf('Informe'),
+    ),
+    seedFile(db, {ownerId: sara.id, threadId: null}, 'Guía', samplePdf('Guía')),
     db
       .doc(`threads/${sara.id}_${ana.id}/readMarkers/${sara.id}`)
       .set({readUpTo: START}),
@@ -110,6 +118,7 @@ test('a patient’s purge spares notes, consents, billing and the conversation, 
     [...KEPT, ...CONVERSATION, 'clinicalNotes', 'consents'].sort(),
   );
   expect(await world.list('clinicalNotes')).toEqual(record);
+  expect(await world.list('files')).toMatchObject([{ownerId: sara.id}]);
   expect(await naming(ana.email)).toEqual([]);
   await expect(world.context.auth.getUser(ana.id)).rejects.toMatchObject({
     code: 'auth/user-not-found',
@@ -120,6 +129,7 @@ test('a patient’s purge spares notes, consents, billing and the conversation, 
     .update({deletedAt: world.clock.now});
   await purgeAfter(30 * DAY);
   expect(await naming(ana.id)).toEqual([...KEPT, 'consents'].sort());
+  expect(await naming('fileChunks')).toEqual([]);
 });
 
 test('a therapist’s purge that crashes again and again still ends with nothing but what is kept', async () => {
@@ -149,9 +159,16 @@ test('a therapist’s purge that crashes again and again still ends with nothing
   await purgeAfter(HOUR);
   await purgeAfter(HOUR);
 
-  // The patient's own matches and notices hold the id alone.
+  // The patient's own matches, notices and files hold the id alone.
   expect(await naming(sara.id)).toEqual(
-    [...KEPT, ...CONVERSATION, 'earnings', 'matches', 'notifications'].sort(),
+    [
+      ...KEPT,
+      ...CONVERSATION,
+      'earnings',
+      'files',
+      'matches',
+      'notifications',
+    ].sort(),
   );
   expect(
     (await world.list('auditLog')).filter(
