@@ -6,6 +6,7 @@ import {seedHealth} from './health';
 import {seedPractice} from './practice';
 import {seedRates} from './rates';
 import {ROSTER, portraitFileOf} from './roster';
+import {seedScales} from './scales';
 import {createTherapist, sampleLicense} from './therapists';
 
 /** Fills an empty project, and leaves one that has accounts alone. Tests make their own patients, so theirs is not `livedIn`. */
@@ -35,6 +36,7 @@ export async function seedSamples(
   await Promise.all([
     seedOthers(),
     seedRates(context),
+    seedScales(context),
     livedIn && seedPractice(context),
   ]);
   if (livedIn) {

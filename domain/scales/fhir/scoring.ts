@@ -77,7 +77,7 @@ function summedBy({item, variables}: Placed, weighted: Asked[]) {
   const summed = itemsSummedBy(
     valueExpression?.expression ?? valueString ?? '',
     variables,
-    linkIds,
+    [...linkIds, item.linkId],
   );
   const needed = linkIds.slice(0, linkIds.length > 2 ? -1 : undefined);
   return summed &&

@@ -27,7 +27,7 @@ const compact = (expression: string) =>
   expression
     .trim()
     .replace(/('[^']*')|\s+/g, (_, text?: string) => text ?? ' ')
-    .replace(/('[^']*')| ?([(),+=|.]) ?/g, '$1$2');
+    .replace(/('[^']*')| ?([(),+!=|.]) ?/g, '$1$2');
 
 /** Splits at a separator that is outside every bracket and text. */
 function split(expression: string, separator: string): string[] {
@@ -48,12 +48,18 @@ const textsIn = (expression: string) =>
   (expression.match(/'[^']*'/g) ?? []).map(text => text.slice(1, -1));
 
 /** The test of a step that picks items by their linkId. */
-function filterOf(step: string): ((linkId: string) => boolean) | undefined {
+function filterOf(
+  step: string,
+  linkIds: string[],
+): ((linkId: string) => boolean) | undefined {
   const texts = textsIn(step);
   const [first = ''] = texts;
   const shape = step.replace(/'[^']*'/g, '_');
   if (/^where\(linkId(=_( or linkId=_)*| in\(_(\|_)*\))\)$/.test(shape)) {
     return linkId => texts.includes(linkId);
+  }
+  if (shape === 'where(linkId!=_)' && linkIds.includes(first)) {
+    return linkId => linkId !== first;
   }
   if (shape === 'where(linkId.startsWith(_))') {
     return linkId => linkId.startsWith(first);
@@ -69,19 +75,19 @@ function filterOf(step: string): ((linkId: string) => boolean) | undefined {
 }
 
 function itemsOfPath(steps: string[], linkIds: string[]) {
-  const filters = steps.flatMap(step => filterOf(step) ?? []);
+  const filters = steps.flatMap(step => filterOf(step, linkIds) ?? []);
   const isKnown = (step: string) =>
-    filterOf(step) ||
+    filterOf(step, linkIds) ||
     [TO_ITEMS, TO_WEIGHT, ADDS, CHANGES_NOTHING, CHOSEN_OPTION].some(shape =>
       shape.test(step),
     );
-  // A path may pass through groups, so only its last filter picks the questions.
+  // Earlier filters pick groups, which change nothing when the last names one question.
   const items = linkIds.filter(filters[filters.length - 1] ?? (() => true));
   const adds =
     steps.some(step => ADDS.test(step)) && !steps.includes('first()');
   return steps.every(isKnown) &&
     steps.some(step => TO_WEIGHT.test(step)) &&
-    (items.length === 1 || (adds && items.length > 1))
+    (items.length === 1 || (adds && items.length > 1 && filters.length < 2))
     ? items
     : undefined;
 }

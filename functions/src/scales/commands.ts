@@ -1,3 +1,4 @@
+import type {Firestore} from 'firebase-admin/firestore';
 import {LANGUAGES} from '../../../domain/core/language';
 import {courseIdOf} from '../../../domain/scales/course';
 import {UnfitScale} from '../../../domain/scales/fhir/file';
@@ -51,6 +52,16 @@ function checkBeside(scale: Scale, loaded: Scale[]) {
   }
 }
 
+export const storeScale = (db: Firestore, scale: Scale) =>
+  db.runTransaction(async transaction => {
+    const {docs} = await transaction.get(scales(db));
+    checkBeside(
+      scale,
+      docs.map(one => one.data()),
+    );
+    transaction.set(scales(db).doc(idOf(scale)), scale);
+  });
+
 const adviceOn = ({form}: Scale) => [
   ...(form.text || form.questions[0]?.section
     ? []
@@ -76,14 +87,7 @@ export const addScale: Command = {
     const text = await readTextFile(path);
     try {
       const scale = scaleFrom(text, args);
-      await db.runTransaction(async transaction => {
-        const {docs} = await transaction.get(scales(db));
-        checkBeside(
-          scale,
-          docs.map(one => one.data()),
-        );
-        transaction.set(scales(db).doc(idOf(scale)), scale);
-      });
+      await storeScale(db, scale);
       return [
         `Loaded ${idOf(scale)}: ${describe(scale)}.`,
         ...adviceOn(scale),

@@ -21,6 +21,7 @@ export function ScaleRows({onPick}: ScaleRowsProps) {
 
   function rowOf(wordings: Scale[]) {
     const form = wordings[0]?.form;
+    const name = form ? scaleNameOf(form) : '';
     const languages = wordings
       .map(one => t(`scales.languages.${one.language}`))
       .join(', ');
@@ -29,8 +30,13 @@ export function ScaleRows({onPick}: ScaleRowsProps) {
         <ListRow
           key={form.scaleId}
           icon={ChartLine}
-          title={scaleNameOf(form)}
-          subtitle={t('scales.row', {count: form.questions.length, languages})}
+          title={name}
+          subtitle={[
+            name !== form.title && form.title,
+            t('scales.row', {count: form.questions.length, languages}),
+          ]
+            .filter(Boolean)
+            .join('\n')}
           onPress={() => onPick(wordings)}
         />
       )
