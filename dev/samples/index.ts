@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 import type {Context} from '../../functions/src/core/context';
 import {createAccount, sampleId} from './accounts';
 import {seedQueue} from './applicants';
+import {seedDesk} from './desk';
 import {seedHealth} from './health';
 import {seedPractice} from './practice';
 import {seedRates} from './rates';
@@ -40,6 +41,10 @@ export async function seedSamples(
     livedIn && seedPractice(context),
   ]);
   if (livedIn) {
+    await seedDesk(context, {
+      agentId: 'sol-aguirre',
+      therapistId: 'andres-ferrer',
+    });
     await seedHealth(context);
   }
 }

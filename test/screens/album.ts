@@ -1,4 +1,4 @@
-import {readdirSync, writeFileSync} from 'node:fs';
+import {existsSync, readdirSync, writeFileSync} from 'node:fs';
 import {filesIn, found, text} from '../support/sources';
 
 export const ALBUM = 'test-results/screens';
@@ -12,6 +12,12 @@ export const LOOKS = [
   {scheme: 'dark', width: 390, language: 'en'},
   // A tour goes on in the last one.
   {scheme: 'light', width: 390, language: 'es'},
+];
+
+/** For staff screens, which people also work with at a desk. */
+export const WIDE_LOOKS = [
+  {scheme: 'dark', width: 1280, language: 'en'},
+  {scheme: 'light', width: 1280, language: 'es'},
 ];
 
 export const pictureOf = (shot, {scheme, width, language}) =>
@@ -32,9 +38,10 @@ export function uncapturedRoutes() {
 /** One page with every picture. Returns how many states it shows. */
 export function writeContactSheet() {
   const rows = shots().map(shot => {
-    const pictures = LOOKS.map(
-      look => `<img loading="lazy" src="${pictureOf(shot, look)}">`,
-    );
+    const pictures = [...WIDE_LOOKS, ...LOOKS]
+      .map(look => pictureOf(shot, look))
+      .filter(picture => existsSync(`${ALBUM}/${picture}`))
+      .map(picture => `<img loading="lazy" src="${picture}">`);
     return `<h2>${shot}</h2>${pictures.reverse().join(' ')}`;
   });
   writeFileSync(

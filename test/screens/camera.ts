@@ -1,8 +1,9 @@
 import {basename} from 'node:path';
 import {SECOND} from '../../domain/core/time';
 import {test as base, expect} from '../support/browser';
+import {widen} from '../support/desk';
 import {ports} from '../support/environment';
-import {ALBUM, LOOKS, pictureOf} from './album';
+import {ALBUM, LOOKS, WIDE_LOOKS, pictureOf} from './album';
 import {
   barriersOn,
   isAppError,
@@ -19,7 +20,7 @@ const APP_ALONE = 'body > :not(#root) {display: none !important}';
 const skeletonsOn = page =>
   page.getByRole('progressbar', {name: 'Cargando', exact: true});
 
-async function capture({page}, state) {
+async function capture({page}, state, looks = LOOKS) {
   const screen = page.locator(FRONT_SCREEN);
   const route = (await screen.getAttribute('data-testid')).replace(
     'screen-',
@@ -27,7 +28,7 @@ async function capture({page}, state) {
   );
   const shot = `${basename(test.info().file, '.tour.ts')}.${route}.${state}`;
 
-  for (const look of LOOKS) {
+  for (const look of looks) {
     const picture = pictureOf(shot, look);
     await wear(page, look);
     await page.screenshot({path: `${ALBUM}/${picture}`, style: APP_ALONE});
@@ -36,7 +37,7 @@ async function capture({page}, state) {
       splitWordsOn(page),
       missingWordsOn(page),
       // Once for each scheme, where all of the content is in sight.
-      look.width === 320 ? barriersOn(page) : [],
+      [320, 1280].includes(look.width) ? barriersOn(page) : [],
     ]);
     expect.soft(faults.flat(), picture).toEqual([]);
   }
@@ -123,6 +124,14 @@ export const test = base.extend({
           await expect(phone.text(words).first()).toBeVisible();
           await expect(skeletonsOn(page)).toHaveCount(0);
           await capture(phone, state);
+        },
+        /** Captures the screen on a wide window, after doing `there` what only that window allows. */
+        async shootWide(state, there?) {
+          await widen(page);
+          await there?.();
+          await expect(skeletonsOn(page)).toHaveCount(0);
+          await capture(phone, state, WIDE_LOOKS);
+          await wear(page, LOOKS.at(-1));
         },
         async shootOffline() {
           await phone.airplaneMode(true);

@@ -1,6 +1,6 @@
 export const FRONT_SCREEN = '[data-testid^=screen-]:not([aria-hidden=true] *)';
 
-const HEIGHTS = {320: 568, 360: 720, 390: 800};
+const HEIGHTS = {320: 568, 360: 720, 390: 800, 1280: 800};
 const LONGEST = 2400;
 
 const painted = page =>

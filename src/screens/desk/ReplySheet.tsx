@@ -6,9 +6,8 @@ import {
   replyToCaseCall,
   type ReplyPurpose,
 } from '../../../domain/desk/calls';
-import {isPerson, type CaseSide} from '../../../domain/desk/caseFile';
+import type {CaseSide} from '../../../domain/desk/caseFile';
 import type {CaseParty} from '../../../domain/support/supportCase';
-import {Banner} from '../../components/Banner';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Field} from '../../components/Field';
 import {Segments} from '../../components/Segments';
@@ -56,9 +55,6 @@ export function ReplySheet({caseId, party, side, onClose}: ReplySheetProps) {
       failure={error}
       confirm={{label: t('desk.reply.send'), busy: isLoading, onPress: send}}
       onClose={onClose}>
-      {isPerson(side.who) && side.who.standing === 'closed' && (
-        <Banner tone="warning" text={t('desk.reply.closedAccount')} />
-      )}
       <Field label={t('desk.reply.purpose')}>
         <Segments
           label={t('desk.reply.purpose')}

@@ -1,0 +1,129 @@
+import {DAY, HOUR} from '../../../domain/core/time';
+import {figuresOf} from '../../../domain/payments/earnings/ledger';
+import {listCases} from '../../../functions/src/desk/listCases';
+import {
+  openBounceCase,
+  openMoneyCases,
+  openPaymentCases,
+} from '../../../functions/src/desk/moneyCases';
+import {gatherBatch} from '../../../functions/src/payments/earnings/gatherPayouts';
+import {markPayouts} from '../../../functions/src/payments/earnings/markPayouts';
+import {savePayoutDetails} from '../../../functions/src/payments/earnings/payoutDetails';
+import {deskIn, remedy} from '../../support/desk';
+import {BANK_ACCOUNT, payingIn} from '../../support/paying';
+import {START, worldPerTest} from '../../support/world';
+
+jest.mock('firebase-functions/logger');
+
+const world = worldPerTest();
+const desk = deskIn(world);
+const pay = payingIn(world);
+const PRICE = 12_000_000;
+const SHARE = 10_200_000;
+let ana, sara, sol;
+
+const queue = async () =>
+  (await world.call(listCases, sol, {list: 'open', after: null})).rows;
+
+/** The processor's news arrives, and the payment's trigger fires twice at once. */
+async function hear({bookingId}) {
+  await pay.deliverWebhooks();
+  await Promise.all(
+    [1, 2].map(() => openPaymentCases.run(world.context, bookingId)),
+  );
+}
+
+beforeEach(async () => {
+  [ana, sara, sol] = await Promise.all([
+    world.patient(),
+    world.therapist(),
+    world.account('support'),
+  ]);
+});
+
+test('a failed refund opens one case, is retried from it, and opens another if it fails again', async () => {
+  const session = await pay.book(ana, sara, START + 25 * HOUR, 'failedRefund');
+  await pay.cancel(ana, session);
+  await hear(session);
+  expect(await queue()).toEqual([]);
+
+  world.standIns.cards.finishRefunds();
+  await hear(session);
+  const rows = await queue();
+  expect(rows).toMatchObject([{kind: 'failedRefund', cause: 'refundFailed'}]);
+
+  await desk.decide(sol, rows[0].id, {
+    remedy: remedy({retryRefund: true, returnedMinor: PRICE}),
+  });
+  await hear(session);
+  expect(pay.refunds()).toMatchObject([
+    {status: 'failed'},
+    {status: 'succeeded'},
+  ]);
+  expect(await queue()).toEqual([]);
+
+  world.standIns.cards.finishRefunds();
+  await hear(session);
+  const [again] = await queue();
+  expect(again.id).not.toBe(rows[0].id);
+
+  // Settled in another way, it stays closed.
+  await desk.decide(sol, again.id);
+  await hear(session);
+  await openMoneyCases(world.context);
+  expect(await queue()).toEqual([]);
+});
+
+test.each([
+  ['won', 'disputeWon', undefined],
+  ['lost', 'disputeLost', remedy({coverMinor: SHARE, returnedMinor: PRICE})],
+])(
+  'a dispute opens one case, which says that it was %s',
+  async (status, cause, cover) => {
+    const payment = await desk.endedSession(ana, sara, START - DAY);
+    world.standIns.cards.dispute(payment.providerRef, 'needs_response');
+    await pay.deliverWebhooks();
+    await openMoneyCases(world.context);
+    expect(await queue()).toMatchObject([
+      {kind: 'dispute', cause: 'disputeOpen'},
+    ]);
+
+    world.standIns.cards.dispute(payment.providerRef, status);
+    await hear(payment);
+    const rows = await queue();
+    expect(rows).toMatchObject([{cause}]);
+
+    await desk.decide(sol, rows[0].id, {remedy: cover});
+    await hear(payment);
+    expect(await queue()).toEqual([]);
+    expect(figuresOf(await pay.payment(payment)).owedMinor).toBe(SHARE);
+  },
+);
+
+test('a bounced transfer opens one case, which shows no account and says when a new one is saved', async () => {
+  await desk.endedSession(ana, sara, START - 5 * DAY);
+  await world.call(savePayoutDetails, sara, BANK_ACCOUNT);
+  await gatherBatch(world.context, 'feb');
+  const [{id}] = await world.list('payouts');
+  await openBounceCase.run(world.context, id);
+  expect(await queue()).toEqual([]);
+
+  await markPayouts.run(world.context, ['feb', 'bounced', id]);
+  await openBounceCase.run(world.context, id);
+  await openMoneyCases(world.context);
+  const rows = await queue();
+  expect(rows).toMatchObject([
+    {kind: 'bouncedTransfer', cause: 'accountUnusable'},
+  ]);
+  const file = await desk.read(sol, rows[0].id);
+  expect(file.payouts.transfers).toMatchObject([{id, amountMinor: SHARE}]);
+  expect(JSON.stringify(file)).not.toMatch(
+    new RegExp(`encrypted|${BANK_ACCOUNT.number}`),
+  );
+
+  await world.call(savePayoutDetails, sara, {
+    ...BANK_ACCOUNT,
+    number: '03187654321',
+  });
+  expect(await queue()).toMatchObject([{cause: 'accountSaved'}]);
+});
