@@ -48,8 +48,7 @@ export function BreathingScreen({navigation}: ScreenProps<'Breathing'>) {
     status === 'running'
       ? {
           title: t(`calm.breathing.${pace.phase}`),
-          spoken: t(`calm.breathing.${pace.phase}`),
-          text: String(pace.secondsLeft),
+          count: pace.secondsLeft,
         }
       : {
           title: t(`calm.breathing.${status}.title`),

@@ -4,17 +4,14 @@ import {Text} from '../../components/Text';
 
 interface SkyWordsProps {
   title: string;
-  text: string;
-  /** What a screen reader says when the words change, if not all of them. */
-  spoken?: string;
+  text?: string;
+  /** Seconds that run down. A screen reader is spared them. */
+  count?: number;
 }
 
 /** An exercise's instruction. A screen reader says each new one, wherever its focus is. */
-export function SkyWords({
-  title,
-  text,
-  spoken = `${title}. ${text}`,
-}: SkyWordsProps) {
+export function SkyWords({title, text, count}: SkyWordsProps) {
+  const spoken = text ? `${title}. ${text}` : title;
   const said = useRef(spoken);
 
   useEffect(() => {
@@ -29,9 +26,15 @@ export function SkyWords({
       <Text variant="title" role="heading" aria-level={2} centered>
         {title}
       </Text>
-      <Text tone="info" centered>
-        {text}
-      </Text>
+      {text ? (
+        <Text tone="info" centered>
+          {text}
+        </Text>
+      ) : (
+        <Text aria-hidden variant="title" tone="info" centered>
+          {count}
+        </Text>
+      )}
     </>
   );
 }

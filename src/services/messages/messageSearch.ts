@@ -1,6 +1,7 @@
 import {newestFirst, type Position} from '../../../domain/core/order';
 import {searchFor} from '../../../domain/core/search';
 import {fold} from '../../../domain/core/text';
+import {isLastMessage} from '../../../domain/messages/inbox';
 import type {Thread} from '../../../domain/messages/thread';
 import {
   isOpened,
@@ -84,10 +85,11 @@ export function openMessageSearch(vault: Vault) {
       opened.delete(id);
       return {messages: [], isWhole: false};
     });
+    const [newest] = messages;
     const changes = changesTo(list, queue.changes.get());
     return {
       all: withChanges(messages, changes, userId) as KeptMessage[],
-      isWhole,
+      isWhole: isWhole && (newest ? isLastMessage(newest, thread, userId) : !thread.lastSenderId),
     };
   }
 
