@@ -50,7 +50,7 @@ const EXCHANGES: Record<string, {hoursAgo: number; lines: string[]}> = {
     hoursAgo: 146,
     lines: [
       'Doctora, ¿cómo era la respiración que hicimos?',
-      'Toma aire contando hasta cuatro y suéltalo contando hasta seis, unos cinco minutos.',
+      'Toma aire contando hasta cuatro y suéltalo contando hasta seis. Lo tienes en «Respirar despacio», y hay más ejercicios en esta guía: who.int/es/publications/i/item/9789240003927',
     ],
   },
   'Teresa Buitrago': {

@@ -89,7 +89,9 @@ export function openMessageSearch(vault: Vault) {
     const changes = changesTo(list, queue.changes.get());
     return {
       all: withChanges(messages, changes, userId) as KeptMessage[],
-      isWhole: isWhole && (newest ? isLastMessage(newest, thread, userId) : !thread.lastSenderId),
+      isWhole:
+        isWhole &&
+        (newest ? isLastMessage(newest, thread, userId) : !thread.lastSenderId),
     };
   }
 
