@@ -18,7 +18,7 @@ export function buildBundle(platform: string, metroArgs: string[] = []) {
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
-    '--minify=false',
+    '--minify=true',
     '--entry-file=index.js',
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${bundle}.map`,

@@ -1,5 +1,6 @@
 import {resolve} from 'node:path';
 import {bundleFaults} from '../../scripts/bundleFaults';
+import {text} from '../support/sources';
 
 const sources = (...paths) => paths.map(path => resolve(path));
 
@@ -24,3 +25,11 @@ test('each file from dev/ or test/ is named, and so is one byte too many', () =>
     'its bytecode is over 12 MB',
   ]);
 });
+
+test.each([
+  'scripts/buildBundle.ts',
+  'android/app/build.gradle',
+  'ios/.xcode.env',
+])('%s minifies, so the bundle that is measured is the one that ships', file =>
+  expect(text(file)).toContain('--minify=true'),
+);
