@@ -1,5 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MINUTE} from '../../../domain/core/time';
 import {Banner} from '../../components/Banner';
@@ -28,7 +29,13 @@ export function HealthScreen() {
   const options = {pollingInterval: isFocused ? MINUTE : 0};
   const query = useHealthQuery({}, options);
   const weeks = useWeeks(now, options);
-  const refresh = () => Promise.all([query.refetch(), weeks.query.refetch()]);
+  const {refetch} = query;
+  const refresh = () => Promise.all([refetch(), weeks.query.refetch()]);
+  useFocusEffect(
+    useCallback(() => {
+      refetch();
+    }, [refetch]),
+  );
   const checkedAt = query.data?.at;
 
   return (
@@ -52,7 +59,7 @@ export function HealthScreen() {
       <Loaded query={{...query, refetch: refresh}}>
         {health => (
           <>
-            {(query.isError || !online || now - health.at > 5 * MINUTE) && (
+            {(query.error !== undefined || !online) && (
               <Banner tone="warning" text={t('health.outdated')} />
             )}
             <Verdict status={health} />

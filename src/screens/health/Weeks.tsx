@@ -7,6 +7,7 @@ import {addDays} from '../../../domain/core/time';
 import {WEEKS_A_PAGE} from '../../../domain/health/calls';
 import {weekOf, type Week} from '../../../domain/health/weeks';
 import {Card} from '../../components/Card';
+import {Columns} from '../../components/Columns';
 import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
 import {Column, Row} from '../../components/Layout';
@@ -61,9 +62,14 @@ function Counted({week, page}: {week: string; page: Week[]}) {
               : 'weeks.money.none',
           )}
         </Text>
-        {totals.money.map(money => (
-          <MoneyCard key={`${money.currency} ${money.isTest}`} money={money} />
-        ))}
+        <Columns least={260}>
+          {totals.money.map(money => (
+            <MoneyCard
+              key={`${money.currency} ${money.isTest}`}
+              money={money}
+            />
+          ))}
+        </Columns>
       </Section>
       <Text variant="caption" color="muted">
         {t('weeks.counted', format.moment(countedAt, 'short'))}

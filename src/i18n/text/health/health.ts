@@ -42,11 +42,11 @@ export const es = {
     failure: 'error: {{code}}',
     states: {
       working: 'Al día',
-      awaited: 'Por estrenar',
+      awaited: 'Por empezar',
       retrying: 'Reintentará',
       failing: 'Fallando',
       stopped: 'Detenido',
-      neverRan: 'Nunca corrió',
+      neverRan: 'Nunca arrancó',
     },
   },
 };
@@ -148,7 +148,7 @@ export const pt: typeof es = {
     failure: 'erro: {{code}}',
     states: {
       working: 'Em dia',
-      awaited: 'Por estrear',
+      awaited: 'Por começar',
       retrying: 'Vai tentar de novo',
       failing: 'Falhando',
       stopped: 'Parado',
