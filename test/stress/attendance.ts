@@ -3,6 +3,7 @@ import {Refusal} from '../../domain/refusal';
 import {onBookingEnd} from '../../functions/src/booking/onBookingEnd';
 import {checkIn} from '../../functions/src/call/checkIn';
 import {checkInsOf} from '../support/checkIns';
+import {hasEarned} from './moneyChecks';
 import {any} from './picks';
 
 /** When someone comes and goes, in minutes from the start. Null is never. */
@@ -116,8 +117,8 @@ export function* checkOutcomes(books) {
   for (const booking of judgedIn(books)) {
     const {id, status, roomName, priceMinor} = booking;
     const visits = books.visits.get(roomName);
-    const {share} = books.payments.find(payment => payment.id === id);
-    const money = share ? 'and earned' : 'with a refund';
+    const payment = books.payments.find(one => one.id === id);
+    const money = hasEarned(payment) ? 'and earned' : 'with a refund';
     const ending = `${status}, ${priceMinor > 0 ? money : ''}`;
     if (!endingOf(visits, booking).startsWith(ending)) {
       yield `Booking ${id} is ${ending}, after ${JSON.stringify(visits)}`;

@@ -1,6 +1,7 @@
 import {DAY, MINUTE} from '../../domain/core/time';
 import {checkOutcomes} from './attendance';
 import {checkAutoPay, checkSavedCards} from './autoPay';
+import {CASE_CHECKS, readCaseBooks} from './caseChecks';
 import {checkEndings, readStanding} from './endings';
 import {MONEY_CHECKS} from './moneyChecks';
 import {checkFirstMeetings, checkTimeOff} from './ownBook';
@@ -91,6 +92,7 @@ export async function readBooks(
         [...visits].map(async ([room, played]) => [room, await played]),
       ),
     ),
+    ...(await readCaseBooks(world)),
     now: world.clock.now,
   };
   for (const name of [
@@ -100,7 +102,6 @@ export async function readBooks(
     'checkouts',
     'payments',
     'earnings',
-    'payouts',
     'carePlans',
     'threads',
     'users',
@@ -117,6 +118,7 @@ export const violationsIn = books =>
     checkOverlaps,
     checkSchedules,
     ...MONEY_CHECKS,
+    ...CASE_CHECKS,
     checkPlans,
     checkReservations,
     checkAutoPay,

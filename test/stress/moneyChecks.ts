@@ -1,5 +1,10 @@
-const sum = (list, amountOf) =>
-  list.reduce((total, item) => total + amountOf(item), 0);
+import {remediesOf} from './caseChecks';
+import {sum} from './picks';
+
+/** Whether the session itself earned a share. One that the rules refunded has a share only if staff covered it. */
+export const hasEarned = ({share, coveredMinor, refund}) =>
+  Boolean(share) && !(coveredMinor && refund && !refund.upToMinor);
+
 const keyOf = ({therapistId, month, currency}) =>
   `${therapistId} ${month} ${currency}`;
 
@@ -8,7 +13,8 @@ const accountsIn = ({bookings, payments, refunds, disputes, payouts}) =>
   payments
     .filter(({paidAt}) => paidAt)
     .map(payment => {
-      const {id, amountMinor, platformFeeMinor, providerRef, share} = payment;
+      const {id, amountMinor, platformFeeMinor, providerRef} = payment;
+      const earned = hasEarned(payment);
       const own = list =>
         list.filter(one => one.payment_intent === providerRef);
       const standing = own([...refunds, ...disputes]).filter(
@@ -19,10 +25,12 @@ const accountsIn = ({bookings, payments, refunds, disputes, payouts}) =>
         sum(standing, ({amount}) => amount),
       );
       const booked = bookings.find(booking => booking.id === id)?.status;
-      const isDue = booked === 'refunded' || (booked === 'no_show' && !share);
+      const isDue = booked === 'refunded' || (booked === 'no_show' && !earned);
       const due = isDue ? amountMinor : (payment.refund?.upToMinor ?? 0);
       const kept = amountMinor - Math.max(due, returned);
       const fee = Math.floor((platformFeeMinor * kept) / amountMinor);
+      const lost = amountMinor - platformFeeMinor - (kept - fee);
+      const covered = Math.min(lost, payment.coveredMinor ?? 0);
       const inTransfers = status =>
         sum(
           payouts.filter(transfer => transfer.status === status),
@@ -31,6 +39,7 @@ const accountsIn = ({bookings, payments, refunds, disputes, payouts}) =>
       return {
         ...payment,
         booked,
+        earned,
         isDue,
         due,
         returned,
@@ -44,7 +53,8 @@ const accountsIn = ({bookings, payments, refunds, disputes, payouts}) =>
           .length,
         kept,
         fee,
-        net: kept - fee,
+        covered,
+        net: kept - fee + covered,
         pending: inTransfers('pending'),
         paid: inTransfers('paid'),
       };
@@ -121,14 +131,15 @@ function refundStatusOf({due, returned, states, requests}) {
 
 function* checkRefunds(books) {
   for (const account of accountsIn(books)) {
-    const {id, booked, isDue, isWhole, requests, refund, share} = account;
-    if (share && refund && !books.givenBack.includes(`${id} ${account.due}`)) {
+    const {id, booked, isDue, isWhole, requests, refund, earned} = account;
+    const retries = remediesOf(books, account).filter(one => one.retryRefund);
+    if (earned && refund && !books.givenBack.includes(`${id} ${account.due}`)) {
       yield `Nobody asked to give back ${account.due} of ${id}`;
     }
     if (account.returnedByUs > account.due) {
       yield `We refunded ${account.returnedByUs} of ${id}, and owed ${account.due}`;
     }
-    if (requests > (share ? (refund?.attempt ?? 0) : Number(isDue))) {
+    if (requests > (earned ? (refund?.attempt ?? 0) : isDue + retries.length)) {
       yield `Booking ${id} is ${booked} with ${requests} refunds`;
     }
     if (booked === 'confirmed' && isWhole) {
@@ -137,8 +148,8 @@ function* checkRefunds(books) {
     if (refundStatusOf(account) !== refund?.status) {
       yield `The refund of ${id} is ${refundStatusOf(account)}, and we have it as ${refund?.status}`;
     }
-    if (Boolean(share) !== (booked !== 'confirmed' && !isDue)) {
-      yield `Booking ${id} is ${booked}, and its therapist's share is ${share}`;
+    if (earned !== (booked !== 'confirmed' && !isDue)) {
+      yield `Booking ${id} is ${booked}, and its therapist's share is ${account.share}`;
     }
   }
 }
@@ -153,6 +164,7 @@ function* checkLedger(books) {
         books.intents.find(({id}) => id === providerRef).amount_received,
       refundsMinor: ({amountMinor, kept}) => amountMinor - kept,
       feeMinor: ({fee}) => fee,
+      coveredMinor: ({covered}) => covered,
       netMinor: ({net}) => net,
       upcomingMinor: ({share, net}) => (share ? 0 : net),
       owedMinor: ({share, net, paid}) => (share ? net - paid : 0),

@@ -1,8 +1,6 @@
 import {weekly} from '../../dev/samples/therapists';
 import {MINUTE} from '../../domain/core/time';
 import {releaseHold} from '../../functions/src/booking/holds';
-import {gatherBatch} from '../../functions/src/payments/earnings/gatherPayouts';
-import {markPayouts} from '../../functions/src/payments/earnings/markPayouts';
 import {advancePlans} from '../../functions/src/plans/advancePlans';
 import {TERMS} from '../support/savedCards';
 import {ATTENDANCE} from './attendance';
@@ -10,6 +8,7 @@ import {autoPayOperations} from './autoPay';
 import {ENDINGS, endThread} from './endings';
 import {OUTSIDE} from './outside';
 import {OWN_BOOK} from './ownBook';
+import {PAYOUTS} from './payouts';
 import {any, atOnce, recent, slotOf} from './picks';
 import {TRIGGERS} from './triggers';
 import {wantOneHourTwice} from './wantOneHourTwice';
@@ -227,31 +226,5 @@ export const OPERATIONS = {
   ],
   banksAnswer: [2, async ({world}) => world.standIns.cards.finishRefunds()],
   sweep: [2, ({pay}) => pay.sweep()],
-  gatherPayouts: [
-    2,
-    async ({world}, {picks: [pick]}) => {
-      for (const {failure} of await gatherBatch(
-        world.context,
-        `batch-${pick}`,
-      )) {
-        if (failure) {
-          throw failure;
-        }
-      }
-    },
-  ],
-  markPayout: [
-    2,
-    async ({scene, world}, {picks: [pick], coin}) => {
-      const transfer = any(await world.list('payouts'), pick);
-      if (transfer) {
-        await markPayouts.run(world.context, [
-          transfer.batch,
-          coin ? 'paid' : 'bounced',
-          transfer.id,
-        ]);
-        await scene.saveAccount({id: transfer.therapistId});
-      }
-    },
-  ],
+  ...PAYOUTS,
 };

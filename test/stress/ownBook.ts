@@ -14,6 +14,18 @@ function pairAndSlot(stage, {picks: [who, whom, when]}) {
   return {patient: any(stage.scene.patients, who), therapist, startAt};
 }
 
+export function giveBackSome({world, scene}, payment, isWhole) {
+  const {bookingId, therapistId} = payment;
+  const amountMinor = Math.ceil(keptOf(payment) / (isWhole ? 1 : 3));
+  const returnedMinor = returnedOf(payment);
+  scene.givenBack.push(`${bookingId} ${returnedMinor + amountMinor}`);
+  return world.call(
+    giveBack,
+    {id: therapistId},
+    {bookingId, amountMinor, returnedMinor},
+  );
+}
+
 export const OWN_BOOK = {
   firstMeeting: [
     6,
@@ -46,24 +58,14 @@ export const OWN_BOOK = {
   ],
   giveBack: [
     5,
-    async ({world, scene}, {picks: [pick], coin}) => {
+    async (stage, {picks: [pick], coin}) => {
       const payment = any(
-        (await world.list('payments')).filter(
+        (await stage.world.list('payments')).filter(
           one => one.share && keptOf(one) > 0,
         ),
         pick,
       );
-      if (payment) {
-        const {bookingId, therapistId} = payment;
-        const amountMinor = Math.ceil(keptOf(payment) / (coin ? 1 : 3));
-        const returnedMinor = returnedOf(payment);
-        scene.givenBack.push(`${bookingId} ${returnedMinor + amountMinor}`);
-        await world.call(
-          giveBack,
-          {id: therapistId},
-          {bookingId, amountMinor, returnedMinor},
-        );
-      }
+      return payment && giveBackSome(stage, payment, coin);
     },
   ],
   takeTimeOff: [

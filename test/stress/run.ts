@@ -7,6 +7,7 @@ import {SetupProblem} from '../../dev/stack/prerequisites';
 import {ports} from '../support/environment';
 import {judgedIn} from './attendance';
 import {WITHOUT_GUARD} from './faults';
+import {hasEarned} from './moneyChecks';
 import {runStress} from './stress';
 
 const MOST_SHOWN = 20;
@@ -41,7 +42,12 @@ runCommand(async () => {
   const {bookings, carePlans, intents, refunds, disputes, payouts} = books;
   const countWith = field => bookings.filter(booking => booking[field]).length;
   console.log(
-    `Checked ${bookings.length} bookings (${countWith('move')} moved, ${bookings.length - countWith('priceMinor')} free, ${books.payments.filter(({refund, share}) => refund && share).length} given back, ${countWith('plan')} in ${carePlans.length} plans, ${judgedIn(books).length} ended by attendance), ${intents.length} payment intents, ${refunds.length} refunds, ${disputes.length} disputes and ${payouts.length} transfers.`,
+    `Checked ${bookings.length} bookings (${countWith('move')} moved, ${bookings.length - countWith('priceMinor')} free, ${books.payments.filter(one => one.refund && hasEarned(one)).length} given back, ${countWith('plan')} in ${carePlans.length} plans, ${judgedIn(books).length} ended by attendance), ${intents.length} payment intents, ${refunds.length} refunds, ${disputes.length} disputes and ${payouts.length} transfers.`,
+  );
+  const {cases, decisions} = books;
+  const remedied = field => cases.filter(({result}) => result?.[field]).length;
+  console.log(
+    `Of ${cases.length} cases, ${decisions.length} were decided: ${remedied('refundMinor')} with a refund, ${remedied('coverMinor')} with a covered share and ${remedied('retryRefund')} with a retry.`,
   );
   console.log(
     [

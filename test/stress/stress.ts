@@ -12,6 +12,7 @@ import {BANK_ACCOUNT, payingIn} from '../support/paying';
 import {createWorld} from '../support/world';
 import {endSessions} from './attendance';
 import {watchingCaptures} from './captures';
+import {CASES} from './cases';
 import {readBooks, violationsIn} from './checks';
 import {settleEndings} from './endings';
 import {WITHOUT_GUARD, runWithFault} from './faults';
@@ -19,6 +20,7 @@ import {OPERATIONS, allDay} from './operations';
 import {deliverAll, recordEvents} from './triggers';
 
 const AT_ONCE = 8;
+const CASE_EVERY = 8;
 const PATIENTS = 12;
 const PRICES = [
   {priceMinor: 35_000, currency: 'CLP'},
@@ -34,25 +36,39 @@ const weighted = entries =>
     })),
   );
 
-const anyOperation = fc.record({
-  name: weighted(
-    Object.entries(OPERATIONS).map(([name, [weight]]) => [name, weight]),
-  ),
-  picks: fc.tuple(fc.nat(9999), fc.nat(9999), fc.nat(9999)),
-  coin: fc.boolean(),
-  card: fc.constantFrom('accepted', 'accepted', ...Object.keys(TEST_CARDS)),
-  // A double tap, or a retry that overtakes the request it repeats.
-  copies: weighted([
-    [1, 3],
-    [2, 1],
-  ]),
-  faultKind: weighted([
-    [null, 7],
-    ['crash', 2],
-    ['lostReply', 1],
-  ]),
-  faultStep: fc.integer({min: 1, max: 9}),
-});
+const anyOf = table =>
+  fc.record({
+    name: weighted(
+      Object.entries(table).map(([name, [weight]]) => [name, weight]),
+    ),
+    picks: fc.tuple(fc.nat(9999), fc.nat(9999), fc.nat(9999)),
+    coin: fc.boolean(),
+    card: fc.constantFrom('accepted', 'accepted', ...Object.keys(TEST_CARDS)),
+    // A double tap, or a retry that overtakes the request it repeats.
+    copies: weighted([
+      [1, 3],
+      [2, 1],
+    ]),
+    faultKind: weighted([
+      [null, 7],
+      ['crash', 2],
+      ['lostReply', 1],
+    ]),
+    faultStep: fc.integer({min: 1, max: 9}),
+  });
+
+const draw = (table, seed, numRuns) =>
+  fc
+    .sample(anyOf(table), {seed, numRuns, unbiased: true})
+    .map(operation => ({...operation, act: table[operation.name][1]}));
+
+/** Cases are about what the other operations did, so one follows every few of those. */
+function withCases(operations, seed) {
+  const cases = draw(CASES, seed, Math.floor(operations.length / CASE_EVERY));
+  return operations.flatMap((operation, index) =>
+    (index + 1) % CASE_EVERY ? [operation] : [operation, cases.pop()],
+  );
+}
 
 async function setScene(world) {
   const saveAccount = therapist =>
@@ -85,6 +101,7 @@ async function setScene(world) {
     therapists,
     patients,
     verifier: await world.account('verifier'),
+    agents: [await world.account('support'), await world.account('support')],
     undisturbed: world.context,
     saveAccount,
     visits: new Map(),
@@ -136,7 +153,7 @@ export async function runStress({seed, operations, inTurn = 0, without}) {
   const outcomes = {};
   const surprises = [];
 
-  async function perform({name, faultKind, faultStep, ...choices}) {
+  async function perform({name, act, faultKind, faultStep, ...choices}) {
     const fault = faultKind && {kind: faultKind, step: faultStep};
     const watched = watchingCaptures(world, scene);
     const outcome = await runWithFault(watched, fault, context => {
@@ -146,7 +163,7 @@ export async function runStress({seed, operations, inTurn = 0, without}) {
         call: (endpoint, user, input) =>
           endpoint.run(context, user.id, input, {signInProvider: 'google.com'}),
       };
-      return OPERATIONS[name][1](
+      return act(
         {
           world: faulty,
           pay: payingIn(faulty),
@@ -168,15 +185,11 @@ export async function runStress({seed, operations, inTurn = 0, without}) {
     outcomes[outcome] = (outcomes[outcome] ?? 0) + 1;
   }
 
-  const all = fc.sample(anyOperation, {
-    seed,
-    numRuns: operations,
-    unbiased: true,
-  });
+  const all = draw(OPERATIONS, seed, operations);
   for (const operation of all.slice(0, inTurn)) {
     await perform(operation);
   }
-  const queue = all.slice(inTurn).values();
+  const queue = withCases(all.slice(inTurn), seed).values();
   await Promise.all(
     Array.from({length: AT_ONCE}, async () => {
       for (const operation of queue) {
