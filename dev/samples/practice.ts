@@ -29,6 +29,7 @@ import {storePastSessions, type Visit} from './pastSessions';
 import {createPatient} from './patients';
 import {offerExtra, planFor, recordInPlan} from './plans';
 import {letPlanPayItself} from './savedCards';
+import {writeSampleCourse} from './scaleCourses';
 import {bookSession} from './sessions';
 
 const therapistId = THERAPIST.id;
@@ -150,6 +151,7 @@ export async function seedPractice(present: Context): Promise<void> {
         writeOwnItems(context, patient, therapistId),
     ]);
     await writeIntake(context, regular, thread);
+    await writeSampleCourse(context.db, thread, now);
     await writeConversation(context, thread);
   }
 

@@ -1,5 +1,6 @@
 import {
   chosenIn,
+  filledFormSchema,
   isRiskAnswer,
   type Answers,
   type Form,
@@ -47,4 +48,12 @@ export function scoreAnswers(form: Form, answers: Answers): Score {
         : null,
     risk: form.questions.some(one => isRiskAnswer(one, answers[one.id])),
   };
+}
+
+/** The score of any content that holds an answered scale. */
+export function scoreIn(content: unknown): Score | undefined {
+  const filled = filledFormSchema.safeParse(content).data;
+  return filled && isScale(filled.form)
+    ? scoreAnswers(filled.form, filled.answers)
+    : undefined;
 }

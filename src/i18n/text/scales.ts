@@ -36,7 +36,7 @@ export const es = {
   own: {
     title: 'Cómo vas',
     first:
-      'Este es tu punto de partida. Cuando vuelvas a responder, verás aquí cómo va cambiando.',
+      'Gracias por responder. Cuando lo hagas de nuevo, verás aquí cómo va cambiando.',
     fell: 'Tus respuestas muestran menos malestar que el {{date}}.',
     rose: 'Tus respuestas muestran más malestar que el {{date}}. Hay semanas más difíciles, y vale la pena hablarlo con tu terapeuta.',
     steady:
@@ -89,7 +89,7 @@ export const en: typeof es = {
   own: {
     title: 'How you are doing',
     first:
-      'This is your starting point. When you answer again, you will see here how it changes.',
+      'Thank you for answering. When you do it again, you will see here how it changes.',
     fell: 'Your answers show less distress than on {{date}}.',
     rose: 'Your answers show more distress than on {{date}}. Some weeks are harder, and it is worth talking over with your therapist.',
     steady:
@@ -142,7 +142,7 @@ export const pt: typeof es = {
   own: {
     title: 'Como você está indo',
     first:
-      'Este é o seu ponto de partida. Quando responder de novo, você verá aqui como vai mudando.',
+      'Que bom que você respondeu. Quando fizer isso de novo, você verá aqui como vai mudando.',
     fell: 'Suas respostas mostram menos mal-estar do que em {{date}}.',
     rose: 'Suas respostas mostram mais mal-estar do que em {{date}}. Há semanas mais difíceis, e vale conversar sobre isso com quem atende você.',
     steady:

@@ -8,6 +8,7 @@ import {
   type ExportedDocument,
 } from '../../../domain/privacy/export';
 import type {CollectionName} from '../../../domain/privacy/inventory';
+import {scoreIn} from '../../../domain/scales/score';
 import {isSealed, type SealedName} from '../../../domain/sealing/collections';
 import {isPairList, listIn} from '../../../domain/sealing/lists';
 import {openItem, storedItemOf} from '../../../domain/sealing/storedItem';
@@ -56,13 +57,11 @@ async function readUnsent(
   const {queue, storage} = vaultOf(services);
   const names = await storage.namesIn('drafts');
   return {
-    unsent: queue.changes
-      .get()
-      .map(({list, at, content}) => ({
-        ...list,
-        at,
-        content: noteFile(content),
-      })),
+    unsent: queue.changes.get().map(({list, at, content}) => ({
+      ...list,
+      at,
+      content: noteFile(content),
+    })),
     drafts: await Promise.all(
       names.map(async name => ({
         name,
@@ -125,6 +124,7 @@ export async function gatherExport(
     return {
       ...document,
       content: noteFile(content),
+      score: scoreIn(content),
       sealed: undefined,
       revisions: undefined,
     };

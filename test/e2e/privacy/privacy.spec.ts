@@ -17,6 +17,7 @@ import {
   beginTemplate,
   signNote,
 } from '../../support/record';
+import {answerScale} from '../../support/scales';
 import {
   bubbles,
   card,
@@ -29,6 +30,7 @@ import {
   writeEntry,
   writeNote,
 } from '../../support/sealed';
+import {assign, sendAnswer} from '../../support/tasks';
 
 test('operator sees no clinical text', async ({newPhone, server, request}) => {
   const MARK = 'zarzamora';
@@ -78,6 +80,30 @@ test('operator sees no clinical text', async ({newPhone, server, request}) => {
     await giveConsent(hers, marked('el consentimiento'));
     await expectStored(server, 'clinicalNotes', patient, 6);
   });
+  await test.step('which scale was given, and how it was answered', async () => {
+    await theirs.restart();
+    await openPatient(theirs, patient);
+    await theirs.radio('Tareas').click();
+    await assign(theirs, 'GAD-7');
+    await assign(theirs, 'PHQ-9');
+    for (const [title, places] of [
+      ['Tensión (muestra)', [0]],
+      ['Ánimo (muestra)', Array(9).fill(3)],
+    ]) {
+      await card(hers, title).click();
+      await answerScale(hers, places);
+      await sendAnswer(hers);
+      await hers.button('Cerrar').click();
+    }
+    await expect(theirs.text(/^Respuesta de riesgo · /)).toBeVisible();
+    const thread = `threads/${therapist.id}_${patient.id}`;
+    for (const part of ['tasks', 'taskAnswers']) {
+      const {docs} = await server.context.db
+        .collection(`${thread}/${part}`)
+        .get();
+      expect(new Set(docs.map(one => one.get('sealed').length)).size).toBe(1);
+    }
+  });
   await test.step('in a message, a file and its name, the queue and a draft', async () => {
     await openThread(hers, therapist);
     await sendMessage(hers, marked('un mensaje'));
@@ -98,7 +124,12 @@ test('operator sees no clinical text', async ({newPhone, server, request}) => {
   });
 
   const places = {
-    database: await wholeDatabase(request),
+    // The catalogue names every scale, and nobody.
+    database: JSON.stringify(
+      JSON.parse(await wholeDatabase(request)).filter(
+        ({document}) => !document?.name.includes('/documents/scales/'),
+      ),
+    ),
     logs: await readFile(emulatorLog(ports), 'utf8'),
     patientPhone: await deviceStorageOf(hers),
     patientFiles: JSON.stringify(await filesOn(hers)),
@@ -110,7 +141,9 @@ test('operator sees no clinical text', async ({newPhone, server, request}) => {
   expect(JSON.parse(places.patientFiles)).toHaveLength(2);
   expect(
     Object.keys(places).filter(place =>
-      withDecodings(places[place]).includes(MARK),
+      new RegExp(`${MARK}|phq-9|\\(muestra\\)`).test(
+        withDecodings(places[place]),
+      ),
     ),
   ).toEqual(['control']);
 });

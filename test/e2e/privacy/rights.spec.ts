@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {addDocument} from '../../../dev/samples/applicants';
+import {writeCourse} from '../../../dev/samples/scaleCourses';
 import {DAY, HOUR} from '../../../domain/core/time';
 import {saveAnswers} from '../../support/answers';
 import {expect, test} from '../../support/browser';
@@ -10,6 +11,7 @@ import {
   storeNote,
   storeSealed,
 } from '../../support/rights';
+import {courseOf} from '../../support/scales';
 import {
   bubbles,
   card,
@@ -37,6 +39,12 @@ async function pairWithHistory(server) {
   await storeMessage(context, therapist, patient, 'Allí nos vemos');
   await storeEntry(context, patient, 'Salí a caminar 🌊');
   await storeNote(context, therapist, patient, 'Duerme mal');
+  await writeCourse(
+    context.db,
+    {patientId: patient.id, therapistId: therapist.id},
+    ['gad-7', [12]],
+    Date.now(),
+  );
   return {patient, therapist, session};
 }
 
@@ -134,6 +142,10 @@ test('export holds all my data', async ({newPhone, server}) => {
     'Allí nos vemos',
     'Hasta el lunes',
   ]);
+  expect(data.threads[0].taskAnswers).toContainEqual(
+    expect.objectContaining({score: {total: 12, risk: false}}),
+  );
+  expect(JSON.stringify(data.threads[0].tasks)).toContain('gad-7');
   expect(JSON.stringify(data.onThisPhone.drafts)).toContain('Sin terminar');
   expect(text).not.toMatch(/clinicalNotes|Duerme mal/);
 });
@@ -194,6 +206,7 @@ test(
       await expectConversationKept(theirs, patient);
       await openPatient(theirs, patient);
       await expect(card(theirs, 'Duerme mal')).toBeVisible();
+      await expect(courseOf(theirs, 'GAD-7')).toContainText('Moderado');
     });
   },
 );
@@ -216,8 +229,11 @@ test(
     const {clinicalNotes, credentialFiles} = JSON.parse(
       dataIn(await takeExport(phone)),
     );
-    expect(clinicalNotes).toMatchObject([
+    expect(
+      clinicalNotes.sort((a, b) => a.at.localeCompare(b.at)),
+    ).toMatchObject([
       {patientId: patient.id, content: {answers: {text: 'Duerme mal'}}},
+      {content: {form: {scaleId: 'gad-7'}}, score: {total: 12}},
     ]);
     expect(
       credentialFiles.some(({base64}) => base64 === pdf.toString('base64')),
