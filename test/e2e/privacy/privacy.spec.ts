@@ -31,6 +31,7 @@ import {
   writeNote,
 } from '../../support/sealed';
 import {assign, sendAnswer} from '../../support/tasks';
+import {assign, sendAnswer} from '../../support/tasks';
 
 test('operator sees no clinical text', async ({newPhone, server, request}) => {
   const MARK = 'zarzamora';

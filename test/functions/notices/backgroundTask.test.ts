@@ -1,8 +1,11 @@
 import {deleteApp, initializeApp} from 'firebase/app';
 import {connectFirestoreEmulator, getFirestore} from 'firebase/firestore';
+import {giveTask} from '../../../dev/samples/tasks';
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
+import {worksheetOf} from '../../../domain/tasks/exercises';
 import {sendReminders} from '../../../functions/src/notices/reminders';
 import {announceBooking} from '../../../functions/src/notices/sessions';
+import {announceTasks} from '../../../functions/src/notices/tasks';
 import {clockOffset} from '../../../src/services/core/clock';
 import {createPushGateway} from '../../../src/services/notices/push';
 import {payingIn} from '../../support/paying';
@@ -203,4 +206,50 @@ test('closing the account clears the tray, even before its sessions are cancelle
   await phone.wake();
 
   expect([...phone.shown, ...phone.scheduled]).toEqual([]);
+});
+
+describe('tasks', () => {
+  const pair = () => ({patientId: ana.id, therapistId: sara.id});
+  const ofTasks = () =>
+    kindsIn(phone.scheduled).filter(kind => kind === 'taskReminder');
+  const remindIn = (...days) =>
+    phone.start().remindOfTasks({
+      ...pair(),
+      knownUpTo: world.clock.now - HOUR,
+      times: days.map(count => world.clock.now + count * DAY),
+    });
+
+  test('the next four reminders are scheduled, a dropped one goes with no word from the server, and a switch stops the rest', async () => {
+    await remindIn(1, 2, 3, 4, 5);
+    await phone.wake();
+    expect(ofTasks()).toHaveLength(4);
+
+    await remindIn(2);
+    expect(ofTasks()).toHaveLength(1);
+
+    await world.context.db
+      .doc(`noticePreferences/${ana.id}`)
+      .set({taskReminder: false});
+    await phone.wake();
+    expect(kindsIn(phone.scheduled)).toEqual(['reminderDay', 'reminderSoon']);
+  });
+
+  test('changes reach a closed app as one notice, which silences reminders that may no longer be true', async () => {
+    await remindIn(1);
+    await phone.wake();
+    for (const name of ['sleepDiary', 'thoughtRecord']) {
+      const {versionId} = await giveTask(
+        world.context.db,
+        pair(),
+        worksheetOf(name, 'es'),
+      );
+      await announceTasks.run(world.context, versionId, {
+        threadId: `${sara.id}_${ana.id}`,
+        part: 'tasks',
+      });
+    }
+    await phone.wake();
+
+    expect([kindsIn(phone.shown), ofTasks()]).toEqual([['tasksChanged'], []]);
+  });
 });
