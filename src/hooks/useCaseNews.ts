@@ -12,7 +12,10 @@ import {useNoticesQuery} from '../store/notices';
  * tells of one. A visitor and a closed account get no notices, so with `polls`
  * they ask once a minute.
  */
-export function useCaseNews(refetch: () => unknown, {polls = false} = {}) {
+export function useCaseNews(
+  {refetch, isFetching}: {refetch(): unknown; isFetching: boolean},
+  {polls = false} = {},
+) {
   const user = useOptionalUser();
   const getsNotices = Boolean(user && !user.deletedAt);
   const locked = useLocked();
@@ -31,12 +34,16 @@ export function useCaseNews(refetch: () => unknown, {polls = false} = {}) {
   const ask = useEffectEvent(refetch);
 
   useEffect(() => {
+    // A request that is under way may have left before the news, and would swallow another.
+    if (isFetching && inView) {
+      return;
+    }
     const before = seen.current;
     seen.current = {inView, newest: Math.max(newest, before.newest)};
     if (inView && (!before.inView || newest > before.newest)) {
       ask();
     }
-  }, [inView, newest]);
+  }, [inView, newest, isFetching]);
 
   useEffect(() => {
     if (polls && inView && !getsNotices) {

@@ -6,7 +6,7 @@ import {useCaseNews} from './useCaseNews';
 export function useOwnCases() {
   const {count, pageOf} = usePaging();
   const query = useOwnCasesQuery(count);
-  useCaseNews(query.refetch);
+  useCaseNews(query);
 
   return {query, ...pageOf(query)};
 }

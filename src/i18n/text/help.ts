@@ -28,9 +28,9 @@ export const es = {
     text: 'Cuéntanos qué pasó',
     textHint:
       'Bastan unas palabras. No incluyas datos de salud, códigos ni números de tarjeta.',
-    notUrgent: 'Esto no es para emergencias: no se lee al instante.',
     urgent: 'Ayuda urgente',
-    staffRead: 'Una persona del equipo de Amaina leerá lo que escribas aquí.',
+    staffRead:
+      'Lo leerá una persona del equipo, no al instante. No es para emergencias.',
     unverified:
       'Sin entrar no podemos saber quién eres, así que no daremos datos de una cuenta ni la cambiaremos.',
     lacks: {
@@ -51,9 +51,9 @@ export const es = {
       '{{name}} no verá tus palabras. El equipo podría pedirle su versión, por separado.',
     withheld: {
       patient:
-        'Mientras lo revisamos no le transferimos el pago de esta sesión, y verá que está en revisión.',
+        'Si aún no le transferimos este pago, lo retenemos mientras tanto. Verá que está en revisión.',
       therapist:
-        'Mientras lo revisamos, no se transfiere tu parte de esta sesión.',
+        'Si aún no te transferimos tu parte de esta sesión, la retenemos mientras tanto.',
     },
     alreadyOpen:
       'Ya tienes un caso abierto sobre esta sesión. Lo que envíes se añade a él.',
@@ -183,9 +183,9 @@ export const en: typeof es = {
     text: 'Tell us what happened',
     textHint:
       'A few words will do. Leave out health details, codes and card numbers.',
-    notUrgent: 'This is not for emergencies: it isn’t read at once.',
     urgent: 'Urgent help',
-    staffRead: 'Someone on Amaina’s team will read what you write here.',
+    staffRead:
+      'Someone on the team will read it, but not at once. It’s not for emergencies.',
     unverified:
       'While you’re signed out we can’t tell who you are, so we won’t share or change anything about an account.',
     lacks: {
@@ -207,9 +207,9 @@ export const en: typeof es = {
       '{{name}} won’t see your words. The team may ask for their side, separately.',
     withheld: {
       patient:
-        'While we look into it we don’t transfer this session’s payment to them, and they’ll see that it’s under review.',
+        'If we haven’t yet transferred this payment to them, we withhold it meanwhile. They’ll see that it’s under review.',
       therapist:
-        'While we look into it, your share of this session isn’t transferred.',
+        'If we haven’t yet transferred your share of this session, we withhold it meanwhile.',
     },
     alreadyOpen:
       'You already have an open case about this session. What you send is added to it.',
@@ -339,10 +339,9 @@ export const pt: typeof es = {
     text: 'Conte o que aconteceu',
     textHint:
       'Bastam algumas palavras. Não inclua dados de saúde, códigos nem números de cartão.',
-    notUrgent: 'Isto não é para emergências: não é lido na hora.',
     urgent: 'Ajuda urgente',
     staffRead:
-      'Uma pessoa da equipe da Amaina vai ler o que você escrever aqui.',
+      'Uma pessoa da equipe vai ler, mas não na hora. Não é para emergências.',
     unverified:
       'Sem você entrar não sabemos quem você é, por isso não informamos nem alteramos nada de uma conta.',
     lacks: {
@@ -364,9 +363,9 @@ export const pt: typeof es = {
       '{{name}} não verá suas palavras. A equipe pode pedir a versão dessa pessoa, em separado.',
     withheld: {
       patient:
-        'Enquanto analisamos, não transferimos o pagamento desta sessão, e essa pessoa verá que ele está em análise.',
+        'Se ainda não transferimos este pagamento, ele fica retido enquanto isso. Essa pessoa verá que está em análise.',
       therapist:
-        'Enquanto analisamos, sua parte desta sessão não é transferida.',
+        'Se ainda não transferimos sua parte desta sessão, ela fica retida enquanto isso.',
     },
     alreadyOpen:
       'Você já tem um caso aberto sobre esta sessão. O que você enviar é acrescentado a ele.',

@@ -9,6 +9,7 @@ import {IconLine} from '../../components/IconLine';
 import {Column} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {PageTitle} from '../../components/PageTitle';
+import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
 import {Text} from '../../components/Text';
@@ -38,12 +39,15 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
         <Text color="muted">{t('account.tagline')}</Text>
       </Column>
       <ChosenHourBanner />
-      <ListRow
-        icon={Search}
-        title={t('visitor.browse')}
-        subtitle={t('visitor.browseHint')}
-        onPress={() => navigation.navigate('Browse')}
-      />
+      <RowGroup>
+        <ListRow
+          icon={Search}
+          title={t('visitor.browse')}
+          subtitle={t('visitor.browseHint')}
+          onPress={() => navigation.navigate('Browse')}
+        />
+        <HelpRow />
+      </RowGroup>
       <Card>
         <IconLine icon={BadgeCheck}>{t('account.promises.verified')}</IconLine>
         <IconLine icon={HeartHandshake}>
@@ -51,7 +55,6 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
         </IconLine>
         <IconLine icon={Lock}>{t('account.promises.private')}</IconLine>
       </Card>
-      <HelpRow />
       <Segments label={t('account.language')} {...language} />
       <OperatorNote />
     </Screen>

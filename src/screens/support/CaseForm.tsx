@@ -1,11 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
-import Phone from 'lucide-react-native/icons/phone';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
-import {IconLine} from '../../components/IconLine';
 import {ReasonField} from '../../components/ReasonField';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
@@ -29,8 +27,8 @@ interface CaseFormProps<Reason> {
     reason: Reason;
     text: string;
   }): Promise<{data?: {caseId: string}}>;
-  /** Further lines on what happens next. */
-  children?: ReactNode;
+  /** Lines on what happens next. */
+  children: ReactNode;
 }
 
 /** A reason and a few words, which open a case and lead to its page. */
@@ -76,8 +74,8 @@ export function CaseForm<Reason extends string>({
       }>
       {lead}
       <Banner
-        icon={Phone}
-        text={t('help.form.notUrgent')}
+        icon={Eye}
+        text={t('help.form.staffRead')}
         action={{
           label: t('help.form.urgent'),
           onPress: () => navigation.navigate('Crisis'),
@@ -98,12 +96,7 @@ export function CaseForm<Reason extends string>({
         hint={t('help.form.textHint')}
         sending={isLoading}
       />
-      <Card>
-        <IconLine icon={Eye} variant="small">
-          {t('help.form.staffRead')}
-        </IconLine>
-        {children}
-      </Card>
+      <Card>{children}</Card>
     </Screen>
   );
 }

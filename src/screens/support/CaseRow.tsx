@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import type {OwnCase} from '../../../domain/support/ownCase';
 import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Layout';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
-import type {Tone} from '../../context/ThemeContext';
+import {useTheme, type Tone} from '../../context/ThemeContext';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {useCaseWords} from './useCaseWords';
@@ -27,19 +28,23 @@ export function CaseRow({own}: {own: OwnCase}) {
   const navigation = useNavigation();
   const format = useFormat();
   const now = useNow();
+  const {colors} = useTheme();
   const {title, kind, result} = useCaseWords(own);
   const {id: caseId, session, startedAt, stage, unread} = own;
 
   return (
     <Card onPress={() => navigation.navigate('Case', {caseId})}>
-      <Column gap={2}>
-        <Text variant="strong">{title}</Text>
-        <Text variant="small" color="muted">
-          {session
-            ? `${format.dayAndTime(session.startAt, now)} · ${session.withName}`
-            : [kind, format.day(startedAt, now)].filter(Boolean).join(' · ')}
-        </Text>
-      </Column>
+      <Row>
+        <Column grow gap={2}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="small" color="muted">
+            {session
+              ? `${format.dayAndTime(session.startAt, now)} · ${session.withName}`
+              : [kind, format.day(startedAt, now)].filter(Boolean).join(' · ')}
+          </Text>
+        </Column>
+        <ChevronRight size={20} color={colors.muted} />
+      </Row>
       {own.result?.outcome === 'remedied' && (
         <Text variant="small">{result}</Text>
       )}

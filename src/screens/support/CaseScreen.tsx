@@ -89,7 +89,7 @@ export function CaseScreen({route}: ScreenProps<'Case'>) {
   const [answer, {isLoading, error}] = useAnswerCaseMutation();
   const scroller = useRef<Scroller>(null);
   const isShown = useIsShown();
-  useCaseNews(query.refetch, {polls: true});
+  useCaseNews(query, {polls: true});
   const page = query.currentData;
   const isGone = Object(query.error).refusal === 'notFound';
   const isOver = isGone || page?.stage === 'closed';
@@ -116,7 +116,14 @@ export function CaseScreen({route}: ScreenProps<'Case'>) {
   const footer = isOver ? (
     <WriteInstead draft={draft} followsId={caseId} />
   ) : (
-    page && <SendFooter failure={error} busy={isLoading} onSend={send} />
+    page && (
+      <SendFooter
+        failure={error}
+        busy={isLoading}
+        quiet={page.stage === 'withStaff' && !draft.hasWords}
+        onSend={send}
+      />
+    )
   );
 
   return (

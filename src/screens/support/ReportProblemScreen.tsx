@@ -94,7 +94,7 @@ function Problem({booking}: {booking: Booking}) {
       <IconLine icon={EyeOff} variant="small">
         {t('help.problem.otherSide', {name})}
       </IconLine>
-      {!isFree(booking) && (
+      {!isFree(booking) && booking.status !== 'refunded' && (
         <IconLine icon={Hourglass} variant="small">
           {t(`help.problem.withheld.${side}`, {name})}
         </IconLine>

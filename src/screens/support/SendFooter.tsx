@@ -9,10 +9,18 @@ interface SendFooterProps {
   missing?: string;
   failure: unknown;
   busy: boolean;
+  /** Nothing is expected of the person. */
+  quiet?: boolean;
   onSend(): unknown;
 }
 
-export function SendFooter({missing, failure, busy, onSend}: SendFooterProps) {
+export function SendFooter({
+  missing,
+  failure,
+  busy,
+  quiet,
+  onSend,
+}: SendFooterProps) {
   const {t} = useTranslation();
   const problem =
     missing ??
@@ -22,6 +30,7 @@ export function SendFooter({missing, failure, busy, onSend}: SendFooterProps) {
     <>
       {problem ? <Banner tone="danger" text={problem} /> : null}
       <Button
+        variant={quiet ? 'outline' : 'primary'}
         icon={Send}
         label={t('help.form.send')}
         busy={busy}

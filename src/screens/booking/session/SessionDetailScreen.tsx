@@ -71,9 +71,10 @@ export function SessionDetailScreen({
   );
   // Where a refund stands matters more than what to book next.
   const moneyFirst = session.data?.status === 'refunded';
-  const hasOpenCase = Boolean(payment.data?.openCases?.length);
+  // Absent until the session's first case, and empty once all are closed.
+  const openCases = payment.data?.openCases;
   const offersHelp =
-    !hasOpenCase &&
+    openCases === undefined &&
     session.data?.attendance.times !== undefined &&
     wasShortOrBroken(session.data, now);
 
@@ -106,7 +107,7 @@ export function SessionDetailScreen({
         {booking => (
           <>
             <SessionOutcome booking={booking} side={side} />
-            {hasOpenCase && <SessionCases bookingId={bookingId} />}
+            {openCases?.length ? <SessionCases bookingId={bookingId} /> : null}
             {offersHelp && <ProblemRow booking={booking} offered />}
             <ProposalCard booking={booking} now={now} />
             <Card>
