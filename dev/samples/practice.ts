@@ -22,6 +22,7 @@ import {
 import {asOf} from './clock';
 import {writeConversation} from './conversations';
 import {writeCases} from './help';
+import {writeHomework, writeLibrary} from './homework';
 import {writeNotes} from './notes';
 import {writeIntake, writeOffer} from './intakes';
 import {writeOwnItems} from './ownWriting';
@@ -152,6 +153,8 @@ export async function seedPractice(present: Context): Promise<void> {
     ]);
     await writeIntake(context, regular, thread);
     await writeSampleCourse(context.db, thread, now);
+    const last = attended[attended.length - 1];
+    await (last && writeHomework(context, thread, endOf(last.startAt)));
     await writeConversation(context, thread);
   }
 
@@ -159,6 +162,7 @@ export async function seedPractice(present: Context): Promise<void> {
   await Promise.all([
     bookWeek(),
     writeOffer(context),
+    writeLibrary(context),
     writeCases(context, ended),
     archivePatient.run(context, therapistId, {patientId: 'teresa-buitrago'}),
     createInvitation.run(context, therapistId, {

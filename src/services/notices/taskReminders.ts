@@ -13,10 +13,10 @@ const MOST_TASK_REMINDERS = 4;
 
 /** Stored, since the background task has no key to work them out with. They hold only times. */
 const readAll = async (storage: Storage) =>
-  (await readStored<TaskReminders[]>(storage, KEY)) ?? [];
+  (await readStored<{all: TaskReminders[]}>(storage, KEY))?.all ?? [];
 
 const writeAll = (storage: Storage, all: TaskReminders[]) =>
-  storage.setItem(KEY, JSON.stringify(all));
+  storage.setItem(KEY, JSON.stringify({all}));
 
 const noticesOf = ({
   patientId: userId,

@@ -31,7 +31,6 @@ import {
   writeNote,
 } from '../../support/sealed';
 import {assign, sendAnswer} from '../../support/tasks';
-import {assign, sendAnswer} from '../../support/tasks';
 
 test('operator sees no clinical text', async ({newPhone, server, request}) => {
   const MARK = 'zarzamora';
@@ -81,10 +80,18 @@ test('operator sees no clinical text', async ({newPhone, server, request}) => {
     await giveConsent(hers, marked('el consentimiento'));
     await expectStored(server, 'clinicalNotes', patient, 6);
   });
-  await test.step('which scale was given, and how it was answered', async () => {
+  await test.step('in a task, the library and an answer, and which scale was given', async () => {
     await theirs.restart();
     await openPatient(theirs, patient);
     await theirs.radio('Tareas').click();
+    await assign(theirs, 'Escribir una indicación', async () => {
+      await theirs.field('Título').fill(marked('una tarea'));
+      await theirs.checkbox('Guardar también en mi biblioteca').click();
+    });
+    await card(hers, marked('una tarea')).click();
+    await hers.field(/^¿Quieres contar/).fill(marked('una respuesta'));
+    await sendAnswer(hers);
+    await expect(card(theirs, marked('una respuesta'))).toBeVisible();
     await assign(theirs, 'GAD-7');
     await assign(theirs, 'PHQ-9');
     for (const [title, places] of [
