@@ -84,15 +84,20 @@ function webLinkOf(address: string): WebLink | undefined {
   };
 }
 
+/** On an engine with no Unicode properties linkifyjs knows only ASCII letters, and would take `España.com` for `a.com`. */
+const inAsciiLetters = (word: string) =>
+  word.replace(/(?![a-zA-Z])[\p{L}\p{M}]/gu, letter =>
+    'x'.repeat(letter.length),
+  );
+
 function linksInWord(word: string) {
   // linkifyjs builds its tables at first use, which most texts can spare the phone.
-  return (/\.[^.]/.test(word) ? find(word, 'url') : []).flatMap(
-    ({value, start}) => {
-      const text = value.replace(/[*~]+$/, '');
-      const link = webLinkOf(text);
-      return link ? [{text, link, start}] : [];
-    },
-  );
+  const found = /\.[^.]/.test(word) ? find(inAsciiLetters(word), 'url') : [];
+  return found.flatMap(({start, end}) => {
+    const text = word.slice(start, end).replace(/[*~]+$/, '');
+    const link = webLinkOf(text);
+    return link ? [{text, link, start}] : [];
+  });
 }
 
 /** A text in order, with each http or https link as a part of its own. */

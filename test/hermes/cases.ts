@@ -1,3 +1,4 @@
+import {splitLinks} from '../../domain/core/webLinks';
 import {detectCrisis} from '../../domain/safety/detection/detectCrisis';
 import {seal, unseal} from '../../domain/sealing/envelope';
 import {accountKeyOf, pairKeyOf} from '../../domain/sealing/keys';
@@ -7,6 +8,8 @@ import {
 } from '../../domain/sealing/recoveryCode';
 
 // These run on Hermes.
+
+export const findLinks = texts => texts.map(splitLinks);
 
 export const detect = texts => texts.map(detectCrisis);
 

@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {splitLinks} from '../../domain/core/webLinks';
 import {detectCrisis} from '../../domain/safety/detection/detectCrisis';
 import {seal, unseal} from '../../domain/sealing/envelope';
 import {accountKeyOf, pairKeyOf} from '../../domain/sealing/keys';
@@ -39,6 +40,16 @@ import {hasHermes, onHermes} from '../hermes/hermes';
         sealed[at].map(envelope => unseal(keys, sample.place, envelope)),
       ).toEqual([sample.content, sample.content]),
     );
+  });
+
+  test('links lead where they lead in Node', () => {
+    const texts = [
+      '¿Viste «example.org/sueño»?🙂 Gracias.Me ayudó',
+      'https://amaina.app@example.org/a',
+      'https://\u0435xample.org y \u0435xample.com',
+      'España.com y https://ｅxam\u200bple.org/\u202egpj',
+    ];
+    expect(run('findLinks', texts)).toEqual(texts.map(splitLinks));
   });
 
   test('every crisis case gets the answer that it gets in Node', () => {
