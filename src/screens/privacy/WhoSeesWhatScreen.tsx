@@ -31,6 +31,8 @@ const ICONS = {
   safetyPlan: LifeBuoy,
   yourIntake: ClipboardList,
   theirIntake: ClipboardList,
+  yourTasks: ClipboardList,
+  theirTasks: ClipboardList,
   youShare: Share2,
   theyShare: Share2,
   history: Sparkles,
@@ -73,7 +75,15 @@ const PAGES: Record<Role, Page> = {
     ['onlyYou', ['journal', 'safetyPlan', 'history']],
     [
       'yourTherapist',
-      ['messages', 'yourRisk', 'video', 'yourIntake', 'youShare', 'theirNotes'],
+      [
+        'messages',
+        'yourRisk',
+        'video',
+        'yourIntake',
+        'yourTasks',
+        'youShare',
+        'theirNotes',
+      ],
     ],
     [
       'amaina',
@@ -93,7 +103,14 @@ const PAGES: Record<Role, Page> = {
     ['onlyYou', ['ownNotes']],
     [
       'yourPatient',
-      ['messages', 'theirRisk', 'video', 'theirIntake', 'theyShare'],
+      [
+        'messages',
+        'theirRisk',
+        'video',
+        'theirIntake',
+        'theirTasks',
+        'theyShare',
+      ],
     ],
     [
       'amaina',

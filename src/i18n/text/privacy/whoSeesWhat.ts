@@ -39,6 +39,8 @@ export const es = {
     safetyPlan: 'Tu plan de seguridad',
     yourIntake: 'Tu ficha y tu consentimiento',
     theirIntake: 'Su ficha y su consentimiento',
+    yourTasks: 'Tus tareas y escalas',
+    theirTasks: 'Las tareas y escalas',
     youShare: 'Lo que decides compartir',
     theyShare: 'Lo que deciden compartir',
     yourRisk: 'Un mensaje que hable de un riesgo',
@@ -96,6 +98,10 @@ export const es = {
       'Solo los lee tu terapeuta. Guarda una copia en tu historia clínica, que conserva aunque elimines tu cuenta.',
     theirIntake:
       'Sus respuestas van cifradas, y tu teléfono las copia a su historia. Tus preguntas y tu texto de consentimiento no van cifrados.',
+    yourTasks:
+      'Tu terapeuta solo ve lo que envías, y guarda una copia en tu historia clínica aunque elimines tu cuenta. Amaina ve cuándo se envía algo, pero no qué tarea o escala es, ni tus respuestas o puntuaciones.',
+    theirTasks:
+      'Ves solo lo que decidan enviarte, y se guarda en su historia. Amaina ve cuándo se envía algo, pero no qué tarea o escala es, ni respuestas o puntuaciones. Tu biblioteca es solo tuya.',
     youShare:
       'Tu ubicación, un contacto de emergencia o un resumen de tu ánimo sin textos. Solo los lee quien elijas, hasta que los retires. Amaina sabe que existen, pero no qué dicen.',
     theyShare:
@@ -148,6 +154,8 @@ export const en: typeof es = {
     safetyPlan: 'Your safety plan',
     yourIntake: 'Your intake form and consent',
     theirIntake: 'Their intake form and consent',
+    yourTasks: 'Your tasks and scales',
+    theirTasks: 'Tasks and scales',
     youShare: 'What you choose to share',
     theyShare: 'What they choose to share',
     yourRisk: 'A message that speaks of a risk',
@@ -205,6 +213,10 @@ export const en: typeof es = {
       'Only your therapist reads them. They file a copy in your clinical record, and keep it even if you delete your account.',
     theirIntake:
       'Their answers are encrypted, and your phone copies them to their record. Your questions and your consent text are not encrypted.',
+    yourTasks:
+      'Your therapist sees only what you send, and keeps a copy in your clinical record even if you delete your account. Amaina sees when something is sent, but not which task or scale it is, nor your answers or scores.',
+    theirTasks:
+      'You see only what they choose to send, and it is filed in their record. Amaina sees when something is sent, but not which task or scale it is, nor any answer or score. Your library is yours alone.',
     youShare:
       'Your location, an emergency contact or a summary of your mood with no text. Only the therapist you choose reads them, until you withdraw them. Amaina knows they exist, but not what they say.',
     theyShare:
@@ -257,6 +269,8 @@ export const pt: typeof es = {
     safetyPlan: 'Seu plano de segurança',
     yourIntake: 'Sua ficha e seu consentimento',
     theirIntake: 'A ficha e o consentimento',
+    yourTasks: 'Suas tarefas e escalas',
+    theirTasks: 'As tarefas e escalas',
     youShare: 'O que você decide compartilhar',
     theyShare: 'O que decidem compartilhar',
     yourRisk: 'Uma mensagem que fale de um risco',
@@ -315,6 +329,10 @@ export const pt: typeof es = {
       'Só quem atende você os lê. Uma cópia fica no seu prontuário, mesmo que você exclua sua conta.',
     theirIntake:
       'As respostas são criptografadas, e seu celular as copia para o prontuário. Suas perguntas e seu texto de consentimento não são criptografados.',
+    yourTasks:
+      'Quem atende você só vê o que você envia, e uma cópia fica no seu prontuário mesmo que você exclua sua conta. A Amaina vê quando algo é enviado, mas não qual tarefa ou escala é, nem suas respostas ou pontuações.',
+    theirTasks:
+      'Você só vê o que decidirem enviar, e isso fica no prontuário. A Amaina vê quando algo é enviado, mas não qual tarefa ou escala é, nem respostas ou pontuações. Sua biblioteca é só sua.',
     youShare:
       'Sua localização, um contato de emergência ou um resumo do seu humor sem textos. Só quem você escolher lê, até você retirá-los. A Amaina sabe que existem, mas não o que dizem.',
     theyShare:
