@@ -86,7 +86,7 @@ test('a charge says why it was made, however many free sessions were missed sinc
 
   const phone = await newPhone(patient);
   await phone.button(/^Pagos/).click();
-  await expect(phone.button(/120\.000.*así que se cobró/s)).toBeVisible();
+  await expect(phone.button(/^120/)).toContainText('así que se cobró');
 });
 
 test('a therapist cancels a session, sees and exports their earnings, and enters a payout account', async ({

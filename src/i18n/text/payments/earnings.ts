@@ -42,7 +42,7 @@ export const es = {
   },
   withheld: {
     why: 'Cada pago espera un tiempo tras su sesión, por si hay un problema, y mientras revisamos un caso. Al liberarse va en tu próxima transferencia.',
-    session: 'Sesión: {{date}}, {{time}}',
+    session: 'Sesión del {{date}}, {{time}}',
     due: {
       recent: 'Se libera el {{date}}, {{time}}.',
       case: 'Se libera al decidir el caso, no antes del {{date}}, {{time}}.',
@@ -170,7 +170,7 @@ export const en: typeof es = {
   },
   withheld: {
     why: 'Each payment waits a while after its session, in case of a problem, and while we review a case. Once released, it goes in your next transfer.',
-    session: 'Session: {{date}}, {{time}}',
+    session: 'Session on {{date}}, {{time}}',
     due: {
       recent: 'Due on {{date}}, {{time}}.',
       case: 'Due once the case is decided, and not before {{date}}, {{time}}.',
@@ -296,11 +296,11 @@ export const pt: typeof es = {
   },
   withheld: {
     why: 'Cada pagamento espera um tempo após a sessão, caso haja um problema, e enquanto analisamos um caso. Depois de liberado, vai na sua próxima transferência.',
-    session: 'Sessão: {{date}}, {{time}}',
+    session: 'Sessão de {{date}}, {{time}}',
     due: {
-      recent: 'Liberação: {{date}}, {{time}}.',
-      case: 'Liberação: quando o caso for decidido, não antes de {{date}}, {{time}}.',
-      onDecision: 'Liberação: quando o caso for decidido.',
+      recent: 'Será liberado em {{date}}, {{time}}.',
+      case: 'Será liberado quando o caso for decidido, não antes de {{date}}, {{time}}.',
+      onDecision: 'Será liberado quando o caso for decidido.',
     },
     showAll: 'Ver as {{total}} sessões',
   },

@@ -1,26 +1,24 @@
 import {useNavigation} from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   totalsOf,
   type WithheldShare,
 } from '../../../../domain/payments/earnings/withheld';
 import {Button} from '../../../components/Button';
-import {ListRow} from '../../../components/ListRow';
+import {Row} from '../../../components/Layout';
 import {RowGroup} from '../../../components/RowGroup';
 import {Section} from '../../../components/Section';
+import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
 import {useFormat} from '../../../hooks/useFormat';
 import {useWhenDue} from './useWhenDue';
 
 const FIRST_SHOWN = 3;
 
-const LOOKS = {
-  case: {icon: LifeBuoy, tone: 'warning'},
-  recent: {icon: Clock, tone: 'info'},
-} as const;
+const TONES = {case: 'warning', recent: 'info'} as const;
 
 interface WithheldSharesProps {
   shares: WithheldShare[];
@@ -46,17 +44,31 @@ export function WithheldShares({shares, now}: WithheldSharesProps) {
       </Text>
       <RowGroup>
         {shown.map(({payment, reason, amountMinor}) => (
-          <ListRow
+          <Touchable
             key={payment.id}
-            {...LOOKS[reason]}
-            title={`${format.money(amountMinor, payment.currency)} · ${t(`earnings.shares.${reason}`)}`}
-            subtitle={`${t('earnings.withheld.session', format.moment(payment.startAt))}\n${whenDue(payment, reason)}`}
+            style={styles.row}
             onPress={() =>
               navigation.navigate('SessionDetail', {
                 bookingId: payment.bookingId,
               })
-            }
-          />
+            }>
+            <Row spread wrap gap={4}>
+              <Text variant="strong">
+                {format.money(amountMinor, payment.currency)}
+              </Text>
+              <Tag
+                tone={TONES[reason]}
+                label={t(`earnings.shares.${reason}`)}
+              />
+            </Row>
+            <Text variant="small" color="muted">
+              {t(
+                'earnings.withheld.session',
+                format.moment(payment.startAt, 'short'),
+              )}
+            </Text>
+            <Text variant="small">{whenDue(payment, reason)}</Text>
+          </Touchable>
         ))}
       </RowGroup>
       {shown.length < shares.length && (
@@ -69,3 +81,5 @@ export function WithheldShares({shares, now}: WithheldSharesProps) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({row: {gap: 2, paddingVertical: 12}});

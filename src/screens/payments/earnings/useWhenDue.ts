@@ -10,6 +10,6 @@ export function useWhenDue(now: number) {
 
   return ({payableAt = 0}: Payment, reason: WithheldReason) =>
     payableAt > now
-      ? t(`earnings.withheld.due.${reason}`, format.moment(payableAt))
+      ? t(`earnings.withheld.due.${reason}`, format.moment(payableAt, 'short'))
       : t('earnings.withheld.due.onDecision');
 }
