@@ -69,7 +69,7 @@ test('photos and PDFs, sent, seen and filed', async ({newPhone, server}) => {
   await theirs.tap(/ya no está disponible/);
   await theirs.shoot('gone', 'No pudimos mostrar la foto');
   await theirs.back();
-  await theirs.tap(/^Ver (al )?paciente/);
+  await theirs.tap('Ver su ficha');
   await theirs.tab('Historia').click();
   await card(theirs, 'Lo envió tu paciente').click();
   await theirs.button('Foto').waitFor();

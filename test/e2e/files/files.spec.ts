@@ -111,7 +111,7 @@ test('a sealed file reaches the other phone', async ({newPhone, server}) => {
     await expect(bubbles(theirs).nth(1)).toContainText(
       'En la historia clínica',
     );
-    await theirs.button(/^Ver (al )?paciente/).click();
+    await theirs.button('Ver su ficha').click();
     await theirs.button(/^Buscar/).click();
     await theirs.page.keyboard.type('analisis');
     await card(theirs, 'Lo envió tu paciente').click();
