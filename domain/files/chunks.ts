@@ -7,7 +7,7 @@ const VERSION = '1';
 
 /** What is sealed in one go, between which the screen can draw. A multiple of three, so that slices join in base64. */
 export const SLICE_BYTES = 16_383;
-/** The SDK gives a write 15 seconds, which a chunk of this many slices meets at 100 kbit/s. */
+/** It makes a chunk 175 KB, which is little to send again when a slow connection breaks. */
 const SLICES_IN_CHUNK = 8;
 const NONCE_AND_TAG_BYTES = 28;
 const SEPARATOR = '.';

@@ -48,7 +48,7 @@ export const tidyName = (typed: string): string => cutToFit(tidyLine(typed));
 
 /** A picked file's name as it is kept. */
 export const nameFrom = (picked: string): string =>
-  tidyName(picked.replace(/\.[a-z][a-z\d]{1,4}$/i, ''));
+  tidyName(picked.replace(/\.[a-z][a-z\d]{1,4}$/i, '').replaceAll('_', ' '));
 
 /** A name that is safe in any path or archive, and ends as the content's type does. */
 export function pathNameOf({name, type}: Pick<SealedFile, 'name' | 'type'>) {

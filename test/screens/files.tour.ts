@@ -1,7 +1,7 @@
 import {seedFile, sleepGuide, sunrisePhoto} from '../../dev/samples/files';
 import {writeSealed} from '../../dev/samples/sealed';
 import {messagesOf} from '../../domain/sealing/lists';
-import {confirmSending, pdfOfSize, pickFile} from '../support/files';
+import {confirmSending, holdChunk, pdfOfSize, pickFile} from '../support/files';
 import {patientWhoSaid} from '../support/safety';
 import {card, openThread} from '../support/sealed';
 import {test} from './camera';
@@ -36,7 +36,7 @@ test('photos and PDFs, sent, seen and filed', async ({newPhone, server}) => {
   await hers.shoot('photo', 'Guardar o compartir');
   await hers.back();
 
-  const release = await hers.holdRequests(/:commit/, '/fileChunks/2');
+  const release = await holdChunk(hers, 2);
   await hers.tap('Adjuntar una foto o un PDF');
   await pickFile(
     hers,
@@ -70,7 +70,7 @@ test('photos and PDFs, sent, seen and filed', async ({newPhone, server}) => {
   await theirs.shoot('gone', 'No pudimos mostrar la foto');
   await theirs.back();
   await theirs.tap('Ver su ficha');
-  await theirs.tab('Historia').click();
+  await theirs.radio('Historia').click();
   await card(theirs, 'Lo envió tu paciente').click();
   await theirs.button('Foto').waitFor();
   await theirs.shoot('annex', 'Lo envió tu paciente');

@@ -62,6 +62,10 @@ export async function pickFile(phone, name, buffer) {
   await chooser.setFiles({name, mimeType: 'application/octet-stream', buffer});
 }
 
+/** Keeps this chunk of an upload from the server, until the returned function is called. */
+export const holdChunk = (phone, index) =>
+  phone.holdRequests(/Write\/channel/, `fileChunks%2F${index}`);
+
 export const confirmSending = phone =>
   phone.page
     .getByRole('dialog')

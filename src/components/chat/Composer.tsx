@@ -1,7 +1,7 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {isBlank} from '../../../domain/core/text';
 import {useStyles, type Theme} from '../../context/ThemeContext';
 import {isLargeText, roomForText} from '../../utils/textScale';
@@ -29,6 +29,8 @@ export interface ComposerProps {
 
 /** About what one line holds on a narrow phone. */
 const ONE_LINE = 28;
+/** Under this width, a field between two buttons has no room for the whole placeholder. */
+const NARROW = 360;
 
 export function Composer({
   draftName,
@@ -45,6 +47,8 @@ export function Composer({
   const [leaving, setLeaving] = useState<string>();
   const text = (draft !== leaving && draft) || '';
   const label = placeholder ?? t('messages.placeholder');
+  const {width} = useWindowDimensions();
+  const isTight = isLargeText() || (!!leading && width < NARROW);
   const {counter, error} = useLengthLimit(text, maxLength);
 
   // The field empties at once, but the draft stays on the device until the message is there too.
@@ -69,7 +73,7 @@ export function Composer({
                   : 1
               }
               aria-label={label}
-              placeholder={isLargeText() ? t('messages.writeHere') : label}
+              placeholder={isTight ? t('messages.writeHere') : label}
               hint={counter}
               error={error}
               value={text}

@@ -1,9 +1,11 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SealedFile} from '../../../domain/files/file';
 import {Button} from '../../components/Button';
 import {Field, type FieldProps} from '../../components/Field';
+import {FileFooter} from './FileFooter';
 import {FileSheet} from './FileSheet';
 import {FileView} from './FileView';
 
@@ -21,8 +23,8 @@ export function FileField({value, onChange, ...field}: FileFieldProps) {
     <Field {...field}>
       {value ? (
         <FileView file={value}>
-          <Button
-            variant="text"
+          <FileFooter
+            icon={X}
             label={t('files.remove')}
             onPress={() => onChange(undefined)}
           />

@@ -5,8 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {FILE_MAX_MB, type SealedFile} from '../../../domain/files/file';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
+import {Column} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
-import {RowGroup} from '../../components/RowGroup';
+import {InRowGroup} from '../../components/RowGroup';
 import {Sheet} from '../../components/Sheet';
 import {useServices} from '../../context/ServicesContext';
 import {useIsShown} from '../../hooks/useIsShown';
@@ -55,19 +56,21 @@ export function FileSheet({title, onSealed, onClose}: FileSheetProps) {
         <Banner tone="danger" text={describeFailure(failure)} />
       ) : null}
       {percent === undefined ? (
-        <RowGroup>
-          {SOURCES.map(([source, icon]) => (
-            <ListRow
-              key={source}
-              icon={icon}
-              title={t(`files.sources.${source}`)}
-              subtitle={t(`files.sources.${source}Text`, {
-                megabytes: FILE_MAX_MB,
-              })}
-              onPress={() => choose(source).catch(setFailure)}
-            />
-          ))}
-        </RowGroup>
+        <InRowGroup value>
+          <Column gap={0}>
+            {SOURCES.map(([source, icon]) => (
+              <ListRow
+                key={source}
+                icon={icon}
+                title={t(`files.sources.${source}`)}
+                subtitle={t(`files.sources.${source}Text`, {
+                  megabytes: FILE_MAX_MB,
+                })}
+                onPress={() => choose(source).catch(setFailure)}
+              />
+            ))}
+          </Column>
+        </InRowGroup>
       ) : (
         <>
           <FileProgress of="sealing" percent={percent} />

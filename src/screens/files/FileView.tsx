@@ -10,6 +10,7 @@ import {Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
 import {useStyles} from '../../context/ThemeContext';
 import {useFileWords} from '../../hooks/useFileWords';
+import {useOnline} from '../../hooks/useOnline';
 import {useVault} from '../../hooks/useVault';
 import {FileLabel, frameStyles} from './FileLabel';
 import {FileProgress} from './FileProgress';
@@ -18,10 +19,13 @@ import {useOpenElsewhere} from './useOpenElsewhere';
 /** How far this file is on its way up, in per cent. Other files' progress draws nothing here. */
 export function useUploadPercent({id}: SealedFile): number | undefined {
   const {watch, get} = useVault().files.uploading;
+  const online = useOnline();
 
   return useSyncExternalStore(watch, () => {
     const upload = get();
-    return upload?.id === id ? Math.floor(100 * upload.share) : undefined;
+    return online && upload?.id === id
+      ? Math.floor(100 * upload.share)
+      : undefined;
   });
 }
 
@@ -40,6 +44,7 @@ export function FileView({file, onOpen, children}: FileViewProps) {
   const name = useFileWords().name(file);
   const elsewhere = useOpenElsewhere(file);
   const uploaded = useUploadPercent(file);
+  const isUploading = uploaded !== undefined && uploaded < 100;
   const isOpening = elsewhere.percent !== undefined;
 
   function open() {
@@ -67,7 +72,7 @@ export function FileView({file, onOpen, children}: FileViewProps) {
           />
         )}
       </Row>
-      {(isOpening || uploaded !== undefined) && (
+      {(isOpening || isUploading) && (
         <View style={[styles.progress, isPhoto(file) && styles.underPhoto]}>
           <FileProgress
             of={isOpening ? 'opening' : 'uploading'}

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {otherParty} from '../../../domain/booking/booking';
-import {tidyName, type SealedFile} from '../../../domain/files/file';
+import {isPhoto, tidyName, type SealedFile} from '../../../domain/files/file';
 import type {Thread} from '../../../domain/messages/thread';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconButton} from '../../components/IconButton';
@@ -55,7 +55,7 @@ function SendSheet({
         onClose();
       }}>
       <View style={frame}>
-        <FileLabel file={{...file, name: file.type === 'pdf' ? name : ''}} />
+        <FileLabel eager file={{...file, name: isPhoto(file) ? '' : name}} />
       </View>
       <TextField label={t('files.name')} value={name} onChangeText={setName} />
       <IconLine icon={LockKeyhole} variant="small" color="muted">

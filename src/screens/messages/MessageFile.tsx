@@ -1,11 +1,12 @@
+import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import type {SealedFile} from '../../../domain/files/file';
 import type {Thread} from '../../../domain/messages/thread';
 import type {Item} from '../../../domain/sealing/changes';
-import {Button} from '../../components/Button';
 import {useUser} from '../../hooks/useUser';
 import {useVault} from '../../hooks/useVault';
 import {showFailure} from '../../utils/toast';
+import {FileFooter} from '../files/FileFooter';
 import {FileView, useUploadPercent} from '../files/FileView';
 import {FileInRecord} from './FileInRecord';
 
@@ -31,8 +32,8 @@ export function MessageFile({thread, message, file}: MessageFileProps) {
   return (
     <FileView file={file}>
       {message.state === 'queued' && (
-        <Button
-          variant="text"
+        <FileFooter
+          icon={X}
           label={t('files.cancelSending')}
           disabled={!canCancel}
           onPress={cancel}

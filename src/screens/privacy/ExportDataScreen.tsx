@@ -54,14 +54,16 @@ export function ExportDataScreen({navigation}: ScreenProps<'ExportData'>) {
             text={t('privacy.export.unreadable', {count: state.unreadable})}
           />
         ) : (
-          <Banner
-            tone="success"
-            text={t(
-              state.onlyRecords
-                ? 'documents.archive.shared'
-                : 'privacy.export.shared',
-            )}
-          />
+          state.missing === 0 && (
+            <Banner
+              tone="success"
+              text={t(
+                state.onlyRecords
+                  ? 'documents.archive.shared'
+                  : 'privacy.export.shared',
+              )}
+            />
+          )
         ))}
       {state.step === 'shared' && state.missing > 0 && (
         <Banner

@@ -3,6 +3,7 @@ import {
   getDocFromServer,
   runTransaction,
   serverTimestamp,
+  writeBatch,
   type Firestore,
   type Transaction,
 } from 'firebase/firestore';
@@ -28,43 +29,70 @@ const readFile = async (
   file: SealedFile,
 ) => (await transaction.get(fileAt(db, file))).data() as StoredFile | undefined;
 
-/** A transaction is a request of its own, so no message waits behind it. The queue does the retrying. */
-const commit = <Result>(
+type Audience = Pick<StoredFile, 'ownerId' | 'threadId'>;
+
+/** Makes the file's document if there is none, and gives the number of chunks that the server has. */
+const chunksArrived = (db: Firestore, file: SealedFile, audience: Audience) =>
+  runTransaction(
+    db,
+    async transaction => {
+      const begun = await readFile(db, transaction, file);
+      if (!begun) {
+        transaction.set(fileAt(db, file), {
+          ...audience,
+          size: storedSizeOf(file),
+          chunks: 0,
+          uses: 0,
+          changedAt: serverTimestamp(),
+        });
+      } else if (begun.threadId !== audience.threadId) {
+        throw new Refusal('notAllowed');
+      }
+      return begun?.chunks ?? 0;
+    },
+    // The queue does the retrying.
+    {maxAttempts: 1},
+  );
+
+/** Not a transaction: while one commits the SDK does nothing else, so every message would wait for the chunk. */
+const sendChunk = (
   db: Firestore,
-  write: (transaction: Transaction) => Promise<Result>,
-) => runTransaction(db, write, {maxAttempts: 1});
+  file: SealedFile,
+  index: number,
+  sealed: string,
+) =>
+  writeBatch(db)
+    .set(chunkAt(db, file, index), {sealed})
+    .update(fileAt(db, file), {chunks: index + 1, changedAt: serverTimestamp()})
+    .commit();
 
 /** Sends the chunks that the server lacks. It keeps no count of its own, so it carries on after any break. */
 export async function uploadFile(
   db: Firestore,
   kept: KeptChunks,
   file: SealedFile,
-  audience: Pick<StoredFile, 'ownerId' | 'threadId'>,
+  audience: Audience,
   onProgress: OnProgress,
 ): Promise<void> {
-  const changedAt = serverTimestamp();
-  const indexes = chunkIndexesOf(file);
-  const {chunks, threadId} = await commit(db, async transaction => {
-    const begun = await readFile(db, transaction, file);
-    const fresh = {...audience, size: storedSizeOf(file), chunks: 0, uses: 0};
-    if (!begun) {
-      transaction.set(fileAt(db, file), {...fresh, changedAt});
-    }
-    return begun ?? fresh;
-  });
-  if (threadId !== audience.threadId) {
-    throw new Refusal('notAllowed');
-  }
-  for (const index of indexes.slice(chunks)) {
-    onProgress(index / indexes.length);
+  const total = chunkIndexesOf(file).length;
+  let next = await chunksArrived(db, file, audience);
+  while (next < total) {
+    const index = next;
+    onProgress(index / total);
     const sealed = await kept.read(file, index);
     if (!sealed) {
       throw new Refusal('fileGone');
     }
-    await commit(db, async transaction => {
-      transaction.set(chunkAt(db, file, index), {sealed});
-      transaction.update(fileAt(db, file), {chunks: index + 1, changedAt});
-    });
+    try {
+      await sendChunk(db, file, index, sealed);
+      next++;
+    } catch (failure) {
+      // The rules also refuse a chunk that the SDK repeats after a lost reply, or whose file was swept meanwhile.
+      next = await chunksArrived(db, file, audience);
+      if (next === index) {
+        throw failure;
+      }
+    }
   }
   onProgress(1);
 }

@@ -22,7 +22,7 @@ export function openFiles(
   {db, userId, online, isOpen}: Account,
 ) {
   const kept = openKeptChunks(storage, userId, isOpen.get);
-  /** The one file that is going up. */
+  /** The file that is going up, or else the last that did. */
   const uploading = observable<{id: string; share: number} | null>(null);
 
   const download: Download = async (file, index) => {
@@ -55,7 +55,10 @@ export function openFiles(
       uploadFile(db, kept, file, {ownerId: userId, threadId}, share => {
         throwIfWithdrawn();
         uploading.set({id: file.id, share});
-      }).finally(() => uploading.set(null)),
+      }).catch(failure => {
+        uploading.set(null);
+        throw failure;
+      }),
   };
 }
 

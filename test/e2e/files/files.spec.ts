@@ -4,6 +4,7 @@ import {expect, test} from '../../support/browser';
 import {
   confirmSending,
   filesOn,
+  holdChunk,
   pdfOfSize,
   photoTakenAt,
   pickFile,
@@ -52,7 +53,7 @@ test('a sealed file reaches the other phone', async ({newPhone, server}) => {
   });
 
   await test.step('a text overtakes an upload, which a kill does not lose', async () => {
-    await hers.holdRequests(/:commit/, '/fileChunks/2');
+    await holdChunk(hers, 2);
     await pickFile(hers, 'Análisis de sangre.pdf', pdf);
     await expect(hers.text('aunque elimines tu cuenta')).toBeVisible();
     await confirmSending(hers);
@@ -64,14 +65,16 @@ test('a sealed file reaches the other phone', async ({newPhone, server}) => {
     await hers.page.unrouteAll({behavior: 'ignoreErrors'});
     const resent = [];
     hers.page.on('request', request =>
-      resent.push(...(request.postData()?.match(/fileChunks\/\d+/g) ?? [])),
+      resent.push(
+        ...(request.postData()?.match(/(?<=fileChunks%2F)\d+/g) ?? []),
+      ),
     );
     await hers.page.goto('/');
     await expect(bubbles(theirs)).toHaveText([
       /Análisis de sangre.*PDF · 586 KB/,
       /Te mando los análisis/,
     ]);
-    expect(resent).toEqual([2, 3, 4].map(index => `fileChunks/${index}`));
+    expect(resent).toEqual(['2', '3', '4']);
   });
 
   await test.step('the PDF opens, and is saved as it was', async () => {

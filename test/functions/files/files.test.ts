@@ -138,6 +138,17 @@ test('a cancelled upload sends nothing, and one that a block refuses can be trie
   ]);
 });
 
+test('a chunk that the server already has, as after a lost reply, is no refusal', async () => {
+  const hers = await chatOf(ana);
+  const release = hers.holdAt(1);
+  const file = await hers.sendFile();
+  await until(file, {chunks: 1});
+  await hers.files.upload(file, thread.id, () => {});
+  release();
+
+  await until(file, {chunks: 3, uses: 1});
+});
+
 test('sending again to a new key uploads nothing, even from a phone without the file', async () => {
   const hers = await chatOf(ana);
   const file = await hers.sendFile();
