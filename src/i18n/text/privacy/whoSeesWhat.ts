@@ -14,7 +14,7 @@ export const es = {
     journal: 'Tu diario',
     history: 'Tu historial con el asistente',
     ownNotes: 'Tus historias clínicas',
-    messages: 'Los mensajes',
+    messages: 'Los mensajes, fotos y PDF',
     video: 'Las sesiones por video',
     theirNotes: 'Sus notas clínicas',
     account: 'Tu cuenta',
@@ -54,7 +54,7 @@ export const es = {
     ownNotes:
       'Tus notas, diagnósticos y objetivos. No pueden leerlos tus pacientes, otros terapeutas ni Amaina. Los PDF que exportas no van cifrados.',
     messages:
-      'Solo pueden leerlos las dos personas de la conversación. Nunca van en un aviso ni en un correo.',
+      'Solo pueden leerlos las dos personas de la conversación. Nunca van en un aviso ni en un correo. A las fotos les quitamos la ubicación. Quien atiende puede guardar un archivo en la historia clínica, donde se conserva aunque se elimine la cuenta de su paciente.',
     video: 'Viajan cifradas de un teléfono al otro, y Amaina nunca las graba.',
     theirNotes:
       'Solo las lee quien las escribe. Puedes pedirle tu historia clínica a tu terapeuta.',
@@ -129,7 +129,7 @@ export const en: typeof es = {
     journal: 'Your journal',
     history: 'Your history with the assistant',
     ownNotes: 'Your clinical records',
-    messages: 'Messages',
+    messages: 'Messages, photos and PDFs',
     video: 'Video sessions',
     theirNotes: 'Their clinical notes',
     account: 'Your account',
@@ -169,7 +169,7 @@ export const en: typeof es = {
     ownNotes:
       'Your notes, diagnoses and goals. Your patients, other therapists and Amaina can’t read them. The PDFs you export are not encrypted.',
     messages:
-      'Only the two people in the conversation can read them. They never go in a notice or an e-mail.',
+      'Only the two people in the conversation can read them. They never go in a notice or an e-mail. Photos lose their location. The therapist can save a file in the clinical record, where it stays even if the patient’s account is deleted.',
     video:
       'They travel encrypted from one phone to the other, and Amaina never records them.',
     theirNotes:
@@ -244,7 +244,7 @@ export const pt: typeof es = {
     journal: 'Seu diário',
     history: 'Seu histórico com o assistente',
     ownNotes: 'Seus prontuários',
-    messages: 'As mensagens',
+    messages: 'As mensagens, fotos e PDFs',
     video: 'As sessões por vídeo',
     theirNotes: 'As notas clínicas',
     account: 'Sua conta',
@@ -284,7 +284,7 @@ export const pt: typeof es = {
     ownNotes:
       'Suas notas, diagnósticos e objetivos. Pacientes, outros terapeutas e a Amaina não podem ler. Os PDFs que você exporta não são criptografados.',
     messages:
-      'Só as duas pessoas da conversa podem ler. Nunca vão em um aviso nem em um e-mail.',
+      'Só as duas pessoas da conversa podem ler. Nunca vão em um aviso nem em um e-mail. Tiramos a localização das fotos. Quem atende pode guardar um arquivo no prontuário, onde ele fica mesmo que a conta de paciente seja excluída.',
     video:
       'Vão criptografadas de um celular ao outro, e a Amaina nunca as grava.',
     theirNotes:
