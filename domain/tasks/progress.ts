@@ -1,6 +1,6 @@
 import {DAY, addDays} from '../core/time';
 import {MOST_WEEKS, countIn, roundBefore, roundOn, type Round} from './rounds';
-import type {Task, TaskAnswer, TaskItem} from './task';
+import type {Schedule, Task, TaskAnswer, TaskItem} from './task';
 
 /** How long past its date a task that was to be done once is still offered. */
 const DAYS_OF_GRACE = 7;
@@ -8,7 +8,27 @@ const DAYS_OF_GRACE = 7;
 /** No version older than this can still be running. */
 export const TASKS_SPAN = (7 * MOST_WEEKS + DAYS_OF_GRACE + 2) * DAY;
 
-export type Answered = Pick<TaskAnswer, 'taskId' | 'doneOn'>;
+export interface Answered extends Pick<TaskAnswer, 'taskId' | 'doneOn'> {
+  /** The date on which the server took it. */
+  sentOn: string;
+}
+
+/**
+ * The dates on which a task was answered, the earliest first. One that only a wrong clock could have
+ * given, before the task or after the answer arrived, gives way to the server's. Zones differ by a day.
+ */
+export const datesOf = (
+  {taskId, schedule}: Task,
+  answers: Answered[],
+): string[] =>
+  answers
+    .filter(answer => answer.taskId === taskId)
+    .map(({doneOn, sentOn}) =>
+      doneOn < addDays(schedule.startsOn, -1) || doneOn > addDays(sentOn, 1)
+        ? sentOn
+        : doneOn,
+    )
+    .sort();
 
 type Listed = {content: TaskItem; state: string};
 
@@ -37,13 +57,10 @@ export interface Tally extends Round {
 }
 
 export function tallyOf(
-  {taskId, schedule}: Task,
+  schedule: Schedule,
   round: Round,
-  answers: Answered[],
+  dates: string[],
 ): Tally {
-  const dates = answers.flatMap(one =>
-    one.taskId === taskId ? one.doneOn : [],
-  );
   const done = Math.min(countIn(schedule, round, dates), round.target);
   return {...round, done, isComplete: done === round.target};
 }
@@ -53,19 +70,16 @@ export function progressOf(task: Task, answers: Answered[], today: string) {
   const {schedule} = task;
   const round = roundOn(schedule, today);
   const before = roundBefore(schedule, round);
-  const tally = tallyOf(task, round, answers);
-  const lastDoneOn = answers
-    .flatMap(({taskId, doneOn}) => (taskId === task.taskId ? doneOn : []))
-    .sort()
-    .pop();
+  const dates = datesOf(task, answers);
+  const tally = tallyOf(schedule, round, dates);
 
   return {
     ...tally,
-    lastDoneOn,
-    previous: before && tallyOf(task, before, answers),
+    lastDoneOn: dates[dates.length - 1],
+    previous: before && tallyOf(schedule, before, dates),
     /** Nothing more is asked today. */
     isDone:
-      schedule.repeat === 'daily' ? lastDoneOn === today : tally.isComplete,
+      schedule.repeat === 'daily' ? dates.includes(today) : tally.isComplete,
   };
 }
 

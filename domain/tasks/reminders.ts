@@ -1,6 +1,6 @@
 import {dateOfDay, dayNumber, firstInstantFrom} from '../core/time';
 import {knownZone} from '../core/zones';
-import {tallyOf, type Answered} from './progress';
+import {datesOf, tallyOf, type Answered} from './progress';
 import {roundAfter, roundOn} from './rounds';
 import type {Task} from './task';
 
@@ -19,16 +19,14 @@ export function reminderTimesOf(
   const days = tasks.flatMap(task => {
     const {schedule} = task;
     const current = roundOn(schedule, today);
+    const dates = datesOf(task, answers);
     const isDoneOn = (day: number) =>
-      schedule.repeat === 'daily' &&
-      answers.some(
-        ({taskId, doneOn}) =>
-          taskId === task.taskId && doneOn === dateOfDay(day),
-      );
+      schedule.repeat === 'daily' && dates.includes(dateOfDay(day));
     return [current, roundAfter(schedule, current) ?? []]
       .flat()
       .filter(
-        round => round.to >= today && !tallyOf(task, round, answers).isComplete,
+        round =>
+          round.to >= today && !tallyOf(schedule, round, dates).isComplete,
       )
       .map(({from, to}) => Math.max(dayNumber(from), dayNumber(to) - 1))
       .filter(day => !isDoneOn(day));

@@ -31,7 +31,8 @@ const taskWith = schedule => ({
     ...schedule,
   },
 });
-const doneOn = (...days) => days.map(one => ({taskId: 'a', doneOn: day(one)}));
+const doneOn = (...days) =>
+  days.map(one => ({taskId: 'a', doneOn: day(one), sentOn: day(one)}));
 
 const anySchedule = fc
   .record({
@@ -106,6 +107,7 @@ test('a count stays within its target, and a task is over before a phone stops o
         const answers = offsets.map(one => ({
           taskId: 'a',
           doneOn: addDays(schedule.startsOn, one),
+          sentOn: today,
         }));
         const {done, target} = progressOf(task, answers, today);
         expect(done).toBeLessThanOrEqual(target);
@@ -174,6 +176,21 @@ test('the next Thursday’s session still finds the week, and so does one moved 
     true,
     false,
   ]);
+});
+
+test.each([
+  ['sent late, from a phone that was offline', 6, 9, 6],
+  ['from a zone where it was still yesterday', -1, 0, -1],
+  ['dated a year early', -365, 9, 9],
+  ['dated a year ahead', 365, 2, 2],
+])('an answer %s counts on the right day', (_, dated, arrived, counted) => {
+  const task = taskWith({repeat: 'weekly', endsOn: day(28)});
+  const answers = [{taskId: 'a', doneOn: day(dated), sentOn: day(arrived)}];
+
+  expect(progressOf(task, answers, day(counted))).toMatchObject({
+    done: 1,
+    lastDoneOn: day(counted),
+  });
 });
 
 test('a daily task counts a day once, and asks again the next', () => {

@@ -65,8 +65,7 @@ export const es = {
     'Propón a {{name}} una indicación, un archivo, un ejercicio o una escala. Verás aquí lo que decida enviarte.',
   closed:
     'Por ahora no puedes asignar tareas a {{name}}, y no se le pide ninguna.',
-  newKey:
-    'Cambió una clave, así que queda en pausa hasta que la envíes de nuevo.',
+  newKey: 'Cambió una clave, así que puede que ya no le aparezca.',
   sendAgain: 'Enviar de nuevo',
   change: 'Cambiar',
   end: 'Terminar',
@@ -145,7 +144,7 @@ export const en: typeof es = {
     'Give {{name}} an instruction, a file, a worksheet or a scale. You will see here what they choose to send.',
   closed:
     'For now you can’t assign tasks to {{name}}, and none is asked of them.',
-  newKey: 'A key has changed, so it is paused until you send it again.',
+  newKey: 'A key has changed, so they may no longer see it.',
   sendAgain: 'Send again',
   change: 'Change',
   end: 'End',
@@ -224,7 +223,7 @@ export const pt: typeof es = {
     'Proponha a {{name}} uma orientação, um arquivo, um exercício ou uma escala. Você verá aqui o que decidir enviar.',
   closed:
     'Por enquanto você não pode passar tarefas para {{name}}, e nenhuma está sendo pedida.',
-  newKey: 'Uma chave mudou, então fica em pausa até você enviar de novo.',
+  newKey: 'Uma chave mudou, então ela pode não aparecer mais.',
   sendAgain: 'Enviar de novo',
   change: 'Alterar',
   end: 'Encerrar',

@@ -7,6 +7,7 @@ import {
   progressOf,
 } from '../../../../domain/tasks/progress';
 import {roundOn} from '../../../../domain/tasks/rounds';
+import {useFormat} from '../../../hooks/useFormat';
 import {useIsOutdated} from '../../../hooks/useIsOutdated';
 import {
   useBackTo,
@@ -17,6 +18,7 @@ import {PAGE_SIZE, useTasks} from '../useTasks';
 
 /** A patient's tasks from one therapist, with what they have sent for each. */
 export function useWeek(thread: Thread, reading?: Reading) {
+  const {dateOf} = useFormat();
   const {query, items, tasks, today} = useTasks(thread, reading);
   const sent = useSealedList(
     listIn('taskAnswers', thread, thread.patientId),
@@ -34,8 +36,8 @@ export function useWeek(thread: Thread, reading?: Reading) {
     dayNumber(addDays(roundOn(schedule, today).from, -2)),
   );
   useBackTo(sent, Math.min(...begins) * DAY);
-  const answers = sent.opened.flatMap(({state, content}) =>
-    state === 'refused' ? [] : content,
+  const answers = sent.opened.flatMap(({state, at, content}) =>
+    state === 'refused' ? [] : {...content, sentOn: dateOf(at)},
   );
   const isKnown = query.data !== undefined && sent.query.data !== undefined;
 

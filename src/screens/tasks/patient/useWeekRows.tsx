@@ -52,7 +52,7 @@ export function useWeekRows({id: threadId}: Thread, {week, sent, today}: Week) {
     const done = answer && [
       answer.state === 'queued'
         ? t('intake.states.queued')
-        : words.doneOn(answer.content.doneOn),
+        : words.doneOn(progress.lastDoneOn ?? today),
     ];
     const parts = isBegun ? [t('tasks.begun')] : (done ?? toDo(listed));
 

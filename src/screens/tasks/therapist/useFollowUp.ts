@@ -20,8 +20,12 @@ export function useFollowUp(
   const {tasks, today, ...list} = useTasks(thread, reading);
   const {entries, isOpening} = useRecord(thread.patientId);
   const answers = useMemo(
-    () => ofKind(entries, 'answer').map(({content}) => content),
-    [entries],
+    () =>
+      ofKind(entries, 'answer').map(({content}) => ({
+        ...content,
+        sentOn: format.dateOf(content.sentAt),
+      })),
+    [entries, format],
   );
   const lastSessionOn = thread.lastSessionAt
     ? format.dateOf(thread.lastSessionAt)
