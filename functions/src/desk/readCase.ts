@@ -13,8 +13,8 @@ import {readConversation} from '../support/messages';
 import {decryptText, requireCase} from '../support/storedCase';
 import {auditCase} from './auditCase';
 import {readSessionFacts, readTransferFacts} from './facts';
-import {isAnonymous, readParticipant} from './people';
-import {casesOfPeople, rowOf} from './rows';
+import {readParticipant} from './people';
+import {otherCasesOf, rowOf} from './rows';
 
 async function readSide(
   context: Context,
@@ -45,9 +45,6 @@ export const readCase = handle(
     });
     const {userId, aboutId} = found;
     const bookingId = bookingIdOf(found);
-    const named = isAnonymous(found)
-      ? []
-      : [userId ?? [], aboutId ?? []].flat();
     const [row, opener, other, session, payouts, cases] = await Promise.all([
       rowOf(context, found),
       readSide(context, found, 'opener'),
@@ -56,7 +53,7 @@ export const readCase = handle(
       found.kind === 'bouncedTransfer' && userId
         ? readTransferFacts(context, userId, found.payoutId)
         : null,
-      casesOfPeople(context, named),
+      otherCasesOf(context, found),
     ]);
     return {
       ...row,
@@ -66,7 +63,7 @@ export const readCase = handle(
       sides: {opener, ...(other && {other})},
       session,
       payouts,
-      otherCases: cases.filter(({id}) => id !== caseId),
+      otherCases: cases,
     };
   },
 );

@@ -13,6 +13,7 @@ import {
 import {supportCases, type StoredCase} from '../collections';
 import type {Context} from '../core/context';
 import {readPayment} from '../payments/charges/changePayment';
+import {findCase} from '../support/storedCase';
 import {readAccountProblem} from './facts';
 import {isAnonymous, readParticipant} from './people';
 
@@ -92,3 +93,19 @@ export const casesOfSession = (context: Context, bookingId: string) =>
   latestRowsOf(context, [
     supportCases(context.db).where('bookingId', '==', bookingId),
   ]);
+
+/** Of a visitor, nothing is known but the case that this one carries on. */
+export async function otherCasesOf(
+  context: Context,
+  found: SupportCase,
+): Promise<CaseRow[]> {
+  const {userId, aboutId} = found;
+  if (!userId) {
+    const followsId = found.kind === 'question' && found.followsId;
+    const earlier = followsId && (await findCase(context, followsId));
+    return earlier ? [await rowOf(context, earlier.found)] : [];
+  }
+  const named = aboutId ? [userId, aboutId] : [userId];
+  const rows = await casesOfPeople(context, isAnonymous(found) ? [] : named);
+  return rows.filter(({id}) => id !== found.id);
+}

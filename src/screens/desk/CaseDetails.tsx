@@ -21,7 +21,9 @@ interface CaseDetailsProps {
 export function CaseDetails({file, onRefresh}: CaseDetailsProps) {
   const {t} = useTranslation();
   const {cause, session, payouts, sides, opener} = file;
-  const hasHistory = opener !== 'visitor' && opener !== 'unnamed';
+  const hasHistory =
+    file.otherCases.length > 0 ||
+    (opener !== 'visitor' && opener !== 'unnamed');
 
   return (
     <>

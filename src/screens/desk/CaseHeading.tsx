@@ -1,6 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {CaseFile} from '../../../domain/desk/caseFile';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -29,7 +29,7 @@ function TakeButton({file: {id: caseId, takenBy}}: {file: CaseFile}) {
       variant="outline"
       label={isMine ? t('desk.giveBack') : takeLabel}
       busy={taking.isLoading || givingBack.isLoading}
-      style={styles.shrinks}
+      style={styles.button}
       onPress={() =>
         (isMine
           ? giveBack({caseId})
@@ -62,7 +62,7 @@ export function CaseHeading({file, onRefresh}: CaseHeadingProps) {
         <Column grow gap={2}>
           <PageTitle>{reason ?? kind}</PageTitle>
           <Text variant="small" color="muted">
-            {reason ? `${kind} · ${opened}` : opened}
+            {reason ? `${kind}\n${opened}` : opened}
           </Text>
         </Column>
         <IconButton
@@ -72,12 +72,18 @@ export function CaseHeading({file, onRefresh}: CaseHeadingProps) {
           onPress={onRefresh}
         />
       </Row>
-      <Row wrap spread gap={12}>
-        <CaseTags row={file} />
+      <Row wrap gap={12}>
+        <View style={styles.tags}>
+          <CaseTags row={file} />
+        </View>
         {file.status === 'open' && <TakeButton file={file} />}
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({shrinks: {flexShrink: 1}});
+const styles = StyleSheet.create({
+  // The tags take a line's spare room, so the button widens only on a line of its own.
+  tags: {flexGrow: 100, flexShrink: 1},
+  button: {flexGrow: 1, flexShrink: 1},
+});

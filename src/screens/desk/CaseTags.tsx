@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import type {CaseRow} from '../../../domain/desk/caseFile';
 import {CAUSE_IS_GONE} from '../../../domain/desk/cause';
 import type {CaseResult} from '../../../domain/support/supportCase';
@@ -52,7 +51,7 @@ function OpenTags({row}: {row: CaseRow}) {
 
 /** Who has a case and what it waits for, or how it ended. */
 export const CaseTags = ({row}: {row: CaseRow}) => (
-  <Row wrap gap={6} style={styles.shrinks}>
+  <Row wrap gap={6}>
     {row.status === 'open' ? (
       <OpenTags row={row} />
     ) : (
@@ -60,5 +59,3 @@ export const CaseTags = ({row}: {row: CaseRow}) => (
     )}
   </Row>
 );
-
-const styles = StyleSheet.create({shrinks: {flexShrink: 1}});

@@ -68,10 +68,10 @@ export function DecisionSheet({file, onClose}: DecisionSheetProps) {
   const errorIn = (field: 'reason' | 'reply') =>
     decision.error?.issues.find(({path}) => path[0] === field)?.message;
   const lacksReply = mustReply && isBlank(form.reply);
+  const isChosen = remedy || (choice && isPlain(choice));
 
   async function confirm() {
     setTried(true);
-    const isChosen = remedy || (choice && isPlain(choice));
     if (!decision.success || !isChosen || lacksReply) {
       return;
     }
@@ -159,6 +159,9 @@ export function DecisionSheet({file, onClose}: DecisionSheetProps) {
       <Text variant="small" color="muted">
         {t(remedy ? 'decision.finalMoney' : 'decision.final')}
       </Text>
+      {tried && !isChosen && (
+        <Banner tone="danger" text={t('earnings.account.check')} />
+      )}
     </ConfirmSheet>
   );
 }

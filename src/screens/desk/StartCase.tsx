@@ -32,6 +32,7 @@ export function StartCase(subject: StartCaseProps) {
   return (
     <>
       <Button
+        variant="outline"
         label={t(`lookUp.${kind}.action`)}
         onPress={() => setRequestId(uuid())}
       />

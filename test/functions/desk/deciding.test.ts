@@ -2,6 +2,7 @@ import {DAY} from '../../../domain/core/time';
 import {figuresOf} from '../../../domain/payments/earnings/ledger';
 import {CASES_A_PAGE, listCases} from '../../../functions/src/desk/listCases';
 import {giveCaseBack, takeCase} from '../../../functions/src/desk/takeCase';
+import {askTeamAsVisitor} from '../../../functions/src/support/askForHelp';
 import {answerCase} from '../../../functions/src/support/ownCases';
 import {flagReply} from '../../../functions/src/support/reports';
 import {deskIn, remedy} from '../../support/desk';
@@ -136,6 +137,25 @@ test('a case shows its facts and both people’s other cases, and each reading a
   expect((await logged('caseReplied')).map(({details}) => details)).toEqual([
     {caseId, party: 'other', purpose: 'ask'},
   ]);
+});
+
+test('a visitor’s case names no account, and leads to the case that it carries on', async () => {
+  const ask = (messageId, more = {}) =>
+    world.call(askTeamAsVisitor, null, {
+      secret: 'a'.repeat(64),
+      messageId,
+      reason: 'access',
+      text: `Soy ${ana.email}`,
+      ...more,
+    });
+  const first = await ask('first');
+  await desk.decide(sol, first.caseId);
+  const second = await ask('second', {followsId: first.caseId});
+
+  expect(await desk.read(sol, second.caseId)).toMatchObject({
+    sides: {opener: {who: 'visitor', canWrite: true}},
+    otherCases: [{id: first.caseId}],
+  });
 });
 
 test('a decision needs a reason, refunds a part, can keep the therapist whole, and may be repeated', async () => {
