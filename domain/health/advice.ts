@@ -23,7 +23,8 @@ export const ADVICE: Record<TroubleKind, {title: string; remedy: string}> = {
   },
   refunds: {
     title: 'A refund has failed',
-    remedy: 'Someone is still owed their money. Retry it from its case.',
+    remedy:
+      'Someone is still owed their money. Retry it from its case. If it has none, run “failed-refunds”.',
   },
   cases: {
     title: `A case has been open for over ${MOST_WAIT_DAYS} days`,

@@ -89,4 +89,6 @@ test('health', async ({newPhone, server}) => {
   await phone.text('Última consulta').scrollIntoViewIfNeeded();
   await phone.shoot('troubled', 'Un proceso sigue fallando');
   await phone.shootWide('wide');
+  await phone.text('Calculado el').scrollIntoViewIfNeeded();
+  await phone.shoot('weeks', 'Dinero de prueba');
 });

@@ -37,7 +37,7 @@ export const es = {
     fewer: 'Ver menos',
     succeeded: 'Terminó bien {{ago}}',
     noSuccess: 'Aún no ha terminado bien',
-    backlog: '{{waiting}} en espera',
+    backlog: '{{waiting}}\u00a0en\u00a0espera',
     every: 'cada {{span}}',
     failure: 'error: {{code}}',
     states: {
@@ -90,7 +90,7 @@ export const en: typeof es = {
     fewer: 'See fewer',
     succeeded: 'Succeeded {{ago}}',
     noSuccess: 'No success yet',
-    backlog: '{{waiting}} waiting',
+    backlog: '{{waiting}}\u00a0waiting',
     every: 'every {{span}}',
     failure: 'error: {{code}}',
     states: {
@@ -143,13 +143,13 @@ export const pt: typeof es = {
     fewer: 'Ver menos',
     succeeded: 'Terminou bem {{ago}}',
     noSuccess: 'Ainda não terminou bem',
-    backlog: '{{waiting}} em espera',
+    backlog: '{{waiting}}\u00a0em\u00a0espera',
     every: 'a cada {{span}}',
     failure: 'erro: {{code}}',
     states: {
       working: 'Em dia',
       awaited: 'Por começar',
-      retrying: 'Vai tentar de novo',
+      retrying: 'Vai repetir',
       failing: 'Falhando',
       stopped: 'Parado',
       neverRan: 'Nunca rodou',

@@ -22,7 +22,8 @@ export const es = {
   },
   refunds: {
     title: 'Falló un reembolso',
-    remedy: 'Alguien sigue sin su dinero. Reinténtalo desde su caso.',
+    remedy:
+      'Alguien sigue sin su dinero. Reinténtalo desde su caso. Si no tiene, ejecuta «failed-refunds».',
   },
   cases: {
     title: 'Un caso lleva más de {{days}} días abierto',
@@ -64,7 +65,8 @@ export const pt: typeof es = {
   },
   refunds: {
     title: 'Um reembolso falhou',
-    remedy: 'Alguém continua sem o dinheiro. Tente de novo pelo caso.',
+    remedy:
+      'Alguém continua sem o dinheiro. Tente de novo pelo caso. Se não houver, rode “failed-refunds”.',
   },
   cases: {
     title: 'Um caso está aberto há mais de {{days}} dias',
