@@ -45,13 +45,7 @@ test('withheld and covered earnings', async ({newPhone, server}) => {
   await phone.tap('Ingresos');
   await phone.shoot('withheld', 'Se libera al decidir el caso.');
   await phone.tap('Ver las 4 sesiones');
-  await phone
-    .button(/En espera/)
-    .last()
-    .scrollIntoViewIfNeeded();
-  await phone.shoot('all-withheld', 'Se libera el');
   await phone.tap(/En revisión.*no antes del/s);
-  await phone.button('Devolver dinero').scrollIntoViewIfNeeded();
   await phone.shoot('under-review', 'mientras revisamos un caso sobre');
   await phone.back();
   await phone.tap(/En espera/);

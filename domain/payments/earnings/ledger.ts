@@ -128,3 +128,16 @@ export function addMonths(month: string, months: number): string {
 /** Amounts in different currencies cannot be compared, so sessions decide. */
 export const busiestFirst = (months: MonthEarnings[]): MonthEarnings[] =>
   [...months].sort((a, b) => b.sessions - a.sessions);
+
+export type Amount = Pick<Payment, 'currency' | 'amountMinor'>;
+
+export function totalsByCurrency(amounts: Amount[]): Amount[] {
+  const totals = new Map<Currency, number>();
+  for (const {currency, amountMinor} of amounts) {
+    totals.set(currency, (totals.get(currency) ?? 0) + amountMinor);
+  }
+  return [...totals].map(([currency, amountMinor]) => ({
+    currency,
+    amountMinor,
+  }));
+}

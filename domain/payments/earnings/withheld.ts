@@ -1,8 +1,12 @@
 import {sessionEndOf} from '../../booking/booking';
-import type {Currency} from '../../core/money';
 import {HOUR} from '../../core/time';
 import {isTestMoney, type Payment} from '../payment';
-import {balanceOf, earningsIdOf, type MonthEarnings} from './ledger';
+import {
+  balanceOf,
+  earningsIdOf,
+  type Amount,
+  type MonthEarnings,
+} from './ledger';
 
 export const payableAtOf = (payment: Payment, delayHours: number): number =>
   sessionEndOf(payment) + delayHours * HOUR;
@@ -35,10 +39,9 @@ export function withheldReasonOf(
   return (payment.payableAt ?? 0) > now ? 'recent' : null;
 }
 
-export interface WithheldShare {
+export interface WithheldShare extends Amount {
   payment: Payment;
   reason: WithheldReason;
-  amountMinor: number;
 }
 
 /** Those that a case withholds come first, and then the soonest due. */
@@ -49,22 +52,16 @@ export const withheldSharesIn = (
   payments
     .flatMap(payment => {
       const reason = withheldReasonOf(payment, now);
-      return reason ? [{payment, reason, amountMinor: balanceOf(payment)}] : [];
+      const {currency} = payment;
+      return reason
+        ? [{payment, reason, currency, amountMinor: balanceOf(payment)}]
+        : [];
     })
     .sort(
       (a, b) =>
         Number(b.reason === 'case') - Number(a.reason === 'case') ||
         (a.payment.payableAt ?? 0) - (b.payment.payableAt ?? 0),
     );
-
-export function totalsOf(shares: WithheldShare[]): [Currency, number][] {
-  const totals = new Map<Currency, number>();
-  for (const {payment, amountMinor} of shares) {
-    const {currency} = payment;
-    totals.set(currency, (totals.get(currency) ?? 0) + amountMinor);
-  }
-  return [...totals];
-}
 
 /** The part of a month's `owedMinor` that is withheld. */
 export const withheldIn = (

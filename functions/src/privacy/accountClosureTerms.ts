@@ -1,7 +1,7 @@
 import type {User} from '../../../domain/account/user';
 import {otherParty} from '../../../domain/booking/booking';
 import {isFreeToCancel} from '../../../domain/booking/cancellation';
-import type {Currency} from '../../../domain/core/money';
+import {totalsByCurrency} from '../../../domain/payments/earnings/ledger';
 import {
   purgeTimeOf,
   quoteAccountClosureCall,
@@ -44,16 +44,10 @@ export async function earningsOwed(
     .where('therapistId', '==', therapistId)
     .where('owedMinor', '!=', 0)
     .get();
-  const totals = new Map<Currency, number>();
-  for (const {currency, owedMinor} of docs.map(month => month.data())) {
-    totals.set(currency, (totals.get(currency) ?? 0) + owedMinor);
-  }
-  return [...totals]
-    .map(([currency, amountMinor]) => ({
-      currency,
-      amountMinor,
-    }))
-    .filter(({amountMinor}) => amountMinor > 0);
+  const owed = docs
+    .map(month => month.data())
+    .map(({currency, owedMinor}) => ({currency, amountMinor: owedMinor}));
+  return totalsByCurrency(owed).filter(({amountMinor}) => amountMinor > 0);
 }
 
 async function hasUnexportedNotes(context: Context, user: User) {

@@ -2,16 +2,14 @@ import fc from 'fast-check';
 import {
   figuresOf,
   testMoneyOf,
+  totalsByCurrency,
   wholeShareOf,
 } from '../../../domain/payments/earnings/ledger';
 import {
   coverLimitOf,
   refundLimitOf,
 } from '../../../domain/payments/earnings/remedy';
-import {
-  totalsOf,
-  withheldSharesIn,
-} from '../../../domain/payments/earnings/withheld';
+import {withheldSharesIn} from '../../../domain/payments/earnings/withheld';
 import {keptOf, raisedRefund} from '../../../domain/payments/payment';
 
 const holds = (...property) => fc.assert(fc.property(...property), {seed: 1});
@@ -80,11 +78,13 @@ test('covering up to the limit leaves the therapist whole, whatever the same dec
 test('what is withheld is part of what is owed, and with time only cases withhold', () => {
   holds(fc.array(anyPayment), fc.nat(10), (payments, now) => {
     const real = payments.filter(({livemode}) => livemode !== false);
-    for (const [currency, minor] of totalsOf(withheldSharesIn(real, now))) {
+    for (const {currency, amountMinor} of totalsByCurrency(
+      withheldSharesIn(real, now),
+    )) {
       const owed = real
         .filter(payment => payment.currency === currency)
         .reduce((sum, one) => sum + Math.max(0, figuresOf(one).owedMinor), 0);
-      expect(minor).toBeLessThanOrEqual(owed);
+      expect(amountMinor).toBeLessThanOrEqual(owed);
     }
     expect(withheldSharesIn(real, 10)).toEqual(
       withheldSharesIn(real, now).filter(({reason}) => reason === 'case'),

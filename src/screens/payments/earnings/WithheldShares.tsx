@@ -2,10 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {
-  totalsOf,
-  type WithheldShare,
-} from '../../../../domain/payments/earnings/withheld';
+import {totalsByCurrency} from '../../../../domain/payments/earnings/ledger';
+import type {WithheldShare} from '../../../../domain/payments/earnings/withheld';
 import {Button} from '../../../components/Button';
 import {Row} from '../../../components/Layout';
 import {RowGroup} from '../../../components/RowGroup';
@@ -33,8 +31,8 @@ export function WithheldShares({shares, now}: WithheldSharesProps) {
   const whenDue = useWhenDue(now);
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? shares : shares.slice(0, FIRST_SHOWN);
-  const totals = totalsOf(shares).map(([currency, minor]) =>
-    format.money(minor, currency),
+  const totals = totalsByCurrency(shares).map(({currency, amountMinor}) =>
+    format.money(amountMinor, currency),
   );
 
   return (
