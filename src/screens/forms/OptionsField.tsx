@@ -4,6 +4,7 @@ import {
   type Answer,
   type Question,
 } from '../../../domain/forms/form';
+import {weightsOf} from '../../../domain/scales/score';
 import {Chip} from '../../components/Chip';
 import {Choice} from '../../components/Choice';
 import {Field, type FieldProps} from '../../components/Field';
@@ -13,6 +14,8 @@ import {Segments} from '../../components/Segments';
 /** In characters: all the labels that share one row, and the longest that makes a chip. */
 const ROW_LENGTH = 36;
 const CHIP_LENGTH = 24;
+/** A scale's options are steps, whose order wrapping chips would hide unless they are mere numbers. */
+const STEP_LENGTH = 3;
 
 export interface AnswerFieldProps extends FieldProps {
   question: Question;
@@ -54,7 +57,8 @@ export function OptionsField({
     );
   }
 
-  const areShort = labels.every(label => label.length <= CHIP_LENGTH);
+  const longest = weightsOf(question).length > 0 ? STEP_LENGTH : CHIP_LENGTH;
+  const areShort = labels.every(label => label.length <= longest);
   const Option = areShort ? Chip : Choice;
   const group = {
     role: several ? ('group' as const) : ('radiogroup' as const),

@@ -13,6 +13,10 @@ const HEIGHT = 170;
 /** More totals than this would crowd their figures on a small phone. */
 const MOST_CHARTED = 10;
 
+/** In points: between the chart's edge and its first and last total, and what one character of a date takes. */
+const INSET = 22;
+const CHARACTER_WIDTH = 7;
+
 /** Neighbours of one tone differ in strength. */
 const BAND_LOOKS: Record<BandName, {tone: Tone; opacity: number}> = {
   minimal: {tone: 'success', opacity: 0.9},
@@ -41,10 +45,19 @@ export function CourseChart({course, plain = false}: CourseChartProps) {
   // Room for the highest total's figure.
   const top = max + (max - min) / 7;
 
+  const days = totals.map(({at}) => format.date(at, 'withoutYear'));
+  const last = totals.length - 1;
+  const spacing = (width - 4 * INSET) / Math.max(1, last);
+  const dayWidth = CHARACTER_WIDTH * Math.max(...days.map(day => day.length));
+  const datedEvery = Math.ceil(dayWidth / spacing);
+
   function dotAt(x: number, y: number, at: number) {
     const one = totals[at];
-    const isMarked = !plain && one?.changedFrom;
-    const color = !plain && one?.risk ? colors.crisis : colors.primary;
+    if (!one) {
+      return null;
+    }
+    const isMarked = !plain && one.changedFrom;
+    const color = !plain && one.risk ? colors.crisis : colors.primary;
     return (
       <G key={at}>
         {isMarked && (
@@ -58,7 +71,7 @@ export function CourseChart({course, plain = false}: CourseChartProps) {
           />
         )}
         <Circle cx={x} cy={y} r={4} fill={color} />
-        {one && !plain && (
+        {!plain && (
           <SvgText
             x={x}
             y={y - (isMarked ? 12 : 9)}
@@ -67,6 +80,17 @@ export function CourseChart({course, plain = false}: CourseChartProps) {
             fontSize={12}
             fill={colors.text}>
             {number(one.total)}
+          </SvgText>
+        )}
+        {(last - at) % datedEvery === 0 && (
+          <SvgText
+            x={x}
+            y={HEIGHT - 6}
+            textAnchor="middle"
+            fontFamily={fonts.regular}
+            fontSize={12}
+            fill={colors.muted}>
+            {days[at]}
           </SvgText>
         )}
       </G>
@@ -81,11 +105,12 @@ export function CourseChart({course, plain = false}: CourseChartProps) {
       onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}>
       {width > 0 && (
         <LineChart
-          data={totals.map(({total}, place) => ({
-            // Two answers on one day are two points.
-            place: `${place}`,
-            total,
-          }))}
+          // The two empty points keep the others off the edges.
+          data={[
+            {place: -INSET / spacing, total: null},
+            ...totals.map(({total}, place) => ({place, total})),
+            {place: last + INSET / spacing, total: null},
+          ]}
           xKey="place"
           yKey="total"
           width={width}
@@ -93,10 +118,7 @@ export function CourseChart({course, plain = false}: CourseChartProps) {
           yDomain={[min, top]}
           yAxisLabelWidth={0}
           formatYLabel={() => ''}
-          formatXLabel={place =>
-            format.date(totals[Number(place)]?.at ?? 0, 'withoutYear')
-          }
-          labelStrategy="skip"
+          formatXLabel={() => ' '}
           referenceBands={bands.map(({name, from}, at) => ({
             y1: Math.max(min, from - 0.5),
             y2: (bands[at + 1]?.from ?? top + 0.5) - 0.5,
@@ -104,7 +126,7 @@ export function CourseChart({course, plain = false}: CourseChartProps) {
             opacity: BAND_LOOKS[name].opacity,
           }))}
           showHorizontalGridLines={bands.length === 0}
-          renderDot={({x, y, dataIndex}) => dotAt(x, y, dataIndex)}
+          renderDot={({x, y, dataIndex}) => dotAt(x, y, dataIndex - 1)}
           legend={false}
           theme={chartTheme}
         />

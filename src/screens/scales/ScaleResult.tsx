@@ -62,7 +62,7 @@ export function ScaleResult({filled, sent}: ScaleResultProps) {
         <Text variant="strong">{t('scales.own.title')}</Text>
         <Text>
           {t(`scales.own.${news}`, {
-            date: from ? format.date(from.at, 'short') : '',
+            date: from ? format.date(from.at, 'long') : '',
           })}
         </Text>
         {from && news !== 'risk' && <CourseChart course={course} plain />}

@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {FilledForm} from '../../../domain/forms/form';
 import {isScale, scoreAnswers} from '../../../domain/scales/score';
 import {Row} from '../../components/Layout';
@@ -13,7 +14,7 @@ export function ScoreTags({filled}: {filled: FilledForm}) {
   const {total, risk} = scoreAnswers(filled.form, filled.answers);
 
   return isScale(filled.form) ? (
-    <Row wrap gap={6}>
+    <Row wrap gap={6} style={styles.tags}>
       <Tag
         tone={total === null ? 'neutral' : 'info'}
         label={words.score(filled)}
@@ -24,3 +25,5 @@ export function ScoreTags({filled}: {filled: FilledForm}) {
     </Row>
   ) : null;
 }
+
+const styles = StyleSheet.create({tags: {paddingTop: 4}});
