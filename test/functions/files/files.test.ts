@@ -45,20 +45,19 @@ async function chatOf(user, phone = newPhone()) {
       await chat.save({text: '', file}, undefined, {id: file.id});
       return file;
     },
-    /** Holds the upload before this chunk, until the returned function is called. */
+    /** Holds the next upload before this chunk. Once it is there, it gives the function that lets it go on. */
     holdAt(index) {
       const {fileStorage} = phone.services;
       const {read} = fileStorage;
-      let release;
-      const held = new Promise(resolve => (release = resolve));
-      fileStorage.read = async (folder, name) => {
-        if (name.endsWith(`.${index}`)) {
-          fileStorage.read = read;
-          await held;
-        }
-        return read(folder, name);
-      };
-      return release;
+      return new Promise(reached => {
+        fileStorage.read = async (folder, name) => {
+          if (name.endsWith(`.${index}`)) {
+            fileStorage.read = read;
+            await new Promise(reached);
+          }
+          return read(folder, name);
+        };
+      });
     },
   };
 }
@@ -84,10 +83,9 @@ function sweepIn(time) {
 }
 
 test('a text overtakes an upload, which carries on after a kill, or starts again once swept', async () => {
-  let hers = await chatOf(ana);
-  hers.holdAt(2);
-  const file = await hers.sendFile();
-  await until(file, {chunks: 2, uses: 0});
+  const hers = await chatOf(ana);
+  const [, file] = await Promise.all([hers.holdAt(2), hers.sendFile()]);
+  expect(await stored(file)).toMatchObject({chunks: 2, uses: 0});
   await hers.save({text: 'Ahí va'});
   await eventually(() => expect(hers.states()).toEqual(['queued', 'sent']));
 
@@ -97,10 +95,10 @@ test('a text overtakes an upload, which carries on after a kill, or starts again
   await sweepIn(DAY + HOUR);
   expect([await stored(file), await chunksStored()]).toEqual([undefined, 0]);
 
-  hers.holdAt(1);
-  hers = await chatOf(ana, hers.phone);
-  await until(file, {chunks: 1});
-  hers = await chatOf(ana, hers.phone);
+  await Promise.all([hers.holdAt(1), chatOf(ana, hers.phone)]);
+  expect(await chunksStored()).toBe(1);
+  await chatOf(ana, hers.phone);
+  await until(file, {uses: 1});
   const theirs = await chatOf(sara);
   await eventually(() => expect(theirs.texts()).toEqual(['', 'Ahí va']));
   await sweepIn(9 * DAY);
@@ -114,15 +112,14 @@ test('a text overtakes an upload, which carries on after a kill, or starts again
 
 test('a cancelled upload sends nothing, and one that a block refuses can be tried again', async () => {
   const hers = await chatOf(ana);
-  let release = hers.holdAt(1);
-  const cancelled = await hers.sendFile();
-  await until(cancelled, {chunks: 1});
+  const [goOn, cancelled] = await Promise.all([
+    hers.holdAt(1),
+    hers.sendFile(),
+  ]);
   await hers.queue.discard(cancelled.id);
-  release();
+  goOn();
 
-  release = hers.holdAt(2);
-  const file = await hers.sendFile();
-  await until(file, {chunks: 2});
+  const [release, file] = await Promise.all([hers.holdAt(2), hers.sendFile()]);
   await thread.update({blockedAt: START});
   release();
   await eventually(() => expect(hers.states()).toEqual(['refused']));
@@ -138,13 +135,13 @@ test('a cancelled upload sends nothing, and one that a block refuses can be trie
   ]);
 });
 
-test('a chunk that the server already has, as after a lost reply, is no refusal', async () => {
+test('an upload outlasts a dropped connection, and a chunk that the server already has is no refusal', async () => {
   const hers = await chatOf(ana);
-  const release = hers.holdAt(1);
-  const file = await hers.sendFile();
-  await until(file, {chunks: 1});
+  const [release, file] = await Promise.all([hers.holdAt(1), hers.sendFile()]);
   await hers.files.upload(file, thread.id, () => {});
+  await hers.phone.setOnline(false);
   release();
+  await hers.phone.setOnline(true);
 
   await until(file, {chunks: 3, uses: 1});
 });
@@ -183,9 +180,10 @@ test('a library’s file goes with its last item, whose edits keep their order a
   const library = theirs.phone.show(TASK_LIBRARY);
   const item = {kind: 'file', title: 'Guía', text: '', questions: []};
   const file = await theirs.seal();
-  const release = theirs.holdAt(1);
-  await library.save({...item, file});
-  await until(file, {chunks: 1});
+  const [release] = await Promise.all([
+    theirs.holdAt(1),
+    library.save({...item, file}),
+  ]);
   await library.save({...item, text: 'Sin el PDF'}, library.items()[0]);
   release();
 
