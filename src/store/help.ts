@@ -8,12 +8,18 @@ import {
 import {api, fromServer, fromService} from './api';
 
 // Nothing outlives its screen, so that an account is never shown a visitor's cases.
-const readingApi = api.injectEndpoints({
-  endpoints: build => ({
-    ownCases: build.query({...fromService(listOwnCases), keepUnusedDataFor: 0}),
-    ownCase: build.query({...fromService(readOwnCase), keepUnusedDataFor: 0}),
-  }),
-});
+const readingApi = api
+  .enhanceEndpoints({addTagTypes: ['OwnCases']})
+  .injectEndpoints({
+    endpoints: build => ({
+      ownCases: build.query({
+        ...fromService(listOwnCases),
+        providesTags: ['OwnCases'],
+        keepUnusedDataFor: 0,
+      }),
+      ownCase: build.query({...fromService(readOwnCase), keepUnusedDataFor: 0}),
+    }),
+  });
 
 export const {
   useOwnCasesQuery,
@@ -23,8 +29,14 @@ export const {
   useAnswerCaseMutation,
 } = readingApi.injectEndpoints({
   endpoints: build => ({
-    reportProblem: build.mutation(fromServer(reportProblemCall)),
-    askTeam: build.mutation(fromService(askTeam)),
+    reportProblem: build.mutation({
+      ...fromServer(reportProblemCall),
+      invalidatesTags: ['OwnCases'],
+    }),
+    askTeam: build.mutation({
+      ...fromService(askTeam),
+      invalidatesTags: ['OwnCases'],
+    }),
     answerCase: build.mutation({
       ...fromService(answerCase),
       async onQueryStarted({caseId}, {dispatch, queryFulfilled}) {

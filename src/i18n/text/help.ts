@@ -43,8 +43,8 @@ export const es = {
   },
   problem: {
     title: 'Tuve un problema',
-    hint: 'Con la sesión o su pago. Hasta el {{date}}.',
-    hintFree: 'Cuéntaselo al equipo hasta el {{date}}.',
+    hint: 'Con la sesión o su pago, hasta el {{date}}',
+    hintFree: 'Cuéntaselo al equipo hasta el {{date}}',
     offer: '¿La llamada falló o fue muy corta? Cuéntanoslo y lo revisamos.',
     question: '¿Qué salió mal?',
     otherSide:
@@ -198,8 +198,8 @@ export const en: typeof es = {
   },
   problem: {
     title: 'I had a problem',
-    hint: 'With the session or its payment. Until {{date}}.',
-    hintFree: 'Tell the team until {{date}}.',
+    hint: 'With the session or its payment, until {{date}}',
+    hintFree: 'Tell the team until {{date}}',
     offer:
       'Did the call fail, or was it very short? Tell us and we’ll look into it.',
     question: 'What went wrong?',
@@ -354,8 +354,8 @@ export const pt: typeof es = {
   },
   problem: {
     title: 'Tive um problema',
-    hint: 'Com a sessão ou o pagamento. Até {{date}}.',
-    hintFree: 'Conte para a equipe até {{date}}.',
+    hint: 'Com a sessão ou o pagamento, até {{date}}',
+    hintFree: 'Conte para a equipe até {{date}}',
     offer:
       'A chamada falhou ou foi muito curta? Conte para nós e vamos analisar.',
     question: 'O que deu errado?',
