@@ -1,5 +1,9 @@
 import type {Query} from 'firebase-admin/firestore';
-import {isPerson, type CaseRow} from '../../../domain/desk/caseFile';
+import {
+  isPerson,
+  messageCountOf,
+  type CaseRow,
+} from '../../../domain/desk/caseFile';
 import {
   disputeCauseOf,
   refundCauseOf,
@@ -57,7 +61,7 @@ export async function rowOf(
     opener: isPerson(who) ? {displayName: who.displayName} : who,
     bookingId: bookingIdOf(found),
     awaitsStaff: awaitsStaff(found),
-    hasAnswer: awaitsStaff(found) && found.conversations !== undefined,
+    hasAnswer: awaitsStaff(found) && messageCountOf(found) > 0,
     cause,
   };
 }

@@ -11,7 +11,6 @@ import {readJsonFile} from '../core/operatorFiles';
 import {storeBankAccount} from '../payments/earnings/payoutDetails';
 import {earningsOwed} from './accountClosureTerms';
 import {ownedBy, type Person} from './owned';
-import {hasOpenProblem} from './purgeCases';
 
 /** A transfer that was marked paid can still come back. */
 const BOUNCE_WINDOW = 30 * DAY;
@@ -27,18 +26,19 @@ export async function isOwedMoney(
       ? [payments.where('refund.status', 'in', ['owed', 'pending', 'failed'])]
       : [
           payments.where('dispute', '==', 'open'),
-          // Its decision may yet cover a share.
-          payments.where('openCases', '!=', []),
           ownedBy(db, person, 'payouts').where(
             'markedAt',
             '>',
             now() - BOUNCE_WINDOW,
           ),
         ];
-  const found = await Promise.all(unsettled.map(query => query.limit(1).get()));
+  // A case's decision may yet refund a payment or cover its share.
+  const undecided = payments.where('openCases', '!=', []);
+  const found = await Promise.all(
+    [...unsettled, undecided].map(query => query.limit(1).get()),
+  );
   return (
     found.some(({empty}) => !empty) ||
-    (await hasOpenProblem(context, person.id)) ||
     (await earningsOwed(context, person.id)).length > 0
   );
 }

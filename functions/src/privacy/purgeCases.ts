@@ -25,7 +25,8 @@ async function eraseCase({db}: Context, reference: DocumentReference) {
 
 /**
  * A case about money stays with the billing records, without the person's
- * words. If it is open, it goes on withholding the share until staff decide.
+ * words, or staff's reason, which may quote them. If it is open, it goes on
+ * withholding the share until staff decide.
  */
 export async function purgeCases(context: Context, id: string): Promise<void> {
   for (const [party, cases] of Object.entries(casesOf(context, id))) {
@@ -34,25 +35,14 @@ export async function purgeCases(context: Context, id: string): Promise<void> {
         ? stored.ref.update({
             shownTo: FieldValue.arrayRemove(id),
             purged: FieldValue.arrayUnion(party as CaseParty),
+            // A decision is refused until staff have seen every message that it counts.
+            [`conversations.${party}`]: FieldValue.delete(),
+            encryptedNote: FieldValue.delete(),
             ...(party === 'opener' && {encryptedText: FieldValue.delete()}),
           })
         : eraseCase(context, stored.ref),
     );
   }
-}
-
-/** Its decision may yet give them money. */
-export async function hasOpenProblem(context: Context, id: string) {
-  const found = await Promise.all(
-    Object.values(casesOf(context, id)).map(cases =>
-      cases
-        .where('kind', '==', 'problem')
-        .where('status', '==', 'open')
-        .limit(1)
-        .get(),
-    ),
-  );
-  return found.some(({empty}) => !empty);
 }
 
 /** A visitor has no account whose purge would take their cases along. */

@@ -1,4 +1,5 @@
 import {DAY, HOUR} from '../../../domain/core/time';
+import {messagesIn} from '../../../domain/desk/caseFile';
 import {proveKey} from '../../../functions/src/migrations/keyInUse';
 import {rotateKey} from '../../../functions/src/migrations/rotateKey';
 import {readExportPage} from '../../../functions/src/privacy/exportData';
@@ -14,6 +15,7 @@ import {
   encryptText,
   requireCase,
 } from '../../../functions/src/support/storedCase';
+import {deskIn} from '../../support/desk';
 import {shortSession, staffIn} from '../../support/help';
 import {START, worldPerTest} from '../../support/world';
 
@@ -96,6 +98,25 @@ test('a closed account can still answer, and its purge leaves a problem open, wi
     sara.id,
   ]);
 });
+
+test.each(['opener', 'other'])(
+  'the desk can decide a case once its %s is purged, and the next purge takes the reason',
+  async party => {
+    const desk = deskIn(world);
+    const sol = await world.account('support');
+    const [first, second] = party === 'opener' ? [ana, sara] : [sara, ana];
+    await close(first);
+    await purgeAfter(30 * DAY);
+
+    const seenMessages = messagesIn(await desk.read(sol, caseId)).length;
+    await desk.decide(sol, caseId, {seenMessages});
+    expect((await world.read(`payments/${bookingId}`)).openCases).toEqual([]);
+
+    await close(second);
+    await purgeAfter(30 * DAY);
+    expect(await desk.read(sol, caseId)).toMatchObject({text: '', note: ''});
+  },
+);
 
 test('the other side’s purge takes only their conversation, and a visitor’s case goes 30 days after it is closed', async () => {
   const [answered, waiting] = await Promise.all(
