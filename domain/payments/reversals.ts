@@ -12,7 +12,10 @@ export interface Reversal {
 export const requestsIn = (reversals: Reversal[]): number =>
   reversals.filter(({kind}) => kind === 'ourRefund').length;
 
-function summarize({amountMinor}: Payment, reversals: Reversal[]) {
+function summarize(
+  {amountMinor, refundedByHandMinor = 0}: Payment,
+  reversals: Reversal[],
+) {
   const effective = reversals.filter(({state}) => state !== 'failed');
   const awaited = effective.filter(({state}) => state === 'pending');
   const hasDispute = (list: Reversal[]) =>
@@ -21,7 +24,10 @@ function summarize({amountMinor}: Payment, reversals: Reversal[]) {
   // A dispute can be for more than the charge, or for what was also refunded.
   const returnedMinor = Math.min(
     amountMinor,
-    effective.reduce((sum, reversal) => sum + reversal.amountMinor, 0),
+    effective.reduce(
+      (sum, reversal) => sum + reversal.amountMinor,
+      refundedByHandMinor,
+    ),
   );
   return {
     returnedMinor,

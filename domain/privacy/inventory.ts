@@ -130,6 +130,7 @@ const INVENTORY = {
       'shownTo',
       'unreadAt',
       'purged',
+      'laterOccasions',
     ],
     purge: 'unlessAboutMoney',
   },

@@ -115,6 +115,8 @@ export type SupportCase = CaseSubject & {
   closedAt: number | null;
   takenBy?: {id: string; name: string; at: number} | null;
   conversations?: Partial<Record<CaseParty, Conversation>>;
+  /** What would have opened another case like it, had this one not been open. */
+  laterOccasions?: string[];
   /** The parties whose account has been purged since. */
   purged?: CaseParty[];
   /** The accounts, or the visitor, who find it among their own cases. */

@@ -1,27 +1,56 @@
+import {FieldValue} from 'firebase-admin/firestore';
 import {DAY} from '../../../domain/core/time';
+import type {Payment} from '../../../domain/payments/payment';
 import {payments, payouts, supportCases} from '../collections';
 import type {Trigger} from '../core/area';
+import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {tryAll} from '../core/failures';
 import {forEachDocument} from '../core/paging';
 import {readDocument} from '../core/readDocument';
 import {readPayment} from '../payments/charges/changePayment';
-import {openSystemCase} from '../support/openCase';
+import {caseIdOf, openSystemCase} from '../support/openCase';
 
 /** A key rotation rewrites old transfers too, and their bounces are no news. */
 const BOUNCE_IS_NEWS_FOR = 30 * DAY;
 
-async function hasOpenRefundCase({db}: Context, bookingId: string) {
-  const {empty} = await supportCases(db)
-    .where('bookingId', '==', bookingId)
-    .where('kind', '==', 'failedRefund')
-    .where('status', '==', 'open')
-    .limit(1)
-    .get();
-  return !empty;
-}
+/**
+ * Each occasion reaches staff once: in the payment's open case of that kind, or
+ * else in a new one.
+ */
+const bringToDesk = (
+  context: Context,
+  {id: bookingId, patientId: userId, therapistId: aboutId}: Payment,
+  kind: 'failedRefund' | 'dispute',
+  occasion: string,
+) =>
+  retryOnConflict(async () => {
+    const {docs} = await supportCases(context.db)
+      .where('bookingId', '==', bookingId)
+      .where('kind', '==', kind)
+      .get();
+    const isKnown = docs.some(
+      stored =>
+        stored.id === caseIdOf(userId, kind, occasion) ||
+        stored.data().laterOccasions?.includes(occasion),
+    );
+    if (isKnown) {
+      return;
+    }
+    const open = docs.find(stored => stored.data().status === 'open');
+    await (open
+      ? open.ref.update(
+          {laterOccasions: FieldValue.arrayUnion(occasion)},
+          {lastUpdateTime: open.updateTime},
+        )
+      : openSystemCase(context, {
+          userId,
+          occasion,
+          subject: {kind, reason: null, aboutId, bookingId},
+        }));
+  });
 
-/** A dispute has one case. A refund has one for each attempt that fails, and never two open. */
+/** A dispute needs staff when it begins and if it is lost, and a refund at each attempt that fails. */
 export const openPaymentCases: Trigger = {
   collection: 'payments',
   async run(context, id) {
@@ -29,21 +58,13 @@ export const openPaymentCases: Trigger = {
     if (!payment) {
       return;
     }
-    const {patientId: userId, therapistId: aboutId, refund, dispute} = payment;
-    const open = (kind: 'failedRefund' | 'dispute', occasion: string) =>
-      openSystemCase(context, {
-        userId,
-        occasion,
-        subject: {kind, reason: null, aboutId, bookingId: id},
-      });
+    const {refund, dispute} = payment;
     if (dispute) {
-      await open('dispute', id);
+      await bringToDesk(context, payment, 'dispute', `${id}/${dispute}`);
     }
-    if (
-      refund?.status === 'failed' &&
-      !(await hasOpenRefundCase(context, id))
-    ) {
-      await open('failedRefund', `${id}/${refund.attempt}`);
+    if (refund?.status === 'failed') {
+      const occasion = `${id}/${refund.attempt}`;
+      await bringToDesk(context, payment, 'failedRefund', occasion);
     }
   },
 };

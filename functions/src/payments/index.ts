@@ -1,5 +1,9 @@
 import type {Area} from '../core/area';
-import {listFailedRefunds, retryRefund} from './charges/failedRefunds';
+import {
+  listFailedRefunds,
+  markRefunded,
+  retryRefund,
+} from './charges/failedRefunds';
 import {giveBack} from './charges/giveBack';
 import {confirmBooking, startPayment} from './charges/pay';
 import {readReceipt} from './charges/readReceipt';
@@ -30,5 +34,11 @@ export const payments: Area = {
   jobs: [sweepPayments],
   triggers: [issueReceiptOnBooking],
   webhooks: [paymentWebhook],
-  commands: [listFailedRefunds, retryRefund, gatherPayouts, markPayouts],
+  commands: [
+    listFailedRefunds,
+    retryRefund,
+    markRefunded,
+    gatherPayouts,
+    markPayouts,
+  ],
 };

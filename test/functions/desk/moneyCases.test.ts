@@ -6,6 +6,11 @@ import {
   openMoneyCases,
   openPaymentCases,
 } from '../../../functions/src/desk/moneyCases';
+import {readStatus} from '../../../functions/src/health/readStatus';
+import {
+  markRefunded,
+  retryRefund,
+} from '../../../functions/src/payments/charges/failedRefunds';
 import {gatherBatch} from '../../../functions/src/payments/earnings/gatherPayouts';
 import {markPayouts} from '../../../functions/src/payments/earnings/markPayouts';
 import {savePayoutDetails} from '../../../functions/src/payments/earnings/payoutDetails';
@@ -67,10 +72,64 @@ test('a failed refund opens one case, is retried from it, and opens another if i
   const [again] = await queue();
   expect(again.id).not.toBe(rows[0].id);
 
-  // Settled in another way, it stays closed.
+  // A failure while the case is open is that case's, and opens no other once it is closed.
+  await retryRefund.run(world.context, [session.bookingId]);
+  world.standIns.cards.finishRefunds();
+  await hear(session);
   await desk.decide(sol, again.id);
   await hear(session);
   await openMoneyCases(world.context);
+  expect(await queue()).toEqual([]);
+});
+
+test('a refund that was paid by hand is no longer owed, and is never sent to the card', async () => {
+  const session = await pay.book(ana, sara, START + 25 * HOUR, 'failedRefund');
+  const id = [session.bookingId];
+  await pay.cancel(ana, session);
+  await expect(markRefunded.run(world.context, id)).rejects.toThrow('failed');
+  world.standIns.cards.finishRefunds();
+  await hear(session);
+
+  await markRefunded.run(world.context, id);
+  await hear(session);
+  const [row] = await queue();
+  expect(row.cause).toBe('refundArrived');
+  expect((await readStatus(world.context, [])).refunds.failed).toBe(0);
+  await expect(retryRefund.run(world.context, id)).rejects.toThrow();
+  await expect(
+    desk.decide(sol, row.id, {
+      remedy: remedy({retryRefund: true, returnedMinor: PRICE}),
+    }),
+  ).rejects.toThrow('paymentChanged');
+  expect(pay.refunds()).toMatchObject([{status: 'failed'}]);
+});
+
+test('after a part was paid by hand, refunding the rest sends only the rest', async () => {
+  const payment = await desk.endedSession(ana, sara, START - DAY);
+  await world.context.db
+    .doc(`payments/${payment.id}`)
+    .update({refundedByHandMinor: 1000, returnedMinor: 1000});
+
+  await desk.decide(sol, await desk.report(ana, payment), {
+    remedy: remedy({refundMinor: PRICE - 1000, returnedMinor: 1000}),
+  });
+  expect(pay.refunds()).toMatchObject([{amount: PRICE - 1000}]);
+});
+
+test('a dispute that is lost after its case was closed comes back to the desk, once', async () => {
+  const payment = await desk.endedSession(ana, sara, START - DAY);
+  world.standIns.cards.dispute(payment.providerRef, 'needs_response');
+  await hear(payment);
+  await desk.decide(sol, (await queue())[0].id);
+  await hear(payment);
+  expect(await queue()).toEqual([]);
+
+  world.standIns.cards.dispute(payment.providerRef, 'lost');
+  await hear(payment);
+  const rows = await queue();
+  expect(rows).toMatchObject([{cause: 'disputeLost'}]);
+  await desk.decide(sol, rows[0].id);
+  await hear(payment);
   expect(await queue()).toEqual([]);
 });
 

@@ -2,13 +2,14 @@ import {idSchema} from '../../../../domain/core/id';
 import {plainAmount} from '../../../../domain/core/money';
 import {
   raisedRefund,
+  returnedOf,
   stillOwedOf,
   type Payment,
 } from '../../../../domain/payments/payment';
 import {payments} from '../../collections';
 import type {Command} from '../../core/area';
 import {changePayment, readPayment} from './changePayment';
-import {settlePayment} from './settlePayment';
+import {sendOwedRefund, settlePayment} from './settlePayment';
 
 const UNPAID = ['failed', 'owed'];
 
@@ -55,5 +56,28 @@ export const retryRefund: Command = {
     }
     const payment = await settlePayment(context, read.payment.id);
     return `Refund of ${id}: ${payment?.refund?.status}.`;
+  },
+};
+
+/** The processor knows nothing of it, so without this record the refund stays owed and could be sent again. */
+export const markRefunded: Command = {
+  name: 'mark-refunded',
+  usage: '<payment id>',
+  async run(context, [asked]) {
+    const id = idSchema.safeParse(asked).data;
+    const read = id ? await readPayment(context.db, id) : undefined;
+    if (read?.payment.refund?.status !== 'failed') {
+      throw new Error('Give the id of a payment whose refund has failed.');
+    }
+    const {payment} = read;
+    const {currency, refundedByHandMinor = 0} = payment;
+    const paidMinor = stillOwedOf(payment);
+    await changePayment(context.db, read, {
+      refundedByHandMinor: refundedByHandMinor + paidMinor,
+      returnedMinor: returnedOf(payment),
+      settleAt: context.now(),
+    }).commit();
+    await sendOwedRefund(context, payment.id);
+    return `${plainAmount(paidMinor, currency)} ${currency} of ${id} is marked as refunded by hand.`;
   },
 };

@@ -97,12 +97,12 @@ export const es = {
   },
   causes: {
     refundFailed:
-      'El banco rechazó el reembolso y seguimos debiéndolo. Reinténtalo al decidir, o acuerda otra vía con la persona.',
+      'El banco rechazó el reembolso y seguimos debiéndolo. Reinténtalo al decidir, o acuerda otra vía con la persona y, una vez pagado, pide que ejecuten «mark-refunded».',
     refundOnItsWay:
       'El reembolso ya se pidió de nuevo. Si cierras el caso y vuelve a fallar, se abrirá otro.',
     refundArrived: 'El reembolso ya llegó. Puedes cerrar el caso.',
     disputeOpen:
-      'El banco aún no decide. Responde a la disputa en el procesador de pagos, con los hechos de este caso.',
+      'El banco aún no decide. Responde a la disputa en el procesador de pagos, con los hechos de este caso. Luego puedes cerrarlo: si la perdemos, se abrirá otro.',
     disputeLost:
       'El banco le devolvió el dinero a quien pagó. Decide si Amaina cubre la parte de quien atendió.',
     disputeWon:
@@ -217,12 +217,12 @@ export const en: typeof es = {
   },
   causes: {
     refundFailed:
-      'The bank refused the refund, and we still owe it. Retry it when you decide, or agree on another way with the patient.',
+      'The bank refused the refund, and we still owe it. Retry it when you decide, or agree on another way with the patient and, once it is paid, have “mark-refunded” run.',
     refundOnItsWay:
       'The refund has been asked for again. If you close the case and it fails again, another will open.',
     refundArrived: 'The refund has since arrived. You can close the case.',
     disputeOpen:
-      'The bank has yet to decide. Answer the dispute at the payment processor, with this case’s facts.',
+      'The bank has yet to decide. Answer the dispute at the payment processor, with this case’s facts. Then you can close it: if we lose, another opens.',
     disputeLost:
       'The bank gave the money back to the payer. Decide whether Amaina covers the therapist’s share.',
     disputeWon:
@@ -339,12 +339,12 @@ export const pt: typeof es = {
   },
   causes: {
     refundFailed:
-      'O banco recusou o reembolso, e ainda o devemos. Tente de novo ao decidir, ou combine outra forma com a pessoa.',
+      'O banco recusou o reembolso, e ainda o devemos. Tente de novo ao decidir, ou combine outra forma com a pessoa e, depois de pago, peça que rodem “mark-refunded”.',
     refundOnItsWay:
       'O reembolso já foi pedido de novo. Se você fechar o caso e ele falhar outra vez, outro será aberto.',
     refundArrived: 'O reembolso já chegou. Você pode fechar o caso.',
     disputeOpen:
-      'O banco ainda não decidiu. Responda à disputa no processador de pagamentos, com os fatos deste caso.',
+      'O banco ainda não decidiu. Responda à disputa no processador de pagamentos, com os fatos deste caso. Depois pode fechá-lo: se perdermos, outro será aberto.',
     disputeLost:
       'O banco devolveu o dinheiro a quem pagou. Decida se a Amaina cobre a parte de quem atendeu.',
     disputeWon:
