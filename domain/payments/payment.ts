@@ -51,8 +51,8 @@ export interface Payment
   refund: {status: RefundStatus; attempt: number; upToMinor?: number} | null;
   /** What has gone back to the card or is on its way, by anyone's refund or by a dispute. */
   returnedMinor?: number;
-  /** The part of that which the operator paid by hand, since the card would not take it. */
-  refundedByHandMinor?: number;
+  /** The part of that which the operator paid by hand, since the card would not take it, and the last attempt that ended so. */
+  refundedByHand?: {amountMinor: number; attempt: number};
   /** Null again once a dispute is won. */
   dispute?: 'open' | 'lost' | null;
   /** Where the therapist's share is. Null until they have earned it, and `owed` again if it changes after a transfer. */

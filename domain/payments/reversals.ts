@@ -13,7 +13,7 @@ export const requestsIn = (reversals: Reversal[]): number =>
   reversals.filter(({kind}) => kind === 'ourRefund').length;
 
 function summarize(
-  {amountMinor, refundedByHandMinor = 0}: Payment,
+  {amountMinor, refundedByHand}: Payment,
   reversals: Reversal[],
 ) {
   const effective = reversals.filter(({state}) => state !== 'failed');
@@ -26,7 +26,7 @@ function summarize(
     amountMinor,
     effective.reduce(
       (sum, reversal) => sum + reversal.amountMinor,
-      refundedByHandMinor,
+      refundedByHand?.amountMinor ?? 0,
     ),
   );
   return {

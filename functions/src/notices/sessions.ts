@@ -135,7 +135,9 @@ export const announceRefund: Trigger = {
       params: {bookingId, startAt},
       createdAt: now(),
     };
-    if (refund.status === 'succeeded') {
+    // The notice says that the money is on its way to the card.
+    const byHand = payment.refundedByHand?.attempt === refund.attempt;
+    if (refund.status === 'succeeded' && !byHand) {
       await push.send({...about, kind: 'refunded'});
     } else if (refund.status === 'failed') {
       await push.send({...about, kind: 'refundFailed'});

@@ -9,23 +9,52 @@ import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {caseIdOf, draftCase, type Opening} from './openCase';
-import {encryptText, findCase} from './storedCase';
+import {
+  decryptText,
+  encryptText,
+  findCase,
+  type CaseSnapshot,
+} from './storedCase';
 
-/** What was sent last stands, so a patient can take a reply's text back. */
+/** The cases that one occasion has had, in order, and the occasion of the next. */
+async function casesSoFar(
+  context: Context,
+  {userId, subject, occasion}: Opening,
+) {
+  const earlier: CaseSnapshot[] = [];
+  for (let next = occasion; ; next = `${occasion}/${earlier.length}`) {
+    const found = await findCase(context, caseIdOf(userId, subject.kind, next));
+    if (!found) {
+      return {earlier, next};
+    }
+    earlier.push(found);
+  }
+}
+
+/**
+ * What was sent last stands, so a patient can take a reply's text back. Nobody
+ * reads a closed case, so a new text opens another.
+ */
 const report = (context: Context, opening: Opening) =>
   retryOnConflict(async () => {
-    const {userId, subject, occasion, text} = opening;
-    const id = caseIdOf(userId, subject.kind, occasion);
-    const earlier = await findCase(context, id);
-    await (earlier
-      ? earlier.ref.update(
-          {
-            ...subject,
-            encryptedText: encryptText(context, earlier.ref, text),
-          },
-          earlier.unchanged,
-        )
-      : (await draftCase(context, opening)).commit());
+    const {subject, text} = opening;
+    const {earlier, next} = await casesSoFar(context, opening);
+    const last = earlier.at(-1);
+    const isNew =
+      !last ||
+      (last.found.status === 'closed' &&
+        text !== '' &&
+        text !== decryptText(context, last.ref, last.found.encryptedText));
+    if (isNew) {
+      await (await draftCase(context, {...opening, occasion: next})).commit();
+      return null;
+    }
+    const batch = context.db.batch();
+    for (const {ref, unchanged} of text ? [last] : earlier) {
+      const encryptedText = encryptText(context, ref, text);
+      batch.update(ref, {...subject, encryptedText}, unchanged);
+    }
+    await batch.commit();
     return null;
   });
 

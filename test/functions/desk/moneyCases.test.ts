@@ -7,6 +7,7 @@ import {
   openPaymentCases,
 } from '../../../functions/src/desk/moneyCases';
 import {readStatus} from '../../../functions/src/health/readStatus';
+import {announceRefund} from '../../../functions/src/notices/sessions';
 import {
   markRefunded,
   retryRefund,
@@ -102,13 +103,19 @@ test('a refund that was paid by hand is no longer owed, and is never sent to the
     }),
   ).rejects.toThrow('paymentChanged');
   expect(pay.refunds()).toMatchObject([{status: 'failed'}]);
+
+  await announceRefund.run(world.context, session.bookingId);
+  expect(await world.list('notifications')).not.toContainEqual(
+    expect.objectContaining({kind: 'refunded'}),
+  );
 });
 
 test('after a part was paid by hand, refunding the rest sends only the rest', async () => {
   const payment = await desk.endedSession(ana, sara, START - DAY);
-  await world.context.db
-    .doc(`payments/${payment.id}`)
-    .update({refundedByHandMinor: 1000, returnedMinor: 1000});
+  await world.context.db.doc(`payments/${payment.id}`).update({
+    refundedByHand: {amountMinor: 1000, attempt: 1},
+    returnedMinor: 1000,
+  });
 
   await desk.decide(sol, await desk.report(ana, payment), {
     remedy: remedy({refundMinor: PRICE - 1000, returnedMinor: 1000}),

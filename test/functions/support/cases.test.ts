@@ -4,6 +4,7 @@ import {closeOnRequest} from '../../../functions/src/privacy/closeOnRequest';
 import {readExportPage} from '../../../functions/src/privacy/exportData';
 import {purgeAccounts} from '../../../functions/src/privacy/purge';
 import {flagReply, reportPatient} from '../../../functions/src/support/reports';
+import {staffIn} from '../../support/help';
 import {storeNote} from '../../support/rights';
 import {START, worldPerTest} from '../../support/world';
 
@@ -57,6 +58,24 @@ test('support reads a report with both names, and a flagged reply with none', as
 test('flagging a reply again without its text takes the text back', async () => {
   await flag('');
 
+  expect((await readAtDesk(flagged)).text).toBe('');
+});
+
+test('a text that comes after its flag was closed opens another case, and is taken back from both', async () => {
+  const open = async () =>
+    (await world.list('supportCases')).filter(
+      ({kind, status}) => kind === 'flaggedReply' && status === 'open',
+    );
+  await staffIn(world).decide(flagged.id);
+  await flag(REPLY);
+  expect(await open()).toEqual([]);
+
+  await flag('Otro texto');
+  const [again] = await open();
+  expect((await readAtDesk(again)).text).toBe('Otro texto');
+
+  await flag('');
+  expect((await readAtDesk(again)).text).toBe('');
   expect((await readAtDesk(flagged)).text).toBe('');
 });
 

@@ -62,7 +62,7 @@ export async function advanceReversals(
     // The whole can be asked for twice, so its key changes with each reversal
     // and each hour. A part would go back twice, so its key stays.
     const request =
-      refundDueOf(payment) === amountMinor && !payment.refundedByHandMinor
+      refundDueOf(payment) === amountMinor && !payment.refundedByHand
         ? {key: `refund-${id}-${reversals.length}-${Math.floor(now() / HOUR)}`}
         : {
             key: `part-${id}-${requestsIn(reversals)}`,

@@ -70,10 +70,14 @@ export const markRefunded: Command = {
       throw new Error('Give the id of a payment whose refund has failed.');
     }
     const {payment} = read;
-    const {currency, refundedByHandMinor = 0} = payment;
+    const {attempt} = read.payment.refund;
+    const {currency, refundedByHand} = payment;
     const paidMinor = stillOwedOf(payment);
     await changePayment(context.db, read, {
-      refundedByHandMinor: refundedByHandMinor + paidMinor,
+      refundedByHand: {
+        amountMinor: (refundedByHand?.amountMinor ?? 0) + paidMinor,
+        attempt,
+      },
       returnedMinor: returnedOf(payment),
       settleAt: context.now(),
     }).commit();
