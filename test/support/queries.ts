@@ -181,6 +181,7 @@ export const QUERIES = {
   ],
   'functions/src/privacy/purge.ts': ['users: +deletedAt'],
   'functions/src/privacy/purgeCases.ts': [
+    'supportCases: aboutId',
     'supportCases: userId +closedAt',
     'caseMessages: caseId',
   ],
