@@ -30,12 +30,6 @@ export async function assign(phone, choice, fillIn = async () => {}) {
   await expect(phone.button('Asignar una tarea')).toBeVisible();
 }
 
-export const assignInstruction = (phone, title, text = '') =>
-  assign(phone, 'Escribir una indicación', async () => {
-    await phone.field('Título').fill(title);
-    await phone.field('Indicaciones (opcional)').fill(text);
-  });
-
 export async function sendAnswer(phone) {
   await phone.button(/^(Enviar a |Marcar como hecha)/).click();
   await expect(phone.text('aunque elimines tu cuenta')).toBeVisible();
