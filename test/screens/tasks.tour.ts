@@ -71,7 +71,7 @@ test('a patient’s tasks', async ({newPhone, server}) => {
   await open('Tus tareas');
   await phone.shoot('week', 'Lo que enviaste');
   await server.call(closeThread, patient, {
-    threadId: `${therapist.id}_${patient.id}`,
+    therapistId: therapist.id,
   });
   await phone.shoot('closed', 'está cerrada');
   await card(phone, 'Registro de pensamientos').click();

@@ -64,6 +64,7 @@ export const Panel = memo(function OverVideo({
             key={name}
             icon={ICONS[name]}
             label={t(`inCall.tabs.${name}`)}
+            stacked={TABS[side].length > 1}
             isOpen={name === open}
             unread={name === 'chat' && open !== 'chat' && hasUnread}
             onPress={() => onChange(name)}

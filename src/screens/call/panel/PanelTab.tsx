@@ -11,6 +11,8 @@ interface PanelTabProps {
   label: string;
   isOpen: boolean;
   unread: boolean;
+  /** The icon stands over the label, so that four tabs fit a narrow phone. */
+  stacked: boolean;
   onPress(): void;
 }
 
@@ -19,6 +21,7 @@ export function PanelTab({
   label,
   isOpen,
   unread,
+  stacked,
   onPress,
 }: PanelTabProps) {
   const {t} = useTranslation();
@@ -33,12 +36,15 @@ export function PanelTab({
       aria-label={unread ? `${label}, ${t('messages.unread')}` : label}
       aria-expanded={isOpen}
       onPress={onPress}
-      style={[styles.tab, {backgroundColor: fill}]}>
+      style={[styles.tab, stacked && styles.stacked, {backgroundColor: fill}]}>
       {!isLargeText() && <Icon size={18} color={ink} />}
-      <Text variant="label" maxFontSizeMultiplier={1.4} style={{color: ink}}>
+      <Text
+        variant={stacked ? 'tag' : 'label'}
+        maxFontSizeMultiplier={1.4}
+        style={{color: ink}}>
         {label}
       </Text>
-      {unread && <View style={styles.dot} />}
+      {unread && <View style={[styles.dot, stacked && styles.corner]} />}
     </Touchable>
   );
 }
@@ -54,6 +60,8 @@ const themedStyles = ({colors, radius, touch}: Theme) =>
       gap: 6,
       borderRadius: radius.card,
     },
+    stacked: {flexDirection: 'column', gap: 0},
+    corner: {position: 'absolute', top: 2, right: 8},
     dot: {
       width: 12,
       height: 12,

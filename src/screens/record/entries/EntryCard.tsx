@@ -66,7 +66,10 @@ export const EntryCard = memo(function Preview({
           {preview(entry.content).map(line => (
             <Text key={line.id} numberOfLines={4}>
               {isLabelled(line) ? (
-                <Text color="muted">{line.label}: </Text>
+                <Text color="muted">
+                  {line.label}
+                  {line.label.endsWith('?') ? ' ' : ': '}
+                </Text>
               ) : null}
               {line.text}
             </Text>

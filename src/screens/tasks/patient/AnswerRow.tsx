@@ -4,7 +4,7 @@ import type {OpenedItem} from '../../../../domain/sealing/changes';
 import type {TaskAnswer} from '../../../../domain/tasks/task';
 import {ListRow} from '../../../components/ListRow';
 import {useFormat} from '../../../hooks/useFormat';
-import {LOOKS} from '../looks';
+import {lookOf} from '../looks';
 
 interface AnswerRowProps {
   threadId: string;
@@ -20,7 +20,7 @@ export function AnswerRow({threadId, item}: AnswerRowProps) {
 
   return (
     <ListRow
-      {...LOOKS[content.taskKind]}
+      {...lookOf(content.taskKind, content.form.id)}
       {...(state === 'refused' && {tone: 'danger'})}
       title={content.form.title}
       subtitle={

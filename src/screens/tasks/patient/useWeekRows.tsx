@@ -6,7 +6,7 @@ import {formIn} from '../../../../domain/tasks/task';
 import {ListRow} from '../../../components/ListRow';
 import {useFileWords} from '../../../hooks/useFileWords';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
-import {LOOKS} from '../looks';
+import {lookOf} from '../looks';
 import {useTaskWords} from '../useTaskWords';
 import {useAnswerDrafts} from './useAnswerDrafts';
 import type {Week} from './useWeek';
@@ -59,7 +59,9 @@ export function useWeekRows({id: threadId}: Thread, {week, sent, today}: Week) {
     return (
       <ListRow
         key={taskId}
-        {...(answer ? {icon: Check, tone: 'success'} : LOOKS[task.kind])}
+        {...(answer
+          ? {icon: Check, tone: 'success'}
+          : lookOf(task.kind, task.wordings[0].form.id))}
         title={formIn(task, language).title}
         subtitle={capitalize(parts.filter(Boolean).join(' · '))}
         onPress={() =>

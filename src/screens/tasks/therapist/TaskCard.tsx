@@ -37,7 +37,6 @@ export function TaskCard({
   const {title, text} = formIn(item.content, language);
   const {done, target, to, isComplete, lastDoneOn, previous} = progress;
   const own = hasOwnForm(kind) ? note : text;
-  const repeats = schedule.repeat !== 'once';
   const line = (...parts: (string | false | undefined)[]) =>
     capitalize(parts.filter(Boolean).join(' · '));
 
@@ -56,7 +55,7 @@ export function TaskCard({
           {line(
             t(`tasks.kinds.${kind}`),
             words.rhythm(schedule),
-            repeats && words.until(schedule.endsOn),
+            to < schedule.endsOn && words.until(schedule.endsOn),
           )}
         </Text>
       </Column>

@@ -16,7 +16,7 @@ import {useSealedList} from '../../../hooks/useSealedList';
 import {showFailure} from '../../../utils/toast';
 import {useFileCopy} from '../../files/useFileCopy';
 import {ScaleRows} from '../../scales/ScaleRows';
-import {LOOKS} from '../looks';
+import {lookOf} from '../looks';
 
 /** The rhythm that a worksheet is made for, where that is not once. */
 const USUAL: Partial<Record<(typeof WORKSHEETS)[number], Partial<Assignment>>> =
@@ -49,7 +49,7 @@ export function TaskPicker({onPick}: {onPick(assignment: Assignment): void}) {
         {(['instruction', 'file'] as const).map(kind => (
           <ListRow
             key={kind}
-            {...LOOKS[kind]}
+            {...lookOf(kind)}
             title={t(`assigning.begin.${kind}`)}
             subtitle={t(`assigning.about.${kind}`)}
             onPress={() => onPick(blankAssignment(kind))}
@@ -62,7 +62,7 @@ export function TaskPicker({onPick}: {onPick(assignment: Assignment): void}) {
             {library.map(({id, content}) => (
               <ListRow
                 key={id}
-                {...LOOKS[content.kind]}
+                {...lookOf(content.kind)}
                 title={content.title}
                 subtitle={t(`tasks.kinds.${content.kind}`)}
                 onPress={() => pickOwn(content).catch(showFailure)}
@@ -80,7 +80,7 @@ export function TaskPicker({onPick}: {onPick(assignment: Assignment): void}) {
             return (
               <ListRow
                 key={name}
-                {...LOOKS.worksheet}
+                {...lookOf('worksheet', name)}
                 title={worksheet.wordings[0].form.title}
                 subtitle={t(`assigning.about.${name}`)}
                 onPress={() =>
