@@ -111,7 +111,7 @@ test('a task is assigned, done and seen', async ({newPhone, server}) => {
     await expect(card(hers, 'Guardado solo en este teléfono')).toContainText(
       RECORD,
     );
-    await card(hers, RECORD).last().click();
+    await card(hers, new RegExp(`${RECORD} \\d`)).click();
     await expect(hers.text(SITUATION)).toBeVisible();
     await hers.button('Atrás').click();
     await hers.button('Atrás').click();

@@ -59,7 +59,7 @@ function Tasks({thread}: {thread: Thread}) {
         <Banner tone="warning" text={t('tasks.newKey', {name})} />
       )}
       <Loaded query={week.query}>{thisWeek}</Loaded>
-      {leftOver.length > 0 && (
+      {leftOver.length > 0 && !week.query.isLoading && (
         <Section title={t('tasks.unsent')}>
           <RowGroup>
             {leftOver.map(({taskId, form}) => (
