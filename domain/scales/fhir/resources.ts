@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 // The parts of FHIR R4 that a scale is read from. Anything else in a file is passed over.
 
-const list = <Item extends z.ZodType>(item: Item) => z.array(item).default([]);
+const list = <Part extends z.ZodType>(part: Part) => z.array(part).default([]);
 const text = z.string().optional();
 
 const extensionSchema = z.object({
