@@ -19,8 +19,8 @@ import {
 const {fs} = BlobUtil;
 const VIEWED = `${fs.dirs.CacheDir}/viewed`;
 
-const pickPhoto: DeviceFiles['pickPhoto'] = async ({title, choose, cancel}) => {
-  const image = await openPhotoPicker(
+const pickPhoto: DeviceFiles['pickPhoto'] = ({title, choose, cancel}) =>
+  openPhotoPicker(
     {
       cropping: true,
       cropperCircleOverlay: true,
@@ -33,9 +33,8 @@ const pickPhoto: DeviceFiles['pickPhoto'] = async ({title, choose, cancel}) => {
       cropperCancelText: cancel,
     },
     'photoUnusable',
+    async ({data}) => data ?? '',
   );
-  return image && (image.data ?? '');
-};
 
 const pickDocument: DeviceFiles['pickDocument'] = async () => {
   const picked = await openDocumentPicker(DOCUMENT_TYPES);

@@ -2,7 +2,10 @@ import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {base64} from '@scure/base';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import ImagePicker, {type Options} from 'react-native-image-crop-picker';
+import ImagePicker, {
+  type Image,
+  type Options,
+} from 'react-native-image-crop-picker';
 import {v4 as uuid} from 'uuid';
 import {FILE_MAX_BYTES} from '../../domain/files/file';
 import {
@@ -29,20 +32,53 @@ const SENT_PHOTO = {pixels: 2048, quality: 0.8};
 const pathIn = (uri: string) =>
   decodeURIComponent(uri.replace(/^file:\/+/, '/'));
 
-/** It gives a JPEG, whatever was chosen, so HEIC never reaches the app. */
-export const openPhotoPicker = (options: Options, unusable: RefusalCode) =>
-  ImagePicker.openPicker({
-    ...options,
-    mediaType: 'photo',
-    forceJpg: true,
-  }).catch(({code}: {code?: string}) => {
-    if (code === 'E_PICKER_CANCELLED') {
-      return null;
-    }
-    throw new Refusal(
-      code === 'E_NO_LIBRARY_PERMISSION' ? 'photosDenied' : unusable,
+const remove = (path: string) => fs.unlink(path).catch(() => {});
+
+/** Android's photo picker copies the original, location and all, and writes its result to the app's external storage, where its own `clean` does not look. */
+async function forgetExternalCopies() {
+  const own =
+    Platform.OS === 'android' &&
+    (await BlobUtil.android.getSDCardApplicationDir().catch(() => ''));
+  if (own) {
+    await Promise.all(
+      ['cache/temp', 'files/Pictures'].map(folder =>
+        remove(`${own}/${folder}`),
+      ),
     );
-  });
+  }
+}
+
+/** The app may have been killed while it sealed one. */
+export const forgetPicked = (): Promise<unknown> =>
+  Promise.all([remove(PICKED), forgetExternalCopies()]);
+
+/** It gives `take` a JPEG, whatever was chosen, so HEIC never reaches the app. The picker's copies are then removed. */
+export async function openPhotoPicker<Taken>(
+  options: Options,
+  unusable: RefusalCode,
+  take: (image: Image) => Promise<Taken>,
+): Promise<Taken | null> {
+  try {
+    const image = await ImagePicker.openPicker({
+      ...options,
+      mediaType: 'photo',
+      forceJpg: true,
+    }).catch(({code}: {code?: string}) => {
+      if (code === 'E_PICKER_CANCELLED') {
+        return null;
+      }
+      throw new Refusal(
+        code === 'E_NO_LIBRARY_PERMISSION' ? 'photosDenied' : unusable,
+      );
+    });
+    return (
+      image &&
+      (await take(image).finally(() => ImagePicker.clean().catch(() => {})))
+    );
+  } finally {
+    await forgetExternalCopies();
+  }
+}
 
 /** Gives a copy in the cache, for the caller to remove. It converts nothing, so it offers only these types. */
 export async function openDocumentPicker(types: FileType[]) {
@@ -72,18 +108,14 @@ export async function openDocumentPicker(types: FileType[]) {
   return {name: picked.name ?? '', path: pathIn(copy.localUri)};
 }
 
-const remove = (path: string) => fs.unlink(path).catch(() => {});
-
-/** The app may have been killed while it sealed one. */
-export const forgetPicked = (): Promise<void> => remove(PICKED);
-
 /** Moves a picker's copy to where a later start finds it. The library reads a part of a file only by way of another file. */
 async function takeOver(name: string, path: string): Promise<PickedBytes> {
   const folder = `${PICKED}/${uuid()}`;
   const [whole, part] = [`${folder}/whole`, `${folder}/part`];
   try {
     await fs.mkdir(folder);
-    await fs.mv(path, whole);
+    // Android's `mv` only renames, which fails from external storage.
+    await fs.cp(path, whole);
     const size = Number((await fs.stat(whole)).size);
     return {
       name,
@@ -98,8 +130,10 @@ async function takeOver(name: string, path: string): Promise<PickedBytes> {
       close: () => remove(folder),
     };
   } catch {
-    await Promise.all([remove(path), remove(folder)]);
+    await remove(folder);
     throw new Refusal('deviceStorageFailed');
+  } finally {
+    await remove(path);
   }
 }
 
@@ -108,19 +142,13 @@ export const pickFile: DeviceFiles['pickFile'] = async source => {
     const copy = await openDocumentPicker(FILE_TYPE_NAMES);
     return copy && takeOver(copy.name, copy.path);
   }
-  const image = await openPhotoPicker(
+  return openPhotoPicker(
     {
       compressImageMaxWidth: SENT_PHOTO.pixels,
       compressImageMaxHeight: SENT_PHOTO.pixels,
       compressImageQuality: SENT_PHOTO.quality,
     },
     'fileDamaged',
-  );
-  return (
-    image &&
-    // Android's picker also keeps a copy of the original, location and all.
-    takeOver('', pathIn(image.path)).finally(() =>
-      ImagePicker.clean().catch(() => {}),
-    )
+    ({path}) => takeOver('', pathIn(path)),
   );
 };

@@ -1,4 +1,5 @@
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import ImagePicker from 'react-native-image-crop-picker';
 import {FILE_MAX_BYTES} from '../../domain/files/file';
@@ -6,6 +7,9 @@ import {createDeviceFiles} from '../../src/native/files';
 import {fileStorage} from '../../src/native/fileStorage';
 
 const {fs} = BlobUtil;
+const files = createDeviceFiles();
+
+beforeEach(() => fs.unlink.mockClear());
 
 test('a start removes what a killed app left in the clear', () => {
   createDeviceFiles();
@@ -16,7 +20,7 @@ test('a photo comes as a shrunk JPEG, is read in parts, and leaves no copy', asy
   ImagePicker.openPicker.mockResolvedValueOnce({path: 'file:///tmp/a%20b.jpg'});
   fs.stat.mockResolvedValueOnce({size: '20'});
   const picked = await createDeviceFiles().pickFile('photos');
-  const [from, whole] = fs.mv.mock.lastCall;
+  const [from, whole] = fs.cp.mock.lastCall;
 
   expect(ImagePicker.openPicker.mock.lastCall[0]).toMatchObject({
     mediaType: 'photo',
@@ -24,6 +28,7 @@ test('a photo comes as a shrunk JPEG, is read in parts, and leaves no copy', asy
     compressImageMaxWidth: 2048,
   });
   expect([from, picked.name, picked.size]).toEqual(['/tmp/a b.jpg', '', 20]);
+  expect(fs.unlink).toHaveBeenCalledWith(from);
   expect(ImagePicker.clean).toHaveBeenCalled();
 
   fs.readFile.mockResolvedValueOnce('/9k=');
@@ -36,6 +41,24 @@ test('a photo comes as a shrunk JPEG, is read in parts, and leaves no copy', asy
   await picked.close();
   expect(whole).toMatch(/^\/cache\/picked\/.+\/whole$/);
   expect(fs.unlink).toHaveBeenLastCalledWith(whole.replace('/whole', ''));
+});
+
+test.each([
+  ['a start', () => createDeviceFiles()],
+  ['a photo to send', () => files.pickFile('photos')],
+  ['a profile photo', () => files.pickPhoto({})],
+])('on Android, %s leaves no photo in external storage', async (_, act) => {
+  const own = '/storage/emulated/0/Android/data/amaina';
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  BlobUtil.android.getSDCardApplicationDir.mockResolvedValueOnce(own);
+  ImagePicker.openPicker.mockResolvedValue({path: `file://${own}/a.jpg`});
+  fs.stat.mockResolvedValue({size: '20'});
+  await act();
+  await new Promise(resume => setImmediate(resume));
+  platform.restore();
+
+  expect(fs.unlink).toHaveBeenCalledWith(`${own}/cache/temp`);
+  expect(fs.unlink).toHaveBeenCalledWith(`${own}/files/Pictures`);
 });
 
 test('a document keeps its name out of every path, and a large one is never copied', async () => {
@@ -53,7 +76,7 @@ test('a document keeps its name out of every path, and a large one is never copi
   fs.stat.mockResolvedValueOnce({size: 9});
   expect((await pickFile('documents')).name).toBe('../informe.pdf');
   expect(
-    JSON.stringify([keepLocalCopy.mock.calls, fs.mv.mock.calls]),
+    JSON.stringify([keepLocalCopy.mock.calls, fs.cp.mock.calls]),
   ).not.toContain('informe');
 });
 

@@ -75,10 +75,10 @@ jest.mock('react-native-blob-util', () => ({
     dirs: {CacheDir: '/cache', DocumentDir: '/documents'},
     ...mockFunctions(
       'appendFile',
+      'cp',
       'exists',
       'lstat',
       'mkdir',
-      'mv',
       'readFile',
       'slice',
       'stat',
@@ -86,7 +86,7 @@ jest.mock('react-native-blob-util', () => ({
       'writeFile',
     ),
   },
-  android: mockFunctions('actionViewIntent'),
+  android: mockFunctions('actionViewIntent', 'getSDCardApplicationDir'),
   ios: mockFunctions('excludeFromBackupKey', 'openDocument'),
 }));
 jest.mock('react-native-haptic-feedback', () => mockFunctions('trigger'));
