@@ -4,13 +4,26 @@ import type {FiledAnswer, TaskAnswer, TaskItem} from './task';
 
 /**
  * The record's copy of an answer, headed by the therapist's note. There is none unless its wording,
- * weights included, is exactly that of the version which it names.
+ * weights included, is exactly that of the version which it names. A null `version` is there and does
+ * not open, after a lost key: the answer is then filed as it came, since it may speak of a risk.
  */
 export function filedCopyOf(
-  {taskId, form, answers, doneOn}: TaskAnswer,
+  {taskId, taskKind, form, answers, doneOn}: TaskAnswer,
   sentAt: number,
   version: TaskItem | null | undefined,
 ): FiledAnswer | undefined {
+  const copy: FiledAnswer = {
+    kind: 'answer',
+    taskId,
+    taskKind,
+    form,
+    answers,
+    doneOn,
+    sentAt,
+  };
+  if (version === null) {
+    return copy;
+  }
   if (!version || version.kind === 'end' || version.taskId !== taskId) {
     return undefined;
   }
@@ -19,13 +32,5 @@ export function filedCopyOf(
     return undefined;
   }
   const text = [version.note, form.text].filter(Boolean).join('\n\n');
-  return {
-    kind: 'answer',
-    taskId,
-    taskKind: version.kind,
-    form: {...form, text},
-    answers,
-    doneOn,
-    sentAt,
-  };
+  return {...copy, taskKind: version.kind, form: {...form, text}};
 }

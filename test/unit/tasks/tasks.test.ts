@@ -203,6 +203,16 @@ test('only the wording that was assigned is filed, in any of its languages', () 
   expect(filedCopyOf(answer, 5, {kind: 'end', taskId: 'a'})).toBeUndefined();
 });
 
+test('an answer is filed when its task no longer opens, and not when there is no such task', () => {
+  const answer = answerTo(worksheetTask('weeklyCheckIn'), {mood: '1'}, 'es');
+
+  expect(filedCopyOf(answer, 5, null)).toMatchObject({
+    form: answer.form,
+    answers: {mood: '1'},
+  });
+  expect(filedCopyOf(answer, 5, undefined)).toBeUndefined();
+});
+
 test('a rating and a time are read strictly, and a rating of 0 is an answer', () => {
   const [rating, time] = ['rating', 'time'].map(type => ({
     id: type,
