@@ -31,6 +31,16 @@ export const isPhoto = ({type}: Pick<SealedFile, 'type'>): boolean =>
 export const fileIn = (content: unknown): SealedFile | undefined =>
   (Object(content) as {file?: SealedFile}).file;
 
+/** The files anywhere in a value, such as a draft, which wraps its content as its editor likes. */
+export const filesWithin = (value: unknown): SealedFile[] =>
+  value && typeof value === 'object'
+    ? Object.entries(value).flatMap(([name, part]) =>
+        name === 'file'
+          ? (sealedFileSchema.safeParse(part).data ?? [])
+          : filesWithin(part),
+      )
+    : [];
+
 const utf8LengthOf = (character: string) =>
   [0, 0x80, 0x800, 0x10000].filter(
     from => (character.codePointAt(0) ?? 0) >= from,

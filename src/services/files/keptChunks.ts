@@ -40,9 +40,12 @@ export function openKeptChunks(
     },
 
     /** Removes the oldest until the rest fit, and spares the files that have yet to be sent. */
-    async trim(room: number, unsent: () => SealedFile[]) {
+    async trim(room: number, unsent: () => Promise<SealedFile[]>) {
       const all = await storage.list(userId);
-      const spared = new Set(unsent().map(({id}) => id));
+      if (all.reduce((sum, {size}) => sum + size, 0) <= room) {
+        return;
+      }
+      const spared = new Set((await unsent()).map(({id}) => id));
       let used = 0;
       await Promise.all(
         all

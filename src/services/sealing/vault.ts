@@ -1,4 +1,4 @@
-import {fileIn} from '../../../domain/files/file';
+import {fileIn, filesWithin} from '../../../domain/files/file';
 import {Refusal, type RefusalCode} from '../../../domain/refusal';
 import {descendsFrom} from '../../../domain/sealing/changes';
 import {isAt} from '../../../domain/sealing/lists';
@@ -71,13 +71,16 @@ function createVault(services: Services, userId: string) {
   const resume = () =>
     queue.setRunning(online.get() && keyring.state.get().status === 'ready');
   const loadQueue = createWorker(async () => isOpen.get() && queue.load());
+  async function unsentFiles() {
+    const names = await storage.namesIn('drafts');
+    const drafts = await Promise.all(names.map(name => storage.read(name)));
+    return [...drafts, ...queue.changes.get()].flatMap(filesWithin);
+  }
   const trimFiles = createWorker(async () => {
     await loadQueue();
     // A row that cannot be read may name a file that exists nowhere else.
     if (isOpen.get() && queue.unreadable.get().length === 0) {
-      await files.trim(accessRevoked.get() ? 0 : KEPT_AT_MOST, () =>
-        queue.changes.get().flatMap(({content}) => fileIn(content) ?? []),
-      );
+      await files.trim(accessRevoked.get() ? 0 : KEPT_AT_MOST, unsentFiles);
     }
   });
   accessRevoked.watch(trimFiles);

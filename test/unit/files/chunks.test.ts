@@ -9,6 +9,7 @@ import {
 } from '../../../domain/files/chunks';
 import {
   FILE_MAX_BYTES,
+  filesWithin,
   nameFrom,
   pathNameOf,
   sealedFileSchema,
@@ -138,11 +139,24 @@ test('trimming drops the oldest files, and never one that has yet to be sent', a
     await phone.seal(pdfOfSize(3000)),
     await phone.seal(pdfOfSize(3000)),
   ];
-  await phone.kept.trim(storedSizeOf(latest), () => [unsent]);
+  await phone.kept.trim(storedSizeOf(latest), async () => [unsent]);
 
   expect([...phone.disk.texts.keys()]).toEqual(
     [unsent, latest].map(({id}) => `me/${id}.0`),
   );
+});
+
+test('a file is found in a queued change and in every shape of draft', async () => {
+  const file = await newPhone().seal(pdfOfSize(3000));
+  const holders = [
+    {content: {file}},
+    {file, fields: {title: ''}},
+    {fields: {file}},
+    {queuedAs: 'a', draft: {fields: {file}}},
+  ];
+
+  expect(holders.map(filesWithin)).toEqual(holders.map(() => [file]));
+  expect(['a', null, {answers: {file: 'a'}}].flatMap(filesWithin)).toEqual([]);
 });
 
 test('the rules know the length of a chunk and of the largest file', () => {
