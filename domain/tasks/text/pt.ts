@@ -24,7 +24,7 @@ export const pt: typeof es = {
   },
   activityPlan: {
     title: 'Plano de atividades',
-    text: 'Escolha coisas pequenas de que você gosta ou que importam, e marque dia e hora. Volte depois para anotar como foi, e envie quando quiser.',
+    text: 'Escolha coisas pequenas de que você gosta ou que importam para você, e marque dia e hora. Volte depois para anotar como foi, e envie quando quiser.',
     section: 'Atividade {number}',
     activity: 'O que você vai fazer?',
     activityHint: 'Algo concreto, como caminhar dez minutos.',
@@ -33,7 +33,7 @@ export const pt: typeof es = {
     time: 'A que horas?',
     outcome: 'Depois: você fez?',
     outcomes: 'Sim,Em parte,Desta vez não',
-    worth: 'Quanto bem isso fez a você?',
+    worth: 'O quanto isso fez bem a você?',
     worthHint: '0 é nada e 10 é muitíssimo.',
   },
   sleepDiary: {
@@ -51,7 +51,7 @@ export const pt: typeof es = {
     rest: 'Quanto você descansou?',
     restHint: '0 é nada e 10 é por completo.',
     dayBefore: 'O dia anterior',
-    habits: 'Houve algo disto?',
+    habits: 'Teve alguma destas coisas?',
     habitNames:
       'Cochilo,Cafeína à tarde,Álcool,Exercício,Telas na cama,Algo para dormir',
     remarks: 'Algo mais que queira anotar?',

@@ -30,11 +30,12 @@ const es = {
     erasedItems: [
       'Pacientes: tu cuenta, diario, plan de seguridad, cuestionario, lo que compartiste y lo que hablaste con el asistente.',
       'Terapeutas: tu cuenta, perfil, documentos, horarios y notas clínicas. Antes debes exportar tus notas desde la app.',
+      'En ambos casos, las fotos y los PDF que enviaste y lo que escribiste al equipo.',
     ],
     kept: 'Qué se conserva',
     keptItems: [
-      'El registro de sesiones, pagos, consentimientos y verificación, que guardamos por ley.',
-      'La otra persona conserva tu nombre y la conversación contigo. Tu terapeuta conserva además tu historia clínica, con tu ficha y tu consentimiento. Si eres terapeuta, tu número de licencia sigue en los recibos de tus pacientes.',
+      'El registro de sesiones, pagos, consentimientos y verificación, que guardamos por ley. De un caso sobre un pago queda el resultado, sin tus palabras.',
+      'La otra persona conserva tu nombre y la conversación contigo. Tu terapeuta conserva además tu historia clínica, con tu ficha, tu consentimiento, las tareas que enviaste y los archivos que guardó en ella. Si eres terapeuta, tu número de licencia sigue en los recibos de tus pacientes.',
       'Si te debemos dinero, tu nombre, correo y datos bancarios, hasta pagarte.',
     ],
   },
@@ -74,11 +75,12 @@ const en: typeof es = {
     erasedItems: [
       'Patients: your account, journal, safety plan, questionnaire, shared items and talks with the assistant.',
       'Therapists: your account, profile, documents, hours and clinical notes. You must first export your notes in the app.',
+      'For both, the photos and PDFs you sent and what you wrote to the team.',
     ],
     kept: 'What is kept',
     keptItems: [
-      'The record of sessions, payments, consents and verification, which we keep by law.',
-      'The other person keeps your name and their conversation with you. Your therapist also keeps your clinical record, with your intake form and consent. If you are a therapist, your licence number stays on your patients’ receipts.',
+      'The record of sessions, payments, consents and verification, which we keep by law. Of a case about a payment we keep the result, without your words.',
+      'The other person keeps your name and their conversation with you. Your therapist also keeps your clinical record, with your intake form and consent, the tasks you sent and any files saved in it. If you are a therapist, your licence number stays on your patients’ receipts.',
       'If we owe you money, your name, e-mail and bank details, until you are paid.',
     ],
   },
@@ -118,11 +120,12 @@ const pt: typeof es = {
     erasedItems: [
       'Pacientes: sua conta, diário, plano de segurança, questionário, o que compartilhou e o que conversou com o assistente.',
       'Terapeutas: sua conta, perfil, documentos, horários e notas clínicas. Antes, você precisa exportar suas notas pelo app.',
+      'Nos dois casos, as fotos e os PDFs que você enviou e o que escreveu para a equipe.',
     ],
     kept: 'O que é mantido',
     keptItems: [
-      'O registro de sessões, pagamentos, consentimentos e verificação, que guardamos por lei.',
-      'A outra pessoa mantém seu nome e a conversa com você. Quem atende você mantém também seu prontuário, com sua ficha e seu consentimento. Se você é terapeuta, seu número de registro continua nos recibos de pacientes.',
+      'O registro de sessões, pagamentos, consentimentos e verificação, que guardamos por lei. De um caso sobre um pagamento fica o resultado, sem as suas palavras.',
+      'A outra pessoa mantém seu nome e a conversa com você. Quem atende você mantém também seu prontuário, com sua ficha, seu consentimento, as tarefas que você enviou e os arquivos guardados nele. Se você é terapeuta, seu número de registro continua nos recibos de pacientes.',
       'Se devemos dinheiro a você, seu nome, e-mail e dados bancários, até o pagamento.',
     ],
   },

@@ -25,7 +25,7 @@ export const es = {
     paused: {title: 'En pausa', text: 'Sigue cuando quieras.'},
     done: {
       title: 'Vuelve a tu ritmo',
-      text: 'Nota cómo estás ahora. Si nada cambió, no lo hiciste mal.',
+      text: 'Nota cómo estás ahora. Si nada cambió, también está bien.',
     },
   },
   grounding: {
@@ -59,7 +59,7 @@ export const es = {
     },
     done: {
       title: 'Estás aquí',
-      text: 'Dite dónde estás y qué día es hoy. Quédate el tiempo que necesites.',
+      text: 'Di, en voz alta o por dentro, dónde estás y qué día es hoy. Quédate el tiempo que necesites.',
     },
   },
 };
@@ -91,7 +91,7 @@ export const en: typeof es = {
     paused: {title: 'Paused', text: 'Carry on whenever you like.'},
     done: {
       title: 'Go back to your own pace',
-      text: 'Notice how you are now. If nothing changed, you didn’t do it wrong.',
+      text: 'Notice how you are now. If nothing changed, that’s fine too.',
     },
   },
   grounding: {
@@ -157,7 +157,7 @@ export const pt: typeof es = {
     paused: {title: 'Em pausa', text: 'Continue quando quiser.'},
     done: {
       title: 'Volte ao seu ritmo',
-      text: 'Perceba como você está agora. Se nada mudou, você não fez nada errado.',
+      text: 'Perceba como você está agora. Se nada mudou, tudo bem também.',
     },
   },
   grounding: {
@@ -167,7 +167,7 @@ export const pt: typeof es = {
     step: 'Passo {{step}} de {{steps}}',
     ready: {
       title: 'Perceba o que sustenta você',
-      text: 'O chão, a cadeira ou a cama. Daí, vamos reparar no que está à sua volta.',
+      text: 'O chão, a cadeira ou a cama. A partir daí, vamos reparar no que está à sua volta.',
     },
     see: {
       title: '5 coisas que você vê',
@@ -191,7 +191,7 @@ export const pt: typeof es = {
     },
     done: {
       title: 'Você está aqui',
-      text: 'Diga para si onde você está e que dia é hoje. Fique o tempo que precisar.',
+      text: 'Diga, em voz alta ou em pensamento, onde você está e que dia é hoje. Fique o tempo que precisar.',
     },
   },
 };

@@ -160,9 +160,9 @@ export const pt: typeof es = {
     text: 'Fica uma cópia que só você pode abrir, mesmo que {{name}} exclua a conta. Depois não é possível removê-la.',
     confirm: 'Sim, guardar',
     filed: 'No prontuário',
-    unsent: 'No prontuário, por ora só neste telefone',
+    unsent: 'No prontuário, por ora só neste celular',
     sentBy: {
-      patient: 'Enviado por paciente: {{when}}',
+      patient: 'Enviado pela pessoa atendida: {{when}}',
       therapist: 'Enviado por você: {{when}}',
     },
     annexes: 'Anexos',

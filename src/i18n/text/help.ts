@@ -189,7 +189,7 @@ export const en: typeof es = {
     unverified:
       'While you’re signed out we can’t tell who you are, so we won’t share or change anything about an account.',
     lacks: {
-      reason: 'A reason is still missing.',
+      reason: 'Choose a reason first.',
       text: 'Tell us what happened first.',
     },
     send: 'Send to the team',
@@ -330,9 +330,9 @@ export const pt: typeof es = {
   replyPlace: {
     account: 'Vamos responder em Ajuda, e você receberá um aviso.',
     closed:
-      'Vamos responder em Ajuda. Uma conta encerrada não recebe avisos: volte a olhar antes que ela seja excluída.',
+      'Vamos responder em Ajuda. Uma conta encerrada não recebe avisos: confira antes que ela seja excluída.',
     visitor:
-      'Vamos responder na Ajuda da tela de boas-vindas, só neste telefone. Não chegará nenhum e-mail: volte para olhar.',
+      'Vamos responder na Ajuda da tela de boas-vindas, só neste celular. Não chegará nenhum e-mail: confira mais tarde.',
   },
   form: {
     topic: 'Sobre o que é?',
@@ -343,7 +343,7 @@ export const pt: typeof es = {
     staffRead:
       'Uma pessoa da equipe vai ler, mas não na hora. Não é para emergências.',
     unverified:
-      'Sem você entrar não sabemos quem você é, por isso não informamos nem alteramos nada de uma conta.',
+      'Sem entrar na conta, não sabemos quem você é, por isso não informamos nem alteramos nada de uma conta.',
     lacks: {
       reason: 'Falta escolher um motivo.',
       text: 'Falta contar o que aconteceu.',

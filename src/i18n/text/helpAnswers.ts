@@ -57,7 +57,7 @@ export const es = {
   callFails: {
     question: 'La llamada se cortó o no conectó',
     answer:
-      'Vuelve a entrar y quédate en la sala. Si estaban ahí y la llamada no llegó a {{meetingMinutes}} minutos por una falla, el pago se devuelve solo. Si no fue así, toca «Tuve un problema» en la sesión: tienes {{reportDays}} días.',
+      'Vuelve a entrar y quédate en la sala. Si ambas partes siguen ahí y la llamada no logra durar {{meetingMinutes}} minutos, devolvemos el pago sin que nadie lo pida. Si el resultado no te parece justo, toca «Tuve un problema» en la sesión: tienes {{reportDays}} días.',
   },
   therapistAbsent: {
     question: 'Mi terapeuta no llegó',
@@ -72,12 +72,12 @@ export const es = {
   whoReads: {
     question: '¿Quién puede leer lo que escribo?',
     answer:
-      'El diario, los mensajes y las notas clínicas se cifran en el teléfono, con claves que Amaina no tiene. «Quién ve qué», en Ajustes, lo explica dato por dato.',
+      'El diario, los mensajes, los archivos, las tareas y las notas clínicas se cifran en el teléfono, con claves que Amaina no tiene. Lo que escribes en Ayuda sí lo lee el equipo. «Quién ve qué», en Ajustes, lo explica dato por dato.',
   },
   teamSees: {
     question: '¿Qué ve el equipo si pido ayuda?',
     answer:
-      'Lo que le escribes, tu nombre y correo, tus casos anteriores, y los horarios y pagos de tus sesiones. Nunca lo que se habló en ellas.',
+      'Lo que le escribes, tu nombre, correo, país e idioma, tus casos anteriores, y los horarios y pagos de tus sesiones. Nunca lo que se habló en ellas.',
   },
   ownData: {
     question: '¿Puedo llevarme o borrar mis datos?',
@@ -92,7 +92,7 @@ export const es = {
   noMail: {
     question: 'No me llega el código para entrar',
     answer:
-      'Revisa la dirección y la carpeta de correo no deseado. Cada código vence en {{codeMinutes}} minutos, y puedes pedir otro. Si tu correo es de Google, también puedes entrar con Google.',
+      'Revisa la dirección y la carpeta de correo no deseado. Cada código vence en {{codeMinutes}} minutos, y puedes pedir otro. Si usas Gmail, también puedes entrar con Google.',
   },
   lostAddress: {
     question: 'Ya no tengo acceso a mi correo',
@@ -160,12 +160,12 @@ export const en: typeof es = {
   callFails: {
     question: 'The call dropped or didn’t connect',
     answer:
-      'Join again and stay in the room. If you were both there and a fault kept the call under {{meetingMinutes}} minutes, the payment goes back by itself. Otherwise tap “I had a problem” on the session: you have {{reportDays}} days.',
+      'Join again and stay in the room. If you both stay and the call can’t reach {{meetingMinutes}} minutes, we refund the payment without being asked. If the result seems unfair, tap “I had a problem” on the session: you have {{reportDays}} days.',
   },
   therapistAbsent: {
     question: 'My therapist didn’t come',
     answer:
-      'If they don’t come, you get everything back when the hour ends, without asking. The room tells you how long to wait.',
+      'If they don’t come, you get everything back when the session’s time is up, without asking. The room tells you how long to wait.',
   },
   patientAbsent: {
     question: 'My patient didn’t come',
@@ -175,12 +175,12 @@ export const en: typeof es = {
   whoReads: {
     question: 'Who can read what I write?',
     answer:
-      'Journals, messages and clinical notes are encrypted on the phone, with keys that Amaina doesn’t have. “Who sees what”, in Settings, goes through each kind of data.',
+      'Journals, messages, files, tasks and clinical notes are encrypted on the phone, with keys that Amaina doesn’t have. The team does read what you write in Help. “Who sees what”, in Settings, goes through each kind of data.',
   },
   teamSees: {
     question: 'What does the team see if I ask for help?',
     answer:
-      'What you write to them, your name and e-mail, your earlier cases, and the times and payments of your sessions. Never what was said in them.',
+      'What you write to them, your name, e-mail, country and language, your earlier cases, and the times and payments of your sessions. Never what was said in them.',
   },
   ownData: {
     question: 'Can I take or delete my data?',
@@ -195,7 +195,7 @@ export const en: typeof es = {
   noMail: {
     question: 'My sign-in code doesn’t arrive',
     answer:
-      'Check the address and your junk folder. Each code expires in {{codeMinutes}} minutes, and you can ask for another. If your address is Google’s, you can also sign in with Google.',
+      'Check the address and your junk folder. Each code expires in {{codeMinutes}} minutes, and you can ask for another. If you use Gmail, you can also sign in with Google.',
   },
   lostAddress: {
     question: 'I can’t get into my e-mail any more',
@@ -258,12 +258,12 @@ export const pt: typeof es = {
   devices: {
     question: 'Não me veem ou não me ouvem',
     answer:
-      'Permita que a Amaina use a câmera e o microfone nas configurações do telefone. Com sinal fraco, desligue a câmera: a voz precisa de muito menos.',
+      'Permita que a Amaina use a câmera e o microfone nas configurações do celular. Com sinal fraco, desligue a câmera: a voz precisa de muito menos.',
   },
   callFails: {
     question: 'A chamada caiu ou não conectou',
     answer:
-      'Entre de novo e fique na sala. Se vocês estavam lá e uma falha impediu a chamada de chegar a {{meetingMinutes}} minutos, o pagamento volta sozinho. Caso contrário, toque em “Tive um problema” na sessão: você tem {{reportDays}} dias.',
+      'Entre de novo e fique na sala. Se as duas partes ficarem lá e a chamada não chegar a {{meetingMinutes}} minutos, devolvemos o pagamento sem ninguém pedir. Se o resultado não parecer justo, toque em “Tive um problema” na sessão: você tem {{reportDays}} dias.',
   },
   therapistAbsent: {
     question: 'Quem me atende não apareceu',
@@ -278,12 +278,12 @@ export const pt: typeof es = {
   whoReads: {
     question: 'Quem pode ler o que escrevo?',
     answer:
-      'O diário, as mensagens e as notas clínicas são criptografados no telefone, com chaves que a Amaina não tem. “Quem vê o quê”, em Configurações, explica dado por dado.',
+      'O diário, as mensagens, os arquivos, as tarefas e as notas clínicas são criptografados no celular, com chaves que a Amaina não tem. Já o que você escreve em Ajuda, a equipe lê. “Quem vê o quê”, em Configurações, explica dado por dado.',
   },
   teamSees: {
     question: 'O que a equipe vê se eu pedir ajuda?',
     answer:
-      'O que você escreve para ela, seu nome e e-mail, seus casos anteriores, e os horários e pagamentos das suas sessões. Nunca o que foi dito nelas.',
+      'O que você escreve para ela, seu nome, e-mail, país e idioma, seus casos anteriores, e os horários e pagamentos das suas sessões. Nunca o que foi dito nelas.',
   },
   ownData: {
     question: 'Posso levar ou apagar meus dados?',
@@ -293,12 +293,12 @@ export const pt: typeof es = {
   lostCode: {
     question: 'Perdi meu código de recuperação',
     answer:
-      'Se algum telefone ainda estiver conectado, não saia da conta: o código está nas Configurações dele. Se não, entre e escolha “Perdi meu código” para criar uma chave nova. Você mantém sua conta, suas sessões e seus pagamentos. O que foi criptografado antes só abre com o código perdido: a equipe não o tem e nunca vai pedi-lo.',
+      'Se algum celular ainda estiver conectado, não saia da conta: o código está nas Configurações dele. Se não, entre e escolha “Perdi meu código” para criar uma chave nova. Você mantém sua conta, suas sessões e seus pagamentos. O que foi criptografado antes só abre com o código perdido: a equipe não o tem e nunca vai pedi-lo.',
   },
   noMail: {
     question: 'O código para entrar não chega',
     answer:
-      'Confira o endereço e a pasta de spam. Cada código vence em {{codeMinutes}} minutos, e você pode pedir outro. Se o seu e-mail é do Google, você também pode entrar com o Google.',
+      'Confira o endereço e a pasta de spam. Cada código vence em {{codeMinutes}} minutos, e você pode pedir outro. Se você usa Gmail, também pode entrar com o Google.',
   },
   lostAddress: {
     question: 'Não tenho mais acesso ao meu e-mail',

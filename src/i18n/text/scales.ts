@@ -80,7 +80,7 @@ export const en: typeof es = {
   ring: 'A ring marks a change of {{count}} points or more.',
   plainSum:
     'The sum of the answers, from {{min}} to {{max}}. Read it with the scale’s manual.',
-  latestHasNoTotal: 'The one of {{date}} has no total: answers are missing.',
+  latestHasNoTotal: 'The one from {{date}} has no total: answers are missing.',
   partial: 'This phone lacks some entries, and so perhaps a result.',
   columns: {total: 'Total', remarks: 'Remarks'},
   counted: 'Changes of {{count}} points or more are noted.',
@@ -97,7 +97,7 @@ export const en: typeof es = {
     unread:
       'This is how your answers have gone since {{date}}. Your therapist can tell you what they mean.',
     skipped:
-      'You left a question unanswered, and that is fine. This time cannot be compared with others.',
+      'You left something unanswered, and that is fine. We just can’t compare this time with the others.',
     risk: 'Thank you for saying so. One of your answers deserves attention, and your therapist may not see it soon: if you need to, ask for help now.',
     noDiagnosis:
       'This is not a diagnosis. It is something to talk over in your sessions.',
@@ -134,9 +134,9 @@ export const pt: typeof es = {
   plainSum:
     'Soma das respostas, de {{min}} a {{max}}. Interprete com o manual da escala.',
   latestHasNoTotal: 'A de {{date}} não tem total: faltam respostas.',
-  partial: 'Faltam entradas neste telefone, e talvez algum resultado.',
+  partial: 'Faltam entradas neste celular, e talvez algum resultado.',
   columns: {total: 'Total', remarks: 'Observações'},
-  counted: 'Indicam-se as mudanças de {{count}} pontos ou mais.',
+  counted: 'As mudanças de {{count}} pontos ou mais estão indicadas.',
   noDiagnosis: 'Um total não é um diagnóstico.',
   redDot: 'O ponto vermelho marca uma resposta de risco.',
   own: {

@@ -23,7 +23,7 @@ export const es = {
   covers: 'Mantener su parte a quien atendió, a cargo de Amaina',
   toPatient: 'Vuelve a la tarjeta',
   toTherapist: 'Gana quien atendió',
-  atOurCost: 'Pone Amaina',
+  atOurCost: 'Paga Amaina',
   afterPayout:
     'Su parte ya entró en una transferencia: la diferencia se descuenta de la próxima.',
   reason: 'Motivo de la decisión',
@@ -107,7 +107,7 @@ export const en: typeof es = {
 
 export const pt: typeof es = {
   action: 'Decidir',
-  title: 'Como o caso é fechado?',
+  title: 'Como o caso é encerrado?',
   choices: {
     retryRefund: 'Tentar o reembolso de novo',
     refundWhole: 'Reembolsar tudo',
@@ -118,7 +118,7 @@ export const pt: typeof es = {
     resolved: 'Já está resolvido',
   },
   coverNote: '{{amount}}, por conta da Amaina',
-  choiceMissing: 'Escolha como ele é fechado.',
+  choiceMissing: 'Escolha como ele é encerrado.',
   obstacles: {
     notCharged: 'Nada foi cobrado, então não há o que reembolsar.',
     notEnded:
@@ -140,20 +140,20 @@ export const pt: typeof es = {
   replyOptional: 'Opcional. Chega junto com o resultado.',
   replyNeeded: 'Ainda não respondemos: explique o resultado.',
   takenByOther: 'Este caso está com {{name}}.',
-  final: 'Um caso fechado não reabre.',
+  final: 'Um caso encerrado não reabre.',
   finalMoney:
-    'Um caso fechado não reabre, e o dinheiro movido não pode ser recuperado.',
-  confirm: 'Fechar o caso',
+    'Um caso encerrado não reabre, e o dinheiro movido não pode ser recuperado.',
+  confirm: 'Encerrar o caso',
   confirmRefund: 'Reembolsar {{amount}}',
   confirmCover: 'Pagar {{amount}}',
-  done: 'Caso fechado',
+  done: 'Caso encerrado',
   overtaken: 'O caso já estava decidido, então sua decisão não foi aplicada.',
   result: 'Decisão',
   results: {
     refund: 'Reembolso',
     cover: 'Pago pela Amaina',
     retryRefund: 'Reembolso pedido de novo',
-    closed: 'Fechado',
+    closed: 'Encerrado',
   },
   reasonErased: 'O motivo foi apagado junto com uma conta.',
 };

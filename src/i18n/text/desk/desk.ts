@@ -91,7 +91,7 @@ export const es = {
       inform: 'Informar',
     },
     text: 'Mensaje',
-    hint: 'Solo lo lee esta persona, firmado por el equipo de Amaina. No pidas nada clínico.',
+    hint: 'Solo lo recibe esta persona, firmado por el equipo de Amaina. No pidas nada clínico.',
     send: 'Enviar mensaje',
     sent: 'Mensaje enviado',
   },
@@ -211,7 +211,7 @@ export const en: typeof es = {
       inform: 'Inform',
     },
     text: 'Message',
-    hint: 'Only this person reads it, signed by Amaina’s team. Ask for nothing clinical.',
+    hint: 'Only this person gets it, signed by Amaina’s team. Ask for nothing clinical.',
     send: 'Send message',
     sent: 'Message sent',
   },
@@ -256,7 +256,7 @@ export const pt: typeof es = {
   lists: {
     open: 'Abertos',
     mine: 'Seus',
-    closed: 'Fechados',
+    closed: 'Encerrados',
   },
   empty: {
     open: {
@@ -268,7 +268,7 @@ export const pt: typeof es = {
       text: 'Abra um da fila e assuma, para a equipe saber que é seu.',
     },
     closed: {
-      title: 'Ainda não há casos fechados',
+      title: 'Ainda não há casos encerrados',
       text: 'Cada decisão fica aqui com o motivo.',
     },
   },
@@ -284,7 +284,7 @@ export const pt: typeof es = {
     theirs: 'Está com {{name}}',
     hasAnswer: 'Nova mensagem',
     waiting: 'Já escrevemos',
-    causeGone: 'Pronto para fechar',
+    causeGone: 'Pronto para encerrar',
   },
   take: 'Assumir o caso',
   takeOver: 'Assumir no lugar de {{name}}',
@@ -333,7 +333,7 @@ export const pt: typeof es = {
       inform: 'Informar',
     },
     text: 'Mensagem',
-    hint: 'Só esta pessoa lê, com a assinatura da equipe da Amaina. Não peça nada clínico.',
+    hint: 'Só esta pessoa recebe, com a assinatura da equipe da Amaina. Não peça nada clínico.',
     send: 'Enviar mensagem',
     sent: 'Mensagem enviada',
   },
@@ -341,18 +341,18 @@ export const pt: typeof es = {
     refundFailed:
       'O banco recusou o reembolso, e ainda o devemos. Tente de novo ao decidir, ou combine outra forma com a pessoa e, depois de pago, peça que rodem “mark-refunded”.',
     refundOnItsWay:
-      'O reembolso já foi pedido de novo. Se você fechar o caso e ele falhar outra vez, outro será aberto.',
-    refundArrived: 'O reembolso já chegou. Você pode fechar o caso.',
+      'O reembolso já foi pedido de novo. Se você encerrar o caso e ele falhar outra vez, outro será aberto.',
+    refundArrived: 'O reembolso já chegou. Você pode encerrar o caso.',
     disputeOpen:
-      'O banco ainda não decidiu. Responda à disputa no processador de pagamentos, com os fatos deste caso. Depois pode fechá-lo: se perdermos, outro será aberto.',
+      'O banco ainda não decidiu. Responda à disputa no processador de pagamentos, com os fatos deste caso. Depois pode encerrá-lo: se perdermos, outro será aberto.',
     disputeLost:
       'O banco devolveu o dinheiro a quem pagou. Decida se a Amaina cobre a parte de quem atendeu.',
     disputeWon:
-      'O banco decidiu a nosso favor, e o dinheiro voltou. Você pode fechar o caso.',
+      'O banco decidiu a nosso favor, e o dinheiro voltou. Você pode encerrar o caso.',
     accountUnusable:
       'O banco devolveu a transferência, e não há outra conta para pagar. Peça que revise a conta em Ganhos.',
     accountSaved:
-      'Já salvou uma conta válida, e o próximo lote fará o pagamento. Você pode fechar o caso.',
+      'Já salvou uma conta válida, e o próximo lote fará o pagamento. Você pode encerrar o caso.',
   },
   refusals: {
     caseTaken: 'Outra pessoa acabou de assumir este caso.',

@@ -78,7 +78,7 @@ export const en: typeof es = {
     failed_one: '{{count}} has failed',
     failed_other: '{{count}} have failed',
     withProcessor: 'Awaiting the processor or a dispute',
-    ratesOfToday: 'Of today',
+    ratesOfToday: 'From today',
     ratesAge_one: '{{count}} day old',
     ratesAge_other: '{{count}} days old',
     noRates: 'None have been set',

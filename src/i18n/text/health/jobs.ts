@@ -43,7 +43,7 @@ export const en: typeof es = {
   settleAccounts: 'Close and restore accounts',
   purgeAccounts: 'Purge closed accounts',
   runMigrations: 'Migrate data',
-  proveKey: 'Prove the server’s key',
+  proveKey: 'Check the server’s key',
 };
 
 export const pt: typeof es = {
@@ -67,5 +67,5 @@ export const pt: typeof es = {
   settleAccounts: 'Fechar e restaurar contas',
   purgeAccounts: 'Apagar contas fechadas',
   runMigrations: 'Migrar os dados',
-  proveKey: 'Comprovar a chave',
+  proveKey: 'Conferir a chave',
 };

@@ -45,7 +45,7 @@ export const es = {
     charged: 'Cobrado',
     returned: 'Reembolsos y disputas',
     shares: 'Parte de terapeutas',
-    covered: 'Pagado a nuestra costa',
+    covered: 'Cubierto por Amaina',
     left: 'Nos queda',
   },
 };
@@ -97,7 +97,7 @@ export const en: typeof es = {
     charged: 'Charged',
     returned: 'Refunds and disputes',
     shares: 'Therapists’ shares',
-    covered: 'Shares paid at our cost',
+    covered: 'Covered by Amaina',
     left: 'Left to us',
   },
 };
@@ -150,7 +150,7 @@ export const pt: typeof es = {
     charged: 'Cobrado',
     returned: 'Reembolsos e disputas',
     shares: 'Parte de terapeutas',
-    covered: 'Pago por nossa conta',
+    covered: 'Coberto pela Amaina',
     left: 'Fica para nós',
   },
 };

@@ -7,17 +7,17 @@ export const es = {
     holds: 'Qué incluye',
     patient: {
       account:
-        'Tu cuenta, tus consentimientos y tus avisos, y tus casos de Ayuda',
+        'Tu cuenta, tus consentimientos, tus avisos y tus casos de Ayuda',
       private:
         'Tu diario, tu plan de seguridad, lo que compartiste, tu cuestionario y lo que hablaste con el asistente',
       sessions: 'Tus sesiones, pagos y reembolsos',
     },
     therapist: {
-      account: 'Tu cuenta, tu perfil y tus documentos, y tus casos de Ayuda',
-      private: 'Todas tus notas clínicas',
+      account: 'Tu cuenta, tu perfil, tus documentos y tus casos de Ayuda',
+      private: 'Todas tus notas clínicas y tu biblioteca',
       sessions: 'Tus horarios, sesiones, ingresos y datos bancarios',
     },
-    messages: 'Los mensajes y archivos que enviaste y recibiste',
+    messages: 'Los mensajes, archivos y tareas que enviaste y recibiste',
     ownMessages:
       'Los mensajes que enviaste. Los de tus pacientes quedan fuera mientras tu perfil esté suspendido',
     inTheClear:
@@ -47,7 +47,7 @@ export const es = {
       erased:
         'Borramos tu cuenta, tu diario, tu plan de seguridad, lo que compartiste, los archivos que enviaste, tu cuestionario y lo que hablaste con el asistente.',
       shared:
-        'Tu terapeuta conserva tu nombre, tu ficha, tu consentimiento, sus notas clínicas con los archivos que guardó en ellas y la conversación contigo. Tus datos de emergencia y tu resumen de ánimo se retiran de inmediato.',
+        'Tu terapeuta conserva tu nombre, tu ficha, tu consentimiento, las tareas y escalas que le enviaste, sus notas clínicas con los archivos que guardó en ellas y la conversación contigo. Tus datos de emergencia y tu resumen de ánimo se retiran de inmediato.',
       kept: 'Por ley guardamos el registro de sesiones, pagos y consentimientos.',
     },
     therapist: {
@@ -56,7 +56,7 @@ export const es = {
       cancelled:
         'Se cancelan ahora. Avisamos a cada paciente y le devolvemos todo su pago.',
       erased:
-        'Borramos tu cuenta, perfil, documentos, archivos enviados, horarios y notas clínicas. Custodiar las historias clínicas sigue siendo tu deber.',
+        'Borramos tu cuenta, perfil, documentos, archivos enviados, horarios, biblioteca y notas clínicas. Custodiar las historias clínicas sigue siendo tu deber.',
       shared:
         'Cada paciente conserva tu nombre, tu número de licencia en sus recibos y su conversación contigo, y sabrá que ya no estás disponible. Lo que te compartió se retira de inmediato.',
       kept: 'Por ley guardamos el registro de sesiones, pagos, transferencias y verificación.',
@@ -122,17 +122,17 @@ export const en: typeof es = {
       'We gather all your data into one JSON file, which you can keep or take to another service. Any photos and PDFs go with it, in a ZIP file.',
     holds: 'What’s included',
     patient: {
-      account: 'Your account, consents and notices, and your cases in Help',
+      account: 'Your account, consents, notices and cases in Help',
       private:
         'Your journal, your safety plan, what you shared, your questionnaire and your talks with the assistant',
       sessions: 'Your sessions, payments and refunds',
     },
     therapist: {
-      account: 'Your account, profile and documents, and your cases in Help',
-      private: 'All your clinical notes',
+      account: 'Your account, profile, documents and cases in Help',
+      private: 'All your clinical notes, and your library',
       sessions: 'Your hours, sessions, earnings and bank details',
     },
-    messages: 'The messages and files you sent and received',
+    messages: 'The messages, files and tasks you sent and received',
     ownMessages:
       'The messages you sent. Your patients’ are left out while your profile is suspended',
     inTheClear:
@@ -162,7 +162,7 @@ export const en: typeof es = {
       erased:
         'We erase your account, journal, safety plan, shared items, sent files, questionnaire and talks with the assistant.',
       shared:
-        'Your therapist keeps your name, your intake form and consent, their clinical notes with any files saved in them, and their conversation with you. Your emergency details and mood summary are withdrawn right away.',
+        'Your therapist keeps your name, your intake form and consent, the tasks and scales you sent, their clinical notes with any files saved in them, and their conversation with you. Your emergency details and mood summary are withdrawn right away.',
       kept: 'By law we keep the record of sessions, payments and consents.',
     },
     therapist: {
@@ -171,7 +171,7 @@ export const en: typeof es = {
       cancelled:
         'They will be cancelled right away. We tell each patient and refund them in full.',
       erased:
-        'We erase your account, profile, documents, sent files, hours and clinical notes. Keeping the clinical records remains your duty.',
+        'We erase your account, profile, documents, sent files, hours, library and clinical notes. Keeping the clinical records remains your duty.',
       shared:
         'Each patient keeps your name, your licence number on their receipts and their conversation with you, and is told that you are no longer available. What they shared is withdrawn right away.',
       kept: 'By law we keep the record of sessions, payments, transfers and verification.',
@@ -238,17 +238,18 @@ export const pt: typeof es = {
     holds: 'O que inclui',
     patient: {
       account:
-        'Sua conta, seus consentimentos e seus avisos, e seus casos de Ajuda',
+        'Sua conta, seus consentimentos, seus avisos e seus casos de Ajuda',
       private:
         'Seu diário, seu plano de segurança, o que você compartilhou, seu questionário e suas conversas com o assistente',
       sessions: 'Suas sessões, pagamentos e reembolsos',
     },
     therapist: {
-      account: 'Sua conta, seu perfil e seus documentos, e seus casos de Ajuda',
-      private: 'Todas as suas notas clínicas',
+      account: 'Sua conta, seu perfil, seus documentos e seus casos de Ajuda',
+      private: 'Todas as suas notas clínicas e sua biblioteca',
       sessions: 'Seus horários, sessões, ganhos e dados bancários',
     },
-    messages: 'As mensagens e os arquivos que você enviou e recebeu',
+    messages:
+      'As mensagens, os arquivos e as tarefas que você enviou e recebeu',
     ownMessages:
       'As mensagens que você enviou. As dos seus pacientes ficam de fora enquanto seu perfil estiver suspenso',
     inTheClear:
@@ -278,7 +279,7 @@ export const pt: typeof es = {
       erased:
         'Apagamos sua conta, seu diário, seu plano de segurança, o que você compartilhou, os arquivos que enviou, seu questionário e suas conversas com o assistente.',
       shared:
-        'Quem atende você fica com seu nome, sua ficha, seu consentimento, as notas clínicas com os arquivos guardados nelas e a conversa com você. Seus dados de emergência e seu resumo de humor são retirados na hora.',
+        'Quem atende você fica com seu nome, sua ficha, seu consentimento, as tarefas e escalas que você enviou, as notas clínicas com os arquivos guardados nelas e a conversa com você. Seus dados de emergência e seu resumo de humor são retirados na hora.',
       kept: 'Por lei, guardamos o registro de sessões, pagamentos e consentimentos.',
     },
     therapist: {
@@ -287,7 +288,7 @@ export const pt: typeof es = {
       cancelled:
         'Serão canceladas na hora. Avisamos cada paciente e devolvemos todo o pagamento.',
       erased:
-        'Apagamos sua conta, perfil, documentos, arquivos enviados, horários e notas clínicas. Guardar os prontuários continua sendo seu dever.',
+        'Apagamos sua conta, perfil, documentos, arquivos enviados, horários, biblioteca e notas clínicas. Guardar os prontuários continua sendo seu dever.',
       shared:
         'Cada paciente fica com seu nome, seu número de registro nos recibos e a conversa com você, e saberá que você não está mais disponível. O que compartilhou é retirado na hora.',
       kept: 'Por lei, guardamos o registro de sessões, pagamentos, transferências e verificação.',

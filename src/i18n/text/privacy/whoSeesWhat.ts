@@ -62,7 +62,7 @@ export const es = {
     questionnaire:
       'El servidor los usa para sugerirte terapeutas, que no los ven, salvo las respuestas que añadas a tu ficha. Tu respuesta sobre hacerte daño nunca sale del teléfono.',
     bookings:
-      'Con quién, cuándo y cuánto. Cada terapeuta ve tu nombre y sus sesiones contigo.',
+      'Con quién, cuándo y cuánto. Cada terapeuta ve tu nombre y sus sesiones contigo. El equipo de soporte puede consultarlas, con tu tiempo en la sala, y cada consulta queda registrada.',
     card: 'El número solo llega al procesador de pagos. Si la guardas, Amaina conserva su marca, sus últimos cuatro dígitos y su vencimiento. Tu terapeuta solo ve si un plan se paga automáticamente.',
     assistant:
       'Con tu permiso, pasa por el servidor hasta un modelo de IA mientras te responde, sin tu nombre ni tu correo. Nuestro servidor no guarda una copia legible, salvo de una respuesta que elijas enviar al reportarla.',
@@ -74,7 +74,7 @@ export const es = {
     profile:
       'El equipo de verificación revisa tu licencia y tus documentos. Tu perfil aprobado lo ve cualquier persona, tenga cuenta o no. Tú decides si muestra tu número de licencia, que siempre aparece en los recibos de tus pacientes.',
     earnings:
-      'Con quién, cuándo y cuánto, y la cuenta bancaria en la que te pagamos.',
+      'Con quién, cuándo y cuánto, y la cuenta bancaria en la que te pagamos. El equipo de soporte puede consultar tus sesiones, tu tiempo en la sala y tus transferencias, pero no esa cuenta.',
     calendar:
       'De Google Calendar leemos qué horas están ocupadas, nunca los títulos. Tu perfil solo muestra las libres y las fechas de tus ausencias. La nota de una ausencia la ven tus pacientes, y no va cifrada.',
     applications:
@@ -88,7 +88,7 @@ export const es = {
     deskLog:
       'Queda registro de cada búsqueda, de cada caso que abres y de cada respuesta o decisión, con su motivo.',
     traces:
-      'El servidor sabe quién escribe a quién, las fechas y el tamaño de cada texto. De una nota clínica sabe sobre quién es y cuándo se firmó.',
+      'El servidor sabe quién escribe a quién, las fechas y el tamaño de cada texto o archivo. De una nota clínica sabe sobre quién es y cuándo se firmó.',
     code: 'Quien tenga tu cuenta y tu código de recuperación puede leer todo tu historial, también el antiguo. Si pierdes el código y el teléfono, no podemos recuperarlo.',
     firstUse:
       'Tu teléfono confía en la clave de la otra persona la primera vez que la recibe de nuestro servidor. Si después cambia, te avisamos.',
@@ -178,7 +178,7 @@ export const en: typeof es = {
     questionnaire:
       'The server uses them to suggest therapists, who don’t see them, except for the answers you add to your intake form. Your answer about self-harm never leaves the phone.',
     bookings:
-      'With whom, when and how much. Each therapist sees your name and their sessions with you.',
+      'With whom, when and how much. Each therapist sees your name and their sessions with you. The support team can look them up, with your time in the room, and each look-up is recorded.',
     card: 'Its number goes only to the payment processor. If you save it, Amaina keeps its brand, last four digits and expiry. Your therapist sees only whether a plan is paid automatically.',
     assistant:
       'With your consent, it passes through the server to an AI model while it answers, without your name or e-mail. Our server keeps no readable copy, except of a reply that you choose to send in a report.',
@@ -190,7 +190,7 @@ export const en: typeof es = {
     profile:
       'The verification team reviews your licence and documents. Anyone sees your approved profile, with or without an account. You choose whether it shows your licence number, which is always on your patients’ receipts.',
     earnings:
-      'With whom, when and how much, and the bank account we pay you into.',
+      'With whom, when and how much, and the bank account we pay you into. The support team can look up your sessions, your time in the room and your transfers, but not that account.',
     calendar:
       'From Google Calendar we read which hours are busy, never the titles. Your profile shows only the free ones and the dates of your time off. Your patients see an away note, which is not encrypted.',
     applications:
@@ -203,7 +203,7 @@ export const en: typeof es = {
     deskLog:
       'Each look-up, each case you open and each reply or decision is recorded, with its reason.',
     traces:
-      'The server knows who writes to whom, the dates and the size of each text. It knows whom a clinical note is about, and when it was signed.',
+      'The server knows who writes to whom, the dates and the size of each text or file. It knows whom a clinical note is about, and when it was signed.',
     code: 'Anyone with your account and your recovery code can read your whole history, old items too. If you lose both the code and the phone, we can’t get it back.',
     firstUse:
       'Your phone trusts the other person’s key the first time our server hands it over. If it changes later, we tell you.',
@@ -293,7 +293,7 @@ export const pt: typeof es = {
     questionnaire:
       'O servidor os usa para sugerir terapeutas, que não os veem, exceto as respostas que você incluir na sua ficha. Sua resposta sobre se machucar nunca sai do celular.',
     bookings:
-      'Com quem, quando e quanto. Cada terapeuta vê seu nome e as sessões que tem com você.',
+      'Com quem, quando e quanto. Cada terapeuta vê seu nome e as sessões que tem com você. A equipe de suporte pode consultar isso, com seu tempo na sala, e cada consulta fica registrada.',
     card: 'O número só chega ao processador de pagamentos. Se você o salvar, a Amaina guarda a bandeira, os últimos quatro dígitos e a validade. Quem atende você só vê se um plano é pago automaticamente.',
     assistant:
       'Com sua autorização, passa pelo servidor até um modelo de IA enquanto ele responde, sem seu nome nem e-mail. Nosso servidor não guarda cópia legível, exceto de uma resposta que você decida enviar ao denunciá-la.',
@@ -305,7 +305,7 @@ export const pt: typeof es = {
     profile:
       'A equipe de verificação analisa seu registro e seus documentos. Qualquer pessoa vê seu perfil aprovado, com ou sem conta. Você decide se ele mostra seu número de registro, que sempre aparece nos recibos de pacientes.',
     earnings:
-      'Com quem, quando e quanto, e a conta bancária em que pagamos você.',
+      'Com quem, quando e quanto, e a conta bancária em que pagamos você. A equipe de suporte pode consultar suas sessões, seu tempo na sala e suas transferências, mas não essa conta.',
     calendar:
       'Do Google Agenda lemos quais horários estão ocupados, nunca os títulos. Seu perfil só mostra os livres e as datas das suas ausências. Quem você atende vê a nota de ausência, que não é criptografada.',
     applications:
@@ -319,7 +319,7 @@ export const pt: typeof es = {
     deskLog:
       'Fica registrada cada busca, cada caso que você abre e cada resposta ou decisão, com o motivo.',
     traces:
-      'O servidor sabe quem escreve para quem, as datas e o tamanho de cada texto. De uma nota clínica, sabe sobre quem é e quando foi assinada.',
+      'O servidor sabe quem escreve para quem, as datas e o tamanho de cada texto ou arquivo. De uma nota clínica, sabe sobre quem é e quando foi assinada.',
     code: 'Quem tiver sua conta e seu código de recuperação pode ler todo o seu histórico, inclusive o antigo. Se você perder o código e o celular, não podemos recuperá-lo.',
     firstUse:
       'Seu celular confia na chave da outra pessoa na primeira vez que a recebe do nosso servidor. Se ela mudar depois, avisamos.',

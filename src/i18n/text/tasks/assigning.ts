@@ -131,7 +131,7 @@ export const en: typeof es = {
     noQuestions: 'Add at least one question.',
     questions: 'Check the marked questions.',
     endsOn: 'Choose a day between today and {{weeks}} weeks from now.',
-    size: 'It is too much text for one task. Shorten it, or split it in two.',
+    size: 'That is too much text for one task. Shorten it, or split it in two.',
   },
   assigned: 'Between sessions',
   tally: 'Done: {{done}} of {{target}}',
@@ -161,7 +161,7 @@ export const pt: typeof es = {
   changeTitle: 'Alterar tarefa',
   assign: 'Passar uma tarefa',
   assignTo: 'Passar para {{name}}',
-  saved: 'Tarefa passada',
+  saved: 'Tarefa enviada',
   changed: 'Tarefa atualizada',
   back: 'Voltar às tarefas',
   begin: {
@@ -171,7 +171,7 @@ export const pt: typeof es = {
   about: {
     instruction: 'Algo para fazer ou testar',
     file: 'Um PDF ou uma foto',
-    weeklyCheckIn: 'Checagem breve, não validada',
+    weeklyCheckIn: 'Balanço breve, não validado',
     thoughtRecord: 'Situação, pensamento e outro olhar',
     activityPlan: 'Até cinco atividades, com dia e hora',
     sleepDiary: 'Horários, despertares e descanso',
