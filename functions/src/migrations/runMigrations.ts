@@ -8,6 +8,7 @@ import {closeThreads} from './closeThreads';
 import {joinNameKeys} from './joinNameKeys';
 import {markPurgedAccounts} from './markPurgedAccounts';
 import {refreshThreads} from './refreshThreads';
+import {showReports} from './showReports';
 
 /** Each is safe to repeat, and runs even if one before it has failed. */
 const MIGRATIONS = {
@@ -19,6 +20,7 @@ const MIGRATIONS = {
   // Version 1's rows have no price, country or approaches.
   renewRows: renewDirectory.run,
   openMoneyCases,
+  showReports,
 };
 
 export const runMigrations: Job = {

@@ -1,8 +1,12 @@
+import {FieldValue} from 'firebase-admin/firestore';
 import {DAY} from '../../../domain/core/time';
 import {readCase} from '../../../functions/src/desk/readCase';
+import {runMigrations} from '../../../functions/src/migrations/runMigrations';
 import {closeOnRequest} from '../../../functions/src/privacy/closeOnRequest';
 import {readExportPage} from '../../../functions/src/privacy/exportData';
 import {purgeAccounts} from '../../../functions/src/privacy/purge';
+import {openSystemCase} from '../../../functions/src/support/openCase';
+import {listOwnCases} from '../../../functions/src/support/ownCases';
 import {flagReply, reportPatient} from '../../../functions/src/support/reports';
 import {staffIn} from '../../support/help';
 import {storeNote} from '../../support/rights';
@@ -77,6 +81,25 @@ test('a text that comes after its flag was closed opens another case, and is tak
   await flag('');
   expect((await readAtDesk(again)).text).toBe('');
   expect((await readAtDesk(flagged)).text).toBe('');
+});
+
+test('a report stored without its readers is listed to its author alone, once migrated', async () => {
+  const {db} = world.context;
+  const casesOf = user => world.call(listOwnCases, user, {count: 10});
+  for (const {id} of [flagged, reported]) {
+    await db.doc(`supportCases/${id}`).update({shownTo: FieldValue.delete()});
+  }
+  await openSystemCase(world.context, {
+    userId: ana.id,
+    occasion: 'untold',
+    subject: {kind: 'outreach', reason: null, aboutId: null},
+  });
+  expect(await casesOf(ana)).toEqual([]);
+
+  await runMigrations.run(world.context);
+
+  expect(await casesOf(ana)).toMatchObject([{id: flagged.id, unread: false}]);
+  expect(await casesOf(sara)).toMatchObject([{id: reported.id}]);
 });
 
 test('a case is in its author’s export alone, and goes with the purge of either person', async () => {
