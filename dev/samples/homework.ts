@@ -4,7 +4,7 @@ import type {Parties} from '../../domain/messages/thread';
 import {TASK_LIBRARY} from '../../domain/sealing/lists';
 import {exerciseOf, worksheetOf} from '../../domain/tasks/exercises';
 import type {LibraryItem} from '../../domain/tasks/library';
-import type {Exercise, Schedule} from '../../domain/tasks/task';
+import type {Exercise, TaskSchedule} from '../../domain/tasks/task';
 import type {Context} from '../../functions/src/core/context';
 import {THERAPIST} from './caseload';
 import {seedFile, sleepGuide} from './files';
@@ -132,7 +132,7 @@ export async function writeHomework(
   const endsOn = addDays(localDate(lastSessionAt, THERAPIST.timezone), 28);
   const give = (
     exercise: Exercise & {note?: string},
-    schedule?: Partial<Schedule>,
+    schedule?: Partial<TaskSchedule>,
     at = lastSessionAt,
   ) => giveTask(db, pair, exercise, schedule, at);
 

@@ -8,7 +8,7 @@ import {filedCopyOf} from '../../domain/tasks/filing';
 import {
   formIn,
   type Exercise,
-  type Schedule,
+  type TaskSchedule,
   type Task,
   type TaskAnswer,
 } from '../../domain/tasks/task';
@@ -47,7 +47,7 @@ export async function giveTask(
   db: Firestore,
   pair: Parties,
   exercise: Exercise & Pick<Task, 'note'>,
-  schedule: Partial<Schedule> = {},
+  schedule: Partial<TaskSchedule> = {},
   at = Date.now(),
 ) {
   const startsOn = dateOf(at);

@@ -5,7 +5,7 @@ const WORDS_BEFORE = 3;
 const MOST_WORDS = 40;
 
 /** A text's words from just before the first that a search found, with each found one marked. */
-export function excerptOf(text: string, search: string) {
+export function markedExcerptOf(text: string, search: string) {
   const tests = (search.match(/[\p{L}\p{M}\p{N}'’]+/gu) ?? [search]).map(
     searchFor,
   );

@@ -1,7 +1,7 @@
 export type BandName =
   'minimal' | 'mild' | 'moderate' | 'moderatelySevere' | 'severe';
 
-export interface Band {
+export interface SeverityBand {
   name: BandName;
   /** Its lowest total. */
   from: number;
@@ -16,7 +16,7 @@ export interface Instrument {
   /** In the order in which they are asked. */
   itemCodes: string[];
   /** Lowest first. */
-  bands: Band[];
+  bands: SeverityBand[];
   /** The least change of the total that counts. */
   leastChange: number;
 }

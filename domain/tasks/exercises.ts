@@ -5,14 +5,14 @@ import type {Exercise} from './task';
 import {en} from './text/en';
 import {es} from './text/es';
 import {pt} from './text/pt';
-import {QUESTIONS, type Words, type WorksheetName} from './worksheets';
+import {QUESTIONS, type WorksheetWords, type WorksheetName} from './worksheets';
 
-const WORDS: Record<Language, Words> = {es, en, pt};
+const WORDS: Record<Language, WorksheetWords> = {es, en, pt};
 
 /** In every language, with the therapist's first. */
 function inEachLanguage(
   first: Language,
-  formOf: (words: Words) => Form,
+  formOf: (words: WorksheetWords) => Form,
 ): Exercise['wordings'] {
   const wordingIn = (language: Language) => ({
     language,

@@ -1,6 +1,6 @@
 import {DAY, addDays} from '../core/time';
 import {MOST_WEEKS, countIn, roundBefore, roundOn, type Round} from './rounds';
-import type {Schedule, Task, TaskAnswer, TaskItem} from './task';
+import type {TaskSchedule, Task, TaskAnswer, TaskItem} from './task';
 
 /** How long past its date a task that was to be done once is still offered. */
 const DAYS_OF_GRACE = 7;
@@ -8,7 +8,7 @@ const DAYS_OF_GRACE = 7;
 /** No version older than this can still be running. */
 export const TASKS_SPAN = (7 * MOST_WEEKS + DAYS_OF_GRACE + 2) * DAY;
 
-export interface Answered extends Pick<TaskAnswer, 'taskId' | 'doneOn'> {
+export interface DatedAnswer extends Pick<TaskAnswer, 'taskId' | 'doneOn'> {
   /** The date on which the server took it. */
   sentOn: string;
 }
@@ -19,7 +19,7 @@ export interface Answered extends Pick<TaskAnswer, 'taskId' | 'doneOn'> {
  */
 export const datesOf = (
   {taskId, schedule}: Task,
-  answers: Answered[],
+  answers: DatedAnswer[],
 ): string[] =>
   answers
     .filter(answer => answer.taskId === taskId)
@@ -57,7 +57,7 @@ export interface Tally extends Round {
 }
 
 export function tallyOf(
-  schedule: Schedule,
+  schedule: TaskSchedule,
   round: Round,
   dates: string[],
 ): Tally {
@@ -66,7 +66,11 @@ export function tallyOf(
 }
 
 /** Where a task stands on a date. */
-export function progressOf(task: Task, answers: Answered[], today: string) {
+export function taskProgressOf(
+  task: Task,
+  answers: DatedAnswer[],
+  today: string,
+) {
   const {schedule} = task;
   const round = roundOn(schedule, today);
   const before = roundBefore(schedule, round);
@@ -83,7 +87,7 @@ export function progressOf(task: Task, answers: Answered[], today: string) {
   };
 }
 
-export type TaskProgress = ReturnType<typeof progressOf>;
+export type TaskProgress = ReturnType<typeof taskProgressOf>;
 
 /** It was too long ago to be listed, whatever was answered. */
 export const isOver = ({schedule}: Task, today: string): boolean =>

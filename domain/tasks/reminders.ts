@@ -1,6 +1,6 @@
 import {dateOfDay, dayNumber, firstInstantFrom} from '../core/time';
 import {knownZone} from '../core/zones';
-import {datesOf, tallyOf, type Answered} from './progress';
+import {datesOf, tallyOf, type DatedAnswer} from './progress';
 import {roundAfter, roundOn} from './rounds';
 import type {Task} from './task';
 
@@ -12,7 +12,7 @@ const RINGS_AT_MINUTE = 18 * 60;
  */
 export function reminderTimesOf(
   tasks: Task[],
-  answers: Answered[],
+  answers: DatedAnswer[],
   today: string,
   timeZone: string,
 ): number[] {

@@ -1,5 +1,5 @@
 import {addDays, dateOfDay, dayNumber} from '../core/time';
-import type {Repeat, Schedule} from './task';
+import type {Repeat, TaskSchedule} from './task';
 
 /** How far ahead a task's last day may lie. It bounds how much a phone opens to know this week's. */
 export const MOST_WEEKS = 26;
@@ -22,7 +22,7 @@ export interface Round {
  * The round that a date falls in, or the nearest. Each ends on the weekday on which the task was
  * assigned, so the next session still finds the week that it follows.
  */
-export function roundOn(schedule: Schedule, date: string): Round {
+export function roundOn(schedule: TaskSchedule, date: string): Round {
   const {repeat, times, startsOn, endsOn} = schedule;
   if (repeat === 'once') {
     return {from: startsOn, to: endsOn, target: times};
@@ -40,14 +40,14 @@ export function roundOn(schedule: Schedule, date: string): Round {
   };
 }
 
-export const roundBefore = (schedule: Schedule, {from}: Round) =>
+export const roundBefore = (schedule: TaskSchedule, {from}: Round) =>
   from > schedule.startsOn ? roundOn(schedule, addDays(from, -1)) : undefined;
 
-export const roundAfter = (schedule: Schedule, {to}: Round) =>
+export const roundAfter = (schedule: TaskSchedule, {to}: Round) =>
   to < schedule.endsOn ? roundOn(schedule, addDays(to, 1)) : undefined;
 
 /** How many of these dates count for a round. A daily task counts each day once. */
-export function countIn(schedule: Schedule, round: Round, dates: string[]) {
+export function countIn(schedule: TaskSchedule, round: Round, dates: string[]) {
   // The patient's date can be a day behind the therapist's.
   const earliest = addDays(schedule.startsOn, -1);
   const counted = dates.filter(

@@ -42,7 +42,7 @@ const scheduleSchema = z.object({
   endsOn: dateSchema,
 });
 
-export type Schedule = z.infer<typeof scheduleSchema>;
+export type TaskSchedule = z.infer<typeof scheduleSchema>;
 
 const wordingSchema = z.object({language: languageSchema, form: formSchema});
 

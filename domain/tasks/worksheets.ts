@@ -1,7 +1,7 @@
 import type {Question, QuestionType} from '../forms/form';
 import type {es} from './text/es';
 
-export type Words = typeof es;
+export type WorksheetWords = typeof es;
 
 export const WORKSHEETS = [
   'weeklyCheckIn',
@@ -50,7 +50,7 @@ const inSeries = (name: string, number: number, hint: string) =>
   number === 1 ? {hint} : {shownAfter: `${name}${number - 1}`};
 
 export const QUESTIONS: {
-  [Name in WorksheetName]: (words: Words[Name]) => Question[];
+  [Name in WorksheetName]: (words: WorksheetWords[Name]) => Question[];
 } = {
   weeklyCheckIn: words => [
     ask('mood', 'rating', words.mood, {hint: words.badToGood}),

@@ -16,13 +16,13 @@ export function useSameList<List extends SealedList>(list: List): List {
 }
 
 /** `copy` does not listen, and leaves the list to the sync. With `nothing` it stays unopened. */
-export type Reading = 'live' | 'copy' | 'nothing';
+export type ReadMode = 'live' | 'copy' | 'nothing';
 
 /** A sealed list from the phone's copy, newest first and a page at a time, with what is queued on top. */
 export function useSealedList<List extends SealedList>(
   wanted: List,
   pageSize = 30,
-  reading: Reading = 'live',
+  reading: ReadMode = 'live',
 ) {
   const services = useServices();
   const vault = useVault();

@@ -5,10 +5,10 @@ import {
   type AnswerOption,
   type Concept,
   type Element,
-  type Item,
+  type QuestionnaireItem,
   type ValueSet,
 } from './resources';
-import type {Wording} from './wording';
+import type {QuestionnaireWording} from './wording';
 
 /** The names that a weight has had in FHIR's releases. */
 export const WEIGHT_NAMES = [
@@ -44,7 +44,11 @@ const conceptsOf = ({codeSystems}: ScaleFile, system = '') =>
 const listedIn = (part: NonNullable<ValueSet['compose']>['include'] = []) =>
   part.flatMap(({system, concept}) => concept.map(one => ({...one, system})));
 
-function membersOf(item: Item, valueSet: ValueSet, file: ScaleFile) {
+function membersOf(
+  item: QuestionnaireItem,
+  valueSet: ValueSet,
+  file: ScaleFile,
+) {
   const {compose: {include = [], exclude = []} = {}, expansion} = valueSet;
   if (expansion?.contains.length) {
     return flattened(expansion.contains).filter(one => !one.abstract);
@@ -74,7 +78,11 @@ function membersOf(item: Item, valueSet: ValueSet, file: ScaleFile) {
     .filter(one => !listedIn(exclude).some(other => isSame(one, other)));
 }
 
-function describeAll(item: Item, file: ScaleFile, wording: Wording) {
+function describeAll(
+  item: QuestionnaireItem,
+  file: ScaleFile,
+  wording: QuestionnaireWording,
+) {
   function describeCoding(coding: Concept, others: Concept[] = []): Described {
     const places = [
       coding,
@@ -126,9 +134,9 @@ const weightsIn = (place: Element | Concept | undefined) =>
 
 /** An item's options in the file's order, with whatever weights the file gives them. */
 export function optionsOf(
-  item: Item,
+  item: QuestionnaireItem,
   file: ScaleFile,
-  wording: Wording,
+  wording: QuestionnaireWording,
 ): Option[] {
   const seen = new Set<string>();
   return describeAll(item, file, wording).map(({id, label, places}) => {

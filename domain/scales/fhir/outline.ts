@@ -3,10 +3,10 @@ import {UnfitScale} from './file';
 import {
   extensionsOf,
   type Extension,
-  type Item,
+  type QuestionnaireItem,
   type Questionnaire,
 } from './resources';
-import type {Wording} from './wording';
+import type {QuestionnaireWording} from './wording';
 
 const NUMERIC_TYPES = ['integer', 'decimal', 'quantity'];
 
@@ -15,7 +15,7 @@ const TOTAL_WORDS = /total|score|punta[jg]e|puntuaci|pontua|escore/i;
 
 /** An item, and what it takes from those around it. */
 export interface Placed {
-  item: Item;
+  item: QuestionnaireItem;
   section?: string;
   hint?: string;
   isHidden: boolean;
@@ -36,12 +36,12 @@ export interface Outline {
 }
 
 /** Its LOINC codes and any others. LOINC's own files repeat the code as the last part of the linkId, and some have it only there. */
-export const codesOf = ({code, linkId}: Item): string[] =>
+export const codesOf = ({code, linkId}: QuestionnaireItem): string[] =>
   code.some(one => one.code?.match(/^\d+-\d$/))
     ? code.flatMap(one => one.code ?? [])
     : [linkId.slice(linkId.lastIndexOf('/') + 1)];
 
-export const calculationOf = (item: Item): Extension | undefined =>
+export const calculationOf = (item: QuestionnaireItem): Extension | undefined =>
   extensionsOf(
     item,
     'sdc-questionnaire-calculatedExpression',
@@ -50,11 +50,11 @@ export const calculationOf = (item: Item): Extension | undefined =>
     'cqf-calculatedValue',
   )[0];
 
-const hasOptions = (item: Item) =>
+const hasOptions = (item: QuestionnaireItem) =>
   item.answerOption.length > 0 || item.answerValueSet !== undefined;
 
 /** Many files mark their total in no way but its unit or its name. A question about a total has a question mark. */
-const isTotal = (item: Item) =>
+const isTotal = (item: QuestionnaireItem) =>
   NUMERIC_TYPES.includes(item.type) &&
   !hasOptions(item) &&
   (!!calculationOf(item) ||
@@ -66,7 +66,7 @@ const isTotal = (item: Item) =>
     (TOTAL_WORDS.test(`${item.linkId} ${item.text}`) &&
       !item.text?.includes('?')));
 
-const placeOf = (item: Item, around: Place): Place => ({
+const placeOf = (item: QuestionnaireItem, around: Place): Place => ({
   section: around.section,
   isHidden:
     around.isHidden ||
@@ -86,11 +86,14 @@ const joined = (texts: (string | undefined)[], separator: string) =>
  * Text before the first question is the instructions, later text heads the questions after it, and
  * text under a question is its hint. What explains a total, or shows on a condition, is left out.
  */
-export function outlineOf(root: Questionnaire, wording: Wording): Outline {
+export function outlineOf(
+  root: Questionnaire,
+  wording: QuestionnaireWording,
+): Outline {
   const outline: Outline = {instructions: [], questions: [], totals: []};
-  const textOf = ({text, _text}: Item) => wording(text, _text);
+  const textOf = ({text, _text}: QuestionnaireItem) => wording(text, _text);
 
-  function shownTextOf(item: Item, around: Place) {
+  function shownTextOf(item: QuestionnaireItem, around: Place) {
     const {isHidden, isConditional} = placeOf(item, {
       ...around,
       isConditional: false,
@@ -100,7 +103,7 @@ export function outlineOf(root: Questionnaire, wording: Wording): Outline {
       : textOf(item);
   }
 
-  function walk(items: Item[] = [], around: Place) {
+  function walk(items: QuestionnaireItem[] = [], around: Place) {
     let heading: string[] = [];
     let wasText = false;
     for (const item of items) {

@@ -10,8 +10,12 @@ import {UnfitScale, readScaleFile} from './file';
 import {optionsOf} from './options';
 import {outlineOf} from './outline';
 import type {Questionnaire} from './resources';
-import {hasCode, isWeighted, scoringOf, type Asked} from './scoring';
-import {primaryLanguageOf, wordingIn, type Wording} from './wording';
+import {isCodedAs, isWeighted, scoringOf, type Asked} from './scoring';
+import {
+  primaryLanguageOf,
+  wordingIn,
+  type QuestionnaireWording,
+} from './wording';
 
 const TYPED: Record<string, QuestionType | undefined> = {
   string: 'line',
@@ -46,7 +50,7 @@ function withKnownWeights(asked: Asked): Asked {
     }
     return weight === undefined ? option : {...option, weight};
   };
-  return hasCode(asked, ...KNOWN_ITEMS)
+  return isCodedAs(asked, ...KNOWN_ITEMS)
     ? {...asked, options: asked.options.map(weighed)}
     : asked;
 }
@@ -83,7 +87,7 @@ function checkScored(asked: Asked, instrument?: Instrument) {
 function questionOf(
   asked: Asked,
   {isScored, showsRisk}: {isScored: boolean; showsRisk: boolean},
-  wording: Wording,
+  wording: QuestionnaireWording,
 ): Question {
   const {item, options, section, hint} = asked;
   const text = wording(item.text, item._text);

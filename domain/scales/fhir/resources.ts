@@ -83,11 +83,11 @@ const leafSchema = elementSchema.extend({
   answerValueSet: text,
 });
 
-export interface Item extends z.infer<typeof leafSchema> {
-  item?: Item[];
+export interface QuestionnaireItem extends z.infer<typeof leafSchema> {
+  item?: QuestionnaireItem[];
 }
 
-const itemSchema: z.ZodType<Item> = leafSchema.extend({
+const itemSchema: z.ZodType<QuestionnaireItem> = leafSchema.extend({
   item: z.lazy(() => z.array(itemSchema)).optional(),
 });
 

@@ -22,7 +22,7 @@ interface Parts {
 
 const FREE_TYPES = ['string', 'text', 'date'];
 
-export const hasCode = ({item}: Placed, ...codes: string[]): boolean =>
+export const isCodedAs = ({item}: Placed, ...codes: string[]): boolean =>
   codesOf(item).some(code => codes.includes(code));
 
 export const isWeighted = ({options}: Asked): boolean =>
@@ -31,7 +31,7 @@ export const isWeighted = ({options}: Asked): boolean =>
 const idsOf = (some: Placed[]) => some.map(({item}) => item.linkId).join(', ');
 
 const missingOf = ({itemCodes}: Instrument, questions: Asked[]) =>
-  itemCodes.filter(code => !questions.some(one => hasCode(one, code)));
+  itemCodes.filter(code => !questions.some(one => isCodedAs(one, code)));
 
 /** The instrument that has all its items here, whatever the file is called. */
 function instrumentIn(questions: Asked[]) {
@@ -49,7 +49,7 @@ function instrumentIn(questions: Asked[]) {
 /** One weighted question beside them is taken for the closing one, which many files leave without its code. */
 function itemsOf({name, itemCodes}: Instrument, questions: Asked[]) {
   const items = itemCodes.map(code => {
-    const [item, ...others] = questions.filter(one => hasCode(one, code));
+    const [item, ...others] = questions.filter(one => isCodedAs(one, code));
     if (!item || others.length > 0) {
       throw new UnfitScale(`More than one item has the code ${code}.`);
     }
@@ -60,7 +60,9 @@ function itemsOf({name, itemCodes}: Instrument, questions: Asked[]) {
   }
   const beside = questions.filter(
     one =>
-      isWeighted(one) && !items.includes(one) && !hasCode(one, DIFFICULTY_ITEM),
+      isWeighted(one) &&
+      !items.includes(one) &&
+      !isCodedAs(one, DIFFICULTY_ITEM),
   );
   if (beside.length > 1) {
     throw new UnfitScale(
@@ -107,7 +109,7 @@ function summedByFile(calculated: Placed[], weighted: Asked[]) {
 
 /** The questions that make the total of a scale that is not a known instrument. */
 function summedIn(questions: Asked[], totals: Placed[]): Asked[] {
-  const open = questions.filter(one => !hasCode(one, DIFFICULTY_ITEM));
+  const open = questions.filter(one => !isCodedAs(one, DIFFICULTY_ITEM));
   const weighted = open.filter(isWeighted);
   if (weighted.length === 0) {
     throw new UnfitScale(
@@ -155,7 +157,7 @@ function riskByPlace(
     const missing = missingOf(instrument, questions);
     const isCoded =
       root.code.some(({code}) => code === panelCode) ||
-      totals.some(total => hasCode(total, totalCode));
+      totals.some(total => isCodedAs(total, totalCode));
     const isPartial =
       missing.length < itemCodes.length || summed.length !== itemCodes.length;
     if (isPartial && (isCoded || isNamedIn(root.title ?? '', instrument))) {
@@ -175,7 +177,7 @@ export function scoringOf(root: Questionnaire, parts: Parts) {
     ? itemsOf(instrument, questions)
     : summedIn(questions, totals);
   const risky = [
-    ...questions.filter(one => hasCode(one, RISK_ITEM)),
+    ...questions.filter(one => isCodedAs(one, RISK_ITEM)),
     ...(instrument ? [] : riskByPlace(root, parts, scored)),
   ];
   return {instrument, scored, risky};

@@ -42,14 +42,17 @@ const translationsIn = (element?: Element): Concept['designation'] =>
   });
 
 /** Gives a text of the file in the wanted language, or '' where there is none. */
-export type Wording = (
+export type QuestionnaireWording = (
   text: string | undefined,
   element?: Element,
   designations?: Concept['designation'],
 ) => string;
 
 /** A scale is never asked in two languages at once, so a text that lacks its translation is refused. */
-export function wordingIn(wanted?: string, fileLanguage?: string): Wording {
+export function wordingIn(
+  wanted?: string,
+  fileLanguage?: string,
+): QuestionnaireWording {
   const own = primaryLanguageOf(fileLanguage);
   return (text, element, designations = []) => {
     const original = (text ?? renderedIn(element) ?? '').trim();

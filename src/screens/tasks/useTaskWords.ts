@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {dayNumber} from '../../../domain/core/time';
 import {isShown, type Form} from '../../../domain/forms/form';
 import {minutesFor} from '../../../domain/tasks/exercises';
-import type {Schedule} from '../../../domain/tasks/task';
+import type {TaskSchedule} from '../../../domain/tasks/task';
 import {useFormat} from '../../hooks/useFormat';
 
 /** The phrases that both people read about a task. Each starts in lower case, to be joined with others. */
@@ -34,7 +34,7 @@ export function useTaskWords(today: string) {
   return {
     until,
     doneOn,
-    rhythm: ({repeat, times}: Pick<Schedule, 'repeat' | 'times'>) =>
+    rhythm: ({repeat, times}: Pick<TaskSchedule, 'repeat' | 'times'>) =>
       t(`tasks.rhythms.${repeat}`, {count: times}),
 
     /** `5 preguntas · 1 minuto` */

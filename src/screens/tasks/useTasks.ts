@@ -7,18 +7,18 @@ import {useNow} from '../../hooks/useNow';
 import {
   useBackTo,
   useSealedList,
-  type Reading,
+  type ReadMode,
 } from '../../hooks/useSealedList';
 import {useUser} from '../../hooks/useUser';
 
 export const PAGE_SIZE = 10;
 
 /** For a Home, which must add no listener to a start, and opens nothing for a pair that never had a task. */
-export const quietly = (thread?: Thread | null): Reading =>
+export const homeReadModeOf = (thread?: Thread | null): ReadMode =>
   thread?.activity?.tasks ? 'copy' : 'nothing';
 
 /** A pair's tasks that have not been ended, each in its latest version. */
-export function useTasks(thread: Parties, reading?: Reading) {
+export function useTasks(thread: Parties, reading?: ReadMode) {
   const now = useNow();
   const list = useSealedList(
     listIn('tasks', thread, useUser().id),

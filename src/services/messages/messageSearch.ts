@@ -23,13 +23,13 @@ import {
 
 const THREADS_IN_A_TURN = 10;
 
-export type Message = OpenedItem<MessageContent>;
+export type OpenedMessage = OpenedItem<MessageContent>;
 
 export interface FoundMessage extends Position {
   thread: Thread;
-  message: Message;
+  message: OpenedMessage;
   /** The message with the ones just before and after it, oldest first. */
-  context: Message[];
+  context: OpenedMessage[];
 }
 
 export interface SearchState {
@@ -61,7 +61,7 @@ export function openMessageSearch(vault: Vault) {
   const folded = new WeakMap<MessageContent, string>();
   let wanted: {search: string; threads: Thread[]} | undefined;
 
-  function foldedWordsOf({content}: Message) {
+  function foldedWordsOf({content}: OpenedMessage) {
     const words =
       folded.get(content) ??
       fold(`${content.text} ${content.file?.name ?? ''}`);

@@ -1,4 +1,4 @@
-import {excerptOf} from '../../../domain/messages/excerpt';
+import {markedExcerptOf} from '../../../domain/messages/excerpt';
 import {arrangeInbox, isLastMessage} from '../../../domain/messages/inbox';
 
 const thread = (id, at, fields?) => ({
@@ -47,7 +47,7 @@ test.each([
   ['sin (paréntesis', '(paren', 'sin *(paréntesis*'],
 ])('%j searched for %j reads %j', (text, search, excerpt) => {
   expect(
-    excerptOf(text, search)
+    markedExcerptOf(text, search)
       .map(({word, isFound}) => (isFound ? `*${word}*` : word))
       .join(' '),
   ).toBe(excerpt);

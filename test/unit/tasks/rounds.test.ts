@@ -6,7 +6,7 @@ import {
   isForNextSession,
   isOver,
   isThisWeek,
-  progressOf,
+  taskProgressOf,
   standingVersions,
   wasDoneSince,
 } from '../../../domain/tasks/progress';
@@ -109,7 +109,7 @@ test('a count stays within its target, and a task is over before a phone stops o
           doneOn: addDays(schedule.startsOn, one),
           sentOn: today,
         }));
-        const {done, target} = progressOf(task, answers, today);
+        const {done, target} = taskProgressOf(task, answers, today);
         expect(done).toBeLessThanOrEqual(target);
         expect(isOver(task, today) || offset * DAY < TASKS_SPAN).toBe(true);
       },
@@ -161,13 +161,16 @@ test('a round that is done has no reminder, and two tasks share one', () => {
 test('the next Thursday’s session still finds the week, and so does one moved to Friday', () => {
   const task = taskWith({repeat: 'weekly', times: 2, endsOn: day(28)});
   const on = (days, lastSession) =>
-    wasDoneSince(progressOf(task, doneOn(1, 4), day(days)), day(lastSession));
+    wasDoneSince(
+      taskProgressOf(task, doneOn(1, 4), day(days)),
+      day(lastSession),
+    );
 
-  expect(progressOf(task, doneOn(1, 4), day(7))).toMatchObject({
+  expect(taskProgressOf(task, doneOn(1, 4), day(7))).toMatchObject({
     done: 2,
     to: day(7),
   });
-  expect(progressOf(task, doneOn(1, 4), day(8))).toMatchObject({
+  expect(taskProgressOf(task, doneOn(1, 4), day(8))).toMatchObject({
     done: 0,
     previous: {done: 2},
   });
@@ -187,7 +190,7 @@ test.each([
   const task = taskWith({repeat: 'weekly', endsOn: day(28)});
   const answers = [{taskId: 'a', doneOn: day(dated), sentOn: day(arrived)}];
 
-  expect(progressOf(task, answers, day(counted))).toMatchObject({
+  expect(taskProgressOf(task, answers, day(counted))).toMatchObject({
     done: 1,
     lastDoneOn: day(counted),
   });
@@ -196,13 +199,13 @@ test.each([
 test('a daily task counts a day once, and asks again the next', () => {
   const task = taskWith({repeat: 'daily', endsOn: day(28)});
 
-  expect(progressOf(task, doneOn(1, 1, 2), day(2))).toMatchObject({
+  expect(taskProgressOf(task, doneOn(1, 1, 2), day(2))).toMatchObject({
     done: 2,
     target: 7,
     isDone: true,
   });
-  expect(progressOf(task, doneOn(1, 1, 2), day(3)).isDone).toBe(false);
-  expect(progressOf(task, doneOn(0, 1, 2, 3, 4, 5, 6), day(7)).isDone).toBe(
+  expect(taskProgressOf(task, doneOn(1, 1, 2), day(3)).isDone).toBe(false);
+  expect(taskProgressOf(task, doneOn(0, 1, 2, 3, 4, 5, 6), day(7)).isDone).toBe(
     false,
   );
 });
@@ -216,7 +219,7 @@ test.each([
 ])('Home lists a task that is %s', (_, schedule, days, last) => {
   const task = taskWith(schedule);
   const isListed = date =>
-    isThisWeek(task, progressOf(task, doneOn(...days), date), date);
+    isThisWeek(task, taskProgressOf(task, doneOn(...days), date), date);
 
   expect([isListed(day(last)), isListed(day(last + 1))]).toEqual([true, false]);
 });

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {otherParty} from '../../../../domain/booking/booking';
-import {excerptOf} from '../../../../domain/messages/excerpt';
+import {markedExcerptOf} from '../../../../domain/messages/excerpt';
 import {Text} from '../../../components/Text';
 import {useUser} from '../../../hooks/useUser';
 import type {FoundMessage} from '../../../services/messages/messageSearch';
@@ -25,7 +25,7 @@ export function FoundRow({found, search, ...row}: FoundRowProps) {
     <InboxRow name={otherParty(thread, userId).name} at={message.at} {...row}>
       <Text variant="small" color="muted" numberOfLines={2}>
         {message.authorId === userId && `${t('inbox.you')} `}
-        {excerptOf(wordsOf(message.content), search).map(
+        {markedExcerptOf(wordsOf(message.content), search).map(
           ({word, isFound}, index) =>
             isFound ? (
               <Text key={index} variant="label">{`${word} `}</Text>

@@ -19,7 +19,7 @@ import {FilledFormView} from '../../forms/FilledFormView';
 import {ScaleResult} from '../../scales/ScaleResult';
 import {RefusedChange} from '../../sealing/items/RefusedChange';
 import {WithThread} from '../../sealing/items/WithThread';
-import {Gone} from '../Gone';
+import {TaskGone} from '../TaskGone';
 import {TaskBrief} from './TaskBrief';
 import {useWeek} from './useWeek';
 
@@ -50,7 +50,7 @@ function Answer({thread, answerId}: {thread: Thread; answerId: string}) {
     return (
       <Screen title={t('tasks.one')}>
         <Loaded query={sent.query}>
-          {() => (isAllRead ? <Gone /> : <NextPage />)}
+          {() => (isAllRead ? <TaskGone /> : <NextPage />)}
         </Loaded>
       </Screen>
     );

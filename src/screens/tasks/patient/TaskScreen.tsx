@@ -10,9 +10,9 @@ import {useDraft} from '../../../hooks/useDraft';
 import {useFormat} from '../../../hooks/useFormat';
 import type {ScreenProps} from '../../../types/routes';
 import {WithThread} from '../../sealing/items/WithThread';
-import {Gone} from '../Gone';
+import {TaskGone} from '../TaskGone';
 import {DoTask} from './DoTask';
-import {draftNameOf, type AnswerDraft} from './useAnswerDrafts';
+import {answerDraftNameOf, type AnswerDraft} from './useAnswerDrafts';
 import {useWeek} from './useWeek';
 
 function Task({thread, taskId}: {thread: Thread; taskId: string}) {
@@ -20,7 +20,7 @@ function Task({thread, taskId}: {thread: Thread; taskId: string}) {
   const format = useFormat();
   const {query, tasks, week, sent, isOutdated} = useWeek(thread);
   const [draft, setDraft, submit] = useDraft<AnswerDraft>(
-    draftNameOf(thread.id, taskId),
+    answerDraftNameOf(thread.id, taskId),
   );
   /** What is being sent stays on screen, though its draft has gone. */
   const [leaving, setLeaving] = useState<AnswerDraft>();
@@ -45,7 +45,7 @@ function Task({thread, taskId}: {thread: Thread; taskId: string}) {
         {draft === undefined ? (
           <Skeleton />
         ) : (
-          <Loaded query={query}>{() => <Gone />}</Loaded>
+          <Loaded query={query}>{() => <TaskGone />}</Loaded>
         )}
       </Screen>
     );

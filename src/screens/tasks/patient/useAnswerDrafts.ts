@@ -8,7 +8,7 @@ import {draftsOf} from '../../../services/sealing/drafts';
 /** It holds its form, so that it can still be read and sent once its task has gone. */
 export type AnswerDraft = Omit<TaskAnswer, 'doneOn'> & {language: Language};
 
-export const draftNameOf = (threadId: string, taskId: string) =>
+export const answerDraftNameOf = (threadId: string, taskId: string) =>
   `answers/${threadId}/${taskId}`;
 
 /** What a patient has begun for one therapist and not sent. */
@@ -16,7 +16,7 @@ export function useAnswerDrafts(threadId: string): AnswerDraft[] {
   const {byName} = useObservable(draftsOf(useVault()).state);
 
   return Object.entries(byName).flatMap(([name, draft]) =>
-    name.startsWith(draftNameOf(threadId, '')) && !isEmptyDraft(draft)
+    name.startsWith(answerDraftNameOf(threadId, '')) && !isEmptyDraft(draft)
       ? (draft as AnswerDraft)
       : [],
   );

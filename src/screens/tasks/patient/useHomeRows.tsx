@@ -1,5 +1,5 @@
 import type {Thread} from '../../../../domain/messages/thread';
-import {quietly} from '../useTasks';
+import {homeReadModeOf} from '../useTasks';
 import {AnswerRow} from './AnswerRow';
 import {useTaskReminders} from './useTaskReminders';
 import {useWeek} from './useWeek';
@@ -7,7 +7,7 @@ import {useWeekRows} from './useWeekRows';
 
 /** Home's rows for one therapist's tasks, and for any answer that could not be sent. Home is always mounted, so it also keeps their reminders. */
 export function useHomeRows(thread: Thread) {
-  const week = useWeek(thread, quietly(thread));
+  const week = useWeek(thread, homeReadModeOf(thread));
   useTaskReminders(thread, week);
 
   return [

@@ -3,12 +3,12 @@ import type {Thread} from '../../../../domain/messages/thread';
 import {reminderTimesOf} from '../../../../domain/tasks/reminders';
 import {useServices} from '../../../context/ServicesContext';
 import {useTimeZone} from '../../../hooks/useTimeZone';
-import type {Week} from './useWeek';
+import type {TaskWeek} from './useWeek';
 
 /** Keeps the phone's reminders in step with what is still to do for one therapist. */
 export function useTaskReminders(
   {patientId, therapistId}: Thread,
-  {isKnown, week, answers, today, knownUpTo}: Week,
+  {isKnown, week, answers, today, knownUpTo}: TaskWeek,
 ) {
   const {push} = useServices();
   const timeZone = useTimeZone();

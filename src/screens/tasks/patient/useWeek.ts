@@ -4,7 +4,7 @@ import {listIn} from '../../../../domain/sealing/lists';
 import {
   isOver,
   isThisWeek,
-  progressOf,
+  taskProgressOf,
 } from '../../../../domain/tasks/progress';
 import {roundOn} from '../../../../domain/tasks/rounds';
 import {useFormat} from '../../../hooks/useFormat';
@@ -12,12 +12,12 @@ import {useIsOutdated} from '../../../hooks/useIsOutdated';
 import {
   useBackTo,
   useSealedList,
-  type Reading,
+  type ReadMode,
 } from '../../../hooks/useSealedList';
 import {PAGE_SIZE, useTasks} from '../useTasks';
 
 /** A patient's tasks from one therapist, with what they have sent for each. */
-export function useWeek(thread: Thread, reading?: Reading) {
+export function useWeek(thread: Thread, reading?: ReadMode) {
   const {dateOf} = useFormat();
   const {query, items, tasks, today} = useTasks(thread, reading);
   const sent = useSealedList(
@@ -61,10 +61,10 @@ export function useWeek(thread: Thread, reading?: Reading) {
       .filter(item => !isOutdated(item))
       .map(({content: task}) => ({
         task,
-        progress: progressOf(task, answers, today),
+        progress: taskProgressOf(task, answers, today),
       }))
       .filter(({task, progress}) => isThisWeek(task, progress, today)),
   };
 }
 
-export type Week = ReturnType<typeof useWeek>;
+export type TaskWeek = ReturnType<typeof useWeek>;

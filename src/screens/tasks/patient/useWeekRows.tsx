@@ -9,12 +9,15 @@ import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {lookOf} from '../looks';
 import {useTaskWords} from '../useTaskWords';
 import {useAnswerDrafts} from './useAnswerDrafts';
-import type {Week} from './useWeek';
+import type {TaskWeek} from './useWeek';
 
-type Listed = Week['week'][number];
+type Listed = TaskWeek['week'][number];
 
 /** A row for each of this week's tasks, with the finished ones last. None counts what was missed. */
-export function useWeekRows({id: threadId}: Thread, {week, sent, today}: Week) {
+export function useWeekRows(
+  {id: threadId}: Thread,
+  {week, sent, today}: TaskWeek,
+) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {language} = useFormat();

@@ -26,7 +26,7 @@ import {draftsOf} from '../../../services/sealing/drafts';
 import {firstNameOf} from '../../../utils/firstName';
 import {showFailure, showSuccess} from '../../../utils/toast';
 import {useFileCopy} from '../../files/useFileCopy';
-import {Gone} from '../Gone';
+import {TaskGone} from '../TaskGone';
 import {useTasks} from '../useTasks';
 import {AssignmentFields} from './AssignmentFields';
 import {TaskPicker} from './TaskPicker';
@@ -72,7 +72,7 @@ export function useAssigning(
     return {body: <Skeleton />};
   }
   if (changedId && !before) {
-    return {body: <Loaded query={query}>{() => <Gone />}</Loaded>};
+    return {body: <Loaded query={query}>{() => <TaskGone />}</Loaded>};
   }
   const closed = !isOpen(thread) && (
     <Banner tone="neutral" text={t('assigning.closed', {name})} />

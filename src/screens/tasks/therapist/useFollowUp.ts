@@ -3,18 +3,18 @@ import type {Parties, Thread} from '../../../../domain/messages/thread';
 import {ofKind} from '../../../../domain/record/entry';
 import {
   isForNextSession,
-  progressOf,
+  taskProgressOf,
   wasDoneSince,
 } from '../../../../domain/tasks/progress';
 import {useFormat} from '../../../hooks/useFormat';
 import {useRecord} from '../../../hooks/useRecord';
-import type {Reading} from '../../../hooks/useSealedList';
+import type {ReadMode} from '../../../hooks/useSealedList';
 import {useTasks} from '../useTasks';
 
 /** What a patient was asked since the two last met, and what the record holds of it. */
 export function useFollowUp(
   thread: Parties & Partial<Pick<Thread, 'lastSessionAt'>>,
-  reading?: Reading,
+  reading?: ReadMode,
 ) {
   const format = useFormat();
   const {tasks, today, ...list} = useTasks(thread, reading);
@@ -32,7 +32,10 @@ export function useFollowUp(
     : undefined;
   const followed = tasks
     .filter(({content}) => isForNextSession(content, lastSessionOn))
-    .map(item => ({item, progress: progressOf(item.content, answers, today)}));
+    .map(item => ({
+      item,
+      progress: taskProgressOf(item.content, answers, today),
+    }));
 
   return {
     ...list,

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 
 /** Stands in place of a task that has ended, or an answer that was discarded. */
-export function Gone() {
+export function TaskGone() {
   const {t} = useTranslation();
 
   return (
