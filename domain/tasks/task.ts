@@ -4,7 +4,7 @@ import {dateSchema} from '../core/time';
 import {sealedFileSchema} from '../files/file';
 import {filledFormSchema, formSchema, type Form} from '../forms/form';
 
-export const TASK_KINDS = [
+const TASK_KINDS = [
   'instruction',
   'file',
   'worksheet',

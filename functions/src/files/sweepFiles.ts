@@ -9,7 +9,7 @@ import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';
 
 /** A phone that comes back later still has the chunks, and sends them again. */
-export const UNUSED_FILES_KEPT_FOR = DAY;
+const UNUSED_FILES_KEPT_FOR = DAY;
 
 /** A write may be 10 MiB, and a deleted document counts at its size. */
 const CHUNKS_AT_ONCE = 30;

@@ -38,4 +38,3 @@ export function useTasks(thread: Parties, reading?: ReadMode) {
   };
 }
 
-export type AssignedTask = ReturnType<typeof useTasks>['tasks'][number];

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import type {Thread} from '../../../../domain/messages/thread';
-import {formIn} from '../../../../domain/tasks/task';
+import {formIn, hasOwnForm} from '../../../../domain/tasks/task';
 import {ListRow} from '../../../components/ListRow';
 import {useFileWords} from '../../../hooks/useFileWords';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
@@ -38,7 +38,7 @@ export function useWeekRows(
         due,
       ];
     }
-    if (task.kind === 'worksheet' || task.kind === 'scale') {
+    if (hasOwnForm(task.kind)) {
       return [words.size(formIn(task, language))];
     }
     return [task.file && fileWords.facts(task.file), due];
