@@ -9,7 +9,9 @@ import {EDITION, type IntakeOffer} from './offer';
 export const SUBMISSION_MAX = 55_000;
 
 /** How long a patient is still asked after a session, and an unread arrival is news. */
-export const RECENT = 30 * DAY;
+const RECENT = 30 * DAY;
+
+export const isRecent = (at: number, now: number): boolean => now - at < RECENT;
 
 const answeredSchema = filledFormSchema.extend({
   /** What the form was built from. */
@@ -51,7 +53,7 @@ export const asksForIntake = (thread: Thread, now: number): boolean =>
   (thread.nextSessionAt !== null ||
     (thread.lastSessionAt === null
       ? thread.invited === true
-      : now - thread.lastSessionAt < RECENT));
+      : isRecent(thread.lastSessionAt, now)));
 
 /** A filed entry that the therapist's Home points to. */
 export interface Arrival {
@@ -69,5 +71,5 @@ export const isNews = (
   now: number,
 ): boolean =>
   !read &&
-  now - sentAt < RECENT &&
+  isRecent(sentAt, now) &&
   (kind !== 'intake' || sentAt > (lastSessionAt ?? 0));

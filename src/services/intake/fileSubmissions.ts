@@ -1,7 +1,7 @@
 import {copiesOf, filedIdOf} from '../../../domain/intake/copies';
 import {latestOf} from '../../../domain/intake/filed';
 import {
-  RECENT,
+  isRecent,
   type Arrival,
   type Submission,
 } from '../../../domain/intake/submission';
@@ -16,8 +16,6 @@ import {allPairKeys} from '../sealing/pair';
 import {fetchPeerKeys} from '../sealing/peers';
 import type {Vault} from '../sealing/vault';
 import {fetchIntakeOfferMadeIn} from './offers';
-
-const isRecent = (sentAt: number) => serverNow() - sentAt < RECENT;
 
 /** Queues a copy, under the therapist's key, of whatever the patient sent that the record lacks. It is safe to repeat, on any phone. */
 export async function fileSubmissions(
@@ -39,7 +37,7 @@ export async function fileSubmissions(
       missing.add(id);
     }
   }
-  if (missing.size === 0 && !stored.some(({at}) => isRecent(at))) {
+  if (missing.size === 0 && !stored.some(({at}) => isRecent(at, serverNow()))) {
     return [];
   }
 
@@ -76,7 +74,7 @@ export async function fileSubmissions(
     if (
       copy &&
       copy.content.kind !== 'consent' &&
-      isRecent(copy.content.sentAt)
+      isRecent(copy.content.sentAt, serverNow())
     ) {
       const isRisk =
         'answers' in copy.content && (await speaksOfRisk(copy.content.answers));

@@ -1,5 +1,5 @@
 import {EDITION} from '../../../domain/intake/offer';
-import {RECENT, type Arrival} from '../../../domain/intake/submission';
+import {isRecent, type Arrival} from '../../../domain/intake/submission';
 import type {Thread} from '../../../domain/messages/thread';
 import {notesOn} from '../../../domain/sealing/lists';
 import {serverNow} from '../core/clock';
@@ -88,7 +88,7 @@ export const filingOf = perVault(vault => {
       ...found.filter(
         one => !filing.arrivals.some(({entryId}) => entryId === one.entryId),
       ),
-      ...filing.arrivals.filter(({sentAt}) => serverNow() - sentAt < RECENT),
+      ...filing.arrivals.filter(({sentAt}) => isRecent(sentAt, serverNow())),
     ];
     const count = thread.activity?.taskAnswers ?? 0;
     await keep({...filing, arrivals, answers: {count, keys, filedUpTo}});

@@ -1,6 +1,6 @@
 import {v5 as uuidOf} from 'uuid';
 import {MINUTE} from '../../../domain/core/time';
-import {RECENT, type Arrival} from '../../../domain/intake/submission';
+import {isRecent, type Arrival} from '../../../domain/intake/submission';
 import type {Thread} from '../../../domain/messages/thread';
 import {scoreAnswers} from '../../../domain/scales/score';
 import type {Item} from '../../../domain/sealing/changes';
@@ -55,8 +55,8 @@ export async function fileAnswers(vault: Vault, thread: Thread, filedUpTo = 0) {
     const {at} = item;
     const id = filedAnswerIdOf(thread.id, item.id);
     const isFiled = await feedOf(record).copy.find(patientId, id);
-    const isRecent = serverNow() - at < RECENT;
-    if (isFiled && !isRecent) {
+    const isNews = isRecent(at, serverNow());
+    if (isFiled && !isNews) {
       continue;
     }
     keys ??= await allPairKeys(keyring, await fetchPeerKeys(vault, patientId));
@@ -76,7 +76,7 @@ export async function fileAnswers(vault: Vault, thread: Thread, filedUpTo = 0) {
     }
     if (
       content &&
-      isRecent &&
+      isNews &&
       (scoreAnswers(content.form, content.answers).risk ||
         (await speaksOfRisk(content.answers)))
     ) {
