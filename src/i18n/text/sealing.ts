@@ -1,6 +1,6 @@
 export const es = {
   title: 'Código de recuperación',
-  why: 'Lo que escribes en Amaina se cifra en tu teléfono con una clave que solo tú tienes. Si cambias de teléfono o cierras sesión, este código es la única forma de volver a leerlo.',
+  why: 'Lo privado que escribes en Amaina se cifra en tu teléfono con una clave que solo tú tienes. Si cambias de teléfono o cierras sesión, este código es la única forma de volver a leerlo.',
   keepSafe:
     'Anótalo o guárdalo en tu gestor de contraseñas. No podemos recuperarlo y nunca te lo pediremos fuera de la app.',
   saveFile: 'Guardar como archivo',
@@ -11,7 +11,7 @@ export const es = {
   beforeNote: 'Antes de tu primera nota, guarda este código',
   limitsTitle: 'Qué protege tu clave',
   limits:
-    'Nadie en Amaina puede leer diarios, mensajes, notas clínicas ni el historial del asistente.\n\nEl servidor sí ve cuándo escribes y a quién, el cuestionario, las reservas y el texto que el asistente está respondiendo.\n\nQuien tenga tu cuenta y tu código podrá leer también lo antiguo.\n\nLa clave de otra persona se acepta la primera vez, y te avisamos si cambia.',
+    'Nadie en Amaina puede leer diarios, mensajes, archivos, tareas, notas clínicas ni el historial del asistente.\n\nEl servidor sí ve cuándo escribes y a quién, el cuestionario, las reservas, lo que escribes en Ayuda y el texto que el asistente está respondiendo.\n\nQuien tenga tu cuenta y tu código podrá leer también lo antiguo.\n\nLa clave de otra persona se acepta la primera vez, y te avisamos si cambia.',
   lockedTitle: 'Este teléfono necesita tu código',
   lockedText:
     'Lo privado se cifra con una clave que aún no está aquí. Escribe tu código de recuperación para traerla.',
@@ -88,7 +88,7 @@ export const es = {
 
 export const en: typeof es = {
   title: 'Recovery code',
-  why: 'What you write in Amaina is encrypted on your phone with a key that only you have. If you change phones or sign out, this code is the only way to read it again.',
+  why: 'What you write privately in Amaina is encrypted on your phone with a key that only you have. If you change phones or sign out, this code is the only way to read it again.',
   keepSafe:
     'Write it down or keep it in your password manager. We can’t recover it, and will never ask for it outside the app.',
   saveFile: 'Save as a file',
@@ -99,7 +99,7 @@ export const en: typeof es = {
   beforeNote: 'Before your first note, save this code',
   limitsTitle: 'What your key protects',
   limits:
-    'No one at Amaina can read journals, messages, clinical notes or the assistant’s history.\n\nThe server does see when you write and to whom, the questionnaire, bookings and the text that the assistant is answering.\n\nAnyone with your account and your code can read the past too.\n\nAnother person’s key is accepted the first time, and we tell you if it changes.',
+    'No one at Amaina can read journals, messages, files, tasks, clinical notes or the assistant’s history.\n\nThe server does see when you write and to whom, the questionnaire, bookings, what you write in Help and the text that the assistant is answering.\n\nAnyone with your account and your code can read the past too.\n\nAnother person’s key is accepted the first time, and we tell you if it changes.',
   lockedTitle: 'This phone needs your code',
   lockedText:
     'What’s private is encrypted with a key that isn’t here yet. Enter your recovery code to bring it over.',
@@ -176,7 +176,7 @@ export const en: typeof es = {
 
 export const pt: typeof es = {
   title: 'Código de recuperação',
-  why: 'O que você escreve na Amaina é criptografado no seu celular com uma chave que só você tem. Se trocar de celular ou sair da conta, este código é a única forma de voltar a ler.',
+  why: 'O que você escreve de privado na Amaina é criptografado no seu celular com uma chave que só você tem. Se trocar de celular ou sair da conta, este código é a única forma de voltar a ler.',
   keepSafe:
     'Anote ou guarde no seu gerenciador de senhas. Não podemos recuperá-lo e nunca o pediremos fora do app.',
   saveFile: 'Salvar como arquivo',
@@ -187,7 +187,7 @@ export const pt: typeof es = {
   beforeNote: 'Antes da sua primeira nota, guarde este código',
   limitsTitle: 'O que sua chave protege',
   limits:
-    'Ninguém na Amaina pode ler diários, mensagens, notas clínicas nem o histórico do assistente.\n\nO servidor vê quando você escreve e para quem, o questionário, as reservas e o texto que o assistente está respondendo.\n\nQuem tiver sua conta e seu código poderá ler também o que é antigo.\n\nA chave de outra pessoa é aceita na primeira vez, e avisamos se ela mudar.',
+    'Ninguém na Amaina pode ler diários, mensagens, arquivos, tarefas, notas clínicas nem o histórico do assistente.\n\nO servidor vê quando você escreve e para quem, o questionário, as reservas, o que você escreve em Ajuda e o texto que o assistente está respondendo.\n\nQuem tiver sua conta e seu código poderá ler também o que é antigo.\n\nA chave de outra pessoa é aceita na primeira vez, e avisamos se ela mudar.',
   lockedTitle: 'Este celular precisa do seu código',
   lockedText:
     'O que é privado é criptografado com uma chave que ainda não está aqui. Digite seu código de recuperação para trazê-la.',
