@@ -19,6 +19,7 @@ import {gatherBatch} from '../../functions/src/payments/earnings/gatherPayouts';
 import {markPayouts} from '../../functions/src/payments/earnings/markPayouts';
 import {savePayoutDetails} from '../../functions/src/payments/earnings/payoutDetails';
 import {readAvailability} from '../../functions/src/scheduling/slots/availability';
+import {sendPastCharges} from '../standIns/cards/history';
 import {failedEnding, sampleEnding} from './attendance';
 import {THERAPIST} from './caseload';
 import {asOf} from './clock';
@@ -64,11 +65,23 @@ async function storeEnded(
   drafts.forEach(({payment}) =>
     drafting.create(payments(db).doc(payment.id), payment),
   );
-  const [written] = await drafting.commit();
+  const outcomes = drafts.map(({booking}, turn) => endingOf(booking, turn));
+  const [[written], refs] = await Promise.all([
+    drafting.commit(),
+    sendPastCharges(
+      settings.STRIPE_API_URL,
+      drafts.map(({payment: {id, amountMinor, currency}}, turn) => ({
+        id,
+        amountMinor,
+        currency,
+        refunded: Boolean(outcomes[turn]!.refund),
+      })),
+    ),
+  ]);
 
   const batch = db.batch();
   const ended = drafts.map(({booking: held, payment}, turn) => {
-    const outcome = endingOf(held, turn);
+    const outcome = outcomes[turn]!;
     const {refund, ...ending} = outcome;
     const booking = {...held, ...ending, holdExpiresAt: null};
     const year = new Date(payment.createdAt).getUTCFullYear();
@@ -78,6 +91,7 @@ async function storeEnded(
       db,
       {payment, lastUpdateTime: written!.writeTime},
       {
+        providerRef: refs[turn]!,
         pinned: true,
         livemode: true,
         paidAt: payment.createdAt,
@@ -103,7 +117,7 @@ async function storeEnded(
 
 /**
  * A project's first sessions, oldest first, with their receipts, earnings and a transfer for each month that is over.
- * They are written a month at a time and have no charge at the processor, since a checkout each would hold up the start.
+ * They are written and charged a month at a time, since a checkout each would hold up the start.
  */
 export async function storePastSessions(
   context: Context,

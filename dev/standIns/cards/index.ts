@@ -1,8 +1,9 @@
-import {Router, urlencoded} from 'express';
+import {Router, json, urlencoded} from 'express';
 import {SECOND} from '../../../domain/core/time';
 import type {StandInOptions} from '../core/standIn';
 import {createCustomers, type CustomerBooks} from './customers';
 import {createHandlers, isLive, type Ask} from './handlers';
+import {HISTORY_PATH, enterCharge, type PastCharge} from './history';
 import {createMerchant} from './merchant';
 import {ProcessorError, createProcessor, type Intent} from './processor';
 import {createReversals, type ReversalBooks} from './reversals';
@@ -64,6 +65,11 @@ export function cardsStandIn(options: StandInOptions) {
       ],
       urlencoded({extended: true}),
     )
+    .post(HISTORY_PATH, json(), ({body}, response) => {
+      response.json(
+        body.map((charge: PastCharge) => enterCharge(processor, state, charge)),
+      );
+    })
     .post(
       '/v1/payment_intents',
       forServer(request => processor.create(request.body, isLive(request))),
