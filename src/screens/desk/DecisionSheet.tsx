@@ -45,7 +45,7 @@ export function DecisionSheet({file, onClose}: DecisionSheetProps) {
   const {nameOf} = useCaseWords();
   const [decide, {isLoading, error}] = useDecideCaseMutation();
   const [tried, setTried] = useState(false);
-  const {draft, change, discard} = useCaseDraft(
+  const {isLoaded, draft, change, discard} = useCaseDraft(
     file.id,
     'decision',
     NO_DECISION,
@@ -107,7 +107,7 @@ export function DecisionSheet({file, onClose}: DecisionSheetProps) {
 
   return (
     <ConfirmSheet
-      visible
+      visible={isLoaded}
       title={t('decision.title')}
       failure={error}
       confirm={{label: labelOfConfirm(), busy: isLoading, onPress: confirm}}

@@ -32,7 +32,7 @@ export function ReplySheet({caseId, party, side, onClose}: ReplySheetProps) {
   const [messageId] = useState(() => uuid());
   const purpose: ReplyPurpose = side.isTold ? 'answer' : 'ask';
   // The id is kept with the text, so that sending it again after a lost answer makes no second message.
-  const {draft, change, discard} = useCaseDraft<{
+  const {isLoaded, draft, change, discard} = useCaseDraft<{
     messageId: string;
     purpose: ReplyPurpose;
     text: string;
@@ -50,7 +50,7 @@ export function ReplySheet({caseId, party, side, onClose}: ReplySheetProps) {
 
   return (
     <ConfirmSheet
-      visible
+      visible={isLoaded}
       title={t('desk.reply.title', {name})}
       failure={error}
       confirm={{label: t('desk.reply.send'), busy: isLoading, onPress: send}}

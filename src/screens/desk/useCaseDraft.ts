@@ -1,21 +1,47 @@
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {editsKept} from '../../store/keptEditsSlice';
+import {useEffect, useState} from 'react';
+import type {CaseFile} from '../../../domain/desk/caseFile';
+import {useServices} from '../../context/ServicesContext';
+import {useObservable} from '../../hooks/useObservable';
+import {useUser} from '../../hooks/useUser';
+import {deskDraftsOf, type DeskDraft} from '../../services/support/deskDrafts';
+import {showFailure} from '../../utils/toast';
 
-/** What an agent has typed into one of a case's forms. It waits for them through other cases and look-ups, until they sign out. */
-export function useCaseDraft<Draft extends object>(
+function useDeskDrafts() {
+  const services = useServices();
+  const {id} = useUser();
+  return useState(() => deskDraftsOf(services, id))[0];
+}
+
+/** What an agent has typed into one of a case's forms. It is kept on the phone as they type. */
+export function useCaseDraft<Draft extends DeskDraft>(
   caseId: string,
   name: string,
   blank: Draft,
 ) {
-  const dispatch = useAppDispatch();
-  const form = `desk/${caseId}/${name}`;
-  const kept = useAppSelector(({keptEdits}) => keptEdits[form]);
-  const draft: Draft = kept ? JSON.parse(kept) : blank;
+  const {drafts, setDraft} = useDeskDrafts();
+  const form = `${caseId}/${name}`;
+  const all = useObservable(drafts);
+  const set = (draft: Draft | null) => {
+    setDraft(form, draft).catch(showFailure);
+  };
 
   return {
-    draft,
+    isLoaded: all !== undefined,
+    draft: {...blank, ...all?.[form]},
     change: (edits: Partial<Draft>) =>
-      dispatch(editsKept({form, edits: JSON.stringify({...draft, ...edits})})),
-    discard: () => dispatch(editsKept({form})),
+      set({...blank, ...drafts.get()?.[form], ...edits}),
+    discard: () => set(null),
   };
+}
+
+/** A closed case has no form left to send its drafts from. */
+export function useDropDraftsOnceClosed(file: CaseFile | undefined) {
+  const {drafts, setDraft} = useDeskDrafts();
+  const closedId = file?.status === 'closed' && file.id;
+
+  useEffect(() => {
+    Object.keys(drafts.get() ?? {})
+      .filter(form => closedId && form.startsWith(`${closedId}/`))
+      .forEach(form => setDraft(form, null).catch(showFailure));
+  }, [closedId, drafts, setDraft]);
 }

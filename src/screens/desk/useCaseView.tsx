@@ -8,6 +8,7 @@ import {useCaseFileQuery} from '../../store/desk';
 import {CaseDetails} from './CaseDetails';
 import {DecisionSheet} from './DecisionSheet';
 import {StaleBanner} from './StaleBanner';
+import {useDropDraftsOnceClosed} from './useCaseDraft';
 import {useWhileInFront} from './useWhileInFront';
 
 /** A case and its main action, for a screen of its own or for the pane beside the queue. */
@@ -18,6 +19,7 @@ export function useCaseView(caseId: string) {
   const [deciding, setDeciding] = useState<CaseFile>();
   const file = query.error ? query.currentData : query.data;
   const refresh = () => (query.isUninitialized ? undefined : query.refetch());
+  useDropDraftsOnceClosed(file);
 
   return {
     refresh,

@@ -5,6 +5,7 @@ import type {Services} from '../core/services';
 import {openHeldKeys} from '../sealing/heldKeys';
 import {openSealedStorage} from '../sealing/sealedStorage';
 import {COPY_FOLDER} from '../sync/rows';
+import {DESK_DRAFTS} from '../support/deskDrafts';
 import {CASE_DRAFTS} from '../support/helpStorage';
 
 /** Something that exists only on this phone, and that signing out would erase. */
@@ -49,13 +50,14 @@ export async function findLosses(
     {loaded, held: held.all},
     userId,
   );
-  const [queued, drafts, cached, copied, caseDrafts, profileDraft] =
+  const [queued, drafts, cached, copied, caseDrafts, deskDrafts, profileDraft] =
     await Promise.all([
       sealed.namesIn('queue'),
       sealed.namesIn('drafts'),
       sealed.namesIn('cache'),
       sealed.namesIn(COPY_FOLDER),
       sealed.namesIn(CASE_DRAFTS),
+      sealed.namesIn(DESK_DRAFTS),
       readUnsentDraft(services),
       loaded,
     ]);
@@ -72,6 +74,7 @@ export async function findLosses(
     withdrawn.length +
     drafts.length +
     caseDrafts.length +
+    deskDrafts.length +
     (profileDraft ? 1 : 0);
 
   return [

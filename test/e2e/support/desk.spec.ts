@@ -74,8 +74,15 @@ test('a reported problem holds the payout until it is decided', async ({
     await expect(sols.text('Se cayó a los 14 minutos.')).toBeVisible();
     await expect(sols.text(/^14 min$/)).toBeVisible();
     await sols.button('Tomar el caso').click();
+    await sols.button('Devolver a la cola').waitFor();
     await sols.button('Preguntar a la otra parte').click();
     await sols.field('Mensaje').fill('¿Qué viste tú?');
+    await sols.restart();
+    await sols.radio('Tuyos').click();
+    await card(sols, 'La llamada falló').click();
+    await sols.button('Preguntar a la otra parte').click();
+    await expect(sols.field('Mensaje')).toHaveValue('¿Qué viste tú?');
+    expect(await deviceStorageOf(sols)).not.toContain('viste');
     await sols.button('Enviar mensaje').click();
     await expect(sols.text('Ya le escribimos')).toBeVisible();
     expect(await payOut(server, therapist)).toEqual([]);
