@@ -8,7 +8,7 @@ import {CASE_PARTIES, PLAIN_OUTCOMES} from '../support/supportCase';
 import type {CaseFile, CaseRow} from './caseFile';
 
 export const CASE_LISTS = ['open', 'mine', 'closed'] as const;
-export type CaseList = (typeof CASE_LISTS)[number];
+export type CaseListName = (typeof CASE_LISTS)[number];
 
 const cursorSchema = z.strictObject({at: z.int().min(0), id: idSchema});
 export type CaseCursor = z.infer<typeof cursorSchema>;

@@ -9,7 +9,7 @@ import type {CaseParty, SupportCase} from '../support/supportCase';
 import type {Cause} from './cause';
 
 /** All that staff are told of an account. */
-export interface Person extends Pick<
+export interface PersonFacts extends Pick<
   User,
   'id' | 'displayName' | 'email' | 'country' | 'language' | 'createdAt'
 > {
@@ -18,9 +18,9 @@ export interface Person extends Pick<
 }
 
 /** Who is on one side of a case. A flagged reply is about the model, so its patient goes `unnamed`. */
-export type Participant = Person | 'visitor' | 'unnamed' | 'purged';
+export type Participant = PersonFacts | 'visitor' | 'unnamed' | 'purged';
 
-export const isPerson = (who?: Participant | null): who is Person =>
+export const isPerson = (who?: Participant | null): who is PersonFacts =>
   typeof who === 'object' && who !== null;
 
 /** A case as a list shows it, which is without any of its text. */
@@ -35,7 +35,7 @@ export interface CaseRow extends Pick<
   | 'takenBy'
   | 'result'
 > {
-  opener: Pick<Person, 'displayName'> | Exclude<Participant, Person>;
+  opener: Pick<PersonFacts, 'displayName'> | Exclude<Participant, PersonFacts>;
   bookingId: string | null;
   awaitsStaff: boolean;
   /** The person has written in since staff last did. */
@@ -43,7 +43,7 @@ export interface CaseRow extends Pick<
   cause: Cause | null;
 }
 
-export interface SessionFacts {
+export interface SessionOverview {
   /** Until the session ends, its times are those so far. */
   booking: Booking;
   payment: Payment | null;
@@ -73,7 +73,7 @@ export interface CaseFile extends CaseRow, Pick<SupportCase, 'decidedBy'> {
   /** Why it was decided as it was. */
   note: string | null;
   sides: {opener: CaseSide} & Partial<Record<CaseParty, CaseSide>>;
-  session: SessionFacts | null;
+  session: SessionOverview | null;
   payouts: TransferFacts | null;
   /** Either person's other cases, the latest first. */
   otherCases: CaseRow[];

@@ -8,7 +8,7 @@ import {
 } from '../payments/earnings/remedy';
 import {returnedOf, type Payment} from '../payments/payment';
 import type {CaseKind, PlainOutcome} from '../support/supportCase';
-import type {CaseFile, SessionFacts} from './caseFile';
+import type {CaseFile, SessionOverview} from './caseFile';
 
 type MoneyChoice = 'refundWhole' | 'refundPart' | 'cover' | 'retryRefund';
 export type DecisionChoice = MoneyChoice | PlainOutcome;
@@ -36,7 +36,10 @@ const plainChoicesOf = (kind: CaseKind): PlainOutcome[] =>
     ? ['answered', 'resolved']
     : ['declined', 'resolved'];
 
-function moneyChoicesOf({payment, therapistGone}: SessionFacts): MoneyChoice[] {
+function moneyChoicesOf({
+  payment,
+  therapistGone,
+}: SessionOverview): MoneyChoice[] {
   if (!payment) {
     return [];
   }
@@ -79,7 +82,7 @@ function refundOf({choice, amount}: DecisionForm, payment: Payment) {
 /** What the form would do with the money. Undefined when it moves none, or its amount cannot be read. */
 export function remedyOf(
   form: DecisionForm,
-  {payment, therapistGone}: SessionFacts,
+  {payment, therapistGone}: SessionOverview,
 ): Remedy | undefined {
   const {choice, covers} = form;
   const refundMinor = payment && refundOf(form, payment);

@@ -8,8 +8,8 @@ import {readReceiptNumber} from '../payments/receiptNumber';
 import type {
   CaseRow,
   Participant,
-  Person,
-  SessionFacts,
+  PersonFacts,
+  SessionOverview,
   TransferFacts,
 } from './caseFile';
 
@@ -28,7 +28,7 @@ export function readSearch(typed: string): Search | null {
 export const MOST_SESSIONS_FOUND = 20;
 
 export interface FoundPerson {
-  person: Person;
+  person: PersonFacts;
   /** The latest first. */
   sessions: Booking[];
   payouts: TransferFacts | null;
@@ -36,7 +36,7 @@ export interface FoundPerson {
 }
 
 export interface FoundSession {
-  session: SessionFacts;
+  session: SessionOverview;
   people: Record<Side, Participant>;
   cases: CaseRow[];
 }

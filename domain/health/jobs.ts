@@ -4,7 +4,7 @@ import {DAY, HOUR, MINUTE} from '../core/time';
 export type JobSchedule =
   `every ${number} ${'minutes' | 'hours'}` | `every day ${number}:${string}`;
 
-export function intervalOf(schedule: JobSchedule): number {
+export function jobIntervalOf(schedule: JobSchedule): number {
   const [, count, unit] = schedule.split(' ');
   return count === 'day'
     ? DAY

@@ -9,11 +9,11 @@ export const JOB_TROUBLES = ['failing', 'stopped', 'neverRan'] as const;
 export type JobTrouble = (typeof JOB_TROUBLES)[number];
 
 /** Something that will not mend by itself. */
-export type Trouble =
+export type HealthTrouble =
   | {kind: JobTrouble; jobs: string[]}
   | {kind: 'refunds' | 'mail' | 'cases' | 'applicants' | 'rates'};
 
-export type TroubleKind = Trouble['kind'];
+export type TroubleKind = HealthTrouble['kind'];
 
 /** Mail that has been refused for longer has a dead address, which nobody here can mend. */
 export const DEAD_MAIL_AFTER = 3 * DAY;
@@ -22,7 +22,7 @@ export const isMailStuck = (waited: number): boolean =>
   waited > 30 * MINUTE && waited < DEAD_MAIL_AFTER;
 
 /** What needs a person, the most urgent first. */
-export function troublesOf(status: Status): Trouble[] {
+export function troublesOf(status: Status): HealthTrouble[] {
   const {at, refunds, mail, cases, applicants, ratesAgeDays} = status;
   const isOverdue = ({oldestAt}: Queue) =>
     oldestAt !== null && at - oldestAt > MOST_WAIT_DAYS * DAY;
@@ -44,5 +44,5 @@ export function troublesOf(status: Status): Trouble[] {
 }
 
 /** What tells one trouble from another. A job that fails and then stops is still the same one. */
-export const keysOf = (trouble: Trouble): string[] =>
+export const keysOf = (trouble: HealthTrouble): string[] =>
   'jobs' in trouble ? trouble.jobs : [trouble.kind];

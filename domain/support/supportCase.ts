@@ -82,7 +82,7 @@ export type CaseParty = (typeof CASE_PARTIES)[number];
 export type Author = 'person' | 'staff';
 
 /** One party's messages with staff, in summary. The opening text is not one of them. */
-export interface Conversation {
+export interface ConversationSummary {
   count: number;
   startedAt: number;
   lastAt: number;
@@ -114,7 +114,7 @@ export type SupportCase = CaseSubject & {
   createdAt: number;
   closedAt: number | null;
   takenBy?: {id: string; name: string; at: number} | null;
-  conversations?: Partial<Record<CaseParty, Conversation>>;
+  conversations?: Partial<Record<CaseParty, ConversationSummary>>;
   /** What would have opened another case like it, had this one not been open. */
   laterOccasions?: string[];
   /** The parties whose account has been purged since. */

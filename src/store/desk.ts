@@ -7,7 +7,7 @@ import {
   startCaseCall,
   takeCaseCall,
   type CaseCursor,
-  type CaseList,
+  type CaseListName,
   type CasePage,
 } from '../../domain/desk/calls';
 import {lookUpCall, lookUpSessionCall} from '../../domain/desk/lookUp';
@@ -31,7 +31,7 @@ export const {
   useStartCaseMutation,
 } = api.enhanceEndpoints({addTagTypes: ['Desk']}).injectEndpoints({
   endpoints: build => ({
-    deskCases: build.infiniteQuery<CasePage, CaseList, CaseCursor | null>({
+    deskCases: build.infiniteQuery<CasePage, CaseListName, CaseCursor | null>({
       ...reads,
       queryFn: ({queryArg, pageParam}, queryApi) =>
         listCases.queryFn({list: queryArg, after: pageParam}, queryApi),

@@ -1,6 +1,9 @@
 import type {Side} from '../../../domain/booking/booking';
 import {tally} from '../../../domain/call/visits';
-import type {SessionFacts, TransferFacts} from '../../../domain/desk/caseFile';
+import type {
+  SessionOverview,
+  TransferFacts,
+} from '../../../domain/desk/caseFile';
 import type {Payout} from '../../../domain/payments/earnings/payout';
 import {mergeIntervals} from '../../../domain/scheduling/intervals';
 import {readCheckIns, visitsTo} from '../booking/checkIns';
@@ -14,10 +17,10 @@ import {payoutStatusOf} from '../payments/earnings/payoutDetails';
 const MOST_TRANSFERS = 5;
 
 /** Null for a hold, which is no session yet. */
-export async function readSessionFacts(
+export async function readSessionOverview(
   context: Context,
   bookingId: string,
-): Promise<SessionFacts | null> {
+): Promise<SessionOverview | null> {
   const {db} = context;
   const [stored, checkIns, read] = await Promise.all([
     readDocument(bookings(db).doc(bookingId)),

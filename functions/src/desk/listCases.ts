@@ -3,7 +3,7 @@ import {listCasesCall, type QueueTotals} from '../../../domain/desk/calls';
 import {supportCases} from '../collections';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
-import {rowOf} from './rows';
+import {readCaseRow} from './rows';
 
 export const CASES_A_PAGE = 20;
 
@@ -49,7 +49,9 @@ export const listCases = handle(
       after ? null : totalsOf(lists),
     ]);
     const rows = await Promise.all(
-      docs.slice(0, CASES_A_PAGE).map(stored => rowOf(context, stored.data())),
+      docs
+        .slice(0, CASES_A_PAGE)
+        .map(stored => readCaseRow(context, stored.data())),
     );
     const last = docs.length > CASES_A_PAGE && rows.at(-1);
     return {

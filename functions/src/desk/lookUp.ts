@@ -16,7 +16,7 @@ import type {AuditEntry} from '../collections/documents';
 import {audit} from '../core/auditLog';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
-import {readSessionFacts, readTransferFacts} from './facts';
+import {readSessionOverview, readTransferFacts} from './facts';
 import {readPerson} from './people';
 import {casesOfPeople, casesOfSession} from './rows';
 
@@ -27,7 +27,7 @@ async function findSession(
   context: Context,
   bookingId: string,
 ): Promise<FoundSession | null> {
-  const session = await readSessionFacts(context, bookingId);
+  const session = await readSessionOverview(context, bookingId);
   if (!session) {
     return null;
   }

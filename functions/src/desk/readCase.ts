@@ -12,9 +12,9 @@ import {handle} from '../core/endpoint';
 import {readConversation} from '../support/messages';
 import {decryptText, requireCase} from '../support/storedCase';
 import {auditCase} from './auditCase';
-import {readSessionFacts, readTransferFacts} from './facts';
+import {readSessionOverview, readTransferFacts} from './facts';
 import {readParticipant} from './people';
-import {otherCasesOf, rowOf} from './rows';
+import {otherCasesOf, readCaseRow} from './rows';
 
 async function readSide(
   context: Context,
@@ -46,10 +46,10 @@ export const readCase = handle(
     const {userId, aboutId} = found;
     const bookingId = bookingIdOf(found);
     const [row, opener, other, session, payouts, cases] = await Promise.all([
-      rowOf(context, found),
+      readCaseRow(context, found),
       readSide(context, found, 'opener'),
       aboutId ? readSide(context, found, 'other') : null,
-      bookingId ? readSessionFacts(context, bookingId) : null,
+      bookingId ? readSessionOverview(context, bookingId) : null,
       found.kind === 'bouncedTransfer' && userId
         ? readTransferFacts(context, userId, found.payoutId)
         : null,

@@ -40,7 +40,7 @@ async function readCause(
   return null;
 }
 
-export async function rowOf(
+export async function readCaseRow(
   context: Context,
   found: SupportCase,
 ): Promise<CaseRow> {
@@ -75,7 +75,7 @@ async function latestRowsOf(context: Context, queries: Query<StoredCase>[]) {
     [...byId.values()]
       .filter(found => !isAnonymous(found))
       .sort((one, other) => other.createdAt - one.createdAt)
-      .map(found => rowOf(context, found)),
+      .map(found => readCaseRow(context, found)),
   );
 }
 
@@ -107,7 +107,7 @@ export async function otherCasesOf(
   if (!userId) {
     const followsId = found.kind === 'question' && found.followsId;
     const earlier = followsId && (await findCase(context, followsId));
-    return earlier ? [await rowOf(context, earlier.found)] : [];
+    return earlier ? [await readCaseRow(context, earlier.found)] : [];
   }
   const named = aboutId ? [userId, aboutId] : [userId];
   const rows = await casesOfPeople(context, isAnonymous(found) ? [] : named);

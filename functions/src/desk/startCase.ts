@@ -10,7 +10,7 @@ import {handle} from '../core/endpoint';
 import {caseIdOf, draftCase} from '../support/openCase';
 import {findCase} from '../support/storedCase';
 import {auditCase} from './auditCase';
-import {readSessionFacts} from './facts';
+import {readSessionOverview} from './facts';
 import {readPerson} from './people';
 import {takenNowBy} from './takeCase';
 
@@ -21,7 +21,7 @@ async function subjectOf(
   bookingId?: string,
 ): Promise<SystemSubject> {
   if (bookingId) {
-    const booking = (await readSessionFacts(context, bookingId))?.booking;
+    const booking = (await readSessionOverview(context, bookingId))?.booking;
     if (booking && sideOf(booking, personId)) {
       const aboutId = otherParty(booking, personId).id;
       return {kind: 'review', reason: null, aboutId, bookingId};

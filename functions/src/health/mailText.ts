@@ -2,7 +2,7 @@ import {formatMoney} from '../../../domain/core/money';
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {ADVICE} from '../../../domain/health/advice';
 import type {Health, JobStatus, Queue} from '../../../domain/health/status';
-import {troublesOf, type Trouble} from '../../../domain/health/troubles';
+import {troublesOf, type HealthTrouble} from '../../../domain/health/troubles';
 import {
   leftToOperatorOf,
   type Money,
@@ -20,7 +20,7 @@ const paragraphs = (...parts: string[][]) =>
     .map(lines => lines.join('\n'))
     .join('\n\n');
 
-function troubleLines(trouble: Trouble) {
+function troubleLines(trouble: HealthTrouble) {
   const {title, remedy} = ADVICE[trouble.kind];
   return [
     'jobs' in trouble ? `${title}: ${trouble.jobs.join(', ')}` : title,
@@ -29,7 +29,7 @@ function troubleLines(trouble: Trouble) {
 }
 
 export function alertMail(
-  troubles: Trouble[],
+  troubles: HealthTrouble[],
   cases: Pick<SupportCase, 'id' | 'kind'>[],
 ): OperatorMail {
   const newCases = cases.length > 0 ? [`New cases: ${cases.length}`] : [];

@@ -1,4 +1,4 @@
-import {intervalOf, jobStateOf} from '../../../domain/health/jobs';
+import {jobIntervalOf, jobStateOf} from '../../../domain/health/jobs';
 import type {JobStatus} from '../../../domain/health/status';
 import {jobRuns} from '../collections';
 import type {Job} from '../core/area';
@@ -17,7 +17,7 @@ export async function readJobStatus(
   if (succeededAt === null && expectedAt === undefined) {
     await record.set({expectedAt: now()}, {merge: true});
   }
-  const interval = intervalOf(schedule);
+  const interval = jobIntervalOf(schedule);
   return {
     name,
     interval,

@@ -13,7 +13,7 @@ import {audit} from '../core/auditLog';
 import {handle} from '../core/endpoint';
 import {decryptBankAccount} from '../payments/earnings/payoutDetails';
 import {accountReader} from '../support/reader';
-import {textOf} from '../support/storedCase';
+import {caseTextOf} from '../support/storedCase';
 import {exportable} from './exportable';
 import {ownedBy, pageOf} from './owned';
 
@@ -50,9 +50,9 @@ export const readExportPage = handle(
       } else if (section === 'supportCases') {
         const {side} = accountReader(caller);
         fields.result = resultFor(fields as SupportCase, 'opener', side);
-        fields.text = textOf(context, document);
+        fields.text = caseTextOf(context, document);
       } else if (section === 'caseMessages') {
-        fields.text = textOf(context, document);
+        fields.text = caseTextOf(context, document);
       }
       for (const [name, value] of Object.entries(fields)) {
         fields[name] = value instanceof Timestamp ? value.toMillis() : value;

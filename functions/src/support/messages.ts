@@ -10,7 +10,7 @@ import {
   canWriteTo,
   personOf,
   type CaseParty,
-  type Conversation,
+  type ConversationSummary,
 } from '../../../domain/support/supportCase';
 import {caseMessages} from '../collections';
 import {retryOnConflict} from '../core/conflicts';
@@ -55,7 +55,7 @@ export function writeMessage(
   }
   const sentAt = context.now();
   const before = found.conversations?.[party];
-  const conversation: Conversation = {
+  const conversation: ConversationSummary = {
     count: (before?.count ?? 0) + 1,
     startedAt: before?.startedAt ?? sentAt,
     lastAt: sentAt,

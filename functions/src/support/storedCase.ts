@@ -65,5 +65,5 @@ export function decryptText(
 }
 
 /** The text of a stored case or message. */
-export const textOf = (context: Context, stored: DocumentSnapshot) =>
+export const caseTextOf = (context: Context, stored: DocumentSnapshot) =>
   decryptText(context, stored.ref, stored.get('encryptedText'));

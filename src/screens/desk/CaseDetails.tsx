@@ -10,7 +10,7 @@ import {CaseHeading} from './CaseHeading';
 import {CaseList} from './CaseList';
 import {DecisionCard} from './DecisionCard';
 import {PaymentFacts} from './PaymentFacts';
-import {SessionFactsView} from './SessionFactsView';
+import {SessionOverviewCards} from './SessionOverviewCards';
 import {Transfers} from './Transfers';
 
 interface CaseDetailsProps {
@@ -53,7 +53,7 @@ export function CaseDetails({file, onRefresh}: CaseDetailsProps) {
         </Column>
         {hasHistory && (
           <Column gap={16}>
-            {session && <SessionFactsView session={session} />}
+            {session && <SessionOverviewCards session={session} />}
             {session && <PaymentFacts payment={session.payment} />}
             {payouts && <Transfers {...payouts} accountProblem={null} />}
             <CaseList

@@ -3,12 +3,12 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MINUTE} from '../../../domain/core/time';
-import {CASE_LISTS, type CaseList} from '../../../domain/desk/calls';
+import {CASE_LISTS, type CaseListName} from '../../../domain/desk/calls';
 import {EmptyState} from '../../components/EmptyState';
 import {ListScreen} from '../../components/ListScreen';
 import {Loaded} from '../../components/Loaded';
 import {Segments} from '../../components/Segments';
-import {WithRoom} from '../../components/SplitView';
+import {WithWidth} from '../../components/SplitView';
 import {useNow} from '../../hooks/useNow';
 import {useOnline} from '../../hooks/useOnline';
 import {useDeskCasesInfiniteQuery} from '../../store/desk';
@@ -22,7 +22,7 @@ function Queue({isWide}: {isWide: boolean}) {
   const navigation = useNavigation();
   const now = useNow();
   const online = useOnline();
-  const [list, setList] = useState<CaseList>('open');
+  const [list, setList] = useState<CaseListName>('open');
   const [shownId, setShownId] = useState<string>();
   const query = useDeskCasesInfiniteQuery(list, {
     pollingInterval: useIsFocused() ? MINUTE / 2 : 0,
@@ -84,5 +84,5 @@ function Queue({isWide}: {isWide: boolean}) {
 
 /** Support's queue. On a wide window, the chosen case stands beside it. */
 export const DeskScreen = () => (
-  <WithRoom>{isWide => <Queue isWide={isWide} />}</WithRoom>
+  <WithWidth>{isWide => <Queue isWide={isWide} />}</WithWidth>
 );

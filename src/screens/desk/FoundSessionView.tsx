@@ -7,7 +7,7 @@ import {Section} from '../../components/Section';
 import {CaseList} from './CaseList';
 import {PaymentFacts} from './PaymentFacts';
 import {PersonSummary} from './PersonSummary';
-import {SessionFactsView} from './SessionFactsView';
+import {SessionOverviewCards} from './SessionOverviewCards';
 import {StartCase} from './StartCase';
 
 export function FoundSessionView({session, people, cases}: FoundSession) {
@@ -17,7 +17,7 @@ export function FoundSessionView({session, people, cases}: FoundSession) {
   return (
     <Columns>
       <Column gap={16}>
-        <SessionFactsView session={session} />
+        <SessionOverviewCards session={session} />
         <PaymentFacts payment={session.payment} />
       </Column>
       <Column gap={16}>

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {SessionFacts} from '../../../domain/desk/caseFile';
+import type {SessionOverview} from '../../../domain/desk/caseFile';
 import {remedyOf, type DecisionForm} from '../../../domain/desk/decision';
 import {balanceOf, figuresOf} from '../../../domain/payments/earnings/ledger';
 import {
@@ -46,7 +46,7 @@ function Consequences({payment, remedy}: {payment: Payment; remedy: Remedy}) {
 }
 
 interface RemedyFieldsProps {
-  session: SessionFacts;
+  session: SessionOverview;
   form: DecisionForm;
   onChange(edits: Partial<DecisionForm>): void;
   tried: boolean;

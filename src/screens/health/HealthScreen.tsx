@@ -16,7 +16,7 @@ import {useNow} from '../../hooks/useNow';
 import {useOnline} from '../../hooks/useOnline';
 import {useHealthQuery} from '../../store/health';
 import {Jobs} from './Jobs';
-import {Verdict} from './Verdict';
+import {Troubles} from './Troubles';
 import {Waiting} from './Waiting';
 import {useWeeks, Weeks} from './Weeks';
 
@@ -62,7 +62,7 @@ export function HealthScreen() {
             {(query.error !== undefined || !online) && (
               <Banner tone="warning" text={t('health.outdated')} />
             )}
-            <Verdict status={health} />
+            <Troubles status={health} />
             <Columns>
               <>
                 <Waiting status={health} />

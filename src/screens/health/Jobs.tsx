@@ -11,7 +11,7 @@ import {Section} from '../../components/Section';
 import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {roomForText} from '../../utils/textScale';
-import {TONES} from './tones';
+import {HEALTH_TONES} from './tones';
 import {useHealthWords} from './useHealthWords';
 
 const FIRST_SHOWN = 5;
@@ -48,7 +48,10 @@ function JobRow({job, health}: {job: JobStatus; health: Health}) {
           style={[styles.title, {flexBasis: roomForText(150)}]}>
           {words.job(name)}
         </Text>
-        <Tag label={t(`health.jobs.states.${state}`)} tone={TONES[state]} />
+        <Tag
+          label={t(`health.jobs.states.${state}`)}
+          tone={HEALTH_TONES[state]}
+        />
       </Row>
       <Text variant="small" color="muted">
         {progress.filter(Boolean).join(' · ')}

@@ -10,7 +10,7 @@ import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {Section} from '../../components/Section';
 import {Text} from '../../components/Text';
-import {TONES} from './tones';
+import {HEALTH_TONES} from './tones';
 import {useHealthWords} from './useHealthWords';
 
 const ICONS = {
@@ -30,7 +30,7 @@ export function Waiting({status}: {status: Status}) {
   const row = (kind: keyof typeof ICONS, subtitle: string, count?: number) => (
     <ListRow
       icon={ICONS[kind]}
-      tone={troubled.includes(kind) ? TONES[kind] : undefined}
+      tone={troubled.includes(kind) ? HEALTH_TONES[kind] : undefined}
       title={t(`health.waiting.${kind}`)}
       subtitle={subtitle}
       trailing={

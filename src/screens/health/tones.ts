@@ -3,7 +3,7 @@ import type {TroubleKind} from '../../../domain/health/troubles';
 import type {Tone} from '../../context/ThemeContext';
 
 /** Red is for what is broken, and amber for what is only late. */
-export const TONES: Record<JobState | TroubleKind, Tone> = {
+export const HEALTH_TONES: Record<JobState | TroubleKind, Tone> = {
   working: 'success',
   awaited: 'neutral',
   retrying: 'warning',

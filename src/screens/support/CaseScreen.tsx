@@ -15,12 +15,12 @@ import {useIsShown} from '../../hooks/useIsShown';
 import {useOptionalUser} from '../../hooks/useUser';
 import {useAnswerCaseMutation, useOwnCaseQuery} from '../../store/help';
 import type {ScreenProps} from '../../types/routes';
-import {CaseLetter} from './CaseLetter';
-import {StageTag} from './CaseRow';
+import {CaseMessageCard} from './CaseMessageCard';
+import {StageTag} from './OwnCaseRow';
 import {CaseTextField} from './CaseTextField';
 import {SendFooter} from './SendFooter';
 import {SessionLine} from './SessionLine';
-import {UnsentWords, WriteInstead} from './UnsentWords';
+import {UnsentDraft, WriteInstead} from './UnsentDraft';
 import {useCaseDraft} from './useCaseDraft';
 import {useCaseNews} from '../../hooks/useCaseNews';
 import {useCaseWords} from './useCaseWords';
@@ -70,7 +70,7 @@ function CaseHistory({page}: {page: OwnCasePage}) {
         />
       )}
       {messages.map(message => (
-        <CaseLetter key={message.id} message={message} />
+        <CaseMessageCard key={message.id} message={message} />
       ))}
       {stage === 'withStaff' && (
         <IconLine icon={Clock} variant="small" color="muted">
@@ -136,7 +136,7 @@ export function CaseScreen({route}: ScreenProps<'Case'>) {
         query={isGone ? {...query, currentData: null} : query}>
         {data => <CaseHistory page={data} />}
       </Loaded>
-      {isOver && <UnsentWords draft={draft} />}
+      {isOver && <UnsentDraft draft={draft} />}
       {page && !isOver && (
         <CaseTextField
           draft={draft}

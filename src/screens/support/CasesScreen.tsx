@@ -5,7 +5,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {ListScreen} from '../../components/ListScreen';
 import {Loaded} from '../../components/Loaded';
 import type {ScreenProps} from '../../types/routes';
-import {CaseRow} from './CaseRow';
+import {OwnCaseRow} from './OwnCaseRow';
 import {useOwnCases} from '../../hooks/useOwnCases';
 
 export function CasesScreen({navigation}: ScreenProps<'Cases'>) {
@@ -17,7 +17,7 @@ export function CasesScreen({navigation}: ScreenProps<'Cases'>) {
       title={t('help.cases.title')}
       onRefresh={query.refetch}
       items={items}
-      renderRow={own => <CaseRow own={own} />}
+      renderRow={own => <OwnCaseRow own={own} />}
       {...more}>
       <Loaded
         query={query}

@@ -14,7 +14,7 @@ import {useOptionalUser} from '../../hooks/useUser';
 import type {ScreenProps} from '../../types/routes';
 import {Topic, TOPICS, type TopicName} from './Topic';
 import {useOwnCases} from '../../hooks/useOwnCases';
-import {WaitingWords} from './WaitingWords';
+import {DraftBanners} from './DraftBanners';
 
 const NAMES = Object.keys(TOPICS) as TopicName[];
 
@@ -43,7 +43,7 @@ export function HelpScreen({navigation, route}: ScreenProps<'Help'>) {
           onPress={() => navigation.navigate('AskTeam')}
         />
       }>
-      <WaitingWords />
+      <DraftBanners />
       <ListRow
         icon={Inbox}
         title={t('help.cases.title')}

@@ -26,7 +26,7 @@ import {useReportProblemMutation} from '../../store/help';
 import type {ScreenProps} from '../../types/routes';
 import {CaseForm} from './CaseForm';
 import {SessionLine} from './SessionLine';
-import {UnsentWords, WriteInstead} from './UnsentWords';
+import {UnsentDraft, WriteInstead} from './UnsentDraft';
 import {useCaseDraft} from './useCaseDraft';
 import {useOwnCases} from '../../hooks/useOwnCases';
 
@@ -63,7 +63,7 @@ function Problem({booking}: {booking: Booking}) {
             {days: REPORT_DAYS},
           )}
         />
-        <UnsentWords draft={draft} />
+        <UnsentDraft draft={draft} />
       </Screen>
     );
   }

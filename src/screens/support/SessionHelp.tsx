@@ -8,7 +8,7 @@ import {ListRow} from '../../components/ListRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {useSide} from '../../hooks/useUser';
-import {CaseRow} from './CaseRow';
+import {OwnCaseRow} from './OwnCaseRow';
 import {useOwnCases} from '../../hooks/useOwnCases';
 
 interface ProblemRowProps {
@@ -59,5 +59,5 @@ export function SessionCases({bookingId}: {bookingId: string}) {
       ({stage, session}) =>
         stage !== 'closed' && session?.bookingId === bookingId,
     )
-    .map(own => <CaseRow key={own.id} own={own} />);
+    .map(own => <OwnCaseRow key={own.id} own={own} />);
 }

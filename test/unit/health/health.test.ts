@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
-import {allowanceOf, intervalOf, jobStateOf} from '../../../domain/health/jobs';
+import {
+  allowanceOf,
+  jobIntervalOf,
+  jobStateOf,
+} from '../../../domain/health/jobs';
 import {JOB_TROUBLES} from '../../../domain/health/troubles';
 import {
   addPayment,
@@ -21,9 +25,11 @@ test('every job has words, and a schedule that can be read', () => {
   expect(Object.keys(words.es).sort()).toEqual(
     jobs.map(({name}) => name).sort(),
   );
-  expect(jobs.filter(job => !(intervalOf(job.schedule) >= MINUTE))).toEqual([]);
+  expect(jobs.filter(job => !(jobIntervalOf(job.schedule) >= MINUTE))).toEqual(
+    [],
+  );
   expect(
-    ['every 2 minutes', 'every 24 hours', 'every day 16:00'].map(intervalOf),
+    ['every 2 minutes', 'every 24 hours', 'every day 16:00'].map(jobIntervalOf),
   ).toEqual([2 * MINUTE, DAY, DAY]);
 });
 

@@ -8,7 +8,7 @@ import {useOptionalUser} from '../../hooks/useUser';
 import {useHelpStorage} from './useCaseDraft';
 
 /** Leads back to each draft for the team that was never sent. */
-export function WaitingWords() {
+export function DraftBanners() {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const isClosedAccount = Boolean(useOptionalUser()?.deletedAt);

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../domain/booking/booking';
 import {pastVerdict} from '../../../domain/booking/outcome';
-import type {SessionFacts} from '../../../domain/desk/caseFile';
+import type {SessionOverview} from '../../../domain/desk/caseFile';
 import {Card} from '../../components/Card';
 import {Fact} from '../../components/Fact';
 import {Column, Row} from '../../components/Layout';
@@ -18,7 +18,7 @@ const endingOf = (booking: Booking) =>
   booking.status === 'confirmed' ? 'coming' : pastVerdict(booking);
 
 /** When a session was, how it ended and who was in its room. */
-export function SessionFactsView({session}: {session: SessionFacts}) {
+export function SessionOverviewCards({session}: {session: SessionOverview}) {
   const {t} = useTranslation();
   const format = useFormat();
   const now = useNow();

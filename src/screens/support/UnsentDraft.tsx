@@ -7,7 +7,7 @@ import {CaseTextField} from './CaseTextField';
 import type {CaseDraftHandle} from './useCaseDraft';
 
 /** A draft that its own form can no longer send. Emptying it drops it. */
-export function UnsentWords({draft}: {draft: CaseDraftHandle}) {
+export function UnsentDraft({draft}: {draft: CaseDraftHandle}) {
   const {t} = useTranslation();
 
   return draft.text === '' ? null : (

@@ -23,7 +23,7 @@ export function StageTag({stage}: Pick<OwnCase, 'stage'>) {
   return <Tag tone={TONES[stage]} label={t(`help.stages.${stage}`)} />;
 }
 
-export function CaseRow({own}: {own: OwnCase}) {
+export function OwnCaseRow({own}: {own: OwnCase}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();

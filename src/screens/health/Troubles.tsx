@@ -5,15 +5,15 @@ import type {Status} from '../../../domain/health/status';
 import {
   MOST_WAIT_DAYS,
   troublesOf,
-  type Trouble,
+  type HealthTrouble,
 } from '../../../domain/health/troubles';
 import {ListRow} from '../../components/ListRow';
 import {RowGroup} from '../../components/RowGroup';
 import {SeaCard} from '../../components/SeaCard';
 import {Section} from '../../components/Section';
-import {TONES} from './tones';
+import {HEALTH_TONES} from './tones';
 
-function TroubleRow({trouble}: {trouble: Trouble}) {
+function TroubleRow({trouble}: {trouble: HealthTrouble}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {kind} = trouble;
@@ -22,7 +22,7 @@ function TroubleRow({trouble}: {trouble: Trouble}) {
   return (
     <ListRow
       icon={CircleAlert}
-      tone={TONES[kind]}
+      tone={HEALTH_TONES[kind]}
       title={t(`troubles.${kind}.title`, {days: MOST_WAIT_DAYS})}
       subtitle={
         'jobs' in trouble ? `${trouble.jobs.join(', ')}\n${remedy}` : remedy
@@ -37,7 +37,7 @@ function TroubleRow({trouble}: {trouble: Trouble}) {
 }
 
 /** Whether anything needs a person, and what they should do. */
-export function Verdict({status}: {status: Status}) {
+export function Troubles({status}: {status: Status}) {
   const {t} = useTranslation();
   const troubles = troublesOf(status);
 
