@@ -1,5 +1,5 @@
 import type {Country} from '../../domain/core/places';
-import {DAY, HOUR, MINUTE, startOfDate} from '../../domain/core/time';
+import {DAY, HOUR, MINUTE, startOfDate, WEEK} from '../../domain/core/time';
 import type {Concern} from './courses';
 
 export const THERAPIST = {
@@ -33,7 +33,6 @@ const regular = (
   more?: Pick<Regular, 'everyWeeks' | 'country' | 'plan'>,
 ): Regular => ({name, concern, weekday, hour, weeks, ...more});
 
-const WEEK = 7 * DAY;
 /** Bogotá's clocks never change, so every week is as long as the last. */
 const A_MONDAY = startOfDate('2024-01-01', THERAPIST.timezone);
 

@@ -1,4 +1,4 @@
-import {DAY, addDays, localDate} from '../../domain/core/time';
+import {DAY, addDays, localDate, WEEK} from '../../domain/core/time';
 import type {Answers} from '../../domain/forms/form';
 import type {Parties} from '../../domain/messages/thread';
 import {TASK_LIBRARY} from '../../domain/sealing/lists';
@@ -10,8 +10,6 @@ import {THERAPIST} from './caseload';
 import {seedFile, sleepGuide} from './files';
 import {writeSealed} from './sealed';
 import {answerTask, giveTask} from './tasks';
-
-const WEEK = 7 * DAY;
 
 const LUNCH: LibraryItem = {
   kind: 'instruction',

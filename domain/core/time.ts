@@ -5,6 +5,7 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+export const WEEK = 7 * DAY;
 
 /** Epoch milliseconds, the form of every instant that is stored or sent. */
 export const instantSchema = z.int().min(0).max(Date.UTC(2200, 0));

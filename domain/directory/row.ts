@@ -3,10 +3,8 @@ import {fold} from '../core/text';
 import type {Currency} from '../core/money';
 import type {Country} from '../core/places';
 import type {Approach, Listing} from './listing';
-import {DAY, MINUTE} from '../core/time';
+import {DAY, MINUTE, WEEK} from '../core/time';
 import {dearestOf, type Band} from './bands';
-
-export const WEEK = 7 * DAY;
 
 /** A week, and two days to spare: a row stays exact as time passes, even if one daily renewal is missed. */
 const PACKED_SPAN = WEEK + 2 * DAY;

@@ -1,11 +1,9 @@
 import type {Booking, Side} from '../booking/booking';
 import {verdictOn} from '../booking/outcome';
 import type {Currency} from '../core/money';
-import {DAY, dateOfDay} from '../core/time';
+import {DAY, dateOfDay, WEEK} from '../core/time';
 import {figuresOf} from '../payments/earnings/ledger';
 import {isTestMoney, type Payment} from '../payments/payment';
-
-export const WEEK = 7 * DAY;
 
 /** A week is named by its Monday, and runs by UTC. Day 0 was a Thursday. */
 export const weekOf = (instant: number): string =>

@@ -3,10 +3,16 @@ import {currencyOf} from '../../core/places';
 import {bandsIn, type Band} from '../bands';
 import {placeOf, soonestFirst} from '../browse';
 import type {Rates} from '../rates';
-import {WEEK, isFreeThisWeek, type Row} from '../row';
+import {isFreeThisWeek, type Row} from '../row';
 import type {Interval} from '../../scheduling/intervals';
 import type {Specialty} from '../listing';
-import {DAY, dayNumber, firstInstantFrom, localDate} from '../../core/time';
+import {
+  DAY,
+  dayNumber,
+  firstInstantFrom,
+  localDate,
+  WEEK,
+} from '../../core/time';
 import type {QuestionnaireAnswers} from './questionnaire';
 
 const WEIGHTS = {

@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import type {Query} from 'firebase-admin/firestore';
+import {WEEK} from '../../../domain/core/time';
 import {listWeeksCall, WEEKS_A_PAGE} from '../../../domain/health/calls';
-import {boundsOf, WEEK, weekOf} from '../../../domain/health/weeks';
+import {boundsOf, weekOf} from '../../../domain/health/weeks';
 import {
   bookings,
   payments,

@@ -1,6 +1,5 @@
 import {Query} from 'firebase-admin/firestore';
-import {DAY, HOUR} from '../../../domain/core/time';
-import {WEEK} from '../../../domain/health/weeks';
+import {DAY, HOUR, WEEK} from '../../../domain/core/time';
 import {onBookingEnd} from '../../../functions/src/booking/onBookingEnd';
 import {markWeekStale} from '../../../functions/src/health/countWeeks';
 import {purgeAccounts} from '../../../functions/src/privacy/purge';
