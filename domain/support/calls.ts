@@ -1,9 +1,16 @@
 import {z} from 'zod';
+import {TURN_MAX} from '../assistant/chat';
 import {idSchema} from '../core/id';
 import {defineCall, type Call} from '../core/serverCall';
+import {typedText} from '../core/text';
 import {caseTextSchema} from './caseMessage';
 import type {OwnCase, OwnCasePage} from './ownCase';
-import {PROBLEM_REASONS, QUESTION_REASONS} from './supportCase';
+import {
+  PATIENT_REASONS,
+  PROBLEM_REASONS,
+  QUESTION_REASONS,
+  REPLY_REASONS,
+} from './supportCase';
 
 export const MOST_OPEN_QUESTIONS = 3;
 export const MOST_CASES_LISTED = 500;
@@ -85,3 +92,31 @@ export const askTeamAsVisitorCall = forVisitors(askTeamCall, 10);
 export const answerCaseAsVisitorCall = forVisitors(answerCaseCall, 40);
 export const listOwnCasesAsVisitorCall = forVisitors(listOwnCasesCall, 600);
 export const readOwnCaseAsVisitorCall = forVisitors(readOwnCaseCall, 600);
+
+export const flagReplyCall = defineCall()({
+  name: 'flagReply',
+  roles: ['patient'],
+  input: z.strictObject({
+    replyId: idSchema,
+    reason: z.enum(REPLY_REASONS),
+    /** Empty unless the patient chose to send it. */
+    text: z.string().max(2 * TURN_MAX),
+  }),
+  hourlyLimit: 30,
+});
+
+export const REPORT_MAX = 1000;
+
+export const reportPatientCall = defineCall()({
+  name: 'reportPatient',
+  roles: ['therapist'],
+  whileSuspended: true,
+  input: z.strictObject({
+    /** Chosen by the phone, so that a retry opens no second case. */
+    reportId: idSchema,
+    patientId: idSchema,
+    reason: z.enum(PATIENT_REASONS),
+    text: typedText().max(REPORT_MAX),
+  }),
+  hourlyLimit: 30,
+});

@@ -1,9 +1,4 @@
-import {z} from 'zod';
-import {TURN_MAX} from '../assistant/chat';
-import {idSchema} from '../core/id';
 import type {Currency} from '../core/money';
-import {defineCall} from '../core/serverCall';
-import {typedText} from '../core/text';
 
 export const REPLY_REASONS = [
   'harmful',
@@ -162,31 +157,3 @@ export const awaitsStaff = ({status, conversations = {}}: SupportCase) =>
   status === 'open' &&
   (Object.keys(conversations).length === 0 ||
     Object.values(conversations).some(({lastFrom}) => lastFrom === 'person'));
-
-export const flagReplyCall = defineCall()({
-  name: 'flagReply',
-  roles: ['patient'],
-  input: z.strictObject({
-    replyId: idSchema,
-    reason: z.enum(REPLY_REASONS),
-    /** Empty unless the patient chose to send it. */
-    text: z.string().max(2 * TURN_MAX),
-  }),
-  hourlyLimit: 30,
-});
-
-export const REPORT_MAX = 1000;
-
-export const reportPatientCall = defineCall()({
-  name: 'reportPatient',
-  roles: ['therapist'],
-  whileSuspended: true,
-  input: z.strictObject({
-    /** Chosen by the phone, so that a retry opens no second case. */
-    reportId: idSchema,
-    patientId: idSchema,
-    reason: z.enum(PATIENT_REASONS),
-    text: typedText().max(REPORT_MAX),
-  }),
-  hourlyLimit: 30,
-});

@@ -1,9 +1,6 @@
 import {threadIdOf} from '../../../domain/messages/thread';
 import {Refusal} from '../../../domain/refusal';
-import {
-  flagReplyCall,
-  reportPatientCall,
-} from '../../../domain/support/supportCase';
+import {flagReplyCall, reportPatientCall} from '../../../domain/support/calls';
 import {threads} from '../collections';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';

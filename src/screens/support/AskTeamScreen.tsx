@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {QUESTION_REASONS} from '../../../domain/support/supportCase';
 import {IconLine} from '../../components/IconLine';
 import {useOptionalUser} from '../../hooks/useUser';
-import {useAskTeamMutation} from '../../store/help';
+import {useAskTeamMutation} from '../../store/support';
 import type {ScreenProps} from '../../types/routes';
 import {CaseForm} from './CaseForm';
 import {useReplyPlace} from './useReplyPlace';

@@ -13,7 +13,7 @@ import type {Scroller} from '../../components/ScrollArea';
 import {Text} from '../../components/Text';
 import {useIsShown} from '../../hooks/useIsShown';
 import {useOptionalUser} from '../../hooks/useUser';
-import {useAnswerCaseMutation, useOwnCaseQuery} from '../../store/help';
+import {useAnswerCaseMutation, useOwnCaseQuery} from '../../store/support';
 import type {ScreenProps} from '../../types/routes';
 import {CaseMessageCard} from './CaseMessageCard';
 import {StageTag} from './OwnCaseRow';

@@ -2,9 +2,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as uuid} from 'uuid';
 import type {Thread} from '../../../domain/messages/thread';
+import {REPORT_MAX} from '../../../domain/support/calls';
 import {
   PATIENT_REASONS,
-  REPORT_MAX,
   type PatientReason,
 } from '../../../domain/support/supportCase';
 import {ConfirmSheet} from '../../components/ConfirmSheet';

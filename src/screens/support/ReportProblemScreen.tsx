@@ -22,7 +22,7 @@ import {useBooking} from '../../hooks/useBooking';
 import {useNow} from '../../hooks/useNow';
 import {useThisScreen} from '../../hooks/useThisScreen';
 import {useSide, useUser} from '../../hooks/useUser';
-import {useReportProblemMutation} from '../../store/help';
+import {useReportProblemMutation} from '../../store/support';
 import type {ScreenProps} from '../../types/routes';
 import {CaseForm} from './CaseForm';
 import {SessionLine} from './SessionLine';
