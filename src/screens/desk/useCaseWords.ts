@@ -1,11 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {CaseRow} from '../../../domain/desk/caseFile';
-import type {
-  PatientReason,
-  ProblemReason,
-  QuestionReason,
-  ReplyReason,
-} from '../../../domain/support/supportCase';
+import {reasonOf} from '../support/reasonOf';
 
 export function useCaseWords() {
   const {t} = useTranslation();
@@ -13,18 +8,6 @@ export function useCaseWords() {
   return {
     nameOf: (who: CaseRow['opener']) =>
       typeof who === 'string' ? t(`desk.who.${who}`) : who.displayName,
-
-    /** As its opener chose it. A case that the server or staff opened has none. */
-    reasonOf({kind, reason}: CaseRow) {
-      if (!reason) {
-        return undefined;
-      }
-      if (kind === 'problem') {
-        return t(`help.problemReasons.${reason as ProblemReason}`);
-      }
-      return kind === 'question'
-        ? t(`help.questionReasons.${reason as QuestionReason}`)
-        : t(`support.reasons.${reason as ReplyReason | PatientReason}`);
-    },
+    reasonOf: (row: CaseRow) => reasonOf(t, row),
   };
 }

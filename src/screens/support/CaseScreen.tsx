@@ -13,6 +13,7 @@ import type {Scroller} from '../../components/ScrollArea';
 import {Text} from '../../components/Text';
 import {useIsShown} from '../../hooks/useIsShown';
 import {useOptionalUser} from '../../hooks/useUser';
+import {refusalCodeOf} from '../../services/core/backend';
 import {useAnswerCaseMutation, useOwnCaseQuery} from '../../store/support';
 import type {ScreenProps} from '../../types/routes';
 import {CaseMessageCard} from './CaseMessageCard';
@@ -91,7 +92,7 @@ export function CaseScreen({route}: ScreenProps<'Case'>) {
   const isShown = useIsShown();
   useCaseNews(query, {polls: true});
   const page = query.currentData;
-  const isGone = Object(query.error).refusal === 'notFound';
+  const isGone = refusalCodeOf(query.error) === 'notFound';
   const isOver = isGone || page?.stage === 'closed';
   const shown = page && !isOver ? page.messages.length : 0;
 

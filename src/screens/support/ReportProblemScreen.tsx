@@ -22,6 +22,7 @@ import {useBooking} from '../../hooks/useBooking';
 import {useNow} from '../../hooks/useNow';
 import {useThisScreen} from '../../hooks/useThisScreen';
 import {useSide, useUser} from '../../hooks/useUser';
+import {refusalCodeOf} from '../../services/core/backend';
 import {useReportProblemMutation} from '../../store/support';
 import type {ScreenProps} from '../../types/routes';
 import {CaseForm} from './CaseForm';
@@ -45,7 +46,7 @@ function Problem({booking}: {booking: Booking}) {
       stage !== 'closed' &&
       session?.bookingId === bookingId,
   );
-  const isSpent = Object(request.error).refusal === 'reportedTooOften';
+  const isSpent = refusalCodeOf(request.error) === 'reportedTooOften';
 
   if (isSpent || !canReport(booking, side, now)) {
     return (

@@ -1,29 +1,8 @@
-import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import type {OwnCase} from '../../../domain/support/ownCase';
-import type {
-  PatientReason,
-  ProblemReason,
-  QuestionReason,
-  ReplyReason,
-} from '../../../domain/support/supportCase';
 import {useFormat} from '../../hooks/useFormat';
 import {useOptionalUser} from '../../hooks/useUser';
-
-/** `other` says nothing, so such a case goes by its kind. */
-function reasonOf(t: TFunction, {kind, reason}: OwnCase) {
-  if (reason === null || reason === 'other') {
-    return null;
-  }
-  switch (kind) {
-    case 'problem':
-      return t(`help.problemReasons.${reason as ProblemReason}`);
-    case 'question':
-      return t(`help.questionReasons.${reason as QuestionReason}`);
-    default:
-      return t(`support.reasons.${reason as ReplyReason | PatientReason}`);
-  }
-}
+import {reasonOf} from './reasonOf';
 
 /** A case's title, its kind where the title does not say it, and how it ended. */
 export function useCaseWords(own: OwnCase) {
@@ -31,7 +10,8 @@ export function useCaseWords(own: OwnCase) {
   const format = useFormat();
   const side =
     useOptionalUser()?.role === 'therapist' ? 'therapist' : 'patient';
-  const reason = reasonOf(t, own);
+  // `other` says nothing, so such a case goes by its kind.
+  const reason = own.reason === 'other' ? undefined : reasonOf(t, own);
   const kind = t(`help.kinds.${own.kind}`);
 
   function resultOf({result}: OwnCase) {
