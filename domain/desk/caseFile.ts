@@ -84,5 +84,5 @@ export const messageCountOf = ({
 }: Pick<SupportCase, 'conversations'>): number =>
   Object.values(conversations).reduce((sum, {count}) => sum + count, 0);
 
-export const messagesIn = ({sides}: CaseFile): ReadMessage[] =>
+export const caseMessagesIn = ({sides}: CaseFile): ReadMessage[] =>
   Object.values(sides).flatMap(({messages}) => messages);

@@ -14,7 +14,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {CaseText} from './CaseText';
 import {PersonSummary} from './PersonSummary';
 import {ReplySheet} from './ReplySheet';
-import {useCaseWords} from './useCaseWords';
+import {useDeskWords} from './useDeskWords';
 
 interface CaseConversationProps {
   file: CaseFile;
@@ -42,7 +42,7 @@ export function CaseConversation(props: CaseConversationProps) {
   const {file, party, side} = props;
   const {t} = useTranslation();
   const format = useFormat();
-  const name = useCaseWords().nameOf(side.who);
+  const name = useDeskWords().nameOf(side.who);
   const [writing, setWriting] = useState(false);
   const remark = remarkOn(props);
   const firstWord = party === 'other' ? 'other' : 'first';

@@ -13,7 +13,7 @@ import {useUser} from '../../hooks/useUser';
 import {useGiveCaseBackMutation, useTakeCaseMutation} from '../../store/desk';
 import {showFailure} from '../../utils/toast';
 import {CaseTags} from './CaseTags';
-import {useCaseWords} from './useCaseWords';
+import {useDeskWords} from './useDeskWords';
 
 function TakeButton({file: {id: caseId, takenBy}}: {file: CaseFile}) {
   const {t} = useTranslation();
@@ -50,7 +50,7 @@ interface CaseHeadingProps {
 export function CaseHeading({file, onRefresh}: CaseHeadingProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const reason = useCaseWords().reasonOf(file);
+  const reason = useDeskWords().reasonOf(file);
   const kind = t(`help.kinds.${file.kind}`);
   const opened = t('desk.openedAt', {
     when: format.dateAndTime(file.createdAt, 'medium'),

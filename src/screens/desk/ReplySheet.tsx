@@ -14,8 +14,8 @@ import {Segments} from '../../components/Segments';
 import {TextField} from '../../components/TextField';
 import {useReplyToCaseMutation} from '../../store/desk';
 import {showSuccess} from '../../utils/toast';
-import {useCaseDraft} from './useCaseDraft';
-import {useCaseWords} from './useCaseWords';
+import {useDeskDraft} from './useDeskDraft';
+import {useDeskWords} from './useDeskWords';
 
 interface ReplySheetProps {
   caseId: string;
@@ -26,13 +26,13 @@ interface ReplySheetProps {
 
 export function ReplySheet({caseId, party, side, onClose}: ReplySheetProps) {
   const {t} = useTranslation();
-  const name = useCaseWords().nameOf(side.who);
+  const name = useDeskWords().nameOf(side.who);
   const [reply, {isLoading, error}] = useReplyToCaseMutation();
   const [tried, setTried] = useState(false);
   const [messageId] = useState(() => uuid());
   const purpose: ReplyPurpose = side.isTold ? 'answer' : 'ask';
   // The id is kept with the text, so that sending it again after a lost answer makes no second message.
-  const {isLoaded, draft, change, discard} = useCaseDraft<{
+  const {isLoaded, draft, change, discard} = useDeskDraft<{
     messageId: string;
     purpose: ReplyPurpose;
     text: string;

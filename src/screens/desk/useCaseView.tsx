@@ -6,9 +6,9 @@ import {Button} from '../../components/Button';
 import {Loaded} from '../../components/Loaded';
 import {useCaseFileQuery} from '../../store/desk';
 import {CaseDetails} from './CaseDetails';
-import {DecisionSheet} from './DecisionSheet';
+import {CaseDecisionSheet} from './CaseDecisionSheet';
 import {StaleBanner} from './StaleBanner';
-import {useDropDraftsOnceClosed} from './useCaseDraft';
+import {useDropDraftsOnceClosed} from './useDeskDraft';
 import {useWhileInFront} from './useWhileInFront';
 
 /** A case and its main action, for a screen of its own or for the pane beside the queue. */
@@ -30,7 +30,7 @@ export function useCaseView(caseId: string) {
           {shown => <CaseDetails file={shown} onRefresh={refresh} />}
         </Loaded>
         {deciding && (
-          <DecisionSheet
+          <CaseDecisionSheet
             file={deciding}
             onClose={() => setDeciding(undefined)}
           />

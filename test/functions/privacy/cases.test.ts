@@ -1,5 +1,5 @@
 import {DAY, HOUR} from '../../../domain/core/time';
-import {messagesIn} from '../../../domain/desk/caseFile';
+import {caseMessagesIn} from '../../../domain/desk/caseFile';
 import {proveKey} from '../../../functions/src/migrations/keyInUse';
 import {rotateKey} from '../../../functions/src/migrations/rotateKey';
 import {readExportPage} from '../../../functions/src/privacy/exportData';
@@ -108,7 +108,7 @@ test.each(['opener', 'other'])(
     await close(first);
     await purgeAfter(30 * DAY);
 
-    const seenMessages = messagesIn(await desk.read(sol, caseId)).length;
+    const seenMessages = caseMessagesIn(await desk.read(sol, caseId)).length;
     await desk.decide(sol, caseId, {seenMessages});
     expect((await world.read(`payments/${bookingId}`)).openCases).toEqual([]);
 

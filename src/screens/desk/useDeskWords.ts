@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {CaseRow} from '../../../domain/desk/caseFile';
 import {reasonOf} from '../support/reasonOf';
 
-export function useCaseWords() {
+export function useDeskWords() {
   const {t} = useTranslation();
 
   return {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {isBlank} from '../../../domain/core/text';
 import {decideCaseCall} from '../../../domain/desk/calls';
-import {messagesIn, type CaseFile} from '../../../domain/desk/caseFile';
+import {caseMessagesIn, type CaseFile} from '../../../domain/desk/caseFile';
 import {
   choicesFor,
   isPlain,
@@ -23,8 +23,8 @@ import {useDecideCaseMutation} from '../../store/desk';
 import {describeFailure, showDanger, showSuccess} from '../../utils/toast';
 import {DecisionChoices} from './DecisionChoices';
 import {RemedyFields} from './RemedyFields';
-import {useCaseDraft} from './useCaseDraft';
-import {useCaseWords} from './useCaseWords';
+import {useDeskDraft} from './useDeskDraft';
+import {useDeskWords} from './useDeskWords';
 
 /** After these, the case is no longer as it was shown, and has to be read again. */
 const OVERTAKEN: RefusalCode[] = [
@@ -33,19 +33,19 @@ const OVERTAKEN: RefusalCode[] = [
   'paymentChanged',
 ];
 
-interface DecisionSheetProps {
+interface CaseDecisionSheetProps {
   file: CaseFile;
   onClose(): void;
 }
 
-export function DecisionSheet({file, onClose}: DecisionSheetProps) {
+export function CaseDecisionSheet({file, onClose}: CaseDecisionSheetProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const user = useUser();
-  const {nameOf} = useCaseWords();
+  const {nameOf} = useDeskWords();
   const [decide, {isLoading, error}] = useDecideCaseMutation();
   const [tried, setTried] = useState(false);
-  const {isLoaded, draft, change, discard} = useCaseDraft(
+  const {isLoaded, draft, change, discard} = useDeskDraft(
     file.id,
     'decision',
     NO_DECISION,
@@ -63,7 +63,7 @@ export function DecisionSheet({file, onClose}: DecisionSheetProps) {
     ...(remedy && {remedy}),
     reason: form.reason,
     reply: sides.opener.canWrite ? form.reply : '',
-    seenMessages: messagesIn(file).length,
+    seenMessages: caseMessagesIn(file).length,
   });
   const errorIn = (field: 'reason' | 'reply') =>
     decision.error?.issues.find(({path}) => path[0] === field)?.message;

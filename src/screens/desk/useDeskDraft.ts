@@ -13,7 +13,7 @@ function useDeskDrafts() {
 }
 
 /** What an agent has typed into one of a case's forms. It is kept on the phone as they type. */
-export function useCaseDraft<Draft extends DeskDraft>(
+export function useDeskDraft<Draft extends DeskDraft>(
   caseId: string,
   name: string,
   blank: Draft,
