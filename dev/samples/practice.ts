@@ -21,7 +21,7 @@ import {
 } from './caseload';
 import {asOf} from './clock';
 import {writeConversation} from './conversations';
-import {writeCases} from './help';
+import {writeCases} from './support';
 import {writeHomework, writeLibrary} from './homework';
 import {writeNotes} from './notes';
 import {writeIntake, writeOffer} from './intakes';

@@ -8,7 +8,7 @@ import {isEnding} from './lifetime';
 export const jobNames = jobs.map(job => job.name);
 
 /** The emulator never fires a schedule, but runs the job when its trigger's address is called. */
-export async function runJob(
+export async function triggerJob(
   ports: Ports,
   name: string,
   generation = 0,
@@ -19,7 +19,7 @@ export async function runJob(
   );
   // Each pause of the triggers retires their addresses, which then answer 204 and run nothing.
   if (status === 204) {
-    return runJob(ports, name, generation + 1);
+    return triggerJob(ports, name, generation + 1);
   }
   if (!ok) {
     throw new Error(`The job ${name} answered ${status}`);
@@ -32,7 +32,7 @@ export async function runJobsEachMinute(ports: Ports): Promise<never> {
     for (const name of jobNames) {
       await sleep(MINUTE / jobNames.length);
       if (!isEnding()) {
-        await runJob(ports, name).catch(
+        await triggerJob(ports, name).catch(
           failure => isEnding() || console.error(String(failure)),
         );
       }

@@ -8,7 +8,7 @@ import type {StandIns} from '../standIns';
 import type {ReceivedMail} from '../standIns/mail';
 import {scopedFault} from '../standIns/core/standIn';
 import {devContext} from './devContext';
-import {jobNames, runJob} from './jobs';
+import {jobNames, triggerJob} from './jobs';
 
 export interface PanelState {
   accounts: {id: string; name: string; email: string; role?: Role}[];
@@ -71,7 +71,7 @@ export function panelRoutes(ports: Ports, standIns: StandIns): Router {
   );
 
   routes.post('/job', async ({body: {name}}, response) => {
-    await runJob(ports, name);
+    await triggerJob(ports, name);
     response.json({});
   });
 

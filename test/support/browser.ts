@@ -1,6 +1,6 @@
 import {test as base, expect} from '@playwright/test';
 import {devContext} from '../../dev/stack/devContext';
-import {runJob} from '../../dev/stack/jobs';
+import {triggerJob} from '../../dev/stack/jobs';
 import {ports} from './environment';
 import {peopleIn} from './people';
 import {steadyPhones} from './steadyPhones';
@@ -25,7 +25,7 @@ export const test = base.extend({
     const setFault = data => request.post('/stand-ins/panel/fault', {data});
     await provide({
       ...peopleIn(context),
-      runJob: name => runJob(ports, name),
+      runJob: name => triggerJob(ports, name),
       mailTo: async ({email}) =>
         (await (await request.get('/stand-ins/panel/mail')).json()).filter(
           ({to}) => to === email,
