@@ -67,7 +67,7 @@ export const formSchema = z.object({
 export type Form = z.infer<typeof formSchema>;
 
 /** By question id: an option's id, several of them, or text. Once read, a date is `2027-02-01` and a number `7.5`. */
-export const answersSchema = z.record(
+const answersSchema = z.record(
   z.string(),
   z.union([z.string(), z.array(z.string())]),
 );

@@ -2,7 +2,7 @@ import {DAY, HOUR} from '../../domain/core/time';
 import {patientWhoSaid} from './safety';
 
 /** The second has a Cyrillic letter. */
-export const WITH_LINKS =
+const WITH_LINKS =
   'Leí esto (example.org/sueno). También me llegó https://\u0435xample.com';
 
 /** A therapist with two conversations, Tomás's the older, and four threads that are empty. */
