@@ -91,7 +91,7 @@ const THOUGHTS: Answers[] = [
     situation: 'Encontré una errata en un informe que ya había enviado.',
     emotion: 'Vergüenza',
     before: '6',
-    thought: 'Van a pensar que no sirvo para este cargo.',
+    thought: 'Van a pensar que no reviso lo que entrego.',
     against: 'Nadie la mencionó, y aprobaron la propuesta.',
     alternative: 'Una errata no borra un buen trabajo.',
     after: '2',

@@ -1,12 +1,16 @@
 import {textOf, type Answers} from '../../../domain/forms/form';
 import {detectInBackground} from './detectInBackground';
 
-/** Reads each answer by itself, as the patient's phone did. */
-export async function speaksOfRisk(answers: Answers): Promise<boolean> {
-  for (const answer of Object.values(answers)) {
+/** The questions whose answers may speak of risk. It reads each by itself, as the patient's phone did. */
+export async function questionsWithRisk(answers: Answers): Promise<string[]> {
+  const found = [];
+  for (const [id, answer] of Object.entries(answers)) {
     if (await detectInBackground(textOf(answer))) {
-      return true;
+      found.push(id);
     }
   }
-  return false;
+  return found;
 }
+
+export const speaksOfRisk = async (answers: Answers): Promise<boolean> =>
+  (await questionsWithRisk(answers)).length > 0;

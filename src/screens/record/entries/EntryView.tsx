@@ -18,6 +18,7 @@ import {FilledFormView} from '../../forms/FilledFormView';
 import {RefusedChange} from '../../sealing/items/RefusedChange';
 import {EntryHeading} from './EntryHeading';
 import {Inset} from './Inset';
+import {SentAnswers} from './SentAnswers';
 import {useEntryWords} from './useEntryWords';
 
 export function Stamps({entry}: {entry: Entry}) {
@@ -51,7 +52,9 @@ function WholeEntry({patientId, entry}: {patientId: string; entry: Entry}) {
     <>
       <Card>
         <EntryHeading patientId={patientId} entry={entry} />
-        {'form' in content ? (
+        {content.kind === 'answer' || content.kind === 'intake' ? (
+          <SentAnswers filled={content} />
+        ) : 'form' in content ? (
           <FilledFormView filled={content} />
         ) : 'file' in content ? (
           <FileView file={content.file} />
