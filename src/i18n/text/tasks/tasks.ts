@@ -45,6 +45,7 @@ export const es = {
   newKey:
     '{{name}} cambió de clave, así que sus tareas anteriores quedan en pausa hasta que las envíe de nuevo.',
   over: 'Ya no hace falta hacerla. Si quieres, todavía puedes enviarla.',
+  alreadyDone: 'Ya la hiciste. Si la envías otra vez, se suma a lo anterior.',
   goneText:
     'Terminó, se descartó, o no se abre con las claves de este teléfono.',
   noteFrom: 'Nota de {{name}}',
@@ -111,6 +112,8 @@ export const en: typeof es = {
   newKey:
     '{{name}} has a new key, so their earlier tasks are paused until they send them again.',
   over: 'This is no longer asked for. You can still send it if you like.',
+  alreadyDone:
+    'You’ve already done this. If you send it again, it’s added to the earlier one.',
   goneText:
     'It has ended, was discarded, or doesn’t open with this phone’s keys.',
   noteFrom: 'A note from {{name}}',
@@ -177,6 +180,8 @@ export const pt: typeof es = {
   newKey:
     '{{name}} mudou de chave, então as tarefas anteriores ficam em pausa até serem enviadas de novo.',
   over: 'Não é mais preciso fazer. Se quiser, você ainda pode enviar.',
+  alreadyDone:
+    'Você já fez esta tarefa. Se enviar de novo, ela se soma à anterior.',
   goneText: 'Terminou, foi descartada ou não abre com as chaves deste celular.',
   noteFrom: 'Recado de {{name}}',
   private:

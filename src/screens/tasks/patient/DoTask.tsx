@@ -36,8 +36,8 @@ interface DoTaskProps {
   thread: Thread;
   answer: AnswerDraft;
   task?: Task;
-  /** It is no longer asked for, and can still be sent. */
-  isOver: boolean;
+  /** Why it is not asked for, though it can still be sent. */
+  remark?: string;
   /** Why it cannot be sent, whatever the answers. */
   obstacle?: string;
   onChange(answers: Answers): void;
@@ -52,7 +52,7 @@ export function DoTask({
   thread,
   answer,
   task,
-  isOver,
+  remark,
   obstacle,
   onChange,
   onDiscard,
@@ -115,6 +115,7 @@ export function DoTask({
     }
   }
 
+  const caveat = obstacle ?? remark;
   const error = tried && problem();
   return (
     <Screen
@@ -135,8 +136,7 @@ export function DoTask({
         )
       }>
       <PageTitle>{form.title}</PageTitle>
-      {obstacle ? <Banner tone="neutral" text={obstacle} /> : null}
-      {isOver && !obstacle && <Banner tone="neutral" text={t('tasks.over')} />}
+      {caveat ? <Banner tone="neutral" text={caveat} /> : null}
       {taskKind === 'scale' && <ScaleNotice />}
       <TaskBrief form={form} task={task} name={name} />
       <AnswersCrisisCheck {...fields} />

@@ -58,16 +58,21 @@ function Task({thread, taskId}: {thread: Thread; taskId: string}) {
     return isOutdated(version) ? t('tasks.newKey', {name}) : undefined;
   }
 
+  // A draft can outlive its round, or an answer sent from another phone.
+  function remark() {
+    const listed = week.find(({task}) => task.taskId === taskId);
+    if (!listed) {
+      return t('tasks.over');
+    }
+    return listed.progress.isDone ? t('tasks.alreadyDone') : undefined;
+  }
+
   return (
     <DoTask
       thread={thread}
       answer={answer}
       task={version?.content}
-      isOver={
-        !leaving &&
-        query.data !== undefined &&
-        !week.some(({task}) => task.taskId === taskId)
-      }
+      remark={leaving || query.data === undefined ? undefined : remark()}
       obstacle={obstacle()}
       onChange={answers => setDraft({...answer, answers})}
       onDiscard={begun ? () => setDraft(null) : undefined}
