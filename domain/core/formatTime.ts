@@ -21,6 +21,7 @@ const DATE_STYLES = {
   shortWeekday: {weekday: 'short'},
   month: {month: 'long'},
   shortMonth: {month: 'short'},
+  shortMonthAndYear: {month: 'short', year: 'numeric'},
   monthAndYear: {month: 'long', year: 'numeric'},
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

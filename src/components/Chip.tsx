@@ -49,9 +49,11 @@ const themedStyles = ({colors, touch}: Theme) =>
   StyleSheet.create({
     chip: {
       minHeight: touch,
+      minWidth: touch,
       maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
+      justifyContent: 'center',
       gap: 6,
       paddingHorizontal: 14,
       paddingVertical: 6,

@@ -58,7 +58,7 @@ export function PatientFacts({patient, now}: PatientProps) {
     known?.age && t('patients.detail.age', {age: known.age}),
     known?.place,
     t('patients.detail.since', {
-      month: format.date(patient.createdAt, 'month'),
+      month: format.date(patient.createdAt, 'shortMonthAndYear'),
     }),
   ];
 

@@ -135,4 +135,7 @@ export function CourseChart({course, plain = false}: CourseChartProps) {
   );
 }
 
-const styles = StyleSheet.create({chart: {height: HEIGHT}});
+const styles = StyleSheet.create({
+  // The library pads its plot unevenly. This lines the bands up with the card's text.
+  chart: {height: HEIGHT, marginLeft: -10, marginRight: -16, marginBottom: 4},
+});

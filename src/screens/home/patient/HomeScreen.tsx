@@ -22,11 +22,10 @@ import {
 import {InvitationPrompt} from '../../../components/InvitationPrompt';
 import {FindTherapist} from '../../directory/matching/FindTherapist';
 import {MomentForYou} from '../../calm/MomentForYou';
-import {PaymentsLink} from '../../payments/PaymentsLink';
 import {MoodPrompt} from '../../journal/MoodPrompt';
 import {UnreadableChanges} from '../../sealing/items/UnreadableChanges';
-import {TasksLinks} from '../../tasks/patient/TasksLinks';
-import {SafetyLinks} from './SafetyLinks';
+import {CareLinks} from './CareLinks';
+import {MoreLinks} from './MoreLinks';
 import {BookAgain} from '../../booking/BookAgain';
 import {ProposalCard} from '../../booking/session/ProposalCard';
 import {OfferCard} from '../../plans/OfferCard';
@@ -93,7 +92,7 @@ export function HomeScreen() {
                   icon={CalendarHeart}
                   title={t('home.none')}
                   text={t('home.noneText')}>
-                  <FindTherapist prominent />
+                  <FindTherapist />
                 </EmptyState>
               </Card>
             )
@@ -126,13 +125,9 @@ export function HomeScreen() {
           <RowGroup>{calledOff.map(rowOf)}</RowGroup>
         </Section>
       )}
-      <TasksLinks />
-      <SafetyLinks />
+      <CareLinks />
       {(hasBooked || isInCare) && (
-        <Section title={t('home.more')}>
-          {hasBooked && <PaymentsLink />}
-          {isInCare && <FindTherapist />}
-        </Section>
+        <MoreLinks hasBooked={hasBooked} isInCare={isInCare} />
       )}
       <InvitationPrompt />
       {past.items.length > 0 && <Section title={t('home.past')} />}

@@ -23,7 +23,7 @@ export function TherapistLeftCard({thread}: {thread: Thread}) {
       <Text variant="small" color="muted">
         {t('messages.unavailable.text')}
       </Text>
-      <FindTherapist prominent />
+      <FindTherapist />
     </Card>
   );
 }

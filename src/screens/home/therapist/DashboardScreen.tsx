@@ -13,10 +13,12 @@ import {RowGroup} from '../../../components/RowGroup';
 import {Screen} from '../../../components/Screen';
 import {Section} from '../../../components/Section';
 import {SessionRow} from '../../../components/SessionRow';
+import {useListingQuery} from '../../../store/directory';
 import {slotsApi} from '../../../store/scheduling';
 import {useAppDispatch} from '../../../store/hooks';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
+import {useUser} from '../../../hooks/useUser';
 import {IntakeOfferRow} from '../../intake/therapist/IntakeOfferRow';
 import {TaskLibraryRow} from '../../tasks/therapist/TaskLibraryRow';
 import {InviteRow} from '../../patients/invitations/InviteRow';
@@ -41,6 +43,7 @@ export function DashboardScreen() {
   const now = useNow();
   const {query, count, next, later, earlier} = useToday(now);
   const {remarkOn} = useRemarks(now);
+  const listing = useListingQuery(useUser().id).data;
 
   const sectionOf = (title: string, sessions: Booking[]) =>
     sessions.length > 0 && (
@@ -115,9 +118,11 @@ export function DashboardScreen() {
           },
         ]}
       />
-      <InviteRow />
-      <IntakeOfferRow />
-      <TaskLibraryRow />
+      <RowGroup>
+        {listing && <InviteRow />}
+        <IntakeOfferRow />
+        <TaskLibraryRow />
+      </RowGroup>
     </Screen>
   );
 }

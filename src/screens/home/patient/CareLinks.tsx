@@ -7,23 +7,29 @@ import {RowGroup} from '../../../components/RowGroup';
 import {Section} from '../../../components/Section';
 import {useThreads} from '../../../hooks/useThreads';
 import {SharingLink} from '../../safety/sharing/SharingLink';
+import {TasksLink} from '../../tasks/patient/TasksLink';
 
-/** On Home, since a plan is best written before it is needed. */
-export function SafetyLinks() {
+/** The safety plan is on Home because it is best written before it is needed. */
+export function CareLinks() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const hasTherapist = useThreads().threads.some(isOpen);
+  const {threads} = useThreads();
 
   return (
     <Section title={t('safetyPlan.onHome')}>
       <RowGroup>
+        {threads
+          .filter(({activity}) => activity?.tasks)
+          .map(thread => (
+            <TasksLink key={thread.id} thread={thread} />
+          ))}
         <ListRow
           icon={LifeBuoy}
           title={t('safetyPlan.title')}
           subtitle={t('safetyPlan.summary')}
           onPress={() => navigation.navigate('SafetyPlan')}
         />
-        {hasTherapist && <SharingLink about="all" />}
+        {threads.some(isOpen) && <SharingLink about="all" />}
       </RowGroup>
     </Section>
   );
