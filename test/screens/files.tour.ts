@@ -62,7 +62,11 @@ test('photos and PDFs, sent, seen and filed', async ({newPhone, server}) => {
 
   const theirs = await newPhone(therapist);
   await openThread(theirs, patient);
-  await theirs.button('Guardar en la historia').nth(2).click();
+  await theirs.page
+    .getByTestId('file')
+    .filter({has: theirs.page.getByRole('img', {name: 'Foto'})})
+    .getByRole('button', {name: 'Guardar en la historia'})
+    .click();
   await theirs.shoot('filing', 'Después no se puede quitar');
   await theirs.tap('Sí, guardar');
   await theirs.shoot('received', /^En la historia clínica/);
@@ -71,7 +75,7 @@ test('photos and PDFs, sent, seen and filed', async ({newPhone, server}) => {
   await theirs.back();
   await theirs.tap('Ver su ficha');
   await theirs.radio('Historia').click();
-  await card(theirs, 'Lo envió tu paciente').click();
+  await card(theirs, 'Envío de paciente').click();
   await theirs.button('Foto').waitFor();
-  await theirs.shoot('annex', 'Lo envió tu paciente');
+  await theirs.shoot('annex', 'Envío de paciente');
 });

@@ -35,8 +35,8 @@ export const es = {
     filed: 'En la historia clínica',
     unsent: 'En la historia, aún solo en este teléfono',
     sentBy: {
-      patient: 'Lo envió tu paciente: {{when}}',
-      therapist: 'Lo enviaste: {{when}}',
+      patient: 'Envío de paciente del {{when}}',
+      therapist: 'Envío de terapeuta del {{when}}',
     },
     annexes: 'Anexos',
     annexesText:
@@ -99,8 +99,8 @@ export const en: typeof es = {
     filed: 'In the clinical record',
     unsent: 'In the record, so far on this phone only',
     sentBy: {
-      patient: 'Sent by your patient: {{when}}',
-      therapist: 'Sent by you: {{when}}',
+      patient: 'Sent by the patient {{when}}',
+      therapist: 'Sent by the therapist {{when}}',
     },
     annexes: 'Annexes',
     annexesText:
@@ -162,8 +162,8 @@ export const pt: typeof es = {
     filed: 'No prontuário',
     unsent: 'No prontuário, por ora só neste celular',
     sentBy: {
-      patient: 'Enviado pela pessoa atendida: {{when}}',
-      therapist: 'Enviado por você: {{when}}',
+      patient: 'Envio de paciente em {{when}}',
+      therapist: 'Envio de terapeuta em {{when}}',
     },
     annexes: 'Anexos',
     annexesText:

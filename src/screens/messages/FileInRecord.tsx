@@ -10,6 +10,7 @@ import type {Item} from '../../../domain/sealing/changes';
 import {notesOn} from '../../../domain/sealing/lists';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {useKeys} from '../../hooks/useKeys';
+import {useObservable} from '../../hooks/useObservable';
 import {useSealedItem} from '../../hooks/useSealedItem';
 import {useVault} from '../../hooks/useVault';
 import {FileFooter} from '../files/FileFooter';
@@ -24,7 +25,8 @@ interface FileInRecordProps {
 /** Files a copy under the therapist's key. Its id follows from the message's, so two phones make one entry. */
 export function FileInRecord({thread, message, file}: FileInRecordProps) {
   const {t} = useTranslation();
-  const {queue} = useVault();
+  const {queue, files} = useVault();
+  const isGone = useObservable(files.gone).includes(file.id);
   const canWrite = useKeys().status === 'ready';
   const {copy, stop, busy, progress} = useFileCopy();
   const [asking, setAsking] = useState(false);
@@ -58,12 +60,14 @@ export function FileInRecord({thread, message, file}: FileInRecordProps) {
   }
   return (
     <>
-      <FileFooter
-        icon={FolderPlus}
-        label={t('files.record.action')}
-        disabled={filed === undefined || !canWrite}
-        onPress={() => setAsking(true)}
-      />
+      {!isGone && (
+        <FileFooter
+          icon={FolderPlus}
+          label={t('files.record.action')}
+          disabled={filed === undefined || !canWrite}
+          onPress={() => setAsking(true)}
+        />
+      )}
       <ConfirmSheet
         visible={asking}
         title={t('files.record.title')}

@@ -1,6 +1,7 @@
 import type {Firestore} from 'firebase/firestore';
 import type {SealedFile} from '../../../domain/files/file';
 import {Refusal} from '../../../domain/refusal';
+import {refusalCodeOf} from '../core/backend';
 import {observable, type Observable} from '../core/observable';
 import type {FileStorage} from '../device/fileStorage';
 import type {PickedBytes} from '../device/files';
@@ -24,18 +25,26 @@ export function openFiles(
   const kept = openKeptChunks(storage, userId, isOpen.get);
   /** The file that is going up, or else the last that did. */
   const uploading = observable<{id: string; share: number} | null>(null);
+  /** The ids of the files that the server was found to lack. */
+  const gone = observable<string[]>([]);
 
   const download: Download = async (file, index) => {
     if (!online.get()) {
       throw new Refusal('offline');
     }
-    return downloadChunk(db, file, index);
+    return downloadChunk(db, file, index).catch(failure => {
+      if (refusalCodeOf(failure) === 'fileGone') {
+        gone.set([...gone.get(), file.id]);
+      }
+      throw failure;
+    });
   };
   const open = (file: SealedFile, options?: OpenOptions) =>
     openFile(kept, download, file, options);
 
   return {
     uploading,
+    gone,
     open,
     forget: kept.forget,
     trim: kept.trim,

@@ -117,7 +117,7 @@ test('a sealed file reaches the other phone', async ({newPhone, server}) => {
     await theirs.button('Ver su ficha').click();
     await theirs.button(/^Buscar/).click();
     await theirs.page.keyboard.type('analisis');
-    await card(theirs, 'Lo envió tu paciente').click();
+    await card(theirs, 'Envío de paciente').click();
     await expect(theirs.button(/^Análisis de sangre/)).toBeVisible();
   });
 
