@@ -76,7 +76,7 @@ export const es = {
       'Mientras tanto no puedes leer ni enviar mensajes, y los que no habían salido se descartaron. Tus pacientes saben que ya no estás disponible, pero no por qué.',
     toNotes: 'Ver mis pacientes y notas',
     patient:
-      'Con tu perfil suspendido no puedes contactar a esta persona ni ver lo que te escribió o compartió. Tus notas siguen siendo tuyas.',
+      'Con tu perfil suspendido no puedes contactar a esta persona ni ver sus mensajes o lo que comparte. Conservas su historia clínica.',
   },
 };
 
@@ -156,7 +156,7 @@ export const en: typeof es = {
       'Meanwhile you can’t read or send messages, and any that hadn’t left were discarded. Your patients know that you are no longer available, but not why.',
     toNotes: 'See my patients and notes',
     patient:
-      'While your profile is suspended you can’t contact this person or see what they wrote or shared. Your notes are still yours.',
+      'While your profile is suspended you can’t contact this person or see their messages or what they share. You keep their clinical record.',
   },
 };
 
@@ -238,6 +238,6 @@ export const pt: typeof es = {
       'Enquanto isso, você não pode ler nem enviar mensagens, e as que não tinham saído foram descartadas. Seus pacientes sabem que você não está mais disponível, mas não o motivo.',
     toNotes: 'Ver meus pacientes e notas',
     patient:
-      'Com o perfil suspenso, você não pode contatar esta pessoa nem ver o que ela escreveu ou compartilhou. Suas notas continuam sendo suas.',
+      'Com o perfil suspenso, você não pode contatar esta pessoa nem ver as mensagens dela ou o que compartilha. O prontuário continua com você.',
   },
 };

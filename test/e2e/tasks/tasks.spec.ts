@@ -88,6 +88,12 @@ test('a task is assigned, done and seen', async ({newPhone, server}) => {
     await expect(card(theirs, 'Lee la respuesta de Elena Paz')).toContainText(
       'riesgo',
     );
+    await card(theirs, 'Lee la respuesta de Elena Paz').click();
+    await expect(theirs.text('Me quiero morir').locator('..')).toContainText(
+      'Puede hablar de un riesgo',
+    );
+    await expect(theirs.text('Puede hablar de un riesgo')).toHaveCount(1);
+    await theirs.button('Atrás').click();
   });
 
   await test.step('in the call, they end one while she is writing in it, and assign from their library', async () => {

@@ -148,7 +148,7 @@ export function DoTask({
         }
         onChange={onChange}
       />
-      <Field hint={t('tasks.private', {name})} />
+      {!obstacle && <Field hint={t('tasks.private', {name})} />}
       {onDiscard && !busy && (
         <>
           <Button
