@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {WEEK} from '../../domain/core/time';
 import type {Context} from '../../functions/src/core/context';
 import {createAccount, sampleId} from './accounts';
 import {seedQueue} from './applicants';
@@ -18,8 +19,10 @@ export async function seedSamples(
   if ((await context.auth.listUsers(1)).users.length > 0) {
     return;
   }
-  const [camila, ...others] = ROSTER.map(therapist => ({
+  const [camila, ...others] = ROSTER.map((therapist, turn) => ({
     ...therapist,
+    // One joined each week, and Camila before her first session.
+    ...(livedIn && {createdAt: context.now() - (24 - turn) * WEEK}),
     listing: {
       ...therapist.listing,
       photo: readFileSync(portraitFileOf(therapist), 'base64'),

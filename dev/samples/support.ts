@@ -1,5 +1,6 @@
 import {endOf} from '../../domain/booking/booking';
 import {DAY, HOUR} from '../../domain/core/time';
+import {supportCases} from '../../functions/src/collections';
 import type {Context} from '../../functions/src/core/context';
 import {announceCase} from '../../functions/src/notices/cases';
 import {askTeam, reportProblem} from '../../functions/src/support/askForHelp';
@@ -53,5 +54,8 @@ export async function writeCases(context: Context, ended: EndedSession[]) {
   ] as const) {
     await addMessage(later, caseId, {party, staff, messageId: party, text});
   }
+  await supportCases(context.db)
+    .doc(caseId)
+    .update({takenBy: {...staff, at: later.now()}});
   await announceCase.run(context, caseId);
 }
