@@ -62,7 +62,7 @@ function Counted({week, page}: {week: string; page: Week[]}) {
               : 'weeks.money.none',
           )}
         </Text>
-        <Columns least={260}>
+        <Columns>
           {totals.money.map(money => (
             <MoneyCard
               key={`${money.currency} ${money.isTest}`}

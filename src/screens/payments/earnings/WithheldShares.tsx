@@ -71,7 +71,7 @@ export function WithheldShares({shares, now}: WithheldSharesProps) {
       </RowGroup>
       {shown.length < shares.length && (
         <Button
-          variant="outline"
+          variant="text"
           label={t('earnings.withheld.showAll', {total: shares.length})}
           onPress={() => setShowsAll(true)}
         />
