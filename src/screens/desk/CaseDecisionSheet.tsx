@@ -42,7 +42,7 @@ export function CaseDecisionSheet({file, onClose}: CaseDecisionSheetProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const user = useUser();
-  const {nameOf} = useDeskWords();
+  const {addresseeOf} = useDeskWords();
   const [decide, {isLoading, error}] = useDecideCaseMutation();
   const [tried, setTried] = useState(false);
   const {isLoaded, draft, change, discard} = useDeskDraft(
@@ -145,7 +145,7 @@ export function CaseDecisionSheet({file, onClose}: CaseDecisionSheetProps) {
         <TextField
           multiline
           style={styles.brief}
-          label={t('decision.reply', {name: nameOf(file.opener)})}
+          label={t('decision.reply', {name: addresseeOf(file.opener)})}
           hint={t(
             mustReply ? 'decision.replyNeeded' : 'decision.replyOptional',
           )}

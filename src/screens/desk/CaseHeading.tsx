@@ -50,8 +50,9 @@ interface CaseHeadingProps {
 export function CaseHeading({file, onRefresh}: CaseHeadingProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const reason = useDeskWords().reasonOf(file);
-  const kind = t(`help.kinds.${file.kind}`);
+  const {kindOf, reasonOf} = useDeskWords();
+  const reason = reasonOf(file);
+  const kind = kindOf(file);
   const opened = t('desk.openedAt', {
     when: format.dateAndTime(file.createdAt, 'medium'),
   });

@@ -26,7 +26,7 @@ interface ReplySheetProps {
 
 export function ReplySheet({caseId, party, side, onClose}: ReplySheetProps) {
   const {t} = useTranslation();
-  const name = useDeskWords().nameOf(side.who);
+  const name = useDeskWords().addresseeOf(side.who);
   const [reply, {isLoading, error}] = useReplyToCaseMutation();
   const [tried, setTried] = useState(false);
   const [messageId] = useState(() => uuid());

@@ -34,14 +34,17 @@ export function useDeskDraft<Draft extends DeskDraft>(
   };
 }
 
-/** A closed case has no form left to send its drafts from. */
+/** A closed case can send nothing. Its drafts go once the agent leaves it, since a form may still be open. */
 export function useDropDraftsOnceClosed(file: CaseFile | undefined) {
   const {drafts, setDraft} = useDeskDrafts();
   const closedId = file?.status === 'closed' && file.id;
 
-  useEffect(() => {
-    Object.keys(drafts.get() ?? {})
-      .filter(form => closedId && form.startsWith(`${closedId}/`))
-      .forEach(form => setDraft(form, null).catch(showFailure));
-  }, [closedId, drafts, setDraft]);
+  useEffect(
+    () => () => {
+      Object.keys(drafts.get() ?? {})
+        .filter(form => closedId && form.startsWith(`${closedId}/`))
+        .forEach(form => setDraft(form, null).catch(showFailure));
+    },
+    [closedId, drafts, setDraft],
+  );
 }

@@ -112,6 +112,9 @@ test('a reported problem holds the payout until it is decided', async ({
     await teos.button(/^Reembolsar 120\.000/).click();
     await expect(teos.text('tu decisión no se aplicó')).toBeVisible();
     await expect(teos.text('Tuvieron menos de media sesión.')).toBeVisible();
+    expect(await deviceStorageOf(teos)).toContain('deskDrafts');
+    await teos.button('Atrás').click();
+    await expect.poll(() => deviceStorageOf(teos)).not.toContain('deskDrafts');
   });
 
   await test.step('half goes back, and the rest is paid out', async () => {

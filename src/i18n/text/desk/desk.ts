@@ -48,6 +48,8 @@ export const es = {
   take: 'Tomar el caso',
   takeOver: 'Relevar a {{name}}',
   giveBack: 'Devolver a la cola',
+  failedRefund: 'Reembolso fallido',
+  whoWrote: 'quien escribió',
   who: {
     visitor: 'Sin iniciar sesión',
     unnamed: 'Paciente sin identificar',
@@ -168,6 +170,8 @@ export const en: typeof es = {
   take: 'Take the case',
   takeOver: 'Take over from {{name}}',
   giveBack: 'Give it back',
+  failedRefund: 'Failed refund',
+  whoWrote: 'whoever wrote',
   who: {
     visitor: 'Not signed in',
     unnamed: 'Unnamed patient',
@@ -289,6 +293,8 @@ export const pt: typeof es = {
   take: 'Assumir o caso',
   takeOver: 'Assumir no lugar de {{name}}',
   giveBack: 'Devolver à fila',
+  failedRefund: 'Reembolso com falha',
+  whoWrote: 'quem escreveu',
   who: {
     visitor: 'Sem login',
     unnamed: 'Paciente sem identificação',
