@@ -88,7 +88,7 @@ const THOUGHTS: Answers[] = [
     after: '3',
   },
   {
-    situation: 'Encontré una errata en un informe que ya había enviado.',
+    situation: 'Vi una errata en el informe de esta mañana.',
     emotion: 'Vergüenza',
     before: '6',
     thought: 'Van a pensar que no reviso lo que entrego.',
