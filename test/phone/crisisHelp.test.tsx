@@ -20,7 +20,7 @@ import {showFailure, showInfo, showSuccess} from '../../src/utils/toast';
 let store;
 const setAccount = state =>
   store.dispatch(accountSlice.actions.accountChanged(state));
-const isOffered = () => store.getState().crisisOffer;
+const isOffered = () => store.getState().crisisOffer !== null;
 
 beforeEach(() => {
   jest.useFakeTimers();

@@ -1,3 +1,4 @@
+import {NavigationContainer} from '@react-navigation/native';
 import {render, screen} from '@testing-library/react-native';
 import {i18n} from '../../src/i18n';
 import {Receipt} from '../../src/screens/payments/Receipt';
@@ -16,6 +17,7 @@ test('a failed refund names only the part that has not arrived', () => {
         refund: {status: 'failed', attempt: 2, upToMinor: 50},
       }}
     />,
+    {wrapper: NavigationContainer},
   );
 
   expect(

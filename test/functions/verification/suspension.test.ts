@@ -63,10 +63,11 @@ test('the calls left to a suspended therapist are about their own account', () =
       .map(({call}) => call.name)
       .sort(),
   ).toEqual(
-    `archivePatient blockPatient closeAccount connectCalendar disconnectCalendar
-    listBusyTime listSlots quoteClosing readAllNotices readDocumentChunk
-    readExportPage readNotices readPayoutDetails readPlatformFee recordExport
-    removeDocument reportPatient restoreAccount restorePatient revertProfile
+    `answerCase archivePatient askTeam blockPatient closeAccount connectCalendar
+    disconnectCalendar listBusyTime listOwnCases listSlots quoteClosing
+    readAllNotices readDocumentChunk readExportPage readNotices readOwnCase
+    readPayoutDetails readPlatformFee recordExport removeDocument reportPatient
+    reportProblem restoreAccount restorePatient revertProfile
     savePayoutDetails submitProfile syncCalendar unblockPatient
     uploadDocumentChunk withdrawInvitation`.split(/\s+/),
   );

@@ -1,10 +1,4 @@
-import {
-  deleteDoc,
-  doc,
-  getDoc,
-  serverTimestamp,
-  setDoc,
-} from 'firebase/firestore';
+import {doc, getDoc, serverTimestamp, writeBatch} from 'firebase/firestore';
 import {
   sealedCollection,
   sealedNames,
@@ -32,8 +26,17 @@ const sealed = '1.00ff.AAAA';
 const key = letter => `${letter.repeat(43)}=`;
 const sent = {senderId: 'patient', sentAt: serverTimestamp(), sealed};
 const THREAD = 'threads/therapist_patient';
+const FILE = {
+  ownerId: 'patient',
+  threadId: 'therapist_patient',
+  size: 4,
+  chunks: 0,
+  uses: 0,
+  changedAt: serverTimestamp(),
+};
+const WHOLE_FILE = {...FILE, chunks: 1};
 
-/** Each row is an operation, a path, an actor, the document before and the document after. */
+/** Each row is an operation, a path, an actor, the document before, the document after, and any rows that must go in its batch. */
 const writes = (actor, path, data, operations) =>
   operations
     .split(' ')
@@ -130,6 +133,16 @@ const WRITES = [
     'create',
   ),
   ...sealedNames().flatMap(sealedWrites),
+  ...writes('patient', 'files/one', FILE, 'create'),
+  ['update', 'files/one', 'patient', WHOLE_FILE, {...WHOLE_FILE, uses: 1}],
+  [
+    'create',
+    'files/one/fileChunks/0',
+    'patient',
+    null,
+    {sealed: 'AAAA'},
+    ['update', 'files/one', 'patient', FILE, WHOLE_FILE],
+  ],
   ...writes(
     'patient',
     `${THREAD}/readMarkers/patient`,
@@ -148,17 +161,22 @@ describe('a closed account can write nothing', () => {
     }),
   );
 
-  test.each(WRITES)('%s %s', async (_, path, actor, before, after) => {
+  test.each(WRITES)('%s %s', async (...row) => {
+    const [, , actor, , , ...alongside] = row;
     const account = accountOf(actor);
-    const reference = doc(clientOf(actor), path);
     const allowed = [];
     for (const state of [account, {...account, deletedAt: 1}, null]) {
-      await store({[path]: before, [`users/${actor}`]: state});
-      allowed.push(
-        await isAllowed(
-          after ? setDoc(reference, after) : deleteDoc(reference),
-        ),
-      );
+      const batch = writeBatch(clientOf(actor));
+      for (const [, path, , before, after] of [row, ...alongside]) {
+        await store({[path]: before, [`users/${actor}`]: state});
+        const reference = doc(clientOf(actor), path);
+        if (after) {
+          batch.set(reference, after);
+        } else {
+          batch.delete(reference);
+        }
+      }
+      allowed.push(await isAllowed(batch.commit()));
     }
     await store({[`users/${actor}`]: account});
 
