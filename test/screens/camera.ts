@@ -67,10 +67,10 @@ async function captureWaiting(
 
   await phone.airplaneMode(true);
   await page.unrouteAll({behavior: 'ignoreErrors'});
-  await expect(phone.text('Sin conexión').first()).toBeVisible();
+  await expect(phone.text(/Sin conexión/).first()).toBeVisible();
   await capture(phone, 'offline');
   await phone.airplaneMode(false);
-  await expect(phone.text('Sin conexión')).toHaveCount(0);
+  await expect(phone.text(/Sin conexión/)).toHaveCount(0);
   await expect(phone.button('Reintentar')).toHaveCount(0);
 }
 
@@ -135,7 +135,7 @@ export const test = base.extend({
         },
         async shootOffline() {
           await phone.airplaneMode(true);
-          await phone.shoot('offline', 'Sin conexión');
+          await phone.shoot('offline', /Sin conexión/);
           await phone.airplaneMode(false);
         },
         shootAsItIs: state => capture(phone, state),
@@ -155,7 +155,7 @@ export const test = base.extend({
               await opener?.click();
             },
             // A start that the server never answers counts as an offline one.
-            phone.text('Sin conexión'),
+            phone.text(/Sin conexión/),
           );
         },
       });

@@ -31,10 +31,10 @@ test('a newcomer chooses a role, must be an adult, and stays signed in after a r
   await phone.airplaneMode(true);
   await phone.restart();
   await expect(phone.heading('Hola, Ana')).toBeVisible();
-  await expect(phone.text('Sin conexión').first()).toBeVisible();
+  await expect(phone.text(/Sin conexión/).first()).toBeVisible();
   await phone.airplaneMode(false);
   await expect(phone.text('No tienes sesiones reservadas')).toBeVisible();
-  await expect(phone.text('Sin conexión')).toHaveCount(0);
+  await expect(phone.text(/Sin conexión/)).toHaveCount(0);
 });
 
 test('a refused sign-in offers a retry and signs no one in', async ({

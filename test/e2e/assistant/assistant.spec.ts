@@ -137,7 +137,7 @@ test('acceptance 9: a self-harm phrase shows the Crisis card with local numbers,
   await expectStored(server, 'assistantMessages', patient, 2);
 
   await phone.airplaneMode(true);
-  await expect(phone.text('Sin conexión').first()).toBeVisible();
+  await expect(phone.text(/Sin conexión/).first()).toBeVisible();
   await tellAssistant(phone, 'hola');
   await expect(phone.text(/necesita conexión para responder/)).toBeVisible();
   await tellAssistant(phone, 'I want to hurt myself');

@@ -44,7 +44,7 @@ test('the next account on a phone sees none of the last one’s sessions', async
 
   await test.step('a session on Home opens without a connection', async () => {
     await phone.airplaneMode(true);
-    await expect(phone.text('Sin conexión').first()).toBeVisible();
+    await expect(phone.text(/Sin conexión/).first()).toBeVisible();
     await phone.button(/^Sara Quintero/).click();
     await expect(phone.text(/^Cancelación gratuita hasta/)).toBeVisible();
     await phone.airplaneMode(false);

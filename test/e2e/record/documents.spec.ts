@@ -57,7 +57,7 @@ test('the record exports as a PDF', async ({newPhone, server}) => {
 
   await test.step('the patient’s copy, made offline, has nothing private', async () => {
     await phone.airplaneMode(true);
-    await expect(phone.text('Sin conexión')).toBeVisible();
+    await expect(phone.text(/Sin conexión/)).toBeVisible();
     await phone.radio(/^Copia/).click();
     const text = (await read('copy', await pdfFrom(phone))).join(' ');
     expect(text).toMatch(/sin conexión.*duerme mejor.*Editada.*cinco noches/);
