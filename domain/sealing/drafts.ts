@@ -1,4 +1,5 @@
 import {isBlank} from '../core/text';
+import {filesWithin} from '../files/file';
 
 /** What an editor keeps while someone types. */
 export interface EditorDraft<Fields = object> {
@@ -31,9 +32,10 @@ export function isEmptyDraft(draft: unknown): boolean {
   // A stepped form keeps its step beside its `answers`.
   const {fields, answers = draft}: Partial<EditorDraft> & {answers?: unknown} =
     Object(draft);
-  return fields
+  const isUnwritten = fields
     ? Object.entries(fields).every(
         ([name, value]) => CONTEXT.includes(name) || isEmpty(value),
       )
     : isEmpty(answers);
+  return isUnwritten && filesWithin(draft).length === 0;
 }

@@ -1,3 +1,4 @@
+import {newFileKey} from '../../../domain/files/chunks';
 import {accountKeyOf, newSecret} from '../../../domain/sealing/keys';
 import {JOURNAL} from '../../../domain/sealing/lists';
 import {observable} from '../../../src/services/core/observable';
@@ -123,4 +124,18 @@ test('a draft that does not open waits for a missing key, and is otherwise told 
   disk.forEach((text, name) => disk.set(name, text.slice(0, -8)));
   await start();
   expect(troubles.get()).toEqual(['draft']);
+});
+
+test('a file with no typed text is kept', async () => {
+  const file = {
+    id: '5b0c1c0e-6f0a-4c53-9d55-0a8f6f1f2a11',
+    key: newFileKey(),
+    name: '',
+    type: 'jpeg',
+    size: 9,
+  };
+  const draft = {kind: 'file', file, fields: {title: '', text: ''}};
+  await (await start()).drafts.set('assignments/thread/new', draft);
+
+  expect((await start()).drafts.get('assignments/thread/new')).toEqual(draft);
 });
