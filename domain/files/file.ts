@@ -41,6 +41,25 @@ export const filesWithin = (value: unknown): SealedFile[] =>
       )
     : [];
 
+/** A copy of a value, with something else in the place of each file within it. */
+export function replacingFiles(
+  value: unknown,
+  replace: (file: SealedFile) => unknown,
+): unknown {
+  if (Array.isArray(value)) {
+    return value.map(part => replacingFiles(part, replace));
+  }
+  if (!value || typeof value !== 'object') {
+    return value;
+  }
+  return Object.fromEntries(
+    Object.entries(value).map(([name, part]) => {
+      const file = name === 'file' && sealedFileSchema.safeParse(part).data;
+      return [name, file ? replace(file) : replacingFiles(part, replace)];
+    }),
+  );
+}
+
 const utf8LengthOf = (character: string) =>
   [0, 0x80, 0x800, 0x10000].filter(
     from => (character.codePointAt(0) ?? 0) >= from,

@@ -1,5 +1,9 @@
 import type {z} from 'zod';
-import {fileIn, type SealedFile} from '../../../domain/files/file';
+import {
+  fileIn,
+  replacingFiles,
+  type SealedFile,
+} from '../../../domain/files/file';
 import {
   EXPORT_SECTIONS,
   exportText,
@@ -52,7 +56,7 @@ async function readAll(
 /** What was written on this phone and has not reached the server. */
 async function readUnsent(
   services: Services,
-  noteFile: (content: unknown) => unknown,
+  noteFile: (file: SealedFile) => unknown,
 ) {
   const {queue, storage} = vaultOf(services);
   const names = await storage.namesIn('drafts');
@@ -60,12 +64,12 @@ async function readUnsent(
     unsent: queue.changes.get().map(({list, at, content}) => ({
       ...list,
       at,
-      content: noteFile(content),
+      content: replacingFiles(content, noteFile),
     })),
     drafts: await Promise.all(
       names.map(async name => ({
         name,
-        content: noteFile(await storage.read(name)),
+        content: replacingFiles(await storage.read(name), noteFile),
       })),
     ),
   };
@@ -83,17 +87,10 @@ export async function gatherExport(
   let unreadable = 0;
 
   /** A file goes beside the text, which has its name there in place of its key. */
-  function noteFile(content: unknown) {
-    const file = fileIn(content);
-    if (!file) {
-      return content;
-    }
+  function noteFile(file: SealedFile) {
     files.push(file);
     const {name, type, size} = file;
-    return {
-      ...Object(content),
-      file: {name, type, size, savedAs: annexNameOf(file)},
-    };
+    return {name, type, size, savedAs: annexNameOf(file)};
   }
 
   async function keysWith(peerId: string) {
@@ -123,7 +120,7 @@ export async function gatherExport(
     }
     return {
       ...document,
-      content: noteFile(content),
+      content: fileIn(content) ? replacingFiles(content, noteFile) : content,
       score: scoreIn(content),
       sealed: undefined,
       revisions: undefined,

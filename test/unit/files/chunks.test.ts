@@ -4,6 +4,7 @@ import {
   chunkIndexesOf,
   chunkLengthOf,
   joinSlices,
+  newFileKey,
   slicesInChunk,
   storedSizeOf,
 } from '../../../domain/files/chunks';
@@ -12,6 +13,7 @@ import {
   filesWithin,
   nameFrom,
   pathNameOf,
+  replacingFiles,
   sealedFileSchema,
 } from '../../../domain/files/file';
 import {openKeptChunks} from '../../../src/services/files/keptChunks';
@@ -179,4 +181,21 @@ test('any name fits a reference, and stays one plain name in a path', () => {
   );
   expect(nameFrom('Análisis\u202efdp.exe')).toBe('Análisisfdp');
   expect(pathNameOf({name: '../../a b', type: 'jpeg'})).toBe('a-b.jpg');
+});
+
+test('a file is replaced however deep a draft holds it, and the rest stays', () => {
+  const draftWith = file => ({
+    draft: {fields: {file, tags: ['a']}, base: null},
+  });
+  const file = {
+    id: '5b0c1c0e-6f0a-4c53-9d55-0a8f6f1f2a11',
+    key: newFileKey(),
+    name: '',
+    type: 'jpeg',
+    size: 9,
+  };
+
+  expect(replacingFiles(draftWith(file), ({type}) => type)).toEqual(
+    draftWith('jpeg'),
+  );
 });
