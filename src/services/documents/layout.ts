@@ -96,9 +96,17 @@ function tableIn(
   ]);
 }
 
+/** Small print is about what stands above it, so it never opens a page alone. */
+const partsIn = (blocks: Block[], span: Span): Strip[] =>
+  blocks.flatMap((block, at) => {
+    const strips = [...layOut([block], span)];
+    return blocks[at + 1]?.kind === 'small'
+      ? [...strips.slice(0, -1), ...keptWithNext(strips.slice(-1))]
+      : strips;
+  });
+
 function stripsOf(block: Block, span: Span): Strip[] {
   const inner = narrowed(span, PADDING);
-  const within = (blocks: Block[]) => [...layOut(blocks, inner)];
 
   switch (block.kind) {
     case 'title':
@@ -145,7 +153,7 @@ function stripsOf(block: Block, span: Span): Strip[] {
         );
       return [
         space(12),
-        ...under(head(block.title), within(block.blocks), [
+        ...under(head(block.title), partsIn(block.blocks, inner), [
           ...head(`… ${block.title}`),
           space(6),
         ]),
@@ -156,7 +164,7 @@ function stripsOf(block: Block, span: Span): Strip[] {
         space(8),
         ...barred(span, [
           ...keptWithNext(paragraph(inner, 'strong', block.title)),
-          ...within(block.blocks),
+          ...partsIn(block.blocks, inner),
         ]),
       ];
   }

@@ -86,6 +86,21 @@ test.each([
   );
 });
 
+test('an entry’s closing stamp never opens a page alone', () => {
+  for (let lines = 30; lines < 45; lines++) {
+    const blocks = [
+      {kind: 'text', text: Array(lines).fill('línea').join('\n')},
+      {kind: 'small', text: 'Firmada'},
+    ];
+    const entry = {kind: 'entry', title: 'Nota', aside: '', blocks};
+    const last = [...paginate(layOut([entry], {x: 0, width: 480}), 600)].pop();
+
+    expect(
+      last.flatMap(({texts}) => texts.map(({text}) => text)).slice(-2),
+    ).toEqual(['línea', 'Firmada']);
+  }
+});
+
 test('names print as they are written, and only a page with a code explains it', async () => {
   const pages = pagesOf(
     await writePdf(
