@@ -1,10 +1,20 @@
+import {WEEK} from '../core/time';
 import type {FilledForm, Form} from '../forms/form';
 import {instrumentOf, type Instrument} from './instruments';
 import {isScale, rangeOf, scoreAnswers, type Score} from './score';
 
 export interface SentForm extends FilledForm {
   sentAt: number;
+  /** When it was answered, by the patient's phone. */
+  doneAt?: number;
 }
+
+/** A longer wait for a connection is taken for a wrong clock. */
+const LONGEST_WAIT = 8 * WEEK;
+
+/** An answer that waited offline keeps its time. One that only a wrong clock could give takes the server's. */
+export const answeredAt = ({sentAt, doneAt = sentAt}: SentForm) =>
+  doneAt > sentAt || doneAt < sentAt - LONGEST_WAIT ? sentAt : doneAt;
 
 /** One time that a scale was answered. */
 export interface Measurement<Sent = SentForm> extends Score {
@@ -67,9 +77,10 @@ export function coursesOf<Sent extends SentForm>(
   const courses = new Map<string, Course<Sent>>();
   const newestFirst = forms
     .filter(({form}) => isScale(form))
-    .sort((a, b) => b.sentAt - a.sentAt);
+    .sort((a, b) => answeredAt(b) - answeredAt(a));
   for (const sent of newestFirst) {
-    const {form, answers, sentAt: at} = sent;
+    const {form, answers} = sent;
+    const at = answeredAt(sent);
     const id = courseIdOf(form);
     const course = courses.get(id) ?? {
       id,

@@ -1,5 +1,6 @@
 import {keepsToForm} from '../forms/answers';
 import {isSameWording} from '../forms/form';
+import {isBeforeTask} from './progress';
 import type {FiledAnswer, TaskAnswer, TaskItem} from './task';
 
 /**
@@ -8,7 +9,7 @@ import type {FiledAnswer, TaskAnswer, TaskItem} from './task';
  * not open, after a lost key: the answer is then filed as it came, since it may speak of a risk.
  */
 export function filedCopyOf(
-  {taskId, taskKind, form, answers, doneOn}: TaskAnswer,
+  {taskId, taskKind, form, answers, doneOn, doneAt}: TaskAnswer,
   sentAt: number,
   version: TaskItem | null | undefined,
 ): FiledAnswer | undefined {
@@ -32,5 +33,12 @@ export function filedCopyOf(
     return undefined;
   }
   const text = [version.note, form.text].filter(Boolean).join('\n\n');
-  return {...copy, taskKind: version.kind, form: {...form, text}};
+  const isTimed =
+    doneAt !== undefined && !isBeforeTask(doneOn, version.schedule);
+  return {
+    ...copy,
+    taskKind: version.kind,
+    form: {...form, text},
+    ...(isTimed && {doneAt}),
+  };
 }

@@ -13,6 +13,10 @@ export interface DatedAnswer extends Pick<TaskAnswer, 'taskId' | 'doneOn'> {
   sentOn: string;
 }
 
+/** Only a wrong clock gives such a date. Zones differ by a day. */
+export const isBeforeTask = (date: string, {startsOn}: TaskSchedule): boolean =>
+  date < addDays(startsOn, -1);
+
 /**
  * The dates on which a task was answered, the earliest first. One that only a wrong clock could have
  * given, before the task or after the answer arrived, gives way to the server's. Zones differ by a day.
@@ -24,7 +28,7 @@ export const datesOf = (
   answers
     .filter(answer => answer.taskId === taskId)
     .map(({doneOn, sentOn}) =>
-      doneOn < addDays(schedule.startsOn, -1) || doneOn > addDays(sentOn, 1)
+      isBeforeTask(doneOn, schedule) || doneOn > addDays(sentOn, 1)
         ? sentOn
         : doneOn,
     )

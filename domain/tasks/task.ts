@@ -4,12 +4,7 @@ import {dateSchema} from '../core/time';
 import {sealedFileSchema} from '../files/file';
 import {filledFormSchema, formSchema, type Form} from '../forms/form';
 
-const TASK_KINDS = [
-  'instruction',
-  'file',
-  'worksheet',
-  'scale',
-] as const;
+const TASK_KINDS = ['instruction', 'file', 'worksheet', 'scale'] as const;
 
 export type TaskKind = (typeof TASK_KINDS)[number];
 
@@ -79,6 +74,8 @@ const answeredSchema = filledFormSchema.extend({
   taskKind: z.enum(TASK_KINDS),
   /** The patient's own date when they sent it, which decides its round however late it arrives. */
   doneOn: dateSchema,
+  /** That same moment by their phone, which places a scale's total. */
+  doneAt: z.number().optional(),
 });
 
 /** An item of `taskAnswers`. */

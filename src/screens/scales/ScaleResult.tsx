@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {FilledForm} from '../../../domain/forms/form';
 import {
+  answeredAt,
   courseIdOf,
   coursesOf,
   trendOf,
@@ -46,7 +47,7 @@ export function ScaleResult({filled, sent}: ScaleResultProps) {
   const [course] = coursesOf([
     filled,
     ...sent.filter(
-      one => one.sentAt < filled.sentAt && isSameScale(one, filled),
+      one => answeredAt(one) < answeredAt(filled) && isSameScale(one, filled),
     ),
   ]);
   if (!course) {

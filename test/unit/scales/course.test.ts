@@ -1,5 +1,6 @@
 import {sampleNote} from '../../../dev/samples/notes';
 import {answersTotalling} from '../../../dev/samples/scales';
+import {DAY} from '../../../domain/core/time';
 import {basisOf, summaryOf} from '../../../domain/record/summary';
 import {coursesOf, trendOf} from '../../../domain/scales/course';
 import {INSTRUMENTS, bandOf} from '../../../domain/scales/instruments';
@@ -122,4 +123,19 @@ test('a risk answer stays marked in the record until a note on a later session l
   expect(isMarked(note(20, {plan: 'Seguir'}))).toBe(true);
   expect(isMarked(note(20, {signs: 'absent'}, 5))).toBe(true);
   expect(isMarked(note(20, {signs: 'absent'}))).toBe(false);
+});
+
+test('a total stands when it was answered, unless the clock was wrong', () => {
+  const timesOf = (...doneDays) =>
+    coursesOf(
+      doneDays.map((day, at) => ({
+        form: gad,
+        answers: {},
+        sentAt: (100 + at) * DAY,
+        doneAt: day && day * DAY,
+      })),
+    )[0].measurements.map(({at}) => at / DAY);
+
+  expect(timesOf(undefined, 96)).toEqual([96, 100]);
+  expect(timesOf(400, 1)).toEqual([100, 101]);
 });

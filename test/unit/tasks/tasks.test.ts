@@ -203,6 +203,16 @@ test('only the wording that was assigned is filed, in any of its languages', () 
   expect(filedCopyOf(answer, 5, {kind: 'end', taskId: 'a'})).toBeUndefined();
 });
 
+test('the copy keeps when it was answered, unless that was before the task', () => {
+  const task = worksheetTask('weeklyCheckIn');
+  const answer = {...answerTo(task, {mood: '1'}), doneAt: 3};
+
+  expect(filedCopyOf(answer, 5, task).doneAt).toBe(3);
+  expect(
+    filedCopyOf({...answer, doneOn: '2026-12-01'}, 5, task).doneAt,
+  ).toBeUndefined();
+});
+
 test('an answer is filed when its task no longer opens, and not when there is no such task', () => {
   const answer = answerTo(worksheetTask('weeklyCheckIn'), {mood: '1'}, 'es');
 

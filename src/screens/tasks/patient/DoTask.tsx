@@ -77,6 +77,7 @@ export function DoTask({
     form,
     answers,
     doneOn: format.dateOf(serverNow()),
+    doneAt: serverNow(),
   });
 
   function problem() {

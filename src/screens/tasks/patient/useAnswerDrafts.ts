@@ -6,7 +6,9 @@ import {useVault} from '../../../hooks/useVault';
 import {draftsOf} from '../../../services/sealing/drafts';
 
 /** It holds its form, so that it can still be read and sent once its task has gone. */
-export type AnswerDraft = Omit<TaskAnswer, 'doneOn'> & {language: Language};
+export type AnswerDraft = Omit<TaskAnswer, 'doneOn' | 'doneAt'> & {
+  language: Language;
+};
 
 export const answerDraftNameOf = (threadId: string, taskId: string) =>
   `answers/${threadId}/${taskId}`;
