@@ -71,6 +71,7 @@ type SupportRefusal =
   | 'caseClosed'
   | 'caseFull'
   | 'tooManyCases'
+  | 'tooManyVisitors'
   | 'tooLateToReport'
   | 'reportedTooOften';
 

@@ -13,6 +13,8 @@ import {
 } from './supportCase';
 
 export const MOST_OPEN_QUESTIONS = 3;
+/** In all, since many networks together could otherwise bury the cases about money. */
+export const MOST_OPEN_FROM_VISITORS = 100;
 export const MOST_CASES_LISTED = 500;
 
 /** Whoever is suspended or has closed their account may need the team most. */

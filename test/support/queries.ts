@@ -196,7 +196,10 @@ export const QUERIES = {
     'waitingList: therapistId',
     'waitingList: +dueAt',
   ],
-  'functions/src/support/askForHelp.ts': ['supportCases: shownTo kind status'],
+  'functions/src/support/askForHelp.ts': [
+    'supportCases: userId status',
+    'supportCases: shownTo kind status',
+  ],
   'functions/src/support/ownCases.ts': ['supportCases: shownTo -createdAt'],
   'functions/src/support/messages.ts': ['caseMessages: caseId party'],
   'functions/src/verification/applyRevision.ts': [

@@ -4,6 +4,7 @@ import {Refusal} from '../../../domain/refusal';
 import {
   askTeamAsVisitorCall,
   askTeamCall,
+  MOST_OPEN_FROM_VISITORS,
   MOST_OPEN_QUESTIONS,
   reportProblemCall,
 } from '../../../domain/support/calls';
@@ -97,6 +98,17 @@ export const reportProblem = handle(
   },
 );
 
+async function checkRoomForVisitor({db}: Context) {
+  const open = await supportCases(db)
+    .where('userId', '==', null)
+    .where('status', '==', 'open')
+    .count()
+    .get();
+  if (open.data().count >= MOST_OPEN_FROM_VISITORS) {
+    throw new Refusal('tooManyVisitors');
+  }
+}
+
 async function ask(
   context: Context,
   reader: Reader,
@@ -124,6 +136,9 @@ async function ask(
         .get();
       if (size === MOST_OPEN_QUESTIONS) {
         throw new Refusal('tooManyCases');
+      }
+      if (reader.userId === null) {
+        await checkRoomForVisitor(context);
       }
     },
   });

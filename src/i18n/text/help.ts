@@ -148,6 +148,8 @@ export const es = {
       'Este caso no admite más mensajes. El equipo leerá los que ya enviaste.',
     tooManyCases:
       'Ya tienes varios casos abiertos. Escríbenos en uno de ellos, desde Ayuda.',
+    tooManyVisitors:
+      'Ahora tenemos demasiados mensajes de personas sin cuenta por responder. Inténtalo más tarde, o entra en tu cuenta y escríbenos desde Ayuda.',
     tooLateToReport:
       'Pasaron más de 7 días desde la sesión. Aún puedes escribir al equipo desde Ayuda.',
   },
@@ -304,6 +306,8 @@ export const en: typeof es = {
       'This case takes no more messages. The team will read those you’ve sent.',
     tooManyCases:
       'You already have several open cases. Write to us in one of them, from Help.',
+    tooManyVisitors:
+      'We have too many messages from signed-out people to answer right now. Try later, or sign in and write to us from Help.',
     tooLateToReport:
       'It’s been more than 7 days since the session. You can still write to the team from Help.',
   },
@@ -460,6 +464,8 @@ export const pt: typeof es = {
       'Este caso não aceita mais mensagens. A equipe vai ler as que você já enviou.',
     tooManyCases:
       'Você já tem vários casos abertos. Escreva em um deles, em Ajuda.',
+    tooManyVisitors:
+      'Agora temos mensagens demais de pessoas sem conta para responder. Tente mais tarde, ou entre na sua conta e escreva em Ajuda.',
     tooLateToReport:
       'Já se passaram mais de 7 dias desde a sessão. Você ainda pode escrever para a equipe em Ajuda.',
   },

@@ -1,4 +1,5 @@
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
+import {MOST_OPEN_FROM_VISITORS} from '../../../domain/support/calls';
 import {MOST_MESSAGES} from '../../../domain/support/caseMessage';
 import {announceCase} from '../../../functions/src/notices/cases';
 import {mailUnreadNotices} from '../../../functions/src/notices/mail';
@@ -228,4 +229,35 @@ test('a visitor is answered through their secret alone, is mailed nothing, and s
     'tooManyRequests',
   );
   await call(askTeamAsVisitor, 10, words, '203.0.113.8');
+});
+
+test('visitors from any network stop at an overall limit, which spares accounts and open cases', async () => {
+  const {db} = world.context;
+  const secret = 'a'.repeat(64);
+  const visit = messageId =>
+    world.call(askTeamAsVisitor, null, {
+      secret,
+      messageId,
+      reason: 'access',
+      text: 'Hola',
+    });
+  const flood = db.batch();
+  for (let at = 1; at < MOST_OPEN_FROM_VISITORS; at++) {
+    flood.set(db.doc(`supportCases/${at}`), {userId: null, status: 'open'});
+  }
+  await flood.commit();
+  const {caseId} = await visit('last');
+
+  await expect(visit('more')).rejects.toThrow('tooManyVisitors');
+  expect(await visit('last')).toEqual({caseId});
+  await world.call(answerCaseAsVisitor, null, {
+    secret,
+    caseId,
+    messageId: 'answer',
+    text: 'Sigo aquí',
+  });
+  await ask(await world.patient(), 'hers');
+
+  await staff.decide(caseId);
+  expect((await visit('more')).caseId).not.toBe(caseId);
 });
