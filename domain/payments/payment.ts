@@ -55,6 +55,8 @@ export interface Payment
   refundedByHand?: {amountMinor: number; attempt: number};
   /** Null again once a dispute is won. */
   dispute?: 'open' | 'lost' | null;
+  /** How many disputes the charge has had. Absent until the second. */
+  disputeCount?: number;
   /** Where the therapist's share is. Null until they have earned it, and `owed` again if it changes after a transfer. */
   share: 'owed' | 'batched' | 'paid' | 'test' | null;
   /**

@@ -65,9 +65,11 @@ function refundStatusOf(
 export function recordOfReversals(
   payment: Payment,
   reversals: Reversal[],
-): Required<Pick<Payment, 'status' | 'refund' | 'returnedMinor' | 'dispute'>> {
+): Required<Pick<Payment, 'status' | 'refund' | 'returnedMinor' | 'dispute'>> &
+  Pick<Payment, 'disputeCount'> {
   const summary = summarize(payment, reversals);
   const {returnedMinor, dispute, requests} = summary;
+  const disputeCount = reversals.filter(({kind}) => kind === 'dispute').length;
   const ofWhole = refundStatusOf(summary, payment.amountMinor);
   return {
     status: ofWhole === 'succeeded' ? 'refunded' : 'succeeded',
@@ -78,5 +80,6 @@ export function recordOfReversals(
     },
     returnedMinor,
     dispute,
+    ...(disputeCount > 1 && {disputeCount}),
   };
 }

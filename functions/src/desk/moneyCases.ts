@@ -50,7 +50,7 @@ const bringToDesk = (
         }));
   });
 
-/** A dispute needs staff when it begins and if it is lost, and a refund at each attempt that fails. */
+/** Each dispute needs staff when it begins and if it is lost, and a refund at each attempt that fails. */
 export const openPaymentCases: Trigger = {
   collection: 'payments',
   async run(context, id) {
@@ -58,9 +58,10 @@ export const openPaymentCases: Trigger = {
     if (!payment) {
       return;
     }
-    const {refund, dispute} = payment;
+    const {refund, dispute, disputeCount} = payment;
     if (dispute) {
-      await bringToDesk(context, payment, 'dispute', `${id}/${dispute}`);
+      const occasion = [id, dispute, disputeCount].filter(Boolean).join('/');
+      await bringToDesk(context, payment, 'dispute', occasion);
     }
     if (refund?.status === 'failed') {
       const occasion = `${id}/${refund.attempt}`;

@@ -140,6 +140,31 @@ test('a dispute that is lost after its case was closed comes back to the desk, o
   expect(await queue()).toEqual([]);
 });
 
+test('a second dispute on the same payment opens a second case, once', async () => {
+  const payment = await desk.endedSession(ana, sara, START - DAY);
+  async function dispute(status) {
+    world.standIns.cards.dispute(payment.providerRef, status);
+    await hear(payment);
+  }
+  await dispute('needs_response');
+  await dispute('won');
+  await desk.decide(sol, (await queue())[0].id);
+
+  // The stand-in keeps one dispute for each charge.
+  const {cards} = world.context;
+  const won = await cards.readReversals(payment.providerRef);
+  jest
+    .spyOn(cards, 'readReversals')
+    .mockResolvedValue([...won, {...won[0], state: 'pending'}]);
+  await dispute('needs_response');
+  const rows = await queue();
+  expect(rows).toMatchObject([{cause: 'disputeOpen'}]);
+
+  await desk.decide(sol, rows[0].id);
+  await openMoneyCases(world.context);
+  expect(await queue()).toEqual([]);
+});
+
 test.each([
   ['won', 'disputeWon', undefined],
   ['lost', 'disputeLost', remedy({coverMinor: SHARE, returnedMinor: PRICE})],
