@@ -1,20 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import type {QueueTotals} from '../../../domain/desk/calls';
 import {ProfileHeader} from '../../components/ProfileHeader';
 import {Text} from '../../components/Text';
+import {useSpan} from '../../hooks/useSpan';
 import {useUser} from '../../hooks/useUser';
 
 const UNKNOWN = '–';
-
-function ageOf(ms: number) {
-  if (ms >= 2 * DAY) {
-    return ['days', Math.floor(ms / DAY)] as const;
-  }
-  return ms >= HOUR
-    ? (['hours', Math.floor(ms / HOUR)] as const)
-    : (['minutes', Math.max(1, Math.floor(ms / MINUTE))] as const);
-}
 
 interface QueueHeaderProps {
   totals?: QueueTotals | null;
@@ -24,7 +15,7 @@ interface QueueHeaderProps {
 export function QueueHeader({totals, now}: QueueHeaderProps) {
   const {t} = useTranslation();
   const name = useUser().displayName;
-  const age = totals?.oldestAt ? ageOf(now - totals.oldestAt) : null;
+  const span = useSpan();
 
   return (
     <ProfileHeader
@@ -36,7 +27,7 @@ export function QueueHeader({totals, now}: QueueHeaderProps) {
         {label: t('desk.totals.mine'), value: `${totals?.mine ?? UNKNOWN}`},
         {
           label: t('desk.totals.oldest'),
-          value: age ? t(`desk.ages.${age[0]}`, {amount: age[1]}) : UNKNOWN,
+          value: totals?.oldestAt ? span(now - totals.oldestAt) : UNKNOWN,
         },
       ]}>
       <Text variant="small" color="muted">

@@ -1,21 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
+import {MINUTE} from '../../../domain/core/time';
 import {MOST_COUNTED} from '../../../domain/health/status';
 import {useFormat} from '../../hooks/useFormat';
+import {useSpan} from '../../hooks/useSpan';
 
 export function useHealthWords() {
   const {t} = useTranslation();
   const {language} = useFormat();
   const number = (value: number) => value.toLocaleString(language);
-
-  function span(time: number) {
-    if (time < HOUR) {
-      return t('health.minutes', {count: Math.floor(time / MINUTE)});
-    }
-    return time < DAY
-      ? t('health.hours', {count: Math.floor(time / HOUR)})
-      : t('health.days', {count: Math.floor(time / DAY)});
-  }
+  const span = useSpan();
 
   return {
     span,

@@ -7,11 +7,6 @@ export const es = {
     mine: 'Tuyos',
     oldest: 'Mayor espera',
   },
-  ages: {
-    minutes: '{{amount}} min',
-    hours: '{{amount}} h',
-    days: '{{amount}} d',
-  },
   lists: {
     open: 'Abiertos',
     mine: 'Tuyos',
@@ -130,11 +125,6 @@ export const en: typeof es = {
     mine: 'Yours',
     oldest: 'Longest wait',
   },
-  ages: {
-    minutes: '{{amount}} min',
-    hours: '{{amount}} h',
-    days: '{{amount}} d',
-  },
   lists: {
     open: 'Open',
     mine: 'Yours',
@@ -251,11 +241,6 @@ export const pt: typeof es = {
     open: 'Abertos',
     mine: 'Seus',
     oldest: 'Maior espera',
-  },
-  ages: {
-    minutes: '{{amount}} min',
-    hours: '{{amount}} h',
-    days: '{{amount}} d',
   },
   lists: {
     open: 'Abertos',

@@ -9,10 +9,6 @@ export const es = {
   needsPerson_other: '{{count}} asuntos necesitan atención',
   justNow: 'hace un momento',
   ago: 'hace {{span}}',
-  minutes: '{{count}} min',
-  hours: '{{count}} h',
-  days_one: '{{count}} día',
-  days_other: '{{count}} días',
   waiting: {
     title: 'En espera',
     cases: 'Casos abiertos',
@@ -62,10 +58,6 @@ export const en: typeof es = {
   needsPerson_other: '{{count}} things need a person',
   justNow: 'a moment ago',
   ago: '{{span}} ago',
-  minutes: '{{count}} min',
-  hours: '{{count}} h',
-  days_one: '{{count}} day',
-  days_other: '{{count}} days',
   waiting: {
     title: 'Waiting',
     cases: 'Open cases',
@@ -115,10 +107,6 @@ export const pt: typeof es = {
   needsPerson_other: '{{count}} assuntos precisam de atenção',
   justNow: 'há instantes',
   ago: 'há {{span}}',
-  minutes: '{{count}} min',
-  hours: '{{count}} h',
-  days_one: '{{count}} dia',
-  days_other: '{{count}} dias',
   waiting: {
     title: 'Em espera',
     cases: 'Casos abertos',
