@@ -9,12 +9,10 @@ import {useFormat} from '../../../hooks/useFormat';
 import {useSealedList} from '../../../hooks/useSealedList';
 import {noteTemplates} from '../../../i18n/text';
 
-export const useOwnTemplates = () => useSealedList(NOTE_TEMPLATES, Infinity);
-
 /** Our templates in the app's language, and then the therapist's own. */
 export function useTemplates() {
   const words = noteTemplates[useFormat().language];
-  const {opened, query} = useOwnTemplates();
+  const {opened, query} = useSealedList(NOTE_TEMPLATES, Infinity);
   const templates = useMemo(
     () => [
       ...TEMPLATE_IDS.map(id => templateOf(id, words)),
