@@ -25,8 +25,9 @@ test('breathing and grounding work offline and signed out, and wait while out of
   const topOf = async part => (await part.boundingBox()).y;
   const sun = page.getByTestId('sun');
   const progress = page.getByRole('progressbar');
+  // Far enough ahead that a busy machine cannot pass it first.
   const freeze = async () =>
-    page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5 * SECOND);
+    page.clock.pauseAt((await page.evaluate(() => Date.now())) + MINUTE);
 
   await phone.button('Crisis').click();
   const breathe = phone.button(/^Respirar despacio/);

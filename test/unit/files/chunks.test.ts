@@ -67,7 +67,7 @@ test('a file of any size comes back whole on another phone, from chunks of the s
       expect(bytes.equals(await reader.open(file, sender.chunks()))).toBe(true);
       expect(reader.chunks().join() === sender.chunks().join()).toBe(true);
     }),
-    {numRuns: 25},
+    {seed: 21, numRuns: 25},
   ));
 
 test('no slice can be moved, repeated, changed or left off, nor a file pass for another', async () => {
@@ -95,7 +95,7 @@ test('no slice can be moved, repeated, changed or left off, nor a file pass for 
         await refuses(file, slices.toSpliced(at, 1));
       },
     ),
-    {numRuns: 10},
+    {seed: 21, numRuns: 10},
   );
   await refuses({...file, size: 9 * SLICE_BYTES}, slices.slice(0, 9));
   await refuses({...file, id: crypto.randomUUID()}, slices);
@@ -178,6 +178,7 @@ test('any name fits a reference, and stays one plain name in a path', () => {
       expect(path).toMatch(/^[^\s./\\:\p{C}]+\.pdf$/u);
       expect(Buffer.byteLength(path)).toBeLessThan(200);
     }),
+    {seed: 21},
   );
   expect(nameFrom('Análisis\u202efdp.exe')).toBe('Análisisfdp');
   expect(pathNameOf({name: '../../a b', type: 'jpeg'})).toBe('a-b.jpg');

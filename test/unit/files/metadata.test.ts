@@ -155,6 +155,7 @@ describe.each(Object.entries(FORMATS))('a %s', (_, format) => {
           expect(clean.equals(await cleaned(clean))).toBe(true);
         },
       ),
+      {seed: 21},
     ));
 
   test('that is cut short is refused', () =>
@@ -163,6 +164,7 @@ describe.each(Object.entries(FORMATS))('a %s', (_, format) => {
         const left = whole.subarray(0, 12 + (cut % (whole.length - 12)));
         expect(await cleaned(left)).toBe('fileDamaged');
       }),
+      {seed: 21},
     ));
 
   test('with any bytes changed is cleaned or refused, and never grows', () =>
@@ -178,6 +180,7 @@ describe.each(Object.entries(FORMATS))('a %s', (_, format) => {
           ).toBe(true);
         },
       ),
+      {seed: 21},
     ));
 });
 

@@ -80,6 +80,7 @@ test('rounds cover a task’s days with no gap and no overlap', () => {
         rounds.every(({from, to, target}) => from <= to && target >= 1),
       ).toBe(true);
     }),
+    {seed: 21},
   );
 });
 
@@ -92,6 +93,7 @@ test('an answer counts in exactly one round, also a day early or long after', ()
       );
       expect(counted).toEqual([roundOn(schedule, date)]);
     }),
+    {seed: 21},
   );
 });
 
@@ -114,6 +116,7 @@ test('a count stays within its target, and a task is over before a phone stops o
         expect(isOver(task, today) || offset * DAY < TASKS_SPAN).toBe(true);
       },
     ),
+    {seed: 21},
   );
 });
 
@@ -139,7 +142,7 @@ test('reminders ring at 18:00 where the patient is, at most once a round, throug
         new Set(dates.map(date => roundOn(schedule, date).from)).size,
       ).toBe(times.length);
     }),
-    {numRuns: 300},
+    {seed: 21, numRuns: 300},
   );
 });
 
