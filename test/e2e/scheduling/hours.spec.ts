@@ -20,7 +20,9 @@ test('a therapist reshapes their hours, is told which session falls outside, and
   server,
 }) => {
   const therapist = await server.therapist({rules: []});
-  const [extra, blocked, firstOff, lastOff] = [2, 3, 4, 5].map(dateIn);
+  const [extra, blocked, firstOff, lastOff] = [2, 3, 4, 5].map(days =>
+    dateIn(days),
+  );
   const booking = await server.session(
     await server.patient(),
     therapist,

@@ -72,7 +72,7 @@ test('a therapist finds a session on the agenda, and a patient among many by any
 }) => {
   const therapist = await server.therapist();
   const patient = await server.patient({displayName: 'Zoé Núñez Ávila'});
-  const [soon, later] = [2, 9].map(dateIn);
+  const [soon, later] = [2, 9].map(days => dateIn(days));
   const booking = await server.session(patient, therapist, hourOn(soon, 10));
   await server.session(patient, therapist, hourOn(later, 16));
   const thread = await server.read(`threads/${threadIdOf(booking)}`);
