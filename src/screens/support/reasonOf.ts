@@ -8,7 +8,10 @@ import type {
 } from '../../../domain/support/supportCase';
 
 /** A case's reason, as its opener chose it. One that the server or staff opened has none. */
-export function reasonOf(t: TFunction, {kind, reason}: Pick<OwnCase, 'kind' | 'reason'>) {
+export function reasonOf(
+  t: TFunction,
+  {kind, reason}: Pick<OwnCase, 'kind' | 'reason'>,
+) {
   if (!reason) {
     return undefined;
   }

@@ -37,4 +37,3 @@ export function useTasks(thread: Parties, reading?: ReadMode) {
     today: useFormat().dateOf(now),
   };
 }
-
