@@ -1,4 +1,5 @@
 import {MINUTE} from '../../domain/core/time';
+import {hasEarned} from './moneyChecks';
 
 /** What the schedules keep is exactly what plans and proposals promise, and nobody else has those hours. */
 export function* checkReservations({bookings, carePlans, schedules, now}) {
@@ -50,9 +51,9 @@ export function* checkPlans({bookings, carePlans, payments}) {
       if (paid.length !== Number(session !== undefined)) {
         yield `An hour of ${plan.id} is ${state} with ${paid.length} bookings`;
       } else if (booking) {
-        const {refund, share} = paymentOf(booking);
+        const payment = paymentOf(booking);
         const expected =
-          refund && !share
+          payment.refund && !hasEarned(payment)
             ? 'skipped'
             : ({confirmed: 'paid', completed: 'done'}[booking.status] ??
               'missed');
@@ -62,7 +63,7 @@ export function* checkPlans({bookings, carePlans, payments}) {
             ? plan.status === 'finished'
             : state === expected && session.startAt === booking.startAt;
         if (!agrees || booking.priceMinor !== plan.priceMinor) {
-          yield `Booking ${booking.id} and its hour of ${plan.id} disagree`;
+          yield `Booking ${booking.id} is ${booking.status}, and its hour of ${plan.id} is ${state}`;
         }
       }
     }
