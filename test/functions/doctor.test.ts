@@ -175,7 +175,12 @@ test('doctor reports stale exchange rates', async () => {
   await seedRates({...context, now: () => clock.now - 15 * DAY});
 
   await expect(doctor.run(context)).rejects.toThrow(
-    /✗ Exchange rates: .* 15 days ago.*\n.*set-rates/,
+    /✗ Exchange rates: .* 15 days ago\. Estimates stop.*\n.*set-rates/,
+  );
+
+  await seedRates({...context, now: () => clock.now - 61 * DAY});
+  await expect(doctor.run(context)).rejects.toThrow(
+    '61 days ago. Patients see no estimates',
   );
 });
 

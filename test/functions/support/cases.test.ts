@@ -8,6 +8,7 @@ import {purgeAccounts} from '../../../functions/src/privacy/purge';
 import {openSystemCase} from '../../../functions/src/support/openCase';
 import {listOwnCases} from '../../../functions/src/support/ownCases';
 import {flagReply, reportPatient} from '../../../functions/src/support/reports';
+import {healthIn} from '../../support/health';
 import {staffIn} from '../../support/help';
 import {storeNote} from '../../support/rights';
 import {START, worldPerTest} from '../../support/world';
@@ -65,6 +66,23 @@ test('flagging a reply again without its text takes the text back', async () => 
   expect((await readAtDesk(flagged)).text).toBe('');
 });
 
+test('the operator is mailed once, after an outage too, and the mail holds no text or name', async () => {
+  const health = healthIn(world);
+  world.standIns.broken.add('mailDown');
+  await expect(health.run('alertOperator')).rejects.toThrow();
+  world.standIns.broken.delete('mailDown');
+  await health.run('alertOperator');
+  await health.run('alertOperator');
+
+  const mail = health.mail().filter(({subject}) => /New cases/.test(subject));
+  expect(mail).toHaveLength(1);
+  expect(mail[0].text).toContain(flagged.id);
+  expect(mail[0].text).toContain(reported.id);
+  expect(JSON.stringify(health.mail())).not.toMatch(
+    new RegExp(`sertralina|insultó|Elena|Sara|harassment|${ana.id}|${sara.id}`),
+  );
+});
+
 test('a text that comes after its flag was closed opens another case, and is taken back from both', async () => {
   const open = async () =>
     (await world.list('supportCases')).filter(
@@ -110,8 +128,18 @@ test('a case is in its author’s export alone, and goes with the purge of eithe
         after: null,
       })
     ).documents;
-  expect(await exportOf(ana)).toMatchObject([{id: flagged.id, text: REPLY}]);
-  expect(await exportOf(sara)).toMatchObject([{id: reported.id, text: REPORT}]);
+  const hidden = {
+    encryptedText: undefined,
+    announced: undefined,
+    conversations: undefined,
+    shownTo: undefined,
+    unreadAt: undefined,
+    result: null,
+  };
+  expect(await exportOf(ana)).toEqual([{...flagged, ...hidden, text: REPLY}]);
+  expect(await exportOf(sara)).toEqual([
+    {...reported, ...hidden, text: REPORT},
+  ]);
 
   await world.context.db
     .doc(`supportCases/${flagged.id}`)
