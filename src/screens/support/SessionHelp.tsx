@@ -52,12 +52,20 @@ export function ProblemRow({booking, offered}: ProblemRowProps) {
   ) : null;
 }
 
-/** The person's open cases about one session. */
-export function SessionCases({bookingId}: {bookingId: string}) {
-  return useOwnCases()
-    .items.filter(
-      ({stage, session}) =>
-        stage !== 'closed' && session?.bookingId === bookingId,
-    )
-    .map(own => <OwnCaseRow key={own.id} own={own} />);
+/** The person's open cases about one session. What was `offered` is no longer pressed on them once they have any. */
+export function SessionCases({booking, offered}: ProblemRowProps) {
+  const cases = useOwnCases().items.filter(
+    ({session}) => session?.bookingId === booking.id,
+  );
+
+  return (
+    <>
+      {cases
+        .filter(({stage}) => stage !== 'closed')
+        .map(own => (
+          <OwnCaseRow key={own.id} own={own} />
+        ))}
+      {offered && <ProblemRow booking={booking} offered={cases.length === 0} />}
+    </>
+  );
 }

@@ -97,3 +97,37 @@ test('someone who is signed out reads answers offline, writes, and finds the rep
   await phone.button(/Sin leer/).click();
   await expect(letters(phone)).toHaveText([/No entro/, /Estamos contigo/]);
 });
+
+test('a free session shows its case, and stops offering to open one', async ({
+  newPhone,
+  server,
+}) => {
+  const [patient, therapist] = await Promise.all([
+    server.patient(),
+    server.therapist(),
+  ]);
+  const id = await shortSession(
+    server,
+    patient,
+    therapist,
+    Date.now() - 2 * HOUR,
+  );
+  const {db} = server.context;
+  await db.doc(`bookings/${id}`).update({priceMinor: 0});
+  await db
+    .doc(`payments/${id}`)
+    .update({amountMinor: 0, paidAt: null, share: null});
+  const phone = await newPhone(patient);
+  const offer = phone.button(/^Tuve un problema.*muy corta/s);
+
+  await phone.button(/Realizada/).click();
+  await offer.click();
+  await tellTeam(phone, 'La llamada falló', 'Se cortó a los doce minutos');
+  await phone.button('Enviar al equipo').click();
+  await expect(letters(phone)).toHaveText([/Se cortó/]);
+  await phone.button('Atrás').click();
+
+  await expect(phone.button(/^La llamada falló/)).toBeVisible();
+  await expect(phone.button(/^Tuve un problema/)).toBeVisible();
+  await expect(offer).toBeHidden();
+});

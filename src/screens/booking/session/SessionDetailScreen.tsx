@@ -71,7 +71,7 @@ export function SessionDetailScreen({
   );
   // Where a refund stands matters more than what to book next.
   const moneyFirst = session.data?.status === 'refunded';
-  // Absent until the session's first case, and empty once all are closed.
+  // Absent until the session's first case, and empty once all are closed. A free session has no share to withhold, so it names none.
   const openCases = payment.data?.openCases;
   const offersHelp =
     openCases === undefined &&
@@ -107,8 +107,11 @@ export function SessionDetailScreen({
         {booking => (
           <>
             <SessionOutcome booking={booking} side={side} />
-            {openCases?.length ? <SessionCases bookingId={bookingId} /> : null}
-            {offersHelp && <ProblemRow booking={booking} offered />}
+            {isFree(booking) || openCases?.length ? (
+              <SessionCases booking={booking} offered={offersHelp} />
+            ) : (
+              offersHelp && <ProblemRow booking={booking} offered />
+            )}
             <ProposalCard booking={booking} now={now} />
             <Card>
               <SessionFacts {...booking} />
