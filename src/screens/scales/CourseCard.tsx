@@ -17,7 +17,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useStyles, type Theme} from '../../context/ThemeContext';
 import {capitalize, useFormat} from '../../hooks/useFormat';
-import {CourseChart} from './CourseChart';
+import {CourseChart, chartedOf} from './CourseChart';
 import {useScoreWords} from './useScoreWords';
 
 const TONES = {fell: 'success', rose: 'warning'} as const;
@@ -88,6 +88,7 @@ export function CourseCard<Sent extends SentForm>({
   const trend = trendOf(course);
   const newestFirst = [...course.measurements].reverse();
   const [latest] = newestFirst;
+  const charted = chartedOf(course);
   const headline =
     trend &&
     [
@@ -132,9 +133,9 @@ export function CourseCard<Sent extends SentForm>({
                 t('scales.latestHasNoTotal', {
                   date: format.date(latest.at, 'short'),
                 }),
-              newestFirst.some(({changedFrom}) => changedFrom) &&
+              charted.some(({changedFrom}) => changedFrom) &&
                 t('scales.ring', {count: instrument?.leastChange}),
-              newestFirst.some(({risk}) => risk) && t('scales.redDot'),
+              charted.some(({risk}) => risk) && t('scales.redDot'),
               !instrument && words.key(course),
             ]
               .filter(Boolean)

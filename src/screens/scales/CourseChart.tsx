@@ -13,6 +13,9 @@ const HEIGHT = 170;
 /** More totals than this would crowd their figures on a small phone. */
 const MOST_CHARTED = 10;
 
+export const chartedOf = ({measurements}: Course) =>
+  measurements.filter(hasTotal).slice(-MOST_CHARTED);
+
 /** In points: between the chart's edge and its first and last total, and what one character of a date takes. */
 const INSET = 22;
 const CHARACTER_WIDTH = 7;
@@ -39,7 +42,7 @@ export function CourseChart({course, plain = false}: CourseChartProps) {
   const format = useFormat();
   const {number} = useScoreWords();
   const [width, setWidth] = useState(0);
-  const totals = course.measurements.filter(hasTotal).slice(-MOST_CHARTED);
+  const totals = chartedOf(course);
   const {min, max} = course.range;
   const bands = (!plain && course.instrument?.bands) || [];
   // Room for the highest total's figure.
