@@ -10,6 +10,7 @@ import {threadIdOf} from '../../../../domain/messages/thread';
 import type {Booking} from '../../../../domain/booking/booking';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Layout';
+import {Loaded} from '../../../components/Loaded';
 import {ScrollArea} from '../../../components/ScrollArea';
 import {useStyles, type Theme} from '../../../context/ThemeContext';
 import {useThread, useUnreadThreads} from '../../../hooks/useThreads';
@@ -53,7 +54,7 @@ export const Panel = memo(function OverVideo({
   const side = useSide();
   const {id: bookingId, patientId} = booking;
   const threadId = threadIdOf(booking);
-  const thread = useThread(threadId).data;
+  const thread = useThread(threadId);
   const hasUnread = useUnreadThreads().some(({id}) => id === threadId);
 
   return (
@@ -85,7 +86,11 @@ export const Panel = memo(function OverVideo({
         </ScrollArea>
       )}
       {open === 'record' && <CallRecord patientId={patientId} />}
-      {open === 'tasks' && thread && <CallTasks thread={thread} />}
+      {open === 'tasks' && (
+        <Loaded query={thread} skeletonRows={1}>
+          {found => <CallTasks thread={found} />}
+        </Loaded>
+      )}
       {open === 'chat' && <CallChat threadId={threadId} />}
     </View>
   );
