@@ -1,6 +1,6 @@
 import {keepsToForm} from '../forms/answers';
 import {isSameWording} from '../forms/form';
-import {isBeforeTask} from './progress';
+import {isBeforeTask} from './rounds';
 import type {FiledAnswer, TaskAnswer, TaskItem} from './task';
 
 /**

@@ -1,5 +1,12 @@
 import {DAY, addDays} from '../core/time';
-import {MOST_WEEKS, countIn, roundBefore, roundOn, type Round} from './rounds';
+import {
+  MOST_WEEKS,
+  countIn,
+  isBeforeTask,
+  roundBefore,
+  roundOn,
+  type Round,
+} from './rounds';
 import type {TaskSchedule, Task, TaskAnswer, TaskItem} from './task';
 
 /** How long past its date a task that was to be done once is still offered. */
@@ -12,10 +19,6 @@ export interface DatedAnswer extends Pick<TaskAnswer, 'taskId' | 'doneOn'> {
   /** The date on which the server took it. */
   sentOn: string;
 }
-
-/** Only a wrong clock gives such a date. Zones differ by a day. */
-export const isBeforeTask = (date: string, {startsOn}: TaskSchedule): boolean =>
-  date < addDays(startsOn, -1);
 
 /**
  * The dates on which a task was answered, the earliest first. One that only a wrong clock could have

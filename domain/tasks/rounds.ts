@@ -46,12 +46,16 @@ export const roundBefore = (schedule: TaskSchedule, {from}: Round) =>
 export const roundAfter = (schedule: TaskSchedule, {to}: Round) =>
   to < schedule.endsOn ? roundOn(schedule, addDays(to, 1)) : undefined;
 
+/** Only a wrong clock gives such a date. Zones differ by a day. */
+export const isBeforeTask = (date: string, {startsOn}: TaskSchedule): boolean =>
+  date < addDays(startsOn, -1);
+
 /** How many of these dates count for a round. A daily task counts each day once. */
 export function countIn(schedule: TaskSchedule, round: Round, dates: string[]) {
-  // The patient's date can be a day behind the therapist's.
-  const earliest = addDays(schedule.startsOn, -1);
   const counted = dates.filter(
-    date => date >= earliest && roundOn(schedule, date).from === round.from,
+    date =>
+      !isBeforeTask(date, schedule) &&
+      roundOn(schedule, date).from === round.from,
   );
   return schedule.repeat === 'daily' ? new Set(counted).size : counted.length;
 }

@@ -11,9 +11,12 @@ import {useScoreWords} from './useScoreWords';
 export function ScoreTags({filled}: {filled: FilledForm}) {
   const {t} = useTranslation();
   const words = useScoreWords();
+  if (!isScale(filled.form)) {
+    return null;
+  }
   const {total, risk} = scoreAnswers(filled.form, filled.answers);
 
-  return isScale(filled.form) ? (
+  return (
     <Row wrap gap={6} style={styles.tags}>
       <Tag
         tone={total === null ? 'neutral' : 'info'}
@@ -23,7 +26,7 @@ export function ScoreTags({filled}: {filled: FilledForm}) {
         <Tag tone="danger" icon={TriangleAlert} label={t('scales.risk')} />
       )}
     </Row>
-  ) : null;
+  );
 }
 
 const styles = StyleSheet.create({tags: {paddingTop: 4}});
