@@ -37,8 +37,8 @@ const services: Services = {
   keyStore: createKeyStore(phone, backend),
   confirmOwner,
   hasScreenLock,
-  // A browser cannot tell.
   keepScreenOn: () => () => {},
+  // A browser cannot tell.
   isScreenReaderOn: () => isBroken('screenReader').catch(() => false),
   googleAccount,
   authorizeCalendar,

@@ -24,7 +24,7 @@ interface ListScreenProps<Item> extends Omit<
   loadingMore?: boolean;
   /** Drawn under the last row. */
   end?: ReactNode;
-  /** The chosen item, where `WithRoom` finds room for it. */
+  /** The chosen item, where `WithWidth` finds room for it. */
   beside?: ReactNode;
 }
 
