@@ -75,8 +75,8 @@ async function runAll() {
     startStack(ports, {preview: 'built'}),
   ]);
   // These have emulator projects of their own, so a browser test beside them is still alone in its project.
-  // The emulator uses about one core however many ask, so more workers only make each test slower.
-  const withEmulator = runJest(hasSpareCores ? 4 : 3, [
+  // A worker waits for the emulator half of the time, so there are more of them than cores.
+  const withEmulator = runJest(hasSpareCores ? 6 : 3, [
     '--selectProjects',
     'rules',
     'functions',
