@@ -3,7 +3,7 @@ import type {Thread} from '../../domain/messages/thread';
 import {messagesOf, type ContentOf} from '../../domain/sealing/lists';
 import {threads} from '../../functions/src/collections';
 import type {Context} from '../../functions/src/core/context';
-import {updateLastMessage} from '../../functions/src/messages/lastMessage';
+import {refreshLastMessage} from '../../functions/src/messages/lastMessage';
 import {seedFile, sleepGuide, sunrisePhoto} from './files';
 import {writeSealed} from './sealed';
 
@@ -106,5 +106,5 @@ export async function writeConversation(
       .doc(therapistId)
       .set({readUpTo: lastAt - (lines.length % 2) * REPLY_TIME}),
   ]);
-  await updateLastMessage.run(context, threadId, {threadId});
+  await refreshLastMessage(context, threadId);
 }

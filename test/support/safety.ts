@@ -1,6 +1,6 @@
 import {writeSealed} from '../../dev/samples/sealed';
 import {SAFETY_PLAN, messagesOf, listIn} from '../../domain/sealing/lists';
-import {updateLastMessage} from '../../functions/src/messages/lastMessage';
+import {refreshLastMessage} from '../../functions/src/messages/lastMessage';
 import {newThread} from '../../domain/messages/lifecycle';
 import {threads} from '../../functions/src/collections';
 import {stamped} from '../../functions/src/collections/stamped';
@@ -58,6 +58,6 @@ export async function patientWhoSaid(
       writeSealed(db, patient.id, list, {text}, at + turn),
     ),
   );
-  await updateLastMessage.run(server.context, '', {threadId: thread.id});
+  await refreshLastMessage(server.context, thread.id);
   return patient;
 }

@@ -3,8 +3,9 @@ import {FieldValue, type DocumentReference} from 'firebase-admin/firestore';
 import type {Thread} from '../../../domain/messages/thread';
 import {messagesIn, readMarkersIn, threads} from '../collections';
 import {stamped} from '../collections/stamped';
-import type {Trigger} from '../core/area';
 import {refreshUntilCurrent} from '../core/conflicts';
+import type {Context} from '../core/context';
+import {threadTrigger} from '../core/threadTrigger';
 
 /** The newest message that one of the two sent, if there is one. */
 async function lastSent(
@@ -27,7 +28,7 @@ async function lastSent(
 }
 
 /** False when the thread was up to date. */
-async function refreshLastMessage(reference: DocumentReference<Thread>) {
+async function writeLastMessage(reference: DocumentReference<Thread>) {
   const thread = (await reference.get()).data();
   if (!thread) {
     return false;
@@ -55,8 +56,10 @@ async function refreshLastMessage(reference: DocumentReference<Thread>) {
 }
 
 /** Keeps a thread's order and each side's unread mark on the thread, so that a list of them reads no messages. */
-export const updateLastMessage: Trigger = {
-  collection: 'threads/{threadId}/{part}',
-  run: ({db}, _id, {threadId = ''} = {}) =>
-    refreshUntilCurrent(() => refreshLastMessage(threads(db).doc(threadId))),
-};
+export const refreshLastMessage = ({db}: Context, threadId: string) =>
+  refreshUntilCurrent(() => writeLastMessage(threads(db).doc(threadId)));
+
+export const updateLastMessage = threadTrigger(
+  ['messages', 'readMarkers'],
+  refreshLastMessage,
+);

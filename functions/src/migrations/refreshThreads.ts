@@ -2,7 +2,7 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {collectionNamed} from '../collections';
 import type {Context} from '../core/context';
 import {scanResumably} from '../core/paging';
-import {updateLastMessage} from '../messages/lastMessage';
+import {refreshLastMessage} from '../messages/lastMessage';
 
 /** Version 1 kept one unread mark for both sides, and search keys that would now outlast a change of name. */
 export const refreshThreads = (context: Context): Promise<void> =>
@@ -14,6 +14,6 @@ export const refreshThreads = (context: Context): Promise<void> =>
         nameKeys: FieldValue.delete(),
         sortName: FieldValue.delete(),
       });
-      await updateLastMessage.run(context, '', {threadId: id});
+      await refreshLastMessage(context, id);
     },
   );

@@ -3,7 +3,7 @@ import {announceCase} from './cases';
 import {announceDecision} from './decisions';
 import {readAllNotices, readNotices} from './inbox';
 import {mailUnreadNotices} from './mail';
-import {announceMessage} from './messages';
+import {announceMessage, dropReadNotices} from './messages';
 import {announcePlan} from './plans';
 import {sendReminders} from './reminders';
 import {announceRemedy} from './remedies';
@@ -19,6 +19,7 @@ export const notices: Area = {
     announceRemedy,
     announcePlan,
     announceMessage,
+    dropReadNotices,
     announceTasks,
     announceDecision,
     announceCase,

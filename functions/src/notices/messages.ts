@@ -6,8 +6,8 @@ import {
   readMarkersIn,
   threads,
 } from '../collections';
-import type {Trigger} from '../core/area';
 import {retryOnConflict} from '../core/conflicts';
+import {threadTrigger} from '../core/threadTrigger';
 
 export async function readUpTo(
   db: Firestore,
@@ -41,12 +41,9 @@ async function dropWhatWasRead(
 }
 
 /** The messages that someone has yet to read in a thread share one notice, and so one e-mail. */
-export const announceMessage: Trigger = {
-  collection: 'threads/{threadId}/{part}',
-  async run({db, push}, id, {threadId = '', part} = {}) {
-    if (part === 'readMarkers') {
-      return dropWhatWasRead(db, threadId, id);
-    }
+export const announceMessage = threadTrigger(
+  ['messages'],
+  async ({db, push}, threadId, id) => {
     const reference = threads(db).doc(threadId);
     const thread = (await reference.get()).data();
     const message = (await messagesIn(reference).doc(id).get()).data();
@@ -69,4 +66,9 @@ export const announceMessage: Trigger = {
     // They may have read it in the meantime.
     await dropWhatWasRead(db, threadId, userId);
   },
-};
+);
+
+export const dropReadNotices = threadTrigger(
+  ['readMarkers'],
+  ({db}, threadId, readerId) => dropWhatWasRead(db, threadId, readerId),
+);

@@ -1,13 +1,10 @@
 import {tasksIn, threads} from '../collections';
-import type {Trigger} from '../core/area';
+import {threadTrigger} from '../core/threadTrigger';
 
 /** A task that is new, changed or ended looks the same from here, so a thread has one notice for them all. */
-export const announceTasks: Trigger = {
-  collection: 'threads/{threadId}/{part}',
-  async run({db, push}, id, {threadId = '', part} = {}) {
-    if (part !== 'tasks') {
-      return;
-    }
+export const announceTasks = threadTrigger(
+  ['tasks'],
+  async ({db, push}, threadId, id) => {
     const reference = threads(db).doc(threadId);
     const thread = (await reference.get()).data();
     const task = (await tasksIn(reference).doc(id).get()).data();
@@ -22,4 +19,4 @@ export const announceTasks: Trigger = {
       });
     }
   },
-};
+);

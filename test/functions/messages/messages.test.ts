@@ -1,4 +1,6 @@
+import {triggers} from '../../../functions/src/areas';
 import {updateLastMessage} from '../../../functions/src/messages/lastMessage';
+import {countReads} from '../../support/reads';
 import {START, worldPerTest} from '../../support/world';
 
 const world = worldPerTest();
@@ -9,7 +11,8 @@ test('each side’s mark lasts until they have read the other’s last message, 
   const threadId = `${therapist.id}_${patient.id}`;
   const threadAfter = async (path, data) => {
     await world.context.db.doc(`threads/${threadId}/${path}`).set(data);
-    await updateLastMessage.run(world.context, path.split('/')[1], {threadId});
+    const [part, id] = path.split('/');
+    await updateLastMessage.run(world.context, id, {threadId, part});
     return world.read(`threads/${threadId}`);
   };
   const sent = (sender, at) =>
@@ -30,4 +33,26 @@ test('each side’s mark lasts until they have read the other’s last message, 
     [patient.id]: 3000,
   });
   expect((await read(2000)).unread).toEqual({[patient.id]: 3000});
+});
+
+test.each([
+  ['submissions', 0],
+  ['taskAnswers', 0],
+  // The thread and the task, for its notice.
+  ['tasks', 2],
+])('a write in %s sets off no work on messages', async (part, expected) => {
+  const [patient, therapist] = [await world.patient(), await world.therapist()];
+  await world.session(patient, therapist, START);
+  const threadId = `${therapist.id}_${patient.id}`;
+
+  const {reads} = await countReads(() =>
+    Promise.all(
+      triggers
+        .filter(({collection}) => collection.startsWith('threads/'))
+        .map(({run}) => run(world.context, 'one', {threadId, part})),
+    ),
+  );
+
+  expect(reads).toBe(expected);
+  expect((await world.read(`threads/${threadId}`)).activity[part]).toBe(1);
 });

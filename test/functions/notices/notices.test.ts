@@ -7,7 +7,10 @@ import {
   readNotices,
 } from '../../../functions/src/notices/inbox';
 import {mailUnreadNotices} from '../../../functions/src/notices/mail';
-import {announceMessage} from '../../../functions/src/notices/messages';
+import {
+  announceMessage,
+  dropReadNotices,
+} from '../../../functions/src/notices/messages';
 import {sendReminders} from '../../../functions/src/notices/reminders';
 import {
   announceBooking,
@@ -201,6 +204,7 @@ describe('messages', () => {
     const threadId = `${sara.id}_${ana.id}`;
     await at(`threads/${threadId}/${part}/${id}`).set(data);
     await twice(announceMessage, id, {threadId, part});
+    await twice(dropReadNotices, id, {threadId, part});
   }
   const sendAt = instant =>
     write('messages', `m${instant}`, {
