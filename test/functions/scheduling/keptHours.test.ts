@@ -8,7 +8,7 @@ import {worldPerTest} from '../../support/world';
 
 const world = worldPerTest();
 const care = continuingIn(world);
-const {sara, connect, sync, follow, written, beBusyAt, book} =
+const {sara, connect, sync, follow, written, beBusyAt, book, interrupting} =
   calendarPerTest(world);
 const week = number => SLOT + DAY + number * 7 * DAY;
 
@@ -70,6 +70,30 @@ test('a proposed time is on the calendar until it is withdrawn or accepted', asy
     kept: [],
   });
 });
+
+test.each([
+  ['withdrawn', session => care.withdraw(sara, session)],
+  ['accepted', session => care.move(session.patient, session, week(0))],
+])(
+  'long after a proposal was %s, a change to its session writes only its own event',
+  async (_, answer) => {
+    await connect();
+    const session = await book();
+    await care.proposeTime(sara, session, week(0));
+    await answer(session);
+    await follow(session);
+    world.clock.now += HOUR;
+    await world.context.db
+      .doc(`bookings/${session.bookingId}`)
+      .update({status: 'refunded'});
+    const listEvents = jest.fn(send => send());
+
+    await follow(session, interrupting('listEvents', listEvents));
+
+    expect(listEvents).not.toHaveBeenCalled();
+    expect(onCalendar()).toEqual({sessions: [], kept: []});
+  },
+);
 
 test('the therapist’s own events are told apart from the hours that are kept', async () => {
   const patient = await world.patient();

@@ -21,6 +21,8 @@ import {adoptCalendar, withConnection, type Connection} from './links';
 const CALENDAR_TITLE = 'Amaina';
 /** Google takes them one by one, so any more wait for the next sync. */
 const MOST_KEPT_HOURS_WRITTEN = 30;
+/** How often `syncCalendars` brings every event in line. */
+export const SYNC_MINUTES = 15;
 
 /** All that an event says: a calendar is often shared, so it names no patient. */
 const EVENT_TITLES: Record<Language, {session: string; kept: string}> = {
@@ -157,11 +159,23 @@ const writeAllEvents = (context: Context, therapistId: string) =>
     reconcileEvents(context, connection, account),
   );
 
+/** Whether a write of this booking can have kept or freed a proposed hour that no sync has seen to since. */
+function concernsProposedHour(booking: Booking, now: number): boolean {
+  const {proposal, move} = booking;
+  if (proposal && !proposal.withdrawn) {
+    return true;
+  }
+  const freedAt = (proposal ? proposal.withdrawnAt : move?.at) ?? -Infinity;
+  return (
+    proposalTimesOf(booking).length > 0 && now - freedAt < SYNC_MINUTES * MINUTE
+  );
+}
+
 export const writeBookingToCalendar = sessionTrigger(
   async (context, booking) => {
     const {therapistId} = booking;
     // An answered proposal no longer says which hour it kept.
-    if (proposalTimesOf(booking).length > 0) {
+    if (concernsProposedHour(booking, context.now())) {
       await writeAllEvents(context, therapistId);
     } else if (sessionEndOf(booking) > context.now()) {
       await writeToCalendar(

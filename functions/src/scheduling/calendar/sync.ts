@@ -5,7 +5,7 @@ import type {Context} from '../../core/context';
 import {handle} from '../../core/endpoint';
 import {leftOfScan, scanResumably} from '../../core/paging';
 import {refreshBusy} from './busy';
-import {reconcileEvents} from './events';
+import {SYNC_MINUTES, reconcileEvents} from './events';
 import {updateLink, withConnection} from './links';
 
 export const syncTherapist = (context: Context, therapistId: string) =>
@@ -27,7 +27,7 @@ export const syncCalendar = handle(syncCalendarCall, async (context, {id}) => {
 
 export const syncCalendars: Job = {
   name: 'syncCalendars',
-  schedule: 'every 15 minutes',
+  schedule: `every ${SYNC_MINUTES} minutes`,
   backlog: ({db}) => leftOfScan(syncCalendars.name, calendarLinks(db)),
   run: context =>
     scanResumably(
