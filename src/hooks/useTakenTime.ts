@@ -1,13 +1,11 @@
-import {skipToken} from '@reduxjs/toolkit/query';
-import {DAY, HOUR} from '../../domain/core/time';
-import {useBusyTimeQuery, useCalendarLinkQuery} from '../store/scheduling';
+import {DAY} from '../../domain/core/time';
 import {useSessionsQuery} from '../store/booking';
 import {useKeptHours} from './useKeptHours';
 
 /** Sessions cannot overlap, so no day holds more. */
 export const MOST_SESSIONS_IN_DAY = 30;
 
-/** A therapist's confirmed sessions of the coming days, the hours kept for their patients, and all their busy time. */
+/** A therapist's confirmed sessions of the coming days, and the hours kept for their patients. */
 export function useTakenTime(now: number, days: number) {
   // The listener's range moves once a day.
   const from = Math.floor(now / DAY) * DAY;
@@ -19,23 +17,10 @@ export function useTakenTime(now: number, days: number) {
     order: 'asc',
     count: (days + 1) * MOST_SESSIONS_IN_DAY,
   });
-  const link = useCalendarLinkQuery();
   const {kept, isLoading} = useKeptHours(now);
-  // Asked for again after a change to a session or a kept hour, or a sync, and hourly for holds that lapse.
-  const busy = useBusyTimeQuery(
-    sessions.isLoading || link.isLoading || isLoading
-      ? skipToken
-      : [
-          Math.floor(now / HOUR),
-          link.data?.lastSyncAt,
-          sessions.data?.map(({startAt}) => startAt),
-          kept.reduce((sum, {startAt}) => sum + startAt, 0),
-        ].join(),
-  );
 
   return {
     taken: [...(sessions.data ?? []), ...kept],
     isLoading: isLoading || sessions.isLoading,
-    busy,
   };
 }

@@ -3,12 +3,11 @@ import {useMemo, type ComponentProps, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Listing} from '../../../domain/directory/listing';
 import type {Calendar} from '../../../domain/plans/layout';
-import {BOOKABLE_DAYS} from '../../../domain/scheduling/slots';
 import {EmptyState} from '../../components/EmptyState';
 import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
+import {useBusyTime} from '../../hooks/useBusyTime';
 import {useNow} from '../../hooks/useNow';
-import {useTakenTime} from '../../hooks/useTakenTime';
 import {useUser} from '../../hooks/useUser';
 import {useListingQuery} from '../../store/directory';
 import {useAvailabilityQuery} from '../../store/scheduling';
@@ -31,7 +30,7 @@ export function WithCalendar({title, alsoAwaits, children}: WithCalendarProps) {
   const now = useNow();
   const listing = useListingQuery(useUser().id);
   const hours = useAvailabilityQuery();
-  const {busy} = useTakenTime(now, BOOKABLE_DAYS);
+  const busy = useBusyTime(now, {fresh: true});
 
   const calendar = useMemo(
     () =>

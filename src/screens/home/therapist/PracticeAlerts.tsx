@@ -11,7 +11,7 @@ import {
 } from '../../../store/scheduling';
 import {useOwnProfileQuery} from '../../../store/verification';
 import {useMarket} from '../../../hooks/useMarket';
-import {useBusyTime} from './useBusyTime';
+import {useBusyTime} from '../../../hooks/useBusyTime';
 import {CalendarClashes} from './CalendarClashes';
 
 /** What keeps patients from booking well: a profile outside the market, no free hour, or a calendar that we can no longer read. */

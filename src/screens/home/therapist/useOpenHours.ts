@@ -10,12 +10,12 @@ import {
   withHourToggled,
   type OpenHour,
 } from '../../../../domain/scheduling/openHours';
+import {useBusyTime} from '../../../hooks/useBusyTime';
 import {
   useAvailabilityQuery,
   useSaveAvailabilityMutation,
 } from '../../../store/scheduling';
 import {showDanger, showFailure} from '../../../utils/toast';
-import {useBusyTime} from './useBusyTime';
 
 /**
  * A therapist's untaken hours in a range, and their days off. There are none

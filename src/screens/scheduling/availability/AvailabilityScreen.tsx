@@ -18,6 +18,7 @@ import {
 } from '../../../store/scheduling';
 import {useOnline} from '../../../hooks/useOnline';
 import {describeFailure, showSuccess} from '../../../utils/toast';
+import {useBusyTime} from '../../../hooks/useBusyTime';
 import {useCurrentFailure} from '../../../hooks/useCurrentFailure';
 import {useLateFailure} from '../../../hooks/useLateFailure';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
@@ -39,7 +40,8 @@ export function AvailabilityScreen() {
   const now = useNow();
   const {query, hours, draft, restore, unsaved, limit, edit} =
     useAvailabilityDraft(now);
-  const {taken, isLoading, busy} = useTakenTime(now, BOOKABLE_DAYS);
+  const {taken, isLoading} = useTakenTime(now, BOOKABLE_DAYS);
+  const busy = useBusyTime(now, {fresh: true});
   const [saveAvailability, saving] = useSaveAvailabilityMutation();
   const failure = useCurrentFailure(saving.error, draft);
   const [confirming, setConfirming] = useState(false);
