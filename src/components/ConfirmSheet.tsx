@@ -1,9 +1,11 @@
 import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {describeFailure, showFailure} from '../utils/toast';
 import {useLateFailure} from '../hooks/useLateFailure';
 import {Banner} from './Banner';
 import {Button, type ButtonProps} from './Button';
+import {RevealedAtEachTry, TriesContext} from './Revealed';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 
@@ -31,6 +33,9 @@ export function ConfirmSheet({
 }: ConfirmSheetProps) {
   const {t} = useTranslation();
   const run = useLateFailure();
+  const [tries, setTries] = useState(0);
+  // The keyboard leaves room for one button, and the sheet has its own way to close.
+  const isTyping = useKeyboardState(keyboard => keyboard.isVisible);
   // A failure from before it was closed is not shown again on reopening.
   const [stale, setStale] = useState<unknown>();
   if (!visible && failure !== stale) {
@@ -55,19 +60,35 @@ export function ConfirmSheet({
     <Sheet
       visible={visible && !aside}
       title={title}
-      onClose={confirm.busy ? () => setAside(true) : onClose}>
-      {text ? <Text>{text}</Text> : null}
-      {children}
-      {failure && failure !== stale ? (
-        <Banner tone="danger" text={describeFailure(failure)} />
-      ) : null}
-      <Button {...confirm} onPress={() => run(confirm.onPress)} />
-      <Button
-        variant="text"
-        label={closeLabel ?? t('common.cancel')}
-        disabled={confirm.busy}
-        onPress={onClose}
-      />
+      onClose={confirm.busy ? () => setAside(true) : onClose}
+      footer={
+        <>
+          <Button
+            {...confirm}
+            onPress={() => {
+              setTries(tries + 1);
+              return run(confirm.onPress);
+            }}
+          />
+          {!isTyping && (
+            <Button
+              variant="text"
+              label={closeLabel ?? t('common.cancel')}
+              disabled={confirm.busy}
+              onPress={onClose}
+            />
+          )}
+        </>
+      }>
+      <TriesContext value={tries}>
+        {text ? <Text>{text}</Text> : null}
+        {children}
+        {failure && failure !== stale ? (
+          <RevealedAtEachTry>
+            <Banner tone="danger" text={describeFailure(failure)} />
+          </RevealedAtEachTry>
+        ) : null}
+      </TriesContext>
     </Sheet>
   );
 }

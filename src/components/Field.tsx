@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import type {Theme} from '../context/ThemeContext';
 import {roomForText} from '../utils/textScale';
 import {Column} from './Layout';
+import {RevealedAtEachTry} from './Revealed';
 import {Text} from './Text';
 
 export interface FieldProps {
@@ -27,9 +28,11 @@ export function Field({
       {label ? <Text variant="label">{label}</Text> : null}
       {children}
       {error ? (
-        <Text role="alert" variant="small" tone="danger">
-          {t(error, {defaultValue: error})}
-        </Text>
+        <RevealedAtEachTry>
+          <Text role="alert" variant="small" tone="danger">
+            {t(error, {defaultValue: error})}
+          </Text>
+        </RevealedAtEachTry>
       ) : null}
       {hint && !error ? (
         <Text variant="small" color="muted">

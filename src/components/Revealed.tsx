@@ -23,3 +23,13 @@ export function Revealed({children}: {children: ReactNode}) {
     </View>
   );
 }
+
+/** How often the button of the sheet around has been pressed. */
+export const TriesContext = createContext(0);
+
+/** For why a sheet's button did nothing, which may have scrolled out of sight above it. */
+export function RevealedAtEachTry({children}: {children: ReactNode}) {
+  const tries = useContext(TriesContext);
+
+  return tries > 0 ? <Revealed key={tries}>{children}</Revealed> : children;
+}

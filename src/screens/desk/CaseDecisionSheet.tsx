@@ -159,9 +159,6 @@ export function CaseDecisionSheet({file, onClose}: CaseDecisionSheetProps) {
       <Text variant="small" color="muted">
         {t(remedy ? 'decision.finalMoney' : 'decision.final')}
       </Text>
-      {tried && !isChosen && (
-        <Banner tone="danger" text={t('earnings.account.check')} />
-      )}
     </ConfirmSheet>
   );
 }
