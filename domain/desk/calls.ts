@@ -10,6 +10,15 @@ import type {CaseFile, CaseRow} from './caseFile';
 export const CASE_LISTS = ['open', 'mine', 'closed'] as const;
 export type CaseListName = (typeof CASE_LISTS)[number];
 
+export const belongsIn = (
+  list: CaseListName,
+  {status, takenBy}: CaseRow,
+  agentId: string,
+): boolean =>
+  list === 'mine'
+    ? status === 'open' && takenBy?.id === agentId
+    : status === list;
+
 const cursorSchema = z.strictObject({at: z.int().min(0), id: idSchema});
 export type CaseCursor = z.infer<typeof cursorSchema>;
 
@@ -34,6 +43,13 @@ export const listCasesCall = defineCall<CasePage>()({
     list: z.enum(CASE_LISTS),
     after: cursorSchema.nullable(),
   }),
+});
+
+/** Which of these cases can still be written in. It shows nothing of them, so it is not on the record. */
+export const findOpenCasesCall = defineCall<string[]>()({
+  name: 'findOpenCases',
+  roles: ['support'],
+  input: z.strictObject({caseIds: z.array(idSchema).min(1).max(200)}),
 });
 
 const caseInput = z.strictObject({caseId: idSchema});

@@ -14,7 +14,7 @@ export interface PersonFacts extends Pick<
   'id' | 'displayName' | 'email' | 'country' | 'language' | 'createdAt'
 > {
   role: Side;
-  standing: 'active' | 'suspended' | 'closed';
+  accountStatus: 'active' | 'suspended' | 'closed';
 }
 
 /** Who is on one side of a case. A flagged reply is about the model, so its patient goes `unnamed`. */
@@ -86,3 +86,14 @@ export const messageCountOf = ({
 
 export const caseMessagesIn = ({sides}: CaseFile): ReadMessage[] =>
   Object.values(sides).flatMap(({messages}) => messages);
+
+/** What can change in a row while its case is on screen. */
+export const caseStateOf = (row: CaseRow): string =>
+  [
+    row.status,
+    row.reason,
+    row.takenBy?.id,
+    row.awaitsStaff,
+    row.hasAnswer,
+    row.cause,
+  ].join();

@@ -70,6 +70,26 @@ export type SystemSubject =
 
 export type CaseKind = CaseSubject['kind'];
 
+/** Whether staff learn whose case it is. A flagged reply can repeat what its patient told the assistant. */
+const IS_NAMED: Record<CaseKind, boolean> = {
+  problem: true,
+  question: true,
+  flaggedReply: false,
+  reportedPatient: true,
+  failedRefund: true,
+  dispute: true,
+  review: true,
+  bouncedTransfer: true,
+  outreach: true,
+};
+
+export const NAMED_KINDS = (Object.keys(IS_NAMED) as CaseKind[]).filter(
+  kind => IS_NAMED[kind],
+);
+
+export const isAnonymous = ({kind}: Pick<CaseSubject, 'kind'>): boolean =>
+  !IS_NAMED[kind];
+
 /** Staff talk with each party apart, and neither sees the other's words. */
 export const CASE_PARTIES = ['opener', 'other'] as const;
 export type CaseParty = (typeof CASE_PARTIES)[number];
@@ -119,7 +139,7 @@ export type SupportCase = CaseSubject & {
   /** When staff last wrote to a party or decided, until that party has seen it. */
   unreadAt?: Partial<Record<CaseParty, number | null>>;
   result?: CaseResult;
-  /** Null when the server or an operator's command closed it. */
+  /** Null in a case that an operator's command closed, before there was a desk. */
   decidedBy?: {id: string; name: string} | null;
 };
 

@@ -1,6 +1,7 @@
 import type {Participant} from '../../../domain/desk/caseFile';
 import {isStaff} from '../../../domain/core/role';
 import {
+  isAnonymous,
   personOf,
   type CaseParty,
   type SupportCase,
@@ -22,13 +23,18 @@ export async function readPerson(
   const {role, displayName, email, country, language, createdAt} = user;
   const suspended = role === 'therapist' && (await isSuspended(db, id));
   const inUse = suspended ? 'suspended' : 'active';
-  const standing = user.deletedAt ? 'closed' : inUse;
-  return {id, role, displayName, email, country, language, createdAt, standing};
+  const accountStatus = user.deletedAt ? 'closed' : inUse;
+  return {
+    id,
+    role,
+    displayName,
+    email,
+    country,
+    language,
+    createdAt,
+    accountStatus,
+  };
 }
-
-/** A flagged reply can repeat what its patient told the assistant, so staff never learn whose it is. */
-export const isAnonymous = ({kind}: SupportCase): boolean =>
-  kind === 'flaggedReply';
 
 export async function readParticipant(
   context: Context,

@@ -12,6 +12,8 @@ import {
 import {
   awaitsStaff,
   bookingIdOf,
+  isAnonymous,
+  NAMED_KINDS,
   type SupportCase,
 } from '../../../domain/support/supportCase';
 import {supportCases, type StoredCase} from '../collections';
@@ -19,7 +21,7 @@ import type {Context} from '../core/context';
 import {readPayment} from '../payments/charges/changePayment';
 import {findCase} from '../support/storedCase';
 import {readAccountProblem} from './facts';
-import {isAnonymous, readParticipant} from './people';
+import {readParticipant} from './people';
 
 const MOST_OTHER_CASES = 10;
 
@@ -73,19 +75,20 @@ async function latestRowsOf(context: Context, queries: Query<StoredCase>[]) {
   );
   return Promise.all(
     [...byId.values()]
-      .filter(found => !isAnonymous(found))
       .sort((one, other) => other.createdAt - one.createdAt)
       .map(found => readCaseRow(context, found)),
   );
 }
 
-/** The latest cases that these people opened or are named in. */
+/** The latest cases that these people opened in their own name, or are named in. */
 export const casesOfPeople = (context: Context, ids: string[]) =>
   latestRowsOf(
     context,
     ids.flatMap(id =>
       [
-        supportCases(context.db).where('userId', '==', id),
+        supportCases(context.db)
+          .where('userId', '==', id)
+          .where('kind', 'in', NAMED_KINDS),
         supportCases(context.db).where('aboutId', '==', id),
       ].map(query =>
         query.orderBy('createdAt', 'desc').limit(MOST_OTHER_CASES),

@@ -29,11 +29,7 @@ function Queue({isWide}: {isWide: boolean}) {
   });
   const rows = query.currentData?.pages.flatMap(page => page.rows);
   const pane = shownId ? (
-    <CasePane
-      key={shownId}
-      caseId={shownId}
-      row={rows?.find(({id}) => id === shownId)}
-    />
+    <CasePane key={shownId} caseId={shownId} list={list} rows={rows} />
   ) : (
     <NoCasePane />
   );

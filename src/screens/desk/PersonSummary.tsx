@@ -26,8 +26,11 @@ export function PersonSummary({who}: {who: Participant}) {
         <Tag label={t(`desk.roles.${who.role}`)} />
         <Tag tone="neutral" label={t(`labels.countries.${who.country}`)} />
         <Tag tone="neutral" label={t(`labels.languages.${who.language}`)} />
-        {who.standing !== 'active' && (
-          <Tag tone="warning" label={t(`desk.standings.${who.standing}`)} />
+        {who.accountStatus !== 'active' && (
+          <Tag
+            tone="warning"
+            label={t(`desk.accountStatuses.${who.accountStatus}`)}
+          />
         )}
       </Row>
     </>

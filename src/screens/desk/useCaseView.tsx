@@ -22,6 +22,8 @@ export function useCaseView(caseId: string) {
   useDropDraftsOnceClosed(file);
 
   return {
+    file,
+    isFetching: query.isFetching,
     refresh,
     content: (
       <>

@@ -61,7 +61,7 @@ export const es = {
     patient: 'Paciente',
     therapist: 'Terapeuta',
   },
-  standings: {
+  accountStatuses: {
     suspended: 'Perfil suspendido',
     closed: 'Cuenta cerrada',
   },
@@ -178,7 +178,7 @@ export const en: typeof es = {
     patient: 'Patient',
     therapist: 'Therapist',
   },
-  standings: {
+  accountStatuses: {
     suspended: 'Profile suspended',
     closed: 'Account closed',
   },
@@ -297,7 +297,7 @@ export const pt: typeof es = {
     patient: 'Paciente',
     therapist: 'Terapeuta',
   },
-  standings: {
+  accountStatuses: {
     suspended: 'Perfil suspenso',
     closed: 'Conta encerrada',
   },
