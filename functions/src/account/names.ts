@@ -27,7 +27,7 @@ async function commitWithCopies(
     threads(db)
       .where(`${side}Id`, '==', id)
       .where(field, '!=', displayName)
-      .limit(THREADS_AT_ONCE)
+      .select('therapistId', 'closedBy')
       .get(),
     bookings(db)
       .where(`${side}Id`, '==', id)
@@ -37,9 +37,9 @@ async function commitWithCopies(
     openPlansWith(db, `${side}Id`, id, field),
   ]);
   // A thread whose therapist is suspended or closed keeps its old names.
-  const inContact = ownThreads.docs.filter(
-    thread => !hasTherapistLeft(thread.data()),
-  );
+  const inContact = ownThreads.docs
+    .filter(thread => !hasTherapistLeft(thread.data() as Thread))
+    .slice(0, THREADS_AT_ONCE);
   for (const thread of inContact) {
     batch.update(thread.ref, stamped<Partial<Thread>>(name), {
       lastUpdateTime: thread.updateTime,

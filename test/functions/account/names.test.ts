@@ -112,3 +112,21 @@ test('a therapist’s approved name reaches the same copies, past one page of th
     (await world.list('threads')).map(({therapistName}) => therapistName),
   ).toEqual(Array(111).fill('Sara Mora'));
 });
+
+test('a page of threads that keep the old name hides none that needs the new one', async () => {
+  const {db} = world.context;
+  const batch = db.batch();
+  for (let index = 0; index < 100; index++) {
+    const therapistId = `0-${index}`;
+    batch.create(db.doc(`threads/${therapistId}_${elena.id}`), {
+      patientId: elena.id,
+      patientName: 'Ana Paz',
+      therapistId,
+      closedBy: [therapistId],
+    });
+  }
+  await batch.commit();
+  await rename('Noa Ríos');
+
+  expect((await thread()).patientName).toBe('Noa Ríos');
+});
