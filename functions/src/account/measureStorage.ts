@@ -65,7 +65,7 @@ async function measureAccount(db: Firestore, userId: string) {
 }
 
 function writtenSince({db, now}: Context, since: number) {
-  const from = Math.max(since - CLOCK_SLACK, now() - LONGEST_LOOK_BACK);
+  const from = Math.max(since, now() - LONGEST_LOOK_BACK);
   return holdingsIn(db).map(({all, owner, time}) => ({
     written: all
       .where(time, '>', Timestamp.fromMillis(from))
@@ -86,7 +86,7 @@ function measureAccounts(context: Context, since: number) {
   const isNewHour = Math.floor(since / HOUR) < Math.floor(now() / HOUR);
 
   return tryAll(
-    ...writtenSince(context, since).map(
+    ...writtenSince(context, since - CLOCK_SLACK).map(
       ({written, owner}) =>
         () =>
           forEachDocument(written, item => measure(item.get(owner)), {

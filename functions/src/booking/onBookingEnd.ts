@@ -7,6 +7,7 @@ import {
   outcomeSoFar,
 } from '../../../domain/call/visits';
 import {MINUTE} from '../../../domain/core/time';
+import {MOST_COUNTED} from '../../../domain/health/status';
 import {bookings} from '../collections';
 import type {Job} from '../core/area';
 import {countAll} from '../core/backlog';
@@ -58,10 +59,27 @@ const startedAgo = ({db, now}: Context, minutes: number) =>
     .where('startAt', '<=', now() - minutes * MINUTE)
     .orderBy('startAt');
 
+/** A session whose proposed time awaits an answer waits for its patient, and not for the job. */
+async function countUnjudged(context: Context) {
+  const now = context.now();
+  const [over, proposed] = await Promise.all([
+    countAll(startedAgo(context, SESSION_MINUTES)),
+    bookings(context.db)
+      .where('status', '==', 'confirmed')
+      .where('proposal.withdrawn', '==', false)
+      .get(),
+  ]);
+  const awaitingAnswer = proposed.docs
+    .map(booking => booking.data())
+    .filter(({startAt}) => startAt <= now - SESSION_MINUTES * MINUTE)
+    .filter(booking => openProposal(booking, now));
+  return over < MOST_COUNTED ? Math.max(0, over - awaitingAnswer.length) : over;
+}
+
 export const onBookingEnd: Job = {
   name: 'onBookingEnd',
   schedule: 'every 2 minutes',
-  backlog: context => countAll(startedAgo(context, SESSION_MINUTES)),
+  backlog: countUnjudged,
   run: context =>
     forEachDocument(
       startedAgo(context, FIRST_MEETING_MINUTES),

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Query} from 'firebase-admin/firestore';
-import {WEEK} from '../../../domain/core/time';
+import {HOUR, WEEK} from '../../../domain/core/time';
 import {listWeeksCall, WEEKS_A_PAGE} from '../../../domain/health/calls';
 import {boundsOf, weekOf} from '../../../domain/health/weeks';
 import {
@@ -11,7 +11,6 @@ import {
   weeklyTotals,
 } from '../collections';
 import type {Job, Trigger} from '../core/area';
-import {countAll} from '../core/backlog';
 import {ignoreConflict, retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
@@ -81,10 +80,17 @@ async function countWeek(context: Context, week: string) {
 const staleWeeks = ({db}: Context) =>
   weeklyTotals(db).where('stale', '==', true);
 
+/** The present week is always stale, so a week waits only once its last count is as old as the job's interval. */
+async function countDueWeeks(context: Context) {
+  const {docs} = await staleWeeks(context).select('countedAt').get();
+  const lastRunAt = context.now() - HOUR;
+  return docs.filter(week => (week.get('countedAt') ?? 0) < lastRunAt).length;
+}
+
 export const countWeeks: Job = {
   name: 'countWeeks',
   schedule: 'every 60 minutes',
-  backlog: context => countAll(staleWeeks(context)),
+  backlog: countDueWeeks,
   async run(context) {
     await addMissingWeeks(context);
     await forEachDocument(

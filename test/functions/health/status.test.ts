@@ -1,3 +1,4 @@
+import {Timestamp} from 'firebase-admin/firestore';
 import {seedRates} from '../../../dev/samples/rates';
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {troublesOf} from '../../../domain/health/troubles';
@@ -6,8 +7,10 @@ import {runJob} from '../../../functions/src/core/runJob';
 import {createFunctions} from '../../../functions/src/createFunctions';
 import {announceBooking} from '../../../functions/src/notices/sessions';
 import {askTeam} from '../../../functions/src/support/askForHelp';
+import {continuingIn} from '../../support/continuing';
 import {healthIn} from '../../support/health';
 import {payingIn} from '../../support/paying';
+import {readReleased, restoreDatabase} from '../../support/released';
 import {START, worldPerTest} from '../../support/world';
 
 jest.mock('firebase-functions/logger');
@@ -84,6 +87,37 @@ test('a backlog is what waits now, for a sweep and for a scan that was cut short
   await health.run('onBookingEnd');
   await health.run('renewDirectory');
   expect((await health.read()).backlogs).toMatchObject(waiting(0));
+});
+
+test('on a healthy service, no job has a backlog once each has run', async () => {
+  // Version 1 left sessions, a checkout, a plan, a calendar and a closed account.
+  const {capturedAt, documents, standIns} = readReleased('v1/server');
+  world.clock.now = capturedAt;
+  world.standIns.restore(standIns);
+  await restoreDatabase(world.context, documents);
+  const [ana, sara] = [await world.patient(), await world.therapist()];
+  const startAt = Date.parse('2027-02-09T15:00Z');
+  const session = await pay.book(ana, sara, startAt);
+  await continuingIn(world).proposeTime(sara, session, startAt + 2 * DAY);
+  // These clear what the others leave.
+  const mailers = ['mailUnreadNotices', 'alertOperator'];
+
+  for (const now of [startAt + 2 * HOUR, capturedAt + 40 * DAY]) {
+    world.clock.now = now;
+    await store('journalEntries/today', {
+      patientId: ana.id,
+      changedAt: Timestamp.fromMillis(now - 1),
+      size: 1,
+    });
+    for (const name of [...jobs.map(job => job.name), ...mailers]) {
+      await health.run(name);
+    }
+    const {backlogs} = await health.read();
+    expect(Object.entries(backlogs).filter(([, count]) => count)).toEqual([]);
+  }
+
+  world.clock.now += HOUR + 1;
+  expect((await health.read()).backlogs.countWeeks).toBeGreaterThan(0);
 });
 
 test('refused mail shows although its job succeeds between tries, and clears once it goes', async () => {
