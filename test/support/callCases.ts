@@ -295,6 +295,10 @@ export const CASES = {
     input: {list: 'open', after: {at: START, id: bookingId}},
     fromStranger: 'accepted',
   }),
+  findOpenCases: ({bookingId}) => ({
+    input: {caseIds: [bookingId]},
+    fromStranger: 'accepted',
+  }),
   readCase: ofNoCase({}),
   takeCase: ofNoCase({holderId: 'agent'}),
   giveCaseBack: ofNoCase({}),

@@ -1,6 +1,6 @@
 import type {Area} from '../core/area';
 import {decideCase} from './decideCase';
-import {listCases} from './listCases';
+import {findOpenCases, listCases} from './listCases';
 import {lookUp, lookUpSession} from './lookUp';
 import {openBounceCase, openPaymentCases} from './moneyCases';
 import {readCase} from './readCase';
@@ -11,6 +11,7 @@ import {giveCaseBack, takeCase} from './takeCase';
 export const desk: Area = {
   endpoints: [
     listCases,
+    findOpenCases,
     readCase,
     takeCase,
     giveCaseBack,

@@ -1,5 +1,9 @@
 import {FieldPath} from 'firebase-admin/firestore';
-import {listCasesCall, type QueueTotals} from '../../../domain/desk/calls';
+import {
+  findOpenCasesCall,
+  listCasesCall,
+  type QueueTotals,
+} from '../../../domain/desk/calls';
 import {supportCases} from '../collections';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
@@ -59,5 +63,16 @@ export const listCases = handle(
       next: last ? {at: last.closedAt ?? last.createdAt, id: last.id} : null,
       totals,
     };
+  },
+);
+
+export const findOpenCases = handle(
+  findOpenCasesCall,
+  async ({db}, _agent, {caseIds}) => {
+    const stored = await db.getAll(
+      ...caseIds.map(id => supportCases(db).doc(id)),
+      {fieldMask: ['status']},
+    );
+    return stored.filter(one => one.get('status') === 'open').map(({id}) => id);
   },
 );

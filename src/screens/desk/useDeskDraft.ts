@@ -1,42 +1,19 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import type {CaseFile} from '../../../domain/desk/caseFile';
-import {useServices} from '../../context/ServicesContext';
-import {useObservable} from '../../hooks/useObservable';
-import {useUser} from '../../hooks/useUser';
-import {deskDraftsOf, type DeskDraft} from '../../services/support/deskDrafts';
+import {useStaffDraft, useStaffDrafts} from '../../hooks/useStaffDraft';
+import {DESK_DRAFTS, type StaffDraft} from '../../services/support/staffDrafts';
 import {showFailure} from '../../utils/toast';
 
-function useDeskDrafts() {
-  const services = useServices();
-  const {id} = useUser();
-  return useState(() => deskDraftsOf(services, id))[0];
-}
-
-/** What an agent has typed into one of a case's forms. It is kept on the phone as they type. */
-export function useDeskDraft<Draft extends DeskDraft>(
+/** What an agent has typed into one of a case's forms. */
+export const useDeskDraft = <Draft extends StaffDraft>(
   caseId: string,
   name: string,
   blank: Draft,
-) {
-  const {drafts, setDraft} = useDeskDrafts();
-  const form = `${caseId}/${name}`;
-  const all = useObservable(drafts);
-  const set = (draft: Draft | null) => {
-    setDraft(form, draft).catch(showFailure);
-  };
-
-  return {
-    isLoaded: all !== undefined,
-    draft: {...blank, ...all?.[form]},
-    change: (edits: Partial<Draft>) =>
-      set({...blank, ...drafts.get()?.[form], ...edits}),
-    discard: () => set(null),
-  };
-}
+) => useStaffDraft(DESK_DRAFTS, `${caseId}/${name}`, blank);
 
 /** A closed case can send nothing. Its drafts go once the agent leaves it, since a form may still be open. */
 export function useDropDraftsOnceClosed(file: CaseFile | undefined) {
-  const {drafts, setDraft} = useDeskDrafts();
+  const {drafts, setDraft} = useStaffDrafts(DESK_DRAFTS);
   const closedId = file?.status === 'closed' && file.id;
 
   useEffect(

@@ -5,8 +5,12 @@ import type {Services} from '../core/services';
 import {openHeldKeys} from '../sealing/heldKeys';
 import {openSealedStorage} from '../sealing/sealedStorage';
 import {COPY_FOLDER} from '../sync/rows';
-import {DESK_DRAFTS} from '../support/deskDrafts';
 import {CASE_DRAFTS} from '../support/helpStorage';
+import {
+  DESK_DRAFTS,
+  REVIEW_DRAFTS,
+  sendableDeskDrafts,
+} from '../support/staffDrafts';
 
 /** Something that exists only on this phone, and that signing out would erase. */
 export type Loss =
@@ -50,17 +54,28 @@ export async function findLosses(
     {loaded, held: held.all},
     userId,
   );
-  const [queued, drafts, cached, copied, caseDrafts, deskDrafts, profileDraft] =
-    await Promise.all([
-      sealed.namesIn('queue'),
-      sealed.namesIn('drafts'),
-      sealed.namesIn('cache'),
-      sealed.namesIn(COPY_FOLDER),
-      sealed.namesIn(CASE_DRAFTS),
-      sealed.namesIn(DESK_DRAFTS),
-      readUnsentDraft(services),
-      loaded,
-    ]);
+  const [
+    queued,
+    drafts,
+    cached,
+    copied,
+    caseDrafts,
+    deskDrafts,
+    reviewDrafts,
+    profileDraft,
+  ] = await Promise.all([
+    sealed.namesIn('queue'),
+    sealed.namesIn('drafts'),
+    sealed.namesIn('cache'),
+    sealed.namesIn(COPY_FOLDER),
+    sealed.namesIn(CASE_DRAFTS),
+    sealed
+      .namesIn(DESK_DRAFTS)
+      .then(paths => sendableDeskDrafts(services, paths)),
+    sealed.namesIn(REVIEW_DRAFTS),
+    readUnsentDraft(services),
+    loaded,
+  ]);
   const changes = await Promise.all(
     queued.map(name => sealed.read<Change>(name)),
   );
@@ -75,6 +90,7 @@ export async function findLosses(
     drafts.length +
     caseDrafts.length +
     deskDrafts.length +
+    reviewDrafts.length +
     (profileDraft ? 1 : 0);
 
   return [

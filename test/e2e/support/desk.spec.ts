@@ -21,6 +21,15 @@ async function payOut({context}, {id: therapistId}) {
   );
 }
 
+const readingsBy = async ({context}, {id}) =>
+  (
+    await context.db
+      .collection('auditLog')
+      .where('actorId', '==', id)
+      .where('action', '==', 'caseRead')
+      .get()
+  ).size;
+
 async function fillRefund(phone, amount, reason) {
   await phone.button('Decidir').click();
   await phone.radio('Reembolsar una parte').click();
@@ -99,13 +108,15 @@ test('a reported problem holds the payout until it is decided', async ({
     await sols.radio('Tuyos').click();
     await card(sols, 'La llamada falló').click();
     await fillRefund(sols, '200.000', 'Tuvieron menos de media sesión.');
+    await expect(sols.button('Cerrar el caso')).toBeInViewport({ratio: 1});
     await sols.button('Cerrar el caso').click();
     await expect(
       sols.text('Escribe un importe de hasta 120.000'),
-    ).toBeVisible();
+    ).toBeInViewport();
     await sols.field('Importe en COP').fill('$ 60 mil');
     await sols.button('Cancelar').click();
     await sols.button('Decidir').click();
+    const readings = await readingsBy(server, sol);
     await sols.button(/^Reembolsar 60\.000/).click();
     await expect(sols.text('No llevas ningún caso')).toBeVisible();
 
@@ -115,6 +126,7 @@ test('a reported problem holds the payout until it is decided', async ({
     expect(await deviceStorageOf(teos)).toContain('deskDrafts');
     await teos.button('Atrás').click();
     await expect.poll(() => deviceStorageOf(teos)).not.toContain('deskDrafts');
+    expect(await readingsBy(server, sol)).toBe(readings + 1);
   });
 
   await test.step('half goes back, and the rest is paid out', async () => {
@@ -149,8 +161,8 @@ test('support sees no clinical text', async ({newPhone, server}) => {
     storeEntry(context, patient, MARK),
     storeNote(context, therapist, patient, MARK),
     storeMessage(context, patient, therapist, MARK),
-    desk.report(patient, payment, 'Me cobraron de más.'),
   ]);
+  const caseId = await desk.report(patient, payment, 'Me cobraron de más.');
 
   const phone = await newPhone();
   const seen = [];
@@ -216,5 +228,25 @@ test('support sees no clinical text', async ({newPhone, server}) => {
     expect(await Promise.all(paths.map(statusOf))).toEqual(
       paths.map(() => 403),
     );
+  });
+
+  await test.step('signing out warns of a draft only while its case is open', async () => {
+    const warning = phone.page.getByRole('dialog').getByText(/sin enviar/);
+    async function signOut() {
+      await phone.button('Tu cuenta').click();
+      await phone.button('Cerrar sesión').click();
+    }
+    await phone.button('Responder').click();
+    await phone.field('Mensaje').fill('Lo estamos viendo');
+    await expect.poll(() => deviceStorageOf(phone)).toContain('deskDrafts');
+    await phone.restart();
+    await signOut();
+    await expect(warning).toBeVisible();
+    await phone.button('Cancelar').click();
+
+    await desk.decide(await server.account('support'), caseId);
+    await signOut();
+    await expect(phone.button(/^Ayuda/)).toBeVisible();
+    expect(await deviceStorageOf(phone)).not.toContain('deskDrafts');
   });
 });

@@ -95,6 +95,11 @@ test('a new therapist is rejected, resubmits, is approved, opens hours and is bo
     await verifier.button('Cancelar').click();
     await verifier.button('Atrás').click();
     await verifier.button('Seguir editando').click();
+    await verifier.restart();
+    await openReview(verifier, name);
+    await verifier.button('Rechazar').click();
+    await expect(verifier.field('Motivo')).toHaveValue('La tarjeta');
+    await verifier.button('Cancelar').click();
     await decide(verifier, 'Rechazar', 'La tarjeta no se lee.');
 
     await expect(marta.text('Motivo: La tarjeta no se lee.')).toBeVisible();

@@ -31,7 +31,7 @@ test('a receipt or a whole address finds its session or account, and every look-
     people: {patient: {email: ana.email}, therapist: {email: sara.email}},
   });
   expect(await find(ana.email.toUpperCase())).toMatchObject({
-    person: {id: ana.id, standing: 'active'},
+    person: {id: ana.id, accountStatus: 'active'},
     sessions: [{id: payment.id}],
     // It would tell whose the flagged reply is.
     cases: [],
@@ -61,6 +61,19 @@ test('a receipt or a whole address finds its session or account, and every look-
     ].sort(),
   );
   expect(JSON.stringify(log)).not.toContain('@');
+});
+
+test('recent flagged replies hide no earlier case', async () => {
+  const {id} = await world.session(ana, sara, START + DAY);
+  const caseId = await desk.report(ana, {bookingId: id});
+  world.clock.now += 1;
+  await Promise.all(
+    [...'abcdefghij'].map(replyId =>
+      world.call(flagReply, ana, {replyId, reason: 'untrue', text: ''}),
+    ),
+  );
+
+  expect((await find(ana.email)).cases).toMatchObject([{id: caseId}]);
 });
 
 test('staff open one case on what they found, and refund a session that is too old to report', async () => {
@@ -94,6 +107,7 @@ test('support can make no call but those of the desk and Health', () => {
       .sort(),
   ).toEqual([
     'decideCase',
+    'findOpenCases',
     'giveCaseBack',
     'listCases',
     'listWeeks',

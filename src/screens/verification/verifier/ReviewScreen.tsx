@@ -11,8 +11,10 @@ import {Button} from '../../../components/Button';
 import {Column, Row} from '../../../components/Layout';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
+import {REVIEW_DRAFTS} from '../../../services/support/staffDrafts';
 import {useReviewQuery} from '../../../store/verification';
 import {useOnline} from '../../../hooks/useOnline';
+import {useStaffDraft} from '../../../hooks/useStaffDraft';
 import type {ScreenProps} from '../../../types/routes';
 import {roomForText} from '../../../utils/textScale';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
@@ -27,15 +29,24 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
   // A silent refetch could swap the revision between reading it and deciding on it.
   const review = useReviewQuery(route.params, {refetchOnReconnect: false});
   const [verdict, setVerdict] = useState<Verdict>();
-  const [reason, setReason] = useState('');
+  const {isLoaded, draft, change, discard} = useStaffDraft(
+    REVIEW_DRAFTS,
+    route.params.therapistId,
+    {reason: ''},
+  );
+  const {reason} = draft;
   const [wasOvertaken, setWasOvertaken] = useState(false);
   const profile = review.data?.profile;
   const verdicts = profile ? verdictsFor(profile).reverse() : [];
   const guard = useLeaveGuard(
     verdicts.length > 0 && reason.trim() !== '',
     reason,
-    {restore: setReason},
+    {dropDraft: discard},
   );
+  function finish() {
+    guard.leave();
+    discard();
+  }
 
   const online = useOnline();
   const loadIfMissing = useEffectEvent(() => {
@@ -73,7 +84,7 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
         {shown => (
           <>
             {shown.reports.length > 0 && (
-              <OpenReports review={shown} onDismissed={guard.leave} />
+              <OpenReports review={shown} onDismissed={finish} />
             )}
             <Row wrap gap={16} style={styles.columns}>
               <Column style={styles.column}>
@@ -87,13 +98,13 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
           </>
         )}
       </Loaded>
-      {verdict && review.data && (
+      {verdict && review.data && isLoaded && (
         <DecisionSheet
           review={review.data}
           verdict={verdict}
           reason={reason}
-          onReasonChange={setReason}
-          onDecided={guard.leave}
+          onReasonChange={typed => change({reason: typed})}
+          onDecided={finish}
           onOvertaken={() => {
             setVerdict(undefined);
             setWasOvertaken(true);
