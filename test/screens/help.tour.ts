@@ -1,10 +1,11 @@
 import {DAY, HOUR, MINUTE} from '../../domain/core/time';
 import {reportProblem} from '../../functions/src/support/askForHelp';
 import {joinCall} from '../support/call';
+import {deskIn} from '../support/desk';
 import {
   letters,
   openHelp,
-  shortSession,
+  SHORT_CALL,
   staffIn,
   tellTeam,
 } from '../support/help';
@@ -21,11 +22,11 @@ test('a problem, from the session to its result', async ({
     await server.patient(),
     await server.therapist(),
   ];
-  const bookingId = await shortSession(
-    server,
+  const {bookingId} = await deskIn(server).endedSession(
     patient,
     therapist,
     Date.now() - DAY,
+    SHORT_CALL,
   );
   const staff = staffIn(server);
   const phone = await newPhone(patient);
@@ -79,13 +80,14 @@ test('a therapist who is asked, and a call that ends early', async ({
   await phone.shoot('none', 'No tienes casos');
   await phone.back();
 
+  const {bookingId} = await deskIn(server).endedSession(
+    patient,
+    therapist,
+    Date.now() - 5 * HOUR,
+    SHORT_CALL,
+  );
   const {caseId} = await server.call(reportProblem, patient, {
-    bookingId: await shortSession(
-      server,
-      patient,
-      therapist,
-      Date.now() - 5 * HOUR,
-    ),
+    bookingId,
     reason: 'conduct',
     messageId: 'draft',
     text: WORDS,

@@ -1,13 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {sampleEnding} from '../../dev/samples/attendance';
 import {returnedOf} from '../../domain/payments/payment';
-import {endSession} from '../../functions/src/booking/endSession';
 import {closeCase} from '../../functions/src/support/closeCase';
 import {addMessage} from '../../functions/src/support/messages';
 
 const staff = {id: 'staff-id', name: 'Sol Aguirre'};
 
-/** What staff do with a case, and a session to open one about. */
+/** What staff do with a case. */
 export const staffIn = world => ({
   write: (caseId, party, text) =>
     addMessage(world.context, caseId, {
@@ -35,14 +33,8 @@ export const staffIn = world => ({
   },
 });
 
-/** A paid session whose call lasted twelve minutes, which the therapist earned. */
-export async function shortSession(world, patient, therapist, startAt) {
-  const {id} = await world.session(patient, therapist, startAt);
-  await endSession(world.context, id, () =>
-    sampleEnding(startAt, {patient: 12, therapist: 20}),
-  );
-  return id;
-}
+/** A call of twelve minutes, for `endedSession`. The therapist earns it. */
+export const SHORT_CALL = {patient: 12, therapist: 20};
 
 export async function tellTeam(phone, reason, text) {
   await phone.radio(reason).click();

@@ -3,14 +3,13 @@ import {startCaseCall} from '../../../domain/desk/calls';
 import {isPerson} from '../../../domain/desk/caseFile';
 import {Refusal} from '../../../domain/refusal';
 import type {SystemSubject} from '../../../domain/support/supportCase';
-import {supportCases} from '../collections';
+import {bookings, supportCases} from '../collections';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {caseIdOf, draftCase} from '../support/openCase';
 import {findCase} from '../support/storedCase';
 import {auditCase} from './auditCase';
-import {readSessionOverview} from './facts';
 import {readPerson} from './people';
 import {takenNowBy} from './takeCase';
 
@@ -21,8 +20,8 @@ async function subjectOf(
   bookingId?: string,
 ): Promise<SystemSubject> {
   if (bookingId) {
-    const booking = (await readSessionOverview(context, bookingId))?.booking;
-    if (booking && sideOf(booking, personId)) {
+    const booking = (await bookings(context.db).doc(bookingId).get()).data();
+    if (booking && booking.status !== 'held' && sideOf(booking, personId)) {
       const aboutId = otherParty(booking, personId).id;
       return {kind: 'review', reason: null, aboutId, bookingId};
     }

@@ -20,9 +20,8 @@ import {releaseShare} from '../payments/earnings/casePayments';
 import {writeMessage} from './messages';
 import {encryptText, requireCase, type CaseSnapshot} from './storedCase';
 
-export interface Closing {
-  /** Null when the server or an operator's command closes it. */
-  staff: CaseMessage['staff'];
+interface Resolution {
+  staff: NonNullable<CaseMessage['staff']>;
   /** The result, unless the remedy moves money. */
   outcome: PlainOutcome;
   remedy?: Remedy;
@@ -35,7 +34,7 @@ export interface Closing {
 async function resultOf(
   {db}: Context,
   paymentId: string | null,
-  {outcome, remedy}: Closing,
+  {outcome, remedy}: Resolution,
 ): Promise<CaseResult> {
   if (!remedy || !movesMoney(remedy)) {
     return {outcome};
@@ -57,7 +56,7 @@ async function resultOf(
 export const closeCase = (
   context: Context,
   caseId: string,
-  closing: Closing,
+  resolution: Resolution,
   alsoWrite?: (batch: WriteBatch, snapshot: CaseSnapshot) => unknown,
 ): Promise<CaseResult> =>
   retryOnConflict(async () => {
@@ -66,11 +65,11 @@ export const closeCase = (
     if (found.status === 'closed') {
       throw new Refusal('caseClosed');
     }
-    const {staff, remedy, note, reply} = closing;
+    const {staff, remedy, note, reply} = resolution;
     const closedAt = context.now();
     const paymentId = bookingIdOf(found);
     const batch = context.db.batch();
-    const result = await resultOf(context, paymentId, closing);
+    const result = await resultOf(context, paymentId, resolution);
     if (paymentId) {
       await releaseShare(context, batch, {caseId, paymentId, remedy}).catch(
         async failure => {
@@ -84,8 +83,7 @@ export const closeCase = (
     batch.update(
       ref,
       {
-        ...(staff &&
-          reply &&
+        ...(reply &&
           canWriteTo(found, 'opener') &&
           writeMessage(context, batch, snapshot, {
             party: 'opener',
@@ -100,7 +98,7 @@ export const closeCase = (
         status: 'closed',
         closedAt,
         result,
-        decidedBy: staff && {id: staff.id, name: staff.name},
+        decidedBy: {id: staff.id, name: staff.name},
       },
       unchanged,
     );

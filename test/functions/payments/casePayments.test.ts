@@ -193,7 +193,7 @@ test('a therapist hears once of a refund that a case they never saw decided', as
     });
     const remedy = {refundMinor: 1000, coverMinor: 0, retryRefund: false};
     await closeCase(world.context, caseId, {
-      staff: null,
+      staff: {id: 'agent', name: 'Sol Aguirre'},
       outcome: 'resolved',
       remedy: {...remedy, returnedMinor: turn * 1000},
     });

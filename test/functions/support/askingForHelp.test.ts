@@ -18,7 +18,8 @@ import {
   readOwnCaseAsVisitor,
 } from '../../../functions/src/support/ownCases';
 import {reportPatient} from '../../../functions/src/support/reports';
-import {shortSession, staffIn} from '../../support/help';
+import {deskIn} from '../../support/desk';
+import {SHORT_CALL, staffIn} from '../../support/help';
 import {collectionsNaming} from '../../support/rights';
 import {START, worldPerTest} from '../../support/world';
 
@@ -53,7 +54,12 @@ const openCases = async () =>
 describe('with an account', () => {
   beforeEach(async () => {
     [ana, sara] = await Promise.all([world.patient(), world.therapist()]);
-    bookingId = await shortSession(world, ana, sara, STARTED);
+    ({bookingId} = await deskIn(world).endedSession(
+      ana,
+      sara,
+      STARTED,
+      SHORT_CALL,
+    ));
   });
 
   test('retries and a second phone make one case, which withholds the share until it is decided', async () => {
