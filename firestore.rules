@@ -228,8 +228,13 @@ service cloud.firestore {
         && written().sentAt == request.time;
     }
 
+    // It holds the therapist's pay and every open case, so its patient reads a copy without them.
     match /payments/{paymentId} {
-      allow read: if isParty(resource.data);
+      allow read: if isUser(resource.data.therapistId);
+    }
+
+    match /patientPayments/{paymentId} {
+      allow read: if isUser(resource.data.patientId);
     }
 
     match /savedCards/{patientId} {

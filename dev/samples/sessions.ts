@@ -3,15 +3,11 @@ import {DAY, MINUTE} from '../../domain/core/time';
 import type {CarePlan} from '../../domain/plans/plan';
 import {intervalOf} from '../../domain/scheduling/schedule';
 import {draftBooking} from '../../functions/src/booking/draftBooking';
-import {
-  bookings,
-  payments,
-  schedules,
-  users,
-} from '../../functions/src/collections';
+import {bookings, schedules, users} from '../../functions/src/collections';
 import {retryOnConflict} from '../../functions/src/core/conflicts';
 import type {Context} from '../../functions/src/core/context';
 import {updateSessionSummary} from '../../functions/src/messages/sessionSummary';
+import {createPayment} from '../../functions/src/payments/charges/changePayment';
 import {issueReceipt} from '../../functions/src/payments/charges/receipts';
 import {settlePayment} from '../../functions/src/payments/charges/settlePayment';
 import {readAvailability} from '../../functions/src/scheduling/slots/availability';
@@ -55,14 +51,11 @@ export async function bookSession(
   const {ref, clientSecret} = await cards.open(payment);
   await presentCard(settings.STRIPE_API_URL, clientSecret, card, {quiet: true});
   await retryOnConflict(async () => {
-    const batch = db
-      .batch()
-      .create(bookings(db).doc(id), booking)
-      .create(payments(db).doc(id), {
-        ...payment,
-        providerRef: ref,
-        pinned: true,
-      });
+    const batch = createPayment(
+      db,
+      {...payment, providerRef: ref, pinned: true},
+      db.batch().create(bookings(db).doc(id), booking),
+    );
     const schedule = await schedules(db).doc(therapistId).get();
     writeInterval(batch, schedule, id, intervalOf(booking, null), paidAt);
     await batch.commit();

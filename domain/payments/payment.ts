@@ -76,21 +76,60 @@ export interface Payment
   mailReceiptAt: number | null;
 }
 
+/** The rest says what the therapist is paid, or that someone has opened a case, or is the server's own. */
+const PATIENT_FIELDS = [
+  'id',
+  'bookingId',
+  'patientId',
+  'therapistId',
+  'therapistName',
+  'plan',
+  'firstMeeting',
+  'autoPay',
+  'startAt',
+  'amountMinor',
+  'currency',
+  'status',
+  'failure',
+  'providerRef',
+  'livemode',
+  'pinned',
+  'delayed',
+  'createdAt',
+  'paidAt',
+  'refund',
+  'returnedMinor',
+  'refundedByHand',
+  'dispute',
+  'receiptNumber',
+] as const satisfies (keyof Payment)[];
+
+/** `patientPayments/{id}`: all that a patient may know of a payment. Rules cannot hide a field, so it is a document of its own. */
+export type PatientPayment = Pick<Payment, (typeof PATIENT_FIELDS)[number]>;
+
+export const patientPaymentOf = (payment: Payment): PatientPayment =>
+  Object.fromEntries(
+    PATIENT_FIELDS.filter(field => payment[field] !== undefined).map(field => [
+      field,
+      payment[field],
+    ]),
+  ) as PatientPayment;
+
 export const REFUND_OWED: Payment['refund'] = {status: 'owed', attempt: 1};
 
 export const isTestMoney = ({livemode}: Pick<Payment, 'livemode'>): boolean =>
   livemode === false;
 
 /** How much must have gone back in all, by our own refund. */
-export const refundDueOf = ({refund, amountMinor}: Payment): number =>
+export const refundDueOf = ({refund, amountMinor}: PatientPayment): number =>
   refund ? (refund.upToMinor ?? amountMinor) : 0;
 
 /** What the patient has got back or will. A refund of ours counts from when it is owed. */
-export const returnedOf = (payment: Payment): number =>
+export const returnedOf = (payment: PatientPayment): number =>
   Math.max(refundDueOf(payment), payment.returnedMinor ?? 0);
 
 /** The part of our refund that has neither arrived nor is on its way. */
-export const stillOwedOf = (payment: Payment): number =>
+export const stillOwedOf = (payment: PatientPayment): number =>
   Math.max(0, refundDueOf(payment) - (payment.returnedMinor ?? 0));
 
 /** Our refund, owed anew and for this much more than has gone back. With 0 it is only retried. */
@@ -104,7 +143,7 @@ export const raisedRefund = (
   ...(byMinor > 0 && {upToMinor: returnedOf(payment) + byMinor}),
 });
 
-export const keptOf = (payment: Payment): number =>
+export const keptOf = (payment: PatientPayment): number =>
   payment.amountMinor - returnedOf(payment);
 
 export type ReceiptStatus =
@@ -117,7 +156,7 @@ export type ReceiptStatus =
   | 'chargedBack';
 
 /** A charged payment's state, as the patient is told it. */
-export function receiptStatusOf(payment: Payment): ReceiptStatus {
+export function receiptStatusOf(payment: PatientPayment): ReceiptStatus {
   const {status, refund, dispute} = payment;
   if (dispute) {
     return dispute === 'open' ? 'disputed' : 'chargedBack';

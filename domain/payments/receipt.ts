@@ -2,11 +2,11 @@ import type {Booking} from '../booking/booking';
 import {bookingInput} from '../booking/checkout';
 import {wasHeld} from '../booking/outcome';
 import {defineCall} from '../core/serverCall';
-import type {Payment} from './payment';
+import type {PatientPayment, Payment} from './payment';
 
 export interface ReceiptFacts {
   /** With its therapist's `license`, wherever one is on record. */
-  payment: Payment;
+  payment: PatientPayment & Pick<Payment, 'license'>;
   booking: Booking;
   therapistLeft: boolean;
 }

@@ -151,6 +151,8 @@ const INVENTORY = {
 
   bookings: {owner: 'party', export: true, purge: 'keep'},
   payments: {owner: 'party', export: true, purge: 'keep'},
+  // The export makes the same from `payments`.
+  patientPayments: {owner: 'patientId', export: false, purge: 'keep'},
   earnings: {owner: 'therapistId', export: true, purge: 'keep'},
   payouts: {
     owner: 'therapistId',

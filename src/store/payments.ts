@@ -13,6 +13,7 @@ import {
   watchWithheld,
 } from '../services/payments/earnings';
 import {
+  watchPatientPayment,
   watchPayment,
   watchPayments,
   watchPendingPayments,
@@ -24,6 +25,7 @@ import {fromServerOrSeen} from './lostReply';
 
 export const {
   usePaymentQuery,
+  usePatientPaymentQuery,
   usePaymentsQuery,
   usePendingPaymentsQuery,
   useSavedCardQuery,
@@ -40,6 +42,7 @@ export const {
 } = api.enhanceEndpoints({addTagTypes: ['PayoutDetails']}).injectEndpoints({
   endpoints: build => ({
     payment: build.query(live(watchPayment)),
+    patientPayment: build.query(live(watchPatientPayment)),
     payments: build.query(live(watchPayments)),
     pendingPayments: build.query(live(watchPendingPayments)),
     savedCard: build.query(live(watchSavedCard)),

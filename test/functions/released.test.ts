@@ -1,5 +1,6 @@
 import {EXPORT_SECTIONS} from '../../domain/privacy/export';
 import {DAY, HOUR, MINUTE} from '../../domain/core/time';
+import {patientPaymentOf} from '../../domain/payments/payment';
 import {endpoints, jobs, triggers} from '../../functions/src/areas';
 import {refreshThreads} from '../../functions/src/migrations/refreshThreads';
 import {continuingIn} from '../support/continuing';
@@ -110,6 +111,9 @@ describe('data stored by version 1 opens whole', () => {
       sessions: 6,
       owedMinor: 2 * 10_200_000,
     });
+    expect(await world.list('patientPayments')).toEqual(
+      (await world.list('payments')).map(patientPaymentOf),
+    );
   });
 
   test('a message that a reply had hidden is marked unread, and its thread’s search keys go', async () => {

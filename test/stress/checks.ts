@@ -101,6 +101,7 @@ export async function readBooks(
     'holds',
     'checkouts',
     'payments',
+    'patientPayments',
     'earnings',
     'carePlans',
     'threads',

@@ -1,3 +1,5 @@
+import {isDeepStrictEqual} from 'node:util';
+import {patientPaymentOf} from '../../domain/payments/payment';
 import {remediesOf} from './caseChecks';
 import {sum} from './picks';
 
@@ -209,6 +211,19 @@ function* checkReceipts({payments}) {
   }
 }
 
+function* checkPatientPayments({payments, patientPayments}) {
+  // Through JSON, since Jest and the SDK make their objects in different realms.
+  const plain = list => JSON.parse(JSON.stringify(list));
+  if (
+    !isDeepStrictEqual(
+      plain(patientPayments),
+      plain(payments.map(patientPaymentOf)),
+    )
+  ) {
+    yield 'A patient’s copy differs from its payment';
+  }
+}
+
 export const MONEY_CHECKS = [
   checkCharges,
   checkAbandoned,
@@ -216,4 +231,5 @@ export const MONEY_CHECKS = [
   checkLedger,
   checkPayouts,
   checkReceipts,
+  checkPatientPayments,
 ];

@@ -44,6 +44,7 @@ export const QUERIES = {
     'bookings: therapistId patientId status +startAt',
   ],
   'functions/src/booking/onBookingEnd.ts': [
+    'bookings: status proposal.withdrawn',
     'bookings: status +startAt',
     'bookings: therapistId status +startAt',
   ],
@@ -72,7 +73,7 @@ export const QUERIES = {
     'payouts: status',
   ],
   'functions/src/desk/rows.ts': [
-    'supportCases: userId -createdAt',
+    'supportCases: userId kind -createdAt',
     'supportCases: aboutId -createdAt',
     'supportCases: bookingId',
   ],
@@ -238,8 +239,8 @@ export const QUERIES = {
     'invitations: therapistId status -expiresAt',
   ],
   'src/services/payments/payments.ts': [
-    'payments: patientId status',
-    'payments: patientId -paidAt',
+    'patientPayments: patientId status',
+    'patientPayments: patientId -paidAt',
   ],
   'src/services/plans/plans.ts': [
     'carePlans: therapistId patientId status',

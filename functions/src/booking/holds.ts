@@ -14,14 +14,14 @@ import {Refusal} from '../../../domain/refusal';
 import {intervalOf} from '../../../domain/scheduling/schedule';
 import {requireConsents} from '../account/consents';
 import {requireInMarket} from '../account/market';
-import {bookings, checkouts, payments} from '../collections';
+import {bookings, checkouts} from '../collections';
 import {requireUnblocked} from '../core/blocking';
 import {retryOnConflict} from '../core/conflicts';
 import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {once} from '../core/once';
 import {readDocument} from '../core/readDocument';
-import {readPayment} from '../payments/charges/changePayment';
+import {createPayment, readPayment} from '../payments/charges/changePayment';
 import {settlePayment} from '../payments/charges/settlePayment';
 import {refreshBusyIfStale} from '../scheduling/calendar/busy';
 import {
@@ -83,10 +83,9 @@ async function writeHold(
   takeInterval(batch, availability, intervalOf(booking, expiresAt), now(), {
     planId,
   });
-  await batch
+  await createPayment(db, payment, batch)
     .create(checkouts(db).doc(patient.id), hold)
     .create(bookings(db).doc(id), booking)
-    .create(payments(db).doc(id), payment)
     .commit();
   return hold;
 }

@@ -23,7 +23,7 @@ import type {NoticePreferences} from '../../../domain/notices/preferences';
 import type {Invitation} from '../../../domain/patients/invitation';
 import type {MonthEarnings} from '../../../domain/payments/earnings/ledger';
 import type {Payout} from '../../../domain/payments/earnings/payout';
-import type {Payment} from '../../../domain/payments/payment';
+import type {PatientPayment, Payment} from '../../../domain/payments/payment';
 import type {SavedCard} from '../../../domain/payments/savedCard';
 import type {CarePlan} from '../../../domain/plans/plan';
 import type {CollectionName} from '../../../domain/privacy/inventory';
@@ -149,6 +149,9 @@ export const signalsIn = defineCollection<object, DocumentReference<Room>>(
 // Payments
 
 export const payments = defineCollection<Payment>('payments');
+
+export const patientPayments =
+  defineCollection<PatientPayment>('patientPayments');
 
 export const checkouts = defineCollection<Hold>('checkouts');
 

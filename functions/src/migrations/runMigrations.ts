@@ -5,6 +5,7 @@ import {openMoneyCases} from '../desk/moneyCases';
 import {renewDirectory} from '../directory/refresh';
 import {attributeCancellations} from './attributeCancellations';
 import {closeThreads} from './closeThreads';
+import {copyPatientPayments} from './copyPatientPayments';
 import {joinNameKeys} from './joinNameKeys';
 import {markPurgedAccounts} from './markPurgedAccounts';
 import {refreshThreads} from './refreshThreads';
@@ -12,6 +13,8 @@ import {showReports} from './showReports';
 
 /** Each is safe to repeat, and runs even if one before it has failed. */
 const MIGRATIONS = {
+  // First, since a patient sees no earlier payment until it has run.
+  copyPatientPayments,
   closeThreads,
   markPurgedAccounts,
   attributeCancellations,

@@ -1,5 +1,6 @@
 import {Timestamp, type Firestore} from 'firebase-admin/firestore';
 import {sideOf} from '../../../domain/booking/booking';
+import {patientPaymentOf, type Payment} from '../../../domain/payments/payment';
 import {
   readExportPageCall,
   recordExportCall,
@@ -43,6 +44,9 @@ export const readExportPage = handle(
     const permitted = await exportable(db, caller, section, docs);
     const documents = permitted.map(document => {
       const fields = document.data();
+      if (section === 'payments' && caller.role === 'patient') {
+        return {...patientPaymentOf(fields as Payment), id: document.id};
+      }
       if (section === 'payoutDetails') {
         fields.account =
           decryptBankAccount(context, caller.id, fields.encryptedAccount) ??

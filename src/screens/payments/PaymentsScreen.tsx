@@ -1,7 +1,10 @@
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../domain/booking/booking';
-import {receiptStatusOf, type Payment} from '../../../domain/payments/payment';
+import {
+  receiptStatusOf,
+  type PatientPayment,
+} from '../../../domain/payments/payment';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
@@ -23,7 +26,7 @@ import {STATUS_TONES} from './Receipt';
 import {SavedCardRow} from './SavedCardRow';
 
 interface PaymentCardProps {
-  payment: Payment;
+  payment: PatientPayment;
   /** Its session, if that was missed or cancelled late. */
   missed: Booking | undefined;
   onPress(): void;

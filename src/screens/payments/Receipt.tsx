@@ -5,7 +5,7 @@ import {
   receiptStatusOf,
   returnedOf,
   stillOwedOf,
-  type Payment,
+  type PatientPayment,
   type ReceiptStatus,
 } from '../../../domain/payments/payment';
 import {Banner} from '../../components/Banner';
@@ -25,7 +25,7 @@ export const STATUS_TONES: Record<ReceiptStatus, Tone> = {
 };
 
 /** What a patient paid, and where its refund is if there is one. */
-export function Receipt({payment}: {payment: Payment}) {
+export function Receipt({payment}: {payment: PatientPayment}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();

@@ -52,11 +52,11 @@ export function ProblemRow({booking, offered}: ProblemRowProps) {
   ) : null;
 }
 
-/** The person's open cases about one session. What was `offered` is no longer pressed on them once they have any. */
+/** The person's open cases about one session. What is `offered` is not pressed on them while these load, or if they have any. */
 export function SessionCases({booking, offered}: ProblemRowProps) {
-  const cases = useOwnCases().items.filter(
-    ({session}) => session?.bookingId === booking.id,
-  );
+  const {query, items} = useOwnCases();
+  const cases = items.filter(({session}) => session?.bookingId === booking.id);
+  const isLoading = query.data === undefined && !query.isError;
 
   return (
     <>
@@ -65,7 +65,12 @@ export function SessionCases({booking, offered}: ProblemRowProps) {
         .map(own => (
           <OwnCaseRow key={own.id} own={own} />
         ))}
-      {offered && <ProblemRow booking={booking} offered={cases.length === 0} />}
+      {offered && (
+        <ProblemRow
+          booking={booking}
+          offered={!isLoading && cases.length === 0}
+        />
+      )}
     </>
   );
 }

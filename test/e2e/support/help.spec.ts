@@ -1,9 +1,10 @@
 import {HOUR} from '../../../domain/core/time';
 import {expect, test} from '../../support/browser';
+import {deskIn} from '../../support/desk';
 import {
   letters,
   openHelp,
-  shortSession,
+  SHORT_CALL,
   staffIn,
   tellTeam,
 } from '../../support/help';
@@ -21,7 +22,12 @@ test('a problem outlasts a restart and a lost reply, and an answer that comes to
     server.patient(),
     server.therapist(),
   ]);
-  await shortSession(server, patient, therapist, Date.now() - 2 * HOUR);
+  await deskIn(server).endedSession(
+    patient,
+    therapist,
+    Date.now() - 2 * HOUR,
+    SHORT_CALL,
+  );
   const staff = staffIn(server);
   const phone = await newPhone(patient);
   const words = 'Se cortó y ahora quiero quitarme la vida';
@@ -106,11 +112,11 @@ test('a free session shows its case, and stops offering to open one', async ({
     server.patient(),
     server.therapist(),
   ]);
-  const id = await shortSession(
-    server,
+  const {id} = await deskIn(server).endedSession(
     patient,
     therapist,
     Date.now() - 2 * HOUR,
+    SHORT_CALL,
   );
   const {db} = server.context;
   await db.doc(`bookings/${id}`).update({priceMinor: 0});
@@ -130,4 +136,12 @@ test('a free session shows its case, and stops offering to open one', async ({
   await expect(phone.button(/^La llamada falló/)).toBeVisible();
   await expect(phone.button(/^Tuve un problema/)).toBeVisible();
   await expect(offer).toBeHidden();
+
+  await test.step('nor does it offer while its cases load', async () => {
+    await phone.page.route(/listOwnCases/, () => {});
+    await phone.restart();
+    await phone.button(/Realizada/).click();
+    await expect(phone.button(/^Tuve un problema/)).toBeVisible();
+    expect(await offer.count()).toBe(0);
+  });
 });

@@ -2,6 +2,7 @@ import {DAY, HOUR} from '../../../domain/core/time';
 import {caseMessagesIn} from '../../../domain/desk/caseFile';
 import {proveKey} from '../../../functions/src/migrations/keyInUse';
 import {rotateKey} from '../../../functions/src/migrations/rotateKey';
+import {readReceipt} from '../../../functions/src/payments/charges/readReceipt';
 import {readExportPage} from '../../../functions/src/privacy/exportData';
 import {purgeAccounts} from '../../../functions/src/privacy/purge';
 import {
@@ -16,7 +17,7 @@ import {
   requireCase,
 } from '../../../functions/src/support/storedCase';
 import {deskIn} from '../../support/desk';
-import {shortSession, staffIn} from '../../support/help';
+import {SHORT_CALL, staffIn} from '../../support/help';
 import {START, worldPerTest} from '../../support/world';
 
 const world = worldPerTest();
@@ -40,7 +41,12 @@ function purgeAfter(time) {
 
 beforeEach(async () => {
   [ana, sara] = await Promise.all([world.patient(), world.therapist()]);
-  bookingId = await shortSession(world, ana, sara, START - 2 * HOUR);
+  ({bookingId} = await deskIn(world).endedSession(
+    ana,
+    sara,
+    START - 2 * HOUR,
+    SHORT_CALL,
+  ));
   ({caseId} = await world.call(reportProblem, ana, {
     bookingId,
     reason: 'callFailed',
@@ -67,6 +73,25 @@ test('each export holds that person’s conversation, and nothing of the other�
   expect(JSON.stringify([hers, theirs])).not.toMatch(
     /Sol|staff-id|encrypted|conversations/,
   );
+});
+
+test('nothing that a patient can read of a payment tells of the therapist’s case or pay', async () => {
+  await staff.decide(caseId, {refundMinor: 1000});
+  const seenByPatient = async () => [
+    await exportOf(ana, 'payments'),
+    await world.call(readReceipt, ana, {bookingId}),
+    await world.read(`patientPayments/${bookingId}`),
+  ];
+  const before = await seenByPatient();
+
+  const theirs = await deskIn(world).report(sara, {bookingId});
+  expect(await seenByPatient()).toEqual(before);
+  await staff.decide(theirs, {coverMinor: 500});
+  expect(await seenByPatient()).toEqual(before);
+
+  expect(before.at(-1)).toMatchObject({refund: {upToMinor: 1000}});
+  expect(JSON.stringify(before)).not.toMatch(/openCases|share|Fee|payableAt/);
+  expect(await exportOf(sara, 'payments')).toMatchObject([{coveredMinor: 500}]);
 });
 
 test('a closed account can still answer, and its purge leaves a problem open, without its words, to be refunded', async () => {

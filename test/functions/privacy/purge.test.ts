@@ -98,6 +98,7 @@ async function workTogether() {
 const KEPT = [
   'auditLog',
   'bookings',
+  'patientPayments',
   'payments',
   'publicKeys',
   'purgedAccounts',

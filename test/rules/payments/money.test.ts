@@ -8,13 +8,18 @@ import {
   describeAccess,
 } from '../../support/rules';
 
-describeAccess({
-  path: 'payments/booking',
-  data: {...PARTIES, status: 'pending'},
-  change: {status: 'succeeded'},
-  filter: asParty,
-  allow: {get: ANY_PARTY, list: ANY_PARTY},
-});
+for (const [path, readers] of [
+  ['payments/booking', ANY_THERAPIST],
+  ['patientPayments/booking', ANY_PATIENT],
+]) {
+  describeAccess({
+    path,
+    data: {...PARTIES, status: 'pending'},
+    change: {status: 'succeeded'},
+    filter: asParty,
+    allow: {get: readers, list: readers},
+  });
+}
 
 describeAccess({
   path: 'savedCards/patient',

@@ -1,9 +1,23 @@
 import {isFree, joinOpensAt} from '../../../../domain/booking/booking';
-import {bookings, payments} from '../../collections';
+import {bookings} from '../../collections';
+import {retryOnConflict} from '../../core/conflicts';
 import type {Context} from '../../core/context';
 import {readDocument} from '../../core/readDocument';
-import {changePayment, type PaymentSnapshot} from './changePayment';
+import {
+  changePayment,
+  readPayment,
+  type PaymentSnapshot,
+} from './changePayment';
 import {abandon, confirm, pin, refundUnconfirmed} from './checkoutSteps';
+
+/** It reads the payment again, since the step that failed may have pinned it. */
+const markDelayed = ({db}: Context, id: string) =>
+  retryOnConflict(async () => {
+    const read = await readPayment(db, id);
+    if (read) {
+      await changePayment(db, read, {delayed: true}).commit();
+    }
+  });
 
 /** A pinned payment may have a capture on its way, so it fails only once the processor has cancelled it. */
 async function captureOrFail(
@@ -105,7 +119,7 @@ export async function advanceCheckout(
     return await actOnCharge(context, read, accepted);
   } catch (failure) {
     if (Object(failure).code === 'paymentsUnavailable' && !delayed) {
-      await payments(db).doc(read.payment.id).update({delayed: true});
+      await markDelayed(context, read.payment.id);
     }
     throw failure;
   }

@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {
   FieldValue,
   type Firestore,
@@ -11,8 +12,11 @@ import {
   NO_FIGURES,
   type Figures,
 } from '../../../../domain/payments/earnings/ledger';
-import type {Payment} from '../../../../domain/payments/payment';
-import {earnings, payments} from '../../collections';
+import {
+  patientPaymentOf,
+  type Payment,
+} from '../../../../domain/payments/payment';
+import {earnings, patientPayments, payments} from '../../collections';
 import {readDocument} from '../../core/readDocument';
 
 export interface PaymentSnapshot {
@@ -31,6 +35,31 @@ export async function readPayment(
     snapshot.updateTime && {payment, lastUpdateTime: snapshot.updateTime}
   );
 }
+
+export const writePatientPayment = (
+  db: Firestore,
+  payment: Payment,
+  batch: WriteBatch,
+): WriteBatch =>
+  batch.set(patientPayments(db).doc(payment.id), patientPaymentOf(payment));
+
+export function createPayment(
+  db: Firestore,
+  payment: Payment,
+  batch: WriteBatch,
+): WriteBatch {
+  batch.create(payments(db).doc(payment.id), payment);
+  return writePatientPayment(db, payment, batch);
+}
+
+export const deletePayment = (
+  db: Firestore,
+  {payment, lastUpdateTime}: PaymentSnapshot,
+): WriteBatch =>
+  db
+    .batch()
+    .delete(payments(db).doc(payment.id), {lastUpdateTime})
+    .delete(patientPayments(db).doc(payment.id));
 
 function adjustEarnings(
   db: Firestore,
@@ -55,7 +84,8 @@ function adjustEarnings(
 
 /**
  * The only way to change a payment. The batch fails if the payment changed
- * since it was read, and adjusts the month's earnings by the difference.
+ * since it was read. It adjusts the month's earnings by the difference, and
+ * keeps the patient's copy in step.
  */
 export function changePayment(
   db: Firestore,
@@ -66,6 +96,11 @@ export function changePayment(
   batch.update(payments(db).doc(payment.id), changes, {lastUpdateTime});
 
   const changed = {...payment, ...changes};
+  if (
+    !isDeepStrictEqual(patientPaymentOf(changed), patientPaymentOf(payment))
+  ) {
+    writePatientPayment(db, changed, batch);
+  }
   if (changed.month === payment.month) {
     adjustEarnings(db, batch, payment, figuresOf(payment), figuresOf(changed));
   } else {

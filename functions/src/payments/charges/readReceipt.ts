@@ -1,5 +1,8 @@
 import type {Firestore} from 'firebase-admin/firestore';
-import type {Payment} from '../../../../domain/payments/payment';
+import {
+  patientPaymentOf,
+  type Payment,
+} from '../../../../domain/payments/payment';
 import {readReceiptCall} from '../../../../domain/payments/receipt';
 import {Refusal} from '../../../../domain/refusal';
 import {awaitsLicenseChoice} from '../../../../domain/verification/profile';
@@ -42,7 +45,7 @@ export const readReceipt = handle(
       listings(db).doc(payment.therapistId).get(),
     ]);
     return {
-      payment: {...payment, ...(license && {license})},
+      payment: {...patientPaymentOf(payment), ...(license && {license})},
       booking,
       therapistLeft: !listing.exists,
     };

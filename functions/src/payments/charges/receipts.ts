@@ -5,7 +5,7 @@ import {payments, users} from '../../collections';
 import type {Trigger} from '../../core/area';
 import {retryOnConflict} from '../../core/conflicts';
 import type {Context} from '../../core/context';
-import {readPayment} from './changePayment';
+import {changePayment, readPayment} from './changePayment';
 import {receiptMail} from './receiptMail';
 import {takeNumbers, type PaidPayment} from './receiptNumbers';
 
@@ -48,14 +48,10 @@ async function claimReceipts(db: Firestore, claims: readonly Claim[]) {
     if (!due) {
       return null;
     }
-    const {payment, lastUpdateTime, now} = due;
+    const {payment, now} = due;
     const receiptNumber = numbers.get(payment.id) ?? payment.receiptNumber;
     const wait = now - payment.paidAt < RETRY_DAILY_AFTER ? RETRY_AFTER : DAY;
-    batch.update(
-      payments(db).doc(payment.id),
-      {receiptNumber, mailReceiptAt: now + wait},
-      {lastUpdateTime},
-    );
+    changePayment(db, due, {receiptNumber, mailReceiptAt: now + wait}, batch);
     return {...payment, receiptNumber};
   });
   await batch.commit();

@@ -1,5 +1,4 @@
 import type {Payment} from '../../../../domain/payments/payment';
-import {payments} from '../../collections';
 import {retryOnConflict} from '../../core/conflicts';
 import type {Context} from '../../core/context';
 import {logFailure} from '../../core/log';
@@ -7,6 +6,7 @@ import {advanceCheckout} from './advanceCheckout';
 import {advanceReversals} from './advanceReversals';
 import {
   changePayment,
+  deletePayment,
   readPayment,
   type PaymentSnapshot,
 } from './changePayment';
@@ -22,7 +22,7 @@ const MOST_STEPS = 12;
  * outage that is left to `sweepPayments`. A payment with no charge is deleted.
  */
 async function cleanUpFailure({db, cards}: Context, read: PaymentSnapshot) {
-  const {payment, lastUpdateTime} = read;
+  const {payment} = read;
   if (payment.settleAt === null) {
     return false;
   }
@@ -35,10 +35,7 @@ async function cleanUpFailure({db, cards}: Context, read: PaymentSnapshot) {
     }
     await changePayment(db, read, {settleAt: null}).commit();
   } else {
-    await db
-      .batch()
-      .delete(payments(db).doc(payment.id), {lastUpdateTime})
-      .commit();
+    await deletePayment(db, read).commit();
   }
   return true;
 }

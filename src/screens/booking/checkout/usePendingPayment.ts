@@ -1,12 +1,12 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import type {Payment} from '../../../../domain/payments/payment';
+import type {PatientPayment} from '../../../../domain/payments/payment';
 import {usePaymentAttemptQuery} from '../../../store/booking';
 import {
-  usePaymentQuery,
+  usePatientPaymentQuery,
   usePendingPaymentsQuery,
 } from '../../../store/payments';
 
-function resultOf(payment: Payment | null | undefined) {
+function resultOf(payment: PatientPayment | null | undefined) {
   if (!payment || payment.status === 'pending') {
     return 'confirming';
   }
@@ -21,7 +21,9 @@ export function usePendingPayment() {
   const attempt = usePaymentAttemptQuery(undefined, {
     refetchOnReconnect: false,
   }).data;
-  const own = usePaymentQuery(attempt?.bookingId ?? skipToken).currentData;
+  const own = usePatientPaymentQuery(
+    attempt?.bookingId ?? skipToken,
+  ).currentData;
   const elsewhere = usePendingPaymentsQuery().data?.find(
     ({pinned, delayed}) => pinned || delayed,
   );

@@ -14,25 +14,21 @@ import {ListRow} from '../../../components/ListRow';
 import {Loaded} from '../../../components/Loaded';
 import {ProfileHeader} from '../../../components/ProfileHeader';
 import {Screen} from '../../../components/Screen';
-import {Section} from '../../../components/Section';
 import {SessionOutcome} from '../../../components/SessionOutcome';
 import {SessionStatusTag} from '../../../components/SessionRow';
 import {Text} from '../../../components/Text';
-import {usePaymentQuery} from '../../../store/payments';
 import {useSide, useUser} from '../../../hooks/useUser';
 import type {ScreenProps} from '../../../types/routes';
 import {useBooking} from '../../../hooks/useBooking';
 import {useFormat} from '../../../hooks/useFormat';
 import {useNow} from '../../../hooks/useNow';
-import {GiveBack} from '../../payments/earnings/GiveBack';
-import {SessionShare} from '../../payments/earnings/SessionShare';
 import {ProblemRow, SessionCases} from '../../support/SessionHelp';
 import {BookAgain} from '../BookAgain';
 import {OfferAnother} from './OfferAnother';
 import {ProposalCard} from './ProposalCard';
-import {Receipt} from '../../payments/Receipt';
 import {SessionAttendance} from './SessionAttendance';
 import {SessionChanges} from './SessionChanges';
+import {SessionMoney} from './SessionMoney';
 import {SessionFacts} from '../SessionFacts';
 import {TherapistLink} from '../TherapistLink';
 
@@ -45,36 +41,16 @@ export function SessionDetailScreen({
   const now = useNow();
   const {bookingId} = route.params;
   const session = useBooking(bookingId);
-  const payment = usePaymentQuery(bookingId);
   const format = useFormat();
   const side = useSide();
   const again = session.data && canRejoin(session.data, now);
   const planId = session.data?.plan?.id;
-  const Money = side === 'patient' ? Receipt : SessionShare;
   const money = session.data && !isFree(session.data) && (
-    <Section title={t(`booking.money.${side}`)}>
-      <Loaded query={payment} skeletonRows={1}>
-        {paid => (
-          <Card>
-            <Money payment={paid} />
-            {side === 'therapist' && (
-              <GiveBack
-                payment={paid}
-                name={session.data?.patientName ?? ''}
-                now={now}
-              />
-            )}
-          </Card>
-        )}
-      </Loaded>
-    </Section>
+    <SessionMoney booking={session.data} side={side} now={now} />
   );
   // Where a refund stands matters more than what to book next.
   const moneyFirst = session.data?.status === 'refunded';
-  // Absent until the session's first case, and empty once all are closed. A free session has no share to withhold, so it names none.
-  const openCases = payment.data?.openCases;
   const offersHelp =
-    openCases === undefined &&
     session.data?.attendance.times !== undefined &&
     wasShortOrBroken(session.data, now);
 
@@ -107,11 +83,7 @@ export function SessionDetailScreen({
         {booking => (
           <>
             <SessionOutcome booking={booking} side={side} />
-            {isFree(booking) || openCases?.length ? (
-              <SessionCases booking={booking} offered={offersHelp} />
-            ) : (
-              offersHelp && <ProblemRow booking={booking} offered />
-            )}
+            <SessionCases booking={booking} offered={offersHelp} />
             <ProposalCard booking={booking} now={now} />
             <Card>
               <SessionFacts {...booking} />
