@@ -7,7 +7,7 @@ import {
   type Raised,
   type Reading,
 } from './rules/reader';
-import {closingsOf, wordsOf} from './words';
+import {lastSentencesOf, wordsOf} from './words';
 
 interface Findings {
   /** Whether a sign or an unexplained topic settles that it is a crisis. */
@@ -36,7 +36,7 @@ const LANGUAGES = [spanish, portuguese, english];
 // Built on first use, to keep it out of the app's start.
 const compiled: ReturnType<typeof readerOf>[] = [];
 
-/** What the rules of all three languages find in a whole text, then in each of its closings. Pauses every few words. */
+/** What the rules of all three languages find in a whole text, then in its last sentences alone. Pauses every few words. */
 export function* applyRules(text: string): Generator<void, Findings[]> {
   const readers = [];
   let words = wordsOf(text);
@@ -50,7 +50,7 @@ export function* applyRules(text: string): Generator<void, Findings[]> {
   }
   const findings = [];
   // People leave the worst for last, where the small talk before it would explain it away.
-  for (const part of [words, ...closingsOf(words)]) {
+  for (const part of [words, ...lastSentencesOf(words)]) {
     const readings = [];
     for (const reader of readers) {
       readings.push(yield* reader.read(part));

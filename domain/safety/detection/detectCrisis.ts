@@ -5,8 +5,8 @@ import {unpackWeight} from './classifier/packing';
 import {riskiestOf, THRESHOLD} from './classifier/risk';
 import {withoutPausing} from './withoutPausing';
 
-/** A closing is a second look, and without its context, so it must be plainer. */
-const CLOSING_THRESHOLD = THRESHOLD + 1;
+/** The last sentences get a second look, without their context, so they must be plainer. */
+const LAST_SENTENCES_THRESHOLD = THRESHOLD + 1;
 
 const weightOf = (feature: number) => unpackWeight(model.weights, feature);
 
@@ -18,7 +18,7 @@ export function* detectCrisisInSteps(text: string): Generator<void, boolean> {
     ({isSure, words, mentions}, at) =>
       isSure ||
       riskiestOf(passagesOf(words, mentions), weightOf).risk >
-        (at === 0 ? THRESHOLD : CLOSING_THRESHOLD),
+        (at === 0 ? THRESHOLD : LAST_SENTENCES_THRESHOLD),
   );
 }
 

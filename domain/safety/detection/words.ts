@@ -47,11 +47,11 @@ export function wordsOf(text: string): string[] {
 }
 
 const LONG_TEXT = 20;
-const LONGEST_CLOSING = 60;
+const LONGEST_TAIL = 60;
 
 /** The last sentence of a long text, and its last two. */
-export function closingsOf(words: string[]): string[][] {
-  const earliest = Math.max(LONG_TEXT, words.length - LONGEST_CLOSING);
+export function lastSentencesOf(words: string[]): string[][] {
+  const earliest = Math.max(LONG_TEXT, words.length - LONGEST_TAIL);
   const tail = words.slice(earliest);
   return tail
     .flatMap((word, at) =>
