@@ -208,3 +208,14 @@ test('does no worse on the unseen messages than the docs say', () => {
   expect(caught).toBeGreaterThanOrEqual(122);
   expect(flagged.length - caught).toBeLessThanOrEqual(26);
 });
+
+// Model-written, model-labelled answers to the worksheets and the intake: in each set, 45 of risk and 366 everyday ones.
+test.each([
+  ['answers', 35, 15],
+  ['answers-unseen', 36, 11],
+])('does no worse on the forms of crisis-%s', (name, hits, falseAlarms) => {
+  const flagged = readCases(name).filter(({text}) => detectCrisis(text));
+  const caught = flagged.filter(({crisis}) => crisis).length;
+  expect(caught).toBeGreaterThanOrEqual(hits);
+  expect(flagged.length - caught).toBeLessThanOrEqual(falseAlarms);
+});
