@@ -12,5 +12,12 @@ export async function questionsWithRisk(answers: Answers): Promise<string[]> {
   return found;
 }
 
-export const speaksOfRisk = async (answers: Answers): Promise<boolean> =>
-  (await questionsWithRisk(answers)).length > 0;
+/** Stops at the first such answer. */
+export async function speaksOfRisk(answers: Answers): Promise<boolean> {
+  for (const answer of Object.values(answers)) {
+    if (await detectInBackground(textOf(answer))) {
+      return true;
+    }
+  }
+  return false;
+}
