@@ -1,7 +1,7 @@
 import type {Country} from '../../core/places';
 import type {CrisisHelp} from './lines';
 
-/** Every number's sources are in docs/crisis-lines.md. */
+/** Every number's sources are in docs/safety.md. */
 export const CRISIS_HELP: Record<Country, CrisisHelp> = {
   AR: {
     emergency: [{number: '911', service: 'general'}],

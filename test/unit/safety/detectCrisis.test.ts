@@ -36,8 +36,8 @@ test.each([
   ['What it catches', true],
   ['What it lets pass', false],
 ])('the examples that the docs give under "%s" hold', (heading, crisis) => {
-  const examples = readFileSync('docs/crisis-detection.md', 'utf8')
-    .split('\n## ')
+  const examples = readFileSync('docs/safety.md', 'utf8')
+    .split(/^#+ /m)
     .find(section => section.startsWith(heading))
     .split('\n')
     .filter(line => line.startsWith('|'))
