@@ -21,7 +21,7 @@ const turnSchema = z.strictObject({
 export type Turn = z.infer<typeof turnSchema>;
 
 /** The message that a patient asks to have answered. */
-export interface Question {
+export interface PatientMessage {
   id: string;
   text: string;
 }
@@ -36,7 +36,7 @@ interface Line {
  * or answered under the consent that stands now. No other turn leaves the phone.
  */
 export function turnsFor(
-  question: Question,
+  question: PatientMessage,
   history: Line[],
   grantedAt: number,
 ): Turn[] {

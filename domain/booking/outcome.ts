@@ -4,7 +4,7 @@ import type {Booking, BookingStatus} from './booking';
 import {isExcused, type WithProposal} from './proposal';
 
 /** Connected for so long in all, the two have had their session. */
-export const MEETING_MINUTES = 10;
+export const LEAST_CONNECTED_MINUTES = 10;
 /** Both in the room for so long with no connection, the call has failed. */
 const FAILED_CALL_MINUTES = 2;
 /** Someone who is there for `WAIT_MINUTES` of the first `GRACE_MINUTES` has kept the appointment. */
@@ -28,8 +28,8 @@ export const OUTCOMES = {
 
 export type Verdict = keyof typeof OUTCOMES;
 
-export const isMeeting = ({connectedMs}: SessionTimes): boolean =>
-  connectedMs >= MEETING_MINUTES * MINUTE;
+export const isLongEnough = ({connectedMs}: SessionTimes): boolean =>
+  connectedMs >= LEAST_CONNECTED_MINUTES * MINUTE;
 
 /** True from the moment that the call has lasted long enough, whatever then becomes of the money. */
 export const wasHeld = ({status, attendance}: Booking): boolean =>
@@ -44,7 +44,7 @@ export function verdictOn(booking: WithProposal, times: SessionTimes): Verdict {
   if (isExcused(booking)) {
     return 'notAgreed';
   }
-  if (isMeeting(times)) {
+  if (isLongEnough(times)) {
     return 'met';
   }
   if (togetherMs - connectedMs >= FAILED_CALL_MINUTES * MINUTE) {

@@ -16,7 +16,7 @@ const candidateSchema = z.object({
   sdpMLineIndex: z.int().nullish(),
 });
 
-export type Candidate = z.infer<typeof candidateSchema>;
+export type IceCandidate = z.infer<typeof candidateSchema>;
 
 /** The first offer is round 1, and each ICE restart begins another. */
 const round = z.int().min(1);

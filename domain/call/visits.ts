@@ -10,7 +10,7 @@ import {
 import {
   GRACE_MINUTES,
   OUTCOMES,
-  isMeeting,
+  isLongEnough,
   verdictOn,
 } from '../booking/outcome';
 import {mergeIntervals, overlaps, type Interval} from '../scheduling/intervals';
@@ -145,7 +145,7 @@ export function tally(booking: Attended, visits: Visit[]) {
   const attendance: Attendance = connected
     ? {
         connectedAt: booking.attendance.connectedAt ?? connected.end,
-        met: isMeeting(times),
+        met: isLongEnough(times),
       }
     : {connectedAt: null};
   const verdict = verdictOn({...booking, attendance}, times);

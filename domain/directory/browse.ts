@@ -14,7 +14,7 @@ import {
 } from './listing';
 import {instantSchema} from '../core/time';
 import {bandSchema, type Band} from './bands';
-import {isFreeThisWeek, soonestSlot, type Row} from './row';
+import {isFreeThisWeek, soonestSlot, type DirectoryRow} from './row';
 
 export const BROWSE_PAGE = 10;
 
@@ -87,7 +87,7 @@ export function filterBy(
   }: Filters,
   bandOf: (price: Price) => Band,
   now: number,
-): (row: Row) => boolean {
+): (row: DirectoryRow) => boolean {
   const hasName = searchForName(search);
   return row =>
     hasName(row.foldedName) &&
@@ -102,7 +102,7 @@ export function filterBy(
 
 type Place = Pick<Cursor, 'slot' | 'id'>;
 
-export const placeOf = (row: Row): Place => ({
+export const placeOf = (row: DirectoryRow): Place => ({
   slot: soonestSlot(row),
   id: row.id,
 });

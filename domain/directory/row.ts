@@ -10,7 +10,7 @@ import {dearestOf, type Band} from './bands';
 const PACKED_SPAN = WEEK + 2 * DAY;
 
 /** All that ranking and filtering need to know of an approved therapist. */
-export interface Row extends Pick<
+export interface DirectoryRow extends Pick<
   Listing,
   'id' | 'specialties' | 'languages' | 'gender' | 'priceMinor' | 'currency'
 > {
@@ -21,7 +21,7 @@ export interface Row extends Pick<
   slots: number[];
 }
 
-export const rowOf = (listing: Listing, slots: number[]): Row => ({
+export const rowOf = (listing: Listing, slots: number[]): DirectoryRow => ({
   id: listing.id,
   foldedName: fold(listing.name),
   specialties: listing.specialties,
@@ -35,27 +35,31 @@ export const rowOf = (listing: Listing, slots: number[]): Row => ({
 });
 
 /** For sorting: someone with no free slot comes last. */
-export const soonestSlot = ({slots}: Row): number =>
+export const soonestSlot = ({slots}: DirectoryRow): number =>
   slots[0] ?? Number.MAX_SAFE_INTEGER;
 
-export const isFreeThisWeek = (row: Row, now: number): boolean =>
+export const isFreeThisWeek = (row: DirectoryRow, now: number): boolean =>
   soonestSlot(row) < now + WEEK;
 
 /** Version 1 packed a band for the price, and no country or approaches. */
 type Packed = [
   foldedName: string,
-  specialties: Row['specialties'],
-  languages: Row['languages'],
-  gender: Row['gender'],
+  specialties: DirectoryRow['specialties'],
+  languages: DirectoryRow['languages'],
+  gender: DirectoryRow['gender'],
   price: [number, Currency] | Band,
   minutesSinceLastSlot: number[],
   noticeHours: number,
-  country?: Row['country'],
+  country?: DirectoryRow['country'],
   approaches?: Approach[],
 ];
 
 /** One short string. It keeps the slots of the packed span, and the first one after it. */
-export function packRow(row: Row, now: number, noticeHours: number): string {
+export function packRow(
+  row: DirectoryRow,
+  now: number,
+  noticeHours: number,
+): string {
   const before = (index: number) => row.slots[index - 1] ?? 0;
   const packed: Packed = [
     row.foldedName,
@@ -74,7 +78,7 @@ export function packRow(row: Row, now: number, noticeHours: number): string {
 }
 
 /** Leaves out the slots that have come too near since the row was packed. */
-export function unpackRow(id: string, text: string, now: number): Row {
+export function unpackRow(id: string, text: string, now: number): DirectoryRow {
   const [
     foldedName,
     specialties,

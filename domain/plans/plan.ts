@@ -116,7 +116,7 @@ export const progressOf = (plan: CarePlan) => ({
 });
 
 /** Its status as people are told it. A plan that ran out of dates is finished only if it held all its sessions. */
-export function standingOf(plan: CarePlan): PlanStatus | 'declined' {
+export function shownStatusOf(plan: CarePlan): PlanStatus | 'declined' {
   const {status, acceptedAt, sessions} = plan;
   if (status === 'ended' && !acceptedAt) {
     return 'declined';

@@ -16,7 +16,7 @@ type Written = Pick<Note, 'form' | 'answers' | 'bookingId' | 'sessionEnd'>;
 export const isAnswered = (answer: Answer = ''): boolean =>
   !isBlank([answer].flat().join(''));
 
-export const linesOf = (
+export const noteLinesOf = (
   {form, answers}: FilledForm,
   language: Language,
 ): Line[] =>
@@ -72,7 +72,10 @@ export function revise(
   const sitting = now - since < SITTING ? since : undefined;
   const edits = [...(saved?.edits ?? [])];
   const before = saved
-    ? replaced(linesOf(saved, language), linesOf({form, answers}, language))
+    ? replaced(
+        noteLinesOf(saved, language),
+        noteLinesOf({form, answers}, language),
+      )
     : [];
   const last = edits[edits.length - 1];
   const isChanged = before.length > 0 || saved?.bookingId !== bookingId;

@@ -11,15 +11,15 @@ import {
 import type {Report, ResolvedReports} from './report';
 
 const VERDICTS = ['approve', 'reject', 'suspend', 'reinstate'] as const;
-export type Verdict = (typeof VERDICTS)[number];
+export type ReviewVerdict = (typeof VERDICTS)[number];
 
-export const needsReason = (verdict: Verdict): boolean =>
+export const needsReason = (verdict: ReviewVerdict): boolean =>
   verdict === 'reject' || verdict === 'suspend';
 
 export function verdictsFor({
   status,
   waitingSince,
-}: TherapistProfile): Verdict[] {
+}: TherapistProfile): ReviewVerdict[] {
   const open = {
     approve: waitingSince !== null,
     reject: waitingSince !== null,
@@ -32,11 +32,11 @@ export function verdictsFor({
 /** Deciding on a change of credentials neither unlists a therapist nor lifts a suspension. */
 export function afterVerdict(
   profile: TherapistProfile,
-  verdict: Verdict,
+  verdict: ReviewVerdict,
   reason: string,
 ): TherapistProfile {
   const {approved, submitted, status} = profile;
-  const changes: Record<Verdict, Partial<TherapistProfile>> = {
+  const changes: Record<ReviewVerdict, Partial<TherapistProfile>> = {
     approve: {
       status: approved ? status : 'approved',
       approved: submitted && credentialsOf(submitted),
@@ -54,7 +54,7 @@ export function afterVerdict(
 }
 
 export interface PastDecision {
-  verdict: Verdict;
+  verdict: ReviewVerdict;
   revision: number;
   reason: string;
   verifierName: string;

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useStyles, type Theme} from '../context/ThemeContext';
 import {useOnline} from '../hooks/useOnline';
-import {Screen, type ScreenProps} from './Screen';
+import {Screen, type ScreenLayoutProps} from './Screen';
 import {useScrolling} from './ScrollArea';
 import {Skeleton} from './Skeleton';
 import {SplitView} from './SplitView';
@@ -13,7 +13,7 @@ import {Text} from './Text';
 export const SCREENS_MOUNTED = 9;
 
 interface ListScreenProps<Item> extends Omit<
-  ScreenProps,
+  ScreenLayoutProps,
   'scroll' | 'renderScroller'
 > {
   items: readonly Item[];

@@ -5,7 +5,10 @@ import {
   type Side,
 } from '../../domain/booking/booking';
 import {FREE_CANCELLATION_HOURS} from '../../domain/booking/cancellation';
-import {MEETING_MINUTES, pastVerdict} from '../../domain/booking/outcome';
+import {
+  LEAST_CONNECTED_MINUTES,
+  pastVerdict,
+} from '../../domain/booking/outcome';
 import {useFormat} from '../hooks/useFormat';
 import {textVariantOf} from '../utils/textVariant';
 import {Banner} from './Banner';
@@ -50,7 +53,7 @@ export function SessionOutcome({
         ...format.moment(booking.cancellation?.at ?? booking.startAt),
         ...textVariantOf(booking),
         hours: FREE_CANCELLATION_HOURS,
-        minutes: MEETING_MINUTES,
+        minutes: LEAST_CONNECTED_MINUTES,
       })}
     />
   ) : null;

@@ -3,7 +3,7 @@ import {currencyOf} from '../../core/places';
 import {bandsIn, type Band} from '../bands';
 import {placeOf, soonestFirst} from '../browse';
 import type {Rates} from '../rates';
-import {isFreeThisWeek, type Row} from '../row';
+import {isFreeThisWeek, type DirectoryRow} from '../row';
 import type {Interval} from '../../scheduling/intervals';
 import type {Specialty} from '../listing';
 import {
@@ -44,7 +44,7 @@ export interface Grounds {
 
 /** How well one therapist suits one patient. */
 export interface Fit {
-  row: Row;
+  row: DirectoryRow;
   /** From 0 to 1. */
   score: number;
   band: Band;
@@ -93,7 +93,7 @@ export function fitFor(
   {timezone, country}: Pick<User, 'timezone' | 'country'>,
   rates: Rates,
   now: number,
-): (row: Row) => Fit {
+): (row: DirectoryRow) => Fit {
   const needs = needsOf(answers);
   const preferred = hoursThisWeek(HOURS[answers.timeOfDay], timezone, now);
   const bandOf = bandsIn(currencyOf(country), rates);

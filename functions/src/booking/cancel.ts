@@ -15,14 +15,14 @@ import type {Context} from '../core/context';
 import {handle} from '../core/endpoint';
 import {readPayment} from '../payments/charges/changePayment';
 import {settlePayment} from '../payments/charges/settlePayment';
-import type {SessionOutcome} from '../payments/charges/writeOutcome';
+import type {BookingEnding} from '../payments/charges/writeOutcome';
 import {endSession} from './endSession';
 
 export function cancellationBy(
   by: Side,
   booking: Booking,
   at: number,
-): SessionOutcome {
+): BookingEnding {
   const refund = isFreeToCancel(booking, by, at);
   return {
     status: refund ? 'refunded' : 'cancelled',

@@ -9,7 +9,7 @@ import {changePayment, readPayment} from '../payments/charges/changePayment';
 import {sendOwedRefund} from '../payments/charges/settlePayment';
 import {
   writeOutcome,
-  type SessionOutcome,
+  type BookingEnding,
 } from '../payments/charges/writeOutcome';
 
 /**
@@ -20,7 +20,7 @@ import {
 export async function endSession(
   context: Context,
   id: string,
-  decide: (booking: Booking, payment: Payment) => SessionOutcome | null,
+  decide: (booking: Booking, payment: Payment) => BookingEnding | null,
 ): Promise<void> {
   const {db, settings, now} = context;
   const owesRefund = await retryOnConflict(async () => {

@@ -90,7 +90,7 @@ export interface CheckIns extends Pick<
 }
 
 /** The rules read it to tell who may signal, and until when. */
-export interface Room {
+export interface StoredRoom {
   patientId: string;
   therapistId: string;
   closesAt: number;

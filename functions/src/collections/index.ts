@@ -43,7 +43,7 @@ import type {
   CallCount,
   CheckIns,
   CredentialFile,
-  Room,
+  StoredRoom,
   StoredNotice,
   StoredProfile,
   StoredReport,
@@ -140,11 +140,12 @@ export const carePlans = defineCollection<CarePlan>('carePlans');
 
 export const checkIns = defineCollection<CheckIns>('checkIns');
 
-export const rooms = defineCollection<Room>('rooms');
+export const rooms = defineCollection<StoredRoom>('rooms');
 
-export const signalsIn = defineCollection<object, DocumentReference<Room>>(
-  'signals',
-);
+export const signalsIn = defineCollection<
+  object,
+  DocumentReference<StoredRoom>
+>('signals');
 
 // Payments
 

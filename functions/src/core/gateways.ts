@@ -134,7 +134,7 @@ export interface MailGateway {
   send(mail: Mail): Promise<void>;
 }
 
-export interface Question<Answer> {
+export interface ModelRequest<Answer> {
   name: string;
   instructions: string;
   turns: Turn[];
@@ -144,7 +144,7 @@ export interface Question<Answer> {
 
 export interface ModelGateway {
   /** Throws unless an answer of the right shape comes in time. */
-  ask<Answer>(question: Question<Answer>): Promise<Answer>;
+  ask<Answer>(question: ModelRequest<Answer>): Promise<Answer>;
 }
 
 type Push = NoticeContent &

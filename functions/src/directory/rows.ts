@@ -1,6 +1,10 @@
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 import type {ListedTherapist} from '../../../domain/directory/browse';
-import {rowOf, unpackRow, type Row} from '../../../domain/directory/row';
+import {
+  rowOf,
+  unpackRow,
+  type DirectoryRow,
+} from '../../../domain/directory/row';
 import {isInMarket} from '../account/market';
 import {directoryShards, listings} from '../collections';
 import {shardOf} from '../collections/queries';
@@ -9,7 +13,7 @@ import {unlessDamaged} from '../core/failures';
 import {freeSlots, readAvailability} from '../scheduling/slots/availability';
 
 /** Filtering and ranking go over everyone's rows at once, so one of another shape must not reach them. */
-function checked(row: Row): Row {
+function checked(row: DirectoryRow): DirectoryRow {
   const {foldedName, specialties, languages, approaches} = row;
   if (
     typeof foldedName !== 'string' ||
@@ -21,7 +25,10 @@ function checked(row: Row): Row {
 }
 
 /** Every approved therapist's row. A slot that is only on hold counts as free here. */
-export async function readRows(db: Firestore, now: number): Promise<Row[]> {
+export async function readRows(
+  db: Firestore,
+  now: number,
+): Promise<DirectoryRow[]> {
   const {docs} = await directoryShards(db).get();
   return docs.flatMap(shard =>
     Object.entries(shard.data()).flatMap(([id, text]) =>
@@ -53,7 +60,7 @@ export async function withdrawListing(
 
 interface CurrentTherapist {
   therapist: ListedTherapist;
-  row: Row;
+  row: DirectoryRow;
 }
 
 /**

@@ -5,7 +5,7 @@ import {
   type Candidate,
 } from '../../../domain/directory/matching/matches';
 import {bestFirst, type Fit} from '../../../domain/directory/matching/ranking';
-import type {Row} from '../../../domain/directory/row';
+import type {DirectoryRow} from '../../../domain/directory/row';
 import type {Context} from '../core/context';
 import {readCurrentTherapists, readRows} from './rows';
 
@@ -16,7 +16,7 @@ import {readCurrentTherapists, readRows} from './rows';
  */
 export async function readShortlist(
   context: Context,
-  fitOf: (row: Row) => Fit,
+  fitOf: (row: DirectoryRow) => Fit,
   now: number,
   except: string[],
 ): Promise<Candidate[]> {

@@ -22,7 +22,7 @@ import {
   paymentIdOf,
   reversalOfDispute,
   reversalOfRefund,
-  summaryOf,
+  cardSummaryOf,
 } from './stripeObjects';
 
 const MOST_TRIES = 4;
@@ -130,7 +130,7 @@ export function stripePayments(settings: Settings): PaymentGateway {
         const {data} = await customers.listPaymentMethods(customer, {
           limit: 100,
         });
-        return data.flatMap(summaryOf);
+        return data.flatMap(cardSummaryOf);
       }).catch(unlessMissing),
 
     async detachCard(card) {

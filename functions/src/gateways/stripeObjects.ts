@@ -45,7 +45,10 @@ function stateOf(intent: Stripe.PaymentIntent): Charge['state'] {
     : 'declined';
 }
 
-export const summaryOf = ({id, card}: Stripe.PaymentMethod): CardSummary[] =>
+export const cardSummaryOf = ({
+  id,
+  card,
+}: Stripe.PaymentMethod): CardSummary[] =>
   card
     ? [
         {

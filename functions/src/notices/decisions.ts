@@ -1,12 +1,12 @@
 import {noticeIdOf, type ProfileKind} from '../../../domain/notices/notice';
-import type {Verdict} from '../../../domain/verification/review';
+import type {ReviewVerdict} from '../../../domain/verification/review';
 import {auditLog} from '../collections';
 import type {Trigger} from '../core/area';
 import type {Context} from '../core/context';
 import {retireUntrue} from './inbox';
 import {isStillTrue} from './stillTrue';
 
-const KINDS: Record<Verdict, ProfileKind> = {
+const KINDS: Record<ReviewVerdict, ProfileKind> = {
   approve: 'profileApproved',
   reject: 'profileRejected',
   suspend: 'profileSuspended',

@@ -10,14 +10,14 @@ import {unlessDamaged} from '../core/failures';
 import {readJsonFile} from '../core/operatorFiles';
 import {storeBankAccount} from '../payments/earnings/payoutDetails';
 import {earningsOwed} from './accountClosureTerms';
-import {ownedBy, type Person} from './owned';
+import {ownedBy, type DataOwner} from './owned';
 
 /** A transfer that was marked paid can still come back. */
 const BOUNCE_WINDOW = 30 * DAY;
 
 export async function isOwedMoney(
   context: Context,
-  person: Person,
+  person: DataOwner,
 ): Promise<boolean> {
   const {db, now} = context;
   const payments = ownedBy(db, person, 'payments');

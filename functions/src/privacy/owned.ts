@@ -6,14 +6,14 @@ import {
 } from '../../../domain/privacy/inventory';
 import {collectionNamed} from '../collections';
 
-export type Person = Pick<User, 'id' | 'role'>;
+export type DataOwner = Pick<User, 'id' | 'role'>;
 
 const PAGE_SIZE = 100;
 
 /** One person's documents in a collection, found as the inventory says. */
 export function ownedBy(
   db: Firestore,
-  {id, role}: Person,
+  {id, role}: DataOwner,
   name: CollectionName,
 ): Query {
   const all = collectionNamed(db, name);

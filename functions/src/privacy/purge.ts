@@ -28,7 +28,7 @@ import {approvedLicenseOf} from '../payments/charges/readReceipt';
 import {reportsOn} from '../verification/reports';
 import {applyAccountChange} from './applyAccountChange';
 import {isOwedMoney, keepContact} from './creditors';
-import {ownedBy, type Person} from './owned';
+import {ownedBy, type DataOwner} from './owned';
 import {purgeCases, purgeVisitorCases} from './purgeCases';
 
 /**
@@ -53,7 +53,7 @@ async function erase(document: DocumentReference) {
 
 async function eraseOwned(
   {db}: Context,
-  person: Person,
+  person: DataOwner,
   names: CollectionName[],
 ) {
   for (const name of names) {

@@ -4,7 +4,7 @@ import {grantOf, type Consents} from '../../../domain/account/consent';
 import {
   crisisReply,
   turnsFor,
-  type Question,
+  type PatientMessage,
 } from '../../../domain/assistant/chat';
 import {useConsentForm} from '../../components/ConsentChoices';
 import {detectInBackground} from '../../services/safety/detectInBackground';
@@ -21,9 +21,9 @@ export function useAssistantChat() {
   const consent = useConsentForm(['assistant']);
   const [requestReply, request] = useAssistantReplyMutation();
   /** What the consent sheet is asking about. */
-  const [unconsented, setUnconsented] = useState<Question>();
+  const [unconsented, setUnconsented] = useState<PatientMessage>();
   /** Written before the phone knows whether consent was given. */
-  const [early, setEarly] = useState<Question>();
+  const [early, setEarly] = useState<PatientMessage>();
   const newest = useRef(0);
   const clearedAt = useRef(0);
   const [last] = history.lines;
@@ -35,7 +35,7 @@ export function useAssistantChat() {
     return ++newest.current;
   }
 
-  async function fetchReply(question: Question, grantedAt: number) {
+  async function fetchReply(question: PatientMessage, grantedAt: number) {
     const number = supersede();
     const {data} = await requestReply({
       language,
@@ -56,7 +56,7 @@ export function useAssistantChat() {
 
   /** The sheet would cover a Crisis card, so beside one it opens only if the person `pressed` its button. */
   function ask(
-    question: Question,
+    question: PatientMessage,
     {consents = consent.query.data, pressed = false} = {},
   ) {
     const grant = grantOf(consents, 'assistant');
@@ -70,7 +70,7 @@ export function useAssistantChat() {
     }
   }
 
-  const askEarly = useEffectEvent((question: Question) => {
+  const askEarly = useEffectEvent((question: PatientMessage) => {
     setEarly(undefined);
     ask(question);
   });

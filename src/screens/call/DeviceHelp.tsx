@@ -5,11 +5,11 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {useServices} from '../../context/ServicesContext';
-import type {Obstacle, Source} from '../../services/call/localMedia';
+import type {Obstacle, CaptureSource} from '../../services/call/localMedia';
 import {showFailure} from '../../utils/toast';
 
 interface DeviceHelpProps {
-  source: Source;
+  source: CaptureSource;
   obstacle: Obstacle;
   onRetry(): unknown;
 }

@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
 import type {Side} from '../../../domain/booking/booking';
-import {MEETING_MINUTES} from '../../../domain/booking/outcome';
+import {LEAST_CONNECTED_MINUTES} from '../../../domain/booking/outcome';
 import type {WaitAdvice} from '../../../domain/call/checkIn';
 import {MINUTE} from '../../../domain/core/time';
 import {Banner} from '../../components/Banner';
@@ -64,7 +64,7 @@ export function WaitBanner({name, room, hasLeft = false}: WaitBannerProps) {
       }
       text={t(`call.advice.${message}`, {
         name,
-        minutes: MEETING_MINUTES,
+        minutes: LEAST_CONNECTED_MINUTES,
         time: format.time(Math.ceil((advice.stayUntil ?? 0) / MINUTE) * MINUTE),
       })}
     />

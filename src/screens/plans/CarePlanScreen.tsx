@@ -12,7 +12,7 @@ import {
   isOffer,
   isOpenPlan,
   nextUnpaidOf,
-  standingOf,
+  shownStatusOf,
   type CarePlan,
 } from '../../../domain/plans/plan';
 import {Banner} from '../../components/Banner';
@@ -121,7 +121,7 @@ function PlanView({plan, now}: {plan: CarePlan; now: number}) {
           <Row>
             <Tag
               tone={status === 'active' ? 'success' : 'neutral'}
-              label={t(`plans.status.${standingOf(plan)}`)}
+              label={t(`plans.status.${shownStatusOf(plan)}`)}
             />
           </Row>
         </ProfileHeader>

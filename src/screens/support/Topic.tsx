@@ -13,7 +13,7 @@ import {JOIN_EARLY_MINUTES, type Side} from '../../../domain/booking/booking';
 import {FREE_CANCELLATION_HOURS} from '../../../domain/booking/cancellation';
 import {
   GRACE_MINUTES,
-  MEETING_MINUTES,
+  LEAST_CONNECTED_MINUTES,
   WAIT_MINUTES,
 } from '../../../domain/booking/outcome';
 import {RESTORE_DAYS} from '../../../domain/privacy/accountClosure';
@@ -64,7 +64,7 @@ export const TOPICS: Record<
 const FIGURES = {
   cancelHours: FREE_CANCELLATION_HOURS,
   joinMinutes: JOIN_EARLY_MINUTES,
-  meetingMinutes: MEETING_MINUTES,
+  meetingMinutes: LEAST_CONNECTED_MINUTES,
   waitMinutes: WAIT_MINUTES,
   graceMinutes: GRACE_MINUTES,
   codeMinutes: CODE_MINUTES,

@@ -5,7 +5,7 @@ import type {CallDevice, Capture, Facing} from '../device/callDevice';
 /** Enough for a face, and light on a modest phone and its data plan. */
 const PICTURE = {width: 640, height: 480, frameRate: 24};
 
-export type Source = 'microphone' | 'camera';
+export type CaptureSource = 'microphone' | 'camera';
 export type Obstacle = 'denied' | 'unavailable';
 
 interface MediaState {
@@ -13,7 +13,7 @@ interface MediaState {
   asked: boolean;
   microphone: Capture | null;
   camera: Capture | null;
-  obstacles: Partial<Record<Source, Obstacle>>;
+  obstacles: Partial<Record<CaptureSource, Obstacle>>;
   facing: Facing;
   muted: boolean;
   audioOnly: boolean;
@@ -130,7 +130,7 @@ export class LocalMedia {
     camera?.release();
   }
 
-  private async start(source: Source): Promise<void> {
+  private async start(source: CaptureSource): Promise<void> {
     if (!this.isOpen || this.state.get()[source]) {
       return;
     }

@@ -1,4 +1,4 @@
-import type {Candidate, Negotiation} from '../../../domain/call/signal';
+import type {IceCandidate, Negotiation} from '../../../domain/call/signal';
 import {SECOND} from '../../../domain/core/time';
 import {createMutex} from '../core/mutex';
 import type {Connection, Statistic, Track} from '../device/callDevice';
@@ -14,7 +14,7 @@ type Kind = (typeof KINDS)[number];
 export type Outgoing = Record<Kind, Track | null>;
 
 /** An active TCP candidate only dials out, so the other end has no use for it. */
-const isReachable = ({candidate}: Candidate) =>
+const isReachable = ({candidate}: IceCandidate) =>
   Boolean(candidate) && !candidate.includes(' tcptype active');
 
 interface PeerConnectionOptions {

@@ -1,6 +1,6 @@
 import type {ComponentType} from 'react';
 import type {IceSettings} from '../../../domain/call/room';
-import type {Candidate} from '../../../domain/call/signal';
+import type {IceCandidate} from '../../../domain/call/signal';
 
 export interface Track {
   readonly kind: string;
@@ -36,7 +36,7 @@ export interface Connection {
   addEventListener(type: 'connectionstatechange', listener: () => void): void;
   addEventListener(
     type: 'icecandidate',
-    listener: (event: {candidate: Candidate | null}) => void,
+    listener: (event: {candidate: IceCandidate | null}) => void,
   ): void;
   addTransceiver(
     kind: 'audio' | 'video',
@@ -47,7 +47,7 @@ export interface Connection {
   createAnswer(): Promise<{sdp?: string}>;
   setLocalDescription(description: Description): Promise<void>;
   setRemoteDescription(description: Description): Promise<void>;
-  addIceCandidate(candidate: Candidate): Promise<void>;
+  addIceCandidate(candidate: IceCandidate): Promise<void>;
   getStats(): Promise<{forEach(visit: (entry: Statistic) => void): void}>;
   close(): void;
 }

@@ -1,9 +1,9 @@
-export interface Fact {
+export interface PrintedFact {
   label: string;
   text: string;
 }
 
-export interface Column {
+export interface TableColumn {
   title: string;
   /** Its part of the page's width, from 0 to 1. */
   share: number;
@@ -13,8 +13,8 @@ export interface Column {
 export type Block =
   | {kind: 'title' | 'section' | 'notice' | 'small'; text: string}
   | {kind: 'text'; label?: string; text: string}
-  | {kind: 'facts'; facts: Fact[]}
-  | {kind: 'table'; columns: Column[]; rows: string[][]; total?: string[]}
+  | {kind: 'facts'; facts: PrintedFact[]}
+  | {kind: 'table'; columns: TableColumn[]; rows: string[][]; total?: string[]}
   /** A line to sign on, above these. */
   | {kind: 'signature'; lines: string[]}
   /** Its title returns on each page that it runs on to. */

@@ -1,4 +1,9 @@
-import type {Block, Column, Fact, PrintedDocument} from './document';
+import type {
+  Block,
+  TableColumn,
+  PrintedFact,
+  PrintedDocument,
+} from './document';
 import {
   filled,
   keptTogether,
@@ -52,9 +57,9 @@ const under = (head: Strip[], strips: Strip[], resumesWith = head) => [
   ...strips.map(strip => ({...strip, resumesWith})),
 ];
 
-function factsIn(span: Span, facts: Fact[]): Strip[] {
+function factsIn(span: Span, facts: PrintedFact[]): Strip[] {
   const first = facts.slice(0, FACTS_ACROSS);
-  const line = (style: StyleName, part: keyof Fact) =>
+  const line = (style: StyleName, part: keyof PrintedFact) =>
     row(
       ...first.map((fact, at) => {
         const column = partOf(span, at / FACTS_ACROSS, 1 / FACTS_ACROSS);
@@ -72,7 +77,7 @@ function factsIn(span: Span, facts: Fact[]): Strip[] {
 
 function tableIn(
   span: Span,
-  columns: Column[],
+  columns: TableColumn[],
   rows: string[][],
   total?: string[],
 ) {

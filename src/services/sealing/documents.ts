@@ -42,7 +42,7 @@ import {countUses} from '../files/documents';
 import {millisOf} from '../sync/fetching';
 import type {Keyring} from './keyring';
 import {currentPairKey} from './pair';
-import type {Outcome} from './queue';
+import type {SendResult} from './queue';
 
 /** A pair's list, or all that the account has in the list's collection. */
 export function documentsOf(db: Firestore, userId: string, list: SealedList) {
@@ -95,7 +95,7 @@ export const writeChange = (
   userId: string,
   change: Change,
   throwIfWithdrawn?: () => void,
-): Promise<{outcome: Outcome; items: StoredItem[]}> =>
+): Promise<{outcome: SendResult; items: StoredItem[]}> =>
   runTransaction(
     db,
     async transaction => {

@@ -19,13 +19,13 @@ type NewChange = Pick<Change, 'list' | 'at' | 'content'> &
   Partial<Pick<Change, 'id' | 'itemId' | 'base'>>;
 
 /** `editedAs` is the revision of another phone's that a deletion found in its way. */
-export type Outcome = 'sent' | 'refused' | {editedAs: string | null};
+export type SendResult = 'sent' | 'refused' | {editedAs: string | null};
 
 /** It throws when the change is worth trying again. Its last step before writing is `throwIfWithdrawn`. */
 type Deliver = (
   change: Change,
   throwIfWithdrawn: () => void,
-) => Promise<Outcome>;
+) => Promise<SendResult>;
 
 /** Each lane sends by itself, so a slow change holds up no other kind, and a file no text. */
 type Lane = SealedName | 'files';

@@ -3,7 +3,7 @@ import {seal, unseal} from '../../../domain/sealing/envelope';
 import type {SealingKey} from '../../../domain/sealing/keys';
 import type {DeviceStorage} from '../device/storage';
 import {createMutex} from '../core/mutex';
-import type {Row} from '../sync/rows';
+import type {StoredRow} from '../sync/rows';
 
 export const SEALED_PREFIX = 'sealed.v1/';
 
@@ -60,7 +60,7 @@ export function openSealedStorage(
 
     /** Until the phone has a key it has no rows, rather than damaged ones. */
     readRow: <Item>(name: string) =>
-      runExclusive(async (): Promise<Row<Item>> => {
+      runExclusive(async (): Promise<StoredRow<Item>> => {
         const lines = (await get(name))?.split('\n');
         if (!lines || keyring.held().length === 0) {
           return null;

@@ -3,10 +3,10 @@ import {createMutex} from '../core/mutex';
 export const COPY_FOLDER = 'copy';
 
 /** Null when there is no such row. */
-export type Row<Item> = Item[] | 'damaged' | null;
+export type StoredRow<Item> = Item[] | 'damaged' | null;
 
 interface RowStorage {
-  readRow<Item>(name: string): Promise<Row<Item>>;
+  readRow<Item>(name: string): Promise<StoredRow<Item>>;
   writeRow(name: string, items: object[]): Promise<void>;
   remove(name: string): Promise<void>;
   namesIn(folder: string): Promise<string[]>;
@@ -42,7 +42,7 @@ export function openRows(storage: RowStorage) {
   return {
     flush,
 
-    async read<Item>(name: string): Promise<Row<Item>> {
+    async read<Item>(name: string): Promise<StoredRow<Item>> {
       const waiting = unwritten.filter(row => row.path === pathOf(name)).pop();
       return waiting
         ? (waiting.items as Item[])

@@ -2,7 +2,7 @@ import {createApplicant} from '../../../dev/samples/applicants';
 import {sessionStateOf} from '../../../domain/booking/proposal';
 import {DAY, HOUR} from '../../../domain/core/time';
 import {nextSessionOf} from '../../../domain/messages/nextSession';
-import {standingOf} from '../../../domain/plans/plan';
+import {shownStatusOf} from '../../../domain/plans/plan';
 import {askToKeepTime} from '../../../functions/src/booking/proposals';
 import {closeThread} from '../../../functions/src/messages/closeThread';
 import {announceDecision} from '../../../functions/src/notices/decisions';
@@ -147,7 +147,7 @@ test('skipping a plan’s last date, with no room for another, says that it ende
     world.clock.now += 1;
     await care.skip(sara, plan, at);
     await announcePlan.run(world.context, plan.planId);
-    told.push([standingOf(await care.plan(plan)), ...(await unreadOf(ana))]);
+    told.push([shownStatusOf(await care.plan(plan)), ...(await unreadOf(ana))]);
   }
 
   expect(told).toEqual([

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {sampleNote} from '../../../dev/samples/notes';
 import {DAY, MINUTE} from '../../../domain/core/time';
 import {entrySchema, isFinal} from '../../../domain/record/entry';
-import {linesOf, revise, withTemplate} from '../../../domain/record/note';
+import {noteLinesOf, revise, withTemplate} from '../../../domain/record/note';
 import {readIcdCode} from '../../../domain/record/subjects';
 import {
   basisOf,
@@ -40,7 +40,7 @@ const earlierWords = ({edits}) =>
 test('version 1’s note opens as unsigned free text, and other shapes do not open', () => {
   const note = entrySchema.parse({text: 'Duerme mal', bookingId: 'monday'});
   expect(note).toMatchObject({form: {id: 'free'}, bookingId: 'monday'});
-  expect(linesOf(note, 'es')).toMatchObject([{text: 'Duerme mal'}]);
+  expect(noteLinesOf(note, 'es')).toMatchObject([{text: 'Duerme mal'}]);
   expect(isFinal(note)).toBe(false);
   for (const other of [
     null,
@@ -101,7 +101,7 @@ test('no run of templates loses an answer', () => {
         answers[id] = options ? options[1].id : id;
       }
       expect(
-        linesOf({form, answers}, 'es')
+        noteLinesOf({form, answers}, 'es')
           .map(({id}) => id)
           .sort(),
       ).toEqual(Object.keys(answers).sort());

@@ -8,7 +8,7 @@ import {readAvailability} from '../../scheduling/slots/availability';
 import {writePlanHour} from '../../scheduling/slots/planHours';
 import {writeInterval} from '../../scheduling/slots/takeInterval';
 
-export type SessionOutcome = Outcome &
+export type BookingEnding = Outcome &
   Partial<Pick<Booking, 'cancellation' | 'attendance'>>;
 
 /** Adds a session's end to the batch that changes its payment: its status, its slot and its plan's hour. */
@@ -16,7 +16,7 @@ export async function writeOutcome(
   context: Context,
   batch: WriteBatch,
   {booking, lastUpdateTime}: {booking: Booking; lastUpdateTime?: Timestamp},
-  outcome: SessionOutcome,
+  outcome: BookingEnding,
 ): Promise<void> {
   const {db, now} = context;
   const {status, cancellation, attendance} = outcome;

@@ -7,7 +7,11 @@ import type {Context} from '../../core/context';
 import type {CalendarAccount} from '../../core/gateways';
 import type {AvailabilitySnapshot} from '../slots/availability';
 import {publishAvailability} from '../slots/publish';
-import {withConnection, writeIfStillConnected, type Connection} from './links';
+import {
+  withConnection,
+  writeIfStillConnected,
+  type CalendarConnection,
+} from './links';
 
 const STALE_AFTER = 2 * MINUTE;
 const TIMEOUT_BEFORE_HOLD = 5 * SECOND;
@@ -19,7 +23,7 @@ export const DAYS_READ = BOOKABLE_DAYS + 15;
 
 export async function refreshBusy(
   context: Context,
-  connection: Connection,
+  connection: CalendarConnection,
   account: CalendarAccount,
 ): Promise<void> {
   const askedAt = context.now();

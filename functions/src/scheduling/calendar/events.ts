@@ -16,7 +16,7 @@ import type {CalendarAccount, CalendarEvent} from '../../core/gateways';
 import {sessionTrigger} from '../../core/sessionTrigger';
 import {readPlan} from '../slots/planHours';
 import {DAYS_READ} from './busy';
-import {adoptCalendar, withConnection, type Connection} from './links';
+import {adoptCalendar, withConnection, type CalendarConnection} from './links';
 
 const CALENDAR_TITLE = 'Amaina';
 /** Google takes them one by one, so any more wait for the next sync. */
@@ -88,7 +88,7 @@ function mirrorInto(
 /** Brings every upcoming event in line with the bookings and kept hours, and makes the calendar if it is not there. */
 export async function reconcileEvents(
   context: Context,
-  connection: Connection,
+  connection: CalendarConnection,
   account: CalendarAccount,
 ): Promise<void> {
   const {therapistId} = connection;
@@ -140,7 +140,7 @@ const writeToCalendar = (
   write: (
     account: CalendarAccount,
     calendarId: string,
-    connection: Connection,
+    connection: CalendarConnection,
   ) => Promise<void>,
 ) =>
   withConnection(context, therapistId, async connection => {

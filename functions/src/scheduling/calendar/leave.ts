@@ -2,21 +2,22 @@ import type {Disconnection} from '../../../../domain/scheduling/calendar/link';
 import type {Context} from '../../core/context';
 import {CalendarFailure} from '../../core/gateways';
 import {logFailure} from '../../core/log';
-import type {Connection} from './links';
+import type {CalendarConnection} from './links';
 
 /**
  * Rethrows a new outage, so that the therapist tries again. Lost access or a
  * lasting failure is only logged, so that it never blocks disconnecting.
  */
-const unlessOutOfReach = (connection: Connection) => (failure: unknown) => {
-  const lasts =
-    failure instanceof CalendarFailure && failure.problem !== 'outage';
-  if (!connection.failure && !lasts) {
-    throw failure;
-  }
-  logFailure(`calendarLinks/${connection.therapistId}`, failure);
-  return false;
-};
+const unlessOutOfReach =
+  (connection: CalendarConnection) => (failure: unknown) => {
+    const lasts =
+      failure instanceof CalendarFailure && failure.problem !== 'outage';
+    if (!connection.failure && !lasts) {
+      throw failure;
+    }
+    logFailure(`calendarLinks/${connection.therapistId}`, failure);
+    return false;
+  };
 
 /**
  * Events left behind would go stale. Returns false when the account has no
@@ -24,7 +25,7 @@ const unlessOutOfReach = (connection: Connection) => (failure: unknown) => {
  */
 async function removeUpcomingEvents(
   {calendar, now}: Context,
-  {refreshToken, externalCalendarId}: Connection,
+  {refreshToken, externalCalendarId}: CalendarConnection,
 ): Promise<boolean> {
   if (!externalCalendarId) {
     return false;
@@ -39,7 +40,7 @@ async function removeUpcomingEvents(
 
 export async function leaveAccount(
   context: Context,
-  connection: Connection,
+  connection: CalendarConnection,
 ): Promise<Disconnection> {
   const isCleared = await removeUpcomingEvents(context, connection).then(
     () => true,
@@ -56,7 +57,7 @@ export async function leaveAccount(
  */
 export async function leaveFormerAccount(
   context: Context,
-  former: Connection,
+  former: CalendarConnection,
   newToken: string,
 ): Promise<void> {
   const {calendar, now} = context;

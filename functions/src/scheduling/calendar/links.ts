@@ -7,19 +7,20 @@ import {unlessDamaged} from '../../core/failures';
 import {CalendarFailure} from '../../core/gateways';
 import {logFailure} from '../../core/log';
 
-export interface Connection extends CalendarLink {
+export interface CalendarConnection extends CalendarLink {
   refreshToken: string;
   /** Changes when the therapist reconnects or disconnects. */
   version: Timestamp;
 }
 
 /** It has no token if that is damaged, or no key in `SERVER_KEY` opens it. */
-type StoredConnection = Omit<Connection, 'refreshToken'> & {
+type StoredConnection = Omit<CalendarConnection, 'refreshToken'> & {
   refreshToken?: string;
 };
 
-export const hasToken = (stored: StoredConnection): stored is Connection =>
-  stored.refreshToken !== undefined;
+export const hasToken = (
+  stored: StoredConnection,
+): stored is CalendarConnection => stored.refreshToken !== undefined;
 
 export async function readConnection(
   {db, settings}: Context,
@@ -69,7 +70,7 @@ export const updateLink = (
 /** False when another sync gave the link a calendar first. */
 export async function adoptCalendar(
   context: Context,
-  connection: Connection,
+  connection: CalendarConnection,
   externalCalendarId: string,
 ): Promise<boolean> {
   const link = calendarLinks(context.db).doc(connection.therapistId);
@@ -86,7 +87,7 @@ export async function adoptCalendar(
 export async function withConnection(
   context: Context,
   therapistId: string,
-  work: (connection: Connection) => Promise<void>,
+  work: (connection: CalendarConnection) => Promise<void>,
 ): Promise<CalendarFailure | void> {
   const connection = await readConnection(context, therapistId);
   if (!connection || connection.failure?.problem === 'accessLost') {

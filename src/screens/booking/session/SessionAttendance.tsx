@@ -3,7 +3,7 @@ import type {TimeInRoom} from '../../../../domain/booking/attendance';
 import type {Booking} from '../../../../domain/booking/booking';
 import {
   GRACE_MINUTES,
-  MEETING_MINUTES,
+  LEAST_CONNECTED_MINUTES,
   WAIT_MINUTES,
 } from '../../../../domain/booking/outcome';
 import {MINUTE} from '../../../../domain/core/time';
@@ -52,7 +52,7 @@ export function SessionAttendance({booking}: {booking: Booking}) {
         {booking.status !== 'completed' && (
           <Text variant="small" color="muted">
             {t('attendance.rule', {
-              meeting: MEETING_MINUTES,
+              meeting: LEAST_CONNECTED_MINUTES,
               wait: WAIT_MINUTES,
               grace: GRACE_MINUTES,
               ...textVariantOf(booking),

@@ -1,6 +1,6 @@
 import type {Booking} from '../../../../domain/booking/booking';
 import {ofKind, type Entry} from '../../../../domain/record/entry';
-import {linesOf} from '../../../../domain/record/note';
+import {noteLinesOf} from '../../../../domain/record/note';
 import {
   summaryOf,
   type SubjectKind,
@@ -36,7 +36,7 @@ function identityIn(
   accountName: string,
   {t, format}: Wording,
 ) {
-  const lines = intake ? linesOf(intake.content, format.language) : [];
+  const lines = intake ? noteLinesOf(intake.content, format.language) : [];
   const known = new Map([
     ['fullName', accountName],
     ...lines.map(({id, text}) => [id, text] as const),

@@ -6,7 +6,7 @@ import {
   type EntryContent,
   type Line,
 } from '../../../../domain/record/entry';
-import {linesOf} from '../../../../domain/record/note';
+import {noteLinesOf} from '../../../../domain/record/note';
 import {useFileWords} from '../../../hooks/useFileWords';
 import {useFormat} from '../../../hooks/useFormat';
 
@@ -52,7 +52,7 @@ export function useEntryWords(dates: 'short' | 'withYear' = 'short') {
         case 'withdrawal':
           return [];
         default:
-          return linesOf(content, format.language);
+          return noteLinesOf(content, format.language);
       }
     }
 

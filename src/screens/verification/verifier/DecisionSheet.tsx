@@ -4,7 +4,7 @@ import {
   decideProfileCall,
   needsReason,
   type Review,
-  type Verdict,
+  type ReviewVerdict,
 } from '../../../../domain/verification/review';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {TextField} from '../../../components/TextField';
@@ -15,7 +15,7 @@ import {SameLicense} from './SameLicense';
 
 interface DecisionSheetProps {
   review: Review;
-  verdict: Verdict;
+  verdict: ReviewVerdict;
   /** Kept by the screen, so that closing the sheet to look again loses none of it. */
   reason: string;
   onReasonChange(reason: string): void;

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {
   needsReason,
   verdictsFor,
-  type Verdict,
+  type ReviewVerdict,
 } from '../../../../domain/verification/review';
 import {Banner} from '../../../components/Banner';
 import {Button} from '../../../components/Button';
@@ -28,7 +28,7 @@ export function ReviewScreen({route}: ScreenProps<'Review'>) {
   const {t} = useTranslation();
   // A silent refetch could swap the revision between reading it and deciding on it.
   const review = useReviewQuery(route.params, {refetchOnReconnect: false});
-  const [verdict, setVerdict] = useState<Verdict>();
+  const [verdict, setVerdict] = useState<ReviewVerdict>();
   const {isLoaded, draft, change, discard} = useStaffDraft(
     REVIEW_DRAFTS,
     route.params.therapistId,
