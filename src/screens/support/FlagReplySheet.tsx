@@ -1,14 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  REPLY_REASONS,
-  type ReplyReason,
-} from '../../../domain/support/supportCase';
+import {REPLY_REASONS} from '../../../domain/support/supportCase';
 import {Choice} from '../../components/Choice';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
-import {ReasonField} from '../../components/ReasonField';
+import {ReasonSheet} from '../../components/ReasonSheet';
 import {useFlagReplyMutation} from '../../store/support';
-import {showSuccess} from '../../utils/toast';
 
 export interface FlaggedReply {
   id: string;
@@ -22,36 +17,19 @@ interface FlagReplySheetProps {
 
 export function FlagReplySheet({reply, onClose}: FlagReplySheetProps) {
   const {t} = useTranslation();
-  const [flag, {isLoading, error}] = useFlagReplyMutation();
-  const [reason, setReason] = useState<ReplyReason>();
+  const [flag, sending] = useFlagReplyMutation();
   const [withText, setWithText] = useState(false);
-  const [tried, setTried] = useState(false);
-
-  async function confirm() {
-    setTried(true);
-    const text = withText ? reply.text : '';
-    if (reason && !(await flag({replyId: reply.id, reason, text})).error) {
-      showSuccess(t('reports.sent'));
-      onClose();
-    }
-  }
+  const text = withText ? reply.text : '';
 
   return (
-    <ConfirmSheet
-      visible
+    <ReasonSheet
       title={t('support.flag.action')}
       text={t('support.flag.text')}
-      failure={error}
-      confirm={{label: t('reports.send'), busy: isLoading, onPress: confirm}}
+      reasons={REPLY_REASONS}
+      labelOf={reason => t(`support.reasons.${reason}`)}
+      sending={sending}
+      onSend={reason => flag({replyId: reply.id, reason, text})}
       onClose={onClose}>
-      <ReasonField
-        reasons={REPLY_REASONS}
-        labelOf={option => t(`support.reasons.${option}`)}
-        hint={t('reports.notForEmergencies')}
-        value={reason}
-        onChange={setReason}
-        tried={tried}
-      />
       <Choice
         role="checkbox"
         label={t('support.flag.withText')}
@@ -59,6 +37,6 @@ export function FlagReplySheet({reply, onClose}: FlagReplySheetProps) {
         selected={withText}
         onPress={() => setWithText(!withText)}
       />
-    </ConfirmSheet>
+    </ReasonSheet>
   );
 }
