@@ -30,8 +30,8 @@ const ORDER = {
     navigation native`,
   'src/components': '. links chat',
   'src/i18n': 'text .',
-  'src/i18n/text': `account booking desk directory health home patients payments privacy
-    safety scheduling tasks verification .`,
+  'src/i18n/text': `account booking call desk directory health home intake messages
+    patients payments privacy record safety scheduling support tasks verification .`,
   'src/services': `device core sync files sealing messages scheduling directory payments
     booking plans call patients record safety scales tasks intake notices verification
     support privacy account`,

@@ -6,7 +6,7 @@ import type {EntryContent, Note, Signature} from '../../domain/record/entry';
 import {templateOf, type TemplateId} from '../../domain/record/templates';
 import {notesOn} from '../../domain/sealing/lists';
 import type {Context} from '../../functions/src/core/context';
-import {es} from '../../src/i18n/text/noteTemplates';
+import {es} from '../../src/i18n/text/record/noteTemplates';
 import {COURSES, DISCHARGE, RISK_ASSESSMENT, type Concern} from './courses';
 import {sealedDocument} from './sealed';
 import {sampleLicense} from './therapists';

@@ -23,7 +23,7 @@ import {Column} from '../../components/Layout';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useStyles, useTheme, type Theme} from '../../context/ThemeContext';
-import type {es} from '../../i18n/text/helpAnswers';
+import type {es} from '../../i18n/text/support/helpAnswers';
 import {isLargeText} from '../../utils/textScale';
 
 export type TopicName = Exclude<QuestionReason, 'other'>;

@@ -16,7 +16,7 @@ import {
   searchBy,
   timelineOf,
 } from '../../../domain/record/timeline';
-import {es} from '../../../src/i18n/text/noteTemplates';
+import {es} from '../../../src/i18n/text/record/noteTemplates';
 import {
   addendumTo,
   consentOf,
