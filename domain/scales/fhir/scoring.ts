@@ -9,7 +9,7 @@ import {
 import {UnfitScale} from './file';
 import {calculationOf, codesOf, type Placed} from './outline';
 import type {Questionnaire} from './resources';
-import {itemsSummedBy} from './sumExpression';
+import {sumIn} from './sumExpression';
 
 export interface Asked extends Placed {
   options: Option[];
@@ -21,6 +21,7 @@ interface Parts {
 }
 
 const FREE_TYPES = ['string', 'text', 'date'];
+const LONGEST_QUOTE = 200;
 
 export const isCodedAs = ({item}: Placed, ...codes: string[]): boolean =>
   codesOf(item).some(code => codes.includes(code));
@@ -28,7 +29,9 @@ export const isCodedAs = ({item}: Placed, ...codes: string[]): boolean =>
 export const isWeighted = ({options}: Asked): boolean =>
   options.some(({weight}) => weight !== undefined);
 
-const idsOf = (some: Placed[]) => some.map(({item}) => item.linkId).join(', ');
+const linkIdsOf = (some: Placed[]) => some.map(({item}) => item.linkId);
+
+const idsOf = (some: Placed[]) => linkIdsOf(some).join(', ');
 
 const missingOf = ({itemCodes}: Instrument, questions: Asked[]) =>
   itemCodes.filter(code => !questions.some(one => isCodedAs(one, code)));
@@ -72,43 +75,60 @@ function itemsOf({name, itemCodes}: Instrument, questions: Asked[]) {
   return items;
 }
 
-/** What a total adds up, if that is every weighted question once, or all but a closing one. */
-function summedBy({item, variables}: Placed, weighted: Asked[]) {
+/**
+ * What a total adds up, if that is every weighted question once, or all but a closing one. The app
+ * gives a total whenever those are answered, so the file's conditions must then give it too.
+ */
+function summedBy({item, variables}: Placed, weighted: Asked[], parts: Parts) {
   const {valueExpression, valueString} = calculationOf(item) ?? {};
-  const linkIds = weighted.map(one => one.item.linkId);
-  const summed = itemsSummedBy(
-    valueExpression?.expression ?? valueString ?? '',
-    variables,
-    [...linkIds, item.linkId],
-  );
+  const linkIds = linkIdsOf(weighted);
   const needed = linkIds.slice(0, linkIds.length > 2 ? -1 : undefined);
-  return summed &&
-    new Set(summed).size === summed.length &&
-    needed.every(id => summed.includes(id))
-    ? weighted.filter(one => summed.includes(one.item.linkId))
-    : undefined;
+  const sums = [linkIds, needed].map(answered => {
+    const {items = [], condition} = sumIn(
+      valueExpression?.expression ?? valueString ?? '',
+      {
+        variables,
+        linkIds: [...linkIds, item.linkId],
+        answerable: linkIdsOf([...parts.questions, ...parts.totals]),
+        answered,
+      },
+    );
+    const isWhole =
+      new Set(items).size === items.length &&
+      answered.every(id => items.includes(id));
+    return {items: isWhole ? items : [], condition};
+  });
+  const items = sums.flatMap(sum => sum.items);
+  return {
+    summed: weighted.filter(one => items.includes(one.item.linkId)),
+    condition: sums.find(sum => sum.condition)?.condition,
+  };
 }
 
-function summedByFile(calculated: Placed[], weighted: Asked[]) {
-  const [summed] = calculated
-    .map(total => summedBy(total, weighted))
-    .filter(some => some !== undefined)
+function summedByFile(calculated: Placed[], weighted: Asked[], parts: Parts) {
+  const sums = calculated.map(total => summedBy(total, weighted, parts));
+  const [longest = []] = sums
+    .map(({summed}) => summed)
     .sort((a, b) => b.length - a.length);
-  if (summed) {
-    return summed;
+  if (longest.length > 0) {
+    return longest;
   }
   const language = calculated
     .map(({item}) => calculationOf(item)?.valueExpression?.language)
     .find(one => one && one !== 'text/fhirpath');
-  throw new UnfitScale(
-    language
-      ? `Its score (${idsOf(calculated)}) is computed in ${language}, so it cannot be shown to be a plain sum.`
-      : `Its score (${idsOf(calculated)}) is not written as one plain sum of all its weights.`,
-  );
+  const condition = sums.find(sum => sum.condition)?.condition;
+  const flaw =
+    (language &&
+      `is computed in ${language}, so it cannot be shown to be a plain sum`) ||
+    (condition &&
+      `depends on a condition that is not known to hold once its questions are answered: ${condition.slice(0, LONGEST_QUOTE)}`) ||
+    'is not written as one plain sum of all its weights';
+  throw new UnfitScale(`Its score (${idsOf(calculated)}) ${flaw}.`);
 }
 
 /** The questions that make the total of a scale that is not a known instrument. */
-function summedIn(questions: Asked[], totals: Placed[]): Asked[] {
+function summedIn(parts: Parts): Asked[] {
+  const {questions, totals} = parts;
   const open = questions.filter(one => !isCodedAs(one, DIFFICULTY_ITEM));
   const weighted = open.filter(isWeighted);
   if (weighted.length === 0) {
@@ -122,9 +142,17 @@ function summedIn(questions: Asked[], totals: Placed[]): Asked[] {
       `It skips scored items on a condition (enableWhen): ${idsOf(conditional)}.`,
     );
   }
+  const withheld = totals.filter(one => one.isConditional);
+  if (withheld.length > 0) {
+    throw new UnfitScale(
+      `Its score (${idsOf(withheld)}) is given only on a condition (enableWhen).`,
+    );
+  }
   const calculated = totals.filter(({item}) => calculationOf(item));
   const summed =
-    calculated.length > 0 ? summedByFile(calculated, weighted) : weighted;
+    calculated.length > 0
+      ? summedByFile(calculated, weighted, parts)
+      : weighted;
   if (calculated.length === 0 && totals.length > 1) {
     throw new UnfitScale(
       `It has several scores (${idsOf(totals)}), and does not say how each is computed.`,
@@ -171,11 +199,9 @@ function riskByPlace(
 
 /** Which questions make the total, and in which an answer above 0 is a sign of risk. */
 export function scoringOf(root: Questionnaire, parts: Parts) {
-  const {questions, totals} = parts;
+  const {questions} = parts;
   const instrument = instrumentIn(questions);
-  const scored = instrument
-    ? itemsOf(instrument, questions)
-    : summedIn(questions, totals);
+  const scored = instrument ? itemsOf(instrument, questions) : summedIn(parts);
   const risky = [
     ...questions.filter(one => isCodedAs(one, RISK_ITEM)),
     ...(instrument ? [] : riskByPlace(root, parts, scored)),

@@ -103,6 +103,7 @@ test('an instrument’s options may lack weights if LOINC’s codes or their num
 const weightOf = id =>
   `%resource.item.where(linkId = '${id}').answer.valueCoding.extension('${FHIR}/ordinalValue').value`;
 const SUM = '.answer.value.weight().sum()';
+const ALL = `%resource.item.where(linkId.matches('^(q.|z)$'))`;
 const threeWith = expression =>
   questionnaire(
     [choice('q1'), choice('q2'), choice('z'), totalBy(expression)],
@@ -111,6 +112,8 @@ const threeWith = expression =>
       b: weightOf('q2'),
       c: weightOf('z'),
       d: '%d',
+      any: '%a.exists() or %b.exists() or %c.exists()',
+      count: `${ALL}.where(answer.exists()).count()`,
     }),
   );
 
@@ -133,13 +136,46 @@ test.each([
   '%a + %a + %b + %c',
   '%a + (3 - %b) + %c',
   '%a + %c',
-  'iif(%a > 1, %a, 0) + %b + %c',
   '%resource.item.answer.value.weight().max()',
   '%resource.item.answer.value.weight().first().sum()',
   `%resource.item.where(linkId != 'group')${SUM}`,
   '%d',
 ])('the total %s is refused', expression => {
   expect(() => read(threeWith(expression))).toThrow('one plain sum');
+});
+
+const answerTo = id => `%resource.item.where(linkId = '${id}').answer`;
+
+test.each([
+  'iif(%any, %a + %b + %c, {})',
+  'iif(%count >= 2, %a + %b + %c, 0)',
+  'iif(%count < 3, null, %a + %b + %c)',
+  `iif(${ALL}.answer.count() = 3, ${ALL}${SUM})`,
+  `iif((%a.exists() and %b.empty().not()) or %a > 1, %a + %b + %c, {})`,
+  `iif(${answerTo('q1')}.empty(), 0, %a) + %b + iif(%c.exists(), %c, 0)`,
+])('the total %s is given once every question is answered', expression => {
+  expect(highest(read(threeWith(expression))).total).toBe(9);
+});
+
+test.each([
+  'iif(%a > 1, %a + %b + %c, {})',
+  'iif(%a > 1, %a, 0) + %b + %c',
+  'iif(%any and %a > 1, %a + %b + %c)',
+  'iif(%any.not(), %a + %b + %c, {})',
+  'iif(%a.exists() xor %b.exists(), %a + %b + %c, {})',
+  'iif((%a.exists()) xor (%b.exists()), %a + %b + %c, {})',
+  'iif(%count > 3, %a + %b + %c, null)',
+  'iif(%count = 2, %a + %b + %c, {})',
+  'iif(%d, %a + %b + %c, {})',
+  'iif(%d > 0, %a + %b + %c, {})',
+  "iif(%patient.gender = 'male', %a + %b + %c, {})",
+  `iif(${answerTo('q1')}.valueCoding.code != 'o0', %a + %b + %c, {})`,
+  `iif(${answerTo('other')}.exists(), %a + %b + %c, {})`,
+  // The closing question is no part of these, so it may be skipped.
+  'iif(%c.exists(), %a + %b, {})',
+  'iif(%count = 3, %a + %b, {})',
+])('the total %s is refused for its condition', expression => {
+  expect(() => read(threeWith(expression))).toThrow('depends on a condition');
 });
 
 const gadWith = first =>
@@ -167,6 +203,13 @@ test.each([
   ['more than once', one({repeats: true})],
   ['outside its options', one({type: 'open-choice'})],
   ['enableWhen', one({enableWhen: [{question: 'b'}]})],
+  [
+    '(sum) is given only on a condition',
+    questionnaire([
+      choice('a'),
+      {...totalBy(weightOf('a')), enableWhen: [{question: 'a'}]},
+    ]),
+  ],
   ['has no text', one({text: ' '})],
   ['lowest weight is not 0', one(coded('44260-8'), [1, 2])],
   ['#set, which is not in the file', inSet(null)],
