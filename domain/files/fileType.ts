@@ -1,3 +1,5 @@
+import {bytesToHex} from '@noble/hashes/utils.js';
+
 /** How far a PDF viewer looks for the signature. */
 export const HEADER_BYTES = 1024;
 
@@ -26,11 +28,8 @@ export type FileType = keyof typeof FILE_TYPES;
 
 export const FILE_TYPE_NAMES = Object.keys(FILE_TYPES) as FileType[];
 
-const hexOf = (bytes: Uint8Array) =>
-  Array.from(bytes, byte => byte.toString(16).padStart(2, '0')).join('');
-
 /** From the content, since a name or a declared type can be anything. */
 export function fileTypeOf(bytes: Uint8Array): FileType | undefined {
-  const header = hexOf(bytes.subarray(0, HEADER_BYTES));
+  const header = bytesToHex(bytes.subarray(0, HEADER_BYTES));
   return FILE_TYPE_NAMES.find(type => FILE_TYPES[type].signature.test(header));
 }

@@ -1,9 +1,5 @@
 import type {z} from 'zod';
-import {
-  fileIn,
-  replacingFiles,
-  type SealedFile,
-} from '../../../domain/files/file';
+import {replacingFiles, type SealedFile} from '../../../domain/files/file';
 import {
   EXPORT_SECTIONS,
   exportText,
@@ -120,7 +116,7 @@ export async function gatherExport(
     }
     return {
       ...document,
-      content: fileIn(content) ? replacingFiles(content, noteFile) : content,
+      content: replacingFiles(content, noteFile),
       score: scoreIn(content),
       sealed: undefined,
       revisions: undefined,
