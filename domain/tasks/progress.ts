@@ -43,7 +43,7 @@ type Listed = {content: TaskItem; state: string};
  * Each task's latest version, in the order that they were assigned, from a list that runs from newest
  * to oldest. An end is final, whatever another phone sends after it. What the server refused changes nothing.
  */
-export function standingVersions<Item extends Listed>(items: Item[]) {
+export function currentVersions<Item extends Listed>(items: Item[]) {
   const accepted = items.filter(({state}) => state !== 'refused');
   const ended = new Set(
     accepted.flatMap(({content}) =>

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import type {Parties, Thread} from '../../../domain/messages/thread';
 import {listIn} from '../../../domain/sealing/lists';
-import {TASKS_SPAN, standingVersions} from '../../../domain/tasks/progress';
+import {TASKS_SPAN, currentVersions} from '../../../domain/tasks/progress';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {
@@ -33,7 +33,7 @@ export function useTasks(thread: Parties, reading?: ReadMode) {
     items,
     opened,
     add,
-    tasks: useMemo(() => standingVersions(opened), [opened]),
+    tasks: useMemo(() => currentVersions(opened), [opened]),
     today: useFormat().dateOf(now),
   };
 }

@@ -69,15 +69,15 @@ export async function readTaskReminders(
   now: number,
 ): Promise<Notice[]> {
   const all = await readAll(storage);
-  const standing = all.filter(
+  const current = all.filter(
     one =>
       one.patientId === userId &&
       !notices.some(notice => isOvertakenBy(one, notice)),
   );
-  if (standing.length < all.length) {
-    await writeAll(storage, standing);
+  if (current.length < all.length) {
+    await writeAll(storage, current);
   }
-  const reminders = standing
+  const reminders = current
     .flatMap(noticesOf)
     .sort((a, b) => a.createdAt - b.createdAt);
   const rung = reminders.filter(({createdAt}) => createdAt <= now).length;

@@ -7,7 +7,7 @@ import {
   isOver,
   isThisWeek,
   taskProgressOf,
-  standingVersions,
+  currentVersions,
   wasDoneSince,
 } from '../../../domain/tasks/progress';
 import {reminderTimesOf} from '../../../domain/tasks/reminders';
@@ -241,7 +241,7 @@ test('the latest version stands, an end is final, and what was refused changes n
     item('a', 'instruction'),
   ];
 
-  expect(standingVersions(newestFirst)).toEqual([
+  expect(currentVersions(newestFirst)).toEqual([
     newestFirst[3],
     newestFirst[4],
   ]);
