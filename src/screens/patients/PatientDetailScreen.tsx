@@ -1,7 +1,7 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../domain/booking/booking';
 import {isOpen} from '../../../domain/messages/thread';
@@ -44,7 +44,13 @@ export function PatientDetailScreen({
     useRecord(patientId).entries,
     tab === 'record' ? typed : '',
   );
-  const answers = rows.filter(({entry}) => entry.content.kind === 'answer');
+  const answers = useMemo(
+    () =>
+      tab === 'tasks'
+        ? rows.filter(({entry}) => entry.content.kind === 'answer')
+        : [],
+    [rows, tab],
+  );
   const sessions = useSessionsTab(patientId, now, tab !== 'sessions');
 
   const open = useCallback(

@@ -3,8 +3,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isOpen, type Thread} from '../../../../domain/messages/thread';
 import {Button} from '../../../components/Button';
+import {Loaded} from '../../../components/Loaded';
 import {Section} from '../../../components/Section';
 import {useRecord} from '../../../hooks/useRecord';
+import {useThread} from '../../../hooks/useThreads';
+import {RecordGaps} from '../../record/RecordNotices';
 import {EntryCard} from '../../record/entries/EntryCard';
 import {EntryView} from '../../record/entries/EntryView';
 import {useTimeline} from '../../record/entries/useTimeline';
@@ -35,8 +38,7 @@ function Assign({thread, taskId, onBack}: AssignProps) {
   );
 }
 
-/** The patient's tasks and latest answers. Assigning and reading happen in their place, so the video stays. */
-export function CallTasks({thread}: {thread: Thread}) {
+function Tasks({thread}: {thread: Thread}) {
   const {t} = useTranslation();
   const {patientId} = thread;
   const [open, setOpen] = useState<{taskId?: string} | {entryId: string}>();
@@ -68,6 +70,7 @@ export function CallTasks({thread}: {thread: Thread}) {
           onPress={() => setOpen({})}
         />
       )}
+      <RecordGaps patientId={patientId} />
       <AssignedTasks thread={thread} onChange={taskId => setOpen({taskId})} />
       {answers.length > 0 && <Section title={t('assigning.answers')} />}
       {answers.slice(0, ANSWERS_SHOWN).map(row => (
@@ -78,6 +81,19 @@ export function CallTasks({thread}: {thread: Thread}) {
           onOpen={({id}) => setOpen({entryId: id})}
         />
       ))}
+    </PanelPage>
+  );
+}
+
+/** The patient's tasks and latest answers. Assigning and reading happen in their place, so the video stays. */
+export function CallTasks({threadId}: {threadId: string}) {
+  const query = useThread(threadId);
+
+  return query.data ? (
+    <Tasks thread={query.data} />
+  ) : (
+    <PanelPage>
+      <Loaded query={query} skeletonRows={1} />
     </PanelPage>
   );
 }

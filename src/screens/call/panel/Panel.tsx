@@ -10,10 +10,9 @@ import {threadIdOf} from '../../../../domain/messages/thread';
 import type {Booking} from '../../../../domain/booking/booking';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Layout';
-import {Loaded} from '../../../components/Loaded';
 import {ScrollArea} from '../../../components/ScrollArea';
 import {useStyles, type Theme} from '../../../context/ThemeContext';
-import {useThread, useUnreadThreads} from '../../../hooks/useThreads';
+import {useUnreadThreads} from '../../../hooks/useThreads';
 import {useSide} from '../../../hooks/useUser';
 import {SessionNote} from '../../record/notes/SessionNote';
 import {CallChat} from './CallChat';
@@ -54,7 +53,6 @@ export const Panel = memo(function OverVideo({
   const side = useSide();
   const {id: bookingId, patientId} = booking;
   const threadId = threadIdOf(booking);
-  const thread = useThread(threadId);
   const hasUnread = useUnreadThreads().some(({id}) => id === threadId);
 
   return (
@@ -86,11 +84,7 @@ export const Panel = memo(function OverVideo({
         </ScrollArea>
       )}
       {open === 'record' && <CallRecord patientId={patientId} />}
-      {open === 'tasks' && (
-        <Loaded query={thread} skeletonRows={1}>
-          {found => <CallTasks thread={found} />}
-        </Loaded>
-      )}
+      {open === 'tasks' && <CallTasks threadId={threadId} />}
       {open === 'chat' && <CallChat threadId={threadId} />}
     </View>
   );

@@ -4,6 +4,7 @@ import {asksForIntake} from '../../../../domain/intake/submission';
 import type {Thread} from '../../../../domain/messages/thread';
 import {RowGroup} from '../../../components/RowGroup';
 import {Section} from '../../../components/Section';
+import {Skeleton} from '../../../components/Skeleton';
 import {useThreads} from '../../../hooks/useThreads';
 import {useIntakeRows} from '../../intake/patient/useIntakeRows';
 import {useHomeRows} from '../../tasks/patient/useHomeRows';
@@ -13,16 +14,22 @@ interface AskedProps {
   named: boolean;
 }
 
-function Asked({thread, named, rows}: AskedProps & {rows: ReactNode[]}) {
+interface Listed {
+  rows: ReactNode[];
+  areComing: boolean;
+}
+
+function Asked({thread, named, rows, areComing}: AskedProps & Listed) {
   const {t} = useTranslation();
 
-  return rows.length > 0 ? (
+  return rows.length > 0 || areComing ? (
     <Section
       title={t('intake.thisWeek')}
       aside={
         named ? t('intake.with', {name: thread.therapistName}) : undefined
       }>
-      <RowGroup>{rows}</RowGroup>
+      {rows.length > 0 && <RowGroup>{rows}</RowGroup>}
+      {areComing && <Skeleton rows={1} />}
     </Section>
   ) : null;
 }
@@ -36,10 +43,10 @@ const AskedWithIntake: typeof Asked = ({rows, ...asked}) => {
 };
 
 function AskedBy({now, ...asked}: AskedProps & {now: number}) {
-  const rows = useHomeRows(asked.thread);
+  const tasks = useHomeRows(asked.thread);
   const Rows = asksForIntake(asked.thread, now) ? AskedWithIntake : Asked;
 
-  return <Rows {...asked} rows={rows} />;
+  return <Rows {...asked} {...tasks} />;
 }
 
 /** What each of a patient's therapists asks of them: the intake, the consent and this week's tasks. */
