@@ -2,6 +2,7 @@ import {scaleExercise, writeCourse} from '../../dev/samples/scaleCourses';
 import {answersTotalling} from '../../dev/samples/scales';
 import {answerTask, giveTask} from '../../dev/samples/tasks';
 import {DAY} from '../../domain/core/time';
+import {blockPatient} from '../../functions/src/patients/block';
 import {answerScale} from '../support/scales';
 import {card, openPatient} from '../support/sealed';
 import {pairInCare, sendAnswer} from '../support/tasks';
@@ -9,8 +10,8 @@ import {test} from './camera';
 
 test('answering a scale', async ({newPhone, server}) => {
   const {db} = server.context;
-  const {patient, pair} = await pairInCare(server);
-  const course = ['gad-7', [16, 15, 12, 9]];
+  const {patient, therapist, pair} = await pairInCare(server);
+  const course = ['gad-7', [16, 17, 16, 15, 16, 14, 15, 13, 12, 10, 9]];
   await writeCourse(db, pair, course, Date.now() - 16 * DAY);
   await giveTask(db, pair, scaleExercise('phq-9'));
   const phone = await newPhone(patient);
@@ -29,6 +30,13 @@ test('answering a scale', async ({newPhone, server}) => {
   await phone.shoot('risk', '123');
   await sendAnswer(phone);
   await phone.shoot('risk', 'Gracias por contarlo');
+
+  await server.call(blockPatient, therapist, {patientId: patient.id});
+  await phone.airplaneMode(false);
+  await phone.shoot('refused', 'está cerrada');
+  await phone.tap('Cerrar');
+  await card(phone, 'Tus tareas').click();
+  await phone.shoot('refused', 'Sin enviar');
 });
 
 test('following a scale', async ({newPhone, server}) => {
@@ -37,11 +45,12 @@ test('following a scale', async ({newPhone, server}) => {
   const mood = await writeCourse(
     db,
     pair,
-    ['phq-9', [24, 22, 19, 17, 14, 12, 9, 6, 0]],
+    ['phq-9', [24, 23, 22, 19, 17, 14, 12, 9, 6, 0]],
     Date.now() - 20 * DAY,
   );
   const answers = answersTotalling(mood.task.wordings[0].form, 12);
   await answerTask(db, mood, {...answers, 9: '1'}, Date.now() - 6 * DAY);
+  await answerTask(db, mood, {9: '1'}, Date.now() - 5 * DAY);
   const course = ['gad-7', [16, 15, 12, 9, 8]];
   await writeCourse(db, pair, course, Date.now() - 4 * DAY);
   const phone = await newPhone(therapist);

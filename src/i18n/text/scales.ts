@@ -33,6 +33,11 @@ export const es = {
   counted: 'Se señalan los cambios de {{count}} puntos o más.',
   noDiagnosis: 'Un total no es un diagnóstico.',
   redDot: 'El punto rojo marca una respuesta de riesgo.',
+  onlyLatest: 'La gráfica muestra solo los últimos {{count}} totales.',
+  measuredFrom: 'El cambio se mide desde el total de {{total}} del {{date}}.',
+  undrawnRisk_one: 'La respuesta de riesgo del {{date}} no está en la gráfica.',
+  undrawnRisk_other:
+    'Hay {{count}} respuestas de riesgo que no están en la gráfica. La última es del {{date}}.',
   own: {
     title: 'Cómo vas',
     first:
@@ -46,6 +51,9 @@ export const es = {
     skipped:
       'Dejaste alguna pregunta sin responder, y está bien. Esta vez no se puede comparar con otras.',
     risk: 'Gracias por contarlo. Una de tus respuestas merece atención, y tu terapeuta puede tardar en verla: si lo necesitas, pide ayuda ahora.',
+    riskRefused:
+      'Una de tus respuestas merece atención, y no le llegó a tu terapeuta. Si lo necesitas, pide ayuda ahora.',
+    onlyLatest: 'La línea muestra solo tus últimos {{count}} resultados.',
     noDiagnosis:
       'Esto no es un diagnóstico. Sirve para conversarlo en tus sesiones.',
   },
@@ -86,6 +94,12 @@ export const en: typeof es = {
   counted: 'Changes of {{count}} points or more are noted.',
   noDiagnosis: 'A total is not a diagnosis.',
   redDot: 'A red dot marks a risk answer.',
+  onlyLatest: 'The chart shows only the last {{count}} totals.',
+  measuredFrom:
+    'The change is measured from the total of {{total}} on {{date}}.',
+  undrawnRisk_one: 'The risk answer of {{date}} is not on the chart.',
+  undrawnRisk_other:
+    '{{count}} risk answers are not on the chart. The latest is from {{date}}.',
   own: {
     title: 'How you are doing',
     first:
@@ -99,6 +113,9 @@ export const en: typeof es = {
     skipped:
       'You left something unanswered, and that is fine. We just can’t compare this time with the others.',
     risk: 'Thank you for saying so. One of your answers deserves attention, and your therapist may not see it soon: if you need to, ask for help now.',
+    riskRefused:
+      'One of your answers deserves attention, and it did not reach your therapist. If you need to, ask for help now.',
+    onlyLatest: 'The line shows only your last {{count}} results.',
     noDiagnosis:
       'This is not a diagnosis. It is something to talk over in your sessions.',
   },
@@ -139,6 +156,12 @@ export const pt: typeof es = {
   counted: 'As mudanças de {{count}} pontos ou mais estão indicadas.',
   noDiagnosis: 'Um total não é um diagnóstico.',
   redDot: 'O ponto vermelho marca uma resposta de risco.',
+  onlyLatest: 'O gráfico mostra só os últimos {{count}} totais.',
+  measuredFrom:
+    'A mudança é medida a partir do total de {{total}} em {{date}}.',
+  undrawnRisk_one: 'A resposta de risco de {{date}} não está no gráfico.',
+  undrawnRisk_other:
+    'Há {{count}} respostas de risco que não estão no gráfico. A última é de {{date}}.',
   own: {
     title: 'Como você está indo',
     first:
@@ -152,6 +175,9 @@ export const pt: typeof es = {
     skipped:
       'Você deixou alguma pergunta sem resposta, e tudo bem. Desta vez não dá para comparar com as outras.',
     risk: 'Que bom que você contou. Uma das suas respostas merece atenção, e quem atende você pode demorar a vê-la: se precisar, peça ajuda agora.',
+    riskRefused:
+      'Uma das suas respostas merece atenção, e ela não chegou a quem atende você. Se precisar, peça ajuda agora.',
+    onlyLatest: 'A linha mostra só seus últimos {{count}} resultados.',
     noDiagnosis:
       'Isto não é um diagnóstico. Serve para conversar nas suas sessões.',
   },

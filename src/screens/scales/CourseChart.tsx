@@ -2,7 +2,8 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-chart-kit/v2';
 import {Circle, G, Text as SvgText} from 'react-native-svg';
-import {hasTotal, type Course} from '../../../domain/scales/course';
+import {chartOf} from '../../../domain/scales/chart';
+import type {Course} from '../../../domain/scales/course';
 import type {BandName} from '../../../domain/scales/instruments';
 import {useTheme, type Tone} from '../../context/ThemeContext';
 import {useChartTheme} from '../../hooks/useChartTheme';
@@ -10,11 +11,6 @@ import {useFormat} from '../../hooks/useFormat';
 import {useScoreWords} from './useScoreWords';
 
 const HEIGHT = 170;
-/** More totals than this would crowd their figures on a small phone. */
-const MOST_CHARTED = 10;
-
-export const chartedOf = ({measurements}: Course) =>
-  measurements.filter(hasTotal).slice(-MOST_CHARTED);
 
 /** In points: between the chart's edge and its first and last total, and what one character of a date takes. */
 const INSET = 22;
@@ -42,7 +38,7 @@ export function CourseChart({course, plain = false}: CourseChartProps) {
   const format = useFormat();
   const {number} = useScoreWords();
   const [width, setWidth] = useState(0);
-  const totals = chartedOf(course);
+  const {totals} = chartOf(course);
   const {min, max} = course.range;
   const bands = (!plain && course.instrument?.bands) || [];
   // Room for the highest total's figure.

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {FilledForm} from '../../../domain/forms/form';
+import {chartOf} from '../../../domain/scales/chart';
 import {
   answeredAt,
   courseIdOf,
@@ -19,6 +20,8 @@ interface ScaleResultProps {
   filled: SentForm;
   /** Whatever the patient has sent to this therapist, with or without those. */
   sent: SentForm[];
+  /** The server would not take these answers, so the therapist will not see them. */
+  isRefused: boolean;
 }
 
 /** Good news is not told beside a risk answer, nor any news about a scale that does not say which way is better. */
@@ -41,7 +44,7 @@ const isSameScale = (one: FilledForm, other: FilledForm) =>
   courseIdOf(one.form) === courseIdOf(other.form);
 
 /** A patient's own course up to these answers, in plain words. It names no band and no condition. */
-export function ScaleResult({filled, sent}: ScaleResultProps) {
+export function ScaleResult({filled, sent, isRefused}: ScaleResultProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const [course] = coursesOf([
@@ -54,7 +57,12 @@ export function ScaleResult({filled, sent}: ScaleResultProps) {
     return null;
   }
   const news = newsOf(course);
+  const {totals, hasOlder} = chartOf(course);
   const from = trendOf(course)?.from;
+  const isCharted = from && news !== 'risk';
+  // With no comparison to make, the sentence only introduces the line.
+  const since = news === 'unread' ? totals[0] : from;
+  const sentence = news === 'risk' && isRefused ? 'riskRefused' : news;
 
   return (
     <>
@@ -62,11 +70,16 @@ export function ScaleResult({filled, sent}: ScaleResultProps) {
       <Card role="group" aria-label={t('scales.own.title')}>
         <Text variant="strong">{t('scales.own.title')}</Text>
         <Text>
-          {t(`scales.own.${news}`, {
-            date: from ? format.date(from.at, 'long') : '',
+          {t(`scales.own.${sentence}`, {
+            date: since ? format.date(since.at, 'long') : '',
           })}
         </Text>
-        {from && news !== 'risk' && <CourseChart course={course} plain />}
+        {isCharted && <CourseChart course={course} plain />}
+        {isCharted && hasOlder && (
+          <Text variant="caption" color="muted">
+            {t('scales.own.onlyLatest', {count: totals.length})}
+          </Text>
+        )}
         <Text variant="small" color="muted">
           {t('scales.own.noDiagnosis')}
         </Text>

@@ -1,5 +1,10 @@
-import {writeCourse} from '../../../dev/samples/scaleCourses';
+import {scaleExercise, writeCourse} from '../../../dev/samples/scaleCourses';
+import {giveTask} from '../../../dev/samples/tasks';
 import {DAY} from '../../../domain/core/time';
+import {
+  blockPatient,
+  unblockPatient,
+} from '../../../functions/src/patients/block';
 import {expect, test} from '../../support/browser';
 import {pdfFrom, textOfPdf} from '../../support/pdf';
 import {answerScale, courseOf} from '../../support/scales';
@@ -78,5 +83,29 @@ test('a scale is scored and charted', async ({newPhone, server}) => {
     await theirs.tab('Inicio').click();
     await card(theirs, 'Lee la respuesta de Elena Paz').click();
     await expect(theirs.text('Temí por mi propia seguridad')).toBeVisible();
+  });
+
+  await test.step('once she is blocked, nothing says that her answers will be read', async () => {
+    const change = call =>
+      server.call(call, therapist, {patientId: patient.id});
+    await giveTask(server.context.db, pair, scaleExercise('phq-9'));
+    await hers.button('Cerrar').click();
+    await card(hers, /^Ánimo \(muestra\) \d/).click();
+    await answerScale(hers, [...Array(8).fill(null), 1]);
+    await change(blockPatient);
+    await expect(hers.text('está cerrada')).toBeVisible();
+    await expect(hers.text('puede tardar')).toBeHidden();
+
+    await change(unblockPatient);
+    await expect(hers.text('está cerrada')).toBeHidden();
+    await hers.airplaneMode(true);
+    await sendAnswer(hers);
+    await change(blockPatient);
+    await hers.airplaneMode(false);
+    await expect(hers.text('no le llegó a tu terapeuta')).toBeVisible();
+    await expect(hers.text('está cerrada')).toBeVisible();
+    await hers.button('Cerrar').click();
+    await card(hers, 'Tus tareas').click();
+    await expect(hers.heading('Sin enviar')).toBeVisible();
   });
 });

@@ -138,7 +138,7 @@ export function DoTask({
       }>
       <PageTitle>{form.title}</PageTitle>
       {caveat ? <Banner tone="neutral" text={caveat} /> : null}
-      {taskKind === 'scale' && <ScaleNotice />}
+      {taskKind === 'scale' && !obstacle && <ScaleNotice />}
       <TaskBrief form={form} task={task} name={name} />
       <AnswersCrisisCheck {...fields} />
       <FormFields

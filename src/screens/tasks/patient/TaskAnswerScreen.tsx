@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {DAY} from '../../../../domain/core/time';
-import type {Thread} from '../../../../domain/messages/thread';
+import {isOpen, type Thread} from '../../../../domain/messages/thread';
 import type {OpenedItem} from '../../../../domain/sealing/changes';
 import type {TaskAnswer} from '../../../../domain/tasks/task';
 import {Banner} from '../../../components/Banner';
@@ -57,6 +57,7 @@ function Answer({thread, answerId}: {thread: Thread; answerId: string}) {
   }
   const {taskId, taskKind, form, answers} = item.content;
   const isScale = taskKind === 'scale';
+  const isRefused = item.state === 'refused';
   const canRepeat = !isScale && week.some(({task}) => task.taskId === taskId);
 
   return (
@@ -92,11 +93,15 @@ function Answer({thread, answerId}: {thread: Thread; answerId: string}) {
           })}
         />
       )}
+      {isRefused && !isOpen(thread) && (
+        <Banner tone="neutral" text={t('tasks.closed')} />
+      )}
       <RefusedChange item={item} />
       {isScale ? (
         <ScaleResult
           filled={sentFormOf(item)}
           sent={sent.opened.map(sentFormOf)}
+          isRefused={isRefused}
         />
       ) : (
         <TaskBrief

@@ -26,8 +26,12 @@ function Tasks({thread}: {thread: Thread}) {
   const rows = useWeekRows(thread, week);
   const {id: threadId, therapistName: name} = thread;
   const {items, opened, more} = week.sent;
+  const refused = opened.filter(({state}) => state === 'refused');
+  const sent = opened.filter(({state}) => state !== 'refused');
   const leftOver = useAnswerDrafts(threadId).filter(
-    ({taskId}) => !week.week.some(({task}) => task.taskId === taskId),
+    ({taskId}) =>
+      !week.query.isLoading &&
+      !week.week.some(({task}) => task.taskId === taskId),
   );
 
   function thisWeek() {
@@ -52,16 +56,19 @@ function Tasks({thread}: {thread: Thread}) {
   return (
     <ListScreen
       title={t('tasks.yours')}
-      items={opened}
+      items={sent}
       renderRow={item => <AnswerRow threadId={threadId} item={item} />}
       {...more}>
       {week.hasOutdated && (
         <Banner tone="warning" text={t('tasks.newKey', {name})} />
       )}
       <Loaded query={week.query}>{thisWeek}</Loaded>
-      {leftOver.length > 0 && !week.query.isLoading && (
+      {refused.length + leftOver.length > 0 && (
         <Section title={t('tasks.unsent')}>
           <RowGroup>
+            {refused.map(item => (
+              <AnswerRow key={item.id} threadId={threadId} item={item} />
+            ))}
             {leftOver.map(({taskId, form}) => (
               <ListRow
                 key={taskId}
@@ -76,7 +83,7 @@ function Tasks({thread}: {thread: Thread}) {
         </Section>
       )}
       <LockedLine count={week.locked + items.length - opened.length} />
-      {opened.length > 0 && <Section title={t('tasks.sent')} />}
+      {sent.length > 0 && <Section title={t('tasks.sent')} />}
     </ListScreen>
   );
 }
