@@ -59,7 +59,7 @@ test.each([
     [RISK_ALONE, RISK, RISK_ALONE],
     [
       '2 risk answers are not on the chart. The latest is from day 3.',
-      `The one from day 3 has no total: answers are missing. ${RED_DOT}`,
+      `The result of day 3 has no total: answers are missing. ${RED_DOT}`,
     ],
   ],
   [

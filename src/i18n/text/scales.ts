@@ -27,7 +27,8 @@ export const es = {
   ring: 'El anillo marca un cambio de {{count}} puntos o más.',
   plainSum:
     'Suma de las respuestas, de {{min}} a {{max}}. Interprétala con el manual de la escala.',
-  latestHasNoTotal: 'La del {{date}} no tiene total: faltan respuestas.',
+  latestHasNoTotal:
+    'El resultado del {{date}} no tiene total: faltan respuestas.',
   partial: 'Faltan entradas en este teléfono, y quizá algún resultado.',
   columns: {total: 'Total', remarks: 'Observaciones'},
   counted: 'Se señalan los cambios de {{count}} puntos o más.',
@@ -88,7 +89,7 @@ export const en: typeof es = {
   ring: 'A ring marks a change of {{count}} points or more.',
   plainSum:
     'The sum of the answers, from {{min}} to {{max}}. Read it with the scale’s manual.',
-  latestHasNoTotal: 'The one from {{date}} has no total: answers are missing.',
+  latestHasNoTotal: 'The result of {{date}} has no total: answers are missing.',
   partial: 'This phone lacks some entries, and so perhaps a result.',
   columns: {total: 'Total', remarks: 'Remarks'},
   counted: 'Changes of {{count}} points or more are noted.',
@@ -150,7 +151,7 @@ export const pt: typeof es = {
   ring: 'O anel marca uma mudança de {{count}} pontos ou mais.',
   plainSum:
     'Soma das respostas, de {{min}} a {{max}}. Interprete com o manual da escala.',
-  latestHasNoTotal: 'A de {{date}} não tem total: faltam respostas.',
+  latestHasNoTotal: 'O resultado de {{date}} não tem total: faltam respostas.',
   partial: 'Faltam entradas neste celular, e talvez algum resultado.',
   columns: {total: 'Total', remarks: 'Observações'},
   counted: 'As mudanças de {{count}} pontos ou mais estão indicadas.',
