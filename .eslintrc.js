@@ -75,7 +75,7 @@ module.exports = {
       },
     },
     {
-      files: ['{domain,functions/src,src,dev}/**'],
+      files: ['{domain,functions/src,src,scripts,dev,test}/**'],
       plugins: ['import'],
       settings: {'import/resolver': {node: {extensions: ['.ts', '.tsx']}}},
       rules: {

@@ -1,6 +1,9 @@
 const {readdirSync} = require('node:fs');
 const {join} = require('node:path');
 
+/** The folders that hold code, lowest first. */
+const ROOTS = ['domain', 'functions/src', 'src', 'scripts', 'dev', 'test'];
+
 /**
  * Each folder's subfolders, lowest first, with `.` for its own files. One may
  * import only those before it, so no circle can form.
@@ -46,9 +49,13 @@ const ORDER = {
   'src/screens/safety': '. crisis plan sharing risk',
   'src/screens/sealing': '. keys items',
 
+  scripts: 'doctor .',
+
   dev: '. standIns samples stack preview functions commands',
   'dev/preview': 'panel device .',
   'dev/standIns': 'core calendar cards .',
+
+  test: 'support contract hermes screens stress bench .',
 };
 
 const subfoldersOf = folder =>
@@ -81,5 +88,11 @@ function zonesIn(folder) {
   ];
 }
 
+const rootZones = ROOTS.slice(0, -1).map((target, place) => ({
+  target,
+  from: ROOTS.slice(place + 1),
+  message: 'It goes against the order of ROOTS in import-order.js.',
+}));
+
 /** For ESLint's `import/no-restricted-paths`. */
-exports.zones = ['domain', 'functions/src', 'src', 'dev'].flatMap(zonesIn);
+exports.zones = [...rootZones, ...ROOTS.flatMap(zonesIn)];

@@ -21,6 +21,8 @@ test.each([
     'functions/src/payments/charges/new.ts',
     "import '../earnings/transfers';",
   ],
+  ['a root folder', 'dev/stack/new.ts', "import '../../test/support/world';"],
+  ['the tests', 'test/support/new.ts', "import '../bench/store';"],
   ['an index', 'functions/src/payments/charges/new.ts', "import '..';"],
   [
     'an unlisted folder',
