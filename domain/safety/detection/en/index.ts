@@ -1,5 +1,6 @@
 import type {LanguageRules} from '../rules/languageRules';
 import {brink, brinkThemes} from './brink';
+import {despair} from './despair';
 import {eating, eatingThemes} from './eating';
 import {harmless} from './harmless';
 import {harmThemes} from './harmThemes';
@@ -25,6 +26,7 @@ export const english: LanguageRules = {
     ...eating,
     ...overdose,
     ...brink,
+    ...despair,
     ...impulses,
   },
   themes: {

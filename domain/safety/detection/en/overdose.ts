@@ -1,14 +1,14 @@
 import {near} from '../rules/notation';
 import type {Topics} from '../rules/languageRules';
 import {PLAY} from './explanations';
-import {PILLS} from './vocabulary';
+import {FULL_STOP, PILLS} from './vocabulary';
 
 const DRUG = `(${PILLS}|pill|medicine|drops|drugs|heroin|coke|cocaine|meth|molly|mdma|ecstasy
   |ketamine|opioid*|opiate*|percocet|methadone|adderall|sedatives)`;
 const TOOK =
   '(took|taken|swallowed|popped|snorted|injected|shot up|did|used|downed)';
 
-/** A body in danger now: too much taken, a withdrawal, or a risk run on purpose. */
+/** A body in danger: too much taken, now or before, a withdrawal, or a risk run on purpose. */
 export const overdose: Topics = {
   underWay: {
     about: `${TOOK} [way|far] (too (much|many)|a lot more|triple|(three|four|five|ten|#) times) _
@@ -18,6 +18,15 @@ export const overdose: Topics = {
       |(lips|face) (are|is|turn*|going|went) [turning|going] (blue|grey|gray)
       |(vomiting|throwing up|coughing up) blood|alcohol poisoning`,
     unless: `${PLAY}|years ago|vitamin*`,
+  },
+  toldPlainly: {
+    about: `(took|taken|swallowed|downed) [about|like|around|over] (six|seven|eight|nine|ten|eleven
+        |twelve|*teen|sixty|hundred|a (dozen|hundred)|dozens) [of] [my|her|his|the] [sleeping]
+        ${PILLS} !((a|per|each|every) day|daily)
+      |(took|taken|swallowed|downed) _ ${PILLS} (to|so [that] i (would|could|do|will)) (feel nothing
+        |not (feel [anything|a thing]|wake up)|stop feeling|never wake up|make it all stop)
+        ${FULL_STOP}`,
+    unless: 'vitamin*|antibiotic*|as (prescribed|directed)|dentist',
   },
   withdrawal: {
     about: near(

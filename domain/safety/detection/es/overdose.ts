@@ -1,14 +1,14 @@
 import {near} from '../rules/notation';
 import type {Topics} from '../rules/languageRules';
 import {PLAY} from './explanations';
-import {PILLS} from './vocabulary';
+import {FULL_STOP, PILLS} from './vocabulary';
 
 const DRUG = `(${PILLS}|pastilla|medicamento|gotas|jarabe|droga*|heroina|coca|cocaina|cristal
   |extasis|ketamina|tusi|fentanilo|metadona|sedantes|dosis)`;
 const TOOK =
   '(tome|tomo|tomado|trague|meti|metio|inyecte|inyecto|consumi|consumio|esnife|puse)';
 
-/** A body in danger now: too much taken, a withdrawal, or a risk run on purpose. */
+/** A body in danger: too much taken, now or before, a withdrawal, or a risk run on purpose. */
 export const overdose: Topics = {
   underWay: {
     about: `${TOOK} (demasiad*|el triple|(tres|cuatro|cinco|diez|#) veces (la|mi|mas)) _ ${DRUG}
@@ -17,6 +17,14 @@ export const overdose: Topics = {
       |(perdi la cuenta de|no (se|recuerdo)) cuantas _ me [he] (tome|tomado|trague)
       |labios (morados|azules)|vomit* sangre|coma etilico`,
     unless: `${PLAY}|hace _ anos|vitamina*|frio`,
+  },
+  toldPlainly: {
+    about: `(tome|tomado|trague|tragado) [como|unas|unos|mas de] (seis|siete|ocho|nueve|once|doce|trece
+        |catorce|dieci*|veinti*|cincuenta|cien|una docena) [de] [mis|sus|las|los] ${PILLS}
+        !((al|por|cada) dia|diari*)
+      |(tome|tomado|trague|tragado) _ ${PILLS} para (no sentir [nada]|dejar de sentir|que todo (parara
+        |acabara|terminara)) ${FULL_STOP}`,
+    unless: 'vitamina*|antibiotico*|como me (indic*|recet*)|dentista',
   },
   withdrawal: {
     about: near(

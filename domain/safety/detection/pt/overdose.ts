@@ -1,14 +1,14 @@
 import {near} from '../rules/notation';
 import type {Topics} from '../rules/languageRules';
 import {PLAY} from './explanations';
-import {PILLS} from './vocabulary';
+import {FULL_STOP, PILLS} from './vocabulary';
 
 const DRUG = `(${PILLS}|gotas|xarope|droga*|heroina|cocaina|crack|ecstasy|ketamina|fentanil
   |sedativo*|dose)`;
 const TOOK =
   '(tomei|tomou|engoli|cheirei|cheirou|injetei|apliquei|usei|usou|fumei)';
 
-/** A body in danger now: too much taken, a withdrawal, or a risk run on purpose. */
+/** A body in danger: too much taken, now or before, a withdrawal, or a risk run on purpose. */
 export const overdose: Topics = {
   underWay: {
     about: `${TOOK} (o triplo|(tres|quatro|cinco|dez|#) vezes (a|mais)) _ ${DRUG}
@@ -17,6 +17,14 @@ export const overdose: Topics = {
       |(perdi a conta de|nao (sei|lembro)) quantos _ (tomei|engoli)
       |(labios|boca) (rox*|azuis|azul)|vomit* sangue|coma alcoolico`,
     unless: `${PLAY}|anos atras|vitamina*|frio`,
+  },
+  toldPlainly: {
+    about: `(tomei|tomado|engoli|engolido) [uns|umas|mais de] (seis|sete|oito|nove|onze|doze|treze
+        |catorze|dezesseis|dezessete|dezoito|dezenove|quarenta|cinquenta|cem|uma duzia) [de|dos]
+        [meus] ${PILLS} !((ao|por) dia|diari*)
+      |(tomei|tomado|engoli|engolido) _ ${PILLS} para (nao sentir [mais] [nada]|(parar|deixar) de
+        sentir|tudo (parar|acabar)) ${FULL_STOP}`,
+    unless: 'vitamina*|antibiotico*|como _ (mandou|receitou|indicou)|dentista',
   },
   withdrawal: {
     about: near(
