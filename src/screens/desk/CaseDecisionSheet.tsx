@@ -132,6 +132,9 @@ export function CaseDecisionSheet({file, onClose}: CaseDecisionSheetProps) {
           tried={tried}
         />
       )}
+      <Text variant="small" color="muted">
+        {t(remedy ? 'decision.finalMoney' : 'decision.final')}
+      </Text>
       <TextField
         multiline
         style={styles.brief}
@@ -156,9 +159,6 @@ export function CaseDecisionSheet({file, onClose}: CaseDecisionSheetProps) {
           }
         />
       )}
-      <Text variant="small" color="muted">
-        {t(remedy ? 'decision.finalMoney' : 'decision.final')}
-      </Text>
     </ConfirmSheet>
   );
 }

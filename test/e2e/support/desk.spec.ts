@@ -100,7 +100,11 @@ test('a reported problem holds the payout until it is decided', async ({
   await test.step('two decide at once, one of them beside the queue, and one decision stands', async () => {
     await lookUpOn(teos, patient.email);
     await card(teos, 'Lo lleva Sol Aguirre').click();
-    await fillRefund(teos, '100%', 'Toda la sesión.');
+    await fillRefund(teos, '100%', '');
+    await teos.radio('Reembolsar una parte').scrollIntoViewIfNeeded();
+    await teos.button(/^Reembolsar 120\.000/).click();
+    await expect(teos.text('Escribe el motivo.')).toBeInViewport({ratio: 1});
+    await teos.field('Motivo de la decisión').fill('Toda la sesión.');
 
     await sols.button('Atrás').click();
     await sols.tab('Casos').click();
