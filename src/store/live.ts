@@ -1,4 +1,7 @@
-import type {BaseQueryApi} from '@reduxjs/toolkit/query';
+import {
+  copyWithStructuralSharing,
+  type BaseQueryApi,
+} from '@reduxjs/toolkit/query';
 import {SECOND} from '../../domain/core/time';
 import type {Services} from '../services/core/services';
 import type {Watch} from '../services/core/watch';
@@ -7,6 +10,9 @@ import {api, failureOf, type Failure} from './api';
 const FIRST_ANSWER_WAIT = 20 * SECOND;
 /** A listener that answers from the device and is then refused would otherwise start again without pause. */
 const RELISTEN_WAIT = 2 * SECOND;
+
+const isSame = (before: unknown, after: unknown) =>
+  copyWithStructuralSharing(before, after) === before;
 
 /** An endpoint that keeps its cache entry in step with a listener, for as long as the entry lives. */
 export function live<Result, Arg = void>(
@@ -24,6 +30,7 @@ export function live<Result, Arg = void>(
         // The base API's type knows no endpoint's name: areas inject them later.
         const endpointName = endpoint as never;
         let settled = false;
+        let latest: {value: Result} | undefined;
         let relistening: ReturnType<typeof setTimeout> | undefined;
         const settle: typeof resolve = outcome => {
           settled = true;
@@ -39,14 +46,22 @@ export function live<Result, Arg = void>(
 
         stop(arg);
         const stopWatching = watch(extra as Services, arg)(
-          value =>
-            settled
-              ? dispatch(
-                  api.util.upsertQueryEntries([
-                    {endpointName, arg, value} as never,
-                  ]),
-                )
-              : settle({data: value}),
+          value => {
+            // The server often says what the phone's copy said, and every write to the cache redraws its readers.
+            if (latest && isSame(latest.value, value)) {
+              return;
+            }
+            latest = {value};
+            if (settled) {
+              dispatch(
+                api.util.upsertQueryEntries([
+                  {endpointName, arg, value} as never,
+                ]),
+              );
+            } else {
+              settle({data: value});
+            }
+          },
           thrown => {
             if (settled) {
               clearTimeout(relistening);
