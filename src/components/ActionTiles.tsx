@@ -5,6 +5,7 @@ import {Row} from './Layout';
 import {Text} from './Text';
 import {useTheme} from '../context/ThemeContext';
 import {roomForText} from '../utils/textScale';
+import {Icon} from './Icon';
 
 interface ActionTilesProps {
   actions: {icon: LucideIcon; label: string; onPress(): void}[];
@@ -15,12 +16,12 @@ export function ActionTiles({actions}: ActionTilesProps) {
 
   return (
     <Row wrap gap={8} style={styles.tiles}>
-      {actions.map(({icon: Icon, label, onPress}) => (
+      {actions.map(({icon, label, onPress}) => (
         <Card
           key={label}
           onPress={onPress}
           style={[styles.tile, {flexBasis: roomForText(64)}]}>
-          <Icon size={28} color={colors.primary} />
+          <Icon of={icon} size={28} color={colors.primary} />
           <Text variant="tag" centered>
             {label}
           </Text>

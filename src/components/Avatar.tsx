@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
 import {initialsOf} from '../utils/initials';
@@ -10,7 +11,11 @@ interface AvatarProps {
   size?: number;
 }
 
-export function Avatar({name, photo, size = 56}: AvatarProps) {
+export const Avatar = memo(function Portrait({
+  name,
+  photo,
+  size = 56,
+}: AvatarProps) {
   const {avatarFills} = useTheme();
   const circle = {width: size, height: size, borderRadius: size / 2};
   const seed = [...name].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
@@ -38,7 +43,7 @@ export function Avatar({name, photo, size = 56}: AvatarProps) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   avatar: {alignItems: 'center', justifyContent: 'center'},

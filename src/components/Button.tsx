@@ -9,6 +9,7 @@ import {useStyles, useTheme, type Theme} from '../context/ThemeContext';
 import {isLargeText} from '../utils/textScale';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {Icon} from './Icon';
 
 const looksOf = ({colors, tones}: Theme) => ({
   primary: {fill: colors.primary, edge: colors.primary, ink: colors.onPrimary},
@@ -35,7 +36,7 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
-  icon: Icon,
+  icon,
   busy,
   disabled,
   style,
@@ -58,7 +59,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
-        Icon && !isLargeText() && <Icon size={20} color={ink} />
+        icon && !isLargeText() && <Icon of={icon} size={20} color={ink} />
       )}
       <Text variant="strong" centered style={[styles.label, {color: ink}]}>
         {label}

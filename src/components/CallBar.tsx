@@ -16,6 +16,7 @@ import {isLargeText} from '../utils/textScale';
 import {useObservable} from '../hooks/useObservable';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {Icon} from './Icon';
 
 const TONES = {
   lobby: 'info',
@@ -41,7 +42,7 @@ function Bar({call, status}: {call: CallSession; status: keyof typeof TONES}) {
   }
 
   const sound = microphone && !muted ? 'heard' : 'muted';
-  const Icon = camera ? Video : {heard: Mic, muted: MicOff}[sound];
+  const icon = camera ? Video : {heard: Mic, muted: MicOff}[sound];
   const title = t(`call.bar.${status}`, {name});
   const devices = t(`call.bar.${camera ? 'seen' : 'unseen'}.${sound}`);
   const words = {tone, maxFontSizeMultiplier: MOST_SCALE};
@@ -54,7 +55,7 @@ function Bar({call, status}: {call: CallSession; status: keyof typeof TONES}) {
           navigation.navigate('Room', {bookingId: booking.id}, {pop: true})
         }
         style={[styles.bar, {backgroundColor: fill}]}>
-        {!isLargeText() && <Icon size={20} color={ink} />}
+        {!isLargeText() && <Icon of={icon} size={20} color={ink} />}
         <View style={styles.words}>
           <Text variant="label" numberOfLines={2} {...words}>
             {title}
@@ -63,7 +64,7 @@ function Bar({call, status}: {call: CallSession; status: keyof typeof TONES}) {
             {devices}
           </Text>
         </View>
-        <ChevronRight size={20} color={ink} />
+        <Icon of={ChevronRight} size={20} color={ink} />
       </Touchable>
     </View>
   );

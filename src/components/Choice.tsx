@@ -6,6 +6,7 @@ import {isLargeText} from '../utils/textScale';
 import {Column} from './Layout';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {Icon} from './Icon';
 
 interface ChoiceProps {
   role: 'radio' | 'checkbox';
@@ -21,7 +22,7 @@ interface ChoiceProps {
 export function Choice({
   label,
   description,
-  icon: Icon,
+  icon,
   selected,
   ...touch
 }: ChoiceProps) {
@@ -40,7 +41,12 @@ export function Choice({
           selected && styles.ticked,
         ]}>
         {selected && (
-          <Check size={14} strokeWidth={3.5} color={colors.onPrimary} />
+          <Icon
+            of={Check}
+            size={14}
+            strokeWidth={3.5}
+            color={colors.onPrimary}
+          />
         )}
       </View>
       <Column grow gap={2}>
@@ -51,7 +57,9 @@ export function Choice({
           </Text>
         ) : null}
       </Column>
-      {Icon && !isLargeText() && <Icon size={26} color={colors.primary} />}
+      {icon && !isLargeText() && (
+        <Icon of={icon} size={26} color={colors.primary} />
+      )}
     </Touchable>
   );
 }

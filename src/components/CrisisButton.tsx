@@ -6,6 +6,7 @@ import {useStyles, useTheme, type Theme} from '../context/ThemeContext';
 import {useOptionalUser} from '../hooks/useUser';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {Icon} from './Icon';
 
 /** Shown to patients, to a closed account, and to anyone who has not yet said who they are. */
 export function CrisisButton() {
@@ -23,7 +24,7 @@ export function CrisisButton() {
       onPress={() => navigation.navigate('Crisis')}
       style={styles.target}>
       <View style={styles.pill}>
-        <Phone size={15} color={colors.onCrisis} />
+        <Icon of={Phone} size={15} color={colors.onCrisis} />
         <Text
           variant="label"
           color="onCrisis"

@@ -1,6 +1,7 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import X from 'lucide-react-native/icons/x';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStyles, useTheme, type Theme} from '../context/ThemeContext';
@@ -13,6 +14,7 @@ import {DoubleTapGuard} from './DoubleTapGuard';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useToastsAboveOffer} from '../hooks/useToastOffset';
+import {Icon} from './Icon';
 
 function Offer() {
   const {t} = useTranslation();
@@ -30,7 +32,9 @@ function Offer() {
         <Touchable
           style={styles.main}
           onPress={() => navigation.navigate('Crisis')}>
-          {!brief && <HeartHandshake size={22} color={tones.info.ink} />}
+          {!brief && (
+            <Icon of={HeartHandshake} size={22} color={tones.info.ink} />
+          )}
           <Column grow gap={2}>
             {!brief && (
               <Text variant="small" tone="info">
@@ -55,14 +59,14 @@ function Offer() {
 }
 
 /** The way to crisis help, above the keyboard on whichever screen is in front. It blocks nothing, and only its own button removes it. */
-export function CrisisOffer() {
+export const CrisisOffer = memo(function WhenOffered() {
   const offered = useAppSelector(
     ({crisisOffer, account}) => crisisOffer === account.status,
   );
   const {name} = useRoute();
 
   return offered && name !== 'Crisis' ? <Offer /> : null;
-}
+});
 
 const themedStyles = ({tones, radius, readableWidth}: Theme) =>
   StyleSheet.create({

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme, type Tone} from '../context/ThemeContext';
 import {Text} from './Text';
+import {Icon} from './Icon';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -14,7 +15,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({
-  icon: Icon,
+  icon,
   title,
   text,
   tone = 'info',
@@ -25,7 +26,7 @@ export function EmptyState({
   return (
     <View style={styles.state}>
       <View style={[styles.disc, {backgroundColor: fill}]}>
-        <Icon size={30} color={ink} />
+        <Icon of={icon} size={30} color={ink} />
       </View>
       <Text variant="heading" role="heading" aria-level={2} centered>
         {title}

@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import {StyleSheet} from 'react-native';
 import {useStyles, useTheme, type Theme} from '../context/ThemeContext';
 import {Touchable} from './Touchable';
+import {Icon} from './Icon';
 
 interface IconButtonProps {
   icon: LucideIcon;
@@ -12,7 +13,7 @@ interface IconButtonProps {
 }
 
 export function IconButton({
-  icon: Icon,
+  icon,
   label,
   onPress,
   color = 'primary',
@@ -27,7 +28,7 @@ export function IconButton({
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.button}>
-      <Icon size={22} color={colors[color]} />
+      <Icon of={icon} size={22} color={colors[color]} />
     </Touchable>
   );
 }

@@ -3,10 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
 import {roomForText} from '../utils/textScale';
 import {Text, type TextProps} from './Text';
+import {Icon} from './Icon';
 
 /** One fact with its icon. */
 export function IconLine({
-  icon: Icon,
+  icon,
   variant = 'body',
   ...text
 }: TextProps & {icon: LucideIcon}) {
@@ -16,7 +17,11 @@ export function IconLine({
   return (
     <View style={[styles.line, large && styles.roomy]}>
       <View style={[styles.icon, {height: roomForText(large ? 23 : 20)}]}>
-        <Icon size={large ? 20 : 16} color={colors[text.color ?? 'primary']} />
+        <Icon
+          of={icon}
+          size={large ? 20 : 16}
+          color={colors[text.color ?? 'primary']}
+        />
       </View>
       <Text variant={variant} style={styles.text} {...text} />
     </View>

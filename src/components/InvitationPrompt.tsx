@@ -1,5 +1,5 @@
 import Ticket from 'lucide-react-native/icons/ticket';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {linkTo, readInvitationCode} from '../../domain/patients/invitationCode';
 import {Banner} from './Banner';
@@ -11,7 +11,11 @@ import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {invitationArrived} from '../store/invitationSlice';
 
 /** The way in for a typed or pasted code. Before there is an account, it also says that one is waiting. */
-export function InvitationPrompt({label}: {label?: string}) {
+export const InvitationPrompt = memo(function Prompt({
+  label,
+}: {
+  label?: string;
+}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const user = useOptionalUser();
@@ -72,4 +76,4 @@ export function InvitationPrompt({label}: {label?: string}) {
       </ConfirmSheet>
     </>
   );
-}
+});

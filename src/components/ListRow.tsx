@@ -14,6 +14,7 @@ import {Row} from './Layout';
 import {InRowGroup} from './RowGroup';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {Icon} from './Icon';
 
 export interface ListRowProps {
   title: string;
@@ -33,7 +34,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
-  icon: Icon,
+  icon,
   tone,
   leading,
   trailing,
@@ -49,10 +50,14 @@ export function ListRow({
   const content = (
     <>
       {!large && leading}
-      {!large && Icon && (
+      {!large && icon && (
         <View
           style={[styles.icon, {backgroundColor: tones[tone ?? 'info'].fill}]}>
-          <Icon size={20} color={tone ? tones[tone].ink : colors.primary} />
+          <Icon
+            of={icon}
+            size={20}
+            color={tone ? tones[tone].ink : colors.primary}
+          />
         </View>
       )}
       <Row grow wrap gap={4}>
@@ -67,7 +72,7 @@ export function ListRow({
         {trailing}
       </Row>
       {onPress && !trailing && !action && (
-        <ChevronRight size={20} color={colors.muted} />
+        <Icon of={ChevronRight} size={20} color={colors.muted} />
       )}
     </>
   );

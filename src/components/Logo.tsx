@@ -1,7 +1,14 @@
+import {memo} from 'react';
 import Svg, {Path} from 'react-native-svg';
 
 /** Three waves, each calmer than the one above. */
-export function Logo({size, color}: {size: number; color: string}) {
+export const Logo = memo(function Waves({
+  size,
+  color,
+}: {
+  size: number;
+  color: string;
+}) {
   return (
     <Svg
       width={size}
@@ -16,4 +23,4 @@ export function Logo({size, color}: {size: number; color: string}) {
       <Path d="M2 19q2.5-.8 5 0t5 0 5 0 5 0" />
     </Svg>
   );
-}
+});

@@ -4,6 +4,7 @@ import {useStyles, useTheme} from '../context/ThemeContext';
 import {Field, inputStyles, type FieldProps} from './Field';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {Icon} from './Icon';
 
 interface PickerFieldProps extends FieldProps {
   label: string;
@@ -15,7 +16,7 @@ interface PickerFieldProps extends FieldProps {
 /** A field whose value is picked, not typed. */
 export function PickerField({
   shown,
-  icon: Icon,
+  icon,
   onPress,
   ...field
 }: PickerFieldProps) {
@@ -33,7 +34,7 @@ export function PickerField({
         <Text color={shown ? 'text' : 'muted'} style={styles.value}>
           {text}
         </Text>
-        <Icon size={20} color={colors.muted} />
+        <Icon of={icon} size={20} color={colors.muted} />
       </Touchable>
     </Field>
   );

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -27,7 +28,7 @@ export interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Words({
   variant = 'body',
   color = 'text',
   tone,
@@ -54,4 +55,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

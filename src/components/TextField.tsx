@@ -6,6 +6,7 @@ import {useStyles, useTheme} from '../context/ThemeContext';
 import {noteActivity} from '../utils/idleness';
 import {MOST_TEXT_SCALE, isLargeText} from '../utils/textScale';
 import {Field, inputStyles, type FieldProps} from './Field';
+import {Icon} from './Icon';
 
 /** There is no `maxLength`: it would cut pasted text without a word. A schema names the limit. */
 interface TextFieldProps
@@ -19,7 +20,7 @@ export function TextField({
   label,
   hint,
   error,
-  icon: Icon,
+  icon,
   onBlur,
   style,
   ...input
@@ -37,7 +38,9 @@ export function TextField({
           focused && styles.focused,
           !!error && styles.invalid,
         ]}>
-        {Icon && !isLargeText() && <Icon size={20} color={colors.muted} />}
+        {icon && !isLargeText() && (
+          <Icon of={icon} size={20} color={colors.muted} />
+        )}
         <TextInput
           aria-label={label ?? input.placeholder}
           maxFontSizeMultiplier={MOST_TEXT_SCALE}

@@ -1,5 +1,5 @@
 import {createContext, useContext, useMemo, type ReactNode} from 'react';
-import {useColorScheme} from 'react-native';
+import {useColorScheme, useWindowDimensions} from 'react-native';
 import {
   DefaultTheme,
   PaperProvider,
@@ -38,7 +38,12 @@ export function ThemeProvider({children}: {children: ReactNode}) {
   const system = useColorScheme();
   const chosen = useAppSelector(state => state.phone.choices.theme);
   const scheme = chosen === 'system' ? system : chosen;
-  const theme = scheme === 'dark' ? darkTheme : lightTheme;
+  const {fontScale} = useWindowDimensions();
+  // Layouts read the text size as they render, so a new size must reach the memoised ones too.
+  const theme = useMemo(
+    () => ({...(scheme === 'dark' ? darkTheme : lightTheme), fontScale}),
+    [scheme, fontScale],
+  );
   const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
 
   return (

@@ -1,5 +1,5 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useEffect, useMemo} from 'react';
 import type {User} from '../../domain/account/user';
 import {useTheme} from '../context/ThemeContext';
 import {ChosenHourOpener} from '../screens/booking/checkout/ChosenHourOpener';
@@ -45,6 +45,14 @@ export function Gate() {
   const isRevoked = useAccessRevoked(user);
   useAccountPreferences(user);
   useTroubles();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {...colors, notification: colors.crisis},
+    }),
+    [isDark, colors],
+  );
 
   // After the last account's screens have gone, so that none of them asks again.
   useEffect(() => {
@@ -61,11 +69,7 @@ export function Gate() {
           ? firstVisitOf(active)
           : undefined
       }
-      theme={{
-        ...DefaultTheme,
-        dark: isDark,
-        colors: {...colors, notification: colors.crisis},
-      }}
+      theme={theme}
       // A screen reader moves between screens with no touch.
       onStateChange={noteActivity}
       documentTitle={{enabled: false}}>

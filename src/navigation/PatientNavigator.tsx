@@ -1,6 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AssistantScreen} from '../screens/assistant/AssistantScreen';
 import {CheckoutScreen} from '../screens/booking/checkout/CheckoutScreen';
@@ -13,7 +14,7 @@ import {JournalScreen} from '../screens/journal/JournalScreen';
 import {InformedConsentScreen} from '../screens/intake/patient/InformedConsentScreen';
 import {IntakeScreen} from '../screens/intake/patient/IntakeScreen';
 import {MessagesScreen} from '../screens/messages/inbox/MessagesScreen';
-import {useMessagesTab} from './useMessagesTab';
+import {useMessagesTab, useUnreadBadge} from './useMessagesTab';
 import {MatchesScreen} from '../screens/directory/matching/MatchesScreen';
 import {QuestionnaireScreen} from '../screens/directory/matching/QuestionnaireScreen';
 import {PaymentsScreen} from '../screens/payments/PaymentsScreen';
@@ -30,10 +31,9 @@ import {therapyScreens} from './sharedScreens';
 import {StackNavigator} from './StackNavigator';
 import {useNotices} from './useNotices';
 
-function PatientTabs() {
+const TabScreens = memo(function WithBar({unread}: {unread: number}) {
   const {t} = useTranslation();
-  const messagesTab = useMessagesTab();
-  useNotices();
+  const messagesTab = useMessagesTab(unread);
 
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
@@ -59,9 +59,17 @@ function PatientTabs() {
       />
     </Tabs.Navigator>
   );
+});
+
+/** What it listens to changes far more often than the tab bar does. */
+function PatientTabs() {
+  const unread = useUnreadBadge();
+  useNotices();
+
+  return <TabScreens unread={unread} />;
 }
 
-export function PatientNavigator() {
+export const PatientNavigator = memo(function PatientStack() {
   return (
     <StackNavigator>
       <Stack.Screen name="Tabs" component={PatientTabs} />
@@ -92,4 +100,4 @@ export function PatientNavigator() {
       {therapyScreens}
     </StackNavigator>
   );
-}
+});

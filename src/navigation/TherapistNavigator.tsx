@@ -1,6 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import House from 'lucide-react-native/icons/house';
 import Users from 'lucide-react-native/icons/users';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EarningsScreen} from '../screens/payments/earnings/EarningsScreen';
 import {PayoutAccountScreen} from '../screens/payments/earnings/PayoutAccountScreen';
@@ -8,7 +9,7 @@ import {InvitationsScreen} from '../screens/patients/invitations/InvitationsScre
 import {IntakeOfferScreen} from '../screens/intake/therapist/IntakeOfferScreen';
 import {TakeIntakeScreen} from '../screens/intake/therapist/TakeIntakeScreen';
 import {MessagesScreen} from '../screens/messages/inbox/MessagesScreen';
-import {useMessagesTab} from './useMessagesTab';
+import {useMessagesTab, useUnreadBadge} from './useMessagesTab';
 import {UnsignedSessionsScreen} from '../screens/record/UnsignedSessionsScreen';
 import {PatientDocumentsScreen} from '../screens/record/documents/PatientDocumentsScreen';
 import {RecordEntryScreen} from '../screens/record/entries/RecordEntryScreen';
@@ -37,13 +38,9 @@ import {StackNavigator} from './StackNavigator';
 import {useLockByDefault} from './useLockByDefault';
 import {useNotices} from './useNotices';
 
-function TherapistTabs() {
+const TabScreens = memo(function WithBar({unread}: {unread: number}) {
   const {t} = useTranslation();
-  const messagesTab = useMessagesTab();
-  useNotices();
-  useLockByDefault();
-  // From the start, so that the phone has it to sign with offline.
-  useSignatureQuery();
+  const messagesTab = useMessagesTab(unread);
 
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
@@ -69,9 +66,20 @@ function TherapistTabs() {
       />
     </Tabs.Navigator>
   );
+});
+
+/** What it listens to changes far more often than the tab bar does. */
+function TherapistTabs() {
+  const unread = useUnreadBadge();
+  useNotices();
+  useLockByDefault();
+  // From the start, so that the phone has it to sign with offline.
+  useSignatureQuery();
+
+  return <TabScreens unread={unread} />;
 }
 
-export function TherapistNavigator() {
+export const TherapistNavigator = memo(function TherapistStack() {
   return (
     <StackNavigator>
       <Stack.Screen name="Tabs" component={TherapistTabs} />
@@ -107,4 +115,4 @@ export function TherapistNavigator() {
       {therapyScreens}
     </StackNavigator>
   );
-}
+});

@@ -7,6 +7,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../context/ThemeContext';
 import type {Routes, TabRoutes} from '../types/routes';
+import {Icon} from '../components/Icon';
 
 export const Stack = createNativeStackNavigator<Routes>();
 export const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -35,8 +36,8 @@ export function useTabBarOptions(): BottomTabNavigationOptions {
 
 export const tabOptions = (
   title: string,
-  Icon: LucideIcon,
+  icon: LucideIcon,
 ): BottomTabNavigationOptions => ({
   title,
-  tabBarIcon: ({color}) => <Icon size={22} color={color} />,
+  tabBarIcon: ({color}) => <Icon of={icon} size={22} color={color} />,
 });

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../domain/booking/booking';
 import {clashOf} from '../../../domain/plans/commitments';
@@ -66,7 +67,7 @@ function SameHour({after, now, title}: BookAgainProps) {
 }
 
 /** Offers a patient the same hour next week, once it is known that the two have nothing later and that the therapist can be booked. */
-export function BookAgain(props: BookAgainProps) {
+export const BookAgain = memo(function Again(props: BookAgainProps) {
   const {after, now} = props;
   const {query: sessions, recent} = usePatientSessions(now);
   const {query: plans, reserved} = useOpenPlans(now);
@@ -83,4 +84,4 @@ export function BookAgain(props: BookAgainProps) {
   return !isKnown || hasLater || (thread && !isOpen(thread)) ? null : (
     <SameHour {...props} />
   );
-}
+});

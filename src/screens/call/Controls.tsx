@@ -13,6 +13,7 @@ import {useTheme, type Theme} from '../../context/ThemeContext';
 import type {LocalMedia} from '../../services/call/localMedia';
 import {useObservable} from '../../hooks/useObservable';
 import {useSide} from '../../hooks/useUser';
+import {Icon} from '../../components/Icon';
 
 const looksOf = ({colors, tones}: Theme) => ({
   on: {...tones.info, edge: tones.info.fill},
@@ -35,7 +36,7 @@ interface ControlProps {
 }
 
 function Control({
-  icon: Icon,
+  icon,
   caption,
   action,
   look,
@@ -51,7 +52,7 @@ function Control({
       onPress={() => onPress()}
       style={[styles.control, !caption && styles.bare]}>
       <View style={[styles.disc, {backgroundColor: fill, borderColor: edge}]}>
-        <Icon size={24} color={ink} />
+        <Icon of={icon} size={24} color={ink} />
       </View>
       {caption ? (
         <Text variant="tag" centered maxFontSizeMultiplier={1.2}>

@@ -5,6 +5,7 @@ import {useServices} from '../../context/ServicesContext';
 import {useStyles, useTheme, type Theme} from '../../context/ThemeContext';
 import type {LocalMedia} from '../../services/call/localMedia';
 import {useObservable} from '../../hooks/useObservable';
+import {Icon} from '../../components/Icon';
 
 interface SelfViewProps {
   media: LocalMedia;
@@ -27,7 +28,7 @@ export function SelfView({media, style}: SelfViewProps) {
       {camera ? (
         <VideoView track={camera.track} mirrored={facing === 'user'} />
       ) : (
-        <VideoOff size={28} color={tones.neutral.ink} />
+        <Icon of={VideoOff} size={28} color={tones.neutral.ink} />
       )}
     </View>
   );

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {USUAL_BREATHING_MINUTES} from '../../../domain/calm/breathing';
 import {SeaCard} from '../../components/SeaCard';
@@ -6,7 +7,7 @@ import {Section} from '../../components/Section';
 import {ExerciseRow} from './ExerciseRow';
 
 /** The two exercises, on a patient's Home. */
-export function MomentForYou() {
+export const MomentForYou = memo(function Moment() {
   const {t} = useTranslation();
   const navigation = useNavigation();
 
@@ -20,4 +21,4 @@ export function MomentForYou() {
       <ExerciseRow exercise="grounding" />
     </Section>
   );
-}
+});

@@ -7,6 +7,7 @@ import {useStyles, useTheme, type Theme} from '../../context/ThemeContext';
 import {useFileWords} from '../../hooks/useFileWords';
 import {isLargeText} from '../../utils/textScale';
 import {Thumbnail, type ThumbnailProps} from './Thumbnail';
+import {Icon} from '../../components/Icon';
 
 /** What a file looks like: a photo's thumbnail with any name under it, or a PDF's row. */
 export function FileLabel({file, eager}: ThumbnailProps) {
@@ -30,7 +31,7 @@ export function FileLabel({file, eager}: ThumbnailProps) {
     <Row gap={10} style={styles.inset}>
       {!isLargeText() && (
         <View style={styles.icon}>
-          <FileText size={20} color={colors.primary} />
+          <Icon of={FileText} size={20} color={colors.primary} />
         </View>
       )}
       <Column grow gap={0}>

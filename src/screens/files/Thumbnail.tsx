@@ -11,6 +11,7 @@ import {refusalCodeOf} from '../../services/core/backend';
 import {describeFailure} from '../../utils/toast';
 import {FileProgress} from './FileProgress';
 import {usePhoto} from './usePhoto';
+import {Icon} from '../../components/Icon';
 
 /** The photo picker's are smaller. A larger one costs data and seconds, so it waits for a tap. */
 const SHOWN_UNASKED = 2 * 1024 * 1024;
@@ -57,7 +58,7 @@ export function Thumbnail({file, eager}: ThumbnailProps) {
 
   return (
     <View style={[styles.tile, styles.waiting]}>
-      <ImageIcon size={28} color={colors.muted} style={styles.icon} />
+      <Icon of={ImageIcon} size={28} color={colors.muted} style={styles.icon} />
       {photo.percent === undefined ? (
         <Text variant="small" color="muted" centered>
           {explanation()}

@@ -6,19 +6,20 @@ import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {useTheme} from '../../context/ThemeContext';
 import {useFormat} from '../../hooks/useFormat';
+import {Icon} from '../../components/Icon';
 
 export function EntrySummary({entry, now}: {entry: JournalEntry; now: number}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const format = useFormat();
-  const Face = MOOD_ICONS[entry.mood];
+  const face = MOOD_ICONS[entry.mood];
   const text = entry.text.trim();
   const emotions = EMOTIONS.filter(emotion => entry.tags.includes(emotion));
 
   return (
     <>
       <Row gap={12}>
-        <Face size={36} strokeWidth={1.75} color={colors.primary} />
+        <Icon of={face} size={36} strokeWidth={1.75} color={colors.primary} />
         <Column grow gap={0}>
           <Text variant="strong">{format.day(entry.date, now)}</Text>
           <Text variant="small" color="muted">

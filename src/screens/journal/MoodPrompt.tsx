@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {JOURNAL} from '../../../domain/sealing/lists';
 import {Section} from '../../components/Section';
@@ -8,7 +9,7 @@ import {DraftNotice} from '../sealing/items/DraftNotice';
 import {MoodPicker} from './MoodPicker';
 
 /** On Home: a tap on a face starts a journal entry. */
-export function MoodPrompt() {
+export const MoodPrompt = memo(function Prompt() {
   const {t} = useTranslation();
   const navigation = useNavigation();
 
@@ -27,4 +28,4 @@ export function MoodPrompt() {
       <KeyReminder />
     </Section>
   );
-}
+});

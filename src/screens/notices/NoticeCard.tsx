@@ -25,6 +25,7 @@ import {Tag} from '../../components/Tag';
 import {Text} from '../../components/Text';
 import {useTheme, type Tone} from '../../context/ThemeContext';
 import {useFormat} from '../../hooks/useFormat';
+import {Icon} from '../../components/Icon';
 
 const LOOKS: Record<NoticeKind, [LucideIcon, Tone]> = {
   booked: [CalendarCheck, 'success'],
@@ -82,14 +83,14 @@ interface NoticeCardProps {
 export function NoticeCard({notice, now, onPress}: NoticeCardProps) {
   const {t} = useTranslation();
   const {language, timeZone, dayAndTime} = useFormat();
-  const [Icon, tone] = LOOKS[notice.kind];
+  const [icon, tone] = LOOKS[notice.kind];
   const {fill, ink} = useTheme().tones[notice.read ? 'neutral' : tone];
   const {title, body} = describeNotice(notice, {language, timezone: timeZone});
 
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={[styles.icon, {backgroundColor: fill}]}>
-        <Icon size={20} color={ink} />
+        <Icon of={icon} size={20} color={ink} />
       </View>
       <Column grow gap={4}>
         <Text variant={notice.read ? 'body' : 'strong'}>{title}</Text>

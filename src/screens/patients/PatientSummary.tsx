@@ -3,6 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FileDown from 'lucide-react-native/icons/file-down';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Repeat from 'lucide-react-native/icons/repeat';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isOpen, type Thread} from '../../../domain/messages/thread';
 import type {Entry} from '../../../domain/record/entry';
@@ -25,7 +26,11 @@ interface PatientSummaryProps {
   onOpen(entry: Entry): void;
 }
 
-export function PatientSummary({patient, now, onOpen}: PatientSummaryProps) {
+export const PatientSummary = memo(function Overview({
+  patient,
+  now,
+  onOpen,
+}: PatientSummaryProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const suspended = useSuspended();
@@ -83,4 +88,4 @@ export function PatientSummary({patient, now, onOpen}: PatientSummaryProps) {
       </Column>
     </>
   );
-}
+});

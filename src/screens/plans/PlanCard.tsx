@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {otherParty} from '../../../domain/booking/booking';
 import {chargeTimeOf} from '../../../domain/plans/autoPay';
@@ -23,6 +24,7 @@ import {HourTag} from './HourTag';
 import {PayHour} from './PayHour';
 import {PlanProgress} from './PlanProgress';
 import {useRhythm} from './useRhythm';
+import {Icon} from '../../components/Icon';
 
 const SHIFT_WARNING_DAYS = 21;
 
@@ -33,7 +35,11 @@ interface PlanCardProps {
   unnamed?: boolean;
 }
 
-export function PlanCard({plan, now, unnamed}: PlanCardProps) {
+export const PlanCard = memo(function Plan({
+  plan,
+  now,
+  unnamed,
+}: PlanCardProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const format = useFormat();
@@ -61,7 +67,7 @@ export function PlanCard({plan, now, unnamed}: PlanCardProps) {
                 {rhythm}
               </Text>
             </Column>
-            <ChevronRight size={20} color={colors.muted} />
+            <Icon of={ChevronRight} size={20} color={colors.muted} />
           </Row>
           <PlanProgress plan={plan} />
           {side === 'therapist' && next && (
@@ -96,4 +102,4 @@ export function PlanCard({plan, now, unnamed}: PlanCardProps) {
         )}
     </Card>
   );
-}
+});

@@ -8,6 +8,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useTheme} from '../../context/ThemeContext';
 import {isLargeText} from '../../utils/textScale';
+import {Icon} from '../../components/Icon';
 
 interface LabelProps {
   icon: LucideIcon;
@@ -15,12 +16,12 @@ interface LabelProps {
   detail?: string;
 }
 
-export function SettingLabel({icon: Icon, title, detail}: LabelProps) {
+export function SettingLabel({icon, title, detail}: LabelProps) {
   const {colors} = useTheme();
 
   return (
     <Row gap={12} style={styles.label}>
-      {!isLargeText() && <Icon size={22} color={colors.primary} />}
+      {!isLargeText() && <Icon of={icon} size={22} color={colors.primary} />}
       <Column grow gap={0}>
         <Text variant="strong">{title}</Text>
         {detail ? (
@@ -48,7 +49,7 @@ export function SettingRow({
         <Column grow>
           <SettingLabel {...label} />
         </Column>
-        <ChevronRight size={20} color={colors.muted} />
+        <Icon of={ChevronRight} size={20} color={colors.muted} />
       </Row>
     </Touchable>
   );

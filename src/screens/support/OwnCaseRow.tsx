@@ -10,6 +10,7 @@ import {useTheme, type Tone} from '../../context/ThemeContext';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {useCaseWords} from './useCaseWords';
+import {Icon} from '../../components/Icon';
 
 const TONES: Record<OwnCase['stage'], Tone> = {
   withStaff: 'info',
@@ -43,7 +44,7 @@ export function OwnCaseRow({own}: {own: OwnCase}) {
               : [kind, format.day(startedAt, now)].filter(Boolean).join(' · ')}
           </Text>
         </Column>
-        <ChevronRight size={20} color={colors.muted} />
+        <Icon of={ChevronRight} size={20} color={colors.muted} />
       </Row>
       {own.result?.outcome === 'remedied' && (
         <Text variant="small">{result}</Text>

@@ -2,6 +2,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Compass from 'lucide-react-native/icons/compass';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Languages from 'lucide-react-native/icons/languages';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Review} from '../../../domain/verification/review';
 import {Avatar} from '../../components/Avatar';
@@ -15,7 +16,9 @@ import {Experience} from '../directory/therapist/Experience';
 import {SpecialtyTags} from '../directory/therapist/SpecialtyTags';
 import {ReviewStatusTag} from './ReviewStatusTag';
 
-export function ApplicantCard({profile}: Pick<Review, 'profile'>) {
+export const ApplicantCard = memo(function Applicant({
+  profile,
+}: Pick<Review, 'profile'>) {
   const {t} = useTranslation();
   const format = useFormat();
   const {name, photo, bio, specialties, languages, priceMinor, currency} =
@@ -56,4 +59,4 @@ export function ApplicantCard({profile}: Pick<Review, 'profile'>) {
       </Card>
     </Section>
   );
-}
+});

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   isFree,
@@ -52,7 +52,11 @@ function Terms({booking, side, now}: SessionChangesProps) {
 }
 
 /** Rescheduling and cancelling, with their terms. A patient answers an open proposal on its own card. */
-export function SessionChanges({booking, side, now}: SessionChangesProps) {
+export const SessionChanges = memo(function Changes({
+  booking,
+  side,
+  now,
+}: SessionChangesProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [cancelling, setCancelling] = useState(false);
@@ -94,4 +98,4 @@ export function SessionChanges({booking, side, now}: SessionChangesProps) {
       )}
     </>
   );
-}
+});

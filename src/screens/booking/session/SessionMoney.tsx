@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking, Side} from '../../../../domain/booking/booking';
 import {Card} from '../../../components/Card';
@@ -40,7 +41,7 @@ function Earned({booking, now}: SessionMoneyProps) {
 }
 
 /** What a session cost its patient, or earns its therapist. */
-export function SessionMoney(props: SessionMoneyProps) {
+export const SessionMoney = memo(function Money(props: SessionMoneyProps) {
   const {t} = useTranslation();
 
   return (
@@ -48,4 +49,4 @@ export function SessionMoney(props: SessionMoneyProps) {
       {props.side === 'patient' ? <Paid {...props} /> : <Earned {...props} />}
     </Section>
   );
-}
+});

@@ -5,6 +5,7 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useStyles, useTheme, type Theme} from '../../../context/ThemeContext';
 import {isLargeText} from '../../../utils/textScale';
+import {Icon} from '../../../components/Icon';
 
 interface PanelTabProps {
   icon: LucideIcon;
@@ -17,7 +18,7 @@ interface PanelTabProps {
 }
 
 export function PanelTab({
-  icon: Icon,
+  icon,
   label,
   isOpen,
   unread,
@@ -37,7 +38,7 @@ export function PanelTab({
       aria-expanded={isOpen}
       onPress={onPress}
       style={[styles.tab, stacked && styles.stacked, {backgroundColor: fill}]}>
-      {!isLargeText() && <Icon size={18} color={ink} />}
+      {!isLargeText() && <Icon of={icon} size={18} color={ink} />}
       <Text
         variant={stacked ? 'tag' : 'label'}
         maxFontSizeMultiplier={1.4}

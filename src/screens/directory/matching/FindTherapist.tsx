@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Search from 'lucide-react-native/icons/search';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Column} from '../../../components/Layout';
@@ -33,7 +34,7 @@ export function useWaysToTherapist() {
 }
 
 /** Both ways as buttons, for where finding a therapist is the next step. */
-export function FindTherapist() {
+export const FindTherapist = memo(function Find() {
   return (
     <Column>
       {useWaysToTherapist().map(({icon, title, onPress}, at) => (
@@ -47,4 +48,4 @@ export function FindTherapist() {
       ))}
     </Column>
   );
-}
+});

@@ -3,6 +3,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Languages from 'lucide-react-native/icons/languages';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Language} from '../../../../domain/core/language';
 import type {Listing} from '../../../../domain/directory/listing';
@@ -18,7 +19,10 @@ interface BackgroundProps {
 }
 
 /** How a therapist works, what they studied and what they speak. */
-export function Background({listing, language}: BackgroundProps) {
+export const Background = memo(function Career({
+  listing,
+  language,
+}: BackgroundProps) {
   const {t} = useTranslation();
   const {approaches, training, languages} = listing;
   const speaks = languages.includes(language);
@@ -53,10 +57,14 @@ export function Background({listing, language}: BackgroundProps) {
       />
     </RowGroup>
   );
-}
+});
 
 /** What to know before a first booking: what the session is like, and where to check the licence. */
-export function BeforeBooking({listing}: {listing: Listing}) {
+export const BeforeBooking = memo(function Terms({
+  listing,
+}: {
+  listing: Listing;
+}) {
   const {t} = useTranslation();
   const {firstSession, licenseNumber} = listing;
   const register = PUBLIC_REGISTERS[listing.licenseCountry];
@@ -84,4 +92,4 @@ export function BeforeBooking({listing}: {listing: Listing}) {
       ) : null}
     </RowGroup>
   ) : null;
-}
+});

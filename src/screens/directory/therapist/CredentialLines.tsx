@@ -1,4 +1,5 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Listing} from '../../../../domain/directory/listing';
 import {IconLine} from '../../../components/IconLine';
@@ -11,7 +12,10 @@ interface CredentialLinesProps {
 }
 
 /** The two lines under a therapist's name. */
-export function CredentialLines({listing, number}: CredentialLinesProps) {
+export const CredentialLines = memo(function Credentials({
+  listing,
+  number,
+}: CredentialLinesProps) {
   const {t} = useTranslation();
   const country = t(`labels.countries.${listing.licenseCountry}`);
 
@@ -25,4 +29,4 @@ export function CredentialLines({listing, number}: CredentialLinesProps) {
       </IconLine>
     </>
   );
-}
+});

@@ -1,9 +1,14 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Specialty} from '../../../../domain/directory/listing';
 import {Row} from '../../../components/Layout';
 import {Tag} from '../../../components/Tag';
 
-export function SpecialtyTags({specialties}: {specialties: Specialty[]}) {
+export const SpecialtyTags = memo(function Tags({
+  specialties,
+}: {
+  specialties: Specialty[];
+}) {
   const {t} = useTranslation();
 
   return (
@@ -13,4 +18,4 @@ export function SpecialtyTags({specialties}: {specialties: Specialty[]}) {
       ))}
     </Row>
   );
-}
+});

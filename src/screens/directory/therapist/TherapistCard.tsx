@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Gift from 'lucide-react-native/icons/gift';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {ListedTherapist} from '../../../../domain/directory/browse';
@@ -19,7 +20,7 @@ import {LanguageLine} from './LanguageLine';
 import {MatchGrounds} from './MatchGrounds';
 import {SpecialtyTags} from './SpecialtyTags';
 
-export function TherapistCard({
+export const TherapistCard = memo(function Preview({
   now,
   ...therapist
 }: (ListedTherapist | Match) & {now: number}) {
@@ -68,7 +69,7 @@ export function TherapistCard({
       </Row>
     </Card>
   );
-}
+});
 
 const themedStyles = ({colors}: Theme) =>
   StyleSheet.create({

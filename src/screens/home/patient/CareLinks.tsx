@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isOpen} from '../../../../domain/messages/thread';
 import {ListRow} from '../../../components/ListRow';
@@ -10,7 +11,7 @@ import {SharingLink} from '../../safety/sharing/SharingLink';
 import {TasksLink} from '../../tasks/patient/TasksLink';
 
 /** The safety plan is on Home because it is best written before it is needed. */
-export function CareLinks() {
+export const CareLinks = memo(function Links() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {threads} = useThreads();
@@ -33,4 +34,4 @@ export function CareLinks() {
       </RowGroup>
     </Section>
   );
-}
+});

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Compass from 'lucide-react-native/icons/compass';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../../domain/booking/booking';
 import {threadIdOf} from '../../../../domain/messages/thread';
@@ -7,7 +8,11 @@ import {ListRow} from '../../../components/ListRow';
 import {useThread} from '../../../hooks/useThreads';
 
 /** Leads to the guide, until the two have met. */
-export function FirstSessionRow({booking}: {booking: Booking}) {
+export const FirstSessionRow = memo(function FirstSession({
+  booking,
+}: {
+  booking: Booking;
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const thread = useThread(threadIdOf(booking)).data;
@@ -22,4 +27,4 @@ export function FirstSessionRow({booking}: {booking: Booking}) {
       }
     />
   ) : null;
-}
+});

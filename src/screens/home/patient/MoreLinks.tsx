@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../../components/ListRow';
 import {RowGroup} from '../../../components/RowGroup';
@@ -11,7 +12,10 @@ interface MoreLinksProps {
   isInCare: boolean;
 }
 
-export function MoreLinks({hasBooked, isInCare}: MoreLinksProps) {
+export const MoreLinks = memo(function Links({
+  hasBooked,
+  isInCare,
+}: MoreLinksProps) {
   const {t} = useTranslation();
   const ways = useWaysToTherapist();
 
@@ -23,4 +27,4 @@ export function MoreLinks({hasBooked, isInCare}: MoreLinksProps) {
       </RowGroup>
     </Section>
   );
-}
+});

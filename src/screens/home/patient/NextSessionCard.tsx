@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -19,8 +20,9 @@ import {useFormat} from '../../../hooks/useFormat';
 import {useListingQuery} from '../../../store/directory';
 import {JoinButton} from '../../call/JoinButton';
 import {useWait} from '../useWait';
+import {Icon} from '../../../components/Icon';
 
-export function NextSessionCard({
+export const NextSessionCard = memo(function NextSession({
   booking,
   now,
 }: {
@@ -55,7 +57,7 @@ export function NextSessionCard({
               {format.dayAndTime(startAt, now)}
             </Text>
           </Column>
-          <ChevronRight size={20} color={colors.onBar} />
+          <Icon of={ChevronRight} size={20} color={colors.onBar} />
         </Row>
       </Touchable>
       <JoinButton variant="onBar" booking={booking} now={now} />
@@ -66,7 +68,7 @@ export function NextSessionCard({
       )}
     </Card>
   );
-}
+});
 
 const themedStyles = ({colors}: Theme) =>
   StyleSheet.create({

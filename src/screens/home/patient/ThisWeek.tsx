@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {asksForIntake} from '../../../../domain/intake/submission';
 import type {Thread} from '../../../../domain/messages/thread';
@@ -50,7 +50,7 @@ function AskedBy({now, ...asked}: AskedProps & {now: number}) {
 }
 
 /** What each of a patient's therapists asks of them: the intake, the consent and this week's tasks. */
-export function ThisWeek({now}: {now: number}) {
+export const ThisWeek = memo(function Week({now}: {now: number}) {
   const {threads} = useThreads();
 
   return threads.map(thread => (
@@ -61,4 +61,4 @@ export function ThisWeek({now}: {now: number}) {
       now={now}
     />
   ));
-}
+});

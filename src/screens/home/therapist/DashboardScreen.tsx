@@ -1,9 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
 import Coffee from 'lucide-react-native/icons/coffee';
-import Eye from 'lucide-react-native/icons/eye';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Booking} from '../../../../domain/booking/booking';
@@ -26,12 +22,12 @@ import {PayoutAlert} from '../../payments/earnings/PayoutAlert';
 import {ProfileStatus} from '../../verification/therapist/ProfileStatus';
 import {UnreadableChanges} from '../../sealing/items/UnreadableChanges';
 import {KeyReminder} from '../../sealing/keys/KeyReminder';
-import {ActionTiles} from '../../../components/ActionTiles';
 import {PracticeSummary} from './PracticeSummary';
 import {DayHeader} from './DayHeader';
 import {NextPatientCard} from './NextPatientCard';
 import {Pending} from './Pending';
 import {PracticeAlerts} from './PracticeAlerts';
+import {Shortcuts} from './Shortcuts';
 import {useRemarks} from './useRemarks';
 import {useToday} from './useToday';
 
@@ -94,30 +90,7 @@ export function DashboardScreen() {
       <View style={styles.edgeToEdge}>
         <PracticeSummary sessionsToday={count} now={now} />
       </View>
-      <ActionTiles
-        actions={[
-          {
-            icon: Clock,
-            label: t('availability.title'),
-            onPress: () => navigation.navigate('Availability'),
-          },
-          {
-            icon: Repeat,
-            label: t('plans.list'),
-            onPress: () => navigation.navigate('CarePlans'),
-          },
-          {
-            icon: Wallet,
-            label: t('dashboard.earnings'),
-            onPress: () => navigation.navigate('Earnings'),
-          },
-          {
-            icon: Eye,
-            label: t('dashboard.viewProfile'),
-            onPress: () => navigation.navigate('ProfilePreview'),
-          },
-        ]}
-      />
+      <Shortcuts />
       <RowGroup>
         {listing && <InviteRow />}
         <IntakeOfferRow />

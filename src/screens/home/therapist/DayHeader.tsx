@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ProfileHeader} from '../../../components/ProfileHeader';
 import {Text} from '../../../components/Text';
@@ -6,7 +7,7 @@ import {useUser} from '../../../hooks/useUser';
 import {useListingQuery} from '../../../store/directory';
 import {useUnsignedSessions} from '../../record/useUnsignedSessions';
 
-export function DayHeader({
+export const DayHeader = memo(function Today({
   sessions,
   now,
 }: {
@@ -34,4 +35,4 @@ export function DayHeader({
       </Text>
     </ProfileHeader>
   );
-}
+});

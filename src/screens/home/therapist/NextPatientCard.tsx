@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Booking} from '../../../../domain/booking/booking';
@@ -96,7 +97,7 @@ function Briefing({booking, now}: NextProps) {
   );
 }
 
-export function NextPatientCard(props: NextProps) {
+export const NextPatientCard = memo(function NextPatient(props: NextProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -135,6 +136,6 @@ export function NextPatientCard(props: NextProps) {
       <JoinButton {...props} variant={isToday ? 'primary' : 'outline'} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({top: {marginRight: -10}, person: {flex: 1}});

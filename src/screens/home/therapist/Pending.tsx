@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Signature from 'lucide-react-native/icons/signature';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../../../domain/booking/booking';
 import {ListRow} from '../../../components/ListRow';
@@ -35,7 +36,7 @@ function UnsignedRow({oldest, count}: {oldest: Booking; count: number}) {
 }
 
 /** What waits for the therapist, the gravest first: marked messages, new intakes, and notes to sign. */
-export function Pending({now}: {now: number}) {
+export const Pending = memo(function ToDo({now}: {now: number}) {
   const {t} = useTranslation();
   const marks = useRiskMarks();
   const arrivals = useArrivalRows(now);
@@ -64,4 +65,4 @@ export function Pending({now}: {now: number}) {
       )}
     </Section>
   ) : null;
-}
+});

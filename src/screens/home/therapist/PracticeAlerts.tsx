@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LOW_AVAILABILITY_DAYS} from '../../../../domain/scheduling/busyTime';
 import {listBookableSlots} from '../../../../domain/scheduling/slots';
@@ -15,7 +16,7 @@ import {useBusyTime} from '../../../hooks/useBusyTime';
 import {CalendarClashes} from './CalendarClashes';
 
 /** What keeps patients from booking well: a profile outside the market, no free hour, or a calendar that we can no longer read. */
-export function PracticeAlerts({now}: {now: number}) {
+export const PracticeAlerts = memo(function Alerts({now}: {now: number}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const hours = useAvailabilityQuery().data;
@@ -69,4 +70,4 @@ export function PracticeAlerts({now}: {now: number}) {
       {link && <CalendarClashes now={now} />}
     </>
   );
-}
+});

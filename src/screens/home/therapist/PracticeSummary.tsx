@@ -1,5 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatAmount} from '../../../../domain/core/money';
 import {IconLine} from '../../../components/IconLine';
@@ -18,7 +19,10 @@ interface PracticeSummaryProps {
   now: number;
 }
 
-export function PracticeSummary({sessionsToday, now}: PracticeSummaryProps) {
+export const PracticeSummary = memo(function Practice({
+  sessionsToday,
+  now,
+}: PracticeSummaryProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const {id, displayName} = useUser();
@@ -68,4 +72,4 @@ export function PracticeSummary({sessionsToday, now}: PracticeSummaryProps) {
       )}
     </ProfileHeader>
   );
-}
+});

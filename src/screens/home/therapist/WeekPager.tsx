@@ -12,6 +12,7 @@ import {Touchable} from '../../../components/Touchable';
 import {useServices} from '../../../context/ServicesContext';
 import {useTheme} from '../../../context/ThemeContext';
 import {useFormat} from '../../../hooks/useFormat';
+import {Icon} from '../../../components/Icon';
 
 export const DAYS_IN_WEEK = 7;
 
@@ -43,7 +44,7 @@ export function WeekPager({firstDate, onChange}: WeekPagerProps) {
         <Text variant="label" centered style={styles.label}>
           {dates}
         </Text>
-        <ChevronDown size={16} color={colors.muted} />
+        <Icon of={ChevronDown} size={16} color={colors.muted} />
       </Touchable>
       <IconButton
         icon={ChevronRight}

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {endOf} from '../../../../domain/booking/booking';
 import {
@@ -36,19 +36,22 @@ export function useOpenHours(
     [hours, busy, now, from, to],
   );
 
-  function toggle(hour: OpenHour) {
-    if (!hours) {
-      return;
-    }
-    const exceptions = withHourToggled(hours, hour);
-    if (exceptions.length > MAX_EXCEPTIONS) {
-      showDanger(t('availability.tooManyChanges', {most: MAX_EXCEPTIONS}));
-    } else {
-      save({base: hours, edits: {exceptions}, firstZone: hours.timezone})
-        .unwrap()
-        .catch(showFailure);
-    }
-  }
+  const toggle = useCallback(
+    (hour: OpenHour) => {
+      if (!hours) {
+        return;
+      }
+      const exceptions = withHourToggled(hours, hour);
+      if (exceptions.length > MAX_EXCEPTIONS) {
+        showDanger(t('availability.tooManyChanges', {most: MAX_EXCEPTIONS}));
+      } else {
+        save({base: hours, edits: {exceptions}, firstZone: hours.timezone})
+          .unwrap()
+          .catch(showFailure);
+      }
+    },
+    [hours, save, t],
+  );
 
   return {
     open: open.filter(hour =>

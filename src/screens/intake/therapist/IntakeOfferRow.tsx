@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../../components/ListRow';
 
-export function IntakeOfferRow() {
+export const IntakeOfferRow = memo(function IntakeOffer() {
   const {t} = useTranslation();
   const navigation = useNavigation();
 
@@ -15,4 +16,4 @@ export function IntakeOfferRow() {
       onPress={() => navigation.navigate('IntakeOffer')}
     />
   );
-}
+});

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isOpen, type Thread} from '../../../../domain/messages/thread';
 import {Avatar} from '../../../components/Avatar';
@@ -15,7 +16,11 @@ export const useAwaitedThreads = (): Thread[] =>
     thread => thread.invited && !thread.firstSessionAt && isOpen(thread),
   );
 
-export function FirstSessionCard({thread}: {thread: Thread}) {
+export const FirstSessionCard = memo(function FirstSession({
+  thread,
+}: {
+  thread: Thread;
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {therapistId, therapistName} = thread;
@@ -38,4 +43,4 @@ export function FirstSessionCard({thread}: {thread: Thread}) {
       />
     </Card>
   );
-}
+});

@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../../components/ListRow';
 
-export function InviteRow() {
+export const InviteRow = memo(function Invite() {
   const {t} = useTranslation();
   const navigation = useNavigation();
 
@@ -15,4 +16,4 @@ export function InviteRow() {
       onPress={() => navigation.navigate('Invitations')}
     />
   );
-}
+});

@@ -1,9 +1,9 @@
-import {useEffect} from 'react';
+import {memo, useEffect} from 'react';
 import {useOwedQuery, usePayoutDetailsQuery} from '../../../store/payments';
 import {PayoutAccountWarning} from './PayoutAccountRow';
 
 /** Home's warning that money is owed and cannot be sent. */
-export function PayoutAlert() {
+export const PayoutAlert = memo(function Alert() {
   const owed = (useOwedQuery().data ?? [])
     .map(({owedMinor}) => owedMinor)
     .join();
@@ -17,4 +17,4 @@ export function PayoutAlert() {
   }, [owed, refetch]);
 
   return owed ? <PayoutAccountWarning /> : null;
-}
+});

@@ -10,6 +10,7 @@ import {useStyles, useTheme, type Theme} from '../../../context/ThemeContext';
 import {roomForText} from '../../../utils/textScale';
 import {CallRow} from './CallRow';
 import {useDial} from './useDial';
+import {Icon} from '../../../components/Icon';
 
 /** A country's emergency numbers. Several stand side by side, so that they push no support line out of view. */
 export function EmergencyCalls({country}: {country: Country}) {
@@ -40,7 +41,7 @@ export function EmergencyCalls({country}: {country: Country}) {
                 {name}
               </Text>
               <Row gap={6}>
-                <Phone size={16} color={colors.onCrisis} />
+                <Icon of={Phone} size={16} color={colors.onCrisis} />
                 <Text variant="title" color="onCrisis">
                   {number}
                 </Text>

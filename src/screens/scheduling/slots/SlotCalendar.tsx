@@ -1,7 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {useState, type ReactNode} from 'react';
+import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Commitment} from '../../../../domain/plans/commitments';
@@ -51,12 +51,23 @@ export function SlotCalendar({
     at => open[at],
   );
 
-  const showDate = (date: string | undefined) => {
-    if (date !== shown?.date) {
-      setWantedDate(date);
-      onChange(undefined);
-    }
-  };
+  const shownDate = shown?.date;
+  const showDate = useCallback(
+    (date: string | undefined) => {
+      if (date !== shownDate) {
+        setWantedDate(date);
+        onChange(undefined);
+      }
+    },
+    [shownDate, onChange],
+  );
+  const choose = useCallback(
+    (slot: number) => {
+      setWantedDate(shownDate);
+      onChange(slot);
+    },
+    [shownDate, onChange],
+  );
 
   if (!shown) {
     return (
@@ -112,10 +123,7 @@ export function SlotCalendar({
               durationMin={durationMin}
               chosen={slot === value}
               clash={clashAt?.(slot)}
-              onPress={() => {
-                setWantedDate(shown.date);
-                onChange(slot);
-              }}
+              onChoose={choose}
             />
           </View>
         ))}

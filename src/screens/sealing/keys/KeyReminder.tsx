@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Banner} from '../../../components/Banner';
@@ -47,7 +48,11 @@ export function SaveCodeReminder() {
 }
 
 /** Says that the code is still to be saved, or that this phone needs a newer one. A phone with no key is left to `KeyGate`, unless `evenIfLocked`. */
-export function KeyReminder({evenIfLocked}: {evenIfLocked?: boolean}) {
+export const KeyReminder = memo(function Reminder({
+  evenIfLocked,
+}: {
+  evenIfLocked?: boolean;
+}) {
   const {t} = useTranslation();
   const {status, canRead} = useKeys();
 
@@ -59,4 +64,4 @@ export function KeyReminder({evenIfLocked}: {evenIfLocked?: boolean}) {
   ) : (
     <SaveCodeReminder />
   );
-}
+});

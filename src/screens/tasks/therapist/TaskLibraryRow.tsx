@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../../components/ListRow';
 
-export function TaskLibraryRow() {
+export const TaskLibraryRow = memo(function Library() {
   const {t} = useTranslation();
   const navigation = useNavigation();
 
@@ -15,4 +16,4 @@ export function TaskLibraryRow() {
       onPress={() => navigation.navigate('TaskLibrary')}
     />
   );
-}
+});

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import UserPen from 'lucide-react-native/icons/user-pen';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   awaitsLicenseChoice,
@@ -49,7 +50,7 @@ function statusesOf(profile: TherapistProfile): (keyof typeof LOOKS)[] {
 }
 
 /** Where the therapist's profile stands. It draws nothing when all of it is published. */
-export function ProfileStatus() {
+export const ProfileStatus = memo(function Status() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const profile = useOwnProfileQuery().data;
@@ -86,4 +87,4 @@ export function ProfileStatus() {
       </Card>
     );
   });
-}
+});

@@ -1,4 +1,5 @@
 import Landmark from 'lucide-react-native/icons/landmark';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Credentials} from '../../../../domain/verification/profile';
 import type {Review} from '../../../../domain/verification/review';
@@ -15,7 +16,7 @@ import {SameLicense} from './SameLicense';
 const NAMED_REGISTERS = ['CO', 'ES', 'MX'] as const;
 
 /** The licence, the training and their documents, with whatever differs from what was approved before. */
-export function CredentialsReview({
+export const CredentialsReview = memo(function Credentials({
   profile: {id, submitted, approved},
   sameLicense,
 }: Review) {
@@ -89,4 +90,4 @@ export function CredentialsReview({
       </Section>
     </>
   );
-}
+});

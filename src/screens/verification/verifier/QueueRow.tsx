@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TherapistProfile} from '../../../../domain/verification/profile';
 import {Avatar} from '../../../components/Avatar';
@@ -13,7 +14,11 @@ interface QueueRowProps {
   now: number;
 }
 
-export function QueueRow({profile, list, now}: QueueRowProps) {
+export const QueueRow = memo(function Queued({
+  profile,
+  list,
+  now,
+}: QueueRowProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -39,4 +44,4 @@ export function QueueRow({profile, list, now}: QueueRowProps) {
       onPress={() => navigation.navigate('Review', {therapistId: profile.id})}
     />
   );
-}
+});
