@@ -1,4 +1,4 @@
-import {bytesToHex} from '@noble/hashes/utils.js';
+import {bytesToHex} from '@noble/ciphers/utils.js';
 
 /** How far a PDF viewer looks for the signature. */
 export const HEADER_BYTES = 1024;
