@@ -1,3 +1,4 @@
+import {basename} from 'node:path';
 import {SECOND} from '../../domain/core/time';
 
 /** The emulator's fault is rare and falls anywhere. More hangs than these point to the app. */
@@ -14,10 +15,10 @@ const waitsIn = steps =>
       : waitsIn(step.steps),
   );
 
-/** Not so in a test that is quiet on purpose, whose steps keep passing, nor in one that waits for a slow answer. */
-const endedAHang = ({at, idleFor}, steps) =>
+/** The step whose hang a renewal ended. There is none in a test that is quiet on purpose, whose steps keep passing, nor in one that waits for a slow answer. */
+const hungStep = ({at, idleFor}, steps) =>
   idleFor >= HUNG_FOR &&
-  waitsIn(steps).some(({startTime, duration}) => {
+  waitsIn(steps).find(({startTime, duration}) => {
     const waited = at - startTime.getTime();
     const left = duration - waited;
     return waited >= HUNG_FOR && left >= 0 && left <= CURED_WITHIN;
@@ -32,7 +33,7 @@ export default class RenewalReporter {
   onTestEnd(test, {annotations, steps}) {
     for (const {type, description} of annotations) {
       if (type === 'renewal') {
-        const hung = endedAHang(JSON.parse(description), steps);
+        const hung = hungStep(JSON.parse(description), steps);
         this.renewals.push({test, hung});
       }
     }
@@ -44,7 +45,9 @@ export default class RenewalReporter {
       `  Listener renewals: ${this.renewals.length}, of which ${hangs.length} ended a hang`,
     );
     for (const {test, hung} of this.renewals) {
-      console.log(`    ${hung ? 'hang ' : 'quiet'}  ${test.title}`);
+      const {file, line} = hung?.location ?? {};
+      const where = file ? `, at ${basename(file)}:${line}` : '';
+      console.log(`    ${hung ? 'hang ' : 'quiet'}  ${test.title}${where}`);
     }
     const hangsIn = ({test}) => hangs.filter(hang => hang.test === test).length;
     if (

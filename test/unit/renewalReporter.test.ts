@@ -6,6 +6,7 @@ const step = (from, to, category = 'expect', title = 'Expect') => ({
   title,
   startTime: new Date(AT + from * 1000),
   duration: (to - from) * 1000,
+  location: {file: '/test/e2e/call.spec.ts', line: 7},
   steps: [],
 });
 const HANG = step(-11, 1);
@@ -33,7 +34,9 @@ afterEach(() => log.mockRestore());
 
 test('hangs are printed, and fail a run only above its budget or a test’s', () => {
   expect(statusOf({tests: BUDGET.run})).toBeUndefined();
-  expect(log).toHaveBeenCalledWith(expect.stringMatching(/hang +test 3/));
+  expect(log).toHaveBeenCalledWith(
+    expect.stringMatching(/hang +test 3, at call.spec.ts:7/),
+  );
   expect(statusOf({tests: BUDGET.run + 1})).toBe('failed');
   expect(statusOf({tests: 1, each: BUDGET.test + 1})).toBe('failed');
 });
