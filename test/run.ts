@@ -1,11 +1,13 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {availableParallelism} from 'node:os';
-import {text} from 'node:stream/consumers';
+import {PassThrough} from 'node:stream';
 import {parseArgs} from 'node:util';
+import {PROJECT_ID} from '../dev/addresses';
 import {startStack} from '../dev/stack';
 import {onExit, runCommand} from '../dev/stack/lifetime';
 import {findChromium} from '../dev/stack/prerequisites';
+import {DEFAULT_RULES, loadAppRules} from './support/appRules';
 import {ports} from './support/environment';
 
 const {values, positionals: paths} = parseArgs({
@@ -38,58 +40,59 @@ async function passes(tool, args, after?) {
     {env, stdio: ['inherit', after ? 'pipe' : 'inherit', 'inherit']},
   );
   onExit(() => child.kill('SIGINT'));
-  const [[code], output] = await Promise.all([
-    once(child, 'exit'),
-    after ? text(child.stdout) : '',
-    after,
-  ]);
-  process.stdout.write(output);
+  const held = child.stdout?.pipe(new PassThrough({highWaterMark: 2 ** 26}));
+  after?.then(() => held.pipe(process.stdout));
+  const [code] = await once(child, 'close');
   return code === 0;
 }
 
 const runJest = (workers, args) =>
   passes('jest', [`--maxWorkers=${workers}`, ...args]);
 
-const runPlaywright = (project, args = [], after?) =>
-  passes('playwright', ['test', `--project=${project}`, ...args], after);
+async function runPlaywright(args, after?) {
+  const run = project =>
+    passes('playwright', ['test', `--project=${project}`, ...args], after);
+  return [await run('alone'), await run('together')];
+}
+
+async function startTestStack() {
+  await startStack(ports, {
+    preview: inBrowser ? 'built' : 'none',
+    rules: DEFAULT_RULES,
+  });
+  await loadAppRules(PROJECT_ID);
+}
 
 async function runSome() {
-  await startStack(ports, {preview: inBrowser ? 'built' : 'none'});
-  const results = [nodePaths.length === 0 || (await runJest(3, nodePaths))];
-  for (const project of inBrowser ? ['alone', 'together'] : []) {
-    results.push(
-      await runPlaywright(project, ['--pass-with-no-tests', ...browserPaths]),
-    );
-  }
-  return results;
+  await startTestStack();
+  return [
+    nodePaths.length === 0 || (await runJest(3, nodePaths)),
+    inBrowser
+      ? await runPlaywright(['--pass-with-no-tests', ...browserPaths])
+      : [],
+  ];
 }
 
 async function runAll() {
-  const [withoutEmulator] = await Promise.all([
-    runJest(hasSpareCores ? 2 : 1, [
-      '--selectProjects',
-      'unit',
-      'contract',
-      'phone',
-    ]),
-    startStack(ports, {preview: 'built'}),
-  ]);
-  // These have emulator projects of their own, so a browser test beside them is still alone in its project.
-  // A worker waits for the emulator half of the time, so there are more of them than cores.
-  const withEmulator = runJest(hasSpareCores ? 6 : 3, [
-    '--selectProjects',
-    'rules',
-    'functions',
-  ]);
-  if (!hasSpareCores) {
-    await withEmulator;
-  }
-  return [
-    withoutEmulator,
-    await runPlaywright('alone', [], withEmulator),
-    await withEmulator,
-    await runPlaywright('together'),
-  ];
+  const stack = startTestStack();
+  const jest = (async () => {
+    const [withoutEmulator] = await Promise.all([
+      runJest(hasSpareCores ? 2 : 1, [
+        '--selectProjects',
+        'unit',
+        'contract',
+        'phone',
+      ]),
+      stack,
+    ]);
+    return [
+      withoutEmulator,
+      await runJest(3, ['--selectProjects', 'rules', 'functions']),
+    ];
+  })();
+  // Jest has emulator projects of its own, so a browser test beside it is still alone in its project.
+  await (hasSpareCores ? stack : jest);
+  return Promise.all([jest, runPlaywright([], jest)]);
 }
 
 runCommand(async () => {
@@ -104,5 +107,5 @@ runCommand(async () => {
     return;
   }
   const results = await (paths.length > 0 ? runSome() : runAll());
-  return results.every(Boolean) ? 0 : 1;
+  return results.flat().every(Boolean) ? 0 : 1;
 });

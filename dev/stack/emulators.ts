@@ -23,13 +23,13 @@ export const functionUrl = (ports: Ports, name: string): string =>
   `http://${HOST}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${name}`;
 
 /** At the root, since a Firebase config cannot refer to files above its folder. */
-function writeConfig(ports: Ports): string {
+function writeConfig(ports: Ports, rules: string): string {
   const path = resolve(`.firebase.dev.${ports.preview}.json`);
   const listeners = (
     ['auth', 'functions', 'hub', 'logging', 'eventarc', 'tasks'] as const
   ).map(name => [name, {host: HOST, port: ports[name]}]);
   const config = {
-    firestore: {rules: 'firestore.rules'},
+    firestore: {rules},
     functions: {source: 'dev/functions', runtime: 'nodejs24'},
     emulators: {
       ...Object.fromEntries(listeners),
@@ -70,9 +70,16 @@ function isolatedEnvironment(): NodeJS.ProcessEnv {
   };
 }
 
+export interface EmulatorOptions {
+  /** Where data is kept between runs. Without it, none is. */
+  dataFolder?: string;
+  /** The rules that every project starts with. */
+  rules?: string;
+}
+
 export async function startEmulators(
   ports: Ports,
-  dataFolder?: string,
+  {dataFolder, rules = 'firestore.rules'}: EmulatorOptions,
 ): Promise<void> {
   const env = isolatedEnvironment();
   const log = emulatorLog(ports);
@@ -82,7 +89,7 @@ export async function startEmulators(
     'emulators:start',
     '--only=auth,firestore,functions',
     `--project=${PROJECT_ID}`,
-    `--config=${writeConfig(ports)}`,
+    `--config=${writeConfig(ports, rules)}`,
   ];
   if (dataFolder) {
     const saved = resolve(dataFolder, 'emulators');

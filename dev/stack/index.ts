@@ -5,18 +5,16 @@ import {functionsBuild} from '../../scripts/functionsBuild';
 import {HOST, type Ports} from '../addresses';
 import {seedSamples} from '../samples';
 import {startStandIns} from '../standIns';
-import {functionUrl, startEmulators} from './emulators';
+import {functionUrl, startEmulators, type EmulatorOptions} from './emulators';
 import {devContext} from './devContext';
 import {onExit} from './lifetime';
 import {panelRoutes} from './panelRoutes';
 import {requireFreePorts, requireJava} from './prerequisites';
 import {startPreview} from './preview';
 
-interface StackOptions {
+interface StackOptions extends EmulatorOptions {
   /** `live` rebuilds the app and the functions on every change. */
   preview: 'live' | 'built' | 'none';
-  /** Where data is kept between runs. Without it, none is. */
-  dataFolder?: string;
   /** Whether the samples include a practice with months of history. */
   livedIn?: boolean;
   /** The source file that exports the functions to emulate. */
@@ -57,6 +55,7 @@ export async function startStack(
   {
     preview,
     dataFolder,
+    rules,
     livedIn,
     functionsEntry = 'dev/functions/index.ts',
   }: StackOptions,
@@ -66,7 +65,7 @@ export async function startStack(
   await buildFunctions(functionsEntry, preview === 'live');
   await startKeptStandIns(ports, dataFolder);
   await Promise.all([
-    startEmulators(ports, dataFolder),
+    startEmulators(ports, {dataFolder, rules}),
     preview !== 'none' && startPreview(ports, preview === 'live'),
   ]);
 

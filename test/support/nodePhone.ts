@@ -1,4 +1,3 @@
-import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
 import {deleteApp, initializeApp} from 'firebase/app';
 import {
   connectFirestoreEmulator,
@@ -7,11 +6,11 @@ import {
   setLogLevel,
 } from 'firebase/firestore';
 import {randomUUID} from 'node:crypto';
-import {readFileSync} from 'node:fs';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {watchAccount} from '../../src/services/account/account';
 import {openFirestore} from '../../src/services/core/backend';
 import {closeVault, openVault} from '../../src/services/sealing/vault';
+import {loadAppRules} from './appRules';
 import {memoryFileStorage} from './fileStorage';
 import {worksAround} from './workarounds';
 
@@ -173,10 +172,7 @@ export function phonesIn(world) {
   afterAll(() => expect(renewals.length).toBeLessThanOrEqual(RENEWAL_BUDGET));
   beforeEach(async () => {
     setLogLevel('silent');
-    await initializeTestEnvironment({
-      projectId: world.context.db.projectId,
-      firestore: {rules: readFileSync('firestore.rules', 'utf8')},
-    });
+    await loadAppRules(world.context.db.projectId);
   });
   afterEach(async () => {
     for (const phone of phones.splice(0)) {

@@ -1,4 +1,3 @@
-import {initializeTestEnvironment} from '@firebase/rules-unit-testing';
 import {deleteApp, initializeApp} from 'firebase/app';
 import {
   collection,
@@ -15,7 +14,7 @@ import {
   where,
 } from 'firebase/firestore';
 import {randomBytes} from 'node:crypto';
-import {readFileSync} from 'node:fs';
+import {loadAppRules} from './appRules';
 
 /** Each actor's id is its name. `patient` and `therapist` work together; the two strangers know neither. */
 const ROLES = {
@@ -59,10 +58,7 @@ const clients = {};
 
 beforeAll(async () => {
   setLogLevel('silent');
-  environment = await initializeTestEnvironment({
-    projectId: `demo-${randomBytes(8).toString('hex')}`,
-    firestore: {rules: readFileSync('firestore.rules', 'utf8')},
-  });
+  environment = await loadAppRules(`demo-${randomBytes(8).toString('hex')}`);
   const {projectId, emulators} = environment;
   const {host, port} = emulators.firestore;
   server = getFirestore(initializeApp({projectId}, projectId));

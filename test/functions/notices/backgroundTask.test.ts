@@ -8,6 +8,7 @@ import {announceBooking} from '../../../functions/src/notices/sessions';
 import {announceTasks} from '../../../functions/src/notices/tasks';
 import {clockOffset} from '../../../src/services/core/clock';
 import {createPushGateway} from '../../../src/services/notices/push';
+import {loadAppRules} from '../../support/appRules';
 import {payingIn} from '../../support/paying';
 import {worldPerTest} from '../../support/world';
 
@@ -71,6 +72,7 @@ function ringFirstAlarm() {
 }
 
 beforeEach(async () => {
+  await loadAppRules(world.context.db.projectId);
   world.clock.now = Date.now();
   [ana, sara] = await Promise.all([world.patient(), world.therapist()]);
   session = await world.session(ana, sara, Date.now() + 2 * DAY);
