@@ -32,16 +32,11 @@ export async function callServer<Input extends z.ZodType, Output>(
   {functions}: Backend,
   call: Call<Input, Output>,
   input: z.input<Input>,
-  options?: {timeout: number},
 ): Promise<Output> {
   // The SDK would send an undefined field as null, which an optional field refuses.
   const data: unknown = JSON.parse(JSON.stringify(input ?? {}));
-  const send = httpsCallable<unknown, Output>(
-    functions,
-    callPath(call),
-    options,
-  );
-  return (await send(data)).data;
+  return (await httpsCallable<unknown, Output>(functions, callPath(call))(data))
+    .data;
 }
 
 const presumed = new WeakMap<

@@ -63,11 +63,12 @@ export async function sendableDeskDrafts(
   }
   const caseIdIn = (path: string) => path.split('/')[1] ?? '';
   const caseIds = [...new Set(paths.map(caseIdIn))];
-  const open = await callServer(
-    backend,
-    findOpenCasesCall,
-    {caseIds},
-    {timeout: ANSWER_WAIT},
-  ).catch(() => caseIds);
+  // The SDK's own timeout starts only once Auth has given it a token, which can take 30 seconds.
+  const open = await new Promise<string[]>(resolve => {
+    const waiting = setTimeout(() => resolve(caseIds), ANSWER_WAIT);
+    callServer(backend, findOpenCasesCall, {caseIds})
+      .then(resolve, () => resolve(caseIds))
+      .finally(() => clearTimeout(waiting));
+  });
   return paths.filter(path => open.includes(caseIdIn(path)));
 }
