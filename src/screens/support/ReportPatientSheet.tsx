@@ -1,18 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4 as uuid} from 'uuid';
 import type {Thread} from '../../../domain/messages/thread';
 import {REPORT_MAX} from '../../../domain/support/calls';
-import {
-  PATIENT_REASONS,
-  type PatientReason,
-} from '../../../domain/support/supportCase';
+import {PATIENT_REASONS} from '../../../domain/support/supportCase';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {ReasonField} from '../../components/ReasonField';
 import {TextField} from '../../components/TextField';
 import {useReportPatientMutation} from '../../store/support';
 import {roomForText} from '../../utils/textScale';
 import {showSuccess} from '../../utils/toast';
+import {useCaseDraft} from './useCaseDraft';
 
 interface ReportPatientSheetProps {
   thread: Thread;
@@ -20,43 +17,38 @@ interface ReportPatientSheetProps {
   onClose(): void;
 }
 
-interface Draft {
-  reportId: string;
-  reason?: PatientReason;
-  text: string;
-  tried: boolean;
-}
-
-const newDraft = (): Draft => ({reportId: uuid(), text: '', tried: false});
-
-/** It stays mounted while hidden, so that closing it loses no words. */
+/** Its words are a draft on the phone, so neither closing it nor a restart loses them. */
 export function ReportPatientSheet({
-  thread: {patientId, patientName: name},
+  thread: {id, patientId, patientName: name},
   visible,
   onClose,
 }: ReportPatientSheetProps) {
   const {t} = useTranslation();
   const [report, {isLoading, error}] = useReportPatientMutation();
-  const [draft, setDraft] = useState(newDraft);
-  const {reportId, reason, text, tried} = draft;
+  const draft = useCaseDraft(`report/${id}`);
+  const [tried, setTried] = useState(false);
+  const {messageId: reportId, text} = draft;
+  const reason = PATIENT_REASONS.find(option => option === draft.reason);
   const isTooLong = text.trim().length > REPORT_MAX;
 
   async function confirm() {
-    setDraft({...draft, tried: true});
+    setTried(true);
     if (
+      reportId &&
       reason &&
       !isTooLong &&
       !(await report({reportId, patientId, reason, text})).error
     ) {
       showSuccess(t('reports.sent'));
-      setDraft(newDraft());
+      draft.discard();
+      setTried(false);
       onClose();
     }
   }
 
   return (
     <ConfirmSheet
-      visible={visible}
+      visible={visible && draft.isLoaded}
       title={t('reports.title', {name})}
       text={t('support.report.text')}
       failure={error}
@@ -66,7 +58,7 @@ export function ReportPatientSheet({
         reasons={PATIENT_REASONS}
         labelOf={option => t(`support.reasons.${option}`)}
         value={reason}
-        onChange={chosen => setDraft({...draft, reason: chosen})}
+        onChange={chosen => draft.change({reason: chosen})}
         tried={tried}
       />
       <TextField
@@ -80,7 +72,7 @@ export function ReportPatientSheet({
         }
         readOnly={isLoading}
         value={text}
-        onChangeText={typed => setDraft({...draft, text: typed})}
+        onChangeText={typed => draft.change({text: typed})}
         style={{minHeight: roomForText(72)}}
       />
     </ConfirmSheet>

@@ -13,7 +13,8 @@ import {showFailure} from '../../utils/toast';
 
 export const QUESTION_DRAFT = 'question';
 
-type DraftName = typeof QUESTION_DRAFT | `${'problem' | 'answer'}/${string}`;
+type DraftName =
+  typeof QUESTION_DRAFT | `${'problem' | 'answer' | 'report'}/${string}`;
 
 export function useHelpStorage() {
   const services = useServices();
@@ -38,11 +39,14 @@ export function useCaseDraft(name: DraftName) {
     text,
     hasWords: !isBlank(text),
     reason: all?.[name]?.reason,
+    messageId: all?.[name]?.messageId,
     /** Sending was tried, so what is missing is pointed out. */
     tried,
 
     change: (changes: Partial<CaseDraft>) =>
       set(name, {...draftAt(name), ...changes}),
+
+    discard: () => set(name, null),
 
     /** Resolves with the server's answer. `deliver` returns nothing while something else is missing. */
     async send<Answer>(

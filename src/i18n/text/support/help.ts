@@ -15,6 +15,7 @@ export const es = {
     question: 'Tienes un mensaje sin enviar.',
     problem: 'Empezaste a contarnos un problema.',
     answer: 'Tienes una respuesta sin enviar.',
+    report: 'Empezaste un reporte sobre {{name}}.',
   },
   replyPlace: {
     account: 'Te responderemos en Ayuda, y recibirás un aviso.',
@@ -172,6 +173,7 @@ export const en: typeof es = {
     question: 'You have an unsent message.',
     problem: 'You began to tell us of a problem.',
     answer: 'You have an unsent answer.',
+    report: 'You began a report on {{name}}.',
   },
   replyPlace: {
     account: 'We’ll reply in Help, and you’ll get a notice.',
@@ -330,6 +332,7 @@ export const pt: typeof es = {
     question: 'Você tem uma mensagem não enviada.',
     problem: 'Você começou a contar um problema.',
     answer: 'Você tem uma resposta não enviada.',
+    report: 'Você começou uma denúncia sobre {{name}}.',
   },
   replyPlace: {
     account: 'Vamos responder em Ajuda, e você receberá um aviso.',
