@@ -57,6 +57,10 @@ const not = (truth?: boolean) => (truth === undefined ? undefined : !truth);
 
 /** Whether a compacted condition holds. Undefined if that depends on more than these facts. */
 export function truthOf(test: string, facts: Facts): boolean | undefined {
+  // These bind no tighter than `or`, so no part of the condition can decide it.
+  if (['xor', 'implies'].some(word => split(test, word).length > 1)) {
+    return undefined;
+  }
   for (const word of ['or', 'and']) {
     const parts = split(test, word);
     if (parts.length > 1) {

@@ -164,6 +164,8 @@ test.each([
   'iif(%any.not(), %a + %b + %c, {})',
   'iif(%a.exists() xor %b.exists(), %a + %b + %c, {})',
   'iif((%a.exists()) xor (%b.exists()), %a + %b + %c, {})',
+  'iif(%a.exists() or %b.exists() xor %c.exists(), %a + %b + %c, {})',
+  'iif(%a.exists() or %b.exists() implies %c > 1, %a + %b + %c, {})',
   'iif(%count > 3, %a + %b + %c, null)',
   'iif(%count = 2, %a + %b + %c, {})',
   'iif(%d, %a + %b + %c, {})',
