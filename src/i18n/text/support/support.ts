@@ -28,7 +28,7 @@ export const es = {
   block: {
     action: 'Bloquear mensajes y reservas',
     title: '¿Bloquear a {{name}}?',
-    text: 'No podrá escribirte ni reservar más sesiones contigo, y tú tampoco podrás escribirle. Lo verá en la conversación y en tu perfil, sin el motivo.',
+    text: 'No podrá escribirte ni reservar más sesiones contigo, y tú tampoco podrás escribirle. Lo verá en la conversación y en tu perfil, sin el motivo. Sus tareas quedan en pausa.',
     shares:
       'Si te compartió datos de emergencia o un resumen de ánimo, se retiran.',
     back: 'Conservas tus notas y los mensajes, y puedes quitar el bloqueo cuando quieras.',
@@ -73,7 +73,7 @@ export const en: typeof es = {
   block: {
     action: 'Block messages and bookings',
     title: 'Block {{name}}?',
-    text: 'They won’t be able to write to you or book more sessions with you, and you won’t be able to write to them. They’ll see it in the conversation and on your profile, without the reason.',
+    text: 'They won’t be able to write to you or book more sessions with you, and you won’t be able to write to them. They’ll see it in the conversation and on your profile, without the reason. Their tasks are paused.',
     shares:
       'If they shared emergency details or a mood summary, those are withdrawn.',
     back: 'You keep your notes and the messages, and can unblock them whenever you like.',
@@ -118,7 +118,7 @@ export const pt: typeof es = {
   block: {
     action: 'Bloquear mensagens e reservas',
     title: 'Bloquear {{name}}?',
-    text: 'Esta pessoa não poderá escrever nem reservar mais sessões com você, e você também não poderá escrever para ela. Ela verá isso na conversa e no seu perfil, sem o motivo.',
+    text: 'Esta pessoa não poderá escrever nem reservar mais sessões com você, e você também não poderá escrever para ela. Ela verá isso na conversa e no seu perfil, sem o motivo. As tarefas dela ficam em pausa.',
     shares:
       'Se ela compartilhou dados de emergência ou um resumo de humor, eles são retirados.',
     back: 'Você mantém suas notas e as mensagens, e pode desbloquear quando quiser.',
