@@ -1,4 +1,4 @@
-import type {Question, QuestionType} from '../forms/form';
+import type {Answers, FilledForm, Question, QuestionType} from '../forms/form';
 import type {es} from './text/es';
 
 export type WorksheetWords = typeof es;
@@ -158,3 +158,11 @@ export const QUESTIONS: {
     ]),
   ],
 };
+
+/** What a worksheet starts with when it is done again: a ladder's goal and rungs. Fear is rated afresh. */
+export const carriedOver = ({form, answers}: FilledForm): Answers =>
+  Object.fromEntries(
+    Object.entries(answers).filter(
+      ([id]) => form.id === 'exposureLadder' && /^(goal|rung\d+)$/.test(id),
+    ),
+  );

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {isOpen, type Thread} from '../../../../domain/messages/thread';
 import {isEmptyDraft} from '../../../../domain/sealing/drafts';
 import {formIn} from '../../../../domain/tasks/task';
+import {carriedOver} from '../../../../domain/tasks/worksheets';
 import {Loaded} from '../../../components/Loaded';
 import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
@@ -27,6 +28,7 @@ function Task({thread, taskId}: {thread: Thread; taskId: string}) {
   const version = tasks.find(({content}) => content.taskId === taskId);
   const begun = isEmptyDraft(draft) ? undefined : draft;
   const language = begun?.language ?? format.language;
+  const last = sent.opened.find(({content}) => content.taskId === taskId);
   // The answers stay when the therapist changes an instruction's words.
   const latest = version && {
     taskId,
@@ -34,7 +36,7 @@ function Task({thread, taskId}: {thread: Thread; taskId: string}) {
     taskKind: version.content.kind,
     form: formIn(version.content, language),
     language,
-    answers: draft?.answers ?? {},
+    answers: draft?.answers ?? (last ? carriedOver(last.content) : {}),
   };
   const answer = leaving ?? latest ?? begun;
   const name = thread.therapistName;
