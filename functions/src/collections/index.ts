@@ -287,6 +287,8 @@ export const callCounts = defineCollection<CallCount>('callCounts');
 /** `jobCursors/{job}`: the id that a scan has reached, or when a job last did all its work. */
 export const jobCursors = defineCollection<{
   after?: string;
+  /** A document failed in a scan that was then cut short. */
+  failed?: boolean;
   succeededAt?: number;
 }>('jobCursors');
 

@@ -17,7 +17,7 @@ type Work<Shape> = (document: QueryDocumentSnapshot<Shape>) => Promise<unknown>;
 interface Pace {
   pageSize: number;
   atOnce: number;
-  onProgress?(lastId: string): Promise<unknown>;
+  onProgress?(lastId: string, anyFailed: boolean): Promise<unknown>;
   onEnd?(): Promise<unknown>;
 }
 
@@ -45,7 +45,7 @@ async function workThrough<Shape>(
       await Promise.all(group.map(attempt));
       const reached = group[atOnce - 1];
       if (reached) {
-        await onProgress?.(reached.id);
+        await onProgress?.(reached.id, failures.length > 0);
       }
     }
     last = docs[pageSize - 1];
@@ -69,21 +69,28 @@ export const forEachDocument = <Shape>(
 ): Promise<void> =>
   workThrough(query, work, {pageSize: Math.max(AT_ONCE, atOnce), atOnce});
 
-/** The same for every document in id order. It carries on from the last group done if a run was cut short. */
+/**
+ * The same for every document in id order. It carries on from the last group done if a run was
+ * cut short, and still fails at the end if a document failed in that run.
+ */
 export async function scanResumably<Shape>(
   jobName: string,
   query: Query<Shape>,
   work: Work<Shape>,
 ): Promise<void> {
   const cursor = jobCursors(query.firestore).doc(jobName);
-  const stoppedAt = (await cursor.get()).data()?.after;
+  const {after: stoppedAt, failed = false} = (await cursor.get()).data() ?? {};
   const ordered = query.orderBy(FieldPath.documentId());
   await workThrough(stoppedAt ? ordered.startAfter(stoppedAt) : ordered, work, {
     pageSize: SCAN_PAGE,
     atOnce: AT_ONCE,
-    onProgress: after => cursor.set({after}),
+    onProgress: (after, anyFailed) =>
+      cursor.set({after, failed: failed || anyFailed}),
     onEnd: () => cursor.delete(),
   });
+  if (failed) {
+    throw new Error(`An earlier run of ${jobName} left a document undone`);
+  }
 }
 
 /** What a scan that is under way, or was cut short, has yet to visit. */
