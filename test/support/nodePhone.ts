@@ -16,33 +16,45 @@ import {worksAround} from './workarounds';
 
 /** For one test file. */
 const RENEWAL_BUDGET = 2;
+const STALLED_AFTER = 12_000;
+const PATIENCE = 45_000;
 
 const phones = [];
 const renewals = [];
 
-async function passesWithin(patience, check) {
-  for (const end = Date.now() + patience; Date.now() < end; await sleep(20)) {
+async function renewListeners() {
+  const online = phones.filter(phone => phone.isOnline);
+  if (worksAround('missedCommit') && online.length > 0) {
+    renewals.push(expect.getState().currentTestName);
+    process.stderr.write(`Renewed the listeners in: ${renewals.at(-1)}\n`);
+    for (const phone of online) {
+      await disableNetwork(phone.services.backend.db);
+      await phone.reconnect();
+    }
+  }
+}
+
+/**
+ * Repeats a check until it passes. One that keeps failing in the same words has stalled, and the
+ * online phones listen afresh, once for each stall. One whose words change is only slow.
+ */
+export async function eventually(check) {
+  const end = Date.now() + PATIENCE;
+  let stall;
+  for (; Date.now() < end; await sleep(20)) {
     try {
       return await check();
-    } catch {}
+    } catch ({message}) {
+      if (!stall || message !== stall.message) {
+        stall = {message, renewAt: Date.now() + STALLED_AFTER};
+      } else if (Date.now() > stall.renewAt) {
+        stall.renewAt = Infinity;
+        await renewListeners();
+      }
+    }
   }
   return check();
 }
-
-/** Repeats a check until it passes. When that takes long, the online phones listen afresh, once. */
-export const eventually = check =>
-  passesWithin(12_000, check).catch(async () => {
-    const online = phones.filter(phone => phone.isOnline);
-    if (worksAround('missedCommit') && online.length > 0) {
-      renewals.push(expect.getState().currentTestName);
-      process.stderr.write(`Renewed the listeners in: ${renewals.at(-1)}\n`);
-      for (const phone of online) {
-        await disableNetwork(phone.services.backend.db);
-        await phone.reconnect();
-      }
-    }
-    return passesWithin(18_000, check);
-  });
 
 /** `faults` answers the next reads and listings: `null` as an empty keychain would, or `throw`. */
 function createKeychain() {
