@@ -119,7 +119,10 @@ test('a therapist proposes', async ({newPhone, server}) => {
     sara,
     at(11, 17),
   );
-  const phone = await newPhone(sara);
+  const phone = await newPhone();
+  // The form would otherwise open at once, on Home's answer.
+  await phone.page.route('**/listBusyTime', route => route.abort());
+  await phone.signIn(sara);
   await phone.tap('Planes');
   await phone.shoot('empty', 'Aún no tienes planes');
   await phone.back();
