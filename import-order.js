@@ -55,7 +55,7 @@ const ORDER = {
   'dev/preview': 'panel device .',
   'dev/standIns': 'core calendar cards .',
 
-  test: 'support contract hermes screens stress bench .',
+  test: 'cases support contract hermes screens stress bench .',
 };
 
 const subfoldersOf = folder =>
