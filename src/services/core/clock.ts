@@ -1,5 +1,6 @@
 import {offsetFrom, readClockCall} from '../../../domain/core/clock';
 import {SECOND} from '../../../domain/core/time';
+import {answerWithin} from './answerWithin';
 import {callServer} from './backend';
 import {observable} from './observable';
 import type {Services} from './services';
@@ -84,16 +85,12 @@ export async function setClockBy<Answer>(
 
 /** Asks the server for the time, and says whether it answered promptly. */
 export const setClock = (needs: Needs): Promise<boolean> =>
-  new Promise(resolve => {
-    const waiting = setTimeout(() => resolve(false), SLOWEST_ANSWER);
+  answerWithin(
+    SLOWEST_ANSWER,
     setClockBy(
       needs,
       () => callServer(needs.backend, readClockCall, {}),
       Number,
-    )
-      .then(
-        () => resolve(true),
-        () => resolve(false),
-      )
-      .finally(() => clearTimeout(waiting));
-  });
+    ).then(() => true),
+    false,
+  );

@@ -2,6 +2,7 @@ import type {Firestore} from 'firebase/firestore';
 import {isBlank} from '../../../domain/core/text';
 import {SECOND} from '../../../domain/core/time';
 import {findOpenCasesCall} from '../../../domain/desk/calls';
+import {answerWithin} from '../core/answerWithin';
 import {callServer, signedInId} from '../core/backend';
 import type {Services} from '../core/services';
 import {openPhoneStorage} from './phoneStorage';
@@ -63,12 +64,10 @@ export async function sendableDeskDrafts(
   }
   const caseIdIn = (path: string) => path.split('/')[1] ?? '';
   const caseIds = [...new Set(paths.map(caseIdIn))];
-  // The SDK's own timeout starts only once Auth has given it a token, which can take 30 seconds.
-  const open = await new Promise<string[]>(resolve => {
-    const waiting = setTimeout(() => resolve(caseIds), ANSWER_WAIT);
-    callServer(backend, findOpenCasesCall, {caseIds})
-      .then(resolve, () => resolve(caseIds))
-      .finally(() => clearTimeout(waiting));
-  });
+  const open = await answerWithin(
+    ANSWER_WAIT,
+    callServer(backend, findOpenCasesCall, {caseIds}),
+    caseIds,
+  );
   return paths.filter(path => open.includes(caseIdIn(path)));
 }
