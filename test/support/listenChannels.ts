@@ -1,8 +1,4 @@
-import {SECOND} from '../../domain/core/time';
-import {worksAround} from './workarounds';
-
-/** Far longer than a step takes, and well within what a test waits for one. */
-const STALLED_AFTER = 12 * SECOND;
+import {STALLED_AFTER, worksAround} from './workarounds';
 
 const messagesIn = body =>
   [...body]

@@ -12,12 +12,11 @@ import {openFirestore} from '../../src/services/core/backend';
 import {closeVault, openVault} from '../../src/services/sealing/vault';
 import {loadAppRules} from './appRules';
 import {memoryFileStorage} from './fileStorage';
-import {worksAround} from './workarounds';
+import {STALLED_AFTER, worksAround} from './workarounds';
 
 /** For one test file. */
 const RENEWAL_BUDGET = 2;
-const STALLED_AFTER = 12_000;
-const PATIENCE = 45_000;
+const PATIENCE = 30_000;
 
 const phones = [];
 const renewals = [];

@@ -1,3 +1,5 @@
+import {SECOND} from '../../domain/core/time';
+
 /** The faults of the Firestore emulator that tests work around. `npm run test:emulator` tries to reproduce each. */
 export const EMULATOR_FAULTS = {
   deadListeners:
@@ -6,6 +8,9 @@ export const EMULATOR_FAULTS = {
   lateDocument:
     'A snapshot overtakes a new document, which the SDK then drops as outdated',
 };
+
+/** When listeners are renewed: far later than a step takes, and well within what a test waits for one. */
+export const STALLED_AFTER = 12 * SECOND;
 
 const switchedOff = process.env.AMAINA_NO_WORKAROUND?.match(/[^,\s]+/g) ?? [];
 
