@@ -73,23 +73,26 @@ async function runSome() {
   ];
 }
 
+/** The tests that need no emulator run while the `stack` starts. */
+async function runAllOfJest(stack) {
+  const [withoutEmulator] = await Promise.all([
+    runJest(hasSpareCores ? 2 : 1, [
+      '--selectProjects',
+      'unit',
+      'contract',
+      'phone',
+    ]),
+    stack,
+  ]);
+  return [
+    withoutEmulator,
+    await runJest(3, ['--selectProjects', 'rules', 'functions']),
+  ];
+}
+
 async function runAll() {
   const stack = startTestStack();
-  const jest = (async () => {
-    const [withoutEmulator] = await Promise.all([
-      runJest(hasSpareCores ? 2 : 1, [
-        '--selectProjects',
-        'unit',
-        'contract',
-        'phone',
-      ]),
-      stack,
-    ]);
-    return [
-      withoutEmulator,
-      await runJest(3, ['--selectProjects', 'rules', 'functions']),
-    ];
-  })();
+  const jest = runAllOfJest(stack);
   // Jest has emulator projects of its own, so a browser test beside it is still alone in its project.
   await (hasSpareCores ? stack : jest);
   return Promise.all([jest, runPlaywright([], jest)]);
