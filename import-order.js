@@ -12,42 +12,47 @@ const ROOTS = ['domain', 'functions/src', 'src', 'scripts', 'dev', 'test'];
  * may import it. A folder with no entry has the order `.`.
  */
 const ORDER = {
-  domain: `core files account booking scheduling directory payments plans call messages
-    patients journal calm safety forms scales tasks intake record sealing assistant notices
-    verification support desk health privacy .`,
-  'domain/files': 'metadata .',
-  'domain/intake': 'text .',
+  domain: `core account booking scheduling directory payments plans call messages
+    journal safety record sealing assistant notices verification support privacy .`,
+  'domain/core/files': 'metadata .',
   'domain/notices': 'text .',
-  'domain/tasks': 'text .',
-  'domain/scales': '. fhir',
+  'domain/record': 'scales tasks intake .',
+  'domain/record/intake': 'text .',
+  'domain/record/scales': '. fhir',
+  'domain/record/tasks': 'text .',
   'domain/safety/detection': 'rules classifier en es pt .',
+  'domain/support': 'cases desk health',
 
-  'functions/src': `collections core gateways account assistant scheduling
-    directory payments booking plans call files messages patients safety scales notices
-    verification support desk health privacy pages migrations .`,
+  'functions/src': `collections core gateways account sealing assistant scheduling
+    directory payments booking plans call messages safety record notices
+    verification support privacy pages migrations .`,
   'functions/src/directory': 'rates .',
   'functions/src/payments': 'charges earnings .',
+  'functions/src/record': 'patients scales .',
   'functions/src/scheduling': 'slots calendar .',
+  'functions/src/support': 'cases desk health .',
 
   src: `assets services types store context i18n utils hooks components screens
     navigation native`,
-  'src/components': '. links chat',
+  'src/components': '. links chat crisis forms',
   'src/i18n': 'text .',
-  'src/i18n/text': `account booking call desk directory health home intake messages
-    patients payments privacy record safety scheduling support tasks verification .`,
-  'src/services': `device core sync files sealing messages scheduling directory payments
-    booking plans call patients record safety scales tasks intake notices verification
-    support privacy account`,
-  'src/screens': `calm account sealing safety support forms files scales intake tasks scheduling directory
-    payments booking plans messages journal record assistant verification patients
-    call notices settings privacy health home`,
+  'src/i18n/text': `account booking call directory home messages payments privacy
+    record safety scheduling sealing support verification .`,
+  'src/services': `device core sealing messages scheduling directory payments booking
+    plans call safety record notices verification support privacy account`,
+  'src/services/record': '. scales tasks intake',
+  'src/services/sealing': 'sync files .',
+  'src/screens': `account sealing safety scheduling payments support directory booking
+    plans messages journal assistant verification record call notices settings
+    privacy home`,
   'src/screens/call': 'panel .',
   'src/screens/directory': '. therapist browse matching',
-  'src/screens/record': 'entries notes .',
-  'src/screens/intake': '. patient therapist',
-  'src/screens/tasks': '. patient therapist',
-  'src/screens/safety': '. crisis plan sharing risk',
-  'src/screens/sealing': '. keys items',
+  'src/screens/record': 'scales intake tasks entries notes . patients',
+  'src/screens/record/intake': '. patient therapist',
+  'src/screens/record/tasks': '. patient therapist',
+  'src/screens/safety': 'calm . plan sharing risk',
+  'src/screens/sealing': '. keys items files',
+  'src/screens/support': 'cases desk health',
 
   scripts: 'doctor .',
 

@@ -2,7 +2,7 @@ import type {CheckoutFailure} from './booking/checkout';
 import type {LimitRefusal} from './booking/limits';
 import type {CallRefusal} from './call/room';
 import type {MarketRefusal} from './core/market';
-import type {FileFault} from './files/prepare';
+import type {FileFault} from './core/files/prepare';
 
 type AssistantRefusal = 'assistantUnavailable';
 

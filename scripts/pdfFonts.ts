@@ -67,6 +67,6 @@ const fonts = {
   semibold: cutDown('Inter-SemiBold'),
 };
 writeFileSync(
-  'src/services/documents/fonts.json',
+  'src/services/core/documents/fonts.json',
   `${JSON.stringify(fonts, null, 2)}\n`,
 );

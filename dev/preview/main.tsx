@@ -79,7 +79,7 @@ Object.assign(window, {
 
 // Vite's live server sends each module when it is asked for, and a phone has this one offline too.
 if (__DEV__) {
-  import('../../src/services/documents/pdf');
+  import('../../src/services/core/documents/pdf');
 }
 
 createRoot(document.getElementById('root')!).render(

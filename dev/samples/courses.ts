@@ -1,4 +1,4 @@
-import type {Answers} from '../../domain/forms/form';
+import type {Answers} from '../../domain/core/forms/form';
 
 /** A made-up course of therapy. */
 interface Course {

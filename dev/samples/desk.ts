@@ -7,11 +7,14 @@ import {endSession} from '../../functions/src/booking/endSession';
 import {checkIns} from '../../functions/src/collections';
 import type {Context} from '../../functions/src/core/context';
 import type {Endpoint} from '../../functions/src/core/endpoint';
-import {decideCase} from '../../functions/src/desk/decideCase';
-import {replyToCase} from '../../functions/src/desk/replyToCase';
-import {askTeam, reportProblem} from '../../functions/src/support/askForHelp';
-import {answerCase} from '../../functions/src/support/ownCases';
-import {flagReply} from '../../functions/src/support/reports';
+import {decideCase} from '../../functions/src/support/desk/decideCase';
+import {replyToCase} from '../../functions/src/support/desk/replyToCase';
+import {
+  askTeam,
+  reportProblem,
+} from '../../functions/src/support/cases/askForHelp';
+import {answerCase} from '../../functions/src/support/cases/ownCases';
+import {flagReply} from '../../functions/src/support/cases/reports';
 import type {TestCard} from '../standIns/cards/testCards';
 import {asOf} from './clock';
 import {createPatient} from './patients';

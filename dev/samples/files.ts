@@ -10,9 +10,9 @@ import {
   sealSlice,
   storedSizeOf,
   type StoredFile,
-} from '../../domain/files/chunks';
-import type {SealedFile} from '../../domain/files/file';
-import {fileTypeOf} from '../../domain/files/fileType';
+} from '../../domain/core/files/chunks';
+import type {SealedFile} from '../../domain/core/files/file';
+import {fileTypeOf} from '../../domain/core/files/fileType';
 import {samplePdf} from './documents';
 
 /** Stores a file as its owner's phone would, for one item to carry. */

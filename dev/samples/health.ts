@@ -1,6 +1,6 @@
 import {DAY, HOUR} from '../../domain/core/time';
 import type {Context} from '../../functions/src/core/context';
-import {countWeeks} from '../../functions/src/health/countWeeks';
+import {countWeeks} from '../../functions/src/support/health/countWeeks';
 import {asOf} from './clock';
 import {createPatient} from './patients';
 import {bookSession} from './sessions';

@@ -1,10 +1,10 @@
 import {DAY, addDays, localDate, WEEK} from '../../domain/core/time';
-import type {Answers} from '../../domain/forms/form';
+import type {Answers} from '../../domain/core/forms/form';
 import type {Parties} from '../../domain/messages/thread';
 import {TASK_LIBRARY} from '../../domain/sealing/lists';
-import {exerciseOf, worksheetOf} from '../../domain/tasks/exercises';
-import type {LibraryItem} from '../../domain/tasks/library';
-import type {Exercise, TaskSchedule} from '../../domain/tasks/task';
+import {exerciseOf, worksheetOf} from '../../domain/record/tasks/exercises';
+import type {LibraryItem} from '../../domain/record/tasks/library';
+import type {Exercise, TaskSchedule} from '../../domain/record/tasks/task';
 import type {Context} from '../../functions/src/core/context';
 import {THERAPIST} from './caseload';
 import {seedFile, sleepGuide} from './files';

@@ -1,6 +1,6 @@
 import type {Country} from '../../domain/core/places';
 import {addDays} from '../../domain/core/time';
-import type {Answers} from '../../domain/forms/form';
+import type {Answers} from '../../domain/core/forms/form';
 import {CASELOAD, type Regular} from './caseload';
 
 /** Made-up details, in the caseload's order: second surname, sex, year of birth, civil status, occupation, and whom to call. */

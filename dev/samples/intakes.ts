@@ -1,14 +1,17 @@
 import {FieldValue, Timestamp, type Firestore} from 'firebase-admin/firestore';
 import {DAY, HOUR, MINUTE} from '../../domain/core/time';
-import type {Answers} from '../../domain/forms/form';
-import {copiesOf, filedIdOf} from '../../domain/intake/copies';
+import type {Answers} from '../../domain/core/forms/form';
+import {copiesOf, filedIdOf} from '../../domain/record/intake/copies';
 import {
   consentFormOf,
   intakeFormOf,
   startingConsent,
   type IntakeOffer,
-} from '../../domain/intake/offer';
-import {submissionOf, type Submission} from '../../domain/intake/submission';
+} from '../../domain/record/intake/offer';
+import {
+  submissionOf,
+  type Submission,
+} from '../../domain/record/intake/submission';
 import {threadIdOf, type Thread} from '../../domain/messages/thread';
 import {listIn, notesOn} from '../../domain/sealing/lists';
 import {threads} from '../../functions/src/collections';

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Booking} from '../../domain/booking/booking';
 import {HOUR, MINUTE} from '../../domain/core/time';
-import type {Answers} from '../../domain/forms/form';
+import type {Answers} from '../../domain/core/forms/form';
 import type {EntryContent, Note, Signature} from '../../domain/record/entry';
 import {templateOf, type TemplateId} from '../../domain/record/templates';
 import {notesOn} from '../../domain/sealing/lists';

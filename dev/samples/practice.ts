@@ -8,10 +8,10 @@ import {stamped} from '../../functions/src/collections/stamped';
 import type {Context} from '../../functions/src/core/context';
 import {updateSessionSummary} from '../../functions/src/messages/sessionSummary';
 import {announceBooking} from '../../functions/src/notices/sessions';
-import {archivePatient} from '../../functions/src/patients/archive';
-import {createInvitation} from '../../functions/src/patients/issueInvitation';
+import {archivePatient} from '../../functions/src/record/patients/archive';
+import {createInvitation} from '../../functions/src/record/patients/issueInvitation';
 import {refreshDirectoryRow} from '../../functions/src/scheduling/slots/publish';
-import {drawCode} from '../../src/services/patients/drawCode';
+import {drawCode} from '../../src/services/record/patients/drawCode';
 import {
   CASELOAD,
   KEPT_CLEAR,

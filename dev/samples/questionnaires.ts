@@ -1,5 +1,5 @@
 import type {Language} from '../../domain/core/language';
-import {INSTRUMENTS} from '../../domain/scales/instruments';
+import {INSTRUMENTS} from '../../domain/record/scales/instruments';
 
 // Items of our own under the instruments' codes, so that scoring, bands and risk can be tried. They measure nothing.
 

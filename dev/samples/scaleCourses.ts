@@ -2,7 +2,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 import {LANGUAGES} from '../../domain/core/language';
 import {DAY, addDays, localDate} from '../../domain/core/time';
 import type {Parties} from '../../domain/messages/thread';
-import type {Exercise} from '../../domain/tasks/task';
+import type {Exercise} from '../../domain/record/tasks/task';
 import {THERAPIST} from './caseload';
 import type {SampleScale} from './questionnaires';
 import {answersTotalling, sampleScale} from './scales';

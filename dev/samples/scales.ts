@@ -1,8 +1,8 @@
 import {LANGUAGES, type Language} from '../../domain/core/language';
-import type {Answers, Form} from '../../domain/forms/form';
+import type {Answers, Form} from '../../domain/core/forms/form';
 import type {Context} from '../../functions/src/core/context';
-import {storeScale} from '../../functions/src/scales/commands';
-import {scaleFrom} from '../../functions/src/scales/scaleFrom';
+import {storeScale} from '../../functions/src/record/scales/commands';
+import {scaleFrom} from '../../functions/src/record/scales/scaleFrom';
 import {
   SAMPLE_SCALES,
   sampleQuestionnaire,

@@ -3,10 +3,13 @@ import {DAY, HOUR} from '../../domain/core/time';
 import {supportCases} from '../../functions/src/collections';
 import type {Context} from '../../functions/src/core/context';
 import {announceCase} from '../../functions/src/notices/cases';
-import {askTeam, reportProblem} from '../../functions/src/support/askForHelp';
-import {closeCase} from '../../functions/src/support/closeCase';
-import {addMessage} from '../../functions/src/support/messages';
-import {readOwnCase} from '../../functions/src/support/ownCases';
+import {
+  askTeam,
+  reportProblem,
+} from '../../functions/src/support/cases/askForHelp';
+import {closeCase} from '../../functions/src/support/cases/closeCase';
+import {addMessage} from '../../functions/src/support/cases/messages';
+import {readOwnCase} from '../../functions/src/support/cases/ownCases';
 import {asOf} from './clock';
 import type {EndedSession} from './pastSessions';
 

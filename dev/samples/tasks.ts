@@ -1,20 +1,20 @@
 import {randomUUID} from 'node:crypto';
 import {FieldValue, type Firestore} from 'firebase-admin/firestore';
 import {addDays, localDate} from '../../domain/core/time';
-import type {Answers} from '../../domain/forms/form';
+import type {Answers} from '../../domain/core/forms/form';
 import {threadIdOf, type Parties} from '../../domain/messages/thread';
 import {listIn, notesOn, type ContentOf} from '../../domain/sealing/lists';
-import {filedCopyOf} from '../../domain/tasks/filing';
+import {filedCopyOf} from '../../domain/record/tasks/filing';
 import {
   formIn,
   type Exercise,
   type TaskSchedule,
   type Task,
   type TaskAnswer,
-} from '../../domain/tasks/task';
+} from '../../domain/record/tasks/task';
 import {threads} from '../../functions/src/collections';
 import {stamped} from '../../functions/src/collections/stamped';
-import {filedAnswerIdOf} from '../../src/services/tasks/fileAnswers';
+import {filedAnswerIdOf} from '../../src/services/record/tasks/fileAnswers';
 import {THERAPIST} from './caseload';
 import {sealedDocument, writeSealed} from './sealed';
 

@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {sealedFileSchema} from '../files/file';
-import {filledFormSchema} from '../forms/form';
-import {filedSchemas} from '../intake/filed';
-import {filedAnswerSchema} from '../tasks/task';
+import {sealedFileSchema} from '../core/files/file';
+import {filledFormSchema} from '../core/forms/form';
+import {filedSchemas} from './intake/filed';
+import {filedAnswerSchema} from './tasks/task';
 
 /** The most characters in all of a note's answers together. */
 export const NOTE_MAX = 20_000;

@@ -1,8 +1,8 @@
 import type {Language} from '../core/language';
 import {isBlank} from '../core/text';
 import {HOUR} from '../core/time';
-import {wordAnswer} from '../forms/answers';
-import type {Answer, FilledForm, Form} from '../forms/form';
+import {wordAnswer} from '../core/forms/answers';
+import type {Answer, FilledForm, Form} from '../core/forms/form';
 import type {Line, Note} from './entry';
 
 /** What is typed this soon after a note began to save by itself is the same piece of writing, and no edit. */

@@ -1,5 +1,5 @@
-import {coursesOf} from '../scales/course';
-import {scoreAnswers} from '../scales/score';
+import {coursesOf} from './scales/course';
+import {scoreAnswers} from './scales/score';
 import {ofKind, type Entry} from './entry';
 
 /** The course of each scale in a record. Scores are never stored: they follow from the filed answers. */

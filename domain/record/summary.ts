@@ -1,4 +1,4 @@
-import {textOf} from '../forms/form';
+import {textOf} from '../core/forms/form';
 import {ofKind, type Entry, type EntryKind} from './entry';
 import {isAnswered} from './note';
 import {latestRiskAnswerIn} from './scores';

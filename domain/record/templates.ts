@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {formSchema, type Form, type Question} from '../forms/form';
+import {formSchema, type Form, type Question} from '../core/forms/form';
 import {NOTE_MAX} from './entry';
 
 /** Each template's questions. One id means one thing in all of them, so its answer survives a change of template. */

@@ -1,6 +1,6 @@
 import {searchFor} from '../core/search';
 import {fold} from '../core/text';
-import {withoutPrivate} from '../forms/form';
+import {withoutPrivate} from '../core/forms/form';
 import {ofKind, type Entry} from './entry';
 import {isAnswered} from './note';
 

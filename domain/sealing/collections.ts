@@ -1,14 +1,18 @@
 import {z} from 'zod';
 import type {Side} from '../booking/booking';
-import {sealedFileSchema} from '../files/file';
-import {SUBMISSION_MAX, submissionSchema} from '../intake/submission';
+import {sealedFileSchema} from '../core/files/file';
+import {SUBMISSION_MAX, submissionSchema} from '../record/intake/submission';
 import {ENTRY_MAX, journalEntrySchema} from '../journal/entry';
 import {entrySchema, isFinal} from '../record/entry';
 import {ownTemplateSchema} from '../record/templates';
 import {safetyPlanSchema} from '../safety/plan';
 import {emergencyDetailsSchema, moodSummarySchema} from '../safety/sharing';
-import {libraryItemSchema} from '../tasks/library';
-import {PACKED_BYTES, taskAnswerSchema, taskItemSchema} from '../tasks/task';
+import {libraryItemSchema} from '../record/tasks/library';
+import {
+  PACKED_BYTES,
+  taskAnswerSchema,
+  taskItemSchema,
+} from '../record/tasks/task';
 
 export const MESSAGE_MAX = 4000;
 

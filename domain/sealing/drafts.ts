@@ -1,5 +1,5 @@
 import {isBlank} from '../core/text';
-import {filesWithin} from '../files/file';
+import {filesWithin} from '../core/files/file';
 
 /** What an editor keeps while someone types. */
 export interface EditorDraft<Fields = object> {

@@ -1,8 +1,8 @@
 import {z} from 'zod';
 import {idSchema} from '../core/id';
 import {defineCall} from '../core/serverCall';
-import {FILE_MAX_BYTES} from '../files/file';
-import {fileTypeOf, type FileType} from '../files/fileType';
+import {FILE_MAX_BYTES} from '../core/files/file';
+import {fileTypeOf, type FileType} from '../core/files/fileType';
 
 export const MOST_DOCUMENTS = 5;
 export const DOCUMENT_MAX_BYTES = FILE_MAX_BYTES;

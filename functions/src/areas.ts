@@ -3,20 +3,17 @@ import {assistant} from './assistant';
 import {booking} from './booking';
 import {call} from './call';
 import type {Area, Job} from './core/area';
-import {desk} from './desk';
 import {directory} from './directory';
-import {files} from './files';
-import {health} from './health';
 import {messages} from './messages';
 import {migrations} from './migrations';
 import {notices} from './notices';
-import {patients} from './patients';
 import {payments} from './payments';
 import {plans} from './plans';
 import {privacy} from './privacy';
+import {record} from './record';
 import {safety} from './safety';
-import {scales} from './scales';
 import {scheduling} from './scheduling';
+import {sealing} from './sealing';
 import {support} from './support';
 import {verification} from './verification';
 
@@ -29,16 +26,13 @@ const areas: Area[] = [
   booking,
   plans,
   call,
-  files,
+  sealing,
   messages,
-  patients,
+  record,
   safety,
-  scales,
   notices,
   verification,
-  support,
-  desk,
-  health(() => jobs),
+  support(() => jobs),
   privacy,
   migrations,
 ];

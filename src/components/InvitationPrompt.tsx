@@ -1,7 +1,10 @@
 import Ticket from 'lucide-react-native/icons/ticket';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {linkTo, readInvitationCode} from '../../domain/patients/invitationCode';
+import {
+  linkTo,
+  readInvitationCode,
+} from '../../domain/record/patients/invitationCode';
 import {Banner} from './Banner';
 import {Button} from './Button';
 import {ConfirmSheet} from './ConfirmSheet';

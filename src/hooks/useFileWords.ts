@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {isPhoto, type SealedFile} from '../../domain/files/file';
+import {isPhoto, type SealedFile} from '../../domain/core/files/file';
 
 const KB = 1024;
 

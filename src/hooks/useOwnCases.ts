@@ -1,5 +1,5 @@
 import {usePaging} from './usePaging';
-import {useOwnCasesQuery} from '../store/support';
+import {useOwnCasesQuery} from '../store/support/support';
 import {useCaseNews} from './useCaseNews';
 
 /** The person's cases, newest first. */

@@ -5,7 +5,7 @@ import {fold} from '../../domain/core/text';
 import type {Signature} from '../../domain/record/entry';
 import {lightTheme} from '../context/theme';
 import {serverNow} from '../services/core/clock';
-import type {Contents} from '../services/documents/document';
+import type {Contents} from '../services/core/documents/document';
 import {useFormat} from './useFormat';
 import {useHomeCountry} from './useHomeCountry';
 
@@ -34,7 +34,7 @@ export function usePdf() {
   const country = useHomeCountry();
 
   return async (contents: Contents) => {
-    const {writePdf} = await import('../services/documents/pdf');
+    const {writePdf} = await import('../services/core/documents/pdf');
     const now = serverNow();
     const bytes = await writePdf({
       ...contents,

@@ -1,5 +1,5 @@
 import type {Observable} from '../services/core/observable';
-import type {ViewState} from '../services/sync/view';
+import type {ViewState} from '../services/sealing/sync/view';
 import {useObservable} from './useObservable';
 import {useOnline} from './useOnline';
 

@@ -1,6 +1,6 @@
 import {AppState, Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import {FILE_TYPES} from '../../domain/files/fileType';
+import {FILE_TYPES} from '../../domain/core/files/fileType';
 import {Refusal} from '../../domain/refusal';
 import {
   DOCUMENT_MAX_BYTES,

@@ -7,12 +7,12 @@ import ImagePicker, {
   type Options,
 } from 'react-native-image-crop-picker';
 import {v4 as uuid} from 'uuid';
-import {FILE_MAX_BYTES} from '../../domain/files/file';
+import {FILE_MAX_BYTES} from '../../domain/core/files/file';
 import {
   FILE_TYPE_NAMES,
   FILE_TYPES,
   type FileType,
-} from '../../domain/files/fileType';
+} from '../../domain/core/files/fileType';
 import {Refusal, type RefusalCode} from '../../domain/refusal';
 import type {DeviceFiles, PickedBytes} from '../services/device/files';
 

@@ -7,7 +7,7 @@ import {MINUTE} from '../../domain/core/time';
 import {Logo} from '../components/Logo';
 import {BehindLockContext} from '../context/BehindLockContext';
 import {useStyles, useTheme, type Theme} from '../context/ThemeContext';
-import {CrisisScreen} from '../screens/safety/crisis/CrisisScreen';
+import {CrisisScreen} from '../screens/safety/CrisisScreen';
 import {LockScreen} from '../screens/account/LockScreen';
 import {lockChanged} from '../store/phoneSlice';
 import {useAppDispatch, useAppSelector} from '../store/hooks';

@@ -2,7 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {Component, type ReactNode} from 'react';
 import {CrashScreen} from '../screens/home/CrashScreen';
-import {CrisisScreen} from '../screens/safety/crisis/CrisisScreen';
+import {CrisisScreen} from '../screens/safety/CrisisScreen';
 import {StackNavigator} from './StackNavigator';
 
 const Stack = createNativeStackNavigator();

@@ -5,7 +5,7 @@ import {WelcomeScreen} from '../screens/account/WelcomeScreen';
 import {SignInToBookScreen} from '../screens/booking/checkout/SignInToBookScreen';
 import {BrowseScreen} from '../screens/directory/browse/BrowseScreen';
 import {VisitorProfileScreen} from '../screens/directory/therapist/VisitorProfileScreen';
-import {CrisisScreen} from '../screens/safety/crisis/CrisisScreen';
+import {CrisisScreen} from '../screens/safety/CrisisScreen';
 import {useAppSelector} from '../store/hooks';
 import {helpScreens} from './helpScreens';
 import {Stack} from './navigators';

@@ -3,7 +3,7 @@ import {useEffect, useMemo} from 'react';
 import type {User} from '../../domain/account/user';
 import {useTheme} from '../context/ThemeContext';
 import {ChosenHourOpener} from '../screens/booking/checkout/ChosenHourOpener';
-import {InvitationOpener} from '../screens/patients/invitations/InvitationOpener';
+import {InvitationOpener} from '../screens/record/patients/invitations/InvitationOpener';
 import {api} from '../store/api';
 import {useOptionalUser} from '../hooks/useUser';
 import {useKeys} from '../hooks/useKeys';

@@ -6,8 +6,8 @@ import {
   type ReactNode,
 } from 'react';
 import {BehindLockContext} from '../context/BehindLockContext';
-import {BreathingScreen} from '../screens/calm/BreathingScreen';
-import {GroundingScreen} from '../screens/calm/GroundingScreen';
+import {BreathingScreen} from '../screens/safety/calm/BreathingScreen';
+import {GroundingScreen} from '../screens/safety/calm/GroundingScreen';
 import {isCrisisHelpInView} from '../utils/crisisHelp';
 import {keepCrisisOnTop} from './keepCrisisOnTop';
 import {Stack} from './navigators';

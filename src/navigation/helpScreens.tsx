@@ -1,7 +1,7 @@
-import {AskTeamScreen} from '../screens/support/AskTeamScreen';
-import {CaseScreen} from '../screens/support/CaseScreen';
-import {CasesScreen} from '../screens/support/CasesScreen';
-import {HelpScreen} from '../screens/support/HelpScreen';
+import {AskTeamScreen} from '../screens/support/cases/AskTeamScreen';
+import {CaseScreen} from '../screens/support/cases/CaseScreen';
+import {CasesScreen} from '../screens/support/cases/CasesScreen';
+import {HelpScreen} from '../screens/support/cases/HelpScreen';
 import {Stack} from './navigators';
 
 /** These need no key and no open account, so a visitor has them too. */

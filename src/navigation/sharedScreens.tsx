@@ -7,12 +7,12 @@ import {CarePlanScreen} from '../screens/plans/CarePlanScreen';
 import {DeleteAccountScreen} from '../screens/privacy/DeleteAccountScreen';
 import {ExportDataScreen} from '../screens/privacy/ExportDataScreen';
 import {DeviceCheckScreen} from '../screens/call/DeviceCheckScreen';
-import {PhotoScreen} from '../screens/files/PhotoScreen';
+import {PhotoScreen} from '../screens/sealing/files/PhotoScreen';
 import {RoomScreen} from '../screens/call/RoomScreen';
 import {OwnCrisisScreen} from '../screens/safety/plan/OwnCrisisScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {WhoSeesWhatScreen} from '../screens/privacy/WhoSeesWhatScreen';
-import {ReportProblemScreen} from '../screens/support/ReportProblemScreen';
+import {ReportProblemScreen} from '../screens/support/cases/ReportProblemScreen';
 import {helpScreens} from './helpScreens';
 import {Stack} from './navigators';
 

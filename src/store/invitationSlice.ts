@@ -1,9 +1,9 @@
 import {createSlice, type Dispatch, type PayloadAction} from '@reduxjs/toolkit';
-import {isInvitationLink} from '../../domain/patients/invitationCode';
+import {isInvitationLink} from '../../domain/record/patients/invitationCode';
 import {
   keepInvitation,
   readKeptInvitation,
-} from '../services/patients/invitations';
+} from '../services/record/patients/invitations';
 import type {Services} from '../services/core/services';
 
 /** The invitation that was opened or typed on this phone, until its screen is left. */

@@ -1,10 +1,10 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {WantedSlot} from '../../domain/booking/checkout';
-import type {SealedFile} from '../../domain/files/file';
+import type {SealedFile} from '../../domain/core/files/file';
 import type {Mood} from '../../domain/journal/entry';
 import type {Listing} from '../../domain/directory/listing';
-import type {QuestionReason} from '../../domain/support/supportCase';
+import type {QuestionReason} from '../../domain/support/cases/supportCase';
 
 export type TabRoutes = {
   Home: undefined;

@@ -3,7 +3,7 @@ import {ROSTER} from '../../dev/samples/roster';
 import {createTherapist} from '../../dev/samples/therapists';
 import {figuresOf} from '../../domain/payments/earnings/ledger';
 import {DAY, localDate} from '../../domain/core/time';
-import {filedIdOf} from '../../domain/intake/copies';
+import {filedIdOf} from '../../domain/record/intake/copies';
 import {listSlots} from '../../functions/src/scheduling/slots/listSlots';
 import {deskIn, remedy} from '../support/desk';
 import {payingIn} from '../support/paying';

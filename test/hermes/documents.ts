@@ -1,6 +1,6 @@
 import {base64} from '@scure/base';
-import {writePdf} from '../../src/services/documents/pdf';
-import {zipOf} from '../../src/services/documents/zip';
+import {writePdf} from '../../src/services/core/documents/pdf';
+import {zipOf} from '../../src/services/core/documents/zip';
 import {documentOf, entriesOf} from '../support/documents';
 import {timed} from './timed';
 

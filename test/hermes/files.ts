@@ -1,6 +1,6 @@
-import {openKeptChunks} from '../../src/services/files/keptChunks';
-import {openFile} from '../../src/services/files/openFile';
-import {sealPicked} from '../../src/services/files/sealFile';
+import {openKeptChunks} from '../../src/services/sealing/files/keptChunks';
+import {openFile} from '../../src/services/sealing/files/openFile';
+import {sealPicked} from '../../src/services/sealing/files/sealFile';
 import {memoryFileStorage, pickedFrom} from '../support/fileStorage';
 import {timed} from './timed';
 

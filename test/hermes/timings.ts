@@ -8,8 +8,8 @@ import {detectInBackground} from '../../src/services/safety/detectInBackground';
 import {openDerivedKeys} from '../../src/services/sealing/derivedKeys';
 import {openItems} from '../../src/services/sealing/openItems';
 import {openSealedStorage} from '../../src/services/sealing/sealedStorage';
-import {ONLY_LIST, openCopy} from '../../src/services/sync/copy';
-import {openRows} from '../../src/services/sync/rows';
+import {ONLY_LIST, openCopy} from '../../src/services/sealing/sync/copy';
+import {openRows} from '../../src/services/sealing/sync/rows';
 import {timed} from './timed';
 
 // These run on Hermes, in a new process, so that first uses are as cold as just after the app starts.

@@ -12,24 +12,24 @@ jest.mock('../../src/hooks/useThreads', () => ({
   useThread: () => mockQuery,
   useThreads: () => ({threads: [mockThread]}),
 }));
-jest.mock('../../src/screens/tasks/patient/useWeek', () => ({
+jest.mock('../../src/screens/record/tasks/patient/useWeek', () => ({
   useWeek: () => ({query: mockQuery, sent: {opened: []}}),
 }));
-jest.mock('../../src/screens/tasks/patient/useWeekRows', () => ({
+jest.mock('../../src/screens/record/tasks/patient/useWeekRows', () => ({
   useWeekRows: () => [],
 }));
-jest.mock('../../src/screens/tasks/patient/useTaskReminders', () => ({
+jest.mock('../../src/screens/record/tasks/patient/useTaskReminders', () => ({
   useTaskReminders() {},
 }));
-jest.mock('../../src/screens/intake/patient/useIntakeRows', () => ({
+jest.mock('../../src/screens/record/intake/patient/useIntakeRows', () => ({
   useIntakeRows: () => ({due: false}),
 }));
 // These draw only what has arrived, and are slow to load.
 jest.mock('../../src/screens/record/entries/EntryCard', () => ({}));
 jest.mock('../../src/screens/record/entries/EntryView', () => ({}));
 jest.mock('../../src/screens/record/RecordNotices', () => ({}));
-jest.mock('../../src/screens/tasks/therapist/AssignedTasks', () => ({}));
-jest.mock('../../src/screens/tasks/therapist/useAssigning', () => ({}));
+jest.mock('../../src/screens/record/tasks/therapist/AssignedTasks', () => ({}));
+jest.mock('../../src/screens/record/tasks/therapist/useAssigning', () => ({}));
 
 beforeEach(() => {
   mockKeys = {status: 'ready'};

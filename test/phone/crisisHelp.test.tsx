@@ -7,7 +7,7 @@ import {Provider} from 'react-redux';
 import {i18n} from '../../src/i18n';
 import {Stack} from '../../src/navigation/navigators';
 import {keepSheetsBehindLock} from '../../src/navigation/systemSheets';
-import {CrisisCheck} from '../../src/screens/safety/crisis/CrisisCheck';
+import {CrisisCheck} from '../../src/components/crisis/CrisisCheck';
 import {accountSlice} from '../../src/store/account';
 import {
   crisisOfferSlice,

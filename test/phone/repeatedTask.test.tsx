@@ -1,7 +1,7 @@
 import {render} from '@testing-library/react-native';
-import {worksheetOf} from '../../domain/tasks/exercises';
-import {formIn} from '../../domain/tasks/task';
-import {TaskScreen} from '../../src/screens/tasks/patient/TaskScreen';
+import {worksheetOf} from '../../domain/record/tasks/exercises';
+import {formIn} from '../../domain/record/tasks/task';
+import {TaskScreen} from '../../src/screens/record/tasks/patient/TaskScreen';
 
 let mockDraft, mockShown, mockWeek;
 
@@ -12,10 +12,10 @@ jest.mock('../../src/hooks/useFormat', () => ({
 jest.mock('../../src/screens/sealing/items/WithThread', () => ({
   WithThread: ({children}) => children({id: 'thread'}),
 }));
-jest.mock('../../src/screens/tasks/patient/useWeek', () => ({
+jest.mock('../../src/screens/record/tasks/patient/useWeek', () => ({
   useWeek: () => mockWeek,
 }));
-jest.mock('../../src/screens/tasks/patient/DoTask', () => ({
+jest.mock('../../src/screens/record/tasks/patient/DoTask', () => ({
   DoTask({answer}) {
     mockShown = answer.answers;
     return null;

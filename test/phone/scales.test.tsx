@@ -1,22 +1,22 @@
 import {render, screen} from '@testing-library/react-native';
 import {answersTotalling} from '../../dev/samples/scales';
-import {coursesOf} from '../../domain/scales/course';
+import {coursesOf} from '../../domain/record/scales/course';
 import {i18n} from '../../src/i18n';
-import {CourseCard} from '../../src/screens/scales/CourseCard';
-import {ScaleResult} from '../../src/screens/scales/ScaleResult';
+import {CourseCard} from '../../src/screens/record/scales/CourseCard';
+import {ScaleResult} from '../../src/screens/record/scales/ScaleResult';
 import {answering, sampleForm} from '../support/questionnaires';
 
 jest.mock('../../src/hooks/useFormat', () => ({
   capitalize: String,
   useFormat: () => ({language: 'en', date: at => `day ${at}`}),
 }));
-jest.mock('../../src/screens/scales/CourseChart', () => ({
+jest.mock('../../src/screens/record/scales/CourseChart', () => ({
   CourseChart: () => null,
 }));
-jest.mock('../../src/screens/safety/crisis/CrisisCard', () => ({
+jest.mock('../../src/components/crisis/CrisisCard', () => ({
   CrisisCard: () => null,
 }));
-jest.mock('../../functions/src/scales/commands', () => ({}));
+jest.mock('../../functions/src/record/scales/commands', () => ({}));
 
 beforeAll(() => i18n.changeLanguage('en'));
 

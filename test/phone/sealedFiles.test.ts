@@ -2,7 +2,7 @@ import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import ImagePicker from 'react-native-image-crop-picker';
-import {FILE_MAX_BYTES} from '../../domain/files/file';
+import {FILE_MAX_BYTES} from '../../domain/core/files/file';
 import {createDeviceFiles} from '../../src/native/files';
 import {fileStorage} from '../../src/native/fileStorage';
 

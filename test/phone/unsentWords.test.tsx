@@ -8,8 +8,8 @@ import {
 import {SECOND} from '../../domain/core/time';
 import {ServicesContext} from '../../src/context/ServicesContext';
 import {i18n} from '../../src/i18n';
-import {DraftBanners} from '../../src/screens/support/DraftBanners';
-import {ReportPatientSheet} from '../../src/screens/support/ReportPatientSheet';
+import {DraftBanners} from '../../src/screens/support/cases/DraftBanners';
+import {ReportPatientSheet} from '../../src/screens/support/cases/ReportPatientSheet';
 import {sendableDeskDrafts} from '../../src/services/support/staffDrafts';
 
 const mockThread = {id: 'sara_ana', patientId: 'ana', patientName: 'Ana'};
@@ -22,7 +22,7 @@ jest.mock('../../src/services/sealing/vault', () => ({
   ...jest.requireActual('../../src/services/sealing/vault'),
   vaultOf: () => mockVault,
 }));
-jest.mock('../../src/store/support', () => ({
+jest.mock('../../src/store/support/support', () => ({
   useReportPatientMutation: () => [mockReport, {isLoading: false}],
 }));
 jest.mock('../../src/hooks/useLateFailure', () => ({

@@ -1,5 +1,5 @@
 import {DAY, HOUR, MINUTE, WEEK} from '../../domain/core/time';
-import {weekOf} from '../../domain/health/weeks';
+import {weekOf} from '../../domain/support/health/weeks';
 import {test} from './camera';
 
 const money = (currency, payments, priceMinor, more = {}) => ({

@@ -1,5 +1,5 @@
 import {DAY, HOUR, MINUTE} from '../../domain/core/time';
-import {reportProblem} from '../../functions/src/support/askForHelp';
+import {reportProblem} from '../../functions/src/support/cases/askForHelp';
 import {joinCall} from '../support/call';
 import {deskIn} from '../support/desk';
 import {

@@ -1,5 +1,5 @@
 import {DAY} from '../../domain/core/time';
-import {acceptInvitation} from '../../functions/src/patients/acceptInvitation';
+import {acceptInvitation} from '../../functions/src/record/patients/acceptInvitation';
 import {reportProfile} from '../../functions/src/verification/reports';
 import {
   chooseInThread,

@@ -2,7 +2,7 @@ import {scaleExercise, writeCourse} from '../../dev/samples/scaleCourses';
 import {answersTotalling} from '../../dev/samples/scales';
 import {answerTask, giveTask} from '../../dev/samples/tasks';
 import {DAY} from '../../domain/core/time';
-import {blockPatient} from '../../functions/src/patients/block';
+import {blockPatient} from '../../functions/src/record/patients/block';
 import {answerScale} from '../support/scales';
 import {card, openPatient} from '../support/sealed';
 import {pairInCare, sendAnswer} from '../support/tasks';

@@ -1,6 +1,6 @@
 import {answerTask, giveTask} from '../../dev/samples/tasks';
 import {DAY, MINUTE} from '../../domain/core/time';
-import {exerciseOf, worksheetOf} from '../../domain/tasks/exercises';
+import {exerciseOf, worksheetOf} from '../../domain/record/tasks/exercises';
 import {closeThread} from '../../functions/src/messages/closeThread';
 import {joinCall} from '../support/call';
 import {card, openPatient} from '../support/sealed';

@@ -1,14 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import {messageCountOf} from '../../domain/desk/caseFile';
+import {messageCountOf} from '../../domain/support/desk/caseFile';
 import {
   canRetryRefund,
   coverLimitOf,
   refundLimitOf,
 } from '../../domain/payments/earnings/remedy';
 import {returnedOf} from '../../domain/payments/payment';
-import {decideCase} from '../../functions/src/desk/decideCase';
-import {takeCase} from '../../functions/src/desk/takeCase';
-import {reportProblem} from '../../functions/src/support/askForHelp';
+import {decideCase} from '../../functions/src/support/desk/decideCase';
+import {takeCase} from '../../functions/src/support/desk/takeCase';
+import {reportProblem} from '../../functions/src/support/cases/askForHelp';
 import {onPayday} from '../support/payouts';
 import {atProcessor, disputeOf, refundOf} from './outside';
 import {giveBackSome} from './ownBook';

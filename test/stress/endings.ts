@@ -8,12 +8,15 @@ import {quoteAccountClosure} from '../../functions/src/privacy/accountClosureTer
 import {
   archivePatient,
   restorePatient,
-} from '../../functions/src/patients/archive';
+} from '../../functions/src/record/patients/archive';
 import {
   closeThread,
   reopenThread,
 } from '../../functions/src/messages/closeThread';
-import {blockPatient, unblockPatient} from '../../functions/src/patients/block';
+import {
+  blockPatient,
+  unblockPatient,
+} from '../../functions/src/record/patients/block';
 import {decideProfile} from '../../functions/src/verification/review';
 import {sweepProfiles} from '../../functions/src/verification/applyRevision';
 import {any} from './picks';

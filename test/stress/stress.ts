@@ -3,7 +3,7 @@ import {TEST_CARDS} from '../../dev/standIns/cards/testCards';
 import {Refusal} from '../../domain/refusal';
 import {DAY, HOUR} from '../../domain/core/time';
 import {savePayoutDetails} from '../../functions/src/payments/earnings/payoutDetails';
-import {acceptInvitation} from '../../functions/src/patients/acceptInvitation';
+import {acceptInvitation} from '../../functions/src/record/patients/acceptInvitation';
 import {advancePlans} from '../../functions/src/plans/advancePlans';
 import {finishTimeOff} from '../../functions/src/plans/settleTimeOff';
 import {continuingIn} from '../support/continuing';

@@ -1,7 +1,7 @@
 import {CONSENT_VERSIONS} from '../../domain/account/consent';
 import {DAY, HOUR, MINUTE} from '../../domain/core/time';
 import {triggers} from '../../functions/src/areas';
-import {askTeam} from '../../functions/src/support/askForHelp';
+import {askTeam} from '../../functions/src/support/cases/askForHelp';
 import {continuingIn} from './continuing';
 import {BANK_ACCOUNT, payingIn} from './paying';
 import {samplePdf} from '../../dev/samples/documents';

@@ -3,7 +3,7 @@ import {consentTo, intakeTo} from '../../dev/samples/intakes';
 import {writeNotes} from '../../dev/samples/notes';
 import {sealedDocument} from '../../dev/samples/sealed';
 import {DAY} from '../../domain/core/time';
-import {STARTING_INTAKE_OFFER} from '../../domain/intake/offer';
+import {STARTING_INTAKE_OFFER} from '../../domain/record/intake/offer';
 import {notesOn} from '../../domain/sealing/lists';
 import {addendumTo, signedNote} from './record';
 

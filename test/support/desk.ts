@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {sampleEnding} from '../../dev/samples/attendance';
 import {endSession} from '../../functions/src/booking/endSession';
-import {decideCase} from '../../functions/src/desk/decideCase';
-import {readCase} from '../../functions/src/desk/readCase';
-import {replyToCase} from '../../functions/src/desk/replyToCase';
-import {reportProblem} from '../../functions/src/support/askForHelp';
+import {decideCase} from '../../functions/src/support/desk/decideCase';
+import {readCase} from '../../functions/src/support/desk/readCase';
+import {replyToCase} from '../../functions/src/support/desk/replyToCase';
+import {reportProblem} from '../../functions/src/support/cases/askForHelp';
 
 export const remedy = (amounts = {}) => ({
   refundMinor: 0,

@@ -1,6 +1,9 @@
 import {endpoints, jobs} from '../../functions/src/areas';
 import {runJob} from '../../functions/src/core/runJob';
-import {countWeeks, listWeeks} from '../../functions/src/health/countWeeks';
+import {
+  countWeeks,
+  listWeeks,
+} from '../../functions/src/support/health/countWeeks';
 
 const readHealth = endpoints.find(({call}) => call.name === 'readHealth');
 

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {returnedOf} from '../../domain/payments/payment';
-import {closeCase} from '../../functions/src/support/closeCase';
-import {addMessage} from '../../functions/src/support/messages';
+import {closeCase} from '../../functions/src/support/cases/closeCase';
+import {addMessage} from '../../functions/src/support/cases/messages';
 
 const staff = {id: 'staff-id', name: 'Sol Aguirre'};
 

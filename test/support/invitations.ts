@@ -1,6 +1,6 @@
-import {linkTo} from '../../domain/patients/invitationCode';
-import {createInvitation} from '../../functions/src/patients/issueInvitation';
-import {drawCode} from '../../src/services/patients/drawCode';
+import {linkTo} from '../../domain/record/patients/invitationCode';
+import {createInvitation} from '../../functions/src/record/patients/issueInvitation';
+import {drawCode} from '../../src/services/record/patients/drawCode';
 
 export const invite = async ({context}, therapist, label = '') =>
   (await createInvitation.run(context, therapist.id, {label, code: drawCode()}))

@@ -55,46 +55,46 @@ export const QUERIES = {
     'carePlans: therapistId status',
   ],
   'functions/src/core/auditLog.ts': ['auditLog: subjectId action -at'],
-  'functions/src/desk/facts.ts': ['payouts: therapistId -createdAt'],
-  'functions/src/desk/listCases.ts': [
+  'functions/src/support/desk/facts.ts': ['payouts: therapistId -createdAt'],
+  'functions/src/support/desk/listCases.ts': [
     'supportCases: status +createdAt',
     'supportCases: status takenBy.id +createdAt',
     'supportCases: status -closedAt',
   ],
-  'functions/src/desk/lookUp.ts': [
+  'functions/src/support/desk/lookUp.ts': [
     'payments: receiptNumber',
     'bookings: patientId status -startAt',
     'bookings: therapistId status -startAt',
   ],
-  'functions/src/desk/moneyCases.ts': [
+  'functions/src/support/desk/moneyCases.ts': [
     'supportCases: bookingId kind',
     'payments: refund.status',
     'payments: dispute',
     'payouts: status',
   ],
-  'functions/src/desk/rows.ts': [
+  'functions/src/support/desk/rows.ts': [
     'supportCases: userId kind -createdAt',
     'supportCases: aboutId -createdAt',
     'supportCases: bookingId',
   ],
   'functions/src/directory/matchInputs.ts': ['threads: patientId'],
-  'functions/src/files/sweepFiles.ts': ['files: uses +changedAt'],
-  'functions/src/health/countWeeks.ts': [
+  'functions/src/sealing/sweepFiles.ts': ['files: uses +changedAt'],
+  'functions/src/support/health/countWeeks.ts': [
     'users: +createdAt',
     'bookings: +createdAt',
     'weeklyTotals: stale',
     'weeklyTotals: -week',
   ],
-  'functions/src/health/mailOperator.ts': ['supportCases: announced'],
-  'functions/src/health/readStatus.ts': [
+  'functions/src/support/health/mailOperator.ts': ['supportCases: announced'],
+  'functions/src/support/health/readStatus.ts': [
     'payments: +mailReceiptAt',
     'payments: refund.status',
     'notifications: +mailingSince',
     'therapistProfiles: +waitingSince',
     'supportCases: status +createdAt',
   ],
-  'functions/src/health/signUps.ts': ['users: role +createdAt'],
-  'functions/src/health/totals.ts': [
+  'functions/src/support/health/signUps.ts': ['users: role +createdAt'],
+  'functions/src/support/health/totals.ts': [
     'bookings: status +createdAt',
     'bookings: status +startAt',
     'bookings: patientId status +createdAt',
@@ -132,7 +132,7 @@ export const QUERIES = {
     'notifications: userId params.threadId',
   ],
   'functions/src/notices/reminders.ts': ['bookings: status +startAt'],
-  'functions/src/patients/issueInvitation.ts': [
+  'functions/src/record/patients/issueInvitation.ts': [
     'invitations: therapistId status -expiresAt',
   ],
   'functions/src/payments/charges/failedRefunds.ts': [
@@ -197,12 +197,14 @@ export const QUERIES = {
     'waitingList: therapistId',
     'waitingList: +dueAt',
   ],
-  'functions/src/support/askForHelp.ts': [
+  'functions/src/support/cases/askForHelp.ts': [
     'supportCases: userId status',
     'supportCases: shownTo kind status',
   ],
-  'functions/src/support/ownCases.ts': ['supportCases: shownTo -createdAt'],
-  'functions/src/support/messages.ts': ['caseMessages: caseId party'],
+  'functions/src/support/cases/ownCases.ts': [
+    'supportCases: shownTo -createdAt',
+  ],
+  'functions/src/support/cases/messages.ts': ['caseMessages: caseId party'],
   'functions/src/verification/applyRevision.ts': [
     'therapistProfiles: unsettled',
   ],
@@ -222,7 +224,7 @@ export const QUERIES = {
     'threads: patientId -changedAt',
     'threads: therapistId -changedAt',
   ],
-  'src/services/intake/offers.ts': [
+  'src/services/record/intake/offers.ts': [
     'intakeOffers: therapistId -version',
     'intakeOffers: therapistId version',
   ],
@@ -234,7 +236,7 @@ export const QUERIES = {
     'payments: therapistId +openCases',
     'payments: therapistId +payableAt',
   ],
-  'src/services/patients/invitations.ts': [
+  'src/services/record/patients/invitations.ts': [
     'invitations: therapistId id',
     'invitations: therapistId status -expiresAt',
   ],

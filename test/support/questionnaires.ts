@@ -1,5 +1,5 @@
 import {sampleQuestionnaire} from '../../dev/samples/questionnaires';
-import {readFhirQuestionnaire} from '../../domain/scales/fhir/readQuestionnaire';
+import {readFhirQuestionnaire} from '../../domain/record/scales/fhir/readQuestionnaire';
 
 export const FHIR = 'http://hl7.org/fhir/StructureDefinition';
 const SDC = 'http://hl7.org/fhir/uv/sdc/StructureDefinition';

@@ -7,7 +7,7 @@ import {
 } from '../../domain/core/search';
 import {fold, isBlank, typedText} from '../../domain/core/text';
 import {parsePrice} from '../../domain/directory/price';
-import {readInvitationCode} from '../../domain/patients/invitationCode';
+import {readInvitationCode} from '../../domain/record/patients/invitationCode';
 import {documentTypeOf} from '../../domain/verification/documents';
 
 const holds = (...property) => fc.assert(fc.property(...property), {seed: 17});

@@ -3,7 +3,7 @@ import {
   FILE_TYPE_NAMES,
   FILE_TYPES,
   type FileType,
-} from '../../../domain/files/fileType';
+} from '../../../domain/core/files/fileType';
 import {Refusal} from '../../../domain/refusal';
 import {
   DOCUMENT_MAX_BYTES,

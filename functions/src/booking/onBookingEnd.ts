@@ -7,7 +7,7 @@ import {
   outcomeSoFar,
 } from '../../../domain/call/visits';
 import {MINUTE} from '../../../domain/core/time';
-import {MOST_COUNTED} from '../../../domain/health/status';
+import {MOST_COUNTED} from '../../../domain/support/health/status';
 import {bookings} from '../collections';
 import type {Job} from '../core/area';
 import {countAll} from '../core/backlog';

@@ -2,14 +2,14 @@ import {Timestamp} from 'firebase-admin/firestore';
 import type {Booking} from '../../../domain/booking/booking';
 import type {PastHold} from '../../../domain/booking/limits';
 import type {Visit} from '../../../domain/call/visits';
-import type {ReplyPurpose} from '../../../domain/desk/calls';
-import type {Search} from '../../../domain/desk/lookUp';
+import type {ReplyPurpose} from '../../../domain/support/desk/calls';
+import type {Search} from '../../../domain/support/desk/lookUp';
 import type {Notice} from '../../../domain/notices/notice';
 import type {Remedy} from '../../../domain/payments/earnings/remedy';
 import type {
   CaseParty,
   PlainOutcome,
-} from '../../../domain/support/supportCase';
+} from '../../../domain/support/cases/supportCase';
 import type {CredentialDocument} from '../../../domain/verification/documents';
 import type {TherapistProfile} from '../../../domain/verification/profile';
 import type {

@@ -14,20 +14,20 @@ import type {Listing} from '../../../domain/directory/listing';
 import type {SavedMatches} from '../../../domain/directory/matching/matches';
 import type {QuestionnaireResponse} from '../../../domain/directory/matching/questionnaire';
 import type {Rates} from '../../../domain/directory/rates';
-import type {JobRuns} from '../../../domain/health/jobs';
-import type {SignUps, Week} from '../../../domain/health/weeks';
-import type {StoredFile} from '../../../domain/files/chunks';
+import type {JobRuns} from '../../../domain/support/health/jobs';
+import type {SignUps, Week} from '../../../domain/support/health/weeks';
+import type {StoredFile} from '../../../domain/core/files/chunks';
 import type {ReadMarker} from '../../../domain/messages/reading';
 import type {Thread} from '../../../domain/messages/thread';
 import type {NoticePreferences} from '../../../domain/notices/preferences';
-import type {Invitation} from '../../../domain/patients/invitation';
+import type {Invitation} from '../../../domain/record/patients/invitation';
 import type {MonthEarnings} from '../../../domain/payments/earnings/ledger';
 import type {Payout} from '../../../domain/payments/earnings/payout';
 import type {PatientPayment, Payment} from '../../../domain/payments/payment';
 import type {SavedCard} from '../../../domain/payments/savedCard';
 import type {CarePlan} from '../../../domain/plans/plan';
 import type {CollectionName} from '../../../domain/privacy/inventory';
-import type {Scale} from '../../../domain/scales/scale';
+import type {Scale} from '../../../domain/record/scales/scale';
 import type {Availability} from '../../../domain/scheduling/availability';
 import type {CalendarLink} from '../../../domain/scheduling/calendar/link';
 import type {
@@ -35,8 +35,8 @@ import type {
   TakenInterval,
 } from '../../../domain/scheduling/schedule';
 import type {WaitingEntry} from '../../../domain/scheduling/waitingList';
-import type {CaseMessage} from '../../../domain/support/caseMessage';
-import type {SupportCase} from '../../../domain/support/supportCase';
+import type {CaseMessage} from '../../../domain/support/cases/caseMessage';
+import type {SupportCase} from '../../../domain/support/cases/supportCase';
 import type {
   AuditEntry,
   BookingActivity,

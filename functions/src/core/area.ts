@@ -1,5 +1,5 @@
 import type {IncomingHttpHeaders} from 'node:http';
-import type {JobSchedule} from '../../../domain/health/jobs';
+import type {JobSchedule} from '../../../domain/support/health/jobs';
 import type {Context} from './context';
 import type {Endpoint} from './endpoint';
 

@@ -1,5 +1,5 @@
 import type {Query} from 'firebase-admin/firestore';
-import {MOST_COUNTED} from '../../../domain/health/status';
+import {MOST_COUNTED} from '../../../domain/support/health/status';
 
 /** How many documents the queries hold between them, up to `MOST_COUNTED`. Each is billed as one read. */
 export async function countAll(...queries: Query<unknown>[]): Promise<number> {

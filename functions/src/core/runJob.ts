@@ -1,4 +1,4 @@
-import type {JobRuns} from '../../../domain/health/jobs';
+import type {JobRuns} from '../../../domain/support/health/jobs';
 import {jobRuns} from '../collections';
 import type {Job} from './area';
 import type {Context} from './context';

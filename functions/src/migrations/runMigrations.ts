@@ -1,7 +1,7 @@
 import {finishedMigrations} from '../collections';
 import type {Job} from '../core/area';
 import {tryAll} from '../core/failures';
-import {openMoneyCases} from '../desk/moneyCases';
+import {openMoneyCases} from '../support/desk/moneyCases';
 import {renewDirectory} from '../directory/refresh';
 import {attributeCancellations} from './attributeCancellations';
 import {closeThreads} from './closeThreads';

@@ -1,6 +1,9 @@
 import {CASE_NOTICE_KINDS} from '../../../domain/notices/notice';
-import {newsOf} from '../../../domain/support/ownCase';
-import {CASE_PARTIES, personOf} from '../../../domain/support/supportCase';
+import {newsOf} from '../../../domain/support/cases/ownCase';
+import {
+  CASE_PARTIES,
+  personOf,
+} from '../../../domain/support/cases/supportCase';
 import {supportCases} from '../collections';
 import type {Trigger} from '../core/area';
 import {retireUntrue} from './inbox';

@@ -1,4 +1,4 @@
-import {bookingIdOf} from '../../../domain/support/supportCase';
+import {bookingIdOf} from '../../../domain/support/cases/supportCase';
 import {supportCases} from '../collections';
 import type {Trigger} from '../core/area';
 import {readPayment} from '../payments/charges/changePayment';

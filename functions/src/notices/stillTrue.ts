@@ -11,7 +11,7 @@ import type {Notice, ProfileKind} from '../../../domain/notices/notice';
 import {isAmong, noticesOfPlan} from '../../../domain/notices/planNotices';
 import {isOutdated, isSuperseded} from '../../../domain/notices/reminders';
 import type {CarePlan} from '../../../domain/plans/plan';
-import {newsOf} from '../../../domain/support/ownCase';
+import {newsOf} from '../../../domain/support/cases/ownCase';
 import type {TherapistProfile} from '../../../domain/verification/profile';
 import {readCheckIns, visitsTo} from '../booking/checkIns';
 import {

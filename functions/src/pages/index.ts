@@ -4,7 +4,7 @@ import {
   languageOf,
   languageSchema,
 } from '../../../domain/core/language';
-import {readInvitationCode} from '../../../domain/patients/invitationCode';
+import {readInvitationCode} from '../../../domain/record/patients/invitationCode';
 import type {Settings} from '../core/settings';
 import {deletionPage} from './deletionPage';
 import {invitationPage} from './invitationPage';

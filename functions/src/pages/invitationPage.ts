@@ -1,4 +1,7 @@
-import {linkTo, spellCode} from '../../../domain/patients/invitationCode';
+import {
+  linkTo,
+  spellCode,
+} from '../../../domain/record/patients/invitationCode';
 import type {Settings} from '../core/settings';
 import {html} from './html';
 import type {Page} from './layout';

@@ -1,4 +1,4 @@
-import {INVITATION_DAYS} from '../../../domain/patients/invitation';
+import {INVITATION_DAYS} from '../../../domain/record/patients/invitation';
 import {RESTORE_DAYS} from '../../../domain/privacy/accountClosure';
 
 const es = {

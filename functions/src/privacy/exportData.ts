@@ -7,14 +7,14 @@ import {
 } from '../../../domain/privacy/export';
 import {decisionOn} from '../../../domain/privacy/inventory';
 import {Refusal} from '../../../domain/refusal';
-import {resultFor} from '../../../domain/support/ownCase';
-import type {SupportCase} from '../../../domain/support/supportCase';
+import {resultFor} from '../../../domain/support/cases/ownCase';
+import type {SupportCase} from '../../../domain/support/cases/supportCase';
 import {collectionNamed, threads} from '../collections';
 import {audit} from '../core/auditLog';
 import {handle} from '../core/endpoint';
 import {decryptBankAccount} from '../payments/earnings/payoutDetails';
-import {accountReader} from '../support/reader';
-import {caseTextOf} from '../support/storedCase';
+import {accountReader} from '../support/cases/reader';
+import {caseTextOf} from '../support/cases/storedCase';
 import {exportable} from './exportable';
 import {ownedBy, pageOf} from './owned';
 

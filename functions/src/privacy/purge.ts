@@ -23,7 +23,7 @@ import {audit, OPERATOR} from '../core/auditLog';
 import type {Context} from '../core/context';
 import {tryAll} from '../core/failures';
 import {forEachDocument} from '../core/paging';
-import {keepSignUp} from '../health/signUps';
+import {keepSignUp} from '../support/health/signUps';
 import {approvedLicenseOf} from '../payments/charges/readReceipt';
 import {reportsOn} from '../verification/reports';
 import {applyAccountChange} from './applyAccountChange';

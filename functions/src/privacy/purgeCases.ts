@@ -4,7 +4,7 @@ import {
   concernsMoney,
   VISITOR_CASE_DAYS,
   type CaseParty,
-} from '../../../domain/support/supportCase';
+} from '../../../domain/support/cases/supportCase';
 import {caseMessages, supportCases} from '../collections';
 import type {Context} from '../core/context';
 import {forEachDocument} from '../core/paging';

@@ -14,9 +14,12 @@ import {useKeys} from '../../hooks/useKeys';
 import {useOnline} from '../../hooks/useOnline';
 import {useUser} from '../../hooks/useUser';
 import {describeFailure} from '../../utils/toast';
-import {CrisisCard} from '../safety/crisis/CrisisCard';
-import {CrisisCheck} from '../safety/crisis/CrisisCheck';
-import {FlagReplySheet, type FlaggedReply} from '../support/FlagReplySheet';
+import {CrisisCard} from '../../components/crisis/CrisisCard';
+import {CrisisCheck} from '../../components/crisis/CrisisCheck';
+import {
+  FlagReplySheet,
+  type FlaggedReply,
+} from '../support/cases/FlagReplySheet';
 import {LockedLine} from '../sealing/keys/LockedLine';
 import {AssistantBar} from './AssistantBar';
 import {ConsentSheet} from './ConsentSheet';

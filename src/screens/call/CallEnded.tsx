@@ -9,7 +9,7 @@ import type {Booking} from '../../../domain/booking/booking';
 import {roomRefusal} from '../../../domain/call/room';
 import {threadIdOf} from '../../../domain/messages/thread';
 import {unsignedNoteOf} from '../../../domain/record/summary';
-import {wasShortOrBroken} from '../../../domain/support/problem';
+import {wasShortOrBroken} from '../../../domain/support/cases/problem';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
@@ -26,7 +26,7 @@ import {useNow} from '../../hooks/useNow';
 import {BookAgain} from '../booking/BookAgain';
 import {messageDraftOf} from '../messages/Conversation';
 import {useDraftOfSession} from '../record/notes/useNoteOfSession';
-import {ProblemRow} from '../support/SessionHelp';
+import {ProblemRow} from '../support/cases/SessionHelp';
 import {WaitBanner} from './WaitBanner';
 
 const useRoomNavigation = () =>

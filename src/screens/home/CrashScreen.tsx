@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
-import {CrisisCard} from '../safety/crisis/CrisisCard';
+import {CrisisCard} from '../../components/crisis/CrisisCard';
 
 export function CrashScreen({onRetry}: {onRetry(): void}) {
   const {t} = useTranslation();

@@ -12,7 +12,7 @@ import type {Routes, ScreenProps} from '../../types/routes';
 import {useFormat} from '../../hooks/useFormat';
 import {useLengthLimit} from '../../hooks/useLengthLimit';
 import {KeyGate} from '../sealing/keys/KeyGate';
-import {CrisisCheck} from '../safety/crisis/CrisisCheck';
+import {CrisisCheck} from '../../components/crisis/CrisisCheck';
 import {EditorScreen} from '../sealing/items/EditorScreen';
 import {useEditor} from '../sealing/items/useEditor';
 import {MoodPicker} from './MoodPicker';

@@ -4,7 +4,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {otherParty} from '../../../domain/booking/booking';
-import {isPhoto, tidyName, type SealedFile} from '../../../domain/files/file';
+import {
+  isPhoto,
+  tidyName,
+  type SealedFile,
+} from '../../../domain/core/files/file';
 import type {Thread} from '../../../domain/messages/thread';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconButton} from '../../components/IconButton';
@@ -13,8 +17,8 @@ import {TextField} from '../../components/TextField';
 import {useStyles} from '../../context/ThemeContext';
 import {useUser} from '../../hooks/useUser';
 import {useVault} from '../../hooks/useVault';
-import {FileLabel, frameStyles} from '../files/FileLabel';
-import {FileSheet} from '../files/FileSheet';
+import {FileLabel, frameStyles} from '../sealing/files/FileLabel';
+import {FileSheet} from '../sealing/files/FileSheet';
 
 interface AttachFileProps {
   thread: Thread;

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Thread} from '../../../domain/messages/thread';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconLine} from '../../components/IconLine';
-import {useBlockPatientMutation} from '../../store/support';
+import {useBlockPatientMutation} from '../../store/support/support';
 import {RemainingSessions} from './RemainingSessions';
 
 export function BlockPatientSheet({

@@ -13,7 +13,7 @@ import {useUser} from '../../hooks/useUser';
 import {roomForText} from '../../utils/textScale';
 import {showFailure} from '../../utils/toast';
 import {useDraft} from '../../hooks/useDraft';
-import {BlockedBanner} from '../support/BlockedBanner';
+import {BlockedBanner} from '../support/cases/BlockedBanner';
 
 /** Takes the composer's place. Whatever was being typed stays in sight, and is back in the composer on reopening. */
 export function ClosedThread({

@@ -14,7 +14,7 @@ import {useUser} from '../../hooks/useUser';
 import {useKeys} from '../../hooks/useKeys';
 import {showFailure} from '../../utils/toast';
 import {useSealedList} from '../../hooks/useSealedList';
-import {CrisisCheck} from '../safety/crisis/CrisisCheck';
+import {CrisisCheck} from '../../components/crisis/CrisisCheck';
 import {AttachFile} from './AttachFile';
 import {ClosedThread} from './ClosedThread';
 import {KeyReminder, useAskToSaveCode} from '../sealing/keys/KeyReminder';

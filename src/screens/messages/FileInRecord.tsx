@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {SealedFile} from '../../../domain/files/file';
-import {filedIdOf} from '../../../domain/intake/copies';
+import type {SealedFile} from '../../../domain/core/files/file';
+import {filedIdOf} from '../../../domain/record/intake/copies';
 import type {Thread} from '../../../domain/messages/thread';
 import type {EntryContent} from '../../../domain/record/entry';
 import type {Item} from '../../../domain/sealing/changes';
@@ -13,8 +13,8 @@ import {useKeys} from '../../hooks/useKeys';
 import {useObservable} from '../../hooks/useObservable';
 import {useSealedItem} from '../../hooks/useSealedItem';
 import {useVault} from '../../hooks/useVault';
-import {FileFooter} from '../files/FileFooter';
-import {useFileCopy} from '../files/useFileCopy';
+import {FileFooter} from '../sealing/files/FileFooter';
+import {useFileCopy} from '../sealing/files/useFileCopy';
 
 interface FileInRecordProps {
   thread: Thread;

@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
-import type {SealedFile} from '../../../domain/files/file';
+import type {SealedFile} from '../../../domain/core/files/file';
 import type {Thread} from '../../../domain/messages/thread';
 import type {Item} from '../../../domain/sealing/changes';
 import {useUser} from '../../hooks/useUser';
 import {useVault} from '../../hooks/useVault';
 import {showFailure} from '../../utils/toast';
-import {FileFooter} from '../files/FileFooter';
-import {FileView, useUploadPercent} from '../files/FileView';
+import {FileFooter} from '../sealing/files/FileFooter';
+import {FileView, useUploadPercent} from '../sealing/files/FileView';
 import {FileInRecord} from './FileInRecord';
 
 interface MessageFileProps {

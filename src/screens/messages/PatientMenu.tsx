@@ -8,7 +8,7 @@ import {isBlocked, type Thread} from '../../../domain/messages/thread';
 import {Button} from '../../components/Button';
 import {IconButton} from '../../components/IconButton';
 import {Sheet} from '../../components/Sheet';
-import {ReportPatientSheet} from '../support/ReportPatientSheet';
+import {ReportPatientSheet} from '../support/cases/ReportPatientSheet';
 import {BlockPatientSheet} from './BlockPatientSheet';
 
 /** How a therapist reports or blocks a patient, from a header or, `inPage`, from a screen's content. */

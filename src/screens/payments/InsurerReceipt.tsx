@@ -12,8 +12,8 @@ import {usePdf} from '../../hooks/usePdf';
 import {useMakeAndShare} from '../../hooks/useShareFile';
 import {useUser} from '../../hooks/useUser';
 import {useReadReceiptMutation} from '../../store/payments';
-import {FormFields} from '../forms/FormFields';
-import {useIdentity} from '../forms/useIdentity';
+import {FormFields} from '../../components/forms/FormFields';
+import {useIdentity} from '../../components/forms/useIdentity';
 import {receiptContents} from './receiptContents';
 
 export function InsurerReceipt({bookingId}: {bookingId: string}) {

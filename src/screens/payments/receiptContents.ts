@@ -17,8 +17,8 @@ import {
   onlyIf,
   type Block,
   type Contents,
-} from '../../services/documents/document';
-import type {Identity} from '../forms/useIdentity';
+} from '../../services/core/documents/document';
+import type {Identity} from '../../components/forms/useIdentity';
 
 interface ReceiptWording {
   t: TFunction;

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {SealedFile} from '../../../domain/files/file';
+import type {SealedFile} from '../../../domain/core/files/file';
 import {useServices} from '../../context/ServicesContext';
 import type {NamedContent} from '../../services/device/files';
-import {zipOf} from '../../services/documents/zip';
-import {annexesOf} from '../../services/files/annexes';
+import {zipOf} from '../../services/core/documents/zip';
+import {annexesOf} from '../../services/sealing/files/annexes';
 import {gatherExport} from '../../services/privacy/exportData';
 import {useRecordExportMutation} from '../../store/privacy';
 import {useFormat} from '../../hooks/useFormat';

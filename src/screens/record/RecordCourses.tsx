@@ -5,7 +5,7 @@ import {coursesIn} from '../../../domain/record/scores';
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
 import {useRecord} from '../../hooks/useRecord';
-import {CourseCard} from '../scales/CourseCard';
+import {CourseCard} from './scales/CourseCard';
 
 /** A course runs from a scale's first total, so there is none until the phone has opened all that it holds. */
 export function useCourses(patientId: string) {

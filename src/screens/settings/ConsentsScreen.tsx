@@ -4,7 +4,7 @@ import {Loaded} from '../../components/Loaded';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useConsentsQuery} from '../../store/account';
-import {SentForms} from '../intake/patient/SentForms';
+import {SentForms} from '../record/intake/patient/SentForms';
 import {ConsentCard} from './ConsentCard';
 
 export function ConsentsScreen() {

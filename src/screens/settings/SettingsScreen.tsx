@@ -25,7 +25,7 @@ import {useCountryOptions} from '../../hooks/useCountryOptions';
 import {useLanguage} from '../../hooks/useLanguage';
 import {usePhoneChoices, useSavePreferences} from '../../hooks/usePreferences';
 import {useCrisisCountry} from '../../hooks/useCrisisCountry';
-import {IntakeOfferRow} from '../intake/therapist/IntakeOfferRow';
+import {IntakeOfferRow} from '../record/intake/therapist/IntakeOfferRow';
 import {NoticeSettings} from '../notices/NoticeSettings';
 import {AboutSettings} from './AboutSettings';
 import {LockSettings} from './LockSettings';

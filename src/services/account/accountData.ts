@@ -1,4 +1,4 @@
-import {INVITATION_KEY} from '../patients/invitations';
+import {INVITATION_KEY} from '../record/patients/invitations';
 import {PAYMENT_ATTEMPT_PREFIX} from '../booking/paymentAttempt';
 import {EDITS_PREFIX} from '../core/queuedEdits';
 import {SIGNING_OUT_KEY, USER_KEY, readLastUser} from './lastUser';

@@ -17,7 +17,7 @@ import {keptSessionsOf} from '../booking/keptSessions';
 import {keptThread, threadsOf} from '../messages/threads';
 import {allPairKeys} from '../sealing/pair';
 import type {Vault} from '../sealing/vault';
-import type {Copy} from '../sync/copy';
+import type {Copy} from '../sealing/sync/copy';
 
 const SEALED_AT_ONCE = 10;
 

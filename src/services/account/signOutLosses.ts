@@ -4,7 +4,7 @@ import {readUnsentDraft} from '../verification/profile';
 import type {Services} from '../core/services';
 import {openHeldKeys} from '../sealing/heldKeys';
 import {openSealedStorage} from '../sealing/sealedStorage';
-import {COPY_FOLDER} from '../sync/rows';
+import {COPY_FOLDER} from '../sealing/sync/rows';
 import {CASE_DRAFTS} from '../support/helpStorage';
 import {
   DESK_DRAFTS,

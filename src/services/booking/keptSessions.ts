@@ -7,8 +7,8 @@ import {serverNow} from '../core/clock';
 import {countedAs, threadPartsOf} from '../messages/threadParts';
 import {threadsOf} from '../messages/threads';
 import {perVault} from '../sealing/vault';
-import {ONLY_LIST, openCopy, type Copy} from '../sync/copy';
-import {FETCHED_AT_ONCE} from '../sync/fetching';
+import {ONLY_LIST, openCopy, type Copy} from '../sealing/sync/copy';
+import {FETCHED_AT_ONCE} from '../sealing/sync/fetching';
 import {sessionsIn, type SessionRange} from './sessions';
 
 /** How far back the phone keeps sessions by date. By patient it keeps them all. */

@@ -1,6 +1,6 @@
 import {utf8ToBytes} from '@noble/ciphers/utils.js';
-import type {FileType} from '../../../domain/files/fileType';
-import type {ByteSource} from '../../../domain/files/metadata/pieces';
+import type {FileType} from '../../../domain/core/files/fileType';
+import type {ByteSource} from '../../../domain/core/files/metadata/pieces';
 
 /** Gives a file's bytes to `take` in slices, each after the one before was taken. */
 export type Pour = (

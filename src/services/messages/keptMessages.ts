@@ -4,7 +4,7 @@ import {openItems} from '../sealing/openItems';
 import {allPairKeys} from '../sealing/pair';
 import {keptPeerKeysOf} from '../sealing/peers';
 import type {Vault} from '../sealing/vault';
-import {ONLY_LIST} from '../sync/copy';
+import {ONLY_LIST} from '../sealing/sync/copy';
 
 export type MessageList = ReturnType<typeof messagesOf>;
 export type MessageContent = ContentOf<MessageList>;

@@ -1,7 +1,7 @@
 import type {Thread} from '../../../domain/messages/thread';
 import {observable} from '../core/observable';
 import {perVault} from '../sealing/vault';
-import {ONLY_LIST, openCopy} from '../sync/copy';
+import {ONLY_LIST, openCopy} from '../sealing/sync/copy';
 import type {KeptThread} from './threads';
 
 /** Something between two people that the phone keeps, and fetches only when their thread says that it changed. */

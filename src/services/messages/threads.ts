@@ -7,10 +7,10 @@ import {
 import type {Side} from '../../../domain/booking/booking';
 import type {Thread} from '../../../domain/messages/thread';
 import {perVault} from '../sealing/vault';
-import {ONLY_LIST, openCopy} from '../sync/copy';
-import {openFeed} from '../sync/feed';
-import {byCursor, millisOf} from '../sync/fetching';
-import {openView} from '../sync/view';
+import {ONLY_LIST, openCopy} from '../sealing/sync/copy';
+import {openFeed} from '../sealing/sync/feed';
+import {byCursor, millisOf} from '../sealing/sync/fetching';
+import {openView} from '../sealing/sync/view';
 
 export type KeptThread = Thread & {at: number; changedAt: number};
 

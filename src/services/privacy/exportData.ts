@@ -1,5 +1,5 @@
 import type {z} from 'zod';
-import {replacingFiles, type SealedFile} from '../../../domain/files/file';
+import {replacingFiles, type SealedFile} from '../../../domain/core/files/file';
 import {
   EXPORT_SECTIONS,
   exportText,
@@ -8,14 +8,14 @@ import {
   type ExportedDocument,
 } from '../../../domain/privacy/export';
 import type {CollectionName} from '../../../domain/privacy/inventory';
-import {scoreIn} from '../../../domain/scales/score';
+import {scoreIn} from '../../../domain/record/scales/score';
 import {isSealed, type SealedName} from '../../../domain/sealing/collections';
 import {isPairList, listIn} from '../../../domain/sealing/lists';
 import {openItem, storedItemOf} from '../../../domain/sealing/storedItem';
 import type {Thread} from '../../../domain/messages/thread';
 import type {CredentialDocument} from '../../../domain/verification/documents';
 import {callServer} from '../core/backend';
-import {annexNameOf} from '../files/annexes';
+import {annexNameOf} from '../sealing/files/annexes';
 import {downloadDocument} from '../verification/profileFiles';
 import type {Services} from '../core/services';
 import {allPairKeys} from '../sealing/pair';

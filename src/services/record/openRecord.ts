@@ -12,7 +12,7 @@ import {observable} from '../core/observable';
 import type {Services} from '../core/services';
 import {changesTo, openListView} from '../sealing/lists';
 import {perVault, type Vault} from '../sealing/vault';
-import type {ViewState} from '../sync/view';
+import type {ViewState} from '../sealing/sync/view';
 
 const OPENED_FIRST = 15;
 

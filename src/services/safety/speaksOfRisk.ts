@@ -1,4 +1,4 @@
-import {textOf, type Answers} from '../../../domain/forms/form';
+import {textOf, type Answers} from '../../../domain/core/forms/form';
 import {detectInBackground} from './detectInBackground';
 
 /** The questions whose answers may speak of risk. It reads each by itself, as the patient's phone did. */

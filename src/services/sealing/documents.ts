@@ -8,7 +8,7 @@ import {
   type DocumentSnapshot,
   type Firestore,
 } from 'firebase/firestore';
-import {fileIn} from '../../../domain/files/file';
+import {fileIn} from '../../../domain/core/files/file';
 import {Refusal} from '../../../domain/refusal';
 import {
   placesOf,
@@ -38,8 +38,8 @@ import {
   type StoredItem,
 } from '../../../domain/sealing/storedItem';
 import {serverNow} from '../core/clock';
-import {countUses} from '../files/documents';
-import {millisOf} from '../sync/fetching';
+import {countUses} from './files/documents';
+import {millisOf} from './sync/fetching';
 import type {Keyring} from './keyring';
 import {currentPairKey} from './pair';
 import type {SendResult} from './queue';

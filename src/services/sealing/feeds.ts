@@ -10,10 +10,10 @@ import {
 } from '../../../domain/sealing/lists';
 import type {StoredItem} from '../../../domain/sealing/storedItem';
 import type {Observable} from '../core/observable';
-import {ONLY_LIST, openCopy} from '../sync/copy';
-import {openFeed, type Feed} from '../sync/feed';
-import {byCursor, whole, type Source} from '../sync/fetching';
-import type {Rows} from '../sync/rows';
+import {ONLY_LIST, openCopy} from './sync/copy';
+import {openFeed, type Feed} from './sync/feed';
+import {byCursor, whole, type Source} from './sync/fetching';
+import type {Rows} from './sync/rows';
 import {documentsOf, itemIn} from './documents';
 
 /** The folder of all that two people share. */

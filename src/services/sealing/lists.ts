@@ -20,8 +20,8 @@ import {
 } from '../../../domain/sealing/lists';
 import type {StoredItem} from '../../../domain/sealing/storedItem';
 import type {Services} from '../core/services';
-import {FETCHED_AT_ONCE} from '../sync/fetching';
-import {openView} from '../sync/view';
+import {FETCHED_AT_ONCE} from './sync/fetching';
+import {openView} from './sync/view';
 import {documentsOf, fieldsOf, itemIn} from './documents';
 import {listNameOf} from './feeds';
 import {openItems} from './openItems';

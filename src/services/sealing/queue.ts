@@ -1,5 +1,5 @@
 import {v4 as uuid} from 'uuid';
-import {fileIn} from '../../../domain/files/file';
+import {fileIn} from '../../../domain/core/files/file';
 import {withoutWithdrawn, type Change} from '../../../domain/sealing/changes';
 import {
   sealedCollection,

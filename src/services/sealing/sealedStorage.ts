@@ -3,7 +3,7 @@ import {seal, unseal} from '../../../domain/sealing/envelope';
 import type {SealingKey} from '../../../domain/sealing/keys';
 import type {DeviceStorage} from '../device/storage';
 import {createMutex} from '../core/mutex';
-import type {StoredRow} from '../sync/rows';
+import type {StoredRow} from './sync/rows';
 
 export const SEALED_PREFIX = 'sealed.v1/';
 

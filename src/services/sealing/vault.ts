@@ -1,4 +1,4 @@
-import {fileIn, filesWithin} from '../../../domain/files/file';
+import {fileIn, filesWithin} from '../../../domain/core/files/file';
 import {Refusal, type RefusalCode} from '../../../domain/refusal';
 import {descendsFrom} from '../../../domain/sealing/changes';
 import {isAt} from '../../../domain/sealing/lists';
@@ -6,9 +6,9 @@ import {refusalCodeOf} from '../core/backend';
 import {observable} from '../core/observable';
 import type {Services} from '../core/services';
 import {createWorker} from '../core/worker';
-import {openFiles} from '../files/files';
-import {KEPT_AT_MOST} from '../files/keptChunks';
-import {openRows} from '../sync/rows';
+import {openFiles} from './files/files';
+import {KEPT_AT_MOST} from './files/keptChunks';
+import {openRows} from './sync/rows';
 import {writeChange} from './documents';
 import {openFeeds} from './feeds';
 import {openKeyring} from './keyring';

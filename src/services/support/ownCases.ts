@@ -10,7 +10,7 @@ import {
   MOST_CASES_LISTED,
   readOwnCaseAsVisitorCall,
   readOwnCaseCall,
-} from '../../../domain/support/calls';
+} from '../../../domain/support/cases/calls';
 import {callServer, signedInId} from '../core/backend';
 import type {Services} from '../core/services';
 import {helpStorageOf} from './helpStorage';

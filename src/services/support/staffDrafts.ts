@@ -1,7 +1,7 @@
 import type {Firestore} from 'firebase/firestore';
 import {isBlank} from '../../../domain/core/text';
 import {SECOND} from '../../../domain/core/time';
-import {findOpenCasesCall} from '../../../domain/desk/calls';
+import {findOpenCasesCall} from '../../../domain/support/desk/calls';
 import {answerWithin} from '../core/answerWithin';
 import {callServer, signedInId} from '../core/backend';
 import type {Services} from '../core/services';

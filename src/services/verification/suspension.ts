@@ -5,7 +5,7 @@ import {threadPartsOf} from '../messages/threadParts';
 import {PAIRS} from '../sealing/feeds';
 import {withOfflineCache} from '../sealing/offlineCache';
 import {vaultOf} from '../sealing/vault';
-import {COPY_FOLDER} from '../sync/rows';
+import {COPY_FOLDER} from '../sealing/sync/rows';
 
 /** Read markers, and what the phone concluded from messages. The threads themselves lead to the notes, and stay. */
 const FROM_PATIENTS = /^cache\/(threads\/.+\/|riskMarks)/;

@@ -1,5 +1,5 @@
 import {DAY, MINUTE} from '../../../domain/core/time';
-import {acceptInvitation} from '../../../functions/src/patients/acceptInvitation';
+import {acceptInvitation} from '../../../functions/src/record/patients/acceptInvitation';
 import {expect, test} from '../../support/browser';
 import {continuingIn} from '../../support/continuing';
 import {invite} from '../../support/invitations';

@@ -2,7 +2,7 @@ import {unzipSync} from 'fflate';
 import {writeFile} from 'node:fs/promises';
 import {sampleLicense} from '../../../dev/samples/therapists';
 import {DAY} from '../../../domain/core/time';
-import {startingConsent} from '../../../domain/intake/offer';
+import {startingConsent} from '../../../domain/record/intake/offer';
 import {expect, test} from '../../support/browser';
 import {patientInCare} from '../../support/casebook';
 import {dataIn, pagesOf, pdfFrom, sharedBy} from '../../support/pdf';

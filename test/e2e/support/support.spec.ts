@@ -1,5 +1,5 @@
 import {DAY} from '../../../domain/core/time';
-import {readCase} from '../../../functions/src/desk/readCase';
+import {readCase} from '../../../functions/src/support/desk/readCase';
 import {ALL_CONSENTS, tellAssistant} from '../../support/assistant';
 import {expect, test} from '../../support/browser';
 import {chooseInThread} from '../../support/invitations';

@@ -1,6 +1,6 @@
 import {DAY, HOUR} from '../../../domain/core/time';
 import {changeName} from '../../../functions/src/account/names';
-import {archivePatient} from '../../../functions/src/patients/archive';
+import {archivePatient} from '../../../functions/src/record/patients/archive';
 import {updateSessionSummary} from '../../../functions/src/messages/sessionSummary';
 import {newThread} from '../../../domain/messages/lifecycle';
 import {decideProfile} from '../../../functions/src/verification/review';

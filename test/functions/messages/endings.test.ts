@@ -4,7 +4,7 @@ import {listSlots} from '../../../functions/src/scheduling/slots/listSlots';
 import {
   archivePatient,
   restorePatient,
-} from '../../../functions/src/patients/archive';
+} from '../../../functions/src/record/patients/archive';
 import {
   closeThread,
   reopenThread,

@@ -2,7 +2,7 @@ import {deleteApp, initializeApp} from 'firebase/app';
 import {connectFirestoreEmulator, getFirestore} from 'firebase/firestore';
 import {giveTask} from '../../../dev/samples/tasks';
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
-import {worksheetOf} from '../../../domain/tasks/exercises';
+import {worksheetOf} from '../../../domain/record/tasks/exercises';
 import {sendReminders} from '../../../functions/src/notices/reminders';
 import {announceBooking} from '../../../functions/src/notices/sessions';
 import {announceTasks} from '../../../functions/src/notices/tasks';

@@ -13,7 +13,7 @@ import {
   announceRefund,
 } from '../../../functions/src/notices/sessions';
 import {isStillTrue} from '../../../functions/src/notices/stillTrue';
-import {acceptInvitation} from '../../../functions/src/patients/acceptInvitation';
+import {acceptInvitation} from '../../../functions/src/record/patients/acceptInvitation';
 import {checkAvailability} from '../../../functions/src/scheduling/slots/checkAvailability';
 import {
   sweepWaitingList,

@@ -13,8 +13,8 @@ import {markPayouts} from '../../../functions/src/payments/earnings/markPayouts'
 import {savePayoutDetails} from '../../../functions/src/payments/earnings/payoutDetails';
 import {earningsOwed} from '../../../functions/src/privacy/accountClosureTerms';
 import {isOwedMoney} from '../../../functions/src/privacy/creditors';
-import {reportProblem} from '../../../functions/src/support/askForHelp';
-import {closeCase} from '../../../functions/src/support/closeCase';
+import {reportProblem} from '../../../functions/src/support/cases/askForHelp';
+import {closeCase} from '../../../functions/src/support/cases/closeCase';
 import {overtakenBy} from '../../support/interleave';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
 import {gatherIn, gatherOnPayday} from '../../support/payouts';

@@ -1,6 +1,6 @@
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {withdrawConsent} from '../../../functions/src/account/withdrawConsent';
-import {blockPatient} from '../../../functions/src/patients/block';
+import {blockPatient} from '../../../functions/src/record/patients/block';
 import {advancePlans} from '../../../functions/src/plans/advancePlans';
 import {closeAccount} from '../../../functions/src/privacy/closeAccount';
 import {decideProfile} from '../../../functions/src/verification/review';

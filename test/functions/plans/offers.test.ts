@@ -1,8 +1,8 @@
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {createHold} from '../../../functions/src/booking/holds';
 import {announcePlan} from '../../../functions/src/notices/plans';
-import {acceptInvitation} from '../../../functions/src/patients/acceptInvitation';
-import {blockPatient} from '../../../functions/src/patients/block';
+import {acceptInvitation} from '../../../functions/src/record/patients/acceptInvitation';
+import {blockPatient} from '../../../functions/src/record/patients/block';
 import {advancePlans} from '../../../functions/src/plans/advancePlans';
 import {continuingIn} from '../../support/continuing';
 import {invite} from '../../support/invitations';

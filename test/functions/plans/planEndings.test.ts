@@ -1,7 +1,7 @@
 import {DAY, HOUR} from '../../../domain/core/time';
-import {acceptInvitation} from '../../../functions/src/patients/acceptInvitation';
+import {acceptInvitation} from '../../../functions/src/record/patients/acceptInvitation';
 import {closeAccount} from '../../../functions/src/privacy/closeAccount';
-import {archivePatient} from '../../../functions/src/patients/archive';
+import {archivePatient} from '../../../functions/src/record/patients/archive';
 import {closeThread} from '../../../functions/src/messages/closeThread';
 import {decideProfile} from '../../../functions/src/verification/review';
 import {continuingIn} from '../../support/continuing';

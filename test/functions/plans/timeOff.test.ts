@@ -1,7 +1,7 @@
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
 import {sendReminders} from '../../../functions/src/notices/reminders';
 import {announceBooking} from '../../../functions/src/notices/sessions';
-import {acceptInvitation} from '../../../functions/src/patients/acceptInvitation';
+import {acceptInvitation} from '../../../functions/src/record/patients/acceptInvitation';
 import {finishTimeOff} from '../../../functions/src/plans/settleTimeOff';
 import {runWithFault} from '../../stress/faults';
 import {continuingIn} from '../../support/continuing';

@@ -1,5 +1,5 @@
 import {DAY, HOUR} from '../../../domain/core/time';
-import {caseMessagesIn} from '../../../domain/desk/caseFile';
+import {caseMessagesIn} from '../../../domain/support/desk/caseFile';
 import {proveKey} from '../../../functions/src/migrations/keyInUse';
 import {rotateKey} from '../../../functions/src/migrations/rotateKey';
 import {readReceipt} from '../../../functions/src/payments/charges/readReceipt';
@@ -9,13 +9,16 @@ import {
   askTeam,
   askTeamAsVisitor,
   reportProblem,
-} from '../../../functions/src/support/askForHelp';
-import {answerCase, readOwnCase} from '../../../functions/src/support/ownCases';
+} from '../../../functions/src/support/cases/askForHelp';
+import {
+  answerCase,
+  readOwnCase,
+} from '../../../functions/src/support/cases/ownCases';
 import {
   decryptText,
   encryptText,
   requireCase,
-} from '../../../functions/src/support/storedCase';
+} from '../../../functions/src/support/cases/storedCase';
 import {deskIn} from '../../support/desk';
 import {SHORT_CALL, staffIn} from '../../support/help';
 import {START, worldPerTest} from '../../support/world';

@@ -8,7 +8,7 @@ import {
   watchKeptSession,
   watchShownSessions,
 } from '../../../src/services/booking/shownSessions';
-import {filingOf} from '../../../src/services/intake/filing';
+import {filingOf} from '../../../src/services/record/intake/filing';
 import {recordsOf} from '../../../src/services/record/openRecord';
 import {watchUnsignedSessions} from '../../../src/services/record/unsignedSessions';
 import {storeAll} from '../../bench/store';

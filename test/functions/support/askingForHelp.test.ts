@@ -1,14 +1,14 @@
 import {DAY, HOUR, MINUTE} from '../../../domain/core/time';
-import {MOST_OPEN_FROM_VISITORS} from '../../../domain/support/calls';
-import {MOST_MESSAGES} from '../../../domain/support/caseMessage';
+import {MOST_OPEN_FROM_VISITORS} from '../../../domain/support/cases/calls';
+import {MOST_MESSAGES} from '../../../domain/support/cases/caseMessage';
 import {announceCase} from '../../../functions/src/notices/cases';
 import {mailUnreadNotices} from '../../../functions/src/notices/mail';
 import {
   askTeam,
   askTeamAsVisitor,
   reportProblem,
-} from '../../../functions/src/support/askForHelp';
-import {openSystemCase} from '../../../functions/src/support/openCase';
+} from '../../../functions/src/support/cases/askForHelp';
+import {openSystemCase} from '../../../functions/src/support/cases/openCase';
 import {
   answerCase,
   answerCaseAsVisitor,
@@ -16,8 +16,8 @@ import {
   listOwnCasesAsVisitor,
   readOwnCase,
   readOwnCaseAsVisitor,
-} from '../../../functions/src/support/ownCases';
-import {reportPatient} from '../../../functions/src/support/reports';
+} from '../../../functions/src/support/cases/ownCases';
+import {reportPatient} from '../../../functions/src/support/cases/reports';
 import {deskIn} from '../../support/desk';
 import {SHORT_CALL, staffIn} from '../../support/help';
 import {collectionsNaming} from '../../support/rights';

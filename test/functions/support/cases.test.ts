@@ -1,13 +1,16 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {DAY} from '../../../domain/core/time';
-import {readCase} from '../../../functions/src/desk/readCase';
+import {readCase} from '../../../functions/src/support/desk/readCase';
 import {runMigrations} from '../../../functions/src/migrations/runMigrations';
 import {closeOnRequest} from '../../../functions/src/privacy/closeOnRequest';
 import {readExportPage} from '../../../functions/src/privacy/exportData';
 import {purgeAccounts} from '../../../functions/src/privacy/purge';
-import {openSystemCase} from '../../../functions/src/support/openCase';
-import {listOwnCases} from '../../../functions/src/support/ownCases';
-import {flagReply, reportPatient} from '../../../functions/src/support/reports';
+import {openSystemCase} from '../../../functions/src/support/cases/openCase';
+import {listOwnCases} from '../../../functions/src/support/cases/ownCases';
+import {
+  flagReply,
+  reportPatient,
+} from '../../../functions/src/support/cases/reports';
 import {healthIn} from '../../support/health';
 import {staffIn} from '../../support/help';
 import {storeNote} from '../../support/rights';

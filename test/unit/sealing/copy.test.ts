@@ -1,5 +1,5 @@
-import {ONLY_LIST, openCopy} from '../../../src/services/sync/copy';
-import {openRows} from '../../../src/services/sync/rows';
+import {ONLY_LIST, openCopy} from '../../../src/services/sealing/sync/copy';
+import {openRows} from '../../../src/services/sealing/sync/rows';
 
 test('an item that was deleted and then saved again survives the copy being fetched afresh', async () => {
   const disk = new Map();

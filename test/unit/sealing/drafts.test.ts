@@ -1,4 +1,4 @@
-import {newFileKey} from '../../../domain/files/chunks';
+import {newFileKey} from '../../../domain/core/files/chunks';
 import {accountKeyOf, newSecret} from '../../../domain/sealing/keys';
 import {JOURNAL} from '../../../domain/sealing/lists';
 import {observable} from '../../../src/services/core/observable';

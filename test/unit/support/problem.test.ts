@@ -5,17 +5,17 @@ import {DAY, MINUTE} from '../../../domain/core/time';
 import {
   CASE_TEXT_MAX,
   caseTextSchema,
-} from '../../../domain/support/caseMessage';
-import {ownCaseOf} from '../../../domain/support/ownCase';
+} from '../../../domain/support/cases/caseMessage';
+import {ownCaseOf} from '../../../domain/support/cases/ownCase';
 import {
   canReport,
   reasonsFor,
   wasShortOrBroken,
-} from '../../../domain/support/problem';
+} from '../../../domain/support/cases/problem';
 import {
   PLAIN_OUTCOMES,
   PROBLEM_REASONS,
-} from '../../../domain/support/supportCase';
+} from '../../../domain/support/cases/supportCase';
 
 const AT = Date.parse('2027-02-05T15:00:00Z');
 const END = AT + 50 * MINUTE;

@@ -8,7 +8,7 @@ import {useScrolling} from '../../../components/ScrollArea';
 import {useNow} from '../../../hooks/useNow';
 import {useRecord} from '../../../hooks/useRecord';
 import {usePatient} from '../../../hooks/useThreads';
-import {PatientFacts} from '../../patients/PatientHeader';
+import {PatientFacts} from '../../record/patients/PatientHeader';
 import {RecordGaps} from '../../record/RecordNotices';
 import {RecordSearch} from '../../record/RecordSearch';
 import {RecordSummary} from '../../record/RecordSummary';

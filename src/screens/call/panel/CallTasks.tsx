@@ -11,8 +11,8 @@ import {RecordGaps} from '../../record/RecordNotices';
 import {EntryCard} from '../../record/entries/EntryCard';
 import {EntryView} from '../../record/entries/EntryView';
 import {useTimeline} from '../../record/entries/useTimeline';
-import {AssignedTasks} from '../../tasks/therapist/AssignedTasks';
-import {useAssigning} from '../../tasks/therapist/useAssigning';
+import {AssignedTasks} from '../../record/tasks/therapist/AssignedTasks';
+import {useAssigning} from '../../record/tasks/therapist/useAssigning';
 import {PanelPage} from './PanelPage';
 
 /** The rest are in the record, one tab away. */

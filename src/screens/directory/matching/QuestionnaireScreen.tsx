@@ -17,7 +17,7 @@ import {useSubmitAnswersMutation} from '../../../store/directory';
 import type {ScreenProps} from '../../../types/routes';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
 import {useStepBack} from '../../../hooks/useStepBack';
-import {CrisisCard} from '../../safety/crisis/CrisisCard';
+import {CrisisCard} from '../../../components/crisis/CrisisCard';
 import {SubmitAnswers} from './SubmitAnswers';
 import {useMoveOn} from './useMoveOn';
 import {useQuestions} from './useQuestions';

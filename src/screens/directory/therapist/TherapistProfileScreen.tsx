@@ -9,7 +9,7 @@ import {useMarket} from '../../../hooks/useMarket';
 import {useUser} from '../../../hooks/useUser';
 import {useListingQuery, useQuestionnaireQuery} from '../../../store/directory';
 import type {ScreenProps} from '../../../types/routes';
-import {BlockedBanner} from '../../support/BlockedBanner';
+import {BlockedBanner} from '../../support/cases/BlockedBanner';
 import {NoProfile, SeeOthers} from './NoProfile';
 import {ReportProfile} from './ReportProfile';
 import {ThreadLink} from './ThreadLink';

@@ -8,7 +8,7 @@ import {RowGroup} from '../../../components/RowGroup';
 import {Section} from '../../../components/Section';
 import {useThreads} from '../../../hooks/useThreads';
 import {SharingLink} from '../../safety/sharing/SharingLink';
-import {TasksLink} from '../../tasks/patient/TasksLink';
+import {TasksLink} from '../../record/tasks/patient/TasksLink';
 
 /** The safety plan is on Home because it is best written before it is needed. */
 export const CareLinks = memo(function Links() {

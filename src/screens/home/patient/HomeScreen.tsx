@@ -18,10 +18,10 @@ import {usePendingPayment} from '../../booking/checkout/usePendingPayment';
 import {
   FirstSessionCard,
   useAwaitedThreads,
-} from '../../patients/invitations/FirstSessionCard';
+} from '../../record/patients/invitations/FirstSessionCard';
 import {InvitationPrompt} from '../../../components/InvitationPrompt';
 import {FindTherapist} from '../../directory/matching/FindTherapist';
-import {MomentForYou} from '../../calm/MomentForYou';
+import {MomentForYou} from '../../safety/calm/MomentForYou';
 import {MoodPrompt} from '../../journal/MoodPrompt';
 import {UnreadableChanges} from '../../sealing/items/UnreadableChanges';
 import {CareLinks} from './CareLinks';

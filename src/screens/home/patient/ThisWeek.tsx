@@ -1,13 +1,13 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {asksForIntake} from '../../../../domain/intake/submission';
+import {asksForIntake} from '../../../../domain/record/intake/submission';
 import type {Thread} from '../../../../domain/messages/thread';
 import {RowGroup} from '../../../components/RowGroup';
 import {Section} from '../../../components/Section';
 import {Skeleton} from '../../../components/Skeleton';
 import {useThreads} from '../../../hooks/useThreads';
-import {useIntakeRows} from '../../intake/patient/useIntakeRows';
-import {useHomeRows} from '../../tasks/patient/useHomeRows';
+import {useIntakeRows} from '../../record/intake/patient/useIntakeRows';
+import {useHomeRows} from '../../record/tasks/patient/useHomeRows';
 
 interface AskedProps {
   thread: Thread;

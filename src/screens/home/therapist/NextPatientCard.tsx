@@ -18,11 +18,11 @@ import {useRecord} from '../../../hooks/useRecord';
 import {usePatient} from '../../../hooks/useThreads';
 import {isLargeText} from '../../../utils/textScale';
 import {JoinButton} from '../../call/JoinButton';
-import {RecordWarnings} from '../../patients/PatientHeader';
+import {RecordWarnings} from '../../record/patients/PatientHeader';
 import {useCourses} from '../../record/RecordCourses';
 import {LastPlan} from '../../record/entries/LastPlan';
-import {TrendTag} from '../../scales/CourseCard';
-import {useTasksTag} from '../../tasks/therapist/useTasksTag';
+import {TrendTag} from '../../record/scales/CourseCard';
+import {useTasksTag} from '../../record/tasks/therapist/useTasksTag';
 import {useWait} from '../useWait';
 import {useRemarks} from './useRemarks';
 

@@ -8,7 +8,7 @@ import {RowGroup} from '../../../components/RowGroup';
 import {Section} from '../../../components/Section';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
-import {useArrivalRows} from '../../intake/therapist/useArrivals';
+import {useArrivalRows} from '../../record/intake/therapist/useArrivals';
 import {useUnsignedSessions} from '../../record/useUnsignedSessions';
 import {RiskRow} from '../../safety/risk/RiskRow';
 import {useRiskMarks} from '../../safety/risk/useRisk';

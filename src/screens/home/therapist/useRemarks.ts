@@ -5,7 +5,7 @@ import {useCalendarClash} from '../../../hooks/useCalendarClash';
 import {useObservable} from '../../../hooks/useObservable';
 import {useThreads} from '../../../hooks/useThreads';
 import {useVault} from '../../../hooks/useVault';
-import {filingOf} from '../../../services/intake/filing';
+import {filingOf} from '../../../services/record/intake/filing';
 
 /** The few words that a therapist should read beside a session. */
 export function useRemarks(now: number) {

@@ -8,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {otherParty} from '../../../../domain/booking/booking';
 import {tidyLine} from '../../../../domain/core/text';
-import {isPhoto} from '../../../../domain/files/file';
+import {isPhoto} from '../../../../domain/core/files/file';
 import type {InboxEntry} from '../../../../domain/messages/inbox';
 import {isOpen} from '../../../../domain/messages/thread';
 import {IconLine} from '../../../components/IconLine';

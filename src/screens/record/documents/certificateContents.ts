@@ -1,8 +1,8 @@
 import type {Booking} from '../../../../domain/booking/booking';
 import {MINUTE} from '../../../../domain/core/time';
 import {serverNow} from '../../../services/core/clock';
-import type {Contents} from '../../../services/documents/document';
-import type {Identity} from '../../forms/useIdentity';
+import type {Contents} from '../../../services/core/documents/document';
+import type {Identity} from '../../../components/forms/useIdentity';
 import {sessionsTable} from './sessionsTable';
 import type {Wording} from './useWording';
 

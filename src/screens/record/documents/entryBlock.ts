@@ -1,13 +1,13 @@
-import {wordAnswers} from '../../../../domain/forms/answers';
-import {typeOf, type FilledForm} from '../../../../domain/forms/form';
+import {wordAnswers} from '../../../../domain/core/forms/answers';
+import {typeOf, type FilledForm} from '../../../../domain/core/forms/form';
 import {
   awaitsServer,
   signatureOf,
   type Entry,
 } from '../../../../domain/record/entry';
 import type {TimelineRow} from '../../../../domain/record/timeline';
-import {isScale, scoreAnswers} from '../../../../domain/scales/score';
-import {onlyIf, type Block} from '../../../services/documents/document';
+import {isScale, scoreAnswers} from '../../../../domain/record/scales/score';
+import {onlyIf, type Block} from '../../../services/core/documents/document';
 import type {Wording} from './useWording';
 
 const asText = (line: {label?: string; text: string}): Block => ({

@@ -11,13 +11,13 @@ import {
   timelineOf,
   type TimelineRow,
 } from '../../../../domain/record/timeline';
-import {es} from '../../../i18n/text/documents';
+import {es} from '../../../i18n/text/record/documents';
 import {
   onlyIf,
   type Block,
   type Contents,
-} from '../../../services/documents/document';
-import {annexNameOf} from '../../../services/files/annexes';
+} from '../../../services/core/documents/document';
+import {annexNameOf} from '../../../services/sealing/files/annexes';
 import type {WholeRecord} from '../../../services/record/clinicalRecord';
 import {textVariantOf} from '../../../utils/textVariant';
 import {subjectText} from '../entries/useEntryWords';

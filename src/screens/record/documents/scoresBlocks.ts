@@ -1,6 +1,6 @@
 import type {Entry} from '../../../../domain/record/entry';
 import {coursesIn} from '../../../../domain/record/scores';
-import type {Block} from '../../../services/documents/document';
+import type {Block} from '../../../services/core/documents/document';
 import type {Wording} from './useWording';
 
 /** A section for each scale, with its totals from the first to the latest. */

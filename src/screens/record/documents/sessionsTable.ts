@@ -1,5 +1,5 @@
 import type {Booking} from '../../../../domain/booking/booking';
-import type {Block} from '../../../services/documents/document';
+import type {Block} from '../../../services/core/documents/document';
 import type {Wording} from './useWording';
 
 /** Each session's date, hour and kind, and one thing more about it. */

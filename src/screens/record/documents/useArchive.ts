@@ -1,10 +1,10 @@
-import type {SealedFile} from '../../../../domain/files/file';
+import type {SealedFile} from '../../../../domain/core/files/file';
 import {ofKind} from '../../../../domain/record/entry';
 import {useServices} from '../../../context/ServicesContext';
 import {useIsShown} from '../../../hooks/useIsShown';
 import {pdfNameOf, usePdf} from '../../../hooks/usePdf';
 import type {NamedContent} from '../../../services/device/files';
-import {onlyIf, type Contents} from '../../../services/documents/document';
+import {onlyIf, type Contents} from '../../../services/core/documents/document';
 import {
   readPatients,
   readRecord,

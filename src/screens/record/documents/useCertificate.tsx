@@ -9,8 +9,8 @@ import {useRecord} from '../../../hooks/useRecord';
 import {serverNow} from '../../../services/core/clock';
 import {allSessionsWith} from '../../../services/record/clinicalRecord';
 import {useSessionsQuery} from '../../../store/booking';
-import {FormFields} from '../../forms/FormFields';
-import {useIdentity} from '../../forms/useIdentity';
+import {FormFields} from '../../../components/forms/FormFields';
+import {useIdentity} from '../../../components/forms/useIdentity';
 import {certificateContents} from './certificateContents';
 import {useWording} from './useWording';
 

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../../hooks/useFormat';
 import {letterheadOf} from '../../../hooks/usePdf';
 import {useUser} from '../../../hooks/useUser';
-import {useSignatureQuery} from '../../../store/record';
-import {useScoreWords} from '../../scales/useScoreWords';
+import {useSignatureQuery} from '../../../store/record/record';
+import {useScoreWords} from '../scales/useScoreWords';
 import {useEntryWords} from '../entries/useEntryWords';
 
 /** All that it takes to word one of a therapist's documents. */

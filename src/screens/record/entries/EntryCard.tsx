@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import type {Entry, EntryContent, Line} from '../../../../domain/record/entry';
 import {excerptOf, type TimelineRow} from '../../../../domain/record/timeline';
-import {isRiskAnswer} from '../../../../domain/forms/form';
-import {isScale} from '../../../../domain/scales/score';
+import {isRiskAnswer} from '../../../../domain/core/forms/form';
+import {isScale} from '../../../../domain/record/scales/score';
 import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {ItemCard} from '../../sealing/items/ItemCard';

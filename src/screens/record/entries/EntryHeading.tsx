@@ -13,7 +13,7 @@ import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
 import {useUser} from '../../../hooks/useUser';
 import {useKeptSessionQuery} from '../../../store/booking';
-import {ScoreTags} from '../../scales/ScoreTags';
+import {ScoreTags} from '../scales/ScoreTags';
 import {useEntryWords} from './useEntryWords';
 
 function SignatureTag({entry}: {entry: Entry}) {

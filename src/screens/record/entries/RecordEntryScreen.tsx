@@ -6,7 +6,7 @@ import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
 import {useRecord} from '../../../hooks/useRecord';
 import type {Routes, ScreenProps} from '../../../types/routes';
-import {useMarkArrivalRead} from '../../intake/therapist/useArrivals';
+import {useMarkArrivalRead} from '../intake/therapist/useArrivals';
 import {AddendumButton} from './AddendumButton';
 import {EntryView} from './EntryView';
 import {PatientLine} from './PatientLine';

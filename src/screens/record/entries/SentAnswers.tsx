@@ -5,12 +5,12 @@ import {
   isRiskAnswer,
   type FilledForm,
   type Question,
-} from '../../../../domain/forms/form';
+} from '../../../../domain/core/forms/form';
 import {Row} from '../../../components/Layout';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {questionsWithRisk} from '../../../services/safety/speaksOfRisk';
-import {FilledFormView} from '../../forms/FilledFormView';
+import {FilledFormView} from '../../../components/forms/FilledFormView';
 
 /** A form that the patient sent. Home says only that it may speak of a risk, and this shows where. */
 export function SentAnswers({filled}: {filled: FilledForm}) {

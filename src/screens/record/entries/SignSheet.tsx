@@ -5,7 +5,7 @@ import {Banner} from '../../../components/Banner';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {IconLine} from '../../../components/IconLine';
 import {useOnline} from '../../../hooks/useOnline';
-import {useSignatureQuery} from '../../../store/record';
+import {useSignatureQuery} from '../../../store/record/record';
 
 interface SignSheetProps {
   title: string;

@@ -4,7 +4,7 @@ import {notesOn} from '../../../../domain/sealing/lists';
 import {useRecord} from '../../../hooks/useRecord';
 import {useVault} from '../../../hooks/useVault';
 import {serverNow} from '../../../services/core/clock';
-import {useSignatureQuery} from '../../../store/record';
+import {useSignatureQuery} from '../../../store/record/record';
 import {useAskToSaveCode} from '../../sealing/keys/KeyReminder';
 
 type Unsigned<Content> = Content extends unknown

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {UNASSESSED} from '../../../../domain/record/templates';
 import {Chip} from '../../../components/Chip';
 import {OptionSheet, type Options} from '../../../components/OptionSheet';
-import {FormFields} from '../../forms/FormFields';
+import {FormFields} from '../../../components/forms/FormFields';
 import {LastPlan} from '../entries/LastPlan';
 import type {NoteEditing} from './useNoteEditor';
 

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {fold, tidyLine} from '../../../../domain/core/text';
-import {readQuestions} from '../../../../domain/forms/ownQuestions';
+import {readQuestions} from '../../../../domain/core/forms/ownQuestions';
 import {TITLE_MAX, type OwnTemplate} from '../../../../domain/record/templates';
 import {NOTE_TEMPLATES} from '../../../../domain/sealing/lists';
 import {Field} from '../../../components/Field';
 import {TextField} from '../../../components/TextField';
 import {useLengthLimit} from '../../../hooks/useLengthLimit';
 import type {Routes, ScreenProps} from '../../../types/routes';
-import {QuestionsEditor} from '../../forms/QuestionsEditor';
+import {QuestionsEditor} from '../../../components/forms/QuestionsEditor';
 import {EditorScreen} from '../../sealing/items/EditorScreen';
 import {useEditor} from '../../sealing/items/useEditor';
 import {KeyGate} from '../../sealing/keys/KeyGate';

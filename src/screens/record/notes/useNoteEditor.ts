@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {sessionEndOf} from '../../../../domain/booking/booking';
-import type {Answers, Form} from '../../../../domain/forms/form';
+import type {Answers, Form} from '../../../../domain/core/forms/form';
 import {threadIdOf} from '../../../../domain/messages/thread';
 import {
   NOTE_MAX,
@@ -23,7 +23,7 @@ import {useUser} from '../../../hooks/useUser';
 import {serverNow} from '../../../services/core/clock';
 import {useKeptSessionQuery} from '../../../store/booking';
 import type {Routes} from '../../../types/routes';
-import {useAnswerReader} from '../../forms/useAnswerReader';
+import {useAnswerReader} from '../../../components/forms/useAnswerReader';
 import {useEditorOf} from '../../sealing/items/useEditor';
 import {useTemplates} from './useTemplates';
 

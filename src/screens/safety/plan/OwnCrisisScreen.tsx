@@ -13,7 +13,7 @@ import {useUser} from '../../../hooks/useUser';
 import {useKeys} from '../../../hooks/useKeys';
 import {useAppSelector} from '../../../store/hooks';
 import {useLocked} from '../../../hooks/useLocked';
-import {CrisisScreen} from '../crisis/CrisisScreen';
+import {CrisisScreen} from '../CrisisScreen';
 import {KeyReminder} from '../../sealing/keys/KeyReminder';
 import {DraftNotice} from '../../sealing/items/DraftNotice';
 import {QueuedLine} from '../../sealing/items/QueuedLine';

@@ -5,7 +5,7 @@ import {linesOf, type SafetyPlan} from '../../../../domain/safety/plan';
 import {Card} from '../../../components/Card';
 import {IconLine} from '../../../components/IconLine';
 import {Text} from '../../../components/Text';
-import {DialRow} from '../crisis/DialRow';
+import {DialRow} from '../../../components/crisis/DialRow';
 
 const PARTS = [
   ['helps', Heart],

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Residence} from '../../../../domain/core/places';
 import {lengthOf, tidyLine} from '../../../../domain/core/text';
-import {readPhoneNumber} from '../../../../domain/safety/phoneNumber';
+import {readPhoneNumber} from '../../../../domain/core/phoneNumber';
 import {NAME_MAX, isNobody, type Person} from '../../../../domain/safety/plan';
 import {useHomeCountry} from '../../../hooks/useHomeCountry';
 

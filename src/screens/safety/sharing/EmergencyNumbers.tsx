@@ -4,7 +4,7 @@ import {ELSEWHERE, type Residence} from '../../../../domain/core/places';
 import {Banner} from '../../../components/Banner';
 import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
-import {CallRow} from '../crisis/CallRow';
+import {CallRow} from '../../../components/crisis/CallRow';
 import {useHomeCountry} from '../../../hooks/useHomeCountry';
 
 /** A country's emergency numbers, for a therapist. From abroad they would reach the wrong service, so there they cannot be tapped. */

@@ -6,7 +6,7 @@ import {SelectField} from '../../../components/SelectField';
 import {Sheet} from '../../../components/Sheet';
 import {Skeleton} from '../../../components/Skeleton';
 import {useCountryOptions} from '../../../hooks/useCountryOptions';
-import {DialRow} from '../crisis/DialRow';
+import {DialRow} from '../../../components/crisis/DialRow';
 import {EmergencyNumbers} from './EmergencyNumbers';
 import {Place} from './Place';
 import {SealedForOldKey} from './SealedForOldKey';

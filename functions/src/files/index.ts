@@ -1,4 +1,0 @@
-import type {Area} from '../core/area';
-import {sweepFiles} from './sweepFiles';
-
-export const files: Area = {jobs: [sweepFiles]};

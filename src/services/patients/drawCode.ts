@@ -1,7 +1,0 @@
-import {randomBytes} from '@noble/hashes/utils.js';
-import {
-  RANDOM_LETTERS,
-  codeFrom,
-} from '../../../domain/patients/invitationCode';
-
-export const drawCode = (): string => codeFrom(randomBytes(RANDOM_LETTERS));

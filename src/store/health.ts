@@ -1,9 +1,0 @@
-import {listWeeksCall, readHealthCall} from '../../domain/health/calls';
-import {api, fromServer} from './api';
-
-export const {useHealthQuery, useWeeksQuery} = api.injectEndpoints({
-  endpoints: build => ({
-    health: build.query(fromServer(readHealthCall)),
-    weeks: build.query(fromServer(listWeeksCall)),
-  }),
-});

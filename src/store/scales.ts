@@ -1,7 +1,0 @@
-import {watchScales} from '../services/scales/catalogue';
-import {api} from './api';
-import {live} from './live';
-
-export const {useScalesQuery} = api.injectEndpoints({
-  endpoints: build => ({scales: build.query(live(watchScales))}),
-});
