@@ -63,7 +63,7 @@ export interface PastDecision {
 
 export interface Review {
   profile: TherapistProfile & {submitted: SubmittedProfile};
-  /** Other accounts that claim this licence. */
+  /** Other accounts that claim this licence. Only a warning, since two regions can issue the same digits. */
   sameLicense: {id: string; name: string; status: ProfileStatus}[];
   /** The latest first. */
   decisions: PastDecision[];

@@ -77,7 +77,8 @@ export const readOwnCaseCall = defineCall<OwnCasePage>()({
 /**
  * The same call for someone who is signed out. A random secret, which only
  * their phone keeps, stands for them. It takes no address, so it can neither
- * mail a stranger nor pass for an account.
+ * mail a stranger nor pass for an account. Their cases do not follow them into
+ * an account, and are lost with the app's data.
  */
 const forVisitors = <Shape extends z.ZodRawShape, Output>(
   {name, input}: Call<z.ZodObject<Shape, z.core.$strict>, Output>,

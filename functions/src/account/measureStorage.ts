@@ -44,7 +44,10 @@ const holdingsIn = (db: Firestore) => [
   {all: collectionNamed(db, 'files'), owner: 'ownerId', time: 'changedAt'},
 ];
 
-/** Firestore adds up an index, and bills one read for each thousand of its entries. */
+/**
+ * Firestore adds up an index, and bills one read for each thousand of its
+ * entries. Version 1's documents have no `size`, and count once they are edited.
+ */
 async function measureAccount(db: Firestore, userId: string) {
   const [account, ...totals] = await Promise.all([
     users(db).doc(userId).get(),

@@ -91,7 +91,7 @@ async function finishMailing(
   }
 }
 
-/** Mails a notice if that is due. After a failure, the job tries again. */
+/** Mails a notice if that is due. After a failure, the job tries again, so a crash can send one twice. */
 export async function mailNotice(context: Context, id: string): Promise<void> {
   const {db, mail} = context;
   const notice = await retryOnConflict(() => claim(context, id));

@@ -27,7 +27,11 @@ function presentOffset(): number {
   return clockOffset.get() - (Math.abs(jump) > SMALLEST_JUMP ? jump : 0);
 }
 
-/** The present instant, for all that the app shows, decides or stores. */
+/**
+ * The present instant, for all that the app shows, decides or stores. A clock
+ * that is set while the app is in the background puts it off until the server
+ * next answers.
+ */
 export const serverNow = (): number => Date.now() + presentOffset();
 
 /** What the phone's clock will read at an instant. The system's alarms go by it. */

@@ -71,7 +71,11 @@ async function readUnsent(
   };
 }
 
-/** All that is the signed-in person's, unsealed here. Any failure fails the whole, so a file is never partial. */
+/**
+ * All that is the signed-in person's, unsealed here. Any failure fails the
+ * whole, so a file is never partial. It is built in memory, and five full-size
+ * credential files make it about 70 MB.
+ */
 export async function gatherExport(
   services: Services,
   onProgress: (share: number) => void,

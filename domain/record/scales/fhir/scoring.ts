@@ -197,7 +197,11 @@ function riskByPlace(
   });
 }
 
-/** Which questions make the total, and in which an answer above 0 is a sign of risk. */
+/**
+ * Which questions make the total, and in which an answer above 0 is a sign of
+ * risk. A known instrument is scored by its manual, whatever the file's formula.
+ * An unscored question is always shown, whatever its condition.
+ */
 export function scoringOf(root: Questionnaire, parts: Parts) {
   const {questions} = parts;
   const instrument = instrumentIn(questions);

@@ -24,7 +24,10 @@ export function keepSignUp(
   );
 }
 
-/** Read at one instant, so that an account that is being purged is on one side or the other. */
+/**
+ * Read at one instant, so that an account that is being purged is on one side
+ * or the other. One that a release without `keepSignUp` purged is not counted.
+ */
 export const countSignUps = (db: Firestore, week: string): Promise<SignUps> =>
   db.runTransaction(
     async transaction => {
