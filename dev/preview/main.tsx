@@ -1,7 +1,6 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {GoogleAuthProvider, signInWithCredential} from 'firebase/auth';
 import {createRoot} from 'react-dom/client';
-import {PixelRatio} from 'react-native';
 import {App} from '../../App';
 import {FUNCTIONS_REGION} from '../../domain/core/serverCall';
 import {i18n} from '../../src/i18n';
@@ -23,6 +22,7 @@ import {links} from './device/links';
 import {noticeTray} from './device/noticeTray';
 import {claimPhone} from './device/phone';
 import {shareFile} from './device/shareFile';
+import {setTextScale} from './device/textScale';
 import {Panel} from './panel/Panel';
 import {isBroken} from './panel/requests';
 
@@ -72,9 +72,7 @@ Object.assign(window, {
   async showLanguage(language: string) {
     await i18n.changeLanguage(language);
   },
-  setTextScale(scale: number) {
-    PixelRatio.getFontScale = () => scale;
-  },
+  setTextScale,
 });
 
 // Vite's live server sends each module when it is asked for, and a phone has this one offline too.

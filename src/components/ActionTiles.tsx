@@ -4,7 +4,6 @@ import {Card} from './Card';
 import {Row} from './Layout';
 import {Text} from './Text';
 import {useTheme} from '../context/ThemeContext';
-import {roomForText} from '../utils/textScale';
 import {Icon} from './Icon';
 
 interface ActionTilesProps {
@@ -12,7 +11,7 @@ interface ActionTilesProps {
 }
 
 export function ActionTiles({actions}: ActionTilesProps) {
-  const {colors} = useTheme();
+  const {colors, roomForText} = useTheme();
 
   return (
     <Row wrap gap={8} style={styles.tiles}>

@@ -12,7 +12,6 @@ import {useTheme, type Tone} from '../context/ThemeContext';
 import type {CallSession} from '../services/call/callSession';
 import type {Room} from '../services/call/room';
 import {useUser} from '../hooks/useUser';
-import {isLargeText} from '../utils/textScale';
 import {useObservable} from '../hooks/useObservable';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -31,12 +30,13 @@ const MOST_SCALE = 1.4;
 
 function Bar({call, status}: {call: CallSession; status: keyof typeof TONES}) {
   const {t} = useTranslation();
+  const {isLargeText, tones} = useTheme();
   const navigation = useNavigation();
   const {booking} = useObservable(call.state);
   const {camera, microphone, muted} = useObservable(call.media.state);
   const {name} = otherParty(booking, useUser().id);
   const tone = TONES[status];
-  const {fill, ink} = useTheme().tones[tone];
+  const {fill, ink} = tones[tone];
   if (!camera && !microphone) {
     return null;
   }
@@ -55,7 +55,7 @@ function Bar({call, status}: {call: CallSession; status: keyof typeof TONES}) {
           navigation.navigate('Room', {bookingId: booking.id}, {pop: true})
         }
         style={[styles.bar, {backgroundColor: fill}]}>
-        {!isLargeText() && <Icon of={icon} size={20} color={ink} />}
+        {!isLargeText && <Icon of={icon} size={20} color={ink} />}
         <View style={styles.words}>
           <Text variant="label" numberOfLines={2} {...words}>
             {title}

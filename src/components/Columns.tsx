@@ -1,6 +1,6 @@
 import {Children, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {roomForText} from '../utils/textScale';
+import {useTheme} from '../context/ThemeContext';
 
 interface ColumnsProps {
   /** The narrowest that a column may be while it has a neighbour. */
@@ -10,6 +10,7 @@ interface ColumnsProps {
 
 /** Its children side by side in equal columns, or one under the other where there is no room. */
 export function Columns({least = 340, children}: ColumnsProps) {
+  const {roomForText} = useTheme();
   return (
     <View style={styles.columns}>
       {Children.map(Children.toArray(children), child => (

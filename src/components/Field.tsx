@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Theme} from '../context/ThemeContext';
-import {roomForText} from '../utils/textScale';
 import {Column} from './Layout';
 import {RevealedAtEachTry} from './Revealed';
 import {Text} from './Text';
@@ -44,7 +43,13 @@ export function Field({
 }
 
 /** The outlined box that every kind of input shares. */
-export const inputStyles = ({colors, tones, fonts, radius}: Theme) =>
+export const inputStyles = ({
+  colors,
+  tones,
+  fonts,
+  radius,
+  roomForText,
+}: Theme) =>
   StyleSheet.create({
     box: {
       minHeight: 48,

@@ -1,7 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
-import {roomForText} from '../utils/textScale';
 import {Text, type TextProps} from './Text';
 import {Icon} from './Icon';
 
@@ -11,7 +10,7 @@ export function IconLine({
   variant = 'body',
   ...text
 }: TextProps & {icon: LucideIcon}) {
-  const {colors} = useTheme();
+  const {colors, roomForText} = useTheme();
   const large = variant === 'body' || variant === 'strong';
 
   return (

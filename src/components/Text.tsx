@@ -4,7 +4,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import {useTheme, type Theme, type Tone} from '../context/ThemeContext';
-import {MOST_TEXT_SCALE} from '../utils/textScale';
+import {MOST_TEXT_SCALE} from '../context/theme';
 
 const VARIANTS = {
   title: {fontSize: 22, lineHeight: 28, font: 'bold'},

@@ -4,7 +4,7 @@ import {TextInput, View, type TextInputProps} from 'react-native';
 import {BehindLockContext} from '../context/BehindLockContext';
 import {useStyles, useTheme} from '../context/ThemeContext';
 import {noteActivity} from '../utils/idleness';
-import {MOST_TEXT_SCALE, isLargeText} from '../utils/textScale';
+import {MOST_TEXT_SCALE} from '../context/theme';
 import {Field, inputStyles, type FieldProps} from './Field';
 import {Icon} from './Icon';
 
@@ -26,7 +26,7 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const styles = useStyles(inputStyles);
-  const {colors} = useTheme();
+  const {colors, isLargeText} = useTheme();
   const behindLock = useContext(BehindLockContext);
   const [focused, setFocused] = useState(false);
 
@@ -38,7 +38,7 @@ export function TextField({
           focused && styles.focused,
           !!error && styles.invalid,
         ]}>
-        {icon && !isLargeText() && (
+        {icon && !isLargeText && (
           <Icon of={icon} size={20} color={colors.muted} />
         )}
         <TextInput

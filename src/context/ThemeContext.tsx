@@ -7,7 +7,7 @@ import {
   type MD3Theme,
 } from 'react-native-paper';
 import {useAppSelector} from '../store/hooks';
-import {darkTheme, lightTheme, type Theme} from './theme';
+import {atTextScale, darkTheme, lightTheme, type Theme} from './theme';
 
 const ThemeContext = createContext(lightTheme);
 
@@ -39,9 +39,11 @@ export function ThemeProvider({children}: {children: ReactNode}) {
   const chosen = useAppSelector(state => state.phone.choices.theme);
   const scheme = chosen === 'system' ? system : chosen;
   const {fontScale} = useWindowDimensions();
-  // Layouts read the text size as they render, so a new size must reach the memoised ones too.
   const theme = useMemo(
-    () => ({...(scheme === 'dark' ? darkTheme : lightTheme), fontScale}),
+    () => ({
+      ...(scheme === 'dark' ? darkTheme : lightTheme),
+      ...atTextScale(fontScale),
+    }),
     [scheme, fontScale],
   );
   const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);

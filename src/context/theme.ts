@@ -71,8 +71,20 @@ const shape = {
   floatingShadow: '0 4px 16px rgba(10, 20, 25, 0.2)',
 };
 
+/** Text follows the phone's setting up to twice its size, which every screen is laid out for. */
+export const MOST_TEXT_SCALE = 2;
+
+export const atTextScale = (scale: number) => ({
+  /** The room that words need at the phone's text size. */
+  roomForText: (size: number) =>
+    size * Math.min(Math.max(1, scale), MOST_TEXT_SCALE),
+  /** From here on, words take the whole width: ornaments go, and what stood beside them moves under. */
+  isLargeText: scale >= 1.5,
+});
+
 export const lightTheme = {
   ...shape,
+  ...atTextScale(1),
   isDark: false,
   colors: light,
   tones: lightTones,
@@ -90,7 +102,7 @@ export type Theme = typeof lightTheme;
 export type Tone = keyof Theme['tones'];
 
 export const darkTheme: Theme = {
-  ...shape,
+  ...lightTheme,
   isDark: true,
   colors: dark,
   tones: darkTones,

@@ -77,7 +77,6 @@ function growText(scale) {
 /** A wide picture is what a phone shows. A narrow one is unrolled to the end of its content. */
 export async function wear(page, {scheme, width, language, textScale = 1}) {
   const height = HEIGHTS[width];
-  // The change of scheme that follows makes the app read it.
   await page.evaluate(scale => window.setTextScale(scale), textScale);
   await page.emulateMedia({colorScheme: scheme});
   await page.waitForFunction(heard => window.schemeHeard === heard, scheme);

@@ -2,7 +2,6 @@ import {useEffect, useMemo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {splitLinks} from '../../../domain/core/webLinks';
 import {useStyles, type Theme} from '../../context/ThemeContext';
-import {roomForText} from '../../utils/textScale';
 import {useFormat} from '../../hooks/useFormat';
 import {Row} from '../Layout';
 import {LinkedText} from '../links/LinkedText';
@@ -96,7 +95,7 @@ export function Bubble({message, onBelowHeight}: BubbleProps) {
   );
 }
 
-const themedStyles = ({colors, shadow, readableWidth}: Theme) =>
+const themedStyles = ({colors, shadow, readableWidth, roomForText}: Theme) =>
   StyleSheet.create({
     row: {
       width: '100%',

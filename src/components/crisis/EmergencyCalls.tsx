@@ -7,7 +7,6 @@ import {Column, Row} from '../Layout';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {useStyles, useTheme, type Theme} from '../../context/ThemeContext';
-import {roomForText} from '../../utils/textScale';
 import {CallRow} from './CallRow';
 import {useDial} from './useDial';
 import {Icon} from '../Icon';
@@ -60,7 +59,7 @@ export function EmergencyCalls({country}: {country: Country}) {
   );
 }
 
-const themedStyles = ({colors, radius}: Theme) =>
+const themedStyles = ({colors, radius, roomForText}: Theme) =>
   StyleSheet.create({
     tiles: {alignItems: 'stretch'},
     tile: {

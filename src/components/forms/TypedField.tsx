@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, type TextInputProps} from 'react-native';
+import type {TextInputProps} from 'react-native';
 import {maxLengthOf, wordAnswer} from '../../../domain/core/forms/answers';
 import {
   textOf,
@@ -9,12 +9,10 @@ import {
   type QuestionType,
 } from '../../../domain/core/forms/form';
 import {TextField} from '../TextField';
+import {useTheme} from '../../context/ThemeContext';
 import {useFormat} from '../../hooks/useFormat';
 import {useLengthLimit} from '../../hooks/useLengthLimit';
-import {roomForText} from '../../utils/textScale';
 import type {AnswerFieldProps} from './OptionsField';
-
-const styles = StyleSheet.create({text: {minHeight: roomForText(94)}});
 
 const DATE_INPUT = {
   keyboardType: 'numbers-and-punctuation',
@@ -22,7 +20,7 @@ const DATE_INPUT = {
 } as const;
 
 const INPUTS: Partial<Record<QuestionType, TextInputProps>> = {
-  text: {multiline: true, style: styles.text},
+  text: {multiline: true},
   number: {inputMode: 'decimal'},
   date: DATE_INPUT,
   birthDate: DATE_INPUT,
@@ -48,6 +46,7 @@ export function TypedField({
   error,
 }: TypedFieldProps) {
   const {t} = useTranslation();
+  const {roomForText} = useTheme();
   const {language} = useFormat();
   const [typing, setTyping] = useState(false);
   const type = typeOf(question);
@@ -63,6 +62,7 @@ export function TypedField({
     <TextField
       autoComplete="off"
       {...INPUTS[type]}
+      style={type === 'text' && {minHeight: roomForText(94)}}
       label={label}
       placeholder={isDate ? t('forms.dateExample') : question.placeholder}
       hint={limit.counter ?? understood ?? hint}

@@ -10,7 +10,7 @@ import {Column} from '../../components/Layout';
 import {TextField} from '../../components/TextField';
 import {useReopenThreadMutation} from '../../store/messages';
 import {useUser} from '../../hooks/useUser';
-import {roomForText} from '../../utils/textScale';
+import {useTheme} from '../../context/ThemeContext';
 import {showFailure} from '../../utils/toast';
 import {useDraft} from '../../hooks/useDraft';
 import {BlockedBanner} from '../support/cases/BlockedBanner';
@@ -24,6 +24,7 @@ export function ClosedThread({
   draftName: string;
 }) {
   const {t} = useTranslation();
+  const {roomForText} = useTheme();
   const navigation = useNavigation();
   const user = useUser();
   const [draft] = useDraft<string>(draftName);

@@ -5,7 +5,7 @@ import type {Thread} from '../../../domain/messages/thread';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {useSlotsQuery} from '../../store/scheduling';
-import {isLargeText} from '../../utils/textScale';
+import {useTheme} from '../../context/ThemeContext';
 import {AwayNote} from '../scheduling/slots/AwayNote';
 
 const NEAR = 7 * DAY;
@@ -14,6 +14,7 @@ const SHORT_NOTE = 60;
 /** The messages need the room, so an absence shows only once it is near, and a long note stays on the profile. */
 export function TherapistAway({thread}: {thread: Thread}) {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
   const navigation = useNavigation();
   const {therapistId, therapistName: name} = thread;
   const away = useSlotsQuery({therapistId}).currentData?.away;
@@ -22,7 +23,7 @@ export function TherapistAway({thread}: {thread: Thread}) {
   if (!away || away.from > soon) {
     return null;
   }
-  return away.note.length > (isLargeText() ? 0 : SHORT_NOTE) ? (
+  return away.note.length > (isLargeText ? 0 : SHORT_NOTE) ? (
     <AwayNote
       away={{...away, note: ''}}
       name={name}

@@ -19,7 +19,7 @@ import {Section} from '../../components/Section';
 import {SelectField} from '../../components/SelectField';
 import {Text} from '../../components/Text';
 import {useKeepHelpInView} from '../../hooks/useCrisisHelp';
-import {isLargeText} from '../../utils/textScale';
+import {useTheme} from '../../context/ThemeContext';
 import {useCountryOptions} from '../../hooks/useCountryOptions';
 import {useNow} from '../../hooks/useNow';
 import {ExerciseRow} from './calm/ExerciseRow';
@@ -53,6 +53,7 @@ function Numbers({country}: {country: Country}) {
 /** The public numbers, which need no account. `children` go below them, so that they never wait or move. */
 export function CrisisScreen({children}: {children?: ReactNode}) {
   const {t} = useTranslation();
+  const {isLargeText: numbersFirst} = useTheme();
   const countries = useCountryOptions();
   const remembered = useCrisisCountry();
   // So that a pick shows at once, also on a phone that cannot store it.
@@ -60,7 +61,6 @@ export function CrisisScreen({children}: {children?: ReactNode}) {
   const country = picked ?? remembered.country;
   useKeepHelpInView();
   // In large text these words would push the emergency number out of sight.
-  const numbersFirst = isLargeText();
   const welcome = (
     <Column>
       <PageTitle>{t('crisis.heading')}</PageTitle>

@@ -7,7 +7,6 @@ import {OptionSheet, type Options} from '../../components/OptionSheet';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useTheme} from '../../context/ThemeContext';
-import {isLargeText} from '../../utils/textScale';
 import {Icon} from '../../components/Icon';
 
 interface LabelProps {
@@ -17,11 +16,11 @@ interface LabelProps {
 }
 
 export function SettingLabel({icon, title, detail}: LabelProps) {
-  const {colors} = useTheme();
+  const {colors, isLargeText} = useTheme();
 
   return (
     <Row gap={12} style={styles.label}>
-      {!isLargeText() && <Icon of={icon} size={22} color={colors.primary} />}
+      {!isLargeText && <Icon of={icon} size={22} color={colors.primary} />}
       <Column grow gap={0}>
         <Text variant="strong">{title}</Text>
         {detail ? (

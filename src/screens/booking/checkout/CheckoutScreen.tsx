@@ -28,7 +28,7 @@ import {useListingQuery} from '../../../store/directory';
 import {usePlanQuery} from '../../../store/plans';
 import {useOnline} from '../../../hooks/useOnline';
 import type {ScreenProps} from '../../../types/routes';
-import {isLargeText} from '../../../utils/textScale';
+import {useTheme} from '../../../context/ThemeContext';
 import {showFailure} from '../../../utils/toast';
 import {textVariantOf} from '../../../utils/textVariant';
 import {useFormat} from '../../../hooks/useFormat';
@@ -45,6 +45,7 @@ export function CheckoutScreen({
   route: {params: slot},
 }: ScreenProps<'Checkout'>) {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
   const format = useFormat();
   const online = useOnline();
   const listing = useListingQuery(slot.therapistId);
@@ -62,7 +63,7 @@ export function CheckoutScreen({
   const terms = <CancellationTerms terms={session} now={now} />;
   const isRefundable = now < freeCancellationUntil(session);
   // With large text, a second banner would push the button off a small screen.
-  const warnsInFooter = !isRefundable && online && !(refusal && isLargeText());
+  const warnsInFooter = !isRefundable && online && !(refusal && isLargeText);
 
   if (hold && step === 'confirmed') {
     return (

@@ -5,7 +5,7 @@ import type {Listing} from '../../../../domain/directory/listing';
 import {Avatar} from '../../../components/Avatar';
 import {Column, Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
-import {isLargeText} from '../../../utils/textScale';
+import {useTheme} from '../../../context/ThemeContext';
 import {SessionFacts} from '../SessionFacts';
 
 interface SlotSummaryProps {
@@ -16,11 +16,12 @@ interface SlotSummaryProps {
 /** With whom, when and for how long. */
 export function SlotSummary({therapist, slot}: SlotSummaryProps) {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
 
   return (
     <>
       <Row gap={12}>
-        {!isLargeText() && (
+        {!isLargeText && (
           <Avatar name={therapist.name} photo={therapist.photo} size={48} />
         )}
         <Column grow gap={0}>

@@ -16,7 +16,7 @@ import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {useOpenPlans} from '../../../hooks/useOpenPlans';
 import {useRecord} from '../../../hooks/useRecord';
 import {usePatient} from '../../../hooks/useThreads';
-import {isLargeText} from '../../../utils/textScale';
+import {useTheme} from '../../../context/ThemeContext';
 import {JoinButton} from '../../call/JoinButton';
 import {RecordWarnings} from '../../record/patients/PatientHeader';
 import {useCourses} from '../../record/RecordCourses';
@@ -99,6 +99,7 @@ function Briefing({booking, now}: NextProps) {
 
 export const NextPatientCard = memo(function NextPatient(props: NextProps) {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
   const format = useFormat();
   const navigation = useNavigation();
   const {booking, now} = props;
@@ -117,7 +118,7 @@ export const NextPatientCard = memo(function NextPatient(props: NextProps) {
           style={styles.person}
           onPress={() => navigation.navigate('PatientDetail', {patientId})}>
           <Row gap={12}>
-            {!isLargeText() && <Avatar name={patientName} size={44} />}
+            {!isLargeText && <Avatar name={patientName} size={44} />}
             <Column grow gap={0}>
               <Text variant="heading">{patientName}</Text>
               <Text variant="small" color="muted">

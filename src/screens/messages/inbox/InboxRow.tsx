@@ -5,7 +5,7 @@ import {Card} from '../../../components/Card';
 import {Column, Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {useFormat} from '../../../hooks/useFormat';
-import {isLargeText, roomForText} from '../../../utils/textScale';
+import {useTheme} from '../../../context/ThemeContext';
 
 interface InboxRowProps {
   name: string;
@@ -18,6 +18,7 @@ interface InboxRowProps {
 
 /** A person and a time, over a few words of theirs. */
 export function InboxRow({name, at, now, onPress, children}: InboxRowProps) {
+  const {isLargeText, roomForText} = useTheme();
   const format = useFormat();
   const whenOf = (time: number) =>
     format.dateOf(time) === format.dateOf(now)
@@ -26,7 +27,7 @@ export function InboxRow({name, at, now, onPress, children}: InboxRowProps) {
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      {!isLargeText() && <Avatar name={name} size={48} />}
+      {!isLargeText && <Avatar name={name} size={48} />}
       <Column grow gap={2}>
         <Row wrap style={styles.top}>
           <Text

@@ -7,7 +7,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {TextField} from '../../../components/TextField';
-import {isLargeText} from '../../../utils/textScale';
+import {useTheme} from '../../../context/ThemeContext';
 import type {useInboxSearch} from './useInboxSearch';
 
 interface SearchFieldProps {
@@ -25,6 +25,7 @@ export function SearchField({
   ...field
 }: SearchFieldProps) {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
   const {isSearch, inMessages, isLooking, people, messages} = results;
   const {found, locked, isPartial} = messages;
 
@@ -49,7 +50,7 @@ export function SearchField({
             {...field}
             icon={Search}
             aria-label={t('inbox.search.label')}
-            placeholder={t(`inbox.search.${isLargeText() ? 'short' : 'label'}`)}
+            placeholder={t(`inbox.search.${isLargeText ? 'short' : 'label'}`)}
             autoCorrect={false}
             autoCapitalize="none"
             enterKeyHint="search"

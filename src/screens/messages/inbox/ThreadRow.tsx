@@ -17,7 +17,7 @@ import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {useUser} from '../../../hooks/useUser';
 import type {KeptMessage} from '../../../services/messages/keptMessages';
-import {isLargeText} from '../../../utils/textScale';
+import {useTheme} from '../../../context/ThemeContext';
 import {InboxRow} from './InboxRow';
 import {useLastMessage} from './useLastMessage';
 import {useMessageWords} from './useMessageWords';
@@ -43,6 +43,7 @@ interface ThreadRowProps {
 
 export function ThreadRow({entry, isUnread, now}: ThreadRowProps) {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
   const navigation = useNavigation();
   const wordsOf = useMessageWords();
   const {id: userId} = useUser();
@@ -74,7 +75,7 @@ export function ThreadRow({entry, isUnread, now}: ThreadRowProps) {
   const line = {
     variant: isUnread ? 'label' : 'small',
     color: isUnread ? 'text' : 'muted',
-    numberOfLines: isLargeText() || !message?.content ? 2 : 1,
+    numberOfLines: isLargeText || !message?.content ? 2 : 1,
     children: describe(),
   } as const;
 

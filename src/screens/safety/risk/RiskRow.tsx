@@ -5,7 +5,7 @@ import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
 import {ListRow} from '../../../components/ListRow';
 import type {RiskMark} from '../../../services/safety/riskMarks';
-import {isLargeText} from '../../../utils/textScale';
+import {useTheme} from '../../../context/ThemeContext';
 import {useFormat} from '../../../hooks/useFormat';
 import {useEmergencySheet} from './useEmergencySheet';
 
@@ -17,6 +17,7 @@ interface RiskRowProps {
 
 export function RiskRow({mark, title, now}: RiskRowProps) {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
   const navigation = useNavigation();
   const emergency = useEmergencySheet(mark);
   const when = useFormat().dayAndTime(mark.at, now);
@@ -29,7 +30,7 @@ export function RiskRow({mark, title, now}: RiskRowProps) {
       subtitle={`${t('risk.mark')}\n${when}`}
       action={
         <>
-          {isLargeText() ? (
+          {isLargeText ? (
             <Button
               {...emergency.button}
               variant="danger"

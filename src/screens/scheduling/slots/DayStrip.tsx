@@ -3,8 +3,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
-import {useStyles, type Theme} from '../../../context/ThemeContext';
-import {roomForText} from '../../../utils/textScale';
+import {useStyles, useTheme, type Theme} from '../../../context/ThemeContext';
 import {useFormat} from '../../../hooks/useFormat';
 
 const DAY_WIDTH = 50;
@@ -57,6 +56,7 @@ const Day = memo(function Choice({
 
 /** A row of days that keeps the chosen one in view. */
 export function DayStrip({label, dates, open, value, onChange}: DayStripProps) {
+  const {roomForText} = useTheme();
   const strip = useRef<ScrollView>(null);
   const [room, setRoom] = useState(0);
   const width = roomForText(DAY_WIDTH);

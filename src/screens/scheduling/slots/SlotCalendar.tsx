@@ -12,7 +12,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {IconButton} from '../../../components/IconButton';
 import {Column, Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
-import {isLargeText} from '../../../utils/textScale';
+import {useTheme} from '../../../context/ThemeContext';
 import {capitalize, useFormat} from '../../../hooks/useFormat';
 import {DayStrip} from './DayStrip';
 import {Slot} from './Slot';
@@ -39,6 +39,7 @@ export function SlotCalendar({
   whenFull,
 }: SlotCalendarProps) {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
   const format = useFormat();
   const [wantedDate, setWantedDate] = useState<string>();
   const days = slotsByDate(slots, format.timeZone, now);
@@ -117,7 +118,7 @@ export function SlotCalendar({
         aria-label={t('directory.calendar.hour')}
         style={styles.grid}>
         {shown.slots.map(slot => (
-          <View key={slot} style={[styles.cell, isLargeText() && styles.wide]}>
+          <View key={slot} style={[styles.cell, isLargeText && styles.wide]}>
             <Slot
               startAt={slot}
               durationMin={durationMin}

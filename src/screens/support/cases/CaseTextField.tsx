@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {CASE_TEXT_MAX} from '../../../../domain/support/cases/caseMessage';
 import {TextField} from '../../../components/TextField';
 import {useLengthLimit} from '../../../hooks/useLengthLimit';
-import {roomForText} from '../../../utils/textScale';
+import {useTheme} from '../../../context/ThemeContext';
 import {CrisisCheck} from '../../../components/crisis/CrisisCheck';
 import type {CaseDraftHandle} from './useCaseDraft';
 
@@ -21,6 +21,7 @@ export function CaseTextField({
   sending,
 }: CaseTextFieldProps) {
   const {t} = useTranslation();
+  const {roomForText} = useTheme();
   const {counter, error} = useLengthLimit(text, CASE_TEXT_MAX);
 
   return (

@@ -7,7 +7,7 @@ import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {ReasonField} from '../../../components/ReasonField';
 import {TextField} from '../../../components/TextField';
 import {useReportPatientMutation} from '../../../store/support/support';
-import {roomForText} from '../../../utils/textScale';
+import {useTheme} from '../../../context/ThemeContext';
 import {showSuccess} from '../../../utils/toast';
 import {useCaseDraft} from './useCaseDraft';
 
@@ -24,6 +24,7 @@ export function ReportPatientSheet({
   onClose,
 }: ReportPatientSheetProps) {
   const {t} = useTranslation();
+  const {roomForText} = useTheme();
   const [report, {isLoading, error}] = useReportPatientMutation();
   const draft = useCaseDraft(`report/${id}`);
   const [tried, setTried] = useState(false);

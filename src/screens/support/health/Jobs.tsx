@@ -10,7 +10,7 @@ import {RowGroup} from '../../../components/RowGroup';
 import {Section} from '../../../components/Section';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
-import {roomForText} from '../../../utils/textScale';
+import {useTheme} from '../../../context/ThemeContext';
 import {HEALTH_TONES} from './tones';
 import {useHealthWords} from './useHealthWords';
 
@@ -24,6 +24,7 @@ const WORST_FIRST: JobState[] = [
 
 function JobRow({job, health}: {job: JobStatus; health: Health}) {
   const {t} = useTranslation();
+  const {roomForText} = useTheme();
   const words = useHealthWords();
   const {name, state, succeededAt, failure} = job;
   const backlog = health.backlogs[name];

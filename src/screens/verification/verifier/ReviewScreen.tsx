@@ -16,7 +16,7 @@ import {useReviewQuery} from '../../../store/verification';
 import {useOnline} from '../../../hooks/useOnline';
 import {useStaffDraft} from '../../../hooks/useStaffDraft';
 import type {ScreenProps} from '../../../types/routes';
-import {roomForText} from '../../../utils/textScale';
+import {useTheme} from '../../../context/ThemeContext';
 import {useLeaveGuard} from '../../../components/useLeaveGuard';
 import {ApplicantCard} from '../ApplicantCard';
 import {CredentialsReview} from './CredentialsReview';
@@ -26,6 +26,7 @@ import {PastDecisions} from './PastDecisions';
 
 export function ReviewScreen({route}: ScreenProps<'Review'>) {
   const {t} = useTranslation();
+  const {roomForText} = useTheme();
   // A silent refetch could swap the revision between reading it and deciding on it.
   const review = useReviewQuery(route.params, {refetchOnReconnect: false});
   const [verdict, setVerdict] = useState<ReviewVerdict>();

@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import type {SealedFile} from '../../../../../domain/core/files/file';
 import {TASK_LIMITS} from '../../../../../domain/record/tasks/library';
 import type {TaskKind} from '../../../../../domain/record/tasks/task';
 import {TextField} from '../../../../components/TextField';
+import {useTheme} from '../../../../context/ThemeContext';
 import {useLengthLimit} from '../../../../hooks/useLengthLimit';
-import {roomForText} from '../../../../utils/textScale';
 import {FileField} from '../../../sealing/files/FileField';
 
 interface Written {
@@ -31,6 +30,7 @@ export function TextFields({
   ...written
 }: TextFieldsProps) {
   const {t} = useTranslation();
+  const {roomForText} = useTheme();
   const {title, text, file} = written;
   const titleLimit = useLengthLimit(title, TASK_LIMITS.title);
   const textLimit = useLengthLimit(text, TASK_LIMITS.text);
@@ -67,10 +67,8 @@ export function TextFields({
         error={textLimit.error}
         value={text}
         onChangeText={typed => onChange({...written, text: typed})}
-        style={styles.text}
+        style={{minHeight: roomForText(94)}}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({text: {minHeight: roomForText(94)}});
