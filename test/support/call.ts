@@ -59,12 +59,16 @@ export const statistics = ({page}) =>
   ]);
 
 async function expectGrowing(phone, kind, field) {
-  const read = async () =>
-    (await statistics(phone)).find(
+  let last;
+  // A new connection counts from zero, so a reading is compared only with the one before it.
+  async function growth() {
+    const before = last;
+    last = (await statistics(phone)).find(
       entry => entry.type === 'inbound-rtp' && entry.kind === kind,
-    )?.[field] ?? 0;
-  const before = await read();
-  await expect.poll(read, {timeout: 30_000}).toBeGreaterThan(before);
+    );
+    return last?.id === before?.id ? last?.[field] - before?.[field] : 0;
+  }
+  await expect.poll(growth, {timeout: 30_000}).toBeGreaterThan(0);
 }
 
 /** The other's picture is on screen, and new frames of it are being decoded. */
