@@ -94,6 +94,8 @@ test('operator sees no clinical text', async ({newPhone, server, request}) => {
     await expect(card(theirs, marked('una respuesta'))).toBeVisible();
     await assign(theirs, 'GAD-7');
     await assign(theirs, 'PHQ-9');
+    // Opening a task starts a listener, which on the emulator would miss a commit that is under way.
+    await card(hers, 'Ánimo (muestra)').waitFor();
     for (const [title, places] of [
       ['Tensión (muestra)', [0]],
       ['Ánimo (muestra)', Array(9).fill(3)],
