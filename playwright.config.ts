@@ -8,6 +8,7 @@ const V8_FLAGS = [
   '--no-opt',
   '--no-maglev',
   '--min-semi-space-size=32',
+  '--initial-old-space-size=256',
   // The first stack trace would otherwise have the whole build parsed again.
   '--no-enable-lazy-source-positions',
 ];

@@ -90,7 +90,8 @@ export function viteConfig(ports: Ports, live: boolean): InlineConfig {
         output: {
           // As on a phone, what loads at first use is there offline too.
           codeSplitting: false,
-          minify: {compress: false, mangle: false},
+          // V8 scans ASCII faster, and keeps it in half the memory.
+          minify: {compress: false, mangle: false, codegen: {asciiOnly: true}},
         },
       },
     },
