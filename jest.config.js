@@ -3,6 +3,8 @@ const swc = [
   {jsc: {target: 'es2022', transform: {react: {runtime: 'automatic'}}}},
 ];
 
+const ENVIRONMENT = '<rootDir>/test/support/environment.ts';
+
 const project = name => ({
   displayName: name,
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts?(x)`],
@@ -14,7 +16,7 @@ const inNode = name => ({
   transform: {'\\.m?[jt]sx?$': swc},
   // These are published as ES modules only.
   transformIgnorePatterns: ['/node_modules/(?!(@noble|@scure|uuid)/)'],
-  setupFiles: ['<rootDir>/test/support/environment.ts'],
+  setupFiles: [ENVIRONMENT],
   setupFilesAfterEnv: ['<rootDir>/test/support/sdkStacks.ts'],
   // Reading a global is slow inside Jest's sandbox.
   sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object'],
@@ -39,8 +41,18 @@ const phone = {
   clearMocks: true,
 };
 
+const withEmulator = name => ({
+  ...inNode(name),
+  setupFiles: [ENVIRONMENT, '<rootDir>/test/support/quietLogger.ts'],
+  clearMocks: true,
+});
+
 module.exports = {
-  projects: [...['unit', 'contract', 'rules', 'functions'].map(inNode), phone],
+  projects: [
+    ...['unit', 'contract'].map(inNode),
+    ...['rules', 'functions'].map(withEmulator),
+    phone,
+  ],
   testTimeout: 60_000,
   verbose: true,
 };

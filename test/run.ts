@@ -86,7 +86,10 @@ async function runAllOfJest(stack) {
   ]);
   return [
     withoutEmulator,
-    await runJest(3, ['--selectProjects', 'rules', 'functions']),
+    await runJest(3, [
+      '--selectProjects=functions',
+      '--testMatch=**/*.batch.ts',
+    ]),
   ];
 }
 

@@ -1,3 +1,5 @@
-import {describeAccess} from '../support/rules';
+import {describeAccess, projectPerFile} from '../support/rules';
+
+projectPerFile();
 
 describeAccess({path: 'keyProofs/deployed', data: {encrypted: 'bytes'}});

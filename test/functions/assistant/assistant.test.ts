@@ -1,3 +1,4 @@
+import {error as logError} from 'firebase-functions/logger';
 import {
   crisisReply,
   REPLIES_PER_HOUR,
@@ -10,11 +11,6 @@ import {matchTherapists} from '../../../functions/src/directory/matchTherapists'
 import {saveAnswers} from '../../support/answers';
 import {ALL_CONSENTS as consents} from '../../support/assistant';
 import {worldPerTest} from '../../support/world';
-
-const mockLogged = [];
-jest.mock('firebase-functions/logger', () => ({
-  error: (...entry) => mockLogged.push(entry),
-}));
 
 const world = worldPerTest();
 
@@ -88,8 +84,10 @@ describe('assistantReply', () => {
     );
     const collections = await world.context.db.listCollections();
     const stored = await Promise.all(collections.map(({id}) => world.list(id)));
-    expect(mockLogged).not.toEqual([]);
-    expect(JSON.stringify([stored, mockLogged])).not.toContain('colibr');
+    expect(logError.mock.calls).not.toEqual([]);
+    expect(JSON.stringify([stored, logError.mock.calls])).not.toContain(
+      'colibr',
+    );
   });
 
   test('answers a crisis in its own words, with no consent and no model', async () => {

@@ -14,8 +14,6 @@ import {ownBookIn} from '../../support/ownBook';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 
-jest.mock('firebase-functions/logger');
-
 const world = worldPerTest();
 const pay = payingIn(world);
 const SLOT = START + 3 * HOUR;

@@ -9,8 +9,6 @@ import {payingIn} from '../../support/paying';
 import {TERMS, savedCardsIn} from '../../support/savedCards';
 import {START, worldPerTest} from '../../support/world';
 
-jest.mock('firebase-functions/logger');
-
 const SLOT = START + 2 * DAY + 3 * HOUR;
 const SAVE = {saveUnder: TERMS};
 

@@ -10,7 +10,6 @@ import {SLOT, calendarPerTest} from '../../support/calendar';
 import {START, worldPerTest} from '../../support/world';
 
 // Google fails on purpose below.
-jest.mock('firebase-functions/logger');
 
 const world = worldPerTest();
 const {

@@ -4,7 +4,10 @@ import {
   OPEN_THERAPIST,
   accountOf,
   describeAccess,
+  projectPerFile,
 } from '../../support/rules';
+
+projectPerFile();
 
 describeAccess({
   path: 'users/patient',

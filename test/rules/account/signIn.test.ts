@@ -3,8 +3,11 @@ import {
   clientOf,
   describeAccess,
   isAllowed,
+  projectPerFile,
   resetTo,
 } from '../../support/rules';
+
+projectPerFile();
 
 describeAccess({path: 'signInCodes/digest', data: {codes: []}});
 

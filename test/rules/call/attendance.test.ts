@@ -1,4 +1,6 @@
-import {PARTIES, describeAccess} from '../../support/rules';
+import {PARTIES, describeAccess, projectPerFile} from '../../support/rules';
+
+projectPerFile();
 
 describeAccess({
   path: 'checkIns/booking',

@@ -6,8 +6,11 @@ import {
   clientOf,
   describeAccess,
   isAllowed,
+  projectPerFile,
   resetTo,
 } from '../../support/rules';
+
+projectPerFile();
 
 const room = {...PARTIES, closesAt: Date.now() + HOUR};
 const signalFrom = senderId => ({

@@ -1,6 +1,13 @@
 import {responseOf} from '../../../domain/directory/matching/questionnaire';
 import {ANSWERS} from '../../support/answers';
-import {ANY_PATIENT, ANY_THERAPIST, describeAccess} from '../../support/rules';
+import {
+  ANY_PATIENT,
+  ANY_THERAPIST,
+  describeAccess,
+  projectPerFile,
+} from '../../support/rules';
+
+projectPerFile();
 
 const owner = ['patient'];
 const withAnswers = answers => ({answers: {...ANSWERS, ...answers}});

@@ -1,5 +1,7 @@
 import {STARTING_RATES} from '../../../domain/directory/rates';
-import {SIGNED_IN, describeAccess} from '../../support/rules';
+import {SIGNED_IN, describeAccess, projectPerFile} from '../../support/rules';
+
+projectPerFile();
 
 describeAccess({
   path: 'rates/current',

@@ -1,4 +1,6 @@
-import {ANY_PATIENT, describeAccess} from '../../support/rules';
+import {ANY_PATIENT, describeAccess, projectPerFile} from '../../support/rules';
+
+projectPerFile();
 
 describeAccess({
   path: 'noticePreferences/patient',

@@ -6,7 +6,10 @@ import {
   PARTIES,
   asParty,
   describeAccess,
+  projectPerFile,
 } from '../../support/rules';
+
+projectPerFile();
 
 for (const [path, readers] of [
   ['payments/booking', ANY_THERAPIST],

@@ -14,9 +14,12 @@ import {
   clientOf,
   describeAccess,
   isAllowed,
+  projectPerFile,
   resetTo,
 } from '../../support/rules';
 import {sendAs} from '../../support/sealedRules';
+
+projectPerFile();
 
 const THREAD = 'threads/therapist_patient';
 const OFFER = {

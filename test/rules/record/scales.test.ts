@@ -1,4 +1,10 @@
-import {OPEN_THERAPIST, describeAccess} from '../../support/rules';
+import {
+  OPEN_THERAPIST,
+  describeAccess,
+  projectPerFile,
+} from '../../support/rules';
+
+projectPerFile();
 
 describeAccess({
   path: 'scales/gad-7_es',

@@ -1,5 +1,11 @@
 import {where} from 'firebase/firestore';
-import {ANY_THERAPIST, describeAccess} from '../../support/rules';
+import {
+  ANY_THERAPIST,
+  describeAccess,
+  projectPerFile,
+} from '../../support/rules';
+
+projectPerFile();
 
 describeAccess({
   path: 'calendarLinks/therapist',

@@ -20,6 +20,7 @@ import {
   clientOf,
   describeAccess,
   isAllowed,
+  projectPerFile,
   resetTo,
   store,
 } from '../../support/rules';
@@ -30,6 +31,8 @@ import {
   sendAs,
   withSize,
 } from '../../support/sealedRules';
+
+projectPerFile();
 
 const ID = 'therapist_patient';
 const THREAD = `threads/${ID}`;

@@ -1,4 +1,6 @@
-import {describeAccess} from '../../support/rules';
+import {describeAccess, projectPerFile} from '../../support/rules';
+
+projectPerFile();
 
 describeAccess({
   path: 'caseMessages/message',

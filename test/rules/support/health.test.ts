@@ -1,4 +1,6 @@
-import {describeAccess} from '../../support/rules';
+import {describeAccess, projectPerFile} from '../../support/rules';
+
+projectPerFile();
 
 // Support reads these through calls, and no client touches them.
 describeAccess({path: 'jobRuns/sweepPayments', data: {succeededAt: 1}});

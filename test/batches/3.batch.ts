@@ -1,0 +1,3 @@
+import {describeBatch} from './batch';
+
+describeBatch(__filename);
