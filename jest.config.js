@@ -3,8 +3,6 @@ const swc = [
   {jsc: {target: 'es2022', transform: {react: {runtime: 'automatic'}}}},
 ];
 
-const ENVIRONMENT = '<rootDir>/test/support/environment.ts';
-
 const project = name => ({
   displayName: name,
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts?(x)`],
@@ -16,7 +14,7 @@ const inNode = name => ({
   transform: {'\\.m?[jt]sx?$': swc},
   // These are published as ES modules only.
   transformIgnorePatterns: ['/node_modules/(?!(@noble|@scure|uuid)/)'],
-  setupFiles: [ENVIRONMENT],
+  setupFiles: ['<rootDir>/test/support/environment.ts'],
   setupFilesAfterEnv: ['<rootDir>/test/support/sdkStacks.ts'],
   // Reading a global is slow inside Jest's sandbox.
   sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object'],
@@ -41,18 +39,8 @@ const phone = {
   clearMocks: true,
 };
 
-const withEmulator = name => ({
-  ...inNode(name),
-  setupFiles: [ENVIRONMENT, '<rootDir>/test/support/quietLogger.ts'],
-  clearMocks: true,
-});
-
 module.exports = {
-  projects: [
-    ...['unit', 'contract'].map(inNode),
-    ...['rules', 'functions'].map(withEmulator),
-    phone,
-  ],
+  projects: [...['unit', 'contract', 'rules', 'functions'].map(inNode), phone],
   testTimeout: 60_000,
   verbose: true,
 };

@@ -86,10 +86,7 @@ async function runAllOfJest(stack) {
   ]);
   return [
     withoutEmulator,
-    await runJest(3, [
-      '--selectProjects=functions',
-      '--testMatch=**/*.batch.ts',
-    ]),
+    await runJest(3, ['--selectProjects', 'rules', 'functions']),
   ];
 }
 

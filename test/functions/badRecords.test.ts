@@ -24,6 +24,8 @@ import {gatherOnPayday} from '../support/payouts';
 import {suspend} from '../support/suspension';
 import {START, worldPerTest} from '../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 const pay = payingIn(world);
 const {sara, ...calendar} = calendarPerTest(world);

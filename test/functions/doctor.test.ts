@@ -16,6 +16,8 @@ import {startRelay} from '../support/relayStandIn';
 import {text} from '../support/sources';
 import {START, worldPerTest} from '../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 const {sara, connect} = calendarPerTest(world);
 let relay;

@@ -1,6 +1,8 @@
 import {scanResumably} from '../../functions/src/core/paging';
 import {worldPerTest} from '../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 
 test('a scan that is cut short after a failure carries on, fails, and then starts over', async () => {

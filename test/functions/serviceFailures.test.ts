@@ -10,6 +10,8 @@ import {SLOT, calendarPerTest} from '../support/calendar';
 import {payingIn} from '../support/paying';
 import {worldPerTest} from '../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 const paying = payingIn(world);
 const {sara, connect, sync, link, beBusyAt, slots} = calendarPerTest(world);

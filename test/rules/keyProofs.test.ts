@@ -1,5 +1,3 @@
-import {describeAccess, projectPerFile} from '../support/rules';
-
-projectPerFile();
+import {describeAccess} from '../support/rules';
 
 describeAccess({path: 'keyProofs/deployed', data: {encrypted: 'bytes'}});

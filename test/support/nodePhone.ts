@@ -180,9 +180,7 @@ function createPhone(projectId) {
 
 /** The app's services with no screens: the real Firestore SDK under the real rules, and a device in memory. */
 export function phonesIn(world) {
-  afterAll(() =>
-    expect(renewals.splice(0).length).toBeLessThanOrEqual(RENEWAL_BUDGET),
-  );
+  afterAll(() => expect(renewals.length).toBeLessThanOrEqual(RENEWAL_BUDGET));
   beforeEach(async () => {
     setLogLevel('silent');
     await loadAppRules(world.context.db.projectId);

@@ -54,21 +54,17 @@ const ACTORS = [...SIGNED_IN, 'signedOut'];
 let environment;
 /** One client that the rules do not bind. `withSecurityRulesDisabled` would start a new one for each write. */
 let server;
-let clients;
+const clients = {};
 
-/** A new project under the app's rules, for all the tests of a file. */
-export function projectPerFile() {
-  beforeAll(async () => {
-    setLogLevel('silent');
-    clients = {};
-    environment = await loadAppRules(`demo-${randomBytes(8).toString('hex')}`);
-    const {projectId, emulators} = environment;
-    const {host, port} = emulators.firestore;
-    server = getFirestore(initializeApp({projectId}, projectId));
-    connectFirestoreEmulator(server, host, port, {mockUserToken: 'owner'});
-  });
-  afterAll(() => Promise.all([environment.cleanup(), deleteApp(server.app)]));
-}
+beforeAll(async () => {
+  setLogLevel('silent');
+  environment = await loadAppRules(`demo-${randomBytes(8).toString('hex')}`);
+  const {projectId, emulators} = environment;
+  const {host, port} = emulators.firestore;
+  server = getFirestore(initializeApp({projectId}, projectId));
+  connectFirestoreEmulator(server, host, port, {mockUserToken: 'owner'});
+});
+afterAll(() => Promise.all([environment.cleanup(), deleteApp(server.app)]));
 
 export const clientOf = (actor, provider = 'google.com') =>
   (clients[`${actor} ${provider}`] ??= (

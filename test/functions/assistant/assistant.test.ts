@@ -1,4 +1,3 @@
-import {error as logError} from 'firebase-functions/logger';
 import {
   crisisReply,
   REPLIES_PER_HOUR,
@@ -11,6 +10,11 @@ import {matchTherapists} from '../../../functions/src/directory/matchTherapists'
 import {saveAnswers} from '../../support/answers';
 import {ALL_CONSENTS as consents} from '../../support/assistant';
 import {worldPerTest} from '../../support/world';
+
+const mockLogged = [];
+jest.mock('firebase-functions/logger', () => ({
+  error: (...entry) => mockLogged.push(entry),
+}));
 
 const world = worldPerTest();
 
@@ -84,10 +88,8 @@ describe('assistantReply', () => {
     );
     const collections = await world.context.db.listCollections();
     const stored = await Promise.all(collections.map(({id}) => world.list(id)));
-    expect(logError.mock.calls).not.toEqual([]);
-    expect(JSON.stringify([stored, logError.mock.calls])).not.toContain(
-      'colibr',
-    );
+    expect(mockLogged).not.toEqual([]);
+    expect(JSON.stringify([stored, mockLogged])).not.toContain('colibr');
   });
 
   test('answers a crisis in its own words, with no consent and no model', async () => {

@@ -10,6 +10,8 @@ import {overtakenBy} from '../../support/interleave';
 import {payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 const pay = payingIn(world);
 const care = continuingIn(world);

@@ -21,6 +21,8 @@ import {ownBookIn} from '../../support/ownBook';
 import {payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 const pay = payingIn(world);
 const book = ownBookIn(world);

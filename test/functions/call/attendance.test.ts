@@ -5,6 +5,8 @@ import {MEETING, THERAPISTS_WAIT, attend} from '../../support/attending';
 import {payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 const pay = payingIn(world);
 const SLOT = START + 25 * HOUR;

@@ -4,6 +4,8 @@ import {sendReminders} from '../../../functions/src/notices/reminders';
 import {countReads} from '../../support/reads';
 import {START, worldPerTest} from '../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const SLOT = START + 2 * DAY + HOUR;
 const world = worldPerTest();
 let ana;

@@ -21,6 +21,7 @@ import {payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 
 // The mail server fails on purpose below.
+jest.mock('firebase-functions/logger');
 
 /** Wednesday at 19:00 in Bogotá, which is Thursday in Madrid. */
 const SLOT = Date.parse('2027-02-04T00:00:00Z');

@@ -20,6 +20,8 @@ import {BANK_ACCOUNT, payingIn} from '../../support/paying';
 import {gatherIn, gatherOnPayday} from '../../support/payouts';
 import {START, worldPerTest} from '../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const SLOT = START + HOUR;
 const PRICE = 12_000_000;
 const SHARE = 10_200_000;

@@ -14,6 +14,8 @@ import {ownBookIn} from '../../support/ownBook';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 const pay = payingIn(world);
 const SLOT = START + 3 * HOUR;

@@ -6,6 +6,8 @@ import {withdrawListing} from '../../../functions/src/directory/rows';
 import {payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 const pay = payingIn(world);
 const SLOT = START + 2 * DAY + HOUR;

@@ -8,6 +8,8 @@ import {
 import {payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 const pay = payingIn(world);
 const SLOT = START + 25 * HOUR;

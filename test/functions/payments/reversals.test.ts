@@ -17,6 +17,8 @@ import {onPayday} from '../../support/payouts';
 import {BANK_ACCOUNT, payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 const pay = payingIn(world);
 const SLOT = START + 25 * HOUR;

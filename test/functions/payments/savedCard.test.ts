@@ -9,6 +9,8 @@ import {payingIn} from '../../support/paying';
 import {TERMS, savedCardsIn} from '../../support/savedCards';
 import {START, worldPerTest} from '../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const SLOT = START + 2 * DAY + 3 * HOUR;
 const SAVE = {saveUnder: TERMS};
 

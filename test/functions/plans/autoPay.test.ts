@@ -12,6 +12,8 @@ import {payingIn} from '../../support/paying';
 import {TERMS, savedCardsIn} from '../../support/savedCards';
 import {START, worldPerTest} from '../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 /** Fridays at 10:00 in Bogotá. */
 const week = index => START + 4 * DAY + 3 * HOUR + index * 7 * DAY;
 const before = (hours, index = 0) => week(index) - hours * HOUR;

@@ -16,6 +16,7 @@ import {storeNote} from '../../support/rights';
 import {START, worldPerTest} from '../../support/world';
 
 // The failures that these tests cause would fill the output.
+jest.mock('../../../functions/src/core/log');
 
 const world = worldPerTest();
 const pay = payingIn(world);

@@ -11,6 +11,7 @@ import {payingIn} from '../../support/paying';
 import {START, worldPerTest} from '../../support/world';
 
 // Google fails on purpose below.
+jest.mock('firebase-functions/logger');
 
 const world = worldPerTest();
 const paying = payingIn(world);

@@ -10,6 +10,7 @@ import {SLOT, calendarPerTest} from '../../support/calendar';
 import {START, worldPerTest} from '../../support/world';
 
 // Google fails on purpose below.
+jest.mock('firebase-functions/logger');
 
 const world = worldPerTest();
 const {

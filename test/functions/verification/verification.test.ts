@@ -15,6 +15,7 @@ import {
 import {START, worldPerTest} from '../../support/world';
 
 // The crashes below are on purpose, and their logs would read as failures.
+jest.mock('firebase-functions/logger');
 
 const world = worldPerTest();
 let olga, vera, patient;

@@ -4,10 +4,7 @@ import {
   OPEN_THERAPIST,
   accountOf,
   describeAccess,
-  projectPerFile,
 } from '../../support/rules';
-
-projectPerFile();
 
 describeAccess({
   path: 'users/patient',

@@ -3,11 +3,8 @@ import {
   clientOf,
   describeAccess,
   isAllowed,
-  projectPerFile,
   resetTo,
 } from '../../support/rules';
-
-projectPerFile();
 
 describeAccess({path: 'signInCodes/digest', data: {codes: []}});
 

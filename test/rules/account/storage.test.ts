@@ -11,13 +11,10 @@ import {
   accountOf,
   clientOf,
   isAllowed,
-  projectPerFile,
   resetTo,
   store,
 } from '../../support/rules';
 import {DELETION_MARK, IMMUTABLE_ITEM, ITEM} from '../../support/sealedRules';
-
-projectPerFile();
 
 const THREAD = 'threads/therapist_patient';
 const OWN = {patientId: 'patient'};

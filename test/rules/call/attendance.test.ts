@@ -1,6 +1,4 @@
-import {PARTIES, describeAccess, projectPerFile} from '../../support/rules';
-
-projectPerFile();
+import {PARTIES, describeAccess} from '../../support/rules';
 
 describeAccess({
   path: 'checkIns/booking',

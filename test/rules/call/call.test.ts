@@ -6,11 +6,8 @@ import {
   clientOf,
   describeAccess,
   isAllowed,
-  projectPerFile,
   resetTo,
 } from '../../support/rules';
-
-projectPerFile();
 
 const room = {...PARTIES, closesAt: Date.now() + HOUR};
 const signalFrom = senderId => ({

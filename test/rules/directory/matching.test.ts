@@ -1,13 +1,6 @@
 import {responseOf} from '../../../domain/directory/matching/questionnaire';
 import {ANSWERS} from '../../support/answers';
-import {
-  ANY_PATIENT,
-  ANY_THERAPIST,
-  describeAccess,
-  projectPerFile,
-} from '../../support/rules';
-
-projectPerFile();
+import {ANY_PATIENT, ANY_THERAPIST, describeAccess} from '../../support/rules';
 
 const owner = ['patient'];
 const withAnswers = answers => ({answers: {...ANSWERS, ...answers}});

@@ -1,7 +1,5 @@
 import {STARTING_RATES} from '../../../domain/directory/rates';
-import {SIGNED_IN, describeAccess, projectPerFile} from '../../support/rules';
-
-projectPerFile();
+import {SIGNED_IN, describeAccess} from '../../support/rules';
 
 describeAccess({
   path: 'rates/current',

@@ -1,6 +1,4 @@
-import {ANY_PATIENT, describeAccess, projectPerFile} from '../../support/rules';
-
-projectPerFile();
+import {ANY_PATIENT, describeAccess} from '../../support/rules';
 
 describeAccess({
   path: 'noticePreferences/patient',

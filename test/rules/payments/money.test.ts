@@ -6,10 +6,7 @@ import {
   PARTIES,
   asParty,
   describeAccess,
-  projectPerFile,
 } from '../../support/rules';
-
-projectPerFile();
 
 for (const [path, readers] of [
   ['payments/booking', ANY_THERAPIST],

@@ -13,14 +13,11 @@ import {
   describeAccess,
   isAllowed,
   PARTIES,
-  projectPerFile,
   resetTo,
   store,
 } from '../../support/rules';
 import {DELETION_MARK, IMMUTABLE_ITEM, ITEM} from '../../support/sealedRules';
 import {text} from '../../support/sources';
-
-projectPerFile();
 
 describeAccess({path: 'accountChanges/patient', data: {at: 1}});
 describeAccess({path: 'creditors/therapist', data: {role: 'therapist'}});

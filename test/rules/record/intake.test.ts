@@ -14,12 +14,9 @@ import {
   clientOf,
   describeAccess,
   isAllowed,
-  projectPerFile,
   resetTo,
 } from '../../support/rules';
 import {sendAs} from '../../support/sealedRules';
-
-projectPerFile();
 
 const THREAD = 'threads/therapist_patient';
 const OFFER = {

@@ -19,12 +19,9 @@ import {
   clientOf,
   describeAccess,
   isAllowed,
-  projectPerFile,
   resetTo,
 } from '../../support/rules';
 import {DELETION_MARK, ITEM, sendAs} from '../../support/sealedRules';
-
-projectPerFile();
 
 const path = 'clinicalNotes/note';
 const given = {'threads/therapist_patient': PARTIES};

@@ -1,10 +1,4 @@
-import {
-  OPEN_THERAPIST,
-  describeAccess,
-  projectPerFile,
-} from '../../support/rules';
-
-projectPerFile();
+import {OPEN_THERAPIST, describeAccess} from '../../support/rules';
 
 describeAccess({
   path: 'scales/gad-7_es',

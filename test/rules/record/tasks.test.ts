@@ -1,14 +1,6 @@
 import {doc, setDoc} from 'firebase/firestore';
-import {
-  PARTIES,
-  clientOf,
-  isAllowed,
-  projectPerFile,
-  resetTo,
-} from '../../support/rules';
+import {PARTIES, clientOf, isAllowed, resetTo} from '../../support/rules';
 import {IMMUTABLE_ITEM} from '../../support/sealedRules';
-
-projectPerFile();
 
 // Who reads and writes each collection is tested from the table, in sealed.test.ts.
 

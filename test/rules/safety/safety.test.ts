@@ -14,13 +14,10 @@ import {
   PARTIES,
   clientOf,
   isAllowed,
-  projectPerFile,
   resetTo,
   store,
 } from '../../support/rules';
 import {ITEM, sendAs} from '../../support/sealedRules';
-
-projectPerFile();
 
 const ID = 'therapist_patient';
 const given = {

@@ -1,11 +1,5 @@
 import {where} from 'firebase/firestore';
-import {
-  ANY_THERAPIST,
-  describeAccess,
-  projectPerFile,
-} from '../../support/rules';
-
-projectPerFile();
+import {ANY_THERAPIST, describeAccess} from '../../support/rules';
 
 describeAccess({
   path: 'calendarLinks/therapist',

@@ -7,10 +7,7 @@ import {
   SIGNED_IN,
   asParty,
   describeAccess,
-  projectPerFile,
 } from '../../support/rules';
-
-projectPerFile();
 
 const monday = {weekday: 1, startMinute: 480, endMinute: 720};
 const hours = {timezone: 'America/Bogota', rules: [], exceptions: []};

@@ -18,11 +18,8 @@ import {
   clientOf,
   describeAccess,
   isAllowed,
-  projectPerFile,
   resetTo,
 } from '../../support/rules';
-
-projectPerFile();
 
 const THREAD = 'threads/therapist_patient';
 const LARGEST = {size: FILE_MAX_BYTES};

@@ -3,10 +3,7 @@ import {
   describeAccess,
   OPEN_THERAPIST,
   SIGNED_IN,
-  projectPerFile,
 } from '../../support/rules';
-
-projectPerFile();
 
 const [first, second, third] = ['A', 'B', 'C'].map(
   letter => `1.00ff.${letter.repeat(100)}`,

@@ -20,7 +20,6 @@ import {
   clientOf,
   describeAccess,
   isAllowed,
-  projectPerFile,
   resetTo,
   store,
 } from '../../support/rules';
@@ -31,8 +30,6 @@ import {
   sendAs,
   withSize,
 } from '../../support/sealedRules';
-
-projectPerFile();
 
 const ID = 'therapist_patient';
 const THREAD = `threads/${ID}`;

@@ -1,6 +1,4 @@
-import {describeAccess, projectPerFile} from '../../support/rules';
-
-projectPerFile();
+import {describeAccess} from '../../support/rules';
 
 describeAccess({
   path: 'caseMessages/message',

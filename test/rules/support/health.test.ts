@@ -1,6 +1,4 @@
-import {describeAccess, projectPerFile} from '../../support/rules';
-
-projectPerFile();
+import {describeAccess} from '../../support/rules';
 
 // Support reads these through calls, and no client touches them.
 describeAccess({path: 'jobRuns/sweepPayments', data: {succeededAt: 1}});

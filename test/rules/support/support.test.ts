@@ -5,12 +5,9 @@ import {
   clientOf,
   describeAccess,
   isAllowed,
-  projectPerFile,
   resetTo,
 } from '../../support/rules';
 import {IMMUTABLE_ITEM} from '../../support/sealedRules';
-
-projectPerFile();
 
 const THREAD = 'threads/therapist_patient';
 const BLOCKED = {[THREAD]: {...PARTIES, blockedAt: 1}};

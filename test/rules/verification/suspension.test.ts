@@ -6,11 +6,8 @@ import {
   asPair,
   asParty,
   describeAccess,
-  projectPerFile,
 } from '../../support/rules';
 import {IMMUTABLE_ITEM, ITEM} from '../../support/sealedRules';
-
-projectPerFile();
 
 const THREAD = 'threads/therapist_patient';
 const SHARES = ['emergencyDetails', 'moodSummaries'].map(

@@ -8,11 +8,8 @@ import {
   clientOf,
   describeAccess,
   isAllowed,
-  projectPerFile,
   resetTo,
 } from '../../support/rules';
-
-projectPerFile();
 
 const draft = blankForm(accountOf('therapist'));
 const degree = {title: 'Maestría', school: 'Uniandes', year: '2017'};

@@ -16,6 +16,8 @@ import {overtakenBy} from '../../../support/interleave';
 import {payingIn} from '../../../support/paying';
 import {START, worldPerTest} from '../../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 const desk = deskIn(world);
 const pay = payingIn(world);

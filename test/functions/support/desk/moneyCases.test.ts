@@ -19,6 +19,8 @@ import {deskIn, remedy} from '../../../support/desk';
 import {BANK_ACCOUNT, payingIn} from '../../../support/paying';
 import {START, worldPerTest} from '../../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 const desk = deskIn(world);
 const pay = payingIn(world);

@@ -13,6 +13,8 @@ import {payingIn} from '../../../support/paying';
 import {readReleased, restoreDatabase} from '../../../support/released';
 import {START, worldPerTest} from '../../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const world = worldPerTest();
 const pay = payingIn(world);
 const health = healthIn(world);

@@ -10,6 +10,8 @@ import {countReads} from '../../../support/reads';
 import {readReleased, restoreDatabase} from '../../../support/released';
 import {START, worldPerTest} from '../../../support/world';
 
+jest.mock('firebase-functions/logger');
+
 const [FIRST, SECOND, THIRD] = ['2027-02-01', '2027-02-08', '2027-02-15'];
 const world = worldPerTest();
 const pay = payingIn(world);

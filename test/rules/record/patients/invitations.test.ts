@@ -4,11 +4,8 @@ import {
   PARTIES,
   asParty,
   describeAccess,
-  projectPerFile,
 } from '../../../support/rules';
 import {IMMUTABLE_ITEM} from '../../../support/sealedRules';
-
-projectPerFile();
 
 const BOTH = ['patient', 'therapist'];
 const THREAD = 'threads/therapist_patient';

@@ -1,1 +1,0 @@
-jest.mock('firebase-functions/logger');
